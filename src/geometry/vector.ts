@@ -1,0 +1,27 @@
+/** Right-handed: x east, y north, z up. */
+export interface Vec {
+  readonly x: number;
+  readonly y: number;
+  readonly z: number;
+}
+
+export const UP: Vec = { x: 0, y: 0, z: 1 };
+export const DEGREE = Math.PI / 180;
+
+export const add = (a: Vec, b: Vec): Vec => ({ x: a.x + b.x, y: a.y + b.y, z: a.z + b.z });
+export const subtract = (a: Vec, b: Vec): Vec => ({ x: a.x - b.x, y: a.y - b.y, z: a.z - b.z });
+export const scale = (a: Vec, factor: number): Vec => ({ x: a.x * factor, y: a.y * factor, z: a.z * factor });
+export const dot = (a: Vec, b: Vec): number => a.x * b.x + a.y * b.y + a.z * b.z;
+export const length = (a: Vec): number => Math.sqrt(dot(a, a));
+export const distance = (a: Vec, b: Vec): number => length(subtract(a, b));
+export const normalize = (a: Vec): Vec => scale(a, 1 / length(a));
+export const along = (from: Vec, direction: Vec, amount: number): Vec => add(from, scale(direction, amount));
+
+export const cross = (a: Vec, b: Vec): Vec => ({
+  x: a.y * b.z - a.z * b.y,
+  y: a.z * b.x - a.x * b.z,
+  z: a.x * b.y - a.y * b.x,
+});
+
+/** Degrees clockwise from north, from 0 up to 360. */
+export const bearingOf = (a: Vec): number => (Math.atan2(a.x, a.y) / DEGREE + 360) % 360;

@@ -1,0 +1,5 @@
+export interface ExportFile {
+  readonly name: string;
+  readonly mimeType: string;
+  readonly content: string;
+}
