@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useSettings } from '../../state/hooks';
+import { startApp } from '../../state/start';
+import { LayerHost } from '../../ui/layer';
+import { PALETTES, ThemeContext } from '../../ui/theme';
+import { Overlays } from '../overlays/overlays';
+
+export function RootLayout(): ReactElement {
+  const { theme } = useSettings();
+  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colors = PALETTES[theme === 'system' ? systemTheme : theme];
+  useEffect(() => void startApp(), []);
+  useEffect(() => void setBackgroundColorAsync(colors.ground), [colors]);
+  return (
+    <ThemeContext value={colors}>
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardProvider>
+          <StatusBar style={colors.isDark ? 'light' : 'dark'} />
+          <LayerHost above={<Overlays />}>
+            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }}>
+              <Stack.Screen name="index" />
+              <Stack.Screen name="settings" options={{ presentation: 'modal' }} />
+            </Stack>
+          </LayerHost>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

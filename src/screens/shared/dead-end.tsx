@@ -1,0 +1,29 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { Button, ButtonRow, type ButtonProps } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Page } from '../../ui/page';
+import { Screen } from '../../ui/screen';
+import { goHome } from './routes';
+
+interface Props {
+  readonly title: string;
+  readonly detail: string;
+  readonly wayOut?: Pick<ButtonProps, 'label' | 'onPress'>;
+}
+
+const HOME = { label: 'Go to projects', onPress: goHome };
+
+/** Stands in for a screen that cannot be shown, and says where to go. */
+export function DeadEnd({ title, detail, wayOut = HOME }: Props): ReactElement {
+  return (
+    <Screen title="Circle Fit">
+      <Page>
+        <EmptyState icon={CircleAlert} title={title} detail={detail} />
+        <ButtonRow>
+          <Button kind="filled" {...wayOut} />
+        </ButtonRow>
+      </Page>
+    </Screen>
+  );
+}

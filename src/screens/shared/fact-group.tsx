@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Fact, FactSection } from '../../messages/facts';
+import { BANNER_TONES } from '../../ui/banner';
+import { Group } from '../../ui/group';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
+
+const TOLERANCE_MARKS = {
+  within: { ...BANNER_TONES.good, words: 'Within tolerance' },
+  outside: { ...BANNER_TONES.danger, words: 'Outside tolerance' },
+};
+
+export function FactRow({ fact: { label, value, note, tolerance } }: { readonly fact: Fact }): ReactElement {
+  const mark = tolerance && TOLERANCE_MARKS[tolerance];
+  return (
+    <View accessible testID={`fact-${label}`} style={styles.row}>
+      <View style={styles.line}>
+        <Text>{label}</Text>
+        <Text selectable variant="strong" style={styles.value}>
+          {value}
+        </Text>
+      </View>
+      {!!note && (
+        <Text variant="note" tone="secondary" style={styles.value}>
+          {note}
+        </Text>
+      )}
+      {mark && (
+        <View style={styles.mark}>
+          <Icon shape={mark.shape} tone={mark.ink} size={16} />
+          <Text variant="label" tone={mark.ink}>
+            {mark.words}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function FactGroup({ section }: { readonly section: FactSection }): ReactElement {
+  return (
+    <Group title={section.title}>
+      {section.facts.map((fact) => (
+        <FactRow key={fact.label} fact={fact} />
+      ))}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.l, paddingVertical: 10, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m },
+  value: { flexGrow: 1, textAlign: 'right' },
+  mark: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: SPACE.xs },
+});

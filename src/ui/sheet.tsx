@@ -1,0 +1,80 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Layer } from './layer';
+import { Scrim } from './scrim';
+import { Text } from './text';
+import { COLUMN, SPACE, useColors } from './theme';
+
+interface Props {
+  readonly title: string;
+  readonly onClose: () => void;
+  /** Takes the full height and leaves the scrolling to a list inside. */
+  readonly holdsList?: boolean;
+  readonly footer?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, holdsList, footer, children }: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Layer onClose={onClose}>
+      <Scrim onPress={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.frame,
+          { paddingTop: insets.top + SPACE.xl, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[
+            styles.sheet,
+            holdsList && styles.tall,
+            { backgroundColor: colors.ground, borderColor: colors.hairline, paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.bar}>
+            <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.tall}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" tone="secondary" onPress={onClose} />
+          </View>
+          {holdsList ? (
+            <View style={styles.tall}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {!!footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    ...COLUMN,
+    flexShrink: 1,
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    borderTopWidth: 1,
+    overflow: 'hidden',
+  },
+  tall: { flex: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, paddingLeft: SPACE.l },
+  content: { paddingHorizontal: SPACE.m, paddingBottom: SPACE.m, gap: SPACE.l },
+  footer: { padding: SPACE.m, paddingTop: SPACE.s, gap: SPACE.s },
+});

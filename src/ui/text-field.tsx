@@ -1,0 +1,122 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Text } from './text';
+import { SPACE, TOUCH, TYPE, useColors } from './theme';
+
+interface Props extends Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText' | 'onBlur'> {
+  readonly label: string;
+  readonly value: string;
+  readonly onChange: (text: string) => void;
+  readonly onBlur?: () => void;
+  /** `inline` puts a short field beside its label; `bare` has no padding and only speaks its label. */
+  readonly layout?: 'stacked' | 'inline' | 'bare';
+  readonly help?: string;
+  readonly error?: string | null;
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
+}
+
+export function TextField(props: Props): ReactElement {
+  const {
+    label,
+    value,
+    onChange,
+    onBlur,
+    layout = 'stacked',
+    help,
+    error,
+    leading,
+    trailing,
+    style,
+    ...input
+  } = props;
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  // The store answers a keystroke a moment later; showing it at once keeps the caret in place.
+  const [shown, setShown] = useState({ text: value, forValue: value });
+  if (shown.forValue !== value) setShown({ text: value, forValue: value });
+
+  const borderColor = error ? colors.danger : focused ? colors.tint : 'transparent';
+  return (
+    <View style={[styles.field, layout !== 'bare' && styles.inset]}>
+      <View style={layout === 'inline' ? styles.inline : styles.field}>
+        {layout === 'inline' && <Text style={styles.inlineLabel}>{label}</Text>}
+        {layout === 'stacked' && (
+          <Text variant="small" tone="secondary">
+            {label}
+          </Text>
+        )}
+        <View
+          style={[
+            styles.box,
+            layout === 'inline' && styles.inlineBox,
+            { backgroundColor: colors.field, borderColor },
+          ]}
+        >
+          {leading}
+          <TextInput
+            aria-label={label}
+            placeholderTextColor={colors.secondary}
+            keyboardAppearance={colors.isDark ? 'dark' : 'light'}
+            autoCorrect={false}
+            {...input}
+            value={shown.text}
+            onChangeText={(text) => {
+              setShown({ text, forValue: value });
+              onChange(text);
+            }}
+            onFocus={(event) => {
+              setFocused(true);
+              input.onFocus?.(event);
+            }}
+            onBlur={() => {
+              setFocused(false);
+              setShown({ text: value, forValue: value });
+              onBlur?.();
+            }}
+            style={[
+              styles.input,
+              layout === 'inline' && styles.inlineInput,
+              input.multiline && styles.area,
+              { color: colors.text },
+              style,
+            ]}
+          />
+          {trailing}
+        </View>
+      </View>
+      {!!(error ?? help) && (
+        <Text role={error ? 'alert' : undefined} variant="note" tone={error ? 'danger' : 'secondary'}>
+          {error ?? help}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
+  inset: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.s,
+    rowGap: SPACE.xs,
+  },
+  inlineLabel: { flexGrow: 100 },
+  inlineBox: { flexGrow: 1, flexBasis: 164 },
+  inlineInput: { textAlign: 'right' },
+  box: { flexDirection: 'row', alignItems: 'center', borderRadius: 10, borderWidth: 1.5 },
+  input: {
+    ...TYPE.body,
+    flex: 1,
+    width: 0,
+    minHeight: TOUCH,
+    paddingHorizontal: 10,
+    fontVariant: ['tabular-nums'],
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  area: { minHeight: 2 * TOUCH, paddingVertical: 10, textAlignVertical: 'top' },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TOUCH } from './theme';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: large enough for a glove, and dimmed while pressed. */
+export function Touchable({ style, ...rest }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH },
+  dimmed: { opacity: 0.45 },
+});
