@@ -23,7 +23,18 @@ export interface SurveyPoint extends Shot {
   readonly sourceLine: number;
 }
 
-export type IssueReason = 'tooFewValues' | 'notNumber' | 'missingValue' | 'duplicateId';
+/** `moreIssues` ends a list that was cut short; its text is the number of issues not listed. */
+export const ISSUE_REASONS = [
+  'tooFewValues',
+  'tooManyValues',
+  'notNumber',
+  'missingValue',
+  'noCoordinates',
+  'unknownUnit',
+  'duplicateId',
+  'moreIssues',
+] as const;
+export type IssueReason = (typeof ISSUE_REASONS)[number];
 
 export interface LineIssue {
   readonly line: number;

@@ -1,0 +1,36 @@
+/** Walks text a line at a time, as an editor counts them: LF, CRLF and a bare CR each end one. */
+export class LineCursor {
+  /** The 1-based number of the line that `next` returned last. */
+  number = 0;
+  position = 0;
+  private readonly text: string;
+  private lineFeed = -1;
+  private carriageReturn = -1;
+
+  constructor(text: string) {
+    this.text = text;
+  }
+
+  next(): string | null {
+    const { text, position } = this;
+    if (position >= text.length) return null;
+    // Each search is remembered, so that text without one of the two is not scanned again for every line.
+    if (this.lineFeed < position) this.lineFeed = text.indexOf('\n', position) >>> 0;
+    if (this.carriageReturn < position) this.carriageReturn = text.indexOf('\r', position) >>> 0;
+    const { lineFeed, carriageReturn } = this;
+    const end = lineFeed < carriageReturn ? lineFeed : carriageReturn;
+    this.position = lineFeed === carriageReturn + 1 ? end + 2 : end + 1;
+    this.number++;
+    return text.slice(position, end);
+  }
+}
+
+/** The first lines that are not blank. */
+export function firstLines(text: string, count: number): string[] {
+  const lines: string[] = [];
+  const cursor = new LineCursor(text);
+  for (let line = cursor.next(); line !== null && lines.length < count; line = cursor.next()) {
+    if (line.trim() !== '') lines.push(line);
+  }
+  return lines;
+}
