@@ -7,6 +7,7 @@ const ISSUE_REASONS: Record<Exclude<IssueReason, 'moreIssues'>, string> = {
   tooFewValues: 'Too few values. Give three coordinates, with or without an ID in front.',
   tooManyValues:
     'More values than the header has columns. Remove thousands marks, or separate the values with semicolons.',
+  tooLong: 'This line is too long to be a point. Put each point on a line of its own.',
   notNumber: 'A coordinate or offset is not a number. Correct it or remove the line.',
   missingValue: 'A coordinate is missing. Fill it in or remove the line.',
   noCoordinates: 'An observation without coordinates. Export it from the instrument as a point.',

@@ -24,11 +24,11 @@ export function parseTypedNumber(text: string): number | null {
  */
 export function parseField(field: string, decimalMark?: DecimalMark): number {
   if (decimalMark !== ',') {
-    // `Number` also takes '', '0x1F' and 'Infinity', but none of those has a fraction.
+    // `Number` also takes '', '0x1F' and 'Infinity', none of which passes these tests.
     const quick = +field;
-    if (quick % 1) return quick;
+    if (quick % 1 || (quick - quick === 0 && (field.includes('.') || field === `${quick}`))) return quick;
   }
-  if (field.length > LONGEST_NUMBER) return NaN;
+  if (field.length > LONGEST_NUMBER || !/\d/.test(field)) return NaN;
   const text = tidy(field);
   const grouped = GROUPED.exec(text);
   if (!grouped) return plainValue(text);
@@ -38,9 +38,6 @@ export function parseField(field: string, decimalMark?: DecimalMark): number {
   return Number(`${whole.split(groupMark).join('')}.${fraction}`);
 }
 
-export const isNumber = (field: string | undefined): boolean =>
-  field !== undefined && !Number.isNaN(parseField(field));
-
 /** The mark in a number such as `1,234`, which may be a decimal or a thousands mark. */
 export const twoWayMark = (field: string): DecimalMark | undefined =>
-  /^\D?[1-9]\d{0,2}([.,])\d{3}$/.exec(field)?.[1] as DecimalMark | undefined;
+  /^[^\d.,]?[1-9]\d{0,2}([.,])\d{3}$/.exec(field)?.[1] as DecimalMark | undefined;

@@ -41,8 +41,19 @@ export class PointCollector {
     this.stride = total === undefined ? 1 : total / maxPoints;
   }
 
-  /** Returns the point, for its code and offsets to be filled in, or null if it is left out. */
-  add(line: number, text: string, label: string, x: number, y: number, z: number): DraftPoint | null {
+  /**
+   * Returns the point, for its code and offsets to be filled in, or null if it is left out.
+   * An ID may come again in another ring.
+   */
+  add(
+    line: number,
+    text: string,
+    label: string,
+    x: number,
+    y: number,
+    z: number,
+    ringColumn: string | null,
+  ): DraftPoint | null {
     if (label === '') this.unlabelled++;
     const { points, labels } = this;
     const id = points.length;
@@ -52,7 +63,8 @@ export class PointCollector {
     if (label !== '') {
       if (label.length > LONGEST_TEXT) label = clip(label);
       const before = labels.size;
-      if (labels.add(label).size === before) this.report(line, text, 'duplicateId');
+      labels.add(ringColumn === null ? label : `${ringColumn}\n${label}`);
+      if (labels.size === before) this.report(line, text, 'duplicateId');
     }
     return (points[id] = {
       id,
@@ -61,7 +73,7 @@ export class PointCollector {
       y,
       z,
       code: null,
-      ringColumn: null,
+      ringColumn,
       ring: FIRST_RING,
       included: true,
       radialOffset: null,

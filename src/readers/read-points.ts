@@ -1,27 +1,30 @@
+import { areUsableColumns } from './column-letters';
 import { decodeText } from './decode';
-import { LineCursor } from './lines';
-import { parseField } from './parse-number';
-import { PointCollector } from './point-collector';
+import { readDelimited } from './delimited/read-delimited';
+import { readGsi } from './gsi';
+import { readLandXml } from './land-xml';
 import { MAX_FILE_BYTES, refuse, type Reading, type ReadOptions } from './reading';
+import { recognise, refusalOfBytes } from './recognise';
+import { readSdr } from './sdr';
 
+const READERS = { delimited: readDelimited, gsi: readGsi, sdr: readSdr, landXml: readLandXml };
+
+/** Reads points from text in any supported format. It never throws: what is not a point is an issue or a refusal. */
 export function readText(text: string, options: ReadOptions = {}): Reading {
   if (text.length > MAX_FILE_BYTES) return refuse('tooLarge');
-  const collector = new PointCollector(options);
-  const cursor = new LineCursor(text);
-  for (let line = cursor.next(); line !== null; line = cursor.next()) {
-    const trimmed = line.trim();
-    if (trimmed === '' || trimmed[0] === '#') continue;
-    const fields = trimmed.split(/;|\d\s+[-\d]/.test(trimmed) ? /[;\s]+/ : /[,\s]+/);
-    const label = fields.length > 3 ? (fields.shift() ?? '') : '';
-    const [a, b, z] = fields.map((field) => parseField(field));
-    const [x, y] = options.assumedOrder === 'northFirst' ? [b, a] : [a, b];
-    if (fields.length < 3) collector.skip(cursor.number, line, 'tooFewValues');
-    else if (Number.isNaN(x + y + z)) collector.skip(cursor.number, line, 'notNumber');
-    else collector.add(cursor.number, line, label, x, y, z);
-  }
-  const unstated = { axisOrder: null, unit: null, table: null, question: null, notes: [] };
-  return { ...collector.finish(), ...unstated, format: 'delimited', plain: true };
+  if (options.columns && !areUsableColumns(options.columns)) return refuse('badColumns');
+  // The mark that DOS and some instruments put at the end of a file.
+  const content = text.endsWith('\x1a') ? text.slice(0, -1) : text;
+  const kind = recognise(content);
+  if ('failure' in kind) return refuse(kind.failure);
+
+  const read = READERS[kind.format];
+  const reading = read(content, options);
+  const mustThin = options.thin && reading.ok && reading.leftOut > 0;
+  return mustThin ? read(content, options, reading.points.length + reading.leftOut) : reading;
 }
 
-export const readBytes = (bytes: Uint8Array, options: ReadOptions = {}): Reading =>
-  bytes.length > MAX_FILE_BYTES ? refuse('tooLarge') : readText(decodeText(bytes), options);
+export function readBytes(bytes: Uint8Array, options: ReadOptions = {}): Reading {
+  const failure = bytes.length > MAX_FILE_BYTES ? 'tooLarge' : refusalOfBytes(bytes);
+  return failure ? refuse(failure) : readText(decodeText(bytes), options);
+}

@@ -27,6 +27,7 @@ export interface SurveyPoint extends Shot {
 export const ISSUE_REASONS = [
   'tooFewValues',
   'tooManyValues',
+  'tooLong',
   'notNumber',
   'missingValue',
   'noCoordinates',

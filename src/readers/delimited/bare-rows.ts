@@ -1,0 +1,95 @@
+import type { IssueReason } from '../../survey/project';
+import type { ColumnRole } from '../reading';
+import { countsUp, hasDecimals, looksLikeIds, numbersIn } from './column-kinds';
+import type { Doubt } from './doubt';
+import { filledWidth, isNumberAt, type Row } from './row';
+import { guessWideLayout, WIDE, type WideLayout } from './wide-rows';
+
+const letters = (text: string): readonly ColumnRole[] => [...text] as ColumnRole[];
+
+export const XYZ = letters('XYZD');
+export const ID_XYZ = letters('PXYZD');
+const XY = letters('XYD');
+const ID_XY = letters('PXYD');
+
+/** `ID,1,2,3,"4"`: the quotes mark the last field as a code, whatever it holds. */
+const hasQuotedCode = (row: Row): boolean =>
+  row.fields.length === WIDE &&
+  row.quoted.includes(4) &&
+  [1, 2, 3].every((column) => isNumberAt(row, column) && !row.quoted.includes(column));
+
+const isWide = (row: Row): boolean => row.fields.length >= WIDE && !hasQuotedCode(row);
+
+const isMonotonic = (values: readonly number[]): boolean =>
+  [1, -1].some((sign) => values.every((value, at) => at === 0 || sign * (value - values[at - 1]) >= 0));
+
+/** Reads rows that have no header over them: each by the line rules, or as the wide rows like it stand. */
+export class BareRows {
+  private readonly sample: readonly Row[];
+  private readonly wideLayouts = new Map<Row['separator'], WideLayout | null>();
+
+  constructor(sample: readonly Row[]) {
+    this.sample = sample.filter((row) => row.run >= 3);
+  }
+
+  wideLayoutOf(row: Row): WideLayout | null {
+    if (!isWide(row)) return null;
+    if (!this.wideLayouts.has(row.separator)) {
+      const like = this.sample.filter((each) => each.separator === row.separator && isWide(each));
+      const rows = like.length > 0 ? like : [row];
+      if (like.length === 0 && row.run < 3) return null;
+      this.wideLayouts.set(row.separator, guessWideLayout(rows, like.length === this.sample.length));
+    }
+    const layout = this.wideLayouts.get(row.separator) ?? null;
+    if (layout === null) return null;
+
+    const hasTextId = row.start === 1 && row.run >= 3 && row.fields[0] !== '';
+    if (layout.start >= 2) return hasTextId && row.run === 3 && row.fields[4] !== '' ? null : layout;
+    if (layout.start === 0) return row.start === 0 && row.run >= WIDE ? layout : null;
+    return row.start === 0 && row.run === 3 ? null : layout;
+  }
+
+  columnsOf(row: Row): readonly ColumnRole[] | null {
+    if (hasQuotedCode(row)) return ID_XYZ;
+    const wide = this.wideLayoutOf(row);
+    if (wide) return wide.columns;
+
+    const { fields, start, run } = row;
+    const indent = fields.findIndex(Boolean);
+    if (run < 2 || start > indent + 1) return null;
+    const hasId = start > indent || run > 3;
+    if (run === 2 && fields.slice(start + 2).some((_, at) => isNumberAt(row, start + 2 + at))) return null;
+    const columns = run === 2 ? (hasId ? ID_XY : XY) : hasId ? ID_XYZ : XYZ;
+    return indent === 0 ? columns : [...letters('-'.repeat(indent)), ...columns];
+  }
+
+  /** Whether the rows like this one, the first point's, could as well be read another way. */
+  doubtAbout(first: Row): Doubt | null {
+    const wide = this.wideLayoutOf(first);
+    if (wide) return wide.doubt;
+    const rows = this.sample.filter((row) => row.start === 0 && row.run === first.run);
+    if (first.start !== 0 || rows.length < 3 || rows.length * 2 <= this.sample.length) return null;
+
+    if (first.run === 4 && !looksLikeIds(rows, 0)) {
+      return { code: 'fourthColumn', firstIsLikely: false, layouts: [letters('PXYZ'), letters('XYZ-')] };
+    }
+    if (first.run !== 3) return null;
+    const ids = numbersIn(rows, 0);
+    const column = (at: number): number[] => rows.map((row) => row.values[at]);
+    const rises = ids.length >= 6 && new Set(ids).size === ids.length && isMonotonic(column(0));
+    const isNumbered = ids.every((id) => /^0*[1-9]\d*$/.test(id)) && (countsUp(ids) || rises);
+    const isPlan = [1, 2].every((at) => hasDecimals(numbersIn(rows, at)));
+    if (!isNumbered || !isPlan || [1, 2].every((at) => isMonotonic(column(at)))) return null;
+    const gap = first.fields[3] === '' ? '-' : '';
+    const code = rows.some((row) => filledWidth(row.fields) > 3) ? `${gap}D` : '';
+    const layouts = [letters(`XYZ${code}`), letters(`PXY${code}`)];
+    return { code: 'firstColumn', firstIsLikely: false, layouts };
+  }
+}
+
+/** Why a row without a layout is not a point. */
+export function faultOf(row: Row): IssueReason {
+  const fields = row.fields.slice(0, 4);
+  if (fields.some((field, at) => at > 0 && field !== '' && !isNumberAt(row, at))) return 'notNumber';
+  return fields.length >= 3 && fields.includes('') ? 'missingValue' : 'tooFewValues';
+}

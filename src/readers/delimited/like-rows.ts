@@ -1,0 +1,78 @@
+import type { LineCursor } from '../lines';
+import { parseField } from '../parse-number';
+import type { PointCollector } from '../point-collector';
+import type { DecimalMark } from '../reading';
+import { BLANKS, type Separator } from './fields';
+import type { Layout } from './layout';
+import { LONGEST_LINE } from './sample';
+
+/** The shape of the row that was read last, which the next ones most likely share. */
+export interface RowShape {
+  readonly separator: Separator;
+  /** Split at runs of blanks, which is slower than at single spaces. */
+  readonly isAligned: boolean;
+  readonly width: number;
+  readonly layout: Layout;
+  /** A further column that must hold a number for the layout to apply, or -1. */
+  readonly alsoNumber: number;
+  readonly decimalMark: DecimalMark | undefined;
+}
+
+/**
+ * The fast path: reads lines while they have exactly this shape and nothing that needs judgement,
+ * and returns the first line that does, or null at the end. Hermes interprets this loop, so its
+ * checks are written in line.
+ */
+export function readLikeRows(cursor: LineCursor, collector: PointCollector, shape: RowShape): string | null {
+  const { separator, isAligned, width, alsoNumber, decimalMark } = shape;
+  const { label: labelAt, x: xAt, y: yAt, z: zAt, code: codeAt, ring: ringAt } = shape.layout;
+  const { radialOffset: radialAt, normalOffset: normalAt } = shape.layout;
+  const hasCode = codeAt >= 0 && codeAt < width;
+  const hasExtras = hasCode || ringAt >= 0 || radialAt >= 0 || normalAt >= 0;
+  const mayHideText = width > (labelAt === 0 ? 4 : 3) || zAt < 0 || labelAt > 0;
+  const careful = (field: string): number =>
+    separator === ',' && field.includes(' ') ? NaN : parseField(field, decimalMark);
+  const pointIsDecimal = decimalMark !== ',';
+
+  for (;;) {
+    const line = cursor.next();
+    if (line === null) return null;
+    const fields = isAligned ? line.trim().split(BLANKS) : line.split(separator);
+    if (fields.length !== width || line.length > LONGEST_LINE) return line;
+
+    let x = +fields[xAt];
+    let y = +fields[yAt];
+    let z = zAt < 0 ? 0 : +fields[zAt];
+    if (!(x % 1 && pointIsDecimal)) x = careful(fields[xAt]);
+    if (!(y % 1 && pointIsDecimal)) y = careful(fields[yAt]);
+    if (!(z % 1 && pointIsDecimal) && zAt >= 0) z = careful(fields[zAt]);
+    if (x !== x || y !== y || z !== z) return line;
+
+    let label = '';
+    if (labelAt >= 0) {
+      label = fields[labelAt];
+      // Blanks, quotes, `#` and the comma sort below the digits; `;` and `=` lie between them and `A`.
+      const first = label[0];
+      const last = label[label.length - 1];
+      if (!(first >= '0' && last >= '0') || first === '=' || last === ';' || last > '~') return line;
+    }
+    if (mayHideText) {
+      if (line.includes('"') || line.includes("'") || fields[0].includes('#')) return line;
+      if (alsoNumber >= 0 && Number.isNaN(careful(fields[alsoNumber]))) return line;
+    }
+    if (!hasExtras) {
+      collector.add(cursor.number, line, label, x, y, z, null);
+      continue;
+    }
+
+    const radialOffset = fields[radialAt] ? careful(fields[radialAt]) : null;
+    const normalOffset = fields[normalAt] ? careful(fields[normalAt]) : null;
+    if (radialOffset !== radialOffset || normalOffset !== normalOffset) return line;
+    const ring = (ringAt >= 0 && fields[ringAt]?.trim()) || null;
+    const point = collector.add(cursor.number, line, label, x, y, z, ring);
+    if (point === null) continue;
+    if (hasCode) point.code = fields[codeAt].trim() || null;
+    point.radialOffset = radialOffset;
+    point.normalOffset = normalOffset;
+  }
+}

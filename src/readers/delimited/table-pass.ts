@@ -1,0 +1,185 @@
+import type { AxisOrder } from '../../survey/axis-order';
+import { FileUnit, type StatedUnit } from '../file-unit';
+import { LineCursor } from '../lines';
+import type { PointCollector } from '../point-collector';
+import { scalesOf, type Scales } from './column-scales';
+import { readUnitsRow, unitInTitle, type Header } from './header';
+import { axisOrderOf, lacksHeight } from './layout';
+import { readLikeRows, type RowShape } from './like-rows';
+import { filledWidth, type Row } from './row';
+import { isFullRow, RowReader, type PointRow, type Rules } from './row-reader';
+import { isComment, LONGEST_LINE } from './sample';
+import type { TableSource } from './table-source';
+import { WIDE } from './wide-rows';
+
+export const PREVIEW_ROWS = 8;
+
+const DATE = /(^|\D)(\d\d?\D+\d\d?\D+(19|20)\d\d|(19|20)\d\d\D+\d\d?\D+\d\d?)(\D|$)/;
+
+export interface Seen extends PointRow {
+  readonly line: number;
+  readonly text: string;
+}
+
+/** One reading of delimited text from top to bottom, under one set of rules. */
+export class TablePass {
+  readonly collector: PointCollector;
+  readonly rows: RowReader;
+  readonly fileUnit: FileUnit;
+  /** The first points' rows, for the preview. */
+  readonly firstRows: Seen[] = [];
+  /** The header over the first point. */
+  firstHeader: Header | null = null;
+  axisOrder: AxisOrder | null;
+  hasHeights = false;
+  hasLevelRows = false;
+  hasFullRows = false;
+  isPlain = true;
+
+  private readonly source: TableSource;
+  private readonly rules: Rules;
+  private readonly cursor: LineCursor;
+  private units: readonly (StatedUnit | null)[] = [];
+  private titleUnit: StatedUnit | null = null;
+  /** Undefined until the first point under a header. */
+  private scales: Scales | null | undefined;
+  private count: { line: number; text: string; value: number } | null = null;
+
+  constructor(source: TableSource, rules: Rules, collector: PointCollector) {
+    this.source = source;
+    this.rules = rules;
+    this.collector = collector;
+    this.cursor = new LineCursor(source.text);
+    this.rows = new RowReader(source, rules);
+    this.fileUnit = new FileUnit(source.options.assumedUnit);
+    this.axisOrder = axisOrderOf(source.options.columns ?? []);
+
+    const { cursor } = this;
+    for (let line = cursor.next(); line !== null;) {
+      const shape = line === '' ? null : this.readLine(line);
+      line = shape ? readLikeRows(cursor, collector, shape) : cursor.next();
+    }
+    const { count } = this;
+    if (count && count.value !== collector.found + collector.skipped) {
+      collector.skip(count.line, count.text, 'tooFewValues');
+    }
+  }
+
+  /** Returns the row's shape if the rows after it may take the fast path. */
+  private readLine(raw: string): RowShape | null {
+    const { source, cursor, collector } = this;
+    const line = cursor.number;
+    if (raw.length > LONGEST_LINE) {
+      if (!isComment(raw) && /[^\s,;]/.test(raw)) collector.skip(line, raw, 'tooLong');
+      return null;
+    }
+    const text = source.wholeLine(raw, cursor);
+    const inTitle = line < source.headerLine;
+    const atTop = collector.found === 0;
+    if (isComment(text)) {
+      if (atTop && line < PREVIEW_ROWS ** 2 && !this.takeHeader(text)) this.titleUnit ??= unitInTitle(text);
+      return null;
+    }
+    const row = source.split(text);
+    if (filledWidth(row.fields) === 0) return null;
+    if (row.run < 2 && this.takeHeading(line, text, row)) return null;
+
+    const point = this.rows.read(text, row);
+    const isTitle = inTitle && (typeof point === 'string' || row.run < 3 || DATE.test(row.fields.join(' ')));
+    if (isTitle) this.titleUnit ??= unitInTitle(text);
+    else if (typeof point !== 'string') return this.addPoint({ ...point, line, text });
+    else if (!(row.run >= 2 && this.takeHeader(text))) collector.skip(line, text, point);
+    return null;
+  }
+
+  /** A header, or a line that goes with one: `sep=`, units, a rule or a count of the points. */
+  private takeHeading(line: number, text: string, row: Row): boolean {
+    if (this.takeHeader(text)) return true;
+    if (/^\s*[-=_+|: ]{3,}$/.test(text) || (line === 1 && /^sep=.?/i.test(text))) return true;
+    if (this.scales !== undefined || this.collector.skipped > PREVIEW_ROWS) return false;
+
+    const units = readUnitsRow(row);
+    if (units) {
+      const isAligned = line > this.source.headerLine && row.separator !== ' ';
+      if (isAligned) this.units = units.map((unit, at) => unit ?? this.units[at] ?? null);
+      else this.titleUnit = units.find(Boolean) ?? null;
+    } else if (line > this.source.headerLine && !this.count && /^\s*\d+[\s,;]*$/.test(text)) {
+      this.count = { line, text, value: row.values[row.start] };
+    } else return false;
+    this.isPlain = false;
+    return true;
+  }
+
+  private takeHeader(text: string): boolean {
+    const header = this.source.headerAt(text, this.cursor);
+    if (!header) return false;
+    if (this.collector.found === 0) this.firstHeader = header;
+    this.rows.passHeader(header);
+    this.axisOrder ??= axisOrderOf(this.source.options.columns ?? header.columns);
+    this.units = header.units;
+    this.scales = undefined;
+    this.isPlain = false;
+    return true;
+  }
+
+  private addPoint(seen: Seen): RowShape | null {
+    const { row, layout, line, text } = seen;
+    const { fields, values } = row;
+    if (this.scales === undefined) {
+      this.scales = scalesOf(this.rows.declared ?? layout, this.units, this.titleUnit, this.fileUnit);
+    }
+    const scaled = (key: keyof Scales): number => values[layout[key]] * (this.scales?.[key] ?? 1);
+    const isLevel = lacksHeight(row, layout);
+    const [x, y, z] = [scaled('x'), scaled('y'), isLevel ? 0 : scaled('z')];
+    if (![x, y, z].every(Number.isFinite)) {
+      this.collector.skip(line, text, 'notNumber');
+      return null;
+    }
+    const point = this.collector.add(
+      line,
+      text,
+      fields[layout.label] ?? '',
+      x,
+      y,
+      z,
+      fields[layout.ring] || null,
+    );
+    if (point) {
+      point.code = fields[layout.code] || null;
+      if (fields[layout.radialOffset]) point.radialOffset = scaled('radialOffset');
+      if (fields[layout.normalOffset]) point.normalOffset = scaled('normalOffset');
+    }
+
+    if (isLevel) this.hasLevelRows = true;
+    else this.hasHeights = true;
+    this.hasFullRows ||= isFullRow(seen);
+    this.isPlain &&= !isLevel && layout.z <= 3 && filledWidth(fields) === layout.z + 1;
+    if (this.firstRows.length < PREVIEW_ROWS) this.firstRows.push(seen);
+    return this.firstRows.length < PREVIEW_ROWS ? null : this.shapeOf(seen);
+  }
+
+  /** Null where a row of the same width could be judged otherwise, or would change what is known of the text. */
+  private shapeOf(seen: Seen): RowShape | null {
+    const { row, layout, text, isDeclared, isShort } = seen;
+    const { separator, fields } = row;
+    if (separator === 'mixed' || separator === ', ' || this.scales || row.quoted.length > 0) return null;
+    const width = fields.length;
+    if (isDeclared) {
+      if (filledWidth(fields) !== width || width > layout.columns.length || layout.z >= width) return null;
+    } else if (isShort) {
+      if (width > 3 || this.rules.judge) return null;
+    } else if (layout.z < 0 ? width > 2 : this.isPlain && width > 4) return null;
+
+    const wide = isDeclared ? null : this.source.bareRows.wideLayoutOf(row);
+    if (!isDeclared && (width >= WIDE ? !wide : layout.columns[0] === '-')) return null;
+    if (!isDeclared && layout.label >= 0 && !this.hasFullRows && this.rows.shortRows > 0) return null;
+    return {
+      separator,
+      isAligned: separator === ' ' && text !== fields.join(' '),
+      width,
+      layout,
+      alsoNumber: wide?.start === 0 ? WIDE - 1 : -1,
+      decimalMark: this.source.sample.dialect.decimalMark,
+    };
+  }
+}

@@ -1,0 +1,69 @@
+import { firstLines, LineCursor } from '../lines';
+import type { ReadFailure, ReadOptions } from '../reading';
+import { BareRows } from './bare-rows';
+import { continuedLines, unwrapLine } from './fields';
+import { readHeader, refusalOfHeader, type Header } from './header';
+import { splitRow, type Row } from './row';
+import { isComment, LONGEST_LINE, takeSample, type Sample } from './sample';
+
+const LONGEST_TITLE = 40;
+const ROWS_BELOW = 6;
+const LINES_IN_A_CELL = 6;
+
+/** The text, and what every pass over it knows beforehand. */
+export class TableSource {
+  readonly text: string;
+  readonly options: ReadOptions;
+  readonly sample: Sample;
+  readonly bareRows: BareRows;
+  /** The line of a header near the top, above which stands a title; 0 without one. */
+  readonly headerLine: number = 0;
+  readonly refusal: ReadFailure | null = null;
+
+  constructor(text: string, options: ReadOptions) {
+    this.text = text;
+    this.options = options;
+    this.sample = takeSample(text, options.decimalMark);
+    this.bareRows = new BareRows(this.sample.rows);
+
+    const cursor = new LineCursor(text);
+    for (let rows = 0; rows < 3 && cursor.number < LONGEST_TITLE;) {
+      const raw = cursor.next();
+      if (raw === null || raw.length > LONGEST_LINE) break;
+      const number = cursor.number;
+      const line = this.wholeLine(raw, cursor);
+      if (!isComment(line) && this.split(line).run >= 3) rows++;
+      else if (this.headerAt(line, cursor)) {
+        this.headerLine = isComment(line) ? 0 : number;
+        this.refusal = null;
+        break;
+      } else if (rows === 0 && !options.columns) this.refusal ??= refusalOfHeader(line);
+    }
+  }
+
+  split(line: string): Row {
+    return splitRow(line, this.sample.dialect);
+  }
+
+  /** With the lines that a quoted cell runs on into, which the cursor then passes. */
+  wholeLine(line: string, cursor: LineCursor): string {
+    if (!line.includes('"') || isComment(line)) return line;
+    const following = (): string[] => this.ahead(cursor).split(/\r\n?|\n/, LINES_IN_A_CELL);
+    let whole = line;
+    for (let count = continuedLines(line, following); count > 0; count--) whole += ` ${cursor.next()}`;
+    return unwrapLine(whole);
+  }
+
+  headerAt(line: string, cursor: LineCursor): Header | null {
+    return readHeader(line, () =>
+      firstLines(this.ahead(cursor), ROWS_BELOW)
+        .filter((below) => !isComment(below))
+        .map((below) => this.split(unwrapLine(below)))
+        .filter((row) => row.values.filter(Number.isFinite).length >= 2),
+    );
+  }
+
+  private ahead({ position }: LineCursor): string {
+    return this.text.slice(position, position + LONGEST_LINE);
+  }
+}

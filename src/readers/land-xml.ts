@@ -1,0 +1,87 @@
+import { parser as createParser, type Tag } from 'sax';
+import { unitNamed, type StatedUnit } from './file-unit';
+import { LineCursor } from './lines';
+import { parseField } from './parse-number';
+import { refuse, type Reading, type ReadOptions } from './reading';
+import { readRecords, type RecordPass } from './records';
+
+const localName = (name: string): string => name.slice(name.indexOf(':') + 1);
+
+interface CgPoint {
+  readonly line: number;
+  readonly label: string;
+  readonly code: string;
+  content: string;
+}
+
+interface Contents {
+  readonly points: CgPoint[];
+  linearUnit?: string;
+}
+
+/** Null if the XML is not well formed. */
+function parse(text: string): Contents | null {
+  const contents: Contents = { points: [] };
+  const parser = createParser(true);
+  const lines = new LineCursor(text);
+  let open: CgPoint | null = null;
+  let isReference = false;
+
+  parser.onerror = (error) => {
+    throw error;
+  };
+  parser.onopentag = (tag) => {
+    const { name, attributes } = tag as Tag;
+    const element = localName(name);
+    if (element === 'Metric' || element === 'Imperial') contents.linearUnit ??= attributes.linearUnit;
+    if (element !== 'CgPoint') return;
+    while (lines.position < parser.startTagPosition && lines.next() !== null);
+    const label = attributes.name ?? attributes.oID ?? '';
+    open = {
+      line: lines.number,
+      label: label.trim(),
+      code: attributes.code || attributes.desc || '',
+      content: '',
+    };
+    isReference = attributes.pntRef !== undefined;
+  };
+  parser.ontext = parser.oncdata = (content) => {
+    if (open) open.content += content;
+  };
+  parser.onclosetag = (name) => {
+    if (!open || localName(name) !== 'CgPoint') return;
+    // A point that only refers to another is that point again, listed in a group.
+    if (!isReference || open.content.trim() !== '') contents.points.push(open);
+    open = null;
+  };
+  try {
+    parser.write(text).close();
+    return contents;
+  } catch {
+    return null;
+  }
+}
+
+function addPoints(points: readonly CgPoint[], unit: StatedUnit | undefined, pass: RecordPass): void {
+  const scale = unit ? pass.fileUnit.adopt(unit) : 1;
+  for (const { line, label, code, content } of points) {
+    const numbers = content.trim();
+    const values = numbers === '' ? [] : numbers.split(/\s+/, 4).map((field) => parseField(field) * scale);
+    const [north = null, east = null, height = null] = values;
+    const text = `${label} ${numbers}`;
+    if (values.length > 3) pass.collector.skip(line, text, 'notNumber');
+    else pass.add(line, text, { label, north, east, height, code: code.trim() });
+  }
+}
+
+/** The `CgPoint` elements of a LandXML file, each "north east height". */
+export function readLandXml(text: string, options: ReadOptions, total?: number): Reading {
+  const contents = parse(text);
+  if (!contents) return refuse('brokenXml');
+  if (contents.points.length === 0) return refuse('landXmlNoPoints');
+  // The schema has USSurveyFoot beside it, so its plain foot is the international one.
+  const { points, linearUnit } = contents;
+  const unit = linearUnit === 'foot' ? 'ft' : linearUnit === undefined ? undefined : unitNamed(linearUnit);
+  if (unit === null) return refuse('landXmlUnit');
+  return readRecords(options, total, (pass) => addPoints(points, unit, pass)).finish('landXml');
+}

@@ -1,0 +1,86 @@
+import type { StatedUnit } from './file-unit';
+import { LineCursor } from './lines';
+import { parseField } from './parse-number';
+import { refuse, type Reading, type ReadOptions } from './reading';
+import { readRecords, type RecordPass } from './records';
+
+const SDR33 = { id: 16, value: 16 };
+const SDR2X = { id: 4, value: 10 };
+const TYPE_WIDTH = 4;
+const CODE_WIDTH = 16;
+
+const UNITS: Partial<Record<string, StatedUnit>> = { '1': 'm', '2': 'foot' };
+const OBSERVATIONS = ['09', '11'];
+
+/** A header, or a point record whose ID and first ordinate touch or are padded to their columns. */
+export const isSdrRecord = (line: string): boolean =>
+  /^\x02?00[A-Z]{2}SDR[23]|^0[28](KI|TP|CO|NM)[^,;\t]{16}[\d .-]{32}/.test(line);
+
+function valueAt(line: string, start: number, width: number): number | null {
+  const field = line.slice(start, start + width).trim();
+  return field === '' ? null : field.includes(' ') ? NaN : parseField(field);
+}
+
+function readLines(text: string, pass: RecordPass): void {
+  const { collector, fileUnit } = pass;
+  const observed: { line: number; text: string; target: string }[] = [];
+  const placed = new Set<string>();
+  let widths = SDR33;
+  let northFirst = true;
+  let scale = 1;
+
+  const cursor = new LineCursor(text);
+  for (let raw = cursor.next(); raw !== null; raw = cursor.next()) {
+    const line = raw.charCodeAt(0) === 2 ? raw.slice(1) : raw;
+    const type = line.slice(0, 2);
+    const first = TYPE_WIDTH + widths.id;
+    if (type === '08' || type === '02') {
+      const isStation = type === '02';
+      const label = line
+        .slice(TYPE_WIDTH, first)
+        .trim()
+        .replace(/^0+(?=\d+$)/, '');
+      const [a, b, height] = [0, 1, 2].map((field) => {
+        const value = valueAt(line, first + field * widths.value, widths.value);
+        return value && value * scale;
+      });
+      // A station repeats a point that the file already holds, or has no coordinates yet.
+      if (isStation && (placed.has(label) || (a === null && b === null))) continue;
+      const codeStart = first + (isStation ? 4 : 3) * widths.value;
+      const code = line.slice(codeStart, codeStart + CODE_WIDTH).trim();
+      const [north, east] = northFirst ? [a, b] : [b, a];
+      placed.add(label);
+      pass.add(cursor.number, line, { label, east, north, height, code, isStation });
+    } else if (OBSERVATIONS.includes(type)) {
+      const target = line
+        .slice(first, first + widths.id)
+        .trim()
+        .replace(/^0+(?=\d+$)/, '');
+      observed.push({ line: cursor.number, text: line, target });
+    } else if (type === '00' && line.includes('SDR')) {
+      const [, unitFlag, orderFlag] = /\d(\d)\d\d(\d)\d$/.exec(line.trimEnd().slice(-6)) ?? [];
+      const unit = UNITS[unitFlag];
+      widths = line.includes('SDR2') ? SDR2X : SDR33;
+      northFirst = orderFlag !== '2';
+      scale = unit ? fileUnit.adopt(unit) : 1;
+      if (collector.found === 0) pass.axisOrder = northFirst ? 'northFirst' : 'eastFirst';
+    } else if (!/^(\d\d([A-Z][A-Z\d]|  )|[\x03\x1a#]|\s*$)/.test(line)) {
+      collector.skip(cursor.number, line, 'notNumber');
+    }
+  }
+
+  for (const { line, text: record, target } of observed) {
+    if (placed.has(target)) continue;
+    pass.observations++;
+    collector.skip(line, record, 'noCoordinates');
+  }
+}
+
+/** Sokkia SDR33 and SDR2x. */
+export function readSdr(text: string, options: ReadOptions, total?: number): Reading {
+  const result = readRecords(options, total, (pass) => readLines(text, pass));
+  const { found, skipped } = result.collector;
+  return result.holdsOnlyObservations() || found + skipped === 0
+    ? refuse('sdrObservations')
+    : result.finish('sdr');
+}
