@@ -1,4 +1,4 @@
-import { add, along, DEGREE, scale, type Vec } from './vector';
+import { add, along, DEGREE, dot, scale, subtract, type Vec } from './vector';
 
 /** A circle in space. Angles start at `u` and run towards `v` = normal × u. */
 export interface Circle {
@@ -12,4 +12,9 @@ export interface Circle {
 export function pointOnCircle({ center, radius, u, v }: Circle, angleDeg: number): Vec {
   const angle = angleDeg * DEGREE;
   return along(center, add(scale(u, Math.cos(angle)), scale(v, Math.sin(angle))), radius);
+}
+
+export function angleOnCircle({ center, u, v }: Circle, point: Vec): number {
+  const reach = subtract(point, center);
+  return Math.atan2(dot(reach, v), dot(reach, u)) / DEGREE;
 }

@@ -30,8 +30,10 @@ export interface FitContext {
 }
 
 export type Verdict = 'good' | 'checkPoints' | 'shortArc' | 'noRedundancy' | 'notOneCircle';
-export type FitWarning = Exclude<Verdict, 'good'> | 'partialArc' | 'plumbWall';
-export type FitFailure = 'tooFewPoints' | 'collinear' | 'outOfRange' | 'heldRadiusTooSmall' | 'notConverged';
+export type FitWarning =
+  Exclude<Verdict, 'good'> | 'partialArc' | 'untested' | 'plumbWall' | 'heldRadiusDisagrees';
+export type FitFailure =
+  'tooFewPoints' | 'collinear' | 'outOfRange' | 'heldRadiusTooSmall' | 'offsetTooLarge' | 'notConverged';
 
 export interface Suspect {
   readonly index: number;

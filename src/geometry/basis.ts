@@ -1,0 +1,30 @@
+import { along, cross, DEGREE, dot, length, normalize, scale, UP, type Vec } from './vector';
+
+/** Below this |nz| the sign of nz is survey noise. */
+const UPRIGHT_BELOW = 0.16;
+// Off the grid axes, so that rings which face X or Y are far from the bearing at which the rule flips.
+const UPRIGHT_SIDE: Vec = { x: Math.sin(7 * DEGREE), y: Math.cos(7 * DEGREE), z: 0 };
+const EAST: Vec = { x: 1, y: 0, z: 0 };
+export const NORTH: Vec = { x: 0, y: 1, z: 0 };
+
+export interface Frame {
+  readonly normal: Vec;
+  readonly u: Vec;
+  readonly v: Vec;
+}
+
+/** Angles start from +X projected on the plane, or from the crown of an upright ring. */
+export function planeBasis(normal: Vec, upright = false): Frame {
+  const project = (direction: Vec): Vec => along(direction, normal, -dot(direction, normal));
+  const start = project(upright ? UP : EAST);
+  const u = normalize(length(start) < 1e-9 ? project(NORTH) : start);
+  return { normal, u, v: cross(normal, u) };
+}
+
+/** Chooses the normal's sign: a stored side while the ring still faces it, else up, else the upright rule. */
+export function orient(normal: Vec, side: Vec | null): Frame & { readonly upright: boolean } {
+  const keepsSide = side !== null && Math.abs(dot(normal, side)) > 0.8 && Math.abs(normal.z) < 0.95;
+  const upright = keepsSide || Math.abs(normal.z) < UPRIGHT_BELOW;
+  const wanted = keepsSide ? side : upright ? UPRIGHT_SIDE : UP;
+  return { ...planeBasis(dot(normal, wanted) < 0 ? scale(normal, -1) : normal, upright), upright };
+}

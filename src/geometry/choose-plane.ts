@@ -1,0 +1,96 @@
+import { indexesWhere, pick, type Cloud } from './cloud';
+import { fitCircle, planeSigma, radialSigma, type CircleFit } from './fit-circle';
+import { tiltSigmaFactor } from './intervals';
+import type { FitOptions, PlaneKind, RingFit } from './ring-fit';
+import { isLine, isShapeless } from './shape-checks';
+import { tQuantile } from './student';
+import { LEAST_TESTABLE, resolutionOf, screen, type Screening } from './suspects';
+
+export interface PlaneChoice {
+  readonly plane: PlaneKind;
+  readonly levelledFor: RingFit['levelledFor'];
+  /** Null where the points could not be tested. */
+  readonly screening: Screening | null;
+}
+
+const WALL_SCATTER = 5;
+/** On a flat ring that is held level, a height that is off by this share of the radius is still a blunder. */
+const WRONG_HEIGHT = 0.1;
+
+export const isMostlySuspect = ({ core, coreFit }: Screening): boolean => 3 * coreFit.count < 2 * core.length;
+
+function isFlat(fit: CircleFit, decimalStep: number): boolean {
+  const scatter = Math.max(radialSigma(fit), resolutionOf(fit, decimalStep));
+  if (fit.upright) return scatter < 0.02 * fit.radius && !isShapeless(fit);
+  return planeSigma(fit) <= Math.min(WALL_SCATTER * scatter, 0.002 * fit.radius);
+}
+
+/** The points lie in no plane, yet make a circle in plan. With `mustMatter`, the two fits must also differ. */
+function isPlumbWall(cloud: Cloud, decimalStep: number, mustMatter: boolean): boolean {
+  const free = fitCircle(cloud, { plane: 'free' });
+  const level = fitCircle(cloud, { plane: 'level' });
+  if (!free || !level || isLine(level, decimalStep) || isShapeless(level)) return false;
+  const resolution = resolutionOf(level, decimalStep);
+  const shift = Math.hypot(free.center.x - level.center.x, free.center.y - level.center.y);
+  const planScatter = Math.max(radialSigma(level), resolution);
+  const freeScatter = Math.max(radialSigma(free), resolution);
+  // Heights that happen to lie near a tilted plane cut the wall in an ellipse, which only the plan shows round.
+  const cutsAnEllipse = !free.upright && freeScatter > 2 * WALL_SCATTER * planScatter;
+  return (
+    (planeSigma(free) > WALL_SCATTER * planScatter || cutsAnEllipse) &&
+    radialSigma(level) <= 2 * freeScatter &&
+    (!mustMatter || Math.max(shift, Math.abs(free.radius - level.radius)) > 2 * resolution)
+  );
+}
+
+function showsTilt(fit: CircleFit, decimalStep: number): boolean {
+  if (fit.count < 4) return Math.abs(fit.normal.z) < 0.98;
+  const scatter = Math.max(planeSigma(fit), resolutionOf(fit, decimalStep));
+  const flat = scatter <= WALL_SCATTER * Math.max(radialSigma(fit), resolutionOf(fit, decimalStep));
+  const tilt = Math.acos(Math.min(1, Math.abs(fit.normal.z)));
+  return fit.upright || (flat && tilt > tQuantile(0.0005, fit.count - 3) * scatter * tiltSigmaFactor(fit));
+}
+
+/** Settles the plane and the suspect test together, since each depends on the other. Positions are all different. */
+export function choosePlane(
+  cloud: Cloud,
+  options: FitOptions,
+  preferLevel: boolean,
+  decimalStep: number,
+): PlaneChoice {
+  const screenIn = (inPlan: boolean): Screening | null => {
+    const screening = screen(cloud, { inPlan, decimalStep, accuracy: options.accuracy });
+    return screening && !isLine(screening.coreFit, decimalStep) ? screening : null;
+  };
+  const inSpace = screenIn(false);
+  if (options.plane === 'free' || options.plane === 'vertical') {
+    return { plane: options.plane, levelledFor: null, screening: inSpace };
+  }
+  const sound = inSpace && !isMostlySuspect(inSpace) && !isShapeless(inSpace.coreFit) ? inSpace : null;
+  const flat = sound !== null && isFlat(sound.coreFit, decimalStep);
+  const free: PlaneChoice = { plane: 'free', levelledFor: null, screening: inSpace };
+  if (options.plane === 'auto' && flat && !preferLevel) return free;
+
+  const inPlan = screenIn(true);
+  const hasWrongHeight = (): boolean =>
+    sound !== null &&
+    flat &&
+    !sound.coreFit.upright &&
+    indexesWhere(sound.core, 0).some(
+      (i) => Math.abs(cloud.z[i] - sound.coreFit.center.z) > WRONG_HEIGHT * sound.coreFit.radius,
+    );
+  const level = (levelledFor: PlaneChoice['levelledFor']): PlaneChoice => ({
+    plane: 'level',
+    levelledFor,
+    screening: hasWrongHeight() ? inSpace : inPlan,
+  });
+  if (options.plane === 'level') return level(null);
+  if (preferLevel) {
+    const fit = sound?.coreFit ?? fitCircle(cloud, { plane: 'free' });
+    if (!fit || isShapeless(fit) || !showsTilt(fit, decimalStep)) return level('structure');
+  }
+  if (flat || !inPlan || isMostlySuspect(inPlan)) return free;
+  const passedBoth = indexesWhere(inPlan.core, 1).filter((i) => sound?.core[i] !== 0);
+  const tested = passedBoth.length >= LEAST_TESTABLE ? passedBoth : indexesWhere(inPlan.core, 1);
+  return isPlumbWall(pick(cloud, tested), decimalStep, sound !== null) ? level('plumbWall') : free;
+}

@@ -1,0 +1,106 @@
+import type { Vec } from './vector';
+
+/** Points as columns, which the fitting loops read without touching objects. */
+export interface Cloud {
+  readonly x: Float64Array;
+  readonly y: Float64Array;
+  readonly z: Float64Array;
+  readonly count: number;
+}
+
+export const emptyCloud = (count: number): Cloud => ({
+  x: new Float64Array(count),
+  y: new Float64Array(count),
+  z: new Float64Array(count),
+  count,
+});
+
+export function cloudOf(points: readonly Vec[]): Cloud {
+  const cloud = emptyCloud(points.length);
+  const { x, y, z, count } = cloud;
+  for (let i = 0; i < count; i++) {
+    const point = points[i];
+    x[i] = point.x;
+    y[i] = point.y;
+    z[i] = point.z;
+  }
+  return cloud;
+}
+
+/** `indexes` ascend, so a list as long as the cloud is the cloud. */
+export function pick(from: Cloud, indexes: readonly number[]): Cloud {
+  if (indexes.length === from.count) return from;
+  const cloud = emptyCloud(indexes.length);
+  const { x, y, z, count } = cloud;
+  const { x: fromX, y: fromY, z: fromZ } = from;
+  for (let i = 0; i < count; i++) {
+    const index = indexes[i];
+    x[i] = fromX[index];
+    y[i] = fromY[index];
+    z[i] = fromZ[index];
+  }
+  return cloud;
+}
+
+export const pointAt = ({ x, y, z }: Cloud, index: number): Vec => ({
+  x: x[index],
+  y: y[index],
+  z: z[index],
+});
+
+export function indexesWhere(flags: Uint8Array, value: number): number[] {
+  const indexes: number[] = [];
+  for (let i = 0, count = flags.length; i < count; i++) if (flags[i] === value) indexes.push(i);
+  return indexes;
+}
+
+const GOLDEN_SECTION = (Math.sqrt(5) - 1) / 2;
+
+/** At most `most` ascending indexes, one from each stretch, placed so as not to follow a rhythm in the file. */
+export function sampleIndexes(count: number, most: number): number[] {
+  if (count <= most) return Array.from({ length: count }, (_, i) => i);
+  return Array.from({ length: most }, (_, i) => {
+    const start = Math.floor((i * count) / most);
+    const end = Math.floor(((i + 1) * count) / most);
+    return start + Math.floor(((i * GOLDEN_SECTION) % 1) * (end - start));
+  });
+}
+
+/** The first index of each different position, and for every point the place of its position in that list. */
+export function distinctPositions({ x, y, z, count }: Cloud): { firsts: number[]; placeOf: Int32Array } {
+  const firsts: number[] = [];
+  const placeOf = new Int32Array(count);
+  const size = 4 * count + 1;
+  const slots = new Int32Array(size);
+  const key = new Float64Array(1);
+  const bits = new Uint32Array(key.buffer);
+  for (let i = 0; i < count; i++) {
+    key[0] = x[i] + 1.7320508075688772 * y[i] + 2.718281828459045 * z[i] + 0.1;
+    let slot = (bits[0] + 7919 * bits[1]) % size;
+    let other = slots[slot] - 1;
+    while (other >= 0 && (x[other] !== x[i] || y[other] !== y[i] || z[other] !== z[i])) {
+      slot = (slot + 1) % size;
+      other = slots[slot] - 1;
+    }
+    if (other < 0) slots[slot] = i + 1;
+    placeOf[i] = other < 0 ? firsts.push(i) - 1 : placeOf[other];
+  }
+  return { firsts, placeOf };
+}
+
+const FINEST_DECIMAL = 9;
+const RESOLUTION_SAMPLE = 24;
+
+/** The finest decimal place that the coordinates use, and never less than float64 can tell apart. */
+export function decimalResolution(cloud: Cloud): number {
+  let decimals = 0;
+  let largest = 0;
+  for (const index of sampleIndexes(cloud.count, RESOLUTION_SAMPLE)) {
+    for (const value of [cloud.x[index], cloud.y[index], cloud.z[index]]) {
+      largest = Math.max(largest, Math.abs(value));
+      while (decimals < FINEST_DECIMAL && Math.round(value * 10 ** decimals) / 10 ** decimals !== value)
+        decimals++;
+    }
+  }
+  return Math.max(10 ** -decimals, largest * 1e-14);
+}

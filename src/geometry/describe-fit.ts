@@ -1,0 +1,143 @@
+import { arcCovered } from './arc';
+import type { PlaneChoice } from './choose-plane';
+import { pick, type Cloud } from './cloud';
+import { placeAround, radialSigma, type CircleFit } from './fit-circle';
+import { intervalsOf } from './intervals';
+import type { FitOptions, FitWarning, RingFit, Suspect, Verdict } from './ring-fit';
+import { tQuantile } from './student';
+import { LEAST_TESTABLE, resolutionOf } from './suspects';
+import { axisDirection, tiltOf } from './tilt';
+import { distance, scale } from './vector';
+
+export interface Solution extends PlaneChoice {
+  readonly cloud: Cloud;
+  /** Indexes of the included shots, and of those among them that are not suspect. */
+  readonly used: readonly number[];
+  readonly passed: readonly number[];
+  /** For each used shot, its place in the screening. */
+  readonly placeOf: Int32Array;
+  readonly decimalStep: number;
+  readonly distinctCount: number;
+  readonly fit: CircleFit;
+  readonly coreFit: CircleFit;
+  readonly unheldCoreFit: CircleFit;
+  readonly notOneCircle: boolean;
+}
+
+const SHORT_ARC_DEG = 89.5;
+const PARTIAL_ARC_DEG = 225;
+const VERDICTS_BY_WEIGHT = [
+  'notOneCircle',
+  'checkPoints',
+  'noRedundancy',
+  'shortArc',
+] as const satisfies Verdict[];
+
+function suspectsOf({ screening, cloud, used, placeOf, coreFit }: Solution): Suspect[] {
+  if (!screening) return [];
+  const { core, radialExcess, planeExcess } = screening;
+  const failed: number[] = [];
+  for (let k = 0; k < used.length; k++) if (core[placeOf[k]] === 0) failed.push(k);
+  const { radial, outOfPlane } = placeAround(
+    pick(
+      cloud,
+      failed.map((k) => used[k]),
+    ),
+    coreFit,
+  );
+  return failed.map((k, i) => {
+    const [byRadius, byPlane] = [radialExcess[placeOf[k]], planeExcess[placeOf[k]]];
+    const reason = byRadius > 1 && byPlane > 1 ? 'both' : byPlane > byRadius ? 'outOfPlane' : 'radial';
+    return { index: used[k], reason, radial: radial[i], outOfPlane: outOfPlane[i] };
+  });
+}
+
+function heldRadiusDisagrees(
+  { unheldCoreFit: free, decimalStep }: Solution,
+  heldRadius: number | null,
+): boolean {
+  if (heldRadius === null || free.count < 4 || !free.cofactors) return false;
+  const sigma = Math.max(radialSigma(free), resolutionOf(free, decimalStep));
+  return (
+    Math.abs(heldRadius - free.radius) >
+    tQuantile(0.0005, free.count - 3) * sigma * Math.sqrt(free.cofactors[2][2])
+  );
+}
+
+export function describeFit(solution: Solution, options: FitOptions): RingFit {
+  const { fit, coreFit, cloud, used, distinctCount, notOneCircle, levelledFor } = solution;
+  const { center, radius, normal, u, v, plane, centroid, count } = fit;
+  const placement = placeAround(cloud, fit);
+  const { radial, outOfPlane } = placement;
+  let largestInward = 0;
+  let largestOutward = 0;
+  for (let k = 0; k < count; k++) {
+    const residual = radial[used[k]];
+    if (residual < largestInward) largestInward = residual;
+    if (residual > largestOutward) largestOutward = residual;
+  }
+  const suspects = notOneCircle ? [] : suspectsOf(solution);
+  const resolution = resolutionOf(coreFit, solution.decimalStep);
+  const arcDeg = arcCovered(placement, used);
+  const shift = Math.max(distance(center, coreFit.center), Math.abs(radius - coreFit.radius));
+  const applies: Record<FitWarning, boolean> = {
+    notOneCircle,
+    checkPoints: suspects.length > 0,
+    noRedundancy: distinctCount === 3,
+    shortArc: arcDeg < SHORT_ARC_DEG,
+    partialArc: arcDeg >= SHORT_ARC_DEG && arcDeg < PARTIAL_ARC_DEG,
+    untested: distinctCount > 3 && distinctCount < LEAST_TESTABLE,
+    plumbWall: levelledFor === 'plumbWall',
+    heldRadiusDisagrees: heldRadiusDisagrees(solution, options.heldRadius),
+  };
+  return {
+    ...{
+      center,
+      radius,
+      normal,
+      u,
+      v,
+      plane,
+      centroid,
+      levelledFor,
+      largestInward,
+      largestOutward,
+      arcDeg,
+      resolution,
+    },
+    usedCount: count,
+    rmse: Math.sqrt(fit.radialSquares / count),
+    planeRmse: Math.sqrt(fit.planeSquares / count),
+    residuals: { radial, outOfPlane },
+    tilt: tiltOf(normal),
+    uprightAxis: fit.upright ? axisDirection(normal) : null,
+    intervals: intervalsOf(fit, distinctCount, options),
+    suspects,
+    withoutSuspects: applies.checkPoints
+      ? {
+          center: coreFit.center,
+          radius: coreFit.radius,
+          movesAnswer: shift > Math.max(resolution, radialSigma(coreFit) / 2),
+        }
+      : null,
+    verdict: VERDICTS_BY_WEIGHT.find((verdict) => applies[verdict]) ?? 'good',
+    warnings: (Object.keys(applies) as FitWarning[]).filter((warning) => applies[warning]),
+  };
+}
+
+/** The same circle seen from the other side. */
+export function flipFit(fit: RingFit): RingFit {
+  const normal = scale(fit.normal, -1);
+  return {
+    ...fit,
+    normal,
+    v: scale(fit.v, -1),
+    uprightAxis: fit.uprightAxis && axisDirection(normal),
+    residuals: { ...fit.residuals, outOfPlane: fit.residuals.outOfPlane.map((height) => -height) },
+    suspects: fit.suspects.map((suspect) => ({ ...suspect, outOfPlane: -suspect.outOfPlane })),
+  };
+}
+
+/** The rule of a factor times the RMSE, which is silent on residuals that are only rounding. */
+export const isAboveThreshold = (fit: RingFit, index: number, factor: number): boolean =>
+  Math.abs(fit.residuals.radial[index]) > Math.max(factor * fit.rmse, fit.resolution);

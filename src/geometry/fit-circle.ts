@@ -1,0 +1,110 @@
+import { orient } from './basis';
+import type { Circle } from './circle';
+import type { Cloud } from './cloud';
+import { linearise, refine, taubin, type Spread } from './flat-circle';
+import { invert, type Matrix } from './linear-solve';
+import { fitPlane } from './plane';
+import type { FitMethod, PlaneKind, Residuals } from './ring-fit';
+import { along, type Vec } from './vector';
+
+export interface CircleModel {
+  readonly plane: PlaneKind;
+  readonly method?: FitMethod;
+  readonly heldRadius?: number | null;
+  readonly side?: Vec | null;
+}
+
+/** A circle fitted to every point given, with what the statistics need. */
+export interface CircleFit extends Circle {
+  readonly plane: PlaneKind;
+  readonly upright: boolean;
+  readonly count: number;
+  readonly centroid: Vec;
+  readonly spread: Spread;
+  readonly radialSquares: number;
+  readonly planeSquares: number;
+  /** The normal matrix of [cos θ, sin θ, 1], and its inverse, which an arc that is all but straight lacks. */
+  readonly normalMatrix: Matrix;
+  readonly cofactors: Matrix | null;
+}
+
+/** The plane by least squares, then the circle in it. Null for a line, or a refinement that does not settle. */
+export function fitCircle(cloud: Cloud, model: CircleModel): CircleFit | null {
+  const { plane, method = 'taubin', heldRadius = null, side = null } = model;
+  const { centroid, normal } = fitPlane(cloud, plane);
+  const frame = orient(normal, side);
+  const { x, y, z, count } = cloud;
+  const { x: cx, y: cy, z: cz } = centroid;
+  const { x: ux, y: uy, z: uz } = frame.u;
+  const { x: vx, y: vy, z: vz } = frame.v;
+  const { x: nx, y: ny, z: nz } = normal;
+  const u = new Float64Array(count);
+  const v = new Float64Array(count);
+  let planeSquares = 0;
+  for (let i = 0; i < count; i++) {
+    const dx = x[i] - cx;
+    const dy = y[i] - cy;
+    const dz = z[i] - cz;
+    const height = dx * nx + dy * ny + dz * nz;
+    u[i] = dx * ux + dy * uy + dz * uz;
+    v[i] = dx * vx + dy * vy + dz * vz;
+    planeSquares += height * height;
+  }
+  const start = taubin({ u, v });
+  if (!start) return null;
+  const circle =
+    method === 'taubin' && heldRadius === null ? start.circle : refine({ u, v }, start.circle, heldRadius);
+  if (!circle) return null;
+  const { matrix, cost } = linearise({ u, v }, circle);
+  return {
+    ...frame,
+    center: along(along(centroid, frame.u, circle.u), frame.v, circle.v),
+    radius: circle.radius,
+    plane,
+    count,
+    centroid,
+    spread: start.spread,
+    radialSquares: cost,
+    planeSquares,
+    normalMatrix: matrix,
+    cofactors: invert(matrix),
+  };
+}
+
+/** The standard deviation of a shot, radially and out of plane; 0 without redundancy. */
+export const radialSigma = (fit: CircleFit): number =>
+  fit.count > 3 ? Math.sqrt(fit.radialSquares / (fit.count - 3)) : 0;
+export const planeSigma = (fit: CircleFit): number =>
+  fit.count > 3 ? Math.sqrt(fit.planeSquares / (fit.count - 3)) : 0;
+
+/** Where each point stands to a circle: its residuals, and its direction from the centre. */
+export interface Placement extends Residuals {
+  readonly cos: Float64Array;
+  readonly sin: Float64Array;
+}
+
+export function placeAround({ x, y, z, count }: Cloud, circle: Circle): Placement {
+  const { radius } = circle;
+  const { x: cx, y: cy, z: cz } = circle.center;
+  const { x: ux, y: uy, z: uz } = circle.u;
+  const { x: vx, y: vy, z: vz } = circle.v;
+  const { x: nx, y: ny, z: nz } = circle.normal;
+  const { sqrt } = Math;
+  const radial = new Float64Array(count);
+  const outOfPlane = new Float64Array(count);
+  const cos = new Float64Array(count);
+  const sin = new Float64Array(count);
+  for (let i = 0; i < count; i++) {
+    const dx = x[i] - cx;
+    const dy = y[i] - cy;
+    const dz = z[i] - cz;
+    const u = dx * ux + dy * uy + dz * uz;
+    const v = dx * vx + dy * vy + dz * vz;
+    const reach = sqrt(u * u + v * v) || 1e-300;
+    radial[i] = reach - radius;
+    outOfPlane[i] = dx * nx + dy * ny + dz * nz;
+    cos[i] = u / reach;
+    sin[i] = v / reach;
+  }
+  return { radial, outOfPlane, cos, sin };
+}

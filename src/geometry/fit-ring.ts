@@ -1,0 +1,112 @@
+import { choosePlane, isMostlySuspect, type PlaneChoice } from './choose-plane';
+import { cloudOf, decimalResolution, distinctPositions, pick, type Cloud } from './cloud';
+import { describeFit, type Solution } from './describe-fit';
+import { fitCircle } from './fit-circle';
+import type { FitContext, FitFailure, FitOptions, FitOutcome, Shot } from './ring-fit';
+import { isLine, isShapeless } from './shape-checks';
+import { hasOffsets, ontoSurface } from './target-offsets';
+
+/** Beyond this, float64 no longer holds a coordinate to a thousandth. */
+export const MAX_COORDINATE = 1e12;
+// Points on a circle lie within its radius of their centroid, on average.
+const HELD_RADIUS_SLACK = 1.1;
+const OFFSET_ROUNDS = 2;
+
+function inRange({ x, y, z, count }: Cloud): boolean {
+  for (let i = 0; i < count; i++) {
+    if (!(x[i] * x[i] + y[i] * y[i] + z[i] * z[i] < MAX_COORDINATE * MAX_COORDINATE)) return false;
+  }
+  return true;
+}
+
+/** A core that is itself no circle, such as many shots of one spot, is no yardstick for the other points. */
+const trusted = (choice: PlaneChoice): PlaneChoice =>
+  choice.screening && isShapeless(choice.screening.coreFit) ? { ...choice, screening: null } : choice;
+
+function solve(
+  cloud: Cloud,
+  used: readonly number[],
+  options: FitOptions,
+  context: FitContext,
+  decimalStep: number,
+): Solution | FitFailure {
+  if (!inRange(cloud) || (options.heldRadius ?? 0) > MAX_COORDINATE) return 'outOfRange';
+  const included = pick(cloud, used);
+  const { firsts, placeOf } = distinctPositions(included);
+  if (firsts.length < 3) return 'collinear';
+  const choice = trusted(choosePlane(pick(included, firsts), options, context.preferLevel, decimalStep));
+  const { plane, screening } = choice;
+  const passed = screening ? used.filter((_, k) => screening.core[placeOf[k]] === 1) : used;
+  const hasSuspects = passed.length < used.length;
+
+  const { side } = context;
+  const fitOf = (indexes: readonly number[]) => {
+    const points = pick(cloud, indexes);
+    const plain = fitCircle(points, { plane, side });
+    const isPlain = options.method === 'taubin' && options.heldRadius === null;
+    return { plain, asked: isPlain ? plain : fitCircle(points, { ...options, plane, side }) };
+  };
+  const all = fitOf(used);
+  const coreIsAtHand =
+    screening?.coreFit.count === passed.length && screening.coreFit.plane === plane && side === null;
+  const core = !hasSuspects
+    ? all
+    : coreIsAtHand && options.method === 'taubin' && options.heldRadius === null
+      ? { plain: screening.coreFit, asked: screening.coreFit }
+      : fitOf(passed);
+  const mostlySuspect = screening !== null && isMostlySuspect(screening);
+  if (!all.plain || !core.plain || isLine(core.plain, decimalStep)) return 'collinear';
+  // A few shots off a line or a spot can pass as the core of a circle; one far stray cannot make a line of a ring.
+  if (
+    hasSuspects &&
+    core.plain.spread.minor < 1e-4 * core.plain.spread.major &&
+    isLine(all.plain, decimalStep)
+  )
+    return 'collinear';
+  const reach = Math.sqrt(core.plain.spread.major + core.plain.spread.minor);
+  if (options.heldRadius !== null && reach > HELD_RADIUS_SLACK * options.heldRadius)
+    return 'heldRadiusTooSmall';
+  if (!core.asked) return 'notConverged';
+  return {
+    ...choice,
+    cloud,
+    used,
+    passed,
+    placeOf,
+    decimalStep,
+    distinctCount: firsts.length,
+    // A far stray can keep the search over all points from settling; the suspects must still be named.
+    fit: all.asked ?? all.plain,
+    coreFit: core.asked,
+    unheldCoreFit: core.plain,
+    notOneCircle: mostlySuspect || isShapeless(core.plain),
+  };
+}
+
+/** Fits the included shots, and tests each against a fit without it. Suspects are marked, never dropped. */
+export function fitRing(shots: readonly Shot[], options: FitOptions, context: FitContext): FitOutcome {
+  const used: number[] = [];
+  for (let i = 0; i < shots.length; i++) if (shots[i].included) used.push(i);
+  if (used.length < 3) return { ok: false, failure: 'tooFewPoints' };
+  const cloud = cloudOf(shots);
+  const decimalStep = decimalResolution(cloud);
+  const rounds = hasOffsets(shots, options) ? OFFSET_ROUNDS : 0;
+  let solution = solve(
+    cloud,
+    used,
+    rounds > 0 ? { ...options, heldRadius: null, accuracy: null } : options,
+    context,
+    decimalStep,
+  );
+  if (rounds > 0 && typeof solution !== 'string') {
+    const { radius } = solution.coreFit;
+    if (used.some((i) => (shots[i].radialOffset ?? options.radialOffset) <= -radius))
+      solution = 'offsetTooLarge';
+  }
+  for (let round = 0; round < rounds && typeof solution !== 'string'; round++) {
+    solution = solve(ontoSurface(shots, solution.coreFit, options), used, options, context, decimalStep);
+  }
+  return typeof solution === 'string'
+    ? { ok: false, failure: solution }
+    : { ok: true, fit: describeFit(solution, options) };
+}

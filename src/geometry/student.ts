@@ -1,0 +1,55 @@
+// Beyond this many degrees of freedom the Cornish-Fisher series is exact to eight digits in our tails.
+const SERIES_FROM = 200;
+const known = new Map<string, number>();
+
+/** P(T > t) for whole degrees of freedom (Abramowitz and Stegun 26.7.3 and 26.7.4). */
+function studentTail(t: number, dof: number): number {
+  const angle = Math.atan(t / Math.sqrt(dof));
+  const cos = Math.cos(angle);
+  const odd = dof % 2 === 1;
+  let term = odd ? cos : 1;
+  let sum = 0;
+  for (let power = odd ? 1 : 0; power <= dof - 2; power += 2) {
+    sum += term;
+    term *= (cos * cos * (power + 1)) / (power + 2);
+  }
+  return (1 - (odd ? (2 / Math.PI) * (angle + Math.sin(angle) * sum) : Math.sin(angle) * sum)) / 2;
+}
+
+/** P(Z > z), by Marsaglia's series. */
+function normalTail(z: number): number {
+  let sum = 0;
+  for (let term = z, k = 3; term > 1e-17 * sum; term *= (z * z) / k, k += 2) sum += term;
+  return 0.5 - (sum * Math.exp((-z * z) / 2)) / Math.sqrt(2 * Math.PI);
+}
+
+function solveTail(tailAt: (x: number) => number, tail: number, most: number): number {
+  let [low, high] = [1e-3, most];
+  while (high > low * (1 + 1e-10)) {
+    const middle = Math.sqrt(low * high);
+    if (tailAt(middle) > tail) low = middle;
+    else high = middle;
+  }
+  return high;
+}
+
+function computeQuantile(tail: number, dof: number): number {
+  if (dof === Infinity) return solveTail(normalTail, tail, 8);
+  if (dof < SERIES_FROM) return solveTail((t) => studentTail(t, dof), tail, 1e12);
+  const z = tQuantile(tail, Infinity);
+  const square = z * z;
+  const first = (square + 1) / 4;
+  const second = ((5 * square + 16) * square + 3) / 96;
+  const third = (((3 * square + 19) * square + 17) * square - 15) / 384;
+  return z * (1 + (first + (second + third / dof) / dof) / dof);
+}
+
+/** The value that Student's t exceeds with probability `tail`. Infinite `dof` gives the normal quantile. */
+export function tQuantile(tail: number, dof: number): number {
+  const key = `${tail} ${dof}`;
+  const quantile = known.get(key) ?? computeQuantile(tail, dof);
+  known.set(key, quantile);
+  return quantile;
+}
+
+export const t95 = (dof: number): number => tQuantile(0.025, dof);

@@ -1,0 +1,135 @@
+import { indexesWhere, pick, sampleIndexes, type Cloud } from './cloud';
+import { fitCircle, placeAround, planeSigma, radialSigma, type CircleFit } from './fit-circle';
+import { robustCore } from './robust-start';
+import { tQuantile } from './student';
+
+export const LEAST_TESTABLE = 5;
+const FALSE_ALARMS_A_RING = 0.01;
+const ADMIT_ALL_FROM = 23;
+const START_SAMPLE = 120;
+/** Tunnel shots wander this share of the radius along the axis without harm. */
+const UPRIGHT_WANDER = 0.02;
+
+export interface TestSetting {
+  /** Judge in plan alone, as on a plumb wall. */
+  readonly inPlan: boolean;
+  readonly decimalStep: number;
+  readonly accuracy: number | null;
+}
+
+export interface Screening {
+  /** 1 for each point that passed. */
+  readonly core: Uint8Array;
+  readonly coreFit: CircleFit;
+  /** For the others: above 1 where that residual failed. */
+  readonly radialExcess: Float64Array;
+  readonly planeExcess: Float64Array;
+}
+
+/** Whole-number coordinates must not pass as "rounded to the metre". */
+export const resolutionOf = (fit: CircleFit, decimalStep: number): number =>
+  Math.min(decimalStep, 0.01 * Math.sqrt(fit.spread.major));
+
+/** How many cores of this size the search could have ended on, which the level of the test must allow for. */
+function coresPossible(count: number, coreCount: number): number {
+  let ways = 1;
+  for (let k = 1; k <= count - coreCount && ways < 20 * count; k++) ways *= (count - k + 1) / k;
+  return Math.min(ways, 20 * count);
+}
+
+/** Each point's residuals as shares of what it is allowed, against a fit made without that point. */
+function judge(cloud: Cloud, core: Uint8Array, coreFit: CircleFit, setting: TestSetting): Screening {
+  const { count } = cloud;
+  const { accuracy, inPlan } = setting;
+  const { cofactors, radialSquares, planeSquares, count: coreCount } = coreFit;
+  const radialExcess = new Float64Array(count);
+  const planeExcess = new Float64Array(count);
+  const screening = { core, coreFit, radialExcess, planeExcess };
+  if (!cofactors) return screening;
+
+  const { radial, outOfPlane, cos, sin } = placeAround(cloud, coreFit);
+  const [[cc, cs, c1], [, ss, s1], [, , ones]] = cofactors;
+  const radialFloor = (2 * resolutionOf(coreFit, setting.decimalStep)) ** 2;
+  const planeFloor = inPlan
+    ? Infinity
+    : Math.max(radialFloor, coreFit.upright ? (UPRIGHT_WANDER * coreFit.radius) ** 2 : 0);
+  const quantileSquare = (chances: number, dof: number): number =>
+    dof < 1
+      ? Infinity
+      : tQuantile(FALSE_ALARMS_A_RING / (4 * chances), accuracy === null ? dof : Infinity) ** 2;
+  const tOutside = quantileSquare(coresPossible(count, coreCount), coreCount - 3);
+  const tInside = quantileSquare(count, coreCount - 4);
+  const radialVariance = (accuracy ?? radialSigma(coreFit)) ** 2;
+  const planeVariance = (accuracy ?? planeSigma(coreFit)) ** 2;
+
+  for (let i = 0; i < count; i++) {
+    const c = cos[i];
+    const s = sin[i];
+    const leverage = c * (cc * c + 2 * (cs * s + c1)) + s * (ss * s + 2 * s1) + ones;
+    const inside = core[i] === 1;
+    const factor = inside ? 1 - leverage : 1 + leverage;
+    if (factor < 1e-9) continue;
+    const radialSquare = (radial[i] * radial[i]) / factor;
+    const planeSquare = (outOfPlane[i] * outOfPlane[i]) / factor;
+    const leavesOut = inside && accuracy === null;
+    const t = inside ? tInside : tOutside;
+    if (t === Infinity) continue;
+    const radialLimit = t * (leavesOut ? (radialSquares - radialSquare) / (coreCount - 4) : radialVariance);
+    let planeLimit = t * (leavesOut ? (planeSquares - planeSquare) / (coreCount - 4) : planeVariance);
+    if (planeLimit < radialLimit) planeLimit = radialLimit;
+    radialExcess[i] = radialSquare / (radialLimit > radialFloor ? radialLimit : radialFloor);
+    planeExcess[i] = planeSquare / (planeLimit > planeFloor ? planeLimit : planeFloor);
+  }
+  return screening;
+}
+
+/** The points whose flag the judgement overturns, the clearest case first while they go one at a time. */
+function overturned({ core, coreFit, radialExcess, planeExcess }: Screening, flag: 0 | 1): number[] {
+  const found: number[] = [];
+  for (let i = 0, count = core.length; i < count; i++) {
+    if (core[i] === flag && (radialExcess[i] > 1 || planeExcess[i] > 1) === (flag === 1)) found.push(i);
+  }
+  if (coreFit.count >= ADMIT_ALL_FROM) return found;
+  const excess = (i: number): number => Math.max(radialExcess[i], planeExcess[i]);
+  return found.sort((a, b) => (flag === 0 ? excess(a) - excess(b) : excess(b) - excess(a))).slice(0, 1);
+}
+
+/** A large ring starts from what passes against the screened fit of a sample. */
+function startingCore(cloud: Cloud, setting: TestSetting): Uint8Array | null {
+  if (cloud.count <= START_SAMPLE) {
+    return robustCore(setting.inPlan ? { ...cloud, z: new Float64Array(cloud.count) } : cloud);
+  }
+  const sample = screen(pick(cloud, sampleIndexes(cloud.count, START_SAMPLE)), setting);
+  if (!sample) return null;
+  const core = new Uint8Array(cloud.count);
+  const { radialExcess, planeExcess } = judge(cloud, core, sample.coreFit, setting);
+  for (let i = 0; i < cloud.count; i++) if (radialExcess[i] <= 1 && planeExcess[i] <= 1) core[i] = 1;
+  return core;
+}
+
+/**
+ * A forward search over different positions: grows a core from a robust start, then drops what fails a
+ * leave-one-out test. Null when the points are too few, or their core is a line.
+ */
+export function screen(cloud: Cloud, setting: TestSetting): Screening | null {
+  const core = cloud.count < LEAST_TESTABLE ? null : startingCore(cloud, setting);
+  if (!core) return null;
+  const judgeCore = (): Screening | null => {
+    const members = indexesWhere(core, 1);
+    const fit =
+      members.length < 4
+        ? null
+        : fitCircle(pick(cloud, members), { plane: setting.inPlan ? 'level' : 'free' });
+    return fit && judge(cloud, core, fit, setting);
+  };
+  let screening = judgeCore();
+  for (const flag of [0, 1] as const) {
+    while (screening) {
+      const changes = overturned(screening, flag);
+      if (changes.length === 0) break;
+      for (const index of changes) core[index] = 1 - flag;
+      screening = judgeCore();
+    }
+  }
+  return screening;
+}
