@@ -1,11 +1,9 @@
-import { along, cross, DEGREE, dot, length, normalize, scale, UP, type Vec } from './vector';
+import { along, cross, DEGREE, dot, EAST, length, normalize, NORTH, scale, UP, type Vec } from './vector';
 
 /** Below this |nz| the sign of nz is survey noise. */
 const UPRIGHT_BELOW = 0.16;
 // Off the grid axes, so that rings which face X or Y are far from the bearing at which the rule flips.
 const UPRIGHT_SIDE: Vec = { x: Math.sin(7 * DEGREE), y: Math.cos(7 * DEGREE), z: 0 };
-const EAST: Vec = { x: 1, y: 0, z: 0 };
-export const NORTH: Vec = { x: 0, y: 1, z: 0 };
 
 export interface Frame {
   readonly normal: Vec;

@@ -1,4 +1,4 @@
-import { orient } from './basis';
+import { orient, type Frame } from './basis';
 import type { Circle } from './circle';
 import type { Cloud } from './cloud';
 import { linearise, refine, taubin, type Spread } from './flat-circle';
@@ -30,14 +30,22 @@ export interface CircleFit extends Circle {
 
 /** The plane by least squares, then the circle in it. Null for a line, or a refinement that does not settle. */
 export function fitCircle(cloud: Cloud, model: CircleModel): CircleFit | null {
-  const { plane, method = 'taubin', heldRadius = null, side = null } = model;
-  const { centroid, normal } = fitPlane(cloud, plane);
-  const frame = orient(normal, side);
+  const { centroid, normal } = fitPlane(cloud, model.plane);
+  return fitCircleIn(cloud, centroid, orient(normal, model.side ?? null), model);
+}
+
+export function fitCircleIn(
+  cloud: Cloud,
+  centroid: Vec,
+  frame: Frame & { upright?: boolean },
+  model: CircleModel,
+): CircleFit | null {
+  const { plane, method = 'taubin', heldRadius = null } = model;
   const { x, y, z, count } = cloud;
   const { x: cx, y: cy, z: cz } = centroid;
   const { x: ux, y: uy, z: uz } = frame.u;
   const { x: vx, y: vy, z: vz } = frame.v;
-  const { x: nx, y: ny, z: nz } = normal;
+  const { x: nx, y: ny, z: nz } = frame.normal;
   const u = new Float64Array(count);
   const v = new Float64Array(count);
   let planeSquares = 0;
@@ -57,6 +65,7 @@ export function fitCircle(cloud: Cloud, model: CircleModel): CircleFit | null {
   if (!circle) return null;
   const { matrix, cost } = linearise({ u, v }, circle);
   return {
+    upright: false,
     ...frame,
     center: along(along(centroid, frame.u, circle.u), frame.v, circle.v),
     radius: circle.radius,

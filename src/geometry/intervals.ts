@@ -2,7 +2,7 @@ import type { CircleFit } from './fit-circle';
 import { invert, quadraticForm } from './linear-solve';
 import type { FitOptions, Intervals } from './ring-fit';
 import { t95 } from './student';
-import { DEGREE } from './vector';
+import { DEGREE, dot, EAST, NORTH, UP, type Vec } from './vector';
 
 const PLANE_UNKNOWNS = { free: 3, vertical: 2, level: 1 };
 
@@ -28,14 +28,15 @@ export function intervalsOf(fit: CircleFit, distinctCount: number, options: FitO
   const radial = halfWidth(fit.radialSquares, held ? 2 : 3);
   const outOfPlane = halfWidth(fit.planeSquares, PLANE_UNKNOWNS[fit.plane]);
   const alongNormal = outOfPlane * Math.sqrt(fit.plane === 'level' ? 1 / fit.count : fit.cofactors[2][2]);
-  const centerAlong = (axis: 'x' | 'y' | 'z'): number =>
+  const centerAlong = (direction: Vec): number =>
     Math.hypot(
-      radial * Math.sqrt(quadraticForm(inPlane, [fit.u[axis], fit.v[axis], 0])),
-      alongNormal * fit.normal[axis],
+      radial * Math.sqrt(quadraticForm(inPlane, [dot(fit.u, direction), dot(fit.v, direction), 0])),
+      alongNormal * dot(fit.normal, direction),
     );
   return {
     radius: held ? 0 : radial * Math.sqrt(fit.cofactors[2][2]),
-    center: { x: centerAlong('x'), y: centerAlong('y'), z: centerAlong('z') },
+    center: { x: centerAlong(EAST), y: centerAlong(NORTH), z: centerAlong(UP) },
+    centerAlong,
     tiltDeg: fit.plane === 'free' ? (outOfPlane * tiltSigmaFactor(fit)) / DEGREE : null,
   };
 }

@@ -58,7 +58,9 @@ export interface Tilt {
 export interface Intervals {
   readonly radius: number;
   readonly center: Vec;
-  /** Null when the plane was held level. */
+  /** The centre's half-width in any direction. */
+  readonly centerAlong: (direction: Vec) => number;
+  /** Null when the plane was held. */
   readonly tiltDeg: number | null;
 }
 

@@ -5,6 +5,8 @@ export interface Vec {
   readonly z: number;
 }
 
+export const EAST: Vec = { x: 1, y: 0, z: 0 };
+export const NORTH: Vec = { x: 0, y: 1, z: 0 };
 export const UP: Vec = { x: 0, y: 0, z: 1 };
 export const DEGREE = Math.PI / 180;
 

@@ -62,6 +62,8 @@ export interface Ring {
   readonly name: string;
   /** The side that the normal keeps through refits; null leaves it to the default rule. */
   readonly side: Vec | null;
+  /** Reverses the normal after the fit, so that target offsets keep their direction. */
+  readonly flipped: boolean;
   readonly setOut: SetOutOptions;
   /** Null takes the project's design radius. */
   readonly designRadius: number | null;
@@ -75,6 +77,8 @@ export interface Split {
   readonly rule: 'auto' | 'one' | 'manual' | SplitBasis;
   /** What the present rings came from; null for one ring. */
   readonly basis: SplitBasis | null;
+  /** Rings stacked as in a chimney, or strung along a line as in a tunnel; null for one ring. */
+  readonly shape: 'upright' | 'line' | null;
 }
 
 export interface AxisStation extends Vec {
@@ -154,6 +158,7 @@ export const createRing = (key: number, name: string): Ring => ({
   key,
   name,
   side: null,
+  flipped: false,
   setOut: DEFAULT_SET_OUT,
   designRadius: null,
   designCenter: null,
@@ -171,7 +176,7 @@ export const createProject = (id: string, name: string, now: string): Project =>
   points: [],
   issues: [],
   fitOptions: DEFAULT_FIT_OPTIONS,
-  split: { rule: 'auto', basis: null },
+  split: { rule: 'auto', basis: null, shape: null },
   rings: [createRing(FIRST_RING, '1')],
   design: { radius: null, radialTolerance: null, planeTolerance: null, leanTolerance: null, axis: null },
   cylinderSetOut: null,

@@ -1,0 +1,48 @@
+import { evaluate, fittedOnly } from './evaluate';
+import { memoize } from './memoize';
+import type { Project, SurveyPoint } from './project';
+import { splitIntoRings } from './split-rings';
+
+/** FNV-1a over the bits of all that a fit reads from the points. */
+const inputHash = memoize((points: readonly SurveyPoint[]): string => {
+  const values = new Float64Array(2);
+  const words = new Int32Array(values.buffer);
+  const { imul } = Math;
+  let hash = 0x811c9dc5;
+  for (let i = 0; i < points.length; i++) {
+    const { x, y, z, included, ring, radialOffset, normalOffset } = points[i];
+    values[0] = x + Math.SQRT2 * y + Math.PI * z + 1;
+    values[1] = (included ? ring + 1 : -ring - 1) + (radialOffset ?? 0.3) + Math.LN2 * (normalOffset ?? 0.7);
+    hash = imul(imul(hash ^ words[0], 16777619) ^ words[1], 16777619);
+    hash = imul(imul(hash ^ words[2], 16777619) ^ words[3], 16777619);
+    hash ^= hash >>> 15;
+  }
+  return `${points.length}-${(hash >>> 0).toString(16)}`;
+});
+
+export const hasCurrentResult = (project: Project): boolean =>
+  project.result?.inputHash === inputHash(project.points);
+
+/** Fits the rings as they are grouped, and stores the side of each upright ring that has none yet. */
+export function refit(project: Project, now: string): Project {
+  const results = evaluate(project).rings;
+  const rings = results.map((result) => {
+    const { ring } = result;
+    // A blunder can stand a level ring on its edge; such a fit must not fix the side.
+    const sound =
+      result.ok &&
+      result.fit.uprightAxis &&
+      result.fit.verdict !== 'notOneCircle' &&
+      !result.fit.withoutSuspects?.movesAnswer;
+    return sound && ring.side === null && !ring.flipped ? { ...ring, side: result.fit.normal } : ring;
+  });
+  const fitted = fittedOnly(results);
+  const radius = results.length === 1 ? fitted[0]?.fit.radius : null;
+  return {
+    ...project,
+    rings,
+    result: fitted.length === 0 ? null : { computedAt: now, inputHash: inputHash(project.points), radius },
+  };
+}
+
+export const compute = (project: Project, now: string): Project => refit(splitIntoRings(project), now);

@@ -1,0 +1,105 @@
+import { flipFit } from '../geometry/describe-fit';
+import { fitCylinder, type CylinderOutcome } from '../geometry/fit-cylinder';
+import { fitRing } from '../geometry/fit-ring';
+import type { FitContext, FitOptions, FitOutcome } from '../geometry/ring-fit';
+import type { Evaluation, FittedRing, RingResult } from './evaluation';
+import { memoize } from './memoize';
+import type { Project, Ring, SurveyPoint } from './project';
+import { setOutOn } from './set-out';
+
+interface KnownFit extends FitContext {
+  readonly points: readonly SurveyPoint[];
+  readonly options: FitOptions;
+  readonly outcome: FitOutcome;
+}
+
+// Keyed by a ring's first point, so that a ring whose points are untouched is never fitted again.
+const knownFits = new WeakMap<SurveyPoint, KnownFit>();
+const knownResults = new WeakMap<Ring, { outcome: FitOutcome; result: RingResult }>();
+const flippedFit = memoize(flipFit);
+
+const samePoints = (a: readonly SurveyPoint[], b: readonly SurveyPoint[]): boolean =>
+  a === b || (a.length === b.length && a.every((point, i) => point === b[i]));
+
+export function fitOnce(
+  points: readonly SurveyPoint[],
+  options: FitOptions,
+  context: FitContext,
+): FitOutcome {
+  const known = knownFits.get(points[0]);
+  if (
+    known?.options === options &&
+    known.preferLevel === context.preferLevel &&
+    samePoints(known.points, points)
+  ) {
+    // Storing the side that a fit has just taken changes nothing.
+    if (known.side === context.side || (known.outcome.ok && known.outcome.fit.normal === context.side))
+      return known.outcome;
+  }
+  const outcome = fitRing(points, options, context);
+  if (points.length > 0) knownFits.set(points[0], { ...context, points, options, outcome });
+  return outcome;
+}
+
+export const pointsByRing = memoize(
+  (points: readonly SurveyPoint[]): ReadonlyMap<number, readonly SurveyPoint[]> => {
+    const groups = new Map<number, SurveyPoint[]>();
+    if (points.length > 0 && points.every((point) => point.ring === points[0].ring))
+      return new Map([[points[0].ring, points]]);
+    for (const point of points) {
+      const group = groups.get(point.ring);
+      if (group) group.push(point);
+      else groups.set(point.ring, [point]);
+    }
+    return groups;
+  },
+);
+
+function evaluateRing(project: Project, ring: Ring): RingResult {
+  const points = pointsByRing(project.points).get(ring.key) ?? [];
+  const outcome = fitOnce(points, project.fitOptions, {
+    side: ring.side,
+    preferLevel: project.split.shape === 'upright',
+  });
+  const known = knownResults.get(ring);
+  if (known?.outcome === outcome) return known.result;
+  const fitted = (fit: FittedRing['fit']): FittedRing => ({
+    ok: true,
+    ring,
+    points,
+    fit,
+    setOut: setOutOn(fit, ring.setOut, points),
+  });
+  const result = outcome.ok
+    ? fitted(ring.flipped ? flippedFit(outcome.fit) : outcome.fit)
+    : { ...outcome, ring, points };
+  knownResults.set(ring, { outcome, result });
+  return result;
+}
+
+/** The one source of figures for screens, drawings, files and the command line. Cheap to call again. */
+export const evaluate = memoize((project: Project): Evaluation => ({
+  rings: project.rings.map((ring) => evaluateRing(project, ring)),
+}));
+
+/** One ring's result if a key is given, else all. */
+export const ringsInScope = (project: Project, ringKey: number | null): readonly RingResult[] =>
+  evaluate(project).rings.filter(({ ring }) => ringKey === null || ring.key === ringKey);
+
+export const fittedOnly = (rings: readonly RingResult[]): FittedRing[] => rings.filter((result) => result.ok);
+
+const cylinderFits = memoize((points: readonly SurveyPoint[]) =>
+  memoize((options: FitOptions) => fitCylinder(points, options)),
+);
+
+export const cylinderOf = (project: Project): CylinderOutcome =>
+  cylinderFits(project.points)(project.fitOptions);
+
+/** The cylinder with its setting out, once the user has asked for one and it fits. */
+export const chosenCylinder = memoize((project: Project) => {
+  const options = project.cylinderSetOut;
+  const outcome = options && cylinderOf(project);
+  return options && outcome?.ok
+    ? { fit: outcome.fit, setOut: setOutOn(outcome.fit, options, project.points) }
+    : null;
+});

@@ -1,0 +1,31 @@
+import fc from 'fast-check';
+import { worstFirst } from './worst-first';
+
+it('gives the head of a full sort, with the leading points first', () => {
+  const row = fc.record({
+    residual: fc.integer({ min: -20, max: 20 }),
+    included: fc.boolean(),
+    leads: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(
+      fc.array(row, { maxLength: 80, size: 'max' }),
+      fc.nat(30),
+      fc.boolean(),
+      (rows, limit, included) => {
+        const indexes = rows.map((_, index) => index);
+        const expected = indexes
+          .filter((index) => rows[index].included === included)
+          .sort(
+            (a, b) =>
+              rows[b].leads - rows[a].leads || Math.abs(rows[b].residual) - Math.abs(rows[a].residual),
+          )
+          .slice(0, limit);
+        const leading = new Set(indexes.filter((index) => rows[index].leads));
+        const residuals = rows.map(({ residual }) => residual);
+        expect(worstFirst(rows, residuals, { included, limit, leading })).toEqual(expected);
+      },
+    ),
+    { seed: 1 },
+  );
+});
