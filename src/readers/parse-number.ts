@@ -2,10 +2,18 @@ import type { DecimalMark } from './reading';
 
 const PLAIN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:[eE][+-]?\d+)?$/;
 const GROUPED = /^([+-]?[1-9]\d{0,2}([,.'’ \u00a0\u2009\u202f])\d{3}(?:\2\d{3})*)(?:([.,])(\d*))?$/;
-const MINUS_SIGNS = /[\u2212\u2010-\u2014\ufe63\uff0d]/g;
+const STARTS_LIKE_NUMBER = /^\s*[^\sa-zA-Z]{0,2}[\d\uff10-\uff19]/;
+const MINUS_SIGNS = /[\u2212\u2010-\u2014\ufe63]/g;
+/** Digits and signs as Chinese and Japanese keyboards type them. */
+const FULL_WIDTH = /[\uff0b-\uff19]/g;
+const FULL_WIDTH_SHIFT = 0xfee0;
 const LONGEST_NUMBER = 64;
 
-const tidy = (text: string): string => text.trim().replace(MINUS_SIGNS, '-');
+const tidy = (text: string): string =>
+  text
+    .trim()
+    .replace(MINUS_SIGNS, '-')
+    .replace(FULL_WIDTH, (character) => String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_SHIFT));
 
 function plainValue(text: string): number {
   const value = PLAIN.test(text) ? Number(text.replace(',', '.')) : NaN;
@@ -28,7 +36,11 @@ export function parseField(field: string, decimalMark?: DecimalMark): number {
     const quick = +field;
     if (quick % 1 || (quick - quick === 0 && (field.includes('.') || field === `${quick}`))) return quick;
   }
-  if (field.length > LONGEST_NUMBER || !/\d/.test(field)) return NaN;
+  if (decimalMark !== '.' && field.includes(',')) {
+    const quick = +field.replace(',', '.');
+    if (quick % 1) return quick;
+  }
+  if (field.length > LONGEST_NUMBER || !STARTS_LIKE_NUMBER.test(field)) return NaN;
   const text = tidy(field);
   const grouped = GROUPED.exec(text);
   if (!grouped) return plainValue(text);

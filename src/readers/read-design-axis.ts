@@ -40,9 +40,10 @@ function findColumns({ columns, header, firstRows }: TablePreview): ColumnRole[]
         const [x, y, z] = triple.map((at) => parseField(fields[at] ?? ''));
         return { x, y, z, chainage: parseChainage(fields[chainageAt]) };
       });
-      if (stations.some(({ x, y, z, chainage }) => Number.isNaN(x + y + z + chainage))) continue;
+      const whole = stations.filter(({ x, y, z, chainage }) => !Number.isNaN(x + y + z + chainage));
+      if (whole.length * 2 <= stations.length) continue;
       // At 1 m steps a running number keeps step too; it stands first, so a later column wins a near tie.
-      const found = mismatch(stations) - (chainageAt === 0 ? 0 : 0.01) + (chainageAt > triple[0] ? 0.005 : 0);
+      const found = mismatch(whole) - (chainageAt === 0 ? 0 : 0.01) + (chainageAt > triple[0] ? 0.005 : 0);
       if (found >= (best?.mismatch ?? Infinity)) continue;
       const roles = indexes.map((at): ColumnRole => {
         if (at === chainageAt) return 'C';

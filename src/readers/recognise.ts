@@ -38,7 +38,7 @@ const RAW_FORMATS: readonly (readonly [ReadFailure, only: RegExp, records: RegEx
     /^(GTS-7\d* v|TopSURV v|UNITS +[MF],[DG])/,
     /^(STN|BKB|BS|FS|SS|SD|HV)(?= {5,6}\S[^ ]*,)(?!.*,.*,.*,)/,
   ],
-  ['trimbleAre', /^(37|38)=-?[\d.]+\s*$/, /^\d{1,2}=/],
+  ['trimbleAre', /^(37|38)=-?[\d.]+\s*$/, /^\d{1,2}=(?!.*,)/],
 ];
 
 /** Control characters that no text file has; STX, ETX and the DOS end mark wrap instrument files. */

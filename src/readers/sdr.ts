@@ -12,9 +12,18 @@ const CODE_WIDTH = 16;
 const UNITS: Partial<Record<string, StatedUnit>> = { '1': 'm', '2': 'foot' };
 const OBSERVATIONS = ['09', '11'];
 
+const SDR2X_POINT = /^0[28](KI|TP|CO|NM)[ \w]{4}((?=[ \d-]{1,8}\.)[ \d.-]{10}){2}/;
+
 /** A header, or a point record whose ID and first ordinate touch or are padded to their columns. */
 export const isSdrRecord = (line: string): boolean =>
-  /^\x02?00[A-Z]{2}SDR[23]|^0[28](KI|TP|CO|NM)[^,;\t]{16}[\d .-]{32}/.test(line);
+  /^\x02?00[A-Z]{2}SDR[23]|^0[28](KI|TP|CO|NM)[^,;\t]{16}[\d .-]{32}/.test(line) || SDR2X_POINT.test(line);
+
+/** Instruments pad point numbers with zeros. */
+const idAt = (line: string, start: number, width: number): string =>
+  line
+    .slice(start, start + width)
+    .trim()
+    .replace(/^0+(?=\d+$)/, '');
 
 function valueAt(line: string, start: number, width: number): number | null {
   const field = line.slice(start, start + width).trim();
@@ -25,7 +34,7 @@ function readLines(text: string, pass: RecordPass): void {
   const { collector, fileUnit } = pass;
   const observed: { line: number; text: string; target: string }[] = [];
   const placed = new Set<string>();
-  let widths = SDR33;
+  let stated: typeof SDR33 | null = null;
   let northFirst = true;
   let scale = 1;
 
@@ -33,13 +42,11 @@ function readLines(text: string, pass: RecordPass): void {
   for (let raw = cursor.next(); raw !== null; raw = cursor.next()) {
     const line = raw.charCodeAt(0) === 2 ? raw.slice(1) : raw;
     const type = line.slice(0, 2);
+    const widths = stated ?? (SDR2X_POINT.test(line) ? SDR2X : SDR33);
     const first = TYPE_WIDTH + widths.id;
     if (type === '08' || type === '02') {
       const isStation = type === '02';
-      const label = line
-        .slice(TYPE_WIDTH, first)
-        .trim()
-        .replace(/^0+(?=\d+$)/, '');
+      const label = idAt(line, TYPE_WIDTH, widths.id);
       const [a, b, height] = [0, 1, 2].map((field) => {
         const value = valueAt(line, first + field * widths.value, widths.value);
         return value && value * scale;
@@ -52,15 +59,12 @@ function readLines(text: string, pass: RecordPass): void {
       placed.add(label);
       pass.add(cursor.number, line, { label, east, north, height, code, isStation });
     } else if (OBSERVATIONS.includes(type)) {
-      const target = line
-        .slice(first, first + widths.id)
-        .trim()
-        .replace(/^0+(?=\d+$)/, '');
+      const target = idAt(line, first, widths.id);
       observed.push({ line: cursor.number, text: line, target });
     } else if (type === '00' && line.includes('SDR')) {
       const [, unitFlag, orderFlag] = /\d(\d)\d\d(\d)\d$/.exec(line.trimEnd().slice(-6)) ?? [];
       const unit = UNITS[unitFlag];
-      widths = line.includes('SDR2') ? SDR2X : SDR33;
+      stated = line.includes('SDR2') ? SDR2X : SDR33;
       northFirst = orderFlag !== '2';
       scale = unit ? fileUnit.adopt(unit) : 1;
       if (collector.found === 0) pass.axisOrder = northFirst ? 'northFirst' : 'eastFirst';

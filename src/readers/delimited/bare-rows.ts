@@ -1,6 +1,6 @@
 import type { IssueReason } from '../../survey/project';
 import type { ColumnRole } from '../reading';
-import { countsUp, hasDecimals, looksLikeIds, numbersIn } from './column-kinds';
+import { areDistinct, countsUp, hasDecimals, looksLikeIds, numbersIn } from './column-kinds';
 import type { Doubt } from './doubt';
 import { filledWidth, isNumberAt, type Row } from './row';
 import { guessWideLayout, WIDE, type WideLayout } from './wide-rows';
@@ -36,7 +36,13 @@ export class BareRows {
     if (!isWide(row)) return null;
     if (!this.wideLayouts.has(row.separator)) {
       const like = this.sample.filter((each) => each.separator === row.separator && isWide(each));
-      const rows = like.length > 0 ? like : [row];
+      // A row that is still being typed must not outvote the finished ones, nor a few plain ones the rest.
+      const finished = like.filter(({ fields }) =>
+        fields.slice(WIDE - 1).some((field) => /[^-+.]/.test(field)),
+      );
+      const open = finished.filter((each) => each.start + each.run !== 4 || each.start > 1);
+      const voters = open.length * 2 >= finished.length ? open : finished;
+      const rows = [voters, like].find((some) => some.length > 0) ?? [row];
       if (like.length === 0 && row.run < 3) return null;
       this.wideLayouts.set(row.separator, guessWideLayout(rows, like.length === this.sample.length));
     }
@@ -77,7 +83,9 @@ export class BareRows {
     const ids = numbersIn(rows, 0);
     const column = (at: number): number[] => rows.map((row) => row.values[at]);
     const rises = ids.length >= 6 && new Set(ids).size === ids.length && isMonotonic(column(0));
-    const isNumbered = ids.every((id) => /^0*[1-9]\d*$/.test(id)) && (countsUp(ids) || rises);
+    const isNumbered =
+      ids.every((id) => /^0*[1-9]\d*$/.test(id)) &&
+      (countsUp(ids) || rises || (first.fields.length > 3 && areDistinct(ids)));
     const isPlan = [1, 2].every((at) => hasDecimals(numbersIn(rows, at)));
     if (!isNumbered || !isPlan || [1, 2].every((at) => isMonotonic(column(at)))) return null;
     const gap = first.fields[3] === '' ? '-' : '';

@@ -1,3 +1,5 @@
+import type { LineCursor } from '../lines';
+
 export type Separator = '\t' | ';' | '|' | ', ' | ',' | ' ';
 
 export interface Fields {
@@ -9,6 +11,7 @@ export interface Fields {
 /** Not `\s`, which would split at the no-break spaces that group thousands. */
 export const BLANKS = /[ \t\u3000]+/;
 
+const LINES_IN_A_CELL = 6;
 const NONE_QUOTED: readonly number[] = [];
 const OPENING_QUOTE = /^ *=?"/;
 
@@ -33,7 +36,7 @@ export function splitFields(line: string, separator: Separator): Fields {
     }
     const inside = /^=?"((?:[^"]|"")*)"$|^'([^']*)'$/.exec(text.trim());
     if (inside) quoted.push(fields.length);
-    fields.push(inside ? (inside[1]?.replace(/""/g, '"') ?? inside[2]) : text.trim());
+    fields.push(inside ? (inside[1]?.replace(/""/g, '"') ?? inside[2]).trim() : text.trim());
   }
   return { fields, quoted };
 }
@@ -45,15 +48,15 @@ export const unwrapLine = (line: string): string => /^"([^"]*)"[,;\t ]*$/.exec(l
  * How many of the following lines belong to a quoted field that this line leaves open. A line that
  * could be a point is never taken, so a stray quote swallows nothing.
  */
-export function continuedLines(line: string, following: () => readonly string[]): number {
+export function continuedLines(line: string, following: () => LineCursor): number {
   if (!isOpen(line) || !/(^|[,;\t|])"/.test(line)) return 0;
   const lines = following();
   let open = true;
-  for (let index = 0; index < lines.length; index++) {
-    const [inside] = lines[index].split('"');
+  for (let next = lines.next(); next !== null && lines.number <= LINES_IN_A_CELL; next = lines.next()) {
+    const [inside] = next.split('"', 1);
     if (/\d[,;\s|]+-?[\d.]+[,;\s|]+-?\d/.test(inside)) return 0;
-    open = open !== isOpen(lines[index]);
-    if (!open) return /"([,;\t|]|$)/.test(lines[index]) && inside !== '' ? index + 1 : 0;
+    open = open !== isOpen(next);
+    if (!open) return /"([,;\t|]|$)/.test(next) && inside !== '' ? lines.number : 0;
   }
   return 0;
 }

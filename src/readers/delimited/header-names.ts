@@ -15,9 +15,9 @@ const NAMES_BY_RANK: readonly Partial<Record<ColumnRole, string>>[] = [
   {
     P: `id point pt pnt pid pointid ptid pointno ptno pointnr pointnum ptnum pointnumber pointname ptname
         punkt punktnummer punktnr pkt pktnr pnr punto ponto matricule pont psz точка 点号 点名`,
-    X: 'x',
-    Y: 'y',
-    Z: 'z elevation elev el rl reducedlevel orthoheight orthometricheight 高程',
+    X: 'x xcoord',
+    Y: 'y ycoord',
+    Z: 'z zcoord elevation elev el rl reducedlevel orthoheight orthometricheight 高程',
     E: 'e east easting eastings ost ostwert rechts rechtswert rw est este leste oost öst øst восток 东坐标',
     N: 'n north northing northings nord nordwert hoch hochwert hw norte noord norr север 北坐标',
     D: 'code pointcode ptcode featurecode kode kod kód codigo código codice код 编码',
@@ -50,6 +50,18 @@ const FILLER = /^(co|coords?|coordinates?|ordinate|koordinate|grid|local|pos|pos
 const NOT_A_COORDINATE =
   /^([dsv]|sd|std|stdev|sigma|delta|diff|dev|deviation|res|residual|err|error|rms|accuracy|precision|quality|normal|offset|target|prism|reflector|rod|instrument|inst|antenna|station|stn)$/;
 
+const wordsOf = (text: string): string[] =>
+  text
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .match(/[^\s_.,:;|#/()[\]{}*°º"'=-]+/g) ?? [];
+
+/** A quick test that spares most lines the search for a header. */
+export function namesPlanAxes(line: string): boolean {
+  const roles = wordsOf(line).map((word) => KNOWN.get(word)?.role);
+  return (roles.includes('X') && roles.includes('Y')) || (roles.includes('E') && roles.includes('N'));
+}
+
 function splitUnit(words: readonly string[]): { words: readonly string[]; unit: StatedUnit | null } {
   for (let from = Math.max(1, words.length - 3); from < words.length; from++) {
     const unit = unitNamed(words.slice(from).join(''));
@@ -68,13 +80,7 @@ function looseRole(words: readonly string[]): ColumnRole | undefined {
 /** What a header cell such as `Easting (m)`, `PT_NO` or `x-coord` names, if anything. */
 export function columnNamed(cell: string): ColumnName | null {
   if (cell.length > 60) return null;
-  const { words: named, unit } = splitUnit(
-    cell
-      .replace(/([a-z])([A-Z])/g, '$1 $2')
-      .toLowerCase()
-      .split(/[\s_.,:#/()[\]{}*°º-]+/)
-      .filter((word) => word !== ''),
-  );
+  const { words: named, unit } = splitUnit(wordsOf(cell));
   const words = named.filter((word) => !FILLER.test(word));
   const exact = KNOWN.get(words.join(''));
   if (exact) return { ...exact, unit };

@@ -1,7 +1,7 @@
 import { unitNamed, type StatedUnit } from '../file-unit';
 import type { ColumnRole, ReadFailure } from '../reading';
 import { splitFields, type Separator } from './fields';
-import { columnNamed, LOOSE_RANK, type ColumnName } from './header-names';
+import { columnNamed, LOOSE_RANK, namesPlanAxes, type ColumnName } from './header-names';
 import { filledWidth, isNumberAt, type Row } from './row';
 import type { Doubt } from './doubt';
 
@@ -29,7 +29,9 @@ function joinWords(words: readonly string[]): string[] {
       (/^[([#]|^coord/i.test(word) ||
         /[([][^)\]]*$/.test(last) ||
         unitNamed(word) !== null ||
-        (word.length > 1 && (columnNamed(`${last} ${word}`)?.rank ?? LOOSE_RANK) < LOOSE_RANK));
+        (word.length > 1 &&
+          columnNamed(word)?.role !== 'D' &&
+          (columnNamed(`${last} ${word}`)?.rank ?? LOOSE_RANK) < LOOSE_RANK));
     if (continues) cells[cells.length - 1] = `${last} ${word}`;
     else cells.push(word);
   }
@@ -98,7 +100,7 @@ const HEADER_SEPARATORS: readonly Separator[] = ['\t', ';', '|', ',', ' '];
 /** `rowsBelow` gives the next rows of numbers, which tell a header from a title that mentions north and east. */
 export function readHeader(line: string, rowsBelow: () => readonly Row[]): Header | null {
   const text = line.replace(/^\s*(#+|\/\/) */, '');
-  if (!/[^\d\s.,;|+-].*[\s,;|].*[^\d\s.,;|+-]/.test(text.slice(0, 200))) return null;
+  if (text.length < 3 || !namesPlanAxes(text)) return null;
   for (const separator of HEADER_SEPARATORS) {
     if (!text.includes(separator)) continue;
     const { fields } = splitFields(text, separator);

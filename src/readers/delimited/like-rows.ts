@@ -11,11 +11,25 @@ export interface RowShape {
   readonly separator: Separator;
   /** Split at runs of blanks, which is slower than at single spaces. */
   readonly isAligned: boolean;
+  /** Some fields stand in quotes. */
+  readonly isQuoted: boolean;
   readonly width: number;
   readonly layout: Layout;
-  /** A further column that must hold a number for the layout to apply, or -1. */
-  readonly alsoNumber: number;
+  /** The layout applies only where two more numbers follow the coordinates, as in a scan. */
+  readonly isScan: boolean;
   readonly decimalMark: DecimalMark | undefined;
+}
+
+/** Strips plain quotes in place; false if a quote is anything more. */
+function unquote(fields: string[]): boolean {
+  for (let at = 0; at < fields.length; at++) {
+    const field = fields[at];
+    if (field[0] !== '"') {
+      if (field.includes('"')) return false;
+    } else if (field.indexOf('"', 1) === field.length - 1) fields[at] = field.slice(1, -1);
+    else return false;
+  }
+  return true;
 }
 
 /**
@@ -24,14 +38,16 @@ export interface RowShape {
  * checks are written in line.
  */
 export function readLikeRows(cursor: LineCursor, collector: PointCollector, shape: RowShape): string | null {
-  const { separator, isAligned, width, alsoNumber, decimalMark } = shape;
+  const { separator, isAligned, isQuoted, width, isScan, decimalMark } = shape;
   const { label: labelAt, x: xAt, y: yAt, z: zAt, code: codeAt, ring: ringAt } = shape.layout;
   const { radialOffset: radialAt, normalOffset: normalAt } = shape.layout;
   const hasCode = codeAt >= 0 && codeAt < width;
   const hasExtras = hasCode || ringAt >= 0 || radialAt >= 0 || normalAt >= 0;
   const mayHideText = width > (labelAt === 0 ? 4 : 3) || zAt < 0 || labelAt > 0;
   const careful = (field: string): number =>
-    separator === ',' && field.includes(' ') ? NaN : parseField(field, decimalMark);
+    (separator === ',' ? field.includes(' ') : !decimalMark && field.includes('.') && /\d[, ]\d/.test(field))
+      ? NaN
+      : parseField(field, decimalMark);
   const pointIsDecimal = decimalMark !== ',';
 
   for (;;) {
@@ -39,6 +55,7 @@ export function readLikeRows(cursor: LineCursor, collector: PointCollector, shap
     if (line === null) return null;
     const fields = isAligned ? line.trim().split(BLANKS) : line.split(separator);
     if (fields.length !== width || line.length > LONGEST_LINE) return line;
+    if (isQuoted && !unquote(fields)) return line;
 
     let x = +fields[xAt];
     let y = +fields[yAt];
@@ -57,8 +74,8 @@ export function readLikeRows(cursor: LineCursor, collector: PointCollector, shap
       if (!(first >= '0' && last >= '0') || first === '=' || last === ';' || last > '~') return line;
     }
     if (mayHideText) {
-      if (line.includes('"') || line.includes("'") || fields[0].includes('#')) return line;
-      if (alsoNumber >= 0 && Number.isNaN(careful(fields[alsoNumber]))) return line;
+      if ((!isQuoted && line.includes('"')) || line.includes("'") || fields[0].includes('#')) return line;
+      if (isScan && Number.isNaN(careful(fields[3]) + careful(fields[4]))) return line;
     }
     if (!hasExtras) {
       collector.add(cursor.number, line, label, x, y, z, null);

@@ -26,10 +26,12 @@ function settledPass(source: TableSource, total: number | undefined): TablePass 
   return pass({ level: false, judge: judgeBy(points, found >= full.rows.shortRows) });
 }
 
-/** The first choice is put in the terms of the header above, if there is one. */
+/** Choices for rows that a header does not cover still take their axis order from it. */
 function questionOf(source: TableSource, { firstRows, firstHeader, axisOrder }: TablePass): Question | null {
-  if (source.sample.question) return source.sample.question;
   const [first] = firstRows;
+  const { question } = source.sample;
+  const isSettledByColumns = question?.code === 'splitDecimals' && first?.isDeclared;
+  if (question && !isSettledByColumns) return question;
   if (!first || source.options.columns) return null;
   const doubt = first.isDeclared ? firstHeader?.doubt : source.bareRows.doubtAbout(first.row);
   if (!doubt) return null;

@@ -4,7 +4,7 @@ import type { ColumnRole } from '../reading';
 import { faultOf, ID_XYZ, XYZ } from './bare-rows';
 import type { Header } from './header';
 import { axisOrderOf, faultIn, isTorn, joinWordsOfCode, lacksHeight, toLayout, type Layout } from './layout';
-import { filledWidth, isNumberAt, rowBy, type Row } from './row';
+import { filledWidth, rowBy, type Row } from './row';
 import type { ShortRowJudge } from './short-rows';
 import type { TableSource } from './table-source';
 
@@ -61,7 +61,7 @@ export class RowReader {
     const point = fault ?? this.withHeight({ row, layout: declared, isDeclared: true, isShort: false });
 
     if (this.source.options.columns) return point;
-    if (!isOwn && (fault || (split.run >= 3 && row.run < 3))) return this.readBare(split);
+    if (!isOwn && fault) return this.readBare(split);
     const width = filledWidth(row.fields);
     const hasUnnamedId = declared.columns.length === 3 && declared.z === 2 && row.start + row.run === 4;
     if (hasUnnamedId && row.run >= 3) return this.readBare(row);
@@ -119,6 +119,6 @@ export class RowReader {
   }
 }
 
-/** A numeric ID, which a row short of its height would pass off as a coordinate. */
+/** A row with an ID or a header, beside which three bare numbers may be short of a height. */
 export const isFullRow = ({ row, layout, isDeclared, isShort }: PointRow): boolean =>
-  !isShort && !lacksHeight(row, layout) && (isDeclared || isNumberAt(row, layout.label));
+  !isShort && !lacksHeight(row, layout) && (isDeclared || layout.label >= 0);

@@ -58,6 +58,9 @@ const hidesSeparator = ({ fields, quoted, start, run }: Row): boolean =>
   quoted.length === 0 &&
   (/[,;]$/.test(fields[0]) || (start === 0 && run === 3 && /^-?[\d.]+ *[,;#]/.test(fields[3] ?? '')));
 
+/** In `12,100.5 200.5 5` the line rules see the ID 12, unless the point is known to be the only decimal mark. */
+export const ID_OR_THOUSANDS = /^\s*(\d{1,3})(?:,| (?=[\d.]+[;\t]))\d{3}\.\d*[;\s]+[-\d.]+[;\s]+[-\d.]+\s*$/;
+
 /** Splitting further would close up an empty field or tear a grouped number, and so shift the columns. */
 const mustStand = ({ fields, values }: Row): boolean =>
   fields.length >= 3 &&
@@ -67,6 +70,8 @@ const SEPARATORS: readonly Separator[] = ['\t', ';', '|', ', ', ',', ' '];
 
 /** Splits a line at the one separator that leaves three numbers side by side, or comes nearest to it. */
 export function splitRow(line: string, dialect: Dialect): Row {
+  if (dialect.decimalMark !== '.' && ID_OR_THOUSANDS.test(line))
+    return rowBy(line.trim().replace(',', ' ').replace(/;/g, ' '), ' ', dialect);
   let best: Row | null = null;
   let tried = 0;
   for (const separator of SEPARATORS) {

@@ -3,7 +3,7 @@ import { twoWayMark } from '../parse-number';
 import { clip } from '../point-collector';
 import type { Choice, DecimalMark, Question } from '../reading';
 import { unwrapLine } from './fields';
-import { SPLIT_DECIMALS, splitRow, type Dialect, type Row } from './row';
+import { ID_OR_THOUSANDS, SPLIT_DECIMALS, splitRow, type Dialect, type Row } from './row';
 
 /** No point's line is this long; the limit also keeps the work on one line bounded. */
 export const LONGEST_LINE = 2000;
@@ -114,17 +114,23 @@ export function takeSample(text: string, decimalMark: DecimalMark | undefined): 
   const split = (dialect: Dialect): SampledRow[] =>
     lines.map((line) => Object.assign(splitRow(line.text, dialect), line));
 
-  let dialect: Dialect = { decimalMark };
+  // What may be an ID or the thousands of X is the thousands if it repeats.
+  const leads = lines.flatMap((line) => ID_OR_THOUSANDS.exec(line.text)?.[1] ?? []);
+  const hasThousands = leads.length - new Set(leads).size >= 2 && leads.length * 4 > lines.length;
+  let dialect: Dialect = { decimalMark: decimalMark ?? (hasThousands ? '.' : undefined) };
   let rows = split(dialect);
   const tabbed = rows.filter(({ separator }) => separator === '\t');
   const isSpreadOut = (row: Row): boolean => row.run < 3 && row.values.filter(Number.isFinite).length >= 3;
-  if (tabbed.length > 0 && tabbed.filter(isSpreadOut).length > 0 && tabbed.every((row) => row.run < 3)) {
+  if (tabbed.some(isSpreadOut) && tabbed.every((row) => row.run < 3)) {
     dialect = { ...dialect, tabsAlign: true };
     rows = split(dialect);
   }
 
   const hasNumbers = (row: Row): boolean => row.run >= 2;
-  const doubt = decimalMark ? null : doubtAboutMarks(rows.filter(hasNumbers));
+  const whole = rows.filter((row) => row.run >= 3);
+  const doubt = dialect.decimalMark
+    ? null
+    : doubtAboutMarks(whole.length > 0 ? whole : rows.filter(hasNumbers));
   if (doubt?.overrules) {
     dialect = { ...dialect, decimalMark: doubt.first };
     rows = split(dialect);

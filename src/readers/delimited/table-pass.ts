@@ -2,6 +2,7 @@ import type { AxisOrder } from '../../survey/axis-order';
 import { FileUnit, type StatedUnit } from '../file-unit';
 import { LineCursor } from '../lines';
 import type { PointCollector } from '../point-collector';
+import { isSdrRecord } from '../sdr';
 import { scalesOf, type Scales } from './column-scales';
 import { readUnitsRow, unitInTitle, type Header } from './header';
 import { axisOrderOf, lacksHeight } from './layout';
@@ -14,6 +15,8 @@ import { WIDE } from './wide-rows';
 
 export const PREVIEW_ROWS = 8;
 
+/** A ruled line, a row of dashes or a Markdown fence. */
+const RULE = /^(?=.{3})[-=_+|:,;\s]*$|^```\w*\s*$/;
 const DATE = /(^|\D)(\d\d?\D+\d\d?\D+(19|20)\d\d|(19|20)\d\d\D+\d\d?\D+\d\d?)(\D|$)/;
 
 export interface Seen extends PointRow {
@@ -77,7 +80,12 @@ export class TablePass {
     const inTitle = line < source.headerLine;
     const atTop = collector.found === 0;
     if (isComment(text)) {
-      if (atTop && line < PREVIEW_ROWS ** 2 && !this.takeHeader(text)) this.titleUnit ??= unitInTitle(text);
+      if (atTop && !this.takeHeader(text)) this.titleUnit ??= unitInTitle(text);
+      return null;
+    }
+    // Split at its blanks, an SDR record gives numbers that look right and are not.
+    if (isSdrRecord(text)) {
+      collector.skip(line, text, 'notNumber');
       return null;
     }
     const row = source.split(text);
@@ -95,7 +103,7 @@ export class TablePass {
   /** A header, or a line that goes with one: `sep=`, units, a rule or a count of the points. */
   private takeHeading(line: number, text: string, row: Row): boolean {
     if (this.takeHeader(text)) return true;
-    if (/^\s*[-=_+|: ]{3,}$/.test(text) || (line === 1 && /^sep=.?/i.test(text))) return true;
+    if (RULE.test(text) || (line === 1 && /^sep=.?/i.test(text))) return true;
     if (this.scales !== undefined || this.collector.skipped > PREVIEW_ROWS) return false;
 
     const units = readUnitsRow(row);
@@ -162,23 +170,26 @@ export class TablePass {
   private shapeOf(seen: Seen): RowShape | null {
     const { row, layout, text, isDeclared, isShort } = seen;
     const { separator, fields } = row;
-    if (separator === 'mixed' || separator === ', ' || this.scales || row.quoted.length > 0) return null;
+    if (separator === 'mixed' || separator === ', ' || this.scales) return null;
     const width = fields.length;
     if (isDeclared) {
       if (filledWidth(fields) !== width || width > layout.columns.length || layout.z >= width) return null;
-    } else if (isShort) {
+    } else if (this.rows.declared) return null;
+    else if (isShort) {
       if (width > 3 || this.rules.judge) return null;
     } else if (layout.z < 0 ? width > 2 : this.isPlain && width > 4) return null;
 
     const wide = isDeclared ? null : this.source.bareRows.wideLayoutOf(row);
     if (!isDeclared && (width >= WIDE ? !wide : layout.columns[0] === '-')) return null;
-    if (!isDeclared && layout.label >= 0 && !this.hasFullRows && this.rows.shortRows > 0) return null;
+    const isQuoted = row.quoted.length > 0;
+    if (isQuoted && (separator === ' ' || (wide && wide.start !== 1))) return null;
     return {
       separator,
       isAligned: separator === ' ' && text !== fields.join(' '),
+      isQuoted,
       width,
       layout,
-      alsoNumber: wide?.start === 0 ? WIDE - 1 : -1,
+      isScan: wide?.start === 0,
       decimalMark: this.source.sample.dialect.decimalMark,
     };
   }

@@ -8,7 +8,6 @@ import { isComment, LONGEST_LINE, takeSample, type Sample } from './sample';
 
 const LONGEST_TITLE = 40;
 const ROWS_BELOW = 6;
-const LINES_IN_A_CELL = 6;
 
 /** The text, and what every pass over it knows beforehand. */
 export class TableSource {
@@ -19,6 +18,7 @@ export class TableSource {
   /** The line of a header near the top, above which stands a title; 0 without one. */
   readonly headerLine: number = 0;
   readonly refusal: ReadFailure | null = null;
+  private lastHeader: { line: string; header: Header } | null = null;
 
   constructor(text: string, options: ReadOptions) {
     this.text = text;
@@ -48,19 +48,23 @@ export class TableSource {
   /** With the lines that a quoted cell runs on into, which the cursor then passes. */
   wholeLine(line: string, cursor: LineCursor): string {
     if (!line.includes('"') || isComment(line)) return line;
-    const following = (): string[] => this.ahead(cursor).split(/\r\n?|\n/, LINES_IN_A_CELL);
+    const following = (): LineCursor => new LineCursor(this.ahead(cursor));
     let whole = line;
     for (let count = continuedLines(line, following); count > 0; count--) whole += ` ${cursor.next()}`;
     return unwrapLine(whole);
   }
 
   headerAt(line: string, cursor: LineCursor): Header | null {
-    return readHeader(line, () =>
+    // Printed listings repeat their header on every page.
+    if (this.lastHeader?.line === line) return this.lastHeader.header;
+    const header = readHeader(line, () =>
       firstLines(this.ahead(cursor), ROWS_BELOW)
         .filter((below) => !isComment(below))
         .map((below) => this.split(unwrapLine(below)))
         .filter((row) => row.values.filter(Number.isFinite).length >= 2),
     );
+    if (header) this.lastHeader = { line, header };
+    return header;
   }
 
   private ahead({ position }: LineCursor): string {

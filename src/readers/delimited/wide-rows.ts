@@ -29,7 +29,9 @@ function columnsAround(rows: readonly Row[], start: number): ColumnRole[] {
     } else if (!hasDecimals(numbersIn(rows, second))) columns[second] = 'D';
   }
   const after = numbersIn(rows, start + 3);
-  const isMeasure = after.length === rows.length && (start === 0 || hasDecimals(after));
+  const isMeasure =
+    after.length === rows.length &&
+    (start === 0 || after.filter((text) => hasDecimals([text])).length * 2 > rows.length);
   return [...columns, 'X', 'Y', 'Z', isMeasure || columns.includes('D') ? '-' : 'D'];
 }
 

@@ -1,0 +1,62 @@
+import { gaussian, seededRandom } from '../src/geometry/random';
+import { createProject } from '../src/survey/project';
+import { writeGsi } from '../src/writers/gsi';
+import type { InstrumentFile } from '../src/writers/instrument-file';
+import { writeSdr } from '../src/writers/sdr';
+
+export interface SimulatedPoint {
+  label: string;
+  x: number;
+  y: number;
+  z: number;
+}
+
+/** A simulated level ring of radius 5 m on a national grid, with 2 mm of noise, rounded to millimetres. */
+export function simulatedPoints(count: number, seed: number): SimulatedPoint[] {
+  const random = seededRandom(seed);
+  const shot = (value: number) => Number((value + 0.002 * gaussian(random)).toFixed(3));
+  return Array.from({ length: count }, (_, index) => {
+    const angle = (2 * Math.PI * index) / count;
+    const [x, y, z] = [650_000 + 5 * Math.cos(angle), 5_240_000 + 5 * Math.sin(angle), 102.5].map(shot);
+    return { label: `${index + 1}`, x, y, z };
+  });
+}
+
+type Writer = (points: readonly SimulatedPoint[]) => string;
+
+const project = createProject('simulated', 'Simulated', '2025-01-01T00:00:00.000Z');
+const contentOf = (file: InstrumentFile) => (file.ok ? file.content : '');
+const lines =
+  (line: (label: string, east: string, north: string, height: string) => string): Writer =>
+  (points) =>
+    points.map(({ label, x, y, z }) => line(label, x.toFixed(3), y.toFixed(3), z.toFixed(3))).join('\n');
+
+/** Each writes the points, x east and y north, in one format that the readers take. */
+export const SIMULATED_FILES = {
+  'X,Y,Z': lines((_, e, n, h) => `${e},${n},${h}`),
+  'ID,X,Y,Z': lines((id, e, n, h) => `${id},${e},${n},${h}`),
+  'aligned columns': lines((id, e, n, h) => id.padEnd(8) + [e, n, h].map((v) => v.padStart(14)).join('')),
+  'decimal commas': lines((...fields) => fields.join(';').replace(/\./g, ',')),
+  'quoted CSV': lines((...fields) => `"${fields.join('","')}"`),
+  'PNEZD with a header': (points) =>
+    `Point,Northing,Easting,Elevation,Description\n${lines((id, e, n, h) => `${id},${n},${e},${h},TK WALL`)(points)}`,
+  PTS: (points) => `${points.length}\n${lines((_, e, n, h) => `${e} ${n} ${h} -1035 97 59 38`)(points)}`,
+  'GSI-16': (points) => contentOf(writeGsi(project, { points })),
+  SDR33: (points) => contentOf(writeSdr(project, { points })),
+  LandXML: (points) =>
+    `<?xml version="1.0"?>\n<LandXML><Units><Metric linearUnit="meter"/></Units><CgPoints>\n${lines(
+      (id, e, n, h) => `<CgPoint name="${id}">${n} ${e} ${h}</CgPoint>`,
+    )(points)}\n</CgPoints></LandXML>`,
+} satisfies Record<string, Writer>;
+
+/** Text of about `size` characters that holds no point, or few, and is as hard on a reader as we know how. */
+export const AWKWARD_FILES = {
+  'one endless line': (size) => '1.5,'.repeat(size / 4),
+  'bad lines': (size) => 'P17,650003.120,n/a,102.500,WALL\n'.repeat(size / 32),
+  'tiny bad lines': (size) => 'x\n'.repeat(size / 2),
+  'blank lines': (size) => '\r'.repeat(size),
+  'open quotes': (size) => '"a,b\n'.repeat(size / 5),
+  headers: (size) => 'ID,East,North,H\n'.repeat(size / 16),
+  'long lines of words': (size) => `${'ab '.repeat(666)}\n`.repeat(size / 2000),
+  'one ID again and again': (size) => '1,2,3,4\n'.repeat(size / 8),
+} satisfies Record<string, (size: number) => string>;
