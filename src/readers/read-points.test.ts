@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { read, summary } from '../../test/read-summary';
 import { AWKWARD_FILES, SIMULATED_FILES, simulatedPoints } from '../../test/simulated-files';
 import { issueReason } from '../messages/reading';

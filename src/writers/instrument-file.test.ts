@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { instrumentFailureStatement } from '../messages/instrument-files';
 import { readText } from '../readers/read-points';
 import { createProject } from '../survey/project';
