@@ -1,1 +1,3 @@
+import 'expo';
+import './src/platform/text-decoder';
 import 'expo-router/entry';

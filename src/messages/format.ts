@@ -99,3 +99,11 @@ export function createFormat(
     percent: (value) => `${fixed(value, 2)}%`,
   };
 }
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** `6 Jan 2027`, which no country reads two ways. */
+export function formatDate(iso: string): string {
+  const date = new Date(iso);
+  return `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+}

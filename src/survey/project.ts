@@ -182,3 +182,11 @@ export const createProject = (id: string, name: string, now: string): Project =>
   cylinderSetOut: null,
   result: null,
 });
+
+export const UNNAMED_PROJECT = 'Untitled project';
+
+/** The same project under another id, with a remark after its name. */
+export function copyOf(project: Project, id: string, remark: string): Project {
+  const suffix = ` (${remark})`;
+  return { ...project, id, name: project.name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix };
+}

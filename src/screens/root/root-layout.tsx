@@ -6,10 +6,11 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSettings } from '../../state/hooks';
-import { startApp } from '../../state/start';
+import { startApp } from '../../state/persistence';
 import { LayerHost } from '../../ui/layer';
 import { PALETTES, ThemeContext } from '../../ui/theme';
 import { Overlays } from '../overlays/overlays';
+import { SaveFailureBar } from '../overlays/save-failure-bar';
 
 export function RootLayout(): ReactElement {
   const { theme } = useSettings();
@@ -27,6 +28,7 @@ export function RootLayout(): ReactElement {
               <Stack.Screen name="index" />
               <Stack.Screen name="settings" options={{ presentation: 'modal' }} />
             </Stack>
+            <SaveFailureBar />
           </LayerHost>
         </KeyboardProvider>
       </GestureHandlerRootView>

@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { memo, type ComponentType, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useOpenProject } from '../../state/hooks';
+import { useOpenProject, type OpenedProject } from '../../state/hooks';
 import { hasCurrentResult } from '../../survey/compute';
+import { evaluate } from '../../survey/evaluate';
 import type { Project } from '../../survey/project';
 import { DeadEnd } from './dead-end';
 import { returnToPoints, useProjectRoute } from './routes';
@@ -14,7 +15,7 @@ interface Props {
 }
 
 interface ContentProps extends Props {
-  readonly opened: ReturnType<typeof useOpenProject>;
+  readonly opened: OpenedProject;
   readonly ringKey: number | null;
   readonly focused: boolean;
 }
@@ -41,7 +42,8 @@ function Content({ screen: Screen, needsResult, opened, ringKey }: ContentProps)
       />
     );
   }
-  if (needsResult && project.result !== null && !hasCurrentResult(project)) {
+  // Where nothing fits there is no figure to mislead, and the screen says why.
+  if (needsResult && !hasCurrentResult(project) && evaluate(project).rings.some(({ ok }) => ok)) {
     return (
       <DeadEnd title="The points have changed" detail="Compute again to see the result." wayOut={toPoints} />
     );
@@ -58,8 +60,14 @@ const ContentWhileFocused = memo(
 /** Loads the route's project and hands it to the screen. */
 export function ProjectGate(props: Props): ReactElement {
   const { id, ringKey } = useProjectRoute();
+  const focused = useIsFocused();
   return (
-    <ContentWhileFocused {...props} opened={useOpenProject(id)} ringKey={ringKey} focused={useIsFocused()} />
+    <ContentWhileFocused
+      {...props}
+      opened={useOpenProject(id, focused)}
+      ringKey={ringKey}
+      focused={focused}
+    />
   );
 }
 

@@ -1,0 +1,19 @@
+export interface PickedFile {
+  readonly name: string;
+  readonly size: number;
+  readonly read: () => Promise<Uint8Array>;
+}
+
+export interface OutgoingFile {
+  readonly name: string;
+  readonly mimeType: string;
+  readonly content: string;
+}
+
+export interface FilePort {
+  /** Null when the picker is cancelled. */
+  readonly pick: () => Promise<PickedFile | null>;
+  /** Both give the file's path where the system has no way to share it, else null. */
+  readonly share: (file: OutgoingFile) => Promise<string | null>;
+  readonly sharePdf: (html: OutgoingFile, paper: 'a4' | 'letter') => Promise<string | null>;
+}

@@ -1,0 +1,32 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { FilePort } from './file-port';
+
+const DOWNLOAD_START_MS = 60_000;
+
+export const files: FilePort = {
+  async pick() {
+    const file = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0]?.file;
+    return file
+      ? { name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) }
+      : null;
+  },
+  async share({ name, mimeType, content }) {
+    const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+    return null;
+  },
+  async sharePdf({ content }) {
+    document.getElementById('report')?.remove();
+    const frame = Object.assign(document.createElement('iframe'), {
+      id: 'report',
+      title: 'Report',
+      srcdoc: content,
+      inert: true,
+    });
+    frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
+    frame.onload = () => frame.contentWindow?.print();
+    document.body.append(frame);
+    return null;
+  },
+};

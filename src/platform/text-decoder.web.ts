@@ -1,0 +1,2 @@
+// Browsers decode every encoding themselves.
+export {};

@@ -1,0 +1,53 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { grouped } from '../../messages/format';
+import { Group } from '../../ui/group';
+import { List } from '../../ui/list';
+import { Row } from '../../ui/row';
+import { Sheet } from '../../ui/sheet';
+import { View } from 'react-native';
+
+interface Props<Item> {
+  readonly title: string;
+  readonly note?: string;
+  readonly count: number;
+  /** The first `limit` items in order; a long table is only sorted whole when it is opened. */
+  readonly first: (limit: number) => readonly Item[];
+  readonly keyOf: (item: Item) => string;
+  readonly head: ReactNode;
+  readonly renderRow: (item: Item) => ReactNode;
+}
+
+const WHOLE_UP_TO = 16;
+const SHORTENED_TO = 8;
+
+/** A table on a page: a long one shows its first rows, and the rest in a sheet. */
+export function LongTable<Item>({
+  title,
+  note,
+  count,
+  first,
+  keyOf,
+  head,
+  renderRow,
+}: Props<Item>): ReactElement {
+  const [open, setOpen] = useState(false);
+  const shortened = count > WHOLE_UP_TO;
+  return (
+    <>
+      <Group title={title} note={note}>
+        {head}
+        {first(shortened ? SHORTENED_TO : count).map((item) => (
+          <View key={keyOf(item)}>{renderRow(item)}</View>
+        ))}
+        {shortened && (
+          <Row opens tone="tint" label={`Show all ${grouped(count)}`} onPress={() => setOpen(true)} />
+        )}
+      </Group>
+      {open && (
+        <Sheet holdsList title={title} onClose={() => setOpen(false)}>
+          <List items={first(count)} keyOf={keyOf} head={head} renderRow={renderRow} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,148 @@
+import { useState, type ReactElement } from 'react';
+import type { Format } from '../../messages/format';
+import { setOutSummary } from '../../messages/option-summaries';
+import { flushSaves } from '../../state/persistence';
+import { MAX_PARTS, MIN_PARTS, type SetOutOptions, type SurveyPoint } from '../../survey/project';
+import { CheckboxRow } from '../../ui/checkbox';
+import { SegmentsRow } from '../../ui/choice';
+import { Disclosure } from '../../ui/disclosure';
+import { Group } from '../../ui/group';
+import { NumberField, positive, wholeBetween } from '../../ui/number-field';
+import { Row } from '../../ui/row';
+import { TextField } from '../../ui/text-field';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { PointChooser } from './point-chooser';
+
+export interface SetOutFieldsProps {
+  readonly options: SetOutOptions;
+  readonly points: readonly SurveyPoint[];
+  readonly fittedRadius: number;
+  /** Which way a positive offset goes. */
+  readonly offsetHelp: string;
+  /** Where the angles start, and which way they run. */
+  readonly startHelp: string;
+  readonly onChange: (change: Partial<SetOutOptions>, save: 'now' | 'soon') => void;
+  readonly onFlip?: () => void;
+}
+
+const MAX_PREFIX_LENGTH = 12;
+const MAX_FIRST_NUMBER = 99_999_999;
+
+const STARTS = [
+  { value: 'default', label: 'Default' },
+  { value: 'north', label: 'North' },
+  { value: 'point', label: 'A point' },
+] as const;
+
+const SENSES = [
+  { value: false, label: 'Anticlockwise' },
+  { value: true, label: 'Clockwise' },
+];
+
+export function SetOutFields(props: SetOutFieldsProps & { readonly format: Format }): ReactElement {
+  const { options, points, fittedRadius, offsetHelp, startHelp, format, onChange, onFlip } = props;
+  const [choosingStart, setChoosingStart] = useState(false);
+  const { startFrom } = options;
+  const startPoint =
+    typeof startFrom === 'object' ? points.find(({ id }) => id === startFrom.pointId) : undefined;
+  const type = (change: Partial<SetOutOptions>): void => onChange(change, 'soon');
+  const choose = (change: Partial<SetOutOptions>): void => onChange(change, 'now');
+  const onBlur = (): void => void flushSaves();
+  return (
+    <>
+      <Group title="Set out">
+        <NumberField
+          signed
+          label="Offset"
+          unit={format.unit}
+          help={offsetHelp}
+          value={options.offset}
+          onChange={(offset) => type({ offset })}
+          onBlur={onBlur}
+        />
+        {onFlip && (
+          <Row
+            icon={ArrowUpDown}
+            tone="tint"
+            label="Flip"
+            detail="Reverse the normal and the offset"
+            onPress={onFlip}
+          />
+        )}
+        <NumberField
+          optional
+          label="Second radius"
+          unit={format.unit}
+          placeholder={format.number(fittedRadius)}
+          rule={positive}
+          value={options.radius}
+          onChange={(radius) => type({ radius })}
+          onBlur={onBlur}
+        />
+        <NumberField
+          label="Parts, N"
+          rule={wholeBetween(MIN_PARTS, MAX_PARTS)}
+          value={options.parts}
+          onChange={(parts) => type({ parts })}
+          onBlur={onBlur}
+        />
+        <NumberField
+          signed
+          label="Start angle"
+          unit={format.angleUnit}
+          help={startHelp}
+          value={Number((options.startAngleDeg * format.angleScale).toPrecision(15))}
+          onChange={(angle) => type({ startAngleDeg: angle / format.angleScale })}
+          onBlur={onBlur}
+        />
+        <Disclosure label="Start, sense and names" summary={setOutSummary(options, startPoint)}>
+          <SegmentsRow
+            label="Start from"
+            options={STARTS}
+            value={typeof startFrom === 'object' ? 'point' : startFrom}
+            onChange={(start) => (start === 'point' ? setChoosingStart(true) : choose({ startFrom: start }))}
+          />
+          {startPoint && (
+            <Row opens label="Start point" value={startPoint.label} onPress={() => setChoosingStart(true)} />
+          )}
+          <SegmentsRow
+            label="Sense"
+            options={SENSES}
+            value={options.clockwise}
+            onChange={(clockwise) => choose({ clockwise })}
+          />
+          <CheckboxRow
+            label="Half a pitch on"
+            detail="Bolt holes straddle the start direction"
+            checked={options.straddle}
+            onChange={(straddle) => choose({ straddle })}
+          />
+          <TextField
+            layout="inline"
+            label="Name prefix"
+            autoCapitalize="characters"
+            maxLength={MAX_PREFIX_LENGTH}
+            value={options.prefix}
+            onChange={(prefix) => type({ prefix })}
+            onBlur={onBlur}
+          />
+          <NumberField
+            label="First number"
+            rule={wholeBetween(0, MAX_FIRST_NUMBER)}
+            value={options.firstNumber}
+            onChange={(firstNumber) => type({ firstNumber })}
+            onBlur={onBlur}
+          />
+        </Disclosure>
+      </Group>
+      {choosingStart && (
+        <PointChooser
+          title="Start from a measured point"
+          points={points}
+          onChoose={(pointId) => choose({ startFrom: { pointId } })}
+          onClose={() => setChoosingStart(false)}
+        />
+      )}
+    </>
+  );
+}

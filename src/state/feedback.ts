@@ -1,0 +1,47 @@
+import { writeClipboard } from '../platform/device';
+import { put, store, type Question, type Toast } from './store';
+
+export const showToast = (message: string, action?: Toast['action']): void =>
+  put('toast', { message, action });
+
+/** Resolves with the key of the choice, or null for Cancel. */
+export function ask<Key extends string>(question: Question<Key>): Promise<Key | null> {
+  store.question?.answer(null);
+  return new Promise((resolve) => {
+    const answer = (key: string | null): void => {
+      put('question', null);
+      resolve(question.choices?.find((choice) => choice.key === key)?.key ?? null);
+    };
+    put('question', { ...question, answer });
+  });
+}
+
+export const tell = ({ title, detail }: Question): void => void ask({ title, detail });
+
+export async function copyText(text: string, what: string): Promise<void> {
+  if (await writeClipboard(text).catch(() => false)) showToast(`${what} copied`);
+  else tell({ title: 'Could not copy', detail: 'Allow the clipboard for this app, or use Save TXT.' });
+}
+
+/** Paints a progress indicator before long work takes the thread, and reports a failure in words. */
+export async function withProgress<Result>(
+  label: string,
+  work: () => Result | Promise<Result>,
+  isLong = true,
+): Promise<Result | undefined> {
+  try {
+    if (isLong) {
+      put('progress', label);
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    }
+    return await work();
+  } catch (error) {
+    tell({
+      title: `${label} failed`,
+      detail: `Try again. The system said: ${error instanceof Error ? error.message : String(error)}`,
+    });
+    return undefined;
+  } finally {
+    put('progress', null);
+  }
+}

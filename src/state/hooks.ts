@@ -1,0 +1,32 @@
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { subscribe } from 'valtio';
+import { createFormat, type Format } from '../messages/format';
+import type { Project } from '../survey/project';
+import type { Settings } from '../survey/settings';
+import { loadProject } from './project-actions';
+import { store, type State } from './store';
+
+const onChange = (notify: () => void): (() => void) => subscribe(store, notify, true);
+
+export const useStored = <Key extends keyof State>(key: Key): State[Key] =>
+  useSyncExternalStore(onChange, () => store[key]);
+
+export const useSettings = (): Settings => useStored('settings');
+
+export function useFormat({ unit, axisOrder }: Pick<Project, 'unit' | 'axisOrder'>): Format {
+  const settings = useSettings();
+  return useMemo(() => createFormat({ unit, axisOrder }, settings), [unit, axisOrder, settings]);
+}
+
+export type OpenedProject = { status: 'loading' | 'missing' } | { status: 'ready'; project: Project };
+
+/** Only the screen in sight may ask for its project, as one project is open at a time. */
+export function useOpenProject(id: string, inSight: boolean): OpenedProject {
+  const project = useStored('project');
+  const missingId = useStored('missingId');
+  const isOpen = project?.id === id;
+  useEffect(() => {
+    if (inSight && !isOpen) void loadProject(id);
+  }, [id, inSight, isOpen]);
+  return isOpen ? { status: 'ready', project } : { status: missingId === id ? 'missing' : 'loading' };
+}

@@ -1,0 +1,64 @@
+import { countOf } from '../messages/format';
+import { PROJECT_FILE_PROBLEMS } from '../messages/storage';
+import { newId } from '../platform/device';
+import { files } from '../platform/files';
+import { decodeText } from '../readers/decode';
+import { MAX_PROJECT_FILE_BYTES, readProjectFile, writeProjectFile } from '../storage/project-file';
+import type { ProjectSummary } from '../storage/summary';
+import { copyOf, type Project } from '../survey/project';
+import { safeFileName } from '../writers/file-name';
+import { shareFile } from './export-actions';
+import { ask, showToast, tell, withProgress } from './feedback';
+import { readProject, removeProject, saveProject } from './persistence';
+import { now } from './project-actions';
+import { put, store } from './store';
+
+export async function deleteProject({ id, name }: ProjectSummary): Promise<void> {
+  const choices = [{ key: 'delete', label: 'Delete', destructive: true }];
+  if (
+    !(await ask({
+      title: `Delete "${name}"?`,
+      detail: 'Its points and results are removed from this device for good.',
+      choices,
+    }))
+  )
+    return;
+  if (store.project?.id === id) put('project', null);
+  removeProject(id);
+}
+
+export async function duplicateProject(id: string): Promise<void> {
+  const project = await readProject(id);
+  if (project) saveProject({ ...copyOf(project, newId(), 'copy'), updatedAt: now() }, 'now');
+}
+
+export async function shareProjects(ids: readonly string[], name: string): Promise<void> {
+  const content = await withProgress('Writing the project file', async () => {
+    const projects = await Promise.all(
+      ids.map((id) => (store.project?.id === id ? store.project : readProject(id))),
+    );
+    return writeProjectFile(projects.filter((project): project is Project => project !== null));
+  });
+  if (content)
+    await shareFile({ name: safeFileName(name, 'circlefit.json'), mimeType: 'application/json', content });
+}
+
+/** Every project in the file comes in under a new id, so nothing is ever overwritten. */
+export async function openProjectFile(): Promise<void> {
+  const file = await withProgress('Choosing a file', files.pick, false);
+  if (!file) return;
+  if (file.size > MAX_PROJECT_FILE_BYTES) return tell(PROJECT_FILE_PROBLEMS.tooLarge);
+  const parsed = await withProgress('Opening the file', async () =>
+    readProjectFile(decodeText(await file.read())),
+  );
+  if (!parsed) return;
+  if (!parsed.ok) return tell(PROJECT_FILE_PROBLEMS[parsed.problem]);
+  const names = new Set(store.summaries?.map(({ name }) => name));
+  for (const project of parsed.value) {
+    saveProject(
+      names.has(project.name) ? copyOf(project, newId(), 'from file') : { ...project, id: newId() },
+      'now',
+    );
+  }
+  showToast(`${countOf(parsed.value.length, 'project')} added`);
+}

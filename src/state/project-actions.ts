@@ -1,0 +1,47 @@
+import { newId } from '../platform/device';
+import { refit } from '../survey/compute';
+import { createProject, UNNAMED_PROJECT, type Project } from '../survey/project';
+import { showToast } from './feedback';
+import { readProject, saveProject, type SaveWhen } from './persistence';
+import { put, store } from './store';
+
+export const now = (): string => new Date().toISOString();
+
+export async function loadProject(id: string): Promise<void> {
+  const project = await readProject(id);
+  put('missingId', project ? null : id);
+  if (project && store.project?.id !== id) put('project', project);
+}
+
+export function updateProject(edit: (project: Project) => Project, when: SaveWhen = 'now'): void {
+  if (!store.project) return;
+  const project = { ...edit(store.project), updatedAt: now() };
+  // An Undo that was offered before this edit would discard it.
+  if (store.toast?.action) put('toast', null);
+  put('project', project);
+  saveProject(project, when);
+}
+
+/** For edits made beside a result, which is brought up to date at once. */
+export const updateResult = (edit: (project: Project) => Project, when: SaveWhen = 'now'): void =>
+  updateProject((project) => refit(edit(project), now()), when);
+
+export function updateWithUndo(message: string, edit: (project: Project) => Project): void {
+  const before = store.project;
+  if (!before) return;
+  updateProject(edit);
+  showToast(message, {
+    label: 'Undo',
+    run: () => store.project?.id === before.id && updateProject(() => before),
+  });
+}
+
+/** Saves and opens a new project, and gives its id. */
+export function startProject(
+  create = (id: string, at: string): Project => createProject(id, UNNAMED_PROJECT, at),
+): string {
+  const project = create(newId(), now());
+  put('project', project);
+  saveProject(project, 'now');
+  return project.id;
+}

@@ -1,0 +1,47 @@
+import { proxy, ref } from 'valtio';
+import type { Statement } from '../messages/facts';
+import type { SaveFailure } from '../storage/save-queue';
+import type { ProjectSummary } from '../storage/summary';
+import type { Project } from '../survey/project';
+import { DEFAULT_SETTINGS, type Settings } from '../survey/settings';
+
+export interface Toast {
+  readonly message: string;
+  readonly action?: { readonly label: string; readonly run: () => void };
+}
+
+export interface Question<Key extends string = string> {
+  readonly title: string;
+  readonly detail?: string;
+  readonly choices?: readonly { readonly key: Key; readonly label: string; readonly destructive?: boolean }[];
+}
+
+export interface State {
+  /** Null until storage has answered. */
+  summaries: readonly ProjectSummary[] | null;
+  project: Project | null;
+  missingId: string | null;
+  settings: Settings;
+  notices: readonly Statement[];
+  saveFailure: SaveFailure | null;
+  toast: Toast | null;
+  question: (Question & { readonly answer: (key: string | null) => void }) | null;
+  progress: string | null;
+}
+
+export const store = proxy<State>({
+  summaries: null,
+  project: null,
+  missingId: null,
+  settings: ref(DEFAULT_SETTINGS),
+  notices: ref([]),
+  saveFailure: null,
+  toast: null,
+  question: null,
+  progress: null,
+});
+
+/** Values are immutable and kept out of the proxy: a deep one over 10,000 points costs 200 ms on a phone. */
+export function put<Key extends keyof State>(key: Key, value: State[Key]): void {
+  store[key] = typeof value === 'object' && value !== null ? ref(value) : value;
+}

@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+import { DEFAULT_SETTINGS, MAX_DECIMALS, type Settings } from '../survey/settings';
+import type { KeyValueStore } from './key-value';
+import { FORMAT_VERSION, parseVersioned, type Parsed } from './versioned';
+
+const KEY = 'settings';
+
+const StoredSettings: v.GenericSchema<unknown, Settings> = v.object({
+  decimals: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_DECIMALS)),
+  thresholdFactor: v.pipe(v.number(), v.finite(), v.gtValue(0)),
+  exportSeparator: v.picklist(['comma', 'space']),
+  exportIds: v.boolean(),
+  residualUnit: v.picklist(['auto', 'mm', 'in']),
+  angleUnit: v.picklist(['deg', 'gon']),
+  paper: v.picklist(['a4', 'letter']),
+  theme: v.picklist(['system', 'light', 'dark']),
+  lastColumns: v.nullable(v.string()),
+});
+
+export async function loadSettings(store: KeyValueStore): Promise<Parsed<Settings>> {
+  const text = await store.getItem(KEY).catch(() => '');
+  return text === null ? { ok: true, value: DEFAULT_SETTINGS } : parseVersioned(text, StoredSettings);
+}
+
+/** Settings that cannot be read are set aside first, not lost. */
+export async function saveSettings(store: KeyValueStore, settings: Settings): Promise<void> {
+  const before = await store.getItem(KEY);
+  if (before !== null && !parseVersioned(before, StoredSettings).ok)
+    await store.setItem(`${KEY}:unreadable`, before);
+  await store.setItem(KEY, JSON.stringify({ version: FORMAT_VERSION, ...settings }));
+}
