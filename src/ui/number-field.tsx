@@ -32,7 +32,8 @@ interface CommonProps {
   readonly signed?: boolean;
   readonly help?: string;
   readonly placeholder?: string;
-  readonly layout?: 'inline' | 'stacked';
+  /** Room for a grid coordinate. */
+  readonly wide?: boolean;
   readonly onBlur?: () => void;
   /** For a form that must not be submitted while a field is wrong. */
   readonly onValidity?: (valid: boolean) => void;
@@ -59,7 +60,7 @@ function problemWith(text: string, { optional, rule }: Props): string | null {
  * stands: typing 4000 where 3600 is the most must not leave 400 behind.
  */
 export function NumberField(props: Props): ReactElement {
-  const { label, value, unit, signed, help, placeholder, layout = 'inline', onBlur, onValidity } = props;
+  const { label, value, unit, signed, help, placeholder, wide, onBlur, onValidity } = props;
   const [draft, setDraft] = useState({ text: textOf(value), value, beforeEdit: value });
   const [lastValue, setLastValue] = useState(value);
   if (lastValue !== value) {
@@ -90,7 +91,8 @@ export function NumberField(props: Props): ReactElement {
   return (
     <TextField
       label={label}
-      layout={layout}
+      layout="inline"
+      wide={wide}
       value={draft.text}
       placeholder={placeholder}
       help={help}

@@ -10,6 +10,7 @@ interface Props extends Omit<TextInputProps, 'value' | 'onChange' | 'onChangeTex
   readonly onBlur?: () => void;
   /** `inline` puts a short field beside its label; `bare` has no padding and only speaks its label. */
   readonly layout?: 'stacked' | 'inline' | 'bare';
+  readonly wide?: boolean;
   readonly help?: string;
   readonly error?: string | null;
   readonly leading?: ReactNode;
@@ -23,6 +24,7 @@ export function TextField(props: Props): ReactElement {
     onChange,
     onBlur,
     layout = 'stacked',
+    wide,
     help,
     error,
     leading,
@@ -50,6 +52,7 @@ export function TextField(props: Props): ReactElement {
           style={[
             styles.box,
             layout === 'inline' && styles.inlineBox,
+            wide && styles.wideBox,
             { backgroundColor: colors.field, borderColor },
           ]}
         >
@@ -106,6 +109,7 @@ const styles = StyleSheet.create({
   },
   inlineLabel: { flexGrow: 100 },
   inlineBox: { flexGrow: 1, flexBasis: 164 },
+  wideBox: { flexBasis: 236 },
   inlineInput: { textAlign: 'right' },
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: 10, borderWidth: 1.5 },
   input: {

@@ -13,12 +13,10 @@ interface Props<Item> {
   /** The first `limit` items in order; a long table is only sorted whole when it is opened. */
   readonly first: (limit: number) => readonly Item[];
   readonly keyOf: (item: Item) => string;
-  readonly head: ReactNode;
+  readonly head?: ReactNode;
+  readonly shownAtMost?: number;
   readonly renderRow: (item: Item) => ReactNode;
 }
-
-const WHOLE_UP_TO = 16;
-const SHORTENED_TO = 8;
 
 /** A table on a page: a long one shows its first rows, and the rest in a sheet. */
 export function LongTable<Item>({
@@ -29,14 +27,15 @@ export function LongTable<Item>({
   keyOf,
   head,
   renderRow,
+  shownAtMost = 8,
 }: Props<Item>): ReactElement {
   const [open, setOpen] = useState(false);
-  const shortened = count > WHOLE_UP_TO;
+  const shortened = count > 2 * shownAtMost;
   return (
     <>
       <Group title={title} note={note}>
         {head}
-        {first(shortened ? SHORTENED_TO : count).map((item) => (
+        {first(shortened ? shownAtMost : count).map((item) => (
           <View key={keyOf(item)}>{renderRow(item)}</View>
         ))}
         {shortened && (

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { fitFailureStatement } from '../../messages/fit-failures';
+import { ANSWER_FIRST, tooFewToCompute } from '../../messages/input';
+import { withProgress } from '../../state/feedback';
+import { readingOfText } from '../../state/point-text';
+import { now, updateProject } from '../../state/project-actions';
+import { compute, hasCurrentResult } from '../../survey/compute';
+import { countIncluded } from '../../survey/edit-points';
+import { evaluate } from '../../survey/evaluate';
+import type { Project } from '../../survey/project';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Note } from '../../ui/group';
+import { openPage } from '../shared/routes';
+
+const QUICK_POINTS = 1500;
+
+export function ComputeBar({ project }: { readonly project: Project }): ReactElement {
+  const [failed, setFailed] = useState<Project | null>(null);
+  const included = countIncluded(project.points);
+  const reading = readingOfText(project);
+  const obstacle =
+    included < 3 ? tooFewToCompute(included) : reading?.ok && reading.question ? ANSWER_FIRST : null;
+  const failure =
+    failed?.points === project.points ? evaluate(failed).rings.find((ring) => !ring.ok)?.failure : undefined;
+
+  function run(): void {
+    const current = hasCurrentResult(project);
+    const computed = current ? project : compute(project, now());
+    if (!current) updateProject(() => computed);
+    // With an option at fault, Results is where it can be changed.
+    const byOption = evaluate(computed).rings.some(
+      (ring) => !ring.ok && ring.failure !== 'collinear' && ring.failure !== 'outOfRange',
+    );
+    if (computed.result || byOption || computed.fitOptions.plane !== 'auto' || computed.rings.length > 1)
+      openPage(project.id, computed.rings.length > 1 ? 'structure' : 'results');
+    else setFailed(computed);
+  }
+
+  return (
+    <>
+      {failure && <Banner {...fitFailureStatement(failure)} />}
+      {obstacle && <Note>{obstacle}</Note>}
+      <Button
+        kind="filled"
+        label="Compute"
+        disabled={obstacle !== null}
+        onPress={() => void withProgress('Computing', run, included > QUICK_POINTS)}
+      />
+    </>
+  );
+}

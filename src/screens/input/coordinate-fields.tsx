@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { UNIT_SYMBOLS } from '../../messages/format';
+import { ORDER_CHOICES, UNIT_NAMES } from '../../messages/input';
+import type { AxisOrder } from '../../survey/axis-order';
+import type { LengthUnit } from '../../survey/units';
+import { SegmentsRow } from '../../ui/choice';
+
+const UNITS = (Object.keys(UNIT_SYMBOLS) as LengthUnit[]).map((value) => ({
+  value,
+  label: UNIT_SYMBOLS[value],
+  detail: `In ${UNIT_NAMES[value]}.`,
+}));
+
+interface Props<Value> {
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+}
+
+export const UnitField = (props: Props<LengthUnit>): ReactElement => (
+  <SegmentsRow label="Unit" options={UNITS} {...props} />
+);
+
+export const OrderField = (props: Props<AxisOrder>): ReactElement => (
+  <SegmentsRow label="Column order" options={ORDER_CHOICES} {...props} />
+);

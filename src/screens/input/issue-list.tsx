@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { countOf, grouped } from '../../messages/format';
+import { issueReason } from '../../messages/reading';
+import { countIssues } from '../../survey/line-issues';
+import type { LineIssue } from '../../survey/project';
+import { Row } from '../../ui/row';
+import { LongTable } from '../shared/long-table';
+
+const renderRow = (issue: LineIssue): ReactElement =>
+  issue.reason === 'moreIssues' ? (
+    <Row label={issueReason(issue)} />
+  ) : (
+    <Row tone="caution" label={`Line ${grouped(issue.line)}: ${issueReason(issue)}`} detail={issue.text} />
+  );
+
+export function IssueList({ issues }: { readonly issues: readonly LineIssue[] }): ReactElement {
+  return (
+    <LongTable
+      title={countOf(countIssues(issues), 'issue')}
+      shownAtMost={3}
+      count={issues.length}
+      first={(limit) => issues.slice(0, limit)}
+      keyOf={(issue) => String(issues.indexOf(issue))}
+      renderRow={renderRow}
+    />
+  );
+}

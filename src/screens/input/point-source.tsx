@@ -1,0 +1,145 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import Eraser from 'lucide-react-native/icons/eraser';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { countOf } from '../../messages/format';
+import { questionStatement, readFailureStatement } from '../../messages/reading';
+import { useFormat } from '../../state/hooks';
+import {
+  beginImport,
+  clipboardSource,
+  fileSource,
+  textSource,
+  type Draft,
+  type Source,
+} from '../../state/import-actions';
+import { flushSaves } from '../../state/persistence';
+import { assumptionsOf, fitsTextArea, readingOfText, withText } from '../../state/point-text';
+import { updateProject, updateWithUndo } from '../../state/project-actions';
+import { withoutPoints } from '../../survey/edit-points';
+import { MAX_NAME_LENGTH, MAX_POINTS, UNNAMED_PROJECT, type Project } from '../../survey/project';
+import { Banner } from '../../ui/banner';
+import { Button, ButtonRow } from '../../ui/button';
+import { Group } from '../../ui/group';
+import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
+import { TextField } from '../../ui/text-field';
+import { ImportPreview } from './import-preview';
+
+const onBlur = (): void => void flushSaves();
+
+function NameField({ name }: { readonly name: string }): ReactElement {
+  const [typed, setTyped] = useState<string | null>(null);
+  return (
+    <TextField
+      layout="bare"
+      label="Project name"
+      placeholder="Project name"
+      maxLength={MAX_NAME_LENGTH}
+      value={typed ?? (name === UNNAMED_PROJECT ? '' : name)}
+      onChange={(text) => {
+        setTyped(text);
+        updateProject((project) => ({ ...project, name: text.trim() || UNNAMED_PROJECT }), 'soon');
+      }}
+      onBlur={() => {
+        setTyped(null);
+        onBlur();
+      }}
+    />
+  );
+}
+
+/** The name, and every way that points come in. */
+export function PointSource({
+  project,
+  onAddRow,
+}: {
+  readonly project: Project;
+  readonly onAddRow: () => void;
+}): ReactElement {
+  const [draft, setDraft] = useState<Draft | null>(null);
+  const { axisNames } = useFormat(project);
+  const { text, points } = project;
+  const reading = readingOfText(project);
+  const bringIn = async (source: Source | null): Promise<void> => setDraft(await beginImport(source));
+
+  function type(typed: string): void {
+    if (fitsTextArea(typed)) updateProject((current) => withText(current, typed), 'soon');
+    else void bringIn({ ...textSource(typed), replaces: true });
+  }
+
+  const checkColumns = (): void => {
+    if (reading?.ok)
+      setDraft({
+        source: { ...textSource(text ?? ''), replaces: true },
+        options: assumptionsOf(project),
+        reading,
+      });
+  };
+
+  return (
+    <>
+      <Group padded>
+        <NameField name={project.name} />
+        {text === null ? (
+          <Text variant="small" tone="secondary">
+            {countOf(points.length, 'point')}, too many to show as text. Edit them in the table below.
+          </Text>
+        ) : (
+          <TextField
+            multiline
+            layout="bare"
+            label="Coordinates"
+            placeholder={`One point a line:\nID ${axisNames.join(' ')}  or  ${axisNames.join(' ')}`}
+            autoCapitalize="none"
+            spellCheck={false}
+            value={text}
+            onChange={type}
+            onBlur={onBlur}
+            style={styles.area}
+          />
+        )}
+        <View style={styles.buttons}>
+          <ButtonRow>
+            <Button
+              icon={ClipboardPaste}
+              label="Paste"
+              onPress={() => void clipboardSource().then(bringIn)}
+            />
+            <Button icon={FileText} label="Load TXT" onPress={() => void fileSource().then(bringIn)} />
+          </ButtonRow>
+          <ButtonRow>
+            <Button
+              kind="plain"
+              icon={Plus}
+              label="Add row"
+              disabled={points.length >= MAX_POINTS}
+              onPress={onAddRow}
+            />
+            <Button
+              kind="plain"
+              icon={Eraser}
+              label="Clear"
+              disabled={text === '' && project.issues.length === 0}
+              onPress={() => updateWithUndo('Points cleared', withoutPoints)}
+            />
+          </ButtonRow>
+        </View>
+      </Group>
+      {reading && !reading.ok && <Banner {...readFailureStatement(reading.failure)} />}
+      {reading?.ok && reading.question && (
+        <Banner {...questionStatement(reading.question)}>
+          <Button label="Check the columns" onPress={checkColumns} />
+        </Banner>
+      )}
+      {draft && <ImportPreview project={project} initial={draft} onClose={() => setDraft(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { height: 132, fontSize: Platform.select({ web: 16, default: 15 }) },
+  buttons: { gap: SPACE.xs, marginBottom: -SPACE.m },
+});

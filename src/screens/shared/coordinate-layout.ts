@@ -1,0 +1,22 @@
+import { sampleIndexes } from '../../geometry/cloud';
+import type { Vec } from '../../geometry/vector';
+import type { Format } from '../../messages/format';
+import { useTableLayout, type TableLayout } from '../../ui/table';
+
+const ROWS_MEASURED = 24;
+
+/** Sizes a table of ID and three coordinates from a sample of its rows; a longer figure wraps. */
+export function useCoordinateLayout(
+  points: readonly (Vec & { readonly label: string })[],
+  format: Format,
+  controls = 0,
+): TableLayout {
+  const rows = sampleIndexes(points.length, ROWS_MEASURED).map((i) => [
+    points[i].label,
+    ...format.coordinates(points[i]),
+  ]);
+  const [name, ...cells] = [0, 1, 2, 3].map((column) =>
+    Math.max(2, ...rows.map((row) => row[column].length)),
+  );
+  return useTableLayout(name, cells, controls);
+}

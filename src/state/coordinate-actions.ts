@@ -1,0 +1,29 @@
+import { orderQuestion, unitQuestion } from '../messages/input';
+import type { AxisOrder } from '../survey/axis-order';
+import { convertUnit, renameColumns } from '../survey/convert';
+import type { Project } from '../survey/project';
+import type { LengthUnit } from '../survey/units';
+import { ask } from './feedback';
+import { syncText } from './point-text';
+import { updateProject } from './project-actions';
+
+export async function changeUnit({ points, unit: from }: Project, unit: LengthUnit): Promise<void> {
+  if (unit === from) return;
+  const how = points.length === 0 ? 'convert' : await ask(unitQuestion(from, unit));
+  if (how)
+    updateProject((project) =>
+      syncText(how === 'convert' ? convertUnit(project, unit) : { ...project, unit }),
+    );
+}
+
+export async function changeAxisOrder(
+  { points, axisOrder: from }: Project,
+  axisOrder: AxisOrder,
+): Promise<void> {
+  const swaps = (from === 'northFirst') !== (axisOrder === 'northFirst');
+  const how = swaps && points.length > 0 ? await ask(orderQuestion(axisOrder)) : 'convert';
+  if (how)
+    updateProject((project) =>
+      syncText(how === 'convert' ? { ...project, axisOrder } : renameColumns(project, axisOrder)),
+    );
+}

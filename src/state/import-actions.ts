@@ -1,0 +1,139 @@
+import { countOf } from '../messages/format';
+import { convertedNote, EMPTY_CLIPBOARD, thinChoices } from '../messages/input';
+import { leftOutStatement, readFailureStatement } from '../messages/reading';
+import { readClipboard } from '../platform/device';
+import { files } from '../platform/files';
+import { decodeText } from '../readers/decode';
+import { readBytes, readText } from '../readers/read-points';
+import { MAX_FILE_BYTES, type PointsRead, type Reading, type ReadOptions } from '../readers/reading';
+import { MAX_NAME_LENGTH, MAX_POINTS, UNNAMED_PROJECT } from '../survey/project';
+import { ask, showToast, tell, withProgress } from './feedback';
+import { mergeImport, type Import } from './merge-import';
+import { assumptionsOf, fitsTextArea } from './point-text';
+import { updateProject, updateWithUndo } from './project-actions';
+import { store } from './store';
+
+const QUICK_SIZE = 50_000;
+
+export interface Source {
+  readonly name: string | null;
+  readonly size: number;
+  readonly read: (options: ReadOptions) => Reading;
+  readonly text: () => string;
+  /** The source is the text area itself, so there is nothing to add it to. */
+  readonly replaces?: boolean;
+}
+
+export interface Draft {
+  readonly source: Source;
+  readonly options: ReadOptions;
+  readonly reading: PointsRead;
+}
+
+export const textSource = (text: string): Source => ({
+  name: null,
+  size: text.length,
+  read: (options) => readText(text, options),
+  text: () => text,
+});
+
+export async function clipboardSource(): Promise<Source | null> {
+  const text = await readClipboard().catch(() => '');
+  if (text.trim() === '') showToast(EMPTY_CLIPBOARD);
+  return text.trim() === '' ? null : textSource(text);
+}
+
+export async function pickBytes(): Promise<{ name: string; bytes: Uint8Array } | null> {
+  const file = await withProgress('Choosing a file', files.pick, false);
+  if (!file) return null;
+  if (file.size > MAX_FILE_BYTES) {
+    tell(readFailureStatement('tooLarge'));
+    return null;
+  }
+  const bytes = await withProgress('Reading the file', file.read, false);
+  return bytes ? { name: file.name, bytes } : null;
+}
+
+export async function fileSource(): Promise<Source | null> {
+  const file = await pickBytes();
+  return (
+    file && {
+      name: file.name,
+      size: file.bytes.length,
+      read: (options) => readBytes(file.bytes, options),
+      text: () => decodeText(file.bytes),
+    }
+  );
+}
+
+export const readSource = (source: Source, options: ReadOptions): Promise<Reading | undefined> =>
+  withProgress('Reading the points', () => source.read(options), source.size > QUICK_SIZE);
+
+export async function finishImport(
+  { source, options, reading: first }: Draft,
+  { unit, axisOrder }: Pick<Import, 'unit' | 'axisOrder'>,
+): Promise<void> {
+  const { project } = store;
+  if (!project) return;
+  const held = project.points.length;
+  const choices = [
+    { key: 'add', label: 'Add' },
+    { key: 'replace', label: 'Replace', destructive: true },
+  ] as const;
+  const keepsText = held === 0 && !!project.text?.trim();
+  const question = {
+    title: `This project has ${countOf(held, 'point')}`,
+    detail: `Add the ${countOf(first.points.length + first.leftOut, 'new point')}, or replace what is here?`,
+    choices,
+  };
+  const mode = source.replaces
+    ? 'replace'
+    : held > 0
+      ? await ask(question)
+      : keepsText && first.plain
+        ? 'add'
+        : 'replace';
+  if (!mode) return;
+
+  const maxPoints = MAX_POINTS - (mode === 'add' ? held : 0);
+  const leftOut = first.points.length + first.leftOut - maxPoints;
+  let reading: Reading | undefined = first;
+  if (leftOut > 0) {
+    const keep = await ask({
+      ...leftOutStatement(maxPoints, leftOut),
+      choices: maxPoints > 0 ? thinChoices(maxPoints) : [],
+    });
+    reading = keep ? await readSource(source, { ...options, maxPoints, thin: keep === 'thin' }) : undefined;
+  }
+  if (!reading?.ok) return;
+
+  const text =
+    reading.plain && source.size < QUICK_SIZE && fitsTextArea(source.text()) ? source.text() : null;
+  const name =
+    project.name === UNNAMED_PROJECT && source.name
+      ? source.name.replace(/(.)\.\w+$/, '$1').slice(0, MAX_NAME_LENGTH)
+      : project.name;
+  const incoming = { reading, text, unit, axisOrder, mode };
+  const edit = (current: typeof project): typeof project => ({ ...mergeImport(current, incoming), name });
+  const converted = mode === 'add' && unit !== project.unit ? convertedNote(unit, project.unit) : '';
+  const message = `${countOf(reading.points.length, 'point')} ${mode === 'add' ? 'added' : 'read'}${converted}`;
+  if (held > 0 || keepsText) updateWithUndo(message, edit);
+  else updateProject(edit);
+}
+
+/** Plain points go straight in. Anything else comes back as a draft for the user to look over. */
+export async function beginImport(source: Source | null): Promise<Draft | null> {
+  const { project } = store;
+  if (!source || !project) return null;
+  const options = assumptionsOf(project);
+  const reading = await readSource(source, options);
+  if (!reading) return null;
+  if (!reading.ok) {
+    tell(readFailureStatement(reading.failure));
+    return null;
+  }
+  const draft = { source, options, reading };
+  if (!reading.plain || reading.question) return draft;
+  await finishImport(draft, project);
+  return null;
+}

@@ -1,0 +1,121 @@
+import { readText } from '../readers/read-points';
+import type { Reading, ReadOptions } from '../readers/reading';
+import { matchPoints } from '../survey/match-points';
+import { memoize } from '../survey/memoize';
+import type { Project, SurveyPoint } from '../survey/project';
+import { pointsToText, pointToLine } from '../writers/point-table';
+
+const MAX_TEXT_LINES = 300;
+const MAX_TEXT_LENGTH = 60_000;
+const LINE_END = /\r\n|\r|\n/;
+const HEADERS = { xy: 'ID,X,Y,Z,Code', eastFirst: 'ID,E,N,H,Code', northFirst: 'ID,N,E,H,Code' };
+
+export const fitsTextArea = (text: string): boolean =>
+  text.length <= MAX_TEXT_LENGTH && text.split(LINE_END).length <= MAX_TEXT_LINES;
+
+export const assumptionsOf = ({ axisOrder, unit }: Project): ReadOptions => ({
+  assumedOrder: axisOrder,
+  assumedUnit: unit,
+});
+
+/** How the text area reads now; null where it has given way to a summary. */
+export const readingOfText = memoize((project: Project): Reading | null =>
+  project.text === null ? null : readText(project.text, assumptionsOf(project)),
+);
+
+// A line that is half typed is no point for a moment; its toggle must be there when it is whole again.
+const vanished = new WeakMap<readonly SurveyPoint[], readonly SurveyPoint[]>();
+
+/** An edit in the text area: the table follows, and a header sets the order and the unit. */
+export function withText(project: Project, text: string): Project {
+  const reading = readText(text, assumptionsOf(project));
+  const earlier = [...project.points, ...(text.trim() === '' ? [] : (vanished.get(project.points) ?? []))];
+  const { points, unmatched } = matchPoints(earlier, reading.ok ? reading.points : [], project.rings[0].key);
+  vanished.set(points, text.trim() === '' ? [] : unmatched.slice(0, MAX_TEXT_LINES));
+  if (!reading.ok) return { ...project, text, points, issues: [] };
+  const axisOrder =
+    reading.axisOrder === 'xy' && project.axisOrder === 'eastFirst'
+      ? 'eastFirst'
+      : (reading.axisOrder ?? project.axisOrder);
+  return { ...project, text, points, issues: reading.issues, axisOrder, unit: reading.unit ?? project.unit };
+}
+
+const isSame = (a: SurveyPoint, b: SurveyPoint): boolean =>
+  a.label === b.label &&
+  a.x === b.x &&
+  a.y === b.y &&
+  a.z === b.z &&
+  a.code === b.code &&
+  a.ringColumn === b.ringColumn &&
+  (a.radialOffset ?? b.radialOffset) === b.radialOffset &&
+  (a.normalOffset ?? b.normalOffset) === b.normalOffset;
+
+/** The project with this text, if the text reads as exactly its points and can be read no other way. */
+function ifTextAgrees(project: Project, text: string): Project | null {
+  const reading = fitsTextArea(text) ? readText(text, assumptionsOf(project)) : null;
+  if (!reading?.ok || reading.question || (reading.unit ?? project.unit) !== project.unit) return null;
+  if (reading.axisOrder && (reading.axisOrder === 'northFirst') !== (project.axisOrder === 'northFirst'))
+    return null;
+  const { points } = project;
+  if (
+    reading.points.length !== points.length ||
+    !reading.points.every((point, i) => isSame(point, points[i]))
+  )
+    return null;
+  return {
+    ...project,
+    text,
+    issues: reading.issues,
+    points: points.map((point, i) => ({ ...point, sourceLine: reading.points[i].sourceLine })),
+  };
+}
+
+/** Comments and unread lines go under a text that is written anew, as comments, so that nothing typed is lost. */
+function leftovers({ text, issues }: Project): string[] {
+  const unread = new Set(issues.filter(({ reason }) => reason !== 'duplicateId').map(({ line }) => line));
+  return (text ?? '')
+    .split(LINE_END)
+    .flatMap((line, i) =>
+      line.trimStart().startsWith('#') ? [line] : unread.has(i + 1) ? [`# not read: ${line}`] : [],
+    );
+}
+
+/** Brings the text in line with the points: `preferred` if it says the same, else the points written out. */
+export function syncText(project: Project, preferred: string | null = project.text): Project {
+  const kept = preferred === null ? null : ifTextAgrees(project, preferred);
+  if (kept) return kept;
+  if (project.points.length > MAX_TEXT_LINES) return { ...project, text: null };
+  const written = [pointsToText(project.points, project.axisOrder), ...leftovers(project)]
+    .filter(Boolean)
+    .join('\n');
+  const synced =
+    ifTextAgrees(project, written) ?? ifTextAgrees(project, `${HEADERS[project.axisOrder]}\n${written}`);
+  return synced ?? { ...project, text: null };
+}
+
+function withLine({ text }: Project, line: number, content: readonly string[]): string | null {
+  const lines = text?.split(LINE_END);
+  return lines ? [...lines.slice(0, line - 1), ...content, ...lines.slice(line)].join('\n') : null;
+}
+
+export const appended = (text: string | null, more: string): string | null =>
+  text === null ? null : text.trim() === '' ? more : `${text.replace(/[\r\n]+$/, '')}\n${more}`;
+
+/** An edit in the table: a changed point, or a new one if its id is not in the project. */
+export function withPoint(project: Project, point: SurveyPoint): Project {
+  const before = project.points.find(({ id }) => id === point.id);
+  const line = pointToLine(point, project.axisOrder);
+  if (!before)
+    return syncText({ ...project, points: [...project.points, point] }, appended(project.text, line));
+  const points = project.points.map((each) => (each === before ? point : each));
+  return syncText(
+    { ...project, points },
+    isSame(before, point) ? project.text : withLine(project, before.sourceLine, [line]),
+  );
+}
+
+export const withoutPoint = (project: Project, point: SurveyPoint): Project =>
+  syncText(
+    { ...project, points: project.points.filter(({ id }) => id !== point.id) },
+    withLine(project, point.sourceLine, []),
+  );

@@ -1,0 +1,81 @@
+import type { Vec } from '../geometry/vector';
+import type { AxisOrder } from './axis-order';
+import type { Project, SetOutOptions, SurveyPoint } from './project';
+import { conversionFactor, type LengthUnit } from './units';
+
+// Fifteen digits drop the noise that the multiplication leaves in the last bits.
+const times = (value: number, factor: number): number => Number((value * factor).toPrecision(15));
+const maybeTimes = (value: number | null, factor: number): number | null =>
+  value === null ? null : times(value, factor);
+
+export const scalePosition = <Point extends Vec>(point: Point, factor: number): Point => ({
+  ...point,
+  x: times(point.x, factor),
+  y: times(point.y, factor),
+  z: times(point.z, factor),
+});
+
+export const scalePoint = (point: SurveyPoint, factor: number): SurveyPoint => ({
+  ...scalePosition(point, factor),
+  radialOffset: maybeTimes(point.radialOffset, factor),
+  normalOffset: maybeTimes(point.normalOffset, factor),
+});
+
+export const swapPlan = <Point extends Vec>(point: Point): Point => ({ ...point, x: point.y, y: point.x });
+
+/** The same object in another unit: every length in the project is converted. */
+export function convertUnit(project: Project, unit: LengthUnit): Project {
+  const factor = conversionFactor(project.unit, unit);
+  const { fitOptions, design, cylinderSetOut } = project;
+  const length = (value: number | null): number | null => maybeTimes(value, factor);
+  const setOut = (options: SetOutOptions): SetOutOptions => ({
+    ...options,
+    offset: times(options.offset, factor),
+    radius: length(options.radius),
+  });
+  return {
+    ...project,
+    unit,
+    points: project.points.map((point) => scalePoint(point, factor)),
+    fitOptions: {
+      ...fitOptions,
+      heldRadius: length(fitOptions.heldRadius),
+      accuracy: length(fitOptions.accuracy),
+      radialOffset: times(fitOptions.radialOffset, factor),
+      normalOffset: times(fitOptions.normalOffset, factor),
+    },
+    rings: project.rings.map((ring) => ({
+      ...ring,
+      setOut: setOut(ring.setOut),
+      designRadius: length(ring.designRadius),
+      designCenter: ring.designCenter && scalePosition(ring.designCenter, factor),
+    })),
+    design: {
+      ...design,
+      radius: length(design.radius),
+      radialTolerance: length(design.radialTolerance),
+      planeTolerance: length(design.planeTolerance),
+      axis:
+        design.axis?.map((station) => ({
+          ...scalePosition(station, factor),
+          chainage: times(station.chainage, factor),
+        })) ?? null,
+    },
+    cylinderSetOut: cylinderSetOut && setOut(cylinderSetOut),
+  };
+}
+
+/** The columns stay as they stand and take on another meaning, which mirrors the points if north and east trade places. */
+export function renameColumns(project: Project, axisOrder: AxisOrder): Project {
+  if ((axisOrder === 'northFirst') === (project.axisOrder === 'northFirst')) return { ...project, axisOrder };
+  return {
+    ...project,
+    axisOrder,
+    points: project.points.map(swapPlan),
+    rings: project.rings.map((ring) => ({
+      ...ring,
+      side: ring.side && swapPlan(ring.side),
+      designCenter: ring.designCenter && swapPlan(ring.designCenter),
+    })),
+  };
+}
