@@ -18,3 +18,6 @@ export interface Statement {
   readonly title: string;
   readonly detail: string;
 }
+
+export const presentFacts = (facts: readonly (Fact | false | null | undefined)[]): Fact[] =>
+  facts.filter((fact) => !!fact);

@@ -1,5 +1,7 @@
 import type { SurveyPoint } from './project';
 
+export type Leading = Pick<ReadonlySet<number>, 'has' | 'size'>;
+
 /**
  * The indexes of the `limit` included (or excluded) points with the largest residuals, those in `leading`
  * ahead of the rest. It sorts only what it returns, so that the head of a long table is quick.
@@ -7,7 +9,7 @@ import type { SurveyPoint } from './project';
 export function worstFirst(
   points: readonly SurveyPoint[],
   residuals: ArrayLike<number>,
-  { included, limit, leading }: { included: boolean; limit: number; leading?: ReadonlySet<number> },
+  { included, limit, leading }: { included: boolean; limit: number; leading?: Leading },
 ): number[] {
   const bySize = (a: number, b: number): number => Math.abs(residuals[b]) - Math.abs(residuals[a]) || a - b;
   const largest = (wanted: number, accepts: (index: number) => boolean): number[] => {

@@ -12,13 +12,15 @@ interface Props {
   readonly onBack?: () => void;
   /** At most two icon buttons. */
   readonly actions?: ReactNode;
+  /** Stays under the bar while the page scrolls. */
+  readonly tabs?: ReactNode;
   /** The main action, kept under the thumb. */
   readonly footer?: ReactNode;
   /** A `Page`, a `List`, or anything that fills the rest. */
   readonly children: ReactNode;
 }
 
-export function Screen({ title, subtitle, onBack, actions, footer, children }: Props): ReactElement {
+export function Screen({ title, subtitle, onBack, actions, tabs, footer, children }: Props): ReactElement {
   const colors = useColors();
   const { top, left, right, bottom } = useSafeAreaInsets();
   return (
@@ -49,6 +51,7 @@ export function Screen({ title, subtitle, onBack, actions, footer, children }: P
           </View>
           {actions}
         </View>
+        {!!tabs && <View style={styles.tabs}>{tabs}</View>}
       </View>
       <View role="main" style={styles.fill}>
         {children}
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingRight: SPACE.xs,
   },
+  tabs: { ...COLUMN, paddingHorizontal: SPACE.m, paddingBottom: SPACE.xs },
   withoutBack: { paddingLeft: SPACE.l },
   bottom: { borderTopWidth: StyleSheet.hairlineWidth },
   footer: { ...COLUMN, paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, gap: SPACE.s },

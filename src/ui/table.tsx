@@ -86,6 +86,7 @@ interface RowProps extends LineProps {
   readonly spokenLabel?: string;
   /** One 48 px control at the row's end. */
   readonly control?: ReactNode;
+  readonly dense?: boolean;
   readonly testID?: string;
 }
 
@@ -95,11 +96,12 @@ export function TableRow({
   onPress,
   spokenLabel,
   control,
+  dense,
   testID,
   ...line
 }: RowProps): ReactElement {
   const colors = useColors();
-  const bodyStyle = [styles.body, !control && styles.alone];
+  const bodyStyle = [styles.body, !control && styles.alone, dense && styles.dense];
   const content = (
     <>
       <Line {...line} />
@@ -136,6 +138,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.m,
     paddingRight: SPACE.xs,
   },
+  dense: { paddingTop: 0, paddingBottom: SPACE.s },
   alone: { paddingRight: SPACE.m },
   head: { paddingVertical: SPACE.s },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', rowGap: 2 },

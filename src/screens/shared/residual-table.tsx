@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
 import type { Format } from '../../messages/format';
+import type { PointRemark } from '../../messages/verdict';
 import { updateResult } from '../../state/project-actions';
-import { setIncluded } from '../../survey/edit-points';
+import { countIncluded, setIncluded } from '../../survey/edit-points';
 import type { SurveyPoint } from '../../survey/project';
+import { worstFirst, type Leading } from '../../survey/worst-first';
 import { Checkbox } from '../../ui/checkbox';
 import { TableHead, TableRow, useTableLayout } from '../../ui/table';
 import { LongTable } from './long-table';
-
-export interface RowMark {
-  readonly note: string;
-  readonly mark: 'caution' | 'danger';
-}
 
 interface Props {
   readonly points: readonly SurveyPoint[];
   /** Each holds one residual a point. A ring that could not be fitted has no columns. */
   readonly columns: readonly { readonly name: string; readonly values: ArrayLike<number> }[];
-  /** The indexes of the included or the excluded points, worst first. */
-  readonly worstFirst: (included: boolean, limit: number) => readonly number[];
-  readonly markOf?: (index: number) => RowMark | null;
+  /** By index; they are listed first. */
+  readonly suspects?: Leading;
+  readonly markOf?: (index: number) => PointRemark | null;
   readonly note?: string;
   readonly format: Format;
   readonly onOpenPoint?: (pointId: number) => void;
@@ -31,7 +28,7 @@ const FIGURE_LENGTH = 9;
 export function ResidualTable({
   points,
   columns,
-  worstFirst,
+  suspects,
   markOf,
   note,
   format,
@@ -43,7 +40,8 @@ export function ResidualTable({
     1,
   );
   const head = <TableHead layout={layout} name="ID" cells={columns.map(({ name }) => name)} control="Use" />;
-  const includedCount = points.reduce((count, point) => count + (point.included ? 1 : 0), 0);
+  const includedCount = countIncluded(points);
+  const sizes = columns[0]?.values ?? new Float64Array(points.length);
 
   const renderRow = (index: number): ReactElement => {
     const { id, label, included } = points[index];
@@ -79,7 +77,7 @@ export function ResidualTable({
           title={columns.length > 0 ? `Residuals in ${format.residualUnit}, largest first` : 'Points'}
           note={note}
           count={includedCount}
-          first={(limit) => worstFirst(true, limit)}
+          first={(limit) => worstFirst(points, sizes, { included: true, limit, leading: suspects })}
         />
       )}
       {includedCount < points.length && (
@@ -88,7 +86,7 @@ export function ResidualTable({
           title="Excluded points"
           note="They take no part in the fit. Tick one to put it back."
           count={points.length - includedCount}
-          first={(limit) => worstFirst(false, limit)}
+          first={(limit) => worstFirst(points, sizes, { included: false, limit })}
         />
       )}
     </>

@@ -1,6 +1,9 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactElement } from 'react';
+import type { Circle } from '../../geometry/circle';
 import type { Format } from '../../messages/format';
 import { setOutSummary } from '../../messages/option-summaries';
+import { offsetDirection, startDirection } from '../../messages/verdict';
 import { flushSaves } from '../../state/persistence';
 import { MAX_PARTS, MIN_PARTS, type SetOutOptions, type SurveyPoint } from '../../survey/project';
 import { CheckboxRow } from '../../ui/checkbox';
@@ -10,17 +13,13 @@ import { Group } from '../../ui/group';
 import { NumberField, positive, wholeBetween } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import { TextField } from '../../ui/text-field';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { PointChooser } from './point-chooser';
 
 export interface SetOutFieldsProps {
   readonly options: SetOutOptions;
   readonly points: readonly SurveyPoint[];
-  readonly fittedRadius: number;
-  /** Which way a positive offset goes. */
-  readonly offsetHelp: string;
-  /** Where the angles start, and which way they run. */
-  readonly startHelp: string;
+  readonly fitted: Circle;
+  readonly upright: boolean;
   readonly onChange: (change: Partial<SetOutOptions>, save: 'now' | 'soon') => void;
   readonly onFlip?: () => void;
 }
@@ -40,7 +39,7 @@ const SENSES = [
 ];
 
 export function SetOutFields(props: SetOutFieldsProps & { readonly format: Format }): ReactElement {
-  const { options, points, fittedRadius, offsetHelp, startHelp, format, onChange, onFlip } = props;
+  const { options, points, fitted, upright, format, onChange, onFlip } = props;
   const [choosingStart, setChoosingStart] = useState(false);
   const { startFrom } = options;
   const startPoint =
@@ -55,7 +54,7 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
           signed
           label="Offset"
           unit={format.unit}
-          help={offsetHelp}
+          help={offsetDirection(fitted, format)}
           value={options.offset}
           onChange={(offset) => type({ offset })}
           onBlur={onBlur}
@@ -73,7 +72,7 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
           optional
           label="Second radius"
           unit={format.unit}
-          placeholder={format.number(fittedRadius)}
+          placeholder={format.number(fitted.radius)}
           rule={positive}
           value={options.radius}
           onChange={(radius) => type({ radius })}
@@ -90,7 +89,7 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
           signed
           label="Start angle"
           unit={format.angleUnit}
-          help={startHelp}
+          help={startDirection(fitted, upright, options, startPoint?.label, format)}
           value={Number((options.startAngleDeg * format.angleScale).toPrecision(15))}
           onChange={(angle) => type({ startAngleDeg: angle / format.angleScale })}
           onBlur={onBlur}

@@ -1,14 +1,18 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import type { Statement } from '../../messages/facts';
+import { secondCircleFacts } from '../../messages/ring-facts';
 import { copyText } from '../../state/feedback';
 import { useFormat, useSettings } from '../../state/hooks';
 import type { DivisionPoint, SetOut } from '../../survey/evaluation';
 import type { Project } from '../../survey/project';
+import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { Stacked } from '../../ui/page';
-import { TableHead, TableRow, useTableLayout } from '../../ui/table';
-import { divisionPointsText } from '../../writers/text';
+import { TableHead, TableRow } from '../../ui/table';
+import { pointLines } from '../../writers/point-lines';
+import { useCoordinateLayout } from './coordinate-layout';
 import { FactGroup } from './fact-group';
 import { LongTable } from './long-table';
 import { SetOutFields, type SetOutFieldsProps } from './set-out-fields';
@@ -16,33 +20,24 @@ import { SetOutFields, type SetOutFieldsProps } from './set-out-fields';
 interface Props extends SetOutFieldsProps {
   readonly project: Project;
   readonly setOut: SetOut;
-  /** Repeats a doubt about the fit where the points are taken away. */
-  readonly warning?: ReactNode;
+  /** A doubt about the fit is repeated here, where the points are taken away. */
+  readonly verdict: Statement;
   readonly onSaveTxt: () => void;
 }
 
-export function SetOutSection({ project, setOut, warning, onSaveTxt, ...fields }: Props): ReactElement {
+export function SetOutSection({ project, setOut, verdict, onSaveTxt, ...fields }: Props): ReactElement {
   const format = useFormat(project);
   const settings = useSettings();
-  const { circle, points } = setOut;
-  const { x, y, z } = circle.center;
-  const reach = {
-    x: Math.abs(x) + circle.radius,
-    y: Math.abs(y) + circle.radius,
-    z: Math.abs(z) + circle.radius,
-  };
-  const layout = useTableLayout(
-    points[points.length - 1].label.length,
-    format.coordinates(reach).map((figure) => figure.length + 1),
-  );
+  const { points } = setOut;
+  const layout = useCoordinateLayout(points, format);
   const renderRow = (point: DivisionPoint): ReactElement => (
     <TableRow testID="division-point" layout={layout} name={point.label} cells={format.coordinates(point)} />
   );
   return (
     <Stacked>
+      {verdict.tone !== 'good' && <Banner {...verdict} />}
       <SetOutFields {...fields} format={format} />
       <FactGroup section={secondCircleFacts(setOut, format)} />
-      {warning}
       <LongTable
         title="Points to set out"
         count={points.length}
@@ -55,7 +50,7 @@ export function SetOutSection({ project, setOut, warning, onSaveTxt, ...fields }
         <Button
           icon={Copy}
           label="Copy points"
-          onPress={() => void copyText(divisionPointsText(setOut, project, settings), 'Points')}
+          onPress={() => void copyText(pointLines(points, format, settings), 'Points')}
         />
         <Button icon={Download} label="Save TXT" onPress={onSaveTxt} />
       </ButtonRow>

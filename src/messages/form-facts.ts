@@ -1,0 +1,116 @@
+import { bearingOf } from '../geometry/vector';
+import { toColumns } from '../survey/axis-order';
+import { compareWithDesign } from '../survey/design-comparison';
+import type { FittedRing } from '../survey/evaluation';
+import type { Design } from '../survey/project';
+import { formOf, type Settlement } from '../survey/ring-form';
+import { presentFacts, type FactSection } from './facts';
+import type { Format } from './format';
+
+export function formFacts(result: FittedRing, format: Format): FactSection {
+  const { roundness, flatness, ovality, levels } = formOf(result);
+  const { fit } = result;
+  const direction =
+    ovality &&
+    (fit.uprightAxis
+      ? `${format.angle(ovality.angleDeg)} anticlockwise from the crown`
+      : `on bearing ${format.bearing(bearingOf(ovality.direction) % 180)}`);
+  return {
+    title: 'Form',
+    facts: presentFacts([
+      { label: 'Roundness', value: format.small(roundness), note: 'Highest less lowest radial residual' },
+      { label: fit.levelledFor ? 'Range of heights' : 'Flatness', value: format.small(flatness) },
+      ovality && {
+        label: 'Largest diameter',
+        value: format.length(ovality.largestDiameter),
+        note: direction ?? undefined,
+      },
+      ovality && { label: 'Smallest diameter', value: format.length(ovality.smallestDiameter) },
+      ovality && {
+        label: 'Ovality',
+        value: format.small(ovality.largestDiameter - ovality.smallestDiameter),
+        note: `${format.percent(ovality.percent)} of the diameter`,
+      },
+      levels && { label: 'Crown level', value: format.length(levels.crown) },
+      levels && { label: 'Invert level', value: format.length(levels.invert) },
+    ]),
+  };
+}
+
+/** Empty while the user has given no design value. */
+export function designFacts(result: FittedRing, design: Design, format: Format): FactSection {
+  const { designRadius, radiusDeviation, centerDeviation, axis, largestRadial, radialMark, planeMark } =
+    compareWithDesign(result, design);
+  const allowed = (tolerance: number | null): string | undefined =>
+    tolerance === null ? undefined : `Your tolerance: ± ${format.small(tolerance)}`;
+  const hasCircle = designRadius !== null || centerDeviation !== null;
+  return {
+    title: 'Against design',
+    facts: presentFacts([
+      radiusDeviation !== null && {
+        label: 'Radius deviation',
+        value: format.signedSmall(radiusDeviation),
+        note: `Design radius ${format.length(designRadius ?? 0)}`,
+      },
+      ...(centerDeviation ? toColumns(centerDeviation, format.axisOrder) : []).map((value, i) => ({
+        label: `Centre deviation ${format.axisNames[i]}`,
+        value: format.signedSmall(value),
+      })),
+      (hasCircle || radialMark) && {
+        label: 'Worst radial deviation',
+        value: format.signedSmall(largestRadial),
+        note: allowed(design.radialTolerance),
+        tolerance: radialMark,
+      },
+      planeMark && {
+        label: 'Worst out of plane',
+        value: format.small(formOf(result).largestOutOfPlane),
+        note: allowed(design.planeTolerance),
+        tolerance: planeMark,
+      },
+      design.axis && {
+        label: 'Chainage',
+        value: axis ? format.length(axis.chainage) : 'Off the design axis',
+      },
+      axis && {
+        label: 'Horizontal deviation',
+        value: format.signedSmall(axis.horizontal),
+        note: 'Right is positive, looking up the chainage',
+      },
+      axis && {
+        label: 'Vertical deviation',
+        value: format.signedSmall(axis.vertical),
+        note: 'Up is positive',
+      },
+    ]),
+  };
+}
+
+export const SETTLEMENT_NOTE =
+  'U is the height above the rigid tilt. S is U less the mean of its two neighbours.';
+
+export function settlementFacts(
+  { amplitude, lowBearingDeg, stations }: Settlement,
+  format: Format,
+): FactSection {
+  const worst = (key: 'u' | 's') =>
+    stations.reduce((most, station) =>
+      Math.abs(station[key] ?? 0) > Math.abs(most[key] ?? 0) ? station : most,
+    );
+  const isLevel = Number(format.residual(amplitude)) === 0;
+  return {
+    title: 'Settlement',
+    facts: [
+      {
+        label: 'Rigid tilt, amplitude',
+        value: format.small(amplitude),
+        note: isLevel ? undefined : `Lowest on bearing ${format.bearing(lowBearingDeg)}`,
+      },
+      ...(['u', 's'] as const).map((key) => ({
+        label: `Largest ${key.toUpperCase()}`,
+        value: format.signedSmall(worst(key)[key] ?? 0),
+        note: `At ${worst(key).point.label}`,
+      })),
+    ],
+  };
+}

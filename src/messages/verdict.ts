@@ -1,0 +1,191 @@
+import { isAboveThreshold } from '../geometry/describe-fit';
+import type { FitWarning, RingFit, Suspect, Verdict } from '../geometry/ring-fit';
+import { isOutsideTolerance } from '../survey/design-comparison';
+import type { FittedRing } from '../survey/evaluation';
+import { memoize } from '../survey/memoize';
+import type { Design, SetOutOptions } from '../survey/project';
+import { canStartFromNorth } from '../survey/set-out';
+import type { Circle } from '../geometry/circle';
+import type { FactSection, Statement } from './facts';
+import { countOf, fixed, grouped, type Format } from './format';
+import { bearingOf } from '../geometry/vector';
+
+export const VERDICT_TITLES: Record<Verdict, string> = {
+  good: 'Good fit',
+  checkPoints: 'Check these points',
+  shortArc: 'Short arc',
+  noRedundancy: 'No redundancy',
+  notOneCircle: 'Not one circle',
+};
+
+const NAMED_AT_MOST = 5;
+
+export function namesOf(labels: readonly string[]): string {
+  const rest = labels.length - NAMED_AT_MOST;
+  return labels.slice(0, NAMED_AT_MOST).join(', ') + (rest > 0 ? ` and ${grouped(rest)} more` : '');
+}
+
+function statementOf(code: Verdict | FitWarning, { fit, points }: FittedRing, format: Format): Statement {
+  const caution = (title: string, detail: string): Statement => ({ tone: 'caution', title, detail });
+  const info = (title: string, detail: string): Statement => ({ tone: 'info', title, detail });
+  const arc = format.angle(fit.arcDeg);
+  switch (code) {
+    case 'good':
+      return {
+        tone: 'good',
+        title: VERDICT_TITLES.good,
+        detail: `${countOf(fit.usedCount, 'point')} agree, with an RMSE of ${format.small(fit.rmse)}.`,
+      };
+    case 'checkPoints': {
+      const names = namesOf(fit.suspects.map(({ index }) => points[index].label));
+      const effect = fit.withoutSuspects?.movesAnswer
+        ? 'The answer changes without'
+        : 'The answer hardly changes without';
+      const [verb, pronoun] = fit.suspects.length === 1 ? ['does', 'it'] : ['do', 'them'];
+      return caution(
+        VERDICT_TITLES.checkPoints,
+        `${names} ${verb} not fit the rest. ${effect} ${pronoun}. Exclude a bad shot; keep a real dent.`,
+      );
+    }
+    case 'shortArc':
+      return caution(
+        VERDICT_TITLES.shortArc,
+        `The points cover only ${arc}${fit.intervals?.radius ? `, so the radius may be off by ${format.small(fit.intervals.radius)}` : ''}, however small the RMSE. Shoot further round, or hold the radius.`,
+      );
+    case 'noRedundancy':
+      return caution(
+        'No redundancy; quality cannot be judged.',
+        'Any three points fit a circle exactly. Shoot at least five to find a bad one.',
+      );
+    case 'notOneCircle':
+      return {
+        tone: 'danger',
+        title: VERDICT_TITLES.notOneCircle,
+        detail:
+          'Too many points are off any one circle, so do not use these figures. Split them into rings, exclude what does not belong, or fit a cylinder.',
+      };
+    case 'partialArc':
+      return info(
+        'Part of the ring was seen',
+        `The points cover ${arc}. The intervals assume that the rest is round too; on an oval ring they are too narrow.`,
+      );
+    case 'untested':
+      return info(
+        'Too few points to find a bad shot',
+        'Shoot at least five; eight or more make the test sharp.',
+      );
+    case 'heldRadiusDisagrees':
+      return caution(
+        'The points disagree with the held radius',
+        'They show another radius, beyond their scatter. Check the value, its unit and the target offset.',
+      );
+    case 'plumbWall':
+      return info(
+        'Fitted level, as a plumb wall',
+        'The shots are at mixed heights and lie in no plane, but make a circle in plan.',
+      );
+  }
+}
+
+export const verdictOf = (result: FittedRing, format: Format): Statement =>
+  statementOf(result.fit.verdict, result, format);
+
+/** The warnings other than the verdict, each with its code. */
+export const cautionsOf = (result: FittedRing, format: Format): (Statement & { code: FitWarning })[] =>
+  result.fit.warnings
+    .filter((code) => code !== result.fit.verdict && result.fit.verdict !== 'notOneCircle')
+    .map((code) => ({ ...statementOf(code, result, format), code }));
+
+function suspectReason({ reason, radial, outOfPlane }: Suspect, format: Format): string {
+  const parts = [
+    reason !== 'outOfPlane' &&
+      `${format.small(Math.abs(radial))} ${radial > 0 ? 'outside' : 'inside'} the circle`,
+    reason !== 'radial' && `${format.small(Math.abs(outOfPlane))} off the plane`,
+  ];
+  return `Suspect: ${parts.filter(Boolean).join(' and ')} of the others`;
+}
+
+export const suspectsByIndex = memoize(
+  (fit: RingFit) => new Map(fit.suspects.map((suspect) => [suspect.index, suspect])),
+);
+
+export interface PointRemark {
+  readonly note: string;
+  readonly mark: 'caution' | 'danger';
+}
+
+/** Why an included point is marked: by the suspect test, the RMSE rule or the user's tolerance. */
+export function remarkOn(
+  result: FittedRing,
+  index: number,
+  design: Design,
+  factor: number,
+  format: Format,
+): PointRemark | null {
+  if (!result.points[index].included) return null;
+  const suspect = suspectsByIndex(result.fit).get(index);
+  const doubt = suspect
+    ? suspectReason(suspect, format)
+    : isAboveThreshold(result.fit, index, factor) && `Above ${factor} × RMSE`;
+  const outside = isOutsideTolerance(result, design, index) && 'Outside tolerance';
+  return doubt || outside
+    ? { note: [doubt, outside].filter(Boolean).join('. '), mark: doubt ? 'caution' : 'danger' }
+    : null;
+}
+
+/** The answer with and without the suspects, side by side. */
+export function withAndWithout(
+  { radius, center, withoutSuspects }: RingFit,
+  format: Format,
+): { name: string; cells: string[] }[] {
+  if (!withoutSuspects) return [];
+  const [all, rest] = [format.coordinates(center), format.coordinates(withoutSuspects.center)];
+  return [
+    { name: 'Radius', cells: [format.number(radius), format.number(withoutSuspects.radius)] },
+    ...format.axisNames.map((axis, i) => ({ name: `Centre ${axis}`, cells: [all[i], rest[i]] })),
+  ];
+}
+
+export const withoutSuspectsFacts = (fit: RingFit, format: Format): FactSection => ({
+  title: 'Without the suspect points',
+  facts: withAndWithout(fit, format).map(({ name, cells }) => ({
+    label: name,
+    value: `${cells[1]} ${format.unit}`,
+  })),
+});
+
+export function offsetDirection({ normal }: Circle, format: Format): string {
+  const upOrDown = normal.z > 0 ? 'up' : 'down';
+  if (Math.abs(normal.z) > 0.9998) return `A positive offset goes ${upOrDown}.`;
+  const slope =
+    Math.abs(normal.z) < 0.01
+      ? ''
+      : `, ${fixed((Math.asin(Math.abs(normal.z)) * 180 * format.angleScale) / Math.PI, 1)}${format.angleUnit === '°' ? '°' : ' gon'} ${upOrDown}`;
+  return `A positive offset goes towards bearing ${format.bearing(bearingOf(normal))}${slope}.`;
+}
+
+export function startDirection(
+  circle: Circle,
+  upright: boolean,
+  { startFrom, clockwise }: SetOutOptions,
+  startLabel: string | undefined,
+  format: Format,
+): string {
+  const standard = upright ? 'the crown' : format.axisOrder === 'xy' ? '+X' : 'east';
+  const start =
+    startLabel !== undefined
+      ? `point ${startLabel}`
+      : startFrom === 'north' && canStartFromNorth(circle)
+        ? 'north'
+        : standard;
+  const fallback =
+    startFrom === 'default' || start !== standard
+      ? ''
+      : startFrom === 'north'
+        ? ' A steep ring has no north.'
+        : ' The chosen start point is gone.';
+  const view = upright
+    ? 'looking against a positive offset'
+    : `seen from ${circle.normal.z > 0 ? 'above' : 'below'}`;
+  return `From ${start}, ${clockwise ? 'clockwise' : 'anticlockwise'} ${view}.${fallback}`;
+}

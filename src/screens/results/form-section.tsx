@@ -1,0 +1,29 @@
+import { useMemo, type ReactElement } from 'react';
+import { ringPlots } from '../../figures/ring-plots';
+import { formFacts } from '../../messages/form-facts';
+import type { Format } from '../../messages/format';
+import type { FittedRing } from '../../survey/evaluation';
+import type { Design } from '../../survey/project';
+import { PlotView } from '../plots/plot-view';
+import { FactGroup } from '../shared/fact-group';
+import { SettlementSection } from './settlement-section';
+
+interface Props {
+  readonly result: FittedRing;
+  readonly design: Design;
+  readonly format: Format;
+  readonly onOpenPoint: (pointId: number) => void;
+}
+
+export function FormSection({ result, design, format, onOpenPoint }: Props): ReactElement {
+  const plots = useMemo(() => ringPlots(result, design, format), [result, design, format]);
+  return (
+    <>
+      {plots.map((plot) => (
+        <PlotView key={plot.title} plot={plot} onPick={onOpenPoint} />
+      ))}
+      <FactGroup section={formFacts(result, format)} />
+      <SettlementSection result={result} format={format} />
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import Box from 'lucide-react-native/icons/box';
+import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { fitFailureStatement } from '../../messages/fit-failures';
+import { designFacts } from '../../messages/form-facts';
+import { circleFacts, planeFacts, qualityFacts } from '../../messages/ring-facts';
+import { saveExport } from '../../state/export-actions';
+import { copyText } from '../../state/feedback';
+import { useFormat, useSettings } from '../../state/hooks';
+import { ringsInScope } from '../../survey/evaluate';
+import type { Project } from '../../survey/project';
+import { Banner } from '../../ui/banner';
+import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { Segments } from '../../ui/choice';
+import { Group } from '../../ui/group';
+import { Page } from '../../ui/page';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { resultsText } from '../../writers/results-text';
+import { PointSheet } from '../plots/point-sheet';
+import { DesignFields } from '../shared/design-fields';
+import { FactGroup } from '../shared/fact-group';
+import { openCylinder } from '../shared/open-cylinder';
+import { goBack, openPage } from '../shared/routes';
+import { FitOptionFields } from './fit-option-fields';
+import { FormSection } from './form-section';
+import { RingResiduals } from './ring-residuals';
+import { RingSetOut } from './ring-set-out';
+import { VerdictSection } from './verdict-section';
+
+const TABS = [
+  { value: 'fit', label: 'Fit' },
+  { value: 'form', label: 'Plots and form' },
+  { value: 'setOut', label: 'Set out' },
+] as const;
+
+interface Props {
+  readonly project: Project;
+  readonly ringKey: number | null;
+}
+
+export function ResultsScreen({ project, ringKey }: Props): ReactElement {
+  const [result] = ringsInScope(project, ringKey);
+  const { key, name } = result.ring;
+  const severalRings = project.rings.length > 1;
+  const format = useFormat(project);
+  const settings = useSettings();
+  const [chosenTab, setTab] = useState<(typeof TABS)[number]['value']>('fit');
+  const [pointId, setPointId] = useState<number | null>(null);
+  const tab = result.ok ? chosenTab : 'fit';
+  const scope = severalRings ? key : null;
+  const design = result.ok && tab !== 'setOut' && designFacts(result, project.design, format);
+  const againstDesign = design && design.facts.length > 0 && <FactGroup section={design} />;
+  return (
+    <Screen
+      title={severalRings ? `Ring ${name}` : 'Results'}
+      subtitle={project.name}
+      onBack={goBack}
+      actions={
+        result.ok && (
+          <IconButton icon={Share} label="Export" onPress={() => openPage(project.id, 'export', scope)} />
+        )
+      }
+      tabs={result.ok && <Segments label="Section" options={TABS} value={tab} onChange={setTab} />}
+      footer={
+        result.ok && (
+          <ButtonRow>
+            <Button
+              icon={Copy}
+              label="Copy results"
+              onPress={() => void copyText(resultsText(project, settings, scope), 'Results')}
+            />
+            <Button icon={Box} label="Open 3D" onPress={() => openPage(project.id, 'view', key)} />
+          </ButtonRow>
+        )
+      }
+    >
+      <Page key={tab}>
+        {!result.ok && <Banner {...fitFailureStatement(result.failure)} />}
+        {result.ok && tab === 'fit' && <VerdictSection project={project} result={result} format={format} />}
+        {result.ok && tab === 'fit' && <FactGroup section={circleFacts(result.fit, format)} />}
+        {tab === 'fit' && <RingResiduals project={project} result={result} onOpenPoint={setPointId} />}
+        {result.ok && tab === 'fit' && (
+          <>
+            {againstDesign}
+            <FactGroup section={planeFacts(result.fit, format)} />
+            <FactGroup section={qualityFacts(result.fit, result.points.length, format)} />
+            <Button
+              icon={Download}
+              label="Save results as TXT"
+              onPress={() => void saveExport('results', project, scope)}
+            />
+          </>
+        )}
+        {tab === 'fit' && (
+          <>
+            <FitOptionFields options={project.fitOptions} severalRings={severalRings} format={format} />
+            {!severalRings && (
+              <Group>
+                <Row opens label="Split into rings" onPress={() => openPage(project.id, 'rings')} />
+                <Row opens label="Fit a cylinder" onPress={() => openCylinder(project)} />
+              </Group>
+            )}
+          </>
+        )}
+        {result.ok && tab === 'form' && (
+          <>
+            <FormSection result={result} design={project.design} format={format} onOpenPoint={setPointId} />
+            {againstDesign}
+            <DesignFields project={project} ring={result.ring} />
+          </>
+        )}
+        {result.ok && tab === 'setOut' && <RingSetOut project={project} result={result} />}
+      </Page>
+      {pointId !== null && (
+        <PointSheet project={project} pointId={pointId} onClose={() => setPointId(null)} />
+      )}
+    </Screen>
+  );
+}

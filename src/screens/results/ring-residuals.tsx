@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { remarkOn, suspectsByIndex } from '../../messages/verdict';
+import { useFormat, useSettings } from '../../state/hooks';
+import type { RingResult } from '../../survey/evaluation';
+import type { Project } from '../../survey/project';
+import { ResidualTable } from '../shared/residual-table';
+
+interface Props {
+  readonly project: Project;
+  readonly result: RingResult;
+  readonly onOpenPoint: (pointId: number) => void;
+}
+
+export function RingResiduals({ project, result, onOpenPoint }: Props): ReactElement {
+  const format = useFormat(project);
+  const { thresholdFactor } = useSettings();
+  const table = { points: result.points, format, onOpenPoint };
+  if (!result.ok) return <ResidualTable {...table} columns={[]} />;
+  const { radial, outOfPlane } = result.fit.residuals;
+  return (
+    <ResidualTable
+      {...table}
+      columns={[
+        { name: 'Radial', values: radial },
+        { name: 'Off plane', values: outOfPlane },
+      ]}
+      suspects={suspectsByIndex(result.fit)}
+      markOf={(index) => remarkOn(result, index, project.design, thresholdFactor, format)}
+      note="Radial is positive outside the circle. Untick a point to refit without it."
+    />
+  );
+}

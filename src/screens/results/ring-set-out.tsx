@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { verdictOf } from '../../messages/verdict';
+import { saveExport } from '../../state/export-actions';
+import { useFormat } from '../../state/hooks';
+import { updateProject } from '../../state/project-actions';
+import { changeSetOut, flipRing } from '../../survey/edit-rings';
+import type { FittedRing } from '../../survey/evaluation';
+import type { Project } from '../../survey/project';
+import { SetOutSection } from '../shared/set-out-section';
+
+export function RingSetOut({
+  project,
+  result,
+}: {
+  readonly project: Project;
+  readonly result: FittedRing;
+}): ReactElement {
+  const { ring, fit, setOut, points } = result;
+  const format = useFormat(project);
+  return (
+    <SetOutSection
+      project={project}
+      fitted={fit}
+      upright={fit.uprightAxis !== null}
+      setOut={setOut}
+      options={ring.setOut}
+      points={points}
+      verdict={verdictOf(result, format)}
+      onChange={(change, when) => updateProject((current) => changeSetOut(current, ring.key, change), when)}
+      onFlip={() => updateProject((current) => flipRing(current, ring.key))}
+      onSaveTxt={() => void saveExport('txt', project, ring.key)}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { countOf, type Format } from '../../messages/format';
+import { radiusFact } from '../../messages/ring-facts';
+import { cautionsOf, verdictOf } from '../../messages/verdict';
+import { updateResult } from '../../state/project-actions';
+import { setIncluded } from '../../survey/edit-points';
+import type { FittedRing } from '../../survey/evaluation';
+import type { Project } from '../../survey/project';
+import { Banner } from '../../ui/banner';
+import { Button, ButtonRow } from '../../ui/button';
+import { Answer } from '../shared/answer';
+import { openCylinder } from '../shared/open-cylinder';
+import { openPage } from '../shared/routes';
+import { changeFitOptions } from './change-fit-options';
+import { SuspectCard } from './suspect-card';
+
+interface Props {
+  readonly project: Project;
+  readonly result: FittedRing;
+  readonly format: Format;
+}
+
+/** The radius and whether to trust it. Suspects that move the answer come before it. */
+export function VerdictSection({ project, result, format }: Props): ReactElement {
+  const [excluded, setExcluded] = useState<readonly number[]>([]);
+  const { fit } = result;
+  const include = (ids: readonly number[], included: boolean): void => {
+    setExcluded(included ? [] : ids);
+    updateResult((current) => setIncluded(current, ids, included));
+  };
+  const leads = !!fit.withoutSuspects?.movesAnswer;
+  const suspects = <SuspectCard result={result} format={format} onExclude={(ids) => include(ids, false)} />;
+  const canUndo =
+    excluded.length > 0 && result.points.some(({ id, included }) => !included && id === excluded[0]);
+  return (
+    <>
+      {leads && suspects}
+      <Answer
+        {...radiusFact(fit, project.fitOptions, format)}
+        {...(leads && { label: 'Radius, with the suspect points' })}
+        doubtful={leads || fit.verdict === 'notOneCircle'}
+      >
+        {fit.verdict === 'checkPoints' && !leads && suspects}
+        {fit.verdict !== 'checkPoints' && (
+          <Banner {...verdictOf(result, format)}>
+            {fit.verdict === 'notOneCircle' && (
+              <ButtonRow>
+                <Button kind="filled" label="Fit a cylinder" onPress={() => openCylinder(project)} />
+                <Button label="Split into rings" onPress={() => openPage(project.id, 'rings')} />
+              </ButtonRow>
+            )}
+          </Banner>
+        )}
+        {canUndo && (
+          <Button
+            label={`Undo: put ${countOf(excluded.length, 'point')} back`}
+            onPress={() => include(excluded, true)}
+          />
+        )}
+        {cautionsOf(result, format).map(({ code, ...statement }) => (
+          <Banner key={code} {...statement}>
+            {code === 'plumbWall' && (
+              <Button
+                kind="plain"
+                label="Use the free plane"
+                onPress={() => changeFitOptions({ plane: 'free' })}
+              />
+            )}
+          </Banner>
+        ))}
+      </Answer>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { along, dot, length, subtract, type Vec } from '../geometry/vector';
+import { deviationFromAxis, type AxisDeviation } from './design-axis';
+import type { FittedRing } from './evaluation';
+import { memoize } from './memoize';
+import type { Design } from './project';
+import { formOf } from './ring-form';
+
+export type ToleranceMark = 'within' | 'outside' | undefined;
+
+export interface DesignComparison {
+  readonly designRadius: number | null;
+  readonly radiusDeviation: number | null;
+  readonly centerDeviation: Vec | null;
+  readonly axis: AxisDeviation | null;
+  /** Each point's distance from the design circle; where a design value is missing, the fitted one stands in. */
+  readonly radial: ArrayLike<number>;
+  readonly largestRadial: number;
+  readonly radialMark: ToleranceMark;
+  readonly planeMark: ToleranceMark;
+}
+
+/** A ring further than this many radii from the design axis is not on it. */
+const AXIS_REACH = 3;
+
+export const markOf = (value: number, tolerance: number | null): ToleranceMark =>
+  tolerance === null ? undefined : Math.abs(value) <= tolerance * (1 + 1e-9) ? 'within' : 'outside';
+
+function radialDeviations(
+  { fit, points, ring: { designCenter } }: FittedRing,
+  radius: number,
+): ArrayLike<number> {
+  const { radial } = fit.residuals;
+  if (!designCenter)
+    return radius === fit.radius ? radial : radial.map((residual) => residual + fit.radius - radius);
+  const inPlane = (vector: Vec): Vec => along(vector, fit.normal, -dot(vector, fit.normal));
+  const shift = inPlane(subtract(fit.center, designCenter));
+  return radial.map((residual, i) => {
+    const outward = inPlane(subtract(points[i], fit.center));
+    return length(along(shift, outward, (fit.radius + residual) / (length(outward) || 1))) - radius;
+  });
+}
+
+const comparisons = memoize((result: FittedRing) =>
+  memoize((design: Design): DesignComparison => {
+    const { fit, ring, points } = result;
+    const designRadius = ring.designRadius ?? design.radius;
+    const radial = radialDeviations(result, designRadius ?? fit.radius);
+    let largestRadial = 0;
+    for (let i = 0; i < points.length; i++)
+      if (points[i].included && Math.abs(radial[i]) > Math.abs(largestRadial)) largestRadial = radial[i];
+    return {
+      designRadius,
+      radiusDeviation: designRadius === null ? null : fit.radius - designRadius,
+      centerDeviation: ring.designCenter && subtract(fit.center, ring.designCenter),
+      axis: design.axis && deviationFromAxis(design.axis, fit.center, AXIS_REACH * fit.radius),
+      radial,
+      largestRadial,
+      radialMark: markOf(largestRadial, design.radialTolerance),
+      // Heights on a wall that was levelled for want of a plane are no finding.
+      planeMark:
+        design.planeTolerance === null || fit.levelledFor
+          ? undefined
+          : markOf(formOf(result).largestOutOfPlane, design.planeTolerance),
+    };
+  }),
+);
+
+export const compareWithDesign = (result: FittedRing, design: Design): DesignComparison =>
+  comparisons(result)(design);
+
+export function isOutsideTolerance(result: FittedRing, design: Design, index: number): boolean {
+  const { radial, planeMark } = compareWithDesign(result, design);
+  const outOfPlane = planeMark && markOf(result.fit.residuals.outOfPlane[index], design.planeTolerance);
+  return markOf(radial[index], design.radialTolerance) === 'outside' || outOfPlane === 'outside';
+}

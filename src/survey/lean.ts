@@ -1,0 +1,60 @@
+import { bearingOf, DEGREE, EAST, scale, subtract, type Vec } from '../geometry/vector';
+import { evaluate, fittedOnly } from './evaluate';
+import type { FittedRing } from './evaluation';
+import { memoize } from './memoize';
+import type { Project } from './project';
+
+export interface Lean {
+  readonly base: FittedRing;
+  readonly top: FittedRing;
+  /** The top centre from the base centre, in plan. */
+  readonly shift: number;
+  readonly height: number;
+  readonly bearingDeg: number;
+  readonly perMille: number;
+  /** Half-widths at 95%; the bearing has none while the shift is within its own. */
+  readonly shift95: number | null;
+  readonly bearing95Deg: number | null;
+}
+
+/** Rings closer in height than this share of their radius stand side by side, not one on another. */
+const LEAST_RISE = 0.01;
+
+export const centerShift = (result: FittedRing, base: FittedRing): Vec =>
+  subtract(result.fit.center, base.fit.center);
+
+/** The rings that are circles, so that a group of stations or stray shots sets no lean and no axis. */
+export const soundRings = memoize((project: Project): FittedRing[] => {
+  const rings = fittedOnly(evaluate(project).rings).filter(({ fit }) => fit.verdict !== 'notOneCircle');
+  return project.split.shape === 'upright' ? rings.sort((a, b) => a.fit.center.z - b.fit.center.z) : rings;
+});
+
+export const leanOf = memoize((project: Project): Lean | null => {
+  const rings = soundRings(project);
+  if (project.split.shape !== 'upright' || rings.length < 2) return null;
+  const [base, top] = [rings[0], rings[rings.length - 1]];
+  const { x, y, z: height } = centerShift(top, base);
+  const shift = Math.hypot(x, y);
+  if (height < Math.max(LEAST_RISE * base.fit.radius, shift)) return null;
+  const toward = shift > 0 ? scale({ x, y, z: 0 }, 1 / shift) : EAST;
+  const halfWidth = (direction: Vec): number | null =>
+    base.fit.intervals &&
+    top.fit.intervals &&
+    Math.hypot(base.fit.intervals.centerAlong(direction), top.fit.intervals.centerAlong(direction));
+  const shift95 = halfWidth(toward);
+  const across = halfWidth({ x: -toward.y, y: toward.x, z: 0 });
+  const bearing95Deg =
+    across !== null && shift95 !== null && shift > Math.max(shift95, across)
+      ? Math.asin(across / shift) / DEGREE
+      : null;
+  return {
+    base,
+    top,
+    shift,
+    height,
+    bearingDeg: bearingOf({ x, y, z: 0 }),
+    perMille: (1000 * shift) / height,
+    shift95,
+    bearing95Deg,
+  };
+});
