@@ -1,8 +1,7 @@
 import type { PointsRead } from '../readers/reading';
 import type { AxisOrder } from '../survey/axis-order';
 import { convertUnit, scalePoint } from '../survey/convert';
-import { withoutPoints } from '../survey/edit-points';
-import { nextPointId } from '../survey/match-points';
+import { nextPointId, withoutPoints } from '../survey/edit-points';
 import type { Project } from '../survey/project';
 import { conversionFactor, type LengthUnit } from '../survey/units';
 import { appended, syncText } from './point-text';
@@ -20,7 +19,7 @@ export interface Import {
 export function mergeImport(before: Project, { reading, text, unit, axisOrder, mode }: Import): Project {
   const project = mode === 'replace' ? { ...convertUnit(withoutPoints(before), unit), axisOrder } : before;
   const factor = conversionFactor(unit, project.unit);
-  const firstId = nextPointId(project.points);
+  const firstId = nextPointId(project);
   const hasNoIds = reading.table !== null && !reading.table.columns.includes('P');
   const firstNumber = project.points.reduce(
     (last, { label }) => (/^\d{1,9}$/.test(label) ? Math.max(last, Number(label)) : last),

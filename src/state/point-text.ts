@@ -30,7 +30,7 @@ const vanished = new WeakMap<readonly SurveyPoint[], readonly SurveyPoint[]>();
 export function withText(project: Project, text: string): Project {
   const reading = readText(text, assumptionsOf(project));
   const earlier = [...project.points, ...(text.trim() === '' ? [] : (vanished.get(project.points) ?? []))];
-  const { points, unmatched } = matchPoints(earlier, reading.ok ? reading.points : [], project.rings[0].key);
+  const { points, unmatched } = matchPoints(earlier, reading.ok ? reading.points : [], project);
   vanished.set(points, text.trim() === '' ? [] : unmatched.slice(0, MAX_TEXT_LINES));
   if (!reading.ok) return { ...project, text, points, issues: [] };
   const axisOrder =

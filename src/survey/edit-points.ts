@@ -1,4 +1,4 @@
-import { createRing, FIRST_RING, type Project, type SurveyPoint } from './project';
+import { createRing, FIRST_RING, type Project, type SetOutOptions, type SurveyPoint } from './project';
 
 /** Untouched points keep their identity, so that rings without a change are not fitted again. */
 export function changePoints(project: Project, ids: Iterable<number>, change: Partial<SurveyPoint>): Project {
@@ -11,16 +11,6 @@ export function changePoints(project: Project, ids: Iterable<number>, change: Pa
 
 export const setIncluded = (project: Project, ids: Iterable<number>, included: boolean): Project =>
   changePoints(project, ids, { included });
-
-export function includeOnly(project: Project, ids: Iterable<number>): Project {
-  const chosen = new Set(ids);
-  return {
-    ...project,
-    points: project.points.map((point) =>
-      point.included === chosen.has(point.id) ? point : { ...point, included: !point.included },
-    ),
-  };
-}
 
 const startPointId = (options: SetOutOptions | null): number =>
   typeof options?.startFrom === 'object' ? options.startFrom.pointId : -1;
@@ -45,41 +35,6 @@ export function nextLabel(points: readonly SurveyPoint[]): string {
     const label = stem + `${number}`.padStart(digits.length, '0');
     if (!taken.has(label)) return label;
   }
-}
-
-const startWithout = (options: SetOutOptions, isGone: (id: number) => boolean): SetOutOptions =>
-  startPointId(options) >= 0 && isGone(startPointId(options))
-    ? { ...options, startFrom: 'default' }
-    : options;
-
-export function removePoints(project: Project, ids: Iterable<number>): Project {
-  const gone = new Set(ids);
-  const isGone = (id: number): boolean => gone.has(id);
-  return {
-    ...project,
-    points: project.points.filter(({ id }) => !gone.has(id)),
-    rings: project.rings.map((ring) => {
-      const setOut = startWithout(ring.setOut, isGone);
-      return setOut === ring.setOut ? ring : { ...ring, setOut };
-    }),
-    cylinderSetOut: project.cylinderSetOut && startWithout(project.cylinderSetOut, isGone),
-  };
-}
-
-/** Without its points and all that came from them. A single ring keeps its design and setting out, for a re-survey. */
-export function clearPoints(project: Project): Project {
-  const fresh = createRing(FIRST_RING, '1');
-  const { setOut, designRadius, designCenter } = project.rings.length === 1 ? project.rings[0] : fresh;
-  return {
-    ...project,
-    text: '',
-    points: [],
-    issues: [],
-    split: { rule: 'auto', basis: null, shape: null },
-    rings: [{ ...fresh, designRadius, designCenter, setOut: startWithout(setOut, () => true) }],
-    cylinderSetOut: null,
-    result: null,
-  };
 }
 
 /** Several words, split by commas, each matching part of an ID or a code in any letter case. */

@@ -1,7 +1,5 @@
-import type { SurveyPoint } from './project';
-
-export const nextPointId = (points: readonly SurveyPoint[]): number =>
-  points.reduce((next, { id }) => Math.max(next, id + 1), 0);
+import { nextPointId } from './edit-points';
+import type { Project, SurveyPoint } from './project';
 
 const positionKey = ({ x, y, z }: SurveyPoint): string => `${x} ${y} ${z}`;
 const KEYS = [
@@ -17,7 +15,7 @@ const KEYS = [
 export function matchPoints(
   earlier: readonly SurveyPoint[],
   read: readonly SurveyPoint[],
-  defaultRing: number,
+  project: Project,
 ): { points: SurveyPoint[]; unmatched: SurveyPoint[] } {
   const unmatched = new Set(earlier);
   const partners: (SurveyPoint | undefined)[] = read.map(() => undefined);
@@ -29,10 +27,10 @@ export function matchPoints(
       if (partner) unmatched.delete(partner);
     });
   }
-  let nextId = nextPointId(earlier);
+  let nextId = nextPointId({ ...project, points: earlier });
   const points = read.map((point, i) => {
     const partner = partners[i];
-    if (!partner) return { ...point, id: nextId++, ring: defaultRing };
+    if (!partner) return { ...point, id: nextId++, ring: project.rings[0].key };
     const { id, included, ring } = partner;
     return {
       ...point,

@@ -4,7 +4,7 @@ import { withoutPoint, withPoint } from '../../state/point-text';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
 import { ask } from '../../state/feedback';
 import { fromColumns, toColumns } from '../../survey/axis-order';
-import { nextPointId } from '../../survey/match-points';
+import { nextLabel, nextPointId } from '../../survey/edit-points';
 import type { Project, SurveyPoint } from '../../survey/project';
 import { Button, ButtonRow } from '../../ui/button';
 import { Group } from '../../ui/group';
@@ -13,16 +13,6 @@ import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
 
 const MAX_LABEL_LENGTH = 40;
-
-/** The ID after the last point's: `P8` gives `P9`. */
-function nextLabel(points: readonly SurveyPoint[]): string {
-  const [, stem = '', digits = String(points.length)] =
-    /^(.*?)(\d{1,9})$/.exec(points.at(-1)?.label ?? '') ?? [];
-  const taken = new Set(points.map(({ label }) => label));
-  let number = Number(digits) + 1;
-  while (taken.has(stem + number)) number++;
-  return stem + number;
-}
 
 interface Props {
   readonly project: Project;
@@ -49,7 +39,7 @@ export function PointEditor({ project, point, onClose }: Props): ReactElement {
 
   function save(): void {
     const fresh = {
-      id: nextPointId(project.points),
+      id: nextPointId(project),
       included: true,
       ring: project.rings[0].key,
       sourceLine: 0,

@@ -1,0 +1,121 @@
+import { scaleLinear } from 'd3-scale';
+import {
+  line,
+  markCaptions,
+  markStrokes,
+  PLOT_WIDTH,
+  type Caption,
+  type Ink,
+  type Mark,
+  type Plot,
+  type Stroke,
+} from './plot';
+
+export interface Series {
+  /** In the units of the axes. */
+  readonly marks: readonly Mark[];
+  readonly ink: Ink;
+  readonly name?: string;
+  readonly joined?: boolean;
+  readonly dashed?: boolean;
+  readonly labelled?: boolean;
+}
+
+interface Chart {
+  readonly title: string;
+  readonly description: string;
+  readonly xName: string;
+  readonly yName: string;
+  readonly series: readonly Series[];
+  readonly xTicks?: readonly number[];
+  /** Which axis is a deviation, and so includes zero; with `both`, the two share one scale. */
+  readonly zero: 'x' | 'y' | 'both';
+  readonly tolerance?: number | null;
+}
+
+const [LEFT, RIGHT, TOP] = [52, PLOT_WIDTH - 20, 34];
+const LEAST_SPAN = 0.2;
+
+function extentOf(values: readonly number[]): [number, number] {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const margin = Math.max(0.06 * (high - low), (LEAST_SPAN - (high - low)) / 2);
+  return [low - margin, high + margin];
+}
+
+const tickText = (value: number): string => String(Number(value.toPrecision(12)));
+
+export function chart({ title, description, xName, yName, series, xTicks, zero, tolerance }: Chart): Plot {
+  const bottom = TOP + (zero === 'both' ? RIGHT - LEFT : zero === 'x' ? 220 : 150);
+  const all = series.flatMap(({ marks }) => marks);
+  let xDomain = xTicks
+    ? [xTicks[0], xTicks[xTicks.length - 1]]
+    : extentOf([...all.map(({ x }) => x), ...(zero === 'y' ? [] : [0])]);
+  let yDomain = extentOf([
+    ...all.map(({ y }) => y),
+    ...(zero === 'x' ? [] : [0]),
+    ...(tolerance ? [-tolerance, tolerance] : []),
+  ]);
+  if (zero === 'both') {
+    const half = 0.55 * Math.max(xDomain[1] - xDomain[0], yDomain[1] - yDomain[0]);
+    [xDomain, yDomain] = [xDomain, yDomain].map(([low, high]): [number, number] => [
+      (low + high) / 2 - half,
+      (low + high) / 2 + half,
+    ]);
+  }
+  const x = scaleLinear(xDomain, [LEFT, RIGHT]);
+  const y = scaleLinear(yDomain, [bottom, TOP]);
+  const [across, up] = [xTicks ?? x.ticks(5), y.ticks(5)];
+  const upright = (value: number): string =>
+    line([
+      { x: x(value), y: TOP },
+      { x: x(value), y: bottom },
+    ]);
+  const level = (value: number): string =>
+    line([
+      { x: LEFT, y: y(value) },
+      { x: RIGHT, y: y(value) },
+    ]);
+  const placed = series.map((each) => ({
+    ...each,
+    marks: each.marks.map((mark) => ({ ...mark, x: x(mark.x), y: y(mark.y) })),
+  }));
+  const named = series.filter(({ name }) => name);
+  const legendX = (i: number): number => RIGHT - 92 * (named.length - i);
+  const caption = (
+    text: string,
+    left: number,
+    top: number,
+    anchor: Caption['anchor'],
+    ink: Ink = 'secondary',
+  ): Caption => ({ text, x: left, y: top, anchor, ink });
+  const strokes: Stroke[] = [
+    ...(tolerance
+      ? [{ d: level(0), ink: 'goodWash' as const, width: y(-tolerance) - y(tolerance), band: true }]
+      : []),
+    { d: [...across.map(upright), ...up.map(level)].join(''), ink: 'hairline', width: 0.6 },
+    { d: (zero === 'y' ? '' : upright(0)) + (zero === 'x' ? '' : level(0)), ink: 'secondary', width: 1 },
+    ...placed.flatMap(({ marks, ink, joined, dashed }) => [
+      { d: joined ? line(marks) : '', ink, width: 1.2, dashed },
+      ...markStrokes(marks, ink),
+    ]),
+    ...named.map(({ ink, dashed }, i) => ({ d: `M${legendX(i)} 10h20`, ink, width: 2, dashed })),
+  ];
+  return {
+    title,
+    description,
+    height: bottom + 38,
+    strokes: strokes.filter(({ d }) => d),
+    captions: [
+      caption(yName, 4, 14, 'start'),
+      caption(xName, (LEFT + RIGHT) / 2, bottom + 32, 'middle'),
+      ...across.map((value) => caption(tickText(value), x(value), bottom + 15, 'middle')),
+      ...up.map((value) => caption(tickText(value), LEFT - 8, y(value) + 4, 'end')),
+      ...named.map(({ name = '', ink }, i) => caption(name, legendX(i) + 25, 14, 'start', ink)),
+      ...markCaptions(
+        placed.flatMap(({ marks, labelled }) => (labelled ? marks : [])),
+        (mark) => ({ x: mark.x, y: mark.y - (mark.flag ? 11 : 7) }),
+      ),
+    ],
+    marks: placed.flatMap(({ marks }) => marks),
+  };
+}

@@ -1,0 +1,125 @@
+/** A drawing as plain data, in a box `PLOT_WIDTH` wide. The screen and the report each draw it. */
+export const PLOT_WIDTH = 360;
+
+export type Ink = 'text' | 'secondary' | 'hairline' | 'tint' | 'caution' | 'danger' | 'goodWash' | 'setOut';
+
+export interface Stroke {
+  readonly d: string;
+  readonly ink: Ink;
+  readonly width: number;
+  readonly dashed?: boolean;
+  /** Square ends, for a band. */
+  readonly band?: boolean;
+}
+
+export interface Caption {
+  readonly x: number;
+  readonly y: number;
+  readonly text: string;
+  readonly ink: Ink;
+  readonly anchor: 'start' | 'middle' | 'end';
+}
+
+export interface Spot {
+  readonly x: number;
+  readonly y: number;
+}
+
+export interface Mark extends Spot {
+  /** A point's id, or a ring's key in a plot of a structure. */
+  readonly key: number;
+  readonly label: string;
+  readonly flag?: 'suspect' | 'outside';
+}
+
+export interface Plot {
+  readonly title: string;
+  readonly description: string;
+  readonly height: number;
+  readonly strokes: readonly Stroke[];
+  readonly captions: readonly Caption[];
+  readonly marks: readonly Mark[];
+}
+
+export const CAPTION_SIZE = 11;
+const MOST_LABELS = 30;
+
+const at = ({ x, y }: Spot): string => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+
+export const line = (spots: readonly Spot[]): string =>
+  spots.map((spot, i) => (i === 0 ? 'M' : 'L') + at(spot)).join('');
+
+export const ring = ({ x, y }: Spot, radius: number): string =>
+  `M${at({ x: x - radius, y })}A${radius} ${radius} 0 1 0 ${at({ x: x + radius, y })}A${radius} ${radius} 0 1 0 ${at({ x: x - radius, y })}`;
+
+/** Dots, with a triangle round a suspect and a square round a mark outside tolerance, so that colour is never the only sign. */
+export function markStrokes(marks: readonly Mark[], ink: Ink = 'text'): Stroke[] {
+  const shaped = (flag: Mark['flag'], shape: string): string =>
+    marks.map((mark) => (mark.flag === flag ? `M${at(mark)}${shape}` : '')).join('');
+  return [
+    { d: marks.map((mark) => `M${at(mark)}h0.01`).join(''), ink, width: marks.length > 100 ? 2.5 : 5 },
+    { d: shaped('suspect', 'm0 -8l7 12h-14z'), ink: 'caution', width: 1.6 },
+    { d: shaped('outside', 'm-5.5 -5.5h11v11h-11z'), ink: 'danger', width: 1.6 },
+  ];
+}
+
+/** Names the marks where there is room, flagged ones first; in a crowd, only those. */
+export function markCaptions(marks: readonly Mark[], place: (mark: Mark) => Spot): Caption[] {
+  const flagged = marks.filter((mark) => mark.flag).slice(0, MOST_LABELS);
+  const captions: Caption[] = [];
+  for (const mark of marks.length > MOST_LABELS
+    ? flagged
+    : [...flagged, ...marks.filter(({ flag }) => !flag)]) {
+    const text = mark.label.length > 10 ? `${mark.label.slice(0, 9)}…` : mark.label;
+    const half = (words: string): number => 0.32 * CAPTION_SIZE * words.length + 1;
+    const spot = place(mark);
+    const x = Math.min(PLOT_WIDTH - half(text), Math.max(half(text), spot.x));
+    if (
+      captions.some(
+        (other) =>
+          Math.abs(other.y - spot.y) < CAPTION_SIZE && Math.abs(other.x - x) < half(text) + half(other.text),
+      )
+    )
+      continue;
+    captions.push({
+      x,
+      y: spot.y,
+      text,
+      anchor: 'middle',
+      ink: mark.flag === 'suspect' ? 'caution' : mark.flag ? 'danger' : 'secondary',
+    });
+  }
+  return captions;
+}
+
+export function nearestMark({ marks }: Plot, spot: Spot, within: number): Mark | null {
+  const gap = (mark: Mark): number => Math.hypot(mark.x - spot.x, mark.y - spot.y);
+  return marks.reduce<Mark | null>(
+    (nearest, mark) => (gap(mark) <= (nearest ? gap(nearest) : within) ? mark : nearest),
+    null,
+  );
+}
+
+const SLICES = 240;
+
+/** Keeps the highest and the lowest value in each slice of a long series, so that no extreme is lost. */
+export function thinned(
+  indexes: readonly number[],
+  shareOf: (index: number) => number,
+  values: ArrayLike<number>,
+): readonly number[] {
+  if (indexes.length <= 2 * SLICES) return indexes;
+  const extremes = new Int32Array(2 * SLICES + 2).fill(-1);
+  for (const index of indexes) {
+    const slot = 2 * Math.floor(shareOf(index) * SLICES);
+    if (extremes[slot] < 0 || values[index] < values[extremes[slot]]) extremes[slot] = index;
+    if (extremes[slot + 1] < 0 || values[index] > values[extremes[slot + 1]]) extremes[slot + 1] = index;
+  }
+  return [...new Set(extremes)].filter((index) => index >= 0);
+}
+
+/** The largest of 1, 2 or 5 times a power of ten that is not above `value`. */
+export function roundDown(value: number): number {
+  const power = 10 ** Math.floor(Math.log10(value));
+  return Number((power * (value / power >= 5 ? 5 : value / power >= 2 ? 2 : 1)).toPrecision(1));
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Path, Text } from 'react-native-svg';
+import { CAPTION_SIZE, nearestMark, PLOT_WIDTH, type Plot } from '../../figures/plot';
+import { Group } from '../../ui/group';
+import { SPACE, useColors } from '../../ui/theme';
+
+const TAP_REACH = 24;
+const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+
+export function PlotView({
+  plot,
+  onPick,
+}: {
+  readonly plot: Plot;
+  readonly onPick: (key: number) => void;
+}): ReactElement {
+  const colors = useColors();
+  const [width, setWidth] = useState(PLOT_WIDTH);
+  const zoom = width / PLOT_WIDTH;
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(10)
+    .onStart(({ x, y }) => {
+      const mark = nearestMark(plot, { x: x / zoom, y: y / zoom }, TAP_REACH / zoom);
+      if (mark) onPick(mark.key);
+    });
+  return (
+    <Group title={plot.title} note={plot.description}>
+      <GestureDetector gesture={tap} touchAction="pan-y">
+        <View
+          accessible
+          role="img"
+          aria-label={`${plot.title}. ${plot.description}`}
+          collapsable={false}
+          style={[styles.frame, { aspectRatio: PLOT_WIDTH / plot.height }]}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          <Svg width="100%" height="100%" viewBox={`0 0 ${PLOT_WIDTH} ${plot.height}`}>
+            {plot.strokes.map(({ d, ink, width: thickness, dashed, band }, i) => (
+              <Path
+                key={i}
+                d={d}
+                fill="none"
+                stroke={colors[ink]}
+                strokeWidth={thickness}
+                strokeLinecap={band ? 'butt' : 'round'}
+                strokeDasharray={dashed ? '4 4' : undefined}
+              />
+            ))}
+            {plot.captions.map(({ x, y, text, ink, anchor }, i) => (
+              <Text
+                key={i}
+                x={x}
+                y={y}
+                fill={colors[ink]}
+                fontSize={CAPTION_SIZE}
+                fontFamily={FONT}
+                textAnchor={anchor}
+              >
+                {text}
+              </Text>
+            ))}
+          </Svg>
+        </View>
+      </GestureDetector>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxWidth: 480, alignSelf: 'center', marginVertical: SPACE.s },
+});

@@ -1,0 +1,1 @@
+export { default as SceneCanvas } from './skia-scene';

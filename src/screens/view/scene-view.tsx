@@ -1,0 +1,91 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { fitViewport, pickNearest, turned, zoomed, type Camera } from '../../figures/camera';
+import type { Scene } from '../../figures/scene';
+import { useColors } from '../../ui/theme';
+import { SceneCanvas } from './scene-canvas';
+
+interface Props {
+  readonly scene: Scene;
+  readonly camera: SharedValue<Camera>;
+  readonly selected: number;
+  readonly showLabels: boolean;
+  /** Of x, y and z. */
+  readonly axisNames: readonly string[];
+  readonly onSelect: (target: number) => void;
+}
+
+const ZOOM_A_WHEEL_PIXEL = 0.002;
+
+export function SceneView({ scene, camera, selected, showLabels, axisNames, onSelect }: Props): ReactElement {
+  const colors = useColors();
+  const [viewport, setViewport] = useState(() => fitViewport(0, 0));
+  const stage = useMemo(() => {
+    const selection =
+      selected < 0
+        ? null
+        : {
+            positions: scene.targetPositions.slice(3 * selected, 3 * selected + 3),
+            screen: new Float32Array(2),
+          };
+    return {
+      layers: scene.layers,
+      labels: showLabels ? scene.labels : null,
+      selection,
+      axisNames,
+      viewport,
+      colors,
+    };
+  }, [scene, selected, showLabels, axisNames, viewport, colors]);
+
+  const gesture = useMemo(() => {
+    const { home } = scene.views;
+    const drag = Gesture.Pan()
+      .averageTouches(true)
+      .onChange(({ changeX, changeY, numberOfPointers }) => {
+        const now = camera.get();
+        camera.set(
+          numberOfPointers > 1
+            ? { ...now, panX: now.panX + changeX, panY: now.panY + changeY }
+            : turned(now, changeX, changeY),
+        );
+      });
+    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
+      camera.set(zoomed(camera.get(), viewport, scaleChange, focalX, focalY)),
+    );
+    const reset = Gesture.Tap()
+      .numberOfTaps(2)
+      .maxDelay(250)
+      .maxDistance(30)
+      .onStart(() => camera.set(home));
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(12)
+      .onStart(({ x, y }) => onSelect(pickNearest(scene.targetPositions, camera.get(), viewport, x, y)));
+    return Gesture.Race(Gesture.Simultaneous(drag, pinch), Gesture.Exclusive(reset, tap));
+  }, [scene, camera, viewport, onSelect]);
+
+  const onWheel = ({ nativeEvent: { deltaY, offsetX, offsetY } }: { nativeEvent: WheelEvent }): void =>
+    camera.set(zoomed(camera.get(), viewport, Math.exp(-deltaY * ZOOM_A_WHEEL_PIXEL), offsetX, offsetY));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="scene"
+        role="img"
+        accessible
+        aria-label="3D view of the points and circles. Drag to turn, pinch to zoom, double tap to reset."
+        collapsable={false}
+        style={[styles.scene, { backgroundColor: colors.group }]}
+        onLayout={({ nativeEvent: { layout } }) => setViewport(fitViewport(layout.width, layout.height))}
+        {...{ onWheel }}
+      >
+        {viewport.width > 0 && <SceneCanvas camera={camera} stage={stage} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ scene: { flex: 1, overflow: 'hidden' } });
