@@ -1,6 +1,6 @@
 import type { Vec } from '../geometry/vector';
 import type { AxisOrder } from './axis-order';
-import type { Project, SetOutOptions, SurveyPoint } from './project';
+import type { AxisStation, Project, SetOutOptions, SurveyPoint } from './project';
 import { conversionFactor, type LengthUnit } from './units';
 
 // Fifteen digits drop the noise that the multiplication leaves in the last bits.
@@ -8,7 +8,7 @@ const times = (value: number, factor: number): number => Number((value * factor)
 const maybeTimes = (value: number | null, factor: number): number | null =>
   value === null ? null : times(value, factor);
 
-export const scalePosition = <Point extends Vec>(point: Point, factor: number): Point => ({
+const scalePosition = <Point extends Vec>(point: Point, factor: number): Point => ({
   ...point,
   x: times(point.x, factor),
   y: times(point.y, factor),
@@ -21,7 +21,12 @@ export const scalePoint = (point: SurveyPoint, factor: number): SurveyPoint => (
   normalOffset: maybeTimes(point.normalOffset, factor),
 });
 
-export const swapPlan = <Point extends Vec>(point: Point): Point => ({ ...point, x: point.y, y: point.x });
+export const scaleStation = (station: AxisStation, factor: number): AxisStation => ({
+  ...scalePosition(station, factor),
+  chainage: times(station.chainage, factor),
+});
+
+const swapPlan = <Point extends Vec>(point: Point): Point => ({ ...point, x: point.y, y: point.x });
 
 /** The same object in another unit: every length in the project is converted. */
 export function convertUnit(project: Project, unit: LengthUnit): Project {
@@ -55,11 +60,7 @@ export function convertUnit(project: Project, unit: LengthUnit): Project {
       radius: length(design.radius),
       radialTolerance: length(design.radialTolerance),
       planeTolerance: length(design.planeTolerance),
-      axis:
-        design.axis?.map((station) => ({
-          ...scalePosition(station, factor),
-          chainage: times(station.chainage, factor),
-        })) ?? null,
+      axis: design.axis?.map((station) => scaleStation(station, factor)) ?? null,
     },
     cylinderSetOut: cylinderSetOut && setOut(cylinderSetOut),
   };

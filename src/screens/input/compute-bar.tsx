@@ -11,7 +11,7 @@ import type { Project } from '../../survey/project';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Note } from '../../ui/group';
-import { openPage } from '../shared/routes';
+import { openResult } from '../shared/routes';
 
 const QUICK_POINTS = 1500;
 
@@ -33,7 +33,7 @@ export function ComputeBar({ project }: { readonly project: Project }): ReactEle
       (ring) => !ring.ok && ring.failure !== 'collinear' && ring.failure !== 'outOfRange',
     );
     if (computed.result || byOption || computed.fitOptions.plane !== 'auto' || computed.rings.length > 1)
-      openPage(project.id, computed.rings.length > 1 ? 'structure' : 'results');
+      openResult(computed);
     else setFailed(computed);
   }
 

@@ -2,41 +2,15 @@ import type { ReactElement } from 'react';
 import { APP_VERSION } from '../../messages/app';
 import { useSettings } from '../../state/hooks';
 import { changeSettings } from '../../state/persistence';
-import { MAX_DECIMALS, type Settings } from '../../survey/settings';
+import { MAX_DECIMALS } from '../../survey/settings';
 import { CheckboxRow } from '../../ui/checkbox';
-import { SegmentsRow } from '../../ui/choice';
 import { Group } from '../../ui/group';
 import { NumberField, positive, wholeBetween } from '../../ui/number-field';
 import { Page } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { goBack } from '../shared/routes';
-
-const CHOICES = {
-  residualUnit: { auto: 'As the project', mm: 'mm', in: 'Inches' },
-  angleUnit: { deg: 'Degrees', gon: 'Gon' },
-  exportSeparator: { comma: 'Comma', space: 'Space' },
-  paper: { a4: 'A4', letter: 'Letter' },
-  theme: { system: 'System', light: 'Light', dark: 'Dark' },
-} satisfies { [Key in keyof Settings]?: Record<Settings[Key] & string, string> };
-
-export function SettingChoice({
-  label,
-  name,
-}: {
-  readonly label: string;
-  readonly name: keyof typeof CHOICES;
-}): ReactElement {
-  const options = Object.entries(CHOICES[name]).map(([value, words]) => ({ value, label: words }));
-  return (
-    <SegmentsRow
-      label={label}
-      options={options}
-      value={useSettings()[name]}
-      onChange={(value) => changeSettings({ [name]: value })}
-    />
-  );
-}
+import { SettingChoice } from '../shared/setting-choice';
 
 export function SettingsScreen(): ReactElement {
   const settings = useSettings();

@@ -1,10 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { grouped } from '../../messages/format';
 import { Group } from '../../ui/group';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
-import { View } from 'react-native';
 
 interface Props<Item> {
   readonly title: string;
@@ -30,6 +31,8 @@ export function LongTable<Item>({
   shownAtMost = 8,
 }: Props<Item>): ReactElement {
   const [open, setOpen] = useState(false);
+  // A row may open another screen, which the sheet must not cover.
+  const inSight = useIsFocused();
   const shortened = count > 2 * shownAtMost;
   return (
     <>
@@ -42,7 +45,7 @@ export function LongTable<Item>({
           <Row opens tone="tint" label={`Show all ${grouped(count)}`} onPress={() => setOpen(true)} />
         )}
       </Group>
-      {open && (
+      {open && inSight && (
         <Sheet holdsList title={title} onClose={() => setOpen(false)}>
           <List items={first(count)} keyOf={keyOf} head={head} renderRow={renderRow} />
         </Sheet>

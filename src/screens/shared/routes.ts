@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import type { Project } from '../../survey/project';
 
 type ProjectPage = 'results' | 'structure' | 'rings' | 'cylinder' | 'view' | 'export';
 
@@ -8,6 +9,9 @@ export const openProject = (id: string): void => router.push(`/project/${encodeU
 export function openPage(id: string, page: ProjectPage, ringKey: number | null = null): void {
   router.push(`/project/${encodeURIComponent(id)}/${page}${ringKey === null ? '' : `?ring=${ringKey}`}`);
 }
+
+export const openResult = ({ id, rings }: Project): void =>
+  openPage(id, rings.length > 1 ? 'structure' : 'results');
 
 /** Leaves whatever is open above the project's points. */
 export const returnToPoints = (id: string): void => router.dismissTo(`/project/${encodeURIComponent(id)}`);

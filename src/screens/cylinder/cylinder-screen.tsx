@@ -1,0 +1,109 @@
+import Box from 'lucide-react-native/icons/box';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { cylinderPlot } from '../../figures/structure-plots';
+import { CYLINDER_FAILURES } from '../../messages/fit-failures';
+import { cylinderFacts, cylinderVerdict } from '../../messages/structure-facts';
+import { saveExport } from '../../state/export-actions';
+import { copyText } from '../../state/feedback';
+import { useFormat, useSettings } from '../../state/hooks';
+import { updateProject } from '../../state/project-actions';
+import { cylinderOf } from '../../survey/evaluate';
+import { DEFAULT_SET_OUT, type Project } from '../../survey/project';
+import { setOutOn } from '../../survey/set-out';
+import { Banner } from '../../ui/banner';
+import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { Note } from '../../ui/group';
+import { Page } from '../../ui/page';
+import { Screen } from '../../ui/screen';
+import { resultsText } from '../../writers/results-text';
+import { PlotView } from '../plots/plot-view';
+import { PointSheet } from '../plots/point-sheet';
+import { Answer } from '../shared/answer';
+import { FactGroup } from '../shared/fact-group';
+import { ResidualTable } from '../shared/residual-table';
+import { goBack, openPage } from '../shared/routes';
+import { SetOutSection } from '../shared/set-out-section';
+
+function remove(): void {
+  updateProject((current) => ({ ...current, cylinderSetOut: null }));
+  goBack();
+}
+
+export function CylinderScreen({ project }: { readonly project: Project }): ReactElement {
+  const format = useFormat(project);
+  const settings = useSettings();
+  const [pointId, setPointId] = useState<number | null>(null);
+  const { points } = project;
+  const outcome = cylinderOf(project);
+  const frame = { title: 'Cylinder', subtitle: project.name, onBack: goBack };
+  if (!outcome.ok) {
+    return (
+      <Screen {...frame}>
+        <Page>
+          <Banner {...CYLINDER_FAILURES[outcome.failure]} />
+          <ResidualTable points={points} columns={[]} format={format} />
+        </Page>
+      </Screen>
+    );
+  }
+  const { fit } = outcome;
+  const options = project.cylinderSetOut ?? DEFAULT_SET_OUT;
+  const {
+    title,
+    facts: [answer, ...facts],
+  } = cylinderFacts(fit, format);
+  const verdict = cylinderVerdict(fit, points, format);
+  const suspects = new Set(fit.suspects);
+  return (
+    <Screen
+      {...frame}
+      actions={<IconButton icon={Share} label="Export" onPress={() => openPage(project.id, 'export')} />}
+      footer={
+        <ButtonRow>
+          <Button
+            icon={Copy}
+            label="Copy results"
+            onPress={() => void copyText(resultsText(project, settings, 'cylinder'), 'Results')}
+          />
+          <Button icon={Box} label="Open 3D" onPress={() => openPage(project.id, 'view')} />
+        </ButtonRow>
+      }
+    >
+      <Page>
+        <Answer {...answer} doubtful={verdict.tone !== 'good'}>
+          <Banner {...verdict} />
+        </Answer>
+        <FactGroup section={{ title, facts }} />
+        <PlotView plot={cylinderPlot(fit, points, format)} onPick={setPointId} />
+        <ResidualTable
+          points={points}
+          columns={[{ name: 'Radial', values: fit.radial }]}
+          suspects={suspects}
+          markOf={(index) => (suspects.has(index) ? { note: 'Suspect', mark: 'caution' } : null)}
+          format={format}
+          onOpenPoint={setPointId}
+        />
+        <Note>{`The offset below runs along the axis from its start. The points reach from 0 to ${format.length(fit.length)}.`}</Note>
+        <SetOutSection
+          project={project}
+          fitted={fit}
+          upright={fit.upright}
+          setOut={setOutOn(fit, options, points)}
+          options={options}
+          points={points}
+          verdict={verdict}
+          onChange={(change, when) =>
+            updateProject((current) => ({ ...current, cylinderSetOut: { ...options, ...change } }), when)
+          }
+          onSaveTxt={() => void saveExport('txt', project, 'cylinder')}
+        />
+        <Button kind="plain" label="Leave the cylinder out of this project" onPress={remove} />
+      </Page>
+      {pointId !== null && (
+        <PointSheet onCylinder project={project} pointId={pointId} onClose={() => setPointId(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState, type ReactElement } from 'react';
+import { saveExport } from '../../state/export-actions';
+import { shareProjects } from '../../state/library-actions';
+import { flushSaves } from '../../state/persistence';
+import { updateProject } from '../../state/project-actions';
+import type { JobDetails, Project } from '../../survey/project';
+import { Button } from '../../ui/button';
+import { SegmentsRow } from '../../ui/choice';
+import { Disclosure } from '../../ui/disclosure';
+import { Group } from '../../ui/group';
+import { Page } from '../../ui/page';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
+import type { ExportKind } from '../../writers/exports';
+import { contentsOf } from '../../writers/scope';
+import { goBack } from '../shared/routes';
+import { SettingChoice } from '../shared/setting-choice';
+
+const DETAILS: readonly (readonly [keyof JobDetails, string])[] = [
+  ['job', 'Job'],
+  ['site', 'Site'],
+  ['surveyor', 'Surveyor'],
+  ['date', 'Survey date'],
+  ['notes', 'Notes'],
+];
+const SUBJECTS = [
+  { value: false, label: 'Rings' },
+  { value: true, label: 'Cylinder' },
+];
+
+export function ExportScreen({
+  project,
+  ringKey,
+}: {
+  readonly project: Project;
+  readonly ringKey: number | null;
+}): ReactElement {
+  const [ofCylinder, setOfCylinder] = useState(false);
+  const { rings, cylinder } = contentsOf(project, ringKey);
+  const scope = ofCylinder ? 'cylinder' : ringKey;
+  const several = rings.length > 1 && !ofCylinder;
+  const file = (kind: ExportKind, label: string, detail: string): ReactElement => (
+    <Row opens label={label} detail={detail} onPress={() => void saveExport(kind, project, scope)} />
+  );
+  return (
+    <Screen
+      title={ringKey === null ? 'Export' : `Export ring ${rings[0].ring.name}`}
+      subtitle={project.name}
+      onBack={goBack}
+      footer={
+        <Button
+          kind="filled"
+          icon={FileText}
+          label="PDF report"
+          onPress={() => void saveExport('html', project, scope)}
+        />
+      }
+    >
+      <Page>
+        <Group title="Report">
+          {cylinder && rings.length > 0 && (
+            <SegmentsRow label="Export" options={SUBJECTS} value={ofCylinder} onChange={setOfCylinder} />
+          )}
+          <Disclosure
+            label="Job details and paper"
+            summary={
+              [project.details.job, project.details.site, project.details.surveyor]
+                .filter(Boolean)
+                .join(' · ') || 'Job, site, surveyor, date and notes'
+            }
+          >
+            {DETAILS.map(([key, label]) => (
+              <TextField
+                key={key}
+                label={label}
+                multiline={key === 'notes'}
+                maxLength={key === 'notes' ? 2000 : 120}
+                value={project.details[key]}
+                onChange={(text) =>
+                  updateProject(
+                    (current) => ({ ...current, details: { ...current.details, [key]: text } }),
+                    'soon',
+                  )
+                }
+                onBlur={() => void flushSaves()}
+              />
+            ))}
+            <SettingChoice label="Paper" name="paper" />
+          </Disclosure>
+        </Group>
+        <Group
+          title="Points to set out"
+          note={
+            several
+              ? "Each ID starts with its ring's name. A ring that is not one circle gives no points."
+              : undefined
+          }
+        >
+          {file('txt', 'TXT', 'For CAD and most controllers')}
+          {file('gsi', 'GSI-16', 'For Leica instruments')}
+          {file('sdr', 'SDR33', 'For Sokkia and Topcon instruments')}
+        </Group>
+        <Group title="For the office">
+          {file('dxf', 'DXF drawing', 'Circles, centres, points and axis, in 3D')}
+          {file('csv', 'Residuals as CSV', 'Every measured point')}
+          {several && file('rings', 'Ring table as CSV', 'Centre, radius and deviations of each ring')}
+          {file('results', 'Results as TXT', 'Every figure, as plain text')}
+          <Row
+            opens
+            label="Project file"
+            detail="The whole project, to keep or to open on another device"
+            onPress={() => void shareProjects([project.id], project.name)}
+          />
+        </Group>
+      </Page>
+    </Screen>
+  );
+}

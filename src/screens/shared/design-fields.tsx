@@ -1,0 +1,127 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState, type ReactElement } from 'react';
+import { countOf } from '../../messages/format';
+import { loadDesignAxis, withDesign } from '../../state/design-axis-actions';
+import { useFormat } from '../../state/hooks';
+import { flushSaves } from '../../state/persistence';
+import { updateProject, updateWithUndo } from '../../state/project-actions';
+import { fromColumns, toColumns } from '../../survey/axis-order';
+import { changeRing } from '../../survey/edit-rings';
+import type { Design, Project, Ring } from '../../survey/project';
+import { Disclosure } from '../../ui/disclosure';
+import { Group } from '../../ui/group';
+import { NumberField, positive } from '../../ui/number-field';
+import { Row } from '../../ui/row';
+
+const onBlur = (): void => void flushSaves();
+
+function CenterFields({ project, ring }: { readonly project: Project; readonly ring: Ring }): ReactElement {
+  const format = useFormat(project);
+  const [values, setValues] = useState<(number | null)[]>(
+    ring.designCenter ? toColumns(ring.designCenter, project.axisOrder) : [null, null, null],
+  );
+  function change(axis: number, value: number | null): void {
+    const [a, b, c] = values.map((old, i) => (i === axis ? value : old));
+    setValues([a, b, c]);
+    const designCenter =
+      a !== null && b !== null && c !== null ? fromColumns([a, b, c], project.axisOrder) : null;
+    updateProject((current) => changeRing(current, ring.key, { designCenter }), 'soon');
+  }
+  return (
+    <>
+      {format.axisNames.map((name, axis) => (
+        <NumberField
+          key={name}
+          optional
+          signed
+          wide
+          label={`Design centre ${name}`}
+          unit={format.unit}
+          help={axis === 2 ? 'The centre counts once all three are given.' : undefined}
+          value={values[axis]}
+          onChange={(value) => change(axis, value)}
+          onBlur={onBlur}
+        />
+      ))}
+    </>
+  );
+}
+
+/** With a ring, also that ring's own design circle; without, the structure's lean tolerance. */
+export function DesignFields({
+  project,
+  ring,
+}: {
+  readonly project: Project;
+  readonly ring?: Ring;
+}): ReactElement {
+  const format = useFormat(project);
+  const { design } = project;
+  const field = { optional: true, rule: positive, placeholder: 'None', onBlur } as const;
+  const change = (values: Partial<Design>): void => updateProject(withDesign(values), 'soon');
+  const tolerance = (label: string, key: 'radialTolerance' | 'planeTolerance'): ReactElement => (
+    <NumberField
+      {...field}
+      label={label}
+      unit={format.residualUnit}
+      value={design[key] && Number((design[key] * format.residualScale).toPrecision(15))}
+      onChange={(value) => change({ [key]: value && value / format.residualScale })}
+    />
+  );
+  return (
+    <Group title="Design">
+      <Disclosure label="Design values and tolerances">
+        <NumberField
+          {...field}
+          label="Design radius"
+          unit={format.unit}
+          value={design.radius}
+          onChange={(radius) => change({ radius })}
+        />
+        {ring && project.rings.length > 1 && (
+          <NumberField
+            {...field}
+            label="For this ring only"
+            unit={format.unit}
+            value={ring.designRadius}
+            onChange={(designRadius) =>
+              updateProject((current) => changeRing(current, ring.key, { designRadius }), 'soon')
+            }
+          />
+        )}
+        {tolerance('Radial, ±', 'radialTolerance')}
+        {tolerance('Out of plane, ±', 'planeTolerance')}
+        {!ring && project.split.shape === 'upright' && (
+          <NumberField
+            {...field}
+            label="Lean, at most"
+            unit="mm/m"
+            value={design.leanTolerance}
+            onChange={(leanTolerance) => change({ leanTolerance })}
+          />
+        )}
+        {ring && <CenterFields project={project} ring={ring} />}
+      </Disclosure>
+      {project.split.shape !== 'upright' && (
+        <Row
+          icon={FileText}
+          tone="tint"
+          label="Load a design axis"
+          detail={
+            design.axis
+              ? `${countOf(design.axis.length, 'station')} loaded`
+              : 'A file of chainage, E, N and H'
+          }
+          onPress={() => void loadDesignAxis(project)}
+        />
+      )}
+      {design.axis && (
+        <Row
+          tone="danger"
+          label="Remove the design axis"
+          onPress={() => updateWithUndo('Design axis removed', withDesign({ axis: null }))}
+        />
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,128 @@
+import Box from 'lucide-react-native/icons/box';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { structurePlots } from '../../figures/structure-plots';
+import {
+  ringColumns,
+  ringStatus,
+  splitSentence,
+  structureFacts,
+  structureVerdict,
+} from '../../messages/structure-facts';
+import { copyText } from '../../state/feedback';
+import { useFormat, useSettings } from '../../state/hooks';
+import { evaluate } from '../../survey/evaluate';
+import type { RingResult } from '../../survey/evaluation';
+import type { Project } from '../../survey/project';
+import { Banner } from '../../ui/banner';
+import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { Group } from '../../ui/group';
+import { Page } from '../../ui/page';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { TableHead, TableRow, useTableLayout } from '../../ui/table';
+import { resultsText } from '../../writers/results-text';
+import { PlotView } from '../plots/plot-view';
+import { Answer } from '../shared/answer';
+import { DesignFields } from '../shared/design-fields';
+import { FactRow } from '../shared/fact-group';
+import { LongTable } from '../shared/long-table';
+import { openCylinder } from '../shared/open-cylinder';
+import { goBack, openPage } from '../shared/routes';
+
+function RingTable({ project }: { readonly project: Project }): ReactElement {
+  const { rings } = evaluate(project);
+  const columns = ringColumns(project, useFormat(project)).filter(({ main }) => main);
+  const cellsOf = (result: RingResult): string[] =>
+    columns.map(({ cell }) => (result.ok ? cell(result) : ''));
+  const last = cellsOf(rings[rings.length - 1]);
+  const layout = useTableLayout(
+    Math.max(3, rings[rings.length - 1].ring.name.length),
+    columns.map(({ name }, i) => Math.max(name.length - 1, last[i].length)),
+  );
+  return (
+    <LongTable
+      title="Rings"
+      note="Tap a ring for its results and setting out."
+      count={rings.length}
+      first={(limit) => rings.slice(0, limit)}
+      keyOf={({ ring }) => String(ring.key)}
+      head={<TableHead layout={layout} name="Ring" cells={columns.map(({ name }) => name)} />}
+      renderRow={(result) => {
+        const [cells, status] = [cellsOf(result), ringStatus(result, project)];
+        const spoken = [
+          `Ring ${result.ring.name}`,
+          ...columns.map(({ name }, i) => `${name} ${cells[i]}`),
+          status.note,
+        ];
+        return (
+          <TableRow
+            testID="ring-row"
+            layout={layout}
+            name={result.ring.name}
+            cells={cells}
+            {...status}
+            spokenLabel={spoken.join(', ')}
+            onPress={() => openPage(project.id, 'results', result.ring.key)}
+          />
+        );
+      }}
+    />
+  );
+}
+
+export function StructureScreen({ project }: { readonly project: Project }): ReactElement {
+  const format = useFormat(project);
+  const settings = useSettings();
+  const [answer, ...facts] = structureFacts(project, format).facts;
+  return (
+    <Screen
+      title="Structure"
+      subtitle={project.name}
+      onBack={goBack}
+      actions={<IconButton icon={Share} label="Export" onPress={() => openPage(project.id, 'export')} />}
+      footer={
+        <ButtonRow>
+          <Button
+            icon={Copy}
+            label="Copy results"
+            onPress={() => void copyText(resultsText(project, settings, null), 'Results')}
+          />
+          <Button icon={Box} label="Open 3D" onPress={() => openPage(project.id, 'view')} />
+        </ButtonRow>
+      }
+    >
+      <Page>
+        <Answer {...answer}>
+          <Banner {...structureVerdict(project)} />
+        </Answer>
+        <Group>
+          {facts.map((fact) => (
+            <FactRow key={fact.label} fact={fact} />
+          ))}
+          <Row
+            opens
+            tone="tint"
+            label={splitSentence(project)}
+            detail="Change or undo the split, rename rings, move points"
+            onPress={() => openPage(project.id, 'rings')}
+          />
+        </Group>
+        <RingTable project={project} />
+        {structurePlots(project, format).map((plot) => (
+          <PlotView key={plot.title} plot={plot} onPick={(key) => openPage(project.id, 'results', key)} />
+        ))}
+        <DesignFields project={project} />
+        <Group>
+          <Row
+            opens
+            label="Fit a cylinder"
+            detail="One axis and radius for all points"
+            onPress={() => openCylinder(project)}
+          />
+        </Group>
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { countOf } from '../messages/format';
+import { convertedNote } from '../messages/input';
+import { choiceLabel, questionStatement, readFailureStatement } from '../messages/reading';
+import { readDesignAxis } from '../readers/read-design-axis';
+import { scaleStation } from '../survey/convert';
+import { countIssues } from '../survey/line-issues';
+import type { Design, Project } from '../survey/project';
+import { conversionFactor } from '../survey/units';
+import { ask, tell } from './feedback';
+import { pickBytes } from './import-actions';
+import { assumptionsOf } from './point-text';
+import { updateWithUndo } from './project-actions';
+
+export const withDesign =
+  (change: Partial<Design>) =>
+  (project: Project): Project => ({ ...project, design: { ...project.design, ...change } });
+
+export async function loadDesignAxis(project: Project): Promise<void> {
+  const file = await pickBytes();
+  if (!file) return;
+  let options = assumptionsOf(project);
+  let reading = readDesignAxis(file.bytes, options);
+  while (reading.ok && reading.question) {
+    const { choices } = reading.question;
+    const chosen = await ask({
+      ...questionStatement(reading.question),
+      choices: choices.map((choice, i) => ({ key: String(i), label: choiceLabel(choice) })),
+    });
+    if (chosen === null) return;
+    options = { ...options, ...choices[Number(chosen)].options };
+    reading = readDesignAxis(file.bytes, options);
+  }
+  if (!reading.ok) return tell(readFailureStatement(reading.failure));
+  const unit = reading.unit ?? project.unit;
+  const axis = reading.stations.map((station) => scaleStation(station, conversionFactor(unit, project.unit)));
+  const skipped = countIssues(reading.issues);
+  const remarks =
+    (unit === project.unit ? '' : convertedNote(unit, project.unit)) +
+    (skipped > 0 ? `; ${countOf(skipped, 'line')} skipped, from line ${reading.issues[0].line}` : '');
+  updateWithUndo(`Design axis of ${countOf(axis.length, 'station')} loaded${remarks}`, withDesign({ axis }));
+}

@@ -1,0 +1,73 @@
+import type { Format } from '../messages/format';
+import { suspectsByIndex } from '../messages/verdict';
+import { isOutsideTolerance } from '../survey/design-comparison';
+import type { Project, SurveyPoint } from '../survey/project';
+import { textCell } from './cells';
+import type { Contents } from './scope';
+import { ringTable } from './tables';
+
+// The mark at the start makes Excel read the file as UTF-8.
+const asCsv = (lines: readonly string[]): string => `\uFEFF${lines.join('\r\n')}\r\n`;
+
+export function pointsCsv(project: Project, { rings, cylinder }: Contents, format: Format): string {
+  const small = (value: number | undefined): string =>
+    value === undefined ? '' : format.residual(value).replace('+', '');
+  const row = (
+    point: SurveyPoint,
+    ring: string,
+    radial: number | undefined,
+    outOfPlane: number | undefined,
+    status: string,
+  ): string =>
+    `${textCell(point.label)},${format.coordinates(point).join(',')},${point.code === null ? '' : textCell(point.code)},${ring},${small(radial)},${small(outOfPlane)},${point.included ? status : 'excluded'}`;
+  const header = [
+    'ID',
+    ...format.axisNames.map((name) => `${name} (${format.unit})`),
+    'Code',
+    'Ring',
+    `Radial residual (${format.residualUnit})`,
+    `Plane residual (${format.residualUnit})`,
+    'Status',
+  ];
+  const ringRows = rings.flatMap((result) => {
+    const name = textCell(result.ring.name);
+    if (!result.ok) return result.points.map((point) => row(point, name, undefined, undefined, 'not fitted'));
+    const { radial, outOfPlane } = result.fit.residuals;
+    const suspects = suspectsByIndex(result.fit);
+    return result.points.map((point, i) =>
+      row(
+        point,
+        name,
+        radial[i],
+        outOfPlane[i],
+        suspects.has(i)
+          ? 'suspect'
+          : isOutsideTolerance(result, project.design, i)
+            ? 'outside tolerance'
+            : 'used',
+      ),
+    );
+  });
+  const suspects = new Set(cylinder?.fit.suspects);
+  const cylinderRows =
+    rings.length > 0
+      ? []
+      : project.points.map((point, i) =>
+          row(point, '', cylinder?.fit.radial[i], undefined, suspects.has(i) ? 'suspect' : 'used'),
+        );
+  return asCsv([header.join(','), ...ringRows, ...cylinderRows]);
+}
+
+export function ringsCsv(project: Project, format: Format): string {
+  const { nameHeading, headings, rows } = ringTable(project, format);
+  const named = headings.map((heading) =>
+    heading === 'Bearing' ? `Bearing ${format.angleUnit === '°' ? 'deg' : 'gon'}` : heading,
+  );
+  const bare = (figure: string): string => figure.replace(/^\+|°$| gon$/g, '');
+  return asCsv([
+    [nameHeading, ...named, 'Remark'].join(','),
+    ...rows.map(({ name, figures, remark = '' }) =>
+      [textCell(name), ...figures.map(bare), textCell(remark)].join(','),
+    ),
+  ]);
+}

@@ -1,0 +1,76 @@
+import type { Statement } from '../messages/facts';
+import { createFormat } from '../messages/format';
+import { instrumentFailureStatement } from '../messages/instrument-files';
+import type { Project } from '../survey/project';
+import type { Settings } from '../survey/settings';
+import { pointsCsv, ringsCsv } from './csv';
+import { writeDxf } from './dxf';
+import type { ExportFile } from './export-file';
+import { safeFileName } from './file-name';
+import { writeGsi } from './gsi';
+import type { InstrumentFile } from './instrument-file';
+import { pointLines } from './point-lines';
+import { writeReport } from './report/report';
+import { resultsText } from './results-text';
+import { contentsOf, pointsToSetOut, type Scope } from './scope';
+import { writeSdr } from './sdr';
+
+// What follows the project's name in the file name, the extension, and the media type.
+const KINDS = {
+  txt: ['set-out', 'txt', 'text/plain'],
+  results: ['results', 'txt', 'text/plain'],
+  csv: ['residuals', 'csv', 'text/csv'],
+  rings: ['rings', 'csv', 'text/csv'],
+  gsi: ['set-out', 'gsi', 'text/plain'],
+  sdr: ['set-out', 'sdr', 'text/plain'],
+  dxf: ['drawing', 'dxf', 'application/dxf'],
+  html: ['report', 'html', 'text/html'],
+} as const;
+
+export type ExportKind = keyof typeof KINDS;
+export const EXPORT_KINDS = Object.keys(KINDS) as ExportKind[];
+
+export type Exported =
+  { readonly ok: true; readonly file: ExportFile } | { readonly ok: false; readonly problem: Statement };
+
+function contentOf(
+  kind: ExportKind,
+  project: Project,
+  settings: Settings,
+  scope: Scope,
+): string | InstrumentFile {
+  const format = createFormat(project, settings);
+  const contents = contentsOf(project, scope);
+  switch (kind) {
+    case 'txt':
+      return `${pointLines(pointsToSetOut(contents), format, settings)}\n`;
+    case 'results':
+      return `${resultsText(project, settings, scope)}\n`;
+    case 'csv':
+      return pointsCsv(project, contents, format);
+    case 'rings':
+      return ringsCsv(project, format);
+    case 'gsi':
+      return writeGsi(project, { points: pointsToSetOut(contents) });
+    case 'sdr':
+      return writeSdr(project, { points: pointsToSetOut(contents) });
+    case 'dxf':
+      return writeDxf(project, contents);
+    case 'html':
+      return writeReport(project, settings, scope);
+  }
+}
+
+export function writeExport(kind: ExportKind, project: Project, settings: Settings, scope: Scope): Exported {
+  const written = contentOf(kind, project, settings, scope);
+  if (typeof written !== 'string' && !written.ok)
+    return { ok: false, problem: instrumentFailureStatement(written.failure) };
+  const [suffix, extension, mimeType] = KINDS[kind];
+  const ring = project.rings.length > 1 ? project.rings.find(({ key }) => key === scope) : undefined;
+  const part = scope === 'cylinder' ? ' cylinder' : ring ? ` ring ${ring.name}` : '';
+  const name = safeFileName(`${project.name.slice(0, 40)}${part} ${suffix}`, extension);
+  return {
+    ok: true,
+    file: { name, mimeType, content: typeof written === 'string' ? written : written.content },
+  };
+}

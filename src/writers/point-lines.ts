@@ -1,0 +1,19 @@
+import type { Format } from '../messages/format';
+import type { DivisionPoint } from '../survey/evaluation';
+import type { Settings } from '../survey/settings';
+import { textCell } from './cells';
+
+/** `P1,13.000,20.000,3.500`, a line a point, in the project's column order. */
+export function pointLines(
+  points: readonly DivisionPoint[],
+  format: Format,
+  { exportIds, exportSeparator }: Pick<Settings, 'exportIds' | 'exportSeparator'>,
+): string {
+  const separator = exportSeparator === 'comma' ? ',' : ' ';
+  // Between spaces, a space in an ID would shift the columns.
+  const idOf = (label: string): string =>
+    textCell(exportSeparator === 'space' ? label.replace(/\s+/g, '_') : label) + separator;
+  return points
+    .map((point) => (exportIds ? idOf(point.label) : '') + format.coordinates(point).join(separator))
+    .join('\n');
+}
