@@ -57,10 +57,11 @@ export function DesignFields({
 }): ReactElement {
   const format = useFormat(project);
   const { design } = project;
-  const field = { optional: true, rule: positive, placeholder: 'None', onBlur } as const;
+  const field = { rule: positive, placeholder: 'None', onBlur } as const;
   const change = (values: Partial<Design>): void => updateProject(withDesign(values), 'soon');
   const tolerance = (label: string, key: 'radialTolerance' | 'planeTolerance'): ReactElement => (
     <NumberField
+      optional
       {...field}
       label={label}
       unit={format.residualUnit}
@@ -72,6 +73,7 @@ export function DesignFields({
     <Group title="Design">
       <Disclosure label="Design values and tolerances">
         <NumberField
+          optional
           {...field}
           label="Design radius"
           unit={format.unit}
@@ -80,6 +82,7 @@ export function DesignFields({
         />
         {ring && project.rings.length > 1 && (
           <NumberField
+            optional
             {...field}
             label="For this ring only"
             unit={format.unit}
@@ -93,6 +96,7 @@ export function DesignFields({
         {tolerance('Out of plane, ±', 'planeTolerance')}
         {!ring && project.split.shape === 'upright' && (
           <NumberField
+            optional
             {...field}
             label="Lean, at most"
             unit="mm/m"

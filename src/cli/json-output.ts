@@ -1,0 +1,124 @@
+import { isAboveThreshold } from '../geometry/describe-fit';
+import { suspectsByIndex } from '../messages/verdict';
+import { compareWithDesign } from '../survey/design-comparison';
+import { chosenCylinder, fittedOnly, ringsInScope } from '../survey/evaluate';
+import type { FittedRing, SetOut } from '../survey/evaluation';
+import { leanOf } from '../survey/lean';
+import type { Project } from '../survey/project';
+import { formOf, settlementOf } from '../survey/ring-form';
+import type { Settings } from '../survey/settings';
+
+const secondCircle = ({ circle: { center, radius }, points, chord }: SetOut): object => ({
+  center,
+  radius,
+  chord,
+  divisionPoints: points,
+});
+
+function ringJson(result: FittedRing, project: Project, { thresholdFactor }: Settings): object {
+  const { fit, points, ring } = result;
+  const {
+    plane,
+    center,
+    radius,
+    normal,
+    centroid,
+    rmse,
+    planeRmse,
+    tilt,
+    intervals,
+    verdict,
+    warnings,
+    arcDeg,
+    withoutSuspects,
+  } = fit;
+  const { axis, radiusDeviation, centerDeviation, largestRadial, radialMark, planeMark } = compareWithDesign(
+    result,
+    project.design,
+  );
+  const suspects = suspectsByIndex(fit);
+  const settlement = settlementOf(result);
+  return {
+    ...{
+      name: ring.name,
+      plane,
+      center,
+      radius,
+      diameter: 2 * radius,
+      normal,
+      centroid,
+      rmse,
+      planeRmse,
+      verdict,
+      warnings,
+      arcDeg,
+      withoutSuspects,
+    },
+    radius95: intervals?.radius ?? null,
+    center95: intervals?.center ?? null,
+    tilt95deg: intervals?.tiltDeg ?? null,
+    tiltXZdeg: tilt.xzDeg,
+    tiltYZdeg: tilt.yzDeg,
+    tiltXZpct: tilt.xzPercent,
+    tiltYZpct: tilt.yzPercent,
+    axis: fit.uprightAxis,
+    form: formOf(result),
+    settlement: settlement && {
+      ...settlement,
+      stations: settlement.stations.map(({ point, ...station }) => ({ label: point.label, ...station })),
+    },
+    design: axis ?? undefined,
+    deviations: {
+      radius: radiusDeviation,
+      center: centerDeviation,
+      largestRadial,
+      radialTolerance: radialMark,
+      planeTolerance: planeMark,
+    },
+    residuals: points.map(({ label, included }, i) => ({
+      label,
+      radial: fit.residuals.radial[i],
+      outOfPlane: fit.residuals.outOfPlane[i],
+      included,
+      highlighted: included && (suspects.has(i) || isAboveThreshold(fit, i, thresholdFactor)),
+      suspect: suspects.has(i),
+    })),
+    secondCircle: secondCircle(result.setOut),
+  };
+}
+
+function cylinderJson(
+  { fit, setOut }: NonNullable<ReturnType<typeof chosenCylinder>>,
+  { points }: Project,
+): object {
+  const { center, normal, radius, rmse, length, radius95, axis95Deg, verdict } = fit;
+  const residuals = points.map(({ label, included }, i) => ({ label, radial: fit.radial[i], included }));
+  return {
+    point: center,
+    axis: normal,
+    radius,
+    rmse,
+    length,
+    radius95,
+    axis95Deg,
+    verdict,
+    residuals,
+    secondCircle: secondCircle(setOut),
+  };
+}
+
+export function fitJson(project: Project, settings: Settings, ringKey: number | null): object {
+  const results = ringsInScope(project, ringKey);
+  const lean = leanOf(project);
+  const cylinder = chosenCylinder(project);
+  return {
+    unit: project.unit,
+    splitBy: project.split.basis,
+    rings: fittedOnly(results).map((result) => ringJson(result, project, settings)),
+    failedRings: results.flatMap((result) =>
+      result.ok ? [] : { name: result.ring.name, code: result.failure },
+    ),
+    lean: lean ? { ...lean, base: lean.base.ring.name, top: lean.top.ring.name } : undefined,
+    cylinder: cylinder ? cylinderJson(cylinder, project) : undefined,
+  };
+}

@@ -1,0 +1,20 @@
+import { CommanderError } from 'commander';
+import { fitCommand, pointsCommand, run } from './commands';
+import { createProgram } from './options';
+
+const WRONG_CALL = 2;
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
+createProgram(
+  (file, options) => run(fitCommand, file, options),
+  (file, options) => run(pointsCommand, file, options),
+)
+  .parseAsync()
+  .catch((error: unknown) => {
+    if (!(error instanceof CommanderError)) throw error;
+    process.exitCode = error.exitCode === 0 ? 0 : WRONG_CALL;
+  });
