@@ -47,7 +47,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
 }
 
 /** A labelled row of segments, with the chosen option's detail below. */
-export function SegmentsRow<const Value>(props: Props<Value>): ReactElement {
+export function SegmentsRow<Value>(props: Props<Value>): ReactElement {
   const detail = props.options.find((option) => option.value === props.value)?.detail;
   return (
     <View style={styles.row}>

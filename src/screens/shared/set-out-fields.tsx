@@ -95,7 +95,7 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
           onBlur={onBlur}
         />
         <Disclosure label="Start, sense and names" summary={setOutSummary(options, startPoint)}>
-          <SegmentsRow
+          <SegmentsRow<(typeof STARTS)[number]['value']>
             label="Start from"
             options={STARTS}
             value={typeof startFrom === 'object' ? 'point' : startFrom}
