@@ -17,6 +17,7 @@ export default defineConfig({
   use: {
     baseURL: runningServer ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 15_000,
     hasTouch: true,
     isMobile: true,
     permissions: ['clipboard-read', 'clipboard-write'],

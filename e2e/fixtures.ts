@@ -30,6 +30,14 @@ export function drive(page) {
       await app.paste(text);
       await app.tap('Compute');
     },
+    async example(name) {
+      await page.goto('/');
+      await page
+        .getByRole('button', { name: `Simulated ${name}` })
+        .last()
+        .tap();
+      await app.tap('Compute');
+    },
     /** `file` is a path, or `{ name, mimeType, buffer }`. */
     async pickFile(buttonName, file) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(buttonName)]);

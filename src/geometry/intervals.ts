@@ -13,30 +13,51 @@ export function tiltSigmaFactor({ cofactors, u, v, radius }: CircleFit): number 
   return Math.sqrt(quadraticForm(cofactors, slope > 0 ? [u.z / slope, v.z / slope, 0] : [1, 0, 0])) / radius;
 }
 
+interface Scatter {
+  readonly variance: number;
+  readonly dof: number;
+}
+
+const times = ({ variance, dof }: Scatter, cofactor: number): Scatter => ({
+  variance: variance * cofactor,
+  dof,
+});
+
+/** For a sum of independent parts, with Welch and Satterthwaite's degrees of freedom. */
+function halfWidth(...parts: Scatter[]): number {
+  const variance = parts.reduce((sum, part) => sum + part.variance, 0);
+  if (!(variance > 0)) return 0;
+  const dof = 1 / parts.reduce((sum, part) => sum + (part.variance / variance) ** 2 / part.dof, 0);
+  // Rounded with a lean upwards, since the approximation runs wide at one or two degrees of freedom.
+  return t95(Math.round(dof + 0.25)) * Math.sqrt(variance);
+}
+
 /** ± t·s·√Q. A point given twice is counted once, as the copy says nothing new. */
 export function intervalsOf(fit: CircleFit, distinctCount: number, options: FitOptions): Intervals | null {
   const held = options.heldRadius !== null;
   const inPlane = held ? invert(fit.normalMatrix.slice(0, 2).map((row) => row.slice(0, 2))) : fit.cofactors;
   if (distinctCount <= 3 || !inPlane || !fit.cofactors) return null;
-  const halfWidth = (squares: number, unknowns: number): number => {
+  const scatter = (squares: number, unknowns: number): Scatter => {
     const dof = distinctCount - unknowns;
-    const sigma = Math.sqrt(squares / dof);
-    if (options.accuracy === null) return t95(dof) * sigma;
+    if (options.accuracy === null) return { variance: squares / dof, dof };
     // A stated accuracy that the scatter belies must not narrow the interval.
-    return t95(Infinity) * Math.max(options.accuracy * Math.sqrt(fit.count / distinctCount), sigma);
+    return {
+      variance: Math.max((options.accuracy ** 2 * fit.count) / distinctCount, squares / dof),
+      dof: Infinity,
+    };
   };
-  const radial = halfWidth(fit.radialSquares, held ? 2 : 3);
-  const outOfPlane = halfWidth(fit.planeSquares, PLANE_UNKNOWNS[fit.plane]);
-  const alongNormal = outOfPlane * Math.sqrt(fit.plane === 'level' ? 1 / fit.count : fit.cofactors[2][2]);
+  const radial = scatter(fit.radialSquares, held ? 2 : 3);
+  const outOfPlane = scatter(fit.planeSquares, PLANE_UNKNOWNS[fit.plane]);
+  const alongNormal = fit.plane === 'level' ? 1 / fit.count : fit.cofactors[2][2];
   const centerAlong = (direction: Vec): number =>
-    Math.hypot(
-      radial * Math.sqrt(quadraticForm(inPlane, [dot(fit.u, direction), dot(fit.v, direction), 0])),
-      alongNormal * dot(fit.normal, direction),
+    halfWidth(
+      times(radial, quadraticForm(inPlane, [dot(fit.u, direction), dot(fit.v, direction), 0])),
+      times(outOfPlane, alongNormal * dot(fit.normal, direction) ** 2),
     );
   return {
-    radius: held ? 0 : radial * Math.sqrt(fit.cofactors[2][2]),
+    radius: held ? 0 : halfWidth(times(radial, fit.cofactors[2][2])),
     center: { x: centerAlong(EAST), y: centerAlong(NORTH), z: centerAlong(UP) },
     centerAlong,
-    tiltDeg: fit.plane === 'free' ? (outOfPlane * tiltSigmaFactor(fit)) / DEGREE : null,
+    tiltDeg: fit.plane === 'free' ? halfWidth(times(outOfPlane, tiltSigmaFactor(fit) ** 2)) / DEGREE : null,
   };
 }

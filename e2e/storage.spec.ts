@@ -1,0 +1,110 @@
+import { LEVEL_RING } from '../test/jobs';
+import { drive, expect, test } from './fixtures';
+
+const stored = (page) =>
+  page.evaluate(() =>
+    Object.entries(localStorage)
+      .filter(([key]) => key.startsWith('project:'))
+      .join(),
+  );
+
+test("two tabs keep each other's work", async ({ app, page, context }) => {
+  await app.newProject();
+  await app.field('Project name').fill('Shared');
+  await expect.poll(() => stored(page)).toContain('Shared');
+  const other = drive(await context.newPage());
+  await other.page.goto(page.url());
+  await other.field('Coordinates').fill('OTHER 1 2 3');
+  await expect.poll(() => stored(page)).toContain('OTHER');
+  await app.field('Coordinates').fill('MINE 4 5 6');
+  await expect(app.text('This project was changed in another tab')).toBeVisible();
+  await expect.poll(() => stored(page)).toContain('MINE');
+  expect(await stored(page)).toContain('OTHER');
+});
+
+test('a failed write keeps the work and can be retried', async ({ app, page }) => {
+  await app.newProject();
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = () => {
+      throw new Error('full');
+    };
+    window.makeRoom = () => (Storage.prototype.setItem = setItem);
+  });
+  await app.paste(LEVEL_RING);
+  await expect(app.text('Could not save')).toBeVisible();
+  await app.tap('Back');
+  await page.evaluate(() => void window.makeRoom());
+  await app.tap('Retry');
+  await expect(app.text('Could not save')).toHaveCount(0);
+  await page.reload();
+  await expect(app.byId('project-row')).toContainText('8 points');
+});
+
+test('typing is saved when the page is left at once', async ({ app, page }) => {
+  await app.newProject();
+  await app.field('Coordinates').fill('A 1 2 3');
+  await page.reload();
+  await expect(app.field('Coordinates')).toHaveValue('A 1 2 3');
+});
+
+test('a corrupt record is skipped with a notice, and a link to it leads home', async ({ app, page }) => {
+  await page.addInitScript(() => localStorage.setItem('project:x', '{"version":1,'));
+  await page.goto('/project/x/results');
+  await expect(app.text('This project cannot be found')).toBeVisible();
+  await app.tap('Go to projects');
+  await expect(app.text('1 project could not be opened')).toBeVisible();
+});
+
+test('a project is duplicated, found by name, backed up and opened again beside itself', async ({
+  app,
+  page,
+}) => {
+  await app.example('flange');
+  await page.goto('/');
+  await app.tap('More for Simulated flange');
+  await app.tap('Duplicate');
+  await app.field('Search by name').fill('COPY');
+  await expect(app.byId('project-row')).toHaveCount(1);
+  await app.field('Search by name').clear();
+  const { name, content } = await app.download(() => app.tap('Back up all projects'));
+  await app.pickFile('Open a project file', {
+    name,
+    mimeType: 'application/json',
+    buffer: Buffer.from(content.slice(0, 500)),
+  });
+  await expect(app.text('This is not a whole project file')).toBeVisible();
+  await app.tap('OK');
+  await app.pickFile('Open a project file', {
+    name,
+    mimeType: 'application/json',
+    buffer: Buffer.from(content),
+  });
+  await expect(app.byId('project-row')).toHaveCount(4);
+});
+
+test('asks the browser to keep the projects', async ({ app, page }) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.askedToPersist = true)));
+  await app.newProject();
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+});
+
+test.describe(() => {
+  test.use({ expectedErrors: /Simulated crash/ });
+
+  test('a crash in a screen leads to a message and a way home', async ({ app, page }) => {
+    await app.compute(LEVEL_RING);
+    await page.evaluate(() => {
+      const { from } = Float64Array;
+      Float64Array.from = () => {
+        throw new Error('Simulated crash');
+      };
+      window.mend = () => (Float64Array.from = from);
+    });
+    await app.choose('Plots and form');
+    await expect(app.text('This screen stopped working')).toBeVisible();
+    await page.evaluate(() => void window.mend());
+    await app.tap('Go to projects');
+    await expect(app.byId('project-row')).toContainText('8 points');
+  });
+});

@@ -1,0 +1,81 @@
+import { NOW } from '../../test/simulate';
+import { seededRandom } from '../geometry/random';
+import { readText } from '../readers/read-points';
+import { convertUnit, renameColumns } from '../survey/convert';
+import { nextPointId, setIncluded } from '../survey/edit-points';
+import { createProject } from '../survey/project';
+import { mergeImport } from './merge-import';
+import { readingOfText, syncText, withoutPoint, withPoint, withText } from './point-text';
+
+const typed = (text) => withText(createProject('p', 'P', NOW), text);
+const rows = (points) => points.map(({ label, x, y, z, code }) => [label, x, y, z, code]);
+const excluded = ({ points }) => points.filter(({ included }) => !included).map(({ x }) => x);
+const adding = (project, text, change = {}) =>
+  mergeImport(project, {
+    reading: readText(text),
+    text: readText(text).plain ? text : null,
+    unit: 'm',
+    axisOrder: 'xy',
+    mode: 'add',
+    ...change,
+  });
+
+it('keeps a toggle when a line is put above it, edited or half typed', () => {
+  let project = setIncluded(typed('1 2 3\n4 5 6\n7 8 9'), [1], false);
+  for (const text of [
+    '0 0 1\n1 2 3\n4 5 6\n7 8 9',
+    '0 0 1\n1 2 3\n4 5 6.5\n7 8 9',
+    '0 0 1\n1 2 3\n4 5 -\n7 8 9',
+    '0 0 1\n1 2 3\n4 5 -6\n7 8 9',
+  ])
+    project = withText(project, text);
+  expect(excluded(project)).toEqual([4]);
+});
+
+it('changes only its own line on a table edit, and loses no comment or unread line', () => {
+  const project = typed('# job 7\nA;1;2;3\nx;abc;2\nB;4;5;6');
+  const edited = withPoint(project, { ...project.points[1], z: 7 });
+  expect(edited.text).toMatch(/^# job 7\nA;1;2;3\nx;abc;2\nB.4.5.7$/);
+  expect(syncText(convertUnit(project, 'mm')).text).toBe(
+    'A,1000,2000,3000\nB,4000,5000,6000\n# job 7\n# not read: x;abc;2',
+  );
+});
+
+it("adds points in the project's unit and order, numbering on", () => {
+  const project = adding(typed('1 2 3\n4 5 6'), 'N,E,H\n1000,2000,3000', {
+    unit: 'mm',
+    axisOrder: 'northFirst',
+  });
+  expect(rows(project.points)[2]).toEqual(['3', 2, 1, 3, null]);
+});
+
+it('shows the same points in text and table after any edits', () => {
+  for (let seed = 0; seed < 150; seed++) {
+    const random = seededRandom(seed);
+    const oneOf = (values) => values[Math.floor(random() * values.length)];
+    const value = () => Math.round(random() * 2e5 - 1e5) / 1000;
+    const line = () =>
+      [...oneOf([[], [oneOf(['A', '7', '0.10'])]]), value(), value(), value()].join(oneOf([' ', ',', ';']));
+    const change = () => ({
+      label: oneOf(['a b', '#1', '5', '塔']),
+      x: value(),
+      code: oneOf([null, 'TK WALL', '12']),
+    });
+    let project = typed(`${line()}\n${line()}`);
+    for (let step = 0; step < 12 && project.points.length > 0 && project.text !== null; step++) {
+      const point = oneOf(project.points);
+      project = oneOf([
+        () => withText(project, `${project.text}\n${oneOf([line(), '# note', 'x y'])}`),
+        () => withPoint(project, { ...point, ...change() }),
+        () => withPoint(project, { ...point, ...change(), id: nextPointId(project) }),
+        () => withoutPoint(project, point),
+        () => adding(project, line()),
+        () => syncText(convertUnit(project, oneOf(['m', 'mm']))),
+        () => syncText(renameColumns(project, oneOf(['xy', 'northFirst']))),
+      ])();
+      expect(project.text).not.toBeNull();
+      expect(rows(readingOfText(project).points)).toEqual(rows(project.points));
+      expect(new Set(project.points.map(({ id }) => id)).size).toBe(project.points.length);
+    }
+  }
+});

@@ -1,0 +1,193 @@
+import { readFileSync } from 'node:fs';
+import * as fc from 'fast-check';
+import { createLimitedStore } from '../../test/limited-store';
+import { asText, NOW, projectFromText, simulateRing, simulateTunnel } from '../../test/simulate';
+import { seededRandom } from '../geometry/random';
+import { compute, hasCurrentResult } from '../survey/compute';
+import { evaluate } from '../survey/evaluate';
+import { EXAMPLES } from '../survey/examples';
+import { createProject, DEFAULT_SET_OUT } from '../survey/project';
+import { DEFAULT_SETTINGS } from '../survey/settings';
+import { readProjectFile, writeProjectFile } from './project-file';
+import { createProjectStore } from './project-store';
+import { createSaveQueue } from './save-queue';
+import { loadSettings, saveSettings } from './settings-record';
+
+let revision = 0;
+const launch = (store) => createProjectStore(store, () => String(++revision));
+const example = (index, id = 'a') =>
+  compute(EXAMPLES[index].fill(createProject(id, EXAMPLES[index].name, NOW)), NOW);
+
+it("keeps a full project with a long design axis well inside Android's limit", async () => {
+  const store = createLimitedStore();
+  const random = seededRandom(1);
+  const project = projectFromText(asText(simulateRing(random, { count: 10_000 })));
+  const full = { ...project, design: { ...project.design, axis: simulateTunnel(random, 1).axis } };
+  expect(await launch(store).save(full)).toBe('saved');
+  expect(store.values.get('project:test').length).toBeLessThan(1_000_000);
+  expect(await launch(store).load('test')).toEqual({ ok: true, value: full });
+});
+
+it('never writes a record that Android could not read', async () => {
+  const store = createLimitedStore();
+  expect(await launch(store).save({ ...example(0), text: '塔'.repeat(800_000) })).toBe('tooLarge');
+  expect(store.values.size).toBe(0);
+});
+
+it('finds a record that the index has lost', async () => {
+  const store = createLimitedStore();
+  await launch(store).save(example(0));
+  store.values.set('projects:index', '[');
+  store.values.delete('projects:summaries');
+  expect((await launch(store).list()).summaries).toMatchObject([{ id: 'a', pointCount: 12 }]);
+  expect(store.values.get('projects:index')).toBe('["a"]');
+});
+
+it.each([
+  ['{"version":1,"proj', 'corrupt'],
+  ['{"version":1,"project":{}}', 'corrupt'],
+  ['{"version":2}', 'newer'],
+])('skips %s as %s and never overwrites it', async (record, problem) => {
+  const store = createLimitedStore();
+  await launch(store).save(example(0));
+  store.values.set('project:a', record);
+  const records = launch(store);
+  await records.glance();
+  expect(await records.list()).toEqual({ summaries: [], unreadable: [problem] });
+  expect(await records.save(example(0))).toBe('conflict');
+  expect(store.values.get('project:a')).toBe(record);
+});
+
+it('sets unreadable settings aside before it saves new ones', async () => {
+  const store = createLimitedStore(undefined, new Map([['settings', '{"version":9}']]));
+  expect(await loadSettings(store)).toEqual({ ok: false, problem: 'newer' });
+  await saveSettings(store, DEFAULT_SETTINGS);
+  expect([await loadSettings(store), store.values.get('settings:unreadable')]).toEqual([
+    { ok: true, value: DEFAULT_SETTINGS },
+    '{"version":9}',
+  ]);
+});
+
+it('opens a record and a project file of format version 1', async () => {
+  const fixture = (name) => readFileSync(`test/fixtures/${name}`, 'utf8');
+  const stored = await launch(
+    createLimitedStore(undefined, new Map([['project:a', fixture('record-v1.json')]])),
+  ).load('a');
+  const projects = [stored.value, ...readProjectFile(fixture('projects-v1.json')).value];
+  expect(
+    projects.map((project) => [project.points.length, project.rings.length, hasCurrentResult(project)]),
+  ).toEqual([
+    [12, 1, true],
+    [50, 5, true],
+    [240, 24, true],
+  ]);
+  expect(evaluate(projects[0]).rings[0].fit.radius).toBeCloseTo(10.007, 3);
+});
+
+it('round-trips a project file exactly, and refuses any cut one', () => {
+  // JSON has no negative zero.
+  const number = fc.double({ noNaN: true, noDefaultInfinity: true }).map((value) => value + 0);
+  const text = fc.string({ unit: 'binary' });
+  const point = fc.record(
+    {
+      label: text,
+      x: number,
+      y: number,
+      z: number,
+      included: fc.boolean(),
+      code: fc.option(text),
+      ringColumn: fc.option(text),
+      radialOffset: fc.option(number),
+      normalOffset: fc.option(number),
+      sourceLine: fc.nat(),
+    },
+    { noNullPrototype: true },
+  );
+  fc.assert(
+    fc.property(
+      fc.nat(3),
+      text,
+      number,
+      fc.array(point),
+      fc.double({ min: 0, max: 0.99, noNaN: true }),
+      (index, name, offset, points, cut) => {
+        const base = example(index);
+        const edited = {
+          ...base,
+          name,
+          details: { ...base.details, notes: name },
+          cylinderSetOut: { ...DEFAULT_SET_OUT, offset },
+          points: points.map((each, id) => ({ ...each, id, ring: base.rings[0].key })),
+        };
+        const file = writeProjectFile([edited, base]);
+        expect(readProjectFile(file)).toEqual({
+          ok: true,
+          value: JSON.parse(JSON.stringify([edited, base])),
+        });
+        expect(readProjectFile(file.slice(0, cut * file.length))).toEqual({ ok: false, problem: 'corrupt' });
+      },
+    ),
+    { seed: 1, numRuns: 60 },
+  );
+});
+
+/** Plays one seeded sequence with a fault at the given write, relaunches, and gives the number of writes made. */
+async function play(seed, fault, faultAt) {
+  const random = seededRandom(seed);
+  const store = createLimitedStore();
+  let writes = 0;
+  store.beforeWrite = () => {
+    writes++;
+    if (fault === 'failedWrite' ? writes === faultAt : writes >= faultAt) throw new Error(fault);
+  };
+  const records = launch(store);
+  let failure = null;
+  const queue = createSaveQueue((reported) => (failure = reported));
+  // For each id: its last state known to be saved, then every later one. Null is "deleted".
+  const states = new Map();
+  async function flush() {
+    await queue.flush();
+    if (!failure) for (const [id, history] of states) states.set(id, history.slice(-1));
+  }
+  for (let step = 0; step < 8; step++) {
+    const action = ['edit', 'edit', 'edit', 'delete', 'import'][Math.floor(random() * 5)];
+    const id = action === 'import' ? `file${step}` : `p${Math.floor(random() * 3)}`;
+    const fresh = createProject(id, `Step ${step}`, NOW);
+    const next =
+      action === 'delete'
+        ? null
+        : action === 'import'
+          ? readProjectFile(writeProjectFile([fresh])).value[0]
+          : { ...fresh, text: String(random()) };
+    states.set(id, [...(states.get(id) ?? [null]), next]);
+    queue.put(
+      id,
+      async () => (next ? expect(await records.save(next)).toBe('saved') : records.remove(id)),
+      60_000,
+    );
+    if (random() < 0.5) await flush();
+  }
+  await flush();
+  store.beforeWrite = () => undefined;
+  if (fault !== 'kill') await flush();
+  if (fault !== 'kill') expect(failure).toBeNull();
+
+  const relaunched = launch(createLimitedStore(undefined, store.values));
+  await relaunched.glance();
+  const { summaries, unreadable } = await relaunched.list();
+  expect(unreadable).toEqual([]);
+  for (const [id, allowed] of states) {
+    const project = (await relaunched.load(id))?.value ?? null;
+    expect(allowed).toContainEqual(project);
+    expect(summaries.find((summary) => summary.id === id)?.name).toBe(project?.name);
+  }
+  return writes;
+}
+
+it('leaves every project whole after a kill, a failed write or a full disk at any write', async () => {
+  for (let seed = 0; seed < Number(process.env.STORAGE_SEQUENCES ?? 40); seed++) {
+    const writes = await play(seed, 'kill', Infinity);
+    for (let at = 1; at <= writes; at++)
+      for (const fault of ['kill', 'failedWrite', 'fullDisk']) await play(seed, fault, at);
+  }
+}, 3_600_000);

@@ -1,0 +1,221 @@
+import { fitCylinder } from '../../src/geometry/fit-cylinder';
+import { seededRandom } from '../../src/geometry/random';
+import { add, along, DEGREE, distance, dot, length, normalize, subtract } from '../../src/geometry/vector';
+import { leanOf } from '../../src/survey/lean';
+import { DEFAULT_FIT_OPTIONS, DEFAULT_SET_OUT } from '../../src/survey/project';
+import { setOutOn } from '../../src/survey/set-out';
+import {
+  addBlunders,
+  anyDirection,
+  asShots,
+  asText,
+  fitPoints,
+  GRID,
+  noise,
+  projectFromText,
+  simulateCylinder,
+  simulateRing,
+} from '../simulate';
+import { tunnelRings } from './published';
+
+const suspectsIn = (points, options = {}) =>
+  fitPoints(points, options).fit?.suspects.map(({ index }) => index) ?? [];
+const allFound = (points, moved, options = {}) => {
+  const found = suspectsIn(points, options);
+  return moved.every((index) => found.includes(index));
+};
+const tilted = (degrees) => ({ x: Math.sin(degrees * DEGREE), y: 0, z: Math.cos(degrees * DEGREE) });
+
+/** `trial` is one simulated survey; the figure is the percentage of trials for which it holds. */
+const rate = (name, least, most, trial, weight = 1) => ({ name, least, most, trial, weight });
+
+function cylinderReachesMinimum(random) {
+  const normal = anyDirection(random);
+  const points = simulateCylinder(random, {
+    normal,
+    length: 0.3 * 100 ** random(),
+    arcDeg: 120 + 240 * random(),
+  });
+  const offTruth = points
+    .map((point) => subtract(point, GRID))
+    .map((reach) => length(along(reach, normal, -dot(reach, normal))) - 1);
+  const { fit } = fitCylinder(asShots(points), DEFAULT_FIT_OPTIONS);
+  // The least-squares minimum fits at least as well as the cylinder that the points came from.
+  return !!fit && fit.rmse <= Math.sqrt(offTruth.reduce((sum, off) => sum + off * off, 0) / points.length);
+}
+
+function leanIsCovered(random) {
+  const rings = [0, 1, 2].map((k) =>
+    simulateRing(random, {
+      count: 10,
+      radius: 2,
+      arcDeg: 200,
+      heights: 0.1,
+      center: add(GRID, { x: 0.03 * k, y: 0.04 * k, z: 10 * k }),
+    }),
+  );
+  const lean = leanOf(projectFromText(asText(rings.flat())));
+  return !!lean && Math.abs(lean.shift - 0.1) <= lean.shift95;
+}
+
+export const SIMULATED_FIGURES = [
+  ...[6, 8, 12, 24, 100].map((count) =>
+    rate(
+      `Clean ring with a suspect, n = ${count}`,
+      0,
+      2,
+      (random) => fitPoints(simulateRing(random, { count })).fit.verdict !== 'good',
+      2,
+    ),
+  ),
+  ...[8, 12, 100].map((count) =>
+    rate(
+      `One 25σ blunder found, n = ${count}`,
+      99,
+      100,
+      (random) => {
+        const points = simulateRing(random, { count });
+        return allFound(points, addBlunders(random, points, 1, 0.05, 0.05));
+      },
+      2,
+    ),
+  ),
+  rate('One 25σ blunder found, n = 6, accuracy given', 99, 100, (random) => {
+    const points = simulateRing(random, { count: 6 });
+    return allFound(points, addBlunders(random, points, 1, 0.05, 0.05), { accuracy: 0.002 });
+  }),
+  ...[12, 20, 100, 500].map((count) =>
+    rate(
+      `30% blunders of 50 to 500 mm all found, n = ${count}`,
+      99,
+      100,
+      (random) => {
+        const points = simulateRing(random, { count });
+        return allFound(points, addBlunders(random, points, Math.floor(0.3 * count), 0.05, 0.5));
+      },
+      count > 100 ? 0.2 : 1,
+    ),
+  ),
+  ...[5, 6, 12].map((count) =>
+    rate(`Station 30 to 200 m away found, n = ${count}`, 99, 100, (random) => {
+      const away = normalize({ ...anyDirection(random), z: 0.02 });
+      return allFound(
+        [...simulateRing(random, { count: count - 1 }), along(GRID, away, 30 + 170 * random())],
+        [count - 1],
+      );
+    }),
+  ),
+  ...[
+    [4, 360],
+    [6, 45],
+    [12, 90],
+    [12, 360],
+    [100, 45],
+  ].flatMap(([count, arcDeg]) =>
+    Object.entries({
+      radius: (fit) => Math.abs(fit.radius - 5) <= fit.intervals.radius,
+      centre: (fit) => Math.abs(fit.center.x - GRID.x) <= fit.intervals.center.x,
+      tilt: (fit) => Math.abs(fit.tilt.slopeDeg - 30) <= fit.intervals.tiltDeg,
+    }).map(([what, covers]) =>
+      rate(
+        `95% interval covers the ${what}, n = ${count}, ${arcDeg}°`,
+        93.5,
+        96.5,
+        (random) => covers(fitPoints(simulateRing(random, { count, arcDeg, normal: tilted(30) })).fit),
+        3,
+      ),
+    ),
+  ),
+  ...[90, 0, 37].map((bearing) =>
+    rate(`P1 of an upright ring of 12 points repeats within 6 mm, facing ${bearing}°`, 95, 100, (random) => {
+      const normal = { x: Math.sin(bearing * DEGREE), y: Math.cos(bearing * DEGREE), z: 0 };
+      const first = () =>
+        setOutOn(
+          fitPoints(simulateRing(random, { radius: 3, normal })).fit,
+          { ...DEFAULT_SET_OUT, offset: 1.5 },
+          [],
+        ).points[0];
+      return distance(first(), first()) <= 0.006;
+    }),
+  ),
+  rate(
+    'Wall shots, R 1.5 m, heights over 5 m, n = 8: radius within 3 mm',
+    95,
+    100,
+    (random) =>
+      Math.abs(fitPoints(simulateRing(random, { count: 8, radius: 1.5, heights: 5 })).fit?.radius - 1.5) <=
+      0.003,
+  ),
+  rate('A 0.2 m blunder among 10 wall shots found', 98, 100, (random) => {
+    const points = simulateRing(random, { count: 10, radius: 1.5, heights: 5 });
+    points[3] = along(points[3], normalize({ ...subtract(points[3], GRID), z: 0 }), 0.2);
+    return allFound(points, [3]);
+  }),
+  rate(
+    'Flat ring at any tilt taken for a wall',
+    0,
+    0.2,
+    (random) =>
+      fitPoints(simulateRing(random, { count: 8, normal: anyDirection(random) })).fit.plane === 'level',
+  ),
+  ...[3, 4, 5, 8, 30].map((count) =>
+    rate(`Noisy 10 m line refused, n = ${count}`, 99, 100, (random) => {
+      const direction = anyDirection(random);
+      return (
+        fitPoints(
+          Array.from({ length: count }, (_, k) =>
+            add(along(GRID, direction, (10 * k) / (count - 1)), noise(random, 0.002)),
+          ),
+        ).failure === 'collinear'
+      );
+    }),
+  ),
+  rate(
+    'Two spots 5 m apart refused, n = 4 to 12',
+    99,
+    100,
+    (random) =>
+      fitPoints(
+        Array.from({ length: 4 + Math.floor(9 * random()) }, (_, k) =>
+          add(add(GRID, { x: 3 * (k % 2), y: 4 * (k % 2), z: 0 }), noise(random, 0.002)),
+        ),
+      ).failure === 'collinear',
+  ),
+  rate('Wall shot at random heights split into rings', 0, 0, (random) => {
+    const points = simulateRing(random, {
+      count: 8 + Math.floor(50 * random()),
+      radius: 1.5 + 10 * random(),
+      heights: 1 + 5 * random(),
+    });
+    return projectFromText(asText(points, (i) => 101 + i)).rings.length > 1;
+  }),
+  rate('Cylinder reaches the true minimum', 99, 100, cylinderReachesMinimum, 0.4),
+  rate('95% interval covers the lean', 93.5, 98, leanIsCovered),
+];
+
+export function percentage({ name, trial, weight }, trials) {
+  const random = seededRandom(
+    [...name].reduce((seed, letter) => Math.imul(seed, 31) + letter.codePointAt(0), 7),
+  );
+  const count = Math.round(trials * weight);
+  let held = 0;
+  for (let k = 0; k < count; k++) if (trial(random)) held++;
+  return (100 * held) / count;
+}
+
+export function realRingFigures() {
+  const rings = tunnelRings();
+  const random = seededRandom(1);
+  const share = (flags) => (100 * flags.filter(Boolean).length) / flags.length;
+  const withBlunder = ({ points, center }, index) =>
+    points.with(
+      index,
+      along(points[index], normalize(subtract(points[index], center)), random() < 0.5 ? 0.2 : -0.2),
+    );
+  return {
+    falseAlarms: share(rings.map(({ points }) => fitPoints(points).fit.verdict !== 'good')),
+    blundersFound: share(
+      rings.flatMap((ring) => ring.points.map((_, index) => allFound(withBlunder(ring, index), [index]))),
+    ),
+  };
+}

@@ -1,0 +1,105 @@
+import { planeBasis } from '../src/geometry/basis';
+import { pointOnCircle } from '../src/geometry/circle';
+import { fitRing } from '../src/geometry/fit-ring';
+import { gaussian } from '../src/geometry/random';
+import { add, along, normalize, scale, UP } from '../src/geometry/vector';
+import { readText } from '../src/readers/read-points';
+import { compute } from '../src/survey/compute';
+import { createProject, DEFAULT_FIT_OPTIONS } from '../src/survey/project';
+
+export const NOW = '2027-01-06T08:00:00.000Z';
+export const GRID = { x: 500000, y: 6000000, z: 100 };
+
+export const noise = (random, sigma) => ({
+  x: sigma * gaussian(random),
+  y: sigma * gaussian(random),
+  z: sigma * gaussian(random),
+});
+export const anyDirection = (random) => normalize(noise(random, 1));
+
+/** Simulated shots, evenly spaced round a ring or an arc but for a little jitter. */
+export function simulateRing(
+  random,
+  { count = 12, radius = 5, sigma = 0.002, arcDeg = 360, center = GRID, normal = UP, heights = 0 } = {},
+) {
+  const circle = { ...planeBasis(normal), center, radius };
+  const pitch = arcDeg / (arcDeg === 360 ? count : count - 1);
+  const start = 360 * random();
+  return Array.from({ length: count }, (_, k) => {
+    const onCircle = pointOnCircle(circle, start + pitch * (k + 0.2 * (random() - 0.5)));
+    return add(along(onCircle, normal, heights * (random() - 0.5)), noise(random, sigma));
+  });
+}
+
+/** Moves `count` points by between `least` and `most` across the ring, and gives their indexes. */
+export function addBlunders(random, points, count, least, most, center = GRID) {
+  const moved = new Set();
+  while (moved.size < count) moved.add(Math.floor(random() * points.length));
+  for (const index of moved) {
+    const outward = normalize({ x: points[index].x - center.x, y: points[index].y - center.y, z: 0 });
+    const turn = 2 * Math.PI * random();
+    points[index] = along(
+      points[index],
+      along(scale(outward, Math.cos(turn)), UP, Math.sin(turn)),
+      least + (most - least) * random(),
+    );
+  }
+  return [...moved];
+}
+
+export const asShots = (points) =>
+  points.map(({ x, y, z }) => ({ x, y, z, included: true, radialOffset: null, normalOffset: null }));
+
+export const fitPoints = (points, options = {}) =>
+  fitRing(asShots(points), { ...DEFAULT_FIT_OPTIONS, ...options }, { side: null, preferLevel: false });
+
+export const asText = (points, labelOf = (i) => `S${i + 1}`, decimals = 4) =>
+  points
+    .map(
+      ({ x, y, z }, i) =>
+        `${labelOf(i)},${x.toFixed(decimals)},${y.toFixed(decimals)},${z.toFixed(decimals)}`,
+    )
+    .join('\n');
+
+export function projectFromText(text, change = {}, options = {}) {
+  const { points, axisOrder } = readText(text, options);
+  return compute(
+    { ...createProject('test', 'Test', NOW), text: null, points, axisOrder: axisOrder ?? 'xy', ...change },
+    NOW,
+  );
+}
+
+/** Simulated rings along a curved line, with a design axis of `stations` points. */
+export function simulateTunnel(random, ringCount, stations = 5000) {
+  const CURVE = 4000;
+  const at = (run) => ({
+    x: GRID.x + CURVE * (1 - Math.cos(run / CURVE)),
+    y: GRID.y + CURVE * Math.sin(run / CURVE),
+    z: GRID.z,
+  });
+  const points = Array.from({ length: ringCount }, (_, k) => {
+    const run = 5 + 1.4 * k;
+    return simulateRing(random, {
+      count: 8,
+      radius: 2.9,
+      center: at(run),
+      normal: { x: Math.sin(run / CURVE), y: Math.cos(run / CURVE), z: 0 },
+    });
+  }).flat();
+  const axis = Array.from({ length: stations }, (_, k) => ({ chainage: k / 2, ...at(k / 2) }));
+  return { points, axis, text: asText(points, (i) => `${(i >> 3) + 1}.${(i & 7) + 1}`) };
+}
+
+export function simulateCylinder(
+  random,
+  { count = 20, radius = 1, length = 3, arcDeg = 360, sigma = 0.001, normal = UP } = {},
+) {
+  const section = { ...planeBasis(normal), center: GRID, radius };
+  const start = 360 * random();
+  return Array.from({ length: count }, () =>
+    add(
+      along(pointOnCircle(section, start + arcDeg * random()), normal, length * (random() - 0.5)),
+      noise(random, sigma),
+    ),
+  );
+}
