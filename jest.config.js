@@ -11,6 +11,7 @@ const core = {
 const phone = (platform) => {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',

@@ -1,7 +1,17 @@
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const { createLimitedStore } = require('./limited-store');
+  // The device's storage outlives a relaunch, which loads every module anew.
+  globalThis.deviceValues ??= new Map();
+  return createLimitedStore(undefined, globalThis.deviceValues);
+});
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-clipboard', () => {
+  let content = '';
+  return { getStringAsync: async () => content, setStringAsync: async (text) => ((content = text), true) };
+});
+jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(async () => true), shareAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 // FlashList's own jestSetup.js swaps in an export that does not exist; it only needs a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

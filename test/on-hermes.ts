@@ -1,0 +1,79 @@
+// Known answers on the engine that phones run: npm run test:hermes
+import '../src/platform/text-decoder';
+import { fitCylinder } from '../src/geometry/fit-cylinder';
+import { seededRandom } from '../src/geometry/random';
+import { readBytes, readText } from '../src/readers/read-points';
+import { readProjectFile, writeProjectFile } from '../src/storage/project-file';
+import { compute } from '../src/survey/compute';
+import { evaluate } from '../src/survey/evaluate';
+import { EXAMPLES } from '../src/survey/examples';
+import { createProject, DEFAULT_FIT_OPTIONS } from '../src/survey/project';
+import { DEFAULT_SETTINGS } from '../src/survey/settings';
+import { EXPORT_KINDS, writeExport } from '../src/writers/exports';
+import { RING_WITH_BAD_C } from './jobs';
+import { asShots, NOW, projectFromText, simulateCylinder } from './simulate';
+import { SIMULATED_FILES, simulatedPoints } from './simulated-files';
+
+let passed = 0;
+function check(name, actual, expected) {
+  if (JSON.stringify(actual) !== JSON.stringify(expected))
+    throw new Error(`${name}: ${JSON.stringify(actual)} is not ${JSON.stringify(expected)}`);
+  passed++;
+}
+
+const codes = (text) => text.split('').map((letter) => letter.charCodeAt(0));
+check('Latin-1', readBytes(Uint8Array.from(codes('Ø1 1 2 3'))).points[0].label, 'Ø1');
+check('UTF-8', readBytes(Uint8Array.from([0xe5, 0xa1, 0x94, ...codes(' 1 2 3')])).points[0].label, '塔');
+check(
+  'UTF-16',
+  readBytes(Uint8Array.from([0xff, 0xfe, ...codes('Ł 1 2 3').flatMap((code) => [code & 255, code >> 8])]))
+    .points[0].label,
+  'Ł',
+);
+
+const points = simulatedPoints(20, 1);
+for (const [format, write] of Object.entries(SIMULATED_FILES)) {
+  const read = readText(write(points)).points;
+  check(format, [read.length, read[19].z.toFixed(3)], [20, points[19].z.toFixed(3)]);
+}
+
+const fitOf = (text, method = 'taubin') =>
+  evaluate(projectFromText(text, { fitOptions: { ...DEFAULT_FIT_OPTIONS, method } })).rings[0].fit;
+const GANDER = '1 7 0\n2 6 0\n5 8 0\n7 7 0\n9 5 0\n3 7 0';
+check('Taubin', fitOf(GANDER).radius.toFixed(6), '4.879213');
+check('geometric', fitOf(GANDER, 'geometric').radius.toFixed(6), '4.714226');
+check(
+  'suspects',
+  fitOf(RING_WITH_BAD_C).suspects.map(({ index }) => index),
+  [2],
+);
+check(
+  'cylinder',
+  fitCylinder(
+    asShots(simulateCylinder(seededRandom(1), { sigma: 0 })),
+    DEFAULT_FIT_OPTIONS,
+  ).fit.radius.toFixed(6),
+  '1.000000',
+);
+
+const projects = EXAMPLES.map(({ name, fill }) => compute(fill(createProject('a', name, NOW)), NOW));
+check(
+  'rings',
+  projects.map(({ rings }) => rings.length),
+  [1, 5, 24, 1],
+);
+check(
+  'project file',
+  readProjectFile(writeProjectFile(projects)).value.map(({ result }) => result),
+  projects.map(({ result }) => result),
+);
+for (const kind of EXPORT_KINDS) {
+  check(
+    kind,
+    projects.map((project) =>
+      /NaN|undefined/.test(writeExport(kind, project, DEFAULT_SETTINGS, null).file.content),
+    ),
+    [false, false, false, false],
+  );
+}
+print(`${passed} passed, 0 failed`);

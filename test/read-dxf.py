@@ -1,0 +1,19 @@
+"""Audits a DXF with ezdxf and prints what it holds, in world coordinates, as JSON."""
+import json
+import sys
+
+import ezdxf
+
+drawing = ezdxf.readfile(sys.argv[1])
+audit = drawing.audit()
+space = drawing.modelspace()
+print(json.dumps({
+    "findings": [str(finding.message) for finding in audit.errors + audit.fixes],
+    "units": drawing.units,
+    "circles": [
+        {"layer": c.dxf.layer, "center": list(c.ocs().to_wcs(c.dxf.center)), "radius": c.dxf.radius, "normal": list(c.dxf.extrusion)}
+        for c in space.query("CIRCLE")
+    ],
+    "labels": [text.plain_text() for text in space.query("TEXT[layer=='MEASURED_LABELS']")],
+    "axis": [list(point) for line in space.query("POLYLINE[layer=='AXIS']") for point in line.points()],
+}))
