@@ -61,6 +61,8 @@ export function drive(page) {
       for (let step = 1; step <= STEPS; step++) {
         await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(step / STEPS) });
       }
+      // A finger lifted at speed starts a fling, and the browser spends the next tap on stopping it.
+      await page.waitForTimeout(200);
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
       await session.detach();
     },
@@ -78,7 +80,7 @@ export const test = base.extend({
       if (url.protocol.startsWith('http') && url.origin !== baseURL) faults.push(`Request to ${url}`);
     });
     context.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
-    context.on('weberror', (error) => faults.push(String(error.error())));
+    context.on('weberror', (error) => faults.push(String(error.error().stack)));
     // A development server would reload the page in mid-test.
     if (process.env.E2E_URL) await context.routeWebSocket(/./, () => undefined);
     await run(drive(page));

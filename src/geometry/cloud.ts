@@ -70,16 +70,17 @@ export function sampleIndexes(count: number, most: number): number[] {
 export function distinctPositions({ x, y, z, count }: Cloud): { firsts: number[]; placeOf: Int32Array } {
   const firsts: number[] = [];
   const placeOf = new Int32Array(count);
-  const size = 4 * count + 1;
-  const slots = new Int32Array(size);
+  const mask = (-1 >>> Math.clz32(2 * count + 1)) | 0;
+  const slots = new Int32Array(mask + 1);
+  const { imul } = Math;
   const key = new Float64Array(1);
-  const bits = new Uint32Array(key.buffer);
+  const bits = new Int32Array(key.buffer);
   for (let i = 0; i < count; i++) {
     key[0] = x[i] + 1.7320508075688772 * y[i] + 2.718281828459045 * z[i] + 0.1;
-    let slot = (bits[0] + 7919 * bits[1]) % size;
+    let slot = (imul(bits[0] ^ bits[1] ^ (bits[1] >>> 15), 0x9e3779b1) >>> 11) & mask;
     let other = slots[slot] - 1;
     while (other >= 0 && (x[other] !== x[i] || y[other] !== y[i] || z[other] !== z[i])) {
-      slot = (slot + 1) % size;
+      slot = (slot + 1) & mask;
       other = slots[slot] - 1;
     }
     if (other < 0) slots[slot] = i + 1;

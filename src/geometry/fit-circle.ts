@@ -60,10 +60,11 @@ export function fitCircleIn(
   }
   const start = taubin({ u, v });
   if (!start) return null;
-  const circle =
-    method === 'taubin' && heldRadius === null ? start.circle : refine({ u, v }, start.circle, heldRadius);
-  if (!circle) return null;
-  const { matrix, cost } = linearise({ u, v }, circle);
+  const refined =
+    method === 'taubin' && heldRadius === null ? undefined : refine({ u, v }, start.circle, heldRadius);
+  if (refined === null) return null;
+  const circle = refined?.state ?? start.circle;
+  const { matrix, cost } = refined && heldRadius === null ? refined.equations : linearise({ u, v }, circle);
   return {
     upright: false,
     ...frame,

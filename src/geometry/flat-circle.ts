@@ -116,7 +116,11 @@ export function linearise({ u, v }: FlatPoints, circle: FlatCircle, radiusHeld =
 }
 
 /** The circle with the least sum of squared distances, from a start nearby. Null if the search does not settle. */
-export function refine(points: FlatPoints, start: FlatCircle, heldRadius: number | null): FlatCircle | null {
+export function refine(
+  points: FlatPoints,
+  start: FlatCircle,
+  heldRadius: number | null,
+): { state: FlatCircle; equations: NormalEquations } | null {
   // With another radius, the centre of an arc moves along its line of symmetry.
   const stretch = (heldRadius ?? start.radius) / start.radius;
   const solution = levenbergMarquardt<FlatCircle>(
@@ -125,5 +129,5 @@ export function refine(points: FlatPoints, start: FlatCircle, heldRadius: number
     ({ u, v, radius }, [du, dv, dRadius = 0]) => ({ u: u + du, v: v + dv, radius: radius + dRadius }),
     start.radius,
   );
-  return solution && solution.state.radius > 0 ? solution.state : null;
+  return solution && solution.state.radius > 0 ? solution : null;
 }

@@ -1,7 +1,7 @@
 import type { CylinderFit } from '../geometry/fit-cylinder';
 import { axisDirection } from '../geometry/tilt';
 import { bearingOf, DEGREE } from '../geometry/vector';
-import { compareWithDesign, markOf } from '../survey/design-comparison';
+import { compareWithDesign, isRingOutside, markOf } from '../survey/design-comparison';
 import { evaluate, fittedOnly } from '../survey/evaluate';
 import type { FittedRing, RingResult } from '../survey/evaluation';
 import { centerShift, leanOf, soundRings } from '../survey/lean';
@@ -33,9 +33,9 @@ export function ringStatus(
   project: Project,
 ): { note: string; mark?: 'caution' | 'danger' } {
   if (!result.ok) return { note: fitFailureStatement(result.failure).title, mark: 'danger' };
-  const { radialMark, planeMark, axis } = compareWithDesign(result, project.design);
+  const { axis } = compareWithDesign(result, project.design);
   const doubt = result.fit.verdict !== 'good' && VERDICT_TITLES[result.fit.verdict];
-  const outside = (radialMark === 'outside' || planeMark === 'outside') && 'Outside tolerance';
+  const outside = isRingOutside(result, project.design) && 'Outside tolerance';
   const offAxis = project.design.axis && !axis && 'Off the design axis';
   return {
     note: [doubt, outside, offAxis].filter(Boolean).join('. '),
@@ -123,6 +123,18 @@ function deviationFacts(project: Project, format: Format): Fact[] {
   ];
 }
 
+function toleranceFact(project: Project): Fact | null {
+  const { design } = project;
+  if (design.radialTolerance === null && design.planeTolerance === null) return null;
+  const outside = fittedOnly(evaluate(project).rings).filter((result) => isRingOutside(result, design));
+  return {
+    label: 'Rings outside tolerance',
+    value: grouped(outside.length),
+    note: namesOf(outside.map(({ ring }) => ring.name)),
+    tolerance: outside.length > 0 ? 'outside' : 'within',
+  };
+}
+
 /** The first fact is the answer. */
 export function structureFacts(project: Project, format: Format): FactSection {
   const radii = soundRings(project).map(({ fit }) => fit.radius);
@@ -137,6 +149,7 @@ export function structureFacts(project: Project, format: Format): FactSection {
         value: format.length(mean),
         note: `From ${format.number(Math.min(...radii))} to ${format.length(Math.max(...radii))}`,
       },
+      toleranceFact(project),
       {
         label: 'Rings fitted',
         value: `${grouped(fittedOnly(evaluate(project).rings).length)} of ${grouped(project.rings.length)}`,

@@ -73,3 +73,8 @@ export function isOutsideTolerance(result: FittedRing, design: Design, index: nu
   const outOfPlane = planeMark && markOf(result.fit.residuals.outOfPlane[index], design.planeTolerance);
   return markOf(radial[index], design.radialTolerance) === 'outside' || outOfPlane === 'outside';
 }
+
+export function isRingOutside(result: FittedRing, design: Design): boolean {
+  const { radialMark, planeMark } = compareWithDesign(result, design);
+  return radialMark === 'outside' || planeMark === 'outside';
+}

@@ -15,6 +15,7 @@ import { candidatesBy, groupsOf, type Candidate } from './ring-candidates';
 
 const BASES: readonly SplitBasis[] = ['column', 'id', 'code', 'height', 'axis'];
 const QUICK_LOOK_POINTS = 150;
+const QUICK_LOOK_ARC_DEG = 180;
 const STEEP = 0.7;
 
 interface Grouping {
@@ -40,12 +41,17 @@ function borneOut(points: readonly SurveyPoint[], bases: readonly SplitBasis[]):
 function isPlainlyOneRing({ points, fitOptions, rings }: Project): boolean {
   if (points.length <= QUICK_LOOK_POINTS || rings.length > 1 || points[0].ringColumn !== null) return false;
   const whole = fitOnce(points, fitOptions, { side: rings[0].side, preferLevel: false });
-  if (!whole.ok || whole.fit.verdict === 'notOneCircle' || whole.fit.plane === 'level') return false;
+  // A long tunnel on a curve passes for an arc of one huge circle.
+  if (
+    !whole.ok ||
+    whole.fit.arcDeg < QUICK_LOOK_ARC_DEG ||
+    whole.fit.verdict === 'notOneCircle' ||
+    whole.fit.plane === 'level'
+  )
+    return false;
+  const sample = sampleIndexes(points.length, QUICK_LOOK_POINTS).map((i) => points[i]);
   return (
-    borneOut(
-      sampleIndexes(points.length, QUICK_LOOK_POINTS).map((i) => points[i]),
-      BASES,
-    ) === null
+    borneOut(sample, BASES) === null && borneOut(points.slice(0, QUICK_LOOK_POINTS), ['id', 'code']) === null
   );
 }
 

@@ -79,6 +79,10 @@ describe('splitting', () => {
     expect(rest.every((normal) => dot(normal, first) > 0.99)).toBe(true);
   });
 
+  it('splits a long tunnel, whose points also lie near one huge circle', () => {
+    expect(projectFromText(simulateTunnel(seededRandom(1), 1000).text).rings).toHaveLength(1000);
+  });
+
   it('leaves one ring whole, whatever its IDs suggest', () => {
     const oval = simulateRing(seededRandom(1), { count: 32 }).map((point) => ({
       ...point,

@@ -28,6 +28,7 @@ import {
   verdictOf,
   withoutSuspectsFacts,
 } from '../messages/verdict';
+import { isRingOutside } from '../survey/design-comparison';
 import type { RingResult, SetOut } from '../survey/evaluation';
 import type { Project, SetOutOptions, SurveyPoint } from '../survey/project';
 import { settlementOf } from '../survey/ring-form';
@@ -152,11 +153,14 @@ export function outlineOf(
   const context = { project, settings, format, limits };
   const { rings, cylinder } = contentsOf(project, scope);
   const hasFinding = (result: RingResult): boolean =>
-    !result.ok || result.fit.verdict !== 'good' || result.points.some(({ included }) => !included);
+    !result.ok ||
+    result.fit.verdict !== 'good' ||
+    isRingOutside(result, project.design) ||
+    result.points.some(({ included }) => !included);
   const detailed = rings.length > limits.rings ? rings.filter(hasFinding).slice(0, limits.rings) : rings;
   const abridged =
     detailed.length < rings.length
-      ? ` Only rings with a doubt or an excluded point are shown in full, ${limits.rings} at most.`
+      ? ` Only rings with a doubt, a finding or an excluded point are shown in full, ${limits.rings} at most.`
       : '';
   const structure = (): Chapter => ({
     title: 'Structure',

@@ -20,6 +20,20 @@ export interface RowShape {
   readonly decimalMark: DecimalMark | undefined;
 }
 
+/** Refills `fields` from the line, which is quicker than `split`; false if the line has more or fewer. */
+function cut(line: string, separator: string, fields: string[]): boolean {
+  const last = fields.length - 1;
+  let start = 0;
+  for (let at = 0; at < last; at++) {
+    const end = line.indexOf(separator, start);
+    if (end < 0) return false;
+    fields[at] = line.slice(start, end);
+    start = end + 1;
+  }
+  fields[last] = line.slice(start);
+  return line.indexOf(separator, start) < 0;
+}
+
 /** Strips plain quotes in place; false if a quote is anything more. */
 function unquote(fields: string[]): boolean {
   for (let at = 0; at < fields.length; at++) {
@@ -49,12 +63,14 @@ export function readLikeRows(cursor: LineCursor, collector: PointCollector, shap
       ? NaN
       : parseField(field, decimalMark);
   const pointIsDecimal = decimalMark !== ',';
+  let fields = Array<string>(width).fill('');
 
   for (;;) {
     const line = cursor.next();
     if (line === null) return null;
-    const fields = isAligned ? line.trim().split(BLANKS) : line.split(separator);
-    if (fields.length !== width || line.length > LONGEST_LINE) return line;
+    if (line.length > LONGEST_LINE) return line;
+    if (isAligned) fields = line.trim().split(BLANKS);
+    if (isAligned ? fields.length !== width : !cut(line, separator, fields)) return line;
     if (isQuoted && !unquote(fields)) return line;
 
     let x = +fields[xAt];

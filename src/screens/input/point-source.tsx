@@ -140,6 +140,10 @@ export function PointSource({
 }
 
 const styles = StyleSheet.create({
-  area: { height: 132, fontSize: Platform.select({ web: 16, default: 15 }) },
+  area: {
+    height: 140,
+    fontSize: Platform.select({ web: 16, default: 14 }),
+    ...Platform.select({ web: { whiteSpace: 'pre' } }),
+  },
   buttons: { gap: SPACE.xs, marginBottom: -SPACE.m },
 });

@@ -13,10 +13,10 @@ article + article { break-before: page }
 .statement { padding: 4pt 7pt; margin: 2pt 0; border-left: 3pt solid }
 .good { background: ${INKS.goodWash}; border-color: #136B2E } .info { background: #E6EEFB; border-color: ${INKS.tint} }
 .caution { background: #FFF0D1; border-color: ${INKS.caution} } .danger { background: #FDE6E5; border-color: ${INKS.danger} } .excluded { color: ${INKS.secondary}; font-style: italic }
-.facts { columns: 3; column-gap: 14pt } .facts section { break-inside: avoid; padding-bottom: 6pt }
+.facts { columns: 3; column-gap: 14pt } .facts section { break-inside: avoid; padding-bottom: 6pt } .facts section:only-child { column-span: all; max-width: 100mm }
 .fact { display: flex; flex-wrap: wrap; column-gap: 6pt; padding: 1pt 0; border-top: .4pt solid ${INKS.hairline} } .fact b, .fact small { flex-grow: 1; text-align: right } .fact small { width: 100% }
 .within { color: #136B2E } .outside { color: ${INKS.danger}; font-weight: bold }
-.plots { display: flex; gap: 14pt; break-inside: avoid; margin-bottom: 6pt } figure { flex: 1; margin: 0 } svg { display: block; width: 100%; max-height: 66mm }
+.plots { display: flex; gap: 14pt; break-inside: avoid; margin-bottom: 6pt } figure { flex: 1; margin: 0 } svg { display: block; width: 100%; max-height: 78mm }
 .tables { display: flex; gap: 14pt } .tables > * { flex: 1 } .listing { margin-bottom: 8pt } .short { break-inside: avoid }
 table { width: 100%; border-collapse: collapse } tr { break-inside: avoid } th { border-bottom: .8pt solid ${INKS.text} } td { border-bottom: .4pt solid ${INKS.hairline} }
 th, td { padding: 1.2pt 3pt; text-align: right; white-space: nowrap } .words { text-align: left; white-space: normal; overflow-wrap: break-word }
