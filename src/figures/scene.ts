@@ -154,7 +154,7 @@ export function buildScene(project: Project, ringKey: number | null, withSticks:
       : [];
   const sticks = withSticks && rings.length > 0 ? sticksOf(rings) : null;
   const designAxis = project.design.axis?.filter((station) => distance(station, middle) < 1.2 * reach) ?? [];
-  const dotSize = (count: number): number => (count > 1000 ? 2.5 : count > 60 ? 4.5 : 8);
+  const dotSize = (count: number): number => (count > 1000 ? 2.5 : count > 60 || rings.length > 1 ? 4.5 : 8);
   const segments = Math.max(16, Math.min(SEGMENTS, Math.floor(SEGMENT_BUDGET / circles.length)));
 
   const layers = [

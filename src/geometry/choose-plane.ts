@@ -16,6 +16,8 @@ export interface PlaneChoice {
 const WALL_SCATTER = 5;
 /** Where the two fits differ by less than this share of the radius, the free one stays, and with it the settlement. */
 const NEGLIGIBLE = 5e-5;
+/** Heights that scatter by more than this share of the radius are no settlement, and their tilt is chance. */
+const BEYOND_SETTLEMENT = 0.01;
 /** On a flat ring that is held level, a height that is off by this share of the radius is still a blunder. */
 const WRONG_HEIGHT = 0.1;
 
@@ -42,6 +44,7 @@ function isPlumbWall(cloud: Cloud, decimalStep: number, mustMatter: boolean): bo
     (planeSigma(free) > WALL_SCATTER * planScatter || cutsAnEllipse) &&
     radialSigma(level) <= 2 * freeScatter &&
     (!mustMatter ||
+      planeSigma(free) > BEYOND_SETTLEMENT * level.radius ||
       Math.max(shift, Math.abs(free.radius - level.radius)) >
         Math.max(2 * resolution, NEGLIGIBLE * level.radius))
   );

@@ -8,6 +8,7 @@ import type { NormalEquations } from './linear-solve';
 import { covarianceOf } from './plane';
 import { add, along, dot, normalize, subtract, type Vec } from './vector';
 
+export const CYLINDER_UNKNOWNS = 5;
 const SEARCH_DIRECTIONS = 300;
 const SEARCH_POINTS = 80;
 const STARTS = 8;

@@ -4,6 +4,7 @@ import { pick, type Cloud } from './cloud';
 import { placeAround, radialSigma, type CircleFit } from './fit-circle';
 import { intervalsOf } from './intervals';
 import type { FitOptions, FitWarning, RingFit, Suspect, Verdict } from './ring-fit';
+import { hasWideScatter } from './shape-checks';
 import { tQuantile } from './student';
 import { LEAST_TESTABLE, resolutionOf } from './suspects';
 import { axisDirection, tiltOf } from './tilt';
@@ -29,6 +30,7 @@ const PARTIAL_ARC_DEG = 225;
 const VERDICTS_BY_WEIGHT = [
   'notOneCircle',
   'checkPoints',
+  'wideScatter',
   'noRedundancy',
   'shortArc',
 ] as const satisfies Verdict[];
@@ -83,9 +85,10 @@ export function describeFit(solution: Solution, options: FitOptions): RingFit {
   const applies: Record<FitWarning, boolean> = {
     notOneCircle,
     checkPoints: suspects.length > 0,
+    wideScatter: !notOneCircle && hasWideScatter(solution.unheldCoreFit),
     noRedundancy: distinctCount === 3,
     shortArc: arcDeg < SHORT_ARC_DEG,
-    partialArc: arcDeg >= SHORT_ARC_DEG && arcDeg < PARTIAL_ARC_DEG,
+    partialArc: distinctCount > 3 && arcDeg >= SHORT_ARC_DEG && arcDeg < PARTIAL_ARC_DEG,
     untested: distinctCount > 3 && distinctCount < LEAST_TESTABLE,
     plumbWall: levelledFor === 'plumbWall',
     heldRadiusDisagrees: heldRadiusDisagrees(solution, options.heldRadius),

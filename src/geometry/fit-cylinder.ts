@@ -2,19 +2,19 @@ import { arcCovered } from './arc';
 import { orient } from './basis';
 import type { Circle } from './circle';
 import { cloudOf, decimalResolution } from './cloud';
-import { solveCylinder } from './cylinder';
+import { CYLINDER_UNKNOWNS, solveCylinder } from './cylinder';
+import { screenCylinder } from './cylinder-suspects';
 import { placeAround } from './fit-circle';
 import { invert } from './linear-solve';
 import type { FitOptions, Shot } from './ring-fit';
-import { t95, tQuantile } from './student';
+import { WIDE_SCATTER } from './shape-checks';
+import { t95 } from './student';
 import { ontoSurface } from './target-offsets';
 import { along, DEGREE, type Vec } from './vector';
 
 export const LEAST_CYLINDER_POINTS = 7;
-const UNKNOWNS = 5;
 const MOST_SCATTER = 0.05;
 const MOST_AXIS_DOUBT_DEG = 5;
-const MEDIAN_TO_SIGMA = 1.4826;
 
 /** Its circle is the cross-section at the first point along the axis; `normal` is the axis. */
 export interface CylinderFit extends Circle {
@@ -59,20 +59,26 @@ export function fitCylinder(shots: readonly Shot[], options: FitOptions): Cylind
   const { radial, outOfPlane } = placement;
   const start = used.reduce((least, i) => Math.min(least, outOfPlane[i]), Infinity);
   const end = used.reduce((most, i) => Math.max(most, outOfPlane[i]), -Infinity);
-  const dof = used.length - UNKNOWNS;
+  const dof = used.length - CYLINDER_UNKNOWNS;
   const sigma = Math.sqrt(equations.cost / dof);
   const halfWidth = (...unknowns: number[]): number =>
     t95(dof) * sigma * Math.sqrt(Math.max(...unknowns.map((i) => cofactors[i][i])));
   const axis95Deg = halfWidth(2, 3) / reach / DEGREE;
 
-  // The median is not inflated by the blunders that it is to find.
-  const sizes = Float64Array.from(used, (i) => Math.abs(radial[i])).sort();
-  const robustSigma = MEDIAN_TO_SIGMA * sizes[(used.length + UNKNOWNS) >> 1];
-  const floor = 2 * Math.min(decimalResolution(cloudOf(shots)), 0.01 * state.radius);
-  const limit = Math.max(floor, tQuantile(0.005 / used.length, dof) * (options.accuracy ?? robustSigma));
-  const suspects = used.filter((i) => Math.abs(radial[i]) > limit);
-  const shapeless = robustSigma > MOST_SCATTER * Math.min(state.radius, reach);
-  const weak = axis95Deg > MOST_AXIS_DOUBT_DEG || halfWidth(4) > MOST_SCATTER * state.radius;
+  const floor = 2 * Math.min(decimalResolution(cloudOf(shots)), 0.001 * state.radius);
+  const screening = screenCylinder(
+    used.map((i) => points[i]),
+    solution,
+    floor,
+    options.accuracy,
+  );
+  const suspects = screening.suspects.map((k) => used[k]);
+  const shapeless =
+    screening.sigma > MOST_SCATTER * Math.min(screening.radius, reach) || 3 * suspects.length > used.length;
+  const weak =
+    sigma > WIDE_SCATTER * state.radius ||
+    axis95Deg > MOST_AXIS_DOUBT_DEG ||
+    halfWidth(4) > MOST_SCATTER * state.radius;
   return {
     ok: true,
     fit: {

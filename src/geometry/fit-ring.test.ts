@@ -115,6 +115,8 @@ it('takes one wrong height on a flat ring for a suspect, not for a wall', () => 
 
 it.each([
   ['good', ring()],
+  ['wideScatter', [...ring(), ...ring({ radius: 4.8 }, 2)]],
+  ['wideScatter', ring({ count: 4 }).with(0, ring({ count: 4, radius: 5.4 })[0])],
   ['shortArc', ring({ arcDeg: 20 })],
   ['noRedundancy', ring({ count: 3 })],
   ['noRedundancy', [...ring({ count: 3 }), ...ring({ count: 3 })]],

@@ -29,7 +29,7 @@ export interface FitContext {
   readonly preferLevel: boolean;
 }
 
-export type Verdict = 'good' | 'checkPoints' | 'shortArc' | 'noRedundancy' | 'notOneCircle';
+export type Verdict = 'good' | 'checkPoints' | 'wideScatter' | 'shortArc' | 'noRedundancy' | 'notOneCircle';
 export type FitWarning =
   Exclude<Verdict, 'good'> | 'partialArc' | 'untested' | 'plumbWall' | 'heldRadiusDisagrees';
 export type FitFailure =

@@ -1,39 +1,72 @@
 import { arcCovered } from './arc';
 import { cloudOf, sampleIndexes } from './cloud';
 import { fitCircle, placeAround, planeSigma, radialSigma, type CircleFit } from './fit-circle';
-import { distance, type Vec } from './vector';
+import { dot, length, subtract, type Vec } from './vector';
 
-export interface Evidence {
-  /** The file itself names the rings, so less is asked of the geometry. */
-  readonly declared: boolean;
-  /** Judge a group by its worst point rather than by its scatter. */
-  readonly strict: boolean;
-}
+/** Where a grouping comes from. The plainer the surveyor's word, the less is asked of the geometry. */
+export type Evidence = 'column' | 'names' | 'digits' | 'gaps';
 
-const GROUPS_EXAMINED = 24;
-const LEAST_ARC_DEG = 100;
-const THIN = 0.06;
+const DEMANDS: Record<Evidence, { leastPoints: number; thin: number; worseTogether: number }> = {
+  column: { leastPoints: 3, thin: Infinity, worseTogether: 1.5 },
+  names: { leastPoints: 3, thin: 0.12, worseTogether: 3 },
+  digits: { leastPoints: 4, thin: 0.06, worseTogether: 8 },
+  gaps: { leastPoints: 4, thin: 0.06, worseTogether: 8 },
+};
+
+const PAIRS_EXAMINED = 24;
 const LEAST_SEPARATION = 0.015;
+// Sectors of an oval also have different centres, so rings side by side must each show more arc than stacked ones.
+const LEAST_ARC_DEG = { stacked: 40, beside: 100 };
+const PARALLEL = 0.9995;
+// Few small groups can be flat by luck, and must then stand much further apart.
+const LUCKY = { redundancy: 8, worseTogether: 60 };
 
 const scatterOf = (fit: CircleFit): number => Math.hypot(radialSigma(fit), planeSigma(fit));
 
 function describe(
   points: readonly Vec[],
-  { declared, strict }: Evidence,
-): { fit: CircleFit; scatter: number } | null {
+  evidence: Evidence,
+): (CircleFit & { scatter: number; arcDeg: number }) | null {
   const cloud = cloudOf(points);
   const fit = fitCircle(cloud, { plane: 'free' });
   if (!fit) return null;
   const placement = placeAround(cloud, fit);
   const worst = placement.outOfPlane.reduce((most, height) => Math.max(most, Math.abs(height)), 0);
-  const scatter = strict ? Math.max(scatterOf(fit), worst / 2) : scatterOf(fit);
-  const isRing =
-    scatter < THIN * fit.radius &&
-    arcCovered(
-      placement,
-      points.map((_, i) => i),
-    ) >= LEAST_ARC_DEG;
-  return declared || isRing ? { fit, scatter } : null;
+  // Running numbers can look like ring numbers, so there no point may be out of place.
+  const scatter = evidence === 'digits' ? Math.max(scatterOf(fit), worst / 2) : scatterOf(fit);
+  return scatter < DEMANDS[evidence].thin * fit.radius
+    ? {
+        ...fit,
+        scatter,
+        arcDeg: arcCovered(
+          placement,
+          points.map((_, i) => i),
+        ),
+      }
+    : null;
+}
+
+function standApart(
+  first: readonly Vec[],
+  second: readonly Vec[],
+  evidence: Evidence,
+  worseTogether: number,
+): boolean {
+  const [a, b] = [describe(first, evidence), describe(second, evidence)];
+  const together = a && b && fitCircle(cloudOf([...first, ...second]), { plane: 'free' });
+  if (!a || !b || !together) return false;
+  const least = LEAST_SEPARATION * Math.min(a.radius, b.radius);
+  const between = subtract(b.center, a.center);
+  const isStacked = Math.abs(dot(between, a.normal)) > Math.max(least, length(between) / 2);
+  const lookLikeRings =
+    Math.max(a.radius, b.radius) < 4 * Math.min(a.radius, b.radius) &&
+    Math.min(a.arcDeg, b.arcDeg) >= LEAST_ARC_DEG[isStacked ? 'stacked' : 'beside'] &&
+    (Math.min(a.count, b.count) > 3 || (isStacked && Math.abs(dot(a.normal, b.normal)) > PARALLEL));
+  return (
+    (lookLikeRings || evidence === 'column') &&
+    length(between) + Math.abs(a.radius - b.radius) > least &&
+    scatterOf(together) > Math.max(least / 3, worseTogether * Math.max(a.scatter, b.scatter))
+  );
 }
 
 /**
@@ -41,27 +74,12 @@ function describe(
  * groups are far worse as one circle than apart. Sectors of one ring and bands of a wall both fail.
  */
 export function areSeparateRings(groups: readonly (readonly Vec[])[], evidence: Evidence): boolean {
-  const large = groups.filter((group) => group.length >= (evidence.declared ? 3 : 4));
+  const large = groups.filter((group) => group.length >= DEMANDS[evidence].leastPoints);
   const sizeOf = (some: typeof groups): number => some.reduce((sum, group) => sum + group.length, 0);
   if (large.length < 2 || sizeOf(large) < 0.7 * sizeOf(groups)) return false;
-  // Few small groups can be flat by luck, and must then stand further apart.
-  const redundancy = sizeOf(large) - 3 * large.length;
-  const ratio = evidence.declared ? 1.5 : redundancy < 8 ? 60 : 8;
-  const pairs = sampleIndexes(large.length - 1, GROUPS_EXAMINED);
-  const apart = pairs.filter((k) => {
-    const [first, second] = [describe(large[k], evidence), describe(large[k + 1], evidence)];
-    const together = first && second && fitCircle(cloudOf([...large[k], ...large[k + 1]]), { plane: 'free' });
-    if (!first || !second || !together) return false;
-    const least = LEAST_SEPARATION * Math.min(first.fit.radius, second.fit.radius);
-    const separation =
-      distance(first.fit.center, second.fit.center) + Math.abs(first.fit.radius - second.fit.radius);
-    const alike =
-      Math.max(first.fit.radius, second.fit.radius) < 4 * Math.min(first.fit.radius, second.fit.radius);
-    return (
-      (alike || evidence.declared) &&
-      separation > least &&
-      scatterOf(together) > Math.max(least / 3, ratio * Math.max(first.scatter, second.scatter))
-    );
-  });
-  return apart.length >= (evidence.declared ? 0.5 : 0.6) * pairs.length;
+  const mayBeLuck = evidence !== 'column' && sizeOf(large) - 3 * large.length < LUCKY.redundancy;
+  const { worseTogether } = mayBeLuck ? LUCKY : DEMANDS[evidence];
+  const pairs = sampleIndexes(large.length - 1, PAIRS_EXAMINED);
+  const apart = pairs.filter((k) => standApart(large[k], large[k + 1], evidence, worseTogether));
+  return apart.length >= (evidence === 'column' ? 0.5 : 0.6) * pairs.length;
 }

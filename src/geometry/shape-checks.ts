@@ -7,6 +7,9 @@ const THIN = 0.01;
 const THIN_WITHOUT_REDUNDANCY = 0.002;
 const LEAST_BEND = 5;
 const MOST_SCATTER = 0.05;
+/** As a share of the radius. Shots wander along the axis several times more than they scatter across it. */
+export const WIDE_SCATTER = 0.006;
+const WANDER_ALLOWED = 6;
 
 /** Thin, and bent by no more than its scatter or its rounding could explain. */
 export function isLine(fit: CircleFit, decimalStep: number): boolean {
@@ -29,3 +32,8 @@ export function isShapeless(fit: CircleFit): boolean {
   const outOfPlane = fit.plane === 'level' ? 0 : planeSigma(fit) / 2;
   return Math.max(radialSigma(fit), outOfPlane) > MOST_SCATTER * size;
 }
+
+/** More than a built ring shows, yet no point stands out: bad shots hiding each other, or two rings close together. */
+export const hasWideScatter = (fit: CircleFit): boolean =>
+  Math.max(radialSigma(fit), fit.plane === 'level' ? 0 : planeSigma(fit) / WANDER_ALLOWED) >
+  WIDE_SCATTER * fit.radius;

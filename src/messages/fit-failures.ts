@@ -38,6 +38,6 @@ export const CYLINDER_FAILURES: Record<'tooFewPoints' | 'noCylinder', Statement>
   noCylinder: {
     tone: 'danger',
     title: 'These points fix no cylinder.',
-    detail: 'Spread the shots both round the surface and along it.',
+    detail: 'Exclude stations and stray shots, and spread the rest both round the surface and along it.',
   },
 };

@@ -230,7 +230,8 @@ export function cylinderVerdict(fit: CylinderFit, points: readonly SurveyPoint[]
     weakAxis: {
       tone: 'caution',
       title: 'The cylinder is poorly fixed',
-      detail: 'Shoot further round the surface and further along it.',
+      detail:
+        'The points scatter widely or cover little of it. Check them, and shoot further round and along the surface.',
     },
     notACylinder: {
       tone: 'danger',

@@ -13,6 +13,7 @@ import { bearingOf } from '../geometry/vector';
 export const VERDICT_TITLES: Record<Verdict, string> = {
   good: 'Good fit',
   checkPoints: 'Check these points',
+  wideScatter: 'Wide scatter: check the points',
   shortArc: 'Short arc',
   noRedundancy: 'No redundancy',
   notOneCircle: 'Not one circle',
@@ -47,6 +48,11 @@ function statementOf(code: Verdict | FitWarning, { fit, points }: FittedRing, fo
         `${names} ${verb} not fit the rest. ${effect} ${pronoun}. Exclude a bad shot; keep a real dent.`,
       );
     }
+    case 'wideScatter':
+      return caution(
+        VERDICT_TITLES.wideScatter,
+        'The points are far off the circle for its size, and no single shot explains it. Look at the plots for bad shots, a second ring or a real distortion.',
+      );
     case 'shortArc':
       return caution(
         VERDICT_TITLES.shortArc,

@@ -3,8 +3,9 @@ import { files } from '../platform/files';
 import type { Project } from '../survey/project';
 import type { ExportFile } from '../writers/export-file';
 import { writeExport, type ExportKind } from '../writers/exports';
+import { resultsText } from '../writers/results-text';
 import type { Scope } from '../writers/scope';
-import { tell, withProgress } from './feedback';
+import { copyText, tell, withProgress } from './feedback';
 import { store } from './store';
 
 const QUICK_POINTS = 500;
@@ -27,4 +28,9 @@ export async function saveExport(kind: ExportKind, project: Project, scope: Scop
   );
   if (written?.ok) await shareFile(written.file);
   else if (written) tell(written.problem);
+}
+
+export async function copyResults(project: Project, scope: Scope): Promise<void> {
+  const write = (): Promise<void> => copyText(resultsText(project, store.settings, scope), 'Results');
+  await withProgress('Copying', write, project.points.length > QUICK_POINTS);
 }

@@ -41,6 +41,12 @@ it('changes only its own line on a table edit, and loses no comment or unread li
   );
 });
 
+it('takes no points from text that reads two ways, and keeps that text through a table edit', () => {
+  const project = typed('A;1,234;5,678;9\nB;2,345;6,789;9\nC;1.234;5.678;9');
+  expect([readingOfText(project).question?.code, project.points]).toEqual(['thousandsMark', []]);
+  expect(withPoint(project, typed('Q 1 2 3').points[0]).text).toContain('# not read: A;1,234;5,678;9');
+});
+
 it("adds points in the project's unit and order, numbering on", () => {
   const project = adding(typed('1 2 3\n4 5 6'), 'N,E,H\n1000,2000,3000', {
     unit: 'mm',
@@ -74,7 +80,8 @@ it('shows the same points in text and table after any edits', () => {
         () => syncText(renameColumns(project, oneOf(['xy', 'northFirst']))),
       ])();
       expect(project.text).not.toBeNull();
-      expect(rows(readingOfText(project).points)).toEqual(rows(project.points));
+      const { question, points } = readingOfText(project);
+      expect(rows(project.points)).toEqual(question ? [] : rows(points));
       expect(new Set(project.points.map(({ id }) => id)).size).toBe(project.points.length);
     }
   }

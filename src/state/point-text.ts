@@ -1,5 +1,6 @@
 import { readText } from '../readers/read-points';
 import type { Reading, ReadOptions } from '../readers/reading';
+import { convertUnit } from '../survey/convert';
 import { matchPoints } from '../survey/match-points';
 import { memoize } from '../survey/memoize';
 import type { Project, SurveyPoint } from '../survey/project';
@@ -26,18 +27,23 @@ export const readingOfText = memoize((project: Project): Reading | null =>
 // A line that is half typed is no point for a moment; its toggle must be there when it is whole again.
 const vanished = new WeakMap<readonly SurveyPoint[], readonly SurveyPoint[]>();
 
-/** An edit in the text area: the table follows, and a header sets the order and the unit. */
+/** An edit in the text area: the table follows, unless the text reads two ways. A header sets the order and the unit. */
 export function withText(project: Project, text: string): Project {
   const reading = readText(text, assumptionsOf(project));
   const earlier = [...project.points, ...(text.trim() === '' ? [] : (vanished.get(project.points) ?? []))];
-  const { points, unmatched } = matchPoints(earlier, reading.ok ? reading.points : [], project);
+  const { points, unmatched } = matchPoints(
+    earlier,
+    reading.ok && !reading.question ? reading.points : [],
+    project,
+  );
   vanished.set(points, text.trim() === '' ? [] : unmatched.slice(0, MAX_TEXT_LINES));
   if (!reading.ok) return { ...project, text, points, issues: [] };
   const axisOrder =
     reading.axisOrder === 'xy' && project.axisOrder === 'eastFirst'
       ? 'eastFirst'
       : (reading.axisOrder ?? project.axisOrder);
-  return { ...project, text, points, issues: reading.issues, axisOrder, unit: reading.unit ?? project.unit };
+  const inUnit = reading.unit && reading.unit !== project.unit ? convertUnit(project, reading.unit) : project;
+  return { ...inUnit, text, points, issues: reading.issues, axisOrder };
 }
 
 const isSame = (a: SurveyPoint, b: SurveyPoint): boolean =>
@@ -71,13 +77,18 @@ function ifTextAgrees(project: Project, text: string): Project | null {
 }
 
 /** Comments and unread lines go under a text that is written anew, as comments, so that nothing typed is lost. */
-function leftovers({ text, issues }: Project): string[] {
-  const unread = new Set(issues.filter(({ reason }) => reason !== 'duplicateId').map(({ line }) => line));
-  return (text ?? '')
-    .split(LINE_END)
-    .flatMap((line, i) =>
-      line.trimStart().startsWith('#') ? [line] : unread.has(i + 1) ? [`# not read: ${line}`] : [],
-    );
+function leftovers(project: Project): string[] {
+  const reading = readingOfText(project);
+  const unread = new Set(
+    reading?.ok
+      ? reading.issues.filter(({ reason }) => reason !== 'duplicateId').map(({ line }) => line)
+      : [],
+  );
+  const noneRead = !reading?.ok || reading.question !== null;
+  return (project.text ?? '').split(LINE_END).flatMap((line, i) => {
+    if (line.trimStart().startsWith('#')) return line;
+    return line.trim() !== '' && (noneRead || unread.has(i + 1)) ? `# not read: ${line}` : [];
+  });
 }
 
 /** Brings the text in line with the points: `preferred` if it says the same, else the points written out. */

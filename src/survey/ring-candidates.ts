@@ -1,6 +1,7 @@
 import { cloudOf } from '../geometry/cloud';
 import { jacobiEigen } from '../geometry/jacobi';
 import { covarianceOf } from '../geometry/plane';
+import type { Evidence } from '../geometry/separate-rings';
 import { dot, UP, type Vec } from '../geometry/vector';
 import type { SplitBasis, SurveyPoint } from './project';
 
@@ -9,8 +10,7 @@ export interface Candidate {
   readonly names: readonly string[];
   /** The ring names in order, where it is not their order in the file. */
   readonly order?: readonly string[];
-  /** Running numbers can look like ring numbers, so no point may be out of place. */
-  readonly strict?: boolean;
+  readonly evidence: Evidence;
 }
 
 const UNNAMED = 'Other';
@@ -20,7 +20,9 @@ const LEAST_GAP_RATIO = 1.5;
 const byName = (
   points: readonly SurveyPoint[],
   nameOf: (point: SurveyPoint) => string | null | undefined,
+  evidence: Evidence = 'names',
 ): Candidate => ({
+  evidence,
   names: points.map((point) => nameOf(point) || UNNAMED),
 });
 
@@ -29,7 +31,7 @@ function* byId(points: readonly SurveyPoint[]): Generator<Candidate> {
   yield byName(points, ({ label }) => /^(.*\D)\d+$/.exec(label)?.[1] ?? /^(.*\d)[a-z]$/i.exec(label)?.[1]);
   for (const digits of [3, 2, 1]) {
     const pattern = new RegExp(`^(.*\\d)\\d{${digits}}$`);
-    yield { ...byName(points, ({ label }) => pattern.exec(label)?.[1]), strict: true };
+    yield byName(points, ({ label }) => pattern.exec(label)?.[1], 'digits');
   }
 }
 
@@ -53,13 +55,13 @@ function* byGaps(points: readonly SurveyPoint[], direction: Vec): Generator<Cand
       if (k > 0 && places[index] - places[order[k - 1]] >= gap) ring++;
       names[index] = String(ring);
     });
-    yield { names, order: Array.from({ length: ring }, (_, k) => String(k + 1)) };
+    yield { evidence: 'gaps', names, order: Array.from({ length: ring }, (_, k) => String(k + 1)) };
   }
 }
 
 export function* candidatesBy(basis: SplitBasis, points: readonly SurveyPoint[]): Generator<Candidate> {
   if (basis === 'column' && points.some((point) => point.ringColumn))
-    yield byName(points, (point) => point.ringColumn);
+    yield byName(points, (point) => point.ringColumn, 'column');
   if (basis === 'code' && points.some((point) => point.code)) yield byName(points, (point) => point.code);
   if (basis === 'id') yield* byId(points);
   if (basis === 'height') yield* byGaps(points, UP);
@@ -71,7 +73,7 @@ export function* candidatesBy(basis: SplitBasis, points: readonly SurveyPoint[])
 
 export function groupsOf(
   points: readonly SurveyPoint[],
-  { names, order = [] }: Candidate,
+  { names, order = [] }: Pick<Candidate, 'names' | 'order'>,
 ): Map<string, SurveyPoint[]> {
   const groups = new Map<string, SurveyPoint[]>(order.map((name) => [name, []]));
   points.forEach((point, i) => {

@@ -30,8 +30,7 @@ function borneOut(points: readonly SurveyPoint[], bases: readonly SplitBasis[]):
   for (const basis of bases) {
     for (const candidate of candidatesBy(basis, points)) {
       const groups = [...groupsOf(points, candidate).values()].map(includedOf);
-      if (areSeparateRings(groups, { declared: basis === 'column', strict: !!candidate.strict }))
-        return { basis, candidate };
+      if (areSeparateRings(groups, candidate.evidence)) return { basis, candidate };
     }
   }
   return null;
@@ -46,6 +45,7 @@ function isPlainlyOneRing({ points, fitOptions, rings }: Project): boolean {
     !whole.ok ||
     whole.fit.arcDeg < QUICK_LOOK_ARC_DEG ||
     whole.fit.verdict === 'notOneCircle' ||
+    whole.fit.warnings.includes('wideScatter') ||
     whole.fit.plane === 'level'
   )
     return false;

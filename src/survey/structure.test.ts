@@ -25,10 +25,10 @@ import { leanOf } from './lean';
 import { DEFAULT_FIT_OPTIONS } from './project';
 import { formOf, settlementOf } from './ring-form';
 
-const stack = (count = 8, rings = 3) => {
+const stack = (count = 8, rings = 3, options = {}) => {
   const random = seededRandom(1);
   return Array.from({ length: rings }, (_, k) =>
-    simulateRing(random, { count, center: add(GRID, { x: 0.01 * k, y: 0, z: 3 * k }) }),
+    simulateRing(random, { ...options, count, center: add(GRID, { x: 0.01 * k, y: 0, z: 3 * k }) }),
   ).flat();
 };
 const sizes = (project) => evaluate(project).rings.map(({ points }) => points.length);
@@ -81,6 +81,16 @@ describe('splitting', () => {
 
   it('splits a long tunnel, whose points also lie near one huge circle', () => {
     expect(projectFromText(simulateTunnel(seededRandom(1), 1000).text).rings).toHaveLength(1000);
+  });
+
+  it.each([
+    [3, {}],
+    [8, { arcDeg: 70 }],
+    [8, { heights: 1 }],
+  ])('splits by ID rings of %d points with %j', (count, options) => {
+    expect(
+      sizes(projectFromText(asText(stack(count, 3, options), (i) => `${Math.floor(i / count)}.${i}`))),
+    ).toEqual([count, count, count]);
   });
 
   it('leaves one ring whole, whatever its IDs suggest', () => {
@@ -227,6 +237,9 @@ describe('form and design', () => {
     const moved = points.with(5, along(points[5], { ...subtract(points[5], GRID), z: 0 }, 0.08));
     expect(fitCylinder(asShots(points), DEFAULT_FIT_OPTIONS).fit.verdict).toBe('good');
     expect(fitCylinder(asShots(moved), DEFAULT_FIT_OPTIONS).fit.suspects).toEqual([5]);
+    expect(
+      fitCylinder(asShots([...points, add(GRID, { x: 30, y: 0, z: 0 })]), DEFAULT_FIT_OPTIONS).fit.suspects,
+    ).toEqual([40]);
     expect(
       fitCylinder(asShots(simulateCylinder(seededRandom(1), { count: 60, sigma: 0.4 })), DEFAULT_FIT_OPTIONS)
         .fit.verdict,

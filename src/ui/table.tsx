@@ -13,6 +13,8 @@ export interface TableLayout {
 
 // A tabular digit is at most this many ems wide in the system faces.
 const DIGIT_EMS = 0.62;
+// A decimal point is about half a digit wide.
+const POINT_SAVING = 0.5;
 const GAP = 6;
 const LONGEST_NAME_BESIDE = 10;
 
@@ -25,7 +27,8 @@ export function useTableLayout(
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, COLUMN.maxWidth) - 4 * SPACE.m - controls * (TOUCH - SPACE.s);
   const measure = (fontSize: number, withName: boolean): TableLayout & { fits: boolean } => {
-    const widthOf = (length: number): number => Math.ceil(length * DIGIT_EMS * fontSize * fontScale) + GAP;
+    const widthOf = (length: number): number =>
+      Math.ceil((length - POINT_SAVING) * DIGIT_EMS * fontSize * fontScale) + GAP;
     const cellWidths = cellLengths.map(widthOf);
     const nameWidth = widthOf(Math.min(nameLength, LONGEST_NAME_BESIDE) + 1);
     const total = cellWidths.reduce((sum, cell) => sum + cell, withName ? nameWidth : 0);
@@ -38,7 +41,14 @@ export function useTableLayout(
     measure(note.fontSize, true),
     measure(small.fontSize, false),
   ];
-  return preferred.find((layout) => layout.fits) ?? smallest;
+  // In the last resort the figures take only the room they need, and wrap if even that is too much.
+  const squeeze = Math.min(1, room / smallest.cellWidths.reduce((sum, cell) => sum + cell + 1, 0));
+  return (
+    preferred.find((layout) => layout.fits) ?? {
+      ...smallest,
+      cellWidths: smallest.cellWidths.map((cell) => cell * squeeze),
+    }
+  );
 }
 
 interface LineProps {
@@ -142,6 +152,6 @@ const styles = StyleSheet.create({
   alone: { paddingRight: SPACE.m },
   head: { paddingVertical: SPACE.s },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', rowGap: 2 },
-  cell: { flexGrow: 1, flexShrink: 0, textAlign: 'right' },
+  cell: { flexGrow: 1, paddingLeft: SPACE.xs, flexShrink: 0, textAlign: 'right' },
   control: { width: TOUCH, textAlign: 'center' },
 });

@@ -146,6 +146,12 @@ export const SIMULATED_FIGURES = [
       Math.abs(fitPoints(simulateRing(random, { count: 8, radius: 1.5, heights: 5 })).fit?.radius - 1.5) <=
       0.003,
   ),
+  rate(
+    'Tank wall, R 10 m, heights over 2 m, n = 12: fitted level',
+    99,
+    100,
+    (random) => fitPoints(simulateRing(random, { radius: 10, heights: 2 })).fit.plane === 'level',
+  ),
   rate('A 0.2 m blunder among 10 wall shots found', 98, 100, (random) => {
     const points = simulateRing(random, { count: 10, radius: 1.5, heights: 5 });
     points[3] = along(points[3], normalize({ ...subtract(points[3], GRID), z: 0 }), 0.2);

@@ -1,28 +1,25 @@
-import Box from 'lucide-react-native/icons/box';
-import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { cylinderPlot } from '../../figures/structure-plots';
 import { CYLINDER_FAILURES } from '../../messages/fit-failures';
 import { cylinderFacts, cylinderVerdict } from '../../messages/structure-facts';
 import { saveExport } from '../../state/export-actions';
-import { copyText } from '../../state/feedback';
-import { useFormat, useSettings } from '../../state/hooks';
+import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
 import { cylinderOf } from '../../survey/evaluate';
 import { DEFAULT_SET_OUT, type Project } from '../../survey/project';
 import { setOutOn } from '../../survey/set-out';
 import { Banner } from '../../ui/banner';
-import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Note } from '../../ui/group';
 import { Page } from '../../ui/page';
 import { Screen } from '../../ui/screen';
-import { resultsText } from '../../writers/results-text';
 import { PlotView } from '../plots/plot-view';
 import { PointSheet } from '../plots/point-sheet';
 import { Answer } from '../shared/answer';
 import { FactGroup } from '../shared/fact-group';
 import { ResidualTable } from '../shared/residual-table';
+import { ResultActions } from '../shared/result-actions';
 import { goBack, openPage } from '../shared/routes';
 import { SetOutSection } from '../shared/set-out-section';
 
@@ -33,7 +30,6 @@ function remove(): void {
 
 export function CylinderScreen({ project }: { readonly project: Project }): ReactElement {
   const format = useFormat(project);
-  const settings = useSettings();
   const [pointId, setPointId] = useState<number | null>(null);
   const { points } = project;
   const outcome = cylinderOf(project);
@@ -60,16 +56,7 @@ export function CylinderScreen({ project }: { readonly project: Project }): Reac
     <Screen
       {...frame}
       actions={<IconButton icon={Share} label="Export" onPress={() => openPage(project.id, 'export')} />}
-      footer={
-        <ButtonRow>
-          <Button
-            icon={Copy}
-            label="Copy results"
-            onPress={() => void copyText(resultsText(project, settings, 'cylinder'), 'Results')}
-          />
-          <Button icon={Box} label="Open 3D" onPress={() => openPage(project.id, 'view')} />
-        </ButtonRow>
-      }
+      footer={<ResultActions project={project} scope="cylinder" />}
     >
       <Page>
         <Answer {...answer} doubtful={verdict.tone !== 'good'}>

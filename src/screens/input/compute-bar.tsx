@@ -20,7 +20,7 @@ export function ComputeBar({ project }: { readonly project: Project }): ReactEle
   const included = countIncluded(project.points);
   const reading = readingOfText(project);
   const obstacle =
-    included < 3 ? tooFewToCompute(included) : reading?.ok && reading.question ? ANSWER_FIRST : null;
+    reading?.ok && reading.question ? ANSWER_FIRST : included < 3 ? tooFewToCompute(included) : null;
   const failure =
     failed?.points === project.points ? evaluate(failed).rings.find((ring) => !ring.ok)?.failure : undefined;
 

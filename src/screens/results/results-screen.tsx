@@ -1,5 +1,3 @@
-import Box from 'lucide-react-native/icons/box';
-import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
@@ -7,22 +5,21 @@ import { fitFailureStatement } from '../../messages/fit-failures';
 import { designFacts } from '../../messages/form-facts';
 import { circleFacts, planeFacts, qualityFacts } from '../../messages/ring-facts';
 import { saveExport } from '../../state/export-actions';
-import { copyText } from '../../state/feedback';
-import { useFormat, useSettings } from '../../state/hooks';
+import { useFormat } from '../../state/hooks';
 import { ringsInScope } from '../../survey/evaluate';
 import type { Project } from '../../survey/project';
 import { Banner } from '../../ui/banner';
-import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Segments } from '../../ui/choice';
 import { Group } from '../../ui/group';
 import { Page } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { resultsText } from '../../writers/results-text';
 import { PointSheet } from '../plots/point-sheet';
 import { DesignFields } from '../shared/design-fields';
 import { FactGroup } from '../shared/fact-group';
 import { openCylinder } from '../shared/open-cylinder';
+import { ResultActions } from '../shared/result-actions';
 import { goBack, openPage } from '../shared/routes';
 import { FitOptionFields } from './fit-option-fields';
 import { FormSection } from './form-section';
@@ -46,7 +43,6 @@ export function ResultsScreen({ project, ringKey }: Props): ReactElement {
   const { key, name } = result.ring;
   const severalRings = project.rings.length > 1;
   const format = useFormat(project);
-  const settings = useSettings();
   const [chosenTab, setTab] = useState<(typeof TABS)[number]['value']>('fit');
   const [pointId, setPointId] = useState<number | null>(null);
   const tab = result.ok ? chosenTab : 'fit';
@@ -64,18 +60,7 @@ export function ResultsScreen({ project, ringKey }: Props): ReactElement {
         )
       }
       tabs={result.ok && <Segments label="Section" options={TABS} value={tab} onChange={setTab} />}
-      footer={
-        result.ok && (
-          <ButtonRow>
-            <Button
-              icon={Copy}
-              label="Copy results"
-              onPress={() => void copyText(resultsText(project, settings, scope), 'Results')}
-            />
-            <Button icon={Box} label="Open 3D" onPress={() => openPage(project.id, 'view', key)} />
-          </ButtonRow>
-        )
-      }
+      footer={result.ok && <ResultActions project={project} scope={key} />}
     >
       <Page key={tab}>
         {!result.ok && <Banner {...fitFailureStatement(result.failure)} />}

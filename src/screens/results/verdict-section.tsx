@@ -43,7 +43,7 @@ export function VerdictSection({ project, result, format }: Props): ReactElement
         {fit.verdict === 'checkPoints' && !leads && suspects}
         {fit.verdict !== 'checkPoints' && (
           <Banner {...verdictOf(result, format)}>
-            {fit.verdict === 'notOneCircle' && (
+            {(fit.verdict === 'notOneCircle' || fit.verdict === 'wideScatter') && (
               <ButtonRow>
                 <Button kind="filled" label="Fit a cylinder" onPress={() => openCylinder(project)} />
                 <Button label="Split into rings" onPress={() => openPage(project.id, 'rings')} />

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { Button, ButtonRow, type ButtonProps } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Page } from '../../ui/page';
+import { PAGE_PADDING } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { goHome } from './routes';
 
@@ -18,12 +19,12 @@ const HOME = { label: 'Go to projects', onPress: goHome };
 export function DeadEnd({ title, detail, wayOut = HOME }: Props): ReactElement {
   return (
     <Screen title="Circle Fit">
-      <Page>
+      <ScrollView contentContainerStyle={PAGE_PADDING}>
         <EmptyState icon={CircleAlert} title={title} detail={detail} />
         <ButtonRow>
           <Button kind="filled" {...wayOut} />
         </ButtonRow>
-      </Page>
+      </ScrollView>
     </Screen>
   );
 }

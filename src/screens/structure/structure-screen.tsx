@@ -1,5 +1,3 @@
-import Box from 'lucide-react-native/icons/box';
-import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { structurePlots } from '../../figures/structure-plots';
@@ -10,25 +8,24 @@ import {
   structureFacts,
   structureVerdict,
 } from '../../messages/structure-facts';
-import { copyText } from '../../state/feedback';
-import { useFormat, useSettings } from '../../state/hooks';
+import { useFormat } from '../../state/hooks';
 import { evaluate } from '../../survey/evaluate';
 import type { RingResult } from '../../survey/evaluation';
 import type { Project } from '../../survey/project';
 import { Banner } from '../../ui/banner';
-import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { Page } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { TableHead, TableRow, useTableLayout } from '../../ui/table';
-import { resultsText } from '../../writers/results-text';
 import { PlotView } from '../plots/plot-view';
 import { Answer } from '../shared/answer';
 import { DesignFields } from '../shared/design-fields';
 import { FactRow } from '../shared/fact-group';
 import { LongTable } from '../shared/long-table';
 import { openCylinder } from '../shared/open-cylinder';
+import { ResultActions } from '../shared/result-actions';
 import { goBack, openPage } from '../shared/routes';
 
 function RingTable({ project }: { readonly project: Project }): ReactElement {
@@ -74,7 +71,6 @@ function RingTable({ project }: { readonly project: Project }): ReactElement {
 
 export function StructureScreen({ project }: { readonly project: Project }): ReactElement {
   const format = useFormat(project);
-  const settings = useSettings();
   const [answer, ...facts] = structureFacts(project, format).facts;
   return (
     <Screen
@@ -82,16 +78,7 @@ export function StructureScreen({ project }: { readonly project: Project }): Rea
       subtitle={project.name}
       onBack={goBack}
       actions={<IconButton icon={Share} label="Export" onPress={() => openPage(project.id, 'export')} />}
-      footer={
-        <ButtonRow>
-          <Button
-            icon={Copy}
-            label="Copy results"
-            onPress={() => void copyText(resultsText(project, settings, null), 'Results')}
-          />
-          <Button icon={Box} label="Open 3D" onPress={() => openPage(project.id, 'view')} />
-        </ButtonRow>
-      }
+      footer={<ResultActions project={project} scope={null} />}
     >
       <Page>
         <Answer {...answer}>
