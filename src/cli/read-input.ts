@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import {
   choiceLabel,
   issueReason,
@@ -29,7 +28,9 @@ const MOST_ISSUES = 1000;
 /** Stops one byte past the limit, which is enough for the reader to refuse the file. */
 async function bytesOf(file: string): Promise<Uint8Array> {
   try {
-    return await buffer(createReadStream(file, { end: MAX_FILE_BYTES, ...(file === '-' && { fd: 0 }) }));
+    return Buffer.concat(
+      await createReadStream(file, { end: MAX_FILE_BYTES, ...(file === '-' && { fd: 0 }) }).toArray(),
+    );
   } catch (error) {
     throw new Failure('unreadable', `Cannot read ${file} (${(error as NodeJS.ErrnoException).code}).`);
   }

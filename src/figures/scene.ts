@@ -16,7 +16,7 @@ export interface Batch {
   readonly screen: Float32Array;
 }
 
-export interface SceneLayer extends Batch {
+interface SceneLayer extends Batch {
   readonly shape: 'dots' | 'squares' | 'segments';
   readonly ink: Ink | 'group';
   readonly width: number;

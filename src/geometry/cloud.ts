@@ -8,7 +8,7 @@ export interface Cloud {
   readonly count: number;
 }
 
-export const emptyCloud = (count: number): Cloud => ({
+const emptyCloud = (count: number): Cloud => ({
   x: new Float64Array(count),
   y: new Float64Array(count),
   z: new Float64Array(count),

@@ -7,7 +7,7 @@ import { isLine, isShapeless } from './shape-checks';
 import { hasOffsets, ontoSurface } from './target-offsets';
 
 /** Beyond this, float64 no longer holds a coordinate to a thousandth. */
-export const MAX_COORDINATE = 1e12;
+const MAX_COORDINATE = 1e12;
 // Points on a circle lie within its radius of their centroid, on average.
 const HELD_RADIUS_SLACK = 1.1;
 const OFFSET_ROUNDS = 2;

@@ -12,7 +12,7 @@ import { countOf, fixed, grouped, type Format } from './format';
 import { axisFacts, directionFact, intervalNote, positionFacts } from './ring-facts';
 import { namesOf, VERDICT_TITLES } from './verdict';
 
-export const SPLIT_BASES: Record<SplitBasis, string> = {
+const SPLIT_BASES: Record<SplitBasis, string> = {
   column: 'by the ring column',
   id: 'by ID',
   code: 'by code',

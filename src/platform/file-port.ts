@@ -1,10 +1,10 @@
-export interface PickedFile {
+interface PickedFile {
   readonly name: string;
   readonly size: number;
   readonly read: () => Promise<Uint8Array>;
 }
 
-export interface OutgoingFile {
+interface OutgoingFile {
   readonly name: string;
   readonly mimeType: string;
   readonly content: string;

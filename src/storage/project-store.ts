@@ -17,7 +17,7 @@ const ProjectRecord = v.pipe(
 );
 const Summaries = v.object({ entries: v.array(v.object({ stamp: v.string(), summary: Summary })) });
 
-export interface Listing {
+interface Listing {
   readonly summaries: readonly ProjectSummary[];
   readonly unreadable: readonly Unreadable[];
 }

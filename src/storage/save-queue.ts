@@ -1,5 +1,5 @@
 export type SaveFailure = 'writeFailed' | 'tooLarge';
-export type Write = () => Promise<SaveFailure | void>;
+type Write = () => Promise<SaveFailure | void>;
 
 export interface SaveQueue {
   /** Replaces any write still waiting under the same key. */

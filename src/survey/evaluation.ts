@@ -26,7 +26,7 @@ export interface FittedRing extends RingInput {
   readonly setOut: SetOut;
 }
 
-export interface FailedRing extends RingInput {
+interface FailedRing extends RingInput {
   readonly ok: false;
   readonly failure: FitFailure;
 }

@@ -100,7 +100,7 @@ export const EXAMPLES: readonly Example[] = [
   {
     name: 'Simulated tank',
     description: 'A bottom edge of 12 shots, one of them bad',
-    fill: (empty) => {
+    fill: (empty: Project): Project => {
       const form: SimulatedRing['form'] = (angle, shot) => [
         0.002 * Math.cos(2 * angle - 1) + (shot === 7 ? 0.085 : 0),
         0.018 * Math.cos(angle - 2) + 0.002 * Math.sin(2 * angle),
@@ -120,7 +120,7 @@ export const EXAMPLES: readonly Example[] = [
   {
     name: 'Simulated chimney',
     description: 'Five sections of a tapering, leaning stack',
-    fill: (empty) => {
+    fill: (empty: Project): Project => {
       const sections = [1.5, 12, 24, 36, 48].map((height, level) => ({
         center: {
           x: 2450 + 0.00003 * height ** 2 + 0.0004 * height,
@@ -140,7 +140,7 @@ export const EXAMPLES: readonly Example[] = [
   {
     name: 'Simulated tunnel',
     description: '24 lining rings against a curved design axis',
-    fill: (empty) => {
+    fill: (empty: Project): Project => {
       const axis = Array.from({ length: 51 }, (_, k) => ({
         chainage: TUNNEL_START + k,
         ...tunnelAxisAt(TUNNEL_START + k).position,
@@ -159,7 +159,7 @@ export const EXAMPLES: readonly Example[] = [
   {
     name: 'Simulated flange',
     description: 'A tilted face in millimetres, with 24 bolt holes to set out',
-    fill: (empty) => {
+    fill: (empty: Project): Project => {
       const ring = {
         center: { x: 2400, y: 1150, z: 860 },
         normal: normalize({ x: 0.1, y: -0.35, z: 1 }),

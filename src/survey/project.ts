@@ -103,7 +103,7 @@ export interface JobDetails {
 }
 
 /** What the last Compute found. Everything else about a result is derived by `evaluate`. */
-export interface ResultStamp {
+interface ResultStamp {
   readonly computedAt: string;
   readonly inputHash: string;
   /** Null where there are several rings. */

@@ -13,7 +13,7 @@ const SETTLEMENT_SLOPE_DEG = 3;
 const SETTLEMENT_STATIONS = 5;
 const CLOSED_ARC_DEG = 270;
 
-export interface Ovality {
+interface Ovality {
   readonly largestDiameter: number;
   readonly smallestDiameter: number;
   /** Their difference, as a percentage of the diameter. */
@@ -23,7 +23,7 @@ export interface Ovality {
   readonly angleDeg: number;
 }
 
-export interface Station {
+interface Station {
   readonly point: SurveyPoint;
   readonly bearingDeg: number;
   /** Height above the rigid tilt. */

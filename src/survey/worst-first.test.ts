@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { worstFirst } from './worst-first';
 
 it('gives the head of a full sort, with the leading points first', () => {

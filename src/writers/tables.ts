@@ -10,7 +10,7 @@ import type { Design, Project, SurveyPoint } from '../survey/project';
 import type { Settlement } from '../survey/ring-form';
 import { worstFirst, type Leading } from '../survey/worst-first';
 
-export interface TableRow {
+interface TableRow {
   readonly name: string;
   readonly figures: readonly string[];
   readonly remark?: string;

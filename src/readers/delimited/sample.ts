@@ -12,7 +12,7 @@ const FIRST_LINES = 30;
 const LATER_STRETCHES = 5;
 const LINES_A_STRETCH = 4;
 
-export interface SampledRow extends Row {
+interface SampledRow extends Row {
   readonly text: string;
   readonly position: number;
 }
@@ -52,7 +52,7 @@ function sampleLines(text: string): { text: string; position: number }[] {
   return lines;
 }
 
-export function lineNumberAt(text: string, position: number): number {
+function lineNumberAt(text: string, position: number): number {
   const cursor = new LineCursor(text);
   while (cursor.position <= position && cursor.next() !== null);
   return cursor.number;

@@ -2,7 +2,7 @@ import type { Vec } from '../../geometry/vector';
 import type { SurveyPoint } from '../../survey/project';
 
 /** Three numbers among rows that have more: a point without its ID, or an ID without its height. */
-export interface ShortRow {
+interface ShortRow {
   readonly asPoint: Vec;
   /** The second and third numbers, taken as the plan coordinates. */
   readonly asPlan: Omit<Vec, 'z'>;

@@ -13,7 +13,7 @@ import { isComment, LONGEST_LINE } from './sample';
 import type { TableSource } from './table-source';
 import { WIDE } from './wide-rows';
 
-export const PREVIEW_ROWS = 8;
+const PREVIEW_ROWS = 8;
 
 /** A ruled line, a row of dashes or a Markdown fence. */
 const RULE = /^(?=.{3})[-=_+|:,;\s]*$|^```\w*\s*$/;
