@@ -78,6 +78,7 @@ test('refuses a file over 5 MB, and offers to thin a long one', async ({ app }) 
   await expect(app.text(/10,000 points, too many to show as text/)).toBeVisible();
   await app.tap('Compute');
   await expect(app.fact('Arc covered')).toContainText('359.');
+  expect(await app.page.getByTestId('point-row').count()).toBeLessThan(100);
 });
 
 test('finds points by code and keeps only those', async ({ app }) => {

@@ -10,12 +10,12 @@ import { Button, ButtonRow } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { Disclosure } from '../../ui/disclosure';
 import { Group, Heading } from '../../ui/group';
-import { List } from '../../ui/list';
 import { Stacked } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { TableHead, TableRow } from '../../ui/table';
 import { TextField } from '../../ui/text-field';
 import { useCoordinateLayout } from '../shared/coordinate-layout';
+import { PageList } from '../shared/page-list';
 import { goBack } from '../shared/routes';
 import { ComputeBar } from './compute-bar';
 import { OrderField, UnitField } from './coordinate-fields';
@@ -118,7 +118,7 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
 
   return (
     <Screen title="Points" onBack={goBack} footer={<ComputeBar project={project} />}>
-      <List
+      <PageList
         items={shown}
         keyOf={keyOf}
         renderRow={renderRow}

@@ -15,11 +15,11 @@ import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Group } from '../../ui/group';
-import { List } from '../../ui/list';
 import { Stacked } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
+import { PageList } from '../shared/page-list';
 import { openProject, openSettings } from '../shared/routes';
 import { ProjectRow, type Summary } from './project-row';
 
@@ -115,7 +115,7 @@ function Projects({
       }
     >
       {summaries && (
-        <List items={shown} keyOf={keyOf} renderRow={renderRow} header={header} footer={footer} />
+        <PageList items={shown} keyOf={keyOf} renderRow={renderRow} header={header} footer={footer} />
       )}
     </Screen>
   );

@@ -10,10 +10,10 @@ import type { Project, Split } from '../../survey/project';
 import { Button } from '../../ui/button';
 import { ChoiceList, type Option } from '../../ui/choice';
 import { Group, Heading } from '../../ui/group';
-import { List } from '../../ui/list';
 import { Stacked } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { PageList } from '../shared/page-list';
 import { openResult, returnToPoints } from '../shared/routes';
 import { RingEditor } from './ring-editor';
 
@@ -55,7 +55,7 @@ export function RingsScreen({ project }: { readonly project: Project }): ReactEl
       onBack={done}
       footer={<Button kind="filled" label="Show the result" onPress={done} />}
     >
-      <List
+      <PageList
         header={header}
         items={project.rings}
         keyOf={({ key }) => String(key)}
