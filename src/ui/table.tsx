@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './text';
 import { COLUMN, SPACE, TOUCH, TYPE, useColors, type Tone } from './theme';
@@ -18,13 +18,13 @@ const POINT_SAVING = 0.5;
 const GAP = 6;
 const LONGEST_NAME_BESIDE = 10;
 
-/** Takes the length in characters of the longest name and of each column's longest figure. */
-export function useTableLayout(
+function layoutFor(
   nameLength: number,
   cellLengths: readonly number[],
-  controls = 0,
+  controls: number,
+  width: number,
+  fontScale: number,
 ): TableLayout {
-  const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, COLUMN.maxWidth) - 4 * SPACE.m - controls * (TOUCH - SPACE.s);
   const measure = (fontSize: number, withName: boolean): TableLayout & { fits: boolean } => {
     const widthOf = (length: number): number =>
@@ -48,6 +48,21 @@ export function useTableLayout(
       ...smallest,
       cellWidths: smallest.cellWidths.map((cell) => cell * squeeze),
     }
+  );
+}
+
+/** Takes the length in characters of the longest name and of each column's longest figure. */
+export function useTableLayout(
+  nameLength: number,
+  cellLengths: readonly number[],
+  controls = 0,
+): TableLayout {
+  const { width, fontScale } = useWindowDimensions();
+  // Compared by value, so that rows need not render again while the lengths stay the same.
+  const lengths = JSON.stringify(cellLengths);
+  return useMemo(
+    () => layoutFor(nameLength, JSON.parse(lengths) as number[], controls, width, fontScale),
+    [nameLength, lengths, controls, width, fontScale],
   );
 }
 
