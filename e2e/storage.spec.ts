@@ -22,6 +22,25 @@ test("two tabs keep each other's work", async ({ app, page, context }) => {
   expect(await stored(page)).toContain('OTHER');
 });
 
+test("duplicating a project does not let a tab overwrite another's later work", async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.newProject();
+  await expect.poll(() => stored(page)).toContain('Untitled');
+  const other = drive(await context.newPage());
+  await other.page.goto(page.url());
+  await other.field('Coordinates').fill('OTHER 1 2 3');
+  await expect.poll(() => stored(page)).toContain('OTHER');
+  await app.tap('Back');
+  await app.tap('More for Untitled project');
+  await app.tap('Duplicate');
+  await expect(app.byId('project-row')).toHaveCount(2);
+  await page.getByText('Untitled project', { exact: true }).tap();
+  await expect(app.field('Coordinates')).toHaveValue('OTHER 1 2 3');
+});
+
 test('a failed write keeps the work and can be retried', async ({ app, page }) => {
   await app.newProject();
   await page.evaluate(() => {

@@ -11,7 +11,14 @@ import { findChromium } from './chromium';
   const server = createServer(sirv('dist/web', { single: true })).listen(0, 'localhost');
   const browser = await chromium.launch({ executablePath: findChromium() });
   const baseURL = `http://localhost:${server.address().port}`;
-  const page = await browser.newPage({ baseURL, viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5, hasTouch: true, isMobile: true, serviceWorkers: 'block' });
+  const page = await browser.newPage({
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 1.5,
+    hasTouch: true,
+    isMobile: true,
+    serviceWorkers: 'block',
+  });
   const app = drive(page);
   async function shoot(name, prepare) {
     await prepare();
@@ -32,7 +39,9 @@ import { findChromium } from './chromium';
   await app.tap('PDF report');
   const report = await browser.newPage();
   await report.setContent(await page.locator('#report').getAttribute('srcdoc'));
-  execFileSync('pdftoppm', ['-r', '90', '-png', '-singlefile', '-', 'docs/images/report'], { input: await report.pdf({ preferCSSPageSize: true }) });
+  execFileSync('pdftoppm', ['-r', '90', '-png', '-singlefile', '-', 'docs/images/report'], {
+    input: await report.pdf({ preferCSSPageSize: true }),
+  });
   await app.tap('Back');
   await shoot('points', () => app.tap('Back'));
   await shoot('structure', () => app.example('chimney'));

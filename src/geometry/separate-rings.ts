@@ -10,7 +10,7 @@ const DEMANDS: Record<Evidence, { leastPoints: number; thin: number; worseTogeth
   column: { leastPoints: 3, thin: Infinity, worseTogether: 1.5 },
   names: { leastPoints: 3, thin: 0.12, worseTogether: 3 },
   digits: { leastPoints: 4, thin: 0.06, worseTogether: 8 },
-  gaps: { leastPoints: 4, thin: 0.06, worseTogether: 8 },
+  gaps: { leastPoints: 4, thin: 0.06, worseTogether: 12 },
 };
 
 const PAIRS_EXAMINED = 24;
@@ -76,7 +76,7 @@ function standApart(
 export function areSeparateRings(groups: readonly (readonly Vec[])[], evidence: Evidence): boolean {
   const large = groups.filter((group) => group.length >= DEMANDS[evidence].leastPoints);
   const sizeOf = (some: typeof groups): number => some.reduce((sum, group) => sum + group.length, 0);
-  if (large.length < 2 || sizeOf(large) < 0.7 * sizeOf(groups)) return false;
+  if (large.length < 2 || sizeOf(large) < (evidence === 'gaps' ? 0.8 : 0.7) * sizeOf(groups)) return false;
   const mayBeLuck = evidence !== 'column' && sizeOf(large) - 3 * large.length < LUCKY.redundancy;
   const { worseTogether } = mayBeLuck ? LUCKY : DEMANDS[evidence];
   const pairs = sampleIndexes(large.length - 1, PAIRS_EXAMINED);

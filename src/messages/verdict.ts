@@ -1,14 +1,15 @@
+import type { Circle } from '../geometry/circle';
 import { isAboveThreshold } from '../geometry/describe-fit';
 import type { FitWarning, RingFit, Suspect, Verdict } from '../geometry/ring-fit';
+import { tiltOf } from '../geometry/tilt';
+import { bearingOf } from '../geometry/vector';
 import { isOutsideTolerance } from '../survey/design-comparison';
 import type { FittedRing } from '../survey/evaluation';
 import { memoize } from '../survey/memoize';
 import type { Design, SetOutOptions } from '../survey/project';
 import { canStartFromNorth } from '../survey/set-out';
-import type { Circle } from '../geometry/circle';
 import type { FactSection, Statement } from './facts';
-import { countOf, fixed, grouped, type Format } from './format';
-import { bearingOf } from '../geometry/vector';
+import { countOf, grouped, type Format } from './format';
 
 export const VERDICT_TITLES: Record<Verdict, string> = {
   good: 'Good fit',
@@ -162,11 +163,11 @@ export const withoutSuspectsFacts = (fit: RingFit, format: Format): FactSection 
 
 export function offsetDirection({ normal }: Circle, format: Format): string {
   const upOrDown = normal.z > 0 ? 'up' : 'down';
-  if (Math.abs(normal.z) > 0.9998) return `A positive offset goes ${upOrDown}.`;
-  const slope =
-    Math.abs(normal.z) < 0.01
-      ? ''
-      : `, ${fixed((Math.asin(Math.abs(normal.z)) * 180 * format.angleScale) / Math.PI, 1)}${format.angleUnit === '°' ? '°' : ' gon'} ${upOrDown}`;
+  const { slopeDeg, downhillBearingDeg } = tiltOf(normal);
+  if (downhillBearingDeg === null) return `A positive offset goes straight ${upOrDown}.`;
+  if (slopeDeg < 45)
+    return `A positive offset goes ${upOrDown}, ${format.angle(slopeDeg)} off plumb towards bearing ${format.bearing(bearingOf(normal))}.`;
+  const slope = slopeDeg > 89.5 ? '' : `, ${format.angle(90 - slopeDeg)} ${upOrDown}`;
   return `A positive offset goes towards bearing ${format.bearing(bearingOf(normal))}${slope}.`;
 }
 

@@ -75,6 +75,9 @@ export const readProject = (id: string): Promise<Project | null> =>
   queue.inTurn(async () => {
     if (unsaved.has(id)) return unsaved.get(id) ?? null;
     const stored = await records.load(id);
+    // Reading it makes another tab's version the one to build on, so the open project must follow.
+    if (stored?.ok && store.project?.id === id && store.project.updatedAt !== stored.value.updatedAt)
+      put('project', stored.value);
     if (stored?.ok) return stored.value;
     if (stored) notice(skippedProjects(stored.problem, 1));
     unlist(id);

@@ -19,7 +19,7 @@ for (const figure of SIMULATED_FIGURES) {
   const measured = percentage(figure, trials);
   const missed = measured < figure.least || measured > figure.most;
   console.log(
-    `| ${figure.name} | ${figure.least} to ${figure.most} | ${measured.toFixed(1)}${missed ? ' (missed)' : ''} |`,
+    `| ${figure.name} | ${figure.least} to ${figure.most} | ${measured.toFixed(2)}${missed ? ' (missed)' : ''} |`,
   );
 }
 if (hasReferenceData) {

@@ -40,6 +40,11 @@ function tableHtml({ title, note, nameHeading, headings, rows }: Table): string 
 }
 
 function chapterHtml({ title, statements, sections, plots, tables: [main, ...others] }: Chapter): string {
+  // Two short, narrow tables share a row, so that a ring of a structure takes one page.
+  const beside =
+    others.length === 1 &&
+    main.rows.every(({ remark }) => !remark) &&
+    Math.max(main.rows.length, others[0].rows.length) <= KEPT_WHOLE_UP_TO;
   const answer = sections[0]?.facts[0];
   const figure = answer
     ? `<p>${escaped(answer.label)}</p><p class="figure">${escaped(answer.value)}</p><small>${escaped(answer.note ?? '')}</small>`
@@ -51,7 +56,7 @@ function chapterHtml({ title, statements, sections, plots, tables: [main, ...oth
   );
   return `<article><div class="answer"><div><h2>${escaped(title)}</h2>${figure}</div><div>${all(statements, statementHtml)}</div></div>
 <div class="facts">${all(sections, sectionHtml)}</div><div class="plots">${figures}</div>
-${main ? tableHtml(main) : ''}<div class="tables">${all(others, tableHtml)}</div></article>`;
+${main && !beside ? tableHtml(main) : ''}<div class="tables">${all(beside ? [main, ...others] : others, tableHtml)}</div></article>`;
 }
 
 /** One self-contained document: it loads nothing and runs nothing. */
