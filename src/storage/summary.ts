@@ -10,6 +10,7 @@ export const Summary = v.object({
   unit: v.picklist(['m', 'mm', 'ft', 'usft']),
   pointCount: v.number(),
   ringCount: v.number(),
+  computed: v.boolean(),
   radius: v.nullable(v.number()),
 });
 
@@ -17,6 +18,7 @@ export type ProjectSummary = Readonly<v.InferOutput<typeof Summary>>;
 
 export function summarise(project: Project): ProjectSummary {
   const { id, name, updatedAt, unit, points, rings, result } = project;
-  const radius = result && hasCurrentResult(project) ? result.radius : null;
-  return { id, name, updatedAt, unit, pointCount: points.length, ringCount: rings.length, radius };
+  const computed = hasCurrentResult(project);
+  const radius = result && computed ? result.radius : null;
+  return { id, name, updatedAt, unit, pointCount: points.length, ringCount: rings.length, computed, radius };
 }

@@ -1,3 +1,4 @@
+import type { RingFit } from '../geometry/ring-fit';
 import { evaluate, fittedOnly } from './evaluate';
 import { memoize } from './memoize';
 import type { Project, SurveyPoint } from './project';
@@ -23,21 +24,21 @@ const inputHash = memoize((points: readonly SurveyPoint[]): string => {
 export const hasCurrentResult = (project: Project): boolean =>
   project.result?.inputHash === inputHash(project.points);
 
+const isSound = ({ verdict, withoutSuspects }: RingFit): boolean =>
+  verdict !== 'notOneCircle' && !withoutSuspects?.movesAnswer;
+
 /** Fits the rings as they are grouped, and stores the side of each upright ring that has none yet. */
 export function refit(project: Project, now: string): Project {
   const results = evaluate(project).rings;
   const rings = results.map((result) => {
     const { ring } = result;
     // A blunder can stand a level ring on its edge; such a fit must not fix the side.
-    const sound =
-      result.ok &&
-      result.fit.uprightAxis &&
-      result.fit.verdict !== 'notOneCircle' &&
-      !result.fit.withoutSuspects?.movesAnswer;
+    const sound = result.ok && result.fit.uprightAxis && isSound(result.fit);
     return sound && ring.side === null && !ring.flipped ? { ...ring, side: result.fit.normal } : ring;
   });
   const fitted = fittedOnly(results);
-  const radius = results.length === 1 ? fitted[0]?.fit.radius : null;
+  const radius =
+    results.length === 1 && fitted.length === 1 && isSound(fitted[0].fit) ? fitted[0].fit.radius : null;
   return {
     ...project,
     rings,

@@ -106,7 +106,7 @@ export interface JobDetails {
 interface ResultStamp {
   readonly computedAt: string;
   readonly inputHash: string;
-  /** Null where there are several rings. */
+  /** For the list of projects. Null with several rings, or where it would mislead without its verdict. */
   readonly radius: number | null;
 }
 

@@ -165,6 +165,15 @@ describe('setting out', () => {
     }
   });
 
+  it('gives the list no radius that a stray has moved', () => {
+    const points = simulateRing(seededRandom(1));
+    expect(
+      [points, [...points, add(GRID, { x: 90, y: 0, z: 0 })]].map(
+        (each) => projectFromText(asText(each)).result.radius,
+      ),
+    ).toEqual([expect.closeTo(5, 2), null]);
+  });
+
   it('knows when the points have changed since Compute', () => {
     expect([base, setIncluded(base, [1], false), convertUnit(base, 'mm')].map(hasCurrentResult)).toEqual([
       true,

@@ -29,7 +29,7 @@ async function showMenu(summary: Summary): Promise<void> {
 }
 
 export function ProjectRow({ summary }: { readonly summary: Summary }): ReactElement {
-  const { id, name, unit, radius, ringCount, pointCount, updatedAt } = summary;
+  const { id, name, unit, computed, radius, ringCount, pointCount, updatedAt } = summary;
   const colors = useColors();
   const format = useFormat({ unit, axisOrder: 'xy' });
   const swipeable = useRef<SwipeableMethods>(null);
@@ -39,7 +39,9 @@ export function ProjectRow({ summary }: { readonly summary: Summary }): ReactEle
     ringCount > 1
       ? countOf(ringCount, 'ring')
       : radius === null
-        ? 'not computed'
+        ? computed
+          ? 'fit needs checking'
+          : 'not computed'
         : `R ${format.length(radius)}`;
   return (
     <Swipeable
