@@ -1,10 +1,11 @@
-const MODEL = ['geometry', 'survey'];
+const MODEL = ['steps', 'geometry', 'survey'];
 const PURE = [...MODEL, 'messages', 'readers', 'figures', 'writers'];
 
 // What each folder of src may import besides itself.
 const MAY_IMPORT = {
-  geometry: [],
-  survey: ['geometry'],
+  steps: [],
+  geometry: ['steps'],
+  survey: ['steps', 'geometry'],
   messages: [...MODEL, 'readers/reading'],
   readers: MODEL,
   figures: [...MODEL, 'messages'],

@@ -1,4 +1,5 @@
 import { planeBasis } from '../geometry/basis';
+import { includedIndexes } from '../geometry/cloud';
 import type { RingFit } from '../geometry/ring-fit';
 import { cross, DEGREE, dot, NORTH, normalize, along, scale, subtract, UP } from '../geometry/vector';
 import { grouped, type Format } from '../messages/format';
@@ -48,7 +49,7 @@ const polar = (angleDeg: number, reach: number): Spot => ({
 export function ringPlots(result: FittedRing, design: Design, format: Format): Plot[] {
   const { fit, points } = result;
   const angles = clockAngles(result);
-  const used = points.flatMap(({ included }, i) => (included ? [i] : []));
+  const used = includedIndexes(points);
   const drawn = (values: ArrayLike<number>): number[] =>
     [...thinned(used, (i) => angles[i] / 360, values)].sort((a, b) => angles[a] - angles[b]);
   const markAt = (i: number, spot: Spot): Mark => ({

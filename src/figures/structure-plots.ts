@@ -1,3 +1,4 @@
+import { includedIndexes } from '../geometry/cloud';
 import type { CylinderFit } from '../geometry/fit-cylinder';
 import type { Format } from '../messages/format';
 import { compareWithDesign } from '../survey/design-comparison';
@@ -87,7 +88,7 @@ export const structurePlots = (project: Project, format: Format): Plot[] => [
 ];
 
 export function cylinderPlot(fit: CylinderFit, points: readonly SurveyPoint[], format: Format): Plot {
-  const used = points.flatMap(({ included }, i) => (included ? [i] : []));
+  const used = includedIndexes(points);
   const suspects = new Set(fit.suspects);
   const marks = thinned(used, (i) => Math.max(0, fit.station[i] / fit.length), fit.radial).map((i): Mark => ({
     x: fit.station[i],

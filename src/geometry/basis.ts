@@ -24,5 +24,8 @@ export function orient(normal: Vec, side: Vec | null): Frame & { readonly uprigh
   const keepsSide = side !== null && Math.abs(dot(normal, side)) > 0.8 && Math.abs(normal.z) < 0.95;
   const upright = keepsSide || Math.abs(normal.z) < UPRIGHT_BELOW;
   const wanted = keepsSide ? side : upright ? UPRIGHT_SIDE : UP;
-  return { ...planeBasis(dot(normal, wanted) < 0 ? scale(normal, -1) : normal, upright), upright };
+  const facing = dot(normal, wanted) < 0 ? scale(normal, -1) : normal;
+  // Not spread: V8 would give each result a shape of its own, and keep compiling the fit anew.
+  const { u, v } = planeBasis(facing, upright);
+  return { normal: facing, u, v, upright };
 }

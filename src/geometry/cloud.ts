@@ -1,3 +1,4 @@
+import { scratch } from './scratch';
 import type { Vec } from './vector';
 
 /** Points as columns, which the fitting loops read without touching objects. */
@@ -8,7 +9,7 @@ export interface Cloud {
   readonly count: number;
 }
 
-const emptyCloud = (count: number): Cloud => ({
+export const emptyCloud = (count: number): Cloud => ({
   x: new Float64Array(count),
   y: new Float64Array(count),
   z: new Float64Array(count),
@@ -42,11 +43,26 @@ export function pick(from: Cloud, indexes: readonly number[]): Cloud {
   return cloud;
 }
 
-export const pointAt = ({ x, y, z }: Cloud, index: number): Vec => ({
-  x: x[index],
-  y: y[index],
-  z: z[index],
-});
+/** The points flagged 1, written over the start of `into`. */
+export function pickFlagged(from: Cloud, flags: Uint8Array, { x, y, z }: Cloud): Cloud {
+  const { x: fromX, y: fromY, z: fromZ } = from;
+  let count = 0;
+  for (let i = 0, total = from.count; i < total; i++) {
+    if (flags[i] === 0) continue;
+    x[count] = fromX[i];
+    y[count] = fromY[i];
+    z[count++] = fromZ[i];
+  }
+  return { x, y, z, count };
+}
+
+export function includedIndexes(shots: readonly { readonly included: boolean }[]): number[] {
+  const indexes = Array<number>(shots.length);
+  let count = 0;
+  for (let i = 0, total = shots.length; i < total; i++) if (shots[i].included) indexes[count++] = i;
+  indexes.length = count;
+  return indexes;
+}
 
 export function indexesWhere(flags: Uint8Array, value: number): number[] {
   const indexes: number[] = [];
@@ -66,15 +82,20 @@ export function sampleIndexes(count: number, most: number): number[] {
   });
 }
 
+const hashScratch = scratch((count) => {
+  const key = new Float64Array(1);
+  return { slots: new Int32Array(count), key, bits: new Int32Array(key.buffer) };
+});
+
 /** The first index of each different position, and for every point the place of its position in that list. */
 export function distinctPositions({ x, y, z, count }: Cloud): { firsts: number[]; placeOf: Int32Array } {
-  const firsts: number[] = [];
+  const firsts = Array<number>(count);
+  let distinct = 0;
   const placeOf = new Int32Array(count);
   const mask = (-1 >>> Math.clz32(2 * count + 1)) | 0;
-  const slots = new Int32Array(mask + 1);
+  const { slots, key, bits } = hashScratch(mask + 1);
+  slots.fill(0, 0, mask + 1);
   const { imul } = Math;
-  const key = new Float64Array(1);
-  const bits = new Int32Array(key.buffer);
   for (let i = 0; i < count; i++) {
     key[0] = x[i] + 1.7320508075688772 * y[i] + 2.718281828459045 * z[i] + 0.1;
     let slot = (imul(bits[0] ^ bits[1] ^ (bits[1] >>> 15), 0x9e3779b1) >>> 11) & mask;
@@ -83,9 +104,12 @@ export function distinctPositions({ x, y, z, count }: Cloud): { firsts: number[]
       slot = (slot + 1) & mask;
       other = slots[slot] - 1;
     }
-    if (other < 0) slots[slot] = i + 1;
-    placeOf[i] = other < 0 ? firsts.push(i) - 1 : placeOf[other];
+    placeOf[i] = other < 0 ? distinct : placeOf[other];
+    if (other >= 0) continue;
+    slots[slot] = i + 1;
+    firsts[distinct++] = i;
   }
+  firsts.length = distinct;
   return { firsts, placeOf };
 }
 

@@ -4,6 +4,7 @@ import { pick, type Cloud } from './cloud';
 import { placeAround, radialSigma, type CircleFit } from './fit-circle';
 import { intervalsOf } from './intervals';
 import type { FitOptions, FitWarning, RingFit, Suspect, Verdict } from './ring-fit';
+import { scratch } from './scratch';
 import { hasWideScatter } from './shape-checks';
 import { tQuantile } from './student';
 import { LEAST_TESTABLE, resolutionOf } from './suspects';
@@ -12,9 +13,9 @@ import { distance, scale } from './vector';
 
 export interface Solution extends PlaneChoice {
   readonly cloud: Cloud;
-  /** Indexes of the included shots, and of those among them that are not suspect. */
+  /** Indexes of the included shots, and the places in that list of the suspect ones. */
   readonly used: readonly number[];
-  readonly passed: readonly number[];
+  readonly failed: readonly number[];
   /** For each used shot, its place in the screening. */
   readonly placeOf: Int32Array;
   readonly decimalStep: number;
@@ -35,11 +36,11 @@ const VERDICTS_BY_WEIGHT = [
   'shortArc',
 ] as const satisfies Verdict[];
 
-function suspectsOf({ screening, cloud, used, placeOf, coreFit }: Solution): Suspect[] {
+const directionScratch = scratch((count) => ({ cos: new Float64Array(count), sin: new Float64Array(count) }));
+
+function suspectsOf({ screening, cloud, used, failed, placeOf, coreFit }: Solution): Suspect[] {
   if (!screening) return [];
-  const { core, radialExcess, planeExcess } = screening;
-  const failed: number[] = [];
-  for (let k = 0; k < used.length; k++) if (core[placeOf[k]] === 0) failed.push(k);
+  const { radialExcess, planeExcess } = screening;
   const { radial, outOfPlane } = placeAround(
     pick(
       cloud,
@@ -48,7 +49,8 @@ function suspectsOf({ screening, cloud, used, placeOf, coreFit }: Solution): Sus
     coreFit,
   );
   return failed.map((k, i) => {
-    const [byRadius, byPlane] = [radialExcess[placeOf[k]], planeExcess[placeOf[k]]];
+    const byRadius = radialExcess[placeOf[k]];
+    const byPlane = planeExcess[placeOf[k]];
     const reason = byRadius > 1 && byPlane > 1 ? 'both' : byPlane > byRadius ? 'outOfPlane' : 'radial';
     return { index: used[k], reason, radial: radial[i], outOfPlane: outOfPlane[i] };
   });
@@ -69,8 +71,10 @@ function heldRadiusDisagrees(
 export function describeFit(solution: Solution, options: FitOptions): RingFit {
   const { fit, coreFit, cloud, used, distinctCount, notOneCircle, levelledFor } = solution;
   const { center, radius, normal, u, v, plane, centroid, count } = fit;
-  const placement = placeAround(cloud, fit);
-  const { radial, outOfPlane } = placement;
+  const radial = new Float64Array(cloud.count);
+  const outOfPlane = new Float64Array(cloud.count);
+  const { cos, sin } = directionScratch(cloud.count);
+  const placement = placeAround(cloud, fit, { radial, outOfPlane, cos, sin });
   let largestInward = 0;
   let largestOutward = 0;
   for (let k = 0; k < count; k++) {
@@ -94,20 +98,18 @@ export function describeFit(solution: Solution, options: FitOptions): RingFit {
     heldRadiusDisagrees: heldRadiusDisagrees(solution, options.heldRadius),
   };
   return {
-    ...{
-      center,
-      radius,
-      normal,
-      u,
-      v,
-      plane,
-      centroid,
-      levelledFor,
-      largestInward,
-      largestOutward,
-      arcDeg,
-      resolution,
-    },
+    center,
+    radius,
+    normal,
+    u,
+    v,
+    plane,
+    centroid,
+    levelledFor,
+    largestInward,
+    largestOutward,
+    arcDeg,
+    resolution,
     usedCount: count,
     rmse: Math.sqrt(fit.radialSquares / count),
     planeRmse: Math.sqrt(fit.planeSquares / count),

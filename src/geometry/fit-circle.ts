@@ -1,10 +1,11 @@
 import { orient, type Frame } from './basis';
 import type { Circle } from './circle';
 import type { Cloud } from './cloud';
-import { linearise, refine, taubin, type Spread } from './flat-circle';
+import { linearise, refine, taubin, type FlatPoints, type Spread } from './flat-circle';
 import { invert, type Matrix } from './linear-solve';
 import { fitPlane } from './plane';
 import type { FitMethod, PlaneKind, Residuals } from './ring-fit';
+import { scratch } from './scratch';
 import { along, type Vec } from './vector';
 
 export interface CircleModel {
@@ -28,10 +29,31 @@ export interface CircleFit extends Circle {
   readonly cofactors: Matrix | null;
 }
 
+const flatScratch = scratch((count) => ({ u: new Float64Array(count), v: new Float64Array(count) }));
+
 /** The plane by least squares, then the circle in it. Null for a line, or a refinement that does not settle. */
 export function fitCircle(cloud: Cloud, model: CircleModel): CircleFit | null {
   const { centroid, normal } = fitPlane(cloud, model.plane);
   return fitCircleIn(cloud, centroid, orient(normal, model.side ?? null), model);
+}
+
+/** Fills in each point's place in the plane, and returns the sum of the squared distances from it. */
+function flatten({ x, y, z, count }: Cloud, origin: Vec, frame: Frame, { u, v }: FlatPoints): number {
+  const { x: cx, y: cy, z: cz } = origin;
+  const { x: ux, y: uy, z: uz } = frame.u;
+  const { x: vx, y: vy, z: vz } = frame.v;
+  const { x: nx, y: ny, z: nz } = frame.normal;
+  let squares = 0;
+  for (let i = 0; i < count; i++) {
+    const dx = x[i] - cx;
+    const dy = y[i] - cy;
+    const dz = z[i] - cz;
+    const height = dx * nx + dy * ny + dz * nz;
+    u[i] = dx * ux + dy * uy + dz * uz;
+    v[i] = dx * vx + dy * vy + dz * vz;
+    squares += height * height;
+  }
+  return squares;
 }
 
 export function fitCircleIn(
@@ -41,33 +63,22 @@ export function fitCircleIn(
   model: CircleModel,
 ): CircleFit | null {
   const { plane, method = 'taubin', heldRadius = null } = model;
-  const { x, y, z, count } = cloud;
-  const { x: cx, y: cy, z: cz } = centroid;
-  const { x: ux, y: uy, z: uz } = frame.u;
-  const { x: vx, y: vy, z: vz } = frame.v;
-  const { x: nx, y: ny, z: nz } = frame.normal;
-  const u = new Float64Array(count);
-  const v = new Float64Array(count);
-  let planeSquares = 0;
-  for (let i = 0; i < count; i++) {
-    const dx = x[i] - cx;
-    const dy = y[i] - cy;
-    const dz = z[i] - cz;
-    const height = dx * nx + dy * ny + dz * nz;
-    u[i] = dx * ux + dy * uy + dz * uz;
-    v[i] = dx * vx + dy * vy + dz * vz;
-    planeSquares += height * height;
-  }
-  const start = taubin({ u, v });
+  const { count } = cloud;
+  const { u, v } = flatScratch(count);
+  const flat = { u, v, count };
+  const planeSquares = flatten(cloud, centroid, frame, flat);
+  const start = taubin(flat);
   if (!start) return null;
   const refined =
-    method === 'taubin' && heldRadius === null ? undefined : refine({ u, v }, start.circle, heldRadius);
+    method === 'taubin' && heldRadius === null ? undefined : refine(flat, start.circle, heldRadius);
   if (refined === null) return null;
   const circle = refined?.state ?? start.circle;
-  const { matrix, cost } = refined && heldRadius === null ? refined.equations : linearise({ u, v }, circle);
+  const { matrix, cost } = refined && heldRadius === null ? refined.equations : linearise(flat, circle);
   return {
-    upright: false,
-    ...frame,
+    upright: frame.upright ?? false,
+    normal: frame.normal,
+    u: frame.u,
+    v: frame.v,
     center: along(along(centroid, frame.u, circle.u), frame.v, circle.v),
     radius: circle.radius,
     plane,
@@ -93,17 +104,25 @@ export interface Placement extends Residuals {
   readonly sin: Float64Array;
 }
 
-export function placeAround({ x, y, z, count }: Cloud, circle: Circle): Placement {
+export const emptyPlacement = (count: number): Placement => ({
+  radial: new Float64Array(count),
+  outOfPlane: new Float64Array(count),
+  cos: new Float64Array(count),
+  sin: new Float64Array(count),
+});
+
+export function placeAround(
+  { x, y, z, count }: Cloud,
+  circle: Circle,
+  into = emptyPlacement(count),
+): Placement {
   const { radius } = circle;
   const { x: cx, y: cy, z: cz } = circle.center;
   const { x: ux, y: uy, z: uz } = circle.u;
   const { x: vx, y: vy, z: vz } = circle.v;
   const { x: nx, y: ny, z: nz } = circle.normal;
   const { sqrt } = Math;
-  const radial = new Float64Array(count);
-  const outOfPlane = new Float64Array(count);
-  const cos = new Float64Array(count);
-  const sin = new Float64Array(count);
+  const { radial, outOfPlane, cos, sin } = into;
   for (let i = 0; i < count; i++) {
     const dx = x[i] - cx;
     const dy = y[i] - cy;
@@ -116,5 +135,5 @@ export function placeAround({ x, y, z, count }: Cloud, circle: Circle): Placemen
     cos[i] = u / reach;
     sin[i] = v / reach;
   }
-  return { radial, outOfPlane, cos, sin };
+  return into;
 }

@@ -1,7 +1,7 @@
 import { arcCovered } from './arc';
 import { orient } from './basis';
 import type { Circle } from './circle';
-import { cloudOf, decimalResolution } from './cloud';
+import { cloudOf, decimalResolution, includedIndexes } from './cloud';
 import { CYLINDER_UNKNOWNS, solveCylinder } from './cylinder';
 import { screenCylinder } from './cylinder-suspects';
 import { placeAround } from './fit-circle';
@@ -41,7 +41,7 @@ const asPoints = ({ x, y, z }: ReturnType<typeof cloudOf>): Vec[] =>
   Array.from(x, (_, i) => ({ x: x[i], y: y[i], z: z[i] }));
 
 export function fitCylinder(shots: readonly Shot[], options: FitOptions): CylinderOutcome {
-  const used = shots.flatMap((shot, index) => (shot.included ? [index] : []));
+  const used = includedIndexes(shots);
   if (used.length < LEAST_CYLINDER_POINTS) return { ok: false, failure: 'tooFewPoints' };
   let points: readonly Vec[] = shots;
   let solution = solveCylinder(used.map((i) => points[i]));

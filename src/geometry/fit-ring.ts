@@ -1,5 +1,5 @@
 import { choosePlane, isMostlySuspect, type PlaneChoice } from './choose-plane';
-import { cloudOf, decimalResolution, distinctPositions, pick, type Cloud } from './cloud';
+import { cloudOf, decimalResolution, distinctPositions, includedIndexes, pick, type Cloud } from './cloud';
 import { describeFit, type Solution } from './describe-fit';
 import { fitCircle } from './fit-circle';
 import type { FitContext, FitFailure, FitOptions, FitOutcome, Shot } from './ring-fit';
@@ -23,6 +23,12 @@ function inRange({ x, y, z, count }: Cloud): boolean {
 const trusted = (choice: PlaneChoice): PlaneChoice =>
   choice.screening && isShapeless(choice.screening.coreFit) ? { ...choice, screening: null } : choice;
 
+function failedAmong(core: Uint8Array, placeOf: Int32Array): number[] {
+  const failed: number[] = [];
+  for (let k = 0, count = placeOf.length; k < count; k++) if (core[placeOf[k]] === 0) failed.push(k);
+  return failed;
+}
+
 function solve(
   cloud: Cloud,
   used: readonly number[],
@@ -36,8 +42,8 @@ function solve(
   if (firsts.length < 3) return 'collinear';
   const choice = trusted(choosePlane(pick(included, firsts), options, context.preferLevel, decimalStep));
   const { plane, screening } = choice;
-  const passed = screening ? used.filter((_, k) => screening.core[placeOf[k]] === 1) : used;
-  const hasSuspects = passed.length < used.length;
+  const failed = screening ? failedAmong(screening.core, placeOf) : [];
+  const hasSuspects = failed.length > 0;
 
   const { side } = context;
   const fitOf = (indexes: readonly number[]) => {
@@ -48,12 +54,14 @@ function solve(
   };
   const all = fitOf(used);
   const coreIsAtHand =
-    screening?.coreFit.count === passed.length && screening.coreFit.plane === plane && side === null;
+    screening?.coreFit.count === used.length - failed.length &&
+    screening.coreFit.plane === plane &&
+    side === null;
   const core = !hasSuspects
     ? all
     : coreIsAtHand && options.method === 'taubin' && options.heldRadius === null
       ? { plain: screening.coreFit, asked: screening.coreFit }
-      : fitOf(passed);
+      : fitOf(used.filter((_, k) => screening?.core[placeOf[k]] === 1));
   const mostlySuspect = screening !== null && isMostlySuspect(screening);
   if (!all.plain || !core.plain || isLine(core.plain, decimalStep)) return 'collinear';
   // A few shots off a line or a spot can pass as the core of a circle; one far stray cannot make a line of a ring.
@@ -71,7 +79,7 @@ function solve(
     ...choice,
     cloud,
     used,
-    passed,
+    failed,
     placeOf,
     decimalStep,
     distinctCount: firsts.length,
@@ -85,8 +93,7 @@ function solve(
 
 /** Fits the included shots, and tests each against a fit without it. Suspects are marked, never dropped. */
 export function fitRing(shots: readonly Shot[], options: FitOptions, context: FitContext): FitOutcome {
-  const used: number[] = [];
-  for (let i = 0; i < shots.length; i++) if (shots[i].included) used.push(i);
+  const used = includedIndexes(shots);
   if (used.length < 3) return { ok: false, failure: 'tooFewPoints' };
   const cloud = cloudOf(shots);
   const decimalStep = decimalResolution(cloud);

@@ -5,6 +5,7 @@ import type { NormalEquations } from './linear-solve';
 export interface FlatPoints {
   readonly u: Float64Array;
   readonly v: Float64Array;
+  readonly count: number;
 }
 
 export interface FlatCircle {
@@ -25,8 +26,7 @@ const MAX_NEWTON_STEPS = 99;
  * Taubin's algebraic fit (1991), by Newton's method on the characteristic polynomial as in Chernov's
  * "Circular and Linear Regression". Null for points on a line.
  */
-export function taubin({ u, v }: FlatPoints): { circle: FlatCircle; spread: Spread } | null {
-  const count = u.length;
+export function taubin({ u, v, count }: FlatPoints): { circle: FlatCircle; spread: Spread } | null {
   let uu = 0,
     uv = 0,
     vv = 0,
@@ -44,7 +44,12 @@ export function taubin({ u, v }: FlatPoints): { circle: FlatCircle; spread: Spre
     vw += b * w;
     ww += w * w;
   }
-  [uu, uv, vv, uw, vw, ww] = [uu, uv, vv, uw, vw, ww].map((sum) => sum / count);
+  uu /= count;
+  uv /= count;
+  vv /= count;
+  uw /= count;
+  vw /= count;
+  ww /= count;
   const meanW = uu + vv;
   const determinant = uu * vv - uv * uv;
   const varianceW = ww - meanW * meanW;
@@ -74,10 +79,13 @@ export function taubin({ u, v }: FlatPoints): { circle: FlatCircle; spread: Spre
 }
 
 /** The radial residuals linearised in the centre's two coordinates and, unless it is held, the radius. */
-export function linearise({ u, v }: FlatPoints, circle: FlatCircle, radiusHeld = false): NormalEquations {
+export function linearise(
+  { u, v, count }: FlatPoints,
+  circle: FlatCircle,
+  radiusHeld = false,
+): NormalEquations {
   const { u: centerU, v: centerV, radius } = circle;
   const { sqrt } = Math;
-  const count = u.length;
   let cc = 0,
     cs = 0,
     c = 0,
@@ -102,17 +110,11 @@ export function linearise({ u, v }: FlatPoints, circle: FlatCircle, radiusHeld =
     r += residual;
     cost += residual * residual;
   }
-  const size = radiusHeld ? 2 : 3;
-  const matrix = [
-    [cc, cs, c],
-    [cs, count - cc, s],
-    [c, s, count],
-  ];
-  return {
-    matrix: matrix.slice(0, size).map((row) => row.slice(0, size)),
-    gradient: [-cr, -sr, -r].slice(0, size),
-    cost,
-  };
+  const ss = count - cc;
+  // prettier-ignore
+  return radiusHeld
+    ? { matrix: [[cc, cs], [cs, ss]], gradient: [-cr, -sr], cost }
+    : { matrix: [[cc, cs, c], [cs, ss, s], [c, s, count]], gradient: [-cr, -sr, -r], cost };
 }
 
 /** The circle with the least sum of squared distances, from a start nearby. Null if the search does not settle. */

@@ -52,8 +52,9 @@ function standApart(
   evidence: Evidence,
   worseTogether: number,
 ): boolean {
-  const [a, b] = [describe(first, evidence), describe(second, evidence)];
-  const together = a && b && fitCircle(cloudOf([...first, ...second]), { plane: 'free' });
+  const a = describe(first, evidence);
+  const b = a && describe(second, evidence);
+  const together = b && fitCircle(cloudOf(first.concat(second)), { plane: 'free' });
   if (!a || !b || !together) return false;
   const least = LEAST_SEPARATION * Math.min(a.radius, b.radius);
   const between = subtract(b.center, a.center);
@@ -80,6 +81,10 @@ export function areSeparateRings(groups: readonly (readonly Vec[])[], evidence: 
   const mayBeLuck = evidence !== 'column' && sizeOf(large) - 3 * large.length < LUCKY.redundancy;
   const { worseTogether } = mayBeLuck ? LUCKY : DEMANDS[evidence];
   const pairs = sampleIndexes(large.length - 1, PAIRS_EXAMINED);
-  const apart = pairs.filter((k) => standApart(large[k], large[k + 1], evidence, worseTogether));
-  return apart.length >= (evidence === 'column' ? 0.5 : 0.6) * pairs.length;
+  const needed = (evidence === 'column' ? 0.5 : 0.6) * pairs.length;
+  let apart = 0;
+  for (let at = 0; apart < needed && apart + pairs.length - at >= needed; at++) {
+    if (standApart(large[pairs[at]], large[pairs[at] + 1], evidence, worseTogether)) apart++;
+  }
+  return apart >= needed;
 }

@@ -1,6 +1,6 @@
 // Beyond this many degrees of freedom the Cornish-Fisher series is exact to eight digits in our tails.
 const SERIES_FROM = 200;
-const known = new Map<string, number>();
+const known = new Map<number, Map<number, number>>();
 
 /** P(T > t) for whole degrees of freedom (Abramowitz and Stegun 26.7.3 and 26.7.4). */
 function studentTail(t: number, dof: number): number {
@@ -46,9 +46,9 @@ function computeQuantile(tail: number, dof: number): number {
 
 /** The value that Student's t exceeds with probability `tail`. Infinite `dof` gives the normal quantile. */
 export function tQuantile(tail: number, dof: number): number {
-  const key = `${tail} ${dof}`;
-  const quantile = known.get(key) ?? computeQuantile(tail, dof);
-  known.set(key, quantile);
+  const byTail = known.get(dof) ?? new Map<number, number>();
+  const quantile = byTail.get(tail) ?? computeQuantile(tail, dof);
+  known.set(dof, byTail.set(tail, quantile));
   return quantile;
 }
 

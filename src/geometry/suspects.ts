@@ -1,6 +1,14 @@
-import { indexesWhere, pick, sampleIndexes, type Cloud } from './cloud';
-import { fitCircle, placeAround, planeSigma, radialSigma, type CircleFit } from './fit-circle';
+import { emptyCloud, pick, pickFlagged, sampleIndexes, type Cloud } from './cloud';
+import {
+  emptyPlacement,
+  fitCircle,
+  placeAround,
+  planeSigma,
+  radialSigma,
+  type CircleFit,
+} from './fit-circle';
 import { robustCore } from './robust-start';
+import { scratch } from './scratch';
 import { tQuantile } from './student';
 
 export const LEAST_TESTABLE = 5;
@@ -10,6 +18,9 @@ const ADMIT_ALL_FROM = 23;
 const START_SAMPLE = 120;
 /** Tunnel shots wander this share of the radius along the axis without harm. */
 const UPRIGHT_WANDER = 0.02;
+
+const placementScratch = scratch(emptyPlacement);
+const coreScratch = scratch(emptyCloud);
 
 export interface TestSetting {
   /** Judge in plan alone, as on a plumb wall. */
@@ -27,6 +38,9 @@ export interface Screening {
   readonly planeExcess: Float64Array;
 }
 
+/** What each round of a search writes over. */
+type Marks = Omit<Screening, 'coreFit'>;
+
 /** Whole-number coordinates must not pass as "rounded to the metre". */
 export const resolutionOf = (fit: CircleFit, decimalStep: number): number =>
   Math.min(decimalStep, 0.01 * Math.sqrt(fit.spread.major));
@@ -39,17 +53,24 @@ function coresPossible(count: number, coreCount: number): number {
 }
 
 /** Each point's residuals as shares of what it is allowed, against a fit made without that point. */
-function judge(cloud: Cloud, core: Uint8Array, coreFit: CircleFit, setting: TestSetting): Screening {
+function judge(
+  cloud: Cloud,
+  { core, radialExcess, planeExcess }: Marks,
+  coreFit: CircleFit,
+  setting: TestSetting,
+): Screening {
   const { count } = cloud;
   const { accuracy, inPlan } = setting;
   const { cofactors, radialSquares, planeSquares, count: coreCount } = coreFit;
-  const radialExcess = new Float64Array(count);
-  const planeExcess = new Float64Array(count);
+  radialExcess.fill(0);
+  planeExcess.fill(0);
   const screening = { core, coreFit, radialExcess, planeExcess };
   if (!cofactors) return screening;
 
-  const { radial, outOfPlane, cos, sin } = placeAround(cloud, coreFit);
-  const [[cc, cs, c1], [, ss, s1], [, , ones]] = cofactors;
+  const { radial, outOfPlane, cos, sin } = placeAround(cloud, coreFit, placementScratch(count));
+  const [cc, cs, c1] = cofactors[0];
+  const [, ss, s1] = cofactors[1];
+  const ones = cofactors[2][2];
   const radialFloor = (2 * resolutionOf(coreFit, setting.decimalStep)) ** 2;
   const planeFloor = inPlan
     ? Infinity
@@ -96,16 +117,23 @@ function overturned({ core, coreFit, radialExcess, planeExcess }: Screening, fla
 }
 
 /** A large ring starts from what passes against the screened fit of a sample. */
-function startingCore(cloud: Cloud, setting: TestSetting): Uint8Array | null {
-  if (cloud.count <= START_SAMPLE) {
-    return robustCore(setting.inPlan ? { ...cloud, z: new Float64Array(cloud.count) } : cloud);
+function startingMarks(cloud: Cloud, setting: TestSetting): Marks | null {
+  const { count } = cloud;
+  const marksFor = (core: Uint8Array): Marks => ({
+    core,
+    radialExcess: new Float64Array(count),
+    planeExcess: new Float64Array(count),
+  });
+  if (count <= START_SAMPLE) {
+    const core = robustCore(setting.inPlan ? { ...cloud, z: new Float64Array(count) } : cloud);
+    return core && marksFor(core);
   }
-  const sample = screen(pick(cloud, sampleIndexes(cloud.count, START_SAMPLE)), setting);
+  const sample = screen(pick(cloud, sampleIndexes(count, START_SAMPLE)), setting);
   if (!sample) return null;
-  const core = new Uint8Array(cloud.count);
-  const { radialExcess, planeExcess } = judge(cloud, core, sample.coreFit, setting);
-  for (let i = 0; i < cloud.count; i++) if (radialExcess[i] <= 1 && planeExcess[i] <= 1) core[i] = 1;
-  return core;
+  const marks = judge(cloud, marksFor(new Uint8Array(count)), sample.coreFit, setting);
+  const { core, radialExcess, planeExcess } = marks;
+  for (let i = 0; i < count; i++) if (radialExcess[i] <= 1 && planeExcess[i] <= 1) core[i] = 1;
+  return marks;
 }
 
 /**
@@ -113,15 +141,13 @@ function startingCore(cloud: Cloud, setting: TestSetting): Uint8Array | null {
  * leave-one-out test. Null when the points are too few, or their core is a line.
  */
 export function screen(cloud: Cloud, setting: TestSetting): Screening | null {
-  const core = cloud.count < LEAST_TESTABLE ? null : startingCore(cloud, setting);
-  if (!core) return null;
+  const marks = cloud.count < LEAST_TESTABLE ? null : startingMarks(cloud, setting);
+  if (!marks) return null;
+  const { core } = marks;
   const judgeCore = (): Screening | null => {
-    const members = indexesWhere(core, 1);
-    const fit =
-      members.length < 4
-        ? null
-        : fitCircle(pick(cloud, members), { plane: setting.inPlan ? 'level' : 'free' });
-    return fit && judge(cloud, core, fit, setting);
+    const members = pickFlagged(cloud, core, coreScratch(cloud.count));
+    const fit = members.count < 4 ? null : fitCircle(members, { plane: setting.inPlan ? 'level' : 'free' });
+    return fit && judge(cloud, marks, fit, setting);
   };
   let screening = judgeCore();
   for (const flag of [0, 1] as const) {

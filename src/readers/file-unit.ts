@@ -27,20 +27,26 @@ export function unitNamed(text: string): StatedUnit | null {
   return UNIT_NAMES.find(([pattern]) => pattern.test(name))?.[1] ?? null;
 }
 
-/** A file's unit is the first that it states; lengths stated in another are converted to it. */
+/** A file's unit is that of its first points; lengths stated in another are converted to it. */
 export class FileUnit {
   unit: LengthUnit | null = null;
   readonly notes = new Set<ReadNote>();
   private readonly assumed: LengthUnit;
+  private isSettled = false;
 
   constructor(assumed: LengthUnit = 'm') {
     this.assumed = assumed;
   }
 
+  /** Points have been read: without a word on their unit, they are in the assumed one. */
+  settle(): void {
+    this.isSettled = true;
+  }
+
   /** The factor for a coordinate in the stated unit. */
   adopt(stated: StatedUnit): number {
     const { unit } = this.resolve(stated);
-    this.unit ??= unit;
+    this.unit ??= this.isSettled ? this.assumed : unit;
     if (unit !== this.unit) this.notes.add('mixedUnits');
     if (stated === 'foot') this.notes.add('whichFoot');
     return this.factor(stated);

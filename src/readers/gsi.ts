@@ -1,5 +1,6 @@
+import type { Steps } from '../steps/steps';
 import type { StatedUnit } from './file-unit';
-import { LineCursor } from './lines';
+import { eachLine } from './lines';
 import { refuse, type Reading, type ReadOptions } from './reading';
 import { readRecords, type RecordPass } from './records';
 
@@ -68,14 +69,13 @@ function readRecord(pass: RecordPass, number: number, line: string): void {
 }
 
 /** Leica GSI-8 and GSI-16. */
-export function readGsi(text: string, options: ReadOptions, total?: number): Reading {
-  const result = readRecords(options, total, (pass) => {
+export function* readGsi(text: string, options: ReadOptions, total?: number): Steps<Reading> {
+  const result = yield* readRecords(options, total, (pass) => {
     pass.axisOrder = 'eastFirst';
-    const cursor = new LineCursor(text);
-    for (let line = cursor.next(); line !== null; line = cursor.next()) {
+    return eachLine(text, (line, number) => {
       const record = line.trim();
-      if (record !== '' && record[0] !== '#') readRecord(pass, cursor.number, record);
-    }
+      if (record !== '' && record[0] !== '#') readRecord(pass, number, record);
+    });
   });
   return result.holdsOnlyObservations() ? refuse('gsiObservations') : result.finish('gsi');
 }

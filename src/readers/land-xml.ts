@@ -1,9 +1,12 @@
 import { parser as createParser, type Tag } from 'sax';
+import { mapInSteps, type Steps } from '../steps/steps';
 import { unitNamed, type StatedUnit } from './file-unit';
 import { LineCursor } from './lines';
 import { parseField } from './parse-number';
 import { refuse, type Reading, type ReadOptions } from './reading';
 import { readRecords, type RecordPass } from './records';
+
+const CHARACTERS_A_STEP = 16_384;
 
 const localName = (name: string): string => name.slice(name.indexOf(':') + 1);
 
@@ -20,7 +23,7 @@ interface Contents {
 }
 
 /** Null if the XML is not well formed. */
-function parse(text: string): Contents | null {
+function* parse(text: string): Steps<Contents | null> {
   const contents: Contents = { points: [] };
   const parser = createParser(true);
   const lines = new LineCursor(text);
@@ -55,33 +58,41 @@ function parse(text: string): Contents | null {
     open = null;
   };
   try {
-    parser.write(text).close();
+    for (let at = 0; at < text.length; at += CHARACTERS_A_STEP) {
+      parser.write(text.slice(at, at + CHARACTERS_A_STEP));
+      yield;
+    }
+    parser.close();
     return contents;
   } catch {
     return null;
   }
 }
 
-function addPoints(points: readonly CgPoint[], unit: StatedUnit | undefined, pass: RecordPass): void {
+function addPoints(
+  points: readonly CgPoint[],
+  unit: StatedUnit | undefined,
+  pass: RecordPass,
+): Steps<unknown> {
   const scale = unit ? pass.fileUnit.adopt(unit) : 1;
-  for (const { line, label, code, content } of points) {
+  return mapInSteps(points, ({ line, label, code, content }) => {
     const numbers = content.trim();
     const values = numbers === '' ? [] : numbers.split(/\s+/, 4).map((field) => parseField(field) * scale);
     const [north = null, east = null, height = null] = values;
     const text = `${label} ${numbers}`;
     if (values.length > 3) pass.collector.skip(line, text, 'notNumber');
     else pass.add(line, text, { label, north, east, height, code: code.trim() });
-  }
+  });
 }
 
 /** The `CgPoint` elements of a LandXML file, each "north east height". */
-export function readLandXml(text: string, options: ReadOptions, total?: number): Reading {
-  const contents = parse(text);
+export function* readLandXml(text: string, options: ReadOptions, total?: number): Steps<Reading> {
+  const contents = yield* parse(text);
   if (!contents) return refuse('brokenXml');
   if (contents.points.length === 0) return refuse('landXmlNoPoints');
   // The schema has USSurveyFoot beside it, so its plain foot is the international one.
   const { points, linearUnit } = contents;
   const unit = linearUnit === 'foot' ? 'ft' : linearUnit === undefined ? undefined : unitNamed(linearUnit);
   if (unit === null) return refuse('landXmlUnit');
-  return readRecords(options, total, (pass) => addPoints(points, unit, pass)).finish('landXml');
+  return (yield* readRecords(options, total, (pass) => addPoints(points, unit, pass))).finish('landXml');
 }

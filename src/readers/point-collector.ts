@@ -7,12 +7,16 @@ import {
 } from '../survey/project';
 import type { PointsRead, ReadOptions } from './reading';
 
-const LISTED_ISSUES = 200;
+export const LISTED_ISSUES = 200;
 const LONGEST_TEXT = 120;
 const GOLDEN_FRACTION = 0.6180339887498949;
 
 export const clip = (text: string): string =>
   text.length > LONGEST_TEXT ? `${text.slice(0, LONGEST_TEXT - 1)}…` : text;
+
+/** An ID may come again in another ring. */
+export const labelKey = (label: string, ringColumn: string | null): string =>
+  ringColumn === null ? label : `${ringColumn}\n${label}`;
 
 export type DraftPoint = { -readonly [Key in keyof SurveyPoint]: SurveyPoint[Key] };
 
@@ -25,12 +29,15 @@ export class PointCollector {
   skipped = 0;
   private readonly issues: LineIssue[] = [];
   private readonly issueCounts: Partial<Record<IssueReason, number>> = {};
-  private readonly labels = new Set<string>();
+  /** Null while each ID has come after the one before, as running numbers do: none can then be a repeat. */
+  private labels: Set<string> | null = null;
+  private lastLabel = '';
   private readonly maxPoints: number;
   private readonly maxIssues: number;
   private readonly stride: number;
   private nextKept = 0;
   private unlabelled = 0;
+  private readonly numbered: number[] = [];
   private unlisted = 0;
   private firstUnlistedLine = 0;
 
@@ -41,10 +48,7 @@ export class PointCollector {
     this.stride = total === undefined ? 1 : total / maxPoints;
   }
 
-  /**
-   * Returns the point, for its code and offsets to be filled in, or null if it is left out.
-   * An ID may come again in another ring.
-   */
+  /** Returns the point, for its code and offsets to be filled in, or null if it is left out. */
   add(
     line: number,
     text: string,
@@ -55,17 +59,15 @@ export class PointCollector {
     ringColumn: string | null,
   ): DraftPoint | null {
     if (label === '') this.unlabelled++;
-    const { points, labels } = this;
+    const { points } = this;
     const id = points.length;
     if (this.found++ !== this.nextKept || id >= this.maxPoints) return null;
     this.nextKept = this.stride === 1 ? id + 1 : this.pickFromStretch(id + 1);
 
     if (label !== '') {
       if (label.length > LONGEST_TEXT) label = clip(label);
-      const before = labels.size;
-      labels.add(ringColumn === null ? label : `${ringColumn}\n${label}`);
-      if (labels.size === before) this.report(line, text, 'duplicateId');
-    }
+      if (this.isRepeat(labelKey(label, ringColumn))) this.report(line, text, 'duplicateId');
+    } else this.numbered.push(id);
     return (points[id] = {
       id,
       label: label || `${this.unlabelled}`,
@@ -87,12 +89,43 @@ export class PointCollector {
     this.report(line, text, reason);
   }
 
-  finish(): Pick<PointsRead, 'ok' | 'points' | 'issues' | 'leftOut'> {
+  finish(): Pick<PointsRead, 'ok' | 'points' | 'numbered' | 'issues' | 'leftOut'> {
+    this.numberAroundIds();
+    const { points, numbered } = this;
     const issues = [...this.issues].sort((a, b) => a.line - b.line);
     if (this.unlisted > 0) {
       issues.push({ line: this.firstUnlistedLine, text: `${this.unlisted}`, reason: 'moreIssues' });
     }
-    return { ok: true, points: this.points, issues, leftOut: this.found - this.points.length };
+    return { ok: true, points, numbered, issues, leftOut: this.found - points.length };
+  }
+
+  private pointsWithIds(): DraftPoint[] {
+    const numbered = new Set(this.numbered);
+    return this.points.filter(({ id }) => !numbered.has(id));
+  }
+
+  /** Among lines with IDs, running numbers pass over those that are taken. */
+  private numberAroundIds(): void {
+    const { points, numbered } = this;
+    if (numbered.length === 0 || numbered.length === points.length) return;
+    const taken = new Set(this.pointsWithIds().map(({ label }) => label));
+    let passed = 0;
+    for (const id of numbered) {
+      while (taken.has(`${Number(points[id].label) + passed}`)) passed++;
+      points[id].label = `${Number(points[id].label) + passed}`;
+    }
+  }
+
+  private isRepeat(label: string): boolean {
+    if (this.labels === null) {
+      const { lastLabel } = this;
+      if (label.length === lastLabel.length ? label > lastLabel : label.length > lastLabel.length) {
+        this.lastLabel = label;
+        return false;
+      }
+      this.labels = new Set(this.pointsWithIds().map((point) => labelKey(point.label, point.ringColumn)));
+    }
+    return this.labels.size === this.labels.add(label).size;
   }
 
   private report(line: number, text: string, reason: IssueReason): void {

@@ -1,6 +1,7 @@
+import { atOnce, mapInSteps, type Steps } from '../steps/steps';
 import type { AxisStation, LineIssue } from '../survey/project';
 import { parseField } from './parse-number';
-import { readBytes } from './read-points';
+import { readBytesInSteps } from './read-points';
 import { refuse, type AxisReading, type ColumnRole, type ReadOptions, type TablePreview } from './reading';
 
 /** Distance over chainage: a chord on a sharp curve is shorter, and a track beside the axis runs longer or shorter. */
@@ -57,8 +58,8 @@ function findColumns({ columns, header, firstRows }: TablePreview): ColumnRole[]
 }
 
 /** Reads a design centre line: chainage, east, north and height, with or without a header or an ID column. */
-export function readDesignAxis(bytes: Uint8Array, options: ReadOptions = {}): AxisReading {
-  const first = readBytes(bytes, { ...options, maxPoints: 1, thin: false });
+export function* readDesignAxisInSteps(bytes: Uint8Array, options: ReadOptions = {}): Steps<AxisReading> {
+  const first = yield* readBytesInSteps(bytes, { ...options, maxPoints: 1, thin: false });
   if (!first.ok) return first;
   if (first.points.length + first.leftOut < 2) return refuse('axisTooShort');
   const roles = first.table && findColumns(first.table);
@@ -66,13 +67,13 @@ export function readDesignAxis(bytes: Uint8Array, options: ReadOptions = {}): Ax
 
   // The chainage comes through as the ring column, which keeps its text.
   const columns = roles.map((role) => (role === 'C' ? 'R' : 'XYZNE'.includes(role) ? role : '-'));
-  const reading = readBytes(bytes, { ...options, columns, maxPoints: Infinity });
+  const reading = yield* readBytesInSteps(bytes, { ...options, columns, maxPoints: Infinity });
   if (!reading.ok) return reading;
   if (reading.notes.includes('noHeights')) return refuse('axisColumns');
 
   const unread: LineIssue[] = [];
   const all: AxisStation[] = [];
-  for (const { x, y, z, ringColumn, sourceLine } of reading.points) {
+  yield* mapInSteps(reading.points, ({ x, y, z, ringColumn, sourceLine }) => {
     const chainage = parseChainage(ringColumn ?? '');
     if (!Number.isNaN(chainage)) all.push({ chainage, x, y, z });
     else
@@ -81,7 +82,7 @@ export function readDesignAxis(bytes: Uint8Array, options: ReadOptions = {}): Ax
         text: ringColumn ?? '',
         reason: ringColumn ? 'notNumber' : 'missingValue',
       });
-  }
+  });
   all.sort((a, b) => a.chainage - b.chainage);
   const stations = all.filter((station, at) => station.chainage !== all[at - 1]?.chainage);
   if (stations.length < 2) return refuse('axisTooShort');
@@ -95,3 +96,5 @@ export function readDesignAxis(bytes: Uint8Array, options: ReadOptions = {}): Ax
   const issues = [...unread, ...reading.issues].sort((a, b) => a.line - b.line);
   return { ok: true, stations, issues, axisOrder, unit, question };
 }
+
+export const readDesignAxis = atOnce(readDesignAxisInSteps);

@@ -1,3 +1,4 @@
+import { atOnce, type Steps } from '../steps/steps';
 import { areUsableColumns } from './column-letters';
 import { decodeText } from './decode';
 import { readDelimited } from './delimited/read-delimited';
@@ -10,7 +11,7 @@ import { readSdr } from './sdr';
 const READERS = { delimited: readDelimited, gsi: readGsi, sdr: readSdr, landXml: readLandXml };
 
 /** Reads points from text in any supported format. It never throws: what is not a point is an issue or a refusal. */
-export function readText(text: string, options: ReadOptions = {}): Reading {
+export function* readTextInSteps(text: string, options: ReadOptions = {}): Steps<Reading> {
   if (text.length > MAX_FILE_BYTES) return refuse('tooLarge');
   if (options.columns && !areUsableColumns(options.columns)) return refuse('badColumns');
   // The mark that DOS and some instruments put at the end of a file.
@@ -19,12 +20,15 @@ export function readText(text: string, options: ReadOptions = {}): Reading {
   if ('failure' in kind) return refuse(kind.failure);
 
   const read = READERS[kind.format];
-  const reading = read(content, options);
+  const reading = yield* read(content, options);
   const mustThin = options.thin && reading.ok && reading.leftOut > 0;
-  return mustThin ? read(content, options, reading.points.length + reading.leftOut) : reading;
+  return mustThin ? yield* read(content, options, reading.points.length + reading.leftOut) : reading;
 }
 
-export function readBytes(bytes: Uint8Array, options: ReadOptions = {}): Reading {
+export function* readBytesInSteps(bytes: Uint8Array, options: ReadOptions = {}): Steps<Reading> {
   const failure = bytes.length > MAX_FILE_BYTES ? 'tooLarge' : refusalOfBytes(bytes);
-  return failure ? refuse(failure) : readText(decodeText(bytes), options);
+  return failure ? refuse(failure) : yield* readTextInSteps(decodeText(bytes), options);
 }
+
+export const readText = atOnce(readTextInSteps);
+export const readBytes = atOnce(readBytesInSteps);

@@ -66,6 +66,8 @@ export interface PointsRead {
   readonly format: 'delimited' | 'gsi' | 'sdr' | 'landXml';
   /** Ready for a project: x east, y north, ids from 0, all included, all in the first ring. */
   readonly points: readonly SurveyPoint[];
+  /** Indexes of the points whose line had no ID. */
+  readonly numbered: readonly number[];
   /** In line order, and bounded: `countIssues` gives the true number. */
   readonly issues: readonly LineIssue[];
   /** Good points beyond `maxPoints`. */

@@ -1,3 +1,4 @@
+import type { Steps } from '../steps/steps';
 import type { AxisOrder } from '../survey/axis-order';
 import { FileUnit } from './file-unit';
 import { PointCollector } from './point-collector';
@@ -71,16 +72,15 @@ export class RecordPass {
 }
 
 /** Points that all lack a height are a level ring; among points that have one, each is an issue. */
-export function readRecords(
+export function* readRecords(
   options: ReadOptions,
   total: number | undefined,
-  read: (pass: RecordPass) => void,
-): RecordPass {
-  const run = (level: boolean): RecordPass => {
-    const pass = new RecordPass(options, total, level);
-    read(pass);
-    return pass;
-  };
-  const strict = run(false);
-  return strict.collector.found === 0 && strict.heightless > 0 ? run(true) : strict;
+  read: (pass: RecordPass) => Steps<unknown>,
+): Steps<RecordPass> {
+  const strict = new RecordPass(options, total, false);
+  yield* read(strict);
+  if (strict.collector.found > 0 || strict.heightless === 0) return strict;
+  const level = new RecordPass(options, total, true);
+  yield* read(level);
+  return level;
 }

@@ -1,5 +1,6 @@
+import { mapInSteps, type Steps } from '../steps/steps';
 import type { StatedUnit } from './file-unit';
-import { LineCursor } from './lines';
+import { eachLine } from './lines';
 import { parseField } from './parse-number';
 import { refuse, type Reading, type ReadOptions } from './reading';
 import { readRecords, type RecordPass } from './records';
@@ -30,7 +31,7 @@ function valueAt(line: string, start: number, width: number): number | null {
   return field === '' ? null : field.includes(' ') ? NaN : parseField(field);
 }
 
-function readLines(text: string, pass: RecordPass): void {
+function* readLines(text: string, pass: RecordPass): Steps<void> {
   const { collector, fileUnit } = pass;
   const observed: { line: number; text: string; target: string }[] = [];
   const placed = new Set<string>();
@@ -38,8 +39,7 @@ function readLines(text: string, pass: RecordPass): void {
   let northFirst = true;
   let scale = 1;
 
-  const cursor = new LineCursor(text);
-  for (let raw = cursor.next(); raw !== null; raw = cursor.next()) {
+  yield* eachLine(text, (raw, number) => {
     const line = raw.charCodeAt(0) === 2 ? raw.slice(1) : raw;
     const type = line.slice(0, 2);
     const widths = stated ?? (SDR2X_POINT.test(line) ? SDR2X : SDR33);
@@ -52,15 +52,15 @@ function readLines(text: string, pass: RecordPass): void {
         return value && value * scale;
       });
       // A station repeats a point that the file already holds, or has no coordinates yet.
-      if (isStation && (placed.has(label) || (a === null && b === null))) continue;
+      if (isStation && (placed.has(label) || (a === null && b === null))) return;
       const codeStart = first + (isStation ? 4 : 3) * widths.value;
       const code = line.slice(codeStart, codeStart + CODE_WIDTH).trim();
       const [north, east] = northFirst ? [a, b] : [b, a];
       placed.add(label);
-      pass.add(cursor.number, line, { label, east, north, height, code, isStation });
+      pass.add(number, line, { label, east, north, height, code, isStation });
     } else if (OBSERVATIONS.includes(type)) {
       const target = idAt(line, first, widths.id);
-      observed.push({ line: cursor.number, text: line, target });
+      observed.push({ line: number, text: line, target });
     } else if (type === '00' && line.includes('SDR')) {
       const [, unitFlag, orderFlag] = /\d(\d)\d\d(\d)\d$/.exec(line.trimEnd().slice(-6)) ?? [];
       const unit = UNITS[unitFlag];
@@ -69,20 +69,20 @@ function readLines(text: string, pass: RecordPass): void {
       scale = unit ? fileUnit.adopt(unit) : 1;
       if (collector.found === 0) pass.axisOrder = northFirst ? 'northFirst' : 'eastFirst';
     } else if (!/^(\d\d([A-Z][A-Z\d]|  )|[\x03\x1a#]|\s*$)/.test(line)) {
-      collector.skip(cursor.number, line, 'notNumber');
+      collector.skip(number, line, 'notNumber');
     }
-  }
+  });
 
-  for (const { line, text: record, target } of observed) {
-    if (placed.has(target)) continue;
+  yield* mapInSteps(observed, ({ line, text: record, target }) => {
+    if (placed.has(target)) return;
     pass.observations++;
     collector.skip(line, record, 'noCoordinates');
-  }
+  });
 }
 
 /** Sokkia SDR33 and SDR2x. */
-export function readSdr(text: string, options: ReadOptions, total?: number): Reading {
-  const result = readRecords(options, total, (pass) => readLines(text, pass));
+export function* readSdr(text: string, options: ReadOptions, total?: number): Steps<Reading> {
+  const result = yield* readRecords(options, total, (pass) => readLines(text, pass));
   const { found, skipped } = result.collector;
   return result.holdsOnlyObservations() || found + skipped === 0
     ? refuse('sdrObservations')

@@ -44,8 +44,10 @@ export function fitOnce(
 export const pointsByRing = memoize(
   (points: readonly SurveyPoint[]): ReadonlyMap<number, readonly SurveyPoint[]> => {
     const groups = new Map<number, SurveyPoint[]>();
-    if (points.length > 0 && points.every((point) => point.ring === points[0].ring))
-      return new Map([[points[0].ring, points]]);
+    const first = points[0]?.ring;
+    let shared = 0;
+    while (shared < points.length && points[shared].ring === first) shared++;
+    if (shared > 0 && shared === points.length) return new Map([[first, points]]);
     for (const point of points) {
       const group = groups.get(point.ring);
       if (group) group.push(point);

@@ -35,27 +35,34 @@ function* byId(points: readonly SurveyPoint[]): Generator<Candidate> {
   }
 }
 
+function lastAtOrBelow(ascending: Float64Array, value: number): number {
+  let low = 0;
+  for (let high = ascending.length - 1; low < high;) {
+    const middle = (low + high + 1) >> 1;
+    if (ascending[middle] <= value) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
 /** Cuts along a direction at every gap above a size; the sizes tried are the clearest breaks between large gaps and small. */
 function* byGaps(points: readonly SurveyPoint[], direction: Vec): Generator<Candidate> {
   const places = points.map((point) => dot(point, direction));
-  const order = places.map((_, i) => i).sort((a, b) => places[a] - places[b]);
-  const gaps = Float64Array.from(order.slice(1), (index, k) => places[index] - places[order[k]])
+  const sorted = new Float64Array(places).sort();
+  const gaps = sorted
+    .subarray(1)
+    .map((place, k) => place - sorted[k])
     .sort()
     .reverse();
-  const breaks = Array.from(gaps.subarray(0, Math.ceil(points.length / 3)), (gap, k) => ({
-    gap,
-    ratio: gap / (gaps[k + 1] || gap * 1e-6),
-  }))
-    .filter(({ ratio }) => ratio > LEAST_GAP_RATIO)
-    .sort((a, b) => b.ratio - a.ratio);
-  for (const { gap } of breaks.slice(0, GAP_BREAKS_TRIED)) {
-    const names = points.map(() => '');
-    let ring = 1;
-    order.forEach((index, k) => {
-      if (k > 0 && places[index] - places[order[k - 1]] >= gap) ring++;
-      names[index] = String(ring);
-    });
-    yield { evidence: 'gaps', names, order: Array.from({ length: ring }, (_, k) => String(k + 1)) };
+  const breaks: { gap: number; ratio: number }[] = [];
+  for (let k = 0; k < Math.min(gaps.length, points.length / 3); k++) {
+    const ratio = gaps[k] / (gaps[k + 1] || gaps[k] * 1e-6);
+    if (ratio > LEAST_GAP_RATIO) breaks.push({ gap: gaps[k], ratio });
+  }
+  for (const { gap } of breaks.sort((a, b) => b.ratio - a.ratio).slice(0, GAP_BREAKS_TRIED)) {
+    const starts = sorted.filter((place, k) => k === 0 || place - sorted[k - 1] >= gap);
+    const order = Array.from(starts, (_, k) => String(k + 1));
+    yield { evidence: 'gaps', names: places.map((place) => order[lastAtOrBelow(starts, place)]), order };
   }
 }
 

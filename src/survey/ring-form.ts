@@ -1,4 +1,5 @@
 import { angleOnCircle, pointOnCircle } from '../geometry/circle';
+import { includedIndexes } from '../geometry/cloud';
 import { regress } from '../geometry/linear-solve';
 import type { RingFit } from '../geometry/ring-fit';
 import { bearingOf, DEGREE, subtract, type Vec } from '../geometry/vector';
@@ -47,12 +48,6 @@ export interface RingForm {
   readonly ovality: Ovality | null;
   readonly levels: { readonly crown: number; readonly invert: number } | null;
 }
-
-const includedIndexes = (points: readonly SurveyPoint[]): number[] => {
-  const indexes: number[] = [];
-  for (let i = 0; i < points.length; i++) if (points[i].included) indexes.push(i);
-  return indexes;
-};
 
 function ovalityOf(fit: RingFit, points: readonly SurveyPoint[], used: readonly number[]): Ovality | null {
   if (used.length < OVALITY_POINTS || fit.arcDeg < OVALITY_ARC_DEG) return null;

@@ -141,8 +141,12 @@ export function readUnitsRow({ fields }: Row): (StatedUnit | null)[] | null {
 
 /** The unit in a title or comment such as `Units: US survey feet`. */
 export function unitInTitle(line: string): StatedUnit | null {
-  const words = /\b(?:units?\b[\s:=,;]+|coordinates in )([a-z. ]{1,24})/i.exec(line)?.[1].split(' ') ?? [];
-  return [3, 2, 1].map((count) => unitNamed(words.slice(0, count).join(''))).find(Boolean) ?? null;
+  const [, lead = '', rest = ''] =
+    /\b(units?\b[\s:=,;]+|coordinates (?=in ))([a-z. ]{1,32})/i.exec(line) ?? [];
+  const words = rest.replace(/^(are +)?(in +(?=[a-z]))?/i, '').split(' ');
+  const named = [3, 2, 1].map((count) => unitNamed(words.slice(0, count).join(''))).find(Boolean);
+  // Before another word, "in" means inches only after a colon or the like.
+  return named ?? (/[:=,;]/.test(lead) && /^in /i.test(rest) ? 'in' : null);
 }
 
 /** A header over numbers that are not grid coordinates. */

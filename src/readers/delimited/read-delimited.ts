@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps/steps';
 import { PointCollector } from '../point-collector';
 import type { ColumnRole, Question, Reading, ReadNote, ReadOptions, TablePreview } from '../reading';
 import { refuse } from '../reading';
@@ -11,19 +12,19 @@ import { TableSource } from './table-source';
 const PREVIEW_COLUMNS = 32;
 
 /** Most text takes one pass. Rows that mean one thing alone and another among full rows need more. */
-function settledPass(source: TableSource, total: number | undefined): TablePass {
-  const pass = (rules: Rules): TablePass =>
-    new TablePass(source, rules, new PointCollector(source.options, total));
+function* settledPass(source: TableSource, total: number | undefined): Steps<TablePass> {
+  const pass = (rules: Rules): Steps<TablePass> =>
+    new TablePass(source, rules, new PointCollector(source.options, total)).read();
 
-  const first = pass({ level: true, judge: null });
+  const first = yield* pass({ level: true, judge: null });
   const isLonePair = first.collector.found === 1 && !first.rows.declared;
   const mixesLevels = first.hasLevelRows && (first.hasHeights || isLonePair);
   if (!mixesLevels && !(first.hasFullRows && first.rows.shortRows > 0)) return first;
 
-  const full = pass({ level: false, judge: first.hasFullRows ? () => false : null });
+  const full = yield* pass({ level: false, judge: first.hasFullRows ? () => false : null });
   if (!full.hasFullRows || full.rows.shortRows === 0) return full;
   const { points, found } = full.collector;
-  return pass({ level: false, judge: judgeBy(points, found >= full.rows.shortRows) });
+  return yield* pass({ level: false, judge: judgeBy(points, found >= full.rows.shortRows) });
 }
 
 /** Choices for rows that a header does not cover still take their axis order from it. */
@@ -62,10 +63,10 @@ function previewOf(source: TableSource, { firstRows, firstHeader }: TablePass): 
   };
 }
 
-export function readDelimited(text: string, options: ReadOptions, total?: number): Reading {
+export function* readDelimited(text: string, options: ReadOptions, total?: number): Steps<Reading> {
   const source = new TableSource(text, options);
   if (source.refusal) return refuse(source.refusal);
-  const pass = settledPass(source, total);
+  const pass = yield* settledPass(source, total);
   const read = pass.collector.finish();
   const question = questionOf(source, pass);
 

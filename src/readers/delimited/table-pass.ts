@@ -1,3 +1,4 @@
+import { BATCH, type Steps } from '../../steps/steps';
 import type { AxisOrder } from '../../survey/axis-order';
 import { FileUnit, type StatedUnit } from '../file-unit';
 import { LineCursor } from '../lines';
@@ -14,6 +15,8 @@ import type { TableSource } from './table-source';
 import { WIDE } from './wide-rows';
 
 const PREVIEW_ROWS = 8;
+/** In characters. */
+const LONGEST_STEP = 10_000;
 
 /** A ruled line, a row of dashes or a Markdown fence. */
 const RULE = /^(?=.{3})[-=_+|:,;\s]*$|^```\w*\s*$/;
@@ -56,16 +59,22 @@ export class TablePass {
     this.rows = new RowReader(source, rules);
     this.fileUnit = new FileUnit(source.options.assumedUnit);
     this.axisOrder = axisOrderOf(source.options.columns ?? []);
+  }
 
-    const { cursor } = this;
-    for (let line = cursor.next(); line !== null;) {
+  *read(): Steps<this> {
+    const { cursor, collector } = this;
+    for (let line = cursor.next(), paused = { number: 0, position: 0 }; line !== null;) {
       const shape = line === '' ? null : this.readLine(line);
       line = shape ? readLikeRows(cursor, collector, shape) : cursor.next();
+      if (cursor.number - paused.number < BATCH && cursor.position - paused.position < LONGEST_STEP) continue;
+      paused = { number: cursor.number, position: cursor.position };
+      yield;
     }
     const { count } = this;
     if (count && count.value !== collector.found + collector.skipped) {
       collector.skip(count.line, count.text, 'tooFewValues');
     }
+    return this;
   }
 
   /** Returns the row's shape if the rows after it may take the fast path. */
@@ -121,9 +130,12 @@ export class TablePass {
   private takeHeader(text: string): boolean {
     const header = this.source.headerAt(text, this.cursor);
     if (!header) return false;
-    if (this.collector.found === 0) this.firstHeader = header;
+    // A header under rows that were read already says nothing of their order.
+    if (this.collector.found === 0) {
+      this.firstHeader = header;
+      this.axisOrder ??= axisOrderOf(this.source.options.columns ?? header.columns);
+    }
     this.rows.passHeader(header);
-    this.axisOrder ??= axisOrderOf(this.source.options.columns ?? header.columns);
     this.units = header.units;
     this.scales = undefined;
     this.isPlain = false;
@@ -135,6 +147,7 @@ export class TablePass {
     const { fields, values } = row;
     if (this.scales === undefined) {
       this.scales = scalesOf(this.rows.declared ?? layout, this.units, this.titleUnit, this.fileUnit);
+      this.fileUnit.settle();
     }
     const scaled = (key: keyof Scales): number => values[layout[key]] * (this.scales?.[key] ?? 1);
     const isLevel = lacksHeight(row, layout);

@@ -156,3 +156,27 @@ describe('text that can be read two ways', () => {
     '1.250 2.500 3.750',
   ])('does not ask about %j', (text) => expect(read(text)).toMatchObject({ question: null, plain: true }));
 });
+
+it.each([
+  ['Units in mm', 'mm'],
+  ['Units: in mm', 'mm'],
+  ['All units are in US survey feet', 'usft'],
+  ['Coordinates in metres', 'm'],
+  ['Units: in', 'ft'],
+  ['Units: in Datum: local', 'ft'],
+  ['Unit in service', null],
+  ['Coordinates in instrument frame', null],
+])('takes the unit of "# %s" as %s', (comment, unit) =>
+  expect(read(`# ${comment} / A 1 2 3`).unit).toBe(unit),
+);
+
+it('leaves the rows above a header in the assumed unit and order', () => {
+  const reading = read('A 13 20 5 / ID,N (mm),E (mm),H (mm) / B,22000,12000,5000');
+  expect(summary(reading)).toBe('A 13 20 5 / B 12 22 5');
+  expect(reading).toMatchObject({ unit: 'm', axisOrder: null, notes: ['mixedUnits'] });
+});
+
+it('finds a repeated ID after a long run of rising ones', () => {
+  const lines = Array.from({ length: 30 }, (_, i) => `S${i + 1},1.5,${i}.5,3.5`);
+  expect(read([...lines, lines[8]].join('\n')).issues).toMatchObject([{ line: 31, reason: 'duplicateId' }]);
+});

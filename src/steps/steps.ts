@@ -1,0 +1,37 @@
+/**
+ * Long work as a generator that yields every few milliseconds. The app draws and takes touches between
+ * its steps; everything else runs it through with `atOnce`. Loops over points stay in plain functions,
+ * which Hermes runs faster.
+ */
+export type Steps<Result> = Generator<void, Result, void>;
+
+/** How many lines, points or rows make a step. */
+export const BATCH = 500;
+
+export function runThrough<Result>(steps: Steps<Result>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+export const atOnce =
+  <Given extends unknown[], Result>(work: (...given: Given) => Steps<Result>) =>
+  (...given: Given): Result =>
+    runThrough(work(...given));
+
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  convert: (item: Item, index: number) => Result,
+  batch = BATCH,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  const fillTo = (end: number): void => {
+    for (let i = results.length; i < end; i++) results.push(convert(items[i], i));
+  };
+  while (results.length < items.length) {
+    fillTo(Math.min(items.length, results.length + batch));
+    yield;
+  }
+  return results;
+}
