@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { CYLINDER_FAILURES, fitFailureStatement } from '../messages/fit-failures';
+import { cylinderFailureStatement, fitFailureStatement } from '../messages/fit-failures';
 import { createFormat } from '../messages/format';
 import { verdictOf } from '../messages/verdict';
 import { chosenCylinder, cylinderOf, ringsInScope } from '../survey/evaluate';
@@ -28,7 +28,7 @@ export const fitCommand: Command = async (read, options) => {
   const results = ringsInScope(project, ringKey);
   const cylinder = options.cylinder ? cylinderOf(project) : null;
   if (cylinder && !cylinder.ok)
-    throw new Failure(cylinder.failure, sentenceOf(CYLINDER_FAILURES[cylinder.failure]));
+    throw new Failure(cylinder.failure, sentenceOf(cylinderFailureStatement(cylinder, project.points)));
   const [first] = results;
   if (!first.ok && !results.some(({ ok }) => ok) && !chosenCylinder(project))
     throw new Failure(first.failure, sentenceOf(fitFailureStatement(first.failure)));

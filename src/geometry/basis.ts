@@ -5,6 +5,9 @@ const UPRIGHT_BELOW = 0.16;
 // Off the grid axes, so that rings which face X or Y are far from the bearing at which the rule flips.
 const UPRIGHT_SIDE: Vec = { x: Math.sin(7 * DEGREE), y: Math.cos(7 * DEGREE), z: 0 };
 
+/** A ring faces its stored side while their cosine is above this. */
+export const KEEPS_SIDE = 0.8;
+
 export interface Frame {
   readonly normal: Vec;
   readonly u: Vec;
@@ -21,7 +24,7 @@ export function planeBasis(normal: Vec, upright = false): Frame {
 
 /** Chooses the normal's sign: a stored side while the ring still faces it, else up, else the upright rule. */
 export function orient(normal: Vec, side: Vec | null): Frame & { readonly upright: boolean } {
-  const keepsSide = side !== null && Math.abs(dot(normal, side)) > 0.8 && Math.abs(normal.z) < 0.95;
+  const keepsSide = side !== null && Math.abs(dot(normal, side)) > KEEPS_SIDE && Math.abs(normal.z) < 0.95;
   const upright = keepsSide || Math.abs(normal.z) < UPRIGHT_BELOW;
   const wanted = keepsSide ? side : upright ? UPRIGHT_SIDE : UP;
   const facing = dot(normal, wanted) < 0 ? scale(normal, -1) : normal;

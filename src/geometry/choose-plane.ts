@@ -17,7 +17,7 @@ const WALL_SCATTER = 5;
 /** Where the two fits differ by less than this share of the radius, the free one stays, and with it the settlement. */
 const NEGLIGIBLE = 5e-5;
 /** Heights that scatter by more than this share of the radius are no settlement, and their tilt is chance. */
-const BEYOND_SETTLEMENT = 0.01;
+export const BEYOND_SETTLEMENT = 0.01;
 /** On a flat ring that is held level, a height that is off by this share of the radius is still a blunder. */
 const WRONG_HEIGHT = 0.1;
 
@@ -50,12 +50,25 @@ function isPlumbWall(cloud: Cloud, decimalStep: number, mustMatter: boolean): bo
   );
 }
 
-function showsTilt(fit: CircleFit, decimalStep: number): boolean {
+/** The points lie in a plane, or nearly as a settled rim does, and its tilt is beyond chance. */
+function showsTilt(cloud: Cloud, fit: CircleFit, decimalStep: number): boolean {
   if (fit.count < 4) return Math.abs(fit.normal.z) < 0.98;
-  const scatter = Math.max(planeSigma(fit), resolutionOf(fit, decimalStep));
-  const flat = scatter <= WALL_SCATTER * Math.max(radialSigma(fit), resolutionOf(fit, decimalStep));
-  const tilt = Math.acos(Math.min(1, Math.abs(fit.normal.z)));
-  return fit.upright || (flat && tilt > tQuantile(0.0005, fit.count - 3) * scatter * tiltSigmaFactor(fit));
+  if (fit.upright) return true;
+  const resolution = resolutionOf(fit, decimalStep);
+  const [across, inPlane] = [planeSigma(fit), radialSigma(fit)].map((sigma) => Math.max(sigma, resolution));
+  const isRounderInPlan = (): boolean => {
+    const level = fitCircle(cloud, { plane: 'level' });
+    return level !== null && inPlane > 2 * Math.max(radialSigma(level), resolution);
+  };
+  const isFlatEnough =
+    across <= WALL_SCATTER * inPlane ||
+    (across <= (BEYOND_SETTLEMENT / 2) * fit.radius && !isRounderInPlan());
+  // One or two degrees of freedom could prove no tilt at all, so small rings borrow those in the plane.
+  const bar =
+    fit.count <= 5
+      ? tQuantile(0.005, 2 * (fit.count - 3)) * Math.hypot(across, inPlane) * Math.SQRT1_2
+      : tQuantile(0.0005, fit.count - 3) * across;
+  return isFlatEnough && Math.acos(Math.min(1, Math.abs(fit.normal.z))) > bar * tiltSigmaFactor(fit);
 }
 
 /** Settles the plane and the suspect test together, since each depends on the other. Positions are all different. */
@@ -93,8 +106,9 @@ export function choosePlane(
   });
   if (options.plane === 'level') return level(null);
   if (preferLevel) {
+    const core = sound ? pick(cloud, indexesWhere(sound.core, 1)) : cloud;
     const fit = sound?.coreFit ?? fitCircle(cloud, { plane: 'free' });
-    if (!fit || isShapeless(fit) || !showsTilt(fit, decimalStep)) return level('structure');
+    if (!fit || isShapeless(fit) || !showsTilt(core, fit, decimalStep)) return level('structure');
   }
   if (flat || !inPlan || isMostlySuspect(inPlan)) return free;
   const passedBoth = indexesWhere(inPlan.core, 1).filter((i) => sound?.core[i] !== 0);

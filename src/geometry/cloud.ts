@@ -70,11 +70,17 @@ export function indexesWhere(flags: Uint8Array, value: number): number[] {
   return indexes;
 }
 
+export function allIndexes(count: number): number[] {
+  const indexes = Array<number>(count);
+  for (let i = 0; i < count; i++) indexes[i] = i;
+  return indexes;
+}
+
 const GOLDEN_SECTION = (Math.sqrt(5) - 1) / 2;
 
 /** At most `most` ascending indexes, one from each stretch, placed so as not to follow a rhythm in the file. */
 export function sampleIndexes(count: number, most: number): number[] {
-  if (count <= most) return Array.from({ length: count }, (_, i) => i);
+  if (count <= most) return allIndexes(count);
   return Array.from({ length: most }, (_, i) => {
     const start = Math.floor((i * count) / most);
     const end = Math.floor(((i + 1) * count) / most);

@@ -1,59 +1,117 @@
-import { cloudOf, sampleIndexes } from './cloud';
-import { CYLINDER_UNKNOWNS, solveCylinder, type CylinderSolution } from './cylinder';
+import type { Steps } from '../steps/steps';
+import type { Circle } from './circle';
+import { allIndexes, pick, sampleIndexes, type Cloud } from './cloud';
+import { CYLINDER_UNKNOWNS, refineCylinder } from './cylinder';
+import { minimaFrom, startingSections } from './cylinder-search';
 import { placeAround } from './fit-circle';
 import { tQuantile } from './student';
-import type { Vec } from './vector';
 
+export const LEAST_CYLINDER_POINTS = 7;
+export const LEAST_TESTABLE_ON_CYLINDER = 10;
+export const SAMPLE_POINTS = 80;
 const FOLDS = 10;
-const FOLD_SAMPLE = 60;
+/** In a larger sample one point has too little pull to hide itself. */
+const FOLDED_UP_TO = 30;
+const TRIMMED_FROM = 20;
+const TRIMMING_ROUNDS = 3;
+const KEPT_SHARE = 0.7;
+/** In median distances from the middle of the points. */
+const FAR = 4;
 const MEDIAN_TO_SIGMA = 1.4826;
 
 export interface CylinderScreening {
-  /** Indexes into the points given. */
+  /** Indexes into the cloud. */
   readonly suspects: readonly number[];
-  /** The scatter of the other points, and the radius that they give. */
+  /** The cylinder that the other points give, and their scatter. */
+  readonly section: Circle;
   readonly sigma: number;
-  readonly radius: number;
+}
+
+/** Whole-number coordinates must not pass as "rounded to the metre". */
+export const resolutionOn = ({ radius }: Circle, decimalStep: number): number =>
+  Math.min(decimalStep, 0.001 * radius);
+
+const medianOf = (values: Float64Array): number => values.slice().sort()[values.length >> 1];
+
+const where = (cloud: Cloud, accepts: (index: number) => boolean): Cloud =>
+  pick(cloud, allIndexes(cloud.count).filter(accepts));
+
+function withoutFarPoints(cloud: Cloud): Cloud {
+  const { x, y, z } = cloud;
+  const [midX, midY, midZ] = [x, y, z].map(medianOf);
+  const distances = x.map((_, i) => Math.hypot(x[i] - midX, y[i] - midY, z[i] - midZ));
+  const limit = FAR * medianOf(distances);
+  return where(cloud, (i) => distances[i] <= limit);
+}
+
+const distancesFrom = (section: Circle, cloud: Cloud): Float64Array =>
+  placeAround(cloud, section).radial.map(Math.abs);
+
+/** Fits again and again to the points that are nearest, so that many bad shots lose their pull together. */
+function* trimmed(sample: Cloud, start: Circle): Steps<Circle> {
+  let section = start;
+  for (let round = 0; round < TRIMMING_ROUNDS; round++) {
+    const distances = distancesFrom(section, sample);
+    const limit = distances.slice().sort()[Math.floor(KEPT_SHARE * sample.count)];
+    const nearest = where(sample, (i) => distances[i] <= limit);
+    section = (yield* refineCylinder(nearest, section, 'rough'))?.state ?? section;
+  }
+  return section;
+}
+
+/** Cylinders fitted without some points, any of which may be free of the bad ones. */
+function* partialFits(sample: Cloud, minima: readonly Circle[]): Steps<Circle[]> {
+  const near = withoutFarPoints(sample);
+  const parts = near.count < sample.count && near.count >= LEAST_CYLINDER_POINTS ? [near] : [];
+  const [base = sample] = parts;
+  if (base.count >= LEAST_TESTABLE_ON_CYLINDER && base.count <= FOLDED_UP_TO) {
+    for (let fold = 0; fold < FOLDS; fold++) parts.push(where(base, (i) => i % FOLDS !== fold));
+  }
+  const sections: Circle[] = [];
+  for (const part of parts) {
+    const [best] = yield* minimaFrom(part, startingSections(part, 2));
+    if (best) sections.push(best.state);
+  }
+  if (base.count < TRIMMED_FROM) return sections;
+  for (const start of [...minima.slice(0, 2), ...startingSections(base, 2)])
+    sections.push(yield* trimmed(base, start));
+  return sections;
 }
 
 /**
  * Judges the points by the cylinder that leaves the least median residual: that of all points, or one
- * fitted with a tenth left out. So a stray that drags the whole fit is still found.
+ * fitted to a part of them. So a stray that drags the whole fit is still found. Null if nothing fits.
  */
-export function screenCylinder(
-  points: readonly Vec[],
-  whole: CylinderSolution,
-  floor: number,
+export function* screenCylinder(
+  cloud: Cloud,
+  decimalStep: number,
   accuracy: number | null,
-): CylinderScreening {
-  const cloud = cloudOf(points);
-  const sample = sampleIndexes(points.length, FOLD_SAMPLE).map((i) => points[i]);
-  const partial =
-    points.length < FOLDS
-      ? []
-      : Array.from({ length: FOLDS }, (_, fold) =>
-          solveCylinder(sample.filter((_, k) => k % FOLDS !== fold)),
-        );
-  const scored = [whole, ...partial].flatMap((solution) => {
-    if (!solution) return [];
-    const sizes = placeAround(cloudOf(sample), solution.state).radial.map(Math.abs).sort();
-    return {
-      section: solution.state,
-      sigma: MEDIAN_TO_SIGMA * sizes[Math.min(sample.length - 2, (sample.length + CYLINDER_UNKNOWNS) >> 1)],
-    };
+): Steps<CylinderScreening | null> {
+  const sample = pick(cloud, sampleIndexes(cloud.count, SAMPLE_POINTS));
+  const minima = (yield* minimaFrom(sample, startingSections(sample, 6))).map(({ state }) => state);
+  const middle = Math.min(sample.count - 2, (sample.count + CYLINDER_UNKNOWNS) >> 1);
+  const scored = (section: Circle) => ({
+    section,
+    sigma: MEDIAN_TO_SIGMA * distancesFrom(section, sample).sort()[middle],
   });
+  const [whole] = minima.slice(0, 1).map(scored);
+  const [partial] = (yield* partialFits(sample, minima)).map(scored).sort((a, b) => a.sigma - b.sigma);
   // A partial fit is a little better by chance alone; it must be clearly so to be preferred.
-  const best = scored.slice(1).reduce((least, each) => (each.sigma < least.sigma ? each : least), scored[0]);
-  const { section, sigma } = 2 * best.sigma < scored[0].sigma ? best : scored[0];
-  const { radial } = placeAround(cloud, section);
-  const limit = Math.max(
-    floor,
-    tQuantile(0.001 / points.length, Math.min(points.length, FOLD_SAMPLE) - CYLINDER_UNKNOWNS) *
-      (accuracy ?? sigma),
-  );
-  return {
-    suspects: points.flatMap((_, i) => (Math.abs(radial[i]) > limit ? i : [])),
-    sigma,
-    radius: section.radius,
+  const best = !whole || (partial && 2 * partial.sigma < whole.sigma) ? partial : whole;
+  if (!best) return null;
+  const failing = (points: Cloud, { section, sigma }: typeof best): number[] => {
+    const t = tQuantile(0.001 / cloud.count, sample.count - CYLINDER_UNKNOWNS);
+    const limit = Math.max(2 * resolutionOn(section, decimalStep), t * (accuracy ?? sigma));
+    const { radial } = placeAround(points, section);
+    return allIndexes(points.count).filter((i) => Math.abs(radial[i]) > limit);
   };
+  if (best === whole) return { ...best, suspects: failing(cloud, best) };
+  // The part was chosen for fitting well, so the scatter is taken again from all that pass.
+  const failed = failing(sample, best);
+  const passed = where(sample, (i) => !failed.includes(i));
+  const again =
+    passed.count < LEAST_CYLINDER_POINTS ? null : yield* refineCylinder(passed, best.section, 'rough');
+  const sigma = again ? Math.sqrt(again.equations.cost / (passed.count - CYLINDER_UNKNOWNS)) : 0;
+  const settled = { section: again?.state ?? best.section, sigma: Math.max(sigma, best.sigma) };
+  return { ...settled, suspects: failing(cloud, settled) };
 }

@@ -1,18 +1,15 @@
-import { planeBasis, type Frame } from './basis';
+import type { Steps } from '../steps/steps';
+import { planeBasis } from './basis';
 import type { Circle } from './circle';
-import { cloudOf, pick, sampleIndexes, type Cloud } from './cloud';
-import { fitCircleIn, placeAround } from './fit-circle';
-import { jacobiEigen } from './jacobi';
-import { levenbergMarquardt } from './levenberg-marquardt';
+import type { Cloud } from './cloud';
+import { emptyPlacement, placeAround } from './fit-circle';
+import { levenbergMarquardtInSteps } from './levenberg-marquardt';
 import type { NormalEquations } from './linear-solve';
 import { covarianceOf } from './plane';
-import { add, along, dot, normalize, subtract, type Vec } from './vector';
+import { scratch } from './scratch';
+import { along, dot, normalize, subtract } from './vector';
 
 export const CYLINDER_UNKNOWNS = 5;
-const SEARCH_DIRECTIONS = 300;
-const SEARCH_POINTS = 80;
-const STARTS = 8;
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 /** A cylinder is the circle of one cross-section. Its unknowns: two shifts, two turns (as lengths at `reach`), the radius. */
 export interface CylinderSolution {
@@ -21,78 +18,68 @@ export interface CylinderSolution {
   readonly reach: number;
 }
 
+const placementScratch = scratch(emptyPlacement);
+
+/** A residual's derivatives are −[c, s, ch, sh, 1], for its direction (c, s) and its place h along the axis. */
 function linearise(cloud: Cloud, section: Circle, reach: number): NormalEquations {
-  const { radial, outOfPlane, cos, sin } = placeAround(cloud, section);
-  const row = [0, 0, 0, 0, -1];
-  const matrix = row.map(() => row.map(() => 0));
-  const gradient = row.map(() => 0);
-  let cost = 0;
-  for (let k = 0; k < cloud.count; k++) {
-    row[0] = -cos[k];
-    row[1] = -sin[k];
-    row[2] = (-cos[k] * outOfPlane[k]) / reach;
-    row[3] = (-sin[k] * outOfPlane[k]) / reach;
-    cost += radial[k] * radial[k];
-    for (let i = 0; i < 5; i++) {
-      gradient[i] += row[i] * radial[k];
-      for (let j = 0; j <= i; j++) matrix[i][j] += row[i] * row[j];
-    }
+  const { count } = cloud;
+  const { radial, outOfPlane, cos, sin } = placeAround(cloud, section, placementScratch(count));
+  // prettier-ignore
+  let cc = 0, cs = 0, cch = 0, csh = 0, ssh = 0, cchh = 0, cshh = 0, sshh = 0,
+    c1 = 0, s1 = 0, ch1 = 0, sh1 = 0, cr = 0, sr = 0, chr = 0, shr = 0, r1 = 0, cost = 0;
+  // prettier-ignore
+  for (let k = 0; k < count; k++) {
+    const c = cos[k], s = sin[k], r = radial[k], h = outOfPlane[k] / reach;
+    const ch = c * h, sh = s * h;
+    cc += c * c; cs += c * s;
+    cch += c * ch; csh += c * sh; ssh += s * sh;
+    cchh += ch * ch; cshh += ch * sh; sshh += sh * sh;
+    c1 += c; s1 += s; ch1 += ch; sh1 += sh;
+    cr += c * r; sr += s * r; chr += ch * r; shr += sh * r; r1 += r;
+    cost += r * r;
   }
   return {
-    matrix: matrix.map((line, i) => line.map((cell, j) => (j > i ? matrix[j][i] : cell))),
-    gradient,
+    matrix: [
+      [cc, cs, cch, csh, c1],
+      [cs, count - cc, csh, ssh, s1],
+      [cch, csh, cchh, cshh, ch1],
+      [csh, ssh, cshh, sshh, sh1],
+      [c1, s1, ch1, sh1, count],
+    ],
+    gradient: [-cr, -sr, -chr, -shr, -r1],
     cost,
   };
 }
 
-const hemisphere = (count: number): Vec[] =>
-  Array.from({ length: count }, (_, i) => {
-    const z = (i + 0.5) / count;
-    const across = Math.sqrt(1 - z * z);
-    return { x: across * Math.cos(i * GOLDEN_ANGLE), y: across * Math.sin(i * GOLDEN_ANGLE), z };
-  });
+/** Enough to tell one minimum from another. */
+const ROUGHLY = { tolerance: 1e-6, iterations: 40 };
 
-/**
- * The least-squares cylinder. It starts from the principal axes, which suit very long and very short
- * shells, and from the directions of a hemisphere along which the points look roundest.
- */
-export function solveCylinder(points: readonly Vec[]): CylinderSolution | null {
-  const { centroid, covariance } = covarianceOf(cloudOf(points));
-  const origin = { x: 0, y: 0, z: 0 };
-  const cloud = cloudOf(points.map((point) => subtract(point, centroid)));
-  const sample = pick(cloud, sampleIndexes(cloud.count, SEARCH_POINTS));
-  const sampleCentroid = covarianceOf(sample).centroid;
-  const axes = jacobiEigen(covariance);
-  const reach = Math.sqrt(axes[0].value);
-
+/** The least-squares cylinder nearest to `start`, cut amid the points. Their coordinates must be local, not grid. */
+export function* refineCylinder(
+  cloud: Cloud,
+  start: Circle,
+  effort: 'rough' | 'exact',
+): Steps<CylinderSolution | null> {
+  const { centroid, covariance } = covarianceOf(cloud);
+  const reach = Math.sqrt(covariance[0] + covariance[3] + covariance[5]);
   const move = ({ center, normal, u, v, radius }: Circle, step: readonly number[]): Circle => {
     const axis = normalize(along(along(normal, u, step[2] / reach), v, step[3] / reach));
     const shifted = along(along(center, u, step[0]), v, step[1]);
+    const frame = planeBasis(axis);
     return {
-      ...planeBasis(axis),
-      center: along(shifted, axis, dot(subtract(origin, shifted), axis)),
+      normal: axis,
+      u: frame.u,
+      v: frame.v,
+      center: along(shifted, axis, dot(subtract(centroid, shifted), axis)),
       radius: radius + step[4],
     };
   };
-  const refine = (on: Cloud, start: Circle) =>
-    levenbergMarquardt(start, (section) => linearise(on, section, reach), move, reach);
-  const seenAlong = (directions: readonly Vec[]) =>
-    directions
-      .map((direction): Frame => planeBasis(direction))
-      .flatMap((frame) => fitCircleIn(sample, sampleCentroid, frame, { plane: 'free' }) ?? [])
-      .sort((a, b) => a.radialSquares - b.radialSquares);
-
-  const starts = [
-    ...seenAlong(axes.map(({ vector }) => vector)),
-    ...seenAlong(hemisphere(SEARCH_DIRECTIONS))
-      .filter((_, rank) => rank < STARTS / 2 || rank % 12 === 0)
-      .slice(0, STARTS),
-  ];
-  const [best] = starts
-    .flatMap((start) => refine(sample, start) ?? [])
-    .sort((a, b) => a.equations.cost - b.equations.cost);
-  const solution = best && refine(cloud, best.state);
-  if (!solution || solution.state.radius <= 0) return null;
-  const { state, equations } = solution;
-  return { state: { ...state, center: add(centroid, state.center) }, equations, reach };
+  const solution = yield* levenbergMarquardtInSteps(
+    move(start, [0, 0, 0, 0, 0]),
+    (section) => linearise(cloud, section, reach),
+    move,
+    reach,
+    effort === 'rough' ? ROUGHLY : undefined,
+  );
+  return solution && solution.state.radius > 0 ? { ...solution, reach } : null;
 }

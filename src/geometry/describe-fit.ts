@@ -9,7 +9,7 @@ import { hasWideScatter } from './shape-checks';
 import { tQuantile } from './student';
 import { LEAST_TESTABLE, resolutionOf } from './suspects';
 import { axisDirection, tiltOf } from './tilt';
-import { distance, scale } from './vector';
+import { cross, distance, length, scale } from './vector';
 
 export interface Solution extends PlaneChoice {
   readonly cloud: Cloud;
@@ -28,10 +28,12 @@ export interface Solution extends PlaneChoice {
 
 const SHORT_ARC_DEG = 89.5;
 const PARTIAL_ARC_DEG = 225;
+const SHARP_TEST_FROM = 7;
 const VERDICTS_BY_WEIGHT = [
   'notOneCircle',
   'checkPoints',
   'wideScatter',
+  'heldRadiusDisagrees',
   'noRedundancy',
   'shortArc',
 ] as const satisfies Verdict[];
@@ -85,7 +87,11 @@ export function describeFit(solution: Solution, options: FitOptions): RingFit {
   const suspects = notOneCircle ? [] : suspectsOf(solution);
   const resolution = resolutionOf(coreFit, solution.decimalStep);
   const arcDeg = arcCovered(placement, used);
-  const shift = Math.max(distance(center, coreFit.center), Math.abs(radius - coreFit.radius));
+  const shift = Math.max(
+    distance(center, coreFit.center),
+    Math.abs(radius - coreFit.radius),
+    radius * length(cross(normal, coreFit.normal)),
+  );
   const applies: Record<FitWarning, boolean> = {
     notOneCircle,
     checkPoints: suspects.length > 0,
@@ -94,6 +100,11 @@ export function describeFit(solution: Solution, options: FitOptions): RingFit {
     shortArc: arcDeg < SHORT_ARC_DEG,
     partialArc: distinctCount > 3 && arcDeg >= SHORT_ARC_DEG && arcDeg < PARTIAL_ARC_DEG,
     untested: distinctCount > 3 && distinctCount < LEAST_TESTABLE,
+    weakTest:
+      distinctCount >= LEAST_TESTABLE &&
+      distinctCount < SHARP_TEST_FROM &&
+      options.accuracy === null &&
+      suspects.length === 0,
     plumbWall: levelledFor === 'plumbWall',
     heldRadiusDisagrees: heldRadiusDisagrees(solution, options.heldRadius),
   };

@@ -56,6 +56,14 @@ function flatten({ x, y, z, count }: Cloud, origin: Vec, frame: Frame, { u, v }:
   return squares;
 }
 
+/** How far from round the points look along the frame's normal, as a mean squared distance. */
+export function taubinCostIn(cloud: Cloud, centroid: Vec, frame: Frame): number {
+  const { u, v } = flatScratch(cloud.count);
+  const flat = { u, v, count: cloud.count };
+  flatten(cloud, centroid, frame, flat);
+  return taubin(flat)?.meanSquare ?? Infinity;
+}
+
 export function fitCircleIn(
   cloud: Cloud,
   centroid: Vec,

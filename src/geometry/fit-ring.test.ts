@@ -193,3 +193,15 @@ it("gives stdlib's Student quantiles", () => {
       expect(tQuantile(tail, dof) / studentQuantile(1 - tail, dof)).toBeCloseTo(1, 5);
   }
 });
+
+it('says that suspects move the answer where they only tilt it', () => {
+  const points = ring({ sigma: 0.001 }).map((point, i) =>
+    i % 6 ? point : along(point, UP, i ? 0.05 : -0.05),
+  );
+  expect(fitPoints(points).fit.withoutSuspects.movesAnswer).toBe(true);
+});
+
+it('warns that the test is weak on six points without a stated accuracy', () => {
+  const isWeak = (count, options) => fitPoints(ring({ count }), options).fit.warnings.includes('weakTest');
+  expect([isWeak(6), isWeak(6, { accuracy: 0.002 }), isWeak(7)]).toEqual([true, false, false]);
+});

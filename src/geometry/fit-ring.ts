@@ -4,7 +4,7 @@ import { describeFit, type Solution } from './describe-fit';
 import { fitCircle } from './fit-circle';
 import type { FitContext, FitFailure, FitOptions, FitOutcome, Shot } from './ring-fit';
 import { isLine, isShapeless } from './shape-checks';
-import { hasOffsets, ontoSurface } from './target-offsets';
+import { hasOffsets, ontoSurface, reachesPastAxis } from './target-offsets';
 
 /** Beyond this, float64 no longer holds a coordinate to a thousandth. */
 const MAX_COORDINATE = 1e12;
@@ -105,11 +105,8 @@ export function fitRing(shots: readonly Shot[], options: FitOptions, context: Fi
     context,
     decimalStep,
   );
-  if (rounds > 0 && typeof solution !== 'string') {
-    const { radius } = solution.coreFit;
-    if (used.some((i) => (shots[i].radialOffset ?? options.radialOffset) <= -radius))
-      solution = 'offsetTooLarge';
-  }
+  if (rounds > 0 && typeof solution !== 'string' && reachesPastAxis(shots, solution.coreFit.radius, options))
+    solution = 'offsetTooLarge';
   for (let round = 0; round < rounds && typeof solution !== 'string'; round++) {
     solution = solve(ontoSurface(shots, solution.coreFit, options), used, options, context, decimalStep);
   }

@@ -24,9 +24,13 @@ const MAX_NEWTON_STEPS = 99;
 
 /**
  * Taubin's algebraic fit (1991), by Newton's method on the characteristic polynomial as in Chernov's
- * "Circular and Linear Regression". Null for points on a line.
+ * "Circular and Linear Regression". `meanSquare` is near the mean squared distance. Null for points on a line.
  */
-export function taubin({ u, v, count }: FlatPoints): { circle: FlatCircle; spread: Spread } | null {
+export function taubin({
+  u,
+  v,
+  count,
+}: FlatPoints): { circle: FlatCircle; spread: Spread; meanSquare: number } | null {
   let uu = 0,
     uv = 0,
     vv = 0,
@@ -74,6 +78,7 @@ export function taubin({ u, v, count }: FlatPoints): { circle: FlatCircle; sprea
   const major = meanW / 2 + Math.hypot((uu - vv) / 2, uv);
   return {
     circle: { u: centerU, v: centerV, radius },
+    meanSquare: root,
     spread: { major, minor: Math.max(0, determinant / major) },
   };
 }

@@ -29,9 +29,15 @@ export interface FitContext {
   readonly preferLevel: boolean;
 }
 
-export type Verdict = 'good' | 'checkPoints' | 'wideScatter' | 'shortArc' | 'noRedundancy' | 'notOneCircle';
-export type FitWarning =
-  Exclude<Verdict, 'good'> | 'partialArc' | 'untested' | 'plumbWall' | 'heldRadiusDisagrees';
+export type Verdict =
+  | 'good'
+  | 'checkPoints'
+  | 'wideScatter'
+  | 'heldRadiusDisagrees'
+  | 'shortArc'
+  | 'noRedundancy'
+  | 'notOneCircle';
+export type FitWarning = Exclude<Verdict, 'good'> | 'partialArc' | 'untested' | 'weakTest' | 'plumbWall';
 export type FitFailure =
   'tooFewPoints' | 'collinear' | 'outOfRange' | 'heldRadiusTooSmall' | 'offsetTooLarge' | 'notConverged';
 

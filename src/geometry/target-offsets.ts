@@ -26,3 +26,7 @@ export function ontoSurface(shots: readonly Shot[], circle: Circle, options: Fit
   }
   return cloud;
 }
+
+/** An offset inwards by more than the radius would carry a shot through the centre. */
+export const reachesPastAxis = (shots: readonly Shot[], radius: number, options: FitOptions): boolean =>
+  shots.some((shot) => shot.included && (shot.radialOffset ?? options.radialOffset) <= -radius);

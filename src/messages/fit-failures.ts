@@ -1,6 +1,9 @@
-import { LEAST_CYLINDER_POINTS } from '../geometry/fit-cylinder';
+import { LEAST_CYLINDER_POINTS } from '../geometry/cylinder-suspects';
+import type { CylinderFailure } from '../geometry/fit-cylinder';
 import type { FitFailure } from '../geometry/ring-fit';
+import type { SurveyPoint } from '../survey/project';
 import type { Statement } from './facts';
+import { namesOf } from './verdict';
 
 const FAILURES: Record<FitFailure, readonly [string, string]> = {
   tooFewPoints: ['At least 3 points are needed.', 'Add points, or put excluded ones back.'],
@@ -29,15 +32,25 @@ export const fitFailureStatement = (failure: FitFailure): Statement => ({
   detail: FAILURES[failure][1],
 });
 
-export const CYLINDER_FAILURES: Record<'tooFewPoints' | 'noCylinder', Statement> = {
-  tooFewPoints: {
-    tone: 'danger',
-    title: `A cylinder needs at least ${LEAST_CYLINDER_POINTS} points.`,
-    detail: 'Shoot more of the surface.',
-  },
-  noCylinder: {
-    tone: 'danger',
-    title: 'These points fix no cylinder.',
-    detail: 'Exclude stations and stray shots, and spread the rest both round the surface and along it.',
-  },
+const CYLINDER_FAILURES: Record<CylinderFailure['failure'], readonly [string, string]> = {
+  tooFewPoints: [`A cylinder needs at least ${LEAST_CYLINDER_POINTS} points.`, 'Shoot more of the surface.'],
+  noCylinder: [
+    'These points fix no cylinder.',
+    'Exclude stations and stray shots, and spread the rest both round the surface and along it.',
+  ],
+  severalCylinders: [
+    'More than one cylinder fits these points.',
+    'Shoot more points, between the others both round the surface and along it.',
+  ],
+  offsetTooLarge: FAILURES.offsetTooLarge,
 };
+
+export function cylinderFailureStatement(
+  { failure, suspects }: CylinderFailure,
+  points: readonly SurveyPoint[],
+): Statement {
+  const [title, advice] = CYLINDER_FAILURES[failure];
+  const strays =
+    suspects.length > 0 ? `Far from the rest: ${namesOf(suspects.map((i) => points[i].label))}. ` : '';
+  return { tone: 'danger', title, detail: strays + advice };
+}

@@ -13,7 +13,7 @@ export function formFacts(result: FittedRing, format: Format): FactSection {
   const direction =
     ovality &&
     (fit.uprightAxis
-      ? `${format.angle(ovality.angleDeg)} anticlockwise from the crown`
+      ? `${format.angle(ovality.angleDeg)} clockwise from the crown, looking towards bearing ${format.bearing(fit.uprightAxis.bearingDeg)}`
       : `on bearing ${format.bearing(bearingOf(ovality.direction) % 180)}`);
   return {
     title: 'Form',
@@ -63,7 +63,7 @@ export function designFacts(result: FittedRing, design: Design, format: Format):
         tolerance: radialMark,
       },
       planeMark && {
-        label: 'Worst out of plane',
+        label: result.fit.plane === 'level' ? 'Worst out of level' : 'Worst out of plane',
         value: format.small(formOf(result).largestOutOfPlane),
         note: allowed(design.planeTolerance),
         tolerance: planeMark,

@@ -48,3 +48,8 @@ export const sharingUnavailable = (path: string): Pick<Statement, 'title' | 'det
   title: 'This device cannot share files',
   detail: `The file is at ${path}`,
 });
+
+export const damagedInFile = (added: number, damaged: number): Pick<Statement, 'title' | 'detail'> => ({
+  title: `${countOf(damaged, 'project')} in the file could not be opened`,
+  detail: `The rest, ${countOf(added, 'project')}, ${added === 1 ? 'was' : 'were'} added. Look for the damaged part in another backup.`,
+});

@@ -1,3 +1,4 @@
+import { LEAST_TESTABLE_ON_CYLINDER } from '../geometry/cylinder-suspects';
 import type { CylinderFit } from '../geometry/fit-cylinder';
 import { axisDirection } from '../geometry/tilt';
 import { bearingOf, DEGREE } from '../geometry/vector';
@@ -46,6 +47,13 @@ export function ringStatus(
 export function structureVerdict(project: Project): Statement {
   const { rings } = evaluate(project);
   const doubtful = rings.filter((result) => !result.ok || result.fit.verdict !== 'good');
+  const untested = fittedOnly(rings).filter(({ fit }) => fit.warnings.includes('untested'));
+  if (doubtful.length === 0 && untested.length > 0)
+    return {
+      tone: 'info',
+      title: 'Too few points to find a bad shot',
+      detail: `The rings fit, but it takes five points to test one. Not tested: ${namesOf(untested.map(({ ring }) => ring.name))}.`,
+    };
   if (doubtful.length === 0)
     return {
       tone: 'good',
@@ -232,6 +240,11 @@ export function cylinderVerdict(fit: CylinderFit, points: readonly SurveyPoint[]
       title: 'The cylinder is poorly fixed',
       detail:
         'The points scatter widely or cover little of it. Check them, and shoot further round and along the surface.',
+    },
+    untested: {
+      tone: 'caution',
+      title: 'Too few points to find a bad shot',
+      detail: `The RMSE is ${format.small(fit.rmse)}, but on a cylinder it takes ${LEAST_TESTABLE_ON_CYLINDER} points to single one out. Shoot more.`,
     },
     notACylinder: {
       tone: 'danger',

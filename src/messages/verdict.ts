@@ -15,6 +15,7 @@ export const VERDICT_TITLES: Record<Verdict, string> = {
   good: 'Good fit',
   checkPoints: 'Check these points',
   wideScatter: 'Wide scatter: check the points',
+  heldRadiusDisagrees: 'The points disagree with the held radius',
   shortArc: 'Short arc',
   noRedundancy: 'No redundancy',
   notOneCircle: 'Not one circle',
@@ -81,9 +82,14 @@ function statementOf(code: Verdict | FitWarning, { fit, points }: FittedRing, fo
         'Too few points to find a bad shot',
         'Shoot at least five; eight or more make the test sharp.',
       );
+    case 'weakTest':
+      return info(
+        'Only a gross error would stand out',
+        'With so few points, judge by the RMSE too. Shoot eight or more, or give the point accuracy under Method and plane.',
+      );
     case 'heldRadiusDisagrees':
       return caution(
-        'The points disagree with the held radius',
+        VERDICT_TITLES.heldRadiusDisagrees,
         'They show another radius, beyond their scatter. Check the value, its unit and the target offset.',
       );
     case 'plumbWall':

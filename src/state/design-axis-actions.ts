@@ -1,15 +1,18 @@
 import { countOf } from '../messages/format';
 import { convertedNote } from '../messages/input';
 import { choiceLabel, questionStatement, readFailureStatement } from '../messages/reading';
-import { readDesignAxis } from '../readers/read-design-axis';
+import { readDesignAxisInSteps } from '../readers/read-design-axis';
+import { prepare } from '../survey/compute';
 import { scaleStation } from '../survey/convert';
 import { countIssues } from '../survey/line-issues';
 import type { Design, Project } from '../survey/project';
 import { conversionFactor } from '../survey/units';
 import { ask, tell } from './feedback';
 import { pickBytes } from './import-actions';
+import { withProgress } from './long-work';
 import { assumptionsOf } from './point-text';
 import { updateWithUndo } from './project-actions';
+import { workOnProject } from './result-actions';
 
 export const withDesign =
   (change: Partial<Design>) =>
@@ -19,8 +22,9 @@ export async function loadDesignAxis(project: Project): Promise<void> {
   const file = await pickBytes();
   if (!file) return;
   let options = assumptionsOf(project);
-  let reading = readDesignAxis(file.bytes, options);
-  while (reading.ok && reading.question) {
+  const read = () => withProgress('Reading the axis', readDesignAxisInSteps(file.bytes, options));
+  let reading = await read();
+  while (reading?.ok && reading.question) {
     const { choices } = reading.question;
     const chosen = await ask({
       ...questionStatement(reading.question),
@@ -28,8 +32,9 @@ export async function loadDesignAxis(project: Project): Promise<void> {
     });
     if (chosen === null) return;
     options = { ...options, ...choices[Number(chosen)].options };
-    reading = readDesignAxis(file.bytes, options);
+    reading = await read();
   }
+  if (!reading) return;
   if (!reading.ok) return tell(readFailureStatement(reading.failure));
   const unit = reading.unit ?? project.unit;
   const axis = reading.stations.map((station) => scaleStation(station, conversionFactor(unit, project.unit)));
@@ -37,5 +42,8 @@ export async function loadDesignAxis(project: Project): Promise<void> {
   const remarks =
     (unit === project.unit ? '' : convertedNote(unit, project.unit)) +
     (skipped > 0 ? `; ${countOf(skipped, 'line')} skipped, from line ${reading.issues[0].line}` : '');
-  updateWithUndo(`Design axis of ${countOf(axis.length, 'station')} loaded${remarks}`, withDesign({ axis }));
+  const withAxis = withDesign({ axis, axisStatesOrder: reading.axisOrder !== null });
+  const compared = await workOnProject('Comparing with the axis', (latest) => prepare(withAxis(latest)));
+  if (compared?.id === project.id)
+    updateWithUndo(`Design axis of ${countOf(axis.length, 'station')} loaded${remarks}`, () => compared);
 }

@@ -2,20 +2,17 @@ import { sharingUnavailable } from '../messages/storage';
 import { files } from '../platform/files';
 import type { Project } from '../survey/project';
 import type { ExportFile } from '../writers/export-file';
-import { writeExport, type ExportKind } from '../writers/exports';
+import { writeExportInSteps, type ExportKind } from '../writers/exports';
 import { resultsText } from '../writers/results-text';
 import type { Scope } from '../writers/scope';
-import { copyText, tell, withProgress } from './feedback';
+import { copyText, reportingFailure, tell } from './feedback';
+import { withProgress } from './long-work';
 import { store } from './store';
-
-const QUICK_POINTS = 500;
 
 /** The share sheet reports nothing back, so nothing is announced as saved. */
 export async function shareFile(file: ExportFile): Promise<void> {
-  const path = await withProgress(
-    'Sharing',
-    () => (file.mimeType === 'text/html' ? files.sharePdf(file, store.settings.paper) : files.share(file)),
-    false,
+  const path = await reportingFailure('Sharing', () =>
+    file.mimeType === 'text/html' ? files.sharePdf(file, store.settings.paper) : files.share(file),
   );
   if (path) tell(sharingUnavailable(path));
 }
@@ -23,14 +20,13 @@ export async function shareFile(file: ExportFile): Promise<void> {
 export async function saveExport(kind: ExportKind, project: Project, scope: Scope): Promise<void> {
   const written = await withProgress(
     'Writing the file',
-    () => writeExport(kind, project, store.settings, scope),
-    project.points.length > QUICK_POINTS,
+    writeExportInSteps(kind, project, store.settings, scope),
   );
   if (written?.ok) await shareFile(written.file);
   else if (written) tell(written.problem);
 }
 
 export async function copyResults(project: Project, scope: Scope): Promise<void> {
-  const write = (): Promise<void> => copyText(resultsText(project, store.settings, scope), 'Results');
-  await withProgress('Copying', write, project.points.length > QUICK_POINTS);
+  const text = await withProgress('Copying', resultsText(project, store.settings, scope));
+  if (text !== undefined) await copyText(text, 'Results');
 }

@@ -23,17 +23,12 @@ export async function copyText(text: string, what: string): Promise<void> {
   else tell({ title: 'Could not copy', detail: 'Allow the clipboard for this app, or use Save TXT.' });
 }
 
-/** Paints a progress indicator before long work takes the thread, and reports a failure in words. */
-export async function withProgress<Result>(
+/** Resolves with undefined after a failure, which it tells in words. */
+export async function reportingFailure<Result>(
   label: string,
-  work: () => Result | Promise<Result>,
-  isLong = true,
+  work: () => Promise<Result>,
 ): Promise<Result | undefined> {
   try {
-    if (isLong) {
-      put('progress', label);
-      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-    }
     return await work();
   } catch (error) {
     tell({
@@ -41,7 +36,5 @@ export async function withProgress<Result>(
       detail: `Try again. The system said: ${error instanceof Error ? error.message : String(error)}`,
     });
     return undefined;
-  } finally {
-    put('progress', null);
   }
 }

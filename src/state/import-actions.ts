@@ -4,21 +4,21 @@ import { leftOutStatement, readFailureStatement } from '../messages/reading';
 import { readClipboard } from '../platform/device';
 import { files } from '../platform/files';
 import { decodeText } from '../readers/decode';
-import { readBytes, readText } from '../readers/read-points';
+import { readBytesInSteps, readTextInSteps } from '../readers/read-points';
 import { MAX_FILE_BYTES, type PointsRead, type Reading, type ReadOptions } from '../readers/reading';
+import type { Steps } from '../steps/steps';
 import { MAX_NAME_LENGTH, MAX_POINTS, UNNAMED_PROJECT } from '../survey/project';
-import { ask, showToast, tell, withProgress } from './feedback';
+import { ask, reportingFailure, showToast, tell } from './feedback';
+import { withProgress } from './long-work';
 import { mergeImport, type Import } from './merge-import';
-import { assumptionsOf, fitsTextArea } from './point-text';
+import { assumptionsOf, fitsTextArea, MAX_TEXT_LENGTH } from './point-text';
 import { updateProject, updateWithUndo } from './project-actions';
 import { store } from './store';
-
-const QUICK_SIZE = 50_000;
 
 export interface Source {
   readonly name: string | null;
   readonly size: number;
-  readonly read: (options: ReadOptions) => Reading;
+  readonly read: (options: ReadOptions) => Steps<Reading>;
   readonly text: () => string;
   /** The source is the text area itself, so there is nothing to add it to. */
   readonly replaces?: boolean;
@@ -33,7 +33,7 @@ export interface Draft {
 export const textSource = (text: string): Source => ({
   name: null,
   size: text.length,
-  read: (options) => readText(text, options),
+  read: (options) => readTextInSteps(text, options),
   text: () => text,
 });
 
@@ -44,13 +44,13 @@ export async function clipboardSource(): Promise<Source | null> {
 }
 
 export async function pickBytes(): Promise<{ name: string; bytes: Uint8Array } | null> {
-  const file = await withProgress('Choosing a file', files.pick, false);
+  const file = await reportingFailure('Choosing a file', files.pick);
   if (!file) return null;
   if (file.size > MAX_FILE_BYTES) {
     tell(readFailureStatement('tooLarge'));
     return null;
   }
-  const bytes = await withProgress('Reading the file', file.read, false);
+  const bytes = await reportingFailure('Reading the file', file.read);
   return bytes ? { name: file.name, bytes } : null;
 }
 
@@ -60,14 +60,14 @@ export async function fileSource(): Promise<Source | null> {
     file && {
       name: file.name,
       size: file.bytes.length,
-      read: (options) => readBytes(file.bytes, options),
+      read: (options) => readBytesInSteps(file.bytes, options),
       text: () => decodeText(file.bytes),
     }
   );
 }
 
 export const readSource = (source: Source, options: ReadOptions): Promise<Reading | undefined> =>
-  withProgress('Reading the points', () => source.read(options), source.size > QUICK_SIZE);
+  withProgress('Reading the points', source.read(options));
 
 export async function finishImport(
   { source, options, reading: first }: Draft,
@@ -87,7 +87,7 @@ export async function finishImport(
     choices,
   };
   const mode = source.replaces
-    ? 'replace'
+    ? 'reread'
     : held > 0
       ? await ask(question)
       : keepsText && first.plain
@@ -105,15 +105,15 @@ export async function finishImport(
     });
     reading = keep ? await readSource(source, { ...options, maxPoints, thin: keep === 'thin' }) : undefined;
   }
-  if (!reading?.ok) return;
+  if (!reading?.ok || store.project?.id !== project.id) return;
 
-  const text =
-    reading.plain && source.size < QUICK_SIZE && fitsTextArea(source.text()) ? source.text() : null;
+  const isShort = reading.plain && source.size <= MAX_TEXT_LENGTH && fitsTextArea(source.text());
+  const text = source.replaces || isShort ? source.text() : null;
   const name =
     project.name === UNNAMED_PROJECT && source.name
       ? source.name.replace(/(.)\.\w+$/, '$1').slice(0, MAX_NAME_LENGTH)
       : project.name;
-  const incoming = { reading, text, unit, axisOrder, mode };
+  const incoming: Import = { reading, text, unit, axisOrder, mode };
   const edit = (current: typeof project): typeof project => ({ ...mergeImport(current, incoming), name });
   const converted = mode === 'add' && unit !== project.unit ? convertedNote(unit, project.unit) : '';
   const message = `${countOf(reading.points.length, 'point')} ${mode === 'add' ? 'added' : 'read'}${converted}`;
@@ -127,7 +127,7 @@ export async function beginImport(source: Source | null): Promise<Draft | null> 
   if (!source || !project) return null;
   const options = assumptionsOf(project);
   const reading = await readSource(source, options);
-  if (!reading) return null;
+  if (!reading || store.project?.id !== project.id) return null;
   if (!reading.ok) {
     tell(readFailureStatement(reading.failure));
     return null;

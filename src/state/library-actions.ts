@@ -1,14 +1,19 @@
 import { countOf } from '../messages/format';
-import { PROJECT_FILE_PROBLEMS } from '../messages/storage';
+import { damagedInFile, PROJECT_FILE_PROBLEMS } from '../messages/storage';
 import { newId } from '../platform/device';
 import { files } from '../platform/files';
 import { decodeText } from '../readers/decode';
-import { MAX_PROJECT_FILE_BYTES, readProjectFile, writeProjectFile } from '../storage/project-file';
+import {
+  MAX_PROJECT_FILE_BYTES,
+  readProjectFileInSteps,
+  writeProjectFileInSteps,
+} from '../storage/project-file';
 import type { ProjectSummary } from '../storage/summary';
-import { copyOf, type Project } from '../survey/project';
+import { copyOf } from '../survey/project';
 import { safeFileName } from '../writers/file-name';
 import { shareFile } from './export-actions';
-import { ask, showToast, tell, withProgress } from './feedback';
+import { ask, reportingFailure, showToast, tell } from './feedback';
+import { whileWaiting, withProgress } from './long-work';
 import { readProject, removeProject, saveProject } from './persistence';
 import { now } from './project-actions';
 import { put, store } from './store';
@@ -33,24 +38,24 @@ export async function duplicateProject(id: string): Promise<void> {
 }
 
 export async function shareProjects(ids: readonly string[], name: string): Promise<void> {
-  const content = await withProgress('Writing the project file', async () => {
-    const projects = await Promise.all(
-      ids.map((id) => (store.project?.id === id ? store.project : readProject(id))),
-    );
-    return writeProjectFile(projects.filter((project): project is Project => project !== null));
-  });
+  const label = 'Writing the project file';
+  const read = async (id: string) =>
+    (await readProject(id)) ?? (store.project?.id === id ? store.project : null);
+  const projects = await whileWaiting(label, Promise.all(ids.map(read)));
+  const content =
+    projects &&
+    (await withProgress(label, writeProjectFileInSteps(projects.filter((project) => project !== null))));
   if (content)
     await shareFile({ name: safeFileName(name, 'circlefit.json'), mimeType: 'application/json', content });
 }
 
 /** Every project in the file comes in under a new id, so nothing is ever overwritten. */
 export async function openProjectFile(): Promise<void> {
-  const file = await withProgress('Choosing a file', files.pick, false);
+  const file = await reportingFailure('Choosing a file', files.pick);
   if (!file) return;
   if (file.size > MAX_PROJECT_FILE_BYTES) return tell(PROJECT_FILE_PROBLEMS.tooLarge);
-  const parsed = await withProgress('Opening the file', async () =>
-    readProjectFile(decodeText(await file.read())),
-  );
+  const bytes = await reportingFailure('Reading the file', file.read);
+  const parsed = bytes && (await withProgress('Opening the file', readProjectFileInSteps(decodeText(bytes))));
   if (!parsed) return;
   if (!parsed.ok) return tell(PROJECT_FILE_PROBLEMS[parsed.problem]);
   const names = new Set(store.summaries?.map(({ name }) => name));
@@ -60,5 +65,6 @@ export async function openProjectFile(): Promise<void> {
       'now',
     );
   }
-  showToast(`${countOf(parsed.value.length, 'project')} added`);
+  if (parsed.damaged > 0) tell(damagedInFile(parsed.value.length, parsed.damaged));
+  else showToast(`${countOf(parsed.value.length, 'project')} added`);
 }

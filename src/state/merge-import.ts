@@ -1,45 +1,76 @@
+import { labelKey, LISTED_ISSUES } from '../readers/point-collector';
 import type { PointsRead } from '../readers/reading';
 import type { AxisOrder } from '../survey/axis-order';
-import { convertUnit, scalePoint } from '../survey/convert';
+import { convertUnit, scaleOffsets, scalePoint } from '../survey/convert';
 import { nextPointId, withoutPoints } from '../survey/edit-points';
-import type { Project } from '../survey/project';
+import { matchPoints } from '../survey/match-points';
+import type { LineIssue, Project, SurveyPoint } from '../survey/project';
 import { conversionFactor, type LengthUnit } from '../survey/units';
-import { appended, syncText } from './point-text';
+import { appended, earlierPoints, leftovers, syncText } from './point-text';
 
 export interface Import {
   readonly reading: PointsRead;
-  /** The source, where it may go into the text area as it is. */
+  /** The source, where it may go into the text area as it is, or came from there. */
   readonly text: string | null;
   readonly unit: LengthUnit;
   readonly axisOrder: AxisOrder;
-  readonly mode: 'add' | 'replace';
+  /** `reread` is the text area's own text, whose points keep what they had. */
+  readonly mode: 'add' | 'replace' | 'reread';
 }
 
-/** Points that replace bring their unit and order with them; points that are added take the project's. */
-export function mergeImport(before: Project, { reading, text, unit, axisOrder, mode }: Import): Project {
-  const project = mode === 'replace' ? { ...convertUnit(withoutPoints(before), unit), axisOrder } : before;
+/** In the project's unit, with ids and running numbers that go on from the project's. */
+function pointsToAdd(project: Project, { reading, unit }: Import): SurveyPoint[] {
   const factor = conversionFactor(unit, project.unit);
   const firstId = nextPointId(project);
-  const hasNoIds = reading.table !== null && !reading.table.columns.includes('P');
-  const firstNumber = project.points.reduce(
+  const numbered = new Set(reading.numbered);
+  let lastNumber = [...project.points, ...reading.points.filter((_, i) => !numbered.has(i))].reduce(
     (last, { label }) => (/^\d{1,9}$/.test(label) ? Math.max(last, Number(label)) : last),
     0,
   );
-  const added =
-    mode === 'replace'
-      ? reading.points
-      : reading.points.map((point, i) => ({
-          ...(factor === 1 ? point : scalePoint(point, factor)),
-          id: firstId + i,
-          ring: project.rings[0].key,
-          label: hasNoIds ? String(firstNumber + i + 1) : point.label,
-        }));
-  const preferred = text === null ? null : appended(project.text, text);
-  const merged = syncText({ ...project, points: [...project.points, ...added] }, preferred);
-  if (preferred !== null && merged.text === preferred) return merged;
-  // The source is not in the text area, so its unread lines are listed under their own line numbers.
-  return {
-    ...merged,
-    issues: mode === 'add' && merged.text === null ? [...project.issues, ...reading.issues] : reading.issues,
-  };
+  return reading.points.map((point, i) => ({
+    ...(factor === 1 ? point : scalePoint(point, factor)),
+    id: firstId + i,
+    ring: project.rings[0].key,
+    label: numbered.has(i) ? String(++lastNumber) : point.label,
+  }));
+}
+
+function repeatedIds(held: readonly SurveyPoint[], added: readonly SurveyPoint[]): LineIssue[] {
+  const taken = new Set(held.map(({ label, ringColumn }) => labelKey(label, ringColumn)));
+  return added
+    .filter(({ label, ringColumn }) => taken.has(labelKey(label, ringColumn)))
+    .slice(0, LISTED_ISSUES)
+    .map(({ sourceLine, label }) => ({ line: sourceLine, text: label, reason: 'duplicateId' }));
+}
+
+/** Where the source is not in the text area, its unread lines are listed under their own line numbers. */
+function withIssues(merged: Project, preferred: string | null, issues: readonly LineIssue[]): Project {
+  return preferred !== null && merged.text === preferred ? merged : { ...merged, issues };
+}
+
+/** Points that replace bring their unit and order with them; points that are added take the project's. */
+export function mergeImport(before: Project, incoming: Import): Project {
+  const { reading, text, unit, axisOrder, mode } = incoming;
+  if (mode === 'add') {
+    const added = pointsToAdd(before, incoming);
+    const preferred = text === null ? null : appended(before.text, text);
+    const merged = syncText({ ...before, points: [...before.points, ...added] }, preferred);
+    const earlierIssues = merged.text === null ? before.issues : [];
+    return withIssues(merged, preferred, [
+      ...earlierIssues,
+      ...reading.issues,
+      ...repeatedIds(before.points, added),
+    ]);
+  }
+  if (mode === 'replace') {
+    const project = { ...convertUnit(withoutPoints(before), unit), axisOrder, points: reading.points };
+    return withIssues(syncText(project, text), text, reading.issues);
+  }
+  const project = { ...convertUnit(before, unit), axisOrder };
+  const earlier = earlierPoints(before).map((point) =>
+    scaleOffsets(point, conversionFactor(before.unit, unit)),
+  );
+  const { points } = matchPoints(earlier, reading.points, project);
+  const remarks = leftovers(text ?? '', { ...reading, question: null });
+  return withIssues(syncText({ ...project, points }, text, remarks), text, reading.issues);
 }

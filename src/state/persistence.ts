@@ -33,13 +33,19 @@ function showSummaries(stored: readonly ProjectSummary[]): void {
 const unlist = (id: string): void =>
   showSummaries((store.summaries ?? []).filter((summary) => summary.id !== id));
 
+/** Another tab's version takes the open project's place, and an Undo that was on offer no longer applies. */
+function follow(stored: Project | null): void {
+  if (store.toast?.action) put('toast', null);
+  put('project', stored);
+}
+
 async function keepAsCopy(project: Project): Promise<void> {
   const copy = copyOf(unsaved.get(project.id) ?? project, newId(), 'this tab');
   unsaved.delete(project.id);
   queue.drop(project.id);
   saveProject(copy, 'now');
   const stored = await records.load(project.id);
-  if (store.project?.id === project.id) put('project', stored?.ok ? stored.value : null);
+  if (store.project?.id === project.id) follow(stored?.ok ? stored.value : null);
   tell(savedAsCopy(copy.name));
   void refreshList();
 }
@@ -77,7 +83,7 @@ export const readProject = (id: string): Promise<Project | null> =>
     const stored = await records.load(id);
     // Reading it makes another tab's version the one to build on, so the open project must follow.
     if (stored?.ok && store.project?.id === id && store.project.updatedAt !== stored.value.updatedAt)
-      put('project', stored.value);
+      follow(stored.value);
     if (stored?.ok) return stored.value;
     if (stored) notice(skippedProjects(stored.problem, 1));
     unlist(id);

@@ -86,3 +86,37 @@ it('shows the same points in text and table after any edits', () => {
     }
   }
 });
+
+it.each(['# Unit inlet flange', '# coordinates in instrument frame'])(
+  'keeps the unit while %j is typed',
+  (comment) => {
+    const before = typed('A 1 2 3');
+    let project = { ...before, design: { ...before.design, radius: 3 } };
+    for (let i = 0; i <= comment.length; i++) project = withText(project, `${comment.slice(0, i)}\nA 1 2 3`);
+    expect(project.unit).toBe('m');
+    expect(project.design.radius).toBeCloseTo(3, 12);
+  },
+);
+
+it('keeps the unit of a header that is deleted', () => {
+  expect(withText(typed('ID,X (mm),Y (mm),Z (mm)\nA,1,2,3'), 'A,1,2,3').unit).toBe('mm');
+});
+
+it('drops a target offset that is deleted from the text, and keeps one that the text never held', () => {
+  const text = (offset) => `ID,X,Y,Z,Target offset\nA,1,2,3,${offset}\nB,4,5,6,`;
+  const project = typed(text('0.05'));
+  const edited = withText(withPoint(project, { ...project.points[1], radialOffset: 0.02 }), text(''));
+  expect(edited.points.map(({ radialOffset }) => radialOffset)).toEqual([null, 0.02]);
+});
+
+it('passes no toggle on to another job that is pasted over the text', () => {
+  expect(excluded(withText(setIncluded(typed('1 2 3\n4 5 6'), [1], false), '11 12 13\n14 15 16'))).toEqual(
+    [],
+  );
+});
+
+it('numbers only those added points that have no ID, and lists IDs that are taken', () => {
+  const project = adding(typed('A 13 20 5\n2 10 23 5'), '12.5 22.5 5\nBM7 7.5 17.5 5');
+  expect(project.points.map(({ label }) => label)).toEqual(['A', '2', '3', 'BM7']);
+  expect(adding(project, 'ID,X,Y,Z\nA,1,2,3').issues).toMatchObject([{ line: 2, reason: 'duplicateId' }]);
+});

@@ -1,13 +1,14 @@
 import { readText } from '../readers/read-points';
 import type { Reading, ReadOptions } from '../readers/reading';
-import { convertUnit } from '../survey/convert';
+import { convertUnit, scaleOffsets } from '../survey/convert';
 import { matchPoints } from '../survey/match-points';
 import { memoize } from '../survey/memoize';
 import type { Project, SurveyPoint } from '../survey/project';
+import { conversionFactor, type LengthUnit } from '../survey/units';
 import { pointsToText, pointToLine } from '../writers/point-table';
 
 const MAX_TEXT_LINES = 300;
-const MAX_TEXT_LENGTH = 60_000;
+export const MAX_TEXT_LENGTH = 60_000;
 const LINE_END = /\r\n|\r|\n/;
 const HEADERS = { xy: 'ID,X,Y,Z,Code', eastFirst: 'ID,E,N,H,Code', northFirst: 'ID,N,E,H,Code' };
 
@@ -27,23 +28,43 @@ export const readingOfText = memoize((project: Project): Reading | null =>
 // A line that is half typed is no point for a moment; its toggle must be there when it is whole again.
 const vanished = new WeakMap<readonly SurveyPoint[], readonly SurveyPoint[]>();
 
+/** The points that a new reading of the text may stand for. Offsets that the text held are its to change. */
+export function earlierPoints(project: Project): SurveyPoint[] {
+  const reading = readingOfText(project);
+  const held = reading?.ok && reading.points.length === project.points.length ? reading.points : [];
+  const own = project.points.map((point, i) => ({
+    ...point,
+    radialOffset: held[i]?.radialOffset === point.radialOffset ? null : point.radialOffset,
+    normalOffset: held[i]?.normalOffset === point.normalOffset ? null : point.normalOffset,
+  }));
+  return [...own, ...(vanished.get(project.points) ?? [])];
+}
+
+// On the way to "inlet", a comment says "in" for one keystroke; the unit must come back with the next.
+const unitBeforeText = new WeakMap<readonly SurveyPoint[], LengthUnit>();
+
 /** An edit in the text area: the table follows, unless the text reads two ways. A header sets the order and the unit. */
-export function withText(project: Project, text: string): Project {
-  const reading = readText(text, assumptionsOf(project));
-  const earlier = [...project.points, ...(text.trim() === '' ? [] : (vanished.get(project.points) ?? []))];
+export function withText(before: Project, text: string): Project {
+  const reading = readText(text, assumptionsOf(before));
+  const stated = reading.ok ? reading.unit : null;
+  const unstated = unitBeforeText.get(before.points) ?? before.unit;
+  const isOneMoreLetter = text.length === (before.text?.length ?? 0) + 1;
+  const project = convertUnit(before, stated ?? (isOneMoreLetter ? unstated : before.unit));
+  const factor = conversionFactor(before.unit, project.unit);
+  const earlier = earlierPoints(before).map((point) => scaleOffsets(point, factor));
   const { points, unmatched } = matchPoints(
     earlier,
     reading.ok && !reading.question ? reading.points : [],
     project,
   );
   vanished.set(points, text.trim() === '' ? [] : unmatched.slice(0, MAX_TEXT_LINES));
+  if (stated) unitBeforeText.set(points, unstated);
   if (!reading.ok) return { ...project, text, points, issues: [] };
   const axisOrder =
     reading.axisOrder === 'xy' && project.axisOrder === 'eastFirst'
       ? 'eastFirst'
       : (reading.axisOrder ?? project.axisOrder);
-  const inUnit = reading.unit && reading.unit !== project.unit ? convertUnit(project, reading.unit) : project;
-  return { ...inUnit, text, points, issues: reading.issues, axisOrder };
+  return { ...project, text, points, issues: reading.issues, axisOrder };
 }
 
 const isSame = (a: SurveyPoint, b: SurveyPoint): boolean =>
@@ -77,26 +98,32 @@ function ifTextAgrees(project: Project, text: string): Project | null {
 }
 
 /** Comments and unread lines go under a text that is written anew, as comments, so that nothing typed is lost. */
-function leftovers(project: Project): string[] {
-  const reading = readingOfText(project);
+export function leftovers(text: string, reading: Reading | null): string[] {
   const unread = new Set(
     reading?.ok
       ? reading.issues.filter(({ reason }) => reason !== 'duplicateId').map(({ line }) => line)
       : [],
   );
   const noneRead = !reading?.ok || reading.question !== null;
-  return (project.text ?? '').split(LINE_END).flatMap((line, i) => {
+  return text.split(LINE_END).flatMap((line, i) => {
     if (line.trimStart().startsWith('#')) return line;
     return line.trim() !== '' && (noneRead || unread.has(i + 1)) ? `# not read: ${line}` : [];
   });
 }
 
 /** Brings the text in line with the points: `preferred` if it says the same, else the points written out. */
-export function syncText(project: Project, preferred: string | null = project.text): Project {
+export function syncText(
+  project: Project,
+  preferred: string | null = project.text,
+  remarks?: readonly string[],
+): Project {
   const kept = preferred === null ? null : ifTextAgrees(project, preferred);
   if (kept) return kept;
   if (project.points.length > MAX_TEXT_LINES) return { ...project, text: null };
-  const written = [pointsToText(project.points, project.axisOrder), ...leftovers(project)]
+  const written = [
+    pointsToText(project.points, project.axisOrder),
+    ...(remarks ?? leftovers(project.text ?? '', readingOfText(project))),
+  ]
     .filter(Boolean)
     .join('\n');
   const synced =

@@ -1,14 +1,16 @@
 import { newId } from '../platform/device';
-import { refit } from '../survey/compute';
+import { prepare } from '../survey/compute';
 import { createProject, UNNAMED_PROJECT, type Project } from '../survey/project';
 import { showToast } from './feedback';
+import { withProgress } from './long-work';
 import { readProject, saveProject, type SaveWhen } from './persistence';
 import { put, store } from './store';
 
 export const now = (): string => new Date().toISOString();
 
-export async function loadProject(id: string): Promise<void> {
+export async function loadProject(id: string, withResult = false): Promise<void> {
   const project = await readProject(id);
+  if (project && withResult) await withProgress('Fitting', prepare(project), { canCancel: false });
   put('missingId', project ? null : id);
   if (project && store.project?.id !== id) put('project', project);
 }
@@ -22,18 +24,13 @@ export function updateProject(edit: (project: Project) => Project, when: SaveWhe
   saveProject(project, when);
 }
 
-/** For edits made beside a result, which is brought up to date at once. */
-export const updateResult = (edit: (project: Project) => Project, when: SaveWhen = 'now'): void =>
-  updateProject((project) => refit(edit(project), now()), when);
-
 export function updateWithUndo(message: string, edit: (project: Project) => Project): void {
   const before = store.project;
   if (!before) return;
   updateProject(edit);
-  showToast(message, {
-    label: 'Undo',
-    run: () => store.project?.id === before.id && updateProject(() => before),
-  });
+  const after = store.project;
+  // Once another tab's version has taken this one's place, going back would overwrite it.
+  showToast(message, { label: 'Undo', run: () => store.project === after && updateProject(() => before) });
 }
 
 /** Saves and opens a new project, and gives its id. */

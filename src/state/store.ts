@@ -16,6 +16,12 @@ export interface Question<Key extends string = string> {
   readonly choices?: readonly { readonly key: Key; readonly label: string; readonly destructive?: boolean }[];
 }
 
+export interface Progress {
+  readonly label: string;
+  /** Null where stopping would drop an edit that the screen already shows. */
+  readonly cancel: (() => void) | null;
+}
+
 export interface State {
   /** Null until storage has answered. */
   summaries: readonly ProjectSummary[] | null;
@@ -26,7 +32,7 @@ export interface State {
   saveFailure: SaveFailure | null;
   toast: Toast | null;
   question: (Question & { readonly answer: (key: string | null) => void }) | null;
-  progress: string | null;
+  progress: Progress | null;
 }
 
 export const store = proxy<State>({

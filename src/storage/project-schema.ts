@@ -15,49 +15,63 @@ const Whole = v.pipe(v.number(), v.integer());
 const Length = v.nullable(v.pipe(Finite, v.gtValue(0)));
 const Vec = v.object({ x: Finite, y: Finite, z: Finite });
 const BASES = ['column', 'id', 'code', 'height', 'axis'] as const;
-const Text = v.nullish(v.string(), null);
-const Offset = v.nullish(Finite, null);
 
-const Point = v.pipe(
-  v.tuple([
-    Whole,
-    v.string(),
-    Finite,
-    Finite,
-    Finite,
-    v.picklist([0, 1]),
-    Whole,
-    Whole,
-    Text,
-    Text,
-    Offset,
-    Offset,
-  ]),
-  v.transform(
-    ([
-      id,
-      label,
-      x,
-      y,
-      z,
-      included,
-      ring,
-      sourceLine,
-      code,
-      ringColumn,
-      radialOffset,
-      normalOffset,
-    ]): SurveyPoint => ({
-      ...{ id, label, x, y, z, ring, sourceLine, code, ringColumn, radialOffset, normalOffset },
-      included: included === 1,
-    }),
-  ),
-);
+type PointTuple = [
+  id: number,
+  label: string,
+  x: number,
+  y: number,
+  z: number,
+  included: 0 | 1,
+  ring: number,
+  sourceLine: number,
+  code?: string | null,
+  ringColumn?: string | null,
+  radialOffset?: number | null,
+  normalOffset?: number | null,
+];
 
-const Station = v.pipe(
-  v.tuple([Finite, Finite, Finite, Finite]),
-  v.transform(([chainage, x, y, z]): AxisStation => ({ chainage, x, y, z })),
-);
+const { isFinite, isInteger } = Number;
+
+// Checked by hand: a schema for each of 120,000 values would hold a phone for half a second.
+const isPointTuple = (p: unknown): p is PointTuple =>
+  Array.isArray(p) &&
+  isInteger(p[0]) &&
+  typeof p[1] === 'string' &&
+  isFinite(p[2]) &&
+  isFinite(p[3]) &&
+  isFinite(p[4]) &&
+  (p[5] === 0 || p[5] === 1) &&
+  isInteger(p[6]) &&
+  isInteger(p[7]) &&
+  typeof (p[8] ?? '') === 'string' &&
+  typeof (p[9] ?? '') === 'string' &&
+  isFinite(p[10] ?? 0) &&
+  isFinite(p[11] ?? 0);
+
+const pointOf = (p: PointTuple): SurveyPoint => ({
+  id: p[0],
+  label: p[1],
+  x: p[2],
+  y: p[3],
+  z: p[4],
+  code: p[8] ?? null,
+  ringColumn: p[9] ?? null,
+  ring: p[6],
+  included: p[5] === 1,
+  radialOffset: p[10] ?? null,
+  normalOffset: p[11] ?? null,
+  sourceLine: p[7],
+});
+
+const isStationTuple = (s: unknown): s is number[] => Array.isArray(s) && s.length === 4 && s.every(isFinite);
+const stationOf = (s: number[]): AxisStation => ({ chainage: s[0], x: s[1], y: s[2], z: s[3] });
+
+const listOf = <Tuple, Item>(isTuple: (value: unknown) => value is Tuple, itemOf: (tuple: Tuple) => Item) =>
+  v.pipe(
+    v.custom<Tuple[]>((list) => Array.isArray(list) && list.every(isTuple)),
+    v.transform((list) => list.map(itemOf)),
+  );
 
 const SetOut = v.object({
   offset: Finite,
@@ -81,13 +95,20 @@ const Ring = v.object({
   designCenter: v.nullable(Vec),
 });
 
-function isConsistent({ points, rings }: Project): boolean {
-  const keys = new Set(rings.map(({ key }) => key));
-  return (
-    keys.size === rings.length &&
-    points.every(({ ring }) => keys.has(ring)) &&
-    new Set(points.map(({ id }) => id)).size === points.length
-  );
+const hasUniqueKeys = ({ points, rings }: Project): boolean =>
+  new Set(rings.map(({ key }) => key)).size === rings.length &&
+  new Set(points.map(({ id }) => id)).size === points.length;
+
+/** Version 1.0.0 could save points under a ring that was gone. They join the first, and need Compute again. */
+function withEveryPointInARing(project: Project): Project {
+  const keys = new Set(project.rings.map(({ key }) => key));
+  if (project.points.every(({ ring }) => keys.has(ring))) return project;
+  const ring = project.rings[0].key;
+  return {
+    ...project,
+    points: project.points.map((point) => (keys.has(point.ring) ? point : { ...point, ring })),
+    result: null,
+  };
 }
 
 const Fields: v.GenericSchema<unknown, Project> = v.object({
@@ -105,7 +126,7 @@ const Fields: v.GenericSchema<unknown, Project> = v.object({
   unit: v.picklist(['m', 'mm', 'ft', 'usft']),
   axisOrder: v.picklist(['xy', 'eastFirst', 'northFirst']),
   text: v.nullable(v.string()),
-  points: v.pipe(v.array(Point), v.maxLength(MAX_POINTS)),
+  points: v.pipe(listOf(isPointTuple, pointOf), v.maxLength(MAX_POINTS)),
   issues: v.array(v.object({ line: Whole, text: v.string(), reason: v.picklist(ISSUE_REASONS) })),
   fitOptions: v.object({
     method: v.picklist(['taubin', 'geometric']),
@@ -126,13 +147,14 @@ const Fields: v.GenericSchema<unknown, Project> = v.object({
     radialTolerance: Length,
     planeTolerance: Length,
     leanTolerance: Length,
-    axis: v.nullable(v.pipe(v.array(Station), v.minLength(2))),
+    axis: v.nullable(v.pipe(listOf(isStationTuple, stationOf), v.minLength(2))),
+    axisStatesOrder: v.optional(v.boolean()),
   }),
   cylinderSetOut: v.nullable(SetOut),
   result: v.nullable(v.object({ computedAt: v.string(), inputHash: v.string(), radius: v.nullable(Finite) })),
 });
 
-export const StoredProject = v.pipe(Fields, v.check(isConsistent));
+export const StoredProject = v.pipe(Fields, v.check(hasUniqueKeys), v.transform(withEveryPointInARing));
 
 // Points are tuples, which halves a record, and are written out again only when one has changed.
 const pointsJson = memoize((points: readonly SurveyPoint[]): string =>

@@ -122,6 +122,7 @@ it('round-trips a project file exactly, and refuses any cut one', () => {
         const file = writeProjectFile([edited, base]);
         expect(readProjectFile(file)).toEqual({
           ok: true,
+          damaged: 0,
           value: JSON.parse(JSON.stringify([edited, base])),
         });
         expect(readProjectFile(file.slice(0, cut * file.length))).toEqual({ ok: false, problem: 'corrupt' });

@@ -1,5 +1,7 @@
 import type { RingFit } from '../geometry/ring-fit';
-import { evaluate, fittedOnly } from './evaluate';
+import { atOnce, type Steps } from '../steps/steps';
+import { compareWithDesign } from './design-comparison';
+import { cylinderInSteps, evaluate, evaluateRing, fittedOnly } from './evaluate';
 import { memoize } from './memoize';
 import type { Project, SurveyPoint } from './project';
 import { splitIntoRings } from './split-rings';
@@ -27,9 +29,20 @@ export const hasCurrentResult = (project: Project): boolean =>
 const isSound = ({ verdict, withoutSuspects }: RingFit): boolean =>
   verdict !== 'notOneCircle' && !withoutSuspects?.movesAnswer;
 
+/** Works out what screens and files will ask of the project, so that they find it ready. */
+export function* prepare(project: Project): Steps<Project> {
+  for (const ring of project.rings) {
+    const result = evaluateRing(project, ring);
+    if (result.ok && project.rings.length > 1) compareWithDesign(result, project.design);
+    yield;
+  }
+  if (project.cylinderSetOut) yield* cylinderInSteps(project);
+  return project;
+}
+
 /** Fits the rings as they are grouped, and stores the side of each upright ring that has none yet. */
-export function refit(project: Project, now: string): Project {
-  const results = evaluate(project).rings;
+export function* refitInSteps(project: Project, now: string): Steps<Project> {
+  const results = evaluate(yield* prepare(project)).rings;
   const rings = results.map((result) => {
     const { ring } = result;
     // A blunder can stand a level ring on its edge; such a fit must not fix the side.
@@ -46,4 +59,9 @@ export function refit(project: Project, now: string): Project {
   };
 }
 
-export const compute = (project: Project, now: string): Project => refit(splitIntoRings(project), now);
+export function* computeInSteps(project: Project, now: string): Steps<Project> {
+  return yield* refitInSteps(yield* splitIntoRings(project), now);
+}
+
+export const refit = atOnce(refitInSteps);
+export const compute = atOnce(computeInSteps);

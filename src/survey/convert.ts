@@ -4,7 +4,8 @@ import type { AxisStation, Project, SetOutOptions, SurveyPoint } from './project
 import { conversionFactor, type LengthUnit } from './units';
 
 // Fifteen digits drop the noise that the multiplication leaves in the last bits.
-const times = (value: number, factor: number): number => Number((value * factor).toPrecision(15));
+const times = (value: number, factor: number): number =>
+  factor === 1 ? value : Number((value * factor).toPrecision(15));
 const maybeTimes = (value: number | null, factor: number): number | null =>
   value === null ? null : times(value, factor);
 
@@ -15,11 +16,14 @@ const scalePosition = <Point extends Vec>(point: Point, factor: number): Point =
   z: times(point.z, factor),
 });
 
-export const scalePoint = (point: SurveyPoint, factor: number): SurveyPoint => ({
-  ...scalePosition(point, factor),
+export const scaleOffsets = (point: SurveyPoint, factor: number): SurveyPoint => ({
+  ...point,
   radialOffset: maybeTimes(point.radialOffset, factor),
   normalOffset: maybeTimes(point.normalOffset, factor),
 });
+
+export const scalePoint = (point: SurveyPoint, factor: number): SurveyPoint =>
+  scaleOffsets(scalePosition(point, factor), factor);
 
 export const scaleStation = (station: AxisStation, factor: number): AxisStation => ({
   ...scalePosition(station, factor),
@@ -30,6 +34,7 @@ const swapPlan = <Point extends Vec>(point: Point): Point => ({ ...point, x: poi
 
 /** The same object in another unit: every length in the project is converted. */
 export function convertUnit(project: Project, unit: LengthUnit): Project {
+  if (unit === project.unit) return project;
   const factor = conversionFactor(project.unit, unit);
   const { fitOptions, design, cylinderSetOut } = project;
   const length = (value: number | null): number | null => maybeTimes(value, factor);
@@ -69,9 +74,11 @@ export function convertUnit(project: Project, unit: LengthUnit): Project {
 /** The columns stay as they stand and take on another meaning, which mirrors the points if north and east trade places. */
 export function renameColumns(project: Project, axisOrder: AxisOrder): Project {
   if ((axisOrder === 'northFirst') === (project.axisOrder === 'northFirst')) return { ...project, axisOrder };
+  const { design } = project;
   return {
     ...project,
     axisOrder,
+    design: design.axisStatesOrder ? design : { ...design, axis: design.axis?.map(swapPlan) ?? null },
     points: project.points.map(swapPlan),
     rings: project.rings.map((ring) => ({
       ...ring,

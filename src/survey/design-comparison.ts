@@ -56,9 +56,8 @@ const comparisons = memoize((result: FittedRing) =>
       radial,
       largestRadial,
       radialMark: markOf(largestRadial, design.radialTolerance),
-      // Heights on a wall that was levelled for want of a plane are no finding.
       planeMark:
-        design.planeTolerance === null || fit.levelledFor
+        design.planeTolerance === null
           ? undefined
           : markOf(formOf(result).largestOutOfPlane, design.planeTolerance),
     };

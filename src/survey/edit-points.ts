@@ -50,6 +50,9 @@ export function findPoints(points: readonly SurveyPoint[], query: string): reado
   );
 }
 
+export const includedOf = (points: readonly SurveyPoint[]): SurveyPoint[] =>
+  points.filter((point) => point.included);
+
 export function countIncluded(points: readonly SurveyPoint[]): number {
   let count = 0;
   for (let i = 0; i < points.length; i++) if (points[i].included) count++;

@@ -1,6 +1,7 @@
+import { arrangeRings } from './arrange-rings';
 import { changePoints } from './edit-points';
 import { createRing, type Project, type Ring, type SetOutOptions, type Split } from './project';
-import { arrangeRings, splitIntoRings } from './split-rings';
+import { freeNumber } from './split-rings';
 
 const editRing = (project: Project, key: number, edit: (ring: Ring) => Partial<Ring>): Project => ({
   ...project,
@@ -16,17 +17,18 @@ export const changeSetOut = (project: Project, key: number, change: Partial<SetO
 export const flipRing = (project: Project, key: number): Project =>
   editRing(project, key, ({ flipped }) => ({ flipped: !flipped }));
 
-export const chooseSplitRule = (project: Project, rule: Split['rule']): Project =>
-  splitIntoRings({ ...project, split: { ...project.split, rule } });
+export const withSplitRule = (project: Project, rule: Split['rule']): Project => ({
+  ...project,
+  split: { ...project.split, rule },
+});
 
 /** Moves points to a ring, or to a new one when `key` is null. From then on Compute keeps the rings as they are. */
 export function movePoints(project: Project, ids: Iterable<number>, key: number | null): Project {
   const ring = key ?? Math.max(...project.rings.map((each) => each.key)) + 1;
-  let number = project.rings.length + 1;
-  while (project.rings.some(({ name }) => name === String(number))) number++;
+  const name = freeNumber(new Set(project.rings.map((each) => each.name)), project.rings.length + 1);
   return arrangeRings({
     ...changePoints(project, ids, { ring }),
-    rings: key === null ? [...project.rings, createRing(ring, String(number))] : project.rings,
+    rings: key === null ? [...project.rings, createRing(ring, name)] : project.rings,
     split: { ...project.split, rule: 'manual' },
   });
 }

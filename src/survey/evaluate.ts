@@ -1,7 +1,12 @@
+import { cloudOf } from '../geometry/cloud';
 import { flipFit } from '../geometry/describe-fit';
-import { fitCylinder, type CylinderOutcome } from '../geometry/fit-cylinder';
+import { fitCylinderInSteps, type CylinderOutcome } from '../geometry/fit-cylinder';
 import { fitRing } from '../geometry/fit-ring';
+import { covarianceOf } from '../geometry/plane';
 import type { FitContext, FitOptions, FitOutcome } from '../geometry/ring-fit';
+import { normalize, subtract, type Vec } from '../geometry/vector';
+import { atOnce, type Steps } from '../steps/steps';
+import { includedOf } from './edit-points';
 import type { Evaluation, FittedRing, RingResult } from './evaluation';
 import { memoize } from './memoize';
 import type { Project, Ring, SurveyPoint } from './project';
@@ -57,7 +62,7 @@ export const pointsByRing = memoize(
   },
 );
 
-function evaluateRing(project: Project, ring: Ring): RingResult {
+export function evaluateRing(project: Project, ring: Ring): RingResult {
   const points = pointsByRing(project.points).get(ring.key) ?? [];
   const outcome = fitOnce(points, project.fitOptions, {
     side: ring.side,
@@ -90,12 +95,30 @@ export const ringsInScope = (project: Project, ringKey: number | null): readonly
 
 export const fittedOnly = (rings: readonly RingResult[]): FittedRing[] => rings.filter((result) => result.ok);
 
-const cylinderFits = memoize((points: readonly SurveyPoint[]) =>
-  memoize((options: FitOptions) => fitCylinder(points, options)),
-);
+/** From the first ring's points to the last one's. */
+function ringAxisOf(points: readonly SurveyPoint[]): Vec | null {
+  const groups = [...pointsByRing(points).values()].map(includedOf).filter((group) => group.length >= 3);
+  if (groups.length < 2) return null;
+  const [first, last] = [groups[0], groups[groups.length - 1]].map(
+    (group) => covarianceOf(cloudOf(group)).centroid,
+  );
+  return normalize(subtract(last, first));
+}
 
-export const cylinderOf = (project: Project): CylinderOutcome =>
-  cylinderFits(project.points)(project.fitOptions);
+const knownCylinders = new WeakMap<
+  readonly SurveyPoint[],
+  { options: FitOptions; outcome: CylinderOutcome }
+>();
+
+export function* cylinderInSteps({ points, fitOptions: options }: Project): Steps<CylinderOutcome> {
+  const known = knownCylinders.get(points);
+  if (known?.options === options) return known.outcome;
+  const outcome = yield* fitCylinderInSteps(points, options, ringAxisOf(points));
+  knownCylinders.set(points, { options, outcome });
+  return outcome;
+}
+
+export const cylinderOf = atOnce(cylinderInSteps);
 
 /** The cylinder with its setting out, once the user has asked for one and it fits. */
 export const chosenCylinder = memoize((project: Project) => {

@@ -2,11 +2,8 @@ import { nextPointId } from './edit-points';
 import type { Project, SurveyPoint } from './project';
 
 const positionKey = ({ x, y, z }: SurveyPoint): string => `${x} ${y} ${z}`;
-const KEYS = [
-  (point: SurveyPoint) => `${point.label} ${positionKey(point)}`,
-  positionKey,
-  (point: SurveyPoint) => point.label,
-];
+const byLabel = (point: SurveyPoint): string => point.label;
+const KEYS = [(point: SurveyPoint) => `${point.label} ${positionKey(point)}`, positionKey, byLabel];
 
 /**
  * Gives freshly read points what their earlier selves had and the text does not hold: id, toggle, ring, offsets.
@@ -20,6 +17,9 @@ export function matchPoints(
   const unmatched = new Set(earlier);
   const partners: (SurveyPoint | undefined)[] = read.map(() => undefined);
   for (const keyOf of KEYS) {
+    // Where no point stands where one stood, this is another job, and its IDs mean other points.
+    const isOtherJob = keyOf === byLabel && earlier.length > 1 && unmatched.size === earlier.length;
+    if (unmatched.size === 0 || isOtherJob) break;
     const byKey = new Map<string, SurveyPoint[]>();
     for (const point of unmatched) byKey.set(keyOf(point), [...(byKey.get(keyOf(point)) ?? []), point]);
     read.forEach((point, i) => {
@@ -31,12 +31,12 @@ export function matchPoints(
   const points = read.map((point, i) => {
     const partner = partners[i];
     if (!partner) return { ...point, id: nextId++, ring: project.rings[0].key };
-    const { id, included, ring } = partner;
+    const { id, included } = partner;
     return {
       ...point,
       id,
       included,
-      ring,
+      ring: project.rings.some(({ key }) => key === partner.ring) ? partner.ring : project.rings[0].key,
       radialOffset: point.radialOffset ?? partner.radialOffset,
       normalOffset: point.normalOffset ?? partner.normalOffset,
     };

@@ -92,6 +92,8 @@ export interface Design {
   /** In millimetres a metre. */
   readonly leanTolerance: number | null;
   readonly axis: readonly AxisStation[] | null;
+  /** The axis file said which column is north, so the axis stays put when the points' columns are renamed. */
+  readonly axisStatesOrder?: boolean;
 }
 
 export interface JobDetails {

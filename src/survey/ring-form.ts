@@ -1,3 +1,4 @@
+import { BEYOND_SETTLEMENT } from '../geometry/choose-plane';
 import { angleOnCircle, pointOnCircle } from '../geometry/circle';
 import { includedIndexes } from '../geometry/cloud';
 import { regress } from '../geometry/linear-solve';
@@ -94,8 +95,15 @@ const formOfFit = memoize((fit: RingFit) =>
 export const formOf = ({ fit, points }: FittedRing): RingForm => formOfFit(fit)(points);
 
 /** Heights mean something on a ring that lies level of itself, but not on a wall shot anywhere. */
-export const showsSettlement = ({ plane, levelledFor, tilt, usedCount, verdict }: RingFit): boolean =>
-  (plane === 'free' || levelledFor === null) &&
+export const showsSettlement = ({
+  levelledFor,
+  planeRmse,
+  radius,
+  tilt,
+  usedCount,
+  verdict,
+}: RingFit): boolean =>
+  (levelledFor === null || (levelledFor === 'structure' && planeRmse <= BEYOND_SETTLEMENT * radius)) &&
   tilt.slopeDeg < SETTLEMENT_SLOPE_DEG &&
   usedCount >= SETTLEMENT_STATIONS &&
   verdict !== 'notOneCircle';

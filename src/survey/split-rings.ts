@@ -1,7 +1,8 @@
-import { cloudOf, sampleIndexes } from '../geometry/cloud';
-import { fitPlane } from '../geometry/plane';
+import { sampleIndexes } from '../geometry/cloud';
 import { areSeparateRings } from '../geometry/separate-rings';
-import { dot, scale, subtract, type Vec } from '../geometry/vector';
+import type { Steps } from '../steps/steps';
+import { arrangeRings } from './arrange-rings';
+import { includedOf } from './edit-points';
 import { fitOnce, pointsByRing } from './evaluate';
 import {
   createRing,
@@ -16,19 +17,16 @@ import { candidatesBy, groupsOf, type Candidate } from './ring-candidates';
 const BASES: readonly SplitBasis[] = ['column', 'id', 'code', 'height', 'axis'];
 const QUICK_LOOK_POINTS = 150;
 const QUICK_LOOK_ARC_DEG = 180;
-const STEEP = 0.7;
 
 interface Grouping {
   readonly basis: SplitBasis;
   readonly candidate: Candidate;
 }
 
-const includedOf = (points: readonly SurveyPoint[]): SurveyPoint[] =>
-  points.filter((point) => point.included);
-
-function borneOut(points: readonly SurveyPoint[], bases: readonly SplitBasis[]): Grouping | null {
+function* borneOut(points: readonly SurveyPoint[], bases: readonly SplitBasis[]): Steps<Grouping | null> {
   for (const basis of bases) {
     for (const candidate of candidatesBy(basis, points)) {
+      yield;
       const groups = [...groupsOf(points, candidate).values()].map(includedOf);
       if (areSeparateRings(groups, candidate.evidence)) return { basis, candidate };
     }
@@ -37,7 +35,7 @@ function borneOut(points: readonly SurveyPoint[], bases: readonly SplitBasis[]):
 }
 
 /** Where one circle holds most of a large set, any other rings are few, and a sample shows them. */
-function isPlainlyOneRing({ points, fitOptions, rings }: Project): boolean {
+function* isPlainlyOneRing({ points, fitOptions, rings }: Project): Steps<boolean> {
   if (points.length <= QUICK_LOOK_POINTS || rings.length > 1 || points[0].ringColumn !== null) return false;
   const whole = fitOnce(points, fitOptions, { side: rings[0].side, preferLevel: false });
   // A long tunnel on a curve passes for an arc of one huge circle.
@@ -51,53 +49,32 @@ function isPlainlyOneRing({ points, fitOptions, rings }: Project): boolean {
     return false;
   const sample = sampleIndexes(points.length, QUICK_LOOK_POINTS).map((i) => points[i]);
   return (
-    borneOut(sample, BASES) === null && borneOut(points.slice(0, QUICK_LOOK_POINTS), ['id', 'code']) === null
+    !(yield* borneOut(sample, BASES)) &&
+    !(yield* borneOut(points.slice(0, QUICK_LOOK_POINTS), ['id', 'code']))
   );
 }
 
-function chooseGrouping(project: Project): Grouping | null {
+function* chooseGrouping(project: Project): Steps<Grouping | null> {
   const {
     points,
     split: { rule },
   } = project;
   if (rule === 'one' || rule === 'manual' || points.length === 0) return null;
-  if (rule === 'auto') return isPlainlyOneRing(project) ? null : borneOut(points, BASES);
+  if (rule === 'auto') return (yield* isPlainlyOneRing(project)) ? null : yield* borneOut(points, BASES);
+  const borne = yield* borneOut(points, [rule]);
+  if (borne) return borne;
   // A rule that the user chose is followed even where the geometry is silent.
-  const candidate = [...candidatesBy(rule, points)].find(({ names }) =>
-    names.some((name) => name !== names[0]),
-  );
-  return borneOut(points, [rule]) ?? (candidate ? { basis: rule, candidate } : null);
+  for (const candidate of candidatesBy(rule, points)) {
+    if (candidate.names.some((name) => name !== candidate.names[0])) return { basis: rule, candidate };
+    yield;
+  }
+  return null;
 }
 
-/** Finds whether the rings are stacked or strung out, and points a tunnel's normals the same way along it. */
-export function arrangeRings(project: Project): Project {
-  const members = pointsByRing(project.points);
-  const occupied = project.rings.filter(({ key }) => members.has(key));
-  const rings = occupied.length > 0 ? occupied : project.rings.slice(0, 1);
-  if (rings.length < 2) return { ...project, rings, split: { ...project.split, basis: null, shape: null } };
-  const planes = rings.flatMap((ring) => {
-    const used = includedOf(members.get(ring.key) ?? []);
-    return used.length < 3 ? [] : [{ ring, ...fitPlane(cloudOf(used), 'free') }];
-  });
-  const isLine = 2 * planes.filter(({ normal }) => Math.abs(normal.z) < STEEP).length > planes.length;
-  const sides = new Map<Ring, Vec>();
-  if (isLine && planes.length > 1) {
-    const anchored = planes.find(({ ring }) => ring.side !== null)?.ring.side;
-    let forward = anchored ?? subtract(planes[1].centroid, planes[0].centroid);
-    for (const { ring, normal } of planes) {
-      const side = ring.side ?? (dot(normal, forward) < 0 ? scale(normal, -1) : normal);
-      sides.set(ring, side);
-      // A ring that a blunder has turned must not turn those after it.
-      if (Math.abs(dot(side, forward)) > 0.5 * Math.sqrt(dot(forward, forward))) forward = side;
-    }
-  }
-  return {
-    ...project,
-    rings: rings.map((ring) =>
-      ring.side === null && sides.has(ring) ? { ...ring, side: sides.get(ring) ?? null } : ring,
-    ),
-    split: { ...project.split, shape: isLine ? 'line' : 'upright' },
-  };
+export function freeNumber(names: ReadonlySet<string | undefined>, from: number): string {
+  let number = from;
+  while (names.has(String(number))) number++;
+  return String(number);
 }
 
 /** A group that is mostly an earlier ring, and most of it, keeps that ring's name, side and setting out. */
@@ -110,22 +87,32 @@ function inheritedRing(project: Project, group: readonly SurveyPoint[]): Ring | 
     : undefined;
 }
 
-export function splitIntoRings(project: Project): Project {
+export function* splitIntoRings(project: Project): Steps<Project> {
   if (project.split.rule === 'manual') return arrangeRings(project);
-  const grouping = chooseGrouping(project);
+  const grouping = yield* chooseGrouping(project);
   if (!grouping && project.rings.length === 1) return arrangeRings(project);
   const candidate = grouping?.candidate ?? { names: project.points.map(() => '1') };
   const wasSplit = project.rings.length > 1;
   let nextKey = Math.max(FIRST_RING, ...project.rings.map(({ key }) => key)) + 1;
+  const groups = [...groupsOf(project.points, candidate)];
+  const inherited = groups.map(([, group]) =>
+    wasSplit && grouping ? inheritedRing(project, group) : undefined,
+  );
+  const keptNames = new Set(inherited.map((ring) => ring?.name));
+  const names = new Set([...keptNames, ...groups.map(([name]) => name)]);
   const ringsByName = new Map<string, Ring>();
-  for (const [name, group] of groupsOf(project.points, candidate)) {
-    const inherited = wasSplit && grouping ? inheritedRing(project, group) : undefined;
-    ringsByName.set(name, inherited ?? createRing(nextKey++, name));
-  }
+  groups.forEach(([name], i) => {
+    const ring =
+      inherited[i] ?? createRing(nextKey++, keptNames.has(name) ? freeNumber(names, groups.length) : name);
+    names.add(ring.name);
+    ringsByName.set(name, ring);
+  });
+  yield;
   const points = project.points.map((point, i) => {
     const ring = ringsByName.get(candidate.names[i])?.key ?? point.ring;
     return ring === point.ring ? point : { ...point, ring };
   });
+  yield;
   const rings = points.length > 0 ? [...ringsByName.values()] : project.rings;
   return arrangeRings({
     ...project,

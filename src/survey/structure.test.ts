@@ -19,7 +19,7 @@ import { convertUnit } from './convert';
 import { deviationFromAxis } from './design-axis';
 import { compareWithDesign } from './design-comparison';
 import { setIncluded } from './edit-points';
-import { changeRing, changeSetOut, chooseSplitRule, flipRing, movePoints } from './edit-rings';
+import { changeRing, changeSetOut, withSplitRule, flipRing, movePoints } from './edit-rings';
 import { evaluate } from './evaluate';
 import { leanOf } from './lean';
 import { DEFAULT_FIT_OPTIONS } from './project';
@@ -115,7 +115,7 @@ describe('splitting', () => {
     const [first, second] = project.rings;
     expect(compute(changeRing(project, first.key, { name: 'Base' }), NOW).rings[0].name).toBe('Base');
     expect(sizes(compute(movePoints(project, [0], second.key), NOW))).toEqual([7, 9, 8]);
-    expect(sizes(compute(chooseSplitRule(project, 'one'), NOW))).toEqual([24]);
+    expect(sizes(compute(withSplitRule(project, 'one'), NOW))).toEqual([24]);
   });
 
   it('refits only the ring of an excluded point, and nothing for a set-out option', () => {

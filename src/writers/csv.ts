@@ -1,6 +1,8 @@
 import type { Format } from '../messages/format';
 import { suspectsByIndex } from '../messages/verdict';
+import { mapInSteps, type Steps } from '../steps/steps';
 import { isOutsideTolerance } from '../survey/design-comparison';
+import type { RingResult } from '../survey/evaluation';
 import type { Project, SurveyPoint } from '../survey/project';
 import { textCell } from './cells';
 import type { Contents } from './scope';
@@ -9,7 +11,7 @@ import { ringTable } from './tables';
 // The mark at the start makes Excel read the file as UTF-8.
 const asCsv = (lines: readonly string[]): string => `\uFEFF${lines.join('\r\n')}\r\n`;
 
-export function pointsCsv(project: Project, { rings, cylinder }: Contents, format: Format): string {
+export function* pointsCsv(project: Project, { rings, cylinder }: Contents, format: Format): Steps<string> {
   const small = (value: number | undefined): string =>
     value === undefined ? '' : format.residual(value).replace('+', '');
   const row = (
@@ -29,12 +31,13 @@ export function pointsCsv(project: Project, { rings, cylinder }: Contents, forma
     `Plane residual (${format.residualUnit})`,
     'Status',
   ];
-  const ringRows = rings.flatMap((result) => {
+  const rowsOf = (result: RingResult): Steps<string[]> => {
     const name = textCell(result.ring.name);
-    if (!result.ok) return result.points.map((point) => row(point, name, undefined, undefined, 'not fitted'));
+    if (!result.ok)
+      return mapInSteps(result.points, (point) => row(point, name, undefined, undefined, 'not fitted'));
     const { radial, outOfPlane } = result.fit.residuals;
     const suspects = suspectsByIndex(result.fit);
-    return result.points.map((point, i) =>
+    return mapInSteps(result.points, (point, i) =>
       row(
         point,
         name,
@@ -47,19 +50,21 @@ export function pointsCsv(project: Project, { rings, cylinder }: Contents, forma
             : 'used',
       ),
     );
-  });
+  };
+  const ringRows: string[][] = [];
+  for (const result of rings) ringRows.push(yield* rowsOf(result));
   const suspects = new Set(cylinder?.fit.suspects);
   const cylinderRows =
     rings.length > 0
       ? []
-      : project.points.map((point, i) =>
+      : yield* mapInSteps(project.points, (point, i) =>
           row(point, '', cylinder?.fit.radial[i], undefined, suspects.has(i) ? 'suspect' : 'used'),
         );
-  return asCsv([header.join(','), ...ringRows, ...cylinderRows]);
+  return asCsv([header.join(','), ...ringRows.flat(), ...cylinderRows]);
 }
 
-export function ringsCsv(project: Project, format: Format): string {
-  const { nameHeading, headings, rows } = ringTable(project, format);
+export function* ringsCsv(project: Project, format: Format): Steps<string> {
+  const { nameHeading, headings, rows } = yield* ringTable(project, format);
   const named = headings.map((heading) =>
     heading === 'Bearing' ? `Bearing ${format.angleUnit === '°' ? 'deg' : 'gon'}` : heading,
   );

@@ -1,6 +1,7 @@
-import { DxfWriter, Units } from '@tarikjabiri/dxf';
+import { Dxfier, DxfWriter, Units } from '@tarikjabiri/dxf';
 import type { Circle } from '../geometry/circle';
 import { along, cross, dot, NORTH, normalize, UP, type Vec } from '../geometry/vector';
+import { BATCH, type Steps } from '../steps/steps';
 import { fittedOnly } from '../survey/evaluate';
 import { soundRings } from '../survey/lean';
 import type { Project } from '../survey/project';
@@ -40,7 +41,24 @@ const asText = (label: string): string =>
     .replace(/\\(?=[UM]\+)/gi, '\\U+005C')
     .replace(/%+<?/g, (run) => (run === '%' ? run : run.replace(/%/g, '%%%')));
 
-export function writeDxf(project: Project, contents: Contents): string {
+/** The library writes a drawing in one go, so entities are taken out of it and written a batch at a time. */
+function* drawnInSteps<Item>(
+  dxf: DxfWriter,
+  items: readonly Item[],
+  draw: (item: Item) => void,
+): Steps<string> {
+  let written = '';
+  for (let start = 0; start < items.length; start += BATCH) {
+    items.slice(start, start + BATCH).forEach(draw);
+    const tags = new Dxfier();
+    for (const entity of dxf.modelSpace.entities.splice(0)) entity.dxfy(tags);
+    if (tags.lines.length > 0) written += `${tags.stringify()}\n`;
+    yield;
+  }
+  return written;
+}
+
+export function* writeDxf(project: Project, contents: Contents): Steps<string> {
   const dxf = new DxfWriter();
   dxf.setUnits(UNITS[project.unit]);
   for (const [name, colour] of Object.entries(LAYERS)) dxf.addLayer(name, colour);
@@ -69,33 +87,32 @@ export function writeDxf(project: Project, contents: Contents): string {
     if (label) dxf.addText({ x, y, z }, height, asText(label), { layerName: labelLayer });
   };
 
-  for (const each of fitted) circle(each, 'FITTED_CIRCLES');
-  for (const { setOut } of [...rings, ...(cylinder ? [cylinder] : [])]) {
-    circle(setOut.circle, 'SETOUT_CIRCLES');
-    point(setOut.circle.center, '', 'SETOUT_CIRCLES');
-  }
-  for (const { fit, ring } of rings)
-    point(fit.center, project.rings.length > 1 ? `Ring ${ring.name}` : 'Centre', 'CENTRES');
-  for (const each of contents.rings.length > 0
-    ? contents.rings.flatMap(({ points }) => points)
-    : project.points) {
-    if (each.included) point(each, each.label, 'MEASURED', 'MEASURED_LABELS');
-    else point(each, each.label, 'EXCLUDED');
-  }
+  const setOuts = [...rings, ...(cylinder ? [cylinder] : [])].map(({ setOut }) => setOut.circle);
+  const measured =
+    contents.rings.length > 0 ? contents.rings.flatMap(({ points }) => points) : project.points;
   const ofCylinder = cylinder && rings.length > 0 ? cylinder.setOut.points : [];
-  for (const each of [...pointsToSetOut(contents), ...ofCylinder])
-    point(each, each.label, 'SETOUT_POINTS', 'SETOUT_LABELS');
-  if (rings.length === 1)
-    path([rings[0].fit.center, along(rings[0].fit.center, rings[0].fit.normal, rings[0].fit.radius)], 'AXIS');
-  if (rings.length > 1)
-    path(
-      soundRings(project).map(({ fit }) => fit.center),
-      'AXIS',
-    );
-  path(
-    ends.map(({ center }) => center),
-    'AXIS',
-  );
-  path(project.design.axis ?? [], 'DESIGN_AXIS');
-  return dxf.stringify();
+  const ringAxis =
+    rings.length === 1
+      ? [rings[0].fit.center, along(rings[0].fit.center, rings[0].fit.normal, rings[0].fit.radius)]
+      : (rings.length > 1 ? soundRings(project) : []).map(({ fit }) => fit.center);
+  const entities = [
+    yield* drawnInSteps(dxf, fitted, (each) => circle(each, 'FITTED_CIRCLES')),
+    yield* drawnInSteps(dxf, setOuts, (each) => circle(each, 'SETOUT_CIRCLES')),
+    yield* drawnInSteps(dxf, rings, ({ fit, ring }) =>
+      point(fit.center, project.rings.length > 1 ? `Ring ${ring.name}` : 'Centre', 'CENTRES'),
+    ),
+    yield* drawnInSteps(dxf, measured, (each) =>
+      each.included
+        ? point(each, each.label, 'MEASURED', 'MEASURED_LABELS')
+        : point(each, each.label, 'EXCLUDED'),
+    ),
+    yield* drawnInSteps(dxf, [...pointsToSetOut(contents), ...ofCylinder], (each) =>
+      point(each, each.label, 'SETOUT_POINTS', 'SETOUT_LABELS'),
+    ),
+    yield* drawnInSteps(dxf, [ringAxis, ends.map(({ center }) => center)], (axis) => path(axis, 'AXIS')),
+    yield* drawnInSteps(dxf, [project.design.axis ?? []], (axis) => path(axis, 'DESIGN_AXIS')),
+  ];
+  // These stay in the drawing, and so set the view that it opens with.
+  for (const { center } of setOuts) point(center, '', 'SETOUT_CIRCLES');
+  return dxf.stringify().replace('\n2\nENTITIES\n', (start) => start + entities.join(''));
 }

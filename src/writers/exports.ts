@@ -1,6 +1,7 @@
 import type { Statement } from '../messages/facts';
 import { createFormat } from '../messages/format';
 import { instrumentFailureStatement } from '../messages/instrument-files';
+import { atOnce, type Steps } from '../steps/steps';
 import type { Project } from '../survey/project';
 import type { Settings } from '../survey/settings';
 import { pointsCsv, ringsCsv } from './csv';
@@ -33,36 +34,41 @@ export const EXPORT_KINDS = Object.keys(KINDS) as ExportKind[];
 export type Exported =
   { readonly ok: true; readonly file: ExportFile } | { readonly ok: false; readonly problem: Statement };
 
-function contentOf(
+function* contentOf(
   kind: ExportKind,
   project: Project,
   settings: Settings,
   scope: Scope,
-): string | InstrumentFile {
+): Steps<string | InstrumentFile> {
   const format = createFormat(project, settings);
   const contents = contentsOf(project, scope);
   switch (kind) {
     case 'txt':
       return `${pointLines(pointsToSetOut(contents), format, settings)}\n`;
     case 'results':
-      return `${resultsText(project, settings, scope)}\n`;
+      return `${yield* resultsText(project, settings, scope)}\n`;
     case 'csv':
-      return pointsCsv(project, contents, format);
+      return yield* pointsCsv(project, contents, format);
     case 'rings':
-      return ringsCsv(project, format);
+      return yield* ringsCsv(project, format);
     case 'gsi':
       return writeGsi(project, { points: pointsToSetOut(contents) });
     case 'sdr':
       return writeSdr(project, { points: pointsToSetOut(contents) });
     case 'dxf':
-      return writeDxf(project, contents);
+      return yield* writeDxf(project, contents);
     case 'html':
-      return writeReport(project, settings, scope);
+      return yield* writeReport(project, settings, scope);
   }
 }
 
-export function writeExport(kind: ExportKind, project: Project, settings: Settings, scope: Scope): Exported {
-  const written = contentOf(kind, project, settings, scope);
+export function* writeExportInSteps(
+  kind: ExportKind,
+  project: Project,
+  settings: Settings,
+  scope: Scope,
+): Steps<Exported> {
+  const written = yield* contentOf(kind, project, settings, scope);
   if (typeof written !== 'string' && !written.ok)
     return { ok: false, problem: instrumentFailureStatement(written.failure) };
   const [suffix, extension, mimeType] = KINDS[kind];
@@ -74,3 +80,5 @@ export function writeExport(kind: ExportKind, project: Project, settings: Settin
     file: { name, mimeType, content: typeof written === 'string' ? written : written.content },
   };
 }
+
+export const writeExport = atOnce(writeExportInSteps);

@@ -28,6 +28,7 @@ import {
   verdictOf,
   withoutSuspectsFacts,
 } from '../messages/verdict';
+import type { Steps } from '../steps/steps';
 import { isRingOutside } from '../survey/design-comparison';
 import type { RingResult, SetOut } from '../survey/evaluation';
 import type { Project, SetOutOptions, SurveyPoint } from '../survey/project';
@@ -73,7 +74,7 @@ function setOutTable(
   setOut: SetOut,
   points: readonly SurveyPoint[],
   { format, limits }: Context,
-): Table {
+): Steps<Table> {
   const { startFrom } = options;
   const start =
     typeof startFrom === 'object' ? points.find(({ id }) => id === startFrom.pointId)?.label : undefined;
@@ -82,7 +83,7 @@ function setOutTable(
   return divisionTable(setOut, note, format, limits.rows);
 }
 
-function ringChapter(result: RingResult, context: Context): Chapter {
+function* ringChapter(result: RingResult, context: Context): Steps<Chapter> {
   const { project, settings, format, limits } = context;
   const title = project.rings.length > 1 ? `Ring ${result.ring.name}` : 'Result';
   if (!result.ok)
@@ -96,6 +97,7 @@ function ringChapter(result: RingResult, context: Context): Chapter {
   const { fit, points, ring, setOut } = result;
   const circle = circleFacts(fit, format);
   const settlement = settlementOf(result);
+  yield;
   const sections = [
     { ...circle, facts: [radiusFact(fit, project.fitOptions, format), ...circle.facts] },
     withoutSuspectsFacts(fit, format),
@@ -106,26 +108,27 @@ function ringChapter(result: RingResult, context: Context): Chapter {
     ...(settlement ? [settlementFacts(settlement, format)] : []),
     secondCircleFacts(setOut, format),
   ];
+  yield;
   return {
     title,
     statements: [verdictOf(result, format), ...cautionsOf(result, format)],
     sections: sections.filter(({ facts }) => facts.length > 0),
     plots: () => ringPlots(result, project.design, format),
     tables: [
-      residualTable(result, project.design, settings.thresholdFactor, format, limits.rows),
+      yield* residualTable(result, project.design, settings.thresholdFactor, format, limits.rows),
       ...(settlement && settlement.stations.length <= limits.rows
-        ? [settlementTable(settlement, format)]
+        ? [yield* settlementTable(settlement, format)]
         : []),
-      setOutTable(fit, fit.uprightAxis !== null, ring.setOut, setOut, points, context),
+      yield* setOutTable(fit, fit.uprightAxis !== null, ring.setOut, setOut, points, context),
     ],
   };
 }
 
-function cylinderChapter(
+function* cylinderChapter(
   { fit, setOut }: NonNullable<Contents['cylinder']>,
   options: SetOutOptions,
   context: Context,
-): Chapter {
+): Steps<Chapter> {
   const {
     project: { points },
     format,
@@ -137,18 +140,18 @@ function cylinderChapter(
     sections: [cylinderFacts(fit, format), secondCircleFacts(setOut, format)],
     plots: () => [cylinderPlot(fit, points, format)],
     tables: [
-      cylinderResiduals(fit, points, format, limits.rows),
-      setOutTable(fit, fit.upright, options, setOut, points, context),
+      yield* cylinderResiduals(fit, points, format, limits.rows),
+      yield* setOutTable(fit, fit.upright, options, setOut, points, context),
     ],
   };
 }
 
-export function outlineOf(
+export function* outlineOf(
   project: Project,
   settings: Settings,
   scope: Scope,
   limits: OutlineLimits,
-): { chapters: Chapter[]; method: FactSection } {
+): Steps<{ chapters: Chapter[]; method: FactSection }> {
   const format = createFormat(project, settings);
   const context = { project, settings, format, limits };
   const { rings, cylinder } = contentsOf(project, scope);
@@ -162,22 +165,19 @@ export function outlineOf(
     detailed.length < rings.length
       ? ` Only rings with a doubt, a finding or an excluded point are shown in full, ${limits.rings} at most.`
       : '';
-  const structure = (): Chapter => ({
-    title: 'Structure',
-    statements: [structureVerdict(project)],
-    sections: [structureFacts(project, format)],
-    plots: () => structurePlots(project, format),
-    tables: [{ ...ringTable(project, format), note: `${splitSentence(project)}.${abridged}` }],
-  });
+  const chapters: Chapter[] = [];
+  if (rings.length > 1) {
+    chapters.push({
+      title: 'Structure',
+      statements: [structureVerdict(project)],
+      sections: [structureFacts(project, format)],
+      plots: () => structurePlots(project, format),
+      tables: [{ ...(yield* ringTable(project, format)), note: `${splitSentence(project)}.${abridged}` }],
+    });
+  }
+  if (cylinder && project.cylinderSetOut)
+    chapters.push(yield* cylinderChapter(cylinder, project.cylinderSetOut, context));
+  for (const result of detailed) chapters.push(yield* ringChapter(result, context));
   const ownOffsets = project.points.some((point) => point.radialOffset || point.normalOffset);
-  return {
-    chapters: [
-      ...(rings.length > 1 ? [structure()] : []),
-      ...(cylinder && project.cylinderSetOut
-        ? [cylinderChapter(cylinder, project.cylinderSetOut, context)]
-        : []),
-      ...detailed.map((result) => ringChapter(result, context)),
-    ],
-    method: methodFacts(project.fitOptions, ownOffsets, format),
-  };
+  return { chapters, method: methodFacts(project.fitOptions, ownOffsets, format) };
 }

@@ -1,4 +1,5 @@
 import type { FactSection } from '../messages/facts';
+import { mapInSteps, type Steps } from '../steps/steps';
 import type { Project } from '../survey/project';
 import type { Settings } from '../survey/settings';
 import { oneLine, textCell } from './cells';
@@ -17,29 +18,33 @@ const sectionLines = ({ title, facts }: FactSection): string[] => [
   ),
 ];
 
-function tableLines({ title, note, nameHeading, headings, rows }: Table): string[] {
-  const lines = [
-    [nameHeading, ...headings],
-    ...rows.map(({ name, figures }) => [textCell(name), ...figures]),
-  ];
-  const widths = lines[0].map((_, column) =>
-    lines.reduce((width, cells) => Math.max(width, cells[column].length), 0),
+function* tableLines({ title, note, nameHeading, headings, rows }: Table): Steps<string[]> {
+  const heading = [nameHeading, ...headings];
+  const widths = heading.map(({ length }) => length);
+  const body = yield* mapInSteps(rows, ({ name, figures }) => {
+    const cells = [textCell(name)].concat(figures);
+    cells.forEach(({ length }, column) => (widths[column] = Math.max(widths[column], length)));
+    return cells;
+  });
+  const aligned = (cells: readonly string[], remark = ''): string =>
+    `  ${cells.map((cell, column) => (column === 0 ? cell.padEnd(widths[0]) : cell.padStart(widths[column]))).join('  ')}  ${remark}`.trimEnd();
+  return ['', title, ...(note ? [`  ${note}`] : []), aligned(heading)].concat(
+    yield* mapInSteps(body, (cells, i) => aligned(cells, rows[i].remark)),
   );
-  const aligned = lines.map((cells, i) =>
-    `  ${cells.map((cell, column) => (column === 0 ? cell.padEnd(widths[0]) : cell.padStart(widths[column]))).join('  ')}  ${rows[i - 1]?.remark ?? ''}`.trimEnd(),
-  );
-  return ['', title, ...(note ? [`  ${note}`] : []), ...aligned];
 }
 
 /** Every figure as plain text, for the clipboard, a TXT file and the command line. */
-export function resultsText(project: Project, settings: Settings, scope: Scope): string {
-  const { chapters, method } = outlineOf(project, settings, scope, LIMITS);
-  const lines = chapters.flatMap(({ title, statements, sections, tables }) => [
-    '',
-    `[${title}]`,
-    ...statements.map((statement) => `${statement.title.replace(/\.$/, '')}. ${statement.detail}`),
-    ...sections.flatMap(sectionLines),
-    ...tables.flatMap(tableLines),
-  ]);
-  return [`Project: ${project.name}`, ...lines, ...sectionLines(method)].map(oneLine).join('\n');
+export function* resultsText(project: Project, settings: Settings, scope: Scope): Steps<string> {
+  const { chapters, method } = yield* outlineOf(project, settings, scope, LIMITS);
+  const blocks = [[`Project: ${project.name}`]];
+  for (const { title, statements, sections, tables } of chapters) {
+    blocks.push([
+      '',
+      `[${title}]`,
+      ...statements.map((statement) => `${statement.title.replace(/\.$/, '')}. ${statement.detail}`),
+      ...sections.flatMap(sectionLines),
+    ]);
+    for (const table of tables) blocks.push(yield* tableLines(table));
+  }
+  return (yield* mapInSteps([...blocks, sectionLines(method)].flat(), oneLine)).join('\n');
 }

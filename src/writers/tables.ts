@@ -3,6 +3,7 @@ import { SETTLEMENT_NOTE } from '../messages/form-facts';
 import { countOf, grouped, type Format } from '../messages/format';
 import { ringColumns, ringStatus } from '../messages/structure-facts';
 import { remarkOn, suspectsByIndex } from '../messages/verdict';
+import { mapInSteps, type Steps } from '../steps/steps';
 import { countIncluded } from '../survey/edit-points';
 import { evaluate } from '../survey/evaluate';
 import type { FittedRing, SetOut } from '../survey/evaluation';
@@ -28,14 +29,14 @@ export interface Table {
 const EXCLUDED = { remark: 'Excluded', mark: 'excluded' } as const;
 
 /** Suspects, then the largest residuals, then the excluded points; a long table is cut to its worst and says so. */
-function pointTable(
+function* pointTable(
   points: readonly SurveyPoint[],
   radial: Float64Array,
   leading: Leading,
   limit: number,
   headings: string[],
   rowOf: (index: number) => TableRow,
-): Table {
+): Steps<Table> {
   const isLong = points.length > limit;
   const [included, excluded] = [true, false].map((flag) =>
     worstFirst(points, radial, { included: flag, limit: isLong ? limit / 4 : limit, leading }),
@@ -47,7 +48,9 @@ function pointTable(
     note: isLong ? summary : undefined,
     nameHeading: 'ID',
     headings,
-    rows: [...included.map(rowOf), ...excluded.map((index) => ({ ...rowOf(index), ...EXCLUDED }))],
+    rows: yield* mapInSteps([...included, ...excluded], (index) =>
+      points[index].included ? rowOf(index) : { ...rowOf(index), ...EXCLUDED },
+    ),
   };
 }
 
@@ -57,7 +60,7 @@ export function residualTable(
   factor: number,
   format: Format,
   limit: number,
-): Table {
+): Steps<Table> {
   const { points, fit } = result;
   const { radial, outOfPlane } = fit.residuals;
   const headings = [...format.axisNames, `Radial ${format.residualUnit}`, `Off plane ${format.residualUnit}`];
@@ -77,7 +80,7 @@ export function cylinderResiduals(
   points: readonly SurveyPoint[],
   format: Format,
   limit: number,
-): Table {
+): Steps<Table> {
   const suspects = new Set(fit.suspects);
   return pointTable(
     points,
@@ -97,31 +100,43 @@ export function cylinderResiduals(
   );
 }
 
-export const divisionTable = ({ points }: SetOut, note: string, format: Format, limit: number): Table => ({
-  title: 'Points to set out',
-  note:
-    points.length > limit
-      ? `${note} The first ${limit} of ${grouped(points.length)}; the TXT file holds them all.`
-      : note,
-  nameHeading: 'ID',
-  headings: format.axisNames,
-  rows: points.slice(0, limit).map((point) => ({ name: point.label, figures: format.coordinates(point) })),
-});
+export function* divisionTable(
+  { points }: SetOut,
+  note: string,
+  format: Format,
+  limit: number,
+): Steps<Table> {
+  return {
+    title: 'Points to set out',
+    note:
+      points.length > limit
+        ? `${note} The first ${limit} of ${grouped(points.length)}; the TXT file holds them all.`
+        : note,
+    nameHeading: 'ID',
+    headings: format.axisNames,
+    rows: yield* mapInSteps(points.slice(0, limit), (point) => ({
+      name: point.label,
+      figures: format.coordinates(point),
+    })),
+  };
+}
 
-export const settlementTable = ({ stations }: Settlement, format: Format): Table => ({
-  title: 'Settlement by station',
-  note: SETTLEMENT_NOTE,
-  nameHeading: 'ID',
-  headings: ['Bearing', `U ${format.residualUnit}`, `S ${format.residualUnit}`],
-  rows: stations.map(({ point, bearingDeg, u, s }) => ({
-    name: point.label,
-    figures: [format.bearing(bearingDeg), format.residual(u), s === null ? '' : format.residual(s)],
-  })),
-});
+export function* settlementTable({ stations }: Settlement, format: Format): Steps<Table> {
+  return {
+    title: 'Settlement by station',
+    note: SETTLEMENT_NOTE,
+    nameHeading: 'ID',
+    headings: ['Bearing', `U ${format.residualUnit}`, `S ${format.residualUnit}`],
+    rows: yield* mapInSteps(stations, ({ point, bearingDeg, u, s }) => ({
+      name: point.label,
+      figures: [format.bearing(bearingDeg), format.residual(u), s === null ? '' : format.residual(s)],
+    })),
+  };
+}
 
-export function ringTable(project: Project, format: Format): Table {
+export function* ringTable(project: Project, format: Format): Steps<Table> {
   const columns = ringColumns(project, format);
-  const rows = evaluate(project).rings.map((result): TableRow => {
+  const rows = yield* mapInSteps(evaluate(project).rings, (result): TableRow => {
     const { note, mark } = ringStatus(result, project);
     return {
       name: result.ring.name,

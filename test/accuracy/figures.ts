@@ -44,6 +44,34 @@ function cylinderReachesMinimum(random) {
   return !!fit && fit.rmse <= Math.sqrt(offTruth.reduce((sum, off) => sum + off * off, 0) / points.length);
 }
 
+/** Whether exactly the spoilt points are named, on a simulated shell of R 1 m with 1 mm of noise. */
+const cylinderNames =
+  (count, spoil = () => []) =>
+  (random) => {
+    const normal = anyDirection(random);
+    const points = simulateCylinder(random, {
+      count,
+      normal,
+      length: 0.3 * 100 ** random(),
+      arcDeg: 120 + 240 * random(),
+    });
+    const outward = (point) =>
+      normalize(along(subtract(point, GRID), normal, -dot(subtract(point, GRID), normal)));
+    const spoilt = spoil(random, points, outward);
+    const outcome = fitCylinder(asShots(points), DEFAULT_FIT_OPTIONS);
+    return String((outcome.fit ?? outcome).suspects) === String(spoilt);
+  };
+
+const withFarStation = (random, points) => [
+  points.push(along(GRID, anyDirection(random), 30 + 170 * random())) - 1,
+];
+const withTenthOff = (random, points, outward) =>
+  points.flatMap((point, i) => {
+    if (i % 10 !== 3) return [];
+    points[i] = along(point, outward(point), 0.05 + 0.45 * random());
+    return i;
+  });
+
 function leanIsCovered(random) {
   const rings = [0, 1, 2].map((k) =>
     simulateRing(random, {
@@ -196,6 +224,23 @@ export const SIMULATED_FIGURES = [
     return projectFromText(asText(points, (i) => 101 + i)).rings.length > 1;
   }),
   rate('Cylinder reaches the true minimum', 99, 100, cylinderReachesMinimum, 0.4),
+  ...[12, 20, 200].flatMap((n) => [
+    rate(`Clean cylinder with no suspect, n = ${n}`, 97, 100, cylinderNames(n), 0.2),
+    rate(
+      `Cylinder: a station 30 to 200 m away alone named, n = ${n}`,
+      95,
+      100,
+      cylinderNames(n, withFarStation),
+      0.1,
+    ),
+    rate(
+      `Cylinder: 10% blunders of 50 to 500 mm alone named, n = ${n}`,
+      95,
+      100,
+      cylinderNames(n, withTenthOff),
+      0.1,
+    ),
+  ]),
   rate('95% interval covers the lean', 93.5, 98, leanIsCovered),
 ];
 

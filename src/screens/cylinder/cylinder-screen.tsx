@@ -1,11 +1,14 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { cylinderPlot } from '../../figures/structure-plots';
-import { CYLINDER_FAILURES } from '../../messages/fit-failures';
+import { cylinderFailureStatement } from '../../messages/fit-failures';
+import { countOf } from '../../messages/format';
 import { cylinderFacts, cylinderVerdict } from '../../messages/structure-facts';
 import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
+import { updateResult } from '../../state/result-actions';
+import { setIncluded } from '../../survey/edit-points';
 import { cylinderOf } from '../../survey/evaluate';
 import { DEFAULT_SET_OUT, type Project } from '../../survey/project';
 import { setOutOn } from '../../survey/set-out';
@@ -34,12 +37,23 @@ export function CylinderScreen({ project }: { readonly project: Project }): Reac
   const { points } = project;
   const outcome = cylinderOf(project);
   const frame = { title: 'Cylinder', subtitle: project.name, onBack: goBack };
+  const leaveOut = <Button kind="plain" label="Leave the cylinder out of this project" onPress={remove} />;
   if (!outcome.ok) {
+    const strays = outcome.suspects.map((index) => points[index].id);
     return (
       <Screen {...frame}>
         <Page>
-          <Banner {...CYLINDER_FAILURES[outcome.failure]} />
+          <Banner {...cylinderFailureStatement(outcome, points)}>
+            {strays.length > 0 && (
+              <Button
+                kind="filled"
+                label={`Exclude ${countOf(strays.length, 'point')}`}
+                onPress={() => updateResult((current) => setIncluded(current, strays, false))}
+              />
+            )}
+          </Banner>
           <ResidualTable points={points} columns={[]} format={format} />
+          {leaveOut}
         </Page>
       </Screen>
     );
@@ -62,6 +76,9 @@ export function CylinderScreen({ project }: { readonly project: Project }): Reac
         <Answer {...answer} doubtful={verdict.tone !== 'good'}>
           <Banner {...verdict} />
         </Answer>
+        {project.fitOptions.heldRadius !== null && (
+          <Note>The held radius applies to rings, not to the cylinder.</Note>
+        )}
         <FactGroup section={{ title, facts }} />
         <PlotView plot={cylinderPlot(fit, points, format)} onPick={setPointId} />
         <ResidualTable
@@ -86,7 +103,7 @@ export function CylinderScreen({ project }: { readonly project: Project }): Reac
           }
           onSaveTxt={() => void saveExport('txt', project, 'cylinder')}
         />
-        <Button kind="plain" label="Leave the cylinder out of this project" onPress={remove} />
+        {leaveOut}
       </Page>
       {pointId !== null && (
         <PointSheet onCylinder project={project} pointId={pointId} onClose={() => setPointId(null)} />

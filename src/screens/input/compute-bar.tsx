@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { fitFailureStatement } from '../../messages/fit-failures';
 import { ANSWER_FIRST, tooFewToCompute } from '../../messages/input';
-import { withProgress } from '../../state/feedback';
 import { readingOfText } from '../../state/point-text';
-import { now, updateProject } from '../../state/project-actions';
-import { compute, hasCurrentResult } from '../../survey/compute';
+import { computeProject } from '../../state/result-actions';
 import { countIncluded } from '../../survey/edit-points';
 import { evaluate } from '../../survey/evaluate';
 import type { Project } from '../../survey/project';
@@ -12,8 +10,6 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Note } from '../../ui/group';
 import { openResult } from '../shared/routes';
-
-const QUICK_POINTS = 1500;
 
 export function ComputeBar({ project }: { readonly project: Project }): ReactElement {
   const [failed, setFailed] = useState<Project | null>(null);
@@ -24,10 +20,9 @@ export function ComputeBar({ project }: { readonly project: Project }): ReactEle
   const failure =
     failed?.points === project.points ? evaluate(failed).rings.find((ring) => !ring.ok)?.failure : undefined;
 
-  function run(): void {
-    const current = hasCurrentResult(project);
-    const computed = current ? project : compute(project, now());
-    if (!current) updateProject(() => computed);
+  async function run(): Promise<void> {
+    const computed = await computeProject();
+    if (!computed) return;
     // With an option at fault, Results is where it can be changed.
     const byOption = evaluate(computed).rings.some(
       (ring) => !ring.ok && ring.failure !== 'collinear' && ring.failure !== 'outOfRange',
@@ -41,12 +36,7 @@ export function ComputeBar({ project }: { readonly project: Project }): ReactEle
     <>
       {failure && <Banner {...fitFailureStatement(failure)} />}
       {obstacle && <Note>{obstacle}</Note>}
-      <Button
-        kind="filled"
-        label="Compute"
-        disabled={obstacle !== null}
-        onPress={() => void withProgress('Computing', run, included > QUICK_POINTS)}
-      />
+      <Button kind="filled" label="Compute" disabled={obstacle !== null} onPress={() => void run()} />
     </>
   );
 }

@@ -70,6 +70,12 @@ export function ImportPreview({ project, initial, onClose }: Props): ReactElemen
     });
   }
 
+  // Offsets in a unit of their own are converted to the coordinates' while reading.
+  function chooseUnit(chosen: LengthUnit): void {
+    setChosenUnit(chosen);
+    if (table && reading.unit === null) void reread({ assumedUnit: chosen });
+  }
+
   function confirm(): void {
     if (table) changeSettings({ lastColumns: table.columns.join('') });
     onClose();
@@ -135,7 +141,7 @@ export function ImportPreview({ project, initial, onClose }: Props): ReactElemen
       ))}
       <Group>
         {table && <OrderField value={axisOrder} onChange={nameColumns} />}
-        <UnitField value={unit} onChange={setChosenUnit} />
+        <UnitField value={unit} onChange={chooseUnit} />
       </Group>
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStored } from '../../state/hooks';
 import { put, type Toast } from '../../state/store';
@@ -7,6 +7,7 @@ import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import { Text } from '../../ui/text';
 import { COLUMN, RADIUS, SPACE, TOUCH, useColors } from '../../ui/theme';
+import { ProgressCard } from './progress-card';
 
 const TOAST_MS = { plain: 3500, withAction: 12_000 };
 const ABOVE_FOOTER = 76;
@@ -45,7 +46,6 @@ function ToastBar({ toast }: { readonly toast: Toast }): ReactElement {
 
 /** What may appear over any screen: a question, a toast, or progress. */
 export function Overlays(): ReactElement {
-  const colors = useColors();
   const toast = useStored('toast');
   const question = useStored('question');
   const progress = useStored('progress');
@@ -53,14 +53,7 @@ export function Overlays(): ReactElement {
     <>
       {question && <Dialog {...question} choices={question.choices ?? []} onAnswer={question.answer} />}
       {toast && !question && <ToastBar toast={toast} />}
-      {progress !== null && (
-        <View style={[StyleSheet.absoluteFill, styles.centre, { backgroundColor: colors.scrim }]}>
-          <View style={[styles.progress, { backgroundColor: colors.group }]}>
-            <ActivityIndicator aria-label={progress} color={colors.tint} />
-            <Text>{progress}…</Text>
-          </View>
-        </View>
-      )}
+      {progress && <ProgressCard {...progress} />}
     </>
   );
 }
@@ -79,6 +72,4 @@ const styles = StyleSheet.create({
   },
   passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
-  centre: { alignItems: 'center', justifyContent: 'center' },
-  progress: { flexDirection: 'row', gap: SPACE.m, padding: SPACE.xl, borderRadius: RADIUS },
 });

@@ -5,7 +5,7 @@ import type { Target } from '../../figures/scene';
 import { remarkOn } from '../../messages/verdict';
 import { copyText } from '../../state/feedback';
 import { useFormat, useSettings } from '../../state/hooks';
-import { updateResult } from '../../state/project-actions';
+import { updateResult } from '../../state/result-actions';
 import { setIncluded } from '../../survey/edit-points';
 import { chosenCylinder, ringsInScope } from '../../survey/evaluate';
 import type { Project } from '../../survey/project';

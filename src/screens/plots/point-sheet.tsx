@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormat } from '../../state/hooks';
 import { withPoint } from '../../state/point-text';
-import { updateResult } from '../../state/project-actions';
+import { updateResult } from '../../state/result-actions';
 import type { Project } from '../../survey/project';
 import { Disclosure } from '../../ui/disclosure';
 import { Group } from '../../ui/group';

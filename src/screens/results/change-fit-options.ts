@@ -1,5 +1,5 @@
 import type { FitOptions } from '../../geometry/ring-fit';
-import { updateResult } from '../../state/project-actions';
+import { updateResult } from '../../state/result-actions';
 
 export const changeFitOptions = (change: Partial<FitOptions>, save: 'now' | 'soon' = 'now'): void =>
   updateResult((project) => ({ ...project, fitOptions: { ...project.fitOptions, ...change } }), save);

@@ -85,7 +85,7 @@ export function ResultsScreen({ project, ringKey }: Props): ReactElement {
             {!severalRings && (
               <Group>
                 <Row opens label="Split into rings" onPress={() => openPage(project.id, 'rings')} />
-                <Row opens label="Fit a cylinder" onPress={() => openCylinder(project)} />
+                <Row opens label="Fit a cylinder" onPress={openCylinder} />
               </Group>
             )}
           </>

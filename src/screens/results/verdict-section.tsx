@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { countOf, type Format } from '../../messages/format';
 import { radiusFact } from '../../messages/ring-facts';
 import { cautionsOf, verdictOf } from '../../messages/verdict';
-import { updateResult } from '../../state/project-actions';
+import { updateResult } from '../../state/result-actions';
 import { setIncluded } from '../../survey/edit-points';
 import type { FittedRing } from '../../survey/evaluation';
 import type { Project } from '../../survey/project';
@@ -45,7 +45,7 @@ export function VerdictSection({ project, result, format }: Props): ReactElement
           <Banner {...verdictOf(result, format)}>
             {(fit.verdict === 'notOneCircle' || fit.verdict === 'wideScatter') && (
               <ButtonRow>
-                <Button kind="filled" label="Fit a cylinder" onPress={() => openCylinder(project)} />
+                <Button kind="filled" label="Fit a cylinder" onPress={openCylinder} />
                 <Button label="Split into rings" onPress={() => openPage(project.id, 'rings')} />
               </ButtonRow>
             )}

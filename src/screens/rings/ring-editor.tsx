@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { countOf } from '../../messages/format';
 import { useFormat } from '../../state/hooks';
-import { updateProject, updateResult } from '../../state/project-actions';
+import { updateProject } from '../../state/project-actions';
+import { updateResult } from '../../state/result-actions';
 import { changeRing, movePoints } from '../../survey/edit-rings';
 import { pointsByRing } from '../../survey/evaluate';
 import { MAX_NAME_LENGTH, type Project, type Ring } from '../../survey/project';

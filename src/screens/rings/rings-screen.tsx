@@ -1,10 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { countOf } from '../../messages/format';
 import { splitSentence } from '../../messages/structure-facts';
-import { withProgress } from '../../state/feedback';
-import { now, updateWithUndo } from '../../state/project-actions';
-import { refit } from '../../survey/compute';
-import { chooseSplitRule } from '../../survey/edit-rings';
+import { splitBy } from '../../state/result-actions';
 import { pointsByRing } from '../../survey/evaluate';
 import type { Project, Split } from '../../survey/project';
 import { Button } from '../../ui/button';
@@ -27,11 +24,6 @@ const RULES: readonly Option<Split['rule']>[] = [
   { value: 'axis', label: 'By gaps along the axis' },
 ];
 
-const choose = (rule: Split['rule']): void =>
-  void withProgress('Splitting', () =>
-    updateWithUndo('Points grouped anew', (project) => refit(chooseSplitRule(project, rule), now())),
-  );
-
 export function RingsScreen({ project }: { readonly project: Project }): ReactElement {
   const [editedKey, setEditedKey] = useState<number | null>(null);
   const edited = project.rings.find(({ key }) => key === editedKey);
@@ -43,7 +35,12 @@ export function RingsScreen({ project }: { readonly project: Project }): ReactEl
   const header = (
     <Stacked>
       <Group title="How the points are grouped">
-        <ChoiceList label="Rule" options={RULES} value={project.split.rule} onChange={choose} />
+        <ChoiceList
+          label="Rule"
+          options={RULES}
+          value={project.split.rule}
+          onChange={(rule) => void splitBy(rule)}
+        />
       </Group>
       <Heading>{splitSentence(project)}</Heading>
     </Stacked>

@@ -64,7 +64,7 @@ export function ProjectGate(props: Props): ReactElement {
   return (
     <ContentWhileFocused
       {...props}
-      opened={useOpenProject(id, focused)}
+      opened={useOpenProject(id, focused, props.needsResult ?? false)}
       ringKey={ringKey}
       focused={focused}
     />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Format } from '../../messages/format';
 import type { PointRemark } from '../../messages/verdict';
-import { updateResult } from '../../state/project-actions';
+import { updateResult } from '../../state/result-actions';
 import { countIncluded, setIncluded } from '../../survey/edit-points';
 import type { SurveyPoint } from '../../survey/project';
 import { worstFirst, type Leading } from '../../survey/worst-first';

@@ -106,7 +106,7 @@ export function StructureScreen({ project }: { readonly project: Project }): Rea
             opens
             label="Fit a cylinder"
             detail="One axis and radius for all points"
-            onPress={() => openCylinder(project)}
+            onPress={openCylinder}
           />
         </Group>
       </Page>

@@ -1,6 +1,7 @@
 import { APP_VERSION } from '../../messages/app';
 import type { Fact, FactSection, Statement } from '../../messages/facts';
 import { formatDate } from '../../messages/format';
+import { mapInSteps, type Steps } from '../../steps/steps';
 import type { Project } from '../../survey/project';
 import type { Settings } from '../../survey/settings';
 import { outlineOf, type Chapter } from '../outline';
@@ -60,8 +61,9 @@ ${main && !beside ? tableHtml(main) : ''}<div class="tables">${all(beside ? [mai
 }
 
 /** One self-contained document: it loads nothing and runs nothing. */
-export function writeReport(project: Project, settings: Settings, scope: Scope): string {
-  const { chapters, method } = outlineOf(project, settings, scope, LIMITS);
+export function* writeReport(project: Project, settings: Settings, scope: Scope): Steps<string> {
+  const { chapters, method } = yield* outlineOf(project, settings, scope, LIMITS);
+  const articles = yield* mapInSteps(chapters, chapterHtml, 1);
   const { job, site, surveyor, date, notes } = project.details;
   const computed = formatDate(project.result?.computedAt ?? project.updatedAt);
   const details = Object.entries({
@@ -75,7 +77,7 @@ export function writeReport(project: Project, settings: Settings, scope: Scope):
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escaped(project.name)}</title><style>${reportStyles(settings.paper)}</style></head>
 <body><header><small>Circle fit report</small><h1>${escaped(project.name)}</h1><div>${all(details, ([label, value]) => `<p${label === 'Notes' ? ' class="wide"' : ''}><small>${label}</small> ${escaped(value)}</p>`)}</div></header>
-${all(chapters, chapterHtml)}
+${articles.join('')}
 <footer><h3>${method.title}</h3><p>${method.facts.map(({ label, value }) => `<b>${escaped(label)}:</b> ${escaped(value)}.`).join(' ')}</p><p class="note">${BASIS} Circle Fit ${APP_VERSION}.</p>
 <div class="signature"><p><small>Signed</small></p><p><small>Date</small></p></div></footer></body></html>
 `;

@@ -1,0 +1,131 @@
+import { openApp } from '../../test/open-app';
+import { readProjectFile } from '../storage/project-file';
+import { deviationFromAxis } from '../survey/design-axis';
+import { setIncluded } from '../survey/edit-points';
+import { movePoints } from '../survey/edit-rings';
+import { evaluate } from '../survey/evaluate';
+
+const FOUR = 'A 13 20 5\nB 10 23 5\nC 7 20 5\nD 10 17 5';
+const ringLines = (prefix, z) =>
+  [0, 1, 2, 3, 4, 5].map(
+    (i) => `${prefix}${i + 1},${(3 * Math.cos(i)).toFixed(3)},${(3 * Math.sin(i)).toFixed(3)},${z}`,
+  );
+const labels = ({ points }) => points.map(({ label }) => label).join(' ');
+const ringSizes = (project) => evaluate(project).rings.map(({ points }) => points.length);
+
+async function withProject(text) {
+  const app = await openApp();
+  app.startProject();
+  app.type(text);
+  await app.flushSaves();
+  return app;
+}
+
+async function relaunched(app, id = app.project().id) {
+  await app.flushSaves();
+  return (await openApp(app.values)).readProject(id);
+}
+
+describe('a project opens again', () => {
+  it('after the points of a ring that is gone are pasted back', async () => {
+    const [lower, upper] = [ringLines('A', 5).join('\n'), ringLines('B', 9).join('\n')];
+    const app = await withProject(`${lower}\n${upper}`);
+    await app.computeProject();
+    app.updateResult((project) => movePoints(project, [6, 7, 8, 9, 10, 11], null));
+    app.type(lower);
+    await app.computeProject();
+    app.type(`${lower}\n${upper}`);
+    expect(ringSizes(app.project())).toEqual([12]);
+    expect(ringSizes(await relaunched(app))).toEqual([12]);
+  });
+
+  it('where its record names a ring that is gone', async () => {
+    const app = await withProject(FOUR);
+    app.updateProject((project) => ({
+      ...project,
+      points: project.points.map((point) => ({ ...point, ring: point.id })),
+    }));
+    expect(ringSizes(await relaunched(app))).toEqual([4]);
+  });
+
+  it('from a backup in which another is damaged', async () => {
+    const app = await withProject(FOUR);
+    await app.shareProjects([app.project().id], 'All');
+    app.choose(app.shared.content.replace('[\n', '[\n{"id":7},'));
+    await app.openProjectFile();
+    expect(app.store.summaries).toHaveLength(2);
+    expect(app.store.question.title).toBe('1 project in the file could not be opened');
+  });
+});
+
+describe('after another tab has added a point', () => {
+  async function behindAnotherTab() {
+    const app = await withProject(FOUR);
+    const other = await openApp(app.values);
+    await other.loadProject(app.project().id);
+    other.type(`${FOUR}\nE 12.121 22.121 5`);
+    await other.flushSaves();
+    return app;
+  }
+
+  it('Undo does not write over it', async () => {
+    const app = await behindAnotherTab();
+    app.updateWithUndo('Deleted', (project) => app.withoutPoint(project, project.points[0]));
+    const undo = app.store.toast.action;
+    await app.answer(null, app.flushSaves());
+    undo.run();
+    expect(labels(await relaunched(app))).toBe('A B C D E');
+  });
+
+  it('the backup holds it', async () => {
+    const app = await behindAnotherTab();
+    await app.shareProjects([app.project().id], 'All');
+    expect(labels(readProjectFile(app.shared.content).value[0])).toBe('A B C D E');
+  });
+});
+
+it('groups the points anew when an ID is corrected', async () => {
+  const lines = [...ringLines('A', 5), ...ringLines('B', 9)].join('\n');
+  const app = await withProject(lines.replace('B1', 'A7'));
+  await app.splitBy('id');
+  expect(ringSizes(app.project())).toEqual([7, 5]);
+  app.type(lines);
+  expect(ringSizes(await app.computeProject())).toEqual([6, 6]);
+  const computed = app.project();
+  await app.computeProject();
+  expect(app.project()).toBe(computed);
+});
+
+it.each([
+  [
+    'without a header turns with the points',
+    '0,10.5,0.5,5.5\n40,10.5,40.5,5.5',
+    { chainage: 19.5, horizontal: 0.5 },
+  ],
+  [
+    'that names north stays',
+    'Chainage,E,N,H\n0,10.5,0.5,5.5\n40,10.5,40.5,5.5',
+    { chainage: 9.5, horizontal: 9.5 },
+  ],
+])('when the columns are renamed, a design axis %s', async (_, axis, expected) => {
+  const app = await withProject(FOUR);
+  app.choose(axis);
+  await app.loadDesignAxis(app.project());
+  await app.answer('relabel', app.changeAxisOrder(await relaunched(app), 'northFirst'));
+  const { design } = await relaunched(app);
+  expect(deviationFromAxis(design.axis, { x: 20, y: 10, z: 5 }, 30)).toMatchObject(expected);
+});
+
+it('keeps toggles and comments when the text is read again with an answer', async () => {
+  const text = '# job 7\nA;13;20;5\nB;10;23;5\nC;7;20;5';
+  const app = await withProject(text);
+  app.updateProject((project) => setIncluded(project, [1], false));
+  const longer = `${text}\nD;12,121;22.121;5`;
+  app.type(longer);
+  const draft = await app.beginImport({ ...app.textSource(longer), replaces: true });
+  const { options } = draft.reading.question.choices.find(({ code }) => code === 'decimalComma');
+  const reading = await app.readSource(draft.source, options);
+  await app.finishImport({ ...draft, options, reading }, app.project());
+  expect(app.project().points.map(({ included }) => included)).toEqual([true, false, true, true]);
+  expect(app.project().text).toContain('# job 7');
+});

@@ -1,0 +1,91 @@
+import { openApp, pause } from '../../test/open-app';
+import { simulateTunnel } from '../../test/simulate';
+import { seededRandom } from '../geometry/random';
+import { setIncluded } from '../survey/edit-points';
+
+let app;
+beforeEach(async () => {
+  app = await openApp();
+  // Each look at the clock finds it 20 ms on, as on a very slow phone.
+  let clock = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => (clock += 20));
+});
+afterEach(() => jest.restoreAllMocks());
+
+function* counting(to, counter = { done: 0 }) {
+  for (; counter.done < to; counter.done++) yield;
+  return 'finished';
+}
+
+const settled = async () => {
+  while (app.store.progress) await pause();
+};
+
+it('shows nothing for quick work, and lets timers run during long work', async () => {
+  const quick = app.withProgress('Counting', counting(2));
+  expect(app.store.progress).toBeNull();
+  expect(await quick).toBe('finished');
+
+  const counter = { done: 0 };
+  const long = app.withProgress('Counting', counting(100, counter));
+  await pause(0);
+  expect(app.store.progress.label).toBe('Counting');
+  expect(counter.done).toBeLessThan(100);
+  expect([await long, app.store.progress]).toEqual(['finished', null]);
+});
+
+it('tells of a failure midway, and takes the progress down', async () => {
+  const failing = (function* () {
+    yield* counting(20);
+    throw new Error('out of memory');
+  })();
+  expect(await app.withProgress('Counting', failing)).toBeUndefined();
+  expect(app.store).toMatchObject({ progress: null, question: { title: 'Counting failed' } });
+});
+
+describe('on a tunnel', () => {
+  beforeEach(() => {
+    app.startProject();
+    app.type(simulateTunnel(seededRandom(1), 20, 2).text);
+  });
+
+  it('leaves the project as it was when Compute is cancelled', async () => {
+    const before = app.project();
+    const computing = app.computeProject();
+    app.store.progress.cancel();
+    expect([await computing, app.store.progress]).toEqual([null, null]);
+    expect(app.project()).toBe(before);
+  });
+
+  it('keeps what is typed during Compute', async () => {
+    const computing = app.computeProject();
+    app.updateProject((project) => ({ ...project, name: 'Typed meanwhile' }));
+    await computing;
+    expect([app.project().name, app.project().rings.length]).toEqual(['Typed meanwhile', 20]);
+  });
+
+  it('applies edits made during a refit in order, each once', async () => {
+    await app.computeProject();
+    const withAccuracy = (accuracy) => (project) => ({
+      ...project,
+      fitOptions: { ...project.fitOptions, accuracy },
+    });
+    app.updateResult(withAccuracy(0.02));
+    expect(app.store.progress.cancel).toBeNull();
+    app.updateResult((project) => setIncluded(project, [3], !project.points[3].included));
+    app.updateProject((project) => ({ ...project, name: 'Typed meanwhile' }));
+    app.updateResult(withAccuracy(0.025));
+    await settled();
+    const { name, fitOptions, points } = app.project();
+    expect([name, fitOptions.accuracy, points[3].included]).toEqual(['Typed meanwhile', 0.025, false]);
+  });
+
+  it('saves an edit to its own project if another is opened during the refit', async () => {
+    const { id } = await app.computeProject();
+    app.updateResult((project) => setIncluded(project, [3], false));
+    app.startProject();
+    await settled();
+    expect(app.project().points).toEqual([]);
+    expect((await app.readProject(id)).points[3].included).toBe(false);
+  });
+});

@@ -1,0 +1,57 @@
+import type { Steps } from '../steps/steps';
+import { reportingFailure } from './feedback';
+import { put, store, type Progress } from './store';
+
+/** Work that ends within this time shows nothing, and ends in the tap that began it. */
+const UNNOTICED_MS = 80;
+const SLICE_MS = 30;
+
+let running: readonly Progress[] = [];
+
+function show(works: readonly Progress[]): void {
+  running = works;
+  if (store.progress !== (works[0] ?? null)) put('progress', works[0] ?? null);
+}
+
+async function showing<Result>(progress: Progress, work: () => Promise<Result>): Promise<Result> {
+  show([...running, progress]);
+  try {
+    return await work();
+  } finally {
+    show(running.filter((each) => each !== progress));
+  }
+}
+
+export const whileWaiting = <Result>(label: string, pending: Promise<Result>): Promise<Result | undefined> =>
+  reportingFailure(label, () => showing({ label, cancel: null }, () => pending));
+
+function advance<Result>(steps: Steps<Result>, milliseconds: number): IteratorResult<void, Result> {
+  const until = Date.now() + milliseconds;
+  let step = steps.next();
+  while (!step.done && Date.now() < until) step = steps.next();
+  return step;
+}
+
+/**
+ * Runs work in slices under a progress card, so that the screen goes on drawing and takes touches.
+ * Resolves with undefined if it is cancelled or fails.
+ */
+export function withProgress<Result>(
+  label: string,
+  steps: Steps<Result>,
+  { canCancel } = { canCancel: true },
+): Promise<Result | undefined> {
+  return reportingFailure(label, async () => {
+    let step = advance(steps, UNNOTICED_MS);
+    if (step.done) return step.value;
+    let isCancelled = false;
+    return showing({ label, cancel: canCancel ? () => void (isCancelled = true) : null }, async () => {
+      while (!step.done) {
+        await new Promise((resolve) => setTimeout(resolve));
+        if (isCancelled) return undefined;
+        step = advance(steps, SLICE_MS);
+      }
+      return step.value;
+    });
+  });
+}

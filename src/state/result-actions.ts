@@ -1,0 +1,81 @@
+import type { Steps } from '../steps/steps';
+import { computeInSteps, hasCurrentResult, prepare, refitInSteps } from '../survey/compute';
+import { withSplitRule } from '../survey/edit-rings';
+import { DEFAULT_SET_OUT, type Project, type Split } from '../survey/project';
+import { withProgress } from './long-work';
+import { saveProject, type SaveWhen } from './persistence';
+import { now, updateProject, updateWithUndo } from './project-actions';
+import { store } from './store';
+
+type Edit = (project: Project) => Project;
+
+/** Works on the open project, and begins again if that is edited meanwhile, so that the edit is not undone. */
+function* onLatest(project: Project, work: (project: Project) => Steps<Project>): Steps<Project> {
+  const result = yield* work(project);
+  const latest = store.project;
+  return latest?.id === project.id && latest !== project ? yield* onLatest(latest, work) : result;
+}
+
+/** Edits whose refit is still running. They are applied together and in order, each exactly once. */
+let waiting: Edit[] | null = null;
+
+function* applyWaiting(edits: Edit[], start: Project, when: SaveWhen): Steps<void> {
+  try {
+    for (let project = start; edits.length > 0;) {
+      const batch = edits.splice(0);
+      const edited = yield* onLatest(project, (latest) =>
+        refitInSteps(
+          batch.reduce((current, edit) => edit(current), latest),
+          now(),
+        ),
+      );
+      if (store.project?.id === edited.id) updateProject(() => edited, when);
+      else saveProject({ ...edited, updatedAt: now() }, 'now');
+      project = store.project?.id === edited.id ? store.project : edited;
+    }
+  } finally {
+    waiting = null;
+  }
+}
+
+/** For edits made beside a result. The project changes once the result is brought up to date. */
+export function updateResult(edit: Edit, when: SaveWhen = 'now'): void {
+  if (waiting) waiting.push(edit);
+  else if (store.project)
+    void withProgress('Fitting', applyWaiting((waiting = [edit]), store.project, when), { canCancel: false });
+}
+
+/** Resolves with the outcome, unless the work was cancelled or another project has been opened. */
+export async function workOnProject(
+  label: string,
+  work: (project: Project) => Steps<Project>,
+): Promise<Project | null> {
+  const result = store.project && (await withProgress(label, onLatest(store.project, work)));
+  return result && result.id === store.project?.id ? result : null;
+}
+
+/** Points are grouped anew each time, since a corrected ID or code can move one to another ring. */
+export async function computeProject(): Promise<Project | null> {
+  const computed = await workOnProject('Computing', function* (project) {
+    const fresh = yield* computeInSteps(project, now());
+    const isUnchanged = hasCurrentResult(project) && fresh.result?.inputHash === project.result?.inputHash;
+    return yield* prepare(isUnchanged ? project : fresh);
+  });
+  if (computed && computed !== store.project) updateProject(() => computed);
+  return computed;
+}
+
+export async function splitBy(rule: Split['rule']): Promise<void> {
+  const split = await workOnProject('Splitting', (project) =>
+    computeInSteps(withSplitRule(project, rule), now()),
+  );
+  if (split) updateWithUndo('Points grouped anew', () => split);
+}
+
+export async function addCylinder(): Promise<Project | null> {
+  const fitted = await workOnProject('Fitting a cylinder', (project) =>
+    prepare(project.cylinderSetOut ? project : { ...project, cylinderSetOut: DEFAULT_SET_OUT }),
+  );
+  if (fitted && fitted !== store.project) updateProject(() => fitted);
+  return fitted;
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { createLimitedStore } from './limited-store';
+
+const MODULES = [
+  'store',
+  'persistence',
+  'point-text',
+  'long-work',
+  'project-actions',
+  'result-actions',
+  'import-actions',
+  'library-actions',
+  'coordinate-actions',
+  'design-axis-actions',
+];
+
+export const pause = (milliseconds = 5) => new Promise((resolve) => setTimeout(resolve, milliseconds));
+
+/** Starts the app's state and actions afresh, as a new tab or a relaunch does, on the given stored values. */
+export async function openApp(values = new Map()) {
+  jest.resetModules();
+  globalThis.requestAnimationFrame = (work) => setTimeout(work);
+  const app = {
+    values,
+    project: () => app.store.project,
+    type: (text) => app.updateProject((project) => app.withText(project, text)),
+    choose: (text) =>
+      (app.picked = { name: 'file.txt', size: text.length, read: async () => Buffer.from(text) }),
+    async answer(key, work) {
+      while (!app.store.question) await pause();
+      app.store.question.answer(key);
+      return work;
+    },
+  };
+  const files = { pick: async () => app.picked, share: async (file) => void (app.shared = file) };
+  jest.doMock('../src/platform/device', () => ({
+    deviceStore: createLimitedStore(undefined, values),
+    newId: randomUUID,
+  }));
+  jest.doMock('../src/platform/files', () => ({ files }));
+  jest.doMock('../src/platform/lifecycle', () => ({ watchLifecycle: () => undefined }));
+  for (const name of MODULES) Object.assign(app, jest.requireActual(`../src/state/${name}`));
+  await app.startApp();
+  return app;
+}
