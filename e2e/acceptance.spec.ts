@@ -1,5 +1,6 @@
 import {
   LEVEL_RING,
+  LEVEL_RING_FACTS,
   QUARTERS,
   RING_WITH_BAD_C,
   SEMICOLONS,
@@ -26,15 +27,7 @@ test('check 1: pasting IDs with semicolons', async ({ app }) => {
 test('check 2: circle in a horizontal plane', async ({ app }) => {
   await app.compute(LEVEL_RING);
   await expect(app.byId('answer')).toContainText('3.000 m');
-  const expected = {
-    'Centre X': '10.000',
-    'Centre Y': '20.000',
-    'Centre Z': '5.000',
-    Diameter: '6.000',
-    RMSE: '0.000',
-    'Normal (X, Y, Z)': '0.000000, 0.000000, 1.000000',
-  };
-  for (const [label, value] of Object.entries(expected))
+  for (const [label, value] of Object.entries(LEVEL_RING_FACTS))
     await expect(app.fact(label)).toContainText(label + value);
   await expect(app.text(/-0\.0+(?!\d)/)).toHaveCount(0);
 });

@@ -2,31 +2,50 @@ import axe from 'axe-core';
 import { expect, test } from './fixtures';
 
 const SETUPS = [
-  { colorScheme: 'light', viewport: { width: 320, height: 640 } },
-  { colorScheme: 'dark', viewport: { width: 844, height: 390 } },
+  { name: 'a 320 px phone', colorScheme: 'light', viewport: { width: 320, height: 640 } },
+  { name: 'a phone in landscape, dark', colorScheme: 'dark', viewport: { width: 844, height: 390 } },
+  { name: 'a tablet', colorScheme: 'light', viewport: { width: 1024, height: 1366 } },
+  {
+    name: 'a phone with text twice the size',
+    colorScheme: 'dark',
+    viewport: { width: 360, height: 740 },
+    fontSize: 32,
+  },
 ];
 
-for (const setup of SETUPS) {
-  test.describe(`${setup.colorScheme} at ${setup.viewport.width} px`, () => {
+/** Runs in the page: text that leaves the screen or its button, and figures broken over two lines. */
+function spoiltText() {
+  const scrollsSideways = (node) =>
+    !!node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
+  return [...document.querySelectorAll('[dir=auto]')]
+    .filter((text) => {
+      const range = document.createRange();
+      range.selectNodeContents(text);
+      const { right, width } = range.getBoundingClientRect();
+      if (width === 0 || scrollsSideways(text) || getComputedStyle(text).textOverflow === 'ellipsis')
+        return false;
+      const isBrokenFigure = /^[-+]?\d+\.\d+$/.test(text.textContent) && range.getClientRects().length > 1;
+      const limit = text.closest('[role=button], [role=radio]')?.getBoundingClientRect().right ?? innerWidth;
+      return isBrokenFigure || right > Math.min(limit, innerWidth) + 1;
+    })
+    .map((text) => text.textContent);
+}
+
+for (const { name, fontSize = 16, ...setup } of SETUPS) {
+  test.describe(name, () => {
     test.use(setup);
 
-    test('no screen has a serious axe finding or clipped text', async ({ app, page }) => {
+    test('no screen has a serious axe finding or clipped text', async ({ app, page }, { outputDir }) => {
+      const session = await page.context().newCDPSession(page);
+      await session.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
       const findings = [];
       async function check(screen) {
         await page.waitForTimeout(400);
         await page.evaluate(axe.source);
         const { violations } = await page.evaluate(() => window.axe.run());
         const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        const clipped = await page.evaluate(() =>
-          [...document.querySelectorAll('[dir=auto]')]
-            .filter(
-              (text) =>
-                /\d\.\d/.test(text.textContent) &&
-                text.getBoundingClientRect().right > innerWidth &&
-                !text.closest('[role=dialog]'),
-            )
-            .map((text) => text.textContent),
-        );
+        const clipped = await page.evaluate(spoiltText);
+        if (process.env.PICTURES) await page.screenshot({ path: `${outputDir}/${screen}.png` });
         findings.push(
           ...[...serious.map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 160)}`), ...clipped].map(
             (finding) => `${screen}: ${finding}`,
@@ -39,6 +58,7 @@ for (const setup of SETUPS) {
         if (leave) await app.tap(leave);
       }
       await visit('projects', () => page.goto('/'));
+      await expect(app.text('New project')).toHaveCSS('font-size', `${(17 * fontSize) / 16}px`);
       await visit('settings', () => app.tap('Settings'), 'Back');
       await visit('points', () => app.text('Simulated tank').tap());
       await visit('editor', () => app.tap('Add row'), 'Close');
@@ -58,3 +78,27 @@ for (const setup of SETUPS) {
     });
   });
 }
+
+test('a field stays in sight when a keyboard takes half of the screen', async ({ app, page }) => {
+  async function expectEachInSight() {
+    for (const field of await page.getByRole('textbox').all()) {
+      await field.focus();
+      await expect(field).toBeInViewport();
+      const isCovered = await field.evaluate((input) => {
+        const { x, y, width } = input.getBoundingClientRect();
+        return document.elementFromPoint(x + width / 2, y + 24) !== input;
+      });
+      expect(isCovered, await field.getAttribute('aria-label')).toBe(false);
+    }
+  }
+  await page.setViewportSize({ width: 360, height: 380 });
+  await app.example('tank');
+  await app.choose('Set out');
+  await expect(app.field('Offset')).toBeVisible();
+  await expectEachInSight();
+  await app.tap('Back');
+  await expectEachInSight();
+  await app.tap('Add row');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expectEachInSight();
+});

@@ -17,7 +17,7 @@ test('text and table follow each other, and toggles survive', async ({ app, page
   await app.field('Coordinates').pressSequentially('A 1 2 3\nB 4 5 6');
   await page.getByRole('checkbox', { name: 'Include B' }).tap();
   await app.field('Coordinates').fill('Z 0 0 1\nA 1 2 3\nB 4 5 6');
-  await page.getByRole('button', { name: /^Edit A/ }).tap();
+  await page.getByRole('button', { name: /^A, .*Edit$/ }).tap();
   await app.field('Z').fill('-3,5');
   await app.tap('Save');
   await expect(app.field('Coordinates')).toHaveValue('Z 0 0 1\nA,1,2,-3.5\nB 4 5 6');
@@ -35,7 +35,7 @@ test('asks whether to add or replace, and undoes Clear and Delete', async ({ app
   await app.tap('Add');
   await app.tap('Clear');
   await app.tap('Undo');
-  await page.getByRole('button', { name: /^Edit B/ }).tap();
+  await page.getByRole('button', { name: /^B, .*Edit$/ }).tap();
   await app.tap('Delete');
   await expect(app.text('4 points, 4 included')).toBeVisible();
   await app.tap('Undo');

@@ -1,13 +1,12 @@
-import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { getStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { flushSaves } from '../src/state/persistence';
-import { put } from '../src/state/store';
 import {
   LEVEL_RING,
+  LEVEL_RING_FACTS,
   QUARTERS,
   RING_WITH_BAD_C,
   SEMICOLONS,
@@ -15,31 +14,7 @@ import {
   TILTED_RING,
   TWO_POINTS,
 } from './jobs';
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
-const fact = (label) => screen.getByTestId(`fact-${label}`);
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
-
-async function launch() {
-  for (const key of ['project', 'summaries', 'toast', 'question']) put(key, null);
-  renderRouter('src/app');
-  await settle();
-}
-
-async function paste(text) {
-  await setStringAsync(text);
-  await press('New project');
-  await press('Paste');
-}
-
-async function compute(text) {
-  await paste(text);
-  await press('Compute');
-}
+import { compute, fact, launch, launchEmpty, paste, press } from './phone-app';
 
 async function setOutQuarters() {
   await compute(LEVEL_RING);
@@ -48,11 +23,7 @@ async function setOutQuarters() {
   fireEvent.changeText(screen.getByLabelText('Parts, N'), '4');
 }
 
-beforeEach(async () => {
-  await flushSaves();
-  globalThis.deviceValues.clear();
-  await launch();
-});
+beforeEach(launchEmpty);
 
 it('check 1: pasting IDs with semicolons', async () => {
   await paste(SEMICOLONS);
@@ -64,15 +35,7 @@ it('check 1: pasting IDs with semicolons', async () => {
 it('check 2: circle in a horizontal plane', async () => {
   await compute(LEVEL_RING);
   expect(screen.getByTestId('answer')).toHaveTextContent(/3\.000 m/);
-  const expected = {
-    'Centre X': '10.000',
-    'Centre Y': '20.000',
-    'Centre Z': '5.000',
-    Diameter: '6.000',
-    RMSE: '0.000',
-    'Normal (X, Y, Z)': '0.000000, 0.000000, 1.000000',
-  };
-  for (const [label, value] of Object.entries(expected))
+  for (const [label, value] of Object.entries(LEVEL_RING_FACTS))
     expect(fact(label)).toHaveTextContent(label + value, { exact: false });
 });
 

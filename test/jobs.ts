@@ -22,3 +22,11 @@ export const TWO_POINTS = '1 2 3\n4 5 6';
 export const STRAIGHT_LINE = '0 0 0\n1 1 0\n2 2 0\n3 3 0';
 export const QUARTERS =
   'P1,13.000,20.000,3.500\nP2,10.000,23.000,3.500\nP3,7.000,20.000,3.500\nP4,10.000,17.000,3.500';
+export const LEVEL_RING_FACTS = {
+  'Centre X': '10.000',
+  'Centre Y': '20.000',
+  'Centre Z': '5.000',
+  Diameter: '6.000',
+  RMSE: '0.000',
+  'Normal (X, Y, Z)': '0.000000, 0.000000, 1.000000',
+};

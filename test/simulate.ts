@@ -61,13 +61,18 @@ export const asText = (points, labelOf = (i) => `S${i + 1}`, decimals = 4) =>
     )
     .join('\n');
 
-export function projectFromText(text, change = {}, options = {}) {
+export function uncomputedFrom(text, change = {}, options = {}) {
   const { points, axisOrder } = readText(text, options);
-  return compute(
-    { ...createProject('test', 'Test', NOW), text: null, points, axisOrder: axisOrder ?? 'xy', ...change },
-    NOW,
-  );
+  return {
+    ...createProject('test', 'Test', NOW),
+    text: null,
+    points,
+    axisOrder: axisOrder ?? 'xy',
+    ...change,
+  };
 }
+
+export const projectFromText = (text, change, options) => compute(uncomputedFrom(text, change, options), NOW);
 
 /** Simulated rings along a curved line, with a design axis of `stations` points. */
 export function simulateTunnel(random, ringCount, stations = 5000) {

@@ -49,6 +49,12 @@ export const SIMULATED_FILES = {
     )(points)}\n</CgPoints></LandXML>`,
 } satisfies Record<string, Writer>;
 
+/** A little under `size` characters in one of those formats. */
+export function fileOfSize(format: keyof typeof SIMULATED_FILES, size: number, seed: number): string {
+  const write = (count: number): string => SIMULATED_FILES[format](simulatedPoints(count, seed));
+  return write(Math.floor((0.95 * size * 1000) / write(1000).length));
+}
+
 /** Text of about `size` characters that holds no point, or few, and is as hard on a reader as we know how. */
 export const AWKWARD_FILES = {
   'one endless line': (size) => '1.5,'.repeat(size / 4),

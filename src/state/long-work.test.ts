@@ -64,7 +64,7 @@ describe('on a tunnel', () => {
     expect([app.project().name, app.project().rings.length]).toEqual(['Typed meanwhile', 20]);
   });
 
-  it('applies edits made during a refit in order, each once', async () => {
+  it('applies edits made during a refit together and in order', async () => {
     await app.computeProject();
     const withAccuracy = (accuracy) => (project) => ({
       ...project,
@@ -75,7 +75,9 @@ describe('on a tunnel', () => {
     app.updateResult((project) => setIncluded(project, [3], !project.points[3].included));
     app.updateProject((project) => ({ ...project, name: 'Typed meanwhile' }));
     app.updateResult(withAccuracy(0.025));
-    await settled();
+    const shown = new Set();
+    while (app.store.progress) shown.add(await pause(0).then(() => app.project().fitOptions.accuracy));
+    expect(shown).not.toContain(0.02);
     const { name, fitOptions, points } = app.project();
     expect([name, fitOptions.accuracy, points[3].included]).toEqual(['Typed meanwhile', 0.025, false]);
   });

@@ -16,23 +16,24 @@ function* onLatest(project: Project, work: (project: Project) => Steps<Project>)
   return latest?.id === project.id && latest !== project ? yield* onLatest(latest, work) : result;
 }
 
-/** Edits whose refit is still running. They are applied together and in order, each exactly once. */
+/** Edits whose refit is still running. They take effect together, so that a field is not set back while it is typed in. */
 let waiting: Edit[] | null = null;
 
-function* applyWaiting(edits: Edit[], start: Project, when: SaveWhen): Steps<void> {
+function* applyWaiting(edits: readonly Edit[], project: Project, when: SaveWhen): Steps<void> {
   try {
-    for (let project = start; edits.length > 0;) {
-      const batch = edits.splice(0);
-      const edited = yield* onLatest(project, (latest) =>
-        refitInSteps(
-          batch.reduce((current, edit) => edit(current), latest),
+    let applied = 0;
+    let edited = project;
+    while (applied < edits.length) {
+      edited = yield* onLatest(store.project?.id === project.id ? store.project : project, (latest) => {
+        applied = edits.length;
+        return refitInSteps(
+          edits.reduce((current, edit) => edit(current), latest),
           now(),
-        ),
-      );
-      if (store.project?.id === edited.id) updateProject(() => edited, when);
-      else saveProject({ ...edited, updatedAt: now() }, 'now');
-      project = store.project?.id === edited.id ? store.project : edited;
+        );
+      });
     }
+    if (store.project?.id === project.id) updateProject(() => edited, when);
+    else saveProject({ ...edited, updatedAt: now() }, 'now');
   } finally {
     waiting = null;
   }

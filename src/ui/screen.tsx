@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { Text } from './text';
+import { PinnedText, Text } from './text';
 import { COLUMN, SPACE, TOUCH, useColors } from './theme';
 
 interface Props {
@@ -36,29 +36,33 @@ export function Screen({ title, subtitle, onBack, actions, tabs, footer, childre
         },
       ]}
     >
-      <View style={[styles.top, { borderColor: colors.hairline }]}>
-        <View style={[styles.bar, !onBack && styles.withoutBack]}>
-          {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
-          <View style={styles.fill}>
-            <Text role="heading" aria-level={1} variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-              {title}
-            </Text>
-            {!!subtitle && (
-              <Text variant="note" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-                {subtitle}
+      <PinnedText>
+        <View style={[styles.top, { borderColor: colors.hairline }]}>
+          <View style={[styles.bar, !onBack && styles.withoutBack]}>
+            {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+            <View style={styles.fill}>
+              <Text role="heading" aria-level={1} variant="title" numberOfLines={1}>
+                {title}
               </Text>
-            )}
+              {!!subtitle && (
+                <Text variant="note" tone="secondary" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            {actions}
           </View>
-          {actions}
+          {!!tabs && <View style={styles.tabs}>{tabs}</View>}
         </View>
-        {!!tabs && <View style={styles.tabs}>{tabs}</View>}
-      </View>
+      </PinnedText>
       <View role="main" style={styles.fill}>
         {children}
       </View>
       {!!footer && (
         <View style={[styles.bottom, { borderColor: colors.hairline }]}>
-          <View style={styles.footer}>{footer}</View>
+          <View style={styles.footer}>
+            <PinnedText>{footer}</PinnedText>
+          </View>
         </View>
       )}
     </View>

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFontScale } from './font-scale';
 import { Text } from './text';
 import { COLUMN, SPACE, TOUCH, TYPE, useColors, type Tone } from './theme';
 import { Touchable } from './touchable';
@@ -57,7 +58,8 @@ export function useTableLayout(
   cellLengths: readonly number[],
   controls = 0,
 ): TableLayout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   // Compared by value, so that rows need not render again while the lengths stay the same.
   const lengths = JSON.stringify(cellLengths);
   return useMemo(
@@ -108,7 +110,8 @@ interface RowProps extends LineProps {
   readonly note?: string;
   readonly mark?: 'caution' | 'danger';
   readonly onPress?: () => void;
-  readonly spokenLabel?: string;
+  /** What the figures are, for a screen reader. It follows the row's own words, so that voice control finds those. */
+  readonly legend?: string;
   /** One 48 px control at the row's end. */
   readonly control?: ReactNode;
   readonly dense?: boolean;
@@ -119,13 +122,14 @@ export function TableRow({
   note,
   mark,
   onPress,
-  spokenLabel,
+  legend,
   control,
   dense,
   testID,
   ...line
 }: RowProps): ReactElement {
   const colors = useColors();
+  const spokenLabel = legend && [line.name, ...line.cells, note, legend].filter(Boolean).join(', ');
   const bodyStyle = [styles.body, !control && styles.alone, dense && styles.dense];
   const content = (
     <>

@@ -1,7 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { OWN_FONT_SCALE, useFontScale } from './font-scale';
 import { Text } from './text';
 import { SPACE, TOUCH, TYPE, useColors } from './theme';
+
+const BOX = 164;
+const WIDE_BOX = 236;
 
 interface Props extends Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText' | 'onBlur'> {
   readonly label: string;
@@ -33,6 +37,7 @@ export function TextField(props: Props): ReactElement {
     ...input
   } = props;
   const colors = useColors();
+  const fontScale = useFontScale();
   const [focused, setFocused] = useState(false);
   // The store answers a keystroke a moment later; showing it at once keeps the caret in place.
   const [shown, setShown] = useState({ text: value, forValue: value });
@@ -51,8 +56,7 @@ export function TextField(props: Props): ReactElement {
         <View
           style={[
             styles.box,
-            layout === 'inline' && styles.inlineBox,
-            wide && styles.wideBox,
+            layout === 'inline' && [styles.inlineBox, { flexBasis: fontScale * (wide ? WIDE_BOX : BOX) }],
             { backgroundColor: colors.field, borderColor },
           ]}
         >
@@ -108,12 +112,11 @@ const styles = StyleSheet.create({
     rowGap: SPACE.xs,
   },
   inlineLabel: { flexGrow: 100 },
-  inlineBox: { flexGrow: 1, flexBasis: 164 },
-  wideBox: { flexBasis: 236 },
+  inlineBox: { flexGrow: 1, maxWidth: '100%' },
   inlineInput: { textAlign: 'right' },
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: 10, borderWidth: 1.5 },
   input: {
-    ...TYPE.body,
+    fontSize: TYPE.body.fontSize * OWN_FONT_SCALE,
     flex: 1,
     width: 0,
     minHeight: TOUCH,

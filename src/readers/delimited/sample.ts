@@ -11,6 +11,8 @@ export const LONGEST_LINE = 2000;
 const FIRST_LINES = 30;
 const LATER_STRETCHES = 5;
 const LINES_A_STRETCH = 4;
+/** Bounds the search in text that holds no numbers. */
+const LINES_PASSED_A_STRETCH = 2000;
 
 interface SampledRow extends Row {
   readonly text: string;
@@ -31,7 +33,8 @@ function sampleLines(text: string): { text: string; position: number }[] {
   const lines: { text: string; position: number }[] = [];
   const cursor = new LineCursor(text);
   const take = (count: number): void => {
-    for (const end = lines.length + count; lines.length < end;) {
+    const end = lines.length + count;
+    for (let passed = 0; lines.length < end && passed < LINES_PASSED_A_STRETCH; passed++) {
       const { position } = cursor;
       const line = cursor.next();
       if (line === null) return;

@@ -66,7 +66,7 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
         cells={format.coordinates(point)}
         note={[point.code, !point.included && 'excluded'].filter(Boolean).join(' · ')}
         tone={point.included ? 'text' : 'secondary'}
-        spokenLabel={`Edit ${point.label}, at ${format.coordinates(point).join(', ')}`}
+        legend={`${format.axisNames.join(', ')}. Edit`}
         onPress={() => setEditing({ point })}
         control={
           <Checkbox

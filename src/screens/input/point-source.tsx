@@ -22,6 +22,7 @@ import { withoutPoints } from '../../survey/edit-points';
 import { MAX_NAME_LENGTH, MAX_POINTS, UNNAMED_PROJECT, type Project } from '../../survey/project';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
+import { OWN_FONT_SCALE } from '../../ui/font-scale';
 import { Group } from '../../ui/group';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
@@ -142,7 +143,7 @@ export function PointSource({
 const styles = StyleSheet.create({
   area: {
     height: 140,
-    fontSize: Platform.select({ web: 16, default: 14 }),
+    fontSize: Platform.select({ web: 16 * OWN_FONT_SCALE, default: 14 }),
     ...Platform.select({ web: { whiteSpace: 'pre' } }),
   },
   buttons: { gap: SPACE.xs, marginBottom: -SPACE.m },

@@ -46,7 +46,6 @@ export function ResidualTable({
   const renderRow = (index: number): ReactElement => {
     const { id, label, included } = points[index];
     const marked = markOf?.(index);
-    const spoken = columns.map(({ name, values }) => `${name} ${format.signedSmall(values[index])}`);
     return (
       <TableRow
         testID="residual-row"
@@ -55,7 +54,7 @@ export function ResidualTable({
         cells={columns.map(({ values }) => format.residual(values[index]))}
         tone={included ? 'text' : 'secondary'}
         {...marked}
-        spokenLabel={[`Point ${label}`, ...spoken, ...(marked ? [marked.note] : [])].join(', ')}
+        legend={columns.map(({ name }) => `${name} in ${format.residualUnit}`).join(', ')}
         onPress={onOpenPoint && (() => onOpenPoint(id))}
         control={
           <Checkbox

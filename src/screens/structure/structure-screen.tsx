@@ -48,11 +48,6 @@ function RingTable({ project }: { readonly project: Project }): ReactElement {
       head={<TableHead layout={layout} name="Ring" cells={columns.map(({ name }) => name)} />}
       renderRow={(result) => {
         const [cells, status] = [cellsOf(result), ringStatus(result, project)];
-        const spoken = [
-          `Ring ${result.ring.name}`,
-          ...columns.map(({ name }, i) => `${name} ${cells[i]}`),
-          status.note,
-        ];
         return (
           <TableRow
             testID="ring-row"
@@ -60,7 +55,7 @@ function RingTable({ project }: { readonly project: Project }): ReactElement {
             name={result.ring.name}
             cells={cells}
             {...status}
-            spokenLabel={spoken.join(', ')}
+            legend={columns.map(({ name }) => name).join(', ')}
             onPress={() => openPage(project.id, 'results', result.ring.key)}
           />
         );

@@ -2,6 +2,8 @@ import type { PointMode, SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 type Pool = Map<number, { x: number; y: number }[]>;
 const MOST_POOLED = 32;
+/** Hermes allocates for each fraction stored in an object, so points are whole steps on a canvas scaled down. */
+const STEPS_A_PIXEL = 16;
 
 /** Native Skia takes objects; they are kept on the drawing thread and filled again for each frame. */
 export function drawPoints(canvas: SkCanvas, mode: PointMode, screen: Float32Array, paint: SkPaint): void {
@@ -12,9 +14,16 @@ export function drawPoints(canvas: SkCanvas, mode: PointMode, screen: Float32Arr
   const count = screen.length / 2;
   const points = runtime.scenePointPool.get(count) ?? Array.from({ length: count }, () => ({ x: 0, y: 0 }));
   runtime.scenePointPool.set(count, points);
+  const { round } = Math;
   for (let i = 0; i < count; i++) {
-    points[i].x = screen[2 * i];
-    points[i].y = screen[2 * i + 1];
+    points[i].x = round(screen[2 * i] * STEPS_A_PIXEL);
+    points[i].y = round(screen[2 * i + 1] * STEPS_A_PIXEL);
   }
+  const width = paint.getStrokeWidth();
+  canvas.save();
+  canvas.scale(1 / STEPS_A_PIXEL, 1 / STEPS_A_PIXEL);
+  paint.setStrokeWidth(width * STEPS_A_PIXEL);
   canvas.drawPoints(mode, points, paint);
+  paint.setStrokeWidth(width);
+  canvas.restore();
 }

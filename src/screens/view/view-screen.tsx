@@ -17,7 +17,7 @@ import { chosenCylinder, ringsInScope } from '../../survey/evaluate';
 import type { Project } from '../../survey/project';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { PinnedText, Text } from '../../ui/text';
 import { COLUMN, SPACE, useColors } from '../../ui/theme';
 import { PointDetails } from '../plots/point-details';
 import { DeadEnd } from '../shared/dead-end';
@@ -48,17 +48,17 @@ function headlineFacts(project: Project, ringKey: number | null, format: Format)
 function Legend({ stickFactor }: Pick<Scene, 'stickFactor'>): ReactElement {
   return (
     <Text variant="note" style={styles.legend}>
-      ● Measured{'  '}
+      ●&nbsp;Measured{'  '}
       <Text variant="note" tone="caution">
-        ◉ Suspect
+        ◉&nbsp;Suspect
       </Text>
       {'  '}
       <Text variant="note" tone="secondary">
-        ○ Excluded
+        ○&nbsp;Excluded
       </Text>
       {'  '}
       <Text variant="note" tone="setOut">
-        ■ Set out
+        ■&nbsp;Set&nbsp;out
       </Text>
       {stickFactor !== null && (
         <Text variant="note" tone="danger">{`\nSticks: residuals × ${grouped(stickFactor)}`}</Text>
@@ -141,29 +141,31 @@ export function ViewScreen({
         axisNames={AXIS_NAMES[project.axisOrder === 'xy' ? 'xy' : 'eastFirst']}
         onSelect={setSelected}
       />
-      <Legend stickFactor={scene.stickFactor} />
-      {target && (
-        <View
-          testID="point-panel"
-          aria-live="polite"
-          style={[styles.panel, { backgroundColor: colors.ground, borderColor: colors.hairline }]}
-        >
-          <View style={styles.panelBar}>
-            <Text role="heading" aria-level={2} variant="title" style={styles.fact}>
-              {target.label}
-            </Text>
-            <IconButton icon={ChevronLeft} label="Previous point" onPress={() => step(-1)} />
-            <IconButton icon={X} label="Close" tone="secondary" onPress={() => setSelected(-1)} />
+      <PinnedText>
+        <Legend stickFactor={scene.stickFactor} />
+        {target && (
+          <View
+            testID="point-panel"
+            aria-live="polite"
+            style={[styles.panel, { backgroundColor: colors.ground, borderColor: colors.hairline }]}
+          >
+            <View style={styles.panelBar}>
+              <Text role="heading" aria-level={2} variant="title" style={styles.fact}>
+                {target.label}
+              </Text>
+              <IconButton icon={ChevronLeft} label="Previous point" onPress={() => step(-1)} />
+              <IconButton icon={X} label="Close" tone="secondary" onPress={() => setSelected(-1)} />
+            </View>
+            <ScrollView contentContainerStyle={styles.panelBody}>
+              <PointDetails
+                project={project}
+                target={target}
+                onCylinder={ringKey === null && project.rings.length === 1 && !!chosenCylinder(project)}
+              />
+            </ScrollView>
           </View>
-          <ScrollView contentContainerStyle={styles.panelBody}>
-            <PointDetails
-              project={project}
-              target={target}
-              onCylinder={ringKey === null && project.rings.length === 1 && !!chosenCylinder(project)}
-            />
-          </ScrollView>
-        </View>
-      )}
+        )}
+      </PinnedText>
     </Screen>
   );
 }

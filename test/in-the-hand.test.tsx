@@ -1,0 +1,90 @@
+import { act, screen } from 'expo-router/testing-library';
+import { BackHandler, TextInput } from 'react-native';
+import { withProgress } from '../src/state/long-work';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { LEVEL_RING } from './jobs';
+import { compute, launchEmpty, paste, press, settle } from './phone-app';
+
+const backListeners = [];
+
+/** As Android does: the newest listener first, until one takes it. False means that the app would close. */
+async function pressBack() {
+  let isTaken = false;
+  act(() => void (isTaken = [...backListeners].reverse().some((listener) => listener())));
+  await settle();
+  return isTaken;
+}
+
+beforeEach(async () => {
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    backListeners.push(listener);
+    return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
+  });
+  await launchEmpty();
+});
+
+describe("Android's back button", () => {
+  it('closes a sheet, then the screen, and leaves the app only from the list', async () => {
+    await paste(LEVEL_RING);
+    await press('Add row');
+    await pressBack();
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    expect(screen.getAllByTestId('point-row')).toHaveLength(8);
+    await pressBack();
+    expect(screen).toHavePathname('/');
+    expect(await pressBack()).toBe(false);
+  });
+
+  it('answers a question with Cancel', async () => {
+    await paste(LEVEL_RING);
+    await press('Paste');
+    expect(screen.getByText('This project has 8 points')).toBeOnTheScreen();
+    await pressBack();
+    expect(screen.queryByText('This project has 8 points')).toBeNull();
+    expect(screen.getAllByTestId('point-row')).toHaveLength(8);
+  });
+
+  it('cancels long work and stays on the screen', async () => {
+    await paste(LEVEL_RING);
+    function* endless() {
+      for (;;) yield jest.setSystemTime(Date.now() + 50);
+    }
+    let work;
+    act(() => void (work = withProgress('Working', endless())));
+    expect(screen.getByText('Working…')).toBeOnTheScreen();
+    await pressBack();
+    expect(await work).toBeUndefined();
+    expect(screen.queryByText('Working…')).toBeNull();
+    expect(screen.getByLabelText('Coordinates')).toBeOnTheScreen();
+  });
+});
+
+it('keeps every field in a part that makes way for the keyboard', async () => {
+  const makesWay = (node) =>
+    !!node &&
+    ((node.type === KeyboardAwareScrollView && node.props.bottomOffset > 0) ||
+      (node.type === KeyboardAvoidingView && node.props.behavior === 'padding') ||
+      makesWay(node.parent));
+  const fields = new Map();
+  const look = () =>
+    screen
+      .UNSAFE_queryAllByType(TextInput)
+      .forEach((field) => fields.set(field.props['aria-label'], makesWay(field)));
+
+  await compute(LEVEL_RING);
+  await press(/^Method and plane/);
+  look();
+  await press('Set out', 'radio');
+  look();
+  await press('Export');
+  await press(/^Job details/);
+  look();
+  await pressBack();
+  await pressBack();
+  await press('Add row');
+  look();
+  expect([...fields.keys()]).toEqual(
+    expect.arrayContaining(['Coordinates', 'Held radius', 'Offset', 'Notes', 'ID']),
+  );
+  expect([...fields].filter(([, isClear]) => !isClear)).toEqual([]);
+});
