@@ -95,6 +95,7 @@ export async function computeProject(read: Project, options: Options): Promise<P
     radialTolerance,
     planeTolerance,
     leanTolerance,
+    axisTolerance,
   } = options;
   const setOut = setOutOf(read.points, options);
   const axis = options.designAxis === undefined ? undefined : await readAxisFile(options.designAxis, read);
@@ -118,6 +119,7 @@ export async function computeProject(read: Project, options: Options): Promise<P
         radialTolerance,
         planeTolerance,
         leanTolerance,
+        axisTolerance,
         axis,
       }),
       cylinderSetOut: options.cylinder ? setOut : null,

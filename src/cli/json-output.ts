@@ -32,10 +32,8 @@ function ringJson(result: FittedRing, project: Project, { thresholdFactor }: Set
     arcDeg,
     withoutSuspects,
   } = fit;
-  const { axis, radiusDeviation, centerDeviation, largestRadial, radialMark, planeMark } = compareWithDesign(
-    result,
-    project.design,
-  );
+  const { axis, radiusDeviation, centerDeviation, largestRadial, radialMark, planeMark, axisMark } =
+    compareWithDesign(result, project.design);
   const suspects = suspectsByIndex(fit);
   const settlement = settlementOf(result);
   return {
@@ -74,6 +72,7 @@ function ringJson(result: FittedRing, project: Project, { thresholdFactor }: Set
       largestRadial,
       radialTolerance: radialMark,
       planeTolerance: planeMark,
+      axisTolerance: axisMark,
     },
     residuals: points.map(({ label, included }, i) => ({
       label,

@@ -27,7 +27,10 @@ export type Options = Partial<
       | 'threshold',
       number
     > &
-    Record<'designRadius' | 'radialTolerance' | 'planeTolerance' | 'leanTolerance', number> &
+    Record<
+      'designRadius' | 'radialTolerance' | 'planeTolerance' | 'leanTolerance' | 'axisTolerance',
+      number
+    > &
     Record<'out' | 'designAxis' | 'ring' | 'only' | 'startFrom' | 'prefix', string> & {
       exclude: string[];
       designCenter: [number, number, number];
@@ -138,6 +141,7 @@ const fitOptions = (command: Command): Command =>
     .option('--design-center <a,b,z>', "of a single ring, in the file's column order", triple)
     .option('--radial-tolerance <d>', "in the file's unit", positive)
     .option('--plane-tolerance <d>', "in the file's unit", positive)
+    .option('--axis-tolerance <d>', "of a centre from the design axis, in the file's unit", positive)
     .option('--lean-tolerance <rate>', 'in mm/m', positive)
     .optionsGroup('Output:')
     .addOption(oneOf('--export <kind>', 'what the app would save', EXPORT_KINDS).conflicts('json'))

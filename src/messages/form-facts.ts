@@ -39,8 +39,16 @@ export function formFacts(result: FittedRing, format: Format): FactSection {
 
 /** Empty while the user has given no design value. */
 export function designFacts(result: FittedRing, design: Design, format: Format): FactSection {
-  const { designRadius, radiusDeviation, centerDeviation, axis, largestRadial, radialMark, planeMark } =
-    compareWithDesign(result, design);
+  const {
+    designRadius,
+    radiusDeviation,
+    centerDeviation,
+    axis,
+    largestRadial,
+    radialMark,
+    planeMark,
+    axisMark,
+  } = compareWithDesign(result, design);
   const allowed = (tolerance: number | null): string | undefined =>
     tolerance === null ? undefined : `Your tolerance: ± ${format.small(tolerance)}`;
   const hasCircle = designRadius !== null || centerDeviation !== null;
@@ -82,6 +90,13 @@ export function designFacts(result: FittedRing, design: Design, format: Format):
         value: format.signedSmall(axis.vertical),
         note: 'Up is positive',
       },
+      axis &&
+        axisMark && {
+          label: 'From the axis',
+          value: format.small(Math.hypot(axis.horizontal, axis.vertical)),
+          note: `Your tolerance: ${format.small(design.axisTolerance ?? 0)}`,
+          tolerance: axisMark,
+        },
     ]),
   };
 }

@@ -1,3 +1,4 @@
+import { BEYOND_SETTLEMENT } from '../geometry/choose-plane';
 import type { FitOptions, RingFit } from '../geometry/ring-fit';
 import { dot, type Vec } from '../geometry/vector';
 import { toColumns } from '../survey/axis-order';
@@ -43,14 +44,25 @@ const scatterFact = (label: string, value: number, format: Format): Fact => ({
   note: format.unit === format.residualUnit ? undefined : format.small(value),
 });
 
-export const circleFacts = (fit: RingFit, format: Format): FactSection => ({
-  title: 'Circle',
-  facts: [
-    { label: 'Diameter', value: format.length(2 * fit.radius) },
-    ...positionFacts('Centre', fit.center, format, fit.intervals?.center),
-    scatterFact('RMSE', fit.rmse, format),
-  ],
-});
+/** Shots anywhere on a wall fix no height, so the centre's is only their mean. */
+const isOnWall = ({ plane, planeRmse, radius }: RingFit): boolean =>
+  plane === 'level' && planeRmse > BEYOND_SETTLEMENT * radius;
+
+export function circleFacts(fit: RingFit, format: Format): FactSection {
+  const [first, second, height] = positionFacts('Centre', fit.center, format, fit.intervals?.center);
+  return {
+    title: 'Circle',
+    facts: [
+      { label: 'Diameter', value: format.length(2 * fit.radius) },
+      first,
+      second,
+      isOnWall(fit) ? { ...height, note: 'The mean height of the shots' } : height,
+      scatterFact('RMSE', fit.rmse, format),
+    ],
+  };
+}
+
+export const outOfPlaneName = (fit: RingFit): string => (isOnWall(fit) ? 'Height' : 'Off plane');
 
 export function tiltFacts({ tilt }: RingFit, format: Format): Fact[] {
   const slope = (degrees: number, percent: number | null): string =>

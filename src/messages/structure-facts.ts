@@ -11,6 +11,7 @@ import { presentFacts, type Fact, type FactSection, type Statement } from './fac
 import { fitFailureStatement } from './fit-failures';
 import { countOf, fixed, grouped, type Format } from './format';
 import { axisFacts, directionFact, intervalNote, positionFacts } from './ring-facts';
+import { toleranceFact } from './tolerances';
 import { namesOf, VERDICT_TITLES } from './verdict';
 
 const SPLIT_BASES: Record<SplitBasis, string> = {
@@ -44,9 +45,12 @@ export function ringStatus(
   };
 }
 
+export const doubtfulRings = (project: Project): RingResult[] =>
+  evaluate(project).rings.filter((result) => !result.ok || result.fit.verdict !== 'good');
+
 export function structureVerdict(project: Project): Statement {
   const { rings } = evaluate(project);
-  const doubtful = rings.filter((result) => !result.ok || result.fit.verdict !== 'good');
+  const doubtful = doubtfulRings(project);
   const untested = fittedOnly(rings).filter(({ fit }) => fit.warnings.includes('untested'));
   if (doubtful.length === 0 && untested.length > 0)
     return {
@@ -129,18 +133,6 @@ function deviationFacts(project: Project, format: Format): Fact[] {
     worst('vertical', ['Below', 'Above']),
     { label: 'Chainage', value: range },
   ];
-}
-
-function toleranceFact(project: Project): Fact | null {
-  const { design } = project;
-  if (design.radialTolerance === null && design.planeTolerance === null) return null;
-  const outside = fittedOnly(evaluate(project).rings).filter((result) => isRingOutside(result, design));
-  return {
-    label: 'Rings outside tolerance',
-    value: grouped(outside.length),
-    note: namesOf(outside.map(({ ring }) => ring.name)),
-    tolerance: outside.length > 0 ? 'outside' : 'within',
-  };
 }
 
 /** The first fact is the answer. */

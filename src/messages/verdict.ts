@@ -3,7 +3,7 @@ import { isAboveThreshold } from '../geometry/describe-fit';
 import type { FitWarning, RingFit, Suspect, Verdict } from '../geometry/ring-fit';
 import { tiltOf } from '../geometry/tilt';
 import { bearingOf } from '../geometry/vector';
-import { isOutsideTolerance } from '../survey/design-comparison';
+import { compareWithDesign, isOutsideTolerance, markOf } from '../survey/design-comparison';
 import type { FittedRing } from '../survey/evaluation';
 import { memoize } from '../survey/memoize';
 import type { Design, SetOutOptions } from '../survey/project';
@@ -127,6 +127,14 @@ export interface PointRemark {
   readonly mark: 'caution' | 'danger';
 }
 
+/** The residual is from the fitted circle, so it does not show why a point is too far from the design. */
+function designOffset(result: FittedRing, design: Design, index: number, format: Format): string {
+  const { radial } = compareWithDesign(result, design);
+  return radial !== result.fit.residuals.radial && markOf(radial[index], design.radialTolerance) === 'outside'
+    ? `: ${format.signedSmall(radial[index])} from the design circle`
+    : '';
+}
+
 /** Why an included point is marked: by the suspect test, the RMSE rule or the user's tolerance. */
 export function remarkOn(
   result: FittedRing,
@@ -140,7 +148,9 @@ export function remarkOn(
   const doubt = suspect
     ? suspectReason(suspect, format)
     : isAboveThreshold(result.fit, index, factor) && `Above ${factor} × RMSE`;
-  const outside = isOutsideTolerance(result, design, index) && 'Outside tolerance';
+  const outside =
+    isOutsideTolerance(result, design, index) &&
+    `Outside tolerance${designOffset(result, design, index, format)}`;
   return doubt || outside
     ? { note: [doubt, outside].filter(Boolean).join('. '), mark: doubt ? 'caution' : 'danger' }
     : null;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { numberBetween } from './number-between';
 
 it('gives exactly what Number gives, whatever stands around the field', () => {

@@ -8,17 +8,15 @@ export type Steps<Result> = Generator<void, Result, void>;
 /** How many lines, points or rows make a step. */
 export const BATCH = 500;
 
-export function runThrough<Result>(steps: Steps<Result>): Result {
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
-}
-
 export const atOnce =
   <Given extends unknown[], Result>(work: (...given: Given) => Steps<Result>) =>
-  (...given: Given): Result =>
-    runThrough(work(...given));
+  (...given: Given): Result => {
+    const steps = work(...given);
+    for (;;) {
+      const step = steps.next();
+      if (step.done) return step.value;
+    }
+  };
 
 export function* mapInSteps<Item, Result>(
   items: readonly Item[],

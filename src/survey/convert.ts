@@ -65,6 +65,7 @@ export function convertUnit(project: Project, unit: LengthUnit): Project {
       radius: length(design.radius),
       radialTolerance: length(design.radialTolerance),
       planeTolerance: length(design.planeTolerance),
+      axisTolerance: length(design.axisTolerance),
       axis: design.axis?.map((station) => scaleStation(station, factor)) ?? null,
     },
     cylinderSetOut: cylinderSetOut && setOut(cylinderSetOut),

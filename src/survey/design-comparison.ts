@@ -17,6 +17,7 @@ export interface DesignComparison {
   readonly largestRadial: number;
   readonly radialMark: ToleranceMark;
   readonly planeMark: ToleranceMark;
+  readonly axisMark: ToleranceMark;
 }
 
 /** A ring further than this many radii from the design axis is not on it. */
@@ -48,11 +49,15 @@ const comparisons = memoize((result: FittedRing) =>
     let largestRadial = 0;
     for (let i = 0; i < points.length; i++)
       if (points[i].included && Math.abs(radial[i]) > Math.abs(largestRadial)) largestRadial = radial[i];
+    const axis = design.axis && deviationFromAxis(design.axis, fit.center, AXIS_REACH * fit.radius);
     return {
       designRadius,
       radiusDeviation: designRadius === null ? null : fit.radius - designRadius,
       centerDeviation: ring.designCenter && subtract(fit.center, ring.designCenter),
-      axis: design.axis && deviationFromAxis(design.axis, fit.center, AXIS_REACH * fit.radius),
+      axis,
+      axisMark: design.axis
+        ? markOf(axis ? Math.hypot(axis.horizontal, axis.vertical) : Infinity, design.axisTolerance)
+        : undefined,
       radial,
       largestRadial,
       radialMark: markOf(largestRadial, design.radialTolerance),
@@ -74,6 +79,6 @@ export function isOutsideTolerance(result: FittedRing, design: Design, index: nu
 }
 
 export function isRingOutside(result: FittedRing, design: Design): boolean {
-  const { radialMark, planeMark } = compareWithDesign(result, design);
-  return radialMark === 'outside' || planeMark === 'outside';
+  const { radialMark, planeMark, axisMark } = compareWithDesign(result, design);
+  return [radialMark, planeMark, axisMark].includes('outside');
 }

@@ -152,7 +152,7 @@ export const EXAMPLES: readonly Example[] = [
           4,
           Array.from({ length: 24 }, (_, index) => tunnelRing(index)),
         ),
-        { radius: 2.9, radialTolerance: 0.015, axis },
+        { radius: 2.9, radialTolerance: 0.015, axisTolerance: 0.05, axis, axisStatesOrder: true },
       );
     },
   },

@@ -91,9 +91,11 @@ export interface Design {
   readonly planeTolerance: number | null;
   /** In millimetres a metre. */
   readonly leanTolerance: number | null;
+  /** How far a ring's centre may be from the design axis. */
+  readonly axisTolerance: number | null;
   readonly axis: readonly AxisStation[] | null;
   /** The axis file said which column is north, so the axis stays put when the points' columns are renamed. */
-  readonly axisStatesOrder?: boolean;
+  readonly axisStatesOrder: boolean;
 }
 
 export interface JobDetails {
@@ -180,7 +182,15 @@ export const createProject = (id: string, name: string, now: string): Project =>
   fitOptions: DEFAULT_FIT_OPTIONS,
   split: { rule: 'auto', basis: null, shape: null },
   rings: [createRing(FIRST_RING, '1')],
-  design: { radius: null, radialTolerance: null, planeTolerance: null, leanTolerance: null, axis: null },
+  design: {
+    radius: null,
+    radialTolerance: null,
+    planeTolerance: null,
+    leanTolerance: null,
+    axisTolerance: null,
+    axis: null,
+    axisStatesOrder: false,
+  },
   cylinderSetOut: null,
   result: null,
 });

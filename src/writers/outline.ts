@@ -21,6 +21,7 @@ import {
   structureFacts,
   structureVerdict,
 } from '../messages/structure-facts';
+import { ringFindings, structureFindings } from '../messages/tolerances';
 import {
   cautionsOf,
   offsetDirection,
@@ -111,7 +112,11 @@ function* ringChapter(result: RingResult, context: Context): Steps<Chapter> {
   yield;
   return {
     title,
-    statements: [verdictOf(result, format), ...cautionsOf(result, format)],
+    statements: [
+      verdictOf(result, format),
+      ...ringFindings(result, project.design),
+      ...cautionsOf(result, format),
+    ],
     sections: sections.filter(({ facts }) => facts.length > 0),
     plots: () => ringPlots(result, project.design, format),
     tables: [
@@ -169,7 +174,7 @@ export function* outlineOf(
   if (rings.length > 1) {
     chapters.push({
       title: 'Structure',
-      statements: [structureVerdict(project)],
+      statements: [structureVerdict(project), ...structureFindings(project)],
       sections: [structureFacts(project, format)],
       plots: () => structurePlots(project, format),
       tables: [{ ...(yield* ringTable(project, format)), note: `${splitSentence(project)}.${abridged}` }],

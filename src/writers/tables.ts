@@ -1,6 +1,7 @@
 import type { CylinderFit } from '../geometry/fit-cylinder';
 import { SETTLEMENT_NOTE } from '../messages/form-facts';
 import { countOf, grouped, type Format } from '../messages/format';
+import { outOfPlaneName } from '../messages/ring-facts';
 import { ringColumns, ringStatus } from '../messages/structure-facts';
 import { remarkOn, suspectsByIndex } from '../messages/verdict';
 import { mapInSteps, type Steps } from '../steps/steps';
@@ -63,7 +64,11 @@ export function residualTable(
 ): Steps<Table> {
   const { points, fit } = result;
   const { radial, outOfPlane } = fit.residuals;
-  const headings = [...format.axisNames, `Radial ${format.residualUnit}`, `Off plane ${format.residualUnit}`];
+  const headings = [
+    ...format.axisNames,
+    `Radial ${format.residualUnit}`,
+    `${outOfPlaneName(fit)} ${format.residualUnit}`,
+  ];
   return pointTable(points, radial, suspectsByIndex(fit), limit, headings, (i) => {
     const remark = remarkOn(result, i, design, factor, format);
     return {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { outOfPlaneName } from '../../messages/ring-facts';
 import { remarkOn, suspectsByIndex } from '../../messages/verdict';
 import { useFormat, useSettings } from '../../state/hooks';
 import type { RingResult } from '../../survey/evaluation';
@@ -22,7 +23,7 @@ export function RingResiduals({ project, result, onOpenPoint }: Props): ReactEle
       {...table}
       columns={[
         { name: 'Radial', values: radial },
-        { name: 'Off plane', values: outOfPlane },
+        { name: outOfPlaneName(result.fit), values: outOfPlane },
       ]}
       suspects={suspectsByIndex(result.fit)}
       markOf={(index) => remarkOn(result, index, project.design, thresholdFactor, format)}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { countOf, type Format } from '../../messages/format';
 import { radiusFact } from '../../messages/ring-facts';
+import { ringFindings } from '../../messages/tolerances';
 import { cautionsOf, verdictOf } from '../../messages/verdict';
 import { updateResult } from '../../state/result-actions';
 import { setIncluded } from '../../survey/edit-points';
@@ -51,6 +52,9 @@ export function VerdictSection({ project, result, format }: Props): ReactElement
             )}
           </Banner>
         )}
+        {ringFindings(result, project.design).map((finding) => (
+          <Banner key={finding.title} {...finding} />
+        ))}
         {canUndo && (
           <Button
             label={`Undo: put ${countOf(excluded.length, 'point')} back`}

@@ -59,7 +59,10 @@ export function DesignFields({
   const { design } = project;
   const field = { rule: positive, placeholder: 'None', onBlur } as const;
   const change = (values: Partial<Design>): void => updateProject(withDesign(values), 'soon');
-  const tolerance = (label: string, key: 'radialTolerance' | 'planeTolerance'): ReactElement => (
+  const tolerance = (
+    label: string,
+    key: 'radialTolerance' | 'planeTolerance' | 'axisTolerance',
+  ): ReactElement => (
     <NumberField
       optional
       {...field}
@@ -94,6 +97,7 @@ export function DesignFields({
         )}
         {tolerance('Radial, ±', 'radialTolerance')}
         {tolerance('Out of plane, ±', 'planeTolerance')}
+        {design.axis && tolerance('From the axis, at most', 'axisTolerance')}
         {!ring && project.split.shape === 'upright' && (
           <NumberField
             optional
@@ -114,7 +118,7 @@ export function DesignFields({
           detail={
             design.axis
               ? `${countOf(design.axis.length, 'station')} loaded`
-              : 'A file of chainage, E, N and H'
+              : `A file of chainage, ${format.axisNames.join(', ')}, unless its header says otherwise`
           }
           onPress={() => void loadDesignAxis(project)}
         />

@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { grouped } from '../../messages/format';
 import { Group } from '../../ui/group';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
+import { SPACE } from '../../ui/theme';
 
 interface Props<Item> {
   readonly title: string;
@@ -47,9 +48,13 @@ export function LongTable<Item>({
       </Group>
       {open && inSight && (
         <Sheet holdsList title={title} onClose={() => setOpen(false)}>
-          <List items={first(count)} keyOf={keyOf} head={head} renderRow={renderRow} />
+          <View style={styles.head}>{head}</View>
+          <List items={first(count)} keyOf={keyOf} renderRow={renderRow} />
         </Sheet>
       )}
     </>
   );
 }
+
+// The headings stay in sight above the rows, which the list insets by as much.
+const styles = StyleSheet.create({ head: { paddingHorizontal: SPACE.m } });

@@ -1,19 +1,22 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { structurePlots } from '../../figures/structure-plots';
+import { sampleIndexes } from '../../geometry/cloud';
 import {
+  doubtfulRings,
   ringColumns,
   ringStatus,
   splitSentence,
   structureFacts,
   structureVerdict,
 } from '../../messages/structure-facts';
+import { structureFindings } from '../../messages/tolerances';
 import { useFormat } from '../../state/hooks';
 import { evaluate } from '../../survey/evaluate';
 import type { RingResult } from '../../survey/evaluation';
 import type { Project } from '../../survey/project';
 import { Banner } from '../../ui/banner';
-import { IconButton } from '../../ui/button';
+import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { Page } from '../../ui/page';
 import { Row } from '../../ui/row';
@@ -28,15 +31,18 @@ import { openCylinder } from '../shared/open-cylinder';
 import { ResultActions } from '../shared/result-actions';
 import { goBack, openPage } from '../shared/routes';
 
+const RINGS_OFFERED = 4;
+const RINGS_MEASURED = 40;
+
 function RingTable({ project }: { readonly project: Project }): ReactElement {
   const { rings } = evaluate(project);
   const columns = ringColumns(project, useFormat(project)).filter(({ main }) => main);
   const cellsOf = (result: RingResult): string[] =>
     columns.map(({ cell }) => (result.ok ? cell(result) : ''));
-  const last = cellsOf(rings[rings.length - 1]);
+  const measured = sampleIndexes(rings.length, RINGS_MEASURED).map((i) => cellsOf(rings[i]));
   const layout = useTableLayout(
-    Math.max(3, rings[rings.length - 1].ring.name.length),
-    columns.map(({ name }, i) => Math.max(name.length - 1, last[i].length)),
+    Math.max(4, ...rings.map(({ ring }) => ring.name.length)),
+    columns.map(({ name }, i) => Math.max(name.length, ...measured.map((cells) => cells[i].length))),
   );
   return (
     <LongTable
@@ -66,6 +72,7 @@ function RingTable({ project }: { readonly project: Project }): ReactElement {
 
 export function StructureScreen({ project }: { readonly project: Project }): ReactElement {
   const format = useFormat(project);
+  const doubtful = doubtfulRings(project).slice(0, RINGS_OFFERED);
   const [answer, ...facts] = structureFacts(project, format).facts;
   return (
     <Screen
@@ -77,7 +84,22 @@ export function StructureScreen({ project }: { readonly project: Project }): Rea
     >
       <Page>
         <Answer {...answer}>
-          <Banner {...structureVerdict(project)} />
+          <Banner {...structureVerdict(project)}>
+            {doubtful.length > 0 && (
+              <ButtonRow>
+                {doubtful.map(({ ring }) => (
+                  <Button
+                    key={ring.key}
+                    label={`Open ring ${ring.name}`}
+                    onPress={() => openPage(project.id, 'results', ring.key)}
+                  />
+                ))}
+              </ButtonRow>
+            )}
+          </Banner>
+          {structureFindings(project).map((finding) => (
+            <Banner key={finding.title} {...finding} />
+          ))}
         </Answer>
         <Group>
           {facts.map((fact) => (
