@@ -58,7 +58,7 @@ for (const { name, fontSize = 16, ...setup } of SETUPS) {
         if (leave) await app.tap(leave);
       }
       await visit('projects', () => page.goto('/'));
-      await expect(app.text('New project')).toHaveCSS('font-size', `${(17 * fontSize) / 16}px`);
+      await expect(app.text('Simulated tank')).toHaveCSS('font-size', `${(17 * fontSize) / 16}px`);
       await visit('settings', () => app.tap('Settings'), 'Back');
       await visit('points', () => app.text('Simulated tank').tap());
       await visit('editor', () => app.tap('Add row'), 'Close');

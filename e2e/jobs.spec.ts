@@ -39,6 +39,26 @@ test('chimney: lean, a renamed ring, its own results, and the split undone', asy
   await expect(app.text('Not one circle')).toBeVisible();
 });
 
+test('chimney: a station among the lowest shots is named, and one tap brings the lean back', async ({
+  app,
+}) => {
+  const random = seededRandom(1);
+  const rings = [0, 1, 2].flatMap((k) =>
+    simulateRing(random, {
+      count: 8,
+      radius: 2,
+      arcDeg: 150,
+      heights: 0.1,
+      center: { x: 0.05 * k, y: 0, z: 10 * k },
+    }),
+  );
+  await app.compute(`STN,60,80,0\n${asText(rings)}`);
+  await expect(app.byId('answer')).toContainText('LeanNot known');
+  await expect(app.text('Ring 1: STN is suspect.')).toBeVisible();
+  await app.tap('Exclude 1 suspect point');
+  await expect(app.byId('answer')).toContainText(/Lean(9\d|10\d)\.\d mm/);
+});
+
 test('tunnel: rings against a loaded design axis, and the ring table as CSV', async ({ app, page }) => {
   const { text, axis } = simulateTunnel(seededRandom(1), 20, 100);
   await app.compute(text);
@@ -49,6 +69,9 @@ test('tunnel: rings against a loaded design axis, and the ring table as CSV', as
     buffer: Buffer.from(lines.join('\n')),
   });
   await expect(app.fact('Worst vertical deviation')).toContainText(/-5\d\.\d mmBelow/);
+  await app.tap('Design values and tolerances');
+  await app.field('From the axis, at most').fill('30');
+  await expect(app.text('Outside your tolerance')).toBeVisible();
   await app.tap('Export');
   const { content } = await app.download(() => page.getByRole('button', { name: /^Ring table/ }).tap());
   expect(content.trim().split('\n')).toHaveLength(21);

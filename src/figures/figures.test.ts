@@ -2,12 +2,14 @@ import { asText, GRID, projectFromText, simulateRing } from '../../test/simulate
 import { seededRandom } from '../geometry/random';
 import { add } from '../geometry/vector';
 import { createFormat } from '../messages/format';
+import { changeSetOut } from '../survey/edit-rings';
 import { evaluate } from '../survey/evaluate';
 import { DEFAULT_SETTINGS } from '../survey/settings';
 import { fitViewport, pickNearest, project, zoomed } from './camera';
 import { placeLabels } from './label-layout';
 import { ringPlots } from './ring-plots';
 import { buildScene } from './scene';
+import { setOutPlot } from './set-out-plot';
 
 const viewport = fitViewport(400, 600);
 const COMPASS = { N: [0, 0.05], E: [0.05, 0], S: [0, -0.05], W: [-0.05, 0] };
@@ -74,4 +76,13 @@ it('thins a long plot without losing its suspect, and states the true exaggerati
     label: 'S78',
     x: expect.closeTo(180 + 112 * (1 + (factor * 0.2) / 5), 1),
   });
+});
+
+it('sketches holes that straddle north, clockwise, where they will be drilled', () => {
+  const job = changeSetOut(compass, 0, { parts: 4, startFrom: 'north', clockwise: true, straddle: true });
+  const { marks } = setOutPlot(evaluate(job).rings[0].setOut, false, createFormat(job, DEFAULT_SETTINGS));
+  const corners = marks.map(
+    ({ label, x, y }) => `${label} ${y < 186 ? 'top' : 'bottom'} ${x < 180 ? 'left' : 'right'}`,
+  );
+  expect(corners).toEqual(['P1 top right', 'P2 bottom right', 'P3 bottom left', 'P4 top left']);
 });

@@ -1,19 +1,16 @@
-import { planeBasis } from '../geometry/basis';
 import { includedIndexes } from '../geometry/cloud';
-import type { RingFit } from '../geometry/ring-fit';
-import { cross, DEGREE, dot, NORTH, normalize, along, scale, subtract, UP } from '../geometry/vector';
 import { grouped, type Format } from '../messages/format';
 import { suspectsByIndex } from '../messages/verdict';
 import { compareWithDesign, isOutsideTolerance } from '../survey/design-comparison';
 import type { FittedRing } from '../survey/evaluation';
 import type { Design } from '../survey/project';
-import { showsSettlement } from '../survey/ring-form';
+import { isOnWall, showsSettlement } from '../survey/ring-form';
 import { chart } from './chart';
+import { beyond, DIAL_MIDDLE as MIDDLE, DIAL_RADIUS as RADIUS, dialOf, polar } from './dial';
 import {
   line,
   markCaptions,
   markStrokes,
-  PLOT_WIDTH,
   ring,
   roundDown,
   thinned,
@@ -23,32 +20,13 @@ import {
   type Stroke,
 } from './plot';
 
-const RADIUS = 112;
 const SWING = 36;
-const MIDDLE: Spot = { x: PLOT_WIDTH / 2, y: 186 };
 const JOINED_UP_TO = 200;
-
-const isSteep = (fit: RingFit): boolean => fit.uprightAxis !== null || Math.abs(fit.normal.z) < 0.5;
-
-/** Degrees clockwise from the top of the plot: north seen from above, or the crown seen against the normal. */
-function clockAngles({ fit, points }: FittedRing): Float64Array {
-  const facing = isSteep(fit) || fit.normal.z > 0 ? fit.normal : scale(fit.normal, -1);
-  const top = isSteep(fit) ? planeBasis(facing, true).u : normalize(along(NORTH, UP, -facing.y / facing.z));
-  const right = cross(top, facing);
-  return Float64Array.from(points, (point) => {
-    const reach = subtract(point, fit.center);
-    return (Math.atan2(dot(reach, right), dot(reach, top)) / DEGREE + 360) % 360;
-  });
-}
-
-const polar = (angleDeg: number, reach: number): Spot => ({
-  x: MIDDLE.x + reach * Math.sin(angleDeg * DEGREE),
-  y: MIDDLE.y - reach * Math.cos(angleDeg * DEGREE),
-});
 
 export function ringPlots(result: FittedRing, design: Design, format: Format): Plot[] {
   const { fit, points } = result;
-  const angles = clockAngles(result);
+  const dial = dialOf(fit, fit.uprightAxis !== null, format);
+  const angles = Float64Array.from(points, dial.angleOf);
   const used = includedIndexes(points);
   const drawn = (values: ArrayLike<number>): number[] =>
     [...thinned(used, (i) => angles[i] / 360, values)].sort((a, b) => angles[a] - angles[b]);
@@ -62,9 +40,7 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
         ? 'outside'
         : undefined,
   });
-  const [origin, view] = isSteep(fit)
-    ? ['the crown', 'looking against the normal']
-    : ['north', 'seen from above'];
+  const { isSteep, origin, view } = dial;
   const flagged = (marks: readonly Mark[]): string =>
     (marks.some(({ flag }) => flag === 'suspect') ? ' Triangle: suspect.' : '') +
     (marks.some(({ flag }) => flag === 'outside') ? ' Square: outside tolerance.' : '');
@@ -92,11 +68,7 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
         width: 1,
         dashed: true,
       },
-      {
-        d: `M${MIDDLE.x - 6} ${MIDDLE.y}h12m-6 -6v12M${MIDDLE.x} 30v-13m-4 5l4 -5l4 5`,
-        ink: 'secondary',
-        width: 1,
-      },
+      dial.cross,
       { d: ring(MIDDLE, RADIUS), ink: 'tint', width: 1.5 },
       {
         d: few ? indexes.map((i, k) => line([polar(angles[i], RADIUS), marks[k]])).join('') : '',
@@ -105,11 +77,6 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
       },
       ...markStrokes(marks),
     ];
-    const beyond = ({ x, y }: Mark): Spot => {
-      const reach = Math.hypot(x - MIDDLE.x, y - MIDDLE.y);
-      const spot = polar(Math.atan2(x - MIDDLE.x, MIDDLE.y - y) / DEGREE, Math.max(reach, RADIUS) + 19);
-      return { x: spot.x, y: spot.y + 4 };
-    };
     const reference = designRadius !== null || result.ring.designCenter ? 'design' : 'fitted';
     return {
       title: 'Roundness',
@@ -117,13 +84,7 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
       height: 360,
       strokes: strokes.filter(({ d }) => d),
       captions: [
-        {
-          x: MIDDLE.x,
-          y: 12,
-          text: isSteep(fit) ? 'Crown' : format.axisOrder === 'xy' ? '+Y' : 'N',
-          ink: 'text',
-          anchor: 'middle',
-        },
+        dial.caption,
         {
           x: MIDDLE.x,
           y: MIDDLE.y + 24,
@@ -146,7 +107,7 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
 
   function unrolled(): Plot {
     const { outOfPlane } = fit.residuals;
-    const up = isSteep(fit) ? 1 : Math.sign(fit.normal.z);
+    const up = isSteep ? 1 : Math.sign(fit.normal.z);
     const marks = drawn(outOfPlane).map((i) =>
       markAt(i, { x: angles[i] * format.angleScale, y: up * outOfPlane[i] * format.residualScale }),
     );
@@ -168,5 +129,6 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
     });
   }
 
-  return [roundness(), unrolled()];
+  // Heights on a wall only show where the surveyor aimed.
+  return isOnWall(fit) && design.planeTolerance === null ? [roundness()] : [roundness(), unrolled()];
 }

@@ -3,6 +3,7 @@ import type { Circle } from './circle';
 import { allIndexes, pick, sampleIndexes, type Cloud } from './cloud';
 import { CYLINDER_UNKNOWNS, refineCylinder } from './cylinder';
 import { minimaFrom, startingSections } from './cylinder-search';
+import { nearIndexes } from './far-points';
 import { placeAround } from './fit-circle';
 import { tQuantile } from './student';
 
@@ -15,8 +16,6 @@ const FOLDED_UP_TO = 30;
 const TRIMMED_FROM = 20;
 const TRIMMING_ROUNDS = 3;
 const KEPT_SHARE = 0.7;
-/** In median distances from the middle of the points. */
-const FAR = 4;
 const MEDIAN_TO_SIGMA = 1.4826;
 
 export interface CylinderScreening {
@@ -31,18 +30,8 @@ export interface CylinderScreening {
 export const resolutionOn = ({ radius }: Circle, decimalStep: number): number =>
   Math.min(decimalStep, 0.001 * radius);
 
-const medianOf = (values: Float64Array): number => values.slice().sort()[values.length >> 1];
-
 const where = (cloud: Cloud, accepts: (index: number) => boolean): Cloud =>
   pick(cloud, allIndexes(cloud.count).filter(accepts));
-
-function withoutFarPoints(cloud: Cloud): Cloud {
-  const { x, y, z } = cloud;
-  const [midX, midY, midZ] = [x, y, z].map(medianOf);
-  const distances = x.map((_, i) => Math.hypot(x[i] - midX, y[i] - midY, z[i] - midZ));
-  const limit = FAR * medianOf(distances);
-  return where(cloud, (i) => distances[i] <= limit);
-}
 
 const distancesFrom = (section: Circle, cloud: Cloud): Float64Array =>
   placeAround(cloud, section).radial.map(Math.abs);
@@ -61,7 +50,7 @@ function* trimmed(sample: Cloud, start: Circle): Steps<Circle> {
 
 /** Cylinders fitted without some points, any of which may be free of the bad ones. */
 function* partialFits(sample: Cloud, minima: readonly Circle[]): Steps<Circle[]> {
-  const near = withoutFarPoints(sample);
+  const near = pick(sample, nearIndexes(sample));
   const parts = near.count < sample.count && near.count >= LEAST_CYLINDER_POINTS ? [near] : [];
   const [base = sample] = parts;
   if (base.count >= LEAST_TESTABLE_ON_CYLINDER && base.count <= FOLDED_UP_TO) {

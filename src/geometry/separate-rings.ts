@@ -1,6 +1,8 @@
 import { arcCovered } from './arc';
 import { cloudOf, sampleIndexes } from './cloud';
+import { nearIndexes } from './far-points';
 import { fitCircle, placeAround, planeSigma, radialSigma, type CircleFit } from './fit-circle';
+import { LEAST_TESTABLE } from './suspects';
 import { dot, length, subtract, type Vec } from './vector';
 
 /** Where a grouping comes from. The plainer the surveyor's word, the less is asked of the geometry. */
@@ -46,16 +48,26 @@ function describe(
     : null;
 }
 
+/** A station among a ring's shots does not keep it from being one; the suspect test names it later. */
+function withoutFarPoints(points: readonly Vec[], evidence: Evidence): readonly Vec[] {
+  if (evidence === 'digits' || points.length <= LEAST_TESTABLE) return points;
+  const near = nearIndexes(cloudOf(points));
+  return near.length < Math.max(LEAST_TESTABLE, 0.7 * points.length) ? points : near.map((i) => points[i]);
+}
+
 function standApart(
-  first: readonly Vec[],
-  second: readonly Vec[],
+  firstGroup: readonly Vec[],
+  secondGroup: readonly Vec[],
   evidence: Evidence,
   worseTogether: number,
 ): boolean {
+  const first = withoutFarPoints(firstGroup, evidence);
   const a = describe(first, evidence);
-  const b = a && describe(second, evidence);
+  if (!a) return false;
+  const second = withoutFarPoints(secondGroup, evidence);
+  const b = describe(second, evidence);
   const together = b && fitCircle(cloudOf(first.concat(second)), { plane: 'free' });
-  if (!a || !b || !together) return false;
+  if (!b || !together) return false;
   const least = LEAST_SEPARATION * Math.min(a.radius, b.radius);
   const between = subtract(b.center, a.center);
   const isStacked = Math.abs(dot(between, a.normal)) > Math.max(least, length(between) / 2);

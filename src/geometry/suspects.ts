@@ -81,6 +81,7 @@ function judge(
       : tQuantile(FALSE_ALARMS_A_RING / (4 * chances), accuracy === null ? dof : Infinity) ** 2;
   const tOutside = quantileSquare(coresPossible(count, coreCount), coreCount - 3);
   const tInside = quantileSquare(count, coreCount - 4);
+  const perDof = 1 / (coreCount - 4);
   const radialVariance = (accuracy ?? radialSigma(coreFit)) ** 2;
   const planeVariance = (accuracy ?? planeSigma(coreFit)) ** 2;
 
@@ -91,13 +92,14 @@ function judge(
     const inside = core[i] === 1;
     const factor = inside ? 1 - leverage : 1 + leverage;
     if (factor < 1e-9) continue;
-    const radialSquare = (radial[i] * radial[i]) / factor;
-    const planeSquare = (outOfPlane[i] * outOfPlane[i]) / factor;
+    const weight = 1 / factor;
+    const radialSquare = radial[i] * radial[i] * weight;
+    const planeSquare = outOfPlane[i] * outOfPlane[i] * weight;
     const leavesOut = inside && accuracy === null;
     const t = inside ? tInside : tOutside;
     if (t === Infinity) continue;
-    const radialLimit = t * (leavesOut ? (radialSquares - radialSquare) / (coreCount - 4) : radialVariance);
-    let planeLimit = t * (leavesOut ? (planeSquares - planeSquare) / (coreCount - 4) : planeVariance);
+    const radialLimit = t * (leavesOut ? (radialSquares - radialSquare) * perDof : radialVariance);
+    let planeLimit = t * (leavesOut ? (planeSquares - planeSquare) * perDof : planeVariance);
     if (planeLimit < radialLimit) planeLimit = radialLimit;
     radialExcess[i] = radialSquare / (radialLimit > radialFloor ? radialLimit : radialFloor);
     planeExcess[i] = planeSquare / (planeLimit > planeFloor ? planeLimit : planeFloor);

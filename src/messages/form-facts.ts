@@ -3,7 +3,7 @@ import { toColumns } from '../survey/axis-order';
 import { compareWithDesign } from '../survey/design-comparison';
 import type { FittedRing } from '../survey/evaluation';
 import type { Design } from '../survey/project';
-import { formOf, type Settlement } from '../survey/ring-form';
+import { formOf, isOnWall, type Settlement } from '../survey/ring-form';
 import { presentFacts, type FactSection } from './facts';
 import type { Format } from './format';
 
@@ -60,10 +60,17 @@ export function designFacts(result: FittedRing, design: Design, format: Format):
         value: format.signedSmall(radiusDeviation),
         note: `Design radius ${format.length(designRadius ?? 0)}`,
       },
-      ...(centerDeviation ? toColumns(centerDeviation, format.axisOrder) : []).map((value, i) => ({
-        label: `Centre deviation ${format.axisNames[i]}`,
-        value: format.signedSmall(value),
-      })),
+      radiusDeviation !== null && {
+        label: 'Diameter deviation',
+        value: format.signedSmall(2 * radiusDeviation),
+        note: `Design diameter ${format.length(2 * (designRadius ?? 0))}`,
+      },
+      ...(centerDeviation ? toColumns(centerDeviation, format.axisOrder) : [])
+        .slice(0, isOnWall(result.fit) ? 2 : 3)
+        .map((value, i) => ({
+          label: `Centre deviation ${format.axisNames[i]}`,
+          value: format.signedSmall(value),
+        })),
       (hasCircle || radialMark) && {
         label: 'Worst radial deviation',
         value: format.signedSmall(largestRadial),

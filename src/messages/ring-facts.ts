@@ -1,8 +1,8 @@
-import { BEYOND_SETTLEMENT } from '../geometry/choose-plane';
 import type { FitOptions, RingFit } from '../geometry/ring-fit';
 import { dot, type Vec } from '../geometry/vector';
 import { toColumns } from '../survey/axis-order';
 import type { SetOut } from '../survey/evaluation';
+import { isOnWall } from '../survey/ring-form';
 import { presentFacts, type Fact, type FactSection } from './facts';
 import { fixed, grouped, type Format } from './format';
 import { targetOffsetSummary } from './option-summaries';
@@ -44,10 +44,6 @@ const scatterFact = (label: string, value: number, format: Format): Fact => ({
   note: format.unit === format.residualUnit ? undefined : format.small(value),
 });
 
-/** Shots anywhere on a wall fix no height, so the centre's is only their mean. */
-const isOnWall = ({ plane, planeRmse, radius }: RingFit): boolean =>
-  plane === 'level' && planeRmse > BEYOND_SETTLEMENT * radius;
-
 export function circleFacts(fit: RingFit, format: Format): FactSection {
   const [first, second, height] = positionFacts('Centre', fit.center, format, fit.intervals?.center);
   return {
@@ -74,8 +70,12 @@ export function tiltFacts({ tilt }: RingFit, format: Format): Fact[] {
   ];
 }
 
+/** Plain X and Y do not say which is north, and the other order mirrors every bearing. */
+export const northNote = ({ axisOrder }: Format): string | undefined =>
+  axisOrder === 'xy' ? 'X is taken as east, Y as north' : undefined;
+
 export const axisFacts = (axis: NonNullable<RingFit['uprightAxis']>, format: Format): Fact[] => [
-  { label: 'Axis bearing', value: format.bearing(axis.bearingDeg) },
+  { label: 'Axis bearing', value: format.bearing(axis.bearingDeg), note: northNote(format) },
   { label: 'Axis grade', value: format.percent(axis.gradePercent) },
 ];
 
@@ -98,7 +98,10 @@ export function planeFacts(fit: RingFit, format: Format): FactSection {
       },
       ...tiltFacts(fit, format),
       directionFact('Normal', fit.normal, format),
-      scatterFact('Plane RMSE', fit.planeRmse, format),
+      {
+        ...scatterFact('Plane RMSE', fit.planeRmse, format),
+        ...(isOnWall(fit) && { note: 'The spread of the heights, not an error' }),
+      },
       { label: 'Centroid', value: format.coordinates(fit.centroid).join(', ') },
       {
         label: 'Plane constant',

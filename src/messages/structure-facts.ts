@@ -10,7 +10,7 @@ import type { Project, SplitBasis, SurveyPoint } from '../survey/project';
 import { presentFacts, type Fact, type FactSection, type Statement } from './facts';
 import { fitFailureStatement } from './fit-failures';
 import { countOf, fixed, grouped, type Format } from './format';
-import { axisFacts, directionFact, intervalNote, positionFacts } from './ring-facts';
+import { axisFacts, directionFact, intervalNote, northNote, positionFacts } from './ring-facts';
 import { toleranceFact } from './tolerances';
 import { namesOf, VERDICT_TITLES } from './verdict';
 
@@ -45,6 +45,20 @@ export function ringStatus(
   };
 }
 
+const RINGS_EXPLAINED = 3;
+
+function doubtAbout(result: RingResult): string {
+  if (!result.ok) return 'no circle';
+  const { suspects, verdict } = result.fit;
+  return verdict === 'checkPoints'
+    ? `${namesOf(suspects.map(({ index }) => result.points[index].label))} ${suspects.length === 1 ? 'is' : 'are'} suspect`
+    : VERDICT_TITLES[verdict].split(':')[0].toLowerCase();
+}
+
+/** Some ring's figures would change without its suspect points. */
+export const restsOnSuspects = (project: Project): boolean =>
+  soundRings(project).some(({ fit }) => fit.withoutSuspects?.movesAnswer);
+
 export const doubtfulRings = (project: Project): RingResult[] =>
   evaluate(project).rings.filter((result) => !result.ok || result.fit.verdict !== 'good');
 
@@ -66,7 +80,14 @@ export function structureVerdict(project: Project): Statement {
     };
   const lean = leanOf(project);
   const touchesLean = lean && doubtful.some((result) => result === lean.base || result === lean.top);
-  const detail = `Look at ${namesOf(doubtful.map(({ ring }) => ring.name))}.${touchesLean ? ' The lean rests on one of them.' : ''}`;
+  const detail = [
+    ...doubtful.slice(0, RINGS_EXPLAINED).map((result) => `Ring ${result.ring.name}: ${doubtAbout(result)}.`),
+    doubtful.length > RINGS_EXPLAINED &&
+      `Also ${namesOf(doubtful.slice(RINGS_EXPLAINED).map(({ ring }) => ring.name))}.`,
+    touchesLean && `The lean depends on ${doubtful.length === 1 ? 'this ring' : 'one of these rings'}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
   return {
     tone: 'caution',
     title: `Check ${countOf(doubtful.length, 'ring')} of ${grouped(rings.length)}`,
@@ -76,7 +97,12 @@ export function structureVerdict(project: Project): Statement {
 
 function leanFacts(project: Project, format: Format): Fact[] {
   const lean = leanOf(project);
-  if (!lean) return [];
+  if (!lean) {
+    const isSpoilt = project.split.shape === 'upright' && restsOnSuspects(project);
+    return isSpoilt
+      ? [{ label: 'Lean', value: 'Not known', note: 'Suspect points pull a ring out of place' }]
+      : [];
+  }
   const { shift, shift95, height, perMille, bearingDeg, bearing95Deg, base, top } = lean;
   const tolerance = project.design.leanTolerance;
   const rateNotes = [
@@ -89,10 +115,14 @@ function leanFacts(project: Project, format: Format): Fact[] {
     {
       label: 'Towards bearing',
       value: plumb ? 'None' : format.bearing(bearingDeg),
-      note:
+      note: [
         bearing95Deg === null
           ? 'Not certain: the lean may be scatter'
           : `± ${format.angle(bearing95Deg)} (95%)`,
+        northNote(format),
+      ]
+        .filter(Boolean)
+        .join('. '),
     },
     {
       label: 'Lean rate',
@@ -147,7 +177,7 @@ export function structureFacts(project: Project, format: Format): FactSection {
       radii.length > 0 && {
         label: 'Mean radius',
         value: format.length(mean),
-        note: `From ${format.number(Math.min(...radii))} to ${format.length(Math.max(...radii))}`,
+        note: `From ${format.number(Math.min(...radii))} to ${format.length(Math.max(...radii))}${restsOnSuspects(project) ? ', with the suspect points' : ''}`,
       },
       toleranceFact(project),
       {

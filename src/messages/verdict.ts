@@ -2,7 +2,7 @@ import type { Circle } from '../geometry/circle';
 import { isAboveThreshold } from '../geometry/describe-fit';
 import type { FitWarning, RingFit, Suspect, Verdict } from '../geometry/ring-fit';
 import { tiltOf } from '../geometry/tilt';
-import { bearingOf } from '../geometry/vector';
+import { bearingOf, scale } from '../geometry/vector';
 import { compareWithDesign, isOutsideTolerance, markOf } from '../survey/design-comparison';
 import type { FittedRing } from '../survey/evaluation';
 import { memoize } from '../survey/memoize';
@@ -107,6 +107,10 @@ export const verdictOf = (result: FittedRing, format: Format): Statement =>
 export const cautionsOf = (result: FittedRing, format: Format): (Statement & { code: FitWarning })[] =>
   result.fit.warnings
     .filter((code) => code !== result.fit.verdict && result.fit.verdict !== 'notOneCircle')
+    // The arc is that of the circle which the suspects have spoilt.
+    .filter(
+      (code) => !(result.fit.withoutSuspects?.movesAnswer && (code === 'shortArc' || code === 'partialArc')),
+    )
     .map((code) => ({ ...statementOf(code, result, format), code }));
 
 function suspectReason({ reason, radial, outOfPlane }: Suspect, format: Format): string {
@@ -187,6 +191,9 @@ export function offsetDirection({ normal }: Circle, format: Format): string {
   return `A positive offset goes towards bearing ${format.bearing(bearingOf(normal))}${slope}.`;
 }
 
+export const standardStart = (upright: boolean, { axisOrder }: Format): string =>
+  upright ? 'the crown' : axisOrder === 'xy' ? '+X' : 'east';
+
 export function startDirection(
   circle: Circle,
   upright: boolean,
@@ -194,7 +201,7 @@ export function startDirection(
   startLabel: string | undefined,
   format: Format,
 ): string {
-  const standard = upright ? 'the crown' : format.axisOrder === 'xy' ? '+X' : 'east';
+  const standard = standardStart(upright, format);
   const start =
     startLabel !== undefined
       ? `point ${startLabel}`
@@ -208,7 +215,7 @@ export function startDirection(
         ? ' A steep ring has no north.'
         : ' The chosen start point is gone.';
   const view = upright
-    ? 'looking against a positive offset'
+    ? `looking towards bearing ${format.bearing(bearingOf(scale(circle.normal, -1)))}, against a positive offset`
     : `seen from ${circle.normal.z > 0 ? 'above' : 'below'}`;
   return `From ${start}, ${clockwise ? 'clockwise' : 'anticlockwise'} ${view}.${fallback}`;
 }

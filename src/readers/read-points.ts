@@ -27,7 +27,10 @@ export function* readTextInSteps(text: string, options: ReadOptions = {}): Steps
 
 export function* readBytesInSteps(bytes: Uint8Array, options: ReadOptions = {}): Steps<Reading> {
   const failure = bytes.length > MAX_FILE_BYTES ? 'tooLarge' : refusalOfBytes(bytes);
-  return failure ? refuse(failure) : yield* readTextInSteps(decodeText(bytes), options);
+  if (failure) return refuse(failure);
+  const text = decodeText(bytes);
+  yield;
+  return yield* readTextInSteps(text, options);
 }
 
 export const readText = atOnce(readTextInSteps);

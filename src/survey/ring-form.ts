@@ -94,19 +94,16 @@ const formOfFit = memoize((fit: RingFit) =>
 
 export const formOf = ({ fit, points }: FittedRing): RingForm => formOfFit(fit)(points);
 
+/** Shots anywhere on a wall fix no height and no plane. */
+export const isOnWall = ({ plane, planeRmse, radius }: RingFit): boolean =>
+  plane === 'level' && planeRmse > BEYOND_SETTLEMENT * radius;
+
 /** Heights mean something on a ring that lies level of itself, but not on a wall shot anywhere. */
-export const showsSettlement = ({
-  levelledFor,
-  planeRmse,
-  radius,
-  tilt,
-  usedCount,
-  verdict,
-}: RingFit): boolean =>
-  (levelledFor === null || (levelledFor === 'structure' && planeRmse <= BEYOND_SETTLEMENT * radius)) &&
-  tilt.slopeDeg < SETTLEMENT_SLOPE_DEG &&
-  usedCount >= SETTLEMENT_STATIONS &&
-  verdict !== 'notOneCircle';
+export const showsSettlement = (fit: RingFit): boolean =>
+  (fit.levelledFor === null || (fit.levelledFor === 'structure' && !isOnWall(fit))) &&
+  fit.tilt.slopeDeg < SETTLEMENT_SLOPE_DEG &&
+  fit.usedCount >= SETTLEMENT_STATIONS &&
+  fit.verdict !== 'notOneCircle';
 
 const settlementOfFit = memoize((fit: RingFit) =>
   memoize((points: readonly SurveyPoint[]): Settlement | null => {

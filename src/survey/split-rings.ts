@@ -27,6 +27,7 @@ function* borneOut(points: readonly SurveyPoint[], bases: readonly SplitBasis[])
   for (const basis of bases) {
     for (const candidate of candidatesBy(basis, points)) {
       yield;
+      if (candidate.names.every((name) => name === candidate.names[0])) continue;
       const groups = [...groupsOf(points, candidate).values()].map(includedOf);
       if (areSeparateRings(groups, candidate.evidence)) return { basis, candidate };
     }

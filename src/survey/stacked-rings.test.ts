@@ -52,7 +52,9 @@ it('doubts a lean that rests on a held radius which the points belie', () => {
   );
   const project = projectFromText(numbered(rings), { fitOptions: { ...DEFAULT_FIT_OPTIONS, heldRadius: 2 } });
   expect(fitsOf(project).map(({ verdict }) => verdict)).toEqual(['good', 'heldRadiusDisagrees']);
-  expect(structureVerdict(project).detail).toContain('The lean rests on one of them');
+  expect(structureVerdict(project).detail).toBe(
+    'Ring 2: the points disagree with the held radius. The lean depends on this ring.',
+  );
 });
 
 it.each([0, 1, 2, 5])('lets no blunder in ring %d turn a tunnel ring round', (spoilt) => {
@@ -84,4 +86,18 @@ it('gives a ring that is added below the others a name of its own', () => {
   }));
   const { rings } = compute({ ...project, points: [...project.points, ...added] }, NOW);
   expect(new Set(rings.map(({ name }) => name)).size).toBe(4);
+});
+
+it('says why there is no lean while a station spoils the lowest ring', () => {
+  const random = seededRandom(1);
+  const rings = [0, 10, 20].map((z) =>
+    simulateRing(random, { count: 8, radius: 2, arcDeg: 150, heights: 0.1, center: { x: 0, y: 0, z } }),
+  );
+  rings[0].push({ x: 60, y: 80, z: 0 });
+  const project = projectFromText(numbered(rings));
+  expect(structureFacts(project, createFormat(project, DEFAULT_SETTINGS)).facts[0]).toMatchObject({
+    label: 'Lean',
+    value: 'Not known',
+  });
+  expect(structureVerdict(project).detail).toMatch(/^Ring 1: 1\.9 is suspect\./);
 });

@@ -10,6 +10,8 @@ export interface TableLayout {
   readonly fontSize: number;
   readonly nameWidth: number | '100%';
   readonly cellWidths: readonly number[];
+  /** The room for a figure of this many characters; null where figures take only what they need. */
+  readonly widthOf: ((length: number) => number) | null;
 }
 
 // A tabular digit is at most this many ems wide in the system faces.
@@ -33,7 +35,7 @@ function layoutFor(
     const cellWidths = cellLengths.map(widthOf);
     const nameWidth = widthOf(Math.min(nameLength, LONGEST_NAME_BESIDE) + 1);
     const total = cellWidths.reduce((sum, cell) => sum + cell, withName ? nameWidth : 0);
-    return { fontSize, cellWidths, nameWidth: withName ? nameWidth : '100%', fits: total <= room };
+    return { fontSize, cellWidths, widthOf, nameWidth: withName ? nameWidth : '100%', fits: total <= room };
   };
   const { small, note } = TYPE;
   const smallest = measure(note.fontSize, false);
@@ -47,6 +49,7 @@ function layoutFor(
   return (
     preferred.find((layout) => layout.fits) ?? {
       ...smallest,
+      widthOf: null,
       cellWidths: smallest.cellWidths.map((cell) => cell * squeeze),
     }
   );
@@ -75,14 +78,18 @@ interface LineProps {
   readonly tone?: Tone;
 }
 
-function Line({ layout: { fontSize, nameWidth, cellWidths }, name, cells, tone }: LineProps): ReactElement {
+function Line({ layout, name, cells, tone }: LineProps): ReactElement {
+  const { fontSize, nameWidth, cellWidths, widthOf } = layout;
+  // From the same basis in every row, so that the columns line up whatever they hold.
+  const sizeOf = (cell: string, width: number) =>
+    widthOf ? { flexBasis: Math.max(width, widthOf(cell.length)) } : { minWidth: width };
   return (
     <View style={styles.line}>
       <Text variant="label" tone={tone} style={{ fontSize, width: nameWidth }}>
         {name}
       </Text>
       {cells.map((cell, column) => (
-        <Text key={column} tone={tone} style={[styles.cell, { fontSize, minWidth: cellWidths[column] }]}>
+        <Text key={column} tone={tone} style={[styles.cell, { fontSize }, sizeOf(cell, cellWidths[column])]}>
           {cell}
         </Text>
       ))}

@@ -1,7 +1,7 @@
 import type { Format } from '../messages/format';
 import { suspectsByIndex } from '../messages/verdict';
 import { mapInSteps, type Steps } from '../steps/steps';
-import { isOutsideTolerance } from '../survey/design-comparison';
+import { compareWithDesign, isOutsideTolerance } from '../survey/design-comparison';
 import type { RingResult } from '../survey/evaluation';
 import type { Project, SurveyPoint } from '../survey/project';
 import { textCell } from './cells';
@@ -12,6 +12,9 @@ import { ringTable } from './tables';
 const asCsv = (lines: readonly string[]): string => `\uFEFF${lines.join('\r\n')}\r\n`;
 
 export function* pointsCsv(project: Project, { rings, cylinder }: Contents, format: Format): Steps<string> {
+  const hasDesign = rings.some(
+    ({ ring }) => (ring.designRadius ?? project.design.radius ?? ring.designCenter) !== null,
+  );
   const small = (value: number | undefined): string =>
     value === undefined ? '' : format.residual(value).replace('+', '');
   const row = (
@@ -20,8 +23,9 @@ export function* pointsCsv(project: Project, { rings, cylinder }: Contents, form
     radial: number | undefined,
     outOfPlane: number | undefined,
     status: string,
+    fromDesign?: number,
   ): string =>
-    `${textCell(point.label)},${format.coordinates(point).join(',')},${point.code === null ? '' : textCell(point.code)},${ring},${small(radial)},${small(outOfPlane)},${point.included ? status : 'excluded'}`;
+    `${textCell(point.label)},${format.coordinates(point).join(',')},${point.code === null ? '' : textCell(point.code)},${ring},${small(radial)},${small(outOfPlane)},${point.included ? status : 'excluded'}${hasDesign ? `,${small(fromDesign)}` : ''}`;
   const header = [
     'ID',
     ...format.axisNames.map((name) => `${name} (${format.unit})`),
@@ -30,12 +34,14 @@ export function* pointsCsv(project: Project, { rings, cylinder }: Contents, form
     `Radial residual (${format.residualUnit})`,
     `Plane residual (${format.residualUnit})`,
     'Status',
+    ...(hasDesign ? [`From the design circle (${format.residualUnit})`] : []),
   ];
   const rowsOf = (result: RingResult): Steps<string[]> => {
     const name = textCell(result.ring.name);
     if (!result.ok)
       return mapInSteps(result.points, (point) => row(point, name, undefined, undefined, 'not fitted'));
     const { radial, outOfPlane } = result.fit.residuals;
+    const fromDesign = compareWithDesign(result, project.design).radial;
     const suspects = suspectsByIndex(result.fit);
     return mapInSteps(result.points, (point, i) =>
       row(
@@ -48,6 +54,7 @@ export function* pointsCsv(project: Project, { rings, cylinder }: Contents, form
           : isOutsideTolerance(result, project.design, i)
             ? 'outside tolerance'
             : 'used',
+        fromDesign[i],
       ),
     );
   };

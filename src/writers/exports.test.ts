@@ -117,3 +117,11 @@ const hasEzdxf = spawnSync(PYTHON, ['-c', 'import ezdxf']).status === 0;
   it('keeps labels as text', () =>
     expect(drawing(awkward()).labels).toEqual(AWKWARD.map((label) => label.replace('\n', ' '))));
 });
+
+it("adds each point's distance from the design circle to the CSV", () => {
+  const project = ring();
+  const { data } = Papa.parse(content('csv', { ...project, design: { ...project.design, radius: 4.98 } }), {
+    header: true,
+  });
+  expect(data[0]).toMatchObject({ 'Radial residual (mm)': '0.0', 'From the design circle (mm)': '20.0' });
+});

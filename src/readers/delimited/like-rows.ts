@@ -1,4 +1,3 @@
-import { BATCH } from '../../steps/steps';
 import type { LineCursor } from '../lines';
 import { numberBetween } from '../number-between';
 import { parseField } from '../parse-number';
@@ -9,6 +8,7 @@ import type { Layout } from './layout';
 import { LONGEST_LINE } from './sample';
 
 const [ZERO, SEMICOLON, EQUALS, TILDE] = [...'0;=~'].map((character) => character.charCodeAt(0));
+const ROWS_A_STEP = 4000;
 const { floor } = Math;
 
 /** The shape of the row that was read last, which the next ones most likely share. */
@@ -75,7 +75,7 @@ export function readLikeRows(cursor: LineCursor, collector: PointCollector, shap
       ? NaN
       : parseField(field, decimalMark);
 
-  for (let left = BATCH; ; left--) {
+  for (let left = ROWS_A_STEP; ; left--) {
     const base = isAligned ? 0 : cursor.position;
     const line = cursor.next();
     if (line === null || left === 0 || line.length > LONGEST_LINE) return line;

@@ -14,7 +14,7 @@ export function PlotView({
   onPick,
 }: {
   readonly plot: Plot;
-  readonly onPick: (key: number) => void;
+  readonly onPick?: (key: number) => void;
 }): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(PLOT_WIDTH);
@@ -24,7 +24,7 @@ export function PlotView({
     .maxDistance(10)
     .onStart(({ x, y }) => {
       const mark = nearestMark(plot, { x: x / zoom, y: y / zoom }, TAP_REACH / zoom);
-      if (mark) onPick(mark.key);
+      if (mark) onPick?.(mark.key);
     });
   return (
     <Group title={plot.title} note={plot.description}>

@@ -49,6 +49,8 @@ export function ResultsScreen({ project, ringKey }: Props): ReactElement {
   const scope = severalRings ? key : null;
   const design = result.ok && tab !== 'setOut' && designFacts(result, project.design, format);
   const againstDesign = design && design.facts.length > 0 && <FactGroup section={design} />;
+  // A ring of a tunnel is opened for its place against the axis.
+  const designLeads = project.design.axis !== null;
   return (
     <Screen
       title={severalRings ? `Ring ${name}` : 'Results'}
@@ -65,11 +67,12 @@ export function ResultsScreen({ project, ringKey }: Props): ReactElement {
       <Page key={tab}>
         {!result.ok && <Banner {...fitFailureStatement(result.failure)} />}
         {result.ok && tab === 'fit' && <VerdictSection project={project} result={result} format={format} />}
+        {tab === 'fit' && designLeads && againstDesign}
         {result.ok && tab === 'fit' && <FactGroup section={circleFacts(result.fit, format)} />}
         {tab === 'fit' && <RingResiduals project={project} result={result} onOpenPoint={setPointId} />}
         {result.ok && tab === 'fit' && (
           <>
-            {againstDesign}
+            {!designLeads && againstDesign}
             <FactGroup section={planeFacts(result.fit, format)} />
             <FactGroup section={qualityFacts(result.fit, result.points.length, format)} />
             <Button
@@ -94,7 +97,7 @@ export function ResultsScreen({ project, ringKey }: Props): ReactElement {
           <>
             <FormSection result={result} design={project.design} format={format} onOpenPoint={setPointId} />
             {againstDesign}
-            <DesignFields project={project} ring={result.ring} />
+            <DesignFields project={project} result={result} />
           </>
         )}
         {result.ok && tab === 'setOut' && <RingSetOut project={project} result={result} />}

@@ -25,6 +25,7 @@ export function RingSetOut({
       setOut={setOut}
       options={ring.setOut}
       points={points}
+      designRadius={ring.designRadius ?? project.design.radius}
       verdict={verdictOf(result, format)}
       onChange={(change, when) => updateProject((current) => changeSetOut(current, ring.key, change), when)}
       onFlip={() => updateProject((current) => flipRing(current, ring.key))}

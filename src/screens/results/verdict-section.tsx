@@ -1,15 +1,14 @@
-import { useState, type ReactElement } from 'react';
-import { countOf, type Format } from '../../messages/format';
+import type { ReactElement } from 'react';
+import type { Format } from '../../messages/format';
 import { radiusFact } from '../../messages/ring-facts';
 import { ringFindings } from '../../messages/tolerances';
 import { cautionsOf, verdictOf } from '../../messages/verdict';
-import { updateResult } from '../../state/result-actions';
-import { setIncluded } from '../../survey/edit-points';
 import type { FittedRing } from '../../survey/evaluation';
 import type { Project } from '../../survey/project';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { Answer } from '../shared/answer';
+import { useExclusion } from '../shared/exclusion';
 import { openCylinder } from '../shared/open-cylinder';
 import { openPage } from '../shared/routes';
 import { changeFitOptions } from './change-fit-options';
@@ -23,16 +22,10 @@ interface Props {
 
 /** The radius and whether to trust it. Suspects that move the answer come before it. */
 export function VerdictSection({ project, result, format }: Props): ReactElement {
-  const [excluded, setExcluded] = useState<readonly number[]>([]);
+  const { exclude, undoButton } = useExclusion(result.points);
   const { fit } = result;
-  const include = (ids: readonly number[], included: boolean): void => {
-    setExcluded(included ? [] : ids);
-    updateResult((current) => setIncluded(current, ids, included));
-  };
   const leads = !!fit.withoutSuspects?.movesAnswer;
-  const suspects = <SuspectCard result={result} format={format} onExclude={(ids) => include(ids, false)} />;
-  const canUndo =
-    excluded.length > 0 && result.points.some(({ id, included }) => !included && id === excluded[0]);
+  const suspects = <SuspectCard result={result} format={format} onExclude={exclude} />;
   return (
     <>
       {leads && suspects}
@@ -55,12 +48,7 @@ export function VerdictSection({ project, result, format }: Props): ReactElement
         {ringFindings(result, project.design).map((finding) => (
           <Banner key={finding.title} {...finding} />
         ))}
-        {canUndo && (
-          <Button
-            label={`Undo: put ${countOf(excluded.length, 'point')} back`}
-            onPress={() => include(excluded, true)}
-          />
-        )}
+        {undoButton}
         {cautionsOf(result, format).map(({ code, ...statement }) => (
           <Banner key={code} {...statement}>
             {code === 'plumbWall' && (

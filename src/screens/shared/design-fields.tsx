@@ -7,7 +7,9 @@ import { flushSaves } from '../../state/persistence';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
 import { fromColumns, toColumns } from '../../survey/axis-order';
 import { changeRing } from '../../survey/edit-rings';
-import type { Design, Project, Ring } from '../../survey/project';
+import type { FittedRing } from '../../survey/evaluation';
+import type { Design, Project } from '../../survey/project';
+import { isOnWall } from '../../survey/ring-form';
 import { Disclosure } from '../../ui/disclosure';
 import { Group } from '../../ui/group';
 import { NumberField, positive } from '../../ui/number-field';
@@ -15,21 +17,31 @@ import { Row } from '../../ui/row';
 
 const onBlur = (): void => void flushSaves();
 
-function CenterFields({ project, ring }: { readonly project: Project; readonly ring: Ring }): ReactElement {
+function CenterFields({
+  project,
+  result,
+}: {
+  readonly project: Project;
+  readonly result: FittedRing;
+}): ReactElement {
+  const { ring, fit } = result;
+  // On a wall the height says nothing, so the fitted one stands in.
+  const asked = isOnWall(fit) ? 2 : 3;
   const format = useFormat(project);
   const [values, setValues] = useState<(number | null)[]>(
     ring.designCenter ? toColumns(ring.designCenter, project.axisOrder) : [null, null, null],
   );
   function change(axis: number, value: number | null): void {
-    const [a, b, c] = values.map((old, i) => (i === axis ? value : old));
-    setValues([a, b, c]);
+    const [a, b, height] = values.map((old, i) => (i === axis ? value : old));
+    setValues([a, b, height]);
+    const c = height ?? (asked === 2 ? fit.center.z : null);
     const designCenter =
       a !== null && b !== null && c !== null ? fromColumns([a, b, c], project.axisOrder) : null;
     updateProject((current) => changeRing(current, ring.key, { designCenter }), 'soon');
   }
   return (
     <>
-      {format.axisNames.map((name, axis) => (
+      {format.axisNames.slice(0, asked).map((name, axis) => (
         <NumberField
           key={name}
           optional
@@ -37,7 +49,7 @@ function CenterFields({ project, ring }: { readonly project: Project; readonly r
           wide
           label={`Design centre ${name}`}
           unit={format.unit}
-          help={axis === 2 ? 'The centre counts once all three are given.' : undefined}
+          help={axis === asked - 1 ? 'The centre counts once each of these is given.' : undefined}
           value={values[axis]}
           onChange={(value) => change(axis, value)}
           onBlur={onBlur}
@@ -50,11 +62,12 @@ function CenterFields({ project, ring }: { readonly project: Project; readonly r
 /** With a ring, also that ring's own design circle; without, the structure's lean tolerance. */
 export function DesignFields({
   project,
-  ring,
+  result,
 }: {
   readonly project: Project;
-  readonly ring?: Ring;
+  readonly result?: FittedRing;
 }): ReactElement {
+  const ring = result?.ring;
   const format = useFormat(project);
   const { design } = project;
   const field = { rule: positive, placeholder: 'None', onBlur } as const;
@@ -80,6 +93,11 @@ export function DesignFields({
           {...field}
           label="Design radius"
           unit={format.unit}
+          help={
+            design.radius === null
+              ? 'Half the nominal diameter'
+              : `A diameter of ${format.length(2 * design.radius)}`
+          }
           value={design.radius}
           onChange={(radius) => change({ radius })}
         />
@@ -108,7 +126,7 @@ export function DesignFields({
             onChange={(leanTolerance) => change({ leanTolerance })}
           />
         )}
-        {ring && <CenterFields project={project} ring={ring} />}
+        {result && <CenterFields project={project} result={result} />}
       </Disclosure>
       {project.split.shape !== 'upright' && (
         <Row

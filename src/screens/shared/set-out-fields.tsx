@@ -1,9 +1,9 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactElement } from 'react';
 import type { Circle } from '../../geometry/circle';
-import type { Format } from '../../messages/format';
+import { capitalised, type Format } from '../../messages/format';
 import { setOutSummary } from '../../messages/option-summaries';
-import { offsetDirection, startDirection } from '../../messages/verdict';
+import { offsetDirection, standardStart, startDirection } from '../../messages/verdict';
 import { flushSaves } from '../../state/persistence';
 import { MAX_PARTS, MIN_PARTS, type SetOutOptions, type SurveyPoint } from '../../survey/project';
 import { CheckboxRow } from '../../ui/checkbox';
@@ -21,17 +21,12 @@ export interface SetOutFieldsProps {
   readonly fitted: Circle;
   readonly upright: boolean;
   readonly onChange: (change: Partial<SetOutOptions>, save: 'now' | 'soon') => void;
+  readonly designRadius?: number | null;
   readonly onFlip?: () => void;
 }
 
 const MAX_PREFIX_LENGTH = 12;
 const MAX_FIRST_NUMBER = 99_999_999;
-
-const STARTS = [
-  { value: 'default', label: 'Default' },
-  { value: 'north', label: 'North' },
-  { value: 'point', label: 'A point' },
-] as const;
 
 const SENSES = [
   { value: false, label: 'Anticlockwise' },
@@ -39,7 +34,7 @@ const SENSES = [
 ];
 
 export function SetOutFields(props: SetOutFieldsProps & { readonly format: Format }): ReactElement {
-  const { options, points, fitted, upright, format, onChange, onFlip } = props;
+  const { options, points, fitted, upright, designRadius, format, onChange, onFlip } = props;
   const [choosingStart, setChoosingStart] = useState(false);
   const { startFrom } = options;
   const startPoint =
@@ -78,8 +73,17 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
           onChange={(radius) => type({ radius })}
           onBlur={onBlur}
         />
+        {!!designRadius && designRadius !== options.radius && (
+          <Row
+            tone="tint"
+            label="Use the design radius"
+            value={format.length(designRadius)}
+            onPress={() => choose({ radius: designRadius })}
+          />
+        )}
         <NumberField
           label="Parts, N"
+          help="The number of points or bolt holes"
           rule={wholeBetween(MIN_PARTS, MAX_PARTS)}
           value={options.parts}
           onChange={(parts) => type({ parts })}
@@ -94,10 +98,14 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
           onChange={(angle) => type({ startAngleDeg: angle / format.angleScale })}
           onBlur={onBlur}
         />
-        <Disclosure label="Start, sense and names" summary={setOutSummary(options, startPoint)}>
-          <SegmentsRow<(typeof STARTS)[number]['value']>
+        <Disclosure label="Start, straddle, sense and names" summary={setOutSummary(options, startPoint)}>
+          <SegmentsRow<'default' | 'north' | 'point'>
             label="Start from"
-            options={STARTS}
+            options={[
+              { value: 'default', label: capitalised(standardStart(upright, format)) },
+              { value: 'north', label: 'North' },
+              { value: 'point', label: 'A point' },
+            ]}
             value={typeof startFrom === 'object' ? 'point' : startFrom}
             onChange={(start) => (start === 'point' ? setChoosingStart(true) : choose({ startFrom: start }))}
           />

@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
+import { setOutPlot } from '../../figures/set-out-plot';
 import type { Statement } from '../../messages/facts';
 import { secondCircleFacts } from '../../messages/ring-facts';
 import { copyText } from '../../state/feedback';
@@ -12,6 +13,7 @@ import { Button, ButtonRow } from '../../ui/button';
 import { Stacked } from '../../ui/page';
 import { TableHead, TableRow } from '../../ui/table';
 import { pointLines } from '../../writers/point-lines';
+import { PlotView } from '../plots/plot-view';
 import { useCoordinateLayout } from './coordinate-layout';
 import { FactGroup } from './fact-group';
 import { LongTable } from './long-table';
@@ -37,6 +39,7 @@ export function SetOutSection({ project, setOut, verdict, onSaveTxt, ...fields }
     <Stacked>
       {verdict.tone !== 'good' && <Banner {...verdict} />}
       <SetOutFields {...fields} format={format} />
+      <PlotView plot={setOutPlot(setOut, fields.upright, format)} />
       <FactGroup section={secondCircleFacts(setOut, format)} />
       <LongTable
         title="Points to set out"

@@ -2,36 +2,26 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { structurePlots } from '../../figures/structure-plots';
 import { sampleIndexes } from '../../geometry/cloud';
-import {
-  doubtfulRings,
-  ringColumns,
-  ringStatus,
-  splitSentence,
-  structureFacts,
-  structureVerdict,
-} from '../../messages/structure-facts';
-import { structureFindings } from '../../messages/tolerances';
+import { ringColumns, ringStatus, splitSentence, structureFacts } from '../../messages/structure-facts';
 import { useFormat } from '../../state/hooks';
 import { evaluate } from '../../survey/evaluate';
 import type { RingResult } from '../../survey/evaluation';
 import type { Project } from '../../survey/project';
-import { Banner } from '../../ui/banner';
-import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { Page } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { TableHead, TableRow, useTableLayout } from '../../ui/table';
 import { PlotView } from '../plots/plot-view';
-import { Answer } from '../shared/answer';
 import { DesignFields } from '../shared/design-fields';
 import { FactRow } from '../shared/fact-group';
 import { LongTable } from '../shared/long-table';
 import { openCylinder } from '../shared/open-cylinder';
 import { ResultActions } from '../shared/result-actions';
 import { goBack, openPage } from '../shared/routes';
+import { StructureAnswer } from './structure-answer';
 
-const RINGS_OFFERED = 4;
 const RINGS_MEASURED = 40;
 
 function RingTable({ project }: { readonly project: Project }): ReactElement {
@@ -72,7 +62,6 @@ function RingTable({ project }: { readonly project: Project }): ReactElement {
 
 export function StructureScreen({ project }: { readonly project: Project }): ReactElement {
   const format = useFormat(project);
-  const doubtful = doubtfulRings(project).slice(0, RINGS_OFFERED);
   const [answer, ...facts] = structureFacts(project, format).facts;
   return (
     <Screen
@@ -83,24 +72,7 @@ export function StructureScreen({ project }: { readonly project: Project }): Rea
       footer={<ResultActions project={project} scope={null} />}
     >
       <Page>
-        <Answer {...answer}>
-          <Banner {...structureVerdict(project)}>
-            {doubtful.length > 0 && (
-              <ButtonRow>
-                {doubtful.map(({ ring }) => (
-                  <Button
-                    key={ring.key}
-                    label={`Open ring ${ring.name}`}
-                    onPress={() => openPage(project.id, 'results', ring.key)}
-                  />
-                ))}
-              </ButtonRow>
-            )}
-          </Banner>
-          {structureFindings(project).map((finding) => (
-            <Banner key={finding.title} {...finding} />
-          ))}
-        </Answer>
+        <StructureAnswer project={project} answer={answer} />
         <Group>
           {facts.map((fact) => (
             <FactRow key={fact.label} fact={fact} />

@@ -1,0 +1,15 @@
+import { allIndexes, type Cloud } from './cloud';
+
+/** In median distances from the middle of the points. */
+const FAR = 4;
+
+const medianOf = (values: Float64Array): number => values.slice().sort()[values.length >> 1];
+
+/** The points that are not far from the rest, as a station or a backsight is. It asks nothing of their shape. */
+export function nearIndexes({ x, y, z, count }: Cloud): number[] {
+  const [midX, midY, midZ] = [x, y, z].map(medianOf);
+  const squares = new Float64Array(count);
+  for (let i = 0; i < count; i++) squares[i] = (x[i] - midX) ** 2 + (y[i] - midY) ** 2 + (z[i] - midZ) ** 2;
+  const limit = FAR * FAR * medianOf(squares);
+  return allIndexes(count).filter((i) => squares[i] <= limit);
+}

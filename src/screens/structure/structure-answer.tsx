@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import type { Fact } from '../../messages/facts';
+import { countOf } from '../../messages/format';
+import { doubtfulRings, restsOnSuspects, structureVerdict } from '../../messages/structure-facts';
+import { structureFindings } from '../../messages/tolerances';
+import { fittedOnly } from '../../survey/evaluate';
+import type { Project } from '../../survey/project';
+import { Banner } from '../../ui/banner';
+import { Button, ButtonRow } from '../../ui/button';
+import { Answer } from '../shared/answer';
+import { useExclusion } from '../shared/exclusion';
+import { openPage } from '../shared/routes';
+
+const RINGS_OFFERED = 4;
+
+/** The structure's main figure, and a way to each ring that puts it in doubt. */
+export function StructureAnswer({
+  project,
+  answer,
+}: {
+  readonly project: Project;
+  readonly answer: Fact;
+}): ReactElement {
+  const { exclude, undoButton } = useExclusion(project.points);
+  const doubtful = doubtfulRings(project);
+  const suspects = fittedOnly(doubtful).flatMap(({ fit, points }) =>
+    fit.suspects.map(({ index }) => points[index].id),
+  );
+  return (
+    <Answer {...answer} doubtful={restsOnSuspects(project)}>
+      <Banner {...structureVerdict(project)}>
+        {doubtful.length > 0 && (
+          <ButtonRow>
+            {doubtful.slice(0, RINGS_OFFERED).map(({ ring }) => (
+              <Button
+                key={ring.key}
+                label={`Open ring ${ring.name}`}
+                onPress={() => openPage(project.id, 'results', ring.key)}
+              />
+            ))}
+            {suspects.length > 0 && (
+              <Button
+                label={`Exclude ${countOf(suspects.length, 'suspect point')}`}
+                onPress={() => exclude(suspects)}
+              />
+            )}
+          </ButtonRow>
+        )}
+      </Banner>
+      {undoButton}
+      {structureFindings(project).map((finding) => (
+        <Banner key={finding.title} {...finding} />
+      ))}
+    </Answer>
+  );
+}
