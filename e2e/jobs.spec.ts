@@ -42,7 +42,7 @@ test('chimney: lean, a renamed ring, its own results, and the split undone', asy
 test('chimney: a station among the lowest shots is named, and one tap brings the lean back', async ({
   app,
 }) => {
-  const random = seededRandom(1);
+  const random = seededRandom(2);
   const rings = [0, 1, 2].flatMap((k) =>
     simulateRing(random, {
       count: 8,

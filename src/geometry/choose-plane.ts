@@ -20,6 +20,8 @@ const NEGLIGIBLE = 5e-5;
 export const BEYOND_SETTLEMENT = 0.01;
 /** On a flat ring that is held level, a height that is off by this share of the radius is still a blunder. */
 const WRONG_HEIGHT = 0.1;
+/** Fewer wall shots can lie near a tilted plane by luck. */
+const RIM_POINTS = 8;
 
 export const isMostlySuspect = ({ core, coreFit }: Screening): boolean => 3 * coreFit.count < 2 * core.length;
 
@@ -56,19 +58,19 @@ function showsTilt(cloud: Cloud, fit: CircleFit, decimalStep: number): boolean {
   if (fit.upright) return true;
   const resolution = resolutionOf(fit, decimalStep);
   const [across, inPlane] = [planeSigma(fit), radialSigma(fit)].map((sigma) => Math.max(sigma, resolution));
-  const isRounderInPlan = (): boolean => {
-    const level = fitCircle(cloud, { plane: 'level' });
-    return level !== null && inPlane > 2 * Math.max(radialSigma(level), resolution);
-  };
-  const isFlatEnough =
-    across <= WALL_SCATTER * inPlane ||
-    (across <= (BEYOND_SETTLEMENT / 2) * fit.radius && !isRounderInPlan());
-  // One or two degrees of freedom could prove no tilt at all, so small rings borrow those in the plane.
-  const bar =
-    fit.count <= 5
-      ? tQuantile(0.005, 2 * (fit.count - 3)) * Math.hypot(across, inPlane) * Math.SQRT1_2
-      : tQuantile(0.0005, fit.count - 3) * across;
-  return isFlatEnough && Math.acos(Math.min(1, Math.abs(fit.normal.z))) > bar * tiltSigmaFactor(fit);
+  const tilt = Math.acos(Math.min(1, Math.abs(fit.normal.z))) / tiltSigmaFactor(fit);
+  const level = (): CircleFit | null => fitCircle(cloud, { plane: 'level' });
+  const liesInPlane = across <= WALL_SCATTER * inPlane;
+  if (tilt > tQuantile(0.0005, fit.count - 3) * across) {
+    const isSettledRim = fit.count >= RIM_POINTS && across <= (BEYOND_SETTLEMENT / 2) * fit.radius;
+    return liesInPlane || (isSettledRim && inPlane <= 2 * Math.max(radialSigma(level() ?? fit), resolution));
+  }
+  // One or two degrees of freedom prove hardly any tilt, so small rings borrow those in the plane.
+  // Wall shots can then pass by luck, so the tilt is kept only where it does not move the centre.
+  const pooled = Math.hypot(across, inPlane) * Math.SQRT1_2;
+  if (fit.count > 5 || !liesInPlane || tilt <= tQuantile(0.005, 2 * (fit.count - 3)) * pooled) return false;
+  const { center } = level() ?? fit;
+  return Math.hypot(center.x - fit.center.x, center.y - fit.center.y) <= 2 * pooled;
 }
 
 /** Settles the plane and the suspect test together, since each depends on the other. Positions are all different. */

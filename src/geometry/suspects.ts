@@ -152,7 +152,8 @@ export function screen(cloud: Cloud, setting: TestSetting): Screening | null {
     return fit && judge(cloud, marks, fit, setting);
   };
   let screening = judgeCore();
-  for (const flag of [0, 1] as const) {
+  // The leave-one-out test is linearised, which is too coarse at one degree of freedom: a real fit has the last word.
+  for (const flag of cloud.count === LEAST_TESTABLE ? ([0, 1, 0] as const) : ([0, 1] as const)) {
     while (screening) {
       const changes = overturned(screening, flag);
       if (changes.length === 0) break;

@@ -87,7 +87,7 @@ function leanIsCovered(random) {
 }
 
 export const SIMULATED_FIGURES = [
-  ...[6, 8, 12, 24, 100].map((count) =>
+  ...[5, 6, 8, 12, 24, 100].map((count) =>
     rate(
       `Clean ring with a suspect, n = ${count}`,
       0,

@@ -73,7 +73,7 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
           onChange={(radius) => type({ radius })}
           onBlur={onBlur}
         />
-        {!!designRadius && designRadius !== options.radius && (
+        {!!designRadius && options.radius === null && (
           <Row
             tone="tint"
             label="Use the design radius"
