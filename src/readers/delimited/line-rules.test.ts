@@ -150,3 +150,9 @@ describe('typing', () => {
     expect(summary(read('"P / A,1,2,3 / B,4,5,6,"x"'))).toBe('A 1 2 3 / B 4 5 6 [x] / 1: tooFewValues');
   });
 });
+
+it('takes a comma before a zero as a thousands mark, not as the end of an ID', () => {
+  expect(summary(read('1,003.5 20 5 / 1,000.5 23 5 / 997.5 20 5'))).toBe(
+    '1 1003.5 20 5 / 2 1000.5 23 5 / 3 997.5 20 5',
+  );
+});

@@ -117,9 +117,13 @@ export function takeSample(text: string, decimalMark: DecimalMark | undefined): 
   const split = (dialect: Dialect): SampledRow[] =>
     lines.map((line) => Object.assign(splitRow(line.text, dialect), line));
 
-  // What may be an ID or the thousands of X is the thousands if it repeats.
+  // What may be an ID or the thousands of X is the thousands if it repeats, or X would start with a zero.
   const leads = lines.flatMap((line) => ID_OR_THOUSANDS.exec(line.text)?.[1] ?? []);
-  const hasThousands = leads.length - new Set(leads).size >= 2 && leads.length * 4 > lines.length;
+  const isPadded = lines.some(
+    (line) => /^\s*[1-9]\d*,0\d\d\./.test(line.text) && ID_OR_THOUSANDS.test(line.text),
+  );
+  const hasThousands =
+    isPadded || (leads.length - new Set(leads).size >= 2 && leads.length * 4 > lines.length);
   let dialect: Dialect = { decimalMark: decimalMark ?? (hasThousands ? '.' : undefined) };
   let rows = split(dialect);
   const tabbed = rows.filter(({ separator }) => separator === '\t');
