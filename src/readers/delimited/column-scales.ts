@@ -1,5 +1,6 @@
 import type { FileUnit, StatedUnit } from '../file-unit';
 import type { Layout } from './layout';
+import type { TitleUnits } from './title-units';
 
 /** Factors that bring each column to the file's unit. */
 export interface Scales {
@@ -14,12 +15,13 @@ export interface Scales {
 export function scalesOf(
   layout: Layout,
   units: readonly (StatedUnit | null)[],
-  titleUnit: StatedUnit | null,
+  title: TitleUnits,
   fileUnit: FileUnit,
 ): Scales | null {
-  const shared = units[layout.x] ?? units[layout.y] ?? units[layout.z] ?? titleUnit;
-  const [x, y, z] = [layout.x, layout.y, layout.z].map((at) =>
-    shared ? fileUnit.adopt(units[at] ?? shared) : 1,
+  const height = units[layout.z] ?? title.height;
+  const shared = units[layout.x] ?? units[layout.y] ?? title.plan ?? height;
+  const [x, y, z] = [units[layout.x], units[layout.y], height].map((unit) =>
+    shared ? fileUnit.adopt(unit ?? shared) : 1,
   );
   const [radialOffset, normalOffset] = [layout.radialOffset, layout.normalOffset].map((at) => {
     const unit = units[at];

@@ -131,22 +131,16 @@ export function readHeader(line: string, rowsBelow: () => readonly Row[]): Heade
 }
 
 /** One unit a cell, if the row holds nothing but units. */
-export function readUnitsRow({ fields }: Row): (StatedUnit | null)[] | null {
+export function readUnitsRow({ fields, separator }: Row): (StatedUnit | null)[] | null {
   const units = fields.map((field) => (field.length < 24 ? unitNamed(field) : null));
+  // "Coordinates in metres" is a sentence, though two of its words name units.
+  const isPreposition = (field: string, at: number): boolean =>
+    /^\(?in$/i.test(field) && units.indexOf('in') === at && (units[at + 1] ?? 'in') !== 'in';
+  if ((separator === ' ' || separator === 'mixed') && fields.some(isPreposition)) return null;
   const isFiller = (field: string): boolean => /^[[(]?(|-+|units?:?|text|none|n\/a|#)[\])]?$/i.test(field);
   const others = fields.filter((field, index) => !units[index] && !isFiller(field));
   const named = units.filter(Boolean).length;
   return named >= 2 && named > others.length && !others.some((field) => /\d/.test(field)) ? units : null;
-}
-
-/** The unit in a title or comment such as `Units: US survey feet`. */
-export function unitInTitle(line: string): StatedUnit | null {
-  const [, lead = '', rest = ''] =
-    /\b(units?\b[\s:=,;]+|coordinates (?=in ))([a-z. ]{1,32})/i.exec(line) ?? [];
-  const words = rest.replace(/^(are +)?(in +(?=[a-z]))?/i, '').split(' ');
-  const named = [3, 2, 1].map((count) => unitNamed(words.slice(0, count).join(''))).find(Boolean);
-  // Before another word, "in" means inches only after a colon or the like.
-  return named ?? (/[:=,;]/.test(lead) && /^in /i.test(rest) ? 'in' : null);
 }
 
 /** A header over numbers that are not grid coordinates. */

@@ -5,13 +5,14 @@ import { LineCursor } from '../lines';
 import type { PointCollector } from '../point-collector';
 import { isSdrRecord } from '../sdr';
 import { scalesOf, type Scales } from './column-scales';
-import { readUnitsRow, unitInTitle, type Header } from './header';
+import { readUnitsRow, type Header } from './header';
 import { axisOrderOf, lacksHeight } from './layout';
 import { readLikeRows, type RowShape } from './like-rows';
 import { filledWidth, type Row } from './row';
 import { isFullRow, RowReader, type PointRow, type Rules } from './row-reader';
 import { isComment, LONGEST_LINE } from './sample';
 import type { TableSource } from './table-source';
+import { withTitleUnits, type TitleUnits } from './title-units';
 import { WIDE } from './wide-rows';
 
 const PREVIEW_ROWS = 8;
@@ -46,7 +47,7 @@ export class TablePass {
   private readonly rules: Rules;
   private readonly cursor: LineCursor;
   private units: readonly (StatedUnit | null)[] = [];
-  private titleUnit: StatedUnit | null = null;
+  private titleUnits: TitleUnits = {};
   /** Undefined until the first point under a header. */
   private scales: Scales | null | undefined;
   private count: { line: number; text: string; value: number } | null = null;
@@ -89,7 +90,7 @@ export class TablePass {
     const inTitle = line < source.headerLine;
     const atTop = collector.found === 0;
     if (isComment(text)) {
-      if (atTop && !this.takeHeader(text)) this.titleUnit ??= unitInTitle(text);
+      if (atTop && !this.takeHeader(text)) this.titleUnits = withTitleUnits(this.titleUnits, text);
       return null;
     }
     // Split at its blanks, an SDR record gives numbers that look right and are not.
@@ -103,9 +104,11 @@ export class TablePass {
 
     const point = this.rows.read(text, row);
     const isTitle = inTitle && (typeof point === 'string' || row.run < 3 || DATE.test(row.fields.join(' ')));
-    if (isTitle) this.titleUnit ??= unitInTitle(text);
-    else if (typeof point !== 'string') return this.addPoint({ ...point, line, text });
-    else if (!(row.run >= 2 && this.takeHeader(text))) collector.skip(line, text, point);
+    if (isTitle || (atTop && typeof point === 'string'))
+      this.titleUnits = withTitleUnits(this.titleUnits, text);
+    if (isTitle) return null;
+    if (typeof point !== 'string') return this.addPoint({ ...point, line, text });
+    if (!(row.run >= 2 && this.takeHeader(text))) collector.skip(line, text, point);
     return null;
   }
 
@@ -118,8 +121,9 @@ export class TablePass {
     const units = readUnitsRow(row);
     if (units) {
       const isAligned = line > this.source.headerLine && row.separator !== ' ';
+      const [plan, , height] = units.filter((unit) => unit !== null);
       if (isAligned) this.units = units.map((unit, at) => unit ?? this.units[at] ?? null);
-      else this.titleUnit = units.find(Boolean) ?? null;
+      else this.titleUnits = { plan, height };
     } else if (line > this.source.headerLine && !this.count && /^\s*\d+[\s,;]*$/.test(text)) {
       this.count = { line, text, value: row.values[row.start] };
     } else return false;
@@ -146,7 +150,7 @@ export class TablePass {
     const { row, layout, line, text } = seen;
     const { fields, values } = row;
     if (this.scales === undefined) {
-      this.scales = scalesOf(this.rows.declared ?? layout, this.units, this.titleUnit, this.fileUnit);
+      this.scales = scalesOf(this.rows.declared ?? layout, this.units, this.titleUnits, this.fileUnit);
       this.fileUnit.settle();
     }
     const scaled = (key: keyof Scales): number => values[layout[key]] * (this.scales?.[key] ?? 1);

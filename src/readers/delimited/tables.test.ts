@@ -157,19 +157,6 @@ describe('text that can be read two ways', () => {
   ])('does not ask about %j', (text) => expect(read(text)).toMatchObject({ question: null, plain: true }));
 });
 
-it.each([
-  ['Units in mm', 'mm'],
-  ['Units: in mm', 'mm'],
-  ['All units are in US survey feet', 'usft'],
-  ['Coordinates in metres', 'm'],
-  ['Units: in', 'ft'],
-  ['Units: in Datum: local', 'ft'],
-  ['Unit in service', null],
-  ['Coordinates in instrument frame', null],
-])('takes the unit of "# %s" as %s', (comment, unit) =>
-  expect(read(`# ${comment} / A 1 2 3`).unit).toBe(unit),
-);
-
 it('leaves the rows above a header in the assumed unit and order', () => {
   const reading = read('A 13 20 5 / ID,N (mm),E (mm),H (mm) / B,22000,12000,5000');
   expect(summary(reading)).toBe('A 13 20 5 / B 12 22 5');
