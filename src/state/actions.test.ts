@@ -1,8 +1,11 @@
 import { openApp } from '../../test/open-app';
+import { simulateTunnel } from '../../test/simulate';
+import { seededRandom } from '../geometry/random';
+import { dot, UP } from '../geometry/vector';
 import { readProjectFile } from '../storage/project-file';
 import { deviationFromAxis } from '../survey/design-axis';
 import { setIncluded } from '../survey/edit-points';
-import { movePoints } from '../survey/edit-rings';
+import { changeRing, changeSetOut, movePoints } from '../survey/edit-rings';
 import { evaluate } from '../survey/evaluate';
 
 const FOUR = 'A 13 20 5\nB 10 23 5\nC 7 20 5\nD 10 17 5';
@@ -94,6 +97,39 @@ it('groups the points anew when an ID is corrected', async () => {
   const computed = app.project();
   await app.computeProject();
   expect(app.project()).toBe(computed);
+});
+
+describe("Compute keeps a ring's name and setting out", () => {
+  const withoutUpperRing = (project) => setIncluded(project, [6, 7, 8, 9, 10, 11], false);
+  const BASE = { name: 'Base', setOut: { parts: 24 } };
+  let app;
+  beforeEach(async () => {
+    app = await withProject([...ringLines('A', 5), ...ringLines('B', 9)].join('\n'));
+    const [{ key }] = (await app.computeProject()).rings;
+    app.updateProject((project) =>
+      changeSetOut(changeRing(project, key, { name: 'Base' }), key, BASE.setOut),
+    );
+  });
+
+  it('when the other ring was excluded beside the result', async () => {
+    app.updateResult(withoutUpperRing);
+    expect((await app.computeProject()).rings).toMatchObject([BASE, { name: 'B' }]);
+  });
+
+  it('when it is the only one left, and offers the other back', async () => {
+    app.updateProject(withoutUpperRing);
+    expect((await app.computeProject()).rings).toMatchObject([BASE]);
+    app.store.toast.action.run();
+    expect(ringSizes(app.project())).toEqual([6, 6]);
+  });
+});
+
+it("mends a tunnel ring's stored side that a blunder had turned", async () => {
+  const app = await withProject(simulateTunnel(seededRandom(1), 5, 2).text);
+  const { key } = (await app.computeProject()).rings[4];
+  app.updateProject((project) => changeRing(project, key, { side: UP }));
+  const { rings } = await app.computeProject();
+  expect(dot(rings[4].side, rings[3].side)).toBeCloseTo(1, 2);
 });
 
 it.each([

@@ -86,8 +86,27 @@ describe('on a tunnel', () => {
     const { id } = await app.computeProject();
     app.updateResult((project) => setIncluded(project, [3], false));
     app.startProject();
+    app.updateResult((project) => ({ ...project, name: 'The other' }));
     await settled();
-    expect(app.project().points).toEqual([]);
-    expect((await app.readProject(id)).points[3].included).toBe(false);
+    expect(app.project()).toMatchObject({ name: 'The other', points: [] });
+    const { name, points } = await app.readProject(id);
+    expect([name, points[3].included]).toEqual(['Untitled project', false]);
+  });
+
+  it("keeps both of a point's offsets when the second is typed during the refit", async () => {
+    await app.computeProject();
+    app.updateResult((project) => app.withPointChange(project, 0, { radialOffset: 0.05 }));
+    app.updateResult((project) => app.withPointChange(project, 0, { normalOffset: 0.02 }));
+    await settled();
+    expect(app.project().points[0]).toMatchObject({ radialOffset: 0.05, normalOffset: 0.02 });
+  });
+
+  it('opens the project that was asked for last, though an earlier one takes longer', async () => {
+    const { id: slow } = await app.computeProject();
+    const quick = app.startProject();
+    await app.flushSaves();
+    app = await openApp(app.values);
+    await Promise.all([app.loadProject(slow, true), app.loadProject(quick)]);
+    expect(app.project().id).toBe(quick);
   });
 });

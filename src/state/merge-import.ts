@@ -70,7 +70,7 @@ export function mergeImport(before: Project, incoming: Import): Project {
   const earlier = earlierPoints(before).map((point) =>
     scaleOffsets(point, conversionFactor(before.unit, unit)),
   );
-  const { points } = matchPoints(earlier, reading.points, project);
+  const { points } = matchPoints(earlier, reading.points, project, { sharesLines: true });
   const remarks = leftovers(text ?? '', { ...reading, question: null });
   return withIssues(syncText({ ...project, points }, text, remarks), text, reading.issues);
 }

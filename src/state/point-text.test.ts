@@ -5,7 +5,7 @@ import { convertUnit, renameColumns } from '../survey/convert';
 import { nextPointId, setIncluded } from '../survey/edit-points';
 import { createProject } from '../survey/project';
 import { mergeImport } from './merge-import';
-import { readingOfText, syncText, withoutPoint, withPoint, withText } from './point-text';
+import { readingOfText, syncText, withoutPoint, withPoint, withPointChange, withText } from './point-text';
 
 const typed = (text) => withText(createProject('p', 'P', NOW), text);
 const rows = (points) => points.map(({ label, x, y, z, code }) => [label, x, y, z, code]);
@@ -113,6 +113,17 @@ it('passes no toggle on to another job that is pasted over the text', () => {
   expect(excluded(withText(setIncluded(typed('1 2 3\n4 5 6'), [1], false), '11 12 13\n14 15 16'))).toEqual(
     [],
   );
+});
+
+it.each(['ID,N,E,H', '# Units: cm'])('keeps toggles and offsets when %j moves every point', (header) => {
+  const text = 'A,3,0,5\nB,0,3,5\nC,-3,1,5';
+  let project = withPointChange(setIncluded(typed(text), [1], false), 2, { radialOffset: 0.02 });
+  project = withText(project, `${header}\n${text}`);
+  expect(project.points).toMatchObject([
+    { id: 0, included: true },
+    { id: 1, included: false },
+    { id: 2, radialOffset: 0.02 },
+  ]);
 });
 
 it('numbers only those added points that have no ID, and lists IDs that are taken', () => {

@@ -52,11 +52,11 @@ export function withText(before: Project, text: string): Project {
   const project = convertUnit(before, stated ?? (isOneMoreLetter ? unstated : before.unit));
   const factor = conversionFactor(before.unit, project.unit);
   const earlier = earlierPoints(before).map((point) => scaleOffsets(point, factor));
-  const { points, unmatched } = matchPoints(
-    earlier,
-    reading.ok && !reading.question ? reading.points : [],
-    project,
-  );
+  const read = reading.ok && !reading.question ? reading.points : [];
+  const earlierLines = new Set(before.text?.split(LINE_END));
+  const lines = text.split(LINE_END);
+  const sharesLines = read.some(({ sourceLine }) => earlierLines.has(lines[sourceLine - 1]));
+  const { points, unmatched } = matchPoints(earlier, read, project, { sharesLines });
   vanished.set(points, text.trim() === '' ? [] : unmatched.slice(0, MAX_TEXT_LINES));
   if (stated) unitBeforeText.set(points, unstated);
   if (!reading.ok) return { ...project, text, points, issues: [] };
@@ -150,6 +150,11 @@ export function withPoint(project: Project, point: SurveyPoint): Project {
     { ...project, points },
     isSame(before, point) ? project.text : withLine(project, before.sourceLine, [line]),
   );
+}
+
+export function withPointChange(project: Project, pointId: number, change: Partial<SurveyPoint>): Project {
+  const point = project.points.find(({ id }) => id === pointId);
+  return point ? withPoint(project, { ...point, ...change }) : project;
 }
 
 export const withoutPoint = (project: Project, point: SurveyPoint): Project =>

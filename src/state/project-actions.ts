@@ -8,9 +8,13 @@ import { put, store } from './store';
 
 export const now = (): string => new Date().toISOString();
 
+let lastAskedFor = '';
+
 export async function loadProject(id: string, withResult = false): Promise<void> {
+  lastAskedFor = id;
   const project = await readProject(id);
   if (project && withResult) await withProgress('Fitting', prepare(project), { canCancel: false });
+  if (lastAskedFor !== id) return;
   put('missingId', project ? null : id);
   if (project && store.project?.id !== id) put('project', project);
 }

@@ -9,6 +9,8 @@ import { store } from './store';
 
 type Edit = (project: Project) => Project;
 
+const REGROUPED = 'Points grouped anew';
+
 /** Works on the open project, and begins again if that is edited meanwhile, so that the edit is not undone. */
 function* onLatest(project: Project, work: (project: Project) => Steps<Project>): Steps<Project> {
   const result = yield* work(project);
@@ -17,7 +19,7 @@ function* onLatest(project: Project, work: (project: Project) => Steps<Project>)
 }
 
 /** Edits whose refit is still running. They take effect together, so that a field is not set back while it is typed in. */
-let waiting: Edit[] | null = null;
+const waiting = new Map<Project['id'], Edit[]>();
 
 function* applyWaiting(edits: readonly Edit[], project: Project, when: SaveWhen): Steps<void> {
   try {
@@ -35,15 +37,19 @@ function* applyWaiting(edits: readonly Edit[], project: Project, when: SaveWhen)
     if (store.project?.id === project.id) updateProject(() => edited, when);
     else saveProject({ ...edited, updatedAt: now() }, 'now');
   } finally {
-    waiting = null;
+    waiting.delete(project.id);
   }
 }
 
 /** For edits made beside a result. The project changes once the result is brought up to date. */
 export function updateResult(edit: Edit, when: SaveWhen = 'now'): void {
-  if (waiting) waiting.push(edit);
-  else if (store.project)
-    void withProgress('Fitting', applyWaiting((waiting = [edit]), store.project, when), { canCancel: false });
+  const { project } = store;
+  if (!project) return;
+  const edits = waiting.get(project.id) ?? [];
+  edits.push(edit);
+  if (waiting.has(project.id)) return;
+  waiting.set(project.id, edits);
+  void withProgress('Fitting', applyWaiting(edits, project, when), { canCancel: false });
 }
 
 /** Resolves with the outcome, unless the work was cancelled or another project has been opened. */
@@ -55,14 +61,26 @@ export async function workOnProject(
   return result && result.id === store.project?.id ? result : null;
 }
 
-/** Points are grouped anew each time, since a corrected ID or code can move one to another ring. */
+const isSameResult = (before: Project, after: Project): boolean =>
+  hasCurrentResult(before) &&
+  after.result?.inputHash === before.result?.inputHash &&
+  after.result?.radius === before.result?.radius &&
+  after.split.shape === before.split.shape &&
+  after.rings.every((ring, i) => ring === before.rings[i]);
+
+function losesRings(before: Project, after: Project): boolean {
+  const kept = new Set(after.rings.map(({ key }) => key));
+  return before.result !== null && before.rings.some(({ key }) => !kept.has(key));
+}
+
 export async function computeProject(): Promise<Project | null> {
   const computed = await workOnProject('Computing', function* (project) {
     const fresh = yield* computeInSteps(project, now());
-    const isUnchanged = hasCurrentResult(project) && fresh.result?.inputHash === project.result?.inputHash;
-    return yield* prepare(isUnchanged ? project : fresh);
+    return yield* prepare(isSameResult(project, fresh) ? project : fresh);
   });
-  if (computed && computed !== store.project) updateProject(() => computed);
+  if (!computed || !store.project || computed === store.project) return computed;
+  if (losesRings(store.project, computed)) updateWithUndo(REGROUPED, () => computed);
+  else updateProject(() => computed);
   return computed;
 }
 
@@ -70,7 +88,7 @@ export async function splitBy(rule: Split['rule']): Promise<void> {
   const split = await workOnProject('Splitting', (project) =>
     computeInSteps(withSplitRule(project, rule), now()),
   );
-  if (split) updateWithUndo('Points grouped anew', () => split);
+  if (split) updateWithUndo(REGROUPED, () => split);
 }
 
 export async function addCylinder(): Promise<Project | null> {

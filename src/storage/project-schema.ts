@@ -148,7 +148,8 @@ const Fields: v.GenericSchema<unknown, Project> = v.object({
     planeTolerance: Length,
     leanTolerance: Length,
     axis: v.nullable(v.pipe(listOf(isStationTuple, stationOf), v.minLength(2))),
-    axisStatesOrder: v.optional(v.boolean(), false),
+    // An axis that was stored without this never followed the points' columns.
+    axisStatesOrder: v.optional(v.boolean(), true),
     axisTolerance: v.optional(Length, null),
   }),
   cylinderSetOut: v.nullable(SetOut),

@@ -4,6 +4,7 @@ import { createLimitedStore } from '../../test/limited-store';
 import { asText, NOW, projectFromText, simulateRing, simulateTunnel } from '../../test/simulate';
 import { seededRandom } from '../geometry/random';
 import { compute, hasCurrentResult } from '../survey/compute';
+import { renameColumns } from '../survey/convert';
 import { evaluate } from '../survey/evaluate';
 import { EXAMPLES } from '../survey/examples';
 import { createProject, DEFAULT_SET_OUT } from '../survey/project';
@@ -82,6 +83,8 @@ it('opens a record and a project file of format version 1', async () => {
     [240, 24, true],
   ]);
   expect(evaluate(projects[0]).rings[0].fit.radius).toBeCloseTo(10.007, 3);
+  const tunnel = projects[2];
+  expect(renameColumns(tunnel, 'northFirst').design.axis[0]).toEqual(tunnel.design.axis[0]);
 });
 
 it('round-trips a project file exactly, and refuses any cut one', () => {

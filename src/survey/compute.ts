@@ -1,10 +1,11 @@
 import type { RingFit } from '../geometry/ring-fit';
 import { atOnce, type Steps } from '../steps/steps';
+import { arrangeRings } from './arrange-rings';
 import { compareWithDesign } from './design-comparison';
 import { cylinderInSteps, evaluate, evaluateRing, fittedOnly } from './evaluate';
 import { memoize } from './memoize';
 import type { Project, SurveyPoint } from './project';
-import { splitIntoRings } from './split-rings';
+import { followsItsBasis, splitIntoRings } from './split-rings';
 
 /** FNV-1a over the bits of all that a fit reads from the points. */
 const inputHash = memoize((points: readonly SurveyPoint[]): string => {
@@ -59,8 +60,10 @@ export function* refitInSteps(project: Project, now: string): Steps<Project> {
   };
 }
 
+/** A corrected ID or code can move a point to another ring; shots excluded beside the result undo no ring. */
 export function* computeInSteps(project: Project, now: string): Steps<Project> {
-  return yield* refitInSteps(yield* splitIntoRings(project), now);
+  const keepsRings = hasCurrentResult(project) && (yield* followsItsBasis(project));
+  return yield* refitInSteps(keepsRings ? arrangeRings(project) : yield* splitIntoRings(project), now);
 }
 
 export const refit = atOnce(refitInSteps);

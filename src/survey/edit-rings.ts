@@ -19,7 +19,7 @@ export const flipRing = (project: Project, key: number): Project =>
 
 export const withSplitRule = (project: Project, rule: Split['rule']): Project => ({
   ...project,
-  split: { ...project.split, rule },
+  split: { ...project.split, rule, basis: null },
 });
 
 /** Moves points to a ring, or to a new one when `key` is null. From then on Compute keeps the rings as they are. */

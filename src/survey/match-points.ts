@@ -3,7 +3,10 @@ import type { Project, SurveyPoint } from './project';
 
 const positionKey = ({ x, y, z }: SurveyPoint): string => `${x} ${y} ${z}`;
 const byLabel = (point: SurveyPoint): string => point.label;
-const KEYS = [(point: SurveyPoint) => `${point.label} ${positionKey(point)}`, positionKey, byLabel];
+/** The same when a header swaps north and east. */
+const byLabelAndValues = ({ label, x, y, z }: SurveyPoint): string =>
+  `${label} ${Math.min(x, y)} ${Math.max(x, y)} ${z}`;
+const KEYS = [byLabelAndValues, positionKey, byLabel];
 
 /**
  * Gives freshly read points what their earlier selves had and the text does not hold: id, toggle, ring, offsets.
@@ -13,12 +16,14 @@ export function matchPoints(
   earlier: readonly SurveyPoint[],
   read: readonly SurveyPoint[],
   project: Project,
+  { sharesLines }: { sharesLines: boolean },
 ): { points: SurveyPoint[]; unmatched: SurveyPoint[] } {
   const unmatched = new Set(earlier);
   const partners: (SurveyPoint | undefined)[] = read.map(() => undefined);
   for (const keyOf of KEYS) {
-    // Where no point stands where one stood, this is another job, and its IDs mean other points.
-    const isOtherJob = keyOf === byLabel && earlier.length > 1 && unmatched.size === earlier.length;
+    // Where neither a line nor a position is left, this is another job, and its IDs mean other points.
+    const isOtherJob =
+      keyOf === byLabel && !sharesLines && earlier.length > 1 && unmatched.size === earlier.length;
     if (unmatched.size === 0 || isOtherJob) break;
     const byKey = new Map<string, SurveyPoint[]>();
     for (const point of unmatched) byKey.set(keyOf(point), [...(byKey.get(keyOf(point)) ?? []), point]);

@@ -72,6 +72,18 @@ function* chooseGrouping(project: Project): Steps<Grouping | null> {
   return null;
 }
 
+/** Whether the rule that made the rings still puts each point in the one it is in. */
+export function* followsItsBasis({ points, rings, split: { basis } }: Project): Steps<boolean> {
+  for (const candidate of basis ? candidatesBy(basis, points) : []) {
+    const groups = [...groupsOf(points, candidate).values()];
+    const isOneRing = (group: readonly SurveyPoint[]): boolean =>
+      group.every(({ ring }) => ring === group[0].ring);
+    if (groups.length === rings.length && groups.every(isOneRing)) return true;
+    yield;
+  }
+  return false;
+}
+
 export function freeNumber(names: ReadonlySet<string | undefined>, from: number): string {
   let number = from;
   while (names.has(String(number))) number++;
@@ -80,7 +92,7 @@ export function freeNumber(names: ReadonlySet<string | undefined>, from: number)
 
 /** A group that is mostly an earlier ring, and most of it, keeps that ring's name, side and setting out. */
 function inheritedRing(project: Project, group: readonly SurveyPoint[]): Ring | undefined {
-  const { ring: key } = group[group.length >> 1];
+  const key = group[group.length >> 1]?.ring;
   const shared = group.filter((point) => point.ring === key).length;
   const before = pointsByRing(project.points).get(key)?.length ?? 0;
   return 2 * shared > Math.max(group.length, before)
@@ -97,7 +109,7 @@ export function* splitIntoRings(project: Project): Steps<Project> {
   let nextKey = Math.max(FIRST_RING, ...project.rings.map(({ key }) => key)) + 1;
   const groups = [...groupsOf(project.points, candidate)];
   const inherited = groups.map(([, group]) =>
-    wasSplit && grouping ? inheritedRing(project, group) : undefined,
+    wasSplit ? inheritedRing(project, grouping ? group : includedOf(group)) : undefined,
   );
   const keptNames = new Set(inherited.map((ring) => ring?.name));
   const names = new Set([...keptNames, ...groups.map(([name]) => name)]);

@@ -58,6 +58,7 @@ export function ImportPreview({ project, initial, onClose }: Props): ReactElemen
     const next = { ...options, ...change };
     const again = await readSource(source, next);
     if (!again) return;
+    if (change.assumedUnit) setChosenUnit(change.assumedUnit);
     setFailure(again.ok ? null : again.failure);
     setDraft({ source, options: next, reading: again.ok ? again : reading });
   }
@@ -72,8 +73,8 @@ export function ImportPreview({ project, initial, onClose }: Props): ReactElemen
 
   // Offsets in a unit of their own are converted to the coordinates' while reading.
   function chooseUnit(chosen: LengthUnit): void {
-    setChosenUnit(chosen);
     if (table && reading.unit === null) void reread({ assumedUnit: chosen });
+    else setChosenUnit(chosen);
   }
 
   function confirm(): void {

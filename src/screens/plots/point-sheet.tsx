@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormat } from '../../state/hooks';
-import { withPoint } from '../../state/point-text';
+import { withPointChange } from '../../state/point-text';
 import { updateResult } from '../../state/result-actions';
 import type { Project } from '../../survey/project';
 import { Disclosure } from '../../ui/disclosure';
@@ -48,7 +48,7 @@ export function PointSheet({ project, pointId, onCylinder, onClose }: Props): Re
               placeholder={format.number(project.fitOptions[key])}
               value={point[key]}
               onChange={(offset) =>
-                updateResult((current) => withPoint(current, { ...point, [key]: offset }), 'soon')
+                updateResult((current) => withPointChange(current, pointId, { [key]: offset }), 'soon')
               }
             />
           ))}
