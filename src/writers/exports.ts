@@ -8,13 +8,13 @@ import { pointsCsv, ringsCsv } from './csv';
 import { writeDxf } from './dxf';
 import type { ExportFile } from './export-file';
 import { safeFileName } from './file-name';
-import { writeGsi } from './gsi';
+import { writeGsiInSteps } from './gsi';
 import type { InstrumentFile } from './instrument-file';
-import { pointLines } from './point-lines';
+import { pointLinesInSteps } from './point-lines';
 import { writeReport } from './report/report';
 import { resultsText } from './results-text';
 import { contentsOf, pointsToSetOut, type Scope } from './scope';
-import { writeSdr } from './sdr';
+import { writeSdrInSteps } from './sdr';
 
 // What follows the project's name in the file name, the extension, and the media type.
 const KINDS = {
@@ -44,7 +44,7 @@ function* contentOf(
   const contents = contentsOf(project, scope);
   switch (kind) {
     case 'txt':
-      return `${pointLines(pointsToSetOut(contents), format, settings)}\n`;
+      return `${yield* pointLinesInSteps(pointsToSetOut(contents), format, settings)}\n`;
     case 'results':
       return `${yield* resultsText(project, settings, scope)}\n`;
     case 'csv':
@@ -52,9 +52,9 @@ function* contentOf(
     case 'rings':
       return yield* ringsCsv(project, format);
     case 'gsi':
-      return writeGsi(project, { points: pointsToSetOut(contents) });
+      return yield* writeGsiInSteps(project, { points: pointsToSetOut(contents) });
     case 'sdr':
-      return writeSdr(project, { points: pointsToSetOut(contents) });
+      return yield* writeSdrInSteps(project, { points: pointsToSetOut(contents) });
     case 'dxf':
       return yield* writeDxf(project, contents);
     case 'html':

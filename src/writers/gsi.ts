@@ -1,8 +1,9 @@
 import type { InstrumentFailure } from '../messages/instrument-files';
+import { atOnce, type Steps } from '../steps/steps';
 import type { SetOut } from '../survey/evaluation';
 import type { Project } from '../survey/project';
 import type { LengthUnit } from '../survey/units';
-import { asFile, FIELD_WIDTH, type InstrumentFile } from './instrument-file';
+import { FIELD_WIDTH, instrumentFile, type InstrumentFile } from './instrument-file';
 
 /** The unit digit, and the counts in one project unit. GSI has no millimetres and only one foot. */
 const UNITS: Record<LengthUnit, readonly [digit: string, counts: number]> = {
@@ -20,23 +21,23 @@ function faultOf(label: string, counts: readonly number[]): InstrumentFailure['c
 }
 
 /** Division points as Leica GSI-16: word 11 the ID, 81 east, 82 north and 83 height. */
-export function writeGsi(
+export function writeGsiInSteps(
   { unit }: Pick<Project, 'unit'>,
   { points }: Pick<SetOut, 'points'>,
-): InstrumentFile {
+): Steps<InstrumentFile> {
   const [digit, perUnit] = UNITS[unit];
-  const records: string[] = [];
-  for (const { label, x, y, z } of points) {
+  return instrumentFile([], points, ({ label, x, y, z }, index) => {
     const counts = [x, y, z].map((value) => Math.round(value * perUnit));
     const code = faultOf(label, counts);
-    if (code) return { ok: false, failure: { code, format: 'gsi', label } };
+    if (code) return { code, format: 'gsi', label };
 
-    const running = `${(records.length + 1) % 10_000}`.padStart(4, '0');
+    const running = `${(index + 1) % 10_000}`.padStart(4, '0');
     const words = counts.map(
       (count, axis) =>
         `${81 + axis}..1${digit}${count < 0 ? '-' : '+'}${`${Math.abs(count)}`.padStart(FIELD_WIDTH, '0')}`,
     );
-    records.push(`*11${running}+${label.padStart(FIELD_WIDTH, '0')} ${words.join(' ')} `);
-  }
-  return asFile(records);
+    return `*11${running}+${label.padStart(FIELD_WIDTH, '0')} ${words.join(' ')} `;
+  });
 }
+
+export const writeGsi = atOnce(writeGsiInSteps);

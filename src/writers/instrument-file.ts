@@ -1,4 +1,6 @@
 import type { InstrumentFailure } from '../messages/instrument-files';
+import { mapInSteps, type Steps } from '../steps/steps';
+import type { DivisionPoint } from '../survey/evaluation';
 
 export type InstrumentFile =
   | { readonly ok: true; readonly content: string }
@@ -7,7 +9,15 @@ export type InstrumentFile =
 /** Both formats give an ID and each value 16 characters. */
 export const FIELD_WIDTH = 16;
 
-export const asFile = (records: readonly string[]): InstrumentFile => ({
-  ok: true,
-  content: `${records.join('\r\n')}\r\n`,
-});
+/** A record for each point under the header, or the failure of the first point that has none. */
+export function* instrumentFile(
+  header: readonly string[],
+  points: readonly DivisionPoint[],
+  recordOf: (point: DivisionPoint, index: number) => string | InstrumentFailure,
+): Steps<InstrumentFile> {
+  const records = yield* mapInSteps(points, recordOf);
+  const failure = records.find((record) => typeof record !== 'string');
+  return failure
+    ? { ok: false, failure }
+    : { ok: true, content: `${[...header, ...records].join('\r\n')}\r\n` };
+}

@@ -1,19 +1,24 @@
 import type { Format } from '../messages/format';
+import { atOnce, mapInSteps, type Steps } from '../steps/steps';
 import type { DivisionPoint } from '../survey/evaluation';
 import type { Settings } from '../survey/settings';
 import { textCell } from './cells';
 
 /** `P1,13.000,20.000,3.500`, a line a point, in the project's column order. */
-export function pointLines(
+export function* pointLinesInSteps(
   points: readonly DivisionPoint[],
   format: Format,
   { exportIds, exportSeparator }: Pick<Settings, 'exportIds' | 'exportSeparator'>,
-): string {
+): Steps<string> {
   const separator = exportSeparator === 'comma' ? ',' : ' ';
   // Between spaces, a space in an ID would shift the columns.
   const idOf = (label: string): string =>
     textCell(exportSeparator === 'space' ? label.replace(/\s+/g, '_') : label) + separator;
-  return points
-    .map((point) => (exportIds ? idOf(point.label) : '') + format.coordinates(point).join(separator))
-    .join('\n');
+  const lines = yield* mapInSteps(
+    points,
+    (point) => (exportIds ? idOf(point.label) : '') + format.coordinates(point).join(separator),
+  );
+  return lines.join('\n');
 }
+
+export const pointLines = atOnce(pointLinesInSteps);

@@ -1,9 +1,10 @@
 import { fixed } from '../messages/format';
 import type { InstrumentFailure } from '../messages/instrument-files';
+import { atOnce, type Steps } from '../steps/steps';
 import type { SetOut } from '../survey/evaluation';
 import type { Project } from '../survey/project';
 import type { LengthUnit } from '../survey/units';
-import { asFile, FIELD_WIDTH, type InstrumentFile } from './instrument-file';
+import { FIELD_WIDTH, instrumentFile, type InstrumentFile } from './instrument-file';
 
 /** The header's unit flag, and how values are written. SDR has no millimetres and only one foot. */
 const UNITS: Record<LengthUnit, { flag: string; divisor: number; decimals: number }> = {
@@ -13,6 +14,7 @@ const UNITS: Record<LengthUnit, { flag: string; divisor: number; decimals: numbe
   usft: { flag: '2', divisor: 1, decimals: 4 },
 };
 
+const NO_CODE = ' '.repeat(FIELD_WIDTH);
 const MONTHS = 'JanFebMarAprMayJunJulAugSepOctNovDec';
 
 /** An ISO time as `06-Jan-27 07:30`. */
@@ -31,23 +33,24 @@ function faultOf(label: string, values: readonly string[]): InstrumentFailure['c
 }
 
 /** Division points as Sokkia SDR33 08 records: north first, as the format usually is, unless the project is east first. */
-export function writeSdr(
+export function writeSdrInSteps(
   { unit, axisOrder, name, updatedAt }: Pick<Project, 'unit' | 'axisOrder' | 'name' | 'updatedAt'>,
   { points }: Pick<SetOut, 'points'>,
-): InstrumentFile {
+): Steps<InstrumentFile> {
   const { flag, divisor, decimals } = UNITS[unit];
   const eastFirst = axisOrder === 'eastFirst';
   const job = name.replace(/[^A-Za-z0-9]+/g, '_').replace(/^_|_$/g, '') || 'JOB';
-  const records = [
+  const header = [
     `00NM${'SDR33 V04-04.02'.padEnd(20)}${headerTime(updatedAt)}1${flag}11${eastFirst ? 2 : 1}1`,
     `10NM${job.slice(0, FIELD_WIDTH).padEnd(FIELD_WIDTH)}121111`,
   ];
-  for (const { label, x, y, z } of points) {
+  return instrumentFile(header, points, ({ label, x, y, z }) => {
     const values = (eastFirst ? [x, y, z] : [y, x, z]).map((value) => fixed(value / divisor, decimals));
     const code = faultOf(label, values);
-    if (code) return { ok: false, failure: { code, format: 'sdr', label } };
-    const fields = [...values, ''].map((value) => value.padEnd(FIELD_WIDTH));
-    records.push(`08KI${label.padStart(FIELD_WIDTH)}${fields.join('')}`);
-  }
-  return asFile(records);
+    if (code) return { code, format: 'sdr', label };
+    const fields = values.map((value) => value.padEnd(FIELD_WIDTH));
+    return `08KI${label.padStart(FIELD_WIDTH)}${fields.join('')}${NO_CODE}`;
+  });
 }
+
+export const writeSdr = atOnce(writeSdrInSteps);
