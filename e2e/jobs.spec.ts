@@ -9,6 +9,10 @@ test('tank: one tap excludes the bad shot, one undoes it, and a plotted point op
 }) => {
   await app.example('tank');
   await expect(app.byId('with-and-without')).toContainText('Radius10.00710.000');
+  await app.tap('Export');
+  await expect(app.button('PDF report')).toBeVisible();
+  await expect(app.text('T7 does not fit the rest')).toBeVisible();
+  await app.tap('Back');
   await app.tap('Exclude T7');
   await expect(app.text('Good fit')).toBeVisible();
   await app.tap('Undo: put 1 point back');

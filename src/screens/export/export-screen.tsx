@@ -1,10 +1,16 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
+import type { Statement } from '../../messages/facts';
+import type { Format } from '../../messages/format';
+import { cylinderVerdict, structureVerdict } from '../../messages/structure-facts';
+import { verdictOf } from '../../messages/verdict';
 import { saveExport } from '../../state/export-actions';
+import { useFormat } from '../../state/hooks';
 import { shareProjects } from '../../state/library-actions';
 import { flushSaves } from '../../state/persistence';
 import { updateProject } from '../../state/project-actions';
 import type { JobDetails, Project } from '../../survey/project';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { SegmentsRow } from '../../ui/choice';
 import { Disclosure } from '../../ui/disclosure';
@@ -14,7 +20,7 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import type { ExportKind } from '../../writers/exports';
-import { contentsOf } from '../../writers/scope';
+import { contentsOf, type Scope } from '../../writers/scope';
 import { goBack } from '../shared/routes';
 import { SettingChoice } from '../shared/setting-choice';
 
@@ -30,6 +36,13 @@ const SUBJECTS = [
   { value: true, label: 'Cylinder' },
 ];
 
+function verdictOn(project: Project, scope: Scope, format: Format): Statement | null {
+  const { rings, cylinder } = contentsOf(project, scope);
+  if (rings.length > 1) return structureVerdict(project);
+  if (rings[0]?.ok) return verdictOf(rings[0], format);
+  return cylinder && cylinderVerdict(cylinder.fit, project.points, format);
+}
+
 export function ExportScreen({
   project,
   ringKey,
@@ -41,6 +54,8 @@ export function ExportScreen({
   const { rings, cylinder } = contentsOf(project, ringKey);
   const scope = ofCylinder ? 'cylinder' : ringKey;
   const several = rings.length > 1 && !ofCylinder;
+  // A file of bare points cannot carry a doubt, so it is repeated here.
+  const verdict = verdictOn(project, scope, useFormat(project));
   const file = (kind: ExportKind, label: string, detail: string): ReactElement => (
     <Row opens label={label} detail={detail} onPress={() => void saveExport(kind, project, scope)} />
   );
@@ -59,6 +74,7 @@ export function ExportScreen({
       }
     >
       <Page>
+        {verdict && verdict.tone !== 'good' && <Banner {...verdict} />}
         <Group title="Report">
           {cylinder && rings.length > 0 && (
             <SegmentsRow label="Export" options={SUBJECTS} value={ofCylinder} onChange={setOfCylinder} />
