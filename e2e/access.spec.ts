@@ -1,14 +1,29 @@
 import axe from 'axe-core';
+import { seededRandom } from '../src/geometry/random';
+import { asText, simulateCylinder } from '../test/simulate';
 import { expect, test } from './fixtures';
 
+const PIPE = asText(simulateCylinder(seededRandom(2), { count: 40, normal: { x: 0.6, y: 0.8, z: 0 } }));
+
 const SETUPS = [
-  { name: 'a 320 px phone', colorScheme: 'light', viewport: { width: 320, height: 640 } },
-  { name: 'a phone in landscape, dark', colorScheme: 'dark', viewport: { width: 844, height: 390 } },
+  {
+    name: 'a 320 px phone',
+    colorScheme: 'light',
+    viewport: { width: 320, height: 640 },
+    insets: { top: 20 },
+  },
+  {
+    name: 'a phone in landscape, dark',
+    colorScheme: 'dark',
+    viewport: { width: 844, height: 390 },
+    insets: { left: 47, right: 47, bottom: 21 },
+  },
   { name: 'a tablet', colorScheme: 'light', viewport: { width: 1024, height: 1366 } },
   {
     name: 'a phone with text twice the size',
     colorScheme: 'dark',
     viewport: { width: 360, height: 740 },
+    insets: { top: 59, bottom: 34 },
     fontSize: 32,
   },
 ];
@@ -31,20 +46,39 @@ function spoiltText() {
     .map((text) => text.textContent);
 }
 
-for (const { name, fontSize = 16, ...setup } of SETUPS) {
+/** Runs in the page: text and controls that show under a notch, the status bar or the home bar. */
+function outsideSafeArea({ top = 0, right = 0, bottom = 0, left = 0 }) {
+  const found = new Set();
+  for (let x = 2; x < innerWidth; x += 6) {
+    for (let y = 2; y < innerHeight; y += 6) {
+      if (x >= left - 1 && x <= innerWidth - right && y >= top - 1 && y <= innerHeight - bottom) continue;
+      const node = document.elementFromPoint(x, y)?.closest('[dir=auto], [role=button], input, textarea');
+      if (node) found.add(`Outside the safe area: ${node.ariaLabel ?? node.textContent}`);
+    }
+  }
+  return [...found];
+}
+
+for (const { name, fontSize = 16, insets = {}, ...setup } of SETUPS) {
   test.describe(name, () => {
     test.use(setup);
 
-    test('no screen has a serious axe finding or clipped text', async ({ app, page }, { outputDir }) => {
+    test('no screen has a serious axe finding, or clips or hides text', async ({ app, page }, {
+      outputDir,
+    }) => {
       const session = await page.context().newCDPSession(page);
       await session.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
       const findings = [];
       async function check(screen) {
         await page.waitForTimeout(400);
         await page.evaluate(axe.source);
         const { violations } = await page.evaluate(() => window.axe.run());
         const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        const clipped = await page.evaluate(spoiltText);
+        const clipped = [
+          ...(await page.evaluate(spoiltText)),
+          ...(await page.evaluate(outsideSafeArea, insets)),
+        ];
         if (process.env.PICTURES) await page.screenshot({ path: `${outputDir}/${screen}.png` });
         findings.push(
           ...[...serious.map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 160)}`), ...clipped].map(
@@ -64,7 +98,7 @@ for (const { name, fontSize = 16, ...setup } of SETUPS) {
       await visit('editor', () => app.tap('Add row'), 'Close');
       await visit('preview', () => app.paste('ID,N,E,H\n1,32500000.123,2,3'), 'Close');
       await visit('results', () => app.tap('Compute'));
-      await visit('cylinder', () => app.tap('Fit a cylinder'), 'Back');
+      await visit('no cylinder', () => app.tap('Fit a cylinder'), 'Back');
       await visit('plots', () => app.choose('Plots and form'));
       await visit('set out', () => app.choose('Set out'));
       await visit('export', () => app.tap('Export'), 'Back');
@@ -74,6 +108,10 @@ for (const { name, fontSize = 16, ...setup } of SETUPS) {
       await visit('rings', () => app.text('24 rings, split by ID').tap());
       await visit('list', () => page.goto('/'));
       await visit('menu', () => app.tap('More for Simulated tunnel'));
+      await visit('not one circle', () => app.compute(PIPE));
+      await visit('cylinder', () => app.tap('Fit a cylinder'));
+      await visit('all residuals', () => app.tap('Show all 40'));
+      await visit('missing', () => page.goto('/project/gone'));
       expect(findings).toEqual([]);
     });
   });

@@ -142,3 +142,24 @@ for (const paper of ['A4', 'Letter']) {
     ).toHaveLength(2);
   });
 }
+
+for (const [name, viewport] of Object.entries({
+  upright: { width: 320, height: 568 },
+  'on its side': { width: 844, height: 390 },
+})) {
+  test(`the 3D scene moves clear of the point panel on a phone held ${name}`, async ({ app, page }) => {
+    await page.setViewportSize(viewport);
+    await app.compute(LEVEL_RING);
+    await app.tap('Open 3D');
+    await app.tap('Top');
+    await app.tap('Next point');
+    const [scene, panel] = [
+      await app.byId('scene').boundingBox(),
+      await app.byId('point-panel').boundingBox(),
+    ];
+    const [width, height] = [panel.x || scene.width, panel.y - scene.y || scene.height];
+    await expect(page.locator('canvas')).toBeVisible();
+    await page.touchscreen.tap(width / 2, scene.y + height / 2 + 0.42 * Math.min(width, height));
+    await expect(app.byId('point-panel')).toContainText('X10.000Y17.000');
+  });
+}

@@ -35,6 +35,16 @@ describe("Android's back button", () => {
     expect(await pressBack()).toBe(false);
   });
 
+  it("closes the 3D view's point panel before the view", async () => {
+    await compute(LEVEL_RING);
+    await press('Open 3D');
+    await press('Next point');
+    expect(screen.getByTestId('point-panel')).toBeOnTheScreen();
+    await pressBack();
+    expect(screen.queryByTestId('point-panel')).toBeNull();
+    expect(screen.getByTestId('scene')).toBeOnTheScreen();
+  });
+
   it('answers a question with Cancel', async () => {
     await paste(LEVEL_RING);
     await press('Paste');

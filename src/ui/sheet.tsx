@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Layer } from './layer';
 import { Scrim } from './scrim';
-import { Text } from './text';
+import { PinnedText, Text } from './text';
 import { COLUMN, SPACE, useColors } from './theme';
 
 interface Props {
@@ -44,9 +44,11 @@ export function Sheet({ title, onClose, holdsList, footer, children }: Props): R
           ]}
         >
           <View style={styles.bar}>
-            <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.tall}>
-              {title}
-            </Text>
+            <PinnedText>
+              <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.tall}>
+                {title}
+              </Text>
+            </PinnedText>
             <IconButton icon={X} label="Close" tone="secondary" onPress={onClose} />
           </View>
           {holdsList ? (

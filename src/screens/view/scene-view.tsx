@@ -5,12 +5,15 @@ import type { SharedValue } from 'react-native-reanimated';
 import { fitViewport, pickNearest, turned, zoomed, type Camera } from '../../figures/camera';
 import type { Scene } from '../../figures/scene';
 import { useColors } from '../../ui/theme';
+import type { Cover } from './point-panel';
 import { SceneCanvas } from './scene-canvas';
 
 interface Props {
   readonly scene: Scene;
   readonly camera: SharedValue<Camera>;
   readonly selected: number;
+  /** The scene is fitted to what this leaves free. */
+  readonly cover: Cover;
   readonly showLabels: boolean;
   /** Of x, y and z. */
   readonly axisNames: readonly string[];
@@ -19,9 +22,21 @@ interface Props {
 
 const ZOOM_A_WHEEL_PIXEL = 0.002;
 
-export function SceneView({ scene, camera, selected, showLabels, axisNames, onSelect }: Props): ReactElement {
+export function SceneView({
+  scene,
+  camera,
+  selected,
+  cover,
+  showLabels,
+  axisNames,
+  onSelect,
+}: Props): ReactElement {
   const colors = useColors();
-  const [viewport, setViewport] = useState(() => fitViewport(0, 0));
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const viewport = useMemo(
+    () => fitViewport(size.width - cover.right, size.height - cover.bottom),
+    [size, cover],
+  );
   const stage = useMemo(() => {
     const selection =
       selected < 0
@@ -79,10 +94,10 @@ export function SceneView({ scene, camera, selected, showLabels, axisNames, onSe
         aria-label="3D view of the points and circles. Drag to turn, pinch to zoom, double tap to reset."
         collapsable={false}
         style={[styles.scene, { backgroundColor: colors.group }]}
-        onLayout={({ nativeEvent: { layout } }) => setViewport(fitViewport(layout.width, layout.height))}
+        onLayout={({ nativeEvent: { layout } }) => setSize(layout)}
         {...{ onWheel }}
       >
-        {viewport.width > 0 && <SceneCanvas camera={camera} stage={stage} />}
+        {size.width > 0 && <SceneCanvas camera={camera} stage={stage} />}
       </View>
     </GestureDetector>
   );

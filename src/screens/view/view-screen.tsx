@@ -1,10 +1,8 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Tag from 'lucide-react-native/icons/tag';
-import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { buildScene, type Scene } from '../../figures/scene';
 import { AXIS_NAMES, grouped, type Format } from '../../messages/format';
@@ -18,10 +16,11 @@ import type { Project } from '../../survey/project';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { PinnedText, Text } from '../../ui/text';
-import { COLUMN, SPACE, useColors } from '../../ui/theme';
+import { SPACE } from '../../ui/theme';
 import { PointDetails } from '../plots/point-details';
 import { DeadEnd } from '../shared/dead-end';
 import { goBack } from '../shared/routes';
+import { NO_COVER, PointPanel } from './point-panel';
 import { SceneView } from './scene-view';
 
 const VIEWS = [
@@ -75,10 +74,10 @@ export function ViewScreen({
   readonly ringKey: number | null;
 }): ReactElement {
   const format = useFormat(project);
-  const colors = useColors();
   const [showLabels, setShowLabels] = useState(true);
   const [showSticks, setShowSticks] = useState(false);
   const [selected, setSelected] = useState(-1);
+  const [cover, setCover] = useState(NO_COVER);
   const scene = useMemo(() => buildScene(project, ringKey, showSticks), [project, ringKey, showSticks]);
   const camera = useSharedValue(scene?.views.home ?? { yaw: 0, pitch: 0, zoom: 1, panX: 0, panY: 0 });
   if (!scene)
@@ -137,33 +136,26 @@ export function ViewScreen({
         scene={scene}
         camera={camera}
         selected={selected}
+        cover={target ? cover : NO_COVER}
         showLabels={showLabels}
         axisNames={AXIS_NAMES[project.axisOrder === 'xy' ? 'xy' : 'eastFirst']}
         onSelect={setSelected}
       />
       <PinnedText>
-        <Legend stickFactor={scene.stickFactor} />
+        {!target && <Legend stickFactor={scene.stickFactor} />}
         {target && (
-          <View
-            testID="point-panel"
-            aria-live="polite"
-            style={[styles.panel, { backgroundColor: colors.ground, borderColor: colors.hairline }]}
+          <PointPanel
+            title={target.label}
+            onPrevious={() => step(-1)}
+            onClose={() => setSelected(-1)}
+            onCover={setCover}
           >
-            <View style={styles.panelBar}>
-              <Text role="heading" aria-level={2} variant="title" style={styles.fact}>
-                {target.label}
-              </Text>
-              <IconButton icon={ChevronLeft} label="Previous point" onPress={() => step(-1)} />
-              <IconButton icon={X} label="Close" tone="secondary" onPress={() => setSelected(-1)} />
-            </View>
-            <ScrollView contentContainerStyle={styles.panelBody}>
-              <PointDetails
-                project={project}
-                target={target}
-                onCylinder={ringKey === null && project.rings.length === 1 && !!chosenCylinder(project)}
-              />
-            </ScrollView>
-          </View>
+            <PointDetails
+              project={project}
+              target={target}
+              onCylinder={ringKey === null && project.rings.length === 1 && !!chosenCylinder(project)}
+            />
+          </PointPanel>
         )}
       </PinnedText>
     </Screen>
@@ -180,15 +172,4 @@ const styles = StyleSheet.create({
   },
   fact: { flexGrow: 1 },
   legend: { position: 'absolute', top: SPACE.s, left: SPACE.l, right: SPACE.l, pointerEvents: 'none' },
-  panel: {
-    ...COLUMN,
-    position: 'absolute',
-    bottom: 0,
-    maxHeight: '70%',
-    borderTopWidth: 1,
-    borderTopLeftRadius: 16,
-    borderTopRightRadius: 16,
-  },
-  panelBar: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.l },
-  panelBody: { paddingHorizontal: SPACE.m, paddingBottom: SPACE.s, gap: SPACE.s },
 });
