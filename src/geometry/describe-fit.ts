@@ -19,7 +19,7 @@ export interface Solution extends PlaneChoice {
   /** For each used shot, its place in the screening. */
   readonly placeOf: Int32Array;
   readonly decimalStep: number;
-  readonly distinctCount: number;
+  readonly spotCount: number;
   readonly fit: CircleFit;
   readonly coreFit: CircleFit;
   readonly unheldCoreFit: CircleFit;
@@ -71,7 +71,7 @@ function heldRadiusDisagrees(
 }
 
 export function describeFit(solution: Solution, options: FitOptions): RingFit {
-  const { fit, coreFit, cloud, used, distinctCount, notOneCircle, levelledFor } = solution;
+  const { fit, coreFit, cloud, used, spotCount, notOneCircle, levelledFor } = solution;
   const { center, radius, normal, u, v, plane, centroid, count } = fit;
   const radial = new Float64Array(cloud.count);
   const outOfPlane = new Float64Array(cloud.count);
@@ -96,13 +96,13 @@ export function describeFit(solution: Solution, options: FitOptions): RingFit {
     notOneCircle,
     checkPoints: suspects.length > 0,
     wideScatter: !notOneCircle && hasWideScatter(solution.unheldCoreFit),
-    noRedundancy: distinctCount === 3,
+    noRedundancy: spotCount === 3,
     shortArc: arcDeg < SHORT_ARC_DEG,
-    partialArc: distinctCount > 3 && arcDeg >= SHORT_ARC_DEG && arcDeg < PARTIAL_ARC_DEG,
-    untested: distinctCount > 3 && distinctCount < LEAST_TESTABLE,
+    partialArc: spotCount > 3 && arcDeg >= SHORT_ARC_DEG && arcDeg < PARTIAL_ARC_DEG,
+    untested: spotCount > 3 && spotCount < LEAST_TESTABLE,
     weakTest:
-      distinctCount >= LEAST_TESTABLE &&
-      distinctCount < SHARP_TEST_FROM &&
+      spotCount >= LEAST_TESTABLE &&
+      spotCount < SHARP_TEST_FROM &&
       options.accuracy === null &&
       suspects.length === 0,
     plumbWall: levelledFor === 'plumbWall',
@@ -127,7 +127,7 @@ export function describeFit(solution: Solution, options: FitOptions): RingFit {
     residuals: { radial, outOfPlane },
     tilt: tiltOf(normal),
     uprightAxis: fit.upright ? axisDirection(normal) : null,
-    intervals: intervalsOf(fit, distinctCount, options),
+    intervals: intervalsOf(fit, spotCount, options),
     suspects,
     withoutSuspects: applies.checkPoints
       ? {

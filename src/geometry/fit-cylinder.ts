@@ -25,6 +25,7 @@ import { placeAround } from './fit-circle';
 import { invert, type Matrix } from './linear-solve';
 import type { FitOptions, Shot } from './ring-fit';
 import { WIDE_SCATTER } from './shape-checks';
+import { spotIndexes } from './spots';
 import { t95 } from './student';
 import { hasOffsets, ontoSurface, reachesPastAxis } from './target-offsets';
 import { add, along, DEGREE, subtract, type Vec } from './vector';
@@ -65,6 +66,7 @@ interface Solved {
   readonly screening: CylinderScreening;
   /** The points that are not suspect make no cylinder either. */
   readonly isShapeless: boolean;
+  readonly spotCount: number;
 }
 
 const fail = (failure: CylinderFailure['failure'], suspects: readonly number[] = []): CylinderFailure => ({
@@ -95,7 +97,11 @@ function* solve(
   const size = Math.min(screening.section.radius, minima[0]?.reach ?? 0);
   const isShapeless = screening.sigma > MOST_SCATTER * size || 3 * suspects.size > cloud.count;
   let start = minima[0]?.state ?? screening.section;
-  const tied = isShapeless ? [] : tiedWithBest(minima, sample.count, resolutionOn(start, decimalStep));
+  const spotCount = spotIndexes(cloud, start.radius).length;
+  if (spotCount < LEAST_CYLINDER_POINTS) return fail('severalCylinders', screening.suspects);
+  const tied = isShapeless
+    ? []
+    : tiedWithBest(minima, Math.min(spotCount, sample.count), resolutionOn(start, decimalStep));
   if (tied.length > 1) {
     const chosen = tied.find(
       ({ state }) => ringAxis && areParallel(state.normal, ringAxis, ALONG_THE_RINGS_DEG),
@@ -106,11 +112,11 @@ function* solve(
   const solution = yield* refineCylinder(cloud, start, 'exact');
   const cofactors = solution && invert(solution.equations.matrix);
   if (!solution || !cofactors) return fail('noCylinder', isShapeless ? [] : screening.suspects);
-  return { solution, cofactors, screening, isShapeless };
+  return { solution, cofactors, screening, isShapeless, spotCount };
 }
 
 function describe(
-  { solution, cofactors, screening, isShapeless }: Solved,
+  { solution, cofactors, screening, isShapeless, spotCount }: Solved,
   cloud: Cloud,
   used: readonly number[],
 ): CylinderFit {
@@ -120,7 +126,7 @@ function describe(
   const { radial, outOfPlane } = placement;
   const start = used.reduce((least, i) => Math.min(least, outOfPlane[i]), Infinity);
   const end = used.reduce((most, i) => Math.max(most, outOfPlane[i]), -Infinity);
-  const dof = used.length - CYLINDER_UNKNOWNS;
+  const dof = spotCount - CYLINDER_UNKNOWNS;
   const sigma = Math.sqrt(equations.cost / dof);
   const halfWidth = (...unknowns: number[]): number =>
     t95(dof) * sigma * Math.sqrt(Math.max(...unknowns.map((i) => cofactors[i][i])));
@@ -132,7 +138,7 @@ function describe(
       sigma > WIDE_SCATTER * state.radius ||
       axis95Deg > MOST_AXIS_DOUBT_DEG ||
       halfWidth(4) > MOST_SCATTER * state.radius,
-    untested: used.length < LEAST_TESTABLE_ON_CYLINDER,
+    untested: spotCount < LEAST_TESTABLE_ON_CYLINDER,
   };
   return {
     ...frame,

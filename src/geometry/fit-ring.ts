@@ -1,9 +1,19 @@
 import { choosePlane, isMostlySuspect, type PlaneChoice } from './choose-plane';
-import { cloudOf, decimalResolution, distinctPositions, includedIndexes, pick, type Cloud } from './cloud';
+import {
+  allIndexes,
+  cloudOf,
+  decimalResolution,
+  distinctPositions,
+  includedIndexes,
+  pick,
+  type Cloud,
+} from './cloud';
 import { describeFit, type Solution } from './describe-fit';
 import { fitCircle } from './fit-circle';
 import type { FitContext, FitFailure, FitOptions, FitOutcome, Shot } from './ring-fit';
 import { isLine, isShapeless } from './shape-checks';
+import { spotIndexes } from './spots';
+import { screenRepeats } from './suspects';
 import { hasOffsets, ontoSurface, reachesPastAxis } from './target-offsets';
 
 /** Beyond this, float64 no longer holds a coordinate to a thousandth. */
@@ -23,6 +33,12 @@ function inRange({ x, y, z, count }: Cloud): boolean {
 const trusted = (choice: PlaneChoice): PlaneChoice =>
   choice.screening && isShapeless(choice.screening.coreFit) ? { ...choice, screening: null } : choice;
 
+/** Two tight bunches may be the ends of a thin pipe, and are left for the fit to judge. */
+function spotsOfRing(positions: Cloud): number[] {
+  const spots = spotIndexes(positions);
+  return spots.length < 3 ? allIndexes(positions.count) : spots;
+}
+
 function failedAmong(core: Uint8Array, placeOf: Int32Array): number[] {
   const failed: number[] = [];
   for (let k = 0, count = placeOf.length; k < count; k++) if (core[placeOf[k]] === 0) failed.push(k);
@@ -40,8 +56,16 @@ function solve(
   const included = pick(cloud, used);
   const { firsts, placeOf } = distinctPositions(included);
   if (firsts.length < 3) return 'collinear';
-  const choice = trusted(choosePlane(pick(included, firsts), options, context.preferLevel, decimalStep));
-  const { plane, screening } = choice;
+  const positions = pick(included, firsts);
+  const spots = spotsOfRing(positions);
+  const choice = trusted(choosePlane(pick(positions, spots), options, context.preferLevel, decimalStep));
+  const { plane, screening: ofSpots } = choice;
+  const setting = {
+    inPlan: (ofSpots?.coreFit.plane ?? plane) === 'level',
+    decimalStep,
+    accuracy: options.accuracy,
+  };
+  const screening = screenRepeats(positions, spots, ofSpots, setting);
   const failed = screening ? failedAmong(screening.core, placeOf) : [];
   const hasSuspects = failed.length > 0;
 
@@ -62,7 +86,7 @@ function solve(
     : coreIsAtHand && options.method === 'taubin' && options.heldRadius === null
       ? { plain: screening.coreFit, asked: screening.coreFit }
       : fitOf(used.filter((_, k) => screening?.core[placeOf[k]] === 1));
-  const mostlySuspect = screening !== null && isMostlySuspect(screening);
+  const mostlySuspect = ofSpots !== null && isMostlySuspect(ofSpots);
   if (!all.plain || !core.plain || isLine(core.plain, decimalStep)) return 'collinear';
   // A few shots off a line or a spot can pass as the core of a circle; one far stray cannot make a line of a ring.
   if (
@@ -77,12 +101,13 @@ function solve(
   if (!core.asked) return 'notConverged';
   return {
     ...choice,
+    screening,
     cloud,
     used,
     failed,
     placeOf,
     decimalStep,
-    distinctCount: firsts.length,
+    spotCount: spots.length,
     // A far stray can keep the search over all points from settling; the suspects must still be named.
     fit: all.asked ?? all.plain,
     coreFit: core.asked,

@@ -32,17 +32,17 @@ function halfWidth(...parts: Scatter[]): number {
   return t95(Math.round(dof + 0.25)) * Math.sqrt(variance);
 }
 
-/** ± t·s·√Q. A point given twice is counted once, as the copy says nothing new. */
-export function intervalsOf(fit: CircleFit, distinctCount: number, options: FitOptions): Intervals | null {
+/** ± t·s·√Q. A spot shot twice is counted once, as the repeat says nothing new. */
+export function intervalsOf(fit: CircleFit, spotCount: number, options: FitOptions): Intervals | null {
   const held = options.heldRadius !== null;
   const inPlane = held ? invert(fit.normalMatrix.slice(0, 2).map((row) => row.slice(0, 2))) : fit.cofactors;
-  if (distinctCount <= 3 || !inPlane || !fit.cofactors) return null;
+  if (spotCount <= 3 || !inPlane || !fit.cofactors) return null;
   const scatter = (squares: number, unknowns: number): Scatter => {
-    const dof = distinctCount - unknowns;
+    const dof = spotCount - unknowns;
     if (options.accuracy === null) return { variance: squares / dof, dof };
     // A stated accuracy that the scatter belies must not narrow the interval.
     return {
-      variance: Math.max((options.accuracy ** 2 * fit.count) / distinctCount, squares / dof),
+      variance: Math.max((options.accuracy ** 2 * fit.count) / spotCount, squares / dof),
       dof: Infinity,
     };
   };

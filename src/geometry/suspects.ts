@@ -118,24 +118,30 @@ function overturned({ core, coreFit, radialExcess, planeExcess }: Screening, fla
   return found.sort((a, b) => (flag === 0 ? excess(a) - excess(b) : excess(b) - excess(a))).slice(0, 1);
 }
 
+const marksFor = (core: Uint8Array): Marks => ({
+  core,
+  radialExcess: new Float64Array(core.length),
+  planeExcess: new Float64Array(core.length),
+});
+
+/** Passes or fails every point by a fit that was made from some of them. */
+function judgeAll(cloud: Cloud, fit: CircleFit, setting: TestSetting): Screening {
+  const { count } = cloud;
+  const screening = judge(cloud, marksFor(new Uint8Array(count)), fit, setting);
+  const { core, radialExcess, planeExcess } = screening;
+  for (let i = 0; i < count; i++) if (radialExcess[i] <= 1 && planeExcess[i] <= 1) core[i] = 1;
+  return screening;
+}
+
 /** A large ring starts from what passes against the screened fit of a sample. */
 function startingMarks(cloud: Cloud, setting: TestSetting): Marks | null {
   const { count } = cloud;
-  const marksFor = (core: Uint8Array): Marks => ({
-    core,
-    radialExcess: new Float64Array(count),
-    planeExcess: new Float64Array(count),
-  });
   if (count <= START_SAMPLE) {
     const core = robustCore(setting.inPlan ? { ...cloud, z: new Float64Array(count) } : cloud);
     return core && marksFor(core);
   }
   const sample = screen(pick(cloud, sampleIndexes(count, START_SAMPLE)), setting);
-  if (!sample) return null;
-  const marks = judge(cloud, marksFor(new Uint8Array(count)), sample.coreFit, setting);
-  const { core, radialExcess, planeExcess } = marks;
-  for (let i = 0; i < count; i++) if (radialExcess[i] <= 1 && planeExcess[i] <= 1) core[i] = 1;
-  return marks;
+  return sample && judgeAll(cloud, sample.coreFit, setting);
 }
 
 /**
@@ -162,4 +168,34 @@ export function screen(cloud: Cloud, setting: TestSetting): Screening | null {
     }
   }
   return screening;
+}
+
+/** A rough spot fails together with its repeats; a bad shot is twice as far out as any other. */
+function failsAlone({ radialExcess, planeExcess }: Screening): boolean {
+  const [worst, next] = radialExcess
+    .map((excess, i) => Math.max(excess, planeExcess[i]))
+    .sort()
+    .reverse();
+  return worst > Math.max(1, 2 ** 2 * next);
+}
+
+/** Extends the screening of the points at `spots` to the whole cloud, so that a bad repeat is named too. */
+export function screenRepeats(
+  cloud: Cloud,
+  spots: readonly number[],
+  ofSpots: Screening | null,
+  setting: TestSetting,
+): Screening | null {
+  if (spots.length === cloud.count) return ofSpots;
+  const isMostlyRepeated = 3 * spots.length <= 2 * cloud.count;
+  const ofShots = isMostlyRepeated ? screen(cloud, setting) : null;
+  if (ofShots && failsAlone(ofShots)) return ofShots;
+  if (!ofSpots) return null;
+  const all = judgeAll(cloud, ofSpots.coreFit, setting);
+  spots.forEach((index, spot) => {
+    all.core[index] = ofSpots.core[spot];
+    all.radialExcess[index] = ofSpots.radialExcess[spot];
+    all.planeExcess[index] = ofSpots.planeExcess[spot];
+  });
+  return all;
 }
