@@ -16,6 +16,7 @@ const FOLDED_UP_TO = 30;
 const TRIMMED_FROM = 20;
 const TRIMMING_ROUNDS = 3;
 const KEPT_SHARE = 0.7;
+const FITS_AS_WELL = 1.5;
 const MEDIAN_TO_SIGMA = 1.4826;
 
 export interface CylinderScreening {
@@ -94,7 +95,15 @@ export function* screenCylinder(
     const { radial } = placeAround(points, section);
     return allIndexes(points.count).filter((i) => Math.abs(radial[i]) > limit);
   };
-  if (best === whole) return { ...best, suspects: failing(cloud, best) };
+  if (best === whole) {
+    const suspects = failing(cloud, best);
+    if (suspects.length === 0 || sample === cloud) return { ...best, suspects };
+    // The sample may lack the few points that fix the axis. They are sound if it fits as well with them.
+    const ofAll = scored((yield* refineCylinder(cloud, best.section, 'rough'))?.state ?? best.section);
+    const cleared = { section: ofAll.section, sigma: best.sigma };
+    const left = ofAll.sigma < FITS_AS_WELL * best.sigma ? failing(cloud, cleared) : suspects;
+    return left.length < suspects.length ? { ...cleared, suspects: left } : { ...best, suspects };
+  }
   // The part was chosen for fitting well, so the scatter is taken again from all that pass.
   const failed = failing(sample, best);
   const passed = where(sample, (i) => !failed.includes(i));

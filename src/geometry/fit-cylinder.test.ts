@@ -1,4 +1,4 @@
-import { asShots, GRID, noise, simulateCylinder } from '../../test/simulate';
+import { asShots, GRID, noise, simulateCylinder, simulateRing } from '../../test/simulate';
 import { DEFAULT_FIT_OPTIONS } from '../survey/project';
 import { fitCylinder } from './fit-cylinder';
 import { seededRandom } from './random';
@@ -41,4 +41,15 @@ it('takes a radial target offset, refuses one beyond the axis, and is not moved 
   expect(offset.radius).toBeCloseTo(radius + 0.05, 6);
   expect(offset.center.z).toBeCloseTo(center.z, 6);
   expect(fit(points, { radialOffset: -1.25 }).failure).toBe('offsetTooLarge');
+});
+
+it('does not doubt the few shots that fix the axis of a large scan', () => {
+  for (let seed = 1; seed <= 5; seed++) {
+    const random = seededRandom(seed);
+    const points = [
+      ...simulateRing(random, { count: 2000, heights: 0.1 }),
+      ...simulateRing(random, { count: 6, center: add(GRID, { x: 0, y: 0, z: 8 }) }),
+    ];
+    expect(fit(points).fit.suspects.filter((index) => index >= 2000)).toEqual([]);
+  }
 });
