@@ -43,6 +43,15 @@ export function pick(from: Cloud, indexes: readonly number[]): Cloud {
   return cloud;
 }
 
+export function joined(first: Cloud, second: Cloud): Cloud {
+  const cloud = emptyCloud(first.count + second.count);
+  for (const axis of ['x', 'y', 'z'] as const) {
+    cloud[axis].set(first[axis]);
+    cloud[axis].set(second[axis], first.count);
+  }
+  return cloud;
+}
+
 /** The points flagged 1, written over the start of `into`. */
 export function pickFlagged(from: Cloud, flags: Uint8Array, { x, y, z }: Cloud): Cloud {
   const { x: fromX, y: fromY, z: fromZ } = from;

@@ -1,4 +1,8 @@
-import { bearingOf, DEGREE, EAST, scale, subtract, type Vec } from '../geometry/vector';
+import { MOST_LEAN } from '../geometry/bands';
+import type { RingFit } from '../geometry/ring-fit';
+import { MOST_RADIUS_RATIO } from '../geometry/separate-rings';
+import { LEAST_TESTABLE } from '../geometry/suspects';
+import { bearingOf, DEGREE, dot, EAST, scale, subtract, type Vec } from '../geometry/vector';
 import { evaluate, fittedOnly } from './evaluate';
 import type { FittedRing } from './evaluation';
 import { memoize } from './memoize';
@@ -23,10 +27,31 @@ const LEAST_RISE = 0.01;
 export const centerShift = (result: FittedRing, base: FittedRing): Vec =>
   subtract(result.fit.center, base.fit.center);
 
-/** The rings that are circles, so that a group of stations or stray shots sets no lean and no axis. */
+function areOfOneStructure(first: RingFit, second: RingFit, isUpright: boolean): boolean {
+  const [a, b] = [first.withoutSuspects ?? first, second.withoutSuspects ?? second];
+  const radius = Math.min(a.radius, b.radius);
+  if (Math.max(a.radius, b.radius) >= MOST_RADIUS_RATIO * radius) return false;
+  if (!isUpright) return Math.abs(dot(first.normal, second.normal)) > Math.SQRT1_2;
+  const { x, y, z } = subtract(a.center, b.center);
+  return Math.hypot(x, y) < MOST_LEAN * Math.max(radius, Math.abs(z));
+}
+
+/**
+ * The rings of the structure, so that a group of stations or stray shots sets no lean and no axis. Any three
+ * stations lie on a circle, so a ring in doubt must be like some other, wherever rings are alike at all.
+ */
 export const soundRings = memoize((project: Project): FittedRing[] => {
-  const rings = fittedOnly(evaluate(project).rings).filter(({ fit }) => fit.verdict !== 'notOneCircle');
-  return project.split.shape === 'upright' ? rings.sort((a, b) => a.fit.center.z - b.fit.center.z) : rings;
+  const isUpright = project.split.shape === 'upright';
+  const circles = fittedOnly(evaluate(project).rings).filter(({ fit }) => fit.verdict !== 'notOneCircle');
+  const hasItsLike = ({ fit }: FittedRing): boolean =>
+    circles.some((other) => other.fit !== fit && areOfOneStructure(fit, other.fit, isUpright));
+  const isProven = ({ fit }: FittedRing): boolean =>
+    fit.usedCount - fit.suspects.length >= LEAST_TESTABLE &&
+    !fit.warnings.includes('wideScatter') &&
+    !fit.warnings.includes('shortArc');
+  const kept = circles.filter((result) => isProven(result) || hasItsLike(result));
+  const rings = kept.length === circles.length || kept.some(hasItsLike) ? kept : circles;
+  return isUpright ? rings.sort((a, b) => a.fit.center.z - b.fit.center.z) : rings;
 });
 
 export const leanOf = memoize((project: Project): Lean | null => {

@@ -1,4 +1,5 @@
-import { cloudOf } from '../geometry/cloud';
+import { cloudOf, pick } from '../geometry/cloud';
+import { nearIndexes } from '../geometry/far-points';
 import { jacobiEigen } from '../geometry/jacobi';
 import { covarianceOf } from '../geometry/plane';
 import type { Evidence } from '../geometry/separate-rings';
@@ -11,6 +12,8 @@ export interface Candidate {
   /** The ring names in order, where it is not their order in the file. */
   readonly order?: readonly string[];
   readonly evidence: Evidence;
+  /** The line along which gaps gave the groups. */
+  readonly direction?: Vec;
 }
 
 const UNNAMED = 'Other';
@@ -29,8 +32,7 @@ const byName = (
 function* byId(points: readonly SurveyPoint[]): Generator<Candidate> {
   yield byName(points, ({ label }) => /^(.+)[-._/: ][^-._/: ]+$/.exec(label)?.[1]);
   yield byName(points, ({ label }) => /^(.*\D)\d+$/.exec(label)?.[1] ?? /^(.*\d)[a-z]$/i.exec(label)?.[1]);
-  for (const digits of [3, 2, 1]) {
-    const pattern = new RegExp(`^(.*\\d)\\d{${digits}}$`);
+  for (const pattern of [/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/]) {
     yield byName(points, ({ label }) => pattern.exec(label)?.[1], 'digits');
   }
 }
@@ -62,7 +64,8 @@ function* byGaps(points: readonly SurveyPoint[], direction: Vec): Generator<Cand
   for (const { gap } of breaks.sort((a, b) => b.ratio - a.ratio).slice(0, GAP_BREAKS_TRIED)) {
     const starts = sorted.filter((place, k) => k === 0 || place - sorted[k - 1] >= gap);
     const order = Array.from(starts, (_, k) => String(k + 1));
-    yield { evidence: 'gaps', names: places.map((place) => order[lastAtOrBelow(starts, place)]), order };
+    const names = places.map((place) => order[lastAtOrBelow(starts, place)]);
+    yield { evidence: 'gaps', names, order, direction };
   }
 }
 
@@ -73,8 +76,10 @@ export function* candidatesBy(basis: SplitBasis, points: readonly SurveyPoint[])
   if (basis === 'id') yield* byId(points);
   if (basis === 'height') yield* byGaps(points, UP);
   if (basis === 'axis') {
-    for (const { vector } of jacobiEigen(covarianceOf(cloudOf(points)).covariance))
-      yield* byGaps(points, vector);
+    // One far station would turn the principal axes towards itself.
+    const cloud = cloudOf(points);
+    const { covariance } = covarianceOf(pick(cloud, nearIndexes(cloud)));
+    for (const { vector } of jacobiEigen(covariance)) yield* byGaps(points, vector);
   }
 }
 

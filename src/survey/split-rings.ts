@@ -1,4 +1,5 @@
 import { sampleIndexes } from '../geometry/cloud';
+import type { Suspect } from '../geometry/ring-fit';
 import { areSeparateRings } from '../geometry/separate-rings';
 import type { Steps } from '../steps/steps';
 import { arrangeRings } from './arrange-rings';
@@ -16,6 +17,7 @@ import { candidatesBy, groupsOf, type Candidate } from './ring-candidates';
 
 const BASES: readonly SplitBasis[] = ['column', 'id', 'code', 'height', 'axis'];
 const QUICK_LOOK_POINTS = 150;
+const QUICK_LOOK_SUSPECTS = 40;
 const QUICK_LOOK_ARC_DEG = 180;
 
 interface Grouping {
@@ -23,16 +25,35 @@ interface Grouping {
   readonly candidate: Candidate;
 }
 
+const runsIn = (names: readonly string[]): number => names.filter((name, i) => name !== names[i - 1]).length;
+
+/**
+ * Two rings shot at the same clock positions also make a stack of rectangles, each of them on a circle.
+ * So gaps that cut across the order of the file give way to those in a direction with fewer rings.
+ */
 function* borneOut(points: readonly SurveyPoint[], bases: readonly SplitBasis[]): Steps<Grouping | null> {
+  const found: (Grouping & { ringCount: number; runs: number })[] = [];
   for (const basis of bases) {
     for (const candidate of candidatesBy(basis, points)) {
       yield;
-      if (candidate.names.every((name) => name === candidate.names[0])) continue;
+      const { names, evidence, direction } = candidate;
+      if (names.every((name) => name === names[0])) continue;
+      if (found.some((other) => other.candidate.direction === direction)) continue;
       const groups = [...groupsOf(points, candidate).values()].map(includedOf);
-      if (areSeparateRings(groups, candidate.evidence)) return { basis, candidate };
+      if (!areSeparateRings(groups, evidence)) continue;
+      const runs = runsIn(names);
+      if (!direction || (runs === groups.length && found.length === 0)) return { basis, candidate };
+      found.push({ basis, candidate, runs, ringCount: groups.filter(({ length }) => length >= 3).length });
     }
   }
-  return null;
+  return found.sort((a, b) => a.ringCount - b.ringCount || a.runs - b.runs)[0] ?? null;
+}
+
+/** A small ring beside a large one is among that one's suspects, so they get a share of the sample. */
+function quickLookAt(points: readonly SurveyPoint[], suspects: readonly Suspect[]): SurveyPoint[] {
+  const doubted = sampleIndexes(suspects.length, QUICK_LOOK_SUSPECTS).map((k) => suspects[k].index);
+  const chosen = new Set([...doubted, ...sampleIndexes(points.length, QUICK_LOOK_POINTS - doubted.length)]);
+  return [...chosen].sort((a, b) => a - b).map((i) => points[i]);
 }
 
 /** Where one circle holds most of a large set, any other rings are few, and a sample shows them. */
@@ -48,9 +69,8 @@ function* isPlainlyOneRing({ points, fitOptions, rings }: Project): Steps<boolea
     whole.fit.plane === 'level'
   )
     return false;
-  const sample = sampleIndexes(points.length, QUICK_LOOK_POINTS).map((i) => points[i]);
   return (
-    !(yield* borneOut(sample, BASES)) &&
+    !(yield* borneOut(quickLookAt(points, whole.fit.suspects), BASES)) &&
     !(yield* borneOut(points.slice(0, QUICK_LOOK_POINTS), ['id', 'code']))
   );
 }

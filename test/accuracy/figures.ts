@@ -86,6 +86,22 @@ function leanIsCovered(random) {
   return !!lean && Math.abs(lean.shift - 0.1) <= lean.shift95;
 }
 
+/** Each spot in two faces, which share its roughness and differ by 0.5 mm of noise. */
+const shotTwice = (random, points) => points.flatMap((point) => [point, add(point, noise(random, 0.0005))]);
+
+function chimneyIsSplit(random, count) {
+  const rings = [0, 1, 2].map((k) =>
+    simulateRing(random, {
+      count,
+      radius: 2,
+      arcDeg: 140,
+      heights: 0.5,
+      center: add(GRID, { x: 0.01 * k, y: 0, z: 10 * k }),
+    }),
+  );
+  return projectFromText(asText(rings.flat())).rings.length === 3;
+}
+
 export const SIMULATED_FIGURES = [
   ...[5, 6, 8, 12, 24, 100].map((count) =>
     rate(
@@ -154,6 +170,27 @@ export const SIMULATED_FIGURES = [
       ),
     ),
   ),
+  rate(
+    '6 spots shot twice: 95% interval covers the radius',
+    93.5,
+    98,
+    (random) => {
+      const { fit } = fitPoints(shotTwice(random, simulateRing(random, { count: 6 })));
+      return Math.abs(fit.radius - 5) <= fit.intervals.radius;
+    },
+    2,
+  ),
+  rate(
+    '6 spots shot twice: clean ring with a suspect',
+    0,
+    2,
+    (random) => suspectsIn(shotTwice(random, simulateRing(random, { count: 6 }))).length > 0,
+    2,
+  ),
+  rate('6 spots shot twice: one 25σ blunder found', 99, 100, (random) => {
+    const points = shotTwice(random, simulateRing(random, { count: 6 }));
+    return allFound(points, addBlunders(random, points, 1, 0.05, 0.05));
+  }),
   ...[90, 0, 37].map((bearing) =>
     rate(`P1 of an upright ring of 12 points repeats within 6 mm, facing ${bearing}°`, 95, 100, (random) => {
       const normal = { x: Math.sin(bearing * DEGREE), y: Math.cos(bearing * DEGREE), z: 0 };
@@ -223,6 +260,14 @@ export const SIMULATED_FIGURES = [
     });
     return projectFromText(asText(points, (i) => 101 + i)).rings.length > 1;
   }),
+  ...[5, 8].map((count) =>
+    rate(
+      `Chimney split into its 3 unnamed sections, each 0.5 m deep over 140°, n = ${count}`,
+      99,
+      100,
+      (random) => chimneyIsSplit(random, count),
+    ),
+  ),
   rate('Cylinder reaches the true minimum', 99, 100, cylinderReachesMinimum, 0.4),
   ...[12, 20, 200].flatMap((n) => [
     rate(`Clean cylinder with no suspect, n = ${n}`, 97, 100, cylinderNames(n), 0.2),
