@@ -5,7 +5,7 @@ import { bearingOf, DEGREE } from '../geometry/vector';
 import { compareWithDesign, isRingOutside, markOf } from '../survey/design-comparison';
 import { evaluate, fittedOnly } from '../survey/evaluate';
 import type { FittedRing, RingResult } from '../survey/evaluation';
-import { centerShift, leanOf, soundRings } from '../survey/lean';
+import { centerShift, isForeign, leanOf, soundRings } from '../survey/lean';
 import type { Project, SplitBasis, SurveyPoint } from '../survey/project';
 import { presentFacts, type Fact, type FactSection, type Statement } from './facts';
 import { fitFailureStatement } from './fit-failures';
@@ -30,13 +30,17 @@ export function splitSentence({ split: { rule, basis }, rings }: Project): strin
   return `${countOf(rings.length, 'ring')}, ${rule === 'manual' || !basis ? 'arranged by hand' : `split ${SPLIT_BASES[basis]}`}`;
 }
 
+const FOREIGN = 'Unlike the other rings, so not counted';
+
 export function ringStatus(
   result: RingResult,
   project: Project,
 ): { note: string; mark?: 'caution' | 'danger' } {
   if (!result.ok) return { note: fitFailureStatement(result.failure).title, mark: 'danger' };
   const { axis } = compareWithDesign(result, project.design);
-  const doubt = result.fit.verdict !== 'good' && VERDICT_TITLES[result.fit.verdict];
+  const doubt = isForeign(result, project)
+    ? FOREIGN
+    : result.fit.verdict !== 'good' && VERDICT_TITLES[result.fit.verdict];
   const outside = isRingOutside(result, project.design) && 'Outside tolerance';
   const offAxis = project.design.axis && !axis && 'Off the design axis';
   return {
@@ -47,8 +51,9 @@ export function ringStatus(
 
 const RINGS_EXPLAINED = 3;
 
-function doubtAbout(result: RingResult): string {
+function doubtAbout(result: RingResult, project: Project): string {
   if (!result.ok) return 'no circle';
+  if (isForeign(result, project)) return FOREIGN.toLowerCase();
   const { suspects, verdict } = result.fit;
   return verdict === 'checkPoints'
     ? `${namesOf(suspects.map(({ index }) => result.points[index].label))} ${suspects.length === 1 ? 'is' : 'are'} suspect`
@@ -60,7 +65,9 @@ export const restsOnSuspects = (project: Project): boolean =>
   soundRings(project).some(({ fit }) => fit.withoutSuspects?.movesAnswer);
 
 export const doubtfulRings = (project: Project): RingResult[] =>
-  evaluate(project).rings.filter((result) => !result.ok || result.fit.verdict !== 'good');
+  evaluate(project).rings.filter(
+    (result) => !result.ok || result.fit.verdict !== 'good' || isForeign(result, project),
+  );
 
 export function structureVerdict(project: Project): Statement {
   const { rings } = evaluate(project);
@@ -81,7 +88,9 @@ export function structureVerdict(project: Project): Statement {
   const lean = leanOf(project);
   const touchesLean = lean && doubtful.some((result) => result === lean.base || result === lean.top);
   const detail = [
-    ...doubtful.slice(0, RINGS_EXPLAINED).map((result) => `Ring ${result.ring.name}: ${doubtAbout(result)}.`),
+    ...doubtful
+      .slice(0, RINGS_EXPLAINED)
+      .map((result) => `Ring ${result.ring.name}: ${doubtAbout(result, project)}.`),
     doubtful.length > RINGS_EXPLAINED &&
       `Also ${namesOf(doubtful.slice(RINGS_EXPLAINED).map(({ ring }) => ring.name))}.`,
     touchesLean && `The lean depends on ${doubtful.length === 1 ? 'this ring' : 'one of these rings'}.`,
@@ -266,7 +275,7 @@ export function cylinderVerdict(fit: CylinderFit, points: readonly SurveyPoint[]
     untested: {
       tone: 'caution',
       title: 'Too few points to find a bad shot',
-      detail: `The RMSE is ${format.small(fit.rmse)}, but on a cylinder it takes ${LEAST_TESTABLE_ON_CYLINDER} points to single one out. Shoot more.`,
+      detail: `The RMSE is ${format.small(fit.rmse)}, but on a cylinder it takes ${LEAST_TESTABLE_ON_CYLINDER} points to single one out, and a spot shot twice counts once. Shoot more.`,
     },
     notACylinder: {
       tone: 'danger',

@@ -32,6 +32,8 @@ function statementOf(code: Verdict | FitWarning, { fit, points }: FittedRing, fo
   const caution = (title: string, detail: string): Statement => ({ tone: 'caution', title, detail });
   const info = (title: string, detail: string): Statement => ({ tone: 'info', title, detail });
   const arc = format.angle(fit.arcDeg);
+  const repeats = (mostSpots: number): string =>
+    fit.usedCount > mostSpots ? ' A spot shot twice counts once.' : '';
   switch (code) {
     case 'good':
       return {
@@ -63,7 +65,7 @@ function statementOf(code: Verdict | FitWarning, { fit, points }: FittedRing, fo
     case 'noRedundancy':
       return caution(
         'No redundancy; quality cannot be judged.',
-        'Any three points fit a circle exactly. Shoot at least five to find a bad one.',
+        `Any three points fit a circle exactly.${repeats(3)} Shoot at least five to find a bad one.`,
       );
     case 'notOneCircle':
       return {
@@ -80,12 +82,12 @@ function statementOf(code: Verdict | FitWarning, { fit, points }: FittedRing, fo
     case 'untested':
       return info(
         'Too few points to find a bad shot',
-        'Shoot at least five; eight or more make the test sharp.',
+        `Shoot at least five; eight or more make the test sharp.${repeats(4)}`,
       );
     case 'weakTest':
       return info(
         'Only a gross error would stand out',
-        'With so few points, judge by the RMSE too. Shoot eight or more, or give the point accuracy under Method and plane.',
+        `With so few points, judge by the RMSE too.${repeats(6)} Shoot eight or more, or give the point accuracy under Method and plane.`,
       );
     case 'heldRadiusDisagrees':
       return caution(

@@ -54,6 +54,12 @@ export const soundRings = memoize((project: Project): FittedRing[] => {
   return isUpright ? rings.sort((a, b) => a.fit.center.z - b.fit.center.z) : rings;
 });
 
+const soundSet = memoize((project: Project) => new Set(soundRings(project)));
+
+/** A circle that is left out of the structure's figures. */
+export const isForeign = (result: FittedRing, project: Project): boolean =>
+  result.fit.verdict !== 'notOneCircle' && !soundSet(project).has(result);
+
 export const leanOf = memoize((project: Project): Lean | null => {
   const rings = soundRings(project);
   if (project.split.shape !== 'upright' || rings.length < 2) return null;
