@@ -1,3 +1,4 @@
+import type { Steps } from '../steps/steps';
 import { indexesWhere, pick, type Cloud } from './cloud';
 import { fitCircle, planeSigma, radialSigma, type CircleFit } from './fit-circle';
 import { tiltSigmaFactor } from './intervals';
@@ -74,12 +75,12 @@ function showsTilt(cloud: Cloud, fit: CircleFit, decimalStep: number): boolean {
 }
 
 /** Settles the plane and the suspect test together, since each depends on the other. Positions are all different. */
-export function choosePlane(
+export function* choosePlane(
   cloud: Cloud,
   options: FitOptions,
   preferLevel: boolean,
   decimalStep: number,
-): PlaneChoice {
+): Steps<PlaneChoice> {
   const screenIn = (inPlan: boolean): Screening | null => {
     const screening = screen(cloud, { inPlan, decimalStep, accuracy: options.accuracy });
     return screening && !isLine(screening.coreFit, decimalStep) ? screening : null;
@@ -93,7 +94,9 @@ export function choosePlane(
   const free: PlaneChoice = { plane: 'free', levelledFor: null, screening: inSpace };
   if (options.plane === 'auto' && flat && !preferLevel) return free;
 
+  yield;
   const inPlan = screenIn(true);
+  yield;
   const hasWrongHeight = (): boolean =>
     sound !== null &&
     flat &&

@@ -1,3 +1,4 @@
+import { atOnce, type Steps } from '../steps/steps';
 import { choosePlane, isMostlySuspect, type PlaneChoice } from './choose-plane';
 import {
   allIndexes,
@@ -45,20 +46,23 @@ function failedAmong(core: Uint8Array, placeOf: Int32Array): number[] {
   return failed;
 }
 
-function solve(
+function* solve(
   cloud: Cloud,
   used: readonly number[],
   options: FitOptions,
   context: FitContext,
   decimalStep: number,
-): Solution | FitFailure {
+): Steps<Solution | FitFailure> {
   if (!inRange(cloud) || (options.heldRadius ?? 0) > MAX_COORDINATE) return 'outOfRange';
   const included = pick(cloud, used);
   const { firsts, placeOf } = distinctPositions(included);
   if (firsts.length < 3) return 'collinear';
   const positions = pick(included, firsts);
   const spots = spotsOfRing(positions);
-  const choice = trusted(choosePlane(pick(positions, spots), options, context.preferLevel, decimalStep));
+  const choice = trusted(
+    yield* choosePlane(pick(positions, spots), options, context.preferLevel, decimalStep),
+  );
+  yield;
   const { plane, screening: ofSpots } = choice;
   const setting = {
     inPlan: (ofSpots?.coreFit.plane ?? plane) === 'level',
@@ -117,13 +121,17 @@ function solve(
 }
 
 /** Fits the included shots, and tests each against a fit without it. Suspects are marked, never dropped. */
-export function fitRing(shots: readonly Shot[], options: FitOptions, context: FitContext): FitOutcome {
+export function* fitRingInSteps(
+  shots: readonly Shot[],
+  options: FitOptions,
+  context: FitContext,
+): Steps<FitOutcome> {
   const used = includedIndexes(shots);
   if (used.length < 3) return { ok: false, failure: 'tooFewPoints' };
   const cloud = cloudOf(shots);
   const decimalStep = decimalResolution(cloud);
   const rounds = hasOffsets(shots, options) ? OFFSET_ROUNDS : 0;
-  let solution = solve(
+  let solution = yield* solve(
     cloud,
     used,
     rounds > 0 ? { ...options, heldRadius: null, accuracy: null } : options,
@@ -133,9 +141,17 @@ export function fitRing(shots: readonly Shot[], options: FitOptions, context: Fi
   if (rounds > 0 && typeof solution !== 'string' && reachesPastAxis(shots, solution.coreFit.radius, options))
     solution = 'offsetTooLarge';
   for (let round = 0; round < rounds && typeof solution !== 'string'; round++) {
-    solution = solve(ontoSurface(shots, solution.coreFit, options), used, options, context, decimalStep);
+    solution = yield* solve(
+      ontoSurface(shots, solution.coreFit, options),
+      used,
+      options,
+      context,
+      decimalStep,
+    );
   }
   return typeof solution === 'string'
     ? { ok: false, failure: solution }
     : { ok: true, fit: describeFit(solution, options) };
 }
+
+export const fitRing = atOnce(fitRingInSteps);

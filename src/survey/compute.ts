@@ -2,7 +2,7 @@ import type { RingFit } from '../geometry/ring-fit';
 import { atOnce, type Steps } from '../steps/steps';
 import { arrangeRings } from './arrange-rings';
 import { compareWithDesign } from './design-comparison';
-import { cylinderInSteps, evaluate, evaluateRing, fittedOnly } from './evaluate';
+import { cylinderInSteps, evaluate, evaluateRingInSteps, fittedOnly } from './evaluate';
 import { memoize } from './memoize';
 import type { Project, SurveyPoint } from './project';
 import { followsItsBasis, splitIntoRings } from './split-rings';
@@ -33,7 +33,7 @@ const isSound = ({ verdict, withoutSuspects }: RingFit): boolean =>
 /** Works out what screens and files will ask of the project, so that they find it ready. */
 export function* prepare(project: Project): Steps<Project> {
   for (const ring of project.rings) {
-    const result = evaluateRing(project, ring);
+    const result = yield* evaluateRingInSteps(project, ring);
     if (result.ok && project.rings.length > 1) compareWithDesign(result, project.design);
     yield;
   }

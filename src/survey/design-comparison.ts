@@ -1,8 +1,9 @@
+import type { RingFit } from '../geometry/ring-fit';
 import { along, dot, length, subtract, type Vec } from '../geometry/vector';
 import { deviationFromAxis, type AxisDeviation } from './design-axis';
 import type { FittedRing } from './evaluation';
 import { memoize } from './memoize';
-import type { Design } from './project';
+import type { AxisStation, Design } from './project';
 import { formOf } from './ring-form';
 
 export type ToleranceMark = 'within' | 'outside' | undefined;
@@ -41,6 +42,11 @@ function radialDeviations(
   });
 }
 
+// Kept apart from the comparison, so that typing a tolerance does not search the axis again for every ring.
+const placesOn = memoize((axis: readonly AxisStation[]) =>
+  memoize(({ center, radius }: RingFit) => deviationFromAxis(axis, center, AXIS_REACH * radius)),
+);
+
 const comparisons = memoize((result: FittedRing) =>
   memoize((design: Design): DesignComparison => {
     const { fit, ring, points } = result;
@@ -49,7 +55,7 @@ const comparisons = memoize((result: FittedRing) =>
     let largestRadial = 0;
     for (let i = 0; i < points.length; i++)
       if (points[i].included && Math.abs(radial[i]) > Math.abs(largestRadial)) largestRadial = radial[i];
-    const axis = design.axis && deviationFromAxis(design.axis, fit.center, AXIS_REACH * fit.radius);
+    const axis = design.axis && placesOn(design.axis)(fit);
     return {
       designRadius,
       radiusDeviation: designRadius === null ? null : fit.radius - designRadius,

@@ -1,7 +1,7 @@
 import { cloudOf } from '../geometry/cloud';
 import { flipFit } from '../geometry/describe-fit';
 import { fitCylinderInSteps, type CylinderOutcome } from '../geometry/fit-cylinder';
-import { fitRing } from '../geometry/fit-ring';
+import { fitRingInSteps } from '../geometry/fit-ring';
 import { covarianceOf } from '../geometry/plane';
 import type { FitContext, FitOptions, FitOutcome } from '../geometry/ring-fit';
 import { normalize, subtract, type Vec } from '../geometry/vector';
@@ -26,11 +26,11 @@ const flippedFit = memoize(flipFit);
 const samePoints = (a: readonly SurveyPoint[], b: readonly SurveyPoint[]): boolean =>
   a === b || (a.length === b.length && a.every((point, i) => point === b[i]));
 
-export function fitOnce(
+export function* fitOnce(
   points: readonly SurveyPoint[],
   options: FitOptions,
   context: FitContext,
-): FitOutcome {
+): Steps<FitOutcome> {
   const known = knownFits.get(points[0]);
   if (
     known?.options === options &&
@@ -41,7 +41,7 @@ export function fitOnce(
     if (known.side === context.side || (known.outcome.ok && known.outcome.fit.normal === context.side))
       return known.outcome;
   }
-  const outcome = fitRing(points, options, context);
+  const outcome = yield* fitRingInSteps(points, options, context);
   if (points.length > 0) knownFits.set(points[0], { ...context, points, options, outcome });
   return outcome;
 }
@@ -62,9 +62,9 @@ export const pointsByRing = memoize(
   },
 );
 
-export function evaluateRing(project: Project, ring: Ring): RingResult {
+export function* evaluateRingInSteps(project: Project, ring: Ring): Steps<RingResult> {
   const points = pointsByRing(project.points).get(ring.key) ?? [];
-  const outcome = fitOnce(points, project.fitOptions, {
+  const outcome = yield* fitOnce(points, project.fitOptions, {
     side: ring.side,
     preferLevel: project.split.shape === 'upright',
   });
@@ -83,6 +83,8 @@ export function evaluateRing(project: Project, ring: Ring): RingResult {
   knownResults.set(ring, { outcome, result });
   return result;
 }
+
+const evaluateRing = atOnce(evaluateRingInSteps);
 
 /** The one source of figures for screens, drawings, files and the command line. Cheap to call again. */
 export const evaluate = memoize((project: Project): Evaluation => ({

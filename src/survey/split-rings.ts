@@ -59,7 +59,7 @@ function quickLookAt(points: readonly SurveyPoint[], suspects: readonly Suspect[
 /** Where one circle holds most of a large set, any other rings are few, and a sample shows them. */
 function* isPlainlyOneRing({ points, fitOptions, rings }: Project): Steps<boolean> {
   if (points.length <= QUICK_LOOK_POINTS || rings.length > 1 || points[0].ringColumn !== null) return false;
-  const whole = fitOnce(points, fitOptions, { side: rings[0].side, preferLevel: false });
+  const whole = yield* fitOnce(points, fitOptions, { side: rings[0].side, preferLevel: false });
   // A long tunnel on a curve passes for an arc of one huge circle.
   if (
     !whole.ok ||
