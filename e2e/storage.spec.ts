@@ -8,7 +8,42 @@ const stored = (page) =>
       .join(),
   );
 
+const fillStorage = (page) =>
+  page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = () => {
+      throw new Error('full');
+    };
+    window.makeRoom = () => (Storage.prototype.setItem = setItem);
+  });
+
+/** As if the other tab had written too late for this one to hear of it. */
+const missOtherTabs = (page) =>
+  page.addInitScript(() => addEventListener('storage', (event) => event.stopImmediatePropagation()));
+
+test("two windows show each other's work, and then stop writing", async ({ app, page, context }) => {
+  await app.newProject();
+  await expect.poll(() => stored(page)).toContain('Untitled');
+  const other = drive(await context.newPage());
+  await other.page.goto(page.url());
+  await other.field('Coordinates').fill('OTHER 1 2 3');
+  await expect(app.field('Coordinates')).toHaveValue('OTHER 1 2 3');
+  await app.field('Coordinates').fill('OTHER 1 2 3\nMINE 4 5 6');
+  await expect(other.field('Coordinates')).toHaveValue('OTHER 1 2 3\nMINE 4 5 6');
+  await app.tap('Back');
+  await other.newProject();
+  await expect(app.byId('project-row')).toHaveCount(2);
+  const writesInASecond = () =>
+    new Promise((resolve) => {
+      let writes = 0;
+      addEventListener('storage', () => writes++);
+      setTimeout(() => resolve(writes), 1000);
+    });
+  await expect.poll(() => page.evaluate(writesInASecond)).toBe(0);
+});
+
 test("two tabs keep each other's work", async ({ app, page, context }) => {
+  await missOtherTabs(page);
   await app.newProject();
   await app.field('Project name').fill('Shared');
   await expect.poll(() => stored(page)).toContain('Shared');
@@ -27,6 +62,7 @@ test("duplicating a project does not let a tab overwrite another's later work", 
   page,
   context,
 }) => {
+  await missOtherTabs(page);
   await app.newProject();
   await expect.poll(() => stored(page)).toContain('Untitled');
   const other = drive(await context.newPage());
@@ -43,13 +79,7 @@ test("duplicating a project does not let a tab overwrite another's later work", 
 
 test('a failed write keeps the work and can be retried', async ({ app, page }) => {
   await app.newProject();
-  await page.evaluate(() => {
-    const { setItem } = Storage.prototype;
-    Storage.prototype.setItem = () => {
-      throw new Error('full');
-    };
-    window.makeRoom = () => (Storage.prototype.setItem = setItem);
-  });
+  await fillStorage(page);
   await app.paste(LEVEL_RING);
   await expect(app.text('Could not save')).toBeVisible();
   await app.tap('Back');
@@ -58,6 +88,17 @@ test('a failed write keeps the work and can be retried', async ({ app, page }) =
   await expect(app.text('Could not save')).toHaveCount(0);
   await page.reload();
   await expect(app.byId('project-row')).toContainText('8 points');
+});
+
+test('the browser asks before it closes a tab whose work is not saved', async ({ app, page }) => {
+  await app.newProject();
+  await fillStorage(page);
+  await app.paste(LEVEL_RING);
+  await expect(app.text('Could not save')).toBeVisible();
+  const [dialog] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.dismiss();
+  await expect(app.text('Could not save')).toBeVisible();
 });
 
 test('typing is saved when the page is left at once', async ({ app, page }) => {

@@ -22,6 +22,7 @@ export async function openApp(values = new Map()) {
   globalThis.requestAnimationFrame = (work) => setTimeout(work);
   const app = {
     values,
+    device: createLimitedStore(undefined, values),
     project: () => app.store.project,
     type: (text) => app.updateProject((project) => app.withText(project, text)),
     choose: (text) =>
@@ -33,12 +34,9 @@ export async function openApp(values = new Map()) {
     },
   };
   const files = { pick: async () => app.picked, share: async (file) => void (app.shared = file) };
-  jest.doMock('../src/platform/device', () => ({
-    deviceStore: createLimitedStore(undefined, values),
-    newId: randomUUID,
-  }));
+  jest.doMock('../src/platform/device', () => ({ deviceStore: app.device, newId: randomUUID }));
   jest.doMock('../src/platform/files', () => ({ files }));
-  jest.doMock('../src/platform/lifecycle', () => ({ watchLifecycle: () => undefined }));
+  jest.doMock('../src/platform/lifecycle', () => ({ watchLifecycle: (events) => (app.lifecycle = events) }));
   for (const name of MODULES) Object.assign(app, jest.requireActual(`../src/state/${name}`));
   await app.startApp();
   return app;

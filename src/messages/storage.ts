@@ -4,9 +4,10 @@ import { countOf } from './format';
 type Unreadable = 'corrupt' | 'newer';
 
 export const SAVE_FAILURES = {
-  writeFailed: 'Your work is still here. Free some space on the device, then retry.',
+  writeFailed: 'Your work is still here. Back up and delete old projects, or free some space, then retry.',
   tooLarge:
     'The project is over the 2 MB that a phone can store. Share its project file, then remove points or the design axis.',
+  outOfRange: 'A number in the project is too large or too small to store. Correct it, or delete its point.',
 };
 
 export const skippedProjects = (problem: Unreadable, count: number): Statement => ({
@@ -27,6 +28,16 @@ export const SETTINGS_RESET: Statement = {
 export const savedAsCopy = (name: string): Pick<Statement, 'title' | 'detail'> => ({
   title: 'This project was changed in another tab',
   detail: `Both versions are kept. This screen now shows the other tab's; your changes here are in the project "${name}".`,
+});
+
+export const notDeleted = (name: string): Pick<Statement, 'title' | 'detail'> => ({
+  title: `"${name}" was not deleted`,
+  detail: 'It was changed in another tab. Look at it, and delete it again if you no longer need it.',
+});
+
+export const notBackedUp = (names: readonly string[]): Pick<Statement, 'title' | 'detail'> => ({
+  title: `${countOf(names.length, 'project')} ${names.length === 1 ? 'is' : 'are'} not backed up`,
+  detail: `Damaged, deleted in another tab, or with a number out of range: ${names.map((name) => `"${name}"`).join(', ')}. Keep your earlier project files.`,
 });
 
 export const PROJECT_FILE_PROBLEMS = {

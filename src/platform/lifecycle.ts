@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
+import type { LifecycleEvents } from './lifecycle-port';
 
-export function watchLifecycle({ onLeave }: { onLeave: () => void; onStorageChange: () => void }): void {
+export function watchLifecycle({ onLeave }: LifecycleEvents): void {
   AppState.addEventListener('change', (state) => state !== 'active' && onLeave());
 }

@@ -4,6 +4,10 @@ import { put, store, type Question, type Toast } from './store';
 export const showToast = (message: string, action?: Toast['action']): void =>
   put('toast', { message, action });
 
+export function withdrawUndo(): void {
+  if (store.toast?.action) put('toast', null);
+}
+
 /** Resolves with the key of the choice, or null for Cancel. */
 export function ask<Key extends string>(question: Question<Key>): Promise<Key | null> {
   store.question?.answer(null);

@@ -70,9 +70,10 @@ export const readSource = (source: Source, options: ReadOptions): Promise<Readin
   withProgress('Reading the points', source.read(options));
 
 export async function finishImport(
-  { source, options, reading: first }: Draft,
+  draft: Draft,
   { unit, axisOrder }: Pick<Import, 'unit' | 'axisOrder'>,
 ): Promise<void> {
+  const { source, options, reading: first } = draft;
   const { project } = store;
   if (!project) return;
   const held = project.points.length;
@@ -106,13 +107,15 @@ export async function finishImport(
     reading = keep ? await readSource(source, { ...options, maxPoints, thin: keep === 'thin' }) : undefined;
   }
   if (!reading?.ok || store.project?.id !== project.id) return;
+  // The answers, and the room that is left, were for the points as they stood.
+  if (store.project.points.length !== held) return finishImport(draft, { unit, axisOrder });
 
   const isShort = reading.plain && source.size <= MAX_TEXT_LENGTH && fitsTextArea(source.text());
   const text = source.replaces || isShort ? source.text() : null;
   const name =
-    project.name === UNNAMED_PROJECT && source.name
+    store.project.name === UNNAMED_PROJECT && source.name
       ? source.name.replace(/(.)\.\w+$/, '$1').slice(0, MAX_NAME_LENGTH)
-      : project.name;
+      : store.project.name;
   const incoming: Import = { reading, text, unit, axisOrder, mode };
   const edit = (current: typeof project): typeof project => ({ ...mergeImport(current, incoming), name });
   const converted = mode === 'add' && unit !== project.unit ? convertedNote(unit, project.unit) : '';

@@ -1,35 +1,37 @@
 import { countOf } from '../messages/format';
-import { damagedInFile, PROJECT_FILE_PROBLEMS } from '../messages/storage';
+import { damagedInFile, notBackedUp, PROJECT_FILE_PROBLEMS } from '../messages/storage';
 import { newId } from '../platform/device';
 import { files } from '../platform/files';
 import { decodeText } from '../readers/decode';
+import { mapInSteps, type Steps } from '../steps/steps';
 import {
   MAX_PROJECT_FILE_BYTES,
   readProjectFileInSteps,
   writeProjectFileInSteps,
 } from '../storage/project-file';
+import { isStorable } from '../storage/project-schema';
 import type { ProjectSummary } from '../storage/summary';
-import { copyOf } from '../survey/project';
+import { copyOf, UNNAMED_PROJECT, type Project } from '../survey/project';
 import { safeFileName } from '../writers/file-name';
 import { shareFile } from './export-actions';
 import { ask, reportingFailure, showToast, tell } from './feedback';
 import { whileWaiting, withProgress } from './long-work';
 import { readProject, removeProject, saveProject } from './persistence';
-import { now } from './project-actions';
-import { put, store } from './store';
+import { now, switchTo } from './project-actions';
+import { store } from './store';
 
-export async function deleteProject({ id, name }: ProjectSummary): Promise<void> {
+export async function deleteProject(summary: ProjectSummary): Promise<void> {
   const choices = [{ key: 'delete', label: 'Delete', destructive: true }];
   if (
     !(await ask({
-      title: `Delete "${name}"?`,
+      title: `Delete "${summary.name}"?`,
       detail: 'Its points and results are removed from this device for good.',
       choices,
     }))
   )
     return;
-  if (store.project?.id === id) put('project', null);
-  removeProject(id);
+  if (store.project?.id === summary.id) switchTo(null);
+  removeProject(summary);
 }
 
 export async function duplicateProject(id: string): Promise<void> {
@@ -37,16 +39,26 @@ export async function duplicateProject(id: string): Promise<void> {
   if (project) saveProject({ ...copyOf(project, newId(), 'copy'), updatedAt: now() }, 'now');
 }
 
+function* fileOfWhole(read: readonly (Project | null)[]): Steps<{ ids: string[]; content: string }> {
+  const checked = yield* mapInSteps(read, (project) => (project && isStorable(project) ? [project] : []), 1);
+  const whole = checked.flat();
+  return { ids: whole.map(({ id }) => id), content: yield* writeProjectFileInSteps(whole) };
+}
+
 export async function shareProjects(ids: readonly string[], name: string): Promise<void> {
   const label = 'Writing the project file';
+  // A project that cannot be read leaves the list.
+  const names = new Map(store.summaries?.map((summary) => [summary.id, summary.name]));
   const read = async (id: string) =>
     (await readProject(id)) ?? (store.project?.id === id ? store.project : null);
   const projects = await whileWaiting(label, Promise.all(ids.map(read)));
-  const content =
-    projects &&
-    (await withProgress(label, writeProjectFileInSteps(projects.filter((project) => project !== null))));
-  if (content)
+  const file = projects && (await withProgress(label, fileOfWhole(projects)));
+  if (!file) return;
+  const { content } = file;
+  if (file.ids.length > 0)
     await shareFile({ name: safeFileName(name, 'circlefit.json'), mimeType: 'application/json', content });
+  const leftOut = ids.filter((id) => !file.ids.includes(id));
+  if (leftOut.length > 0) tell(notBackedUp(leftOut.map((id) => names.get(id) ?? UNNAMED_PROJECT)));
 }
 
 /** Every project in the file comes in under a new id, so nothing is ever overwritten. */

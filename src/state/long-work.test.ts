@@ -2,6 +2,7 @@ import { openApp, pause } from '../../test/open-app';
 import { simulateTunnel } from '../../test/simulate';
 import { seededRandom } from '../geometry/random';
 import { setIncluded } from '../survey/edit-points';
+import { MAX_POINTS } from '../survey/project';
 
 let app;
 beforeEach(async () => {
@@ -41,6 +42,26 @@ it('tells of a failure midway, and takes the progress down', async () => {
   })();
   expect(await app.withProgress('Counting', failing)).toBeUndefined();
   expect(app.store).toMatchObject({ progress: null, question: { title: 'Counting failed' } });
+});
+
+it('stays within the limit of points when one is typed while a long file is read', async () => {
+  const id = app.startProject();
+  app.type('A 1 2 3');
+  const lines = Array.from({ length: MAX_POINTS }, (_, i) => `P${i} ${i}.5 2.5 3.5`);
+  let isImported = false;
+  void app.beginImport(app.textSource(lines.join('\n'))).then(() => (isImported = true));
+  await app.answer('add');
+  await app.answer('thin');
+  app.type('A 1 2 3\nB 4 5 6');
+  app.updateProject((project) => ({ ...project, name: 'Typed meanwhile' }));
+  for (; !isImported; await pause()) app.store.question?.answer(app.store.question.choices[0].key);
+  await app.flushSaves();
+  const stored = await (await openApp(app.values)).readProject(id);
+  expect([stored?.points.length, stored?.points[1].label, stored?.name]).toEqual([
+    MAX_POINTS,
+    'B',
+    'Typed meanwhile',
+  ]);
 });
 
 describe('on a tunnel', () => {
@@ -93,6 +114,52 @@ describe('on a tunnel', () => {
     expect([name, points[3].included]).toEqual(['Untitled project', false]);
   });
 
+  it('keeps what is typed during a refit if another project is then opened', async () => {
+    const { id } = await app.computeProject();
+    app.updateResult((project) => setIncluded(project, [3], false));
+    app.updateProject((project) => ({ ...project, name: 'Typed meanwhile' }));
+    app.startProject();
+    await settled();
+    const { name, points } = await app.readProject(id);
+    expect([name, points[3].included]).toEqual(['Typed meanwhile', false]);
+  });
+
+  it('saves an edit if the app is left during its refit', async () => {
+    const { id } = await app.computeProject();
+    app.updateResult((project) => setIncluded(project, [3], false));
+    app.lifecycle.onLeave();
+    await app.flushSaves();
+    const { points } = await (await openApp(new Map(app.values))).readProject(id);
+    expect(points[3].included).toBe(false);
+  });
+
+  it('does not bring back a project that is deleted during its refit', async () => {
+    await app.computeProject();
+    app.updateResult((project) => setIncluded(project, [3], false));
+    await app.answer('delete', app.deleteProject(app.store.summaries[0]));
+    await settled();
+    await app.flushSaves();
+    expect((await openApp(app.values)).store.summaries).toEqual([]);
+  });
+
+  it("excludes none of another tab's points when the tabs clash during a refit", async () => {
+    const { id } = await app.computeProject();
+    await app.flushSaves();
+    const other = await openApp(app.values);
+    await other.loadProject(id);
+    other.updateProject((project) => ({ ...project, name: 'Theirs' }));
+    await other.flushSaves();
+    app.updateProject((project) => ({ ...project, name: 'Mine' }));
+    app.updateResult((project) => setIncluded(project, [3], false));
+    await app.flushSaves();
+    await settled();
+    const both = await Promise.all(app.store.summaries.map((summary) => app.readProject(summary.id)));
+    expect(Object.fromEntries(both.map(({ name, points }) => [name, points[3].included]))).toEqual({
+      Theirs: true,
+      'Mine (this tab)': false,
+    });
+  });
+
   it("keeps both of a point's offsets when the second is typed during the refit", async () => {
     await app.computeProject();
     app.updateResult((project) => app.withPointChange(project, 0, { radialOffset: 0.05 }));
@@ -108,5 +175,15 @@ describe('on a tunnel', () => {
     app = await openApp(app.values);
     await Promise.all([app.loadProject(slow, true), app.loadProject(quick)]);
     expect(app.project().id).toBe(quick);
+  });
+
+  it('stays on a new project that is started while another is opening', async () => {
+    const { id: slow } = await app.computeProject();
+    await app.flushSaves();
+    app = await openApp(app.values);
+    const loading = app.loadProject(slow, true);
+    const started = app.startProject();
+    await loading;
+    expect(app.project().id).toBe(started);
   });
 });

@@ -1,13 +1,14 @@
-import { savedAsCopy, SETTINGS_RESET, skippedProjects } from '../messages/storage';
+import { notDeleted, savedAsCopy, SETTINGS_RESET, skippedProjects } from '../messages/storage';
 import { deviceStore, newId } from '../platform/device';
 import { watchLifecycle } from '../platform/lifecycle';
-import { createProjectStore } from '../storage/project-store';
+import { createProjectStore, isIndexKey } from '../storage/project-store';
 import { createSaveQueue } from '../storage/save-queue';
 import { loadSettings, saveSettings } from '../storage/settings-record';
 import { summarise, type ProjectSummary } from '../storage/summary';
 import { copyOf, type Project } from '../survey/project';
 import type { Settings } from '../survey/settings';
-import { tell } from './feedback';
+import { tell, withdrawUndo } from './feedback';
+import { finishSlicedEdit } from './sliced-edit';
 import { put, store } from './store';
 
 // "Now" still lets the tap be painted first.
@@ -16,36 +17,45 @@ export type SaveWhen = keyof typeof DELAYS_MS;
 
 const records = createProjectStore(deviceStore, newId);
 const queue = createSaveQueue((failure) => put('saveFailure', failure));
-/** Work that storage does not hold yet. It outlives the open project, so a failed save loses nothing. */
-const unsaved = new Map<string, Project>();
+/** What storage does not hold yet; null is a deletion. It outlives the open project, so a failed save loses nothing. */
+const unsaved = new Map<string, Project | null>();
+let unsavedSettings: Partial<Settings> = {};
 const noticed = new Set<string>();
 
 export const flushSaves = queue.flush;
 
 function showSummaries(stored: readonly ProjectSummary[]): void {
-  const all = [...stored.filter(({ id }) => !unsaved.has(id)), ...[...unsaved.values()].map(summarise)];
+  const edited = [...unsaved.values()].flatMap((project) => (project ? summarise(project) : []));
+  const all = [...stored.filter(({ id }) => !unsaved.has(id)), ...edited];
   put(
     'summaries',
     all.sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : a.updatedAt > b.updatedAt ? -1 : 0)),
   );
 }
 
-const unlist = (id: string): void =>
-  showSummaries((store.summaries ?? []).filter((summary) => summary.id !== id));
+function relist(id: string, stored: Project | null): void {
+  const listed = store.summaries ?? [];
+  if (listed.find((summary) => summary.id === id)?.updatedAt === stored?.updatedAt) return;
+  showSummaries([...listed.filter((summary) => summary.id !== id), ...(stored ? [summarise(stored)] : [])]);
+}
 
-/** Another tab's version takes the open project's place, and an Undo that was on offer no longer applies. */
+/** Another tab's version takes the open project's place. An Undo or a choice that was on offer no longer applies. */
 function follow(stored: Project | null): void {
-  if (store.toast?.action) put('toast', null);
+  withdrawUndo();
+  if (store.question?.choices) store.question.answer(null);
   put('project', stored);
 }
 
 async function keepAsCopy(project: Project): Promise<void> {
+  finishSlicedEdit();
   const copy = copyOf(unsaved.get(project.id) ?? project, newId(), 'this tab');
   unsaved.delete(project.id);
   queue.drop(project.id);
   saveProject(copy, 'now');
-  const stored = await records.load(project.id);
-  if (store.project?.id === project.id) follow(stored?.ok ? stored.value : null);
+  if (store.project?.id === project.id) {
+    const stored = await records.load(project.id);
+    if (store.project?.id === project.id) follow(stored?.ok ? stored.value : null);
+  }
   tell(savedAsCopy(copy.name));
   void refreshList();
 }
@@ -57,18 +67,28 @@ export function saveProject(project: Project, when: SaveWhen): void {
     project.id,
     async () => {
       const outcome = await records.save(project);
-      if (outcome === 'tooLarge') return outcome;
       if (outcome === 'conflict') return keepAsCopy(project);
+      if (outcome !== 'saved') return outcome;
       if (unsaved.get(project.id) === project) unsaved.delete(project.id);
     },
     DELAYS_MS[when],
   );
 }
 
-export function removeProject(id: string): void {
-  unsaved.delete(id);
-  unlist(id);
-  queue.put(id, () => records.remove(id), DELAYS_MS.now);
+export function removeProject(shown: ProjectSummary): void {
+  unsaved.set(shown.id, null);
+  showSummaries(store.summaries ?? []);
+  queue.put(
+    shown.id,
+    async () => {
+      const outcome = await records.remove(shown);
+      if (unsaved.get(shown.id) === null) unsaved.delete(shown.id);
+      if (outcome === 'removed') return;
+      tell(notDeleted(shown.name));
+      void refreshList();
+    },
+    DELAYS_MS.now,
+  );
 }
 
 function notice(statement: (typeof store.notices)[number]): void {
@@ -79,15 +99,16 @@ function notice(statement: (typeof store.notices)[number]): void {
 
 export const readProject = (id: string): Promise<Project | null> =>
   queue.inTurn(async () => {
+    finishSlicedEdit();
+    const stored = unsaved.has(id) ? null : await records.load(id);
+    // Asked again, as it may have been edited while storage was answering.
     if (unsaved.has(id)) return unsaved.get(id) ?? null;
-    const stored = await records.load(id);
-    // Reading it makes another tab's version the one to build on, so the open project must follow.
-    if (stored?.ok && store.project?.id === id && store.project.updatedAt !== stored.value.updatedAt)
-      follow(stored.value);
-    if (stored?.ok) return stored.value;
-    if (stored) notice(skippedProjects(stored.problem, 1));
-    unlist(id);
-    return null;
+    if (stored && !stored.ok) notice(skippedProjects(stored.problem, 1));
+    const project = stored?.ok ? stored.value : null;
+    // Reading it makes another tab's version the one to build on, so the screens must follow.
+    if (project && store.project?.id === id && store.project.updatedAt !== project.updatedAt) follow(project);
+    relist(id, project);
+    return project;
   });
 
 async function refreshList(): Promise<void> {
@@ -105,18 +126,46 @@ async function refreshList(): Promise<void> {
 }
 
 export function changeSettings(change: Partial<Settings>): void {
-  const settings = { ...store.settings, ...change };
-  put('settings', settings);
-  queue.put('settings', () => saveSettings(deviceStore, settings), DELAYS_MS.now);
+  const changes = (unsavedSettings = { ...unsavedSettings, ...change });
+  put('settings', { ...store.settings, ...change });
+  queue.put(
+    'settings',
+    async () => {
+      await saveSettings(deviceStore, changes);
+      if (unsavedSettings === changes) unsavedSettings = {};
+    },
+    DELAYS_MS.now,
+  );
+}
+
+async function refreshSettings(): Promise<void> {
+  const stored = await loadSettings(deviceStore);
+  if (!stored.ok) return notice(SETTINGS_RESET);
+  const settings = { ...stored.value, ...unsavedSettings };
+  if (JSON.stringify(settings) !== JSON.stringify(store.settings)) put('settings', settings);
+}
+
+async function catchUpWithOtherTabs(): Promise<void> {
+  await refreshList();
+  await queue.inTurn(refreshSettings);
+  if (store.project) await readProject(store.project.id);
 }
 
 /** Shows the cached list first, and checks it against the records once it is painted. */
 export async function startApp(): Promise<void> {
-  watchLifecycle({ onLeave: () => void flushSaves(), onStorageChange: () => void refreshList() });
+  watchLifecycle({
+    onLeave() {
+      finishSlicedEdit();
+      void flushSaves();
+    },
+    onStorageChange(key) {
+      // Catching up writes the index, so two tabs would answer each other for ever.
+      if (key === undefined || !isIndexKey(key)) void catchUpWithOtherTabs();
+    },
+    wouldLoseWork: () => store.saveFailure !== null,
+  });
   const cached = await queue.inTurn(async () => {
-    const settings = await loadSettings(deviceStore);
-    if (settings.ok) put('settings', settings.value);
-    else notice(SETTINGS_RESET);
+    await refreshSettings();
     return records.glance();
   });
   if (cached.length > 0) {

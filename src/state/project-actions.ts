@@ -1,14 +1,21 @@
 import { newId } from '../platform/device';
 import { prepare } from '../survey/compute';
 import { createProject, UNNAMED_PROJECT, type Project } from '../survey/project';
-import { showToast } from './feedback';
+import { showToast, withdrawUndo } from './feedback';
 import { withProgress } from './long-work';
 import { readProject, saveProject, type SaveWhen } from './persistence';
+import { finishSlicedEdit } from './sliced-edit';
 import { put, store } from './store';
 
 export const now = (): string => new Date().toISOString();
 
 let lastAskedFor = '';
+
+export function switchTo(project: Project | null): void {
+  finishSlicedEdit();
+  withdrawUndo();
+  put('project', project);
+}
 
 export async function loadProject(id: string, withResult = false): Promise<void> {
   lastAskedFor = id;
@@ -16,14 +23,14 @@ export async function loadProject(id: string, withResult = false): Promise<void>
   if (project && withResult) await withProgress('Fitting', prepare(project), { canCancel: false });
   if (lastAskedFor !== id) return;
   put('missingId', project ? null : id);
-  if (project && store.project?.id !== id) put('project', project);
+  if (project && store.project?.id !== id) switchTo(project);
 }
 
 export function updateProject(edit: (project: Project) => Project, when: SaveWhen = 'now'): void {
   if (!store.project) return;
   const project = { ...edit(store.project), updatedAt: now() };
   // An Undo that was offered before this edit would discard it.
-  if (store.toast?.action) put('toast', null);
+  withdrawUndo();
   put('project', project);
   saveProject(project, when);
 }
@@ -42,7 +49,8 @@ export function startProject(
   create = (id: string, at: string): Project => createProject(id, UNNAMED_PROJECT, at),
 ): string {
   const project = create(newId(), now());
-  put('project', project);
+  lastAskedFor = project.id;
+  switchTo(project);
   saveProject(project, 'now');
   return project.id;
 }

@@ -3,8 +3,9 @@ import { computeInSteps, hasCurrentResult, prepare, refitInSteps } from '../surv
 import { withSplitRule } from '../survey/edit-rings';
 import { DEFAULT_SET_OUT, type Project, type Split } from '../survey/project';
 import { withProgress } from './long-work';
-import { saveProject, type SaveWhen } from './persistence';
+import type { SaveWhen } from './persistence';
 import { now, updateProject, updateWithUndo } from './project-actions';
+import { startSlicedEdit } from './sliced-edit';
 import { store } from './store';
 
 type Edit = (project: Project) => Project;
@@ -19,37 +20,32 @@ function* onLatest(project: Project, work: (project: Project) => Steps<Project>)
 }
 
 /** Edits whose refit is still running. They take effect together, so that a field is not set back while it is typed in. */
-const waiting = new Map<Project['id'], Edit[]>();
+const waiting: Edit[] = [];
 
-function* applyWaiting(edits: readonly Edit[], project: Project, when: SaveWhen): Steps<void> {
+function* applyWaiting(project: Project, when: SaveWhen): Steps<void> {
   try {
     let applied = 0;
     let edited = project;
-    while (applied < edits.length) {
-      edited = yield* onLatest(store.project?.id === project.id ? store.project : project, (latest) => {
-        applied = edits.length;
+    while (applied < waiting.length) {
+      edited = yield* onLatest(store.project ?? project, (latest) => {
+        applied = waiting.length;
         return refitInSteps(
-          edits.reduce((current, edit) => edit(current), latest),
+          waiting.reduce((current, edit) => edit(current), latest),
           now(),
         );
       });
     }
-    if (store.project?.id === project.id) updateProject(() => edited, when);
-    else saveProject({ ...edited, updatedAt: now() }, 'now');
+    updateProject(() => edited, when);
   } finally {
-    waiting.delete(project.id);
+    waiting.length = 0;
   }
 }
 
 /** For edits made beside a result. The project changes once the result is brought up to date. */
 export function updateResult(edit: Edit, when: SaveWhen = 'now'): void {
-  const { project } = store;
-  if (!project) return;
-  const edits = waiting.get(project.id) ?? [];
-  edits.push(edit);
-  if (waiting.has(project.id)) return;
-  waiting.set(project.id, edits);
-  void withProgress('Fitting', applyWaiting(edits, project, when), { canCancel: false });
+  if (!store.project) return;
+  waiting.push(edit);
+  if (waiting.length === 1) startSlicedEdit('Fitting', applyWaiting(store.project, when));
 }
 
 /** Resolves with the outcome, unless the work was cancelled or another project has been opened. */

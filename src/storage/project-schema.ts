@@ -6,6 +6,7 @@ import {
   MAX_POINTS,
   MIN_PARTS,
   type AxisStation,
+  type Design,
   type Project,
   type SurveyPoint,
 } from '../survey/project';
@@ -95,9 +96,10 @@ const Ring = v.object({
   designCenter: v.nullable(Vec),
 });
 
+const areUnique = (keys: readonly number[]): boolean => new Set(keys).size === keys.length;
+const hasUniqueIds = memoize((points: readonly SurveyPoint[]) => areUnique(points.map(({ id }) => id)));
 const hasUniqueKeys = ({ points, rings }: Project): boolean =>
-  new Set(rings.map(({ key }) => key)).size === rings.length &&
-  new Set(points.map(({ id }) => id)).size === points.length;
+  areUnique(rings.map(({ key }) => key)) && hasUniqueIds(points);
 
 /** Version 1.0.0 could save points under a ring that was gone. They join the first, and need Compute again. */
 function withEveryPointInARing(project: Project): Project {
@@ -158,32 +160,53 @@ const Fields: v.GenericSchema<unknown, Project> = v.object({
 
 export const StoredProject = v.pipe(Fields, v.check(hasUniqueKeys), v.transform(withEveryPointInARing));
 
+function tupleOf(p: SurveyPoint): PointTuple {
+  const tuple: PointTuple = [
+    p.id,
+    p.label,
+    p.x,
+    p.y,
+    p.z,
+    p.included ? 1 : 0,
+    p.ring,
+    p.sourceLine,
+    p.code,
+    p.ringColumn,
+    p.radialOffset,
+    p.normalOffset,
+  ];
+  while (tuple[tuple.length - 1] === null) tuple.pop();
+  return tuple;
+}
+
 // Points are tuples, which halves a record, and are written out again only when one has changed.
-const pointsJson = memoize((points: readonly SurveyPoint[]): string =>
-  JSON.stringify(
-    points.map((p) => {
-      const tuple = [
-        p.id,
-        p.label,
-        p.x,
-        p.y,
-        p.z,
-        p.included ? 1 : 0,
-        p.ring,
-        p.sourceLine,
-        p.code,
-        p.ringColumn,
-        p.radialOffset,
-        p.normalOffset,
-      ];
-      while (tuple[tuple.length - 1] === null) tuple.pop();
-      return tuple;
-    }),
-  ),
-);
+const storedPoints = memoize((points: readonly SurveyPoint[]) => {
+  const tuples = points.map(tupleOf);
+  return {
+    json: JSON.stringify(tuples),
+    areValid: tuples.length <= MAX_POINTS && tuples.every(isPointTuple),
+  };
+});
+
+const storedDesign = (design: Design): object => ({
+  ...design,
+  axis: design.axis?.map(({ chainage, x, y, z }) => [chainage, x, y, z]) ?? null,
+});
+
+const isValidRing = memoize((ring: object) => v.is(Ring, ring));
+
+/** Whether `StoredProject` would read it back as it is. Points and rings are checked again only when changed. */
+export const isStorable = (project: Project): boolean =>
+  storedPoints(project.points).areValid &&
+  project.rings.every(isValidRing) &&
+  hasUniqueKeys(project) &&
+  v.is(Fields, {
+    ...project,
+    design: storedDesign(project.design),
+    points: [],
+    rings: project.rings.slice(0, 1),
+  });
 
 /** The JSON that `StoredProject` reads. */
-export function projectJson({ points, design, ...rest }: Project): string {
-  const axis = design.axis?.map(({ chainage, x, y, z }) => [chainage, x, y, z]) ?? null;
-  return `${JSON.stringify({ ...rest, design: { ...design, axis } }).slice(0, -1)},"points":${pointsJson(points)}}`;
-}
+export const projectJson = ({ points, design, ...rest }: Project): string =>
+  `${JSON.stringify({ ...rest, design: storedDesign(design) }).slice(0, -1)},"points":${storedPoints(points).json}}`;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Project } from '../survey/project';
 import type { KeyValueStore } from './key-value';
-import { projectJson, StoredProject } from './project-schema';
+import { isStorable, projectJson, StoredProject } from './project-schema';
 import { summarise, Summary, type ProjectSummary } from './summary';
 import { FORMAT_VERSION, parseVersioned, type Parsed, type Unreadable } from './versioned';
 
@@ -29,9 +29,12 @@ export interface ProjectStore {
   readonly list: () => Promise<Listing>;
   readonly load: (id: string) => Promise<Parsed<Project> | null>;
   /** `conflict` when the stored record is not the one last loaded or saved here; it is left as it is. */
-  readonly save: (project: Project) => Promise<'saved' | 'conflict' | 'tooLarge'>;
-  readonly remove: (id: string) => Promise<void>;
+  readonly save: (project: Project) => Promise<'saved' | 'conflict' | 'tooLarge' | 'outOfRange'>;
+  /** `conflict` likewise, unless the stored record is the one that the summary shows. */
+  readonly remove: (shown: ProjectSummary) => Promise<'removed' | 'conflict'>;
 }
+
+export const isIndexKey = (key: string): boolean => key === INDEX_KEY || key === SUMMARIES_KEY;
 
 /** A record starts with a revision that is new at each write, so its head and length tell it from any other. */
 const stampOf = (record: string): string => `${record.length} ${record.slice(0, 64)}`;
@@ -92,6 +95,7 @@ export function createProjectStore(store: KeyValueStore, newRevision: () => stri
       return { ok: true, value: { ...parsed.value, id } };
     },
     async save(project) {
+      if (!isStorable(project)) return 'outOfRange';
       const record = `{"version":${FORMAT_VERSION},"revision":"${newRevision()}","project":${projectJson(project)}}`;
       if (3 * record.length > MAX_RECORD_BYTES && utf8Length(record) > MAX_RECORD_BYTES) return 'tooLarge';
       const stored = await store.getItem(PREFIX + project.id);
@@ -102,10 +106,16 @@ export function createProjectStore(store: KeyValueStore, newRevision: () => stri
       await writeIndex();
       return 'saved';
     },
-    async remove(id) {
+    async remove({ id, updatedAt }) {
+      const stored = await store.getItem(PREFIX + id);
+      if (stored !== null && stampOf(stored) !== lastSeen.get(id)) {
+        const parsed = parseVersioned(stored, ProjectRecord);
+        if (!parsed.ok || parsed.value.updatedAt !== updatedAt) return 'conflict';
+      }
       await store.removeItem(PREFIX + id);
       cache.delete(id);
       await writeIndex();
+      return 'removed';
     },
   };
 }

@@ -1,4 +1,4 @@
-export type SaveFailure = 'writeFailed' | 'tooLarge';
+export type SaveFailure = 'writeFailed' | 'tooLarge' | 'outOfRange';
 type Write = () => Promise<SaveFailure | void>;
 
 export interface SaveQueue {

@@ -22,10 +22,11 @@ export async function loadSettings(store: KeyValueStore): Promise<Parsed<Setting
   return text === null ? { ok: true, value: DEFAULT_SETTINGS } : parseVersioned(text, StoredSettings);
 }
 
-/** Settings that cannot be read are set aside first, not lost. */
-export async function saveSettings(store: KeyValueStore, settings: Settings): Promise<void> {
-  const before = await store.getItem(KEY);
-  if (before !== null && !parseVersioned(before, StoredSettings).ok)
-    await store.setItem(`${KEY}:unreadable`, before);
+/** Changes only what is given, as another tab may have set the rest. Settings that cannot be read are set aside. */
+export async function saveSettings(store: KeyValueStore, change: Partial<Settings>): Promise<void> {
+  const text = await store.getItem(KEY);
+  const before = parseVersioned(text ?? '', StoredSettings);
+  if (text !== null && !before.ok) await store.setItem(`${KEY}:unreadable`, text);
+  const settings = { ...(before.ok ? before.value : DEFAULT_SETTINGS), ...change };
   await store.setItem(KEY, JSON.stringify({ version: FORMAT_VERSION, ...settings }));
 }
