@@ -26,6 +26,12 @@ export class LineCursor {
     return text.slice(position, end);
   }
 
+  /** What ended the line that `next` returned last. */
+  lastEnding(): string {
+    if (this.carriageReturn >= this.lineFeed) return '\n';
+    return this.lineFeed === this.carriageReturn + 1 ? '\r\n' : '\r';
+  }
+
   private find(character: string): number {
     const at = this.text.indexOf(character, this.position);
     return at < 0 ? this.text.length : at;

@@ -133,10 +133,10 @@ describe('any input', () => {
     const header = fc.constantFrom('', 'ID,X,Y,Z', 'N E H', 'Ring;ID;X;Y;Z;Offset;Code', 'X\tY');
     fc.assert(
       fc.property(header, table, (first, lines) => {
-        // A blank line takes the reader off the fast path for the line after it.
+        // A comment takes the reader off the fast path for the line after it.
         const rows = [first, ...lines.filter((line) => line.split('"').length % 2 === 1)];
         expect(summary({ ...readText(rows.join('\n')), issues: [] })).toBe(
-          summary({ ...readText(rows.join('\n\n')), issues: [] }),
+          summary({ ...readText(rows.join('\n#\n')), issues: [] }),
         );
       }),
       runs(500),

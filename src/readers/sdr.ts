@@ -16,8 +16,11 @@ const OBSERVATIONS = ['09', '11'];
 const SDR2X_POINT = /^0[28](KI|TP|CO|NM)[ \w]{4}((?=[ \d-]{1,8}\.)[ \d.-]{10}){2}/;
 
 /** A header, or a point record whose ID and first ordinate touch or are padded to their columns. */
-export const isSdrRecord = (line: string): boolean =>
-  /^\x02?00[A-Z]{2}SDR[23]|^0[28](KI|TP|CO|NM)[^,;\t]{16}[\d .-]{32}/.test(line) || SDR2X_POINT.test(line);
+export const SDR_RECORD = new RegExp(
+  `${/^\x02?00[A-Z]{2}SDR[23]|^0[28](KI|TP|CO|NM)[^,;\t]{16}[\d .-]{32}/.source}|${SDR2X_POINT.source}`,
+);
+
+export const isSdrRecord = (line: string): boolean => SDR_RECORD.test(line);
 
 /** Instruments pad point numbers with zeros. */
 const idAt = (line: string, start: number, width: number): string =>

@@ -51,7 +51,7 @@ export class BareRows {
 
     const hasTextId = row.start === 1 && row.run >= 3 && row.fields[0] !== '';
     if (layout.start >= 2) return hasTextId && row.run === 3 && row.fields[4] !== '' ? null : layout;
-    if (layout.start === 0) return row.start === 0 && row.run >= WIDE ? layout : null;
+    if (layout.start === 0) return row.run >= WIDE ? layout : null;
     return row.start === 0 && row.run === 3 ? null : layout;
   }
 

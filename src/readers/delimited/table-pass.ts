@@ -7,13 +7,13 @@ import { isSdrRecord } from '../sdr';
 import { scalesOf, type Scales } from './column-scales';
 import { readUnitsRow, type Header } from './header';
 import { axisOrderOf, lacksHeight } from './layout';
-import { readLikeRows, type RowShape } from './like-rows';
+import { readLikeRows } from './like-rows';
 import { filledWidth, type Row } from './row';
 import { isFullRow, RowReader, type PointRow, type Rules } from './row-reader';
+import { RowShapes, type RowShape } from './row-shape';
 import { isComment, LONGEST_LINE } from './sample';
 import type { TableSource } from './table-source';
 import { withTitleUnits, type TitleUnits } from './title-units';
-import { WIDE } from './wide-rows';
 
 const PREVIEW_ROWS = 8;
 /** In characters. */
@@ -50,6 +50,8 @@ export class TablePass {
   private titleUnits: TitleUnits = {};
   /** Undefined until the first point under a header. */
   private scales: Scales | null | undefined;
+  private readonly shapes: RowShapes;
+  private shape: RowShape | null = null;
   private count: { line: number; text: string; value: number } | null = null;
 
   constructor(source: TableSource, rules: Rules, collector: PointCollector) {
@@ -58,17 +60,15 @@ export class TablePass {
     this.collector = collector;
     this.cursor = new LineCursor(source.text);
     this.rows = new RowReader(source, rules);
+    this.shapes = new RowShapes(source.sample.dialect);
     this.fileUnit = new FileUnit(source.options.assumedUnit);
     this.axisOrder = axisOrderOf(source.options.columns ?? []);
   }
 
   *read(): Steps<this> {
     const { cursor, collector } = this;
-    for (let line = cursor.next(), paused = { number: 0, position: 0 }; line !== null;) {
-      const shape = line === '' ? null : this.readLine(line);
-      line = shape ? readLikeRows(cursor, collector, shape) : cursor.next();
-      if (cursor.number - paused.number < BATCH && cursor.position - paused.position < LONGEST_STEP) continue;
-      paused = { number: cursor.number, position: cursor.position };
+    while (cursor.position < cursor.text.length) {
+      this.readStep();
       yield;
     }
     const { count } = this;
@@ -76,6 +76,17 @@ export class TablePass {
       collector.skip(count.line, count.text, 'tooFewValues');
     }
     return this;
+  }
+
+  private readStep(): void {
+    const { cursor, collector } = this;
+    const end = cursor.position + LONGEST_STEP;
+    for (let left = BATCH; left > 0 && cursor.position < end; left--) {
+      if (this.shape && readLikeRows(cursor, collector, this.shape)) continue;
+      const line = cursor.next();
+      if (line === null) return;
+      if (line !== '') this.shape = this.readLine(line);
+    }
   }
 
   /** Returns the row's shape if the rows after it may take the fast path. */
@@ -180,34 +191,16 @@ export class TablePass {
     this.hasFullRows ||= isFullRow(seen);
     this.isPlain &&= !isLevel && layout.z <= 3 && filledWidth(fields) === layout.z + 1;
     if (this.firstRows.length < PREVIEW_ROWS) this.firstRows.push(seen);
-    return this.firstRows.length < PREVIEW_ROWS ? null : this.shapeOf(seen);
+    const isModel = this.firstRows.length === PREVIEW_ROWS && this.standsForLikeRows(seen);
+    return isModel ? this.shapes.of(text, this.cursor.lastEnding(), row, layout) : null;
   }
 
-  /** Null where a row of the same width could be judged otherwise, or would change what is known of the text. */
-  private shapeOf(seen: Seen): RowShape | null {
-    const { row, layout, text, isDeclared, isShort } = seen;
-    const { separator, fields } = row;
-    if (separator === 'mixed' || separator === ', ' || this.scales) return null;
-    const width = fields.length;
-    if (isDeclared) {
-      if (filledWidth(fields) !== width || width > layout.columns.length || layout.z >= width) return null;
-    } else if (this.rows.declared) return null;
-    else if (isShort) {
-      if (width > 3 || this.rules.judge) return null;
-    } else if (layout.z < 0 ? width > 2 : this.isPlain && width > 4) return null;
-
-    const wide = isDeclared ? null : this.source.bareRows.wideLayoutOf(row);
-    if (!isDeclared && (width >= WIDE ? !wide : layout.columns[0] === '-')) return null;
-    const isQuoted = row.quoted.length > 0;
-    if (isQuoted && (separator === ' ' || (wide && wide.start !== 1))) return null;
-    return {
-      separator,
-      isAligned: separator === ' ' && text !== fields.join(' '),
-      isQuoted,
-      width,
-      layout,
-      isScan: wide?.start === 0,
-      decimalMark: this.source.sample.dialect.decimalMark,
-    };
+  /** False where the values of a row, and not its shape alone, decide how it is read. */
+  private standsForLikeRows({ row, layout, isDeclared, isShort }: Seen): boolean {
+    if (this.scales) return false;
+    if (isDeclared) return filledWidth(row.fields) <= layout.columns.length;
+    if (this.rows.declared || (isShort && this.rules.judge)) return false;
+    // Before two numbers, an ID that is a number would be X.
+    return row.run >= 3 || layout.label < 0;
   }
 }
