@@ -12,6 +12,6 @@ export class Failure extends Error {
 }
 
 export const sentenceOf = ({ title, detail }: Pick<Statement, 'title' | 'detail'>): string =>
-  `${title.replace(/\.$/, '')}. ${detail}`;
+  `${title}${/[.?]$/.test(title) ? '' : '.'} ${detail}`;
 
 export const warn = (message: string): void => void process.stderr.write(`${message}\n`);

@@ -42,6 +42,12 @@ it('gives x east for north-first columns, and reports skipped lines', () => {
   expect(stderr).toContain('Line 2');
 });
 
+it('asks about columns that can be read two ways, and takes the answer that it offers', () => {
+  const text = 'TK 1;13.5;20.5\nTK 2;10.5;23.5\nTK 3;7.5;20.5';
+  expect(run(['points', '-'], text).stderr).toMatch(/or an ID\? It counts up.* or --columns -PXY /);
+  expect(json(['points', '-', '--columns', '-PXY'], text).points[0]).toMatchObject({ label: '1', x: 13.5 });
+});
+
 it.each([
   [['-'], STRAIGHT_LINE, 1, 'collinear'],
   [['-'], '', 1, 'tooFewPoints'],

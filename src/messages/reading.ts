@@ -66,7 +66,7 @@ const FAILURES: Record<ReadFailure, readonly [title: string, detail: string]> = 
   ],
   axisTooShort: [
     'A design axis needs at least two stations',
-    'Give one station a line: chainage, east, north and height.',
+    'Fewer could be read. Give one station a line: chainage, east, north and height, as plain numbers.',
   ],
   axisOrder: [
     'The chainages do not match the coordinates',

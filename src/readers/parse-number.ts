@@ -1,7 +1,8 @@
 import type { DecimalMark } from './reading';
 
 const PLAIN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:[eE][+-]?\d+)?$/;
-const GROUPED = /^([+-]?[1-9]\d{0,2}([,.'’ \u00a0\u2009\u202f])\d{3}(?:\2\d{3})*)(?:([.,])(\d*))?$/;
+/** A mark at the end is punctuation: `103.000,` is no sign that the point groups thousands. */
+const GROUPED = /^([+-]?[1-9]\d{0,2}([,.'’ \u00a0\u2009\u202f])\d{3}(?:\2\d{3})*)(?:([.,])(\d+))?$/;
 const STARTS_LIKE_NUMBER = /^\s*[^\sa-zA-Z]{0,2}[\d\uff10-\uff19]/;
 const MINUS_SIGNS = /[\u2212\u2010-\u2014\ufe63]/g;
 /** Digits and signs as Chinese and Japanese keyboards type them. */

@@ -14,6 +14,7 @@ describe('bytes', () => {
     ['UTF-8 with a mark', Buffer.from('\ufeffSüd,1,2,3')],
     ['UTF-16', Buffer.from('\ufeffSüd,1,2,3', 'utf16le')],
     ['Latin-1 with a DOS end mark', Buffer.from('Süd,1,2,3\r\n\x1a', 'latin1')],
+    ['a block filled with end marks', Buffer.from(`Süd,1,2,3${'\x1a'.repeat(100)}\r\n`)],
   ])('are read as %s', (_, bytes) => expect(summary(readBytes(bytes))).toBe('Süd 1 2 3'));
 
   it('are refused past 5 MB', () => {
@@ -153,17 +154,18 @@ describe('any input', () => {
         maxLength: 3,
       }),
       isMixed: fc.boolean(),
+      decimals: fc.constantFrom(3, 4),
     });
     fc.assert(
       fc.property(fc.array(line, { minLength: 1, maxLength: 20 }), (lines) => {
-        const text = lines.map(({ label, values, marks, isMixed }) =>
-          [label, ...values.map((value) => value.toFixed(4))]
+        const text = lines.map(({ label, values, marks, isMixed, decimals }) =>
+          [label, ...values.map((value) => value.toFixed(decimals))]
             .filter(Boolean)
             .reduce((joined, field, at) => joined + marks[isMixed ? at - 1 : 0] + field),
         );
         let unlabelled = 0;
-        const expected = lines.map(({ label, values }) => {
-          const [x, y, z] = values.map((value) => Number(value.toFixed(4)));
+        const expected = lines.map(({ label, values, decimals }) => {
+          const [x, y, z] = values.map((value) => Number(value.toFixed(decimals)));
           return { label: label || `${++unlabelled}`, x, y, z };
         });
         expect(readText(text.join('\n')).points).toMatchObject(expected);

@@ -10,12 +10,19 @@ import { readSdr } from './sdr';
 
 const READERS = { delimited: readDelimited, gsi: readGsi, sdr: readSdr, landXml: readLandXml };
 
+const LONGEST_BLOCK = 1024;
+
+/** DOS and some instruments end a file with this mark, and a serial transfer fills its last block with it. */
+function withoutEndMarks(text: string): string {
+  const mark = text.indexOf('\x1a', text.length - LONGEST_BLOCK);
+  return mark < 0 || /[^\x1a\0\s]/.test(text.slice(mark)) ? text : text.slice(0, mark);
+}
+
 /** Reads points from text in any supported format. It never throws: what is not a point is an issue or a refusal. */
 export function* readTextInSteps(text: string, options: ReadOptions = {}): Steps<Reading> {
   if (text.length > MAX_FILE_BYTES) return refuse('tooLarge');
   if (options.columns && !areUsableColumns(options.columns)) return refuse('badColumns');
-  // The mark that DOS and some instruments put at the end of a file.
-  const content = text.endsWith('\x1a') ? text.slice(0, -1) : text;
+  const content = withoutEndMarks(text);
   const kind = recognise(content);
   if ('failure' in kind) return refuse(kind.failure);
 

@@ -64,7 +64,7 @@ function* readLines(text: string, pass: RecordPass): Steps<void> {
     } else if (OBSERVATIONS.includes(type)) {
       const target = idAt(line, first, widths.id);
       observed.push({ line: number, text: line, target });
-    } else if (type === '00' && line.includes('SDR')) {
+    } else if (line.trimStart().startsWith('00') && line.includes('SDR')) {
       const [, unitFlag, orderFlag] = /\d(\d)\d\d(\d)\d$/.exec(line.trimEnd().slice(-6)) ?? [];
       const unit = UNITS[unitFlag];
       stated = line.includes('SDR2') ? SDR2X : SDR33;

@@ -23,6 +23,11 @@ const isWide = (row: Row): boolean => row.fields.length >= WIDE && !hasQuotedCod
 const isMonotonic = (values: readonly number[]): boolean =>
   [1, -1].some((sign) => values.every((value, at) => at === 0 || sign * (value - values[at - 1]) >= 0));
 
+/** After two numbers, a later number or text such as `5.120m` is a height gone wrong, and not a code. */
+function hasUnreadHeight({ fields, values, start }: Row): boolean {
+  return /\d[.,]\d/.test(fields[start + 2] ?? '') || values.slice(start + 2).some(Number.isFinite);
+}
+
 /** Reads rows that have no header over them: each by the line rules, or as the wide rows like it stand. */
 export class BareRows {
   private readonly sample: readonly Row[];
@@ -64,7 +69,7 @@ export class BareRows {
     const indent = fields.findIndex(Boolean);
     if (run < 2 || start > indent + 1) return null;
     const hasId = start > indent || run > 3;
-    if (run === 2 && fields.slice(start + 2).some((_, at) => isNumberAt(row, start + 2 + at))) return null;
+    if (run === 2 && hasUnreadHeight(row)) return null;
     const columns = run === 2 ? (hasId ? ID_XY : XY) : hasId ? ID_XYZ : XYZ;
     return indent === 0 ? columns : [...letters('-'.repeat(indent)), ...columns];
   }
@@ -73,24 +78,29 @@ export class BareRows {
   doubtAbout(first: Row): Doubt | null {
     const wide = this.wideLayoutOf(first);
     if (wide) return wide.doubt;
-    const rows = this.sample.filter((row) => row.start === 0 && row.run === first.run);
-    if (first.start !== 0 || rows.length < 3 || rows.length * 2 <= this.sample.length) return null;
+    const { start, run } = first;
+    const rows = this.sample.filter((row) => row.start === start && row.run === run);
+    if (rows.length < 3 || rows.length * 2 <= this.sample.length) return null;
 
-    if (first.run === 4 && !looksLikeIds(rows, 0)) {
+    if (start === 0 && run === 4 && !looksLikeIds(rows, 0)) {
       return { code: 'fourthColumn', firstIsLikely: false, layouts: [letters('PXYZ'), letters('XYZ-')] };
     }
-    if (first.run !== 3) return null;
-    const ids = numbersIn(rows, 0);
+    // In `TK 1`, `TK 2` and so on, the word alone is no ID.
+    const hasPrefix = start === 1 && first.fields[0] !== '' && !areDistinct(rows.map((row) => row.fields[0]));
+    if (run !== 3 || (start > 0 && !hasPrefix)) return null;
+    const ids = numbersIn(rows, start);
+    const plan = [start + 1, start + 2];
+    const end = start + 3;
     const column = (at: number): number[] => rows.map((row) => row.values[at]);
-    const rises = ids.length >= 6 && new Set(ids).size === ids.length && isMonotonic(column(0));
+    const rises = ids.length >= 6 && new Set(ids).size === ids.length && isMonotonic(column(start));
     const isNumbered =
       ids.every((id) => /^0*[1-9]\d*$/.test(id)) &&
-      (countsUp(ids) || rises || (first.fields.length > 3 && areDistinct(ids)));
-    const isPlan = [1, 2].every((at) => hasDecimals(numbersIn(rows, at)));
-    if (!isNumbered || !isPlan || [1, 2].every((at) => isMonotonic(column(at)))) return null;
-    const gap = first.fields[3] === '' ? '-' : '';
-    const code = rows.some((row) => filledWidth(row.fields) > 3) ? `${gap}D` : '';
-    const layouts = [letters(`XYZ${code}`), letters(`PXY${code}`)];
+      (countsUp(ids) || rises || (first.fields.length > end && areDistinct(ids)));
+    const isPlan = plan.every((at) => hasDecimals(numbersIn(rows, at)));
+    if (!isNumbered || !isPlan || plan.every((at) => isMonotonic(column(at)))) return null;
+    const gap = first.fields[end] === '' ? '-' : '';
+    const code = rows.some((row) => filledWidth(row.fields) > end) ? `${gap}D` : '';
+    const layouts = (hasPrefix ? ['PXYZ', '-PXY'] : ['XYZ', 'PXY']).map((roles) => letters(roles + code));
     return { code: 'firstColumn', firstIsLikely: false, layouts };
   }
 }

@@ -8,8 +8,8 @@ export interface Fields {
   readonly quoted: readonly number[];
 }
 
-/** Not `\s`, which would split at the no-break spaces that group thousands. */
-export const BLANKS = /[ \t\u3000]+/;
+/** A no-break space alone may group thousands. Beside other blanks, as in mail, it lines up columns. */
+const BLANKS = /\s{2,}|[ \t\u3000]/;
 
 const LINES_IN_A_CELL = 6;
 const NONE_QUOTED: readonly number[] = [];

@@ -64,7 +64,7 @@ export const ID_OR_THOUSANDS = /^\s*(\d{1,3})(?:,| (?=[\d.]+[;\t]))\d{3}\.\d*[;\
 /** Splitting further would close up an empty field or tear a grouped number, and so shift the columns. */
 const mustStand = ({ fields, values }: Row): boolean =>
   fields.length >= 3 &&
-  fields.some((field, index) => field === '' || (field.includes(' ') && !Number.isNaN(values[index])));
+  fields.some((field, index) => field === '' || (!Number.isNaN(values[index]) && /\s/.test(field)));
 
 const SEPARATORS: readonly Separator[] = ['\t', ';', '|', ', ', ',', ' '];
 
@@ -85,8 +85,9 @@ export function splitRow(line: string, dialect: Dialect): Row {
     if (best === null || row.run > best.run) best = row;
     if (mustStand(row) && row.values.some(Number.isFinite)) return row;
   }
-  if (best === null) return rowBy(line, ' ', dialect);
-  const mixed = tried > 1 && best.quoted.length === 0 ? mixedRow(line, dialect) : best;
+  best ??= rowBy(line, ' ', dialect);
+  const mayBeMixed = tried > 1 || line.includes('\u00a0');
+  const mixed = mayBeMixed && best.quoted.length === 0 ? mixedRow(line, dialect) : best;
   return mixed.run >= 3 && mixed.start <= 1 ? mixed : best;
 }
 

@@ -200,7 +200,7 @@ export class TablePass {
     if (this.scales) return false;
     if (isDeclared) return filledWidth(row.fields) <= layout.columns.length;
     if (this.rows.declared || (isShort && this.rules.judge)) return false;
-    // Before two numbers, an ID that is a number would be X.
-    return row.run >= 3 || layout.label < 0;
+    // Text after two numbers may be a code or a height gone wrong.
+    return row.run >= 3 || filledWidth(row.fields) === row.start + 2;
   }
 }
