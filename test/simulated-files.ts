@@ -64,5 +64,6 @@ export const AWKWARD_FILES = {
   'open quotes': (size) => '"a,b\n'.repeat(size / 5),
   headers: (size) => 'ID,East,North,H\n'.repeat(size / 16),
   'long lines of words': (size) => `${'ab '.repeat(666)}\n`.repeat(size / 2000),
+  'long lines of numbers': (size) => `${'1,5 '.repeat(499)}\n`.repeat(size / 2000),
   'one ID again and again': (size) => '1,2,3,4\n'.repeat(size / 8),
 } satisfies Record<string, (size: number) => string>;

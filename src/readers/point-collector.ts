@@ -89,6 +89,14 @@ export class PointCollector {
     this.report(line, text, reason);
   }
 
+  /** Once bad lines are too many to list, counts one more with no reason given. False until then. */
+  skipUnlisted(): boolean {
+    if (this.unlisted === 0 || this.skipped <= LISTED_ISSUES) return false;
+    this.skipped++;
+    this.unlisted++;
+    return true;
+  }
+
   finish(): Pick<PointsRead, 'ok' | 'points' | 'numbered' | 'issues' | 'leftOut'> {
     this.numberAroundIds();
     const { points, numbered } = this;

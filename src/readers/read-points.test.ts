@@ -60,6 +60,12 @@ describe('limits', () => {
     expect(issueReason(issues[201])).toMatch(/^99,800 more issues/);
   });
 
+  it('still finds the unit, the header and the points under more bad lines than it lists', () => {
+    const reading = read(`${'bad\n\n---\n# note\n'.repeat(500)}Units: mm\nID,North,East,H\nA,1,2,3`);
+    expect(reading).toMatchObject({ unit: 'mm', points: [{ label: 'A', x: 2, y: 1, z: 3 }] });
+    expect(countIssues(reading.issues)).toBe(501);
+  });
+
   it.each(Object.entries(AWKWARD_FILES))('keeps the issue list small for %s', (_, write) => {
     expect(JSON.stringify(read(write(100_000)).issues).length).toBeLessThan(50_000);
   });

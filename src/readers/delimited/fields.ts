@@ -14,11 +14,17 @@ const BLANKS = /\s{2,}|[ \t\u3000]/;
 const LINES_IN_A_CELL = 6;
 const NONE_QUOTED: readonly number[] = [];
 const OPENING_QUOTE = /^ *=?"/;
+const CLOSING_QUOTE = /"([,;\t|]|$)/;
+const NUMBERS_BEFORE_QUOTE = /^[^"]*\d[,;\s|]+-?[\d.]+[,;\s|]+-?\d/;
 
 const splitBare = (line: string, separator: Separator): string[] =>
   separator === ' ' ? line.trim().split(BLANKS) : line.split(separator);
 
-const isOpen = (quotedText: string): boolean => quotedText.split('"').length % 2 === 0;
+function isOpen(quotedText: string): boolean {
+  let open = false;
+  for (let at = quotedText.indexOf('"'); at >= 0; at = quotedText.indexOf('"', at + 1)) open = !open;
+  return open;
+}
 
 /** A quote counts only at the start of a field, so that `6" pipe` needs none. */
 export function splitFields(line: string, separator: Separator): Fields {
@@ -53,10 +59,10 @@ export function continuedLines(line: string, following: () => LineCursor): numbe
   const lines = following();
   let open = true;
   for (let next = lines.next(); next !== null && lines.number <= LINES_IN_A_CELL; next = lines.next()) {
-    const [inside] = next.split('"', 1);
-    if (/\d[,;\s|]+-?[\d.]+[,;\s|]+-?\d/.test(inside)) return 0;
     open = open !== isOpen(next);
-    if (!open) return /"([,;\t|]|$)/.test(next) && inside !== '' ? lines.number : 0;
+    if (!open && (next[0] === '"' || !CLOSING_QUOTE.test(next))) return 0;
+    if (NUMBERS_BEFORE_QUOTE.test(next)) return 0;
+    if (!open) return lines.number;
   }
   return 0;
 }

@@ -50,16 +50,22 @@ const FILLER = /^(co|coords?|coordinates?|ordinate|koordinate|grid|local|pos|pos
 const NOT_A_COORDINATE =
   /^([dsv]|sd|std|stdev|sigma|delta|diff|dev|deviation|res|residual|err|error|rms|accuracy|precision|quality|normal|offset|target|prism|reflector|rod|instrument|inst|antenna|station|stn)$/;
 
-const wordsOf = (text: string): string[] =>
-  text
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .toLowerCase()
-    .match(/[^\s_.,:;|#/()[\]{}*°º"'=-]+/g) ?? [];
+const BETWEEN_WORDS = `\\s_.,:;|#/()[\\]{}*°º"'=-`;
+const WORD = new RegExp(`[^${BETWEEN_WORDS}]+`, 'g');
+
+const inLowerCase = (text: string): string => text.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
+
+const wordsOf = (text: string): string[] => inLowerCase(text).match(WORD) ?? [];
+
+const [NAMES_X, NAMES_Y, NAMES_EAST, NAMES_NORTH] = (['X', 'Y', 'E', 'N'] as const).map((role) => {
+  const names = [...KNOWN.keys()].filter((name) => KNOWN.get(name)?.role === role);
+  return new RegExp(`[${BETWEEN_WORDS}](?:${names.join('|')})[${BETWEEN_WORDS}]`);
+});
 
 /** A quick test that spares most lines the search for a header. */
 export function namesPlanAxes(line: string): boolean {
-  const roles = wordsOf(line).map((word) => KNOWN.get(word)?.role);
-  return (roles.includes('X') && roles.includes('Y')) || (roles.includes('E') && roles.includes('N'));
+  const text = ` ${inLowerCase(line)} `;
+  return (NAMES_X.test(text) && NAMES_Y.test(text)) || (NAMES_NORTH.test(text) && NAMES_EAST.test(text));
 }
 
 function splitUnit(words: readonly string[]): { words: readonly string[]; unit: StatedUnit | null } {

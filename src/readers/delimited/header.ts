@@ -99,8 +99,8 @@ const HEADER_SEPARATORS: readonly Separator[] = ['\t', ';', '|', ',', ' '];
 
 /** `rowsBelow` gives the next rows of numbers, which tell a header from a title that mentions north and east. */
 export function readHeader(line: string, rowsBelow: () => readonly Row[]): Header | null {
+  if (line.length < 3 || !namesPlanAxes(line)) return null;
   const text = line.replace(/^\s*(#+|\/\/) */, '');
-  if (text.length < 3 || !namesPlanAxes(text)) return null;
   for (const separator of HEADER_SEPARATORS) {
     if (!text.includes(separator)) continue;
     const { fields } = splitFields(text, separator);

@@ -64,7 +64,7 @@ function previewOf(source: TableSource, { firstRows, firstHeader }: TablePass): 
 }
 
 export function* readDelimited(text: string, options: ReadOptions, total?: number): Steps<Reading> {
-  const source = new TableSource(text, options);
+  const source = yield* TableSource.of(text, options);
   if (source.refusal) return refuse(source.refusal);
   const pass = yield* settledPass(source, total);
   const read = pass.collector.finish();

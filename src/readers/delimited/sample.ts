@@ -1,4 +1,5 @@
-import { LineCursor } from '../lines';
+import { mapInSteps, type Steps } from '../../steps/steps';
+import { eachLine, LineCursor } from '../lines';
 import { twoWayMark } from '../parse-number';
 import { clip } from '../point-collector';
 import type { Choice, DecimalMark, Question } from '../reading';
@@ -11,8 +12,10 @@ export const LONGEST_LINE = 2000;
 const FIRST_LINES = 30;
 const LATER_STRETCHES = 5;
 const LINES_A_STRETCH = 4;
+const LINES_A_STEP = 10;
 /** Bounds the search in text that holds no numbers. */
 const LINES_PASSED_A_STRETCH = 2000;
+const LONGEST_STRETCH = 200_000;
 
 interface SampledRow extends Row {
   readonly text: string;
@@ -34,10 +37,11 @@ function sampleLines(text: string): { text: string; position: number }[] {
   const cursor = new LineCursor(text);
   const take = (count: number): void => {
     const end = lines.length + count;
+    const stop = cursor.position + LONGEST_STRETCH;
     for (let passed = 0; lines.length < end && passed < LINES_PASSED_A_STRETCH; passed++) {
       const { position } = cursor;
       const line = cursor.next();
-      if (line === null) return;
+      if (line === null || position > stop) return;
       if (line.length <= LONGEST_LINE && /\d/.test(line) && !isComment(line)) {
         lines.push({ text: unwrapLine(line), position });
       }
@@ -55,10 +59,10 @@ function sampleLines(text: string): { text: string; position: number }[] {
   return lines;
 }
 
-function lineNumberAt(text: string, position: number): number {
-  const cursor = new LineCursor(text);
-  while (cursor.position <= position && cursor.next() !== null);
-  return cursor.number;
+function* lineNumberAt(text: string, position: number): Steps<number> {
+  let count = 0;
+  yield* eachLine(text.slice(0, position + 1), () => count++);
+  return count;
 }
 
 /** The fields that may be coordinates: an ID such as `1.001` says nothing of the decimal mark. */
@@ -112,10 +116,10 @@ function doubtAboutMarks(rows: readonly SampledRow[]): MarkDoubt | null {
   return doubtAbout(',', rows) ?? doubtAbout('.', rows);
 }
 
-export function takeSample(text: string, decimalMark: DecimalMark | undefined): Sample {
+export function* takeSample(text: string, decimalMark: DecimalMark | undefined): Steps<Sample> {
   const lines = sampleLines(text);
-  const split = (dialect: Dialect): SampledRow[] =>
-    lines.map((line) => Object.assign(splitRow(line.text, dialect), line));
+  const split = (dialect: Dialect): Steps<SampledRow[]> =>
+    mapInSteps(lines, (line) => Object.assign(splitRow(line.text, dialect), line), LINES_A_STEP);
 
   // What may be an ID or the thousands of X is the thousands if it repeats, or X would start with a zero.
   const leads = lines.flatMap((line) => ID_OR_THOUSANDS.exec(line.text)?.[1] ?? []);
@@ -125,12 +129,12 @@ export function takeSample(text: string, decimalMark: DecimalMark | undefined): 
   const hasThousands =
     isPadded || (leads.length - new Set(leads).size >= 2 && leads.length * 4 > lines.length);
   let dialect: Dialect = { decimalMark: decimalMark ?? (hasThousands ? '.' : undefined) };
-  let rows = split(dialect);
+  let rows = yield* split(dialect);
   const tabbed = rows.filter(({ separator }) => separator === '\t');
   const isSpreadOut = (row: Row): boolean => row.run < 3 && row.values.filter(Number.isFinite).length >= 3;
   if (tabbed.some(isSpreadOut) && tabbed.every((row) => row.run < 3)) {
     dialect = { ...dialect, tabsAlign: true };
-    rows = split(dialect);
+    rows = yield* split(dialect);
   }
 
   const hasNumbers = (row: Row): boolean => row.run >= 2;
@@ -140,14 +144,14 @@ export function takeSample(text: string, decimalMark: DecimalMark | undefined): 
     : doubtAboutMarks(whole.length > 0 ? whole : rows.filter(hasNumbers));
   if (doubt?.overrules) {
     dialect = { ...dialect, decimalMark: doubt.first };
-    rows = split(dialect);
+    rows = yield* split(dialect);
   }
   return {
     dialect,
     rows: rows.filter(hasNumbers),
     question: doubt && {
       code: doubt.code,
-      line: lineNumberAt(text, doubt.row.position),
+      line: yield* lineNumberAt(text, doubt.row.position),
       text: clip(doubt.row.text.trim()),
       firstIsLikely: doubt.firstIsLikely,
       choices: markChoices(doubt.first),

@@ -21,6 +21,8 @@ const LONGEST_STEP = 10_000;
 
 /** A ruled line, a row of dashes or a Markdown fence. */
 const RULE = /^(?=.{3})[-=_+|:,;\s]*$|^```\w*\s*$/;
+/** A letter and no digit: a header, or at any rate no point. */
+const WORDS_ALONE = /^[\s"',;|]*[a-z][^\d\uff10-\uff19]*$/i;
 const DATE = /(^|\D)(\d\d?\D+\d\d?\D+(19|20)\d\d|(19|20)\d\d\D+\d\d?\D+\d\d?)(\D|$)/;
 
 export interface Seen extends PointRow {
@@ -103,6 +105,13 @@ export class TablePass {
     if (isComment(text)) {
       if (atTop && !this.takeHeader(text)) this.titleUnits = withTitleUnits(this.titleUnits, text);
       return null;
+    }
+    if (WORDS_ALONE.test(text)) {
+      if (this.takeHeader(text)) return null;
+      if (collector.skipUnlisted()) {
+        if (atTop) this.titleUnits = withTitleUnits(this.titleUnits, text);
+        return null;
+      }
     }
     // Split at its blanks, an SDR record gives numbers that look right and are not.
     if (isSdrRecord(text)) {

@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps/steps';
 import { firstLines, LineCursor } from '../lines';
 import type { ReadFailure, ReadOptions } from '../reading';
 import { BareRows } from './bare-rows';
@@ -16,16 +17,25 @@ export class TableSource {
   readonly sample: Sample;
   readonly bareRows: BareRows;
   /** The line of a header near the top, above which stands a title; 0 without one. */
-  readonly headerLine: number = 0;
-  readonly refusal: ReadFailure | null = null;
+  headerLine = 0;
+  refusal: ReadFailure | null = null;
   private lastHeader: { line: string; header: Header } | null = null;
 
-  constructor(text: string, options: ReadOptions) {
+  private constructor(text: string, options: ReadOptions, sample: Sample) {
     this.text = text;
     this.options = options;
-    this.sample = takeSample(text, options.decimalMark);
-    this.bareRows = new BareRows(this.sample.rows);
+    this.sample = sample;
+    this.bareRows = new BareRows(sample.rows);
+  }
 
+  static *of(text: string, options: ReadOptions): Steps<TableSource> {
+    const source = new TableSource(text, options, yield* takeSample(text, options.decimalMark));
+    yield* source.findHeader();
+    return source;
+  }
+
+  private *findHeader(): Steps<void> {
+    const { text, options } = this;
     const cursor = new LineCursor(text);
     for (let rows = 0; rows < 3 && cursor.number < LONGEST_TITLE;) {
       const raw = cursor.next();
@@ -38,6 +48,7 @@ export class TableSource {
         this.refusal = null;
         break;
       } else if (rows === 0 && !options.columns) this.refusal ??= refusalOfHeader(line);
+      yield;
     }
   }
 

@@ -22,6 +22,8 @@ function unitAtStart(text: string): StatedUnit | null {
 
 /** Adds what a title or comment such as `Units: US survey feet` says; the first word on each unit stands. */
 export function withTitleUnits(known: TitleUnits, line: string): TitleUnits {
+  // Most lines mention none, and `matchAll` copies its pattern first.
+  if (line.search(MENTION) < 0) return known;
   let units = known;
   for (const { index, 0: mention } of line.matchAll(MENTION)) {
     const before = line.slice(0, index);
