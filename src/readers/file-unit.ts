@@ -33,6 +33,8 @@ export class FileUnit {
   readonly notes = new Set<ReadNote>();
   private readonly assumed: LengthUnit;
   private isSettled = false;
+  /** GSI states the unit again with every value. */
+  private last: { stated: StatedUnit; factor: number } | null = null;
 
   constructor(assumed: LengthUnit = 'm') {
     this.assumed = assumed;
@@ -45,11 +47,13 @@ export class FileUnit {
 
   /** The factor for a coordinate in the stated unit. */
   adopt(stated: StatedUnit): number {
+    if (this.last?.stated === stated) return this.last.factor;
     const { unit } = this.resolve(stated);
     this.unit ??= this.isSettled ? this.assumed : unit;
     if (unit !== this.unit) this.notes.add('mixedUnits');
     if (stated === 'foot') this.notes.add('whichFoot');
-    return this.factor(stated);
+    this.last = { stated, factor: this.factor(stated) };
+    return this.last.factor;
   }
 
   /** The factor for a length, such as an offset, that says nothing of the coordinates' unit. */

@@ -1,71 +1,116 @@
 import type { Steps } from '../steps/steps';
-import type { StatedUnit } from './file-unit';
+import type { FileUnit, StatedUnit } from './file-unit';
 import { eachLine } from './lines';
 import { refuse, type Reading, type ReadOptions } from './reading';
 import { readRecords, type RecordPass } from './records';
 
 /** By a word's sixth character: its unit, and how many counts make one. */
-const UNITS: Partial<Record<string, readonly [StatedUnit, number]>> = {
-  '0': ['m', 1e3],
-  '.': ['m', 1e3],
-  '1': ['foot', 1e3],
-  '6': ['m', 1e4],
-  '7': ['foot', 1e4],
-  '8': ['m', 1e5],
-};
+const UNITS = new Map<string, readonly [StatedUnit, number]>([
+  ['0', ['m', 1e3]],
+  ['.', ['m', 1e3]],
+  ['1', ['foot', 1e3]],
+  ['6', ['m', 1e4]],
+  ['7', ['foot', 1e4]],
+  ['8', ['m', 1e5]],
+]);
 
 const HEAD = 7;
 const RECORD = /^\*?\d\d[\d.]{4}[+-](?:.{8}|.{16})(?: +\d\d[\d.]{4}[+-]|\s*$)/;
+const NEXT_WORD = /^ +\d\d[\d.]{4}[+-]/;
+const COUNTS = /^[+-]\d+$/;
+const PADDING = /^0+(?=.)/;
+const NO_CODE = /^(0|-+)$/;
 
 export const isGsiRecord = (line: string): boolean => RECORD.test(line.trim());
 
-const textOf = (word: string | undefined): string =>
-  (word ?? '')
-    .slice(HEAD)
-    .trim()
-    .replace(/^0+(?=.)/, '');
+type Meaning =
+  | 'id'
+  | 'code'
+  | 'measure'
+  | 'instrumentHeight'
+  | 'east'
+  | 'north'
+  | 'height'
+  | 'stationEast'
+  | 'stationNorth'
+  | 'stationHeight';
 
-/** By word index. Words are cut by width, since an ID or a remark may hold blanks. */
-function wordsOf(line: string): Partial<Record<string, string>> {
+/** By a word's first two characters. */
+const MEANINGS = new Map<string, Meaning>([
+  ['11', 'id'],
+  ['21', 'measure'],
+  ['22', 'measure'],
+  ['31', 'measure'],
+  ['32', 'measure'],
+  ['71', 'code'],
+  ['81', 'east'],
+  ['82', 'north'],
+  ['83', 'height'],
+  ['84', 'stationEast'],
+  ['85', 'stationNorth'],
+  ['86', 'stationHeight'],
+  ['88', 'instrumentHeight'],
+]);
+
+const textOf = (word: string | undefined): string =>
+  word === undefined ? '' : word.slice(HEAD).trim().replace(PADDING, '');
+
+/** Words are cut by width, since an ID or a remark may hold blanks. */
+function wordsOf(line: string): Partial<Record<Meaning, string>> {
   const start = line[0] === '*' ? 1 : 0;
-  const isLong = start === 1 || (line.length > HEAD + 8 && !/^ +\d\d[\d.]{4}[+-]/.test(line.slice(HEAD + 8)));
+  const isLong = start === 1 || (line.length > HEAD + 8 && !NEXT_WORD.test(line.slice(HEAD + 8)));
   const width = HEAD + (isLong ? 16 : 8);
-  const words: Partial<Record<string, string>> = {};
+  const words: Partial<Record<Meaning, string>> = {};
   for (let at = start; at < line.length;) {
-    const word = line.slice(at, at + width);
-    // A word that is cut short or runs on would give a wrong value; a mark keeps it from reading as one.
-    const isWhole = word.length === width && (line[at + width] ?? ' ') <= ' ';
-    words[word.slice(0, 2)] ??= isWhole || word[0] !== '8' ? word : `${word}?`;
-    for (at += width; line[at] <= ' ';) at++;
+    const meaning = MEANINGS.get(line.slice(at, at + 2));
+    if (meaning) {
+      const word = line.slice(at, at + width);
+      // A word that is cut short or runs on would give a wrong value; a mark keeps it from reading as one.
+      const isWhole = word.length === width && (line[at + width] ?? ' ') <= ' ';
+      words[meaning] ??= isWhole || word[0] !== '8' ? word : `${word}?`;
+    }
+    for (at += width; at < line.length && line[at] <= ' ';) at++;
   }
   return words;
+}
+
+const hasUnknownUnit = (word: string | undefined): boolean =>
+  word !== undefined && word.length > HEAD && !UNITS.has(word[5]);
+
+/** Null if the word is absent or dashed. */
+function lengthOf(word: string | undefined, fileUnit: FileUnit): number | null {
+  if (word === undefined) return null;
+  const unit = UNITS.get(word[5]);
+  const counts = word.slice(HEAD - 1);
+  if (!unit || !COUNTS.test(counts)) return word.includes('-', HEAD) ? null : NaN;
+  return (+counts / unit[1]) * fileUnit.adopt(unit[0]) + 0;
 }
 
 function readRecord(pass: RecordPass, number: number, line: string): void {
   const { collector, fileUnit } = pass;
   if (!RECORD.test(line)) return collector.skip(number, line, 'notNumber');
   const words = wordsOf(line);
-  const isStation = !words[81] && !words[82];
-  const coordinates = isStation ? [words[84], words[85], words[86]] : [words[81], words[82], words[83]];
-  if (!coordinates[0] && !coordinates[1]) {
-    const isObservation = words[21] ?? words[22] ?? words[31] ?? words[32];
-    if (isObservation) pass.observations++;
-    if (isObservation) collector.skip(number, line, 'noCoordinates');
-    else if (words[11] && !words[88]) collector.skip(number, line, 'missingValue');
+  const isStation = !words.east && !words.north;
+  const east = isStation ? words.stationEast : words.east;
+  const north = isStation ? words.stationNorth : words.north;
+  const height = isStation ? words.stationHeight : words.height;
+  if (!east && !north) {
+    if (words.measure) pass.observations++;
+    if (words.measure) collector.skip(number, line, 'noCoordinates');
+    else if (words.id && !words.instrumentHeight) collector.skip(number, line, 'missingValue');
     return;
   }
-  if (coordinates.some((word) => word && word.length > HEAD && !UNITS[word[5]])) {
+  if (hasUnknownUnit(east) || hasUnknownUnit(north) || hasUnknownUnit(height)) {
     return collector.skip(number, line, 'unknownUnit');
   }
-
-  const [east, north, height] = coordinates.map((word) => {
-    if (!word || word.includes('-', HEAD)) return null;
-    const unit = UNITS[word[5]];
-    if (!unit || !/^[+-]\d+$/.test(word.slice(HEAD - 1))) return NaN;
-    return (Number(word.slice(HEAD - 1)) / unit[1]) * fileUnit.adopt(unit[0]) + 0;
+  pass.add(number, line, {
+    label: textOf(words.id),
+    east: lengthOf(east, fileUnit),
+    north: lengthOf(north, fileUnit),
+    height: lengthOf(height, fileUnit),
+    code: words.code ? textOf(words.code).replace(NO_CODE, '') : '',
+    isStation,
   });
-  const code = textOf(words[71]).replace(/^(0|-+)$/, '');
-  pass.add(number, line, { label: textOf(words[11]), east, north, height, code, isStation });
 }
 
 /** Leica GSI-8 and GSI-16. */

@@ -23,15 +23,14 @@ export const SDR_RECORD = new RegExp(
 export const isSdrRecord = (line: string): boolean => SDR_RECORD.test(line);
 
 /** Instruments pad point numbers with zeros. */
-const idAt = (line: string, start: number, width: number): string =>
-  line
-    .slice(start, start + width)
-    .trim()
-    .replace(/^0+(?=\d+$)/, '');
+function idAt(line: string, start: number, width: number): string {
+  const id = line.slice(start, start + width).trim();
+  return id[0] === '0' ? id.replace(/^0+(?=\d+$)/, '') : id;
+}
 
-function valueAt(line: string, start: number, width: number): number | null {
+function valueAt(line: string, start: number, width: number, scale: number): number | null {
   const field = line.slice(start, start + width).trim();
-  return field === '' ? null : field.includes(' ') ? NaN : parseField(field);
+  return field === '' ? null : field.includes(' ') ? NaN : parseField(field) * scale;
 }
 
 function* readLines(text: string, pass: RecordPass): Steps<void> {
@@ -50,15 +49,14 @@ function* readLines(text: string, pass: RecordPass): Steps<void> {
     if (type === '08' || type === '02') {
       const isStation = type === '02';
       const label = idAt(line, TYPE_WIDTH, widths.id);
-      const [a, b, height] = [0, 1, 2].map((field) => {
-        const value = valueAt(line, first + field * widths.value, widths.value);
-        return value && value * scale;
-      });
+      const second = first + widths.value;
+      const north = valueAt(line, northFirst ? first : second, widths.value, scale);
+      const east = valueAt(line, northFirst ? second : first, widths.value, scale);
+      const height = valueAt(line, second + widths.value, widths.value, scale);
       // A station repeats a point that the file already holds, or has no coordinates yet.
-      if (isStation && (placed.has(label) || (a === null && b === null))) return;
+      if (isStation && (placed.has(label) || (north === null && east === null))) return;
       const codeStart = first + (isStation ? 4 : 3) * widths.value;
       const code = line.slice(codeStart, codeStart + CODE_WIDTH).trim();
-      const [north, east] = northFirst ? [a, b] : [b, a];
       placed.add(label);
       pass.add(number, line, { label, east, north, height, code, isStation });
     } else if (OBSERVATIONS.includes(type)) {
