@@ -18,6 +18,9 @@ export const clip = (text: string): string =>
 export const labelKey = (label: string, ringColumn: string | null): string =>
   ringColumn === null ? label : `${ringColumn}\n${label}`;
 
+/** Only an issue shows a point's line, so a reader may put off cutting it out. */
+type LineText = string | (() => string);
+
 export type DraftPoint = { -readonly [Key in keyof SurveyPoint]: SurveyPoint[Key] };
 
 /** Gathers what any format's reader finds: it numbers and limits the points, and bounds the issues. */
@@ -51,7 +54,7 @@ export class PointCollector {
   /** Returns the point, for its code and offsets to be filled in, or null if it is left out. */
   add(
     line: number,
-    text: string,
+    text: LineText,
     label: string,
     x: number,
     y: number,
@@ -136,9 +139,10 @@ export class PointCollector {
     return this.labels.size === this.labels.add(label).size;
   }
 
-  private report(line: number, text: string, reason: IssueReason): void {
+  private report(line: number, text: LineText, reason: IssueReason): void {
     const count = (this.issueCounts[reason] = (this.issueCounts[reason] ?? 0) + 1);
-    if (count <= this.maxIssues) this.issues.push({ line, text: clip(text.trim()), reason });
+    if (count <= this.maxIssues)
+      this.issues.push({ line, text: clip((typeof text === 'string' ? text : text()).trim()), reason });
     else if (this.unlisted++ === 0) this.firstUnlistedLine = line;
   }
 

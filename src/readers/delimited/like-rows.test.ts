@@ -17,7 +17,7 @@ function readByLineRules(text, options) {
 
 /** Beside the column letters: T an ID of text, I an intensity, _ an empty field. */
 const LAYOUTS = `XYZ PXYZ TXYZ PXYZD TXYZD XY TXY XYZD PDXYZ P_XYZ XYZIIII RPXYZOD XYZP XYZT PXYZI PXYZ_ XYZ_
-  _PXYZ PXYD PXYZDI`.split(/\s+/);
+  _PXYZ PXYD PXYZDI TXYZD_I_O XYZIII_D TIIIDXYZ XIYIZ`.split(/\s+/);
 const NAMES = { P: 'ID', T: 'Name', D: 'Code', _: 'Other', I: 'Int', R: 'Ring', O: 'Offset' };
 
 const ODD_FIELDS = [
@@ -43,13 +43,14 @@ function simulatedTable(random) {
   const mark = separator[0] === ',' ? '.' : pick(['.', '.', ',']);
   const quoted = pick(['', '', '', 'TD', 'PTXYZDIRO_']);
   const [origin, decimals] = [pick([0, 1000, 650_000]), pick([0, 2, 3, 4, 'exponent'])];
+  const codes = pick([['WALL'], ['WALL'], ['WALL', '12', '']]);
   const written = (value) =>
     (decimals === 'exponent' ? value.toExponential(9) : value.toFixed(decimals)).replace('.', mark);
   const fieldsOf = (at) => {
     const [X, Y, Z, O] = [origin + 5 * Math.cos(at), 2 * origin + 5 * Math.sin(at), random(), 0.03].map(
       written,
     );
-    const fields = { X, Y, Z, O, P: at + 1, T: `P${at}`, D: pick(['WALL', 'TK']), _: '', I: 97, R: at >> 3 };
+    const fields = { X, Y, Z, O, P: at + 1, T: `P${at}`, D: pick(codes), _: '', I: 97, R: at >> 3 };
     return roles.map((role) => (quoted.includes(role) ? `"${fields[role]}"` : fields[role]));
   };
 
@@ -98,11 +99,19 @@ it.each([
   ].map((name) => [name, SIMULATED_FILES[name](points)]),
   ['Windows line ends', plain.replaceAll('\n', '\r\n')],
   ['an empty description', plain.replaceAll('\n', ',\n')],
+  ['codes of every kind', plain.replace(/\n/g, (_, at) => `,${['', 'WALL', '12'][at % 3]}\n`)],
+  ['commas in the code', plain.replaceAll(',', ';').replaceAll('\n', ';Wand, Nord\n')],
   ['spaces after the commas', plain.replaceAll(',', ', ')],
 ])('takes all but a few lines of %s', (_, text) => {
   const lineRules = jest.spyOn(RowReader.prototype, 'read');
   expect(read(text).points).toMatchObject(points);
   expect(lineRules.mock.calls.length).toBeLessThan(12);
+});
+
+it('is not held up by an odd line among wide, padded rows', () => {
+  const row = `A, 1.5e+05, 2.5e+05, 3.5e+00${',     , 1.0e+00'.repeat(28)}`;
+  const columns = [...'PXYZ'];
+  expect(read(`${row}\n`.repeat(12) + `${row}#\n`, { columns }).points).toHaveLength(13);
 });
 
 it('drops the byte-order mark of a second file that was joined on', () => {

@@ -28,14 +28,16 @@ export function readLikeRows(cursor: LineCursor, collector: PointCollector, shap
     if (tabsAlign) plain = plain.replaceAll('\t', ' ');
   }
 
-  const { x: xAt, y: yAt } = layout;
-  const [labelAt, zAt, codeAt, ringAt, radialAt, normalAt] = (
-    ['label', 'z', 'code', 'ring', 'radialOffset', 'normalOffset'] as const
-  ).map((role) => (fields[layout[role]] ? layout[role] : -1));
+  const { x: xAt, y: yAt, label, z, code, ring, radialOffset, normalOffset } = layout;
+  const [codeAt, ringAt] = [code, ring].map((at) => (at < fields.length ? at : -1));
+  const [labelAt, zAt, radialAt, normalAt] = [label, z, radialOffset, normalOffset].map((at) =>
+    fields[at] ? at : -1,
+  );
   const last = fields.length - 1;
   const starts = fields.map(() => 0);
   const ends = fields.map(() => 0);
   const closer = lineEnd[0];
+  const lineText = (): string => text.slice(cursor.position, text.indexOf(closer, cursor.position));
 
   while (cursor.position < stop) {
     const from = cursor.position - base;
@@ -51,18 +53,18 @@ export function readLikeRows(cursor: LineCursor, collector: PointCollector, shap
       starts[quoted[each]]++;
       ends[quoted[each]]--;
     }
-    cursor.position = base + end + lineEnd.length;
 
-    const label = labelAt < 0 ? '' : text.slice(base + starts[labelAt], base + ends[labelAt]);
+    const id = labelAt < 0 ? '' : text.slice(base + starts[labelAt], base + ends[labelAt]);
     const point = collector.add(
       ++cursor.number,
-      text.slice(base + from, base + end),
-      isPadded || labelAt === last ? label.trim() : label,
+      lineText,
+      isPadded || labelAt === last ? id.trim() : id,
       numberBetween(plain, starts[xAt], ends[xAt]),
       numberBetween(plain, starts[yAt], ends[yAt]),
       zAt < 0 ? 0 : numberBetween(plain, starts[zAt], ends[zAt]),
       ringAt < 0 ? null : text.slice(base + starts[ringAt], base + ends[ringAt]).trim() || null,
     );
+    cursor.position = base + end + lineEnd.length;
     if (point === null) continue;
     if (codeAt >= 0) point.code = text.slice(base + starts[codeAt], base + ends[codeAt]).trim() || null;
     if (radialAt >= 0) point.radialOffset = numberBetween(plain, starts[radialAt], ends[radialAt]);

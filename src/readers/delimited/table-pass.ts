@@ -14,6 +14,7 @@ import { RowShapes, type RowShape } from './row-shape';
 import { isComment, LONGEST_LINE } from './sample';
 import type { TableSource } from './table-source';
 import { withTitleUnits, type TitleUnits } from './title-units';
+import { WIDE } from './wide-rows';
 
 const PREVIEW_ROWS = 8;
 /** In characters. */
@@ -200,8 +201,23 @@ export class TablePass {
     this.hasFullRows ||= isFullRow(seen);
     this.isPlain &&= !isLevel && layout.z <= 3 && filledWidth(fields) === layout.z + 1;
     if (this.firstRows.length < PREVIEW_ROWS) this.firstRows.push(seen);
-    const isModel = this.firstRows.length === PREVIEW_ROWS && this.standsForLikeRows(seen);
-    return isModel ? this.shapes.of(text, this.cursor.lastEnding(), row, layout) : null;
+    if (this.firstRows.length < PREVIEW_ROWS || !this.standsForLikeRows(seen)) return null;
+    return this.shapes.of({
+      text,
+      row,
+      layout,
+      lineEnd: this.cursor.lastEnding(),
+      freeFrom: this.freeFrom(seen),
+    });
+  }
+
+  /** The first field that may be text, a number or empty without changing the layout or what is known of the text. */
+  private freeFrom({ row, isDeclared }: Seen): number {
+    if (this.isPlain) return Infinity;
+    if (isDeclared) return 1;
+    const start = this.source.bareRows.wideLayoutOf(row)?.start;
+    if (start === undefined) return Infinity;
+    return start > 0 && start < WIDE ? 1 : WIDE;
   }
 
   /** False where the values of a row, and not its shape alone, decide how it is read. */
