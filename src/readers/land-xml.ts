@@ -7,6 +7,7 @@ import { refuse, type Reading, type ReadOptions } from './reading';
 import { readRecords, type RecordPass } from './records';
 
 const CHARACTERS_A_STEP = 16_384;
+const UP_TO_THREE_FIELDS = /^(\S*)\s*(\S*)\s*(\S*)/;
 
 const localName = (name: string): string => name.slice(name.indexOf(':') + 1);
 
@@ -75,13 +76,19 @@ function addPoints(
   pass: RecordPass,
 ): Steps<unknown> {
   const scale = unit ? pass.fileUnit.adopt(unit) : 1;
+  const valueOf = (field: string): number | null => (field === '' ? null : parseField(field) * scale);
   return mapInSteps(points, ({ line, label, code, content }) => {
     const numbers = content.trim();
-    const values = numbers === '' ? [] : numbers.split(/\s+/, 4).map((field) => parseField(field) * scale);
-    const [north = null, east = null, height = null] = values;
+    const fields = UP_TO_THREE_FIELDS.exec(numbers);
     const text = `${label} ${numbers}`;
-    if (values.length > 3) pass.collector.skip(line, text, 'notNumber');
-    else pass.add(line, text, { label, north, east, height, code: code.trim() });
+    if (fields?.[0].length !== numbers.length) return pass.collector.skip(line, text, 'notNumber');
+    pass.add(line, text, {
+      label,
+      north: valueOf(fields[1]),
+      east: valueOf(fields[2]),
+      height: valueOf(fields[3]),
+      code: code.trim(),
+    });
   });
 }
 
