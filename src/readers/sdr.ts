@@ -13,12 +13,12 @@ const CODE_WIDTH = 16;
 const UNITS: Partial<Record<string, StatedUnit>> = { '1': 'm', '2': 'foot' };
 const OBSERVATIONS = ['09', '11'];
 
+const HEADER = /^\x02?00[A-Z]{2}SDR[23]/;
+const SDR33_POINT = /^0[28](KI|TP|CO|NM)[^,;\t]{16}[\d .-]{32}/;
 const SDR2X_POINT = /^0[28](KI|TP|CO|NM)[ \w]{4}((?=[ \d-]{1,8}\.)[ \d.-]{10}){2}/;
 
 /** A header, or a point record whose ID and first ordinate touch or are padded to their columns. */
-export const SDR_RECORD = new RegExp(
-  `${/^\x02?00[A-Z]{2}SDR[23]|^0[28](KI|TP|CO|NM)[^,;\t]{16}[\d .-]{32}/.source}|${SDR2X_POINT.source}`,
-);
+export const SDR_RECORD = new RegExp(`${HEADER.source}|${SDR33_POINT.source}|${SDR2X_POINT.source}`);
 
 export const isSdrRecord = (line: string): boolean => SDR_RECORD.test(line);
 

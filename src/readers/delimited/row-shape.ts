@@ -65,7 +65,7 @@ function fieldPattern(model: Model, at: number): string {
   if (isNumberAt(row, at) && at !== label) return pad + numberPattern(model) + pad;
   // Where even a number was taken as the ID, anything is.
   const first = isNumberAt(row, at) ? `[^,#${MARKS}\\s]` : NOT_A_NUMBER;
-  const moreWords = splitsOneWay && !isSpaced ? `(?: +${inWord}+)*` : '';
+  const moreWords = splitsOneWay && !isSpaced ? `(?: +${inWord}+){0,9}` : '';
   return `${pad}${first}${inWord}*${moreWords}${pad}`;
 }
 
@@ -80,7 +80,8 @@ function linesPattern(model: Model): string {
     separator === ' '
       ? `(?!${SDR_RECORD.source})${blank}*${cells.join(`${blank}+`)}${blank}*`
       : cells.join(`[${separator}]`);
-  return `(?:${line}${model.lineEnd}){1,${LINES_A_MATCH}}`;
+  const lineEnd = model.lineEnd === '\r' ? '\r(?!\n)' : model.lineEnd;
+  return `(?:${line}${lineEnd}){1,${LINES_A_MATCH}}`;
 }
 
 /** Gives the shapes of one text's rows. */
