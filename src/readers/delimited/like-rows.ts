@@ -5,6 +5,8 @@ import type { RowShape } from './row-shape';
 import { LONGEST_LINE } from './sample';
 
 const SPACE = 32;
+/** In characters. */
+const LONGEST_RUN = 16_000;
 
 /**
  * The fast path: reads a run of lines of this shape, and returns false if the next line needs the line
@@ -14,9 +16,9 @@ export function readLikeRows(cursor: LineCursor, collector: PointCollector, shap
   const { lines, layout, hasDecimalComma, tabsAlign, isPadded, lineEnd } = shape;
   const { separator, fields, quoted } = shape.row;
   const { text, position } = cursor;
-  lines.lastIndex = position;
-  if (!lines.test(text)) return false;
-  const stop = lines.lastIndex;
+  lines.lastIndex = 0;
+  if (!lines.test(text.slice(position, position + LONGEST_RUN))) return false;
+  const stop = position + lines.lastIndex;
 
   const isSpaced = separator === ' ';
   // The same lines, character for character, with decimal points and plain spaces; it starts at `base`.

@@ -23,7 +23,6 @@ export interface RowShape extends ReadRow, Pick<Dialect, 'tabsAlign'> {
 
 type Model = Omit<RowShape, 'lines'>;
 
-const LINES_A_MATCH = 200;
 /** Past these, compiling patterns costs more time and memory than they save. */
 const MOST_SHAPES = 32;
 const MOST_FIELDS = 64;
@@ -65,7 +64,7 @@ function fieldPattern(model: Model, at: number): string {
   if (isNumberAt(row, at) && at !== label) return pad + numberPattern(model) + pad;
   // Where even a number was taken as the ID, anything is.
   const first = isNumberAt(row, at) ? `[^,#${MARKS}\\s]` : NOT_A_NUMBER;
-  const moreWords = splitsOneWay && !isSpaced ? `(?: +${inWord}+){0,9}` : '';
+  const moreWords = splitsOneWay && !isSpaced ? `(?: +${inWord}+)*` : '';
   return `${pad}${first}${inWord}*${moreWords}${pad}`;
 }
 
@@ -80,8 +79,8 @@ function linesPattern(model: Model): string {
     separator === ' '
       ? `(?!${SDR_RECORD.source})${blank}*${cells.join(`${blank}+`)}${blank}*`
       : cells.join(`[${separator}]`);
-  const lineEnd = model.lineEnd === '\r' ? '\r(?!\n)' : model.lineEnd;
-  return `(?:${line}${lineEnd}){1,${LINES_A_MATCH}}`;
+  const lineEnd = model.lineEnd === '\r' ? '\r(?=[^\n])' : model.lineEnd;
+  return `(?:${line}${lineEnd})+`;
 }
 
 /** Gives the shapes of one text's rows. */
