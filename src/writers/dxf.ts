@@ -1,4 +1,4 @@
-import { Dxfier, DxfWriter, Units } from '@tarikjabiri/dxf';
+import { Dxfier, DxfWriter, PolylineFlags, Units } from '@tarikjabiri/dxf';
 import type { Circle } from '../geometry/circle';
 import { along, cross, dot, NORTH, normalize, UP, type Vec } from '../geometry/vector';
 import { BATCH, type Steps } from '../steps/steps';
@@ -79,7 +79,7 @@ export function* writeDxf(project: Project, contents: Contents): Steps<string> {
     if (points.length > 1)
       dxf.addPolyline3D(
         points.map(({ x, y, z }) => ({ point: { x, y, z } })),
-        { layerName },
+        { layerName, flags: PolylineFlags.Polyline3D },
       );
   };
   const point = ({ x, y, z }: Vec, label: string, layerName: Layer, labelLayer = layerName): void => {
