@@ -86,3 +86,11 @@ it('sketches holes that straddle north, clockwise, where they will be drilled', 
   );
   expect(corners).toEqual(['P1 top right', 'P2 bottom right', 'P3 bottom left', 'P4 top left']);
 });
+
+it('marks a point outside tolerance only in the plot of that tolerance', () => {
+  const job = projectFromText(asText(simulateRing(seededRandom(1))));
+  const design = { ...job.design, radius: 4.9, radialTolerance: 0.02, planeTolerance: 0.02 };
+  expect(plotsOf({ ...job, design }).map(({ marks }) => marks.filter(({ flag }) => flag).length)).toEqual([
+    12, 0,
+  ]);
+});

@@ -1,7 +1,7 @@
 import { includedIndexes } from '../geometry/cloud';
 import { grouped, type Format } from '../messages/format';
 import { suspectsByIndex } from '../messages/verdict';
-import { compareWithDesign, isOutsideTolerance } from '../survey/design-comparison';
+import { compareWithDesign, markOf } from '../survey/design-comparison';
 import type { FittedRing } from '../survey/evaluation';
 import type { Design } from '../survey/project';
 import { isOnWall, showsSettlement } from '../survey/ring-form';
@@ -30,13 +30,13 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
   const used = includedIndexes(points);
   const drawn = (values: ArrayLike<number>): number[] =>
     [...thinned(used, (i) => angles[i] / 360, values)].sort((a, b) => angles[a] - angles[b]);
-  const markAt = (i: number, spot: Spot): Mark => ({
+  const markAt = (i: number, spot: Spot, deviation: number, tolerance: number | null): Mark => ({
     ...spot,
     key: points[i].id,
     label: points[i].label,
     flag: suspectsByIndex(fit).has(i)
       ? 'suspect'
-      : isOutsideTolerance(result, design, i)
+      : markOf(deviation, tolerance) === 'outside'
         ? 'outside'
         : undefined,
   });
@@ -52,8 +52,14 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
     const factor = roundDown((SWING / RADIUS) * (fit.radius / largest));
     const perUnit = (factor * RADIUS) / fit.radius;
     const indexes = drawn(radial);
-    const marks = indexes.map((i) => markAt(i, polar(angles[i], RADIUS + radial[i] * perUnit)));
-    const step = roundDown((SWING / perUnit) * format.residualScale) / format.residualScale;
+    const marks = indexes.map((i) =>
+      markAt(i, polar(angles[i], RADIUS + radial[i] * perUnit), radial[i], tolerance),
+    );
+    // Dashes near a tolerance would be taken for it, so they are drawn on it, unless it is too narrow to give a scale.
+    const step =
+      tolerance && 4 * tolerance > largest
+        ? tolerance
+        : roundDown((SWING / perUnit) * format.residualScale) / format.residualScale;
     const few = marks.length <= JOINED_UP_TO;
     const strokes: Stroke[] = [
       {
@@ -107,12 +113,17 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
 
   function unrolled(): Plot {
     const { outOfPlane } = fit.residuals;
+    const tolerance = design.planeTolerance;
     const up = isSteep ? 1 : Math.sign(fit.normal.z);
     const marks = drawn(outOfPlane).map((i) =>
-      markAt(i, { x: angles[i] * format.angleScale, y: up * outOfPlane[i] * format.residualScale }),
+      markAt(
+        i,
+        { x: angles[i] * format.angleScale, y: up * outOfPlane[i] * format.residualScale },
+        outOfPlane[i],
+        tolerance,
+      ),
     );
     const isSettlement = showsSettlement(fit) && fit.plane === 'free';
-    const tolerance = compareWithDesign(result, design).planeMark && design.planeTolerance;
     return chart({
       title: isSettlement
         ? 'Settlement about the rigid tilt'
