@@ -14,7 +14,7 @@ async function setOutQuarters(app) {
   await app.compute(LEVEL_RING);
   await app.choose('Set out');
   await app.field('Offset').fill('−1,5');
-  await app.field('Parts, N').fill('4');
+  await app.field('Equal parts').fill('4');
 }
 
 test('check 1: pasting IDs with semicolons', async ({ app }) => {

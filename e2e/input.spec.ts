@@ -93,8 +93,8 @@ test('a wrong number leaves the value from before the edit', async ({ app }) => 
   await app.paste(LEVEL_RING);
   await app.tap('Compute');
   await app.choose('Set out');
-  await app.field('Parts, N').clear();
-  await app.field('Parts, N').pressSequentially('4000');
+  await app.field('Equal parts').clear();
+  await app.field('Equal parts').pressSequentially('4000');
   await expect(app.text('Enter a whole number from 2 to 3600. Still using 8.')).toBeVisible();
   await expect(app.byId('division-point')).toHaveCount(8);
 });

@@ -58,7 +58,7 @@ test('chimney: a station among the lowest shots is named, and one tap brings the
   );
   await app.compute(`STN,60,80,0\n${asText(rings)}`);
   await expect(app.byId('answer')).toContainText('LeanNot known');
-  await expect(app.text('Ring 1: STN is suspect.')).toBeVisible();
+  await expect(app.text(/^Ring 1: STN is suspect, by 9\d{4}\.\d mm/)).toBeVisible();
   await app.tap('Exclude 1 suspect point');
   await expect(app.byId('answer')).toContainText(/Lean(9\d|10\d)\.\d mm/);
 });
@@ -75,7 +75,7 @@ test('tunnel: rings against a loaded design axis, and the ring table as CSV', as
   await expect(app.fact('Worst vertical deviation')).toContainText(/-5\d\.\d mmBelow/);
   await app.tap('Design values and tolerances');
   await app.field('From the axis, at most').fill('30');
-  await expect(app.text('Outside your tolerance')).toBeVisible();
+  await expect(app.text('Outside your tolerance')).toHaveCount(2);
   await app.tap('Export');
   const { content } = await app.download(() => page.getByRole('button', { name: /^Ring table/ }).tap());
   expect(content.trim().split('\n')).toHaveLength(21);

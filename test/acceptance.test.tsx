@@ -20,7 +20,7 @@ async function setOutQuarters() {
   await compute(LEVEL_RING);
   await press('Set out', 'radio');
   fireEvent.changeText(screen.getByLabelText('Offset'), '-1,5');
-  fireEvent.changeText(screen.getByLabelText('Parts, N'), '4');
+  fireEvent.changeText(screen.getByLabelText('Equal parts'), '4');
 }
 
 beforeEach(launchEmpty);

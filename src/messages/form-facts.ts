@@ -1,5 +1,6 @@
-import { bearingOf } from '../geometry/vector';
+import { bearingOf, DEGREE } from '../geometry/vector';
 import { toColumns } from '../survey/axis-order';
+import { distanceFromAxis } from '../survey/design-axis';
 import { compareWithDesign } from '../survey/design-comparison';
 import type { FittedRing } from '../survey/evaluation';
 import type { Design } from '../survey/project';
@@ -100,12 +101,21 @@ export function designFacts(result: FittedRing, design: Design, format: Format):
       axis &&
         axisMark && {
           label: 'From the axis',
-          value: format.small(Math.hypot(axis.horizontal, axis.vertical)),
+          value: format.small(distanceFromAxis(axis)),
           note: `Your tolerance: ${format.small(design.axisTolerance ?? 0)}`,
           tolerance: axisMark,
         },
     ]),
   };
+}
+
+/** With a design axis loaded, an offset could be taken to follow it. */
+export function asBuiltNote(result: FittedRing, design: Design): string | undefined {
+  const { axis } = compareWithDesign(result, design);
+  if (!axis) return undefined;
+  const facesUp = Math.cos((bearingOf(result.fit.normal) - axis.bearingDeg) * DEGREE) > 0;
+  const way = result.fit.uprightAxis ? `That is ${facesUp ? 'up' : 'down'} the chainage. ` : '';
+  return `${way}It follows this ring as built, not the design axis.`;
 }
 
 export const SETTLEMENT_NOTE =

@@ -65,3 +65,13 @@ export const orderQuestion = (to: AxisOrder): ChangeQuestion => ({
     { key: 'convert', label: 'Swap the two columns' },
   ],
 });
+
+export const AXIS_ORDER_QUESTION = {
+  title: 'No ring is on this axis',
+  detail:
+    'The axis or the points have north and east the wrong way round. If it is the points, cancel and change their column order, or left and right will be mirrored.',
+  choices: [
+    { key: 'swap', label: 'Swap those of the axis' },
+    { key: 'keep', label: 'Load it as it is' },
+  ],
+} as const;

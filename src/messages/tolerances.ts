@@ -1,11 +1,14 @@
 import { compareWithDesign, isOutsideTolerance, isRingOutside, markOf } from '../survey/design-comparison';
 import { evaluate, fittedOnly } from '../survey/evaluate';
 import type { FittedRing } from '../survey/evaluation';
-import { leanOf } from '../survey/lean';
+import { leanOf, type Lean } from '../survey/lean';
 import type { Design, Project } from '../survey/project';
 import type { Fact, Statement } from './facts';
-import { countOf, grouped } from './format';
+import { countOf, grouped, type Format } from './format';
 import { namesOf } from './verdict';
+
+const ringsNamed = (results: readonly FittedRing[]): string =>
+  `${results.length === 1 ? 'Ring' : 'Rings'} ${namesOf(results.map(({ ring }) => ring.name))}`;
 
 /** A good fit says that the shots agree, not that the object is as designed; so this stands beside the verdict. */
 function outside(findings: readonly (string | false)[]): Statement[] {
@@ -13,31 +16,61 @@ function outside(findings: readonly (string | false)[]): Statement[] {
   return detail ? [{ tone: 'danger', title: 'Outside your tolerance', detail }] : [];
 }
 
-export function ringFindings(result: FittedRing, design: Design): Statement[] {
-  if (!isRingOutside(result, design) || result.fit.verdict === 'notOneCircle') return [];
-  const { points, fit } = result;
-  const count = points.filter(({ included }, i) => included && isOutsideTolerance(result, design, i)).length;
-  return outside([
-    count > 0 &&
-      `${grouped(count)} of ${countOf(fit.usedCount, 'point')} ${count === 1 ? 'is' : 'are'} too far off.`,
-    compareWithDesign(result, design).axisMark === 'outside' && 'The centre is too far from the design axis.',
-  ]);
+function unsureAxis(results: readonly FittedRing[], design: Design, format: Format): Statement[] {
+  const unsure = results.filter((result) => compareWithDesign(result, design).isAxisUnsure);
+  if (unsure.length === 0) return [];
+  const doubt = Math.max(...unsure.map((result) => compareWithDesign(result, design).axis?.doubt ?? 0));
+  return [
+    {
+      tone: 'caution',
+      title: 'The design axis needs more stations',
+      detail: `${ringsNamed(unsure)}: the deviations may be off by ${format.small(doubt)}, as the stations do not show how the axis curves there. Load it with a station every metre or two.`,
+    },
+  ];
 }
 
-const namesOutside = (project: Project): string[] =>
-  fittedOnly(evaluate(project).rings)
-    .filter((result) => isRingOutside(result, project.design))
-    .map(({ ring }) => ring.name);
+export function ringFindings(result: FittedRing, design: Design, format: Format): Statement[] {
+  const { points, fit } = result;
+  if (fit.verdict === 'notOneCircle') return [];
+  const off = isRingOutside(result, design)
+    ? points.filter(({ included }, i) => included && isOutsideTolerance(result, design, i))
+    : [];
+  return [
+    ...unsureAxis([result], design, format),
+    ...outside([
+      off.length > 0 &&
+        `${grouped(off.length)} of ${countOf(fit.usedCount, 'point')} ${off.length === 1 ? 'is' : 'are'} too far off: ${namesOf(off.map(({ label }) => label))}.`,
+      compareWithDesign(result, design).axisMark === 'outside' &&
+        'The centre is too far from the design axis.',
+    ]),
+  ];
+}
 
-export function structureFindings(project: Project): Statement[] {
-  const names = namesOutside(project);
+const ringsOutside = (project: Project): FittedRing[] =>
+  fittedOnly(evaluate(project).rings).filter((result) => isRingOutside(result, project.design));
+
+function closeLean(lean: Lean | null, tolerance: number | null): Statement[] {
+  if (!lean?.shift95 || tolerance === null) return [];
+  const isClose = Math.abs(lean.perMille - tolerance) < (1000 * lean.shift95) / lean.height;
+  const detail =
+    'Your limit lies within its 95% interval, so another survey could fall on the other side. Shoot more points, further round.';
+  return isClose ? [{ tone: 'caution', title: 'The lean is too close to call', detail }] : [];
+}
+
+export function structureFindings(project: Project, format: Format): Statement[] {
+  const { design } = project;
+  const rings = ringsOutside(project);
   const lean = leanOf(project);
-  return outside([
-    lean !== null &&
-      markOf(lean.perMille, project.design.leanTolerance) === 'outside' &&
-      'The lean is too large.',
-    names.length > 0 && `${names.length === 1 ? 'Ring' : 'Rings'} ${namesOf(names)}.`,
-  ]);
+  return [
+    ...unsureAxis(fittedOnly(evaluate(project).rings), design, format),
+    ...outside([
+      lean !== null &&
+        markOf(lean.perMille, design.leanTolerance) === 'outside' &&
+        'The measured lean is too large.',
+      rings.length > 0 && `${ringsNamed(rings)}.`,
+    ]),
+    ...closeLean(lean, design.leanTolerance),
+  ];
 }
 
 /** It names what was checked, and passes nothing while a ring could not be. */
@@ -49,7 +82,7 @@ export function toleranceFact(project: Project): Fact | null {
     axisTolerance !== null && axis !== null && 'from the axis',
   ].filter(Boolean);
   if (checked.length === 0) return null;
-  const count = namesOutside(project).length;
+  const count = ringsOutside(project).length;
   const unfitted = evaluate(project).rings.filter(({ ok }) => !ok).length;
   return {
     label: 'Rings outside tolerance',

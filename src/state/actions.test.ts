@@ -165,3 +165,14 @@ it('keeps toggles and comments when the text is read again with an answer', asyn
   expect(app.project().points.map(({ included }) => included)).toEqual([true, false, true, true]);
   expect(app.project().text).toContain('# job 7');
 });
+
+it('offers to swap north and east of a design axis that misses every ring', async () => {
+  const { text, axis } = simulateTunnel(seededRandom(1), 3, 30);
+  const app = await withProject(text);
+  await app.computeProject();
+  app.choose(
+    axis.map(({ chainage, x, y, z }) => [chainage, y, x, z].map((value) => value.toFixed(4))).join('\n'),
+  );
+  await app.answer('swap', app.loadDesignAxis(app.project()));
+  expect(app.project().design.axis[0]).toEqual(axis[0]);
+});

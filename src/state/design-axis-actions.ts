@@ -1,11 +1,13 @@
 import { countOf } from '../messages/format';
-import { convertedNote } from '../messages/input';
+import { AXIS_ORDER_QUESTION, convertedNote } from '../messages/input';
 import { choiceLabel, questionStatement, readFailureStatement } from '../messages/reading';
 import { readDesignAxisInSteps } from '../readers/read-design-axis';
 import { prepare } from '../survey/compute';
-import { scaleStation } from '../survey/convert';
+import { scaleStation, swapPlan } from '../survey/convert';
+import { compareWithDesign } from '../survey/design-comparison';
+import { evaluate, fittedOnly } from '../survey/evaluate';
 import { countIssues } from '../survey/line-issues';
-import type { Design, Project } from '../survey/project';
+import type { AxisStation, Design, Project } from '../survey/project';
 import { conversionFactor } from '../survey/units';
 import { ask, tell } from './feedback';
 import { pickBytes } from './import-actions';
@@ -38,12 +40,28 @@ export async function loadDesignAxis(project: Project): Promise<void> {
   if (!reading.ok) return tell(readFailureStatement(reading.failure));
   const unit = reading.unit ?? project.unit;
   const axis = reading.stations.map((station) => scaleStation(station, conversionFactor(unit, project.unit)));
+  const statesOrder = reading.axisOrder !== null;
   const skipped = countIssues(reading.issues);
   const remarks =
     (unit === project.unit ? '' : convertedNote(unit, project.unit)) +
     (skipped > 0 ? `; ${countOf(skipped, 'line')} skipped, from line ${reading.issues[0].line}` : '');
-  const withAxis = withDesign({ axis, axisStatesOrder: reading.axisOrder !== null });
-  const compared = await workOnProject('Comparing with the axis', (latest) => prepare(withAxis(latest)));
+  const compare = (stations: readonly AxisStation[]): Promise<Project | null> => {
+    const withAxis = withDesign({ axis: stations, axisStatesOrder: statesOrder });
+    return workOnProject('Comparing with the axis', (latest) => prepare(withAxis(latest)));
+  };
+  const meetsRings = async (stations: readonly AxisStation[]): Promise<boolean | null> => {
+    const compared = await compare(stations);
+    return (
+      compared &&
+      fittedOnly(evaluate(compared).rings).some((ring) => compareWithDesign(ring, compared.design).axis)
+    );
+  };
+  const meets = await meetsRings(axis);
+  if (meets === null) return;
+  const swapped = axis.map(swapPlan);
+  const order =
+    !meets && !statesOrder && (await meetsRings(swapped)) ? await ask(AXIS_ORDER_QUESTION) : 'keep';
+  const compared = order && (await compare(order === 'swap' ? swapped : axis));
   if (compared?.id === project.id)
     updateWithUndo(`Design axis of ${countOf(axis.length, 'station')} loaded${remarks}`, () => compared);
 }

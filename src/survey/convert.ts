@@ -30,7 +30,7 @@ export const scaleStation = (station: AxisStation, factor: number): AxisStation 
   chainage: times(station.chainage, factor),
 });
 
-const swapPlan = <Point extends Vec>(point: Point): Point => ({ ...point, x: point.y, y: point.x });
+export const swapPlan = <Point extends Vec>(point: Point): Point => ({ ...point, x: point.y, y: point.x });
 
 /** The same object in another unit: every length in the project is converted. */
 export function convertUnit(project: Project, unit: LengthUnit): Project {

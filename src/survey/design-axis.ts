@@ -1,4 +1,5 @@
-import { along, distance, dot, subtract, type Vec } from '../geometry/vector';
+import { bowBetween, offChord, type Bow, type Evidence } from '../geometry/bow';
+import { along, bearingOf, DEGREE, distance, dot, subtract, type Vec } from '../geometry/vector';
 import { memoize } from './memoize';
 import type { AxisStation } from './project';
 
@@ -7,9 +8,18 @@ export interface AxisDeviation {
   readonly chainage: number;
   readonly horizontal: number;
   readonly vertical: number;
+  readonly bearingDeg: number;
+  /** How far off the deviations may be, where the stations do not show the line between them. */
+  readonly doubt: number;
 }
 
+export const distanceFromAxis = ({ horizontal, vertical }: AxisDeviation): number =>
+  Math.hypot(horizontal, vertical);
+
 const RUN_LENGTH = 48;
+const NEIGHBOURS = 3;
+/** As a share of the reach of the search: half a millimetre for a ring of 3 m radius. */
+const FINENESS = 6e-5;
 
 /** Runs of segments, each inside a sphere, so that a search passes over nearly all of them. */
 const runsOf = memoize((axis: readonly AxisStation[]) =>
@@ -30,6 +40,42 @@ const runsOf = memoize((axis: readonly AxisStation[]) =>
 function shareAlong(from: Vec, to: Vec, point: Vec): number {
   const step = { ...subtract(to, from), z: 0 };
   return dot(subtract(point, from), step) / dot(step, step);
+}
+
+/** Passes over a station close to the last one, such as a tangent point, since rounding would bend the line there. */
+function neighboursOf(
+  axis: readonly AxisStation[],
+  index: number,
+  way: 1 | -1,
+  leastStep: number,
+): AxisStation[] {
+  const found = [axis[index]];
+  for (let at = index + way; axis[at] && found.length <= NEIGHBOURS; at += way)
+    if (Math.abs(axis[at].chainage - found[found.length - 1].chainage) >= leastStep) found.push(axis[at]);
+  return found;
+}
+
+/** Stations at even steps are samples of a curve. Others are corners, unless their chainages run round an arc. */
+function bowsOf(axis: readonly AxisStation[], index: number, fineness: number): { plan: Bow; profile: Bow } {
+  const [from, to] = [axis[index], axis[index + 1]];
+  const step = to.chainage - from.chainage;
+  const before = neighboursOf(axis, index, -1, step / 5).reverse();
+  const stations = [...before, ...neighboursOf(axis, index + 1, 1, step / 5)];
+  const first = before.length - 1;
+  const steps = stations.slice(1).map(({ chainage }, i) => chainage - stations[i].chainage);
+  const countLike = (one: number): number => steps.filter((other) => Math.abs(other - one) < fineness).length;
+  const isEven = countLike(step) > 1 || steps.some((other) => countLike(other) > 2);
+  const bySpacing = isEven ? 'curve' : 'unknown';
+  const surplus = step - Math.hypot(to.x - from.x, to.y - from.y);
+  const byChainage: Evidence = (arcLessChord) => {
+    if (arcLessChord < 4 * fineness) return bySpacing;
+    if (Math.abs(surplus) < fineness + arcLessChord / 5) return isEven ? 'unknown' : 'chord';
+    return Math.abs(surplus - arcLessChord) < 2 * fineness + arcLessChord / 10 ? 'curve' : bySpacing;
+  };
+  const inPlan = stations.map(({ chainage, x, y }) => ({ run: chainage, x, y }));
+  const inProfile = stations.map(({ chainage, z }) => ({ run: chainage, x: chainage, y: z }));
+  const plan = bowBetween(inPlan, first, fineness, byChainage);
+  return { plan, profile: bowBetween(inProfile, first, fineness, () => (plan.isLeg ? 'chord' : bySpacing)) };
 }
 
 /** Null for a point beyond the ends of the axis, or further from it than `within`. */
@@ -56,9 +102,15 @@ export function deviationFromAxis(
     nearest.index === 0 && share < 0 ? -share : nearest.index === axis.length - 2 ? share - 1 : 0;
   if (overhang * run > within / 100) return null;
   const offset = subtract(point, along(from, step, share));
+  const { plan, profile } = bowsOf(axis, nearest.index, FINENESS * within);
+  const { left, slope } = offChord(plan, share);
+  const across = (offset.x * step.y - offset.y * step.x) / run + left;
+  const onward = (-across * slope) / (1 + slope * slope) / run;
   return {
-    chainage: from.chainage + share * (to.chainage - from.chainage),
-    horizontal: (offset.x * step.y - offset.y * step.x) / run,
-    vertical: offset.z,
+    chainage: from.chainage + (share + onward) * (to.chainage - from.chainage),
+    horizontal: across / Math.hypot(1, slope),
+    vertical: offset.z - onward * step.z - offChord(profile, share).left,
+    bearingDeg: (bearingOf(step) - Math.atan(slope) / DEGREE + 360) % 360,
+    doubt: Math.max(plan.doubt, profile.doubt),
   };
 }

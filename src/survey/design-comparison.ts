@@ -1,6 +1,6 @@
 import type { RingFit } from '../geometry/ring-fit';
 import { along, dot, length, subtract, type Vec } from '../geometry/vector';
-import { deviationFromAxis, type AxisDeviation } from './design-axis';
+import { deviationFromAxis, distanceFromAxis, type AxisDeviation } from './design-axis';
 import type { FittedRing } from './evaluation';
 import { memoize } from './memoize';
 import type { AxisStation, Design } from './project';
@@ -13,6 +13,8 @@ export interface DesignComparison {
   readonly radiusDeviation: number | null;
   readonly centerDeviation: Vec | null;
   readonly axis: AxisDeviation | null;
+  /** The stations are too far apart to fix the axis at this ring. */
+  readonly isAxisUnsure: boolean;
   /** Each point's distance from the design circle; where a design value is missing, the fitted one stands in. */
   readonly radial: ArrayLike<number>;
   readonly largestRadial: number;
@@ -23,6 +25,8 @@ export interface DesignComparison {
 
 /** A ring further than this many radii from the design axis is not on it. */
 const AXIS_REACH = 3;
+/** As a share of the radius. */
+const NOTABLE_AXIS_DOUBT = 0.001;
 
 export const markOf = (value: number, tolerance: number | null): ToleranceMark =>
   tolerance === null ? undefined : Math.abs(value) <= tolerance * (1 + 1e-9) ? 'within' : 'outside';
@@ -61,8 +65,9 @@ const comparisons = memoize((result: FittedRing) =>
       radiusDeviation: designRadius === null ? null : fit.radius - designRadius,
       centerDeviation: ring.designCenter && subtract(fit.center, ring.designCenter),
       axis,
+      isAxisUnsure: axis !== null && axis.doubt > NOTABLE_AXIS_DOUBT * fit.radius,
       axisMark: design.axis
-        ? markOf(axis ? Math.hypot(axis.horizontal, axis.vertical) : Infinity, design.axisTolerance)
+        ? markOf(axis ? distanceFromAxis(axis) : Infinity, design.axisTolerance)
         : undefined,
       radial,
       largestRadial,
@@ -79,8 +84,8 @@ export const compareWithDesign = (result: FittedRing, design: Design): DesignCom
   comparisons(result)(design);
 
 export function isOutsideTolerance(result: FittedRing, design: Design, index: number): boolean {
-  const { radial, planeMark } = compareWithDesign(result, design);
-  const outOfPlane = planeMark && markOf(result.fit.residuals.outOfPlane[index], design.planeTolerance);
+  const { radial } = compareWithDesign(result, design);
+  const outOfPlane = markOf(result.fit.residuals.outOfPlane[index], design.planeTolerance);
   return markOf(radial[index], design.radialTolerance) === 'outside' || outOfPlane === 'outside';
 }
 

@@ -2,7 +2,8 @@ import { asText, GRID, NOW, projectFromText, simulateRing } from '../../test/sim
 import { seededRandom } from '../geometry/random';
 import { add, NORTH } from '../geometry/vector';
 import { createFormat } from '../messages/format';
-import { structureFacts, structureVerdict } from '../messages/structure-facts';
+import { structureFacts } from '../messages/structure-facts';
+import { structureVerdict } from '../messages/structure-verdict';
 import { readText } from '../readers/read-points';
 import { compute } from './compute';
 import { setIncluded } from './edit-points';
@@ -95,9 +96,12 @@ it('says why there is no lean while a station spoils the lowest ring', () => {
   );
   rings[0].push({ x: 60, y: 80, z: 0 });
   const project = projectFromText(numbered(rings));
-  expect(structureFacts(project, createFormat(project, DEFAULT_SETTINGS)).facts[0]).toMatchObject({
+  const format = createFormat(project, DEFAULT_SETTINGS);
+  expect(structureFacts(project, format).facts[0]).toMatchObject({
     label: 'Lean',
     value: 'Not known',
   });
-  expect(structureVerdict(project).detail).toMatch(/^Ring 1: 1\.9 is suspect\./);
+  expect(structureVerdict(project, format).detail).toMatch(
+    /^Ring 1: 1\.9 is suspect, by 9[78]\d{3}\.\d mm\./,
+  );
 });

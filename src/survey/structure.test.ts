@@ -232,6 +232,8 @@ describe('form and design', () => {
       chainage: 104,
       horizontal: 0.1,
       vertical: -0.2,
+      bearingDeg: 0,
+      doubt: 0,
     });
     for (const point of [
       { x: 0, y: 11, z: 0 },

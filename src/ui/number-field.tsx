@@ -49,10 +49,10 @@ type Props = CommonProps &
 const textOf = (value: number | null): string =>
   value === null ? '' : String(Number(value.toPrecision(15)));
 
-function problemWith(text: string, { optional, rule }: Props): string | null {
+function problemWith(text: string, { optional, signed, rule }: Props): string | null {
   if (optional && text.trim() === '') return null;
   const value = parseTypedNumber(text);
-  return value === null ? 'Enter a number, such as 1.5 or -1,5.' : (rule?.(value) ?? null);
+  return value === null ? `Enter a number${signed ? ', such as 1.5 or -1,5' : ''}.` : (rule?.(value) ?? null);
 }
 
 /**

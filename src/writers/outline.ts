@@ -14,13 +14,9 @@ import {
   radiusFact,
   secondCircleFacts,
 } from '../messages/ring-facts';
-import {
-  cylinderFacts,
-  cylinderVerdict,
-  splitSentence,
-  structureFacts,
-  structureVerdict,
-} from '../messages/structure-facts';
+import { cylinderFacts, cylinderVerdict } from '../messages/cylinder-facts';
+import { splitSentence, structureFacts } from '../messages/structure-facts';
+import { structureVerdict } from '../messages/structure-verdict';
 import { ringFindings, structureFindings } from '../messages/tolerances';
 import {
   cautionsOf,
@@ -114,7 +110,7 @@ function* ringChapter(result: RingResult, context: Context): Steps<Chapter> {
     title,
     statements: [
       verdictOf(result, format),
-      ...ringFindings(result, project.design),
+      ...ringFindings(result, project.design, format),
       ...cautionsOf(result, format),
     ],
     sections: sections.filter(({ facts }) => facts.length > 0),
@@ -174,7 +170,7 @@ export function* outlineOf(
   if (rings.length > 1) {
     chapters.push({
       title: 'Structure',
-      statements: [structureVerdict(project), ...structureFindings(project)],
+      statements: [structureVerdict(project, format), ...structureFindings(project, format)],
       sections: [structureFacts(project, format)],
       plots: () => structurePlots(project, format),
       tables: [{ ...(yield* ringTable(project, format)), note: `${splitSentence(project)}.${abridged}` }],

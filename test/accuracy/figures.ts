@@ -1,6 +1,7 @@
 import { fitCylinder } from '../../src/geometry/fit-cylinder';
 import { seededRandom } from '../../src/geometry/random';
 import { add, along, DEGREE, distance, dot, length, normalize, subtract } from '../../src/geometry/vector';
+import { deviationFromAxis } from '../../src/survey/design-axis';
 import { leanOf } from '../../src/survey/lean';
 import { DEFAULT_FIT_OPTIONS, DEFAULT_SET_OUT } from '../../src/survey/project';
 import { setOutOn } from '../../src/survey/set-out';
@@ -16,6 +17,7 @@ import {
   simulateCylinder,
   simulateRing,
 } from '../simulate';
+import { simulateCurve, simulatePipeline } from '../simulate-alignment';
 import { tunnelRings } from './published';
 
 const suspectsIn = (points, options = {}) =>
@@ -28,6 +30,17 @@ const tilted = (degrees) => ({ x: Math.sin(degrees * DEGREE), y: 0, z: Math.cos(
 
 /** `trial` is one simulated survey; the figure is the percentage of trials for which it holds. */
 const rate = (name, least, most, trial, weight = 1) => ({ name, least, most, trial, weight });
+
+/** For a ring of R 3 m anywhere along a simulated alignment, of which only some stations are given. */
+function offAxis(random, simulate, listing) {
+  const alignment = simulate(random);
+  const truth = alignment.beside(1 + (alignment.length - 2) * random(), 0.03, -0.02);
+  const { horizontal, vertical, doubt } = deviationFromAxis(alignment.stations(listing), truth.point, 9);
+  return {
+    doubt,
+    error: Math.max(Math.abs(horizontal - truth.horizontal), Math.abs(vertical - truth.vertical)),
+  };
+}
 
 function cylinderReachesMinimum(random) {
   const normal = anyDirection(random);
@@ -287,6 +300,24 @@ export const SIMULATED_FIGURES = [
     ),
   ]),
   rate('95% interval covers the lean', 93.5, 98, leanIsCovered),
+  ...[
+    ['curve with spirals, every 10 m', (random) => simulateCurve(random, true), { every: 10 }],
+    ['curve, every 20 m and tangent points', simulateCurve, { every: 20, atJoints: true }],
+    ['pipeline, corners only', simulatePipeline, { atJoints: true }],
+    ['pipeline, every 10 m and corners', simulatePipeline, { every: 10, atJoints: true }],
+  ].map(([name, ...axis]) =>
+    rate(`Deviations within 2 mm: ${name}`, 99, 100, (random) => offAxis(random, ...axis).error < 0.002, 0.5),
+  ),
+  rate(
+    'Deviations within 5 mm, or doubted: curve, every 20 m',
+    99,
+    100,
+    (random) => {
+      const { error, doubt } = offAxis(random, simulateCurve, { every: 20 });
+      return error < 0.005 || doubt > 0.003;
+    },
+    0.5,
+  ),
 ];
 
 export function percentage({ name, trial, weight }, trials) {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { cylinderPlot } from '../../figures/structure-plots';
 import { cylinderFailureStatement } from '../../messages/fit-failures';
 import { countOf } from '../../messages/format';
-import { cylinderFacts, cylinderVerdict } from '../../messages/structure-facts';
+import { cylinderFacts, cylinderVerdict } from '../../messages/cylinder-facts';
 import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';

@@ -2,7 +2,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import type { Statement } from '../../messages/facts';
 import type { Format } from '../../messages/format';
-import { cylinderVerdict, structureVerdict } from '../../messages/structure-facts';
+import { cylinderVerdict } from '../../messages/cylinder-facts';
+import { structureVerdict } from '../../messages/structure-verdict';
 import { verdictOf } from '../../messages/verdict';
 import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
@@ -38,7 +39,7 @@ const SUBJECTS = [
 
 function verdictOn(project: Project, scope: Scope, format: Format): Statement | null {
   const { rings, cylinder } = contentsOf(project, scope);
-  if (rings.length > 1) return structureVerdict(project);
+  if (rings.length > 1) return structureVerdict(project, format);
   if (rings[0]?.ok) return verdictOf(rings[0], format);
   return cylinder && cylinderVerdict(cylinder.fit, project.points, format);
 }

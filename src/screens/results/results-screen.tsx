@@ -84,6 +84,7 @@ export function ResultsScreen({ project, ringKey }: Props): ReactElement {
         )}
         {tab === 'fit' && (
           <>
+            {result.ok && <DesignFields project={project} result={result} />}
             <FitOptionFields options={project.fitOptions} severalRings={severalRings} format={format} />
             {!severalRings && (
               <Group>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { asBuiltNote } from '../../messages/form-facts';
 import { verdictOf } from '../../messages/verdict';
 import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
@@ -26,6 +27,7 @@ export function RingSetOut({
       options={ring.setOut}
       points={points}
       designRadius={ring.designRadius ?? project.design.radius}
+      note={asBuiltNote(result, project.design)}
       verdict={verdictOf(result, format)}
       onChange={(change, when) => updateProject((current) => changeSetOut(current, ring.key, change), when)}
       onFlip={() => updateProject((current) => flipRing(current, ring.key))}

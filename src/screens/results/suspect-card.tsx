@@ -24,7 +24,7 @@ export function SuspectCard({ result, format, onExclude }: Props): ReactElement 
   const label =
     fit.suspects.length === 1
       ? `Exclude ${points[fit.suspects[0].index].label}`
-      : `Exclude all ${countOf(fit.suspects.length, 'point')}`;
+      : `Exclude ${fit.suspects.length === 2 ? 'both' : `all ${countOf(fit.suspects.length, 'point')}`}`;
   return (
     <Banner {...verdictOf(result, format)}>
       {fit.withoutSuspects?.movesAnswer && (

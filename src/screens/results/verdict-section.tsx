@@ -45,7 +45,7 @@ export function VerdictSection({ project, result, format }: Props): ReactElement
             )}
           </Banner>
         )}
-        {ringFindings(result, project.design).map((finding) => (
+        {ringFindings(result, project.design, format).map((finding) => (
           <Banner key={finding.title} {...finding} />
         ))}
         {undoButton}

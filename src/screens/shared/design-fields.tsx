@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
-import { countOf } from '../../messages/format';
+import { countOf, grouped } from '../../messages/format';
+import { ringFindings, structureFindings } from '../../messages/tolerances';
 import { loadDesignAxis, withDesign } from '../../state/design-axis-actions';
 import { useFormat } from '../../state/hooks';
 import { flushSaves } from '../../state/persistence';
@@ -70,16 +71,20 @@ export function DesignFields({
   const ring = result?.ring;
   const format = useFormat(project);
   const { design } = project;
+  // The verdict is out of sight from here.
+  const findings = result ? ringFindings(result, design, format) : structureFindings(project, format);
   const field = { rule: positive, placeholder: 'None', onBlur } as const;
   const change = (values: Partial<Design>): void => updateProject(withDesign(values), 'soon');
   const tolerance = (
     label: string,
     key: 'radialTolerance' | 'planeTolerance' | 'axisTolerance',
+    help?: string,
   ): ReactElement => (
     <NumberField
       optional
       {...field}
       label={label}
+      help={help}
       unit={format.residualUnit}
       value={design[key] && Number((design[key] * format.residualScale).toPrecision(15))}
       onChange={(value) => change({ [key]: value && value / format.residualScale })}
@@ -115,17 +120,30 @@ export function DesignFields({
         )}
         {tolerance('Radial, ±', 'radialTolerance')}
         {tolerance('Out of plane, ±', 'planeTolerance')}
-        {design.axis && tolerance('From the axis, at most', 'axisTolerance')}
+        {design.axis &&
+          tolerance(
+            'From the axis, at most',
+            'axisTolerance',
+            'Horizontal and vertical together, as one distance',
+          )}
         {!ring && project.split.shape === 'upright' && (
           <NumberField
             optional
             {...field}
             label="Lean, at most"
             unit="mm/m"
+            help={
+              design.leanTolerance
+                ? `That is 1:${grouped(Math.round(1000 / design.leanTolerance))}`
+                : '1:400 is 2.5 mm/m'
+            }
             value={design.leanTolerance}
             onChange={(leanTolerance) => change({ leanTolerance })}
           />
         )}
+        {findings.map(({ title, detail, tone }) => (
+          <Row key={title} label={title} detail={detail} tone={tone === 'danger' ? 'danger' : 'caution'} />
+        ))}
         {result && <CenterFields project={project} result={result} />}
       </Disclosure>
       {project.split.shape !== 'upright' && (

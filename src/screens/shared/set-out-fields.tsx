@@ -22,6 +22,7 @@ export interface SetOutFieldsProps {
   readonly upright: boolean;
   readonly onChange: (change: Partial<SetOutOptions>, save: 'now' | 'soon') => void;
   readonly designRadius?: number | null;
+  readonly note?: string;
   readonly onFlip?: () => void;
 }
 
@@ -34,7 +35,7 @@ const SENSES = [
 ];
 
 export function SetOutFields(props: SetOutFieldsProps & { readonly format: Format }): ReactElement {
-  const { options, points, fitted, upright, designRadius, format, onChange, onFlip } = props;
+  const { options, points, fitted, upright, designRadius, note, format, onChange, onFlip } = props;
   const [choosingStart, setChoosingStart] = useState(false);
   const { startFrom } = options;
   const startPoint =
@@ -49,7 +50,7 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
           signed
           label="Offset"
           unit={format.unit}
-          help={offsetDirection(fitted, format)}
+          help={[offsetDirection(fitted, format), note].filter(Boolean).join(' ')}
           value={options.offset}
           onChange={(offset) => type({ offset })}
           onBlur={onBlur}
@@ -82,7 +83,7 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
           />
         )}
         <NumberField
-          label="Parts, N"
+          label="Equal parts"
           help="The number of points or bolt holes"
           rule={wholeBetween(MIN_PARTS, MAX_PARTS)}
           value={options.parts}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Fact } from '../../messages/facts';
 import { countOf } from '../../messages/format';
-import { doubtfulRings, restsOnSuspects, structureVerdict } from '../../messages/structure-facts';
+import { doubtfulRings, restsOnSuspects, structureVerdict } from '../../messages/structure-verdict';
 import { structureFindings } from '../../messages/tolerances';
+import { useFormat } from '../../state/hooks';
 import { fittedOnly } from '../../survey/evaluate';
 import type { Project } from '../../survey/project';
 import { Banner } from '../../ui/banner';
@@ -22,13 +23,14 @@ export function StructureAnswer({
   readonly answer: Fact;
 }): ReactElement {
   const { exclude, undoButton } = useExclusion(project.points);
+  const format = useFormat(project);
   const doubtful = doubtfulRings(project);
   const suspects = fittedOnly(doubtful).flatMap(({ fit, points }) =>
     fit.suspects.map(({ index }) => points[index].id),
   );
   return (
     <Answer {...answer} doubtful={restsOnSuspects(project)}>
-      <Banner {...structureVerdict(project)}>
+      <Banner {...structureVerdict(project, format)}>
         {doubtful.length > 0 && (
           <ButtonRow>
             {doubtful.slice(0, RINGS_OFFERED).map(({ ring }) => (
@@ -48,7 +50,7 @@ export function StructureAnswer({
         )}
       </Banner>
       {undoButton}
-      {structureFindings(project).map((finding) => (
+      {structureFindings(project, format).map((finding) => (
         <Banner key={finding.title} {...finding} />
       ))}
     </Answer>

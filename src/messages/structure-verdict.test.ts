@@ -1,7 +1,9 @@
 import { asText, projectFromText, simulateRing } from '../../test/simulate';
 import { seededRandom } from '../geometry/random';
 import { evaluate } from '../survey/evaluate';
-import { ringStatus, structureVerdict } from './structure-facts';
+import { DEFAULT_SETTINGS } from '../survey/settings';
+import { createFormat } from './format';
+import { ringStatus, structureVerdict } from './structure-verdict';
 
 it('names a circle that the lean leaves out', () => {
   const random = seededRandom(1);
@@ -10,7 +12,7 @@ it('names a circle that the lean leaves out', () => {
     ...[0, 20].map((z) => simulateRing(random, { radius: 3, center: { x: 0, y: 0, z } })),
   ];
   const project = projectFromText(groups.map((points, k) => asText(points, (i) => `${k}.${i}`)).join('\n'));
-  expect(structureVerdict(project)).toMatchObject({
+  expect(structureVerdict(project, createFormat(project, DEFAULT_SETTINGS))).toMatchObject({
     tone: 'caution',
     detail: 'Ring 0: unlike the other rings, so not counted.',
   });

@@ -1,0 +1,97 @@
+/** A station of a line in plan or in profile, `run` along it. */
+export interface Knot {
+  readonly run: number;
+  readonly x: number;
+  readonly y: number;
+}
+
+/** How a line curves between two knots. Curvature is positive to the left, and changes evenly, as on a clothoid. */
+export interface Bow {
+  readonly chord: number;
+  readonly startCurvature: number;
+  readonly endCurvature: number;
+  /** How far off the line may be, where the knots do not show its shape. */
+  readonly doubt: number;
+  /** The spacing proves it a straight leg between corners. */
+  readonly isLeg?: boolean;
+}
+
+interface Bend {
+  readonly run: number;
+  readonly curvature: number;
+}
+
+const gapOf = (a: Knot, b: Knot): number => Math.hypot(b.x - a.x, b.y - a.y);
+
+const bendThrough = (a: Knot, b: Knot, c: Knot): Bend => ({
+  run: (a.run + b.run + c.run) / 3,
+  curvature:
+    (2 * ((b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x))) /
+      (gapOf(a, b) * gapOf(b, c) * gapOf(a, c)) || 0,
+});
+
+const curvatureAt = (run: number, a: Bend, b: Bend): number =>
+  a.curvature + ((b.curvature - a.curvature) * (run - a.run)) / (b.run - a.run);
+
+/** What the spacing of the knots says of a curve that is this much longer than its chord. */
+export type Evidence = (arcLessChord: number) => 'curve' | 'chord' | 'unknown';
+
+/**
+ * The line from `knots[first]` to the next knot, given up to three more on either side. A run of five knots
+ * that holds the two and lies on one straight, arc or spiral gives it, the steadiest first, so that a tangent
+ * point or a corner nearby bends nothing. Without such a run the answer has a doubt.
+ */
+export function bowBetween(
+  knots: readonly Knot[],
+  first: number,
+  fineness: number,
+  evidenceFor: Evidence,
+): Bow {
+  const [from, to] = [knots[first], knots[first + 1]];
+  const chord = gapOf(from, to);
+  const sagittaOf = (curvature: number): number => (Math.abs(curvature) * chord * chord) / 8;
+  const evidenceOn = (curvature: number): ReturnType<Evidence> =>
+    evidenceFor((chord ** 3 * curvature ** 2) / 24);
+  const straight = { chord, startCurvature: 0, endCurvature: 0, doubt: 0 };
+  const bends = knots.slice(2).map((knot, i) => bendThrough(knots[i], knots[i + 1], knot));
+
+  const [steadiest] = bends
+    .slice(2)
+    .flatMap((last, i) => {
+      const [startCurvature, endCurvature, middle] = [from, to, bends[i + 1]].map(({ run }) =>
+        curvatureAt(run, bends[i], last),
+      );
+      const mean = (startCurvature + endCurvature) / 2;
+      const change = sagittaOf(endCurvature - startCurvature);
+      const misfit = sagittaOf(bends[i + 1].curvature - middle);
+      // Corners pass for a spiral by luck far more often than for an arc.
+      const isBorneOut =
+        evidenceOn(mean) === 'curve' || (evidenceOn(mean) === 'unknown' && change <= fineness);
+      return misfit <= fineness && isBorneOut
+        ? { startCurvature, endCurvature, unrest: misfit + change / 4 }
+        : [];
+    })
+    .sort((a, b) => a.unrest - b.unrest);
+  if (steadiest) return { ...straight, ...steadiest };
+
+  const startCurvature = (bends[first - 1] ?? bends[first])?.curvature ?? 0;
+  const endCurvature = bends[first]?.curvature ?? startCurvature;
+  const [least, most] = [startCurvature, endCurvature].map(sagittaOf).sort((a, b) => a - b);
+  const evidence = evidenceOn(Math.hypot(startCurvature, endCurvature) * Math.SQRT1_2);
+  if (least <= fineness || evidence === 'chord') return { ...straight, isLeg: evidence === 'chord' };
+  return startCurvature * endCurvature > 0 && evidence === 'curve'
+    ? { chord, startCurvature, endCurvature, doubt: (most - least) / 2 }
+    : { ...straight, doubt: (least + most) / 2 };
+}
+
+/** How far left of the chord the line is at a share of the way along, and its slope against the chord. */
+export function offChord(
+  { chord, startCurvature: start, endCurvature: end }: Bow,
+  share: number,
+): { left: number; slope: number } {
+  const t = Math.min(1, Math.max(0, share));
+  return {
+    left: (-chord * chord * t * (1 - t) * (start * (2 - t) + end * (1 + t))) / 6,
+    slope: (-chord * (start * (2 - 6 * t + 3 * t * t) + end * (1 - 3 * t * t))) / 6,
+  };
+}
