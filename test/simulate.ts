@@ -61,6 +61,12 @@ export const asText = (points, labelOf = (i) => `S${i + 1}`, decimals = 4) =>
     )
     .join('\n');
 
+export const axisText = (axis) =>
+  [
+    'Chainage,E,N,H',
+    ...axis.map(({ chainage, x, y, z }) => [chainage, x, y, z].map((value) => value.toFixed(4))),
+  ].join('\n');
+
 export function uncomputedFrom(text, change = {}, options = {}) {
   const { points, axisOrder } = readText(text, options);
   return {
