@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import {
+  CAPTION_SIZE,
   line,
   markCaptions,
   markStrokes,
@@ -8,6 +9,7 @@ import {
   type Ink,
   type Mark,
   type Plot,
+  type Spot,
   type Stroke,
 } from './plot';
 
@@ -44,6 +46,15 @@ function extentOf(values: readonly number[]): [number, number] {
 
 const tickText = (value: number): string => String(Number(value.toPrecision(12)));
 
+/** A name goes above its mark, or below one in a dip, where the line would cross it. */
+function besideLine(mark: Mark, marks: readonly Mark[], bottom: number): Spot {
+  const at = marks.indexOf(mark);
+  const gap = mark.flag ? 11 : 7;
+  const below = mark.y + gap + 0.7 * CAPTION_SIZE;
+  const isDip = 2 * mark.y > (marks[at - 1] ?? mark).y + (marks[at + 1] ?? mark).y;
+  return { x: mark.x, y: isDip && below < bottom + 4 ? below : mark.y - gap };
+}
+
 export function chart({ title, description, xName, yName, series, xTicks, zero, tolerance }: Chart): Plot {
   const bottom = TOP + (zero === 'both' ? RIGHT - LEFT : zero === 'x' ? 220 : 150);
   const all = series.flatMap(({ marks }) => marks);
@@ -79,6 +90,7 @@ export function chart({ title, description, xName, yName, series, xTicks, zero, 
     ...each,
     marks: each.marks.map((mark) => ({ ...mark, x: x(mark.x), y: y(mark.y) })),
   }));
+  const labelled = placed.flatMap((each) => (each.labelled ? each.marks : []));
   const named = series.filter(({ name }) => name);
   const legendX = (i: number): number => RIGHT - 92 * (named.length - i);
   const caption = (
@@ -111,10 +123,7 @@ export function chart({ title, description, xName, yName, series, xTicks, zero, 
       ...across.map((value) => caption(tickText(value), x(value), bottom + 15, 'middle')),
       ...up.map((value) => caption(tickText(value), LEFT - 8, y(value) + 4, 'end')),
       ...named.map(({ name = '', ink }, i) => caption(name, legendX(i) + 25, 14, 'start', ink)),
-      ...markCaptions(
-        placed.flatMap(({ marks, labelled }) => (labelled ? marks : [])),
-        (mark) => ({ x: mark.x, y: mark.y - (mark.flag ? 11 : 7) }),
-      ),
+      ...markCaptions(labelled, (mark) => besideLine(mark, labelled, bottom)),
     ],
     marks: placed.flatMap(({ marks }) => marks),
   };
