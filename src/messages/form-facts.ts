@@ -1,4 +1,4 @@
-import { bearingOf, DEGREE } from '../geometry/vector';
+import { bearingOf, DEGREE, scale } from '../geometry/vector';
 import { toColumns } from '../survey/axis-order';
 import { distanceFromAxis } from '../survey/design-axis';
 import { compareWithDesign } from '../survey/design-comparison';
@@ -14,17 +14,23 @@ export function formFacts(result: FittedRing, format: Format): FactSection {
   const direction =
     ovality &&
     (fit.uprightAxis
-      ? `${format.angle(ovality.angleDeg)} clockwise from the crown, looking towards bearing ${format.bearing(fit.uprightAxis.bearingDeg)}`
+      ? `${format.angle((180 - ovality.angleDeg) % 180)} clockwise from the crown, looking towards bearing ${format.bearing(bearingOf(scale(fit.normal, -1)))}`
       : `on bearing ${format.bearing(bearingOf(ovality.direction) % 180)}`);
   return {
     title: 'Form',
     facts: presentFacts([
       { label: 'Roundness', value: format.small(roundness), note: 'Highest less lowest radial residual' },
-      { label: fit.levelledFor ? 'Range of heights' : 'Flatness', value: format.small(flatness) },
+      fit.levelledFor
+        ? { label: 'Range of heights', value: format.small(flatness) }
+        : {
+            label: 'Flatness',
+            value: format.small(flatness),
+            note: 'Highest less lowest point off the plane',
+          },
       ovality && {
         label: 'Largest diameter',
         value: format.length(ovality.largestDiameter),
-        note: direction ?? undefined,
+        note: `Of the best-fit oval, ${direction}`,
       },
       ovality && { label: 'Smallest diameter', value: format.length(ovality.smallestDiameter) },
       ovality && {

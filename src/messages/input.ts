@@ -50,7 +50,7 @@ interface ChangeQuestion {
 
 export const unitQuestion = (from: LengthUnit, to: LengthUnit): ChangeQuestion => ({
   title: `Change to ${UNIT_NAMES[to]}`,
-  detail: `The points are now taken as ${UNIT_NAMES[from]}.`,
+  detail: `So far the points were taken as ${UNIT_NAMES[from]}.`,
   choices: [
     { key: 'relabel', label: `They are ${UNIT_NAMES[to]} already` },
     { key: 'convert', label: 'Convert the numbers' },
@@ -71,7 +71,7 @@ export const AXIS_ORDER_QUESTION = {
   detail:
     'The axis or the points have north and east the wrong way round. If it is the points, cancel and change their column order, or left and right will be mirrored.',
   choices: [
-    { key: 'swap', label: 'Swap those of the axis' },
+    { key: 'swap', label: 'Swap N and E of the axis' },
     { key: 'keep', label: 'Load it as it is' },
   ],
 } as const;

@@ -10,7 +10,7 @@ export const setOutSummary = (options: SetOutOptions, startPoint: SurveyPoint | 
     options.startFrom === 'north' && 'From north',
     startPoint && `From point ${startPoint.label}`,
     options.clockwise && 'Clockwise',
-    options.straddle && 'Half a pitch on',
+    options.straddle && 'Straddling',
     (options.prefix !== DEFAULT_SET_OUT.prefix || options.firstNumber !== DEFAULT_SET_OUT.firstNumber) &&
       `First name ${options.prefix}${options.firstNumber}`,
   ]);

@@ -1,3 +1,4 @@
+import { distanceFromAxis } from '../survey/design-axis';
 import { compareWithDesign, markOf } from '../survey/design-comparison';
 import { evaluate, fittedOnly } from '../survey/evaluate';
 import { leanOf, soundRings } from '../survey/lean';
@@ -87,11 +88,19 @@ function deviationFacts(project: Project, format: Format): Fact[] {
   };
   const chainages = placed.map(({ chainage }) => chainage);
   const range = `${format.number(Math.min(...chainages))} to ${format.length(Math.max(...chainages))}`;
-  return [
+  const furthest = placed.reduce((most, each) =>
+    distanceFromAxis(each) > distanceFromAxis(most) ? each : most,
+  );
+  return presentFacts([
+    project.design.axisTolerance !== null && {
+      label: 'Furthest from the axis',
+      value: format.small(distanceFromAxis(furthest)),
+      note: `At ring ${furthest.name}`,
+    },
     worst('horizontal', ['Left of', 'Right of']),
     worst('vertical', ['Below', 'Above']),
     { label: 'Chainage', value: range },
-  ];
+  ]);
 }
 
 /** The first fact is the answer. */

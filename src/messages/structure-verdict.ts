@@ -1,15 +1,21 @@
 import type { FitWarning } from '../geometry/ring-fit';
 import { compareWithDesign, isRingOutside } from '../survey/design-comparison';
+import { countIncluded } from '../survey/edit-points';
 import { evaluate, fittedOnly } from '../survey/evaluate';
 import type { FittedRing, RingResult } from '../survey/evaluation';
 import { isForeign, leanOf, soundRings } from '../survey/lean';
-import type { Project } from '../survey/project';
+import type { Project, SurveyPoint } from '../survey/project';
 import type { Statement } from './facts';
 import { fitFailureStatement } from './fit-failures';
 import { countOf, grouped, type Format } from './format';
 import { namesOf, VERDICT_TITLES } from './verdict';
 
 const FOREIGN = 'Unlike the other rings, so not counted';
+
+function excludedNote(points: readonly SurveyPoint[]): string {
+  const count = points.length - countIncluded(points);
+  return count > 0 ? `${countOf(count, 'point')} excluded` : '';
+}
 
 export function ringStatus(
   result: RingResult,
@@ -25,7 +31,7 @@ export function ringStatus(
     ? 'Design axis uncertain here'
     : project.design.axis && !axis && 'Off the design axis';
   return {
-    note: [doubt, outside, offAxis].filter(Boolean).join('. '),
+    note: [doubt, outside, offAxis, excludedNote(result.points)].filter(Boolean).join('. '),
     mark: doubt || offAxis ? 'caution' : outside ? 'danger' : undefined,
   };
 }
@@ -58,6 +64,7 @@ export const doubtfulRings = (project: Project): RingResult[] =>
 export function structureVerdict(project: Project, format: Format): Statement {
   const { rings } = evaluate(project);
   const doubtful = doubtfulRings(project);
+  const excluded = excludedNote(project.points);
   const warnedOf = (code: FitWarning): FittedRing[] =>
     fittedOnly(rings).filter(({ fit }) => fit.warnings.includes(code));
   const [untested, weak, partial] = (['untested', 'weakTest', 'partialArc'] as const).map(warnedOf);
@@ -72,7 +79,7 @@ export function structureVerdict(project: Project, format: Format): Statement {
       tone: 'good',
       title: 'Every ring fits well',
       detail: [
-        `No suspect point in ${countOf(rings.length, 'ring')}.`,
+        `No suspect point in ${countOf(rings.length, 'ring')}${excluded && `, with ${excluded}`}.`,
         weak.length > 0 &&
           `In ${grouped(weak.length)}, the points are so few that only a gross error would stand out.`,
         partial.length > 0 &&

@@ -17,7 +17,7 @@ it('tells of a perfect ring of the wrong radius, and by how much each point is o
   const project = designed(projectFromText(LEVEL_RING), { radius: 2.98, radialTolerance: 0.015 });
   const [result] = evaluate(project).rings;
   expect(ringFindings(result, project.design, format)[0].detail).toBe(
-    '8 of 8 points are too far off: A, B, C, D, E and 3 more.',
+    '8 of 8 points are too far off: A, B, C, D, E and 3 more. Allowed: ± 15.0 mm radially.',
   );
   expect(remarkOn(result, 0, project.design, 3, format).note).toBe(
     'Outside tolerance: +20.0 mm from the design circle',
@@ -29,7 +29,9 @@ it('checks the centres of a tunnel against the axis tolerance, in any unit', () 
   const { text, axis } = simulateTunnel(seededRandom(1), 3, 20);
   const raised = axis.map((station) => ({ ...station, z: station.z + 0.1 }));
   const within = (axisTolerance) => designed(projectFromText(text), { axis: raised, axisTolerance });
-  expect(structureFindings(within(0.09), format)[0].detail).toBe('Rings 1, 2, 3.');
+  expect(structureFindings(within(0.09), format)[0].detail).toBe(
+    'Rings 1, 2, 3. Allowed: 90.0 mm from the axis.',
+  );
   expect(structureFindings(convertUnit(within(0.11), 'mm'), format)).toEqual([]);
   expect(toleranceFact(within(0.11))).toMatchObject({ note: 'Checked: from the axis', tolerance: 'within' });
 });

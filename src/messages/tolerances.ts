@@ -16,6 +16,17 @@ function outside(findings: readonly (string | false)[]): Statement[] {
   return detail ? [{ tone: 'danger', title: 'Outside your tolerance', detail }] : [];
 }
 
+function limitsPassed(results: readonly FittedRing[], design: Design, format: Format): string | false {
+  const limits = (
+    [
+      ['radialMark', `± ${format.small(design.radialTolerance ?? 0)} radially`],
+      ['planeMark', `± ${format.small(design.planeTolerance ?? 0)} out of plane`],
+      ['axisMark', `${format.small(design.axisTolerance ?? 0)} from the axis`],
+    ] as const
+  ).filter(([mark]) => results.some((result) => compareWithDesign(result, design)[mark] === 'outside'));
+  return limits.length > 0 && `Allowed: ${limits.map(([, words]) => words).join(', ')}.`;
+}
+
 function unsureAxis(results: readonly FittedRing[], design: Design, format: Format): Statement[] {
   const unsure = results.filter((result) => compareWithDesign(result, design).isAxisUnsure);
   if (unsure.length === 0) return [];
@@ -42,6 +53,7 @@ export function ringFindings(result: FittedRing, design: Design, format: Format)
         `${grouped(off.length)} of ${countOf(fit.usedCount, 'point')} ${off.length === 1 ? 'is' : 'are'} too far off: ${namesOf(off.map(({ label }) => label))}.`,
       compareWithDesign(result, design).axisMark === 'outside' &&
         'The centre is too far from the design axis.',
+      limitsPassed([result], design, format),
     ]),
   ];
 }
@@ -66,8 +78,9 @@ export function structureFindings(project: Project, format: Format): Statement[]
     ...outside([
       lean !== null &&
         markOf(lean.perMille, design.leanTolerance) === 'outside' &&
-        'The measured lean is too large.',
+        `The measured lean is over ${design.leanTolerance} mm/m.`,
       rings.length > 0 && `${ringsNamed(rings)}.`,
+      limitsPassed(rings, design, format),
     ]),
     ...closeLean(lean, design.leanTolerance),
   ];

@@ -26,6 +26,10 @@ export function VerdictSection({ project, result, format }: Props): ReactElement
   const { fit } = result;
   const leads = !!fit.withoutSuspects?.movesAnswer;
   const suspects = <SuspectCard result={result} format={format} onExclude={exclude} />;
+  // They come before a green verdict, which a glance would take for a pass.
+  const findings = ringFindings(result, project.design, format).map((finding) => (
+    <Banner key={finding.title} {...finding} />
+  ));
   return (
     <>
       {leads && suspects}
@@ -34,6 +38,7 @@ export function VerdictSection({ project, result, format }: Props): ReactElement
         {...(leads && { label: 'Radius, with the suspect points' })}
         doubtful={leads || fit.verdict === 'notOneCircle'}
       >
+        {fit.verdict === 'good' && findings}
         {fit.verdict === 'checkPoints' && !leads && suspects}
         {fit.verdict !== 'checkPoints' && (
           <Banner {...verdictOf(result, format)}>
@@ -45,9 +50,7 @@ export function VerdictSection({ project, result, format }: Props): ReactElement
             )}
           </Banner>
         )}
-        {ringFindings(result, project.design, format).map((finding) => (
-          <Banner key={finding.title} {...finding} />
-        ))}
+        {fit.verdict !== 'good' && findings}
         {undoButton}
         {cautionsOf(result, format).map(({ code, ...statement }) => (
           <Banner key={code} {...statement}>

@@ -1,6 +1,8 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
+import { designFacts } from '../../messages/form-facts';
 import { countOf, grouped } from '../../messages/format';
+import { structureFacts } from '../../messages/structure-facts';
 import { ringFindings, structureFindings } from '../../messages/tolerances';
 import { loadDesignAxis, withDesign } from '../../state/design-axis-actions';
 import { useFormat } from '../../state/hooks';
@@ -73,6 +75,9 @@ export function DesignFields({
   const { design } = project;
   // The verdict is out of sight from here.
   const findings = result ? ringFindings(result, design, format) : structureFindings(project, format);
+  const checked = result ? designFacts(result, design, format) : structureFacts(project, format);
+  const marks = checked.facts.flatMap(({ tolerance }) => tolerance ?? []);
+  const passes = findings.length === 0 && marks.length > 0 && !marks.includes('outside');
   const field = { rule: positive, placeholder: 'None', onBlur } as const;
   const change = (values: Partial<Design>): void => updateProject(withDesign(values), 'soon');
   const tolerance = (
@@ -119,7 +124,7 @@ export function DesignFields({
           />
         )}
         {tolerance('Radial, ±', 'radialTolerance')}
-        {tolerance('Out of plane, ±', 'planeTolerance')}
+        {tolerance('Out of plane, ±', 'planeTolerance', 'For a flatness tolerance, give half of it')}
         {design.axis &&
           tolerance(
             'From the axis, at most',
@@ -141,6 +146,7 @@ export function DesignFields({
             onChange={(leanTolerance) => change({ leanTolerance })}
           />
         )}
+        {passes && <Row label="Within your tolerance" tone="good" />}
         {findings.map(({ title, detail, tone }) => (
           <Row key={title} label={title} detail={detail} tone={tone === 'danger' ? 'danger' : 'caution'} />
         ))}

@@ -6,6 +6,7 @@ import { setOutSummary } from '../../messages/option-summaries';
 import { offsetDirection, standardStart, startDirection } from '../../messages/verdict';
 import { flushSaves } from '../../state/persistence';
 import { MAX_PARTS, MIN_PARTS, type SetOutOptions, type SurveyPoint } from '../../survey/project';
+import { canStartFromNorth } from '../../survey/set-out';
 import { CheckboxRow } from '../../ui/checkbox';
 import { SegmentsRow } from '../../ui/choice';
 import { Disclosure } from '../../ui/disclosure';
@@ -60,13 +61,18 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
             icon={ArrowUpDown}
             tone="tint"
             label="Flip"
-            detail="Reverse the normal and the offset"
+            detail="Reverse the normal, the offset and the sense of numbering"
             onPress={onFlip}
           />
         )}
         <NumberField
           optional
           label="Second radius"
+          help={
+            options.radius === null
+              ? 'To set out on: half of a bolt circle’s diameter'
+              : `A diameter of ${format.length(2 * options.radius)}`
+          }
           unit={format.unit}
           placeholder={format.number(fitted.radius)}
           rule={positive}
@@ -104,7 +110,7 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
             label="Start from"
             options={[
               { value: 'default', label: capitalised(standardStart(upright, format)) },
-              { value: 'north', label: 'North' },
+              ...(canStartFromNorth(fitted) ? [{ value: 'north', label: 'North' } as const] : []),
               { value: 'point', label: 'A point' },
             ]}
             value={typeof startFrom === 'object' ? 'point' : startFrom}
@@ -120,8 +126,8 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
             onChange={(clockwise) => choose({ clockwise })}
           />
           <CheckboxRow
-            label="Half a pitch on"
-            detail="Bolt holes straddle the start direction"
+            label="Straddle"
+            detail="Half a pitch on, so that no hole is on the start line"
             checked={options.straddle}
             onChange={(straddle) => choose({ straddle })}
           />

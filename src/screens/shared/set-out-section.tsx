@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { setOutPlot } from '../../figures/set-out-plot';
 import type { Statement } from '../../messages/facts';
+import { countOf } from '../../messages/format';
 import { secondCircleFacts } from '../../messages/ring-facts';
 import { copyText } from '../../state/feedback';
 import { useFormat, useSettings } from '../../state/hooks';
@@ -41,6 +42,19 @@ export function SetOutSection({ project, setOut, verdict, onSaveTxt, ...fields }
       <SetOutFields {...fields} format={format} />
       <PlotView plot={setOutPlot(setOut, fields.upright, format)} />
       <FactGroup section={secondCircleFacts(setOut, format)} />
+      <ButtonRow>
+        <Button
+          icon={Copy}
+          label="Copy points"
+          onPress={() =>
+            void copyText(
+              pointLines(points, format, settings),
+              `${countOf(points.length, 'point')} on a radius of ${format.length(setOut.circle.radius)}`,
+            )
+          }
+        />
+        <Button icon={Download} label="Save TXT" onPress={onSaveTxt} />
+      </ButtonRow>
       <LongTable
         title="Points to set out"
         count={points.length}
@@ -49,14 +63,6 @@ export function SetOutSection({ project, setOut, verdict, onSaveTxt, ...fields }
         head={<TableHead layout={layout} name="ID" cells={format.axisNames} />}
         renderRow={renderRow}
       />
-      <ButtonRow>
-        <Button
-          icon={Copy}
-          label="Copy points"
-          onPress={() => void copyText(pointLines(points, format, settings), 'Points')}
-        />
-        <Button icon={Download} label="Save TXT" onPress={onSaveTxt} />
-      </ButtonRow>
     </Stacked>
   );
 }

@@ -28,8 +28,12 @@ export function StructureAnswer({
   const suspects = fittedOnly(doubtful).flatMap(({ fit, points }) =>
     fit.suspects.map(({ index }) => points[index].id),
   );
+  const findings = structureFindings(project, format).map((finding) => (
+    <Banner key={finding.title} {...finding} />
+  ));
   return (
     <Answer {...answer} doubtful={restsOnSuspects(project)}>
+      {doubtful.length === 0 && findings}
       <Banner {...structureVerdict(project, format)}>
         {doubtful.length > 0 && (
           <ButtonRow>
@@ -50,9 +54,7 @@ export function StructureAnswer({
         )}
       </Banner>
       {undoButton}
-      {structureFindings(project, format).map((finding) => (
-        <Banner key={finding.title} {...finding} />
-      ))}
+      {doubtful.length > 0 && findings}
     </Answer>
   );
 }
