@@ -79,9 +79,8 @@ export function bowBetween(
   const [least, most] = [startCurvature, endCurvature].map(sagittaOf).sort((a, b) => a - b);
   const evidence = evidenceOn(Math.hypot(startCurvature, endCurvature) * Math.SQRT1_2);
   if (least <= fineness || evidence === 'chord') return { ...straight, isLeg: evidence === 'chord' };
-  return startCurvature * endCurvature > 0 && evidence === 'curve'
-    ? { chord, startCurvature, endCurvature, doubt: (most - least) / 2 }
-    : { ...straight, doubt: (least + most) / 2 };
+  const isCurve = startCurvature * endCurvature > 0 && evidence === 'curve';
+  return { ...straight, ...(isCurve && { startCurvature, endCurvature }), doubt: (least + most) / 2 };
 }
 
 /** How far left of the chord the line is at a share of the way along, and its slope against the chord. */

@@ -35,7 +35,7 @@ function unsureAxis(results: readonly FittedRing[], design: Design, format: Form
     {
       tone: 'caution',
       title: 'The design axis needs more stations',
-      detail: `${ringsNamed(unsure)}: the deviations may be off by ${format.small(doubt)}, as the stations do not show how the axis curves there. Load it with a station every metre or two.`,
+      detail: `${ringsNamed(unsure)}: the deviations may be off by ${format.small(doubt)}, as the stations do not show whether or how the axis curves there. Load it with a station every metre or two.`,
     },
   ];
 }

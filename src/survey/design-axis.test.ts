@@ -36,6 +36,28 @@ it('keeps the legs of an axis with corners straight', () => {
   });
 });
 
+it('keeps the grades between evenly spaced manholes straight, and says that a curve would differ', () => {
+  const axis = [50, 49.75, 49].map((z, k) => ({ chainage: 50 * k, x: 0, y: 50 * k, z }));
+  expect(deviationFromAxis(axis, { x: 0, y: 25, z: 49.875 }, 0.9)).toMatchObject({
+    vertical: near(0),
+    doubt: near(0.0625),
+  });
+});
+
+it('has no doubt about a straight pipe that is listed to the centimetre', () => {
+  const at = (chainage) => ({
+    chainage,
+    x: chainage * Math.sin(1),
+    y: chainage * Math.cos(1),
+    z: -0.0037 * chainage,
+  });
+  const rounded = (station) =>
+    Object.fromEntries(Object.entries(station).map(([key, value]) => [key, +value.toFixed(2)]));
+  const axis = Array.from({ length: 20 }, (_, k) => rounded(at(5 * k)));
+  for (let chainage = 2; chainage < 95; chainage += 5)
+    expect(deviationFromAxis(axis, at(chainage), 0.9).doubt).toBe(0);
+});
+
 describeWithReferenceData('a published axis', () => {
   it('gives the published deviations within 3 mm from every tenth station, where chords are 54 mm off', () => {
     const { stations } = readDesignAxis(Buffer.from(referenceText('rings/tunnel-design-axis.csv')));

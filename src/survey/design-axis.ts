@@ -1,4 +1,5 @@
 import { bowBetween, offChord, type Bow, type Evidence } from '../geometry/bow';
+import { cloudOf, decimalResolution } from '../geometry/cloud';
 import { along, bearingOf, DEGREE, distance, dot, subtract, type Vec } from '../geometry/vector';
 import { memoize } from './memoize';
 import type { AxisStation } from './project';
@@ -18,8 +19,11 @@ export const distanceFromAxis = ({ horizontal, vertical }: AxisDeviation): numbe
 
 const RUN_LENGTH = 48;
 const NEIGHBOURS = 3;
-/** As a share of the reach of the search: half a millimetre for a ring of 3 m radius. */
+// As shares of the reach of the search. For a ring of 3 m radius they are 0.5 mm, 0.18 m, 30 m and 120 m.
 const FINENESS = 6e-5;
+const COARSEST_ROUNDING = 0.02;
+const LONGEST_SAMPLING_STEP = { ofFewStations: 10 / 3, ofMany: 40 / 3 };
+const MANY_STATIONS = 10;
 
 /** Runs of segments, each inside a sphere, so that a search passes over nearly all of them. */
 const runsOf = memoize((axis: readonly AxisStation[]) =>
@@ -35,6 +39,8 @@ const runsOf = memoize((axis: readonly AxisStation[]) =>
     };
   }),
 );
+
+const roundingOf = memoize((axis: readonly AxisStation[]) => decimalResolution(cloudOf(axis)));
 
 /** Where the point falls on a segment in plan: 0 at its start, 1 at its end. */
 function shareAlong(from: Vec, to: Vec, point: Vec): number {
@@ -55,8 +61,10 @@ function neighboursOf(
   return found;
 }
 
-/** Stations at even steps are samples of a curve. Others are corners, unless their chainages run round an arc. */
-function bowsOf(axis: readonly AxisStation[], index: number, fineness: number): { plan: Bow; profile: Bow } {
+/** Stations at short, even steps are samples of a curve. Others are corners, unless their chainages run round an arc. */
+function bowsOf(axis: readonly AxisStation[], index: number, within: number): { plan: Bow; profile: Bow } {
+  const rounding = roundingOf(axis) < COARSEST_ROUNDING * within ? roundingOf(axis) : 0;
+  const fineness = Math.max(FINENESS * within, rounding / 2);
   const [from, to] = [axis[index], axis[index + 1]];
   const step = to.chainage - from.chainage;
   const before = neighboursOf(axis, index, -1, step / 5).reverse();
@@ -65,11 +73,14 @@ function bowsOf(axis: readonly AxisStation[], index: number, fineness: number): 
   const steps = stations.slice(1).map(({ chainage }, i) => chainage - stations[i].chainage);
   const countLike = (one: number): number => steps.filter((other) => Math.abs(other - one) < fineness).length;
   const isEven = countLike(step) > 1 || steps.some((other) => countLike(other) > 2);
-  const bySpacing = isEven ? 'curve' : 'unknown';
+  const isSampled =
+    isEven &&
+    step <= within * LONGEST_SAMPLING_STEP[axis.length < MANY_STATIONS ? 'ofFewStations' : 'ofMany'];
+  const bySpacing = isSampled ? 'curve' : 'unknown';
   const surplus = step - Math.hypot(to.x - from.x, to.y - from.y);
   const byChainage: Evidence = (arcLessChord) => {
     if (arcLessChord < 4 * fineness) return bySpacing;
-    if (Math.abs(surplus) < fineness + arcLessChord / 5) return isEven ? 'unknown' : 'chord';
+    if (Math.abs(surplus) < fineness + arcLessChord / 5) return isSampled ? 'unknown' : 'chord';
     return Math.abs(surplus - arcLessChord) < 2 * fineness + arcLessChord / 10 ? 'curve' : bySpacing;
   };
   const inPlan = stations.map(({ chainage, x, y }) => ({ run: chainage, x, y }));
@@ -102,7 +113,7 @@ export function deviationFromAxis(
     nearest.index === 0 && share < 0 ? -share : nearest.index === axis.length - 2 ? share - 1 : 0;
   if (overhang * run > within / 100) return null;
   const offset = subtract(point, along(from, step, share));
-  const { plan, profile } = bowsOf(axis, nearest.index, FINENESS * within);
+  const { plan, profile } = bowsOf(axis, nearest.index, within);
   const { left, slope } = offChord(plan, share);
   const across = (offset.x * step.y - offset.y * step.x) / run + left;
   const onward = (-across * slope) / (1 + slope * slope) / run;
