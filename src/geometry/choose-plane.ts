@@ -53,6 +53,18 @@ function isPlumbWall(cloud: Cloud, decimalStep: number, mustMatter: boolean): bo
   );
 }
 
+/** Four shots cannot be tested, so three at one level and a fourth off it may be a rim with a wrong height. */
+function isWallOfFour(cloud: Cloud, decimalStep: number): boolean {
+  const [first, second, third, fourth] = cloud.z.slice(0, 4).sort();
+  const free = fitCircle(cloud, { plane: 'free' });
+  return (
+    free !== null &&
+    planeSigma(free) > (BEYOND_SETTLEMENT / 2) * free.radius &&
+    Math.min(third - first, fourth - second) > BEYOND_SETTLEMENT * free.radius &&
+    isPlumbWall(cloud, decimalStep, true)
+  );
+}
+
 /** The points lie in a plane, or nearly as a settled rim does, and its tilt is beyond chance. */
 function showsTilt(cloud: Cloud, fit: CircleFit, decimalStep: number): boolean {
   if (fit.count < 4) return Math.abs(fit.normal.z) < 0.98;
@@ -115,6 +127,7 @@ export function* choosePlane(
     const fit = sound?.coreFit ?? fitCircle(cloud, { plane: 'free' });
     if (!fit || isShapeless(fit) || !showsTilt(core, fit, decimalStep)) return level('structure');
   }
+  if (cloud.count === 4 && isWallOfFour(cloud, decimalStep)) return level('plumbWall');
   if (flat || !inPlan || isMostlySuspect(inPlan)) return free;
   const passedBoth = indexesWhere(inPlan.core, 1).filter((i) => sound?.core[i] !== 0);
   const tested = passedBoth.length >= LEAST_TESTABLE ? passedBoth : indexesWhere(inPlan.core, 1);

@@ -11,10 +11,11 @@ import {
 } from './cloud';
 import { describeFit, type Solution } from './describe-fit';
 import { fitCircle } from './fit-circle';
+import { screenRepeats } from './repeats';
 import type { FitContext, FitFailure, FitOptions, FitOutcome, Shot } from './ring-fit';
 import { isLine, isShapeless } from './shape-checks';
 import { spotIndexes } from './spots';
-import { screenRepeats } from './suspects';
+import { LEAST_TESTABLE } from './suspects';
 import { hasOffsets, ontoSurface, reachesPastAxis } from './target-offsets';
 
 /** Beyond this, float64 no longer holds a coordinate to a thousandth. */
@@ -40,6 +41,19 @@ function spotsOfRing(positions: Cloud): number[] {
   return spots.length < 3 ? allIndexes(positions.count) : spots;
 }
 
+function* choosePlaneBySpots(
+  positions: Cloud,
+  spots: readonly number[],
+  ...rest: [options: FitOptions, preferLevel: boolean, decimalStep: number]
+): Steps<PlaneChoice> {
+  // Where the spots are few, their repeats at other heights help to show a plumb wall.
+  if (spots.length < LEAST_TESTABLE && positions.count >= LEAST_TESTABLE) {
+    const ofShots = yield* choosePlane(positions, ...rest);
+    if (ofShots.levelledFor === 'plumbWall') return { ...ofShots, screening: null };
+  }
+  return yield* choosePlane(pick(positions, spots), ...rest);
+}
+
 function failedAmong(core: Uint8Array, placeOf: Int32Array): number[] {
   const failed: number[] = [];
   for (let k = 0, count = placeOf.length; k < count; k++) if (core[placeOf[k]] === 0) failed.push(k);
@@ -60,7 +74,7 @@ function* solve(
   const positions = pick(included, firsts);
   const spots = spotsOfRing(positions);
   const choice = trusted(
-    yield* choosePlane(pick(positions, spots), options, context.preferLevel, decimalStep),
+    yield* choosePlaneBySpots(positions, spots, options, context.preferLevel, decimalStep),
   );
   yield;
   const { plane, screening: ofSpots } = choice;

@@ -125,7 +125,7 @@ const marksFor = (core: Uint8Array): Marks => ({
 });
 
 /** Passes or fails every point by a fit that was made from some of them. */
-function judgeAll(cloud: Cloud, fit: CircleFit, setting: TestSetting): Screening {
+export function judgeAll(cloud: Cloud, fit: CircleFit, setting: TestSetting): Screening {
   const { count } = cloud;
   const screening = judge(cloud, marksFor(new Uint8Array(count)), fit, setting);
   const { core, radialExcess, planeExcess } = screening;
@@ -168,34 +168,4 @@ export function screen(cloud: Cloud, setting: TestSetting): Screening | null {
     }
   }
   return screening;
-}
-
-/** A rough spot fails together with its repeats; a bad shot is twice as far out as any other. */
-function failsAlone({ radialExcess, planeExcess }: Screening): boolean {
-  const [worst, next] = radialExcess
-    .map((excess, i) => Math.max(excess, planeExcess[i]))
-    .sort()
-    .reverse();
-  return worst > Math.max(1, 2 ** 2 * next);
-}
-
-/** Extends the screening of the points at `spots` to the whole cloud, so that a bad repeat is named too. */
-export function screenRepeats(
-  cloud: Cloud,
-  spots: readonly number[],
-  ofSpots: Screening | null,
-  setting: TestSetting,
-): Screening | null {
-  if (spots.length === cloud.count) return ofSpots;
-  const isMostlyRepeated = 3 * spots.length <= 2 * cloud.count;
-  const ofShots = isMostlyRepeated ? screen(cloud, setting) : null;
-  if (ofShots && failsAlone(ofShots)) return ofShots;
-  if (!ofSpots) return null;
-  const all = judgeAll(cloud, ofSpots.coreFit, setting);
-  spots.forEach((index, spot) => {
-    all.core[index] = ofSpots.core[spot];
-    all.radialExcess[index] = ofSpots.radialExcess[spot];
-    all.planeExcess[index] = ofSpots.planeExcess[spot];
-  });
-  return all;
 }

@@ -236,6 +236,31 @@ export const SIMULATED_FIGURES = [
     return allFound(points, [3]);
   }),
   rate(
+    'Wall shots, heights over 1.5 m, n = 4: called good with the radius over 10 mm off',
+    0,
+    3,
+    (random) => {
+      const { fit } = fitPoints(simulateRing(random, { count: 4, heights: 1.5 }));
+      return fit.verdict === 'good' && Math.abs(fit.radius - 5) > 0.01;
+    },
+  ),
+  rate('Flat ring of four points, tilted up to 20°, taken for a wall', 0, 0.2, (random) => {
+    const points = simulateRing(random, { count: 4, normal: tilted(20 * random()) });
+    return fitPoints(points).fit.plane === 'level';
+  }),
+  rate('Tank wall, R 15 m, 8 places at two heights 0.2 m apart: a suspect', 0, 3, (random) => {
+    const row = simulateRing(random, { count: 8, radius: 15, sigma: 0 });
+    const points = row.flatMap((point) =>
+      [0, 0.2].map((z) => add({ ...point, z: point.z + z }, noise(random, 0.002))),
+    );
+    return suspectsIn(points).length > 0;
+  }),
+  rate('6 spots shot twice, two shots 50 to 80 mm off: called good', 0, 5, (random) => {
+    const points = shotTwice(random, simulateRing(random, { count: 6 }));
+    addBlunders(random, points, 2, 0.05, 0.08);
+    return fitPoints(points).fit.verdict === 'good';
+  }),
+  rate(
     'Flat ring at any tilt taken for a wall',
     0,
     0.2,
