@@ -1,4 +1,7 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
 import { act, screen } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
 import { BackHandler, TextInput } from 'react-native';
 import { withProgress } from '../src/state/long-work';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -97,4 +100,22 @@ it('keeps every field in a part that makes way for the keyboard', async () => {
     expect.arrayContaining(['Coordinates', 'Held radius', 'Offset', 'Notes', 'ID']),
   );
   expect([...fields].filter(([, isClear]) => !isClear)).toEqual([]);
+});
+
+it('shows progress until the system has made the PDF, then shares it', async () => {
+  const made = new File(Paths.cache, 'made.pdf');
+  made.create({ overwrite: true });
+  let finish;
+  printToFileAsync.mockReturnValue(new Promise((resolve) => (finish = resolve)));
+  await compute(LEVEL_RING);
+  await press('Export');
+  await press('PDF report');
+  expect(screen.getByText('Making the PDF…')).toBeOnTheScreen();
+  finish({ uri: made.uri });
+  await settle();
+  expect(screen.queryByTestId('progress')).toBeNull();
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/report\.pdf$/),
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  );
 });

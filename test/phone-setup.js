@@ -11,6 +11,7 @@ jest.mock('expo-clipboard', () => {
   return { getStringAsync: async () => content, setStringAsync: async (text) => ((content = text), true) };
 });
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(async () => true), shareAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 // FlashList's own jestSetup.js swaps in an export that does not exist; it only needs a size.

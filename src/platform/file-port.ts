@@ -13,7 +13,8 @@ interface OutgoingFile {
 export interface FilePort {
   /** Null when the picker is cancelled. */
   readonly pick: () => Promise<PickedFile | null>;
-  /** Both give the file's path where the system has no way to share it, else null. */
+  /** Gives the file's path where the system has no way to share it, else null. */
   readonly share: (file: OutgoingFile) => Promise<string | null>;
-  readonly sharePdf: (html: OutgoingFile, paper: 'a4' | 'letter') => Promise<string | null>;
+  /** Lays the pages out, which takes seconds, and gives the way to share them. */
+  readonly makePdf: (html: OutgoingFile, paper: 'a4' | 'letter') => Promise<() => Promise<string | null>>;
 }

@@ -28,11 +28,11 @@ export const files: FilePort = {
     file.write(content);
     return offer(file, mimeType);
   },
-  async sharePdf({ name, content }, paper) {
+  async makePdf({ name, content }, paper) {
     const { uri } = await printToFileAsync({ html: content, ...PAPER_POINTS[paper], margins: MARGINS });
     const named = new File(Paths.cache, name.replace(/\.html$/, '.pdf'));
     if (named.exists) named.delete();
     await new File(uri).move(named);
-    return offer(named, 'application/pdf');
+    return () => offer(named, 'application/pdf');
   },
 };

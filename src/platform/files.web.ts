@@ -16,7 +16,7 @@ export const files: FilePort = {
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
     return null;
   },
-  async sharePdf({ content }) {
+  async makePdf({ content }) {
     document.getElementById('report')?.remove();
     const frame = Object.assign(document.createElement('iframe'), {
       id: 'report',
@@ -25,8 +25,10 @@ export const files: FilePort = {
       inert: true,
     });
     frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
-    frame.onload = () => frame.contentWindow?.print();
     document.body.append(frame);
-    return null;
+    await new Promise((resolve) => (frame.onload = () => requestAnimationFrame(() => setTimeout(resolve))));
+    // The print dialog both makes and saves the file.
+    frame.contentWindow?.print();
+    return async () => null;
   },
 };

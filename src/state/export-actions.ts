@@ -6,14 +6,16 @@ import { writeExportInSteps, type ExportKind } from '../writers/exports';
 import { resultsText } from '../writers/results-text';
 import type { Scope } from '../writers/scope';
 import { copyText, reportingFailure, tell } from './feedback';
-import { withProgress } from './long-work';
+import { whileWaiting, withProgress } from './long-work';
 import { store } from './store';
 
 /** The share sheet reports nothing back, so nothing is announced as saved. */
 export async function shareFile(file: ExportFile): Promise<void> {
-  const path = await reportingFailure('Sharing', () =>
-    file.mimeType === 'text/html' ? files.sharePdf(file, store.settings.paper) : files.share(file),
-  );
+  const share =
+    file.mimeType === 'text/html'
+      ? await whileWaiting('Making the PDF', files.makePdf(file, store.settings.paper))
+      : () => files.share(file);
+  const path = share && (await reportingFailure('Sharing', share));
   if (path) tell(sharingUnavailable(path));
 }
 

@@ -70,7 +70,7 @@ export function SetOutFields(props: SetOutFieldsProps & { readonly format: Forma
           label="Second radius"
           help={
             options.radius === null
-              ? 'To set out on: half of a bolt circle’s diameter'
+              ? 'For bolt holes, half the diameter of their circle'
               : `A diameter of ${format.length(2 * options.radius)}`
           }
           unit={format.unit}
