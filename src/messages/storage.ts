@@ -40,6 +40,11 @@ export const notBackedUp = (names: readonly string[]): Pick<Statement, 'title' |
   detail: `Damaged, deleted in another tab, or with a number out of range: ${names.map((name) => `"${name}"`).join(', ')}. Keep your earlier project files.`,
 });
 
+export const BACKUP_TOO_LARGE = {
+  title: 'Nothing was backed up',
+  detail: 'Together, the projects pass the 200 MB that a project file holds. Share them one at a time.',
+};
+
 export const PROJECT_FILE_PROBLEMS = {
   corrupt: {
     title: 'This is not a whole project file',

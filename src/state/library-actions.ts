@@ -1,9 +1,10 @@
 import { countOf } from '../messages/format';
-import { damagedInFile, notBackedUp, PROJECT_FILE_PROBLEMS } from '../messages/storage';
+import { BACKUP_TOO_LARGE, damagedInFile, notBackedUp, PROJECT_FILE_PROBLEMS } from '../messages/storage';
 import { newId } from '../platform/device';
 import { files } from '../platform/files';
 import { decodeText } from '../readers/decode';
 import { mapInSteps, type Steps } from '../steps/steps';
+import { exceedsBytes } from '../storage/byte-limit';
 import {
   MAX_PROJECT_FILE_BYTES,
   readProjectFileInSteps,
@@ -55,6 +56,7 @@ export async function shareProjects(ids: readonly string[], name: string): Promi
   const file = projects && (await withProgress(label, fileOfWhole(projects)));
   if (!file) return;
   const { content } = file;
+  if (exceedsBytes(content, MAX_PROJECT_FILE_BYTES)) return tell(BACKUP_TOO_LARGE);
   if (file.ids.length > 0)
     await shareFile({ name: safeFileName(name, 'circlefit.json'), mimeType: 'application/json', content });
   const leftOut = ids.filter((id) => !file.ids.includes(id));

@@ -64,6 +64,14 @@ describe('a backup', () => {
     });
   });
 
+  it('is not written when it would be too large to open', async () => {
+    // Three bytes a character: 1.8 MB a project.
+    app.updateProject((project) => ({ ...project, text: '塔'.repeat(600_000) }));
+    await app.flushSaves();
+    await app.shareProjects(Array(120).fill(id), 'All');
+    expect([app.shared?.name, app.store.question?.title]).toEqual([undefined, 'Nothing was backed up']);
+  });
+
   it('is not written with nothing in it', async () => {
     app = await openApp(app.values);
     app.values.set(`project:${id}`, '{');

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Project } from '../survey/project';
+import { exceedsBytes } from './byte-limit';
 import type { KeyValueStore } from './key-value';
 import { isStorable, projectJson, StoredProject } from './project-schema';
 import { summarise, Summary, type ProjectSummary } from './summary';
@@ -38,8 +39,6 @@ export const isIndexKey = (key: string): boolean => key === INDEX_KEY || key ===
 
 /** A record starts with a revision that is new at each write, so its head and length tell it from any other. */
 const stampOf = (record: string): string => `${record.length} ${record.slice(0, 64)}`;
-
-const utf8Length = (text: string): number => new TextEncoder().encode(text).length;
 
 /** A project is one value, written in one step, so a kill leaves the old record or the new. The rest can be rebuilt. */
 export function createProjectStore(store: KeyValueStore, newRevision: () => string): ProjectStore {
@@ -97,7 +96,7 @@ export function createProjectStore(store: KeyValueStore, newRevision: () => stri
     async save(project) {
       if (!isStorable(project)) return 'outOfRange';
       const record = `{"version":${FORMAT_VERSION},"revision":"${newRevision()}","project":${projectJson(project)}}`;
-      if (3 * record.length > MAX_RECORD_BYTES && utf8Length(record) > MAX_RECORD_BYTES) return 'tooLarge';
+      if (exceedsBytes(record, MAX_RECORD_BYTES)) return 'tooLarge';
       const stored = await store.getItem(PREFIX + project.id);
       if (stored !== null && stampOf(stored) !== lastSeen.get(project.id)) return 'conflict';
       await store.setItem(PREFIX + project.id, record);
