@@ -1,6 +1,6 @@
 import { pointOnCircle, type Circle } from '../geometry/circle';
 import { sampleIndexes } from '../geometry/cloud';
-import { along, distance, dot, length, scale, subtract, type Vec } from '../geometry/vector';
+import { along, distance, length, scale, sideways, subtract, type Vec } from '../geometry/vector';
 import { suspectsByIndex } from '../messages/verdict';
 import { chosenCylinder, fittedOnly, ringsInScope } from '../survey/evaluate';
 import type { FittedRing, SetOut } from '../survey/evaluation';
@@ -86,7 +86,7 @@ function sticksOf(rings: readonly FittedRing[]): { ends: Vec[]; factor: number }
   const ends = rings.flatMap(({ fit, points }) =>
     points.flatMap((point, i) => {
       const reach = subtract(point, fit.center);
-      const outward = along(reach, fit.normal, -dot(reach, fit.normal));
+      const outward = sideways(reach, fit.normal);
       const tip = along(
         along(point, scale(outward, 1 / (length(outward) || 1)), factor * fit.residuals.radial[i]),
         fit.normal,

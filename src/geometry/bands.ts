@@ -3,7 +3,7 @@ import { planeBasis } from './basis';
 import { allIndexes, type Cloud } from './cloud';
 import { fitCircleIn, placeAround, radialSigma, type CircleFit } from './fit-circle';
 import { covarianceOf } from './plane';
-import { along, dot, length, subtract, type Vec } from './vector';
+import { dot, length, sideways, subtract, type Vec } from './vector';
 
 const MOST_RADIAL_SCATTER = 0.02;
 const MOST_TAPER = 2;
@@ -45,12 +45,12 @@ function circleSeenAlong(axis: Vec, cloud: Cloud): CircleFit | null {
   return arcCovered(placeAround(cloud, fit), allIndexes(cloud.count)) < LEAST_STACKED_ARC_DEG ? null : fit;
 }
 
-const sidewaysOf = (step: Vec, axis: Vec): number => length(along(step, axis, -dot(step, axis)));
-
 /** Different sides of a shell at nearly one level, as each set-up round a tank sees it from its own height. */
 export function areSectors(axis: Vec, first: CircleFit, second: CircleFit): boolean {
   const step = subtract(second.centroid, first.centroid);
-  return sidewaysOf(step, axis) > Math.max(first.radius / 2, SECTOR_STAGGER * Math.abs(dot(step, axis)));
+  return (
+    length(sideways(step, axis)) > Math.max(first.radius / 2, SECTOR_STAGGER * Math.abs(dot(step, axis)))
+  );
 }
 
 /** The smaller radius where two sets are bands of one shell, one after the other along `axis`; otherwise null. */
@@ -62,6 +62,6 @@ export function radiusOfBands(axis: Vec, first: Cloud, second: Cloud): number | 
   const radius = Math.min(a.radius, b.radius);
   const onOneShell =
     Math.max(a.radius, b.radius) < MOST_TAPER * radius &&
-    sidewaysOf(between, axis) < MOST_LEAN * Math.abs(dot(between, axis));
+    length(sideways(between, axis)) < MOST_LEAN * Math.abs(dot(between, axis));
   return onOneShell ? radius : null;
 }

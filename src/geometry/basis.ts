@@ -1,4 +1,4 @@
-import { along, cross, DEGREE, dot, EAST, length, normalize, NORTH, scale, UP, type Vec } from './vector';
+import { cross, DEGREE, dot, EAST, length, normalize, NORTH, scale, sideways, UP, type Vec } from './vector';
 
 /** Below this |nz| the sign of nz is survey noise. */
 const UPRIGHT_BELOW = 0.16;
@@ -16,9 +16,8 @@ export interface Frame {
 
 /** Angles start from +X projected on the plane, or from the crown of an upright ring. */
 export function planeBasis(normal: Vec, upright = false): Frame {
-  const project = (direction: Vec): Vec => along(direction, normal, -dot(direction, normal));
-  const start = project(upright ? UP : EAST);
-  const u = normalize(length(start) < 1e-9 ? project(NORTH) : start);
+  const start = sideways(upright ? UP : EAST, normal);
+  const u = normalize(length(start) < 1e-9 ? sideways(NORTH, normal) : start);
   return { normal, u, v: cross(normal, u) };
 }
 

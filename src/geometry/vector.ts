@@ -19,6 +19,9 @@ export const distance = (a: Vec, b: Vec): number => length(subtract(a, b));
 export const normalize = (a: Vec): Vec => scale(a, 1 / length(a));
 export const along = (from: Vec, direction: Vec, amount: number): Vec => add(from, scale(direction, amount));
 
+/** The part of `a` at right angles to a unit axis. */
+export const sideways = (a: Vec, axis: Vec): Vec => along(a, axis, -dot(a, axis));
+
 export const cross = (a: Vec, b: Vec): Vec => ({
   x: a.y * b.z - a.z * b.y,
   y: a.z * b.x - a.x * b.z,

@@ -1,5 +1,5 @@
 import type { RingFit } from '../geometry/ring-fit';
-import { along, dot, length, subtract, type Vec } from '../geometry/vector';
+import { along, length, sideways, subtract, type Vec } from '../geometry/vector';
 import { deviationFromAxis, distanceFromAxis, type AxisDeviation } from './design-axis';
 import type { FittedRing } from './evaluation';
 import { memoize } from './memoize';
@@ -38,7 +38,7 @@ function radialDeviations(
   const { radial } = fit.residuals;
   if (!designCenter)
     return radius === fit.radius ? radial : radial.map((residual) => residual + fit.radius - radius);
-  const inPlane = (vector: Vec): Vec => along(vector, fit.normal, -dot(vector, fit.normal));
+  const inPlane = (vector: Vec): Vec => sideways(vector, fit.normal);
   const shift = inPlane(subtract(fit.center, designCenter));
   return radial.map((residual, i) => {
     const outward = inPlane(subtract(points[i], fit.center));
