@@ -53,6 +53,8 @@ export interface Format {
   readonly coordinates: (point: Vec) => string[];
   /** `+1.2`, for a column headed by `residualUnit`. */
   readonly residual: (value: number) => string;
+  /** `1.2` */
+  readonly smallNumber: (value: number) => string;
   /** `1.2 mm` */
   readonly small: (value: number) => string;
   /** `+1.2 mm` */
@@ -94,6 +96,7 @@ export function createFormat(
     length: (value) => `${number(value)} ${UNIT_SYMBOLS[unit]}`,
     coordinates: (point) => toColumns(point, axisOrder).map(number),
     residual: (value) => withSign(unsigned(value)),
+    smallNumber: unsigned,
     small: (value) => `${unsigned(value)} ${residualUnit}`,
     signedSmall: (value) => `${withSign(unsigned(value))} ${residualUnit}`,
     angle: (degrees) => angleNumber(degrees) + angleSuffix,

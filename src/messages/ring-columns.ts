@@ -53,9 +53,9 @@ export function ringColumns(project: Project, format: Format): RingColumn[] {
     {
       name: `RMSE ${small}`,
       main: !lean && !hasAxis,
-      cell: ({ fit }) => format.residual(fit.rmse).replace('+', ''),
+      cell: ({ fit }) => format.smallNumber(fit.rmse),
     },
-    ...fromBase(`Shift ${small}`, ({ x, y }) => format.residual(Math.hypot(x, y)).replace('+', '')),
+    ...fromBase(`Shift ${small}`, ({ x, y }) => format.smallNumber(Math.hypot(x, y))),
     ...fromBase('Bearing', (shift) => format.bearing(bearingOf(shift))),
     ...(hasAxis
       ? [
@@ -65,7 +65,7 @@ export function ringColumns(project: Project, format: Format): RingColumn[] {
         ]
       : []),
     ...(hasAxis && project.design.axisTolerance !== null
-      ? [onAxis(`Off ${small}`, (axis) => format.residual(distanceFromAxis(axis)).replace('+', ''))]
+      ? [onAxis(`Off ${small}`, (axis) => format.smallNumber(distanceFromAxis(axis)))]
       : []),
   ];
 }

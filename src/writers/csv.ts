@@ -15,8 +15,7 @@ export function* pointsCsv(project: Project, { rings, cylinder }: Contents, form
   const hasDesign = rings.some(
     ({ ring }) => (ring.designRadius ?? project.design.radius ?? ring.designCenter) !== null,
   );
-  const small = (value: number | undefined): string =>
-    value === undefined ? '' : format.residual(value).replace('+', '');
+  const small = (value: number | undefined): string => (value === undefined ? '' : format.smallNumber(value));
   const row = (
     point: SurveyPoint,
     ring: string,
