@@ -20,6 +20,9 @@ export const withDesign =
   (change: Partial<Design>) =>
   (project: Project): Project => ({ ...project, design: { ...project.design, ...change } });
 
+const axisMeetsRings = (project: Project): boolean =>
+  fittedOnly(evaluate(project).rings).some((ring) => compareWithDesign(ring, project.design).axis);
+
 export async function loadDesignAxis(project: Project): Promise<void> {
   const file = await pickBytes();
   if (!file) return;
@@ -49,19 +52,14 @@ export async function loadDesignAxis(project: Project): Promise<void> {
     const withAxis = withDesign({ axis: stations, axisStatesOrder: statesOrder });
     return workOnProject('Comparing with the axis', (latest) => prepare(withAxis(latest)));
   };
-  const meetsRings = async (stations: readonly AxisStation[]): Promise<boolean | null> => {
-    const compared = await compare(stations);
-    return (
-      compared &&
-      fittedOnly(evaluate(compared).rings).some((ring) => compareWithDesign(ring, compared.design).axis)
-    );
-  };
-  const meets = await meetsRings(axis);
-  if (meets === null) return;
-  const swapped = axis.map(swapPlan);
-  const order =
-    !meets && !statesOrder && (await meetsRings(swapped)) ? await ask(AXIS_ORDER_QUESTION) : 'keep';
-  const compared = order && (await compare(order === 'swap' ? swapped : axis));
+  let compared = await compare(axis);
+  if (compared && !statesOrder && !axisMeetsRings(compared)) {
+    const swapped = axis.map(swapPlan);
+    const withSwapped = await compare(swapped);
+    const order = withSwapped && axisMeetsRings(withSwapped) ? await ask(AXIS_ORDER_QUESTION) : 'keep';
+    // Compared again, as the project may have been edited meanwhile.
+    compared = order && (await compare(order === 'swap' ? swapped : axis));
+  }
   if (compared?.id === project.id)
     updateWithUndo(`Design axis of ${countOf(axis.length, 'station')} loaded${remarks}`, () => compared);
 }

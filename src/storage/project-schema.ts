@@ -188,10 +188,10 @@ const storedPoints = memoize((points: readonly SurveyPoint[]) => {
   };
 });
 
-const storedDesign = (design: Design): object => ({
+const storedDesign = memoize((design: Design): object => ({
   ...design,
   axis: design.axis?.map(({ chainage, x, y, z }) => [chainage, x, y, z]) ?? null,
-});
+}));
 
 const isValidRing = memoize((ring: object) => v.is(Ring, ring));
 

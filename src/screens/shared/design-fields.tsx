@@ -14,7 +14,7 @@ import type { FittedRing } from '../../survey/evaluation';
 import type { Design, Project } from '../../survey/project';
 import { isOnWall } from '../../survey/ring-form';
 import { Disclosure } from '../../ui/disclosure';
-import { Group } from '../../ui/group';
+import { Group, Separated } from '../../ui/group';
 import { NumberField, positive } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 
@@ -62,14 +62,12 @@ function CenterFields({
   );
 }
 
-/** With a ring, also that ring's own design circle; without, the structure's lean tolerance. */
-export function DesignFields({
-  project,
-  result,
-}: {
+interface Props {
   readonly project: Project;
   readonly result?: FittedRing;
-}): ReactElement {
+}
+
+function DesignValues({ project, result }: Props): ReactElement {
   const ring = result?.ring;
   const format = useFormat(project);
   const { design } = project;
@@ -96,61 +94,72 @@ export function DesignFields({
     />
   );
   return (
-    <Group title="Design">
-      <Disclosure label="Design values and tolerances">
+    <Separated>
+      <NumberField
+        optional
+        {...field}
+        label="Design radius"
+        unit={format.unit}
+        help={
+          design.radius === null
+            ? 'Half the nominal diameter'
+            : `A diameter of ${format.length(2 * design.radius)}`
+        }
+        value={design.radius}
+        onChange={(radius) => change({ radius })}
+      />
+      {ring && project.rings.length > 1 && (
         <NumberField
           optional
           {...field}
-          label="Design radius"
+          label="For this ring only"
           unit={format.unit}
-          help={
-            design.radius === null
-              ? 'Half the nominal diameter'
-              : `A diameter of ${format.length(2 * design.radius)}`
+          value={ring.designRadius}
+          onChange={(designRadius) =>
+            updateProject((current) => changeRing(current, ring.key, { designRadius }), 'soon')
           }
-          value={design.radius}
-          onChange={(radius) => change({ radius })}
         />
-        {ring && project.rings.length > 1 && (
-          <NumberField
-            optional
-            {...field}
-            label="For this ring only"
-            unit={format.unit}
-            value={ring.designRadius}
-            onChange={(designRadius) =>
-              updateProject((current) => changeRing(current, ring.key, { designRadius }), 'soon')
-            }
-          />
+      )}
+      {tolerance('Radial, ±', 'radialTolerance')}
+      {tolerance('Out of plane, ±', 'planeTolerance', 'For a flatness tolerance, give half of it')}
+      {design.axis &&
+        tolerance(
+          'From the axis, at most',
+          'axisTolerance',
+          'Horizontal and vertical together, as one distance',
         )}
-        {tolerance('Radial, ±', 'radialTolerance')}
-        {tolerance('Out of plane, ±', 'planeTolerance', 'For a flatness tolerance, give half of it')}
-        {design.axis &&
-          tolerance(
-            'From the axis, at most',
-            'axisTolerance',
-            'Horizontal and vertical together, as one distance',
-          )}
-        {!ring && project.split.shape === 'upright' && (
-          <NumberField
-            optional
-            {...field}
-            label="Lean, at most"
-            unit="mm/m"
-            help={
-              design.leanTolerance
-                ? `That is 1:${grouped(Math.round(1000 / design.leanTolerance))}`
-                : '1:400 is 2.5 mm/m'
-            }
-            value={design.leanTolerance}
-            onChange={(leanTolerance) => change({ leanTolerance })}
-          />
-        )}
-        {passes && <Row label="Within your tolerance" tone="good" />}
-        {findings.map(({ title, detail, tone }) => (
-          <Row key={title} label={title} detail={detail} tone={tone === 'danger' ? 'danger' : 'caution'} />
-        ))}
-        {result && <CenterFields project={project} result={result} />}
+      {!ring && project.split.shape === 'upright' && (
+        <NumberField
+          optional
+          {...field}
+          label="Lean, at most"
+          unit="mm/m"
+          help={
+            design.leanTolerance
+              ? `That is 1:${grouped(Math.round(1000 / design.leanTolerance))}`
+              : '1:400 is 2.5 mm/m'
+          }
+          value={design.leanTolerance}
+          onChange={(leanTolerance) => change({ leanTolerance })}
+        />
+      )}
+      {passes && <Row label="Within your tolerance" tone="good" />}
+      {findings.map(({ title, detail, tone }) => (
+        <Row key={title} label={title} detail={detail} tone={tone === 'danger' ? 'danger' : 'caution'} />
+      ))}
+      {result && <CenterFields project={project} result={result} />}
+    </Separated>
+  );
+}
+
+/** With a ring, also that ring's own design circle; without, the structure's lean tolerance. */
+export function DesignFields({ project, result }: Props): ReactElement {
+  const { design } = project;
+  const format = useFormat(project);
+  return (
+    <Group title="Design">
+      <Disclosure label="Design values and tolerances">
+        <DesignValues project={project} result={result} />
       </Disclosure>
       {project.split.shape !== 'upright' && (
         <Row
