@@ -1,19 +1,18 @@
-const MODEL = ['steps', 'geometry', 'survey'];
-const PURE = [...MODEL, 'messages', 'readers', 'figures', 'writers'];
+const MODEL = ['math', 'fitting', 'project', 'analysis'];
+const PURE = [...MODEL, 'presentation', 'formats'];
 
 // What each folder of src may import besides itself.
 const MAY_IMPORT = {
-  steps: [],
-  geometry: ['steps'],
-  survey: ['steps', 'geometry'],
-  messages: [...MODEL, 'readers/reading'],
-  readers: MODEL,
-  figures: [...MODEL, 'messages'],
-  writers: [...MODEL, 'messages', 'figures'],
+  math: [],
+  fitting: ['math'],
+  project: MODEL,
+  analysis: MODEL,
+  presentation: [...MODEL, 'formats/reading/reading', 'formats/writing/scope'],
+  formats: [...MODEL, 'presentation'],
   storage: MODEL,
   platform: [],
   state: [...PURE, 'storage', 'platform'],
-  ui: ['readers/parse-number'],
+  ui: ['formats/reading/parse-number'],
   screens: [...PURE, 'state', 'ui'],
   app: ['screens'],
   cli: PURE,

@@ -1,5 +1,5 @@
 import axe from 'axe-core';
-import { seededRandom } from '../src/geometry/random';
+import { seededRandom } from '../src/math/random';
 import { asText, simulateCylinder } from '../test/simulate';
 import { expect, test } from './fixtures';
 

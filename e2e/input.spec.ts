@@ -1,4 +1,4 @@
-import { seededRandom } from '../src/geometry/random';
+import { seededRandom } from '../src/math/random';
 import { LEVEL_RING, SEMICOLONS } from '../test/jobs';
 import { asText, simulateRing } from '../test/simulate';
 import { expect, test } from './fixtures';

@@ -1,4 +1,4 @@
-import { seededRandom } from '../src/geometry/random';
+import { seededRandom } from '../src/math/random';
 import { LEVEL_RING } from '../test/jobs';
 import { asText, simulateCylinder, simulateRing, simulateTunnel } from '../test/simulate';
 import { expect, test } from './fixtures';

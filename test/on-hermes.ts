@@ -1,15 +1,15 @@
 // Known answers on the engine that phones run: npm run test:hermes
 import '../src/platform/text-decoder';
-import { fitCylinder } from '../src/geometry/fit-cylinder';
-import { seededRandom } from '../src/geometry/random';
-import { readBytes, readText } from '../src/readers/read-points';
+import { fitCylinder } from '../src/fitting/fit-cylinder';
+import { seededRandom } from '../src/math/random';
+import { readBytes, readText } from '../src/formats/reading/read-points';
 import { readProjectFile, writeProjectFile } from '../src/storage/project-file';
-import { compute } from '../src/survey/compute';
-import { evaluate } from '../src/survey/evaluate';
-import { EXAMPLES } from '../src/survey/examples';
-import { createProject, DEFAULT_FIT_OPTIONS } from '../src/survey/project';
-import { DEFAULT_SETTINGS } from '../src/survey/settings';
-import { EXPORT_KINDS, writeExport } from '../src/writers/exports';
+import { compute } from '../src/analysis/compute';
+import { evaluate } from '../src/analysis/evaluate';
+import { EXAMPLES } from '../src/presentation/examples';
+import { createProject, DEFAULT_FIT_OPTIONS } from '../src/project/project';
+import { DEFAULT_SETTINGS } from '../src/project/settings';
+import { EXPORT_KINDS, writeExport } from '../src/formats/writing/exports';
 import { RING_WITH_BAD_C } from './jobs';
 import { asShots, NOW, projectFromText, simulateCylinder } from './simulate';
 import { SIMULATED_FILES, simulatedPoints } from './simulated-files';

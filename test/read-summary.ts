@@ -1,5 +1,5 @@
-import { readText } from '../src/readers/read-points';
-import type { PointsRead, ReadOptions } from '../src/readers/reading';
+import { readText } from '../src/formats/reading/read-points';
+import type { PointsRead, ReadOptions } from '../src/formats/reading/reading';
 
 /** Reads text in which ` / ` stands for a line break, and fails on a refusal. */
 export function read(text: string, options?: ReadOptions): PointsRead {

@@ -1,11 +1,11 @@
-import { planeBasis } from '../src/geometry/basis';
-import { pointOnCircle } from '../src/geometry/circle';
-import { fitRing } from '../src/geometry/fit-ring';
-import { gaussian } from '../src/geometry/random';
-import { add, along, normalize, scale, UP } from '../src/geometry/vector';
-import { readText } from '../src/readers/read-points';
-import { compute } from '../src/survey/compute';
-import { createProject, DEFAULT_FIT_OPTIONS } from '../src/survey/project';
+import { planeBasis } from '../src/fitting/basis';
+import { pointOnCircle } from '../src/math/circle';
+import { fitRing } from '../src/fitting/fit-ring';
+import { gaussian } from '../src/math/random';
+import { add, along, normalize, scale, UP } from '../src/math/vector';
+import { readText } from '../src/formats/reading/read-points';
+import { compute } from '../src/analysis/compute';
+import { createProject, DEFAULT_FIT_OPTIONS } from '../src/project/project';
 
 export const NOW = '2027-01-06T08:00:00.000Z';
 export const GRID = { x: 500000, y: 6000000, z: 100 };

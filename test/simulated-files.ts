@@ -1,8 +1,8 @@
-import { gaussian, seededRandom } from '../src/geometry/random';
-import { createProject } from '../src/survey/project';
-import { writeGsi } from '../src/writers/gsi';
-import type { InstrumentFile } from '../src/writers/instrument-file';
-import { writeSdr } from '../src/writers/sdr';
+import { gaussian, seededRandom } from '../src/math/random';
+import { createProject } from '../src/project/project';
+import { writeGsi } from '../src/formats/gsi/write-gsi';
+import type { InstrumentFile } from '../src/formats/writing/instrument-file';
+import { writeSdr } from '../src/formats/sdr/write-sdr';
 
 export interface SimulatedPoint {
   label: string;

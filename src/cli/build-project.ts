@@ -1,8 +1,8 @@
 import path from 'node:path';
-import type { PointsRead } from '../readers/reading';
-import { fromColumns } from '../survey/axis-order';
-import { compute } from '../survey/compute';
-import { findPoints, keepOnly, setIncluded } from '../survey/edit-points';
+import type { PointsRead } from '../formats/reading/reading';
+import { fromColumns } from '../project/axis-order';
+import { compute } from '../analysis/compute';
+import { findPoints, keepOnly, setIncluded } from '../project/edit-points';
 import {
   createProject,
   DEFAULT_FIT_OPTIONS,
@@ -10,8 +10,8 @@ import {
   type Project,
   type SetOutOptions,
   type SurveyPoint,
-} from '../survey/project';
-import { DEFAULT_SETTINGS, type Settings } from '../survey/settings';
+} from '../project/project';
+import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
 import { Failure } from './failure';
 import type { Options } from './options';
 import { readAxisFile } from './read-input';

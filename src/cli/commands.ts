@@ -1,11 +1,11 @@
 import { writeFileSync } from 'node:fs';
-import { cylinderFailureStatement, fitFailureStatement } from '../messages/fit-failures';
-import { createFormat } from '../messages/format';
-import { verdictOf } from '../messages/verdict';
-import { chosenCylinder, cylinderOf, ringsInScope } from '../survey/evaluate';
-import type { LineIssue, Project } from '../survey/project';
-import { writeExport } from '../writers/exports';
-import { pointsToText } from '../writers/point-table';
+import { cylinderFailureStatement, fitFailureStatement } from '../presentation/fit-failures';
+import { createFormat } from '../presentation/format';
+import { verdictOf } from '../presentation/verdict';
+import { chosenCylinder, cylinderOf, ringsInScope } from '../analysis/evaluate';
+import type { LineIssue, Project } from '../project/project';
+import { writeExport } from '../formats/writing/exports';
+import { pointsToText } from '../formats/delimited/point-table';
 import { computeProject, projectOf, settingsOf } from './build-project';
 import { Failure, sentenceOf, warn } from './failure';
 import { fitJson } from './json-output';

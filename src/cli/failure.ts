@@ -1,4 +1,4 @@
-import type { Statement } from '../messages/facts';
+import type { Statement } from '../presentation/facts';
 
 /** Ends the run with a reason: status 1 where there is no result, 2 for a wrong call. */
 export class Failure extends Error {

@@ -1,12 +1,12 @@
-import { isAboveThreshold } from '../geometry/describe-fit';
-import { suspectsByIndex } from '../messages/verdict';
-import { compareWithDesign } from '../survey/design-comparison';
-import { chosenCylinder, fittedOnly, ringsInScope } from '../survey/evaluate';
-import type { FittedRing, SetOut } from '../survey/evaluation';
-import { leanOf } from '../survey/lean';
-import type { Project } from '../survey/project';
-import { formOf, settlementOf } from '../survey/ring-form';
-import type { Settings } from '../survey/settings';
+import { isAboveThreshold } from '../fitting/describe-fit';
+import { suspectsByIndex } from '../presentation/verdict';
+import { compareWithDesign } from '../analysis/design-comparison';
+import { chosenCylinder, fittedOnly, ringsInScope } from '../analysis/evaluate';
+import type { FittedRing, SetOut } from '../analysis/evaluation';
+import { leanOf } from '../analysis/lean';
+import type { Project } from '../project/project';
+import { formOf, settlementOf } from '../analysis/ring-form';
+import type { Settings } from '../project/settings';
 
 const secondCircle = ({ circle: { center, radius }, points, chord }: SetOut): object => ({
   center,

@@ -1,13 +1,13 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
-import type { FitOptions } from '../geometry/ring-fit';
-import { APP_VERSION } from '../messages/app';
-import { parseColumnLetters } from '../readers/column-letters';
-import { parseTypedNumber } from '../readers/parse-number';
-import type { ColumnRole, DecimalMark } from '../readers/reading';
-import { MAX_PARTS, MIN_PARTS, type JobDetails, type Split } from '../survey/project';
-import { MAX_DECIMALS, type Settings } from '../survey/settings';
-import { METRES_PER_UNIT, type LengthUnit } from '../survey/units';
-import { EXPORT_KINDS, type ExportKind } from '../writers/exports';
+import type { FitOptions } from '../fitting/ring-fit';
+import { APP_VERSION } from '../presentation/app';
+import { parseColumnLetters } from '../formats/reading/column-letters';
+import { parseTypedNumber } from '../formats/reading/parse-number';
+import type { ColumnRole, DecimalMark } from '../formats/reading/reading';
+import { MAX_PARTS, MIN_PARTS, type JobDetails, type Split } from '../project/project';
+import { MAX_DECIMALS, type Settings } from '../project/settings';
+import { METRES_PER_UNIT, type LengthUnit } from '../project/units';
+import { EXPORT_KINDS, type ExportKind } from '../formats/writing/exports';
 
 export type Options = Partial<
   JobDetails &

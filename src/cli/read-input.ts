@@ -6,20 +6,20 @@ import {
   noteStatement,
   questionStatement,
   readFailureStatement,
-} from '../messages/reading';
-import { readDesignAxis } from '../readers/read-design-axis';
-import { readBytes } from '../readers/read-points';
+} from '../presentation/reading';
+import { readDesignAxis } from '../formats/reading/read-design-axis';
+import { readBytes } from '../formats/reading/read-points';
 import {
   MAX_FILE_BYTES,
   type AxisRead,
   type PointsRead,
   type ReadOptions,
   type Refusal,
-} from '../readers/reading';
-import { scaleStation } from '../survey/convert';
-import type { AxisStation, Project } from '../survey/project';
-import { conversionFactor } from '../survey/units';
-import { oneLine } from '../writers/cells';
+} from '../formats/reading/reading';
+import { scaleStation } from '../project/convert';
+import type { AxisStation, Project } from '../project/project';
+import { conversionFactor } from '../project/units';
+import { oneLine } from '../formats/writing/cells';
 import { Failure, sentenceOf, warn } from './failure';
 import type { Options } from './options';
 

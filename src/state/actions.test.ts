@@ -1,12 +1,12 @@
 import { openApp } from '../../test/open-app';
 import { simulateTunnel } from '../../test/simulate';
-import { seededRandom } from '../geometry/random';
-import { dot, UP } from '../geometry/vector';
+import { seededRandom } from '../math/random';
+import { dot, UP } from '../math/vector';
 import { readProjectFile } from '../storage/project-file';
-import { deviationFromAxis } from '../survey/design-axis';
-import { setIncluded } from '../survey/edit-points';
-import { changeRing, changeSetOut, movePoints } from '../survey/edit-rings';
-import { evaluate } from '../survey/evaluate';
+import { deviationFromAxis } from '../analysis/design-axis/deviation';
+import { setIncluded } from '../project/edit-points';
+import { changeRing, changeSetOut, movePoints } from '../project/edit-rings';
+import { evaluate } from '../analysis/evaluate';
 
 const FOUR = 'A 13 20 5\nB 10 23 5\nC 7 20 5\nD 10 17 5';
 const ringLines = (prefix, z) =>

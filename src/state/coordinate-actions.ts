@@ -1,8 +1,8 @@
-import { orderQuestion, unitQuestion } from '../messages/input';
-import type { AxisOrder } from '../survey/axis-order';
-import { convertUnit, renameColumns } from '../survey/convert';
-import type { Project } from '../survey/project';
-import type { LengthUnit } from '../survey/units';
+import { orderQuestion, unitQuestion } from '../presentation/input';
+import type { AxisOrder } from '../project/axis-order';
+import { convertUnit, renameColumns } from '../project/convert';
+import type { Project } from '../project/project';
+import type { LengthUnit } from '../project/units';
 import { ask } from './feedback';
 import { syncText } from './point-text';
 import { updateProject } from './project-actions';

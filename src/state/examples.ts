@@ -1,6 +1,6 @@
-import { compute } from '../survey/compute';
-import type { Example } from '../survey/examples';
-import { createProject } from '../survey/project';
+import { compute } from '../analysis/compute';
+import type { Example } from '../presentation/examples';
+import { createProject } from '../project/project';
 import { syncText } from './point-text';
 import { startProject } from './project-actions';
 

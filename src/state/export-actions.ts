@@ -1,10 +1,10 @@
-import { sharingUnavailable } from '../messages/storage';
+import { sharingUnavailable } from '../presentation/storage';
 import { files } from '../platform/files';
-import type { Project } from '../survey/project';
-import type { ExportFile } from '../writers/export-file';
-import { writeExportInSteps, type ExportKind } from '../writers/exports';
-import { resultsText } from '../writers/results-text';
-import type { Scope } from '../writers/scope';
+import type { Project } from '../project/project';
+import type { ExportFile } from '../formats/writing/export-file';
+import { writeExportInSteps, type ExportKind } from '../formats/writing/exports';
+import { resultsText } from '../formats/report/results-text';
+import type { Scope } from '../formats/writing/scope';
 import { copyText, reportingFailure, tell } from './feedback';
 import { whileWaiting, withProgress } from './long-work';
 import { store } from './store';

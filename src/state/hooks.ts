@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { subscribe } from 'valtio';
-import { createFormat, type Format } from '../messages/format';
-import type { Project } from '../survey/project';
-import type { Settings } from '../survey/settings';
+import { createFormat, type Format } from '../presentation/format';
+import type { Project } from '../project/project';
+import type { Settings } from '../project/settings';
 import { loadProject } from './project-actions';
 import { store, type State } from './store';
 

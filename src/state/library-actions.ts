@@ -1,9 +1,9 @@
-import { countOf } from '../messages/format';
-import { BACKUP_TOO_LARGE, damagedInFile, notBackedUp, PROJECT_FILE_PROBLEMS } from '../messages/storage';
+import { countOf } from '../presentation/format';
+import { BACKUP_TOO_LARGE, damagedInFile, notBackedUp, PROJECT_FILE_PROBLEMS } from '../presentation/storage';
 import { newId } from '../platform/device';
 import { files } from '../platform/files';
-import { decodeText } from '../readers/decode';
-import { mapInSteps, type Steps } from '../steps/steps';
+import { decodeText } from '../formats/reading/decode';
+import { mapInSteps, type Steps } from '../math/steps';
 import { exceedsBytes } from '../storage/byte-limit';
 import {
   MAX_PROJECT_FILE_BYTES,
@@ -12,8 +12,8 @@ import {
 } from '../storage/project-file';
 import { isStorable } from '../storage/project-schema';
 import type { ProjectSummary } from '../storage/summary';
-import { copyOf, UNNAMED_PROJECT, type Project } from '../survey/project';
-import { safeFileName } from '../writers/file-name';
+import { copyOf, UNNAMED_PROJECT, type Project } from '../project/project';
+import { safeFileName } from '../formats/writing/file-name';
 import { shareFile } from './export-actions';
 import { ask, reportingFailure, showToast, tell } from './feedback';
 import { whileWaiting, withProgress } from './long-work';

@@ -1,8 +1,8 @@
 import { openApp, pause } from '../../test/open-app';
 import { simulateTunnel } from '../../test/simulate';
-import { seededRandom } from '../geometry/random';
-import { setIncluded } from '../survey/edit-points';
-import { MAX_POINTS } from '../survey/project';
+import { seededRandom } from '../math/random';
+import { setIncluded } from '../project/edit-points';
+import { MAX_POINTS } from '../project/project';
 
 let app;
 beforeEach(async () => {

@@ -1,4 +1,4 @@
-import type { Steps } from '../steps/steps';
+import type { Steps } from '../math/steps';
 import { reportingFailure } from './feedback';
 import { put, store, type Progress } from './store';
 

@@ -1,11 +1,11 @@
-import { labelKey, LISTED_ISSUES } from '../readers/point-collector';
-import type { PointsRead } from '../readers/reading';
-import type { AxisOrder } from '../survey/axis-order';
-import { convertUnit, scaleOffsets, scalePoint } from '../survey/convert';
-import { nextPointId, withoutPoints } from '../survey/edit-points';
-import { matchPoints } from '../survey/match-points';
-import type { LineIssue, Project, SurveyPoint } from '../survey/project';
-import { conversionFactor, type LengthUnit } from '../survey/units';
+import { labelKey, LISTED_ISSUES } from '../formats/reading/point-collector';
+import type { PointsRead } from '../formats/reading/reading';
+import type { AxisOrder } from '../project/axis-order';
+import { convertUnit, scaleOffsets, scalePoint } from '../project/convert';
+import { nextPointId, withoutPoints } from '../project/edit-points';
+import { matchPoints } from '../project/match-points';
+import type { LineIssue, Project, SurveyPoint } from '../project/project';
+import { conversionFactor, type LengthUnit } from '../project/units';
 import { appended, earlierPoints, leftovers, syncText } from './point-text';
 
 export interface Import {

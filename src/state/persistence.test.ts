@@ -1,7 +1,7 @@
 import { bytesIn } from '../../test/limited-store';
 import { openApp, pause } from '../../test/open-app';
 import { readProjectFile } from '../storage/project-file';
-import { withoutPoints } from '../survey/edit-points';
+import { withoutPoints } from '../project/edit-points';
 
 const FOUR = 'A 13 20 5\nB 10 23 5\nC 7 20 5\nD 10 17 5';
 const FIVE = `${FOUR}\nE 12.121 22.121 5`;

@@ -1,12 +1,12 @@
-import { notDeleted, savedAsCopy, SETTINGS_RESET, skippedProjects } from '../messages/storage';
+import { notDeleted, savedAsCopy, SETTINGS_RESET, skippedProjects } from '../presentation/storage';
 import { deviceStore, newId } from '../platform/device';
 import { watchLifecycle } from '../platform/lifecycle';
 import { createProjectStore, isIndexKey } from '../storage/project-store';
 import { createSaveQueue } from '../storage/save-queue';
 import { loadSettings, saveSettings } from '../storage/settings-record';
 import { summarise, type ProjectSummary } from '../storage/summary';
-import { copyOf, type Project } from '../survey/project';
-import type { Settings } from '../survey/settings';
+import { copyOf, type Project } from '../project/project';
+import type { Settings } from '../project/settings';
 import { tell, withdrawUndo } from './feedback';
 import { finishSlicedEdit } from './sliced-edit';
 import { put, store } from './store';

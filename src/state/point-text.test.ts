@@ -1,9 +1,9 @@
 import { NOW } from '../../test/simulate';
-import { seededRandom } from '../geometry/random';
-import { readText } from '../readers/read-points';
-import { convertUnit, renameColumns } from '../survey/convert';
-import { nextPointId, setIncluded } from '../survey/edit-points';
-import { createProject } from '../survey/project';
+import { seededRandom } from '../math/random';
+import { readText } from '../formats/reading/read-points';
+import { convertUnit, renameColumns } from '../project/convert';
+import { nextPointId, setIncluded } from '../project/edit-points';
+import { createProject } from '../project/project';
 import { mergeImport } from './merge-import';
 import { readingOfText, syncText, withoutPoint, withPoint, withPointChange, withText } from './point-text';
 

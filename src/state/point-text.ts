@@ -1,11 +1,11 @@
-import { readText } from '../readers/read-points';
-import type { Reading, ReadOptions } from '../readers/reading';
-import { convertUnit, scaleOffsets } from '../survey/convert';
-import { matchPoints } from '../survey/match-points';
-import { memoize } from '../survey/memoize';
-import type { Project, SurveyPoint } from '../survey/project';
-import { conversionFactor, type LengthUnit } from '../survey/units';
-import { pointsToText, pointToLine } from '../writers/point-table';
+import { readText } from '../formats/reading/read-points';
+import type { Reading, ReadOptions } from '../formats/reading/reading';
+import { convertUnit, scaleOffsets } from '../project/convert';
+import { matchPoints } from '../project/match-points';
+import { memoize } from '../math/memoize';
+import type { Project, SurveyPoint } from '../project/project';
+import { conversionFactor, type LengthUnit } from '../project/units';
+import { pointsToText, pointToLine } from '../formats/delimited/point-table';
 
 const MAX_TEXT_LINES = 300;
 export const MAX_TEXT_LENGTH = 60_000;

@@ -1,6 +1,6 @@
 import { newId } from '../platform/device';
-import { prepare } from '../survey/compute';
-import { createProject, UNNAMED_PROJECT, type Project } from '../survey/project';
+import { prepare } from '../analysis/compute';
+import { createProject, UNNAMED_PROJECT, type Project } from '../project/project';
 import { showToast, withdrawUndo } from './feedback';
 import { withProgress } from './long-work';
 import { readProject, saveProject, type SaveWhen } from './persistence';

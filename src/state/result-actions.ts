@@ -1,7 +1,7 @@
-import type { Steps } from '../steps/steps';
-import { computeInSteps, hasCurrentResult, prepare, refitInSteps } from '../survey/compute';
-import { withSplitRule } from '../survey/edit-rings';
-import { DEFAULT_SET_OUT, type Project, type Split } from '../survey/project';
+import type { Steps } from '../math/steps';
+import { computeInSteps, hasCurrentResult, prepare, refitInSteps } from '../analysis/compute';
+import { withSplitRule } from '../project/edit-rings';
+import { DEFAULT_SET_OUT, type Project, type Split } from '../project/project';
 import { withProgress } from './long-work';
 import type { SaveWhen } from './persistence';
 import { now, updateProject, updateWithUndo } from './project-actions';

@@ -1,4 +1,4 @@
-import type { Steps } from '../steps/steps';
+import type { Steps } from '../math/steps';
 import { withProgress } from './long-work';
 
 let latest: Steps<void> | null = null;

@@ -1,9 +1,9 @@
 import { proxy, ref } from 'valtio';
-import type { Statement } from '../messages/facts';
+import type { Statement } from '../presentation/facts';
 import type { SaveFailure } from '../storage/save-queue';
 import type { ProjectSummary } from '../storage/summary';
-import type { Project } from '../survey/project';
-import { DEFAULT_SETTINGS, type Settings } from '../survey/settings';
+import type { Project } from '../project/project';
+import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
 
 export interface Toast {
   readonly message: string;

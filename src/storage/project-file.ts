@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { atOnce, mapInSteps, type Steps } from '../steps/steps';
-import type { Project } from '../survey/project';
+import { atOnce, mapInSteps, type Steps } from '../math/steps';
+import type { Project } from '../project/project';
 import { projectJson, StoredProject } from './project-schema';
 import { FORMAT_VERSION, parseVersioned, type Unreadable } from './versioned';
 

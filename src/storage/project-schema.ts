@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { memoize } from '../survey/memoize';
+import { memoize } from '../math/memoize';
 import {
   ISSUE_REASONS,
   MAX_PARTS,
@@ -9,7 +9,7 @@ import {
   type Design,
   type Project,
   type SurveyPoint,
-} from '../survey/project';
+} from '../project/project';
 
 const Finite = v.pipe(v.number(), v.finite());
 const Whole = v.pipe(v.number(), v.integer());

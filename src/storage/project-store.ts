@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Project } from '../survey/project';
+import type { Project } from '../project/project';
 import { exceedsBytes } from './byte-limit';
 import type { KeyValueStore } from './key-value';
 import { isStorable, projectJson, StoredProject } from './project-schema';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DEFAULT_SETTINGS, MAX_DECIMALS, type Settings } from '../survey/settings';
+import { DEFAULT_SETTINGS, MAX_DECIMALS, type Settings } from '../project/settings';
 import type { KeyValueStore } from './key-value';
 import { FORMAT_VERSION, parseVersioned, type Parsed } from './versioned';
 

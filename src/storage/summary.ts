@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { hasCurrentResult } from '../survey/compute';
-import type { Project } from '../survey/project';
+import { hasCurrentResult } from '../analysis/compute';
+import type { Project } from '../project/project';
 
 /** All that the list of projects shows, so that it need not read a single project. */
 export const Summary = v.object({

@@ -1,7 +1,7 @@
 import Diff from 'lucide-react-native/icons/diff';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { parseTypedNumber } from '../readers/parse-number';
+import { parseTypedNumber } from '../formats/reading/parse-number';
 import { IconButton } from './button';
 import { Text } from './text';
 import { TextField } from './text-field';

@@ -1,4 +1,4 @@
-import { distance, dot } from '../../src/geometry/vector';
+import { distance, dot } from '../../src/math/vector';
 import { describeWithReferenceData } from '../reference-data';
 import { fitPoints } from '../simulate';
 import { percentage, realRingFigures, SIMULATED_FIGURES } from './figures';

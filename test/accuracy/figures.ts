@@ -1,10 +1,10 @@
-import { fitCylinder } from '../../src/geometry/fit-cylinder';
-import { seededRandom } from '../../src/geometry/random';
-import { add, along, DEGREE, distance, dot, length, normalize, subtract } from '../../src/geometry/vector';
-import { deviationFromAxis } from '../../src/survey/design-axis';
-import { leanOf } from '../../src/survey/lean';
-import { DEFAULT_FIT_OPTIONS, DEFAULT_SET_OUT } from '../../src/survey/project';
-import { setOutOn } from '../../src/survey/set-out';
+import { fitCylinder } from '../../src/fitting/fit-cylinder';
+import { seededRandom } from '../../src/math/random';
+import { add, along, DEGREE, distance, dot, length, normalize, subtract } from '../../src/math/vector';
+import { deviationFromAxis } from '../../src/analysis/design-axis/deviation';
+import { leanOf } from '../../src/analysis/lean';
+import { DEFAULT_FIT_OPTIONS, DEFAULT_SET_OUT } from '../../src/project/project';
+import { setOutOn } from '../../src/analysis/set-out';
 import {
   addBlunders,
   anyDirection,

@@ -1,5 +1,5 @@
 // Prints the figures of docs/method.md: npm run accuracy [trials]
-import { distance } from '../../src/geometry/vector';
+import { distance } from '../../src/math/vector';
 import { hasReferenceData } from '../reference-data';
 import { fitPoints } from '../simulate';
 import { percentage, realRingFigures, SIMULATED_FIGURES } from './figures';

@@ -39,7 +39,7 @@ export async function buildAppFactory() {
     format: 'cjs',
     write: false,
   });
-  rememberReadings(shared[resolve('src/readers/read-points')]);
+  rememberReadings(shared[resolve('src/formats/reading/read-points')]);
   const parameters = ['module', 'require', 'Date', 'setTimeout', 'clearTimeout', 'requestAnimationFrame'];
   const load = compileFunction(outputFiles[0].text, parameters);
   return (platform, { Date, setTimeout, clearTimeout }) => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { notDeleted, savedAsCopy } from '../../src/messages/storage';
+import { notDeleted, savedAsCopy } from '../../src/presentation/storage';
 import { summarise } from '../../src/storage/summary';
 
 const { isArray } = Array;

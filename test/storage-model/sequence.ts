@@ -1,4 +1,4 @@
-import { seededRandom } from '../../src/geometry/random';
+import { seededRandom } from '../../src/math/random';
 import { NO_TIME } from './tab';
 import { ACTIONS } from './user-actions';
 

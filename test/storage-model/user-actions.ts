@@ -1,6 +1,6 @@
 import { readProjectFile, writeProjectFile } from '../../src/storage/project-file';
-import { setIncluded, withoutPoints } from '../../src/survey/edit-points';
-import { changeSetOut } from '../../src/survey/edit-rings';
+import { setIncluded, withoutPoints } from '../../src/project/edit-points';
+import { changeSetOut } from '../../src/project/edit-rings';
 import { asText, GRID, projectFromText, simulateRing } from '../simulate';
 import { NO_TIME } from './tab';
 

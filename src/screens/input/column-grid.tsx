@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ROLE_NAMES } from '../../messages/reading';
-import { COLUMN_ROLES, type ColumnRole, type TablePreview } from '../../readers/reading';
+import { ROLE_NAMES } from '../../presentation/reading';
+import { COLUMN_ROLES, type ColumnRole, type TablePreview } from '../../formats/reading/reading';
 import { ask } from '../../state/feedback';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';

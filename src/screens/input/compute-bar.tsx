@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { fitFailureStatement } from '../../messages/fit-failures';
-import { ANSWER_FIRST, tooFewToCompute } from '../../messages/input';
+import { fitFailureStatement } from '../../presentation/fit-failures';
+import { ANSWER_FIRST, tooFewToCompute } from '../../presentation/input';
 import { readingOfText } from '../../state/point-text';
 import { computeProject } from '../../state/result-actions';
-import { countIncluded } from '../../survey/edit-points';
-import { evaluate } from '../../survey/evaluate';
-import type { Project } from '../../survey/project';
+import { countIncluded } from '../../project/edit-points';
+import { evaluate } from '../../analysis/evaluate';
+import type { Project } from '../../project/project';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Note } from '../../ui/group';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { UNIT_SYMBOLS } from '../../messages/format';
-import { ORDER_CHOICES, UNIT_NAMES } from '../../messages/input';
-import type { AxisOrder } from '../../survey/axis-order';
-import type { LengthUnit } from '../../survey/units';
+import { UNIT_SYMBOLS } from '../../presentation/format';
+import { ORDER_CHOICES, UNIT_NAMES } from '../../presentation/input';
+import type { AxisOrder } from '../../project/axis-order';
+import type { LengthUnit } from '../../project/units';
 import { SegmentsRow } from '../../ui/choice';
 
 const UNITS = (Object.keys(UNIT_SYMBOLS) as LengthUnit[]).map((value) => ({

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
-import { countOf } from '../../messages/format';
+import { countOf } from '../../presentation/format';
 import {
   choiceLabel,
   FORMAT_NAMES,
@@ -8,16 +8,16 @@ import {
   questionStatement,
   readFailureStatement,
   ROLE_NAMES,
-} from '../../messages/reading';
-import { parseColumnLetters } from '../../readers/column-letters';
-import type { ColumnRole, ReadFailure, ReadOptions } from '../../readers/reading';
+} from '../../presentation/reading';
+import { parseColumnLetters } from '../../formats/reading/column-letters';
+import type { ColumnRole, ReadFailure, ReadOptions } from '../../formats/reading/reading';
 import { useFormat, useSettings } from '../../state/hooks';
 import { finishImport, readSource, type Draft } from '../../state/import-actions';
 import { changeSettings } from '../../state/persistence';
-import type { AxisOrder } from '../../survey/axis-order';
-import { countIssues } from '../../survey/line-issues';
-import type { Project } from '../../survey/project';
-import type { LengthUnit } from '../../survey/units';
+import type { AxisOrder } from '../../project/axis-order';
+import { countIssues } from '../../project/line-issues';
+import type { Project } from '../../project/project';
+import type { LengthUnit } from '../../project/units';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Group } from '../../ui/group';

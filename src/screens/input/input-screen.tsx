@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { countOf, grouped } from '../../messages/format';
-import { UNIT_NAMES } from '../../messages/input';
+import { countOf, grouped } from '../../presentation/format';
+import { UNIT_NAMES } from '../../presentation/input';
 import { changeAxisOrder, changeUnit } from '../../state/coordinate-actions';
 import { useFormat } from '../../state/hooks';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
-import { countIncluded, findPoints, keepOnly, setIncluded } from '../../survey/edit-points';
-import type { Project, SurveyPoint } from '../../survey/project';
+import { countIncluded, findPoints, keepOnly, setIncluded } from '../../project/edit-points';
+import type { Project, SurveyPoint } from '../../project/project';
 import { Button, ButtonRow } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { Disclosure } from '../../ui/disclosure';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { countOf, grouped } from '../../messages/format';
-import { issueReason } from '../../messages/reading';
-import { countIssues } from '../../survey/line-issues';
-import type { LineIssue } from '../../survey/project';
+import { countOf, grouped } from '../../presentation/format';
+import { issueReason } from '../../presentation/reading';
+import { countIssues } from '../../project/line-issues';
+import type { LineIssue } from '../../project/project';
 import { Row } from '../../ui/row';
 import { LongTable } from '../shared/long-table';
 

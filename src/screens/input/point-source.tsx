@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { countOf } from '../../messages/format';
-import { questionStatement, readFailureStatement } from '../../messages/reading';
+import { countOf } from '../../presentation/format';
+import { questionStatement, readFailureStatement } from '../../presentation/reading';
 import { useFormat } from '../../state/hooks';
 import {
   beginImport,
@@ -18,8 +18,8 @@ import {
 import { flushSaves } from '../../state/persistence';
 import { assumptionsOf, fitsTextArea, readingOfText, withText } from '../../state/point-text';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
-import { withoutPoints } from '../../survey/edit-points';
-import { MAX_NAME_LENGTH, MAX_POINTS, UNNAMED_PROJECT, type Project } from '../../survey/project';
+import { withoutPoints } from '../../project/edit-points';
+import { MAX_NAME_LENGTH, MAX_POINTS, UNNAMED_PROJECT, type Project } from '../../project/project';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { OWN_FONT_SCALE } from '../../ui/font-scale';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SAVE_FAILURES } from '../../messages/storage';
+import { SAVE_FAILURES } from '../../presentation/storage';
 import { useStored } from '../../state/hooks';
 import { flushSaves } from '../../state/persistence';
 import { Banner } from '../../ui/banner';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Text } from 'react-native-svg';
-import { CAPTION_SIZE, nearestMark, PLOT_WIDTH, type Plot } from '../../figures/plot';
+import { CAPTION_SIZE, nearestMark, PLOT_WIDTH, type Plot } from '../../presentation/plots/plot';
 import { Group } from '../../ui/group';
 import { SPACE, useColors } from '../../ui/theme';
 

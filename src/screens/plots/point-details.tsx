@@ -1,19 +1,19 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Target } from '../../figures/scene';
-import { remarkOn } from '../../messages/verdict';
+import type { Target } from '../../presentation/scene/scene';
+import { remarkOn } from '../../presentation/verdict';
 import { copyText } from '../../state/feedback';
 import { useFormat, useSettings } from '../../state/hooks';
 import { updateResult } from '../../state/result-actions';
-import { setIncluded } from '../../survey/edit-points';
-import { chosenCylinder, ringsInScope } from '../../survey/evaluate';
-import type { Project } from '../../survey/project';
+import { setIncluded } from '../../project/edit-points';
+import { chosenCylinder, ringsInScope } from '../../analysis/evaluate';
+import type { Project } from '../../project/project';
 import { Button, ButtonRow } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
-import { pointLines } from '../../writers/point-lines';
+import { pointLines } from '../../formats/delimited/point-lines';
 
 interface Props {
   readonly project: Project;

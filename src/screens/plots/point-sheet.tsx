@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormat } from '../../state/hooks';
 import { withPointChange } from '../../state/point-text';
 import { updateResult } from '../../state/result-actions';
-import type { Project } from '../../survey/project';
+import type { Project } from '../../project/project';
 import { Disclosure } from '../../ui/disclosure';
 import { Group } from '../../ui/group';
 import { NumberField } from '../../ui/number-field';

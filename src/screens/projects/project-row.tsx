@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { countOf, formatDate } from '../../messages/format';
+import { countOf, formatDate } from '../../presentation/format';
 import { ask } from '../../state/feedback';
 import { useFormat } from '../../state/hooks';
 import { deleteProject, duplicateProject, shareProjects } from '../../state/library-actions';

@@ -10,7 +10,7 @@ import { useStored } from '../../state/hooks';
 import { openProjectFile, shareProjects } from '../../state/library-actions';
 import { startProject } from '../../state/project-actions';
 import { put } from '../../state/store';
-import { EXAMPLES } from '../../survey/examples';
+import { EXAMPLES } from '../../presentation/examples';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';

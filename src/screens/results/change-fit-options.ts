@@ -1,4 +1,4 @@
-import type { FitOptions } from '../../geometry/ring-fit';
+import type { FitOptions } from '../../fitting/ring-fit';
 import { updateResult } from '../../state/result-actions';
 
 export const changeFitOptions = (change: Partial<FitOptions>, save: 'now' | 'soon' = 'now'): void =>

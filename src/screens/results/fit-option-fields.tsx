@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { FitOptions } from '../../geometry/ring-fit';
-import type { Format } from '../../messages/format';
-import { fitSummary, targetOffsetSummary } from '../../messages/option-summaries';
+import type { FitOptions } from '../../fitting/ring-fit';
+import type { Format } from '../../presentation/format';
+import { fitSummary, targetOffsetSummary } from '../../presentation/option-summaries';
 import { flushSaves } from '../../state/persistence';
 import { SegmentsRow } from '../../ui/choice';
 import { Disclosure } from '../../ui/disclosure';

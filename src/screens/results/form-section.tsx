@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
-import { ringPlots } from '../../figures/ring-plots';
-import { formFacts } from '../../messages/form-facts';
-import type { Format } from '../../messages/format';
-import type { FittedRing } from '../../survey/evaluation';
-import type { Design } from '../../survey/project';
+import { ringPlots } from '../../presentation/plots/ring-plots';
+import { formFacts } from '../../presentation/form-facts';
+import type { Format } from '../../presentation/format';
+import type { FittedRing } from '../../analysis/evaluation';
+import type { Design } from '../../project/project';
 import { PlotView } from '../plots/plot-view';
 import { FactGroup } from '../shared/fact-group';
 import { SettlementSection } from './settlement-section';

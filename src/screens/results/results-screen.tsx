@@ -1,13 +1,13 @@
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { fitFailureStatement } from '../../messages/fit-failures';
-import { designFacts } from '../../messages/form-facts';
-import { circleFacts, planeFacts, qualityFacts } from '../../messages/ring-facts';
+import { fitFailureStatement } from '../../presentation/fit-failures';
+import { designFacts } from '../../presentation/form-facts';
+import { circleFacts, planeFacts, qualityFacts } from '../../presentation/ring-facts';
 import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
-import { ringsInScope } from '../../survey/evaluate';
-import type { Project } from '../../survey/project';
+import { ringsInScope } from '../../analysis/evaluate';
+import type { Project } from '../../project/project';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Segments } from '../../ui/choice';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { outOfPlaneName } from '../../messages/ring-facts';
-import { remarkOn, suspectsByIndex } from '../../messages/verdict';
+import { outOfPlaneName } from '../../presentation/ring-facts';
+import { remarkOn, suspectsByIndex } from '../../presentation/verdict';
 import { useFormat, useSettings } from '../../state/hooks';
-import type { RingResult } from '../../survey/evaluation';
-import type { Project } from '../../survey/project';
+import type { RingResult } from '../../analysis/evaluation';
+import type { Project } from '../../project/project';
 import { ResidualTable } from '../shared/residual-table';
 
 interface Props {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { asBuiltNote } from '../../messages/form-facts';
-import { verdictOf } from '../../messages/verdict';
+import { asBuiltNote } from '../../presentation/form-facts';
+import { verdictOf } from '../../presentation/verdict';
 import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
-import { changeSetOut, flipRing } from '../../survey/edit-rings';
-import type { FittedRing } from '../../survey/evaluation';
-import type { Project } from '../../survey/project';
+import { changeSetOut, flipRing } from '../../project/edit-rings';
+import type { FittedRing } from '../../analysis/evaluation';
+import type { Project } from '../../project/project';
 import { SetOutSection } from '../shared/set-out-section';
 
 export function RingSetOut({

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { SETTLEMENT_NOTE, settlementFacts } from '../../messages/form-facts';
-import type { Format } from '../../messages/format';
-import type { FittedRing } from '../../survey/evaluation';
-import { settlementOf } from '../../survey/ring-form';
+import { SETTLEMENT_NOTE, settlementFacts } from '../../presentation/form-facts';
+import type { Format } from '../../presentation/format';
+import type { FittedRing } from '../../analysis/evaluation';
+import { settlementOf } from '../../analysis/ring-form';
 import { TableHead, TableRow, useTableLayout } from '../../ui/table';
 import { FactGroup } from '../shared/fact-group';
 import { LongTable } from '../shared/long-table';

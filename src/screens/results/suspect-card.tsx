@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf, type Format } from '../../messages/format';
-import { verdictOf, withAndWithout } from '../../messages/verdict';
-import type { FittedRing } from '../../survey/evaluation';
+import { countOf, type Format } from '../../presentation/format';
+import { verdictOf, withAndWithout } from '../../presentation/verdict';
+import type { FittedRing } from '../../analysis/evaluation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { TableHead, TableRow, useTableLayout } from '../../ui/table';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type { Format } from '../../messages/format';
-import { radiusFact } from '../../messages/ring-facts';
-import { ringFindings } from '../../messages/tolerances';
-import { cautionsOf, verdictOf } from '../../messages/verdict';
-import type { FittedRing } from '../../survey/evaluation';
-import type { Project } from '../../survey/project';
+import type { Format } from '../../presentation/format';
+import { radiusFact } from '../../presentation/ring-facts';
+import { ringFindings } from '../../presentation/tolerances';
+import { cautionsOf, verdictOf } from '../../presentation/verdict';
+import type { FittedRing } from '../../analysis/evaluation';
+import type { Project } from '../../project/project';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { Answer } from '../shared/answer';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { countOf } from '../../messages/format';
+import { countOf } from '../../presentation/format';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
 import { updateResult } from '../../state/result-actions';
-import { changeRing, movePoints } from '../../survey/edit-rings';
-import { pointsByRing } from '../../survey/evaluate';
-import { MAX_NAME_LENGTH, type Project, type Ring } from '../../survey/project';
+import { changeRing, movePoints } from '../../project/edit-rings';
+import { pointsByRing } from '../../analysis/evaluate';
+import { MAX_NAME_LENGTH, type Project, type Ring } from '../../project/project';
 import { Button, ButtonRow } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox';
 import { List } from '../../ui/list';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { countOf } from '../../messages/format';
-import { splitSentence } from '../../messages/structure-facts';
+import { countOf } from '../../presentation/format';
+import { splitSentence } from '../../presentation/structure-facts';
 import { splitBy } from '../../state/result-actions';
-import { pointsByRing } from '../../survey/evaluate';
-import type { Project, Split } from '../../survey/project';
+import { pointsByRing } from '../../analysis/evaluate';
+import type { Project, Split } from '../../project/project';
 import { Button } from '../../ui/button';
 import { ChoiceList, type Option } from '../../ui/choice';
 import { Group, Heading } from '../../ui/group';

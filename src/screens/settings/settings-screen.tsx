@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { APP_VERSION } from '../../messages/app';
+import { APP_VERSION } from '../../presentation/app';
 import { useSettings } from '../../state/hooks';
 import { changeSettings } from '../../state/persistence';
-import { MAX_DECIMALS } from '../../survey/settings';
+import { MAX_DECIMALS } from '../../project/settings';
 import { CheckboxRow } from '../../ui/checkbox';
 import { Group } from '../../ui/group';
 import { NumberField, positive, wholeBetween } from '../../ui/number-field';

@@ -1,6 +1,6 @@
-import { sampleIndexes } from '../../geometry/cloud';
-import type { Vec } from '../../geometry/vector';
-import type { Format } from '../../messages/format';
+import { sampleIndexes } from '../../math/cloud';
+import type { Vec } from '../../math/vector';
+import type { Format } from '../../presentation/format';
 import { useTableLayout, type TableLayout } from '../../ui/table';
 
 const ROWS_MEASURED = 24;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { countOf } from '../../messages/format';
+import { countOf } from '../../presentation/format';
 import { updateResult } from '../../state/result-actions';
-import { setIncluded } from '../../survey/edit-points';
-import type { SurveyPoint } from '../../survey/project';
+import { setIncluded } from '../../project/edit-points';
+import type { SurveyPoint } from '../../project/project';
 import { Button } from '../../ui/button';
 
 interface Exclusion {

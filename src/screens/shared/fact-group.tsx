@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Fact, FactSection } from '../../messages/facts';
+import type { Fact, FactSection } from '../../presentation/facts';
 import { BANNER_TONES } from '../../ui/banner';
 import { Group } from '../../ui/group';
 import { Icon } from '../../ui/icon';

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { grouped } from '../../messages/format';
+import { grouped } from '../../presentation/format';
 import { Group } from '../../ui/group';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';

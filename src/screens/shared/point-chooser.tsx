@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { SurveyPoint } from '../../survey/project';
+import type { SurveyPoint } from '../../project/project';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';

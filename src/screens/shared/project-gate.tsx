@@ -2,9 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { memo, type ComponentType, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useOpenProject, type OpenedProject } from '../../state/hooks';
-import { hasCurrentResult } from '../../survey/compute';
-import { evaluate } from '../../survey/evaluate';
-import type { Project } from '../../survey/project';
+import { hasCurrentResult } from '../../analysis/compute';
+import { evaluate } from '../../analysis/evaluate';
+import type { Project } from '../../project/project';
 import { DeadEnd } from './dead-end';
 import { returnToPoints, useProjectRoute } from './routes';
 

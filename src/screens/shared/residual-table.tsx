@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type { Format } from '../../messages/format';
-import type { PointRemark } from '../../messages/verdict';
+import type { Format } from '../../presentation/format';
+import type { PointRemark } from '../../presentation/verdict';
 import { updateResult } from '../../state/result-actions';
-import { countIncluded, setIncluded } from '../../survey/edit-points';
-import type { SurveyPoint } from '../../survey/project';
-import { worstFirst, type Leading } from '../../survey/worst-first';
+import { countIncluded, setIncluded } from '../../project/edit-points';
+import type { SurveyPoint } from '../../project/project';
+import { worstFirst, type Leading } from '../../presentation/tables/worst-first';
 import { Checkbox } from '../../ui/checkbox';
 import { TableHead, TableRow, useTableLayout } from '../../ui/table';
 import { LongTable } from './long-table';

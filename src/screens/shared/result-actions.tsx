@@ -2,9 +2,9 @@ import Box from 'lucide-react-native/icons/box';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { copyResults } from '../../state/export-actions';
-import type { Project } from '../../survey/project';
+import type { Project } from '../../project/project';
 import { Button, ButtonRow } from '../../ui/button';
-import type { Scope } from '../../writers/scope';
+import type { Scope } from '../../formats/writing/scope';
 import { openPage } from './routes';
 
 export function ResultActions({

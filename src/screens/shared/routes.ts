@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { Project } from '../../survey/project';
+import type { Project } from '../../project/project';
 
 type ProjectPage = 'results' | 'structure' | 'rings' | 'cylinder' | 'view' | 'export';
 

@@ -1,12 +1,12 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactElement } from 'react';
-import type { Circle } from '../../geometry/circle';
-import { capitalised, type Format } from '../../messages/format';
-import { setOutSummary } from '../../messages/option-summaries';
-import { offsetDirection, standardStart, startDirection } from '../../messages/verdict';
+import type { Circle } from '../../math/circle';
+import { capitalised, type Format } from '../../presentation/format';
+import { setOutSummary } from '../../presentation/option-summaries';
+import { offsetDirection, standardStart, startDirection } from '../../presentation/verdict';
 import { flushSaves } from '../../state/persistence';
-import { MAX_PARTS, MIN_PARTS, type SetOutOptions, type SurveyPoint } from '../../survey/project';
-import { canStartFromNorth } from '../../survey/set-out';
+import { MAX_PARTS, MIN_PARTS, type SetOutOptions, type SurveyPoint } from '../../project/project';
+import { canStartFromNorth } from '../../analysis/set-out';
 import { CheckboxRow } from '../../ui/checkbox';
 import { SegmentsRow } from '../../ui/choice';
 import { Disclosure } from '../../ui/disclosure';

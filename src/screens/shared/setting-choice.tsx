@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSettings } from '../../state/hooks';
 import { changeSettings } from '../../state/persistence';
-import type { Settings } from '../../survey/settings';
+import type { Settings } from '../../project/settings';
 import { SegmentsRow } from '../../ui/choice';
 
 const CHOICES = {

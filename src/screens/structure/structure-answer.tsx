@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { Fact } from '../../messages/facts';
-import { countOf } from '../../messages/format';
-import { doubtfulRings, restsOnSuspects, structureVerdict } from '../../messages/structure-verdict';
-import { structureFindings } from '../../messages/tolerances';
+import type { Fact } from '../../presentation/facts';
+import { countOf } from '../../presentation/format';
+import { doubtfulRings, restsOnSuspects, structureVerdict } from '../../presentation/structure-verdict';
+import { structureFindings } from '../../presentation/tolerances';
 import { useFormat } from '../../state/hooks';
-import { fittedOnly } from '../../survey/evaluate';
-import type { Project } from '../../survey/project';
+import { fittedOnly } from '../../analysis/evaluate';
+import type { Project } from '../../project/project';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { Answer } from '../shared/answer';

@@ -7,9 +7,9 @@ import {
   type SkFont,
   type SkPaint,
 } from '@shopify/react-native-skia';
-import { project, type Camera, type Viewport } from '../../figures/camera';
-import { placeLabels } from '../../figures/label-layout';
-import type { Batch, Scene } from '../../figures/scene';
+import { project, type Camera, type Viewport } from '../../presentation/scene/camera';
+import { placeLabels } from '../../presentation/scene/label-layout';
+import type { Batch, Scene } from '../../presentation/scene/scene';
 import type { Colors } from '../../ui/theme';
 import { drawPoints } from './draw-points';
 

@@ -3,7 +3,7 @@ import { Canvas, createPicture, Picture, useFont } from '@shopify/react-native-s
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
-import type { Camera } from '../../figures/camera';
+import type { Camera } from '../../presentation/scene/camera';
 import { drawScene, type Stage } from './draw-scene';
 
 export interface SceneCanvasProps {

@@ -1,0 +1,127 @@
+import { bowBetween, offChord, type Bow, type Evidence } from './bow';
+import { cloudOf, decimalResolution } from '../../math/cloud';
+import { along, bearingOf, DEGREE, distance, dot, subtract, type Vec } from '../../math/vector';
+import { memoize } from '../../math/memoize';
+import type { AxisStation } from '../../project/project';
+
+/** Looking towards rising chainage, right and up are positive. */
+export interface AxisDeviation {
+  readonly chainage: number;
+  readonly horizontal: number;
+  readonly vertical: number;
+  readonly bearingDeg: number;
+  /** How far off the deviations may be, where the stations do not show the line between them. */
+  readonly doubt: number;
+}
+
+export const distanceFromAxis = ({ horizontal, vertical }: AxisDeviation): number =>
+  Math.hypot(horizontal, vertical);
+
+const RUN_LENGTH = 48;
+const NEIGHBOURS = 3;
+// As shares of the reach of the search. For a ring of 3 m radius they are 0.5 mm, 0.18 m, 30 m and 120 m.
+const FINENESS = 6e-5;
+const COARSEST_ROUNDING = 0.02;
+const LONGEST_SAMPLING_STEP = { ofFewStations: 10 / 3, ofMany: 40 / 3 };
+const MANY_STATIONS = 10;
+
+/** Runs of segments, each inside a sphere, so that a search passes over nearly all of them. */
+const runsOf = memoize((axis: readonly AxisStation[]) =>
+  Array.from({ length: Math.ceil((axis.length - 1) / RUN_LENGTH) }, (_, run) => {
+    const first = run * RUN_LENGTH;
+    const stations = axis.slice(first, first + RUN_LENGTH + 1);
+    const middle = stations[stations.length >> 1];
+    return {
+      first,
+      count: stations.length - 1,
+      middle,
+      reach: Math.max(...stations.map((station) => distance(station, middle))),
+    };
+  }),
+);
+
+const roundingOf = memoize((axis: readonly AxisStation[]) => decimalResolution(cloudOf(axis)));
+
+/** Where the point falls on a segment in plan: 0 at its start, 1 at its end. */
+function shareAlong(from: Vec, to: Vec, point: Vec): number {
+  const step = { ...subtract(to, from), z: 0 };
+  return dot(subtract(point, from), step) / dot(step, step);
+}
+
+/** Passes over a station close to the last one, such as a tangent point, since rounding would bend the line there. */
+function neighboursOf(
+  axis: readonly AxisStation[],
+  index: number,
+  way: 1 | -1,
+  leastStep: number,
+): AxisStation[] {
+  const found = [axis[index]];
+  for (let at = index + way; axis[at] && found.length <= NEIGHBOURS; at += way)
+    if (Math.abs(axis[at].chainage - found[found.length - 1].chainage) >= leastStep) found.push(axis[at]);
+  return found;
+}
+
+/** Stations at short, even steps are samples of a curve. Others are corners, unless their chainages run round an arc. */
+function bowsOf(axis: readonly AxisStation[], index: number, within: number): { plan: Bow; profile: Bow } {
+  const rounding = roundingOf(axis) < COARSEST_ROUNDING * within ? roundingOf(axis) : 0;
+  const fineness = Math.max(FINENESS * within, rounding / 2);
+  const [from, to] = [axis[index], axis[index + 1]];
+  const step = to.chainage - from.chainage;
+  const before = neighboursOf(axis, index, -1, step / 5).reverse();
+  const stations = [...before, ...neighboursOf(axis, index + 1, 1, step / 5)];
+  const first = before.length - 1;
+  const steps = stations.slice(1).map(({ chainage }, i) => chainage - stations[i].chainage);
+  const countLike = (one: number): number => steps.filter((other) => Math.abs(other - one) < fineness).length;
+  const isEven = countLike(step) > 1 || steps.some((other) => countLike(other) > 2);
+  const isSampled =
+    isEven &&
+    step <= within * LONGEST_SAMPLING_STEP[axis.length < MANY_STATIONS ? 'ofFewStations' : 'ofMany'];
+  const bySpacing = isSampled ? 'curve' : 'unknown';
+  const surplus = step - Math.hypot(to.x - from.x, to.y - from.y);
+  const byChainage: Evidence = (arcLessChord) => {
+    if (arcLessChord < 4 * fineness) return bySpacing;
+    if (Math.abs(surplus) < fineness + arcLessChord / 5) return isSampled ? 'unknown' : 'chord';
+    return Math.abs(surplus - arcLessChord) < 2 * fineness + arcLessChord / 10 ? 'curve' : bySpacing;
+  };
+  const inPlan = stations.map(({ chainage, x, y }) => ({ run: chainage, x, y }));
+  const inProfile = stations.map(({ chainage, z }) => ({ run: chainage, x: chainage, y: z }));
+  const plan = bowBetween(inPlan, first, fineness, byChainage);
+  return { plan, profile: bowBetween(inProfile, first, fineness, () => (plan.isLeg ? 'chord' : bySpacing)) };
+}
+
+/** Null for a point beyond the ends of the axis, or further from it than `within`. */
+export function deviationFromAxis(
+  axis: readonly AxisStation[],
+  point: Vec,
+  within: number,
+): AxisDeviation | null {
+  let nearest = { index: -1, gap: within };
+  for (const { first, count, middle, reach } of runsOf(axis)) {
+    if (distance(point, middle) - reach > nearest.gap) continue;
+    for (let index = first; index < first + count; index++) {
+      const share = Math.min(1, Math.max(0, shareAlong(axis[index], axis[index + 1], point)));
+      const gap = distance(point, along(axis[index], subtract(axis[index + 1], axis[index]), share));
+      if (gap < nearest.gap) nearest = { index, gap };
+    }
+  }
+  if (nearest.index < 0) return null;
+  const [from, to] = [axis[nearest.index], axis[nearest.index + 1]];
+  const step = subtract(to, from);
+  const share = shareAlong(from, to, point);
+  const run = Math.hypot(step.x, step.y);
+  const overhang =
+    nearest.index === 0 && share < 0 ? -share : nearest.index === axis.length - 2 ? share - 1 : 0;
+  if (overhang * run > within / 100) return null;
+  const offset = subtract(point, along(from, step, share));
+  const { plan, profile } = bowsOf(axis, nearest.index, within);
+  const { left, slope } = offChord(plan, share);
+  const across = (offset.x * step.y - offset.y * step.x) / run + left;
+  const onward = (-across * slope) / (1 + slope * slope) / run;
+  return {
+    chainage: from.chainage + (share + onward) * (to.chainage - from.chainage),
+    horizontal: across / Math.hypot(1, slope),
+    vertical: offset.z - onward * step.z - offChord(profile, share).left,
+    bearingDeg: (bearingOf(step) - Math.atan(slope) / DEGREE + 360) % 360,
+    doubt: Math.max(plan.doubt, profile.doubt),
+  };
+}

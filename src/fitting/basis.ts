@@ -1,0 +1,45 @@
+import {
+  cross,
+  DEGREE,
+  dot,
+  EAST,
+  length,
+  normalize,
+  NORTH,
+  scale,
+  sideways,
+  UP,
+  type Vec,
+} from '../math/vector';
+
+/** Below this |nz| the sign of nz is survey noise. */
+const UPRIGHT_BELOW = 0.16;
+// Off the grid axes, so that rings which face X or Y are far from the bearing at which the rule flips.
+const UPRIGHT_SIDE: Vec = { x: Math.sin(7 * DEGREE), y: Math.cos(7 * DEGREE), z: 0 };
+
+/** A ring faces its stored side while their cosine is above this. */
+export const KEEPS_SIDE = 0.8;
+
+export interface Frame {
+  readonly normal: Vec;
+  readonly u: Vec;
+  readonly v: Vec;
+}
+
+/** Angles start from +X projected on the plane, or from the crown of an upright ring. */
+export function planeBasis(normal: Vec, upright = false): Frame {
+  const start = sideways(upright ? UP : EAST, normal);
+  const u = normalize(length(start) < 1e-9 ? sideways(NORTH, normal) : start);
+  return { normal, u, v: cross(normal, u) };
+}
+
+/** Chooses the normal's sign: a stored side while the ring still faces it, else up, else the upright rule. */
+export function orient(normal: Vec, side: Vec | null): Frame & { readonly upright: boolean } {
+  const keepsSide = side !== null && Math.abs(dot(normal, side)) > KEEPS_SIDE && Math.abs(normal.z) < 0.95;
+  const upright = keepsSide || Math.abs(normal.z) < UPRIGHT_BELOW;
+  const wanted = keepsSide ? side : upright ? UPRIGHT_SIDE : UP;
+  const facing = dot(normal, wanted) < 0 ? scale(normal, -1) : normal;
+  // Not spread: V8 would give each result a shape of its own, and keep compiling the fit anew.
+  const { u, v } = planeBasis(facing, upright);
+  return { normal: facing, u, v, upright };
+}

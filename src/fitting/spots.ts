@@ -1,0 +1,42 @@
+import { allIndexes, type Cloud } from '../math/cloud';
+import { medianReach } from './far-points';
+
+/** More points are a scan, whose neighbours lie close without being repeats. */
+export const MOST_AIMED_SHOTS = 200;
+/** Points spread evenly along an arc lie 4 × size / count apart; this is a tenth of that. */
+const SAME_SPOT = 0.4;
+
+function reachFromFirst({ x, y, z, count }: Cloud): number {
+  let most = 0;
+  for (let i = 1; i < count; i++)
+    most = Math.max(most, (x[i] - x[0]) ** 2 + (y[i] - y[0]) ** 2 + (z[i] - z[0]) ** 2);
+  return Math.sqrt(most);
+}
+
+function spotsAtSize({ x, y, z, count }: Cloud, size: number): number[] {
+  const limit = ((SAME_SPOT * size) / count) ** 2;
+  const spots: number[] = [];
+  for (let i = 0; i < count; i++) {
+    let isRepeat = false;
+    for (let k = spots.length - 1; k >= 0 && !isRepeat; k--) {
+      const dx = x[i] - x[spots[k]];
+      const dy = y[i] - y[spots[k]];
+      const dz = z[i] - z[spots[k]];
+      isRepeat = dx * dx + dy * dy + dz * dz <= limit;
+    }
+    if (!isRepeat) spots.push(i);
+  }
+  return spots;
+}
+
+/**
+ * The first shot of each spot. A second face or a closing shot shares the roughness of its spot, so it
+ * checks the instrument and says nothing new about the shape. `largestSize` is for long, thin objects.
+ */
+export function spotIndexes(cloud: Cloud, largestSize = Infinity): number[] {
+  if (cloud.count > MOST_AIMED_SHOTS) return allIndexes(cloud.count);
+  const most = Math.min(largestSize, reachFromFirst(cloud));
+  // Most sets have no repeats even at the largest size, which spares the medians.
+  const spots = spotsAtSize(cloud, most);
+  return spots.length === cloud.count ? spots : spotsAtSize(cloud, Math.min(most, medianReach(cloud)));
+}

@@ -1,0 +1,128 @@
+import type { AxisOrder } from '../../project/axis-order';
+import type { AxisStation, LineIssue, SurveyPoint } from '../../project/project';
+import type { LengthUnit } from '../../project/units';
+
+export const MAX_FILE_BYTES = 5 * 1024 * 1024;
+
+/**
+ * P ID, X Y Z, N north, E east, D description, R ring, O radial target offset,
+ * A target offset along the normal, C chainage, - skip.
+ */
+export const COLUMN_ROLES = ['P', 'X', 'Y', 'Z', 'N', 'E', 'D', 'R', 'O', 'A', 'C', '-'] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+export type DecimalMark = '.' | ',';
+
+export interface ReadOptions {
+  /** One role a column; overrides the header and every guess. */
+  readonly columns?: readonly ColumnRole[];
+  readonly decimalMark?: DecimalMark;
+  /** How to take the first two coordinates where the text does not say. Default `xy`. */
+  readonly assumedOrder?: AxisOrder;
+  /** The project's unit. It settles which foot is meant where a file says only "feet". */
+  readonly assumedUnit?: LengthUnit;
+  /** Default `MAX_POINTS`. */
+  readonly maxPoints?: number;
+  /** Past `maxPoints`, keep points evenly through the file instead of the first ones. */
+  readonly thin?: boolean;
+  /** How many issues of each reason to list. Default 200. */
+  readonly maxIssues?: number;
+}
+
+export interface Choice {
+  readonly code: 'decimalComma' | 'decimalPoint' | 'columns';
+  /** Added to the options of the first reading, these settle the question. */
+  readonly options: ReadOptions;
+}
+
+/** The text can be read in more than one way; the points are those of the first choice. */
+export interface Question {
+  readonly code:
+    | 'thousandsMark'
+    | 'splitDecimals'
+    | 'fourthColumn'
+    | 'firstColumn'
+    | 'whichColumns'
+    | 'heightColumn'
+    | 'offsetColumn';
+  readonly line: number;
+  readonly text: string;
+  /** Nothing speaks against the first choice, so a caller that cannot ask may go on with a warning. */
+  readonly firstIsLikely: boolean;
+  readonly choices: readonly Choice[];
+}
+
+/** Something the reader did that the user should hear of. */
+export type ReadNote = 'noHeights' | 'targetOffsets' | 'whichFoot' | 'mixedUnits' | 'stations';
+
+export interface TablePreview {
+  readonly columns: readonly ColumnRole[];
+  readonly header: readonly string[] | null;
+  readonly firstRows: readonly (readonly string[])[];
+}
+
+export interface PointsRead {
+  readonly ok: true;
+  readonly format: 'delimited' | 'gsi' | 'sdr' | 'landXml';
+  /** Ready for a project: x east, y north, ids from 0, all included, all in the first ring. */
+  readonly points: readonly SurveyPoint[];
+  /** Indexes of the points whose line had no ID. */
+  readonly numbered: readonly number[];
+  /** In line order, and bounded: `countIssues` gives the true number. */
+  readonly issues: readonly LineIssue[];
+  /** Good points beyond `maxPoints`. */
+  readonly leftOut: number;
+  /** Null where the text does not say. */
+  readonly axisOrder: AxisOrder | null;
+  readonly unit: LengthUnit | null;
+  /** Nothing but `X Y Z` or `ID X Y Z` lines, so that no preview is needed. */
+  readonly plain: boolean;
+  /** Null for formats whose columns are fixed. */
+  readonly table: TablePreview | null;
+  readonly question: Question | null;
+  readonly notes: readonly ReadNote[];
+}
+
+export type ReadFailure =
+  | 'tooLarge'
+  | 'binary'
+  | 'workbook'
+  | 'archive'
+  | 'pdf'
+  | 'image'
+  | 'pointCloud'
+  | 'drawing'
+  | 'richText'
+  | 'json'
+  | 'otherXml'
+  | 'brokenXml'
+  | 'nikonRaw'
+  | 'topconGts7'
+  | 'carlsonRw5'
+  | 'trimbleAre'
+  | 'gsiObservations'
+  | 'sdrObservations'
+  | 'tableObservations'
+  | 'geographic'
+  | 'landXmlNoPoints'
+  | 'landXmlUnit'
+  | 'badColumns'
+  | 'axisColumns'
+  | 'axisTooShort'
+  | 'axisOrder';
+
+export interface Refusal {
+  readonly ok: false;
+  readonly failure: ReadFailure;
+}
+
+export type Reading = PointsRead | Refusal;
+
+export interface AxisRead extends Pick<PointsRead, 'ok' | 'issues' | 'axisOrder' | 'unit' | 'question'> {
+  /** At least two, by rising chainage; x east, y north. */
+  readonly stations: readonly AxisStation[];
+}
+
+export type AxisReading = AxisRead | Refusal;
+
+export const refuse = (failure: ReadFailure): Refusal => ({ ok: false, failure });

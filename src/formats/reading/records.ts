@@ -1,0 +1,86 @@
+import type { Steps } from '../../math/steps';
+import type { AxisOrder } from '../../project/axis-order';
+import { FileUnit } from './file-unit';
+import { PointCollector } from './point-collector';
+import type { PointsRead, ReadOptions } from './reading';
+
+/** A point in a format whose columns are fixed. A value is null if missing and NaN if not a number. */
+export interface PointRecord {
+  readonly label: string;
+  readonly east: number | null;
+  readonly north: number | null;
+  readonly height: number | null;
+  readonly code: string;
+  readonly isStation?: boolean;
+}
+
+/** One reading of a GSI, SDR or LandXML file. */
+export class RecordPass {
+  readonly collector: PointCollector;
+  readonly fileUnit: FileUnit;
+  axisOrder: AxisOrder = 'northFirst';
+  stations = 0;
+  /** Records with plan coordinates and no height. */
+  heightless = 0;
+  /** Records of angles and distances that no point stands for. */
+  observations = 0;
+  private readonly level: boolean;
+
+  constructor(options: ReadOptions, total: number | undefined, level: boolean) {
+    this.collector = new PointCollector(options, total);
+    this.fileUnit = new FileUnit(options.assumedUnit);
+    this.level = level;
+  }
+
+  add(line: number, text: string, { label, east, north, height, code, isStation }: PointRecord): void {
+    const { collector } = this;
+    if (!Number.isFinite((east ?? 0) + (north ?? 0) + (height ?? 0))) {
+      return collector.skip(line, text, 'notNumber');
+    }
+    if (east === null || north === null) return collector.skip(line, text, 'missingValue');
+    if (height === null) {
+      this.heightless++;
+      if (!this.level) return collector.skip(line, text, 'missingValue');
+    }
+    if (isStation) this.stations++;
+    const point = collector.add(line, text, label, east, north, height ?? 0, null);
+    if (point && code) point.code = code;
+  }
+
+  /** Nothing was measured as coordinates: at most the stations have them. */
+  holdsOnlyObservations(): boolean {
+    return this.observations > 0 && this.collector.found === this.stations;
+  }
+
+  finish(format: PointsRead['format']): PointsRead {
+    const notes = [...this.fileUnit.notes];
+    if (this.level) notes.push('noHeights');
+    if (this.stations > 0) notes.push('stations');
+    const { axisOrder, fileUnit } = this;
+    const read = this.collector.finish();
+    return {
+      ...read,
+      format,
+      axisOrder,
+      unit: fileUnit.unit,
+      plain: false,
+      table: null,
+      question: null,
+      notes,
+    };
+  }
+}
+
+/** Points that all lack a height are a level ring; among points that have one, each is an issue. */
+export function* readRecords(
+  options: ReadOptions,
+  total: number | undefined,
+  read: (pass: RecordPass) => Steps<unknown>,
+): Steps<RecordPass> {
+  const strict = new RecordPass(options, total, false);
+  yield* read(strict);
+  if (strict.collector.found > 0 || strict.heightless === 0) return strict;
+  const level = new RecordPass(options, total, true);
+  yield* read(level);
+  return level;
+}

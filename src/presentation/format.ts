@@ -1,0 +1,114 @@
+import type { Vec } from '../math/vector';
+import { toColumns, type AxisOrder } from '../project/axis-order';
+import type { Project } from '../project/project';
+import type { Settings } from '../project/settings';
+import { METRES_PER_UNIT, type LengthUnit } from '../project/units';
+
+export const UNIT_SYMBOLS: Record<LengthUnit, string> = { m: 'm', mm: 'mm', ft: 'ft', usft: 'US ft' };
+
+export const AXIS_NAMES: Record<AxisOrder, readonly [string, string, string]> = {
+  xy: ['X', 'Y', 'Z'],
+  eastFirst: ['E', 'N', 'H'],
+  northFirst: ['N', 'E', 'H'],
+};
+
+const RESIDUAL_UNITS = {
+  mm: { metres: 0.001, leastDecimals: 1 },
+  in: { metres: 0.0254, leastDecimals: 2 },
+} as const;
+
+const ANGLE_DECIMALS = 2;
+
+/** Fixed decimals with a point, and never `-0.000`, NaN or Infinity. */
+export function fixed(value: number, decimals: number): string {
+  if (!Number.isFinite(value)) return 'n/a';
+  const text = value.toFixed(decimals);
+  return value < 0 && value > -1 && Number(text) === 0 ? text.slice(1) : text;
+}
+
+const withSign = (text: string): string => (Number(text) > 0 ? `+${text}` : text);
+
+export const grouped = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+export const countOf = (count: number, noun: string): string =>
+  `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Prints figures as one project and the settings ask. Arguments are in project units and degrees. */
+export interface Format {
+  readonly unit: string;
+  readonly residualUnit: string;
+  readonly angleUnit: string;
+  /** Residual units in one project unit, and angle units in one degree. */
+  readonly residualScale: number;
+  readonly angleScale: number;
+  readonly axisOrder: AxisOrder;
+  readonly axisNames: readonly [string, string, string];
+  /** `3.000` */
+  readonly number: (value: number) => string;
+  /** `3.000 m` */
+  readonly length: (value: number) => string;
+  /** In the project's column order. */
+  readonly coordinates: (point: Vec) => string[];
+  /** `+1.2`, for a column headed by `residualUnit`. */
+  readonly residual: (value: number) => string;
+  /** `1.2` */
+  readonly smallNumber: (value: number) => string;
+  /** `1.2 mm` */
+  readonly small: (value: number) => string;
+  /** `+1.2 mm` */
+  readonly signedSmall: (value: number) => string;
+  /** `30.00°` or `33.33 gon` */
+  readonly angle: (degrees: number) => string;
+  /** As `angle`, but a full turn reads as 0. */
+  readonly bearing: (degrees: number) => string;
+  /** `57.74%` */
+  readonly percent: (value: number) => string;
+}
+
+export function createFormat(
+  { unit, axisOrder }: Pick<Project, 'unit' | 'axisOrder'>,
+  settings: Pick<Settings, 'decimals' | 'residualUnit' | 'angleUnit'>,
+): Format {
+  const naturalUnit = unit === 'm' || unit === 'mm' ? 'mm' : 'in';
+  const residualUnit = settings.residualUnit === 'auto' ? naturalUnit : settings.residualUnit;
+  const { metres, leastDecimals } = RESIDUAL_UNITS[residualUnit];
+  const residualScale = METRES_PER_UNIT[unit] / metres;
+  const residualDecimals = Math.max(leastDecimals, settings.decimals - Math.round(Math.log10(residualScale)));
+  const [angleUnit, angleSuffix, fullTurn] =
+    settings.angleUnit === 'gon' ? ['gon', ' gon', 400] : ['°', '°', 360];
+  const angleScale = fullTurn / 360;
+
+  const number = (value: number): string => fixed(value, settings.decimals);
+  const unsigned = (value: number): string => fixed(value * residualScale, residualDecimals);
+  const angleNumber = (degrees: number): string => fixed(degrees * angleScale, ANGLE_DECIMALS);
+
+  return {
+    unit: UNIT_SYMBOLS[unit],
+    residualUnit,
+    angleUnit,
+    residualScale,
+    angleScale,
+    axisOrder,
+    axisNames: AXIS_NAMES[axisOrder],
+    number,
+    length: (value) => `${number(value)} ${UNIT_SYMBOLS[unit]}`,
+    coordinates: (point) => toColumns(point, axisOrder).map(number),
+    residual: (value) => withSign(unsigned(value)),
+    smallNumber: unsigned,
+    small: (value) => `${unsigned(value)} ${residualUnit}`,
+    signedSmall: (value) => `${withSign(unsigned(value))} ${residualUnit}`,
+    angle: (degrees) => angleNumber(degrees) + angleSuffix,
+    bearing: (degrees) => fixed(Number(angleNumber(degrees)) % fullTurn, ANGLE_DECIMALS) + angleSuffix,
+    percent: (value) => `${fixed(value, 2)}%`,
+  };
+}
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** `6 Jan 2027`, which no country reads two ways. */
+export function formatDate(iso: string): string {
+  const date = new Date(iso);
+  return `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+}

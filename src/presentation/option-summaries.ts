@@ -1,0 +1,31 @@
+import type { FitOptions } from '../fitting/ring-fit';
+import { DEFAULT_SET_OUT, type SetOutOptions, type SurveyPoint } from '../project/project';
+import type { Format } from './format';
+
+const listed = (parts: readonly (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+/** The folded setting-out options that differ from the defaults. */
+export const setOutSummary = (options: SetOutOptions, startPoint: SurveyPoint | undefined): string =>
+  listed([
+    options.startFrom === 'north' && 'From north',
+    startPoint && `From point ${startPoint.label}`,
+    options.clockwise && 'Clockwise',
+    options.straddle && 'Straddling',
+    (options.prefix !== DEFAULT_SET_OUT.prefix || options.firstNumber !== DEFAULT_SET_OUT.firstNumber) &&
+      `First name ${options.prefix}${options.firstNumber}`,
+  ]);
+
+export const fitSummary = (options: FitOptions, format: Format): string =>
+  listed([
+    options.method === 'geometric' && 'Geometric',
+    options.plane !== 'auto' && `Plane ${options.plane}`,
+    options.heldRadius !== null && `Radius held at ${format.length(options.heldRadius)}`,
+    options.accuracy !== null && `Accuracy ${format.small(options.accuracy)}`,
+  ]);
+
+export const targetOffsetSummary = ({ radialOffset, normalOffset }: FitOptions, format: Format): string =>
+  listed([
+    radialOffset !== 0 &&
+      `${format.small(Math.abs(radialOffset))} ${radialOffset > 0 ? 'inside' : 'outside'} the wall`,
+    normalOffset !== 0 && `${format.signedSmall(normalOffset)} along the normal`,
+  ]);

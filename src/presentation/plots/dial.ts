@@ -1,0 +1,72 @@
+import { planeBasis } from '../../fitting/basis';
+import type { Circle } from '../../math/circle';
+import {
+  along,
+  bearingOf,
+  cross,
+  DEGREE,
+  dot,
+  NORTH,
+  normalize,
+  scale,
+  subtract,
+  UP,
+  type Vec,
+} from '../../math/vector';
+import type { Format } from '../format';
+import { PLOT_WIDTH, type Caption, type Spot, type Stroke } from './plot';
+
+export const DIAL_RADIUS = 112;
+export const DIAL_MIDDLE: Spot = { x: PLOT_WIDTH / 2, y: 186 };
+
+/** A circle seen face-on: from above with north up, or against its normal with the crown up. */
+export interface Dial {
+  readonly isSteep: boolean;
+  /** What is at the top, and from where it is seen, in words. */
+  readonly origin: string;
+  readonly view: string;
+  /** Degrees clockwise from the top. */
+  readonly angleOf: (point: Vec) => number;
+  /** The centre, and the named arrow at the top. */
+  readonly cross: Stroke;
+  readonly caption: Caption;
+}
+
+export function dialOf({ center, normal }: Circle, upright: boolean, format: Format): Dial {
+  const isSteep = upright || Math.abs(normal.z) < 0.5;
+  const facing = isSteep || normal.z > 0 ? normal : scale(normal, -1);
+  const top = isSteep ? planeBasis(facing, true).u : normalize(along(NORTH, UP, -facing.y / facing.z));
+  const right = cross(top, facing);
+  const { x, y } = DIAL_MIDDLE;
+  return {
+    isSteep,
+    origin: isSteep ? 'the crown' : 'north',
+    view: isSteep
+      ? `looking towards bearing ${format.bearing(bearingOf(scale(normal, -1)))}`
+      : 'seen from above',
+    angleOf(point) {
+      const reach = subtract(point, center);
+      return (Math.atan2(dot(reach, right), dot(reach, top)) / DEGREE + 360) % 360;
+    },
+    cross: { d: `M${x - 6} ${y}h12m-6 -6v12M${x} 30v-13m-4 5l4 -5l4 5`, ink: 'secondary', width: 1 },
+    caption: {
+      x,
+      y: 12,
+      text: isSteep ? 'Crown' : format.axisOrder === 'xy' ? '+Y' : 'N',
+      ink: 'text',
+      anchor: 'middle',
+    },
+  };
+}
+
+export const polar = (angleDeg: number, reach: number): Spot => ({
+  x: DIAL_MIDDLE.x + reach * Math.sin(angleDeg * DEGREE),
+  y: DIAL_MIDDLE.y - reach * Math.cos(angleDeg * DEGREE),
+});
+
+/** Where a mark's name goes: outside both the mark and the circle. */
+export function beyond({ x, y }: Spot): Spot {
+  const [right, up] = [x - DIAL_MIDDLE.x, DIAL_MIDDLE.y - y];
+  const spot = polar(Math.atan2(right, up) / DEGREE, Math.max(Math.hypot(right, up), DIAL_RADIUS) + 19);
+  return { x: spot.x, y: spot.y + 4 };
+}

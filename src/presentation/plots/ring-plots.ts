@@ -1,0 +1,145 @@
+import { includedIndexes } from '../../math/cloud';
+import { grouped, type Format } from '../format';
+import { suspectsByIndex } from '../verdict';
+import { compareWithDesign, markOf } from '../../analysis/design-comparison';
+import type { FittedRing } from '../../analysis/evaluation';
+import type { Design } from '../../project/project';
+import { isOnWall, showsSettlement } from '../../analysis/ring-form';
+import { chart } from './chart';
+import { beyond, DIAL_MIDDLE as MIDDLE, DIAL_RADIUS as RADIUS, dialOf, polar } from './dial';
+import {
+  line,
+  markCaptions,
+  markStrokes,
+  ring,
+  roundDown,
+  thinned,
+  type Mark,
+  type Plot,
+  type Spot,
+  type Stroke,
+} from './plot';
+
+const SWING = 36;
+const JOINED_UP_TO = 200;
+
+export function ringPlots(result: FittedRing, design: Design, format: Format): Plot[] {
+  const { fit, points } = result;
+  const dial = dialOf(fit, fit.uprightAxis !== null, format);
+  const angles = Float64Array.from(points, dial.angleOf);
+  const used = includedIndexes(points);
+  const drawn = (values: ArrayLike<number>): number[] =>
+    [...thinned(used, (i) => angles[i] / 360, values)].sort((a, b) => angles[a] - angles[b]);
+  const markAt = (i: number, spot: Spot, deviation: number, tolerance: number | null): Mark => ({
+    ...spot,
+    key: points[i].id,
+    label: points[i].label,
+    flag: suspectsByIndex(fit).has(i)
+      ? 'suspect'
+      : markOf(deviation, tolerance) === 'outside'
+        ? 'outside'
+        : undefined,
+  });
+  const { isSteep, origin, view } = dial;
+  const flagged = (marks: readonly Mark[]): string =>
+    (marks.some(({ flag }) => flag === 'suspect') ? ' Triangle: suspect.' : '') +
+    (marks.some(({ flag }) => flag === 'outside') ? ' Square: outside tolerance.' : '');
+
+  function roundness(): Plot {
+    const { radial, largestRadial, designRadius } = compareWithDesign(result, design);
+    const tolerance = design.radialTolerance;
+    const largest = Math.max(Math.abs(largestRadial), tolerance ?? 0, fit.resolution, fit.radius * 1e-6);
+    const factor = roundDown((SWING / RADIUS) * (fit.radius / largest));
+    const perUnit = (factor * RADIUS) / fit.radius;
+    const indexes = drawn(radial);
+    const marks = indexes.map((i) =>
+      markAt(i, polar(angles[i], RADIUS + radial[i] * perUnit), radial[i], tolerance),
+    );
+    // Dashes near a tolerance would be taken for it, so they are drawn on it, unless it is too narrow to give a scale.
+    const step =
+      tolerance && 4 * tolerance > largest
+        ? tolerance
+        : roundDown((SWING / perUnit) * format.residualScale) / format.residualScale;
+    const few = marks.length <= JOINED_UP_TO;
+    const strokes: Stroke[] = [
+      {
+        d: tolerance ? ring(MIDDLE, RADIUS) : '',
+        ink: 'goodWash',
+        width: 2 * (tolerance ?? 0) * perUnit,
+        band: true,
+      },
+      {
+        d: ring(MIDDLE, RADIUS + step * perUnit) + ring(MIDDLE, RADIUS - step * perUnit),
+        ink: 'hairline',
+        width: 1,
+        dashed: true,
+      },
+      dial.cross,
+      { d: ring(MIDDLE, RADIUS), ink: 'tint', width: 1.5 },
+      {
+        d: few ? indexes.map((i, k) => line([polar(angles[i], RADIUS), marks[k]])).join('') : '',
+        ink: 'text',
+        width: 1.2,
+      },
+      ...markStrokes(marks),
+    ];
+    const reference = designRadius !== null || result.ring.designCenter ? 'design' : 'fitted';
+    return {
+      title: 'Roundness',
+      description: `Deviations from the ${reference} circle, ${view}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
+      height: 360,
+      strokes: strokes.filter(({ d }) => d),
+      captions: [
+        dial.caption,
+        {
+          x: MIDDLE.x,
+          y: MIDDLE.y + 24,
+          text: `Exaggerated × ${factor < 1 ? factor : grouped(factor)}`,
+          ink: 'text',
+          anchor: 'middle',
+        },
+        {
+          x: MIDDLE.x,
+          y: MIDDLE.y + 39,
+          text: `Dashed: ± ${format.small(step)}`,
+          ink: 'secondary',
+          anchor: 'middle',
+        },
+        ...markCaptions(marks, beyond),
+      ],
+      marks,
+    };
+  }
+
+  function unrolled(): Plot {
+    const { outOfPlane } = fit.residuals;
+    const tolerance = design.planeTolerance;
+    const up = isSteep ? 1 : Math.sign(fit.normal.z);
+    const marks = drawn(outOfPlane).map((i) =>
+      markAt(
+        i,
+        { x: angles[i] * format.angleScale, y: up * outOfPlane[i] * format.residualScale },
+        outOfPlane[i],
+        tolerance,
+      ),
+    );
+    const isSettlement = showsSettlement(fit) && fit.plane === 'free';
+    return chart({
+      title: isSettlement
+        ? 'Settlement about the rigid tilt'
+        : fit.plane === 'level'
+          ? 'Heights about their mean'
+          : 'Out of plane',
+      description: `Unrolled round the ring, ${view}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
+      xName: `Clockwise from ${origin}, ${format.angleUnit}`,
+      yName: format.residualUnit,
+      xTicks: [0, 90, 180, 270, 360].map((degrees) => degrees * format.angleScale),
+      zero: 'y',
+      tolerance: tolerance ? tolerance * format.residualScale : null,
+      series: [{ marks, ink: 'tint', joined: marks.length <= JOINED_UP_TO, labelled: true }],
+    });
+  }
+
+  // Heights on a wall only show where the surveyor aimed.
+  return isOnWall(fit) && design.planeTolerance === null ? [roundness()] : [roundness(), unrolled()];
+}

@@ -1,0 +1,217 @@
+import { pointOnCircle, type Circle } from '../../math/circle';
+import { sampleIndexes } from '../../math/cloud';
+import { along, distance, length, scale, sideways, subtract, type Vec } from '../../math/vector';
+import { suspectsByIndex } from '../verdict';
+import { chosenCylinder, fittedOnly, ringsInScope } from '../../analysis/evaluate';
+import type { FittedRing, SetOut } from '../../analysis/evaluation';
+import { soundRings } from '../../analysis/lean';
+import type { Project } from '../../project/project';
+import { facing, lookingAlong, type Camera } from './camera';
+import { roundDown, type Ink } from '../plots/plot';
+
+/** Positions about the scene's middle, in scene radii: Skia's float32 would lose grid coordinates. */
+export interface Batch {
+  readonly positions: Float32Array;
+  /** Room for their projection. */
+  readonly screen: Float32Array;
+}
+
+interface SceneLayer extends Batch {
+  readonly shape: 'dots' | 'squares' | 'segments';
+  readonly ink: Ink | 'group';
+  readonly width: number;
+}
+
+export interface Target extends Vec {
+  readonly label: string;
+  /** Only a measured point has one. */
+  readonly id?: number;
+}
+
+export interface Scene {
+  readonly layers: readonly SceneLayer[];
+  /** What can be tapped, measured points first. */
+  readonly targets: readonly Target[];
+  readonly targetPositions: Float32Array;
+  readonly labels: Batch & { readonly texts: readonly string[] };
+  readonly stickFactor: number | null;
+  readonly views: Readonly<Record<'home' | 'top' | 'side' | 'face', Camera>>;
+}
+
+const SEGMENTS = 128;
+const SEGMENT_BUDGET = 6000;
+const LABEL_CANDIDATES = 300;
+
+const joined = (path: readonly Vec[]): Vec[] => path.slice(1).flatMap((point, i) => [path[i], point]);
+
+const outline = (circle: Circle, segments = SEGMENTS): Vec[] =>
+  joined(Array.from({ length: segments + 1 }, (_, k) => pointOnCircle(circle, (360 * k) / segments)));
+
+function arrow({ center, normal, u, v, radius }: Circle): Vec[] {
+  const tip = along(center, normal, 0.6 * radius);
+  const neck = along(tip, normal, -0.1 * radius);
+  return [
+    center,
+    tip,
+    ...[u, v].flatMap((side) => [-0.04, 0.04].flatMap((share) => [tip, along(neck, side, share * radius)])),
+  ];
+}
+
+/** A far stray drags the fit with it; the view stays on the ring that the other points make. */
+const framedCircle = ({ fit }: FittedRing): Pick<Circle, 'center' | 'radius'> =>
+  fit.withoutSuspects && fit.radius > 1.5 * fit.withoutSuspects.radius ? fit.withoutSuspects : fit;
+
+function boundsOf(circles: readonly Pick<Circle, 'center' | 'radius'>[]): { middle: Vec; reach: number } {
+  const half = (axis: keyof Vec): number =>
+    (Math.min(...circles.map(({ center }) => center[axis])) +
+      Math.max(...circles.map(({ center }) => center[axis]))) /
+    2;
+  const middle = { x: half('x'), y: half('y'), z: half('z') };
+  return {
+    middle,
+    reach: Math.max(
+      ...circles.map(({ center, radius }) => Math.hypot(distance(center, middle), radius) * 1.03),
+    ),
+  };
+}
+
+function sticksOf(rings: readonly FittedRing[]): { ends: Vec[]; factor: number } {
+  const largest = Math.max(
+    ...rings.map(
+      ({ fit }) =>
+        Math.max(fit.largestOutward, -fit.largestInward, 2 * fit.planeRmse, fit.resolution) / fit.radius,
+    ),
+  );
+  const factor = Math.max(1, roundDown(0.3 / largest));
+  const ends = rings.flatMap(({ fit, points }) =>
+    points.flatMap((point, i) => {
+      const reach = subtract(point, fit.center);
+      const outward = sideways(reach, fit.normal);
+      const tip = along(
+        along(point, scale(outward, 1 / (length(outward) || 1)), factor * fit.residuals.radial[i]),
+        fit.normal,
+        factor * fit.residuals.outOfPlane[i],
+      );
+      return point.included ? [point, tip] : [];
+    }),
+  );
+  return { ends, factor };
+}
+
+/** One ring, or with no key the whole structure and its cylinder. Null where nothing was fitted. */
+export function buildScene(project: Project, ringKey: number | null, withSticks: boolean): Scene | null {
+  const results = ringsInScope(project, ringKey);
+  const cylinder = ringKey === null ? chosenCylinder(project) : null;
+  const rings = cylinder && results.length === 1 ? [] : fittedOnly(results);
+  const shell = cylinder
+    ? [0, 0.25, 0.5, 0.75, 1].map((share) => ({
+        ...cylinder.fit,
+        center: along(cylinder.fit.center, cylinder.fit.normal, share * cylinder.fit.length),
+      }))
+    : [];
+  const circles: Circle[] = [...rings.map(({ fit }) => fit), ...shell];
+  if (circles.length === 0) return null;
+  const single = rings.length === 1 ? rings[0] : null;
+  const setOut: SetOut | undefined = cylinder?.setOut ?? single?.setOut;
+  const framed = [
+    ...(rings.length > 1 && soundRings(project).length > 0 ? soundRings(project) : rings).map(framedCircle),
+    ...shell,
+  ];
+  const { middle, reach } = boundsOf(
+    setOut && (!single || framedCircle(single) === single.fit) ? [...framed, setOut.circle] : framed,
+  );
+
+  function batch(points: readonly Vec[]): Batch {
+    const positions = new Float32Array(3 * points.length);
+    for (let i = 0; i < points.length; i++) {
+      positions[3 * i] = (points[i].x - middle.x) / reach;
+      positions[3 * i + 1] = (points[i].y - middle.y) / reach;
+      positions[3 * i + 2] = (points[i].z - middle.z) / reach;
+    }
+    return { positions, screen: new Float32Array(2 * points.length) };
+  }
+  const layer = (
+    shape: SceneLayer['shape'],
+    ink: SceneLayer['ink'],
+    width: number,
+    points: readonly Vec[],
+  ): SceneLayer => ({ shape, ink, width, ...batch(points) });
+
+  const measured = results.flatMap(({ points }) => points);
+  const excluded = measured.filter(({ included }) => !included);
+  const suspects = [
+    ...rings.flatMap(({ fit, points }) => [...suspectsByIndex(fit).keys()].map((i) => points[i])),
+    ...(cylinder?.fit.suspects.map((i) => project.points[i]) ?? []),
+  ];
+  const division = setOut?.points ?? [];
+  const centers: Target[] = rings.map(({ fit, ring }) => ({
+    ...fit.center,
+    label: single ? 'Centre' : `Ring ${ring.name}`,
+  }));
+  const secondCenter: Target[] =
+    setOut && distance(setOut.circle.center, circles[0].center) > 0
+      ? [{ ...setOut.circle.center, label: 'Second centre' }]
+      : [];
+  const sticks = withSticks && rings.length > 0 ? sticksOf(rings) : null;
+  const designAxis = project.design.axis?.filter((station) => distance(station, middle) < 1.2 * reach) ?? [];
+  const dotSize = (count: number): number => (count > 1000 ? 2.5 : count > 60 || rings.length > 1 ? 4.5 : 8);
+  const segments = Math.max(16, Math.min(SEGMENTS, Math.floor(SEGMENT_BUDGET / circles.length)));
+
+  const layers = [
+    layer('segments', 'secondary', 1, joined(designAxis)),
+    layer(
+      'segments',
+      'tint',
+      single ? 2.5 : 1.2,
+      circles.flatMap((circle) => outline(circle, segments)),
+    ),
+    layer('segments', 'setOut', 1.2, setOut ? outline(setOut.circle) : []),
+    layer(
+      'segments',
+      'tint',
+      2,
+      single
+        ? arrow(single.fit)
+        : [
+            ...joined(rings.length > 1 ? soundRings(project).map(({ fit }) => fit.center) : []),
+            ...joined(shell.map(({ center }) => center)),
+          ],
+    ),
+    layer('segments', 'danger', 1.5, sticks?.ends ?? []),
+    layer('squares', 'setOut', dotSize(division.length), division),
+    layer('dots', 'setOut', 7, secondCenter),
+    layer('dots', 'tint', single ? 7 : 4, centers),
+    layer('dots', 'secondary', dotSize(measured.length) + 1, excluded),
+    layer('dots', 'group', dotSize(measured.length) - 2, excluded),
+    layer('dots', 'caution', 2 * dotSize(measured.length) + 2, suspects),
+    layer('dots', 'group', 2 * dotSize(measured.length) - 3, suspects),
+    layer(
+      'dots',
+      'text',
+      dotSize(measured.length),
+      measured.filter(({ included }) => included),
+    ),
+  ];
+  const some = (all: readonly Target[]): Target[] =>
+    sampleIndexes(all.length, LABEL_CANDIDATES / 3).map((i) => all[i]);
+  const labelled =
+    single || cylinder
+      ? [...some(suspects), ...division.slice(0, 1), ...some(measured), ...some(division)]
+      : [...some(suspects), ...some(centers)];
+  const targets = [...measured, ...division, ...centers, ...secondCenter];
+  const face = facing(circles[0].normal);
+  const isSteep = Math.abs(circles[0].normal.z) < 0.5;
+  return {
+    layers: layers.filter(({ positions }) => positions.length > 0),
+    targets,
+    targetPositions: batch(targets).positions,
+    labels: { ...batch(labelled), texts: labelled.map(({ label }) => label) },
+    stickFactor: sticks?.factor ?? null,
+    views: {
+      home: isSteep ? lookingAlong(face.yaw + 0.7, 0.4) : lookingAlong(0.35, single ? 0.7 : 0.35),
+      top: lookingAlong(0, Math.PI / 2),
+      side: lookingAlong(isSteep ? face.yaw + Math.PI / 2 : 0, 0),
+      face,
+    },
+  };
+}
