@@ -1,19 +1,18 @@
-import { Command, InvalidArgumentError, Option } from 'commander';
+import { Command } from 'commander';
 import type { FitOptions } from '../fitting/ring-fit';
 import { APP_VERSION } from '../presentation/app';
-import { parseColumnLetters } from '../formats/reading/column-letters';
-import { parseTypedNumber } from '../formats/reading/parse-number';
-import type { ColumnRole, DecimalMark } from '../formats/reading/reading';
 import { MAX_PARTS, MIN_PARTS, type JobDetails, type Split } from '../project/project';
 import { MAX_DECIMALS, type Settings } from '../project/settings';
-import { METRES_PER_UNIT, type LengthUnit } from '../project/units';
 import { EXPORT_KINDS, type ExportKind } from '../formats/writing/exports';
+import { idList, number, oneOf, positive, triple, whole } from './arguments';
+import { readingOptions, type ReadingOptions } from './reading-options';
 
 export type Options = Partial<
-  JobDetails &
+  ReadingOptions &
+    JobDetails &
     Pick<FitOptions, 'method' | 'plane'> &
     Pick<Settings, 'decimals' | 'residualUnit' | 'angleUnit' | 'paper'> &
-    Record<'json' | 'thin' | 'northFirst' | 'flip' | 'clockwise' | 'straddle' | 'cylinder' | 'ids', boolean> &
+    Record<'flip' | 'clockwise' | 'straddle' | 'cylinder' | 'ids', boolean> &
     Record<
       | 'offset'
       | 'radius2'
@@ -31,70 +30,14 @@ export type Options = Partial<
       'designRadius' | 'radialTolerance' | 'planeTolerance' | 'leanTolerance' | 'axisTolerance',
       number
     > &
-    Record<'out' | 'designAxis' | 'ring' | 'only' | 'startFrom' | 'prefix', string> & {
+    Record<'designAxis' | 'ring' | 'only' | 'startFrom' | 'prefix', string> & {
       exclude: string[];
       designCenter: [number, number, number];
-      columns: ColumnRole[];
-      decimalMark: DecimalMark;
-      unit: LengthUnit;
       rings: Split['rule'];
       export: ExportKind;
       separator: Settings['exportSeparator'];
     }
 >;
-
-function orRefuse<Value>(value: Value | null, expected: string): Value {
-  if (value === null) throw new InvalidArgumentError(`Expected ${expected}.`);
-  return value;
-}
-
-const number = (text: string): number => orRefuse(parseTypedNumber(text), 'a number');
-const positive = (text: string): number =>
-  orRefuse(number(text) > 0 ? number(text) : null, 'a number greater than 0');
-const whole =
-  (least: number, most: number) =>
-  (text: string): number =>
-    orRefuse(
-      Number.isInteger(number(text)) && number(text) >= least && number(text) <= most ? number(text) : null,
-      `a whole number from ${least} to ${most}`,
-    );
-const triple = (text: string): number[] =>
-  orRefuse(
-    text.split(',').length === 3 ? text.split(',').map(number) : null,
-    'three numbers split by commas',
-  );
-const idList = (text: string, earlier: string[] = []): string[] => [
-  ...earlier,
-  ...text
-    .split(',')
-    .map((id) => id.trim())
-    .filter(Boolean),
-];
-const oneOf = (flags: string, description: string, choices: readonly string[]): Option =>
-  new Option(flags, description).choices(choices);
-
-const readingOptions = (command: Command): Command =>
-  command
-    .argument('<file>', 'a point file, or - for standard input')
-    .option('--json', 'write JSON, at full precision')
-    .option('--out <file>', 'write to a file instead of standard output')
-    .optionsGroup('Reading:')
-    .option(
-      '--columns <letters>',
-      'one a column: P ID, X Y Z, N E, D description, R ring, O target offset, A normal offset, - skip',
-      (text) =>
-        orRefuse(parseColumnLetters(text), 'column letters that name two plan coordinates, such as PNEZD'),
-    )
-    .addOption(oneOf('--decimal-mark <mark>', 'where the file can be read two ways', ['.', ',']))
-    .addOption(
-      oneOf(
-        '--unit <unit>',
-        "the file's unit (default: as the file says, else m)",
-        Object.keys(METRES_PER_UNIT),
-      ),
-    )
-    .option('--north-first', 'take the first coordinate as north where the file does not say')
-    .option('--thin', 'past 10,000 points, thin evenly instead of keeping the first');
 
 const fitOptions = (command: Command): Command =>
   command

@@ -21,7 +21,7 @@ import type { AxisStation, Project } from '../project/project';
 import { conversionFactor } from '../project/units';
 import { oneLine } from '../formats/writing/cells';
 import { Failure, sentenceOf, warn } from './failure';
-import type { Options } from './options';
+import type { ReadingOptions } from './reading-options';
 
 const MOST_ISSUES = 1000;
 
@@ -60,7 +60,7 @@ function accepted<Read extends PointsRead | AxisRead>(reading: Read | Refusal, w
 
 export async function readPointFile(
   file: string,
-  { columns, decimalMark, unit, northFirst, thin }: Options,
+  { columns, decimalMark, unit, northFirst, thin }: ReadingOptions,
 ): Promise<PointsRead> {
   const options: ReadOptions = {
     columns,

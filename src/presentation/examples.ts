@@ -50,6 +50,8 @@ function shoot(seed: number, decimals: number, rings: readonly SimulatedRing[]):
     ...shot,
     id,
     included: true,
+    kept: false,
+    pinned: false,
     ring: FIRST_RING,
     sourceLine: id + 1,
     ringColumn: null,

@@ -20,6 +20,10 @@ export interface SurveyPoint extends Shot {
   readonly ringColumn: string | null;
   /** The key of its ring. */
   readonly ring: number;
+  /** The user has put it back, so it is never set aside. */
+  readonly kept: boolean;
+  /** The user has chosen its ring, so Compute leaves it there. */
+  readonly pinned: boolean;
   readonly sourceLine: number;
 }
 

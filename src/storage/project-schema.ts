@@ -60,6 +60,8 @@ const pointOf = (p: PointTuple): SurveyPoint => ({
   ringColumn: p[9] ?? null,
   ring: p[6],
   included: p[5] === 1,
+  kept: false,
+  pinned: false,
   radialOffset: p[10] ?? null,
   normalOffset: p[11] ?? null,
   sourceLine: p[7],

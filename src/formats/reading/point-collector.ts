@@ -81,6 +81,8 @@ export class PointCollector {
       ringColumn,
       ring: FIRST_RING,
       included: true,
+      kept: false,
+      pinned: false,
       radialOffset: null,
       normalOffset: null,
       sourceLine: line,

@@ -41,6 +41,8 @@ export function PointEditor({ project, point, onClose }: Props): ReactElement {
     const fresh = {
       id: nextPointId(project),
       included: true,
+      kept: false,
+      pinned: false,
       ring: project.rings[0].key,
       sourceLine: 0,
       ringColumn: null,
