@@ -57,11 +57,8 @@ export const setupInside = (random: Random, bore: Shell): Setup => ({
   at: pointAbout(bore, -CROWN + random.normal(0.5), -bore.radius * random.between(2, 5), 0.3 * bore.radius),
 });
 
-export const nearest = (setups: Setup[], target: Vec): Setup =>
+const nearest = (setups: Setup[], target: Vec): Setup =>
   setups.reduce((best, setup) => (distance(setup.at, target) < distance(best.at, target) ? setup : best));
-
-export const measureFromNearest = (random: Random, setups: Setup[], targets: Vec[]): Vec[] =>
-  targets.map((target) => measure(random, nearest(setups, target), target));
 
 /** Aims at the wall at each angle, `along` its axis, from the nearest of the set-ups. */
 export function aimAt(
@@ -72,7 +69,7 @@ export function aimAt(
   along: (angle: number, index: number) => number = () => 0,
 ): Vec[] {
   const targets = angles.map((angle, index) => roughPoint(random, shell, angle, along(angle, index)));
-  return measureFromNearest(random, setups, targets);
+  return targets.map((target) => measure(random, nearest(setups, target), target));
 }
 
 /**

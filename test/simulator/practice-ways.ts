@@ -2,7 +2,7 @@ import { book, cylinderOf, ringOf, ringOnWall } from './booking';
 import { CROWN, aimAt, allRound, setupInside, spread, tripodOff, tripodsRound } from './fieldwork';
 import { LASER_TRACKER, measure } from './instrument';
 import { way, type Way } from './job';
-import { gridPlace, leaning, plumbWall, pointAbout, roughPoint, shellAbout } from './shell';
+import { alongAtLevel, gridPlace, leaning, plumbWall, pointAbout, roughPoint, shellAbout } from './shell';
 import { ARC_SECOND, DEGREE, pointing } from './vec';
 
 /** Sound work, in the awkward patterns that sites and good habits give. */
@@ -40,7 +40,6 @@ export const PRACTICE_WAYS: Way[] = [
       leaning(random, 1 / random.between(3, 10)),
       random.between(0.25, 0.6),
     );
-    const { across, beside, axis, radius } = pile;
     const setups = tripodsRound(random, pile.origin, 2, 3);
     const readings = [0.3, random.between(1.2, 2.5)].flatMap((level) =>
       // The marks are level, so each set lies on an ellipse.
@@ -49,9 +48,7 @@ export const PRACTICE_WAYS: Way[] = [
         setups,
         pile,
         allRound(random, random.whole(4, 6)),
-        (angle) =>
-          (level - radius * (across.z * Math.cos(angle) + beside.z * Math.sin(angle))) / axis.z +
-          random.normal(0.005),
+        (angle) => alongAtLevel(pile, angle, level) + random.normal(0.005),
       ),
     );
     return book(readings, cylinderOf(pile));

@@ -77,6 +77,10 @@ export function wallPoint(shell: Shell, angle: number, along: number, proud = 0)
 export const roughPoint = (random: Random, shell: Shell, angle: number, along: number): Vec =>
   wallPoint(shell, angle, along, random.normal(shell.roughness));
 
+/** How far along a raked cylinder its wall, at this angle, is `level` above the origin. */
+export const alongAtLevel = ({ across, beside, axis, radius }: Shell, angle: number, level: number): number =>
+  (level - radius * (across.z * Math.cos(angle) + beside.z * Math.sin(angle))) / axis.z;
+
 /** Where a ray from outside first meets the endless wall, or a skin `proud` of it. Null if it passes by. */
 export function rayHit(shell: Shell, from: Vec, direction: Vec, proud: number): Vec | null {
   const start = minus(from, shell.origin);

@@ -1,6 +1,8 @@
 import { times } from './fieldwork';
 import { measure } from './instrument';
 import { Random } from './random';
+import { labelsOf } from './site-book';
+import { chimneyWithControl, flangePair, pileField, tankFarm, tunnel, type Site } from './sites';
 import { DEGREE, centroid, distance, dot, minus, moved, planDistance, pointing } from './vec';
 import { WAYS, type Job, type SimulatedShot, type Truth, type Vec, type Way } from './ways';
 
@@ -53,7 +55,6 @@ function liesOnTruth({ name }: Way, truth: Truth, shot: Vec): boolean {
 
 const soundShots = ({ shots, strays }: Job): SimulatedShot[] =>
   shots.filter(({ label }) => !strays.includes(label));
-const labelsOf = (shots: SimulatedShot[]): string[] => shots.map(({ label }) => label);
 const rms = (values: number[]): number =>
   Math.sqrt(values.reduce((sum, value) => sum + value ** 2, 0) / values.length);
 
@@ -95,4 +96,71 @@ describe.each(WAYS)('simulated: $name', (way) => {
       expect(Math.abs(along)).toBeLessThan(truth.of === 'ring' && !truth.onWall ? 0.04 * radius : 1e-6);
     }
   });
+});
+
+const SITES: { name: string; survey: (seed: number) => Site; within: number }[] = [
+  { name: 'tank farm', survey: (seed) => tankFarm(seed, 1 + (seed % 6)), within: 0.11 },
+  { name: 'pile field', survey: (seed) => pileField(seed, 60), within: 0.011 },
+  { name: 'straight tunnel', survey: (seed) => tunnel(seed, { rings: 30 }), within: 0.025 },
+  {
+    name: 'climbing, curved tunnel',
+    survey: (seed) => tunnel(seed, { rings: 60, inclineDeg: 30, curveRadius: 80 }),
+    within: 0.025,
+  },
+  { name: 'flange pair', survey: flangePair, within: 0.0003 },
+  { name: 'chimney with control', survey: chimneyWithControl, within: 0.02 },
+];
+
+describe.each(SITES)('simulated site: $name', ({ survey, within }) => {
+  const sites = SEEDS.slice(0, 12).map(survey);
+
+  test('the seed decides the day', () => {
+    expect(survey(SEEDS[0])).toEqual(sites[0]);
+    expect(sites[1].shots).not.toEqual(sites[0].shots);
+  });
+
+  test('every shot has its own label, and is in one ring or among a few strays', () => {
+    for (const { shots, objects, strays } of sites) {
+      const accounted = [...objects.flatMap(({ rings }) => rings.flat()), ...strays];
+      expect(accounted.sort()).toEqual([...new Set(labelsOf(shots))].sort());
+      expect(strays.length).toBeLessThan(0.25 * shots.length);
+    }
+  });
+
+  test("each ring's shots lie on its section", () => {
+    for (const { shots, objects } of sites) {
+      for (const { rings, sections } of objects) {
+        sections.forEach(({ center, axis, radius }, index) => {
+          const ring = new Set(rings[index]);
+          const offs = shots
+            .filter(({ label }) => ring.has(label))
+            .map((shot) => Math.abs(offRound(shot, center, axis, radius).off));
+          expect(offs.length).toBeGreaterThanOrEqual(3);
+          expect(Math.max(...offs)).toBeLessThan(within);
+        });
+      }
+    }
+  });
+});
+
+test('simulated piles are within 100 mm of the schedule at cut-off level, and a few are not surveyed', () => {
+  for (const seed of SEEDS) {
+    const { schedule, objects } = pileField(seed, 60);
+    const found = schedule.filter((place) =>
+      objects.some(
+        ({ center, sections: [{ axis }] }) =>
+          distance(moved(center, axis, (place.z - center.z) / axis.z), place) <= 0.1,
+      ),
+    );
+    expect(found).toHaveLength(objects.length);
+    expect([57, 58, 59]).toContain(objects.length);
+  }
+});
+
+test('a simulated tunnel climbs and turns as asked', () => {
+  const { sections } = tunnel(1, { rings: 60, inclineDeg: 30, curveRadius: 80 }).objects[0];
+  const pivots = sections.map(({ center, axis }) => moved(center, pointing(Math.atan2(axis.x, -axis.y)), 80));
+  for (const pivot of pivots) expect(planDistance(pivot, pivots[0])).toBeLessThan(0.1);
+  const [first, second] = sections.map(({ center }) => center);
+  expect((second.z - first.z) / distance(first, second)).toBeCloseTo(0.5, 1);
 });
