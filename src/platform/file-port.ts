@@ -1,7 +1,9 @@
-interface PickedFile {
+export interface PickedFile {
   readonly name: string;
   readonly size: number;
   readonly read: () => Promise<Uint8Array>;
+  /** Reads by seeking, so the file may be larger than memory. Gives fewer bytes where the file ends. */
+  readonly readPart: (start: number, length: number) => Promise<Uint8Array>;
 }
 
 interface OutgoingFile {

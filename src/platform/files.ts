@@ -4,6 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { FilePort } from './file-port';
+import { pickedFile } from './phone-file';
 
 const PAPER_POINTS = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
 // iOS ignores the page margins in CSS.
@@ -17,10 +18,8 @@ async function offer(file: File, mimeType: string): Promise<string | null> {
 
 export const files: FilePort = {
   async pick() {
-    const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
-    if (!asset) return null;
-    const file = new File(asset.uri);
-    return { name: asset.name, size: file.size, read: () => file.bytes() };
+    const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false })).assets?.[0];
+    return asset ? pickedFile(new File(asset.uri), asset.name) : null;
   },
   share({ name, mimeType, content }) {
     const file = new File(Paths.cache, name);

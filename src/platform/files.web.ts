@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { pickedFile } from './browser-file';
 import type { FilePort } from './file-port';
 
 const DOWNLOAD_START_MS = 60_000;
@@ -6,9 +7,7 @@ const DOWNLOAD_START_MS = 60_000;
 export const files: FilePort = {
   async pick() {
     const file = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0]?.file;
-    return file
-      ? { name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) }
-      : null;
+    return file ? pickedFile(file) : null;
   },
   async share({ name, mimeType, content }) {
     const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
