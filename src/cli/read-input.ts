@@ -9,12 +9,16 @@ import {
 } from '../presentation/reading';
 import { readDesignAxis } from '../formats/reading/read-design-axis';
 import { readBytes } from '../formats/reading/read-points';
+import { pilesInUnit, readSchedule } from '../formats/reading/read-schedule';
 import {
   MAX_FILE_BYTES,
   type AxisRead,
+  type FileRead,
   type PointsRead,
   type ReadOptions,
   type Refusal,
+  type ScheduledPile,
+  type ScheduleRead,
 } from '../formats/reading/reading';
 import { scaleStation } from '../project/convert';
 import type { AxisStation, Project } from '../project/project';
@@ -36,7 +40,7 @@ async function bytesOf(file: string): Promise<Uint8Array> {
   }
 }
 
-function accepted<Read extends PointsRead | AxisRead>(reading: Read | Refusal, where = ''): Read {
+function accepted<Read extends FileRead>(reading: Read | Refusal, where = ''): Read {
   if (!reading.ok)
     throw new Failure(reading.failure, where + sentenceOf(readFailureStatement(reading.failure)));
   const { question, issues } = reading;
@@ -88,4 +92,17 @@ export async function readAxisFile(file: string, { unit, axisOrder }: Project): 
   return reading.stations.map((station) =>
     scaleStation(station, conversionFactor(reading.unit ?? unit, unit)),
   );
+}
+
+/** The piles of a schedule, in the project's unit. */
+export async function readScheduleFile(
+  file: string,
+  { unit, axisOrder }: Pick<Project, 'unit' | 'axisOrder'>,
+  { decimalMark }: ReadingOptions,
+): Promise<ScheduledPile[]> {
+  const reading = accepted<ScheduleRead>(
+    readSchedule(await bytesOf(file), { assumedUnit: unit, assumedOrder: axisOrder, decimalMark }),
+    'Schedule: ',
+  );
+  return pilesInUnit(reading, unit);
 }

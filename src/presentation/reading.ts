@@ -79,6 +79,10 @@ const FAILURES: Record<ReadFailure, readonly [title: string, detail: string]> = 
     'The chainages do not match the coordinates',
     'Check that the columns are chainage, east, north and height, in one unit, with each chainage once.',
   ],
+  noPiles: [
+    'No pile was found in this schedule',
+    'Give one pile a line: name, east and north, then the cut-off level and the diameter if you have them.',
+  ],
 };
 
 export function readFailureStatement(failure: ReadFailure): Statement {

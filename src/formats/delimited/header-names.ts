@@ -76,6 +76,12 @@ function splitUnit(words: readonly string[]): { words: readonly string[]; unit: 
   return { words, unit: null };
 }
 
+/** A heading in lower case, its words parted by single spaces, and the unit that it ends with. */
+export function splitHeading(cell: string): { name: string; unit: StatedUnit | null } {
+  const { words, unit } = splitUnit(wordsOf(cell));
+  return { name: words.join(' '), unit };
+}
+
 /** In "X (north)" the compass word decides. */
 function looseRole(words: readonly string[]): ColumnRole | undefined {
   if (words.length > 4 || words.some((word) => NOT_A_COORDINATE.test(word))) return undefined;

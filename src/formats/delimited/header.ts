@@ -1,7 +1,7 @@
 import { unitNamed, type StatedUnit } from '../reading/file-unit';
 import type { ColumnRole, ReadFailure } from '../reading/reading';
 import { splitFields, type Separator } from './fields';
-import { columnNamed, LOOSE_RANK, namesPlanAxes, type ColumnName } from './header-names';
+import { columnNamed, LOOSE_RANK, namesPlanAxes, splitHeading, type ColumnName } from './header-names';
 import { filledWidth, isNumberAt, type Row } from './row';
 import type { Doubt } from './doubt';
 
@@ -122,7 +122,7 @@ export function readHeader(line: string, rowsBelow: () => readonly Row[]): Heade
     return {
       cells,
       columns: doubt?.layouts[0] ?? layouts[0],
-      units: names.map((name) => name?.unit ?? null),
+      units: cells.map((cell) => splitHeading(cell).unit),
       separator: below[0]?.separator ?? separator,
       doubt,
     };

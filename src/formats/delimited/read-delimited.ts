@@ -46,7 +46,10 @@ function questionOf(source: TableSource, { firstRows, firstHeader, axisOrder }: 
   return askAbout({ ...doubt, layouts }, first.line, first.text);
 }
 
-function previewOf(source: TableSource, { firstRows, firstHeader }: TablePass): TablePreview {
+function previewOf(
+  source: TableSource,
+  { firstRows, firstHeader, units, titleUnits }: TablePass,
+): TablePreview {
   const [first] = firstRows;
   const rows = first
     ? firstRows.filter(({ layout }) => layout.x === first.layout.x).map(({ row }) => row.fields)
@@ -60,6 +63,7 @@ function previewOf(source: TableSource, { firstRows, firstHeader }: TablePass): 
     columns: indexes.map((at) => roles[at] ?? '-'),
     header: header && indexes.map((at) => header[at] ?? ''),
     firstRows: rows.map((fields) => indexes.map((at) => fields[at] ?? '')),
+    units: { columns: units, ...titleUnits },
   };
 }
 

@@ -45,12 +45,13 @@ export class TablePass {
   hasLevelRows = false;
   hasFullRows = false;
   isPlain = true;
+  units: readonly (StatedUnit | null)[] = [];
+  titleUnits: TitleUnits = {};
 
   private readonly source: TableSource;
   private readonly rules: Rules;
   private readonly cursor: LineCursor;
-  private units: readonly (StatedUnit | null)[] = [];
-  private titleUnits: TitleUnits = {};
+  private readonly rowsKept: number;
   /** Undefined until the first point under a header. */
   private scales: Scales | null | undefined;
   private readonly shapes: RowShapes;
@@ -62,6 +63,7 @@ export class TablePass {
     this.rules = rules;
     this.collector = collector;
     this.cursor = new LineCursor(source.text);
+    this.rowsKept = source.options.purpose === 'schedule' ? Infinity : PREVIEW_ROWS;
     this.rows = new RowReader(source, rules);
     this.shapes = new RowShapes(source.sample.dialect);
     this.fileUnit = new FileUnit(source.options.assumedUnit);
@@ -200,8 +202,8 @@ export class TablePass {
     else this.hasHeights = true;
     this.hasFullRows ||= isFullRow(seen);
     this.isPlain &&= !isLevel && layout.z <= 3 && filledWidth(fields) === layout.z + 1;
-    if (this.firstRows.length < PREVIEW_ROWS) this.firstRows.push(seen);
-    if (this.firstRows.length < PREVIEW_ROWS || !this.standsForLikeRows(seen)) return null;
+    if (this.firstRows.length < this.rowsKept) this.firstRows.push(seen);
+    if (this.firstRows.length < this.rowsKept || !this.standsForLikeRows(seen)) return null;
     return this.shapes.of({
       text,
       row,

@@ -1,6 +1,7 @@
 import type { AxisOrder } from '../../project/axis-order';
 import type { AxisStation, LineIssue, SurveyPoint } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
+import type { StatedUnit } from './file-unit';
 
 export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 
@@ -27,6 +28,8 @@ export interface ReadOptions {
   readonly thin?: boolean;
   /** How many issues of each reason to list. Default 200. */
   readonly maxIssues?: number;
+  /** What the file is for, where that is not measured points. */
+  readonly purpose?: 'schedule' | 'axis';
 }
 
 export interface Choice {
@@ -58,7 +61,14 @@ export type ReadNote = 'noHeights' | 'targetOffsets' | 'whichFoot' | 'mixedUnits
 export interface TablePreview {
   readonly columns: readonly ColumnRole[];
   readonly header: readonly string[] | null;
+  /** The cells of the first points' rows; in a schedule, of every point's. */
   readonly firstRows: readonly (readonly string[])[];
+  /** What the header says of each column, and the title of plan coordinates and heights. */
+  readonly units: {
+    readonly columns: readonly (StatedUnit | null)[];
+    readonly plan?: StatedUnit;
+    readonly height?: StatedUnit;
+  };
 }
 
 export interface PointsRead {
@@ -109,7 +119,8 @@ export type ReadFailure =
   | 'badColumns'
   | 'axisColumns'
   | 'axisTooShort'
-  | 'axisOrder';
+  | 'axisOrder'
+  | 'noPiles';
 
 export interface Refusal {
   readonly ok: false;
@@ -118,11 +129,27 @@ export interface Refusal {
 
 export type Reading = PointsRead | Refusal;
 
-export interface AxisRead extends Pick<PointsRead, 'ok' | 'issues' | 'axisOrder' | 'unit' | 'question'> {
+/** What a reading of points, of a design axis and of a schedule have in common. */
+export type FileRead = Pick<PointsRead, 'ok' | 'issues' | 'axisOrder' | 'unit' | 'question'>;
+
+export interface AxisRead extends FileRead {
   /** At least two, by rising chainage; x east, y north. */
   readonly stations: readonly AxisStation[];
 }
 
 export type AxisReading = AxisRead | Refusal;
+
+/** x east, y north; every length is in the unit of the coordinates. */
+export interface ScheduledPile {
+  readonly name: string;
+  readonly x: number;
+  readonly y: number;
+  readonly cutOff: number | null;
+  readonly diameter: number | null;
+}
+
+export interface ScheduleRead extends FileRead {
+  readonly piles: readonly ScheduledPile[];
+}
 
 export const refuse = (failure: ReadFailure): Refusal => ({ ok: false, failure });

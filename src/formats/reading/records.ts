@@ -25,11 +25,14 @@ export class RecordPass {
   /** Records of angles and distances that no point stands for. */
   observations = 0;
   private readonly level: boolean;
+  /** A scheduled pile needs no height. */
+  private readonly needsHeights: boolean;
 
   constructor(options: ReadOptions, total: number | undefined, level: boolean) {
     this.collector = new PointCollector(options, total);
     this.fileUnit = new FileUnit(options.assumedUnit);
     this.level = level;
+    this.needsHeights = !level && options.purpose !== 'schedule';
   }
 
   add(line: number, text: string, { label, east, north, height, code, isStation }: PointRecord): void {
@@ -40,7 +43,7 @@ export class RecordPass {
     if (east === null || north === null) return collector.skip(line, text, 'missingValue');
     if (height === null) {
       this.heightless++;
-      if (!this.level) return collector.skip(line, text, 'missingValue');
+      if (this.needsHeights) return collector.skip(line, text, 'missingValue');
     }
     if (isStation) this.stations++;
     const point = collector.add(line, text, label, east, north, height ?? 0, null);

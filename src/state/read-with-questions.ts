@@ -1,0 +1,35 @@
+import type { FileRead, ReadOptions, Refusal } from '../formats/reading/reading';
+import type { Steps } from '../math/steps';
+import { choiceLabel, questionStatement, readFailureStatement } from '../presentation/reading';
+import { ask, tell } from './feedback';
+import { pickBytes } from './import-actions';
+import { withProgress } from './long-work';
+
+/**
+ * Picks a file and reads it under the progress `label`, asking until no question is left.
+ * Null if the user cancels, or the file is refused, which it tells.
+ */
+export async function pickAndRead<Read extends FileRead>(
+  label: string,
+  read: (bytes: Uint8Array, options: ReadOptions) => Steps<Read | Refusal>,
+  assumptions: ReadOptions,
+): Promise<Read | null> {
+  const file = await pickBytes();
+  if (!file) return null;
+  for (let options = assumptions; ;) {
+    const reading = await withProgress(label, read(file.bytes, options));
+    if (!reading) return null;
+    if (!reading.ok) {
+      tell(readFailureStatement(reading.failure));
+      return null;
+    }
+    const { question } = reading;
+    if (!question) return reading;
+    const chosen = await ask({
+      ...questionStatement(question),
+      choices: question.choices.map((choice, at) => ({ key: String(at), label: choiceLabel(choice) })),
+    });
+    if (chosen === null) return null;
+    options = { ...options, ...question.choices[Number(chosen)].options };
+  }
+}
