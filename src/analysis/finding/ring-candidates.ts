@@ -4,7 +4,8 @@ import { jacobiEigen } from '../../math/jacobi';
 import { covarianceOf } from '../../fitting/plane';
 import type { Evidence } from './separate-rings';
 import { dot, UP, type Vec } from '../../math/vector';
-import type { SplitBasis, SurveyPoint } from '../../project/project';
+import type { SplitBasis } from '../../project/project';
+import type { Findable } from './found';
 
 /** One way to group the points: a ring name for each. */
 export interface Candidate {
@@ -21,15 +22,15 @@ const GAP_BREAKS_TRIED = 4;
 const LEAST_GAP_RATIO = 1.5;
 
 const byName = (
-  points: readonly SurveyPoint[],
-  nameOf: (point: SurveyPoint) => string | null | undefined,
+  points: readonly Findable[],
+  nameOf: (point: Findable) => string | null | undefined,
   evidence: Evidence = 'names',
 ): Candidate => ({
   evidence,
   names: points.map((point) => nameOf(point) || UNNAMED),
 });
 
-function* byId(points: readonly SurveyPoint[]): Generator<Candidate> {
+function* byId(points: readonly Findable[]): Generator<Candidate> {
   yield byName(points, ({ label }) => /^(.+)[-._/: ][^-._/: ]+$/.exec(label)?.[1]);
   yield byName(points, ({ label }) => /^(.*\D)\d+$/.exec(label)?.[1] ?? /^(.*\d)[a-z]$/i.exec(label)?.[1]);
   for (const pattern of [/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/]) {
@@ -48,7 +49,7 @@ function lastAtOrBelow(ascending: Float64Array, value: number): number {
 }
 
 /** Cuts along a direction at every gap above a size; the sizes tried are the clearest breaks between large gaps and small. */
-function* byGaps(points: readonly SurveyPoint[], direction: Vec): Generator<Candidate> {
+function* byGaps(points: readonly Findable[], direction: Vec): Generator<Candidate> {
   const places = points.map((point) => dot(point, direction));
   const sorted = new Float64Array(places).sort();
   const gaps = sorted
@@ -69,7 +70,7 @@ function* byGaps(points: readonly SurveyPoint[], direction: Vec): Generator<Cand
   }
 }
 
-export function* candidatesBy(basis: SplitBasis, points: readonly SurveyPoint[]): Generator<Candidate> {
+export function* candidatesBy(basis: SplitBasis, points: readonly Findable[]): Generator<Candidate> {
   if (basis === 'column' && points.some((point) => point.ringColumn))
     yield byName(points, (point) => point.ringColumn, 'column');
   if (basis === 'code' && points.some((point) => point.code)) yield byName(points, (point) => point.code);
@@ -83,15 +84,8 @@ export function* candidatesBy(basis: SplitBasis, points: readonly SurveyPoint[])
   }
 }
 
-export function groupsOf(
-  points: readonly SurveyPoint[],
-  { names, order = [] }: Pick<Candidate, 'names' | 'order'>,
-): Map<string, SurveyPoint[]> {
-  const groups = new Map<string, SurveyPoint[]>(order.map((name) => [name, []]));
-  points.forEach((point, i) => {
-    const group = groups.get(names[i]);
-    if (group) group.push(point);
-    else groups.set(names[i], [point]);
-  });
+export function groupsOf({ names, order = [] }: Candidate): Map<string, number[]> {
+  const groups = new Map<string, number[]>(order.map((name) => [name, []]));
+  names.forEach((name, i) => groups.get(name)?.push(i) ?? groups.set(name, [i]));
   return groups;
 }
