@@ -5,17 +5,17 @@ const PURE = [...MODEL, 'presentation', 'formats'];
 const MAY_IMPORT = {
   math: [],
   fitting: ['math'],
-  project: MODEL,
+  project: ['math', 'fitting/fit'],
   analysis: MODEL,
-  presentation: [...MODEL, 'formats/reading/reading', 'formats/writing/scope'],
+  presentation: [...MODEL, 'formats/reading/reading'],
   formats: [...MODEL, 'presentation'],
-  storage: MODEL,
+  storage: ['math', 'fitting/fit', 'project'],
   platform: [],
   state: [...PURE, 'storage', 'platform'],
   ui: ['formats/reading/parse-number'],
   screens: [...PURE, 'state', 'ui'],
   app: ['screens'],
-  cli: PURE,
+  cli: [...PURE, 'storage/project-file'],
 };
 
 module.exports = {

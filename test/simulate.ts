@@ -5,7 +5,11 @@ import { gaussian } from '../src/math/random';
 import { add, along, normalize, scale, UP } from '../src/math/vector';
 import { readText } from '../src/formats/reading/read-points';
 import { compute } from '../src/analysis/compute';
-import { createProject, DEFAULT_FIT_OPTIONS } from '../src/project/project';
+import { withRule } from '../src/project/edit-grouping';
+import { changeDesign, changeFitOptions, chooseKind, chooseShape } from '../src/project/edit-objects';
+import { changeSurvey } from '../src/project/edit-points';
+import { DEFAULT_FIT_OPTIONS } from '../src/project/objects';
+import { createProject } from '../src/project/project';
 
 export const NOW = '2027-01-06T08:00:00.000Z';
 export const GRID = { x: 500000, y: 6000000, z: 100 };
@@ -51,7 +55,11 @@ export const asShots = (points) =>
   points.map(({ x, y, z }) => ({ x, y, z, included: true, radialOffset: null, normalOffset: null }));
 
 export const fitPoints = (points, options = {}) =>
-  fitRing(asShots(points), { ...DEFAULT_FIT_OPTIONS, ...options }, { side: null, preferLevel: false });
+  fitRing(
+    asShots(points),
+    { ...DEFAULT_FIT_OPTIONS, method: 'taubin', ...options },
+    { side: null, preferLevel: false },
+  );
 
 export const asText = (points, labelOf = (i) => `S${i + 1}`, decimals = 4) =>
   points
@@ -67,15 +75,14 @@ export const axisText = (axis) =>
     ...axis.map(({ chainage, x, y, z }) => [chainage, x, y, z].map((value) => value.toFixed(4))),
   ].join('\n');
 
+/** `change` may hold the object's `design`, `fitOptions`, `kind` and `shape`, the `rule`, and any field of a project. */
 export function uncomputedFrom(text, change = {}, options = {}) {
+  const { design, fitOptions, kind, shape = 'circle', rule = 'auto', ...fields } = change;
   const { points, axisOrder } = readText(text, options);
-  return {
-    ...createProject('test', 'Test', NOW),
-    text: null,
-    points,
-    axisOrder: axisOrder ?? 'xy',
-    ...change,
-  };
+  let project = changeSurvey(createProject('test', 'Test', NOW), { text: null, points });
+  project = changeDesign(changeFitOptions(project, null, fitOptions), null, design);
+  project = withRule(chooseShape(kind ? chooseKind(project, null, kind) : project, null, shape), rule);
+  return { ...project, axisOrder: axisOrder ?? 'xy', ...fields };
 }
 
 export const projectFromText = (text, change, options) => compute(uncomputedFrom(text, change, options), NOW);

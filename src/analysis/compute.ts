@@ -1,69 +1,80 @@
-import type { RingFit } from '../fitting/ring-fit';
+import type { Fit } from '../fitting/fit';
 import { atOnce, type Steps } from '../math/steps';
-import { arrangeRings } from './arrange-rings';
-import { compareWithDesign } from './design-comparison';
-import { cylinderInSteps, evaluate, evaluateRingInSteps, fittedOnly } from './evaluate';
-import { memoize } from '../math/memoize';
-import type { Project, SurveyPoint } from '../project/project';
-import { followsItsBasis, splitIntoRings } from './finding/split-rings';
+import { chooseShape } from '../project/edit-objects';
+import type { Ring, SurveyObject } from '../project/objects';
+import type { Project } from '../project/project';
+import { hasCurrentResult, inputHash } from '../project/staleness';
+import { evaluateInSteps } from './evaluate';
+import type { ObjectResult, RingResult } from './evaluation';
+import { faceOneWay } from './face-one-way';
+import { regroup } from './regroup/regroup';
+import { endsOf } from './set-out';
+import { wholeOf } from './subject';
 
-/** FNV-1a over the bits of all that a fit reads from the points. */
-const inputHash = memoize((points: readonly SurveyPoint[]): string => {
-  const values = new Float64Array(2);
-  const words = new Int32Array(values.buffer);
-  const { imul } = Math;
-  let hash = 0x811c9dc5;
-  for (let i = 0; i < points.length; i++) {
-    const { x, y, z, included, ring, radialOffset, normalOffset } = points[i];
-    values[0] = x + Math.SQRT2 * y + Math.PI * z + 1;
-    values[1] = (included ? ring + 1 : -ring - 1) + (radialOffset ?? 0.3) + Math.LN2 * (normalOffset ?? 0.7);
-    hash = imul(imul(hash ^ words[0], 16777619) ^ words[1], 16777619);
-    hash = imul(imul(hash ^ words[2], 16777619) ^ words[3], 16777619);
-    hash ^= hash >>> 15;
-  }
-  return `${points.length}-${(hash >>> 0).toString(16)}`;
-});
-
-export const hasCurrentResult = (project: Project): boolean =>
-  project.result?.inputHash === inputHash(project.points);
-
-const isSound = ({ verdict, withoutSuspects }: RingFit): boolean =>
-  verdict !== 'notOneCircle' && !withoutSuspects?.movesAnswer;
+function soundFit(result: RingResult | null): Fit | null {
+  const fit = result?.ok ? result.fit : null;
+  return fit && fit.verdict !== 'notOneCircle' && !fit.alternative && !fit.withoutSuspects?.movesAnswer
+    ? fit
+    : null;
+}
 
 /** Works out what screens and files will ask of the project, so that they find it ready. */
 export function* prepare(project: Project): Steps<Project> {
-  for (const ring of project.rings) {
-    const result = yield* evaluateRingInSteps(project, ring);
-    if (result.ok && project.rings.length > 1) compareWithDesign(result, project.design);
-    yield;
-  }
-  if (project.cylinderSetOut) yield* cylinderInSteps(project);
+  yield* evaluateInSteps(project);
   return project;
 }
 
-/** Fits the rings as they are grouped, and stores the side of each upright ring that has none yet. */
-export function* refitInSteps(project: Project, now: string): Steps<Project> {
-  const results = evaluate(yield* prepare(project)).rings;
-  const rings = results.map((result) => {
-    const { ring } = result;
-    // A blunder can stand a level ring on its edge; such a fit must not fix the side.
-    const sound = result.ok && result.fit.uprightAxis && isSound(result.fit);
-    return sound && ring.side === null && !ring.flipped ? { ...ring, side: result.fit.normal } : ring;
-  });
-  const fitted = fittedOnly(results);
-  const radius =
-    results.length === 1 && fitted.length === 1 && isSound(fitted[0].fit) ? fitted[0].fit.radius : null;
+function withSide<Sided extends Ring>(ring: Sided, result: RingResult | null): Sided {
+  // A blunder can stand a level ring on its edge; such a fit must not fix the side.
+  return ring.side === null && result?.ok && soundFit(result)?.isOnEdge
+    ? { ...ring, side: result.side }
+    : ring;
+}
+
+/** Stores what the first sound fit chose freely, so that a refit cannot move the points to set out. */
+function anchored({ object, rings, shell }: ObjectResult): SurveyObject {
+  const fit = soundFit(shell);
+  const [first, last] = shell && fit ? endsOf(fit).map((end) => shell.points[end].id) : [];
   return {
-    ...project,
-    rings,
-    result: fitted.length === 0 ? null : { computedAt: now, inputHash: inputHash(project.points), radius },
+    ...object,
+    rings: object.rings.map((ring, i) => withSide(ring, rings[i])),
+    shell: object.shell && {
+      ...withSide(object.shell, shell),
+      ends: object.shell.ends ?? (fit && [first, last]),
+    },
   };
 }
 
-/** A corrected ID or code can move a point to another ring; shots excluded beside the result undo no ring. */
+/** Fits the rings as they are grouped. */
+export function* refitInSteps(edited: Project, now: string): Steps<Project> {
+  const project = faceOneWay(edited);
+  const { objects, ring, rings, shells } = wholeOf(yield* prepare(project));
+  const stamp = {
+    computedAt: now,
+    inputHash: inputHash(project.survey.points),
+    radius: soundFit(ring)?.radius ?? null,
+    isPlainFit: false,
+  };
+  return {
+    ...project,
+    objects: objects.map(anchored),
+    result: [...rings, ...shells].some(({ ok }) => ok) ? stamp : null,
+  };
+}
+
+/** Shots along a thin pipe look like a line and make no circle at all, so the cylinder is fitted unasked. */
+function* withPipesAsCylinders(project: Project): Steps<Project> {
+  return (yield* evaluateInSteps(project)).objects
+    .filter(
+      ({ verdict, shell, betterShape }) => verdict === 'collinear' && !shell && betterShape === 'cylinder',
+    )
+    .reduce((shaped, { object }) => chooseShape(shaped, object.id, 'cylinder'), project);
+}
+
+/** Points that Compute has seen keep their rings, so that shots excluded beside a result undo no ring. */
 export function* computeInSteps(project: Project, now: string): Steps<Project> {
-  const keepsRings = hasCurrentResult(project) && (yield* followsItsBasis(project));
-  return yield* refitInSteps(keepsRings ? arrangeRings(project) : yield* splitIntoRings(project), now);
+  if (hasCurrentResult(project)) return yield* prepare(project);
+  return yield* refitInSteps(yield* withPipesAsCylinders(faceOneWay(yield* regroup(project))), now);
 }
 
 export const refit = atOnce(refitInSteps);

@@ -1,10 +1,10 @@
-import type { RingFit } from '../fitting/ring-fit';
-import { along, length, sideways, subtract, type Vec } from '../math/vector';
-import { deviationFromAxis, distanceFromAxis, type AxisDeviation } from './design-axis/deviation';
-import type { FittedRing } from './evaluation';
+import type { Fit, Suspect } from '../fitting/fit';
 import { memoize } from '../math/memoize';
-import type { AxisStation, Design } from '../project/project';
-import { formOf } from './ring-form';
+import { along, length, sideways, subtract, type Vec } from '../math/vector';
+import type { Design, Ring } from '../project/objects';
+import type { AxisStation, SurveyPoint } from '../project/project';
+import { deviationFromAxis, distanceFromAxis, type AxisDeviation } from './design-axis/deviation';
+import { baseOf } from './set-out';
 
 export type ToleranceMark = 'within' | 'outside' | undefined;
 
@@ -12,15 +12,23 @@ export interface DesignComparison {
   readonly designRadius: number | null;
   readonly radiusDeviation: number | null;
   readonly centerDeviation: Vec | null;
+  /** A design radius or centre is given, so `radial` counts from the design circle. */
+  readonly hasCircle: boolean;
   readonly axis: AxisDeviation | null;
   /** The stations are too far apart to fix the axis at this ring. */
   readonly isAxisUnsure: boolean;
   /** Each point's distance from the design circle; where a design value is missing, the fitted one stands in. */
-  readonly radial: ArrayLike<number>;
+  readonly radial: Float64Array;
+  /** The used shots, and those set aside near the object: a deep dent must not pass for being deep. */
+  readonly judged: readonly number[];
+  /** By index, with the tolerance that each is outside. */
+  readonly pointsOutside: ReadonlyMap<number, Suspect['reason']>;
   readonly largestRadial: number;
+  readonly largestOutOfPlane: number;
   readonly radialMark: ToleranceMark;
   readonly planeMark: ToleranceMark;
   readonly axisMark: ToleranceMark;
+  readonly isOutside: boolean;
 }
 
 /** A ring further than this many radii from the design axis is not on it. */
@@ -32,64 +40,91 @@ export const markOf = (value: number, tolerance: number | null): ToleranceMark =
   tolerance === null ? undefined : Math.abs(value) <= tolerance * (1 + 1e-9) ? 'within' : 'outside';
 
 function radialDeviations(
-  { fit, points, ring: { designCenter } }: FittedRing,
-  radius: number,
-): ArrayLike<number> {
+  fit: Fit,
+  points: readonly Vec[],
+  oversize: number,
+  shift: Vec | null,
+): Float64Array {
   const { radial } = fit.residuals;
-  if (!designCenter)
-    return radius === fit.radius ? radial : radial.map((residual) => residual + fit.radius - radius);
-  const inPlane = (vector: Vec): Vec => sideways(vector, fit.normal);
-  const shift = inPlane(subtract(fit.center, designCenter));
+  if (!shift) return oversize === 0 ? radial : radial.map((residual) => residual + oversize);
+  const across = (vector: Vec): Vec => (fit.shape === 'sphere' ? vector : sideways(vector, fit.normal));
   return radial.map((residual, i) => {
-    const outward = inPlane(subtract(points[i], fit.center));
-    return length(along(shift, outward, (fit.radius + residual) / (length(outward) || 1))) - radius;
+    const outward = across(subtract(points[i], fit.center));
+    // Taken through the residual, which has the target offset in it.
+    const reach = fit.radius + fit.taper * fit.residuals.outOfPlane[i] + residual;
+    return (
+      length(along(across(shift), outward, reach / (length(outward) || 1))) - reach + residual + oversize
+    );
   });
+}
+
+function largestAmong(values: Float64Array, indexes: readonly number[]): number {
+  let [least, most] = [0, 0];
+  for (let k = 0; k < indexes.length; k++) {
+    const value = values[indexes[k]];
+    if (value < least) least = value;
+    else if (value > most) most = value;
+  }
+  return most >= -least ? most : least;
 }
 
 // Kept apart from the comparison, so that typing a tolerance does not search the axis again for every ring.
 const placesOn = memoize((axis: readonly AxisStation[]) =>
-  memoize(({ center, radius }: RingFit) => deviationFromAxis(axis, center, AXIS_REACH * radius)),
+  memoize(({ center, radius }: Fit) => deviationFromAxis(axis, center, AXIS_REACH * radius)),
 );
 
-const comparisons = memoize((result: FittedRing) =>
-  memoize((design: Design): DesignComparison => {
-    const { fit, ring, points } = result;
-    const designRadius = ring.designRadius ?? design.radius;
-    const radial = radialDeviations(result, designRadius ?? fit.radius);
-    let largestRadial = 0;
-    for (let i = 0; i < points.length; i++)
-      if (points[i].included && Math.abs(radial[i]) > Math.abs(largestRadial)) largestRadial = radial[i];
-    const axis = design.axis && placesOn(design.axis)(fit);
-    return {
-      designRadius,
-      radiusDeviation: designRadius === null ? null : fit.radius - designRadius,
-      centerDeviation: ring.designCenter && subtract(fit.center, ring.designCenter),
-      axis,
-      isAxisUnsure: axis !== null && axis.doubt > NOTABLE_AXIS_DOUBT * fit.radius,
-      axisMark: design.axis
-        ? markOf(axis ? distanceFromAxis(axis) : Infinity, design.axisTolerance)
-        : undefined,
-      radial,
-      largestRadial,
-      radialMark: markOf(largestRadial, design.radialTolerance),
-      planeMark:
-        design.planeTolerance === null
-          ? undefined
-          : markOf(formOf(result).largestOutOfPlane, design.planeTolerance),
-    };
-  }),
-);
-
-export const compareWithDesign = (result: FittedRing, design: Design): DesignComparison =>
-  comparisons(result)(design);
-
-export function isOutsideTolerance(result: FittedRing, design: Design, index: number): boolean {
-  const { radial } = compareWithDesign(result, design);
-  const outOfPlane = markOf(result.fit.residuals.outOfPlane[index], design.planeTolerance);
-  return markOf(radial[index], design.radialTolerance) === 'outside' || outOfPlane === 'outside';
-}
-
-export function isRingOutside(result: FittedRing, design: Design): boolean {
-  const { radialMark, planeMark, axisMark } = compareWithDesign(result, design);
-  return [radialMark, planeMark, axisMark].includes('outside');
+export function compareWithDesign(
+  fit: Fit,
+  points: readonly SurveyPoint[],
+  ring: Ring,
+  design: Design,
+): DesignComparison {
+  const { designCenter } = ring;
+  const { base } = baseOf(fit, ring, points);
+  const designRadius = ring.designRadius ?? design.radius;
+  const radiusDeviation = designRadius === null ? null : base.radius - designRadius;
+  const centerDeviation =
+    designCenter && subtract(base.center, { ...designCenter, z: designCenter.z ?? base.center.z });
+  const radial = radialDeviations(
+    fit,
+    points,
+    (radiusDeviation ?? 0) / Math.hypot(1, fit.taper),
+    centerDeviation,
+  );
+  const { outOfPlane } = fit.residuals;
+  const near = fit.setAside.filter(({ isFar }) => !isFar).map(({ index }) => index);
+  const judged = near.length > 0 ? [...fit.used, ...near].sort((a, b) => a - b) : fit.used;
+  // A surface has no plane to leave, and no one centre on the axis.
+  const [planeTolerance, line] = fit.shape === 'circle' ? [design.planeTolerance, design.axis] : [null, null];
+  const axis = line && placesOn(line)(fit);
+  const largestRadial = largestAmong(radial, judged);
+  const largestOutOfPlane = planeTolerance === null ? 0 : Math.abs(largestAmong(outOfPlane, judged));
+  const radialMark = markOf(largestRadial, design.radialTolerance);
+  const planeMark = markOf(largestOutOfPlane, planeTolerance);
+  const axisMark = line ? markOf(axis ? distanceFromAxis(axis) : Infinity, design.axisTolerance) : undefined;
+  const hasPointsOutside = radialMark === 'outside' || planeMark === 'outside';
+  const pointsOutside = new Map<number, Suspect['reason']>();
+  for (const i of hasPointsOutside ? judged : []) {
+    const isOffPlane = markOf(outOfPlane[i], planeTolerance) === 'outside';
+    if (markOf(radial[i], design.radialTolerance) === 'outside')
+      pointsOutside.set(i, isOffPlane ? 'both' : 'radial');
+    else if (isOffPlane) pointsOutside.set(i, 'outOfPlane');
+  }
+  return {
+    designRadius,
+    radiusDeviation,
+    centerDeviation,
+    hasCircle: designRadius !== null || designCenter !== null,
+    axis,
+    isAxisUnsure: axis !== null && axis.doubt > NOTABLE_AXIS_DOUBT * fit.radius,
+    radial,
+    judged,
+    pointsOutside,
+    largestRadial,
+    largestOutOfPlane,
+    radialMark,
+    planeMark,
+    axisMark,
+    isOutside: hasPointsOutside || axisMark === 'outside',
+  };
 }

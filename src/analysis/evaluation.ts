@@ -1,39 +1,83 @@
-import type { Circle } from '../math/circle';
-import type { FitFailure, RingFit } from '../fitting/ring-fit';
+import type { Fit, FitFailure, Outline, SetAside, Shape, Suspect, Verdict } from '../fitting/fit';
 import type { Vec } from '../math/vector';
-import type { Ring, SurveyPoint } from '../project/project';
-
-export interface DivisionPoint extends Vec {
-  readonly label: string;
-}
-
-export interface SetOut {
-  readonly circle: Circle;
-  readonly points: readonly DivisionPoint[];
-  /** The straight distance between neighbours, as a tape check. */
-  readonly chord: number;
-}
+import type { Ring, SurveyObject } from '../project/objects';
+import type { Project, SurveyPoint } from '../project/project';
+import type { DesignComparison } from './design-comparison';
+import type { Lean } from './lean';
+import type { PlainFit } from './plain-fit';
+import type { RingForm } from './ring-form';
+import type { Placement, ScheduleMatch } from './schedule';
+import type { SetOut } from './set-out';
+import type { Settlement } from './settlement';
 
 interface RingInput {
   readonly ring: Ring;
+  readonly object: SurveyObject;
   /** Excluded ones too. A fit's residuals and suspects index into this list. */
   readonly points: readonly SurveyPoint[];
 }
 
+/** Its last three fields are worked out when first read. */
 export interface FittedRing extends RingInput {
   readonly ok: true;
-  readonly fit: RingFit;
+  readonly fit: Fit;
+  /** The normal before any Flip. */
+  readonly side: Vec;
+  /** The suspects and the shots set aside, by index. */
+  readonly doubts: ReadonlyMap<number, Suspect | SetAside>;
+  readonly design: DesignComparison;
   readonly setOut: SetOut;
+  readonly form: RingForm;
+  readonly settlement: Settlement | null;
 }
 
-interface FailedRing extends RingInput {
+export interface FailedRing extends RingInput {
   readonly ok: false;
   readonly failure: FitFailure;
+  readonly shape: Shape;
 }
 
+/** Of a ring, or of a shell. */
 export type RingResult = FittedRing | FailedRing;
 
-export interface Evaluation {
-  /** One a ring of the project, in its order. */
+export interface ObjectResult {
+  readonly object: SurveyObject;
+  /** One a ring of the object, in its order. */
   readonly rings: readonly RingResult[];
+  readonly shell: RingResult | null;
+  /** The one result that stands for the whole object; null where it has several rings. */
+  readonly main: RingResult | null;
+  /** The rings with a point in use. */
+  readonly counted: readonly RingResult[];
+  /** Those that give the object's figures; a stack's run from the lowest up. */
+  readonly sound: readonly FittedRing[];
+  /** Circles unlike every other ring, such as a group of stations. */
+  readonly foreign: ReadonlySet<RingResult>;
+  readonly doubtful: readonly RingResult[];
+  readonly outside: readonly FittedRing[];
+  /** The worst of its rings'. */
+  readonly verdict: Verdict | FitFailure;
+  readonly outline: Outline | null;
+  readonly lean: Lean | null;
+  readonly placement: Placement | null;
+  /** Some tolerance is passed. */
+  readonly isOutside: boolean;
+  readonly betterShape: Shape | null;
 }
+
+export interface Evaluation {
+  readonly project: Project;
+  readonly objects: readonly ObjectResult[];
+  /** The points on no ring. */
+  readonly loose: readonly SurveyPoint[];
+  readonly schedule: ScheduleMatch | null;
+  readonly plainFit: PlainFit | null;
+}
+
+export const fittedOnly = (rings: readonly RingResult[]): FittedRing[] => rings.filter((result) => result.ok);
+
+export const setAsideIn = (rings: readonly RingResult[]): SurveyPoint[] =>
+  fittedOnly(rings).flatMap(({ fit, points }) => fit.setAside.map(({ index }) => points[index]));
+
+export const suspectsIn = (rings: readonly RingResult[]): SurveyPoint[] =>
+  fittedOnly(rings).flatMap(({ fit, points }) => fit.suspects.map(({ index }) => points[index]));

@@ -2,8 +2,8 @@ import { asText, GRID, NOW, projectFromText, simulateRing } from '../../test/sim
 import { seededRandom } from '../math/random';
 import { add, NORTH } from '../math/vector';
 import { createFormat } from '../presentation/format';
-import { structureFacts } from '../presentation/structure-facts';
-import { structureVerdict } from '../presentation/structure-verdict';
+import { structureFacts } from '../presentation/object/object-facts';
+import { structureVerdict } from '../presentation/object/object-verdict';
 import { readText } from '../formats/reading/read-points';
 import { compute } from './compute';
 import { setIncluded } from '../project/edit-points';

@@ -1,26 +1,38 @@
 import path from 'node:path';
+import { compute, refit } from '../analysis/compute';
 import type { PointsRead } from '../formats/reading/reading';
 import { fromColumns } from '../project/axis-order';
-import { compute } from '../analysis/compute';
-import { findPoints, keepOnly, setIncluded } from '../project/edit-points';
+import { withRule } from '../project/edit-grouping';
 import {
-  createProject,
-  DEFAULT_FIT_OPTIONS,
-  DEFAULT_SET_OUT,
-  type Project,
-  type SetOutOptions,
-  type SurveyPoint,
-} from '../project/project';
+  changeDesign,
+  changeFitOptions,
+  changeSetOut,
+  chooseKind,
+  chooseShape,
+  editObjects,
+  editRings,
+} from '../project/edit-objects';
+import {
+  changePoints,
+  changeSurvey,
+  findPoints,
+  idsOf,
+  keepOnly,
+  setIncluded,
+  withCodes,
+} from '../project/edit-points';
+import { ringsOf } from '../project/objects';
+import { createProject, type Project } from '../project/project';
 import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
+import { hasCurrentResult } from '../project/staleness';
+import { putBack } from '../analysis/put-back';
 import { Failure } from './failure';
 import type { Options } from './options';
-import { readAxisFile } from './read-input';
+import { readAxisFile, readScheduleFile } from './read-input';
 
-/** The defaults, with each value that was given in its place. */
-const overriding = <Values extends object>(defaults: Values, given: Partial<Values>): Values => ({
-  ...defaults,
-  ...Object.fromEntries(Object.entries(given).filter(([, value]) => value !== undefined)),
-});
+/** Without the options that were not given, so that they leave a stored or default value alone. */
+const given = <Values extends object>(values: Values): Partial<Values> =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined)) as Partial<Values>;
 
 export const settingsOf = ({
   decimals,
@@ -30,8 +42,9 @@ export const settingsOf = ({
   threshold,
   separator,
   ids,
-}: Options): Settings =>
-  overriding(DEFAULT_SETTINGS, {
+}: Options): Settings => ({
+  ...DEFAULT_SETTINGS,
+  ...given({
     decimals,
     residualUnit,
     angleUnit,
@@ -39,98 +52,123 @@ export const settingsOf = ({
     thresholdFactor: threshold,
     exportSeparator: separator,
     exportIds: ids,
+  }),
+});
+
+const idsLabelled = ({ survey }: Project, labels: readonly string[] = []): number[] =>
+  labels.flatMap((label) => {
+    const ids = idsOf(survey.points.filter((point) => point.label === label));
+    if (ids.length === 0) throw new Failure('unknownId', `No point has the ID ${label}.`, 2);
+    return ids;
   });
 
-function idsLabelled(points: readonly SurveyPoint[], label: string): number[] {
-  const ids = points.filter((point) => point.label === label).map(({ id }) => id);
-  if (ids.length === 0) throw new Failure('unknownId', `No point has the ID ${label}.`, 2);
-  return ids;
-}
-
-function setOutOf(points: readonly SurveyPoint[], options: Options): SetOutOptions {
-  const { offset, radius2, parts, start, startFrom, clockwise, straddle, prefix, firstNumber } = options;
-  const from =
-    startFrom === undefined || startFrom === 'north'
-      ? startFrom
-      : { pointId: idsLabelled(points, startFrom)[0] };
-  return overriding(DEFAULT_SET_OUT, {
-    offset,
-    radius: radius2,
-    parts,
-    startAngleDeg: start,
-    startFrom: from,
-    clockwise,
-    straddle,
-    prefix,
-    firstNumber,
-  });
-}
-
-export function projectOf(file: string, { points, unit, axisOrder }: PointsRead, options: Options): Project {
+export function projectOf(
+  file: string,
+  { points, issues, unit, axisOrder }: PointsRead,
+  options: Options,
+): Project {
   const empty = createProject(
     '',
     file === '-' ? 'Standard input' : path.parse(file).name,
     new Date().toISOString(),
   );
   return {
-    ...empty,
-    points,
-    text: null,
+    ...changeSurvey(empty, { points, issues, text: null }),
     unit: options.unit ?? unit ?? empty.unit,
     axisOrder: axisOrder ?? (options.northFirst ? 'northFirst' : 'xy'),
   };
 }
 
-export async function computeProject(read: Project, options: Options): Promise<Project> {
-  const {
+function withChosenPoints(project: Project, { only, code, exclude, keep }: Options): Project {
+  const { points } = project.survey;
+  const unknown = code?.find((each) => withCodes(points, [each]).length === 0);
+  if (unknown !== undefined) throw new Failure('unknownCode', `No point has the code ${unknown}.`, 2);
+  let chosen =
+    only === undefined && !code
+      ? project
+      : keepOnly(project, findPoints(code ? withCodes(points, code) : points, only ?? ''));
+  if (keep) chosen = changePoints(chosen, idsLabelled(project, keep), { kept: true });
+  return exclude ? setIncluded(chosen, idsLabelled(project, exclude), false) : chosen;
+}
+
+/** All that can change a fit. The project comes back as it is where none of it is given. */
+function withFitOptions(read: Project, options: Options): Project {
+  const { method, plane, accuracy, normalOffset, kind, rings } = options;
+  const fitOptions = given({
     method,
     plane,
     accuracy,
     normalOffset,
-    job,
-    site,
-    surveyor,
-    date,
-    notes,
+    heldRadius: options.radius,
+    radialOffset: options.targetOffset,
+  });
+  const shape = (['cylinder', 'cone', 'sphere'] as const).find((each) => options[each]);
+  let project = withChosenPoints(read, options);
+  if (Object.keys(fitOptions).length > 0) project = changeFitOptions(project, null, fitOptions);
+  if (kind === 'auto')
+    project = { ...editObjects(project, null, () => ({ isKindChosen: false })), result: null };
+  else if (kind) project = chooseKind(project, null, kind);
+  if (rings ?? (shape && project.objects.length > 1)) project = withRule(project, rings ?? 'one');
+  if (shape && project.objects.length > 1) project = compute(project, project.updatedAt);
+  return shape ? chooseShape(project, null, shape) : project;
+}
+
+async function withDesign(project: Project, options: Options): Promise<Project> {
+  const { radialTolerance, planeTolerance, leanTolerance, axisTolerance, positionTolerance, designCenter } =
+    options;
+  if (designCenter && ringsOf(project.objects).length > 1)
+    throw new Failure('severalRings', '--design-center is for a file of one ring.', 2);
+  const axis = options.designAxis === undefined ? undefined : await readAxisFile(options.designAxis, project);
+  const design = given({
+    radius: options.designRadius,
     radialTolerance,
     planeTolerance,
     leanTolerance,
     axisTolerance,
+    positionTolerance,
+    axis,
+  });
+  const centred = designCenter
+    ? editRings(project, null, () => ({ designCenter: fromColumns(designCenter, project.axisOrder) }))
+    : project;
+  const schedule =
+    options.schedule === undefined
+      ? project.schedule
+      : { piles: await readScheduleFile(options.schedule, project, options), statesOrder: true };
+  return { ...changeDesign(centred, null, design), schedule };
+}
+
+function withSetOut(project: Project, options: Options): Project {
+  const {
+    offset,
+    radius2: radius,
+    parts,
+    start: startAngleDeg,
+    clockwise,
+    straddle,
+    prefix,
+    firstNumber,
   } = options;
-  const setOut = setOutOf(read.points, options);
-  const axis = options.designAxis === undefined ? undefined : await readAxisFile(options.designAxis, read);
-  const chosen = options.only === undefined ? read : keepOnly(read, findPoints(read.points, options.only));
-  const excluded = (options.exclude ?? []).flatMap((label) => idsLabelled(read.points, label));
-  const project = compute(
-    {
-      ...setIncluded(chosen, excluded, false),
-      details: overriding(read.details, { job, site, surveyor, date, notes }),
-      fitOptions: overriding(DEFAULT_FIT_OPTIONS, {
-        method,
-        plane,
-        accuracy,
-        normalOffset,
-        heldRadius: options.radius,
-        radialOffset: options.targetOffset,
-      }),
-      split: overriding(read.split, { rule: options.rings }),
-      design: overriding(read.design, {
-        radius: options.designRadius,
-        radialTolerance,
-        planeTolerance,
-        leanTolerance,
-        axisTolerance,
-        axis,
-      }),
-      cylinderSetOut: options.cylinder ? setOut : null,
-    },
-    read.createdAt,
+  const startFrom =
+    options.startFrom === undefined || options.startFrom === 'north'
+      ? options.startFrom
+      : { pointId: idsLabelled(project, [options.startFrom])[0] };
+  const flipped = options.flip ? editRings(project, null, (ring) => ({ flipped: !ring.flipped })) : project;
+  return changeSetOut(
+    flipped,
+    null,
+    given({ offset, radius, parts, startAngleDeg, startFrom, clockwise, straddle, prefix, firstNumber }),
   );
-  if (options.designCenter && project.rings.length > 1)
-    throw new Failure('severalRings', '--design-center is for a file of one ring.', 2);
-  const designCenter = options.designCenter ? fromColumns(options.designCenter, project.axisOrder) : null;
-  return {
-    ...project,
-    rings: project.rings.map((ring) => ({ ...ring, setOut, designCenter, flipped: !!options.flip })),
-  };
+}
+
+export async function computeProject(read: Project, options: Options): Promise<Project> {
+  const { job, site, surveyor, date, notes } = options;
+  const now = new Date().toISOString();
+  const asked = withFitOptions(read, options);
+  // A project file keeps its rings, as it does when a point is excluded beside the result.
+  const keepsRings = asked !== read && hasCurrentResult(read) && asked.result !== null;
+  const computed = (keepsRings ? refit : compute)(asked, now);
+  const fitted = options.keep ? refit(putBack(computed, idsLabelled(read, options.keep)), now) : computed;
+  const project = changeSurvey(withSetOut(await withDesign(fitted, options), options), given({ date }));
+  return { ...project, details: { ...project.details, ...given({ job, site, surveyor, notes }) } };
 }

@@ -1,53 +1,74 @@
 import { writeFileSync } from 'node:fs';
-import { cylinderFailureStatement, fitFailureStatement } from '../presentation/fit-failures';
-import { createFormat } from '../presentation/format';
-import { verdictOf } from '../presentation/verdict';
-import { chosenCylinder, cylinderOf, ringsInScope } from '../analysis/evaluate';
-import type { LineIssue, Project } from '../project/project';
-import { writeExport } from '../formats/writing/exports';
+import { setAsideIn } from '../analysis/evaluation';
+import { narrowed, wholeOf, type Subject } from '../analysis/subject';
 import { pointsToText } from '../formats/delimited/point-table';
+import { writeExport } from '../formats/writing/exports';
+import { present, sentenceOf } from '../presentation/facts';
+import { createFormat, type Format } from '../presentation/format';
+import { headlineOf, plainFitStatement } from '../presentation/headline';
+import { fitFailureStatement } from '../presentation/ring/fit-failures';
+import { SCHEDULE_SWAPPED, scheduleStatements } from '../presentation/site/site-facts';
+import { partTitle } from '../presentation/titles';
+import { ringsOf } from '../project/objects';
+import type { LineIssue, Project } from '../project/project';
 import { computeProject, projectOf, settingsOf } from './build-project';
-import { Failure, sentenceOf, warn } from './failure';
-import { fitJson } from './json-output';
+import { Failure, warn } from './failure';
+import { codeOf, fitJson } from './json-output';
 import type { Options } from './options';
+import { readProjectInput } from './project-input';
 import { readPointFile } from './read-input';
 
 /** Gives text as it is to be written, or an object for JSON. */
 type Command = (project: Project, options: Options) => Promise<string | object>;
 
-function ringKeyOf({ rings }: Project, name: string | undefined): number | null {
-  const ring = rings.find((each) => each.name === name);
-  if (name !== undefined && !ring) throw new Failure('unknownRing', `No ring is named ${name}.`, 2);
-  return ring?.key ?? null;
+function subjectNamed(project: Project, ringName: string | undefined): Subject {
+  const ring = ringsOf(project.objects).find(({ name }) => name === ringName);
+  const subject = ringName === undefined ? wholeOf(project) : ring && narrowed(wholeOf(project), ring.id);
+  if (!subject) throw new Failure('unknownRing', `No ring is named ${ringName}.`, 2);
+  return subject;
+}
+
+function refuseWithoutResult({ rings, shells, schedule }: Subject): void {
+  const failed =
+    shells.find(({ ok }) => !ok) ?? (shells.length > 0 || rings.some(({ ok }) => ok) ? null : rings[0]);
+  if (failed && !failed.ok) throw new Failure(codeOf(failed), sentenceOf(fitFailureStatement(failed)));
+  if (schedule?.isSwapped) throw new Failure('scheduleSwapped', sentenceOf(SCHEDULE_SWAPPED));
+}
+
+/** A file of bare points cannot carry a doubt, so it is told here. */
+function warnOfDoubts(subject: Subject, format: Format): void {
+  const doubtful = subject.ring ? [] : subject.objects.flatMap((each) => each.doubtful);
+  for (const part of [
+    subject,
+    ...present(doubtful.map(({ ring }) => narrowed({ ...subject, plainFit: null }, ring.id))),
+  ]) {
+    const leavesShotsOut = setAsideIn(part.rings).length + part.loose.length > 0;
+    for (const statement of headlineOf(part, format).carried)
+      if (statement.tone !== 'good' || leavesShotsOut)
+        warn(present([partTitle(part), sentenceOf(statement)]).join(': '));
+  }
 }
 
 export const fitCommand: Command = async (read, options) => {
-  const project = await computeProject(read, options);
+  const subject = subjectNamed(await computeProject(read, options), options.ring);
   const settings = settingsOf(options);
-  const ringKey = ringKeyOf(project, options.ring);
-  const results = ringsInScope(project, ringKey);
-  const cylinder = options.cylinder ? cylinderOf(project) : null;
-  if (cylinder && !cylinder.ok)
-    throw new Failure(cylinder.failure, sentenceOf(cylinderFailureStatement(cylinder, project.points)));
-  const [first] = results;
-  if (!first.ok && !results.some(({ ok }) => ok) && !chosenCylinder(project))
-    throw new Failure(first.failure, sentenceOf(fitFailureStatement(first.failure)));
-  if (options.json) return fitJson(project, settings, ringKey);
-
-  // A file of bare points cannot carry a doubt, so it is told here.
-  for (const result of options.export && !cylinder ? results : []) {
-    const statement = result.ok
-      ? verdictOf(result, createFormat(project, settings))
-      : fitFailureStatement(result.failure);
-    if (statement.tone !== 'good')
-      warn(`${project.rings.length > 1 ? `Ring ${result.ring.name}: ` : ''}${sentenceOf(statement)}`);
+  const format = createFormat(subject.project, settings);
+  refuseWithoutResult(subject);
+  if (options.json) {
+    for (const statement of present([
+      plainFitStatement(subject, format),
+      ...scheduleStatements(subject, format),
+    ]))
+      warn(sentenceOf(statement));
+    return fitJson(subject, settings.thresholdFactor);
   }
-  const written = writeExport(options.export ?? 'results', project, settings, ringKey);
+  if (options.export) warnOfDoubts(subject, format);
+  const written = writeExport(options.export ?? 'results', subject, settings);
   if (!written.ok) throw new Failure('cannotExport', sentenceOf(written.problem));
   return written.file.content;
 };
 
-export const pointsCommand: Command = async ({ points, axisOrder }, { json }) => {
+export const pointsCommand: Command = async ({ survey: { points }, axisOrder }, { json }) => {
   if (points.length === 0) throw new Failure('noPoints', 'No point could be read.');
   return json
     ? { points: points.map(({ label, x, y, z, code }) => ({ label, x, y, z, code })) }
@@ -67,9 +88,11 @@ export async function run(command: Command, file: string, options: Options): Pro
   let issues: readonly LineIssue[] = [];
   const asJson = (value: object): string => `${JSON.stringify({ ...value, issues })}\n`;
   try {
-    const reading = await readPointFile(file, options);
-    issues = reading.issues;
-    const output = await command(projectOf(file, reading, options), options);
+    const project =
+      (await readProjectInput(file, options.project)) ??
+      projectOf(file, await readPointFile(file, options), options);
+    issues = project.survey.issues;
+    const output = await command(project, options);
     write(typeof output === 'string' ? output : asJson(output), options.out);
   } catch (error) {
     if (!(error instanceof Failure)) throw error;

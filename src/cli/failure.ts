@@ -1,4 +1,4 @@
-import type { Statement } from '../presentation/facts';
+export { sentenceOf } from '../presentation/facts';
 
 /** Ends the run with a reason: status 1 where there is no result, 2 for a wrong call. */
 export class Failure extends Error {
@@ -10,8 +10,5 @@ export class Failure extends Error {
     super(message);
   }
 }
-
-export const sentenceOf = ({ title, detail }: Pick<Statement, 'title' | 'detail'>): string =>
-  `${title}${/[.?]$/.test(title) ? '' : '.'} ${detail}`;
 
 export const warn = (message: string): void => void process.stderr.write(`${message}\n`);

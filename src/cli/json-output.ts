@@ -1,123 +1,198 @@
-import { isAboveThreshold } from '../fitting/describe-fit';
-import { suspectsByIndex } from '../presentation/verdict';
-import { compareWithDesign } from '../analysis/design-comparison';
-import { chosenCylinder, fittedOnly, ringsInScope } from '../analysis/evaluate';
-import type { FittedRing, SetOut } from '../analysis/evaluation';
-import { leanOf } from '../analysis/lean';
-import type { Project } from '../project/project';
-import { formOf, settlementOf } from '../analysis/ring-form';
-import type { Settings } from '../project/settings';
+import {
+  fittedOnly,
+  setAsideIn,
+  suspectsIn,
+  type FittedRing,
+  type ObjectResult,
+  type RingResult,
+} from '../analysis/evaluation';
+import type { Lean } from '../analysis/lean';
+import type { Subject } from '../analysis/subject';
+import type { Verdict } from '../fitting/fit';
+import { isAboveThreshold } from '../fitting/read-fit';
+import { axisDirection, tiltOf } from '../fitting/tilt';
+import { capitalised } from '../presentation/format';
+import { includedOf } from '../project/edit-points';
 
-const secondCircle = ({ circle: { center, radius }, points, chord }: SetOut): object => ({
-  center,
-  radius,
-  chord,
-  divisionPoints: points,
+const picked = <Item extends object, Key extends keyof Item>(item: Item, ...keys: Key[]): Pick<Item, Key> =>
+  Object.fromEntries(keys.map((key) => [key, item[key]])) as Pick<Item, Key>;
+
+const labels = (points: readonly { label: string }[]): string[] => points.map(({ label }) => label);
+
+const secondCircle = ({ setOut }: FittedRing): object => ({
+  ...picked(setOut.circle, 'center', 'radius'),
+  ...picked(setOut, 'chord', 'position95'),
+  divisionPoints: setOut.points,
 });
 
-function ringJson(result: FittedRing, project: Project, { thresholdFactor }: Settings): object {
-  const { fit, points, ring } = result;
-  const {
-    plane,
-    center,
-    radius,
-    normal,
-    centroid,
-    rmse,
-    planeRmse,
-    tilt,
-    intervals,
-    verdict,
-    warnings,
-    arcDeg,
-    withoutSuspects,
-  } = fit;
-  const { axis, radiusDeviation, centerDeviation, largestRadial, radialMark, planeMark, axisMark } =
-    compareWithDesign(result, project.design);
-  const suspects = suspectsByIndex(fit);
-  const settlement = settlementOf(result);
+const deviations = ({ design }: FittedRing): object => ({
+  radius: design.radiusDeviation,
+  center: design.centerDeviation,
+  largestRadial: design.largestRadial,
+  radialTolerance: design.radialMark,
+  planeTolerance: design.planeMark,
+  axisTolerance: design.axisMark,
+});
+
+const residuals = ({ fit, points, doubts }: FittedRing, factor: number): object[] =>
+  points.map(({ label, included }, i) => {
+    const doubt = doubts.get(i);
+    return {
+      label,
+      radial: fit.residuals.radial[i],
+      outOfPlane: fit.shape === 'circle' ? fit.residuals.outOfPlane[i] : undefined,
+      included: included && !(doubt && 'isFar' in doubt),
+      highlighted: included && (doubt !== undefined || isAboveThreshold(fit, i, factor)),
+      suspect: doubt !== undefined,
+    };
+  });
+
+function ringJson(result: FittedRing, factor: number): object {
+  const { fit, ring, form, settlement, design } = result;
+  const tilt = tiltOf(fit.normal);
   return {
-    ...{
-      name: ring.name,
-      plane,
-      center,
-      radius,
-      diameter: 2 * radius,
-      normal,
-      centroid,
-      rmse,
-      planeRmse,
-      verdict,
-      warnings,
-      arcDeg,
-      withoutSuspects,
-    },
-    radius95: intervals?.radius ?? null,
-    center95: intervals?.center ?? null,
-    tilt95deg: intervals?.tiltDeg ?? null,
+    name: ring.name,
+    ...picked(
+      fit,
+      'plane',
+      'center',
+      'radius',
+      'normal',
+      'centroid',
+      'rmse',
+      'planeRmse',
+      'verdict',
+      'warnings',
+      'arcDeg',
+    ),
+    ...picked(fit, 'withoutSuspects', 'alternative', 'allowedFor', 'plain'),
+    diameter: 2 * fit.radius,
+    radius95: fit.intervals?.radius ?? null,
+    center95: fit.intervals?.center ?? null,
+    tilt95deg: fit.intervals?.tiltDeg ?? null,
     tiltXZdeg: tilt.xzDeg,
     tiltYZdeg: tilt.yzDeg,
     tiltXZpct: tilt.xzPercent,
     tiltYZpct: tilt.yzPercent,
-    axis: fit.uprightAxis,
-    form: formOf(result),
+    axis: fit.isOnEdge ? axisDirection(fit.normal) : null,
+    form,
     settlement: settlement && {
       ...settlement,
-      stations: settlement.stations.map(({ point, ...station }) => ({ label: point.label, ...station })),
+      stations: settlement.stations.map(({ point, ...level }) => ({ label: point.label, ...level })),
     },
-    design: axis ?? undefined,
-    deviations: {
-      radius: radiusDeviation,
-      center: centerDeviation,
-      largestRadial,
-      radialTolerance: radialMark,
-      planeTolerance: planeMark,
-      axisTolerance: axisMark,
-    },
-    residuals: points.map(({ label, included }, i) => ({
-      label,
-      radial: fit.residuals.radial[i],
-      outOfPlane: fit.residuals.outOfPlane[i],
-      included,
-      highlighted: included && (suspects.has(i) || isAboveThreshold(fit, i, thresholdFactor)),
-      suspect: suspects.has(i),
-    })),
-    secondCircle: secondCircle(result.setOut),
+    design: design.axis ?? undefined,
+    deviations: deviations(result),
+    residuals: residuals(result, factor),
+    secondCircle: secondCircle(result),
   };
 }
 
-function cylinderJson(
-  { fit, setOut }: NonNullable<ReturnType<typeof chosenCylinder>>,
-  { points }: Project,
-): object {
-  const { center, normal, radius, rmse, length, radius95, axis95Deg, verdict } = fit;
-  const residuals = points.map(({ label, included }, i) => ({ label, radial: fit.radial[i], included }));
+function surfaceVerdict(verdict: Verdict, shape: string): string {
+  if (verdict === 'notOneCircle') return `notA${capitalised(shape)}`;
+  return verdict === 'wideScatter' || verdict === 'shortArc' ? 'weakAxis' : verdict;
+}
+
+/** A surface's codes carry its name, as in `noCylinder` and `severalCones`. */
+export function codeOf(result: RingResult): string {
+  if (result.ok)
+    return result.fit.shape === 'circle'
+      ? result.fit.verdict
+      : surfaceVerdict(result.fit.verdict, result.fit.shape);
+  const shape = capitalised(result.shape);
+  return result.failure === 'noSurface'
+    ? `no${shape}`
+    : result.failure === 'severalSurfaces'
+      ? `several${shape}s`
+      : result.failure;
+}
+
+function surfaceJson(result: FittedRing, factor: number): object {
+  const { fit, setOut } = result;
+  const along = {
+    axis: fit.normal,
+    length: fit.extent.to - fit.extent.from,
+    axis95Deg: fit.intervals?.tiltDeg ?? null,
+  };
+  const own = {
+    cylinder: { ...along, point: setOut.base.center },
+    cone: {
+      ...along,
+      axis: result.side,
+      point: fit.center,
+      halfAngleDeg: (Math.atan(Math.abs(fit.taper)) * 180) / Math.PI,
+    },
+    sphere: { center: fit.center },
+    circle: {},
+  };
   return {
-    point: center,
-    axis: normal,
-    radius,
-    rmse,
-    length,
-    radius95,
-    axis95Deg,
-    verdict,
-    residuals,
-    secondCircle: secondCircle(setOut),
+    ...own[fit.shape],
+    ...picked(fit, 'radius', 'rmse', 'allowedFor'),
+    radius95: fit.intervals?.radius ?? null,
+    verdict: codeOf(result),
+    suspects: labels(suspectsIn([result])),
+    deviations: deviations(result),
+    residuals: residuals(result, factor),
+    secondCircle: secondCircle(result),
   };
 }
 
-export function fitJson(project: Project, settings: Settings, ringKey: number | null): object {
-  const results = ringsInScope(project, ringKey);
-  const lean = leanOf(project);
-  const cylinder = chosenCylinder(project);
+const leanJson = (lean: Lean): object => ({
+  ...picked(lean, 'shift', 'height', 'bearingDeg', 'perMille', 'shift95', 'bearing95Deg'),
+  base: lean.between?.base.ring.name,
+  top: lean.between?.top.ring.name,
+});
+
+function objectJson(
+  { object, rings, main, verdict, outline, lean, placement }: ObjectResult,
+  places: ReadonlyMap<RingResult, number>,
+): object {
+  return {
+    ...picked(object, 'name', 'kind'),
+    verdict: main ? codeOf(main) : verdict,
+    rings: rings.flatMap((result) => places.get(result) ?? []),
+    center: outline?.center,
+    radius: outline?.radius,
+    lean: lean && leanJson(lean),
+    scheduled: placement
+      ? {
+          name: placement.pile.name,
+          ...picked(placement, 'dx', 'dy', 'distance'),
+          within: placement.mark ? placement.mark === 'within' : null,
+        }
+      : undefined,
+  };
+}
+
+export function fitJson(subject: Subject, thresholdFactor: number): object {
+  const { project, objects, object, schedule } = subject;
+  const results = subject.isWhole ? objects.flatMap(({ rings }) => rings) : subject.rings;
+  const rings = fittedOnly(results);
+  const places = new Map(rings.map((result, place) => [result, place]));
+  const shell = subject.isWhole && object?.shell?.ok ? object.shell : null;
+  const aside = new Set(
+    shell ? setAsideIn([shell]) : [...setAsideIn(subject.rings), ...includedOf(subject.loose)],
+  );
+  const piles = project.schedule?.piles ?? [];
   return {
     unit: project.unit,
-    splitBy: project.split.basis,
-    rings: fittedOnly(results).map((result) => ringJson(result, project, settings)),
+    splitBy: project.grouping.basis,
+    rings: rings.map((result) => ringJson(result, thresholdFactor)),
     failedRings: results.flatMap((result) =>
-      result.ok ? [] : { name: result.ring.name, code: result.failure },
+      result.ok || includedOf(result.points).length === 0
+        ? []
+        : { name: result.ring.name, code: result.failure },
     ),
-    lean: lean ? { ...lean, base: lean.base.ring.name, top: lean.top.ring.name } : undefined,
-    cylinder: cylinder ? cylinderJson(cylinder, project) : undefined,
+    objects: objects.filter(({ outline }) => outline).map((each) => objectJson(each, places)),
+    setAside: labels(aside.size > 0 ? project.survey.points.filter((point) => aside.has(point)) : []),
+    lean: project.objects.length === 1 && object?.lean ? leanJson(object.lean) : undefined,
+    betterShape: object?.betterShape ?? undefined,
+    ...(shell && { [shell.fit.shape]: surfaceJson(shell, thresholdFactor) }),
+    ...(schedule && {
+      notSurveyed: schedule.notSurveyed.map(({ name }) => name),
+      unsettled: objects.flatMap(({ object: { id, name } }) => {
+        const rows = schedule.questions.get(id);
+        return rows ? { object: name, mayBe: rows.map((row) => piles[row].name) } : [];
+      }),
+    }),
   };
 }

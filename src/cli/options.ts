@@ -1,10 +1,14 @@
-import { Command } from 'commander';
-import type { FitOptions } from '../fitting/ring-fit';
-import { APP_VERSION } from '../presentation/app';
-import { MAX_PARTS, MIN_PARTS, type JobDetails, type Split } from '../project/project';
-import { MAX_DECIMALS, type Settings } from '../project/settings';
+import { Command, Option } from 'commander';
+import { MAX_SET_OUT_LENGTH } from '../analysis/set-out';
+import { METHODS, PLANES, type FitOptions } from '../fitting/fit';
 import { EXPORT_KINDS, type ExportKind } from '../formats/writing/exports';
-import { idList, number, oneOf, positive, triple, whole } from './arguments';
+import { APP_VERSION } from '../presentation/app';
+import { grouped } from '../presentation/format';
+import { KIND_NAMES, type Kind } from '../project/kinds';
+import { MAX_PARTS, MIN_PARTS } from '../project/objects';
+import { GROUPING_RULES, type Grouping, type JobDetails } from '../project/project';
+import { MAX_DECIMALS, type Settings } from '../project/settings';
+import { idList, number, oneOf, orRefuse, positive, triple, whole } from './arguments';
 import { readingOptions, type ReadingOptions } from './reading-options';
 
 export type Options = Partial<
@@ -12,40 +16,45 @@ export type Options = Partial<
     JobDetails &
     Pick<FitOptions, 'method' | 'plane'> &
     Pick<Settings, 'decimals' | 'residualUnit' | 'angleUnit' | 'paper'> &
-    Record<'flip' | 'clockwise' | 'straddle' | 'cylinder' | 'ids', boolean> &
+    Record<'flip' | 'clockwise' | 'straddle' | 'cylinder' | 'cone' | 'sphere' | 'ids', boolean> &
+    Record<'offset' | 'radius2' | 'parts' | 'start' | 'firstNumber', number> &
+    Record<'radius' | 'accuracy' | 'targetOffset' | 'normalOffset' | 'threshold', number> &
+    Record<'designRadius' | `${'radial' | 'plane' | 'lean' | 'axis' | 'position'}Tolerance`, number> &
     Record<
-      | 'offset'
-      | 'radius2'
-      | 'parts'
-      | 'start'
-      | 'firstNumber'
-      | 'radius'
-      | 'accuracy'
-      | 'targetOffset'
-      | 'normalOffset'
-      | 'threshold',
-      number
+      'project' | 'designAxis' | 'schedule' | 'ring' | 'only' | 'startFrom' | 'prefix' | 'date',
+      string
     > &
-    Record<
-      'designRadius' | 'radialTolerance' | 'planeTolerance' | 'leanTolerance' | 'axisTolerance',
-      number
-    > &
-    Record<'designAxis' | 'ring' | 'only' | 'startFrom' | 'prefix', string> & {
-      exclude: string[];
+    Record<'exclude' | 'keep' | 'code', string[]> & {
       designCenter: [number, number, number];
-      rings: Split['rule'];
+      kind: Kind | 'auto';
+      rings: Grouping['rule'];
       export: ExportKind;
       separator: Settings['exportSeparator'];
     }
 >;
 
+const bounded =
+  (parse: (text: string) => number) =>
+  (text: string): number =>
+    orRefuse(
+      Math.abs(parse(text)) <= MAX_SET_OUT_LENGTH ? parse(text) : null,
+      `a length of at most ${grouped(MAX_SET_OUT_LENGTH)}`,
+    );
+
+const surface = (shape: string, others: string[]): Option =>
+  new Option(`--${shape}`, `also fit one ${shape} to all points`).conflicts(others);
+
 const fitOptions = (command: Command): Command =>
   command
+    .option('--project <name>', 'which project, where a project file holds several')
     .optionsGroup('Fit:')
     .option('--exclude <ids>', 'leave these points out, as ID,ID', idList)
     .option('--only <words>', 'use only points whose ID or code contains one of these, split by commas')
-    .addOption(oneOf('--method <method>', 'default: taubin', ['taubin', 'geometric']))
-    .addOption(oneOf('--plane <plane>', 'default: auto', ['auto', 'free', 'level', 'vertical']))
+    .option('--code <codes>', 'use only points with one of these whole codes, as CODE,CODE', idList)
+    .option('--keep <ids>', 'never set these points aside, as ID,ID', idList)
+    .addOption(oneOf('--kind <kind>', 'of every object (default: auto)', ['auto', ...KIND_NAMES]))
+    .addOption(oneOf('--method <method>', 'default: auto', METHODS))
+    .addOption(oneOf('--plane <plane>', 'default: auto', PLANES))
     .option('--radius <r>', 'hold the radius', positive)
     .option('--accuracy <sigma>', 'one standard deviation of a shot', positive)
     .option(
@@ -55,8 +64,8 @@ const fitOptions = (command: Command): Command =>
     )
     .option('--normal-offset <d>', 'target to surface along the normal', number)
     .optionsGroup('Second circle:')
-    .option('--offset <d>', 'along the normal (default: 0)', number)
-    .option('--radius2 <r>', 'default: the fitted radius', positive)
+    .option('--offset <d>', 'along the normal (default: 0)', bounded(number))
+    .option('--radius2 <r>', 'default: the fitted radius', bounded(positive))
     .option('--parts <n>', 'default: 8', whole(MIN_PARTS, MAX_PARTS))
     .option('--start <degrees>', 'the start angle (default: 0)', number)
     .option('--flip', 'reverse the normal')
@@ -65,20 +74,18 @@ const fitOptions = (command: Command): Command =>
     .option('--straddle', 'start half a pitch on')
     .option('--prefix <text>', 'default: P')
     .option('--first-number <n>', 'default: 1', whole(0, 99_999_999))
-    .optionsGroup('Structure and design:')
-    .addOption(
-      oneOf('--rings <rule>', 'how points are grouped (default: auto)', [
-        'auto',
-        'one',
-        'column',
-        'id',
-        'code',
-        'height',
-        'axis',
-      ]),
-    )
+    .optionsGroup('Objects and design:')
+    .addOption(oneOf('--rings <rule>', 'how points are grouped (default: auto)', GROUPING_RULES))
     .option('--ring <name>', 'write only this ring')
-    .option('--cylinder', 'also fit one cylinder to all points')
+    .addOption(surface('cylinder', ['cone', 'sphere']))
+    .addOption(surface('cone', ['sphere']))
+    .addOption(surface('sphere', []))
+    .option('--schedule <file>', 'names and design positions of the piles')
+    .option(
+      '--position-tolerance <d>',
+      "of a centre from its place in the schedule, in the file's unit",
+      positive,
+    )
     .option('--design-axis <file>', 'chainage and coordinates of the design centre line')
     .option('--design-radius <r>', 'for every ring', positive)
     .option('--design-center <a,b,z>', "of a single ring, in the file's column order", triple)

@@ -2,14 +2,10 @@ import { orient } from '../fitting/basis';
 import { pointOnCircle } from '../math/circle';
 import { gaussian, seededRandom } from '../math/random';
 import { along, DEGREE, normalize, UP, type Vec } from '../math/vector';
-import {
-  createRing,
-  DEFAULT_SET_OUT,
-  FIRST_RING,
-  type Design,
-  type Project,
-  type SurveyPoint,
-} from '../project/project';
+import { changeDesign, changeSetOut, chooseKind } from '../project/edit-objects';
+import { changeSurvey } from '../project/edit-points';
+import type { Design } from '../project/objects';
+import { FRESH_POINT, type Project, type SurveyPoint } from '../project/project';
 
 export interface Example {
   readonly name: string;
@@ -46,26 +42,13 @@ function shoot(seed: number, decimals: number, rings: readonly SimulatedRing[]):
       return { label: label(shot + 1), code, x: measured(x), y: measured(y), z: measured(z) };
     }),
   );
-  return shots.map((shot, id) => ({
-    ...shot,
-    id,
-    included: true,
-    kept: false,
-    pinned: false,
-    ring: FIRST_RING,
-    sourceLine: id + 1,
-    ringColumn: null,
-    radialOffset: null,
-    normalOffset: null,
-  }));
+  return shots.map((shot, id) => ({ ...FRESH_POINT, ...shot, id, sourceLine: id + 1 }));
 }
 
 const job = (empty: Project, points: SurveyPoint[], design: Partial<Design>): Project => ({
-  ...empty,
-  points,
+  ...changeDesign(changeSurvey(empty, { points }), null, design),
   axisOrder: 'eastFirst',
   details: { ...empty.details, notes: 'Simulated data, for trying the app.' },
-  design: { ...empty.design, ...design },
 });
 
 const TUNNEL_CURVE = 350;
@@ -116,7 +99,11 @@ export const EXAMPLES: readonly Example[] = [
         label: (shot: number) => `T${shot}`,
         form,
       };
-      return job(empty, shoot(3, 3, [ring]), { radius: 10, radialTolerance: 0.019 });
+      return chooseKind(
+        job(empty, shoot(3, 3, [ring]), { radius: 10, radialTolerance: 0.019 }),
+        null,
+        'tank',
+      );
     },
   },
   {
@@ -171,12 +158,15 @@ export const EXAMPLES: readonly Example[] = [
         code: 'RIM',
         label: (shot: number) => `F${shot}`,
       };
-      const setOut = { ...DEFAULT_SET_OUT, radius: 545, parts: 24, straddle: true, prefix: 'B' };
+      const flange = chooseKind(
+        job(empty, shoot(6, 2, [ring]), { radius: 600, planeTolerance: 0.3 }),
+        null,
+        'flange',
+      );
       return {
-        ...job(empty, shoot(6, 2, [ring]), { radius: 600, planeTolerance: 0.3 }),
+        ...changeSetOut(flange, null, { radius: 545, parts: 24, straddle: true, prefix: 'B' }),
         unit: 'mm',
         axisOrder: 'xy',
-        rings: [{ ...createRing(FIRST_RING, '1'), setOut }],
       };
     },
   },

@@ -35,6 +35,18 @@ export const capitalised = (text: string): string => text.charAt(0).toUpperCase(
 export const countOf = (count: number, noun: string): string =>
   `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
 
+const NAMED_AT_MOST = 5;
+
+export function namesOf(labels: readonly string[]): string {
+  const rest = labels.length - NAMED_AT_MOST;
+  return labels.slice(0, NAMED_AT_MOST).join(', ') + (rest > 0 ? ` and ${grouped(rest)} more` : '');
+}
+
+export const labelsOf = (points: readonly { readonly label: string }[]): string =>
+  namesOf(points.map(({ label }) => label));
+
+export const isOrAre = (count: number): string => (count === 1 ? 'is' : 'are');
+
 /** Prints figures as one project and the settings ask. Arguments are in project units and degrees. */
 export interface Format {
   readonly unit: string;
@@ -45,6 +57,8 @@ export interface Format {
   readonly angleScale: number;
   readonly axisOrder: AxisOrder;
   readonly axisNames: readonly [string, string, string];
+  /** A residual is highlighted above this many times the RMSE. */
+  readonly thresholdFactor: number;
   /** `3.000` */
   readonly number: (value: number) => string;
   /** `3.000 m` */
@@ -59,6 +73,8 @@ export interface Format {
   readonly small: (value: number) => string;
   /** `+1.2 mm` */
   readonly signedSmall: (value: number) => string;
+  /** `± 1.2 mm (95%)`, or nothing where there is no interval. */
+  readonly interval: (halfWidth: number | null | undefined) => string | undefined;
   /** `30.00°` or `33.33 gon` */
   readonly angle: (degrees: number) => string;
   /** As `angle`, but a full turn reads as 0. */
@@ -69,7 +85,7 @@ export interface Format {
 
 export function createFormat(
   { unit, axisOrder }: Pick<Project, 'unit' | 'axisOrder'>,
-  settings: Pick<Settings, 'decimals' | 'residualUnit' | 'angleUnit'>,
+  settings: Pick<Settings, 'decimals' | 'residualUnit' | 'angleUnit' | 'thresholdFactor'>,
 ): Format {
   const naturalUnit = unit === 'm' || unit === 'mm' ? 'mm' : 'in';
   const residualUnit = settings.residualUnit === 'auto' ? naturalUnit : settings.residualUnit;
@@ -92,6 +108,7 @@ export function createFormat(
     angleScale,
     axisOrder,
     axisNames: AXIS_NAMES[axisOrder],
+    thresholdFactor: settings.thresholdFactor,
     number,
     length: (value) => `${number(value)} ${UNIT_SYMBOLS[unit]}`,
     coordinates: (point) => toColumns(point, axisOrder).map(number),
@@ -99,6 +116,8 @@ export function createFormat(
     smallNumber: unsigned,
     small: (value) => `${unsigned(value)} ${residualUnit}`,
     signedSmall: (value) => `${withSign(unsigned(value))} ${residualUnit}`,
+    interval: (halfWidth) =>
+      typeof halfWidth === 'number' ? `± ${unsigned(halfWidth)} ${residualUnit} (95%)` : undefined,
     angle: (degrees) => angleNumber(degrees) + angleSuffix,
     bearing: (degrees) => fixed(Number(angleNumber(degrees)) % fullTurn, ANGLE_DECIMALS) + angleSuffix,
     percent: (value) => `${fixed(value, 2)}%`,

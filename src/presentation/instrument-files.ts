@@ -1,4 +1,5 @@
 import type { Statement } from './facts';
+import { grouped } from './format';
 
 /** Why a point cannot be written for an instrument. Nothing is ever cut to fit. */
 export interface InstrumentFailure {
@@ -20,4 +21,10 @@ export const instrumentFailureStatement = ({ code, format, label }: InstrumentFa
   tone: 'danger',
   title: `These points cannot be written as ${FORMATS[format]}`,
   detail: `Point “${label}” ${CAUSES[code]}`,
+});
+
+export const tooManyToSetOut = (count: number, most: number): Statement => ({
+  tone: 'danger',
+  title: 'Too many points to set out',
+  detail: `These rings would give ${grouped(count)} points, and a file holds ${grouped(most)}. Use fewer parts, or export one ring at a time.`,
 });

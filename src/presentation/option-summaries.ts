@@ -1,11 +1,12 @@
-import type { FitOptions } from '../fitting/ring-fit';
-import { DEFAULT_SET_OUT, type SetOutOptions, type SurveyPoint } from '../project/project';
-import type { Format } from './format';
+import type { FitOptions } from '../fitting/fit';
+import { DEFAULT_SET_OUT, type SetOutOptions } from '../project/objects';
+import type { SurveyPoint } from '../project/project';
+import { capitalised, type Format } from './format';
 
-const listed = (parts: readonly (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+const listed = (parts: readonly (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 
 /** The folded setting-out options that differ from the defaults. */
-export const setOutSummary = (options: SetOutOptions, startPoint: SurveyPoint | undefined): string =>
+export const setOutSummary = (options: SetOutOptions, startPoint: SurveyPoint | null): string =>
   listed([
     options.startFrom === 'north' && 'From north',
     startPoint && `From point ${startPoint.label}`,
@@ -17,7 +18,7 @@ export const setOutSummary = (options: SetOutOptions, startPoint: SurveyPoint | 
 
 export const fitSummary = (options: FitOptions, format: Format): string =>
   listed([
-    options.method === 'geometric' && 'Geometric',
+    options.method !== 'auto' && capitalised(options.method),
     options.plane !== 'auto' && `Plane ${options.plane}`,
     options.heldRadius !== null && `Radius held at ${format.length(options.heldRadius)}`,
     options.accuracy !== null && `Accuracy ${format.small(options.accuracy)}`,

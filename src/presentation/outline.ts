@@ -1,178 +1,192 @@
+import { setAsideIn, type ObjectResult, type RingResult } from '../analysis/evaluation';
+import { narrowed, type Subject } from '../analysis/subject';
+import { mapInSteps, type Steps } from '../math/steps';
+import type { SurveyPoint } from '../project/project';
+import { present, sentences, type Fact, type FactSection, type Statement } from './facts';
+import { grouped, type Format } from './format';
+import { headlineOf } from './headline';
+import { objectFacts } from './object/object-facts';
+import { objectPlots } from './plots/object-plots';
 import type { Plot } from './plots/plot';
 import { ringPlots } from './plots/ring-plots';
-import { cylinderPlot, structurePlots } from './plots/structure-plots';
-import type { Circle } from '../math/circle';
-import type { FactSection, Statement } from './facts';
-import { fitFailureStatement } from './fit-failures';
-import { designFacts, formFacts, settlementFacts } from './form-facts';
-import { createFormat, type Format } from './format';
-import {
-  circleFacts,
-  methodFacts,
-  planeFacts,
-  qualityFacts,
-  radiusFact,
-  secondCircleFacts,
-} from './ring-facts';
-import { cylinderFacts, cylinderVerdict } from './cylinder-facts';
-import { splitSentence, structureFacts } from './structure-facts';
-import { structureVerdict } from './structure-verdict';
-import { ringFindings, structureFindings } from './tolerances';
-import { cautionsOf, offsetDirection, startDirection, verdictOf, withoutSuspectsFacts } from './verdict';
-import type { Steps } from '../math/steps';
-import { isRingOutside } from '../analysis/design-comparison';
-import type { RingResult, SetOut } from '../analysis/evaluation';
-import type { Project, SetOutOptions, SurveyPoint } from '../project/project';
-import { settlementOf } from '../analysis/ring-form';
-import type { Settings } from '../project/settings';
-import { contentsOf, type Contents, type Scope } from '../formats/writing/scope';
-import {
-  cylinderResiduals,
-  divisionTable,
-  residualTable,
-  ringTable,
-  settlementTable,
-  type Table,
-} from './tables/tables';
+import { sitePlan } from './plots/site-plan';
+import { outlineFacts } from './ring/circle-facts';
+import { ringSections } from './ring/ring-sections';
+import { offsetNote, secondCircleFacts, startNote } from './ring/set-out-facts';
+import { needsChecking, siteFacts } from './site/site-facts';
+import { arranged } from './tables/arrange';
+import { notSurveyedTable, objectTable } from './tables/object-table';
+import { divisionTable, residualTables, settlementTable } from './tables/point-tables';
+import { gravityOf, ringTable } from './tables/ring-table';
+import { headingOf, type Table, type TableRow } from './tables/table';
+import { groupingSentence, subjectTitle } from './titles';
 
-/** A structure, a ring or a cylinder, as the copied text and the report both tell it. The first fact is its answer. */
+export interface PrintedTable extends Pick<Table, 'title' | 'note' | 'nameHeading'> {
+  readonly headings: readonly string[];
+  readonly rows: readonly TableRow[];
+}
+
+/** A site, an object, a ring or a shell, as the copied text and the report both tell it. */
 export interface Chapter {
   readonly title: string;
+  readonly answer: Fact | null;
   readonly statements: readonly Statement[];
   readonly sections: readonly FactSection[];
   readonly plots: () => readonly Plot[];
-  readonly tables: readonly Table[];
+  readonly tables: readonly PrintedTable[];
+}
+
+export interface Outline {
+  readonly chapters: readonly Chapter[];
+  /** Every shot that took no part and that no table shows, by name, under the reason. */
+  readonly leftOut: FactSection;
 }
 
 export interface OutlineLimits {
-  /** Rows of a table. */
+  /** Rows of a table of points. A longer one is cut to a quarter of this. */
   readonly rows: number;
-  /** With more rings than this, only those with a finding get a chapter, up to this many. */
-  readonly rings: number;
+  /** With more rings or objects than this, only the gravest get a chapter, up to this many. */
+  readonly chapters: number;
 }
 
-interface Context {
-  readonly project: Project;
-  readonly settings: Settings;
-  readonly format: Format;
-  readonly limits: OutlineLimits;
+function* printed(table: Table, limit: number): Steps<PrintedTable> {
+  const { title, note, nameHeading, columns, count } = table;
+  const rows = yield* mapInSteps(table.first(count > limit ? limit / 4 : count), table.row);
+  const cut =
+    rows.length < count &&
+    `The first ${grouped(rows.length)} of ${grouped(count)}; the CSV or TXT file holds them all.`;
+  return { title, note: sentences(note, cut), nameHeading, headings: columns.map(headingOf), rows };
 }
 
-function setOutTable(
-  fitted: Circle,
-  upright: boolean,
-  options: SetOutOptions,
-  setOut: SetOut,
-  points: readonly SurveyPoint[],
-  { format, limits }: Context,
-): Steps<Table> {
-  const { startFrom } = options;
-  const start =
-    typeof startFrom === 'object' ? points.find(({ id }) => id === startFrom.pointId)?.label : undefined;
-  const angle = `Start angle ${format.angle(options.startAngleDeg)}${options.straddle ? ' and half a pitch' : ''}.`;
-  const note = `Offset ${format.length(options.offset)}. ${offsetDirection(fitted, format)} ${angle} ${startDirection(fitted, upright, options, start, format)}`;
-  return divisionTable(setOut, note, format, limits.rows);
-}
+type Contents = Pick<Chapter, 'sections' | 'plots'> & {
+  readonly whole?: Table;
+  readonly tables: readonly Table[];
+};
 
-function* ringChapter(result: RingResult, context: Context): Steps<Chapter> {
-  const { project, settings, format, limits } = context;
-  const title = project.rings.length > 1 ? `Ring ${result.ring.name}` : 'Result';
-  if (!result.ok)
-    return {
-      title,
-      statements: [fitFailureStatement(result.failure)],
-      sections: [],
-      plots: () => [],
-      tables: [],
-    };
-  const { fit, points, ring, setOut } = result;
-  const circle = circleFacts(fit, format);
-  const settlement = settlementOf(result);
-  yield;
-  const sections = [
-    { ...circle, facts: [radiusFact(fit, project.fitOptions, format), ...circle.facts] },
-    withoutSuspectsFacts(fit, format),
-    designFacts(result, project.design, format),
-    planeFacts(fit, format),
-    qualityFacts(fit, points.length, format),
-    formFacts(result, format),
-    ...(settlement ? [settlementFacts(settlement, format)] : []),
-    secondCircleFacts(setOut, format),
-  ];
-  yield;
+function ringContents(result: RingResult, whole: ObjectResult | null, format: Format): Contents {
+  if (!result.ok) return { sections: [], plots: () => [], tables: [] };
+  const { offset, startAngleDeg, straddle } = result.ring.setOut;
+  const note = sentences(
+    `Offset ${format.length(offset)}.`,
+    offsetNote(result, format),
+    `Start angle ${format.angle(startAngleDeg)}${straddle ? ' and half a pitch' : ''}.`,
+    startNote(result, format),
+  );
   return {
-    title,
-    statements: [
-      verdictOf(result, format),
-      ...ringFindings(result, project.design, format),
-      ...cautionsOf(result, format),
+    sections: [
+      ...ringSections(result, whole, format),
+      outlineFacts('Without the suspect points', result.fit.withoutSuspects, format),
+      secondCircleFacts(result, format),
     ],
-    sections: sections.filter(({ facts }) => facts.length > 0),
-    plots: () => ringPlots(result, project.design, format),
+    plots: () => ringPlots(result, format),
     tables: [
-      yield* residualTable(result, project.design, settings.thresholdFactor, format, limits.rows),
-      ...(settlement && settlement.stations.length <= limits.rows
-        ? [yield* settlementTable(settlement, format)]
-        : []),
-      yield* setOutTable(fit, fit.uprightAxis !== null, ring.setOut, setOut, points, context),
+      ...Object.values(residualTables(result, format)),
+      settlementTable(result, format),
+      { ...divisionTable(result, format), note },
     ],
   };
 }
 
-function* cylinderChapter(
-  { fit, setOut }: NonNullable<Contents['cylinder']>,
-  options: SetOutOptions,
-  context: Context,
-): Steps<Chapter> {
-  const {
-    project: { points },
-    format,
-    limits,
-  } = context;
+function contentsOf(subject: Subject, abridged: string | false, format: Format): Contents {
+  const { project, object, ring } = subject;
+  if (ring) return ringContents(ring, subject.isWhole ? object : null, format);
+  const table = object
+    ? ringTable([object], format)
+    : arranged(objectTable(subject, format), { sortBy: 'name', show: 'all', query: '' });
+  const isAll = subject.objects.length === project.objects.length;
   return {
-    title: 'Cylinder',
-    statements: [cylinderVerdict(fit, points, format)],
-    sections: [cylinderFacts(fit, format), secondCircleFacts(setOut, format)],
-    plots: () => [cylinderPlot(fit, points, format)],
-    tables: [
-      yield* cylinderResiduals(fit, points, format, limits.rows),
-      yield* setOutTable(fit, fit.upright, options, setOut, points, context),
+    sections: [
+      {
+        title: subjectTitle(subject),
+        facts: object ? objectFacts(object, format) : siteFacts(subject, format),
+      },
     ],
+    plots: () => (object ? objectPlots(object, format) : sitePlan(subject, format)),
+    whole: { ...table, note: sentences(isAll && `${groupingSentence(project)}.`, table.note, abridged) },
+    tables: object ? [] : [notSurveyedTable(subject, format)],
   };
 }
 
-export function* outlineOf(
-  project: Project,
-  settings: Settings,
-  scope: Scope,
-  limits: OutlineLimits,
-): Steps<{ chapters: Chapter[]; method: FactSection }> {
-  const format = createFormat(project, settings);
-  const context = { project, settings, format, limits };
-  const { rings, cylinder } = contentsOf(project, scope);
-  const hasFinding = (result: RingResult): boolean =>
-    !result.ok ||
-    result.fit.verdict !== 'good' ||
-    isRingOutside(result, project.design) ||
-    result.points.some(({ included }) => !included);
-  const detailed = rings.length > limits.rings ? rings.filter(hasFinding).slice(0, limits.rings) : rings;
+function gravest<Item>(
+  items: readonly Item[],
+  gravity: (item: Item) => number,
+  most: number,
+): readonly Item[] {
+  if (items.length <= most) return items;
+  return items
+    .map((item) => ({ item, gravity: gravity(item) }))
+    .filter((each) => each.gravity > 0)
+    .sort((a, b) => b.gravity - a.gravity)
+    .slice(0, most)
+    .map(({ item }) => item);
+}
+
+/** The ids of what gets a chapter after the subject's own. A pile's row says all there is, unless its fit is in doubt. */
+function partsOf(subject: Subject, most: number): { ids: number[]; isAbridged: boolean } {
+  if (!subject.isWhole) return { ids: [], isAbridged: false };
+  const objects = gravest(
+    subject.objects,
+    (each) => (needsChecking(each) || each.outside.length > 0 ? Math.max(...each.counted.map(gravityOf)) : 0),
+    most,
+  );
+  const rings = objects.flatMap((each) => (each.main ? [] : each.rings));
+  const detailed = gravest(rings, gravityOf, most);
+  const ids = objects.flatMap(({ object, shell, main }) => [
+    ...(subject.object ? [] : [object.id]),
+    ...(shell && shell !== main ? [shell.ring.id] : []),
+    ...detailed.filter((result) => result.object === object).map(({ ring }) => ring.id),
+  ]);
+  return { ids, isAbridged: objects.length < subject.objects.length || detailed.length < rings.length };
+}
+
+export function* outlineOf(subject: Subject, format: Format, limits: OutlineLimits): Steps<Outline> {
+  const { ids, isAbridged } = partsOf(subject, limits.chapters);
   const abridged =
-    detailed.length < rings.length
-      ? ` Only rings with a doubt, a finding or an excluded point are shown in full, ${limits.rings} at most.`
-      : '';
+    isAbridged &&
+    `Only those with a finding, a doubt or a shot left out are shown in full: the worst ${limits.chapters} at most.`;
   const chapters: Chapter[] = [];
-  if (rings.length > 1) {
+  const shown = new Set<RingResult | null>();
+  for (const part of [subject, ...present(ids.map((id) => narrowed({ ...subject, plainFit: null }, id)))]) {
+    const { leading, answer, following } = headlineOf(part, format);
+    const { sections, plots, whole, tables: ofPoints } = contentsOf(part, abridged, format);
+    const tables = whole ? [yield* printed(whole, Infinity)] : [];
+    for (const table of ofPoints) if (table.count > 0) tables.push(yield* printed(table, limits.rows));
+    shown.add(part.ring);
     chapters.push({
-      title: 'Structure',
-      statements: [structureVerdict(project, format), ...structureFindings(project, format)],
-      sections: [structureFacts(project, format)],
-      plots: () => structurePlots(project, format),
-      tables: [{ ...(yield* ringTable(project, format)), note: `${splitSentence(project)}.${abridged}` }],
+      title: subjectTitle(part),
+      answer,
+      statements: [...leading, ...following],
+      sections: sections.filter(({ facts }) => facts.length > 0),
+      plots,
+      tables,
     });
   }
-  if (cylinder && project.cylinderSetOut)
-    chapters.push(yield* cylinderChapter(cylinder, project.cylinderSetOut, context));
-  for (const result of detailed) chapters.push(yield* ringChapter(result, context));
-  const ownOffsets = project.points.some((point) => point.radialOffset || point.normalOffset);
-  return { chapters, method: methodFacts(project.fitOptions, ownOffsets, format) };
+
+  const named = (
+    label: string,
+    pointsOf: (result: RingResult) => readonly SurveyPoint[],
+    loose: readonly SurveyPoint[] = [],
+  ): Fact | null => {
+    const isTabled = (result: RingResult): boolean =>
+      pointsOf(result).length <= (shown.has(result) && result.ok ? limits.rows : 0);
+    if (loose.length === 0 && subject.rings.every(isTabled)) return null;
+    return {
+      label,
+      value: [...subject.rings.flatMap(pointsOf), ...loose].map((point) => point.label).join(', '),
+    };
+  };
+  const leftOut = [
+    named(
+      'Excluded',
+      ({ points }) => points.filter(({ included }) => !included),
+      subject.loose.filter(({ included }) => !included),
+    ),
+    named('Set aside', (result) => setAsideIn([result])),
+    named(
+      'On no object',
+      () => [],
+      subject.loose.filter(({ included }) => included),
+    ),
+  ];
+  return { chapters, leftOut: { title: 'Shots left out', facts: present(leftOut) } };
 }

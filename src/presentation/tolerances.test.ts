@@ -5,10 +5,10 @@ import { convertUnit } from '../project/convert';
 import { flipRing } from '../project/edit-rings';
 import { evaluate } from '../analysis/evaluate';
 import { DEFAULT_SETTINGS } from '../project/settings';
-import { asBuiltNote } from './form-facts';
+import { asBuiltNote } from './ring/form-facts';
 import { createFormat } from './format';
 import { ringFindings, structureFindings, toleranceFact } from './tolerances';
-import { remarkOn } from './verdict';
+import { remarkOn } from './ring/verdict';
 
 const format = createFormat({ unit: 'm', axisOrder: 'xy' }, DEFAULT_SETTINGS);
 const designed = (project, values) => ({ ...project, design: { ...project.design, ...values } });

@@ -1,90 +1,145 @@
+import { memoize } from '../math/memoize';
 import type { Vec } from '../math/vector';
+import type { Design, Ring, SurveyObject } from './objects';
 import type { AxisOrder } from './axis-order';
-import type { AxisStation, Project, SetOutOptions, SurveyPoint } from './project';
-import { conversionFactor, type LengthUnit } from './units';
+import type { AxisStation, Project, Schedule, ScheduledPile, Survey, SurveyPoint } from './project';
+import { conversionFactor, converter, type LengthUnit } from './units';
+
+type Axis = readonly AxisStation[];
+type Convert = (length: number) => number;
+
+function converted<Item extends object>(item: Item, keys: readonly (keyof Item)[], convert: Convert): Item {
+  const result = { ...item };
+  for (const key of keys) {
+    const value = item[key];
+    if (typeof value === 'number') result[key] = convert(value) as Item[keyof Item];
+  }
+  return result;
+}
+
+const POSITION = ['x', 'y', 'z'] as const;
+const OFFSETS = ['radialOffset', 'normalOffset'] as const;
+const POINT_LENGTHS = [...POSITION, ...OFFSETS];
+const TOLERANCES = [
+  'radialTolerance',
+  'planeTolerance',
+  'axisTolerance',
+  'positionTolerance',
+] satisfies (keyof Design)[];
+
+export const convertOffsets = (point: SurveyPoint, convert: Convert): SurveyPoint =>
+  converted(point, OFFSETS, convert);
+
+export const convertPoint = (point: SurveyPoint, convert: Convert): SurveyPoint =>
+  converted(point, POINT_LENGTHS, convert);
+
+export const convertPile = (pile: ScheduledPile, convert: Convert): ScheduledPile =>
+  converted(pile, ['x', 'y', 'cutOff', 'diameter'], convert);
 
 // Fifteen digits drop the noise that the multiplication leaves in the last bits.
-const times = (value: number, factor: number): number =>
-  factor === 1 ? value : Number((value * factor).toPrecision(15));
-const maybeTimes = (value: number | null, factor: number): number | null =>
-  value === null ? null : times(value, factor);
+const times =
+  (factor: number): Convert =>
+  (value) =>
+    factor === 1 ? value : Number((value * factor).toPrecision(15));
 
-const scalePosition = <Point extends Vec>(point: Point, factor: number): Point => ({
+export const scaleStation = (station: AxisStation, factor: number): AxisStation =>
+  converted(station, [...POSITION, 'chainage'], times(factor));
+
+export const swapPlan = <Point extends Omit<Vec, 'z'>>(point: Point): Point => ({
   ...point,
-  x: times(point.x, factor),
-  y: times(point.y, factor),
-  z: times(point.z, factor),
+  x: point.y,
+  y: point.x,
 });
 
-export const scaleOffsets = (point: SurveyPoint, factor: number): SurveyPoint => ({
-  ...point,
-  radialOffset: maybeTimes(point.radialOffset, factor),
-  normalOffset: maybeTimes(point.normalOffset, factor),
-});
+interface Mapping {
+  readonly point?: (point: SurveyPoint) => SurveyPoint;
+  readonly ring?: (ring: Ring) => Partial<Ring>;
+  readonly object: (object: SurveyObject) => Partial<SurveyObject>;
+  readonly piles?: (schedule: Schedule) => readonly ScheduledPile[];
+}
 
-export const scalePoint = (point: SurveyPoint, factor: number): SurveyPoint =>
-  scaleOffsets(scalePosition(point, factor), factor);
-
-export const scaleStation = (station: AxisStation, factor: number): AxisStation => ({
-  ...scalePosition(station, factor),
-  chainage: times(station.chainage, factor),
-});
-
-export const swapPlan = <Point extends Vec>(point: Point): Point => ({ ...point, x: point.y, y: point.x });
-
-/** The same object in another unit: every length in the project is converted. */
-export function convertUnit(project: Project, unit: LengthUnit): Project {
-  if (unit === project.unit) return project;
-  const factor = conversionFactor(project.unit, unit);
-  const { fitOptions, design, cylinderSetOut } = project;
-  const length = (value: number | null): number | null => maybeTimes(value, factor);
-  const setOut = (options: SetOutOptions): SetOutOptions => ({
-    ...options,
-    offset: times(options.offset, factor),
-    radius: length(options.radius),
+/** Reaches everything in the project that holds a length or a position. */
+function mapProject(project: Project, mapping: Mapping): Project {
+  const { grouping, schedule } = project;
+  const survey = (each: Survey): Survey =>
+    mapping.point ? { ...each, points: each.points.map(mapping.point) } : each;
+  const ring = <Mapped extends Ring>(each: Mapped): Mapped => ({ ...each, ...mapping.ring?.(each) });
+  const object = (each: SurveyObject): SurveyObject => ({
+    ...each,
+    ...mapping.object(each),
+    rings: each.rings.map(ring),
+    shell: each.shell && ring(each.shell),
   });
   return {
     ...project,
-    unit,
-    points: project.points.map((point) => scalePoint(point, factor)),
-    fitOptions: {
-      ...fitOptions,
-      heldRadius: length(fitOptions.heldRadius),
-      accuracy: length(fitOptions.accuracy),
-      radialOffset: times(fitOptions.radialOffset, factor),
-      normalOffset: times(fitOptions.normalOffset, factor),
+    survey: survey(project.survey),
+    earlierSurveys: project.earlierSurveys.map(survey),
+    objects: project.objects.map(object),
+    grouping: {
+      ...grouping,
+      formerRings: grouping.formerRings.map((former) => ({ ...former, part: ring(former.part) })),
+      formerObjects: grouping.formerObjects.map((former) => ({ ...former, part: object(former.part) })),
     },
-    rings: project.rings.map((ring) => ({
-      ...ring,
-      setOut: setOut(ring.setOut),
-      designRadius: length(ring.designRadius),
-      designCenter: ring.designCenter && scalePosition(ring.designCenter, factor),
-    })),
-    design: {
-      ...design,
-      radius: length(design.radius),
-      radialTolerance: length(design.radialTolerance),
-      planeTolerance: length(design.planeTolerance),
-      axisTolerance: length(design.axisTolerance),
-      axis: design.axis?.map((station) => scaleStation(station, factor)) ?? null,
-    },
-    cylinderSetOut: cylinderSetOut && setOut(cylinderSetOut),
+    schedule: schedule && { ...schedule, piles: mapping.piles?.(schedule) ?? schedule.piles },
   };
 }
+
+/** The same objects in another unit: every length in the project is converted. */
+export function convertUnit(project: Project, unit: LengthUnit): Project {
+  if (unit === project.unit) return project;
+  const factor = conversionFactor(project.unit, unit);
+  const convert = converter(project.unit, unit);
+  // Objects that share an axis go on sharing it, so that it is stored once.
+  const scaled = memoize((axis: Axis) => axis.map((station) => scaleStation(station, factor)));
+  return mapProject(
+    { ...project, unit },
+    {
+      point: (point) => convertPoint(point, convert),
+      ring: ({ setOut, designRadius, designCenter }) => ({
+        setOut: converted(setOut, ['offset', 'radius'], convert),
+        designRadius: designRadius && convert(designRadius),
+        designCenter: designCenter && converted(designCenter, POSITION, convert),
+      }),
+      object: ({ fitOptions, design }) => ({
+        fitOptions: converted(fitOptions, [...OFFSETS, 'heldRadius', 'accuracy'], convert),
+        design: {
+          ...converted(design, TOLERANCES, times(factor)),
+          radius: design.radius && convert(design.radius),
+          axis: design.axis && scaled(design.axis),
+        },
+      }),
+      piles: ({ piles }) => piles.map((pile) => convertPile(pile, convert)),
+    },
+  );
+}
+
+/** The numbers stay as they stand. Tolerances were given in millimetres or inches, so they keep their size. */
+export const renameUnit = (project: Project, unit: LengthUnit): Project =>
+  mapProject(
+    { ...project, unit, result: null },
+    {
+      object: ({ design }) => ({
+        design: converted(design, TOLERANCES, times(conversionFactor(project.unit, unit))),
+      }),
+    },
+  );
+
+const swapped = memoize((axis: Axis) => axis.map(swapPlan));
 
 /** The columns stay as they stand and take on another meaning, which mirrors the points if north and east trade places. */
 export function renameColumns(project: Project, axisOrder: AxisOrder): Project {
   if ((axisOrder === 'northFirst') === (project.axisOrder === 'northFirst')) return { ...project, axisOrder };
-  const { design } = project;
-  return {
-    ...project,
-    axisOrder,
-    design: design.axisStatesOrder ? design : { ...design, axis: design.axis?.map(swapPlan) ?? null },
-    points: project.points.map(swapPlan),
-    rings: project.rings.map((ring) => ({
-      ...ring,
-      side: ring.side && swapPlan(ring.side),
-      designCenter: ring.designCenter && swapPlan(ring.designCenter),
-    })),
-  };
+  return mapProject(
+    { ...project, axisOrder },
+    {
+      point: swapPlan,
+      ring: ({ side, designCenter }) => ({
+        side: side && swapPlan(side),
+        designCenter: designCenter && swapPlan(designCenter),
+      }),
+      object: ({ design }) =>
+        design.axisStatesOrder ? {} : { design: { ...design, axis: design.axis && swapped(design.axis) } },
+      piles: ({ piles, statesOrder }) => (statesOrder ? piles : piles.map(swapPlan)),
+    },
+  );
 }

@@ -1,27 +1,43 @@
-import { createRing, FIRST_RING, type Project, type SetOutOptions, type SurveyPoint } from './project';
+import { memoize } from '../math/memoize';
+import { createRing, ringsAndShell } from './objects';
+import { likeObjects } from './parts';
+import { AUTOMATIC, FIRST_RING, type Project, type Survey, type SurveyPoint } from './project';
+
+const isNamedAlike = (point: SurveyPoint, before: SurveyPoint | undefined): boolean =>
+  point.label === before?.label && point.code === before.code && point.ringColumn === before.ringColumn;
+
+/** A changed ID or code may belong to another ring, so it needs Compute as a changed coordinate does. */
+export function changeSurvey(project: Project, change: Partial<Survey>): Project {
+  const { survey, result } = project;
+  const keepsResult = change.points?.every((point, i) => isNamedAlike(point, survey.points[i])) ?? true;
+  return { ...project, survey: { ...survey, ...change }, result: keepsResult ? result : null };
+}
 
 /** Untouched points keep their identity, so that rings without a change are not fitted again. */
 export function changePoints(project: Project, ids: Iterable<number>, change: Partial<SurveyPoint>): Project {
   const chosen = new Set(ids);
-  return {
-    ...project,
-    points: project.points.map((point) => (chosen.has(point.id) ? { ...point, ...change } : point)),
-  };
+  const points = project.survey.points.map((point) =>
+    chosen.has(point.id) ? { ...point, ...change } : point,
+  );
+  return changeSurvey(project, { points });
 }
 
 export const setIncluded = (project: Project, ids: Iterable<number>, included: boolean): Project =>
-  changePoints(project, ids, { included });
+  changePoints(project, ids, included ? { included } : { included, kept: false });
 
-const startPointId = (options: SetOutOptions | null): number =>
-  typeof options?.startFrom === 'object' ? options.startFrom.pointId : -1;
+export const idsOf = (items: readonly { readonly id: number }[]): number[] => items.map(({ id }) => id);
 
-/** Above every id in use, also one that only a setting-out start still names. */
-export const nextPointId = ({ points, rings, cylinderSetOut }: Project): number =>
-  1 +
-  Math.max(
-    points.reduce((most, { id }) => Math.max(most, id), startPointId(cylinderSetOut)),
-    ...rings.map(({ setOut }) => startPointId(setOut)),
-  );
+/** Above every id in use, also one that only a setting-out start or a former ring still names. */
+export function nextPointId({ survey, objects, grouping }: Project, points = survey.points): number {
+  const named = [
+    ...objects
+      .flatMap(ringsAndShell)
+      .flatMap(({ setOut: { startFrom } }) => (typeof startFrom === 'object' ? startFrom.pointId : [])),
+    ...objects.flatMap(({ shell }) => shell?.ends ?? []),
+    ...[...grouping.formerRings, ...grouping.formerObjects].flatMap(({ pointIds }) => pointIds),
+  ];
+  return 1 + [...idsOf(points), ...named].reduce((most, id) => Math.max(most, id), -1);
+}
 
 /** The ID after the last point's (`R2-09` gives `R2-10`), or the first after it that is free. */
 export function nextLabel(points: readonly SurveyPoint[]): string {
@@ -50,6 +66,12 @@ export function findPoints(points: readonly SurveyPoint[], query: string): reado
   );
 }
 
+/** Whole codes, in any letter case. */
+export function withCodes(points: readonly SurveyPoint[], codes: readonly string[]): SurveyPoint[] {
+  const wanted = new Set(codes.map((code) => code.toLowerCase()));
+  return points.filter(({ code }) => code !== null && wanted.has(code.toLowerCase()));
+}
+
 export const includedOf = (points: readonly SurveyPoint[]): SurveyPoint[] =>
   points.filter((point) => point.included);
 
@@ -59,23 +81,34 @@ export function countIncluded(points: readonly SurveyPoint[]): number {
   return count;
 }
 
-export function keepOnly(project: Project, kept: readonly SurveyPoint[]): Project {
-  const ids = new Set(kept.map(({ id }) => id));
-  return { ...project, points: project.points.map((point) => ({ ...point, included: ids.has(point.id) })) };
-}
+export const pointsByRing = memoize(
+  (points: readonly SurveyPoint[]): ReadonlyMap<number | null, readonly SurveyPoint[]> => {
+    const first = points[0]?.ring;
+    let shared = 0;
+    while (shared < points.length && points[shared].ring === first) shared++;
+    if (shared > 0 && shared === points.length) return new Map([[first, points]]);
+    const groups = new Map<number | null, SurveyPoint[]>();
+    for (const point of points) {
+      const group = groups.get(point.ring);
+      if (group) group.push(point);
+      else groups.set(point.ring, [point]);
+    }
+    return groups;
+  },
+);
 
-/** Forgets the points and all that was derived from them; options and the first ring's setting out stay. */
+export const keepOnly = (project: Project, kept: readonly SurveyPoint[]): Project =>
+  setIncluded(changePoints(project, idsOf(project.survey.points), { included: false }), idsOf(kept), true);
+
+/** Forgets the points and all that was derived from them. Options, design values and the first ring's setting out stay. */
 export function withoutPoints(project: Project): Project {
-  const { setOut } = project.rings[0];
+  const { setOut } = project.objects[0].rings[0];
   const startFrom = typeof setOut.startFrom === 'object' ? 'default' : setOut.startFrom;
+  const ring = { ...createRing(FIRST_RING, '1'), setOut: { ...setOut, startFrom } };
   return {
-    ...project,
-    text: '',
-    points: [],
-    issues: [],
-    split: { rule: 'auto', basis: null, shape: null },
-    rings: [{ ...createRing(FIRST_RING, '1'), setOut: { ...setOut, startFrom } }],
-    cylinderSetOut: null,
+    ...changeSurvey(project, { text: '', points: [], issues: [] }),
+    grouping: AUTOMATIC,
+    objects: [likeObjects(project.objects, FIRST_RING + 1, '1', [ring])],
     result: null,
   };
 }

@@ -1,4 +1,5 @@
-import { nextPointId } from './edit-points';
+import { idsOf, nextPointId } from './edit-points';
+import { ringsOf } from './objects';
 import type { Project, SurveyPoint } from './project';
 
 const positionKey = ({ x, y, z }: SurveyPoint): string => `${x} ${y} ${z}`;
@@ -32,16 +33,18 @@ export function matchPoints(
       if (partner) unmatched.delete(partner);
     });
   }
-  let nextId = nextPointId({ ...project, points: earlier });
+  let nextId = nextPointId(project, earlier);
+  const rings = new Set<number | null>([null, ...idsOf(ringsOf(project.objects))]);
   const points = read.map((point, i) => {
     const partner = partners[i];
-    if (!partner) return { ...point, id: nextId++, ring: project.rings[0].key };
-    const { id, included } = partner;
+    if (!partner) return { ...point, id: nextId++, ring: null };
+    const { id, included, kept, ring, pinned } = partner;
     return {
       ...point,
       id,
       included,
-      ring: project.rings.some(({ key }) => key === partner.ring) ? partner.ring : project.rings[0].key,
+      kept,
+      ...(rings.has(ring) ? { ring, pinned } : { ring: null }),
       radialOffset: point.radialOffset ?? partner.radialOffset,
       normalOffset: point.normalOffset ?? partner.normalOffset,
     };

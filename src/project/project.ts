@@ -1,27 +1,24 @@
-import type { FitOptions, Shot } from '../fitting/ring-fit';
+import type { Shot } from '../fitting/fit';
 import type { Vec } from '../math/vector';
 import type { AxisOrder } from './axis-order';
+import { createObject, createRing, type Ring, type SurveyObject } from './objects';
 import type { LengthUnit } from './units';
 
 export const MAX_POINTS = 10_000;
 export const MAX_NAME_LENGTH = 60;
-export const MIN_PARTS = 2;
-export const MAX_PARTS = 3600;
-/** The key of the ring that points belong to until they are split. */
+/** The id of a new project's only ring. */
 export const FIRST_RING = 0;
 
 export interface SurveyPoint extends Shot {
-  /** Internal, and unique in its project. */
+  /** Internal, and unique in its survey. */
   readonly id: number;
   /** The surveyor's ID, or a running number where the line had none. */
   readonly label: string;
   readonly code: string | null;
   /** What the file's ring column said. */
   readonly ringColumn: string | null;
-  /** The key of its ring. */
-  readonly ring: number;
-  /** The user has put it back, so it is never set aside. */
-  readonly kept: boolean;
+  /** The id of its ring. Stations and control lie on none, and so does a new point until Compute. */
+  readonly ring: number | null;
   /** The user has chosen its ring, so Compute leaves it there. */
   readonly pinned: boolean;
   readonly sourceLine: number;
@@ -47,66 +44,55 @@ export interface LineIssue {
   readonly reason: IssueReason;
 }
 
-export interface SetOutOptions {
-  readonly offset: number;
-  /** Null takes the fitted radius. */
-  readonly radius: number | null;
-  readonly parts: number;
-  readonly startAngleDeg: number;
-  readonly startFrom: 'default' | 'north' | { readonly pointId: number };
-  readonly clockwise: boolean;
-  /** Start half a pitch on, so that bolt holes straddle the start direction. */
-  readonly straddle: boolean;
-  readonly prefix: string;
-  readonly firstNumber: number;
+/** The points of one date. */
+export interface Survey {
+  readonly date: string;
+  /** The text area's content; null where there are too many points to show as text. */
+  readonly text: string | null;
+  readonly points: readonly SurveyPoint[];
+  readonly issues: readonly LineIssue[];
 }
 
-export interface Ring {
-  readonly key: number;
-  readonly name: string;
-  /** The side that the normal keeps through refits; null leaves it to the default rule. */
-  readonly side: Vec | null;
-  /** Reverses the normal after the fit, so that target offsets keep their direction. */
-  readonly flipped: boolean;
-  readonly setOut: SetOutOptions;
-  /** Null takes the project's design radius. */
-  readonly designRadius: number | null;
-  readonly designCenter: Vec | null;
+export const SPLIT_BASES = ['column', 'id', 'code', 'height', 'axis'] as const;
+export const GROUPING_RULES = ['auto', 'one', ...SPLIT_BASES] as const;
+export type SplitBasis = (typeof SPLIT_BASES)[number];
+
+/** A ring or object that a new grouping dissolved. It comes back when its points are together again. */
+export interface Former<Part> {
+  readonly part: Part;
+  readonly pointIds: readonly number[];
 }
 
-export type SplitBasis = 'column' | 'id' | 'code' | 'height' | 'axis';
-
-export interface Split {
-  /** What the user asked for. `manual` keeps the rings as they were arranged by hand. */
-  readonly rule: 'auto' | 'one' | 'manual' | SplitBasis;
-  /** What the present rings came from; null for one ring. */
+export interface Grouping {
+  readonly rule: (typeof GROUPING_RULES)[number];
+  /** What the present rings came from; null where no object has several. */
   readonly basis: SplitBasis | null;
-  /** Rings stacked as in a chimney, or strung along a line as in a tunnel; null for one ring. */
-  readonly shape: 'upright' | 'line' | null;
+  readonly formerRings: readonly Former<Ring>[];
+  readonly formerObjects: readonly Former<SurveyObject>[];
 }
 
 export interface AxisStation extends Vec {
   readonly chainage: number;
 }
 
-export interface Design {
-  readonly radius: number | null;
-  readonly radialTolerance: number | null;
-  readonly planeTolerance: number | null;
-  /** In millimetres a metre. */
-  readonly leanTolerance: number | null;
-  /** How far a ring's centre may be from the design axis. */
-  readonly axisTolerance: number | null;
-  readonly axis: readonly AxisStation[] | null;
-  /** The axis file said which column is north, so the axis stays put when the points' columns are renamed. */
-  readonly axisStatesOrder: boolean;
+export interface ScheduledPile {
+  readonly name: string;
+  readonly x: number;
+  readonly y: number;
+  readonly cutOff: number | null;
+  readonly diameter: number | null;
+}
+
+export interface Schedule {
+  readonly piles: readonly ScheduledPile[];
+  /** Its file said which column is north, so it stays put when the points' columns are renamed. */
+  readonly statesOrder: boolean;
 }
 
 export interface JobDetails {
   readonly job: string;
   readonly site: string;
   readonly surveyor: string;
-  readonly date: string;
   readonly notes: string;
 }
 
@@ -116,6 +102,8 @@ interface ResultStamp {
   readonly inputHash: string;
   /** For the list of projects. Null with several rings, or where it would mislead without its verdict. */
   readonly radius: number | null;
+  /** A plain fit of every shot gave it, and the user has not yet chosen between that and today's answer. */
+  readonly isPlainFit: boolean;
 }
 
 /** Immutable: an edit returns a new project and shares what it did not change. Lengths are in `unit`. */
@@ -127,75 +115,41 @@ export interface Project {
   readonly details: JobDetails;
   readonly unit: LengthUnit;
   readonly axisOrder: AxisOrder;
-  /** The text area's content; null where there are too many points to show as text. */
-  readonly text: string | null;
-  readonly points: readonly SurveyPoint[];
-  readonly issues: readonly LineIssue[];
-  readonly fitOptions: FitOptions;
-  readonly split: Split;
+  readonly survey: Survey;
+  readonly earlierSurveys: readonly Survey[];
+  readonly grouping: Grouping;
   /** Never empty. */
-  readonly rings: readonly Ring[];
-  readonly design: Design;
-  /** Present once a cylinder is asked for; its offset runs along the axis. */
-  readonly cylinderSetOut: SetOutOptions | null;
+  readonly objects: readonly SurveyObject[];
+  readonly schedule: Schedule | null;
   readonly result: ResultStamp | null;
 }
 
-export const DEFAULT_FIT_OPTIONS: FitOptions = {
-  method: 'taubin',
-  plane: 'auto',
-  heldRadius: null,
-  accuracy: null,
-  radialOffset: 0,
-  normalOffset: 0,
-};
+export const AUTOMATIC: Grouping = { rule: 'auto', basis: null, formerRings: [], formerObjects: [] };
 
-export const DEFAULT_SET_OUT: SetOutOptions = {
-  offset: 0,
-  radius: null,
-  parts: 8,
-  startAngleDeg: 0,
-  startFrom: 'default',
-  clockwise: false,
-  straddle: false,
-  prefix: 'P',
-  firstNumber: 1,
-};
-
-export const createRing = (key: number, name: string): Ring => ({
-  key,
-  name,
-  side: null,
-  flipped: false,
-  setOut: DEFAULT_SET_OUT,
-  designRadius: null,
-  designCenter: null,
-});
+/** What a point has before the user or Compute has touched it. */
+export const FRESH_POINT = {
+  included: true,
+  kept: false,
+  pinned: false,
+  ring: null,
+  ringColumn: null,
+  radialOffset: null,
+  normalOffset: null,
+} as const;
 
 export const createProject = (id: string, name: string, now: string): Project => ({
   id,
   name,
   createdAt: now,
   updatedAt: now,
-  details: { job: '', site: '', surveyor: '', date: '', notes: '' },
+  details: { job: '', site: '', surveyor: '', notes: '' },
   unit: 'm',
   axisOrder: 'xy',
-  text: '',
-  points: [],
-  issues: [],
-  fitOptions: DEFAULT_FIT_OPTIONS,
-  split: { rule: 'auto', basis: null, shape: null },
-  rings: [createRing(FIRST_RING, '1')],
-  design: {
-    radius: null,
-    radialTolerance: null,
-    planeTolerance: null,
-    leanTolerance: null,
-    axisTolerance: null,
-    axis: null,
-    axisStatesOrder: false,
-  },
-  cylinderSetOut: null,
+  survey: { date: '', text: '', points: [], issues: [] },
+  earlierSurveys: [],
+  grouping: AUTOMATIC,
+  objects: [createObject(FIRST_RING + 1, '1', [createRing(FIRST_RING, '1')])],
+  schedule: null,
   result: null,
 });
 

@@ -1,23 +1,26 @@
 import { orderQuestion, unitQuestion } from '../presentation/input';
 import type { AxisOrder } from '../project/axis-order';
-import { convertUnit, renameColumns } from '../project/convert';
+import { convertUnit, renameColumns, renameUnit } from '../project/convert';
 import type { Project } from '../project/project';
 import type { LengthUnit } from '../project/units';
 import { ask } from './feedback';
 import { syncText } from './point-text';
 import { updateProject } from './project-actions';
 
-export async function changeUnit({ points, unit: from }: Project, unit: LengthUnit): Promise<void> {
+export async function changeUnit(
+  { survey: { points }, unit: from }: Project,
+  unit: LengthUnit,
+): Promise<void> {
   if (unit === from) return;
   const how = points.length === 0 ? 'convert' : await ask(unitQuestion(from, unit));
   if (how)
     updateProject((project) =>
-      syncText(how === 'convert' ? convertUnit(project, unit) : { ...project, unit }),
+      syncText(how === 'convert' ? convertUnit(project, unit) : renameUnit(project, unit)),
     );
 }
 
 export async function changeAxisOrder(
-  { points, axisOrder: from }: Project,
+  { survey: { points }, axisOrder: from }: Project,
   axisOrder: AxisOrder,
 ): Promise<void> {
   const swaps = (from === 'northFirst') !== (axisOrder === 'northFirst');

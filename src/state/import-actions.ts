@@ -76,12 +76,12 @@ export async function finishImport(
   const { source, options, reading: first } = draft;
   const { project } = store;
   if (!project) return;
-  const held = project.points.length;
+  const held = project.survey.points.length;
   const choices = [
     { key: 'add', label: 'Add' },
     { key: 'replace', label: 'Replace', destructive: true },
   ] as const;
-  const keepsText = held === 0 && !!project.text?.trim();
+  const keepsText = held === 0 && !!project.survey.text?.trim();
   const question = {
     title: `This project has ${countOf(held, 'point')}`,
     detail: `Add the ${countOf(first.points.length + first.leftOut, 'new point')}, or replace what is here?`,
@@ -108,7 +108,7 @@ export async function finishImport(
   }
   if (!reading?.ok || store.project?.id !== project.id) return;
   // The answers, and the room that is left, were for the points as they stood.
-  if (store.project.points.length !== held) return finishImport(draft, { unit, axisOrder });
+  if (store.project.survey.points.length !== held) return finishImport(draft, { unit, axisOrder });
 
   const isShort = reading.plain && source.size <= MAX_TEXT_LENGTH && fitsTextArea(source.text());
   const text = source.replaces || isShort ? source.text() : null;

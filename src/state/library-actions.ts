@@ -10,7 +10,7 @@ import {
   readProjectFileInSteps,
   writeProjectFileInSteps,
 } from '../storage/project-file';
-import { isStorable } from '../storage/project-schema';
+import { isStorable } from '../storage/project-json';
 import type { ProjectSummary } from '../storage/summary';
 import { copyOf, UNNAMED_PROJECT, type Project } from '../project/project';
 import { safeFileName } from '../formats/writing/file-name';

@@ -1,10 +1,11 @@
 import { readText } from '../formats/reading/read-points';
 import type { Reading, ReadOptions } from '../formats/reading/reading';
-import { convertUnit, scaleOffsets } from '../project/convert';
+import { convertOffsets, convertUnit } from '../project/convert';
+import { changeSurvey } from '../project/edit-points';
 import { matchPoints } from '../project/match-points';
 import { memoize } from '../math/memoize';
 import type { Project, SurveyPoint } from '../project/project';
-import { conversionFactor, type LengthUnit } from '../project/units';
+import { converter, type LengthUnit } from '../project/units';
 import { pointsToText, pointToLine } from '../formats/delimited/point-table';
 
 const MAX_TEXT_LINES = 300;
@@ -22,7 +23,7 @@ export const assumptionsOf = ({ axisOrder, unit }: Project): ReadOptions => ({
 
 /** How the text area reads now; null where it has given way to a summary. */
 export const readingOfText = memoize((project: Project): Reading | null =>
-  project.text === null ? null : readText(project.text, assumptionsOf(project)),
+  project.survey.text === null ? null : readText(project.survey.text, assumptionsOf(project)),
 );
 
 // A line that is half typed is no point for a moment; its toggle must be there when it is whole again.
@@ -31,13 +32,13 @@ const vanished = new WeakMap<readonly SurveyPoint[], readonly SurveyPoint[]>();
 /** The points that a new reading of the text may stand for. Offsets that the text held are its to change. */
 export function earlierPoints(project: Project): SurveyPoint[] {
   const reading = readingOfText(project);
-  const held = reading?.ok && reading.points.length === project.points.length ? reading.points : [];
-  const own = project.points.map((point, i) => ({
+  const held = reading?.ok && reading.points.length === project.survey.points.length ? reading.points : [];
+  const own = project.survey.points.map((point, i) => ({
     ...point,
     radialOffset: held[i]?.radialOffset === point.radialOffset ? null : point.radialOffset,
     normalOffset: held[i]?.normalOffset === point.normalOffset ? null : point.normalOffset,
   }));
-  return [...own, ...(vanished.get(project.points) ?? [])];
+  return [...own, ...(vanished.get(project.survey.points) ?? [])];
 }
 
 // On the way to "inlet", a comment says "in" for one keystroke; the unit must come back with the next.
@@ -47,24 +48,24 @@ const unitBeforeText = new WeakMap<readonly SurveyPoint[], LengthUnit>();
 export function withText(before: Project, text: string): Project {
   const reading = readText(text, assumptionsOf(before));
   const stated = reading.ok ? reading.unit : null;
-  const unstated = unitBeforeText.get(before.points) ?? before.unit;
-  const isOneMoreLetter = text.length === (before.text?.length ?? 0) + 1;
+  const unstated = unitBeforeText.get(before.survey.points) ?? before.unit;
+  const isOneMoreLetter = text.length === (before.survey.text?.length ?? 0) + 1;
   const project = convertUnit(before, stated ?? (isOneMoreLetter ? unstated : before.unit));
-  const factor = conversionFactor(before.unit, project.unit);
-  const earlier = earlierPoints(before).map((point) => scaleOffsets(point, factor));
+  const convert = converter(before.unit, project.unit);
+  const earlier = earlierPoints(before).map((point) => convertOffsets(point, convert));
   const read = reading.ok && !reading.question ? reading.points : [];
-  const earlierLines = new Set(before.text?.split(LINE_END));
+  const earlierLines = new Set(before.survey.text?.split(LINE_END));
   const lines = text.split(LINE_END);
   const sharesLines = read.some(({ sourceLine }) => earlierLines.has(lines[sourceLine - 1]));
   const { points, unmatched } = matchPoints(earlier, read, project, { sharesLines });
   vanished.set(points, text.trim() === '' ? [] : unmatched.slice(0, MAX_TEXT_LINES));
   if (stated) unitBeforeText.set(points, unstated);
-  if (!reading.ok) return { ...project, text, points, issues: [] };
+  if (!reading.ok) return changeSurvey(project, { text, points, issues: [] });
   const axisOrder =
     reading.axisOrder === 'xy' && project.axisOrder === 'eastFirst'
       ? 'eastFirst'
       : (reading.axisOrder ?? project.axisOrder);
-  return { ...project, text, points, issues: reading.issues, axisOrder };
+  return changeSurvey({ ...project, axisOrder }, { text, points, issues: reading.issues });
 }
 
 const isSame = (a: SurveyPoint, b: SurveyPoint): boolean =>
@@ -83,18 +84,17 @@ function ifTextAgrees(project: Project, text: string): Project | null {
   if (!reading?.ok || reading.question || (reading.unit ?? project.unit) !== project.unit) return null;
   if (reading.axisOrder && (reading.axisOrder === 'northFirst') !== (project.axisOrder === 'northFirst'))
     return null;
-  const { points } = project;
+  const { points } = project.survey;
   if (
     reading.points.length !== points.length ||
     !reading.points.every((point, i) => isSame(point, points[i]))
   )
     return null;
-  return {
-    ...project,
+  return changeSurvey(project, {
     text,
     issues: reading.issues,
     points: points.map((point, i) => ({ ...point, sourceLine: reading.points[i].sourceLine })),
-  };
+  });
 }
 
 /** Comments and unread lines go under a text that is written anew, as comments, so that nothing typed is lost. */
@@ -114,24 +114,24 @@ export function leftovers(text: string, reading: Reading | null): string[] {
 /** Brings the text in line with the points: `preferred` if it says the same, else the points written out. */
 export function syncText(
   project: Project,
-  preferred: string | null = project.text,
+  preferred: string | null = project.survey.text,
   remarks?: readonly string[],
 ): Project {
   const kept = preferred === null ? null : ifTextAgrees(project, preferred);
   if (kept) return kept;
-  if (project.points.length > MAX_TEXT_LINES) return { ...project, text: null };
+  if (project.survey.points.length > MAX_TEXT_LINES) return changeSurvey(project, { text: null });
   const written = [
-    pointsToText(project.points, project.axisOrder),
-    ...(remarks ?? leftovers(project.text ?? '', readingOfText(project))),
+    pointsToText(project.survey.points, project.axisOrder),
+    ...(remarks ?? leftovers(project.survey.text ?? '', readingOfText(project))),
   ]
     .filter(Boolean)
     .join('\n');
   const synced =
     ifTextAgrees(project, written) ?? ifTextAgrees(project, `${HEADERS[project.axisOrder]}\n${written}`);
-  return synced ?? { ...project, text: null };
+  return synced ?? changeSurvey(project, { text: null });
 }
 
-function withLine({ text }: Project, line: number, content: readonly string[]): string | null {
+function withLine({ survey: { text } }: Project, line: number, content: readonly string[]): string | null {
   const lines = text?.split(LINE_END);
   return lines ? [...lines.slice(0, line - 1), ...content, ...lines.slice(line)].join('\n') : null;
 }
@@ -141,24 +141,27 @@ export const appended = (text: string | null, more: string): string | null =>
 
 /** An edit in the table: a changed point, or a new one if its id is not in the project. */
 export function withPoint(project: Project, point: SurveyPoint): Project {
-  const before = project.points.find(({ id }) => id === point.id);
+  const before = project.survey.points.find(({ id }) => id === point.id);
   const line = pointToLine(point, project.axisOrder);
   if (!before)
-    return syncText({ ...project, points: [...project.points, point] }, appended(project.text, line));
-  const points = project.points.map((each) => (each === before ? point : each));
+    return syncText(
+      changeSurvey(project, { points: [...project.survey.points, point] }),
+      appended(project.survey.text, line),
+    );
+  const points = project.survey.points.map((each) => (each === before ? point : each));
   return syncText(
-    { ...project, points },
-    isSame(before, point) ? project.text : withLine(project, before.sourceLine, [line]),
+    changeSurvey(project, { points }),
+    isSame(before, point) ? project.survey.text : withLine(project, before.sourceLine, [line]),
   );
 }
 
 export function withPointChange(project: Project, pointId: number, change: Partial<SurveyPoint>): Project {
-  const point = project.points.find(({ id }) => id === pointId);
+  const point = project.survey.points.find(({ id }) => id === pointId);
   return point ? withPoint(project, { ...point, ...change }) : project;
 }
 
 export const withoutPoint = (project: Project, point: SurveyPoint): Project =>
   syncText(
-    { ...project, points: project.points.filter(({ id }) => id !== point.id) },
+    changeSurvey(project, { points: project.survey.points.filter(({ id }) => id !== point.id) }),
     withLine(project, point.sourceLine, []),
   );

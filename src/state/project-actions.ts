@@ -1,5 +1,6 @@
 import { newId } from '../platform/device';
 import { prepare } from '../analysis/compute';
+import { WORK } from '../presentation/words/work';
 import { createProject, UNNAMED_PROJECT, type Project } from '../project/project';
 import { showToast, withdrawUndo } from './feedback';
 import { withProgress } from './long-work';
@@ -20,7 +21,9 @@ export function switchTo(project: Project | null): void {
 export async function loadProject(id: string, withResult = false): Promise<void> {
   lastAskedFor = id;
   const project = await readProject(id);
-  if (project && withResult) await withProgress('Fitting', prepare(project), { canCancel: false });
+  // An answer that differs from the saved plain fit is told on every screen.
+  if (project && (withResult || project.result?.isPlainFit))
+    await withProgress(WORK.fitting, prepare(project), { canCancel: false });
   if (lastAskedFor !== id) return;
   put('missingId', project ? null : id);
   if (project && store.project?.id !== id) switchTo(project);
@@ -41,7 +44,7 @@ export function updateWithUndo(message: string, edit: (project: Project) => Proj
   updateProject(edit);
   const after = store.project;
   // Once another tab's version has taken this one's place, going back would overwrite it.
-  showToast(message, { label: 'Undo', run: () => store.project === after && updateProject(() => before) });
+  showToast(message, { label: WORK.undo, run: () => store.project === after && updateProject(() => before) });
 }
 
 /** Saves and opens a new project, and gives its id. */

@@ -1,7 +1,10 @@
+import { computeInSteps, refitInSteps } from '../analysis/compute';
 import type { Steps } from '../math/steps';
-import { computeInSteps, hasCurrentResult, prepare, refitInSteps } from '../analysis/compute';
-import { withSplitRule } from '../project/edit-rings';
-import { DEFAULT_SET_OUT, type Project, type Split } from '../project/project';
+import { WORK } from '../presentation/words/work';
+import { withRule } from '../project/edit-grouping';
+import { idsOf } from '../project/edit-points';
+import { ringsOf } from '../project/objects';
+import type { Grouping, Project } from '../project/project';
 import { withProgress } from './long-work';
 import type { SaveWhen } from './persistence';
 import { now, updateProject, updateWithUndo } from './project-actions';
@@ -9,8 +12,6 @@ import { startSlicedEdit } from './sliced-edit';
 import { store } from './store';
 
 type Edit = (project: Project) => Project;
-
-const REGROUPED = 'Points grouped anew';
 
 /** Works on the open project, and begins again if that is edited meanwhile, so that the edit is not undone. */
 function* onLatest(project: Project, work: (project: Project) => Steps<Project>): Steps<Project> {
@@ -45,7 +46,7 @@ function* applyWaiting(project: Project, when: SaveWhen): Steps<void> {
 export function updateResult(edit: Edit, when: SaveWhen = 'now'): void {
   if (!store.project) return;
   waiting.push(edit);
-  if (waiting.length === 1) startSlicedEdit('Fitting', applyWaiting(store.project, when));
+  if (waiting.length === 1) startSlicedEdit(WORK.fitting, applyWaiting(store.project, when));
 }
 
 /** Resolves with the outcome, unless the work was cancelled or another project has been opened. */
@@ -57,40 +58,30 @@ export async function workOnProject(
   return result && result.id === store.project?.id ? result : null;
 }
 
-const isSameResult = (before: Project, after: Project): boolean =>
-  hasCurrentResult(before) &&
-  after.result?.inputHash === before.result?.inputHash &&
-  after.result?.radius === before.result?.radius &&
-  after.split.shape === before.split.shape &&
-  after.rings.every((ring, i) => ring === before.rings[i]);
-
 function losesRings(before: Project, after: Project): boolean {
-  const kept = new Set(after.rings.map(({ key }) => key));
-  return before.result !== null && before.rings.some(({ key }) => !kept.has(key));
+  const kept = new Set(idsOf(ringsOf(after.objects)));
+  const earlier = ringsOf(before.objects);
+  return (before.result !== null || earlier.length > 1) && earlier.some(({ id }) => !kept.has(id));
 }
 
 export async function computeProject(): Promise<Project | null> {
-  const computed = await workOnProject('Computing', function* (project) {
-    const fresh = yield* computeInSteps(project, now());
-    return yield* prepare(isSameResult(project, fresh) ? project : fresh);
-  });
+  const computed = await workOnProject(WORK.computing, (project) => computeInSteps(project, now()));
   if (!computed || !store.project || computed === store.project) return computed;
-  if (losesRings(store.project, computed)) updateWithUndo(REGROUPED, () => computed);
+  if (losesRings(store.project, computed)) updateWithUndo(WORK.regrouped, () => computed);
   else updateProject(() => computed);
   return computed;
 }
 
-export async function splitBy(rule: Split['rule']): Promise<void> {
-  const split = await workOnProject('Splitting', (project) =>
-    computeInSteps(withSplitRule(project, rule), now()),
+export async function splitBy(rule: Grouping['rule']): Promise<void> {
+  const split = await workOnProject(WORK.splitting, (project) =>
+    computeInSteps(withRule(project, rule), now()),
   );
-  if (split) updateWithUndo(REGROUPED, () => split);
+  if (split) updateWithUndo(WORK.regrouped, () => split);
 }
 
-export async function addCylinder(): Promise<Project | null> {
-  const fitted = await workOnProject('Fitting a cylinder', (project) =>
-    prepare(project.cylinderSetOut ? project : { ...project, cylinderSetOut: DEFAULT_SET_OUT }),
-  );
-  if (fitted && fitted !== store.project) updateProject(() => fitted);
-  return fitted;
+/** For an edit beside a result that merges, splits, moves or deletes. Resolves with whether it was made. */
+export async function rearrange(message: string, edit: Edit): Promise<boolean> {
+  const rearranged = await workOnProject(WORK.fitting, (project) => refitInSteps(edit(project), now()));
+  if (rearranged) updateWithUndo(message, () => rearranged);
+  return rearranged !== null;
 }

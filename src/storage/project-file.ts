@@ -1,13 +1,14 @@
 import * as v from 'valibot';
-import { atOnce, mapInSteps, type Steps } from '../math/steps';
+import { mapInSteps, type Steps } from '../math/steps';
 import type { Project } from '../project/project';
-import { projectJson, StoredProject } from './project-schema';
+import { readProject } from './migrations';
+import { projectJson } from './project-json';
 import { FORMAT_VERSION, parseVersioned, type Unreadable } from './versioned';
 
 export const MAX_PROJECT_FILE_BYTES = 200 * 1024 * 1024;
 const KIND = 'circlefit-projects';
 
-const ProjectFile = v.object({ kind: v.literal(KIND), projects: v.array(v.unknown()) });
+const ProjectFile = v.object({ kind: v.literal(KIND), version: v.number(), projects: v.array(v.unknown()) });
 
 export function* writeProjectFileInSteps(projects: readonly Project[]): Steps<string> {
   const lines = yield* mapInSteps(projects, projectJson, 1);
@@ -24,15 +25,8 @@ export function* readProjectFileInSteps(text: string): Steps<ProjectsRead> {
   const file = parseVersioned(text, ProjectFile);
   if (!file.ok) return file;
   yield;
-  const parsed = yield* mapInSteps(
-    file.value.projects,
-    (each) => v.safeParse(StoredProject, each, { abortEarly: true }),
-    1,
-  );
-  const value = parsed.flatMap((each) => (each.success ? [each.output] : []));
+  const parsed = yield* mapInSteps(file.value.projects, (each) => readProject(each, file.value.version), 1);
+  const value = parsed.filter((each) => each !== null);
   const damaged = parsed.length - value.length;
   return damaged > 0 && value.length === 0 ? { ok: false, problem: 'corrupt' } : { ok: true, value, damaged };
 }
-
-export const writeProjectFile = atOnce(writeProjectFileInSteps);
-export const readProjectFile = atOnce(readProjectFileInSteps);

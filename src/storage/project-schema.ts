@@ -1,80 +1,27 @@
 import * as v from 'valibot';
-import { memoize } from '../math/memoize';
+import { METHODS, PLANES } from '../fitting/fit';
+import { pointsByRing } from '../project/edit-points';
+import { KIND_NAMES } from '../project/kinds';
 import {
-  ISSUE_REASONS,
   MAX_PARTS,
-  MAX_POINTS,
   MIN_PARTS,
-  type AxisStation,
-  type Design,
-  type Project,
-  type SurveyPoint,
-} from '../project/project';
+  NAME_SOURCES,
+  ringsAndShell,
+  ringsOf,
+  type SurveyObject,
+} from '../project/objects';
+import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES, type Project } from '../project/project';
+import { LENGTH_UNITS } from '../project/units';
+import { hasUniqueIds, Piles, Points, Stations } from './stored-points';
 
 const Finite = v.pipe(v.number(), v.finite());
 const Whole = v.pipe(v.number(), v.integer());
-const Length = v.nullable(v.pipe(Finite, v.gtValue(0)));
-const Vec = v.object({ x: Finite, y: Finite, z: Finite });
-const BASES = ['column', 'id', 'code', 'height', 'axis'] as const;
-
-type PointTuple = [
-  id: number,
-  label: string,
-  x: number,
-  y: number,
-  z: number,
-  included: 0 | 1,
-  ring: number,
-  sourceLine: number,
-  code?: string | null,
-  ringColumn?: string | null,
-  radialOffset?: number | null,
-  normalOffset?: number | null,
-];
-
-const { isFinite, isInteger } = Number;
-
-// Checked by hand: a schema for each of 120,000 values would hold a phone for half a second.
-const isPointTuple = (p: unknown): p is PointTuple =>
-  Array.isArray(p) &&
-  isInteger(p[0]) &&
-  typeof p[1] === 'string' &&
-  isFinite(p[2]) &&
-  isFinite(p[3]) &&
-  isFinite(p[4]) &&
-  (p[5] === 0 || p[5] === 1) &&
-  isInteger(p[6]) &&
-  isInteger(p[7]) &&
-  typeof (p[8] ?? '') === 'string' &&
-  typeof (p[9] ?? '') === 'string' &&
-  isFinite(p[10] ?? 0) &&
-  isFinite(p[11] ?? 0);
-
-const pointOf = (p: PointTuple): SurveyPoint => ({
-  id: p[0],
-  label: p[1],
-  x: p[2],
-  y: p[3],
-  z: p[4],
-  code: p[8] ?? null,
-  ringColumn: p[9] ?? null,
-  ring: p[6],
-  included: p[5] === 1,
-  kept: false,
-  pinned: false,
-  radialOffset: p[10] ?? null,
-  normalOffset: p[11] ?? null,
-  sourceLine: p[7],
-});
-
-const isStationTuple = (s: unknown): s is number[] => Array.isArray(s) && s.length === 4 && s.every(isFinite);
-const stationOf = (s: number[]): AxisStation => ({ chainage: s[0], x: s[1], y: s[2], z: s[3] });
-
-const listOf = <Tuple, Item>(isTuple: (value: unknown) => value is Tuple, itemOf: (tuple: Tuple) => Item) =>
-  v.pipe(
-    v.custom<Tuple[]>((list) => Array.isArray(list) && list.every(isTuple)),
-    v.transform((list) => list.map(itemOf)),
-  );
+const Length = v.optional(v.nullable(v.pipe(Finite, v.gtValue(0))), null);
+const Flag = v.optional(v.boolean(), false);
+const Time = v.pipe(v.string(), v.isoTimestamp());
+/** A place in one of the project's shared lists. */
+const Place = v.optional(Whole, 0);
+const orNull = <Schema extends v.GenericSchema>(schema: Schema) => v.optional(v.nullable(schema), null);
 
 const SetOut = v.object({
   offset: Finite,
@@ -88,127 +35,143 @@ const SetOut = v.object({
   firstNumber: Whole,
 });
 
-const Ring = v.object({
-  key: Whole,
-  name: v.string(),
-  side: v.nullable(Vec),
-  flipped: v.boolean(),
-  setOut: SetOut,
-  designRadius: Length,
-  designCenter: v.nullable(Vec),
+const FitOptions = v.object({
+  method: v.picklist(METHODS),
+  plane: v.picklist(PLANES),
+  heldRadius: Length,
+  accuracy: Length,
+  radialOffset: Finite,
+  normalOffset: Finite,
 });
 
-const areUnique = (keys: readonly number[]): boolean => new Set(keys).size === keys.length;
-const hasUniqueIds = memoize((points: readonly SurveyPoint[]) => areUnique(points.map(({ id }) => id)));
-const hasUniqueKeys = ({ points, rings }: Project): boolean =>
-  areUnique(rings.map(({ key }) => key)) && hasUniqueIds(points);
+const Design = v.object({
+  radius: Length,
+  radialTolerance: Length,
+  planeTolerance: Length,
+  leanTolerance: Length,
+  axisTolerance: Length,
+  positionTolerance: Length,
+  axis: v.nullable(Whole),
+  axisStatesOrder: v.boolean(),
+});
 
-/** Version 1.0.0 could save points under a ring that was gone. They join the first, and need Compute again. */
-function withEveryPointInARing(project: Project): Project {
-  const keys = new Set(project.rings.map(({ key }) => key));
-  if (project.points.every(({ ring }) => keys.has(ring))) return project;
-  const ring = project.rings[0].key;
-  return {
-    ...project,
-    points: project.points.map((point) => (keys.has(point.ring) ? point : { ...point, ring })),
-    result: null,
-  };
-}
+const PART = { id: Whole, name: v.string(), namedBy: v.picklist(NAME_SOURCES) };
 
-const Fields: v.GenericSchema<unknown, Project> = v.object({
+const Ring = v.object({
+  ...PART,
+  side: orNull(v.object({ x: Finite, y: Finite, z: Finite })),
+  flipped: Flag,
+  setOut: Place,
+  designRadius: Length,
+  designCenter: orNull(v.object({ x: Finite, y: Finite, z: v.nullable(Finite) })),
+});
+
+const Shell = v.object({
+  ...Ring.entries,
+  shape: v.picklist(['cylinder', 'cone', 'sphere']),
+  ends: orNull(v.tuple([Whole, Whole])),
+});
+
+const StoredObject = v.object({
+  ...PART,
+  kind: v.picklist(KIND_NAMES),
+  isKindChosen: Flag,
+  fitOptions: Place,
+  design: Place,
+  rings: v.array(Ring),
+  shell: orNull(Shell),
+  scheduleRow: orNull(v.union([Whole, v.literal('none')])),
+});
+
+const Survey = v.object({
+  date: v.string(),
+  text: v.nullable(v.string()),
+  points: Points,
+  issues: v.array(v.object({ line: Whole, text: v.string(), reason: v.picklist(ISSUE_REASONS) })),
+});
+
+const Stored = v.object({
   id: v.string(),
   name: v.string(),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
-  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
-  details: v.object({
-    job: v.string(),
-    site: v.string(),
-    surveyor: v.string(),
-    date: v.string(),
-    notes: v.string(),
-  }),
-  unit: v.picklist(['m', 'mm', 'ft', 'usft']),
+  createdAt: Time,
+  updatedAt: Time,
+  details: v.object({ job: v.string(), site: v.string(), surveyor: v.string(), notes: v.string() }),
+  unit: v.picklist(LENGTH_UNITS),
   axisOrder: v.picklist(['xy', 'eastFirst', 'northFirst']),
-  text: v.nullable(v.string()),
-  points: v.pipe(listOf(isPointTuple, pointOf), v.maxLength(MAX_POINTS)),
-  issues: v.array(v.object({ line: Whole, text: v.string(), reason: v.picklist(ISSUE_REASONS) })),
-  fitOptions: v.object({
-    method: v.picklist(['taubin', 'geometric']),
-    plane: v.picklist(['auto', 'free', 'level', 'vertical']),
-    heldRadius: Length,
-    accuracy: Length,
-    radialOffset: Finite,
-    normalOffset: Finite,
+  surveys: v.pipe(v.array(Survey), v.nonEmpty()),
+  grouping: v.object({
+    rule: v.picklist(GROUPING_RULES),
+    basis: v.nullable(v.picklist(SPLIT_BASES)),
+    formerRings: v.optional(v.array(v.object({ part: Ring, pointIds: v.array(Whole) })), []),
+    formerObjects: v.optional(v.array(v.object({ part: StoredObject, pointIds: v.array(Whole) })), []),
   }),
-  split: v.object({
-    rule: v.picklist(['auto', 'one', 'manual', ...BASES]),
-    basis: v.nullable(v.picklist(BASES)),
-    shape: v.nullable(v.picklist(['upright', 'line'])),
+  objects: v.pipe(v.array(StoredObject), v.nonEmpty()),
+  shared: v.object({
+    setOuts: v.array(SetOut),
+    fitOptions: v.array(FitOptions),
+    designs: v.array(Design),
+    axes: v.array(Stations),
   }),
-  rings: v.pipe(v.array(Ring), v.nonEmpty()),
-  design: v.object({
-    radius: Length,
-    radialTolerance: Length,
-    planeTolerance: Length,
-    leanTolerance: Length,
-    axis: v.nullable(v.pipe(listOf(isStationTuple, stationOf), v.minLength(2))),
-    // An axis that was stored without this never followed the points' columns.
-    axisStatesOrder: v.optional(v.boolean(), true),
-    axisTolerance: v.optional(Length, null),
-  }),
-  cylinderSetOut: v.nullable(SetOut),
-  result: v.nullable(v.object({ computedAt: v.string(), inputHash: v.string(), radius: v.nullable(Finite) })),
+  schedule: orNull(v.object({ piles: Piles, statesOrder: v.boolean() })),
+  result: v.nullable(
+    v.object({ computedAt: v.string(), inputHash: v.string(), radius: v.nullable(Finite), isPlainFit: Flag }),
+  ),
 });
 
-export const StoredProject = v.pipe(Fields, v.check(hasUniqueKeys), v.transform(withEveryPointInARing));
-
-function tupleOf(p: SurveyPoint): PointTuple {
-  const tuple: PointTuple = [
-    p.id,
-    p.label,
-    p.x,
-    p.y,
-    p.z,
-    p.included ? 1 : 0,
-    p.ring,
-    p.sourceLine,
-    p.code,
-    p.ringColumn,
-    p.radialOffset,
-    p.normalOffset,
-  ];
-  while (tuple[tuple.length - 1] === null) tuple.pop();
-  return tuple;
+/** Every id names one part, every object has a ring, and every point's ring exists. */
+export function holdsTogether({ objects, survey }: Project): boolean {
+  const rings = new Set<number | null>([null, ...ringsOf(objects).map(({ id }) => id)]);
+  return (
+    hasUniqueIds([...objects, ...objects.flatMap(ringsAndShell)]) &&
+    objects.every((object) => object.rings.length > 0) &&
+    [...pointsByRing(survey.points).keys()].every((ring) => rings.has(ring))
+  );
 }
 
-// Points are tuples, which halves a record, and are written out again only when one has changed.
-const storedPoints = memoize((points: readonly SurveyPoint[]) => {
-  const tuples = points.map(tupleOf);
-  return {
-    json: JSON.stringify(tuples),
-    areValid: tuples.length <= MAX_POINTS && tuples.every(isPointTuple),
+/** Null where a place lies beyond its list. */
+function projectOf({
+  surveys,
+  shared,
+  objects,
+  grouping,
+  ...rest
+}: v.InferOutput<typeof Stored>): Project | null {
+  let isWhole = true;
+  const at = <Value>(list: readonly Value[], place: number): Value => {
+    isWhole &&= place in list;
+    return list[place];
   };
-});
-
-const storedDesign = memoize((design: Design): object => ({
-  ...design,
-  axis: design.axis?.map(({ chainage, x, y, z }) => [chainage, x, y, z]) ?? null,
-}));
-
-const isValidRing = memoize((ring: object) => v.is(Ring, ring));
-
-/** Whether `StoredProject` would read it back as it is. Points and rings are checked again only when changed. */
-export const isStorable = (project: Project): boolean =>
-  storedPoints(project.points).areValid &&
-  project.rings.every(isValidRing) &&
-  hasUniqueKeys(project) &&
-  v.is(Fields, {
-    ...project,
-    design: storedDesign(project.design),
-    points: [],
-    rings: project.rings.slice(0, 1),
+  const designs = shared.designs.map((design) => ({
+    ...design,
+    axis: design.axis === null ? null : at(shared.axes, design.axis),
+  }));
+  const ringOf = <Read extends v.InferOutput<typeof Ring>>(ring: Read) => ({
+    ...ring,
+    setOut: at(shared.setOuts, ring.setOut),
   });
+  const objectOf = (object: v.InferOutput<typeof StoredObject>): SurveyObject => ({
+    ...object,
+    fitOptions: at(shared.fitOptions, object.fitOptions),
+    design: at(designs, object.design),
+    rings: object.rings.map(ringOf),
+    shell: object.shell && ringOf(object.shell),
+  });
+  const project = {
+    ...rest,
+    survey: surveys[0],
+    earlierSurveys: surveys.slice(1),
+    objects: objects.map(objectOf),
+    grouping: {
+      ...grouping,
+      formerRings: grouping.formerRings.map((former) => ({ ...former, part: ringOf(former.part) })),
+      formerObjects: grouping.formerObjects.map((former) => ({ ...former, part: objectOf(former.part) })),
+    },
+  };
+  return isWhole && holdsTogether(project) ? project : null;
+}
 
-/** The JSON that `StoredProject` reads. */
-export const projectJson = ({ points, design, ...rest }: Project): string =>
-  `${JSON.stringify({ ...rest, design: storedDesign(design) }).slice(0, -1)},"points":${storedPoints(points).json}}`;
+/** A project of the present format version, or null if it is damaged. A field that it lacks takes its default. */
+export function parseProject(json: unknown): Project | null {
+  const parsed = v.safeParse(Stored, json, { abortEarly: true });
+  return parsed.success ? projectOf(parsed.output) : null;
+}

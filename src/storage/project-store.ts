@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import type { Project } from '../project/project';
 import { exceedsBytes } from './byte-limit';
 import type { KeyValueStore } from './key-value';
-import { isStorable, projectJson, StoredProject } from './project-schema';
+import { readProject } from './migrations';
+import { isStorable, projectJson } from './project-json';
 import { summarise, Summary, type ProjectSummary } from './summary';
 import { FORMAT_VERSION, parseVersioned, type Parsed, type Unreadable } from './versioned';
 
@@ -13,8 +14,9 @@ const PREFIX = 'project:';
 const MAX_RECORD_BYTES = 1_950_000;
 
 const ProjectRecord = v.pipe(
-  v.object({ project: StoredProject }),
-  v.transform(({ project }) => project),
+  v.object({ version: v.number(), project: v.unknown() }),
+  v.transform(({ version, project }) => readProject(project, version)),
+  v.guard((project): project is Project => project !== null),
 );
 const Summaries = v.object({ entries: v.array(v.object({ stamp: v.string(), summary: Summary })) });
 

@@ -1,15 +1,21 @@
 import * as v from 'valibot';
-import { hasCurrentResult } from '../analysis/compute';
+import { KIND_NAMES } from '../project/kinds';
+import { ringsOf } from '../project/objects';
+import { commonKind } from '../project/parts';
 import type { Project } from '../project/project';
+import { hasCurrentResult } from '../project/staleness';
+import { LENGTH_UNITS } from '../project/units';
 
 /** All that the list of projects shows, so that it need not read a single project. */
 export const Summary = v.object({
   id: v.string(),
   name: v.string(),
   updatedAt: v.string(),
-  unit: v.picklist(['m', 'mm', 'ft', 'usft']),
+  unit: v.picklist(LENGTH_UNITS),
   pointCount: v.number(),
   ringCount: v.number(),
+  objectCount: v.number(),
+  kind: v.nullable(v.picklist(KIND_NAMES)),
   computed: v.boolean(),
   radius: v.nullable(v.number()),
 });
@@ -17,8 +23,19 @@ export const Summary = v.object({
 export type ProjectSummary = Readonly<v.InferOutput<typeof Summary>>;
 
 export function summarise(project: Project): ProjectSummary {
-  const { id, name, updatedAt, unit, points, rings, result } = project;
+  const { id, name, updatedAt, unit, survey, objects, result } = project;
   const computed = hasCurrentResult(project);
   const radius = result && computed ? result.radius : null;
-  return { id, name, updatedAt, unit, pointCount: points.length, ringCount: rings.length, computed, radius };
+  return {
+    id,
+    name,
+    updatedAt,
+    unit,
+    pointCount: survey.points.length,
+    ringCount: ringsOf(objects).length,
+    objectCount: objects.length,
+    kind: commonKind(objects),
+    computed,
+    radius,
+  };
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export type Unreadable = 'corrupt' | 'newer';
 export type Parsed<Value> =

@@ -1,6 +1,6 @@
 import type { Format } from '../../presentation/format';
 import { atOnce, mapInSteps, type Steps } from '../../math/steps';
-import type { DivisionPoint } from '../../analysis/evaluation';
+import type { DivisionPoint } from '../../analysis/set-out';
 import type { Settings } from '../../project/settings';
 import { textCell } from '../writing/cells';
 

@@ -1,118 +1,87 @@
-import { Dxfier, DxfWriter, PolylineFlags, Units } from '@tarikjabiri/dxf';
-import type { Circle } from '../../math/circle';
-import { along, cross, dot, NORTH, normalize, UP, type Vec } from '../../math/vector';
-import { BATCH, type Steps } from '../../math/steps';
-import { fittedOnly } from '../../analysis/evaluate';
-import { soundRings } from '../../analysis/lean';
-import type { Project } from '../../project/project';
-import { oneLine } from '../writing/cells';
-import { pointsToSetOut, type Contents } from '../writing/scope';
+import { fittedOnly, setAsideIn } from '../../analysis/evaluation';
+import type { Subject } from '../../analysis/subject';
+import type { Steps } from '../../math/steps';
+import { along } from '../../math/vector';
+import type { Format } from '../../presentation/format';
+import { wireframeOf } from '../../presentation/scene/wireframe';
+import { placementLabel } from '../../presentation/site/site-facts';
+import { includedOf } from '../../project/edit-points';
+import { pointsToSetOut } from '../writing/points-to-set-out';
+import { drawing, type Layer } from './drawing';
 
-// Each with its AutoCAD colour number.
-const LAYERS = {
-  FITTED_CIRCLES: 5,
-  SETOUT_CIRCLES: 6,
-  CENTRES: 5,
-  MEASURED: 7,
-  MEASURED_LABELS: 8,
-  EXCLUDED: 1,
-  SETOUT_POINTS: 6,
-  SETOUT_LABELS: 6,
-  AXIS: 3,
-  DESIGN_AXIS: 4,
-};
-type Layer = keyof typeof LAYERS;
-
-const US_SURVEY_FEET = 21 as Units;
-const UNITS = { m: Units.Meters, mm: Units.Millimeters, ft: Units.Feet, usft: US_SURVEY_FEET };
 const TEXT_HEIGHT_IN_RADII = 0.03;
+/** A site is looked at from further off. */
+const SITE_TEXT_HEIGHT_IN_RADII = 0.2;
+const EXAGGERATION = 20;
 
-/** A CIRCLE's centre is given in its own coordinate system, by DXF's arbitrary axis rule. */
-function inObjectSystem({ center, normal }: Circle): Vec {
-  const nearPlumb = Math.abs(normal.x) < 1 / 64 && Math.abs(normal.y) < 1 / 64;
-  const xAxis = normalize(cross(nearPlumb ? NORTH : UP, normal));
-  return { x: dot(center, xAxis), y: dot(center, cross(normal, xAxis)), z: dot(center, normal) };
-}
-
-/** CAD acts on `%%`, `%<`, `\U+` and `^` in a text, so each is written as its own escape. */
-const asText = (label: string): string =>
-  oneLine(label)
-    .replace(/\^/g, '^ ')
-    .replace(/\\(?=[UM]\+)/gi, '\\U+005C')
-    .replace(/%+<?/g, (run) => (run === '%' ? run : run.replace(/%/g, '%%%')));
-
-/** The library writes a drawing in one go, so entities are taken out of it and written a batch at a time. */
-function* drawnInSteps<Item>(
-  dxf: DxfWriter,
-  items: readonly Item[],
-  draw: (item: Item) => void,
-): Steps<string> {
-  let written = '';
-  for (let start = 0; start < items.length; start += BATCH) {
-    items.slice(start, start + BATCH).forEach(draw);
-    const tags = new Dxfier();
-    for (const entity of dxf.modelSpace.entities.splice(0)) entity.dxfy(tags);
-    if (tags.lines.length > 0) written += `${tags.stringify()}\n`;
-    yield;
-  }
-  return written;
-}
-
-export function* writeDxf(project: Project, contents: Contents): Steps<string> {
-  const dxf = new DxfWriter();
-  dxf.setUnits(UNITS[project.unit]);
-  for (const [name, colour] of Object.entries(LAYERS)) dxf.addLayer(name, colour);
-  const rings = fittedOnly(contents.rings);
-  const { cylinder } = contents;
-  const ends = cylinder
-    ? [
-        cylinder.fit,
-        { ...cylinder.fit, center: along(cylinder.fit.center, cylinder.fit.normal, cylinder.fit.length) },
-      ]
-    : [];
-  const fitted: Circle[] = [...rings.map(({ fit }) => fit), ...ends];
-  const height = TEXT_HEIGHT_IN_RADII * Math.min(...fitted.map(({ radius }) => radius));
-
-  const circle = (each: Circle, layerName: Layer): void =>
-    void dxf.addCircle(inObjectSystem(each), each.radius, { layerName, extrusion: each.normal });
-  const path = (points: readonly Vec[], layerName: Layer): void => {
-    if (points.length > 1)
-      dxf.addPolyline3D(
-        points.map(({ x, y, z }) => ({ point: { x, y, z } })),
-        { layerName, flags: PolylineFlags.Polyline3D },
-      );
-  };
-  const point = ({ x, y, z }: Vec, label: string, layerName: Layer, labelLayer = layerName): void => {
-    dxf.addPoint(x, y, z, { layerName });
-    if (label) dxf.addText({ x, y, z }, height, asText(label), { layerName: labelLayer });
-  };
-
-  const setOuts = [...rings, ...(cylinder ? [cylinder] : [])].map(({ setOut }) => setOut.circle);
-  const measured =
-    contents.rings.length > 0 ? contents.rings.flatMap(({ points }) => points) : project.points;
-  const ofCylinder = cylinder && rings.length > 0 ? cylinder.setOut.points : [];
-  const ringAxis =
-    rings.length === 1
-      ? [rings[0].fit.center, along(rings[0].fit.center, rings[0].fit.normal, rings[0].fit.radius)]
-      : (rings.length > 1 ? soundRings(project) : []).map(({ fit }) => fit.center);
-  const entities = [
-    yield* drawnInSteps(dxf, fitted, (each) => circle(each, 'FITTED_CIRCLES')),
-    yield* drawnInSteps(dxf, setOuts, (each) => circle(each, 'SETOUT_CIRCLES')),
-    yield* drawnInSteps(dxf, rings, ({ fit, ring }) =>
-      point(fit.center, project.rings.length > 1 ? `Ring ${ring.name}` : 'Centre', 'CENTRES'),
-    ),
-    yield* drawnInSteps(dxf, measured, (each) =>
-      each.included
-        ? point(each, each.label, 'MEASURED', 'MEASURED_LABELS')
-        : point(each, each.label, 'EXCLUDED'),
-    ),
-    yield* drawnInSteps(dxf, [...pointsToSetOut(contents), ...ofCylinder], (each) =>
-      point(each, each.label, 'SETOUT_POINTS', 'SETOUT_LABELS'),
-    ),
-    yield* drawnInSteps(dxf, [ringAxis, ends.map(({ center }) => center)], (axis) => path(axis, 'AXIS')),
-    yield* drawnInSteps(dxf, [project.design.axis ?? []], (axis) => path(axis, 'DESIGN_AXIS')),
+function scheduleLayers({ objects, schedule }: Subject, format: Format): Layer[] {
+  if (!schedule) return [];
+  const placed = objects.flatMap(({ placement, outline }) =>
+    placement && outline
+      ? [{ x: placement.pile.x, y: placement.pile.y, z: outline.center.z, placement }]
+      : [],
+  );
+  const tips = placed.map(({ placement, ...place }) => ({
+    ...along(place, { x: placement.dx, y: placement.dy, z: 0 }, EXAGGERATION),
+    label: placementLabel(placement, format),
+  }));
+  const missing = schedule.notSurveyed.map(({ name, x, y, cutOff }) => ({
+    x,
+    y,
+    z: cutOff ?? 0,
+    label: name,
+  }));
+  return [
+    { name: 'SCHEDULE', colour: 4, points: placed },
+    {
+      name: `DEVIATIONS_X${EXAGGERATION}`,
+      colour: 6,
+      paths: placed.map((place, i) => [place, tips[i]]),
+      labels: tips,
+    },
+    { name: 'NOT_SURVEYED', colour: 8, points: missing, labels: missing },
   ];
-  // These stay in the drawing, and so set the view that it opens with.
-  for (const { center } of setOuts) point(center, '', 'SETOUT_CIRCLES');
-  return dxf.stringify().replace('\n2\nENTITIES\n', (start) => start + entities.join(''));
+}
+
+export function writeDxf(subject: Subject, format: Format): Steps<string> {
+  const { project, ring, rings, shells, loose } = subject;
+  const { circles, centers, axes, designAxes } = wireframeOf(subject, 2);
+  const aside = [...setAsideIn(rings), ...includedOf(loose)];
+  const isAside = new Set(aside);
+  const measured = [...rings.flatMap(({ points }) => points), ...loose];
+  const used = measured.filter((point) => point.included && !isAside.has(point));
+  const excluded = measured.filter(({ included }) => !included);
+  const seconds = fittedOnly([...rings, ...shells]).flatMap(({ setOut }) =>
+    setOut.points.length > 0 ? setOut.circle : [],
+  );
+  const division = [
+    ...pointsToSetOut(subject, 'table'),
+    ...fittedOnly(shells).flatMap(({ setOut }) => setOut.points),
+  ];
+  const lone = ring?.ok && ring.fit.shape === 'circle' ? ring.fit : null;
+  const layers: Layer[] = [
+    { name: 'FITTED_CIRCLES', colour: 5, circles },
+    { name: 'SETOUT_CIRCLES', colour: 6, circles: seconds, points: seconds.map(({ center }) => center) },
+    { name: 'CENTRES', colour: 5, points: centers, labels: centers },
+    { name: 'MEASURED', colour: 7, points: used },
+    { name: 'MEASURED_LABELS', colour: 8, labels: used },
+    { name: 'EXCLUDED', colour: 1, points: excluded, labels: excluded },
+    { name: 'SET_ASIDE', colour: 9, points: aside, labels: aside },
+    { name: 'SETOUT_POINTS', colour: 6, points: division },
+    { name: 'SETOUT_LABELS', colour: 6, labels: division },
+    {
+      name: 'AXIS',
+      colour: 3,
+      paths: lone ? [[lone.center, along(lone.center, lone.normal, lone.radius)], ...axes] : axes,
+    },
+    { name: 'DESIGN_AXIS', colour: 4, paths: designAxes },
+    ...scheduleLayers(subject, format),
+  ];
+  const share = subject.object ? TEXT_HEIGHT_IN_RADII : SITE_TEXT_HEIGHT_IN_RADII;
+  return drawing(
+    layers,
+    project.unit,
+    circles.length > 0 ? share * Math.min(...circles.map(({ radius }) => radius)) : 1,
+    [...circles, ...seconds],
+  );
 }

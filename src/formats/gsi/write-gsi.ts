@@ -1,6 +1,6 @@
 import type { InstrumentFailure } from '../../presentation/instrument-files';
-import { atOnce, type Steps } from '../../math/steps';
-import type { SetOut } from '../../analysis/evaluation';
+import type { Steps } from '../../math/steps';
+import type { SetOut } from '../../analysis/set-out';
 import type { Project } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
 import { FIELD_WIDTH, instrumentFile, type InstrumentFile } from '../writing/instrument-file';
@@ -39,5 +39,3 @@ export function writeGsiInSteps(
     return `*11${running}+${label.padStart(FIELD_WIDTH, '0')} ${words.join(' ')} `;
   });
 }
-
-export const writeGsi = atOnce(writeGsiInSteps);

@@ -1,13 +1,13 @@
-import type { FactSection } from '../../presentation/facts';
+import type { Subject } from '../../analysis/subject';
 import { mapInSteps, type Steps } from '../../math/steps';
-import type { Project } from '../../project/project';
+import { sentenceOf, type FactSection } from '../../presentation/facts';
+import { createFormat } from '../../presentation/format';
+import { methodFacts } from '../../presentation/method-facts';
+import { outlineOf, type PrintedTable } from '../../presentation/outline';
 import type { Settings } from '../../project/settings';
 import { oneLine, textCell } from '../writing/cells';
-import { outlineOf } from '../../presentation/outline';
-import type { Scope } from '../writing/scope';
-import type { Table } from '../../presentation/tables/tables';
 
-const LIMITS = { rows: Infinity, rings: 24 };
+const LIMITS = { rows: Infinity, chapters: 24 };
 
 const sectionLines = ({ title, facts }: FactSection): string[] => [
   '',
@@ -18,7 +18,7 @@ const sectionLines = ({ title, facts }: FactSection): string[] => [
   ),
 ];
 
-function* tableLines({ title, note, nameHeading, headings, rows }: Table): Steps<string[]> {
+function* tableLines({ title, note, nameHeading, headings, rows }: PrintedTable): Steps<string[]> {
   const heading = [nameHeading, ...headings];
   const widths = heading.map(({ length }) => length);
   const body = yield* mapInSteps(rows, ({ name, figures }) => {
@@ -34,17 +34,17 @@ function* tableLines({ title, note, nameHeading, headings, rows }: Table): Steps
 }
 
 /** Every figure as plain text, for the clipboard, a TXT file and the command line. */
-export function* resultsText(project: Project, settings: Settings, scope: Scope): Steps<string> {
-  const { chapters, method } = yield* outlineOf(project, settings, scope, LIMITS);
+export function* resultsText(subject: Subject, settings: Settings): Steps<string> {
+  const { project } = subject;
+  const format = createFormat(project, settings);
+  const { chapters, leftOut } = yield* outlineOf(subject, format, LIMITS);
   const blocks = [[`Project: ${project.name}`]];
   for (const { title, statements, sections, tables } of chapters) {
-    blocks.push([
-      '',
-      `[${title}]`,
-      ...statements.map((statement) => `${statement.title.replace(/\.$/, '')}. ${statement.detail}`),
-      ...sections.flatMap(sectionLines),
-    ]);
+    blocks.push(['', `[${title}]`, ...statements.map(sentenceOf), ...sections.flatMap(sectionLines)]);
     for (const table of tables) blocks.push(yield* tableLines(table));
   }
-  return (yield* mapInSteps([...blocks, sectionLines(method)].flat(), oneLine)).join('\n');
+  if (leftOut.facts.length > 0) blocks.push(sectionLines(leftOut));
+  return (yield* mapInSteps([...blocks, sectionLines(methodFacts(subject, format))].flat(), oneLine)).join(
+    '\n',
+  );
 }

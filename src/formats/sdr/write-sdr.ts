@@ -1,7 +1,7 @@
 import { fixed } from '../../presentation/format';
 import type { InstrumentFailure } from '../../presentation/instrument-files';
-import { atOnce, type Steps } from '../../math/steps';
-import type { SetOut } from '../../analysis/evaluation';
+import type { Steps } from '../../math/steps';
+import type { SetOut } from '../../analysis/set-out';
 import type { Project } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
 import { FIELD_WIDTH, instrumentFile, type InstrumentFile } from '../writing/instrument-file';
@@ -52,5 +52,3 @@ export function writeSdrInSteps(
     return `08KI${label.padStart(FIELD_WIDTH)}${fields.join('')}${NO_CODE}`;
   });
 }
-
-export const writeSdr = atOnce(writeSdrInSteps);

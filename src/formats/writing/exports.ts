@@ -1,20 +1,23 @@
-import type { Statement } from '../../presentation/facts';
-import { createFormat } from '../../presentation/format';
-import { instrumentFailureStatement } from '../../presentation/instrument-files';
+import type { Subject } from '../../analysis/subject';
 import { atOnce, type Steps } from '../../math/steps';
-import type { Project } from '../../project/project';
+import { present, type Statement } from '../../presentation/facts';
+import { createFormat } from '../../presentation/format';
+import { instrumentFailureStatement, tooManyToSetOut } from '../../presentation/instrument-files';
+import { NO_SECOND_CIRCLE } from '../../presentation/ring/set-out-facts';
+import { ringTable } from '../../presentation/tables/ring-table';
+import { partTitle } from '../../presentation/titles';
 import type { Settings } from '../../project/settings';
-import { pointsCsv, ringsCsv } from '../delimited/write-csv';
-import { writeDxf } from '../dxf/write-dxf';
-import type { ExportFile } from './export-file';
-import { safeFileName } from './file-name';
-import { writeGsiInSteps } from '../gsi/write-gsi';
-import type { InstrumentFile } from './instrument-file';
 import { pointLinesInSteps } from '../delimited/point-lines';
+import { objectsCsv, pointsCsv, tableCsv } from '../delimited/write-csv';
+import { writeDxf } from '../dxf/write-dxf';
+import { writeGsiInSteps } from '../gsi/write-gsi';
 import { writeReport } from '../report/report';
 import { resultsText } from '../report/results-text';
-import { contentsOf, pointsToSetOut, type Scope } from './scope';
 import { writeSdrInSteps } from '../sdr/write-sdr';
+import type { ExportFile } from './export-file';
+import { safeFileName } from './file-name';
+import type { InstrumentFile } from './instrument-file';
+import { countToSetOut, MAX_SET_OUT_POINTS, pointsToSetOut } from './points-to-set-out';
 
 // What follows the project's name in the file name, the extension, and the media type.
 const KINDS = {
@@ -22,6 +25,7 @@ const KINDS = {
   results: ['results', 'txt', 'text/plain'],
   csv: ['residuals', 'csv', 'text/csv'],
   rings: ['rings', 'csv', 'text/csv'],
+  objects: ['objects', 'csv', 'text/csv'],
   gsi: ['set-out', 'gsi', 'text/plain'],
   sdr: ['set-out', 'sdr', 'text/plain'],
   dxf: ['drawing', 'dxf', 'application/dxf'],
@@ -34,47 +38,50 @@ export const EXPORT_KINDS = Object.keys(KINDS) as ExportKind[];
 export type Exported =
   { readonly ok: true; readonly file: ExportFile } | { readonly ok: false; readonly problem: Statement };
 
-function* contentOf(
-  kind: ExportKind,
-  project: Project,
-  settings: Settings,
-  scope: Scope,
-): Steps<string | InstrumentFile> {
+function* contentOf(kind: ExportKind, subject: Subject, settings: Settings): Steps<string | InstrumentFile> {
+  const { project } = subject;
   const format = createFormat(project, settings);
-  const contents = contentsOf(project, scope);
   switch (kind) {
     case 'txt':
-      return `${yield* pointLinesInSteps(pointsToSetOut(contents), format, settings)}\n`;
+      return `${yield* pointLinesInSteps(pointsToSetOut(subject, 'table'), format, settings)}\n`;
     case 'results':
-      return `${yield* resultsText(project, settings, scope)}\n`;
+      return `${yield* resultsText(subject, settings)}\n`;
     case 'csv':
-      return yield* pointsCsv(project, contents, format);
+      return yield* pointsCsv(subject, format);
     case 'rings':
-      return yield* ringsCsv(project, format);
+      return yield* tableCsv(ringTable(subject.objects, format));
+    case 'objects':
+      return yield* objectsCsv(subject, format);
     case 'gsi':
-      return yield* writeGsiInSteps(project, { points: pointsToSetOut(contents) });
+      return yield* writeGsiInSteps(project, { points: pointsToSetOut(subject, 'instrument') });
     case 'sdr':
-      return yield* writeSdrInSteps(project, { points: pointsToSetOut(contents) });
+      return yield* writeSdrInSteps(project, { points: pointsToSetOut(subject, 'instrument') });
     case 'dxf':
-      return yield* writeDxf(project, contents);
+      return yield* writeDxf(subject, format);
     case 'html':
-      return yield* writeReport(project, settings, scope);
+      return yield* writeReport(subject, settings);
   }
 }
 
-export function* writeExportInSteps(
-  kind: ExportKind,
-  project: Project,
-  settings: Settings,
-  scope: Scope,
-): Steps<Exported> {
-  const written = yield* contentOf(kind, project, settings, scope);
+function obstacleTo(kind: ExportKind, subject: Subject): Statement | null {
+  const isPointList = kind === 'txt' || kind === 'gsi' || kind === 'sdr';
+  const count = countToSetOut(subject);
+  if (count > MAX_SET_OUT_POINTS && (isPointList || kind === 'dxf'))
+    return tooManyToSetOut(count, MAX_SET_OUT_POINTS);
+  const lacksPoints = (): boolean =>
+    count === 0 || subject.rings.some((result) => result.ok && result.setOut.points.length === 0);
+  return isPointList && lacksPoints() ? NO_SECOND_CIRCLE : null;
+}
+
+export function* writeExportInSteps(kind: ExportKind, subject: Subject, settings: Settings): Steps<Exported> {
+  const problem = obstacleTo(kind, subject);
+  if (problem) return { ok: false, problem };
+  const written = yield* contentOf(kind, subject, settings);
   if (typeof written !== 'string' && !written.ok)
     return { ok: false, problem: instrumentFailureStatement(written.failure) };
   const [suffix, extension, mimeType] = KINDS[kind];
-  const ring = project.rings.length > 1 ? project.rings.find(({ key }) => key === scope) : undefined;
-  const part = scope === 'cylinder' ? ' cylinder' : ring ? ` ring ${ring.name}` : '';
-  const name = safeFileName(`${project.name.slice(0, 40)}${part} ${suffix}`, extension);
+  const part = partTitle(subject).replace(/^./, (letter) => letter.toLowerCase());
+  const name = safeFileName(present([subject.project.name.slice(0, 40), part, suffix]).join(' '), extension);
   return {
     ok: true,
     file: { name, mimeType, content: typeof written === 'string' ? written : written.content },

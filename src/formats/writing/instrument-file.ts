@@ -1,6 +1,6 @@
 import type { InstrumentFailure } from '../../presentation/instrument-files';
 import { mapInSteps, type Steps } from '../../math/steps';
-import type { DivisionPoint } from '../../analysis/evaluation';
+import type { DivisionPoint } from '../../analysis/set-out';
 
 export type InstrumentFile =
   | { readonly ok: true; readonly content: string }

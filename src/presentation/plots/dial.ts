@@ -1,5 +1,5 @@
 import { planeBasis } from '../../fitting/basis';
-import type { Circle } from '../../math/circle';
+import type { FittedRing } from '../../analysis/evaluation';
 import {
   along,
   bearingOf,
@@ -19,7 +19,7 @@ import { PLOT_WIDTH, type Caption, type Spot, type Stroke } from './plot';
 export const DIAL_RADIUS = 112;
 export const DIAL_MIDDLE: Spot = { x: PLOT_WIDTH / 2, y: 186 };
 
-/** A circle seen face-on: from above with north up, or against its normal with the crown up. */
+/** A circle seen face-on: from above with north up, or from the side with the crown up. */
 export interface Dial {
   readonly isSteep: boolean;
   /** What is at the top, and from where it is seen, in words. */
@@ -32,9 +32,13 @@ export interface Dial {
   readonly caption: Caption;
 }
 
-export function dialOf({ center, normal }: Circle, upright: boolean, format: Format): Dial {
-  const isSteep = upright || Math.abs(normal.z) < 0.5;
-  const facing = isSteep || normal.z > 0 ? normal : scale(normal, -1);
+export function dialOf({ fit, design }: FittedRing, format: Format, { againstNormal = false } = {}): Dial {
+  const { center, normal } = fit;
+  const isSteep = fit.isOnEdge || Math.abs(normal.z) < 0.5;
+  // Deviations from a design axis look up the chainage, so the plots beside them do too.
+  const looksAlong =
+    !againstNormal && !!design.axis && Math.cos((bearingOf(normal) - design.axis.bearingDeg) * DEGREE) > 0;
+  const facing = (isSteep ? looksAlong : normal.z < 0) ? scale(normal, -1) : normal;
   const top = isSteep ? planeBasis(facing, true).u : normalize(along(NORTH, UP, -facing.y / facing.z));
   const right = cross(top, facing);
   const { x, y } = DIAL_MIDDLE;
@@ -42,7 +46,7 @@ export function dialOf({ center, normal }: Circle, upright: boolean, format: For
     isSteep,
     origin: isSteep ? 'the crown' : 'north',
     view: isSteep
-      ? `looking towards bearing ${format.bearing(bearingOf(scale(normal, -1)))}`
+      ? `looking towards bearing ${format.bearing(bearingOf(scale(facing, -1)))}`
       : 'seen from above',
     angleOf(point) {
       const reach = subtract(point, center);

@@ -1,3 +1,5 @@
+import { sampleIndexes } from '../../math/cloud';
+
 /** A drawing as plain data, in a box `PLOT_WIDTH` wide. The screen and the report each draw it. */
 export const PLOT_WIDTH = 360;
 
@@ -26,7 +28,7 @@ export interface Spot {
 }
 
 export interface Mark extends Spot {
-  /** A point's id, or a ring's key in a plot of a structure. */
+  /** The id of a point, or of a ring or object in a plot of several. */
   readonly key: number;
   readonly label: string;
   readonly flag?: 'suspect' | 'outside';
@@ -100,22 +102,24 @@ export function nearestMark({ marks }: Plot, spot: Spot, within: number): Mark |
   );
 }
 
-const SLICES = 240;
+const MOST_DRAWN = 900;
+const SLICES = 12;
 
-/** Keeps the highest and the lowest value in each slice of a long series, so that no extreme is lost. */
+/** An even sample of a long series, which shows its true scatter, with the extremes of each slice. */
 export function thinned(
   indexes: readonly number[],
   shareOf: (index: number) => number,
   values: ArrayLike<number>,
 ): readonly number[] {
-  if (indexes.length <= 2 * SLICES) return indexes;
+  if (indexes.length <= MOST_DRAWN) return indexes;
   const extremes = new Int32Array(2 * SLICES + 2).fill(-1);
   for (const index of indexes) {
-    const slot = 2 * Math.floor(shareOf(index) * SLICES);
+    const slot = 2 * Math.floor(Math.min(1, Math.max(0, shareOf(index))) * SLICES);
     if (extremes[slot] < 0 || values[index] < values[extremes[slot]]) extremes[slot] = index;
     if (extremes[slot + 1] < 0 || values[index] > values[extremes[slot + 1]]) extremes[slot + 1] = index;
   }
-  return [...new Set(extremes)].filter((index) => index >= 0);
+  const sample = sampleIndexes(indexes.length, MOST_DRAWN).map((k) => indexes[k]);
+  return [...new Set([...sample, ...extremes])].filter((index) => index >= 0);
 }
 
 /** The largest of 1, 2 or 5 times a power of ten that is not above `value`. */

@@ -1,10 +1,9 @@
-import { includedIndexes } from '../../math/cloud';
-import { grouped, type Format } from '../format';
-import { suspectsByIndex } from '../verdict';
-import { compareWithDesign, markOf } from '../../analysis/design-comparison';
 import type { FittedRing } from '../../analysis/evaluation';
-import type { Design } from '../../project/project';
-import { isOnWall, showsSettlement } from '../../analysis/ring-form';
+import { isOnWall } from '../../analysis/ring-form';
+import { dot, subtract } from '../../math/vector';
+import { KINDS } from '../../project/kinds';
+import { grouped, type Format } from '../format';
+import { referenceOf } from '../ring/point-remarks';
 import { chart } from './chart';
 import { beyond, DIAL_MIDDLE as MIDDLE, DIAL_RADIUS as RADIUS, dialOf, polar } from './dial';
 import {
@@ -23,38 +22,37 @@ import {
 const SWING = 36;
 const JOINED_UP_TO = 200;
 
-export function ringPlots(result: FittedRing, design: Design, format: Format): Plot[] {
+export function ringPlots(result: FittedRing, format: Format): Plot[] {
   const { fit, points } = result;
-  const dial = dialOf(fit, fit.uprightAxis !== null, format);
+  const { design, kind } = result.object;
+  const { radial, largestRadial, judged, pointsOutside } = result.design;
+  const { outOfPlane } = fit.residuals;
+  const dial = dialOf(result, format);
   const angles = Float64Array.from(points, dial.angleOf);
-  const used = includedIndexes(points);
   const drawn = (values: ArrayLike<number>): number[] =>
-    [...thinned(used, (i) => angles[i] / 360, values)].sort((a, b) => angles[a] - angles[b]);
-  const markAt = (i: number, spot: Spot, deviation: number, tolerance: number | null): Mark => ({
+    [...thinned(judged, (i) => angles[i] / 360, values)].sort((a, b) => angles[a] - angles[b]);
+  const markAt = (i: number, spot: Spot, plotted: 'radial' | 'outOfPlane'): Mark => ({
     ...spot,
     key: points[i].id,
     label: points[i].label,
-    flag: suspectsByIndex(fit).has(i)
+    flag: result.doubts.has(i)
       ? 'suspect'
-      : markOf(deviation, tolerance) === 'outside'
+      : [plotted, 'both'].includes(pointsOutside.get(i) ?? '')
         ? 'outside'
         : undefined,
   });
-  const { isSteep, origin, view } = dial;
+  const { origin, view } = dial;
   const flagged = (marks: readonly Mark[]): string =>
-    (marks.some(({ flag }) => flag === 'suspect') ? ' Triangle: suspect.' : '') +
+    (marks.some(({ flag }) => flag === 'suspect') ? ' Triangle: suspect or set aside.' : '') +
     (marks.some(({ flag }) => flag === 'outside') ? ' Square: outside tolerance.' : '');
 
   function roundness(): Plot {
-    const { radial, largestRadial, designRadius } = compareWithDesign(result, design);
     const tolerance = design.radialTolerance;
     const largest = Math.max(Math.abs(largestRadial), tolerance ?? 0, fit.resolution, fit.radius * 1e-6);
     const factor = roundDown((SWING / RADIUS) * (fit.radius / largest));
     const perUnit = (factor * RADIUS) / fit.radius;
     const indexes = drawn(radial);
-    const marks = indexes.map((i) =>
-      markAt(i, polar(angles[i], RADIUS + radial[i] * perUnit), radial[i], tolerance),
-    );
+    const marks = indexes.map((i) => markAt(i, polar(angles[i], RADIUS + radial[i] * perUnit), 'radial'));
     // Dashes near a tolerance would be taken for it, so they are drawn on it, unless it is too narrow to give a scale.
     const step =
       tolerance && 4 * tolerance > largest
@@ -83,10 +81,9 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
       },
       ...markStrokes(marks),
     ];
-    const reference = designRadius !== null || result.ring.designCenter ? 'design' : 'fitted';
     return {
       title: 'Roundness',
-      description: `Deviations from the ${reference} circle, ${view}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
+      description: `Deviations from ${referenceOf(result)}, ${view}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
       height: 360,
       strokes: strokes.filter(({ d }) => d),
       captions: [
@@ -112,25 +109,19 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
   }
 
   function unrolled(): Plot {
-    const { outOfPlane } = fit.residuals;
     const tolerance = design.planeTolerance;
-    const up = isSteep ? 1 : Math.sign(fit.normal.z);
     const marks = drawn(outOfPlane).map((i) =>
-      markAt(
-        i,
-        { x: angles[i] * format.angleScale, y: up * outOfPlane[i] * format.residualScale },
-        outOfPlane[i],
-        tolerance,
-      ),
+      markAt(i, { x: angles[i] * format.angleScale, y: outOfPlane[i] * format.residualScale }, 'outOfPlane'),
     );
-    const isSettlement = showsSettlement(fit) && fit.plane === 'free';
+    const isSettlement =
+      KINDS[kind].sections.includes('settlement') && fit.plane === 'free' && !!result.settlement;
     return chart({
       title: isSettlement
         ? 'Settlement about the rigid tilt'
         : fit.plane === 'level'
           ? 'Heights about their mean'
           : 'Out of plane',
-      description: `Unrolled round the ring, ${view}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
+      description: `Unrolled round the ring, ${view}. Positive is ${dial.isSteep ? 'along the normal' : fit.normal.z > 0 ? 'up' : 'down'}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
       xName: `Clockwise from ${origin}, ${format.angleUnit}`,
       yName: format.residualUnit,
       xTicks: [0, 90, 180, 270, 360].map((degrees) => degrees * format.angleScale),
@@ -140,6 +131,24 @@ export function ringPlots(result: FittedRing, design: Design, format: Format): P
     });
   }
 
+  function alongTheAxis(): Plot {
+    const { from, to } = fit.extent;
+    const start = dot(subtract(result.setOut.base.center, fit.center), fit.normal);
+    const marks = thinned(judged, (i) => (outOfPlane[i] - from) / (to - from), radial).map((i) =>
+      markAt(i, { x: outOfPlane[i] - start, y: radial[i] * format.residualScale }, 'radial'),
+    );
+    return chart({
+      title: `Residuals along the ${fit.shape}`,
+      description: `From ${referenceOf(result)}. Positive is outside it.${flagged(marks)}`,
+      xName: `From the ${fit.shape === 'sphere' ? 'centre' : 'axis start'}, ${format.unit}`,
+      yName: format.residualUnit,
+      zero: 'y',
+      tolerance: design.radialTolerance && design.radialTolerance * format.residualScale,
+      series: [{ marks, ink: 'tint', labelled: true }],
+    });
+  }
+
+  if (fit.shape !== 'circle') return [alongTheAxis(), roundness()];
   // Heights on a wall only show where the surveyor aimed.
   return isOnWall(fit) && design.planeTolerance === null ? [roundness()] : [roundness(), unrolled()];
 }

@@ -1,5 +1,5 @@
 import { capitalised, type Format } from '../format';
-import type { SetOut } from '../../analysis/evaluation';
+import type { FittedRing } from '../../analysis/evaluation';
 import { beyond, DIAL_MIDDLE, DIAL_RADIUS, dialOf, polar } from './dial';
 import { markCaptions, markStrokes, ring, type Mark, type Plot } from './plot';
 
@@ -7,8 +7,9 @@ const MOST_DRAWN = 180;
 const MOST_NAMED = 24;
 
 /** A sketch of where each name falls, so that a wrong start or sense is seen before anything is drilled. */
-export function setOutPlot({ circle, points }: SetOut, upright: boolean, format: Format): Plot {
-  const dial = dialOf(circle, upright, format);
+export function setOutPlot(result: FittedRing, format: Format): Plot {
+  const { points } = result.setOut;
+  const dial = dialOf(result, format, { againstNormal: true });
   const spread = (most: number): Mark[] =>
     points.flatMap((point, key) =>
       key % Math.ceil(points.length / most) === 0

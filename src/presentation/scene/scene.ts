@@ -1,13 +1,13 @@
+import { fittedOnly, setAsideIn, suspectsIn, type FittedRing } from '../../analysis/evaluation';
+import { isOnWall } from '../../analysis/ring-form';
+import type { Subject } from '../../analysis/subject';
+import type { Fit } from '../../fitting/fit';
 import { pointOnCircle, type Circle } from '../../math/circle';
 import { sampleIndexes } from '../../math/cloud';
 import { along, distance, length, scale, sideways, subtract, type Vec } from '../../math/vector';
-import { suspectsByIndex } from '../verdict';
-import { chosenCylinder, fittedOnly, ringsInScope } from '../../analysis/evaluate';
-import type { FittedRing, SetOut } from '../../analysis/evaluation';
-import { soundRings } from '../../analysis/lean';
-import type { Project } from '../../project/project';
-import { facing, lookingAlong, type Camera } from './camera';
 import { roundDown, type Ink } from '../plots/plot';
+import { facing, lookingAlong, type Camera } from './camera';
+import { wireframeOf } from './wireframe';
 
 /** Positions about the scene's middle, in scene radii: Skia's float32 would lose grid coordinates. */
 export interface Batch {
@@ -41,6 +41,7 @@ export interface Scene {
 const SEGMENTS = 128;
 const SEGMENT_BUDGET = 6000;
 const LABEL_CANDIDATES = 300;
+const SHELL_SECTIONS = 7;
 
 const joined = (path: readonly Vec[]): Vec[] => path.slice(1).flatMap((point, i) => [path[i], point]);
 
@@ -75,50 +76,45 @@ function boundsOf(circles: readonly Pick<Circle, 'center' | 'radius'>[]): { midd
   };
 }
 
+/** On a wall or a surface, the place along the axis is no error. */
+const offPlane = (fit: Fit): number => (fit.shape === 'circle' && !isOnWall(fit) ? 1 : 0);
+
 function sticksOf(rings: readonly FittedRing[]): { ends: Vec[]; factor: number } {
   const largest = Math.max(
     ...rings.map(
       ({ fit }) =>
-        Math.max(fit.largestOutward, -fit.largestInward, 2 * fit.planeRmse, fit.resolution) / fit.radius,
+        Math.max(fit.largestOutward, -fit.largestInward, 2 * offPlane(fit) * fit.planeRmse, fit.resolution) /
+        fit.radius,
     ),
   );
   const factor = Math.max(1, roundDown(0.3 / largest));
   const ends = rings.flatMap(({ fit, points }) =>
-    points.flatMap((point, i) => {
+    fit.used.flatMap((i) => {
+      const point = points[i];
       const reach = subtract(point, fit.center);
-      const outward = sideways(reach, fit.normal);
+      const outward = fit.shape === 'sphere' ? reach : sideways(reach, fit.normal);
       const tip = along(
         along(point, scale(outward, 1 / (length(outward) || 1)), factor * fit.residuals.radial[i]),
         fit.normal,
-        factor * fit.residuals.outOfPlane[i],
+        factor * offPlane(fit) * fit.residuals.outOfPlane[i],
       );
-      return point.included ? [point, tip] : [];
+      return [point, tip];
     }),
   );
   return { ends, factor };
 }
 
-/** One ring, or with no key the whole structure and its cylinder. Null where nothing was fitted. */
-export function buildScene(project: Project, ringKey: number | null, withSticks: boolean): Scene | null {
-  const results = ringsInScope(project, ringKey);
-  const cylinder = ringKey === null ? chosenCylinder(project) : null;
-  const rings = cylinder && results.length === 1 ? [] : fittedOnly(results);
-  const shell = cylinder
-    ? [0, 0.25, 0.5, 0.75, 1].map((share) => ({
-        ...cylinder.fit,
-        center: along(cylinder.fit.center, cylinder.fit.normal, share * cylinder.fit.length),
-      }))
-    : [];
-  const circles: Circle[] = [...rings.map(({ fit }) => fit), ...shell];
+/** Null where nothing was fitted. */
+export function buildScene(subject: Subject, withSticks: boolean): Scene | null {
+  const rings = fittedOnly(subject.rings);
+  const { circles, centers, axes, designAxes, shells } = wireframeOf(subject, SHELL_SECTIONS);
   if (circles.length === 0) return null;
-  const single = rings.length === 1 ? rings[0] : null;
-  const setOut: SetOut | undefined = cylinder?.setOut ?? single?.setOut;
-  const framed = [
-    ...(rings.length > 1 && soundRings(project).length > 0 ? soundRings(project) : rings).map(framedCircle),
-    ...shell,
-  ];
+  const single = subject.ring?.ok ? subject.ring : null;
+  const setOut = single?.setOut.points.length ? single.setOut : null;
+  const sound = subject.isWhole ? subject.objects.flatMap((each) => each.sound) : [];
+  const framed = [...(sound.length > 0 ? sound : rings).map(framedCircle), ...shells];
   const { middle, reach } = boundsOf(
-    setOut && (!single || framedCircle(single) === single.fit) ? [...framed, setOut.circle] : framed,
+    single && setOut && framedCircle(single) === single.fit ? [...framed, setOut.circle] : framed,
   );
 
   function batch(points: readonly Vec[]): Batch {
@@ -137,46 +133,32 @@ export function buildScene(project: Project, ringKey: number | null, withSticks:
     points: readonly Vec[],
   ): SceneLayer => ({ shape, ink, width, ...batch(points) });
 
-  const measured = results.flatMap(({ points }) => points);
-  const excluded = measured.filter(({ included }) => !included);
-  const suspects = [
-    ...rings.flatMap(({ fit, points }) => [...suspectsByIndex(fit).keys()].map((i) => points[i])),
-    ...(cylinder?.fit.suspects.map((i) => project.points[i]) ?? []),
-  ];
+  const measured = [...subject.rings.flatMap(({ points }) => points), ...subject.loose];
+  const aside = new Set([...setAsideIn(rings), ...subject.loose]);
+  const isLeftOut = (point: (typeof measured)[number]): boolean => !point.included || aside.has(point);
+  const excluded = measured.filter(isLeftOut);
+  const suspects = suspectsIn(rings);
   const division = setOut?.points ?? [];
-  const centers: Target[] = rings.map(({ fit, ring }) => ({
-    ...fit.center,
-    label: single ? 'Centre' : `Ring ${ring.name}`,
-  }));
   const secondCenter: Target[] =
-    setOut && distance(setOut.circle.center, circles[0].center) > 0
+    setOut && distance(setOut.circle.center, setOut.base.center) > 0
       ? [{ ...setOut.circle.center, label: 'Second centre' }]
       : [];
   const sticks = withSticks && rings.length > 0 ? sticksOf(rings) : null;
-  const designAxis = project.design.axis?.filter((station) => distance(station, middle) < 1.2 * reach) ?? [];
+  const inSight = (axis: readonly Vec[]): Vec[] =>
+    axis.filter((station) => distance(station, middle) < 1.2 * reach);
   const dotSize = (count: number): number => (count > 1000 ? 2.5 : count > 60 || rings.length > 1 ? 4.5 : 8);
   const segments = Math.max(16, Math.min(SEGMENTS, Math.floor(SEGMENT_BUDGET / circles.length)));
 
   const layers = [
-    layer('segments', 'secondary', 1, joined(designAxis)),
+    layer('segments', 'secondary', 1, designAxes.map(inSight).flatMap(joined)),
     layer(
       'segments',
       'tint',
-      single ? 2.5 : 1.2,
+      circles.length === 1 ? 2.5 : 1.2,
       circles.flatMap((circle) => outline(circle, segments)),
     ),
     layer('segments', 'setOut', 1.2, setOut ? outline(setOut.circle) : []),
-    layer(
-      'segments',
-      'tint',
-      2,
-      single
-        ? arrow(single.fit)
-        : [
-            ...joined(rings.length > 1 ? soundRings(project).map(({ fit }) => fit.center) : []),
-            ...joined(shell.map(({ center }) => center)),
-          ],
-    ),
+    layer('segments', 'tint', 2, single?.fit.shape === 'circle' ? arrow(single.fit) : axes.flatMap(joined)),
     layer('segments', 'danger', 1.5, sticks?.ends ?? []),
     layer('squares', 'setOut', dotSize(division.length), division),
     layer('dots', 'setOut', 7, secondCenter),
@@ -189,15 +171,14 @@ export function buildScene(project: Project, ringKey: number | null, withSticks:
       'dots',
       'text',
       dotSize(measured.length),
-      measured.filter(({ included }) => included),
+      measured.filter((point) => !isLeftOut(point)),
     ),
   ];
   const some = (all: readonly Target[]): Target[] =>
     sampleIndexes(all.length, LABEL_CANDIDATES / 3).map((i) => all[i]);
-  const labelled =
-    single || cylinder
-      ? [...some(suspects), ...division.slice(0, 1), ...some(measured), ...some(division)]
-      : [...some(suspects), ...some(centers)];
+  const labelled = single
+    ? [...some(suspects), ...division.slice(0, 1), ...some(measured), ...some(division)]
+    : [...some(suspects), ...some(centers)];
   const targets = [...measured, ...division, ...centers, ...secondCenter];
   const face = facing(circles[0].normal);
   const isSteep = Math.abs(circles[0].normal.z) < 0.5;

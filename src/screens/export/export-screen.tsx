@@ -1,17 +1,15 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
-import type { Statement } from '../../presentation/facts';
-import type { Format } from '../../presentation/format';
-import { cylinderVerdict } from '../../presentation/cylinder-facts';
-import { structureVerdict } from '../../presentation/structure-verdict';
-import { verdictOf } from '../../presentation/verdict';
+import { wholeOf } from '../../analysis/subject';
+import { headlineOf } from '../../presentation/headline';
+import { partTitle } from '../../presentation/titles';
+import { EXPORT, FILES, JOB_LABELS } from '../../presentation/words/export';
+import { changeSurvey } from '../../project/edit-points';
+import type { Project } from '../../project/project';
 import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { shareProjects } from '../../state/library-actions';
-import { flushSaves } from '../../state/persistence';
 import { updateProject } from '../../state/project-actions';
-import type { JobDetails, Project } from '../../project/project';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { SegmentsRow } from '../../ui/choice';
 import { Disclosure } from '../../ui/disclosure';
@@ -20,116 +18,79 @@ import { Page } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
-import type { ExportKind } from '../../formats/writing/exports';
-import { contentsOf, type Scope } from '../../formats/writing/scope';
+import { saveNow } from '../options/for-all';
+import { CarriedVerdict } from '../results/headline-view';
+import type { SubjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
 import { SettingChoice } from '../shared/setting-choice';
 
-const DETAILS: readonly (readonly [keyof JobDetails, string])[] = [
-  ['job', 'Job'],
-  ['site', 'Site'],
-  ['surveyor', 'Surveyor'],
-  ['date', 'Survey date'],
-  ['notes', 'Notes'],
-];
-const SUBJECTS = [
-  { value: false, label: 'Rings' },
-  { value: true, label: 'Cylinder' },
-];
+type Detail = keyof typeof JOB_LABELS;
 
-function verdictOn(project: Project, scope: Scope, format: Format): Statement | null {
-  const { rings, cylinder } = contentsOf(project, scope);
-  if (rings.length > 1) return structureVerdict(project, format);
-  if (rings[0]?.ok) return verdictOf(rings[0], format);
-  return cylinder && cylinderVerdict(cylinder.fit, project.points, format);
-}
+const withDetail = (project: Project, key: Detail, text: string): Project =>
+  key === 'date'
+    ? changeSurvey(project, { date: text })
+    : { ...project, details: { ...project.details, [key]: text } };
 
-export function ExportScreen({
-  project,
-  ringKey,
-}: {
-  readonly project: Project;
-  readonly ringKey: number | null;
-}): ReactElement {
-  const [ofCylinder, setOfCylinder] = useState(false);
-  const { rings, cylinder } = contentsOf(project, ringKey);
-  const scope = ofCylinder ? 'cylinder' : ringKey;
-  const several = rings.length > 1 && !ofCylinder;
-  // A file of bare points cannot carry a doubt, so it is repeated here.
-  const verdict = verdictOn(project, scope, useFormat(project));
-  const file = (kind: ExportKind, label: string, detail: string): ReactElement => (
-    <Row opens label={label} detail={detail} onPress={() => void saveExport(kind, project, scope)} />
+export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
+  const { project } = opened;
+  const [isOfAll, setOfAll] = useState(false);
+  const subject = isOfAll ? wholeOf(project) : opened;
+  const headline = headlineOf(subject, useFormat(project));
+  const part = partTitle(opened);
+  const file = (kind: keyof typeof FILES): ReactElement => (
+    <Row opens {...FILES[kind]} onPress={() => void saveExport(kind, subject)} />
   );
+  const covers = [
+    { value: false, label: part },
+    { value: true, label: EXPORT.everything },
+  ];
   return (
     <Screen
-      title={ringKey === null ? 'Export' : `Export ring ${rings[0].ring.name}`}
+      title={EXPORT.title}
       subtitle={project.name}
       onBack={goBack}
       footer={
         <Button
           kind="filled"
           icon={FileText}
-          label="PDF report"
-          onPress={() => void saveExport('html', project, scope)}
+          label={EXPORT.pdf}
+          onPress={() => void saveExport('html', subject)}
         />
       }
     >
       <Page>
-        {verdict && verdict.tone !== 'good' && <Banner {...verdict} />}
-        <Group title="Report">
-          {cylinder && rings.length > 0 && (
-            <SegmentsRow label="Export" options={SUBJECTS} value={ofCylinder} onChange={setOfCylinder} />
+        <Group>
+          {part !== '' && (
+            <SegmentsRow label={EXPORT.covers} options={covers} value={isOfAll} onChange={setOfAll} />
           )}
-          <Disclosure
-            label="Job details and paper"
-            summary={
-              [project.details.job, project.details.site, project.details.surveyor]
-                .filter(Boolean)
-                .join(' · ') || 'Job, site, surveyor, date and notes'
-            }
-          >
-            {DETAILS.map(([key, label]) => (
+          <Disclosure label={EXPORT.details} summary={EXPORT.detailsSummary(project.details)}>
+            {(Object.keys(JOB_LABELS) as Detail[]).map((key) => (
               <TextField
                 key={key}
-                label={label}
+                label={JOB_LABELS[key]}
                 multiline={key === 'notes'}
                 maxLength={key === 'notes' ? 2000 : 120}
-                value={project.details[key]}
-                onChange={(text) =>
-                  updateProject(
-                    (current) => ({ ...current, details: { ...current.details, [key]: text } }),
-                    'soon',
-                  )
-                }
-                onBlur={() => void flushSaves()}
+                value={key === 'date' ? project.survey.date : project.details[key]}
+                onChange={(text) => updateProject((current) => withDetail(current, key, text), 'soon')}
+                onBlur={saveNow}
               />
             ))}
-            <SettingChoice label="Paper" name="paper" />
+            <SettingChoice label={EXPORT.paper} name="paper" />
           </Disclosure>
         </Group>
-        <Group
-          title="Points to set out"
-          note={
-            several
-              ? "Each ID starts with its ring's name. A ring that is not one circle gives no points."
-              : undefined
-          }
-        >
-          {file('txt', 'TXT', 'For CAD and most controllers')}
-          {file('gsi', 'GSI-16', 'For Leica instruments')}
-          {file('sdr', 'SDR33', 'For Sokkia and Topcon instruments')}
+        <CarriedVerdict subject={subject} headline={headline} />
+        <Group title={EXPORT.setOut} note={subject.ring ? undefined : EXPORT.ofSeveral}>
+          {file('txt')}
+          {file('gsi')}
+          {file('sdr')}
         </Group>
-        <Group title="For the office">
-          {file('dxf', 'DXF drawing', 'Circles, centres, points and axis, in 3D')}
-          {file('csv', 'Residuals as CSV', 'Every measured point')}
-          {several && file('rings', 'Ring table as CSV', 'Centre, radius and deviations of each ring')}
-          {file('results', 'Results as TXT', 'Every figure, as plain text')}
-          <Row
-            opens
-            label="Project file"
-            detail="The whole project, to keep or to open on another device"
-            onPress={() => void shareProjects([project.id], project.name)}
-          />
+        <Group title={EXPORT.office}>
+          {!subject.object && file('objects')}
+          {file('dxf')}
+          {file('csv')}
+          {subject.rings.length > subject.objects.length && file('rings')}
+          {file('results')}
+          <Row opens {...EXPORT.projectFile} onPress={() => void shareProjects([project.id], project.name)} />
         </Group>
       </Page>
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { UNIT_SYMBOLS } from '../../presentation/format';
-import { ORDER_CHOICES, UNIT_NAMES } from '../../presentation/input';
+import { ORDER_CHOICES } from '../../presentation/input';
+import { POINTS } from '../../presentation/words/points';
 import type { AxisOrder } from '../../project/axis-order';
 import type { LengthUnit } from '../../project/units';
 import { SegmentsRow } from '../../ui/choice';
@@ -8,7 +9,7 @@ import { SegmentsRow } from '../../ui/choice';
 const UNITS = (Object.keys(UNIT_SYMBOLS) as LengthUnit[]).map((value) => ({
   value,
   label: UNIT_SYMBOLS[value],
-  detail: `In ${UNIT_NAMES[value]}.`,
+  detail: POINTS.unitDetail(value),
 }));
 
 interface Props<Value> {
@@ -17,9 +18,9 @@ interface Props<Value> {
 }
 
 export const UnitField = (props: Props<LengthUnit>): ReactElement => (
-  <SegmentsRow label="Unit" options={UNITS} {...props} />
+  <SegmentsRow label={POINTS.unit} options={UNITS} {...props} />
 );
 
 export const OrderField = (props: Props<AxisOrder>): ReactElement => (
-  <SegmentsRow label="Column order" options={ORDER_CHOICES} {...props} />
+  <SegmentsRow label={POINTS.order} options={ORDER_CHOICES} {...props} />
 );

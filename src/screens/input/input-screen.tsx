@@ -1,12 +1,15 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { countOf, grouped } from '../../presentation/format';
-import { UNIT_NAMES } from '../../presentation/input';
+import { wholeOf } from '../../analysis/subject';
+import { present } from '../../presentation/facts';
+import { plainFitStatement } from '../../presentation/headline';
+import { POINTS } from '../../presentation/words/points';
+import { TABLES } from '../../presentation/words/results';
+import { hasCurrentResult } from '../../project/staleness';
 import { changeAxisOrder, changeUnit } from '../../state/coordinate-actions';
 import { useFormat } from '../../state/hooks';
-import { updateProject, updateWithUndo } from '../../state/project-actions';
-import { countIncluded, findPoints, keepOnly, setIncluded } from '../../project/edit-points';
+import { updateProject } from '../../state/project-actions';
+import { countIncluded, findPoints, setIncluded } from '../../project/edit-points';
 import type { Project, SurveyPoint } from '../../project/project';
-import { Button, ButtonRow } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { Disclosure } from '../../ui/disclosure';
 import { Group, Heading } from '../../ui/group';
@@ -14,42 +17,22 @@ import { Stacked } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { TableHead, TableRow } from '../../ui/table';
 import { TextField } from '../../ui/text-field';
+import { Statements } from '../results/statement-view';
 import { useCoordinateLayout } from '../shared/coordinate-layout';
 import { PageList } from '../shared/page-list';
 import { goBack } from '../shared/routes';
 import { ComputeBar } from './compute-bar';
 import { OrderField, UnitField } from './coordinate-fields';
 import { IssueList } from './issue-list';
+import { MatchActions } from './match-actions';
 import { PointEditor } from './point-editor';
 import { PointSource } from './point-source';
 
 const FIND_FROM = 9;
 const keyOf = ({ id }: SurveyPoint): string => String(id);
 
-function MatchActions({ matches }: { readonly matches: readonly SurveyPoint[] }): ReactElement {
-  const count = countOf(matches.length, 'point');
-  const include = (included: boolean): void =>
-    updateWithUndo(`${count} ${included ? 'included' : 'excluded'}`, (project) =>
-      setIncluded(
-        project,
-        matches.map(({ id }) => id),
-        included,
-      ),
-    );
-  return (
-    <ButtonRow>
-      <Button
-        label="Only these"
-        onPress={() => updateWithUndo(`Only ${count} included`, (project) => keepOnly(project, matches))}
-      />
-      <Button label="Include" spokenLabel="Include all matches" onPress={() => include(true)} />
-      <Button label="Exclude" spokenLabel="Exclude all matches" onPress={() => include(false)} />
-    </ButtonRow>
-  );
-}
-
 export function InputScreen({ project }: { readonly project: Project }): ReactElement {
-  const { points, issues } = project;
+  const { points, issues } = project.survey;
   const format = useFormat(project);
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState<{ point: SurveyPoint | null } | null>(null);
@@ -64,13 +47,13 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
         layout={layout}
         name={point.label}
         cells={format.coordinates(point)}
-        note={[point.code, !point.included && 'excluded'].filter(Boolean).join(' · ')}
+        note={POINTS.rowNote(point.code, point.included)}
         tone={point.included ? 'text' : 'secondary'}
-        legend={`${format.axisNames.join(', ')}. Edit`}
+        legend={POINTS.rowLegend(format)}
         onPress={() => setEditing({ point })}
         control={
           <Checkbox
-            label={`Include ${point.label}`}
+            label={TABLES.include(point.label)}
             checked={point.included}
             onChange={(included) => updateProject((current) => setIncluded(current, [point.id], included))}
           />
@@ -80,17 +63,15 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
     [layout, format],
   );
 
-  const tally = `${countOf(points.length, 'point')}, ${grouped(countIncluded(points))} included`;
+  const whole = project.result?.isPlainFit && hasCurrentResult(project) ? wholeOf(project) : null;
   const header = (
     <>
       <Stacked>
+        {whole && <Statements statements={present([plainFitStatement(whole, format)])} subject={whole} />}
         <PointSource project={project} onAddRow={() => setEditing({ point: null })} />
         {issues.length > 0 && <IssueList issues={issues} />}
         <Group>
-          <Disclosure
-            label="Unit and column order"
-            summary={`${format.axisNames.join(', ')} in ${UNIT_NAMES[project.unit]}`}
-          >
+          <Disclosure label={POINTS.unitAndOrder} summary={POINTS.unitAndOrderSummary(format, project.unit)}>
             <OrderField
               value={project.axisOrder}
               onChange={(order) => void changeAxisOrder(project, order)}
@@ -99,31 +80,33 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
           </Disclosure>
         </Group>
         {points.length > 0 && (
-          <Heading>{wanted ? `${grouped(shown.length)} found of ${tally}` : tally}</Heading>
+          <Heading>
+            {POINTS.tally(points.length, countIncluded(points), wanted ? shown.length : null)}
+          </Heading>
         )}
       </Stacked>
       {points.length >= FIND_FROM && (
         <TextField
           layout="bare"
-          label="Find by ID or code"
-          placeholder="Find by ID or code"
+          label={POINTS.find}
+          placeholder={POINTS.find}
           autoCapitalize="none"
           value={query}
           onChange={setQuery}
         />
       )}
-      {wanted !== '' && shown.length > 0 && <MatchActions matches={shown} />}
+      {wanted !== '' && shown.length > 0 && <MatchActions project={project} matches={shown} />}
     </>
   );
 
   return (
-    <Screen title="Points" onBack={goBack} footer={<ComputeBar project={project} />}>
+    <Screen title={POINTS.title} onBack={goBack} footer={<ComputeBar project={project} />}>
       <PageList
         items={shown}
         keyOf={keyOf}
         renderRow={renderRow}
         header={header}
-        head={<TableHead layout={layout} name="ID" cells={format.axisNames} control="Use" />}
+        head={<TableHead layout={layout} name={POINTS.id} cells={format.axisNames} control={TABLES.use} />}
       />
       {editing && <PointEditor project={project} point={editing.point} onClose={() => setEditing(null)} />}
     </Screen>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { countOf, grouped } from '../../presentation/format';
 import { issueReason } from '../../presentation/reading';
+import { POINTS } from '../../presentation/words/points';
 import { countIssues } from '../../project/line-issues';
 import type { LineIssue } from '../../project/project';
 import { Row } from '../../ui/row';
@@ -10,13 +10,13 @@ const renderRow = (issue: LineIssue): ReactElement =>
   issue.reason === 'moreIssues' ? (
     <Row label={issueReason(issue)} />
   ) : (
-    <Row tone="caution" label={`Line ${grouped(issue.line)}: ${issueReason(issue)}`} detail={issue.text} />
+    <Row tone="caution" label={`${POINTS.line(issue.line)}: ${issueReason(issue)}`} detail={issue.text} />
   );
 
 export function IssueList({ issues }: { readonly issues: readonly LineIssue[] }): ReactElement {
   return (
     <LongTable
-      title={countOf(countIssues(issues), 'issue')}
+      title={POINTS.issues(countIssues(issues))}
       shownAtMost={3}
       count={issues.length}
       first={(limit) => issues.slice(0, limit)}

@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { countOf } from '../../presentation/format';
 import { questionStatement, readFailureStatement } from '../../presentation/reading';
+import { POINTS } from '../../presentation/words/points';
 import { useFormat } from '../../state/hooks';
 import {
   beginImport,
@@ -36,8 +36,8 @@ function NameField({ name }: { readonly name: string }): ReactElement {
   return (
     <TextField
       layout="bare"
-      label="Project name"
-      placeholder="Project name"
+      label={POINTS.name}
+      placeholder={POINTS.name}
       maxLength={MAX_NAME_LENGTH}
       value={typed ?? (name === UNNAMED_PROJECT ? '' : name)}
       onChange={(text) => {
@@ -61,8 +61,8 @@ export function PointSource({
   readonly onAddRow: () => void;
 }): ReactElement {
   const [draft, setDraft] = useState<Draft | null>(null);
-  const { axisNames } = useFormat(project);
-  const { text, points } = project;
+  const format = useFormat(project);
+  const { text, points, issues } = project.survey;
   const reading = readingOfText(project);
   const bringIn = async (source: Source | null): Promise<void> => setDraft(await beginImport(source));
 
@@ -86,14 +86,14 @@ export function PointSource({
         <NameField name={project.name} />
         {text === null ? (
           <Text variant="small" tone="secondary">
-            {countOf(points.length, 'point')}, too many to show as text. Edit them in the table below.
+            {POINTS.tooManyForText(points.length)}
           </Text>
         ) : (
           <TextField
             multiline
             layout="bare"
-            label="Coordinates"
-            placeholder={`One point a line:\nID ${axisNames.join(' ')}  or  ${axisNames.join(' ')}`}
+            label={POINTS.text}
+            placeholder={POINTS.textHint(format)}
             autoCapitalize="none"
             spellCheck={false}
             value={text}
@@ -106,25 +106,25 @@ export function PointSource({
           <ButtonRow>
             <Button
               icon={ClipboardPaste}
-              label="Paste"
+              label={POINTS.paste}
               onPress={() => void clipboardSource().then(bringIn)}
             />
-            <Button icon={FileText} label="Load TXT" onPress={() => void fileSource().then(bringIn)} />
+            <Button icon={FileText} label={POINTS.load} onPress={() => void fileSource().then(bringIn)} />
           </ButtonRow>
           <ButtonRow>
             <Button
               kind="plain"
               icon={Plus}
-              label="Add row"
+              label={POINTS.addRow}
               disabled={points.length >= MAX_POINTS}
               onPress={onAddRow}
             />
             <Button
               kind="plain"
               icon={Eraser}
-              label="Clear"
-              disabled={text === '' && project.issues.length === 0}
-              onPress={() => updateWithUndo('Points cleared', withoutPoints)}
+              label={POINTS.clear}
+              disabled={text === '' && issues.length === 0}
+              onPress={() => updateWithUndo(POINTS.cleared, withoutPoints)}
             />
           </ButtonRow>
         </View>
@@ -132,7 +132,7 @@ export function PointSource({
       {reading && !reading.ok && <Banner {...readFailureStatement(reading.failure)} />}
       {reading?.ok && reading.question && (
         <Banner {...questionStatement(reading.question)}>
-          <Button label="Check the columns" onPress={checkColumns} />
+          <Button label={POINTS.checkColumns} onPress={checkColumns} />
         </Banner>
       )}
       {draft && <ImportPreview project={project} initial={draft} onClose={() => setDraft(null)} />}

@@ -1,58 +1,35 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { putBack } from '../../analysis/put-back';
+import { pointLines } from '../../formats/delimited/point-lines';
+import { describePoint } from '../../presentation/point-facts';
 import type { Target } from '../../presentation/scene/scene';
-import { remarkOn } from '../../presentation/verdict';
+import { POINT } from '../../presentation/words/results';
+import { changePoints, setIncluded } from '../../project/edit-points';
 import { copyText } from '../../state/feedback';
 import { useFormat, useSettings } from '../../state/hooks';
 import { updateResult } from '../../state/result-actions';
-import { setIncluded } from '../../project/edit-points';
-import { chosenCylinder, ringsInScope } from '../../analysis/evaluate';
-import type { Project } from '../../project/project';
 import { Button, ButtonRow } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
-import { pointLines } from '../../formats/delimited/point-lines';
-
-interface Props {
-  readonly project: Project;
-  readonly target: Target;
-  /** Give the residual from the cylinder rather than from the point's ring. */
-  readonly onCylinder?: boolean;
-}
+import type { SubjectProps } from '../shared/project-gate';
 
 /** A point's coordinates and Copy; for a measured point, also its residuals and Exclude. */
-export function PointDetails({ project, target, onCylinder }: Props): ReactElement {
-  const format = useFormat(project);
-  const settings = useSettings();
-  const point = project.points.find(({ id }) => id === target.id);
-  const result = point && !onCylinder ? ringsInScope(project, point.ring)[0] : null;
-  const index = point ? (result ?? project).points.indexOf(point) : -1;
-  const fromCylinder = point && onCylinder ? chosenCylinder(project)?.fit.radial[index] : undefined;
-  const remark = result?.ok
-    ? remarkOn(result, index, project.design, settings.thresholdFactor, format)
-    : null;
-  const figures = [
-    ...format.coordinates(target).map((value, axis) => [format.axisNames[axis], value]),
-    ...(result?.ok
-      ? [
-          ['Radial', format.signedSmall(result.fit.residuals.radial[index])],
-          ['Off plane', format.signedSmall(result.fit.residuals.outOfPlane[index])],
-        ]
-      : []),
-    ...(fromCylinder === undefined ? [] : [['Radial', format.signedSmall(fromCylinder)]]),
-    ...(point?.code ? [['Code', point.code]] : []),
-  ];
-  const line = pointLines([target], format, { exportIds: true, exportSeparator: 'comma' });
+export function PointDetails({ subject, target }: SubjectProps & { readonly target: Target }): ReactElement {
+  const format = useFormat(subject.project);
+  const { exportSeparator } = useSettings();
+  const { point, figures, remarks, isAside } = describePoint(subject, target, format);
+  const line = pointLines([target], format, { exportIds: true, exportSeparator });
   return (
     <>
       <Group padded>
         <View style={styles.figures}>
-          {figures.map(([name, value]) => (
-            <View accessible key={name} style={styles.figure}>
+          {figures.map(({ label, value }) => (
+            <View accessible key={label} style={styles.figure}>
               <Text variant="note" tone="secondary">
-                {name}
+                {label}
               </Text>
               <Text selectable variant="label">
                 {value}
@@ -60,18 +37,31 @@ export function PointDetails({ project, target, onCylinder }: Props): ReactEleme
             </View>
           ))}
         </View>
-        {remark && (
-          <Text variant="small" tone={remark.mark}>
-            {remark.note}
+        {remarks.map(({ note, mark }) => (
+          <Text key={note} variant="small" tone={mark ?? 'secondary'}>
+            {note}
           </Text>
-        )}
+        ))}
       </Group>
       <ButtonRow>
-        <Button icon={Copy} label="Copy" onPress={() => void copyText(line, target.label)} />
+        <Button icon={Copy} label={POINT.copy} onPress={() => void copyText(line, target.label)} />
         {point && (
           <Button
-            label={point.included ? 'Exclude' : 'Put back'}
-            onPress={() => updateResult((current) => setIncluded(current, [point.id], !point.included))}
+            label={point.included ? POINT.exclude : POINT.putBack}
+            onPress={() => updateResult((project) => setIncluded(project, [point.id], !point.included))}
+          />
+        )}
+        {point && isAside && (
+          <Button
+            label={POINT.putBack}
+            onPress={() => updateResult((project) => putBack(project, [point.id]))}
+          />
+        )}
+        {point?.kept && (
+          <Button
+            kind="plain"
+            label={POINT.release}
+            onPress={() => updateResult((project) => changePoints(project, [point.id], { kept: false }))}
           />
         )}
       </ButtonRow>

@@ -1,51 +1,57 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { POINT } from '../../presentation/words/results';
 import { useFormat } from '../../state/hooks';
 import { withPointChange } from '../../state/point-text';
 import { updateResult } from '../../state/result-actions';
-import type { Project } from '../../project/project';
 import { Disclosure } from '../../ui/disclosure';
 import { Group } from '../../ui/group';
 import { NumberField } from '../../ui/number-field';
+import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
+import { valuesOf } from '../options/for-all';
+import { MovePoints, ringChoices } from '../rings/move-points';
+import type { SubjectProps } from '../shared/project-gate';
 import { PointDetails } from './point-details';
 
-const OFFSETS = [
-  {
-    key: 'radialOffset',
-    label: 'Target to wall',
-    help: 'Positive where the target stood inside the wall, negative outside.',
-  },
-  { key: 'normalOffset', label: 'Along the normal', help: "Empty takes the project's offset." },
-] as const;
+const OFFSETS = ['radialOffset', 'normalOffset'] as const;
 
-interface Props {
-  readonly project: Project;
+interface Props extends SubjectProps {
   readonly pointId: number;
-  readonly onCylinder?: boolean;
   readonly onClose: () => void;
 }
 
-export function PointSheet({ project, pointId, onCylinder, onClose }: Props): ReactElement | null {
+export function PointSheet({ subject, pointId, onClose }: Props): ReactElement | null {
+  const { project } = subject;
   const format = useFormat(project);
-  const point = project.points.find(({ id }) => id === pointId);
+  const [isMoving, setMoving] = useState(false);
+  const point = project.survey.points.find(({ id }) => id === pointId);
   if (!point) return null;
-  const own = OFFSETS.flatMap(({ key, label }) =>
-    point[key] === null ? [] : `${label} ${format.signedSmall(point[key])}`,
+  if (isMoving)
+    return (
+      <MovePoints project={project} points={[point]} onMoved={onClose} onClose={() => setMoving(false)} />
+    );
+  const own = OFFSETS.flatMap((key) =>
+    point[key] === null ? [] : `${POINT.offsets[key].label} ${format.signedSmall(point[key])}`,
   );
   return (
-    <Sheet title={`Point ${point.label}`} onClose={onClose}>
-      <PointDetails project={project} target={point} onCylinder={onCylinder} />
+    <Sheet title={POINT.title(point.label)} onClose={onClose}>
+      <PointDetails subject={subject} target={point} />
       <Group>
-        <Disclosure label="This point's target offset" summary={own.join(' · ')}>
-          {OFFSETS.map(({ key, label, help }) => (
+        <Row
+          opens
+          label={POINT.liesOn}
+          value={ringChoices(project).find(({ key }) => key === point.ring)?.label}
+          onPress={() => setMoving(true)}
+        />
+        <Disclosure label={POINT.ownOffset} summary={own.join(' · ')}>
+          {OFFSETS.map((key) => (
             <NumberField
               key={key}
               optional
               signed
-              label={label}
-              help={help}
+              {...POINT.offsets[key]}
               unit={format.unit}
-              placeholder={format.number(project.fitOptions[key])}
+              placeholder={format.number(valuesOf(subject).fitOptions[key])}
               value={point[key]}
               onChange={(offset) =>
                 updateResult((current) => withPointChange(current, pointId, { [key]: offset }), 'soon')

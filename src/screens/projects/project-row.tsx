@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { countOf, formatDate } from '../../presentation/format';
+import { nounOf } from '../../presentation/titles';
 import { ask } from '../../state/feedback';
 import { useFormat } from '../../state/hooks';
 import { deleteProject, duplicateProject, shareProjects } from '../../state/library-actions';
@@ -29,7 +30,7 @@ async function showMenu(summary: Summary): Promise<void> {
 }
 
 export function ProjectRow({ summary }: { readonly summary: Summary }): ReactElement {
-  const { id, name, unit, computed, radius, ringCount, pointCount, updatedAt } = summary;
+  const { id, name, unit, computed, radius, ringCount, objectCount, kind, pointCount, updatedAt } = summary;
   const colors = useColors();
   const format = useFormat({ unit, axisOrder: 'xy' });
   const swipeable = useRef<SwipeableMethods>(null);
@@ -37,7 +38,9 @@ export function ProjectRow({ summary }: { readonly summary: Summary }): ReactEle
   const swiping = useRef(false);
   const result =
     ringCount > 1
-      ? countOf(ringCount, 'ring')
+      ? objectCount > 1
+        ? countOf(objectCount, nounOf(kind))
+        : countOf(ringCount, 'ring')
       : radius === null
         ? computed
           ? 'fit needs checking'

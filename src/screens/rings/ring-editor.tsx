@@ -1,98 +1,87 @@
-import { useState, type ReactElement } from 'react';
-import { countOf } from '../../presentation/format';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { GROUPING } from '../../presentation/words/grouping';
+import { POINTS } from '../../presentation/words/points';
+import { findPoints, idsOf, pointsByRing } from '../../project/edit-points';
+import type { Project } from '../../project/project';
 import { useFormat } from '../../state/hooks';
-import { updateProject } from '../../state/project-actions';
-import { updateResult } from '../../state/result-actions';
-import { changeRing, movePoints } from '../../project/edit-rings';
-import { pointsByRing } from '../../analysis/evaluate';
-import { MAX_NAME_LENGTH, type Project, type Ring } from '../../project/project';
 import { Button, ButtonRow } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox';
 import { List } from '../../ui/list';
-import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
+import { MovePoints } from './move-points';
 
 interface Props {
   readonly project: Project;
-  readonly ring: Ring;
+  /** Null lists the points on no ring. */
+  readonly ringId: number | null;
+  readonly title: string;
+  readonly header?: ReactNode;
   readonly onClose: () => void;
 }
 
-export function RingEditor({ project, ring, onClose }: Props): ReactElement {
+const FIND_FROM = 9;
+
+export function RingEditor({ project, ringId, title, header, onClose }: Props): ReactElement {
   const format = useFormat(project);
-  const [name, setName] = useState(ring.name);
-  const [chosen, setChosen] = useState<readonly number[]>([]);
-  const [moving, setMoving] = useState(false);
-  const points = pointsByRing(project.points).get(ring.key) ?? [];
-  const others = project.rings.filter(({ key }) => key !== ring.key);
-  const problemWith = (text: string): string | null =>
-    text.trim() === ''
-      ? 'Enter a name.'
-      : others.some((other) => other.name === text.trim())
-        ? 'Another ring has this name.'
-        : null;
-
-  function rename(text: string): void {
-    setName(text);
-    if (!problemWith(text))
-      updateProject((current) => changeRing(current, ring.key, { name: text.trim() }), 'soon');
-  }
-
-  function moveTo(target: Ring | null): void {
-    updateResult((current) => movePoints(current, chosen, target?.key ?? null));
-    onClose();
-  }
-
-  if (moving) {
+  const [query, setQuery] = useState('');
+  const [chosen, setChosen] = useState<ReadonlySet<number>>(new Set());
+  const [isMoving, setMoving] = useState(false);
+  const points = pointsByRing(project.survey.points).get(ringId) ?? [];
+  const shown = findPoints(points, query);
+  if (isMoving)
     return (
-      <Sheet
-        key="move"
-        holdsList
-        title={`Move ${countOf(chosen.length, 'point')} to`}
+      <MovePoints
+        project={project}
+        points={points.filter(({ id }) => chosen.has(id))}
+        onMoved={onClose}
         onClose={() => setMoving(false)}
-      >
-        <List
-          items={[null, ...others]}
-          keyOf={(target) => String(target?.key)}
-          renderRow={(target) => (
-            <Row label={target ? `Ring ${target.name}` : 'A new ring'} onPress={() => moveTo(target)} />
-          )}
-        />
-      </Sheet>
+      />
     );
-  }
+
   const footer = (
     <ButtonRow>
       <Button
-        label={chosen.length > 0 ? 'Choose none' : 'Choose all'}
-        onPress={() => setChosen(chosen.length > 0 ? [] : points.map(({ id }) => id))}
+        label={chosen.size > 0 ? GROUPING.chooseNone : GROUPING.chooseAll}
+        onPress={() => setChosen(new Set(chosen.size > 0 ? [] : idsOf(shown)))}
       />
-      <Button kind="filled" label="Move to…" disabled={chosen.length === 0} onPress={() => setMoving(true)} />
+      <Button
+        kind="filled"
+        label={GROUPING.move}
+        disabled={chosen.size === 0}
+        onPress={() => setMoving(true)}
+      />
     </ButtonRow>
   );
   return (
-    <Sheet holdsList title={`Ring ${ring.name}`} onClose={onClose} footer={footer}>
+    <Sheet holdsList title={title} onClose={onClose} footer={footer}>
       <List
         header={
-          <TextField
-            layout="inline"
-            label="Ring name"
-            maxLength={MAX_NAME_LENGTH}
-            value={name}
-            error={problemWith(name)}
-            onChange={rename}
-          />
+          <>
+            {header}
+            {points.length >= FIND_FROM && (
+              <TextField
+                layout="bare"
+                label={POINTS.find}
+                placeholder={POINTS.find}
+                autoCapitalize="none"
+                value={query}
+                onChange={setQuery}
+              />
+            )}
+          </>
         }
-        items={points}
+        items={shown}
         keyOf={({ id }) => String(id)}
         renderRow={(point) => (
           <CheckboxRow
             label={point.label}
             detail={format.coordinates(point).join('  ')}
-            checked={chosen.includes(point.id)}
+            checked={chosen.has(point.id)}
             onChange={(checked) =>
-              setChosen(checked ? [...chosen, point.id] : chosen.filter((id) => id !== point.id))
+              setChosen(
+                new Set(checked ? [...chosen, point.id] : [...chosen].filter((id) => id !== point.id)),
+              )
             }
           />
         )}

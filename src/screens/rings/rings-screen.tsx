@@ -1,71 +1,99 @@
 import { useState, type ReactElement } from 'react';
-import { countOf } from '../../presentation/format';
-import { splitSentence } from '../../presentation/structure-facts';
+import { groupingSentence, objectTitle, ringTitle } from '../../presentation/titles';
+import { GROUPING } from '../../presentation/words/grouping';
 import { splitBy } from '../../state/result-actions';
-import { pointsByRing } from '../../analysis/evaluate';
-import type { Project, Split } from '../../project/project';
 import { Button } from '../../ui/button';
-import { ChoiceList, type Option } from '../../ui/choice';
+import { ChoiceList } from '../../ui/choice';
+import { Disclosure } from '../../ui/disclosure';
 import { Group, Heading } from '../../ui/group';
 import { Stacked } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { PageList } from '../shared/page-list';
-import { openResult, returnToPoints } from '../shared/routes';
+import type { SubjectProps } from '../shared/project-gate';
+import { openPage, returnToPoints, useProjectRoute } from '../shared/routes';
+import { NameField } from './name-field';
+import { ObjectEditor } from './object-editor';
 import { RingEditor } from './ring-editor';
 
-const RULES: readonly Option<Split['rule']>[] = [
-  { value: 'auto', label: 'Automatic', detail: 'Only where the geometry bears a split out' },
-  { value: 'one', label: 'One ring', detail: 'Undo the split' },
-  { value: 'column', label: 'By the ring column' },
-  { value: 'id', label: 'By ID', detail: 'Such as 12.3, R12-3 or 121' },
-  { value: 'code', label: 'By code' },
-  { value: 'height', label: 'By gaps in height' },
-  { value: 'axis', label: 'By gaps along the axis' },
-];
-
-export function RingsScreen({ project }: { readonly project: Project }): ReactElement {
-  const [editedKey, setEditedKey] = useState<number | null>(null);
-  const edited = project.rings.find(({ key }) => key === editedKey);
+/** Lists the objects or, where there is one, its rings. The route may name the one to edit first. */
+export function RingsScreen({ subject }: SubjectProps): ReactElement {
+  const { project, objects, object, loose } = subject;
+  const [editedId, setEditedId] = useState<number | 'loose' | null>(useProjectRoute().scope);
+  const editedObject =
+    !object && objects.find((each) => each.object.id === editedId || each.main?.ring.id === editedId);
+  const editedRing =
+    !editedObject && objects.flatMap(({ rings }) => rings).find(({ ring }) => ring.id === editedId);
+  const onClose = (): void => setEditedId(null);
   // The screen below may be about rings that are gone, so the result is opened afresh.
   const done = (): void => {
     returnToPoints(project.id);
-    openResult(project);
+    openPage(project.id, 'results');
   };
+  const rows = [
+    ...(object?.rings.map((result) => ({
+      id: result.ring.id,
+      label: ringTitle(result, subject),
+      value: GROUPING.size(result.points.length),
+    })) ??
+      objects.map((result) => ({
+        id: result.object.id,
+        label: objectTitle(result),
+        value: GROUPING.size(result.rings[0].points.length, result.rings.length),
+      }))),
+    ...(loose.length > 0
+      ? [{ id: 'loose' as const, label: GROUPING.none, value: GROUPING.size(loose.length) }]
+      : []),
+  ];
+  const { rule } = project.grouping;
+  const rules = <ChoiceList {...GROUPING.rule} value={rule} onChange={(chosen) => void splitBy(chosen)} />;
   const header = (
     <Stacked>
-      <Group title="How the points are grouped">
-        <ChoiceList
-          label="Rule"
-          options={RULES}
-          value={project.split.rule}
-          onChange={(rule) => void splitBy(rule)}
-        />
-      </Group>
-      <Heading>{splitSentence(project)}</Heading>
+      {object ? (
+        <Group title={GROUPING.ruleTitle}>{rules}</Group>
+      ) : (
+        <Group>
+          <Disclosure
+            label={GROUPING.ruleTitle}
+            summary={GROUPING.rule.options.find(({ value }) => value === rule)?.label}
+          >
+            {rules}
+          </Disclosure>
+        </Group>
+      )}
+      <Heading>{groupingSentence(project)}</Heading>
     </Stacked>
   );
   return (
     <Screen
-      title="Rings"
+      title={GROUPING.title(objects.length)}
       subtitle={project.name}
       onBack={done}
-      footer={<Button kind="filled" label="Show the result" onPress={done} />}
+      footer={<Button kind="filled" label={GROUPING.done} onPress={done} />}
     >
       <PageList
         header={header}
-        items={project.rings}
-        keyOf={({ key }) => String(key)}
-        renderRow={({ key, name }) => (
-          <Row
-            opens
-            label={`Ring ${name}`}
-            value={countOf(pointsByRing(project.points).get(key)?.length ?? 0, 'point')}
-            onPress={() => setEditedKey(key)}
-          />
+        items={rows}
+        keyOf={({ id }) => String(id)}
+        renderRow={({ id, label, value }) => (
+          <Row opens label={label} value={value} onPress={() => setEditedId(id)} />
         )}
       />
-      {edited && <RingEditor project={project} ring={edited} onClose={() => setEditedKey(null)} />}
+      {editedObject && (
+        <ObjectEditor evaluation={subject} result={editedObject} onOpenRing={setEditedId} onClose={onClose} />
+      )}
+      {editedRing && (
+        <RingEditor
+          project={project}
+          ringId={editedRing.ring.id}
+          title={ringTitle(editedRing, subject)}
+          header={<NameField project={project} part={editedRing.ring} />}
+          onClose={onClose}
+        />
+      )}
+      {editedId === 'loose' && (
+        <RingEditor project={project} ringId={null} title={GROUPING.none} onClose={onClose} />
+      )}
     </Screen>
   );
 }

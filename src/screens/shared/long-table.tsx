@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { grouped } from '../../presentation/format';
+import { TABLES } from '../../presentation/words/results';
 import { Group } from '../../ui/group';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
@@ -15,6 +15,8 @@ interface Props<Item> {
   /** The first `limit` items in order; a long table is only sorted whole when it is opened. */
   readonly first: (limit: number) => readonly Item[];
   readonly keyOf: (item: Item) => string;
+  /** Controls for the table, at the top of its group. */
+  readonly above?: ReactNode;
   readonly head?: ReactNode;
   readonly shownAtMost?: number;
   readonly renderRow: (item: Item) => ReactNode;
@@ -27,6 +29,7 @@ export function LongTable<Item>({
   count,
   first,
   keyOf,
+  above,
   head,
   renderRow,
   shownAtMost = 8,
@@ -38,13 +41,12 @@ export function LongTable<Item>({
   return (
     <>
       <Group title={title} note={note}>
+        {above}
         {head}
         {first(shortened ? shownAtMost : count).map((item) => (
           <View key={keyOf(item)}>{renderRow(item)}</View>
         ))}
-        {shortened && (
-          <Row opens tone="tint" label={`Show all ${grouped(count)}`} onPress={() => setOpen(true)} />
-        )}
+        {shortened && <Row opens tone="tint" label={TABLES.showAll(count)} onPress={() => setOpen(true)} />}
       </Group>
       {open && inSight && (
         <Sheet holdsList title={title} onClose={() => setOpen(false)}>

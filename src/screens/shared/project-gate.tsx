@@ -1,54 +1,55 @@
 import { useIsFocused } from 'expo-router';
-import { memo, type ComponentType, type ReactElement } from 'react';
+import { memo, useMemo, type ComponentType, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useOpenProject, type OpenedProject } from '../../state/hooks';
-import { hasCurrentResult } from '../../analysis/compute';
-import { evaluate } from '../../analysis/evaluate';
+import { subjectOf, type Subject } from '../../analysis/subject';
+import { GATE } from '../../presentation/words/results';
+import type { Scope } from '../../project/edit-objects';
 import type { Project } from '../../project/project';
+import { hasCurrentResult } from '../../project/staleness';
+import { useOpenProject, type OpenedProject } from '../../state/hooks';
 import { DeadEnd } from './dead-end';
 import { returnToPoints, useProjectRoute } from './routes';
 
-interface Props {
-  readonly screen: ComponentType<{ project: Project; ringKey: number | null }>;
-  /** The screen shows figures, so it must not open on points that have changed since Compute. */
-  readonly needsResult?: boolean;
+export interface SubjectProps {
+  readonly subject: Subject;
 }
 
-interface ContentProps extends Props {
-  readonly opened: OpenedProject;
-  readonly ringKey: number | null;
-  readonly focused: boolean;
+interface ResultScreen {
+  /** It shows figures, so it must not open on points that have changed since Compute. */
+  readonly ofResult: ComponentType<SubjectProps>;
+  /** Its subject is the whole project, whatever the route names. */
+  readonly isWhole?: boolean;
 }
 
-function Content({ screen: Screen, needsResult, opened, ringKey }: ContentProps): ReactElement {
-  if (opened.status === 'loading')
-    return <ActivityIndicator aria-label="Opening the project" style={styles.fill} />;
-  if (opened.status !== 'ready') {
-    return (
-      <DeadEnd
-        title="This project cannot be found"
-        detail="It was deleted, cannot be read, or is on another device."
-      />
-    );
-  }
-  const { project } = opened;
-  const toPoints = { label: 'Go to the points', onPress: () => returnToPoints(project.id) };
-  if (ringKey !== null && !project.rings.some((ring) => ring.key === ringKey)) {
-    return (
-      <DeadEnd
-        title="This ring no longer exists"
-        detail="The points have been grouped anew."
-        wayOut={toPoints}
-      />
-    );
-  }
+type Props = { readonly ofPoints: ComponentType<{ project: Project }> } | ResultScreen;
+
+function Result({
+  ofResult: Screen,
+  project,
+  scope,
+}: ResultScreen & { readonly project: Project; readonly scope: Scope }): ReactElement {
+  const subject = useMemo(() => subjectOf(project, scope), [project, scope]);
+  const toPoints = { label: GATE.toPoints, onPress: () => returnToPoints(project.id) };
+  if (!subject) return <DeadEnd {...GATE.gone} wayOut={toPoints} />;
   // Where nothing fits there is no figure to mislead, and the screen says why.
-  if (needsResult && !hasCurrentResult(project) && evaluate(project).rings.some(({ ok }) => ok)) {
-    return (
-      <DeadEnd title="The points have changed" detail="Compute again to see the result." wayOut={toPoints} />
-    );
-  }
-  return <Screen project={project} ringKey={ringKey} />;
+  if (!hasCurrentResult(project) && subject.rings.some(({ ok }) => ok))
+    return <DeadEnd {...GATE.changed} wayOut={toPoints} />;
+  return <Screen subject={subject} />;
+}
+
+function Content({
+  opened,
+  scope,
+  ...props
+}: Props & {
+  readonly opened: OpenedProject;
+  readonly scope: Scope;
+  readonly focused: boolean;
+}): ReactElement {
+  if (opened.status === 'loading') return <ActivityIndicator aria-label={GATE.opening} style={styles.fill} />;
+  if (opened.status !== 'ready') return <DeadEnd {...GATE.missing} />;
+  if ('ofPoints' in props) return <props.ofPoints project={opened.project} />;
+  return <Result {...props} project={opened.project} scope={props.isWhole ? null : scope} />;
 }
 
 // Screens lower in the stack stay mounted; they catch up when they come back into sight.
@@ -59,13 +60,13 @@ const ContentWhileFocused = memo(
 
 /** Loads the route's project and hands it to the screen. */
 export function ProjectGate(props: Props): ReactElement {
-  const { id, ringKey } = useProjectRoute();
+  const { id, scope } = useProjectRoute();
   const focused = useIsFocused();
   return (
     <ContentWhileFocused
       {...props}
-      opened={useOpenProject(id, focused, props.needsResult ?? false)}
-      ringKey={ringKey}
+      opened={useOpenProject(id, focused, 'ofResult' in props)}
+      scope={scope}
       focused={focused}
     />
   );

@@ -1,28 +1,25 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { Project } from '../../project/project';
+import type { Scope } from '../../project/edit-objects';
 
-type ProjectPage = 'results' | 'structure' | 'rings' | 'cylinder' | 'view' | 'export';
+type ProjectPage = 'results' | 'rings' | 'view' | 'export';
 
 export const openProject = (id: string): void => router.push(`/project/${encodeURIComponent(id)}`);
 
-/** Without a ring, the page is about the whole project. */
-export function openPage(id: string, page: ProjectPage, ringKey: number | null = null): void {
-  router.push(`/project/${encodeURIComponent(id)}/${page}${ringKey === null ? '' : `?ring=${ringKey}`}`);
+export function openPage(id: string, page: ProjectPage, scope: Scope = null): void {
+  router.push(`/project/${encodeURIComponent(id)}/${page}${scope === null ? '' : `?of=${scope}`}`);
 }
-
-export const openResult = ({ id, rings }: Project): void =>
-  openPage(id, rings.length > 1 ? 'structure' : 'results');
 
 /** Leaves whatever is open above the project's points. */
 export const returnToPoints = (id: string): void => router.dismissTo(`/project/${encodeURIComponent(id)}`);
 
 export const openSettings = (): void => router.push('/settings');
+
 export const goHome = (): void => router.dismissTo('/');
 
 /** A reloaded page or a link has nothing behind it, so it leads home. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function useProjectRoute(): { id: string; ringKey: number | null } {
-  const { id, ring } = useLocalSearchParams<{ id: string; ring?: string }>();
-  return { id, ringKey: ring === undefined ? null : Number(ring) };
+export function useProjectRoute(): { id: string; scope: Scope } {
+  const { id, of } = useLocalSearchParams<{ id: string; of?: string }>();
+  return { id, scope: of === undefined ? null : Number(of) };
 }

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { VIEW } from '../../presentation/words/results';
 import { IconButton } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { COLUMN, SPACE, useColors } from '../../ui/theme';
@@ -45,8 +46,8 @@ export function PointPanel({ title, onPrevious, onClose, onCover, children }: Pr
         <Text role="heading" aria-level={2} variant="title" style={styles.title}>
           {title}
         </Text>
-        <IconButton icon={ChevronLeft} label="Previous point" onPress={onPrevious} />
-        <IconButton icon={X} label="Close" tone="secondary" onPress={onClose} />
+        <IconButton icon={ChevronLeft} label={VIEW.previous} onPress={onPrevious} />
+        <IconButton icon={X} label={VIEW.close} tone="secondary" onPress={onClose} />
       </View>
       <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
     </View>

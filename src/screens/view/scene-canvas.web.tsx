@@ -1,6 +1,7 @@
 import { WithSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { VIEW } from '../../presentation/words/results';
 import type { SceneCanvasProps } from './skia-scene';
 
 const OWN_COPY = { locateFile: (file: string): string => `/${file}` };
@@ -13,7 +14,7 @@ export function SceneCanvas(props: SceneCanvasProps): ReactElement {
       opts={OWN_COPY}
       getComponent={loadScene}
       componentProps={props}
-      fallback={<ActivityIndicator aria-label="Loading the 3D view" style={StyleSheet.absoluteFill} />}
+      fallback={<ActivityIndicator aria-label={VIEW.loading} style={StyleSheet.absoluteFill} />}
     />
   );
 }

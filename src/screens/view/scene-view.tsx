@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { fitViewport, pickNearest, turned, zoomed, type Camera } from '../../presentation/scene/camera';
 import type { Scene } from '../../presentation/scene/scene';
+import { VIEW } from '../../presentation/words/results';
 import { useColors } from '../../ui/theme';
 import type { Cover } from './point-panel';
 import { SceneCanvas } from './scene-canvas';
@@ -91,7 +92,7 @@ export function SceneView({
         testID="scene"
         role="img"
         accessible
-        aria-label="3D view of the points and circles. Drag to turn, pinch to zoom, double tap to reset."
+        aria-label={VIEW.spoken}
         collapsable={false}
         style={[styles.scene, { backgroundColor: colors.group }]}
         onLayout={({ nativeEvent: { layout } }) => setSize(layout)}

@@ -3,5 +3,5 @@ import { ExportScreen } from '../../../screens/export/export-screen';
 import { ProjectGate } from '../../../screens/shared/project-gate';
 
 export default function Route(): ReactElement {
-  return <ProjectGate screen={ExportScreen} needsResult />;
+  return <ProjectGate ofResult={ExportScreen} />;
 }

@@ -3,5 +3,5 @@ import { InputScreen } from '../../../screens/input/input-screen';
 import { ProjectGate } from '../../../screens/shared/project-gate';
 
 export default function Route(): ReactElement {
-  return <ProjectGate screen={InputScreen} />;
+  return <ProjectGate ofPoints={InputScreen} />;
 }

@@ -3,5 +3,5 @@ import { ResultsScreen } from '../../../screens/results/results-screen';
 import { ProjectGate } from '../../../screens/shared/project-gate';
 
 export default function Route(): ReactElement {
-  return <ProjectGate screen={ResultsScreen} needsResult />;
+  return <ProjectGate ofResult={ResultsScreen} />;
 }

@@ -3,5 +3,5 @@ import { RingsScreen } from '../../../screens/rings/rings-screen';
 import { ProjectGate } from '../../../screens/shared/project-gate';
 
 export default function Route(): ReactElement {
-  return <ProjectGate screen={RingsScreen} />;
+  return <ProjectGate ofResult={RingsScreen} isWhole />;
 }

@@ -3,5 +3,5 @@ import { ViewScreen } from '../../../screens/view/view-screen';
 import { ProjectGate } from '../../../screens/shared/project-gate';
 
 export default function Route(): ReactElement {
-  return <ProjectGate screen={ViewScreen} needsResult />;
+  return <ProjectGate ofResult={ViewScreen} />;
 }

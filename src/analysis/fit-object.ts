@@ -1,0 +1,119 @@
+import type { FitContext, FitOptions, FitOutcome, Section, Shape } from '../fitting/fit';
+import { fitShots } from '../fitting/fit-shots';
+import { fitStack } from '../fitting/fit-stack';
+import { suggestShape } from '../fitting/suggest-shape';
+import type { Steps } from '../math/steps';
+import { normalize, subtract, type Vec } from '../math/vector';
+import { pointsOf } from '../project/edit-grouping';
+import { KINDS } from '../project/kinds';
+import type { SurveyObject } from '../project/objects';
+import type { Project, SurveyPoint } from '../project/project';
+import { METRES_PER_UNIT } from '../project/units';
+import { decimalStepOf } from './decimal-step';
+
+export interface FittedShots {
+  readonly points: readonly SurveyPoint[];
+  readonly outcome: FitOutcome;
+}
+
+interface ObjectFits {
+  readonly rings: readonly FittedShots[];
+  readonly shell: FittedShots | null;
+  /** A shape that explains the object's shots far better than the one in use. */
+  readonly betterShape: Shape | null;
+}
+
+interface KnownFit extends Section {
+  readonly shots: readonly SurveyPoint[];
+  readonly options: FitOptions;
+  betterShape?: Shape | null;
+  stack?: { readonly sections: readonly KnownFit[]; readonly outcomes: readonly FitOutcome[] };
+}
+
+// Keyed by the first point, so that shots which are untouched are never fitted again.
+const knownFits = new WeakMap<SurveyPoint, readonly KnownFit[]>();
+/** A ring, its shell, and either under other options, can start with the same point. */
+const KEPT_A_POINT = 4;
+
+export const areSame = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
+  a === b || (a.length === b.length && a.every((item, i) => item === b[i]));
+
+type Asked = Pick<FitContext, 'shape' | 'side' | 'liesOn' | 'axisHint'>;
+
+function* fitOnce(
+  shots: readonly SurveyPoint[],
+  options: FitOptions,
+  asked: Asked,
+  { unit }: Project,
+): Steps<KnownFit> {
+  const { shape, side, liesOn, axisHint } = asked;
+  const metre = 1 / METRES_PER_UNIT[unit];
+  const earlier = knownFits.get(shots[0]) ?? [];
+  const known = earlier.find(
+    (each) =>
+      each.options === options &&
+      each.context.shape === shape &&
+      each.context.liesOn === liesOn &&
+      each.context.metre === metre &&
+      // Storing the side that a fit has just taken changes nothing.
+      (each.context.side === side || (each.alone.ok && each.alone.fit.normal === side)) &&
+      areSame(each.shots, shots),
+  );
+  if (known) return known;
+  const context = { shape, side, liesOn, axisHint, metre, decimalStep: decimalStepOf(shots, unit) };
+  const fresh = { shots, options, context, alone: yield* fitShots(shots, options, context) };
+  if (shots.length > 0) knownFits.set(shots[0], [fresh, ...earlier].slice(0, KEPT_A_POINT));
+  yield;
+  return fresh;
+}
+
+function* stackOnce(sections: readonly KnownFit[]): Steps<readonly FitOutcome[]> {
+  const [first] = sections;
+  if (sections.length === 1) return [first.alone];
+  if (first.stack && areSame(first.stack.sections, sections)) return first.stack.outcomes;
+  const outcomes = yield* fitStack(sections, first.options);
+  first.stack = { sections, outcomes };
+  return outcomes;
+}
+
+function* betterShapeFor(known: KnownFit): Steps<Shape | null> {
+  if (known.betterShape === undefined)
+    known.betterShape = yield* suggestShape(known.shots, known.alone, known.options, known.context);
+  return known.betterShape;
+}
+
+function lineOfRings(outcomes: readonly FitOutcome[]): Vec | null {
+  const centroids = outcomes.flatMap((outcome) => (outcome.ok ? outcome.fit.centroid : []));
+  return centroids.length > 1 ? normalize(subtract(centroids[centroids.length - 1], centroids[0])) : null;
+}
+
+export function* fitObject(project: Project, object: SurveyObject): Steps<ObjectFits> {
+  const { fitOptions, shell } = object;
+  const { liesOn } = KINDS[object.kind];
+  const sections: KnownFit[] = [];
+  for (const ring of object.rings) {
+    const asked = { shape: 'circle', side: ring.side, liesOn, axisHint: null } as const;
+    sections.push(yield* fitOnce(pointsOf(project, { rings: [ring] }), fitOptions, asked, project));
+  }
+  const outcomes = yield* stackOnce(sections);
+
+  // The only object's surface also takes the shots between its rings, unless the user has taken them off.
+  const onShell = (): readonly SurveyPoint[] =>
+    project.objects.length > 1
+      ? pointsOf(project, object)
+      : project.survey.points.filter(({ ring, pinned }) => ring !== null || !pinned);
+  const whole =
+    shell &&
+    (yield* fitOnce(
+      onShell(),
+      fitOptions,
+      { shape: shell.shape, side: shell.side, liesOn: null, axisHint: lineOfRings(outcomes) },
+      project,
+    ));
+  const judged = whole ?? (sections.length === 1 ? sections[0] : null);
+  return {
+    rings: sections.map(({ shots }, i) => ({ points: shots, outcome: outcomes[i] })),
+    shell: whole && { points: whole.shots, outcome: whole.alone },
+    betterShape: judged && (yield* betterShapeFor(judged)),
+  };
+}

@@ -1,0 +1,79 @@
+import type { Outline } from '../fitting/fit';
+import type { Steps } from '../math/steps';
+import { along, subtract } from '../math/vector';
+import { KINDS } from '../project/kinds';
+import type { SurveyObject } from '../project/objects';
+import type { Project } from '../project/project';
+import { fittedOnly, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
+import { fitObject } from './fit-object';
+import { leanOfStack, leanOfWall } from './lean';
+import { ringResult } from './ring-result';
+import { soundAmong } from './sound-rings';
+
+const VERDICTS_WORST_FIRST = ['notOneCircle', 'wallOrRing', 'checkPoints', 'wideScatter'] as const;
+
+const verdictOf = (result: RingResult): ObjectResult['verdict'] =>
+  result.ok ? result.fit.verdict : result.failure;
+
+/** A cylinder stands beside a lone ring that is a circle, and any other surface takes its place. */
+function mainOf(rings: readonly RingResult[], shell: RingResult | null): RingResult | null {
+  if (rings.length > 1) return null;
+  const [only] = rings;
+  const isCircle = only.ok && only.fit.verdict !== 'notOneCircle';
+  return shell && !(isCircle && only.object.shell?.shape === 'cylinder') ? shell : only;
+}
+
+/** Rings weigh by their shots, which puts it at the mean height of those. */
+function meanOutline(rings: readonly FittedRing[]): Outline | null {
+  if (rings.length === 0) return null;
+  const total = rings.reduce((sum, { fit }) => sum + fit.used.length, 0);
+  const first = rings[0].fit;
+  return rings.reduce<Outline>(
+    ({ center, radius }, { fit }) => ({
+      center: along(center, subtract(fit.center, first.center), fit.used.length / total),
+      radius: radius + ((fit.radius - first.radius) * fit.used.length) / total,
+    }),
+    first,
+  );
+}
+
+/** All that the object's own shots give. Its place in a schedule depends on the other objects too. */
+export function* objectResult(project: Project, object: SurveyObject): Steps<ObjectResult> {
+  const fits = yield* fitObject(project, object);
+  const kind = KINDS[object.kind];
+  const rings = object.rings.map((ring, i) => ringResult(object, ring, fits.rings[i]));
+  const shell = object.shell && fits.shell && ringResult(object, object.shell, fits.shell);
+  const main = mainOf(rings, shell);
+  const counted = (main ? [main] : rings).filter(({ points }) => points.some(({ included }) => included));
+  const circles = fittedOnly(counted).filter(({ fit }) => fit.verdict !== 'notOneCircle');
+  const lying = circles.filter(({ fit }) => Math.abs(fit.normal.z) > Math.SQRT1_2);
+  const isStack = !kind.isStrung && 2 * lying.length >= circles.length;
+  const sound = soundAmong(circles, isStack);
+  const foreign = new Set<RingResult>(circles);
+  for (const result of sound) foreign.delete(result);
+
+  const doubtful = counted.filter((result) => verdictOf(result) !== 'good' || foreign.has(result));
+  const verdicts = doubtful.map((result) => (foreign.has(result) ? 'checkPoints' : verdictOf(result)));
+  const outside = fittedOnly(counted).filter(({ design }) => design.isOutside);
+  const hasLean = isStack && (kind.sections.includes('lean') || object.design.leanTolerance !== null);
+  const lean = !hasLean ? null : main && sound.length > 0 ? leanOfWall(sound[0]) : leanOfStack(sound);
+  return {
+    object,
+    rings,
+    shell,
+    main,
+    counted,
+    sound,
+    foreign,
+    doubtful,
+    outside,
+    verdict: VERDICTS_WORST_FIRST.find((verdict) => verdicts.includes(verdict)) ?? verdicts[0] ?? 'good',
+    outline: meanOutline(
+      sound.length === 0 ? fittedOnly(counted) : kind.placedAt === 'top' ? sound.slice(-1) : sound,
+    ),
+    lean,
+    placement: null,
+    isOutside: outside.length > 0 || lean?.mark === 'outside',
+    betterShape: fits.betterShape,
+  };
+}

@@ -1,0 +1,48 @@
+import { isWithin, type Scope } from '../project/edit-objects';
+import type { Project } from '../project/project';
+import { evaluate } from './evaluate';
+import type { Evaluation, ObjectResult, RingResult } from './evaluation';
+
+/** What a screen or a file is about: the part of an evaluation that a scope covers. */
+export interface Subject extends Evaluation {
+  readonly scope: Scope;
+  /** Set where it is about one object, or a part of one. */
+  readonly object: ObjectResult | null;
+  /** Set where it is about one ring or shell. */
+  readonly ring: RingResult | null;
+  /** It covers whole objects, and not one ring or shell among others. */
+  readonly isWhole: boolean;
+  /** The rings whose shots are listed and whose points are set out. */
+  readonly rings: readonly RingResult[];
+  /** Surfaces that are reported and drawn beside those rings. */
+  readonly shells: readonly RingResult[];
+}
+
+/** A project of one object is that object, and an object of one ring is that ring. Null where the scope is gone. */
+export function narrowed(evaluation: Evaluation, scope: Scope): Subject | null {
+  const objects = evaluation.objects.filter(({ object }) => isWithin(object, scope));
+  if (objects.length === 0) return null;
+  const object = objects.length === 1 ? objects[0] : null;
+  const part =
+    object &&
+    [...object.rings, object.shell].find((result) => result !== object.main && result?.ring.id === scope);
+  const isAll = !part && objects.length === evaluation.project.objects.length;
+  const { schedule } = evaluation;
+  return {
+    ...evaluation,
+    scope,
+    objects,
+    object,
+    loose: isAll ? evaluation.loose : [],
+    schedule: isAll ? schedule : schedule && { ...schedule, notSurveyed: [] },
+    ring: part ?? object?.main ?? null,
+    isWhole: !part,
+    rings: part ? [part] : objects.flatMap(({ main, rings }) => main ?? rings),
+    shells: part ? [] : objects.flatMap(({ main, shell }) => (shell && shell !== main ? shell : [])),
+  };
+}
+
+export const subjectOf = (project: Project, scope: Scope): Subject | null =>
+  narrowed(evaluate(project), scope);
+
+export const wholeOf = (project: Project): Subject => subjectOf(project, null) as Subject;

@@ -1,0 +1,45 @@
+import { open } from 'node:fs/promises';
+import { decodeText } from '../formats/reading/decode';
+import { atOnce } from '../math/steps';
+import { sentenceOf } from '../presentation/facts';
+import { PROJECT_FILE_PROBLEMS } from '../presentation/storage';
+import type { Project } from '../project/project';
+import { Failure } from './failure';
+
+const HEAD_BYTES = 256;
+
+/** The file's text if it is a project file. The reader of points tells why any other cannot be read. */
+async function projectFileText(file: string): Promise<string | null> {
+  const handle = await open(file).catch(() => null);
+  try {
+    const stats = await handle?.stat();
+    if (!handle || !stats?.isFile()) return null;
+    const { buffer } = await handle.read(Buffer.alloc(HEAD_BYTES, ' '), 0, HEAD_BYTES, 0);
+    if (!/^\s*\{[^]*"circlefit-projects"/.test(decodeText(buffer))) return null;
+    const { MAX_PROJECT_FILE_BYTES } = await import('../storage/project-file');
+    if (stats.size > MAX_PROJECT_FILE_BYTES)
+      throw new Failure('tooLarge', sentenceOf(PROJECT_FILE_PROBLEMS.tooLarge));
+    return decodeText(await handle.readFile());
+  } finally {
+    await handle?.close();
+  }
+}
+
+/** Null where the file is no project file. */
+export async function readProjectInput(file: string, name: string | undefined): Promise<Project | null> {
+  const text = file === '-' ? null : await projectFileText(file);
+  if (text === null) return null;
+  // Loaded only now, since building its schemas would slow the start on every file of points.
+  const { readProjectFileInSteps } = await import('../storage/project-file');
+  const read = atOnce(readProjectFileInSteps)(text);
+  if (!read.ok) throw new Failure(read.problem, sentenceOf(PROJECT_FILE_PROBLEMS[read.problem]));
+  const chosen = read.value.filter((project) => project.name === (name ?? project.name));
+  if (chosen.length === 1 && (name !== undefined || read.damaged === 0)) return chosen[0];
+  const held = `It holds ${read.value.map((project) => `"${project.name}"`).join(', ') || 'no project'}${read.damaged > 0 ? `, and ${read.damaged} damaged` : ''}.`;
+  if (name === undefined) throw new Failure('severalProjects', `Give --project NAME. ${held}`, 2);
+  throw new Failure(
+    'unknownProject',
+    `${chosen.length > 1 ? 'More than one' : 'No'} project in the file is named ${name}. ${held}`,
+    2,
+  );
+}

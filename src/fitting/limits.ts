@@ -1,0 +1,1 @@
+export const LIMITS = { leastTestable: 5, leastOnSurface: 7, leastTestableOnSurface: 10 };

@@ -1,0 +1,85 @@
+import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
+import { subtract } from '../../math/vector';
+import { KINDS } from '../../project/kinds';
+import type { Format } from '../format';
+import { chart, type Series } from './chart';
+import type { Mark, Plot } from './plot';
+
+const markOf = ({ ring, fit, design }: FittedRing, x: number, y: number): Mark => ({
+  x,
+  y,
+  key: ring.id,
+  label: ring.name,
+  flag: fit.suspects.length > 0 ? 'suspect' : design.isOutside ? 'outside' : undefined,
+});
+
+const pairOf = (names: readonly string[], marks: readonly Mark[][]): Series[] => [
+  { name: names[0], marks: marks[0], ink: 'tint', joined: true },
+  { name: names[1], marks: marks[1], ink: 'setOut', joined: true, dashed: true },
+];
+
+function leanPlots({ lean, sound, object }: ObjectResult, format: Format): Plot[] {
+  const base = lean?.between?.base;
+  if (!base) return [];
+  const small = format.residualScale;
+  const shifts = sound.map((result) => ({ result, shift: subtract(result.fit.center, base.fit.center) }));
+  const [east, north] = format.axisOrder === 'xy' ? ['X', 'Y'] : ['East', 'North'];
+  return [
+    chart({
+      title: 'Centres in plan',
+      description: `Each centre from that of ${KINDS[object.kind].words.ring} ${base.ring.name}, seen from above.`,
+      xName: `${east}, ${format.residualUnit}`,
+      yName: `${north}, ${format.residualUnit}`,
+      zero: 'both',
+      series: [
+        {
+          ink: 'tint',
+          joined: true,
+          labelled: true,
+          marks: shifts.map(({ result, shift }) => markOf(result, shift.x * small, shift.y * small)),
+        },
+      ],
+    }),
+    chart({
+      title: 'Centre shifts against height',
+      description: 'The upright line is the plumb line through the lowest centre.',
+      xName: `Shift, ${format.residualUnit}`,
+      yName: `Height, ${format.unit}`,
+      zero: 'x',
+      series: pairOf(
+        [east, north],
+        (['x', 'y'] as const).map((axis) =>
+          shifts.map(({ result, shift }) => markOf(result, shift[axis] * small, shift.z)),
+        ),
+      ),
+    }),
+  ];
+}
+
+function deviationPlots({ sound }: ObjectResult, format: Format): Plot[] {
+  const placed = sound
+    .flatMap((result) => {
+      const { axis } = result.design;
+      return axis ? [{ result, ...axis }] : [];
+    })
+    .sort((a, b) => a.chainage - b.chainage);
+  if (placed.length === 0) return [];
+  const marks = (['horizontal', 'vertical'] as const).map((key) =>
+    placed.map((ring) => markOf(ring.result, ring.chainage, ring[key] * format.residualScale)),
+  );
+  return [
+    chart({
+      title: 'Deviations against chainage',
+      description: 'Ring centres from the design axis. Right and up are positive, looking up the chainage.',
+      xName: `Chainage, ${format.unit}`,
+      yName: format.residualUnit,
+      zero: 'y',
+      series: pairOf(['Horizontal', 'Vertical'], marks),
+    }),
+  ];
+}
+
+export const objectPlots = (result: ObjectResult, format: Format): Plot[] => [
+  ...leanPlots(result, format),
+  ...deviationPlots(result, format),
+];

@@ -1,0 +1,102 @@
+import type { Evaluation } from '../../analysis/evaluation';
+import { sentences } from '../facts';
+import { grouped, type Format } from '../format';
+import { needsChecking } from '../site/site-facts';
+import { objectName } from '../titles';
+import {
+  line,
+  markCaptions,
+  markStrokes,
+  PLOT_WIDTH,
+  ring,
+  roundDown,
+  type Mark,
+  type Plot,
+  type Spot,
+  type Stroke,
+} from './plot';
+
+const MARGIN = 26;
+const SIDE = PLOT_WIDTH - 2 * MARGIN;
+const LEAST_HEIGHT = 90;
+const LONGEST_ARROW = 24;
+
+function arrow(from: Spot, dx: number, dy: number): string {
+  const tip = { x: from.x + dx, y: from.y + dy };
+  const barb = Math.min(0.5, 4 / (Math.hypot(dx, dy) || 1));
+  const back = (turn: number): Spot => ({
+    x: tip.x - barb * (dx + turn * dy),
+    y: tip.y - barb * (dy - turn * dx),
+  });
+  return line([from, tip]) + line([back(0.5), tip, back(-0.5)]);
+}
+
+/** The objects to scale, with an exaggerated arrow from each one's scheduled place. */
+export function sitePlan({ objects }: Evaluation, format: Format): Plot[] {
+  const built = objects.flatMap((result) => (result.outline ? [{ result, ...result.outline }] : []));
+  if (built.length === 0) return [];
+  const reachOf = (axis: 'x' | 'y', way: 1 | -1): number =>
+    way * Math.max(...built.map(({ center, radius }) => way * center[axis] + radius));
+  const [west, east, south, north] = [reachOf('x', -1), reachOf('x', 1), reachOf('y', -1), reachOf('y', 1)];
+  const perUnit = SIDE / Math.max(east - west, north - south);
+  const depth = Math.max(LEAST_HEIGHT, (north - south) * perUnit);
+  const marks = built.map(({ result, center }): Mark => ({
+    x: PLOT_WIDTH / 2 + (center.x - (west + east) / 2) * perUnit,
+    y: MARGIN + 8 + depth / 2 - (center.y - (south + north) / 2) * perUnit,
+    key: result.object.id,
+    label: objectName(result),
+    flag: result.isOutside ? 'outside' : needsChecking(result) ? 'suspect' : undefined,
+  }));
+  const radii = new Map(marks.map((mark, i) => [mark, Math.round(10 * built[i].radius * perUnit) / 10]));
+
+  const furthest = Math.max(0, ...objects.map(({ placement }) => placement?.distance ?? 0));
+  const factor = furthest > 0 ? roundDown(LONGEST_ARROW / (furthest * perUnit)) : 0;
+  const arrows = built.map(({ result: { placement } }, i) =>
+    placement ? arrow(marks[i], placement.dx * factor * perUnit, -placement.dy * factor * perUnit) : '',
+  );
+  const bar = roundDown(SIDE / 3 / perUnit);
+  const foot = 2 * MARGIN + 14 + depth;
+  const strokes: Stroke[] = [
+    {
+      d: `M14 32v-14m-4 5l4 -5l4 5M14 ${foot - 4}v4h${(bar * perUnit).toFixed(1)}v-4`,
+      ink: 'secondary',
+      width: 1,
+    },
+    {
+      d: [...radii].map(([mark, radius]) => (radius > 2 ? ring(mark, radius) : '')).join(''),
+      ink: 'tint',
+      width: 1.5,
+    },
+    { d: arrows.join(''), ink: 'setOut', width: 1 },
+    ...markStrokes(marks, 'tint'),
+  ];
+  return [
+    {
+      title: 'Plan',
+      description: sentences(
+        'Seen from above.',
+        factor > 0 &&
+          `Arrows show the way from the scheduled place, exaggerated × ${factor < 1 ? factor : grouped(factor)}.`,
+        marks.some(({ flag }) => flag === 'suspect') && 'Triangle: to check.',
+        marks.some(({ flag }) => flag === 'outside') && 'Square: outside tolerance.',
+      ),
+      height: foot + 8,
+      strokes: strokes.filter(({ d }) => d),
+      captions: [
+        { x: 14, y: 13, text: format.axisOrder === 'xy' ? '+Y' : 'N', ink: 'text', anchor: 'middle' },
+        {
+          x: 20 + bar * perUnit,
+          y: foot + 1,
+          text: `${bar} ${format.unit}`,
+          ink: 'secondary',
+          anchor: 'start',
+        },
+        ...markCaptions(marks, (mark) => {
+          const radius = radii.get(mark) ?? 0;
+          return { x: mark.x, y: mark.y - (radius > 22 ? 10 : Math.max(radius + 4, 11)) };
+        }),
+      ],
+      marks,
+    },
+  ];
+}

@@ -1,0 +1,116 @@
+import { fittedOnly, setAsideIn, type Evaluation, type ObjectResult } from '../../analysis/evaluation';
+import { KINDS } from '../../project/kinds';
+import { commonKind } from '../../project/parts';
+import { present } from '../facts';
+import { capitalised, countOf, fixed, type Format } from '../format';
+import { doubtAbout, excludedNote } from '../object/object-verdict';
+import { needsChecking } from '../site/site-facts';
+import { objectName, siteNoun } from '../titles';
+import { outsideRemark } from '../tolerances';
+import { bearingColumn, coordinateColumns, tableOf, type Column, type Table, type TableRow } from './table';
+
+const usedIn = ({ counted }: ObjectResult): number =>
+  fittedOnly(counted).reduce((sum, { fit }) => sum + fit.used.length, 0);
+
+const rmseOf = (result: ObjectResult): number | null =>
+  result.outline &&
+  Math.sqrt(
+    fittedOnly(result.counted).reduce((sum, { fit }) => sum + fit.used.length * fit.rmse ** 2, 0) /
+      usedIn(result),
+  );
+
+function columnsFor({ project, objects, schedule }: Evaluation, format: Format): Column<ObjectResult>[] {
+  const { words, answer } = KINDS[commonKind(project.objects) ?? 'circle'];
+  const small = format.residualUnit;
+  const hasLean = objects.some(({ lean }) => lean);
+  const [size, factor] =
+    answer.ofRing === 'position' || answer.ofRing === 'diameter'
+      ? (['Diameter', 2] as const)
+      : (['Radius', 1] as const);
+  const offsets = coordinateColumns(
+    ({ placement }: ObjectResult) => placement && { x: placement.dx, y: placement.dy, z: 0 },
+    format,
+    true,
+  )
+    .slice(0, schedule ? 2 : 0)
+    .map((column) => ({ ...column, name: `Δ${column.name} ${small}`, print: format.residual }));
+  return present<Column<ObjectResult>>([
+    ...offsets,
+    schedule && {
+      name: `Off ${small}`,
+      isMain: true,
+      print: format.smallNumber,
+      value: ({ placement }) => placement?.distance,
+    },
+    {
+      name: size,
+      isMain: true,
+      print: format.number,
+      value: ({ outline }) => outline && factor * outline.radius,
+    },
+    hasLean && {
+      name: `${words.lean} mm/m`,
+      isMain: !schedule,
+      isSortable: true,
+      print: (value) => fixed(value, 1),
+      value: ({ lean }) => lean?.perMille,
+    },
+    hasLean && bearingColumn(({ lean }) => lean?.bearingDeg, format, false),
+    ...coordinateColumns(({ outline }: ObjectResult) => outline?.center, format, false),
+    { name: 'Points', isMain: false, print: String, value: usedIn },
+    { name: `RMSE ${small}`, isMain: !schedule, print: format.smallNumber, value: rmseOf },
+  ]);
+}
+
+function describe(result: ObjectResult, { schedule }: Evaluation, format: Format): Omit<TableRow, 'figures'> {
+  const { object, placement, doubtful, rings } = result;
+  const unmatched =
+    schedule &&
+    !schedule.isSwapped &&
+    !placement &&
+    (schedule.questions.has(object.id) ? 'Its row in the schedule is not certain' : 'Not in the schedule');
+  const aside = setAsideIn(result.counted).length;
+  const remark = present([
+    outsideRemark(result.outside, result) || (placement?.mark && 'Within tolerance'),
+    doubtful.length > 0 && capitalised(doubtAbout(doubtful[0], result, format)),
+    unmatched,
+    placement && placement.pile.name !== objectName(result) && `Scheduled as ${placement.pile.name}`,
+    aside > 0 && `${countOf(aside, 'shot')} set aside`,
+    excludedNote(rings),
+  ]).join('. ');
+  const isDoubted = needsChecking(result) || (unmatched && object.scheduleRow === null);
+  return {
+    key: object.id,
+    name: objectName(result),
+    remark,
+    mark: result.isOutside ? 'danger' : isDoubted ? 'caution' : undefined,
+  };
+}
+
+export function objectTable(evaluation: Evaluation, format: Format): Table {
+  const noun = capitalised(siteNoun(evaluation.project));
+  return tableOf({
+    title: `${noun}s`,
+    note: evaluation.schedule
+      ? 'As built less scheduled. With two levels and a cut-off, the centre is carried along the rake to it.'
+      : undefined,
+    nameHeading: noun,
+    items: evaluation.objects,
+    columns: columnsFor(evaluation, format),
+    describe: (result) => describe(result, evaluation, format),
+  });
+}
+
+export const notSurveyedTable = ({ schedule }: Evaluation, format: Format): Table =>
+  tableOf({
+    title: 'Scheduled, and not surveyed',
+    nameHeading: 'ID',
+    items: schedule?.notSurveyed ?? [],
+    columns: coordinateColumns(({ x, y }: { x: number; y: number }) => ({ x, y, z: 0 }), format, true).slice(
+      0,
+      2,
+    ),
+    describe: ({ name }, key) => ({ key, name }),
+  });
+
+export const NOT_SURVEYED = 'Not surveyed';

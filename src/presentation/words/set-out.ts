@@ -1,0 +1,38 @@
+import { countOf, grouped, type Format } from '../format';
+
+export const SET_OUT = {
+  title: 'Set out',
+  offset: 'Offset',
+  tooLong: (most: number): string => `Enter a length of at most ${grouped(most)}.`,
+  flip: 'Flip',
+  flipDetail: (hasEnds: boolean): string =>
+    hasEnds
+      ? 'Count from the other end, which reverses the sense of numbering'
+      : 'Reverse the normal, the offset and the sense of numbering',
+  radiusHelp: (radius: number | null, format: Format): string =>
+    radius === null
+      ? 'For bolt holes, half the diameter of their circle'
+      : `A diameter of ${format.length(2 * radius)}`,
+  useDesignRadius: 'Use the design radius',
+  partsHelp: 'The number of points or bolt holes',
+  startAngle: 'Start angle',
+  more: 'Start, straddle, sense and names',
+  startFrom: 'Start from',
+  north: 'North',
+  aPoint: 'A point',
+  startPoint: 'Start point',
+  chooseStart: 'Start from a measured point',
+  sense: {
+    label: 'Sense',
+    options: [
+      { value: false, label: 'Anticlockwise' },
+      { value: true, label: 'Clockwise' },
+    ],
+  },
+  straddle: { label: 'Straddle', detail: 'Half a pitch on, so that no hole is on the start line' },
+  prefix: 'Name prefix',
+  firstNumber: 'First number',
+  copy: 'Copy points',
+  copied: (count: number, radius: string): string => `${countOf(count, 'point')} on a radius of ${radius}`,
+  save: 'Save TXT',
+};

@@ -1,0 +1,52 @@
+import type { Kind } from './kinds';
+import { createObject, ringsAndShell, type Ring, type SurveyObject } from './objects';
+import type { Project } from './project';
+
+/** Gives ids that no object, ring or shell has, or may come back with. */
+export function idSeries({ objects, grouping }: Project): () => number {
+  const all = [...objects, ...grouping.formerObjects.map(({ part }) => part)];
+  const parts = [...all, ...all.flatMap(ringsAndShell), ...grouping.formerRings.map(({ part }) => part)];
+  let last = parts.reduce((most, { id }) => Math.max(most, id), 0);
+  return () => ++last;
+}
+
+/** Takes the first free name of a stem and a number. */
+export function takeName(taken: Set<string>, stem: string, from: number): string {
+  let number = from;
+  while (taken.has(stem + number)) number++;
+  taken.add(stem + number);
+  return stem + number;
+}
+
+export const commonKind = (objects: readonly SurveyObject[]): Kind | null =>
+  objects.every(({ kind }) => kind === objects[0].kind) ? objects[0].kind : null;
+
+/** The values on which all agree, and the defaults for the rest. */
+function agreed<Values extends object>(all: readonly Values[], defaults: Values): Values {
+  const values = { ...all[0] };
+  for (const key in values) if (all.some((other) => other[key] !== values[key])) values[key] = defaults[key];
+  return values;
+}
+
+/** A new object with the kind, options and design values that these have in common. */
+export function likeObjects(
+  others: readonly SurveyObject[],
+  id: number,
+  name: string,
+  rings: readonly Ring[],
+): SurveyObject {
+  const fresh = createObject(id, name, rings);
+  const kind = commonKind(others);
+  return {
+    ...fresh,
+    ...(kind && { kind, isKindChosen: others.every((other) => other.isKindChosen) }),
+    fitOptions: agreed(
+      others.map(({ fitOptions }) => fitOptions),
+      fresh.fitOptions,
+    ),
+    design: agreed(
+      others.map(({ design }) => design),
+      fresh.design,
+    ),
+  };
+}

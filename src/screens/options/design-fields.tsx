@@ -1,0 +1,133 @@
+import { useState, type ReactElement } from 'react';
+import type { RingResult } from '../../analysis/evaluation';
+import { isOnWall } from '../../analysis/ring-form';
+import type { Format } from '../../presentation/format';
+import { designOutcome } from '../../presentation/headline';
+import { DESIGN } from '../../presentation/words/options';
+import { fromColumns, toColumns } from '../../project/axis-order';
+import { changeDesign, editRings } from '../../project/edit-objects';
+import { KINDS } from '../../project/kinds';
+import type { Design, Ring } from '../../project/objects';
+import { useFormat } from '../../state/hooks';
+import { updateProject } from '../../state/project-actions';
+import { Group } from '../../ui/group';
+import { NumberField, positive } from '../../ui/number-field';
+import { Row } from '../../ui/row';
+import type { SubjectProps } from '../shared/project-gate';
+import { DesignFiles, offers } from './design-files';
+import { ForAll, saveNow, valuesOf } from './for-all';
+
+const changeRing = ({ id }: Ring, change: Partial<Ring>): void =>
+  updateProject((project) => editRings(project, id, () => change), 'soon');
+
+function CenterFields({
+  result,
+  format,
+}: {
+  readonly result: RingResult;
+  readonly format: Format;
+}): ReactElement[] {
+  const { designCenter } = result.ring;
+  const [values, setValues] = useState<readonly (number | null)[]>(
+    designCenter
+      ? [...toColumns({ ...designCenter, z: 0 }, format.axisOrder).slice(0, 2), designCenter.z]
+      : [null, null, null],
+  );
+  function change(axis: number, value: number | null): void {
+    const [a, b, z] = values.map((old, i) => (i === axis ? value : old));
+    setValues([a, b, z]);
+    changeRing(result.ring, {
+      designCenter: a !== null && b !== null ? { ...fromColumns([a, b, 0], format.axisOrder), z } : null,
+    });
+  }
+  // On a wall the height says nothing.
+  const names = format.axisNames.slice(0, result.ok && isOnWall(result.fit) ? 2 : 3);
+  return names.map((name, axis) => (
+    <NumberField
+      key={name}
+      optional
+      signed
+      wide
+      label={DESIGN.center(name)}
+      unit={format.unit}
+      help={axis === names.length - 1 ? DESIGN.centerHelp : undefined}
+      value={values[axis]}
+      onChange={(value) => change(axis, value)}
+      onBlur={saveNow}
+    />
+  ));
+}
+
+/** The fields that the kind offers, and any other that holds a value, so that none acts unseen. */
+export function DesignFields({ subject }: SubjectProps): ReactElement {
+  const { project, scope, ring, isWhole } = subject;
+  const format = useFormat(project);
+  const { design, kind } = valuesOf(subject);
+  const field = { rule: positive, placeholder: DESIGN.none, onBlur: saveNow } as const;
+  const change = (values: Partial<Design>): void =>
+    updateProject((current) => changeDesign(current, scope, values), 'soon');
+  const tolerance = (
+    key: `${'radial' | 'plane' | 'axis' | 'position'}Tolerance`,
+    isOffered: boolean,
+  ): ReactElement | false =>
+    (isOffered || design[key] !== null) && (
+      <NumberField
+        optional
+        {...field}
+        {...DESIGN[key]}
+        unit={format.residualUnit}
+        value={design[key] && Number((design[key] * format.residualScale).toPrecision(12))}
+        onChange={(value) => change({ [key]: value && value / format.residualScale })}
+      />
+    );
+  const hasLean = isWhole && offers(subject, 'leanTolerance') && subject.objects.some(({ lean }) => lean);
+  return (
+    <>
+      <DesignFiles subject={subject} />
+      <Group>
+        {tolerance('positionTolerance', project.schedule !== null)}
+        <NumberField
+          optional
+          {...field}
+          label={DESIGN.radius}
+          unit={format.unit}
+          help={DESIGN.radiusHelp(design.radius, format)}
+          value={design.radius}
+          onChange={(radius) => change({ radius })}
+        />
+        {ring && (!isWhole || ring.ring.designRadius !== null) && (
+          <NumberField
+            optional
+            {...field}
+            label={DESIGN.ownRadius}
+            unit={format.unit}
+            value={ring.ring.designRadius}
+            onChange={(designRadius) => changeRing(ring.ring, { designRadius })}
+          />
+        )}
+        {tolerance('radialTolerance', true)}
+        {tolerance(
+          'planeTolerance',
+          offers(subject, 'planeTolerance') && (!ring?.ok || ring.fit.shape === 'circle'),
+        )}
+        {tolerance('axisTolerance', design.axis !== null)}
+        {(hasLean || design.leanTolerance !== null) && (
+          <NumberField
+            optional
+            {...field}
+            {...DESIGN.lean(KINDS[kind].words.lean, design.leanTolerance)}
+            value={design.leanTolerance}
+            onChange={(leanTolerance) => change({ leanTolerance })}
+          />
+        )}
+        <ForAll subject={subject} edit={(current) => changeDesign(current, null, design)} />
+        {ring && (offers(subject, 'center') || ring.ring.designCenter) && (
+          <CenterFields result={ring} format={format} />
+        )}
+        {designOutcome(subject, format).map(({ title, detail, tone }) => (
+          <Row key={title} label={title} detail={detail} tone={tone === 'info' ? 'secondary' : tone} />
+        ))}
+      </Group>
+    </>
+  );
+}

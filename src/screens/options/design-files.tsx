@@ -1,0 +1,82 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+import type { Subject } from '../../analysis/subject';
+import { DESIGN } from '../../presentation/words/options';
+import { changeDesign, editObjects, withSchedule } from '../../project/edit-objects';
+import { KINDS, type DesignField } from '../../project/kinds';
+import type { Project } from '../../project/project';
+import { loadDesignAxis } from '../../state/design-axis-actions';
+import { useFormat } from '../../state/hooks';
+import { updateProject, updateWithUndo } from '../../state/project-actions';
+import { loadSchedule } from '../../state/schedule-actions';
+import { Group } from '../../ui/group';
+import { Row } from '../../ui/row';
+import type { SubjectProps } from '../shared/project-gate';
+
+export const offers = ({ objects }: Subject, field: DesignField): boolean =>
+  objects.some(({ object }) => KINDS[object.kind].designFields.includes(field));
+
+export const wantsSchedule = (subject: Subject): boolean =>
+  !subject.project.schedule && offers(subject, 'positionTolerance');
+
+export function LoadSchedule({ project }: { readonly project: Project }): ReactElement {
+  const detail = DESIGN.scheduleDetail(project.schedule?.piles.length, useFormat(project));
+  return (
+    <Row
+      icon={FileText}
+      tone="tint"
+      label={DESIGN.loadSchedule}
+      detail={detail}
+      onPress={() => void loadSchedule(project)}
+    />
+  );
+}
+
+/** The design axis and the schedule. Any site may have a schedule, whatever its objects are. */
+export function DesignFiles({ subject }: SubjectProps): ReactElement | null {
+  const { project, scope, objects, object } = subject;
+  const format = useFormat(project);
+  const axis = objects.find((each) => each.object.design.axis)?.object.design.axis;
+  const hasAxisRow = !!axis || (offers(subject, 'axis') && object !== null);
+  const hasScheduleRow = !!project.schedule || offers(subject, 'positionTolerance') || !object;
+  if (!hasAxisRow && !hasScheduleRow) return null;
+  return (
+    <Group>
+      {hasAxisRow && (
+        <Row
+          icon={FileText}
+          tone="tint"
+          label={DESIGN.loadAxis}
+          detail={DESIGN.axisDetail(axis?.length, format)}
+          onPress={() => void loadDesignAxis(project, scope)}
+        />
+      )}
+      {axis && (
+        <Row
+          tone="danger"
+          label={DESIGN.removeAxis}
+          onPress={() =>
+            updateWithUndo(DESIGN.removedAxis, (current) => changeDesign(current, scope, { axis: null }))
+          }
+        />
+      )}
+      {hasScheduleRow && <LoadSchedule project={project} />}
+      {object && object.object.scheduleRow !== null && (
+        <Row
+          tone="tint"
+          label={DESIGN.forgetMatch}
+          onPress={() =>
+            updateProject((current) => editObjects(current, scope, () => ({ scheduleRow: null })))
+          }
+        />
+      )}
+      {project.schedule && (
+        <Row
+          tone="danger"
+          label={DESIGN.removeSchedule}
+          onPress={() => updateWithUndo(DESIGN.removedSchedule, (current) => withSchedule(current, null))}
+        />
+      )}
+    </Group>
+  );
+}

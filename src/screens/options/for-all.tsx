@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import type { Subject } from '../../analysis/subject';
+import { OPTIONS } from '../../presentation/words/options';
+import type { SurveyObject } from '../../project/objects';
+import { likeObjects } from '../../project/parts';
+import type { Project } from '../../project/project';
+import { flushSaves } from '../../state/persistence';
+import { rearrange } from '../../state/result-actions';
+import { Row } from '../../ui/row';
+import type { SubjectProps } from '../shared/project-gate';
+
+export const saveNow = (): void => void flushSaves();
+
+/** What the fields show: the object's values or, on a site, those that all of its objects share. */
+export const valuesOf = ({ object, project }: Subject): SurveyObject =>
+  object?.object ?? likeObjects(project.objects, 0, '', []);
+
+/** Gives one object's values to all the others. On a site's own screen, every change goes to all. */
+export function ForAll({
+  subject: { project, object },
+  edit,
+}: SubjectProps & { readonly edit: (project: Project) => Project }): ReactElement | null {
+  const { length } = project.objects;
+  if (length === 1) return null;
+  return object ? (
+    <Row
+      tone="tint"
+      label={OPTIONS.useForAll(length)}
+      onPress={() => void rearrange(OPTIONS.usedForAll, edit)}
+    />
+  ) : (
+    <Row tone="secondary" label={OPTIONS.goesToAll(length)} />
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import type { FitOptions } from '../../fitting/fit';
+import { fitSummary } from '../../presentation/option-summaries';
+import { ringTitle } from '../../presentation/titles';
+import { GROUPING } from '../../presentation/words/grouping';
+import { OPTIONS } from '../../presentation/words/options';
+import { changeFitOptions } from '../../project/edit-objects';
+import { ask } from '../../state/feedback';
+import { useFormat } from '../../state/hooks';
+import { updateResult } from '../../state/result-actions';
+import { SegmentsRow } from '../../ui/choice';
+import { Disclosure } from '../../ui/disclosure';
+import { Group } from '../../ui/group';
+import { NumberField, positive } from '../../ui/number-field';
+import { Row } from '../../ui/row';
+import { showShape } from '../results/statement-view';
+import type { SubjectProps } from '../shared/project-gate';
+import { openPage } from '../shared/routes';
+import { ForAll, saveNow, valuesOf } from './for-all';
+
+export function OptionsGroup({ subject }: SubjectProps): ReactElement {
+  const { project, scope, object, ring, shells, isWhole } = subject;
+  const format = useFormat(project);
+  const options = valuesOf(subject).fitOptions;
+  const { method, plane, heldRadius, accuracy } = options;
+  const change = (values: Partial<FitOptions>, save: 'now' | 'soon' = 'now'): void =>
+    updateResult((current) => changeFitOptions(current, scope, values), save);
+  const length = { rule: positive, unit: format.unit, onBlur: saveNow } as const;
+  async function chooseSurface(): Promise<void> {
+    const shape = await ask(OPTIONS.surfaceQuestion(!!object?.shell));
+    if (shape) await showShape(subject, shape);
+  }
+  return (
+    <Group title={OPTIONS.title} note={isWhole ? undefined : OPTIONS.forAllRings}>
+      <Disclosure label={OPTIONS.fit} summary={fitSummary(options, format)}>
+        <SegmentsRow {...OPTIONS.method} value={method} onChange={(chosen) => change({ method: chosen })} />
+        <SegmentsRow {...OPTIONS.plane} value={plane} onChange={(chosen) => change({ plane: chosen })} />
+        <NumberField
+          optional
+          {...length}
+          {...OPTIONS.heldRadius}
+          value={heldRadius}
+          onChange={(value) => change({ heldRadius: value }, 'soon')}
+        />
+        <NumberField
+          optional
+          {...length}
+          {...OPTIONS.accuracy}
+          value={accuracy}
+          onChange={(value) => change({ accuracy: value }, 'soon')}
+        />
+        <ForAll
+          subject={subject}
+          edit={(current) => changeFitOptions(current, null, { method, plane, heldRadius, accuracy })}
+        />
+      </Disclosure>
+      <Row opens {...GROUPING.opener(subject)} onPress={() => openPage(project.id, 'rings', scope)} />
+      {object &&
+        shells.map((shell) => (
+          <Row
+            opens
+            key={shell.ring.id}
+            label={ringTitle(shell, subject)}
+            value={shell.ok ? format.length(shell.fit.radius) : undefined}
+            onPress={() => openPage(project.id, 'results', shell.ring.id)}
+          />
+        ))}
+      {object && (isWhole || ring === object.shell) && (
+        <Row opens {...OPTIONS.surface} onPress={() => void chooseSurface()} />
+      )}
+    </Group>
+  );
+}

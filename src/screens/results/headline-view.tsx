@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import type { Subject } from '../../analysis/subject';
+import type { Headline, Remedy } from '../../presentation/facts';
+import { RESULTS } from '../../presentation/words/results';
+import { setIncluded } from '../../project/edit-points';
+import { updateResult } from '../../state/result-actions';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Adjusters } from '../options/adjusters';
+import { Answer } from './answer';
+import { Statements } from './statement-view';
+
+export interface ResultProps {
+  readonly subject: Subject;
+  readonly headline: Headline;
+}
+
+/** The answer, whether to trust it, and the row of what changes it. */
+export function HeadlineView({
+  subject,
+  headline: { leading, answer, isDoubtful, following },
+}: ResultProps): ReactElement {
+  const [excluded, setExcluded] = useState<readonly number[]>([]);
+  const onRemedy = (remedy: Remedy): void =>
+    setExcluded(remedy.act === 'exclude' ? remedy.pointIds : excluded);
+  const canUndo =
+    excluded.length > 0 &&
+    subject.project.survey.points.some(({ id, included }) => !included && id === excluded[0]);
+  const verdict = (
+    <>
+      <Statements statements={following} subject={subject} onRemedy={onRemedy} />
+      {canUndo && (
+        <Button
+          label={RESULTS.undoExclusion(excluded.length)}
+          onPress={() => {
+            setExcluded([]);
+            updateResult((project) => setIncluded(project, excluded, true));
+          }}
+        />
+      )}
+    </>
+  );
+  return (
+    <>
+      <Statements statements={leading} subject={subject} onRemedy={onRemedy} />
+      {answer ? (
+        <Answer {...answer} doubtful={isDoubtful}>
+          {verdict}
+        </Answer>
+      ) : (
+        verdict
+      )}
+      <Adjusters subject={subject} />
+    </>
+  );
+}
+
+/** The verdict again, where figures are read or taken away without it. Only a doubt is told in full. */
+export function CarriedVerdict({ subject, headline }: ResultProps): ReactElement[] {
+  return headline.carried.map((statement) =>
+    statement.tone === 'good' ? (
+      <Banner key={statement.title} tone="good" title={statement.brief ?? statement.title} />
+    ) : (
+      <Statements key={statement.title} statements={[statement]} subject={subject} />
+    ),
+  );
+}

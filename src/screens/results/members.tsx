@@ -1,0 +1,136 @@
+import { useState, type ReactElement } from 'react';
+import type { ObjectResult } from '../../analysis/evaluation';
+import { withoutAnswer } from '../../presentation/facts';
+import { objectFacts } from '../../presentation/object/object-facts';
+import { objectPlots } from '../../presentation/plots/object-plots';
+import { sitePlan } from '../../presentation/plots/site-plan';
+import { siteFacts } from '../../presentation/site/site-facts';
+import { arranged, type Arrangement } from '../../presentation/tables/arrange';
+import { notSurveyedTable, objectTable } from '../../presentation/tables/object-table';
+import { ringTable } from '../../presentation/tables/ring-table';
+import type { Table } from '../../presentation/tables/table';
+import { RESULTS, SITE } from '../../presentation/words/results';
+import { ask } from '../../state/feedback';
+import { useFormat } from '../../state/hooks';
+import { Segments } from '../../ui/choice';
+import { Group } from '../../ui/group';
+import { Row } from '../../ui/row';
+import { TextField } from '../../ui/text-field';
+import { wantsSchedule, LoadSchedule } from '../options/design-files';
+import { PlotView } from '../plots/plot-view';
+import { openPage } from '../shared/routes';
+import { FactGroups } from './fact-group';
+import type { ResultProps } from './headline-view';
+import { TableView } from './table-view';
+
+const FILTER_FROM = 5;
+
+export function ObjectDetails({
+  subject: { project },
+  headline,
+  result,
+}: ResultProps & { readonly result: ObjectResult }): ReactElement {
+  const format = useFormat(project);
+  const open = (id: number): void => openPage(project.id, 'results', id);
+  return (
+    <>
+      <FactGroups sections={[withoutAnswer({ title: '', facts: objectFacts(result, format) }, headline)]} />
+      <TableView
+        table={ringTable([result], format, { gravestFirst: true })}
+        hint={RESULTS.tapARow}
+        testID="ring-row"
+        onOpen={open}
+      />
+      {objectPlots(result, format).map((plot) => (
+        <PlotView key={plot.title} plot={plot} onPick={open} />
+      ))}
+    </>
+  );
+}
+
+interface ArrangeProps {
+  readonly table: Table;
+  readonly value: Arrangement;
+  readonly onChange: (arrangement: Arrangement) => void;
+}
+
+function Arrange({ table, value, onChange }: ArrangeProps): ReactElement {
+  const orders: { sortBy: Arrangement['sortBy']; label: string }[] = [
+    { sortBy: 'gravity', label: SITE.orders.gravity },
+    { sortBy: 'name', label: SITE.orders.name },
+    ...table.columns.flatMap(({ name, isMain, isSortable }, sortBy) =>
+      isMain || isSortable ? { sortBy, label: SITE.largestFirst(name) } : [],
+    ),
+  ];
+  async function chooseOrder(): Promise<void> {
+    const key = await ask({
+      title: SITE.sort,
+      choices: orders.map(({ label }, i) => ({ key: String(i), label })),
+    });
+    if (key !== null) onChange({ ...value, sortBy: orders[Number(key)].sortBy });
+  }
+  return (
+    <>
+      {table.count >= FILTER_FROM && (
+        <Group padded>
+          <TextField
+            layout="bare"
+            label={SITE.find}
+            placeholder={SITE.find}
+            value={value.query}
+            onChange={(query) => onChange({ ...value, query })}
+          />
+          <Segments {...SITE.show} value={value.show} onChange={(show) => onChange({ ...value, show })} />
+        </Group>
+      )}
+      <Row
+        opens
+        label={SITE.sort}
+        value={orders.find(({ sortBy }) => sortBy === value.sortBy)?.label}
+        onPress={() => void chooseOrder()}
+      />
+    </>
+  );
+}
+
+function ObjectList({
+  table,
+  onOpen,
+}: {
+  readonly table: Table;
+  readonly onOpen: (id: number) => void;
+}): ReactElement {
+  const [arrangement, setArrangement] = useState<Arrangement>({ sortBy: 'gravity', show: 'all', query: '' });
+  const shown = arranged(table, arrangement);
+  return (
+    <TableView
+      table={shown}
+      hint={shown.count > 0 ? RESULTS.tapARow : SITE.none}
+      testID="object-row"
+      above={<Arrange table={table} value={arrangement} onChange={setArrangement} />}
+      onOpen={onOpen}
+    />
+  );
+}
+
+export function SiteDetails({ subject, headline }: ResultProps): ReactElement {
+  const { project } = subject;
+  const format = useFormat(project);
+  const open = (id: number): void => openPage(project.id, 'results', id);
+  const table = objectTable(subject, format);
+  return (
+    <>
+      {wantsSchedule(subject) && (
+        <Group>
+          <LoadSchedule project={project} />
+        </Group>
+      )}
+      {sitePlan(subject, format).map((plot) => (
+        <PlotView key={plot.title} plot={plot} onPick={open} />
+      ))}
+      <ObjectList key={table.columns.length} table={table} onOpen={open} />
+      <FactGroups sections={[withoutAnswer({ title: '', facts: siteFacts(subject, format) }, headline)]} />
+      <TableView table={notSurveyedTable(subject, format)} />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import Download from 'lucide-react-native/icons/download';
+import { useMemo, type ReactElement } from 'react';
+import type { FittedRing, RingResult } from '../../analysis/evaluation';
+import { putBack } from '../../analysis/put-back';
+import { withoutAnswer } from '../../presentation/facts';
+import { ringPlots } from '../../presentation/plots/ring-plots';
+import { ringSections } from '../../presentation/ring/ring-sections';
+import { residualTables, settlementTable } from '../../presentation/tables/point-tables';
+import { RESULTS, TABLES } from '../../presentation/words/results';
+import { setIncluded } from '../../project/edit-points';
+import type { Project } from '../../project/project';
+import { saveExport } from '../../state/export-actions';
+import { useFormat } from '../../state/hooks';
+import { updateResult } from '../../state/result-actions';
+import { Button } from '../../ui/button';
+import { PlotView } from '../plots/plot-view';
+import { FactGroups } from './fact-group';
+import type { ResultProps } from './headline-view';
+import { TableView } from './table-view';
+
+interface Props<Result> extends ResultProps {
+  readonly result: Result;
+  readonly onOpenPoint: (pointId: number) => void;
+}
+
+const TICKS = {
+  used: (project: Project, id: number): Project => setIncluded(project, [id], false),
+  setAside: (project: Project, id: number): Project => putBack(project, [id]),
+  excluded: (project: Project, id: number): Project => setIncluded(project, [id], true),
+};
+
+/** The residuals follow the section that holds the centre, whatever the kind puts before that. */
+export function RingFit({ subject, headline, result, onOpenPoint }: Props<RingResult>): ReactElement {
+  const format = useFormat(subject.project);
+  const all = result.ok ? ringSections(result, subject.isWhole ? subject.object : null, format, 'fit') : [];
+  const above = 1 + all.findIndex(({ facts }) => facts.some(({ figure }) => figure === 'radius'));
+  const sections = all.map((section) => withoutAnswer(section, headline));
+  const tables = residualTables(result, format);
+  return (
+    <>
+      <FactGroups sections={sections.slice(0, above)} />
+      {(['used', 'setAside', 'excluded'] as const).map((name) => (
+        <TableView
+          key={name}
+          table={tables[name]}
+          hint={TABLES.hints[name]}
+          testID="residual-row"
+          onOpen={onOpenPoint}
+          tick={{
+            isTicked: name === 'used',
+            onChange: (id) => updateResult((project) => TICKS[name](project, id)),
+          }}
+        />
+      ))}
+      <FactGroups sections={sections.slice(above)} />
+      {result.ok && (
+        <Button
+          icon={Download}
+          label={RESULTS.saveText}
+          onPress={() => void saveExport('results', subject)}
+        />
+      )}
+    </>
+  );
+}
+
+export function RingForm({ subject, result, onOpenPoint }: Props<FittedRing>): ReactElement {
+  const format = useFormat(subject.project);
+  const plots = useMemo(() => ringPlots(result, format), [result, format]);
+  return (
+    <>
+      {plots.map((plot) => (
+        <PlotView key={plot.title} plot={plot} onPick={onOpenPoint} />
+      ))}
+      <FactGroups sections={ringSections(result, null, format, 'form')} />
+      <TableView table={settlementTable(result, format)} />
+    </>
+  );
+}

@@ -1,0 +1,164 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useState, type ReactElement } from 'react';
+import type { FittedRing } from '../../analysis/evaluation';
+import { MAX_SET_OUT_LENGTH } from '../../analysis/set-out';
+import { capitalised, type Format } from '../../presentation/format';
+import { setOutSummary } from '../../presentation/option-summaries';
+import { offsetNote, standardStart, startNote } from '../../presentation/ring/set-out-facts';
+import { SET_OUT } from '../../presentation/words/set-out';
+import { changeSetOut, flip } from '../../project/edit-objects';
+import { KINDS } from '../../project/kinds';
+import { MAX_PARTS, MIN_PARTS, type SetOutOptions } from '../../project/objects';
+import { updateProject } from '../../state/project-actions';
+import { CheckboxRow } from '../../ui/checkbox';
+import { SegmentsRow } from '../../ui/choice';
+import { Disclosure } from '../../ui/disclosure';
+import { Group } from '../../ui/group';
+import { NumberField, positive, wholeBetween, type NumberRule } from '../../ui/number-field';
+import { Row } from '../../ui/row';
+import { TextField } from '../../ui/text-field';
+import { saveNow } from '../options/for-all';
+import { Chooser } from '../shared/chooser';
+
+const MAX_PREFIX_LENGTH = 12;
+const MAX_FIRST_NUMBER = 99_999_999;
+
+const inRange: NumberRule = (value) =>
+  Math.abs(value) <= MAX_SET_OUT_LENGTH ? null : SET_OUT.tooLong(MAX_SET_OUT_LENGTH);
+
+export function SetOutFields({
+  result,
+  format,
+}: {
+  readonly result: FittedRing;
+  readonly format: Format;
+}): ReactElement {
+  const { id, setOut: options } = result.ring;
+  const { circle, startPoint, endPoint, hasNorth } = result.setOut;
+  const { designRadius } = result.design;
+  const { words } = KINDS[result.object.kind];
+  const [choosingStart, setChoosingStart] = useState(false);
+  const { startFrom } = options;
+  const type = (change: Partial<SetOutOptions>): void =>
+    updateProject((project) => changeSetOut(project, id, change), 'soon');
+  const choose = (change: Partial<SetOutOptions>): void =>
+    updateProject((project) => changeSetOut(project, id, change));
+
+  return (
+    <>
+      <Group title={SET_OUT.title}>
+        <NumberField
+          signed
+          label={SET_OUT.offset}
+          rule={inRange}
+          unit={format.unit}
+          help={offsetNote(result, format)}
+          value={options.offset}
+          onChange={(offset) => type({ offset })}
+          onBlur={saveNow}
+        />
+        <Row
+          icon={ArrowUpDown}
+          tone="tint"
+          label={SET_OUT.flip}
+          detail={SET_OUT.flipDetail(endPoint !== null)}
+          onPress={() => updateProject((project) => flip(project, id))}
+        />
+        <NumberField
+          optional
+          label={words.secondRadius}
+          help={SET_OUT.radiusHelp(options.radius, format)}
+          unit={format.unit}
+          placeholder={format.number(circle.radius)}
+          rule={(value) => positive(value) ?? inRange(value)}
+          value={options.radius}
+          onChange={(radius) => type({ radius })}
+          onBlur={saveNow}
+        />
+        {!!designRadius && options.radius === null && (
+          <Row
+            tone="tint"
+            label={SET_OUT.useDesignRadius}
+            value={format.length(designRadius)}
+            onPress={() => choose({ radius: designRadius })}
+          />
+        )}
+        <NumberField
+          label={words.parts}
+          help={SET_OUT.partsHelp}
+          rule={wholeBetween(MIN_PARTS, MAX_PARTS)}
+          value={options.parts}
+          onChange={(parts) => type({ parts })}
+          onBlur={saveNow}
+        />
+        <NumberField
+          signed
+          label={SET_OUT.startAngle}
+          unit={format.angleUnit}
+          help={startNote(result, format)}
+          value={Number((options.startAngleDeg * format.angleScale).toPrecision(15))}
+          onChange={(angle) => type({ startAngleDeg: angle / format.angleScale })}
+          onBlur={saveNow}
+        />
+        <Disclosure label={SET_OUT.more} summary={setOutSummary(options, startPoint)}>
+          <SegmentsRow<'default' | 'north' | 'point'>
+            label={SET_OUT.startFrom}
+            options={[
+              { value: 'default', label: capitalised(standardStart(result, format)) },
+              ...(hasNorth ? [{ value: 'north', label: SET_OUT.north } as const] : []),
+              { value: 'point', label: SET_OUT.aPoint },
+            ]}
+            value={typeof startFrom === 'object' ? 'point' : startFrom}
+            onChange={(start) => (start === 'point' ? setChoosingStart(true) : choose({ startFrom: start }))}
+          />
+          {startPoint && (
+            <Row
+              opens
+              label={SET_OUT.startPoint}
+              value={startPoint.label}
+              onPress={() => setChoosingStart(true)}
+            />
+          )}
+          <SegmentsRow
+            {...SET_OUT.sense}
+            value={options.clockwise}
+            onChange={(clockwise) => choose({ clockwise })}
+          />
+          <CheckboxRow
+            {...SET_OUT.straddle}
+            checked={options.straddle}
+            onChange={(straddle) => choose({ straddle })}
+          />
+          <TextField
+            layout="inline"
+            label={SET_OUT.prefix}
+            autoCapitalize="characters"
+            maxLength={MAX_PREFIX_LENGTH}
+            value={options.prefix}
+            onChange={(prefix) => type({ prefix })}
+            onBlur={saveNow}
+          />
+          <NumberField
+            label={SET_OUT.firstNumber}
+            rule={wholeBetween(0, MAX_FIRST_NUMBER)}
+            value={options.firstNumber}
+            onChange={(firstNumber) => type({ firstNumber })}
+            onBlur={saveNow}
+          />
+        </Disclosure>
+      </Group>
+      {choosingStart && (
+        <Chooser
+          title={SET_OUT.chooseStart}
+          choices={result.points.map(({ id: key, label, code }) => ({
+            key,
+            label,
+            value: code ?? undefined,
+          }))}
+          onChoose={(pointId) => choose({ startFrom: { pointId } })}
+          onClose={() => setChoosingStart(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { GROUPING } from '../../presentation/words/grouping';
+import { List } from '../../ui/list';
+import { Row } from '../../ui/row';
+import { Sheet } from '../../ui/sheet';
+import { TextField } from '../../ui/text-field';
+
+export interface Choice<Key> {
+  readonly key: Key;
+  readonly label: string;
+  readonly value?: string;
+}
+
+interface Props<Key> {
+  readonly title: string;
+  readonly choices: readonly Choice<Key>[];
+  readonly onChoose: (key: Key) => void;
+  readonly onClose: () => void;
+}
+
+const FIND_FROM = 9;
+
+/** One of any number of points, rings or objects. */
+export function Chooser<Key>({ title, choices, onChoose, onClose }: Props<Key>): ReactElement {
+  const [query, setQuery] = useState('');
+  const wanted = query.trim().toLowerCase();
+  const choose = (key: Key): void => {
+    onClose();
+    onChoose(key);
+  };
+  return (
+    <Sheet holdsList title={title} onClose={onClose}>
+      <List
+        header={
+          choices.length >= FIND_FROM && (
+            <TextField
+              layout="bare"
+              label={GROUPING.find}
+              placeholder={GROUPING.find}
+              value={query}
+              onChange={setQuery}
+            />
+          )
+        }
+        items={choices.filter(({ label }) => label.toLowerCase().includes(wanted))}
+        keyOf={({ key }) => String(key)}
+        renderRow={({ key, label, value }) => <Row label={label} value={value} onPress={() => choose(key)} />}
+      />
+    </Sheet>
+  );
+}

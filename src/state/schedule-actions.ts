@@ -1,0 +1,24 @@
+import { pilesInUnit, readScheduleInSteps } from '../formats/reading/read-schedule';
+import type { ScheduleRead } from '../formats/reading/reading';
+import { scheduleLoaded, WORK } from '../presentation/words/work';
+import { withSchedule } from '../project/edit-objects';
+import type { Project } from '../project/project';
+import { assumptionsOf } from './point-text';
+import { updateWithUndo } from './project-actions';
+import { pickAndRead } from './read-with-questions';
+import { store } from './store';
+
+export async function loadSchedule(project: Project): Promise<void> {
+  const reading = await pickAndRead<ScheduleRead>(
+    WORK.readingSchedule,
+    readScheduleInSteps,
+    assumptionsOf(project),
+  );
+  if (!reading || store.project?.id !== project.id) return;
+  updateWithUndo(scheduleLoaded(reading.piles.length, reading, project.unit), (latest) =>
+    withSchedule(latest, {
+      piles: pilesInUnit(reading, latest.unit),
+      statesOrder: reading.axisOrder !== null,
+    }),
+  );
+}

@@ -1,0 +1,75 @@
+import * as v from 'valibot';
+
+const Fields = v.looseObject({});
+/** Only what the migration looks at. The schema of the present version checks the rest afterwards. */
+const Version1 = v.looseObject({
+  details: v.looseObject({ date: v.unknown() }),
+  text: v.unknown(),
+  issues: v.unknown(),
+  points: v.custom<unknown[][]>((list) => Array.isArray(list) && list.every(Array.isArray)),
+  fitOptions: v.looseObject({ method: v.picklist(['taubin', 'geometric']) }),
+  split: v.object({ rule: v.string(), basis: v.unknown(), shape: v.unknown() }),
+  rings: v.pipe(v.array(v.looseObject({ key: v.number(), name: v.unknown(), setOut: Fields })), v.nonEmpty()),
+  design: v.looseObject({ axis: v.unknown() }),
+  cylinderSetOut: v.nullable(Fields),
+  result: v.nullable(Fields),
+});
+
+const [FLAGS, RING] = [5, 6];
+const PINNED = 4;
+const LEAST_TUNNEL_RINGS = 3;
+
+/** Version 1 held the rings of one structure, which become one object. */
+export function fromVersion1(json: unknown): unknown {
+  const parsed = v.safeParse(Version1, json, { abortEarly: true });
+  if (!parsed.success) return null;
+  const { details, text, issues, points, fitOptions, split, rings, design, cylinderSetOut, result, ...rest } =
+    parsed.output;
+  const keys = new Set<unknown>(rings.map(({ key }) => key));
+  const objectId = 1 + Math.max(...rings.map(({ key }) => key));
+  const isByHand = split.rule === 'manual';
+  // Release 1.0.0 could save points under a ring that was gone. They lie on none, and need Compute again.
+  const isStray = (point: unknown[]): boolean => Number.isInteger(point[RING]) && !keys.has(point[RING]);
+  const migrated = points.map((point) => {
+    const tuple = [...point];
+    if (isStray(point)) tuple[RING] = null;
+    else if (isByHand && typeof tuple[FLAGS] === 'number') tuple[FLAGS] += PINNED;
+    return tuple;
+  });
+  const object = {
+    id: objectId,
+    name: '1',
+    namedBy: 'app',
+    kind: split.shape === 'line' && rings.length >= LEAST_TUNNEL_RINGS ? 'tunnel' : 'circle',
+    // Version 1 did not record which names were typed, so all of them last.
+    rings: rings.map((ring, place) => ({
+      ...ring,
+      id: ring.key,
+      setOut: place,
+      namedBy: rings.length > 1 || ring.name !== '1' ? 'user' : 'app',
+    })),
+    shell: cylinderSetOut && {
+      id: objectId + 1,
+      name: '',
+      namedBy: 'app',
+      shape: 'cylinder',
+      setOut: rings.length,
+    },
+  };
+  return {
+    ...rest,
+    details,
+    surveys: [{ date: details.date, text, issues, points: migrated }],
+    grouping: { rule: isByHand ? 'auto' : split.rule, basis: split.basis },
+    objects: [object],
+    shared: {
+      setOuts: [...rings.map(({ setOut }) => setOut), ...(cylinderSetOut ? [cylinderSetOut] : [])],
+      // Taubin was the default, and so no choice of the user's.
+      fitOptions: [{ ...fitOptions, method: fitOptions.method === 'taubin' ? 'auto' : fitOptions.method }],
+      // An axis that was stored without `axisStatesOrder` never followed the points' columns.
+      designs: [{ axisStatesOrder: true, ...design, axis: design.axis === null ? null : 0 }],
+      axes: design.axis === null ? [] : [design.axis],
+    },
+    result: result && !points.some(isStray) ? { ...result, isPlainFit: true } : null,
+  };
+}
