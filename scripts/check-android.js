@@ -1,18 +1,10 @@
-// Generates the Android project in a temporary folder, which needs no SDK, and checks what it would ask for.
+// Checks what the generated Android project would ask for.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
-const os = require('node:os');
-const path = require('node:path');
-const { expo } = require('./expo');
+const { prebuild } = require('./prebuild');
 
-const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'circlefit-android-'));
-for (const name of ['package.json', 'app.json', 'assets', 'plugins'])
-  fs.cpSync(name, path.join(folder, name), { recursive: true });
-fs.symlinkSync(path.resolve('node_modules'), path.join(folder, 'node_modules'));
-expo(['prebuild', '--platform', 'android', '--no-install'], { cwd: folder });
-
-const read = (file) => fs.readFileSync(path.join(folder, 'android', file), 'utf8');
+const read = prebuild('android');
 const main = read('app/src/main/AndroidManifest.xml');
 const libraryFiles = execFileSync(
   'find',
@@ -48,7 +40,6 @@ assert.deepEqual(
 assert.ok(removed.has('android.permission.INTERNET'), 'A release build must drop the internet permission');
 assert.match(main, /android:allowBackup="false"/);
 assert.match(read('gradle.properties'), /^AsyncStorage_db_size_in_MB=512$/m);
-fs.rmSync(folder, { recursive: true });
 console.log(
   `No permission in release across ${manifests.length} manifests; backup is off; storage is raised.`,
 );
