@@ -12,6 +12,7 @@ import { placeLabels } from '../../presentation/scene/label-layout';
 import type { Batch, Scene } from '../../presentation/scene/scene';
 import type { Colors } from '../../ui/theme';
 import { drawPoints } from './draw-points';
+import { drawSystemText } from './draw-system-text';
 
 /** All that a frame needs besides the camera. */
 export interface Stage {
@@ -75,9 +76,12 @@ export function drawScene(canvas: SkCanvas, camera: Camera, stage: Stage): void 
   paint.setColor(Skia.Color(colors.secondary));
   if (labels && font) {
     project(labels.positions, labels.screen, camera, viewport);
-    placeLabels(labels.texts, labels.screen, viewport, (text, x, y) =>
-      canvas.drawText(text, x, y, paint, font),
-    );
+    const style = { color: colors.secondary, size: font.getSize() };
+    placeLabels(labels.texts, labels.screen, viewport, (text, x, y) => {
+      // The app's own font is the quicker way, but is sure to have Latin letters only.
+      if (/[^\u0020-\u017f]/.test(text)) drawSystemText(canvas, text, x, y, style);
+      else canvas.drawText(text, x, y, paint, font);
+    });
   }
   drawTriad(canvas, paint, camera, stage);
   paint.dispose();
