@@ -4,7 +4,11 @@ jest.mock('@react-native-async-storage/async-storage', () => {
   globalThis.deviceValues ??= new Map();
   return createLimitedStore(undefined, globalThis.deviceValues);
 });
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-keyboard-controller', () => ({
+  ...require('react-native-keyboard-controller/jest'),
+  // The library's stand-in is a plain View, which a test could not tell from any other.
+  KeyboardStickyView: 'KeyboardStickyView',
+}));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-clipboard', () => {
   let content = '';

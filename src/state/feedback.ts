@@ -1,4 +1,5 @@
 import { writeClipboard } from '../platform/device';
+import { copied, NOT_COPIED, workFailed } from '../presentation/shell';
 import { put, store, type Question, type Toast } from './store';
 
 export const showToast = (message: string, action?: Toast['action']): void =>
@@ -23,8 +24,8 @@ export function ask<Key extends string>(question: Question<Key>): Promise<Key | 
 export const tell = ({ title, detail }: Question): void => void ask({ title, detail });
 
 export async function copyText(text: string, what: string): Promise<void> {
-  if (await writeClipboard(text).catch(() => false)) showToast(`${what} copied`);
-  else tell({ title: 'Could not copy', detail: 'Allow the clipboard for this app, or use Save TXT.' });
+  if (await writeClipboard(text).catch(() => false)) showToast(copied(what));
+  else tell(NOT_COPIED);
 }
 
 /** Resolves with undefined after a failure, which it tells in words. */
@@ -35,10 +36,7 @@ export async function reportingFailure<Result>(
   try {
     return await work();
   } catch (error) {
-    tell({
-      title: `${label} failed`,
-      detail: `Try again. The system said: ${error instanceof Error ? error.message : String(error)}`,
-    });
+    tell(workFailed(label, error instanceof Error ? error.message : String(error)));
     return undefined;
   }
 }

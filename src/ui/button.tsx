@@ -55,6 +55,7 @@ export function ButtonRow({ children }: { readonly children: ReactNode }): React
 interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled'> {
   readonly icon: IconShape;
   readonly tone?: 'tint' | 'danger' | 'secondary';
+  readonly repeats?: boolean;
 }
 
 export function IconButton({ label, icon, tone, ...rest }: IconButtonProps): ReactElement {

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { CONTROLS } from '../presentation/controls';
 import { Button } from './button';
 import { Layer } from './layer';
 import { Scrim } from './scrim';
@@ -44,7 +45,11 @@ export function Dialog<Key>({ title, detail, choices, onAnswer }: Props<Key>): R
                   onPress={() => onAnswer(key)}
                 />
               ))}
-              <Button label={choices.length > 0 ? 'Cancel' : 'OK'} kind="plain" onPress={cancel} />
+              <Button
+                label={choices.length > 0 ? CONTROLS.cancel : CONTROLS.ok}
+                kind="plain"
+                onPress={cancel}
+              />
             </View>
           </ScrollView>
         </View>

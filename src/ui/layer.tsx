@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TapShield } from './tap-shield';
 import { useBackPress } from './use-back-press';
 
 // Layers are drawn in the app's own tree: iOS will not present a dialog, picker or share sheet while a
@@ -22,8 +23,9 @@ function Level({
   readonly covered: boolean;
   readonly children: ReactNode;
 }): ReactElement {
+  // Were it flattened while uncovered, each sheet would move the whole screen to another native parent.
   return (
-    <View style={StyleSheet.absoluteFill} aria-hidden={covered} {...{ inert: covered }}>
+    <View collapsable={false} style={StyleSheet.absoluteFill} aria-hidden={covered} {...{ inert: covered }}>
       {children}
     </View>
   );
@@ -54,6 +56,7 @@ export function LayerHost({ children, above }: HostProps): ReactElement {
         </Level>
       ))}
       {above}
+      <TapShield />
     </SetLayer>
   );
 }

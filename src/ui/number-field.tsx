@@ -1,26 +1,26 @@
 import Diff from 'lucide-react-native/icons/diff';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { parseTypedNumber } from '../formats/reading/parse-number';
-import { IconButton } from './button';
+import { Platform, StyleSheet, View } from 'react-native';
+import { NUMBER_WORDS } from '../presentation/controls';
+import { Button, ButtonRow, IconButton } from './button';
 import { Text } from './text';
 import { TextField } from './text-field';
 import { SPACE } from './theme';
+import { judgeTyped, withOtherSign, type NumberRule } from './typed-number';
 
-/** Returns what is wrong with a number, or null. */
-export type NumberRule = (value: number) => string | null;
+export type { NumberRule };
 
-export const positive: NumberRule = (value) => (value > 0 ? null : 'Enter a number greater than 0.');
+export const positive: NumberRule = (value) => (value > 0 ? null : NUMBER_WORDS.notPositive);
 
 export const wholeBetween =
   (least: number, most: number): NumberRule =>
   (value) =>
-    Number.isInteger(value) && value >= least && value <= most
-      ? null
-      : `Enter a whole number from ${least} to ${most}.`;
+    Number.isInteger(value) && value >= least && value <= most ? null : NUMBER_WORDS.notWhole(least, most);
 
-// The numeric pads of both systems can lack the minus or the comma; these keyboards have both.
-const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', android: 'visible-password' } as const);
+// Each of these pads has a decimal mark. Not all have a minus, so the field has a key for it.
+const KEYBOARD = Platform.OS === 'android' ? 'numeric' : 'decimal-pad';
+// In a browser, a tap on that key would take the focus from the field and close the pad.
+const KEEP_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() };
 const ERROR_DELAY_MS = 700;
 
 interface CommonProps {
@@ -28,7 +28,7 @@ interface CommonProps {
   readonly value: number | null;
   readonly unit?: string;
   readonly rule?: NumberRule;
-  /** Adds a key that changes the sign. */
+  /** Adds a key that changes the sign. By default a field has it if its rule lets -1 pass. */
   readonly signed?: boolean;
   readonly help?: string;
   readonly placeholder?: string;
@@ -49,45 +49,60 @@ type Props = CommonProps &
 const textOf = (value: number | null): string =>
   value === null ? '' : String(Number(value.toPrecision(15)));
 
-function problemWith(text: string, { optional, signed, rule }: Props): string | null {
-  if (optional && text.trim() === '') return null;
-  const value = parseTypedNumber(text);
-  return value === null ? `Enter a number${signed ? ', such as 1.5 or -1,5' : ''}.` : (rule?.(value) ?? null);
-}
+const draftOf = (value: number | null) => ({
+  text: textOf(value),
+  isCertain: true,
+  value,
+  beforeEdit: value,
+});
 
 /**
  * Reports each valid number as it is typed. While the text is wrong, the value from before the edit
  * stands: typing 4000 where 3600 is the most must not leave 400 behind.
  */
 export function NumberField(props: Props): ReactElement {
-  const { label, value, unit, signed, help, placeholder, wide, onBlur, onValidity } = props;
-  const [draft, setDraft] = useState({ text: textOf(value), value, beforeEdit: value });
+  const {
+    label,
+    value,
+    unit,
+    rule,
+    signed = !rule?.(-1),
+    help,
+    placeholder,
+    wide,
+    onBlur,
+    onValidity,
+  } = props;
+  const [draft, setDraft] = useState(draftOf(value));
   const [lastValue, setLastValue] = useState(value);
   if (lastValue !== value) {
     setLastValue(value);
-    if (value !== draft.value) setDraft({ text: textOf(value), value, beforeEdit: value });
+    if (value !== draft.value) setDraft(draftOf(value));
   }
 
   // Half-typed text such as "-" is not an error until the typing pauses.
   const [settledText, setSettledText] = useState<string | null>(null);
-  const problem = problemWith(draft.text, props);
+  const { problem, meanings } = judgeTyped(draft, props);
   useEffect(() => {
     if (problem === null || draft.text === '') return;
     const timer = setTimeout(() => setSettledText(draft.text), ERROR_DELAY_MS);
     return () => clearTimeout(timer);
   }, [problem, draft.text]);
 
-  function change(text: string): void {
-    const valid = problemWith(text, props) === null;
-    const next = valid ? parseTypedNumber(text) : draft.beforeEdit;
-    setDraft({ ...draft, text, value: next });
+  function change(text: string, isCertain = false): void {
+    const typed = judgeTyped({ text, isCertain }, props);
+    const valid = typed.problem === null;
+    const next = valid ? typed.value : draft.beforeEdit;
+    setDraft({ ...draft, text, isCertain, value: next });
     onValidity?.(valid);
     if (next === draft.value) return;
     if (props.optional) props.onChange(next);
     else if (next !== null) props.onChange(next);
   }
 
-  const stillUsing = draft.value === null || onValidity ? '' : ` Still using ${textOf(draft.value)}.`;
+  const stillUsing =
+    draft.value === null || onValidity ? '' : ` ${NUMBER_WORDS.stillUsing(textOf(draft.value))}`;
+  const isAsking = meanings.length > 0;
   return (
     <TextField
       label={label}
@@ -96,11 +111,12 @@ export function NumberField(props: Props): ReactElement {
       value={draft.text}
       placeholder={placeholder}
       help={help}
-      error={problem !== null && settledText === draft.text ? problem + stillUsing : null}
+      error={problem !== null && (isAsking || settledText === draft.text) ? problem + stillUsing : null}
       keyboardType={KEYBOARD}
       autoCapitalize="none"
       returnKeyType="done"
-      selectTextOnFocus
+      // A minus that was keyed first must not be typed over.
+      selectTextOnFocus={draft.text !== '-'}
       onChange={change}
       onFocus={() => setDraft({ ...draft, beforeEdit: draft.value })}
       onBlur={() => {
@@ -109,17 +125,26 @@ export function NumberField(props: Props): ReactElement {
       }}
       leading={
         signed && (
-          <IconButton
-            icon={Diff}
-            label={`Change the sign of ${label}`}
-            onPress={() =>
-              change(
-                /^\s*[-−]/.test(draft.text)
-                  ? draft.text.trim().slice(1)
-                  : `-${draft.text.replace(/^\s*\+?/, '')}`,
-              )
-            }
-          />
+          <View {...KEEP_FOCUS}>
+            <IconButton
+              icon={Diff}
+              label={NUMBER_WORDS.changeSign(label)}
+              onPress={() => change(withOtherSign(draft.text), draft.isCertain)}
+            />
+          </View>
+        )
+      }
+      below={
+        isAsking && (
+          <ButtonRow>
+            {meanings.map(textOf).map((meaning) => (
+              <Button
+                key={meaning}
+                label={unit ? `${meaning} ${unit}` : meaning}
+                onPress={() => change(meaning, true)}
+              />
+            ))}
+          </ButtonRow>
         )
       }
       trailing={

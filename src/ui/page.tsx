@@ -1,13 +1,17 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { COLUMN, SPACE, TOUCH } from './theme';
 
 export type PageHandle = KeyboardAwareScrollViewRef;
 
+/** The height of what rides on top of the keyboard. */
+export const AboveKeyboard = createContext(0);
+
 /** Scrolls the focused field, and the message under it, clear of the keyboard. */
 export function FormScroller(props: ScrollViewProps & { readonly ref?: Ref<PageHandle> }): ReactElement {
-  return <KeyboardAwareScrollView bottomOffset={TOUCH} keyboardShouldPersistTaps="handled" {...props} />;
+  const clearance = TOUCH + useContext(AboveKeyboard);
+  return <KeyboardAwareScrollView bottomOffset={clearance} keyboardShouldPersistTaps="handled" {...props} />;
 }
 
 /** Groups one under another, as in a page or a list's header. */

@@ -1,10 +1,16 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTROLS } from '../presentation/controls';
 import { IconButton } from './button';
+import { AboveKeyboard } from './page';
 import { PinnedText, Text } from './text';
 import { COLUMN, SPACE, TOUCH, useColors } from './theme';
+
+// On a phone held sideways, the keyboard leaves room for the field alone.
+const LEAST_HEIGHT_TO_LIFT = 480;
 
 interface Props {
   readonly title: string;
@@ -23,6 +29,8 @@ interface Props {
 export function Screen({ title, subtitle, onBack, actions, tabs, footer, children }: Props): ReactElement {
   const colors = useColors();
   const { top, left, right, bottom } = useSafeAreaInsets();
+  const liftsFooter = useWindowDimensions().height >= LEAST_HEIGHT_TO_LIFT;
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View
       style={[
@@ -39,7 +47,7 @@ export function Screen({ title, subtitle, onBack, actions, tabs, footer, childre
       <PinnedText>
         <View style={[styles.top, { borderColor: colors.hairline }]}>
           <View style={[styles.bar, !onBack && styles.withoutBack]}>
-            {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+            {onBack && <IconButton icon={ChevronLeft} label={CONTROLS.back} onPress={onBack} />}
             <View style={styles.fill}>
               <Text role="heading" aria-level={1} variant="title" numberOfLines={1}>
                 {title}
@@ -56,15 +64,22 @@ export function Screen({ title, subtitle, onBack, actions, tabs, footer, childre
         </View>
       </PinnedText>
       <View role="main" style={styles.fill}>
-        {children}
+        <AboveKeyboard value={liftsFooter ? footerHeight : 0}>{children}</AboveKeyboard>
       </View>
-      {!!footer && (
-        <View style={[styles.bottom, { borderColor: colors.hairline }]}>
-          <View style={styles.footer}>
-            <PinnedText>{footer}</PinnedText>
+      <KeyboardStickyView
+        enabled={liftsFooter}
+        offset={{ opened: bottom }}
+        style={{ backgroundColor: colors.ground }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {!!footer && (
+          <View style={[styles.bottom, { borderColor: colors.hairline }]}>
+            <View style={styles.footer}>
+              <PinnedText>{footer}</PinnedText>
+            </View>
           </View>
-        </View>
-      )}
+        )}
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { shielded } from './tap-shield';
 import { useColors } from './theme';
 
 export function Scrim({ onPress }: { readonly onPress: () => void }): ReactElement {
@@ -7,7 +8,7 @@ export function Scrim({ onPress }: { readonly onPress: () => void }): ReactEleme
     <Pressable
       aria-hidden
       tabIndex={-1}
-      onPress={onPress}
+      onPress={shielded(onPress)}
       style={[StyleSheet.absoluteFill, { backgroundColor: useColors().scrim }]}
     />
   );

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTROLS } from '../presentation/controls';
 import { IconButton } from './button';
 import { Layer } from './layer';
 import { Scrim } from './scrim';
@@ -49,7 +50,7 @@ export function Sheet({ title, onClose, holdsList, footer, children }: Props): R
                 {title}
               </Text>
             </PinnedText>
-            <IconButton icon={X} label="Close" tone="secondary" onPress={onClose} />
+            <IconButton icon={X} label={CONTROLS.close} tone="secondary" onPress={onClose} />
           </View>
           {holdsList ? (
             <View style={styles.tall}>{children}</View>

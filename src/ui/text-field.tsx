@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { OWN_FONT_SCALE, useFontScale } from './font-scale';
 import { Text } from './text';
 import { SPACE, TOUCH, TYPE, useColors } from './theme';
@@ -19,6 +19,7 @@ interface Props extends Omit<TextInputProps, 'value' | 'onChange' | 'onChangeTex
   readonly error?: string | null;
   readonly leading?: ReactNode;
   readonly trailing?: ReactNode;
+  readonly below?: ReactNode;
 }
 
 export function TextField(props: Props): ReactElement {
@@ -33,16 +34,20 @@ export function TextField(props: Props): ReactElement {
     error,
     leading,
     trailing,
+    below,
     style,
     ...input
   } = props;
   const colors = useColors();
   const fontScale = useFontScale();
+  const inputRef = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   // The store answers a keystroke a moment later; showing it at once keeps the caret in place.
   const [shown, setShown] = useState({ text: value, forValue: value });
   if (shown.forValue !== value) setShown({ text: value, forValue: value });
 
+  // Android's right-aligned field keeps every drag that starts on it, so the page could not be scrolled.
+  const isCovered = Platform.OS === 'android' && layout === 'inline' && !focused;
   const borderColor = error ? colors.danger : focused ? colors.tint : 'transparent';
   return (
     <View style={[styles.field, layout !== 'bare' && styles.inset]}>
@@ -61,34 +66,46 @@ export function TextField(props: Props): ReactElement {
           ]}
         >
           {leading}
-          <TextInput
-            aria-label={label}
-            placeholderTextColor={colors.secondary}
-            keyboardAppearance={colors.isDark ? 'dark' : 'light'}
-            autoCorrect={false}
-            {...input}
-            value={shown.text}
-            onChangeText={(text) => {
-              setShown({ text, forValue: value });
-              onChange(text);
-            }}
-            onFocus={(event) => {
-              setFocused(true);
-              input.onFocus?.(event);
-            }}
-            onBlur={() => {
-              setFocused(false);
-              setShown({ text: value, forValue: value });
-              onBlur?.();
-            }}
-            style={[
-              styles.input,
-              layout === 'inline' && styles.inlineInput,
-              input.multiline && styles.area,
-              { color: colors.text },
-              style,
-            ]}
-          />
+          <View style={styles.entry}>
+            <TextInput
+              ref={inputRef}
+              aria-label={label}
+              placeholderTextColor={colors.secondary}
+              keyboardAppearance={colors.isDark ? 'dark' : 'light'}
+              autoCorrect={false}
+              {...input}
+              value={shown.text}
+              onChangeText={(text) => {
+                setShown({ text, forValue: value });
+                onChange(text);
+              }}
+              onFocus={(event) => {
+                setFocused(true);
+                input.onFocus?.(event);
+              }}
+              onBlur={() => {
+                setFocused(false);
+                setShown({ text: value, forValue: value });
+                onBlur?.();
+              }}
+              style={[
+                styles.input,
+                layout === 'inline' && styles.inlineInput,
+                input.multiline && styles.area,
+                { color: colors.text },
+                style,
+              ]}
+            />
+            {isCovered && (
+              <Pressable
+                aria-hidden
+                testID="field-cover"
+                tabIndex={-1}
+                style={StyleSheet.absoluteFill}
+                onPress={() => inputRef.current?.focus()}
+              />
+            )}
+          </View>
           {trailing}
         </View>
       </View>
@@ -97,6 +114,7 @@ export function TextField(props: Props): ReactElement {
           {error ?? help}
         </Text>
       )}
+      {below}
     </View>
   );
 }
@@ -115,6 +133,7 @@ const styles = StyleSheet.create({
   inlineBox: { flexGrow: 1, maxWidth: '100%' },
   inlineInput: { textAlign: 'right' },
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: 10, borderWidth: 1.5 },
+  entry: { flex: 1, flexDirection: 'row' },
   input: {
     fontSize: TYPE.body.fontSize * OWN_FONT_SCALE,
     flex: 1,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { CONTROLS } from '../../presentation/controls';
 import type { Progress } from '../../state/store';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
@@ -17,7 +18,7 @@ export function ProgressCard({ label, cancel }: Progress): ReactElement {
           <ActivityIndicator aria-label={label} color={colors.tint} />
           <Text style={styles.label}>{label}…</Text>
         </View>
-        {cancel && <Button kind="plain" label="Cancel" onPress={cancel} />}
+        {cancel && <Button kind="plain" label={CONTROLS.cancel} onPress={cancel} />}
       </View>
     </View>
   );

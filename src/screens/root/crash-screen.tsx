@@ -1,5 +1,6 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
+import { CRASH } from '../../presentation/shell';
 import { DeadEnd } from '../shared/dead-end';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
@@ -9,9 +10,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   };
   return (
     <DeadEnd
-      title="This screen stopped working"
-      detail={`Your projects are not affected. If you report the fault, quote: ${error.message}`}
-      wayOut={{ label: 'Go to projects', onPress: leave }}
+      title={CRASH.title}
+      detail={CRASH.detail(error.message)}
+      wayOut={{ label: CRASH.wayOut, onPress: leave }}
     />
   );
 }

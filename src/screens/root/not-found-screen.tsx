@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { NO_SUCH_PAGE } from '../../presentation/shell';
 import { DeadEnd } from '../shared/dead-end';
 
 export function NotFoundScreen(): ReactElement {
-  return <DeadEnd title="There is no such page" detail="The link may be incomplete." />;
+  return <DeadEnd {...NO_SUCH_PAGE} />;
 }

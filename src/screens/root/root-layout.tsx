@@ -10,7 +10,10 @@ import { startApp } from '../../state/persistence';
 import { LayerHost } from '../../ui/layer';
 import { PALETTES, ThemeContext } from '../../ui/theme';
 import { Overlays } from '../overlays/overlays';
-import { SaveFailureBar } from '../overlays/save-failure-bar';
+import { UnderSaveFailure } from '../overlays/save-failure-bar';
+
+// From iOS 26, a drag to the right anywhere would go back, also one that turns the 3D view. The edge still does.
+const SCREENS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootLayout(): ReactElement {
   const { theme } = useSettings();
@@ -24,11 +27,12 @@ export function RootLayout(): ReactElement {
         <KeyboardProvider>
           <StatusBar style={colors.isDark ? 'light' : 'dark'} />
           <LayerHost above={<Overlays />}>
-            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }}>
-              <Stack.Screen name="index" />
-              <Stack.Screen name="settings" options={{ presentation: 'modal' }} />
-            </Stack>
-            <SaveFailureBar />
+            <UnderSaveFailure>
+              <Stack screenOptions={{ ...SCREENS, contentStyle: { backgroundColor: colors.ground } }}>
+                <Stack.Screen name="index" />
+                <Stack.Screen name="settings" options={{ presentation: 'modal' }} />
+              </Stack>
+            </UnderSaveFailure>{' '}
           </LayerHost>
         </KeyboardProvider>
       </GestureHandlerRootView>

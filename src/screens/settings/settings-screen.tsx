@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { APP_VERSION } from '../../presentation/app';
+import { SETTINGS_WORDS as WORDS } from '../../presentation/settings';
 import { useSettings } from '../../state/hooks';
 import { changeSettings } from '../../state/persistence';
 import { MAX_DECIMALS } from '../../project/settings';
@@ -12,47 +14,51 @@ import { Screen } from '../../ui/screen';
 import { goBack } from '../shared/routes';
 import { SettingChoice } from '../shared/setting-choice';
 
-export function SettingsScreen(): ReactElement {
+function Settings(): ReactElement {
   const settings = useSettings();
   return (
-    <Screen title="Settings" onBack={goBack}>
+    <Screen title={WORDS.title} onBack={goBack}>
       <Page>
-        <Group title="Results">
+        <Group title={WORDS.results}>
           <NumberField
-            label="Decimal places"
+            label={WORDS.decimals}
             rule={wholeBetween(0, MAX_DECIMALS)}
             value={settings.decimals}
             onChange={(decimals) => changeSettings({ decimals })}
           />
           <NumberField
-            label="Highlight above"
-            unit="× RMSE"
-            help="Suspect points are highlighted whatever this is."
+            label={WORDS.threshold}
+            unit={WORDS.thresholdUnit}
+            help={WORDS.thresholdHelp}
             rule={positive}
             value={settings.thresholdFactor}
             onChange={(thresholdFactor) => changeSettings({ thresholdFactor })}
           />
-          <SettingChoice label="Residuals in" name="residualUnit" />
-          <SettingChoice label="Angles in" name="angleUnit" />
+          <SettingChoice label={WORDS.residualUnit} name="residualUnit" />
+          <SettingChoice label={WORDS.angleUnit} name="angleUnit" />
         </Group>
-        <Group title="TXT export">
-          <SettingChoice label="Separator" name="exportSeparator" />
+        <Group title={WORDS.txtExport}>
+          <SettingChoice label={WORDS.separator} name="exportSeparator" />
           <CheckboxRow
-            label="Include IDs"
+            label={WORDS.includeIds}
             checked={settings.exportIds}
             onChange={(exportIds) => changeSettings({ exportIds })}
           />
         </Group>
-        <Group title="Display">
-          <SettingChoice label="Theme" name="theme" />
+        <Group title={WORDS.display}>
+          <SettingChoice label={WORDS.theme} name="theme" />
         </Group>
-        <Group
-          title="About"
-          note="The app works offline, shows no ads and collects nothing. Your projects leave this device only when you copy or share them."
-        >
-          <Row label="Version" value={APP_VERSION} />
+        <Group title={WORDS.about} note={WORDS.privacy}>
+          <Row label={WORDS.version} value={APP_VERSION} />
         </Group>
       </Page>
     </Screen>
   );
 }
+
+/** On iOS a modal starts below the status bar, so it measures its own safe area. */
+export const SettingsScreen = (): ReactElement => (
+  <SafeAreaProvider>
+    <Settings />
+  </SafeAreaProvider>
+);

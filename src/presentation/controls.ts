@@ -1,0 +1,15 @@
+export const CONTROLS = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  ok: 'OK',
+};
+
+export const NUMBER_WORDS = {
+  notANumber: 'Enter a number.',
+  notPositive: 'Enter a number greater than 0.',
+  notWhole: (least: number, most: number): string => `Enter a whole number from ${least} to ${most}.`,
+  whichOf: (meanings: readonly number[]): string => `Do you mean ${meanings.join(' or ')}?`,
+  stillUsing: (value: string): string => `Still using ${value}.`,
+  changeSign: (label: string): string => `Change the sign of ${label}`,
+};

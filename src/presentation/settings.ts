@@ -1,0 +1,19 @@
+export const SETTINGS_WORDS = {
+  title: 'Settings',
+  results: 'Results',
+  decimals: 'Decimal places',
+  threshold: 'Highlight above',
+  thresholdUnit: '× RMSE',
+  thresholdHelp: 'Suspect points are highlighted whatever this is.',
+  residualUnit: 'Residuals in',
+  angleUnit: 'Angles in',
+  txtExport: 'TXT export',
+  separator: 'Separator',
+  includeIds: 'Include IDs',
+  display: 'Display',
+  theme: 'Theme',
+  about: 'About',
+  privacy:
+    'The app works offline, shows no ads and collects nothing. Your projects leave this device only when you copy or share them.',
+  version: 'Version',
+};
