@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createLimitedStore } from './limited-store';
+import { pickedFile } from './picked-file';
 
 const MODULES = [
   'store',
@@ -12,6 +13,7 @@ const MODULES = [
   'library-actions',
   'coordinate-actions',
   'design-axis-actions',
+  'remedy-actions',
 ];
 
 export const pause = (milliseconds = 5) => new Promise((resolve) => setTimeout(resolve, milliseconds));
@@ -25,8 +27,7 @@ export async function openApp(values = new Map()) {
     device: createLimitedStore(undefined, values),
     project: () => app.store.project,
     type: (text) => app.updateProject((project) => app.withText(project, text)),
-    choose: (text) =>
-      (app.picked = { name: 'file.txt', size: text.length, read: async () => Buffer.from(text) }),
+    choose: (text) => (app.picked = pickedFile('file.txt', text)),
     async answer(key, work) {
       while (!app.store.question) await pause();
       app.store.question.answer(key);

@@ -1,11 +1,14 @@
+import { readFileSync } from 'node:fs';
 import { openApp } from '../../test/open-app';
+import { readProjectFile } from '../../test/project-files';
 import { simulateTunnel } from '../../test/simulate';
 import { seededRandom } from '../math/random';
 import { dot, UP } from '../math/vector';
-import { readProjectFile } from '../storage/project-file';
 import { deviationFromAxis } from '../analysis/design-axis/deviation';
 import { setIncluded } from '../project/edit-points';
-import { changeRing, changeSetOut, movePoints } from '../project/edit-rings';
+import { moveToNewRing } from '../project/edit-grouping';
+import { changeSetOut, editRings, rename } from '../project/edit-objects';
+import { ringsOf } from '../project/objects';
 import { evaluate } from '../analysis/evaluate';
 
 const FOUR = 'A 13 20 5\nB 10 23 5\nC 7 20 5\nD 10 17 5';
@@ -13,8 +16,11 @@ const ringLines = (prefix, z) =>
   [0, 1, 2, 3, 4, 5].map(
     (i) => `${prefix}${i + 1},${(3 * Math.cos(i)).toFixed(3)},${(3 * Math.sin(i)).toFixed(3)},${z}`,
   );
-const labels = ({ points }) => points.map(({ label }) => label).join(' ');
-const ringSizes = (project) => evaluate(project).rings.map(({ points }) => points.length);
+const labels = ({ survey }) => survey.points.map(({ label }) => label).join(' ');
+const ringSizes = (project) =>
+  evaluate(project).objects.flatMap(({ rings }) => rings.map(({ points }) => points.length));
+const placed = (project) => ({ rings: ringSizes(project), loose: evaluate(project).loose.length });
+const computedRings = async (app) => ringsOf((await app.computeProject()).objects);
 
 async function withProject(text) {
   const app = await openApp();
@@ -34,21 +40,22 @@ describe('a project opens again', () => {
     const [lower, upper] = [ringLines('A', 5).join('\n'), ringLines('B', 9).join('\n')];
     const app = await withProject(`${lower}\n${upper}`);
     await app.computeProject();
-    app.updateResult((project) => movePoints(project, [6, 7, 8, 9, 10, 11], null));
+    app.updateResult((project) => moveToNewRing(project, [6, 7, 8, 9, 10, 11], project.objects[0]));
     app.type(lower);
     await app.computeProject();
     app.type(`${lower}\n${upper}`);
-    expect(ringSizes(app.project())).toEqual([12]);
-    expect(ringSizes(await relaunched(app))).toEqual([12]);
+    expect(placed(app.project())).toEqual({ rings: [6], loose: 6 });
+    expect(placed(await relaunched(app))).toEqual({ rings: [6], loose: 6 });
+    expect(placed(await app.computeProject())).toEqual({ rings: [6, 6], loose: 0 });
   });
 
   it('where its record names a ring that is gone', async () => {
-    const app = await withProject(FOUR);
-    app.updateProject((project) => ({
-      ...project,
-      points: project.points.map((point) => ({ ...point, ring: point.id })),
-    }));
-    expect(ringSizes(await relaunched(app))).toEqual([4]);
+    const record = JSON.parse(readFileSync('test/fixtures/record-v1.json', 'utf8'));
+    for (const point of record.project.points) point[6] = point[0];
+    const app = await openApp(new Map([['project:a', JSON.stringify(record)]]));
+    await app.loadProject('a');
+    expect(ringSizes(await app.computeProject())).toEqual([12]);
+    expect(ringSizes(await relaunched(app))).toEqual([12]);
   });
 
   it('from a backup in which another is damaged', async () => {
@@ -73,7 +80,7 @@ describe('after another tab has added a point', () => {
 
   it('Undo does not write over it', async () => {
     const app = await behindAnotherTab();
-    app.updateWithUndo('Deleted', (project) => app.withoutPoint(project, project.points[0]));
+    app.updateWithUndo('Deleted', (project) => app.withoutPoint(project, project.survey.points[0]));
     const undo = app.store.toast.action;
     await app.answer(null, app.flushSaves());
     undo.run();
@@ -105,20 +112,20 @@ describe("Compute keeps a ring's name and setting out", () => {
   let app;
   beforeEach(async () => {
     app = await withProject([...ringLines('A', 5), ...ringLines('B', 9)].join('\n'));
-    const [{ key }] = (await app.computeProject()).rings;
+    const [{ id }] = await computedRings(app);
     app.updateProject((project) =>
-      changeSetOut(changeRing(project, key, { name: 'Base' }), key, BASE.setOut),
+      changeSetOut(rename(project, { id, name: 'Base', namedBy: 'user' }), id, BASE.setOut),
     );
   });
 
   it('when the other ring was excluded beside the result', async () => {
     app.updateResult(withoutUpperRing);
-    expect((await app.computeProject()).rings).toMatchObject([BASE, { name: 'B' }]);
+    expect(await computedRings(app)).toMatchObject([BASE, { name: 'B' }]);
   });
 
   it('when it is the only one left, and offers the other back', async () => {
     app.updateProject(withoutUpperRing);
-    expect((await app.computeProject()).rings).toMatchObject([BASE]);
+    expect(await computedRings(app)).toMatchObject([BASE]);
     app.store.toast.action.run();
     expect(ringSizes(app.project())).toEqual([6, 6]);
   });
@@ -126,9 +133,9 @@ describe("Compute keeps a ring's name and setting out", () => {
 
 it("mends a tunnel ring's stored side that a blunder had turned", async () => {
   const app = await withProject(simulateTunnel(seededRandom(1), 5, 2).text);
-  const { key } = (await app.computeProject()).rings[4];
-  app.updateProject((project) => changeRing(project, key, { side: UP }));
-  const { rings } = await app.computeProject();
+  const { id } = (await computedRings(app))[4];
+  app.updateProject((project) => editRings(project, id, () => ({ side: UP })));
+  const rings = await computedRings(app);
   expect(dot(rings[4].side, rings[3].side)).toBeCloseTo(1, 2);
 });
 
@@ -146,9 +153,9 @@ it.each([
 ])('when the columns are renamed, a design axis %s', async (_, axis, expected) => {
   const app = await withProject(FOUR);
   app.choose(axis);
-  await app.loadDesignAxis(app.project());
+  await app.loadDesignAxis(app.project(), null);
   await app.answer('relabel', app.changeAxisOrder(await relaunched(app), 'northFirst'));
-  const { design } = await relaunched(app);
+  const [{ design }] = (await relaunched(app)).objects;
   expect(deviationFromAxis(design.axis, { x: 20, y: 10, z: 5 }, 30)).toMatchObject(expected);
 });
 
@@ -162,8 +169,8 @@ it('keeps toggles and comments when the text is read again with an answer', asyn
   const { options } = draft.reading.question.choices.find(({ code }) => code === 'decimalComma');
   const reading = await app.readSource(draft.source, options);
   await app.finishImport({ ...draft, options, reading }, app.project());
-  expect(app.project().points.map(({ included }) => included)).toEqual([true, false, true, true]);
-  expect(app.project().text).toContain('# job 7');
+  expect(app.project().survey.points.map(({ included }) => included)).toEqual([true, false, true, true]);
+  expect(app.project().survey.text).toContain('# job 7');
 });
 
 it('offers to swap north and east of a design axis that misses every ring', async () => {
@@ -173,6 +180,6 @@ it('offers to swap north and east of a design axis that misses every ring', asyn
   app.choose(
     axis.map(({ chainage, x, y, z }) => [chainage, y, x, z].map((value) => value.toFixed(4))).join('\n'),
   );
-  await app.answer('swap', app.loadDesignAxis(app.project()));
-  expect(app.project().design.axis[0]).toEqual(axis[0]);
+  await app.answer('swap', app.loadDesignAxis(app.project(), null));
+  expect(app.project().objects[0].design.axis[0]).toEqual(axis[0]);
 });

@@ -1,6 +1,7 @@
 import { openApp, pause } from '../../test/open-app';
 import { simulateTunnel } from '../../test/simulate';
 import { seededRandom } from '../math/random';
+import { changeFitOptions } from '../project/edit-objects';
 import { setIncluded } from '../project/edit-points';
 import { MAX_POINTS } from '../project/project';
 
@@ -57,7 +58,7 @@ it('stays within the limit of points when one is typed while a long file is read
   for (; !isImported; await pause()) app.store.question?.answer(app.store.question.choices[0].key);
   await app.flushSaves();
   const stored = await (await openApp(app.values)).readProject(id);
-  expect([stored?.points.length, stored?.points[1].label, stored?.name]).toEqual([
+  expect([stored?.survey.points.length, stored?.survey.points[1].label, stored?.name]).toEqual([
     MAX_POINTS,
     'B',
     'Typed meanwhile',
@@ -82,25 +83,27 @@ describe('on a tunnel', () => {
     const computing = app.computeProject();
     app.updateProject((project) => ({ ...project, name: 'Typed meanwhile' }));
     await computing;
-    expect([app.project().name, app.project().rings.length]).toEqual(['Typed meanwhile', 20]);
+    expect([app.project().name, app.project().objects[0].rings.length]).toEqual(['Typed meanwhile', 20]);
   });
 
   it('applies edits made during a refit together and in order', async () => {
     await app.computeProject();
-    const withAccuracy = (accuracy) => (project) => ({
-      ...project,
-      fitOptions: { ...project.fitOptions, accuracy },
-    });
+    const withAccuracy = (accuracy) => (project) => changeFitOptions(project, null, { accuracy });
     app.updateResult(withAccuracy(0.02));
     expect(app.store.progress.cancel).toBeNull();
-    app.updateResult((project) => setIncluded(project, [3], !project.points[3].included));
+    app.updateResult((project) => setIncluded(project, [3], !project.survey.points[3].included));
     app.updateProject((project) => ({ ...project, name: 'Typed meanwhile' }));
     app.updateResult(withAccuracy(0.025));
     const shown = new Set();
-    while (app.store.progress) shown.add(await pause(0).then(() => app.project().fitOptions.accuracy));
+    while (app.store.progress)
+      shown.add(await pause(0).then(() => app.project().objects[0].fitOptions.accuracy));
     expect(shown).not.toContain(0.02);
-    const { name, fitOptions, points } = app.project();
-    expect([name, fitOptions.accuracy, points[3].included]).toEqual(['Typed meanwhile', 0.025, false]);
+    const { name, objects, survey } = app.project();
+    expect([name, objects[0].fitOptions.accuracy, survey.points[3].included]).toEqual([
+      'Typed meanwhile',
+      0.025,
+      false,
+    ]);
   });
 
   it('saves an edit to its own project if another is opened during the refit', async () => {
@@ -109,9 +112,9 @@ describe('on a tunnel', () => {
     app.startProject();
     app.updateResult((project) => ({ ...project, name: 'The other' }));
     await settled();
-    expect(app.project()).toMatchObject({ name: 'The other', points: [] });
-    const { name, points } = await app.readProject(id);
-    expect([name, points[3].included]).toEqual(['Untitled project', false]);
+    expect(app.project()).toMatchObject({ name: 'The other', survey: { points: [] } });
+    const { name, survey } = await app.readProject(id);
+    expect([name, survey.points[3].included]).toEqual(['Untitled project', false]);
   });
 
   it('keeps what is typed during a refit if another project is then opened', async () => {
@@ -120,8 +123,8 @@ describe('on a tunnel', () => {
     app.updateProject((project) => ({ ...project, name: 'Typed meanwhile' }));
     app.startProject();
     await settled();
-    const { name, points } = await app.readProject(id);
-    expect([name, points[3].included]).toEqual(['Typed meanwhile', false]);
+    const { name, survey } = await app.readProject(id);
+    expect([name, survey.points[3].included]).toEqual(['Typed meanwhile', false]);
   });
 
   it('saves an edit if the app is left during its refit', async () => {
@@ -129,8 +132,8 @@ describe('on a tunnel', () => {
     app.updateResult((project) => setIncluded(project, [3], false));
     app.lifecycle.onLeave();
     await app.flushSaves();
-    const { points } = await (await openApp(new Map(app.values))).readProject(id);
-    expect(points[3].included).toBe(false);
+    const { survey } = await (await openApp(new Map(app.values))).readProject(id);
+    expect(survey.points[3].included).toBe(false);
   });
 
   it('does not bring back a project that is deleted during its refit', async () => {
@@ -154,7 +157,7 @@ describe('on a tunnel', () => {
     await app.flushSaves();
     await settled();
     const both = await Promise.all(app.store.summaries.map((summary) => app.readProject(summary.id)));
-    expect(Object.fromEntries(both.map(({ name, points }) => [name, points[3].included]))).toEqual({
+    expect(Object.fromEntries(both.map(({ name, survey }) => [name, survey.points[3].included]))).toEqual({
       Theirs: true,
       'Mine (this tab)': false,
     });
@@ -165,7 +168,7 @@ describe('on a tunnel', () => {
     app.updateResult((project) => app.withPointChange(project, 0, { radialOffset: 0.05 }));
     app.updateResult((project) => app.withPointChange(project, 0, { normalOffset: 0.02 }));
     await settled();
-    expect(app.project().points[0]).toMatchObject({ radialOffset: 0.05, normalOffset: 0.02 });
+    expect(app.project().survey.points[0]).toMatchObject({ radialOffset: 0.05, normalOffset: 0.02 });
   });
 
   it('opens the project that was asked for last, though an earlier one takes longer', async () => {

@@ -1,7 +1,8 @@
 import { bytesIn } from '../../test/limited-store';
 import { openApp, pause } from '../../test/open-app';
-import { readProjectFile } from '../storage/project-file';
-import { withoutPoints } from '../project/edit-points';
+import { readProjectFile } from '../../test/project-files';
+import { changeDesign } from '../project/edit-objects';
+import { changeSurvey, withoutPoints } from '../project/edit-points';
 
 const FOUR = 'A 13 20 5\nB 10 23 5\nC 7 20 5\nD 10 17 5';
 const FIVE = `${FOUR}\nE 12.121 22.121 5`;
@@ -27,15 +28,12 @@ function slowDownReads() {
 
 describe('a number that a record cannot hold leaves the last record as it is', () => {
   const toMillimetres = () => app.answer('convert', app.changeUnit(app.project(), 'mm'));
+  const design = (change) => app.updateProject((project) => changeDesign(project, null, change));
 
   it.each([
     ['a "no data" height', () => app.type(`${FOUR}\nE 12 22 -1.7976931348623157e308`), toMillimetres],
-    ['a design radius', () => app.updateProject(app.withDesign({ radius: 1e306 })), toMillimetres],
-    [
-      'a tolerance',
-      () => undefined,
-      () => app.updateProject(app.withDesign({ radialTolerance: 1e-322 / 1000 })),
-    ],
+    ['a design radius', () => design({ radius: 1e306 }), toMillimetres],
+    ['a tolerance', () => undefined, () => design({ radialTolerance: 1e-322 / 1000 })],
   ])('%s', async (_, enter, overflow) => {
     enter();
     await app.flushSaves();
@@ -66,7 +64,7 @@ describe('a backup', () => {
 
   it('is not written when it would be too large to open', async () => {
     // Three bytes a character: 1.8 MB a project.
-    app.updateProject((project) => ({ ...project, text: '塔'.repeat(600_000) }));
+    app.updateProject((project) => changeSurvey(project, { text: '塔'.repeat(600_000) }));
     await app.flushSaves();
     await app.shareProjects(Array(120).fill(id), 'All');
     expect([app.shared?.name, app.store.question?.title]).toEqual([undefined, 'Nothing was backed up']);
@@ -96,7 +94,7 @@ it('keeps an edit that is made while the project is being read', async () => {
   await pause(0);
   app.type(FIVE);
   await sharing;
-  expect(app.project().text).toBe(FIVE);
+  expect(app.project().survey.text).toBe(FIVE);
 });
 
 it('neither lists nor opens a project whose deletion is still waiting', async () => {

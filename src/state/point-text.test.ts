@@ -2,6 +2,7 @@ import { NOW } from '../../test/simulate';
 import { seededRandom } from '../math/random';
 import { readText } from '../formats/reading/read-points';
 import { convertUnit, renameColumns } from '../project/convert';
+import { changeDesign } from '../project/edit-objects';
 import { nextPointId, setIncluded } from '../project/edit-points';
 import { createProject } from '../project/project';
 import { mergeImport } from './merge-import';
@@ -9,7 +10,7 @@ import { readingOfText, syncText, withoutPoint, withPoint, withPointChange, with
 
 const typed = (text) => withText(createProject('p', 'P', NOW), text);
 const rows = (points) => points.map(({ label, x, y, z, code }) => [label, x, y, z, code]);
-const excluded = ({ points }) => points.filter(({ included }) => !included).map(({ x }) => x);
+const excluded = ({ survey }) => survey.points.filter(({ included }) => !included).map(({ x }) => x);
 const adding = (project, text, change = {}) =>
   mergeImport(project, {
     reading: readText(text),
@@ -34,17 +35,19 @@ it('keeps a toggle when a line is put above it, edited or half typed', () => {
 
 it('changes only its own line on a table edit, and loses no comment or unread line', () => {
   const project = typed('# job 7\nA;1;2;3\nx;abc;2\nB;4;5;6');
-  const edited = withPoint(project, { ...project.points[1], z: 7 });
-  expect(edited.text).toMatch(/^# job 7\nA;1;2;3\nx;abc;2\nB.4.5.7$/);
-  expect(syncText(convertUnit(project, 'mm')).text).toBe(
+  const edited = withPoint(project, { ...project.survey.points[1], z: 7 });
+  expect(edited.survey.text).toMatch(/^# job 7\nA;1;2;3\nx;abc;2\nB.4.5.7$/);
+  expect(syncText(convertUnit(project, 'mm')).survey.text).toBe(
     'A,1000,2000,3000\nB,4000,5000,6000\n# job 7\n# not read: x;abc;2',
   );
 });
 
 it('takes no points from text that reads two ways, and keeps that text through a table edit', () => {
   const project = typed('A;1,234;5,678;9\nB;2,345;6,789;9\nC;1.234;5.678;9');
-  expect([readingOfText(project).question?.code, project.points]).toEqual(['thousandsMark', []]);
-  expect(withPoint(project, typed('Q 1 2 3').points[0]).text).toContain('# not read: A;1,234;5,678;9');
+  expect([readingOfText(project).question?.code, project.survey.points]).toEqual(['thousandsMark', []]);
+  expect(withPoint(project, typed('Q 1 2 3').survey.points[0]).survey.text).toContain(
+    '# not read: A;1,234;5,678;9',
+  );
 });
 
 it("adds points in the project's unit and order, numbering on", () => {
@@ -52,7 +55,7 @@ it("adds points in the project's unit and order, numbering on", () => {
     unit: 'mm',
     axisOrder: 'northFirst',
   });
-  expect(rows(project.points)[2]).toEqual(['3', 2, 1, 3, null]);
+  expect(rows(project.survey.points)[2]).toEqual(['3', 2, 1, 3, null]);
 });
 
 it('shows the same points in text and table after any edits', () => {
@@ -68,10 +71,14 @@ it('shows the same points in text and table after any edits', () => {
       code: oneOf([null, 'TK WALL', '12']),
     });
     let project = typed(`${line()}\n${line()}`);
-    for (let step = 0; step < 12 && project.points.length > 0 && project.text !== null; step++) {
-      const point = oneOf(project.points);
+    for (
+      let step = 0;
+      step < 12 && project.survey.points.length > 0 && project.survey.text !== null;
+      step++
+    ) {
+      const point = oneOf(project.survey.points);
       project = oneOf([
-        () => withText(project, `${project.text}\n${oneOf([line(), '# note', 'x y'])}`),
+        () => withText(project, `${project.survey.text}\n${oneOf([line(), '# note', 'x y'])}`),
         () => withPoint(project, { ...point, ...change() }),
         () => withPoint(project, { ...point, ...change(), id: nextPointId(project) }),
         () => withoutPoint(project, point),
@@ -79,10 +86,10 @@ it('shows the same points in text and table after any edits', () => {
         () => syncText(convertUnit(project, oneOf(['m', 'mm']))),
         () => syncText(renameColumns(project, oneOf(['xy', 'northFirst']))),
       ])();
-      expect(project.text).not.toBeNull();
+      expect(project.survey.text).not.toBeNull();
       const { question, points } = readingOfText(project);
-      expect(rows(project.points)).toEqual(question ? [] : rows(points));
-      expect(new Set(project.points.map(({ id }) => id)).size).toBe(project.points.length);
+      expect(rows(project.survey.points)).toEqual(question ? [] : rows(points));
+      expect(new Set(project.survey.points.map(({ id }) => id)).size).toBe(project.survey.points.length);
     }
   }
 });
@@ -90,11 +97,10 @@ it('shows the same points in text and table after any edits', () => {
 it.each(['# Unit inlet flange', '# coordinates in instrument frame'])(
   'keeps the unit while %j is typed',
   (comment) => {
-    const before = typed('A 1 2 3');
-    let project = { ...before, design: { ...before.design, radius: 3 } };
+    let project = changeDesign(typed('A 1 2 3'), null, { radius: 3 });
     for (let i = 0; i <= comment.length; i++) project = withText(project, `${comment.slice(0, i)}\nA 1 2 3`);
     expect(project.unit).toBe('m');
-    expect(project.design.radius).toBeCloseTo(3, 12);
+    expect(project.objects[0].design.radius).toBeCloseTo(3, 12);
   },
 );
 
@@ -105,8 +111,8 @@ it('keeps the unit of a header that is deleted', () => {
 it('drops a target offset that is deleted from the text, and keeps one that the text never held', () => {
   const text = (offset) => `ID,X,Y,Z,Target offset\nA,1,2,3,${offset}\nB,4,5,6,`;
   const project = typed(text('0.05'));
-  const edited = withText(withPoint(project, { ...project.points[1], radialOffset: 0.02 }), text(''));
-  expect(edited.points.map(({ radialOffset }) => radialOffset)).toEqual([null, 0.02]);
+  const edited = withText(withPoint(project, { ...project.survey.points[1], radialOffset: 0.02 }), text(''));
+  expect(edited.survey.points.map(({ radialOffset }) => radialOffset)).toEqual([null, 0.02]);
 });
 
 it('passes no toggle on to another job that is pasted over the text', () => {
@@ -119,7 +125,7 @@ it.each(['ID,N,E,H', '# Units: cm'])('keeps toggles and offsets when %j moves ev
   const text = 'A,3,0,5\nB,0,3,5\nC,-3,1,5';
   let project = withPointChange(setIncluded(typed(text), [1], false), 2, { radialOffset: 0.02 });
   project = withText(project, `${header}\n${text}`);
-  expect(project.points).toMatchObject([
+  expect(project.survey.points).toMatchObject([
     { id: 0, included: true },
     { id: 1, included: false },
     { id: 2, radialOffset: 0.02 },
@@ -128,6 +134,8 @@ it.each(['ID,N,E,H', '# Units: cm'])('keeps toggles and offsets when %j moves ev
 
 it('numbers only those added points that have no ID, and lists IDs that are taken', () => {
   const project = adding(typed('A 13 20 5\n2 10 23 5'), '12.5 22.5 5\nBM7 7.5 17.5 5');
-  expect(project.points.map(({ label }) => label)).toEqual(['A', '2', '3', 'BM7']);
-  expect(adding(project, 'ID,X,Y,Z\nA,1,2,3').issues).toMatchObject([{ line: 2, reason: 'duplicateId' }]);
+  expect(project.survey.points.map(({ label }) => label)).toEqual(['A', '2', '3', 'BM7']);
+  expect(adding(project, 'ID,X,Y,Z\nA,1,2,3').survey.issues).toMatchObject([
+    { line: 2, reason: 'duplicateId' },
+  ]);
 });

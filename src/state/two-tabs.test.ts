@@ -30,7 +30,7 @@ async function relaunched() {
 
 describe('Delete keeps a project that another tab has changed unseen', () => {
   async function expectKept() {
-    expect((await (await relaunched()).readProject(id))?.text).toBe(FIVE);
+    expect((await (await relaunched()).readProject(id))?.survey.text).toBe(FIVE);
     expect(app.store.summaries).toMatchObject([{ id, pointCount: 5 }]);
   }
 
@@ -63,7 +63,7 @@ describe('Delete keeps a project that another tab has changed unseen', () => {
 it("shows the other tab's version on coming back, and builds on it", async () => {
   await otherAddsAPoint();
   await comeBack();
-  expect(app.project().text).toBe(FIVE);
+  expect(app.project().survey.text).toBe(FIVE);
   app.updateProject((project) => ({ ...project, name: 'Tank' }));
   expect((await relaunched()).store.summaries).toMatchObject([{ name: 'Tank', pointCount: 5 }]);
 });
@@ -76,7 +76,7 @@ it('withdraws a question about points that the other tab has since changed', asy
   await comeBack();
   expect(app.store.question).toBeNull();
   await importing;
-  expect(app.project().text).toBe(FIVE);
+  expect(app.project().survey.text).toBe(FIVE);
 });
 
 it('brings back a project that is edited after the other tab has deleted it', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { notDeleted, savedAsCopy } from '../../src/presentation/storage';
+import { ringsOf } from '../../src/project/objects';
 import { summarise } from '../../src/storage/summary';
 
 const { isArray } = Array;
@@ -58,7 +59,7 @@ function createTabModel({ saved, versions, met }) {
     edited(expected, shown) {
       assertSame(shown, { ...expected, updatedAt: shown.updatedAt }, 'An edit is shown');
     },
-    imported: (count, shown) => assert.equal(shown.points.length, count),
+    imported: (count, shown) => assert.equal(shown.survey.points.length, count),
     setsOffset: (id, offset) => (owed.offset = { id, offset }),
     duplicates: (id) => (owed.additions = [() => latest(id)]),
     opensFile: (projects) => (owed.additions = projects.map((project) => () => project)),
@@ -70,17 +71,21 @@ function createTabModel({ saved, versions, met }) {
     pauses: (value) => (isPausing = value),
 
     shows(project, before) {
-      const { id, updatedAt, name, text, rings } = project;
+      const { id, updatedAt, name, survey, objects } = project;
       if (versions.get(id)?.has(updatedAt)) {
         if (before?.id === id) met.add('a tab that follows another');
         return assertSame(project, latest(id), 'The latest state opens');
       }
       assert(!versions.has(id) || before?.id === id, 'A project that is not open is edited');
       if (isPausing) {
-        assertSame([name, text], [before.name, before.text], 'Long work keeps what was typed meanwhile');
+        assertSame(
+          [name, survey.text],
+          [before.name, before.survey.text],
+          'Long work keeps what was typed meanwhile',
+        );
         met.add('long work that ends behind other actions');
       }
-      if (isSame(owed.offset, { id, offset: rings[0].setOut.offset })) owed.offset = null;
+      if (isSame(owed.offset, { id, offset: objects[0].rings[0].setOut.offset })) owed.offset = null;
       addState(id, project, before);
     },
     lists(summaries) {
@@ -114,7 +119,8 @@ function createTabModel({ saved, versions, met }) {
         if (states.length === 0) newer.delete(id);
         if (project) saved.set(id, project);
         else saved.delete(id);
-        if (project?.result && project.rings.length > 1) met.add('a saved result of several rings');
+        if (project?.result && ringsOf(project.objects).length > 1)
+          met.add('a saved result of several rings');
       }
       // A deletion is also done where there was nothing left to delete.
       for (const id of newer.keys()) if (removedKey?.endsWith(id) && !latest(id)) newer.delete(id);

@@ -1,4 +1,5 @@
 import { setImmediate as settle } from 'node:timers/promises';
+import { pickedFile } from '../picked-file';
 
 /** A wait in which promises settle and no timer runs. */
 export const NO_TIME = -1;
@@ -56,7 +57,7 @@ export function createTab(createApp, deviceStore, clock) {
     newId: clock.newId,
     watchLifecycle: (events) => (tab.lifecycle = events),
     files: {
-      pick: async () => ({ name: 'job.txt', size: tab.file.length, read: async () => Buffer.from(tab.file) }),
+      pick: async () => pickedFile('job.txt', tab.file),
       share: async ({ content }) => void (tab.file = content),
     },
   };

@@ -1,6 +1,6 @@
-import { readProjectFile, writeProjectFile } from '../../src/storage/project-file';
 import { setIncluded, withoutPoints } from '../../src/project/edit-points';
-import { changeSetOut } from '../../src/project/edit-rings';
+import { changeSetOut } from '../../src/project/edit-objects';
+import { readProjectFile, writeProjectFile } from '../project-files';
 import { asText, GRID, projectFromText, simulateRing } from '../simulate';
 import { NO_TIME } from './tab';
 
@@ -50,7 +50,7 @@ export const ACTIONS = {
   },
   type(random) {
     const lines = `${pointLines(random)}${at(['', '\n# 塔 "7"', '\nA9,1,'], random())}`;
-    return typing((project, app) => app.withText(project, app.appended(project.text ?? '', lines)));
+    return typing((project, app) => app.withText(project, app.appended(project.survey.text ?? '', lines)));
   },
   rename(random) {
     const name = `Tank ${Math.floor(1000 * random())}`;
@@ -59,7 +59,7 @@ export const ACTIONS = {
   toggle(random) {
     const share = random();
     return tapping((project) => {
-      const point = at(project.points, share);
+      const point = at(project.survey.points, share);
       return point ? setIncluded(project, [point.id], !point.included) : project;
     });
   },
@@ -79,7 +79,10 @@ export const ACTIONS = {
     const change = { offset: random(), parts: 2 + Math.floor(40 * random()) };
     return beginning(random() < 0.5, (tab) => {
       tab.note('setsOffset', tab.store.project.id, change.offset);
-      tab.app.updateResult((project) => changeSetOut(project, project.rings[0].key, change), 'soon');
+      tab.app.updateResult(
+        (project) => changeSetOut(project, project.objects[0].rings[0].id, change),
+        'soon',
+      );
     });
   },
   importPoints(random) {
@@ -89,7 +92,7 @@ export const ACTIONS = {
       if (!before) return;
       tab.file = lines;
       await tab.finish(tab.app.fileSource().then(tab.app.beginImport), answer);
-      const kept = answer === 'add' ? before.points.length : 0;
+      const kept = answer === 'add' ? before.survey.points.length : 0;
       if (answer) tab.note('imported', kept + 5, tab.store.project);
     };
   },
