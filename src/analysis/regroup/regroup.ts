@@ -1,7 +1,7 @@
 import { allIndexes } from '../../math/cloud';
 import type { Steps } from '../../math/steps';
 import { pointsOf, withoutEmptyRings } from '../../project/edit-grouping';
-import { idsOf } from '../../project/edit-points';
+import { countIncluded, idsOf, includedOf } from '../../project/edit-points';
 import { createObject, createRing, ringsOf, type Ring, type SurveyObject } from '../../project/objects';
 import { idSeries, likeObjects } from '../../project/parts';
 import type { Former, Project, SurveyPoint } from '../../project/project';
@@ -50,6 +50,9 @@ const isObjectTouched = (object: SurveyObject): boolean =>
 const membersOf = ({ survey }: Project, { members }: FoundRing): SurveyPoint[] =>
   members.map((i) => survey.points[i]);
 const unpinned = (points: readonly SurveyPoint[]): SurveyPoint[] => points.filter(({ pinned }) => !pinned);
+/** Excluded shots that are swept into a ring must not outvote those that make it. */
+const inUseOrAll = (points: SurveyPoint[]): SurveyPoint[] =>
+  countIncluded(points) > 0 ? includedOf(points) : points;
 
 /** The ring that each found group goes on as. Where the user has placed all its earlier points, new ones join those. */
 function ringsFor(
@@ -62,7 +65,7 @@ function ringsFor(
     ringsOf(project.objects).map((ring) => [ring.id, ring]),
   );
   const members = groups.map((group) => membersOf(project, group));
-  const heirs = heirsOf(members.map(unpinned), earlier);
+  const heirs = heirsOf(members.map(unpinned).map(inUseOrAll), earlier);
   return groups.map(({ name }, i) => {
     const placed = members[i].filter(({ ring }) => ring !== null);
     const byHand =
