@@ -73,7 +73,7 @@ function* withPipesAsCylinders(project: Project): Steps<Project> {
 
 /** Points that Compute has seen keep their rings, so that shots excluded beside a result undo no ring. */
 export function* computeInSteps(project: Project, now: string): Steps<Project> {
-  if (hasCurrentResult(project)) return yield* prepare(project);
+  if (hasCurrentResult(project)) return yield* prepare(faceOneWay(project));
   return yield* refitInSteps(yield* withPipesAsCylinders(faceOneWay(yield* regroup(project))), now);
 }
 
