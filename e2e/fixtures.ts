@@ -32,10 +32,7 @@ export function drive(page) {
     },
     async example(name) {
       await page.goto('/');
-      await page
-        .getByRole('button', { name: `Simulated ${name}` })
-        .last()
-        .tap();
+      await page.getByText(`Simulated ${name}`, { exact: true }).last().tap();
       await app.tap('Compute');
     },
     /** `file` is a path, or `{ name, mimeType, buffer }`. */

@@ -1,11 +1,8 @@
-import { orient } from '../fitting/basis';
-import { pointOnCircle } from '../math/circle';
-import { gaussian, seededRandom } from '../math/random';
 import { along, DEGREE, normalize, UP, type Vec } from '../math/vector';
-import { changeDesign, changeSetOut, chooseKind } from '../project/edit-objects';
-import { changeSurvey } from '../project/edit-points';
-import type { Design } from '../project/objects';
-import { FRESH_POINT, type Project, type SurveyPoint } from '../project/project';
+import { changeSetOut, chooseKind } from '../project/edit-objects';
+import type { Project } from '../project/project';
+import { job, shoot, type SimulatedRing } from './simulated/shoot';
+import { pileGroup, tankFarm } from './simulated/sites';
 
 export interface Example {
   readonly name: string;
@@ -13,43 +10,6 @@ export interface Example {
   /** Fills an empty project with seeded, simulated shots. */
   readonly fill: (empty: Project) => Project;
 }
-
-interface SimulatedRing {
-  readonly center: Vec;
-  readonly radius: number;
-  readonly normal?: Vec;
-  readonly count: number;
-  readonly sigma: number;
-  readonly label: (shot: number) => string;
-  readonly code: string;
-  /** What is added to the radius and along the normal at an angle in radians. */
-  readonly form?: (angle: number, shot: number) => readonly [number, number];
-}
-
-function shoot(seed: number, decimals: number, rings: readonly SimulatedRing[]): SurveyPoint[] {
-  const random = seededRandom(seed);
-  const shots = rings.flatMap(({ center, radius, normal = UP, count, sigma, label, code, form }) =>
-    Array.from({ length: count }, (_, shot) => {
-      const angleDeg = (360 * shot) / count + 2 * gaussian(random);
-      const [outward, lift] = form?.(angleDeg * DEGREE, shot + 1) ?? [0, 0];
-      const { x, y, z } = along(
-        pointOnCircle({ ...orient(normal, null), center, radius: radius + outward }, angleDeg),
-        normal,
-        lift,
-      );
-      const measured = (value: number): number =>
-        Number((value + sigma * gaussian(random)).toFixed(decimals));
-      return { label: label(shot + 1), code, x: measured(x), y: measured(y), z: measured(z) };
-    }),
-  );
-  return shots.map((shot, id) => ({ ...FRESH_POINT, ...shot, id, sourceLine: id + 1 }));
-}
-
-const job = (empty: Project, points: SurveyPoint[], design: Partial<Design>): Project => ({
-  ...changeDesign(changeSurvey(empty, { points }), null, design),
-  axisOrder: 'eastFirst',
-  details: { ...empty.details, notes: 'Simulated data, for trying the app.' },
-});
 
 const TUNNEL_CURVE = 350;
 const TUNNEL_START = 1200;
@@ -170,4 +130,6 @@ export const EXAMPLES: readonly Example[] = [
       };
     },
   },
+  { name: 'Simulated tank farm', description: 'Four tanks and their stations in one file', fill: tankFarm },
+  { name: 'Simulated pile group', description: '16 unnamed piles against their schedule', fill: pileGroup },
 ];
