@@ -1,135 +1,128 @@
-import type { Steps } from '../math/steps';
 import { indexesWhere, pick, type Cloud } from '../math/cloud';
+import { quadraticForm } from '../math/linear-solve';
+import type { Steps } from '../math/steps';
+import { t95, tQuantile } from '../math/student';
+import { DEGREE, distance } from '../math/vector';
+import { evidenceOf } from './answer';
+import type { Fit } from './fit';
 import { fitCircle, planeSigma, radialSigma, type CircleFit } from './fit-circle';
-import { tiltSigmaFactor } from './intervals';
-import type { FitOptions, PlaneKind, RingFit } from './ring-fit';
-import { isLine, isShapeless } from './shape-checks';
-import { tQuantile } from '../math/student';
-import { LEAST_TESTABLE, resolutionOf, screen, type Screening } from './suspects';
+import type { Screening } from './judge';
+import { LIMITS } from './limits';
+import type { Figure, Model, Setting } from './model';
+import { hasShape, hasWideScatter, resolutionOf } from './shape-checks';
+import { RING, VERTICAL_RING, WALL } from './shapes/circle';
+import { screen } from './suspects';
+import { weigh } from './weigh';
 
-export interface PlaneChoice {
-  readonly plane: PlaneKind;
-  readonly levelledFor: RingFit['levelledFor'];
+/** What the spots are taken to lie on, and which of them do. */
+export interface Choice {
+  readonly model: Model;
   /** Null where the points could not be tested. */
   readonly screening: Screening | null;
+  readonly start?: Figure;
+  readonly levelledFor?: Fit['levelledFor'];
+  readonly rival?: { readonly model: Model; readonly chance: number };
 }
 
-const WALL_SCATTER = 5;
-/** Where the two fits differ by less than this share of the radius, the free one stays, and with it the settlement. */
-const NEGLIGIBLE = 5e-5;
-/** Heights that scatter by more than this share of the radius are no settlement, and their tilt is chance. */
-export const BEYOND_SETTLEMENT = 0.01;
-/** On a flat ring that is held level, a height that is off by this share of the radius is still a blunder. */
-const WRONG_HEIGHT = 0.1;
-/** Fewer wall shots can lie near a tilted plane by luck. */
-const RIM_POINTS = 8;
-
-export const isMostlySuspect = ({ core, coreFit }: Screening): boolean => 3 * coreFit.count < 2 * core.length;
-
-function isFlat(fit: CircleFit, decimalStep: number): boolean {
-  const scatter = Math.max(radialSigma(fit), resolutionOf(fit, decimalStep));
-  if (fit.upright) return scatter < 0.02 * fit.radius && !isShapeless(fit);
-  return planeSigma(fit) <= Math.min(WALL_SCATTER * scatter, 0.002 * fit.radius);
+/** The suspect test under one model, and the fit of what passed. Null for a fit that has no shape. */
+function* tryAs(
+  model: Model,
+  cloud: Cloud,
+  setting: Setting,
+): Steps<{ screening: Screening | null; fit: CircleFit | null }> {
+  const screening = yield* screen(model, cloud, setting);
+  const fit = screening?.coreFit ?? fitCircle(cloud, model);
+  return { screening, fit: screening || (fit && hasShape(model, fit, setting)) ? fit : null };
 }
 
-/** The points lie in no plane, yet make a circle in plan. With `mustMatter`, the two fits must also differ. */
-function isPlumbWall(cloud: Cloud, decimalStep: number, mustMatter: boolean): boolean {
-  const free = fitCircle(cloud, { plane: 'free' });
-  const level = fitCircle(cloud, { plane: 'level' });
-  if (!free || !level || isLine(level, decimalStep) || isShapeless(level)) return false;
-  const resolution = resolutionOf(level, decimalStep);
-  const shift = Math.hypot(free.center.x - level.center.x, free.center.y - level.center.y);
-  const planScatter = Math.max(radialSigma(level), resolution);
-  const freeScatter = Math.max(radialSigma(free), resolution);
-  // Heights that happen to lie near a tilted plane cut the wall in an ellipse, which only the plan shows round.
-  const cutsAnEllipse = !free.upright && freeScatter > 2 * WALL_SCATTER * planScatter;
-  return (
-    (planeSigma(free) > WALL_SCATTER * planScatter || cutsAnEllipse) &&
-    radialSigma(level) <= 2 * freeScatter &&
-    (!mustMatter ||
-      planeSigma(free) > BEYOND_SETTLEMENT * level.radius ||
-      Math.max(shift, Math.abs(free.radius - level.radius)) >
-        Math.max(2 * resolution, NEGLIGIBLE * level.radius))
+const slopeOf = ({ normal }: CircleFit): number => Math.hypot(normal.x, normal.y);
+const isSteep = (fit: CircleFit): boolean => slopeOf(fit) > Math.sin(LIMITS.steepDeg * DEGREE);
+const noiseOf = (fit: CircleFit, setting: Setting): number =>
+  Math.max(radialSigma(fit), resolutionOf(fit, setting));
+const isFlat = (fit: CircleFit, noise: number): boolean =>
+  planeSigma(fit) <= Math.max(LIMITS.clearly * noise, LIMITS.flat * fit.radius);
+
+/** So near to level that the ring looks the same in plan. */
+function looksLevel(fit: CircleFit, setting: Setting): boolean {
+  const change = fit.radius * (1 - Math.abs(fit.normal.z)) + slopeOf(fit) * planeSigma(fit);
+  return change <= noiseOf(fit, setting) / Math.sqrt(fit.count);
+}
+
+/** The tilt is beyond luck. Few heights prove hardly any, so they borrow from the scatter in the plane. */
+function showsTilt(fit: CircleFit, setting: Setting): boolean {
+  const { cofactors, u, v, radius, count } = fit;
+  if (count < 4 || !cofactors) return false;
+  const scatter = Math.max(
+    planeSigma(fit),
+    Math.hypot(planeSigma(fit), noiseOf(fit, setting)) * Math.SQRT1_2,
   );
+  const doubt = scatter * Math.sqrt(quadraticForm(cofactors, [u.z, v.z, 0]));
+  return radius * slopeOf(fit) ** 2 > tQuantile(LIMITS.luck, 2 * (count - 3)) * doubt;
 }
 
-/** Four shots cannot be tested, so three at one level and a fourth off it may be a rim with a wrong height. */
-function isWallOfFour(cloud: Cloud, decimalStep: number): boolean {
-  const [first, second, third, fourth] = cloud.z.slice(0, 4).sort();
-  const free = fitCircle(cloud, { plane: 'free' });
-  return (
-    free !== null &&
-    planeSigma(free) > (BEYOND_SETTLEMENT / 2) * free.radius &&
-    Math.min(third - first, fourth - second) > BEYOND_SETTLEMENT * free.radius &&
-    isPlumbWall(cloud, decimalStep, true)
-  );
+/** Within the interval of a full ring, so that the free plane can stay, and with it the tilt of a settled rim. */
+function areAlike(free: CircleFit, level: CircleFit, setting: Setting): boolean {
+  const apart = Math.max(distance(free.center, level.center), Math.abs(free.radius - level.radius));
+  return apart <= (t95(free.count - 3) * noiseOf(free, setting)) / Math.sqrt(free.count);
 }
 
-/** The points lie in a plane, or nearly as a settled rim does, and its tilt is beyond chance. */
-function showsTilt(cloud: Cloud, fit: CircleFit, decimalStep: number): boolean {
-  if (fit.count < 4) return Math.abs(fit.normal.z) < 0.98;
-  if (fit.upright) return true;
-  const resolution = resolutionOf(fit, decimalStep);
-  const [across, inPlane] = [planeSigma(fit), radialSigma(fit)].map((sigma) => Math.max(sigma, resolution));
-  const tilt = Math.acos(Math.min(1, Math.abs(fit.normal.z))) / tiltSigmaFactor(fit);
-  const level = (): CircleFit | null => fitCircle(cloud, { plane: 'level' });
-  const liesInPlane = across <= WALL_SCATTER * inPlane;
-  if (tilt > tQuantile(0.0005, fit.count - 3) * across) {
-    const isSettledRim = fit.count >= RIM_POINTS && across <= (BEYOND_SETTLEMENT / 2) * fit.radius;
-    return liesInPlane || (isSettledRim && inPlane <= 2 * Math.max(radialSigma(level() ?? fit), resolution));
-  }
-  // One or two degrees of freedom prove hardly any tilt, so small rings borrow those in the plane.
-  // Wall shots can then pass by luck, so the tilt is kept only where it does not move the centre.
-  const pooled = Math.hypot(across, inPlane) * Math.SQRT1_2;
-  if (fit.count > 5 || !liesInPlane || tilt <= tQuantile(0.005, 2 * (fit.count - 3)) * pooled) return false;
-  const { center } = level() ?? fit;
-  return Math.hypot(center.x - fit.center.x, center.y - fit.center.y) <= 2 * pooled;
+/** The chance that sound points lie on a plumb wall, and whether they are fitted as one. */
+function weighWall(cloud: Cloud, setting: Setting): { chance: number; isWall: boolean } {
+  const isExpected = setting.wallOdds > 1;
+  const [ring, wall] = [RING, WALL].map((model) => {
+    const fit = cloud.count > 3 && fitCircle(cloud, model);
+    const weighing =
+      fit && weigh(evidenceOf({ model, cloud, fit, spotCount: cloud.count, heldRadius: null }, setting));
+    return weighing && { fit, weighing };
+  });
+  if (!ring || !wall) return { chance: +isExpected, isWall: isExpected };
+  const liesInPlane = isFlat(ring.fit, Math.max(wall.weighing.noise, resolutionOf(ring.fit, setting)));
+  const odds = liesInPlane ? setting.wallOdds : LIMITS.odds.strong * setting.wallOdds;
+  const chance = 1 / (1 + Math.exp(ring.weighing.logEvidence - wall.weighing.logEvidence) / odds);
+  if (areAlike(ring.fit, wall.fit, setting))
+    return { chance, isWall: !liesInPlane || (isExpected && !showsTilt(ring.fit, setting)) };
+  // Points in a plane keep it, as the specified method has it, until a ring is no longer possible.
+  return { chance, isWall: chance > (liesInPlane && !isExpected ? 1 - LIMITS.stillPossible : 0.5) };
 }
+
+/** A few shots off a ring's plane are wrong heights. Many, that are right in plan, are on its wall. */
+const areMany = (onWall: number, suspects: number, count: number): boolean =>
+  2 * onWall > suspects && (onWall >= LIMITS.leastTestable || onWall > LIMITS.mostSuspects * count);
 
 /** Settles the plane and the suspect test together, since each depends on the other. Positions are all different. */
-export function* choosePlane(
-  cloud: Cloud,
-  options: FitOptions,
-  preferLevel: boolean,
-  decimalStep: number,
-): Steps<PlaneChoice> {
-  const screenIn = (inPlan: boolean): Screening | null => {
-    const screening = screen(cloud, { inPlan, decimalStep, accuracy: options.accuracy });
-    return screening && !isLine(screening.coreFit, decimalStep) ? screening : null;
-  };
-  const inSpace = screenIn(false);
-  if (options.plane === 'free' || options.plane === 'vertical') {
-    return { plane: options.plane, levelledFor: null, screening: inSpace };
-  }
-  const sound = inSpace && !isMostlySuspect(inSpace) && !isShapeless(inSpace.coreFit) ? inSpace : null;
-  const flat = sound !== null && isFlat(sound.coreFit, decimalStep);
-  const free: PlaneChoice = { plane: 'free', levelledFor: null, screening: inSpace };
-  if (options.plane === 'auto' && flat && !preferLevel) return free;
+export function* choosePlane(cloud: Cloud, setting: Setting): Steps<Choice> {
+  const { plane } = setting.options;
+  const ring = yield* tryAs(RING, cloud, setting);
+  const asRing: Choice = { model: plane === 'vertical' ? VERTICAL_RING : RING, screening: ring.screening };
+  if (plane === 'auto' ? setting.context.liesOn === 'ring' : plane !== 'level') return asRing;
 
-  yield;
-  const inPlan = screenIn(true);
-  yield;
-  const hasWrongHeight = (): boolean =>
-    sound !== null &&
-    flat &&
-    !sound.coreFit.upright &&
-    indexesWhere(sound.core, 0).some(
-      (i) => Math.abs(cloud.z[i] - sound.coreFit.center.z) > WRONG_HEIGHT * sound.coreFit.radius,
-    );
-  const level = (levelledFor: PlaneChoice['levelledFor']): PlaneChoice => ({
-    plane: 'level',
-    levelledFor,
-    screening: hasWrongHeight() ? inSpace : inPlan,
-  });
-  if (options.plane === 'level') return level(null);
-  if (preferLevel) {
-    const core = sound ? pick(cloud, indexesWhere(sound.core, 1)) : cloud;
-    const fit = sound?.coreFit ?? fitCircle(cloud, { plane: 'free' });
-    if (!fit || isShapeless(fit) || !showsTilt(core, fit, decimalStep)) return level('structure');
+  const { fit, screening } = ring;
+  const isExpected = setting.wallOdds > 1;
+  const suspects = screening && screening.coreFit.count < cloud.count ? indexesWhere(screening.core, 0) : [];
+  const offPlane = suspects.filter((i) => screening && screening.radialExcess[i] <= 1);
+  const isFlatRing = fit !== null && isFlat(fit, noiseOf(fit, setting));
+  const isLevelRing =
+    isFlatRing && looksLevel(fit, setting) && !areMany(offPlane.length, suspects.length, cloud.count);
+  if (plane === 'auto' && fit) {
+    if (isLevelRing && (!isExpected || showsTilt(fit, setting))) return asRing;
+    const holdsMost = suspects.length <= LIMITS.mostSuspects * cloud.count;
+    if (isSteep(fit) && holdsMost && !hasWideScatter(RING, fit, setting)) return asRing;
   }
-  if (cloud.count === 4 && isWallOfFour(cloud, decimalStep)) return level('plumbWall');
-  if (flat || !inPlan || isMostlySuspect(inPlan)) return free;
-  const passedBoth = indexesWhere(inPlan.core, 1).filter((i) => sound?.core[i] !== 0);
-  const tested = passedBoth.length >= LEAST_TESTABLE ? passedBoth : indexesWhere(inPlan.core, 1);
-  return isPlumbWall(pick(cloud, tested), decimalStep, sound !== null) ? level('plumbWall') : free;
+
+  const levelledFor = plane === 'level' ? null : isExpected ? 'structure' : 'plumbWall';
+  const isWrongHeight = (i: number): boolean =>
+    isLevelRing && Math.abs(cloud.z[i] - fit.center.z) > LIMITS.shapeless.along * fit.radius;
+  if (offPlane.some(isWrongHeight)) return { model: WALL, screening, levelledFor };
+  yield;
+  const wall = yield* tryAs(WALL, cloud, setting);
+  const asWall: Choice = { model: WALL, screening: wall.screening, levelledFor };
+  if (plane === 'level') return asWall;
+  if (!fit || !wall.fit) return wall.fit || (isExpected && !fit) ? asWall : asRing;
+
+  const isRingWhole = isFlatRing && !areMany(wall.fit.count - fit.count, suspects.length, cloud.count);
+  const core = (isRingWhole ? ring : wall).screening?.core;
+  yield;
+  const { chance, isWall } = weighWall(core ? pick(cloud, indexesWhere(core, 1)) : cloud, setting);
+  const rival = isWall ? { model: RING, chance: isExpected ? 0 : 1 - chance } : { model: WALL, chance };
+  return { ...(isWall ? asWall : asRing), rival: rival.chance > LIMITS.stillPossible ? rival : undefined };
 }

@@ -1,159 +1,145 @@
-import { arcCovered } from './arc';
-import type { PlaneChoice } from './choose-plane';
 import { pick, type Cloud } from '../math/cloud';
-import { placeAround, radialSigma, type CircleFit } from './fit-circle';
-import { intervalsOf } from './intervals';
-import type { FitOptions, FitWarning, RingFit, Suspect, Verdict } from './ring-fit';
-import { scratch } from '../math/scratch';
-import { hasWideScatter } from './shape-checks';
-import { tQuantile } from '../math/student';
-import { LEAST_TESTABLE, resolutionOf } from './suspects';
-import { axisDirection, tiltOf } from './tilt';
-import { cross, distance, length, scale } from '../math/vector';
+import type { Steps } from '../math/steps';
+import { cross, distance, length, subtract } from '../math/vector';
+import { answerOf, type Answer } from './answer';
+import { arcCovered } from './arc';
+import type { Fit, Suspect } from './fit';
+import { fitCircle, placeAround, placementScratch, type Placement } from './fit-circle';
+import { intervalsOf, type Rival } from './intervals';
+import { LIMITS } from './limits';
+import type { Setting } from './model';
+import { resolutionOf, scatterOf } from './shape-checks';
+import type { Solution } from './solve';
+import type { Failed } from './sort-shots';
+import { isNotOneShape, verdictOf } from './verdict';
+import { wallLeanOf } from './wall-lean';
 
-export interface Solution extends PlaneChoice {
-  readonly cloud: Cloud;
-  /** Indexes of the included shots, and the places in that list of the suspect ones. */
-  readonly used: readonly number[];
-  readonly failed: readonly number[];
-  /** For each used shot, its place in the screening. */
-  readonly placeOf: Int32Array;
-  readonly decimalStep: number;
-  readonly spotCount: number;
-  readonly fit: CircleFit;
-  readonly coreFit: CircleFit;
-  readonly unheldCoreFit: CircleFit;
-  readonly notOneCircle: boolean;
+/** Distances from the surface and along the normal, to keep; and directions round the normal, to use at once. */
+function residualsFrom({ fitted, figure }: Answer, cloud: Cloud): Placement {
+  const { count } = cloud;
+  const { cos, sin } = placementScratch(count);
+  const into = { radial: new Float64Array(count), outOfPlane: new Float64Array(count), cos, sin };
+  placeAround(cloud, figure, into);
+  const isStraight = figure.taper === 0 && fitted.model.shape !== 'sphere';
+  return isStraight ? into : { ...into, radial: fitted.model.place(cloud, figure).radial };
 }
 
-const SHORT_ARC_DEG = 89.5;
-const PARTIAL_ARC_DEG = 225;
-const SHARP_TEST_FROM = 7;
-const VERDICTS_BY_WEIGHT = [
-  'notOneCircle',
-  'checkPoints',
-  'wideScatter',
-  'heldRadiusDisagrees',
-  'noRedundancy',
-  'shortArc',
-] as const satisfies Verdict[];
+function summaryOf({ radial, outOfPlane }: Placement, used: readonly number[]) {
+  // prettier-ignore
+  let inward = 0, outward = 0, from = Infinity, to = -Infinity, squares = 0;
+  for (let k = 0, count = used.length; k < count; k++) {
+    const across = radial[used[k]];
+    const height = outOfPlane[used[k]];
+    if (across < inward) inward = across;
+    if (across > outward) outward = across;
+    if (height < from) from = height;
+    if (height > to) to = height;
+    squares += across * across;
+  }
+  return { inward, outward, extent: { from, to }, rmse: Math.sqrt(squares / used.length) };
+}
 
-const directionScratch = scratch((count) => ({ cos: new Float64Array(count), sin: new Float64Array(count) }));
-
-function suspectsOf({ screening, cloud, used, failed, placeOf, coreFit }: Solution): Suspect[] {
-  if (!screening) return [];
-  const { radialExcess, planeExcess } = screening;
-  const { radial, outOfPlane } = placeAround(
+function measured(failed: readonly Failed[], cloud: Cloud, sound: Answer): Suspect[] {
+  if (failed.length === 0) return [];
+  const { radial, outOfPlane } = residualsFrom(
+    sound,
     pick(
       cloud,
-      failed.map((k) => used[k]),
+      failed.map(({ index }) => index),
     ),
-    coreFit,
   );
-  return failed.map((k, i) => {
-    const byRadius = radialExcess[placeOf[k]];
-    const byPlane = planeExcess[placeOf[k]];
-    const reason = byRadius > 1 && byPlane > 1 ? 'both' : byPlane > byRadius ? 'outOfPlane' : 'radial';
-    return { index: used[k], reason, radial: radial[i], outOfPlane: outOfPlane[i] };
+  return failed.map(({ index, reason }, i) => ({
+    index,
+    reason,
+    radial: radial[i],
+    outOfPlane: outOfPlane[i],
+  }));
+}
+
+/** The other plane, where the shots leave it possible. */
+function otherPlane({ choice, whole }: Solution, setting: Setting): Rival | null {
+  if (!choice.rival) return null;
+  const { model, chance } = choice.rival;
+  const fit = fitCircle(whole.cloud, {
+    plane: model.plane,
+    method: setting.options.method,
+    heldRadius: whole.heldRadius,
   });
+  return fit && { answer: answerOf({ ...whole, model, fit }, setting), chance };
 }
 
-function heldRadiusDisagrees(
-  { unheldCoreFit: free, decimalStep }: Solution,
-  heldRadius: number | null,
-): boolean {
-  if (heldRadius === null || free.count < 4 || !free.cofactors) return false;
-  const sigma = Math.max(radialSigma(free), resolutionOf(free, decimalStep));
-  return (
-    Math.abs(heldRadius - free.radius) >
-    tQuantile(0.0005, free.count - 3) * sigma * Math.sqrt(free.cofactors[2][2])
-  );
+/** Worth a question only where it lies over twice the answer's own interval away. */
+function alternativeTo(answer: Answer, { fitted, figure }: Answer, setting: Setting): Fit['alternative'] {
+  const own = setting.wallOdds === 1 && intervalsOf(answer, null, setting);
+  if (!own) return null;
+  const { center, radius } = figure;
+  const { x, y } = subtract(center, answer.figure.center);
+  const differs =
+    Math.abs(radius - answer.figure.radius) > 2 * own.radius ||
+    Math.abs(x) > 2 * own.center.x ||
+    Math.abs(y) > 2 * own.center.y;
+  return differs ? { center, radius, plane: fitted.model.isRing ? 'free' : 'level' } : null;
 }
 
-export function describeFit(solution: Solution, options: FitOptions): RingFit {
-  const { fit, coreFit, cloud, used, spotCount, notOneCircle, levelledFor } = solution;
-  const { center, radius, normal, u, v, plane, centroid, count } = fit;
-  const radial = new Float64Array(cloud.count);
-  const outOfPlane = new Float64Array(cloud.count);
-  const { cos, sin } = directionScratch(cloud.count);
-  const placement = placeAround(cloud, fit, { radial, outOfPlane, cos, sin });
-  let largestInward = 0;
-  let largestOutward = 0;
-  for (let k = 0; k < count; k++) {
-    const residual = radial[used[k]];
-    if (residual < largestInward) largestInward = residual;
-    if (residual > largestOutward) largestOutward = residual;
-  }
-  const suspects = notOneCircle ? [] : suspectsOf(solution);
-  const resolution = resolutionOf(coreFit, solution.decimalStep);
-  const arcDeg = arcCovered(placement, used);
+function movesAnswer({ figure }: Answer, sound: Answer, setting: Setting): boolean {
+  const { model, fit } = sound.fitted;
   const shift = Math.max(
-    distance(center, coreFit.center),
-    Math.abs(radius - coreFit.radius),
-    radius * length(cross(normal, coreFit.normal)),
+    // Along a wall or an axis, the centre is only where the shots happened to fall.
+    model.isRing || model.shape === 'sphere'
+      ? distance(figure.center, sound.figure.center)
+      : length(cross(subtract(figure.center, sound.figure.center), figure.normal)),
+    Math.abs(figure.radius - sound.figure.radius),
+    figure.radius * length(cross(figure.normal, sound.figure.normal)),
   );
-  const applies: Record<FitWarning, boolean> = {
-    notOneCircle,
-    checkPoints: suspects.length > 0,
-    wideScatter: !notOneCircle && hasWideScatter(solution.unheldCoreFit),
-    noRedundancy: spotCount === 3,
-    shortArc: arcDeg < SHORT_ARC_DEG,
-    partialArc: spotCount > 3 && arcDeg >= SHORT_ARC_DEG && arcDeg < PARTIAL_ARC_DEG,
-    untested: spotCount > 3 && spotCount < LEAST_TESTABLE,
-    weakTest:
-      spotCount >= LEAST_TESTABLE &&
-      spotCount < SHARP_TEST_FROM &&
-      options.accuracy === null &&
-      suspects.length === 0,
-    plumbWall: levelledFor === 'plumbWall',
-    heldRadiusDisagrees: heldRadiusDisagrees(solution, options.heldRadius),
-  };
-  return {
-    center,
-    radius,
-    normal,
-    u,
-    v,
-    plane,
-    centroid,
-    levelledFor,
-    largestInward,
-    largestOutward,
-    arcDeg,
-    resolution,
-    usedCount: count,
-    rmse: Math.sqrt(fit.radialSquares / count),
-    planeRmse: Math.sqrt(fit.planeSquares / count),
-    residuals: { radial, outOfPlane },
-    tilt: tiltOf(normal),
-    uprightAxis: fit.upright ? axisDirection(normal) : null,
-    intervals: intervalsOf(fit, spotCount, options),
-    suspects,
-    withoutSuspects: applies.checkPoints
-      ? {
-          center: coreFit.center,
-          radius: coreFit.radius,
-          movesAnswer: shift > Math.max(resolution, radialSigma(coreFit) / 2),
-        }
-      : null,
-    verdict: VERDICTS_BY_WEIGHT.find((verdict) => applies[verdict]) ?? 'good',
-    warnings: (Object.keys(applies) as FitWarning[]).filter((warning) => applies[warning]),
-  };
+  return shift > Math.max(resolutionOf(fit, setting), LIMITS.negligible * scatterOf(model, fit));
 }
 
-/** The same circle seen from the other side. */
-export function flipFit(fit: RingFit): RingFit {
-  const normal = scale(fit.normal, -1);
+/** The whole result. A section of a stack brings its own answer, and the rival to it. */
+export function* describeFit(
+  solution: Solution,
+  setting: Setting,
+  answer = answerOf(solution.whole, setting),
+  rival = otherPlane(solution, setting),
+): Steps<Fit> {
+  const { cloud, used, whole } = solution;
+  const { model, fit } = whole;
+  const { center, radius, normal, u, v, taper } = answer.figure;
+  yield;
+  const sound = solution.sound === whole ? answer : answerOf(solution.sound, setting);
+  const unheld = solution.sound.heldRadius === null ? sound : answerOf(solution.unheld, setting);
+  if (unheld !== answer) yield;
+  const placement = residualsFrom(answer, cloud);
+  const arcDeg = arcCovered(placement, used);
+  const { inward, outward, extent, rmse } = summaryOf(placement, used);
+  const isOneShape = !isNotOneShape(solution, setting);
+  const suspects = isOneShape ? measured(solution.suspects, cloud, sound) : [];
+  const suspectsMoveAnswer = suspects.length > 0 && movesAnswer(answer, sound, setting);
+  const alternative = rival && isOneShape ? alternativeTo(answer, rival.answer, setting) : null;
+  const intervals = intervalsOf(answer, rival, setting);
+  const findings = { unheld, intervals, arcDeg, suspectsMoveAnswer, hasAlternative: alternative !== null };
+  const { verdict, warnings } = verdictOf(solution, findings, setting);
+  if (!model.isRing) yield;
+  // prettier-ignore
   return {
-    ...fit,
-    normal,
-    v: scale(fit.v, -1),
-    uprightAxis: fit.uprightAxis && axisDirection(normal),
-    residuals: { ...fit.residuals, outOfPlane: fit.residuals.outOfPlane.map((height) => -height) },
-    suspects: fit.suspects.map((suspect) => ({ ...suspect, outOfPlane: -suspect.outOfPlane })),
+    center, radius, normal, u, v, taper, extent, used, rmse, arcDeg, intervals, suspects, alternative, verdict, warnings,
+    shape: model.shape,
+    plane: model.plane,
+    levelledFor: solution.choice.levelledFor ?? null,
+    isOnEdge: fit.upright,
+    centroid: fit.centroid,
+    planeRmse: Math.sqrt(fit.planeSquares / fit.count),
+    residuals: { radial: placement.radial, outOfPlane: placement.outOfPlane },
+    largestInward: inward,
+    largestOutward: outward,
+    resolution: resolutionOf(solution.sound.fit, setting),
+    withoutSuspects:
+      suspects.length > 0
+        ? { center: sound.figure.center, radius: sound.figure.radius, movesAnswer: suspectsMoveAnswer }
+        : null,
+    setAside: measured(solution.setAside, cloud, sound)
+      .map((shot, i) => ({ ...shot, isFar: solution.setAside[i].standing === 'far' })),
+    allowedFor: answer.allowedFor,
+    plain: answer.allowedFor.length > 0 ? { center: fit.center, radius: fit.radius } : null,
+    lean: isOneShape ? wallLeanOf(whole, setting) : null,
   };
 }
-
-/** The rule of a factor times the RMSE, which is silent on residuals that are only rounding. */
-export const isAboveThreshold = (fit: RingFit, index: number, factor: number): boolean =>
-  Math.abs(fit.residuals.radial[index]) > Math.max(factor * fit.rmse, fit.resolution);

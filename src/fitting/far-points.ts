@@ -1,7 +1,5 @@
 import { allIndexes, type Cloud } from '../math/cloud';
-
-/** In median distances from the middle of the points. */
-const FAR = 4;
+import { LIMITS } from './limits';
 
 const medianOf = (values: Float64Array): number => values.slice().sort()[values.length >> 1];
 
@@ -18,6 +16,6 @@ export const medianReach = (cloud: Cloud): number => Math.sqrt(medianOf(squaresF
 /** The points that are not far from the rest, as a station or a backsight is. It asks nothing of their shape. */
 export function nearIndexes(cloud: Cloud): number[] {
   const squares = squaresFromMiddle(cloud);
-  const limit = FAR * FAR * medianOf(squares);
+  const limit = LIMITS.farFromRest ** 2 * medianOf(squares);
   return allIndexes(cloud.count).filter((i) => squares[i] <= limit);
 }

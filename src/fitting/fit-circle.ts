@@ -4,7 +4,7 @@ import type { Cloud } from '../math/cloud';
 import { linearise, refine, taubin, type FlatPoints, type Spread } from './flat-circle';
 import { invert, type Matrix } from '../math/linear-solve';
 import { fitPlane } from './plane';
-import type { FitMethod, PlaneKind, Residuals } from './ring-fit';
+import type { FitMethod, PlaneKind, Residuals } from './fit';
 import { scratch } from '../math/scratch';
 import { along, type Vec } from '../math/vector';
 
@@ -15,16 +15,17 @@ export interface CircleModel {
   readonly side?: Vec | null;
 }
 
-/** A circle fitted to every point given, with what the statistics need. */
+/** A circle, or a surface's cross-section, fitted to every point given, with what the statistics need. */
 export interface CircleFit extends Circle {
   readonly plane: PlaneKind;
   readonly upright: boolean;
+  readonly taper: number;
   readonly count: number;
   readonly centroid: Vec;
   readonly spread: Spread;
   readonly radialSquares: number;
   readonly planeSquares: number;
-  /** The normal matrix of [cos θ, sin θ, 1], and its inverse, which an arc that is all but straight lacks. */
+  /** The normal matrix of [cos θ, sin θ, 1, …], and its inverse, which an all but straight arc lacks. */
   readonly normalMatrix: Matrix;
   readonly cofactors: Matrix | null;
 }
@@ -78,7 +79,7 @@ export function fitCircleIn(
   const start = taubin(flat);
   if (!start) return null;
   const refined =
-    method === 'taubin' && heldRadius === null ? undefined : refine(flat, start.circle, heldRadius);
+    method !== 'geometric' && heldRadius === null ? undefined : refine(flat, start.circle, heldRadius);
   if (refined === null) return null;
   const circle = refined?.state ?? start.circle;
   const { matrix, cost } = refined && heldRadius === null ? refined.equations : linearise(flat, circle);
@@ -89,6 +90,7 @@ export function fitCircleIn(
     v: frame.v,
     center: along(along(centroid, frame.u, circle.u), frame.v, circle.v),
     radius: circle.radius,
+    taper: 0,
     plane,
     count,
     centroid,
@@ -118,6 +120,9 @@ export const emptyPlacement = (count: number): Placement => ({
   cos: new Float64Array(count),
   sin: new Float64Array(count),
 });
+
+/** For a placement that is used up before anything else is placed. */
+export const placementScratch = scratch(emptyPlacement);
 
 export function placeAround(
   { x, y, z, count }: Cloud,

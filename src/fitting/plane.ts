@@ -1,6 +1,6 @@
 import type { Cloud } from '../math/cloud';
 import { jacobiEigen, type Symmetric3 } from '../math/jacobi';
-import type { PlaneKind } from './ring-fit';
+import type { PlaneKind } from './fit';
 import { UP, type Vec } from '../math/vector';
 
 /** Two passes: at grid coordinates, a one-pass covariance loses centimetres. */

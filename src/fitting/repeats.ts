@@ -1,5 +1,9 @@
 import type { Cloud } from '../math/cloud';
-import { judgeAll, screen, type Screening, type TestSetting } from './suspects';
+import type { Steps } from '../math/steps';
+import { judgeAll, type Screening } from './judge';
+import { LIMITS } from './limits';
+import type { Model, Setting } from './model';
+import { screen } from './suspects';
 
 const excessesOf = ({ radialExcess, planeExcess }: Screening): Float64Array =>
   radialExcess.map((excess, i) => Math.max(excess, planeExcess[i]));
@@ -23,20 +27,20 @@ function splitsASpot({ x, y, z }: Cloud, spots: readonly number[], screening: Sc
 }
 
 /** Extends the screening of the points at `spots` to the whole cloud, so that a bad repeat is named too. */
-export function screenRepeats(
+export function* screenRepeats(
+  model: Model,
   cloud: Cloud,
   spots: readonly number[],
   ofSpots: Screening | null,
-  setting: TestSetting,
-): Screening | null {
-  if (spots.length === cloud.count) return ofSpots;
-  const ofShots = screen(cloud, setting);
+  setting: Setting,
+): Steps<Screening | null> {
+  const ofShots = yield* screen(model, cloud, setting);
   if (ofShots && (failsAlone(ofShots) || splitsASpot(cloud, spots, ofShots))) return ofShots;
   if (!ofSpots) return null;
-  const all = judgeAll(cloud, ofSpots.coreFit, setting);
+  const all = judgeAll(model, cloud, ofSpots.coreFit, setting);
   // A second row on a wall is off the plane of the first, and no worse for that.
   const isSecondRow =
-    3 * spots.length <= 2 * cloud.count &&
+    cloud.count - spots.length >= LIMITS.mostSuspects * cloud.count &&
     [ofShots, ofSpots].every((screening) => screening?.core.every(Boolean)) &&
     all.radialExcess.every((excess) => excess <= 1);
   if (isSecondRow) return ofShots;

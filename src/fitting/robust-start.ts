@@ -1,99 +1,85 @@
-import type { Cloud } from '../math/cloud';
+import { allIndexes, pick, type Cloud } from '../math/cloud';
 import { seededRandom } from '../math/random';
+import type { Steps } from '../math/steps';
+import { nearIndexes } from './far-points';
+import { placementScratch, type CircleFit } from './fit-circle';
+import { EFFORT, LIMITS } from './limits';
+import type { Figure, Model, Setting } from './model';
+import { ordinaryNoise, scatterOf } from './shape-checks';
+import { spreadOut } from './shapes/axis';
 
-const ALL_TRIPLES_UP_TO = 12;
-const RANDOM_TRIPLES = 100;
+/** A figure, the points that are nearest to it, and the sum of their squared distances. */
+interface Core {
+  readonly figure: Figure;
+  readonly members: readonly number[];
+  readonly sum: number;
+}
 
-function eachTriple(count: number, visit: (first: number, second: number, third: number) => void): void {
-  if (count > ALL_TRIPLES_UP_TO) {
-    const random = seededRandom(count);
-    const any = (): number => Math.floor(random() * count);
-    for (let triple = 0; triple < RANDOM_TRIPLES; triple++) visit(any(), any(), any());
-    return;
+const smallest = (values: readonly number[], count: number): number[] =>
+  allIndexes(values.length)
+    .sort((a, b) => values[a] - values[b])
+    .slice(0, count);
+
+function coreAround(model: Model, cloud: Cloud, figure: Figure, kept: number): Core {
+  const { radial, outOfPlane } = model.place(cloud, figure, placementScratch(cloud.count));
+  const squares: number[] = [];
+  for (let i = 0; i < cloud.count; i++)
+    squares[i] = radial[i] * radial[i] + (model.isRing ? outOfPlane[i] * outOfPlane[i] : 0);
+  const members = smallest(squares, kept);
+  return { figure, members, sum: members.reduce((sum, i) => sum + squares[i], 0) };
+}
+
+/** The different surfaces that these starts lead to, the best first. */
+export function* minimaFrom(model: Model, cloud: Cloud, starts: readonly Figure[]): Steps<CircleFit[]> {
+  const found: CircleFit[] = [];
+  for (const start of starts) {
+    const fit = yield* model.fit(cloud, start);
+    if (fit) found.push(fit);
   }
-  for (let i = 0; i < count; i++) {
-    for (let j = i + 1; j < count; j++) for (let k = j + 1; k < count; k++) visit(i, j, k);
+  found.sort((a, b) => a.radialSquares - b.radialSquares);
+  return spreadOut(found, LIMITS.sameAxisDeg, Infinity);
+}
+
+/** Fits again and again to the points that are nearest, so that many bad shots lose their pull together. */
+function* tightened(model: Model, cloud: Cloud, start: Figure, kept: number): Steps<Core> {
+  let core = coreAround(model, cloud, start, kept);
+  for (;;) {
+    const fit = yield* model.fit(pick(cloud, core.members), core.figure);
+    const next = fit ? coreAround(model, cloud, fit, kept) : core;
+    if (!(next.sum < core.sum / 2)) return next;
+    core = next;
   }
 }
 
-/**
- * Fills `squares` with each point's squared distance from the circle through three points, if there is one.
- * It runs for every triple of every ring, so the vectors are written out.
- */
-function measureAgainst(
-  { x, y, z, count }: Cloud,
-  first: number,
-  second: number,
-  third: number,
-  squares: Float64Array,
-): boolean {
-  const ax = x[second] - x[first],
-    ay = y[second] - y[first],
-    az = z[second] - z[first];
-  const bx = x[third] - x[first],
-    by = y[third] - y[first],
-    bz = z[third] - z[first];
-  const nx = ay * bz - az * by,
-    ny = az * bx - ax * bz,
-    nz = ax * by - ay * bx;
-  const aa = ax * ax + ay * ay + az * az;
-  const bb = bx * bx + by * by + bz * bz;
-  const nn = nx * nx + ny * ny + nz * nz;
-  if (!(nn > 1e-20 * aa * bb)) return false;
-  // The centre lies at (aa·b − bb·a) × n / 2nn from the first point.
-  const mx = aa * bx - bb * ax,
-    my = aa * by - bb * ay,
-    mz = aa * bz - bb * az;
-  const tx = (my * nz - mz * ny) / (2 * nn),
-    ty = (mz * nx - mx * nz) / (2 * nn),
-    tz = (mx * ny - my * nx) / (2 * nn);
-  const cx = x[first] + tx,
-    cy = y[first] + ty,
-    cz = z[first] + tz;
-  const { sqrt } = Math;
-  const radius = sqrt(tx * tx + ty * ty + tz * tz);
-  for (let i = 0; i < count; i++) {
-    const dx = x[i] - cx;
-    const dy = y[i] - cy;
-    const dz = z[i] - cz;
-    const along = dx * nx + dy * ny + dz * nz;
-    const heightSquare = (along * along) / nn;
-    const reachSquare = dx * dx + dy * dy + dz * dz - heightSquare;
-    const radial = (reachSquare > 0 ? sqrt(reachSquare) : 0) - radius;
-    squares[i] = radial * radial + heightSquare;
+/** Fits of a few points each, any of which may be free of the bad ones. */
+function* fitsOfHandfuls(model: Model, cloud: Cloud): Steps<Figure[]> {
+  const random = seededRandom(cloud.count);
+  const size = model.unknowns.length + 2;
+  const fits: Figure[] = [];
+  for (let draw = 0; draw < EFFORT.handfuls && size < cloud.count; draw++) {
+    const handful = pick(cloud, smallest(allIndexes(cloud.count).map(random), size));
+    fits.push(...(yield* minimaFrom(model, handful, model.starts(handful, size))).slice(0, 1));
   }
-  return true;
+  return fits;
 }
 
-/** The sum of the `kept` smallest values, or Infinity once it is plain that it reaches `toBeat`. */
-function trimmedSum(squares: Float64Array, kept: number, toBeat: number): number {
-  // For any bar, kept × bar less the shortfalls below the bar is a lower bound, which spares most sorts.
-  const bar = (3 * toBeat) / kept;
-  let bound = kept * bar;
-  for (let i = 0, count = squares.length; i < count; i++) if (squares[i] < bar) bound -= bar - squares[i];
-  if (bound >= toBeat) return Infinity;
-  squares.sort();
-  let sum = 0;
-  for (let i = 0; i < kept; i++) sum += squares[i];
-  return sum;
-}
-
-/**
- * Flags just over half of the points: those nearest to the three-point circle with the least trimmed sum
- * of squares (after Rousseeuw). Null when every triple is a line.
- */
-export function robustCore(cloud: Cloud): Uint8Array | null {
-  const kept = Math.floor((cloud.count + 4) / 2);
-  const squares = new Float64Array(cloud.count);
-  let best = { sum: Infinity, first: 0, second: 0, third: 0 };
-  eachTriple(cloud.count, (first, second, third) => {
-    if (!measureAgainst(cloud, first, second, third, squares)) return;
-    const sum = trimmedSum(squares, kept, best.sum);
-    if (sum < best.sum) best = { sum, first, second, third };
-  });
-  if (!measureAgainst(cloud, best.first, best.second, best.third, squares)) return null;
-  const core = new Uint8Array(cloud.count);
-  const nearestFirst = Array.from(squares, (_, index) => index).sort((a, b) => squares[a] - squares[b]);
-  for (const index of nearestFirst.slice(0, kept)) core[index] = 1;
-  return core;
+/** The figure with the least sum of its `kept` smallest squares (after Rousseeuw). Null where nothing fits. */
+export function* robustStart(model: Model, cloud: Cloud, kept: number, setting: Setting): Steps<Core | null> {
+  if (model.shape === 'circle') {
+    // Three points fix a circle, so its own start has already tried enough of them.
+    const start = model.starts(cloud, kept)[0];
+    return start ? coreAround(model, cloud, start, kept) : null;
+  }
+  const nearOnes = nearIndexes(cloud);
+  const near = nearOnes.length < kept ? cloud : pick(cloud, nearOnes);
+  const guesses = model.starts(near, kept);
+  const minima = yield* minimaFrom(model, near, guesses);
+  const fitsAll = minima.length > 0 && scatterOf(model, minima[0]) <= ordinaryNoise(setting);
+  const starts = fitsAll ? [minima[0]] : [...minima, ...guesses, ...(yield* fitsOfHandfuls(model, near))];
+  let best: Core | null = null;
+  for (const start of starts) {
+    const core = yield* tightened(model, cloud, start, kept);
+    if (core.sum < (best?.sum ?? Infinity)) best = core;
+  }
+  return best;
 }

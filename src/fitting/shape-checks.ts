@@ -1,39 +1,68 @@
-import { planeSigma, radialSigma, type CircleFit } from './fit-circle';
 import { tQuantile } from '../math/student';
-import { resolutionOf } from './suspects';
+import { planeSigma, radialSigma, type CircleFit } from './fit-circle';
+import { LIMITS } from './limits';
+import type { Model, Setting } from './model';
 
-const THIN = 0.01;
-// With three points there is no scatter to judge by; this is an arc of about one degree.
-const THIN_WITHOUT_REDUNDANCY = 0.002;
-const LEAST_BEND = 5;
-const MOST_SCATTER = 0.05;
-/** As a share of the radius. Shots wander along the axis several times more than they scatter across it. */
-export const WIDE_SCATTER = 0.006;
-const WANDER_ALLOWED = 6;
+const sizeOf = ({ radius, spread }: CircleFit): number =>
+  Math.min(radius, Math.sqrt(spread.major + spread.minor));
+
+/** The last decimal place; but whole-number coordinates must not pass as "rounded to the metre". */
+export const resolutionOf = (fit: CircleFit, { context }: Setting): number =>
+  Math.min(context.decimalStep, LIMITS.line.thin * Math.min(fit.radius, Math.sqrt(fit.spread.major)));
+
+/** The standard deviation of a shot from the shape; 0 without redundancy. */
+export const scatterOf = ({ unknowns }: Model, { count, radialSquares }: CircleFit): number =>
+  count > unknowns.length ? Math.sqrt(radialSquares / (count - unknowns.length)) : 0;
+
+export const ordinaryNoise = ({ options, context }: Setting): number =>
+  options.accuracy ?? LIMITS.ordinaryNoise * context.metre;
+
+export const leastTestableOn = ({ shape }: Model): number =>
+  shape === 'circle' ? LIMITS.leastTestable : LIMITS.leastTestableOnSurface;
 
 /** Thin, and bent by no more than its scatter or its rounding could explain. */
-export function isLine(fit: CircleFit, decimalStep: number): boolean {
+export function isLine(model: Model, fit: CircleFit, setting: Setting): boolean {
   const { major, minor } = fit.spread;
   const thinness = Math.sqrt(minor / major);
-  if (thinness >= THIN) return false;
+  if (model.shape !== 'circle' || thinness >= LIMITS.line.thin) return false;
   if (!fit.cofactors || minor < 1e-12 * major) return true;
   const bend = Math.sqrt(minor);
-  if (bend < LEAST_BEND * resolutionOf(fit, decimalStep)) return true;
-  if (fit.count === 3) return thinness < THIN_WITHOUT_REDUNDANCY;
-  const sigma = radialSigma(fit);
+  if (bend < LIMITS.clearly * resolutionOf(fit, setting)) return true;
+  if (fit.count === 3) return thinness < LIMITS.line.veryThin;
   // A few points can show little scatter by luck, so a very thin set must clear Student's bar as well.
-  const lucky = thinness < THIN_WITHOUT_REDUNDANCY ? 2 * tQuantile(0.001, fit.count - 3) : 0;
-  return bend < Math.max(LEAST_BEND, lucky) * sigma;
+  const lucky = thinness < LIMITS.line.veryThin ? 2 * tQuantile(LIMITS.luck, fit.count - 3) : 0;
+  return bend < Math.max(LIMITS.clearly, lucky) * radialSigma(fit);
 }
 
-/** The scatter is a fair share of the object's size: a cloud, a shell or several rings. */
-export function isShapeless(fit: CircleFit): boolean {
-  const size = Math.min(fit.radius, Math.sqrt(fit.spread.major + fit.spread.minor));
-  const outOfPlane = fit.plane === 'level' ? 0 : planeSigma(fit) / 2;
-  return Math.max(radialSigma(fit), outOfPlane) > MOST_SCATTER * size;
+/** The scatter that the instrument alone may show in so few shots. It excuses nothing on a heap of its own size. */
+function excusedScatter(model: Model, fit: CircleFit, setting: Setting): number {
+  const noise = ordinaryNoise(setting);
+  const dof = Math.max(1, fit.count - model.unknowns.length);
+  return sizeOf(fit) > LIMITS.clearly * noise ? noise * (1 + Math.sqrt(2 / dof)) : 0;
+}
+
+/** The scatter is a fair share of the object's size: a cloud, another shape or several rings. */
+export function isShapeless(model: Model, fit: CircleFit, setting: Setting): boolean {
+  const excused = excusedScatter(model, fit, setting);
+  return (
+    scatterOf(model, fit) > Math.max(excused, LIMITS.shapeless.across * sizeOf(fit)) ||
+    (model.isRing && planeSigma(fit) > Math.max(excused, LIMITS.shapeless.along * sizeOf(fit)))
+  );
 }
 
 /** More than a built ring shows, yet no point stands out: bad shots hiding each other, or two rings close together. */
-export const hasWideScatter = (fit: CircleFit): boolean =>
-  Math.max(radialSigma(fit), fit.plane === 'level' ? 0 : planeSigma(fit) / WANDER_ALLOWED) >
-  WIDE_SCATTER * fit.radius;
+export function hasWideScatter(
+  model: Model,
+  fit: CircleFit,
+  setting: Setting,
+  scatter = scatterOf(model, fit),
+): boolean {
+  const excused = excusedScatter(model, fit, setting);
+  return (
+    scatter > Math.max(excused, LIMITS.wideScatter.across * fit.radius) ||
+    (model.isRing && planeSigma(fit) > Math.max(excused, LIMITS.wideScatter.along * fit.radius))
+  );
+}
+
+export const hasShape = (model: Model, fit: CircleFit, setting: Setting): boolean =>
+  !isLine(model, fit, setting) && !isShapeless(model, fit, setting);

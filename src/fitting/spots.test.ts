@@ -1,6 +1,4 @@
-import { asShots, fitPoints, GRID, noise, simulateCylinder, simulateRing } from '../../test/simulate';
-import { DEFAULT_FIT_OPTIONS } from '../project/project';
-import { fitCylinder } from './fit-cylinder';
+import { fitPoints, GRID, noise, simulateCylinder, simulateRing } from '../../test/accuracy/shots';
 import { seededRandom } from '../math/random';
 import { add } from '../math/vector';
 
@@ -8,7 +6,7 @@ const random = seededRandom(1);
 const again = (point) => add(point, noise(random, 0.0003));
 const twice = (points) => points.flatMap((point) => [point, again(point)]);
 const ring = (options) => simulateRing(seededRandom(2), options);
-const cylinderOf = (points) => fitCylinder(asShots(points), DEFAULT_FIT_OPTIONS);
+const cylinderOf = (points) => fitPoints(points, {}, { shape: 'cylinder' });
 
 it('finds no redundancy in three spots, with a closing shot or in two faces', () => {
   const spots = ring({ count: 3 });
@@ -36,7 +34,7 @@ it('names a closing shot that does not close', () => {
 
 it('counts the spots on a cylinder, not the shots', () => {
   const shell = (count) => twice(simulateCylinder(seededRandom(1), { count }));
-  expect(cylinderOf(shell(5)).failure).toBe('severalCylinders');
+  expect(cylinderOf(shell(5)).failure).toBe('severalSurfaces');
   expect(cylinderOf(shell(9)).fit.verdict).toBe('untested');
 });
 

@@ -1,10 +1,6 @@
 import { allIndexes, type Cloud } from '../math/cloud';
 import { medianReach } from './far-points';
-
-/** More points are a scan, whose neighbours lie close without being repeats. */
-export const MOST_AIMED_SHOTS = 200;
-/** Points spread evenly along an arc lie 4 × size / count apart; this is a tenth of that. */
-const SAME_SPOT = 0.4;
+import { LIMITS } from './limits';
 
 function reachFromFirst({ x, y, z, count }: Cloud): number {
   let most = 0;
@@ -14,7 +10,7 @@ function reachFromFirst({ x, y, z, count }: Cloud): number {
 }
 
 function spotsAtSize({ x, y, z, count }: Cloud, size: number): number[] {
-  const limit = ((SAME_SPOT * size) / count) ** 2;
+  const limit = ((LIMITS.sameSpot.ofSizeOverCount * size) / count) ** 2;
   const spots: number[] = [];
   for (let i = 0; i < count; i++) {
     let isRepeat = false;
@@ -34,7 +30,7 @@ function spotsAtSize({ x, y, z, count }: Cloud, size: number): number[] {
  * checks the instrument and says nothing new about the shape. `largestSize` is for long, thin objects.
  */
 export function spotIndexes(cloud: Cloud, largestSize = Infinity): number[] {
-  if (cloud.count > MOST_AIMED_SHOTS) return allIndexes(cloud.count);
+  if (cloud.count > LIMITS.sameSpot.mostShots) return allIndexes(cloud.count);
   const most = Math.min(largestSize, reachFromFirst(cloud));
   // Most sets have no repeats even at the largest size, which spares the medians.
   const spots = spotsAtSize(cloud, most);

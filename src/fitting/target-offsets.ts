@@ -1,7 +1,6 @@
-import type { Circle } from '../math/circle';
 import { cloudOf, type Cloud } from '../math/cloud';
-import { placeAround } from './fit-circle';
-import type { FitOptions, Shot } from './ring-fit';
+import type { Fitted } from './answer';
+import type { FitOptions, Shot } from './fit';
 
 export function hasOffsets(shots: readonly Shot[], options: FitOptions): boolean {
   for (let i = 0, count = shots.length; i < count; i++) {
@@ -10,14 +9,18 @@ export function hasOffsets(shots: readonly Shot[], options: FitOptions): boolean
   return options.radialOffset !== 0 || options.normalOffset !== 0;
 }
 
-/** Moves each shot from the target to the surface, in the directions that `circle` gives. */
-export function ontoSurface(shots: readonly Shot[], circle: Circle, options: FitOptions): Cloud {
+/** Moves each shot from the target to the surface, square to it. Only a circle has an offset along its normal. */
+export function ontoSurface(shots: readonly Shot[], { model, fit }: Fitted, options: FitOptions): Cloud {
   const cloud = cloudOf(shots);
-  const { cos, sin } = placeAround(cloud, circle);
-  const { u, v, normal } = circle;
+  const { cos, sin, outOfPlane } = model.place(cloud, fit);
+  const { u, v, normal, taper } = fit;
+  const slant = Math.hypot(1, taper);
   for (let i = 0; i < cloud.count; i++) {
-    const outward = shots[i].radialOffset ?? options.radialOffset;
-    const lift = shots[i].normalOffset ?? options.normalOffset;
+    const outward = (shots[i].radialOffset ?? options.radialOffset) / slant;
+    const lift =
+      model.shape === 'circle'
+        ? (shots[i].normalOffset ?? options.normalOffset)
+        : outward * (model.shape === 'sphere' ? outOfPlane[i] : -taper);
     const alongU = outward * cos[i];
     const alongV = outward * sin[i];
     cloud.x[i] += alongU * u.x + alongV * v.x + lift * normal.x;

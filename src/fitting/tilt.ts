@@ -1,5 +1,15 @@
-import type { RingFit, Tilt } from './ring-fit';
 import { bearingOf, DEGREE, scale, type Vec } from '../math/vector';
+
+export interface Tilt {
+  readonly xzDeg: number;
+  readonly yzDeg: number;
+  /** Null when the angle reads as vertical. */
+  readonly xzPercent: number | null;
+  readonly yzPercent: number | null;
+  /** The plane's steepest slope, and the bearing in which it falls (null when level). */
+  readonly slopeDeg: number;
+  readonly downhillBearingDeg: number | null;
+}
 
 // An angle this close to 0° or 90° prints as one.
 const ROUNDING_DEG = 0.005;
@@ -23,7 +33,7 @@ export function tiltOf(normal: Vec): Tilt {
   };
 }
 
-export const axisDirection = (axis: Vec): NonNullable<RingFit['uprightAxis']> => ({
+export const axisDirection = (axis: Vec): { bearingDeg: number; gradePercent: number } => ({
   bearingDeg: bearingOf(axis),
   gradePercent: (100 * axis.z) / Math.hypot(axis.x, axis.y),
 });

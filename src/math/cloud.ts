@@ -52,6 +52,13 @@ export function joined(first: Cloud, second: Cloud): Cloud {
   return cloud;
 }
 
+export const centred = ({ x, y, z, count }: Cloud, origin: Vec): Cloud => ({
+  x: x.subarray(0, count).map((value) => value - origin.x),
+  y: y.subarray(0, count).map((value) => value - origin.y),
+  z: z.subarray(0, count).map((value) => value - origin.z),
+  count,
+});
+
 /** The points flagged 1, written over the start of `into`. */
 export function pickFlagged(from: Cloud, flags: Uint8Array, { x, y, z }: Cloud): Cloud {
   const { x: fromX, y: fromY, z: fromZ } = from;

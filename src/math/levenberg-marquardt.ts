@@ -1,17 +1,17 @@
 import { atOnce, type Steps } from './steps';
 import { invert, multiply, type NormalEquations } from './linear-solve';
 
-const EXACTLY = { tolerance: 1e-12, iterations: 200 };
+const EXACTLY = { tolerance: 1e-12, iterations: 200, mustSettle: true };
 // Near the minimum the cost changes by less than its own rounding, so it cannot judge a step.
 const COST_SLACK = 1 + 1e-10;
 
-/** Minimises a sum of squares, and stops when a step is tiny beside `size`. Null if it never does. */
+/** Minimises a sum of squares, and stops when a step is tiny beside `size`. Null if it must and never does. */
 export function* levenbergMarquardtInSteps<State>(
   start: State,
   linearise: (state: State) => NormalEquations,
   move: (state: State, step: readonly number[]) => State,
   size: number,
-  { tolerance, iterations } = EXACTLY,
+  { tolerance, iterations, mustSettle } = EXACTLY,
 ): Steps<{ state: State; equations: NormalEquations } | null> {
   let state = start;
   let equations = linearise(state);
@@ -36,7 +36,7 @@ export function* levenbergMarquardtInSteps<State>(
     }
     damping = Math.max(damping * 30, 1e-9);
   }
-  return null;
+  return mustSettle || !Number.isFinite(equations.cost) ? null : { state, equations };
 }
 
 export const levenbergMarquardt = atOnce(levenbergMarquardtInSteps);

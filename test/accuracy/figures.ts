@@ -1,27 +1,21 @@
-import { fitCylinder } from '../../src/fitting/fit-cylinder';
+import { tiltOf } from '../../src/fitting/tilt';
+import { pointOnCircle } from '../../src/math/circle';
 import { seededRandom } from '../../src/math/random';
 import { add, along, DEGREE, distance, dot, length, normalize, subtract } from '../../src/math/vector';
-import { deviationFromAxis } from '../../src/analysis/design-axis/deviation';
-import { leanOf } from '../../src/analysis/lean';
-import { DEFAULT_FIT_OPTIONS, DEFAULT_SET_OUT } from '../../src/project/project';
-import { setOutOn } from '../../src/analysis/set-out';
+import { tunnelRings } from './published';
 import {
   addBlunders,
   anyDirection,
-  asShots,
-  asText,
   fitPoints,
   GRID,
+  namedBy,
   noise,
-  projectFromText,
   simulateCylinder,
   simulateRing,
-} from '../simulate';
-import { simulateCurve, simulatePipeline } from '../simulate-alignment';
-import { tunnelRings } from './published';
+} from './shots';
 
-const suspectsIn = (points, options = {}) =>
-  fitPoints(points, options).fit?.suspects.map(({ index }) => index) ?? [];
+const suspectsIn = (points, options = {}) => namedBy(fitPoints(points, options));
+const fitCylinder = (points, options = {}) => fitPoints(points, options, { shape: 'cylinder' });
 const allFound = (points, moved, options = {}) => {
   const found = suspectsIn(points, options);
   return moved.every((index) => found.includes(index));
@@ -29,18 +23,7 @@ const allFound = (points, moved, options = {}) => {
 const tilted = (degrees) => ({ x: Math.sin(degrees * DEGREE), y: 0, z: Math.cos(degrees * DEGREE) });
 
 /** `trial` is one simulated survey; the figure is the percentage of trials for which it holds. */
-const rate = (name, least, most, trial, weight = 1) => ({ name, least, most, trial, weight });
-
-/** For a ring of R 3 m anywhere along a simulated alignment, of which only some stations are given. */
-function offAxis(random, simulate, listing) {
-  const alignment = simulate(random);
-  const truth = alignment.beside(1 + (alignment.length - 2) * random(), 0.03, -0.02);
-  const { horizontal, vertical, doubt } = deviationFromAxis(alignment.stations(listing), truth.point, 9);
-  return {
-    doubt,
-    error: Math.max(Math.abs(horizontal - truth.horizontal), Math.abs(vertical - truth.vertical)),
-  };
-}
+export const rate = (name, least, most, trial, weight = 1) => ({ name, least, most, trial, weight });
 
 function cylinderReachesMinimum(random) {
   const normal = anyDirection(random);
@@ -52,7 +35,7 @@ function cylinderReachesMinimum(random) {
   const offTruth = points
     .map((point) => subtract(point, GRID))
     .map((reach) => length(along(reach, normal, -dot(reach, normal))) - 1);
-  const { fit } = fitCylinder(asShots(points), DEFAULT_FIT_OPTIONS);
+  const { fit } = fitCylinder(points, { method: 'geometric' });
   // The least-squares minimum fits at least as well as the cylinder that the points came from.
   return !!fit && fit.rmse <= Math.sqrt(offTruth.reduce((sum, off) => sum + off * off, 0) / points.length);
 }
@@ -71,8 +54,7 @@ const cylinderNames =
     const outward = (point) =>
       normalize(along(subtract(point, GRID), normal, -dot(subtract(point, GRID), normal)));
     const spoilt = spoil(random, points, outward);
-    const outcome = fitCylinder(asShots(points), DEFAULT_FIT_OPTIONS);
-    return String((outcome.fit ?? outcome).suspects) === String(spoilt);
+    return String(namedBy(fitCylinder(points))) === String(spoilt);
   };
 
 const withFarStation = (random, points) => [
@@ -85,35 +67,8 @@ const withTenthOff = (random, points, outward) =>
     return i;
   });
 
-function leanIsCovered(random) {
-  const rings = [0, 1, 2].map((k) =>
-    simulateRing(random, {
-      count: 10,
-      radius: 2,
-      arcDeg: 200,
-      heights: 0.1,
-      center: add(GRID, { x: 0.03 * k, y: 0.04 * k, z: 10 * k }),
-    }),
-  );
-  const lean = leanOf(projectFromText(asText(rings.flat())));
-  return !!lean && Math.abs(lean.shift - 0.1) <= lean.shift95;
-}
-
 /** Each spot in two faces, which share its roughness and differ by 0.5 mm of noise. */
 const shotTwice = (random, points) => points.flatMap((point) => [point, add(point, noise(random, 0.0005))]);
-
-function chimneyIsSplit(random, count) {
-  const rings = [0, 1, 2].map((k) =>
-    simulateRing(random, {
-      count,
-      radius: 2,
-      arcDeg: 140,
-      heights: 0.5,
-      center: add(GRID, { x: 0.01 * k, y: 0, z: 10 * k }),
-    }),
-  );
-  return projectFromText(asText(rings.flat())).rings.length === 3;
-}
 
 export const SIMULATED_FIGURES = [
   ...[5, 6, 8, 12, 24, 100].map((count) =>
@@ -172,7 +127,7 @@ export const SIMULATED_FIGURES = [
     Object.entries({
       radius: (fit) => Math.abs(fit.radius - 5) <= fit.intervals.radius,
       centre: (fit) => Math.abs(fit.center.x - GRID.x) <= fit.intervals.center.x,
-      tilt: (fit) => Math.abs(fit.tilt.slopeDeg - 30) <= fit.intervals.tiltDeg,
+      tilt: (fit) => Math.abs(tiltOf(fit.normal).slopeDeg - 30) <= fit.intervals.tiltDeg,
     }).map(([what, covers]) =>
       rate(
         `95% interval covers the ${what}, n = ${count}, ${arcDeg}°`,
@@ -207,12 +162,10 @@ export const SIMULATED_FIGURES = [
   ...[90, 0, 37].map((bearing) =>
     rate(`P1 of an upright ring of 12 points repeats within 6 mm, facing ${bearing}°`, 95, 100, (random) => {
       const normal = { x: Math.sin(bearing * DEGREE), y: Math.cos(bearing * DEGREE), z: 0 };
-      const first = () =>
-        setOutOn(
-          fitPoints(simulateRing(random, { radius: 3, normal })).fit,
-          { ...DEFAULT_SET_OUT, offset: 1.5 },
-          [],
-        ).points[0];
+      const first = () => {
+        const { fit } = fitPoints(simulateRing(random, { radius: 3, normal }));
+        return along(pointOnCircle(fit, 0), fit.normal, 1.5);
+      };
       return distance(first(), first()) <= 0.006;
     }),
   ),
@@ -290,22 +243,6 @@ export const SIMULATED_FIGURES = [
         ),
       ).failure === 'collinear',
   ),
-  rate('Wall shot at random heights split into rings', 0, 0, (random) => {
-    const points = simulateRing(random, {
-      count: 8 + Math.floor(50 * random()),
-      radius: 1.5 + 10 * random(),
-      heights: 1 + 5 * random(),
-    });
-    return projectFromText(asText(points, (i) => 101 + i)).rings.length > 1;
-  }),
-  ...[5, 8].map((count) =>
-    rate(
-      `Chimney split into its 3 unnamed sections, each 0.5 m deep over 140°, n = ${count}`,
-      99,
-      100,
-      (random) => chimneyIsSplit(random, count),
-    ),
-  ),
   rate('Cylinder reaches the true minimum', 99, 100, cylinderReachesMinimum, 0.4),
   ...[12, 20, 200].flatMap((n) => [
     rate(`Clean cylinder with no suspect, n = ${n}`, 97, 100, cylinderNames(n), 0.2),
@@ -324,25 +261,6 @@ export const SIMULATED_FIGURES = [
       0.1,
     ),
   ]),
-  rate('95% interval covers the lean', 93.5, 98, leanIsCovered),
-  ...[
-    ['curve with spirals, every 10 m', (random) => simulateCurve(random, true), { every: 10 }],
-    ['curve, every 20 m and tangent points', simulateCurve, { every: 20, atJoints: true }],
-    ['pipeline, corners only', simulatePipeline, { atJoints: true }],
-    ['pipeline, every 10 m and corners', simulatePipeline, { every: 10, atJoints: true }],
-  ].map(([name, ...axis]) =>
-    rate(`Deviations within 2 mm: ${name}`, 99, 100, (random) => offAxis(random, ...axis).error < 0.002, 0.5),
-  ),
-  rate(
-    'Deviations within 5 mm, or doubted: curve, every 20 m',
-    99,
-    100,
-    (random) => {
-      const { error, doubt } = offAxis(random, simulateCurve, { every: 20 });
-      return error < 0.005 || doubt > 0.003;
-    },
-    0.5,
-  ),
 ];
 
 export function percentage({ name, trial, weight }, trials) {

@@ -1,11 +1,9 @@
-import { asShots, GRID, noise, simulateCylinder, simulateRing } from '../../test/simulate';
-import { DEFAULT_FIT_OPTIONS } from '../project/project';
-import { fitCylinder } from './fit-cylinder';
+import { fitPoints, GRID, namedBy, noise, simulateCylinder, simulateRing } from '../../test/accuracy/shots';
 import { seededRandom } from '../math/random';
 import { add, UP } from '../math/vector';
 
-const fit = (points, options = {}, ringAxis = null) =>
-  fitCylinder(asShots(points), { ...DEFAULT_FIT_OPTIONS, ...options }, ringAxis);
+const fit = (points, options = {}, axisHint = null) =>
+  fitPoints(points, options, { shape: 'cylinder', axisHint });
 
 it('refuses the corners of a box, which lie on three cylinders, unless their rings choose one', () => {
   for (let seed = 1; seed <= 20; seed++) {
@@ -17,7 +15,7 @@ it('refuses the corners of a box, which lie on three cylinders, unless their rin
       ]),
     );
     const points = corners.map((corner) => add(corner, noise(random, 0.001)));
-    expect(fit(points).failure).toBe('severalCylinders');
+    expect(fit(points).failure).toBe('severalSurfaces');
     expect(fit(points, {}, UP).fit.radius).toBeCloseTo(1, 2);
   }
 });
@@ -30,7 +28,7 @@ it('names far stations, whether or not all points together give a cylinder', () 
   const stations = [add(GRID, { x: 120, y: 40, z: 1 }), add(GRID, { x: -60, y: 90, z: 2 })];
   for (let seed = 1; seed <= 10; seed++) {
     const outcome = fit([...simulateCylinder(seededRandom(seed)), ...stations]);
-    expect((outcome.fit ?? outcome).suspects).toEqual([20, 21]);
+    expect(namedBy(outcome)).toEqual([20, 21]);
   }
 });
 

@@ -1,9 +1,8 @@
 import studentQuantile from '@stdlib/stats-base-dists-t-quantile';
 import { EigenvalueDecomposition, Matrix } from 'ml-matrix';
-import { anyDirection, asShots, fitPoints, GRID, noise, simulateRing } from '../../test/simulate';
-import { DEFAULT_FIT_OPTIONS } from '../project/project';
+import { anyDirection, asShots, fitPoints, GRID, noise, simulateRing } from '../../test/accuracy/shots';
 import { planeBasis } from './basis';
-import { fitRing } from './fit-ring';
+import { axisDirection } from './tilt';
 import { jacobiEigen } from '../math/jacobi';
 import { levenbergMarquardt } from '../math/levenberg-marquardt';
 import { seededRandom } from '../math/random';
@@ -102,14 +101,21 @@ it('never gives NaN or Infinity, whatever the points and options', () => {
   }
 });
 
-it('names a stray 0,0,0 among grid coordinates, and gives the answer without it', () => {
-  const { fit } = fitPoints([...ring(), ORIGIN]);
+it('sets a stray 0,0,0 aside, and only marks it once it is put back', () => {
+  expect(fitPoints([...ring(), ORIGIN]).fit).toMatchObject({
+    verdict: 'good',
+    radius: expect.closeTo(5, 2),
+    suspects: [],
+    setAside: [{ index: 12, isFar: true }],
+  });
+  const { fit } = fitPoints([...ring(), { ...ORIGIN, kept: true }]);
+  expect(fit).toMatchObject({ verdict: 'checkPoints', setAside: [] });
   expect(fit.suspects.map(({ index }) => index)).toEqual([12]);
   expect(fit.withoutSuspects).toMatchObject({ movesAnswer: true, radius: expect.closeTo(5, 2) });
 });
 
 it('takes one wrong height on a flat ring for a suspect, not for a wall', () => {
-  const { fit } = fitPoints(ring().map((point, i) => (i === 4 ? along(point, UP, 1.6) : point)));
+  const { fit } = fitPoints(ring().map((point, i) => (i === 4 ? along(point, UP, 1.2) : point)));
   expect(fit).toMatchObject({ plane: 'free', suspects: [{ index: 4, reason: 'outOfPlane' }] });
 });
 
@@ -147,11 +153,7 @@ it('applies target offsets for the ring and for single points', () => {
           radialOffset: 0,
         },
   );
-  const { fit } = fitRing(
-    shots,
-    { ...DEFAULT_FIT_OPTIONS, radialOffset: 0.1, normalOffset: -0.2 },
-    { side: null, preferLevel: false },
-  );
+  const { fit } = fitPoints(shots, { radialOffset: 0.1, normalOffset: -0.2 });
   expect(fit.radius).toBeCloseTo(5, 7);
   expect(fit.center.z).toBeCloseTo(GRID.z - 0.2, 7);
   expect(fit.verdict).toBe('good');
@@ -159,7 +161,7 @@ it('applies target offsets for the ring and for single points', () => {
 
 it('holds a plane vertical', () => {
   const { fit } = fitPoints(ring({ normal: { x: 0.6, y: 0.8, z: 0 } }), { plane: 'vertical' });
-  expect(fit.uprightAxis).toEqual({
+  expect(axisDirection(fit.normal)).toEqual({
     bearingDeg: expect.closeTo(36.87, 1),
     gradePercent: expect.closeTo(0, 9),
   });

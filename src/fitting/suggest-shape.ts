@@ -1,0 +1,65 @@
+import { sampleIndexes } from '../math/cloud';
+import type { Steps } from '../math/steps';
+import type { Fit, FitContext, FitFailure, FitOptions, FitOutcome, FitWarning, Shape, Shot } from './fit';
+import { fitShots } from './fit-shots';
+import { EFFORT, LIMITS } from './limits';
+
+const WRONG_SHAPE: readonly (FitFailure | FitWarning)[] = [
+  'collinear',
+  'noSurface',
+  'severalSurfaces',
+  'notOneCircle',
+  'wideScatter',
+  'shortArc',
+];
+/** The commoner first: two rings lie on a cone and on a sphere alike. */
+const SURFACES = ['cylinder', 'cone', 'sphere'] as const;
+
+const isInDoubt = (fit: Fit): boolean =>
+  fit.warnings.some(
+    (warning) => WRONG_SHAPE.includes(warning) || (warning === 'weakAxis' && fit.shape !== 'circle'),
+  );
+
+/** The root mean square distance of the sound shots. */
+function misfitOf({ shape, plane, used, suspects, residuals, resolution }: Fit): number {
+  const marked = new Set(suspects.map(({ index }) => index));
+  const { radial, outOfPlane } = residuals;
+  const isRing = shape === 'circle' && plane !== 'level';
+  const sound = used.filter((i) => !marked.has(i));
+  const squares = sound.reduce((sum, i) => sum + radial[i] ** 2 + (isRing ? outOfPlane[i] ** 2 : 0), 0);
+  return Math.max(resolution, Math.sqrt(squares / sound.length));
+}
+
+function mayBeWrongShape(outcome: FitOutcome): boolean {
+  if (!outcome.ok) return WRONG_SHAPE.includes(outcome.failure);
+  const { shape, allowedFor, rmse, radius } = outcome.fit;
+  // A cylinder's verdict forgives a taper, which a cone would measure.
+  const tapers =
+    shape === 'cylinder' && (allowedFor.includes('taper') || rmse > LIMITS.wideScatter.across * radius);
+  return tapers || isInDoubt(outcome.fit);
+}
+
+/** Another shape that explains the shots far better than `outcome` does, if there is one. */
+export function* suggestShape(
+  shots: readonly Shot[],
+  outcome: FitOutcome,
+  options: FitOptions,
+  context: FitContext,
+): Steps<Shape | null> {
+  if (!mayBeWrongShape(outcome)) return null;
+  const included = shots.filter((shot) => shot.included);
+  const sample = sampleIndexes(included.length, EFFORT.sample).map((i) => included[i]);
+  const noise = options.accuracy ?? LIMITS.ordinaryNoise * context.metre;
+  let best: Shape | null = null;
+  let toBeat = outcome.ok ? misfitOf(outcome.fit) : Infinity;
+  for (const shape of SURFACES) {
+    if (shape === context.shape || toBeat <= noise) continue;
+    const tried = yield* fitShots(sample, { ...options, heldRadius: null }, { ...context, shape });
+    if (!tried.ok || isInDoubt(tried.fit)) continue;
+    // A cone bends to any few points.
+    if (shape === 'cone' && tried.fit.warnings.includes('untested')) continue;
+    const misfit = misfitOf(tried.fit);
+    if (LIMITS.clearly * misfit < toBeat) [best, toBeat] = [shape, misfit];
+  }
+  return best;
+}
