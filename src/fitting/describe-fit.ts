@@ -1,27 +1,25 @@
 import { pick, type Cloud } from '../math/cloud';
 import type { Steps } from '../math/steps';
-import { cross, distance, length, subtract } from '../math/vector';
+import { cross, length, subtract } from '../math/vector';
+import { circleFor } from './adjust';
 import { answerOf, type Answer } from './answer';
 import { arcCovered } from './arc';
-import type { Fit, Suspect } from './fit';
-import { fitCircle, placeAround, placementScratch, type Placement } from './fit-circle';
-import { intervalsOf, type Rival } from './intervals';
+import type { Fit, SetAside } from './fit';
+import { placeAround, placementScratch, type Placement } from './fit-circle';
+import { intervalsOf, wallLeanOf } from './intervals';
 import { LIMITS } from './limits';
-import type { Setting } from './model';
-import { resolutionOf, scatterOf } from './shape-checks';
+import { isRing } from './model';
 import type { Solution } from './solve';
 import type { Failed } from './sort-shots';
 import { isNotOneShape, verdictOf } from './verdict';
-import { wallLeanOf } from './wall-lean';
 
 /** Distances from the surface and along the normal, to keep; and directions round the normal, to use at once. */
-function residualsFrom({ fitted, figure }: Answer, cloud: Cloud): Placement {
-  const { count } = cloud;
-  const { cos, sin } = placementScratch(count);
-  const into = { radial: new Float64Array(count), outOfPlane: new Float64Array(count), cos, sin };
+function residualsFrom({ fit, figure }: Answer, cloud: Cloud): Placement {
+  const { cos, sin } = placementScratch(cloud.count);
+  const into = { radial: new Float64Array(cloud.count), outOfPlane: new Float64Array(cloud.count), cos, sin };
   placeAround(cloud, figure, into);
-  const isStraight = figure.taper === 0 && fitted.model.shape !== 'sphere';
-  return isStraight ? into : { ...into, radial: fitted.model.place(cloud, figure).radial };
+  const isStraight = figure.taper === 0 && fit.model.shape !== 'sphere';
+  return isStraight ? into : { ...into, radial: fit.model.place(cloud, figure).radial };
 }
 
 function summaryOf({ radial, outOfPlane }: Placement, used: readonly number[]) {
@@ -39,107 +37,92 @@ function summaryOf({ radial, outOfPlane }: Placement, used: readonly number[]) {
   return { inward, outward, extent: { from, to }, rmse: Math.sqrt(squares / used.length) };
 }
 
-function measured(failed: readonly Failed[], cloud: Cloud, sound: Answer): Suspect[] {
+function measured(failed: readonly Failed[], cloud: Cloud, sound: Answer): SetAside[] {
   if (failed.length === 0) return [];
-  const { radial, outOfPlane } = residualsFrom(
-    sound,
-    pick(
-      cloud,
-      failed.map(({ index }) => index),
-    ),
-  );
-  return failed.map(({ index, reason }, i) => ({
-    index,
-    reason,
-    radial: radial[i],
-    outOfPlane: outOfPlane[i],
-  }));
+  const indexes = failed.map(({ index }) => index);
+  const { radial, outOfPlane } = residualsFrom(sound, pick(cloud, indexes));
+  return failed.map(({ index, reason, standing }, i) => {
+    return { index, reason, radial: radial[i], outOfPlane: outOfPlane[i], isFar: standing === 'far' };
+  });
 }
 
-/** The other plane, where the shots leave it possible. */
-function otherPlane({ choice, whole }: Solution, setting: Setting): Rival | null {
-  if (!choice.rival) return null;
-  const { model, chance } = choice.rival;
-  const fit = fitCircle(whole.cloud, {
-    plane: model.plane,
-    method: setting.options.method,
-    heldRadius: whole.heldRadius,
-  });
-  return fit && { answer: answerOf({ ...whole, model, fit }, setting), chance };
+/** The answer, with the other plane as its rival where the shots leave that possible. */
+function answerTo({ sorted: { rival }, whole }: Solution): Answer {
+  if (!rival) return answerOf(whole);
+  const { method, heldRadius } = whole.setting;
+  const isAtHand =
+    rival.fit.cloud === whole.cloud &&
+    whole.spotCount === whole.count &&
+    method !== 'geometric' &&
+    !heldRadius;
+  const asked = { method, heldRadius, spotCount: whole.spotCount };
+  const other = isAtHand ? rival.fit : circleFor({ ...whole, model: rival.fit.model }, asked);
+  return { ...answerOf(whole), rival: other ? { ...answerOf(other), chance: rival.chance } : undefined };
 }
 
 /** Worth a question only where it lies over twice the answer's own interval away. */
-function alternativeTo(answer: Answer, { fitted, figure }: Answer, setting: Setting): Fit['alternative'] {
-  const own = setting.wallOdds === 1 && intervalsOf(answer, null, setting);
-  if (!own) return null;
-  const { center, radius } = figure;
+function alternativeTo({ rival, ...answer }: Answer): Fit['alternative'] {
+  const own = answer.fit.setting.wallOdds === 1 && intervalsOf(answer);
+  if (!rival || !own) return null;
+  const { center, radius } = rival.figure;
   const { x, y } = subtract(center, answer.figure.center);
-  const differs =
-    Math.abs(radius - answer.figure.radius) > 2 * own.radius ||
-    Math.abs(x) > 2 * own.center.x ||
-    Math.abs(y) > 2 * own.center.y;
-  return differs ? { center, radius, plane: fitted.model.isRing ? 'free' : 'level' } : null;
+  const apart = [(radius - answer.figure.radius) / own.radius, x / own.center.x, y / own.center.y];
+  const plane = isRing(rival.fit.model) ? 'free' : 'level';
+  return apart.some((intervals) => Math.abs(intervals) > 2) ? { center, radius, plane } : null;
 }
 
-function movesAnswer({ figure }: Answer, sound: Answer, setting: Setting): boolean {
-  const { model, fit } = sound.fitted;
+function outlineOfSound({ figure }: Answer, sound: Answer): Fit['withoutSuspects'] {
+  const { model, resolution, scatter } = sound.fit;
+  const { center, radius, normal } = sound.figure;
+  const apart = subtract(figure.center, center);
+  // Along a wall or an axis, the centre is only where the shots happened to fall.
+  const moved = length(isRing(model) || model.shape === 'sphere' ? apart : cross(apart, normal));
   const shift = Math.max(
-    // Along a wall or an axis, the centre is only where the shots happened to fall.
-    model.isRing || model.shape === 'sphere'
-      ? distance(figure.center, sound.figure.center)
-      : length(cross(subtract(figure.center, sound.figure.center), figure.normal)),
-    Math.abs(figure.radius - sound.figure.radius),
-    figure.radius * length(cross(figure.normal, sound.figure.normal)),
+    moved,
+    Math.abs(figure.radius - radius),
+    radius * length(cross(figure.normal, normal)),
   );
-  return shift > Math.max(resolutionOf(fit, setting), LIMITS.negligible * scatterOf(model, fit));
+  return { center, radius, movesAnswer: shift > Math.max(resolution, LIMITS.negligible * scatter) };
 }
 
-/** The whole result. A section of a stack brings its own answer, and the rival to it. */
-export function* describeFit(
-  solution: Solution,
-  setting: Setting,
-  answer = answerOf(solution.whole, setting),
-  rival = otherPlane(solution, setting),
-): Steps<Fit> {
-  const { cloud, used, whole } = solution;
-  const { model, fit } = whole;
-  const { center, radius, normal, u, v, taper } = answer.figure;
+/** The whole result. A section of a stack brings its own answer. */
+export function* describeFit(solution: Solution, answer = answerTo(solution)): Steps<Fit> {
+  const { cloud, used, whole, sorted } = solution;
   yield;
-  const sound = solution.sound === whole ? answer : answerOf(solution.sound, setting);
-  const unheld = solution.sound.heldRadius === null ? sound : answerOf(solution.unheld, setting);
-  if (unheld !== answer) yield;
+  const sound = solution.sound === whole ? answer : answerOf(solution.sound);
+  const unheld = solution.sound === solution.unheld ? sound : answerOf(solution.unheld);
+  const isOneShape = !isNotOneShape(solution);
+  const lean = isOneShape ? wallLeanOf(solution.sound) : null;
+  if (answer.weighing) yield;
   const placement = residualsFrom(answer, cloud);
   const arcDeg = arcCovered(placement, used);
   const { inward, outward, extent, rmse } = summaryOf(placement, used);
-  const isOneShape = !isNotOneShape(solution, setting);
   const suspects = isOneShape ? measured(solution.suspects, cloud, sound) : [];
-  const suspectsMoveAnswer = suspects.length > 0 && movesAnswer(answer, sound, setting);
-  const alternative = rival && isOneShape ? alternativeTo(answer, rival.answer, setting) : null;
-  const intervals = intervalsOf(answer, rival, setting);
-  const findings = { unheld, intervals, arcDeg, suspectsMoveAnswer, hasAlternative: alternative !== null };
-  const { verdict, warnings } = verdictOf(solution, findings, setting);
-  if (!model.isRing) yield;
+  const withoutSuspects = suspects.length > 0 ? outlineOfSound(answer, sound) : null;
+  const alternative = answer.rival && isOneShape ? alternativeTo(answer) : null;
+  const intervals = intervalsOf(answer);
+  const [verdict, warnings] = verdictOf(solution, unheld, {
+    intervals,
+    arcDeg,
+    withoutSuspects,
+    alternative,
+  });
+  const { center, radius, normal, u, v, taper } = answer.figure;
+  const { allowedFor } = answer;
+  const { plane, centroid, model } = whole;
   // prettier-ignore
   return {
-    center, radius, normal, u, v, taper, extent, used, rmse, arcDeg, intervals, suspects, alternative, verdict, warnings,
+    center, radius, normal, u, v, taper, plane, centroid, extent, used, rmse, arcDeg,
+    intervals, suspects, withoutSuspects, allowedFor, alternative, lean, verdict, warnings,
     shape: model.shape,
-    plane: model.plane,
-    levelledFor: solution.choice.levelledFor ?? null,
-    isOnEdge: fit.upright,
-    centroid: fit.centroid,
-    planeRmse: Math.sqrt(fit.planeSquares / fit.count),
+    levelledFor: sorted.levelledFor ?? null,
+    isOnEdge: whole.upright,
+    planeRmse: Math.sqrt(whole.planeSquares / whole.count),
     residuals: { radial: placement.radial, outOfPlane: placement.outOfPlane },
     largestInward: inward,
     largestOutward: outward,
-    resolution: resolutionOf(solution.sound.fit, setting),
-    withoutSuspects:
-      suspects.length > 0
-        ? { center: sound.figure.center, radius: sound.figure.radius, movesAnswer: suspectsMoveAnswer }
-        : null,
-    setAside: measured(solution.setAside, cloud, sound)
-      .map((shot, i) => ({ ...shot, isFar: solution.setAside[i].standing === 'far' })),
-    allowedFor: answer.allowedFor,
-    plain: answer.allowedFor.length > 0 ? { center: fit.center, radius: fit.radius } : null,
-    lean: isOneShape ? wallLeanOf(whole, setting) : null,
+    resolution: sound.fit.resolution,
+    setAside: measured(solution.setAside, cloud, sound),
+    plain: allowedFor.length > 0 ? { center: whole.center, radius: whole.radius } : null,
   };
 }

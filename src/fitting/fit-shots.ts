@@ -10,8 +10,8 @@ export function* fitShots(
   options: FitOptions,
   context: FitContext,
 ): Steps<FitOutcome> {
-  const setting = { options, context, wallOdds: context.liesOn === 'wall' ? LIMITS.odds.strong : 1 };
+  const setting = { ...options, ...context, wallOdds: context.liesOn === 'wall' ? LIMITS.odds.strong : 1 };
   const solution = yield* solve(shots, setting);
   if (typeof solution === 'string') return { ok: false, failure: solution };
-  return { ok: true, fit: yield* describeFit(solution, setting) };
+  return { ok: true, fit: yield* describeFit(solution) };
 }

@@ -1,29 +1,32 @@
-import { cloudOf } from '../math/cloud';
+import { cloudOf, type Cloud } from '../math/cloud';
 import { mapInSteps, type Steps } from '../math/steps';
-import { cross, DEGREE, length, subtract, UP, type Vec } from '../math/vector';
+import { cross, DEGREE, distance, length, scale, sideways, subtract, UP, type Vec } from '../math/vector';
+import { circleFor } from './adjust';
+import { answerOf, type Answer } from './answer';
 import { describeFit } from './describe-fit';
-import type { Fit, FitOptions, FitOutcome, Section } from './fit';
-import { fitCircle } from './fit-circle';
+import type { Fit, FitOptions, FitOutcome, Outline, Section } from './fit';
+import { fitCircle, placeAround, type CircleFit } from './fit-circle';
 import { LIMITS } from './limits';
+import type { Fitted } from './model';
+import { isSteep } from './shape-checks';
 import { WALL } from './shapes/circle';
-import { slideOf, slopesOf, weighSlide, type InPlan, type Slope } from './slide';
 import { solve } from './solve';
+import { medianOf } from './spots';
+import { chanceOf } from './weigh';
 
 /** A section that may lie on an upright shell, with the circle that its sound shots make in plan. */
-interface Member extends InPlan {
-  readonly place: number;
-  readonly alone: Fit;
-}
+type Member = { readonly place: number; readonly alone: Fit; readonly cloud: Cloud; readonly fit: CircleFit };
+/** What the radius and the centre gain for each unit of height, and the odds that the wall runs so and does not step. */
+type Slope = { readonly taper: number; readonly lean: Vec; readonly odds: number };
 
-const mayBeOnWall = ({ alone, context }: Section): boolean =>
-  alone.ok &&
-  context.shape === 'circle' &&
-  context.liesOn !== 'ring' &&
-  alone.fit.verdict !== 'notOneCircle' &&
-  Math.abs(alone.fit.normal.z) >= Math.cos(LIMITS.steepDeg * DEGREE);
+const offPlumb = ({ x, y }: Vec): number => Math.hypot(x, y);
+const taperBetween = (a: Outline, b: Outline): number => (b.radius - a.radius) / (b.center.z - a.center.z);
+
+const mayBeOnWall = ({ alone, context: { shape, liesOn } }: Section): boolean =>
+  alone.ok && shape === 'circle' && liesOn !== 'ring' && !isSteep(alone.fit);
 
 function memberOf(section: Section, place: number): Member[] {
-  if (!section.alone.ok || !mayBeOnWall(section)) return [];
+  if (!section.alone.ok || !mayBeOnWall(section) || section.alone.fit.verdict === 'notOneCircle') return [];
   const alone = section.alone.fit;
   const marked = new Set(alone.suspects.map(({ index }) => index));
   const cloud = cloudOf(alone.used.filter((i) => !marked.has(i)).map((i) => section.shots[i]));
@@ -31,48 +34,72 @@ function memberOf(section: Section, place: number): Member[] {
   return fit ? [{ place, alone, cloud, fit }] : [];
 }
 
-const offPlumb = ({ x, y }: Vec): number => Math.hypot(x, y);
-
 /** Those whose centres stand over one another, from the lowest up. A group of stations is not among them. */
 function plumbLineOf(members: readonly Member[]): Member[] {
-  const median = (axis: 'x' | 'y'): number =>
-    members.map(({ fit }) => fit.center[axis]).sort((a, b) => a - b)[members.length >> 1];
-  const middle = { x: median('x'), y: median('y'), z: 0 };
+  const { x, y } = cloudOf(members.map(({ fit }) => fit.center));
+  const middle = { x: medianOf(x), y: medianOf(y), z: 0 };
   const away = ({ fit }: Member): number => offPlumb(subtract(fit.center, middle));
-  const { center, radius } = members.reduce((nearest, member) =>
-    away(member) < away(nearest) ? member : nearest,
-  ).fit;
-  return members
-    .filter(({ fit }) => {
-      const apart = subtract(fit.center, center);
-      return (
-        offPlumb(apart) <=
-        Math.tan(LIMITS.sameAxisDeg * DEGREE) * Math.abs(apart.z) + LIMITS.offWall.share * radius
-      );
-    })
-    .sort((a, b) => a.fit.center.z - b.fit.center.z);
+  const { center, radius } = members.reduce((best, each) => (away(each) < away(best) ? each : best)).fit;
+  const isInLine = ({ fit }: Member): boolean => {
+    const apart = subtract(fit.center, center);
+    return offPlumb(apart) <= LIMITS.sameAxisDeg * DEGREE * Math.abs(apart.z) + LIMITS.offWall.share * radius;
+  };
+  return members.filter(isInLine).sort((a, b) => a.fit.center.z - b.fit.center.z);
 }
 
 /** Its tilt is real where it stands square to the line of centres, or the stack is too low to say that it does not. */
 function keepsTilt({ normal, radius, intervals }: Fit, rise: Vec): boolean {
-  const isTilted = offPlumb(normal) > LIMITS.clearly * (intervals?.tiltDeg ?? LIMITS.weakTiltDeg) * DEGREE;
-  return (
-    isTilted &&
-    (rise.z < LIMITS.shapeless.along * radius || length(cross(rise, normal)) < length(cross(rise, UP)) / 2)
-  );
+  const isTilted = offPlumb(normal) > 2 * (intervals?.tiltDeg ?? LIMITS.weakTiltDeg) * DEGREE;
+  const isSquare = length(cross(rise, normal)) < offPlumb(rise) / 2;
+  return isTilted && (isSquare || rise.z < LIMITS.shapeless.across * radius);
 }
 
-function* refit(
-  { shots, context, alone }: Section,
-  options: FitOptions,
-  wallOdds: number,
-  slope: Slope | null,
-): Steps<FitOutcome> {
-  const setting = { options, context, wallOdds };
-  const solution = yield* solve(shots, setting);
-  if (typeof solution === 'string' || solution.whole.model !== WALL) return alone;
-  const weighed = slope && weighSlide(solution.whole, slope, setting);
-  return { ok: true, fit: yield* describeFit(solution, setting, weighed?.answer, weighed?.rival) };
+function slopeAt(fits: readonly Outline[], k: number): Slope {
+  const [below, above] = [fits[k - 1] ?? fits[k], fits[k + 1] ?? fits[k]];
+  const rise = subtract(above.center, below.center);
+  const taper = taperBetween(below, above);
+  const from = Math.max(0, Math.min(k - 1, fits.length - 3));
+  const [a, b, c] = fits.slice(from, from + 3);
+  const isShared = c && Math.abs(taperBetween(a, b) - taperBetween(b, c)) < LIMITS.sameTaper;
+  const { strong, slight } = LIMITS.odds;
+  const odds = isShared ? strong : Math.abs(taper) < 2 * LIMITS.taper.size ? slight : 1 / slight;
+  return { taper, lean: scale(sideways(rise, UP), 1 / rise.z), odds };
+}
+
+/** Each shot's place in plan, once it has slid along the wall to its section's mean height. */
+function slid(cloud: Cloud, fit: CircleFit, { taper, lean }: Slope): Cloud {
+  const { cos, sin, outOfPlane } = placeAround(cloud, fit);
+  const x = cloud.x.map((east, i) => east - outOfPlane[i] * (lean.x + taper * cos[i]));
+  const y = cloud.y.map((north, i) => north - outOfPlane[i] * (lean.y + taper * sin[i]));
+  return { ...cloud, x, y };
+}
+
+/** Sliding changes the circles that the slopes come from, so it is repeated. */
+function* slopesOf(stack: readonly Member[]): Steps<Slope[]> {
+  let fits = stack.map(({ fit }) => fit);
+  const refit = ({ cloud }: Member, k: number) =>
+    fitCircle(slid(cloud, fits[k], slopeAt(fits, k)), WALL) ?? fits[k];
+  for (let round = 0; round < 3; round++) fits = yield* mapInSteps(stack, refit, 1);
+  return fits.map((_, k) => slopeAt(fits, k));
+}
+
+/** Weighs a wall that runs on to the neighbouring sections against one that steps. The loser widens the interval. */
+function answerOnSlope(asShot: Fitted, slope: Slope): Answer {
+  const { setting, spotCount, center, radius } = asShot;
+  const stepped = answerOf(asShot);
+  const fit = circleFor({ ...asShot, cloud: slid(asShot.cloud, asShot, slope) }, { ...setting, spotCount });
+  if (!fit) return stepped;
+  const sloped = answerOf(fit);
+  const chance = chanceOf(fit, asShot, slope.odds);
+  const moved = Math.max(distance(sloped.figure.center, center), Math.abs(sloped.figure.radius - radius));
+  if (setting.method !== 'auto' || chance < 0.5 || moved <= fit.resolution)
+    return { ...stepped, rival: { ...sloped, chance } };
+  const sizes = { taper: Math.abs(slope.taper), lean: length(slope.lean) };
+  const causes = (['taper', 'lean'] as const).filter(
+    (name) => LIMITS.clearly * sizes[name] >= sizes.taper + sizes.lean,
+  );
+  const allowedFor = [...new Set([...sloped.allowedFor, ...causes])];
+  return { ...sloped, allowedFor, rival: { ...stepped, chance: 1 - chance } };
 }
 
 /**
@@ -81,10 +108,10 @@ function* refit(
  */
 export function* fitStack(sections: readonly Section[], options: FitOptions): Steps<readonly FitOutcome[]> {
   const outcomes = sections.map(({ alone }) => alone);
-  const isMost = ({ length: count }: readonly unknown[]): boolean =>
-    count > 1 && 2 * count > outcomes.filter(({ ok }) => ok).length;
-  if (options.plane === 'free' || options.plane === 'vertical' || !isMost(sections.filter(mayBeOnWall)))
-    return outcomes;
+  const isMost = (some: unknown[]): boolean =>
+    2 * some.length > Math.max(2, outcomes.filter(({ ok }) => ok).length);
+  const mayBeLevel = options.plane === 'auto' || options.plane === 'level';
+  if (!mayBeLevel || !isMost(sections.filter(mayBeOnWall))) return outcomes;
   const members = (yield* mapInSteps(sections, memberOf, 1)).flat();
   const stack = isMost(members) ? plumbLineOf(members) : [];
   if (!isMost(stack)) return outcomes;
@@ -92,16 +119,20 @@ export function* fitStack(sections: readonly Section[], options: FitOptions): St
   const rise = subtract(stack[stack.length - 1].fit.center, stack[0].fit.center);
   const isTall = rise.z > stack[stack.length >> 1].fit.radius;
   const slopes = isTall ? yield* slopesOf(stack) : [];
-  for (let k = 0; k < stack.length; k++) {
-    const { place, alone, fit } = stack[k];
-    const section = sections[place];
-    const slide = isTall ? slideOf(fit, slopes[k]) : 0;
-    const slope = slide < Infinity && slide > LIMITS.negligible * alone.resolution ? slopes[k] : null;
-    const isKnownWall = section.context.liesOn === 'wall';
-    if (keepsTilt(alone, rise) || (!slope && (isKnownWall || options.plane === 'level'))) continue;
+  for (const [k, { place, alone, fit }] of stack.entries()) {
+    const { shots, context } = sections[place];
+    const slide = isTall
+      ? Math.hypot(slopes[k].taper, length(slopes[k].lean)) * Math.sqrt(fit.planeSquares)
+      : 0;
+    const slides = slide > alone.resolution && slide < Infinity;
+    const isKnownWall = context.liesOn === 'wall' || options.plane === 'level';
+    if (keepsTilt(alone, rise) || (isKnownWall && !slides)) continue;
     // Low courses only settle what was still open; a tower all but proves its wall.
-    const wallOdds = isTall || isKnownWall ? LIMITS.odds.strong : 1 / LIMITS.stillPossible;
-    outcomes[place] = yield* refit(section, options, wallOdds, slope);
+    const wallOdds = isTall ? LIMITS.odds.strong : 1 / LIMITS.stillPossible;
+    const solution = yield* solve(shots, { ...options, ...context, wallOdds });
+    if (typeof solution === 'string' || solution.whole.model !== WALL) continue;
+    const answer = slides ? answerOnSlope(solution.whole, slopes[k]) : undefined;
+    outcomes[place] = { ok: true, fit: yield* describeFit(solution, answer) };
   }
   return outcomes;
 }

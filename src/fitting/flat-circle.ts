@@ -31,12 +31,8 @@ export function taubin({
   v,
   count,
 }: FlatPoints): { circle: FlatCircle; spread: Spread; meanSquare: number } | null {
-  let uu = 0,
-    uv = 0,
-    vv = 0,
-    uw = 0,
-    vw = 0,
-    ww = 0;
+  // prettier-ignore
+  let uu = 0, uv = 0, vv = 0, uw = 0, vw = 0, ww = 0;
   for (let i = 0; i < count; i++) {
     const a = u[i];
     const b = v[i];
@@ -91,14 +87,8 @@ export function linearise(
 ): NormalEquations {
   const { u: centerU, v: centerV, radius } = circle;
   const { sqrt } = Math;
-  let cc = 0,
-    cs = 0,
-    c = 0,
-    s = 0,
-    cr = 0,
-    sr = 0,
-    r = 0,
-    cost = 0;
+  // prettier-ignore
+  let cc = 0, cs = 0, c = 0, s = 0, cr = 0, sr = 0, r = 0, cost = 0;
   for (let i = 0; i < count; i++) {
     const du = u[i] - centerU;
     const dv = v[i] - centerV;

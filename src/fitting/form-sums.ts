@@ -1,4 +1,4 @@
-import type { NormalEquations } from '../math/linear-solve';
+import type { Matrix } from '../math/linear-solve';
 import type { Placement } from './fit-circle';
 
 /** Each column is g^power times the cosine or sine of `waves` × θ: the six unknowns, then the oval and lobes. */
@@ -45,15 +45,14 @@ function runningSums({ radial, outOfPlane, cos, sin }: Placement, count: number)
   return {
     cosines: [[count, C1, C2, C3, C4, C5, C6, C7, C8, C9, C10, C11, C12], [gC0, gC1, gC2, gC3, gC4, gC5, gC6, gC7], [ggC0, ggC1, ggC2]],
     sines: [[0, S1, S2, S3, S4, S5, S6, S7, S8, S9, S10, S11, S12], [0, gS1, gS2, gS3, gS4, gS5, gS6, gS7], [0, ggS1, ggS2]],
-    residualCosines: [[rC0, rC1, rC2, rC3, rC4, rC5, rC6], [rgC0, rgC1]],
-    residualSines: [[0, rS1, rS2, rS3, rS4, rS5, rS6], [0, rgS1]],
+    residuals: [[[rC0, rC1, rC2, rC3, rC4, rC5, rC6], [rgC0, rgC1]], [[0, rS1, rS2, rS3, rS4, rS5, rS6], [0, rgS1]]],
     cost,
   };
 }
 
-/** The normal equations of all 16 columns from one pass, since a product of two waves is a sum of two others. */
-export function sumsRoundAxis(placement: Placement, count: number): NormalEquations {
-  const { cosines, sines, residualCosines, residualSines, cost } = runningSums(placement, count);
+/** All 16 columns need only one pass, since a product of two waves is a sum of two others. */
+export function sumsRoundAxis(placement: Placement, count: number): Matrix {
+  const { cosines, sines, residuals, cost } = runningSums(placement, count);
   const matrix = COLUMNS.map((): number[] => []);
   for (let i = 0; i < COLUMNS.length; i++) {
     for (let j = 0; j <= i; j++) {
@@ -66,8 +65,7 @@ export function sumsRoundAxis(placement: Placement, count: number): NormalEquati
         ofSum * sums[more.waves + fewer.waves] + ofDifference * sums[more.waves - fewer.waves];
     }
   }
-  const gradient = COLUMNS.map(
-    ({ power, waves, isSine }) => -(isSine ? residualSines : residualCosines)[power][waves],
-  );
-  return { matrix, gradient, cost };
+  const ofResiduals = COLUMNS.map(({ power, waves, isSine }) => residuals[+isSine][power][waves]);
+  matrix.forEach((row, i) => row.push(ofResiduals[i]));
+  return matrix.concat([ofResiduals.concat(cost)]);
 }

@@ -1,35 +1,26 @@
 import { innerProduct, invert, quadraticForm, subMatrix } from '../math/linear-solve';
-import { halfWidth95, type Bell } from '../math/mixture';
+import { halfWidthOf, type Bell } from '../math/mixture';
 import { t95 } from '../math/student';
 import { along, DEGREE, dot, EAST, NORTH, scale, sideways, subtract, UP, type Vec } from '../math/vector';
-import type { Answer, Fitted } from './answer';
-import type { Intervals } from './fit';
-import { freeAmong, type Setting } from './model';
-import type { Explanation } from './weigh';
-
-/** Another way of seeing the same shots, which they do not rule out. */
-export interface Rival {
-  readonly answer: Answer;
-  readonly chance: number;
-}
+import type { Answer } from './answer';
+import type { Intervals, WallLean } from './fit';
+import { LIMITS } from './limits';
+import { LEAN_U, LEAN_V, ordinaryNoise, type Figure, type Fitted } from './model';
+import { weigh, type Weighing } from './weigh';
 
 /** A figure of the result: its derivatives by the six unknowns of a plain fit, and how far that fit is from it. */
-type Reading = (fitted: Fitted) => { readonly slopes: readonly number[]; readonly off: number };
+type Reading = (fit: Fitted) => { readonly slopes: readonly number[]; readonly off: number };
+type Scatter = { readonly variance: number; readonly dof: number };
+/** The worst tilt is in the weakest direction, where a ring's `tiltDeg` is down its slope. */
+export type AllIntervals = Intervals & { readonly worstTiltDeg: number };
 
-interface Scatter {
-  readonly variance: number;
-  readonly dof: number;
-}
-
+const NO_SCATTER = { variance: 0, dof: 1 };
 /** Which of cos θ, sin θ and 1 a plane can follow. One held vertical turns only about its u, the plumb line. */
 const PLANE_UNKNOWNS = { free: [0, 1, 2], vertical: [1, 2], level: [2] };
-const EVERY_30_DEG = Array.from({ length: 12 }, (_, k) => ({
-  cos: Math.cos(30 * k * DEGREE),
-  sin: Math.sin(30 * k * DEGREE),
-}));
+const EVERY_30_DEG = Array.from({ length: 12 }, (_, k) => 30 * k * DEGREE);
 
 /** For the sum of two independent parts, with Welch and Satterthwaite's degrees of freedom. */
-function studentWidth(first: Scatter, second: Scatter = { variance: 0, dof: 1 }): number {
+function studentWidth(first: Scatter, second: Scatter = NO_SCATTER): number {
   const variance = first.variance + second.variance;
   if (!(variance > 0)) return 0;
   const share = first.variance / variance;
@@ -38,165 +29,132 @@ function studentWidth(first: Scatter, second: Scatter = { variance: 0, dof: 1 })
   return t95(Math.round(dof + 0.25)) * Math.sqrt(variance);
 }
 
-/** A spot shot twice counts once. A stated accuracy that the scatter belies must not narrow the interval. */
-function scatterIn(
-  { fit, spotCount }: Fitted,
-  squares: number,
-  unknowns: number,
-  { options }: Setting,
-): Scatter {
-  const dof = spotCount - unknowns;
-  if (options.accuracy === null) return { variance: squares / dof, dof };
-  return {
-    variance: Math.max((options.accuracy ** 2 * fit.count) / spotCount, squares / dof),
-    dof: Infinity,
+/** s²·Q for any mix of unknowns. A spot shot twice counts once, and an accuracy that the scatter belies narrows nothing. */
+function scatterOf(fit: Fitted, squares: number, unknowns: readonly number[]) {
+  const { accuracy } = fit.setting;
+  const isAll = unknowns.length === fit.normalMatrix.length;
+  const cofactors = (isAll ? fit.cofactors : invert(subMatrix(fit.normalMatrix, unknowns))) ?? [];
+  const dof = fit.spotCount - unknowns.length;
+  const variance = Math.max(((accuracy ?? 0) ** 2 * fit.count) / fit.spotCount, squares / dof);
+  return (slopes: readonly number[]): Scatter => {
+    const mix = unknowns.map((unknown) => slopes[unknown]);
+    return { variance: variance * quadraticForm(cofactors, mix), dof: accuracy === null ? dof : Infinity };
   };
 }
 
-const times = ({ variance, dof }: Scatter, cofactor: number): Scatter => ({
-  variance: variance * cofactor,
-  dof,
-});
-
-/** Of a circle's plane, along its normal, at any mix of cos θ, sin θ and 1. A surface has no plane to doubt. */
-function planeScatter(fitted: Fitted, setting: Setting): (...mix: [number, number, number]) => Scatter {
-  const { plane, planeSquares, normalMatrix, cofactors } = fitted.fit;
-  const unknowns = PLANE_UNKNOWNS[plane];
-  const inverse =
-    fitted.model.shape === 'circle' &&
-    (plane === 'free' ? cofactors : invert(subMatrix(normalMatrix, unknowns)));
-  const scatter = scatterIn(fitted, planeSquares, unknowns.length, setting);
-  return (cos, sin, ones) =>
-    times(scatter, inverse ? quadraticForm(inverse, [cos, sin, ones].slice(unknowns[0])) : 0);
-}
-
-export const bellsOf = (
-  explanations: readonly Explanation[],
-  slopes: readonly number[],
-  off: number,
-  chance = 1,
-): Bell[] =>
-  explanations.map(({ weight, shift, covariance }) => ({
-    weight: chance * weight,
-    mean: off + innerProduct(slopes, shift),
-    sigma: Math.sqrt(Math.max(0, quadraticForm(covariance, slopes))),
-  }));
-
-/** How one answer sees any reading: by Student's t about its plain fit, and as a mixture of explanations. */
-function viewFrom({ fitted, weighing }: Answer, setting: Setting) {
-  const { model, fit, heldRadius } = fitted;
-  const unknowns = freeAmong(model.unknowns, heldRadius);
-  const isWhole = unknowns.length === fit.normalMatrix.length;
-  const cofactors = isWhole ? fit.cofactors : invert(subMatrix(fit.normalMatrix, unknowns));
-  if (!cofactors || fitted.spotCount <= model.unknowns.length) return null;
-  const scatter = scatterIn(fitted, fit.radialSquares, unknowns.length, setting);
-  return (reading: Reading) => {
-    const { slopes: all, off } = reading(fitted);
-    const slopes = unknowns.map((unknown) => all[unknown]);
-    const plain = times(scatter, quadraticForm(cofactors, slopes));
-    const bells = (chance: number): Bell[] =>
-      weighing
-        ? bellsOf(weighing.explanations, slopes, off, chance)
-        : [{ weight: chance, mean: off, sigma: studentWidth(plain) / t95(Infinity) }];
-    return { plain, bells };
-  };
-}
-
-/**
- * Half-widths that hold 95% of all the explanations. Unless a departure is beyond doubt, none is narrower than
- * Student's ± t·s·√Q. `worstTiltDeg` is in the weakest direction, where a ring's `tiltDeg` is down its slope.
- */
-export function intervalsOf(
-  answer: Answer,
-  rival: Rival | null,
-  setting: Setting,
-): (Intervals & { readonly worstTiltDeg: number }) | null {
-  const { fitted, figure, weighing } = answer;
-  const { model, fit } = fitted;
-  const { cofactors } = fit;
-  const own = viewFrom(answer, setting);
-  if (!own || !cofactors) return null;
-  const other = rival && viewFrom(rival.answer, setting);
-  const widthOf = (reading: Reading, outOfPlane?: Scatter): number => {
-    const { plain, bells } = own(reading);
-    const student = studentWidth(plain, outOfPlane);
-    if (!weighing && !other) return student;
-    const mixed = halfWidth95(
-      other ? bells(1 - rival.chance).concat(other(reading).bells(rival.chance)) : bells(1),
-    );
-    if (weighing?.sure.length) return Math.hypot(mixed, outOfPlane ? studentWidth(outOfPlane) : 0);
-    return Math.sqrt(student ** 2 + Math.max(0, mixed ** 2 - studentWidth(plain) ** 2));
-  };
-
-  /** The point of the axis at `offset`, in a direction, plus `radii` times the radius. */
-  const place =
-    (direction: Vec, offset: number, radii: number): Reading =>
-    ({ fit: from }) => {
-      const { u, v, normal, taper, radius } = from;
-      const slant = Math.sqrt(1 + taper * taper);
-      const rise = dot(normal, direction);
-      // The centre stays abreast of the centroid, so it slides along an axis that turns.
-      const slide = scale(subtract(from.centroid, from.center), rise + radii * taper);
-      const turn = along(slide, direction, offset - radius * taper);
-      const apart = subtract(from.center, figure.center);
-      return {
-        slopes: [
-          slant * dot(u, direction),
-          slant * dot(v, direction),
-          slant * radii,
-          dot(u, turn),
-          dot(v, turn),
-          model.shape === 'sphere' ? rise : 0,
-        ],
-        // A wall's centre is at any height, so a rival differs only in plan.
-        off:
-          dot(
-            from === fit ? along(apart, subtract(normal, figure.normal), offset) : sideways(apart, UP),
-            direction,
-          ) +
-          radii * (radius - figure.radius),
-      };
+const bellsOf = ({ explanations, logTotal }: Weighing, mix: number[], off: number, chance = 1): Bell[] =>
+  explanations.map(({ logWeight, noise, solved }) => {
+    let cofactor = 0;
+    for (let i = 0; i < mix.length; i++)
+      cofactor += mix[i] * (mix[i] * solved[i][i] - 2 * innerProduct(solved[i], mix));
+    const weight = chance * Math.exp(logWeight - logTotal);
+    return {
+      weight,
+      mean: off + innerProduct(mix, solved[mix.length]),
+      sigma: noise * Math.sqrt(Math.abs(cofactor)),
     };
+  });
 
-  const ofPlane = planeScatter(fitted, setting);
-  const tiltTowards = (cos: number, sin: number): number => {
-    if (model.shape === 'circle') return studentWidth(ofPlane(cos, sin, 0)) / fit.radius;
-    const off = -cos * dot(figure.normal, fit.u) - sin * dot(figure.normal, fit.v);
-    return widthOf(() => ({ slopes: [0, 0, 0, cos, sin, 0], off }));
+/** It holds 95%. An unlikely form can lie far outside that, so it is also wide enough to make a gross miss rare. */
+function widthOver(bells: readonly Bell[], least = 0): number {
+  const { intervals, chance } = LIMITS.grossMiss;
+  return halfWidthOf(bells, 1 - chance, intervals * halfWidthOf(bells, 0.95, least)) / intervals;
+}
+
+/** The point of the axis at `offset`, in a direction, plus `radii` times the radius. */
+function placeReading({ fit, figure }: Answer, direction: Vec, offset: number, radii: number): Reading {
+  return (from) => {
+    const { u, v, normal, taper, radius } = from;
+    const slant = Math.sqrt(1 + taper * taper);
+    const rise = dot(normal, direction);
+    // The centre stays abreast of the centroid, so it slides along an axis that turns.
+    const slide = scale(subtract(from.centroid, from.center), rise + radii * taper);
+    const turn = along(slide, direction, offset - radius * taper);
+    const shifts = [slant * dot(u, direction), slant * dot(v, direction), slant * radii];
+    const slopes = shifts.concat(dot(u, turn), dot(v, turn), from.model.shape === 'sphere' ? rise : 0);
+    const pointOf = (each: Figure): Vec => along(each.center, each.normal, offset);
+    const apart = subtract(pointOf(from), pointOf(figure));
+    // A wall's centre is at any height, so a rival differs only in plan.
+    const off = dot(from === fit ? apart : sideways(apart, UP), direction);
+    return { slopes, off: off + radii * (radius - figure.radius) };
   };
+}
+
+/** The half-width of any reading. Unless a departure is beyond doubt, it is never under Student's ± t·s·√Q. */
+function widthsOf(answer: Answer): (reading: Reading, ofPlane?: Scatter) => number {
+  const { weighing, rival } = answer;
+  const plainScatter = (fit: Fitted) => scatterOf(fit, fit.radialSquares, fit.unknowns);
+  const own = plainScatter(answer.fit);
+  const bellsFrom = ({ fit, weighing: weighed }: Answer, reading: Reading, weight: number): Bell[] => {
+    const { slopes, off } = reading(fit);
+    const mix = fit.unknowns.map((unknown) => slopes[unknown]);
+    if (weighed) return bellsOf(weighed, mix, off, weight);
+    return [{ weight, mean: off, sigma: studentWidth(plainScatter(fit)(slopes)) / t95(Infinity) }];
+  };
+  return (reading, ofPlane = NO_SCATTER) => {
+    const plain = weighing?.surest.has.length ? NO_SCATTER : own(reading(answer.fit).slopes);
+    if (!weighing && !rival) return studentWidth(plain, ofPlane);
+    const bells = bellsFrom(answer, reading, 1 - (rival?.chance ?? 0));
+    const least = studentWidth(plain);
+    const mixed = widthOver(rival ? bells.concat(bellsFrom(rival, reading, rival.chance)) : bells, least);
+    return Math.sqrt(studentWidth(plain, ofPlane) ** 2 + mixed ** 2 - least ** 2);
+  };
+}
+
+export function intervalsOf(answer: Answer): AllIntervals | null {
+  const { fit, figure } = answer;
+  const { cofactors, model, u, v } = fit;
+  if (!cofactors || fit.spotCount <= model.unknowns.length) return null;
+  const isCircle = model.shape === 'circle';
+  const widthOf = widthsOf(answer);
+  const ofPlane = isCircle ? scatterOf(fit, fit.planeSquares, PLANE_UNKNOWNS[fit.plane]) : () => NO_SCATTER;
   const hasTilt = fit.plane === 'free' && model.shape !== 'sphere';
-  const first = model.shape === 'circle' ? 0 : 3;
-  const weakest =
-    Math.atan2(2 * cofactors[first][first + 1], cofactors[first][first] - cofactors[first + 1][first + 1]) /
-    2;
-  const tiltDegAt = (angle: number): number => tiltTowards(Math.cos(angle), Math.sin(angle)) / DEGREE;
+  const tiltDegAt = (angle: number, cos = Math.cos(angle), sin = Math.sin(angle)): number => {
+    if (isCircle || !hasTilt) return studentWidth(ofPlane([cos, sin, 0])) / fit.radius / DEGREE;
+    const off = -cos * dot(figure.normal, u) - sin * dot(figure.normal, v);
+    return widthOf(() => ({ slopes: [0, 0, 0, cos, sin, 0], off })) / DEGREE;
+  };
   // From one side, a taper looks like a lean towards the shots.
-  const toShots = subtract(fit.centroid, fit.center);
-  const telling =
-    model.shape === 'circle'
-      ? Math.atan2(fit.v.z, fit.u.z)
-      : Math.atan2(dot(toShots, fit.v), dot(toShots, fit.u));
-  const tellingTiltDeg = hasTilt ? tiltDegAt(telling) : 0;
-  const worstTiltDeg = hasTilt ? Math.max(tellingTiltDeg, tiltDegAt(weakest)) : 0;
+  const telling = isCircle ? UP : subtract(fit.centroid, fit.center);
+  const tiltDeg = tiltDegAt(Math.atan2(dot(telling, v), dot(telling, u)));
+  const k = isCircle ? 0 : LEAN_U;
+  const weakest = Math.atan2(2 * cofactors[k][k + 1], cofactors[k][k] - cofactors[k + 1][k + 1]) / 2;
+  const worstTiltDeg = hasTilt ? Math.max(tiltDeg, tiltDegAt(weakest)) : 0;
   const centerAlong = (direction: Vec): number =>
-    widthOf(place(direction, 0, 0), ofPlane(0, 0, dot(fit.normal, direction)));
+    widthOf(placeReading(answer, direction, 0, 0), ofPlane([0, 0, dot(fit.normal, direction)]));
+  const ofPoint = (offset: number, radius: number | null, cos: number, sin: number): number => {
+    const [swing, reach] = [offset / fit.radius, (radius ?? figure.radius) / fit.radius];
+    const reading = placeReading(answer, along(scale(u, cos), v, sin), offset, radius === null ? 1 : 0);
+    const across = widthOf(reading, ofPlane([swing * cos, swing * sin, 0]));
+    return Math.hypot(
+      across,
+      isCircle ? studentWidth(ofPlane([reach * cos, reach * sin, 1])) : centerAlong(fit.normal),
+    );
+  };
   const opening = { slopes: [0, 0, 0, 0, 0, 1], off: Math.atan(fit.taper) - Math.atan(figure.taper) };
   return {
-    radius: fitted.heldRadius === null ? widthOf(place(scale(UP, 0), 0, 1)) : 0,
+    radius: fit.unknowns === model.unknowns ? widthOf(placeReading(answer, scale(UP, 0), 0, 1)) : 0,
     center: { x: centerAlong(EAST), y: centerAlong(NORTH), z: centerAlong(UP) },
     centerAlong,
-    tiltDeg: hasTilt ? (model.shape === 'circle' ? tellingTiltDeg : worstTiltDeg) : null,
+    tiltDeg: hasTilt ? (isCircle ? tiltDeg : worstTiltDeg) : null,
     worstTiltDeg,
     halfAngleDeg: model.shape === 'cone' ? widthOf(() => opening) / DEGREE : null,
-    ofSecondCircle: (offset, radius) => {
-      const reach = (radius ?? figure.radius) / fit.radius;
-      const widths = EVERY_30_DEG.map(({ cos, sin }) => {
-        const outward = along(scale(fit.u, cos), fit.v, sin);
-        const swing = ofPlane((cos * offset) / fit.radius, (sin * offset) / fit.radius, 0);
-        const across = widthOf(place(outward, offset, radius === null ? 1 : 0), swing);
-        return Math.hypot(across, studentWidth(ofPlane(reach * cos, reach * sin, 1)));
-      });
-      return Math.max(...widths);
-    },
+    ofSecondCircle: (offset, radius) =>
+      Math.max(...EVERY_30_DEG.map((angle) => ofPoint(offset, radius, Math.cos(angle), Math.sin(angle)))),
   };
+}
+
+/** The same weighing, with the lean as an unknown. Null unless the shots fix it better than a usual lean. */
+export function wallLeanOf(fit: Fitted): WallLean | null {
+  const { u, v, plane, planeSquares, setting, unknowns } = fit;
+  const hasDepth = plane === 'level' && LIMITS.lean.size * Math.sqrt(planeSquares) > ordinaryNoise(setting);
+  const weighing = hasDepth && weigh(fit, [LEAN_U, LEAN_V, ...unknowns]);
+  if (!weighing) return null;
+  const rate = weighing.surest.solved[2 + unknowns.length];
+  const rateAlong95 = (direction: Vec): number => {
+    const mix = [dot(u, direction), dot(v, direction), ...unknowns.map(() => 0)];
+    return widthOver(bellsOf(weighing, mix, -innerProduct(mix, rate)));
+  };
+  const isShown = Math.max(rateAlong95(EAST), rateAlong95(NORTH)) < LIMITS.lean.size;
+  return isShown ? { rate: along(scale(u, rate[0]), v, rate[1]), rateAlong95 } : null;
 }

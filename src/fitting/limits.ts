@@ -58,6 +58,8 @@ export const LIMITS = {
   odds: { strong: 1000, slight: 3 },
   /** The chance from which a departure from the shape enters the answer. */
   beyondDoubt: 0.99,
+  /** To be off by three intervals is to be confidently wrong, and may have only this chance. */
+  grossMiss: { intervals: 3, chance: 0.01 },
   /** The chance from which the losing explanation still counts. */
   stillPossible: 0.02,
 
@@ -67,8 +69,8 @@ export const LIMITS = {
   lean: { chance: 0.25, size: 0.01 },
   /** The same for an oval, as a share. Most tanks and linings are within 0.3%. */
   oval: { chance: 0.5, size: 0.002 },
-  /** Of the ovals, those that a load has squashed, as culverts are. */
-  squashed: { chance: 0.03, size: 0.015 },
+  /** Of the ovals, those that a load has squashed, which is common in tunnels and culverts. */
+  squashed: { chance: 0.03, chanceOnEdge: 0.3, size: 0.015 },
   /** Of the ovals, those with k = 3 to 6 lobes of this share over k², as welded plate has. */
   lobes: { chance: 0.25, size: 0.008 },
 } as const;
@@ -85,7 +87,7 @@ export const EFFORT = {
   /** Directions that an axis is sought in, with so many points, and how many of the best are followed up. */
   directions: 300,
   pointsSighted: 30,
-  directionsFollowed: 6,
+  followed: 6,
   directionsApartDeg: 20,
   /** A smaller core grows by one point at a time. */
   growsSinglyBelow: 23,

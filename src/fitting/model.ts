@@ -1,14 +1,18 @@
 import type { Circle } from '../math/circle';
 import type { Cloud } from '../math/cloud';
-import type { NormalEquations } from '../math/linear-solve';
-import type { Steps } from '../math/steps';
+import type { Matrix } from '../math/linear-solve';
 import type { Vec } from '../math/vector';
+import { planeBasis } from './basis';
 import type { FitContext, FitOptions, PlaneKind, Shape } from './fit';
-import type { CircleFit, CircleModel, Placement } from './fit-circle';
+import type { CircleFit, Placement } from './fit-circle';
+import { LIMITS } from './limits';
 
 /** Any of the shapes, as one cross-section and what its radius gains for each unit along the normal. */
-export interface Figure extends Circle {
-  readonly taper: number;
+export type Figure = Circle & { readonly taper: number };
+
+export function figureOf(center: Vec, normal: Vec, radius: number, taper = 0, isOnEdge = false): Figure {
+  const { u, v } = planeBasis(normal, isOnEdge);
+  return { center, radius, normal, u, v, taper };
 }
 
 /**
@@ -22,20 +26,12 @@ export const [SHIFT_U, SHIFT_V, RADIUS, LEAN_U, LEAN_V, TAPER] = ALL_UNKNOWNS;
 export const fullStep = (unknowns: readonly number[], step: readonly number[]): number[] =>
   ALL_UNKNOWNS.map((unknown) => step[unknowns.indexOf(unknown)] ?? 0);
 
-export const freeAmong = (unknowns: readonly number[], heldRadius: number | null): readonly number[] =>
-  heldRadius === null ? unknowns : unknowns.filter((unknown) => unknown !== RADIUS);
-
-/** The columns of a model's `formSums` in which a real object may depart from it. */
-export type Departures = Readonly<Record<'taper' | 'lean' | 'oval' | 'lobes', readonly number[]>>;
-
-export type Asked = Omit<CircleModel, 'plane'>;
+export type Departure = 'taper' | 'lean' | 'oval' | 'lobes';
 
 /** All that a shape brings. The robust start, suspects, weighing, intervals and verdict are written once. */
 export interface Model {
   readonly shape: Shape;
   readonly plane: PlaneKind;
-  /** The shots are meant to lie in its plane as well. */
-  readonly isRing: boolean;
   readonly unknowns: readonly number[];
   /** First guesses. Where `kept` is under the count, some need only that many points to be sound. */
   readonly starts: (cloud: Cloud, kept: number) => Figure[];
@@ -43,15 +39,31 @@ export interface Model {
   readonly place: (cloud: Cloud, figure: Figure, into?: Placement) => Placement;
   /** The figure after a step in all six unknowns, cut abreast of the centroid. */
   readonly move: (figure: Figure, step: readonly number[], centroid: Vec) => Figure;
-  /** With nothing asked, a rough fit will do. */
-  readonly fit: (cloud: Cloud, start: Figure | null, asked?: Asked) => Steps<CircleFit | null>;
-  readonly formSums: (placement: Placement, count: number) => NormalEquations;
-  readonly departures: Departures;
+  /** Sums of products of the derivatives, of the columns in which a real object departs, and last the distances. */
+  readonly formSums: (placement: Placement, count: number) => Matrix;
+  readonly departures: Readonly<Record<Departure, readonly number[]>>;
 }
 
-export interface Setting {
-  readonly options: FitOptions;
-  readonly context: FitContext;
+/** Its shots are meant to lie in its plane as well. */
+export const isRing = ({ shape, plane }: Model): boolean => shape === 'circle' && plane !== 'level';
+
+export interface Setting extends FitOptions, FitContext {
   /** The odds on a plumb wall before the points are seen; 1 where nothing is known. */
   readonly wallOdds: number;
+}
+
+export const ordinaryNoise = ({ accuracy, metre }: Pick<Setting, 'accuracy' | 'metre'>): number =>
+  accuracy ?? LIMITS.ordinaryNoise * metre;
+
+/** The plain fit of a model, with all that went into it. */
+export interface Fitted extends CircleFit {
+  readonly model: Model;
+  readonly cloud: Cloud;
+  readonly setting: Setting;
+  /** The model's, less a held radius. */
+  readonly unknowns: readonly number[];
+  readonly spotCount: number;
+  /** The standard deviation of a shot from the shape; 0 without redundancy. */
+  readonly scatter: number;
+  readonly resolution: number;
 }

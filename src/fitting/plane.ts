@@ -8,9 +8,8 @@ export function covarianceOf({ x, y, z, count }: Cloud): { centroid: Vec; covari
   const x0 = x[0];
   const y0 = y[0];
   const z0 = z[0];
-  let cx = 0,
-    cy = 0,
-    cz = 0;
+  // prettier-ignore
+  let cx = 0, cy = 0, cz = 0;
   for (let i = 0; i < count; i++) {
     cx += x[i] - x0;
     cy += y[i] - y0;
@@ -19,12 +18,8 @@ export function covarianceOf({ x, y, z, count }: Cloud): { centroid: Vec; covari
   cx = x0 + cx / count;
   cy = y0 + cy / count;
   cz = z0 + cz / count;
-  let xx = 0,
-    xy = 0,
-    xz = 0,
-    yy = 0,
-    yz = 0,
-    zz = 0;
+  // prettier-ignore
+  let xx = 0, xy = 0, xz = 0, yy = 0, yz = 0, zz = 0;
   for (let i = 0; i < count; i++) {
     const dx = x[i] - cx;
     const dy = y[i] - cy;

@@ -1,85 +1,104 @@
-import { allIndexes, pick, type Cloud } from '../math/cloud';
+import { allIndexes, pick, sampleIndexes } from '../math/cloud';
 import { seededRandom } from '../math/random';
 import type { Steps } from '../math/steps';
-import { nearIndexes } from './far-points';
-import { placementScratch, type CircleFit } from './fit-circle';
+import { tQuantile } from '../math/student';
+import { adjust, type Task } from './adjust';
+import type { FitFailure } from './fit';
+import { placementScratch } from './fit-circle';
 import { EFFORT, LIMITS } from './limits';
-import type { Figure, Model, Setting } from './model';
-import { ordinaryNoise, scatterOf } from './shape-checks';
-import { spreadOut } from './shapes/axis';
-
-/** A figure, the points that are nearest to it, and the sum of their squared distances. */
-interface Core {
-  readonly figure: Figure;
-  readonly members: readonly number[];
-  readonly sum: number;
-}
+import { isRing, ordinaryNoise, type Figure, type Fitted } from './model';
+import { isShapeless } from './shape-checks';
+import { areParallel } from './shapes/cylinder';
+import { nearIndexes } from './spots';
 
 const smallest = (values: readonly number[], count: number): number[] =>
   allIndexes(values.length)
     .sort((a, b) => values[a] - values[b])
     .slice(0, count);
 
-function coreAround(model: Model, cloud: Cloud, figure: Figure, kept: number): Core {
+/** The `kept` points that are nearest to a figure, and the sum of their squared distances. */
+function coreAround({ model, cloud }: Task, figure: Figure, kept: number) {
   const { radial, outOfPlane } = model.place(cloud, figure, placementScratch(cloud.count));
-  const squares: number[] = [];
-  for (let i = 0; i < cloud.count; i++)
-    squares[i] = radial[i] * radial[i] + (model.isRing ? outOfPlane[i] * outOfPlane[i] : 0);
+  const ofPlane = isRing(model) ? 1 : 0;
+  const squares = allIndexes(cloud.count).map((i) => radial[i] ** 2 + ofPlane * outOfPlane[i] ** 2);
   const members = smallest(squares, kept);
   return { figure, members, sum: members.reduce((sum, i) => sum + squares[i], 0) };
 }
 
-/** The different surfaces that these starts lead to, the best first. */
-export function* minimaFrom(model: Model, cloud: Cloud, starts: readonly Figure[]): Steps<CircleFit[]> {
-  const found: CircleFit[] = [];
-  for (const start of starts) {
-    const fit = yield* model.fit(cloud, start);
-    if (fit) found.push(fit);
-  }
-  found.sort((a, b) => a.radialSquares - b.radialSquares);
-  return spreadOut(found, LIMITS.sameAxisDeg, Infinity);
+type Core = ReturnType<typeof coreAround>;
+
+const bestCores = (task: Task, figures: readonly Figure[], kept: number, most: number): Core[] =>
+  figures
+    .map((figure) => coreAround(task, figure, kept))
+    .sort((a, b) => a.sum - b.sum)
+    .slice(0, most);
+
+/** The surfaces that these starts lead to, the best first. */
+function* minimaFrom(task: Task, starts: readonly Figure[]): Steps<Fitted[]> {
+  const found: (Fitted | null)[] = [];
+  for (const start of starts) found.push(yield* adjust(task, start));
+  return found.filter((fit) => fit !== null).sort((a, b) => a.radialSquares - b.radialSquares);
 }
 
-/** Fits again and again to the points that are nearest, so that many bad shots lose their pull together. */
-function* tightened(model: Model, cloud: Cloud, start: Figure, kept: number): Steps<Core> {
-  let core = coreAround(model, cloud, start, kept);
-  for (;;) {
-    const fit = yield* model.fit(pick(cloud, core.members), core.figure);
-    const next = fit ? coreAround(model, cloud, fit, kept) : core;
-    if (!(next.sum < core.sum / 2)) return next;
-    core = next;
-  }
-}
-
-/** Fits of a few points each, any of which may be free of the bad ones. */
-function* fitsOfHandfuls(model: Model, cloud: Cloud): Steps<Figure[]> {
-  const random = seededRandom(cloud.count);
-  const size = model.unknowns.length + 2;
-  const fits: Figure[] = [];
-  for (let draw = 0; draw < EFFORT.handfuls && size < cloud.count; draw++) {
-    const handful = pick(cloud, smallest(allIndexes(cloud.count).map(random), size));
-    fits.push(...(yield* minimaFrom(model, handful, model.starts(handful, size))).slice(0, 1));
-  }
-  return fits;
-}
-
-/** The figure with the least sum of its `kept` smallest squares (after Rousseeuw). Null where nothing fits. */
-export function* robustStart(model: Model, cloud: Cloud, kept: number, setting: Setting): Steps<Core | null> {
-  if (model.shape === 'circle') {
-    // Three points fix a circle, so its own start has already tried enough of them.
-    const start = model.starts(cloud, kept)[0];
-    return start ? coreAround(model, cloud, start, kept) : null;
-  }
+/** Surfaces through the points that are near each other, and through handfuls that may be free of the bad ones. */
+function* guessSurfaces({ model, cloud, setting }: Task, kept: number): Steps<Figure[]> {
   const nearOnes = nearIndexes(cloud);
   const near = nearOnes.length < kept ? cloud : pick(cloud, nearOnes);
   const guesses = model.starts(near, kept);
-  const minima = yield* minimaFrom(model, near, guesses);
-  const fitsAll = minima.length > 0 && scatterOf(model, minima[0]) <= ordinaryNoise(setting);
-  const starts = fitsAll ? [minima[0]] : [...minima, ...guesses, ...(yield* fitsOfHandfuls(model, near))];
-  let best: Core | null = null;
-  for (const start of starts) {
-    const core = yield* tightened(model, cloud, start, kept);
-    if (core.sum < (best?.sum ?? Infinity)) best = core;
+  const minima = yield* minimaFrom({ model, cloud: near, setting }, guesses);
+  if (minima[0]?.scatter <= ordinaryNoise(setting)) return [minima[0]];
+  const random = seededRandom(near.count);
+  const size = model.unknowns.length + 2;
+  for (let draw = 0; draw < EFFORT.handfuls && size < near.count; draw++) {
+    const handful = { model, cloud: pick(near, smallest(allIndexes(near.count).map(random), size)), setting };
+    const starts = bestCores(handful, model.starts(handful.cloud, size), size, EFFORT.followed / 2);
+    guesses.push(
+      ...(yield* minimaFrom(
+        handful,
+        starts.map(({ figure }) => figure),
+      )),
+    );
   }
-  return best;
+  return guesses.concat(minima);
+}
+
+/** The figure with the least sum of its `kept` smallest squares (after Rousseeuw), if anything fits. */
+export function* robustStart(task: Task, kept: number): Steps<Core | undefined> {
+  const { model, cloud, setting } = task;
+  // Three points fix a circle, so its own start has already tried enough of them.
+  if (model.shape === 'circle') return bestCores(task, model.starts(cloud, kept), kept, 1)[0];
+  let figures = yield* guessSurfaces(task, kept);
+  // The best are fitted again and again to their nearest points, so that many bad shots lose their pull together.
+  for (let most: number = EFFORT.handfuls; most > 1; most /= 2) {
+    const cores = bestCores(task, figures, kept, most);
+    figures = [];
+    for (const { figure, members } of cores)
+      figures.push((yield* adjust({ model, cloud: pick(cloud, members), setting }, figure)) ?? figure);
+  }
+  return bestCores(task, figures, kept, 1)[0];
+}
+
+/**
+ * The surface that fits sound spots best. Where they cannot tell it from another, as the corners of a box lie
+ * on three cylinders, only a hint of the axis can choose.
+ */
+export function* chooseSurface({ model, cloud, setting }: Task, found: Figure[]): Steps<Figure | FitFailure> {
+  const sample = pick(cloud, sampleIndexes(cloud.count, EFFORT.sample));
+  const starts = model.starts(sample, sample.count).concat(found);
+  const minima = yield* minimaFrom({ model, cloud: sample, setting }, starts);
+  if (minima.length === 0 || isShapeless(minima[0])) return minima[0] ?? 'noSurface';
+  const dof = sample.count - model.unknowns.length;
+  const { scatter, resolution } = minima[0];
+  // Two variances with the same degrees of freedom are compared by Student's t.
+  const asGood = minima.filter((fit) => {
+    const ratio = Math.max(fit.scatter, resolution) / Math.max(scatter, resolution);
+    return (Math.sqrt(dof) / 2) * (ratio - 1 / ratio) < tQuantile(2 * LIMITS.luck, dof);
+  });
+  // The two ends of a thin pipe are also two patches of a far larger one.
+  const tied = asGood.filter((fit) => asGood.every(({ radius }) => fit.radius < LIMITS.clearly * radius));
+  if (tied.every(({ normal }) => areParallel(normal, tied[0].normal, LIMITS.sameAxisDeg)))
+    return tied[0] ?? 'noSurface';
+  const { axisHint } = setting;
+  const hinted = axisHint && tied.find((fit) => areParallel(fit.normal, axisHint, EFFORT.directionsApartDeg));
+  return hinted ?? 'severalSurfaces';
 }

@@ -1,40 +1,31 @@
-import { allIndexes, distinctPositions, pick, type Cloud } from '../math/cloud';
+import { allIndexes, distinctPositions, indexesWhere, pick, type Cloud } from '../math/cloud';
 import type { Steps } from '../math/steps';
+import { arcCovered } from './arc';
 import { choosePlane, type Choice } from './choose-plane';
-import { chooseSurface } from './choose-surface';
-import type { FitFailure, Shot, Suspect } from './fit';
-import type { Screening } from './judge';
+import type { FitFailure, Suspect } from './fit';
+import { placeAround } from './fit-circle';
+import { judgeAll } from './judge';
 import { LIMITS } from './limits';
-import type { Model, Setting } from './model';
-import { screenRepeats } from './repeats';
-import { standingsOf, type Standing } from './set-aside';
+import { isRing, ordinaryNoise, type Fitted, type Setting } from './model';
+import { chooseSurface } from './robust-start';
+import { isTight } from './shape-checks';
+import { RING, WALL } from './shapes/circle';
 import { CONE } from './shapes/cone';
 import { CYLINDER } from './shapes/cylinder';
 import { SPHERE } from './shapes/sphere';
 import { spotIndexes } from './spots';
-import { screen } from './suspects';
+import { leastTestableOn, screen, screenFrom, screenRepeats } from './suspects';
 
-export interface Failed extends Pick<Suspect, 'index' | 'reason'> {
+/** What becomes of a suspect. The first two are set aside; the others stay in the fit. */
+type Standing = 'far' | 'offWall' | 'near' | 'secondRing';
+export type Failed = Pick<Suspect, 'index' | 'reason'> & {
   readonly standing: Standing;
-  /** It is the first shot of its spot. */
   readonly isSpot: boolean;
-}
+};
+type BySpots = Choice & { readonly spots: readonly number[] };
+export type Sorted = BySpots & { readonly failed: readonly Failed[] };
 
-/** The included shots, sorted into those that lie on the object and those that do not. */
-export interface Sorted {
-  readonly choice: Choice;
-  /** Of all the different positions. */
-  readonly screening: Screening | null;
-  readonly spotCount: number;
-  readonly failed: readonly Failed[];
-}
-
-interface BySpots {
-  readonly choice: Choice;
-  readonly spots: readonly number[];
-}
-
-const SURFACES = { cylinder: CYLINDER, cone: CONE, sphere: SPHERE };
+const MODELS = { circle: RING, cylinder: CYLINDER, cone: CONE, sphere: SPHERE };
 
 function* ringBySpots(positions: Cloud, setting: Setting): Steps<BySpots | FitFailure> {
   if (positions.count < 3) return 'collinear';
@@ -44,72 +35,79 @@ function* ringBySpots(positions: Cloud, setting: Setting): Steps<BySpots | FitFa
   // Where the spots are few, their repeats at other heights help to show a plumb wall.
   if (spots.length < LIMITS.leastTestable && positions.count >= LIMITS.leastTestable) {
     const ofShots = yield* choosePlane(positions, setting);
-    if (ofShots.levelledFor === 'plumbWall') return { choice: { ...ofShots, screening: null }, spots };
+    if (ofShots.levelledFor === 'plumbWall') return { ...ofShots, screening: null, spots };
   }
-  return { choice: yield* choosePlane(pick(positions, spots), setting), spots };
+  return { ...(yield* choosePlane(pick(positions, spots), setting)), spots };
 }
 
-function* surfaceBySpots(model: Model, positions: Cloud, setting: Setting): Steps<BySpots | FitFailure> {
-  let spots = allIndexes(positions.count);
+function* surfaceBySpots(positions: Cloud, setting: Setting): Steps<BySpots | FitFailure> {
+  const model = MODELS[setting.shape];
   // On a long, thin pipe it is the radius that tells a repeat from a neighbour, so a fit comes first.
-  for (let round = 0; ; round++) {
-    if (spots.length < LIMITS.leastOnSurface) return 'severalSurfaces';
-    const cloud = pick(positions, spots);
-    const screening = yield* screen(model, cloud, setting);
-    const start = yield* chooseSurface(model, cloud, screening, setting);
+  for (let spots = allIndexes(positions.count); spots.length >= LIMITS.leastOnSurface;) {
+    const task = { model, cloud: pick(positions, spots), setting };
+    const screening = yield* screen(task);
+    const start = yield* chooseSurface(screening?.fit ?? task, screening ? [screening.fit] : []);
     if (typeof start === 'string') return start;
-    if (round === 0) spots = spotIndexes(positions, start.radius);
-    if (spots.length === cloud.count) return { choice: { model, screening, start }, spots };
+    if (task.cloud === positions) spots = spotIndexes(positions, start.radius);
+    if (spots.length === task.cloud.count) return { model, screening, start, spots };
   }
+  return 'severalSurfaces';
 }
 
-function failedAmong(core: Uint8Array, placeOf: Int32Array): number[] {
-  const failed: number[] = [];
-  for (let k = 0, count = placeOf.length; k < count; k++) if (core[placeOf[k]] === 0) failed.push(k);
-  return failed;
+/** Those of the strays that make a fair part of a circle of their own, about as true as the object's. */
+function* secondRingAmong(strays: Cloud, object: Fitted): Steps<number[]> {
+  const { setting } = object;
+  const positions = pick(strays, distinctPositions(strays).firsts);
+  const cloud = pick(positions, spotIndexes(positions));
+  const mostScatter = LIMITS.clearly * Math.max(object.scatter, ordinaryNoise(setting));
+  for (const model of new Set([RING, WALL, object.model])) {
+    // It need not be most of them: there may be stations, or a third ring.
+    const coreSize = (count: number) =>
+      Math.max(leastTestableOn(model), Math.floor(LIMITS.mostSuspects * count));
+    const found =
+      cloud.count >= leastTestableOn(model) && (yield* screenFrom({ model, cloud, setting }, coreSize));
+    if (!found || found.fit.scatter > mostScatter || !isTight(found.fit)) continue;
+    const arcDeg = arcCovered(placeAround(cloud, found.fit), indexesWhere(found.core, 1));
+    if (arcDeg >= LIMITS.secondRingDeg) return indexesWhere(judgeAll(strays, found.fit).core, 1);
+  }
+  return [];
 }
 
-export function* sortShots(
-  shots: readonly Shot[],
-  cloud: Cloud,
-  included: readonly number[],
-  setting: Setting,
-): Steps<Sorted | FitFailure> {
-  const { shape } = setting.context;
-  const points = pick(cloud, included);
-  const { firsts, placeOf } = distinctPositions(points);
-  const positions = pick(points, firsts);
-  const bySpots = yield* shape === 'circle'
-    ? ringBySpots(positions, setting)
-    : surfaceBySpots(SURFACES[shape], positions, setting);
-  if (typeof bySpots === 'string') return bySpots;
-  const { choice, spots } = bySpots;
-  const spotCount = spots.length;
-  const screening =
-    spotCount === positions.count
-      ? choice.screening
-      : yield* screenRepeats(
-          choice.screening?.model ?? choice.model,
-          positions,
-          spots,
-          choice.screening,
-          setting,
-        );
-  if (!screening?.core.includes(0)) return { choice, screening, spotCount, failed: [] };
-
-  const places = failedAmong(screening.core, placeOf);
-  const standings = yield* standingsOf(pick(points, places), screening, spotCount, setting);
-  const isSpot = new Uint8Array(points.count);
-  spots.forEach((spot) => (isSpot[firsts[spot]] = 1));
-  const failed = places.map((k, i): Failed => {
-    const byRadius = screening.radialExcess[placeOf[k]];
-    const byPlane = screening.planeExcess[placeOf[k]];
-    return {
-      index: included[k],
-      reason: byRadius > 1 && byPlane > 1 ? 'both' : byPlane > byRadius ? 'outOfPlane' : 'radial',
-      standing: shots[included[k]].kept ? 'near' : standings[i],
-      isSpot: isSpot[k] === 1,
-    };
+/** Sorts the suspects by how far they lie from the object that the sound spots make. */
+function* standingsOf(suspects: Cloud, object: Fitted, spotCount: number): Steps<Standing[]> {
+  const { model, radius, scatter } = object;
+  const { radial, outOfPlane } = model.place(suspects, object);
+  const offWall = Math.max(LIMITS.offWall.share * radius, LIMITS.offWall.scatters * scatter);
+  const standings = Array.from(radial, (across, i): Standing => {
+    if (Math.hypot(across, isRing(model) ? outOfPlane[i] : 0) > LIMITS.farOff * radius) return 'far';
+    return spotCount >= LIMITS.showsForm && Math.abs(across) > offWall ? 'offWall' : 'near';
   });
-  return { choice, screening, spotCount, failed };
+  const strays = allIndexes(suspects.count).filter((i) => standings[i] !== 'near');
+  for (const k of yield* secondRingAmong(pick(suspects, strays), object)) standings[strays[k]] = 'secondRing';
+  return standings;
+}
+
+/** Decides what the points lie on, and names those that do not. */
+export function* sortShots(points: Cloud, setting: Setting): Steps<Sorted | FitFailure> {
+  const { firsts, placeOf } = distinctPositions(points);
+  const cloud = pick(points, firsts);
+  yield;
+  const choice = yield* (setting.shape === 'circle' ? ringBySpots : surfaceBySpots)(cloud, setting);
+  if (typeof choice === 'string') return choice;
+  const { spots, screening: ofSpots } = choice;
+  const task = { model: (ofSpots?.fit ?? choice).model, cloud, setting };
+  const screening = spots.length === cloud.count ? ofSpots : yield* screenRepeats(task, spots, ofSpots);
+  if (!screening?.core.includes(0)) return { ...choice, screening, failed: [] };
+
+  const { core, radialExcess, planeExcess } = screening;
+  const indexes = indexesWhere(cloud === points ? core : Uint8Array.from(placeOf, (place) => core[place]), 0);
+  const standings = yield* standingsOf(pick(points, indexes), screening.fit, spots.length);
+  const failed = indexes.map((index, i): Failed => {
+    const place = placeOf[index];
+    const larger = planeExcess[place] > radialExcess[place] ? 'outOfPlane' : 'radial';
+    const reason = radialExcess[place] > 1 && planeExcess[place] > 1 ? 'both' : larger;
+    const isSpot = firsts[place] === index && (spots.length === cloud.count || spots.includes(place));
+    return { index, reason, standing: standings[i], isSpot };
+  });
+  return { ...choice, screening, failed };
 }

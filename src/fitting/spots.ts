@@ -1,6 +1,19 @@
 import { allIndexes, type Cloud } from '../math/cloud';
-import { medianReach } from './far-points';
 import { LIMITS } from './limits';
+
+export const medianOf = (values: Float64Array): number => values.slice().sort()[values.length >> 1];
+
+function squaresFromMiddle({ x, y, z }: Cloud): Float64Array {
+  const [midX, midY, midZ] = [x, y, z].map(medianOf);
+  return x.map((_, i) => (x[i] - midX) ** 2 + (y[i] - midY) ** 2 + (z[i] - midZ) ** 2);
+}
+
+/** The points that are not far from the rest, as a station or a backsight is. It asks nothing of their shape. */
+export function nearIndexes(cloud: Cloud): number[] {
+  const squares = squaresFromMiddle(cloud);
+  const limit = LIMITS.farFromRest ** 2 * medianOf(squares);
+  return allIndexes(cloud.count).filter((i) => squares[i] <= limit);
+}
 
 function reachFromFirst({ x, y, z, count }: Cloud): number {
   let most = 0;
@@ -34,5 +47,6 @@ export function spotIndexes(cloud: Cloud, largestSize = Infinity): number[] {
   const most = Math.min(largestSize, reachFromFirst(cloud));
   // Most sets have no repeats even at the largest size, which spares the medians.
   const spots = spotsAtSize(cloud, most);
-  return spots.length === cloud.count ? spots : spotsAtSize(cloud, Math.min(most, medianReach(cloud)));
+  if (spots.length === cloud.count) return spots;
+  return spotsAtSize(cloud, Math.min(most, Math.sqrt(medianOf(squaresFromMiddle(cloud)))));
 }

@@ -3,6 +3,7 @@ import type { Steps } from '../math/steps';
 import type { Fit, FitContext, FitFailure, FitOptions, FitOutcome, FitWarning, Shape, Shot } from './fit';
 import { fitShots } from './fit-shots';
 import { EFFORT, LIMITS } from './limits';
+import { ordinaryNoise } from './model';
 
 const WRONG_SHAPE: readonly (FitFailure | FitWarning)[] = [
   'collinear',
@@ -49,7 +50,7 @@ export function* suggestShape(
   if (!mayBeWrongShape(outcome)) return null;
   const included = shots.filter((shot) => shot.included);
   const sample = sampleIndexes(included.length, EFFORT.sample).map((i) => included[i]);
-  const noise = options.accuracy ?? LIMITS.ordinaryNoise * context.metre;
+  const noise = ordinaryNoise({ ...options, ...context });
   let best: Shape | null = null;
   let toBeat = outcome.ok ? misfitOf(outcome.fit) : Infinity;
   for (const shape of SURFACES) {

@@ -1,42 +1,40 @@
-import { emptyCloud, pick, pickFlagged, sampleIndexes, type Cloud } from '../math/cloud';
+import { indexesWhere, pick, sampleIndexes, type Cloud } from '../math/cloud';
 import { BATCH, type Steps } from '../math/steps';
-import { nearIndexes } from './far-points';
-import { emptyMarks, judge, judgeAll, type Marks, type Screening } from './judge';
+import { adjust, type Task } from './adjust';
+import { excessOf, judge, judgeAll, type Screening } from './judge';
 import { EFFORT, LIMITS } from './limits';
-import type { Figure, Model, Setting } from './model';
+import type { Figure, Model } from './model';
 import { robustStart } from './robust-start';
-import { hasShape, hasWideScatter, leastTestableOn } from './shape-checks';
+import { hasShape, isTight } from './shape-checks';
+import { nearIndexes } from './spots';
+
+type Search = Steps<Screening | null>;
+
+export const leastTestableOn = ({ shape }: Model): number =>
+  shape === 'circle' ? LIMITS.leastTestable : LIMITS.leastTestableOnSurface;
 
 /** The points whose flag the judgement overturns, the clearest case first while they go one at a time. */
-function overturned({ core, coreFit, radialExcess, planeExcess }: Screening, flag: number): number[] {
+function overturned(screening: Screening, flag: number): number[] {
+  const { core, fit, radialExcess, planeExcess } = screening;
   const found: number[] = [];
-  if (flag === 0 && coreFit.count === core.length) return found;
-  for (let i = 0, count = core.length; i < count; i++) {
+  for (let i = 0, count = flag === 0 && fit.count === core.length ? 0 : core.length; i < count; i++) {
     if (core[i] === flag && (radialExcess[i] > 1 || planeExcess[i] > 1) === (flag === 1)) found.push(i);
   }
-  if (found.length < 2 || coreFit.count >= EFFORT.growsSinglyBelow) return found;
-  const excess = (i: number): number => Math.max(radialExcess[i], planeExcess[i]);
-  return found.sort((a, b) => (flag === 0 ? excess(a) - excess(b) : excess(b) - excess(a))).slice(0, 1);
+  if (found.length < 2 || fit.count >= EFFORT.growsSinglyBelow) return found;
+  return [found.sort((a, b) => (1 - 2 * flag) * (excessOf(screening, a) - excessOf(screening, b)))[0]];
 }
 
 /** A forward search: points join the core while they pass, then those that fail a leave-one-out test drop out. */
-function* search(
-  model: Model,
-  cloud: Cloud,
-  marks: Marks,
-  start: Figure,
-  setting: Setting,
-): Steps<Screening | null> {
-  const { core } = marks;
+function* search({ model, cloud, setting }: Task, core: Uint8Array, start: Figure): Search {
   // The leave-one-out test is linearised, which is too coarse at one degree of freedom: a real fit has the last word.
   const flags = cloud.count === model.unknowns.length + 2 ? [0, 1, 0] : [0, 1];
-  let room: Cloud | null = null;
   for (let figure = start, stage = 0; ;) {
-    const members = core.includes(0) ? pickFlagged(cloud, core, (room ??= emptyCloud(cloud.count))) : cloud;
-    const fit = members.count > model.unknowns.length ? yield* model.fit(members, figure) : null;
+    const members = { model, cloud: core.includes(0) ? pick(cloud, indexesWhere(core, 1)) : cloud, setting };
+    if (cloud.count > BATCH) yield;
+    const fit = members.cloud.count > model.unknowns.length ? yield* adjust(members, figure) : null;
     if (!fit) return null;
     if (cloud.count > BATCH) yield;
-    const screening = judge(model, cloud, marks, fit, setting);
+    const screening = judge(cloud, core, fit);
     let changes = overturned(screening, flags[stage]);
     while (changes.length === 0) {
       if (++stage === flags.length) return screening;
@@ -47,66 +45,70 @@ function* search(
   }
 }
 
-/** The search from a core of about this share of the points. A large cloud starts from the search of a sample. */
-export function* screenFrom(
-  model: Model,
-  cloud: Cloud,
-  coreSize: (count: number) => number,
-  setting: Setting,
-): Steps<Screening | null> {
+/** The search from a robust core of this size. A large cloud starts from what passes against a sample's fit. */
+export function* screenFrom(task: Task, coreSize: (count: number) => number): Search {
+  const { cloud } = task;
   if (cloud.count > EFFORT.sample) {
-    const sample = yield* screenFrom(
-      model,
-      pick(cloud, sampleIndexes(cloud.count, EFFORT.sample)),
-      coreSize,
-      setting,
-    );
-    if (!sample) return null;
+    const sample = pick(cloud, sampleIndexes(cloud.count, EFFORT.sample));
+    const found = yield* screenFrom({ ...task, cloud: sample }, coreSize);
     yield;
-    return yield* search(
-      model,
-      cloud,
-      judgeAll(model, cloud, sample.coreFit, setting),
-      sample.coreFit,
-      setting,
-    );
+    return found && (yield* search(task, judgeAll(cloud, found.fit).core, found.fit));
   }
-  const start = yield* robustStart(model, cloud, coreSize(cloud.count), setting);
-  if (!start) return null;
-  const marks = emptyMarks(cloud.count);
-  start.members.forEach((index) => (marks.core[index] = 1));
-  return yield* search(model, cloud, marks, start.figure, setting);
+  const start = yield* robustStart(task, coreSize(cloud.count));
+  const core = new Uint8Array(cloud.count);
+  start?.members.forEach((index) => (core[index] = 1));
+  return start ? yield* search(task, core, start.figure) : null;
 }
 
 /**
  * Tests different positions, each against a fit without it. Null when they are too few, or their core is
  * itself no such shape, and so no yardstick for the others.
  */
-export function* screen(model: Model, cloud: Cloud, setting: Setting): Steps<Screening | null> {
+export function* screen(task: Task): Search {
+  const { model, cloud } = task;
   const least = leastTestableOn(model);
   const overHalf = (count: number): number => (count + model.unknowns.length + 1) >> 1;
-  const bareMajority = (count: number): number => Math.max(least, (count >> 1) + 1);
-  const isTight = (found: Screening | null): boolean =>
-    found !== null &&
-    hasShape(model, found.coreFit, setting) &&
-    !hasWideScatter(model, found.coreFit, setting);
-  let found: Screening | null = null;
-  if (cloud.count >= least) {
-    found = yield* screenFrom(model, cloud, overHalf, setting);
+  const majority = Math.max(least, (cloud.count >> 1) + 1);
+  let found = cloud.count < least ? null : yield* screenFrom(task, overHalf);
+  if (found && isTight(found.fit)) return found;
+  if (cloud.count <= EFFORT.sample && majority < overHalf(cloud.count)) {
     // A smaller core raises more false alarms, so it is the second try: six shots and four stations need it.
-    if (
-      !isTight(found) &&
-      cloud.count <= EFFORT.sample &&
-      bareMajority(cloud.count) < overHalf(cloud.count)
-    ) {
-      const ofFewer = yield* screenFrom(model, cloud, bareMajority, setting);
-      if (isTight(ofFewer)) return ofFewer;
-    }
-  } else if (cloud.count > LIMITS.leastOnSurface) {
+    const ofFewer = yield* screenFrom(task, () => majority);
+    if (ofFewer && isTight(ofFewer.fit)) return ofFewer;
+  } else if (cloud.count < least && cloud.count > LIMITS.leastOnSurface) {
     // Too few to test each other, but enough to show that a far station is not one of them.
     const near = nearIndexes(cloud).length;
-    if (near >= LIMITS.leastOnSurface && near < cloud.count)
-      found = yield* screenFrom(model, cloud, () => near, setting);
+    if (near >= LIMITS.leastOnSurface && near < cloud.count) found = yield* screenFrom(task, () => near);
   }
-  return found && hasShape(model, found.coreFit, setting) ? found : null;
+  return found && hasShape(found.fit) ? found : null;
+}
+
+/** A rough spot fails together with its repeats. A bad shot is twice as far out as any other, or as its repeat. */
+function showsBadShot({ x, y, z }: Cloud, spots: readonly number[], screening: Screening): boolean {
+  const failsApart = (excess: number, other: number): boolean => excess > Math.max(1, 2 ** 2 * other);
+  const excesses = screening.radialExcess.map((_, i) => excessOf(screening, i));
+  const [worst, next] = excesses.slice().sort().reverse();
+  return excesses.some((own, i) => {
+    const gap = (k: number): number => (x[i] - x[k]) ** 2 + (y[i] - y[k]) ** 2 + (z[i] - z[k]) ** 2;
+    const ofSpot = excesses[spots.reduce((nearest, spot) => (gap(spot) < gap(nearest) ? spot : nearest))];
+    return failsApart(worst, next) || failsApart(own, ofSpot) || failsApart(ofSpot, own);
+  });
+}
+
+/** Extends the screening of the points at `spots` to the whole cloud, so that a bad repeat is named too. */
+export function* screenRepeats(task: Task, spots: readonly number[], ofSpots: Screening | null): Search {
+  const { cloud } = task;
+  const ofShots = yield* screen(task);
+  if (ofShots && showsBadShot(cloud, spots, ofShots)) return ofShots;
+  if (!ofSpots) return null;
+  const all = judgeAll(cloud, ofSpots.fit);
+  // A second row on a wall is off the plane of the first, and no worse for that.
+  const isSecondRow =
+    cloud.count - spots.length >= LIMITS.mostSuspects * cloud.count &&
+    [ofShots, ofSpots].every((screening) => screening?.core.every(Boolean)) &&
+    all.radialExcess.every((excess) => excess <= 1);
+  if (isSecondRow) return ofShots;
+  for (const marks of ['core', 'radialExcess', 'planeExcess'] as const)
+    spots.forEach((index, spot) => (all[marks][index] = ofSpots[marks][spot]));
+  return all;
 }

@@ -1,6 +1,6 @@
 import { cloudOf, type Cloud } from '../math/cloud';
-import type { Fitted } from './answer';
 import type { FitOptions, Shot } from './fit';
+import type { Fitted } from './model';
 
 export function hasOffsets(shots: readonly Shot[], options: FitOptions): boolean {
   for (let i = 0, count = shots.length; i < count; i++) {
@@ -10,17 +10,15 @@ export function hasOffsets(shots: readonly Shot[], options: FitOptions): boolean
 }
 
 /** Moves each shot from the target to the surface, square to it. Only a circle has an offset along its normal. */
-export function ontoSurface(shots: readonly Shot[], { model, fit }: Fitted, options: FitOptions): Cloud {
+export function ontoSurface(shots: readonly Shot[], fit: Fitted): Cloud {
+  const { model, setting, u, v, normal, taper } = fit;
   const cloud = cloudOf(shots);
   const { cos, sin, outOfPlane } = model.place(cloud, fit);
-  const { u, v, normal, taper } = fit;
   const slant = Math.hypot(1, taper);
   for (let i = 0; i < cloud.count; i++) {
-    const outward = (shots[i].radialOffset ?? options.radialOffset) / slant;
-    const lift =
-      model.shape === 'circle'
-        ? (shots[i].normalOffset ?? options.normalOffset)
-        : outward * (model.shape === 'sphere' ? outOfPlane[i] : -taper);
+    const outward = (shots[i].radialOffset ?? setting.radialOffset) / slant;
+    const rise = model.shape === 'sphere' ? outOfPlane[i] : -taper;
+    const lift = model.shape === 'circle' ? (shots[i].normalOffset ?? setting.normalOffset) : outward * rise;
     const alongU = outward * cos[i];
     const alongV = outward * sin[i];
     cloud.x[i] += alongU * u.x + alongV * v.x + lift * normal.x;

@@ -1,120 +1,75 @@
 import { tQuantile } from '../math/student';
 import { DEGREE, length } from '../math/vector';
 import type { Answer } from './answer';
-import type { FitWarning, Verdict } from './fit';
-import { intervalsOf } from './intervals';
+import type { Fit, FitWarning, Verdict } from './fit';
+import { intervalsOf, type AllIntervals } from './intervals';
 import { LIMITS } from './limits';
-import { RADIUS, type Setting } from './model';
-import {
-  hasWideScatter,
-  isShapeless,
-  leastTestableOn,
-  ordinaryNoise,
-  resolutionOf,
-  scatterOf,
-} from './shape-checks';
+import { ordinaryNoise, RADIUS } from './model';
+import { hasWideScatter, isShapeless } from './shape-checks';
 import type { Solution } from './solve';
+import { leastTestableOn } from './suspects';
 
-interface Findings {
-  /** Of the sound shots, with no radius held. */
-  readonly unheld: Answer;
-  readonly intervals: ReturnType<typeof intervalsOf>;
-  readonly arcDeg: number;
-  readonly hasAlternative: boolean;
-  readonly suspectsMoveAnswer: boolean;
-}
+type Findings = Pick<Fit, 'arcDeg' | 'alternative' | 'withoutSuspects'> & { intervals: AllIntervals | null };
 
-const VERDICTS_BY_WEIGHT = [
-  'notOneCircle',
-  'wallOrRing',
-  'checkPoints',
-  'wideScatter',
-  'heldRadiusDisagrees',
-  'noRedundancy',
-] as const;
-const ON_CIRCLE = [...VERDICTS_BY_WEIGHT, 'shortArc'] as const;
-const ON_SURFACE = [...VERDICTS_BY_WEIGHT, 'weakAxis', 'shortArc', 'untested'] as const;
+const OF_SHOTS = ['notOneCircle', 'wallOrRing', 'checkPoints', 'wideScatter', 'heldRadiusDisagrees'] as const;
+const ON_CIRCLE: (Verdict & FitWarning)[] = [...OF_SHOTS, 'noRedundancy', 'shortArc'];
+const ON_SURFACE: (Verdict & FitWarning)[] = [...OF_SHOTS, 'weakAxis', 'shortArc', 'untested'];
 
-export function isNotOneShape({ whole, sound, unheld }: Solution, setting: Setting): boolean {
-  const isMostlySuspect = whole.spotCount - sound.spotCount > LIMITS.mostSuspects * whole.spotCount;
-  return isMostlySuspect || isShapeless(unheld.model, unheld.fit, setting);
+export const isNotOneShape = ({ whole, sound, unheld }: Solution): boolean =>
+  whole.spotCount - sound.spotCount > LIMITS.mostSuspects * whole.spotCount || isShapeless(unheld);
+
+/** What a taper or a lean explains is not scatter. */
+function scatterLeft({ fit, weighing }: Answer): number {
+  const slopes = weighing?.likeliest.has.some((name) => name === 'taper' || name === 'lean');
+  return weighing && slopes ? Math.min(fit.scatter, weighing.likeliest.noise) : fit.scatter;
 }
 
 /** By more than luck, and more than any form of the object could explain. */
-function disagrees(heldRadius: number, unheld: Answer, setting: Setting): boolean {
-  const { model, fit } = unheld.fitted;
-  const dof = fit.count - model.unknowns.length;
-  if (dof < 1 || !fit.cofactors) return false;
-  const sigma =
-    Math.max(scatterOf(model, fit), resolutionOf(fit, setting)) * Math.sqrt(fit.cofactors[RADIUS][RADIUS]);
-  const allowed = Math.max(
-    tQuantile(LIMITS.luck / 2, dof) * sigma,
-    intervalsOf(unheld, null, setting)?.radius ?? 0,
-  );
-  return Math.abs(heldRadius - unheld.figure.radius) > allowed;
+function disagrees(heldRadius: number, unheld: Answer): boolean {
+  const { count, unknowns, cofactors, scatter, resolution } = unheld.fit;
+  if (count <= unknowns.length || !cofactors) return false;
+  const sigma = Math.max(scatter, resolution) * Math.sqrt(cofactors[RADIUS][RADIUS]);
+  const byLuck = tQuantile(LIMITS.luck / 2, count - unknowns.length) * sigma;
+  return Math.abs(heldRadius - unheld.figure.radius) > Math.max(byLuck, intervalsOf(unheld)?.radius ?? 0);
 }
 
-function hasWeakAxis({ unheld, intervals }: Findings, setting: Setting): boolean {
-  const { model, fit } = unheld.fitted;
-  if (model.shape === 'circle') {
-    // The tilt of a small pipe is never sharp, but it moves no point of the ring far.
-    const harmless = (LIMITS.clearly * ordinaryNoise(setting)) / fit.radius / DEGREE;
-    return intervals !== null && intervals.worstTiltDeg > Math.max(LIMITS.weakTiltDeg, harmless);
-  }
+function hasWeakAxis(unheld: Answer, intervals: AllIntervals | null): boolean {
+  const { model, radius, setting, spread, resolution } = unheld.fit;
+  if (!intervals) return model.shape !== 'circle';
+  // The tilt of a small ring is never sharp, but it moves no point of the ring far.
+  const harmlessDeg = (LIMITS.clearly * ordinaryNoise(setting)) / radius / DEGREE;
+  if (model.shape === 'circle') return intervals.worstTiltDeg > Math.max(LIMITS.weakTiltDeg, harmlessDeg);
   // Shots in one plane fix no surface, though their noise can seem to.
-  const noise = Math.max(unheld.weighing?.noise ?? 0, resolutionOf(fit, setting));
-  return (
-    intervals === null ||
-    Math.sqrt(fit.spread.minor) < LIMITS.clearly * noise ||
-    intervals.worstTiltDeg > LIMITS.sameAxisDeg ||
-    Math.max(intervals.radius, length(intervals.center)) > LIMITS.shapeless.across * fit.radius
-  );
+  const isFlat = Math.sqrt(spread.minor) < LIMITS.clearly * Math.max(scatterLeft(unheld), resolution);
+  const doubt = Math.max(intervals.radius, length(intervals.center));
+  return isFlat || intervals.worstTiltDeg > LIMITS.sameAxisDeg || doubt > LIMITS.shapeless.across * radius;
 }
 
-/** Judges the shots that remain once the strays are set aside. */
-export function verdictOf(
-  solution: Solution,
-  findings: Findings,
-  setting: Setting,
-): { verdict: Verdict; warnings: FitWarning[] } {
-  const { suspects, choice } = solution;
-  const { model, spotCount, heldRadius } = solution.whole;
-  const { unheld, arcDeg } = findings;
-  const { weighing, fitted } = unheld;
-  const notOneCircle = isNotOneShape(solution, setting);
-  const plainScatter = scatterOf(model, fitted.fit);
-  // What a taper or a lean explains is not scatter.
-  const scatter =
-    weighing && weighing.slopeChance > 0.5 ? Math.min(plainScatter, weighing.noise) : plainScatter;
-  const areForm =
-    spotCount >= LIMITS.showsForm &&
-    !findings.suspectsMoveAnswer &&
-    suspects.every(({ standing }) => standing === 'near');
+/** Judges the shots that remain once the strays are set aside. `unheld` is the answer of the sound ones. */
+export function verdictOf(solution: Solution, unheld: Answer, found: Findings): [Verdict, FitWarning[]] {
+  const { suspects, sorted } = solution;
+  const { model, spotCount, unknowns, radius, setting } = solution.whole;
+  const notOneCircle = isNotOneShape(solution);
+  const mayBeForm =
+    spotCount >= LIMITS.showsForm && suspects.every(({ standing }) => standing !== 'secondRing');
   const hasRedundancy = spotCount > model.unknowns.length;
   const untested = spotCount < leastTestableOn(model);
-  const shortArc = model.shape !== 'sphere' && arcDeg < LIMITS.arcDeg.short;
+  const shortArc = model.shape !== 'sphere' && found.arcDeg < LIMITS.arcDeg.short;
   const applies: Record<FitWarning, boolean> = {
     notOneCircle,
-    wallOrRing: findings.hasAlternative,
-    checkPoints: !notOneCircle && suspects.length > 0 && !areForm,
-    wideScatter: !notOneCircle && hasWideScatter(model, fitted.fit, setting, scatter),
+    wallOrRing: found.alternative !== null,
+    checkPoints: found.withoutSuspects !== null && (found.withoutSuspects.movesAnswer || !mayBeForm),
+    wideScatter: !notOneCircle && hasWideScatter(unheld.fit, scatterLeft(unheld)),
     noRedundancy: !hasRedundancy,
     shortArc,
-    partialArc: hasRedundancy && !shortArc && arcDeg < LIMITS.arcDeg.partial,
+    partialArc: hasRedundancy && !shortArc && found.arcDeg < LIMITS.arcDeg.partial,
     untested: hasRedundancy && untested,
     // At one or two degrees of freedom, only a gross error stands out.
-    weakTest:
-      !untested &&
-      spotCount < LIMITS.leastTestable + 2 &&
-      setting.options.accuracy === null &&
-      suspects.length === 0,
-    plumbWall: choice.levelledFor === 'plumbWall',
-    heldRadiusDisagrees: heldRadius !== null && disagrees(heldRadius, unheld, setting),
-    weakAxis: !notOneCircle && hasWeakAxis(findings, setting),
+    weakTest: !untested && spotCount < LIMITS.leastTestable + 2 && !setting.accuracy && suspects.length === 0,
+    plumbWall: sorted.levelledFor === 'plumbWall',
+    heldRadiusDisagrees: !unknowns.includes(RADIUS) && disagrees(radius, unheld),
+    weakAxis: !notOneCircle && hasWeakAxis(unheld, found.intervals),
   };
-  const verdicts: readonly (Verdict & FitWarning)[] = model.shape === 'circle' ? ON_CIRCLE : ON_SURFACE;
-  return {
-    verdict: verdicts.find((verdict) => applies[verdict]) ?? 'good',
-    warnings: (Object.keys(applies) as FitWarning[]).filter((warning) => applies[warning]),
-  };
+  const verdict = (model.shape === 'circle' ? ON_CIRCLE : ON_SURFACE).find((each) => applies[each]) ?? 'good';
+  return [verdict, (Object.keys(applies) as FitWarning[]).filter((warning) => applies[warning])];
 }

@@ -1,209 +1,189 @@
-import {
-  cholesky,
-  eliminate,
-  forwardSolve,
-  innerProduct,
-  subMatrix,
-  type Matrix,
-  type NormalEquations,
-  type Reduced,
-} from '../math/linear-solve';
+import { innerProduct, invert, subMatrix, type Matrix } from '../math/linear-solve';
+import { memoize } from '../math/memoize';
+import { placementScratch } from './fit-circle';
 import { wavesOf } from './form-sums';
 import { EFFORT, LIMITS } from './limits';
-import type { Departures } from './model';
+import { ordinaryNoise, type Departure, type Fitted } from './model';
+import { isSteep } from './shape-checks';
 
-export type Departure = keyof Departures;
-
-/** One form that the object may have: which departures, their columns, and how large each is expected to be. */
-interface Form {
-  readonly has: readonly Departure[];
-  readonly chance: number;
-  readonly columns: readonly number[];
-  readonly sizes: readonly number[];
-}
-
-/** What one form, with one level of noise, makes of the unknowns. */
+/** One choice of departures at one level of noise, and what it makes of the unknowns. */
 export interface Explanation {
-  readonly weight: number;
-  readonly shift: readonly number[];
-  readonly covariance: Matrix;
+  readonly has: readonly Departure[];
+  readonly noise: number;
+  readonly logWeight: number;
+  /** A lower triangle: minus the unknowns' cofactors, and under them their shifts and the sum of squares left. */
+  readonly solved: Matrix;
 }
 
 export interface Weighing {
+  /** Less this, the explanations' weights add up to 1. */
+  readonly logTotal: number;
+  /** The same, made fit to compare with that of another fit to the same shots. */
   readonly logEvidence: number;
   readonly explanations: readonly Explanation[];
-  /** The departures that are beyond doubt, and the explanation that has only those. */
-  readonly sure: readonly Departure[];
+  /** The one that has only what is beyond doubt. */
   readonly surest: Explanation;
-  /** The chance of a taper or a lean, and the scatter that is left beside the form. */
-  readonly slopeChance: number;
-  readonly noise: number;
+  readonly likeliest: Explanation;
 }
 
-export interface Evidence {
-  readonly sums: NormalEquations;
-  readonly unknowns: readonly number[];
-  readonly departures: Departures;
-  readonly radius: number;
-  readonly dof: number;
-  /** The noise is log-uniform from this up. Where it is stated, it is this unless the scatter belies it. */
-  readonly leastNoise: number;
-  readonly isNoiseStated: boolean;
+/** The standard deviation of rounding, in last places. */
+const ROUNDING = Math.sqrt(1 / 12);
+const DEPARTURES = ['lobes', 'oval', 'lean', 'taper'] as const;
+
+/** A departure that moves all the shots together by less than this can be left out. */
+export const unnoticed = ({ resolution, scatter, setting }: Fitted): number =>
+  LIMITS.negligible * Math.max(ROUNDING * resolution, Math.min(scatter, ordinaryNoise(setting)));
+
+/** Lets the last column of a lower triangle take up what it can, and gives the rows above it. */
+function absorb(rows: Matrix, last: number, pivot: number): Matrix {
+  const taken = rows[last];
+  const rest: number[][] = [];
+  for (let i = 0; i < last; i++) {
+    const row = (rest[i] = rows[i].slice());
+    const factor = taken[i] / pivot;
+    for (let j = 0; j <= i; j++) row[j] -= factor * taken[j];
+  }
+  return rest;
 }
 
-const DEPARTURES = ['taper', 'lean', 'oval', 'lobes'] as const;
+/** The chances of a departure's sizes, 0 among them, given those before it. A lobed shape is oval too. */
+function priorOf(
+  name: Departure,
+  has: readonly Departure[],
+  fit: Fitted,
+): { chance: number; size: number }[] {
+  const { oval, lobes, squashed } = LIMITS;
+  const lobed = oval.chance * lobes.chance;
+  const ofOval = has.length > 0 ? 1 : (oval.chance - lobed) / (1 - lobed);
+  const chance = name === 'lobes' ? lobed : name === 'oval' ? ofOval : LIMITS[name].chance;
+  const loaded = name !== 'oval' ? 0 : chance * (isSteep(fit) ? squashed.chanceOnEdge : squashed.chance);
+  return [
+    { chance: 1 - chance, size: 0 },
+    { chance: chance - loaded, size: LIMITS[name].size },
+    { chance: loaded, size: squashed.size },
+  ];
+}
 
-function formsOf({ departures, radius }: Evidence): Form[] {
-  const { taper, lean, oval, squashed, lobes } = LIMITS;
-  let forms: Form[] = [{ has: [], chance: 1, columns: [], sizes: [] }];
-  const branch = (
-    name: Departure,
-    ...kinds: { chance: number; sizeOf: (column: number) => number }[]
-  ): void => {
-    const columns = departures[name];
-    if (columns.length === 0) return;
-    const without = kinds.reduce((rest, { chance }) => rest - chance, 1);
-    forms = forms.flatMap((form) => {
-      if (name === 'lobes' && !form.has.includes('oval')) return form;
-      const grown = kinds.map(({ chance, sizeOf }): Form => ({
-        has: form.has.concat(name),
-        chance: form.chance * chance,
-        columns: form.columns.concat(columns),
-        sizes: form.sizes.concat(columns.map(sizeOf)),
-      }));
-      return grown.concat({
-        has: form.has,
-        chance: form.chance * without,
-        columns: form.columns,
-        sizes: form.sizes,
-      });
-    });
-  };
-  branch('taper', { chance: taper.chance, sizeOf: () => taper.size });
-  branch('lean', { chance: lean.chance, sizeOf: () => lean.size });
-  branch(
-    'oval',
-    { chance: oval.chance * squashed.chance, sizeOf: () => squashed.size * radius },
-    { chance: oval.chance * (1 - squashed.chance), sizeOf: () => oval.size * radius },
+/** Every choice of departures with Bayes' weight, at any level of noise. Choices share the work that they can. */
+function explainer(fit: Fitted, sums: Matrix, unknowns: readonly number[], dof: number) {
+  const unitOf = (name: Departure, column: number): number =>
+    name === 'lobes' ? fit.radius / wavesOf(column) ** 2 : name === 'oval' ? fit.radius : 1;
+  const matters = (name: Departure, i: number): boolean =>
+    name === 'oval' || LIMITS[name].size * unitOf(name, i) * Math.sqrt(sums[i][i]) > unnoticed(fit);
+  const columns = DEPARTURES.map((name) =>
+    fit.model.departures[name].filter((i) => !unknowns.includes(i) && matters(name, i)),
   );
-  branch('lobes', { chance: lobes.chance, sizeOf: (column) => (lobes.size * radius) / wavesOf(column) ** 2 });
-  // The plainest first: they are the cheapest, and mostly set the weight that the others must reach.
-  return forms.reverse();
-}
-
-interface Trial {
-  readonly form: Form;
-  readonly noise: number;
-  readonly logWeight: number;
-  /** The sum of squares that the form leaves, with the price of its own size. */
-  readonly left: number;
-  readonly explain: (weight: number) => Explanation;
-}
-
-/** Bayes' evidence for a form at any level of noise. `places` are those of its columns in the reduced equations. */
-function trialsOf(
-  form: Form,
-  places: readonly number[],
-  reduced: Reduced,
-  dof: number,
-): (noise: number) => Trial {
-  const matrix = subMatrix(reduced.matrix, places);
-  const pull = places.map((i) => -reduced.gradient[i]);
-  return (noise) => {
-    const variance = noise * noise;
-    const lower = cholesky(
-      matrix,
-      form.sizes.map((size) => variance / (size * size)),
-    );
-    const taken = forwardSolve(lower, pull);
-    const left = Math.max(0, reduced.cost - innerProduct(taken, taken));
-    let prior = form.chance;
-    for (let i = 0; i < lower.length; i++) prior *= noise / (lower[i][i] * form.sizes[i]);
-    const explain = (weight: number): Explanation => {
-      const effects = reduced.step.map((_, k) =>
-        forwardSolve(
-          lower,
-          places.map((i) => reduced.coupling[i][k]),
-        ),
-      );
-      return {
-        weight,
-        shift: effects.map((effect, k) => reduced.step[k] - innerProduct(effect, taken)),
-        covariance: effects.map((a, i) =>
-          effects.map((b, j) => variance * (reduced.cofactors[i][j] + innerProduct(a, b))),
-        ),
-      };
+  const order = unknowns.concat(sums.length - 1, columns.flat().reverse());
+  const swept = invert(subMatrix(sums, order), unknowns.length);
+  if (!swept) return null;
+  const start = swept.map((_, i) =>
+    swept.slice(0, i + 1).map((row) => (i < unknowns.length ? -row[i] : row[i])),
+  );
+  return (noise: number): Explanation[] => {
+    const found: Explanation[] = [];
+    const branch = (
+      stage: number,
+      solved: Matrix,
+      last: number,
+      has: Departure[],
+      prior: number,
+    ): unknown => {
+      if (stage === DEPARTURES.length) {
+        const logWeight = Math.log(prior) - dof * Math.log(noise) - solved[last][last] / (2 * noise * noise);
+        return found.push({ has, noise, solved, logWeight });
+      }
+      const name = DEPARTURES[stage];
+      if (columns[stage].length === 0) return branch(stage + 1, solved, last, has, prior);
+      return priorOf(name, has, fit).forEach(({ chance, size }) => {
+        if (chance === 0) return;
+        let rows = solved;
+        let weight = prior * chance;
+        for (let k = 0; size > 0 && k < columns[stage].length; k++) {
+          const ratio = noise / (size * unitOf(name, columns[stage][k]));
+          const pivot = Math.max(0, rows[last - k][last - k]) + ratio * ratio;
+          weight *= ratio / Math.sqrt(pivot);
+          rows = absorb(rows, last - k, pivot);
+        }
+        branch(stage + 1, rows, last - columns[stage].length, size > 0 ? has.concat(name) : has, weight);
+      });
     };
-    return {
-      form,
-      noise,
-      left,
-      explain,
-      logWeight: Math.log(prior) - dof * Math.log(noise) - left / (2 * variance),
-    };
+    branch(0, start, order.length - 1, [], 1);
+    return found;
   };
 }
 
-/** Weighs every form at every level of noise that the residuals allow. Null where the unknowns are not fixed. */
-export function weigh(evidence: Evidence): Weighing | null {
-  const { sums, unknowns, departures, dof, leastNoise } = evidence;
-  const others = DEPARTURES.flatMap((name) => departures[name]);
-  const reduced = eliminate(sums, unknowns, others);
-  if (!reduced) return null;
+const heaviest = (among: readonly Explanation[]): Explanation =>
+  among.reduce((best, each) => (each.logWeight > best.logWeight ? each : best));
+
+/** Tries every level of noise that some explanation allows. It is log-uniform from `least` up, or else stated. */
+function atEveryNoise(
+  explain: (noise: number) => Explanation[],
+  fit: Fitted,
+  size: number,
+  dof: number,
+  least: number,
+): Explanation[] {
+  const noiseLeft = ({ solved }: Explanation): number =>
+    Math.max(least, Math.sqrt(Math.abs(solved[size][size]) / dof));
+  const guesses = explain(Math.max(least, Math.sqrt(fit.radialSquares / dof)));
+  const likeliest = noiseLeft(heaviest(guesses));
+  if (fit.setting.accuracy !== null && likeliest === least) return explain(least);
   // Two standard deviations of the noise's logarithm, at which a sum is within 2% of the integral.
   const pitch = Math.sqrt(2 / (dof + 2));
-  const levelOf = (squares: number): number =>
-    Math.max(0, Math.floor(Math.log(Math.sqrt(squares / dof) / leastNoise) / pitch));
-  const trials: Trial[] = [];
+  const start = Math.floor(Math.log(likeliest / least) / pitch);
+  const levels: Explanation[][] = [];
   let top = -Infinity;
-  const keep = (trial: Trial): Trial => {
-    top = Math.max(top, trial.logWeight);
-    trials.push(trial);
-    return trial;
-  };
-  formsOf(evidence).forEach((form) => {
-    const withNoise = trialsOf(
-      form,
-      form.columns.map((column) => others.indexOf(column)),
-      reduced,
-      dof,
-    );
-    const atLevel = (level: number): Trial => withNoise(leastNoise * Math.exp((level + 0.5) * pitch));
-    const guess = atLevel(levelOf(reduced.cost));
-    if (evidence.isNoiseStated)
-      return void keep(withNoise(Math.max(leastNoise, Math.sqrt(guess.left / dof))));
-    const start = levelOf(guess.left);
-    const first = keep(start === levelOf(reduced.cost) ? guess : atLevel(start));
-    for (let way = -1; way <= 1; way += 2) {
-      for (let level = start + way, last = first.logWeight; level >= 0; level += way) {
-        const { logWeight } = keep(atLevel(level));
-        if (!(logWeight > last || 2 * logWeight - last > top - EFFORT.logWeightRange)) break;
-        last = logWeight;
-      }
+  for (let way = -1; way <= 1; way += 2) {
+    for (let level = way < 0 ? start : start + 1; level >= 0; level += way) {
+      const found = explain(least * Math.exp((level + 0.5) * pitch));
+      const { logWeight, noise } = heaviest(found);
+      levels.push(found);
+      top = Math.max(top, logWeight);
+      const mayGain = way < 0 && found.some((each) => noiseLeft(each) < noise);
+      if (!(mayGain || logWeight > top - EFFORT.logWeightRange)) break;
     }
-  });
-  const counted = trials.filter(({ logWeight }) => logWeight > top - EFFORT.logWeightRange);
-  if (counted.length === 0) return null;
-  const shares = counted.map(({ logWeight }) => Math.exp(logWeight - top));
-  const total = shares.reduce((sum, share) => sum + share);
-  const meanOf = (value: (trial: Trial) => number): number =>
-    innerProduct(counted.map(value), shares) / total;
-  const sure = DEPARTURES.filter(
-    (name) => meanOf(({ form }) => +form.has.includes(name)) > LIMITS.beyondDoubt,
-  );
-  const surest = trials
-    .filter(({ form }) => form.has.length === sure.length && sure.every((name) => form.has.includes(name)))
-    .reduce((best, trial) => (trial.logWeight > best.logWeight ? trial : best));
-  const fixed = cholesky(
-    subMatrix(sums.matrix, unknowns),
-    unknowns.map(() => 0),
-  );
-  return {
-    logEvidence: fixed.reduce((sum, row, i) => sum - Math.log(row[i]), top + Math.log(total)),
-    explanations: counted.map((trial, i) => trial.explain(shares[i] / total)),
-    sure,
-    surest: surest.explain(1),
-    slopeChance: meanOf(({ form }) => +(form.has.includes('taper') || form.has.includes('lean'))),
-    noise: Math.exp(meanOf(({ noise }) => Math.log(noise))),
-  };
+  }
+  return levels.flat().filter(({ logWeight }) => logWeight > top - EFFORT.logWeightRange);
+}
+
+const sumsOf = memoize((fit: Fitted) =>
+  fit.model.formSums(fit.model.place(fit.cloud, fit, placementScratch(fit.count)), fit.count),
+);
+
+/** Null without redundancy, and where the shots do not fix the unknowns. */
+export function weigh(fit: Fitted, unknowns = fit.unknowns, spotCount = fit.spotCount): Weighing | null {
+  const dof = spotCount - unknowns.length;
+  const explain = dof > 0 && explainer(fit, sumsOf(fit), unknowns, dof);
+  // Sums of squares cannot show a noise that is far below the residuals themselves.
+  const finest = Math.max(fit.setting.accuracy ?? 0, ROUNDING * fit.resolution, 1e-3 * fit.scatter);
+  // Shots of one spot share its error, which acts as a larger noise on each.
+  const least = finest * Math.sqrt(fit.count / spotCount);
+  const explanations = explain ? atEveryNoise(explain, fit, unknowns.length, dof, least) : [];
+  if (explanations.length === 0) return null;
+  const likeliest = heaviest(explanations);
+  const weights = explanations.map(({ logWeight }) => Math.exp(logWeight - likeliest.logWeight));
+  const total = weights.reduce((sum, weight) => sum + weight);
+  const isSure = (holds: (each: Explanation) => boolean): boolean =>
+    innerProduct(weights, explanations.map(holds).map(Number)) > LIMITS.beyondDoubt * total;
+  const sure = DEPARTURES.filter((name) => isSure(({ has }) => has.includes(name)));
+  // A wall that shows lobes has finer form too, which neighbouring spots share: more of them add nothing.
+  if (sure.includes('lobes') && spotCount > LIMITS.showsForm) return weigh(fit, unknowns, LIMITS.showsForm);
+  // It can be beyond doubt that there is more, and open what it is.
+  const hasMore = ({ has }: Explanation): boolean => has.length > sure.length;
+  const surest = isSure(hasMore) ? likeliest : heaviest(explanations.filter((each) => !hasMore(each)));
+  const logTotal = likeliest.logWeight + Math.log(total);
+  let logEvidence = logTotal;
+  for (let rows: Matrix = subMatrix(sumsOf(fit), unknowns), k = rows.length - 1; k >= 0; k--) {
+    logEvidence -= Math.log(rows[k][k]) / 2;
+    rows = absorb(rows, k, rows[k][k]);
+  }
+  return { logTotal, logEvidence, explanations, surest, likeliest };
+}
+
+export const weighingOf = memoize((fit: Fitted) => weigh(fit));
+
+/** The chance of the first of two fits to the same shots, from the odds on it before they were seen. */
+export function chanceOf(first: Fitted, second: Fitted, odds: number): number {
+  const lead = (weighingOf(first)?.logEvidence ?? NaN) - (weighingOf(second)?.logEvidence ?? NaN);
+  return 1 / (1 + Math.exp(-lead || 0) / odds);
 }

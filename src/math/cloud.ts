@@ -53,24 +53,11 @@ export function joined(first: Cloud, second: Cloud): Cloud {
 }
 
 export const centred = ({ x, y, z, count }: Cloud, origin: Vec): Cloud => ({
-  x: x.subarray(0, count).map((value) => value - origin.x),
-  y: y.subarray(0, count).map((value) => value - origin.y),
-  z: z.subarray(0, count).map((value) => value - origin.z),
+  x: x.map((value) => value - origin.x),
+  y: y.map((value) => value - origin.y),
+  z: z.map((value) => value - origin.z),
   count,
 });
-
-/** The points flagged 1, written over the start of `into`. */
-export function pickFlagged(from: Cloud, flags: Uint8Array, { x, y, z }: Cloud): Cloud {
-  const { x: fromX, y: fromY, z: fromZ } = from;
-  let count = 0;
-  for (let i = 0, total = from.count; i < total; i++) {
-    if (flags[i] === 0) continue;
-    x[count] = fromX[i];
-    y[count] = fromY[i];
-    z[count++] = fromZ[i];
-  }
-  return { x, y, z, count };
-}
 
 export function includedIndexes(shots: readonly { readonly included: boolean }[]): number[] {
   const indexes = Array<number>(shots.length);
@@ -82,7 +69,7 @@ export function includedIndexes(shots: readonly { readonly included: boolean }[]
 
 export function indexesWhere(flags: Uint8Array, value: number): number[] {
   const indexes: number[] = [];
-  for (let i = 0, count = flags.length; i < count; i++) if (flags[i] === value) indexes.push(i);
+  for (let i = 0, k = 0, count = flags.length; i < count; i++) if (flags[i] === value) indexes[k++] = i;
   return indexes;
 }
 

@@ -8,27 +8,31 @@ export interface Bell {
 // Page's logistic form of the normal distribution, which is within 0.0002 of it.
 const [LINEAR, CUBIC] = [1.5976, 0.070566];
 
-/** The half-width about zero that holds 95% of the mixture, by Newton's method within a bracket. */
-export function halfWidth95(bells: readonly Bell[]): number {
-  let [low, high, meanSquare] = [0, 0, 0];
-  bells.forEach(({ weight, mean, sigma }) => {
-    high = Math.max(high, Math.abs(mean) + 2 * sigma);
-    meanSquare += weight * (mean * mean + sigma * sigma);
-  });
-  let width = Math.min(high, 2 * Math.sqrt(meanSquare));
-  for (let round = 0; round < 60 && high > 0; round++) {
-    let [excess, density] = [-0.95, 0];
-    for (let k = 0; k < 2 * bells.length; k++) {
-      const { weight, mean, sigma } = bells[k >> 1];
-      const z = (k & 1 ? width + mean : width - mean) / sigma;
-      const below = z < 6 ? 1 / (1 + Math.exp(-z * (LINEAR + CUBIC * z * z))) : 1;
-      excess += weight * (below - 0.5);
-      if (z * z < 36) density += (weight * below * (1 - below) * (LINEAR + 3 * CUBIC * z * z)) / sigma;
-    }
-    if (Math.abs(excess) < 1e-4) break;
-    if (excess < 0) low = width;
+/** How much of the mixture lies within ± `width`, and how fast that grows. */
+function heldWithin(bells: readonly Bell[], width: number): { share: number; growth: number } {
+  let share = 0;
+  let growth = 0;
+  for (let k = 0; k < 2 * bells.length; k++) {
+    const { weight, mean, sigma } = bells[k >> 1];
+    const z = (k & 1 ? width + mean : width - mean) / sigma;
+    const below = z < 6 ? 1 / (1 + Math.exp(-z * (LINEAR + CUBIC * z * z))) : 1;
+    share += weight * (below - 0.5);
+    if (z * z < 36) growth += (weight * below * (1 - below) * (LINEAR + 3 * CUBIC * z * z)) / sigma;
+  }
+  return { share, growth };
+}
+
+/** The least half-width about zero, from `least` up, that holds this share. Newton's method, within a bracket. */
+export function halfWidthOf(bells: readonly Bell[], wanted: number, least: number): number {
+  let low = least;
+  let high = bells.reduce((most, { mean, sigma }) => Math.max(most, Math.abs(mean) + 3 * sigma), least);
+  let width = least;
+  while (high - low > 1e-3 * high) {
+    const { share, growth } = heldWithin(bells, width);
+    if (Math.abs(share - wanted) < 2e-4) break;
+    if (share < wanted) low = width;
     else high = width;
-    const next = width - excess / density;
+    const next = width + (wanted - share) / growth;
     width = next > low && next < high ? next : (low + high) / 2;
   }
   return width;

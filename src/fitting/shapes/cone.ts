@@ -1,14 +1,10 @@
 import { centred, type Cloud } from '../../math/cloud';
-import { eliminate, equationsOf, innerProduct, multiply } from '../../math/linear-solve';
-import { add, dot, sideways, type Vec } from '../../math/vector';
+import { innerProduct, invert, multiply, productSums, quadraticForm } from '../../math/linear-solve';
+import { add, dot, scale, sideways, type Vec } from '../../math/vector';
 import { placeAround, type Placement } from '../fit-circle';
-import { OUT_OF_ROUND, sumsRoundAxis } from '../form-sums';
-import { ALL_UNKNOWNS, type Figure } from '../model';
+import { ALL_UNKNOWNS, figureOf, type Figure, type Model } from '../model';
 import { covarianceOf } from '../plane';
-import { bestDirections, moveAboutAxis, principalAxes } from './axis';
-import { CYLINDER } from './cylinder';
-import { surfaceModel } from './surface';
-import { figureOf } from './three-points';
+import { CYLINDER, likelyDirections } from './cylinder';
 
 /** A cylinder's placement, turned by the half angle: square to the surface, and along its slope. */
 function place(cloud: Cloud, figure: Figure, into?: Placement): Placement {
@@ -37,45 +33,35 @@ function coneAbout(cloud: Cloud, figure: Figure): Figure {
  * On a cone with the axis n, |p|² − k·(n·p)² is linear in p. So one regression of the six products of the
  * coordinates gives, for any direction, the axis and how well it fits.
  */
-function likelyAxes(cloud: Cloud): Figure[] {
+function likelyCones(cloud: Cloud): Figure[] {
   const { centroid, covariance } = covarianceOf(cloud);
   const { x, y, z } = centred(cloud, centroid);
   const times = (a: Float64Array, b: Float64Array): Float64Array => a.map((value, i) => value * b[i]);
   const products = [times(x, x), times(x, y), times(x, z), times(y, y), times(y, z), times(z, z)];
-  const sums = equationsOf([...products, x, y, z, x.map(() => 1)], x);
-  const reduced = eliminate(sums, [6, 7, 8, 9], [0, 1, 2, 3, 4, 5]);
-  if (!reduced) return [];
+  const swept = invert(productSums([x, y, z, x.map(() => 1), ...products]), 4)?.map((row) => row.slice(4));
+  if (!swept) return [];
+  const [slopes, left] = [swept.slice(0, 3), swept.slice(4)];
   const square = [1, 0, 0, 1, 0, 1];
-  const ofSquare = multiply(reduced.matrix, square);
-  const halfSlopes = [0, 1, 2].map((axis) => reduced.coupling.map((row) => row[axis] / 2));
+  const ofSquare = multiply(left, square);
   const sight = (n: Vec): { offset: Vec; cost: number } => {
     const height = [n.x * n.x, 2 * n.x * n.y, 2 * n.x * n.z, n.y * n.y, 2 * n.y * n.z, n.z * n.z];
-    const k = Math.max(
-      1,
-      innerProduct(height, ofSquare) / innerProduct(height, multiply(reduced.matrix, height)) || 1,
-    );
+    const k = Math.max(1, innerProduct(height, ofSquare) / quadraticForm(left, height) || 1);
     const weights = square.map((part, i) => part - k * height[i]);
-    const [east, north, up] = multiply(halfSlopes, weights);
-    const offset = { x: east, y: north, z: up };
+    const [east, north, up] = multiply(slopes, weights);
+    const offset = scale({ x: east, y: north, z: up }, 0.5);
     // Over the mean square of the gradient, as in Taubin's fit, the cost is near a sum of squared distances.
-    const gradient =
-      innerProduct(square, covariance) + k * (k - 2) * innerProduct(height, covariance) + dot(offset, offset);
-    return { offset, cost: innerProduct(weights, multiply(reduced.matrix, weights)) / gradient };
+    const spread = innerProduct(square, covariance) + k * (k - 2) * innerProduct(height, covariance);
+    return { offset, cost: quadraticForm(left, weights) / (spread + dot(offset, offset)) };
   };
-  return [...principalAxes(cloud), ...bestDirections(({ normal }) => sight(normal).cost)].map((axis) =>
-    figureOf(add(centroid, sideways(sight(axis).offset, axis)), axis, 0),
+  return likelyDirections(covariance, ({ normal }) => sight(normal).cost).map((axis) =>
+    coneAbout(cloud, figureOf(add(centroid, sideways(sight(axis).offset, axis)), axis, 0)),
   );
 }
 
-export const CONE = surfaceModel({
+export const CONE: Model = {
+  ...CYLINDER,
   shape: 'cone',
   unknowns: ALL_UNKNOWNS,
-  starts: (cloud, kept) => [
-    ...likelyAxes(cloud).map((figure) => coneAbout(cloud, figure)),
-    ...(kept < cloud.count ? CYLINDER.starts(cloud, kept) : []),
-  ],
+  starts: (cloud, kept) => likelyCones(cloud).concat(kept < cloud.count ? CYLINDER.starts(cloud, kept) : []),
   place,
-  move: moveAboutAxis,
-  formSums: sumsRoundAxis,
-  departures: { taper: [], lean: [], ...OUT_OF_ROUND },
-});
+};

@@ -1,14 +1,8 @@
-import type { Cloud } from '../../math/cloud';
-import { seededRandom } from '../../math/random';
-import { along, normalize, type Vec } from '../../math/vector';
-import { planeBasis } from '../basis';
-import { EFFORT } from '../limits';
-import type { Figure } from '../model';
-
-export function figureOf(center: Vec, normal: Vec, radius: number, taper = 0): Figure {
-  const { u, v } = planeBasis(normal);
-  return { center, radius, normal, u, v, taper };
-}
+import type { Cloud } from '../math/cloud';
+import { seededRandom } from '../math/random';
+import { along, normalize, type Vec } from '../math/vector';
+import { EFFORT } from './limits';
+import { figureOf, type Figure } from './model';
 
 function eachTriple(count: number, visit: (first: number, second: number, third: number) => void): void {
   if (count > EFFORT.allTriplesUpTo) {
