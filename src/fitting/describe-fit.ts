@@ -1,159 +1,128 @@
-import { arcCovered } from './arc';
-import type { PlaneChoice } from './choose-plane';
 import { pick, type Cloud } from '../math/cloud';
-import { placeAround, radialSigma, type CircleFit } from './fit-circle';
-import { intervalsOf } from './intervals';
-import type { FitOptions, FitWarning, RingFit, Suspect, Verdict } from './ring-fit';
-import { scratch } from '../math/scratch';
-import { hasWideScatter } from './shape-checks';
-import { tQuantile } from '../math/student';
-import { LEAST_TESTABLE, resolutionOf } from './suspects';
-import { axisDirection, tiltOf } from './tilt';
-import { cross, distance, length, scale } from '../math/vector';
+import type { Steps } from '../math/steps';
+import { cross, length, subtract } from '../math/vector';
+import { circleFor } from './adjust';
+import { answerOf, type Answer } from './answer';
+import { arcCovered } from './arc';
+import type { Fit, SetAside } from './fit';
+import { placeAround, placementScratch, type Placement } from './fit-circle';
+import { intervalsOf, wallLeanOf } from './intervals';
+import { LIMITS } from './limits';
+import { isRing } from './model';
+import type { Solution } from './solve';
+import type { Failed } from './sort-shots';
+import { isNotOneShape, verdictOf } from './verdict';
 
-export interface Solution extends PlaneChoice {
-  readonly cloud: Cloud;
-  /** Indexes of the included shots, and the places in that list of the suspect ones. */
-  readonly used: readonly number[];
-  readonly failed: readonly number[];
-  /** For each used shot, its place in the screening. */
-  readonly placeOf: Int32Array;
-  readonly decimalStep: number;
-  readonly spotCount: number;
-  readonly fit: CircleFit;
-  readonly coreFit: CircleFit;
-  readonly unheldCoreFit: CircleFit;
-  readonly notOneCircle: boolean;
+/** Distances from the surface and along the normal, to keep; and directions round the normal, to use at once. */
+function residualsFrom({ fit, figure }: Answer, cloud: Cloud): Placement {
+  const { cos, sin } = placementScratch(cloud.count);
+  const into = { radial: new Float64Array(cloud.count), outOfPlane: new Float64Array(cloud.count), cos, sin };
+  placeAround(cloud, figure, into);
+  const isStraight = figure.taper === 0 && fit.model.shape !== 'sphere';
+  return isStraight ? into : { ...into, radial: fit.model.place(cloud, figure).radial };
 }
 
-const SHORT_ARC_DEG = 89.5;
-const PARTIAL_ARC_DEG = 225;
-const SHARP_TEST_FROM = 7;
-const VERDICTS_BY_WEIGHT = [
-  'notOneCircle',
-  'checkPoints',
-  'wideScatter',
-  'heldRadiusDisagrees',
-  'noRedundancy',
-  'shortArc',
-] as const satisfies Verdict[];
+function summaryOf({ radial, outOfPlane }: Placement, used: readonly number[]) {
+  // prettier-ignore
+  let inward = 0, outward = 0, from = Infinity, to = -Infinity, squares = 0;
+  for (let k = 0, count = used.length; k < count; k++) {
+    const across = radial[used[k]];
+    const height = outOfPlane[used[k]];
+    if (across < inward) inward = across;
+    if (across > outward) outward = across;
+    if (height < from) from = height;
+    if (height > to) to = height;
+    squares += across * across;
+  }
+  return { inward, outward, extent: { from, to }, rmse: Math.sqrt(squares / used.length) };
+}
 
-const directionScratch = scratch((count) => ({ cos: new Float64Array(count), sin: new Float64Array(count) }));
-
-function suspectsOf({ screening, cloud, used, failed, placeOf, coreFit }: Solution): Suspect[] {
-  if (!screening) return [];
-  const { radialExcess, planeExcess } = screening;
-  const { radial, outOfPlane } = placeAround(
-    pick(
-      cloud,
-      failed.map((k) => used[k]),
-    ),
-    coreFit,
-  );
-  return failed.map((k, i) => {
-    const byRadius = radialExcess[placeOf[k]];
-    const byPlane = planeExcess[placeOf[k]];
-    const reason = byRadius > 1 && byPlane > 1 ? 'both' : byPlane > byRadius ? 'outOfPlane' : 'radial';
-    return { index: used[k], reason, radial: radial[i], outOfPlane: outOfPlane[i] };
+function measured(failed: readonly Failed[], cloud: Cloud, sound: Answer): SetAside[] {
+  if (failed.length === 0) return [];
+  const indexes = failed.map(({ index }) => index);
+  const { radial, outOfPlane } = residualsFrom(sound, pick(cloud, indexes));
+  return failed.map(({ index, reason, standing }, i) => {
+    return { index, reason, radial: radial[i], outOfPlane: outOfPlane[i], isFar: standing === 'far' };
   });
 }
 
-function heldRadiusDisagrees(
-  { unheldCoreFit: free, decimalStep }: Solution,
-  heldRadius: number | null,
-): boolean {
-  if (heldRadius === null || free.count < 4 || !free.cofactors) return false;
-  const sigma = Math.max(radialSigma(free), resolutionOf(free, decimalStep));
-  return (
-    Math.abs(heldRadius - free.radius) >
-    tQuantile(0.0005, free.count - 3) * sigma * Math.sqrt(free.cofactors[2][2])
-  );
+/** The answer, with the other plane as its rival where the shots leave that possible. */
+function answerTo({ sorted: { rival }, whole }: Solution): Answer {
+  if (!rival) return answerOf(whole);
+  const { method, heldRadius } = whole.setting;
+  const isAtHand =
+    rival.fit.cloud === whole.cloud &&
+    whole.spotCount === whole.count &&
+    method !== 'geometric' &&
+    !heldRadius;
+  const asked = { method, heldRadius, spotCount: whole.spotCount };
+  const other = isAtHand ? rival.fit : circleFor({ ...whole, model: rival.fit.model }, asked);
+  return { ...answerOf(whole), rival: other ? { ...answerOf(other), chance: rival.chance } : undefined };
 }
 
-export function describeFit(solution: Solution, options: FitOptions): RingFit {
-  const { fit, coreFit, cloud, used, spotCount, notOneCircle, levelledFor } = solution;
-  const { center, radius, normal, u, v, plane, centroid, count } = fit;
-  const radial = new Float64Array(cloud.count);
-  const outOfPlane = new Float64Array(cloud.count);
-  const { cos, sin } = directionScratch(cloud.count);
-  const placement = placeAround(cloud, fit, { radial, outOfPlane, cos, sin });
-  let largestInward = 0;
-  let largestOutward = 0;
-  for (let k = 0; k < count; k++) {
-    const residual = radial[used[k]];
-    if (residual < largestInward) largestInward = residual;
-    if (residual > largestOutward) largestOutward = residual;
-  }
-  const suspects = notOneCircle ? [] : suspectsOf(solution);
-  const resolution = resolutionOf(coreFit, solution.decimalStep);
-  const arcDeg = arcCovered(placement, used);
+/** Worth a question only where it lies over twice the answer's own interval away. */
+function alternativeTo({ rival, ...answer }: Answer): Fit['alternative'] {
+  const own = answer.fit.setting.wallOdds === 1 && intervalsOf(answer);
+  if (!rival || !own) return null;
+  const { center, radius } = rival.figure;
+  const { x, y } = subtract(center, answer.figure.center);
+  const apart = [(radius - answer.figure.radius) / own.radius, x / own.center.x, y / own.center.y];
+  const plane = isRing(rival.fit.model) ? 'free' : 'level';
+  return apart.some((intervals) => Math.abs(intervals) > 2) ? { center, radius, plane } : null;
+}
+
+function outlineOfSound({ figure }: Answer, sound: Answer): Fit['withoutSuspects'] {
+  const { model, resolution, scatter } = sound.fit;
+  const { center, radius, normal } = sound.figure;
+  const apart = subtract(figure.center, center);
+  // Along a wall or an axis, the centre is only where the shots happened to fall.
+  const moved = length(isRing(model) || model.shape === 'sphere' ? apart : cross(apart, normal));
   const shift = Math.max(
-    distance(center, coreFit.center),
-    Math.abs(radius - coreFit.radius),
-    radius * length(cross(normal, coreFit.normal)),
+    moved,
+    Math.abs(figure.radius - radius),
+    radius * length(cross(figure.normal, normal)),
   );
-  const applies: Record<FitWarning, boolean> = {
-    notOneCircle,
-    checkPoints: suspects.length > 0,
-    wideScatter: !notOneCircle && hasWideScatter(solution.unheldCoreFit),
-    noRedundancy: spotCount === 3,
-    shortArc: arcDeg < SHORT_ARC_DEG,
-    partialArc: spotCount > 3 && arcDeg >= SHORT_ARC_DEG && arcDeg < PARTIAL_ARC_DEG,
-    untested: spotCount > 3 && spotCount < LEAST_TESTABLE,
-    weakTest:
-      spotCount >= LEAST_TESTABLE &&
-      spotCount < SHARP_TEST_FROM &&
-      options.accuracy === null &&
-      suspects.length === 0,
-    plumbWall: levelledFor === 'plumbWall',
-    heldRadiusDisagrees: heldRadiusDisagrees(solution, options.heldRadius),
-  };
-  return {
-    center,
-    radius,
-    normal,
-    u,
-    v,
-    plane,
-    centroid,
-    levelledFor,
-    largestInward,
-    largestOutward,
+  return { center, radius, movesAnswer: shift > Math.max(resolution, LIMITS.negligible * scatter) };
+}
+
+/** The whole result. A section of a stack brings its own answer. */
+export function* describeFit(solution: Solution, answer = answerTo(solution)): Steps<Fit> {
+  const { cloud, used, whole, sorted } = solution;
+  yield;
+  const sound = solution.sound === whole ? answer : answerOf(solution.sound);
+  const unheld = solution.sound === solution.unheld ? sound : answerOf(solution.unheld);
+  const isOneShape = !isNotOneShape(solution);
+  const lean = isOneShape ? wallLeanOf(solution.sound) : null;
+  if (answer.weighing) yield;
+  const placement = residualsFrom(answer, cloud);
+  const arcDeg = arcCovered(placement, used);
+  const { inward, outward, extent, rmse } = summaryOf(placement, used);
+  const suspects = isOneShape ? measured(solution.suspects, cloud, sound) : [];
+  const withoutSuspects = suspects.length > 0 ? outlineOfSound(answer, sound) : null;
+  const alternative = answer.rival && isOneShape ? alternativeTo(answer) : null;
+  const intervals = intervalsOf(answer);
+  const [verdict, warnings] = verdictOf(solution, unheld, {
+    intervals,
     arcDeg,
-    resolution,
-    usedCount: count,
-    rmse: Math.sqrt(fit.radialSquares / count),
-    planeRmse: Math.sqrt(fit.planeSquares / count),
-    residuals: { radial, outOfPlane },
-    tilt: tiltOf(normal),
-    uprightAxis: fit.upright ? axisDirection(normal) : null,
-    intervals: intervalsOf(fit, spotCount, options),
-    suspects,
-    withoutSuspects: applies.checkPoints
-      ? {
-          center: coreFit.center,
-          radius: coreFit.radius,
-          movesAnswer: shift > Math.max(resolution, radialSigma(coreFit) / 2),
-        }
-      : null,
-    verdict: VERDICTS_BY_WEIGHT.find((verdict) => applies[verdict]) ?? 'good',
-    warnings: (Object.keys(applies) as FitWarning[]).filter((warning) => applies[warning]),
-  };
-}
-
-/** The same circle seen from the other side. */
-export function flipFit(fit: RingFit): RingFit {
-  const normal = scale(fit.normal, -1);
+    withoutSuspects,
+    alternative,
+  });
+  const { center, radius, normal, u, v, taper } = answer.figure;
+  const { allowedFor } = answer;
+  const { plane, centroid, model } = whole;
+  // prettier-ignore
   return {
-    ...fit,
-    normal,
-    v: scale(fit.v, -1),
-    uprightAxis: fit.uprightAxis && axisDirection(normal),
-    residuals: { ...fit.residuals, outOfPlane: fit.residuals.outOfPlane.map((height) => -height) },
-    suspects: fit.suspects.map((suspect) => ({ ...suspect, outOfPlane: -suspect.outOfPlane })),
+    center, radius, normal, u, v, taper, plane, centroid, extent, used, rmse, arcDeg,
+    intervals, suspects, withoutSuspects, allowedFor, alternative, lean, verdict, warnings,
+    shape: model.shape,
+    levelledFor: sorted.levelledFor ?? null,
+    isOnEdge: whole.upright,
+    planeRmse: Math.sqrt(whole.planeSquares / whole.count),
+    residuals: { radial: placement.radial, outOfPlane: placement.outOfPlane },
+    largestInward: inward,
+    largestOutward: outward,
+    resolution: sound.fit.resolution,
+    setAside: measured(solution.setAside, cloud, sound),
+    plain: allowedFor.length > 0 ? { center: whole.center, radius: whole.radius } : null,
   };
 }
-
-/** The rule of a factor times the RMSE, which is silent on residuals that are only rounding. */
-export const isAboveThreshold = (fit: RingFit, index: number, factor: number): boolean =>
-  Math.abs(fit.residuals.radial[index]) > Math.max(factor * fit.rmse, fit.resolution);

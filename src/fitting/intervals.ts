@@ -1,63 +1,160 @@
-import type { CircleFit } from './fit-circle';
-import { invert, quadraticForm } from '../math/linear-solve';
-import type { FitOptions, Intervals } from './ring-fit';
+import { innerProduct, invert, quadraticForm, subMatrix } from '../math/linear-solve';
+import { halfWidthOf, type Bell } from '../math/mixture';
 import { t95 } from '../math/student';
-import { DEGREE, dot, EAST, NORTH, UP, type Vec } from '../math/vector';
+import { along, DEGREE, dot, EAST, NORTH, scale, sideways, subtract, UP, type Vec } from '../math/vector';
+import type { Answer } from './answer';
+import type { Intervals, WallLean } from './fit';
+import { LIMITS } from './limits';
+import { LEAN_U, LEAN_V, ordinaryNoise, type Figure, type Fitted } from './model';
+import { weigh, type Weighing } from './weigh';
 
-const PLANE_UNKNOWNS = { free: 3, vertical: 2, level: 1 };
+/** A figure of the result: its derivatives by the six unknowns of a plain fit, and how far that fit is from it. */
+type Reading = (fit: Fitted) => { readonly slopes: readonly number[]; readonly off: number };
+type Scatter = { readonly variance: number; readonly dof: number };
+/** The worst tilt is in the weakest direction, where a ring's `tiltDeg` is down its slope. */
+export type AllIntervals = Intervals & { readonly worstTiltDeg: number };
 
-/** Radians of tilt, in the direction of the slope, for each unit of out-of-plane scatter. */
-export function tiltSigmaFactor({ cofactors, u, v, radius }: CircleFit): number {
-  if (!cofactors) return Infinity;
-  const slope = Math.hypot(u.z, v.z);
-  return Math.sqrt(quadraticForm(cofactors, slope > 0 ? [u.z / slope, v.z / slope, 0] : [1, 0, 0])) / radius;
-}
+const NO_SCATTER = { variance: 0, dof: 1 };
+/** Which of cos θ, sin θ and 1 a plane can follow. One held vertical turns only about its u, the plumb line. */
+const PLANE_UNKNOWNS = { free: [0, 1, 2], vertical: [1, 2], level: [2] };
+const EVERY_30_DEG = Array.from({ length: 12 }, (_, k) => 30 * k * DEGREE);
 
-interface Scatter {
-  readonly variance: number;
-  readonly dof: number;
-}
-
-const times = ({ variance, dof }: Scatter, cofactor: number): Scatter => ({
-  variance: variance * cofactor,
-  dof,
-});
-
-/** For a sum of independent parts, with Welch and Satterthwaite's degrees of freedom. */
-function halfWidth(...parts: Scatter[]): number {
-  const variance = parts.reduce((sum, part) => sum + part.variance, 0);
+/** For the sum of two independent parts, with Welch and Satterthwaite's degrees of freedom. */
+function studentWidth(first: Scatter, second: Scatter = NO_SCATTER): number {
+  const variance = first.variance + second.variance;
   if (!(variance > 0)) return 0;
-  const dof = 1 / parts.reduce((sum, part) => sum + (part.variance / variance) ** 2 / part.dof, 0);
+  const share = first.variance / variance;
+  const dof = 1 / ((share * share) / first.dof + ((1 - share) * (1 - share)) / second.dof);
   // Rounded with a lean upwards, since the approximation runs wide at one or two degrees of freedom.
   return t95(Math.round(dof + 0.25)) * Math.sqrt(variance);
 }
 
-/** ± t·s·√Q. A spot shot twice is counted once, as the repeat says nothing new. */
-export function intervalsOf(fit: CircleFit, spotCount: number, options: FitOptions): Intervals | null {
-  const held = options.heldRadius !== null;
-  const inPlane = held ? invert(fit.normalMatrix.slice(0, 2).map((row) => row.slice(0, 2))) : fit.cofactors;
-  if (spotCount <= 3 || !inPlane || !fit.cofactors) return null;
-  const scatter = (squares: number, unknowns: number): Scatter => {
-    const dof = spotCount - unknowns;
-    if (options.accuracy === null) return { variance: squares / dof, dof };
-    // A stated accuracy that the scatter belies must not narrow the interval.
-    return {
-      variance: Math.max((options.accuracy ** 2 * fit.count) / spotCount, squares / dof),
-      dof: Infinity,
-    };
+/** s²·Q for any mix of unknowns. A spot shot twice counts once, and an accuracy that the scatter belies narrows nothing. */
+function scatterOf(fit: Fitted, squares: number, unknowns: readonly number[]) {
+  const { accuracy } = fit.setting;
+  const isAll = unknowns.length === fit.normalMatrix.length;
+  const cofactors = (isAll ? fit.cofactors : invert(subMatrix(fit.normalMatrix, unknowns))) ?? [];
+  const dof = fit.spotCount - unknowns.length;
+  const variance = Math.max(((accuracy ?? 0) ** 2 * fit.count) / fit.spotCount, squares / dof);
+  return (slopes: readonly number[]): Scatter => {
+    const mix = unknowns.map((unknown) => slopes[unknown]);
+    return { variance: variance * quadraticForm(cofactors, mix), dof: accuracy === null ? dof : Infinity };
   };
-  const radial = scatter(fit.radialSquares, held ? 2 : 3);
-  const outOfPlane = scatter(fit.planeSquares, PLANE_UNKNOWNS[fit.plane]);
-  const alongNormal = fit.plane === 'level' ? 1 / fit.count : fit.cofactors[2][2];
+}
+
+const bellsOf = ({ explanations, logTotal }: Weighing, mix: number[], off: number, chance = 1): Bell[] =>
+  explanations.map(({ logWeight, noise, solved }) => {
+    let cofactor = 0;
+    for (let i = 0; i < mix.length; i++)
+      cofactor += mix[i] * (mix[i] * solved[i][i] - 2 * innerProduct(solved[i], mix));
+    const weight = chance * Math.exp(logWeight - logTotal);
+    return {
+      weight,
+      mean: off + innerProduct(mix, solved[mix.length]),
+      sigma: noise * Math.sqrt(Math.abs(cofactor)),
+    };
+  });
+
+/** It holds 95%. An unlikely form can lie far outside that, so it is also wide enough to make a gross miss rare. */
+function widthOver(bells: readonly Bell[], least = 0): number {
+  const { intervals, chance } = LIMITS.grossMiss;
+  return halfWidthOf(bells, 1 - chance, intervals * halfWidthOf(bells, 0.95, least)) / intervals;
+}
+
+/** The point of the axis at `offset`, in a direction, plus `radii` times the radius. */
+function placeReading({ fit, figure }: Answer, direction: Vec, offset: number, radii: number): Reading {
+  return (from) => {
+    const { u, v, normal, taper, radius } = from;
+    const slant = Math.sqrt(1 + taper * taper);
+    const rise = dot(normal, direction);
+    // The centre stays abreast of the centroid, so it slides along an axis that turns.
+    const slide = scale(subtract(from.centroid, from.center), rise + radii * taper);
+    const turn = along(slide, direction, offset - radius * taper);
+    const shifts = [slant * dot(u, direction), slant * dot(v, direction), slant * radii];
+    const slopes = shifts.concat(dot(u, turn), dot(v, turn), from.model.shape === 'sphere' ? rise : 0);
+    const pointOf = (each: Figure): Vec => along(each.center, each.normal, offset);
+    const apart = subtract(pointOf(from), pointOf(figure));
+    // A wall's centre is at any height, so a rival differs only in plan.
+    const off = dot(from === fit ? apart : sideways(apart, UP), direction);
+    return { slopes, off: off + radii * (radius - figure.radius) };
+  };
+}
+
+/** The half-width of any reading. Unless a departure is beyond doubt, it is never under Student's ± t·s·√Q. */
+function widthsOf(answer: Answer): (reading: Reading, ofPlane?: Scatter) => number {
+  const { weighing, rival } = answer;
+  const plainScatter = (fit: Fitted) => scatterOf(fit, fit.radialSquares, fit.unknowns);
+  const own = plainScatter(answer.fit);
+  const bellsFrom = ({ fit, weighing: weighed }: Answer, reading: Reading, weight: number): Bell[] => {
+    const { slopes, off } = reading(fit);
+    const mix = fit.unknowns.map((unknown) => slopes[unknown]);
+    if (weighed) return bellsOf(weighed, mix, off, weight);
+    return [{ weight, mean: off, sigma: studentWidth(plainScatter(fit)(slopes)) / t95(Infinity) }];
+  };
+  return (reading, ofPlane = NO_SCATTER) => {
+    const plain = weighing?.surest.has.length ? NO_SCATTER : own(reading(answer.fit).slopes);
+    if (!weighing && !rival) return studentWidth(plain, ofPlane);
+    const bells = bellsFrom(answer, reading, 1 - (rival?.chance ?? 0));
+    const least = studentWidth(plain);
+    const mixed = widthOver(rival ? bells.concat(bellsFrom(rival, reading, rival.chance)) : bells, least);
+    return Math.sqrt(studentWidth(plain, ofPlane) ** 2 + mixed ** 2 - least ** 2);
+  };
+}
+
+export function intervalsOf(answer: Answer): AllIntervals | null {
+  const { fit, figure } = answer;
+  const { cofactors, model, u, v } = fit;
+  if (!cofactors || fit.spotCount <= model.unknowns.length) return null;
+  const isCircle = model.shape === 'circle';
+  const widthOf = widthsOf(answer);
+  const ofPlane = isCircle ? scatterOf(fit, fit.planeSquares, PLANE_UNKNOWNS[fit.plane]) : () => NO_SCATTER;
+  const hasTilt = fit.plane === 'free' && model.shape !== 'sphere';
+  const tiltDegAt = (angle: number, cos = Math.cos(angle), sin = Math.sin(angle)): number => {
+    if (isCircle || !hasTilt) return studentWidth(ofPlane([cos, sin, 0])) / fit.radius / DEGREE;
+    const off = -cos * dot(figure.normal, u) - sin * dot(figure.normal, v);
+    return widthOf(() => ({ slopes: [0, 0, 0, cos, sin, 0], off })) / DEGREE;
+  };
+  // From one side, a taper looks like a lean towards the shots.
+  const telling = isCircle ? UP : subtract(fit.centroid, fit.center);
+  const tiltDeg = tiltDegAt(Math.atan2(dot(telling, v), dot(telling, u)));
+  const k = isCircle ? 0 : LEAN_U;
+  const weakest = Math.atan2(2 * cofactors[k][k + 1], cofactors[k][k] - cofactors[k + 1][k + 1]) / 2;
+  const worstTiltDeg = hasTilt ? Math.max(tiltDeg, tiltDegAt(weakest)) : 0;
   const centerAlong = (direction: Vec): number =>
-    halfWidth(
-      times(radial, quadraticForm(inPlane, [dot(fit.u, direction), dot(fit.v, direction), 0])),
-      times(outOfPlane, alongNormal * dot(fit.normal, direction) ** 2),
+    widthOf(placeReading(answer, direction, 0, 0), ofPlane([0, 0, dot(fit.normal, direction)]));
+  const ofPoint = (offset: number, radius: number | null, cos: number, sin: number): number => {
+    const [swing, reach] = [offset / fit.radius, (radius ?? figure.radius) / fit.radius];
+    const reading = placeReading(answer, along(scale(u, cos), v, sin), offset, radius === null ? 1 : 0);
+    const across = widthOf(reading, ofPlane([swing * cos, swing * sin, 0]));
+    return Math.hypot(
+      across,
+      isCircle ? studentWidth(ofPlane([reach * cos, reach * sin, 1])) : centerAlong(fit.normal),
     );
+  };
+  const opening = { slopes: [0, 0, 0, 0, 0, 1], off: Math.atan(fit.taper) - Math.atan(figure.taper) };
   return {
-    radius: held ? 0 : halfWidth(times(radial, fit.cofactors[2][2])),
+    radius: fit.unknowns === model.unknowns ? widthOf(placeReading(answer, scale(UP, 0), 0, 1)) : 0,
     center: { x: centerAlong(EAST), y: centerAlong(NORTH), z: centerAlong(UP) },
     centerAlong,
-    tiltDeg: fit.plane === 'free' ? halfWidth(times(outOfPlane, tiltSigmaFactor(fit) ** 2)) / DEGREE : null,
+    tiltDeg: hasTilt ? (isCircle ? tiltDeg : worstTiltDeg) : null,
+    worstTiltDeg,
+    halfAngleDeg: model.shape === 'cone' ? widthOf(() => opening) / DEGREE : null,
+    ofSecondCircle: (offset, radius) =>
+      Math.max(...EVERY_30_DEG.map((angle) => ofPoint(offset, radius, Math.cos(angle), Math.sin(angle)))),
   };
+}
+
+/** The same weighing, with the lean as an unknown. Null unless the shots fix it better than a usual lean. */
+export function wallLeanOf(fit: Fitted): WallLean | null {
+  const { u, v, plane, planeSquares, setting, unknowns } = fit;
+  const hasDepth = plane === 'level' && LIMITS.lean.size * Math.sqrt(planeSquares) > ordinaryNoise(setting);
+  const weighing = hasDepth && weigh(fit, [LEAN_U, LEAN_V, ...unknowns]);
+  if (!weighing) return null;
+  const rate = weighing.surest.solved[2 + unknowns.length];
+  const rateAlong95 = (direction: Vec): number => {
+    const mix = [dot(u, direction), dot(v, direction), ...unknowns.map(() => 0)];
+    return widthOver(bellsOf(weighing, mix, -innerProduct(mix, rate)));
+  };
+  const isShown = Math.max(rateAlong95(EAST), rateAlong95(NORTH)) < LIMITS.lean.size;
+  return isShown ? { rate: along(scale(u, rate[0]), v, rate[1]), rateAlong95 } : null;
 }

@@ -1,99 +1,104 @@
-import type { Cloud } from '../math/cloud';
+import { allIndexes, pick, sampleIndexes } from '../math/cloud';
 import { seededRandom } from '../math/random';
+import type { Steps } from '../math/steps';
+import { tQuantile } from '../math/student';
+import { adjust, type Task } from './adjust';
+import type { FitFailure } from './fit';
+import { placementScratch } from './fit-circle';
+import { EFFORT, LIMITS } from './limits';
+import { isRing, ordinaryNoise, type Figure, type Fitted } from './model';
+import { isShapeless } from './shape-checks';
+import { areParallel } from './shapes/cylinder';
+import { nearIndexes } from './spots';
 
-const ALL_TRIPLES_UP_TO = 12;
-const RANDOM_TRIPLES = 100;
+const smallest = (values: readonly number[], count: number): number[] =>
+  allIndexes(values.length)
+    .sort((a, b) => values[a] - values[b])
+    .slice(0, count);
 
-function eachTriple(count: number, visit: (first: number, second: number, third: number) => void): void {
-  if (count > ALL_TRIPLES_UP_TO) {
-    const random = seededRandom(count);
-    const any = (): number => Math.floor(random() * count);
-    for (let triple = 0; triple < RANDOM_TRIPLES; triple++) visit(any(), any(), any());
-    return;
+/** The `kept` points that are nearest to a figure, and the sum of their squared distances. */
+function coreAround({ model, cloud }: Task, figure: Figure, kept: number) {
+  const { radial, outOfPlane } = model.place(cloud, figure, placementScratch(cloud.count));
+  const ofPlane = isRing(model) ? 1 : 0;
+  const squares = allIndexes(cloud.count).map((i) => radial[i] ** 2 + ofPlane * outOfPlane[i] ** 2);
+  const members = smallest(squares, kept);
+  return { figure, members, sum: members.reduce((sum, i) => sum + squares[i], 0) };
+}
+
+type Core = ReturnType<typeof coreAround>;
+
+const bestCores = (task: Task, figures: readonly Figure[], kept: number, most: number): Core[] =>
+  figures
+    .map((figure) => coreAround(task, figure, kept))
+    .sort((a, b) => a.sum - b.sum)
+    .slice(0, most);
+
+/** The surfaces that these starts lead to, the best first. */
+function* minimaFrom(task: Task, starts: readonly Figure[]): Steps<Fitted[]> {
+  const found: (Fitted | null)[] = [];
+  for (const start of starts) found.push(yield* adjust(task, start));
+  return found.filter((fit) => fit !== null).sort((a, b) => a.radialSquares - b.radialSquares);
+}
+
+/** Surfaces through the points that are near each other, and through handfuls that may be free of the bad ones. */
+function* guessSurfaces({ model, cloud, setting }: Task, kept: number): Steps<Figure[]> {
+  const nearOnes = nearIndexes(cloud);
+  const near = nearOnes.length < kept ? cloud : pick(cloud, nearOnes);
+  const guesses = model.starts(near, kept);
+  const minima = yield* minimaFrom({ model, cloud: near, setting }, guesses);
+  if (minima[0]?.scatter <= ordinaryNoise(setting)) return [minima[0]];
+  const random = seededRandom(near.count);
+  const size = model.unknowns.length + 2;
+  for (let draw = 0; draw < EFFORT.handfuls && size < near.count; draw++) {
+    const handful = { model, cloud: pick(near, smallest(allIndexes(near.count).map(random), size)), setting };
+    const starts = bestCores(handful, model.starts(handful.cloud, size), size, EFFORT.followed / 2);
+    guesses.push(
+      ...(yield* minimaFrom(
+        handful,
+        starts.map(({ figure }) => figure),
+      )),
+    );
   }
-  for (let i = 0; i < count; i++) {
-    for (let j = i + 1; j < count; j++) for (let k = j + 1; k < count; k++) visit(i, j, k);
+  return guesses.concat(minima);
+}
+
+/** The figure with the least sum of its `kept` smallest squares (after Rousseeuw), if anything fits. */
+export function* robustStart(task: Task, kept: number): Steps<Core | undefined> {
+  const { model, cloud, setting } = task;
+  // Three points fix a circle, so its own start has already tried enough of them.
+  if (model.shape === 'circle') return bestCores(task, model.starts(cloud, kept), kept, 1)[0];
+  let figures = yield* guessSurfaces(task, kept);
+  // The best are fitted again and again to their nearest points, so that many bad shots lose their pull together.
+  for (let most: number = EFFORT.handfuls; most > 1; most /= 2) {
+    const cores = bestCores(task, figures, kept, most);
+    figures = [];
+    for (const { figure, members } of cores)
+      figures.push((yield* adjust({ model, cloud: pick(cloud, members), setting }, figure)) ?? figure);
   }
+  return bestCores(task, figures, kept, 1)[0];
 }
 
 /**
- * Fills `squares` with each point's squared distance from the circle through three points, if there is one.
- * It runs for every triple of every ring, so the vectors are written out.
+ * The surface that fits sound spots best. Where they cannot tell it from another, as the corners of a box lie
+ * on three cylinders, only a hint of the axis can choose.
  */
-function measureAgainst(
-  { x, y, z, count }: Cloud,
-  first: number,
-  second: number,
-  third: number,
-  squares: Float64Array,
-): boolean {
-  const ax = x[second] - x[first],
-    ay = y[second] - y[first],
-    az = z[second] - z[first];
-  const bx = x[third] - x[first],
-    by = y[third] - y[first],
-    bz = z[third] - z[first];
-  const nx = ay * bz - az * by,
-    ny = az * bx - ax * bz,
-    nz = ax * by - ay * bx;
-  const aa = ax * ax + ay * ay + az * az;
-  const bb = bx * bx + by * by + bz * bz;
-  const nn = nx * nx + ny * ny + nz * nz;
-  if (!(nn > 1e-20 * aa * bb)) return false;
-  // The centre lies at (aa·b − bb·a) × n / 2nn from the first point.
-  const mx = aa * bx - bb * ax,
-    my = aa * by - bb * ay,
-    mz = aa * bz - bb * az;
-  const tx = (my * nz - mz * ny) / (2 * nn),
-    ty = (mz * nx - mx * nz) / (2 * nn),
-    tz = (mx * ny - my * nx) / (2 * nn);
-  const cx = x[first] + tx,
-    cy = y[first] + ty,
-    cz = z[first] + tz;
-  const { sqrt } = Math;
-  const radius = sqrt(tx * tx + ty * ty + tz * tz);
-  for (let i = 0; i < count; i++) {
-    const dx = x[i] - cx;
-    const dy = y[i] - cy;
-    const dz = z[i] - cz;
-    const along = dx * nx + dy * ny + dz * nz;
-    const heightSquare = (along * along) / nn;
-    const reachSquare = dx * dx + dy * dy + dz * dz - heightSquare;
-    const radial = (reachSquare > 0 ? sqrt(reachSquare) : 0) - radius;
-    squares[i] = radial * radial + heightSquare;
-  }
-  return true;
-}
-
-/** The sum of the `kept` smallest values, or Infinity once it is plain that it reaches `toBeat`. */
-function trimmedSum(squares: Float64Array, kept: number, toBeat: number): number {
-  // For any bar, kept × bar less the shortfalls below the bar is a lower bound, which spares most sorts.
-  const bar = (3 * toBeat) / kept;
-  let bound = kept * bar;
-  for (let i = 0, count = squares.length; i < count; i++) if (squares[i] < bar) bound -= bar - squares[i];
-  if (bound >= toBeat) return Infinity;
-  squares.sort();
-  let sum = 0;
-  for (let i = 0; i < kept; i++) sum += squares[i];
-  return sum;
-}
-
-/**
- * Flags just over half of the points: those nearest to the three-point circle with the least trimmed sum
- * of squares (after Rousseeuw). Null when every triple is a line.
- */
-export function robustCore(cloud: Cloud): Uint8Array | null {
-  const kept = Math.floor((cloud.count + 4) / 2);
-  const squares = new Float64Array(cloud.count);
-  let best = { sum: Infinity, first: 0, second: 0, third: 0 };
-  eachTriple(cloud.count, (first, second, third) => {
-    if (!measureAgainst(cloud, first, second, third, squares)) return;
-    const sum = trimmedSum(squares, kept, best.sum);
-    if (sum < best.sum) best = { sum, first, second, third };
+export function* chooseSurface({ model, cloud, setting }: Task, found: Figure[]): Steps<Figure | FitFailure> {
+  const sample = pick(cloud, sampleIndexes(cloud.count, EFFORT.sample));
+  const starts = model.starts(sample, sample.count).concat(found);
+  const minima = yield* minimaFrom({ model, cloud: sample, setting }, starts);
+  if (minima.length === 0 || isShapeless(minima[0])) return minima[0] ?? 'noSurface';
+  const dof = sample.count - model.unknowns.length;
+  const { scatter, resolution } = minima[0];
+  // Two variances with the same degrees of freedom are compared by Student's t.
+  const asGood = minima.filter((fit) => {
+    const ratio = Math.max(fit.scatter, resolution) / Math.max(scatter, resolution);
+    return (Math.sqrt(dof) / 2) * (ratio - 1 / ratio) < tQuantile(2 * LIMITS.luck, dof);
   });
-  if (!measureAgainst(cloud, best.first, best.second, best.third, squares)) return null;
-  const core = new Uint8Array(cloud.count);
-  const nearestFirst = Array.from(squares, (_, index) => index).sort((a, b) => squares[a] - squares[b]);
-  for (const index of nearestFirst.slice(0, kept)) core[index] = 1;
-  return core;
+  // The two ends of a thin pipe are also two patches of a far larger one.
+  const tied = asGood.filter((fit) => asGood.every(({ radius }) => fit.radius < LIMITS.clearly * radius));
+  if (tied.every(({ normal }) => areParallel(normal, tied[0].normal, LIMITS.sameAxisDeg)))
+    return tied[0] ?? 'noSurface';
+  const { axisHint } = setting;
+  const hinted = axisHint && tied.find((fit) => areParallel(fit.normal, axisHint, EFFORT.directionsApartDeg));
+  return hinted ?? 'severalSurfaces';
 }

@@ -1,10 +1,19 @@
 import { allIndexes, type Cloud } from '../math/cloud';
-import { medianReach } from './far-points';
+import { LIMITS } from './limits';
 
-/** More points are a scan, whose neighbours lie close without being repeats. */
-export const MOST_AIMED_SHOTS = 200;
-/** Points spread evenly along an arc lie 4 × size / count apart; this is a tenth of that. */
-const SAME_SPOT = 0.4;
+export const medianOf = (values: Float64Array): number => values.slice().sort()[values.length >> 1];
+
+function squaresFromMiddle({ x, y, z }: Cloud): Float64Array {
+  const [midX, midY, midZ] = [x, y, z].map(medianOf);
+  return x.map((_, i) => (x[i] - midX) ** 2 + (y[i] - midY) ** 2 + (z[i] - midZ) ** 2);
+}
+
+/** The points that are not far from the rest, as a station or a backsight is. It asks nothing of their shape. */
+export function nearIndexes(cloud: Cloud): number[] {
+  const squares = squaresFromMiddle(cloud);
+  const limit = LIMITS.farFromRest ** 2 * medianOf(squares);
+  return allIndexes(cloud.count).filter((i) => squares[i] <= limit);
+}
 
 function reachFromFirst({ x, y, z, count }: Cloud): number {
   let most = 0;
@@ -14,7 +23,7 @@ function reachFromFirst({ x, y, z, count }: Cloud): number {
 }
 
 function spotsAtSize({ x, y, z, count }: Cloud, size: number): number[] {
-  const limit = ((SAME_SPOT * size) / count) ** 2;
+  const limit = ((LIMITS.sameSpot.ofSizeOverCount * size) / count) ** 2;
   const spots: number[] = [];
   for (let i = 0; i < count; i++) {
     let isRepeat = false;
@@ -34,9 +43,10 @@ function spotsAtSize({ x, y, z, count }: Cloud, size: number): number[] {
  * checks the instrument and says nothing new about the shape. `largestSize` is for long, thin objects.
  */
 export function spotIndexes(cloud: Cloud, largestSize = Infinity): number[] {
-  if (cloud.count > MOST_AIMED_SHOTS) return allIndexes(cloud.count);
+  if (cloud.count > LIMITS.sameSpot.mostShots) return allIndexes(cloud.count);
   const most = Math.min(largestSize, reachFromFirst(cloud));
   // Most sets have no repeats even at the largest size, which spares the medians.
   const spots = spotsAtSize(cloud, most);
-  return spots.length === cloud.count ? spots : spotsAtSize(cloud, Math.min(most, medianReach(cloud)));
+  if (spots.length === cloud.count) return spots;
+  return spotsAtSize(cloud, Math.min(most, Math.sqrt(medianOf(squaresFromMiddle(cloud)))));
 }

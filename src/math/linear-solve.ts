@@ -1,10 +1,13 @@
 export type Matrix = readonly (readonly number[])[];
 
-/** The inverse of a small symmetric positive definite matrix, by Gauss-Jordan; null when it is singular. */
-export function invert(matrix: Matrix): number[][] | null {
+/**
+ * The inverse of a small symmetric positive definite matrix, by Gauss-Jordan; null when it is singular. Stopped
+ * after some `pivots`, it holds their inverse, to its right the regressions on them, and below those what they leave.
+ */
+export function invert(matrix: Matrix, pivots = matrix.length): number[][] | null {
   const size = matrix.length;
   const rows = matrix.map((row) => row.slice());
-  for (let k = 0; k < size; k++) {
+  for (let k = 0; k < pivots; k++) {
     const pivotRow = rows[k];
     const pivot = pivotRow[k];
     if (!(pivot > 1e-15 * matrix[k][k])) return null;
@@ -21,8 +24,20 @@ export function invert(matrix: Matrix): number[][] | null {
   return rows;
 }
 
-const innerProduct = (a: readonly number[], b: readonly number[]): number =>
-  a.reduce((sum, value, i) => sum + value * b[i], 0);
+export function innerProduct(a: ArrayLike<number>, b: ArrayLike<number>): number {
+  let sum = 0;
+  for (let i = 0, count = a.length; i < count; i++) sum += a[i] * b[i];
+  return sum;
+}
+
+export const subMatrix = (matrix: Matrix, places: readonly number[]): number[][] =>
+  places.map((i) => places.map((j) => matrix[i][j]));
+
+/** The sums of the products of every two columns. */
+export function productSums(columns: readonly ArrayLike<number>[]): number[][] {
+  const lower = columns.map((a, i) => columns.slice(0, i + 1).map((b) => innerProduct(a, b)));
+  return lower.map((row, i) => lower.map((other, j) => (j <= i ? row[j] : other[i])));
+}
 
 export const multiply = (matrix: Matrix, vector: readonly number[]): number[] =>
   matrix.map((row) => innerProduct(row, vector));
@@ -43,16 +58,8 @@ export function regress(
   rows: Matrix,
   values: readonly number[],
 ): { coefficients: number[]; cofactors: number[][] } | null {
-  const size = rows[0].length;
-  const matrix = rows[0].map(() => rows[0].map(() => 0));
-  const right = rows[0].map(() => 0);
-  for (let k = 0; k < rows.length; k++) {
-    const row = rows[k];
-    for (let i = 0; i < size; i++) {
-      right[i] += row[i] * values[k];
-      for (let j = 0; j < size; j++) matrix[i][j] += row[i] * row[j];
-    }
-  }
-  const cofactors = invert(matrix);
+  const columns = rows[0].map((_, i) => rows.map((row) => row[i]));
+  const right = multiply(columns, values);
+  const cofactors = invert(productSums(columns));
   return cofactors && { coefficients: multiply(cofactors, right), cofactors };
 }

@@ -1,0 +1,97 @@
+import { cloudOf, includedIndexes, pick, type Cloud } from '../math/cloud';
+import type { Steps } from '../math/steps';
+import { adjust } from './adjust';
+import type { FitFailure, Shot } from './fit';
+import { LIMITS } from './limits';
+import type { Fitted, Setting } from './model';
+import { isLine } from './shape-checks';
+import { sortShots, type Failed, type Sorted } from './sort-shots';
+import { hasOffsets, ontoSurface, reachesPastAxis } from './target-offsets';
+
+export interface Solution {
+  readonly sorted: Sorted;
+  /** Every shot, moved from its target onto the surface. */
+  readonly cloud: Cloud;
+  readonly used: readonly number[];
+  readonly suspects: readonly Failed[];
+  readonly setAside: readonly Failed[];
+  /** The fit of the used shots; that of the sound ones; and that again, with no radius held. */
+  readonly whole: Fitted;
+  readonly sound: Fitted;
+  readonly unheld: Fitted;
+}
+
+type Solving = Steps<Solution | FitFailure>;
+
+/** Beyond this, float64 no longer holds a coordinate to a thousandth. */
+const MAX_COORDINATE = 1e12;
+
+function inRange({ x, y, z, count }: Cloud): boolean {
+  const most = MAX_COORDINATE * MAX_COORDINATE;
+  for (let i = 0; i < count; i++) if (!(x[i] * x[i] + y[i] * y[i] + z[i] * z[i] < most)) return false;
+  return true;
+}
+
+/** The included shots less some of those that failed, fitted freely and as asked. */
+function* fitWithout(left: Failed[], all: Cloud, included: number[], sorted: Sorted, setting: Setting) {
+  const { model, screening, failed, start = null } = sorted;
+  const { method, side } = setting;
+  // A cone has every radius somewhere.
+  const heldRadius = model.shape === 'cone' ? null : setting.heldRadius;
+  const leftOut = new Set(left.map(({ index }) => index));
+  const indexes = left.length > 0 ? included.filter((index) => !leftOut.has(index)) : included;
+  const task = { model, cloud: pick(all, indexes), setting };
+  const spotCount = left.reduce((count, { isSpot }) => count - +isSpot, sorted.spots.length);
+  const isCircle = model.shape === 'circle';
+  const atHand =
+    isCircle && !side && left.length === failed.length && spotCount === indexes.length && screening?.fit;
+  const isAtHand = atHand && atHand.model === model && atHand.count === spotCount;
+  let free = isAtHand ? atHand : yield* adjust(task, start, { side, spotCount });
+  // A far shot that was put back can keep the search from settling; the suspects must still be named.
+  if (!free && left.length < failed.length) free = yield* adjust(task, start);
+  const isAsAsked = heldRadius === null && !(isCircle && method === 'geometric');
+  const asked = isAsAsked
+    ? free
+    : yield* adjust(task, free ?? start, { method, heldRadius, side, spotCount });
+  return free && { indexes, free, asked };
+}
+
+function* solveCloud(shots: readonly Shot[], cloud: Cloud, setting: Setting): Solving {
+  const { heldRadius, shape } = setting;
+  const included = includedIndexes(shots);
+  if (included.length < (shape === 'circle' ? 3 : LIMITS.leastOnSurface)) return 'tooFewPoints';
+  if (!inRange(cloud) || (heldRadius ?? 0) > MAX_COORDINATE) return 'outOfRange';
+  const sorted = yield* sortShots(pick(cloud, included), setting);
+  if (typeof sorted === 'string') return sorted;
+  const failed = sorted.failed.map((shot) => ({ ...shot, index: included[shot.index] }));
+  const stays = ({ standing, index }: Failed) =>
+    standing === 'near' || standing === 'secondRing' || shots[index].kept;
+  const suspects = failed.filter(stays);
+  const setAside = failed.filter((shot) => !stays(shot));
+  const all = yield* fitWithout(setAside, cloud, included, sorted, setting);
+  const core = suspects.length === 0 ? all : yield* fitWithout(failed, cloud, included, sorted, setting);
+  if (!all || !core) return shape === 'circle' ? 'collinear' : 'noSurface';
+  const { free: unheld, asked: sound } = core;
+  const { major, minor } = unheld.spread;
+  // A few shots of a line can pass as the core of a circle; one far stray cannot make a line of a ring.
+  if (isLine(unheld) || (minor < LIMITS.line.thin ** 2 * major && isLine(all.free))) return 'collinear';
+  // Points on a circle or a sphere lie within its radius of their centroid, on average.
+  const reach = shape === 'circle' || shape === 'sphere' ? Math.sqrt(major + minor) : 0;
+  if (heldRadius !== null && reach > (1 + LIMITS.shapeless.along) * heldRadius) return 'heldRadiusTooSmall';
+  const whole = all.asked ?? all.free;
+  return sound
+    ? { sorted, cloud, used: all.indexes, suspects, setAside, whole, sound, unheld }
+    : 'notConverged';
+}
+
+/** Decides what the shots lie on and which of them do, and makes the plain fits. */
+export function* solve(shots: readonly Shot[], setting: Setting): Solving {
+  if (!hasOffsets(shots, setting)) return yield* solveCloud(shots, cloudOf(shots), setting);
+  let solution = yield* solveCloud(shots, cloudOf(shots), { ...setting, heldRadius: null, accuracy: null });
+  // Offsets that differ from shot to shot bend the first fit, and with it the directions that they are applied in.
+  for (let round = 0; round < 2 && typeof solution !== 'string'; round++) {
+    if (round === 0 && reachesPastAxis(shots, solution.sound.radius, setting)) return 'offsetTooLarge';
+    solution = yield* solveCloud(shots, ontoSurface(shots, solution.sound), setting);
+  }
+  return solution;
+}
