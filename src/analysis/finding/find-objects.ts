@@ -1,74 +1,99 @@
-import { fitPlane } from '../../fitting/plane';
-import { allIndexes, cloudOf } from '../../math/cloud';
+import { allIndexes, includedIndexes } from '../../math/cloud';
 import type { Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
-import type { SplitBasis } from '../../project/project';
-import { radiusOfBands } from './bands';
+import { arrange, isStanding } from './arrange';
+import type { Rings } from './belief';
+import { asTold } from './chosen-rule';
+import { addNamesakes, addNearShots, draftOf, type Draft } from './drafts';
 import type { Findable, Found, FoundObject, Search } from './found';
-import { candidatesBy, groupsOf, type Candidate } from './ring-candidates';
-import { areSeparateRings } from './separate-rings';
+import { bestStack, principalAxes } from './gaps';
+import { objectsNamed, objectsOf } from './grouping';
+import { nameAfterRings, nameObjects, nameRings } from './names';
+import { namingsOf, type Naming } from './namings';
+import { isPlainlyOneRing } from './one-ring';
+import { sortedBy } from './order';
+import { searchAmong } from './search';
+import { siteOf, type Site } from './site';
 
-const BASES: readonly SplitBasis[] = ['column', 'id', 'code', 'height', 'axis'];
-const STEEP = 0.7;
+type Namings = ReturnType<typeof namingsOf>;
 
-interface Grouping {
-  readonly basis: SplitBasis;
-  readonly candidate: Candidate;
-}
+const allInOneRing = (count: number): Found => ({
+  objects: [{ name: null, kind: 'circle', rings: [{ name: null, members: allIndexes(count) }] }],
+  basis: null,
+});
 
-const runsIn = (names: readonly string[]): number => names.filter((name, i) => name !== names[i - 1]).length;
-
-const includedGroups = (points: readonly Findable[], candidate: Candidate): Findable[][] =>
-  [...groupsOf(candidate).values()].map((group) => group.map((i) => points[i]).filter((p) => p.included));
-
-function* borneOut(points: readonly Findable[], bases: readonly SplitBasis[]): Steps<Grouping | null> {
-  const found: (Grouping & { ringCount: number; runs: number })[] = [];
-  for (const basis of bases) {
-    for (const candidate of candidatesBy(basis, points)) {
-      yield;
-      const { names, evidence, direction } = candidate;
-      if (names.every((name) => name === names[0])) continue;
-      if (found.some((other) => other.candidate.direction === direction)) continue;
-      const groups = includedGroups(points, candidate);
-      if (!areSeparateRings(groups, evidence)) continue;
-      const runs = runsIn(names);
-      if (!direction || (runs === groups.length && found.length === 0)) return { basis, candidate };
-      found.push({ basis, candidate, runs, ringCount: groups.filter(({ length }) => length >= 3).length });
-    }
+/** By the first naming that the geometry bears out, or else by geometry alone. */
+function* group(site: Site, namings: Namings, rule: Search['rule']): Steps<{ objects: Rings[]; naming: Naming | null }> {
+  for (const read of namings) {
+    const naming = yield* read();
+    const objects = naming && (yield* objectsNamed(site, naming));
+    if (objects) return { objects, naming };
   }
-  return found.sort((a, b) => a.ringCount - b.ringCount || a.runs - b.runs)[0] ?? null;
+  const all = allIndexes(site.count);
+  if (rule === 'height' || rule === 'axis') {
+    const stack = yield* bestStack(site, all, rule === 'height' ? [UP] : principalAxes(site, all));
+    if (stack.length > 0) return { objects: [stack], naming: null };
+  } else if (rule !== 'auto') return { objects: [], naming: null };
+  const objects = yield* objectsOf(site, yield* searchAmong(site, all, []));
+  const followsRule = (rings: Rings): boolean => rings.length > 1 && isStanding(draftOf(site, rings)) === (rule === 'height');
+  return { objects: rule === 'auto' || objects.some(followsRule) ? objects : [], naming: null };
 }
 
-function* chooseGrouping(points: readonly Findable[], { rule }: Search): Steps<Grouping | null> {
-  if (points.length === 0) return null;
-  const borne = yield* borneOut(points, rule === 'auto' ? BASES : [rule]);
-  if (borne || rule === 'auto') return borne;
-  for (const candidate of candidatesBy(rule, points)) {
-    if (candidate.names.some((name) => name !== candidate.names[0])) return { basis: rule, candidate };
+/** Names what geometry found, and returns the first naming that gave a ring its name. */
+function* name(points: readonly Findable[], drafts: Draft[], namings: Namings, used: Naming | null): Steps<Naming | null> {
+  let first = used;
+  if (used) {
+    nameRings(drafts, used);
+    addNamesakes(points, drafts, used);
   }
-  return null;
+  for (const read of used ? [] : namings) {
+    const naming = yield* read();
+    if (!naming || !nameRings(drafts, naming)) continue;
+    addNamesakes(points, drafts, naming);
+    first ??= naming;
+  }
+  if (drafts.length === 1) return first;
+  nameAfterRings(drafts);
+  for (const read of namings) {
+    const naming = drafts.some((draft) => draft.name === null) ? yield* read() : null;
+    if (naming) nameObjects(drafts, naming);
+  }
+  return first;
 }
 
-function kindOf(groups: readonly Findable[][]): FoundObject['kind'] {
-  const clouds = groups.filter(({ length }) => length >= 3).map(cloudOf);
-  if (clouds.length < 2) return 'circle';
-  const steep = clouds.filter((cloud) => Math.abs(fitPlane(cloud, 'free').normal.z) < STEEP);
-  return 2 * steep.length > clouds.length && radiusOfBands(UP, clouds[0], clouds[1]) === null
-    ? 'tunnel'
-    : 'tower';
+function basisOf(drafts: readonly Draft[], naming: Naming | null): Found['basis'] {
+  const [longest] = sortedBy(drafts, ({ rings }) => -rings.length);
+  if (naming && longest.rings.some((ring) => ring.name !== null)) return naming.basis;
+  return longest.rings.length > 1 && isStanding(longest) ? 'height' : 'axis';
 }
+
+function asOneObject(objects: readonly FoundObject[]): FoundObject {
+  const [{ kind }] = sortedBy(objects, ({ rings }) => -rings.length);
+  const rings = objects.flatMap((object) => object.rings);
+  const areNamed = rings.every((ring) => ring.name !== null);
+  return { name: null, kind: kind === 'pile' ? 'circle' : kind, rings: areNamed ? sortedBy(rings, ({ members }) => members[0]) : rings };
+}
+
+const ringCount = (drafts: readonly Draft[]): number => drafts.reduce((sum, { rings }) => sum + rings.length, 0);
 
 /** Finds the objects among a day's points, and the rings of each. */
 export function* findObjects(points: readonly Findable[], search: Search): Steps<Found> {
-  const grouping = yield* chooseGrouping(points, search);
-  if (!grouping) {
-    const rings = [{ name: null, members: allIndexes(points.length) }];
-    return { objects: [{ name: null, kind: 'circle', rings }], basis: null };
-  }
-  const { basis, candidate } = grouping;
-  const rings = [...groupsOf(candidate)].map(([name, members]) => ({
-    name: candidate.direction ? null : name,
-    members,
-  }));
-  return { objects: [{ name: null, kind: kindOf(includedGroups(points, candidate)), rings }], basis };
+  const { rule } = search;
+  const isTold = rule !== 'auto' || points.some(({ ringColumn }) => ringColumn);
+  if (!isTold && isPlainlyOneRing(points, search)) return allInOneRing(points.length);
+  const site = siteOf(points, includedIndexes(points), search);
+  if (site.count === 0) return allInOneRing(points.length);
+  yield;
+  const namings = namingsOf(points, rule);
+  const grouping = yield* group(site, namings, rule);
+  let drafts = grouping.objects.map((rings) => draftOf(site, rings));
+  const naming = ringCount(drafts) > 1 || grouping.naming ? yield* name(points, drafts, namings, grouping.naming) : null;
+  if (ringCount(drafts) > 1) yield* addNearShots(points, drafts);
+  else if (rule !== 'auto') drafts = [yield* asTold(site, points, namings, rule)];
+  if (ringCount(drafts) < 2) return allInOneRing(points.length);
+  yield;
+  const arranged = arrange(site, points, drafts);
+  const objects = search.isOneObject ? [asOneObject(arranged)] : arranged;
+  if (objects.every(({ rings }) => rings.length === 1)) return { objects, basis: null };
+  return { objects, basis: rule === 'auto' ? basisOf(drafts, naming) : rule };
 }

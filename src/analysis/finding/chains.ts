@@ -1,0 +1,123 @@
+import { allIndexes, cloudOf } from '../../math/cloud';
+import { mapInSteps, type Steps } from '../../math/steps';
+import { distance, dot, subtract } from '../../math/vector';
+import { isPileSized } from './belief';
+import { areNamed, overlapOf, PARALLEL, separation, stepOf, type Step } from './neighbours';
+import { groupedBy, sortedBy } from './order';
+import { pointTree } from './point-tree';
+import type { Site } from './site';
+import { traceAll, type Trace } from './trace';
+
+/** The traces of one object, from one end to the other. */
+export interface Chain {
+  readonly traces: readonly Trace[];
+  readonly joints: readonly Joint[];
+}
+
+export interface Joint {
+  readonly first: Trace;
+  readonly second: Trace;
+  readonly separation: number;
+}
+
+interface Link {
+  readonly from: number;
+  readonly to: number;
+  readonly step: Step;
+  readonly length: number;
+}
+
+const NEIGHBOURS = 6;
+const TRACES_A_STEP = 50;
+
+function disjointSets(count: number): { rootOf: (i: number) => number; join: (i: number, j: number) => void } {
+  const parents = allIndexes(count);
+  const rootOf = (i: number): number => {
+    while (parents[i] !== i) i = parents[i] = parents[parents[i]];
+    return i;
+  };
+  return { rootOf, join: (i, j) => void (parents[rootOf(i)] = rootOf(j)) };
+}
+
+function* linksAmong(traces: readonly Trace[], some: readonly number[], neighbours: number): Steps<Link[]> {
+  const centers = traces.map(({ outline }) => outline.center);
+  const tree = pointTree(cloudOf(centers), some);
+  const links: Link[] = [];
+  const nearest: number[][] = [];
+  const linkUp = (from: number): void => {
+    nearest[from] = tree.nearest(centers[from], neighbours + 1, 'space');
+    nearest[from].forEach((to) => {
+      if (nearest[to]?.includes(from)) return;
+      const step = stepOf(traces[from], traces[to]) ?? overlapOf(traces[from], traces[to]);
+      if (step) links.push({ from, to, step, length: distance(centers[from], centers[to]) });
+    });
+  };
+  yield* mapInSteps(some, linkUp, TRACES_A_STEP);
+  return sortedBy(links, ({ length }) => length);
+}
+
+/** The traces that can be reached from one, by the length of the way there. */
+function walkFrom(start: number, linksOf: readonly Link[][]): number[] {
+  const reached = [{ at: start, from: -1, way: 0 }];
+  for (let k = 0; k < reached.length; k++) {
+    const { at, from, way } = reached[k];
+    linksOf[at].forEach((link) => {
+      const next = link.from + link.to - at;
+      if (next !== from) reached.push({ at: next, from: at, way: way + link.length });
+    });
+  }
+  return sortedBy(reached, ({ way }) => way).map(({ at }) => at);
+}
+
+/** Joins rings that lie along one line, the nearest first. */
+export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> {
+  const { rootOf, join } = disjointSets(traces.length);
+  const linksOf = traces.map((): Link[] => []);
+  const centerOf = (i: number): Trace['outline']['center'] => traces[i].outline.center;
+  const goesOnTowards = (at: number, other: number): boolean =>
+    linksOf[at].some(({ from, to }) => dot(subtract(centerOf(from + to - at), centerOf(at)), subtract(centerOf(other), centerOf(at))) > 0);
+  const joints: (Joint & { at: number })[] = [];
+  const take = (link: Link): void => {
+    const { from, to, step } = link;
+    if (rootOf(from) === rootOf(to)) return;
+    // From far enough, a twin tunnel is in line too. But it lies alongside, not beyond the end.
+    if (step.across > step.first.radius && (goesOnTowards(from, to) || goesOnTowards(to, from))) return;
+    join(from, to);
+    linksOf[from].push(link);
+    linksOf[to].push(link);
+    const [first, second] = [traces[from], traces[to]];
+    joints.push({ first, second, separation: separation(site, first, second, step), at: from });
+  };
+
+  const all = allIndexes(traces.length);
+  yield* mapInSteps(yield* linksAmong(traces, all, NEIGHBOURS), take, TRACES_A_STEP);
+  // Across a long gap, or among piles, the next ring is not one of the nearest.
+  const ends = all.filter((i) => linksOf[i].length < 2 && !isPileSized(site, traces[i]));
+  yield* mapInSteps(yield* linksAmong(traces, ends, 2 * NEIGHBOURS), take, TRACES_A_STEP);
+
+  const jointsOf = groupedBy(joints, ({ at }) => rootOf(at));
+  return Array.from(groupedBy(all, rootOf).values(), (group) => {
+    const inOrder = group.length < 3 ? group : walkFrom(walkFrom(group[0], linksOf)[group.length - 1], linksOf);
+    return { traces: inOrder.map((i) => traces[i]), joints: jointsOf.get(rootOf(group[0])) ?? [] };
+  });
+}
+
+function asOne(site: Site, parts: readonly Trace[]): Trace {
+  if (parts.length === 1) return parts[0];
+  const [largest] = sortedBy(parts, ({ members }) => -members.length);
+  const members = parts.flatMap((part) => part.members);
+  const name = parts.find((part) => part.name !== null)?.name ?? null;
+  return { ...(traceAll(site, members) ?? largest), members, name, isProven: largest.isProven };
+}
+
+/** The rings of a chain. Traces that do not stand apart are one, unless each has a name. */
+export function ringsOf(site: Site, { traces, joints }: Chain): readonly Trace[] {
+  const closed = joints.filter((joint) => joint.separation === 0 && !areNamed(joint.first, joint.second));
+  if (closed.length === 0) return traces;
+  // Sweeps that cross each other all over a surface are no rings of it.
+  const crossing = closed.filter(({ first, second }) => Math.abs(dot(first.outline.normal, second.outline.normal)) < PARALLEL);
+  if (crossing.length > 1 && 4 * crossing.length > joints.length) return [asOne(site, traces)];
+  const { rootOf, join } = disjointSets(traces.length);
+  for (const { first, second } of closed) join(traces.indexOf(first), traces.indexOf(second));
+  return Array.from(groupedBy(traces, (_, i) => rootOf(i)).values(), (parts) => asOne(site, parts));
+}

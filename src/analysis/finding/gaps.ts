@@ -1,0 +1,131 @@
+import { covarianceOf } from '../../fitting/plane';
+import { pick, type Cloud } from '../../math/cloud';
+import { jacobiEigen } from '../../math/jacobi';
+import type { Steps } from '../../math/steps';
+import { distance, type Vec } from '../../math/vector';
+import { depthOf } from './outline';
+import { LIMITS } from './limits';
+import { areClear, separation, stepOf } from './neighbours';
+import { ascendingOrder, sortedBy } from './order';
+import { pointAt, type Site } from './site';
+import { sizeOf, traceMost, type Trace } from './trace';
+
+const BREAKS_TRIED = 4;
+const MOST_RUNS = 4;
+const GROUPS_A_STEP = 20;
+const LEAST_GAP_RATIO = 1.5;
+/** In median distances from the middle of the points. */
+const FAR = 4;
+
+/** Cuts along a direction at every gap above a size. The sizes are the clearest breaks between large gaps and small. */
+export function* cutsAlong({ x, y, z }: Cloud, indexes: readonly number[], direction: Vec): Generator<number[][]> {
+  const places = indexes.map((i) => x[i] * direction.x + y[i] * direction.y + z[i] * direction.z);
+  const order = ascendingOrder(places);
+  const gaps = order.slice(1).map((k, at) => places[k] - places[order[at]]);
+  const widest = new Float64Array(gaps).sort().reverse();
+  const breaks: { gap: number; ratio: number }[] = [];
+  for (let k = 0; k < Math.min(gaps.length, indexes.length / 2); k++) {
+    const ratio = widest[k] / (widest[k + 1] || widest[k] * 1e-6);
+    if (ratio > LEAST_GAP_RATIO) breaks.push({ gap: widest[k], ratio });
+  }
+  for (const { gap } of breaks.sort((a, b) => b.ratio - a.ratio).slice(0, BREAKS_TRIED)) {
+    const groups: number[][] = [];
+    order.forEach((k, at) => {
+      if (at === 0 || gaps[at - 1] >= gap) groups.push([]);
+      groups[groups.length - 1].push(indexes[k]);
+    });
+    yield groups;
+  }
+}
+
+/** Without far points, since one station would turn the axes towards itself. */
+export function principalAxes(site: Site, indexes: readonly number[]): Vec[] {
+  const median = (values: ArrayLike<number>): number => new Float64Array(values).sort()[values.length >> 1];
+  const { x, y, z } = pick(site, indexes);
+  const middle = { x: median(x), y: median(y), z: median(z) };
+  const reaches = indexes.map((i) => distance(pointAt(site, i), middle));
+  const limit = FAR * median(reaches);
+  const { covariance } = covarianceOf(pick(site, indexes.filter((_, k) => reaches[k] <= limit)));
+  return jacobiEigen(covariance).map(({ vector }) => vector);
+}
+
+interface Run {
+  readonly traces: Trace[];
+  readonly separations: number[];
+}
+
+/** The largest set of traces that follow one another in line. Null where many do not. */
+function runAmong(site: Site, traces: readonly Trace[]): Run | null {
+  const runs: Run[] = [];
+  const isBlunders = (trace: Trace, k: number): boolean =>
+    trace.outline.spots === 3 &&
+    [traces[k - 1], traces[k + 1]].some((ring) => ring?.isProven && stepOf(ring, trace) && separation(site, ring, trace) === 0);
+  for (const trace of traces.filter((each, k) => !isBlunders(each, k))) {
+    const isTaken = runs.some((run) => {
+      const last = run.traces[run.traces.length - 1];
+      const step = stepOf(last, trace);
+      if (!step) return false;
+      run.separations.push(separation(site, last, trace, step));
+      run.traces.push(trace);
+      return true;
+    });
+    if (!isTaken && runs.push({ traces: [trace], separations: [] }) > MOST_RUNS) return null;
+  }
+  return sortedBy(runs, (run) => -sizeOf(run.traces))[0] ?? null;
+}
+
+function* stackOf(site: Site, groups: readonly number[][], count: number): Steps<Trace[] | null> {
+  const places = new Map<Trace, number>();
+  let spare = (1 - LIMITS.explained.unnamed) * count;
+  for (let k = 0; k < groups.length; k++) {
+    const trace = traceMost(site, groups[k]);
+    const left = groups[k].length - (trace?.members.length ?? 0);
+    if ((spare -= left) < 0 || (!trace && left >= 2 * LIMITS.provingSpots)) return null;
+    if (trace && places.set(trace, k).size % GROUPS_A_STEP === 0) yield;
+  }
+  const { traces = [], separations = [] } = runAmong(site, [...places.keys()]) ?? {};
+  if (traces.length < 2 || sizeOf(traces) < LIMITS.explained.unnamed * count) return null;
+  const spanned = groups.slice(places.get(traces[0]), (places.get(traces[traces.length - 1]) ?? 0) + 1);
+  const strays = spanned.reduce((sum, { length }) => sum + length, -sizeOf(traces));
+  return !separations.includes(0) && areClear(separations, strays) ? traces : null;
+}
+
+/** The rings of one object that gaps along a direction cut most of the points into. */
+export function* stackAlong(site: Site, indexes: readonly number[], direction: Vec): Steps<Trace[] | null> {
+  for (const groups of indexes.length < 6 ? [] : cutsAlong(site, indexes, direction)) {
+    if (groups.filter(({ length }) => length >= 3).length < 2) continue;
+    const bands = yield* stackOf(site, groups, indexes.length);
+    if (!bands) continue;
+    const stack: Trace[] = [];
+    for (const band of bands) {
+      // The widest gaps may have left two close rings in one band.
+      const { members, outline } = band;
+      const isDeep = depthOf(outline) > LIMITS.sameRing * outline.radius;
+      stack.push(...((isDeep && (yield* stackAlong(site, members, outline.normal))) || [band]));
+    }
+    return stack;
+  }
+  return null;
+}
+
+/** How far the shots of each ring lie apart in the file, in all. */
+const spreadInFile = ({ rows }: Site, traces: readonly Trace[]): number =>
+  traces.reduce((sum, { members }) => {
+    const ascending = new Int32Array(members.map((i) => rows[i])).sort();
+    return sum + ascending[members.length - 1] - ascending[0];
+  }, 0);
+
+/**
+ * Two rings shot at the same clock positions also make a stack of rectangles, each on a circle. So the direction
+ * with the fewest rings is taken. At four shots a ring, only the order of the file can tell.
+ */
+export function* bestStack(site: Site, indexes: readonly number[], directions: readonly Vec[]): Steps<Trace[]> {
+  const stacks: Trace[][] = [];
+  for (const direction of directions) {
+    const stack = yield* stackAlong(site, indexes, direction);
+    if (stack) stacks.push(stack);
+    yield;
+  }
+  const redundancy = (stack: Trace[]): number => sizeOf(stack) - 2 * stack.length;
+  return stacks.sort((a, b) => redundancy(b) - redundancy(a) || spreadInFile(site, a) - spreadInFile(site, b))[0] ?? [];
+}

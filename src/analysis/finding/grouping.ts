@@ -1,0 +1,80 @@
+import { allIndexes } from '../../math/cloud';
+import type { Steps } from '../../math/steps';
+import { believed, type Rings } from './belief';
+import { withoutFittings } from './fittings';
+import { areClear } from './neighbours';
+import { chainsOf, ringsOf, type Chain } from './chains';
+import { LIMITS } from './limits';
+import type { Naming } from './namings';
+import { groupedBy } from './order';
+import { searchAmong } from './search';
+import type { Site } from './site';
+import { isThin, sizeOf, traceMost, type Trace } from './trace';
+import { stackAlong } from './gaps';
+import { UP } from '../../math/vector';
+
+type Groups = ReadonlyMap<string, number[]>;
+
+const GROUPS_A_STEP = 20;
+
+const objectsIn = (site: Site, chains: readonly Chain[]): Rings[] => believed(site, chains.map((chain) => ringsOf(site, chain)));
+
+export function* objectsOf(site: Site, traces: readonly Trace[]): Steps<Rings[]> {
+  return objectsIn(site, yield* chainsOf(site, withoutFittings(site, traces)));
+}
+
+/** The named groups that are each one ring or shell; null as soon as they cannot hold enough of the points. */
+function* namedTraces(site: Site, named: Groups, isObeyed: boolean): Steps<Trace[] | null> {
+  const groups = [...named];
+  let spare = groups.reduce((sum, entry) => sum + entry[1].length, 0) - LIMITS.explained.named * site.count;
+  const traces: Trace[] = [];
+  for (let k = 0; k < groups.length && (isObeyed || spare >= 0); k++) {
+    const [name, group] = groups[k];
+    const trace = traceMost(site, group);
+    // So many other shots may be a second object under the same name.
+    if (trace && (isObeyed || group.length - trace.members.length < LIMITS.provingSpots)) traces.push({ ...trace, name });
+    else spare -= group.length;
+    if (k % GROUPS_A_STEP === 0 || group.length > 100) yield;
+  }
+  return isObeyed || (spare >= 0 && traces.length > 1) ? traces : null;
+}
+
+/** A name that stands alone may be that of a whole object, shot at several levels. */
+function* withLevels(site: Site, rings: Rings, groups: Groups): Steps<Rings> {
+  const [{ plan, members, name }] = rings;
+  const group = name === null ? undefined : groups.get(name);
+  if (rings.length > 1 || !group || (plan && isThin(plan) && members.length === group.length)) return rings;
+  return (yield* stackAlong(site, group, UP)) ?? rings;
+}
+
+/** The objects that a naming gives, and geometry among the rest. Null where the geometry belies the names. */
+export function* objectsNamed(site: Site, naming: Naming): Steps<Rings[] | null> {
+  const groups = groupedBy(allIndexes(site.count), (i) => naming.names[site.rows[i]]);
+  const isObeyed = naming.basis === 'column';
+  const traces = yield* namedTraces(site, groups, isObeyed);
+  if (!traces) return null;
+  const chains = yield* chainsOf(site, traces);
+  let objects = objectsIn(site, chains);
+  const rings = objects.flat();
+  const separations = chains.flatMap(({ joints }) => joints.map(({ separation }) => separation));
+  const apart = separations.filter((separation) => separation > 0);
+  const beside = objects.length - 1;
+  const isBorneOut =
+    rings.length > 1 &&
+    sizeOf(rings) >= LIMITS.explained.named * site.count &&
+    2 * (apart.length + beside) > separations.length + beside &&
+    areClear(apart);
+  if (!isObeyed && !isBorneOut) return null;
+
+  const used = new Set(rings.map(({ name }) => name));
+  const rest = allIndexes(site.count).filter((i) => {
+    const name = naming.names[site.rows[i]];
+    return name === null || !(isObeyed || used.has(name));
+  });
+  const others = yield* searchAmong(site, rest, rings);
+  if (others.length > 0) objects = yield* objectsOf(site, [...rings, ...others]);
+  if (isObeyed) return objects;
+  const split: Rings[] = [];
+  for (const each of objects) split.push(yield* withLevels(site, each, groups));
+  return split;
+}

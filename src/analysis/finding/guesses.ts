@@ -1,0 +1,96 @@
+import type { Cloud } from '../../math/cloud';
+import { seededRandom } from '../../math/random';
+import { UP, type Vec } from '../../math/vector';
+import { LIMITS } from './limits';
+import { ascendingOrder } from './order';
+import { distancesFrom, type Hoop } from './outline';
+import type { View } from './point-tree';
+
+type Triple = readonly [number, number, number];
+
+/** Three shots over 40° lie on a circle whose radius is this many times their span. */
+const FLATTEST = 1.5;
+const DRAWS = 40;
+const ABREAST = { paired: 5, scored: 16 };
+
+/** It runs for every draw, so the vectors are written out. */
+function hoopThrough({ x, y, z }: Cloud, triple: Triple, view: View): Hoop | null {
+  const i = triple[0], j = triple[1], k = triple[2];
+  const rise = view === 'plan' ? 0 : 1;
+  const ax = x[j] - x[i], ay = y[j] - y[i], az = rise * (z[j] - z[i]);
+  const bx = x[k] - x[i], by = y[k] - y[i], bz = rise * (z[k] - z[i]);
+  const nx = ay * bz - az * by, ny = az * bx - ax * bz, nz = ax * by - ay * bx;
+  const aa = ax * ax + ay * ay + az * az;
+  const bb = bx * bx + by * by + bz * bz;
+  const nn = nx * nx + ny * ny + nz * nz;
+  // The centre lies at (aa·b − bb·a) × n / 2nn from the first point.
+  const mx = aa * bx - bb * ax, my = aa * by - bb * ay, mz = aa * bz - bb * az;
+  const tx = (my * nz - mz * ny) / (2 * nn), ty = (mz * nx - mx * nz) / (2 * nn), tz = (mx * ny - my * nx) / (2 * nn);
+  const square = tx * tx + ty * ty + tz * tz;
+  if (!(square < FLATTEST * FLATTEST * (aa > bb ? aa : bb))) return null;
+  const size = Math.sqrt(nn);
+  return {
+    view,
+    center: { x: x[i] + tx, y: y[i] + ty, z: z[i] + tz },
+    normal: rise ? { x: nx / size, y: ny / size, z: nz / size } : UP,
+    radius: Math.sqrt(square),
+  };
+}
+
+/** The hoop through one of the triples that most of the sample lies closest to. */
+function bestHoop(cloud: Cloud, triples: readonly Triple[], sample: readonly number[], view: View): Hoop | null {
+  let best: Hoop | null = null;
+  let bestScore = 0;
+  for (let t = 0; t < triples.length; t++) {
+    const hoop = hoopThrough(cloud, triples[t], view);
+    if (!hoop) continue;
+    const distances = distancesFrom(cloud, sample, hoop);
+    const thickest = LIMITS.thickest * hoop.radius;
+    let score = 0;
+    for (let k = 0, count = sample.length; k < count; k++) {
+      if (distances[k] < thickest) score -= Math.log(0.05 + (0.95 * distances[k]) / thickest);
+    }
+    if (score <= bestScore) continue;
+    best = hoop;
+    bestScore = score;
+  }
+  return best;
+}
+
+/** The best of some random hoops through any three of the sample. */
+export function hoopAmong(cloud: Cloud, sample: readonly number[], view: View): Hoop | null {
+  const random = seededRandom(sample.length);
+  const any = (): number => sample[Math.floor(random() * sample.length)];
+  return bestHoop(cloud, Array.from({ length: DRAWS }, () => [any(), any(), any()]), sample, view);
+}
+
+/** The best of some random hoops through the first point. Near ones are drawn most, for the sake of small rings. */
+export function hoopFrom(cloud: Cloud, nearestFirst: readonly number[], view: View): Hoop | null {
+  const random = seededRandom(nearestFirst[0]);
+  const others = nearestFirst.length - 1;
+  const triples = Array.from({ length: DRAWS }, (_, draw): Triple => {
+    const reach = Math.min(others, 4 + others * (draw / DRAWS) ** 2);
+    const near = (): number => nearestFirst[1 + Math.floor(random() * reach)];
+    return [nearestFirst[0], near(), near()];
+  });
+  return bestHoop(cloud, triples, nearestFirst, view);
+}
+
+/** The best ring through a point and those most nearly abreast of it, looking along `axis`. */
+export function hoopAcross(cloud: Cloud, seed: number, near: readonly number[], axis: Vec): Hoop | null {
+  const { x, y, z } = cloud;
+  const slopes = near.map((i) => {
+    const dx = x[i] - x[seed];
+    const dy = y[i] - y[seed];
+    const dz = z[i] - z[seed];
+    const square = dx * dx + dy * dy + dz * dz;
+    const along = dx * axis.x + dy * axis.y + dz * axis.z;
+    return square > 0 ? (along * along) / square : 1;
+  });
+  const abreast = ascendingOrder(slopes).slice(0, ABREAST.scored).map((k) => near[k]);
+  const triples: Triple[] = [];
+  for (let j = 1; j < Math.min(ABREAST.paired, abreast.length); j++) {
+    for (let k = 0; k < j; k++) triples.push([seed, abreast[j], abreast[k]]);
+  }
+  return bestHoop(cloud, triples, abreast, 'space');
+}

@@ -1,0 +1,33 @@
+import { allIndexes, cloudOf } from '../../math/cloud';
+import { mapInSteps, type Steps } from '../../math/steps';
+import { dot, subtract, type Vec } from '../../math/vector';
+import { LIMITS } from './limits';
+import type { Outline } from './outline';
+import { pointTree } from './point-tree';
+
+/** How far a point is from a wall: across it, and from the stretch of it that was shot. */
+export function offWall({ center, normal, radius, from, to }: Outline, point: Vec): { radial: number; distance: number } {
+  const reach = subtract(point, center);
+  const along = dot(reach, normal);
+  const radial = Math.abs(Math.sqrt(Math.max(0, dot(reach, reach) - along * along)) - radius);
+  return { radial, distance: Math.hypot(radial, Math.max(0, from - along, along - to)) };
+}
+
+/** For each point, the index of the nearest wall that it may be a bad shot of, or -1. */
+export function* nearestWalls(points: readonly Vec[], walls: readonly Outline[]): Steps<Int32Array> {
+  const nearest = new Int32Array(points.length).fill(-1);
+  if (points.length === 0) return nearest;
+  const least = new Float64Array(points.length).fill(Infinity);
+  const tree = pointTree(cloudOf(points), allIndexes(points.length));
+  const claim = (wall: Outline, index: number): void => {
+    for (const i of tree.within(wall.center, 2 * wall.radius, wall.view)) {
+      const { radial, distance } = offWall(wall, points[i]);
+      const isNear = distance <= LIMITS.nearWall * wall.radius || radial <= LIMITS.onWall * wall.radius;
+      if (!isNear || distance >= least[i]) continue;
+      least[i] = distance;
+      nearest[i] = index;
+    }
+  };
+  yield* mapInSteps(walls, claim, 100);
+  return nearest;
+}

@@ -1,0 +1,66 @@
+import { sampleIndexes } from '../../math/cloud';
+import { mapInSteps, type Steps } from '../../math/steps';
+import type { Findable } from './found';
+
+/** One way to read group names out of the file. */
+export interface Naming {
+  readonly basis: 'column' | 'id' | 'code';
+  /** One a point; null where it has none. */
+  readonly names: readonly (string | null)[];
+}
+
+interface Reading {
+  readonly basis: Naming['basis'];
+  readonly nameOf: (point: Findable) => string | null | undefined;
+  /** The name is the leading digits of a number, which may be a mere running number. */
+  readonly isDigits?: boolean;
+}
+
+const SAMPLE = 200;
+
+const READINGS: readonly Reading[] = [
+  { basis: 'column', nameOf: ({ ringColumn }) => ringColumn },
+  { basis: 'id', nameOf: ({ label }) => /^(.+)[-._/: ][^-._/: ]+$/.exec(label)?.[1] },
+  { basis: 'id', nameOf: ({ label }) => /^(.*\D)\d+$/.exec(label)?.[1] ?? /^(.*\d)[a-z]$/i.exec(label)?.[1] },
+  ...[/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/].map(
+    (pattern): Reading => ({ basis: 'id', nameOf: ({ label }) => pattern.exec(label)?.[1], isDigits: true }),
+  ),
+  { basis: 'code', nameOf: ({ code }) => code },
+];
+
+/** Ring numbers start afresh with each ring: 108 is followed by 201. Running numbers pass through 199 and 200. */
+function runsOn(points: readonly Findable[], names: Naming['names']): boolean {
+  const ends = new Set<string>();
+  const starts = new Set<string>();
+  names.forEach((name, i) => {
+    const { label } = points[i];
+    const last = label[label.length - 1];
+    if (name === null || (last !== '9' && last !== '0')) return;
+    if (label === name.padEnd(label.length, last)) (last === '9' ? ends : starts).add(name);
+  });
+  const all = new Set(names);
+  all.delete(null);
+  return 2 * Math.min(ends.size, starts.size) >= all.size - 1;
+}
+
+function* namingBy(points: readonly Findable[], { basis, nameOf, isDigits }: Reading, isChosen: boolean): Steps<Naming | null> {
+  const sample = basis === 'id' ? sampleIndexes(points.length, SAMPLE).map((i) => points[i]) : points;
+  if (!sample.some(nameOf)) return null;
+  const names = yield* mapInSteps(points, (point) => nameOf(point) || null);
+  if (basis !== 'column' && names.every((name) => name === names[0])) return null;
+  return isDigits && !isChosen && runsOn(points, names) ? null : { basis, names };
+}
+
+/**
+ * The ways to read names, the plainest first; only those of one basis where the user chose it. Each is worked out
+ * when it is first asked for, and is null where it names nothing.
+ */
+export function namingsOf(points: readonly Findable[], rule: string): (() => Steps<Naming | null>)[] {
+  return READINGS.filter(({ basis }) => rule === 'auto' || rule === basis).map((reading) => {
+    let known: Naming | null | undefined;
+    return function* () {
+      if (known === undefined) known = yield* namingBy(points, reading, rule !== 'auto');
+      return known;
+    };
+  });
+}

@@ -1,0 +1,62 @@
+import { settle, type Settled } from './contrast';
+import { LIMITS } from './limits';
+import { sameRingReach } from './neighbours';
+import { nearTo, outlineOf, type Hoop, type Outline } from './outline';
+import { pointTree, type PointTree } from './point-tree';
+import type { Site } from './site';
+
+/** The points that no ring has taken yet. */
+export interface Pool extends PointTree {
+  readonly site: Site;
+  /** Ascending; some may have been taken since. */
+  readonly indexes: readonly number[];
+  readonly taken: Uint8Array;
+}
+
+const GROWTH = 1.04;
+
+export function poolOf(site: Site, some: readonly number[], taken: Pool['taken']): Pool {
+  const indexes = some.filter((i) => taken[i] === 0);
+  return { ...pointTree(site, indexes, taken), site, indexes, taken };
+}
+
+export function setTaken({ taken }: Pick<Pool, 'taken'>, members: readonly number[], isTaken: boolean): void {
+  for (let k = 0; k < members.length; k++) taken[members[k]] = isTaken ? 1 : 0;
+}
+
+export const surroundingsOf = (pool: Pool, { center, radius, view }: Hoop): number[] =>
+  pool.within(center, (1 + LIMITS.surroundings) * radius, view);
+
+/** Part of a shell that is out of round fits a circle more closely than the whole does. This takes in the rest. */
+function widened(site: Site, among: readonly number[], part: Settled): Settled {
+  const shotsOn = (hoop: Hoop, share: number): number[] => nearTo(site, among, hoop, share * hoop.radius);
+  let outline: Outline | null = part.outline;
+  for (let count = part.members.length; outline; ) {
+    const near = shotsOn(outline, LIMITS.onWall);
+    if (near.length < GROWTH * count) break;
+    count = near.length;
+    outline = outlineOf(site, near, 'plan');
+  }
+  if (!outline || outline === part.outline) return part;
+  const members = shotsOn(outline, LIMITS.sameRing);
+  outline = members.length > part.members.length + 2 ? outlineOf(site, members, 'plan') : null;
+  return outline ? { ...part, members, outline } : part;
+}
+
+/** Settles a rough hoop among the free points, and adds those too close to it, or too few, to be another ring. */
+export function settleIn(pool: Pool, rough: Hoop): Settled | null {
+  const { site } = pool;
+  let among = surroundingsOf(pool, rough);
+  let settled = settle(site, among, rough);
+  if (settled && Math.abs(settled.outline.radius - rough.radius) > LIMITS.thickest * rough.radius) {
+    among = surroundingsOf(pool, settled.outline);
+    settled = settle(site, among, settled.outline);
+  }
+  if (!settled) return null;
+  const { outline, evidence, thickness } = settled;
+  const reach = Math.max(1.5 * thickness, sameRingReach(site, outline.radius));
+  if (outline.view === 'plan') return widened(site, among, { ...settled, members: nearTo(site, among, outline, reach) });
+  const wide = nearTo(site, among, outline, Math.max(reach, LIMITS.thickest * outline.radius));
+  const members = wide.length < 1.7 * settled.members.length ? wide : nearTo(site, wide, outline, reach);
+  return { members, outline, evidence, thickness };
+}

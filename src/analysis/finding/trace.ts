@@ -1,0 +1,89 @@
+import { sampleIndexes } from '../../math/cloud';
+import { settle, type Settled } from './contrast';
+import { hoopAmong } from './guesses';
+import { LIMITS } from './limits';
+import { depthOf, outlineOf, type Outline } from './outline';
+import type { Site } from './site';
+
+/** The sound shots of one ring or shell. Shots on a wall can lie in a plane by accident, so both views are kept. */
+export interface Trace {
+  readonly members: readonly number[];
+  readonly plan: Outline | null;
+  readonly space: Outline | null;
+  /** The one of those two that explains the shots better. */
+  readonly outline: Outline;
+  /** It needs no neighbour and no name to be believed. */
+  readonly isProven: boolean;
+  readonly name: string | null;
+}
+
+const SAMPLE = 32;
+/** Shots within this share of the radius of one level look the same in both views. */
+const LEVEL = 0.2;
+/** A plane has more freedom than the plumb line, and must leave this many times less scatter. */
+const CLEARLY_BETTER = 3;
+
+export const sizeOf = (traces: readonly Trace[]): number =>
+  traces.reduce((sum, { members }) => sum + members.length, 0);
+
+const ifRound = (outline: Outline | null, most: number = LIMITS.roundScatter): Outline | null =>
+  outline && outline.scatter <= most * outline.radius ? outline : null;
+
+export const isThin = (outline: Outline): boolean => depthOf(outline) <= LEVEL * outline.radius;
+
+/** The evidence that all of a group lies so near a circle, where nothing else is about. */
+export const evidenceOf = ({ spots, radius, scatter }: Outline): number =>
+  spots > 3 ? (spots - 3) * Math.log((LIMITS.surroundings * radius) / (2 * scatter)) : 0;
+
+/** Any two plumb lines of shots lie on some slender cylinder. */
+export function looksBuilt({ metre }: Site, outline: Outline): boolean {
+  const { radius, scatter, filledDeg, arcDeg } = outline;
+  if (depthOf(outline) > 2 * radius && filledDeg < 0.7 * arcDeg && outline.spots > 3) return false;
+  return scatter <= Math.max(LIMITS.roundScatterMetres * metre, (LIMITS.roundScatter * radius) / 5);
+}
+
+const proves = (site: Site, outline: Outline, evidence: number): boolean =>
+  outline.spots >= LIMITS.provingSpots && evidence >= LIMITS.proof && looksBuilt(site, outline);
+
+function better(plan: Outline | null, space: Outline | null): Outline | null {
+  if (!plan || !space) return plan ?? space;
+  // One station sees less than half of a wall.
+  const isTiltedRing = space.arcDeg > 180 && CLEARLY_BETTER * depthOf(space) < depthOf(plan);
+  const isRounder = CLEARLY_BETTER * space.scatter < plan.scatter;
+  return space.spots > 3 && isThin(space) && (isTiltedRing || isRounder) ? space : plan;
+}
+
+/** All of the shots as one ring, if they scatter by no more than `most` of its radius. */
+export function traceAll(site: Site, members: readonly number[], most: number = LIMITS.roundScatter): Trace | null {
+  // With a far station among them, the shots of a ring are one spot on a huge circle.
+  const ifSpread = (outline: Outline | null): Outline | null =>
+    outline && outline.spots >= Math.min(4, members.length / 2) ? outline : null;
+  const plan = ifSpread(ifRound(outlineOf(site, members, 'plan'), most));
+  const space = plan && isThin(plan) ? null : ifSpread(ifRound(outlineOf(site, members, 'space'), most));
+  const outline = better(plan, space);
+  return outline && { members, plan, space, outline, isProven: proves(site, outline, evidenceOf(outline)), name: null };
+}
+
+export function traceSettled(site: Site, { members, outline }: Settled, isProven: boolean): Trace {
+  const isOnEdge = Math.abs(outline.normal.z) < 0.5 && outline.spots >= LIMITS.provingSpots;
+  const plan = outline.view === 'plan' ? outline : isOnEdge ? null : ifRound(outlineOf(site, members, 'plan'));
+  const space = outline.view === 'space' ? outline : ifRound(outlineOf(site, members, 'space'));
+  return { members, plan, space, outline: better(plan, space) ?? outline, isProven, name: null };
+}
+
+/** The ring that most of a group lies on. A station or a bad shot does not keep a group from being one. */
+export function traceMost(site: Site, group: readonly number[]): Trace | null {
+  const whole = traceAll(site, group, LIMITS.thickest);
+  const isSound = whole && ifRound(whole.outline) && (whole.isProven || whole.outline.spots === group.length);
+  if (isSound || group.length < LIMITS.provingSpots) return whole;
+  const sample = sampleIndexes(group.length, SAMPLE).map((k) => group[k]);
+  let best: Settled | null = null;
+  for (const view of ['plan', 'space'] as const) {
+    const rough = hoopAmong(site, sample, view);
+    const settled = rough && settle(site, group, rough);
+    if (settled && settled.evidence > (best?.evidence ?? LIMITS.proof - 1)) best = settled;
+  }
+  if (!best || 2 * best.members.length <= group.length) return whole;
+  if (whole && evidenceOf(whole.outline) > best.evidence) return whole;
+  return traceSettled(site, best, proves(site, best.outline, best.evidence - Math.log(group.length)));
+}
