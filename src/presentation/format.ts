@@ -35,6 +35,10 @@ export const capitalised = (text: string): string => text.charAt(0).toUpperCase(
 export const countOf = (count: number, noun: string): string =>
   `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
 
+/** Keeps a figure on one line with its sign and its unit. */
+export const unbroken = (text: string): string =>
+  text.replace(/(±|\d) (?=\d|(mm|m|ft|in|gon)\b)/g, '$1\u00A0');
+
 const NAMED_AT_MOST = 5;
 
 export function namesOf(labels: readonly string[]): string {

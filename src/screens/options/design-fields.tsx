@@ -15,7 +15,7 @@ import { NumberField, positive } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import type { SubjectProps } from '../shared/project-gate';
 import { DesignFiles, offers } from './design-files';
-import { ForAll, saveNow, valuesOf } from './for-all';
+import { forAllRow, saveNow, valuesOf } from './for-all';
 
 const changeRing = ({ id }: Ring, change: Partial<Ring>): void =>
   updateProject((project) => editRings(project, id, () => change), 'soon');
@@ -120,7 +120,7 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
             onChange={(leanTolerance) => change({ leanTolerance })}
           />
         )}
-        <ForAll subject={subject} edit={(current) => changeDesign(current, null, design)} />
+        {forAllRow(subject, (current) => changeDesign(current, null, design))}
         {ring && (offers(subject, 'center') || ring.ring.designCenter) && (
           <CenterFields result={ring} format={format} />
         )}

@@ -7,7 +7,6 @@ import type { Project } from '../../project/project';
 import { flushSaves } from '../../state/persistence';
 import { rearrange } from '../../state/result-actions';
 import { Row } from '../../ui/row';
-import type { SubjectProps } from '../shared/project-gate';
 
 export const saveNow = (): void => void flushSaves();
 
@@ -16,10 +15,10 @@ export const valuesOf = ({ object, project }: Subject): SurveyObject =>
   object?.object ?? likeObjects(project.objects, 0, '', []);
 
 /** Gives one object's values to all the others. On a site's own screen, every change goes to all. */
-export function ForAll({
-  subject: { project, object },
-  edit,
-}: SubjectProps & { readonly edit: (project: Project) => Project }): ReactElement | null {
+export function forAllRow(
+  { project, object }: Subject,
+  edit: (project: Project) => Project,
+): ReactElement | null {
   const { length } = project.objects;
   if (length === 1) return null;
   return object ? (

@@ -16,7 +16,7 @@ import { Row } from '../../ui/row';
 import { showShape } from '../results/statement-view';
 import type { SubjectProps } from '../shared/project-gate';
 import { openPage } from '../shared/routes';
-import { ForAll, saveNow, valuesOf } from './for-all';
+import { forAllRow, saveNow, valuesOf } from './for-all';
 
 export function OptionsGroup({ subject }: SubjectProps): ReactElement {
   const { project, scope, object, ring, shells, isWhole } = subject;
@@ -49,10 +49,9 @@ export function OptionsGroup({ subject }: SubjectProps): ReactElement {
           value={accuracy}
           onChange={(value) => change({ accuracy: value }, 'soon')}
         />
-        <ForAll
-          subject={subject}
-          edit={(current) => changeFitOptions(current, null, { method, plane, heldRadius, accuracy })}
-        />
+        {forAllRow(subject, (current) =>
+          changeFitOptions(current, null, { method, plane, heldRadius, accuracy }),
+        )}
       </Disclosure>
       <Row opens {...GROUPING.opener(subject)} onPress={() => openPage(project.id, 'rings', scope)} />
       {object &&

@@ -13,7 +13,7 @@ import { SegmentsRow } from '../../ui/choice';
 import { Group } from '../../ui/group';
 import { NumberField } from '../../ui/number-field';
 import type { SubjectProps } from '../shared/project-gate';
-import { ForAll, saveNow, valuesOf } from './for-all';
+import { forAllRow, saveNow, valuesOf } from './for-all';
 
 /** In metres: beyond a prism's arm, and beyond a pole. More is most likely typed in the wrong unit. */
 const LIKELY_UP_TO = { radialOffset: 0.5, normalOffset: 5 };
@@ -71,10 +71,7 @@ export function TargetFields({ subject }: SubjectProps): ReactElement {
           }}
         />
         <OffsetField signed {...TARGET.alongNormal} {...field('normalOffset', normalOffset)} />
-        <ForAll
-          subject={subject}
-          edit={(current) => changeFitOptions(current, null, { radialOffset, normalOffset })}
-        />
+        {forAllRow(subject, (current) => changeFitOptions(current, null, { radialOffset, normalOffset }))}
       </Group>
       {doubted && (
         <Banner tone="caution" {...TARGET.unlikely(doubted.value, format)}>

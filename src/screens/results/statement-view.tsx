@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Comparison, Remedy, Statement } from '../../presentation/facts';
+import { unbroken } from '../../presentation/format';
 import type { Shape } from '../../fitting/fit';
 import type { Subject } from '../../analysis/subject';
 import { applyRemedy, fitShape } from '../../state/remedy-actions';
@@ -49,7 +50,7 @@ interface Props {
 
 export function Statements({ statements, subject, onRemedy }: Props): ReactElement[] {
   return statements.map(({ tone, title, detail, comparison, remedies = [] }) => (
-    <Banner key={title} tone={tone} title={title} detail={detail}>
+    <Banner key={title} tone={tone} title={title} detail={unbroken(detail)}>
       {comparison && <ComparisonView {...comparison} />}
       {remedies.length > 0 && (
         <ButtonRow>
