@@ -1,15 +1,15 @@
 import { fittedOnly, type FittedRing, type ObjectResult } from '../analysis/evaluation';
 import type { Lean } from '../analysis/lean';
 import { KINDS } from '../project/kinds';
-import { present, sentences, type Fact, type Statement } from './facts';
+import { present, sentences, type Fact, type Remedy, type Statement } from './facts';
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from './format';
 
 const ringsNamed = (results: readonly FittedRing[]): string =>
   `${capitalised(KINDS[results[0].object.kind].words.ring)}${results.length === 1 ? '' : 's'} ${namesOf(results.map(({ ring }) => ring.name))}`;
 
 /** A good fit says that the shots agree, not that the object is as designed; so this stands beside the verdict. */
-export const outsideStatement = (detail: string): Statement | null =>
-  detail ? { tone: 'danger', title: 'Outside your tolerance', detail } : null;
+export const outsideStatement = (detail: string, remedies: readonly Remedy[] = []): Statement | null =>
+  detail ? { tone: 'danger', title: 'Outside your tolerance', detail, remedies } : null;
 
 const LIMITS = [
   { mark: 'radialMark', tolerance: 'radialTolerance', sign: '± ', words: 'radially' },
@@ -76,6 +76,9 @@ export function findingsOf(
 ): Statement[] {
   const outside = rings.filter(({ design }) => design.isOutside);
   const leanWord = KINDS[whole?.object.kind ?? 'circle'].words.lean.toLowerCase();
+  const aside = outside.flatMap(({ fit, design, points }) =>
+    fit.setAside.filter(({ index }) => design.pointsOutside.has(index)).map(({ index }) => points[index].id),
+  );
   const detail = sentences(
     whole?.placement?.mark === 'outside' &&
       `The centre is over ${format.small(whole.object.design.positionTolerance ?? 0)} from its place.`,
@@ -83,8 +86,19 @@ export function findingsOf(
       `The measured ${leanWord} is over ${whole.object.design.leanTolerance} mm/m.`,
     outside.length > 0 && (rings.length === 1 ? pointsTooFar(rings[0]) : `${ringsNamed(outside)}.`),
     allowed(outside, format),
+    aside.length > 0 &&
+      `That counts ${countOf(aside.length, 'shot')} set aside near the wall, which may be a dent. Exclude what is a stair or a fitting.`,
   );
-  return present([unsureAxis(rings, format), outsideStatement(detail), closeLean(whole?.lean, leanWord)]);
+  const exclude = {
+    act: 'exclude',
+    pointIds: aside,
+    label: `Exclude the ${grouped(aside.length)} set aside`,
+  } as const;
+  return present([
+    unsureAxis(rings, format),
+    outsideStatement(detail, aside.length > 0 ? [exclude] : []),
+    closeLean(whole?.lean, leanWord),
+  ]);
 }
 
 /** It names what was checked, and passes nothing while a ring could not be. */

@@ -68,7 +68,8 @@ function allWell({ noun, count, rings }: Members): Statement {
     title: `Every ${noun} fits well`,
     detail: sentences(
       `No suspect point ${suspects > 0 ? 'moves an answer ' : ''}in ${countOf(count, noun)}${excluded && `, with ${excluded}`}.`,
-      weak > 0 && `In ${grouped(weak)}, the points are so few that only a gross error would stand out.`,
+      weak > 0 &&
+        `In ${weak === rings.length ? 'each' : grouped(weak)}, the points are so few that only a gross error would stand out.`,
       partial > 0 &&
         `${grouped(partial)} ${partial === 1 ? 'was' : 'were'} seen from one side, which widens the intervals. Shots on the far side would narrow them.`,
     ),

@@ -32,6 +32,8 @@ export interface Mark extends Spot {
   readonly key: number;
   readonly label: string;
   readonly flag?: 'suspect' | 'outside';
+  /** Of a mark that is drawn to scale. A tap anywhere inside picks it. */
+  readonly radius?: number;
 }
 
 export interface Plot {
@@ -95,7 +97,7 @@ export function markCaptions(marks: readonly Mark[], place: (mark: Mark) => Spot
 }
 
 export function nearestMark({ marks }: Plot, spot: Spot, within: number): Mark | null {
-  const gap = (mark: Mark): number => Math.hypot(mark.x - spot.x, mark.y - spot.y);
+  const gap = (mark: Mark): number => Math.hypot(mark.x - spot.x, mark.y - spot.y) - (mark.radius ?? 0);
   return marks.reduce<Mark | null>(
     (nearest, mark) => (gap(mark) <= (nearest ? gap(nearest) : within) ? mark : nearest),
     null,

@@ -1,5 +1,6 @@
 import type { FittedRing } from '../../analysis/evaluation';
 import { isOnWall } from '../../analysis/ring-form';
+import type { Fit } from '../../fitting/fit';
 import { dot, subtract } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
 import { grouped, type Format } from '../format';
@@ -21,12 +22,30 @@ import {
 
 const SWING = 36;
 const JOINED_UP_TO = 200;
+const EDGE = 1.2;
+
+/** The used shots and the tolerance set the scale, so that a stair does not flatten the wall's own form. */
+function toScale(
+  all: Float64Array,
+  { used, setAside }: Fit,
+  tolerance: number | null,
+): { values: Float64Array; largest: number } {
+  const ofUsed = used.reduce((most, i) => Math.max(most, Math.abs(all[i])), tolerance ?? 0);
+  if (setAside.every(({ isFar }) => isFar)) return { values: all, largest: ofUsed };
+  const largest = EDGE * ofUsed;
+  return { values: all.map((value) => Math.max(-largest, Math.min(largest, value))), largest };
+}
 
 export function ringPlots(result: FittedRing, format: Format): Plot[] {
   const { fit, points } = result;
   const { design, kind } = result.object;
-  const { radial, largestRadial, judged, pointsOutside } = result.design;
-  const { outOfPlane } = fit.residuals;
+  const { judged, pointsOutside } = result.design;
+  const { values: radial, largest: largestRadial } = toScale(
+    result.design.radial,
+    fit,
+    design.radialTolerance,
+  );
+  const { values: outOfPlane } = toScale(fit.residuals.outOfPlane, fit, design.planeTolerance);
   const dial = dialOf(result, format);
   const angles = Float64Array.from(points, dial.angleOf);
   const drawn = (values: ArrayLike<number>): number[] =>
@@ -43,12 +62,15 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
   });
   const { origin, view } = dial;
   const flagged = (marks: readonly Mark[]): string =>
-    (marks.some(({ flag }) => flag === 'suspect') ? ' Triangle: suspect or set aside.' : '') +
-    (marks.some(({ flag }) => flag === 'outside') ? ' Square: outside tolerance.' : '');
+    (marks.some(({ flag }) => flag === 'suspect')
+      ? fit.setAside.length > 0
+        ? ' Triangle: suspect or set aside, at the edge if it is off the scale.'
+        : ' Triangle: suspect.'
+      : '') + (marks.some(({ flag }) => flag === 'outside') ? ' Square: outside tolerance.' : '');
 
   function roundness(): Plot {
     const tolerance = design.radialTolerance;
-    const largest = Math.max(Math.abs(largestRadial), tolerance ?? 0, fit.resolution, fit.radius * 1e-6);
+    const largest = Math.max(largestRadial, fit.resolution, fit.radius * 1e-6);
     const factor = roundDown((SWING / RADIUS) * (fit.radius / largest));
     const perUnit = (factor * RADIUS) / fit.radius;
     const indexes = drawn(radial);

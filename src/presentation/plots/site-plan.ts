@@ -19,7 +19,7 @@ import {
 const MARGIN = 26;
 const SIDE = PLOT_WIDTH - 2 * MARGIN;
 const LEAST_HEIGHT = 90;
-const LONGEST_ARROW = 24;
+const LONGEST_ARROW = 45;
 
 function arrow(from: Spot, dx: number, dy: number): string {
   const tip = { x: from.x + dx, y: from.y + dy };
@@ -40,14 +40,14 @@ export function sitePlan({ objects }: Evaluation, format: Format): Plot[] {
   const [west, east, south, north] = [reachOf('x', -1), reachOf('x', 1), reachOf('y', -1), reachOf('y', 1)];
   const perUnit = SIDE / Math.max(east - west, north - south);
   const depth = Math.max(LEAST_HEIGHT, (north - south) * perUnit);
-  const marks = built.map(({ result, center }): Mark => ({
+  const marks = built.map(({ result, center, radius }): Mark => ({
     x: PLOT_WIDTH / 2 + (center.x - (west + east) / 2) * perUnit,
     y: MARGIN + 8 + depth / 2 - (center.y - (south + north) / 2) * perUnit,
+    radius: Math.round(10 * radius * perUnit) / 10,
     key: result.object.id,
     label: objectName(result),
     flag: result.isOutside ? 'outside' : needsChecking(result) ? 'suspect' : undefined,
   }));
-  const radii = new Map(marks.map((mark, i) => [mark, Math.round(10 * built[i].radius * perUnit) / 10]));
 
   const furthest = Math.max(0, ...objects.map(({ placement }) => placement?.distance ?? 0));
   const factor = furthest > 0 ? roundDown(LONGEST_ARROW / (furthest * perUnit)) : 0;
@@ -63,7 +63,7 @@ export function sitePlan({ objects }: Evaluation, format: Format): Plot[] {
       width: 1,
     },
     {
-      d: [...radii].map(([mark, radius]) => (radius > 2 ? ring(mark, radius) : '')).join(''),
+      d: marks.map(({ radius = 0, ...spot }) => (radius > 2 ? ring(spot, radius) : '')).join(''),
       ink: 'tint',
       width: 1.5,
     },
@@ -92,7 +92,7 @@ export function sitePlan({ objects }: Evaluation, format: Format): Plot[] {
           anchor: 'start',
         },
         ...markCaptions(marks, (mark) => {
-          const radius = radii.get(mark) ?? 0;
+          const radius = mark.radius ?? 0;
           return { x: mark.x, y: mark.y - (radius > 22 ? 10 : Math.max(radius + 4, 11)) };
         }),
       ],

@@ -1,6 +1,7 @@
 import { setAsideIn, suspectsIn, type FittedRing } from '../../analysis/evaluation';
 import type { Fit, FitWarning, PlaneKind, Shape, Verdict } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
+import { distance } from '../../math/vector';
 import { idsOf } from '../../project/edit-points';
 import type { SurveyPoint } from '../../project/project';
 import { present, sentences, type Remedy, type Statement } from '../facts';
@@ -221,7 +222,8 @@ export function allowanceOf({ fit }: FittedRing, format: Format): Statement | nu
     title: `Allowed for ${present([others.reverse().join(', '), last]).join(' and ')}`,
     detail: sentences(
       'The points show it beyond doubt.',
-      fit.plain && `A plain ${fit.shape} would have a radius of ${format.length(fit.plain.radius)}.`,
+      fit.plain &&
+        `A plain ${fit.shape} would have a radius of ${format.length(fit.plain.radius)}, and its centre ${format.small(distance(fit.plain.center, fit.center))} away.`,
     ),
   };
 }

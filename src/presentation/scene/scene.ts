@@ -1,5 +1,6 @@
 import { fittedOnly, setAsideIn, suspectsIn, type FittedRing } from '../../analysis/evaluation';
 import { isOnWall } from '../../analysis/ring-form';
+import { sectionAt } from '../../analysis/set-out';
 import type { Subject } from '../../analysis/subject';
 import type { Fit } from '../../fitting/fit';
 import { pointOnCircle, type Circle } from '../../math/circle';
@@ -62,6 +63,12 @@ function arrow({ center, normal, u, v, radius }: Circle): Vec[] {
 const framedCircle = ({ fit }: FittedRing): Pick<Circle, 'center' | 'radius'> =>
   fit.withoutSuspects && fit.radius > 1.5 * fit.withoutSuspects.radius ? fit.withoutSuspects : fit;
 
+/** A wall reaches above and below its circle. */
+const framedEnds = (result: FittedRing): ReturnType<typeof framedCircle>[] =>
+  isOnWall(result.fit) && framedCircle(result) === result.fit
+    ? [result.fit.extent.from, result.fit.extent.to].map((place) => sectionAt(result.fit, place))
+    : [framedCircle(result)];
+
 function boundsOf(circles: readonly Pick<Circle, 'center' | 'radius'>[]): { middle: Vec; reach: number } {
   const half = (axis: keyof Vec): number =>
     (Math.min(...circles.map(({ center }) => center[axis])) +
@@ -112,7 +119,7 @@ export function buildScene(subject: Subject, withSticks: boolean): Scene | null 
   const single = subject.ring?.ok ? subject.ring : null;
   const setOut = single?.setOut.points.length ? single.setOut : null;
   const sound = subject.isWhole ? subject.objects.flatMap((each) => each.sound) : [];
-  const framed = [...(sound.length > 0 ? sound : rings).map(framedCircle), ...shells];
+  const framed = [...(sound.length > 0 ? sound : rings).flatMap(framedEnds), ...shells];
   const { middle, reach } = boundsOf(
     single && setOut && framedCircle(single) === single.fit ? [...framed, setOut.circle] : framed,
   );

@@ -55,11 +55,10 @@ export const placementLabel = ({ pile, distance, mark }: Placement, format: Form
 
 export function siteFindings({ project, objects }: Evaluation): Statement[] {
   const outside = objects.filter(({ isOutside }) => isOutside);
+  if (outside.length === 0) return [];
+  const named = `${capitalised(siteNoun(project))}${outside.length > 1 ? 's' : ''} ${namesOf(outside.map(objectName))}`;
   return present([
-    outside.length > 0 &&
-      outsideStatement(
-        `${countOf(outside.length, siteNoun(project))} of ${grouped(objects.length)}: ${namesOf(outside.map(objectName))}.`,
-      ),
+    outsideStatement(`${named}. That is ${grouped(outside.length)} of ${grouped(objects.length)}.`),
   ]);
 }
 
