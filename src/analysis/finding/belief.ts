@@ -27,17 +27,23 @@ const radiusOf = (rings: Rings): number => rings[0].outline.radius;
 const weightOf = ([{ outline }]: Rings): number =>
   Math.min(LIMITS.proof, Math.max(0, evidenceOf(outline))) + (isThin(outline) ? 3 : 1);
 
-/** For objects by ascending radius, the number and the weight of those like each one, itself included. */
-function familiesOf(ascending: readonly Rings[]): { count: number; weight: number }[] {
+const isLevel = ([{ outline }]: Rings): boolean => depthOf(outline) < outline.radius / 2;
+
+/** For objects by ascending radius, those of each one's size, itself included. */
+function familiesOf(ascending: readonly Rings[]): { count: number; level: number; weight: number }[] {
   const radii = ascending.map(radiusOf);
-  const weights = ascending.map(weightOf);
+  const levels = [0];
+  const weights = [0];
+  ascending.forEach((rings, i) => {
+    levels.push(levels[i] + Number(isLevel(rings)));
+    weights.push(weights[i] + weightOf(rings));
+  });
   let from = 0;
   let to = 0;
-  let weight = 0;
   return radii.map((radius) => {
-    while (to < radii.length && radii[to] <= radius * (1 + SAME_SIZE)) weight += weights[to++];
-    while (radii[from] * (1 + SAME_SIZE) < radius) weight -= weights[from++];
-    return { count: to - from, weight };
+    while (to < radii.length && radii[to] <= radius * (1 + SAME_SIZE)) to++;
+    while (radii[from] * (1 + SAME_SIZE) < radius) from++;
+    return { count: to - from, level: levels[to] - levels[from], weight: weights[to] - weights[from] };
   });
 }
 
@@ -67,7 +73,7 @@ export function believed(site: Site, objects: readonly Rings[]): Rings[] {
   return bySize.filter((rings, i) => {
     if (rings.length > 1) return true;
     const { outline, isProven, name } = rings[0];
-    const { count, weight } = families[i];
+    const { count, level, weight } = families[i];
     const isCommon = weight >= FAMILY_PROOF.anySize;
     if (outline.arcDeg < LIMITS.leastLoneArcDeg) return name !== null && (isProven || isCommon);
     const isOutsize = outline.radius >= LIMITS.radiusRatio * radiusOf(bySize[Math.max(0, i - 1)]);
@@ -76,10 +82,11 @@ export function believed(site: Site, objects: readonly Rings[]): Rings[] {
     const isTight = evidenceOf(outline) >= LIMITS.proof - 1;
     if (pileRadius !== null && isPileSized(site, rings[0])) {
       const isNearSize = Math.abs(outline.radius - pileRadius) < LIMITS.alike * pileRadius;
-      const isLevel = depthOf(outline) < outline.radius / 2;
-      return name !== null || (count > 1 && weight >= FAMILY_PROOF.piles) || (isLevel && (isTight || isNearSize));
+      const hasFamily = count > 1 && weight >= FAMILY_PROOF.piles;
+      if (name !== null || isLevel(rings)) return name !== null || hasFamily || isTight || isNearSize;
+      return hasFamily && (outline.spots > 3 || 2 * level < count);
     }
-    if (name === null) return isTight ? !isAnyProven || count > 1 : isCommon && !isAnyProven;
+    if (name === null) return isAnyProven ? count > 1 && evidenceOf(outline) > LIMITS.proof + 1 : isTight || isCommon;
     return count > 1 || (isTight && !isOutsize);
   });
 }

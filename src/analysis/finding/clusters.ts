@@ -4,7 +4,8 @@ import { isPileSized } from './belief';
 import { cutsAlong } from './gaps';
 import { LIMITS } from './limits';
 import { separation, stepOf } from './neighbours';
-import { depthOf, nearTo, outlineOf } from './outline';
+import { depthOf, nearTo, outlineOf, type Outline } from './outline';
+import type { View } from './point-tree';
 import type { Pool } from './pool';
 import { pointAt, type Site } from './site';
 import { evidenceOf, isThin, looksBuilt, traceAll, traceMost, type Trace } from './trace';
@@ -15,18 +16,19 @@ const NEAREST = [13, 40];
 const JUMP = 1.25;
 
 /** The groups round a point that stand clear of the rest in plan, smallest first, each with its nearest outsiders. */
-function firstCluster(pool: Pool, seed: number, traceOf: (cluster: number[]) => Trace[] | null): Trace[] {
+function firstCluster(pool: Pool, seed: number, view: View, traceOf: (cluster: number[]) => Trace[] | null): Trace[] {
   const { site } = pool;
-  const { x, y } = site;
+  const { x, y, z } = site;
+  const rise = view === 'plan' ? 0 : 1;
   let count = 3;
   for (const most of NEAREST) {
-    const near = pool.nearest(pointAt(site, seed), most, 'plan');
-    const squares = near.map((i) => (x[i] - x[seed]) ** 2 + (y[i] - y[seed]) ** 2);
+    const near = pool.nearest(pointAt(site, seed), most, view);
+    const squares = near.map((i) => (x[i] - x[seed]) ** 2 + (y[i] - y[seed]) ** 2 + rise * (z[i] - z[seed]) ** 2);
     for (; count <= near.length && count < most; count++) {
       if (squares[count] <= JUMP * JUMP * squares[count - 1]) continue;
       const traces = traceOf(near.slice(0, count));
       const outsiders = near.slice(count);
-      const isClear = ({ plan }: Trace): boolean => !!plan && nearTo(site, outsiders, plan, plan.radius).length === 0;
+      const isClear = ({ plan }: Trace): boolean => !!plan && nearTo(site, outsiders, view === 'plan' ? plan : { ...plan, view }, plan.radius).length === 0;
       if (traces?.every(isClear)) return traces;
     }
     if (near.length < most) break;
@@ -62,7 +64,7 @@ function isLikely(site: Site, trace: Trace): boolean {
 /** A pile, or anything else of a few shots that stands alone in plan, as its rings. */
 export function* clusterAt(pool: Pool, seed: number): Steps<Trace[]> {
   const { site } = pool;
-  return firstCluster(pool, seed, (cluster) => {
+  return firstCluster(pool, seed, 'plan', (cluster) => {
     const levels = levelsOf(site, cluster);
     if (levels?.every((level) => level.isProven || isPileSized(site, level))) return levels;
     const whole = traceAll(site, cluster, LIMITS.onWall);
@@ -73,12 +75,12 @@ export function* clusterAt(pool: Pool, seed: number): Steps<Trace[]> {
 /** A cluster the size of the other piles is a pile with a bad shot, which the fit must be left to judge. */
 export function spoiltPileAt(pool: Pool, seed: number, radius: number): Trace[] {
   const { site } = pool;
-  return firstCluster(pool, seed, (members) => {
-    const isLike = (outline: Trace['plan'] | undefined): boolean => !!outline && outline.radius < 2 * radius && 2 * outline.radius > radius;
-    const most = traceMost(site, members)?.plan;
-    const plan = isLike(most) ? most : outlineOf(site, members, 'plan');
-    if (!plan || !isLike(plan) || nearTo(site, members, plan, plan.radius).length < members.length) return null;
-    if (members.length === 3 || depthOf(plan) > 2 * radius) return null;
-    return [{ members, plan, space: null, outline: plan, isProven: false, name: null }];
+  const isLike = (plan: Outline | null, play: number): plan is Outline =>
+    plan !== null && Math.abs(plan.radius - radius) < play * radius && depthOf(plan) <= radius;
+  return firstCluster(pool, seed, 'space', (members) => {
+    const most = traceMost(site, members);
+    if (most && isLike(most.plan, LIMITS.alike)) return [most];
+    const plan = members.length > 3 ? outlineOf(site, members, 'plan') : null;
+    return isLike(plan, 3 * LIMITS.alike) ? [{ members, plan, space: null, outline: plan, isProven: true, name: null }] : null;
   });
 }

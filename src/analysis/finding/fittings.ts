@@ -16,7 +16,8 @@ function isFittingOf(site: Site, shell: Trace, { outline, members, name }: Trace
   const standsFree = apart > radius + wall.radius * (1 + (view === 'plan' ? LIMITS.sameRing : LIMITS.nearWall));
   if (standsFree) return false;
   // No wall passes through another.
-  if (view === 'plan' && apart > Math.abs(radius - wall.radius) && shareHeights(wall, outline)) return true;
+  const crosses = view === 'plan' && apart > Math.abs(radius - wall.radius) && shareHeights(wall, outline);
+  if (crosses && 2 * outline.spots < wall.spots) return true;
   const near = members.filter((i) => offWall(wall, pointAt(site, i)).distance <= LIMITS.nearWall * wall.radius);
   return 2 * near.length > members.length && 2 * members.length < shell.members.length;
 }

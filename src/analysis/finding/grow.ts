@@ -1,11 +1,12 @@
 import type { Steps } from '../../math/steps';
-import { dot, UP } from '../../math/vector';
+import { along, DEGREE, dot, normalize, subtract, UP, type Vec } from '../../math/vector';
+import { pointAt } from './site';
 import { contrastOf, type Settled } from './contrast';
 import { stackAlong } from './gaps';
 import { hoopAcross } from './guesses';
 import { LIMITS } from './limits';
 import { PARALLEL, separation } from './neighbours';
-import { distancesFrom, type Hoop, type Outline } from './outline';
+import { nearTo, type Hoop, type Outline } from './outline';
 import { setTaken, settleIn, surroundingsOf, type Pool } from './pool';
 import { looksBuilt, traceSettled, type Trace } from './trace';
 
@@ -13,6 +14,7 @@ import { looksBuilt, traceSettled, type Trace } from './trace';
 const PROMISING = 6;
 /** The evidence that the next ring of a string needs, and what chance would give it on an evenly shot wall. */
 const NEXT = { least: 3, turned: 17, byChance: 6 };
+const AS_EXPECTED = Math.cos(3 * DEGREE);
 const SEEDS_FOR_NEXT = 3;
 
 /** The evidence that chance gives the best circle through three of so many points. */
@@ -20,24 +22,41 @@ const chanceAmong = (count: number): number => Math.log(Math.min(count, 100) ** 
 
 const canStandAlone = ({ site }: Pool, outline: Outline): boolean =>
   outline.spots >= LIMITS.provingSpots &&
-  outline.filledDeg >= LIMITS.leastLoneArcDeg &&
+  // Some circle passes through any three bunches of stray shots.
+  outline.filledDeg >= Math.max(LIMITS.leastLoneArcDeg, Math.min(150, 0.6 * outline.arcDeg)) &&
   outline.scatter <= 2 * LIMITS.roundScatter * outline.radius &&
   looksBuilt(site, outline);
 
+/** The ring through a point that follows on from the last one. */
+function ringAfter(pool: Pool, last: Hoop, seed: number): Settled | null {
+  const { site } = pool;
+  const across = (near: readonly number[], axis: Vec): Settled | null => {
+    const rough = hoopAcross(site, seed, near, axis);
+    return rough && settleIn(pool, rough);
+  };
+  const run = dot(subtract(pointAt(site, seed), last.center), last.normal);
+  const ring = across(pool.within(along(last.center, last.normal, run), (1 + LIMITS.alike) * last.radius, 'space'), last.normal);
+  if (!ring || Math.abs(run) < last.radius / 2) return ring;
+  // Halves of two rings can make a slanting one. Its centre still shows how the line has curved.
+  const chord = normalize(subtract(ring.outline.center, last.center));
+  const turned = along(last.normal, chord, -2 * dot(chord, last.normal));
+  if (Math.abs(dot(turned, ring.outline.normal)) > AS_EXPECTED) return ring;
+  const second = across(surroundingsOf(pool, ring.outline), turned);
+  return second && second.evidence > ring.evidence ? second : ring;
+}
+
 function nextRing(pool: Pool, last: Trace): { trace: Trace; evidence: number } | null {
   const { site } = pool;
-  const { center, normal, radius } = last.space ?? last.outline;
-  const near = pool.nearest(center, Math.min(last.members.length + 8, 40), 'space');
-  const offWall = distancesFrom(site, near, { center, normal, radius, view: 'plan' });
-  const onWall = near.filter((_, k) => offWall[k] < LIMITS.alike * radius);
+  const hoop = last.space ?? last.outline;
+  const { center, normal, radius } = hoop;
+  const near = pool.nearest(center, 2 * SEEDS_FOR_NEXT, 'space');
+  const onWall = nearTo(site, near, { center, normal, radius, view: 'plan' }, LIMITS.alike * radius);
   let best: { trace: Trace; evidence: number } | null = null;
-  for (const seed of (onWall.length > 0 ? onWall : near).slice(0, SEEDS_FOR_NEXT)) {
-    const rough = hoopAcross(site, seed, near, normal);
-    const ring = rough && settleIn(pool, rough);
+  for (const seed of onWall.slice(0, SEEDS_FOR_NEXT)) {
+    const ring = ringAfter(pool, hoop, seed);
     if (!ring || ring.evidence <= (best?.evidence ?? NEXT.least)) continue;
-    // Halves of two neighbouring rings can make a slanting one.
     if (Math.abs(dot(ring.outline.normal, normal)) < PARALLEL && ring.evidence < NEXT.turned) continue;
-    const trace = traceSettled(site, ring, false);
+    const trace = traceSettled(site, ring, true);
     if (separation(site, last, trace) < LIMITS.gapProof) continue;
     best = { trace, evidence: ring.evidence };
     if (ring.members.length >= 0.8 * last.members.length) break;
@@ -61,8 +80,7 @@ function* stringFrom(pool: Pool, first: Trace, ownEvidence: number): Steps<Trace
   }
   // On a surface that was shot all over, some slice always looks like a ring.
   const crowd = Math.min(surroundingsOf(pool, first.outline).length, first.members.length * 2);
-  if ((string.length > 1 || canStandAlone(pool, first.outline)) && evidence - crowd >= LIMITS.proof)
-    return string.map((trace) => ({ ...trace, isProven: true }));
+  if ((string.length > 1 || canStandAlone(pool, first.outline)) && evidence - crowd >= LIMITS.proof) return string;
   for (const { members } of string) setTaken(pool, members, false);
   return [];
 }

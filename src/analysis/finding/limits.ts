@@ -40,8 +40,8 @@ export const LIMITS = {
   alike: 0.15,
   /** The steepest raked piles lean 1 in 3. */
   mostRake: 0.35,
-  /** The sharpest turn of a tunnel between two surveyed rings. */
-  mostTurnDeg: 50,
+  /** Neighbouring rings of one object are turned by less. */
+  mostTurnDeg: 30,
   /** A tower stands this near plumb. */
   plumbDeg: 5,
   /** Smaller circles are repeats or bolt holes, and larger ones may be three stations. */

@@ -1,4 +1,4 @@
-import { add, DEGREE, distance, dot, normalize, scale, subtract, UP, type Vec } from '../../math/vector';
+import { add, DEGREE, distance, dot, length, normalize, scale, subtract, UP, type Vec } from '../../math/vector';
 import { LIMITS } from './limits';
 import { outlineOf, type Outline } from './outline';
 import type { Site } from './site';
@@ -11,7 +11,7 @@ export interface Step {
   readonly axis: Vec;
   readonly along: number;
   readonly across: number;
-  /** The cosine between their normals; negative where those point opposite ways. */
+  /** The cosine of the turn from one to the other. */
   readonly facing: number;
 }
 
@@ -19,9 +19,8 @@ export interface Step {
 const SECTOR_STAGGER = 3;
 /** The most by which a tower's radius changes for each unit of height. */
 const MOST_TAPER = 0.05;
-/** In ring radii. Across a gap, such a curve moves a tunnel sideways without turning it. */
-const SHARPEST_S_CURVE = 50;
-const LEAST_FACING = Math.cos(LIMITS.mostTurnDeg * DEGREE);
+/** The radius of a tunnel's sharpest curve, in ring radii. */
+const SHARPEST_CURVE = 10;
 
 /** The cosine between the normals of rings that face the same way. */
 export const PARALLEL = 0.99;
@@ -32,27 +31,38 @@ const acrossOf = (between: Vec, along: number): number =>
   Math.sqrt(Math.max(0, dot(between, between) - along * along));
 
 function stepBetween(first: Outline, second: Outline): Step {
-  const facing = dot(first.normal, second.normal);
-  // The chord of a curve lies halfway between the directions at its ends.
-  const axis = first.normal === UP && second.normal === UP ? UP : normalize(add(first.normal, scale(second.normal, facing < 0 ? -1 : 1)));
   const between = subtract(second.center, first.center);
+  if (first.view === 'plan' && second.view === 'plan')
+    return { first, second, axis: UP, along: between.z, across: acrossOf(between, between.z), facing: 1 };
+  const cosine = dot(first.normal, second.normal);
+  const isFar = length(between) > SHARPEST_CURVE * first.radius;
+  const side = (isFar ? dot(between, first.normal) * dot(between, second.normal) : cosine) < 0 ? -1 : 1;
+  // The chord of a curve lies halfway between the directions at its ends.
+  const axis = normalize(add(first.normal, scale(second.normal, side)));
   const along = dot(between, axis);
-  return { first, second, axis, along, across: acrossOf(between, along), facing };
+  return { first, second, axis, along, across: acrossOf(between, along), facing: side * cosine };
 }
 
+/** Weak rings are taken for neighbours only where they are alike, and in space only where they are parallel. */
 function inLine(first: Outline | null, second: Outline | null, areProven: boolean): Step | null {
   if (!first || !second) return null;
-  const step = stepBetween(first, second);
-  const run = Math.abs(step.along);
   const small = Math.min(first.radius, second.radius);
   const large = Math.max(first.radius, second.radius);
-  const drift = first.view === 'plan' ? Math.min(LIMITS.mostRake * run, small + 0.8 * large) : run * Math.min(1, LIMITS.alike + run / (4 * SHARPEST_S_CURVE * small));
-  const isInLine =
-    Math.abs(step.facing) > LEAST_FACING &&
-    step.across <= LIMITS.alike * small + drift &&
-    large < LIMITS.radiusRatio * small &&
-    (areProven || large - small <= 2 * LIMITS.alike * small + MOST_TAPER * run);
-  return isInLine ? step : null;
+  if (large >= LIMITS.radiusRatio * small) return null;
+  const step = stepBetween(first, second);
+  const run = Math.abs(step.along);
+  const play = LIMITS.alike * small;
+  if (first.view === 'plan') {
+    const isAbove = step.across <= Math.min(play + LIMITS.mostRake * run, small + large);
+    return isAbove && (areProven || large - small <= 2 * play + MOST_TAPER * run) ? step : null;
+  }
+  const bend = areProven ? run / (SHARPEST_CURVE * small) : 0;
+  // An S-curve moves a tunnel sideways without turning it.
+  const isAhead = step.across <= play + run * Math.min(1, LIMITS.alike + bend / 20);
+  const isFacing = areProven
+    ? step.facing > Math.cos(Math.min(2, LIMITS.mostTurnDeg * DEGREE + bend))
+    : step.facing > PARALLEL && large - small <= play;
+  return isAhead && isFacing ? step : null;
 }
 
 /** The step from one ring to another of the same object; null where they belong to different ones. */
@@ -123,7 +133,7 @@ function differAcross(site: Site, a: Trace, b: Trace, { first, second, across, f
   if (Math.min(first.spots, second.spots) < 4 || across + Math.abs(first.radius - second.radius) <= least) return false;
   const areProven = a.isProven && b.isProven;
   const areWide = Math.min(first.arcDeg, second.arcDeg) >= LIMITS.leastLoneArcDeg;
-  if (!areWide || !(areNamed(a, b) || (areProven && Math.abs(facing) > PARALLEL))) return false;
+  if (!areWide || !(areNamed(a, b) || (areProven && facing > PARALLEL))) return false;
   const together = outlineOf(site, [...a.members, ...b.members], first.view === 'plan' ? second.view : 'space');
   const worse = LIMITS.worseTogether[areNamed(a, b) && areProven ? 'named' : 'unnamed'];
   return !together || together.scatter > Math.max(least / 3, worse * Math.max(first.scatter, second.scatter));

@@ -1,6 +1,6 @@
 import type { Steps } from '../../math/steps';
 import { normalize, subtract, UP } from '../../math/vector';
-import { pileRadiusOf } from './belief';
+import { isPileSized, pileRadiusOf } from './belief';
 import { clusterAt, spoiltPileAt } from './clusters';
 import { bestStack, principalAxes } from './gaps';
 import { growBest } from './grow';
@@ -8,7 +8,7 @@ import { hoopAcross, hoopFrom } from './guesses';
 import { LIMITS } from './limits';
 import { poolOf, setTaken, type Pool } from './pool';
 import { pointAt, type Site } from './site';
-import { sizeOf, type Trace } from './trace';
+import { isThin, sizeOf, type Trace } from './trace';
 
 type Finder = (pool: Pool, seed: number) => Steps<Trace[]>;
 
@@ -47,8 +47,7 @@ function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]):
   let turn = 0;
   const found: Trace[] = [];
 
-  function* sweep(find: Finder, patience: number): Steps<void> {
-    const seeds = pool.indexes;
+  function* sweep(find: Finder, patience: number, seeds = pool.indexes): Steps<void> {
     for (let tried = 0, misses = 0; tried < seeds.length && misses < patience && free >= 3; tried++) {
       const seed = seeds[turn++ % seeds.length];
       if (taken[seed] === 1) continue;
@@ -75,6 +74,10 @@ function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]):
       yield* sweep(byDraws(poolOf(site, pool.indexes.slice(0, kept), taken)), PATIENCE.first);
     }
   }
+  // What is left in or round a tower may be another of its sections.
+  const sections = found.flatMap((trace) => (trace.plan && isThin(trace.plan) && !isPileSized(site, trace) ? trace.plan : []));
+  const beside = sections.slice(0, PATIENCE.last).flatMap(({ center, radius }) => pool.within(center, 2 * radius, 'plan'));
+  yield* sweep(byDraws(null), PATIENCE.last, [...new Set(beside)]);
   yield* sweep(clusterAt, PATIENCE.clusters);
 
   const radius = pileRadiusOf(site, [...known, ...found].map((trace) => [trace]));

@@ -31,6 +31,12 @@ const ifRound = (outline: Outline | null, most: number = LIMITS.roundScatter): O
 
 export const isThin = (outline: Outline): boolean => depthOf(outline) <= LEVEL * outline.radius;
 
+/** Seen from the side, any tall group is roughly round, so a deep one must be very round. */
+function ringInSpace(site: Site, members: readonly number[], most?: number): Outline | null {
+  const outline = outlineOf(site, members, 'space');
+  return outline && ifRound(outline, depthOf(outline) <= 2 * LEVEL * outline.radius ? most : LIMITS.roundScatter / 2);
+}
+
 /** The evidence that all of a group lies so near a circle, where nothing else is about. */
 export const evidenceOf = ({ spots, radius, scatter }: Outline): number =>
   spots > 3 ? (spots - 3) * Math.log((LIMITS.surroundings * radius) / (2 * scatter)) : 0;
@@ -59,7 +65,7 @@ export function traceAll(site: Site, members: readonly number[], most: number = 
   const ifSpread = (outline: Outline | null): Outline | null =>
     outline && outline.spots >= Math.min(4, members.length / 2) ? outline : null;
   const plan = ifSpread(ifRound(outlineOf(site, members, 'plan'), most));
-  const space = plan && isThin(plan) ? null : ifSpread(ifRound(outlineOf(site, members, 'space'), most));
+  const space = plan && isThin(plan) ? null : ifSpread(ringInSpace(site, members, most));
   const outline = better(plan, space);
   return outline && { members, plan, space, outline, isProven: proves(site, outline, evidenceOf(outline)), name: null };
 }
@@ -67,7 +73,7 @@ export function traceAll(site: Site, members: readonly number[], most: number = 
 export function traceSettled(site: Site, { members, outline }: Settled, isProven: boolean): Trace {
   const isOnEdge = Math.abs(outline.normal.z) < 0.5 && outline.spots >= LIMITS.provingSpots;
   const plan = outline.view === 'plan' ? outline : isOnEdge ? null : ifRound(outlineOf(site, members, 'plan'));
-  const space = outline.view === 'space' ? outline : ifRound(outlineOf(site, members, 'space'));
+  const space = outline.view === 'space' ? outline : ringInSpace(site, members);
   return { members, plan, space, outline: better(plan, space) ?? outline, isProven, name: null };
 }
 
