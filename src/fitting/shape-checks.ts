@@ -1,39 +1,42 @@
-import { planeSigma, radialSigma, type CircleFit } from './fit-circle';
 import { tQuantile } from '../math/student';
-import { resolutionOf } from './suspects';
+import { DEGREE } from '../math/vector';
+import type { Frame } from './basis';
+import { planeSigma } from './fit-circle';
+import { LIMITS } from './limits';
+import { isRing, ordinaryNoise, type Fitted } from './model';
 
-const THIN = 0.01;
-// With three points there is no scatter to judge by; this is an arc of about one degree.
-const THIN_WITHOUT_REDUNDANCY = 0.002;
-const LEAST_BEND = 5;
-const MOST_SCATTER = 0.05;
-/** As a share of the radius. Shots wander along the axis several times more than they scatter across it. */
-export const WIDE_SCATTER = 0.006;
-const WANDER_ALLOWED = 6;
+const sizeOf = ({ radius, spread }: Fitted) => Math.min(radius, Math.sqrt(spread.major + spread.minor));
+
+export const isSteep = ({ normal }: Frame): boolean =>
+  Math.abs(normal.z) < Math.cos(LIMITS.steepDeg * DEGREE);
 
 /** Thin, and bent by no more than its scatter or its rounding could explain. */
-export function isLine(fit: CircleFit, decimalStep: number): boolean {
-  const { major, minor } = fit.spread;
-  const thinness = Math.sqrt(minor / major);
-  if (thinness >= THIN) return false;
-  if (!fit.cofactors || minor < 1e-12 * major) return true;
-  const bend = Math.sqrt(minor);
-  if (bend < LEAST_BEND * resolutionOf(fit, decimalStep)) return true;
-  if (fit.count === 3) return thinness < THIN_WITHOUT_REDUNDANCY;
-  const sigma = radialSigma(fit);
+export function isLine({ model, spread, cofactors, count, scatter, resolution }: Fitted): boolean {
+  const thinness = Math.sqrt(spread.minor / spread.major);
+  if (model.shape !== 'circle' || thinness >= LIMITS.line.thin) return false;
+  const bend = Math.sqrt(spread.minor);
+  if (!cofactors || spread.minor < 1e-12 * spread.major || bend < LIMITS.clearly * resolution) return true;
+  if (count === 3) return thinness < LIMITS.line.veryThin;
   // A few points can show little scatter by luck, so a very thin set must clear Student's bar as well.
-  const lucky = thinness < THIN_WITHOUT_REDUNDANCY ? 2 * tQuantile(0.001, fit.count - 3) : 0;
-  return bend < Math.max(LEAST_BEND, lucky) * sigma;
+  const lucky = thinness < LIMITS.line.veryThin ? 2 * tQuantile(LIMITS.luck, count - 3) : 0;
+  return bend < Math.max(LIMITS.clearly, lucky) * scatter;
 }
 
-/** The scatter is a fair share of the object's size: a cloud, a shell or several rings. */
-export function isShapeless(fit: CircleFit): boolean {
-  const size = Math.min(fit.radius, Math.sqrt(fit.spread.major + fit.spread.minor));
-  const outOfPlane = fit.plane === 'level' ? 0 : planeSigma(fit) / 2;
-  return Math.max(radialSigma(fit), outOfPlane) > MOST_SCATTER * size;
+/** What the instrument alone may show in so few shots is excused, except on a heap of its own size. */
+function exceeds(fit: Fitted, scatter: number, size: number, most: Record<'across' | 'along', number>) {
+  const noise = ordinaryNoise(fit.setting);
+  const dof = Math.max(1, fit.count - fit.model.unknowns.length);
+  const excused = sizeOf(fit) > LIMITS.clearly * noise ? noise * (1 + Math.sqrt(2 / dof)) : 0;
+  const wander = isRing(fit.model) ? planeSigma(fit) : 0;
+  return scatter > Math.max(excused, most.across * size) || wander > Math.max(excused, most.along * size);
 }
+
+/** The scatter is a fair share of the object's size: a cloud, another shape or several rings. */
+export const isShapeless = (fit: Fitted): boolean => exceeds(fit, fit.scatter, sizeOf(fit), LIMITS.shapeless);
 
 /** More than a built ring shows, yet no point stands out: bad shots hiding each other, or two rings close together. */
-export const hasWideScatter = (fit: CircleFit): boolean =>
-  Math.max(radialSigma(fit), fit.plane === 'level' ? 0 : planeSigma(fit) / WANDER_ALLOWED) >
-  WIDE_SCATTER * fit.radius;
+export const hasWideScatter = (fit: Fitted, scatter = fit.scatter): boolean =>
+  exceeds(fit, scatter, fit.radius, LIMITS.wideScatter);
+
+export const hasShape = (fit: Fitted): boolean => !isLine(fit) && !isShapeless(fit);
+export const isTight = (fit: Fitted): boolean => hasShape(fit) && !hasWideScatter(fit);

@@ -1,171 +1,114 @@
-import { emptyCloud, pick, pickFlagged, sampleIndexes, type Cloud } from '../math/cloud';
-import {
-  emptyPlacement,
-  fitCircle,
-  placeAround,
-  planeSigma,
-  radialSigma,
-  type CircleFit,
-} from './fit-circle';
-import { robustCore } from './robust-start';
-import { scratch } from '../math/scratch';
-import { tQuantile } from '../math/student';
+import { indexesWhere, pick, sampleIndexes, type Cloud } from '../math/cloud';
+import { BATCH, type Steps } from '../math/steps';
+import { adjust, type Task } from './adjust';
+import { excessOf, judge, judgeAll, type Screening } from './judge';
+import { EFFORT, LIMITS } from './limits';
+import type { Figure, Model } from './model';
+import { robustStart } from './robust-start';
+import { hasShape, isTight } from './shape-checks';
+import { nearIndexes } from './spots';
 
-export const LEAST_TESTABLE = 5;
-// The bounds below are conservative: this level gives about 1% false alarms a ring.
-const FALSE_ALARMS_A_RING = 0.018;
-const ADMIT_ALL_FROM = 23;
-const START_SAMPLE = 120;
-/** Tunnel shots wander this share of the radius along the axis without harm. */
-const UPRIGHT_WANDER = 0.02;
+type Search = Steps<Screening | null>;
 
-const placementScratch = scratch(emptyPlacement);
-const coreScratch = scratch(emptyCloud);
-
-export interface TestSetting {
-  /** Judge in plan alone, as on a plumb wall. */
-  readonly inPlan: boolean;
-  readonly decimalStep: number;
-  readonly accuracy: number | null;
-}
-
-export interface Screening {
-  /** 1 for each point that passed. */
-  readonly core: Uint8Array;
-  readonly coreFit: CircleFit;
-  /** For the others: above 1 where that residual failed. */
-  readonly radialExcess: Float64Array;
-  readonly planeExcess: Float64Array;
-}
-
-/** What each round of a search writes over. */
-type Marks = Omit<Screening, 'coreFit'>;
-
-/** Whole-number coordinates must not pass as "rounded to the metre". */
-export const resolutionOf = (fit: CircleFit, decimalStep: number): number =>
-  Math.min(decimalStep, 0.01 * Math.sqrt(fit.spread.major));
-
-/** How many cores of this size the search could have ended on, which the level of the test must allow for. */
-function coresPossible(count: number, coreCount: number): number {
-  let ways = 1;
-  for (let k = 1; k <= count - coreCount && ways < 20 * count; k++) ways *= (count - k + 1) / k;
-  return Math.min(ways, 20 * count);
-}
-
-/** Each point's residuals as shares of what it is allowed, against a fit made without that point. */
-function judge(
-  cloud: Cloud,
-  { core, radialExcess, planeExcess }: Marks,
-  coreFit: CircleFit,
-  setting: TestSetting,
-): Screening {
-  const { count } = cloud;
-  const { accuracy, inPlan } = setting;
-  const { cofactors, radialSquares, planeSquares, count: coreCount } = coreFit;
-  radialExcess.fill(0);
-  planeExcess.fill(0);
-  const screening = { core, coreFit, radialExcess, planeExcess };
-  if (!cofactors) return screening;
-
-  const { radial, outOfPlane, cos, sin } = placeAround(cloud, coreFit, placementScratch(count));
-  const [cc, cs, c1] = cofactors[0];
-  const [, ss, s1] = cofactors[1];
-  const ones = cofactors[2][2];
-  const radialFloor = (2 * resolutionOf(coreFit, setting.decimalStep)) ** 2;
-  const planeFloor = inPlan
-    ? Infinity
-    : Math.max(radialFloor, coreFit.upright ? (UPRIGHT_WANDER * coreFit.radius) ** 2 : 0);
-  const quantileSquare = (chances: number, dof: number): number =>
-    dof < 1
-      ? Infinity
-      : tQuantile(FALSE_ALARMS_A_RING / (4 * chances), accuracy === null ? dof : Infinity) ** 2;
-  const tOutside = quantileSquare(coresPossible(count, coreCount), coreCount - 3);
-  const tInside = quantileSquare(count, coreCount - 4);
-  const perDof = 1 / (coreCount - 4);
-  const radialVariance = (accuracy ?? radialSigma(coreFit)) ** 2;
-  const planeVariance = (accuracy ?? planeSigma(coreFit)) ** 2;
-
-  for (let i = 0; i < count; i++) {
-    const c = cos[i];
-    const s = sin[i];
-    const leverage = c * (cc * c + 2 * (cs * s + c1)) + s * (ss * s + 2 * s1) + ones;
-    const inside = core[i] === 1;
-    const factor = inside ? 1 - leverage : 1 + leverage;
-    if (factor < 1e-9) continue;
-    const weight = 1 / factor;
-    const radialSquare = radial[i] * radial[i] * weight;
-    const planeSquare = outOfPlane[i] * outOfPlane[i] * weight;
-    const leavesOut = inside && accuracy === null;
-    const t = inside ? tInside : tOutside;
-    if (t === Infinity) continue;
-    const radialLimit = t * (leavesOut ? (radialSquares - radialSquare) * perDof : radialVariance);
-    let planeLimit = t * (leavesOut ? (planeSquares - planeSquare) * perDof : planeVariance);
-    if (planeLimit < radialLimit) planeLimit = radialLimit;
-    radialExcess[i] = radialSquare / (radialLimit > radialFloor ? radialLimit : radialFloor);
-    planeExcess[i] = planeSquare / (planeLimit > planeFloor ? planeLimit : planeFloor);
-  }
-  return screening;
-}
+export const leastTestableOn = ({ shape }: Model): number =>
+  shape === 'circle' ? LIMITS.leastTestable : LIMITS.leastTestableOnSurface;
 
 /** The points whose flag the judgement overturns, the clearest case first while they go one at a time. */
-function overturned({ core, coreFit, radialExcess, planeExcess }: Screening, flag: 0 | 1): number[] {
+function overturned(screening: Screening, flag: number): number[] {
+  const { core, fit, radialExcess, planeExcess } = screening;
   const found: number[] = [];
-  for (let i = 0, count = core.length; i < count; i++) {
+  for (let i = 0, count = flag === 0 && fit.count === core.length ? 0 : core.length; i < count; i++) {
     if (core[i] === flag && (radialExcess[i] > 1 || planeExcess[i] > 1) === (flag === 1)) found.push(i);
   }
-  if (coreFit.count >= ADMIT_ALL_FROM) return found;
-  const excess = (i: number): number => Math.max(radialExcess[i], planeExcess[i]);
-  return found.sort((a, b) => (flag === 0 ? excess(a) - excess(b) : excess(b) - excess(a))).slice(0, 1);
+  if (found.length < 2 || fit.count >= EFFORT.growsSinglyBelow) return found;
+  return [found.sort((a, b) => (1 - 2 * flag) * (excessOf(screening, a) - excessOf(screening, b)))[0]];
 }
 
-const marksFor = (core: Uint8Array): Marks => ({
-  core,
-  radialExcess: new Float64Array(core.length),
-  planeExcess: new Float64Array(core.length),
-});
-
-/** Passes or fails every point by a fit that was made from some of them. */
-export function judgeAll(cloud: Cloud, fit: CircleFit, setting: TestSetting): Screening {
-  const { count } = cloud;
-  const screening = judge(cloud, marksFor(new Uint8Array(count)), fit, setting);
-  const { core, radialExcess, planeExcess } = screening;
-  for (let i = 0; i < count; i++) if (radialExcess[i] <= 1 && planeExcess[i] <= 1) core[i] = 1;
-  return screening;
-}
-
-/** A large ring starts from what passes against the screened fit of a sample. */
-function startingMarks(cloud: Cloud, setting: TestSetting): Marks | null {
-  const { count } = cloud;
-  if (count <= START_SAMPLE) {
-    const core = robustCore(setting.inPlan ? { ...cloud, z: new Float64Array(count) } : cloud);
-    return core && marksFor(core);
+/** A forward search: points join the core while they pass, then those that fail a leave-one-out test drop out. */
+function* search({ model, cloud, setting }: Task, core: Uint8Array, start: Figure): Search {
+  // The leave-one-out test is linearised, which is too coarse at one degree of freedom: a real fit has the last word.
+  const flags = cloud.count === model.unknowns.length + 2 ? [0, 1, 0] : [0, 1];
+  for (let figure = start, stage = 0; ;) {
+    const members = { model, cloud: core.includes(0) ? pick(cloud, indexesWhere(core, 1)) : cloud, setting };
+    if (cloud.count > BATCH) yield;
+    const fit = members.cloud.count > model.unknowns.length ? yield* adjust(members, figure) : null;
+    if (!fit) return null;
+    if (cloud.count > BATCH) yield;
+    const screening = judge(cloud, core, fit);
+    let changes = overturned(screening, flags[stage]);
+    while (changes.length === 0) {
+      if (++stage === flags.length) return screening;
+      changes = overturned(screening, flags[stage]);
+    }
+    for (let k = 0; k < changes.length; k++) core[changes[k]] = 1 - flags[stage];
+    figure = fit;
   }
-  const sample = screen(pick(cloud, sampleIndexes(count, START_SAMPLE)), setting);
-  return sample && judgeAll(cloud, sample.coreFit, setting);
+}
+
+/** The search from a robust core of this size. A large cloud starts from what passes against a sample's fit. */
+export function* screenFrom(task: Task, coreSize: (count: number) => number): Search {
+  const { cloud } = task;
+  if (cloud.count > EFFORT.sample) {
+    const sample = pick(cloud, sampleIndexes(cloud.count, EFFORT.sample));
+    const found = yield* screenFrom({ ...task, cloud: sample }, coreSize);
+    yield;
+    return found && (yield* search(task, judgeAll(cloud, found.fit).core, found.fit));
+  }
+  const start = yield* robustStart(task, coreSize(cloud.count));
+  const core = new Uint8Array(cloud.count);
+  start?.members.forEach((index) => (core[index] = 1));
+  return start ? yield* search(task, core, start.figure) : null;
 }
 
 /**
- * A forward search over different positions: grows a core from a robust start, then drops what fails a
- * leave-one-out test. Null when the points are too few, or their core is a line.
+ * Tests different positions, each against a fit without it. Null when they are too few, or their core is
+ * itself no such shape, and so no yardstick for the others.
  */
-export function screen(cloud: Cloud, setting: TestSetting): Screening | null {
-  const marks = cloud.count < LEAST_TESTABLE ? null : startingMarks(cloud, setting);
-  if (!marks) return null;
-  const { core } = marks;
-  const judgeCore = (): Screening | null => {
-    const members = pickFlagged(cloud, core, coreScratch(cloud.count));
-    const fit = members.count < 4 ? null : fitCircle(members, { plane: setting.inPlan ? 'level' : 'free' });
-    return fit && judge(cloud, marks, fit, setting);
-  };
-  let screening = judgeCore();
-  // The leave-one-out test is linearised, which is too coarse at one degree of freedom: a real fit has the last word.
-  for (const flag of cloud.count === LEAST_TESTABLE ? ([0, 1, 0] as const) : ([0, 1] as const)) {
-    while (screening) {
-      const changes = overturned(screening, flag);
-      if (changes.length === 0) break;
-      for (const index of changes) core[index] = 1 - flag;
-      screening = judgeCore();
-    }
+export function* screen(task: Task): Search {
+  const { model, cloud } = task;
+  const least = leastTestableOn(model);
+  const overHalf = (count: number): number => (count + model.unknowns.length + 1) >> 1;
+  const majority = Math.max(least, (cloud.count >> 1) + 1);
+  let found = cloud.count < least ? null : yield* screenFrom(task, overHalf);
+  if (found && isTight(found.fit)) return found;
+  if (cloud.count <= EFFORT.sample && majority < overHalf(cloud.count)) {
+    // A smaller core raises more false alarms, so it is the second try: six shots and four stations need it.
+    const ofFewer = yield* screenFrom(task, () => majority);
+    if (ofFewer && isTight(ofFewer.fit)) return ofFewer;
+  } else if (cloud.count < least && cloud.count > LIMITS.leastOnSurface) {
+    // Too few to test each other, but enough to show that a far station is not one of them.
+    const near = nearIndexes(cloud).length;
+    if (near >= LIMITS.leastOnSurface && near < cloud.count) found = yield* screenFrom(task, () => near);
   }
-  return screening;
+  return found && hasShape(found.fit) ? found : null;
+}
+
+/** A rough spot fails together with its repeats. A bad shot is twice as far out as any other, or as its repeat. */
+function showsBadShot({ x, y, z }: Cloud, spots: readonly number[], screening: Screening): boolean {
+  const failsApart = (excess: number, other: number): boolean => excess > Math.max(1, 2 ** 2 * other);
+  const excesses = screening.radialExcess.map((_, i) => excessOf(screening, i));
+  const [worst, next] = excesses.slice().sort().reverse();
+  return excesses.some((own, i) => {
+    const gap = (k: number): number => (x[i] - x[k]) ** 2 + (y[i] - y[k]) ** 2 + (z[i] - z[k]) ** 2;
+    const ofSpot = excesses[spots.reduce((nearest, spot) => (gap(spot) < gap(nearest) ? spot : nearest))];
+    return failsApart(worst, next) || failsApart(own, ofSpot) || failsApart(ofSpot, own);
+  });
+}
+
+/** Extends the screening of the points at `spots` to the whole cloud, so that a bad repeat is named too. */
+export function* screenRepeats(task: Task, spots: readonly number[], ofSpots: Screening | null): Search {
+  const { cloud } = task;
+  const ofShots = yield* screen(task);
+  if (ofShots && showsBadShot(cloud, spots, ofShots)) return ofShots;
+  if (!ofSpots) return null;
+  const all = judgeAll(cloud, ofSpots.fit);
+  // A second row on a wall is off the plane of the first, and no worse for that.
+  const isSecondRow =
+    cloud.count - spots.length >= LIMITS.mostSuspects * cloud.count &&
+    [ofShots, ofSpots].every((screening) => screening?.core.every(Boolean)) &&
+    all.radialExcess.every((excess) => excess <= 1);
+  if (isSecondRow) return ofShots;
+  for (const marks of ['core', 'radialExcess', 'planeExcess'] as const)
+    spots.forEach((index, spot) => (all[marks][index] = ofSpots[marks][spot]));
+  return all;
 }
