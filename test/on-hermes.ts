@@ -1,17 +1,18 @@
 // Known answers on the engine that phones run: npm run test:hermes
 import '../src/platform/text-decoder';
-import { fitCylinder } from '../src/fitting/fit-cylinder';
-import { seededRandom } from '../src/math/random';
-import { readBytes, readText } from '../src/formats/reading/read-points';
-import { readProjectFile, writeProjectFile } from '../src/storage/project-file';
 import { compute } from '../src/analysis/compute';
-import { evaluate } from '../src/analysis/evaluate';
-import { EXAMPLES } from '../src/presentation/examples';
-import { createProject, DEFAULT_FIT_OPTIONS } from '../src/project/project';
-import { DEFAULT_SETTINGS } from '../src/project/settings';
+import { wholeOf } from '../src/analysis/subject';
+import { readBytes, readText } from '../src/formats/reading/read-points';
 import { EXPORT_KINDS, writeExport } from '../src/formats/writing/exports';
+import { seededRandom } from '../src/math/random';
+import { atOnce } from '../src/math/steps';
+import { EXAMPLES } from '../src/presentation/examples';
+import { ringsOf } from '../src/project/objects';
+import { createProject } from '../src/project/project';
+import { DEFAULT_SETTINGS } from '../src/project/settings';
+import { readProjectFileInSteps, writeProjectFileInSteps } from '../src/storage/project-file';
 import { RING_WITH_BAD_C } from './jobs';
-import { asShots, NOW, projectFromText, simulateCylinder } from './simulate';
+import { asText, NOW, projectFromText, simulateCylinder } from './simulate';
 import { SIMULATED_FILES, simulatedPoints } from './simulated-files';
 
 let passed = 0;
@@ -38,7 +39,7 @@ for (const [format, write] of Object.entries(SIMULATED_FILES)) {
 }
 
 const fitOf = (text, method = 'taubin') =>
-  evaluate(projectFromText(text, { fitOptions: { ...DEFAULT_FIT_OPTIONS, method } })).rings[0].fit;
+  wholeOf(projectFromText(text, { fitOptions: { method } })).ring.fit;
 const GANDER = '1 7 0\n2 6 0\n5 8 0\n7 7 0\n9 5 0\n3 7 0';
 check('Taubin', fitOf(GANDER).radius.toFixed(6), '4.879213');
 check('geometric', fitOf(GANDER, 'geometric').radius.toFixed(6), '4.714226');
@@ -49,31 +50,32 @@ check(
 );
 check(
   'cylinder',
-  fitCylinder(
-    asShots(simulateCylinder(seededRandom(1), { sigma: 0 })),
-    DEFAULT_FIT_OPTIONS,
-  ).fit.radius.toFixed(6),
+  wholeOf(
+    projectFromText(asText(simulateCylinder(seededRandom(1), { sigma: 0 }), undefined, 9), {
+      shape: 'cylinder',
+    }),
+  ).object.shell.fit.radius.toFixed(6),
   '1.000000',
 );
 
 const projects = EXAMPLES.map(({ name, fill }) => compute(fill(createProject('a', name, NOW)), NOW));
 check(
   'rings',
-  projects.map(({ rings }) => rings.length),
+  projects.map(({ objects }) => ringsOf(objects).length),
   [1, 5, 24, 1],
 );
 check(
   'project file',
-  readProjectFile(writeProjectFile(projects)).value.map(({ result }) => result),
+  atOnce(readProjectFileInSteps)(atOnce(writeProjectFileInSteps)(projects)).value.map(({ result }) => result),
   projects.map(({ result }) => result),
 );
 for (const kind of EXPORT_KINDS) {
   check(
     kind,
     projects.map((project) =>
-      /NaN|undefined/.test(writeExport(kind, project, DEFAULT_SETTINGS, null).file.content),
+      /NaN|undefined/.test(writeExport(kind, wholeOf(project), DEFAULT_SETTINGS).file.content),
     ),
-    [false, false, false, false],
+    projects.map(() => false),
   );
 }
 print(`${passed} passed, 0 failed`);

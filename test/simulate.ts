@@ -1,13 +1,13 @@
-import { planeBasis } from '../src/fitting/basis';
-import { pointOnCircle } from '../src/math/circle';
-import { fitRing } from '../src/fitting/fit-ring';
-import { gaussian } from '../src/math/random';
-import { add, along, normalize, scale, UP } from '../src/math/vector';
-import { readText } from '../src/formats/reading/read-points';
 import { compute } from '../src/analysis/compute';
+import { planeBasis } from '../src/fitting/basis';
+import { fitRing } from '../src/fitting/fit-ring';
+import { readText } from '../src/formats/reading/read-points';
+import { pointOnCircle } from '../src/math/circle';
+import { gaussian } from '../src/math/random';
+import { add, along, DEGREE, normalize, scale, UP } from '../src/math/vector';
 import { withRule } from '../src/project/edit-grouping';
 import { changeDesign, changeFitOptions, chooseKind, chooseShape } from '../src/project/edit-objects';
-import { changeSurvey } from '../src/project/edit-points';
+import { changeSurvey, nextPointId } from '../src/project/edit-points';
 import { DEFAULT_FIT_OPTIONS } from '../src/project/objects';
 import { createProject } from '../src/project/project';
 
@@ -87,6 +87,13 @@ export function uncomputedFrom(text, change = {}, options = {}) {
 
 export const projectFromText = (text, change, options) => compute(uncomputedFrom(text, change, options), NOW);
 
+/** The project with these lines after its points, not yet computed. */
+export function withAdded(project, text) {
+  const firstId = nextPointId(project);
+  const added = readText(text).points.map((point, i) => ({ ...point, id: firstId + i, ring: null }));
+  return changeSurvey(project, { points: [...project.survey.points, ...added] });
+}
+
 /** Simulated rings along a curved line, with a design axis of `stations` points. */
 export function simulateTunnel(random, ringCount, stations = 5000) {
   const CURVE = 4000;
@@ -121,3 +128,17 @@ export function simulateCylinder(
     ),
   );
 }
+
+/** An exact ring about the origin. `shape` gives the radius and the height at a bearing in radians. */
+export const shapedRing = (shape, count = 16) =>
+  projectFromText(
+    asText(
+      Array.from({ length: count }, (_, k) => {
+        const bearing = (k * 360 * DEGREE) / count + 1e-6;
+        const [radius, z] = shape(bearing);
+        return { x: radius * Math.sin(bearing), y: radius * Math.cos(bearing), z };
+      }),
+      undefined,
+      8,
+    ),
+  );

@@ -1,8 +1,8 @@
+import { writeGsiInSteps } from '../src/formats/gsi/write-gsi';
+import { writeSdrInSteps } from '../src/formats/sdr/write-sdr';
 import { gaussian, seededRandom } from '../src/math/random';
+import { atOnce } from '../src/math/steps';
 import { createProject } from '../src/project/project';
-import { writeGsi } from '../src/formats/gsi/write-gsi';
-import type { InstrumentFile } from '../src/formats/writing/instrument-file';
-import { writeSdr } from '../src/formats/sdr/write-sdr';
 
 export interface SimulatedPoint {
   label: string;
@@ -41,8 +41,8 @@ export const SIMULATED_FILES = {
   'PNEZD with a header': (points) =>
     `Point,Northing,Easting,Elevation,Description\n${lines((id, e, n, h) => `${id},${n},${e},${h},TK WALL`)(points)}`,
   PTS: (points) => `${points.length}\n${lines((_, e, n, h) => `${e} ${n} ${h} -1035 97 59 38`)(points)}`,
-  'GSI-16': (points) => contentOf(writeGsi(project, { points })),
-  SDR33: (points) => contentOf(writeSdr(project, { points })),
+  'GSI-16': (points) => contentOf(atOnce(writeGsiInSteps)(project, { points })),
+  SDR33: (points) => contentOf(atOnce(writeSdrInSteps)(project, { points })),
   LandXML: (points) =>
     `<?xml version="1.0"?>\n<LandXML><Units><Metric linearUnit="meter"/></Units><CgPoints>\n${lines(
       (id, e, n, h) => `<CgPoint name="${id}">${n} ${e} ${h}</CgPoint>`,

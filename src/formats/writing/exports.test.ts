@@ -1,46 +1,38 @@
-import { execFileSync, spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import Papa from 'papaparse';
+import { describeWithEzdxf, drawingOf } from '../../../test/read-dxf';
+import { contentOf, csvRows, firstRing, ringResults } from '../../../test/results';
 import { asText, GRID, NOW, projectFromText, simulateRing } from '../../../test/simulate';
+import { compute, refit } from '../../analysis/compute';
 import { seededRandom } from '../../math/random';
 import { normalize } from '../../math/vector';
-import { readText } from '../reading/read-points';
-import { compute, refit } from '../../analysis/compute';
-import { setIncluded } from '../../project/edit-points';
-import { evaluate } from '../../analysis/evaluate';
 import { EXAMPLES } from '../../presentation/examples';
+import { changeDesign } from '../../project/edit-objects';
+import { changeSurvey, setIncluded } from '../../project/edit-points';
 import { createProject } from '../../project/project';
-import { DEFAULT_SETTINGS } from '../../project/settings';
-import { writeExport } from './exports';
+import { readText } from '../reading/read-points';
 import { safeFileName } from './file-name';
 
 const AWKWARD = ['<b>', '=1+1', '../x', 'a\nb', 'Łódź', '塔', '"a",b', 'a^Jb'];
 const ring = (options = {}) =>
   projectFromText(asText(simulateRing(seededRandom(1), { sigma: 0, ...options }), undefined, 7));
-const content = (kind, project, settings = {}) =>
-  writeExport(kind, project, { ...DEFAULT_SETTINGS, ...settings }, null).file.content;
 
 function awkward() {
   const project = ring({ count: AWKWARD.length });
-  const points = project.points.map((point, i) => ({ ...point, label: AWKWARD[i], code: AWKWARD[i] }));
+  const points = project.survey.points.map((point, i) => ({ ...point, label: AWKWARD[i], code: AWKWARD[i] }));
   return {
-    ...project,
-    points,
+    ...changeSurvey(project, { points }),
     name: '<script>x</script>',
     details: { ...project.details, notes: '<img src=x>' },
   };
 }
 
 it('keeps names as text in the report and its plots', () => {
-  const html = content('html', awkward());
+  const html = contentOf('html', awkward());
   expect(html).not.toMatch(/<script|<img|<td class="words"><b>|"middle"><b>|https?:/);
   for (const text of ['>&#60;b&#62;</text>', '>&#60;b&#62;</td>', 'Łódź', '塔']) expect(html).toContain(text);
 });
 
 it('keeps names as text in a CSV', () => {
-  const { data } = Papa.parse(content('csv', awkward()), { header: true, skipEmptyLines: true });
+  const data = csvRows('csv', awkward());
   const expected = ['<b>', "'=1+1", '../x', 'a b', 'Łódź', '塔', '"a",b', 'a^Jb'];
   expect([data.map(({ ID }) => ID), data.map(({ Code }) => Code)]).toEqual([expected, expected]);
 });
@@ -57,15 +49,15 @@ it.each([
 });
 
 it('follows the separator, ID and decimal settings', () => {
-  expect(content('txt', ring(), { exportSeparator: 'space', exportIds: false, decimals: 1 })).toMatch(
+  expect(contentOf('txt', ring(), { exportSeparator: 'space', exportIds: false, decimals: 1 })).toMatch(
     /^500005.0 6000000.0 100.0\n/,
   );
 });
 
 it.each(['txt', 'csv', 'gsi', 'sdr'])('reads its own %s back', (kind) => {
   const project = ring();
-  const written = kind === 'csv' ? project.points : evaluate(project).rings[0].setOut.points;
-  const { points, issues, question } = readText(content(kind, project));
+  const written = kind === 'csv' ? project.survey.points : firstRing(project).setOut.points;
+  const { points, issues, question } = readText(contentOf(kind, project));
   expect([issues, question]).toEqual([[], null]);
   expect(points).toMatchObject(
     written.map(({ label, x, y }) => ({ label, x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) })),
@@ -73,26 +65,13 @@ it.each(['txt', 'csv', 'gsi', 'sdr'])('reads its own %s back', (kind) => {
 });
 
 it('shows excluded points as excluded, and summarises 10,000', () => {
-  const html = content('html', refit(setIncluded(ring({ count: 10_000, sigma: 0.002 }), [4], false), NOW));
+  const html = contentOf('html', refit(setIncluded(ring({ count: 10_000, sigma: 0.002 }), [4], false), NOW));
   expect(html).toMatch(/class="excluded"><td class="words">S5</);
-  expect(html).toContain('The worst 30 of 9,999 points used');
+  expect(html).toContain('The first 30 of 9,999');
   expect(html.match(/<tr/g).length).toBeLessThan(60);
 });
 
-const PYTHON = '/usr/bin/python3';
-const hasEzdxf = spawnSync(PYTHON, ['-c', 'import ezdxf']).status === 0;
-
-(hasEzdxf || process.env.CI ? describe : describe.skip)("DXF, as Debian's python3-ezdxf reads it", () => {
-  function drawing(project) {
-    const folder = mkdtempSync(path.join(tmpdir(), 'dxf-'));
-    writeFileSync(path.join(folder, 'a.dxf'), content('dxf', project));
-    const read = JSON.parse(
-      execFileSync(PYTHON, ['test/read-dxf.py', path.join(folder, 'a.dxf')], { encoding: 'utf8' }),
-    );
-    rmSync(folder, { recursive: true });
-    expect(read.findings).toEqual([]);
-    return read;
-  }
+describeWithEzdxf('DXF', () => {
   const near = ({ x, y, z }) => [x, y, z].map((value) => expect.closeTo(value, 5));
 
   it.each([
@@ -102,7 +81,7 @@ const hasEzdxf = spawnSync(PYTHON, ['-c', 'import ezdxf']).status === 0;
     [0.6, 0.8, 0],
   ])('puts a circle with the normal %d, %d, %d at its true place', (x, y, z) => {
     const normal = normalize({ x, y, z });
-    const { circles, units } = drawing({ ...ring({ normal }), axisOrder: 'northFirst' });
+    const { circles, units } = drawingOf({ ...ring({ normal }), axisOrder: 'northFirst' });
     expect([circles[0], units]).toEqual([
       { layer: 'FITTED_CIRCLES', center: near(GRID), radius: expect.closeTo(5, 5), normal: near(normal) },
       6,
@@ -111,17 +90,14 @@ const hasEzdxf = spawnSync(PYTHON, ['-c', 'import ezdxf']).status === 0;
 
   it('draws the axis of a structure', () => {
     const project = compute(EXAMPLES[1].fill(createProject('a', 'A', NOW)), NOW);
-    expect(drawing(project).axis).toEqual(evaluate(project).rings.map(({ fit }) => near(fit.center)));
+    expect(drawingOf(project).axis).toEqual(ringResults(project).map(({ fit }) => near(fit.center)));
   });
 
   it('keeps labels as text', () =>
-    expect(drawing(awkward()).labels).toEqual(AWKWARD.map((label) => label.replace('\n', ' '))));
+    expect(drawingOf(awkward()).labels).toEqual(AWKWARD.map((label) => label.replace('\n', ' '))));
 });
 
 it("adds each point's distance from the design circle to the CSV", () => {
-  const project = ring();
-  const { data } = Papa.parse(content('csv', { ...project, design: { ...project.design, radius: 4.98 } }), {
-    header: true,
-  });
+  const data = csvRows('csv', changeDesign(ring(), null, { radius: 4.98 }));
   expect(data[0]).toMatchObject({ 'Radial residual (mm)': '0.0', 'From the design circle (mm)': '20.0' });
 });

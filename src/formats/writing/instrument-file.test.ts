@@ -1,11 +1,13 @@
 import * as fc from 'fast-check';
+import { atOnce } from '../../math/steps';
 import { instrumentFailureStatement } from '../../presentation/instrument-files';
-import { readText } from '../reading/read-points';
 import { createProject } from '../../project/project';
 import { conversionFactor } from '../../project/units';
-import { writeGsi } from '../gsi/write-gsi';
-import { writeSdr } from '../sdr/write-sdr';
+import { writeGsiInSteps } from '../gsi/write-gsi';
+import { readText } from '../reading/read-points';
+import { writeSdrInSteps } from '../sdr/write-sdr';
 
+const [writeGsi, writeSdr] = [writeGsiInSteps, writeSdrInSteps].map(atOnce);
 const project = createProject('id', 'Tank 4', '2025-03-12T09:30:00.000Z');
 const point = { label: 'P1', x: 650003.1234, y: 5240000, z: -3.5 };
 

@@ -1,9 +1,8 @@
+import { firstObject, formatOf, rowsOf } from '../../../test/results';
 import { asText, projectFromText, simulateRing } from '../../../test/simulate';
 import { seededRandom } from '../../math/random';
-import { evaluate } from '../../analysis/evaluate';
-import { DEFAULT_SETTINGS } from '../../project/settings';
-import { createFormat } from '../format';
-import { ringStatus, structureVerdict } from './object-verdict';
+import { ringTable } from '../tables/ring-table';
+import { objectVerdict } from './object-verdict';
 
 it('names a circle that the lean leaves out', () => {
   const random = seededRandom(1);
@@ -12,11 +11,11 @@ it('names a circle that the lean leaves out', () => {
     ...[0, 20].map((z) => simulateRing(random, { radius: 3, center: { x: 0, y: 0, z } })),
   ];
   const project = projectFromText(groups.map((points, k) => asText(points, (i) => `${k}.${i}`)).join('\n'));
-  expect(structureVerdict(project, createFormat(project, DEFAULT_SETTINGS))).toMatchObject({
+  expect(objectVerdict(firstObject(project), [], formatOf(project))).toMatchObject({
     tone: 'caution',
-    detail: 'Ring 0: unlike the other rings, so not counted.',
+    detail: 'Section 0: unlike the other rings, so not counted.',
   });
-  expect(evaluate(project).rings.map((ring) => ringStatus(ring, project).mark)).toEqual([
+  expect(rowsOf(ringTable([firstObject(project)], formatOf(project))).map(({ mark }) => mark)).toEqual([
     'caution',
     undefined,
     undefined,

@@ -1,10 +1,8 @@
+import { firstRing, formatOf } from '../../../test/results';
 import { asText, projectFromText } from '../../../test/simulate';
-import { ringPlots } from '../plots/ring-plots';
 import { DEGREE } from '../../math/vector';
-import { evaluate } from '../../analysis/evaluate';
-import { DEFAULT_SETTINGS } from '../../project/settings';
+import { ringPlots } from '../plots/ring-plots';
 import { formFacts } from './form-facts';
-import { createFormat } from '../format';
 
 it('gives the oval of an upright ring as its plot shows it', () => {
   // Looking south, clockwise from the crown is towards the west.
@@ -13,9 +11,9 @@ it('gives the oval of an upright ring as its plot shows it', () => {
     return { x: -radius * Math.sin(30 * k * DEGREE), y: 0, z: radius * Math.cos(30 * k * DEGREE) };
   });
   const project = projectFromText(asText(points, undefined, 6));
-  const [result] = evaluate(project).rings;
-  const format = createFormat(project, DEFAULT_SETTINGS);
-  expect(ringPlots(result, project.design, format)[0].description).toContain('towards bearing 180.00°');
+  const result = firstRing(project);
+  const format = formatOf(project);
+  expect(ringPlots(result, format)[0].description).toContain('towards bearing 180.00°');
   expect(formFacts(result, format).facts.find(({ label }) => label === 'Largest diameter').note).toContain(
     '30.00° clockwise from the crown, looking towards bearing 180.00°',
   );

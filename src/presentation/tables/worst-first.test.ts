@@ -13,17 +13,15 @@ it('gives the head of a full sort, with the leading points first', () => {
       fc.nat(30),
       fc.boolean(),
       (rows, limit, included) => {
-        const indexes = rows.map((_, index) => index);
+        const indexes = [...rows.keys()].filter((index) => rows[index].included === included);
         const expected = indexes
-          .filter((index) => rows[index].included === included)
-          .sort(
+          .toSorted(
             (a, b) =>
               rows[b].leads - rows[a].leads || Math.abs(rows[b].residual) - Math.abs(rows[a].residual),
           )
           .slice(0, limit);
-        const leading = new Set(indexes.filter((index) => rows[index].leads));
         const residuals = rows.map(({ residual }) => residual);
-        expect(worstFirst(rows, residuals, { included, limit, leading })).toEqual(expected);
+        expect(worstFirst(indexes, residuals, limit, (index) => rows[index].leads)).toEqual(expected);
       },
     ),
     { seed: 1 },
