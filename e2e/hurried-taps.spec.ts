@@ -48,6 +48,13 @@ test('a double tap opens a sheet and does not close it again', async ({ app, pag
   await expect(page.locator('input:focus')).toHaveCount(0);
 });
 
+test('Next point takes every tap', async ({ app, page }) => {
+  await app.compute(LEVEL_RING);
+  await app.tap('Open 3D');
+  await doubleTap(page, app.button('Next point'));
+  await expect(app.byId('point-panel').getByRole('heading')).toHaveText('B');
+});
+
 test('a tap on a toast puts it away and reaches nothing under it', async ({ app, page }) => {
   await app.compute(LEVEL_RING);
   await app.tap('Open 3D');

@@ -1,6 +1,17 @@
 const ROW_HEIGHT = 15;
 const CHARACTER_WIDTH = 7.5;
+/** From this code on, characters are square, as in Chinese and Japanese. */
+const FIRST_WIDE = 0x2e80;
+const WIDE_WIDTH = 12;
 const MOST_LABELS = 60;
+
+function widthOf(text: string): number {
+  'worklet';
+  let width = 0;
+  for (let i = 0; i < text.length; i++)
+    width += text.charCodeAt(i) < FIRST_WIDE ? CHARACTER_WIDTH : WIDE_WIDTH;
+  return width;
+}
 
 /** Calls `draw` for each label, in order of importance, that is on screen and clear of those before it. */
 export function placeLabels(
@@ -12,7 +23,7 @@ export function placeLabels(
   'worklet';
   const boxes: number[] = [];
   for (let i = 0; i < texts.length && boxes.length < 3 * MOST_LABELS; i++) {
-    const width = texts[i].length * CHARACTER_WIDTH;
+    const width = widthOf(texts[i]);
     const y = screen[2 * i + 1] - 7;
     if (screen[2 * i] < 0 || screen[2 * i] > size.width || y < ROW_HEIGHT || y > size.height) continue;
     const x = Math.min(screen[2 * i] + 7, size.width - width);

@@ -46,7 +46,7 @@ export function PointPanel({ title, onPrevious, onClose, onCover, children }: Pr
         <Text role="heading" aria-level={2} variant="title" style={styles.title}>
           {title}
         </Text>
-        <IconButton icon={ChevronLeft} label={VIEW.previous} onPress={onPrevious} />
+        <IconButton repeats icon={ChevronLeft} label={VIEW.previous} onPress={onPrevious} />
         <IconButton icon={X} label={VIEW.close} tone="secondary" onPress={onClose} />
       </View>
       <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>

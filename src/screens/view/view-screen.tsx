@@ -87,7 +87,7 @@ export function ViewScreen({ subject }: SubjectProps): ReactElement {
           {(['top', 'side', 'face'] as const).map((view) => (
             <Button key={view} label={VIEW.views[view]} onPress={() => camera.set(scene.views[view])} />
           ))}
-          <IconButton icon={ChevronRight} label={VIEW.next} onPress={() => step(1)} />
+          <IconButton repeats icon={ChevronRight} label={VIEW.next} onPress={() => step(1)} />
         </ButtonRow>
       }
     >
