@@ -91,3 +91,16 @@ test('the sign key leaves the caret in the field', async ({ app, page }) => {
   await page.keyboard.type('5');
   await expect(app.field('X')).toHaveValue('-1.5');
 });
+
+test('Undo is still there long after Clear, on that project only', async ({ app, page }) => {
+  await app.newProject();
+  await app.paste(LEVEL_RING);
+  await app.tap('Clear');
+  await page.clock.fastForward('10:00');
+  await app.tap('Back');
+  await expect(app.button('New project')).toBeVisible();
+  await expect(app.button('Undo')).toHaveCount(0);
+  await app.byId('project-row').tap();
+  await app.tap('Undo');
+  await expect(app.byId('point-row')).toHaveCount(8);
+});

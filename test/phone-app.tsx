@@ -12,7 +12,7 @@ export async function press(name, role = 'button') {
 }
 
 export async function launch() {
-  for (const key of ['project', 'summaries', 'toast', 'question']) put(key, null);
+  for (const key of ['project', 'summaries', 'toast', 'undo', 'question']) put(key, null);
   renderRouter('src/app');
   await settle();
 }

@@ -81,7 +81,7 @@ describe('after another tab has added a point', () => {
   it('Undo does not write over it', async () => {
     const app = await behindAnotherTab();
     app.updateWithUndo('Deleted', (project) => app.withoutPoint(project, project.survey.points[0]));
-    const undo = app.store.toast.action;
+    const undo = app.store.undo;
     await app.answer(null, app.flushSaves());
     undo.run();
     expect(labels(await relaunched(app))).toBe('A B C D E');
@@ -126,7 +126,7 @@ describe("Compute keeps a ring's name and setting out", () => {
   it('when it is the only one left, and offers the other back', async () => {
     app.updateProject(withoutUpperRing);
     expect(await computedRings(app)).toMatchObject([BASE]);
-    app.store.toast.action.run();
+    app.store.undo.run();
     expect(ringSizes(app.project())).toEqual([6, 6]);
   });
 });

@@ -1,13 +1,8 @@
 import { writeClipboard } from '../platform/device';
-import { copied, NOT_COPIED, workFailed } from '../presentation/shell';
-import { put, store, type Question, type Toast } from './store';
+import { copied, NOT_COPIED, workFailed } from '../presentation/words/shell';
+import { put, store, type Question } from './store';
 
-export const showToast = (message: string, action?: Toast['action']): void =>
-  put('toast', { message, action });
-
-export function withdrawUndo(): void {
-  if (store.toast?.action) put('toast', null);
-}
+export const showToast = (message: string): void => put('toast', { message });
 
 /** Resolves with the key of the choice, or null for Cancel. */
 export function ask<Key extends string>(question: Question<Key>): Promise<Key | null> {

@@ -109,5 +109,5 @@ it('neither lists nor opens a project whose deletion is still waiting', async ()
 it('takes Undo off the screen when another project is opened', () => {
   app.updateWithUndo('Points cleared', withoutPoints);
   app.startProject();
-  expect(app.store.toast).toBeNull();
+  expect(app.store.undo).toBeNull();
 });

@@ -7,9 +7,10 @@ import { loadSettings, saveSettings } from '../storage/settings-record';
 import { summarise, type ProjectSummary } from '../storage/summary';
 import { copyOf, type Project } from '../project/project';
 import type { Settings } from '../project/settings';
-import { tell, withdrawUndo } from './feedback';
+import { tell } from './feedback';
 import { finishSlicedEdit } from './sliced-edit';
 import { put, store } from './store';
+import { withdrawUndo } from './undo';
 
 // "Now" still lets the tap be painted first.
 const DELAYS_MS = { now: 20, soon: 600 };

@@ -2,11 +2,11 @@ import { newId } from '../platform/device';
 import { prepare } from '../analysis/compute';
 import { WORK } from '../presentation/words/work';
 import { createProject, UNNAMED_PROJECT, type Project } from '../project/project';
-import { showToast, withdrawUndo } from './feedback';
 import { withProgress } from './long-work';
 import { readProject, saveProject, type SaveWhen } from './persistence';
 import { finishSlicedEdit } from './sliced-edit';
 import { put, store } from './store';
+import { offerUndo, undoFor, withdrawUndo } from './undo';
 
 export const now = (): string => new Date().toISOString();
 
@@ -14,7 +14,7 @@ let lastAskedFor = '';
 
 export function switchTo(project: Project | null): void {
   finishSlicedEdit();
-  withdrawUndo();
+  put('undo', project && undoFor(project));
   put('project', project);
 }
 
@@ -42,9 +42,7 @@ export function updateWithUndo(message: string, edit: (project: Project) => Proj
   const before = store.project;
   if (!before) return;
   updateProject(edit);
-  const after = store.project;
-  // Once another tab's version has taken this one's place, going back would overwrite it.
-  showToast(message, { label: WORK.undo, run: () => store.project === after && updateProject(() => before) });
+  offerUndo(message, () => updateProject(() => before));
 }
 
 /** Saves and opens a new project, and gives its id. */

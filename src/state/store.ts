@@ -7,7 +7,11 @@ import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
 
 export interface Toast {
   readonly message: string;
-  readonly action?: { readonly label: string; readonly run: () => void };
+}
+
+export interface Undo {
+  readonly message: string;
+  readonly run: () => void;
 }
 
 export interface Question<Key extends string = string> {
@@ -31,6 +35,8 @@ export interface State {
   notices: readonly Statement[];
   saveFailure: SaveFailure | null;
   toast: Toast | null;
+  /** Takes back the open project's last edit. */
+  undo: Undo | null;
   question: (Question & { readonly answer: (key: string | null) => void }) | null;
   progress: Progress | null;
 }
@@ -43,6 +49,7 @@ export const store = proxy<State>({
   notices: ref([]),
   saveFailure: null,
   toast: null,
+  undo: null,
   question: null,
   progress: null,
 });

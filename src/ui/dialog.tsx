@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { CONTROLS } from '../presentation/controls';
+import { CONTROLS } from '../presentation/words/controls';
 import { Button } from './button';
 import { Layer } from './layer';
 import { Scrim } from './scrim';

@@ -1,7 +1,7 @@
 import Diff from 'lucide-react-native/icons/diff';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { NUMBER_WORDS } from '../presentation/controls';
+import { NUMBER_WORDS } from '../presentation/words/controls';
 import { Button, ButtonRow, IconButton } from './button';
 import { Text } from './text';
 import { TextField } from './text-field';

@@ -1,13 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTROLS } from '../presentation/controls';
+import { CONTROLS } from '../presentation/words/controls';
 import { IconButton } from './button';
 import { AboveKeyboard } from './page';
 import { PinnedText, Text } from './text';
 import { COLUMN, SPACE, TOUCH, useColors } from './theme';
+import { UndoBar, UndoOnOffer } from './undo-bar';
 
 // On a phone held sideways, the keyboard leaves room for the field alone.
 const LEAST_HEIGHT_TO_LIFT = 480;
@@ -29,6 +30,7 @@ interface Props {
 export function Screen({ title, subtitle, onBack, actions, tabs, footer, children }: Props): ReactElement {
   const colors = useColors();
   const { top, left, right, bottom } = useSafeAreaInsets();
+  const undo = useContext(UndoOnOffer);
   const liftsFooter = useWindowDimensions().height >= LEAST_HEIGHT_TO_LIFT;
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -72,6 +74,7 @@ export function Screen({ title, subtitle, onBack, actions, tabs, footer, childre
         style={{ backgroundColor: colors.ground }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
+        {undo && <UndoBar {...undo} />}
         {!!footer && (
           <View style={[styles.bottom, { borderColor: colors.hairline }]}>
             <View style={styles.footer}>

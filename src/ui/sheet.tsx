@@ -1,14 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTROLS } from '../presentation/controls';
+import { CONTROLS } from '../presentation/words/controls';
 import { IconButton } from './button';
 import { Layer } from './layer';
 import { Scrim } from './scrim';
 import { PinnedText, Text } from './text';
 import { COLUMN, SPACE, useColors } from './theme';
+import { UndoBar, UndoOnOffer } from './undo-bar';
 
 interface Props {
   readonly title: string;
@@ -23,6 +24,8 @@ interface Props {
 export function Sheet({ title, onClose, holdsList, footer, children }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const undo = useContext(UndoOnOffer);
+  const [undoBeforeOpening] = useState(undo);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Layer onClose={onClose}>
@@ -59,6 +62,7 @@ export function Sheet({ title, onClose, holdsList, footer, children }: Props): R
               {children}
             </ScrollView>
           )}
+          {undo && undo !== undoBeforeOpening && <UndoBar {...undo} />}
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import { parseTypedNumber, twoWayMark } from '../formats/reading/parse-number';
-import { NUMBER_WORDS } from '../presentation/controls';
+import { NUMBER_WORDS } from '../presentation/words/controls';
 
 /** Returns what is wrong with a number, or null. */
 export type NumberRule = (value: number) => string | null;

@@ -66,10 +66,10 @@ export const ACTIONS = {
   clear: () => (tab) => {
     tab.beforeClear = tab.store.project;
     withUndo(withoutPoints)(tab);
-    tab.undo = tab.store.toast?.action;
+    tab.undo = tab.store.undo;
   },
   undo: () => (tab) => {
-    const action = tab.store.toast?.action;
+    const action = tab.store.undo;
     action?.run();
     if (action && action === tab.undo) tab.note('edited', tab.beforeClear, tab.store.project);
   },

@@ -17,7 +17,6 @@ export const WORK = {
   writing: 'Writing the file',
   copying: 'Copying',
   results: 'Results',
-  undo: 'Undo',
   regrouped: 'Points grouped anew',
   keptPlainFit: 'The plain fit is kept',
   leftPlainFit: 'The new answer is in use',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { CONTROLS } from '../../presentation/controls';
+import { CONTROLS } from '../../presentation/words/controls';
 import type { Progress } from '../../state/store';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { NOT_SAVED } from '../../presentation/shell';
+import { NOT_SAVED } from '../../presentation/words/shell';
 import { SAVE_FAILURES } from '../../presentation/storage';
 import { useStored } from '../../state/hooks';
 import { flushSaves } from '../../state/persistence';

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStored } from '../../state/hooks';
 import { put, type Toast } from '../../state/store';
-import { Button } from '../../ui/button';
 import { shielded } from '../../ui/tap-shield';
 import { Text } from '../../ui/text';
 import { COLUMN, RADIUS, SPACE, TOUCH, useColors } from '../../ui/theme';
@@ -17,29 +17,22 @@ const dismiss = (): void => put('toast', null);
 export function ToastBar({ toast }: { readonly toast: Toast }): ReactElement {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const { message, action } = toast;
+  const lift = ABOVE_FOOTER + (useStored('undo') ? TOUCH : 0);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismiss, toast.action ? 12_000 : SHOWN_MS);
+    const timer = setTimeout(dismiss, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <KeyboardStickyView offset={{ opened: bottom }} style={[styles.dock, { bottom: bottom + ABOVE_FOOTER }]}>
+    <KeyboardStickyView offset={{ opened: bottom }} style={[styles.dock, { bottom: bottom + lift }]}>
       <Pressable
         role="status"
-        accessible={!action}
         tabIndex={-1}
-        onPress={action ? undefined : shielded(dismiss)}
+        onPress={shielded(dismiss)}
         style={[styles.toast, { backgroundColor: colors.group, borderColor: colors.outline }]}
       >
         <Text variant="small" style={styles.message}>
-          {message}
+          {toast.message}
         </Text>
-        {action && (
-          <View>
-            <Button kind="plain" label={action.label} onPress={action.run} />
-          </View>
-        )}
       </Pressable>
     </KeyboardStickyView>
   );

@@ -1,6 +1,6 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CRASH } from '../../presentation/shell';
+import { CRASH } from '../../presentation/words/shell';
 import { DeadEnd } from '../shared/dead-end';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { NO_SUCH_PAGE } from '../../presentation/shell';
+import { NO_SUCH_PAGE } from '../../presentation/words/shell';
 import { DeadEnd } from '../shared/dead-end';
 
 export function NotFoundScreen(): ReactElement {

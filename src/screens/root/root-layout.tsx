@@ -11,6 +11,7 @@ import { LayerHost } from '../../ui/layer';
 import { PALETTES, ThemeContext } from '../../ui/theme';
 import { Overlays } from '../overlays/overlays';
 import { UnderSaveFailure } from '../overlays/save-failure-bar';
+import { routeFrame } from './route-frame';
 
 // From iOS 26, a drag to the right anywhere would go back, also one that turns the 3D view. The edge still does.
 const SCREENS = { headerShown: false, fullScreenGestureEnabled: false };
@@ -28,7 +29,10 @@ export function RootLayout(): ReactElement {
           <StatusBar style={colors.isDark ? 'light' : 'dark'} />
           <LayerHost above={<Overlays />}>
             <UnderSaveFailure>
-              <Stack screenOptions={{ ...SCREENS, contentStyle: { backgroundColor: colors.ground } }}>
+              <Stack
+                screenLayout={routeFrame}
+                screenOptions={{ ...SCREENS, contentStyle: { backgroundColor: colors.ground } }}
+              >
                 <Stack.Screen name="index" />
                 <Stack.Screen name="settings" options={{ presentation: 'modal' }} />
               </Stack>

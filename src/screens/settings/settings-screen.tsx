@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { APP_VERSION } from '../../presentation/app';
-import { SETTINGS_WORDS as WORDS } from '../../presentation/settings';
+import { SETTINGS_WORDS as WORDS } from '../../presentation/words/settings';
 import { useSettings } from '../../state/hooks';
 import { changeSettings } from '../../state/persistence';
 import { MAX_DECIMALS } from '../../project/settings';

@@ -3,6 +3,7 @@ export const CONTROLS = {
   cancel: 'Cancel',
   close: 'Close',
   ok: 'OK',
+  undo: 'Undo',
 };
 
 export const NUMBER_WORDS = {
