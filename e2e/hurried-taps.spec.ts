@@ -48,6 +48,13 @@ test('a double tap opens a sheet and does not close it again', async ({ app, pag
   await expect(page.locator('input:focus')).toHaveCount(0);
 });
 
+test('Next point takes every tap', async ({ app, page }) => {
+  await app.compute(LEVEL_RING);
+  await app.tap('Open 3D');
+  await doubleTap(page, app.button('Next point'));
+  await expect(app.byId('point-panel').getByRole('heading')).toHaveText('B');
+});
+
 test('a tap on a toast puts it away and reaches nothing under it', async ({ app, page }) => {
   await app.compute(LEVEL_RING);
   await app.tap('Open 3D');
@@ -83,4 +90,17 @@ test('the sign key leaves the caret in the field', async ({ app, page }) => {
   await app.tap('Change the sign of X');
   await page.keyboard.type('5');
   await expect(app.field('X')).toHaveValue('-1.5');
+});
+
+test('Undo is still there long after Clear, on that project only', async ({ app, page }) => {
+  await app.newProject();
+  await app.paste(LEVEL_RING);
+  await app.tap('Clear');
+  await page.clock.fastForward('10:00');
+  await app.tap('Back');
+  await expect(app.button('New project')).toBeVisible();
+  await expect(app.button('Undo')).toHaveCount(0);
+  await app.byId('project-row').tap();
+  await app.tap('Undo');
+  await expect(app.byId('point-row')).toHaveCount(8);
 });
