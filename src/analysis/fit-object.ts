@@ -1,7 +1,8 @@
-import type { FitContext, FitOptions, FitOutcome, Section, Shape } from '../fitting/fit';
+import type { FitContext, FitOptions, FitOutcome, PlaneKind, Section, Shape } from '../fitting/fit';
 import { fitShots } from '../fitting/fit-shots';
 import { fitStack } from '../fitting/fit-stack';
 import { suggestShape } from '../fitting/suggest-shape';
+import { memoize } from '../math/memoize';
 import type { Steps } from '../math/steps';
 import { normalize, subtract, type Vec } from '../math/vector';
 import { pointsOf } from '../project/edit-grouping';
@@ -38,6 +39,12 @@ const KEPT_A_POINT = 4;
 export const areSame = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
   a === b || (a.length === b.length && a.every((item, i) => item === b[i]));
 
+const inPlane = memoize((options: FitOptions): Record<PlaneKind, FitOptions> => ({
+  free: { ...options, plane: 'free' },
+  level: { ...options, plane: 'level' },
+  vertical: { ...options, plane: 'vertical' },
+}));
+
 type Asked = Pick<FitContext, 'shape' | 'side' | 'liesOn' | 'axisHint'>;
 
 function* fitOnce(
@@ -67,11 +74,11 @@ function* fitOnce(
   return fresh;
 }
 
-function* stackOnce(sections: readonly KnownFit[]): Steps<readonly FitOutcome[]> {
+function* stackOnce(sections: readonly KnownFit[], options: FitOptions): Steps<readonly FitOutcome[]> {
   const [first] = sections;
   if (sections.length === 1) return [first.alone];
   if (first.stack && areSame(first.stack.sections, sections)) return first.stack.outcomes;
-  const outcomes = yield* fitStack(sections, first.options);
+  const outcomes = yield* fitStack(sections, options);
   first.stack = { sections, outcomes };
   return outcomes;
 }
@@ -93,9 +100,17 @@ export function* fitObject(project: Project, object: SurveyObject): Steps<Object
   const sections: KnownFit[] = [];
   for (const ring of object.rings) {
     const asked = { shape: 'circle', side: ring.side, liesOn, axisHint: null } as const;
-    sections.push(yield* fitOnce(pointsOf(project, { rings: [ring] }), fitOptions, asked, project));
+    sections.push(
+      yield* fitOnce(
+        pointsOf(project, { rings: [ring] }),
+        ring.plane ? inPlane(fitOptions)[ring.plane] : fitOptions,
+        asked,
+        project,
+      ),
+    );
   }
-  const outcomes = yield* stackOnce(sections);
+  const stacked = yield* stackOnce(sections, fitOptions);
+  const outcomes = object.rings.map(({ plane }, i) => (plane ? sections[i].alone : stacked[i]));
 
   // The only object's surface also takes the shots between its rings, unless the user has taken them off.
   const onShell = (): readonly SurveyPoint[] =>

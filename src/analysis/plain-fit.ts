@@ -3,6 +3,7 @@ import { fitCircle, planeSigma, radialSigma } from '../fitting/fit-circle';
 import { cloudOf } from '../math/cloud';
 import { memoize } from '../math/memoize';
 import type { Steps } from '../math/steps';
+import { tQuantile } from '../math/student';
 import { distance } from '../math/vector';
 import { editObjects } from '../project/edit-objects';
 import type { Project, SurveyPoint } from '../project/project';
@@ -20,31 +21,37 @@ export interface PlainFit {
   readonly count: number;
 }
 
-/** Shots lie in no plane when they miss the best one by this many times their scatter in plan. */
-const WALL_SCATTER = 5;
+/** Shots lie in a plane while they miss it by less than this many times their radial scatter. */
+const IN_PLANE = 5;
+/** As a share of the radius. */
+const FLAT = 0.002;
+const TILT_BY_CHANCE = 0.0005;
+const LEVEL_OF_THREE = 0.98;
 
-/** A plain fit holds level only what lies in no plane, or what its stack holds level without a tilt to lose. */
-function plainPlane({ fit, points }: FittedRing): PlaneKind {
-  if (fit.plane !== 'level') return fit.plane;
-  const cloud = cloudOf(fit.used.map((i) => points[i]));
+/** A plain fit holds level what lies in no plane yet is round in plan and, in a stack, what shows no tilt. */
+function plainPlane({ fit, points, doubts }: FittedRing, isStacked: boolean): PlaneKind {
+  const cloud = cloudOf(fit.used.filter((i) => !doubts.has(i)).map((i) => points[i]));
   const [free, level] = [fitCircle(cloud, { plane: 'free' }), fitCircle(cloud, { plane: 'level' })];
-  if (!free || !level || (fit.levelledFor === 'structure' && cloud.count === 3)) return 'level';
-  const scatter = Math.max(radialSigma(level), fit.resolution);
-  return Math.max(planeSigma(free), radialSigma(free) / 2) > WALL_SCATTER * scatter ? 'level' : 'free';
+  if (!free || !level || fit.isOnEdge) return fit.plane;
+  if (cloud.count === 3) return isStacked && Math.abs(free.normal.z) >= LEVEL_OF_THREE ? 'level' : 'free';
+  const [across, inPlane, inPlan] = [planeSigma(free), radialSigma(free), radialSigma(level)].map((sigma) =>
+    Math.max(sigma, fit.resolution),
+  );
+  const liesInPlane = across <= IN_PLANE * inPlane;
+  const tilt = Math.sqrt(Math.max(0, (cloud.count - 3) * (planeSigma(level) ** 2 - planeSigma(free) ** 2)));
+  if (isStacked && !(liesInPlane && tilt > tQuantile(TILT_BY_CHANCE, cloud.count - 3) * across))
+    return 'level';
+  if (liesInPlane && across <= FLAT * free.radius) return 'free';
+  return Math.max(across, inPlane / 2) > IN_PLANE * inPlan && inPlan <= 2 * inPlane ? 'level' : 'free';
 }
 
-// Both are remembered, so that an edit which needs no refit of today's answer needs none of the plain one.
+// These are remembered, so that an edit which needs no refit of today's answer needs none of the plain one.
 const keptAll = memoize((points: readonly SurveyPoint[]) =>
   points.map((point) => ({ ...point, kept: point.included })),
 );
-const plainOptions = memoize((options: FitOptions): Record<PlaneKind, FitOptions> => {
-  const plain = { ...options, method: options.method === 'auto' ? 'taubin' : options.method };
-  return {
-    free: { ...plain, plane: 'free' },
-    level: { ...plain, plane: 'level' },
-    vertical: { ...plain, plane: 'vertical' },
-  };
-});
+const plainOptions = memoize((options: FitOptions): FitOptions =>
+  options.method === 'auto' ? { ...options, method: 'taubin' } : options,
+);
 
 const shiftBetween = (before: FittedRing, now: FittedRing): number =>
   Math.max(
@@ -55,20 +62,20 @@ const shiftBetween = (before: FittedRing, now: FittedRing): number =>
 
 /** Null where the two agree to the last decimal place of the points. */
 export function* plainFitOf(saved: Project, today: ObjectResult): Steps<PlainFit | null> {
-  const { plane } = today.object.fitOptions;
-  const planes = fittedOnly(today.rings).map(plainPlane);
-  const likely: PlaneKind[] =
-    2 * planes.filter((each) => each === 'level').length >= planes.length
-      ? ['level', 'free']
-      : ['free', 'level'];
+  const isAsked = today.object.fitOptions.plane !== 'auto';
+  const likely = today.rings.map((result) =>
+    result.ok && !isAsked ? plainPlane(result, today.main === null) : null,
+  );
   const allKept = { ...saved, survey: { ...saved.survey, points: keptAll(saved.survey.points) } };
   const savedRadius = saved.result?.radius ?? null;
 
   let best: { project: Project; result: ObjectResult; miss: number } | null = null;
   // Where the radius was saved, it shows which plane gave it.
-  for (const tried of plane !== 'auto' ? [plane] : savedRadius === null ? likely.slice(0, 1) : likely) {
-    const project = editObjects(allKept, null, ({ fitOptions }) => ({
-      fitOptions: plainOptions(fitOptions)[tried],
+  const other = likely.map((plane): PlaneKind => (plane === 'level' ? 'free' : 'level'));
+  for (const planes of isAsked || savedRadius === null ? [likely] : [likely, other]) {
+    const project = editObjects(allKept, null, ({ fitOptions, rings }) => ({
+      fitOptions: plainOptions(fitOptions),
+      rings: rings.map((ring, i) => ({ ...ring, plane: planes[i] })),
     }));
     const result = yield* objectResult(project, project.objects[0]);
     const [first] = fittedOnly(result.rings);

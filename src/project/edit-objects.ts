@@ -38,8 +38,13 @@ export const editRings = (project: Project, scope: Scope, edit: (ring: Ring) => 
     return { rings: rings.map(edited), shell: shell && edited(shell) };
   });
 
+/** Choosing a method or a plane anew frees the rings that were held to planes of their own. */
 export const changeFitOptions = (project: Project, scope: Scope, change: Partial<FitOptions>): Project =>
-  editObjects(project, scope, ({ fitOptions }) => ({ fitOptions: { ...fitOptions, ...change } }));
+  editObjects(project, scope, ({ fitOptions: before, rings }) => {
+    const fitOptions = { ...before, ...change };
+    const isChosenAnew = fitOptions.method !== before.method || fitOptions.plane !== before.plane;
+    return { fitOptions, rings: isChosenAnew ? rings.map((ring) => ({ ...ring, plane: null })) : rings };
+  });
 
 export const changeDesign = (project: Project, scope: Scope, change: Partial<Design>): Project =>
   editObjects(project, scope, ({ design }) => ({ design: { ...design, ...change } }));

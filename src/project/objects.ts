@@ -1,4 +1,4 @@
-import type { FitOptions, Shape } from '../fitting/fit';
+import type { FitOptions, PlaneKind, Shape } from '../fitting/fit';
 import type { Vec } from '../math/vector';
 import type { Kind } from './kinds';
 import type { AxisStation } from './project';
@@ -36,6 +36,8 @@ export type DesignCenter = Omit<Vec, 'z'> & { readonly z: number | null };
 export interface Ring extends Part {
   /** The side that the normal keeps through refits; null leaves it to the default rule. */
   readonly side: Vec | null;
+  /** Holds this ring to the plane that its points were staked from. Null takes the object's option. */
+  readonly plane: PlaneKind | null;
   /** Reverses the normal after the fit, so that target offsets keep their direction. */
   readonly flipped: boolean;
   readonly setOut: SetOutOptions;
@@ -117,6 +119,7 @@ export const createRing = (id: number, name: string): Ring => ({
   name,
   namedBy: 'app',
   side: null,
+  plane: null,
   flipped: false,
   setOut: DEFAULT_SET_OUT,
   designRadius: null,

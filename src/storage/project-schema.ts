@@ -60,6 +60,7 @@ const PART = { id: Whole, name: v.string(), namedBy: v.picklist(NAME_SOURCES) };
 const Ring = v.object({
   ...PART,
   side: orNull(v.object({ x: Finite, y: Finite, z: Finite })),
+  plane: orNull(v.picklist(['free', 'level', 'vertical'])),
   flipped: Flag,
   setOut: Place,
   designRadius: Length,

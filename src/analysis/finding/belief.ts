@@ -49,18 +49,25 @@ function familiesOf(ascending: readonly Rings[]): { count: number; level: number
 
 /** The commonest radius of the piles; null where the small circles are too few or too unlike to be piles. */
 export function pileRadiusOf(site: Site, objects: readonly Rings[]): number | null {
-  const small = sortedBy(objects.filter((rings) => isPileSized(site, rings[0])), radiusOf);
+  const small = sortedBy(
+    objects.filter((rings) => isPileSized(site, rings[0])),
+    radiusOf,
+  );
   const families = familiesOf(small);
   const commonest = ascendingOrder(families.map(({ weight }) => -weight))[0];
   if (small.length === 0 || families[commonest].count < 2) return null;
-  const areAll = sizeOf(small.flat()) >= LIMITS.explained.unnamed * site.count && small.every(([{ outline }]) => isThin(outline));
+  const areAll =
+    sizeOf(small.flat()) >= LIMITS.explained.unnamed * site.count &&
+    small.every(([{ outline }]) => isThin(outline));
   return areAll || families[commonest].weight >= FAMILY_PROOF.piles ? radiusOf(small[commonest]) : null;
 }
 
 /** The stations along a curved tunnel lie on a circle. */
 function standsInOthers(site: Site, { members }: Trace, smaller: readonly Trace[]): boolean {
   const sample = sampleIndexes(members.length, 12).map((k) => pointAt(site, members[k]));
-  const inside = sample.filter((point) => smaller.some(({ outline }) => distance(point, outline.center) < 2 * outline.radius));
+  const inside = sample.filter((point) =>
+    smaller.some(({ outline }) => distance(point, outline.center) < 2 * outline.radius),
+  );
   return 2 * inside.length > sample.length;
 }
 
@@ -86,8 +93,8 @@ export function believed(site: Site, objects: readonly Rings[]): Rings[] {
       if (name !== null || isLevel(rings)) return name !== null || hasFamily || isTight || isNearSize;
       return hasFamily && (outline.spots > 3 || 2 * level < count);
     }
-    if (name === null) return isAnyProven ? count > 1 && evidenceOf(outline) > LIMITS.proof + 1 : isTight || isCommon;
+    if (name === null)
+      return isAnyProven ? count > 1 && evidenceOf(outline) > LIMITS.proof + 1 : isTight || isCommon;
     return count > 1 || (isTight && !isOutsize);
   });
 }
-

@@ -30,7 +30,10 @@ interface Link {
 const NEIGHBOURS = 6;
 const TRACES_A_STEP = 50;
 
-function disjointSets(count: number): { rootOf: (i: number) => number; join: (i: number, j: number) => void } {
+function disjointSets(count: number): {
+  rootOf: (i: number) => number;
+  join: (i: number, j: number) => void;
+} {
   const parents = allIndexes(count);
   const rootOf = (i: number): number => {
     while (parents[i] !== i) i = parents[i] = parents[parents[i]];
@@ -75,7 +78,10 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
   const linksOf = traces.map((): Link[] => []);
   const centerOf = (i: number): Trace['outline']['center'] => traces[i].outline.center;
   const goesOnTowards = (at: number, other: number): boolean =>
-    linksOf[at].some(({ from, to }) => dot(subtract(centerOf(from + to - at), centerOf(at)), subtract(centerOf(other), centerOf(at))) > 0);
+    linksOf[at].some(
+      ({ from, to }) =>
+        dot(subtract(centerOf(from + to - at), centerOf(at)), subtract(centerOf(other), centerOf(at))) > 0,
+    );
   const joints: (Joint & { at: number })[] = [];
   const take = (link: Link): void => {
     const { from, to, step } = link;
@@ -97,7 +103,8 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
 
   const jointsOf = groupedBy(joints, ({ at }) => rootOf(at));
   return Array.from(groupedBy(all, rootOf).values(), (group) => {
-    const inOrder = group.length < 3 ? group : walkFrom(walkFrom(group[0], linksOf)[group.length - 1], linksOf);
+    const inOrder =
+      group.length < 3 ? group : walkFrom(walkFrom(group[0], linksOf)[group.length - 1], linksOf);
     return { traces: inOrder.map((i) => traces[i]), joints: jointsOf.get(rootOf(group[0])) ?? [] };
   });
 }
@@ -115,7 +122,9 @@ export function ringsOf(site: Site, { traces, joints }: Chain): readonly Trace[]
   const closed = joints.filter((joint) => joint.separation === 0 && !areNamed(joint.first, joint.second));
   if (closed.length === 0) return traces;
   // Sweeps that cross each other all over a surface are no rings of it.
-  const crossing = closed.filter(({ first, second }) => Math.abs(dot(first.outline.normal, second.outline.normal)) < PARALLEL);
+  const crossing = closed.filter(
+    ({ first, second }) => Math.abs(dot(first.outline.normal, second.outline.normal)) < PARALLEL,
+  );
   if (crossing.length > 1 && 4 * crossing.length > joints.length) return [asOne(site, traces)];
   const { rootOf, join } = disjointSets(traces.length);
   for (const { first, second } of closed) join(traces.indexOf(first), traces.indexOf(second));

@@ -16,19 +16,28 @@ const NEAREST = [13, 40];
 const JUMP = 1.25;
 
 /** The groups round a point that stand clear of the rest in plan, smallest first, each with its nearest outsiders. */
-function firstCluster(pool: Pool, seed: number, view: View, traceOf: (cluster: number[]) => Trace[] | null): Trace[] {
+function firstCluster(
+  pool: Pool,
+  seed: number,
+  view: View,
+  traceOf: (cluster: number[]) => Trace[] | null,
+): Trace[] {
   const { site } = pool;
   const { x, y, z } = site;
   const rise = view === 'plan' ? 0 : 1;
   let count = 3;
   for (const most of NEAREST) {
     const near = pool.nearest(pointAt(site, seed), most, view);
-    const squares = near.map((i) => (x[i] - x[seed]) ** 2 + (y[i] - y[seed]) ** 2 + rise * (z[i] - z[seed]) ** 2);
+    const squares = near.map(
+      (i) => (x[i] - x[seed]) ** 2 + (y[i] - y[seed]) ** 2 + rise * (z[i] - z[seed]) ** 2,
+    );
     for (; count <= near.length && count < most; count++) {
       if (squares[count] <= JUMP * JUMP * squares[count - 1]) continue;
       const traces = traceOf(near.slice(0, count));
       const outsiders = near.slice(count);
-      const isClear = ({ plan }: Trace): boolean => !!plan && nearTo(site, outsiders, view === 'plan' ? plan : { ...plan, view }, plan.radius).length === 0;
+      const isClear = ({ plan }: Trace): boolean =>
+        !!plan &&
+        nearTo(site, outsiders, view === 'plan' ? plan : { ...plan, view }, plan.radius).length === 0;
       if (traces?.every(isClear)) return traces;
     }
     if (near.length < most) break;
@@ -58,7 +67,10 @@ function isLikely(site: Site, trace: Trace): boolean {
   if (!isThin(plan) && trace.members.length > 1.5 * plan.spots) return false;
   const isSlender = depthOf(plan) > 2 * plan.radius;
   if (isSlender ? !trace.isProven : isPileSized(site, trace)) return !isSlender;
-  return evidenceOf(plan) >= (plan.spots < LIMITS.provingSpots ? 1 : 2) * LIMITS.proof && plan.scatter <= LIMITS.roundScatter * plan.radius;
+  return (
+    evidenceOf(plan) >= (plan.spots < LIMITS.provingSpots ? 1 : 2) * LIMITS.proof &&
+    plan.scatter <= LIMITS.roundScatter * plan.radius
+  );
 }
 
 /** A pile, or anything else of a few shots that stands alone in plan, as its rings. */
@@ -81,6 +93,8 @@ export function spoiltPileAt(pool: Pool, seed: number, radius: number): Trace[] 
     const most = traceMost(site, members);
     if (most && isLike(most.plan, LIMITS.alike)) return [most];
     const plan = members.length > 3 ? outlineOf(site, members, 'plan') : null;
-    return isLike(plan, 3 * LIMITS.alike) ? [{ members, plan, space: null, outline: plan, isProven: true, name: null }] : null;
+    return isLike(plan, 3 * LIMITS.alike)
+      ? [{ members, plan, space: null, outline: plan, isProven: true, name: null }]
+      : null;
   });
 }

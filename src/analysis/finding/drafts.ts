@@ -36,7 +36,9 @@ function rowsLeft(count: number, drafts: readonly Draft[]): number[] {
 }
 
 const wallsOf = (drafts: readonly Draft[]): { draft: Draft; ring: DraftRing; wall: Trace['outline'] }[] =>
-  drafts.flatMap((draft) => draft.rings.flatMap((ring) => (ring.trace ? { draft, ring, wall: ring.trace.outline } : [])));
+  drafts.flatMap((draft) =>
+    draft.rings.flatMap((ring) => (ring.trace ? { draft, ring, wall: ring.trace.outline } : [])),
+  );
 
 const formOf = (name: string | null): string | undefined => name?.replace(/\d+/g, '0');
 
@@ -54,7 +56,9 @@ export function addNamesakes(points: readonly Findable[], drafts: Draft[], { bas
     if (namesake || shots.length === 0 || isCalledControl(name)) continue;
     const nearest = sortedBy(walls, ({ wall }) => offWall(wall, shots[0]).distance).at(0);
     const radius = nearest?.wall.radius ?? Infinity;
-    const onWall = shots.filter((shot) => nearest && offWall(nearest.wall, shot).radial <= LIMITS.nearWall * radius);
+    const onWall = shots.filter(
+      (shot) => nearest && offWall(nearest.wall, shot).radial <= LIMITS.nearWall * radius,
+    );
     const ring = { name, rows, trace: null };
     if (nearest && 2 * onWall.length >= shots.length) {
       const isOfTheSeries = nearest.draft.rings.length > 1 && formOf(nearest.ring.name) === formOf(name);
@@ -71,6 +75,9 @@ export function addNamesakes(points: readonly Findable[], drafts: Draft[], { bas
 export function* addNearShots(points: readonly Findable[], drafts: readonly Draft[]): Steps<void> {
   const rows = rowsLeft(points.length, drafts);
   const walls = wallsOf(drafts);
-  const nearest = yield* nearestWalls(rows.map((row) => points[row]), walls.map(({ wall }) => wall));
+  const nearest = yield* nearestWalls(
+    rows.map((row) => points[row]),
+    walls.map(({ wall }) => wall),
+  );
   rows.forEach((row, k) => walls[nearest[k]]?.ring.rows.push(row));
 }

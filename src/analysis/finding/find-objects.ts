@@ -23,7 +23,11 @@ const allInOneRing = (count: number): Found => ({
 });
 
 /** By the first naming that the geometry bears out, or else by geometry alone. */
-function* group(site: Site, namings: Namings, rule: Search['rule']): Steps<{ objects: Rings[]; naming: Naming | null }> {
+function* group(
+  site: Site,
+  namings: Namings,
+  rule: Search['rule'],
+): Steps<{ objects: Rings[]; naming: Naming | null }> {
   for (const read of namings) {
     const naming = yield* read();
     const objects = naming && (yield* objectsNamed(site, naming));
@@ -35,12 +39,18 @@ function* group(site: Site, namings: Namings, rule: Search['rule']): Steps<{ obj
     if (stack.length > 0) return { objects: [stack], naming: null };
   } else if (rule !== 'auto') return { objects: [], naming: null };
   const objects = yield* objectsOf(site, yield* searchAmong(site, all, []));
-  const followsRule = (rings: Rings): boolean => rings.length > 1 && isStanding(draftOf(site, rings)) === (rule === 'height');
+  const followsRule = (rings: Rings): boolean =>
+    rings.length > 1 && isStanding(draftOf(site, rings)) === (rule === 'height');
   return { objects: rule === 'auto' || objects.some(followsRule) ? objects : [], naming: null };
 }
 
 /** Names what geometry found, and returns the first naming that gave a ring its name. */
-function* name(points: readonly Findable[], drafts: Draft[], namings: Namings, used: Naming | null): Steps<Naming | null> {
+function* name(
+  points: readonly Findable[],
+  drafts: Draft[],
+  namings: Namings,
+  used: Naming | null,
+): Steps<Naming | null> {
   let first = used;
   if (used) {
     nameRings(drafts, used);
@@ -71,10 +81,15 @@ function asOneObject(objects: readonly FoundObject[]): FoundObject {
   const [{ kind }] = sortedBy(objects, ({ rings }) => -rings.length);
   const rings = objects.flatMap((object) => object.rings);
   const areNamed = rings.every((ring) => ring.name !== null);
-  return { name: null, kind: kind === 'pile' ? 'circle' : kind, rings: areNamed ? sortedBy(rings, ({ members }) => members[0]) : rings };
+  return {
+    name: null,
+    kind: kind === 'pile' ? 'circle' : kind,
+    rings: areNamed ? sortedBy(rings, ({ members }) => members[0]) : rings,
+  };
 }
 
-const ringCount = (drafts: readonly Draft[]): number => drafts.reduce((sum, { rings }) => sum + rings.length, 0);
+const ringCount = (drafts: readonly Draft[]): number =>
+  drafts.reduce((sum, { rings }) => sum + rings.length, 0);
 
 /** Finds the objects among a day's points, and the rings of each. */
 export function* findObjects(points: readonly Findable[], search: Search): Steps<Found> {
@@ -87,7 +102,8 @@ export function* findObjects(points: readonly Findable[], search: Search): Steps
   const namings = namingsOf(points, rule);
   const grouping = yield* group(site, namings, rule);
   let drafts = grouping.objects.map((rings) => draftOf(site, rings));
-  const naming = ringCount(drafts) > 1 || grouping.naming ? yield* name(points, drafts, namings, grouping.naming) : null;
+  const naming =
+    ringCount(drafts) > 1 || grouping.naming ? yield* name(points, drafts, namings, grouping.naming) : null;
   if (ringCount(drafts) > 1) yield* addNearShots(points, drafts);
   else if (rule !== 'auto') drafts = [yield* asTold(site, points, namings, rule)];
   if (ringCount(drafts) < 2) return allInOneRing(points.length);

@@ -18,7 +18,11 @@ const LEAST_GAP_RATIO = 1.5;
 const FAR = 4;
 
 /** Cuts along a direction at every gap above a size. The sizes are the clearest breaks between large gaps and small. */
-export function* cutsAlong({ x, y, z }: Cloud, indexes: readonly number[], direction: Vec): Generator<number[][]> {
+export function* cutsAlong(
+  { x, y, z }: Cloud,
+  indexes: readonly number[],
+  direction: Vec,
+): Generator<number[][]> {
   const places = indexes.map((i) => x[i] * direction.x + y[i] * direction.y + z[i] * direction.z);
   const order = ascendingOrder(places);
   const gaps = order.slice(1).map((k, at) => places[k] - places[order[at]]);
@@ -45,7 +49,12 @@ export function principalAxes(site: Site, indexes: readonly number[]): Vec[] {
   const middle = { x: median(x), y: median(y), z: median(z) };
   const reaches = indexes.map((i) => distance(pointAt(site, i), middle));
   const limit = FAR * median(reaches);
-  const { covariance } = covarianceOf(pick(site, indexes.filter((_, k) => reaches[k] <= limit)));
+  const { covariance } = covarianceOf(
+    pick(
+      site,
+      indexes.filter((_, k) => reaches[k] <= limit),
+    ),
+  );
   return jacobiEigen(covariance).map(({ vector }) => vector);
 }
 
@@ -59,7 +68,9 @@ function runAmong(site: Site, traces: readonly Trace[]): Run | null {
   const runs: Run[] = [];
   const isBlunders = (trace: Trace, k: number): boolean =>
     trace.outline.spots === 3 &&
-    [traces[k - 1], traces[k + 1]].some((ring) => ring?.isProven && stepOf(ring, trace) && separation(site, ring, trace) === 0);
+    [traces[k - 1], traces[k + 1]].some(
+      (ring) => ring?.isProven && stepOf(ring, trace) && separation(site, ring, trace) === 0,
+    );
   for (const trace of traces.filter((each, k) => !isBlunders(each, k))) {
     const isTaken = runs.some((run) => {
       const last = run.traces[run.traces.length - 1];
@@ -119,7 +130,11 @@ const spreadInFile = ({ rows }: Site, traces: readonly Trace[]): number =>
  * Two rings shot at the same clock positions also make a stack of rectangles, each on a circle. So the direction
  * with the fewest rings is taken. At four shots a ring, only the order of the file can tell.
  */
-export function* bestStack(site: Site, indexes: readonly number[], directions: readonly Vec[]): Steps<Trace[]> {
+export function* bestStack(
+  site: Site,
+  indexes: readonly number[],
+  directions: readonly Vec[],
+): Steps<Trace[]> {
   const stacks: Trace[][] = [];
   for (const direction of directions) {
     const stack = yield* stackAlong(site, indexes, direction);
@@ -127,5 +142,9 @@ export function* bestStack(site: Site, indexes: readonly number[], directions: r
     yield;
   }
   const redundancy = (stack: Trace[]): number => sizeOf(stack) - 2 * stack.length;
-  return stacks.sort((a, b) => redundancy(b) - redundancy(a) || spreadInFile(site, a) - spreadInFile(site, b))[0] ?? [];
+  return (
+    stacks.sort(
+      (a, b) => redundancy(b) - redundancy(a) || spreadInFile(site, a) - spreadInFile(site, b),
+    )[0] ?? []
+  );
 }

@@ -17,7 +17,11 @@ type Groups = ReadonlyMap<string, number[]>;
 
 const GROUPS_A_STEP = 20;
 
-const objectsIn = (site: Site, chains: readonly Chain[]): Rings[] => believed(site, chains.map((chain) => ringsOf(site, chain)));
+const objectsIn = (site: Site, chains: readonly Chain[]): Rings[] =>
+  believed(
+    site,
+    chains.map((chain) => ringsOf(site, chain)),
+  );
 
 export function* objectsOf(site: Site, traces: readonly Trace[]): Steps<Rings[]> {
   return objectsIn(site, yield* chainsOf(site, withoutFittings(site, traces)));
@@ -32,7 +36,8 @@ function* namedTraces(site: Site, named: Groups, isObeyed: boolean): Steps<Trace
     const [name, group] = groups[k];
     const trace = traceMost(site, group);
     // So many other shots may be a second object under the same name.
-    if (trace && (isObeyed || group.length - trace.members.length < LIMITS.provingSpots)) traces.push({ ...trace, name });
+    if (trace && (isObeyed || group.length - trace.members.length < LIMITS.provingSpots))
+      traces.push({ ...trace, name });
     else spare -= group.length;
     if (k % GROUPS_A_STEP === 0 || group.length > 100) yield;
   }

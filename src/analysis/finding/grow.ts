@@ -35,7 +35,10 @@ function ringAfter(pool: Pool, last: Hoop, seed: number): Settled | null {
     return rough && settleIn(pool, rough);
   };
   const run = dot(subtract(pointAt(site, seed), last.center), last.normal);
-  const ring = across(pool.within(along(last.center, last.normal, run), (1 + LIMITS.alike) * last.radius, 'space'), last.normal);
+  const ring = across(
+    pool.within(along(last.center, last.normal, run), (1 + LIMITS.alike) * last.radius, 'space'),
+    last.normal,
+  );
   if (!ring || Math.abs(run) < last.radius / 2) return ring;
   // Halves of two rings can make a slanting one. Its centre still shows how the line has curved.
   const chord = normalize(subtract(ring.outline.center, last.center));
@@ -69,7 +72,7 @@ function* stringFrom(pool: Pool, first: Trace, ownEvidence: number): Steps<Trace
   const string = [first];
   let evidence = ownEvidence;
   setTaken(pool, first.members, true);
-  for (let last = first, ends = 0; ends < 2; ) {
+  for (let last = first, ends = 0; ends < 2;) {
     const next = nextRing(pool, last);
     if (next) {
       setTaken(pool, next.trace.members, true);
@@ -80,13 +83,16 @@ function* stringFrom(pool: Pool, first: Trace, ownEvidence: number): Steps<Trace
   }
   // On a surface that was shot all over, some slice always looks like a ring.
   const crowd = Math.min(surroundingsOf(pool, first.outline).length, first.members.length * 2);
-  if ((string.length > 1 || canStandAlone(pool, first.outline)) && evidence - crowd >= LIMITS.proof) return string;
+  if ((string.length > 1 || canStandAlone(pool, first.outline)) && evidence - crowd >= LIMITS.proof)
+    return string;
   for (const { members } of string) setTaken(pool, members, false);
   return [];
 }
 
 const isShell = (pool: Pool, wall: Settled | null): wall is Settled =>
-  wall !== null && canStandAlone(pool, wall.outline) && wall.evidence - chanceAmong(pool.indexes.length) >= LIMITS.proof;
+  wall !== null &&
+  canStandAlone(pool, wall.outline) &&
+  wall.evidence - chanceAmong(pool.indexes.length) >= LIMITS.proof;
 
 /** A section that reaches out of the points gathered may have been cut short, and is left for its own turn. */
 const isInside = (column: Hoop, { outline: { center, radius } }: Trace): boolean =>
@@ -103,8 +109,15 @@ function* wholeOf(pool: Pool, part: Settled): Steps<Trace[]> {
     if (stack) return stack.filter((section) => isInside(plan, section));
     // One sweep across a tank lies in a plane too.
     const wall = part.outline.view === 'plan' ? part : settleIn(pool, plan);
-    if (isShell(pool, wall) && (wall === part || (wall.members.length > part.members.length && wall.evidence > part.evidence))) {
-      return (yield* stackAlong(site, wall.members, UP)) ?? [wall === part ? trace : traceSettled(site, wall, true)];
+    if (
+      isShell(pool, wall) &&
+      (wall === part || (wall.members.length > part.members.length && wall.evidence > part.evidence))
+    ) {
+      return (
+        (yield* stackAlong(site, wall.members, UP)) ?? [
+          wall === part ? trace : traceSettled(site, wall, true),
+        ]
+      );
     }
   }
   if (part.outline.view === 'plan') return [];
@@ -112,7 +125,11 @@ function* wholeOf(pool: Pool, part: Settled): Steps<Trace[]> {
 }
 
 /** Follows up the guess that stands out most among the points that it was made from. */
-export function* growBest(pool: Pool, guesses: readonly (Hoop | null)[], near: readonly number[]): Steps<Trace[]> {
+export function* growBest(
+  pool: Pool,
+  guesses: readonly (Hoop | null)[],
+  near: readonly number[],
+): Steps<Trace[]> {
   let best: Hoop | null = null;
   let most = PROMISING;
   for (const guess of guesses) {
@@ -123,5 +140,7 @@ export function* growBest(pool: Pool, guesses: readonly (Hoop | null)[], near: r
   }
   const part = best && settleIn(pool, best);
   yield;
-  return part && part.evidence >= PROMISING && part.outline.spots >= LIMITS.provingSpots ? yield* wholeOf(pool, part) : [];
+  return part && part.evidence >= PROMISING && part.outline.spots >= LIMITS.provingSpots
+    ? yield* wholeOf(pool, part)
+    : [];
 }

@@ -6,7 +6,10 @@ import type { Outline } from './outline';
 import { pointTree } from './point-tree';
 
 /** How far a point is from a wall: across it, and from the stretch of it that was shot. */
-export function offWall({ center, normal, radius, from, to }: Outline, point: Vec): { radial: number; distance: number } {
+export function offWall(
+  { center, normal, radius, from, to }: Outline,
+  point: Vec,
+): { radial: number; distance: number } {
   const reach = subtract(point, center);
   const along = dot(reach, normal);
   const radial = Math.abs(Math.sqrt(Math.max(0, dot(reach, reach) - along * along)) - radius);

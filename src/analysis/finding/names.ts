@@ -28,7 +28,10 @@ function ownNames(groups: readonly (readonly number[])[], { names }: Naming): (s
 export function nameRings(drafts: readonly Draft[], naming: Naming): boolean {
   const rings = drafts.flatMap((draft) => draft.rings);
   if (rings.every(({ name }) => name !== null)) return false;
-  const own = ownNames(rings.map(({ rows }) => rows), naming);
+  const own = ownNames(
+    rings.map(({ rows }) => rows),
+    naming,
+  );
   const used = new Set(rings.map(({ name }) => name));
   let hasNamed = false;
   let at = 0;
@@ -45,7 +48,10 @@ export function nameRings(drafts: readonly Draft[], naming: Naming): boolean {
 }
 
 export function nameObjects(drafts: readonly Draft[], naming: Naming): void {
-  const own = ownNames(drafts.map(({ rings }) => rings.flatMap(({ rows }) => rows)), naming);
+  const own = ownNames(
+    drafts.map(({ rings }) => rings.flatMap(({ rows }) => rows)),
+    naming,
+  );
   drafts.forEach((draft, k) => (draft.name ??= own[k]));
 }
 
@@ -53,7 +59,9 @@ export function nameObjects(drafts: readonly Draft[], naming: Naming): void {
 export function nameAfterRings(drafts: readonly Draft[]): void {
   const stems = groupedBy(drafts, ({ rings }) => {
     if (rings.length === 1) return rings[0].name;
-    const [first, ...others] = rings.map(({ name }) => /^(.+)[-._/: ][^-._/: ]+$|^(.*\d)[a-z]+$/i.exec(name ?? '')).map((parts) => parts && (parts[1] ?? parts[2]));
+    const [first, ...others] = rings
+      .map(({ name }) => /^(.+)[-._/: ][^-._/: ]+$|^(.*\d)[a-z]+$/i.exec(name ?? ''))
+      .map((parts) => parts && (parts[1] ?? parts[2]));
     return others.every((stem) => stem === first) ? first : null;
   });
   stems.forEach((sharing, stem) => {

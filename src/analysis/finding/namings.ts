@@ -22,9 +22,11 @@ const READINGS: readonly Reading[] = [
   { basis: 'column', nameOf: ({ ringColumn }) => ringColumn },
   { basis: 'id', nameOf: ({ label }) => /^(.+)[-._/: ][^-._/: ]+$/.exec(label)?.[1] },
   { basis: 'id', nameOf: ({ label }) => /^(.*\D)\d+$/.exec(label)?.[1] ?? /^(.*\d)[a-z]$/i.exec(label)?.[1] },
-  ...[/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/].map(
-    (pattern): Reading => ({ basis: 'id', nameOf: ({ label }) => pattern.exec(label)?.[1], isDigits: true }),
-  ),
+  ...[/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/].map((pattern): Reading => ({
+    basis: 'id',
+    nameOf: ({ label }) => pattern.exec(label)?.[1],
+    isDigits: true,
+  })),
   { basis: 'code', nameOf: ({ code }) => code },
 ];
 
@@ -43,7 +45,11 @@ function runsOn(points: readonly Findable[], names: Naming['names']): boolean {
   return 2 * Math.min(ends.size, starts.size) >= all.size - 1;
 }
 
-function* namingBy(points: readonly Findable[], { basis, nameOf, isDigits }: Reading, isChosen: boolean): Steps<Naming | null> {
+function* namingBy(
+  points: readonly Findable[],
+  { basis, nameOf, isDigits }: Reading,
+  isChosen: boolean,
+): Steps<Naming | null> {
   const sample = basis === 'id' ? sampleIndexes(points.length, SAMPLE).map((i) => points[i]) : points;
   if (!sample.some(nameOf)) return null;
   const names = yield* mapInSteps(points, (point) => nameOf(point) || null);

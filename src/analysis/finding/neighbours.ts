@@ -1,4 +1,15 @@
-import { add, DEGREE, distance, dot, length, normalize, scale, subtract, UP, type Vec } from '../../math/vector';
+import {
+  add,
+  DEGREE,
+  distance,
+  dot,
+  length,
+  normalize,
+  scale,
+  subtract,
+  UP,
+  type Vec,
+} from '../../math/vector';
 import { LIMITS } from './limits';
 import { outlineOf, type Outline } from './outline';
 import type { Site } from './site';
@@ -71,7 +82,9 @@ export function stepOf(a: Trace, b: Trace): Step | null {
   const areProven = (a.isProven && b.isProven) || (areNamed(a, b) && fewest > 3);
   const inPlan = (): Step | null => inLine(a.plan, b.plan, areProven);
   const inSpace = (): Step | null => inLine(a.space, b.space, areProven);
-  return a.outline.view === 'space' && b.outline.view === 'space' ? (inSpace() ?? inPlan()) : (inPlan() ?? inSpace());
+  return a.outline.view === 'space' && b.outline.view === 'space'
+    ? (inSpace() ?? inPlan())
+    : (inPlan() ?? inSpace());
 }
 
 /** Rings that are out of line, yet reach into each other, cannot be two objects. */
@@ -119,7 +132,8 @@ function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis }: St
   if (!areNamed(a, b)) {
     if (gap <= Math.max(near.to - near.from, far.to - far.from)) return 0;
     // Three shots close beside a larger ring had the wrong target height.
-    if (Math.min(first.spots, second.spots) === 3 && (a.isProven || b.isProven) && gap < first.radius) return 0;
+    if (Math.min(first.spots, second.spots) === 3 && (a.isProven || b.isProven) && gap < first.radius)
+      return 0;
   }
   // Each shot between the outermost two must miss the gap and, if it is named, fall on its own side of it.
   const each = Math.max(1e-3, 1 - gap / span) / (areNamed(a, b) ? 2 : 1);
@@ -130,11 +144,16 @@ function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis }: St
 
 function differAcross(site: Site, a: Trace, b: Trace, { first, second, across, facing }: Step): boolean {
   const least = sameRingReach(site, first.radius);
-  if (Math.min(first.spots, second.spots) < 4 || across + Math.abs(first.radius - second.radius) <= least) return false;
+  if (Math.min(first.spots, second.spots) < 4 || across + Math.abs(first.radius - second.radius) <= least)
+    return false;
   const areProven = a.isProven && b.isProven;
   const areWide = Math.min(first.arcDeg, second.arcDeg) >= LIMITS.leastLoneArcDeg;
   if (!areWide || !(areNamed(a, b) || (areProven && facing > PARALLEL))) return false;
-  const together = outlineOf(site, [...a.members, ...b.members], first.view === 'plan' ? second.view : 'space');
+  const together = outlineOf(
+    site,
+    [...a.members, ...b.members],
+    first.view === 'plan' ? second.view : 'space',
+  );
   const worse = LIMITS.worseTogether[areNamed(a, b) && areProven ? 'named' : 'unnamed'];
   return !together || together.scatter > Math.max(least / 3, worse * Math.max(first.scatter, second.scatter));
 }
@@ -148,4 +167,5 @@ export function separation(site: Site, a: Trace, b: Trace, step = stepOf(a, b)):
 
 /** Whether gaps so clear would seldom be left by chance, all taken together. Each shot in them counts against that. */
 export const areClear = (separations: readonly number[], strays = 0): boolean =>
-  separations.reduce((sum, each) => sum + each, -2 * strays) >= LIMITS.gapProof * Math.sqrt(separations.length);
+  separations.reduce((sum, each) => sum + each, -2 * strays) >=
+  LIMITS.gapProof * Math.sqrt(separations.length);

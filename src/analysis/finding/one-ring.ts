@@ -7,7 +7,9 @@ const SAMPLE = 60;
 
 /** Whether every included point lies so close to the ring of a small sample that there can be no other. */
 export function isPlainlyOneRing(points: readonly Findable[], { metre }: Search): boolean {
-  const sample = sampleIndexes(points.length, SAMPLE).map((i) => points[i]).filter(({ included }) => included);
+  const sample = sampleIndexes(points.length, SAMPLE)
+    .map((i) => points[i])
+    .filter(({ included }) => included);
   const ring = outlineOf(cloudOf(sample), allIndexes(sample.length), 'space');
   // Three piles far apart are three spots on one circle.
   if (!ring || 2 * ring.spots <= sample.length) return false;

@@ -36,7 +36,10 @@ const HOLE = { meanSteps: 2, deg: 15 };
 
 export const depthOf = ({ from, to }: Outline): number => to - from;
 
-function coverage(ascending: Float64Array, scatterDeg: number): Pick<Outline, 'arcDeg' | 'filledDeg' | 'spots'> {
+function coverage(
+  ascending: Float64Array,
+  scatterDeg: number,
+): Pick<Outline, 'arcDeg' | 'filledDeg' | 'spots'> {
   const count = ascending.length;
   const beforeFirst = ascending[count - 1] - 360;
   let widestGap = 0;
@@ -81,7 +84,10 @@ export function outlineOf(site: Cloud, indexes: readonly number[], view: View): 
     angles[i] = Math.atan2(dx * v.x + dy * v.y + dz * v.z, dx * u.x + dy * u.y + dz * u.z) / DEGREE;
   }
   const scatter = radialSigma(fit);
-  const { arcDeg, filledDeg, spots } = coverage(angles.sort(), Math.min(scatter / radius, LIMITS.onWall) / DEGREE);
+  const { arcDeg, filledDeg, spots } = coverage(
+    angles.sort(),
+    Math.min(scatter / radius, LIMITS.onWall) / DEGREE,
+  );
   if (!(arcDeg >= LIMITS.leastArcDeg && spots >= 3)) return null;
   return { view, center, normal, radius, centroid, scatter, from, to, arcDeg, filledDeg, spots };
 }

@@ -27,7 +27,11 @@ function* acrossAxes(pool: Pool, seed: number): Steps<Trace[]> {
   const near = pool.nearest(at, NEAREST.forAxes, 'space');
   if (near.length < LIMITS.provingSpots) return [];
   const axes = [...principalAxes(site, near), normalize(subtract(pointAt(site, near[1]), at))];
-  return yield* growBest(pool, axes.map((axis) => hoopAcross(site, seed, near, axis)), near);
+  return yield* growBest(
+    pool,
+    axes.map((axis) => hoopAcross(site, seed, near, axis)),
+    near,
+  );
 }
 
 const byDraws = (thinned: Pool | null): Finder =>
@@ -75,12 +79,19 @@ function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]):
     }
   }
   // What is left in or round a tower may be another of its sections.
-  const sections = found.flatMap((trace) => (trace.plan && isThin(trace.plan) && !isPileSized(site, trace) ? trace.plan : []));
-  const beside = sections.slice(0, PATIENCE.last).flatMap(({ center, radius }) => pool.within(center, 2 * radius, 'plan'));
+  const sections = found.flatMap((trace) =>
+    trace.plan && isThin(trace.plan) && !isPileSized(site, trace) ? trace.plan : [],
+  );
+  const beside = sections
+    .slice(0, PATIENCE.last)
+    .flatMap(({ center, radius }) => pool.within(center, 2 * radius, 'plan'));
   yield* sweep(byDraws(null), PATIENCE.last, [...new Set(beside)]);
   yield* sweep(clusterAt, PATIENCE.clusters);
 
-  const radius = pileRadiusOf(site, [...known, ...found].map((trace) => [trace]));
+  const radius = pileRadiusOf(
+    site,
+    [...known, ...found].map((trace) => [trace]),
+  );
   if (radius !== null) {
     yield* sweep(function* (from, seed) {
       return spoiltPileAt(from, seed, radius);
@@ -90,7 +101,11 @@ function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]):
 }
 
 /** The rings and shells that geometry alone shows among some points, beside those that are `known`. */
-export function* searchAmong(site: Site, indexes: readonly number[], known: readonly Trace[]): Steps<Trace[]> {
+export function* searchAmong(
+  site: Site,
+  indexes: readonly number[],
+  known: readonly Trace[],
+): Steps<Trace[]> {
   if (indexes.length < 3) return [];
   const byGaps = (): Steps<Trace[]> => bestStack(site, indexes, [UP, ...principalAxes(site, indexes)]);
   if (indexes.length <= FEW_POINTS) {

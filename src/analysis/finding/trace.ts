@@ -34,7 +34,10 @@ export const isThin = (outline: Outline): boolean => depthOf(outline) <= LEVEL *
 /** Seen from the side, any tall group is roughly round, so a deep one must be very round. */
 function ringInSpace(site: Site, members: readonly number[], most?: number): Outline | null {
   const outline = outlineOf(site, members, 'space');
-  return outline && ifRound(outline, depthOf(outline) <= 2 * LEVEL * outline.radius ? most : LIMITS.roundScatter / 2);
+  return (
+    outline &&
+    ifRound(outline, depthOf(outline) <= 2 * LEVEL * outline.radius ? most : LIMITS.roundScatter / 2)
+  );
 }
 
 /** The evidence that all of a group lies so near a circle, where nothing else is about. */
@@ -60,19 +63,33 @@ function better(plan: Outline | null, space: Outline | null): Outline | null {
 }
 
 /** All of the shots as one ring, if they scatter by no more than `most` of its radius. */
-export function traceAll(site: Site, members: readonly number[], most: number = LIMITS.roundScatter): Trace | null {
+export function traceAll(
+  site: Site,
+  members: readonly number[],
+  most: number = LIMITS.roundScatter,
+): Trace | null {
   // With a far station among them, the shots of a ring are one spot on a huge circle.
   const ifSpread = (outline: Outline | null): Outline | null =>
     outline && outline.spots >= Math.min(4, members.length / 2) ? outline : null;
   const plan = ifSpread(ifRound(outlineOf(site, members, 'plan'), most));
   const space = plan && isThin(plan) ? null : ifSpread(ringInSpace(site, members, most));
   const outline = better(plan, space);
-  return outline && { members, plan, space, outline, isProven: proves(site, outline, evidenceOf(outline)), name: null };
+  return (
+    outline && {
+      members,
+      plan,
+      space,
+      outline,
+      isProven: proves(site, outline, evidenceOf(outline)),
+      name: null,
+    }
+  );
 }
 
 export function traceSettled(site: Site, { members, outline }: Settled, isProven: boolean): Trace {
   const isOnEdge = Math.abs(outline.normal.z) < 0.5 && outline.spots >= LIMITS.provingSpots;
-  const plan = outline.view === 'plan' ? outline : isOnEdge ? null : ifRound(outlineOf(site, members, 'plan'));
+  const plan =
+    outline.view === 'plan' ? outline : isOnEdge ? null : ifRound(outlineOf(site, members, 'plan'));
   const space = outline.view === 'space' ? outline : ringInSpace(site, members);
   return { members, plan, space, outline: better(plan, space) ?? outline, isProven, name: null };
 }
