@@ -4,8 +4,10 @@ import type { Steps } from '../math/steps';
 import { t95, tQuantile } from '../math/student';
 import { distance } from '../math/vector';
 import { circleFor, type Task } from './adjust';
+import { answerOf } from './answer';
 import type { Fit } from './fit';
 import { planeSigma } from './fit-circle';
+import { alternativeTo } from './intervals';
 import type { Screening } from './judge';
 import { LIMITS } from './limits';
 import type { Figure, Fitted, Model, Setting } from './model';
@@ -56,21 +58,24 @@ function mayBeRim({ cloud, count, radius }: Fitted): boolean {
   return count === 4 && Math.min(third - first, fourth - second) < LIMITS.flat * radius;
 }
 
-/** Whether to fit sound points as a plumb wall, and the chance that they lie on one. */
-function weighWall(ring: Fitted, wall: Fitted): { isWall: boolean; chance: number } {
+/** Whether to fit sound points as a plumb wall, and the chance that they lie on one. It may explain more besides. */
+function weighWall(ring: Fitted, wall: Fitted, moreOnWall: number): { isWall: boolean; chance: number } {
   const { wallOdds } = ring.setting;
   if (ring.count === 3 || (wallOdds === 1 && mayBeRim(ring)))
     return { isWall: wallOdds > 1, chance: ring.count === 3 ? 0 : 0.5 };
   const liesInPlane = isFlat(ring, Math.min(noiseOf(ring), noiseOf(wall)));
-  if (!liesInPlane && wall.scatter <= ring.scatter) return { isWall: true, chance: 1 };
-  const chance = chanceOf(wall, ring, liesInPlane ? wallOdds : LIMITS.odds.strong * wallOdds);
+  const odds = liesInPlane ? wallOdds : LIMITS.odds.strong * wallOdds;
+  // Long odds need no weighing unless the ring fits better by nearly as much.
+  const isSettled = (noiseOf(wall) / noiseOf(ring)) ** (ring.count - 3) <= odds * LIMITS.stillPossible;
+  const chance = odds > 1 && isSettled ? 1 : chanceOf(wall, ring, odds * LIMITS.odds.slight ** moreOnWall);
   // Where the two agree, the free plane can stay, and with it the tilt of a settled rim.
   const apart = Math.max(distance(ring.center, wall.center), Math.abs(ring.radius - wall.radius));
   if (apart <= (t95(ring.count - 3) * noiseOf(ring)) / Math.sqrt(ring.count))
     return { isWall: !liesInPlane || (wallOdds > 1 && !showsTilt(ring)), chance };
-  // Points in a plane keep it, as the specified method has it, unless they clearly speak against it.
-  const needed = ring.count < LIMITS.leastTestable ? 1 / LIMITS.stillPossible : LIMITS.odds.slight;
-  return { isWall: chance > (1 - chance) * (liesInPlane && wallOdds === 1 ? needed : 1), chance };
+  if (odds > 1 || chance > 1 - LIMITS.stillPossible) return { isWall: chance > 0.5, chance };
+  // Points in a plane keep it while it is possible, unless the wall is likelier and the user will be asked.
+  const isLikelier = ring.count >= LIMITS.leastTestable && chance > LIMITS.odds.slight * (1 - chance);
+  return { isWall: isLikelier && alternativeTo(answerOf(wall), answerOf(ring)) !== null, chance };
 }
 
 /** Settles the plane and the suspect test together, since each depends on the other. Positions are all different. */
@@ -95,7 +100,8 @@ export function* choosePlane(cloud: Cloud, setting: Setting): Steps<Choice> {
   const levelledFor = plane === 'level' ? null : wallOdds > 1 ? 'structure' : 'plumbWall';
   const isFarOff = (i: number): boolean =>
     isLevelRing && Math.abs(cloud.z[i] - ring.center.z) > LIMITS.shapeless.along * ring.radius;
-  if (offPlane.some(isFarOff)) return { model: WALL, screening, levelledFor };
+  if ((isLevelRing && suspects.length === 0) || offPlane.some(isFarOff))
+    return { model: WALL, screening, levelledFor };
   yield;
   const asWall = {
     model: WALL,
@@ -112,7 +118,7 @@ export function* choosePlane(cloud: Cloud, setting: Setting): Steps<Choice> {
   );
   if (!free || !level) return asRing;
   yield;
-  const { isWall, chance } = weighWall(free, level);
+  const { isWall, chance } = weighWall(free, level, Math.max(0, wall.count - shared.count));
   const rival = isWall ? { fit: free, chance: wallOdds > 1 ? 0 : 1 - chance } : { fit: level, chance };
   return { ...(isWall ? asWall : asRing), rival: rival.chance > LIMITS.stillPossible ? rival : undefined };
 }

@@ -6,7 +6,7 @@ import { answerOf, type Answer } from './answer';
 import { arcCovered } from './arc';
 import type { Fit, SetAside } from './fit';
 import { placeAround, placementScratch, type Placement } from './fit-circle';
-import { intervalsOf, wallLeanOf } from './intervals';
+import { alternativeTo, intervalsOf, wallLeanOf } from './intervals';
 import { LIMITS } from './limits';
 import { isRing } from './model';
 import type { Solution } from './solve';
@@ -60,17 +60,6 @@ function answerTo({ sorted: { rival }, whole }: Solution): Answer {
   return { ...answerOf(whole), rival: other ? { ...answerOf(other), chance: rival.chance } : undefined };
 }
 
-/** Worth a question only where it lies over twice the answer's own interval away. */
-function alternativeTo({ rival, ...answer }: Answer): Fit['alternative'] {
-  const own = answer.fit.setting.wallOdds === 1 && intervalsOf(answer);
-  if (!rival || !own) return null;
-  const { center, radius } = rival.figure;
-  const { x, y } = subtract(center, answer.figure.center);
-  const apart = [(radius - answer.figure.radius) / own.radius, x / own.center.x, y / own.center.y];
-  const plane = isRing(rival.fit.model) ? 'free' : 'level';
-  return apart.some((intervals) => Math.abs(intervals) > 2) ? { center, radius, plane } : null;
-}
-
 function outlineOfSound({ figure }: Answer, sound: Answer): Fit['withoutSuspects'] {
   const { model, resolution, scatter } = sound.fit;
   const { center, radius, normal } = sound.figure;
@@ -99,7 +88,7 @@ export function* describeFit(solution: Solution, answer = answerTo(solution)): S
   const { inward, outward, extent, rmse } = summaryOf(placement, used);
   const suspects = isOneShape ? measured(solution.suspects, cloud, sound) : [];
   const withoutSuspects = suspects.length > 0 ? outlineOfSound(answer, sound) : null;
-  const alternative = answer.rival && isOneShape ? alternativeTo(answer) : null;
+  const alternative = answer.rival && isOneShape ? alternativeTo(answer, answer.rival) : null;
   const intervals = intervalsOf(answer);
   const [verdict, warnings] = verdictOf(solution, unheld, {
     intervals,

@@ -86,7 +86,7 @@ it('never gives NaN or Infinity, whatever the points and options', () => {
       z: coordinate(),
     }));
     const options = {
-      method: oneOf(['taubin', 'geometric']),
+      method: oneOf(['auto', 'taubin', 'geometric']),
       plane: oneOf(['auto', 'free', 'level', 'vertical']),
       heldRadius: oneOf([null, null, 2]),
       accuracy: oneOf([null, 0.01]),
@@ -94,7 +94,10 @@ it('never gives NaN or Infinity, whatever the points and options', () => {
     };
     const broken = [];
     JSON.stringify(
-      fitPoints(points, options),
+      fitPoints(points, options, {
+        shape: trial % 10 ? 'circle' : oneOf(['cylinder', 'cone', 'sphere']),
+        liesOn: oneOf([null, 'wall', 'ring']),
+      }),
       (key, value) => (typeof value === 'number' && !Number.isFinite(value) && broken.push(key), value),
     );
     expect(broken).toEqual([]);

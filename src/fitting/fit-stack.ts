@@ -8,10 +8,12 @@ import type { Fit, FitOptions, FitOutcome, Outline, Section } from './fit';
 import { fitCircle, placeAround, type CircleFit } from './fit-circle';
 import { LIMITS } from './limits';
 import type { Fitted } from './model';
+import { fitPlane } from './plane';
 import { isSteep } from './shape-checks';
 import { WALL } from './shapes/circle';
 import { solve } from './solve';
 import { medianOf } from './spots';
+import { screen } from './suspects';
 import { chanceOf } from './weigh';
 
 /** A section that may lie on an upright shell, with the circle that its sound shots make in plan. */
@@ -48,7 +50,9 @@ function plumbLineOf(members: readonly Member[]): Member[] {
 }
 
 /** Its tilt is real where it stands square to the line of centres, or the stack is too low to say that it does not. */
-function keepsTilt({ normal, radius, intervals }: Fit, rise: Vec): boolean {
+function keepsTilt({ alone, cloud }: Member, rise: Vec): boolean {
+  const { radius, intervals } = alone;
+  const { normal } = alone.alternative ? fitPlane(cloud, 'free') : alone;
   const isTilted = offPlumb(normal) > 2 * (intervals?.tiltDeg ?? LIMITS.weakTiltDeg) * DEGREE;
   const isSquare = length(cross(rise, normal)) < offPlumb(rise) / 2;
   return isTilted && (isSquare || rise.z < LIMITS.shapeless.across * radius);
@@ -66,12 +70,13 @@ function slopeAt(fits: readonly Outline[], k: number): Slope {
   return { taper, lean: scale(sideways(rise, UP), 1 / rise.z), odds };
 }
 
-/** Each shot's place in plan, once it has slid along the wall to its section's mean height. */
-function slid(cloud: Cloud, fit: CircleFit, { taper, lean }: Slope): Cloud {
+/** Slides each shot along the wall to its section's mean height, and keeps as much depth as the slope is in doubt. */
+function slid(cloud: Cloud, fit: CircleFit, { taper, lean, odds }: Slope): Cloud {
   const { cos, sin, outOfPlane } = placeAround(cloud, fit);
   const x = cloud.x.map((east, i) => east - outOfPlane[i] * (lean.x + taper * cos[i]));
   const y = cloud.y.map((north, i) => north - outOfPlane[i] * (lean.y + taper * sin[i]));
-  return { ...cloud, x, y };
+  const doubt = odds < LIMITS.odds.strong ? 1 : LIMITS.sameTaper / LIMITS.taper.size;
+  return { x, y, z: outOfPlane.map((height) => fit.center.z + doubt * height), count: cloud.count };
 }
 
 /** Sliding changes the circles that the slopes come from, so it is repeated. */
@@ -126,13 +131,17 @@ export function* fitStack(sections: readonly Section[], options: FitOptions): St
       : 0;
     const slides = slide > alone.resolution && slide < Infinity;
     const isKnownWall = context.liesOn === 'wall' || options.plane === 'level';
-    if (keepsTilt(alone, rise) || (isKnownWall && !slides)) continue;
-    // Low courses only settle what was still open; a tower all but proves its wall.
-    const wallOdds = isTall ? LIMITS.odds.strong : 1 / LIMITS.stillPossible;
+    if (keepsTilt(stack[k], rise) || (isKnownWall && !slides)) continue;
+    // A tower all but proves its wall. A low stack that is shot all round may be flanges, whose own planes count.
+    const wallOdds =
+      isTall || alone.arcDeg < LIMITS.arcDeg.partial ? LIMITS.odds.strong : 1 / LIMITS.stillPossible;
     const solution = yield* solve(shots, { ...options, ...context, wallOdds });
     if (typeof solution === 'string' || solution.whole.model !== WALL) continue;
     const answer = slides ? answerOnSlope(solution.whole, slopes[k]) : undefined;
-    outcomes[place] = { ok: true, fit: yield* describeFit(solution, answer) };
+    // The ends of a sweep climb the taper, and are suspect only until they have slid.
+    const retest = answer && solution.suspects.length > 0 ? yield* screen(answer.fit) : null;
+    const cleared = retest?.core.every(Boolean) ? { suspects: [], sound: solution.whole } : {};
+    outcomes[place] = { ok: true, fit: yield* describeFit({ ...solution, ...cleared }, answer) };
   }
   return outcomes;
 }

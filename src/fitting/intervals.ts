@@ -3,7 +3,7 @@ import { halfWidthOf, type Bell } from '../math/mixture';
 import { t95 } from '../math/student';
 import { along, DEGREE, dot, EAST, NORTH, scale, sideways, subtract, UP, type Vec } from '../math/vector';
 import type { Answer } from './answer';
-import type { Intervals, WallLean } from './fit';
+import type { Fit, Intervals, WallLean } from './fit';
 import { LIMITS } from './limits';
 import { LEAN_U, LEAN_V, ordinaryNoise, type Figure, type Fitted } from './model';
 import { weigh, type Weighing } from './weigh';
@@ -74,8 +74,8 @@ function placeReading({ fit, figure }: Answer, direction: Vec, offset: number, r
     const slopes = shifts.concat(dot(u, turn), dot(v, turn), from.model.shape === 'sphere' ? rise : 0);
     const pointOf = (each: Figure): Vec => along(each.center, each.normal, offset);
     const apart = subtract(pointOf(from), pointOf(figure));
-    // A wall's centre is at any height, so a rival differs only in plan.
-    const off = dot(from === fit ? apart : sideways(apart, UP), direction);
+    // A wall's centre is at any height, so as a rival it differs only in plan.
+    const off = dot(from.plane !== 'level' ? apart : sideways(apart, UP), direction);
     return { slopes, off: off + radii * (radius - figure.radius) };
   };
 }
@@ -142,6 +142,16 @@ export function intervalsOf(answer: Answer): AllIntervals | null {
     ofSecondCircle: (offset, radius) =>
       Math.max(...EVERY_30_DEG.map((angle) => ofPoint(offset, radius, Math.cos(angle), Math.sin(angle)))),
   };
+}
+
+/** The other plane is worth a question only where it lies over twice the answer's own interval away. */
+export function alternativeTo(answer: Answer, other: Answer): Fit['alternative'] {
+  const own = answer.fit.setting.wallOdds === 1 && intervalsOf({ ...answer, rival: undefined });
+  const { center, radius } = other.figure;
+  const { x, y } = subtract(center, answer.figure.center);
+  const apart = own ? [(radius - answer.figure.radius) / own.radius, x / own.center.x, y / own.center.y] : [];
+  const plane = other.fit.plane === 'level' ? 'level' : 'free';
+  return apart.some((intervals) => Math.abs(intervals) > 2) ? { center, radius, plane } : null;
 }
 
 /** The same weighing, with the lean as an unknown. Null unless the shots fix it better than a usual lean. */

@@ -59,7 +59,7 @@ export const LIMITS = {
   /** The chance from which a departure from the shape enters the answer. */
   beyondDoubt: 0.99,
   /** To be off by three intervals is to be confidently wrong, and may have only this chance. */
-  grossMiss: { intervals: 3, chance: 0.01 },
+  grossMiss: { intervals: 3, chance: 0.002 },
   /** The chance from which the losing explanation still counts. */
   stillPossible: 0.02,
 
@@ -70,7 +70,7 @@ export const LIMITS = {
   /** The same for an oval, as a share. Most tanks and linings are within 0.3%. */
   oval: { chance: 0.5, size: 0.002 },
   /** Of the ovals, those that a load has squashed, which is common in tunnels and culverts. */
-  squashed: { chance: 0.03, chanceOnEdge: 0.3, size: 0.015 },
+  squashed: { chance: 0.03, chanceOnEdge: 0.25, size: 0.015 },
   /** Of the ovals, those with k = 3 to 6 lobes of this share over k², as welded plate has. */
   lobes: { chance: 0.25, size: 0.008 },
 } as const;

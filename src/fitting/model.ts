@@ -1,10 +1,10 @@
 import type { Circle } from '../math/circle';
-import type { Cloud } from '../math/cloud';
+import { allIndexes, type Cloud } from '../math/cloud';
 import type { Matrix } from '../math/linear-solve';
 import type { Vec } from '../math/vector';
 import { planeBasis } from './basis';
 import type { FitContext, FitOptions, PlaneKind, Shape } from './fit';
-import type { CircleFit, Placement } from './fit-circle';
+import { placementScratch, type CircleFit, type Placement } from './fit-circle';
 import { LIMITS } from './limits';
 
 /** Any of the shapes, as one cross-section and what its radius gains for each unit along the normal. */
@@ -46,6 +46,12 @@ export interface Model {
 
 /** Its shots are meant to lie in its plane as well. */
 export const isRing = ({ shape, plane }: Model): boolean => shape === 'circle' && plane !== 'level';
+
+export function distancesFrom(model: Model, cloud: Cloud, figure: Figure): number[] {
+  const { radial, outOfPlane } = model.place(cloud, figure, placementScratch(cloud.count));
+  const ofPlane = isRing(model) ? 1 : 0;
+  return allIndexes(cloud.count).map((i) => Math.hypot(radial[i], ofPlane * outOfPlane[i]));
+}
 
 export interface Setting extends FitOptions, FitContext {
   /** The odds on a plumb wall before the points are seen; 1 where nothing is known. */

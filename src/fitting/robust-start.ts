@@ -4,9 +4,8 @@ import type { Steps } from '../math/steps';
 import { tQuantile } from '../math/student';
 import { adjust, type Task } from './adjust';
 import type { FitFailure } from './fit';
-import { placementScratch } from './fit-circle';
 import { EFFORT, LIMITS } from './limits';
-import { isRing, ordinaryNoise, type Figure, type Fitted } from './model';
+import { distancesFrom, ordinaryNoise, type Figure, type Fitted } from './model';
 import { isShapeless } from './shape-checks';
 import { areParallel } from './shapes/cylinder';
 import { nearIndexes } from './spots';
@@ -18,11 +17,9 @@ const smallest = (values: readonly number[], count: number): number[] =>
 
 /** The `kept` points that are nearest to a figure, and the sum of their squared distances. */
 function coreAround({ model, cloud }: Task, figure: Figure, kept: number) {
-  const { radial, outOfPlane } = model.place(cloud, figure, placementScratch(cloud.count));
-  const ofPlane = isRing(model) ? 1 : 0;
-  const squares = allIndexes(cloud.count).map((i) => radial[i] ** 2 + ofPlane * outOfPlane[i] ** 2);
-  const members = smallest(squares, kept);
-  return { figure, members, sum: members.reduce((sum, i) => sum + squares[i], 0) };
+  const distances = distancesFrom(model, cloud, figure);
+  const members = smallest(distances, kept);
+  return { figure, members, sum: members.reduce((sum, i) => sum + distances[i] * distances[i], 0) };
 }
 
 type Core = ReturnType<typeof coreAround>;

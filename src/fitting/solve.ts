@@ -1,5 +1,5 @@
 import { cloudOf, includedIndexes, pick, type Cloud } from '../math/cloud';
-import type { Steps } from '../math/steps';
+import { BATCH, type Steps } from '../math/steps';
 import { adjust } from './adjust';
 import type { FitFailure, Shot } from './fit';
 import { LIMITS } from './limits';
@@ -38,8 +38,10 @@ function* fitWithout(left: Failed[], all: Cloud, included: number[], sorted: Sor
   const { method, side } = setting;
   // A cone has every radius somewhere.
   const heldRadius = model.shape === 'cone' ? null : setting.heldRadius;
-  const leftOut = new Set(left.map(({ index }) => index));
-  const indexes = left.length > 0 ? included.filter((index) => !leftOut.has(index)) : included;
+  const isLeft = new Uint8Array(all.count);
+  left.forEach(({ index }) => (isLeft[index] = 1));
+  const indexes = left.length > 0 ? included.filter((index) => !isLeft[index]) : included;
+  if (all.count > BATCH) yield;
   const task = { model, cloud: pick(all, indexes), setting };
   const spotCount = left.reduce((count, { isSpot }) => count - +isSpot, sorted.spots.length);
   const isCircle = model.shape === 'circle';
@@ -61,9 +63,9 @@ function* solveCloud(shots: readonly Shot[], cloud: Cloud, setting: Setting): So
   const included = includedIndexes(shots);
   if (included.length < (shape === 'circle' ? 3 : LIMITS.leastOnSurface)) return 'tooFewPoints';
   if (!inRange(cloud) || (heldRadius ?? 0) > MAX_COORDINATE) return 'outOfRange';
-  const sorted = yield* sortShots(pick(cloud, included), setting);
+  const sorted = yield* sortShots(cloud, included, setting);
   if (typeof sorted === 'string') return sorted;
-  const failed = sorted.failed.map((shot) => ({ ...shot, index: included[shot.index] }));
+  const { failed } = sorted;
   const stays = ({ standing, index }: Failed) =>
     standing === 'near' || standing === 'secondRing' || shots[index].kept;
   const suspects = failed.filter(stays);

@@ -4,9 +4,8 @@ import { arcCovered } from './arc';
 import { choosePlane, type Choice } from './choose-plane';
 import type { FitFailure, Suspect } from './fit';
 import { placeAround } from './fit-circle';
-import { judgeAll } from './judge';
 import { LIMITS } from './limits';
-import { isRing, ordinaryNoise, type Fitted, type Setting } from './model';
+import { distancesFrom, isRing, ordinaryNoise, type Fitted, type Setting } from './model';
 import { chooseSurface } from './robust-start';
 import { isTight } from './shape-checks';
 import { RING, WALL } from './shapes/circle';
@@ -23,7 +22,7 @@ export type Failed = Pick<Suspect, 'index' | 'reason'> & {
   readonly isSpot: boolean;
 };
 type BySpots = Choice & { readonly spots: readonly number[] };
-export type Sorted = BySpots & { readonly failed: readonly Failed[] };
+export type Sorted = BySpots & { readonly failed: Failed[] };
 
 const MODELS = { circle: RING, cylinder: CYLINDER, cone: CONE, sphere: SPHERE };
 
@@ -67,8 +66,13 @@ function* secondRingAmong(strays: Cloud, object: Fitted): Steps<number[]> {
     const found =
       cloud.count >= leastTestableOn(model) && (yield* screenFrom({ model, cloud, setting }, coreSize));
     if (!found || found.fit.scatter > mostScatter || !isTight(found.fit)) continue;
-    const arcDeg = arcCovered(placeAround(cloud, found.fit), indexesWhere(found.core, 1));
-    if (arcDeg >= LIMITS.secondRingDeg) return indexesWhere(judgeAll(strays, found.fit).core, 1);
+    const { fit } = found;
+    const reach = Math.max(mostScatter, LIMITS.clearly * fit.scatter);
+    const onIt = (among: Cloud): number[] =>
+      distancesFrom(model, among, fit).flatMap((away, i) => (away < reach ? i : []));
+    const spots = onIt(cloud);
+    const arcDeg = spots.length < LIMITS.leastTestable ? 0 : arcCovered(placeAround(cloud, fit), spots);
+    if (arcDeg >= LIMITS.secondRingDeg) return onIt(strays);
   }
   return [];
 }
@@ -87,8 +91,9 @@ function* standingsOf(suspects: Cloud, object: Fitted, spotCount: number): Steps
   return standings;
 }
 
-/** Decides what the points lie on, and names those that do not. */
-export function* sortShots(points: Cloud, setting: Setting): Steps<Sorted | FitFailure> {
+/** Decides what the included shots lie on, and names those that do not. */
+export function* sortShots(all: Cloud, included: number[], setting: Setting): Steps<Sorted | FitFailure> {
+  const points = pick(all, included);
   const { firsts, placeOf } = distinctPositions(points);
   const cloud = pick(points, firsts);
   yield;
@@ -101,13 +106,14 @@ export function* sortShots(points: Cloud, setting: Setting): Steps<Sorted | FitF
 
   const { core, radialExcess, planeExcess } = screening;
   const indexes = indexesWhere(cloud === points ? core : Uint8Array.from(placeOf, (place) => core[place]), 0);
+  yield;
   const standings = yield* standingsOf(pick(points, indexes), screening.fit, spots.length);
   const failed = indexes.map((index, i): Failed => {
     const place = placeOf[index];
     const larger = planeExcess[place] > radialExcess[place] ? 'outOfPlane' : 'radial';
     const reason = radialExcess[place] > 1 && planeExcess[place] > 1 ? 'both' : larger;
     const isSpot = firsts[place] === index && (spots.length === cloud.count || spots.includes(place));
-    return { index, reason, standing: standings[i], isSpot };
+    return { index: included[index], reason, standing: standings[i], isSpot };
   });
   return { ...choice, screening, failed };
 }

@@ -89,7 +89,8 @@ function explainer(fit: Fitted, sums: Matrix, unknowns: readonly number[], dof: 
       prior: number,
     ): unknown => {
       if (stage === DEPARTURES.length) {
-        const logWeight = Math.log(prior) - dof * Math.log(noise) - solved[last][last] / (2 * noise * noise);
+        const left = Math.abs(solved[last][last]);
+        const logWeight = Math.log(prior) - dof * Math.log(noise) - left / (2 * noise * noise);
         return found.push({ has, noise, solved, logWeight });
       }
       const name = DEPARTURES[stage];
@@ -125,8 +126,8 @@ function atEveryNoise(
 ): Explanation[] {
   const noiseLeft = ({ solved }: Explanation): number =>
     Math.max(least, Math.sqrt(Math.abs(solved[size][size]) / dof));
-  const guesses = explain(Math.max(least, Math.sqrt(fit.radialSquares / dof)));
-  const likeliest = noiseLeft(heaviest(guesses));
+  const plain = Math.max(least, Math.sqrt(fit.radialSquares / dof));
+  const likeliest = Math.min(plain, noiseLeft(heaviest(explain(plain))));
   if (fit.setting.accuracy !== null && likeliest === least) return explain(least);
   // Two standard deviations of the noise's logarithm, at which a sum is within 2% of the integral.
   const pitch = Math.sqrt(2 / (dof + 2));

@@ -31,7 +31,11 @@ export function innerProduct(a: ArrayLike<number>, b: ArrayLike<number>): number
 }
 
 export const subMatrix = (matrix: Matrix, places: readonly number[]): number[][] =>
-  places.map((i) => places.map((j) => matrix[i][j]));
+  places.map((i) => {
+    const picked: number[] = [];
+    for (let k = 0, row = matrix[i]; k < places.length; k++) picked[k] = row[places[k]];
+    return picked;
+  });
 
 /** The sums of the products of every two columns. */
 export function productSums(columns: readonly ArrayLike<number>[]): number[][] {

@@ -1,0 +1,70 @@
+import { fitRings, GRID, OPTIONS, sectionsOf, simulateRing } from '../../test/accuracy/shots';
+import { clampedSweep, tripodOff } from '../../test/simulator/fieldwork';
+import { Random } from '../../test/simulator/random';
+import { plumbWall } from '../../test/simulator/shell';
+import { seededRandom } from '../math/random';
+import { atOnce } from '../math/steps';
+import { add, along, DEGREE, UP } from '../math/vector';
+import { fitStack } from './fit-stack';
+
+const tilted = (degrees) => ({ x: Math.sin(degrees * DEGREE), y: 0, z: Math.cos(degrees * DEGREE) });
+
+function sweeps(seed, radius, heights, flare = 0) {
+  const random = new Random('stack', seed);
+  const wall = plumbWall(random, radius, { flare });
+  const setup = tripodOff(wall.origin, random.angle(), 45);
+  return {
+    wall,
+    rings: heights.map((height) =>
+      clampedSweep(random, setup, wall, { height, arc: 130 * DEGREE, count: 10 }),
+    ),
+  };
+}
+
+it.each([
+  ['a tunnel', tilted(90), tilted(90), [0, 1.4, 2.8]],
+  ['a raked shaft', tilted(10), tilted(10), [0, 3, 6]],
+  ['a shaft raked by only 3°', tilted(3), tilted(3), [0, 3, 6]],
+  ['a pair of flanges', tilted(0.5), UP, [0, 0.3]],
+  ['a pair of flanges that nearly touch', tilted(4), UP, [0, 0.02]],
+])('leaves %s as it is', (_, normal, axis, places) => {
+  for (let seed = 1; seed <= 20; seed++) {
+    const random = seededRandom(seed);
+    const sections = sectionsOf(
+      places.map((place) =>
+        simulateRing(random, { radius: 2, sigma: 0.001, normal, center: along(GRID, axis, place) }),
+      ),
+    );
+    atOnce(fitStack)(sections, OPTIONS).forEach((outcome, k) => {
+      expect(outcome.fit.plane).toBe('free');
+      if (sections[k].alone.fit.plane === 'free' && !sections[k].alone.fit.alternative)
+        expect(outcome).toBe(sections[k].alone);
+    });
+  }
+});
+
+it('fits the courses of a tank level, without a question', () => {
+  for (let seed = 1; seed <= 40; seed++) {
+    for (const { fit } of fitRings(sweeps(seed, 12, [3, 6, 9]).rings)) {
+      expect(fit).toMatchObject({ plane: 'level', levelledFor: 'structure', alternative: null });
+      expect(Math.abs(fit.radius - 12)).toBeLessThan(2 * fit.intervals.radius);
+    }
+  }
+});
+
+it.each([null, 'wall'])(
+  'finds a tapering chimney plumb, in any order and beside its stations (kind: %s)',
+  (liesOn) => {
+    const { wall, rings } = sweeps(1, 4, [35, 5, 20], -0.02);
+    const stations = simulateRing(seededRandom(1), {
+      count: 3,
+      radius: 30,
+      center: add(wall.origin, { x: 20, y: 0, z: 0 }),
+    });
+    const [{ fit: top }] = fitRings([...rings, stations], {}, { liesOn });
+    const offPlumb = ({ center }) => Math.hypot(center.x - wall.origin.x, center.y - wall.origin.y);
+    expect(top).toMatchObject({ verdict: 'good', plane: 'level', allowedFor: ['taper'] });
+    expect(offPlumb(top)).toBeLessThan(0.01);
+    expect(offPlumb(top.plain)).toBeGreaterThan(0.04);
+  },
+);
