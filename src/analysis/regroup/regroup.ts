@@ -76,6 +76,14 @@ function ringsFor(
   });
 }
 
+/** Rings made by hand keep their order among themselves, which the search cannot know. */
+function inHeldOrder(rings: readonly Ring[], places: ReadonlyMap<number, number>): Ring[] {
+  const placeOf = ({ id }: Ring): number => places.get(id) ?? -1;
+  const held = rings.filter(({ id }) => places.has(id)).sort((a, b) => placeOf(a) - placeOf(b));
+  let next = 0;
+  return rings.map((ring) => (places.has(ring.id) ? held[next++] : ring));
+}
+
 /** A ring that holds a point placed by hand stays with its object, and so do the rings found beside it. */
 function objectsFor(
   project: Project,
@@ -120,9 +128,12 @@ function objectsFor(
   });
   for (const object of project.objects)
     for (const ring of object.rings) if (held.has(ring.id)) place(ring, object);
+  const heldPlaces = new Map(
+    ringsOf(project.objects).flatMap(({ id }, k) => (held.has(id) ? [[id, k]] : [])),
+  );
   return [...objects.values()].map((object) => ({
     ...object,
-    rings: [...(ringsIn.get(object.id)?.values() ?? [])],
+    rings: inHeldOrder([...(ringsIn.get(object.id)?.values() ?? [])], heldPlaces),
   }));
 }
 
