@@ -23,12 +23,12 @@ export interface PlainFit {
 /** Shots lie in no plane when they miss the best one by this many times their scatter in plan. */
 const WALL_SCATTER = 5;
 
-/** A plain fit holds level only what lies in no plane, or what its stack holds level without a tilt to lose. */
+/** A plain fit holds level only what lies in no plane, or what its stack holds level. */
 function plainPlane({ fit, points }: FittedRing): PlaneKind {
   if (fit.plane !== 'level') return fit.plane;
   const cloud = cloudOf(fit.used.map((i) => points[i]));
   const [free, level] = [fitCircle(cloud, { plane: 'free' }), fitCircle(cloud, { plane: 'level' })];
-  if (!free || !level || (fit.levelledFor === 'structure' && cloud.count === 3)) return 'level';
+  if (!free || !level || fit.levelledFor === 'structure') return 'level';
   const scatter = Math.max(radialSigma(level), fit.resolution);
   return Math.max(planeSigma(free), radialSigma(free) / 2) > WALL_SCATTER * scatter ? 'level' : 'free';
 }
