@@ -1,80 +1,111 @@
+import * as v from 'valibot';
 import { memoize } from '../math/memoize';
 import type { Design, Ring, SurveyObject } from '../project/objects';
-import type { AxisStation, Project } from '../project/project';
-import { holdsTogether, parseProject } from './project-schema';
+import type { Former, Project, Schedule, Survey } from '../project/project';
+import { holdsTogether, PIECES } from './project-schema';
 import { storedPiles, storedPoints, storedStations } from './stored-points';
 
-/** A list that holds each value once. A thousand piles with the same options then store them once. */
-function sharedList<Value extends object>(store: (value: Value) => unknown = (value) => value) {
-  const places = new Map<string, number>();
-  const list: unknown[] = [];
-  const placeOf = memoize((value: Value): number => {
-    const stored = store(value);
-    // JSON would take an overflowed number for an empty field.
-    const key = JSON.stringify(stored, (_, part) => (typeof part === 'number' ? `${part}` : part));
-    if (!places.has(key)) places.set(key, list.push(stored) - 1);
-    return places.get(key) as number;
-  });
-  return { list, placeOf };
+interface Written {
+  readonly json: string;
+  /** It would be read back as it is. JSON takes an overflowed number for an empty field. */
+  readonly isValid: boolean;
 }
 
+/** A piece is checked and written once, so that a save costs little more than what the edit changed. */
+const writerOf = <Piece extends object>(schema: v.GenericSchema, store: (piece: Piece) => unknown) =>
+  memoize((piece: Piece): Written => {
+    const stored = store(piece);
+    return { json: JSON.stringify(stored), isValid: v.is(schema, stored) };
+  });
+
+const asItIs = (piece: object): object => piece;
 const withoutDefaults = (part: object): object =>
   Object.fromEntries(Object.entries(part).filter(([, value]) => value !== null && value !== false));
+const storedRing = ({ setOut, ...own }: Ring): object => withoutDefaults(own);
 
-/** All but the surveys, whose points are written apart. */
-const storedBody = memoize(
-  ({ survey: _, earlierSurveys: __, objects, grouping, schedule, ...rest }: Project): object => {
-    const [setOuts, fitOptions] = [sharedList(), sharedList()];
-    const axes: unknown[] = [];
-    const placeOfAxis = memoize((axis: readonly AxisStation[]) => axes.push(storedStations(axis)) - 1);
-    const designs = sharedList<Design>((design) => ({
-      ...design,
-      axis: design.axis && placeOfAxis(design.axis),
-    }));
-    const storedRing = (ring: Ring): object =>
-      withoutDefaults({ ...ring, setOut: setOuts.placeOf(ring.setOut) });
-    const storedObject = (object: SurveyObject): object =>
-      withoutDefaults({
-        ...object,
-        fitOptions: fitOptions.placeOf(object.fitOptions),
-        design: designs.placeOf(object.design),
-        rings: object.rings.map(storedRing),
-        shell: object.shell && storedRing(object.shell),
-      });
-    return {
-      ...rest,
-      objects: objects.map(storedObject),
-      grouping: {
-        ...grouping,
-        formerRings: grouping.formerRings.map((former) => ({ ...former, part: storedRing(former.part) })),
-        formerObjects: grouping.formerObjects.map((former) => ({
-          ...former,
-          part: storedObject(former.part),
-        })),
-      },
-      schedule: schedule && { ...schedule, piles: storedPiles(schedule.piles) },
-      shared: { setOuts: setOuts.list, fitOptions: fitOptions.list, designs: designs.list, axes },
-    };
-  },
-);
+const WRITERS = {
+  head: writerOf(
+    PIECES.head,
+    ({ survey, earlierSurveys, grouping, objects, schedule, ...own }: Project) => own,
+  ),
+  survey: writerOf(PIECES.survey, ({ points, ...own }: Survey) => own),
+  grouping: writerOf(PIECES.grouping, ({ formerRings, formerObjects, ...own }: Project['grouping']) => own),
+  object: writerOf(PIECES.object, ({ fitOptions, design, rings, shell, ...own }: SurveyObject) =>
+    withoutDefaults(own),
+  ),
+  ring: writerOf(PIECES.ring, storedRing),
+  shell: writerOf(PIECES.shell, storedRing),
+  setOut: writerOf(PIECES.setOut, asItIs),
+  fitOptions: writerOf(PIECES.fitOptions, asItIs),
+  design: writerOf(PIECES.design, ({ axis, ...own }: Design) => own),
+  axis: writerOf(PIECES.axis, storedStations),
+  pointIds: writerOf(PIECES.pointIds, asItIs),
+  schedule: writerOf(PIECES.schedule, (schedule: Schedule) => ({
+    ...schedule,
+    piles: storedPiles(schedule.piles),
+  })),
+};
 
-const surveysOf = ({ survey, earlierSurveys }: Project) => [survey, ...earlierSurveys];
+const extended = (json: string, fields: string): string => `${json.slice(0, -1)},${fields}}`;
 
-/** Whether it would be read back as it is. Points are checked again only when one has changed. */
-export const isStorable = (project: Project): boolean =>
-  holdsTogether(project) &&
-  surveysOf(project).every(({ points }) => storedPoints(points).areValid) &&
-  parseProject({
-    ...storedBody(project),
-    surveys: surveysOf(project).map((survey) => ({ ...survey, points: [] })),
-  }) !== null;
-
-const withField = (object: object, name: string, json: string): string =>
-  `${JSON.stringify(object).slice(0, -1)},"${name}":${json}}`;
-
-export function projectJson(project: Project): string {
-  const surveys = surveysOf(project).map(({ points, ...rest }) =>
-    withField(rest, 'points', storedPoints(points).json),
-  );
-  return withField(storedBody(project), 'surveys', `[${surveys.join()}]`);
+/** A list that holds each value once. A thousand piles with the same options then store them once. */
+function sharedList<Value extends object>(jsonOf: (value: Value) => string) {
+  const places = new Map<string, number>();
+  const placeOf = memoize((value: Value): number => {
+    const json = jsonOf(value);
+    const place = places.get(json) ?? places.size;
+    places.set(json, place);
+    return place;
+  });
+  return { placeOf, json: () => `[${[...places.keys()]}]` };
 }
+
+const written = memoize((project: Project): Written => {
+  let isValid = holdsTogether(project);
+  const take = (piece: Written): string => {
+    isValid &&= piece.isValid;
+    return piece.json;
+  };
+  const shared = <Value extends object>(write: (value: Value) => Written) =>
+    sharedList((value: Value) => take(write(value)));
+  const [setOuts, fitOptions, axes] = [
+    shared(WRITERS.setOut),
+    shared(WRITERS.fitOptions),
+    shared(WRITERS.axis),
+  ];
+  const designs = sharedList((design: Design) =>
+    extended(take(WRITERS.design(design)), `"axis":${design.axis && axes.placeOf(design.axis)}`),
+  );
+  const ringJson = (ring: Ring): string =>
+    extended(
+      take('shape' in ring ? WRITERS.shell(ring) : WRITERS.ring(ring)),
+      `"setOut":${setOuts.placeOf(ring.setOut)}`,
+    );
+  const objectJson = (object: SurveyObject): string =>
+    extended(
+      take(WRITERS.object(object)),
+      `"fitOptions":${fitOptions.placeOf(object.fitOptions)},"design":${designs.placeOf(object.design)},` +
+        `"rings":[${object.rings.map(ringJson)}]${object.shell ? `,"shell":${ringJson(object.shell)}` : ''}`,
+    );
+  const formersJson = <Part>(formers: readonly Former<Part>[], jsonOf: (part: Part) => string): string =>
+    `[${formers.map(({ part, pointIds }) => `{"part":${jsonOf(part)},"pointIds":${take(WRITERS.pointIds(pointIds))}}`)}]`;
+  const surveyJson = (survey: Survey): string =>
+    extended(take(WRITERS.survey(survey)), `"points":${take(storedPoints(survey.points))}`);
+
+  const { survey, earlierSurveys, objects, grouping, schedule } = project;
+  const formers =
+    `"formerRings":${formersJson(grouping.formerRings, ringJson)},` +
+    `"formerObjects":${formersJson(grouping.formerObjects, objectJson)}`;
+  const fields = [
+    `"objects":[${objects.map(objectJson)}]`,
+    `"grouping":${extended(take(WRITERS.grouping(grouping)), formers)}`,
+    `"schedule":${schedule && take(WRITERS.schedule(schedule))}`,
+    `"shared":{"setOuts":${setOuts.json()},"fitOptions":${fitOptions.json()},"designs":${designs.json()},"axes":${axes.json()}}`,
+    `"surveys":[${[survey, ...earlierSurveys].map(surveyJson)}]`,
+  ];
+  const json = extended(take(WRITERS.head(project)), fields.join());
+  return { json, isValid };
+});
+
+export const isStorable = (project: Project): boolean => written(project).isValid;
+export const projectJson = (project: Project): string => written(project).json;

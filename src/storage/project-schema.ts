@@ -20,7 +20,7 @@ const Length = v.optional(v.nullable(v.pipe(Finite, v.gtValue(0))), null);
 const Flag = v.optional(v.boolean(), false);
 const Time = v.pipe(v.string(), v.isoTimestamp());
 /** A place in one of the project's shared lists. */
-const Place = v.optional(Whole, 0);
+const Place = Whole;
 const orNull = <Schema extends v.GenericSchema>(schema: Schema) => v.optional(v.nullable(schema), null);
 
 const SetOut = v.object({
@@ -51,7 +51,7 @@ const Design = v.object({
   leanTolerance: Length,
   axisTolerance: Length,
   positionTolerance: Length,
-  axis: v.nullable(Whole),
+  axis: v.nullable(Place),
   axisStatesOrder: v.boolean(),
 });
 
@@ -90,6 +90,17 @@ const Survey = v.object({
   issues: v.array(v.object({ line: Whole, text: v.string(), reason: v.picklist(ISSUE_REASONS) })),
 });
 
+const PointIds = v.array(Whole);
+
+const Grouping = v.object({
+  rule: v.picklist(GROUPING_RULES),
+  basis: v.nullable(v.picklist(SPLIT_BASES)),
+  formerRings: v.array(v.object({ part: Ring, pointIds: PointIds })),
+  formerObjects: v.array(v.object({ part: StoredObject, pointIds: PointIds })),
+});
+
+const Schedule = v.object({ piles: Piles, statesOrder: v.boolean() });
+
 const Stored = v.object({
   id: v.string(),
   name: v.string(),
@@ -99,12 +110,7 @@ const Stored = v.object({
   unit: v.picklist(LENGTH_UNITS),
   axisOrder: v.picklist(['xy', 'eastFirst', 'northFirst']),
   surveys: v.pipe(v.array(Survey), v.nonEmpty()),
-  grouping: v.object({
-    rule: v.picklist(GROUPING_RULES),
-    basis: v.nullable(v.picklist(SPLIT_BASES)),
-    formerRings: v.optional(v.array(v.object({ part: Ring, pointIds: v.array(Whole) })), []),
-    formerObjects: v.optional(v.array(v.object({ part: StoredObject, pointIds: v.array(Whole) })), []),
-  }),
+  grouping: Grouping,
   objects: v.pipe(v.array(StoredObject), v.nonEmpty()),
   shared: v.object({
     setOuts: v.array(SetOut),
@@ -112,11 +118,27 @@ const Stored = v.object({
     designs: v.array(Design),
     axes: v.array(Stations),
   }),
-  schedule: orNull(v.object({ piles: Piles, statesOrder: v.boolean() })),
+  schedule: orNull(Schedule),
   result: v.nullable(
     v.object({ computedAt: v.string(), inputHash: v.string(), radius: v.nullable(Finite), isPlainFit: Flag }),
   ),
 });
+
+/** The pieces that are written one by one, each without the pieces inside it. */
+export const PIECES = {
+  head: v.omit(Stored, ['surveys', 'grouping', 'objects', 'shared', 'schedule']),
+  survey: v.omit(Survey, ['points']),
+  grouping: v.omit(Grouping, ['formerRings', 'formerObjects']),
+  object: v.omit(StoredObject, ['fitOptions', 'design', 'rings', 'shell']),
+  ring: v.omit(Ring, ['setOut']),
+  shell: v.omit(Shell, ['setOut']),
+  setOut: SetOut,
+  fitOptions: FitOptions,
+  design: v.omit(Design, ['axis']),
+  axis: Stations,
+  pointIds: PointIds,
+  schedule: Schedule,
+};
 
 /** Every id names one part, every object has a ring, and every point's ring exists. */
 export function holdsTogether({ objects, survey }: Project): boolean {

@@ -1,14 +1,19 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
+import { anyProject } from '../../test/any-project';
+import { largestPileField, largestTunnel } from '../../test/largest-projects';
 import { createLimitedStore } from '../../test/limited-store';
 import { readProjectFile, writeProjectFile } from '../../test/project-files';
 import { asText, NOW, projectFromText, simulateRing, simulateTunnel } from '../../test/simulate';
 import { seededRandom } from '../math/random';
 import { compute } from '../analysis/compute';
-import { renameColumns } from '../project/convert';
+import { regroup } from '../analysis/regroup/regroup';
+import { atOnce } from '../math/steps';
+import { convertUnit, renameColumns } from '../project/convert';
+import { withRule } from '../project/edit-grouping';
 import { evaluate } from '../analysis/evaluate';
 import { EXAMPLES } from '../presentation/examples';
-import { changeDesign, changeSetOut, chooseShape } from '../project/edit-objects';
+import { changeDesign, changeSetOut } from '../project/edit-objects';
 import { changeSurvey } from '../project/edit-points';
 import { ringsOf } from '../project/objects';
 import { createProject } from '../project/project';
@@ -30,6 +35,20 @@ it("keeps a full project with a long design axis well inside Android's limit", a
   expect(await launch(store).save(full)).toBe('saved');
   expect(store.values.get('project:test').length).toBeLessThan(1_000_000);
   expect(await launch(store).load('test')).toEqual({ ok: true, value: full });
+});
+
+it.each([
+  ['3,333 piles with their schedule', largestPileField, 3333],
+  ['1,000 rings with an axis of 10,000 stations', largestTunnel, 1000],
+])('stores %s, also in feet, and then with every ring a former one', async (_, largest, ringCount) => {
+  const inFeet = convertUnit(changeSetOut(largest(), null, { parts: 4 }), 'usft');
+  const dissolved = atOnce(regroup)(withRule(inFeet, 'one'));
+  expect(dissolved.grouping.formerRings).toHaveLength(ringCount);
+  for (const project of [inFeet, dissolved]) {
+    const store = createLimitedStore();
+    expect(await launch(store).save(project)).toBe('saved');
+    expect(await launch(store).load(project.id)).toEqual({ ok: true, value: project });
+  }
 });
 
 it('never writes a record that Android could not read', async () => {
@@ -98,53 +117,16 @@ it('opens a record and a project file of format version 1', async () => {
 });
 
 it('round-trips a project file exactly, and refuses any cut one', () => {
-  // JSON has no negative zero.
-  const number = fc.double({ noNaN: true, noDefaultInfinity: true }).map((value) => value + 0);
-  const text = fc.string({ unit: 'binary' });
-  const point = fc.record(
-    {
-      label: text,
-      x: number,
-      y: number,
-      z: number,
-      included: fc.boolean(),
-      kept: fc.boolean(),
-      pinned: fc.boolean(),
-      code: fc.option(text),
-      ringColumn: fc.option(text),
-      radialOffset: fc.option(number),
-      normalOffset: fc.option(number),
-      sourceLine: fc.nat(),
-    },
-    { noNullPrototype: true },
-  );
+  const share = fc.double({ min: 0, max: 0.99, noNaN: true });
   fc.assert(
-    fc.property(
-      fc.nat(3),
-      text,
-      number,
-      fc.array(point),
-      fc.double({ min: 0, max: 0.99, noNaN: true }),
-      (index, name, offset, points, cut) => {
-        const base = example(index);
-        const edited = {
-          ...changeSetOut(chooseShape(base, null, 'cylinder'), null, { offset }),
-          name,
-          details: { ...base.details, notes: name },
-          survey: {
-            ...base.survey,
-            points: points.map((each, id) => ({ ...each, id, ring: base.objects[0].rings[0].id })),
-          },
-        };
-        const file = writeProjectFile([edited, base]);
-        expect(readProjectFile(file)).toEqual({
-          ok: true,
-          damaged: 0,
-          value: JSON.parse(JSON.stringify([edited, base])),
-        });
-        expect(readProjectFile(file.slice(0, cut * file.length))).toEqual({ ok: false, problem: 'corrupt' });
-      },
-    ),
+    fc.property(anyProject, fc.nat(EXAMPLES.length - 1), share, (project, index, cut) => {
+      const projects = [project, example(index)];
+      const file = writeProjectFile(projects);
+      // JSON has no negative zero.
+      const value = JSON.parse(JSON.stringify(projects));
+      expect(readProjectFile(file)).toEqual({ ok: true, damaged: 0, value });
+      expect(readProjectFile(file.slice(0, cut * file.length))).toEqual({ ok: false, problem: 'corrupt' });
+    }),
     { seed: 1, numRuns: 60 },
   );
 });

@@ -28,6 +28,7 @@ const isPointTuple = (p: unknown): p is PointTuple =>
   isFinite(p[2]) &&
   isFinite(p[3]) &&
   isFinite(p[4]) &&
+  isInteger(p[5]) &&
   p[5] === (p[5] & (INCLUDED | KEPT | PINNED)) &&
   (p[6] === null || isInteger(p[6])) &&
   isInteger(p[7]) &&
@@ -87,12 +88,10 @@ export const Piles = listOf(isPileTuple, ([name, x, y, cutOff, diameter]): Sched
   diameter,
 }));
 
-export const storedStations = memoize((axis: readonly AxisStation[]) =>
-  axis.map(({ chainage, x, y, z }) => [chainage, x, y, z]),
-);
-export const storedPiles = memoize((piles: readonly ScheduledPile[]) =>
-  piles.map(({ name, x, y, cutOff, diameter }): PileTuple => [name, x, y, cutOff, diameter]),
-);
+export const storedStations = (axis: readonly AxisStation[]): number[][] =>
+  axis.map(({ chainage, x, y, z }) => [chainage, x, y, z]);
+export const storedPiles = (piles: readonly ScheduledPile[]): PileTuple[] =>
+  piles.map(({ name, x, y, cutOff, diameter }) => [name, x, y, cutOff, diameter]);
 
 function tupleOf(p: SurveyPoint): PointTuple {
   const tuple: PointTuple = [
@@ -118,6 +117,6 @@ export const storedPoints = memoize((points: readonly SurveyPoint[]) => {
   const tuples = points.map(tupleOf);
   return {
     json: JSON.stringify(tuples),
-    areValid: tuples.length <= MAX_POINTS && tuples.every(isPointTuple) && hasUniqueIds(points),
+    isValid: tuples.length <= MAX_POINTS && tuples.every(isPointTuple) && hasUniqueIds(points),
   };
 });

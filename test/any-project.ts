@@ -1,0 +1,156 @@
+import * as fc from 'fast-check';
+import { METHODS, PLANES } from '../src/fitting/fit';
+import { KIND_NAMES } from '../src/project/kinds';
+import { MAX_PARTS, MIN_PARTS, NAME_SOURCES, ringsOf } from '../src/project/objects';
+import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES } from '../src/project/project';
+import { LENGTH_UNITS } from '../src/project/units';
+
+const record = (fields) => fc.record(fields, { noNullPrototype: true });
+const few = (item, minLength = 0) => fc.array(item, { minLength, maxLength: 3 });
+const oneOf = (values) => fc.constantFrom(...values);
+const orNull = (value) => fc.option(value, { freq: 2 });
+
+const flag = fc.boolean();
+const whole = fc.nat(50);
+const text = fc.oneof(oneOf(['', '0', 'null', '"}', '\ud800']), fc.string({ unit: 'binary', maxLength: 4 }));
+// JSON has no negative zero.
+const number = fc
+  .oneof(oneOf([0, 1]), fc.double({ noNaN: true, noDefaultInfinity: true }))
+  .map((value) => value + 0);
+const length = orNull(number.map((value) => Math.abs(value) || 1));
+const time = fc.nat().map((seconds) => new Date(1000 * seconds).toISOString());
+const position = { x: number, y: number, z: number };
+const unit = oneOf(LENGTH_UNITS);
+
+const part = { name: text, namedBy: oneOf(NAME_SOURCES) };
+const ring = {
+  ...part,
+  side: orNull(record(position)),
+  flipped: flag,
+  setOut: record({
+    offset: number,
+    radius: length,
+    parts: fc.integer({ min: MIN_PARTS, max: MAX_PARTS }),
+    startAngleDeg: number,
+    startFrom: fc.oneof(oneOf(['default', 'north']), record({ pointId: whole })),
+    clockwise: flag,
+    straddle: flag,
+    prefix: text,
+    firstNumber: whole,
+  }),
+  designRadius: length,
+  designCenter: orNull(record({ ...position, z: orNull(number) })),
+};
+
+const object = {
+  ...part,
+  kind: oneOf(KIND_NAMES),
+  isKindChosen: flag,
+  fitOptions: record({
+    method: oneOf(METHODS),
+    plane: oneOf(PLANES),
+    heldRadius: length,
+    accuracy: length,
+    radialOffset: number,
+    normalOffset: number,
+  }),
+  design: record({
+    radius: length,
+    radialTolerance: length,
+    planeTolerance: length,
+    leanTolerance: length,
+    axisTolerance: length,
+    positionTolerance: length,
+    axis: orNull(few(record({ chainage: number, ...position }), 2)),
+    axisStatesOrder: flag,
+  }),
+  rings: few(record(ring), 1),
+  shell: orNull(
+    record({ ...ring, shape: oneOf(['cylinder', 'cone', 'sphere']), ends: orNull(fc.tuple(whole, whole)) }),
+  ),
+  scheduleRow: oneOf([null, 'none', 0, 1]),
+};
+
+const survey = record({
+  date: text,
+  text: orNull(text),
+  points: few(
+    record({
+      ...position,
+      label: text,
+      code: orNull(text),
+      ringColumn: orNull(text),
+      ring: orNull(whole),
+      included: flag,
+      kept: flag,
+      pinned: flag,
+      radialOffset: orNull(number),
+      normalOffset: orNull(number),
+      sourceLine: whole,
+    }),
+  ),
+  issues: few(record({ line: whole, text, reason: oneOf(ISSUE_REASONS) })),
+});
+
+const formers = (fields) => few(record({ part: record(fields), pointIds: few(whole) }));
+
+/** Gives out the ids, and has some objects share their options, as piles do. */
+function tiedTogether({ sharesOptions, ...project }) {
+  let lastId = -1;
+  const numbered = (each) => ({
+    ...each,
+    ...(each.rings && { rings: each.rings.map(numbered), shell: each.shell && numbered(each.shell) }),
+    id: ++lastId,
+  });
+  const [{ fitOptions, design }] = project.objects;
+  const objects = project.objects.map((each, i) =>
+    numbered(sharesOptions && i === 2 ? { ...each, fitOptions: { ...fitOptions }, design } : each),
+  );
+  const rings = ringsOf(objects);
+  const placed = (each) => ({
+    ...each,
+    points: each.points.map((point, id) => ({
+      ...point,
+      id,
+      ring: point.ring === null ? null : rings[point.ring % rings.length].id,
+    })),
+  });
+  const [formerRings, formerObjects] = [project.grouping.formerRings, project.grouping.formerObjects].map(
+    (list) => list.map((former) => ({ ...former, part: numbered(former.part) })),
+  );
+  return {
+    ...project,
+    objects,
+    survey: placed(project.survey),
+    earlierSurveys: project.earlierSurveys.map(placed),
+    grouping: { ...project.grouping, formerRings, formerObjects },
+  };
+}
+
+/** Every field that a project has, with any value that its type allows. */
+export const anyProject = record({
+  id: text,
+  name: text,
+  createdAt: time,
+  updatedAt: time,
+  details: record({ job: text, site: text, surveyor: text, notes: text }),
+  unit,
+  axisOrder: oneOf(['xy', 'eastFirst', 'northFirst']),
+  survey,
+  earlierSurveys: few(survey),
+  grouping: record({
+    rule: oneOf(GROUPING_RULES),
+    basis: orNull(oneOf(SPLIT_BASES)),
+    formerRings: formers(ring),
+    formerObjects: formers({ ...object, rings: fc.constant([]) }),
+  }),
+  objects: few(record(object), 1),
+  schedule: orNull(
+    record({
+      piles: few(record({ name: text, x: number, y: number, cutOff: orNull(number), diameter: length })),
+      statesOrder: flag,
+    }),
+  ),
+  result: orNull(record({ computedAt: time, inputHash: text, radius: length, isPlainFit: flag })),
+  sharesOptions: flag,
+}).map(tiedTogether);
