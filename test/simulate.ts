@@ -1,65 +1,15 @@
 import { compute } from '../src/analysis/compute';
-import { planeBasis } from '../src/fitting/basis';
-import { fitRing } from '../src/fitting/fit-ring';
 import { readText } from '../src/formats/reading/read-points';
-import { pointOnCircle } from '../src/math/circle';
-import { gaussian } from '../src/math/random';
-import { add, along, DEGREE, normalize, scale, UP } from '../src/math/vector';
+import { DEGREE } from '../src/math/vector';
 import { withRule } from '../src/project/edit-grouping';
 import { changeDesign, changeFitOptions, chooseKind, chooseShape } from '../src/project/edit-objects';
 import { changeSurvey, nextPointId } from '../src/project/edit-points';
-import { DEFAULT_FIT_OPTIONS } from '../src/project/objects';
 import { createProject } from '../src/project/project';
+import { GRID, simulateRing } from './accuracy/shots';
+
+export * from './accuracy/shots';
 
 export const NOW = '2027-01-06T08:00:00.000Z';
-export const GRID = { x: 500000, y: 6000000, z: 100 };
-
-export const noise = (random, sigma) => ({
-  x: sigma * gaussian(random),
-  y: sigma * gaussian(random),
-  z: sigma * gaussian(random),
-});
-export const anyDirection = (random) => normalize(noise(random, 1));
-
-/** Simulated shots, evenly spaced round a ring or an arc but for a little jitter. */
-export function simulateRing(
-  random,
-  { count = 12, radius = 5, sigma = 0.002, arcDeg = 360, center = GRID, normal = UP, heights = 0 } = {},
-) {
-  const circle = { ...planeBasis(normal), center, radius };
-  const pitch = arcDeg / (arcDeg === 360 ? count : count - 1);
-  const start = 360 * random();
-  return Array.from({ length: count }, (_, k) => {
-    const onCircle = pointOnCircle(circle, start + pitch * (k + 0.2 * (random() - 0.5)));
-    return add(along(onCircle, normal, heights * (random() - 0.5)), noise(random, sigma));
-  });
-}
-
-/** Moves `count` points by between `least` and `most` across the ring, and gives their indexes. */
-export function addBlunders(random, points, count, least, most, center = GRID) {
-  const moved = new Set();
-  while (moved.size < count) moved.add(Math.floor(random() * points.length));
-  for (const index of moved) {
-    const outward = normalize({ x: points[index].x - center.x, y: points[index].y - center.y, z: 0 });
-    const turn = 2 * Math.PI * random();
-    points[index] = along(
-      points[index],
-      along(scale(outward, Math.cos(turn)), UP, Math.sin(turn)),
-      least + (most - least) * random(),
-    );
-  }
-  return [...moved];
-}
-
-export const asShots = (points) =>
-  points.map(({ x, y, z }) => ({ x, y, z, included: true, radialOffset: null, normalOffset: null }));
-
-export const fitPoints = (points, options = {}) =>
-  fitRing(
-    asShots(points),
-    { ...DEFAULT_FIT_OPTIONS, method: 'taubin', ...options },
-    { side: null, preferLevel: false },
-  );
 
 export const asText = (points, labelOf = (i) => `S${i + 1}`, decimals = 4) =>
   points
@@ -113,20 +63,6 @@ export function simulateTunnel(random, ringCount, stations = 5000) {
   }).flat();
   const axis = Array.from({ length: stations }, (_, k) => ({ chainage: k / 2, ...at(k / 2) }));
   return { points, axis, text: asText(points, (i) => `${(i >> 3) + 1}.${(i & 7) + 1}`) };
-}
-
-export function simulateCylinder(
-  random,
-  { count = 20, radius = 1, length = 3, arcDeg = 360, sigma = 0.001, normal = UP } = {},
-) {
-  const section = { ...planeBasis(normal), center: GRID, radius };
-  const start = 360 * random();
-  return Array.from({ length: count }, () =>
-    add(
-      along(pointOnCircle(section, start + arcDeg * random()), normal, length * (random() - 0.5)),
-      noise(random, sigma),
-    ),
-  );
 }
 
 /** An exact ring about the origin. `shape` gives the radius and the height at a bearing in radians. */
