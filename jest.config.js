@@ -3,7 +3,7 @@ const core = {
   displayName: 'core',
   testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
   transform: { '\\.(ts|m?js)$': '<rootDir>/test/esbuild-transform.js' },
-  transformIgnorePatterns: ['/node_modules/(?!(d3-|internmap|ensure-string|isutf8|@exodus))'],
+  transformIgnorePatterns: ['/node_modules/(?!(d3-|internmap|ensure-string|saxen|isutf8|@exodus))'],
   // Globals looked up through Jest's sandbox make numerical loops many times slower.
   sandboxInjectedGlobals: ['Math', 'Number', 'Float64Array'],
 };
@@ -24,7 +24,7 @@ const phone = (platform) => {
         '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify|d3-|internmap|lucide-|ensure-string|isutf8|@exodus))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify|d3-|internmap|lucide-|ensure-string|saxen|isutf8|@exodus))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],

@@ -16,3 +16,15 @@ export const summary = ({ points, issues }: PointsRead): string =>
     ),
     ...issues.map(({ line, reason }) => `${line}: ${reason}`),
   ].join(' / ');
+
+/** As `summary`, with coordinates to a tenth of a millimetre. */
+export function roundedSummary(reading: PointsRead): string {
+  const round = (value: number): number => Number(value.toFixed(4)) + 0;
+  const points = reading.points.map((point) => ({
+    ...point,
+    x: round(point.x),
+    y: round(point.y),
+    z: round(point.z),
+  }));
+  return summary({ ...reading, points });
+}

@@ -31,6 +31,16 @@ const lines =
   (points) =>
     points.map(({ label, x, y, z }) => line(label, x.toFixed(3), y.toFixed(3), z.toFixed(3))).join('\n');
 
+/** A drawing of these entities, in which a bar stands for a line break. */
+export const dxfFile = (entities: readonly string[], unitCode = 6): string =>
+  [
+    `0|SECTION|2|HEADER|9|$INSUNITS|70|${unitCode}|0|ENDSEC|0|SECTION|2|ENTITIES`,
+    ...entities,
+    '0|ENDSEC|0|EOF|',
+  ]
+    .join('|')
+    .replace(/\|/g, '\n');
+
 /** Each writes the points, x east and y north, in one format that the readers take. */
 export const SIMULATED_FILES = {
   'X,Y,Z': lines((_, e, n, h) => `${e},${n},${h}`),
@@ -47,6 +57,23 @@ export const SIMULATED_FILES = {
     `<?xml version="1.0"?>\n<LandXML><Units><Metric linearUnit="meter"/></Units><CgPoints>\n${lines(
       (id, e, n, h) => `<CgPoint name="${id}">${n} ${e} ${h}</CgPoint>`,
     )(points)}\n</CgPoints></LandXML>`,
+  JobXML: (points) =>
+    `<?xml version="1.0"?>\n<JOBFile><Reductions>\n${lines(
+      (id, e, n, h) =>
+        `<Point><ID>${id}</ID><Name>${id}</Name><Code/><Grid><North>${n}</North><East>${e}</East><Elevation>${h}</Elevation></Grid></Point>`,
+    )(points)}\n</Reductions></JOBFile>`,
+  RW5: (points) =>
+    `MO,AD0,UN1,SF1.0,EC0,EO0.0,AU0\n${lines((id, e, n, h) => `SP,PN${id},N ${n},E ${e},EL${h},--`)(points)}`,
+  SIMA: (points) =>
+    `G00,01,site,\nA00,\n${lines((id, e, n, h) => `A01,${id},${id},${n},${e},${h},`)(points)}\nA99,`,
+  DXF: (points) => dxfFile(points.map(({ x, y, z }) => `0|POINT|8|WALL|10|${x}|20|${y}|30|${z}`)),
+  'DXF with texts': (points) =>
+    dxfFile(
+      points.map(
+        ({ label, x, y, z }) =>
+          `0|POINT|8|WALL|10|${x}|20|${y}|30|${z}|0|TEXT|8|IDS|10|${(x + 0.1).toFixed(3)}|20|${y}|30|${z}|40|0.1|1|${label}`,
+      ),
+    ),
 } satisfies Record<string, Writer>;
 
 /** A little under `size` characters in one of those formats. */

@@ -118,7 +118,8 @@ async function withDesign(project: Project, options: Options): Promise<Project> 
     options;
   if (designCenter && ringsOf(project.objects).length > 1)
     throw new Failure('severalRings', '--design-center is for a file of one ring.', 2);
-  const axis = options.designAxis === undefined ? undefined : await readAxisFile(options.designAxis, project);
+  const axis =
+    options.designAxis === undefined ? undefined : await readAxisFile(options.designAxis, project, options);
   const design = given({
     radius: options.designRadius,
     radialTolerance,

@@ -9,7 +9,7 @@ import { MAX_PARTS, MIN_PARTS } from '../project/objects';
 import { GROUPING_RULES, type Grouping, type JobDetails } from '../project/project';
 import { MAX_DECIMALS, type Settings } from '../project/settings';
 import { idList, number, oneOf, orRefuse, positive, triple, whole } from './arguments';
-import { readingOptions, type ReadingOptions } from './reading-options';
+import { designFileOptions, readingOptions, type ReadingOptions } from './reading-options';
 
 export type Options = Partial<
   ReadingOptions &
@@ -115,7 +115,8 @@ export function createProgram(fit: Action, points: Action): Command {
     .description('Fits the plane and circle to survey points.')
     .version(APP_VERSION)
     .exitOverride();
-  fitOptions(readingOptions(program.command('fit').description('the fit, as readable text'))).action(fit);
+  const fitting = program.command('fit').description('the fit, as readable text');
+  fitOptions(designFileOptions(readingOptions(fitting))).action(fit);
   readingOptions(program.command('points').description('the points as they were read')).action(points);
   return program;
 }

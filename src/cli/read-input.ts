@@ -1,56 +1,65 @@
-import { createReadStream } from 'node:fs';
-import {
-  choiceLabel,
-  issueReason,
-  leftOutStatement,
-  noteStatement,
-  questionStatement,
-  readFailureStatement,
-} from '../presentation/reading';
 import { readDesignAxis } from '../formats/reading/read-design-axis';
 import { readBytes } from '../formats/reading/read-points';
 import { pilesInUnit, readSchedule } from '../formats/reading/read-schedule';
-import {
-  MAX_FILE_BYTES,
-  type AxisRead,
-  type FileRead,
-  type PointsRead,
-  type ReadOptions,
-  type Refusal,
-  type ScheduledPile,
-  type ScheduleRead,
+import type {
+  AxisRead,
+  FileRead,
+  PointsRead,
+  Question,
+  ReadOptions,
+  Refusal,
+  ScheduledPile,
+  ScheduleRead,
 } from '../formats/reading/reading';
+import { oneLine } from '../formats/writing/cells';
+import { choiceLabel, questionStatement } from '../presentation/read-questions';
+import { issueReason, leftOutStatement, noteStatement, refusalStatement } from '../presentation/reading';
 import { scaleStation } from '../project/convert';
 import type { AxisStation, Project } from '../project/project';
 import { conversionFactor } from '../project/units';
-import { oneLine } from '../formats/writing/cells';
 import { Failure, sentenceOf, warn } from './failure';
+import { bytesOf, bytesOrSampleOf } from './file-bytes';
 import type { ReadingOptions } from './reading-options';
 
 const MOST_ISSUES = 1000;
+const FILE_NAMES = { axis: 'Design axis: ', schedule: 'Schedule: ' };
 
-/** Stops one byte past the limit, which is enough for the reader to refuse the file. */
-async function bytesOf(file: string): Promise<Uint8Array> {
-  try {
-    return Buffer.concat(
-      await createReadStream(file, { end: MAX_FILE_BYTES, ...(file === '-' && { fd: 0 }) }).toArray(),
-    );
-  } catch (error) {
-    throw new Failure('unreadable', `Cannot read ${file} (${(error as NodeJS.ErrnoException).code}).`);
-  }
+type Purpose = ReadOptions['purpose'];
+type Coordinates = Pick<Project, 'unit' | 'axisOrder'>;
+
+/** The option that gives an answer, if there is one. */
+function flagFor(answer: ReadOptions, purpose: Purpose): string | null {
+  const [[name, value]] = Object.entries(answer);
+  if (answer.columns) return purpose ? null : `--columns ${answer.columns.join('')}`;
+  if (answer.decimalMark) return `--decimal-mark ${answer.decimalMark}`;
+  if (answer.ignoreDrawingUnit) return '--ignore-drawing-unit';
+  if (typeof value !== 'string') return null;
+  const prefix = purpose && (answer.sheet ?? answer.layer) ? `${purpose}-` : '';
+  return `--${prefix}${name} ${/^[\w.-]+$/.test(value) ? value : JSON.stringify(value)}`;
 }
 
-function accepted<Read extends FileRead>(reading: Read | Refusal, where = ''): Read {
-  if (!reading.ok)
-    throw new Failure(reading.failure, where + sentenceOf(readFailureStatement(reading.failure)));
+function howToAnswer({ choices }: Question, purpose: Purpose): string {
+  const flags = choices.flatMap((choice) => {
+    const flag = flagFor(choice.options, purpose);
+    return flag === null ? [] : choice.code === 'part' ? flag : `${flag} (${choiceLabel(choice)})`;
+  });
+  return flags.length > 0
+    ? `Give ${flags.join(' or ')}.`
+    : 'Give the file a header that names each column once.';
+}
+
+function accepted<Read extends FileRead>(reading: Read | Refusal, purpose?: Purpose): Read {
+  const where = purpose ? FILE_NAMES[purpose] : '';
+  if (!reading.ok) {
+    const wayOn =
+      reading.table && !purpose ? ' If it does hold grid coordinates, name its columns with --columns.' : '';
+    throw new Failure(reading.failure, where + sentenceOf(refusalStatement(reading)) + wayOn);
+  }
   const { question, issues } = reading;
   if (question) {
-    const flagsOf = ({ columns, decimalMark }: ReadOptions): string =>
-      columns ? `--columns ${columns.join('')}` : `--decimal-mark ${decimalMark}`;
-    const choices = question.choices.map((choice) => `${flagsOf(choice.options)} (${choiceLabel(choice)})`);
-    const message = `${where}${sentenceOf(questionStatement(question))} ${where ? 'Give the file a header.' : `Give ${choices.join(' or ')}.`}`;
+    const message = `${where}${sentenceOf(questionStatement(question))} ${howToAnswer(question, purpose)}`;
     if (!question.firstIsLikely) throw new Failure('ambiguous', message);
-    warn(`${message} Going on with the first reading.`);
+    warn(`${message} Going on with the first reading: ${choiceLabel(question.choices[0])}.`);
   }
   for (const issue of issues)
     warn(
@@ -62,19 +71,21 @@ function accepted<Read extends FileRead>(reading: Read | Refusal, where = ''): R
   return reading;
 }
 
-export async function readPointFile(
-  file: string,
-  { columns, decimalMark, unit, northFirst, thin }: ReadingOptions,
-): Promise<PointsRead> {
+export async function readPointFile(file: string, given: ReadingOptions): Promise<PointsRead> {
+  const { columns, decimalMark, unit, northFirst, thin, encoding, sheet, layer } = given;
   const options: ReadOptions = {
     columns,
     decimalMark,
     thin,
+    encoding,
+    sheet,
+    layer,
+    ignoreDrawingUnit: unit ? true : given.ignoreDrawingUnit,
     assumedUnit: unit,
     assumedOrder: northFirst ? 'northFirst' : 'xy',
     maxIssues: MOST_ISSUES,
   };
-  const reading = accepted<PointsRead>(readBytes(await bytesOf(file), options));
+  const reading = accepted<PointsRead>(readBytes(await bytesOrSampleOf(file, thin), options));
   for (const note of reading.notes) warn(sentenceOf(noteStatement(note)));
   if (reading.leftOut > 0)
     warn(
@@ -84,11 +95,41 @@ export async function readPointFile(
   return reading;
 }
 
-export async function readAxisFile(file: string, { unit, axisOrder }: Project): Promise<AxisStation[]> {
-  const reading = accepted<AxisRead>(
-    readDesignAxis(await bytesOf(file), { assumedUnit: unit, assumedOrder: axisOrder }),
-    'Design axis: ',
-  );
+/** The encoding and the decimal mark are those of the points, so they count for another file only where it asks. */
+async function readDesignFile<Read extends FileRead>(
+  file: string,
+  read: (bytes: Uint8Array, options: ReadOptions) => Read | Refusal,
+  first: ReadOptions,
+  { encoding, decimalMark, ignoreDrawingUnit }: ReadingOptions,
+): Promise<Read> {
+  const bytes = await bytesOf(file);
+  let options: ReadOptions = { ...first, ignoreDrawingUnit };
+  for (;;) {
+    const reading = read(bytes, options);
+    const asked = reading.ok ? reading.question?.choices[0].options : undefined;
+    if (asked?.encoding && encoding && !options.encoding) options = { ...options, encoding };
+    else if (asked?.decimalMark && decimalMark && !options.decimalMark) options = { ...options, decimalMark };
+    else return accepted(reading, first.purpose);
+  }
+}
+
+export async function readAxisFile(
+  file: string,
+  { unit, axisOrder }: Coordinates,
+  given: ReadingOptions,
+): Promise<AxisStation[]> {
+  const { axisSheet: sheet, axisLayer: layer, alignment, profile } = given;
+  const options: ReadOptions = {
+    purpose: 'axis',
+    assumedUnit: unit,
+    assumedOrder: axisOrder,
+    sheet,
+    layer,
+    alignment,
+    profile,
+  };
+  const reading = await readDesignFile<AxisRead>(file, readDesignAxis, options, given);
+  for (const note of reading.notes) warn(FILE_NAMES.axis + sentenceOf(noteStatement(note)));
   return reading.stations.map((station) =>
     scaleStation(station, conversionFactor(reading.unit ?? unit, unit)),
   );
@@ -97,12 +138,16 @@ export async function readAxisFile(file: string, { unit, axisOrder }: Project): 
 /** The piles of a schedule, in the project's unit. */
 export async function readScheduleFile(
   file: string,
-  { unit, axisOrder }: Pick<Project, 'unit' | 'axisOrder'>,
-  { decimalMark }: ReadingOptions,
+  { unit, axisOrder }: Coordinates,
+  given: ReadingOptions,
 ): Promise<ScheduledPile[]> {
-  const reading = accepted<ScheduleRead>(
-    readSchedule(await bytesOf(file), { assumedUnit: unit, assumedOrder: axisOrder, decimalMark }),
-    'Schedule: ',
-  );
-  return pilesInUnit(reading, unit);
+  const { scheduleSheet: sheet, scheduleLayer: layer } = given;
+  const options: ReadOptions = {
+    purpose: 'schedule',
+    assumedUnit: unit,
+    assumedOrder: axisOrder,
+    sheet,
+    layer,
+  };
+  return pilesInUnit(await readDesignFile<ScheduleRead>(file, readSchedule, options, given), unit);
 }

@@ -12,6 +12,24 @@ export interface ReadingOptions {
   unit?: LengthUnit;
   northFirst?: boolean;
   thin?: boolean;
+  ignoreDrawingUnit?: boolean;
+  encoding?: string;
+  sheet?: string;
+  layer?: string;
+  alignment?: string;
+  profile?: string;
+  axisSheet?: string;
+  axisLayer?: string;
+  scheduleSheet?: string;
+  scheduleLayer?: string;
+}
+
+function knownEncoding(name: string): string | null {
+  try {
+    return new TextDecoder(name).encoding;
+  } catch {
+    return null;
+  }
 }
 
 export const readingOptions = (command: Command): Command =>
@@ -35,4 +53,25 @@ export const readingOptions = (command: Command): Command =>
       ),
     )
     .option('--north-first', 'take the first coordinate as north where the file does not say')
-    .option('--thin', 'past 10,000 points, thin evenly instead of keeping the first');
+    .option(
+      '--thin',
+      'past 10,000 points, thin evenly instead of keeping the first; past 5 MB, read an even sample of a scan',
+    )
+    .option(
+      '--encoding <name>',
+      'of text that is not UTF-8, such as windows-1251, gbk or shift_jis',
+      (name) => orRefuse(knownEncoding(name), 'an encoding such as windows-1251, gbk or shift_jis'),
+    )
+    .option('--sheet <name>', 'of a workbook')
+    .option('--layer <name>', 'of a drawing (default: all)')
+    .option('--ignore-drawing-unit', "take a drawing's numbers as they stand, whatever unit it is set to");
+
+export const designFileOptions = (command: Command): Command =>
+  command
+    .optionsGroup('Reading the design axis and the schedule:')
+    .option('--alignment <name>', 'of a LandXML design axis')
+    .option('--profile <name>', 'of that alignment')
+    .option('--axis-sheet <name>', "of the design axis's workbook")
+    .option('--axis-layer <name>', "of the design axis's drawing")
+    .option('--schedule-sheet <name>', "of the schedule's workbook")
+    .option('--schedule-layer <name>', "of the schedule's drawing");

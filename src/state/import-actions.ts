@@ -1,11 +1,13 @@
-import { countOf } from '../presentation/format';
 import { convertedNote, EMPTY_CLIPBOARD, thinChoices } from '../presentation/input';
-import { leftOutStatement, readFailureStatement } from '../presentation/reading';
+import type { Statement } from '../presentation/facts';
+import { leftOutStatement, readFailureStatement, refusalStatement } from '../presentation/reading';
+import { IMPORT } from '../presentation/words/import';
+import type { PickedFile } from '../platform/file-port';
 import { readClipboard } from '../platform/device';
 import { files } from '../platform/files';
 import { decodeText } from '../formats/reading/decode';
 import { readBytesInSteps, readTextInSteps } from '../formats/reading/read-points';
-import { MAX_FILE_BYTES, type PointsRead, type Reading, type ReadOptions } from '../formats/reading/reading';
+import { MAX_FILE_BYTES, type Reading, type ReadOptions } from '../formats/reading/reading';
 import type { Steps } from '../math/steps';
 import { MAX_NAME_LENGTH, MAX_POINTS, UNNAMED_PROJECT } from '../project/project';
 import { ask, reportingFailure, showToast, tell } from './feedback';
@@ -13,6 +15,7 @@ import { withProgress } from './long-work';
 import { mergeImport, type Import } from './merge-import';
 import { assumptionsOf, fitsTextArea, MAX_TEXT_LENGTH } from './point-text';
 import { updateProject, updateWithUndo } from './project-actions';
+import { offerSample } from './scan-sample';
 import { store } from './store';
 
 export interface Source {
@@ -22,12 +25,14 @@ export interface Source {
   readonly text: () => string;
   /** The source is the text area itself, so there is nothing to add it to. */
   readonly replaces?: boolean;
+  /** What the preview should say of the source itself. */
+  readonly note?: Statement;
 }
 
 export interface Draft {
   readonly source: Source;
   readonly options: ReadOptions;
-  readonly reading: PointsRead;
+  readonly reading: Reading;
 }
 
 export const textSource = (text: string): Source => ({
@@ -43,31 +48,42 @@ export async function clipboardSource(): Promise<Source | null> {
   return text.trim() === '' ? null : textSource(text);
 }
 
+const pickFile = (): Promise<PickedFile | null | undefined> => reportingFailure(IMPORT.choosing, files.pick);
+
 export async function pickBytes(): Promise<{ name: string; bytes: Uint8Array } | null> {
-  const file = await reportingFailure('Choosing a file', files.pick);
+  const file = await pickFile();
   if (!file) return null;
   if (file.size > MAX_FILE_BYTES) {
     tell(readFailureStatement('tooLarge'));
     return null;
   }
-  const bytes = await reportingFailure('Reading the file', file.read);
+  const bytes = await reportingFailure(IMPORT.readingFile, file.read);
   return bytes ? { name: file.name, bytes } : null;
 }
 
+/** Of a scan that is too large to read whole, it offers a sample. */
+export async function sourceOfFile(file: PickedFile): Promise<Source | null> {
+  const { bytes, note }: { bytes?: Uint8Array; note?: Statement } =
+    file.size > MAX_FILE_BYTES
+      ? await offerSample(file)
+      : { bytes: await reportingFailure(IMPORT.readingFile, file.read) };
+  if (!bytes) return null;
+  return {
+    name: file.name,
+    size: bytes.length,
+    read: (options) => readBytesInSteps(bytes, options),
+    text: () => decodeText(bytes),
+    note,
+  };
+}
+
 export async function fileSource(): Promise<Source | null> {
-  const file = await pickBytes();
-  return (
-    file && {
-      name: file.name,
-      size: file.bytes.length,
-      read: (options) => readBytesInSteps(file.bytes, options),
-      text: () => decodeText(file.bytes),
-    }
-  );
+  const file = await pickFile();
+  return file ? sourceOfFile(file) : null;
 }
 
 export const readSource = (source: Source, options: ReadOptions): Promise<Reading | undefined> =>
-  withProgress('Reading the points', source.read(options));
+  withProgress(IMPORT.readingPoints, source.read(options));
 
 export async function finishImport(
   draft: Draft,
@@ -75,22 +91,13 @@ export async function finishImport(
 ): Promise<void> {
   const { source, options, reading: first } = draft;
   const { project } = store;
-  if (!project) return;
+  if (!project || !first.ok) return;
   const held = project.survey.points.length;
-  const choices = [
-    { key: 'add', label: 'Add' },
-    { key: 'replace', label: 'Replace', destructive: true },
-  ] as const;
   const keepsText = held === 0 && !!project.survey.text?.trim();
-  const question = {
-    title: `This project has ${countOf(held, 'point')}`,
-    detail: `Add the ${countOf(first.points.length + first.leftOut, 'new point')}, or replace what is here?`,
-    choices,
-  };
   const mode = source.replaces
     ? 'reread'
     : held > 0
-      ? await ask(question)
+      ? await ask(IMPORT.addOrReplace(held, first.points.length + first.leftOut))
       : keepsText && first.plain
         ? 'add'
         : 'replace';
@@ -119,7 +126,7 @@ export async function finishImport(
   const incoming: Import = { reading, text, unit, axisOrder, mode };
   const edit = (current: typeof project): typeof project => ({ ...mergeImport(current, incoming), name });
   const converted = mode === 'add' && unit !== project.unit ? convertedNote(unit, project.unit) : '';
-  const message = `${countOf(reading.points.length, 'point')} ${mode === 'add' ? 'added' : 'read'}${converted}`;
+  const message = IMPORT.done(reading.points.length, mode === 'add') + converted;
   if (held > 0 || keepsText) updateWithUndo(message, edit);
   else updateProject(edit);
 }
@@ -131,12 +138,14 @@ export async function beginImport(source: Source | null): Promise<Draft | null> 
   const options = assumptionsOf(project);
   const reading = await readSource(source, options);
   if (!reading || store.project?.id !== project.id) return null;
-  if (!reading.ok) {
-    tell(readFailureStatement(reading.failure));
+  if (!reading.ok && !reading.table) {
+    tell(refusalStatement(reading));
     return null;
   }
   const draft = { source, options, reading };
-  if (!reading.plain || reading.question) return draft;
+  if (!reading.ok || !reading.plain || reading.question || source.note) return draft;
+  // Lines without a point may go into an empty project, to be corrected there, but never over points.
+  if (reading.points.length === 0 && project.survey.points.length > 0 && !source.replaces) return draft;
   await finishImport(draft, project);
   return null;
 }

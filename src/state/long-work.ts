@@ -55,3 +55,28 @@ export function withProgress<Result>(
     });
   });
 }
+
+/**
+ * Runs work that waits for a file, under a progress card that tells how far it is. The work asks `goOn`
+ * between its parts, which gives false once it is cancelled.
+ */
+export function withShareDone<Result>(
+  labelAt: (share: number) => string,
+  work: (goOn: (share: number) => Promise<boolean>) => Promise<Result>,
+): Promise<Result> {
+  let isCancelled = false;
+  let progress: Progress = { label: labelAt(0), cancel: () => void (isCancelled = true) };
+  let drawnAt = Date.now();
+  show([...running, progress]);
+  async function goOn(share: number): Promise<boolean> {
+    if (Date.now() - drawnAt >= SLICE_MS) {
+      const shown = progress;
+      progress = { ...shown, label: labelAt(share) };
+      show(running.map((each) => (each === shown ? progress : each)));
+      await new Promise((resolve) => setTimeout(resolve));
+      drawnAt = Date.now();
+    }
+    return !isCancelled;
+  }
+  return work(goOn).finally(() => show(running.filter((each) => each !== progress)));
+}

@@ -1,9 +1,19 @@
-import type { FileRead, ReadOptions, Refusal } from '../formats/reading/reading';
+import type { Choice, FileRead, Question, ReadOptions, Refusal } from '../formats/reading/reading';
 import type { Steps } from '../math/steps';
-import { choiceLabel, questionStatement, readFailureStatement } from '../presentation/reading';
+import { choiceLabel, questionStatement } from '../presentation/read-questions';
+import { refusalStatement } from '../presentation/reading';
 import { ask, tell } from './feedback';
 import { pickBytes } from './import-actions';
 import { withProgress } from './long-work';
+
+/** Puts a reader's question in a dialog. Null for Cancel. */
+export async function askHowToRead(question: Question): Promise<Choice | null> {
+  const chosen = await ask({
+    ...questionStatement(question),
+    choices: question.choices.map((choice, at) => ({ key: String(at), label: choiceLabel(choice) })),
+  });
+  return chosen === null ? null : question.choices[Number(chosen)];
+}
 
 /**
  * Picks a file and reads it under the progress `label`, asking until no question is left.
@@ -20,16 +30,13 @@ export async function pickAndRead<Read extends FileRead>(
     const reading = await withProgress(label, read(file.bytes, options));
     if (!reading) return null;
     if (!reading.ok) {
-      tell(readFailureStatement(reading.failure));
+      tell(refusalStatement(reading));
       return null;
     }
     const { question } = reading;
     if (!question) return reading;
-    const chosen = await ask({
-      ...questionStatement(question),
-      choices: question.choices.map((choice, at) => ({ key: String(at), label: choiceLabel(choice) })),
-    });
-    if (chosen === null) return null;
-    options = { ...options, ...question.choices[Number(chosen)].options };
+    const choice = await askHowToRead(question);
+    if (!choice) return null;
+    options = { ...options, ...choice.options };
   }
 }

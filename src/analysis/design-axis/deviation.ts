@@ -48,6 +48,16 @@ function shareAlong(from: Vec, to: Vec, point: Vec): number {
   return dot(subtract(point, from), step) / dot(step, step);
 }
 
+/** On a grade, the segment nearest in space may be a neighbour of the one that the point stands beside in plan. */
+function segmentInPlan(axis: readonly AxisStation[], nearest: number, point: Vec): number {
+  const shareOn = (index: number): number =>
+    axis[index] && axis[index + 1] ? shareAlong(axis[index], axis[index + 1], point) : NaN;
+  let index = nearest;
+  while (shareOn(index) > 1 && shareOn(index + 1) > 0 && index < nearest + NEIGHBOURS) index++;
+  while (shareOn(index) < 0 && shareOn(index - 1) < 1 && index > nearest - NEIGHBOURS) index--;
+  return index;
+}
+
 /** Passes over a station close to the last one, such as a tangent point, since rounding would bend the line there. */
 function neighboursOf(
   axis: readonly AxisStation[],
@@ -105,6 +115,7 @@ export function deviationFromAxis(
     }
   }
   if (nearest.index < 0) return null;
+  nearest.index = segmentInPlan(axis, nearest.index, point);
   const [from, to] = [axis[nearest.index], axis[nearest.index + 1]];
   const step = subtract(to, from);
   const share = shareAlong(from, to, point);

@@ -14,27 +14,31 @@ export const LOOSE_RANK = 3;
 const NAMES_BY_RANK: readonly Partial<Record<ColumnRole, string>>[] = [
   {
     P: `id point pt pnt pid pointid ptid pointno ptno pointnr pointnum ptnum pointnumber pointname ptname
-        punkt punktnummer punktnr pkt pktnr pnr punto ponto matricule pont psz точка 点号 点名`,
+        punkt punktnummer punktnr pkt pktnr pnr punto ponto matricule pont psz punktname nopunto nomepunto nombrepunto
+        idpunto idponto nomeponto nopoint nompoint numéropoint точка пункт номерточки имяточки noточки
+        点号 点名 點號 點名 点番 点番号 点名称 测点 測点 測点名`,
     X: 'x xcoord',
     Y: 'y ycoord',
-    Z: 'z zcoord elevation elev el rl reducedlevel orthoheight orthometricheight 高程',
-    E: 'e east easting eastings ost ostwert rechts rechtswert rw est este leste oost öst øst восток 东坐标',
-    N: 'n north northing northings nord nordwert hoch hochwert hw norte noord norr север 北坐标',
-    D: 'code pointcode ptcode featurecode kode kod kód codigo código codice код 编码',
-    R: 'ring ringno ringnr ringid ringnumber ringname',
+    Z: 'z zcoord elevation elev el rl reducedlevel orthoheight orthometricheight elevación elevacion élévation elevação elevacao отметка 高程 标高 標高',
+    E: 'e east easting eastings ost ostwert rechts rechtswert rw est este leste oost öst øst восток восточная 东 東',
+    N: 'n north northing northings nord nordwert hoch hochwert hw norte noord norr север северная 北',
+    D: `code pointcode ptcode featurecode fieldcode punktcode punktart codepoint kode kod kód codigo código
+        codice код кодточки 编码 代码 編碼 コード`,
+    R: 'ring ringno ringnr ringid ringnumber ringname anillo anneau anel кольцо 环号 リング リング番号',
     O: 'targetoffset prismoffset radialoffset',
     A: 'normaloffset axialoffset',
-    C: 'chainage ch chain chn stationing',
+    C: 'chainage ch chain chn stationing stationierung pk progresiva abscisa пикет пк 里程 追加距離',
   },
   {
-    P: 'name label p pn nom nombre nome naam',
-    Z: 'h height ht level lvl alt altitude höhe hoehe hohe kote cota quota hoogte höjd høyde высота',
-    D: 'description desc descr d rawdescription fulldescription feature beschreibung',
+    P: 'name label p pn nom nombre nome naam имя название 名称',
+    Z: 'h height ht level lvl alt altitude höhe hoehe hohe kote cota quota hoogte höjd høyde высота altura altitud cote hauteur 高度 高さ',
+    D: `description desc descr d rawdescription fulldescription pointdescription pointdesc ptdesc feature
+        beschreibung descripción descripcion descrição descricao désignation описание 描述 説明 属性`,
     O: 'offset',
   },
   {
-    P: 'no nr num number nummer numero numéro index station stn sta',
-    D: 'remark remarks note notes comment comments bemerkung',
+    P: 'no nr num number nummer numero numéro número index station stn sta pile pileno номер 编号 序号 番号',
+    D: 'remark remarks note notes comment comments bemerkung observaciones observação remarque примечание 备注 備考',
   },
 ];
 
@@ -46,14 +50,28 @@ const KNOWN = new Map(
   ),
 );
 
-const FILLER = /^(co|coords?|coordinates?|ordinate|koordinate|grid|local|pos|position|value|in)$/;
+const FILLER =
+  /^(co|coords?|coordinates?|ordinate|koordinate|coordenadas?|coordonnées?|координата|grid|local|pos|position|value|in|de|del|do|du)$/;
 const NOT_A_COORDINATE =
   /^([dsv]|sd|std|stdev|sigma|delta|diff|dev|deviation|res|residual|err|error|rms|accuracy|precision|quality|normal|offset|target|prism|reflector|rod|instrument|inst|antenna|station|stn)$/;
 
 const BETWEEN_WORDS = `\\s_.,:;|#/()[\\]{}*°º"'=-`;
 const WORD = new RegExp(`[^${BETWEEN_WORDS}]+`, 'g');
 
-const inLowerCase = (text: string): string => text.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
+/** Russian headers write X, Y and H with the letters of their own alphabet that look the same. */
+const LOOK_ALIKES: Record<string, string> = { х: 'x', у: 'y', н: 'h' };
+
+function inLowerCase(text: string): string {
+  const lower = text.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
+  if (!/[^\0-\x7f]/.test(lower)) return lower;
+  // Chinese and Japanese join the word for coordinate to the name, and may use full-width letters.
+  return lower
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[坐座][标標]/g, ' ')
+    .replace(/n°/g, 'no ')
+    .replace(/[а-я]+/g, (word) => LOOK_ALIKES[word] ?? word);
+}
 
 const wordsOf = (text: string): string[] => inLowerCase(text).match(WORD) ?? [];
 
@@ -86,7 +104,10 @@ export function splitHeading(cell: string): { name: string; unit: StatedUnit | n
 function looseRole(words: readonly string[]): ColumnRole | undefined {
   if (words.length > 4 || words.some((word) => NOT_A_COORDINATE.test(word))) return undefined;
   const roles = words.map((word) => KNOWN.get(word)?.role);
-  return (['E', 'N', 'Z', 'X', 'Y', 'C'] as const).find((role) => roles.includes(role));
+  return (
+    (['E', 'N', 'Z', 'X', 'Y', 'C'] as const).find((role) => roles.includes(role)) ??
+    (/^(code|desc)/.test(words[words.length - 1]) ? 'D' : undefined)
+  );
 }
 
 /** What a header cell such as `Easting (m)`, `PT_NO` or `x-coord` names, if anything. */

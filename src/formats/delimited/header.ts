@@ -1,5 +1,5 @@
 import { unitNamed, type StatedUnit } from '../reading/file-unit';
-import type { ColumnRole, ReadFailure } from '../reading/reading';
+import type { ColumnRole } from '../reading/reading';
 import { splitFields, type Separator } from './fields';
 import { columnNamed, LOOSE_RANK, namesPlanAxes, splitHeading, type ColumnName } from './header-names';
 import { filledWidth, isNumberAt, type Row } from './row';
@@ -9,6 +9,7 @@ export interface Header {
   readonly cells: readonly string[];
   readonly columns: readonly ColumnRole[];
   readonly units: readonly (StatedUnit | null)[];
+  readonly ownSeparator: Separator;
   /** That of the rows below, which a typed header may not share. */
   readonly separator: Row['separator'];
   readonly doubt: Doubt | null;
@@ -24,18 +25,35 @@ function joinWords(words: readonly string[]): string[] {
   const cells: string[] = [];
   for (const word of words) {
     const last = cells[cells.length - 1];
+    // `Point Code` is two columns, unless the points have been named already.
+    const isOwnColumn =
+      columnNamed(word)?.role === 'D' &&
+      cells.findIndex((cell) => columnNamed(cell)?.role === 'P') === cells.length - 1;
     const continues =
       last !== undefined &&
       (/^[([#]|^coord/i.test(word) ||
         /[([][^)\]]*$/.test(last) ||
         unitNamed(word) !== null ||
         (word.length > 1 &&
-          columnNamed(word)?.role !== 'D' &&
+          !isOwnColumn &&
           (columnNamed(`${last} ${word}`)?.rank ?? LOOSE_RANK) < LOOSE_RANK));
     if (continues) cells[cells.length - 1] = `${last} ${word}`;
     else cells.push(word);
   }
   return cells;
+}
+
+/** An unknown name of several words, as `Station ID`, would push the coordinates' names past their values. */
+function joinLeadingWords(cells: string[], below: () => readonly Row[]): string[] {
+  const named = cells.findIndex((cell) => /[XYZNE]/.test(columnNamed(cell)?.role ?? ''));
+  if (named < 2) return cells;
+  const [row] = below();
+  if (!row || row.fields.length >= cells.length) return cells;
+  const measured = row.fields.findIndex((field, at) => at > 0 && isNumberAt(row, at) && /[.,]/.test(field));
+  if (measured < 1 || measured >= named) return cells;
+  const words = cells.slice(0, named - measured + 1);
+  const namesValues = cells.slice(0, named).some((cell) => /[COA]/.test(columnNamed(cell)?.role ?? ''));
+  return namesValues ? cells : [words.join(' '), ...cells.slice(words.length)];
 }
 
 /** The columns that name a role best; more than one is a tie. */
@@ -104,8 +122,17 @@ export function readHeader(line: string, rowsBelow: () => readonly Row[]): Heade
   for (const separator of HEADER_SEPARATORS) {
     if (!text.includes(separator)) continue;
     const { fields } = splitFields(text, separator);
-    const cells = separator === ' ' ? joinWords(fields) : fields.slice(0, filledWidth(fields));
+    const cells =
+      separator === ' '
+        ? joinLeadingWords(joinWords(fields), rowsBelow)
+        : fields.slice(0, filledWidth(fields));
     const names = cells.map(columnNamed);
+    // A first column headed `#`, or `N` beside another north, numbers the points.
+    const isNumber =
+      names[0]?.role === 'N'
+        ? bestFor(names, 'N').length > bestFor(names, 'E').length
+        : /^\s*#[\t;|,]/.test(line);
+    if (isNumber && /^n?$/i.test(cells[0])) names[0] = columnNamed('number');
     const layouts = names.filter(Boolean).length < 2 ? [] : layoutsOf(names);
     if (layouts.length === 0) continue;
 
@@ -123,6 +150,7 @@ export function readHeader(line: string, rowsBelow: () => readonly Row[]): Heade
       cells,
       columns: doubt?.layouts[0] ?? layouts[0],
       units: cells.map((cell) => splitHeading(cell).unit),
+      ownSeparator: separator,
       separator: below[0]?.separator ?? separator,
       doubt,
     };
@@ -141,13 +169,4 @@ export function readUnitsRow({ fields, separator }: Row): (StatedUnit | null)[] 
   const others = fields.filter((field, index) => !units[index] && !isFiller(field));
   const named = units.filter(Boolean).length;
   return named >= 2 && named > others.length && !others.some((field) => /\d/.test(field)) ? units : null;
-}
-
-/** A header over numbers that are not grid coordinates. */
-export function refusalOfHeader(line: string): ReadFailure | null {
-  if (/^\s*#|\d\.\d/.test(line)) return null;
-  const text = line.replace(/_/g, ' ');
-  if (/\blat(itude)?\b/i.test(text) && /\b(lon|long|lng|longitude)\b/i.test(text)) return 'geographic';
-  const hasAngle = /\b(hz|ha|(hor(iz(ontal)?)?|h)\.? ?angle|zenith|azimuth|bearing)\b/i.test(text);
-  return hasAngle && /\b(sd|hd|(slope ?|s)?dist(ance)?)\b/i.test(text) ? 'tableObservations' : null;
 }

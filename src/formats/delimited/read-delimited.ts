@@ -1,8 +1,19 @@
 import type { Steps } from '../../math/steps';
+import type { AxisOrder } from '../../project/axis-order';
+import { looksLikeDegrees } from '../reading/looks-like-degrees';
 import { PointCollector } from '../reading/point-collector';
-import type { ColumnRole, Question, Reading, ReadNote, ReadOptions, TablePreview } from '../reading/reading';
+import type {
+  ColumnRole,
+  Question,
+  ReadFailure,
+  Reading,
+  ReadNote,
+  ReadOptions,
+  TablePreview,
+} from '../reading/reading';
 import { refuse } from '../reading/reading';
 import { askAbout } from './doubt';
+import { axisOrderOf } from './layout';
 import { filledWidth } from './row';
 import type { Rules } from './row-reader';
 import { judgeBy } from './short-rows';
@@ -10,13 +21,23 @@ import { TablePass } from './table-pass';
 import { TableSource } from './table-source';
 
 const PREVIEW_COLUMNS = 32;
+/** In fewer rows, `0 0 0` was more likely typed than scanned. */
+const FEWEST_IN_SCAN = 20;
 
 /** Most text takes one pass. Rows that mean one thing alone and another among full rows need more. */
 function* settledPass(source: TableSource, total: number | undefined): Steps<TablePass> {
-  const pass = (rules: Rules): Steps<TablePass> =>
-    new TablePass(source, rules, new PointCollector(source.options, total)).read();
+  let dropsEmptyShots = false;
+  let overridesHeadings = false;
+  const pass = (rules: Rules): Steps<TablePass> => {
+    const collector = Object.assign(new PointCollector(source.options, total), { dropsEmptyShots });
+    return new TablePass(source, { ...rules, overridesHeadings }, collector).read();
+  };
 
-  const first = yield* pass({ level: true, judge: null });
+  let first = yield* pass({ level: true, judge: null });
+  dropsEmptyShots = first.collector.emptyShots > 1 && first.collector.found >= FEWEST_IN_SCAN;
+  // Whoever chooses columns for a file that has no other table knows better than its heading.
+  overridesHeadings = !!source.options.columns && first.passedOver !== null && first.collector.found === 0;
+  if (dropsEmptyShots || overridesHeadings) first = yield* pass({ level: true, judge: null });
   const isLonePair = first.collector.found === 1 && !first.rows.declared;
   const mixesLevels = first.hasLevelRows && (first.hasHeights || isLonePair);
   if (!mixesLevels && !(first.hasFullRows && first.rows.shortRows > 0)) return first;
@@ -28,7 +49,8 @@ function* settledPass(source: TableSource, total: number | undefined): Steps<Tab
 }
 
 /** Choices for rows that a header does not cover still take their axis order from it. */
-function questionOf(source: TableSource, { firstRows, firstHeader, axisOrder }: TablePass): Question | null {
+function questionOf(source: TableSource, { firstRows, headings }: TablePass): Question | null {
+  const { first: firstHeader, axisOrder } = headings;
   const [first] = firstRows;
   const { question } = source.sample;
   const isSettledByColumns = question?.code === 'splitDecimals' && first?.isDeclared;
@@ -46,16 +68,20 @@ function questionOf(source: TableSource, { firstRows, firstHeader, axisOrder }: 
   return askAbout({ ...doubt, layouts }, first.line, first.text);
 }
 
-function previewOf(
-  source: TableSource,
-  { firstRows, firstHeader, units, titleUnits }: TablePass,
-): TablePreview {
+function previewOf(source: TableSource, { firstRows, headings }: TablePass): TablePreview {
+  const { first: firstHeader, units, titleUnits } = headings;
   const [first] = firstRows;
   const rows = first
     ? firstRows.filter(({ layout }) => layout.x === first.layout.x).map(({ row }) => row.fields)
     : source.sample.rows.slice(0, 5).map(({ fields }) => fields);
   const header = first?.isDeclared === false ? null : (firstHeader?.cells ?? null);
-  const roles = first?.layout.columns ?? source.options.columns ?? firstHeader?.columns ?? [];
+  const [sampled] = source.sample.rows;
+  const roles =
+    first?.layout.columns ??
+    source.options.columns ??
+    firstHeader?.columns ??
+    (sampled && source.bareRows.columnsOf(sampled)) ??
+    [];
   const needed = roles.reduce((count, role, at) => (role === 'D' || role === '-' ? count : at + 1), 0);
   const widest = Math.min(PREVIEW_COLUMNS, Math.max(header?.length ?? 0, ...rows.map(filledWidth)));
   const indexes = Array.from({ length: Math.max(needed, widest) }, (_, at) => at);
@@ -67,14 +93,38 @@ function previewOf(
   };
 }
 
+/** The order of a header, where the rows above it lie by the others only when read in that order too. */
+function orderAboveHeader({ headings, collector: { points } }: TablePass): AxisOrder | null {
+  const lateHeader = headings.late;
+  const [above, below] = [points[0], points[lateHeader?.pointsAbove ?? -1]];
+  if (!lateHeader || !below) return null;
+  const gap = Math.hypot(above.x - below.x, above.y - below.y);
+  const gapSwapped = Math.hypot(above.y - below.x, above.x - below.y);
+  return gapSwapped * 10 < gap ? axisOrderOf(lateHeader.header.columns) : null;
+}
+
+/** Why the text gives no points until the user has chosen its columns. */
+function objectionTo({ passedOver, collector, census, headings }: TablePass): ReadFailure | null {
+  if (collector.found === 0) return passedOver === 'unknown' ? 'noPlanColumns' : passedOver;
+  if (!census.isTable()) return 'notATable';
+  return !headings.first && looksLikeDegrees(collector.points) ? 'looksLikeDegrees' : null;
+}
+
 export function* readDelimited(text: string, options: ReadOptions, total?: number): Steps<Reading> {
   const source = yield* TableSource.of(text, options);
-  if (source.refusal) return refuse(source.refusal);
   const pass = yield* settledPass(source, total);
+  const objection = options.columns ? null : objectionTo(pass);
+  if (objection) return refuse(objection, { table: previewOf(source, pass) });
+  const order = options.columns ? null : orderAboveHeader(pass);
+  if (order && order !== options.assumedOrder) {
+    const reading = yield* readDelimited(text, { ...options, assumedOrder: order }, total);
+    return reading.ok ? { ...reading, axisOrder: order } : reading;
+  }
   const read = pass.collector.finish();
   const question = questionOf(source, pass);
 
   const notes: ReadNote[] = [...pass.fileUnit.notes];
+  if (pass.collector.dropsEmptyShots) notes.push('emptyShots');
   if (pass.hasLevelRows) notes.push('noHeights');
   if (pass.rows.declared && read.points.some((point) => point.radialOffset || point.normalOffset)) {
     notes.push('targetOffsets');
@@ -82,9 +132,9 @@ export function* readDelimited(text: string, options: ReadOptions, total?: numbe
   return {
     ...read,
     format: 'delimited',
-    axisOrder: pass.axisOrder,
+    axisOrder: pass.headings.axisOrder,
     unit: pass.fileUnit.unit,
-    plain: pass.isPlain && !question && !pass.fileUnit.unit,
+    plain: pass.isPlain && !question && !pass.fileUnit.unit && notes.length === 0,
     table: previewOf(source, pass),
     question,
     notes,

@@ -13,6 +13,8 @@ export interface Rules {
   readonly level: boolean;
   /** Null takes three numbers as a point wherever no header says otherwise. */
   readonly judge: ShortRowJudge | null;
+  /** Rows are points even under a heading that calls them something else. */
+  readonly overridesHeadings?: boolean;
 }
 
 export interface PointRow {
@@ -51,10 +53,12 @@ export class RowReader {
     this.layouts.clear();
   }
 
-  read(line: string, split: Row): PointRow | IssueReason {
+  read(line: string, byLineRules: Row): PointRow | IssueReason {
     const { declared, header } = this;
-    if (!declared) return this.readBare(split);
-    const separator = header?.separator ?? split.separator;
+    if (!declared) return this.readBare(byLineRules);
+    const likeHeader = this.splitLikeHeader(line, byLineRules, declared);
+    const split = likeHeader ?? byLineRules;
+    const separator = (likeHeader ?? header ?? split).separator;
     const isOwn = separator === split.separator || separator === 'mixed';
     const row = joinWordsOfCode(isOwn ? split : rowBy(line, separator, this.source.sample.dialect), declared);
     const fault = faultIn(row, declared);
@@ -72,6 +76,14 @@ export class RowReader {
     // Fewer fields than the header: typed by the line rules, or a row that has lost a value.
     const typed = width <= 4 ? this.readBare(row, true) : point;
     return typeof typed === 'string' ? point : typed;
+  }
+
+  /** Under `Pile,E,N`, the line `Pile 1,10.5,20.5` has three fields, though it holds three numbers. */
+  private splitLikeHeader(line: string, split: Row, declared: Layout): Row | null {
+    const separator = this.header?.ownSeparator ?? ' ';
+    if (separator === ' ') return null;
+    const row = separator === split.separator ? split : rowBy(line, separator, this.source.sample.dialect);
+    return filledWidth(row.fields) <= declared.columns.length && !faultIn(row, declared) ? row : null;
   }
 
   private readBare(split: Row, underHeader = false): PointRow | IssueReason {

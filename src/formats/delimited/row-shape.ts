@@ -1,4 +1,4 @@
-import { SDR_RECORD } from '../sdr/read-sdr';
+import { SDR_RECORD } from '../sdr/sdr-record';
 import type { Layout } from './layout';
 import { isNumberAt, type Dialect, type Row } from './row';
 

@@ -4,7 +4,7 @@ import { twoWayMark } from '../reading/parse-number';
 import { clip } from '../reading/point-collector';
 import type { Choice, DecimalMark, Question } from '../reading/reading';
 import { unwrapLine } from './fields';
-import { ID_OR_THOUSANDS, SPLIT_DECIMALS, splitRow, type Dialect, type Row } from './row';
+import { filledWidth, ID_OR_THOUSANDS, SPLIT_DECIMALS, splitRow, type Dialect, type Row } from './row';
 
 /** No point's line is this long; the limit also keeps the work on one line bounded. */
 export const LONGEST_LINE = 2000;
@@ -16,6 +16,7 @@ const LINES_A_STEP = 10;
 /** Bounds the search in text that holds no numbers. */
 const LINES_PASSED_A_STRETCH = 2000;
 const LONGEST_STRETCH = 200_000;
+const TABBED_HEADER = /^[^\t\r\n]*(\t[^-\d\t\r\n][^\t\r\n]*){2,}$/m;
 
 interface SampledRow extends Row {
   readonly text: string;
@@ -132,7 +133,12 @@ export function* takeSample(text: string, decimalMark: DecimalMark | undefined):
   let rows = yield* split(dialect);
   const tabbed = rows.filter(({ separator }) => separator === '\t');
   const isSpreadOut = (row: Row): boolean => row.run < 3 && row.values.filter(Number.isFinite).length >= 3;
-  if (tabbed.some(isSpreadOut) && tabbed.every((row) => row.run < 3)) {
+  // Under a header that has a name for every field, runs of tabs are empty cells.
+  const names = TABBED_HEADER.exec(text.slice(0, LONGEST_LINE))?.[0].split('\t') ?? [];
+  if (
+    tabbed.some((row) => isSpreadOut(row) && filledWidth(row.fields) > names.length) &&
+    tabbed.every((row) => row.run < 3)
+  ) {
     dialect = { ...dialect, tabsAlign: true };
     rows = yield* split(dialect);
   }

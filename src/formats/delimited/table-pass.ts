@@ -1,27 +1,25 @@
 import { BATCH, type Steps } from '../../math/steps';
-import type { AxisOrder } from '../../project/axis-order';
-import { FileUnit, type StatedUnit } from '../reading/file-unit';
+import { FileUnit } from '../reading/file-unit';
 import { LineCursor } from '../reading/lines';
 import type { PointCollector } from '../reading/point-collector';
-import { isSdrRecord } from '../sdr/read-sdr';
+import { isSdrRecord } from '../sdr/sdr-record';
 import { scalesOf, type Scales } from './column-scales';
-import { readUnitsRow, type Header } from './header';
-import { axisOrderOf, lacksHeight } from './layout';
+import { Headings } from './headings';
+import { lacksHeight } from './layout';
 import { readLikeRows } from './like-rows';
-import { filledWidth, type Row } from './row';
+import type { OtherHeading } from './other-headings';
+import { filledWidth } from './row';
+import { RowCensus } from './row-census';
 import { isFullRow, RowReader, type PointRow, type Rules } from './row-reader';
 import { RowShapes, type RowShape } from './row-shape';
 import { isComment, LONGEST_LINE } from './sample';
 import type { TableSource } from './table-source';
-import { withTitleUnits, type TitleUnits } from './title-units';
 import { WIDE } from './wide-rows';
 
 const PREVIEW_ROWS = 8;
 /** In characters. */
 const LONGEST_STEP = 10_000;
 
-/** A ruled line, a row of dashes or a Markdown fence. */
-const RULE = /^(?=.{3})[-=_+|:,;\s]*$|^```\w*\s*$/;
 /** A letter and no digit: a header, or at any rate no point. */
 const WORDS_ALONE = /^[\s"',;|]*[a-z][^\d\uff10-\uff19]*$/i;
 const DATE = /(^|\D)(\d\d?\D+\d\d?\D+(19|20)\d\d|(19|20)\d\d\D+\d\d?\D+\d\d?)(\D|$)/;
@@ -35,28 +33,25 @@ export interface Seen extends PointRow {
 export class TablePass {
   readonly collector: PointCollector;
   readonly rows: RowReader;
+  readonly headings: Headings;
   readonly fileUnit: FileUnit;
+  readonly census = new RowCensus();
   /** The first points' rows, for the preview. */
   readonly firstRows: Seen[] = [];
-  /** The header over the first point. */
-  firstHeader: Header | null = null;
-  axisOrder: AxisOrder | null;
+  /** The first heading whose rows were passed over, as they hold no grid coordinates. */
+  passedOver: OtherHeading | null = null;
   hasHeights = false;
   hasLevelRows = false;
   hasFullRows = false;
-  isPlain = true;
-  units: readonly (StatedUnit | null)[] = [];
-  titleUnits: TitleUnits = {};
+  private hasPlainRows = true;
 
   private readonly source: TableSource;
-  private readonly rules: Rules;
   private readonly cursor: LineCursor;
+  private readonly rules: Rules;
   private readonly rowsKept: number;
-  /** Undefined until the first point under a header. */
-  private scales: Scales | null | undefined;
+  private scales: Scales | null = null;
   private readonly shapes: RowShapes;
   private shape: RowShape | null = null;
-  private count: { line: number; text: string; value: number } | null = null;
 
   constructor(source: TableSource, rules: Rules, collector: PointCollector) {
     this.source = source;
@@ -67,7 +62,12 @@ export class TablePass {
     this.rows = new RowReader(source, rules);
     this.shapes = new RowShapes(source.sample.dialect);
     this.fileUnit = new FileUnit(source.options.assumedUnit);
-    this.axisOrder = axisOrderOf(source.options.columns ?? []);
+    this.headings = new Headings(source, this.cursor, collector, this.rows);
+  }
+
+  /** Nothing but `X Y Z` or `ID X Y Z` lines so far. */
+  get isPlain(): boolean {
+    return this.hasPlainRows && !this.headings.hasAny;
   }
 
   *read(): Steps<this> {
@@ -76,8 +76,9 @@ export class TablePass {
       this.readStep();
       yield;
     }
-    const { count } = this;
-    if (count && count.value !== collector.found + collector.skipped) {
+    const { count } = this.headings;
+    const dropped = collector.dropsEmptyShots ? collector.emptyShots : 0;
+    if (count && count.value !== collector.found + collector.skipped + dropped) {
       collector.skip(count.line, count.text, 'tooFewValues');
     }
     return this;
@@ -87,7 +88,10 @@ export class TablePass {
     const { cursor, collector } = this;
     const end = cursor.position + LONGEST_STEP;
     for (let left = BATCH; left > 0 && cursor.position < end; left--) {
-      if (this.shape && readLikeRows(cursor, collector, this.shape)) continue;
+      const before = cursor.number;
+      const isRun = this.shape && readLikeRows(cursor, collector, this.shape);
+      this.census.addLikeRows(cursor.number - before);
+      if (isRun) continue;
       const line = cursor.next();
       if (line === null) return;
       if (line !== '') this.shape = this.readLine(line);
@@ -96,7 +100,7 @@ export class TablePass {
 
   /** Returns the row's shape if the rows after it may take the fast path. */
   private readLine(raw: string): RowShape | null {
-    const { source, cursor, collector } = this;
+    const { source, cursor, collector, headings } = this;
     const line = cursor.number;
     if (raw.length > LONGEST_LINE) {
       if (!isComment(raw) && /[^\s,;]/.test(raw)) collector.skip(line, raw, 'tooLong');
@@ -106,13 +110,14 @@ export class TablePass {
     const inTitle = line < source.headerLine;
     const atTop = collector.found === 0;
     if (isComment(text)) {
-      if (atTop && !this.takeHeader(text)) this.titleUnits = withTitleUnits(this.titleUnits, text);
+      if ((atTop || headings.other) && headings.takeHeader(text)) return null;
+      if (!headings.takeOther(text) && atTop) headings.takeTitle(text);
       return null;
     }
     if (WORDS_ALONE.test(text)) {
-      if (this.takeHeader(text)) return null;
+      if (headings.takeHeader(text) || headings.takeOther(text)) return null;
       if (collector.skipUnlisted()) {
-        if (atTop) this.titleUnits = withTitleUnits(this.titleUnits, text);
+        if (atTop) headings.takeTitle(text);
         return null;
       }
     }
@@ -123,57 +128,37 @@ export class TablePass {
     }
     const row = source.split(text);
     if (filledWidth(row.fields) === 0) return null;
-    if (row.run < 2 && this.takeHeading(line, text, row)) return null;
+    if (row.run < 2 && headings.take(line, text, row)) return null;
 
-    const point = this.rows.read(text, row);
+    if (headings.other && !this.rules.overridesHeadings && !inTitle && row.run > 0) {
+      this.passedOver ??= headings.other;
+      collector.skip(line, text, 'noCoordinates');
+      return null;
+    }
+
+    const point = atTop && !headings.first && source.isTitle(text, row) ? 'title' : this.rows.read(text, row);
     const isTitle = inTitle && (typeof point === 'string' || row.run < 3 || DATE.test(row.fields.join(' ')));
-    if (isTitle || (atTop && typeof point === 'string'))
-      this.titleUnits = withTitleUnits(this.titleUnits, text);
+    if (isTitle || (atTop && typeof point === 'string')) headings.takeTitle(text);
     if (isTitle) return null;
     if (typeof point !== 'string') return this.addPoint({ ...point, line, text });
-    if (!(row.run >= 2 && this.takeHeader(text))) collector.skip(line, text, point);
+    if (row.run >= 2 && headings.takeHeader(text)) return null;
+    this.census.addOther(text, row);
+    collector.skip(line, text, point);
     return null;
-  }
-
-  /** A header, or a line that goes with one: `sep=`, units, a rule or a count of the points. */
-  private takeHeading(line: number, text: string, row: Row): boolean {
-    if (this.takeHeader(text)) return true;
-    if (RULE.test(text) || (line === 1 && /^sep=.?/i.test(text))) return true;
-    if (this.scales !== undefined || this.collector.skipped > PREVIEW_ROWS) return false;
-
-    const units = readUnitsRow(row);
-    if (units) {
-      const isAligned = line > this.source.headerLine && row.separator !== ' ';
-      const [plan, , height] = units.filter((unit) => unit !== null);
-      if (isAligned) this.units = units.map((unit, at) => unit ?? this.units[at] ?? null);
-      else this.titleUnits = { plan, height };
-    } else if (line > this.source.headerLine && !this.count && /^\s*\d+[\s,;]*$/.test(text)) {
-      this.count = { line, text, value: row.values[row.start] };
-    } else return false;
-    this.isPlain = false;
-    return true;
-  }
-
-  private takeHeader(text: string): boolean {
-    const header = this.source.headerAt(text, this.cursor);
-    if (!header) return false;
-    // A header under rows that were read already says nothing of their order.
-    if (this.collector.found === 0) {
-      this.firstHeader = header;
-      this.axisOrder ??= axisOrderOf(this.source.options.columns ?? header.columns);
-    }
-    this.rows.passHeader(header);
-    this.units = header.units;
-    this.scales = undefined;
-    this.isPlain = false;
-    return true;
   }
 
   private addPoint(seen: Seen): RowShape | null {
     const { row, layout, line, text } = seen;
     const { fields, values } = row;
-    if (this.scales === undefined) {
-      this.scales = scalesOf(this.rows.declared ?? layout, this.units, this.titleUnits, this.fileUnit);
+    const { headings } = this;
+    if (headings.awaitsPoint) {
+      headings.awaitsPoint = false;
+      this.scales = scalesOf(
+        this.rows.declared ?? layout,
+        headings.units,
+        headings.titleUnits,
+        this.fileUnit,
+      );
       this.fileUnit.settle();
     }
     const scaled = (key: keyof Scales): number => values[layout[key]] * (this.scales?.[key] ?? 1);
@@ -198,10 +183,11 @@ export class TablePass {
       if (fields[layout.normalOffset]) point.normalOffset = scaled('normalOffset');
     }
 
+    this.census.addPoint(text, row, layout, seen.isDeclared);
     if (isLevel) this.hasLevelRows = true;
     else this.hasHeights = true;
     this.hasFullRows ||= isFullRow(seen);
-    this.isPlain &&= !isLevel && layout.z <= 3 && filledWidth(fields) === layout.z + 1;
+    this.hasPlainRows &&= !isLevel && layout.z <= 3 && filledWidth(fields) === layout.z + 1;
     if (this.firstRows.length < this.rowsKept) this.firstRows.push(seen);
     if (this.firstRows.length < this.rowsKept || !this.standsForLikeRows(seen)) return null;
     return this.shapes.of({

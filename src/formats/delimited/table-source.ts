@@ -1,14 +1,17 @@
 import type { Steps } from '../../math/steps';
 import { firstLines, LineCursor } from '../reading/lines';
-import type { ReadFailure, ReadOptions } from '../reading/reading';
+import type { ReadOptions } from '../reading/reading';
 import { BareRows } from './bare-rows';
 import { continuedLines, unwrapLine } from './fields';
-import { readHeader, refusalOfHeader, type Header } from './header';
-import { splitRow, type Row } from './row';
+import { readHeader, type Header } from './header';
+import { otherHeading, type OtherHeading } from './other-headings';
+import { filledWidth, splitRow, type Row } from './row';
 import { isComment, LONGEST_LINE, takeSample, type Sample } from './sample';
 
 const LONGEST_TITLE = 40;
 const ROWS_BELOW = 6;
+const TITLE_WITH_NUMBERS = /^[^\d,;\t]*[^\d,;\s]{3} 0?[1-9]\d{0,3}([ ,;\t]+0?[1-9]\d{0,3}){2,}\D*$/;
+const FAR_FROM_TITLE = 100;
 
 /** The text, and what every pass over it knows beforehand. */
 export class TableSource {
@@ -18,7 +21,7 @@ export class TableSource {
   readonly bareRows: BareRows;
   /** The line of a header near the top, above which stands a title; 0 without one. */
   headerLine = 0;
-  refusal: ReadFailure | null = null;
+  private readonly otherHeadings = new Map<string, OtherHeading | null>();
   private lastHeader: { line: string; header: Header } | null = null;
 
   private constructor(text: string, options: ReadOptions, sample: Sample) {
@@ -35,8 +38,7 @@ export class TableSource {
   }
 
   private *findHeader(): Steps<void> {
-    const { text, options } = this;
-    const cursor = new LineCursor(text);
+    const cursor = new LineCursor(this.text);
     for (let rows = 0; rows < 3 && cursor.number < LONGEST_TITLE;) {
       const raw = cursor.next();
       if (raw === null || raw.length > LONGEST_LINE) break;
@@ -45,9 +47,8 @@ export class TableSource {
       if (!isComment(line) && this.split(line).run >= 3) rows++;
       else if (this.headerAt(line, cursor)) {
         this.headerLine = isComment(line) ? 0 : number;
-        this.refusal = null;
         break;
-      } else if (rows === 0 && !options.columns) this.refusal ??= refusalOfHeader(line);
+      }
       yield;
     }
   }
@@ -68,14 +69,35 @@ export class TableSource {
   headerAt(line: string, cursor: LineCursor): Header | null {
     // Printed listings repeat their header on every page.
     if (this.lastHeader?.line === line) return this.lastHeader.header;
-    const header = readHeader(line, () =>
-      firstLines(this.ahead(cursor), ROWS_BELOW)
-        .filter((below) => !isComment(below))
-        .map((below) => this.split(unwrapLine(below)))
-        .filter((row) => row.values.filter(Number.isFinite).length >= 2),
-    );
+    const header = readHeader(line, () => this.rowsBelow(cursor));
     if (header) this.lastHeader = { line, header };
     return header;
+  }
+
+  otherHeadingAt(line: string, cursor: LineCursor): OtherHeading | null {
+    const known = this.otherHeadings.get(line);
+    if (known !== undefined) return known;
+    const heading = otherHeading(line, () => filledWidth(this.rowsBelow(cursor)[0]?.fields ?? []));
+    this.otherHeadings.set(line, heading);
+    return heading;
+  }
+
+  /** As `Tanks 4, 5, 6`: a word and small whole numbers, above points that lie far from them. */
+  isTitle(line: string, { fields, values, start }: Row): boolean {
+    const last = this.sample.rows[this.sample.rows.length - 1];
+    if (!last || !TITLE_WITH_NUMBERS.test(line) || fields.length < 4) return false;
+    const [, second] = last.values
+      .filter(Number.isFinite)
+      .map(Math.abs)
+      .sort((a, b) => b - a);
+    return second > FAR_FROM_TITLE * Math.max(values[start], values[start + 1], 5);
+  }
+
+  private rowsBelow(cursor: LineCursor): Row[] {
+    return firstLines(this.ahead(cursor), ROWS_BELOW)
+      .filter((below) => !isComment(below))
+      .map((below) => this.split(unwrapLine(below)))
+      .filter((row) => row.values.filter(Number.isFinite).length >= 2);
   }
 
   private ahead({ position }: LineCursor): string {

@@ -6,6 +6,7 @@ describe('a header', () => {
     ['Pt,North,East,Elev,Desc / 1,20,10,5,TK WALL', 'northFirst', null],
     ['CODE;H [m];N [m];E [m];NAME / TK WALL;5;20;10;1', 'northFirst', 'm'],
     ['Point ID  Easting (US ft)  Northing (US ft)  RL  Description / 1 10 20 5 TK WALL', 'eastFirst', 'usft'],
+    ['Station ID  E  N  H  hi  Code / 1 10.0 20.0 5.0 1.6 "TK WALL"', 'eastFirst', null],
     ['Point Code E N H / 1 TK WALL 10 20 5', 'eastFirst', null],
     ['pt_no,x_mm,y_mm,z_mm,code,time / 1,10,20,5,TK WALL,12:30', null, 'mm'],
     ['Nr;Rechtswert;Hochwert;Höhe;Code / 1;10;20;5;TK WALL', 'eastFirst', null],
@@ -79,7 +80,11 @@ describe('a header', () => {
     ['Name,Latitude,Longitude,Height / 1,47.1,19.2,100', 'geographic'],
     ['Pt,Hz,V,SD / 1,47.1,99.2,10.5', 'tableObservations'],
   ])('shows that %j holds no grid coordinates', (text, failure) => {
-    expect(readText(text.replace(' / ', '\n'))).toEqual({ ok: false, failure });
+    expect(readText(text.replace(' / ', '\n'))).toEqual({
+      ok: false,
+      failure,
+      table: expect.objectContaining({ columns: [...'PXYZ'] }),
+    });
   });
 });
 

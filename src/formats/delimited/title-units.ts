@@ -5,10 +5,15 @@ export interface TitleUnits {
   readonly height?: StatedUnit;
 }
 
-const MENTION = /\bunits?\b[\s:=,;]+|\b(co-?ord(inate)?s|values) (?=(are )?in )/gi;
+const MENTION =
+  /\bunits?\b[\s:=,;]+|\b(co-?ord(inate)?s|values|dimensions|measurements|lengths|distances) (?=(are )?in )|[([]/gi;
+/** A unit in brackets: one that is written out may stand anywhere, and a short one only at the end of a plain title. */
+const WRITTEN_OUT = /^[a-z. ]*(feet|foot|met(er|re)s|inches)[)\]](?!\W*\d)/i;
+const ENDS_TITLE = /^(in )?(US ?|us ?)?(m|mm|ft)[)\]][\s",;.]*$/;
 const OF_HEIGHTS = /\b(vert(ical)?|heights?|elev(ation)?s?)\W{1,2}$/i;
 const OF_BOTH = /(\band|[&/]) ?\w+\W{1,2}$/i;
-const OF_OTHER_THINGS = /\b(pressure|prism|constant|offsets?|tolerances?|residuals?|deviations?)\W{1,2}$/i;
+const OF_OTHER_THINGS =
+  /\b(pressure|prism|constant|offsets?|tolerances?|residuals?|deviations?|settlements?|thickness|accuracy|errors?|diameters?|radius|(instrument|target|antenna) heights?)\W{1,2}$/i;
 /** Words, short of a plant's tag such as `M-101`. */
 const WORDS = /^[a-z. ]{1,32}(?![a-z]|-?\d|-[a-z])/i;
 /** Before other words, "in" is the preposition, unless a gap or the next `Key:` parts them. */
@@ -27,7 +32,11 @@ export function withTitleUnits(known: TitleUnits, line: string): TitleUnits {
   let units = known;
   for (const { index, 0: mention } of line.matchAll(MENTION)) {
     const before = line.slice(0, index);
-    const unit = unitAtStart(line.slice(index + mention.length));
+    const after = line.slice(index + mention.length);
+    const isBracket = mention.length === 1;
+    if (isBracket && !WRITTEN_OUT.test(after) && (!ENDS_TITLE.test(after) || /[;\t|]|,\S/.test(before)))
+      continue;
+    const unit = unitAtStart(after);
     if (!unit || OF_OTHER_THINGS.test(before)) continue;
     units = { [OF_HEIGHTS.test(before) && !OF_BOTH.test(before) ? 'height' : 'plan']: unit, ...units };
   }

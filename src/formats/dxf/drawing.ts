@@ -1,9 +1,10 @@
 import { Dxfier, DxfWriter, PolylineFlags, Units } from '@tarikjabiri/dxf';
 import type { Circle } from '../../math/circle';
 import { BATCH, type Steps } from '../../math/steps';
-import { cross, dot, NORTH, normalize, UP, type Vec } from '../../math/vector';
+import { dot, type Vec } from '../../math/vector';
 import type { LengthUnit } from '../../project/units';
 import { oneLine } from '../writing/cells';
+import { objectAxes } from './object-system';
 
 /** One layer's share of a drawing. */
 export interface Layer {
@@ -22,9 +23,8 @@ const VIEW_MARGIN = 1.2;
 
 /** A CIRCLE's centre is given in its own coordinate system, by DXF's arbitrary axis rule. */
 function inObjectSystem({ center, normal }: Circle): Vec {
-  const nearPlumb = Math.abs(normal.x) < 1 / 64 && Math.abs(normal.y) < 1 / 64;
-  const xAxis = normalize(cross(nearPlumb ? NORTH : UP, normal));
-  return { x: dot(center, xAxis), y: dot(center, cross(normal, xAxis)), z: dot(center, normal) };
+  const [xAxis, yAxis] = objectAxes(normal);
+  return { x: dot(center, xAxis), y: dot(center, yAxis), z: dot(center, normal) };
 }
 
 /** CAD acts on `%%`, `%<`, `\U+` and `^` in a text, so each is written as its own escape. */

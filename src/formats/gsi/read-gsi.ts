@@ -1,126 +1,125 @@
 import type { Steps } from '../../math/steps';
-import type { FileUnit, StatedUnit } from '../reading/file-unit';
+import { Setup, type Position } from '../observations/setup';
 import { eachLine } from '../reading/lines';
-import { refuse, type Reading, type ReadOptions } from '../reading/reading';
+import type { Reading, ReadOptions } from '../reading/reading';
 import { readRecords, type RecordPass } from '../reading/records';
+import {
+  angleOf,
+  hasUnknownUnit,
+  hasValue,
+  isGsiRecord,
+  lengthOf,
+  textOf,
+  wordsOf,
+  type Words,
+} from './gsi-words';
 
-/** By a word's sixth character: its unit, and how many counts make one. */
-const UNITS = new Map<string, readonly [StatedUnit, number]>([
-  ['0', ['m', 1e3]],
-  ['.', ['m', 1e3]],
-  ['1', ['foot', 1e3]],
-  ['6', ['m', 1e4]],
-  ['7', ['foot', 1e4]],
-  ['8', ['m', 1e5]],
-]);
-
-const HEAD = 7;
-const RECORD = /^\*?\d\d[\d.]{4}[+-](?:.{8}|.{16})(?: +\d\d[\d.]{4}[+-]|\s*$)/;
-const NEXT_WORD = /^ +\d\d[\d.]{4}[+-]/;
-const COUNTS = /^[+-]\d+$/;
-const PADDING = /^0+(?=.)/;
 const NO_CODE = /^(0|-+)$/;
 
-export const isGsiRecord = (line: string): boolean => RECORD.test(line.trim());
+class GsiReader {
+  private readonly pass: RecordPass;
+  private readonly setup = new Setup();
+  private lastShotLength = 0;
 
-type Meaning =
-  | 'id'
-  | 'code'
-  | 'measure'
-  | 'instrumentHeight'
-  | 'east'
-  | 'north'
-  | 'height'
-  | 'stationEast'
-  | 'stationNorth'
-  | 'stationHeight';
+  constructor(pass: RecordPass) {
+    this.pass = pass;
+  }
 
-/** By a word's first two characters. */
-const MEANINGS = new Map<string, Meaning>([
-  ['11', 'id'],
-  ['21', 'measure'],
-  ['22', 'measure'],
-  ['31', 'measure'],
-  ['32', 'measure'],
-  ['71', 'code'],
-  ['81', 'east'],
-  ['82', 'north'],
-  ['83', 'height'],
-  ['84', 'stationEast'],
-  ['85', 'stationNorth'],
-  ['86', 'stationHeight'],
-  ['88', 'instrumentHeight'],
-]);
+  readRecord(line: string, number: number, isOpenEnded: boolean): void {
+    const { pass, setup } = this;
+    const { collector, fileUnit } = pass;
+    if (!isGsiRecord(line)) return collector.skip(number, line, 'notNumber');
+    const words = wordsOf(line);
+    const isMeasured = !!(words.direction ?? words.zenith ?? words.distance ?? words.levelDistance);
+    const isPoint = !!(words.east ?? words.north);
+    const hasStation = !!(words.stationEast ?? words.stationNorth);
+    const station = hasStation
+      ? this.positionOf(words.stationEast, words.stationNorth, words.stationHeight)
+      : null;
 
-const textOf = (word: string | undefined): string =>
-  word === undefined ? '' : word.slice(HEAD).trim().replace(PADDING, '');
-
-/** Words are cut by width, since an ID or a remark may hold blanks. */
-function wordsOf(line: string): Partial<Record<Meaning, string>> {
-  const start = line[0] === '*' ? 1 : 0;
-  const isLong = start === 1 || (line.length > HEAD + 8 && !NEXT_WORD.test(line.slice(HEAD + 8)));
-  const width = HEAD + (isLong ? 16 : 8);
-  const words: Partial<Record<Meaning, string>> = {};
-  for (let at = start; at < line.length;) {
-    const meaning = MEANINGS.get(line.slice(at, at + 2));
-    if (meaning) {
-      const word = line.slice(at, at + width);
-      // A word that is cut short or runs on would give a wrong value; a mark keeps it from reading as one.
-      const isWhole = word.length === width && (line[at + width] ?? ' ') <= ' ';
-      words[meaning] ??= isWhole || word[0] !== '8' ? word : `${word}?`;
+    // An instrument height under a name of its own is a new station, though one without coordinates.
+    if (
+      hasStation ||
+      (words.instrumentHeight &&
+        !isMeasured &&
+        !isPoint &&
+        words.id &&
+        textOf(words.id) !== setup.station?.label)
+    ) {
+      setup.occupy(station && { ...station, label: textOf(words.id) });
+      setup.markUnapplied('code block', false);
     }
-    for (at += width; at < line.length && line[at] <= ' ';) at++;
-  }
-  return words;
-}
+    // Each office has its own code blocks for new stations, target heights and offsets.
+    if (words.codeBlockValue && !words.id) setup.markUnapplied('code block', true);
+    setup.instrumentHeight = lengthOf(words.instrumentHeight, fileUnit) ?? setup.instrumentHeight;
+    setup.targetHeight = lengthOf(words.targetHeight, fileUnit) ?? setup.targetHeight;
 
-const hasUnknownUnit = (word: string | undefined): boolean =>
-  word !== undefined && word.length > HEAD && !UNITS.has(word[5]);
-
-/** Null if the word is absent or dashed. */
-function lengthOf(word: string | undefined, fileUnit: FileUnit): number | null {
-  if (word === undefined) return null;
-  const unit = UNITS.get(word[5]);
-  const counts = word.slice(HEAD - 1);
-  if (!unit || !COUNTS.test(counts)) return word.includes('-', HEAD) ? null : NaN;
-  return (+counts / unit[1]) * fileUnit.adopt(unit[0]) + 0;
-}
-
-function readRecord(pass: RecordPass, number: number, line: string): void {
-  const { collector, fileUnit } = pass;
-  if (!RECORD.test(line)) return collector.skip(number, line, 'notNumber');
-  const words = wordsOf(line);
-  const isStation = !words.east && !words.north;
-  const east = isStation ? words.stationEast : words.east;
-  const north = isStation ? words.stationNorth : words.north;
-  const height = isStation ? words.stationHeight : words.height;
-  if (!east && !north) {
-    if (words.measure) pass.observations++;
-    if (words.measure) collector.skip(number, line, 'noCoordinates');
-    else if (words.id && !words.instrumentHeight) collector.skip(number, line, 'missingValue');
-    return;
+    const isShot = isPoint
+      ? isMeasured && !hasValue(words.east) && hasValue(words.distance)
+      : isMeasured && (!hasStation || !!lengthOf(words.distance, fileUnit));
+    const isLoneStump =
+      isOpenEnded &&
+      collector.found === 0 &&
+      (isPoint || hasStation) &&
+      !(words.height ?? words.stationHeight);
+    if (isShot) this.readShot(words, line, number, isOpenEnded);
+    else if (isLoneStump) collector.skip(number, line, 'cutShort');
+    else if (isPoint)
+      this.add(words, line, number, this.positionOf(words.east, words.north, words.height), false);
+    else if (hasStation) this.add(words, line, number, station, true);
+    else if (words.id && !words.instrumentHeight && !words.targetHeight)
+      collector.skip(number, line, 'missingValue');
+    if (isMeasured) this.lastShotLength = line.length;
   }
-  if (hasUnknownUnit(east) || hasUnknownUnit(north) || hasUnknownUnit(height)) {
-    return collector.skip(number, line, 'unknownUnit');
+
+  private positionOf(east?: string, north?: string, height?: string): Position | null {
+    const { fileUnit } = this.pass;
+    if (hasUnknownUnit(east) || hasUnknownUnit(north) || hasUnknownUnit(height)) return null;
+    return {
+      east: lengthOf(east, fileUnit),
+      north: lengthOf(north, fileUnit),
+      height: lengthOf(height, fileUnit),
+    };
   }
-  pass.add(number, line, {
-    label: textOf(words.id),
-    east: lengthOf(east, fileUnit),
-    north: lengthOf(north, fileUnit),
-    height: lengthOf(height, fileUnit),
-    code: words.code ? textOf(words.code).replace(NO_CODE, '') : '',
-    isStation,
-  });
+
+  private add(
+    words: Words,
+    line: string,
+    number: number,
+    position: Position | null,
+    isStation: boolean,
+  ): void {
+    if (!position) return this.pass.collector.skip(number, line, 'unknownUnit');
+    const { east, north, height } = position;
+    const code = words.code ? textOf(words.code).replace(NO_CODE, '') : '';
+    this.pass.add(number, line, { label: textOf(words.id), east, north, height, code, isStation });
+  }
+
+  private readShot(words: Words, line: string, number: number, isOpenEnded: boolean): void {
+    const { pass } = this;
+    const distance = lengthOf(words.distance, pass.fileUnit);
+    // A last record that has lost its target height would take that of the shot before.
+    const isCut = isOpenEnded && !words.targetHeight && line.length !== this.lastShotLength;
+    const observation = { reading: angleOf(words.direction), zenith: angleOf(words.zenith), distance };
+    const reduced = isCut ? 'cutShort' : this.setup.reduce(observation, undefined, 0);
+    if (typeof reduced === 'string') {
+      pass.observations++;
+      return pass.collector.skip(number, line, reduced);
+    }
+    pass.notes.add('computed').add('directionAsAzimuth');
+    this.add(words, line, number, reduced, false);
+  }
 }
 
 /** Leica GSI-8 and GSI-16. */
 export function* readGsi(text: string, options: ReadOptions, total?: number): Steps<Reading> {
   const result = yield* readRecords(options, total, (pass) => {
+    const reader = new GsiReader(pass);
     pass.axisOrder = 'eastFirst';
-    return eachLine(text, (line, number) => {
+    return eachLine(text, (line, number, isOpenEnded) => {
       const record = line.trim();
-      if (record !== '' && record[0] !== '#') readRecord(pass, number, record);
+      if (record !== '' && record[0] !== '#') reader.readRecord(record, number, isOpenEnded);
     });
   });
-  return result.holdsOnlyObservations() ? refuse('gsiObservations') : result.finish('gsi');
+  return result.refusalOfObservations('gsiObservations') ?? result.finish('gsi');
 }

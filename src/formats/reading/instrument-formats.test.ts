@@ -87,7 +87,7 @@ describe('SDR', () => {
   it('reports a missing value and an observation that no point stands for', () => {
     const shot = (target: string) => record('09F1', 'S1', target.padStart(16), '10.5', '90.0', '45.0');
     const text = [shot('9'), point, shot('10'), record('08TP', '11', '510.504', '', '19.699')].join('\n');
-    expect(summary(read(text))).toMatch(/WALL\] \/ 3: noCoordinates \/ 4: missingValue$/);
+    expect(summary(read(text))).toMatch(/WALL\] \/ 3: noSetup \/ 4: missingValue$/);
     expect(failureOf(`${record('02TP', 'S1', '1.0', '2.0', '3.0')} / ${shot('9')}`)).toBe('sdrObservations');
   });
 });
@@ -99,7 +99,7 @@ describe('LandXML', () => {
 
   it('reads north, east and height, with names, codes and lines', () => {
     const points = `<CgPoint name="A&amp;B" desc="TK WALL">20 10 5</CgPoint> / <!-- <CgPoint>1 1 1</CgPoint> --> / <CgPoint name="2"> / 21 11</CgPoint><CgPoint pntRef="2"/>`;
-    const reading = read(file('<Imperial linearUnit="USSurveyFoot"/>', points));
+    const reading = read(file('<Imperial linearUnit = "USSurveyFoot"/>', points));
     expect(summary(reading)).toBe('A&B 10 20 5 [TK WALL] / 5: missingValue');
     expect(reading).toMatchObject({ unit: 'usft', axisOrder: 'northFirst', points: [{ sourceLine: 3 }] });
   });
@@ -112,14 +112,53 @@ describe('LandXML', () => {
   ])('refuses %j', (text, failure) => expect(failureOf(text)).toBe(failure));
 });
 
+describe('JobXML', () => {
+  const grid = (tag: string, east: number) =>
+    `<${tag}><North>20</North><East>${east}</East><Elevation>5</Elevation></${tag}>`;
+  const record = (name: string, isDeleted: boolean, content: string) =>
+    `<PointRecord><Name>${name}</Name><Deleted>${isDeleted}</Deleted>${content}</PointRecord>`;
+  const fieldBook = `<FieldBook><UnitsRecord><DistanceUnits>USSurveyFeet</DistanceUnits></UnitsRecord>${[
+    record('A', false, grid('Grid', 1)),
+    record('B', true, grid('Grid', 2)),
+    record('C', false, grid('Deltas', 9) + grid('ComputedGrid', 3)),
+  ].join(' / ')}</FieldBook>`;
+
+  it('reads the reduced points, in metres whatever the job displays', () => {
+    const points = `<Point><Name>A&amp;B</Name><Code>WALL</Code>${grid('Grid', 10)}</Point> / <Point><Name>C</Name><Grid><North/><East/></Grid></Point>`;
+    const reading = read(`<JOBFile>${fieldBook}<Reductions>${points}</Reductions></JOBFile>`, {
+      assumedUnit: 'usft',
+    });
+    expect([summary(reading), reading.unit]).toEqual(['A&B 10 20 5 [WALL] / 4: missingValue', 'm']);
+  });
+
+  it('reads the field book where nothing is reduced, less what was deleted', () => {
+    expect(summary(read(`<JOBFile>${fieldBook}</JOBFile>`))).toBe('A 1 20 5 / C 3 20 5');
+  });
+});
+
+it.each([
+  'G00,01,site, / A00, / A01,1,T1,-35000.125,12000.250,5.100, / A99, / D00,1,1,1, / B01,1,T1,',
+  'G00;1;site;;; / A00;;;;; / A01;1;T1;-35000,125;12000,25;5,1 / A99;;;;;',
+  'Z00,note, / A00, / A01,    1,T1      ,  -35000.125,   12000.250,   5.100, / A99,',
+])('reads the SIMA file %j', (text) => expect(summary(read(text))).toBe('T1 12000.25 -35000.125 5.1'));
+
 describe('what is not a point list', () => {
   it.each([
     ['CO,Nikon RAW data format V2.00 / SS,3,1.2,330.7,326.0,20.3,07:13:01,SIGN', 'nikonRaw'],
     ['ST,1,,,,1.400,55.4500,55.4500 / SS,3,1.2,330.7,326.0,20.3,07:13:01,SIGN', 'nikonRaw'],
     ['STN     1,1.500, / SS      2,1.600, / SD      97.354,61.331,3.202', 'topconGts7'],
-    ['OC,OP1,N 10.0,E 20.0,EL 5.0 / SS,OP1,FP2,AR0.0,ZE90.0,SD3.3', 'carlsonRw5'],
+    ['HEADER / UNITS / END UNITS / END HEADER / 1, "A", 1.5, 2.5, 3.5', 'leicaIdx'],
+    ['For M5|Adr 00003|PI1  1|Y 1.000 m |X 2.000 m |Z 3.000 m |', 'zeissM5'],
+    [`   0007 ${'508'.padEnd(27)} X       77.688 Y       -91.484 Z   156.261`, 'zeissRec500'],
+    [
+      `00NMSC V10-70 / 08KI${['1', '1.5', '2.5', '3.5'].map((field) => field.padEnd(16)).join('')}`,
+      'trimbleDc',
+    ],
+    ['2 / 2 / 0 0 0 / 1 0 0 / 0 1 0 / 0 0 1 / 1 0 0 0 / 0 1 0 0', 'pointCloud'],
+    ['v 0 0 0 / v 1 0 0 / v 0 1 0 / f 1 2 3', 'mesh'],
+    ['solid tank / facet normal 0 0 1 / outer loop / vertex 1 2 3', 'mesh'],
     ['5=1 / 37=10.5 / 38=20.5 / 39=5.5', 'trimbleAre'],
-    ['  0 / SECTION /   2 / ENTITIES', 'drawing'],
+    ['  0 / SECTION /   2 / ENTITIES', 'damaged'],
     ['{"points": [[1, 2, 3]]}', 'json'],
     ['{\\rtf1 1 2 3}', 'richText'],
     ['<?xml version="1.0"?><gpx/>', 'otherXml'],
@@ -127,12 +166,15 @@ describe('what is not a point list', () => {
   ])('names %j', (text, failure) => expect(failureOf(text)).toBe(failure));
 
   it.each([
-    ['PK\x03\x04\x14\0[Content_Types].xml..xl/workbook.xml', 'workbook'],
+    ['PK\x03\x04\x14\0[Content_Types].xml..xl/workbook.xml', 'damaged'],
+    ['PK\x03\x04\x14\0mimetypeapplication/vnd.oasis.opendocument.spreadsheet', 'workbook'],
+    ['AC1032\0', 'drawing'],
     ['\xd0\xcf\x11\xe0\xa1\xb1', 'workbook'],
     ['PK\x03\x04\x14\0points.csv', 'archive'],
     ['%PDF-1.7\n1 0 0 1', 'pdf'],
     ['\x89PNG\r\n', 'image'],
-    ['LASF\0\0', 'pointCloud'],
+    ['LASF\0\0', 'damaged'],
+    ['ASTM-E57', 'pointCloud'],
     ['\x01\0\0\0\x07\n1 2 3', 'binary'],
   ])('names the bytes %j', (bytes, failure) => {
     expect(readBytes(Buffer.from(bytes, 'latin1'))).toEqual({ ok: false, failure });

@@ -48,10 +48,14 @@ export function firstLines(text: string, count: number): string[] {
   return lines;
 }
 
-export function* eachLine(text: string, visit: (line: string, number: number) => void): Steps<void> {
+/** `isOpenEnded`: no line end follows, so the file may have been cut inside this line. */
+export function* eachLine(
+  text: string,
+  visit: (line: string, number: number, isOpenEnded: boolean) => void,
+): Steps<void> {
   const cursor = new LineCursor(text);
   for (let line = cursor.next(); line !== null; line = cursor.next()) {
-    visit(line, cursor.number);
+    visit(line, cursor.number, cursor.position > text.length && text.endsWith(line));
     if (cursor.number % BATCH === 0) yield;
   }
 }

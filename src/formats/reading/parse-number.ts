@@ -54,3 +54,6 @@ export function parseField(field: string, decimalMark?: DecimalMark): number {
 /** The mark in a number such as `1,234`, which may be a decimal or a thousands mark. */
 export const twoWayMark = (field: string): DecimalMark | undefined =>
   /^[^\d.,]?[1-9]\d{0,2}([.,])\d{3}$/.exec(field)?.[1] as DecimalMark | undefined;
+
+/** How many decimals the number at the end of the text has. */
+export const decimalsAtEnd = (text: string): number => /\.(\d*)\s*$/.exec(text)?.[1].length ?? 0;

@@ -30,6 +30,9 @@ export class PointCollector {
   found = 0;
   /** Lines that gave no point. */
   skipped = 0;
+  /** Rows of `0 0 0` without an ID, which a scanner writes where no echo came back. */
+  emptyShots = 0;
+  dropsEmptyShots = false;
   private readonly issues: LineIssue[] = [];
   private readonly issueCounts: Partial<Record<IssueReason, number>> = {};
   /** Null while each ID has come after the one before, as running numbers do: none can then be a repeat. */
@@ -61,7 +64,10 @@ export class PointCollector {
     z: number,
     ringColumn: string | null,
   ): DraftPoint | null {
-    if (label === '') this.unlabelled++;
+    if (label === '') {
+      if (x === 0 && y === 0 && z === 0 && ++this.emptyShots && this.dropsEmptyShots) return null;
+      this.unlabelled++;
+    }
     const { points } = this;
     const id = points.length;
     if (this.found++ !== this.nextKept || id >= this.maxPoints) return null;

@@ -1,3 +1,6 @@
+import { workbookFile } from '../../../test/binary-files';
+import { SIMULATED_FILES } from '../../../test/simulated-files';
+import { refusalStatement } from '../../presentation/reading';
 import { readDesignAxis } from './read-design-axis';
 
 const axisOf = (text: string, options?) => readDesignAxis(Buffer.from(text.replaceAll(' / ', '\n')), options);
@@ -40,5 +43,70 @@ it.each([
   ['1,10,20,5 / 2,40,60,5 / 3,70,100,5', 'axisColumns'],
   ['Chainage,E,N / 0,10,20 / 5,13,24', 'axisColumns'],
   ['Chainage,E,N,H / 0.000,10,20,5 / 0.005,13,24,5', 'axisOrder'],
-  ['Chainage,E,N,H / 0,10,20,5 / 5,13,24,5 / 5,19,24,5', 'axisOrder'],
 ])('refuses %j', (text, failure) => expect(axisOf(text)).toEqual({ ok: false, failure }));
+
+describe.each(['Chainage,E,N,H / ', ''])('a mistyped chainage under %j', (header) => {
+  it.each([
+    [14477, 1, 4],
+    [14470, 1, 30],
+    [14478, 1, 30],
+    [14470, 1, 9],
+    [14470, 1, 400],
+    [14398, 20, 40],
+  ])('is named among stations from %d, every %d m, %d in all', (first, step, count) => {
+    const rows = Array.from(
+      { length: count },
+      (_, at) => `${first + at * step},${100.5 + 0.6 * at * step},${200.5 + 0.8 * at * step},5.5`,
+    );
+    const text = header + rows.join(' / ');
+    const line = text.split(' / ').findIndex((row) => row.startsWith('14478')) + 1;
+    const refusal = axisOf(text.replace('14478', '14748'));
+    expect(refusal).toEqual({ ok: false, failure: 'axisOrder', at: { line, text: '14748' } });
+    expect(refusalStatement(refusal).detail).toContain(`Line ${line} has “14748”`);
+  });
+});
+
+it('names a chainage that comes twice, and lets the chainages jump and go on', () => {
+  expect(axisOf('Chainage,E,N,H / 0,10,20,5 / 5,13,24,5 / 5,19,24,5')).toMatchObject({
+    failure: 'axisOrder',
+    at: { line: 4 },
+  });
+  const rows = [0, 5, 10, 115, 120, 125].map((chainage, at) => `${chainage},${5 * at},0,5`);
+  expect(axisOf(`Chainage,E,N,H / ${rows.join(' / ')}`).stations).toHaveLength(6);
+});
+
+describe.each(['JobXML', 'RW5', 'SIMA', 'DXF with texts', 'LandXML', 'SDR33'])('points in %s', (format) => {
+  const along = (labels: string[], steps = [0, 1, 2]) =>
+    axisOf(
+      SIMULATED_FILES[format](
+        steps.map((step, at) => ({ label: labels[at], x: 6 * step, y: 8 * step, z: 5 })),
+      ),
+    );
+  const chainages = ({ stations, notes }) => [...stations.map(({ chainage }) => chainage), ...notes];
+
+  it('are stations if they are named by their chainages', () => {
+    expect(chainages(along(['1+100', '1+110', '1+120']))).toEqual([1100, 1110, 1120]);
+  });
+
+  it('are otherwise measured from the first, unless they turn back', () => {
+    expect(chainages(along(['1', '2', '3']))).toEqual([0, 10, 20, 'chainageFromZero']);
+    expect(along(['1', '2', '3'], [0, 2, 1]).failure).toBe('axisNotOneLine');
+  });
+});
+
+it('asks which sheet holds the axis', () => {
+  const bytes = workbookFile({
+    Rings: [[1, 2, 3]],
+    Axis: [
+      [100, 10.5, 20.5, 5],
+      [105, 13.5, 24.5, 5],
+    ],
+  });
+  expect(readDesignAxis(bytes).question.code).toBe('sheet');
+  expect(readDesignAxis(bytes, { sheet: 'Axis' }).stations[1]).toEqual({
+    chainage: 105,
+    x: 13.5,
+    y: 24.5,
+    z: 5,
+  });
+});

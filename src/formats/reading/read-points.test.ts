@@ -125,7 +125,10 @@ describe('any input', () => {
       fc.property(table, (lines) => {
         // Quotes can join lines, and a first line of one number counts the points.
         const text = ['A 1 2 3', ...lines.map((line) => line.replaceAll('"', ''))];
-        const { points, issues } = readText(text.join('\n'));
+        const first = readText(text.join('\n'));
+        const { points, issues } = first.ok
+          ? first
+          : readText(text.join('\n'), { columns: first.table.columns });
         const skipped = issues.filter(({ reason }) => reason !== 'duplicateId');
         const met = [...points.map(({ sourceLine }) => sourceLine), ...skipped.map(({ line }) => line)];
         const isData = (line: number) => /\w/.test(text[line - 1]) && !/^\s*#/.test(text[line - 1]);
@@ -142,9 +145,8 @@ describe('any input', () => {
       fc.property(header, table, (first, lines) => {
         // A comment takes the reader off the fast path for the line after it.
         const rows = [first, ...lines.filter((line) => line.split('"').length % 2 === 1)];
-        expect(summary({ ...readText(rows.join('\n')), issues: [] })).toBe(
-          summary({ ...readText(rows.join('\n#\n')), issues: [] }),
-        );
+        const outcome = (reading) => reading.failure ?? summary({ ...reading, issues: [] });
+        expect(outcome(readText(rows.join('\n')))).toBe(outcome(readText(rows.join('\n#\n'))));
       }),
       runs(500),
     );

@@ -7,7 +7,8 @@ const rounded = (value) => (typeof value === 'number' ? Number(value.toFixed(6))
 const summary = (piles) => piles.map((pile) => Object.values(pile).map(rounded).join(' ')).join(' / ');
 
 it.each([
-  ['Pile,East,North / P1,100.5,200.5', 'P1 100.5 200.5 null null'],
+  ['Pile,East,North / Pile 1,100.5,200.5', 'Pile 1 100.5 200.5 null null'],
+  ['Pier\tCh\tPile\tN\tE / A\t9.5\t\t9.5\t9.5 / \t\tA1\t200.5\t100.5', 'A1 100.5 200.5 null null'],
   ['Pile No.,Northing,Easting,Cut-off level,Diameter / P1,200.5,100.5,+12.5,0.6', 'P1 100.5 200.5 12.5 0.6'],
   ['ID;E (m);N (m);Dia (mm);COL / P1;100,5;200,5;1.200;-2,5', 'P1 100.5 200.5 -2.5 1.2'],
   ['Site 4 /  / id,x,y,cutoff,diameter / P1,100.5,200.5,0,600', 'P1 100.5 200.5 0 0.6'],

@@ -48,8 +48,8 @@ function sizesInTable(
 }
 
 /** Drawings and instruments write a height of 0 where there is none. */
-const sizesOfPoints = ({ points }: PointsRead): Sizes[] =>
-  points.map(({ z }) => ({ cutOff: z === 0 ? null : z, diameter: null }));
+const sizesOfPoints = ({ points, diameters }: PointsRead): Sizes[] =>
+  points.map(({ z }, at) => ({ cutOff: z === 0 ? null : z, diameter: diameters?.[at] ?? null }));
 
 function scheduleOf(reading: PointsRead, sizes: readonly Sizes[]): ScheduleRead | Refusal {
   const { points, numbered, issues, axisOrder, unit, question } = reading;

@@ -2,7 +2,14 @@ import type { Steps } from '../../math/steps';
 import type { AxisOrder } from '../../project/axis-order';
 import { FileUnit } from './file-unit';
 import { PointCollector } from './point-collector';
-import type { PointsRead, ReadOptions } from './reading';
+import {
+  refuse,
+  type PointsRead,
+  type ReadFailure,
+  type ReadNote,
+  type ReadOptions,
+  type Refusal,
+} from './reading';
 
 /** A point in a format whose columns are fixed. A value is null if missing and NaN if not a number. */
 export interface PointRecord {
@@ -14,11 +21,12 @@ export interface PointRecord {
   readonly isStation?: boolean;
 }
 
-/** One reading of a GSI, SDR or LandXML file. */
+/** One reading of a file whose columns are fixed. */
 export class RecordPass {
   readonly collector: PointCollector;
   readonly fileUnit: FileUnit;
   axisOrder: AxisOrder = 'northFirst';
+  readonly notes = new Set<ReadNote>();
   stations = 0;
   /** Records with plan coordinates and no height. */
   heightless = 0;
@@ -50,13 +58,14 @@ export class RecordPass {
     if (point && code) point.code = code;
   }
 
-  /** Nothing was measured as coordinates: at most the stations have them. */
-  holdsOnlyObservations(): boolean {
-    return this.observations > 0 && this.collector.found === this.stations;
+  /** Where no shot gave a point, so that at most the stations have coordinates. */
+  refusalOfObservations(failure: ReadFailure): Refusal | null {
+    if (this.observations === 0 || this.collector.found > this.stations) return null;
+    return refuse(failure, { issues: this.collector.finish().issues });
   }
 
   finish(format: PointsRead['format']): PointsRead {
-    const notes = [...this.fileUnit.notes];
+    const notes = [...this.notes, ...this.fileUnit.notes];
     if (this.level) notes.push('noHeights');
     if (this.stations > 0) notes.push('stations');
     const { axisOrder, fileUnit } = this;

@@ -1,91 +1,139 @@
-import { mapInSteps, type Steps } from '../../math/steps';
+import type { Steps } from '../../math/steps';
+import { toRadians, type AngleUnit } from '../observations/angles';
+import { FieldBook } from '../observations/field-book';
+import { curvatureFor, Setup } from '../observations/setup';
 import type { StatedUnit } from '../reading/file-unit';
 import { eachLine } from '../reading/lines';
-import { parseField } from '../reading/parse-number';
 import { refuse, type Reading, type ReadOptions } from '../reading/reading';
 import { readRecords, type RecordPass } from '../reading/records';
+import { SDR2X, SDR33, SdrRecord, type SdrWidths } from './sdr-record';
 
-const SDR33 = { id: 16, value: 16 };
-const SDR2X = { id: 4, value: 10 };
-const TYPE_WIDTH = 4;
-const CODE_WIDTH = 16;
+const UNITS: Partial<Record<string, StatedUnit>> = { 1: 'm', 2: 'foot', 3: 'usft' };
+const ANGLE_UNITS: Partial<Record<string, AngleUnit>> = { 1: 'degree', 2: 'gon' };
+/** Columns of the instrument record, and of the job record's switches. */
+const VERTICAL_ZERO_AT = 50;
+const SWITCHES_AT = 20;
+const ON = '2';
 
-const UNITS: Partial<Record<string, StatedUnit>> = { '1': 'm', '2': 'foot' };
-const OBSERVATIONS = ['09', '11'];
+class SdrReader {
+  readonly book: FieldBook;
+  private readonly pass: RecordPass;
+  private readonly setup = new Setup();
+  private widths: SdrWidths | null = null;
+  private northFirst = true;
+  private unit: StatedUnit | undefined;
+  /** Radians in the header's angle unit. */
+  private angleScale = NaN;
+  private backsight: string | null = null;
+  private correctsForWeather = false;
 
-const HEADER = /^\x02?00[A-Z]{2}SDR[23]/;
-const SDR33_POINT = /^0[28](KI|TP|CO|NM)[^,;\t]{16}[\d .-]{32}/;
-const SDR2X_POINT = /^0[28](KI|TP|CO|NM)[ \w]{4}((?=[ \d-]{1,8}\.)[ \d.-]{10}){2}/;
+  constructor(pass: RecordPass) {
+    this.pass = pass;
+    this.book = new FieldBook(pass);
+  }
 
-/** A header, or a point record whose ID and first ordinate touch or are padded to their columns. */
-export const SDR_RECORD = new RegExp(`${HEADER.source}|${SDR33_POINT.source}|${SDR2X_POINT.source}`);
+  /** Not asked before the first length, as a note after the header may still say which foot is meant. */
+  private get scale(): number {
+    return this.unit ? this.pass.fileUnit.adopt(this.unit) : 1;
+  }
 
-export const isSdrRecord = (line: string): boolean => SDR_RECORD.test(line);
-
-/** Instruments pad point numbers with zeros. */
-function idAt(line: string, start: number, width: number): string {
-  const id = line.slice(start, start + width).trim();
-  return id[0] === '0' ? id.replace(/^0+(?=\d+$)/, '') : id;
-}
-
-function valueAt(line: string, start: number, width: number, scale: number): number | null {
-  const field = line.slice(start, start + width).trim();
-  return field === '' ? null : field.includes(' ') ? NaN : parseField(field) * scale;
-}
-
-function* readLines(text: string, pass: RecordPass): Steps<void> {
-  const { collector, fileUnit } = pass;
-  const observed: { line: number; text: string; target: string }[] = [];
-  const placed = new Set<string>();
-  let stated: typeof SDR33 | null = null;
-  let northFirst = true;
-  let scale = 1;
-
-  yield* eachLine(text, (raw, number) => {
-    const line = raw.charCodeAt(0) === 2 ? raw.slice(1) : raw;
+  readLine(line: string, number: number, isOpenEnded: boolean): void {
     const type = line.slice(0, 2);
-    const widths = stated ?? (SDR2X_POINT.test(line) ? SDR2X : SDR33);
-    const first = TYPE_WIDTH + widths.id;
-    if (type === '08' || type === '02') {
-      const isStation = type === '02';
-      const label = idAt(line, TYPE_WIDTH, widths.id);
-      const second = first + widths.value;
-      const north = valueAt(line, northFirst ? first : second, widths.value, scale);
-      const east = valueAt(line, northFirst ? second : first, widths.value, scale);
-      const height = valueAt(line, second + widths.value, widths.value, scale);
-      // A station repeats a point that the file already holds, or has no coordinates yet.
-      if (isStation && (placed.has(label) || (north === null && east === null))) return;
-      const codeStart = first + (isStation ? 4 : 3) * widths.value;
-      const code = line.slice(codeStart, codeStart + CODE_WIDTH).trim();
-      placed.add(label);
-      pass.add(number, line, { label, east, north, height, code, isStation });
-    } else if (OBSERVATIONS.includes(type)) {
-      const target = idAt(line, first, widths.id);
-      observed.push({ line: number, text: line, target });
-    } else if (line.trimStart().startsWith('00') && line.includes('SDR')) {
-      const [, unitFlag, orderFlag] = /\d(\d)\d\d(\d)\d$/.exec(line.trimEnd().slice(-6)) ?? [];
-      const unit = UNITS[unitFlag];
-      stated = line.includes('SDR2') ? SDR2X : SDR33;
-      northFirst = orderFlag !== '2';
-      scale = unit ? fileUnit.adopt(unit) : 1;
-      if (collector.found === 0) pass.axisOrder = northFirst ? 'northFirst' : 'eastFirst';
-    } else if (!/^(\d\d([A-Z][A-Z\d]|  )|[\x03\x1a#]|\s*$)/.test(line)) {
-      collector.skip(number, line, 'notNumber');
-    }
-  });
+    const isPoint = type === '08' || type === '02';
+    if (isPoint || type === '09' || type === '11') {
+      const record = new SdrRecord(line, this.widths, isPoint ? 1 : 2);
+      if (isOpenEnded && !record.isWhole(2)) this.book.skip(number, line, 'cutShort');
+      else if (isPoint) this.readPoint(record, line, number, type === '02');
+      else this.readShot(record, line, number);
+    } else if (line.trimStart().startsWith('00') && line.includes('SDR')) this.takeHeader(line);
+    else if (/^\d\d([A-Z][A-Z\d]|  )/.test(line)) this.takeSetting(type, line);
+    else if (!/^([\x03\x1a#]|DD\d\d|\s*$)/.test(line)) this.book.skip(number, line, 'notNumber');
+  }
 
-  yield* mapInSteps(observed, ({ line, text: record, target }) => {
-    if (placed.has(target)) return;
-    pass.observations++;
-    collector.skip(line, record, 'noCoordinates');
-  });
+  private takeHeader(line: string): void {
+    const [, angles, distances, order, turn] = /(\d)(\d)\d\d(\d)(\d)$/.exec(line.trimEnd().slice(-6)) ?? [];
+    this.northFirst = order !== '2' && order !== '3';
+    if (!this.widths) this.pass.axisOrder = this.northFirst ? 'northFirst' : 'eastFirst';
+    this.widths = line.includes('SDR2') ? SDR2X : SDR33;
+    this.unit = UNITS[distances];
+    this.angleScale = toRadians(1, ANGLE_UNITS[angles]);
+    this.setup.markUnapplied('angles', !ANGLE_UNITS[angles] || turn !== '1');
+    this.setup.occupy(null);
+  }
+
+  private takeSetting(type: string, line: string): void {
+    const { setup, widths } = this;
+    const record = new SdrRecord(
+      line,
+      widths,
+      type === '07' ? 2 : 0,
+      type === '01' ? VERTICAL_ZERO_AT + 1 : undefined,
+    );
+    const hasValues = (): boolean => [0, 1].some((at) => (record.value(at) ?? 0) !== 0);
+    if (type === '03') setup.targetHeight = record.value(0, this.scale) ?? 0;
+    else if (type === '06') setup.scale = record.value(0) ?? 1;
+    else if (type === '07') {
+      const [azimuth, reading] = [0, 1].map((at) => record.value(at, this.angleScale));
+      const isOfStation = record.id(0) === setup.station?.label;
+      setup.orientation = isOfStation && azimuth !== null && reading !== null ? azimuth - reading : null;
+      this.backsight = record.id(1);
+    } else if (type === '10') {
+      const [, , weather, curvature, refraction, seaLevel] = line.slice(SWITCHES_AT, SWITCHES_AT + 6);
+      const unitsPerMetre = this.pass.fileUnit.factor('m') / this.pass.fileUnit.factor(this.unit ?? 'm');
+      setup.curvature =
+        curvature === ON ? curvatureFor(unitsPerMetre, refraction === ON ? 0.2 : undefined) : 0;
+      setup.markUnapplied('sea level', seaLevel === ON);
+      this.correctsForWeather = weather === ON;
+    }
+    // Vertical angles from the horizon, or a distance meter or reflector off the line of sight.
+    else if (type === '01') setup.markUnapplied('instrument', line[VERTICAL_ZERO_AT] === ON || hasValues());
+    else if (type === '04') setup.markUnapplied('collimation', hasValues());
+    else if (type === '05') setup.markUnapplied('weather', this.correctsForWeather);
+    // The rounds of a set come before the record that orients them.
+    else if (type === '12') setup.orientation = null;
+    else if (line.startsWith('13DU')) this.unit = UNITS[line[4]] ?? this.unit;
+  }
+
+  private readPoint(record: SdrRecord, line: string, number: number, isStation: boolean): void {
+    const { book, setup, scale, northFirst } = this;
+    const point = {
+      label: record.id(0),
+      east: record.value(northFirst ? 1 : 0, scale),
+      north: record.value(northFirst ? 0 : 1, scale),
+      height: record.value(2, scale),
+      code: record.codeAfter(isStation ? 4 : 3),
+      isStation,
+    };
+    const isNamedOnly = isStation && point.north === null && point.east === null;
+    if (isStation) {
+      setup.occupy({ ...point, ...(isNamedOnly && book.positionOf(point.label)) });
+      setup.instrumentHeight = record.value(3, scale) ?? 0;
+    }
+    if (!isNamedOnly) book.store(number, line, point, line.startsWith('08TP'));
+  }
+
+  private readShot(record: SdrRecord, line: string, number: number): void {
+    const target = record.id(1);
+    const isRaw = /^09(F1|F2|MD|TP|NM)/.test(line);
+    const distance = record.value(line.startsWith('11') ? 1 : 0, this.scale);
+    // A direction that only orients the instrument is no shot.
+    if (!distance && (target === this.backsight || line.startsWith('11'))) return;
+    const [zenith, reading] = [1, 2].map((at) => record.value(at, this.angleScale));
+    const reduced = isRaw ? this.setup.reduce({ reading, zenith, distance }, record.id(0)) : 'noCoordinates';
+    this.book.shoot(number, line, target, record.codeAfter(3), reduced);
+  }
 }
 
 /** Sokkia SDR33 and SDR2x. */
 export function* readSdr(text: string, options: ReadOptions, total?: number): Steps<Reading> {
-  const result = yield* readRecords(options, total, (pass) => readLines(text, pass));
+  const result = yield* readRecords(options, total, function* (pass) {
+    const reader = new SdrReader(pass);
+    yield* eachLine(text, (line, number, isOpenEnded) =>
+      reader.readLine(line.charCodeAt(0) === 2 ? line.slice(1) : line, number, isOpenEnded),
+    );
+    yield* reader.book.close();
+  });
   const { found, skipped } = result.collector;
-  return result.holdsOnlyObservations() || found + skipped === 0
-    ? refuse('sdrObservations')
-    : result.finish('sdr');
+  if (found + skipped === 0) return refuse('sdrObservations');
+  return result.refusalOfObservations('sdrObservations') ?? result.finish('sdr');
 }

@@ -6,7 +6,7 @@ import type { Project } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
 import { FIELD_WIDTH, instrumentFile, type InstrumentFile } from '../writing/instrument-file';
 
-/** The header's unit flag, and how values are written. SDR has no millimetres and only one foot. */
+/** The header's unit flag, and how values are written. SDR has no millimetres, and a note tells its two feet apart. */
 const UNITS: Record<LengthUnit, { flag: string; divisor: number; decimals: number }> = {
   m: { flag: '1', divisor: 1, decimals: 4 },
   mm: { flag: '1', divisor: 1000, decimals: 5 },
@@ -42,6 +42,7 @@ export function writeSdrInSteps(
   const job = name.replace(/[^A-Za-z0-9]+/g, '_').replace(/^_|_$/g, '') || 'JOB';
   const header = [
     `00NM${'SDR33 V04-04.02'.padEnd(20)}${headerTime(updatedAt)}1${flag}11${eastFirst ? 2 : 1}1`,
+    ...(unit === 'usft' ? ['13DU3:US Feet:'] : []),
     `10NM${job.slice(0, FIELD_WIDTH).padEnd(FIELD_WIDTH)}121111`,
   ];
   return instrumentFile(header, points, ({ label, x, y, z }) => {

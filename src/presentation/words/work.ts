@@ -1,3 +1,4 @@
+import type { AxisRead } from '../../formats/reading/reading';
 import { countIssues } from '../../project/line-issues';
 import type { LineIssue } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
@@ -34,8 +35,9 @@ const remarksOn = ({ unit, issues }: Loaded, projectUnit: LengthUnit): string =>
     ? `; ${countOf(countIssues(issues), 'line')} with issues, from line ${issues[0].line}`
     : '');
 
-export const axisLoaded = (count: number, reading: Loaded, unit: LengthUnit): string =>
-  `Design axis of ${countOf(count, 'station')} loaded${remarksOn(reading, unit)}`;
+export const axisLoaded = (count: number, reading: AxisRead, unit: LengthUnit): string =>
+  `Design axis of ${countOf(count, 'station')} loaded${remarksOn(reading, unit)}` +
+  (reading.notes.includes('chainageFromZero') ? '; its chainages count from 0' : '');
 
 export const scheduleLoaded = (count: number, reading: Loaded, unit: LengthUnit): string =>
   `Schedule of ${countOf(count, 'row')} loaded${remarksOn(reading, unit)}`;

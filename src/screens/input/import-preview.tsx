@@ -1,34 +1,30 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
-import { countOf } from '../../presentation/format';
-import {
-  choiceLabel,
-  FORMAT_NAMES,
-  noteStatement,
-  questionStatement,
-  readFailureStatement,
-  ROLE_NAMES,
-} from '../../presentation/reading';
+import { View } from 'react-native';
 import { parseColumnLetters } from '../../formats/reading/column-letters';
-import type { ColumnRole, ReadFailure, ReadOptions } from '../../formats/reading/reading';
-import { useFormat, useSettings } from '../../state/hooks';
-import { finishImport, readSource, type Draft } from '../../state/import-actions';
-import { changeSettings } from '../../state/persistence';
+import type { ColumnRole, ReadOptions } from '../../formats/reading/reading';
+import { ANSWER_NAMES, choiceLabel, questionStatement } from '../../presentation/read-questions';
+import { FORMAT_NAMES, noteStatement, refusalStatement, ROLE_NAMES } from '../../presentation/reading';
+import { IMPORT, NOTHING_TO_IMPORT } from '../../presentation/words/import';
 import type { AxisOrder } from '../../project/axis-order';
 import { countIssues } from '../../project/line-issues';
 import type { Project } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
+import { useFormat, useSettings } from '../../state/hooks';
+import { finishImport, readSource, type Draft } from '../../state/import-actions';
+import { changeSettings } from '../../state/persistence';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
-import { TableHead, TableRow } from '../../ui/table';
-import { useCoordinateLayout } from '../shared/coordinate-layout';
-import { ColumnGrid } from './column-grid';
+import { ColumnList } from './column-list';
 import { OrderField, UnitField } from './coordinate-fields';
+import { FirstPoints } from './first-points';
+import { ImportAnswers, type Answer } from './import-answers';
+import { IssueList } from './issue-list';
 
-const POINTS_SHOWN = 4;
 const PLAN_ROLES = { xy: ['X', 'Y'], eastFirst: ['E', 'N'], northFirst: ['N', 'E'] } as const;
 const isPlan = (role: ColumnRole): boolean => 'XYNE'.includes(role);
 
@@ -40,41 +36,56 @@ interface Props {
 
 export function ImportPreview({ project, initial, onClose }: Props): ReactElement {
   const [draft, setDraft] = useState(initial);
-  const [failure, setFailure] = useState<ReadFailure | null>(null);
+  const [answers, setAnswers] = useState<readonly Answer[]>([]);
   const [chosenUnit, setChosenUnit] = useState<LengthUnit | null>(null);
   const { lastColumns } = useSettings();
   const { reading, options, source } = draft;
-  const { table, question, points } = reading;
-  const unit = chosenUnit ?? reading.unit ?? project.unit;
-  const axisOrder = reading.axisOrder ?? project.axisOrder;
+  const { table } = reading;
+  const read = reading.ok ? reading : null;
+  const question = read?.question;
+  const unit = chosenUnit ?? read?.unit ?? project.unit;
+  const axisOrder = read?.axisOrder ?? options.assumedOrder ?? project.axisOrder;
   const format = useFormat({ unit, axisOrder });
-  const shown = points.slice(0, POINTS_SHOWN);
-  const layout = useCoordinateLayout(shown, format);
-  const columns = (failure && options.columns) || table?.columns;
   const last = parseColumnLetters(lastColumns ?? '');
-  const unread = countIssues(reading.issues);
+  const total = read ? read.points.length + read.leftOut : 0;
+  const unread = total > 0 ? countIssues(read?.issues ?? []) : 0;
+  const isEmpty = read && !question && total === 0;
+  // Where the file does not name north, the order of the project or the user's own choice does.
+  const isOrderAssumed = total > 0 && axisOrder !== 'xy' && (!read?.axisOrder || !!options.columns);
+  const north =
+    table?.columns.findIndex((role) => role === 'N' || role === (axisOrder === 'northFirst' ? 'X' : 'Y')) ??
+    -1;
 
-  async function reread(change: ReadOptions): Promise<void> {
-    const next = { ...options, ...change };
+  async function reread(next: ReadOptions): Promise<void> {
     const again = await readSource(source, next);
     if (!again) return;
-    if (change.assumedUnit) setChosenUnit(change.assumedUnit);
-    setFailure(again.ok ? null : again.failure);
-    setDraft({ source, options: next, reading: again.ok ? again : reading });
+    // Columns that give no point stay on show, to be put right.
+    const shown =
+      !again.ok && table && next.columns ? { ...again, table: { ...table, columns: next.columns } } : again;
+    setDraft({ source, options: next, reading: shown });
   }
+
+  const chooseColumns = (columns: readonly ColumnRole[]): void => void reread({ ...options, columns });
 
   function nameColumns(order: AxisOrder): void {
     let seen = 0;
-    void reread({
-      assumedOrder: order,
-      columns: columns?.map((role) => (isPlan(role) ? PLAN_ROLES[order][seen++ % 2] : role)),
-    });
+    const columns = table?.columns.map((role) => (isPlan(role) ? PLAN_ROLES[order][seen++ % 2] : role));
+    void reread({ ...options, assumedOrder: order, columns });
   }
 
   // Offsets in a unit of their own are converted to the coordinates' while reading.
   function chooseUnit(chosen: LengthUnit): void {
-    if (table && reading.unit === null) void reread({ assumedUnit: chosen });
-    else setChosenUnit(chosen);
+    setChosenUnit(chosen);
+    if (table && !read?.unit) void reread({ ...options, assumedUnit: chosen });
+  }
+
+  /** Another sheet or encoding is another table, to which earlier choices of columns and unit do not apply. */
+  function takeAnswer(answer: Answer): void {
+    if (!ANSWER_NAMES[answer.question.code]) return void reread({ ...options, ...answer.choice.options });
+    const all = [...answers.filter((each) => each.question.code !== answer.question.code), answer];
+    setAnswers(all);
+    setChosenUnit(null);
+    void reread(all.reduce((chosen, { choice }) => ({ ...chosen, ...choice.options }), initial.options));
   }
 
   function confirm(): void {
@@ -83,67 +94,85 @@ export function ImportPreview({ project, initial, onClose }: Props): ReactElemen
     void finishImport(draft, { unit, axisOrder });
   }
 
-  const total = points.length + reading.leftOut;
-  const label = total > 0 ? `Import ${countOf(total, 'point')}` : 'Show the unread lines';
   return (
     <Sheet
-      title="Check the import"
+      title={IMPORT.title}
       onClose={onClose}
-      footer={<Button kind="filled" label={label} disabled={!!(question ?? failure)} onPress={confirm} />}
+      footer={
+        <Button
+          kind="filled"
+          label={IMPORT.confirm(total)}
+          disabled={!!question || total === 0}
+          onPress={confirm}
+        />
+      }
     >
-      {failure && <Banner {...readFailureStatement(failure)} />}
+      {!reading.ok && <Banner {...refusalStatement(reading)} />}
+      {isEmpty && <Banner {...NOTHING_TO_IMPORT} />}
       {question && (
         <Banner {...questionStatement(question)}>
           {question.choices.map((choice) => (
             <Button
               key={choiceLabel(choice)}
               label={choiceLabel(choice)}
-              onPress={() => void reread(choice.options)}
+              onPress={() => takeAnswer({ question, choice })}
             />
           ))}
         </Banner>
       )}
-      <Group
-        title={FORMAT_NAMES[reading.format]}
-        note={
-          unread > 0
-            ? `${countOf(unread, 'line')} with issues will be listed after the import.`
-            : table
-              ? 'Tap a heading to change what a column holds.'
-              : undefined
-        }
-      >
-        {table && columns && (
-          <ColumnGrid table={{ ...table, columns }} onChange={(roles) => void reread({ columns: roles })} />
-        )}
-        {!table && <TableHead layout={layout} name="ID" cells={format.axisNames} />}
-        {!table &&
-          shown.map((point) => (
-            <TableRow
-              key={point.id}
-              layout={layout}
-              name={point.label}
-              cells={format.coordinates(point)}
-              note={point.code ?? undefined}
-            />
-          ))}
-        {last && last.length === columns?.length && lastColumns !== columns.join('') && (
-          <Row
-            icon={History}
-            tone="tint"
-            label="Use the last layout"
-            detail={last.map((role) => ROLE_NAMES[role]).join(', ')}
-            onPress={() => void reread({ columns: last })}
-          />
-        )}
-      </Group>
-      {reading.notes.map((note) => (
+      <ImportAnswers answers={answers} onChange={takeAnswer} />
+      {isEmpty && read.issues.length > 0 && <IssueList issues={read.issues} />}
+      {source.note && <Banner {...source.note} />}
+      {read?.notes.map((note) => (
         <Banner key={note} {...noteStatement(note)} />
       ))}
-      <Group>
-        {table && <OrderField value={axisOrder} onChange={nameColumns} />}
-        <UnitField value={unit} onChange={chooseUnit} />
-      </Group>
+      {(total > 0 || !!table?.columns.length) && (
+        <Group
+          title={read ? FORMAT_NAMES[read.format] : undefined}
+          note={unread > 0 ? IMPORT.issuesLater(unread) : table ? IMPORT.columnHelp : undefined}
+        >
+          {table && isOrderAssumed && (
+            <Row
+              label={IMPORT.northIs(north, table.header?.[north])}
+              trailing={
+                <View>
+                  <Button
+                    icon={ArrowLeftRight}
+                    label={IMPORT.swap}
+                    spokenLabel={IMPORT.swapSpoken}
+                    onPress={() =>
+                      nameColumns(north === table.columns.findIndex(isPlan) ? 'eastFirst' : 'northFirst')
+                    }
+                  />
+                </View>
+              }
+            />
+          )}
+          {table ? (
+            <ColumnList table={table} onChange={chooseColumns} />
+          ) : (
+            <FirstPoints points={read?.points ?? []} format={format} />
+          )}
+          {last && last.length === table?.columns.length && lastColumns !== table.columns.join('') && (
+            <Row
+              icon={History}
+              tone="tint"
+              label={IMPORT.lastLayout}
+              detail={last.map((role) => ROLE_NAMES[role]).join(', ')}
+              onPress={() => chooseColumns(last)}
+            />
+          )}
+        </Group>
+      )}
+      {!read && table && !options.columns && (
+        <Button label={IMPORT.useColumns} onPress={() => chooseColumns(table.columns)} />
+      )}
+      {total > 0 && (
+        <Group>
+          {table && <OrderField value={axisOrder} onChange={nameColumns} />}
+          <UnitField value={unit} onChange={chooseUnit} />
+        </Group>
+      )}
     </Sheet>
   );
 }

@@ -4,7 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { questionStatement, readFailureStatement } from '../../presentation/reading';
+import { questionStatement } from '../../presentation/read-questions';
+import { refusalStatement } from '../../presentation/reading';
 import { POINTS } from '../../presentation/words/points';
 import { useFormat } from '../../state/hooks';
 import {
@@ -72,7 +73,7 @@ export function PointSource({
   }
 
   const checkColumns = (): void => {
-    if (reading?.ok)
+    if (reading)
       setDraft({
         source: { ...textSource(text ?? ''), replaces: true },
         options: assumptionsOf(project),
@@ -129,7 +130,11 @@ export function PointSource({
           </ButtonRow>
         </View>
       </Group>
-      {reading && !reading.ok && <Banner {...readFailureStatement(reading.failure)} />}
+      {reading && !reading.ok && (
+        <Banner {...refusalStatement(reading)}>
+          {reading.table && <Button label={POINTS.checkColumns} onPress={checkColumns} />}
+        </Banner>
+      )}
       {reading?.ok && reading.question && (
         <Banner {...questionStatement(reading.question)}>
           <Button label={POINTS.checkColumns} onPress={checkColumns} />

@@ -1,0 +1,43 @@
+import { closeSync, createReadStream, openSync, readSync, statSync } from 'node:fs';
+import { MAX_FILE_BYTES } from '../formats/reading/reading';
+import { openScan, sampleScan } from '../formats/scan/sample-scan';
+import { refusalStatement, SAMPLE_QUESTION, sampleStatement } from '../presentation/reading';
+import { Failure, sentenceOf, warn } from './failure';
+
+async function orUnreadable(file: string, read: () => Promise<Uint8Array>): Promise<Uint8Array> {
+  try {
+    return await read();
+  } catch (error) {
+    if (error instanceof Failure) throw error;
+    throw new Failure('unreadable', `Cannot read ${file} (${(error as NodeJS.ErrnoException).code}).`);
+  }
+}
+
+/** Stops one byte past the limit, which is enough for the reader to refuse the file. */
+export const bytesOf = (file: string): Promise<Uint8Array> =>
+  orUnreadable(file, async () =>
+    Buffer.concat(
+      await createReadStream(file, { end: MAX_FILE_BYTES, ...(file === '-' && { fd: 0 }) }).toArray(),
+    ),
+  );
+
+/** As `bytesOf`, but a scan past the limit gives an even sample if that is allowed. A pipe cannot be sampled. */
+export const bytesOrSampleOf = (file: string, maySample = false): Promise<Uint8Array> =>
+  orUnreadable(file, async () => {
+    const size = file === '-' ? 0 : statSync(file).size;
+    if (size <= MAX_FILE_BYTES) return bytesOf(file);
+    const handle = openSync(file, 'r');
+    const readPart = async (start: number, length: number): Promise<Uint8Array> => {
+      const part = Buffer.allocUnsafe(length);
+      return part.subarray(0, readSync(handle, part, 0, length, start));
+    };
+    try {
+      const scan = await openScan({ size, readPart });
+      if (!scan.ok) throw new Failure(scan.failure, sentenceOf(refusalStatement(scan)));
+      if (!maySample) throw new Failure('tooLarge', `${sentenceOf(SAMPLE_QUESTION)} Give --thin for that.`);
+      warn(sentenceOf(sampleStatement(scan.points)));
+      return (await sampleScan(scan)) ?? new Uint8Array();
+    } finally {
+      closeSync(handle);
+    }
+  });

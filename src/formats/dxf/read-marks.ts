@@ -1,0 +1,115 @@
+import { mapInSteps, type Steps } from '../../math/steps';
+import { along, normalize, scale, type Vec } from '../../math/vector';
+import { columnNamed, LOOSE_RANK } from '../delimited/header-names';
+import { parseField } from '../reading/parse-number';
+import type { ColumnRole } from '../reading/reading';
+import { objectAxes } from './object-system';
+import type { Entity } from './read-entities';
+
+/** A place in the drawing that may stand for a point, in world coordinates. */
+export interface Mark extends Vec {
+  readonly entity: Entity;
+  readonly line: number;
+  label: string;
+  /** Of a circle. */
+  diameter: number | null;
+  /** Of a polyline's vertex: the tangent of a quarter of the turn to the next. */
+  readonly bulge: number;
+}
+
+export interface Caption extends Vec {
+  readonly text: string;
+  readonly layer: string;
+  readonly height: number;
+}
+
+/** Flags of a polyline in space or a mesh, of a vertex that curve fitting added, and of a mesh's face record. */
+const IN_SPACE = 8 | 16 | 64;
+const FITTED = 1 | 8;
+const FRAME = 16;
+const isFace = ({ flags }: Entity): boolean => (flags & (128 | 64)) === 128;
+
+function toWorld(place: Vec, { more }: Entity): Vec {
+  if (!more || (!more[210] && !more[220] && (more[230] ?? 1) > 0)) return place;
+  const normal = normalize({ x: more[210] ?? 0, y: more[220] ?? 0, z: more[230] ?? 1 });
+  const [xAxis, yAxis] = objectAxes(normal);
+  return along(along(scale(normal, place.z), xAxis, place.x), yAxis, place.y);
+}
+
+const ESCAPE = /\\U\+([\da-f]{4})|%%(.)|\^ /gi;
+const SYMBOLS: Partial<Record<string, string>> = { c: 'Ø', d: '°', p: '±', '%': '%' };
+const FORMATTING = /\\[ACcFfHQTWp][^;\\]*;|\\[KLO]|\\[klo]|[{}]/g;
+
+function plainText({ type, text }: Entity): string {
+  if (!/[\\%^{]/.test(text)) return text;
+  const bare = type === 'MTEXT' ? text.replace(FORMATTING, '').split('\\P')[0] : text;
+  const unescape = (_: string, unicode?: string, symbol?: string): string =>
+    unicode
+      ? String.fromCharCode(parseInt(unicode, 16))
+      : symbol
+        ? (SYMBOLS[symbol.toLowerCase()] ?? '')
+        : '^';
+  return bare.replace(ESCAPE, unescape).trim();
+}
+
+/** Sorts the entities of model space into marks and the texts that may name them. */
+export function* readMarks(
+  entities: readonly Entity[],
+  forAxis: boolean,
+): Steps<{ marks: Mark[]; captions: Caption[] }> {
+  const marks: Mark[] = [];
+  const captions: Caption[] = [];
+  const mark = (entity: Entity, { x, y, z }: Vec, label = '', part = entity): void => {
+    const diameter = entity.type === 'CIRCLE' && entity.size > 0 ? 2 * entity.size : null;
+    marks.push({ x, y, z, entity, line: part.line, label, diameter, bulge: part.bulge });
+  };
+
+  // Tags are named as columns are: POINT, PT_NO, ELEV2.
+  const roles = new Map<string, ColumnRole | null>();
+  function attribute({ parts }: Entity, role: ColumnRole): string {
+    const found = parts?.find(({ name }) => {
+      if (!roles.has(name)) {
+        const named = columnNamed(name.replace(/\d+$/, ''));
+        roles.set(name, named && named.rank < LOOSE_RANK ? named.role : null);
+      }
+      return roles.get(name) === role;
+    });
+    return found ? plainText(found) : '';
+  }
+
+  yield* mapInSteps(entities, (entity) => {
+    const { type, more } = entity;
+    if (more?.[67] === 1) return;
+    if (type === 'POINT') mark(entity, entity);
+    else if (type === 'TEXT' || type === 'MTEXT') {
+      const isAligned = type === 'TEXT' && more?.[11] !== undefined && (more[72] || more[73]);
+      const anchor = isAligned ? { x: more[11] ?? NaN, y: more[21] ?? NaN, z: more[31] ?? 0 } : entity;
+      const { x, y, z } = type === 'TEXT' ? toWorld(anchor, entity) : anchor;
+      captions.push({ x, y, z, text: plainText(entity), layer: entity.layer, height: entity.size });
+    } else if (type === 'CIRCLE') mark(entity, toWorld(entity, entity));
+    else if (type === 'INSERT') {
+      const { x, y, z } = toWorld(entity, entity);
+      // A flat drawing keeps each height in an attribute.
+      mark(
+        entity,
+        { x, y, z: z === 0 ? parseField(attribute(entity, 'Z')) || 0 : z },
+        attribute(entity, 'P'),
+      );
+    } else if (type === 'LINE' && forAxis) {
+      mark(entity, entity);
+      mark(entity, { x: more?.[11] ?? NaN, y: more?.[21] ?? NaN, z: more?.[31] ?? 0 });
+    } else if (type === 'POLYLINE' || type === 'LWPOLYLINE') {
+      const isFlat = type === 'LWPOLYLINE' || (entity.flags & IN_SPACE) === 0;
+      for (const vertex of entity.parts ?? []) {
+        if (isFace(vertex) || vertex.flags & (forAxis ? FRAME : FITTED)) continue;
+        mark(
+          entity,
+          isFlat ? toWorld({ x: vertex.x, y: vertex.y, z: entity.z || vertex.z }, entity) : vertex,
+          '',
+          vertex,
+        );
+      }
+    }
+  });
+  return { marks, captions };
+}

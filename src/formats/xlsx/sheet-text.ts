@@ -1,0 +1,108 @@
+import { decode } from 'saxen';
+import type { Steps } from '../../math/steps';
+import { refuse, type Refusal } from '../reading/reading';
+
+/** The gaps before and between cells count too. */
+const MOST_CELLS = 5_000_000;
+const MOST_CHARACTERS = 32_000_000;
+const CELLS_A_STEP = 2000;
+/** Up to this length, a stored number is the one that was typed. */
+const SHORT_NUMBER = 15;
+
+/**
+ * The start of a row with its number, or a cell with its column, its other attributes and its value. A sheet is
+ * too regular to need the XML parser, which would take several times as long.
+ */
+const ROW_OR_CELL =
+  /<(?:\w{1,8}:)?(?:c(?: r="([A-Z]+)\d+")?( [^<>]*|\/)?>(?:<v>([^<]*)<\/v><\/c>)?|(row)\b([^<>]*))/g;
+const CELL_END = /<\/(?:\w{1,8}:)?c>/g;
+const VALUE = /<(?:\w{1,8}:)?v(?: [^<>]*)?>([^<]*)/;
+const TEXT_RUN = /<(?:\w{1,8}:)?t(?: [^<>]*)?>([^<]*)/g;
+
+const attribute = (name: string, attributes: string): string | undefined => {
+  const at = attributes.indexOf(` ${name}=`) + name.length + 3;
+  return at < name.length + 3 ? undefined : attributes.slice(at, attributes.indexOf(attributes[at - 1], at));
+};
+
+/** On one line, and in quotes where it would otherwise start a quotation or a comment. */
+function asField(xmlText: string): string {
+  const text = decode(xmlText)
+    .replace(/(_x000D_|[\t\r\n])+/g, ' ')
+    .trim();
+  return /^["'#]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
+
+/** The runs of a string, without the Japanese readings that follow them. */
+export const stringOf = (xml: string): string =>
+  asField(
+    Array.from(xml.split(/<(?:\w{1,8}:)?rPh\b/, 1)[0].match(TEXT_RUN) ?? [], (run) =>
+      run.slice(run.indexOf('>') + 1),
+    ).join(''),
+  );
+
+function columnOf(letters: string): number {
+  let column = 0;
+  for (let at = 0; at < letters.length; at++) column = column * 26 + letters.charCodeAt(at) - 64;
+  return column - 1;
+}
+
+/** A sheet as lines of cells between tabs, as stored and not as displayed. Each line has the number of its row. */
+export function* sheetText(xml: string, sharedString: (index: number) => string): Steps<string | Refusal> {
+  const pieces: string[] = [];
+  let [position, row, column, tabs, cells, characters] = [0, 0, -1, 0, 0, 0];
+
+  function fieldOf(attributes: string, stored: string | undefined): string {
+    const type = attribute('t', attributes);
+    if (stored === undefined) {
+      if (attributes.endsWith('/')) return '';
+      CELL_END.lastIndex = position;
+      const content = xml.slice(position, (position = CELL_END.exec(xml)?.index ?? xml.length));
+      if (type === 'inlineStr') return stringOf(content);
+      stored = VALUE.exec(content)?.[1] ?? '';
+    }
+    if (type === 's') return stored && sharedString(+stored);
+    if (type === 'b') return stored === '1' ? 'TRUE' : 'FALSE';
+    if (type && type !== 'n') return asField(stored);
+    // 1.1 is stored as 1.1000000000000001, which would make a poor ID.
+    return stored.length > SHORT_NUMBER ? `${+stored}` : stored;
+  }
+
+  function readCells(): 'more' | 'done' | 'damaged' | 'workbookTooLarge' {
+    for (let left = CELLS_A_STEP; left > 0; left--) {
+      ROW_OR_CELL.lastIndex = position;
+      const found = ROW_OR_CELL.exec(xml);
+      if (!found) return 'done';
+      position = ROW_OR_CELL.lastIndex;
+      let field = '';
+      let gap: number;
+      if (found[4]) {
+        const number = +(attribute('r', found[5]) ?? row + 1);
+        gap = number > row ? number - Math.max(row, 1) : NaN;
+        row = number;
+        column = -1;
+        tabs = 0;
+      } else {
+        const letters = found[1] ?? attribute('r', found[2] ?? '')?.replace(/\d+$/, '');
+        const next = letters ? columnOf(letters) : column + 1;
+        gap = next > column ? next - tabs : NaN;
+        column = next;
+        field = fieldOf(found[2] ?? '', found[3]);
+        if (field === '') continue;
+        tabs = column;
+      }
+      if (!(gap >= 0)) return 'damaged';
+      if ((cells += gap) > MOST_CELLS || (characters += field.length) > MOST_CHARACTERS)
+        return 'workbookTooLarge';
+      const mark = found[4] ? '\n' : '\t';
+      pieces.push(gap === 1 ? mark : mark.repeat(gap), field);
+    }
+    return 'more';
+  }
+
+  if (!/worksheet>\s*$/.test(xml.slice(-100))) return refuse('damaged');
+  for (;;) {
+    const state = readCells();
+    if (state !== 'more') return state === 'done' ? `${pieces.join('')}\n` : refuse(state);
+    yield;
+  }
+}
