@@ -92,13 +92,13 @@ for (const { name, fontSize = 16, insets = {}, ...setup } of SETUPS) {
         if (leave) await app.tap(leave);
       }
       await visit('projects', () => page.goto('/'));
-      await expect(app.text('Simulated tank')).toHaveCSS('font-size', `${(17 * fontSize) / 16}px`);
+      await expect(app.text(/^Simulated tank$/)).toHaveCSS('font-size', `${(17 * fontSize) / 16}px`);
       await visit('settings', () => app.tap('Settings'), 'Back');
-      await visit('points', () => app.text('Simulated tank').tap());
+      await visit('points', () => app.text(/^Simulated tank$/).tap());
       await visit('editor', () => app.tap('Add row'), 'Close');
       await visit('preview', () => app.paste('ID,N,E,H\n1,32500000.123,2,3'), 'Close');
       await visit('results', () => app.tap('Compute'));
-      await visit('no cylinder', () => app.tap('Fit a cylinder'), 'Back');
+      for (const sheet of ['kind', 'target', 'design']) await visit(sheet, () => app.adjust(sheet), 'Close');
       await visit('plots', () => app.choose('Plots and form'));
       await visit('set out', () => app.choose('Set out'));
       await visit('export', () => app.tap('Export'), 'Back');
@@ -106,6 +106,9 @@ for (const { name, fontSize = 16, insets = {}, ...setup } of SETUPS) {
       await visit('3D', () => app.tap('Next point'));
       await visit('structure', () => app.example('tunnel'));
       await visit('rings', () => app.text('24 rings, split by ID').tap());
+      await visit('piles', () => app.example('pile group'));
+      await visit('pile', () => app.byId('object-row').first().tap());
+      await visit('object editor', () => app.tap(/^Rename, merge/));
       await visit('list', () => page.goto('/'));
       await visit('menu', () => app.tap('More for Simulated tunnel'));
       await visit('not one circle', () => app.compute(PIPE));

@@ -3,6 +3,12 @@ import { test as base, expect } from '@playwright/test';
 
 export { expect };
 
+export const textFile = (text, name = 'points.txt') => ({
+  name,
+  mimeType: 'text/plain',
+  buffer: Buffer.from(text),
+});
+
 /** What a user does, in a user's words. Screens lower in the stack are hidden, so only visible things count. */
 export function drive(page) {
   const visible = (locator) => locator.filter({ visible: true });
@@ -15,6 +21,8 @@ export function drive(page) {
     fact: (label) => app.byId(`fact-${label}`).first(),
     tap: (name) => app.button(name).last().tap(),
     choose: (name) => page.getByRole('radio', { name }).first().tap(),
+    /** Opens the sheet of `kind`, `target` or `design`. */
+    adjust: (name) => app.byId(`adjust-${name}`).tap(),
     clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
     async newProject() {
       await page.goto('/');
@@ -39,6 +47,14 @@ export function drive(page) {
     async pickFile(buttonName, file) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(buttonName)]);
       await chooser.setFiles(file);
+    },
+    /** A new project from a file, through the preview if it has one, to its result. */
+    async computeFile(file) {
+      await app.newProject();
+      await app.pickFile('Load TXT', file);
+      await expect(app.button(/^Import/).or(app.byId('point-row').first())).toBeVisible();
+      if (await app.button(/^Import/).isVisible()) await app.tap(/^Import/);
+      await app.tap('Compute');
     },
     async download(action) {
       const [download] = await Promise.all([page.waitForEvent('download'), action()]);

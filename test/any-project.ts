@@ -27,6 +27,7 @@ const ring = {
   ...part,
   side: orNull(record(position)),
   flipped: flag,
+  plane: fc.constantFrom(null, 'free', 'level', 'vertical'),
   setOut: record({
     offset: number,
     radius: length,
