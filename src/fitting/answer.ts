@@ -1,4 +1,4 @@
-import { t95 } from '../math/student';
+import { tQuantile } from '../math/student';
 import type { Allowance } from './fit';
 import { placeAround, placementScratch } from './fit-circle';
 import { LIMITS } from './limits';
@@ -33,7 +33,7 @@ function isEvenAllRound(fit: Fitted): boolean {
   return most < LIMITS.negligible * Math.sqrt(count);
 }
 
-/** The plain fit, unless the method is `auto` and what is beyond doubt moves it by more than its own interval. */
+/** The plain fit, unless the method is `auto` and what is beyond doubt moves it by more than luck could. */
 export function answerOf(fit: Fitted): Answer {
   const { model, unknowns } = fit;
   // In its own plane, a ring's heights follow no direction, so a taper or a lean only adds to its scatter.
@@ -44,7 +44,7 @@ export function answerOf(fit: Fitted): Answer {
   if (!weighing || weighing.surest.has.length === 0 || fit.setting.method !== 'auto') return plain;
   const { has, noise, solved } = weighing.surest;
   const shift = solved[unknowns.length];
-  const allowed = t95(fit.spotCount - unknowns.length) * noise;
+  const allowed = tQuantile(LIMITS.luck, fit.spotCount - unknowns.length) * noise;
   if (unknowns.every((_, i) => Math.abs(shift[i]) <= allowed * Math.sqrt(-solved[i][i]))) return plain;
   const { center, normal, radius, taper } = model.move(fit, fullStep(unknowns, shift), fit.centroid);
   const figure = figureOf(center, normal, radius, taper, fit.upright);

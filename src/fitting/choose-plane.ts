@@ -58,16 +58,16 @@ function mayBeRim({ cloud, count, radius }: Fitted): boolean {
   return count === 4 && Math.min(third - first, fourth - second) < LIMITS.flat * radius;
 }
 
-/** Whether to fit sound points as a plumb wall, and the chance that they lie on one. It may explain more besides. */
-function weighWall(ring: Fitted, wall: Fitted, moreOnWall: number): { isWall: boolean; chance: number } {
+/** Whether to fit sound points as a plumb wall, and the chance that they lie on one. */
+function weighWall(ring: Fitted, wall: Fitted, holdsMost: boolean): { isWall: boolean; chance: number } {
   const { wallOdds } = ring.setting;
   if (ring.count === 3 || (wallOdds === 1 && mayBeRim(ring)))
     return { isWall: wallOdds > 1, chance: ring.count === 3 ? 0 : 0.5 };
-  const liesInPlane = isFlat(ring, Math.min(noiseOf(ring), noiseOf(wall)));
+  const liesInPlane = holdsMost && isFlat(ring, Math.min(noiseOf(ring), noiseOf(wall)));
   const odds = liesInPlane ? wallOdds : LIMITS.odds.strong * wallOdds;
   // Long odds need no weighing unless the ring fits better by nearly as much.
   const isSettled = (noiseOf(wall) / noiseOf(ring)) ** (ring.count - 3) <= odds * LIMITS.stillPossible;
-  const chance = odds > 1 && isSettled ? 1 : chanceOf(wall, ring, odds * LIMITS.odds.slight ** moreOnWall);
+  const chance = odds > 1 && isSettled ? 1 : chanceOf(wall, ring, odds);
   // Where the two agree, the free plane can stay, and with it the tilt of a settled rim.
   const apart = Math.max(distance(ring.center, wall.center), Math.abs(ring.radius - wall.radius));
   if (apart <= (t95(ring.count - 3) * noiseOf(ring)) / Math.sqrt(ring.count))
@@ -118,7 +118,7 @@ export function* choosePlane(cloud: Cloud, setting: Setting): Steps<Choice> {
   );
   if (!free || !level) return asRing;
   yield;
-  const { isWall, chance } = weighWall(free, level, Math.max(0, wall.count - shared.count));
+  const { isWall, chance } = weighWall(free, level, wall.count - ring.count <= mostSuspects);
   const rival = isWall ? { fit: free, chance: wallOdds > 1 ? 0 : 1 - chance } : { fit: level, chance };
   return { ...(isWall ? asWall : asRing), rival: rival.chance > LIMITS.stillPossible ? rival : undefined };
 }

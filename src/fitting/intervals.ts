@@ -1,6 +1,6 @@
 import { innerProduct, invert, quadraticForm, subMatrix } from '../math/linear-solve';
 import { halfWidthOf, type Bell } from '../math/mixture';
-import { t95 } from '../math/student';
+import { t95, tQuantile } from '../math/student';
 import { along, DEGREE, dot, EAST, NORTH, scale, sideways, subtract, UP, type Vec } from '../math/vector';
 import type { Answer } from './answer';
 import type { Fit, Intervals, WallLean } from './fit';
@@ -56,9 +56,11 @@ const bellsOf = ({ explanations, logTotal }: Weighing, mix: number[], off: numbe
   });
 
 /** It holds 95%. An unlikely form can lie far outside that, so it is also wide enough to make a gross miss rare. */
-function widthOver(bells: readonly Bell[], least = 0): number {
+function widthOver(bells: readonly Bell[], dof: number, least = 0): number {
   const { intervals, chance } = LIMITS.grossMiss;
-  return halfWidthOf(bells, 1 - chance, intervals * halfWidthOf(bells, 0.95, least)) / intervals;
+  // With few shots the noise alone has long tails, which Student's t has already allowed for.
+  const times = Math.max(intervals, tQuantile(chance / 2, dof) / t95(dof));
+  return halfWidthOf(bells, 1 - chance, times * halfWidthOf(bells, 0.95, least)) / times;
 }
 
 /** The point of the axis at `offset`, in a direction, plus `radii` times the radius. */
@@ -96,8 +98,9 @@ function widthsOf(answer: Answer): (reading: Reading, ofPlane?: Scatter) => numb
     if (!weighing && !rival) return studentWidth(plain, ofPlane);
     const bells = bellsFrom(answer, reading, 1 - (rival?.chance ?? 0));
     const least = studentWidth(plain);
-    const mixed = widthOver(rival ? bells.concat(bellsFrom(rival, reading, rival.chance)) : bells, least);
-    return Math.sqrt(studentWidth(plain, ofPlane) ** 2 + mixed ** 2 - least ** 2);
+    if (rival) bells.push(...bellsFrom(rival, reading, rival.chance));
+    const mixed = widthOver(bells, answer.fit.spotCount - answer.fit.unknowns.length, least);
+    return Math.sqrt(studentWidth(plain, ofPlane) ** 2 + Math.max(0, mixed ** 2 - least ** 2));
   };
 }
 
@@ -163,7 +166,7 @@ export function wallLeanOf(fit: Fitted): WallLean | null {
   const rate = weighing.surest.solved[2 + unknowns.length];
   const rateAlong95 = (direction: Vec): number => {
     const mix = [dot(u, direction), dot(v, direction), ...unknowns.map(() => 0)];
-    return widthOver(bellsOf(weighing, mix, -innerProduct(mix, rate)));
+    return widthOver(bellsOf(weighing, mix, -innerProduct(mix, rate)), fit.spotCount - mix.length);
   };
   const isShown = Math.max(rateAlong95(EAST), rateAlong95(NORTH)) < LIMITS.lean.size;
   return isShown ? { rate: along(scale(u, rate[0]), v, rate[1]), rateAlong95 } : null;

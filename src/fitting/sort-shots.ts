@@ -1,5 +1,6 @@
 import { allIndexes, distinctPositions, indexesWhere, pick, type Cloud } from '../math/cloud';
 import type { Steps } from '../math/steps';
+import { DEGREE } from '../math/vector';
 import { arcCovered } from './arc';
 import { choosePlane, type Choice } from './choose-plane';
 import type { FitFailure, Suspect } from './fit';
@@ -13,7 +14,7 @@ import { CONE } from './shapes/cone';
 import { CYLINDER } from './shapes/cylinder';
 import { SPHERE } from './shapes/sphere';
 import { spotIndexes } from './spots';
-import { leastTestableOn, screen, screenFrom, screenRepeats } from './suspects';
+import { leastTestableOn, screen, screenFrom, screenRepeats, search } from './suspects';
 
 /** What becomes of a suspect. The first two are set aside; the others stay in the fit. */
 type Standing = 'far' | 'offWall' | 'near' | 'secondRing';
@@ -44,8 +45,14 @@ function* surfaceBySpots(positions: Cloud, setting: Setting): Steps<BySpots | Fi
   // On a long, thin pipe it is the radius that tells a repeat from a neighbour, so a fit comes first.
   for (let spots = allIndexes(positions.count); spots.length >= LIMITS.leastOnSurface;) {
     const task = { model, cloud: pick(positions, spots), setting };
-    const screening = yield* screen(task);
+    let screening = yield* screen(task);
     const start = yield* chooseSurface(screening?.fit ?? task, screening ? [screening.fit] : []);
+    if (model === CYLINDER && screening?.core.includes(0) && spots.length < LIMITS.showsForm) {
+      // The ends of a tapering shell are sound where a cone takes them in and scatters less.
+      const asCone = yield* search({ ...task, model: CONE }, screening.core.slice(), screening.fit);
+      const { count, scatter } = screening.fit;
+      if (asCone && asCone.fit.count > count && asCone.fit.scatter < scatter) screening = asCone;
+    }
     if (typeof start === 'string') return start;
     if (task.cloud === positions) spots = spotIndexes(positions, start.radius);
     if (spots.length === task.cloud.count) return { model, screening, start, spots };
@@ -71,8 +78,13 @@ function* secondRingAmong(strays: Cloud, object: Fitted): Steps<number[]> {
     const onIt = (among: Cloud): number[] =>
       distancesFrom(model, among, fit).flatMap((away, i) => (away < reach ? i : []));
     const spots = onIt(cloud);
-    const arcDeg = spots.length < LIMITS.leastTestable ? 0 : arcCovered(placeAround(cloud, fit), spots);
-    if (arcDeg >= LIMITS.secondRingDeg) return onIt(strays);
+    const { cos, sin } = placeAround(cloud, fit);
+    // Shots up a ladder are many spots, but one place on a circle.
+    const places = new Set(
+      spots.map((i) => Math.round(Math.atan2(sin[i], cos[i]) / DEGREE / LIMITS.sameAxisDeg)),
+    );
+    if (places.size >= LIMITS.leastTestable && arcCovered({ cos, sin }, spots) >= LIMITS.secondRingDeg)
+      return onIt(strays);
   }
   return [];
 }
@@ -82,7 +94,11 @@ function* standingsOf(suspects: Cloud, object: Fitted, spotCount: number): Steps
   const { model, radius, scatter } = object;
   const { radial, outOfPlane } = model.place(suspects, object);
   const offWall = Math.max(LIMITS.offWall.share * radius, LIMITS.offWall.scatters * scatter);
+  // Some of a handful of points lie near a circle by luck, so those must be true to the instrument's noise.
+  const isCertain =
+    object.count >= LIMITS.leastOnSurface || scatter < LIMITS.clearly * ordinaryNoise(object.setting);
   const standings = Array.from(radial, (across, i): Standing => {
+    if (!isCertain) return 'near';
     if (Math.hypot(across, isRing(model) ? outOfPlane[i] : 0) > LIMITS.farOff * radius) return 'far';
     return spotCount >= LIMITS.showsForm && Math.abs(across) > offWall ? 'offWall' : 'near';
   });

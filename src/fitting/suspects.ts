@@ -25,7 +25,7 @@ function overturned(screening: Screening, flag: number): number[] {
 }
 
 /** A forward search: points join the core while they pass, then those that fail a leave-one-out test drop out. */
-function* search({ model, cloud, setting }: Task, core: Uint8Array, start: Figure): Search {
+export function* search({ model, cloud, setting }: Task, core: Uint8Array, start: Figure): Search {
   // The leave-one-out test is linearised, which is too coarse at one degree of freedom: a real fit has the last word.
   const flags = cloud.count === model.unknowns.length + 2 ? [0, 1, 0] : [0, 1];
   for (let figure = start, stage = 0; ;) {
