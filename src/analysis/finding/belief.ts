@@ -1,8 +1,7 @@
-import { sampleIndexes } from '../../math/cloud';
 import { distance } from '../../math/vector';
 import { LIMITS } from './limits';
-import { ascendingOrder, sortedBy } from './order';
-import { depthOf } from './outline';
+import { ascendingOrder, sampleOf, sortedBy } from './order';
+import { depthOf, type Outline } from './outline';
 import { pointAt, type Site } from './site';
 import { evidenceOf, isThin, sizeOf, type Trace } from './trace';
 
@@ -24,8 +23,8 @@ export function isPileSized({ metre }: Site, { plan }: Trace): boolean {
 const radiusOf = (rings: Rings): number => rings[0].outline.radius;
 
 /** What one circle adds to the evidence for others of its size. Three shots add a little by being level. */
-const weightOf = ([{ outline }]: Rings): number =>
-  Math.min(LIMITS.proof, Math.max(0, evidenceOf(outline))) + (isThin(outline) ? 3 : 1);
+const weightOf = (rings: Rings): number =>
+  rings.reduce((sum, { outline }) => sum + Math.min(2 * LIMITS.proof, Math.max(0, evidenceOf(outline))) + (isThin(outline) ? 3 : 1), 0);
 
 const isLevel = ([{ outline }]: Rings): boolean => depthOf(outline) < outline.radius / 2;
 
@@ -47,31 +46,51 @@ function familiesOf(ascending: readonly Rings[]): { count: number; level: number
   });
 }
 
+/** The more points lie on nothing, the more circles of one size they make by chance. */
+const strayCount = (site: Site, objects: readonly Rings[]): number =>
+  objects.reduce((left, rings) => left - sizeOf(rings), site.count);
+
+const weightNeeded = (strays: number, shareOfCircles = 0.5): number => FAMILY_PROOF.piles + (1 + 4 * (1 - shareOfCircles)) * Math.sqrt(strays);
+
 /** The commonest radius of the piles; null where the small circles are too few or too unlike to be piles. */
 export function pileRadiusOf(site: Site, objects: readonly Rings[]): number | null {
   const small = sortedBy(objects.filter((rings) => isPileSized(site, rings[0])), radiusOf);
   const families = familiesOf(small);
+  const alike = small.filter((_, i) => families[i].count > 1);
+  if (alike.length === 0) return null;
   const commonest = ascendingOrder(families.map(({ weight }) => -weight))[0];
-  if (small.length === 0 || families[commonest].count < 2) return null;
-  const areAll = sizeOf(small.flat()) >= LIMITS.explained.unnamed * site.count && small.every(([{ outline }]) => isThin(outline));
-  return areAll || families[commonest].weight >= FAMILY_PROOF.piles ? radiusOf(small[commonest]) : null;
+  const areAll = sizeOf(alike.flat()) >= LIMITS.explained.named * site.count && strayCount(site, small) < LIMITS.provingSpots && small.every(isLevel) && families[commonest].count === small.length;
+  return areAll || families[commonest].weight >= weightNeeded(strayCount(site, objects), families[commonest].count / small.length) ? radiusOf(small[commonest]) : null;
 }
+
+export const isAmong = ({ center, radius }: Outline, piles: readonly Trace[]): boolean =>
+  piles.some(({ outline }) => outline.center !== center && isThin(outline) && outline.radius < LIMITS.radiusRatio * radius && distance(outline.center, center) < LIMITS.pileSpacing * radius);
 
 /** The stations along a curved tunnel lie on a circle. */
 function standsInOthers(site: Site, { members }: Trace, smaller: readonly Trace[]): boolean {
-  const sample = sampleIndexes(members.length, 12).map((k) => pointAt(site, members[k]));
+  const sample = sampleOf(members, 12).map((i) => pointAt(site, i));
   const inside = sample.filter((point) => smaller.some(({ outline }) => distance(point, outline.center) < 2 * outline.radius));
   return 2 * inside.length > sample.length;
 }
+
+/** Among many points, two handfuls can stand one over the other by chance. */
+const isFirm = (site: Site, rings: Rings): boolean =>
+  rings.length > 1 &&
+  (rings.length > 2 ||
+    rings.some(({ isProven, name }) => isProven || name !== null) ||
+    rings.every(({ outline }) => evidenceOf(outline) > LIMITS.proof / 2) ||
+    sizeOf(rings) >= site.count / 4);
 
 /** Leaves out the circles that a few stations or stray shots make: those that nothing else is like. */
 export function believed(site: Site, objects: readonly Rings[]): Rings[] {
   const bySize = sortedBy(objects, radiusOf);
   const families = familiesOf(bySize);
   const pileRadius = pileRadiusOf(site, objects);
-  const isAnyProven = objects.some((rings) => rings.length > 1 || rings[0].isProven);
+  const traces = objects.flat();
+  const strays = strayCount(site, objects);
+  const isAnyProven = objects.some((rings) => isFirm(site, rings) || rings[0].isProven);
   return bySize.filter((rings, i) => {
-    if (rings.length > 1) return true;
+    if (isFirm(site, rings)) return true;
     const { outline, isProven, name } = rings[0];
     const { count, level, weight } = families[i];
     const isCommon = weight >= FAMILY_PROOF.anySize;
@@ -81,10 +100,13 @@ export function believed(site: Site, objects: readonly Rings[]): Rings[] {
     if (name !== null && isCalledControl(name)) return false;
     const isTight = evidenceOf(outline) >= LIMITS.proof - 1;
     if (pileRadius !== null && isPileSized(site, rings[0])) {
-      const isNearSize = Math.abs(outline.radius - pileRadius) < LIMITS.alike * pileRadius;
-      const hasFamily = count > 1 && weight >= FAMILY_PROOF.piles;
-      if (name !== null || isLevel(rings)) return name !== null || hasFamily || isTight || isNearSize;
-      return hasFamily && (outline.spots > 3 || 2 * level < count);
+      const isSize = (play: number): boolean => Math.abs(outline.radius - pileRadius) < play * pileRadius;
+      if (name !== null) return true;
+      const hasFamily = count > 1 && weight >= weightNeeded(strays);
+      if (strays <= Math.max(objects.length, LIMITS.provingSpots))
+        return hasFamily || isSize(LIMITS.alike) || (isLevel(rings) && (isTight || count > 1) && isAmong(outline, traces));
+      if (outline.spots > 3 || rings.length > 1) return hasFamily || isSize(SAME_SIZE);
+      return isSize(SAME_SIZE) && (isLevel(rings) || (hasFamily && 2 * level < count)) && isAmong(outline, traces);
     }
     if (name === null) return isAnyProven ? count > 1 && evidenceOf(outline) > LIMITS.proof + 1 : isTight || isCommon;
     return count > 1 || (isTight && !isOutsize);

@@ -2,11 +2,11 @@ import { allIndexes, cloudOf } from '../../math/cloud';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { distance, dot, subtract } from '../../math/vector';
 import { isPileSized } from './belief';
-import { areNamed, overlapOf, PARALLEL, separation, stepOf, type Step } from './neighbours';
+import { overlapOf, separation, stepOf, type Step } from './neighbours';
 import { groupedBy, sortedBy } from './order';
 import { pointTree } from './point-tree';
 import type { Site } from './site';
-import { traceAll, type Trace } from './trace';
+import type { Trace } from './trace';
 
 /** The traces of one object, from one end to the other. */
 export interface Chain {
@@ -30,7 +30,7 @@ interface Link {
 const NEIGHBOURS = 6;
 const TRACES_A_STEP = 50;
 
-function disjointSets(count: number): { rootOf: (i: number) => number; join: (i: number, j: number) => void } {
+export function disjointSets(count: number): { rootOf: (i: number) => number; join: (i: number, j: number) => void } {
   const parents = allIndexes(count);
   const rootOf = (i: number): number => {
     while (parents[i] !== i) i = parents[i] = parents[parents[i]];
@@ -102,22 +102,3 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
   });
 }
 
-function asOne(site: Site, parts: readonly Trace[]): Trace {
-  if (parts.length === 1) return parts[0];
-  const [largest] = sortedBy(parts, ({ members }) => -members.length);
-  const members = parts.flatMap((part) => part.members);
-  const name = parts.find((part) => part.name !== null)?.name ?? null;
-  return { ...(traceAll(site, members) ?? largest), members, name, isProven: largest.isProven };
-}
-
-/** The rings of a chain. Traces that do not stand apart are one, unless each has a name. */
-export function ringsOf(site: Site, { traces, joints }: Chain): readonly Trace[] {
-  const closed = joints.filter((joint) => joint.separation === 0 && !areNamed(joint.first, joint.second));
-  if (closed.length === 0) return traces;
-  // Sweeps that cross each other all over a surface are no rings of it.
-  const crossing = closed.filter(({ first, second }) => Math.abs(dot(first.outline.normal, second.outline.normal)) < PARALLEL);
-  if (crossing.length > 1 && 4 * crossing.length > joints.length) return [asOne(site, traces)];
-  const { rootOf, join } = disjointSets(traces.length);
-  for (const { first, second } of closed) join(traces.indexOf(first), traces.indexOf(second));
-  return Array.from(groupedBy(traces, (_, i) => rootOf(i)).values(), (parts) => asOne(site, parts));
-}

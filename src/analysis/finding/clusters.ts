@@ -1,35 +1,38 @@
 import type { Steps } from '../../math/steps';
-import { UP } from '../../math/vector';
-import { isPileSized } from './belief';
+import { distance, UP } from '../../math/vector';
+import { isAmong, isPileSized } from './belief';
+import type { Finder } from './finders';
 import { cutsAlong } from './gaps';
 import { LIMITS } from './limits';
 import { separation, stepOf } from './neighbours';
-import { depthOf, nearTo, outlineOf, type Outline } from './outline';
+import { depthOf, distancesFrom, nearTo, outlineOf, type Outline } from './outline';
 import type { View } from './point-tree';
 import type { Pool } from './pool';
 import { pointAt, type Site } from './site';
-import { evidenceOf, isThin, looksBuilt, traceAll, traceMost, type Trace } from './trace';
+import { evidenceOf, isThin, looksBuilt, traceInPlan, traceMost, type Trace } from './trace';
 
 /** Most piles are settled by the few nearest points, which are quicker to find. */
 const NEAREST = [13, 40];
 /** The next point lies at least this many times as far from a cluster's first as the cluster's last does. */
 const JUMP = 1.25;
 
-/** The groups round a point that stand clear of the rest in plan, smallest first, each with its nearest outsiders. */
-function firstCluster(pool: Pool, seed: number, view: View, traceOf: (cluster: number[]) => Trace[] | null): Trace[] {
+/** The rings of the smallest group round a point that has any, and stands a radius clear of all other points. */
+function firstCluster(pool: Pool, seed: number, view: View, ringsOf: (cluster: number[]) => Trace[] | null): Trace[] {
   const { site } = pool;
-  const { x, y, z } = site;
-  const rise = view === 'plan' ? 0 : 1;
+  const at = pointAt(site, seed);
+  const smallest = LIMITS.pileRadiusMetres.least * site.metre;
   let count = 3;
-  for (const most of NEAREST) {
-    const near = pool.nearest(pointAt(site, seed), most, view);
-    const squares = near.map((i) => (x[i] - x[seed]) ** 2 + (y[i] - y[seed]) ** 2 + rise * (z[i] - z[seed]) ** 2);
+  // A large group has many points to be found from.
+  for (const most of seed % 3 === 0 || pool.indexes.length < NEAREST[1] ? NEAREST : [NEAREST[0]]) {
+    const near = pool.nearest(at, most, view);
+    const reaches = distancesFrom(site, near, { center: at, normal: UP, radius: 0, view });
     for (; count <= near.length && count < most; count++) {
-      if (squares[count] <= JUMP * JUMP * squares[count - 1]) continue;
-      const traces = traceOf(near.slice(0, count));
+      if (reaches[count] <= JUMP * reaches[count - 1] || reaches[count - 1] < smallest) continue;
+      const rings = ringsOf(near.slice(0, count));
       const outsiders = near.slice(count);
-      const isClear = ({ plan }: Trace): boolean => !!plan && nearTo(site, outsiders, view === 'plan' ? plan : { ...plan, view }, plan.radius).length === 0;
-      if (traces?.every(isClear)) return traces;
+      const isClear = ({ outline: { center, radius } }: Trace): boolean =>
+        nearTo(site, outsiders, { center, normal: UP, radius, view }, radius).length === 0;
+      if (rings?.every(isClear)) return rings;
     }
     if (near.length < most) break;
   }
@@ -39,8 +42,9 @@ function firstCluster(pool: Pool, seed: number, view: View, traceOf: (cluster: n
 function levelsOf(site: Site, cluster: readonly number[]): Trace[] | null {
   if (cluster.length < 6) return null;
   for (const groups of cutsAlong(site, cluster, UP)) {
-    if (groups.some(({ length }) => length < 3)) continue;
-    const levels = groups.flatMap((group) => traceAll(site, group, LIMITS.onWall) ?? []);
+    const gap = site.z[groups[1][0]] - site.z[groups[0][groups[0].length - 1]];
+    if (gap < LIMITS.pileRadiusMetres.least * site.metre || groups.some(({ length }) => length < 3)) continue;
+    const levels = groups.flatMap((group) => traceInPlan(site, group) ?? []);
     const standsOnLast = (level: Trace, k: number): boolean => {
       const step = stepOf(levels[k], level);
       return step?.first.view === 'plan' && separation(site, levels[k], level, step) >= LIMITS.gapProof - 2;
@@ -67,20 +71,22 @@ export function* clusterAt(pool: Pool, seed: number): Steps<Trace[]> {
   return firstCluster(pool, seed, 'plan', (cluster) => {
     const levels = levelsOf(site, cluster);
     if (levels?.every((level) => level.isProven || isPileSized(site, level))) return levels;
-    const whole = traceAll(site, cluster, LIMITS.onWall);
+    const whole = traceInPlan(site, cluster);
     return whole && isLikely(site, whole) ? (levels ?? [whole]) : null;
   });
 }
 
 /** A cluster the size of the other piles is a pile with a bad shot, which the fit must be left to judge. */
-export function spoiltPileAt(pool: Pool, seed: number, radius: number): Trace[] {
-  const { site } = pool;
-  const isLike = (plan: Outline | null, play: number): plan is Outline =>
-    plan !== null && Math.abs(plan.radius - radius) < play * radius && depthOf(plan) <= radius;
-  return firstCluster(pool, seed, 'space', (members) => {
-    const most = traceMost(site, members);
-    if (most && isLike(most.plan, LIMITS.alike)) return [most];
-    const plan = members.length > 3 ? outlineOf(site, members, 'plan') : null;
-    return isLike(plan, 3 * LIMITS.alike) ? [{ members, plan, space: null, outline: plan, isProven: true, name: null }] : null;
-  });
-}
+export const spoiltPile = (radius: number, piles: readonly Trace[]): Finder =>
+  function* (pool, seed) {
+    const { site } = pool;
+    const isLike = (plan: Outline | null, play: number): plan is Outline =>
+      plan !== null && Math.abs(plan.radius - radius) < play * radius && depthOf(plan) <= radius && isAmong(plan, piles);
+    return firstCluster(pool, seed, 'space', (members) => {
+      if (distance(pointAt(site, seed), pointAt(site, members[members.length - 1])) > 3 * radius) return null;
+      const most = traceMost(site, members);
+      if (most && isLike(most.plan, LIMITS.alike)) return [most];
+      const plan = members.length > 3 ? outlineOf(site, members, 'plan') : null;
+      return isLike(plan, 3 * LIMITS.alike) ? [{ members, plan, space: null, outline: plan, isProven: true, name: null }] : null;
+    });
+  };

@@ -68,9 +68,9 @@ export function addNamesakes(points: readonly Findable[], drafts: Draft[], { bas
 }
 
 /** Gives each ring the bad and the excluded shots near it, so that none vanishes unjudged. */
-export function* addNearShots(points: readonly Findable[], drafts: readonly Draft[]): Steps<void> {
+export function* addNearShots(points: readonly Findable[], drafts: readonly Draft[], metre: number): Steps<void> {
   const rows = rowsLeft(points.length, drafts);
   const walls = wallsOf(drafts);
-  const nearest = yield* nearestWalls(rows.map((row) => points[row]), walls.map(({ wall }) => wall));
+  const nearest = yield* nearestWalls(rows.map((row) => points[row]), walls.map(({ wall }) => wall), metre);
   rows.forEach((row, k) => walls[nearest[k]]?.ring.rows.push(row));
 }

@@ -10,7 +10,7 @@ import { bestStack, principalAxes } from './gaps';
 import { objectsNamed, objectsOf } from './grouping';
 import { nameAfterRings, nameObjects, nameRings } from './names';
 import { namingsOf, type Naming } from './namings';
-import { isPlainlyOneRing } from './one-ring';
+import { glanceAt } from './one-ring';
 import { sortedBy } from './order';
 import { searchAmong } from './search';
 import { siteOf, type Site } from './site';
@@ -76,11 +76,18 @@ function asOneObject(objects: readonly FoundObject[]): FoundObject {
 
 const ringCount = (drafts: readonly Draft[]): number => drafts.reduce((sum, { rings }) => sum + rings.length, 0);
 
+function* isPlainlyOneRing(points: readonly Findable[], search: Search): Steps<boolean> {
+  const glance = glanceAt(points, search);
+  if (!glance || glance.off.length < 3) return glance !== null;
+  const { objects } = yield* findObjects([...glance.on, ...glance.off], search);
+  return objects.length === 1 && objects[0].rings.length === 1;
+}
+
 /** Finds the objects among a day's points, and the rings of each. */
 export function* findObjects(points: readonly Findable[], search: Search): Steps<Found> {
   const { rule } = search;
   const isTold = rule !== 'auto' || points.some(({ ringColumn }) => ringColumn);
-  if (!isTold && isPlainlyOneRing(points, search)) return allInOneRing(points.length);
+  if (!isTold && (yield* isPlainlyOneRing(points, search))) return allInOneRing(points.length);
   const site = siteOf(points, includedIndexes(points), search);
   if (site.count === 0) return allInOneRing(points.length);
   yield;
@@ -88,7 +95,7 @@ export function* findObjects(points: readonly Findable[], search: Search): Steps
   const grouping = yield* group(site, namings, rule);
   let drafts = grouping.objects.map((rings) => draftOf(site, rings));
   const naming = ringCount(drafts) > 1 || grouping.naming ? yield* name(points, drafts, namings, grouping.naming) : null;
-  if (ringCount(drafts) > 1) yield* addNearShots(points, drafts);
+  if (ringCount(drafts) > 1) yield* addNearShots(points, drafts, search.metre);
   else if (rule !== 'auto') drafts = [yield* asTold(site, points, namings, rule)];
   if (ringCount(drafts) < 2) return allInOneRing(points.length);
   yield;

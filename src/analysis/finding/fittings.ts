@@ -5,6 +5,9 @@ import type { Outline } from './outline';
 import { pointAt, type Site } from './site';
 import { isThin, type Trace } from './trace';
 
+export const isShell = (site: Site, trace: Trace): boolean =>
+  trace.isProven && trace.outline.view === 'plan' && !isThin(trace.outline) && !isPileSized(site, trace);
+
 const shareHeights = (a: Outline, b: Outline): boolean =>
   a.center.z + a.from < b.center.z + b.to && b.center.z + b.from < a.center.z + a.to;
 
@@ -24,6 +27,6 @@ function isFittingOf(site: Site, shell: Trace, { outline, members, name }: Trace
 
 /** A stair, a girder or a manway makes a circle too, but belongs with the shell that it is on. */
 export function withoutFittings(site: Site, traces: readonly Trace[]): Trace[] {
-  const shells = traces.filter((trace) => trace.isProven && trace.outline.view === 'plan' && !isThin(trace.outline) && !isPileSized(site, trace));
+  const shells = traces.filter((trace) => isShell(site, trace));
   return traces.filter((trace) => !shells.some((shell) => isFittingOf(site, shell, trace)));
 }

@@ -1,8 +1,9 @@
 import { covarianceOf } from '../../fitting/plane';
+import { nearIndexes } from '../../fitting/spots';
 import { pick, type Cloud } from '../../math/cloud';
 import { jacobiEigen } from '../../math/jacobi';
 import type { Steps } from '../../math/steps';
-import { distance, type Vec } from '../../math/vector';
+import { dot, type Vec } from '../../math/vector';
 import { depthOf } from './outline';
 import { LIMITS } from './limits';
 import { areClear, separation, stepOf } from './neighbours';
@@ -14,8 +15,6 @@ const BREAKS_TRIED = 4;
 const MOST_RUNS = 4;
 const GROUPS_A_STEP = 20;
 const LEAST_GAP_RATIO = 1.5;
-/** In median distances from the middle of the points. */
-const FAR = 4;
 
 /** Cuts along a direction at every gap above a size. The sizes are the clearest breaks between large gaps and small. */
 export function* cutsAlong({ x, y, z }: Cloud, indexes: readonly number[], direction: Vec): Generator<number[][]> {
@@ -40,13 +39,8 @@ export function* cutsAlong({ x, y, z }: Cloud, indexes: readonly number[], direc
 
 /** Without far points, since one station would turn the axes towards itself. */
 export function principalAxes(site: Site, indexes: readonly number[]): Vec[] {
-  const median = (values: ArrayLike<number>): number => new Float64Array(values).sort()[values.length >> 1];
-  const { x, y, z } = pick(site, indexes);
-  const middle = { x: median(x), y: median(y), z: median(z) };
-  const reaches = indexes.map((i) => distance(pointAt(site, i), middle));
-  const limit = FAR * median(reaches);
-  const { covariance } = covarianceOf(pick(site, indexes.filter((_, k) => reaches[k] <= limit)));
-  return jacobiEigen(covariance).map(({ vector }) => vector);
+  const cloud = pick(site, indexes);
+  return jacobiEigen(covarianceOf(pick(cloud, nearIndexes(cloud))).covariance).map(({ vector }) => vector);
 }
 
 interface Run {
@@ -90,10 +84,24 @@ function* stackOf(site: Site, groups: readonly number[][], count: number): Steps
   return !separations.includes(0) && areClear(separations, strays) ? traces : null;
 }
 
+/** Whether most points are in groups that are not far deeper than the gap to the next, which spares many fits. */
+function areLayers(site: Site, groups: readonly number[][], direction: Vec): boolean {
+  const placeOf = (i: number): number => dot(pointAt(site, i), direction);
+  const layers = groups
+    .filter(({ length }) => length >= 3)
+    .map((group) => ({ count: group.length, from: placeOf(group[0]), to: placeOf(group[group.length - 1]) }));
+  let balance = 0;
+  layers.forEach(({ count, from, to }, k) => {
+    const gap = Math.max(from - (layers[k - 1]?.to ?? from), (layers[k + 1]?.from ?? to) - to);
+    balance += 2 * gap > to - from ? count : -count;
+  });
+  return balance > 0;
+}
+
 /** The rings of one object that gaps along a direction cut most of the points into. */
 export function* stackAlong(site: Site, indexes: readonly number[], direction: Vec): Steps<Trace[] | null> {
   for (const groups of indexes.length < 6 ? [] : cutsAlong(site, indexes, direction)) {
-    if (groups.filter(({ length }) => length >= 3).length < 2) continue;
+    if (!areLayers(site, groups, direction)) continue;
     const bands = yield* stackOf(site, groups, indexes.length);
     if (!bands) continue;
     const stack: Trace[] = [];

@@ -3,7 +3,8 @@ import type { Steps } from '../../math/steps';
 import { believed, type Rings } from './belief';
 import { withoutFittings } from './fittings';
 import { areClear } from './neighbours';
-import { chainsOf, ringsOf, type Chain } from './chains';
+import { chainsOf, type Chain } from './chains';
+import { isClosed, ringsOf } from './merge';
 import { LIMITS } from './limits';
 import type { Naming } from './namings';
 import { groupedBy } from './order';
@@ -17,10 +18,15 @@ type Groups = ReadonlyMap<string, number[]>;
 
 const GROUPS_A_STEP = 20;
 
-const objectsIn = (site: Site, chains: readonly Chain[]): Rings[] => believed(site, chains.map((chain) => ringsOf(site, chain)));
+function* objectsIn(site: Site, chains: readonly Chain[]): Steps<Rings[]> {
+  const objects: Rings[] = [];
+  for (const chain of chains) objects.push(chain.joints.some(isClosed) ? yield* ringsOf(site, chain) : chain.traces);
+  yield;
+  return believed(site, objects);
+}
 
 export function* objectsOf(site: Site, traces: readonly Trace[]): Steps<Rings[]> {
-  return objectsIn(site, yield* chainsOf(site, withoutFittings(site, traces)));
+  return yield* objectsIn(site, yield* chainsOf(site, withoutFittings(site, traces)));
 }
 
 /** The named groups that are each one ring or shell; null as soon as they cannot hold enough of the points. */
@@ -54,7 +60,7 @@ export function* objectsNamed(site: Site, naming: Naming): Steps<Rings[] | null>
   const traces = yield* namedTraces(site, groups, isObeyed);
   if (!traces) return null;
   const chains = yield* chainsOf(site, traces);
-  let objects = objectsIn(site, chains);
+  let objects = yield* objectsIn(site, chains);
   const rings = objects.flat();
   const separations = chains.flatMap(({ joints }) => joints.map(({ separation }) => separation));
   const apart = separations.filter((separation) => separation > 0);

@@ -8,7 +8,7 @@ import { LIMITS } from './limits';
 import { PARALLEL, separation } from './neighbours';
 import { nearTo, type Hoop, type Outline } from './outline';
 import { setTaken, settleIn, surroundingsOf, type Pool } from './pool';
-import { looksBuilt, traceSettled, type Trace } from './trace';
+import { isThin, looksBuilt, traceSettled, type Trace } from './trace';
 
 /** The evidence that is worth a closer look. */
 const PROMISING = 6;
@@ -20,22 +20,27 @@ const SEEDS_FOR_NEXT = 3;
 /** The evidence that chance gives the best circle through three of so many points. */
 const chanceAmong = (count: number): number => Math.log(Math.min(count, 100) ** 3 / 6);
 
-const canStandAlone = ({ site }: Pool, outline: Outline): boolean =>
-  outline.spots >= LIMITS.provingSpots &&
-  // Some circle passes through any three bunches of stray shots.
-  outline.filledDeg >= Math.max(LIMITS.leastLoneArcDeg, Math.min(150, 0.6 * outline.arcDeg)) &&
-  outline.scatter <= 2 * LIMITS.roundScatter * outline.radius &&
-  looksBuilt(site, outline);
+function canStandAlone({ site }: Pool, outline: Outline): boolean {
+  const { spots, arcDeg, filledDeg, scatter, radius } = outline;
+  // Some circle passes roughly through any three bunches of stray shots.
+  const isBunched = filledDeg < Math.max(LIMITS.leastLoneArcDeg, Math.min(150, 0.6 * arcDeg));
+  const mostScatter = isBunched ? LIMITS.roundScatter / 8 : 2 * LIMITS.roundScatter;
+  return spots >= LIMITS.provingSpots && arcDeg >= LIMITS.leastLoneArcDeg && scatter <= mostScatter * radius && looksBuilt(site, outline);
+}
 
 /** The ring through a point that follows on from the last one. */
-function ringAfter(pool: Pool, last: Hoop, seed: number): Settled | null {
+function ringAfter(pool: Pool, last: Hoop, count: number, seed: number): Settled | null {
   const { site } = pool;
   const across = (near: readonly number[], axis: Vec): Settled | null => {
     const rough = hoopAcross(site, seed, near, axis);
     return rough && settleIn(pool, rough);
   };
   const run = dot(subtract(pointAt(site, seed), last.center), last.normal);
-  const ring = across(pool.within(along(last.center, last.normal, run), (1 + LIMITS.alike) * last.radius, 'space'), last.normal);
+  const { normal, radius } = last;
+  const ahead: Hoop = { view: 'space', center: along(last.center, normal, run), normal, radius };
+  const straightOn = settleIn(pool, ahead);
+  if (straightOn && straightOn.members.length >= count && Math.abs(dot(normal, straightOn.outline.normal)) > AS_EXPECTED) return straightOn;
+  const ring = across(surroundingsOf(pool, ahead), normal);
   if (!ring || Math.abs(run) < last.radius / 2) return ring;
   // Halves of two rings can make a slanting one. Its centre still shows how the line has curved.
   const chord = normalize(subtract(ring.outline.center, last.center));
@@ -51,15 +56,16 @@ function nextRing(pool: Pool, last: Trace): { trace: Trace; evidence: number } |
   const { center, normal, radius } = hoop;
   const near = pool.nearest(center, 2 * SEEDS_FOR_NEXT, 'space');
   const onWall = nearTo(site, near, { center, normal, radius, view: 'plan' }, LIMITS.alike * radius);
+  const enough = 0.8 * last.members.length;
   let best: { trace: Trace; evidence: number } | null = null;
   for (const seed of onWall.slice(0, SEEDS_FOR_NEXT)) {
-    const ring = ringAfter(pool, hoop, seed);
+    const ring = ringAfter(pool, hoop, enough, seed);
     if (!ring || ring.evidence <= (best?.evidence ?? NEXT.least)) continue;
     if (Math.abs(dot(ring.outline.normal, normal)) < PARALLEL && ring.evidence < NEXT.turned) continue;
     const trace = traceSettled(site, ring, true);
     if (separation(site, last, trace) < LIMITS.gapProof) continue;
     best = { trace, evidence: ring.evidence };
-    if (ring.members.length >= 0.8 * last.members.length) break;
+    if (ring.members.length >= enough) break;
   }
   return best;
 }
@@ -85,7 +91,7 @@ function* stringFrom(pool: Pool, first: Trace, ownEvidence: number): Steps<Trace
   return [];
 }
 
-const isShell = (pool: Pool, wall: Settled | null): wall is Settled =>
+const isWall = (pool: Pool, wall: Settled | null): wall is Settled =>
   wall !== null && canStandAlone(pool, wall.outline) && wall.evidence - chanceAmong(pool.indexes.length) >= LIMITS.proof;
 
 /** A section that reaches out of the points gathered may have been cut short, and is left for its own turn. */
@@ -96,6 +102,7 @@ const isInside = (column: Hoop, { outline: { center, radius } }: Trace): boolean
 /** The sections of a tower, a shell or a string of rings, of which a settled hoop is a part. */
 function* wholeOf(pool: Pool, part: Settled): Steps<Trace[]> {
   const { site } = pool;
+  if (part.outline.view === 'plan' && !isThin(part.outline) && !canStandAlone(pool, part.outline)) return [];
   const trace = traceSettled(site, part, true);
   const { plan } = trace;
   if (plan) {
@@ -103,7 +110,7 @@ function* wholeOf(pool: Pool, part: Settled): Steps<Trace[]> {
     if (stack) return stack.filter((section) => isInside(plan, section));
     // One sweep across a tank lies in a plane too.
     const wall = part.outline.view === 'plan' ? part : settleIn(pool, plan);
-    if (isShell(pool, wall) && (wall === part || (wall.members.length > part.members.length && wall.evidence > part.evidence))) {
+    if (isWall(pool, wall) && (wall === part || (wall.members.length > part.members.length && wall.evidence > part.evidence))) {
       return (yield* stackAlong(site, wall.members, UP)) ?? [wall === part ? trace : traceSettled(site, wall, true)];
     }
   }

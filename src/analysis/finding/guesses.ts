@@ -40,11 +40,12 @@ function hoopThrough({ x, y, z }: Cloud, triple: Triple, view: View): Hoop | nul
 /** The hoop through one of the triples that most of the sample lies closest to. */
 function bestHoop(cloud: Cloud, triples: readonly Triple[], sample: readonly number[], view: View): Hoop | null {
   let best: Hoop | null = null;
+  const distances = new Float64Array(sample.length);
   let bestScore = 0;
   for (let t = 0; t < triples.length; t++) {
     const hoop = hoopThrough(cloud, triples[t], view);
     if (!hoop) continue;
-    const distances = distancesFrom(cloud, sample, hoop);
+    distancesFrom(cloud, sample, hoop, distances);
     const thickest = LIMITS.thickest * hoop.radius;
     let score = 0;
     for (let k = 0, count = sample.length; k < count; k++) {
@@ -61,7 +62,7 @@ function bestHoop(cloud: Cloud, triples: readonly Triple[], sample: readonly num
 export function hoopAmong(cloud: Cloud, sample: readonly number[], view: View): Hoop | null {
   const random = seededRandom(sample.length);
   const any = (): number => sample[Math.floor(random() * sample.length)];
-  return bestHoop(cloud, Array.from({ length: DRAWS }, () => [any(), any(), any()]), sample, view);
+  return bestHoop(cloud, Array.from({ length: Math.min(DRAWS, 3 * sample.length) }, () => [any(), any(), any()]), sample, view);
 }
 
 /** The best of some random hoops through the first point. Near ones are drawn most, for the sake of small rings. */

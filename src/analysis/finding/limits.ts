@@ -46,6 +46,8 @@ export const LIMITS = {
   plumbDeg: 5,
   /** Smaller circles are repeats or bolt holes, and larger ones may be three stations. */
   pileRadiusMetres: { least: 0.04, most: 1.6 },
+  /** A doubtful pile must stand this near another. */
+  pileSpacing: 30,
   /** Two rings closer than this are a pair of flanges or a pile, not a tower or a tunnel. */
   longMetres: 5,
 } as const;

@@ -14,15 +14,16 @@ export function offWall({ center, normal, radius, from, to }: Outline, point: Ve
 }
 
 /** For each point, the index of the nearest wall that it may be a bad shot of, or -1. */
-export function* nearestWalls(points: readonly Vec[], walls: readonly Outline[]): Steps<Int32Array> {
+export function* nearestWalls(points: readonly Vec[], walls: readonly Outline[], metre: number): Steps<Int32Array> {
   const nearest = new Int32Array(points.length).fill(-1);
   if (points.length === 0) return nearest;
   const least = new Float64Array(points.length).fill(Infinity);
   const tree = pointTree(cloudOf(points), allIndexes(points.length));
   const claim = (wall: Outline, index: number): void => {
+    const reach = Math.max(LIMITS.nearWall * wall.radius, Math.min(LIMITS.roundScatterMetres * metre, wall.radius / 2));
     for (const i of tree.within(wall.center, 2 * wall.radius, wall.view)) {
       const { radial, distance } = offWall(wall, points[i]);
-      const isNear = distance <= LIMITS.nearWall * wall.radius || radial <= LIMITS.onWall * wall.radius;
+      const isNear = distance <= reach || radial <= LIMITS.onWall * wall.radius;
       if (!isNear || distance >= least[i]) continue;
       least[i] = distance;
       nearest[i] = index;

@@ -1,4 +1,4 @@
-import { sampleIndexes } from '../../math/cloud';
+import { sampleOf } from './order';
 import { mapInSteps, type Steps } from '../../math/steps';
 import type { Findable } from './found';
 
@@ -44,7 +44,7 @@ function runsOn(points: readonly Findable[], names: Naming['names']): boolean {
 }
 
 function* namingBy(points: readonly Findable[], { basis, nameOf, isDigits }: Reading, isChosen: boolean): Steps<Naming | null> {
-  const sample = basis === 'id' ? sampleIndexes(points.length, SAMPLE).map((i) => points[i]) : points;
+  const sample = basis === 'id' ? sampleOf(points, SAMPLE) : points;
   if (!sample.some(nameOf)) return null;
   const names = yield* mapInSteps(points, (point) => nameOf(point) || null);
   if (basis !== 'column' && names.every((name) => name === names[0])) return null;

@@ -48,10 +48,11 @@ function inLine(first: Outline | null, second: Outline | null, areProven: boolea
   if (!first || !second) return null;
   const small = Math.min(first.radius, second.radius);
   const large = Math.max(first.radius, second.radius);
-  if (large >= LIMITS.radiusRatio * small) return null;
   const step = stepBetween(first, second);
   const run = Math.abs(step.along);
   const play = LIMITS.alike * small;
+  // The bowl of a water tower is far wider than its stem.
+  if (large >= LIMITS.radiusRatio * small) return areProven && Math.min(first.spots, second.spots) >= LIMITS.provingSpots && run > large / 2 && step.across < small / 2 ? step : null;
   if (first.view === 'plan') {
     const isAbove = step.across <= Math.min(play + LIMITS.mostRake * run, small + large);
     return isAbove && (areProven || large - small <= 2 * play + MOST_TAPER * run) ? step : null;
@@ -94,7 +95,7 @@ export function sameRingReach({ metre, decimalStep }: Site, radius: number): num
 function areSectors({ first, second, axis }: Step): boolean {
   const between = subtract(second.centroid, first.centroid);
   const along = Math.abs(dot(between, axis));
-  return acrossOf(between, along) > Math.max(first.radius, SECTOR_STAGGER * along);
+  return along < first.radius / 2 && acrossOf(between, along) > Math.max(first.radius, SECTOR_STAGGER * along);
 }
 
 function stretchAlong({ x, y, z }: Site, { members }: Trace, axis: Vec): { from: number; to: number } {
@@ -118,8 +119,11 @@ function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis }: St
   if (gap <= sameRingReach(site, first.radius)) return 0;
   if (!areNamed(a, b)) {
     if (gap <= Math.max(near.to - near.from, far.to - far.from)) return 0;
-    // Three shots close beside a larger ring had the wrong target height.
-    if (Math.min(first.spots, second.spots) === 3 && (a.isProven || b.isProven) && gap < first.radius) return 0;
+    if (gap <= LIMITS.worseTogether.unnamed * Math.max(first.scatter, second.scatter)) return 0;
+    // A few shots close beside a larger ring had the wrong target height.
+    const fewest = Math.min(first.spots, second.spots);
+    const close = fewest === 3 ? 1 : fewest < LIMITS.provingSpots ? LIMITS.nearWall : 0;
+    if (a.isProven !== b.isProven && gap < close * first.radius) return 0;
   }
   // Each shot between the outermost two must miss the gap and, if it is named, fall on its own side of it.
   const each = Math.max(1e-3, 1 - gap / span) / (areNamed(a, b) ? 2 : 1);

@@ -1,21 +1,32 @@
-import { allIndexes, cloudOf, sampleIndexes } from '../../math/cloud';
+import { threePointCircle } from '../../fitting/three-points';
+import { allIndexes, cloudOf } from '../../math/cloud';
 import type { Findable, Search } from './found';
 import { LIMITS } from './limits';
-import { outlineOf } from './outline';
+import { sampleOf } from './order';
+import { nearTo, outlineOf } from './outline';
 
-const SAMPLE = 60;
+const SAMPLE = 48;
 
-/** Whether every included point lies so close to the ring of a small sample that there can be no other. */
-export function isPlainlyOneRing(points: readonly Findable[], { metre }: Search): boolean {
-  const sample = sampleIndexes(points.length, SAMPLE).map((i) => points[i]).filter(({ included }) => included);
-  const ring = outlineOf(cloudOf(sample), allIndexes(sample.length), 'space');
+/**
+ * Where nearly all of many points lie closely on one ring: a sample of that ring, and the included points
+ * that are off it. Any other ring is among these.
+ */
+export function glanceAt(points: readonly Findable[], { metre }: Search): { on: Findable[]; off: Findable[] } | null {
+  if (points.length < 2 * SAMPLE) return null;
+  const sample = sampleOf(points, SAMPLE).filter(({ included }) => included);
+  const cloud = cloudOf(sample);
+  const [start] = sample.length < SAMPLE / 2 ? [] : threePointCircle(cloud, SAMPLE / 2);
+  if (!start) return null;
+  const on = nearTo(cloud, allIndexes(cloud.count), { ...start, view: 'space' }, LIMITS.sameRing * start.radius);
+  const ring = outlineOf(cloud, on, 'space');
   // Three piles far apart are three spots on one circle.
-  if (!ring || 2 * ring.spots <= sample.length) return false;
+  if (!ring || 2 * ring.spots <= sample.length) return null;
   const reach = Math.min(LIMITS.sameRing * ring.radius, LIMITS.sameRingMetres * metre) / 2;
   const least = (ring.radius - reach) ** 2;
   const most = (ring.radius + reach) ** 2;
   const { x: cx, y: cy, z: cz } = ring.center;
   const { x: nx, y: ny, z: nz } = ring.normal;
+  const off: Findable[] = [];
   for (let i = 0, count = points.length; i < count; i++) {
     const point = points[i];
     const dx = point.x - cx;
@@ -23,7 +34,7 @@ export function isPlainlyOneRing(points: readonly Findable[], { metre }: Search)
     const dz = point.z - cz;
     const along = dx * nx + dy * ny + dz * nz;
     const square = dx * dx + dy * dy + dz * dz;
-    if ((along > reach || along < -reach || square < least || square > most) && point.included) return false;
+    if ((along > reach || along < -reach || square < least || square > most) && point.included) off.push(point);
   }
-  return true;
+  return 4 * off.length < points.length ? { on: on.map((i) => sample[i]), off } : null;
 }

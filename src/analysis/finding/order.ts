@@ -1,3 +1,8 @@
+import { sampleIndexes } from '../../math/cloud';
+
+export const sampleOf = <Item>(items: readonly Item[], most: number): readonly Item[] =>
+  items.length <= most ? items : sampleIndexes(items.length, most).map((i) => items[i]);
+
 /** Indexes by ascending value. Each rides in the low digits of its key, since Hermes is slow to call a comparator. */
 export function ascendingOrder(values: ArrayLike<number>): number[] {
   const count = values.length;

@@ -4,6 +4,7 @@ import { covarianceOf } from '../../fitting/plane';
 import { pick, type Cloud } from '../../math/cloud';
 import { DEGREE, UP, type Vec } from '../../math/vector';
 import { LIMITS } from './limits';
+import { sampleOf } from './order';
 import type { View } from './point-tree';
 
 /** In plan it stands for a plumb wall of any height; in space, for a ring in its own plane. */
@@ -29,6 +30,7 @@ export interface Outline extends Hoop {
   readonly spots: number;
 }
 
+const MOST_FITTED = 400;
 const LEVEL = planeBasis(UP);
 /** A shot so close to another would lie on any circle that the other does. */
 const REPEAT = { meanSteps: 0.15, scatters: 6 };
@@ -60,7 +62,7 @@ function coverage(ascending: Float64Array, scatterDeg: number): Pick<Outline, 'a
 /** Null where the shots show too little of a circle. */
 export function outlineOf(site: Cloud, indexes: readonly number[], view: View): Outline | null {
   if (indexes.length < 3) return null;
-  const cloud = pick(site, indexes);
+  const cloud = pick(site, sampleOf(indexes, MOST_FITTED));
   const fit =
     view === 'plan'
       ? fitCircleIn(cloud, covarianceOf(cloud).centroid, LEVEL, { plane: 'level' })
@@ -86,14 +88,13 @@ export function outlineOf(site: Cloud, indexes: readonly number[], view: View): 
   return { view, center, normal, radius, centroid, scatter, from, to, arcDeg, filledDeg, spots };
 }
 
-export function distancesFrom({ x, y, z }: Cloud, indexes: readonly number[], hoop: Hoop): Float64Array {
+export function distancesFrom({ x, y, z }: Cloud, indexes: readonly number[], hoop: Hoop, distances = new Float64Array(indexes.length)): Float64Array {
   const { x: cx, y: cy, z: cz } = hoop.center;
   const { x: nx, y: ny, z: nz } = hoop.normal;
   const { radius } = hoop;
   const { sqrt } = Math;
   const rise = hoop.view === 'plan' ? 0 : 1;
   const count = indexes.length;
-  const distances = new Float64Array(count);
   for (let k = 0; k < count; k++) {
     const i = indexes[k];
     const dx = x[i] - cx;

@@ -1,92 +1,110 @@
 import type { Steps } from '../../math/steps';
-import { normalize, subtract, UP } from '../../math/vector';
-import { isPileSized, pileRadiusOf } from './belief';
-import { clusterAt, spoiltPileAt } from './clusters';
+import { UP } from '../../math/vector';
+import { clusterAt, spoiltPile } from './clusters';
+import { acrossAxes, byDraws, sectionOf, type Finder } from './finders';
+import { isShell } from './fittings';
 import { bestStack, principalAxes } from './gaps';
-import { growBest } from './grow';
-import { hoopAcross, hoopFrom } from './guesses';
 import { LIMITS } from './limits';
-import { poolOf, setTaken, type Pool } from './pool';
-import { pointAt, type Site } from './site';
+import { sampleOf } from './order';
+import { nearTo } from './outline';
+import { isPileSized, pileRadiusOf } from './belief';
+import { poolOf, setTaken, surroundingsOf, type Pool } from './pool';
+import type { Site } from './site';
 import { isThin, sizeOf, type Trace } from './trace';
 
-type Finder = (pool: Pool, seed: number) => Steps<Trace[]>;
+/** What has been found so far, and what is left. */
+interface Hunt {
+  pool: Pool;
+  free: number;
+  /** Runs on from sweep to sweep, so that each starts from other points. */
+  turn: number;
+  readonly found: Trace[];
+}
 
 /** Up to so many points, rings may be too sparse to stand out, and gaps are tried first. */
 const FEW_POINTS = 300;
-const NEAREST = { forAxes: 96, forDraws: 48 };
 /** How many points in a row may give nothing before a finder is put away. */
-const PATIENCE = { first: 12, last: 40, clusters: 300 };
-/** Dense shots show no curve among their nearest, so each wider look keeps one in so many. */
-const THINNING = 6;
+const PATIENCE = { short: 6, usual: 12, long: 48, clusters: 300 };
+/** Dense shots show no curve among their nearest, so each wider look keeps one in so many, down to a few. */
+const THINNING = { factor: 6, downTo: 48 };
 
-/** Rings that lie closer together than their shots do are seen only along their axis. */
-function* acrossAxes(pool: Pool, seed: number): Steps<Trace[]> {
-  const { site } = pool;
-  const at = pointAt(site, seed);
-  const near = pool.nearest(at, NEAREST.forAxes, 'space');
-  if (near.length < LIMITS.provingSpots) return [];
-  const axes = [...principalAxes(site, near), normalize(subtract(pointAt(site, near[1]), at))];
-  return yield* growBest(pool, axes.map((axis) => hoopAcross(site, seed, near, axis)), near);
+function huntAmong(site: Site, indexes: readonly number[], found: Trace[]): Hunt {
+  const taken = new Uint8Array(site.count);
+  for (const { members } of found) setTaken({ taken }, members, true);
+  const pool = poolOf(site, indexes, taken);
+  return { pool, free: pool.indexes.length, turn: 0, found };
 }
 
-const byDraws = (thinned: Pool | null): Finder =>
-  function* (pool, seed) {
-    const { site } = pool;
-    const near = (thinned ?? pool).nearest(pointAt(site, seed), NEAREST.forDraws, 'space');
-    if (near.length < LIMITS.provingSpots) return [];
-    return yield* growBest(pool, [hoopFrom(site, near, 'plan'), hoopFrom(site, near, 'space')], near);
-  };
+function take(hunt: Hunt, trace: Trace): void {
+  const { pool } = hunt;
+  const { members, outline } = trace;
+  setTaken(pool, members, true);
+  // Stairs and seams would only be found to be fittings later.
+  const hasFittings = members.length > THINNING.downTo && isShell(pool.site, trace);
+  const fittings = hasFittings ? nearTo(pool.site, surroundingsOf(pool, outline), outline, LIMITS.thickest * outline.radius) : [];
+  const beside = fittings.filter((i) => pool.site.z[i] > outline.center.z + outline.from && pool.site.z[i] < outline.center.z + outline.to);
+  setTaken(pool, beside, true);
+  hunt.free -= members.length + beside.length;
+  hunt.found.push(trace);
+}
 
-/** Tries points in turn for an object through them, small objects first: a row of piles is a circle too. */
+function* sweep(hunt: Hunt, find: Finder, patience: number, seeds = hunt.pool.indexes): Steps<void> {
+  const { site, taken } = hunt.pool;
+  const seedsAStep = find === clusterAt ? 20 : 2;
+  for (let seen = 0, tried = 0, misses = 0; seen < seeds.length && misses < patience && hunt.free >= 3; seen++) {
+    const seed = seeds[hunt.turn++ % seeds.length];
+    if (taken[seed] === 1) continue;
+    const traces = yield* find(hunt.pool, seed);
+    misses = traces.length > 0 ? 0 : misses + 1;
+    traces.forEach((trace) => take(hunt, trace));
+    if (4 * hunt.free < hunt.pool.indexes.length) hunt.pool = poolOf(site, hunt.pool.indexes, taken);
+    if (++tried % seedsAStep === 0) yield;
+  }
+}
+
+/** From near to wide, since a curved tunnel is a circle too when seen from afar. */
+function* sweepForRings(hunt: Hunt, patience: number): Steps<void> {
+  const brief = Math.min(patience, PATIENCE.usual);
+  yield* sweep(hunt, acrossAxes, PATIENCE.usual);
+  yield* sweep(hunt, byDraws(null), patience);
+  for (let share = 1; hunt.free * share > THINNING.downTo; share /= THINNING.factor) {
+    const { site, indexes, taken } = hunt.pool;
+    const kept = indexes.length * Math.max(share / THINNING.factor, THINNING.downTo / hunt.free);
+    yield* sweep(hunt, byDraws(poolOf(site, indexes.slice(0, kept), taken)), brief);
+  }
+}
+
+/** What is left in or round a tower may be another of its sections. */
+function* sweepForSections(hunt: Hunt): Steps<void> {
+  const { pool, found } = hunt;
+  const isSection = (trace: Trace): boolean => trace.isProven && trace.plan !== null && isThin(trace.plan) && !isPileSized(pool.site, trace);
+  const sections = sampleOf(found.filter(isSection), PATIENCE.long);
+  const beside = sections.flatMap(({ outline }) => pool.within(outline.center, 1.7 * outline.radius, 'plan'));
+  yield* sweep(hunt, sectionOf(sections), PATIENCE.long, [...new Set(beside)]);
+}
+
+/** Tries points in turn for an object through them, small objects first: a ring of piles is a circle too. */
 function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]): Steps<Trace[]> {
-  const taken = new Uint8Array(site.count);
-  for (const { members } of known) setTaken({ taken }, members, true);
-  let pool = poolOf(site, indexes, taken);
-  let free = pool.indexes.length;
-  let turn = 0;
-  const found: Trace[] = [];
-
-  function* sweep(find: Finder, patience: number, seeds = pool.indexes): Steps<void> {
-    for (let tried = 0, misses = 0; tried < seeds.length && misses < patience && free >= 3; tried++) {
-      const seed = seeds[turn++ % seeds.length];
-      if (taken[seed] === 1) continue;
-      const traces = yield* find(pool, seed);
-      misses = traces.length > 0 ? 0 : misses + 1;
-      for (const trace of traces) {
-        setTaken(pool, trace.members, true);
-        found.push(trace);
-      }
-      free -= sizeOf(traces);
-      if (4 * free < pool.indexes.length) pool = poolOf(site, pool.indexes, taken);
-      if (turn % 16 === 0) yield;
-    }
-  }
-
+  let hunt = huntAmong(site, indexes, [...known]);
+  const pileRadius = (): number | null => pileRadiusOf(site, hunt.found.map((trace) => [trace]));
   yield;
-  yield* sweep(clusterAt, PATIENCE.clusters / 4);
-  for (let before = -1, patience = PATIENCE.first; found.length > before; patience = PATIENCE.last) {
-    before = before < 0 ? 0 : found.length;
-    yield* sweep(acrossAxes, PATIENCE.first);
-    yield* sweep(byDraws(null), patience);
-    for (let share = THINNING; (free * THINNING) / share > NEAREST.forDraws; share *= THINNING) {
-      const kept = Math.max(pool.indexes.length / share, (pool.indexes.length * NEAREST.forDraws) / free);
-      yield* sweep(byDraws(poolOf(site, pool.indexes.slice(0, kept), taken)), PATIENCE.first);
-    }
-  }
-  // What is left in or round a tower may be another of its sections.
-  const sections = found.flatMap((trace) => (trace.plan && isThin(trace.plan) && !isPileSized(site, trace) ? trace.plan : []));
-  const beside = sections.slice(0, PATIENCE.last).flatMap(({ center, radius }) => pool.within(center, 2 * radius, 'plan'));
-  yield* sweep(byDraws(null), PATIENCE.last, [...new Set(beside)]);
-  yield* sweep(clusterAt, PATIENCE.clusters);
+  yield* sweep(hunt, clusterAt, PATIENCE.long);
+  // Clusters that prove not to be piles may be parts of something larger.
+  const hasPiles = pileRadius() !== null;
+  const kept = hunt.found.filter((trace, k) => k < known.length || trace.isProven || (hasPiles && isPileSized(site, trace)));
+  if (kept.length < hunt.found.length) hunt = huntAmong(site, indexes, kept);
 
-  const radius = pileRadiusOf(site, [...known, ...found].map((trace) => [trace]));
-  if (radius !== null) {
-    yield* sweep(function* (from, seed) {
-      return spoiltPileAt(from, seed, radius);
-    }, PATIENCE.clusters);
+  // Small objects are hit upon only once the large ones are out of the way.
+  if (hunt.free > PATIENCE.long) yield* sweepForRings(hunt, PATIENCE.short);
+  for (let before = Infinity; hunt.free < 0.75 * before; ) {
+    before = hunt.free;
+    yield* sweepForRings(hunt, PATIENCE.long);
   }
-  return found;
+  yield* sweepForSections(hunt);
+  yield* sweep(hunt, clusterAt, PATIENCE.clusters);
+  const radius = pileRadius();
+  if (radius !== null) yield* sweep(hunt, spoiltPile(radius, hunt.found), PATIENCE.clusters);
+  return hunt.found.slice(known.length);
 }
 
 /** The rings and shells that geometry alone shows among some points, beside those that are `known`. */

@@ -1,4 +1,4 @@
-import { sampleIndexes } from '../../math/cloud';
+import { sampleOf } from './order';
 import { settle, type Settled } from './contrast';
 import { hoopAmong } from './guesses';
 import { LIMITS } from './limits';
@@ -54,20 +54,32 @@ const proves = (site: Site, outline: Outline, evidence: number): boolean =>
 function better(plan: Outline | null, space: Outline | null): Outline | null {
   if (!plan || !space) return plan ?? space;
   // One station sees less than half of a wall.
-  const isTiltedRing = space.arcDeg > 180 && CLEARLY_BETTER * depthOf(space) < depthOf(plan);
+  const isTiltedRing = space.arcDeg > 180 && space.scatter < 2 * plan.scatter && CLEARLY_BETTER * depthOf(space) < depthOf(plan);
   const isRounder = CLEARLY_BETTER * space.scatter < plan.scatter;
   return space.spots > 3 && isThin(space) && (isTiltedRing || isRounder) ? space : plan;
 }
 
-/** All of the shots as one ring, if they scatter by no more than `most` of its radius. */
-export function traceAll(site: Site, members: readonly number[], most: number = LIMITS.roundScatter): Trace | null {
-  // With a far station among them, the shots of a ring are one spot on a huge circle.
-  const ifSpread = (outline: Outline | null): Outline | null =>
-    outline && outline.spots >= Math.min(4, members.length / 2) ? outline : null;
-  const plan = ifSpread(ifRound(outlineOf(site, members, 'plan'), most));
-  const space = plan && isThin(plan) ? null : ifSpread(ringInSpace(site, members, most));
+/** With a far station among them, the shots of a ring are one spot on a huge circle. */
+const ifSpread = (outline: Outline | null, count: number): Outline | null =>
+  outline && outline.spots >= Math.min(4, count / 2) ? outline : null;
+
+function traceWith(site: Site, members: readonly number[], plan: Outline | null, most: number): Trace | null {
+  const space = plan && isThin(plan) ? null : ifSpread(ringInSpace(site, members, most), members.length);
   const outline = better(plan, space);
   return outline && { members, plan, space, outline, isProven: proves(site, outline, evidenceOf(outline)), name: null };
+}
+
+const ringInPlan = (site: Site, members: readonly number[], most: number): Outline | null =>
+  ifSpread(ifRound(outlineOf(site, members, 'plan'), most), members.length);
+
+/** All of the shots as one ring, if they scatter by no more than `most` of its radius. */
+export const traceAll = (site: Site, members: readonly number[], most: number = LIMITS.roundScatter): Trace | null =>
+  traceWith(site, members, ringInPlan(site, members, most), most);
+
+/** The same for shots that must look round from above. */
+export function traceInPlan(site: Site, members: readonly number[]): Trace | null {
+  const plan = ringInPlan(site, members, LIMITS.onWall);
+  return plan && traceWith(site, members, plan, LIMITS.onWall);
 }
 
 export function traceSettled(site: Site, { members, outline }: Settled, isProven: boolean): Trace {
@@ -82,7 +94,7 @@ export function traceMost(site: Site, group: readonly number[]): Trace | null {
   const whole = traceAll(site, group, LIMITS.thickest);
   const isSound = whole && ifRound(whole.outline) && (whole.isProven || whole.outline.spots === group.length);
   if (isSound || group.length < LIMITS.provingSpots) return whole;
-  const sample = sampleIndexes(group.length, SAMPLE).map((k) => group[k]);
+  const sample = sampleOf(group, SAMPLE);
   let best: Settled | null = null;
   for (const view of ['plan', 'space'] as const) {
     const rough = hoopAmong(site, sample, view);

@@ -1,0 +1,46 @@
+import type { Steps } from '../../math/steps';
+import { normalize, subtract, UP } from '../../math/vector';
+import { principalAxes } from './gaps';
+import { growBest } from './grow';
+import { hoopAcross, hoopFrom } from './guesses';
+import { LIMITS } from './limits';
+import { separation } from './neighbours';
+import { settleIn, type Pool } from './pool';
+import { pointAt } from './site';
+import { traceSettled, type Trace } from './trace';
+
+/** Looks for the rings of an object through or near one free point. */
+export type Finder = (pool: Pool, seed: number) => Steps<Trace[]>;
+
+const NEAREST = { forAxes: 96, forDraws: 48, forSections: 24 };
+
+/** Rings that lie closer together than their shots do are seen only along their axis. */
+export function* acrossAxes(pool: Pool, seed: number): Steps<Trace[]> {
+  const { site } = pool;
+  const at = pointAt(site, seed);
+  const near = pool.nearest(at, NEAREST.forAxes, 'space');
+  if (near.length < LIMITS.provingSpots) return [];
+  const axes = [...principalAxes(site, near), normalize(subtract(pointAt(site, near[1]), at))];
+  return yield* growBest(pool, axes.map((axis) => hoopAcross(site, seed, near, axis)), near);
+}
+
+/** Among the nearest points, or the nearest of a thinned set. */
+export const byDraws = (thinned: Pool | null): Finder =>
+  function* (pool, seed) {
+    const { site } = pool;
+    const near = (thinned ?? pool).nearest(pointAt(site, seed), NEAREST.forDraws, 'space');
+    if (near.length < LIMITS.provingSpots) return [];
+    return yield* growBest(pool, [hoopFrom(site, near, 'plan'), hoopFrom(site, near, 'space')], near);
+  };
+
+/** A level ring needs less evidence where it stands over or under a known one. */
+export const sectionOf = (sections: readonly Trace[]): Finder =>
+  function* (pool, seed) {
+    const { site } = pool;
+    const rough = hoopAcross(site, seed, pool.nearest(pointAt(site, seed), NEAREST.forSections, 'space'), UP);
+    const ring = rough && settleIn(pool, rough);
+    if (!ring || ring.evidence < LIMITS.proof) return [];
+    const trace = traceSettled(site, ring, false);
+    return sections.some((section) => separation(site, section, trace) >= LIMITS.gapProof) ? [trace] : [];
+  };
+
