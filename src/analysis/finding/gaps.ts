@@ -1,8 +1,9 @@
 import { covarianceOf } from '../../fitting/plane';
+import { nearIndexes } from '../../fitting/spots';
 import { pick, type Cloud } from '../../math/cloud';
 import { jacobiEigen } from '../../math/jacobi';
 import type { Steps } from '../../math/steps';
-import { distance, type Vec } from '../../math/vector';
+import { dot, type Vec } from '../../math/vector';
 import { depthOf } from './outline';
 import { LIMITS } from './limits';
 import { areClear, separation, stepOf } from './neighbours';
@@ -14,15 +15,9 @@ const BREAKS_TRIED = 4;
 const MOST_RUNS = 4;
 const GROUPS_A_STEP = 20;
 const LEAST_GAP_RATIO = 1.5;
-/** In median distances from the middle of the points. */
-const FAR = 4;
 
 /** Cuts along a direction at every gap above a size. The sizes are the clearest breaks between large gaps and small. */
-export function* cutsAlong(
-  { x, y, z }: Cloud,
-  indexes: readonly number[],
-  direction: Vec,
-): Generator<number[][]> {
+export function* cutsAlong({ x, y, z }: Cloud, indexes: readonly number[], direction: Vec): Generator<number[][]> {
   const places = indexes.map((i) => x[i] * direction.x + y[i] * direction.y + z[i] * direction.z);
   const order = ascendingOrder(places);
   const gaps = order.slice(1).map((k, at) => places[k] - places[order[at]]);
@@ -44,18 +39,8 @@ export function* cutsAlong(
 
 /** Without far points, since one station would turn the axes towards itself. */
 export function principalAxes(site: Site, indexes: readonly number[]): Vec[] {
-  const median = (values: ArrayLike<number>): number => new Float64Array(values).sort()[values.length >> 1];
-  const { x, y, z } = pick(site, indexes);
-  const middle = { x: median(x), y: median(y), z: median(z) };
-  const reaches = indexes.map((i) => distance(pointAt(site, i), middle));
-  const limit = FAR * median(reaches);
-  const { covariance } = covarianceOf(
-    pick(
-      site,
-      indexes.filter((_, k) => reaches[k] <= limit),
-    ),
-  );
-  return jacobiEigen(covariance).map(({ vector }) => vector);
+  const cloud = pick(site, indexes);
+  return jacobiEigen(covarianceOf(pick(cloud, nearIndexes(cloud))).covariance).map(({ vector }) => vector);
 }
 
 interface Run {
@@ -68,9 +53,7 @@ function runAmong(site: Site, traces: readonly Trace[]): Run | null {
   const runs: Run[] = [];
   const isBlunders = (trace: Trace, k: number): boolean =>
     trace.outline.spots === 3 &&
-    [traces[k - 1], traces[k + 1]].some(
-      (ring) => ring?.isProven && stepOf(ring, trace) && separation(site, ring, trace) === 0,
-    );
+    [traces[k - 1], traces[k + 1]].some((ring) => ring?.isProven && stepOf(ring, trace) && separation(site, ring, trace) === 0);
   for (const trace of traces.filter((each, k) => !isBlunders(each, k))) {
     const isTaken = runs.some((run) => {
       const last = run.traces[run.traces.length - 1];
@@ -101,10 +84,24 @@ function* stackOf(site: Site, groups: readonly number[][], count: number): Steps
   return !separations.includes(0) && areClear(separations, strays) ? traces : null;
 }
 
+/** Whether most points are in groups that are not far deeper than the gap to the next, which spares many fits. */
+function areLayers(site: Site, groups: readonly number[][], direction: Vec): boolean {
+  const placeOf = (i: number): number => dot(pointAt(site, i), direction);
+  const layers = groups
+    .filter(({ length }) => length >= 3)
+    .map((group) => ({ count: group.length, from: placeOf(group[0]), to: placeOf(group[group.length - 1]) }));
+  let balance = 0;
+  layers.forEach(({ count, from, to }, k) => {
+    const gap = Math.max(from - (layers[k - 1]?.to ?? from), (layers[k + 1]?.from ?? to) - to);
+    balance += 2 * gap > to - from ? count : -count;
+  });
+  return balance > 0;
+}
+
 /** The rings of one object that gaps along a direction cut most of the points into. */
 export function* stackAlong(site: Site, indexes: readonly number[], direction: Vec): Steps<Trace[] | null> {
   for (const groups of indexes.length < 6 ? [] : cutsAlong(site, indexes, direction)) {
-    if (groups.filter(({ length }) => length >= 3).length < 2) continue;
+    if (!areLayers(site, groups, direction)) continue;
     const bands = yield* stackOf(site, groups, indexes.length);
     if (!bands) continue;
     const stack: Trace[] = [];
@@ -130,11 +127,7 @@ const spreadInFile = ({ rows }: Site, traces: readonly Trace[]): number =>
  * Two rings shot at the same clock positions also make a stack of rectangles, each on a circle. So the direction
  * with the fewest rings is taken. At four shots a ring, only the order of the file can tell.
  */
-export function* bestStack(
-  site: Site,
-  indexes: readonly number[],
-  directions: readonly Vec[],
-): Steps<Trace[]> {
+export function* bestStack(site: Site, indexes: readonly number[], directions: readonly Vec[]): Steps<Trace[]> {
   const stacks: Trace[][] = [];
   for (const direction of directions) {
     const stack = yield* stackAlong(site, indexes, direction);
@@ -142,9 +135,5 @@ export function* bestStack(
     yield;
   }
   const redundancy = (stack: Trace[]): number => sizeOf(stack) - 2 * stack.length;
-  return (
-    stacks.sort(
-      (a, b) => redundancy(b) - redundancy(a) || spreadInFile(site, a) - spreadInFile(site, b),
-    )[0] ?? []
-  );
+  return stacks.sort((a, b) => redundancy(b) - redundancy(a) || spreadInFile(site, a) - spreadInFile(site, b))[0] ?? [];
 }

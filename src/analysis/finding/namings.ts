@@ -1,4 +1,4 @@
-import { sampleIndexes } from '../../math/cloud';
+import { sampleOf } from './order';
 import { mapInSteps, type Steps } from '../../math/steps';
 import type { Findable } from './found';
 
@@ -22,11 +22,9 @@ const READINGS: readonly Reading[] = [
   { basis: 'column', nameOf: ({ ringColumn }) => ringColumn },
   { basis: 'id', nameOf: ({ label }) => /^(.+)[-._/: ][^-._/: ]+$/.exec(label)?.[1] },
   { basis: 'id', nameOf: ({ label }) => /^(.*\D)\d+$/.exec(label)?.[1] ?? /^(.*\d)[a-z]$/i.exec(label)?.[1] },
-  ...[/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/].map((pattern): Reading => ({
-    basis: 'id',
-    nameOf: ({ label }) => pattern.exec(label)?.[1],
-    isDigits: true,
-  })),
+  ...[/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/].map(
+    (pattern): Reading => ({ basis: 'id', nameOf: ({ label }) => pattern.exec(label)?.[1], isDigits: true }),
+  ),
   { basis: 'code', nameOf: ({ code }) => code },
 ];
 
@@ -45,12 +43,8 @@ function runsOn(points: readonly Findable[], names: Naming['names']): boolean {
   return 2 * Math.min(ends.size, starts.size) >= all.size - 1;
 }
 
-function* namingBy(
-  points: readonly Findable[],
-  { basis, nameOf, isDigits }: Reading,
-  isChosen: boolean,
-): Steps<Naming | null> {
-  const sample = basis === 'id' ? sampleIndexes(points.length, SAMPLE).map((i) => points[i]) : points;
+function* namingBy(points: readonly Findable[], { basis, nameOf, isDigits }: Reading, isChosen: boolean): Steps<Naming | null> {
+  const sample = basis === 'id' ? sampleOf(points, SAMPLE) : points;
   if (!sample.some(nameOf)) return null;
   const names = yield* mapInSteps(points, (point) => nameOf(point) || null);
   if (basis !== 'column' && names.every((name) => name === names[0])) return null;

@@ -1,15 +1,4 @@
-import {
-  add,
-  DEGREE,
-  distance,
-  dot,
-  length,
-  normalize,
-  scale,
-  subtract,
-  UP,
-  type Vec,
-} from '../../math/vector';
+import { add, DEGREE, distance, dot, length, normalize, scale, subtract, UP, type Vec } from '../../math/vector';
 import { LIMITS } from './limits';
 import { outlineOf, type Outline } from './outline';
 import type { Site } from './site';
@@ -59,10 +48,11 @@ function inLine(first: Outline | null, second: Outline | null, areProven: boolea
   if (!first || !second) return null;
   const small = Math.min(first.radius, second.radius);
   const large = Math.max(first.radius, second.radius);
-  if (large >= LIMITS.radiusRatio * small) return null;
   const step = stepBetween(first, second);
   const run = Math.abs(step.along);
   const play = LIMITS.alike * small;
+  // The bowl of a water tower is far wider than its stem.
+  if (large >= LIMITS.radiusRatio * small) return areProven && Math.min(first.spots, second.spots) >= LIMITS.provingSpots && run > large / 2 && step.across < small / 2 ? step : null;
   if (first.view === 'plan') {
     const isAbove = step.across <= Math.min(play + LIMITS.mostRake * run, small + large);
     return isAbove && (areProven || large - small <= 2 * play + MOST_TAPER * run) ? step : null;
@@ -82,9 +72,7 @@ export function stepOf(a: Trace, b: Trace): Step | null {
   const areProven = (a.isProven && b.isProven) || (areNamed(a, b) && fewest > 3);
   const inPlan = (): Step | null => inLine(a.plan, b.plan, areProven);
   const inSpace = (): Step | null => inLine(a.space, b.space, areProven);
-  return a.outline.view === 'space' && b.outline.view === 'space'
-    ? (inSpace() ?? inPlan())
-    : (inPlan() ?? inSpace());
+  return a.outline.view === 'space' && b.outline.view === 'space' ? (inSpace() ?? inPlan()) : (inPlan() ?? inSpace());
 }
 
 /** Rings that are out of line, yet reach into each other, cannot be two objects. */
@@ -107,7 +95,7 @@ export function sameRingReach({ metre, decimalStep }: Site, radius: number): num
 function areSectors({ first, second, axis }: Step): boolean {
   const between = subtract(second.centroid, first.centroid);
   const along = Math.abs(dot(between, axis));
-  return acrossOf(between, along) > Math.max(first.radius, SECTOR_STAGGER * along);
+  return along < first.radius / 2 && acrossOf(between, along) > Math.max(first.radius, SECTOR_STAGGER * along);
 }
 
 function stretchAlong({ x, y, z }: Site, { members }: Trace, axis: Vec): { from: number; to: number } {
@@ -131,9 +119,11 @@ function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis }: St
   if (gap <= sameRingReach(site, first.radius)) return 0;
   if (!areNamed(a, b)) {
     if (gap <= Math.max(near.to - near.from, far.to - far.from)) return 0;
-    // Three shots close beside a larger ring had the wrong target height.
-    if (Math.min(first.spots, second.spots) === 3 && (a.isProven || b.isProven) && gap < first.radius)
-      return 0;
+    if (gap <= LIMITS.worseTogether.unnamed * Math.max(first.scatter, second.scatter)) return 0;
+    // A few shots close beside a larger ring had the wrong target height.
+    const fewest = Math.min(first.spots, second.spots);
+    const close = fewest === 3 ? 1 : fewest < LIMITS.provingSpots ? LIMITS.nearWall : 0;
+    if (a.isProven !== b.isProven && gap < close * first.radius) return 0;
   }
   // Each shot between the outermost two must miss the gap and, if it is named, fall on its own side of it.
   const each = Math.max(1e-3, 1 - gap / span) / (areNamed(a, b) ? 2 : 1);
@@ -144,16 +134,11 @@ function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis }: St
 
 function differAcross(site: Site, a: Trace, b: Trace, { first, second, across, facing }: Step): boolean {
   const least = sameRingReach(site, first.radius);
-  if (Math.min(first.spots, second.spots) < 4 || across + Math.abs(first.radius - second.radius) <= least)
-    return false;
+  if (Math.min(first.spots, second.spots) < 4 || across + Math.abs(first.radius - second.radius) <= least) return false;
   const areProven = a.isProven && b.isProven;
   const areWide = Math.min(first.arcDeg, second.arcDeg) >= LIMITS.leastLoneArcDeg;
   if (!areWide || !(areNamed(a, b) || (areProven && facing > PARALLEL))) return false;
-  const together = outlineOf(
-    site,
-    [...a.members, ...b.members],
-    first.view === 'plan' ? second.view : 'space',
-  );
+  const together = outlineOf(site, [...a.members, ...b.members], first.view === 'plan' ? second.view : 'space');
   const worse = LIMITS.worseTogether[areNamed(a, b) && areProven ? 'named' : 'unnamed'];
   return !together || together.scatter > Math.max(least / 3, worse * Math.max(first.scatter, second.scatter));
 }
@@ -167,5 +152,4 @@ export function separation(site: Site, a: Trace, b: Trace, step = stepOf(a, b)):
 
 /** Whether gaps so clear would seldom be left by chance, all taken together. Each shot in them counts against that. */
 export const areClear = (separations: readonly number[], strays = 0): boolean =>
-  separations.reduce((sum, each) => sum + each, -2 * strays) >=
-  LIMITS.gapProof * Math.sqrt(separations.length);
+  separations.reduce((sum, each) => sum + each, -2 * strays) >= LIMITS.gapProof * Math.sqrt(separations.length);
