@@ -58,23 +58,30 @@ function mayBeRim({ cloud, count, radius }: Fitted): boolean {
   return count === 4 && Math.min(third - first, fourth - second) < LIMITS.flat * radius;
 }
 
-/** Whether to fit sound points as a plumb wall, and the chance that they lie on one. */
-function weighWall(ring: Fitted, wall: Fitted, holdsMost: boolean): { isWall: boolean; chance: number } {
+/**
+ * Whether to fit sound points as a plumb wall, and the chance of one. Uneven heights hint at a wall, and so do
+ * shots that only a wall explains; `onWallOnly` is their share.
+ */
+function weighWall(ring: Fitted, wall: Fitted, onWallOnly: number): { isWall: boolean; chance: number } {
   const { wallOdds } = ring.setting;
-  if (ring.count === 3 || (wallOdds === 1 && mayBeRim(ring)))
-    return { isWall: wallOdds > 1, chance: ring.count === 3 ? 0 : 0.5 };
-  const liesInPlane = holdsMost && isFlat(ring, Math.min(noiseOf(ring), noiseOf(wall)));
-  const odds = liesInPlane ? wallOdds : LIMITS.odds.strong * wallOdds;
+  const { strong, slight } = LIMITS.odds;
+  if (ring.count === 3) return { isWall: wallOdds > 1, chance: 0 };
+  if (wallOdds === 1 && mayBeRim(ring)) return { isWall: false, chance: 0.5 };
+  const liesInPlane =
+    onWallOnly <= LIMITS.mostSuspects && isFlat(ring, Math.min(noiseOf(ring), noiseOf(wall)));
+  const odds = liesInPlane ? wallOdds : strong * wallOdds;
+  const hints =
+    +(onWallOnly > 0) + +(ring.count >= LIMITS.leastTestable && planeSigma(ring) > 2 * noiseOf(ring));
   // Long odds need no weighing unless the ring fits better by nearly as much.
   const isSettled = (noiseOf(wall) / noiseOf(ring)) ** (ring.count - 3) <= odds * LIMITS.stillPossible;
-  const chance = odds > 1 && isSettled ? 1 : chanceOf(wall, ring, odds);
+  const chance = odds > 1 && isSettled ? 1 : chanceOf(wall, ring, odds * slight ** hints);
   // Where the two agree, the free plane can stay, and with it the tilt of a settled rim.
   const apart = Math.max(distance(ring.center, wall.center), Math.abs(ring.radius - wall.radius));
   if (apart <= (t95(ring.count - 3) * noiseOf(ring)) / Math.sqrt(ring.count))
     return { isWall: !liesInPlane || (wallOdds > 1 && !showsTilt(ring)), chance };
   if (odds > 1 || chance > 1 - LIMITS.stillPossible) return { isWall: chance > 0.5, chance };
   // Points in a plane keep it while it is possible, unless the wall is likelier and the user will be asked.
-  const isLikelier = ring.count >= LIMITS.leastTestable && chance > LIMITS.odds.slight * (1 - chance);
+  const isLikelier = ring.count >= LIMITS.leastTestable && chance > slight * (1 - chance);
   return { isWall: isLikelier && alternativeTo(answerOf(wall), answerOf(ring)) !== null, chance };
 }
 
@@ -94,8 +101,8 @@ export function* choosePlane(cloud: Cloud, setting: Setting): Steps<Choice> {
     2 * count > suspects.length && (count >= LIMITS.leastTestable || count > mostSuspects);
   const isLevelRing = ring !== null && looksLevel(ring) && !makeAWall(offPlane.length);
   if (plane === 'auto' && isLevelRing && (wallOdds === 1 || showsTilt(ring))) return asRing;
-  if (plane === 'auto' && ring && isSteep(ring) && isTight(ring) && suspects.length <= mostSuspects)
-    return asRing;
+  const isSteepRing = ring && isSteep(ring) && isTight(ring) && suspects.length <= mostSuspects;
+  if (plane === 'auto' && isSteepRing && wallOdds === 1) return asRing;
 
   const levelledFor = plane === 'level' ? null : wallOdds > 1 ? 'structure' : 'plumbWall';
   const isFarOff = (i: number): boolean =>
@@ -103,22 +110,18 @@ export function* choosePlane(cloud: Cloud, setting: Setting): Steps<Choice> {
   if ((isLevelRing && suspects.length === 0) || offPlane.some(isFarOff))
     return { model: WALL, screening, levelledFor };
   yield;
-  const asWall = {
-    model: WALL,
-    screening: yield* screen({ model: WALL, cloud, setting }),
-    levelledFor,
-  } as const;
+  const inPlan = { model: WALL, cloud, setting };
+  const asWall: Choice = { model: WALL, screening: yield* screen(inPlan), levelledFor };
   if (plane === 'level') return asWall;
-  const wall = soundFit({ model: WALL, cloud, setting }, asWall.screening);
+  const wall = soundFit(inPlan, asWall.screening);
   if (!ring || !wall) return wall || (wallOdds > 1 && !ring) ? asWall : asRing;
 
   const shared = isFlat(ring) && !makeAWall(wall.count - ring.count) ? ring.cloud : wall.cloud;
-  const [free, level] = [ring, wall].map((fit) =>
-    fit.cloud === shared ? fit : circleFor({ ...fit, cloud: shared }),
-  );
+  const ofShared = (fit: Fitted) => (fit.cloud === shared ? fit : circleFor({ ...fit, cloud: shared }));
+  const [free, level] = [ring, wall].map(ofShared);
   if (!free || !level) return asRing;
   yield;
-  const { isWall, chance } = weighWall(free, level, wall.count - ring.count <= mostSuspects);
+  const { isWall, chance } = weighWall(free, level, (wall.count - ring.count) / cloud.count);
   const rival = isWall ? { fit: free, chance: wallOdds > 1 ? 0 : 1 - chance } : { fit: level, chance };
   return { ...(isWall ? asWall : asRing), rival: rival.chance > LIMITS.stillPossible ? rival : undefined };
 }

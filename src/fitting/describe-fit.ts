@@ -50,13 +50,9 @@ function measured(failed: readonly Failed[], cloud: Cloud, sound: Answer): SetAs
 function answerTo({ sorted: { rival }, whole }: Solution): Answer {
   if (!rival) return answerOf(whole);
   const { method, heldRadius } = whole.setting;
-  const isAtHand =
-    rival.fit.cloud === whole.cloud &&
-    whole.spotCount === whole.count &&
-    method !== 'geometric' &&
-    !heldRadius;
-  const asked = { method, heldRadius, spotCount: whole.spotCount };
-  const other = isAtHand ? rival.fit : circleFor({ ...whole, model: rival.fit.model }, asked);
+  const { cloud, count, spotCount } = whole;
+  const isAtHand = rival.fit.cloud === cloud && spotCount === count && method !== 'geometric' && !heldRadius;
+  const other = isAtHand ? rival.fit : circleFor({ ...rival.fit, cloud }, { method, heldRadius, spotCount });
   return { ...answerOf(whole), rival: other ? { ...answerOf(other), chance: rival.chance } : undefined };
 }
 
@@ -66,11 +62,8 @@ function outlineOfSound({ figure }: Answer, sound: Answer): Fit['withoutSuspects
   const apart = subtract(figure.center, center);
   // Along a wall or an axis, the centre is only where the shots happened to fall.
   const moved = length(isRing(model) || model.shape === 'sphere' ? apart : cross(apart, normal));
-  const shift = Math.max(
-    moved,
-    Math.abs(figure.radius - radius),
-    radius * length(cross(figure.normal, normal)),
-  );
+  const turned = radius * length(cross(figure.normal, normal));
+  const shift = Math.max(moved, turned, Math.abs(figure.radius - radius));
   return { center, radius, movesAnswer: shift > Math.max(resolution, LIMITS.negligible * scatter) };
 }
 
@@ -90,12 +83,8 @@ export function* describeFit(solution: Solution, answer = answerTo(solution)): S
   const withoutSuspects = suspects.length > 0 ? outlineOfSound(answer, sound) : null;
   const alternative = answer.rival && isOneShape ? alternativeTo(answer, answer.rival) : null;
   const intervals = intervalsOf(answer);
-  const [verdict, warnings] = verdictOf(solution, unheld, {
-    intervals,
-    arcDeg,
-    withoutSuspects,
-    alternative,
-  });
+  const findings = { intervals, arcDeg, withoutSuspects, alternative };
+  const [verdict, warnings] = verdictOf(solution, unheld, findings);
   const { center, radius, normal, u, v, taper } = answer.figure;
   const { allowedFor } = answer;
   const { plane, centroid, model } = whole;

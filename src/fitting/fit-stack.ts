@@ -7,9 +7,8 @@ import { describeFit } from './describe-fit';
 import type { Fit, FitOptions, FitOutcome, Outline, Section } from './fit';
 import { fitCircle, placeAround, type CircleFit } from './fit-circle';
 import { LIMITS } from './limits';
-import type { Fitted } from './model';
+import type { Fitted, Setting } from './model';
 import { fitPlane } from './plane';
-import { isSteep } from './shape-checks';
 import { WALL } from './shapes/circle';
 import { solve } from './solve';
 import { medianOf } from './spots';
@@ -25,7 +24,7 @@ const offPlumb = ({ x, y }: Vec): number => Math.hypot(x, y);
 const taperBetween = (a: Outline, b: Outline): number => (b.radius - a.radius) / (b.center.z - a.center.z);
 
 const mayBeOnWall = ({ alone, context: { shape, liesOn } }: Section): boolean =>
-  alone.ok && shape === 'circle' && liesOn !== 'ring' && !isSteep(alone.fit);
+  alone.ok && shape === 'circle' && liesOn !== 'ring' && !alone.fit.isOnEdge;
 
 function memberOf(section: Section, place: number): Member[] {
   if (!section.alone.ok || !mayBeOnWall(section) || section.alone.fit.verdict === 'notOneCircle') return [];
@@ -100,11 +99,19 @@ function answerOnSlope(asShot: Fitted, slope: Slope): Answer {
   if (setting.method !== 'auto' || chance < 0.5 || moved <= fit.resolution)
     return { ...stepped, rival: { ...sloped, chance } };
   const sizes = { taper: Math.abs(slope.taper), lean: length(slope.lean) };
-  const causes = (['taper', 'lean'] as const).filter(
-    (name) => LIMITS.clearly * sizes[name] >= sizes.taper + sizes.lean,
-  );
-  const allowedFor = [...new Set([...sloped.allowedFor, ...causes])];
+  const counts = (name: 'taper' | 'lean') => LIMITS.clearly * sizes[name] >= sizes.taper + sizes.lean;
+  const allowedFor = [...new Set([...sloped.allowedFor, ...(['taper', 'lean'] as const).filter(counts)])];
   return { ...sloped, allowedFor, rival: { ...stepped, chance: 1 - chance } };
+}
+
+function* fitOnWall({ shots, alone }: Section, setting: Setting, slope: Slope | null): Steps<FitOutcome> {
+  const solution = yield* solve(shots, setting);
+  if (typeof solution === 'string' || solution.whole.model !== WALL) return alone;
+  const answer = slope ? answerOnSlope(solution.whole, slope) : undefined;
+  // The ends of a sweep climb the taper, and are suspect only until they have slid.
+  const retest = answer && solution.suspects.length > 0 ? yield* screen(answer.fit) : null;
+  const cleared = retest?.core.every(Boolean) ? { suspects: [], sound: solution.whole } : {};
+  return { ok: true, fit: yield* describeFit({ ...solution, ...cleared }, answer) };
 }
 
 /**
@@ -113,35 +120,24 @@ function answerOnSlope(asShot: Fitted, slope: Slope): Answer {
  */
 export function* fitStack(sections: readonly Section[], options: FitOptions): Steps<readonly FitOutcome[]> {
   const outcomes = sections.map(({ alone }) => alone);
-  const isMost = (some: unknown[]): boolean =>
-    2 * some.length > Math.max(2, outcomes.filter(({ ok }) => ok).length);
+  const half = Math.max(1, outcomes.filter(({ ok }) => ok).length / 2);
   const mayBeLevel = options.plane === 'auto' || options.plane === 'level';
-  if (!mayBeLevel || !isMost(sections.filter(mayBeOnWall))) return outcomes;
+  if (!mayBeLevel || sections.filter(mayBeOnWall).length <= half) return outcomes;
   const members = (yield* mapInSteps(sections, memberOf, 1)).flat();
-  const stack = isMost(members) ? plumbLineOf(members) : [];
-  if (!isMost(stack)) return outcomes;
+  const stack = members.length > half ? plumbLineOf(members) : [];
+  if (stack.length <= half) return outcomes;
 
   const rise = subtract(stack[stack.length - 1].fit.center, stack[0].fit.center);
-  const isTall = rise.z > stack[stack.length >> 1].fit.radius;
-  const slopes = isTall ? yield* slopesOf(stack) : [];
+  const slopes = rise.z > stack[stack.length >> 1].fit.radius ? yield* slopesOf(stack) : null;
   for (const [k, { place, alone, fit }] of stack.entries()) {
-    const { shots, context } = sections[place];
-    const slide = isTall
-      ? Math.hypot(slopes[k].taper, length(slopes[k].lean)) * Math.sqrt(fit.planeSquares)
-      : 0;
-    const slides = slide > alone.resolution && slide < Infinity;
-    const isKnownWall = context.liesOn === 'wall' || options.plane === 'level';
-    if (keepsTilt(stack[k], rise) || (isKnownWall && !slides)) continue;
+    const { context } = sections[place];
+    const steepness = slopes ? Math.hypot(slopes[k].taper, length(slopes[k].lean)) : 0;
+    const slope = slopes && steepness * Math.sqrt(fit.planeSquares) > alone.resolution ? slopes[k] : null;
+    if (keepsTilt(stack[k], rise) || (!slope && (context.liesOn || options.plane === 'level'))) continue;
     // A tower all but proves its wall. A low stack that is shot all round may be flanges, whose own planes count.
-    const wallOdds =
-      isTall || alone.arcDeg < LIMITS.arcDeg.partial ? LIMITS.odds.strong : 1 / LIMITS.stillPossible;
-    const solution = yield* solve(shots, { ...options, ...context, wallOdds });
-    if (typeof solution === 'string' || solution.whole.model !== WALL) continue;
-    const answer = slides ? answerOnSlope(solution.whole, slopes[k]) : undefined;
-    // The ends of a sweep climb the taper, and are suspect only until they have slid.
-    const retest = answer && solution.suspects.length > 0 ? yield* screen(answer.fit) : null;
-    const cleared = retest?.core.every(Boolean) ? { suspects: [], sound: solution.whole } : {};
-    outcomes[place] = { ok: true, fit: yield* describeFit({ ...solution, ...cleared }, answer) };
+    const mayBeFlange = !slopes && alone.arcDeg >= LIMITS.arcDeg.partial;
+    const wallOdds = mayBeFlange ? 1 / LIMITS.stillPossible : LIMITS.odds.strong;
+    outcomes[place] = yield* fitOnWall(sections[place], { ...options, ...context, wallOdds }, slope);
   }
   return outcomes;
 }

@@ -48,11 +48,8 @@ const bellsOf = ({ explanations, logTotal }: Weighing, mix: number[], off: numbe
     for (let i = 0; i < mix.length; i++)
       cofactor += mix[i] * (mix[i] * solved[i][i] - 2 * innerProduct(solved[i], mix));
     const weight = chance * Math.exp(logWeight - logTotal);
-    return {
-      weight,
-      mean: off + innerProduct(mix, solved[mix.length]),
-      sigma: noise * Math.sqrt(Math.abs(cofactor)),
-    };
+    const mean = off + innerProduct(mix, solved[mix.length]);
+    return { weight, mean, sigma: noise * Math.sqrt(Math.abs(cofactor)) };
   });
 
 /** It holds 95%. An unlikely form can lie far outside that, so it is also wide enough to make a gross miss rare. */
@@ -73,7 +70,8 @@ function placeReading({ fit, figure }: Answer, direction: Vec, offset: number, r
     const slide = scale(subtract(from.centroid, from.center), rise + radii * taper);
     const turn = along(slide, direction, offset - radius * taper);
     const shifts = [slant * dot(u, direction), slant * dot(v, direction), slant * radii];
-    const slopes = shifts.concat(dot(u, turn), dot(v, turn), from.model.shape === 'sphere' ? rise : 0);
+    const byLast = from.model.shape === 'sphere' ? rise : radii * offset * slant * slant;
+    const slopes = shifts.concat(dot(u, turn), dot(v, turn), byLast);
     const pointOf = (each: Figure): Vec => along(each.center, each.normal, offset);
     const apart = subtract(pointOf(from), pointOf(figure));
     // A wall's centre is at any height, so as a rival it differs only in plan.
@@ -129,10 +127,8 @@ export function intervalsOf(answer: Answer): AllIntervals | null {
     const [swing, reach] = [offset / fit.radius, (radius ?? figure.radius) / fit.radius];
     const reading = placeReading(answer, along(scale(u, cos), v, sin), offset, radius === null ? 1 : 0);
     const across = widthOf(reading, ofPlane([swing * cos, swing * sin, 0]));
-    return Math.hypot(
-      across,
-      isCircle ? studentWidth(ofPlane([reach * cos, reach * sin, 1])) : centerAlong(fit.normal),
-    );
+    const lift = isCircle ? studentWidth(ofPlane([reach * cos, reach * sin, 1])) : centerAlong(fit.normal);
+    return Math.hypot(across, lift);
   };
   const opening = { slopes: [0, 0, 0, 0, 0, 1], off: Math.atan(fit.taper) - Math.atan(figure.taper) };
   return {

@@ -45,16 +45,13 @@ function* fitWithout(left: Failed[], all: Cloud, included: number[], sorted: Sor
   const task = { model, cloud: pick(all, indexes), setting };
   const spotCount = left.reduce((count, { isSpot }) => count - +isSpot, sorted.spots.length);
   const isCircle = model.shape === 'circle';
-  const atHand =
-    isCircle && !side && left.length === failed.length && spotCount === indexes.length && screening?.fit;
-  const isAtHand = atHand && atHand.model === model && atHand.count === spotCount;
-  let free = isAtHand ? atHand : yield* adjust(task, start, { side, spotCount });
+  const isPlainCore = isCircle && !side && left.length === failed.length && spotCount === indexes.length;
+  const isAtHand = isPlainCore && screening?.fit.model === model && screening.fit.count === spotCount;
+  let free = isAtHand ? screening.fit : yield* adjust(task, start, { side, spotCount });
   // A far shot that was put back can keep the search from settling; the suspects must still be named.
   if (!free && left.length < failed.length) free = yield* adjust(task, start);
-  const isAsAsked = heldRadius === null && !(isCircle && method === 'geometric');
-  const asked = isAsAsked
-    ? free
-    : yield* adjust(task, free ?? start, { method, heldRadius, side, spotCount });
+  const refines = free && (heldRadius !== null || (isCircle && method === 'geometric'));
+  const asked = refines ? yield* adjust(task, free, { method, heldRadius, side, spotCount }) : free;
   return free && { indexes, free, asked };
 }
 
@@ -80,10 +77,17 @@ function* solveCloud(shots: readonly Shot[], cloud: Cloud, setting: Setting): So
   // Points on a circle or a sphere lie within its radius of their centroid, on average.
   const reach = shape === 'circle' || shape === 'sphere' ? Math.sqrt(major + minor) : 0;
   if (heldRadius !== null && reach > (1 + LIMITS.shapeless.along) * heldRadius) return 'heldRadiusTooSmall';
-  const whole = all.asked ?? all.free;
-  return sound
-    ? { sorted, cloud, used: all.indexes, suspects, setAside, whole, sound, unheld }
-    : 'notConverged';
+  if (!sound) return 'notConverged';
+  return {
+    sorted,
+    cloud,
+    used: all.indexes,
+    suspects,
+    setAside,
+    whole: all.asked ?? all.free,
+    sound,
+    unheld,
+  };
 }
 
 /** Decides what the shots lie on and which of them do, and makes the plain fits. */

@@ -26,6 +26,7 @@ type BySpots = Choice & { readonly spots: readonly number[] };
 export type Sorted = BySpots & { readonly failed: Failed[] };
 
 const MODELS = { circle: RING, cylinder: CYLINDER, cone: CONE, sphere: SPHERE };
+const SAME_PLACE = LIMITS.sameAxisDeg * DEGREE;
 
 function* ringBySpots(positions: Cloud, setting: Setting): Steps<BySpots | FitFailure> {
   if (positions.count < 3) return 'collinear';
@@ -67,24 +68,18 @@ function* secondRingAmong(strays: Cloud, object: Fitted): Steps<number[]> {
   const cloud = pick(positions, spotIndexes(positions));
   const mostScatter = LIMITS.clearly * Math.max(object.scatter, ordinaryNoise(setting));
   for (const model of new Set([RING, WALL, object.model])) {
+    const least = leastTestableOn(model);
     // It need not be most of them: there may be stations, or a third ring.
-    const coreSize = (count: number) =>
-      Math.max(leastTestableOn(model), Math.floor(LIMITS.mostSuspects * count));
-    const found =
-      cloud.count >= leastTestableOn(model) && (yield* screenFrom({ model, cloud, setting }, coreSize));
-    if (!found || found.fit.scatter > mostScatter || !isTight(found.fit)) continue;
-    const { fit } = found;
+    const coreSize = (count: number): number => Math.max(least, Math.floor(LIMITS.mostSuspects * count));
+    const fit = cloud.count >= least && (yield* screenFrom({ model, cloud, setting }, coreSize))?.fit;
+    if (!fit || fit.scatter > mostScatter || !isTight(fit)) continue;
     const reach = Math.max(mostScatter, LIMITS.clearly * fit.scatter);
-    const onIt = (among: Cloud): number[] =>
-      distancesFrom(model, among, fit).flatMap((away, i) => (away < reach ? i : []));
-    const spots = onIt(cloud);
+    const onIt = (of: Cloud) => distancesFrom(model, of, fit).flatMap((away, i) => (away < reach ? i : []));
     const { cos, sin } = placeAround(cloud, fit);
     // Shots up a ladder are many spots, but one place on a circle.
-    const places = new Set(
-      spots.map((i) => Math.round(Math.atan2(sin[i], cos[i]) / DEGREE / LIMITS.sameAxisDeg)),
-    );
-    if (places.size >= LIMITS.leastTestable && arcCovered({ cos, sin }, spots) >= LIMITS.secondRingDeg)
-      return onIt(strays);
+    const places = onIt(cloud).map((i) => Math.round(Math.atan2(sin[i], cos[i]) / SAME_PLACE));
+    if (new Set(places).size < LIMITS.leastTestable) continue;
+    if (arcCovered({ cos, sin }, onIt(cloud)) >= LIMITS.secondRingDeg) return onIt(strays);
   }
   return [];
 }

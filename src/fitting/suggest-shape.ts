@@ -5,21 +5,13 @@ import { fitShots } from './fit-shots';
 import { EFFORT, LIMITS } from './limits';
 import { ordinaryNoise } from './model';
 
-const WRONG_SHAPE: readonly (FitFailure | FitWarning)[] = [
-  'collinear',
-  'noSurface',
-  'severalSurfaces',
-  'notOneCircle',
-  'wideScatter',
-  'shortArc',
-];
+const NO_SUCH_SHAPE: readonly FitFailure[] = ['collinear', 'noSurface', 'severalSurfaces'];
+const POOR_SHAPE: readonly FitWarning[] = ['notOneCircle', 'wideScatter', 'shortArc'];
 /** The commoner first: two rings lie on a cone and on a sphere alike. */
 const SURFACES = ['cylinder', 'cone', 'sphere'] as const;
 
-const isInDoubt = (fit: Fit): boolean =>
-  fit.warnings.some(
-    (warning) => WRONG_SHAPE.includes(warning) || (warning === 'weakAxis' && fit.shape !== 'circle'),
-  );
+const isInDoubt = ({ warnings, shape }: Fit): boolean =>
+  warnings.some((warning) => POOR_SHAPE.includes(warning) || (warning === 'weakAxis' && shape !== 'circle'));
 
 /** The root mean square distance of the sound shots. */
 function misfitOf({ shape, plane, used, suspects, residuals, resolution }: Fit): number {
@@ -32,12 +24,11 @@ function misfitOf({ shape, plane, used, suspects, residuals, resolution }: Fit):
 }
 
 function mayBeWrongShape(outcome: FitOutcome): boolean {
-  if (!outcome.ok) return WRONG_SHAPE.includes(outcome.failure);
+  if (!outcome.ok) return NO_SUCH_SHAPE.includes(outcome.failure);
   const { shape, allowedFor, rmse, radius } = outcome.fit;
   // A cylinder's verdict forgives a taper, which a cone would measure.
-  const tapers =
-    shape === 'cylinder' && (allowedFor.includes('taper') || rmse > LIMITS.wideScatter.across * radius);
-  return tapers || isInDoubt(outcome.fit);
+  const mayTaper = allowedFor.includes('taper') || rmse > LIMITS.wideScatter.across * radius;
+  return (shape === 'cylinder' && mayTaper) || isInDoubt(outcome.fit);
 }
 
 /** Another shape that explains the shots far better than `outcome` does, if there is one. */

@@ -50,6 +50,18 @@ export const multiply = (matrix: Matrix, vector: readonly number[]): number[] =>
 export const quadraticForm = (matrix: Matrix, vector: readonly number[]): number =>
   innerProduct(multiply(matrix, vector), vector);
 
+/** One step of elimination in a symmetric matrix's lower triangle. Gives the rows above the pivot's. */
+export function eliminate(rows: Matrix, last: number, pivot: number): Matrix {
+  const taken = rows[last];
+  const rest: number[][] = [];
+  for (let i = 0; i < last; i++) {
+    const row = (rest[i] = rows[i].slice());
+    const factor = taken[i] / pivot;
+    for (let j = 0; j <= i; j++) row[j] -= factor * taken[j];
+  }
+  return rest;
+}
+
 export interface NormalEquations {
   /** JᵀJ, Jᵀr and rᵀr of the residuals r. */
   readonly matrix: Matrix;

@@ -128,14 +128,30 @@ export const SIMULATED_FIGURES = [
       radius: (fit) => Math.abs(fit.radius - 5) <= fit.intervals.radius,
       centre: (fit) => Math.abs(fit.center.x - GRID.x) <= fit.intervals.center.x,
       tilt: (fit) => Math.abs(tiltOf(fit.normal).slopeDeg - 30) <= fit.intervals.tiltDeg,
-    }).map(([what, covers]) =>
-      rate(
+    }).map(([what, covers]) => {
+      // A short arc cannot show that it is no sweep over a wall, nor that it is no part of an oval.
+      const context = { liesOn: arcDeg < 360 ? 'ring' : null };
+      const allowsForOval = arcDeg < 360 && what !== 'tilt';
+      return rate(
         `95% interval covers the ${what}, n = ${count}, ${arcDeg}°`,
         93.5,
-        96.5,
-        (random) => covers(fitPoints(simulateRing(random, { count, arcDeg, normal: tilted(30) })).fit),
-        3,
-      ),
+        allowsForOval ? 100 : 96.5,
+        (random) =>
+          covers(fitPoints(simulateRing(random, { count, arcDeg, normal: tilted(30) }), {}, context).fit),
+        allowsForOval ? 0.5 : 3,
+      );
+    }),
+  ),
+  ...[6, 100].map((count) =>
+    rate(
+      `Tilted arc of 45° taken for a wall without a question, n = ${count}`,
+      0,
+      2,
+      (random) => {
+        const { fit } = fitPoints(simulateRing(random, { count, arcDeg: 45, normal: tilted(30) }));
+        return fit.plane === 'level' && !fit.alternative;
+      },
+      0.3,
     ),
   ),
   rate(

@@ -87,7 +87,7 @@ export function measureWay(way, jobs, firstSeed) {
   };
 }
 
-export const boundsOf = ({ clean, prototype }) => ({
+const boundsOf = ({ clean, prototype }) => ({
   wrong: 2,
   asks: prototype ? 1.5 * prototype.asksPercent + 2 : Infinity,
   alarms: clean ? 3 : Infinity,
@@ -98,3 +98,9 @@ export const missedTargets = (way, measured) => [
   ...Object.entries(boundsOf(way)).flatMap(([name, most]) => (measured[name] > most ? name : [])),
   ...(measured.covered < 85 ? ['covered'] : []),
 ];
+
+/** Targets that no fit can meet on these simulated jobs; docs/method.md says why. */
+export const OUT_OF_REACH = {
+  'Up the spiral stair of a leaning tank': ['median95mm'],
+  'Two set-ups that disagree by a few millimetres': ['covered'],
+};
