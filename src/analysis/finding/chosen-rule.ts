@@ -1,28 +1,37 @@
 import { allIndexes, cloudOf } from '../../math/cloud';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
-import type { Draft, DraftRing } from './drafts';
+import { traceMost } from './circles/trace';
 import type { Findable, Search } from './found';
-import { cutsAlong, principalAxes } from './gaps';
-import type { namingsOf } from './namings';
-import { groupedBy } from './order';
-import type { Site } from './site';
-import { traceMost } from './trace';
+import type { Namings } from './names/namings';
+import type { Draft, DraftRing } from './objects/drafts';
+import { groupedBy } from './points/lists';
+import type { Site } from './points/site';
+import { cutsAlong, principalAxes } from './search/gaps';
 
 type Group = Omit<DraftRing, 'trace'>;
 
 const UNNAMED = 'Other';
 
-function* firstGrouping(site: Site, points: readonly Findable[], namings: ReturnType<typeof namingsOf>, rule: Search['rule']): Steps<Group[]> {
+function* firstGrouping(
+  site: Site,
+  points: readonly Findable[],
+  namings: Namings,
+  rule: Search['rule'],
+): Steps<Group[]> {
   const all = allIndexes(points.length);
   const isShot = ({ rows }: Group): boolean => rows.some((row) => points[row].included);
   for (const read of namings) {
     const naming = yield* read();
     if (!naming) continue;
-    const groups = Array.from(groupedBy(all, (row) => naming.names[row] ?? UNNAMED), ([name, rows]) => ({ name, rows })).filter(isShot);
+    const groups = Array.from(
+      groupedBy(all, (row) => naming.names[row] ?? UNNAMED),
+      ([name, rows]) => ({ name, rows }),
+    ).filter(isShot);
     if (groups.length > 1) return groups;
   }
-  const directions = rule === 'height' ? [UP] : rule === 'axis' ? principalAxes(site, allIndexes(site.count)) : [];
+  const directions =
+    rule === 'height' ? [UP] : rule === 'axis' ? principalAxes(site, allIndexes(site.count)) : [];
   for (const direction of directions) {
     const [cut] = cutsAlong(cloudOf(points), all, direction);
     if (cut) return cut.map((rows) => ({ name: null, rows })).filter(isShot);
@@ -31,9 +40,20 @@ function* firstGrouping(site: Site, points: readonly Findable[], namings: Return
 }
 
 /** A rule that the user chose is followed even where the geometry is silent. */
-export function* asTold(site: Site, points: readonly Findable[], namings: ReturnType<typeof namingsOf>, rule: Search['rule']): Steps<Draft> {
+export function* asTold(
+  site: Site,
+  points: readonly Findable[],
+  namings: Namings,
+  rule: Search['rule'],
+): Steps<Draft> {
   const groups = yield* firstGrouping(site, points, namings, rule);
   const indexOf = new Map(site.rows.map((row, i) => [row, i]));
-  const traced = (group: Group): DraftRing => ({ ...group, trace: traceMost(site, group.rows.flatMap((row) => indexOf.get(row) ?? [])) });
+  const traced = (group: Group): DraftRing => ({
+    ...group,
+    trace: traceMost(
+      site,
+      group.rows.flatMap((row) => indexOf.get(row) ?? []),
+    ),
+  });
   return { name: null, rings: yield* mapInSteps(groups, traced, 20) };
 }

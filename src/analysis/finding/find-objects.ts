@@ -1,21 +1,19 @@
 import { allIndexes, includedIndexes } from '../../math/cloud';
 import type { Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
-import { arrange, isStanding } from './arrange';
-import type { Rings } from './belief';
 import { asTold } from './chosen-rule';
-import { addNamesakes, addNearShots, draftOf, type Draft } from './drafts';
+import type { Rings } from './circles/trace';
 import type { Findable, Found, FoundObject, Search } from './found';
-import { bestStack, principalAxes } from './gaps';
 import { objectsNamed, objectsOf } from './grouping';
-import { nameAfterRings, nameObjects, nameRings } from './names';
-import { namingsOf, type Naming } from './namings';
-import { glanceAt } from './one-ring';
-import { sortedBy } from './order';
-import { searchAmong } from './search';
-import { siteOf, type Site } from './site';
-
-type Namings = ReturnType<typeof namingsOf>;
+import { giveNames } from './names/give-names';
+import { namingsOf, type Naming, type Namings } from './names/namings';
+import { arrange, isStanding } from './objects/arrange';
+import { addNearShots, draftOf, type Draft } from './objects/drafts';
+import { sortedBy } from './points/lists';
+import { siteOf, type Site } from './points/site';
+import { bestStack, principalAxes } from './search/gaps';
+import { glanceAt } from './search/glance';
+import { searchAmong } from './search/search';
 
 const allInOneRing = (count: number): Found => ({
   objects: [{ name: null, kind: 'circle', rings: [{ name: null, members: allIndexes(count) }] }],
@@ -23,7 +21,11 @@ const allInOneRing = (count: number): Found => ({
 });
 
 /** By the first naming that the geometry bears out, or else by geometry alone. */
-function* group(site: Site, namings: Namings, rule: Search['rule']): Steps<{ objects: Rings[]; naming: Naming | null }> {
+function* group(
+  site: Site,
+  namings: Namings,
+  rule: Search['rule'],
+): Steps<{ objects: Rings[]; naming: Naming | null }> {
   for (const read of namings) {
     const naming = yield* read();
     const objects = naming && (yield* objectsNamed(site, naming));
@@ -35,30 +37,9 @@ function* group(site: Site, namings: Namings, rule: Search['rule']): Steps<{ obj
     if (stack.length > 0) return { objects: [stack], naming: null };
   } else if (rule !== 'auto') return { objects: [], naming: null };
   const objects = yield* objectsOf(site, yield* searchAmong(site, all, []));
-  const followsRule = (rings: Rings): boolean => rings.length > 1 && isStanding(draftOf(site, rings)) === (rule === 'height');
+  const followsRule = (rings: Rings): boolean =>
+    rings.length > 1 && isStanding(draftOf(site, rings)) === (rule === 'height');
   return { objects: rule === 'auto' || objects.some(followsRule) ? objects : [], naming: null };
-}
-
-/** Names what geometry found, and returns the first naming that gave a ring its name. */
-function* name(points: readonly Findable[], drafts: Draft[], namings: Namings, used: Naming | null): Steps<Naming | null> {
-  let first = used;
-  if (used) {
-    nameRings(drafts, used);
-    addNamesakes(points, drafts, used);
-  }
-  for (const read of used ? [] : namings) {
-    const naming = yield* read();
-    if (!naming || !nameRings(drafts, naming)) continue;
-    addNamesakes(points, drafts, naming);
-    first ??= naming;
-  }
-  if (drafts.length === 1) return first;
-  nameAfterRings(drafts);
-  for (const read of namings) {
-    const naming = drafts.some((draft) => draft.name === null) ? yield* read() : null;
-    if (naming) nameObjects(drafts, naming);
-  }
-  return first;
 }
 
 function basisOf(drafts: readonly Draft[], naming: Naming | null): Found['basis'] {
@@ -70,11 +51,16 @@ function basisOf(drafts: readonly Draft[], naming: Naming | null): Found['basis'
 function asOneObject(objects: readonly FoundObject[]): FoundObject {
   const [{ kind }] = sortedBy(objects, ({ rings }) => -rings.length);
   const rings = objects.flatMap((object) => object.rings);
-  const areNamed = rings.every((ring) => ring.name !== null);
-  return { name: null, kind: kind === 'pile' ? 'circle' : kind, rings: areNamed ? sortedBy(rings, ({ members }) => members[0]) : rings };
+  const haveNames = rings.every((ring) => ring.name !== null);
+  return {
+    name: null,
+    kind: kind === 'pile' ? 'circle' : kind,
+    rings: haveNames ? sortedBy(rings, ({ members }) => members[0]) : rings,
+  };
 }
 
-const ringCount = (drafts: readonly Draft[]): number => drafts.reduce((sum, { rings }) => sum + rings.length, 0);
+const ringCount = (drafts: readonly Draft[]): number =>
+  drafts.reduce((sum, { rings }) => sum + rings.length, 0);
 
 function* isPlainlyOneRing(points: readonly Findable[], search: Search): Steps<boolean> {
   const glance = glanceAt(points, search);
@@ -94,7 +80,10 @@ export function* findObjects(points: readonly Findable[], search: Search): Steps
   const namings = namingsOf(points, rule);
   const grouping = yield* group(site, namings, rule);
   let drafts = grouping.objects.map((rings) => draftOf(site, rings));
-  const naming = ringCount(drafts) > 1 || grouping.naming ? yield* name(points, drafts, namings, grouping.naming) : null;
+  const naming =
+    ringCount(drafts) > 1 || grouping.naming
+      ? yield* giveNames(points, drafts, namings, grouping.naming)
+      : null;
   if (ringCount(drafts) > 1) yield* addNearShots(points, drafts, search.metre);
   else if (rule !== 'auto') drafts = [yield* asTold(site, points, namings, rule)];
   if (ringCount(drafts) < 2) return allInOneRing(points.length);

@@ -1,18 +1,18 @@
 import { allIndexes } from '../../math/cloud';
 import type { Steps } from '../../math/steps';
-import { believed, type Rings } from './belief';
-import { withoutFittings } from './fittings';
-import { areClear } from './neighbours';
-import { chainsOf, type Chain } from './chains';
-import { isClosed, ringsOf } from './merge';
-import { LIMITS } from './limits';
-import type { Naming } from './namings';
-import { groupedBy } from './order';
-import { searchAmong } from './search';
-import type { Site } from './site';
-import { isThin, sizeOf, traceMost, type Trace } from './trace';
-import { stackAlong } from './gaps';
 import { UP } from '../../math/vector';
+import { areClear } from './circles/separation';
+import { isThin, sizeOf, traceMost, type Rings, type Trace } from './circles/trace';
+import { LIMITS } from './limits';
+import type { Naming } from './names/namings';
+import { believed } from './objects/belief';
+import { chainsOf, type Chain } from './objects/chains';
+import { withoutFittings } from './objects/fittings';
+import { isClosed, ringsOf } from './objects/merge';
+import { groupedBy } from './points/lists';
+import type { Site } from './points/site';
+import { stackAlong } from './search/gaps';
+import { searchAmong } from './search/search';
 
 type Groups = ReadonlyMap<string, number[]>;
 
@@ -20,9 +20,9 @@ const GROUPS_A_STEP = 20;
 
 function* objectsIn(site: Site, chains: readonly Chain[]): Steps<Rings[]> {
   const objects: Rings[] = [];
-  for (const chain of chains) objects.push(chain.joints.some(isClosed) ? yield* ringsOf(site, chain) : chain.traces);
-  yield;
-  return believed(site, objects);
+  for (const chain of chains)
+    objects.push(chain.joints.some(isClosed) ? yield* ringsOf(site, chain) : chain.traces);
+  return yield* believed(site, objects);
 }
 
 export function* objectsOf(site: Site, traces: readonly Trace[]): Steps<Rings[]> {
@@ -38,7 +38,8 @@ function* namedTraces(site: Site, named: Groups, isObeyed: boolean): Steps<Trace
     const [name, group] = groups[k];
     const trace = traceMost(site, group);
     // So many other shots may be a second object under the same name.
-    if (trace && (isObeyed || group.length - trace.members.length < LIMITS.provingSpots)) traces.push({ ...trace, name });
+    if (trace && (isObeyed || group.length - trace.members.length < LIMITS.provingSpots))
+      traces.push({ ...trace, name });
     else spare -= group.length;
     if (k % GROUPS_A_STEP === 0 || group.length > 100) yield;
   }

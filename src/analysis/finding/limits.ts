@@ -30,6 +30,8 @@ export const LIMITS = {
   proof: 5,
   /** Shots spread over a wall leave the gap between two rings once in 10,000 jobs. */
   gapProof: 9.2,
+  /** The evidence for circles of one size, such as three level piles of three shots each. */
+  familyProof: 9,
   /** Rings in one plane scatter this many times more as one circle than each alone. */
   worseTogether: { named: 3, unnamed: 8 },
   /** The share of the points that a grouping must put in rings. */
@@ -38,6 +40,8 @@ export const LIMITS = {
   radiusRatio: 4,
   /** Radii and centres that agree this well are alike. */
   alike: 0.15,
+  /** Piles from one auger, and tanks of one type, agree this well. */
+  sameSize: 0.05,
   /** The steepest raked piles lean 1 in 3. */
   mostRake: 0.35,
   /** Neighbouring rings of one object are turned by less. */

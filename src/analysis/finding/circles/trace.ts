@@ -1,9 +1,9 @@
-import { sampleOf } from './order';
+import { LIMITS } from '../limits';
+import { sampleOf } from '../points/lists';
+import type { Site } from '../points/site';
 import { settle, type Settled } from './contrast';
 import { hoopAmong } from './guesses';
-import { LIMITS } from './limits';
 import { depthOf, outlineOf, type Outline } from './outline';
-import type { Site } from './site';
 
 /** The sound shots of one ring or shell. Shots on a wall can lie in a plane by accident, so both views are kept. */
 export interface Trace {
@@ -16,6 +16,9 @@ export interface Trace {
   readonly isProven: boolean;
   readonly name: string | null;
 }
+
+/** The rings of one object, from one end to the other. */
+export type Rings = readonly Trace[];
 
 const SAMPLE = 32;
 /** Shots within this share of the radius of one level look the same in both views. */
@@ -34,12 +37,17 @@ export const isThin = (outline: Outline): boolean => depthOf(outline) <= LEVEL *
 /** Seen from the side, any tall group is roughly round, so a deep one must be very round. */
 function ringInSpace(site: Site, members: readonly number[], most?: number): Outline | null {
   const outline = outlineOf(site, members, 'space');
-  return outline && ifRound(outline, depthOf(outline) <= 2 * LEVEL * outline.radius ? most : LIMITS.roundScatter / 2);
+  return (
+    outline &&
+    ifRound(outline, depthOf(outline) <= 2 * LEVEL * outline.radius ? most : LIMITS.roundScatter / 2)
+  );
 }
 
 /** The evidence that all of a group lies so near a circle, where nothing else is about. */
 export const evidenceOf = ({ spots, radius, scatter }: Outline): number =>
   spots > 3 ? (spots - 3) * Math.log((LIMITS.surroundings * radius) / (2 * scatter)) : 0;
+
+export const isTight = (outline: Outline): boolean => evidenceOf(outline) >= LIMITS.proof - 1;
 
 /** Any two plumb lines of shots lie on some slender cylinder. */
 export function looksBuilt({ metre }: Site, outline: Outline): boolean {
@@ -54,8 +62,12 @@ const proves = (site: Site, outline: Outline, evidence: number): boolean =>
 function better(plan: Outline | null, space: Outline | null): Outline | null {
   if (!plan || !space) return plan ?? space;
   // One station sees less than half of a wall.
-  const isTiltedRing = space.arcDeg > 180 && space.scatter < 2 * plan.scatter && CLEARLY_BETTER * depthOf(space) < depthOf(plan);
-  const isRounder = CLEARLY_BETTER * space.scatter < plan.scatter;
+  const isTiltedRing =
+    space.arcDeg > 180 &&
+    space.spots >= LIMITS.provingSpots &&
+    CLEARLY_BETTER * depthOf(space) < depthOf(plan);
+  const isRounder =
+    CLEARLY_BETTER ** (space.spots < LIMITS.provingSpots ? 2 : 1) * space.scatter < plan.scatter;
   return space.spots > 3 && isThin(space) && (isTiltedRing || isRounder) ? space : plan;
 }
 
@@ -66,15 +78,27 @@ const ifSpread = (outline: Outline | null, count: number): Outline | null =>
 function traceWith(site: Site, members: readonly number[], plan: Outline | null, most: number): Trace | null {
   const space = plan && isThin(plan) ? null : ifSpread(ringInSpace(site, members, most), members.length);
   const outline = better(plan, space);
-  return outline && { members, plan, space, outline, isProven: proves(site, outline, evidenceOf(outline)), name: null };
+  return (
+    outline && {
+      members,
+      plan,
+      space,
+      outline,
+      isProven: proves(site, outline, evidenceOf(outline)),
+      name: null,
+    }
+  );
 }
 
 const ringInPlan = (site: Site, members: readonly number[], most: number): Outline | null =>
   ifSpread(ifRound(outlineOf(site, members, 'plan'), most), members.length);
 
 /** All of the shots as one ring, if they scatter by no more than `most` of its radius. */
-export const traceAll = (site: Site, members: readonly number[], most: number = LIMITS.roundScatter): Trace | null =>
-  traceWith(site, members, ringInPlan(site, members, most), most);
+export const traceAll = (
+  site: Site,
+  members: readonly number[],
+  most: number = LIMITS.roundScatter,
+): Trace | null => traceWith(site, members, ringInPlan(site, members, most), most);
 
 /** The same for shots that must look round from above. */
 export function traceInPlan(site: Site, members: readonly number[]): Trace | null {
@@ -84,7 +108,8 @@ export function traceInPlan(site: Site, members: readonly number[]): Trace | nul
 
 export function traceSettled(site: Site, { members, outline }: Settled, isProven: boolean): Trace {
   const isOnEdge = Math.abs(outline.normal.z) < 0.5 && outline.spots >= LIMITS.provingSpots;
-  const plan = outline.view === 'plan' ? outline : isOnEdge ? null : ifRound(outlineOf(site, members, 'plan'));
+  const plan =
+    outline.view === 'plan' ? outline : isOnEdge ? null : ifRound(outlineOf(site, members, 'plan'));
   const space = outline.view === 'space' ? outline : ringInSpace(site, members);
   return { members, plan, space, outline: better(plan, space) ?? outline, isProven, name: null };
 }
@@ -104,4 +129,17 @@ export function traceMost(site: Site, group: readonly number[]): Trace | null {
   if (!best || 2 * best.members.length <= group.length) return whole;
   if (whole && evidenceOf(whole.outline) > best.evidence) return whole;
   return traceSettled(site, best, proves(site, best.outline, best.evidence - Math.log(group.length)));
+}
+/** Whether a circle that was searched for shows enough of itself to be an object with no neighbour. */
+export function canStandAlone(site: Site, outline: Outline): boolean {
+  const { spots, arcDeg, filledDeg, scatter, radius } = outline;
+  // Some circle passes roughly through any three bunches of stray shots.
+  const isBunched = filledDeg < Math.max(LIMITS.leastLoneArcDeg, Math.min(150, 0.6 * arcDeg));
+  const mostScatter = isBunched ? LIMITS.roundScatter / 8 : 2 * LIMITS.roundScatter;
+  return (
+    spots >= LIMITS.provingSpots &&
+    Math.min(arcDeg, 1.25 * filledDeg) >= LIMITS.leastLoneArcDeg &&
+    scatter <= mostScatter * radius &&
+    looksBuilt(site, outline)
+  );
 }

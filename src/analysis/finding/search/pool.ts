@@ -1,9 +1,9 @@
-import { settle, type Settled } from './contrast';
-import { LIMITS } from './limits';
-import { sameRingReach } from './neighbours';
-import { nearTo, outlineOf, type Hoop, type Outline } from './outline';
-import { pointTree, type PointTree } from './point-tree';
-import type { Site } from './site';
+import { settle, type Settled } from '../circles/contrast';
+import { nearTo, outlineOf, type Hoop, type Outline } from '../circles/outline';
+import { sameRingReach } from '../circles/separation';
+import { LIMITS } from '../limits';
+import { pointTree, type PointTree } from '../points/point-tree';
+import type { Site } from '../points/site';
 
 /** The points that no ring has taken yet. */
 export interface Pool extends PointTree {
@@ -31,7 +31,7 @@ export const surroundingsOf = (pool: Pool, { center, radius, view }: Hoop): numb
 function widened(site: Site, among: readonly number[], part: Settled): Settled {
   const shotsOn = (hoop: Hoop, share: number): number[] => nearTo(site, among, hoop, share * hoop.radius);
   let outline: Outline | null = part.outline;
-  for (let count = part.members.length; outline; ) {
+  for (let count = part.members.length; outline;) {
     const near = shotsOn(outline, LIMITS.onWall);
     if (near.length < GROWTH * count) break;
     count = near.length;
@@ -55,7 +55,8 @@ export function settleIn(pool: Pool, rough: Hoop): Settled | null {
   if (!settled) return null;
   const { outline, evidence, thickness } = settled;
   const reach = Math.max(1.5 * thickness, sameRingReach(site, outline.radius));
-  if (outline.view === 'plan') return widened(site, among, { ...settled, members: nearTo(site, among, outline, reach) });
+  if (outline.view === 'plan')
+    return widened(site, among, { ...settled, members: nearTo(site, among, outline, reach) });
   const wide = nearTo(site, among, outline, Math.max(reach, LIMITS.thickest * outline.radius));
   const members = wide.length < 1.7 * settled.members.length ? wide : nearTo(site, wide, outline, reach);
   return { members, outline, evidence, thickness };

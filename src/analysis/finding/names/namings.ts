@@ -1,6 +1,6 @@
-import { sampleOf } from './order';
-import { mapInSteps, type Steps } from '../../math/steps';
-import type { Findable } from './found';
+import { mapInSteps, type Steps } from '../../../math/steps';
+import type { Findable, Search } from '../found';
+import { sampleOf } from '../points/lists';
 
 /** One way to read group names out of the file. */
 export interface Naming {
@@ -8,6 +8,9 @@ export interface Naming {
   /** One a point; null where it has none. */
   readonly names: readonly (string | null)[];
 }
+
+/** Each is worked out when it is first asked for, and is null where it names nothing. */
+export type Namings = readonly (() => Steps<Naming | null>)[];
 
 interface Reading {
   readonly basis: Naming['basis'];
@@ -22,9 +25,11 @@ const READINGS: readonly Reading[] = [
   { basis: 'column', nameOf: ({ ringColumn }) => ringColumn },
   { basis: 'id', nameOf: ({ label }) => /^(.+)[-._/: ][^-._/: ]+$/.exec(label)?.[1] },
   { basis: 'id', nameOf: ({ label }) => /^(.*\D)\d+$/.exec(label)?.[1] ?? /^(.*\d)[a-z]$/i.exec(label)?.[1] },
-  ...[/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/].map(
-    (pattern): Reading => ({ basis: 'id', nameOf: ({ label }) => pattern.exec(label)?.[1], isDigits: true }),
-  ),
+  ...[/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/].map((pattern): Reading => ({
+    basis: 'id',
+    nameOf: ({ label }) => pattern.exec(label)?.[1],
+    isDigits: true,
+  })),
   { basis: 'code', nameOf: ({ code }) => code },
 ];
 
@@ -43,7 +48,11 @@ function runsOn(points: readonly Findable[], names: Naming['names']): boolean {
   return 2 * Math.min(ends.size, starts.size) >= all.size - 1;
 }
 
-function* namingBy(points: readonly Findable[], { basis, nameOf, isDigits }: Reading, isChosen: boolean): Steps<Naming | null> {
+function* namingBy(
+  points: readonly Findable[],
+  { basis, nameOf, isDigits }: Reading,
+  isChosen: boolean,
+): Steps<Naming | null> {
   const sample = basis === 'id' ? sampleOf(points, SAMPLE) : points;
   if (!sample.some(nameOf)) return null;
   const names = yield* mapInSteps(points, (point) => nameOf(point) || null);
@@ -51,11 +60,8 @@ function* namingBy(points: readonly Findable[], { basis, nameOf, isDigits }: Rea
   return isDigits && !isChosen && runsOn(points, names) ? null : { basis, names };
 }
 
-/**
- * The ways to read names, the plainest first; only those of one basis where the user chose it. Each is worked out
- * when it is first asked for, and is null where it names nothing.
- */
-export function namingsOf(points: readonly Findable[], rule: string): (() => Steps<Naming | null>)[] {
+/** The ways to read names, the plainest first; only those of one basis where the user chose it. */
+export function namingsOf(points: readonly Findable[], rule: Search['rule']): Namings {
   return READINGS.filter(({ basis }) => rule === 'auto' || rule === basis).map((reading) => {
     let known: Naming | null | undefined;
     return function* () {

@@ -1,4 +1,4 @@
-import { sampleIndexes } from '../../math/cloud';
+import { sampleIndexes } from '../../../math/cloud';
 
 export const sampleOf = <Item>(items: readonly Item[], most: number): readonly Item[] =>
   items.length <= most ? items : sampleIndexes(items.length, most).map((i) => items[i]);

@@ -1,16 +1,16 @@
-import type { Steps } from '../../math/steps';
-import { UP } from '../../math/vector';
+import type { Steps } from '../../../math/steps';
+import { UP } from '../../../math/vector';
+import { nearTo } from '../circles/outline';
+import { isThin, sizeOf, type Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { isShell } from '../objects/fittings';
+import { isPileSized, pileRadiusOf } from '../objects/piles';
+import { sampleOf } from '../points/lists';
+import type { Site } from '../points/site';
 import { clusterAt, spoiltPile } from './clusters';
 import { acrossAxes, byDraws, sectionOf, type Finder } from './finders';
-import { isShell } from './fittings';
 import { bestStack, principalAxes } from './gaps';
-import { LIMITS } from './limits';
-import { sampleOf } from './order';
-import { nearTo } from './outline';
-import { isPileSized, pileRadiusOf } from './belief';
 import { poolOf, setTaken, surroundingsOf, type Pool } from './pool';
-import type { Site } from './site';
-import { isThin, sizeOf, type Trace } from './trace';
 
 /** What has been found so far, and what is left. */
 interface Hunt {
@@ -41,8 +41,12 @@ function take(hunt: Hunt, trace: Trace): void {
   setTaken(pool, members, true);
   // Stairs and seams would only be found to be fittings later.
   const hasFittings = members.length > THINNING.downTo && isShell(pool.site, trace);
-  const fittings = hasFittings ? nearTo(pool.site, surroundingsOf(pool, outline), outline, LIMITS.thickest * outline.radius) : [];
-  const beside = fittings.filter((i) => pool.site.z[i] > outline.center.z + outline.from && pool.site.z[i] < outline.center.z + outline.to);
+  const fittings = hasFittings
+    ? nearTo(pool.site, surroundingsOf(pool, outline), outline, LIMITS.thickest * outline.radius)
+    : [];
+  const beside = fittings.filter(
+    (i) => pool.site.z[i] > outline.center.z + outline.from && pool.site.z[i] < outline.center.z + outline.to,
+  );
   setTaken(pool, beside, true);
   hunt.free -= members.length + beside.length;
   hunt.found.push(trace);
@@ -51,7 +55,11 @@ function take(hunt: Hunt, trace: Trace): void {
 function* sweep(hunt: Hunt, find: Finder, patience: number, seeds = hunt.pool.indexes): Steps<void> {
   const { site, taken } = hunt.pool;
   const seedsAStep = find === clusterAt ? 20 : 2;
-  for (let seen = 0, tried = 0, misses = 0; seen < seeds.length && misses < patience && hunt.free >= 3; seen++) {
+  for (
+    let seen = 0, tried = 0, misses = 0;
+    seen < seeds.length && misses < patience && hunt.free >= 3;
+    seen++
+  ) {
     const seed = seeds[hunt.turn++ % seeds.length];
     if (taken[seed] === 1) continue;
     const traces = yield* find(hunt.pool, seed);
@@ -77,7 +85,8 @@ function* sweepForRings(hunt: Hunt, patience: number): Steps<void> {
 /** What is left in or round a tower may be another of its sections. */
 function* sweepForSections(hunt: Hunt): Steps<void> {
   const { pool, found } = hunt;
-  const isSection = (trace: Trace): boolean => trace.isProven && trace.plan !== null && isThin(trace.plan) && !isPileSized(pool.site, trace);
+  const isSection = (trace: Trace): boolean =>
+    trace.isProven && trace.plan !== null && isThin(trace.plan) && !isPileSized(pool.site, trace);
   const sections = sampleOf(found.filter(isSection), PATIENCE.long);
   const beside = sections.flatMap(({ outline }) => pool.within(outline.center, 1.7 * outline.radius, 'plan'));
   yield* sweep(hunt, sectionOf(sections), PATIENCE.long, [...new Set(beside)]);
@@ -86,17 +95,23 @@ function* sweepForSections(hunt: Hunt): Steps<void> {
 /** Tries points in turn for an object through them, small objects first: a ring of piles is a circle too. */
 function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]): Steps<Trace[]> {
   let hunt = huntAmong(site, indexes, [...known]);
-  const pileRadius = (): number | null => pileRadiusOf(site, hunt.found.map((trace) => [trace]));
+  const pileRadius = (): number | null =>
+    pileRadiusOf(
+      site,
+      hunt.found.map((trace) => [trace]),
+    );
   yield;
   yield* sweep(hunt, clusterAt, PATIENCE.long);
   // Clusters that prove not to be piles may be parts of something larger.
   const hasPiles = pileRadius() !== null;
-  const kept = hunt.found.filter((trace, k) => k < known.length || trace.isProven || (hasPiles && isPileSized(site, trace)));
+  const kept = hunt.found.filter(
+    (trace, k) => k < known.length || trace.isProven || (hasPiles && isPileSized(site, trace)),
+  );
   if (kept.length < hunt.found.length) hunt = huntAmong(site, indexes, kept);
 
   // Small objects are hit upon only once the large ones are out of the way.
   if (hunt.free > PATIENCE.long) yield* sweepForRings(hunt, PATIENCE.short);
-  for (let before = Infinity; hunt.free < 0.75 * before; ) {
+  for (let before = Infinity; hunt.free < 0.75 * before;) {
     before = hunt.free;
     yield* sweepForRings(hunt, PATIENCE.long);
   }
@@ -108,7 +123,11 @@ function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]):
 }
 
 /** The rings and shells that geometry alone shows among some points, beside those that are `known`. */
-export function* searchAmong(site: Site, indexes: readonly number[], known: readonly Trace[]): Steps<Trace[]> {
+export function* searchAmong(
+  site: Site,
+  indexes: readonly number[],
+  known: readonly Trace[],
+): Steps<Trace[]> {
   if (indexes.length < 3) return [];
   const byGaps = (): Steps<Trace[]> => bestStack(site, indexes, [UP, ...principalAxes(site, indexes)]);
   if (indexes.length <= FEW_POINTS) {

@@ -1,11 +1,11 @@
-import { planeBasis } from '../../fitting/basis';
-import { fitCircle, fitCircleIn, radialSigma } from '../../fitting/fit-circle';
-import { covarianceOf } from '../../fitting/plane';
-import { pick, type Cloud } from '../../math/cloud';
-import { DEGREE, UP, type Vec } from '../../math/vector';
-import { LIMITS } from './limits';
-import { sampleOf } from './order';
-import type { View } from './point-tree';
+import { planeBasis } from '../../../fitting/basis';
+import { fitCircle, fitCircleIn, radialSigma } from '../../../fitting/fit-circle';
+import { covarianceOf } from '../../../fitting/plane';
+import { pick, type Cloud } from '../../../math/cloud';
+import { DEGREE, UP, type Vec } from '../../../math/vector';
+import { LIMITS } from '../limits';
+import { sampleOf } from '../points/lists';
+import type { View } from '../points/point-tree';
 
 /** In plan it stands for a plumb wall of any height; in space, for a ring in its own plane. */
 export interface Hoop {
@@ -38,7 +38,10 @@ const HOLE = { meanSteps: 2, deg: 15 };
 
 export const depthOf = ({ from, to }: Outline): number => to - from;
 
-function coverage(ascending: Float64Array, scatterDeg: number): Pick<Outline, 'arcDeg' | 'filledDeg' | 'spots'> {
+function coverage(
+  ascending: Float64Array,
+  scatterDeg: number,
+): Pick<Outline, 'arcDeg' | 'filledDeg' | 'spots'> {
   const count = ascending.length;
   const beforeFirst = ascending[count - 1] - 360;
   let widestGap = 0;
@@ -83,12 +86,20 @@ export function outlineOf(site: Cloud, indexes: readonly number[], view: View): 
     angles[i] = Math.atan2(dx * v.x + dy * v.y + dz * v.z, dx * u.x + dy * u.y + dz * u.z) / DEGREE;
   }
   const scatter = radialSigma(fit);
-  const { arcDeg, filledDeg, spots } = coverage(angles.sort(), Math.min(scatter / radius, LIMITS.onWall) / DEGREE);
+  const { arcDeg, filledDeg, spots } = coverage(
+    angles.sort(),
+    Math.min(scatter / radius, LIMITS.onWall) / DEGREE,
+  );
   if (!(arcDeg >= LIMITS.leastArcDeg && spots >= 3)) return null;
   return { view, center, normal, radius, centroid, scatter, from, to, arcDeg, filledDeg, spots };
 }
 
-export function distancesFrom({ x, y, z }: Cloud, indexes: readonly number[], hoop: Hoop, distances = new Float64Array(indexes.length)): Float64Array {
+export function distancesFrom(
+  { x, y, z }: Cloud,
+  indexes: readonly number[],
+  hoop: Hoop,
+  distances = new Float64Array(indexes.length),
+): Float64Array {
   const { x: cx, y: cy, z: cz } = hoop.center;
   const { x: nx, y: ny, z: nz } = hoop.normal;
   const { radius } = hoop;

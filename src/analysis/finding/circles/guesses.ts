@@ -1,10 +1,10 @@
-import type { Cloud } from '../../math/cloud';
-import { seededRandom } from '../../math/random';
-import { UP, type Vec } from '../../math/vector';
-import { LIMITS } from './limits';
-import { ascendingOrder } from './order';
+import type { Cloud } from '../../../math/cloud';
+import { seededRandom } from '../../../math/random';
+import { UP, type Vec } from '../../../math/vector';
+import { LIMITS } from '../limits';
+import { ascendingOrder } from '../points/lists';
+import type { View } from '../points/point-tree';
 import { distancesFrom, type Hoop } from './outline';
-import type { View } from './point-tree';
 
 type Triple = readonly [number, number, number];
 
@@ -15,17 +15,29 @@ const ABREAST = { paired: 5, scored: 16 };
 
 /** It runs for every draw, so the vectors are written out. */
 function hoopThrough({ x, y, z }: Cloud, triple: Triple, view: View): Hoop | null {
-  const i = triple[0], j = triple[1], k = triple[2];
+  const i = triple[0],
+    j = triple[1],
+    k = triple[2];
   const rise = view === 'plan' ? 0 : 1;
-  const ax = x[j] - x[i], ay = y[j] - y[i], az = rise * (z[j] - z[i]);
-  const bx = x[k] - x[i], by = y[k] - y[i], bz = rise * (z[k] - z[i]);
-  const nx = ay * bz - az * by, ny = az * bx - ax * bz, nz = ax * by - ay * bx;
+  const ax = x[j] - x[i],
+    ay = y[j] - y[i],
+    az = rise * (z[j] - z[i]);
+  const bx = x[k] - x[i],
+    by = y[k] - y[i],
+    bz = rise * (z[k] - z[i]);
+  const nx = ay * bz - az * by,
+    ny = az * bx - ax * bz,
+    nz = ax * by - ay * bx;
   const aa = ax * ax + ay * ay + az * az;
   const bb = bx * bx + by * by + bz * bz;
   const nn = nx * nx + ny * ny + nz * nz;
   // The centre lies at (aa·b − bb·a) × n / 2nn from the first point.
-  const mx = aa * bx - bb * ax, my = aa * by - bb * ay, mz = aa * bz - bb * az;
-  const tx = (my * nz - mz * ny) / (2 * nn), ty = (mz * nx - mx * nz) / (2 * nn), tz = (mx * ny - my * nx) / (2 * nn);
+  const mx = aa * bx - bb * ax,
+    my = aa * by - bb * ay,
+    mz = aa * bz - bb * az;
+  const tx = (my * nz - mz * ny) / (2 * nn),
+    ty = (mz * nx - mx * nz) / (2 * nn),
+    tz = (mx * ny - my * nx) / (2 * nn);
   const square = tx * tx + ty * ty + tz * tz;
   if (!(square < FLATTEST * FLATTEST * (aa > bb ? aa : bb))) return null;
   const size = Math.sqrt(nn);
@@ -38,7 +50,12 @@ function hoopThrough({ x, y, z }: Cloud, triple: Triple, view: View): Hoop | nul
 }
 
 /** The hoop through one of the triples that most of the sample lies closest to. */
-function bestHoop(cloud: Cloud, triples: readonly Triple[], sample: readonly number[], view: View): Hoop | null {
+function bestHoop(
+  cloud: Cloud,
+  triples: readonly Triple[],
+  sample: readonly number[],
+  view: View,
+): Hoop | null {
   let best: Hoop | null = null;
   const distances = new Float64Array(sample.length);
   let bestScore = 0;
@@ -62,7 +79,12 @@ function bestHoop(cloud: Cloud, triples: readonly Triple[], sample: readonly num
 export function hoopAmong(cloud: Cloud, sample: readonly number[], view: View): Hoop | null {
   const random = seededRandom(sample.length);
   const any = (): number => sample[Math.floor(random() * sample.length)];
-  return bestHoop(cloud, Array.from({ length: Math.min(DRAWS, 3 * sample.length) }, () => [any(), any(), any()]), sample, view);
+  return bestHoop(
+    cloud,
+    Array.from({ length: Math.min(DRAWS, 3 * sample.length) }, () => [any(), any(), any()]),
+    sample,
+    view,
+  );
 }
 
 /** The best of some random hoops through the first point. Near ones are drawn most, for the sake of small rings. */
@@ -88,7 +110,9 @@ export function hoopAcross(cloud: Cloud, seed: number, near: readonly number[], 
     const along = dx * axis.x + dy * axis.y + dz * axis.z;
     return square > 0 ? (along * along) / square : 1;
   });
-  const abreast = ascendingOrder(slopes).slice(0, ABREAST.scored).map((k) => near[k]);
+  const abreast = ascendingOrder(slopes)
+    .slice(0, ABREAST.scored)
+    .map((k) => near[k]);
   const triples: Triple[] = [];
   for (let j = 1; j < Math.min(ABREAST.paired, abreast.length); j++) {
     for (let k = 0; k < j; k++) triples.push([seed, abreast[j], abreast[k]]);

@@ -1,5 +1,5 @@
-import type { Cloud } from '../../math/cloud';
-import type { Vec } from '../../math/vector';
+import { allIndexes, cloudOf, type Cloud } from '../../../math/cloud';
+import type { Vec } from '../../../math/vector';
 
 /** In plan, heights are ignored. */
 export type View = 'plan' | 'space';
@@ -54,7 +54,11 @@ function widestAxis(ids: Int32Array, columns: readonly Float64Array[], from: num
 }
 
 /** A k-d tree of some points. It passes over those that are flagged in `hidden` at the time of asking. */
-export function pointTree(cloud: Cloud, indexes: readonly number[], hidden: Uint8Array = new Uint8Array(cloud.count)): PointTree {
+export function pointTree(
+  cloud: Cloud,
+  indexes: readonly number[],
+  hidden: Uint8Array = new Uint8Array(cloud.count),
+): PointTree {
   const columns = [cloud.x, cloud.y, cloud.z];
   const ids = new Int32Array(indexes);
   const axes = new Uint8Array(ids.length);
@@ -80,7 +84,7 @@ export function pointTree(cloud: Cloud, indexes: readonly number[], hidden: Uint
     const waiting = [0, ids.length - 1, 0];
     let limit = reach * reach;
     let count = 0;
-    for (let top = 3; top > 0; ) {
+    for (let top = 3; top > 0;) {
       const least = waiting[--top];
       let to = waiting[--top];
       let from = waiting[--top];
@@ -122,3 +126,6 @@ export function pointTree(cloud: Cloud, indexes: readonly number[], hidden: Uint
     within: (of, reach, view) => gather(of, reach, Infinity, view),
   };
 }
+
+export const treeOf = (points: readonly Vec[]): PointTree =>
+  pointTree(cloudOf(points), allIndexes(points.length));

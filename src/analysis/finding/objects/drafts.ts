@@ -1,14 +1,16 @@
-import { allIndexes } from '../../math/cloud';
-import type { Steps } from '../../math/steps';
-import { isCalledControl, type Rings } from './belief';
-import type { Findable } from './found';
-import { LIMITS } from './limits';
-import { nearestWalls, offWall } from './members';
-import type { Naming } from './namings';
-import { groupedBy, sortedBy } from './order';
-import type { Site } from './site';
-import type { Trace } from './trace';
-import { distance } from '../../math/vector';
+import { allIndexes } from '../../../math/cloud';
+import type { Steps } from '../../../math/steps';
+import { distance } from '../../../math/vector';
+import type { Outline } from '../circles/outline';
+import type { Rings, Trace } from '../circles/trace';
+import type { Findable } from '../found';
+import { LIMITS } from '../limits';
+import type { Naming } from '../names/namings';
+import { groupedBy, sortedBy } from '../points/lists';
+import { treeOf } from '../points/point-tree';
+import type { Site } from '../points/site';
+import { isCalledControl } from './belief';
+import { nearestWalls, offWall } from './near-shots';
 
 /** A ring while it gathers its name and its bad shots. */
 export interface DraftRing {
@@ -24,6 +26,8 @@ export interface Draft {
   readonly rings: DraftRing[];
 }
 
+const WALLS_TRIED = 8;
+
 export const draftOf = ({ rows }: Site, rings: Rings): Draft => ({
   name: null,
   rings: rings.map((trace) => ({ name: trace.name, rows: trace.members.map((i) => rows[i]), trace })),
@@ -35,8 +39,10 @@ function rowsLeft(count: number, drafts: readonly Draft[]): number[] {
   return allIndexes(count).filter((row) => isPlaced[row] === 0);
 }
 
-const wallsOf = (drafts: readonly Draft[]): { draft: Draft; ring: DraftRing; wall: Trace['outline'] }[] =>
-  drafts.flatMap((draft) => draft.rings.flatMap((ring) => (ring.trace ? { draft, ring, wall: ring.trace.outline } : [])));
+const wallsOf = (drafts: readonly Draft[]): { draft: Draft; ring: DraftRing; wall: Outline }[] =>
+  drafts.flatMap((draft) =>
+    draft.rings.flatMap((ring) => (ring.trace ? { draft, ring, wall: ring.trace.outline } : [])),
+  );
 
 const formOf = (name: string | null): string | undefined => name?.replace(/\d+/g, '0');
 
@@ -46,15 +52,21 @@ const formOf = (name: string | null): string | undefined => name?.replace(/\d+/g
  */
 export function addNamesakes(points: readonly Findable[], drafts: Draft[], { basis, names }: Naming): void {
   const walls = wallsOf(drafts);
+  const centers = treeOf(walls.map(({ wall }) => wall.center));
   const named = new Map(walls.map(({ ring }) => [ring.name, ring]));
   for (const [name, rows] of groupedBy(rowsLeft(points.length, drafts), (row) => names[row])) {
     const namesake = named.get(name);
     if (namesake) rows.forEach((row) => namesake.rows.push(row));
     const shots = rows.map((row) => points[row]).filter(({ included }) => included);
     if (namesake || shots.length === 0 || isCalledControl(name)) continue;
-    const nearest = sortedBy(walls, ({ wall }) => offWall(wall, shots[0]).distance).at(0);
+    const nearest = sortedBy(
+      centers.nearest(shots[0], WALLS_TRIED, 'space').map((k) => walls[k]),
+      ({ wall }) => offWall(wall, shots[0]).distance,
+    ).shift();
     const radius = nearest?.wall.radius ?? Infinity;
-    const onWall = shots.filter((shot) => nearest && offWall(nearest.wall, shot).radial <= LIMITS.nearWall * radius);
+    const onWall = shots.filter(
+      (shot) => nearest && offWall(nearest.wall, shot).radial <= LIMITS.nearWall * radius,
+    );
     const ring = { name, rows, trace: null };
     if (nearest && 2 * onWall.length >= shots.length) {
       const isOfTheSeries = nearest.draft.rings.length > 1 && formOf(nearest.ring.name) === formOf(name);
@@ -68,9 +80,17 @@ export function addNamesakes(points: readonly Findable[], drafts: Draft[], { bas
 }
 
 /** Gives each ring the bad and the excluded shots near it, so that none vanishes unjudged. */
-export function* addNearShots(points: readonly Findable[], drafts: readonly Draft[], metre: number): Steps<void> {
+export function* addNearShots(
+  points: readonly Findable[],
+  drafts: readonly Draft[],
+  metre: number,
+): Steps<void> {
   const rows = rowsLeft(points.length, drafts);
   const walls = wallsOf(drafts);
-  const nearest = yield* nearestWalls(rows.map((row) => points[row]), walls.map(({ wall }) => wall), metre);
+  const nearest = yield* nearestWalls(
+    rows.map((row) => points[row]),
+    walls.map(({ wall }) => wall),
+    metre,
+  );
   rows.forEach((row, k) => walls[nearest[k]]?.ring.rows.push(row));
 }

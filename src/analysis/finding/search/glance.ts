@@ -1,9 +1,9 @@
-import { threePointCircle } from '../../fitting/three-points';
-import { allIndexes, cloudOf } from '../../math/cloud';
-import type { Findable, Search } from './found';
-import { LIMITS } from './limits';
-import { sampleOf } from './order';
-import { nearTo, outlineOf } from './outline';
+import { threePointCircle } from '../../../fitting/three-points';
+import { allIndexes, cloudOf } from '../../../math/cloud';
+import { nearTo, outlineOf } from '../circles/outline';
+import type { Findable, Search } from '../found';
+import { LIMITS } from '../limits';
+import { sampleOf } from '../points/lists';
 
 const SAMPLE = 48;
 
@@ -11,13 +11,21 @@ const SAMPLE = 48;
  * Where nearly all of many points lie closely on one ring: a sample of that ring, and the included points
  * that are off it. Any other ring is among these.
  */
-export function glanceAt(points: readonly Findable[], { metre }: Search): { on: Findable[]; off: Findable[] } | null {
+export function glanceAt(
+  points: readonly Findable[],
+  { metre }: Search,
+): { on: Findable[]; off: Findable[] } | null {
   if (points.length < 2 * SAMPLE) return null;
   const sample = sampleOf(points, SAMPLE).filter(({ included }) => included);
   const cloud = cloudOf(sample);
   const [start] = sample.length < SAMPLE / 2 ? [] : threePointCircle(cloud, SAMPLE / 2);
   if (!start) return null;
-  const on = nearTo(cloud, allIndexes(cloud.count), { ...start, view: 'space' }, LIMITS.sameRing * start.radius);
+  const on = nearTo(
+    cloud,
+    allIndexes(cloud.count),
+    { ...start, view: 'space' },
+    LIMITS.sameRing * start.radius,
+  );
   const ring = outlineOf(cloud, on, 'space');
   // Three piles far apart are three spots on one circle.
   if (!ring || 2 * ring.spots <= sample.length) return null;
@@ -34,7 +42,8 @@ export function glanceAt(points: readonly Findable[], { metre }: Search): { on: 
     const dz = point.z - cz;
     const along = dx * nx + dy * ny + dz * nz;
     const square = dx * dx + dy * dy + dz * dz;
-    if ((along > reach || along < -reach || square < least || square > most) && point.included) off.push(point);
+    if ((along > reach || along < -reach || square < least || square > most) && point.included)
+      off.push(point);
   }
   return 4 * off.length < points.length ? { on: on.map((i) => sample[i]), off } : null;
 }

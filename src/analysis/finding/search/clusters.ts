@@ -1,15 +1,16 @@
-import type { Steps } from '../../math/steps';
-import { distance, UP } from '../../math/vector';
-import { isAmong, isPileSized } from './belief';
+import type { Steps } from '../../../math/steps';
+import { distance, UP } from '../../../math/vector';
+import { stepOf } from '../circles/neighbours';
+import { depthOf, distancesFrom, nearTo, outlineOf, type Outline } from '../circles/outline';
+import { separationOf } from '../circles/separation';
+import { evidenceOf, isThin, looksBuilt, traceInPlan, traceMost, type Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { isPileSized, nearnessTo } from '../objects/piles';
+import type { View } from '../points/point-tree';
+import { pointAt, type Site } from '../points/site';
 import type { Finder } from './finders';
 import { cutsAlong } from './gaps';
-import { LIMITS } from './limits';
-import { separation, stepOf } from './neighbours';
-import { depthOf, distancesFrom, nearTo, outlineOf, type Outline } from './outline';
-import type { View } from './point-tree';
 import type { Pool } from './pool';
-import { pointAt, type Site } from './site';
-import { evidenceOf, isThin, looksBuilt, traceInPlan, traceMost, type Trace } from './trace';
 
 /** Most piles are settled by the few nearest points, which are quicker to find. */
 const NEAREST = [13, 40];
@@ -17,7 +18,12 @@ const NEAREST = [13, 40];
 const JUMP = 1.25;
 
 /** The rings of the smallest group round a point that has any, and stands a radius clear of all other points. */
-function firstCluster(pool: Pool, seed: number, view: View, ringsOf: (cluster: number[]) => Trace[] | null): Trace[] {
+function firstCluster(
+  pool: Pool,
+  seed: number,
+  view: View,
+  ringsOf: (cluster: number[]) => Trace[] | null,
+): Trace[] {
   const { site } = pool;
   const at = pointAt(site, seed);
   const smallest = LIMITS.pileRadiusMetres.least * site.metre;
@@ -47,7 +53,7 @@ function levelsOf(site: Site, cluster: readonly number[]): Trace[] | null {
     const levels = groups.flatMap((group) => traceInPlan(site, group) ?? []);
     const standsOnLast = (level: Trace, k: number): boolean => {
       const step = stepOf(levels[k], level);
-      return step?.first.view === 'plan' && separation(site, levels[k], level, step) >= LIMITS.gapProof - 2;
+      return step?.first.view === 'plan' && separationOf(site, levels[k], level, step) >= LIMITS.gapProof - 2;
     };
     if (levels.length === groups.length && levels.slice(1).every(standsOnLast)) return levels;
   }
@@ -62,7 +68,10 @@ function isLikely(site: Site, trace: Trace): boolean {
   if (!isThin(plan) && trace.members.length > 1.5 * plan.spots) return false;
   const isSlender = depthOf(plan) > 2 * plan.radius;
   if (isSlender ? !trace.isProven : isPileSized(site, trace)) return !isSlender;
-  return evidenceOf(plan) >= (plan.spots < LIMITS.provingSpots ? 1 : 2) * LIMITS.proof && plan.scatter <= LIMITS.roundScatter * plan.radius;
+  return (
+    evidenceOf(plan) >= (plan.spots < LIMITS.provingSpots ? 1 : 2) * LIMITS.proof &&
+    plan.scatter <= LIMITS.roundScatter * plan.radius
+  );
 }
 
 /** A pile, or anything else of a few shots that stands alone in plan, as its rings. */
@@ -77,16 +86,27 @@ export function* clusterAt(pool: Pool, seed: number): Steps<Trace[]> {
 }
 
 /** A cluster the size of the other piles is a pile with a bad shot, which the fit must be left to judge. */
-export const spoiltPile = (radius: number, piles: readonly Trace[]): Finder =>
-  function* (pool, seed) {
+export function spoiltPile(radius: number, piles: readonly Trace[]): Finder {
+  const isNearPiles = nearnessTo(
+    piles.flatMap(({ plan }) =>
+      plan && Math.abs(plan.radius - radius) < LIMITS.sameSize * radius ? plan : [],
+    ),
+  );
+  return function* (pool, seed) {
     const { site } = pool;
     const isLike = (plan: Outline | null, play: number): plan is Outline =>
-      plan !== null && Math.abs(plan.radius - radius) < play * radius && depthOf(plan) <= radius && isAmong(plan, piles);
+      plan !== null &&
+      Math.abs(plan.radius - radius) < play * radius &&
+      depthOf(plan) <= radius &&
+      isNearPiles(plan);
     return firstCluster(pool, seed, 'space', (members) => {
       if (distance(pointAt(site, seed), pointAt(site, members[members.length - 1])) > 3 * radius) return null;
       const most = traceMost(site, members);
       if (most && isLike(most.plan, LIMITS.alike)) return [most];
       const plan = members.length > 3 ? outlineOf(site, members, 'plan') : null;
-      return isLike(plan, 3 * LIMITS.alike) ? [{ members, plan, space: null, outline: plan, isProven: true, name: null }] : null;
+      return isLike(plan, 3 * LIMITS.alike)
+        ? [{ members, plan, space: null, outline: plan, isProven: true, name: null }]
+        : null;
     });
   };
+}

@@ -1,13 +1,13 @@
-import type { Steps } from '../../math/steps';
-import { normalize, subtract, UP } from '../../math/vector';
+import type { Steps } from '../../../math/steps';
+import { normalize, subtract, UP } from '../../../math/vector';
+import { hoopAcross, hoopFrom } from '../circles/guesses';
+import { separationOf } from '../circles/separation';
+import { traceSettled, type Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { pointAt } from '../points/site';
 import { principalAxes } from './gaps';
 import { growBest } from './grow';
-import { hoopAcross, hoopFrom } from './guesses';
-import { LIMITS } from './limits';
-import { separation } from './neighbours';
 import { settleIn, type Pool } from './pool';
-import { pointAt } from './site';
-import { traceSettled, type Trace } from './trace';
 
 /** Looks for the rings of an object through or near one free point. */
 export type Finder = (pool: Pool, seed: number) => Steps<Trace[]>;
@@ -21,7 +21,11 @@ export function* acrossAxes(pool: Pool, seed: number): Steps<Trace[]> {
   const near = pool.nearest(at, NEAREST.forAxes, 'space');
   if (near.length < LIMITS.provingSpots) return [];
   const axes = [...principalAxes(site, near), normalize(subtract(pointAt(site, near[1]), at))];
-  return yield* growBest(pool, axes.map((axis) => hoopAcross(site, seed, near, axis)), near);
+  return yield* growBest(
+    pool,
+    axes.map((axis) => hoopAcross(site, seed, near, axis)),
+    near,
+  );
 }
 
 /** Among the nearest points, or the nearest of a thinned set. */
@@ -41,6 +45,5 @@ export const sectionOf = (sections: readonly Trace[]): Finder =>
     const ring = rough && settleIn(pool, rough);
     if (!ring || ring.evidence < LIMITS.proof) return [];
     const trace = traceSettled(site, ring, false);
-    return sections.some((section) => separation(site, section, trace) >= LIMITS.gapProof) ? [trace] : [];
+    return sections.some((section) => separationOf(site, section, trace) >= LIMITS.gapProof) ? [trace] : [];
   };
-

@@ -1,9 +1,10 @@
-import { isPileSized } from './belief';
-import { LIMITS } from './limits';
-import { offWall } from './members';
-import type { Outline } from './outline';
-import { pointAt, type Site } from './site';
-import { isThin, type Trace } from './trace';
+import type { Outline } from '../circles/outline';
+import { isThin, type Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { sortedBy } from '../points/lists';
+import { pointAt, type Site } from '../points/site';
+import { offWall } from './near-shots';
+import { isPileSized } from './piles';
 
 export const isShell = (site: Site, trace: Trace): boolean =>
   trace.isProven && trace.outline.view === 'plan' && !isThin(trace.outline) && !isPileSized(site, trace);
@@ -16,17 +17,26 @@ function isFittingOf(site: Site, shell: Trace, { outline, members, name }: Trace
   const { center, radius, view } = outline;
   if (name !== null || members.length >= shell.members.length) return false;
   const apart = Math.hypot(center.x - wall.center.x, center.y - wall.center.y);
-  const standsFree = apart > radius + wall.radius * (1 + (view === 'plan' ? LIMITS.sameRing : LIMITS.nearWall));
-  if (standsFree) return false;
+  const isClear = apart > radius + wall.radius * (1 + (view === 'plan' ? LIMITS.sameRing : LIMITS.nearWall));
+  if (isClear) return false;
   // No wall passes through another.
   const crosses = view === 'plan' && apart > Math.abs(radius - wall.radius) && shareHeights(wall, outline);
   if (crosses && 2 * outline.spots < wall.spots) return true;
-  const near = members.filter((i) => offWall(wall, pointAt(site, i)).distance <= LIMITS.nearWall * wall.radius);
+  const near = members.filter(
+    (i) => offWall(wall, pointAt(site, i)).distance <= LIMITS.nearWall * wall.radius,
+  );
   return 2 * near.length > members.length && 2 * members.length < shell.members.length;
 }
 
 /** A stair, a girder or a manway makes a circle too, but belongs with the shell that it is on. */
 export function withoutFittings(site: Site, traces: readonly Trace[]): Trace[] {
-  const shells = traces.filter((trace) => isShell(site, trace));
-  return traces.filter((trace) => !shells.some((shell) => isFittingOf(site, shell, trace)));
+  const shells: Trace[] = [];
+  const standsFree = (trace: Trace): boolean => !shells.some((shell) => isFittingOf(site, shell, trace));
+  for (const shell of sortedBy(
+    traces.filter((trace) => isShell(site, trace)),
+    ({ members }) => -members.length,
+  )) {
+    if (standsFree(shell)) shells.push(shell);
+  }
+  return traces.filter(standsFree);
 }

@@ -1,6 +1,8 @@
-import type { Draft } from './drafts';
-import type { Naming } from './namings';
-import { groupedBy } from './order';
+import type { Steps } from '../../../math/steps';
+import type { Findable } from '../found';
+import { addNamesakes, type Draft } from '../objects/drafts';
+import { groupedBy } from '../points/lists';
+import type { Naming, Namings } from './namings';
 
 /** Of the points that carry a group's name, at least this share is in it. */
 const ITS_OWN = 0.8;
@@ -25,10 +27,13 @@ function ownNames(groups: readonly (readonly number[])[], { names }: Naming): (s
 }
 
 /** Names the rings that geometry found, in each object where the naming suits most of them. True if it named any. */
-export function nameRings(drafts: readonly Draft[], naming: Naming): boolean {
+function nameRings(drafts: readonly Draft[], naming: Naming): boolean {
   const rings = drafts.flatMap((draft) => draft.rings);
   if (rings.every(({ name }) => name !== null)) return false;
-  const own = ownNames(rings.map(({ rows }) => rows), naming);
+  const own = ownNames(
+    rings.map(({ rows }) => rows),
+    naming,
+  );
   const used = new Set(rings.map(({ name }) => name));
   let hasNamed = false;
   let at = 0;
@@ -44,19 +49,51 @@ export function nameRings(drafts: readonly Draft[], naming: Naming): boolean {
   return hasNamed;
 }
 
-export function nameObjects(drafts: readonly Draft[], naming: Naming): void {
-  const own = ownNames(drafts.map(({ rings }) => rings.flatMap(({ rows }) => rows)), naming);
+function nameObjects(drafts: readonly Draft[], naming: Naming): void {
+  const own = ownNames(
+    drafts.map(({ rings }) => rings.flatMap(({ rows }) => rows)),
+    naming,
+  );
   drafts.forEach((draft, k) => (draft.name ??= own[k]));
 }
 
 /** An object of one ring is named after it, and P7 after its rings P7-top and P7-toe. */
-export function nameAfterRings(drafts: readonly Draft[]): void {
+function nameAfterRings(drafts: readonly Draft[]): void {
   const stems = groupedBy(drafts, ({ rings }) => {
     if (rings.length === 1) return rings[0].name;
-    const [first, ...others] = rings.map(({ name }) => /^(.+)[-._/: ][^-._/: ]+$|^(.*\d)[a-z]+$/i.exec(name ?? '')).map((parts) => parts && (parts[1] ?? parts[2]));
+    const [first, ...others] = rings
+      .map(({ name }) => /^(.+)[-._/: ][^-._/: ]+$|^(.*\d)[a-z]+$/i.exec(name ?? ''))
+      .map((parts) => parts && (parts[1] ?? parts[2]));
     return others.every((stem) => stem === first) ? first : null;
   });
   stems.forEach((sharing, stem) => {
     if (sharing.length === 1) sharing[0].name ??= stem;
   });
+}
+/** Names what geometry found, and returns the first naming that gave a ring its name. */
+export function* giveNames(
+  points: readonly Findable[],
+  drafts: Draft[],
+  namings: Namings,
+  used: Naming | null,
+): Steps<Naming | null> {
+  let first = used;
+  if (used) {
+    nameRings(drafts, used);
+    addNamesakes(points, drafts, used);
+  }
+  for (const read of used ? [] : namings) {
+    const naming = yield* read();
+    if (!naming || !nameRings(drafts, naming)) continue;
+    addNamesakes(points, drafts, naming);
+    first ??= naming;
+  }
+  if (drafts.length === 1) return first;
+  yield;
+  nameAfterRings(drafts);
+  for (const read of namings) {
+    const naming = drafts.some((draft) => draft.name === null) ? yield* read() : null;
+    if (naming) nameObjects(drafts, naming);
+  }
+  return first;
 }

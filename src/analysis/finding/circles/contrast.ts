@@ -1,6 +1,6 @@
-import { LIMITS } from './limits';
+import { LIMITS } from '../limits';
+import type { Site } from '../points/site';
 import { distancesFrom, outlineOf, type Hoop, type Outline } from './outline';
-import type { Site } from './site';
 
 /** The shots that stand out as lying on a hoop. */
 export interface Contrast {

@@ -1,12 +1,12 @@
-import { DEGREE, distance, type Vec } from '../../math/vector';
-import { isPileSized } from './belief';
+import { DEGREE, distance, type Vec } from '../../../math/vector';
+import { depthOf } from '../circles/outline';
+import type { Trace } from '../circles/trace';
+import type { Findable, FoundObject } from '../found';
+import { LIMITS } from '../limits';
+import { sortedBy } from '../points/lists';
+import type { Site } from '../points/site';
 import type { Draft, DraftRing } from './drafts';
-import type { Findable, FoundObject } from './found';
-import { LIMITS } from './limits';
-import { sortedBy } from './order';
-import { depthOf } from './outline';
-import type { Site } from './site';
-import type { Trace } from './trace';
+import { isPileSized } from './piles';
 
 const MANY = 3;
 
@@ -14,7 +14,10 @@ const tracesOf = ({ rings }: Draft): Trace[] => rings.flatMap(({ trace }) => tra
 
 /** The line from the lowest centre to the highest, where most rings are round in plan and stand one on another. */
 function riseOf(traces: readonly Trace[]): { height: number; shift: number } | null {
-  const plans = sortedBy(traces.flatMap(({ plan }) => plan ?? []), ({ center }) => center.z);
+  const plans = sortedBy(
+    traces.flatMap(({ plan }) => plan ?? []),
+    ({ center }) => center.z,
+  );
   if (2 * plans.length <= traces.length) return null;
   const [foot, top] = [plans[0].center, plans[plans.length - 1].center];
   const [height, shift] = [top.z - foot.z, Math.hypot(top.x - foot.x, top.y - foot.y)];
@@ -45,8 +48,10 @@ function kindOf(site: Site, draft: Draft): FoundObject['kind'] {
 function ringsInOrder(points: readonly Findable[], draft: Draft): DraftRing[] {
   const { rings } = draft;
   if (rings.length === 1) return rings;
-  if (2 * rings.filter(({ name }) => name !== null).length > rings.length) return sortedBy(rings, ({ rows }) => rows[0]);
-  if (!isStanding(draft)) return rings[0].rows[0] < rings[rings.length - 1].rows[0] ? rings : [...rings].reverse();
+  if (2 * rings.filter(({ name }) => name !== null).length > rings.length)
+    return sortedBy(rings, ({ rows }) => rows[0]);
+  if (!isStanding(draft))
+    return rings[0].rows[0] < rings[rings.length - 1].rows[0] ? rings : [...rings].reverse();
   return sortedBy(rings, (ring) => placeOf(points, ring).z);
 }
 
@@ -57,7 +62,10 @@ const placeOf = (points: readonly Findable[], { trace, rows }: DraftRing): Vec =
 export function arrange(site: Site, points: readonly Findable[], drafts: readonly Draft[]): FoundObject[] {
   const piles = new Set(drafts.filter((draft) => couldBePile(site, draft)));
   const objects = drafts.map((draft) => {
-    const ascending = draft.rings.map((ring) => ({ ...ring, rows: Array.from(new Int32Array(ring.rows).sort()) }));
+    const ascending = draft.rings.map((ring) => ({
+      ...ring,
+      rows: Array.from(new Int32Array(ring.rows).sort()),
+    }));
     const rings = ringsInOrder(points, { name: draft.name, rings: ascending });
     const [start, end] = [placeOf(points, rings[0]), placeOf(points, rings[rings.length - 1])];
     const object: FoundObject = {

@@ -1,12 +1,14 @@
-import { allIndexes, cloudOf } from '../../math/cloud';
-import { mapInSteps, type Steps } from '../../math/steps';
-import { distance, dot, subtract } from '../../math/vector';
-import { isPileSized } from './belief';
-import { overlapOf, separation, stepOf, type Step } from './neighbours';
-import { groupedBy, sortedBy } from './order';
-import { pointTree } from './point-tree';
-import type { Site } from './site';
-import type { Trace } from './trace';
+import { allIndexes, cloudOf } from '../../../math/cloud';
+import { mapInSteps, type Steps } from '../../../math/steps';
+import { distance, dot, subtract, type Vec } from '../../../math/vector';
+import { overlapOf, stepOf, type Step } from '../circles/neighbours';
+import { separationOf } from '../circles/separation';
+import type { Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { groupedBy, sortedBy } from '../points/lists';
+import { pointTree } from '../points/point-tree';
+import type { Site } from '../points/site';
+import { isPileSized } from './piles';
 
 /** The traces of one object, from one end to the other. */
 export interface Chain {
@@ -30,7 +32,10 @@ interface Link {
 const NEIGHBOURS = 6;
 const TRACES_A_STEP = 50;
 
-export function disjointSets(count: number): { rootOf: (i: number) => number; join: (i: number, j: number) => void } {
+export function disjointSets(count: number): {
+  rootOf: (i: number) => number;
+  join: (i: number, j: number) => void;
+} {
   const parents = allIndexes(count);
   const rootOf = (i: number): number => {
     while (parents[i] !== i) i = parents[i] = parents[parents[i]];
@@ -73,20 +78,25 @@ function walkFrom(start: number, linksOf: readonly Link[][]): number[] {
 export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> {
   const { rootOf, join } = disjointSets(traces.length);
   const linksOf = traces.map((): Link[] => []);
-  const centerOf = (i: number): Trace['outline']['center'] => traces[i].outline.center;
+  const centerOf = (i: number): Vec => traces[i].outline.center;
   const goesOnTowards = (at: number, other: number): boolean =>
-    linksOf[at].some(({ from, to }) => dot(subtract(centerOf(from + to - at), centerOf(at)), subtract(centerOf(other), centerOf(at))) > 0);
+    linksOf[at].some(
+      ({ from, to }) =>
+        dot(subtract(centerOf(from + to - at), centerOf(at)), subtract(centerOf(other), centerOf(at))) > 0,
+    );
   const joints: (Joint & { at: number })[] = [];
   const take = (link: Link): void => {
     const { from, to, step } = link;
     if (rootOf(from) === rootOf(to)) return;
     // From far enough, a twin tunnel is in line too. But it lies alongside, not beyond the end.
-    if (step.across > step.first.radius && (goesOnTowards(from, to) || goesOnTowards(to, from))) return;
+    const isLong =
+      step.across > step.first.radius || link.length > 2 * LIMITS.radiusRatio * step.first.radius;
+    if (isLong && step.first.view === 'space' && (goesOnTowards(from, to) || goesOnTowards(to, from))) return;
     join(from, to);
     linksOf[from].push(link);
     linksOf[to].push(link);
     const [first, second] = [traces[from], traces[to]];
-    joints.push({ first, second, separation: separation(site, first, second, step), at: from });
+    joints.push({ first, second, separation: separationOf(site, first, second, step), at: from });
   };
 
   const all = allIndexes(traces.length);
@@ -97,8 +107,8 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
 
   const jointsOf = groupedBy(joints, ({ at }) => rootOf(at));
   return Array.from(groupedBy(all, rootOf).values(), (group) => {
-    const inOrder = group.length < 3 ? group : walkFrom(walkFrom(group[0], linksOf)[group.length - 1], linksOf);
+    const inOrder =
+      group.length < 3 ? group : walkFrom(walkFrom(group[0], linksOf)[group.length - 1], linksOf);
     return { traces: inOrder.map((i) => traces[i]), joints: jointsOf.get(rootOf(group[0])) ?? [] };
   });
 }
-

@@ -1,8 +1,8 @@
-import { emptyCloud, type Cloud } from '../../math/cloud';
-import type { Vec } from '../../math/vector';
-import type { Findable, Search } from './found';
-import { ascendingOrder } from './order';
-import { seededRandom } from '../../math/random';
+import { emptyCloud, type Cloud } from '../../../math/cloud';
+import { seededRandom } from '../../../math/random';
+import type { Vec } from '../../../math/vector';
+import type { Findable, Search } from '../found';
+import { ascendingOrder } from './lists';
 
 /**
  * The included points, shuffled in a way that depends on their positions alone. So the order of the file

@@ -1,15 +1,16 @@
-import { covarianceOf } from '../../fitting/plane';
-import { nearIndexes } from '../../fitting/spots';
-import { pick, type Cloud } from '../../math/cloud';
-import { jacobiEigen } from '../../math/jacobi';
-import type { Steps } from '../../math/steps';
-import { dot, type Vec } from '../../math/vector';
-import { depthOf } from './outline';
-import { LIMITS } from './limits';
-import { areClear, separation, stepOf } from './neighbours';
-import { ascendingOrder, sortedBy } from './order';
-import { pointAt, type Site } from './site';
-import { sizeOf, traceMost, type Trace } from './trace';
+import { covarianceOf } from '../../../fitting/plane';
+import { nearIndexes } from '../../../fitting/spots';
+import { pick, type Cloud } from '../../../math/cloud';
+import { jacobiEigen } from '../../../math/jacobi';
+import type { Steps } from '../../../math/steps';
+import { dot, type Vec } from '../../../math/vector';
+import { stepOf } from '../circles/neighbours';
+import { depthOf } from '../circles/outline';
+import { areClear, separationOf } from '../circles/separation';
+import { sizeOf, traceMost, type Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { ascendingOrder, sortedBy } from '../points/lists';
+import { pointAt, type Site } from '../points/site';
 
 const BREAKS_TRIED = 4;
 const MOST_RUNS = 4;
@@ -17,7 +18,11 @@ const GROUPS_A_STEP = 20;
 const LEAST_GAP_RATIO = 1.5;
 
 /** Cuts along a direction at every gap above a size. The sizes are the clearest breaks between large gaps and small. */
-export function* cutsAlong({ x, y, z }: Cloud, indexes: readonly number[], direction: Vec): Generator<number[][]> {
+export function* cutsAlong(
+  { x, y, z }: Cloud,
+  indexes: readonly number[],
+  direction: Vec,
+): Generator<number[][]> {
   const places = indexes.map((i) => x[i] * direction.x + y[i] * direction.y + z[i] * direction.z);
   const order = ascendingOrder(places);
   const gaps = order.slice(1).map((k, at) => places[k] - places[order[at]]);
@@ -53,13 +58,15 @@ function runAmong(site: Site, traces: readonly Trace[]): Run | null {
   const runs: Run[] = [];
   const isBlunders = (trace: Trace, k: number): boolean =>
     trace.outline.spots === 3 &&
-    [traces[k - 1], traces[k + 1]].some((ring) => ring?.isProven && stepOf(ring, trace) && separation(site, ring, trace) === 0);
+    [traces[k - 1], traces[k + 1]].some(
+      (ring) => ring?.isProven && stepOf(ring, trace) && separationOf(site, ring, trace) === 0,
+    );
   for (const trace of traces.filter((each, k) => !isBlunders(each, k))) {
     const isTaken = runs.some((run) => {
       const last = run.traces[run.traces.length - 1];
       const step = stepOf(last, trace);
       if (!step) return false;
-      run.separations.push(separation(site, last, trace, step));
+      run.separations.push(separationOf(site, last, trace, step));
       run.traces.push(trace);
       return true;
     });
@@ -127,7 +134,11 @@ const spreadInFile = ({ rows }: Site, traces: readonly Trace[]): number =>
  * Two rings shot at the same clock positions also make a stack of rectangles, each on a circle. So the direction
  * with the fewest rings is taken. At four shots a ring, only the order of the file can tell.
  */
-export function* bestStack(site: Site, indexes: readonly number[], directions: readonly Vec[]): Steps<Trace[]> {
+export function* bestStack(
+  site: Site,
+  indexes: readonly number[],
+  directions: readonly Vec[],
+): Steps<Trace[]> {
   const stacks: Trace[][] = [];
   for (const direction of directions) {
     const stack = yield* stackAlong(site, indexes, direction);
@@ -135,5 +146,9 @@ export function* bestStack(site: Site, indexes: readonly number[], directions: r
     yield;
   }
   const redundancy = (stack: Trace[]): number => sizeOf(stack) - 2 * stack.length;
-  return stacks.sort((a, b) => redundancy(b) - redundancy(a) || spreadInFile(site, a) - spreadInFile(site, b))[0] ?? [];
+  return (
+    stacks.sort(
+      (a, b) => redundancy(b) - redundancy(a) || spreadInFile(site, a) - spreadInFile(site, b),
+    )[0] ?? []
+  );
 }

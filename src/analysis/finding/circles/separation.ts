@@ -1,0 +1,87 @@
+import { dot, subtract, UP, type Vec } from '../../../math/vector';
+import { LIMITS } from '../limits';
+import type { Site } from '../points/site';
+import { acrossOf, areNamed, PARALLEL, stepOf, type Step } from './neighbours';
+import { outlineOf } from './outline';
+import type { Trace } from './trace';
+
+/** Sectors lie at least this many times as far apart round the shell as along it. */
+const SECTOR_STAGGER = 3;
+
+/** Rounding alone puts the heights of a small level ring in layers. */
+export function sameRingReach({ metre, decimalStep }: Site, radius: number): number {
+  const share = LIMITS.sameRing * radius;
+  const rounding = Math.min(5 * decimalStep, LIMITS.alike * radius);
+  return Math.max(Math.min(share, LIMITS.sameRingMetres * metre), share / 3, rounding);
+}
+
+/** Different sides of a shell at nearly one level, as each set-up round a tank sees it from its own height. */
+function areSectors({ first, second, axis }: Step): boolean {
+  const between = subtract(second.centroid, first.centroid);
+  const along = Math.abs(dot(between, axis));
+  return (
+    along < first.radius / 2 && acrossOf(between, along) > Math.max(first.radius, SECTOR_STAGGER * along)
+  );
+}
+
+function stretchAlong({ x, y, z }: Site, { members }: Trace, axis: Vec): { from: number; to: number } {
+  let from = Infinity;
+  let to = -Infinity;
+  for (let k = 0; k < members.length; k++) {
+    const i = members[k];
+    const place = x[i] * axis.x + y[i] * axis.y + z[i] * axis.z;
+    if (place < from) from = place;
+    if (place > to) to = place;
+  }
+  return { from, to };
+}
+
+/** The evidence that shots spread evenly along a wall would not leave the gap between two rings. */
+function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis }: Step): number {
+  const near = stretchAlong(site, a, axis);
+  const far = stretchAlong(site, b, axis);
+  const gap = Math.max(far.from - near.to, near.from - far.to);
+  const span = Math.max(near.to, far.to) - Math.min(near.from, far.from);
+  if (gap <= sameRingReach(site, first.radius)) return 0;
+  if (!areNamed(a, b)) {
+    if (gap <= Math.max(near.to - near.from, far.to - far.from)) return 0;
+    if (gap <= LIMITS.worseTogether.unnamed * Math.max(first.scatter, second.scatter)) return 0;
+    // A few shots close beside a larger ring had the wrong target height.
+    const fewest = Math.min(first.spots, second.spots);
+    const close = fewest === 3 ? 1 : fewest < LIMITS.provingSpots ? LIMITS.nearWall : 0;
+    if (a.isProven !== b.isProven && gap < close * first.radius) return 0;
+  }
+  // Each shot between the outermost two must miss the gap and, if it is named, fall on its own side of it.
+  const each = Math.max(1e-3, 1 - gap / span) / (areNamed(a, b) ? 2 : 1);
+  const count = Math.min(a.members.length, 2 * first.spots) + Math.min(b.members.length, 2 * second.spots);
+  const unknowns = axis === UP ? 2 : 4;
+  return Math.max(0, -Math.log(count) - (count - unknowns) * Math.log(each));
+}
+
+function differAcross(site: Site, a: Trace, b: Trace, { first, second, across, facing }: Step): boolean {
+  const least = sameRingReach(site, first.radius);
+  if (Math.min(first.spots, second.spots) < 4 || across + Math.abs(first.radius - second.radius) <= least)
+    return false;
+  const areProven = a.isProven && b.isProven;
+  const areWide = Math.min(first.arcDeg, second.arcDeg) >= LIMITS.leastLoneArcDeg;
+  if (!areWide || !(areNamed(a, b) || (areProven && facing > PARALLEL))) return false;
+  const together = outlineOf(
+    site,
+    [...a.members, ...b.members],
+    first.view === 'plan' ? second.view : 'space',
+  );
+  const worse = LIMITS.worseTogether[areNamed(a, b) && areProven ? 'named' : 'unnamed'];
+  return !together || together.scatter > Math.max(least / 3, worse * Math.max(first.scatter, second.scatter));
+}
+
+/** The evidence that two neighbours are two rings; 0 for sectors of one ring, or slices of an evenly shot wall. */
+export function separationOf(site: Site, a: Trace, b: Trace, step = stepOf(a, b)): number {
+  if (!step || (Math.max(step.first.arcDeg, step.second.arcDeg) < 270 && areSectors(step))) return 0;
+  const evidence = gapEvidence(site, a, b, step);
+  return evidence < LIMITS.gapProof && differAcross(site, a, b, step) ? LIMITS.gapProof : evidence;
+}
+
+/** Whether gaps so clear would seldom be left by chance, all taken together. Each shot in them counts against that. */
+export const areClear = (separations: readonly number[], strays = 0): boolean =>
+  separations.reduce((sum, each) => sum + each, -2 * strays) >=
+  LIMITS.gapProof * Math.sqrt(separations.length);

@@ -1,0 +1,121 @@
+import { depthOf, type Outline } from '../circles/outline';
+import { evidenceOf, isThin, isTight, sizeOf, type Rings, type Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { ascendingOrder, sortedBy } from '../points/lists';
+import { treeOf, type PointTree } from '../points/point-tree';
+import type { Site } from '../points/site';
+
+/** The objects of about one radius. */
+export interface Family {
+  readonly count: number;
+  /** How many of them were shot at one level. */
+  readonly level: number;
+  /** The evidence that they are no accident. */
+  readonly weight: number;
+}
+
+/** What a ring adds to its family's weight: for being there, for being level, and at most for being round. */
+const WEIGHT = { any: 1, level: 3, round: 10 };
+
+export function isPileSized({ metre }: Site, { plan }: Trace): boolean {
+  const { least, most } = LIMITS.pileRadiusMetres;
+  return plan !== null && plan.radius >= least * metre && plan.radius <= most * metre;
+}
+
+const footOf = (rings: Rings): Outline => rings[0].plan ?? rings[0].outline;
+export const radiusOf = (rings: Rings): number => footOf(rings).radius;
+const isLevel = (rings: Rings): boolean => depthOf(footOf(rings)) < radiusOf(rings) / 2;
+
+const weightOf = ({ outline }: Trace): number =>
+  Math.min(WEIGHT.round, Math.max(0, evidenceOf(outline))) + (isThin(outline) ? WEIGHT.level : WEIGHT.any);
+
+/** For objects by ascending radius, the family of each, itself included. */
+export function familiesOf(ascending: readonly Rings[]): Family[] {
+  const radii = ascending.map(radiusOf);
+  const levels = [0];
+  const weights = [0];
+  ascending.forEach((rings, i) => {
+    levels.push(levels[i] + Number(isLevel(rings)));
+    weights.push(rings.reduce((sum, ring) => sum + weightOf(ring), weights[i]));
+  });
+  let from = 0;
+  let to = 0;
+  return radii.map((radius) => {
+    while (to < radii.length && radii[to] <= radius * (1 + LIMITS.sameSize)) to++;
+    while (radii[from] * (1 + LIMITS.sameSize) < radius) from++;
+    return { count: to - from, level: levels[to] - levels[from], weight: weights[to] - weights[from] };
+  });
+}
+
+const strayCount = (site: Site, objects: readonly Rings[]): number =>
+  objects.reduce((left, rings) => left - sizeOf(rings), site.count);
+
+/** The more points lie on nothing, and the more circles are of other sizes, the larger a family that chance makes. */
+const isNoAccident = ({ count, weight }: Family, strays: number, circles: number): boolean =>
+  count > 1 && weight >= LIMITS.familyProof + (5 - (4 * count) / circles) * Math.sqrt(strays);
+
+const smallOnes = (site: Site, objects: readonly Rings[]): Rings[] =>
+  sortedBy(
+    objects.filter((rings) => isPileSized(site, rings[0])),
+    radiusOf,
+  );
+
+function commonestRadius(
+  site: Site,
+  small: readonly Rings[],
+  families: readonly Family[],
+  strays: number,
+): number | null {
+  if (small.length < 2) return null;
+  const [commonest] = ascendingOrder(families.map(({ weight }) => -weight));
+  const areAllThereIs =
+    families[commonest].count === small.length &&
+    strayCount(site, small) < LIMITS.provingSpots &&
+    small.every(isLevel);
+  return areAllThereIs || isNoAccident(families[commonest], strays, small.length)
+    ? radiusOf(small[commonest])
+    : null;
+}
+
+/** The commonest radius of the piles; null where the small circles are too few or too unlike to be piles. */
+export function pileRadiusOf(site: Site, objects: readonly Rings[]): number | null {
+  const small = smallOnes(site, objects);
+  return commonestRadius(site, small, familiesOf(small), strayCount(site, objects));
+}
+
+/** A test of whether a circle stands near another of these. */
+export function nearnessTo(circles: readonly Outline[]): (circle: Outline) => boolean {
+  let tree: PointTree | undefined;
+  return (circle) => {
+    tree ??= treeOf(circles.map(({ center }) => center));
+    return tree
+      .within(circle.center, LIMITS.pileSpacing * circle.radius, 'space')
+      .some((i) => circles[i] !== circle);
+  };
+}
+
+/** The small circles that are piles; null where the site has none. The more strays, the more alike they must be. */
+export function pilesAmong(site: Site, objects: readonly Rings[]): Set<Rings> | null {
+  const small = smallOnes(site, objects);
+  const families = familiesOf(small);
+  const strays = strayCount(site, objects);
+  const radius = commonestRadius(site, small, families, strays);
+  if (radius === null) return null;
+  const isSize = (rings: Rings, play: number): boolean => Math.abs(radiusOf(rings) - radius) < play * radius;
+  const isNearPiles = nearnessTo(small.filter((rings) => isSize(rings, LIMITS.sameSize)).map(footOf));
+  const isCluttered = strays > Math.max(objects.length, LIMITS.provingSpots);
+  const isPile = (rings: Rings, i: number): boolean => {
+    if (rings[0].name !== null) return true;
+    const foot = footOf(rings);
+    const { count, level } = families[i];
+    const hasFamily = isNoAccident(families[i], strays, Math.min(small.length, 2 * count));
+    const isChecked = foot.spots > 3 || rings.length > 1;
+    if (!isChecked && !isLevel(rings) && !(hasFamily && level < 0.9 * (count - 1))) return false;
+    if (isCluttered)
+      return isChecked
+        ? hasFamily || isSize(rings, LIMITS.sameSize)
+        : isSize(rings, LIMITS.sameSize) && isNearPiles(foot);
+    return hasFamily || isSize(rings, LIMITS.alike) || ((isTight(foot) || count > 1) && isNearPiles(foot));
+  };
+  return new Set(small.filter(isPile));
+}

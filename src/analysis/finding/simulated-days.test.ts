@@ -1,0 +1,28 @@
+import { SIMULATED_DAYS, SINGLE_OBJECTS, type Day } from '../../../test/finding/days';
+import { faultOf, find, scaled, shuffled, unnamed } from '../../../test/finding/find';
+import { LAYOUTS } from '../../../test/finding/layouts';
+import { times } from '../../../test/finding/shapes';
+
+const faultsIn = ({ shoot }: Day, seeds: number) =>
+  times(seeds, (seed) => ({ seed, fault: faultOf(shoot(seed)) })).filter(({ fault }) => fault !== null);
+
+it.each(SINGLE_OBJECTS)('keeps one object: $name', (day) => expect(faultsIn(day, 6)).toEqual([]));
+
+it.each(LAYOUTS)('is not misled: $name', (day) => expect(faultsIn(day, 8)).toEqual([]));
+
+it.each(LAYOUTS.filter(({ name }) => /random heights|0.5 m deep/.test(name)))(
+  'holds over many jobs: $name',
+  (day) => expect(faultsIn(day, 300)).toEqual([]),
+);
+
+describe.each(SIMULATED_DAYS)('$name', (day) => {
+  it('is grouped rightly', () => expect(faultsIn(day, 4)).toEqual([]));
+
+  it.each([
+    ['millimetres', 1000, 1],
+    ['feet', 1 / 0.3048, 0.001],
+  ])('is so in %s, shuffled and without IDs', (_, metre, decimalStep) => {
+    const points = scaled(unnamed(shuffled(day.shoot(1))), metre);
+    expect(faultOf(points, find(points, { metre, decimalStep }))).toBeNull();
+  });
+});

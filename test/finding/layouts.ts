@@ -1,0 +1,302 @@
+import { seededRandom } from '../../src/math/random';
+import { along, DEGREE, NORTH, normalize, UP } from '../../src/math/vector';
+import type { Day } from './days';
+import type { Known } from './find';
+import { at, named, ofOneObject, ring, shotAt, sideBySide, STATIONS, times } from './shapes';
+
+type Random = () => number;
+
+const layout = (name: string, lay: (random: Random) => Known[]): Day => ({
+  name,
+  shoot: (seed) => lay(seededRandom(seed)),
+});
+
+const withIds = (points: Known[]): Known[] =>
+  points.map((point, i) => ({ ...point, label: `${point.object ?? 'X'}_${point.ring}.${i}` }));
+
+const namedOrNot = (name: string, lay: (random: Random) => Known[]): Day[] => [
+  layout(name, lay),
+  layout(`${name}, named`, (random) => withIds(lay(random))),
+];
+
+const SKEW = normalize({ x: 1, y: 2, z: 0 });
+const clock = (count: number) => times(count, (k) => (360 * (k + 0.5)) / count);
+const sectors = (random: Random) =>
+  [0, 0.4, -0.3].map((z, k) =>
+    shotAt(
+      random,
+      times(6, (i) => 20 * i + 120 * k),
+      { center: at(0, 0, z), radius: 8, sigma: 0.0005 },
+    ),
+  );
+const oval = (random: Random, count: number, stretch: number) =>
+  ring(random, { count }).map((point) => ({ ...point, x: 500000 + stretch * (point.x - 500000) }));
+const grid = (k: number, pitch: number) => at(pitch * (k % 6), pitch * Math.floor(k / 6), 0);
+
+/** Each of these must stay one ring. */
+const WHOLES: Day[] = [
+  layout('A wall shot at random heights', (random) => {
+    const options = {
+      count: 8 + Math.floor(50 * random()),
+      radius: 1.5 + 10 * random(),
+      heights: 1 + 5 * random(),
+    };
+    return ring(random, options).map((point, i) => ({ ...point, label: String(101 + i) }));
+  }),
+  layout('A wall that each set-up shot at its own height', (random) => sectors(random).flat()),
+  layout('The same, named by set-up', (random) => named(sectors(random))),
+  layout('Three shots with a wrong target height', (random) =>
+    ring(random, { count: 16 }).map((point, i) => along(point, UP, i % 5 === 1 ? 0.5 : 0)),
+  ),
+  ...[(i: number) => i >> 3, (i: number) => i >> 4, (i: number) => i % 2].map((groupOf, k) =>
+    layout(`An oval whose IDs suggest ${['quarters', 'halves', 'two rounds'][k]}`, (random) =>
+      oval(random, 32, 1.004).map((point, i) => ({ ...point, label: `${groupOf(i)}.${i}` })),
+    ),
+  ),
+  layout('An oval of 5%', (random) => oval(random, 12 + Math.floor(200 * random()), 1.05)),
+  layout('A ring with 30% of blunders', (random) =>
+    ring(random, { count: 12 + Math.floor(100 * random()) }).map((point, i) =>
+      along(
+        point,
+        normalize({ x: random() - 0.5, y: random() - 0.5, z: random() - 0.5 }),
+        i % 10 < 3 ? 0.05 + 0.45 * random() : 0,
+      ),
+    ),
+  ),
+  layout('Six shots and four stations', (random) => [
+    ...ring(random, { count: 6 }),
+    ...times(4, () => at(80 * random() - 40, 80 * random() - 40, -1.5 + 0.3 * random())),
+  ]),
+  layout('A ring inside a square of named control', (random) =>
+    named([ring(random), shotAt(random, clock(4), { radius: 30, center: at(3, 2, -1) })]),
+  ),
+  layout('A ring and three named stations', (random) => named([ring(random), STATIONS])),
+  layout('A short arc', (random) => ring(random, { arcDeg: 25 })),
+  layout('A line', (random) => times(30, (k) => at(k + 0.002 * random(), 2 * k, 0.002 * random()))),
+  layout('A cloud', (random) =>
+    times(5 + Math.floor(200 * random() ** 3), () => at(10 * random(), 10 * random(), 10 * random())),
+  ),
+  layout('Spot heights on level ground', (random) =>
+    times(10 + Math.floor(200 * random()), () => at(40 * random(), 40 * random(), 0.1 * random())),
+  ),
+  layout('A lying pipe shot anywhere', (random) =>
+    ring(random, { count: 20 + Math.floor(400 * random() ** 2), radius: 1, normal: SKEW, heights: 12 }),
+  ),
+  layout('Three plumb lines on a tank', (random) =>
+    shotAt(
+      random,
+      times(30, (k) => 100 * (k % 3)),
+      { heights: 10 },
+    ),
+  ),
+  layout('Six marks, each shot three times', (random) =>
+    shotAt(
+      random,
+      times(18, (k) => 60 * (k % 6)),
+    ),
+  ),
+].map(({ name, shoot }) => ({ name, shoot: (seed) => ofOneObject([shoot(seed)]) }));
+
+const STACKS: Day[] = [
+  ...[4, 6, 8, 16].map((holes) =>
+    layout(`Two flanges whose ${holes} holes line up`, (random) =>
+      ofOneObject(
+        [0, 1.5].map((run) =>
+          shotAt(random, clock(holes), {
+            center: along(at(0, 0, 0), SKEW, run),
+            normal: SKEW,
+            radius: 0.5,
+            sigma: 0.0005,
+          }),
+        ),
+      ),
+    ),
+  ),
+  layout('Two flanges and a far station', (random) => [
+    at(20, -3, 1),
+    ...ofOneObject(
+      [0, 1.5].map((run) =>
+        shotAt(random, clock(8), {
+          center: along(at(0, 0, 0), SKEW, run),
+          normal: SKEW,
+          radius: 0.5,
+          sigma: 0.0005,
+        }),
+      ),
+    ),
+  ]),
+  ...[
+    { count: 3, radius: 2, arcDeg: 140, heights: 0.1 },
+    { count: 5, radius: 2, arcDeg: 120, heights: 0.2 },
+    { count: 8, radius: 1.2, arcDeg: 110, heights: 1.5 },
+    { count: 12, radius: 6, heights: 1.5 },
+  ].flatMap((options) =>
+    namedOrNot(`Two sections of ${options.count} shots at mixed heights`, (random) =>
+      ofOneObject(
+        times(2, (k) => ring(random, { ...options, sigma: 0.0005, center: at(0.04 * k, 0, 20 * k) })),
+      ),
+    ),
+  ),
+  ...[5, 8].map((count) =>
+    layout(`Three sections of ${count} shots, each 0.5 m deep over 140°`, (random) =>
+      ofOneObject(
+        times(3, (k) =>
+          ring(random, { count, radius: 2, arcDeg: 140, heights: 0.5, center: at(0.01 * k, 0, 10 * k) }),
+        ),
+      ),
+    ),
+  ),
+  ...[{ count: 3 }, { count: 8, arcDeg: 70 }, { count: 8, heights: 1 }].map((options) =>
+    layout(`Three named rings of ${JSON.stringify(options)}`, (random) =>
+      withIds(ofOneObject(times(3, (k) => ring(random, { ...options, center: at(0.01 * k, 0, 3 * k) })))),
+    ),
+  ),
+  ...namedOrNot('A small ring over a large scan', (random) =>
+    ofOneObject([ring(random, { count: 2000 }), ring(random, { count: 8, center: at(0, 0, 5) })]),
+  ),
+  ...namedOrNot('Two circles on one flange, with a bad shot', (random) =>
+    ofOneObject([1, 1.15].map((radius) => ring(random, { radius, sigma: 0.0002 }))).map((point, i) => ({
+      ...point,
+      z: point.z + (i === 4 ? 0.3 : 0),
+    })),
+  ),
+  ...namedOrNot('Three sections and three stations', (random) => [
+    ...STATIONS,
+    ...ofOneObject(times(3, (k) => ring(random, { radius: 3, center: at(0.03 * k, 0, 30 * k) }))),
+  ]),
+  ...namedOrNot('Six tunnel rings and three stations', (random) => [
+    ...STATIONS.map((station) => ({ ...station, z: 100 })),
+    ...ofOneObject(
+      times(6, (k) => ring(random, { count: 8, radius: 3, normal: NORTH, center: at(0, -1.5 * k, 0) })),
+    ),
+  ]),
+  ...namedOrNot('Two warped and tilted rings of a tank', () =>
+    ofOneObject(
+      [0, 12].map((z) =>
+        clock(16)
+          .map((deg) => deg * DEGREE)
+          .map((a) =>
+            at(15 * Math.cos(a), 15 * Math.sin(a), z + 0.05 * Math.cos(a) + 0.03 * Math.cos(2 * a)),
+          ),
+      ),
+    ),
+  ),
+  ...namedOrNot('Two tilted rings of four shots', (random) =>
+    ofOneObject(
+      [0, 2].map((z) =>
+        shotAt(random, clock(4), {
+          radius: 1,
+          sigma: 0.0005,
+          center: at(0, 0, z),
+          normal: normalize({ x: 0.035, y: 0, z: 1 }),
+        }),
+      ),
+    ),
+  ),
+  ...namedOrNot('A hopper shot in rings', (random) =>
+    ofOneObject(times(4, (k) => ring(random, { count: 8, radius: 0.5 + k, center: at(0, 0, 1.2 * k) }))),
+  ),
+  ...namedOrNot('A water tower, its bowl five times as wide as its stem', (random) =>
+    ofOneObject(
+      [1.8, 1.8, 9].map((radius, k) => ring(random, { count: 8, radius, center: at(0, 0, 12 * k) })),
+    ),
+  ),
+  ...namedOrNot('A tunnel of four shots a ring', (random) =>
+    ofOneObject(
+      times(5 + Math.floor(100 * random()), (k) =>
+        shotAt(random, [0, 90, 180, 270], {
+          radius: 3,
+          normal: SKEW,
+          center: along(at(0, 0, 0), SKEW, 5 * k),
+        }),
+      ),
+    ),
+  ),
+  ...namedOrNot('Profiles of 100 shots, 0.5 m apart', (random) =>
+    ofOneObject(
+      times(12, (k) =>
+        ring(random, {
+          count: 100,
+          arcDeg: 260,
+          radius: 3,
+          normal: SKEW,
+          center: along(at(0, 0, 0), SKEW, 0.5 * k),
+        }),
+      ),
+    ),
+  ),
+];
+
+const GROUPS: Day[] = [
+  ...namedOrNot('Piles of three shots', (random) =>
+    sideBySide(
+      times(2 + Math.floor(30 * random()), (k) =>
+        ring(random, { count: 3, radius: 0.3, center: grid(k, 1.8) }),
+      ),
+    ),
+  ),
+  ...namedOrNot('Piles of three sizes, shot at any height', (random) =>
+    sideBySide(
+      times(36, (k) =>
+        ring(random, {
+          count: 3 + (k % 4),
+          radius: [0.3, 0.45, 0.75][k % 3],
+          heights: 0.5,
+          center: grid(k, 4.5),
+        }),
+      ),
+    ),
+  ),
+  ...namedOrNot('Piles in a circle', (random) =>
+    sideBySide(
+      ring(random, { count: 30, radius: 12 }).map((center) =>
+        ring(random, { count: 4, radius: 0.25, center }),
+      ),
+    ),
+  ),
+  ...namedOrNot('Piles, every fifth with a shot 80 mm off', (random) =>
+    sideBySide(
+      times(20, (k) =>
+        ring(random, { count: 4 + (k % 3), radius: 0.3, center: grid(k, 3) }).map((point, i) =>
+          along(point, SKEW, i === 0 && k % 5 === 0 ? 0.08 : 0),
+        ),
+      ),
+    ),
+  ),
+  layout('A wall of named piles 150 mm apart', (random) =>
+    withIds(
+      sideBySide(
+        times(20, (k) =>
+          ring(random, { count: 3 + (k % 4), radius: 0.3, center: at(0.75 * k, 0.03 * random(), 0) }),
+        ),
+      ),
+    ),
+  ),
+  ...namedOrNot('Columns of 60 shots', (random) =>
+    sideBySide(times(12, (k) => ring(random, { count: 60, radius: 0.4, heights: 3, center: grid(k, 5) }))),
+  ),
+  ...namedOrNot('A large tank and a small one', (random) =>
+    sideBySide([
+      ring(random, { count: 600, radius: 25, heights: 12, sigma: 0.01 }),
+      ring(random, { count: 10, radius: 2, heights: 3, center: at(30, 0, -4) }),
+    ]),
+  ),
+  ...namedOrNot('Four tanks of six shots from one side', (random) => [
+    ...STATIONS,
+    ...sideBySide(
+      times(4, (k) =>
+        ring(random, { count: 6, radius: 4 + k, arcDeg: 130, heights: 0.3, center: grid(k, 18) }),
+      ),
+    ),
+  ]),
+  ...namedOrNot('Three pipe ends that face different ways', (random) =>
+    sideBySide(
+      [NORTH, normalize({ x: 1, y: 0, z: 1 }), UP].map((normal, k) =>
+        ring(random, { count: 8, radius: 0.2 + 0.1 * k, sigma: 0.0005, normal, center: at(2 * k, k, 0) }),
+      ),
+    ),
+  ),
+];
+
+/** Plain simulated layouts, each of which misleads some simple way of grouping. */
+export const LAYOUTS = [...WHOLES, ...STACKS, ...GROUPS];
