@@ -247,6 +247,33 @@ const GROUPS: Day[] = [
       ),
     ),
   ),
+  ...namedOrNot('Piles whose middles were shot too', (random) => [
+    ...times(20, (k) => grid(k, 3)),
+    ...sideBySide(times(20, (k) => ring(random, { count: 3 + (k % 4), radius: 0.3, center: grid(k, 3) }))),
+  ]),
+  ...namedOrNot('Piles seen over 80° to 140°', (random) =>
+    sideBySide(
+      times(36, (k) =>
+        ring(random, { count: 3 + (k % 4), arcDeg: 80 + 60 * random(), radius: 0.3, center: grid(k, 2.5) }),
+      ),
+    ),
+  ),
+  ...namedOrNot('Six silos half a metre apart', (random) =>
+    sideBySide(
+      times(6, (k) =>
+        ring(random, {
+          count: 10,
+          radius: 4,
+          heights: 0.3,
+          center: at(8.5 * (k % 3), 8.5 * Math.floor(k / 3), 0),
+        }),
+      ),
+    ),
+  ),
+  layout('Two tanks of 12 shots among 300 spot heights', (random) => [
+    ...times(300, () => at(200 * random() - 50, 200 * random() - 50, 0.2 * random() - 1.5)),
+    ...sideBySide(times(2, (k) => ring(random, { radius: 7, heights: 0.3, center: at(40 * k, 0, 0) }))),
+  ]),
   ...namedOrNot('Piles in a circle', (random) =>
     sideBySide(
       ring(random, { count: 30, radius: 12 }).map((center) =>

@@ -1,14 +1,15 @@
 import { allIndexes } from '../../math/cloud';
-import type { Steps } from '../../math/steps';
+import { BATCH, type Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
 import { areClear } from './circles/separation';
 import { isThin, sizeOf, traceMost, type Rings, type Trace } from './circles/trace';
 import { LIMITS } from './limits';
 import type { Naming } from './names/namings';
+import { withoutAccidents } from './objects/accidents';
 import { believed } from './objects/belief';
 import { chainsOf, type Chain } from './objects/chains';
 import { withoutFittings } from './objects/fittings';
-import { isClosed, ringsOf } from './objects/merge';
+import { ringsOf } from './objects/merge';
 import { groupedBy } from './points/lists';
 import type { Site } from './points/site';
 import { stackAlong } from './search/gaps';
@@ -20,9 +21,11 @@ const GROUPS_A_STEP = 20;
 
 function* objectsIn(site: Site, chains: readonly Chain[]): Steps<Rings[]> {
   const objects: Rings[] = [];
-  for (const chain of chains)
-    objects.push(chain.joints.some(isClosed) ? yield* ringsOf(site, chain) : chain.traces);
-  return yield* believed(site, objects);
+  for (const chain of chains) {
+    objects.push(chain.joints.length > 0 ? yield* ringsOf(site, chain) : chain.traces);
+    if (objects.length % BATCH === 0) yield;
+  }
+  return yield* withoutAccidents(site, yield* believed(site, objects));
 }
 
 export function* objectsOf(site: Site, traces: readonly Trace[]): Steps<Rings[]> {
@@ -51,7 +54,14 @@ function* withLevels(site: Site, rings: Rings, groups: Groups): Steps<Rings> {
   const [{ plan, members, name }] = rings;
   const group = name === null ? undefined : groups.get(name);
   if (rings.length > 1 || !group || (plan && isThin(plan) && members.length === group.length)) return rings;
+  yield;
   return (yield* stackAlong(site, group, UP)) ?? rings;
+}
+
+/** Names may be those of set-ups or sweeps. They are those of rings where half of the neighbours stand apart. */
+function isBorneOut({ joints }: Chain): boolean {
+  const apart = joints.map(({ separation }) => separation).filter((separation) => separation > 0);
+  return 2 * apart.length >= joints.length && areClear(apart);
 }
 
 /** The objects that a naming gives, and geometry among the rest. Null where the geometry belies the names. */
@@ -61,17 +71,9 @@ export function* objectsNamed(site: Site, naming: Naming): Steps<Rings[] | null>
   const traces = yield* namedTraces(site, groups, isObeyed);
   if (!traces) return null;
   const chains = yield* chainsOf(site, traces);
-  let objects = yield* objectsIn(site, chains);
+  let objects = yield* objectsIn(site, isObeyed ? chains : chains.filter(isBorneOut));
   const rings = objects.flat();
-  const separations = chains.flatMap(({ joints }) => joints.map(({ separation }) => separation));
-  const apart = separations.filter((separation) => separation > 0);
-  const beside = objects.length - 1;
-  const isBorneOut =
-    rings.length > 1 &&
-    sizeOf(rings) >= LIMITS.explained.named * site.count &&
-    2 * (apart.length + beside) > separations.length + beside &&
-    areClear(apart);
-  if (!isObeyed && !isBorneOut) return null;
+  if (!isObeyed && (rings.length < 2 || sizeOf(rings) < LIMITS.explained.named * site.count)) return null;
 
   const used = new Set(rings.map(({ name }) => name));
   const rest = allIndexes(site.count).filter((i) => {

@@ -10,6 +10,8 @@ type Triple = readonly [number, number, number];
 
 /** Three shots over 40° lie on a circle whose radius is this many times their span. */
 const FLATTEST = 1.5;
+/** Of the thickest ring: a rough hoop gains nothing by passing closer. */
+const CLOSEST = 0.05;
 const DRAWS = 40;
 const ABREAST = { paired: 5, scored: 16 };
 
@@ -49,6 +51,28 @@ function hoopThrough({ x, y, z }: Cloud, triple: Triple, view: View): Hoop | nul
   };
 }
 
+/** Points count more the closer they lie. A bunch counts once, or any circle through a plumb line of shots would win. */
+function scoreOf(
+  { x, y, z }: Cloud,
+  sample: readonly number[],
+  { radius, view }: Hoop,
+  distances: Float64Array,
+): number {
+  const thickest = LIMITS.thickest * radius;
+  const rise = view === 'plan' ? 0 : 1;
+  let score = 0;
+  for (let k = 0, last = -1, count = sample.length; k < count; k++) {
+    if (!(distances[k] < thickest)) continue;
+    const i = sample[k];
+    const step =
+      last < 0 ? Infinity : (x[i] - x[last]) ** 2 + (y[i] - y[last]) ** 2 + rise * (z[i] - z[last]) ** 2;
+    if (step < thickest * thickest) continue;
+    last = i;
+    score -= Math.log(CLOSEST + ((1 - CLOSEST) * distances[k]) / thickest);
+  }
+  return score;
+}
+
 /** The hoop through one of the triples that most of the sample lies closest to. */
 function bestHoop(
   cloud: Cloud,
@@ -62,12 +86,7 @@ function bestHoop(
   for (let t = 0; t < triples.length; t++) {
     const hoop = hoopThrough(cloud, triples[t], view);
     if (!hoop) continue;
-    distancesFrom(cloud, sample, hoop, distances);
-    const thickest = LIMITS.thickest * hoop.radius;
-    let score = 0;
-    for (let k = 0, count = sample.length; k < count; k++) {
-      if (distances[k] < thickest) score -= Math.log(0.05 + (0.95 * distances[k]) / thickest);
-    }
+    const score = scoreOf(cloud, sample, hoop, distancesFrom(cloud, sample, hoop, distances));
     if (score <= bestScore) continue;
     best = hoop;
     bestScore = score;

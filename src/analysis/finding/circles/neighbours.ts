@@ -11,8 +11,8 @@ import {
   type Vec,
 } from '../../../math/vector';
 import { LIMITS } from '../limits';
-import type { Outline } from './outline';
-import type { Trace } from './trace';
+import { depthOf, type Outline } from './outline';
+import { isThin, type Trace } from './trace';
 
 /** How one outline stands to another, along and across the axis that they share. */
 export interface Step {
@@ -52,7 +52,7 @@ function stepBetween(first: Outline, second: Outline): Step {
 }
 
 /** Weak rings are taken for neighbours only where they are alike, and in space only where they are parallel. */
-function inLine(first: Outline | null, second: Outline | null, areProven: boolean): Step | null {
+export function inLine(first: Outline | null, second: Outline | null, areProven: boolean): Step | null {
   if (!first || !second) return null;
   const small = Math.min(first.radius, second.radius);
   const large = Math.max(first.radius, second.radius);
@@ -76,19 +76,41 @@ function inLine(first: Outline | null, second: Outline | null, areProven: boolea
   const isAhead = step.across <= play + run * Math.min(1, LIMITS.alike + bend / 20);
   const isFacing = areProven
     ? step.facing > Math.cos(Math.min(2, LIMITS.mostTurnDeg * DEGREE + bend))
-    : step.facing > PARALLEL && large - small <= play;
+    : step.facing > PARALLEL && large - small <= play + (MOST_TAPER * run) / 2;
   return isAhead && isFacing ? step : null;
+}
+
+/** A short or wandering arc shows its plane poorly. With names, it is enough that one ring points at the other. */
+function onAxisOfEither(a: Trace, b: Trace): Step | null {
+  if (!areNamed(a, b) || !a.space || !b.space) return null;
+  const { radius } = a.space;
+  const between = subtract(b.space.center, a.space.center);
+  const pointsAtOther = (ring: Outline): boolean =>
+    isThin(ring) && acrossOf(between, dot(between, ring.normal)) < LIMITS.onWall * length(between);
+  const areAlike = Math.abs(b.space.radius - radius) < LIMITS.sameSize * radius;
+  return areAlike && (pointsAtOther(a.space) || pointsAtOther(b.space))
+    ? stepBetween(a.space, b.space)
+    : null;
 }
 
 /** The step from one ring to another of the same object; null where they belong to different ones. */
 export function stepOf(a: Trace, b: Trace): Step | null {
   const fewest = Math.min(a.outline.spots, b.outline.spots);
   const areProven = (a.isProven && b.isProven) || (areNamed(a, b) && fewest > 3);
+  const weaker = a.isProven ? b.outline : a.outline;
+  // Three strays at any heights make a circle somewhere, but no section.
+  if (
+    a.isProven !== b.isProven &&
+    !areNamed(a, b) &&
+    weaker.spots === 3 &&
+    depthOf(weaker) > weaker.radius / 2
+  )
+    return null;
   const inPlan = (): Step | null => inLine(a.plan, b.plan, areProven);
   const inSpace = (): Step | null => inLine(a.space, b.space, areProven);
   return a.outline.view === 'space' && b.outline.view === 'space'
-    ? (inSpace() ?? inPlan())
-    : (inPlan() ?? inSpace());
+    ? (inSpace() ?? inPlan() ?? onAxisOfEither(a, b))
+    : (inPlan() ?? inSpace() ?? onAxisOfEither(a, b));
 }
 
 /** Rings that are out of line, yet reach into each other, cannot be two objects. */

@@ -1,12 +1,12 @@
 import { dot, subtract, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
 import type { Site } from '../points/site';
-import { acrossOf, areNamed, PARALLEL, stepOf, type Step } from './neighbours';
+import { acrossOf, areNamed, inLine, PARALLEL, stepOf, type Step } from './neighbours';
 import { outlineOf } from './outline';
 import type { Trace } from './trace';
 
-/** Sectors lie at least this many times as far apart round the shell as along it. */
-const SECTOR_STAGGER = 3;
+/** Sectors lie `stagger` times as far apart round the shell as along it. */
+const SECTORS = { stagger: 3, mostArcDeg: 270 };
 
 /** Rounding alone puts the heights of a small level ring in layers. */
 export function sameRingReach({ metre, decimalStep }: Site, radius: number): number {
@@ -17,10 +17,11 @@ export function sameRingReach({ metre, decimalStep }: Site, radius: number): num
 
 /** Different sides of a shell at nearly one level, as each set-up round a tank sees it from its own height. */
 function areSectors({ first, second, axis }: Step): boolean {
+  if (Math.max(first.arcDeg, second.arcDeg) >= SECTORS.mostArcDeg) return false;
   const between = subtract(second.centroid, first.centroid);
   const along = Math.abs(dot(between, axis));
   return (
-    along < first.radius / 2 && acrossOf(between, along) > Math.max(first.radius, SECTOR_STAGGER * along)
+    along < first.radius / 2 && acrossOf(between, along) > Math.max(first.radius, SECTORS.stagger * along)
   );
 }
 
@@ -37,7 +38,7 @@ function stretchAlong({ x, y, z }: Site, { members }: Trace, axis: Vec): { from:
 }
 
 /** The evidence that shots spread evenly along a wall would not leave the gap between two rings. */
-function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis }: Step): number {
+function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis, facing }: Step): number {
   const near = stretchAlong(site, a, axis);
   const far = stretchAlong(site, b, axis);
   const gap = Math.max(far.from - near.to, near.from - far.to);
@@ -54,7 +55,7 @@ function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis }: St
   // Each shot between the outermost two must miss the gap and, if it is named, fall on its own side of it.
   const each = Math.max(1e-3, 1 - gap / span) / (areNamed(a, b) ? 2 : 1);
   const count = Math.min(a.members.length, 2 * first.spots) + Math.min(b.members.length, 2 * second.spots);
-  const unknowns = axis === UP ? 2 : 4;
+  const unknowns = axis === UP || (areNamed(a, b) && facing > PARALLEL) ? 2 : 4;
   return Math.max(0, -Math.log(count) - (count - unknowns) * Math.log(each));
 }
 
@@ -74,11 +75,18 @@ function differAcross(site: Site, a: Trace, b: Trace, { first, second, across, f
   return !together || together.scatter > Math.max(least / 3, worse * Math.max(first.scatter, second.scatter));
 }
 
-/** The evidence that two neighbours are two rings; 0 for sectors of one ring, or slices of an evenly shot wall. */
-export function separationOf(site: Site, a: Trace, b: Trace, step = stepOf(a, b)): number {
-  if (!step || (Math.max(step.first.arcDeg, step.second.arcDeg) < 270 && areSectors(step))) return 0;
+function separationAlong(site: Site, a: Trace, b: Trace, step: Step | null): number {
+  if (!step || areSectors(step)) return 0;
   const evidence = gapEvidence(site, a, b, step);
   return evidence < LIMITS.gapProof && differAcross(site, a, b, step) ? LIMITS.gapProof : evidence;
+}
+
+/** The evidence that two neighbours are two rings; 0 for sectors of one ring, or slices of an evenly shot wall. */
+export function separationOf(site: Site, a: Trace, b: Trace, step = stepOf(a, b)): number {
+  const evidence = separationAlong(site, a, b, step);
+  if (evidence >= LIMITS.gapProof || step?.first.view !== 'plan' || !areNamed(a, b)) return evidence;
+  // A few shots on a tilted ring also look round from above, where they overlap the next ring's.
+  return Math.max(evidence, separationAlong(site, a, b, inLine(a.space, b.space, false)));
 }
 
 /** Whether gaps so clear would seldom be left by chance, all taken together. Each shot in them counts against that. */

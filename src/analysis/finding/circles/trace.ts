@@ -4,6 +4,7 @@ import type { Site } from '../points/site';
 import { settle, type Settled } from './contrast';
 import { hoopAmong } from './guesses';
 import { depthOf, outlineOf, type Outline } from './outline';
+import { evidenceOf, proves } from './proof';
 
 /** The sound shots of one ring or shell. Shots on a wall can lie in a plane by accident, so both views are kept. */
 export interface Trace {
@@ -43,22 +44,6 @@ function ringInSpace(site: Site, members: readonly number[], most?: number): Out
   );
 }
 
-/** The evidence that all of a group lies so near a circle, where nothing else is about. */
-export const evidenceOf = ({ spots, radius, scatter }: Outline): number =>
-  spots > 3 ? (spots - 3) * Math.log((LIMITS.surroundings * radius) / (2 * scatter)) : 0;
-
-export const isTight = (outline: Outline): boolean => evidenceOf(outline) >= LIMITS.proof - 1;
-
-/** Any two plumb lines of shots lie on some slender cylinder. */
-export function looksBuilt({ metre }: Site, outline: Outline): boolean {
-  const { radius, scatter, filledDeg, arcDeg } = outline;
-  if (depthOf(outline) > 2 * radius && filledDeg < 0.7 * arcDeg && outline.spots > 3) return false;
-  return scatter <= Math.max(LIMITS.roundScatterMetres * metre, (LIMITS.roundScatter * radius) / 5);
-}
-
-const proves = (site: Site, outline: Outline, evidence: number): boolean =>
-  outline.spots >= LIMITS.provingSpots && evidence >= LIMITS.proof && looksBuilt(site, outline);
-
 function better(plan: Outline | null, space: Outline | null): Outline | null {
   if (!plan || !space) return plan ?? space;
   // One station sees less than half of a wall.
@@ -76,7 +61,9 @@ const ifSpread = (outline: Outline | null, count: number): Outline | null =>
   outline && outline.spots >= Math.min(4, count / 2) ? outline : null;
 
 function traceWith(site: Site, members: readonly number[], plan: Outline | null, most: number): Trace | null {
-  const space = plan && isThin(plan) ? null : ifSpread(ringInSpace(site, members, most), members.length);
+  // A short arc is shallow however it is tilted.
+  const isLevel = plan && depthOf(plan) <= LEVEL * plan.radius * Math.min(1, (plan.arcDeg / 150) ** 2);
+  const space = isLevel ? null : ifSpread(ringInSpace(site, members, most), members.length);
   const outline = better(plan, space);
   return (
     outline && {
@@ -129,17 +116,4 @@ export function traceMost(site: Site, group: readonly number[]): Trace | null {
   if (!best || 2 * best.members.length <= group.length) return whole;
   if (whole && evidenceOf(whole.outline) > best.evidence) return whole;
   return traceSettled(site, best, proves(site, best.outline, best.evidence - Math.log(group.length)));
-}
-/** Whether a circle that was searched for shows enough of itself to be an object with no neighbour. */
-export function canStandAlone(site: Site, outline: Outline): boolean {
-  const { spots, arcDeg, filledDeg, scatter, radius } = outline;
-  // Some circle passes roughly through any three bunches of stray shots.
-  const isBunched = filledDeg < Math.max(LIMITS.leastLoneArcDeg, Math.min(150, 0.6 * arcDeg));
-  const mostScatter = isBunched ? LIMITS.roundScatter / 8 : 2 * LIMITS.roundScatter;
-  return (
-    spots >= LIMITS.provingSpots &&
-    Math.min(arcDeg, 1.25 * filledDeg) >= LIMITS.leastLoneArcDeg &&
-    scatter <= mostScatter * radius &&
-    looksBuilt(site, outline)
-  );
 }

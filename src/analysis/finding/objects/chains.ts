@@ -5,7 +5,7 @@ import { overlapOf, stepOf, type Step } from '../circles/neighbours';
 import { separationOf } from '../circles/separation';
 import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { groupedBy, sortedBy } from '../points/lists';
+import { disjointSets, groupedBy, sortedBy } from '../points/lists';
 import { pointTree } from '../points/point-tree';
 import type { Site } from '../points/site';
 import { isPileSized } from './piles';
@@ -19,6 +19,7 @@ export interface Chain {
 export interface Joint {
   readonly first: Trace;
   readonly second: Trace;
+  readonly step: Step;
   readonly separation: number;
 }
 
@@ -31,18 +32,6 @@ interface Link {
 
 const NEIGHBOURS = 6;
 const TRACES_A_STEP = 50;
-
-export function disjointSets(count: number): {
-  rootOf: (i: number) => number;
-  join: (i: number, j: number) => void;
-} {
-  const parents = allIndexes(count);
-  const rootOf = (i: number): number => {
-    while (parents[i] !== i) i = parents[i] = parents[parents[i]];
-    return i;
-  };
-  return { rootOf, join: (i, j) => void (parents[rootOf(i)] = rootOf(j)) };
-}
 
 function* linksAmong(traces: readonly Trace[], some: readonly number[], neighbours: number): Steps<Link[]> {
   const centers = traces.map(({ outline }) => outline.center);
@@ -96,7 +85,7 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
     linksOf[from].push(link);
     linksOf[to].push(link);
     const [first, second] = [traces[from], traces[to]];
-    joints.push({ first, second, separation: separationOf(site, first, second, step), at: from });
+    joints.push({ first, second, step, separation: separationOf(site, first, second, step), at: from });
   };
 
   const all = allIndexes(traces.length);

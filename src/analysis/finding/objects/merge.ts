@@ -1,39 +1,85 @@
+import { medianOf } from '../../../fitting/spots';
+import { regress } from '../../../math/linear-solve';
 import type { Steps } from '../../../math/steps';
-import { dot } from '../../../math/vector';
+import { distance, dot, subtract } from '../../../math/vector';
 import { areNamed, PARALLEL } from '../circles/neighbours';
-import { traceAll, type Trace } from '../circles/trace';
-import { groupedBy, sortedBy } from '../points/lists';
-import type { Site } from '../points/site';
+import { traceAll, type Rings, type Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { disjointSets, groupedBy, sampleOf, sortedBy } from '../points/lists';
+import { pointAt, type Site } from '../points/site';
 import { bestStack, principalAxes } from '../search/gaps';
-import { disjointSets, type Chain, type Joint } from './chains';
+import type { Chain, Joint } from './chains';
 
 const DIRECTIONS_TRIED = 3;
+/** Rings of a string follow each other within this slope of their normals. */
+const MOST_SLANT = 0.2;
+const SPHERE = { sample: 100, scatters: 3 };
 
-/** Parts of one ring; or, where a slanting slice was taken from two, the rings that they make between them. */
-function* mended(site: Site, parts: readonly Trace[]): Steps<readonly Trace[]> {
-  const largestFirst = sortedBy(parts, ({ members }) => -members.length);
-  const [largest] = largestFirst;
+const bySize = (parts: readonly Trace[]): Trace[] => sortedBy(parts, ({ members }) => -members.length);
+
+function asOne(site: Site, parts: readonly Trace[]): Trace {
+  const [largest] = bySize(parts);
   const members = parts.flatMap((part) => part.members);
   const name = parts.find((part) => part.name !== null)?.name ?? null;
-  const normals = largestFirst.slice(0, DIRECTIONS_TRIED).map(({ outline }) => outline.normal);
-  const stack =
-    name === null ? yield* bestStack(site, members, [...normals, ...principalAxes(site, members)]) : [];
-  return stack.length > 0
-    ? stack
-    : [{ ...(traceAll(site, members) ?? largest), members, name, isProven: largest.isProven }];
+  return { ...(traceAll(site, members) ?? largest), members, name, isProven: largest.isProven };
 }
 
-export const isClosed = ({ first, second, separation }: Joint): boolean =>
+/** Parts of one ring; or, where a slanting slice was taken from two, the rings that they make between them. */
+function* mended(site: Site, parts: readonly Trace[]): Steps<Rings> {
+  const whole = asOne(site, parts);
+  if (whole.name !== null) return [whole];
+  const normals = bySize(parts)
+    .slice(0, DIRECTIONS_TRIED)
+    .map(({ outline }) => outline.normal);
+  const stack = yield* bestStack(site, whole.members, [...normals, ...principalAxes(site, whole.members)]);
+  return stack.length > 0 ? stack : [whole];
+}
+
+/** Sweeps of the telescope over a surface fan out and cross each other. They are no sections of it. */
+function areSweeps(joints: readonly Joint[]): boolean {
+  const askew = joints.filter(({ step: { first, facing, along, across }, separation }) =>
+    separation === 0
+      ? facing < PARALLEL
+      : first.view === 'space' &&
+        across > Math.max(MOST_SLANT * Math.abs(along), LIMITS.sameRing * first.radius),
+  );
+  return askew.length > 1 && 4 * askew.length > joints.length;
+}
+
+/** Every slice of a sphere is a circle. */
+function lieOnASphere(site: Site, traces: readonly Trace[]): boolean {
+  const outlines = sortedBy(
+    traces.map(({ outline }) => outline),
+    ({ radius }) => radius,
+  );
+  const { center, radius } = outlines[outlines.length - 1];
+  if (radius < (1 + LIMITS.alike) * outlines[0].radius) return false;
+  const sample = sampleOf(
+    traces.flatMap(({ members }) => members),
+    SPHERE.sample,
+  ).map((i) => subtract(pointAt(site, i), center));
+  const fit = regress(
+    sample.map(({ x, y, z }) => [2 * x, 2 * y, 2 * z, 1]),
+    sample.map((point) => dot(point, point)),
+  );
+  if (!fit) return false;
+  const [x, y, z, rest] = fit.coefficients;
+  const misses = sample.map((point) =>
+    Math.abs(distance(point, { x, y, z }) - Math.sqrt(rest + x * x + y * y + z * z)),
+  );
+  const scatter = medianOf(new Float64Array(outlines.map((outline) => outline.scatter)));
+  return medianOf(new Float64Array(misses)) <= SPHERE.scatters * scatter;
+}
+
+const isClosed = ({ first, second, separation }: Joint): boolean =>
   separation === 0 && !areNamed(first, second);
 
 /** The rings of a chain. Traces that do not stand apart are one, unless each has a name. */
-export function* ringsOf(site: Site, { traces, joints }: Chain): Steps<readonly Trace[]> {
+export function* ringsOf(site: Site, { traces, joints }: Chain): Steps<Rings> {
+  const mayBeSurface = traces.length > 2 && traces.every(({ name }) => name === null);
+  if (mayBeSurface && (areSweeps(joints) || lieOnASphere(site, traces))) return [asOne(site, traces)];
   const closed = joints.filter(isClosed);
-  // Sweeps that cross each other all over a surface are no rings of it.
-  const crossing = closed.filter(
-    ({ first, second }) => Math.abs(dot(first.outline.normal, second.outline.normal)) < PARALLEL,
-  );
-  if (crossing.length > 1 && 4 * crossing.length > joints.length) return yield* mended(site, traces);
+  if (closed.length === 0) return traces;
   const places = new Map(traces.map((trace, i) => [trace, i]));
   const { rootOf, join } = disjointSets(traces.length);
   for (const { first, second } of closed) join(places.get(first) ?? 0, places.get(second) ?? 0);

@@ -1,5 +1,6 @@
 import { depthOf, type Outline } from '../circles/outline';
-import { evidenceOf, isThin, isTight, sizeOf, type Rings, type Trace } from '../circles/trace';
+import { evidenceOf, isTight } from '../circles/proof';
+import { isThin, sizeOf, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { ascendingOrder, sortedBy } from '../points/lists';
 import { treeOf, type PointTree } from '../points/point-tree';
@@ -16,6 +17,8 @@ export interface Family {
 
 /** What a ring adds to its family's weight: for being there, for being level, and at most for being round. */
 const WEIGHT = { any: 1, level: 3, round: 10 };
+/** Shots round a pile that are meant to be level lie within this share of its radius in height. */
+const LEVEL = 0.7;
 
 export function isPileSized({ metre }: Site, { plan }: Trace): boolean {
   const { least, most } = LIMITS.pileRadiusMetres;
@@ -24,7 +27,7 @@ export function isPileSized({ metre }: Site, { plan }: Trace): boolean {
 
 const footOf = (rings: Rings): Outline => rings[0].plan ?? rings[0].outline;
 export const radiusOf = (rings: Rings): number => footOf(rings).radius;
-const isLevel = (rings: Rings): boolean => depthOf(footOf(rings)) < radiusOf(rings) / 2;
+const isLevel = (rings: Rings): boolean => depthOf(footOf(rings)) < LEVEL * radiusOf(rings);
 
 const weightOf = ({ outline }: Trace): number =>
   Math.min(WEIGHT.round, Math.max(0, evidenceOf(outline))) + (isThin(outline) ? WEIGHT.level : WEIGHT.any);

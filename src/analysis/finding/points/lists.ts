@@ -1,4 +1,4 @@
-import { sampleIndexes } from '../../../math/cloud';
+import { allIndexes, sampleIndexes } from '../../../math/cloud';
 
 export const sampleOf = <Item>(items: readonly Item[], most: number): readonly Item[] =>
   items.length <= most ? items : sampleIndexes(items.length, most).map((i) => items[i]);
@@ -40,4 +40,15 @@ export function groupedBy<Item, Key>(
     else groups.set(key, [items[i]]);
   }
   return groups;
+}
+export function disjointSets(count: number): {
+  rootOf: (i: number) => number;
+  join: (i: number, j: number) => void;
+} {
+  const parents = allIndexes(count);
+  const rootOf = (i: number): number => {
+    while (parents[i] !== i) i = parents[i] = parents[parents[i]];
+    return i;
+  };
+  return { rootOf, join: (i, j) => void (parents[rootOf(i)] = rootOf(j)) };
 }

@@ -12,6 +12,7 @@ export interface PointTree {
 
 const LEAF = 8;
 const HEIGHT = 2;
+const UNDIVIDED = 3;
 
 /** Hoare's selection: puts the index of the median at `middle`, with none larger before it. */
 function partition(ids: Int32Array, values: Float64Array, from: number, to: number, middle: number): void {
@@ -61,17 +62,15 @@ export function pointTree(
 ): PointTree {
   const columns = [cloud.x, cloud.y, cloud.z];
   const ids = new Int32Array(indexes);
-  const axes = new Uint8Array(ids.length);
+  const axes = new Uint8Array(ids.length).fill(UNDIVIDED);
   const cuts = new Float64Array(ids.length);
 
-  function divide(from: number, to: number): void {
-    if (to - from < LEAF) return;
-    const middle = (from + to) >> 1;
-    const axis = (axes[middle] = widestAxis(ids, columns, from, to));
+  /** Done when a search first comes this way, which spreads the work over many steps. */
+  function divide(from: number, to: number, middle: number): number {
+    const axis = widestAxis(ids, columns, from, to);
     partition(ids, columns[axis], from, to, middle);
     cuts[middle] = columns[axis][ids[middle]];
-    divide(from, middle);
-    divide(middle + 1, to);
+    return (axes[middle] = axis);
   }
 
   /** With a finite `most`, the reach shrinks to the farthest of the nearest so far. */
@@ -91,7 +90,7 @@ export function pointTree(
       if (least >= limit) continue;
       while (to - from >= LEAF) {
         const middle = (from + to) >> 1;
-        const axis = axes[middle];
+        const axis = axes[middle] === UNDIVIDED ? divide(from, to, middle) : axes[middle];
         const beyond = axis === HEIGHT ? rise * (atZ - cuts[middle]) : (axis ? atY : atX) - cuts[middle];
         waiting[top++] = beyond > 0 ? from : middle + 1;
         waiting[top++] = beyond > 0 ? middle : to;
@@ -120,7 +119,6 @@ export function pointTree(
     return found;
   }
 
-  divide(0, ids.length - 1);
   return {
     nearest: (to, count, view) => gather(to, Infinity, count, view),
     within: (of, reach, view) => gather(of, reach, Infinity, view),

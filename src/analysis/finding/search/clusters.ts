@@ -1,11 +1,15 @@
+import { covarianceOf } from '../../../fitting/plane';
+import { pick } from '../../../math/cloud';
 import type { Steps } from '../../../math/steps';
 import { distance, UP } from '../../../math/vector';
 import { stepOf } from '../circles/neighbours';
 import { depthOf, distancesFrom, nearTo, outlineOf, type Outline } from '../circles/outline';
+import { evidenceOf, looksBuilt } from '../circles/proof';
 import { separationOf } from '../circles/separation';
-import { evidenceOf, isThin, looksBuilt, traceInPlan, traceMost, type Trace } from '../circles/trace';
+import { isThin, traceInPlan, traceMost, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { isPileSized, nearnessTo } from '../objects/piles';
+import { sortedBy } from '../points/lists';
 import type { View } from '../points/point-tree';
 import { pointAt, type Site } from '../points/site';
 import type { Finder } from './finders';
@@ -28,6 +32,7 @@ function firstCluster(
   const at = pointAt(site, seed);
   const smallest = LIMITS.pileRadiusMetres.least * site.metre;
   let count = 3;
+  let triple: Trace[] = [];
   // A large group has many points to be found from.
   for (const most of seed % 3 === 0 || pool.indexes.length < NEAREST[1] ? NEAREST : [NEAREST[0]]) {
     const near = pool.nearest(at, most, view);
@@ -35,14 +40,19 @@ function firstCluster(
     for (; count <= near.length && count < most; count++) {
       if (reaches[count] <= JUMP * reaches[count - 1] || reaches[count - 1] < smallest) continue;
       const rings = ringsOf(near.slice(0, count));
-      const outsiders = near.slice(count);
-      const isClear = ({ outline: { center, radius } }: Trace): boolean =>
-        nearTo(site, outsiders, { center, normal: UP, radius, view }, radius).length === 0;
-      if (rings?.every(isClear)) return rings;
+      const isClearBy = (radii: number): boolean =>
+        !!rings?.every(
+          ({ outline: { center, radius } }) =>
+            nearTo(site, near.slice(count), { center, normal: UP, radius, view }, radii * radius).length ===
+            0,
+        );
+      if (rings && isClearBy(count > 3 ? 1 : 2)) return rings;
+      // Three shots with others close by may be part of a larger group.
+      if (rings && count === 3 && isClearBy(1)) triple = rings;
     }
-    if (near.length < most) break;
+    if (near.length < most || triple.length > 0) break;
   }
-  return [];
+  return triple;
 }
 
 function levelsOf(site: Site, cluster: readonly number[]): Trace[] | null {
@@ -60,18 +70,31 @@ function levelsOf(site: Site, cluster: readonly number[]): Trace[] | null {
   return null;
 }
 
+/** The middle of a pile's head is often shot too. */
+function traceRoundMiddle(site: Site, cluster: readonly number[]): Trace | null {
+  if (cluster.length < 4 || cluster.length >= NEAREST[0]) return null;
+  const { centroid } = covarianceOf(pick(site, cluster));
+  const [middle, ...rim] = sortedBy(cluster, (i) => distance(pointAt(site, i), centroid));
+  if (2 * distance(pointAt(site, middle), centroid) > distance(pointAt(site, rim[0]), centroid)) return null;
+  const trace = traceInPlan(site, rim);
+  return trace && distance(pointAt(site, middle), trace.outline.center) < LIMITS.alike * trace.outline.radius
+    ? trace
+    : null;
+}
+
 function isLikely(site: Site, trace: Trace): boolean {
   const { plan } = trace;
-  if (!plan || plan.arcDeg < LIMITS.leastLoneArcDeg) return false;
-  // Shots up a plumb line are many, but make few spots.
-  if (!looksBuilt(site, plan) || plan.radius < LIMITS.pileRadiusMetres.least * site.metre) return false;
-  if (!isThin(plan) && trace.members.length > 1.5 * plan.spots) return false;
-  const isSlender = depthOf(plan) > 2 * plan.radius;
-  if (isSlender ? !trace.isProven : isPileSized(site, trace)) return !isSlender;
-  return (
-    evidenceOf(plan) >= (plan.spots < LIMITS.provingSpots ? 1 : 2) * LIMITS.proof &&
-    plan.scatter <= LIMITS.roundScatter * plan.radius
-  );
+  if (!plan || !looksBuilt(site, plan) || plan.radius < LIMITS.pileRadiusMetres.least * site.metre)
+    return false;
+  const isStout = depthOf(plan) <= 2 * plan.radius;
+  const isPile = isStout && isPileSized(site, trace);
+  if (plan.arcDeg < LIMITS.leastLoneArcDeg) return isPile && trace.isProven && isThin(plan);
+  // Shots up plumb lines, or on two smaller piles, are many but make few spots.
+  const isRough = !isThin(plan) || plan.scatter > LIMITS.sameRing * plan.radius;
+  if (isRough && trace.members.length > 1.5 * plan.spots) return false;
+  if (isPile) return true;
+  if (!trace.isProven) return isStout && evidenceOf(plan) >= LIMITS.proof;
+  return evidenceOf(plan) >= 2 * LIMITS.proof && plan.scatter <= LIMITS.roundScatter * plan.radius;
 }
 
 /** A pile, or anything else of a few shots that stands alone in plan, as its rings. */
@@ -80,7 +103,7 @@ export function* clusterAt(pool: Pool, seed: number): Steps<Trace[]> {
   return firstCluster(pool, seed, 'plan', (cluster) => {
     const levels = levelsOf(site, cluster);
     if (levels?.every((level) => level.isProven || isPileSized(site, level))) return levels;
-    const whole = traceInPlan(site, cluster);
+    const whole = traceInPlan(site, cluster) ?? traceRoundMiddle(site, cluster);
     return whole && isLikely(site, whole) ? (levels ?? [whole]) : null;
   });
 }

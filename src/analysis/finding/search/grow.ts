@@ -1,8 +1,9 @@
 import type { Steps } from '../../../math/steps';
 import { UP } from '../../../math/vector';
 import { contrastOf, type Settled } from '../circles/contrast';
-import type { Hoop } from '../circles/outline';
-import { canStandAlone, isThin, traceSettled, type Trace } from '../circles/trace';
+import type { Hoop, Outline } from '../circles/outline';
+import { canStandAlone } from '../circles/proof';
+import { isThin, traceSettled, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { stackAlong } from './gaps';
 import { settleIn, surroundingsOf, type Pool } from './pool';
@@ -23,30 +24,27 @@ const isInside = (column: Hoop, { outline: { center, radius } }: Trace): boolean
   Math.hypot(center.x - column.center.x, center.y - column.center.y) + radius <
   (1 + LIMITS.surroundings - LIMITS.thickest) * column.radius;
 
-/** The sections of a tower, a shell or a string of rings, of which a settled hoop is a part. */
-function* wholeOf(pool: Pool, part: Settled): Steps<Trace[]> {
+/** The sections of a tower, or the shell, of which a settled hoop is a part; null where it is a ring of its own. */
+function* standingRound(pool: Pool, part: Settled, plan: Outline): Steps<Trace[] | null> {
   const { site } = pool;
-  if (part.outline.view === 'plan' && !isThin(part.outline) && !canStandAlone(pool.site, part.outline))
-    return [];
-  const trace = traceSettled(site, part, true);
-  const { plan } = trace;
-  if (plan) {
-    const stack = yield* stackAlong(site, surroundingsOf(pool, plan), UP);
-    if (stack) return stack.filter((section) => isInside(plan, section));
-    // One sweep across a tank lies in a plane too.
-    const wall = part.outline.view === 'plan' ? part : settleIn(pool, plan);
-    if (
-      isWall(pool, wall) &&
-      (wall === part || (wall.members.length > part.members.length && wall.evidence > part.evidence))
-    ) {
-      return (
-        (yield* stackAlong(site, wall.members, UP)) ?? [
-          wall === part ? trace : traceSettled(site, wall, true),
-        ]
-      );
-    }
-  }
-  if (part.outline.view === 'plan') return [];
+  const stack = yield* stackAlong(site, surroundingsOf(pool, plan), UP);
+  if (stack) return stack.filter((section) => isInside(plan, section));
+  yield;
+  // One sweep across a tank lies in a plane too.
+  const wall = part.outline.view === 'plan' ? part : settleIn(pool, plan);
+  if (!isWall(pool, wall)) return null;
+  if (wall !== part && (wall.members.length <= part.members.length || wall.evidence <= part.evidence))
+    return null;
+  yield;
+  return (yield* stackAlong(site, wall.members, UP)) ?? [traceSettled(site, wall, true)];
+}
+
+function* wholeOf(pool: Pool, part: Settled): Steps<Trace[]> {
+  const { outline } = part;
+  if (outline.view === 'plan' && !isThin(outline) && !canStandAlone(pool.site, outline)) return [];
+  const trace = traceSettled(pool.site, part, true);
+  const standing = trace.plan && (yield* standingRound(pool, part, trace.plan));
+  if (standing || outline.view === 'plan') return standing ?? [];
   return yield* stringFrom(pool, trace, part.evidence - chanceAmong(pool.indexes.length));
 }
 

@@ -13,7 +13,10 @@ export interface Pool extends PointTree {
   readonly taken: Uint8Array;
 }
 
+/** A wall is fitted again while that takes in this many times the shots. */
 const GROWTH = 1.04;
+/** With the shots that wander off it, a ring has up to this many times its own. More may be a second ring. */
+const WITH_WANDERERS = 1.7;
 
 export function poolOf(site: Site, some: readonly number[], taken: Pool['taken']): Pool {
   const indexes = some.filter((i) => taken[i] === 0);
@@ -58,6 +61,7 @@ export function settleIn(pool: Pool, rough: Hoop): Settled | null {
   if (outline.view === 'plan')
     return widened(site, among, { ...settled, members: nearTo(site, among, outline, reach) });
   const wide = nearTo(site, among, outline, Math.max(reach, LIMITS.thickest * outline.radius));
-  const members = wide.length < 1.7 * settled.members.length ? wide : nearTo(site, wide, outline, reach);
+  const members =
+    wide.length < WITH_WANDERERS * settled.members.length ? wide : nearTo(site, wide, outline, reach);
   return { members, outline, evidence, thickness };
 }

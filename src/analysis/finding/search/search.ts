@@ -28,6 +28,9 @@ const PATIENCE = { short: 6, usual: 12, long: 48, clusters: 300 };
 /** Dense shots show no curve among their nearest, so each wider look keeps one in so many, down to a few. */
 const THINNING = { factor: 6, downTo: 48 };
 
+/** In radii: how far out a tower's next section may lie. */
+const SECTION_REACH = 1.7;
+
 function huntAmong(site: Site, indexes: readonly number[], found: Trace[]): Hunt {
   const taken = new Uint8Array(site.count);
   for (const { members } of found) setTaken({ taken }, members, true);
@@ -88,7 +91,9 @@ function* sweepForSections(hunt: Hunt): Steps<void> {
   const isSection = (trace: Trace): boolean =>
     trace.isProven && trace.plan !== null && isThin(trace.plan) && !isPileSized(pool.site, trace);
   const sections = sampleOf(found.filter(isSection), PATIENCE.long);
-  const beside = sections.flatMap(({ outline }) => pool.within(outline.center, 1.7 * outline.radius, 'plan'));
+  const beside = sections.flatMap(({ outline }) =>
+    pool.within(outline.center, SECTION_REACH * outline.radius, 'plan'),
+  );
   yield* sweep(hunt, sectionOf(sections), PATIENCE.long, [...new Set(beside)]);
 }
 
@@ -115,6 +120,9 @@ function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]):
     before = hunt.free;
     yield* sweepForRings(hunt, PATIENCE.long);
   }
+  // In a survey of the ground, the objects have few of the points.
+  if (hunt.free > Math.max(site.count / 2, PATIENCE.long))
+    yield* sweep(hunt, byDraws(null), 2 * PATIENCE.long);
   yield* sweepForSections(hunt);
   yield* sweep(hunt, clusterAt, PATIENCE.clusters);
   const radius = pileRadius();

@@ -4,8 +4,9 @@ import type { Settled } from '../circles/contrast';
 import { hoopAcross } from '../circles/guesses';
 import { PARALLEL } from '../circles/neighbours';
 import { nearTo, type Hoop } from '../circles/outline';
+import { canStandAlone } from '../circles/proof';
 import { separationOf } from '../circles/separation';
-import { canStandAlone, traceSettled, type Trace } from '../circles/trace';
+import { traceSettled, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { pointAt } from '../points/site';
 import { setTaken, settleIn, surroundingsOf, type Pool } from './pool';
@@ -13,6 +14,8 @@ import { setTaken, settleIn, surroundingsOf, type Pool } from './pool';
 /** The evidence that the next ring of a string needs, and what chance would give it on an evenly shot wall. */
 const NEXT = { least: 3, turned: 17, byChance: 6 };
 const AS_EXPECTED = Math.cos(3 * DEGREE);
+/** A ring with this share of the last one's shots is taken without trying for a better. */
+const AS_MANY = 0.8;
 const SEEDS_FOR_NEXT = 3;
 
 /** The ring through a point that follows on from the last one. */
@@ -48,7 +51,7 @@ function nextRing(pool: Pool, last: Trace): { trace: Trace; evidence: number } |
   const { center, normal, radius } = hoop;
   const near = pool.nearest(center, 2 * SEEDS_FOR_NEXT, 'space');
   const onWall = nearTo(site, near, { center, normal, radius, view: 'plan' }, LIMITS.alike * radius);
-  const enough = 0.8 * last.members.length;
+  const enough = AS_MANY * last.members.length;
   let best: { trace: Trace; evidence: number } | null = null;
   for (const seed of onWall.slice(0, SEEDS_FOR_NEXT)) {
     const ring = ringAfter(pool, hoop, enough, seed);

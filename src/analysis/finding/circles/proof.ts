@@ -1,0 +1,40 @@
+import { LIMITS } from '../limits';
+import type { Site } from '../points/site';
+import { depthOf, type Outline } from './outline';
+
+/** How much of a circle, or of its arc, the shots must fill to be more than a few bunches. */
+const FILLED = { leastDeg: 72, plentyDeg: 150, allRoundDeg: 240, ofAny: 0.6, ofSlender: 0.7 };
+
+/** The evidence that all of a group lies so near a circle, where nothing else is about. */
+export const evidenceOf = ({ spots, radius, scatter }: Outline): number =>
+  spots > 3 ? (spots - 3) * Math.log((LIMITS.surroundings * radius) / (2 * scatter)) : 0;
+
+export const isTight = (outline: Outline): boolean => evidenceOf(outline) >= LIMITS.proof - 1;
+
+/** Any two plumb lines of shots lie on some slender cylinder. */
+export function looksBuilt({ metre }: Site, outline: Outline): boolean {
+  const { radius, scatter, filledDeg, arcDeg } = outline;
+  if (depthOf(outline) > 2 * radius && filledDeg < FILLED.ofSlender * arcDeg && outline.spots > 3)
+    return false;
+  if (filledDeg >= FILLED.allRoundDeg && outline.spots > 4 * LIMITS.provingSpots) return true;
+  return scatter <= Math.max(LIMITS.roundScatterMetres * metre, (LIMITS.roundScatter * radius) / 5);
+}
+
+export const proves = (site: Site, outline: Outline, evidence: number): boolean =>
+  outline.spots >= LIMITS.provingSpots && evidence >= LIMITS.proof && looksBuilt(site, outline);
+
+/** Whether a circle that was searched for shows enough of itself to be an object with no neighbour. */
+export function canStandAlone(site: Site, outline: Outline): boolean {
+  const { spots, arcDeg, filledDeg, scatter, radius } = outline;
+  // Some circle passes roughly through any three bunches of stray shots.
+  const isBunched =
+    filledDeg < Math.max(LIMITS.leastLoneArcDeg, Math.min(FILLED.plentyDeg, FILLED.ofAny * arcDeg));
+  const mostScatter = isBunched ? LIMITS.roundScatter / 8 : 2 * LIMITS.roundScatter;
+  return (
+    spots >= LIMITS.provingSpots &&
+    arcDeg >= LIMITS.leastLoneArcDeg &&
+    filledDeg >= FILLED.leastDeg &&
+    scatter <= mostScatter * radius &&
+    looksBuilt(site, outline)
+  );
+}

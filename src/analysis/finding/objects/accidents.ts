@@ -1,0 +1,72 @@
+import { indexesWhere } from '../../../math/cloud';
+import { mapInSteps, type Steps } from '../../../math/steps';
+import { distance, type Vec } from '../../../math/vector';
+import type { Outline } from '../circles/outline';
+import { sizeOf, type Rings } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { sampleOf } from '../points/lists';
+import { treeOf } from '../points/point-tree';
+import { pointAt, type Site } from '../points/site';
+import { setTaken } from '../search/pool';
+import { offWall } from './near-shots';
+import { isPileSized, radiusOf } from './piles';
+
+const SAMPLE = { ofRing: 12, ofStrays: 100 };
+const RINGS_ABOUT = 8;
+
+/** Leaves out the circles that are made of the shots of something else. */
+export function* withoutAccidents(site: Site, objects: readonly Rings[]): Steps<Rings[]> {
+  const suspects = objects.filter(([first]) => first.name === null && !isPileSized(site, first));
+  if (suspects.length === 0) return [...objects];
+  const all = objects.flatMap((rings) => {
+    const size = sizeOf(rings);
+    return rings.map(({ outline }) => ({ outline, rings, size }));
+  });
+  const centers = treeOf(all.map(({ outline }) => outline.center));
+  const ringsAbout = (point: Vec): typeof all =>
+    centers.nearest(point, RINGS_ABOUT, 'space').map((k) => all[k]);
+  const isOnWall = (point: Vec, wall: Outline): boolean =>
+    Math.min(offWall(wall, point).radial, Math.abs(distance(point, wall.center) - wall.radius)) <=
+    LIMITS.roundScatter * wall.radius;
+
+  /** As the stations along a curved tunnel do, the middles of piles on a grid, or the walls round a gap between silos. */
+  function liesInOthers(rings: Rings): boolean {
+    const size = sizeOf(rings);
+    const sample = sampleOf(
+      rings.flatMap(({ members }) => members),
+      SAMPLE.ofRing,
+    ).map((i) => pointAt(site, i));
+    const shared = sample.filter((point) =>
+      ringsAbout(point).some(({ outline, ...other }) =>
+        outline.radius < radiusOf(rings) / 2
+          ? other.rings !== rings &&
+            distance(point, outline.center) < (1 + LIMITS.surroundings) * outline.radius
+          : other.rings !== rings && other.size >= size && isOnWall(point, outline),
+      ),
+    );
+    return 2 * shared.length > sample.length;
+  }
+
+  /** A few sweeps across a lying tank pass for rings, but leave most shots on its wall unexplained. */
+  function leavesItsWall(rings: Rings): boolean {
+    if (rings[0].outline.view === 'plan' || 2 * strays.length < sizeOf(rings)) return false;
+    const walls = sampleOf(rings, RINGS_ABOUT);
+    const sample = sampleOf(strays, SAMPLE.ofStrays).map((i) => pointAt(site, i));
+    const onWall = sample.filter((point) =>
+      walls.some(({ outline }) => offWall(outline, point).radial <= LIMITS.nearWall * outline.radius),
+    );
+    return (
+      onWall.length >= LIMITS.provingSpots &&
+      (2 * onWall.length * strays.length) / sample.length >= sizeOf(rings)
+    );
+  }
+
+  const taken = new Uint8Array(site.count);
+  for (const { members } of objects.flat()) setTaken({ taken }, members, true);
+  const strays = indexesWhere(taken, 0);
+  yield;
+  const accidents = new Set(
+    yield* mapInSteps(suspects, (rings) => (liesInOthers(rings) || leavesItsWall(rings)) && rings, 4),
+  );
+  return objects.filter((rings) => !accidents.has(rings));
+}
