@@ -6,7 +6,7 @@ import { answerOf, type Answer } from './answer';
 import { arcCovered } from './arc';
 import type { Fit, SetAside } from './fit';
 import { placeAround, placementScratch, type Placement } from './fit-circle';
-import { intervalsOf, wallLeanOf } from './intervals';
+import { alternativeTo, intervalsOf, wallLeanOf } from './intervals';
 import { LIMITS } from './limits';
 import { isRing } from './model';
 import type { Solution } from './solve';
@@ -50,25 +50,10 @@ function measured(failed: readonly Failed[], cloud: Cloud, sound: Answer): SetAs
 function answerTo({ sorted: { rival }, whole }: Solution): Answer {
   if (!rival) return answerOf(whole);
   const { method, heldRadius } = whole.setting;
-  const isAtHand =
-    rival.fit.cloud === whole.cloud &&
-    whole.spotCount === whole.count &&
-    method !== 'geometric' &&
-    !heldRadius;
-  const asked = { method, heldRadius, spotCount: whole.spotCount };
-  const other = isAtHand ? rival.fit : circleFor({ ...whole, model: rival.fit.model }, asked);
+  const { cloud, count, spotCount } = whole;
+  const isAtHand = rival.fit.cloud === cloud && spotCount === count && method !== 'geometric' && !heldRadius;
+  const other = isAtHand ? rival.fit : circleFor({ ...rival.fit, cloud }, { method, heldRadius, spotCount });
   return { ...answerOf(whole), rival: other ? { ...answerOf(other), chance: rival.chance } : undefined };
-}
-
-/** Worth a question only where it lies over twice the answer's own interval away. */
-function alternativeTo({ rival, ...answer }: Answer): Fit['alternative'] {
-  const own = answer.fit.setting.wallOdds === 1 && intervalsOf(answer);
-  if (!rival || !own) return null;
-  const { center, radius } = rival.figure;
-  const { x, y } = subtract(center, answer.figure.center);
-  const apart = [(radius - answer.figure.radius) / own.radius, x / own.center.x, y / own.center.y];
-  const plane = isRing(rival.fit.model) ? 'free' : 'level';
-  return apart.some((intervals) => Math.abs(intervals) > 2) ? { center, radius, plane } : null;
 }
 
 function outlineOfSound({ figure }: Answer, sound: Answer): Fit['withoutSuspects'] {
@@ -77,11 +62,8 @@ function outlineOfSound({ figure }: Answer, sound: Answer): Fit['withoutSuspects
   const apart = subtract(figure.center, center);
   // Along a wall or an axis, the centre is only where the shots happened to fall.
   const moved = length(isRing(model) || model.shape === 'sphere' ? apart : cross(apart, normal));
-  const shift = Math.max(
-    moved,
-    Math.abs(figure.radius - radius),
-    radius * length(cross(figure.normal, normal)),
-  );
+  const turned = radius * length(cross(figure.normal, normal));
+  const shift = Math.max(moved, turned, Math.abs(figure.radius - radius));
   return { center, radius, movesAnswer: shift > Math.max(resolution, LIMITS.negligible * scatter) };
 }
 
@@ -99,14 +81,10 @@ export function* describeFit(solution: Solution, answer = answerTo(solution)): S
   const { inward, outward, extent, rmse } = summaryOf(placement, used);
   const suspects = isOneShape ? measured(solution.suspects, cloud, sound) : [];
   const withoutSuspects = suspects.length > 0 ? outlineOfSound(answer, sound) : null;
-  const alternative = answer.rival && isOneShape ? alternativeTo(answer) : null;
+  const alternative = answer.rival && isOneShape ? alternativeTo(answer, answer.rival) : null;
   const intervals = intervalsOf(answer);
-  const [verdict, warnings] = verdictOf(solution, unheld, {
-    intervals,
-    arcDeg,
-    withoutSuspects,
-    alternative,
-  });
+  const findings = { intervals, arcDeg, withoutSuspects, alternative };
+  const [verdict, warnings] = verdictOf(solution, unheld, findings);
   const { center, radius, normal, u, v, taper } = answer.figure;
   const { allowedFor } = answer;
   const { plane, centroid, model } = whole;

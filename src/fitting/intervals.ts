@@ -1,9 +1,9 @@
 import { innerProduct, invert, quadraticForm, subMatrix } from '../math/linear-solve';
 import { halfWidthOf, type Bell } from '../math/mixture';
-import { t95 } from '../math/student';
+import { t95, tQuantile } from '../math/student';
 import { along, DEGREE, dot, EAST, NORTH, scale, sideways, subtract, UP, type Vec } from '../math/vector';
 import type { Answer } from './answer';
-import type { Intervals, WallLean } from './fit';
+import type { Fit, Intervals, WallLean } from './fit';
 import { LIMITS } from './limits';
 import { LEAN_U, LEAN_V, ordinaryNoise, type Figure, type Fitted } from './model';
 import { weigh, type Weighing } from './weigh';
@@ -48,17 +48,16 @@ const bellsOf = ({ explanations, logTotal }: Weighing, mix: number[], off: numbe
     for (let i = 0; i < mix.length; i++)
       cofactor += mix[i] * (mix[i] * solved[i][i] - 2 * innerProduct(solved[i], mix));
     const weight = chance * Math.exp(logWeight - logTotal);
-    return {
-      weight,
-      mean: off + innerProduct(mix, solved[mix.length]),
-      sigma: noise * Math.sqrt(Math.abs(cofactor)),
-    };
+    const mean = off + innerProduct(mix, solved[mix.length]);
+    return { weight, mean, sigma: noise * Math.sqrt(Math.abs(cofactor)) };
   });
 
 /** It holds 95%. An unlikely form can lie far outside that, so it is also wide enough to make a gross miss rare. */
-function widthOver(bells: readonly Bell[], least = 0): number {
+function widthOver(bells: readonly Bell[], dof: number, least = 0): number {
   const { intervals, chance } = LIMITS.grossMiss;
-  return halfWidthOf(bells, 1 - chance, intervals * halfWidthOf(bells, 0.95, least)) / intervals;
+  // With few shots the noise alone has long tails, which Student's t has already allowed for.
+  const times = Math.max(intervals, tQuantile(chance / 2, dof) / t95(dof));
+  return halfWidthOf(bells, 1 - chance, times * halfWidthOf(bells, 0.95, least)) / times;
 }
 
 /** The point of the axis at `offset`, in a direction, plus `radii` times the radius. */
@@ -71,11 +70,12 @@ function placeReading({ fit, figure }: Answer, direction: Vec, offset: number, r
     const slide = scale(subtract(from.centroid, from.center), rise + radii * taper);
     const turn = along(slide, direction, offset - radius * taper);
     const shifts = [slant * dot(u, direction), slant * dot(v, direction), slant * radii];
-    const slopes = shifts.concat(dot(u, turn), dot(v, turn), from.model.shape === 'sphere' ? rise : 0);
+    const byLast = from.model.shape === 'sphere' ? rise : radii * offset * slant * slant;
+    const slopes = shifts.concat(dot(u, turn), dot(v, turn), byLast);
     const pointOf = (each: Figure): Vec => along(each.center, each.normal, offset);
     const apart = subtract(pointOf(from), pointOf(figure));
-    // A wall's centre is at any height, so a rival differs only in plan.
-    const off = dot(from === fit ? apart : sideways(apart, UP), direction);
+    // A wall's centre is at any height, so as a rival it differs only in plan.
+    const off = dot(from.plane !== 'level' ? apart : sideways(apart, UP), direction);
     return { slopes, off: off + radii * (radius - figure.radius) };
   };
 }
@@ -96,8 +96,9 @@ function widthsOf(answer: Answer): (reading: Reading, ofPlane?: Scatter) => numb
     if (!weighing && !rival) return studentWidth(plain, ofPlane);
     const bells = bellsFrom(answer, reading, 1 - (rival?.chance ?? 0));
     const least = studentWidth(plain);
-    const mixed = widthOver(rival ? bells.concat(bellsFrom(rival, reading, rival.chance)) : bells, least);
-    return Math.sqrt(studentWidth(plain, ofPlane) ** 2 + mixed ** 2 - least ** 2);
+    if (rival) bells.push(...bellsFrom(rival, reading, rival.chance));
+    const mixed = widthOver(bells, answer.fit.spotCount - answer.fit.unknowns.length, least);
+    return Math.sqrt(studentWidth(plain, ofPlane) ** 2 + Math.max(0, mixed ** 2 - least ** 2));
   };
 }
 
@@ -126,10 +127,8 @@ export function intervalsOf(answer: Answer): AllIntervals | null {
     const [swing, reach] = [offset / fit.radius, (radius ?? figure.radius) / fit.radius];
     const reading = placeReading(answer, along(scale(u, cos), v, sin), offset, radius === null ? 1 : 0);
     const across = widthOf(reading, ofPlane([swing * cos, swing * sin, 0]));
-    return Math.hypot(
-      across,
-      isCircle ? studentWidth(ofPlane([reach * cos, reach * sin, 1])) : centerAlong(fit.normal),
-    );
+    const lift = isCircle ? studentWidth(ofPlane([reach * cos, reach * sin, 1])) : centerAlong(fit.normal);
+    return Math.hypot(across, lift);
   };
   const opening = { slopes: [0, 0, 0, 0, 0, 1], off: Math.atan(fit.taper) - Math.atan(figure.taper) };
   return {
@@ -144,6 +143,16 @@ export function intervalsOf(answer: Answer): AllIntervals | null {
   };
 }
 
+/** The other plane is worth a question only where it lies over twice the answer's own interval away. */
+export function alternativeTo(answer: Answer, other: Answer): Fit['alternative'] {
+  const own = answer.fit.setting.wallOdds === 1 && intervalsOf({ ...answer, rival: undefined });
+  const { center, radius } = other.figure;
+  const { x, y } = subtract(center, answer.figure.center);
+  const apart = own ? [(radius - answer.figure.radius) / own.radius, x / own.center.x, y / own.center.y] : [];
+  const plane = other.fit.plane === 'level' ? 'level' : 'free';
+  return apart.some((intervals) => Math.abs(intervals) > 2) ? { center, radius, plane } : null;
+}
+
 /** The same weighing, with the lean as an unknown. Null unless the shots fix it better than a usual lean. */
 export function wallLeanOf(fit: Fitted): WallLean | null {
   const { u, v, plane, planeSquares, setting, unknowns } = fit;
@@ -153,7 +162,7 @@ export function wallLeanOf(fit: Fitted): WallLean | null {
   const rate = weighing.surest.solved[2 + unknowns.length];
   const rateAlong95 = (direction: Vec): number => {
     const mix = [dot(u, direction), dot(v, direction), ...unknowns.map(() => 0)];
-    return widthOver(bellsOf(weighing, mix, -innerProduct(mix, rate)));
+    return widthOver(bellsOf(weighing, mix, -innerProduct(mix, rate)), fit.spotCount - mix.length);
   };
   const isShown = Math.max(rateAlong95(EAST), rateAlong95(NORTH)) < LIMITS.lean.size;
   return isShown ? { rate: along(scale(u, rate[0]), v, rate[1]), rateAlong95 } : null;

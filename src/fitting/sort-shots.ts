@@ -1,12 +1,12 @@
 import { allIndexes, distinctPositions, indexesWhere, pick, type Cloud } from '../math/cloud';
 import type { Steps } from '../math/steps';
+import { DEGREE } from '../math/vector';
 import { arcCovered } from './arc';
 import { choosePlane, type Choice } from './choose-plane';
 import type { FitFailure, Suspect } from './fit';
 import { placeAround } from './fit-circle';
-import { judgeAll } from './judge';
 import { LIMITS } from './limits';
-import { isRing, ordinaryNoise, type Fitted, type Setting } from './model';
+import { distancesFrom, isRing, ordinaryNoise, type Fitted, type Setting } from './model';
 import { chooseSurface } from './robust-start';
 import { isTight } from './shape-checks';
 import { RING, WALL } from './shapes/circle';
@@ -14,7 +14,7 @@ import { CONE } from './shapes/cone';
 import { CYLINDER } from './shapes/cylinder';
 import { SPHERE } from './shapes/sphere';
 import { spotIndexes } from './spots';
-import { leastTestableOn, screen, screenFrom, screenRepeats } from './suspects';
+import { leastTestableOn, screen, screenFrom, screenRepeats, search } from './suspects';
 
 /** What becomes of a suspect. The first two are set aside; the others stay in the fit. */
 type Standing = 'far' | 'offWall' | 'near' | 'secondRing';
@@ -23,9 +23,10 @@ export type Failed = Pick<Suspect, 'index' | 'reason'> & {
   readonly isSpot: boolean;
 };
 type BySpots = Choice & { readonly spots: readonly number[] };
-export type Sorted = BySpots & { readonly failed: readonly Failed[] };
+export type Sorted = BySpots & { readonly failed: Failed[] };
 
 const MODELS = { circle: RING, cylinder: CYLINDER, cone: CONE, sphere: SPHERE };
+const SAME_PLACE = LIMITS.sameAxisDeg * DEGREE;
 
 function* ringBySpots(positions: Cloud, setting: Setting): Steps<BySpots | FitFailure> {
   if (positions.count < 3) return 'collinear';
@@ -45,8 +46,14 @@ function* surfaceBySpots(positions: Cloud, setting: Setting): Steps<BySpots | Fi
   // On a long, thin pipe it is the radius that tells a repeat from a neighbour, so a fit comes first.
   for (let spots = allIndexes(positions.count); spots.length >= LIMITS.leastOnSurface;) {
     const task = { model, cloud: pick(positions, spots), setting };
-    const screening = yield* screen(task);
+    let screening = yield* screen(task);
     const start = yield* chooseSurface(screening?.fit ?? task, screening ? [screening.fit] : []);
+    if (model === CYLINDER && screening?.core.includes(0) && spots.length < LIMITS.showsForm) {
+      // The ends of a tapering shell are sound where a cone takes them in and scatters less.
+      const asCone = yield* search({ ...task, model: CONE }, screening.core.slice(), screening.fit);
+      const { count, scatter } = screening.fit;
+      if (asCone && asCone.fit.count > count && asCone.fit.scatter < scatter) screening = asCone;
+    }
     if (typeof start === 'string') return start;
     if (task.cloud === positions) spots = spotIndexes(positions, start.radius);
     if (spots.length === task.cloud.count) return { model, screening, start, spots };
@@ -61,14 +68,18 @@ function* secondRingAmong(strays: Cloud, object: Fitted): Steps<number[]> {
   const cloud = pick(positions, spotIndexes(positions));
   const mostScatter = LIMITS.clearly * Math.max(object.scatter, ordinaryNoise(setting));
   for (const model of new Set([RING, WALL, object.model])) {
+    const least = leastTestableOn(model);
     // It need not be most of them: there may be stations, or a third ring.
-    const coreSize = (count: number) =>
-      Math.max(leastTestableOn(model), Math.floor(LIMITS.mostSuspects * count));
-    const found =
-      cloud.count >= leastTestableOn(model) && (yield* screenFrom({ model, cloud, setting }, coreSize));
-    if (!found || found.fit.scatter > mostScatter || !isTight(found.fit)) continue;
-    const arcDeg = arcCovered(placeAround(cloud, found.fit), indexesWhere(found.core, 1));
-    if (arcDeg >= LIMITS.secondRingDeg) return indexesWhere(judgeAll(strays, found.fit).core, 1);
+    const coreSize = (count: number): number => Math.max(least, Math.floor(LIMITS.mostSuspects * count));
+    const fit = cloud.count >= least && (yield* screenFrom({ model, cloud, setting }, coreSize))?.fit;
+    if (!fit || fit.scatter > mostScatter || !isTight(fit)) continue;
+    const reach = Math.max(mostScatter, LIMITS.clearly * fit.scatter);
+    const onIt = (of: Cloud) => distancesFrom(model, of, fit).flatMap((away, i) => (away < reach ? i : []));
+    const { cos, sin } = placeAround(cloud, fit);
+    // Shots up a ladder are many spots, but one place on a circle.
+    const places = onIt(cloud).map((i) => Math.round(Math.atan2(sin[i], cos[i]) / SAME_PLACE));
+    if (new Set(places).size < LIMITS.leastTestable) continue;
+    if (arcCovered({ cos, sin }, onIt(cloud)) >= LIMITS.secondRingDeg) return onIt(strays);
   }
   return [];
 }
@@ -78,7 +89,11 @@ function* standingsOf(suspects: Cloud, object: Fitted, spotCount: number): Steps
   const { model, radius, scatter } = object;
   const { radial, outOfPlane } = model.place(suspects, object);
   const offWall = Math.max(LIMITS.offWall.share * radius, LIMITS.offWall.scatters * scatter);
+  // Some of a handful of points lie near a circle by luck, so those must be true to the instrument's noise.
+  const isCertain =
+    object.count >= LIMITS.leastOnSurface || scatter < LIMITS.clearly * ordinaryNoise(object.setting);
   const standings = Array.from(radial, (across, i): Standing => {
+    if (!isCertain) return 'near';
     if (Math.hypot(across, isRing(model) ? outOfPlane[i] : 0) > LIMITS.farOff * radius) return 'far';
     return spotCount >= LIMITS.showsForm && Math.abs(across) > offWall ? 'offWall' : 'near';
   });
@@ -87,8 +102,9 @@ function* standingsOf(suspects: Cloud, object: Fitted, spotCount: number): Steps
   return standings;
 }
 
-/** Decides what the points lie on, and names those that do not. */
-export function* sortShots(points: Cloud, setting: Setting): Steps<Sorted | FitFailure> {
+/** Decides what the included shots lie on, and names those that do not. */
+export function* sortShots(all: Cloud, included: number[], setting: Setting): Steps<Sorted | FitFailure> {
+  const points = pick(all, included);
   const { firsts, placeOf } = distinctPositions(points);
   const cloud = pick(points, firsts);
   yield;
@@ -101,13 +117,14 @@ export function* sortShots(points: Cloud, setting: Setting): Steps<Sorted | FitF
 
   const { core, radialExcess, planeExcess } = screening;
   const indexes = indexesWhere(cloud === points ? core : Uint8Array.from(placeOf, (place) => core[place]), 0);
+  yield;
   const standings = yield* standingsOf(pick(points, indexes), screening.fit, spots.length);
   const failed = indexes.map((index, i): Failed => {
     const place = placeOf[index];
     const larger = planeExcess[place] > radialExcess[place] ? 'outOfPlane' : 'radial';
     const reason = radialExcess[place] > 1 && planeExcess[place] > 1 ? 'both' : larger;
     const isSpot = firsts[place] === index && (spots.length === cloud.count || spots.includes(place));
-    return { index, reason, standing: standings[i], isSpot };
+    return { index: included[index], reason, standing: standings[i], isSpot };
   });
   return { ...choice, screening, failed };
 }

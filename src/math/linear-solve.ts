@@ -31,7 +31,11 @@ export function innerProduct(a: ArrayLike<number>, b: ArrayLike<number>): number
 }
 
 export const subMatrix = (matrix: Matrix, places: readonly number[]): number[][] =>
-  places.map((i) => places.map((j) => matrix[i][j]));
+  places.map((i) => {
+    const picked: number[] = [];
+    for (let k = 0, row = matrix[i]; k < places.length; k++) picked[k] = row[places[k]];
+    return picked;
+  });
 
 /** The sums of the products of every two columns. */
 export function productSums(columns: readonly ArrayLike<number>[]): number[][] {
@@ -45,6 +49,18 @@ export const multiply = (matrix: Matrix, vector: readonly number[]): number[] =>
 /** vᵀ M v: the variance factor of the combination `vector` of parameters with cofactors `matrix`. */
 export const quadraticForm = (matrix: Matrix, vector: readonly number[]): number =>
   innerProduct(multiply(matrix, vector), vector);
+
+/** One step of elimination in a symmetric matrix's lower triangle. Gives the rows above the pivot's. */
+export function eliminate(rows: Matrix, last: number, pivot: number): Matrix {
+  const taken = rows[last];
+  const rest: number[][] = [];
+  for (let i = 0; i < last; i++) {
+    const row = (rest[i] = rows[i].slice());
+    const factor = taken[i] / pivot;
+    for (let j = 0; j <= i; j++) row[j] -= factor * taken[j];
+  }
+  return rest;
+}
 
 export interface NormalEquations {
   /** JᵀJ, Jᵀr and rᵀr of the residuals r. */
