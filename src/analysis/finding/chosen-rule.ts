@@ -1,13 +1,13 @@
 import { allIndexes, cloudOf } from '../../math/cloud';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
-import type { Draft, DraftRing } from './drafts';
+import { traceMost } from './circles/trace';
 import type { Findable, Search } from './found';
-import { cutsAlong, principalAxes } from './gaps';
-import type { namingsOf } from './namings';
-import { groupedBy } from './order';
-import type { Site } from './site';
-import { traceMost } from './trace';
+import type { Namings } from './names/namings';
+import type { Draft, DraftRing } from './objects/drafts';
+import { groupedBy } from './points/lists';
+import type { Site } from './points/site';
+import { cutsAlong, principalAxes } from './search/gaps';
 
 type Group = Omit<DraftRing, 'trace'>;
 
@@ -16,7 +16,7 @@ const UNNAMED = 'Other';
 function* firstGrouping(
   site: Site,
   points: readonly Findable[],
-  namings: ReturnType<typeof namingsOf>,
+  namings: Namings,
   rule: Search['rule'],
 ): Steps<Group[]> {
   const all = allIndexes(points.length);
@@ -43,7 +43,7 @@ function* firstGrouping(
 export function* asTold(
   site: Site,
   points: readonly Findable[],
-  namings: ReturnType<typeof namingsOf>,
+  namings: Namings,
   rule: Search['rule'],
 ): Steps<Draft> {
   const groups = yield* firstGrouping(site, points, namings, rule);

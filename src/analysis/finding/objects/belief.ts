@@ -1,0 +1,44 @@
+import type { Steps } from '../../../math/steps';
+import { evidenceOf, isTight } from '../circles/proof';
+import { sizeOf, type Rings } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { sortedBy } from '../points/lists';
+import type { Site } from '../points/site';
+import { familiesOf, isPileSized, pilesAmong, radiusOf } from './piles';
+
+const CONTROL = /^(st|sta|stn|station|cp|ctrl|control|bs|bm|tbm)[\W_]*$/i;
+
+export const isCalledControl = (name: string | null): boolean => name !== null && CONTROL.test(name);
+
+/** Among many points, two handfuls can stand one over the other by chance. */
+const isFirm = (site: Site, rings: Rings): boolean =>
+  rings.length > 1 &&
+  (rings.length > 2 ||
+    rings.some(({ isProven, name }) => isProven || name !== null) ||
+    rings.every(({ outline }) => evidenceOf(outline) > LIMITS.proof / 2) ||
+    sizeOf(rings) >= site.count / 4);
+
+/** Leaves out the circles that a few stations or stray shots make: those that nothing else is like. */
+export function* believed(site: Site, objects: readonly Rings[]): Steps<Rings[]> {
+  const piles = pilesAmong(site, objects);
+  yield;
+  const bySize = sortedBy(objects, radiusOf);
+  const families = familiesOf(bySize);
+  const holdMost = sizeOf(objects.flat()) > site.count / 2;
+  const isAnyProven = objects.some((rings) => isFirm(site, rings) || rings[0].isProven);
+  return bySize.filter((rings, i) => {
+    if (isFirm(site, rings)) return true;
+    const { outline, isProven, name } = rings[0];
+    const hasItsLike = families[i].count > 1;
+    const isCommon = families[i].weight >= 2 * LIMITS.familyProof;
+    const isOutsize = outline.radius >= LIMITS.radiusRatio * radiusOf(bySize[Math.max(0, i - 1)]);
+    if (piles?.has(rings) && !isCalledControl(name)) return true;
+    if (outline.arcDeg < LIMITS.leastLoneArcDeg) return name !== null && (isProven || isCommon);
+    if (isProven) return true;
+    if (isCalledControl(name) || (piles && isPileSized(site, rings[0]))) return false;
+    if (name !== null) return hasItsLike || (isTight(outline) && !isOutsize);
+    return isAnyProven
+      ? hasItsLike && evidenceOf(outline) > LIMITS.proof + 1
+      : holdMost && (isTight(outline) || isCommon);
+  });
+}

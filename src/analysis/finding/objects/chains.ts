@@ -1,0 +1,103 @@
+import { allIndexes, cloudOf } from '../../../math/cloud';
+import { mapInSteps, type Steps } from '../../../math/steps';
+import { distance, dot, subtract, type Vec } from '../../../math/vector';
+import { overlapOf, stepOf, type Step } from '../circles/neighbours';
+import { separationOf } from '../circles/separation';
+import type { Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { disjointSets, groupedBy, sortedBy } from '../points/lists';
+import { pointTree } from '../points/point-tree';
+import type { Site } from '../points/site';
+import { isPileSized } from './piles';
+
+/** The traces of one object, from one end to the other. */
+export interface Chain {
+  readonly traces: readonly Trace[];
+  readonly joints: readonly Joint[];
+}
+
+export interface Joint {
+  readonly first: Trace;
+  readonly second: Trace;
+  readonly step: Step;
+  readonly separation: number;
+}
+
+interface Link {
+  readonly from: number;
+  readonly to: number;
+  readonly step: Step;
+  readonly length: number;
+}
+
+const NEIGHBOURS = 6;
+const TRACES_A_STEP = 50;
+
+function* linksAmong(traces: readonly Trace[], some: readonly number[], neighbours: number): Steps<Link[]> {
+  const centers = traces.map(({ outline }) => outline.center);
+  const tree = pointTree(cloudOf(centers), some);
+  const links: Link[] = [];
+  const nearest: number[][] = [];
+  const linkUp = (from: number): void => {
+    nearest[from] = tree.nearest(centers[from], neighbours + 1, 'space');
+    nearest[from].forEach((to) => {
+      if (nearest[to]?.includes(from)) return;
+      const step = stepOf(traces[from], traces[to]) ?? overlapOf(traces[from], traces[to]);
+      if (step) links.push({ from, to, step, length: distance(centers[from], centers[to]) });
+    });
+  };
+  yield* mapInSteps(some, linkUp, TRACES_A_STEP);
+  return sortedBy(links, ({ length }) => length);
+}
+
+/** The traces that can be reached from one, by the length of the way there. */
+function walkFrom(start: number, linksOf: readonly Link[][]): number[] {
+  const reached = [{ at: start, from: -1, way: 0 }];
+  for (let k = 0; k < reached.length; k++) {
+    const { at, from, way } = reached[k];
+    linksOf[at].forEach((link) => {
+      const next = link.from + link.to - at;
+      if (next !== from) reached.push({ at: next, from: at, way: way + link.length });
+    });
+  }
+  return sortedBy(reached, ({ way }) => way).map(({ at }) => at);
+}
+
+/** Joins rings that lie along one line, the nearest first. */
+export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> {
+  const { rootOf, join } = disjointSets(traces.length);
+  const linksOf = traces.map((): Link[] => []);
+  const centerOf = (i: number): Vec => traces[i].outline.center;
+  const goesOnTowards = (at: number, other: number): boolean =>
+    linksOf[at].some(
+      ({ from, to }) =>
+        dot(subtract(centerOf(from + to - at), centerOf(at)), subtract(centerOf(other), centerOf(at))) > 0,
+    );
+  const joints: (Joint & { at: number })[] = [];
+  const take = (link: Link): void => {
+    const { from, to, step } = link;
+    if (rootOf(from) === rootOf(to)) return;
+    // From far enough, a twin tunnel is in line too. But it lies alongside, not beyond the end.
+    const isLong =
+      step.across > step.first.radius || link.length > 2 * LIMITS.radiusRatio * step.first.radius;
+    if (isLong && step.first.view === 'space' && (goesOnTowards(from, to) || goesOnTowards(to, from))) return;
+    join(from, to);
+    linksOf[from].push(link);
+    linksOf[to].push(link);
+    const [first, second] = [traces[from], traces[to]];
+    joints.push({ first, second, step, separation: separationOf(site, first, second, step), at: from });
+  };
+
+  const all = allIndexes(traces.length);
+  yield* mapInSteps(yield* linksAmong(traces, all, NEIGHBOURS), take, TRACES_A_STEP);
+  // Across a long gap, or among piles, the next ring is not one of the nearest.
+  const ends = all.filter((i) => linksOf[i].length < 2 && !isPileSized(site, traces[i]));
+  yield* mapInSteps(yield* linksAmong(traces, ends, 2 * NEIGHBOURS), take, TRACES_A_STEP);
+
+  const jointsOf = groupedBy(joints, ({ at }) => rootOf(at));
+  return Array.from(groupedBy(all, rootOf).values(), (group) => {
+    const inOrder =
+      group.length < 3 ? group : walkFrom(walkFrom(group[0], linksOf)[group.length - 1], linksOf);
+    return { traces: inOrder.map((i) => traces[i]), joints: jointsOf.get(rootOf(group[0])) ?? [] };
+  });
+}

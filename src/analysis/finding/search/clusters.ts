@@ -1,0 +1,135 @@
+import { covarianceOf } from '../../../fitting/plane';
+import { pick } from '../../../math/cloud';
+import type { Steps } from '../../../math/steps';
+import { distance, UP } from '../../../math/vector';
+import { stepOf } from '../circles/neighbours';
+import { depthOf, distancesFrom, nearTo, outlineOf, type Outline } from '../circles/outline';
+import { evidenceOf, looksBuilt } from '../circles/proof';
+import { separationOf } from '../circles/separation';
+import { isThin, traceInPlan, traceMost, type Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import { isPileSized, nearnessTo } from '../objects/piles';
+import { sortedBy } from '../points/lists';
+import type { View } from '../points/point-tree';
+import { pointAt, type Site } from '../points/site';
+import type { Finder } from './finders';
+import { cutsAlong } from './gaps';
+import type { Pool } from './pool';
+
+/** Most piles are settled by the few nearest points, which are quicker to find. */
+const NEAREST = [13, 40];
+/** The next point lies at least this many times as far from a cluster's first as the cluster's last does. */
+const JUMP = 1.25;
+
+/** The rings of the smallest group round a point that has any, and stands a radius clear of all other points. */
+function firstCluster(
+  pool: Pool,
+  seed: number,
+  view: View,
+  ringsOf: (cluster: number[]) => Trace[] | null,
+): Trace[] {
+  const { site } = pool;
+  const at = pointAt(site, seed);
+  const smallest = LIMITS.pileRadiusMetres.least * site.metre;
+  let count = 3;
+  let triple: Trace[] = [];
+  // A large group has many points to be found from.
+  for (const most of seed % 3 === 0 || pool.indexes.length < NEAREST[1] ? NEAREST : [NEAREST[0]]) {
+    const near = pool.nearest(at, most, view);
+    const reaches = distancesFrom(site, near, { center: at, normal: UP, radius: 0, view });
+    for (; count <= near.length && count < most; count++) {
+      if (reaches[count] <= JUMP * reaches[count - 1] || reaches[count - 1] < smallest) continue;
+      const rings = ringsOf(near.slice(0, count));
+      const isClearBy = (radii: number): boolean =>
+        !!rings?.every(
+          ({ outline: { center, radius } }) =>
+            nearTo(site, near.slice(count), { center, normal: UP, radius, view }, radii * radius).length ===
+            0,
+        );
+      if (rings && isClearBy(count > 3 ? 1 : 2)) return rings;
+      // Three shots with others close by may be part of a larger group.
+      if (rings && count === 3 && isClearBy(1)) triple = rings;
+    }
+    if (near.length < most || triple.length > 0) break;
+  }
+  return triple;
+}
+
+function levelsOf(site: Site, cluster: readonly number[]): Trace[] | null {
+  if (cluster.length < 6) return null;
+  for (const groups of cutsAlong(site, cluster, UP)) {
+    const gap = site.z[groups[1][0]] - site.z[groups[0][groups[0].length - 1]];
+    if (gap < LIMITS.pileRadiusMetres.least * site.metre || groups.some(({ length }) => length < 3)) continue;
+    const levels = groups.flatMap((group) => traceInPlan(site, group) ?? []);
+    const standsOnLast = (level: Trace, k: number): boolean => {
+      const step = stepOf(levels[k], level);
+      return step?.first.view === 'plan' && separationOf(site, levels[k], level, step) >= LIMITS.gapProof - 2;
+    };
+    if (levels.length === groups.length && levels.slice(1).every(standsOnLast)) return levels;
+  }
+  return null;
+}
+
+/** The middle of a pile's head is often shot too. */
+function traceRoundMiddle(site: Site, cluster: readonly number[]): Trace | null {
+  if (cluster.length < 4 || cluster.length >= NEAREST[0]) return null;
+  const { centroid } = covarianceOf(pick(site, cluster));
+  const [middle, ...rim] = sortedBy(cluster, (i) => distance(pointAt(site, i), centroid));
+  if (2 * distance(pointAt(site, middle), centroid) > distance(pointAt(site, rim[0]), centroid)) return null;
+  const trace = traceInPlan(site, rim);
+  return trace && distance(pointAt(site, middle), trace.outline.center) < LIMITS.alike * trace.outline.radius
+    ? trace
+    : null;
+}
+
+function isLikely(site: Site, trace: Trace): boolean {
+  const { plan } = trace;
+  if (!plan || !looksBuilt(site, plan) || plan.radius < LIMITS.pileRadiusMetres.least * site.metre)
+    return false;
+  const isStout = depthOf(plan) <= 2 * plan.radius;
+  const isPile = isStout && isPileSized(site, trace);
+  if (plan.arcDeg < LIMITS.leastLoneArcDeg) return isPile && trace.isProven && isThin(plan);
+  // Shots up plumb lines, or on two smaller piles, are many but make few spots.
+  const isRough = !isThin(plan) || plan.scatter > LIMITS.sameRing * plan.radius;
+  if (isRough && trace.members.length > 1.5 * plan.spots) return false;
+  if (isPile) return true;
+  if (!trace.isProven) return isStout && evidenceOf(plan) >= LIMITS.proof;
+  return evidenceOf(plan) >= 2 * LIMITS.proof && plan.scatter <= LIMITS.roundScatter * plan.radius;
+}
+
+/** A pile, or anything else of a few shots that stands alone in plan, as its rings. */
+export function* clusterAt(pool: Pool, seed: number): Steps<Trace[]> {
+  const { site } = pool;
+  return firstCluster(pool, seed, 'plan', (cluster) => {
+    const levels = levelsOf(site, cluster);
+    if (levels?.every((level) => level.isProven || isPileSized(site, level))) return levels;
+    const whole = traceInPlan(site, cluster) ?? traceRoundMiddle(site, cluster);
+    return whole && isLikely(site, whole) ? (levels ?? [whole]) : null;
+  });
+}
+
+/** A cluster the size of the other piles is a pile with a bad shot, which the fit must be left to judge. */
+export function spoiltPile(radius: number, piles: readonly Trace[]): Finder {
+  const isNearPiles = nearnessTo(
+    piles.flatMap(({ plan }) =>
+      plan && Math.abs(plan.radius - radius) < LIMITS.sameSize * radius ? plan : [],
+    ),
+  );
+  return function* (pool, seed) {
+    const { site } = pool;
+    const isLike = (plan: Outline | null, play: number): plan is Outline =>
+      plan !== null &&
+      Math.abs(plan.radius - radius) < play * radius &&
+      depthOf(plan) <= radius &&
+      isNearPiles(plan);
+    return firstCluster(pool, seed, 'space', (members) => {
+      if (distance(pointAt(site, seed), pointAt(site, members[members.length - 1])) > 3 * radius) return null;
+      const most = traceMost(site, members);
+      if (most && isLike(most.plan, LIMITS.alike)) return [most];
+      const plan = members.length > 3 ? outlineOf(site, members, 'plan') : null;
+      return isLike(plan, 3 * LIMITS.alike)
+        ? [{ members, plan, space: null, outline: plan, isProven: true, name: null }]
+        : null;
+    });
+  };
+}
