@@ -116,7 +116,7 @@ test('a corrupt record is skipped with a notice, and a link to it leads home', a
   await expect(app.text('1 project could not be opened')).toBeVisible();
 });
 
-test('a project is duplicated, found by name, backed up and opened again beside itself', async ({
+test('a project is duplicated, found by name, backed up and not added a second time', async ({
   app,
   page,
 }) => {
@@ -124,9 +124,9 @@ test('a project is duplicated, found by name, backed up and opened again beside 
   await page.goto('/');
   await app.tap('More for Simulated flange');
   await app.tap('Duplicate');
-  await app.field('Search by name').fill('COPY');
+  await app.field('Search by name, job or site').fill('COPY');
   await expect(app.byId('project-row')).toHaveCount(1);
-  await app.field('Search by name').clear();
+  await app.field('Search by name, job or site').clear();
   const { name, content } = await app.download(() => app.tap('Back up all projects'));
   await app.pickFile('Open a project file', {
     name,
@@ -140,7 +140,8 @@ test('a project is duplicated, found by name, backed up and opened again beside 
     mimeType: 'application/json',
     buffer: Buffer.from(content),
   });
-  await expect(app.byId('project-row')).toHaveCount(4);
+  await expect(app.text('0 projects added, 2 already here')).toBeVisible();
+  await expect(app.byId('project-row')).toHaveCount(2);
 });
 
 test('asks the browser to keep the projects', async ({ app, page }) => {

@@ -14,7 +14,7 @@ import {
   TILTED_RING,
   TWO_POINTS,
 } from './jobs';
-import { compute, fact, launch, launchEmpty, paste, press } from './phone-app';
+import { chooseToShare, compute, fact, launch, launchEmpty, paste, press } from './phone-app';
 
 async function setOutQuarters() {
   await compute(LEVEL_RING);
@@ -81,11 +81,13 @@ it('check 8: invalid line', async () => {
 it('check 9: export', async () => {
   await setOutQuarters();
   await press('Save TXT');
+  await chooseToShare();
   const [uri] = shareAsync.mock.lastCall;
   expect(uri).toMatch(/\.txt$/);
   expect(await new File(uri).text()).toBe(`${QUARTERS}\n`);
   isAvailableAsync.mockResolvedValueOnce(false);
   await press('Save TXT');
+  await chooseToShare();
   expect(screen.getByText(`The file is at ${uri}`)).toBeOnTheScreen();
 });
 

@@ -6,7 +6,7 @@ import { BackHandler, TextInput } from 'react-native';
 import { withProgress } from '../src/state/long-work';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { LEVEL_RING } from './jobs';
-import { compute, launchEmpty, paste, press, settle } from './phone-app';
+import { chooseToShare, compute, launchEmpty, paste, press, settle } from './phone-app';
 
 const backListeners = [];
 
@@ -114,6 +114,7 @@ it('shows progress until the system has made the PDF, then shares it', async () 
   finish({ uri: made.uri });
   await settle();
   expect(screen.queryByTestId('progress')).toBeNull();
+  await chooseToShare();
   expect(shareAsync).toHaveBeenCalledWith(
     expect.stringMatching(/report\.pdf$/),
     expect.objectContaining({ mimeType: 'application/pdf' }),

@@ -11,6 +11,7 @@ const MODULES = [
   'result-actions',
   'import-actions',
   'library-actions',
+  'restore-actions',
   'coordinate-actions',
   'design-axis-actions',
   'remedy-actions',

@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { flushSaves } from '../src/state/persistence';
 import { put } from '../src/state/store';
 
@@ -10,6 +11,9 @@ export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await settle();
 }
+
+/** Android first asks where the file should go. */
+export const chooseToShare = () => Platform.OS === 'android' && press('Share');
 
 export async function launch() {
   for (const key of ['project', 'summaries', 'toast', 'undo', 'question']) put(key, null);

@@ -6,10 +6,10 @@ export interface PickedFile {
   readonly readPart: (start: number, length: number) => Promise<Uint8Array>;
 }
 
-interface OutgoingFile {
+export interface OutgoingFile<Content = string | Uint8Array<ArrayBuffer>> {
   readonly name: string;
   readonly mimeType: string;
-  readonly content: string;
+  readonly content: Content;
 }
 
 export interface FilePort {
@@ -17,6 +17,8 @@ export interface FilePort {
   readonly pick: () => Promise<PickedFile | null>;
   /** Gives the file's path where the system has no way to share it, else null. */
   readonly share: (file: OutgoingFile) => Promise<string | null>;
-  /** Lays the pages out, which takes seconds, and gives the way to share them. */
-  readonly makePdf: (html: OutgoingFile, paper: 'a4' | 'letter') => Promise<() => Promise<string | null>>;
+  /** Only where sharing may offer no way to save. False when the choice of folder is cancelled. */
+  readonly saveToFolder?: (file: OutgoingFile) => Promise<boolean>;
+  /** Lays the pages out, which takes seconds. Null where the system's print dialog has dealt with them. */
+  readonly makePdf: (html: OutgoingFile<string>, paper: 'a4' | 'letter') => Promise<OutgoingFile | null>;
 }

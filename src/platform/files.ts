@@ -1,19 +1,31 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { FilePort } from './file-port';
+import type { FilePort, OutgoingFile } from './file-port';
 import { pickedFile } from './phone-file';
 
 const PAPER_POINTS = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
 // iOS ignores the page margins in CSS.
 const MARGINS = Platform.select({ ios: { top: 36, right: 36, bottom: 36, left: 36 } });
+// Android would scale the report's text with the system's text size.
+const TEXT_ZOOM = 100;
 
-async function offer(file: File, mimeType: string): Promise<string | null> {
-  if (!(await isAvailableAsync())) return file.uri;
-  await shareAsync(file.uri, { mimeType, dialogTitle: file.name });
-  return null;
+const isCancellation = (error: unknown): boolean =>
+  error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
+
+async function saveToFolder({ name, content }: OutgoingFile): Promise<boolean> {
+  try {
+    const folder = await Directory.pickDirectoryAsync();
+    // Given any type but the one it has for the name's ending, Android adds a second ending.
+    const type = new File(Paths.cache, `file${Paths.extname(name)}`).type || 'application/octet-stream';
+    folder.createFile(name, type).write(content);
+    return true;
+  } catch (error) {
+    if (isCancellation(error)) return false;
+    throw error;
+  }
 }
 
 export const files: FilePort = {
@@ -21,17 +33,25 @@ export const files: FilePort = {
     const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false })).assets?.[0];
     return asset ? pickedFile(new File(asset.uri), asset.name) : null;
   },
-  share({ name, mimeType, content }) {
+  async share({ name, mimeType, content }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
     file.write(content);
-    return offer(file, mimeType);
+    if (!(await isAvailableAsync())) return file.uri;
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    return null;
   },
-  async makePdf({ name, content }, paper) {
-    const { uri } = await printToFileAsync({ html: content, ...PAPER_POINTS[paper], margins: MARGINS });
-    const named = new File(Paths.cache, name.replace(/\.html$/, '.pdf'));
-    if (named.exists) named.delete();
-    await new File(uri).move(named);
-    return () => offer(named, 'application/pdf');
+  saveToFolder: Platform.select({ android: saveToFolder }),
+  async makePdf({ name, content: html }, paper) {
+    const { uri } = await printToFileAsync({
+      html,
+      ...PAPER_POINTS[paper],
+      margins: MARGINS,
+      textZoom: TEXT_ZOOM,
+    });
+    const printed = new File(uri);
+    const content = await printed.bytes();
+    printed.delete();
+    return { name: name.replace(/\.html$/, '.pdf'), mimeType: 'application/pdf', content };
   },
 };

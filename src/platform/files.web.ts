@@ -28,6 +28,6 @@ export const files: FilePort = {
     await new Promise((resolve) => (frame.onload = () => requestAnimationFrame(() => setTimeout(resolve))));
     // The print dialog both makes and saves the file.
     frame.contentWindow?.print();
-    return async () => null;
+    return null;
   },
 };

@@ -1,7 +1,9 @@
-import type { Statement } from './facts';
+import { present, sentences, type Statement } from './facts';
 import { countOf } from './format';
 
 type Unreadable = 'corrupt' | 'newer';
+
+const quoted = (names: readonly string[]): string => names.map((name) => `"${name}"`).join(', ');
 
 export const SAVE_FAILURES = {
   writeFailed: 'Your work is still here. Back up and delete old projects, or free some space, then retry.',
@@ -37,7 +39,7 @@ export const notDeleted = (name: string): Pick<Statement, 'title' | 'detail'> =>
 
 export const notBackedUp = (names: readonly string[]): Pick<Statement, 'title' | 'detail'> => ({
   title: `${countOf(names.length, 'project')} ${names.length === 1 ? 'is' : 'are'} not backed up`,
-  detail: `Damaged, deleted in another tab, or with a number out of range: ${names.map((name) => `"${name}"`).join(', ')}. Keep your earlier project files.`,
+  detail: `Damaged, deleted in another tab, or with a number out of range: ${quoted(names)}. Keep your earlier project files.`,
 });
 
 export const BACKUP_TOO_LARGE = {
@@ -65,7 +67,70 @@ export const sharingUnavailable = (path: string): Pick<Statement, 'title' | 'det
   detail: `The file is at ${path}`,
 });
 
-export const damagedInFile = (added: number, damaged: number): Pick<Statement, 'title' | 'detail'> => ({
-  title: `${countOf(damaged, 'project')} in the file could not be opened`,
-  detail: `The rest, ${countOf(added, 'project')}, ${added === 1 ? 'was' : 'were'} added. Look for the damaged part in another backup.`,
+export const FILE_WORK = {
+  choosing: 'Choosing a file',
+  reading: 'Reading the file',
+  opening: 'Opening the file',
+  backingUp: 'Writing the project file',
+  saving: 'Saving the file',
+};
+
+export const DESTINATIONS = [
+  { key: 'share', label: 'Share' },
+  { key: 'folder', label: 'Save to a folder' },
+] as const;
+
+export const SAVED_TO_FOLDER = 'File saved';
+
+/** The local date, year first, so that backups sort by age. */
+export function backupName(day: Date): string {
+  const parts = [day.getFullYear(), day.getMonth() + 1, day.getDate()];
+  return `Circle Fit backup ${parts.map((part) => String(part).padStart(2, '0')).join('-')}`;
+}
+
+export const BACKUP_SETTINGS = {
+  title: 'Use the settings in this backup?',
+  detail: 'They differ from the ones that you chose on this device. The projects are added either way.',
+  choices: [
+    { key: 'use', label: "Use the backup's" },
+    { key: 'keep', label: 'Keep mine' },
+  ],
+} as const;
+
+export const addFromFile = (
+  count: number,
+): Pick<Statement, 'title' | 'detail'> & { choices: { key: 'add'; label: string }[] } => ({
+  title: `Restore ${countOf(count, 'project')}?`,
+  detail: 'The projects on this device stay as they are.',
+  choices: [{ key: 'add', label: 'Restore' }],
+});
+
+interface Restored {
+  readonly saved: number;
+  readonly unsaved: readonly string[];
+  readonly alreadyHere: number;
+  readonly damaged: number;
+  readonly tookSettings: boolean;
+}
+
+/** The detail is empty where all went well. */
+export const restoreReport = ({
+  saved,
+  unsaved,
+  alreadyHere,
+  damaged,
+  tookSettings,
+}: Restored): Pick<Statement, 'title' | 'detail'> => ({
+  title: present([
+    `${countOf(saved, 'project')} added`,
+    alreadyHere > 0 && `${alreadyHere} already here`,
+    unsaved.length > 0 && `${unsaved.length} not saved`,
+    tookSettings && 'settings restored',
+  ]).join(', '),
+  detail: sentences(
+    unsaved.length > 0 &&
+      `There is no room for ${quoted(unsaved)}. Keep the file. Delete old projects or free some space, then open it again.`,
+    damaged > 0 &&
+      `${countOf(damaged, 'project')} in the file could not be opened. Look for the damaged part in another backup.`,
+  ),
 });

@@ -62,9 +62,11 @@ describe('a project opens again', () => {
     const app = await withProject(FOUR);
     await app.shareProjects([app.project().id], 'All');
     app.choose(app.shared.content.replace('[\n', '[\n{"id":7},'));
+    app.type('');
     await app.openProjectFile();
     expect(app.store.summaries).toHaveLength(2);
-    expect(app.store.question.title).toBe('1 project in the file could not be opened');
+    expect(app.store.question.title).toBe('1 project added');
+    expect(app.store.question.detail).toContain('1 project in the file could not be opened');
   });
 });
 

@@ -1,22 +1,33 @@
 import type { Subject } from '../analysis/subject';
 import { WORK } from '../presentation/words/work';
-import { sharingUnavailable } from '../presentation/storage';
+import { DESTINATIONS, FILE_WORK, SAVED_TO_FOLDER, sharingUnavailable } from '../presentation/storage';
+import type { OutgoingFile } from '../platform/file-port';
 import { files } from '../platform/files';
 import type { ExportFile } from '../formats/writing/export-file';
 import { writeExportInSteps, type ExportKind } from '../formats/writing/exports';
 import { resultsText } from '../formats/report/results-text';
-import { copyText, reportingFailure, tell } from './feedback';
+import { ask, copyText, reportingFailure, showToast, tell } from './feedback';
 import { whileWaiting, withProgress } from './long-work';
 import { store } from './store';
 
-/** The share sheet reports nothing back, so nothing is announced as saved. */
+async function handOver(file: OutgoingFile): Promise<void> {
+  const { share, saveToFolder } = files;
+  const destination = saveToFolder ? await ask({ title: file.name, choices: DESTINATIONS }) : 'share';
+  if (destination === 'share') {
+    // The share sheet reports nothing back, so nothing is announced as saved.
+    const path = await reportingFailure(WORK.sharing, () => share(file));
+    if (path) tell(sharingUnavailable(path));
+  } else if (destination === 'folder' && saveToFolder) {
+    if (await reportingFailure(FILE_WORK.saving, () => saveToFolder(file))) showToast(SAVED_TO_FOLDER);
+  }
+}
+
 export async function shareFile(file: ExportFile): Promise<void> {
-  const share =
+  const ready =
     file.mimeType === 'text/html'
       ? await whileWaiting(WORK.makingPdf, files.makePdf(file, store.settings.paper))
-      : () => files.share(file);
-  const path = share && (await reportingFailure(WORK.sharing, share));
-  if (path) tell(sharingUnavailable(path));
+      : file;
+  if (ready) await handOver(ready);
 }
 
 export async function saveExport(kind: ExportKind, subject: Subject): Promise<void> {

@@ -1,59 +1,82 @@
-import { countOf } from '../presentation/format';
-import { BACKUP_TOO_LARGE, damagedInFile, notBackedUp, PROJECT_FILE_PROBLEMS } from '../presentation/storage';
-import { newId } from '../platform/device';
-import { files } from '../platform/files';
-import { decodeText } from '../formats/reading/decode';
-import { mapInSteps, type Steps } from '../math/steps';
-import { exceedsBytes } from '../storage/byte-limit';
-import {
-  MAX_PROJECT_FILE_BYTES,
-  readProjectFileInSteps,
-  writeProjectFileInSteps,
-} from '../storage/project-file';
-import { isStorable } from '../storage/project-json';
-import type { ProjectSummary } from '../storage/summary';
-import { copyOf, UNNAMED_PROJECT, type Project } from '../project/project';
 import { safeFileName } from '../formats/writing/file-name';
+import { mapInSteps, type Steps } from '../math/steps';
+import { BACKUP_TOO_LARGE, backupName, FILE_WORK, notBackedUp } from '../presentation/storage';
+import { NAME_REMARKS, PROJECTS } from '../presentation/words/projects';
+import { createProject, UNNAMED_PROJECT, type Project } from '../project/project';
+import type { Settings } from '../project/settings';
+import { exceedsBytes } from '../storage/byte-limit';
+import { MAX_PROJECT_FILE_BYTES, writeProjectFileInSteps } from '../storage/project-file';
+import { isStorable, projectJson } from '../storage/project-json';
+import type { ProjectSummary } from '../storage/summary';
 import { shareFile } from './export-actions';
-import { ask, reportingFailure, showToast, tell } from './feedback';
+import { ask, showToast, tell } from './feedback';
 import { whileWaiting, withProgress } from './long-work';
 import { readProject, removeProject, saveProject } from './persistence';
-import { now, switchTo } from './project-actions';
+import { loadProject, now, switchTo, updateProject } from './project-actions';
+import { copyWithFreeName } from './project-names';
 import { store } from './store';
+import { undoFor } from './undo';
 
 export async function deleteProject(summary: ProjectSummary): Promise<void> {
-  const choices = [{ key: 'delete', label: 'Delete', destructive: true }];
-  if (
-    !(await ask({
-      title: `Delete "${summary.name}"?`,
-      detail: 'Its points and results are removed from this device for good.',
-      choices,
-    }))
-  )
-    return;
+  const question = {
+    title: PROJECTS.deleteQuestion(summary.name),
+    detail: PROJECTS.deleteDetail,
+    choices: [{ key: 'delete', label: PROJECTS.delete, destructive: true }],
+  };
+  if (!(await ask(question))) return;
   if (store.project?.id === summary.id) switchTo(null);
   removeProject(summary);
 }
 
+function isBlank(project: Project): boolean {
+  const { id, createdAt, updatedAt, unit, axisOrder } = project;
+  const blank = { ...createProject(id, UNNAMED_PROJECT, createdAt), updatedAt, unit, axisOrder };
+  return projectJson(project) === projectJson(blank);
+}
+
+/** Those in which nothing was entered. One that was cleared stays for as long as Undo can fill it again. */
+export async function discardBlankProjects(): Promise<void> {
+  for (const summary of store.summaries ?? []) {
+    const project =
+      summary.name === UNNAMED_PROJECT && summary.pointCount === 0 && (await readProject(summary.id));
+    if (project && isBlank(project) && !undoFor(project)) removeProject(summary);
+  }
+}
+
+export async function renameProject(id: string, name: string): Promise<void> {
+  await loadProject(id);
+  if (store.project?.id === id) updateProject((project) => ({ ...project, name }));
+}
+
 export async function duplicateProject(id: string): Promise<void> {
   const project = await readProject(id);
-  if (project) saveProject({ ...copyOf(project, newId(), 'copy'), updatedAt: now() }, 'now');
+  if (!project) return;
+  const copy = { ...copyWithFreeName(project, NAME_REMARKS.copy), updatedAt: now() };
+  saveProject(copy, 'now');
+  showToast(PROJECTS.duplicated(copy.name));
 }
 
-function* fileOfWhole(read: readonly (Project | null)[]): Steps<{ ids: string[]; content: string }> {
+function* fileOfWhole(
+  read: readonly (Project | null)[],
+  settings: Settings | null,
+): Steps<{ ids: string[]; content: string }> {
   const checked = yield* mapInSteps(read, (project) => (project && isStorable(project) ? [project] : []), 1);
   const whole = checked.flat();
-  return { ids: whole.map(({ id }) => id), content: yield* writeProjectFileInSteps(whole) };
+  return { ids: whole.map(({ id }) => id), content: yield* writeProjectFileInSteps(whole, settings) };
 }
 
-export async function shareProjects(ids: readonly string[], name: string): Promise<void> {
-  const label = 'Writing the project file';
+export async function shareProjects(
+  ids: readonly string[],
+  name: string,
+  settings: Settings | null = null,
+): Promise<void> {
+  const label = FILE_WORK.backingUp;
   // A project that cannot be read leaves the list.
   const names = new Map(store.summaries?.map((summary) => [summary.id, summary.name]));
   const read = async (id: string) =>
     (await readProject(id)) ?? (store.project?.id === id ? store.project : null);
   const projects = await whileWaiting(label, Promise.all(ids.map(read)));
-  const file = projects && (await withProgress(label, fileOfWhole(projects)));
+  const file = projects && (await withProgress(label, fileOfWhole(projects, settings)));
   if (!file) return;
   const { content } = file;
   if (exceedsBytes(content, MAX_PROJECT_FILE_BYTES)) return tell(BACKUP_TOO_LARGE);
@@ -63,22 +86,5 @@ export async function shareProjects(ids: readonly string[], name: string): Promi
   if (leftOut.length > 0) tell(notBackedUp(leftOut.map((id) => names.get(id) ?? UNNAMED_PROJECT)));
 }
 
-/** Every project in the file comes in under a new id, so nothing is ever overwritten. */
-export async function openProjectFile(): Promise<void> {
-  const file = await reportingFailure('Choosing a file', files.pick);
-  if (!file) return;
-  if (file.size > MAX_PROJECT_FILE_BYTES) return tell(PROJECT_FILE_PROBLEMS.tooLarge);
-  const bytes = await reportingFailure('Reading the file', file.read);
-  const parsed = bytes && (await withProgress('Opening the file', readProjectFileInSteps(decodeText(bytes))));
-  if (!parsed) return;
-  if (!parsed.ok) return tell(PROJECT_FILE_PROBLEMS[parsed.problem]);
-  const names = new Set(store.summaries?.map(({ name }) => name));
-  for (const project of parsed.value) {
-    saveProject(
-      names.has(project.name) ? copyOf(project, newId(), 'from file') : { ...project, id: newId() },
-      'now',
-    );
-  }
-  if (parsed.damaged > 0) tell(damagedInFile(parsed.value.length, parsed.damaged));
-  else showToast(`${countOf(parsed.value.length, 'project')} added`);
-}
+export const backUpAll = (): Promise<void> =>
+  shareProjects(store.summaries?.map(({ id }) => id) ?? [], backupName(new Date()), store.settings);

@@ -17,9 +17,12 @@ const DELAYS_MS = { now: 20, soon: 600 };
 export type SaveWhen = keyof typeof DELAYS_MS;
 
 const records = createProjectStore(deviceStore, newId);
-const queue = createSaveQueue((failure) => put('saveFailure', failure));
 /** What storage does not hold yet; null is a deletion. It outlives the open project, so a failed save loses nothing. */
 const unsaved = new Map<string, Project | null>();
+const queue = createSaveQueue((failure) => {
+  put('saveFailure', failure);
+  if (failure || store.unsavedIds.length > 0) put('unsavedIds', failure ? [...unsaved.keys()] : []);
+});
 let unsavedSettings: Partial<Settings> = {};
 const noticed = new Set<string>();
 

@@ -34,6 +34,8 @@ export interface State {
   settings: Settings;
   notices: readonly Statement[];
   saveFailure: SaveFailure | null;
+  /** The projects that the failure concerns. */
+  unsavedIds: readonly string[];
   toast: Toast | null;
   /** Takes back the open project's last edit. */
   undo: Undo | null;
@@ -48,6 +50,7 @@ export const store = proxy<State>({
   settings: ref(DEFAULT_SETTINGS),
   notices: ref([]),
   saveFailure: null,
+  unsavedIds: ref([]),
   toast: null,
   undo: null,
   question: null,

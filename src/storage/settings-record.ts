@@ -5,7 +5,7 @@ import { FORMAT_VERSION, parseVersioned, type Parsed } from './versioned';
 
 const KEY = 'settings';
 
-const StoredSettings: v.GenericSchema<unknown, Settings> = v.object({
+export const StoredSettings: v.GenericSchema<unknown, Settings> = v.object({
   decimals: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_DECIMALS)),
   thresholdFactor: v.pipe(v.number(), v.finite(), v.gtValue(0)),
   exportSeparator: v.picklist(['comma', 'space']),

@@ -124,7 +124,7 @@ it('round-trips a project file exactly, and refuses any cut one', () => {
       const file = writeProjectFile(projects);
       // JSON has no negative zero.
       const value = JSON.parse(JSON.stringify(projects));
-      expect(readProjectFile(file)).toEqual({ ok: true, damaged: 0, value });
+      expect(readProjectFile(file)).toEqual({ ok: true, damaged: 0, settings: null, value });
       expect(readProjectFile(file.slice(0, cut * file.length))).toEqual({ ok: false, problem: 'corrupt' });
     }),
     { seed: 1, numRuns: 60 },

@@ -10,6 +10,8 @@ import { LENGTH_UNITS } from '../project/units';
 export const Summary = v.object({
   id: v.string(),
   name: v.string(),
+  job: v.string(),
+  site: v.string(),
   updatedAt: v.string(),
   unit: v.picklist(LENGTH_UNITS),
   pointCount: v.number(),
@@ -23,12 +25,14 @@ export const Summary = v.object({
 export type ProjectSummary = Readonly<v.InferOutput<typeof Summary>>;
 
 export function summarise(project: Project): ProjectSummary {
-  const { id, name, updatedAt, unit, survey, objects, result } = project;
+  const { id, name, details, updatedAt, unit, survey, objects, result } = project;
   const computed = hasCurrentResult(project);
   const radius = result && computed ? result.radius : null;
   return {
     id,
     name,
+    job: details.job.trim(),
+    site: details.site.trim(),
     updatedAt,
     unit,
     pointCount: survey.points.length,

@@ -1,13 +1,9 @@
 import { beginImport, fileSource } from '../../src/state/import-actions';
-import {
-  deleteProject,
-  duplicateProject,
-  openProjectFile,
-  shareProjects,
-} from '../../src/state/library-actions';
+import { deleteProject, duplicateProject, shareProjects } from '../../src/state/library-actions';
 import { flushSaves, readProject, startApp } from '../../src/state/persistence';
 import { appended, withText } from '../../src/state/point-text';
 import { loadProject, startProject, updateProject, updateWithUndo } from '../../src/state/project-actions';
+import { openProjectFile } from '../../src/state/restore-actions';
 import { computeProject, updateResult } from '../../src/state/result-actions';
 import { store } from '../../src/state/store';
 

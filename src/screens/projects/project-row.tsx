@@ -1,11 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { countOf, formatDate } from '../../presentation/format';
-import { nounOf } from '../../presentation/titles';
+import { projectDetail, PROJECTS } from '../../presentation/words/projects';
 import { ask } from '../../state/feedback';
-import { useFormat } from '../../state/hooks';
+import { useFormat, useStored } from '../../state/hooks';
 import { deleteProject, duplicateProject, shareProjects } from '../../state/library-actions';
 import type { State } from '../../state/store';
 import { IconButton } from '../../ui/button';
@@ -17,35 +17,35 @@ import { openProject } from '../shared/routes';
 export type Summary = NonNullable<State['summaries']>[number];
 
 const MENU = [
-  { key: 'duplicate', label: 'Duplicate' },
-  { key: 'share', label: 'Share project file' },
-  { key: 'delete', label: 'Delete', destructive: true },
+  { key: 'rename', label: PROJECTS.rename },
+  { key: 'duplicate', label: PROJECTS.duplicate },
+  { key: 'share', label: PROJECTS.share },
+  { key: 'delete', label: PROJECTS.delete, destructive: true },
 ] as const;
 
-async function showMenu(summary: Summary): Promise<void> {
+const UNSAVED = { icon: TriangleAlert, tone: 'danger', value: PROJECTS.notSaved } as const;
+
+interface Props {
+  readonly summary: Summary;
+  readonly onRename: (summary: Summary) => void;
+}
+
+async function showMenu({ summary, onRename }: Props): Promise<void> {
   const choice = await ask({ title: summary.name, choices: MENU });
+  if (choice === 'rename') onRename(summary);
   if (choice === 'duplicate') await duplicateProject(summary.id);
   if (choice === 'share') await shareProjects([summary.id], summary.name);
   if (choice === 'delete') await deleteProject(summary);
 }
 
-export function ProjectRow({ summary }: { readonly summary: Summary }): ReactElement {
-  const { id, name, unit, computed, radius, ringCount, objectCount, kind, pointCount, updatedAt } = summary;
+export function ProjectRow({ summary, onRename }: Props): ReactElement {
+  const { id, name, unit } = summary;
+  const isUnsaved = useStored('unsavedIds').includes(id);
   const colors = useColors();
   const format = useFormat({ unit, axisOrder: 'xy' });
   const swipeable = useRef<SwipeableMethods>(null);
   // With a mouse, the end of a swipe also counts as a click.
   const swiping = useRef(false);
-  const result =
-    ringCount > 1
-      ? objectCount > 1
-        ? countOf(objectCount, nounOf(kind))
-        : countOf(ringCount, 'ring')
-      : radius === null
-        ? computed
-          ? 'fit needs checking'
-          : 'not computed'
-        : `R ${format.length(radius)}`;
   return (
     <Swipeable
       ref={swipeable}
@@ -56,7 +56,7 @@ export function ProjectRow({ summary }: { readonly summary: Summary }): ReactEle
       renderRightActions={() => (
         <View aria-hidden style={[styles.behind, { backgroundColor: colors.dangerWash }]}>
           <Text variant="strong" tone="danger">
-            Delete
+            {PROJECTS.delete}
           </Text>
         </View>
       )}
@@ -65,11 +65,16 @@ export function ProjectRow({ summary }: { readonly summary: Summary }): ReactEle
         <View style={styles.words}>
           <Row
             label={name}
-            detail={`${countOf(pointCount, 'point')} · ${result} · ${formatDate(updatedAt)}`}
+            detail={projectDetail(summary, format)}
+            {...(isUnsaved && UNSAVED)}
             onPress={() => !swiping.current && openProject(id)}
           />
         </View>
-        <IconButton icon={Ellipsis} label={`More for ${name}`} onPress={() => void showMenu(summary)} />
+        <IconButton
+          icon={Ellipsis}
+          label={PROJECTS.moreFor(name)}
+          onPress={() => void showMenu({ summary, onRename })}
+        />
       </View>
     </Swipeable>
   );

@@ -1,16 +1,19 @@
-import Archive from 'lucide-react-native/icons/archive';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useIsFocused } from 'expo-router';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { startExample } from '../../state/examples';
 import { useStored } from '../../state/hooks';
-import { openProjectFile, shareProjects } from '../../state/library-actions';
+import { backUpAll, discardBlankProjects } from '../../state/library-actions';
 import { startProject } from '../../state/project-actions';
+import { openProjectFile } from '../../state/restore-actions';
 import { put } from '../../state/store';
 import { EXAMPLES } from '../../presentation/examples';
+import { PROJECTS } from '../../presentation/words/projects';
+import { SETTINGS_WORDS } from '../../presentation/words/settings';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -18,13 +21,12 @@ import { Group } from '../../ui/group';
 import { Stacked } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { TextField } from '../../ui/text-field';
 import { PageList } from '../shared/page-list';
 import { openProject, openSettings } from '../shared/routes';
 import { ProjectRow, type Summary } from './project-row';
+import { useProjectSearch } from './project-search';
+import { RenameSheet } from './rename-sheet';
 
-const SEARCH_FROM = 2;
-const renderRow = (summary: Summary): ReactElement => <ProjectRow summary={summary} />;
 const keyOf = ({ id }: Summary): string => id;
 
 function Projects({
@@ -34,18 +36,19 @@ function Projects({
   readonly inSight: boolean;
 }): ReactElement {
   const notices = useStored('notices');
-  const [query, setQuery] = useState('');
-  const all = summaries ?? [];
-  const searchable = all.length >= SEARCH_FROM;
-  const wanted = searchable ? query.trim().toLowerCase() : '';
-  const shown = all.filter(({ name }) => name.toLowerCase().includes(wanted));
+  const { shown, search } = useProjectSearch(summaries ?? []);
+  const [renaming, setRenaming] = useState<Summary | null>(null);
+  const renderRow = useCallback(
+    (summary: Summary) => <ProjectRow summary={summary} onRename={setRenaming} />,
+    [],
+  );
   const header = (
     <Stacked>
       {notices.map((notice) => (
         <Banner key={notice.detail} {...notice}>
           <Button
             kind="plain"
-            label="Dismiss"
+            label={PROJECTS.dismiss}
             onPress={() =>
               put(
                 'notices',
@@ -55,26 +58,16 @@ function Projects({
           />
         </Banner>
       ))}
-      {searchable && (
-        <TextField
-          layout="bare"
-          label="Search by name"
-          placeholder="Search by name"
-          value={query}
-          onChange={setQuery}
-        />
-      )}
-      {summaries?.length === 0 && (
-        <EmptyState icon={CircleDashed} title="No projects yet. Create one and paste your points." />
-      )}
-      {searchable && shown.length === 0 && (
-        <EmptyState icon={CircleDashed} title="No project has that name" detail="Try fewer letters." />
-      )}
+      {search}
+      {summaries?.length === 0 && <EmptyState icon={CircleDashed} title={PROJECTS.none} />}
     </Stacked>
   );
   const footer = (
     <Stacked>
-      <Group title="Try a simulated job">
+      <Group note={PROJECTS.filesNote}>
+        <Row icon={FolderOpen} tone="tint" label={PROJECTS.openFile} onPress={() => void openProjectFile()} />
+      </Group>
+      <Group title={PROJECTS.examples}>
         {EXAMPLES.map((example) => (
           <Row
             opens
@@ -85,38 +78,39 @@ function Projects({
           />
         ))}
       </Group>
-      <Group
-        title="Project files"
-        note="Projects stay on this device. A project file is your backup, and opens on another phone."
-      >
-        <Row
-          icon={FolderOpen}
-          tone="tint"
-          label="Open a project file"
-          onPress={() => void openProjectFile()}
-        />
-        {all.length > 0 && (
-          <Row
-            icon={Archive}
-            tone="tint"
-            label="Back up all projects"
-            onPress={() => void shareProjects(all.map(keyOf), 'All projects')}
-          />
-        )}
-      </Group>
     </Stacked>
   );
   return (
     <Screen
-      title="Projects"
-      actions={<IconButton icon={Settings} label="Settings" onPress={openSettings} />}
+      title={PROJECTS.title}
+      actions={
+        <>
+          {!!summaries?.length && (
+            <View>
+              <Button
+                kind="plain"
+                label={PROJECTS.backUp}
+                spokenLabel={PROJECTS.backUpAll}
+                onPress={() => void backUpAll()}
+              />
+            </View>
+          )}
+          <IconButton icon={Settings} label={SETTINGS_WORDS.title} onPress={openSettings} />
+        </>
+      }
       footer={
-        <Button kind="filled" icon={Plus} label="New project" onPress={() => openProject(startProject())} />
+        <Button
+          kind="filled"
+          icon={Plus}
+          label={PROJECTS.newProject}
+          onPress={() => openProject(startProject())}
+        />
       }
     >
       {summaries && (
         <PageList items={shown} keyOf={keyOf} renderRow={renderRow} header={header} footer={footer} />
       )}
+      {renaming && <RenameSheet {...renaming} onClose={() => setRenaming(null)} />}
     </Screen>
   );
 }
@@ -125,5 +119,11 @@ function Projects({
 const ProjectsWhileInSight = memo(Projects, (_, after) => !after.inSight);
 
 export function ProjectsScreen(): ReactElement {
-  return <ProjectsWhileInSight summaries={useStored('summaries')} inSight={useIsFocused()} />;
+  const summaries = useStored('summaries');
+  const inSight = useIsFocused();
+  const isShown = inSight && summaries !== null;
+  useEffect(() => {
+    if (isShown) void discardBlankProjects();
+  }, [isShown]);
+  return <ProjectsWhileInSight summaries={summaries} inSight={inSight} />;
 }
