@@ -1,7 +1,7 @@
 import { editObjects } from './edit-objects';
 import { changePoints, idsOf, pointsByRing } from './edit-points';
 import { createRing, ringsOf, type Ring, type SurveyObject } from './objects';
-import { idSeries, likeObjects, takeName } from './parts';
+import { commonSetOut, idSeries, likeObjects, takeName } from './parts';
 import type { Grouping, Project, SurveyPoint } from './project';
 
 export const withRule = (project: Project, rule: Grouping['rule']): Project => ({
@@ -47,7 +47,9 @@ export function moveToNewRing(project: Project, ids: Iterable<number>, object: S
   const stem = project.objects.length > 1 ? `${object.name}.` : '';
   const ring = createRing(idSeries(project)(), takeName(namesIn(project), stem, object.rings.length + 1));
   return movePoints(
-    editObjects(project, object.id, ({ rings }) => ({ rings: [...rings, ring] })),
+    editObjects(project, object.id, ({ rings }) => ({
+      rings: [...rings, { ...ring, ...commonSetOut(rings) }],
+    })),
     ids,
     ring.id,
   );

@@ -1,5 +1,5 @@
 import type { Kind } from './kinds';
-import { createObject, ringsAndShell, type Ring, type SurveyObject } from './objects';
+import { createObject, DEFAULT_SET_OUT, ringsAndShell, type Ring, type SurveyObject } from './objects';
 import type { Project } from './project';
 
 /** Gives ids that no object, ring or shell has, or may come back with. */
@@ -26,6 +26,18 @@ function agreed<Values extends object>(all: readonly Values[], defaults: Values)
   const values = { ...all[0] };
   for (const key in values) if (all.some((other) => other[key] !== values[key])) values[key] = defaults[key];
   return values;
+}
+
+/** What these rings agree on, for a new one beside them. A start point belongs to its own ring. */
+export function commonSetOut(rings: readonly Ring[]): Pick<Ring, 'setOut' | 'flipped'> {
+  const setOut = agreed(
+    rings.map((ring) => ring.setOut),
+    DEFAULT_SET_OUT,
+  );
+  return {
+    setOut: typeof setOut.startFrom === 'object' ? { ...setOut, startFrom: 'default' } : setOut,
+    flipped: rings.every(({ flipped }) => flipped),
+  };
 }
 
 /** A new object with the kind, options and design values that these have in common. */

@@ -1,3 +1,5 @@
+import { countIncluded, includedOf } from '../../project/edit-points';
+import type { Part as NamedPart } from '../../project/objects';
 import { MAX_POINTS, type Former, type SurveyPoint } from '../../project/project';
 
 /** Point ids that the former rings, or the former objects, may hold between them. */
@@ -12,6 +14,15 @@ export function commonest<Value>(values: readonly Value[]): { value: Value | und
     if (count > best.count) best = { value, count };
   }
   return best;
+}
+
+export const unpinned = (points: readonly SurveyPoint[]): SurveyPoint[] =>
+  points.filter(({ pinned }) => !pinned);
+
+/** Neither points placed by hand nor excluded shots that are swept into a group may outvote those that make it. */
+export function withASay(points: readonly SurveyPoint[]): SurveyPoint[] {
+  const free = unpinned(points);
+  return countIncluded(free) > 0 ? includedOf(free) : free;
 }
 
 /** For each group, the earlier part that it mostly is, and most of. Points that lay on no ring have no say. */
@@ -33,19 +44,23 @@ export function heirsOf<Part>(
   return heirs.map(({ part }) => part);
 }
 
-/** The latest of the parts that are gone and hold something of the user's. */
-export function worthRemembering<Part extends { readonly id: number }>(
+/**
+ * The parts that are gone, while any part holds something of the user's. An untouched one counts too,
+ * or it would come back with the options of the part that took its points.
+ */
+export function worthRemembering<Part extends NamedPart>(
   earlier: readonly Former<Part>[],
   present: readonly Part[],
   isTouched: (part: Part) => boolean,
 ): Former<Part>[] {
+  if (!earlier.some(({ part }) => isTouched(part))) return [];
   const ids = new Set(present.map(({ id }) => id));
+  const gone = earlier.filter(({ part, pointIds }) => !ids.has(part.id) && pointIds.length > 0);
+  const dearestFirst = new Set([
+    ...gone.filter(({ part }) => part.namedBy === 'user'),
+    ...gone.filter(({ part }) => isTouched(part)),
+    ...gone,
+  ]);
   let held = 0;
-  return earlier.filter(
-    ({ part, pointIds }) =>
-      !ids.has(part.id) &&
-      isTouched(part) &&
-      pointIds.length > 0 &&
-      (held += pointIds.length) <= MOST_REMEMBERED,
-  );
+  return [...dearestFirst].filter(({ pointIds }) => (held += pointIds.length) <= MOST_REMEMBERED);
 }

@@ -5,9 +5,9 @@ import { takeName } from '../../project/parts';
 export const namedAfter = <Named extends Part>(
   part: Named,
   inFile: string | null,
-  keepsNumber: boolean,
+  keepsName: boolean,
 ): Named =>
-  part.namedBy === 'user' || (inFile === null && keepsNumber)
+  part.namedBy === 'user' || (inFile === null && keepsName)
     ? part
     : { ...part, name: inFile ?? '', namedBy: inFile === null ? 'app' : 'file' };
 
@@ -19,8 +19,16 @@ function onlyOnce(parts: readonly Part[]): <Named extends Part>(part: Named) => 
   return (part) => (owners.get(part.name) === part ? part : { ...part, name: '', namedBy: 'app' });
 }
 
+/** A number only tells a part from others. */
+const unnumberedIfLone = <Named extends Part>(parts: readonly Named[]): readonly Named[] =>
+  parts.length === 1 && parts[0].namedBy === 'app' ? [{ ...parts[0], name: '' }] : parts;
+
 /** Numbers what has no name, so that no two objects and no two rings of a project share one. */
-export function withNames(objects: readonly SurveyObject[]): SurveyObject[] {
+export function withNames(named: readonly SurveyObject[]): SurveyObject[] {
+  const objects =
+    named.length > 1
+      ? named
+      : unnumberedIfLone(named).map((object) => ({ ...object, rings: unnumberedIfLone(object.rings) }));
   const [uniqueObject, uniqueRing] = [objects, ringsOf(objects)].map(onlyOnce);
   const isSite = objects.length > 1;
   const ringNames = new Set(ringsOf(objects).map(({ name }) => name));

@@ -1,16 +1,17 @@
 import { allIndexes } from '../../math/cloud';
 import type { Steps } from '../../math/steps';
 import { pointsOf, withoutEmptyRings } from '../../project/edit-grouping';
-import { countIncluded, idsOf, includedOf } from '../../project/edit-points';
+import { idsOf } from '../../project/edit-points';
 import { createObject, createRing, ringsOf, type Ring, type SurveyObject } from '../../project/objects';
-import { idSeries, likeObjects } from '../../project/parts';
+import { commonSetOut, idSeries } from '../../project/parts';
 import type { Former, Project, SurveyPoint } from '../../project/project';
 import { METRES_PER_UNIT } from '../../project/units';
 import { decimalStepOf } from '../decimal-step';
 import { findObjects } from '../finding/find-objects';
-import type { Found, FoundObject, FoundRing } from '../finding/found';
-import { commonest, heirsOf, worthRemembering } from './heirs';
+import type { Found, FoundRing } from '../finding/found';
+import { commonest, heirsOf, unpinned, withASay, worthRemembering } from './heirs';
 import { namedAfter, withNames } from './names';
+import { objectsFor } from './objects';
 
 function* find({ survey: { points }, grouping: { rule }, objects, unit }: Project): Steps<Found> {
   if (rule === 'one' || points.length === 0)
@@ -49,15 +50,12 @@ const isObjectTouched = (object: SurveyObject): boolean =>
 
 const membersOf = ({ survey }: Project, { members }: FoundRing): SurveyPoint[] =>
   members.map((i) => survey.points[i]);
-const unpinned = (points: readonly SurveyPoint[]): SurveyPoint[] => points.filter(({ pinned }) => !pinned);
-/** Excluded shots that are swept into a ring must not outvote those that make it. */
-const inUseOrAll = (points: SurveyPoint[]): SurveyPoint[] =>
-  countIncluded(points) > 0 ? includedOf(points) : points;
 
 /** The ring that each found group goes on as. Where the user has placed all its earlier points, new ones join those. */
 function ringsFor(
   project: Project,
   groups: readonly FoundRing[],
+  basis: Found['basis'],
   earlier: readonly Former<Ring>[],
   nextId: () => number,
 ): Ring[] {
@@ -65,76 +63,34 @@ function ringsFor(
     ringsOf(project.objects).map((ring) => [ring.id, ring]),
   );
   const members = groups.map((group) => membersOf(project, group));
-  const heirs = heirsOf(members.map(unpinned).map(inUseOrAll), earlier);
+  const heirs = heirsOf(members.map(withASay), earlier);
   return groups.map(({ name }, i) => {
     const placed = members[i].filter(({ ring }) => ring !== null);
-    const byHand =
-      placed.every(({ pinned }) => pinned) && present.get(commonest(placed.map(({ ring }) => ring)).value);
-    const heir = heirs[i] ?? (groups.length === 1 && present.size === 1 ? earlier[0].part : undefined);
-    const keepsNumber = !!heir && groups.length > 1 && (present.size > 1 || !present.has(heir.id));
-    return byHand || namedAfter(heir ?? createRing(nextId(), ''), name, keepsNumber);
-  });
-}
-
-/** Rings made by hand keep their order among themselves, which the search cannot know. */
-function inHeldOrder(rings: readonly Ring[], places: ReadonlyMap<number, number>): Ring[] {
-  const placeOf = ({ id }: Ring): number => places.get(id) ?? -1;
-  const held = rings.filter(({ id }) => places.has(id)).sort((a, b) => placeOf(a) - placeOf(b));
-  let next = 0;
-  return rings.map((ring) => (places.has(ring.id) ? held[next++] : ring));
-}
-
-/** A ring that holds a point placed by hand stays with its object, and so do the rings found beside it. */
-function objectsFor(
-  project: Project,
-  found: readonly FoundObject[],
-  ringOf: ReadonlyMap<FoundRing, Ring>,
-  earlier: readonly Former<SurveyObject>[],
-  nextId: () => number,
-): SurveyObject[] {
-  const owners = new Map<number | null, SurveyObject>(
-    project.objects.flatMap((object) => object.rings.map(({ id }) => [id, object] as const)),
-  );
-  const held = new Set(project.survey.points.filter(({ pinned }) => pinned).map(({ ring }) => ring));
-  const members = found.map(({ rings }) => rings.flatMap((ring) => membersOf(project, ring)));
-  const heirs = heirsOf(members, earlier);
-  const wasSite = project.objects.length > 1;
-  const objects = new Map<number, SurveyObject>();
-  const ringsIn = new Map<number, Map<number, Ring>>();
-  const place = (ring: Ring, object: SurveyObject): void => {
-    const rings = ringsIn.get(object.id) ?? new Map<number, Ring>();
-    if (!objects.has(object.id)) objects.set(object.id, object);
-    if (!rings.has(ring.id)) ringsIn.set(object.id, rings.set(ring.id, ring));
-  };
-
-  found.forEach(({ name, kind, rings: groups }, i) => {
-    const rings = groups.flatMap((group) => ringOf.get(group) ?? []);
-    const holderOf = ({ id }: Ring): SurveyObject | undefined => (held.has(id) ? owners.get(id) : undefined);
-    const donors = [...new Set(members[i].flatMap(({ ring }) => owners.get(ring) ?? []))];
+    const byHand = commonest(placed.filter(({ pinned }) => pinned).map(({ ring }) => ring));
+    const isChosen = placed.every(({ pinned, ring }) => pinned || ring === byHand.value);
     const heir =
-      rings.map(holderOf).find(Boolean) ??
       heirs[i] ??
-      (found.length === 1 && !wasSite ? project.objects[0] : undefined);
-    const base = heir ?? likeObjects(donors.length > 0 ? donors : project.objects, nextId(), '', rings);
-    const object = namedAfter(
-      base.isKindChosen ? base : { ...base, kind },
-      name,
-      !!heir && (wasSite || heir.id !== project.objects[0].id),
-    );
-    for (const ring of rings) {
-      const holder = holderOf(ring);
-      place(ring, holder && holder.id !== object.id ? holder : object);
-    }
+      (isChosen ? present.get(byHand.value) : undefined) ??
+      (groups.length === 1 && present.size === 1 ? earlier[0].part : undefined);
+    if (heir && heir.id === byHand.value && 2 * byHand.count >= members[i].length) return heir;
+    // A name from the file goes with the rule that read it, and a lone ring's number means nothing.
+    const keepsName =
+      !!heir &&
+      (!present.has(heir.id) ||
+        (heir.namedBy === 'file' ? basis === project.grouping.basis : present.size > 1));
+    return namedAfter(heir ?? createRing(nextId(), ''), name, keepsName);
   });
-  for (const object of project.objects)
-    for (const ring of object.rings) if (held.has(ring.id)) place(ring, object);
-  const heldPlaces = new Map(
-    ringsOf(project.objects).flatMap(({ id }, k) => (held.has(id) ? [[id, k]] : [])),
-  );
-  return [...objects.values()].map((object) => ({
+}
+
+/** A ring that joins an object is set out as its other rings are. */
+function withNewRingsAlike(object: SurveyObject, known: ReadonlySet<number>): SurveyObject {
+  const settled = object.rings.filter(({ id }) => known.has(id));
+  if (settled.length === 0 || settled.length === object.rings.length) return object;
+  const common = commonSetOut(settled);
+  return {
     ...object,
-    rings: inHeldOrder([...(ringsIn.get(object.id)?.values() ?? [])], heldPlaces),
-  }));
+    rings: object.rings.map((ring) => (known.has(ring.id) ? ring : { ...ring, ...common })),
+  };
 }
 
 const isStillOneRing = ({ objects, survey }: Project, found: Found): boolean =>
@@ -166,9 +122,15 @@ export function* regroup(project: Project): Steps<Project> {
     ...grouping.formerObjects,
   ];
   const groups = found.objects.flatMap(({ rings }) => rings);
-  const rings = ringsFor(project, groups, earlierRings, nextId);
+  const rings = ringsFor(project, groups, found.basis, earlierRings, nextId);
   yield;
-  const ringOf = new Map(groups.map((group, i) => [group, rings[i]]));
+  const ringOf = new Map(
+    groups.map((group, i) => [group, { ring: rings[i], points: membersOf(project, group) }]),
+  );
+  const grouped = found.objects.map((object) => ({
+    ...object,
+    groups: object.rings.flatMap((group) => ringOf.get(group) ?? []),
+  }));
   const ringIds = survey.points.map((): number | null => null);
   groups.forEach(({ members }, group) => members.forEach((i) => (ringIds[i] = rings[group].id)));
   const points = survey.points.map((point, i) =>
@@ -178,9 +140,10 @@ export function* regroup(project: Project): Steps<Project> {
   const regrouped = withoutEmptyRings({
     ...project,
     survey: { ...survey, points },
-    objects: objectsFor(project, found.objects, ringOf, earlierObjects, nextId),
+    objects: objectsFor(project, grouped, earlierObjects, nextId),
   });
-  const objects = withNames(regrouped.objects);
+  const known = new Set(earlierRings.map(({ part }) => part.id));
+  const objects = withNames(regrouped.objects.map((object) => withNewRingsAlike(object, known)));
   return {
     ...regrouped,
     objects,
