@@ -7,7 +7,21 @@ import ezdxf
 drawing = ezdxf.readfile(sys.argv[1])
 audit = drawing.audit()
 space = drawing.modelspace()
+(view,) = drawing.viewports.get("*Active")
+readers = {
+    "POINT": lambda point: list(point.dxf.location),
+    "TEXT": lambda text: text.plain_text(),
+    "POLYLINE": lambda line: [list(point) for point in line.points()],
+}
+entities = {}
+for entity in space:
+    read = readers.get(entity.dxftype(), lambda _: None)
+    entities.setdefault(entity.dxf.layer, {}).setdefault(entity.dxftype(), []).append(read(entity))
 print(json.dumps({
+    "codePage": drawing.header.get("$DWGCODEPAGE"),
+    "layers": [layer.dxf.name for layer in drawing.layers],
+    "entities": entities,
+    "view": {"center": list(view.dxf.target + view.dxf.center)[:2], "height": view.dxf.height},
     "findings": [str(finding.message) for finding in audit.errors + audit.fixes],
     "units": drawing.units,
     "circles": [

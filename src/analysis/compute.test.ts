@@ -1,13 +1,16 @@
+import { GRID, simulateRing } from '../../test/accuracy/shots';
 import { firstObject, firstRing, ringResults, ringSizes } from '../../test/results';
-import { asText, GRID, NOW, projectFromText, simulateRing, simulateTunnel } from '../../test/simulate';
+import { asText, NOW, projectFromText, simulateTunnel } from '../../test/simulate';
 import { seededRandom } from '../math/random';
 import { add, dot } from '../math/vector';
 import { convertUnit } from '../project/convert';
-import { movePoints, withRule } from '../project/edit-grouping';
+import { movePoints, moveToNewRing, withRule } from '../project/edit-grouping';
 import { changeSetOut, rename } from '../project/edit-objects';
 import { setIncluded } from '../project/edit-points';
 import { hasCurrentResult } from '../project/staleness';
 import { compute, refit } from './compute';
+import { evaluate } from './evaluate';
+import { putBack } from './put-back';
 
 const stack = (count = 8, rings = 3, options = {}) => {
   const random = seededRandom(1);
@@ -75,9 +78,10 @@ it('leaves one ring whole, whatever its IDs suggest', () => {
     expect(ringSizes(projectFromText(asText(oval, labelOf)))).toEqual([32]);
 });
 
-it('gives a station a ring of its own, which fails without stopping the rest', () => {
+it('leaves a station on no ring, without stopping the rest', () => {
   const project = projectFromText(`${asText(stack(), (i) => `${(i >> 3) + 1}.${i}`)}\nSTN,500050,6000050,99`);
-  expect(ringResults(project).map(({ ok }) => ok)).toEqual([true, true, true, false]);
+  expect(ringResults(project).map(({ ok }) => ok)).toEqual([true, true, true]);
+  expect(evaluate(project).loose).toMatchObject([{ label: 'STN' }]);
   expect(firstObject(project).lean.shift).toBeCloseTo(0.02, 2);
 });
 
@@ -99,12 +103,20 @@ it('refits only the ring of an excluded point, and nothing for a set-out option'
 });
 
 it('gives the list no radius that a stray has moved', () => {
-  const points = simulateRing(seededRandom(1));
-  expect(
-    [points, [...points, add(GRID, { x: 90, y: 0, z: 0 })]].map(
-      (each) => projectFromText(asText(each)).result.radius,
-    ),
-  ).toEqual([expect.closeTo(5, 2), null]);
+  const project = projectFromText(
+    asText([...simulateRing(seededRandom(1)), add(GRID, { x: 90, y: 0, z: 0 })]),
+  );
+  expect([project, refit(putBack(project, [12]), NOW)].map(({ result }) => result.radius)).toEqual([
+    expect.closeTo(5, 2),
+    null,
+  ]);
+});
+
+it('lets a ring fail without stopping the rest', () => {
+  const whole = projectFromText(asText(stack()));
+  const project = refit(moveToNewRing(whole, [8], whole.objects[0]), NOW);
+  expect(ringResults(project).map(({ ok }) => ok)).toEqual([true, true, true, false]);
+  expect(firstObject(project).lean.shift).toBeCloseTo(0.02, 2);
 });
 
 it('knows when the points have changed since Compute', () => {

@@ -1,5 +1,6 @@
-import { firstRing } from '../../test/results';
+import { firstRing, formatOf, headline } from '../../test/results';
 import { shapedRing } from '../../test/simulate';
+import { designFacts } from '../presentation/ring/design-facts';
 import { changeDesign, editRings } from '../project/edit-objects';
 import { deviationFromAxis } from './design-axis/deviation';
 
@@ -34,4 +35,20 @@ it('gives no chainage beyond the ends of the axis or far from it', () => {
     { x: 20, y: 5, z: 0 },
   ])
     expect(deviationFromAxis(axis, point, 9)).toBeNull();
+});
+
+it('compares a design centre without a height in plan', () => {
+  const ring = changeDesign(
+    shapedRing(() => [10, 55]),
+    null,
+    { radialTolerance: 0.045 },
+  );
+  const project = editRings(ring, null, () => ({ designCenter: { x: 0.03, y: -0.04, z: null } }));
+  const { facts } = designFacts(firstRing(project), formatOf(project));
+  expect(facts).toMatchObject([
+    { label: 'Centre deviation X', value: '-30.0 mm' },
+    { label: 'Centre deviation Y', value: '+40.0 mm' },
+    { label: 'Worst radial deviation', tolerance: 'outside' },
+  ]);
+  expect(headline(project).following[0].title).toBe('Outside your tolerance');
 });

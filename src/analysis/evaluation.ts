@@ -1,4 +1,4 @@
-import type { Fit, FitFailure, Outline, SetAside, Shape, Suspect, Verdict } from '../fitting/fit';
+import type { Fit, FitFailure, Outline, SetAside, Shape, Verdict } from '../fitting/fit';
 import type { Vec } from '../math/vector';
 import type { Ring, SurveyObject } from '../project/objects';
 import type { Project, SurveyPoint } from '../project/project';
@@ -17,6 +17,11 @@ interface RingInput {
   readonly points: readonly SurveyPoint[];
 }
 
+/** A suspect in the fit, or a shot set aside from it. */
+export interface Doubt extends SetAside {
+  readonly isSetAside: boolean;
+}
+
 /** Its last three fields are worked out when first read. */
 export interface FittedRing extends RingInput {
   readonly ok: true;
@@ -24,7 +29,7 @@ export interface FittedRing extends RingInput {
   /** The normal before any Flip. */
   readonly side: Vec;
   /** The suspects and the shots set aside, by index. */
-  readonly doubts: ReadonlyMap<number, Suspect | SetAside>;
+  readonly doubts: ReadonlyMap<number, Doubt>;
   readonly design: DesignComparison;
   readonly setOut: SetOut;
   readonly form: RingForm;
@@ -60,6 +65,8 @@ export interface ObjectResult {
   readonly outline: Outline | null;
   readonly lean: Lean | null;
   readonly placement: Placement | null;
+  /** It has no place in the schedule, where a row has its name. */
+  readonly hasNamesake: boolean;
   /** Some tolerance is passed. */
   readonly isOutside: boolean;
   readonly betterShape: Shape | null;

@@ -73,6 +73,7 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
     ),
     lean,
     placement: null,
+    hasNamesake: false,
     isOutside: outside.length > 0 || lean?.mark === 'outside',
     betterShape: fits.betterShape,
   };

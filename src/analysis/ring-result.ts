@@ -19,7 +19,13 @@ const forms = onceAFit(formOf);
 const settlements = onceAFit(settlementOf);
 const setOuts = memoize(({ fit, ring, points }: FittedRing) => setOutOn(fit, ring, points));
 const doubtsOf = memoize(
-  ({ suspects, setAside }: Fit) => new Map([...suspects, ...setAside].map((each) => [each.index, each])),
+  ({ suspects, setAside }: Fit) =>
+    new Map(
+      [...suspects, ...setAside].map((each, k) => [
+        each.index,
+        { isFar: false, ...each, isSetAside: k >= suspects.length },
+      ]),
+    ),
 );
 const lastResults = new WeakMap<Fit, FittedRing>();
 

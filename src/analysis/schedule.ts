@@ -1,5 +1,5 @@
 import { memoize } from '../math/memoize';
-import { along, type Vec } from '../math/vector';
+import { along, distance, type Vec } from '../math/vector';
 import { swapPlan } from '../project/convert';
 import type { ScheduledPile } from '../project/project';
 import { markOf, type ToleranceMark } from './design-comparison';
@@ -34,7 +34,12 @@ const keyOf = (name: string): string => name.toLowerCase().replace(/\s+/g, '');
 const indexOf = memoize((piles: readonly ScheduledPile[]) => {
   const byName = new Map<string, number[]>();
   piles.forEach(({ name }, row) => byName.get(keyOf(name))?.push(row) ?? byName.set(keyOf(name), [row]));
-  return { byName, westFirst: piles.map((_, row) => row).sort((a, b) => piles[a].x - piles[b].x) };
+  const cutOffs = piles.flatMap(({ cutOff }) => cutOff ?? []).sort((a, b) => a - b);
+  return {
+    byName,
+    cutOffRange: [...cutOffs.slice(0, 1), ...cutOffs.slice(-1)],
+    westFirst: piles.map((_, row) => row).sort((a, b) => piles[a].x - piles[b].x),
+  };
 });
 
 function rowsNear(piles: readonly ScheduledPile[], { x, y }: Vec, reach: number): number[] {
@@ -57,12 +62,19 @@ type Built = ObjectResult & { readonly outline: NonNullable<ObjectResult['outlin
 
 const isBuilt = (result: ObjectResult): result is Built => result.outline !== null && result.sound.length > 0;
 
-function placedAgainst(built: Built, pile: ScheduledPile): Built & { placement: Placement } {
-  const { outline, lean, object } = built;
-  const isAtCutOff = !!lean?.between && pile.cutOff !== null;
-  const center = isAtCutOff
-    ? along(outline.center, { ...lean.rate, z: 1 }, pile.cutOff - outline.center.z)
-    : outline.center;
+/** Between two levels, or on one wall where it is beyond its scatter. */
+const rakeOf = ({ lean }: Built): Vec | null =>
+  lean && (lean.between || lean.bearing95Deg !== null) ? lean.rate : null;
+
+function centerAt(built: Built, cutOff: number | null): Vec {
+  const [{ center }, rake] = [built.outline, rakeOf(built)];
+  return rake && cutOff !== null ? along(center, { ...rake, z: 1 }, cutOff - center.z) : center;
+}
+
+function placedAgainst(built: Built, pile: ScheduledPile): Built {
+  const { outline, object } = built;
+  const center = centerAt(built, pile.cutOff);
+  const isAtCutOff = center !== outline.center;
   const [dx, dy] = [center.x - pile.x, center.y - pile.y];
   const distance = Math.hypot(dx, dy);
   const mark = markOf(distance, object.design.positionTolerance);
@@ -81,20 +93,32 @@ interface Claim {
   readonly strength: 0 | 1 | 2;
 }
 
-function claimOf(built: Built, piles: readonly ScheduledPile[], near: readonly number[]): Claim {
+function claimOf(built: Built, piles: readonly ScheduledPile[], metre: number): Claim {
   const { scheduleRow, name, namedBy } = built.object;
   if (scheduleRow !== null)
     return { built, rows: scheduleRow === 'none' || !piles[scheduleRow] ? [] : [scheduleRow], strength: 2 };
-  const gapTo = (row: number): number => placedAgainst(built, piles[row]).placement.distance;
-  const closest = (rows: readonly number[]): number[] =>
-    [...rows]
-      .sort((a, b) => gapTo(a) - gapTo(b))
-      .filter((row, k, sorted) => k === 0 || gapTo(row) <= RIVAL * gapTo(sorted[0]));
-  const named = (namedBy !== 'app' && indexOf(piles).byName.get(keyOf(name))) || [];
-  if (named.length === 0) return { built, rows: closest(near), strength: 0 };
+  const { byName, cutOffRange } = indexOf(piles);
+  const { center, radius } = built.outline;
+  /** The nearest of these rows with its rivals, and how far it is. */
+  function closest(rows: readonly number[]): { rows: number[]; gap: number } {
+    const gaps = rows
+      .map((row) => {
+        const { x, y } = centerAt(built, piles[row].cutOff);
+        return { row, gap: Math.hypot(x - piles[row].x, y - piles[row].y) };
+      })
+      .sort((a, b) => a.gap - b.gap);
+    const least = gaps.at(0)?.gap ?? Infinity;
+    return { rows: gaps.filter(({ gap }) => gap <= RIVAL * least).map(({ row }) => row), gap: least };
+  }
+  const reach = Math.max(REACH.metres * metre, REACH.radii * radius);
+  const drifts = cutOffRange.map((cutOff) => distance({ ...centerAt(built, cutOff), z: center.z }, center));
+  const near = closest(rowsNear(piles, center, RIVAL * reach + Math.max(0, ...drifts)));
+  const byPosition = near.gap <= reach ? near.rows : [];
+  const named = closest((namedBy !== 'app' && byName.get(keyOf(name))) || []);
+  if (named.rows.length === 0) return { built, rows: byPosition, strength: 0 };
   // A pile that stands on another's place, far from its own, may have been given the wrong name.
-  const isElsewhere = near.length > 0 && !named.some((row) => near.includes(row));
-  return { built, rows: [...closest(named), ...(isElsewhere ? closest(near) : [])], strength: 1 };
+  const isElsewhere = named.gap > Math.min(reach, RIVAL * near.gap);
+  return { built, rows: [...new Set([...named.rows, ...(isElsewhere ? byPosition : [])])], strength: 1 };
 }
 
 /** Matches by name and else by position, and gives the objects again with their placements. */
@@ -104,16 +128,12 @@ export function matchSchedule(
   metre: number,
 ): { objects: readonly ObjectResult[]; schedule: ScheduleMatch } {
   const all = objects.filter(isBuilt);
-  const nearTo = (place: (center: Vec) => Vec): number[][] =>
-    all.map(({ outline }) =>
-      rowsNear(piles, place(outline.center), Math.max(REACH.metres * metre, REACH.radii * outline.radius)),
-    );
   const standingOnARow = (place: (center: Vec) => Vec): number =>
     all.filter(({ outline }) => rowsNear(piles, place(outline.center), outline.radius).length > 0).length;
   if (standingOnARow(swapPlan) > Math.max(2 * standingOnARow((center) => center), all.length / 3))
     return { objects, schedule: { isSwapped: true, questions: new Map(), notSurveyed: [] } };
 
-  const claims = nearTo((center) => center).map((near, i) => claimOf(all[i], piles, near));
+  const claims = all.map((built) => claimOf(built, piles, metre));
   const taken = new Set<number>();
   const placed = new Map<ObjectResult, ObjectResult>();
   const questions = new Map<number, readonly number[]>();
@@ -133,7 +153,13 @@ export function matchSchedule(
   }
   const asked = new Set([...questions.values()].flat());
   return {
-    objects: objects.map((result) => placed.get(result) ?? result),
+    objects: objects.map(
+      (result) =>
+        placed.get(result) ?? {
+          ...result,
+          hasNamesake: indexOf(piles).byName.has(keyOf(result.object.name)),
+        },
+    ),
     schedule: {
       isSwapped: false,
       questions,

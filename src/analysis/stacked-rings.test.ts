@@ -1,12 +1,15 @@
+import { GRID, simulateRing } from '../../test/accuracy/shots';
 import { firstObject, firstRing, fitsOf, formatOf } from '../../test/results';
-import { asText, GRID, NOW, projectFromText, simulateRing, withAdded } from '../../test/simulate';
+import { asText, NOW, projectFromText, withAdded } from '../../test/simulate';
+import { tiltOf } from '../fitting/tilt';
 import { seededRandom } from '../math/random';
 import { add, NORTH } from '../math/vector';
 import { objectFacts } from '../presentation/object/object-facts';
 import { objectVerdict } from '../presentation/object/object-verdict';
 import { chooseShape } from '../project/edit-objects';
 import { setIncluded } from '../project/edit-points';
-import { compute } from './compute';
+import { compute, refit } from './compute';
+import { putBack } from './put-back';
 
 const numbered = (rings) =>
   rings.map((points, ring) => asText(points, (i) => `${ring + 1}.${i + 1}`)).join('\n');
@@ -32,7 +35,7 @@ it('keeps the tilt of four-point rings, and says that it could not test them', (
     '1.1,101,200,10.035\n1.2,100,201,10.001\n1.3,99,200,9.965\n1.4,100,199,10\n' +
       '2.1,101,200,12.035\n2.2,100,201,12\n2.3,99,200,11.965\n2.4,100,199,12.001',
   );
-  for (const { tilt } of fitsOf(project)) expect(tilt.slopeDeg).toBeCloseTo(2, 1);
+  for (const { normal } of fitsOf(project)) expect(tiltOf(normal).slopeDeg).toBeCloseTo(2, 1);
   expect(verdictOn(project).title).toBe('Too few points to find a bad shot');
 });
 
@@ -79,13 +82,15 @@ it('gives a ring that is added below the others a name of its own', () => {
   expect(new Set(rings.map(({ name }) => name)).size).toBe(4);
 });
 
-it('says why there is no lean while a station spoils the lowest ring', () => {
+it('says why there is no lean while a station that was put back spoils the lowest ring', () => {
   const random = seededRandom(1);
   const rings = [0, 10, 20].map((z) =>
     simulateRing(random, { count: 8, radius: 2, arcDeg: 150, heights: 0.1, center: { x: 0, y: 0, z } }),
   );
   rings[0].push({ x: 60, y: 80, z: 0 });
-  const project = projectFromText(numbered(rings));
+  const found = projectFromText(numbered(rings));
+  expect(firstObject(found).lean.shift).toBeLessThan(0.01);
+  const project = refit(putBack(found, [8]), NOW);
   expect(factsOf(project)[0]).toMatchObject({
     label: 'Lean',
     value: 'Not known',

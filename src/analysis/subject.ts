@@ -27,13 +27,15 @@ export function narrowed(evaluation: Evaluation, scope: Scope): Subject | null {
     object &&
     [...object.rings, object.shell].find((result) => result !== object.main && result?.ring.id === scope);
   const isAll = !part && objects.length === evaluation.project.objects.length;
-  const { schedule } = evaluation;
+  const { schedule, loose } = evaluation;
+  // A surface that stands for the only object lists the shots that it takes from no ring.
+  const listed = new Set(loose.length > 0 ? object?.main?.points : []);
   return {
     ...evaluation,
     scope,
     objects,
     object,
-    loose: isAll ? evaluation.loose : [],
+    loose: isAll ? loose.filter((point) => !listed.has(point)) : [],
     schedule: isAll ? schedule : schedule && { ...schedule, notSurveyed: [] },
     ring: part ?? object?.main ?? null,
     isWhole: !part,

@@ -11,13 +11,13 @@ import {
   chooseShape,
   editObjects,
   editRings,
+  withSchedule,
 } from '../project/edit-objects';
 import {
   changePoints,
   changeSurvey,
   findPoints,
   idsOf,
-  keepOnly,
   setIncluded,
   withCodes,
 } from '../project/edit-points';
@@ -83,10 +83,10 @@ function withChosenPoints(project: Project, { only, code, exclude, keep }: Optio
   const { points } = project.survey;
   const unknown = code?.find((each) => withCodes(points, [each]).length === 0);
   if (unknown !== undefined) throw new Failure('unknownCode', `No point has the code ${unknown}.`, 2);
-  let chosen =
-    only === undefined && !code
-      ? project
-      : keepOnly(project, findPoints(code ? withCodes(points, code) : points, only ?? ''));
+  const wanted = new Set(findPoints(code ? withCodes(points, code) : points, only ?? ''));
+  // The others are excluded, and none is put back: a project file's own exclusions stand.
+  const others = wanted.size < points.length ? points.filter((point) => !wanted.has(point)) : null;
+  let chosen = others ? setIncluded(project, idsOf(others), false) : project;
   if (keep) chosen = changePoints(chosen, idsLabelled(project, keep), { kept: true });
   return exclude ? setIncluded(chosen, idsLabelled(project, exclude), false) : chosen;
 }
@@ -132,11 +132,10 @@ async function withDesign(project: Project, options: Options): Promise<Project> 
   const centred = designCenter
     ? editRings(project, null, () => ({ designCenter: fromColumns(designCenter, project.axisOrder) }))
     : project;
-  const schedule =
-    options.schedule === undefined
-      ? project.schedule
-      : { piles: await readScheduleFile(options.schedule, project, options), statesOrder: true };
-  return { ...changeDesign(centred, null, design), schedule };
+  const designed = changeDesign(centred, null, design);
+  if (options.schedule === undefined) return designed;
+  const piles = await readScheduleFile(options.schedule, project, options);
+  return withSchedule(designed, { piles, statesOrder: true });
 }
 
 function withSetOut(project: Project, options: Options): Project {

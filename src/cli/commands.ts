@@ -3,13 +3,13 @@ import { setAsideIn } from '../analysis/evaluation';
 import { narrowed, wholeOf, type Subject } from '../analysis/subject';
 import { pointsToText } from '../formats/delimited/point-table';
 import { writeExport } from '../formats/writing/exports';
+import { excessToSetOut } from '../formats/writing/points-to-set-out';
 import { present, sentenceOf } from '../presentation/facts';
 import { createFormat, type Format } from '../presentation/format';
 import { headlineOf, plainFitStatement } from '../presentation/headline';
 import { fitFailureStatement } from '../presentation/ring/fit-failures';
 import { SCHEDULE_SWAPPED, scheduleStatements } from '../presentation/site/site-facts';
-import { partTitle } from '../presentation/titles';
-import { ringsOf } from '../project/objects';
+import { partTitle, shortName } from '../presentation/titles';
 import type { LineIssue, Project } from '../project/project';
 import { computeProject, projectOf, settingsOf } from './build-project';
 import { Failure, warn } from './failure';
@@ -22,8 +22,11 @@ import { readPointFile } from './read-input';
 type Command = (project: Project, options: Options) => Promise<string | object>;
 
 function subjectNamed(project: Project, ringName: string | undefined): Subject {
-  const ring = ringsOf(project.objects).find(({ name }) => name === ringName);
-  const subject = ringName === undefined ? wholeOf(project) : ring && narrowed(wholeOf(project), ring.id);
+  const whole = wholeOf(project);
+  if (ringName === undefined) return whole;
+  const results = whole.objects.flatMap(({ rings }) => rings);
+  const result = results.find((each) => shortName(each, whole) === ringName);
+  const subject = result && (results.length === 1 ? whole : narrowed(whole, result.ring.id));
   if (!subject) throw new Failure('unknownRing', `No ring is named ${ringName}.`, 2);
   return subject;
 }
@@ -55,6 +58,8 @@ export const fitCommand: Command = async (read, options) => {
   const format = createFormat(subject.project, settings);
   refuseWithoutResult(subject);
   if (options.json) {
+    const excess = excessToSetOut(subject);
+    if (excess) throw new Failure('cannotExport', sentenceOf(excess));
     for (const statement of present([
       plainFitStatement(subject, format),
       ...scheduleStatements(subject, format),
@@ -89,8 +94,7 @@ export async function run(command: Command, file: string, options: Options): Pro
   const asJson = (value: object): string => `${JSON.stringify({ ...value, issues })}\n`;
   try {
     const project =
-      (await readProjectInput(file, options.project)) ??
-      projectOf(file, await readPointFile(file, options), options);
+      (await readProjectInput(file, options)) ?? projectOf(file, await readPointFile(file, options), options);
     issues = project.survey.issues;
     const output = await command(project, options);
     write(typeof output === 'string' ? output : asJson(output), options.out);

@@ -12,6 +12,7 @@ import type { Verdict } from '../fitting/fit';
 import { isAboveThreshold } from '../fitting/read-fit';
 import { axisDirection, tiltOf } from '../fitting/tilt';
 import { capitalised } from '../presentation/format';
+import { objectName, shortName } from '../presentation/titles';
 import { includedOf } from '../project/edit-points';
 
 const picked = <Item extends object, Key extends keyof Item>(item: Item, ...keys: Key[]): Pick<Item, Key> =>
@@ -41,17 +42,16 @@ const residuals = ({ fit, points, doubts }: FittedRing, factor: number): object[
       label,
       radial: fit.residuals.radial[i],
       outOfPlane: fit.shape === 'circle' ? fit.residuals.outOfPlane[i] : undefined,
-      included: included && !(doubt && 'isFar' in doubt),
+      included: included && !doubt?.isSetAside,
       highlighted: included && (doubt !== undefined || isAboveThreshold(fit, i, factor)),
       suspect: doubt !== undefined,
     };
   });
 
 function ringJson(result: FittedRing, factor: number): object {
-  const { fit, ring, form, settlement, design } = result;
+  const { fit, form, settlement, design } = result;
   const tilt = tiltOf(fit.normal);
   return {
-    name: ring.name,
     ...picked(
       fit,
       'plane',
@@ -136,23 +136,22 @@ function surfaceJson(result: FittedRing, factor: number): object {
   };
 }
 
-const leanJson = (lean: Lean): object => ({
+const leanJson = (lean: Lean, subject: Subject): object => ({
   ...picked(lean, 'shift', 'height', 'bearingDeg', 'perMille', 'shift95', 'bearing95Deg'),
-  base: lean.between?.base.ring.name,
-  top: lean.between?.top.ring.name,
+  base: lean.between ? shortName(lean.between.base, subject) : undefined,
+  top: lean.between ? shortName(lean.between.top, subject) : undefined,
 });
 
-function objectJson(
-  { object, rings, main, verdict, outline, lean, placement }: ObjectResult,
-  places: ReadonlyMap<RingResult, number>,
-): object {
+function objectJson(whole: ObjectResult, subject: Subject, places: ReadonlyMap<RingResult, number>): object {
+  const { object, rings, main, verdict, outline, lean, placement } = whole;
   return {
-    ...picked(object, 'name', 'kind'),
+    name: objectName(whole),
+    kind: object.kind,
     verdict: main ? codeOf(main) : verdict,
     rings: rings.flatMap((result) => places.get(result) ?? []),
     center: outline?.center,
     radius: outline?.radius,
-    lean: lean && leanJson(lean),
+    lean: lean && leanJson(lean, subject),
     scheduled: placement
       ? {
           name: placement.pile.name,
@@ -176,22 +175,25 @@ export function fitJson(subject: Subject, thresholdFactor: number): object {
   return {
     unit: project.unit,
     splitBy: project.grouping.basis,
-    rings: rings.map((result) => ringJson(result, thresholdFactor)),
+    rings: rings.map((result) => ({
+      name: shortName(result, subject),
+      ...ringJson(result, thresholdFactor),
+    })),
     failedRings: results.flatMap((result) =>
       result.ok || includedOf(result.points).length === 0
         ? []
-        : { name: result.ring.name, code: result.failure },
+        : { name: shortName(result, subject), code: result.failure },
     ),
-    objects: objects.filter(({ outline }) => outline).map((each) => objectJson(each, places)),
+    objects: objects.filter(({ outline }) => outline).map((each) => objectJson(each, subject, places)),
     setAside: labels(aside.size > 0 ? project.survey.points.filter((point) => aside.has(point)) : []),
-    lean: project.objects.length === 1 && object?.lean ? leanJson(object.lean) : undefined,
+    lean: project.objects.length === 1 && object?.lean ? leanJson(object.lean, subject) : undefined,
     betterShape: object?.betterShape ?? undefined,
     ...(shell && { [shell.fit.shape]: surfaceJson(shell, thresholdFactor) }),
     ...(schedule && {
       notSurveyed: schedule.notSurveyed.map(({ name }) => name),
-      unsettled: objects.flatMap(({ object: { id, name } }) => {
-        const rows = schedule.questions.get(id);
-        return rows ? { object: name, mayBe: rows.map((row) => piles[row].name) } : [];
+      unsettled: objects.flatMap((each) => {
+        const rows = schedule.questions.get(each.object.id);
+        return rows ? { object: objectName(each), mayBe: rows.map((row) => piles[row].name) } : [];
       }),
     }),
   };

@@ -1,13 +1,13 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { simulateCylinder } from '../../test/accuracy/shots';
+import { chimneyText, ringLines } from '../../test/arrangements';
+import { commandLine } from '../../test/command-line';
 import { LEVEL_RING, QUARTERS, RING_WITH_BAD_C, STRAIGHT_LINE } from '../../test/jobs';
 import { describeWithReferenceData, referencePath } from '../../test/reference-data';
+import { asText, simulateTunnel } from '../../test/simulate';
+import { seededRandom } from '../math/random';
+import { NORTH } from '../math/vector';
 
-const PROGRAM = 'dist/run/circlefit-under-test.js';
-const run = (args, input = '') =>
-  spawnSync(process.execPath, [PROGRAM, ...args], { input, encoding: 'utf8', maxBuffer: 1e8 });
-const json = (args, input) => JSON.parse(run([...args, '--json'], input).stdout);
-
-beforeAll(() => execFileSync(process.execPath, ['scripts/build-cli.js', PROGRAM]));
+const { run, json, refusal } = commandLine();
 
 it('writes the division points, with a negative offset as typed', () => {
   expect(run(['fit', '-', '--offset', '-1.5', '--parts', '4', '--export', 'txt'], LEVEL_RING)).toMatchObject({
@@ -64,6 +64,61 @@ it.each([[[]], [['fit']], [['fit', '-', '--parts', '1']], [['fit', '-', '--nope'
   'exits 2 on the wrong call %j',
   (args) => expect(run(args).status).toBe(2),
 );
+
+it('uses only whole codes, in any letter case', () => {
+  const text = [
+    ringLines('', {}, { code: 'TANK1', first: 130 }),
+    ringLines('', { x: 40 }, { code: 'TANK10', radius: 9 }),
+    ringLines('', { y: 40 }, { code: '30', radius: 2, first: 50 }),
+  ].join('\n');
+  const radii = (codes) =>
+    json(['fit', '-', '--columns', 'PENZD', '--code', codes], text).rings.map(({ radius }) =>
+      Math.round(radius),
+    );
+  expect(['tank1', '30', 'TANK1,Tank10'].map(radii)).toEqual([[5], [2], [5, 9]]);
+  expect(refusal(['fit', '-', '--columns', 'PENZD', '--code', 'TANK'], text)).toEqual([2, 'unknownCode']);
+});
+
+it.each([
+  ['a ring', LEVEL_RING, 'STN,60,70,5'],
+  ['a chimney', chimneyText([0, 1, 2]), 'STN,500060,6000070,100'],
+])('sets a station beside %s aside, says so, and keeps it on request', (_, shots, station) => {
+  const text = `${shots}\n${station}`;
+  expect(json(['fit', '-'], text).setAside).toEqual(['STN']);
+  expect(run(['fit', '-', '--export', 'txt'], text).stderr).toMatch(
+    /set aside: STN|1 point lies on no object/,
+  );
+  const kept = json(['fit', '-', '--keep', 'STN'], text);
+  expect(kept.setAside).toEqual([]);
+  expect(kept.rings[0].residuals.at(-1)).toMatchObject({ label: 'STN', included: true, suspect: true });
+});
+
+it('takes the kind, which decides the words and the settlement', () => {
+  const settled = (kind) => {
+    const { objects, rings } = json(['fit', '-', '--kind', kind], LEVEL_RING);
+    return `${objects[0].kind} ${rings[0].settlement !== null}`;
+  };
+  expect(['auto', 'tank', 'tower', 'flange'].map(settled)).toEqual([
+    'circle true',
+    'tank true',
+    'tower false',
+    'flange false',
+  ]);
+  expect(run(['fit', '-', '--kind', 'flange'], LEVEL_RING).stdout).toContain('Bolt circle');
+});
+
+it('gives the cylinder also where its only ring is named', () => {
+  const text = asText(simulateCylinder(seededRandom(1), { count: 30, length: 6, normal: NORTH }));
+  expect(json(['fit', '-', '--cylinder', '--ring', '1'], text).cylinder.radius).toBeCloseTo(1, 2);
+});
+
+it('refuses a million division points, and an offset of 1e308', () => {
+  expect(refusal(['fit', '-', '--parts', '3600'], simulateTunnel(seededRandom(1), 300, 0).text)).toEqual([
+    1,
+    'cannotExport',
+  ]);
+  expect(run(['fit', '-', '--offset', '1e308'], LEVEL_RING)).toMatchObject({ status: 2, stdout: '' });
+});
 
 describeWithReferenceData('the command line on published data', () => {
   it('gives the lean, a chainage and a cylinder', () => {

@@ -5,6 +5,7 @@ import { sentenceOf } from '../presentation/facts';
 import { PROJECT_FILE_PROBLEMS } from '../presentation/storage';
 import type { Project } from '../project/project';
 import { Failure } from './failure';
+import type { Options } from './options';
 
 const HEAD_BYTES = 256;
 
@@ -26,9 +27,17 @@ async function projectFileText(file: string): Promise<string | null> {
 }
 
 /** Null where the file is no project file. */
-export async function readProjectInput(file: string, name: string | undefined): Promise<Project | null> {
+export async function readProjectInput(file: string, options: Options): Promise<Project | null> {
+  const { project: name, unit, northFirst, columns } = options;
   const text = file === '-' ? null : await projectFileText(file);
-  if (text === null) return null;
+  if (text === null && name === undefined) return null;
+  if (text === null) throw new Failure('unknownProject', '--project needs the path of a project file.', 2);
+  if (unit ?? northFirst ?? columns)
+    throw new Failure(
+      'storedOption',
+      'A project file has its own unit and columns. Leave out --unit, --north-first and --columns.',
+      2,
+    );
   // Loaded only now, since building its schemas would slow the start on every file of points.
   const { readProjectFileInSteps } = await import('../storage/project-file');
   const read = atOnce(readProjectFileInSteps)(text);

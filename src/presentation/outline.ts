@@ -91,7 +91,7 @@ function contentsOf(subject: Subject, abridged: string | false, format: Format):
   const { project, object, ring } = subject;
   if (ring) return ringContents(ring, subject.isWhole ? object : null, format);
   const table = object
-    ? ringTable([object], format)
+    ? ringTable(subject, format)
     : arranged(objectTable(subject, format), { sortBy: 'name', show: 'all', query: '' });
   const isAll = subject.objects.length === project.objects.length;
   return {

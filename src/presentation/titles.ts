@@ -14,9 +14,9 @@ export const nounOf = (kind: Kind | null): string =>
 
 export const siteNoun = ({ objects }: Project): string => nounOf(commonKind(objects));
 
-/** An object that the app only numbered goes by its name in the schedule. */
-export const objectName = ({ object, placement }: ObjectResult): string =>
-  placement && object.namedBy === 'app' ? placement.pile.name : object.name;
+/** An object that the app only numbered goes by its name in the schedule, and must not pass for another row. */
+export const objectName = ({ object, placement, hasNamesake }: ObjectResult): string =>
+  object.namedBy === 'app' ? (placement?.pile.name ?? object.name + (hasNamesake ? '?' : '')) : object.name;
 
 export const objectTitle = (result: ObjectResult): string =>
   `${capitalised(nounOf(result.object.kind))} ${objectName(result)}`;
@@ -40,16 +40,23 @@ const resultsById = memoize(
 const standingFor = ({ object }: RingResult, { project, objects }: Evaluation): ObjectResult | undefined =>
   object.rings.length === 1 && project.objects.length > 1 ? resultsById(objects).get(object.id) : undefined;
 
+/** What tables and files call a ring. One that is numbered after its object follows that into the schedule. */
 export function shortName(result: RingResult, evaluation: Evaluation): string {
-  const whole = standingFor(result, evaluation);
-  return whole ? objectName(whole) : result.ring.name;
+  const { object, ring } = result;
+  const whole = evaluation.project.objects.length > 1 && resultsById(evaluation.objects).get(object.id);
+  if (whole && object.rings.length === 1) return objectName(whole);
+  return whole && ring.namedBy === 'app' && `${ring.name}.`.startsWith(`${object.name}.`)
+    ? objectName(whole) + ring.name.slice(object.name.length)
+    : ring.name;
 }
 
 export function ringTitle(result: RingResult, evaluation: Evaluation): string {
   const { object, ring } = result;
   if (ring.id === object.shell?.id) return capitalised(object.shell.shape);
   const whole = standingFor(result, evaluation);
-  return whole ? objectTitle(whole) : capitalised(ringName(object, ring));
+  return whole
+    ? objectTitle(whole)
+    : capitalised(ringName(object, { ...ring, name: shortName(result, evaluation) }));
 }
 
 /** What tells the subject from the rest of its project; empty where it is the whole project. */

@@ -56,7 +56,7 @@ it.each([
 ])('holds a lean of 2 mm/m against a limit of %d', (leanTolerance, titles) => {
   const random = seededRandom(1);
   const rings = [0, 20].flatMap((z) =>
-    simulateRing(random, { count: 8, arcDeg: 120, center: { x: 0.002 * z, y: 0, z } }),
+    simulateRing(random, { count: 8, arcDeg: 200, center: { x: 0.002 * z, y: 0, z } }),
   );
   const project = designed(projectFromText(asText(rings)), { leanTolerance });
   expect(findingsIn(project).map(({ title }) => title)).toEqual(titles);

@@ -1,12 +1,14 @@
+import { ringLines } from '../../../test/arrangements';
+import { RING_WITH_BAD_C } from '../../../test/jobs';
 import { describeWithEzdxf, drawingOf } from '../../../test/read-dxf';
 import { contentOf, csvRows, firstRing, ringResults } from '../../../test/results';
-import { asText, GRID, NOW, projectFromText, simulateRing } from '../../../test/simulate';
+import { asText, GRID, NOW, projectFromText, simulateCylinder, simulateRing } from '../../../test/simulate';
 import { compute, refit } from '../../analysis/compute';
 import { seededRandom } from '../../math/random';
-import { normalize } from '../../math/vector';
+import { normalize, NORTH } from '../../math/vector';
 import { EXAMPLES } from '../../presentation/examples';
 import { changeDesign } from '../../project/edit-objects';
-import { changeSurvey, setIncluded } from '../../project/edit-points';
+import { changePoints, changeSurvey, setIncluded } from '../../project/edit-points';
 import { createProject } from '../../project/project';
 import { readText } from '../reading/read-points';
 import { safeFileName } from './file-name';
@@ -100,4 +102,33 @@ describeWithEzdxf('DXF', () => {
 it("adds each point's distance from the design circle to the CSV", () => {
   const data = csvRows('csv', changeDesign(ring(), null, { radius: 4.98 }));
   expect(data[0]).toMatchObject({ 'Radial residual (mm)': '0.0', 'From the design circle (mm)': '20.0' });
+});
+
+it('says in the CSV that a point is both suspect and outside tolerance', () => {
+  const project = projectFromText(RING_WITH_BAD_C, { design: { radialTolerance: 0.25 } });
+  expect(csvRows('csv', project).slice(1, 3)).toMatchObject([
+    { ID: 'B', Status: 'used' },
+    { ID: 'C', Status: 'suspect and outside tolerance' },
+  ]);
+});
+
+it('lists each shot once where a surface takes those on no ring', () => {
+  const pipe = projectFromText(
+    asText(simulateCylinder(seededRandom(1), { count: 30, length: 6, normal: NORTH })),
+    { shape: 'cylinder' },
+  );
+  const project = refit(changePoints(pipe, [0], { ring: null }), NOW);
+  expect(csvRows('csv', project).map(({ Status }) => Status)).toEqual(Array(30).fill('used'));
+});
+
+it('reports the worst rings of a long tunnel, and every excluded shot by name', () => {
+  const rings = Array.from({ length: 40 }, (_, k) =>
+    ringLines(`${k + 1}.`, { y: 1.5 * k }, { radius: 3 + 0.002 * k, sigma: 0, normal: NORTH, seed: k }),
+  );
+  const tunnel = projectFromText(rings.join('\n'), { design: { radius: 3, radialTolerance: 0.011 } });
+  const html = contentOf('html', refit(setIncluded(tunnel, [0, 9, 319], false), NOW));
+  expect([...html.matchAll(/<h2>Ring (\d+)/g)].map(([, name]) => Number(name))).toEqual(
+    Array.from({ length: 12 }, (_, k) => 40 - k),
+  );
+  expect(/<b>Excluded:<\/b> ([^<]*)/.exec(html)[1]).toBe('1.1, 2.2, 40.8.');
 });

@@ -2,7 +2,7 @@ import type { Subject } from '../../analysis/subject';
 import { atOnce, type Steps } from '../../math/steps';
 import { present, type Statement } from '../../presentation/facts';
 import { createFormat } from '../../presentation/format';
-import { instrumentFailureStatement, tooManyToSetOut } from '../../presentation/instrument-files';
+import { instrumentFailureStatement } from '../../presentation/instrument-files';
 import { NO_SECOND_CIRCLE } from '../../presentation/ring/set-out-facts';
 import { ringTable } from '../../presentation/tables/ring-table';
 import { partTitle } from '../../presentation/titles';
@@ -17,7 +17,7 @@ import { writeSdrInSteps } from '../sdr/write-sdr';
 import type { ExportFile } from './export-file';
 import { safeFileName } from './file-name';
 import type { InstrumentFile } from './instrument-file';
-import { countToSetOut, MAX_SET_OUT_POINTS, pointsToSetOut } from './points-to-set-out';
+import { excessToSetOut, lacksPointsToSetOut, pointsToSetOut } from './points-to-set-out';
 
 // What follows the project's name in the file name, the extension, and the media type.
 const KINDS = {
@@ -49,7 +49,7 @@ function* contentOf(kind: ExportKind, subject: Subject, settings: Settings): Ste
     case 'csv':
       return yield* pointsCsv(subject, format);
     case 'rings':
-      return yield* tableCsv(ringTable(subject.objects, format));
+      return yield* tableCsv(ringTable(subject, format));
     case 'objects':
       return yield* objectsCsv(subject, format);
     case 'gsi':
@@ -65,12 +65,8 @@ function* contentOf(kind: ExportKind, subject: Subject, settings: Settings): Ste
 
 function obstacleTo(kind: ExportKind, subject: Subject): Statement | null {
   const isPointList = kind === 'txt' || kind === 'gsi' || kind === 'sdr';
-  const count = countToSetOut(subject);
-  if (count > MAX_SET_OUT_POINTS && (isPointList || kind === 'dxf'))
-    return tooManyToSetOut(count, MAX_SET_OUT_POINTS);
-  const lacksPoints = (): boolean =>
-    count === 0 || subject.rings.some((result) => result.ok && result.setOut.points.length === 0);
-  return isPointList && lacksPoints() ? NO_SECOND_CIRCLE : null;
+  if (!isPointList) return kind === 'dxf' ? excessToSetOut(subject) : null;
+  return excessToSetOut(subject) ?? (lacksPointsToSetOut(subject) ? NO_SECOND_CIRCLE : null);
 }
 
 export function* writeExportInSteps(kind: ExportKind, subject: Subject, settings: Settings): Steps<Exported> {

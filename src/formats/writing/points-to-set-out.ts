@@ -1,18 +1,28 @@
 import { fittedOnly, type FittedRing } from '../../analysis/evaluation';
 import type { DivisionPoint } from '../../analysis/set-out';
 import type { Subject } from '../../analysis/subject';
+import type { Statement } from '../../presentation/facts';
+import { tooManyToSetOut } from '../../presentation/instrument-files';
 import { shortName } from '../../presentation/titles';
+import { takeName } from '../../project/parts';
 import { FIELD_WIDTH } from './instrument-file';
 
 /** More than any instrument holds, and about what a phone can write. */
-export const MAX_SET_OUT_POINTS = 100_000;
+const MAX_SET_OUT_POINTS = 100_000;
 
 /** Among several rings, one that is not one circle gives no points. */
 const ringsToSetOut = ({ ring, rings }: Subject): FittedRing[] =>
   fittedOnly(rings).filter(({ fit }) => ring !== null || fit.verdict !== 'notOneCircle');
 
-export const countToSetOut = (subject: Subject): number =>
-  ringsToSetOut(subject).reduce((sum, { ring }) => sum + ring.setOut.parts, 0);
+export function excessToSetOut(subject: Subject): Statement | null {
+  const count = ringsToSetOut(subject).reduce((sum, { ring }) => sum + ring.setOut.parts, 0);
+  return count > MAX_SET_OUT_POINTS ? tooManyToSetOut(count, MAX_SET_OUT_POINTS) : null;
+}
+
+export function lacksPointsToSetOut(subject: Subject): boolean {
+  const rings = ringsToSetOut(subject);
+  return rings.length === 0 || rings.some(({ setOut }) => setOut.points.length === 0);
+}
 
 /** A spreadsheet would take a leading sign for a formula. */
 const forTables = (name: string): string => (/^\s*[=+\-@#]/.test(name) ? `R${name}` : name);
@@ -24,18 +34,18 @@ function forInstruments(name: string, { ring: { setOut } }: FittedRing): string 
   return /^[!-~]+$/.test(stem) && longest.length <= FIELD_WIDTH ? stem : null;
 }
 
-/** Among several rings, each ID starts with its ring's name or, where an instrument cannot hold those, R and its place. */
+/** Among several rings, each ID starts with its ring's name or, where an instrument cannot hold that, R and a free number. */
 export function pointsToSetOut(subject: Subject, reader: 'table' | 'instrument'): readonly DivisionPoint[] {
   const rings = ringsToSetOut(subject);
   if (subject.ring) return rings.flatMap(({ setOut }) => setOut.points);
-  const stems = rings.map((result) =>
-    (reader === 'table' ? forTables : forInstruments)(shortName(result, subject), result),
-  );
-  const areUsable = !stems.includes(null) && new Set(stems).size === stems.length;
-  return rings.flatMap(({ setOut }, i) =>
-    setOut.points.map((point) => ({
-      ...point,
-      label: `${areUsable ? stems[i] : `R${subject.rings.indexOf(rings[i]) + 1}`}-${point.label}`,
-    })),
-  );
+  const names = rings.map((result) => shortName(result, subject));
+  const taken = new Set(names);
+  return rings.flatMap((result, i) => {
+    const wanted = (reader === 'table' ? forTables : forInstruments)(names[i], result);
+    const isFree =
+      wanted !== null && (wanted === names[i] ? names.indexOf(wanted) === i : !taken.has(wanted));
+    const stem = isFree ? wanted : takeName(taken, 'R', subject.rings.indexOf(result) + 1);
+    taken.add(stem);
+    return result.setOut.points.map((point) => ({ ...point, label: `${stem}-${point.label}` }));
+  });
 }

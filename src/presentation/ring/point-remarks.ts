@@ -1,6 +1,6 @@
-import type { FittedRing } from '../../analysis/evaluation';
+import type { Doubt, FittedRing } from '../../analysis/evaluation';
 import { isOnWall } from '../../analysis/ring-form';
-import type { Fit, SetAside, Suspect } from '../../fitting/fit';
+import type { Fit } from '../../fitting/fit';
 import { isAboveThreshold } from '../../fitting/read-fit';
 import { present } from '../facts';
 import type { Format } from '../format';
@@ -10,14 +10,14 @@ export interface Remark {
   readonly mark?: 'caution' | 'danger';
 }
 
-function doubtNote(doubt: Suspect | SetAside, { shape }: Fit, format: Format): string {
+function doubtNote(doubt: Doubt, { shape }: Fit, format: Format): string {
   const { reason, radial, outOfPlane } = doubt;
-  const size = 'isFar' in doubt && doubt.isFar ? format.length : format.small;
+  const size = doubt.isFar ? format.length : format.small;
   const parts = present([
     reason !== 'outOfPlane' && `${size(Math.abs(radial))} ${radial > 0 ? 'outside' : 'inside'} the ${shape}`,
     reason !== 'radial' && `${size(Math.abs(outOfPlane))} off the plane`,
   ]);
-  return `${'isFar' in doubt ? 'Set aside' : 'Suspect'}: ${parts.join(' and ')} of the others`;
+  return `${doubt.isSetAside ? 'Set aside' : 'Suspect'}: ${parts.join(' and ')} of the others`;
 }
 
 /** Why an included point is marked: by the suspect test, the RMSE rule or the user's tolerance. */
@@ -39,7 +39,7 @@ export function remarkOn(
   if (!caution && !outside) return null;
   return {
     note: present([caution, outside]).join('. '),
-    mark: outside ? 'danger' : doubt && 'isFar' in doubt ? undefined : 'caution',
+    mark: outside ? 'danger' : doubt?.isSetAside ? undefined : 'caution',
   };
 }
 

@@ -2,8 +2,8 @@ import { firstRing, formatOf } from '../../../test/results';
 import { asText, projectFromText, simulateRing, simulateTunnel } from '../../../test/simulate';
 import { seededRandom } from '../../math/random';
 import { dot, normalize } from '../../math/vector';
-import { flip } from '../../project/edit-objects';
-import { offsetNote } from './set-out-facts';
+import { changeSetOut, flip } from '../../project/edit-objects';
+import { nameClash, offsetNote } from './set-out-facts';
 
 it.each([
   [[0, 0, 1], 'straight up'],
@@ -24,4 +24,17 @@ it('says which way along the design axis an offset goes', () => {
   const noteOn = (each) => offsetNote(firstRing(each), formatOf(each));
   expect(noteOn(project)).toContain('up the chainage');
   expect(noteOn(flip(project, firstRing(project).ring.id))).toContain('down the chainage');
+});
+
+it('tells of names that measured points have too, and offers a prefix that is free', () => {
+  const project = projectFromText(
+    asText(simulateRing(seededRandom(1), { count: 9 }), (i) => (i < 8 ? `P${i + 1}` : 'S3')),
+  );
+  const clashIn = (each) => nameClash(firstRing(each), each.survey.points);
+  expect(clashIn(project)).toMatchObject({
+    detail: expect.stringMatching(/^P1, P2, P3, P4, P5 and 3 more /),
+    remedies: [{ prefix: 'SO' }],
+  });
+  for (const change of [{ prefix: 'SO' }, { firstNumber: 9 }])
+    expect(clashIn(changeSetOut(project, null, change))).toBeNull();
 });

@@ -3,6 +3,7 @@ import type { Subject } from '../../analysis/subject';
 import type { SurveyPoint } from '../../project/project';
 import { present } from '../facts';
 import type { Format } from '../format';
+import { shortName } from '../titles';
 
 /** Every measured point, for a spreadsheet. `text` makes a user's words safe for a cell. */
 interface Listing {
@@ -19,20 +20,17 @@ function statusOf(result: RingResult | null, index: number): string {
   const doubt = result.doubts.get(index);
   const outside = result.design.pointsOutside.has(index) && 'outside tolerance';
   return doubt
-    ? present(['isFar' in doubt ? 'set aside' : 'suspect', outside]).join(' and ')
+    ? present([doubt.isSetAside ? 'set aside' : 'suspect', outside]).join(' and ')
     : outside || 'used';
 }
 
-export function pointListing(
-  { rings, loose }: Subject,
-  format: Format,
-  text: (words: string) => string,
-): Listing {
+export function pointListing(subject: Subject, format: Format, text: (words: string) => string): Listing {
+  const { rings, loose } = subject;
   const hasDesign = rings.some((result) => result.ok && result.design.hasCircle);
   const small = (values: Float64Array | undefined, index: number): string =>
     values ? format.smallNumber(values[index]) : '';
   const group = (points: readonly SurveyPoint[], result: RingResult | null): Listing['groups'][number] => {
-    const ring = text(result?.ring.name ?? '');
+    const ring = text(result ? shortName(result, subject) : '');
     const { fit, design } = result?.ok ? result : { fit: null, design: null };
     return {
       points,

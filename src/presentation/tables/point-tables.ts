@@ -11,6 +11,9 @@ import { outOfPlaneName, referenceOf, remarkOn } from '../ring/point-remarks';
 import { bearingColumn, coordinateColumns, tableOf, type Column, type Table } from './table';
 import { worstFirst } from './worst-first';
 
+const inResidualUnit = ({ residualUnit }: Format): string =>
+  `in ${residualUnit === 'in' ? 'inches' : residualUnit}`;
+
 /** Radial first. It counts from the design circle where there is one, as the plots and the tolerance do. */
 export function residualColumns(result: RingResult, format: Format): Column<number>[] {
   if (!result.ok) return [];
@@ -63,7 +66,7 @@ export function residualTables(
   return {
     used: fitted
       ? table(
-          `Residuals in ${format.residualUnit}, largest first`,
+          `Residuals ${inResidualUnit(format)}, largest first`,
           `Radial is positive outside ${referenceOf(fitted)}.`,
           fitted.fit.used,
         )
@@ -103,7 +106,7 @@ export const divisionTable = ({ setOut, object }: FittedRing, format: Format): T
 
 export const settlementTable = (result: FittedRing, format: Format): Table =>
   tableOf<Settlement['stations'][number]>({
-    title: `Settlement in ${format.residualUnit}, clockwise`,
+    title: `Settlement ${inResidualUnit(format)}, clockwise`,
     note: 'U is the height above the rigid tilt. S is U less the mean of its two neighbours.',
     nameHeading: 'ID',
     items: (KINDS[result.object.kind].sections.includes('settlement') && result.settlement?.stations) || [],

@@ -1,5 +1,5 @@
 import { distanceFromAxis, type AxisDeviation } from '../../analysis/design-axis/deviation';
-import type { FittedRing, ObjectResult, RingResult } from '../../analysis/evaluation';
+import type { Evaluation, FittedRing, ObjectResult, RingResult } from '../../analysis/evaluation';
 import { bearingOf, subtract, type Vec } from '../../math/vector';
 import { countIncluded } from '../../project/edit-points';
 import { KINDS } from '../../project/kinds';
@@ -8,6 +8,7 @@ import { capitalised, countOf, type Format } from '../format';
 import { excludedNote, FOREIGN } from '../object/object-verdict';
 import { fitFailureStatement } from '../ring/fit-failures';
 import { verdictTitle } from '../ring/verdict';
+import { shortName } from '../titles';
 import { outsideRemark } from '../tolerances';
 import { bearingColumn, coordinateColumns, tableOf, type Column, type Table, type TableRow } from './table';
 
@@ -126,11 +127,8 @@ function columnsFor(objects: readonly ObjectResult[], format: Format): Column<Li
 }
 
 /** In the order of the rings or, where only the first rows will be seen, with those that need a look first. */
-export function ringTable(
-  objects: readonly ObjectResult[],
-  format: Format,
-  { gravestFirst = false } = {},
-): Table {
+export function ringTable(evaluation: Evaluation, format: Format, { gravestFirst = false } = {}): Table {
+  const { objects } = evaluation;
   const items = objects.flatMap((whole) =>
     whole.rings.map((result) => ({ result, whole, gravity: gravestFirst ? gravityOf(result) : 0 })),
   );
@@ -141,7 +139,7 @@ export function ringTable(
     columns: columnsFor(objects, format),
     describe: (listed) => ({
       key: listed.result.ring.id,
-      name: listed.result.ring.name,
+      name: shortName(listed.result, evaluation),
       ...statusOf(listed),
     }),
   });

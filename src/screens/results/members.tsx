@@ -26,17 +26,18 @@ import { TableView } from './table-view';
 const FILTER_FROM = 5;
 
 export function ObjectDetails({
-  subject: { project },
+  subject,
   headline,
   result,
 }: ResultProps & { readonly result: ObjectResult }): ReactElement {
+  const { project } = subject;
   const format = useFormat(project);
   const open = (id: number): void => openPage(project.id, 'results', id);
   return (
     <>
       <FactGroups sections={[withoutAnswer({ title: '', facts: objectFacts(result, format) }, headline)]} />
       <TableView
-        table={ringTable([result], format, { gravestFirst: true })}
+        table={ringTable(subject, format, { gravestFirst: true })}
         hint={RESULTS.tapARow}
         testID="ring-row"
         onOpen={open}
