@@ -1,8 +1,8 @@
 import { deviationFromAxis } from '../src/analysis/design-axis/deviation';
-import { leanOf } from '../src/analysis/lean';
 import { add } from '../src/math/vector';
 import { rate } from './accuracy/figures';
 import { GRID, simulateRing } from './accuracy/shots';
+import { firstObject, ringSizes } from './results';
 import { asText, projectFromText } from './simulate';
 import { simulateCurve, simulatePipeline } from './simulate-alignment';
 
@@ -17,17 +17,17 @@ function offAxis(random, simulate, listing) {
   };
 }
 
-function leanIsCovered(random) {
+function leanIsCovered(random, arcDeg) {
   const rings = [0, 1, 2].map((k) =>
     simulateRing(random, {
       count: 10,
       radius: 2,
-      arcDeg: 200,
+      arcDeg,
       heights: 0.1,
       center: add(GRID, { x: 0.03 * k, y: 0.04 * k, z: 10 * k }),
     }),
   );
-  const lean = leanOf(projectFromText(asText(rings.flat())));
+  const { lean } = firstObject(projectFromText(asText(rings.flat())));
   return !!lean && Math.abs(lean.shift - 0.1) <= lean.shift95;
 }
 
@@ -41,27 +41,42 @@ function chimneyIsSplit(random, count) {
       center: add(GRID, { x: 0.01 * k, y: 0, z: 10 * k }),
     }),
   );
-  return projectFromText(asText(rings.flat())).rings.length === 3;
+  return ringSizes(projectFromText(asText(rings.flat()))).length === 3;
 }
 
 export const STRUCTURE_FIGURES = [
-  rate('Wall shot at random heights split into rings', 0, 0, (random) => {
-    const points = simulateRing(random, {
-      count: 8 + Math.floor(50 * random()),
-      radius: 1.5 + 10 * random(),
-      heights: 1 + 5 * random(),
-    });
-    return projectFromText(asText(points, (i) => 101 + i)).rings.length > 1;
-  }),
+  rate(
+    'Wall shot at random heights split into rings',
+    0,
+    0,
+    (random) => {
+      const points = simulateRing(random, {
+        count: 8 + Math.floor(50 * random()),
+        radius: 1.5 + 10 * random(),
+        heights: 1 + 5 * random(),
+      });
+      return ringSizes(projectFromText(asText(points, (i) => 101 + i))).length > 1;
+    },
+    0.2,
+  ),
   ...[5, 8].map((count) =>
     rate(
       `Chimney split into its 3 unnamed sections, each 0.5 m deep over 140°, n = ${count}`,
       99,
       100,
       (random) => chimneyIsSplit(random, count),
+      0.2,
     ),
   ),
-  rate('95% interval covers the lean', 93.5, 98, leanIsCovered),
+  rate('95% interval covers the lean, shot all round', 93.5, 98, (random) => leanIsCovered(random, 360), 0.6),
+  // From one side the interval allows for an unseen oval, which these sections do not have.
+  rate(
+    '95% interval covers the lean, shot over 200°',
+    93.5,
+    100,
+    (random) => leanIsCovered(random, 200),
+    0.2,
+  ),
   ...[
     ['curve with spirals, every 10 m', (random) => simulateCurve(random, true), { every: 10 }],
     ['curve, every 20 m and tangent points', simulateCurve, { every: 20, atJoints: true }],

@@ -1,6 +1,7 @@
 // Prints the figures of docs/method.md: npm run accuracy [trials]
 import { distance } from '../../src/math/vector';
 import { hasReferenceData } from '../reference-data';
+import { STRUCTURE_FIGURES } from '../structure-figures';
 import { fitPoints } from '../simulate';
 import { percentage, realRingFigures, SIMULATED_FIGURES } from './figures';
 import { nistCircles, tunnelRings } from './published';
@@ -15,7 +16,7 @@ const worstError = (sets, options) =>
   );
 
 console.log('| Simulated | Target, % | Measured, % |\n|---|---|---|');
-for (const figure of SIMULATED_FIGURES) {
+for (const figure of [...SIMULATED_FIGURES, ...STRUCTURE_FIGURES]) {
   const measured = percentage(figure, trials);
   const missed = measured < figure.least || measured > figure.most;
   console.log(
