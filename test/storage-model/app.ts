@@ -1,6 +1,6 @@
 import { beginImport, fileSource } from '../../src/state/import-actions';
 import { deleteProject, duplicateProject, shareProjects } from '../../src/state/library-actions';
-import { flushSaves, readProject, startApp } from '../../src/state/persistence';
+import { changeSettings, flushSaves, readProject, startApp } from '../../src/state/persistence';
 import { appended, withText } from '../../src/state/point-text';
 import { loadProject, startProject, updateProject, updateWithUndo } from '../../src/state/project-actions';
 import { openProjectFile } from '../../src/state/restore-actions';
@@ -10,6 +10,7 @@ import { store } from '../../src/state/store';
 export const app = {
   appended,
   beginImport,
+  changeSettings,
   computeProject,
   deleteProject,
   duplicateProject,

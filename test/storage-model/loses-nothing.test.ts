@@ -14,10 +14,10 @@ async function checkSequence(createApp, seed, met) {
   async function check(fault, faultAt) {
     try {
       const { journal, bytesBeforeWrites } = await play(createApp, sequence, fault, faultAt);
-      await checkJournal(journal, relaunch, met);
+      await checkJournal(sequence.start, journal, relaunch, met);
       return bytesBeforeWrites;
     } catch (error) {
-      const steps = sequence.map(({ name, place }) => `${name} in tab ${place + 1}`).join(', ');
+      const steps = sequence.steps.map(({ name, place }) => `${name} in tab ${place + 1}`).join(', ');
       const where = `Seed ${seed}, ${fault ? `${fault} at write ${faultAt}` : 'no fault'}`;
       throw new Error(`${where}: ${steps}\n\n${error.message}`, { cause: error });
     }
@@ -43,6 +43,7 @@ it(
     if (FIRST_SEED === 0 && SEQUENCES >= QUICK_SHARE)
       expect([...met].sort()).toEqual([
         'a copy after a clash',
+        'a project of release 1.1.0 that is saved anew',
         'a refused delete',
         'a saved result of several rings',
         'a tab that follows another',

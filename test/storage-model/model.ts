@@ -27,7 +27,7 @@ const byId = (items) => [...items].sort((a, b) => (a.id < b.id ? -1 : 1));
  * What a user may rely on, with one rule for each event of a tab's journal. It knows nothing of records or
  * queues: only what the last relaunch found (`saved`), and which newer states this tab has shown.
  */
-function createTabModel({ saved, versions, met }) {
+function createTabModel({ atFirst, saved, versions, met }) {
   /** For each id: the newer states in order, null for deleted, and the versions that they may replace. */
   const newer = new Map();
   const owed = { additions: [], messages: [], offset: null };
@@ -103,8 +103,9 @@ function createTabModel({ saved, versions, met }) {
     },
 
     /** What a launch would find after a kill that follows this write. */
-    wrote({ summaries, projects, notices }, removedKey) {
+    wrote({ summaries, projects, notices, settings }, removedKey) {
       assertSame(notices, [], 'Everything can be read');
+      assertSame(settings, { ...atFirst.settings, decimals: settings.decimals }, 'The other settings stay');
       assertSame(summaries, projects.map(summarise), 'The list tells the truth after a launch');
       const found = new Map(projects.map((project) => [project.id, project]));
       for (const id of new Set([...saved.keys(), ...found.keys()])) {
@@ -119,6 +120,8 @@ function createTabModel({ saved, versions, met }) {
         if (states.length === 0) newer.delete(id);
         if (project) saved.set(id, project);
         else saved.delete(id);
+        if (project && atFirst.projects.some((old) => old.id === id))
+          met.add('a project of release 1.1.0 that is saved anew');
         if (project?.result && ringsOf(project.objects).length > 1)
           met.add('a saved result of several rings');
       }
@@ -146,8 +149,12 @@ function createTabModel({ saved, versions, met }) {
 }
 
 /** Throws at the first event that breaks a rule. `met` gathers the rarer situations that came up. */
-export async function checkJournal(journal, relaunch, met) {
-  const device = { saved: new Map(), versions: new Map(), met };
+export async function checkJournal(start, journal, relaunch, met) {
+  const atFirst = await relaunch(start.values);
+  const saved = new Map(atFirst.projects.map((project) => [project.id, project]));
+  assertSame([...saved.keys()].sort(), [...start.ids].sort(), "An earlier release's projects open");
+  const versions = new Map(atFirst.projects.map(({ id, updatedAt }) => [id, new Set([updatedAt])]));
+  const device = { atFirst, saved, versions, met };
   const models = new Map();
   for (const { tab, event, details } of journal) {
     if (!models.has(tab)) models.set(tab, createTabModel(device));

@@ -22,8 +22,8 @@ function noteWhatIsShown({ store, note }) {
 }
 
 /** Plays a sequence with a fault at the given write. Gives a journal of what was done, shown and written. */
-export async function play(createApp, sequence, fault, faultAt) {
-  const disk = createLimitedStore();
+export async function play(createApp, { start, steps }, fault, faultAt) {
+  const disk = createLimitedStore(start.totalBytes, new Map(start.values));
   const clock = createClock();
   const journal = [];
   const tabs = [];
@@ -62,18 +62,21 @@ export async function play(createApp, sequence, fault, faultAt) {
     }
   }
 
-  for (const [step, { place, act, pauseMs }] of sequence.entries()) {
+  for (const [step, { place, act, pauseMs }] of steps.entries()) {
     clock.startStep(step);
     await inTab(place, act, pauseMs);
   }
-  clock.startStep(sequence.length);
+  clock.startStep(steps.length);
   const inLivingTabs = async (act) => {
     for (const [place, tab] of tabs.entries()) if (!tab.isKilled) await inTab(place, act, Infinity);
   };
   await inLivingTabs(() => undefined);
-  disk.totalBytes = Infinity;
   await inLivingTabs(async (tab) => {
-    if (tab.store.saveFailure) await tab.finish(tab.app.flushSaves());
+    // The fault may befall the first retry.
+    for (let retries = 0; retries < 2 && tab.store.saveFailure; retries++) {
+      disk.totalBytes = Infinity;
+      await tab.finish(tab.app.flushSaves());
+    }
     tab.note('retriedWithRoom', tab.store.saveFailure);
   });
   return { journal, bytesBeforeWrites };

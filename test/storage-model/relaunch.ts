@@ -6,7 +6,7 @@ async function relaunch(createApp, values) {
   await tab.finish(tab.app.startApp());
   const { summaries } = tab.store;
   const projects = await Promise.all(summaries.map(({ id }) => tab.app.readProject(id)));
-  return { summaries, projects, notices: tab.store.notices };
+  return { summaries, projects, notices: tab.store.notices, settings: tab.store.settings };
 }
 
 /** Gives a function that tells what a launch finds in stored values. Many plays pass through the same ones. */

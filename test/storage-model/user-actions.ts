@@ -123,6 +123,10 @@ export const ACTIONS = {
     await tab.finish(tab.app.shareProjects(ids, 'All'));
     tab.note('backedUp', ids, tab.file ? readProjectFile(tab.file).value : [], tab.store.question);
   },
+  setDecimals(random) {
+    const decimals = Math.floor(6 * random());
+    return (tab) => tab.app.changeSettings({ decimals });
+  },
   retry: () => (tab) => tab.finish(tab.app.flushSaves()),
   comeBack: () => async (tab) => {
     tab.lifecycle.onStorageChange();
