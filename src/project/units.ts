@@ -6,8 +6,11 @@ export const conversionFactor = (from: LengthUnit, to: LengthUnit): number =>
 
 export const LENGTH_UNITS = Object.keys(METRES_PER_UNIT) as LengthUnit[];
 
-/** In metres: the most that a conversion moves a length to keep its digits few. */
-export const CONVERSION_SLACK = 2e-7;
+/**
+ * In metres: the most that a conversion moves a length to keep its digits few. Feet and metres often differ by
+ * a round 2e-7 exactly, and rounding would then allow the move one way and not the way back.
+ */
+export const CONVERSION_SLACK = 2.004e-7;
 
 /** Converts to the shortest number within the slack, so that converting back gives the number that was typed. */
 export function converter(from: LengthUnit, to: LengthUnit): (length: number) => number {
