@@ -5,7 +5,7 @@ import { MAX_PARTS, MIN_PARTS, NAME_SOURCES, ringsOf } from '../src/project/obje
 import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES } from '../src/project/project';
 import { LENGTH_UNITS } from '../src/project/units';
 
-const record = (fields) => fc.record(fields, { noNullPrototype: true });
+const record = (fields, requiredKeys) => fc.record(fields, { noNullPrototype: true, requiredKeys });
 const few = (item, minLength = 0) => fc.array(item, { minLength, maxLength: 3 });
 const oneOf = (values) => fc.constantFrom(...values);
 const orNull = (value) => fc.option(value, { freq: 2 });
@@ -71,6 +71,16 @@ const object = {
   scheduleRow: oneOf([null, 'none', 0, 1]),
 };
 
+const parts = record(
+  { ...position, label: text, code: text, ringColumn: text, radialOffset: number, normalOffset: number },
+  [],
+);
+const issue = record({ line: whole, text, reason: oneOf(ISSUE_REASONS), parts, unit }, [
+  'line',
+  'text',
+  'reason',
+]);
+
 const survey = record({
   date: text,
   text: orNull(text),
@@ -89,7 +99,7 @@ const survey = record({
       sourceLine: whole,
     }),
   ),
-  issues: few(record({ line: whole, text, reason: oneOf(ISSUE_REASONS) })),
+  issues: few(issue),
 });
 
 const formers = (fields) => few(record({ part: record(fields), pointIds: few(whole) }));

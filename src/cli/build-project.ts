@@ -13,14 +13,8 @@ import {
   editRings,
   withSchedule,
 } from '../project/edit-objects';
-import {
-  changePoints,
-  changeSurvey,
-  findPoints,
-  idsOf,
-  setIncluded,
-  withCodes,
-} from '../project/edit-points';
+import { changePoints, changeSurvey, idsOf, setIncluded } from '../project/edit-points';
+import { withCodes, withParts } from '../project/find-points';
 import { ringsOf } from '../project/objects';
 import { createProject, type Project } from '../project/project';
 import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
@@ -83,7 +77,7 @@ function withChosenPoints(project: Project, { only, code, exclude, keep }: Optio
   const { points } = project.survey;
   const unknown = code?.find((each) => withCodes(points, [each]).length === 0);
   if (unknown !== undefined) throw new Failure('unknownCode', `No point has the code ${unknown}.`, 2);
-  const wanted = new Set(findPoints(code ? withCodes(points, code) : points, only ?? ''));
+  const wanted = new Set(withParts(code ? withCodes(points, code) : points, only ?? ''));
   // The others are excluded, and none is put back: a project file's own exclusions stand.
   const others = wanted.size < points.length ? points.filter((point) => !wanted.has(point)) : null;
   let chosen = others ? setIncluded(project, idsOf(others), false) : project;

@@ -95,7 +95,7 @@ export async function run(command: Command, file: string, options: Options): Pro
   try {
     const project =
       (await readProjectInput(file, options)) ?? projectOf(file, await readPointFile(file, options), options);
-    issues = project.survey.issues;
+    issues = project.survey.issues.map(({ line, text, reason }) => ({ line, text, reason }));
     const output = await command(project, options);
     write(typeof output === 'string' ? output : asJson(output), options.out);
   } catch (error) {

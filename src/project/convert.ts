@@ -2,7 +2,15 @@ import { memoize } from '../math/memoize';
 import type { Vec } from '../math/vector';
 import type { Design, Ring, SurveyObject } from './objects';
 import type { AxisOrder } from './axis-order';
-import type { AxisStation, Project, Schedule, ScheduledPile, Survey, SurveyPoint } from './project';
+import type {
+  AxisStation,
+  LineIssue,
+  Project,
+  Schedule,
+  ScheduledPile,
+  Survey,
+  SurveyPoint,
+} from './project';
 import { conversionFactor, converter, type LengthUnit } from './units';
 
 type Axis = readonly AxisStation[];
@@ -51,7 +59,19 @@ export const swapPlan = <Point extends Omit<Vec, 'z'>>(point: Point): Point => (
   y: point.x,
 });
 
+function withPlanSwapped(issue: LineIssue): LineIssue {
+  const { parts } = issue;
+  return parts ? { ...issue, parts: { ...parts, x: parts.y, y: parts.x } } : issue;
+}
+
+/** An unread line is corrected from its own text, so it keeps its numbers and says what unit they are in. */
+export const issueAfterConversion = (issue: LineIssue, from: LengthUnit, to: LengthUnit): LineIssue => {
+  const { unit = from, ...rest } = issue;
+  return unit === to ? rest : { ...rest, unit };
+};
+
 interface Mapping {
+  readonly issue?: (issue: LineIssue) => LineIssue;
   readonly point?: (point: SurveyPoint) => SurveyPoint;
   readonly ring?: (ring: Ring) => Partial<Ring>;
   readonly object: (object: SurveyObject) => Partial<SurveyObject>;
@@ -61,8 +81,11 @@ interface Mapping {
 /** Reaches everything in the project that holds a length or a position. */
 function mapProject(project: Project, mapping: Mapping): Project {
   const { grouping, schedule } = project;
-  const survey = (each: Survey): Survey =>
-    mapping.point ? { ...each, points: each.points.map(mapping.point) } : each;
+  const survey = (each: Survey): Survey => ({
+    ...each,
+    points: mapping.point ? each.points.map(mapping.point) : each.points,
+    issues: mapping.issue ? each.issues.map(mapping.issue) : each.issues,
+  });
   const ring = <Mapped extends Ring>(each: Mapped): Mapped => ({ ...each, ...mapping.ring?.(each) });
   const object = (each: SurveyObject): SurveyObject => ({
     ...each,
@@ -95,6 +118,7 @@ export function convertUnit(project: Project, unit: LengthUnit): Project {
     { ...project, unit },
     {
       point: (point) => convertPoint(point, convert),
+      issue: (issue) => issueAfterConversion(issue, project.unit, unit),
       ring: ({ setOut, designRadius, designCenter }) => ({
         setOut: converted(setOut, ['offset', 'radius'], convert),
         designRadius: designRadius && convert(designRadius),
@@ -133,6 +157,7 @@ export function renameColumns(project: Project, axisOrder: AxisOrder): Project {
     { ...project, axisOrder },
     {
       point: swapPlan,
+      issue: withPlanSwapped,
       ring: ({ side, designCenter }) => ({
         side: side && swapPlan(side),
         designCenter: designCenter && swapPlan(designCenter),

@@ -1,7 +1,14 @@
 import { memoize } from '../math/memoize';
 import { createRing, ringsAndShell } from './objects';
 import { likeObjects } from './parts';
-import { AUTOMATIC, FIRST_RING, type Project, type Survey, type SurveyPoint } from './project';
+import {
+  AUTOMATIC,
+  FIRST_RING,
+  type LineIssue,
+  type Project,
+  type Survey,
+  type SurveyPoint,
+} from './project';
 
 const isNamedAlike = (point: SurveyPoint, before: SurveyPoint | undefined): boolean =>
   point.label === before?.label && point.code === before.code && point.ringColumn === before.ringColumn;
@@ -39,9 +46,9 @@ export function nextPointId({ survey, objects, grouping }: Project, points = sur
   return 1 + [...idsOf(points), ...named].reduce((most, id) => Math.max(most, id), -1);
 }
 
-/** The ID after the last point's (`R2-09` gives `R2-10`), or the first after it that is free. */
-export function nextLabel(points: readonly SurveyPoint[]): string {
-  const taken = new Set(points.map(({ label }) => label));
+/** The ID after the last point's (`R2-09` gives `R2-10`), or the first after it that no point or unread line has. */
+export function nextLabel(points: readonly SurveyPoint[], issues: readonly LineIssue[] = []): string {
+  const taken = new Set([...points.map(({ label }) => label), ...issues.map(({ parts }) => parts?.label)]);
   const [, stem, digits] = /^(.*?)(\d{1,9})$/.exec(points.at(-1)?.label ?? '') ?? [
     '',
     '',
@@ -51,25 +58,6 @@ export function nextLabel(points: readonly SurveyPoint[]): string {
     const label = stem + `${number}`.padStart(digits.length, '0');
     if (!taken.has(label)) return label;
   }
-}
-
-/** Several words, split by commas, each matching part of an ID or a code in any letter case. */
-export function findPoints(points: readonly SurveyPoint[], query: string): readonly SurveyPoint[] {
-  const words = query
-    .toLowerCase()
-    .split(',')
-    .map((word) => word.trim())
-    .filter(Boolean);
-  if (words.length === 0) return points;
-  return points.filter(({ label, code }) =>
-    words.some((word) => label.toLowerCase().includes(word) || code?.toLowerCase().includes(word)),
-  );
-}
-
-/** Whole codes, in any letter case. */
-export function withCodes(points: readonly SurveyPoint[], codes: readonly string[]): SurveyPoint[] {
-  const wanted = new Set(codes.map((code) => code.toLowerCase()));
-  return points.filter(({ code }) => code !== null && wanted.has(code.toLowerCase()));
 }
 
 export const includedOf = (points: readonly SurveyPoint[]): SurveyPoint[] =>

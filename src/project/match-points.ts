@@ -9,6 +9,13 @@ const byLabelAndValues = ({ label, x, y, z }: SurveyPoint): string =>
   `${label} ${Math.min(x, y)} ${Math.max(x, y)} ${z}`;
 const KEYS = [byLabelAndValues, positionKey, byLabel];
 
+/** Most of the earlier points are no longer where they were. */
+export function areReplaced(earlier: readonly SurveyPoint[], points: readonly SurveyPoint[]): boolean {
+  const byId = new Map(points.map((point) => [point.id, point]));
+  const staying = earlier.filter(({ id, x, y }) => byId.get(id)?.x === x && byId.get(id)?.y === y);
+  return 2 * staying.length < earlier.length;
+}
+
 /**
  * Gives freshly read points what their earlier selves had and the text does not hold: id, toggle, ring, offsets.
  * A point is known by its position, or failing that by its ID. `unmatched` are the earlier points left over.

@@ -42,10 +42,19 @@ export const ISSUE_REASONS = [
 ] as const;
 export type IssueReason = (typeof ISSUE_REASONS)[number];
 
+export type LineParts = Partial<
+  Record<'label' | 'code' | 'ringColumn', string> &
+    Record<keyof Vec | 'radialOffset' | 'normalOffset', number>
+>;
+
 export interface LineIssue {
   readonly line: number;
   readonly text: string;
   readonly reason: IssueReason;
+  /** As much of a line that gave no point as does read, for its correction to start from. */
+  readonly parts?: LineParts;
+  /** The unit of its numbers, where the project has since been converted. */
+  readonly unit?: LengthUnit;
 }
 
 /** The points of one date. */

@@ -1,12 +1,13 @@
-import { labelKey, LISTED_ISSUES } from '../formats/reading/point-collector';
+import { issuesWithParts } from '../formats/delimited/line-parts';
 import type { PointsRead } from '../formats/reading/reading';
 import type { AxisOrder } from '../project/axis-order';
-import { convertOffsets, convertPoint, convertUnit } from '../project/convert';
+import { convertOffsets, convertPoint, convertUnit, issueAfterConversion } from '../project/convert';
 import { changeSurvey, nextPointId, withoutPoints } from '../project/edit-points';
+import { lastingIssues, uncorrected } from '../project/line-issues';
 import { matchPoints } from '../project/match-points';
 import type { LineIssue, Project, SurveyPoint } from '../project/project';
 import { converter, type LengthUnit } from '../project/units';
-import { appended, earlierPoints, leftovers, syncText } from './point-text';
+import { appended, earlierPoints, issuesApart, leftovers, repeatedIds, syncText } from './point-text';
 
 export interface Import {
   readonly reading: PointsRead;
@@ -35,43 +36,52 @@ function pointsToAdd(project: Project, { reading, unit }: Import): SurveyPoint[]
   }));
 }
 
-function repeatedIds(held: readonly SurveyPoint[], added: readonly SurveyPoint[]): LineIssue[] {
-  const taken = new Set(held.map(({ label, ringColumn }) => labelKey(label, ringColumn)));
-  return added
-    .filter(({ label, ringColumn }) => taken.has(labelKey(label, ringColumn)))
-    .slice(0, LISTED_ISSUES)
-    .map(({ sourceLine, label }) => ({ line: sourceLine, text: label, reason: 'duplicateId' }));
+/** Where the source is not in the text area, its issues are listed under its own line numbers. */
+function withIssues(merged: Project, preferred: string | null, issues: readonly LineIssue[]): Project {
+  return preferred !== null && merged.survey.text === preferred
+    ? merged
+    : changeSurvey(merged, { issues: [...lastingIssues(merged.survey.issues), ...issues] });
 }
 
-/** Where the source is not in the text area, its unread lines are listed under their own line numbers. */
-function withIssues(merged: Project, preferred: string | null, issues: readonly LineIssue[]): Project {
-  return preferred !== null && merged.survey.text === preferred ? merged : changeSurvey(merged, { issues });
+function withAdded(before: Project, incoming: Import, issues: readonly LineIssue[]): Project {
+  const { reading, text, unit } = incoming;
+  const held = before.survey;
+  const added = pointsToAdd(before, incoming);
+  const numbered = new Set(reading.numbered);
+  const apart = issuesApart(before);
+  const open = uncorrected(
+    apart,
+    added.filter((_, i) => !numbered.has(i)),
+  );
+  const joined = changeSurvey(before, {
+    points: [...held.points, ...added],
+    issues: held.issues.filter((issue) => open.includes(issue) || !apart.includes(issue)),
+  });
+  const preferred = text === null ? null : appended(held.text, text);
+  const listed = new Set(issues.map(({ line }) => line));
+  return withIssues(syncText(joined, preferred), preferred, [
+    ...held.issues.filter(({ reason }) => reason === 'duplicateId'),
+    ...issues.map((issue) => issueAfterConversion(issue, unit, before.unit)),
+    ...repeatedIds(held.points, added).filter(({ line }) => !listed.has(line)),
+  ]);
 }
 
 /** Points that replace bring their unit and order with them; points that are added take the project's. */
 export function mergeImport(before: Project, incoming: Import): Project {
   const { reading, text, unit, axisOrder, mode } = incoming;
-  if (mode === 'add') {
-    const added = pointsToAdd(before, incoming);
-    const preferred = text === null ? null : appended(before.survey.text, text);
-    const merged = syncText(changeSurvey(before, { points: [...before.survey.points, ...added] }), preferred);
-    const earlierIssues = merged.survey.text === null ? before.survey.issues : [];
-    return withIssues(merged, preferred, [
-      ...earlierIssues,
-      ...reading.issues,
-      ...repeatedIds(before.survey.points, added),
-    ]);
-  }
+  const issues = issuesWithParts(reading, axisOrder);
+  if (mode === 'add') return withAdded(before, incoming, issues);
   if (mode === 'replace') {
     const project = changeSurvey(
       { ...convertUnit(withoutPoints(before), unit), axisOrder },
       { points: reading.points },
     );
-    return withIssues(syncText(project, text), text, reading.issues);
+    return withIssues(syncText(project, text), text, issues);
   }
   const project = { ...convertUnit(before, unit), axisOrder };
   const earlier = earlierPoints(before).map((point) => convertOffsets(point, converter(before.unit, unit)));
   const { points } = matchPoints(earlier, reading.points, project, { sharesLines: true });
   const remarks = leftovers(text ?? '', { ...reading, question: null });
-  return withIssues(syncText(changeSurvey(project, { points }), text, remarks), text, reading.issues);
+  const reread = changeSurvey(project, { points, issues: issuesApart(project) });
+  return withIssues(syncText(reread, text, remarks), text, issues);
 }

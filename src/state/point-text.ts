@@ -1,16 +1,20 @@
+import { issuesWithParts } from '../formats/delimited/line-parts';
+import { clip, labelKey, LISTED_ISSUES } from '../formats/reading/point-collector';
 import { readText } from '../formats/reading/read-points';
 import type { Reading, ReadOptions } from '../formats/reading/reading';
 import { convertOffsets, convertUnit } from '../project/convert';
-import { changeSurvey } from '../project/edit-points';
+import { changeSurvey, idsOf } from '../project/edit-points';
+import { isSameLine, lastingIssues, uncorrected } from '../project/line-issues';
 import { matchPoints } from '../project/match-points';
 import { memoize } from '../math/memoize';
-import type { Project, SurveyPoint } from '../project/project';
+import type { LineIssue, Project, SurveyPoint } from '../project/project';
 import { converter, type LengthUnit } from '../project/units';
 import { pointsToText, pointToLine } from '../formats/delimited/point-table';
 
 const MAX_TEXT_LINES = 300;
 export const MAX_TEXT_LENGTH = 60_000;
 const LINE_END = /\r\n|\r|\n/;
+const NOT_READ = '# not read: ';
 const HEADERS = { xy: 'ID,X,Y,Z,Code', eastFirst: 'ID,E,N,H,Code', northFirst: 'ID,N,E,H,Code' };
 
 export const fitsTextArea = (text: string): boolean =>
@@ -25,6 +29,22 @@ export const assumptionsOf = ({ axisOrder, unit }: Project): ReadOptions => ({
 export const readingOfText = memoize((project: Project): Reading | null =>
   project.survey.text === null ? null : readText(project.survey.text, assumptionsOf(project)),
 );
+
+/** The unread lines that a new reading of the text area would not find: a file's, and those made comments. */
+export function issuesApart(project: Project): LineIssue[] {
+  const { issues } = project.survey;
+  const reading = issues.length > 0 ? readingOfText(project) : null;
+  const inText = reading?.ok ? reading.issues : [];
+  return lastingIssues(issues.filter((issue) => !inText.some((each) => isSameLine(each, issue))));
+}
+
+const commentIn = (lines: readonly string[], { text }: LineIssue): number =>
+  1 +
+  lines.findIndex((line) => line.startsWith(NOT_READ) && clip(line.slice(NOT_READ.length).trim()) === text);
+
+/** Where the text holds an unread line as a comment; 0 if it does not. */
+export const commentLineOf = (issue: LineIssue, text: string | null): number =>
+  commentIn(text?.split(LINE_END) ?? [], issue);
 
 // A line that is half typed is no point for a moment; its toggle must be there when it is whole again.
 const vanished = new WeakMap<readonly SurveyPoint[], readonly SurveyPoint[]>();
@@ -54,18 +74,25 @@ export function withText(before: Project, text: string): Project {
   const convert = converter(before.unit, project.unit);
   const earlier = earlierPoints(before).map((point) => convertOffsets(point, convert));
   const read = reading.ok && !reading.question ? reading.points : [];
-  const earlierLines = new Set(before.survey.text?.split(LINE_END));
+  const earlierLines = before.survey.text?.split(LINE_END) ?? [];
   const lines = text.split(LINE_END);
-  const sharesLines = read.some(({ sourceLine }) => earlierLines.has(lines[sourceLine - 1]));
+  const sharesLines = read.some(({ sourceLine }) => earlierLines.includes(lines[sourceLine - 1]));
   const { points, unmatched } = matchPoints(earlier, read, project, { sharesLines });
   vanished.set(points, text.trim() === '' ? [] : unmatched.slice(0, MAX_TEXT_LINES));
   if (stated) unitBeforeText.set(points, unstated);
-  if (!reading.ok) return changeSurvey(project, { text, points, issues: [] });
+  // Whoever edits or deletes the comment that an unread line became has taken that line in hand.
+  const apart = issuesApart(project).filter(
+    (issue) => commentIn(lines, issue) || !commentIn(earlierLines, issue),
+  );
+  if (!reading.ok) return changeSurvey(project, { text, points, issues: apart });
+  const known = new Set(idsOf(earlier));
+  const typedIn = points.filter(({ id }, i) => !known.has(id) && !reading.numbered.includes(i));
   const axisOrder =
     reading.axisOrder === 'xy' && project.axisOrder === 'eastFirst'
       ? 'eastFirst'
       : (reading.axisOrder ?? project.axisOrder);
-  return changeSurvey({ ...project, axisOrder }, { text, points, issues: reading.issues });
+  const issues = [...uncorrected(apart, typedIn), ...issuesWithParts(reading, axisOrder)];
+  return changeSurvey({ ...project, axisOrder }, { text, points, issues });
 }
 
 const isSame = (a: SurveyPoint, b: SurveyPoint): boolean =>
@@ -79,7 +106,7 @@ const isSame = (a: SurveyPoint, b: SurveyPoint): boolean =>
   (a.normalOffset ?? b.normalOffset) === b.normalOffset;
 
 /** The project with this text, if the text reads as exactly its points and can be read no other way. */
-function ifTextAgrees(project: Project, text: string): Project | null {
+function ifTextAgrees(project: Project, text: string, apart: readonly LineIssue[]): Project | null {
   const reading = fitsTextArea(text) ? readText(text, assumptionsOf(project)) : null;
   if (!reading?.ok || reading.question || (reading.unit ?? project.unit) !== project.unit) return null;
   if (reading.axisOrder && (reading.axisOrder === 'northFirst') !== (project.axisOrder === 'northFirst'))
@@ -92,7 +119,7 @@ function ifTextAgrees(project: Project, text: string): Project | null {
     return null;
   return changeSurvey(project, {
     text,
-    issues: reading.issues,
+    issues: [...apart, ...issuesWithParts(reading, project.axisOrder)],
     points: points.map((point, i) => ({ ...point, sourceLine: reading.points[i].sourceLine })),
   });
 }
@@ -107,7 +134,24 @@ export function leftovers(text: string, reading: Reading | null): string[] {
   const noneRead = !reading?.ok || reading.question !== null;
   return text.split(LINE_END).flatMap((line, i) => {
     if (line.trimStart().startsWith('#')) return line;
-    return line.trim() !== '' && (noneRead || unread.has(i + 1)) ? `# not read: ${line}` : [];
+    return line.trim() !== '' && (noneRead || unread.has(i + 1)) ? NOT_READ + line : [];
+  });
+}
+
+/** The added points whose ID a point before them has. */
+export function repeatedIds(held: readonly SurveyPoint[], added: readonly SurveyPoint[]): LineIssue[] {
+  const taken = new Set(held.map(({ label, ringColumn }) => labelKey(label, ringColumn)));
+  return added
+    .filter(({ label, ringColumn }) => taken.size === taken.add(labelKey(label, ringColumn)).size)
+    .slice(0, LISTED_ISSUES)
+    .map(({ sourceLine, label }) => ({ line: sourceLine, text: label, reason: 'duplicateId' }));
+}
+
+function withoutText(project: Project): Project {
+  const { issues, points } = project.survey;
+  return changeSurvey(project, {
+    text: null,
+    issues: [...lastingIssues(issues), ...repeatedIds([], points)],
   });
 }
 
@@ -117,21 +161,28 @@ export function syncText(
   preferred: string | null = project.survey.text,
   remarks?: readonly string[],
 ): Project {
-  const kept = preferred === null ? null : ifTextAgrees(project, preferred);
+  const kept = preferred === null ? null : ifTextAgrees(project, preferred, issuesApart(project));
   if (kept) return kept;
-  if (project.survey.points.length > MAX_TEXT_LINES) return changeSurvey(project, { text: null });
+  if (project.survey.points.length > MAX_TEXT_LINES) return withoutText(project);
   const written = [
     pointsToText(project.survey.points, project.axisOrder),
     ...(remarks ?? leftovers(project.survey.text ?? '', readingOfText(project))),
   ]
     .filter(Boolean)
     .join('\n');
-  const synced =
-    ifTextAgrees(project, written) ?? ifTextAgrees(project, `${HEADERS[project.axisOrder]}\n${written}`);
-  return synced ?? changeSurvey(project, { text: null });
+  const unread = lastingIssues(project.survey.issues);
+  return (
+    ifTextAgrees(project, written, unread) ??
+    ifTextAgrees(project, `${HEADERS[project.axisOrder]}\n${written}`, unread) ??
+    withoutText(project)
+  );
 }
 
-function withLine({ survey: { text } }: Project, line: number, content: readonly string[]): string | null {
+export function withLine(
+  { survey: { text } }: Project,
+  line: number,
+  content: readonly string[],
+): string | null {
   const lines = text?.split(LINE_END);
   return lines ? [...lines.slice(0, line - 1), ...content, ...lines.slice(line)].join('\n') : null;
 }
@@ -139,15 +190,23 @@ function withLine({ survey: { text } }: Project, line: number, content: readonly
 export const appended = (text: string | null, more: string): string | null =>
   text === null ? null : text.trim() === '' ? more : `${text.replace(/[\r\n]+$/, '')}\n${more}`;
 
+/** Puts it in at a line of the text, or with 0 at the end. */
+export function withNewPoint(project: Project, point: SurveyPoint, line = 0): Project {
+  const { text, points } = project.survey;
+  const content = pointToLine(point, project.axisOrder);
+  const displaced = text?.split(LINE_END)[line - 1];
+  const place = line > 0 ? points.filter(({ sourceLine }) => sourceLine < line).length : points.length;
+  return syncText(
+    changeSurvey(project, { points: [...points.slice(0, place), point, ...points.slice(place)] }),
+    displaced === undefined ? appended(text, content) : withLine(project, line, [content, displaced]),
+  );
+}
+
 /** An edit in the table: a changed point, or a new one if its id is not in the project. */
 export function withPoint(project: Project, point: SurveyPoint): Project {
   const before = project.survey.points.find(({ id }) => id === point.id);
+  if (!before) return withNewPoint(project, point);
   const line = pointToLine(point, project.axisOrder);
-  if (!before)
-    return syncText(
-      changeSurvey(project, { points: [...project.survey.points, point] }),
-      appended(project.survey.text, line),
-    );
   const points = project.survey.points.map((each) => (each === before ? point : each));
   return syncText(
     changeSurvey(project, { points }),

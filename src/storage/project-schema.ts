@@ -84,11 +84,26 @@ const StoredObject = v.object({
   scheduleRow: orNull(v.union([Whole, v.literal('none')])),
 });
 
+const LineParts = v.partial(
+  v.strictObject({
+    ...v.entriesFromList(['label', 'code', 'ringColumn'], v.string()),
+    ...v.entriesFromList(['x', 'y', 'z', 'radialOffset', 'normalOffset'], Finite),
+  }),
+);
+
+const Issue = v.object({
+  line: Whole,
+  text: v.string(),
+  reason: v.picklist(ISSUE_REASONS),
+  parts: v.optional(LineParts),
+  unit: v.optional(v.picklist(LENGTH_UNITS)),
+});
+
 const Survey = v.object({
   date: v.string(),
   text: v.nullable(v.string()),
   points: Points,
-  issues: v.array(v.object({ line: Whole, text: v.string(), reason: v.picklist(ISSUE_REASONS) })),
+  issues: v.array(Issue),
 });
 
 const PointIds = v.array(Whole);

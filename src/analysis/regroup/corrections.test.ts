@@ -20,7 +20,8 @@ import {
   flip,
   isNameTaken,
 } from '../../project/edit-objects';
-import { findPoints, idsOf, setIncluded } from '../../project/edit-points';
+import { idsOf, setIncluded } from '../../project/edit-points';
+import { findPoints } from '../../project/find-points';
 import { compute, refit } from '../compute';
 
 const tunnelRing = (name, k, options = {}) =>

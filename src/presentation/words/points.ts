@@ -29,6 +29,7 @@ export const POINTS = {
   find: 'Find by ID or code',
   codes: 'Codes',
   codesTitle: 'Find by code',
+  withCode: (count: number): string => countOf(count, 'point'),
   showFound: (count: number): string => `Show ${countOf(count, 'point')}`,
   only: 'Only these',
   onlyDone: (count: number): string => `Only ${countOf(count, 'point')} included`,
@@ -41,6 +42,11 @@ export const POINTS = {
     present([code, !included && 'excluded']).join(' · '),
   rowLegend: ({ axisNames }: Format): string => `${axisNames.join(', ')}. Edit`,
   issues: (count: number): string => countOf(count, 'issue'),
+  optionsInForce: 'Options in force',
+  resetOptions: { label: 'Reset', spokenLabel: 'Reset the options in force' },
+  optionsReset: 'Options reset',
+  /** A row that was added by hand came from no line. */
+  issue: (line: number, reason: string): string => (line > 0 ? `Line ${grouped(line)}: ${reason}` : reason),
   line: (line: number): string => `Line ${grouped(line)}`,
 };
 

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { wholeOf } from '../../analysis/subject';
 import { present } from '../../presentation/facts';
 import { plainFitStatement } from '../../presentation/headline';
@@ -8,7 +8,7 @@ import { hasCurrentResult } from '../../project/staleness';
 import { changeAxisOrder, changeUnit } from '../../state/coordinate-actions';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
-import { countIncluded, findPoints, setIncluded } from '../../project/edit-points';
+import { countIncluded, setIncluded } from '../../project/edit-points';
 import type { Project, SurveyPoint } from '../../project/project';
 import { Checkbox } from '../../ui/checkbox';
 import { Disclosure } from '../../ui/disclosure';
@@ -16,28 +16,28 @@ import { Group, Heading } from '../../ui/group';
 import { Stacked } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { TableHead, TableRow } from '../../ui/table';
-import { TextField } from '../../ui/text-field';
 import { Statements } from '../results/statement-view';
 import { useCoordinateLayout } from '../shared/coordinate-layout';
 import { PageList } from '../shared/page-list';
 import { goBack } from '../shared/routes';
 import { ComputeBar } from './compute-bar';
 import { OrderField, UnitField } from './coordinate-fields';
+import { FindBar } from './find-bar';
 import { IssueList } from './issue-list';
 import { MatchActions } from './match-actions';
-import { PointEditor } from './point-editor';
+import { OptionsInForce } from './options-in-force';
+import { PointEditor, type Edited } from './point-editor';
 import { PointSource } from './point-source';
+import { useSearch } from './use-search';
 
-const FIND_FROM = 9;
 const keyOf = ({ id }: SurveyPoint): string => String(id);
 
 export function InputScreen({ project }: { readonly project: Project }): ReactElement {
   const { points, issues } = project.survey;
   const format = useFormat(project);
-  const [query, setQuery] = useState('');
-  const [editing, setEditing] = useState<{ point: SurveyPoint | null } | null>(null);
-  const wanted = points.length >= FIND_FROM ? query.trim() : '';
-  const shown = useMemo(() => findPoints(points, wanted), [points, wanted]);
+  const [editing, setEditing] = useState<Edited | null>(null);
+  const search = useSearch(points);
+  const matches = search?.matches;
   const layout = useCoordinateLayout(points, format, 1);
 
   const renderRow = useCallback(
@@ -68,8 +68,9 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
     <>
       <Stacked>
         {whole && <Statements statements={present([plainFitStatement(whole, format)])} subject={whole} />}
-        <PointSource project={project} onAddRow={() => setEditing({ point: null })} />
-        {issues.length > 0 && <IssueList issues={issues} />}
+        <PointSource project={project} onAddRow={() => setEditing({})} />
+        {issues.length > 0 && <IssueList issues={issues} onCorrect={(issue) => setEditing({ issue })} />}
+        <OptionsInForce project={project} />
         <Group>
           <Disclosure label={POINTS.unitAndOrder} summary={POINTS.unitAndOrderSummary(format, project.unit)}>
             <OrderField
@@ -80,35 +81,24 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
           </Disclosure>
         </Group>
         {points.length > 0 && (
-          <Heading>
-            {POINTS.tally(points.length, countIncluded(points), wanted ? shown.length : null)}
-          </Heading>
+          <Heading>{POINTS.tally(points.length, countIncluded(points), matches?.length ?? null)}</Heading>
         )}
       </Stacked>
-      {points.length >= FIND_FROM && (
-        <TextField
-          layout="bare"
-          label={POINTS.find}
-          placeholder={POINTS.find}
-          autoCapitalize="none"
-          value={query}
-          onChange={setQuery}
-        />
-      )}
-      {wanted !== '' && shown.length > 0 && <MatchActions project={project} matches={shown} />}
+      {search && <FindBar points={points} search={search} />}
+      {!!matches?.length && <MatchActions project={project} matches={matches} />}
     </>
   );
 
   return (
     <Screen title={POINTS.title} onBack={goBack} footer={<ComputeBar project={project} />}>
       <PageList
-        items={shown}
+        items={matches ?? points}
         keyOf={keyOf}
         renderRow={renderRow}
         header={header}
         head={<TableHead layout={layout} name={POINTS.id} cells={format.axisNames} control={TABLES.use} />}
       />
-      {editing && <PointEditor project={project} point={editing.point} onClose={() => setEditing(null)} />}
+      {editing && <PointEditor project={project} {...editing} onClose={() => setEditing(null)} />}
     </Screen>
   );
 }

@@ -1,19 +1,28 @@
 import type { ReactElement } from 'react';
 import { issueReason } from '../../presentation/reading';
 import { POINTS } from '../../presentation/words/points';
-import { countIssues } from '../../project/line-issues';
+import { countIssues, isUnread } from '../../project/line-issues';
 import type { LineIssue } from '../../project/project';
 import { Row } from '../../ui/row';
 import { LongTable } from '../shared/long-table';
 
-const renderRow = (issue: LineIssue): ReactElement =>
-  issue.reason === 'moreIssues' ? (
-    <Row label={issueReason(issue)} />
-  ) : (
-    <Row tone="caution" label={`${POINTS.line(issue.line)}: ${issueReason(issue)}`} detail={issue.text} />
-  );
+interface Props {
+  readonly issues: readonly LineIssue[];
+  readonly onCorrect?: (issue: LineIssue) => void;
+}
 
-export function IssueList({ issues }: { readonly issues: readonly LineIssue[] }): ReactElement {
+export function IssueList({ issues, onCorrect }: Props): ReactElement {
+  const renderRow = (issue: LineIssue): ReactElement =>
+    issue.reason === 'moreIssues' ? (
+      <Row label={issueReason(issue)} />
+    ) : (
+      <Row
+        tone="caution"
+        label={POINTS.issue(issue.line, issueReason(issue))}
+        detail={issue.text}
+        {...(onCorrect && isUnread(issue) && { opens: true, onPress: () => onCorrect(issue) })}
+      />
+    );
   return (
     <LongTable
       title={POINTS.issues(countIssues(issues))}

@@ -1,14 +1,18 @@
 import { useState, type ReactElement } from 'react';
+import { issueReason } from '../../presentation/reading';
 import { EDITOR, POINTS } from '../../presentation/words/points';
 import { POINT } from '../../presentation/words/results';
 import { useFormat } from '../../state/hooks';
 import { withoutPoint, withPoint } from '../../state/point-text';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
+import { withAddedPoint, withoutLine } from '../../state/unread-lines';
 import { ask } from '../../state/feedback';
 import { fromColumns, toColumns } from '../../project/axis-order';
+import { convertPoint } from '../../project/convert';
 import { nextLabel, nextPointId } from '../../project/edit-points';
 import { ringsOf } from '../../project/objects';
-import { FRESH_POINT, type Project, type SurveyPoint } from '../../project/project';
+import { FRESH_POINT, type LineIssue, type Project, type SurveyPoint } from '../../project/project';
+import { converter } from '../../project/units';
 import { Button, ButtonRow } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { NumberField } from '../../ui/number-field';
@@ -20,20 +24,27 @@ import { Chooser } from '../shared/chooser';
 
 const MAX_LABEL_LENGTH = 40;
 
-interface Props {
+/** A point to change, or an unread line to correct. With neither, a row is added. */
+export interface Edited {
+  readonly point?: SurveyPoint;
+  readonly issue?: LineIssue;
+}
+
+interface Props extends Edited {
   readonly project: Project;
-  /** Null adds a row. */
-  readonly point: SurveyPoint | null;
   readonly onClose: () => void;
 }
 
-export function PointEditor({ project, point, onClose }: Props): ReactElement {
-  const format = useFormat(project);
+export function PointEditor({ project, point, issue, onClose }: Props): ReactElement {
+  const { survey, axisOrder } = project;
+  const unit = issue?.unit ?? project.unit;
+  const format = useFormat({ unit, axisOrder });
+  const given = point ?? issue?.parts;
   const [initial] = useState(() => ({
-    label: point?.label ?? nextLabel(project.survey.points),
-    code: point?.code ?? '',
+    label: given?.label ?? nextLabel(survey.points, survey.issues),
+    code: given?.code ?? '',
     place: { ring: point?.ring ?? null, pinned: point?.pinned ?? false },
-    values: point ? toColumns(point, project.axisOrder) : ([null, null, null] as (number | null)[]),
+    values: toColumns({ x: given?.x ?? null, y: given?.y ?? null, z: given?.z ?? null }, axisOrder).slice(),
   }));
   const [form, setForm] = useState(initial);
   const [isChoosingRing, setChoosingRing] = useState(false);
@@ -41,27 +52,24 @@ export function PointEditor({ project, point, onClose }: Props): ReactElement {
   const [first, second, third] = form.values;
   const position =
     first !== null && second !== null && third !== null && !valid.includes(false)
-      ? fromColumns([first, second, third], project.axisOrder)
+      ? fromColumns([first, second, third], axisOrder)
       : null;
   const label = form.label.trim();
 
   function save(): void {
-    const fresh = { ...FRESH_POINT, id: nextPointId(project), sourceLine: 0 };
-    if (position)
-      updateProject((current) =>
-        withPoint(current, {
-          ...(point ?? fresh),
-          ...position,
-          ...form.place,
-          label,
-          code: form.code.trim() || null,
-        }),
-      );
+    if (!position) return;
+    const typed = { ...position, ...form.place, label, code: form.code.trim() || null };
+    updateProject((current) => {
+      if (point) return withPoint(current, { ...point, ...typed });
+      const fresh = { ...FRESH_POINT, ...issue?.parts, ...typed, id: nextPointId(current), sourceLine: 0 };
+      return withAddedPoint(current, convertPoint(fresh, converter(unit, current.unit)), issue);
+    });
     onClose();
   }
 
   function remove(): void {
     if (point) updateWithUndo(EDITOR.deleted(point.label), (current) => withoutPoint(current, point));
+    if (issue) updateWithUndo(EDITOR.droppedLine, (current) => withoutLine(current, issue));
     onClose();
   }
 
@@ -84,16 +92,23 @@ export function PointEditor({ project, point, onClose }: Props): ReactElement {
 
   const footer = (
     <ButtonRow>
-      {point && <Button kind="danger" label={EDITOR.delete} onPress={remove} />}
+      {(point ?? issue) && (
+        <Button kind="danger" label={point ? EDITOR.delete : EDITOR.dropLine} onPress={remove} />
+      )}
       <Button kind="filled" label={EDITOR.save} disabled={!position || label === ''} onPress={save} />
     </ButtonRow>
   );
   return (
     <Sheet
-      title={point ? POINT.title(point.label) : EDITOR.newPoint}
+      title={point ? POINT.title(point.label) : issue ? POINTS.line(issue.line) : EDITOR.newPoint}
       onClose={() => void leave()}
       footer={footer}
     >
+      {issue && (
+        <Group title={EDITOR.unread} note={issueReason(issue)}>
+          <Row label={issue.text} />
+        </Group>
+      )}
       <Group>
         <TextField
           layout="inline"

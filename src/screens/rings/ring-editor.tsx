@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { GROUPING } from '../../presentation/words/grouping';
 import { POINTS } from '../../presentation/words/points';
-import { findPoints, idsOf, pointsByRing } from '../../project/edit-points';
+import { idsOf, pointsByRing } from '../../project/edit-points';
+import { findPoints } from '../../project/find-points';
 import type { Project } from '../../project/project';
 import { useFormat } from '../../state/hooks';
 import { Button, ButtonRow } from '../../ui/button';
