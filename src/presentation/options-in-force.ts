@@ -22,11 +22,14 @@ export function optionsInForce(
   const fits = objects.map(({ fitOptions }) => fitOptions);
   const designs = objects.map(({ design }) => design);
   const rings = objects.flatMap(ringsAndShell);
+  const planes = objects.flatMap((object) =>
+    object.rings.map(({ plane }) => plane ?? object.fitOptions.plane),
+  );
   return present([
     named('Target offset', fits, (fit) => fit.radialOffset, format.signedSmall),
     named('Target offset along the normal', fits, (fit) => fit.normalOffset, format.signedSmall),
     named('Held radius', fits, (fit) => fit.heldRadius, format.length),
-    named('Plane', fits, ({ plane }) => (plane === 'auto' ? null : plane), String),
+    named('Plane', planes, (plane) => (plane === 'auto' ? null : plane), String),
     named('Set-out offset', rings, ({ setOut }) => setOut.offset, format.length),
     named('Set-out radius', rings, ({ setOut }) => setOut.radius, format.length),
     named('Design radius', designs, (design) => design.radius, format.length),

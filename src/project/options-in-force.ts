@@ -8,6 +8,7 @@ export function withoutOptionsInForce(project: Project): Project {
   const { offset, radius } = DEFAULT_SET_OUT;
   const unheld = changeFitOptions(project, null, { plane, heldRadius, radialOffset, normalOffset });
   const undesigned = editRings(changeDesign(withSchedule(unheld, null), null, NO_DESIGN), null, () => ({
+    plane: null,
     designRadius: null,
     designCenter: null,
   }));
