@@ -26,6 +26,7 @@ const part = { name: text, namedBy: oneOf(NAME_SOURCES) };
 const ring = {
   ...part,
   side: orNull(record(position)),
+  plane: oneOf([null, 'free', 'level', 'vertical']),
   flipped: flag,
   setOut: record({
     offset: number,

@@ -49,6 +49,8 @@ export function fromVersion1(json: unknown): unknown {
     id: objectId,
     ...(rings.length > 1 ? { name: '1', namedBy: 'app' } : { name: rings[0].name, namedBy }),
     kind: split.shape === 'line' && rings.length >= LEAST_TUNNEL_RINGS ? 'tunnel' : 'circle',
+    // Taken for a tunnel at the next Compute, a raked stack would start its angles elsewhere.
+    isKindChosen: split.shape === 'upright',
     fitOptions: 0,
     design: 0,
     rings: rings.map((ring, place) => ({ ...ring, id: ring.key, setOut: place, namedBy })),
