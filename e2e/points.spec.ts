@@ -83,7 +83,7 @@ test('shows the options that outlast replaced points, and resets them with one t
   await page.goto('/project/tank');
   await app.paste(LEVEL_RING);
   await app.tap('Replace');
-  await expect(app.text(/^Target offset .*Set-out offset 1.5000 m.*Design radius 5.0300 m/)).toBeVisible();
+  await expect(app.text(/^Target offset .*Set-out offset 1.5000 m.*Design radius 5.0300 m/s)).toBeVisible();
   await app.tap('Reset the options in force');
   await expect(app.text('Options in force')).toHaveCount(0);
   await app.tap('Compute');

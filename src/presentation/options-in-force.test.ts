@@ -31,7 +31,7 @@ it('says nothing of a plain project', () => {
 });
 
 it('names all that outlasts the points', () => {
-  expect(shown(withoutPoints(withEveryOption())).split(' · ')).toEqual([
+  expect(shown(withoutPoints(withEveryOption())).split('\n')).toEqual([
     'Target offset +35.0 mm',
     'Target offset along the normal -100.0 mm',
     'Held radius 3.035 m',
@@ -57,7 +57,7 @@ it('names, and resets, what only one of several objects has', () => {
     designRadius: 3,
   }));
   expect([shown(project), shown(withoutOptionsInForce(project))]).toEqual([
-    'Target offset varies · Design circle',
+    'Target offset varies\nDesign circle',
     '',
   ]);
 });

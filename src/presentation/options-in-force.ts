@@ -14,7 +14,7 @@ function named<Item, Value>(
   return others.length > 0 ? `${name} varies` : value ? `${name} ${print(value)}` : null;
 }
 
-/** What acts on the points without being seen among them; empty if nothing does. */
+/** What acts on the points without being seen among them, one a line; empty if nothing does. */
 export function optionsInForce(
   { objects, schedule }: Pick<Project, 'objects' | 'schedule'>,
   format: Format,
@@ -39,5 +39,5 @@ export function optionsInForce(
     ) && 'Tolerances',
     designs.some(({ axis }) => axis) && 'Design axis',
     schedule && 'Schedule',
-  ]).join(' · ');
+  ]).join('\n');
 }
