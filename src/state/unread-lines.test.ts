@@ -101,6 +101,11 @@ it("takes a typed or loaded point with its ID for a file's line, but no running 
   expect(listed(loaded('9.5 8.5 7.5', project))).toEqual(['3,-3,,5']);
 });
 
+it('offers Add row no ID that a bad line has', () => {
+  const { points, issues } = loaded('ID,E,N,H\n1,3,0,5\n2,0,3,5\n3,-3,,5').survey;
+  expect(nextLabel(points, issues)).toBe('4');
+});
+
 it('lists a line once when its comment mark is deleted, and not at all when it is then mended', () => {
   const before = converted(withText(EMPTY, '1.5 2.5 3.5\n4.5 x 6.5\n7.5 8.5 9.5'));
   const project = withText(before, before.survey.text.replace('# not read: ', ''));
