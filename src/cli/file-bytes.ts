@@ -1,6 +1,7 @@
 import { closeSync, createReadStream, openSync, readSync, statSync } from 'node:fs';
 import { MAX_FILE_BYTES } from '../formats/reading/reading';
-import { openScan, sampleScan } from '../formats/scan/sample-scan';
+import { openScan } from '../formats/scan/open-scan';
+import { sampleScan } from '../formats/scan/sample-scan';
 import { refusalStatement, SAMPLE_QUESTION, sampleStatement } from '../presentation/reading';
 import { Failure, sentenceOf, warn } from './failure';
 

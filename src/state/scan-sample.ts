@@ -1,4 +1,5 @@
-import { openScan, sampleScan } from '../formats/scan/sample-scan';
+import { openScan } from '../formats/scan/open-scan';
+import { sampleScan } from '../formats/scan/sample-scan';
 import type { PickedFile } from '../platform/file-port';
 import type { Statement } from '../presentation/facts';
 import { refusalStatement, SAMPLE_QUESTION, sampleStatement, samplingLabel } from '../presentation/reading';

@@ -41,5 +41,5 @@ export const IMPORT = {
 export const NOTHING_TO_IMPORT: Statement = {
   tone: 'caution',
   title: 'No point could be read',
-  detail: 'The project is unchanged. Correct the lines below, or check the columns.',
+  detail: 'The project is unchanged. Correct the file or the copied text, and bring it in again.',
 };
