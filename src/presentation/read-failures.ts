@@ -30,7 +30,7 @@ export const READ_FAILURES: Record<ReadFailure, readonly [title: string, detail:
     'This point cloud is E57, LAZ, PTX or another kind that is not read',
     'Export it as LAS, PLY, PTS or XYZ, and load that file.',
   ],
-  mesh: ['This is an OBJ or STL mesh', 'Export its vertices as PLY or XYZ.'],
+  mesh: ['This is an OBJ, OFF or STL mesh', 'Export its vertices as PLY or XYZ.'],
   drawing: ['This is a DWG or binary DXF drawing', 'Save it as DXF in text (ASCII) form.'],
   richText: [
     'This is a rich text (RTF) document',

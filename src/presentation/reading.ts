@@ -18,6 +18,7 @@ const ISSUE_REASONS: Record<Exclude<IssueReason, 'moreIssues'>, string> = {
     'This shot follows an offset, correction or setting that is not applied here. Export its coordinates instead.',
   cutShort: 'The file ends inside this line. Copy the file again, or end the line if it is whole.',
   title: 'This line was taken as a title. If it is a point, write its coordinates with decimals.',
+  totalRow: 'This row holds the sums or the means of the rows above. If it is a point, give it another ID.',
   unknownUnit: 'The unit of a coordinate is not a length. Export the point again in metres or feet.',
   duplicateId: 'An earlier point has the same ID. Both were read; rename one to tell them apart.',
 };

@@ -36,6 +36,7 @@ export const ISSUE_REASONS = [
   'unknownSetting',
   'cutShort',
   'title',
+  'totalRow',
   'unknownUnit',
   'duplicateId',
   'moreIssues',

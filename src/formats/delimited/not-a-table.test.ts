@@ -55,6 +55,9 @@ it.each([
     `${repeated(30, (at) => `${at} 10.${at} 20.5 5.5`)} / ${repeated(3, (at) => `${at} 73.06 90.24 3.51 3.50 1.63 0.01`)}`,
     'notATable',
   ],
+  ['a model with keywords', 'loc 1 0.5 0 / numvert 8 / SURF 0x20 / mat 1 / refs 4 / 3 1 1', 'notATable'],
+  ['a model in braces', 'Mesh { / 1.5 2.5 3.5 / 3 1 2 / }', 'notATable'],
+  ['a report of settings', `1.5 2.5 3.5 / ${repeated(8, (at) => `Soil${at}=17.00`)}`, 'notATable'],
   ['a list of levels', 'Station,Elevation (in) / 1,-1.1 / 2,-1.4', 'noPlanColumns'],
 ])('gives no points from %s until the columns are chosen', (_, text, failure) => {
   const refusal = readingOf(text);
@@ -81,6 +84,14 @@ describe('above the points', () => {
       'northFirst',
     ]);
   });
+});
+
+it.each([
+  ['Total,40,60,10', '3: totalRow'],
+  ['Average,20,30,5', '3: totalRow'],
+  ['Total,11,21,5', 'Total 11 21 5'],
+])('reads the last row %j as %j', (row, expected) => {
+  expect(summary(read(`A,10,20,5 / B,30,40,5 / ${row}`))).toBe(`A 10 20 5 / B 30 40 5 / ${expected}`);
 });
 
 it('leaves the rows of 0 0 0 out of a scan, but not a typed one', () => {

@@ -1,7 +1,7 @@
 import type { Steps } from '../../math/steps';
 import type { AxisOrder } from '../../project/axis-order';
 import { looksLikeDegrees } from '../reading/looks-like-degrees';
-import { PointCollector } from '../reading/point-collector';
+import { FEWEST_IN_SCAN, PointCollector } from '../reading/point-collector';
 import type {
   ColumnRole,
   Question,
@@ -19,10 +19,9 @@ import type { Rules } from './row-reader';
 import { judgeBy } from './short-rows';
 import { TablePass } from './table-pass';
 import { TableSource } from './table-source';
+import { retractTotalRow } from './total-row';
 
 const PREVIEW_COLUMNS = 32;
-/** In fewer rows, `0 0 0` was more likely typed than scanned. */
-const FEWEST_IN_SCAN = 20;
 
 /** Most text takes one pass. Rows that mean one thing alone and another among full rows need more. */
 function* settledPass(source: TableSource, total: number | undefined): Steps<TablePass> {
@@ -83,7 +82,10 @@ function previewOf(source: TableSource, { firstRows, headings }: TablePass): Tab
     (sampled && source.bareRows.columnsOf(sampled)) ??
     [];
   const needed = roles.reduce((count, role, at) => (role === 'D' || role === '-' ? count : at + 1), 0);
-  const widest = Math.min(PREVIEW_COLUMNS, Math.max(header?.length ?? 0, ...rows.map(filledWidth)));
+  const widest = Math.min(
+    PREVIEW_COLUMNS,
+    rows.reduce((most, fields) => Math.max(most, filledWidth(fields)), header?.length ?? 0),
+  );
   const indexes = Array.from({ length: Math.max(needed, widest) }, (_, at) => at);
   return {
     columns: indexes.map((at) => roles[at] ?? '-'),
@@ -120,6 +122,7 @@ export function* readDelimited(text: string, options: ReadOptions, total?: numbe
     const reading = yield* readDelimited(text, { ...options, assumedOrder: order }, total);
     return reading.ok ? { ...reading, axisOrder: order } : reading;
   }
+  retractTotalRow(pass.collector);
   const read = pass.collector.finish();
   const question = questionOf(source, pass);
 

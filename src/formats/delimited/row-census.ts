@@ -18,6 +18,9 @@ const FEWEST_RECORDS = 3;
 /** Bounds the work on text that is nothing but bad lines. */
 const MOST_TAGGED = 500;
 const TAG = /^\s*([A-Za-z$*]+\d{0,2})[\s,;]/;
+/** As `numvert 8`: a word and then a value, where a damaged row would have separators. */
+const KEYWORD_LINE = /^\s*([A-Za-z_*]{3,})\s[^,;\d]*\d[^,;]*$/;
+const FEWEST_KEYWORDS = 4;
 
 /** Counts the kinds of rows that a pass meets, to tell a table from an instrument's or a program's records. */
 export class RowCensus {
@@ -27,6 +30,10 @@ export class RowCensus {
   private last: Kind | null = null;
   /** Lines such as `Height=1.5`, of which a report or a program's own file has more than it has points. */
   private settings = 0;
+  private braces = 0;
+  private readonly keywords = new Set<string>();
+  /** How many of them came between points that have no header. */
+  private keywordsBetween = 0;
 
   addPoint(line: string, row: Row, { columns, x, y, z, label }: Layout, isDeclared: boolean): void {
     const [start, width] = [Math.min(x, y), row.fields.length];
@@ -42,6 +49,7 @@ export class RowCensus {
       this.kinds.set(key, (this.last = { start, width, surplus, isOrdinary, rows: 0 }));
     }
     this.last.rows++;
+    if (!isDeclared) this.keywordsBetween = this.keywords.size;
     const tag = isDeclared ? undefined : this.tagOf(line);
     if (tag) tag.points++;
   }
@@ -53,8 +61,11 @@ export class RowCensus {
 
   /** A row that is no point. Those above the first point may be a title. */
   addOther(line: string, row: Row): void {
+    if (/[{}]$/.test(line.trimEnd())) this.braces++;
     if (!this.last) return;
-    if (/[a-z] *[=:]|: [a-z]/i.test(line)) this.settings++;
+    const keyword = row.run < 2 && this.keywords.size < FEWEST_KEYWORDS && KEYWORD_LINE.exec(line)?.[1];
+    if (keyword) this.keywords.add(keyword);
+    if (/[a-z]\d* ?[=:]|: [a-z]/i.test(line)) this.settings++;
     const width = row.fields.length;
     if (filledWidth(row.fields) > 4 && row.values.filter(Number.isFinite).length >= 3) {
       this.failedWidths.set(width, (this.failedWidths.get(width) ?? 0) + 1);
@@ -64,7 +75,8 @@ export class RowCensus {
   }
 
   isTable(): boolean {
-    return this.sharesLayout() && !this.hasRecordTypes();
+    const isProgramText = this.braces >= FEWEST_STRANGERS || this.keywordsBetween >= FEWEST_KEYWORDS;
+    return !isProgramText && this.sharesLayout() && !this.hasRecordTypes();
   }
 
   private sharesLayout(): boolean {

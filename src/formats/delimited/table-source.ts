@@ -10,6 +10,8 @@ import { isComment, LONGEST_LINE, takeSample, type Sample } from './sample';
 
 const LONGEST_TITLE = 40;
 const ROWS_BELOW = 6;
+/** A row of units and a rule may come between a heading and its first row. */
+const LINES_TO_ROW = 3;
 const TITLE_WITH_NUMBERS = /^[^\d,;\t]*[^\d,;\s]{3} 0?[1-9]\d{0,3}([ ,;\t]+0?[1-9]\d{0,3}){2,}\D*$/;
 const FAR_FROM_TITLE = 100;
 
@@ -21,7 +23,6 @@ export class TableSource {
   readonly bareRows: BareRows;
   /** The line of a header near the top, above which stands a title; 0 without one. */
   headerLine = 0;
-  private readonly otherHeadings = new Map<string, OtherHeading | null>();
   private lastHeader: { line: string; header: Header } | null = null;
 
   private constructor(text: string, options: ReadOptions, sample: Sample) {
@@ -75,11 +76,13 @@ export class TableSource {
   }
 
   otherHeadingAt(line: string, cursor: LineCursor): OtherHeading | null {
-    const known = this.otherHeadings.get(line);
-    if (known !== undefined) return known;
-    const heading = otherHeading(line, () => filledWidth(this.rowsBelow(cursor)[0]?.fields ?? []));
-    this.otherHeadings.set(line, heading);
-    return heading;
+    // Most lines of words have no numbers under them, which is far quicker to see than what the words mean.
+    const headsNumbers = firstLines(this.ahead(cursor), LINES_TO_ROW).some(
+      (below) => !isComment(below) && /\d\D+\d/.test(below),
+    );
+    return headsNumbers
+      ? otherHeading(line, () => filledWidth(this.rowsBelow(cursor)[0]?.fields ?? []))
+      : null;
   }
 
   /** As `Tanks 4, 5, 6`: a word and small whole numbers, above points that lie far from them. */

@@ -4,9 +4,10 @@ import type { Caption, Mark } from './read-marks';
 
 const REACH_IN_TEXT_HEIGHTS = 5;
 const CAPTIONS_SAMPLED = 40;
+const MOST_LAYERS_SEARCHED = 50;
 const CAPTIONS_A_STEP = 100;
 /** Bounds the search in a drawing whose texts are far larger than the gaps between its points. */
-const MOST_TRIED = 2000;
+const MOST_TRIED = 1000;
 
 /** Along a slant that no row of points is likely to follow. It changes no faster than the distance does. */
 const keyOf = (x: number, y: number): number => 0.8192 * x + 0.5734 * y;
@@ -20,8 +21,8 @@ class MarkIndex {
     this.sorted = placed.filter(({ key }) => Number.isFinite(key)).sort((a, b) => a.key - b.key);
   }
 
-  /** Visits the marks that may be within reach; each visit returns the reach that is still of interest. */
-  around(x: number, y: number, reach: number, visit: (mark: Mark) => number): void {
+  /** Visits the marks that may be within reach; each visit returns the reach that is still of interest. False if it gave up. */
+  around(x: number, y: number, reach: number, visit: (mark: Mark) => number): boolean {
     const { sorted } = this;
     const key = keyOf(x, y);
     let above = 0;
@@ -33,9 +34,10 @@ class MarkIndex {
     for (let below = above - 1; above - below < MOST_TRIED;) {
       const up = above < sorted.length ? sorted[above].key - key : Infinity;
       const down = below >= 0 ? key - sorted[below].key : Infinity;
-      if (!(Math.min(up, down) <= reach)) return;
+      if (!(Math.min(up, down) <= reach)) return true;
       reach = visit(sorted[up < down ? above++ : below--].mark);
     }
+    return false;
   }
 }
 
@@ -47,6 +49,7 @@ function usualOffset(
 ): number[] {
   const stride = Math.ceil(captions.length / CAPTIONS_SAMPLED);
   const sample = captions.filter((_, at) => at % stride === 0);
+  if (sample.length < 2) return [0, 0];
   const support = ([east, north]: number[]): number =>
     sample.filter(({ x, y, height }) => {
       let isMet = false;
@@ -92,14 +95,15 @@ export function* labelMarks(marks: readonly Mark[], all: readonly Caption[]): St
 
   const chosen = new Map<Mark, { gap: number; uses: number }>();
   for (const layer of layers.values()) {
-    const [east, north] = usualOffset(layer, index, reachOf);
+    const [east, north] = layers.size <= MOST_LAYERS_SEARCHED ? usualOffset(layer, index, reachOf) : [0, 0];
     const match = (caption: Caption): void => {
       const x = caption.x - east;
       const y = caption.y - north;
       const found = { mark: null as Mark | null, gap: reachOf(caption), uses: uses.get(caption.text) ?? 1 };
-      index.around(x, y, found.gap, (mark) => {
+      const isSure = index.around(x, y, found.gap, (mark) => {
         // Heights tell apart the points of an upright ring, where the texts have any.
-        const gap = Math.hypot(mark.x - x, mark.y - y, caption.z && mark.z && mark.z - caption.z);
+        const rise = caption.z && mark.z && mark.z - caption.z;
+        const gap = Math.sqrt((mark.x - x) * (mark.x - x) + (mark.y - y) * (mark.y - y) + rise * rise);
         if (gap <= found.gap && gap <= reachOf(caption, mark.diameter ?? 0)) {
           found.mark = mark;
           found.gap = gap;
@@ -107,7 +111,7 @@ export function* labelMarks(marks: readonly Mark[], all: readonly Caption[]): St
         return found.gap;
       });
       const { mark } = found;
-      if (!mark || isHeightOf(mark, caption.text)) return;
+      if (!mark || !isSure || isHeightOf(mark, caption.text)) return;
       const rival = chosen.get(mark);
       if (rival ? (rival.uses - found.uses || rival.gap - found.gap) <= 0 : mark.label !== '') return;
       mark.label = caption.text;

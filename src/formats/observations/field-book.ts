@@ -6,7 +6,7 @@ import type { Position } from './setup';
 /** Two positions under one ID are one point if they are this close. */
 const SAME_PLACE_IN_METRES = 0.02;
 /** Bounds the search where one ID is used again and again. */
-const MOST_NAMESAKES = 100;
+const MOST_NAMESAKES = 20;
 
 interface Entry {
   readonly line: number;

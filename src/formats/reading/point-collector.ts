@@ -8,6 +8,8 @@ import {
 import type { PointsRead, ReadOptions } from './reading';
 
 export const LISTED_ISSUES = 200;
+/** In fewer rows, `0 0 0` was more likely meant than scanned. */
+export const FEWEST_IN_SCAN = 20;
 const LONGEST_TEXT = 120;
 const GOLDEN_FRACTION = 0.6180339887498949;
 
@@ -98,6 +100,14 @@ export class PointCollector {
   skip(line: number, text: string, reason: IssueReason): void {
     this.skipped++;
     this.report(line, text, reason);
+  }
+
+  /** Takes back the last point, if no later one was left out. */
+  retract(text: string, reason: IssueReason): void {
+    const point = this.found === this.points.length ? this.points.pop() : undefined;
+    if (!point) return;
+    this.found--;
+    this.skip(point.sourceLine, text, reason);
   }
 
   /** Once bad lines are too many to list, counts one more with no reason given. False until then. */

@@ -29,7 +29,7 @@ const SIGNATURES: readonly (readonly [RegExp, Kind<ByteFormat>])[] = [
 const OPENINGS: readonly (readonly [RegExp, ReadFailure])[] = [
   // Pasted PLY, PCD, and PTX, whose two counts are followed by the scanner's place and axes.
   [/^(ply\s+format |# \.PCD |(\d+ *\r?\n){2}(\S+ \S+ \S+ *\r?\n){4}\S+ \S+ \S+ 0)/, 'pointCloud'],
-  [/^solid\b.*\s+facet normal |(^|\n)mtllib |\nvn? \S+ \S+ \S+\r?\n(v[nt]|f) /, 'mesh'],
+  [/^solid\b.*\s+facet normal |^OFF\s+\d|(^|\n)mtllib |((^|\n)vn? +[-+\d.].*\r?){3}/, 'mesh'],
   [/^\{\\rtf/, 'richText'],
   [/^(\{\s*"|\[\s*[[{])/, 'json'],
   [/^<[^]*urn:schemas-microsoft-com:office:spreadsheet/, 'workbook'],
@@ -43,7 +43,7 @@ const RAW_FORMATS: readonly (readonly [ReadFailure | 'rw5' | 'sima', only: RegEx
     /^(--)?(JB,NM.*,DT|MO,AD\d,UN\d|SP,PN[^,]*,N ?[-\d])/,
     /^(OC,OP|SS,OP|TR,OP|BK,OP|LS,H[IR]|GPS,PN)/,
   ],
-  ['sima', /^"?(G00"?[,;\t]"?0?\d"?[,;\t](?![-\d.]+[,;\t][-\d])|A00"?[,;\t"]+$)/],
+  ['sima', /^"?(G00[" ]*[,;\t][" ]*0?\d[" ]*[,;\t](?! *[-\d.]+[,;\t] *[-\d])|A00"?[,;\t][\s,;"]*$)/],
   ['trimbleDc', /^\x02?00[A-Z]{2}SC V\d|^69(KI|TM|TP|FD|CO)[^,;\t]{16}[ \d.-]{32}/],
   ['leicaIdx', /^\s*(END (HEADER|UNITS)\s*$|POINTS ?\(PointNo,)/],
   ['zeissM5', /^For[ _](M5|R4|R5)\|/],

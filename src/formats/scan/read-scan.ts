@@ -2,6 +2,7 @@ import type { Steps } from '../../math/steps';
 import { decodeText } from '../reading/decode';
 import { eachLine } from '../reading/lines';
 import { decimalsAtEnd, parseField } from '../reading/parse-number';
+import { FEWEST_IN_SCAN } from '../reading/point-collector';
 import { refuse, type Reading, type ReadOptions } from '../reading/reading';
 import { readRecords } from '../reading/records';
 import { lasRecords } from './las';
@@ -33,7 +34,8 @@ export function* readPly(bytes: Uint8Array, options: ReadOptions, total?: number
         if (isOpenEnded && decimalsAtEnd(line) < decimalsAtEnd(last))
           pass.collector.skip(number, line, 'cutShort');
         else if (fields.length !== header.properties) pass.collector.skip(number, line, 'notNumber');
-        else if (east === 0 && north === 0 && height === 0) pass.notes.add('emptyShots');
+        else if (header.count >= FEWEST_IN_SCAN && east === 0 && north === 0 && height === 0)
+          pass.notes.add('emptyShots');
         else pass.add(number, line, { label: '', east, north, height, code: '' });
         last = line;
         missing--;

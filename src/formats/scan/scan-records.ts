@@ -2,6 +2,7 @@ import { BATCH, type Steps } from '../../math/steps';
 import type { Vec } from '../../math/vector';
 import type { StatedUnit } from '../reading/file-unit';
 import { looksLikeDegrees } from '../reading/looks-like-degrees';
+import { FEWEST_IN_SCAN } from '../reading/point-collector';
 import { refuse, type Reading, type ReadOptions } from '../reading/reading';
 import { readRecords } from '../reading/records';
 
@@ -42,7 +43,8 @@ export function* readScanRecords(
       for (let at = first; at < Math.min(count, first + BATCH); at++) {
         const point = pointAt(view, start + at * length);
         if (!point) continue;
-        if (point.x === 0 && point.y === 0 && point.z === 0) pass.notes.add('emptyShots');
+        if (count >= FEWEST_IN_SCAN && point.x === 0 && point.y === 0 && point.z === 0)
+          pass.notes.add('emptyShots');
         else
           pass.add(at + 1, '', {
             label: '',

@@ -13,6 +13,19 @@ it.each(Object.entries(BINARY_FILES))('reads %s whole, or thinned', (_, write) =
   expect(thinned.points.map(({ label }) => Math.floor((label - 1) / 10))).toEqual([0, 1, 2]);
 });
 
+it.each(Object.keys(SCANS).filter((kind) => !kind.startsWith('LAS')))(
+  'leaves the empty shots out of %s',
+  (kind) => {
+    const reading = readBytes(
+      scanFile(
+        kind,
+        points.flatMap((point) => [point, { x: 0, y: 0, z: 0 }]),
+      ),
+    );
+    expect(reading).toMatchObject({ points: points.map(near), notes: ['emptyShots'], issues: [] });
+  },
+);
+
 it('takes the units of a LAS file from its keys, and refuses degrees and LAZ', () => {
   const reading = readBytes(
     scanFile('LAS 1.2', points, [
