@@ -62,7 +62,7 @@ const projects = EXAMPLES.map(({ name, fill }) => compute(fill(createProject('a'
 check(
   'rings',
   projects.map(({ objects }) => ringsOf(objects).length),
-  [1, 5, 24, 1],
+  [1, 5, 24, 1, 4, 16],
 );
 check(
   'project file',

@@ -107,7 +107,7 @@ function claimOf(built: Built, piles: readonly ScheduledPile[], metre: number): 
         return { row, gap: Math.hypot(x - piles[row].x, y - piles[row].y) };
       })
       .sort((a, b) => a.gap - b.gap);
-    const least = gaps.at(0)?.gap ?? Infinity;
+    const least = gaps[0]?.gap ?? Infinity;
     return { rows: gaps.filter(({ gap }) => gap <= RIVAL * least).map(({ row }) => row), gap: least };
   }
   const reach = Math.max(REACH.metres * metre, REACH.radii * radius);

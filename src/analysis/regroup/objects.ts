@@ -60,7 +60,9 @@ export function objectsFor(
 
   function objectOf({ name, kind }: Grouped, i: number): SurveyObject {
     const heir =
-      heirs[i] ?? holders[i].at(0) ?? (found.length === 1 && !wasSite ? project.objects[0] : undefined);
+      heirs[i] ??
+      holders[i].find(Boolean) ??
+      (found.length === 1 && !wasSite ? project.objects[0] : undefined);
     // What the user has made, split or merged is not what was found, so it takes neither its name nor its kind.
     const isByHand = (id: number): boolean =>
       claims[i].size > (heirs[i] ? 1 : 0) || (claimCounts.get(id) ?? 0) > 1;
