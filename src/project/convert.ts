@@ -41,7 +41,7 @@ export const convertOffsets = (point: SurveyPoint, convert: Convert): SurveyPoin
 export const convertPoint = (point: SurveyPoint, convert: Convert): SurveyPoint =>
   converted(point, POINT_LENGTHS, convert);
 
-export const convertPile = (pile: ScheduledPile, convert: Convert): ScheduledPile =>
+const convertPile = (pile: ScheduledPile, convert: Convert): ScheduledPile =>
   converted(pile, ['x', 'y', 'cutOff', 'diameter'], convert);
 
 // Fifteen digits drop the noise that the multiplication leaves in the last bits.

@@ -92,7 +92,9 @@ function createTabModel({ atFirst, saved, versions, met }) {
       for (const summary of summaries.filter(({ id }) => !versions.has(id))) {
         const { id, name, updatedAt } = summary;
         const source = owed.additions.shift()?.() ?? clashingWork(summary);
-        assert(name.startsWith(source.name.slice(0, 40)), `"${source.name}" comes in as "${name}"`);
+        // A copy of a copy is numbered, and gets no second remark.
+        const stem = source.name.replace(/ \([^()]*\)$/, '').slice(0, 40);
+        assert(name.startsWith(stem), `"${source.name}" comes in as "${name}"`);
         addState(id, { ...source, id, name, updatedAt });
       }
     },
