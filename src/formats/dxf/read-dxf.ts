@@ -156,15 +156,16 @@ export function* readDxf(text: string, options: ReadOptions, total?: number): St
   });
 
   const whichLayer = askWhich('layer', layers);
-  const question: Question | null =
+  const aboutLayers: Question | null =
     layer === undefined && !choice && layers.length > 1
       ? {
           ...whichLayer,
           firstIsLikely: true,
           choices: [{ code: 'allLayers', options: { layer: null } }, ...whichLayer.choices],
         }
-      : askAboutUnit(unit, options);
-  const reading = { ...result.finish('dxf'), question };
+      : null;
+  // The unit first, as a caller that cannot ask warns of one question only.
+  const reading = { ...result.finish('dxf'), question: askAboutUnit(unit, options) ?? aboutLayers };
   if (!takesCircles) return reading;
   const diameters = new Map(points.map(({ line, diameter }) => [line, diameter && diameter * factor]));
   return { ...reading, diameters: reading.points.map(({ sourceLine }) => diameters.get(sourceLine) ?? null) };
