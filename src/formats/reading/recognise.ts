@@ -29,7 +29,7 @@ const SIGNATURES: readonly (readonly [RegExp, Kind<ByteFormat>])[] = [
 const OPENINGS: readonly (readonly [RegExp, ReadFailure])[] = [
   // Pasted PLY, PCD, and PTX, whose two counts are followed by the scanner's place and axes.
   [/^(ply\s+format |# \.PCD |(\d+ *\r?\n){2}(\S+ \S+ \S+ *\r?\n){4}\S+ \S+ \S+ 0)/, 'pointCloud'],
-  [/^solid\b.*\s+facet normal |^OFF\s+\d|(^|\n)mtllib |((^|\n)vn? +[-+\d.].*\r?){3}/, 'mesh'],
+  [/^(solid\b.*\s+facet normal |OFF\s+\d)/, 'mesh'],
   [/^\{\\rtf/, 'richText'],
   [/^(\{\s*"|\[\s*[[{])/, 'json'],
   [/^<[^]*urn:schemas-microsoft-com:office:spreadsheet/, 'workbook'],
@@ -74,7 +74,7 @@ function rawFormatOf(lines: readonly string[]): (typeof RAW_FORMATS)[number][0] 
   return RAW_FORMATS.find(
     ([, only, records]) =>
       lines.some((line) => only.test(line)) ||
-      new Set(lines.map((line) => records?.exec(line)?.[0]).filter(Boolean)).size >= 2,
+      (records && new Set(lines.map((line) => records.exec(line)?.[0]).filter(Boolean)).size >= 2),
   )?.[0];
 }
 
@@ -89,14 +89,15 @@ export function recogniseText(text: string): Kind<TextFormat> {
   if (opening) return { failure: opening[1] };
 
   const lines = firstLines(head, HEAD_LINES).filter((line) => line[0] !== '#');
-  const raw = rawFormatOf(lines);
+  if (lines.filter((line) => line.startsWith('v ')).length >= 3) return { failure: 'mesh' };
+  const raw = rawFormatOf(lines.filter((line) => /[A-Z=]/i.test(line)));
   // Trimble DC grew out of SDR, and has records that look the same.
   if (raw !== 'trimbleDc' && lines.some(isSdrRecord)) return { format: 'sdr' };
   if (lines.some(isGsiRecord)) return { format: 'gsi' };
   if (raw === 'rw5' || raw === 'sima') return { format: raw };
   // Point records of SIMA, pasted without the lines that open the file.
   if (
-    lines.length > 1 &&
+    lines.length > 2 &&
     lines.slice(0, -1).every((line) => /^A01, *\d+,[^,]*,[^,]*,[^,]*,[^,]*,/.test(line))
   )
     return { format: 'sima' };

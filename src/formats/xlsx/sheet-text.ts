@@ -52,7 +52,7 @@ export function* sheetText(xml: string, sharedString: (index: number) => string)
   let [position, row, column, tabs, cells, characters] = [0, 0, -1, 0, 0, 0];
 
   function fieldOf(attributes: string, stored: string | undefined): string {
-    const type = attribute('t', attributes);
+    const type = attributes.includes(' t=') ? attribute('t', attributes) : 'n';
     if (stored === undefined) {
       if (attributes.endsWith('/')) return '';
       CELL_END.lastIndex = position;
@@ -62,7 +62,7 @@ export function* sheetText(xml: string, sharedString: (index: number) => string)
     }
     if (type === 's') return stored && sharedString(+stored);
     if (type === 'b') return stored === '1' ? 'TRUE' : 'FALSE';
-    if (type && type !== 'n') return asField(stored);
+    if (type !== 'n') return asField(stored);
     // 1.1 is stored as 1.1000000000000001, which would make a poor ID.
     return stored.length > SHORT_NUMBER ? `${+stored}` : stored;
   }
@@ -94,7 +94,7 @@ export function* sheetText(xml: string, sharedString: (index: number) => string)
       if ((cells += gap) > MOST_CELLS || (characters += field.length) > MOST_CHARACTERS)
         return 'workbookTooLarge';
       const mark = found[4] ? '\n' : '\t';
-      pieces.push(gap === 1 ? mark : mark.repeat(gap), field);
+      pieces.push((gap === 1 ? mark : gap === 0 ? '' : mark.repeat(gap)) + field);
     }
     return 'more';
   }
