@@ -11,7 +11,7 @@ import { alternativeTo } from './intervals';
 import type { Screening } from './judge';
 import { LIMITS } from './limits';
 import type { Figure, Fitted, Model, Setting } from './model';
-import { hasShape, isSteep, isTight } from './shape-checks';
+import { hasShape, isLine, isSteep, isTight } from './shape-checks';
 import { RING, VERTICAL_RING, WALL } from './shapes/circle';
 import { screen } from './suspects';
 import { chanceOf } from './weigh';
@@ -50,6 +50,14 @@ function showsTilt(fit: Fitted): boolean {
   const scatter = Math.max(planeSigma(fit), Math.hypot(planeSigma(fit), noiseOf(fit)) * Math.SQRT1_2);
   const doubt = scatter * Math.sqrt(quadraticForm(cofactors, [u.z, v.z, 0]));
   return radius * slopeOf(fit) ** 2 > tQuantile(LIMITS.luck, 2 * (count - 3)) * doubt;
+}
+
+/** Seen from above, a steep line is too short to look thin. A thin upright pipe shows its bend there. */
+function isSteepLine(wall: Fitted): boolean {
+  if (wall.count >= LIMITS.leastTestable && wall.spread.minor > (LIMITS.clearly * wall.scatter) ** 2)
+    return false;
+  const inSpace = circleFor({ ...wall, model: RING });
+  return !inSpace || isLine(inSpace);
 }
 
 /** Four shots cannot be tested, so three at one level and a fourth off it may be a rim with a wrong height. */
@@ -114,7 +122,8 @@ export function* choosePlane(cloud: Cloud, setting: Setting): Steps<Choice> {
   const asWall: Choice = { model: WALL, screening: yield* screen(inPlan), levelledFor };
   if (plane === 'level') return asWall;
   const wall = soundFit(inPlan, asWall.screening);
-  if (!ring || !wall) return wall || (wallOdds > 1 && !ring) ? asWall : asRing;
+  if (!wall) return wallOdds > 1 && !ring ? asWall : asRing;
+  if (!ring) return isSteepLine(wall) ? asRing : asWall;
 
   const shared = isFlat(ring) && !makeAWall(wall.count - ring.count) ? ring.cloud : wall.cloud;
   const ofShared = (fit: Fitted) => (fit.cloud === shared ? fit : circleFor({ ...fit, cloud: shared }));

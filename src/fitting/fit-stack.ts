@@ -132,7 +132,8 @@ export function* fitStack(sections: readonly Section[], options: FitOptions): St
   for (const [k, { place, alone, fit }] of stack.entries()) {
     const { context } = sections[place];
     const steepness = slopes ? Math.hypot(slopes[k].taper, length(slopes[k].lean)) : 0;
-    const slope = slopes && steepness * Math.sqrt(fit.planeSquares) > alone.resolution ? slopes[k] : null;
+    const noticed = Math.max(alone.resolution, LIMITS.negligible * alone.rmse);
+    const slope = slopes && steepness * Math.sqrt(fit.planeSquares) > noticed ? slopes[k] : null;
     if (keepsTilt(stack[k], rise) || (!slope && (context.liesOn || options.plane === 'level'))) continue;
     // A tower all but proves its wall. A low stack that is shot all round may be flanges, whose own planes count.
     const mayBeFlange = !slopes && alone.arcDeg >= LIMITS.arcDeg.partial;

@@ -92,8 +92,9 @@ function widthsOf(answer: Answer): (reading: Reading, ofPlane?: Scatter) => numb
     return [{ weight, mean: off, sigma: studentWidth(plainScatter(fit)(slopes)) / t95(Infinity) }];
   };
   return (reading, ofPlane = NO_SCATTER) => {
-    const plain = weighing?.surest.has.length ? NO_SCATTER : own(reading(answer.fit).slopes);
-    if (!weighing && !rival) return studentWidth(plain, ofPlane);
+    const ofFit = own(reading(answer.fit).slopes);
+    const plain = weighing?.surest.has.length ? NO_SCATTER : ofFit;
+    if (!rival && (!weighing || ofFit.variance === 0)) return studentWidth(plain, ofPlane);
     const bells = bellsFrom(answer, reading, 1 - (rival?.chance ?? 0));
     const least = studentWidth(plain);
     if (rival) bells.push(...bellsFrom(rival, reading, rival.chance));

@@ -41,6 +41,7 @@ function* minimaFrom(task: Task, starts: readonly Figure[]): Steps<Fitted[]> {
 function* guessSurfaces({ model, cloud, setting }: Task, kept: number): Steps<Figure[]> {
   const nearOnes = nearIndexes(cloud);
   const near = nearOnes.length < kept ? cloud : pick(cloud, nearOnes);
+  yield;
   const guesses = model.starts(near, kept);
   const minima = yield* minimaFrom({ model, cloud: near, setting }, guesses);
   if (minima[0]?.scatter <= ordinaryNoise(setting)) return [minima[0]];

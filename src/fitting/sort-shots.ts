@@ -5,6 +5,7 @@ import { arcCovered } from './arc';
 import { choosePlane, type Choice } from './choose-plane';
 import type { FitFailure, Suspect } from './fit';
 import { placeAround } from './fit-circle';
+import type { Screening } from './judge';
 import { LIMITS } from './limits';
 import { distancesFrom, isRing, ordinaryNoise, type Fitted, type Setting } from './model';
 import { chooseSurface } from './robust-start';
@@ -46,19 +47,22 @@ function* surfaceBySpots(positions: Cloud, setting: Setting): Steps<BySpots | Fi
   // On a long, thin pipe it is the radius that tells a repeat from a neighbour, so a fit comes first.
   for (let spots = allIndexes(positions.count); spots.length >= LIMITS.leastOnSurface;) {
     const task = { model, cloud: pick(positions, spots), setting };
-    let screening = yield* screen(task);
+    const screening = yield* screen(task);
     const start = yield* chooseSurface(screening?.fit ?? task, screening ? [screening.fit] : []);
-    if (model === CYLINDER && screening?.core.includes(0) && spots.length < LIMITS.showsForm) {
-      // The ends of a tapering shell are sound where a cone takes them in and scatters less.
-      const asCone = yield* search({ ...task, model: CONE }, screening.core.slice(), screening.fit);
-      const { count, scatter } = screening.fit;
-      if (asCone && asCone.fit.count > count && asCone.fit.scatter < scatter) screening = asCone;
-    }
     if (typeof start === 'string') return start;
     if (task.cloud === positions) spots = spotIndexes(positions, start.radius);
     if (spots.length === task.cloud.count) return { model, screening, start, spots };
   }
   return 'severalSurfaces';
+}
+
+/** The ends of a leaning wall or a tapering shell are sound where that form takes them in, and halves the scatter. */
+function* allowingForSlope(cloud: Cloud, screening: Screening): Steps<Screening> {
+  const { core, fit } = screening;
+  if (cloud.count >= LIMITS.showsForm || (fit.model !== WALL && fit.model !== CYLINDER)) return screening;
+  const model = fit.model === WALL ? CYLINDER : CONE;
+  const sloped = yield* search({ model, cloud, setting: fit.setting }, core.slice(), fit);
+  return sloped && sloped.fit.count > fit.count && 2 * sloped.fit.scatter < fit.scatter ? sloped : screening;
 }
 
 /** Those of the strays that make a fair part of a circle of their own, about as true as the object's. */
@@ -112,7 +116,8 @@ export function* sortShots(all: Cloud, included: number[], setting: Setting): St
   if (typeof choice === 'string') return choice;
   const { spots, screening: ofSpots } = choice;
   const task = { model: (ofSpots?.fit ?? choice).model, cloud, setting };
-  const screening = spots.length === cloud.count ? ofSpots : yield* screenRepeats(task, spots, ofSpots);
+  let screening = spots.length === cloud.count ? ofSpots : yield* screenRepeats(task, spots, ofSpots);
+  if (screening?.core.includes(0)) screening = yield* allowingForSlope(cloud, screening);
   if (!screening?.core.includes(0)) return { ...choice, screening, failed: [] };
 
   const { core, radialExcess, planeExcess } = screening;

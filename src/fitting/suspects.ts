@@ -13,7 +13,7 @@ type Search = Steps<Screening | null>;
 export const leastTestableOn = ({ shape }: Model): number =>
   shape === 'circle' ? LIMITS.leastTestable : LIMITS.leastTestableOnSurface;
 
-/** The points whose flag the judgement overturns, the clearest case first while they go one at a time. */
+/** The points whose flag the judgement overturns, of which a small core takes only the clearest. */
 function overturned(screening: Screening, flag: number): number[] {
   const { core, fit, radialExcess, planeExcess } = screening;
   const found: number[] = [];
@@ -21,6 +21,8 @@ function overturned(screening: Screening, flag: number): number[] {
     if (core[i] === flag && (radialExcess[i] > 1 || planeExcess[i] > 1) === (flag === 1)) found.push(i);
   }
   if (found.length < 2 || fit.count >= EFFORT.growsSinglyBelow) return found;
+  const farWithin = found.filter((i) => excessOf(screening, i) * LIMITS.clearly ** 2 < 1);
+  if (farWithin.length > 0) return farWithin;
   return [found.sort((a, b) => (1 - 2 * flag) * (excessOf(screening, a) - excessOf(screening, b)))[0]];
 }
 

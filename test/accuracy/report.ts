@@ -8,8 +8,8 @@ import { fitPoints } from './shots';
 import { measureWay, missedTargets } from './ways';
 
 const jobs = Number(process.argv[2] ?? 1000);
-// The tests, and the choice of the limits, use the seeds from 1 up.
-const firstSeed = Number(process.argv[3] ?? 100_001);
+// The tests, and the choice of the limits, use lower seeds.
+const firstSeed = Number(process.argv[3] ?? 200_001);
 
 const row = (...cells) => console.log(`| ${cells.join(' | ')} |`);
 const heading = (...cells) => console.log(`\n| ${cells.join(' | ')} |\n|${'---|'.repeat(cells.length)}`);
