@@ -3,7 +3,7 @@ import type { Site } from '../points/site';
 import { distancesFrom, outlineOf, type Hoop, type Outline } from './outline';
 
 /** The shots that stand out as lying on a hoop. */
-export interface Contrast {
+interface Contrast {
   readonly members: readonly number[];
   readonly evidence: number;
   /** How far from the hoop they reach. */

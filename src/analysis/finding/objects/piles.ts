@@ -7,7 +7,7 @@ import { treeOf, type PointTree } from '../points/point-tree';
 import type { Site } from '../points/site';
 
 /** The objects of about one radius. */
-export interface Family {
+interface Family {
   readonly count: number;
   /** How many of them were shot at one level. */
   readonly level: number;
