@@ -3,7 +3,7 @@ import { along, DEGREE, dot, normalize, subtract, type Vec } from '../../../math
 import type { Settled } from '../circles/contrast';
 import { hoopAcross } from '../circles/guesses';
 import { PARALLEL } from '../circles/neighbours';
-import { nearTo, type Hoop } from '../circles/outline';
+import { depthOf, nearTo, outlineOf, type Hoop, type Outline } from '../circles/outline';
 import { canStandAlone } from '../circles/proof';
 import { separationOf } from '../circles/separation';
 import { traceSettled, type Trace } from '../circles/trace';
@@ -18,24 +18,42 @@ const AS_EXPECTED = Math.cos(3 * DEGREE);
 const AS_MANY = 0.8;
 const SEEDS_FOR_NEXT = 3;
 
+const hoopOf = ({ space, outline }: Trace): Outline => space ?? outline;
+const runTo = ({ center, normal }: Hoop, point: Vec): number => dot(subtract(point, center), normal);
+const ahead = ({ center, normal, radius }: Hoop, run: number): Hoop => ({
+  view: 'space',
+  center: along(center, normal, run),
+  normal,
+  radius,
+});
+
+/** Most rings are just like the last, with nothing else close by. These need no search. */
+function ringAt(pool: Pool, last: Trace, run: number): Settled | null {
+  const { site } = pool;
+  const hoop = ahead(hoopOf(last), run);
+  const clear = 2 * LIMITS.thickest * hoop.radius;
+  const members = nearTo(site, pool.within(hoop.center, hoop.radius + clear, 'space'), hoop, clear);
+  const outline = members.length >= AS_MANY * last.members.length ? outlineOf(site, members, 'space') : null;
+  if (
+    !outline ||
+    outline.spots < LIMITS.provingSpots ||
+    Math.abs(dot(outline.normal, hoop.normal)) < AS_EXPECTED
+  )
+    return null;
+  const thickness = Math.max(depthOf(outline) / 2, 3 * outline.scatter, site.decimalStep / 2);
+  const evidence = (outline.spots - 3) * Math.log(clear / thickness);
+  return 5 * thickness < clear ? { members, outline, thickness, evidence } : null;
+}
+
 /** The ring through a point that follows on from the last one. */
-function ringAfter(pool: Pool, last: Hoop, count: number, seed: number): Settled | null {
+function ringAfter(pool: Pool, last: Hoop, seed: number): Settled | null {
   const { site } = pool;
   const across = (near: readonly number[], axis: Vec): Settled | null => {
     const rough = hoopAcross(site, seed, near, axis);
     return rough && settleIn(pool, rough);
   };
-  const run = dot(subtract(pointAt(site, seed), last.center), last.normal);
-  const { normal, radius } = last;
-  const ahead: Hoop = { view: 'space', center: along(last.center, normal, run), normal, radius };
-  const straightOn = settleIn(pool, ahead);
-  if (
-    straightOn &&
-    straightOn.members.length >= count &&
-    Math.abs(dot(normal, straightOn.outline.normal)) > AS_EXPECTED
-  )
-    return straightOn;
-  const ring = across(surroundingsOf(pool, ahead), normal);
+  const run = runTo(last, pointAt(site, seed));
+  const ring = across(surroundingsOf(pool, ahead(last, run)), last.normal);
   if (!ring || Math.abs(run) < last.radius / 2) return ring;
   // Halves of two rings can make a slanting one. Its centre still shows how the line has curved.
   const chord = normalize(subtract(ring.outline.center, last.center));
@@ -45,16 +63,18 @@ function ringAfter(pool: Pool, last: Hoop, count: number, seed: number): Settled
   return second && second.evidence > ring.evidence ? second : ring;
 }
 
-function nextRing(pool: Pool, last: Trace): { trace: Trace; evidence: number } | null {
+function nextRing(pool: Pool, last: Trace, before: Trace | null): { trace: Trace; evidence: number } | null {
   const { site } = pool;
-  const hoop = last.space ?? last.outline;
+  const hoop = hoopOf(last);
+  const inStep = before && ringAt(pool, last, -runTo(hoop, before.outline.center));
+  if (inStep) return { trace: traceSettled(site, inStep, true), evidence: inStep.evidence };
   const { center, normal, radius } = hoop;
   const near = pool.nearest(center, 2 * SEEDS_FOR_NEXT, 'space');
   const onWall = nearTo(site, near, { center, normal, radius, view: 'plan' }, LIMITS.alike * radius);
   const enough = AS_MANY * last.members.length;
   let best: { trace: Trace; evidence: number } | null = null;
   for (const seed of onWall.slice(0, SEEDS_FOR_NEXT)) {
-    const ring = ringAfter(pool, hoop, enough, seed);
+    const ring = ringAt(pool, last, runTo(hoop, pointAt(site, seed))) ?? ringAfter(pool, hoop, seed);
     if (!ring || ring.evidence <= (best?.evidence ?? NEXT.least)) continue;
     if (Math.abs(dot(ring.outline.normal, normal)) < PARALLEL && ring.evidence < NEXT.turned) continue;
     const trace = traceSettled(site, ring, true);
@@ -69,14 +89,16 @@ function nextRing(pool: Pool, last: Trace): { trace: Trace; evidence: number } |
 export function* stringFrom(pool: Pool, first: Trace, ownEvidence: number): Steps<Trace[]> {
   const string = [first];
   let evidence = ownEvidence;
+  let before: Trace | null = null;
   setTaken(pool, first.members, true);
   for (let last = first, ends = 0; ends < 2;) {
-    const next = nextRing(pool, last);
+    const next = nextRing(pool, last, before);
     if (next) {
       setTaken(pool, next.trace.members, true);
       evidence += next.evidence - NEXT.byChance;
       if (string.push(next.trace) % 10 === 0) yield;
     } else ends += last === first ? 2 : 1;
+    before = next && last;
     last = next?.trace ?? first;
   }
   // On a surface that was shot all over, some slice always looks like a ring.
