@@ -2,6 +2,7 @@
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
+const { expo: app } = require('../app.json');
 const { prebuild } = require('./prebuild');
 
 const read = prebuild('android');
@@ -40,6 +41,17 @@ assert.deepEqual(
 assert.ok(removed.has('android.permission.INTERNET'), 'A release build must drop the internet permission');
 assert.match(main, /android:allowBackup="false"/);
 assert.match(read('gradle.properties'), /^AsyncStorage_db_size_in_MB=512$/m);
+
+const filters = main.match(/<intent-filter.*?<\/intent-filter>/gs);
+const hasFilter = (...parts) => filters.some((filter) => parts.every((part) => filter.includes(part)));
+for (const type of ['text/*', 'application/octet-stream', 'application/json']) {
+  assert.ok(hasFilter('action.VIEW"', 'scheme="content"', `mimeType="${type}"`), `A tap must open ${type}`);
+  assert.ok(hasFilter('action.SEND"', `mimeType="${type}"`), `A share must open ${type}`);
+}
+assert.match(read('app/src/main/res/values/strings.xml'), /name="share_into_scheme"/);
+const activity = read(`app/src/main/java/${app.android.package.replaceAll('.', '/')}/MainActivity.kt`);
+assert.match(activity, /retypeTextFile\(intent\)\s+super\.onNewIntent/);
+assert.match(activity, /fun onCreate[^}]*retypeTextFile\(intent\)[^}]*super\.onCreate/);
 console.log(
-  `No permission in release across ${manifests.length} manifests; backup is off; storage is raised.`,
+  `No permission in release across ${manifests.length} manifests; backup is off; storage is raised; files open.`,
 );

@@ -22,4 +22,16 @@ assert.deepEqual(
   'The app must ask for no permission',
 );
 assert.equal(info.RCTAsyncStorageExcludeFromBackup, true);
-console.log('The scene life cycle is on; no permission; projects stay out of iCloud backup.');
+
+const [surveyData] = info.UTImportedTypeDeclarations;
+assert.ok(surveyData.UTTypeTagSpecification['public.filename-extension'].includes('gsi'));
+assert.deepEqual(info.CFBundleDocumentTypes[0].LSItemContentTypes, [
+  surveyData.UTTypeIdentifier,
+  'public.data',
+]);
+assert.equal(
+  info.LSSupportsOpeningDocumentsInPlace,
+  false,
+  'The app moves the file, so it must be given a copy',
+);
+console.log('The scene life cycle is on; no permission; projects stay out of iCloud backup; files open.');

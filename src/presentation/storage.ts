@@ -68,8 +68,6 @@ export const sharingUnavailable = (path: string): Pick<Statement, 'title' | 'det
 });
 
 export const FILE_WORK = {
-  choosing: 'Choosing a file',
-  reading: 'Reading the file',
   opening: 'Opening the file',
   backingUp: 'Writing the project file',
   saving: 'Saving the file',

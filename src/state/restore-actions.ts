@@ -9,10 +9,11 @@ import {
   PROJECT_FILE_PROBLEMS,
   restoreReport,
 } from '../presentation/storage';
+import { IMPORT } from '../presentation/words/import';
 import { NAME_REMARKS } from '../presentation/words/projects';
 import type { Project } from '../project/project';
 import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
-import { MAX_PROJECT_FILE_BYTES, readProjectFileInSteps } from '../storage/project-file';
+import { MAX_PROJECT_FILE_BYTES, readProjectFileInSteps, type ProjectsRead } from '../storage/project-file';
 import { projectJson } from '../storage/project-json';
 import type { ProjectSummary } from '../storage/summary';
 import { ask, reportingFailure, showToast, tell } from './feedback';
@@ -65,18 +66,23 @@ async function addProjects(inFile: readonly Project[]): Promise<Project[]> {
   return added;
 }
 
-/** Every project in the file comes in under a new id, so nothing is ever overwritten. */
-async function restoreFrom(file: PickedFile, { asksFirst } = { asksFirst: false }): Promise<void> {
-  if (file.size > MAX_PROJECT_FILE_BYTES) return tell(PROJECT_FILE_PROBLEMS.tooLarge);
-  const bytes = await reportingFailure(FILE_WORK.reading, file.read);
-  const parsed = bytes && (await withProgress(FILE_WORK.opening, readProjectFileInSteps(decodeText(bytes))));
-  if (!parsed) return;
-  if (!parsed.ok) return tell(PROJECT_FILE_PROBLEMS[parsed.problem]);
-  if (asksFirst && !(await ask(addFromFile(parsed.value.length)))) return;
+type FileContents = Extract<ProjectsRead, { ok: true }>;
 
+/** Tells why, where it gives nothing. */
+async function contentsOf(file: PickedFile): Promise<FileContents | void> {
+  if (file.size > MAX_PROJECT_FILE_BYTES) return tell(PROJECT_FILE_PROBLEMS.tooLarge);
+  const bytes = await reportingFailure(IMPORT.readingFile, file.read);
+  const parsed = bytes && (await withProgress(FILE_WORK.opening, readProjectFileInSteps(decodeText(bytes))));
+  return parsed && !parsed.ok ? tell(PROJECT_FILE_PROBLEMS[parsed.problem]) : parsed;
+}
+
+/** Every project comes in under a new id, so nothing is ever overwritten. False if nothing was tried. */
+export async function restoreFrom(file: PickedFile, { asksFirst } = { asksFirst: false }): Promise<boolean> {
+  const parsed = await contentsOf(file);
+  if (!parsed || (asksFirst && !(await ask(addFromFile(parsed.value.length))))) return false;
   const tookSettings = await restoreSettings(parsed.settings);
   const added = await whileWaiting(FILE_WORK.opening, addProjects(parsed.value));
-  if (!added) return;
+  if (!added) return false;
   const unsaved = added.filter(({ id }) => store.unsavedIds.includes(id)).map(({ name }) => name);
   const { title, detail } = restoreReport({
     saved: added.length - unsaved.length,
@@ -87,9 +93,10 @@ async function restoreFrom(file: PickedFile, { asksFirst } = { asksFirst: false 
   });
   if (detail) tell({ title, detail });
   else showToast(title);
+  return true;
 }
 
 export async function openProjectFile(): Promise<void> {
-  const file = await reportingFailure(FILE_WORK.choosing, files.pick);
+  const file = await reportingFailure(IMPORT.choosing, files.pick);
   if (file) await restoreFrom(file);
 }

@@ -17,6 +17,15 @@ const ProjectFile = v.object({
   projects: v.array(v.unknown()),
 });
 
+const HEAD_BYTES = 200;
+
+/** By its first bytes, since a file from another app may come without its name. */
+export async function isProjectFile(
+  readPart: (start: number, length: number) => Promise<Uint8Array>,
+): Promise<boolean> {
+  return String.fromCharCode(...(await readPart(0, HEAD_BYTES))).includes(`"${KIND}"`);
+}
+
 export function* writeProjectFileInSteps(
   projects: readonly Project[],
   settings: Settings | null = null,
@@ -25,7 +34,7 @@ export function* writeProjectFileInSteps(
   return `{"kind":"${KIND}","version":${FORMAT_VERSION},"settings":${JSON.stringify(settings)},"projects":[\n${lines.join(',\n')}\n]}\n`;
 }
 
-type ProjectsRead =
+export type ProjectsRead =
   | {
       readonly ok: true;
       readonly value: Project[];

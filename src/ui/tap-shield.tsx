@@ -7,6 +7,8 @@ const DOUBLE_TAP_MS = 400;
 const REACH = 32;
 
 const lastTap = proxy<{ spot: { readonly x: number; readonly y: number } | null }>({ spot: null });
+/** The screen that follows a crash has no shield, and so nothing that would lower it. */
+let hasShield = false;
 
 type OnPress = (event: GestureResponderEvent) => void;
 
@@ -16,7 +18,7 @@ export const shielded =
   (event) => {
     // A press by a key or a screen reader has no place.
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    if (x || y) {
+    if (hasShield && (x || y)) {
       const { spot } = lastTap;
       // A busy phone can deliver the second tap before it has drawn the shield.
       if (spot && Math.abs(x - spot.x) < REACH && Math.abs(y - spot.y) < REACH) return;
@@ -28,6 +30,10 @@ export const shielded =
 /** Lies unseen over the last tap for a moment, so that whatever has come under the finger gets no second one. */
 export function TapShield(): ReactElement | null {
   const { spot } = useSnapshot(lastTap, { sync: true });
+  useEffect(() => {
+    hasShield = true;
+    return () => void (hasShield = false);
+  }, []);
   useEffect(() => {
     if (!spot) return;
     const timer = setTimeout(() => (lastTap.spot = null), DOUBLE_TAP_MS);

@@ -9,6 +9,7 @@ import { useSettings } from '../../state/hooks';
 import { startApp } from '../../state/persistence';
 import { LayerHost } from '../../ui/layer';
 import { PALETTES, ThemeContext } from '../../ui/theme';
+import { IncomingFile } from '../overlays/incoming-file';
 import { Overlays } from '../overlays/overlays';
 import { UnderSaveFailure } from '../overlays/save-failure-bar';
 import { routeFrame } from './route-frame';
@@ -36,7 +37,8 @@ export function RootLayout(): ReactElement {
                 <Stack.Screen name="index" />
                 <Stack.Screen name="settings" options={{ presentation: 'modal' }} />
               </Stack>
-            </UnderSaveFailure>{' '}
+            </UnderSaveFailure>
+            <IncomingFile />{' '}
           </LayerHost>
         </KeyboardProvider>
       </GestureHandlerRootView>
