@@ -17,6 +17,13 @@ async function doubleTap(page, locator) {
   await page.clock.resume();
 }
 
+async function typeInto({ page, field }, label, text) {
+  await field(label).tap();
+  // The field selects its text a moment after it gets the focus.
+  await page.clock.runFor(50);
+  await page.keyboard.type(text);
+}
+
 test.beforeEach(({ page }) => page.clock.install());
 
 test('a double tap on Replace replaces, and no more', async ({ app, page }) => {
@@ -74,7 +81,7 @@ test('1,500 in a number field is asked about', async ({ app }) => {
   await app.tap('Add row');
   await app.field('Y').fill('2');
   await app.field('Z').fill('3,25');
-  await app.field('X').pressSequentially('1,500');
+  await typeInto(app, 'X', '1,500');
   await expect(app.text('Do you mean 1500 or 1.5?')).toBeVisible();
   await expect(app.button('Save')).toBeDisabled();
   await app.tap('1500 m');
@@ -86,7 +93,7 @@ test('the sign key leaves the caret in the field', async ({ app, page }) => {
   await app.newProject();
   await app.tap('Add row');
   await expect(app.field('X')).toHaveAttribute('inputmode', 'decimal');
-  await app.field('X').pressSequentially('1.');
+  await typeInto(app, 'X', '1.');
   await app.tap('Change the sign of X');
   await page.keyboard.type('5');
   await expect(app.field('X')).toHaveValue('-1.5');

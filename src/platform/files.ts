@@ -1,14 +1,18 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { FilePort, OutgoingFile } from './file-port';
 import { pickedFile } from './phone-file';
 
-const PAPER_POINTS = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
-// iOS ignores the page margins in CSS.
-const MARGINS = Platform.select({ ios: { top: 36, right: 36, bottom: 36, left: 36 } });
+// In points. iOS ignores the page margins in CSS; these leave the report the same width on both papers.
+const sheet = (width: number, height: number, side: number): FilePrintOptions => ({
+  width,
+  height,
+  margins: Platform.select({ ios: { top: 36, right: side, bottom: 36, left: side } }),
+});
+const PAPERS = { a4: sheet(595, 842, 36), letter: sheet(612, 792, 45) };
 // Android would scale the report's text with the system's text size.
 const TEXT_ZOOM = 100;
 
@@ -45,8 +49,7 @@ export const files: FilePort = {
   async makePdf({ name, content: html }, paper) {
     const { uri } = await printToFileAsync({
       html,
-      ...PAPER_POINTS[paper],
-      margins: MARGINS,
+      ...PAPERS[paper],
       textZoom: TEXT_ZOOM,
     });
     const printed = new File(uri);

@@ -1,24 +1,34 @@
+import { GAP } from './boxes';
+import { FACT, STATEMENT } from './chapter';
 import { INKS } from './markup';
+import { GUTTER, PAGE_WIDTH, TYPES, type Type } from './measure';
+import { CELL_PADDING } from './table';
 
+/** The room under the running head, less 3% for printers with wider margins. */
+export const PAGE_HEIGHTS = { a4: 970, letter: 905 };
+export const SIGNING_ROOM = 30;
+
+const typeRule = ([name, { size, line, isBold }]: [string, Type]): string =>
+  `.${name} { font-size: ${size}px; line-height: ${line}px; font-weight: ${isBold ? 'bold' : 'normal'} }`;
+
+// WebKit scales a body of fixed width to the paper's, so lines break there as they do in Chromium.
 export const reportStyles = (paper: 'a4' | 'letter'): string => `
-@page { size: ${paper}; margin: 12mm 13mm 14mm; @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 7.5pt Helvetica, Arial, sans-serif; color: ${INKS.secondary} } }
-* { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-body { margin: 0 auto; max-width: 190mm; font: 8.5pt/1.25 Helvetica, Arial, sans-serif; color: ${INKS.text}; font-variant-numeric: tabular-nums; overflow-wrap: anywhere }
-h1 { margin: 0; font-size: 16pt } h2 { margin: 0; font-size: 9pt; color: ${INKS.secondary} } h3 { margin: 0 0 2pt; font-size: 9pt; color: ${INKS.tint}; break-after: avoid }
-p { margin: 0 } small, .note { color: ${INKS.secondary}; font-size: 7.5pt; font-weight: normal } .note { margin-bottom: 2pt; break-after: avoid }
-header { border-bottom: 1.5pt solid ${INKS.text}; padding-bottom: 5pt }
-header div { display: flex; flex-wrap: wrap; gap: 2pt 16pt; margin-top: 3pt } header .wide { width: 100%; white-space: pre-wrap }
-article + article { break-before: page } article + article svg { max-height: 70mm }
-.answer { display: flex; gap: 14pt; align-items: center; margin: 7pt 0; break-inside: avoid } .answer > :last-child { flex: 1 } .figure { font-size: 22pt; font-weight: bold; white-space: nowrap }
-.statement { padding: 4pt 7pt; margin: 2pt 0; border-left: 3pt solid }
+@page { size: ${paper}; margin: 12mm 13mm 14mm }
+* { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+body { margin: 0 auto; width: ${PAGE_WIDTH}px; font: ${TYPES.body.size}px/${TYPES.body.line}px Helvetica, Arial, sans-serif; color: ${INKS.text}; font-variant-numeric: tabular-nums; text-rendering: geometricPrecision; overflow-wrap: anywhere; -webkit-text-size-adjust: none }
+${Object.entries(TYPES).map(typeRule).join(' ')}
+h2, .note { color: ${INKS.secondary} } h3 { color: ${INKS.tint} }
+article + article { break-before: page } @media screen { article { margin: 32px 0 } }
+header, section, table, .paragraph, .row, .running { margin-bottom: ${GAP}px } .paragraph { white-space: pre-wrap }
+.row, .running, .signature { display: flex; gap: ${GUTTER}px } .row > *, .signature > * { flex: 1; min-width: 0 }
+.running { border-bottom: 1px solid ${INKS.text}; white-space: nowrap } .running > :first-child { flex: 1; overflow: hidden; text-overflow: ellipsis }
+.statement { padding: ${STATEMENT.down}px ${STATEMENT.across}px; margin-bottom: ${STATEMENT.below}px; border-left: ${STATEMENT.bar}px solid }
 .good { background: ${INKS.goodWash}; border-color: #136B2E } .info { background: #E6EEFB; border-color: ${INKS.tint} }
 .caution { background: #FFF0D1; border-color: ${INKS.caution} } .danger { background: #FDE6E5; border-color: ${INKS.danger} } .excluded { color: ${INKS.secondary}; font-style: italic }
-.facts { columns: 3; column-gap: 14pt } .facts section { break-inside: avoid; padding-bottom: 6pt } .facts section:only-child { column-span: all; max-width: 100mm }
-.fact { display: flex; flex-wrap: wrap; column-gap: 6pt; padding: 1pt 0; border-top: .4pt solid ${INKS.hairline} } .fact b, .fact small { flex-grow: 1; text-align: right } .fact small { width: 100% }
-.within { color: #136B2E } .outside { color: ${INKS.danger}; font-weight: bold }
-.plots { display: flex; gap: 14pt; break-inside: avoid; margin-bottom: 6pt } figure { flex: 1; margin: 0 } svg { display: block; width: 100%; max-height: 78mm }
-.tables { display: flex; gap: 14pt } .tables > * { flex: auto } .tables > * + * { flex: 0 0 40% } .listing { margin-bottom: 8pt } .short { break-inside: avoid }
-table { width: 100%; border-collapse: collapse } tr { break-inside: avoid } th { border-bottom: .8pt solid ${INKS.text} } td { border-bottom: .4pt solid ${INKS.hairline} }
-th, td { padding: 1.2pt 3pt; text-align: right; white-space: nowrap } .words { text-align: left; white-space: normal; overflow-wrap: break-word }
-footer { break-inside: avoid; border-top: .8pt solid ${INKS.text}; padding-top: 4pt } .signature { display: flex; gap: 24pt; margin-top: 20pt } .signature p { flex: 1; border-top: .4pt solid ${INKS.secondary} }
+.fact { display: flex; flex-wrap: wrap; column-gap: ${FACT.gap}px; padding: ${FACT.down}px 0; border-top: ${FACT.rule}px solid ${INKS.hairline} } .fact b, .fact p { flex-grow: 1; text-align: right } .fact p { width: 100% }
+.within > :last-child { color: #136B2E } .outside > :last-child { color: ${INKS.danger}; font-weight: bold }
+svg { display: block; width: 100% }
+table { width: 100%; table-layout: fixed; border-spacing: 0 } th { border-bottom: 1px solid ${INKS.text}; vertical-align: bottom } td { border-bottom: 1px solid ${INKS.hairline}; white-space: nowrap }
+th, td { padding: ${CELL_PADDING.down}px ${CELL_PADDING.across}px; text-align: right } .words { text-align: left; white-space: normal }
+.signature { margin-top: ${SIGNING_ROOM - 1}px } .signature p { border-top: 1px solid ${INKS.secondary} }
 `;

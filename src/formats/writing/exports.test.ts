@@ -127,7 +127,7 @@ it('reports the worst rings of a long tunnel, and every excluded shot by name', 
   );
   const tunnel = projectFromText(rings.join('\n'), { design: { radius: 3, radialTolerance: 0.011 } });
   const html = contentOf('html', refit(setIncluded(tunnel, [0, 9, 319], false), NOW));
-  expect([...html.matchAll(/<h2>Ring (\d+)/g)].map(([, name]) => Number(name))).toEqual(
+  expect([...html.matchAll(/<h2[^>]*>Ring (\d+)/g)].map(([, name]) => Number(name))).toEqual(
     Array.from({ length: 12 }, (_, k) => 40 - k),
   );
   expect(/<b>Excluded:<\/b> ([^<]*)/.exec(html)[1]).toBe('1.1, 2.2, 40.8.');

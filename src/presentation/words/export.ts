@@ -10,7 +10,13 @@ export const JOB_LABELS = {
   notes: 'Notes',
 };
 
-export const REPORT = { title: 'Circle fit report', signed: 'Signed', date: 'Date' };
+export const REPORT = {
+  title: 'Circle fit report',
+  signed: 'Signed',
+  date: 'Date',
+  page: (page: number, count: number): string => `Page ${page} of ${count}`,
+  continued: (title: string): string => `${title}, continued`,
+};
 
 export const jobFacts = ({
   details,
