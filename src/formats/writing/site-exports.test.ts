@@ -62,10 +62,10 @@ it('gives no pile the name of a row that it does not match', () => {
 it('reports the piles with a plan, what fails and what is missing', () => {
   const html = contentOf('html', pileGroup());
   const expected = [
-    'Furthest from its place</p><p class="figure">100.0 mm',
+    'Furthest from its place</p><p class="answer">100.0 mm',
     'Pile P2. That is 1 of 3.',
     '1 pile is not in the schedule',
-    '<h3>Plan</h3>',
+    '>Plan</h3>',
     'Scheduled, and not surveyed',
     'From P2, at cut-off',
   ];
