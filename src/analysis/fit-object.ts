@@ -114,7 +114,7 @@ export function* fitObject(project: Project, object: SurveyObject): Steps<Object
 
   // The only object's surface also takes the shots between its rings, unless the user has taken them off.
   const onShell = (): readonly SurveyPoint[] =>
-    project.objects.length > 1
+    project.objects.length > 1 || object.rings.length === 1
       ? pointsOf(project, object)
       : project.survey.points.filter(({ ring, pinned }) => ring !== null || !pinned);
   const whole =

@@ -128,6 +128,8 @@ export function intervalsOf(answer: Answer): AllIntervals | null {
     const [swing, reach] = [offset / fit.radius, (radius ?? figure.radius) / fit.radius];
     const reading = placeReading(answer, along(scale(u, cos), v, sin), offset, radius === null ? 1 : 0);
     const across = widthOf(reading, ofPlane([swing * cos, swing * sin, 0]));
+    // Shots up and down a wall make its circle no less sure: any height on it is as true as another.
+    if (fit.plane === 'level') return across;
     const lift = isCircle ? studentWidth(ofPlane([reach * cos, reach * sin, 1])) : centerAlong(fit.normal);
     return Math.hypot(across, lift);
   };

@@ -105,3 +105,9 @@ it('gives the lean of a wall that was shot at many heights, and none from one he
   expect(rateAlong95(EAST)).toBeLessThan(0.001);
   expect(fitPoints(leaning(0.1), { plane: 'level' }).fit.lean).toBeNull();
 });
+
+it('is as sure of points set out from a wall when its shots are at many heights', () => {
+  const { intervals } = fitPoints(ring({ count: 30, heights: 10 })).fit;
+  expect(intervals.ofSecondCircle(0, null)).toBeGreaterThan(intervals.radius);
+  expect(intervals.ofSecondCircle(0, null)).toBeLessThan(3 * intervals.radius);
+});

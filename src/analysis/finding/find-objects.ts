@@ -3,7 +3,7 @@ import type { Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
 import { asTold } from './chosen-rule';
 import type { Rings } from './circles/trace';
-import type { Findable, Found, FoundObject, Search } from './found';
+import type { Findable, Found, FoundObject, FoundRing, Search } from './found';
 import { objectsNamed, objectsOf } from './grouping';
 import { giveNames } from './names/give-names';
 import { namingsOf, type Naming, type Namings } from './names/namings';
@@ -11,6 +11,7 @@ import { arrange, isStanding } from './objects/arrange';
 import { addNearShots, draftOf, type Draft } from './objects/drafts';
 import { sortedBy } from './points/lists';
 import { siteOf, type Site } from './points/site';
+import { withoutFloorAndRoof } from './search/floor-and-roof';
 import { bestStack, principalAxes } from './search/gaps';
 import { glanceAt } from './search/glance';
 import { searchAmong } from './search/search';
@@ -65,12 +66,11 @@ const ringCount = (drafts: readonly Draft[]): number =>
 function* isPlainlyOneRing(points: readonly Findable[], search: Search): Steps<boolean> {
   const glance = glanceAt(points, search);
   if (!glance || glance.off.length < 3) return glance !== null;
-  const { objects } = yield* findObjects([...glance.on, ...glance.off], search);
+  const { objects } = yield* findAmong([...glance.on, ...glance.off], search);
   return objects.length === 1 && objects[0].rings.length === 1;
 }
 
-/** Finds the objects among a day's points, and the rings of each. */
-export function* findObjects(points: readonly Findable[], search: Search): Steps<Found> {
+function* findAmong(points: readonly Findable[], search: Search): Steps<Found> {
   const { rule } = search;
   const isTold = rule !== 'auto' || points.some(({ ringColumn }) => ringColumn);
   if (!isTold && (yield* isPlainlyOneRing(points, search))) return allInOneRing(points.length);
@@ -92,4 +92,14 @@ export function* findObjects(points: readonly Findable[], search: Search): Steps
   const objects = search.isOneObject ? [asOneObject(arranged)] : arranged;
   if (objects.every(({ rings }) => rings.length === 1)) return { objects, basis: null };
   return { objects, basis: rule === 'auto' ? basisOf(drafts, naming) : rule };
+}
+
+/** Finds the objects among a day's points, and the rings of each. */
+export function* findObjects(points: readonly Findable[], search: Search): Steps<Found> {
+  const rest = glanceAt(points, search)?.off.length === 0 ? null : yield* withoutFloorAndRoof(points);
+  if (!rest) return yield* findAmong(points, search);
+  const onWalls = rest.map((i) => points[i]);
+  const { objects, basis } = yield* findAmong(onWalls, search);
+  const inAll = (ring: FoundRing): FoundRing => ({ ...ring, members: ring.members.map((i) => rest[i]) });
+  return { basis, objects: objects.map((object) => ({ ...object, rings: object.rings.map(inAll) })) };
 }

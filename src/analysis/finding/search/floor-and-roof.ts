@@ -1,0 +1,70 @@
+import { covarianceOf } from '../../../fitting/plane';
+import { allIndexes, cloudOf, pick, sampleIndexes, type Cloud } from '../../../math/cloud';
+import { jacobiEigen } from '../../../math/jacobi';
+import type { Steps } from '../../../math/steps';
+import { DEGREE, dot, sideways, subtract, UP, type Vec } from '../../../math/vector';
+import type { Findable } from '../found';
+import { LIMITS } from '../limits';
+import { pointTree } from '../points/point-tree';
+
+const PATCH_POINTS = 12;
+const SAMPLED_PATCHES = 200;
+const POINTS_A_STEP = 2000;
+
+interface Patch {
+  /** Null for an edge or a corner. */
+  readonly surface: 'wall' | 'flat' | 'slope' | null;
+  readonly members: readonly number[];
+  readonly holds: (point: Vec) => boolean;
+}
+
+function patchOf(cloud: Cloud, members: readonly number[]): Patch {
+  const { flatDeg, wallDeg, thickness } = LIMITS.scan;
+  const { centroid, covariance } = covarianceOf(pick(cloud, members));
+  const [long, wide, thick] = jacobiEigen(covariance);
+  // A sample can keep the scanner's lines, which then show the slope only along themselves.
+  const isRow = wide.value <= thickness ** 2 * long.value;
+  const rise = isRow ? Math.hypot(long.vector.x, long.vector.y) : Math.abs(thick.vector.z);
+  const normal = isRow ? sideways(UP, long.vector) : thick.vector;
+  const allowed = thickness ** 2 * (isRow ? long : wide).value;
+  const slopeDeg = Math.acos(Math.min(1, rise)) / DEGREE;
+  const bySlope = slopeDeg < flatDeg ? 'flat' : slopeDeg > wallDeg ? 'wall' : 'slope';
+  const holds = (point: Vec): boolean => dot(subtract(point, centroid), normal) ** 2 <= allowed;
+  return { surface: thick.value <= allowed ? bySlope : null, members, holds };
+}
+
+const isNamed = ({ label, code, ringColumn }: Findable): boolean =>
+  !!code || !!ringColumn || !/^P?\d*$/.test(label);
+
+/**
+ * In a scan of something that stands, floor, roof and ground can outnumber the wall, and no fit can then tell
+ * which is meant. Gives the other points, or null if this is no such scan.
+ */
+export function* withoutFloorAndRoof(points: readonly Findable[]): Steps<number[] | null> {
+  if (points.length < LIMITS.scan.leastPoints || points.some(isNamed)) return null;
+  const cloud = cloudOf(points);
+  const tree = pointTree(cloud, allIndexes(cloud.count));
+  const patchAt = (i: number): Patch => patchOf(cloud, tree.nearest(points[i], PATCH_POINTS, 'space'));
+  const sampled = sampleIndexes(cloud.count, SAMPLED_PATCHES).map(patchAt);
+  const [walls, flats, slopes] = ['wall', 'flat', 'slope'].map(
+    (wanted) => sampled.filter(({ surface }) => surface === wanted).length / sampled.length,
+  );
+  // A tunnel, a sphere or a hopper has every slope, and its level parts are its own.
+  if (walls + flats < 0.5 || Math.min(walls, flats) < Math.max(LIMITS.scan.leastShare, 3 * slopes)) return null;
+  const flatOf = new Map<number, Patch>();
+  const edges: Patch[] = [];
+  for (let i = 0; i < cloud.count; i++) {
+    if (i % POINTS_A_STEP === 0) yield;
+    if (flatOf.has(i)) continue;
+    const patch = patchAt(i);
+    if (patch.surface === 'flat') for (const member of patch.members) flatOf.set(member, patch);
+    else edges.push(patch);
+  }
+  // Beside the wall a patch holds both, so the floor is carried on from the patches next to it.
+  const beside = new Set(
+    edges.flatMap(({ members: [own, ...others] }) =>
+      others.some((i) => flatOf.get(i)?.holds(points[own])) ? own : [],
+    ),
+  );
+  return allIndexes(cloud.count).filter((i) => !flatOf.has(i) && !beside.has(i));
+}
