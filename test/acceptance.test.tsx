@@ -113,7 +113,7 @@ it('check 11: persistence', async () => {
 });
 
 it('check 12: delete', async () => {
-  await press('New project');
+  await paste(LEVEL_RING);
   await press('Back');
   act(() => screen.UNSAFE_getByType(Swipeable).props.onSwipeableOpen());
   await press('Delete');
