@@ -167,9 +167,11 @@ export function fitJson(subject: Subject, thresholdFactor: number): object {
   const results = subject.isWhole ? objects.flatMap(({ rings }) => rings) : subject.rings;
   const rings = fittedOnly(results);
   const places = new Map(rings.map((result, place) => [result, place]));
-  const shell = subject.isWhole && object?.shell?.ok ? object.shell : null;
+  const shell = object?.shell?.ok ? object.shell : null;
   const aside = new Set(
-    shell ? setAsideIn([shell]) : [...setAsideIn(subject.rings), ...includedOf(subject.loose)],
+    shell && subject.isWhole
+      ? setAsideIn([shell])
+      : [...setAsideIn(subject.rings), ...includedOf(subject.loose)],
   );
   const piles = project.schedule?.piles ?? [];
   return {

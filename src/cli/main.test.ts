@@ -107,9 +107,13 @@ it('takes the kind, which decides the words and the settlement', () => {
   expect(run(['fit', '-', '--kind', 'flange'], LEVEL_RING).stdout).toContain('Bolt circle');
 });
 
-it('gives the cylinder also where its only ring is named', () => {
+it('gives the cylinder also where a ring is named', () => {
   const text = asText(simulateCylinder(seededRandom(1), { count: 30, length: 6, normal: NORTH }));
   expect(json(['fit', '-', '--cylinder', '--ring', '1'], text).cylinder.radius).toBeCloseTo(1, 2);
+  expect(json(['fit', '-', '--cylinder', '--ring', '2'], chimneyText([0, 1, 2]))).toMatchObject({
+    rings: [{ name: '2' }],
+    cylinder: { radius: expect.closeTo(2, 2) },
+  });
 });
 
 it('refuses a million division points, and an offset of 1e308', () => {

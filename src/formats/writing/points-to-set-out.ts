@@ -39,11 +39,10 @@ export function pointsToSetOut(subject: Subject, reader: 'table' | 'instrument')
   const rings = ringsToSetOut(subject);
   if (subject.ring) return rings.flatMap(({ setOut }) => setOut.points);
   const names = rings.map((result) => shortName(result, subject));
-  const taken = new Set(names);
+  const [taken, unclaimed] = [new Set(names), new Set(names)];
   return rings.flatMap((result, i) => {
     const wanted = (reader === 'table' ? forTables : forInstruments)(names[i], result);
-    const isFree =
-      wanted !== null && (wanted === names[i] ? names.indexOf(wanted) === i : !taken.has(wanted));
+    const isFree = wanted !== null && (wanted === names[i] ? unclaimed.delete(wanted) : !taken.has(wanted));
     const stem = isFree ? wanted : takeName(taken, 'R', subject.rings.indexOf(result) + 1);
     taken.add(stem);
     return result.setOut.points.map((point) => ({ ...point, label: `${stem}-${point.label}` }));
