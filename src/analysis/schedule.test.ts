@@ -177,6 +177,18 @@ describe('a raked pile', () => {
     expect([lean.perMille, lean.bearingDeg]).toEqual([expect.closeTo(223.6, 0), expect.closeTo(116.57, 1)]);
   });
 
+  it('is not carried to a cut-off on another height datum', () => {
+    const { placement } = firstObject(scheduled(pilesAt([raked]), [['P1', 0, 0, -100]]));
+    expect(placement).toMatchObject({ ...offBy(0.2, -0.1, 3), isAtCutOff: false, isOffDatum: true });
+  });
+
+  it('is less sure the farther it is carried', () => {
+    const [near, far] = [0, -3].map(
+      (cutOff) => firstObject(scheduled(pilesAt([raked]), [['P1', 0, 0, cutOff]])).placement.carry95,
+    );
+    expect(far / near).toBeCloseTo(4, 1);
+  });
+
   it('is matched where it reaches its cut-off, not by the row under its top', () => {
     const project = pilesAt([{ x: 0.02, y: 0, levels: [6, 7], rake: [0.25, 0] }]);
     expect(

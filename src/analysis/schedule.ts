@@ -1,5 +1,5 @@
 import { memoize } from '../math/memoize';
-import { along, distance, type Vec } from '../math/vector';
+import { along, length, type Vec } from '../math/vector';
 import { swapPlan } from '../project/convert';
 import type { ScheduledPile } from '../project/project';
 import { markOf, type ToleranceMark } from './design-comparison';
@@ -13,6 +13,10 @@ export interface Placement {
   readonly distance: number;
   /** The centre was carried along the rake to the cut-off level. */
   readonly isAtCutOff: boolean;
+  /** What the doubt in the rake makes of the way there, at 95%. */
+  readonly carry95: number | null;
+  /** The cut-off is too far from the shots to be on their datum, so a raked pile cannot be judged. */
+  readonly isOffDatum: boolean;
   readonly mark: ToleranceMark;
 }
 
@@ -28,6 +32,9 @@ export interface ScheduleMatch {
 const REACH = { metres: 1, radii: 4 };
 /** A second row is a rival while it is less than this many times as far. */
 const RIVAL = 2;
+
+/** Deeper than the basements that piles are cut off in. */
+const FARTHEST_CUT_OFF_METRES = 20;
 
 const keyOf = (name: string): string => name.toLowerCase().replace(/\s+/g, '');
 
@@ -66,22 +73,30 @@ const isBuilt = (result: ObjectResult): result is Built => result.outline !== nu
 const rakeOf = ({ lean }: Built): Vec | null =>
   lean && (lean.between || lean.bearing95Deg !== null) ? lean.rate : null;
 
-function centerAt(built: Built, cutOff: number | null): Vec {
+const isInReach = ({ outline }: Built, cutOff: number, metre: number): boolean =>
+  Math.abs(cutOff - outline.center.z) <= FARTHEST_CUT_OFF_METRES * metre;
+
+function centerAt(built: Built, cutOff: number | null, metre: number): Vec {
   const [{ center }, rake] = [built.outline, rakeOf(built)];
-  return rake && cutOff !== null ? along(center, { ...rake, z: 1 }, cutOff - center.z) : center;
+  return rake && cutOff !== null && isInReach(built, cutOff, metre)
+    ? along(center, { ...rake, z: 1 }, cutOff - center.z)
+    : center;
 }
 
-function placedAgainst(built: Built, pile: ScheduledPile): Built {
-  const { outline, object } = built;
-  const center = centerAt(built, pile.cutOff);
+function placedAgainst(built: Built, pile: ScheduledPile, metre: number): Built {
+  const { outline, object, lean } = built;
+  const center = centerAt(built, pile.cutOff, metre);
   const isAtCutOff = center !== outline.center;
   const [dx, dy] = [center.x - pile.x, center.y - pile.y];
   const distance = Math.hypot(dx, dy);
-  const mark = markOf(distance, object.design.positionTolerance);
+  const isOffDatum = !isAtCutOff && pile.cutOff !== null && rakeOf(built) !== null;
+  const mark = isOffDatum ? undefined : markOf(distance, object.design.positionTolerance);
+  const carry95 =
+    isAtCutOff && lean?.shift95 ? (lean.shift95 * Math.abs(center.z - outline.center.z)) / lean.height : null;
   return {
     ...built,
     outline: { ...outline, center },
-    placement: { pile, dx, dy, distance, isAtCutOff, mark },
+    placement: { pile, dx, dy, distance, isAtCutOff, carry95, isOffDatum, mark },
     isOutside: built.isOutside || mark === 'outside',
   };
 }
@@ -103,7 +118,7 @@ function claimOf(built: Built, piles: readonly ScheduledPile[], metre: number): 
   function closest(rows: readonly number[]): { rows: number[]; gap: number } {
     const gaps = rows
       .map((row) => {
-        const { x, y } = centerAt(built, piles[row].cutOff);
+        const { x, y } = centerAt(built, piles[row].cutOff, metre);
         return { row, gap: Math.hypot(x - piles[row].x, y - piles[row].y) };
       })
       .sort((a, b) => a.gap - b.gap);
@@ -111,8 +126,10 @@ function claimOf(built: Built, piles: readonly ScheduledPile[], metre: number): 
     return { rows: gaps.filter(({ gap }) => gap <= RIVAL * least).map(({ row }) => row), gap: least };
   }
   const reach = Math.max(REACH.metres * metre, REACH.radii * radius);
-  const drifts = cutOffRange.map((cutOff) => distance({ ...centerAt(built, cutOff), z: center.z }, center));
-  const near = closest(rowsNear(piles, center, RIVAL * reach + Math.max(0, ...drifts)));
+  const rise = Math.max(0, ...cutOffRange.map((cutOff) => Math.abs(cutOff - center.z)));
+  const rake = rakeOf(built);
+  const drift = rake ? length(rake) * Math.min(rise, FARTHEST_CUT_OFF_METRES * metre) : 0;
+  const near = closest(rowsNear(piles, center, RIVAL * reach + drift));
   const byPosition = near.gap <= reach ? near.rows : [];
   const named = closest((namedBy !== 'app' && byName.get(keyOf(name))) || []);
   if (named.rows.length === 0) return { built, rows: byPosition, strength: 0 };
@@ -147,7 +164,7 @@ export function matchSchedule(
     for (const { built, rows } of round) {
       if (rows.length === 1 && (strength === 2 || claimants.get(rows[0]) === 1)) {
         taken.add(rows[0]);
-        placed.set(built, placedAgainst(built, piles[rows[0]]));
+        placed.set(built, placedAgainst(built, piles[rows[0]], metre));
       } else if (rows.length > 0) questions.set(built.object.id, rows);
     }
   }

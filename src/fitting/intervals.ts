@@ -61,7 +61,7 @@ function widthOver(bells: readonly Bell[], dof: number, least = 0): number {
 }
 
 /** The point of the axis at `offset`, in a direction, plus `radii` times the radius. */
-function placeReading({ fit, figure }: Answer, direction: Vec, offset: number, radii: number): Reading {
+function placeReading({ figure }: Answer, direction: Vec, offset: number, radii: number): Reading {
   return (from) => {
     const { u, v, normal, taper, radius } = from;
     const slant = Math.sqrt(1 + taper * taper);

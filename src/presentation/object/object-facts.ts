@@ -71,7 +71,7 @@ export function leanFacts(result: ObjectResult, format: Format): FactSection {
 export function positionFactsOf({ placement, outline, object }: ObjectResult, format: Format): FactSection {
   const title = 'Against the schedule';
   if (!placement || !outline) return { title, facts: [] };
-  const { pile, dx, dy, distance, isAtCutOff, mark } = placement;
+  const { pile, dx, dy, distance, isAtCutOff, carry95, mark } = placement;
   const tolerance = object.design.positionTolerance;
   const facts = present<Fact>([
     {
@@ -81,6 +81,7 @@ export function positionFactsOf({ placement, outline, object }: ObjectResult, fo
       note: present([
         `From ${pile.name}`,
         isAtCutOff && 'at cut-off',
+        carry95 !== null && `± ${format.small(carry95)} (95%) from the rake`,
         tolerance !== null && `your tolerance: ${format.small(tolerance)}`,
       ]).join(', '),
       tolerance: mark,

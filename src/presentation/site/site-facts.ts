@@ -82,6 +82,7 @@ export function scheduleStatements({ project, objects, schedule }: Evaluation, f
     ({ object, placement, sound }) =>
       sound.length > 0 && !placement && object.scheduleRow === null && !schedule.questions.has(object.id),
   );
+  const offDatum = objects.filter(({ placement }) => placement?.isOffDatum);
   const rows = (asked && schedule.questions.get(asked.object.id)?.slice(0, ROWS_OFFERED)) ?? [];
   const center = asked?.outline?.center;
   const described = (row: number): string =>
@@ -95,6 +96,11 @@ export function scheduleStatements({ project, objects, schedule }: Evaluation, f
         ...rows.map((row): Remedy => ({ act: 'match', scope: asked.object.id, row, label: described(row) })),
         { act: 'match', scope: asked.object.id, row: 'none', weight: 'plain', label: 'Not in the schedule' },
       ],
+    },
+    offDatum.length > 0 && {
+      tone: 'caution',
+      title: 'The cut-off levels are far from the shots',
+      detail: `They may be on another height datum. These are given at their tops, and not judged: ${namesOf(offDatum.map(objectName))}.`,
     },
     unlisted.length > 0 && {
       tone: 'caution',

@@ -70,15 +70,19 @@ function describe(result: ObjectResult, { schedule }: Evaluation, format: Format
     !placement &&
     (schedule.questions.has(object.id) ? 'Its row in the schedule is not certain' : 'Not in the schedule');
   const aside = setAsideIn(result.counted).length;
+  const doubt = doubtful.length > 0 && doubtAbout(doubtful[0], result, format);
   const remark = present([
     outsideRemark(result.outside, result) || (placement?.mark && 'Within tolerance'),
-    doubtful.length > 0 && capitalised(doubtAbout(doubtful[0], result, format)),
+    // A doubt about points starts with their IDs, which keep their case.
+    doubt && (result.verdict === 'checkPoints' ? doubt : capitalised(doubt)),
     unmatched,
+    placement?.isOffDatum && 'Not judged: its cut-off is far from the shots',
     placement && placement.pile.name !== objectName(result) && `Scheduled as ${placement.pile.name}`,
     aside > 0 && `${countOf(aside, 'shot')} set aside`,
     excludedNote(rings),
   ]).join('. ');
-  const isDoubted = needsChecking(result) || (unmatched && object.scheduleRow === null);
+  const isDoubted =
+    needsChecking(result) || placement?.isOffDatum || (unmatched && object.scheduleRow === null);
   return {
     key: object.id,
     name: objectName(result),

@@ -50,7 +50,8 @@ export function* withoutFloorAndRoof(points: readonly Findable[]): Steps<number[
     (wanted) => sampled.filter(({ surface }) => surface === wanted).length / sampled.length,
   );
   // A tunnel, a sphere or a hopper has every slope, and its level parts are its own.
-  if (walls + flats < 0.5 || Math.min(walls, flats) < Math.max(LIMITS.scan.leastShare, 3 * slopes)) return null;
+  if (walls + flats < 0.5 || Math.min(walls, flats) < Math.max(LIMITS.scan.leastShare, 3 * slopes))
+    return null;
   const flatOf = new Map<number, Patch>();
   const edges: Patch[] = [];
   for (let i = 0; i < cloud.count; i++) {

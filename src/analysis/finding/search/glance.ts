@@ -9,11 +9,11 @@ const SAMPLE = 48;
 
 /**
  * Where nearly all of many points lie closely on one ring: a sample of that ring, and the included points
- * that are off it. Any other ring is among these.
+ * that are off it. Any other ring is among these. A crowd near it that makes no ring is its own bad shots.
  */
 export function glanceAt(
   points: readonly Findable[],
-  { metre }: Search,
+  search: Search,
 ): { on: Findable[]; off: Findable[] } | null {
   if (points.length < 2 * SAMPLE) return null;
   const sample = sampleOf(points, SAMPLE).filter(({ included }) => included);
@@ -29,12 +29,13 @@ export function glanceAt(
   const ring = outlineOf(cloud, on, 'space');
   // Three piles far apart are three spots on one circle.
   if (!ring || 2 * ring.spots <= sample.length) return null;
-  const reach = Math.min(LIMITS.sameRing * ring.radius, LIMITS.sameRingMetres * metre) / 2;
+  const reach = Math.min(LIMITS.sameRing * ring.radius, LIMITS.sameRingMetres * search.metre) / 2;
   const least = (ring.radius - reach) ** 2;
   const most = (ring.radius + reach) ** 2;
   const { x: cx, y: cy, z: cz } = ring.center;
   const { x: nx, y: ny, z: nz } = ring.normal;
-  const off: Findable[] = [];
+  const nearby = (LIMITS.nearWall * ring.radius) ** 2;
+  const [near, far]: Findable[][] = [[], []];
   for (let i = 0, count = points.length; i < count; i++) {
     const point = points[i];
     const dx = point.x - cx;
@@ -43,7 +44,9 @@ export function glanceAt(
     const along = dx * nx + dy * ny + dz * nz;
     const square = dx * dx + dy * dy + dz * dz;
     if ((along > reach || along < -reach || square < least || square > most) && point.included)
-      off.push(point);
+      (along * along + (Math.sqrt(square) - ring.radius) ** 2 < nearby ? near : far).push(point);
   }
-  return 4 * off.length < points.length ? { on: on.map((i) => sample[i]), off } : null;
+  if (4 * (near.length + far.length) >= points.length) return null;
+  const areBadShots = near.length >= 2 * SAMPLE && !glanceAt(near, search);
+  return { on: on.map((i) => sample[i]), off: areBadShots ? far : [...near, ...far] };
 }
