@@ -13,6 +13,9 @@ test('a project is renamed from its menu, and found by its job and site', async 
   await app.tap('Rename');
   await expect(app.field('Project name')).toBeFocused();
   await app.field('Project name').fill('Tank 4');
+  await app.tap('Close');
+  await expect(app.text('Discard what you typed?')).toBeVisible();
+  await app.tap('Cancel');
   await app.tap('Save');
   await app.field('Search by name, job or site').fill('quay 2041');
   await expect(app.byId('project-row')).toHaveText([/^Tank 4J-2041 · North Quay/]);

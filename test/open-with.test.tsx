@@ -67,6 +67,15 @@ it('restores a project file that comes without a name', async () => {
   expect(screen.getByTestId('project-row')).toHaveTextContent(/8 points/);
 });
 
+it('closes the settings, which would hide what it asks', async () => {
+  await launchEmpty();
+  await press('Settings');
+  await arrive(attachment('backup.json', writeProjectFile([projectFromText(LEVEL_RING)])));
+  expect(screen).toHavePathname('/');
+  await press('Cancel');
+  expect(screen.queryByTestId('project-row')).toBeNull();
+});
+
 it('says so when the file cannot be had, and makes no project', async () => {
   await launchEmpty();
   await arrive(`${FOLDER}/gone.txt`);

@@ -14,6 +14,7 @@ import { store } from './store';
 export const isIncomingLink = (url: string): boolean => incomingKind(url) !== null;
 
 interface Receiver {
+  readonly onArrival: () => void;
   /** The user has yet to say which project they are for. */
   readonly onPoints: (source: Source) => void;
   readonly onRestored: () => void;
@@ -27,9 +28,10 @@ async function identify(
 }
 
 /** Takes the files that are opened with the app, shared to it or dropped on it. Returns the way to stop. */
-export const receiveFiles = ({ onPoints, onRestored }: Receiver): (() => void) =>
+export const receiveFiles = ({ onArrival, onPoints, onRestored }: Receiver): (() => void) =>
   watchIncoming(async (fetchFile, othersIgnored) => {
     store.question?.answer(null);
+    onArrival();
     const incoming = await whileWaiting(FILE_WORK.opening, identify(fetchFile));
     if (!incoming) return;
     if (incoming.holdsProjects) {

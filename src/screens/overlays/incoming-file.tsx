@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useStored } from '../../state/hooks';
 import type { Draft, Source } from '../../state/import-actions';
@@ -23,6 +24,9 @@ export function IncomingFile(): ReactNode {
     setDraft(await previewIn(id, source, showProject));
   }
 
+  // On iOS the settings lie over everything that the app draws, so they would hide the file's questions.
+  const isInSettings = usePathname() === '/settings';
+  const onArrival = useEffectEvent(() => isInSettings && goHome());
   const onPoints = useEffectEvent((source: Source) => {
     setDraft(null);
     if (summaries?.length) setWaiting(source);
@@ -30,7 +34,12 @@ export function IncomingFile(): ReactNode {
   });
   const isListed = summaries !== null;
   useEffect(() => {
-    if (isListed) return receiveFiles({ onPoints: (source) => onPoints(source), onRestored: goHome });
+    if (isListed)
+      return receiveFiles({
+        onArrival: () => onArrival(),
+        onPoints: (source) => onPoints(source),
+        onRestored: goHome,
+      });
   }, [isListed]);
 
   if (waiting)
