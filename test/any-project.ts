@@ -4,6 +4,7 @@ import { KIND_NAMES } from '../src/project/kinds';
 import { MAX_PARTS, MIN_PARTS, NAME_SOURCES, ringsOf } from '../src/project/objects';
 import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES } from '../src/project/project';
 import { LENGTH_UNITS } from '../src/project/units';
+import { ELEVATION_UNITS } from '../src/project/levels';
 
 const record = (fields, requiredKeys) => fc.record(fields, { noNullPrototype: true, requiredKeys });
 const few = (item, minLength = 0) => fc.array(item, { minLength, maxLength: 3 });
@@ -44,6 +45,8 @@ const ring = {
   designCenter: orNull(record({ ...position, z: orNull(number) })),
 };
 
+const shellValues = { shellHeight: length, yieldStrength: length, modulus: length };
+
 const object = {
   ...part,
   kind: oneOf(KIND_NAMES),
@@ -57,6 +60,7 @@ const object = {
     normalOffset: number,
   }),
   design: record({
+    ...shellValues,
     radius: length,
     radialTolerance: length,
     planeTolerance: length,
@@ -161,6 +165,17 @@ export const anyProject = record({
     record({
       piles: few(record({ name: text, x: number, y: number, cutOff: orNull(number), diameter: length })),
       statesOrder: flag,
+    }),
+  ),
+  levelList: orNull(
+    record({
+      ...shellValues,
+      text,
+      unit,
+      elevationUnit: oneOf([null, ...ELEVATION_UNITS]),
+      levels: few(record({ label: text, bearingDeg: number, height: number })),
+      diameter: length,
+      accuracy: length,
     }),
   ),
   result: orNull(record({ computedAt: time, inputHash: text, radius: length, isPlainFit: flag })),

@@ -1,5 +1,6 @@
 import type { Fit, FitFailure, Outline, SetAside, Shape, Verdict } from '../fitting/fit';
 import type { Vec } from '../math/vector';
+import type { TradeSection } from '../project/kinds';
 import type { Ring, SurveyObject } from '../project/objects';
 import type { Project, SurveyPoint } from '../project/project';
 import type { DesignComparison } from './design-comparison';
@@ -8,7 +9,9 @@ import type { PlainFit } from './plain-fit';
 import type { RingForm } from './ring-form';
 import type { Placement, ScheduleMatch } from './schedule';
 import type { SetOut } from './set-out';
-import type { Settlement } from './settlement';
+import type { Judgement } from './judgement';
+import type { Profile, ProfileFailure } from './settlement/profile';
+import type { Settlement } from './settlement/settlement';
 
 interface RingInput {
   readonly ring: Ring;
@@ -22,7 +25,7 @@ export interface Doubt extends SetAside {
   readonly isSetAside: boolean;
 }
 
-/** Its last three fields are worked out when first read. */
+/** Its fields from `setOut` on are worked out when first read. */
 export interface FittedRing extends RingInput {
   readonly ok: true;
   readonly fit: Fit;
@@ -31,9 +34,19 @@ export interface FittedRing extends RingInput {
   /** The suspects and the shots set aside, by index. */
   readonly doubts: ReadonlyMap<number, Doubt>;
   readonly design: DesignComparison;
+  /** No ring of its object lies lower, so on a tank it is the bottom edge. */
+  readonly isLowest: boolean;
+  /** One metre, in the project's unit. */
+  readonly metre: number;
   readonly setOut: SetOut;
   readonly form: RingForm;
+  /** The heights round it, or why they give no settlement. */
+  readonly edge: Profile | ProfileFailure;
   readonly settlement: Settlement | null;
+  /** Of its kind's trade figures, against the user's limits. */
+  readonly marks: Partial<Record<TradeSection, Judgement>>;
+  /** Some tolerance is passed, of the design or of a trade figure. */
+  readonly isOutside: boolean;
 }
 
 export interface FailedRing extends RingInput {

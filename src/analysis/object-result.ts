@@ -4,8 +4,9 @@ import { along, subtract } from '../math/vector';
 import { KINDS } from '../project/kinds';
 import type { SurveyObject } from '../project/objects';
 import type { Project } from '../project/project';
+import { METRES_PER_UNIT } from '../project/units';
 import { fittedOnly, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
-import { fitObject } from './fit-object';
+import { fitObject, type FittedShots } from './fit-object';
 import { leanOfStack, leanOfWall } from './lean';
 import { ringResult } from './ring-result';
 import { soundAmong } from './sound-rings';
@@ -37,12 +38,27 @@ function meanOutline(rings: readonly FittedRing[]): Outline | null {
   );
 }
 
+/** The place of the lowest sound ring. */
+function lowestAmong(rings: readonly FittedShots[]): number | undefined {
+  const circles = rings.flatMap(({ outcome }, place) =>
+    outcome.ok && outcome.fit.verdict !== 'notOneCircle' && !outcome.fit.isOnEdge
+      ? { fit: outcome.fit, place }
+      : [],
+  );
+  return soundAmong(circles, true)[0]?.place;
+}
+
 /** All that the object's own shots give. Its place in a schedule depends on the other objects too. */
 export function* objectResult(project: Project, object: SurveyObject): Steps<ObjectResult> {
   const fits = yield* fitObject(project, object);
   const kind = KINDS[object.kind];
-  const rings = object.rings.map((ring, i) => ringResult(object, ring, fits.rings[i]));
-  const shell = object.shell && fits.shell && ringResult(object, object.shell, fits.shell);
+  const metre = 1 / METRES_PER_UNIT[project.unit];
+  const lowest = lowestAmong(fits.rings);
+  const rings = object.rings.map((ring, i) =>
+    ringResult(object, ring, fits.rings[i], { metre, isLowest: i === lowest }),
+  );
+  const shell =
+    object.shell && fits.shell && ringResult(object, object.shell, fits.shell, { metre, isLowest: false });
   const main = mainOf(rings, shell);
   const counted = (main ? [main] : rings).filter(({ points }) => points.some(({ included }) => included));
   const circles = fittedOnly(counted).filter(({ fit }) => fit.verdict !== 'notOneCircle');
@@ -54,7 +70,7 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
 
   const doubtful = counted.filter((result) => verdictOf(result) !== 'good' || foreign.has(result));
   const verdicts = doubtful.map((result) => (foreign.has(result) ? 'checkPoints' : verdictOf(result)));
-  const outside = fittedOnly(counted).filter(({ design }) => design.isOutside);
+  const outside = fittedOnly(counted).filter(({ isOutside }) => isOutside);
   const hasLean = isStack && (kind.sections.includes('lean') || object.design.leanTolerance !== null);
   const lean = !hasLean ? null : main && sound.length > 0 ? leanOfWall(sound[0]) : leanOfStack(sound);
   return {

@@ -1,7 +1,8 @@
 import type { Fit } from '../fitting/fit';
 import { flipFit } from '../fitting/read-fit';
 import { memoize } from '../math/memoize';
-import { KINDS } from '../project/kinds';
+import { hasSection, KINDS } from '../project/kinds';
+import { NO_SHELL_VALUES } from '../project/levels';
 import type { Ring, Shell, SurveyObject } from '../project/objects';
 import type { SurveyPoint } from '../project/project';
 import { compareWithDesign } from './design-comparison';
@@ -9,14 +10,34 @@ import type { FittedRing, RingResult } from './evaluation';
 import type { FittedShots } from './fit-object';
 import { formOf } from './ring-form';
 import { setOutOn } from './set-out';
-import { settlementOf } from './settlement';
+import { profileOfRing, SHOT_NOISE_METRES } from './settlement/of-ring';
+import { allowableBend, judgeSettlement } from './settlement/settlement';
 
 const onceAFit = <Value>(derive: (fit: Fit, points: readonly SurveyPoint[]) => Value) =>
   memoize((fit: Fit) => memoize((points: readonly SurveyPoint[]) => derive(fit, points)));
 
 const flipped = memoize(flipFit);
 const forms = onceAFit(formOf);
-const settlements = onceAFit(settlementOf);
+const edges = new WeakMap<Fit, FittedRing['edge']>();
+const settlements = memoize(({ edge, object, isLowest, metre }: FittedRing) =>
+  typeof edge === 'string'
+    ? null
+    : judgeSettlement(
+        edge,
+        isLowest ? object.design : NO_SHELL_VALUES,
+        object.fitOptions.accuracy ?? SHOT_NOISE_METRES * metre,
+      ),
+);
+// A figure without a limit is not worked out for its mark.
+const tradeMarks = memoize((result: FittedRing): FittedRing['marks'] => {
+  const { kind, design } = result.object;
+  return {
+    settlement:
+      hasSection(kind, 'settlement') && allowableBend(design) && result.isLowest
+        ? result.settlement?.mark
+        : undefined,
+  };
+});
 const setOuts = memoize(({ fit, ring, points }: FittedRing) => setOutOn(fit, ring, points));
 const doubtsOf = memoize(
   ({ suspects, setAside }: Fit) =>
@@ -33,6 +54,7 @@ export function ringResult(
   object: SurveyObject,
   ring: Ring | Shell,
   { points, outcome }: FittedShots,
+  { isLowest, metre }: Pick<FittedRing, 'isLowest' | 'metre'>,
 ): RingResult {
   if (!outcome.ok)
     return { ...outcome, ring, object, points, shape: 'shape' in ring ? ring.shape : 'circle' };
@@ -51,14 +73,27 @@ export function ringResult(
     side: outcome.fit.normal,
     doubts: doubtsOf(fit),
     design: isDesignedAlike ? last.design : compareWithDesign(fit, points, ring, object.design),
+    isLowest,
+    metre,
     get setOut() {
       return setOuts(result);
     },
     get form() {
       return forms(fit)(points);
     },
+    get edge() {
+      const edge = edges.get(fit) ?? profileOfRing(fit, points, metre);
+      edges.set(fit, edge);
+      return edge;
+    },
     get settlement() {
-      return KINDS[object.kind].canSettle ? settlements(fit)(points) : null;
+      return KINDS[object.kind].canSettle ? settlements(result) : null;
+    },
+    get marks() {
+      return tradeMarks(result);
+    },
+    get isOutside() {
+      return result.design.isOutside || Object.values(result.marks).includes('outside');
     },
   };
   lastResults.set(fit, result);

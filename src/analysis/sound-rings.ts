@@ -1,11 +1,14 @@
 import type { Fit } from '../fitting/fit';
 import { LIMITS } from '../fitting/limits';
 import { dot, subtract } from '../math/vector';
-import type { FittedRing } from './evaluation';
 
 const MOST_RADIUS_RATIO = 4;
 /** Sideways, as a share of the difference in height. */
 const MOST_LEAN = 0.1;
+
+interface Fitted {
+  readonly fit: Fit;
+}
 
 function areAlike(first: Fit, second: Fit, isStack: boolean): boolean {
   const [a, b] = [first.withoutSuspects ?? first, second.withoutSuspects ?? second];
@@ -16,7 +19,7 @@ function areAlike(first: Fit, second: Fit, isStack: boolean): boolean {
   return Math.hypot(x, y) < MOST_LEAN * Math.max(radius, Math.abs(z));
 }
 
-const isProven = ({ fit }: FittedRing): boolean =>
+const isProven = ({ fit }: Fitted): boolean =>
   fit.used.length - fit.suspects.length >= LIMITS.leastTestable &&
   !fit.warnings.includes('wideScatter') &&
   !fit.warnings.includes('shortArc');
@@ -25,8 +28,8 @@ const isProven = ({ fit }: FittedRing): boolean =>
  * The rings that make the object, so that stations under a ring name of their own set no lean and no axis.
  * Any three stations lie on a circle, so a ring in doubt must be like some other, wherever rings are alike at all.
  */
-export function soundAmong(circles: readonly FittedRing[], isStack: boolean): FittedRing[] {
-  const hasItsLike = ({ fit }: FittedRing): boolean =>
+export function soundAmong<Ring extends Fitted>(circles: readonly Ring[], isStack: boolean): Ring[] {
+  const hasItsLike = ({ fit }: Fitted): boolean =>
     circles.some((other) => other.fit !== fit && areAlike(fit, other.fit, isStack));
   const kept = circles.filter((result) => isProven(result) || hasItsLike(result));
   const rings = kept.length === circles.length || kept.some(hasItsLike) ? kept : [...circles];

@@ -1,4 +1,5 @@
 import { isWithin, type Scope } from '../project/edit-objects';
+import type { LevelList } from '../project/levels';
 import type { Project } from '../project/project';
 import { evaluate } from './evaluate';
 import type { Evaluation, ObjectResult, RingResult } from './evaluation';
@@ -16,6 +17,8 @@ export interface Subject extends Evaluation {
   readonly rings: readonly RingResult[];
   /** Surfaces that are reported and drawn beside those rings. */
   readonly shells: readonly RingResult[];
+  /** Set where it is about a list of levels. It then has no objects. */
+  readonly levelList?: LevelList;
 }
 
 /** A project of one object is that object, and an object of one ring is that ring. Null where the scope is gone. */

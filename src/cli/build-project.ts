@@ -23,9 +23,10 @@ import { putBack } from '../analysis/put-back';
 import { Failure } from './failure';
 import type { Options } from './options';
 import { readAxisFile, readScheduleFile } from './read-input';
+import { tradeDesign } from './trade-options';
 
 /** Without the options that were not given, so that they leave a stored or default value alone. */
-const given = <Values extends object>(values: Values): Partial<Values> =>
+export const given = <Values extends object>(values: Values): Partial<Values> =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined)) as Partial<Values>;
 
 export const settingsOf = ({
@@ -56,16 +57,15 @@ const idsLabelled = ({ survey }: Project, labels: readonly string[] = []): numbe
     return ids;
   });
 
+export const emptyProject = (file: string): Project =>
+  createProject('', file === '-' ? 'Standard input' : path.parse(file).name, new Date().toISOString());
+
 export function projectOf(
   file: string,
   { points, issues, unit, axisOrder }: PointsRead,
   options: Options,
 ): Project {
-  const empty = createProject(
-    '',
-    file === '-' ? 'Standard input' : path.parse(file).name,
-    new Date().toISOString(),
-  );
+  const empty = emptyProject(file);
   return {
     ...changeSurvey(empty, { points, issues, text: null }),
     unit: options.unit ?? unit ?? empty.unit,
@@ -122,6 +122,7 @@ async function withDesign(project: Project, options: Options): Promise<Project> 
     axisTolerance,
     positionTolerance,
     axis,
+    ...tradeDesign(options),
   });
   const centred = designCenter
     ? editRings(project, null, () => ({ designCenter: fromColumns(designCenter, project.axisOrder) }))
@@ -155,14 +156,17 @@ function withSetOut(project: Project, options: Options): Project {
   );
 }
 
+export const withJobDetails = (project: Project, { job, site, surveyor, date, notes }: Options): Project => ({
+  ...changeSurvey(project, given({ date })),
+  details: { ...project.details, ...given({ job, site, surveyor, notes }) },
+});
+
 export async function computeProject(read: Project, options: Options): Promise<Project> {
-  const { job, site, surveyor, date, notes } = options;
   const now = new Date().toISOString();
   const asked = withFitOptions(read, options);
   // A project file keeps its rings, as it does when a point is excluded beside the result.
   const keepsRings = asked !== read && hasCurrentResult(read) && asked.result !== null;
   const computed = (keepsRings ? refit : compute)(asked, now);
   const fitted = options.keep ? refit(putBack(computed, idsLabelled(read, options.keep)), now) : computed;
-  const project = changeSurvey(withSetOut(await withDesign(fitted, options), options), given({ date }));
-  return { ...project, details: { ...project.details, ...given({ job, site, surveyor, notes }) } };
+  return withJobDetails(withSetOut(await withDesign(fitted, options), options), options);
 }

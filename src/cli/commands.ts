@@ -89,12 +89,19 @@ function write(content: string, file: string | undefined): void {
   }
 }
 
-export async function run(command: Command, file: string, options: Options): Promise<void> {
+const readPoints = async (file: string, options: Options): Promise<Project> =>
+  projectOf(file, await readPointFile(file, options), options);
+
+export async function run(
+  command: Command,
+  file: string,
+  options: Options,
+  read = readPoints,
+): Promise<void> {
   let issues: readonly LineIssue[] = [];
   const asJson = (value: object): string => `${JSON.stringify({ ...value, issues })}\n`;
   try {
-    const project =
-      (await readProjectInput(file, options)) ?? projectOf(file, await readPointFile(file, options), options);
+    const project = (await readProjectInput(file, options)) ?? (await read(file, options));
     issues = project.survey.issues.map(({ line, text, reason }) => ({ line, text, reason }));
     const output = await command(project, options);
     write(typeof output === 'string' ? output : asJson(output), options.out);

@@ -14,6 +14,7 @@ import { axisDirection, tiltOf } from '../fitting/tilt';
 import { capitalised } from '../presentation/format';
 import { objectName, shortName } from '../presentation/titles';
 import { includedOf } from '../project/edit-points';
+import { settlementJson } from './trade-json';
 
 const picked = <Item extends object, Key extends keyof Item>(item: Item, ...keys: Key[]): Pick<Item, Key> =>
   Object.fromEntries(keys.map((key) => [key, item[key]])) as Pick<Item, Key>;
@@ -76,10 +77,7 @@ function ringJson(result: FittedRing, factor: number): object {
     tiltYZpct: tilt.yzPercent,
     axis: fit.isOnEdge ? axisDirection(fit.normal) : null,
     form,
-    settlement: settlement && {
-      ...settlement,
-      stations: settlement.stations.map(({ point, ...level }) => ({ label: point.label, ...level })),
-    },
+    settlement: settlement && settlementJson(settlement),
     design: design.axis ?? undefined,
     deviations: deviations(result),
     residuals: residuals(result, factor),

@@ -1,6 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { CommanderError } from 'commander';
 import { fitCommand, pointsCommand, run } from './commands';
+import { withLevelsCommand } from './levels';
 import { createProgram } from './options';
 
 const WRONG_CALL = 2;
@@ -13,10 +14,12 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   if (error.code !== 'EPIPE') throw error;
 });
 
-createProgram(
+const program = createProgram(
   (file, options) => run(fitCommand, file, options),
   (file, options) => run(pointsCommand, file, options),
-)
+);
+
+withLevelsCommand(program)
   .parseAsync()
   .catch((error: unknown) => {
     if (!(error instanceof CommanderError)) throw error;

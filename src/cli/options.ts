@@ -5,15 +5,18 @@ import { EXPORT_KINDS, type ExportKind } from '../formats/writing/exports';
 import { APP_VERSION } from '../presentation/app';
 import { grouped } from '../presentation/format';
 import { KIND_NAMES, type Kind } from '../project/kinds';
+import type { LevelList } from '../project/levels';
 import { MAX_PARTS, MIN_PARTS } from '../project/objects';
 import { GROUPING_RULES, type Grouping, type JobDetails } from '../project/project';
 import { MAX_DECIMALS, type Settings } from '../project/settings';
 import { idList, number, oneOf, orRefuse, positive, triple, whole } from './arguments';
 import { designFileOptions, readingOptions, type ReadingOptions } from './reading-options';
+import { tradeOptions, type TradeOptions } from './trade-options';
 
 export type Options = Partial<
   ReadingOptions &
     JobDetails &
+    TradeOptions &
     Pick<FitOptions, 'method' | 'plane'> &
     Pick<Settings, 'decimals' | 'residualUnit' | 'angleUnit' | 'paper'> &
     Record<'flip' | 'clockwise' | 'straddle' | 'cylinder' | 'cone' | 'sphere' | 'ids', boolean> &
@@ -26,6 +29,8 @@ export type Options = Partial<
     > &
     Record<'exclude' | 'keep' | 'code', string[]> & {
       designCenter: [number, number, number];
+      diameter: number;
+      elevationUnit: LevelList['elevationUnit'];
       kind: Kind | 'auto';
       rings: Grouping['rule'];
       export: ExportKind;
@@ -98,7 +103,10 @@ const fitOptions = (command: Command): Command =>
     .option('--decimals <n>', 'default: 3', whole(0, MAX_DECIMALS))
     .option('--threshold <factor>', 'highlight above this times the RMSE (default: 3)', positive)
     .addOption(oneOf('--separator <name>', 'in TXT (default: comma)', ['comma', 'space']))
-    .option('--no-ids', 'leave the IDs out of TXT')
+    .option('--no-ids', 'leave the IDs out of TXT');
+
+export const reportOptions = (command: Command): Command =>
+  command
     .addOption(oneOf('--residual-unit <unit>', 'default: mm, or in with feet', ['mm', 'in']))
     .addOption(oneOf('--angle-unit <unit>', 'in text and reports (default: deg)', ['deg', 'gon']))
     .addOption(oneOf('--paper <size>', 'default: a4', ['a4', 'letter']))
@@ -116,7 +124,7 @@ export function createProgram(fit: Action, points: Action): Command {
     .version(APP_VERSION)
     .exitOverride();
   const fitting = program.command('fit').description('the fit, as readable text');
-  fitOptions(designFileOptions(readingOptions(fitting))).action(fit);
+  tradeOptions(reportOptions(fitOptions(designFileOptions(readingOptions(fitting))))).action(fit);
   readingOptions(program.command('points').description('the points as they were read')).action(points);
   return program;
 }

@@ -128,6 +128,9 @@ export function createFormat(
   };
 }
 
+export const inResidualUnit = ({ residualUnit }: Format): string =>
+  `in ${residualUnit === 'in' ? 'inches' : residualUnit}`;
+
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** `6 Jan 2027`, which no country reads two ways. */

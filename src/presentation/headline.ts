@@ -116,6 +116,7 @@ export function designOutcome(subject: Subject, format: Format): Statement[] {
     : siteFindings(subject);
   const marks = [
     ...fittedOnly(rings).flatMap(({ design }) => [design.radialMark, design.planeMark, design.axisMark]),
+    ...fittedOnly(rings).flatMap((result) => Object.values(result.marks)),
     ...(isWhole ? objects : []).flatMap(({ lean, placement }) => [lean?.mark, placement?.mark]),
   ];
   const isAllChecked = rings.every(({ ok }) => ok) && scheduleStatements(subject, format).length === 0;

@@ -3,6 +3,7 @@ import type { FitOptions } from '../fitting/fit';
 import { present, type FactSection } from './facts';
 import type { Format } from './format';
 import { targetOffsetSummary } from './option-summaries';
+import { levelListMethod } from './trades/level-list';
 
 const METHOD_NAMES = {
   auto: 'Taubin, allowing for an oval, taper or lean that is beyond doubt',
@@ -20,7 +21,8 @@ const PLANE_NAMES = {
 export const METHOD_BASIS =
   'Each point is tested against a fit without it, at 1% false alarms a ring. Suspect points stay in the fit unless they are shown as excluded or set aside. Intervals are 95% and allow for an unseen oval, taper or lean. Tolerances are those entered for this job.';
 
-export function methodFacts({ objects, rings }: Subject, format: Format): FactSection {
+export function methodFacts({ objects, rings, levelList }: Subject, format: Format): FactSection {
+  if (levelList) return levelListMethod(format);
   const ofEach = (describe: (options: FitOptions) => string): string =>
     [...new Set(objects.map(({ object }) => describe(object.fitOptions)))].join('; or, by object, ');
   const hasOwnOffsets = rings.some(({ points }) =>

@@ -1,6 +1,7 @@
 import { setAsideIn, type ObjectResult, type RingResult } from '../analysis/evaluation';
 import { narrowed, type Subject } from '../analysis/subject';
 import { mapInSteps, type Steps } from '../math/steps';
+import type { LevelList } from '../project/levels';
 import type { SurveyPoint } from '../project/project';
 import { present, sentences, type Fact, type FactSection, type Statement } from './facts';
 import { grouped, type Format } from './format';
@@ -16,10 +17,13 @@ import { offsetNote, secondCircleFacts, startNote } from './ring/set-out-facts';
 import { needsChecking, siteFacts } from './site/site-facts';
 import { arranged } from './tables/arrange';
 import { notSurveyedTable, objectTable } from './tables/object-table';
-import { divisionTable, residualTables, settlementTable } from './tables/point-tables';
+import { divisionTable, residualTables } from './tables/point-tables';
 import { gravityOf, ringTable } from './tables/ring-table';
 import { headingOf, type Table, type TableRow } from './tables/table';
 import { groupingSentence, subjectTitle } from './titles';
+import { levelListResult } from './trades/level-list';
+import { tradeFigures } from './trades/trade-figures';
+import { LEVELS } from './words/levels';
 
 export interface PrintedTable extends Pick<Table, 'title' | 'note' | 'nameHeading'> {
   readonly headings: readonly string[];
@@ -79,11 +83,7 @@ function ringContents(result: RingResult, whole: ObjectResult | null, format: Fo
       secondCircleFacts(result, format),
     ],
     plots: () => ringPlots(result, format),
-    tables: [
-      ...Object.values(residualTables(result, format)),
-      settlementTable(result, format),
-      { ...divisionTable(result, format), note },
-    ],
+    tables: [...Object.values(residualTables(result, format)), { ...divisionTable(result, format), note }],
   };
 }
 
@@ -139,25 +139,48 @@ function partsOf(subject: Subject, most: number): { ids: number[]; isAbridged: b
   return { ids, isAbridged: objects.length < subject.objects.length || detailed.length < rings.length };
 }
 
+function* levelsChapter(list: LevelList, format: Format): Steps<Chapter> {
+  const { headline, figure } = levelListResult(list, format);
+  return {
+    title: LEVELS.title,
+    answer: headline.answer,
+    statements: headline.following,
+    sections: present([figure?.section]),
+    plots: () => figure?.plots() ?? [],
+    tables: figure?.table ? [yield* printed(figure.table, Infinity)] : [],
+  };
+}
+
 export function* outlineOf(subject: Subject, format: Format, limits: OutlineLimits): Steps<Outline> {
+  if (subject.levelList)
+    return { chapters: [yield* levelsChapter(subject.levelList, format)], leftOut: { title: '', facts: [] } };
   const { ids, isAbridged } = partsOf(subject, limits.chapters);
   const abridged =
     isAbridged &&
     `Only those with a finding, a doubt or a shot left out are shown in full: the worst ${limits.chapters} at most.`;
   const chapters: Chapter[] = [];
+  const told = new Set<string>();
   const shown = new Set<RingResult | null>();
   for (const part of [subject, ...present(ids.map((id) => narrowed({ ...subject, plainFit: null }, id)))]) {
     const { leading, answer, following } = headlineOf(part, format);
     const { sections, plots, whole, tables: ofPoints } = contentsOf(part, abridged, format);
     const tables = whole ? [yield* printed(whole, Infinity)] : [];
+    // An object tells the figures of its lowest ring, which then need not repeat them.
+    const figures = tradeFigures(part, format).filter(
+      ({ section }) => !told.has(`${part.object?.object.id} ${section.title}`),
+    );
+    if (!part.ring) for (const { section } of figures) told.add(`${part.object?.object.id} ${section.title}`);
+    for (const { table } of figures) if (table) tables.push(yield* printed(table, Infinity));
     for (const table of ofPoints) if (table.count > 0) tables.push(yield* printed(table, limits.rows));
     shown.add(part.ring);
     chapters.push({
       title: subjectTitle(part),
       answer,
       statements: [...leading, ...following],
-      sections: sections.filter(({ facts }) => facts.length > 0),
-      plots,
+      sections: [...sections, ...figures.map(({ section }) => section)].filter(
+        ({ facts }) => facts.length > 0,
+      ),
+      plots: () => [...plots(), ...figures.flatMap((figure) => figure.plots())],
       tables,
     });
   }

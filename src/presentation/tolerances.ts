@@ -3,6 +3,7 @@ import type { Lean } from '../analysis/lean';
 import { KINDS } from '../project/kinds';
 import { present, sentences, type Fact, type Remedy, type Statement } from './facts';
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from './format';
+import { tradeFindings } from './trades/trade-figures';
 
 const ringsNamed = (results: readonly FittedRing[]): string =>
   `${capitalised(KINDS[results[0].object.kind].words.ring)}${results.length === 1 ? '' : 's'} ${namesOf(results.map(({ ring }) => ring.name))}`;
@@ -26,6 +27,7 @@ export function outsideRemark(rings: readonly FittedRing[], whole?: ObjectResult
     whole?.placement?.mark === 'outside' && 'in position',
     whole?.lean?.mark === 'outside' && `in ${KINDS[whole.object.kind].words.lean.toLowerCase()}`,
     ...limitsPassed(rings).map(({ words }) => words),
+    rings.some(({ marks }) => marks.settlement === 'outside') && 'in settlement',
   ]);
   return passed.length > 0 && `Outside tolerance, ${passed.join(' and ')}`;
 }
@@ -97,12 +99,13 @@ export function findingsOf(
   return present([
     unsureAxis(rings, format),
     outsideStatement(detail, aside.length > 0 ? [exclude] : []),
+    ...tradeFindings(rings, format),
     closeLean(whole?.lean, leanWord),
   ]);
 }
 
 /** It names what was checked, and passes nothing while a ring could not be. */
-export function toleranceFact({ object, counted, outside }: ObjectResult): Fact | null {
+export function toleranceFact({ object, counted }: ObjectResult): Fact | null {
   const { radialTolerance, planeTolerance, axisTolerance, axis } = object.design;
   const checked = present([
     radialTolerance !== null && 'radial',
@@ -110,6 +113,7 @@ export function toleranceFact({ object, counted, outside }: ObjectResult): Fact 
     axisTolerance !== null && axis !== null && 'from the axis',
   ]);
   if (checked.length === 0) return null;
+  const outside = fittedOnly(counted).filter(({ design }) => design.isOutside);
   const unfitted = counted.length - fittedOnly(counted).length;
   const { ring } = KINDS[object.kind].words;
   return {

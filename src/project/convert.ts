@@ -129,6 +129,7 @@ export function convertUnit(project: Project, unit: LengthUnit): Project {
         design: {
           ...converted(design, TOLERANCES, times(factor)),
           radius: design.radius && convert(design.radius),
+          shellHeight: design.shellHeight && convert(design.shellHeight),
           axis: design.axis && scaled(design.axis),
         },
       }),

@@ -1,13 +1,17 @@
 import type { FitContext } from '../fitting/fit';
 
 /** A figure that can head a result. */
-export type Figure = 'radius' | 'diameter' | 'lean' | 'axis' | 'position' | 'count';
+export type Figure = 'radius' | 'diameter' | 'lean' | 'axis' | 'position' | 'count' | 'settlement';
 
-export type DesignField = 'center' | 'planeTolerance' | 'leanTolerance' | 'axis' | 'positionTolerance';
+export type DesignField =
+  'center' | 'planeTolerance' | 'leanTolerance' | 'axis' | 'positionTolerance' | 'shell';
+
+/** What a trade delivers beside the fit, each with its facts, plots and table. */
+export const TRADE_SECTIONS = ['settlement'] as const;
+export type TradeSection = (typeof TRADE_SECTIONS)[number];
 
 /** A block of facts about one ring, on its screen and in the report. */
-export type SectionName =
-  'circle' | 'position' | 'design' | 'lean' | 'plane' | 'coverage' | 'form' | 'settlement';
+export type SectionName = 'circle' | 'position' | 'design' | 'lean' | 'plane' | 'coverage' | 'form';
 
 const PLAIN_WORDS = {
   ring: 'ring',
@@ -31,7 +35,7 @@ export interface KindRow {
   readonly answer: { readonly ofRing: Figure; readonly ofRings: Figure };
   /** Offered beside the design radius and its tolerance, which every kind has. */
   readonly designFields: readonly DesignField[];
-  readonly sections: readonly SectionName[];
+  readonly sections: readonly (SectionName | TradeSection)[];
   readonly words: typeof PLAIN_WORDS & { readonly noun: string; readonly examples: string };
 }
 
@@ -52,7 +56,7 @@ const ROWS = {
     canSettle: true,
     placedAt: 'middle',
     answer: { ofRing: 'radius', ofRings: 'radius' },
-    designFields: ['center', 'planeTolerance', 'leanTolerance'],
+    designFields: ['center', 'planeTolerance', 'leanTolerance', 'shell'],
     sections: ['circle', 'position', 'design', 'lean', 'coverage', 'form', 'settlement'],
     words: {
       ...PLAIN_WORDS,
@@ -146,3 +150,5 @@ const ROWS = {
 export type Kind = keyof typeof ROWS;
 export const KINDS: Readonly<Record<Kind, KindRow>> = ROWS;
 export const KIND_NAMES = Object.keys(ROWS) as Kind[];
+
+export const hasSection = (kind: Kind, name: TradeSection): boolean => KINDS[kind].sections.includes(name);

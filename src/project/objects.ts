@@ -2,6 +2,7 @@ import type { FitOptions, PlaneKind, Shape } from '../fitting/fit';
 import type { Vec } from '../math/vector';
 import type { Kind } from './kinds';
 import type { AxisStation } from './project';
+import { NO_SHELL_VALUES, type ShellValues } from './levels';
 
 export const MIN_PARTS = 2;
 export const MAX_PARTS = 3600;
@@ -53,7 +54,7 @@ export interface Shell extends Ring {
   readonly ends: readonly [number, number] | null;
 }
 
-export interface Design {
+export interface Design extends ShellValues {
   readonly radius: number | null;
   readonly radialTolerance: number | null;
   readonly planeTolerance: number | null;
@@ -112,6 +113,7 @@ export const NO_DESIGN: Design = {
   positionTolerance: null,
   axis: null,
   axisStatesOrder: false,
+  ...NO_SHELL_VALUES,
 };
 
 export const createRing = (id: number, name: string): Ring => ({

@@ -3,6 +3,7 @@ import type { Vec } from '../math/vector';
 import type { AxisOrder } from './axis-order';
 import { createObject, createRing, type Ring, type SurveyObject } from './objects';
 import type { LengthUnit } from './units';
+import type { LevelList } from './levels';
 
 export const MAX_POINTS = 10_000;
 export const MAX_NAME_LENGTH = 60;
@@ -135,6 +136,7 @@ export interface Project {
   /** Never empty. */
   readonly objects: readonly SurveyObject[];
   readonly schedule: Schedule | null;
+  readonly levelList: LevelList | null;
   readonly result: ResultStamp | null;
 }
 
@@ -164,6 +166,7 @@ export const createProject = (id: string, name: string, now: string): Project =>
   grouping: AUTOMATIC,
   objects: [createObject(FIRST_RING + 1, '1', [createRing(FIRST_RING, '1')])],
   schedule: null,
+  levelList: null,
   result: null,
 });
 

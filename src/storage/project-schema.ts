@@ -13,6 +13,7 @@ import {
 import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES, type Project } from '../project/project';
 import { LENGTH_UNITS } from '../project/units';
 import { hasUniqueIds, Piles, Points, Stations } from './stored-points';
+import { ELEVATION_UNITS, MAX_LEVELS_TEXT } from '../project/levels';
 
 const Finite = v.pipe(v.number(), v.finite());
 const Whole = v.pipe(v.number(), v.integer());
@@ -44,7 +45,23 @@ const FitOptions = v.object({
   normalOffset: Finite,
 });
 
+const SHELL_VALUES = { shellHeight: Length, yieldStrength: Length, modulus: Length };
+
+const LevelList = v.object({
+  ...SHELL_VALUES,
+  text: v.string(),
+  unit: v.picklist(LENGTH_UNITS),
+  elevationUnit: orNull(v.picklist(ELEVATION_UNITS)),
+  levels: v.pipe(
+    v.array(v.object({ label: v.string(), bearingDeg: Finite, height: Finite })),
+    v.maxLength(MAX_LEVELS_TEXT),
+  ),
+  diameter: Length,
+  accuracy: Length,
+});
+
 const Design = v.object({
+  ...SHELL_VALUES,
   radius: Length,
   radialTolerance: Length,
   planeTolerance: Length,
@@ -135,6 +152,7 @@ const Stored = v.object({
     axes: v.array(Stations),
   }),
   schedule: orNull(Schedule),
+  levelList: orNull(LevelList),
   result: v.nullable(
     v.object({ computedAt: v.string(), inputHash: v.string(), radius: v.nullable(Finite), isPlainFit: Flag }),
   ),

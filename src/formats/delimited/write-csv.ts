@@ -3,7 +3,14 @@ import { mapInSteps, type Steps } from '../../math/steps';
 import type { Format } from '../../presentation/format';
 import { NOT_SURVEYED, objectTable } from '../../presentation/tables/object-table';
 import { pointListing } from '../../presentation/tables/point-listing';
-import { headingOf, REMARK_HEADING, type Table, type TableRow } from '../../presentation/tables/table';
+import {
+  headingOf,
+  PART_HEADING,
+  REMARK_HEADING,
+  type Table,
+  type TableRow,
+} from '../../presentation/tables/table';
+import type { PartTable } from '../../presentation/trades/trade-tables';
 import { textCell } from '../writing/cells';
 
 // The mark at the start makes Excel read the file as UTF-8.
@@ -20,10 +27,11 @@ const bare = (figure: string): string => figure.replace(/^\+|°$| gon$/g, '');
 const lineOf = ({ name, figures, remark = '' }: Omit<TableRow, 'key'>): string =>
   [textCell(name), ...figures.map(bare), textCell(remark)].join();
 
+const csvHeadings = ({ columns }: Table): string[] =>
+  columns.map((column) => headingOf({ ...column, unit: column.csvUnit ?? column.unit }));
+
 export function* tableCsv(table: Table, moreRows: readonly Omit<TableRow, 'key'>[] = []): Steps<string> {
-  const headings = table.columns.map((column) =>
-    headingOf({ ...column, unit: column.csvUnit ?? column.unit }),
-  );
+  const headings = csvHeadings(table);
   const lines = yield* mapInSteps(table.first(table.count), (index) => lineOf(table.row(index)));
   return asCsv([[table.nameHeading, ...headings, REMARK_HEADING].join(), ...lines, ...moreRows.map(lineOf)]);
 }
@@ -35,4 +43,26 @@ export function objectsCsv(subject: Subject, format: Format): Steps<string> {
     table,
     subject.schedule?.notSurveyed.map(({ name }) => ({ name, figures, remark: NOT_SURVEYED })),
   );
+}
+
+/** Like tables in one file. With several, a last column says which part each row is of. */
+export function* partsCsv(parts: readonly PartTable[]): Steps<string> {
+  if (parts.length === 1) return yield* tableCsv(parts[0].table);
+  const headings = [...new Set(parts.flatMap(({ table }) => csvHeadings(table)))];
+  const lines = yield* mapInSteps(
+    parts,
+    ({ part, table }) => {
+      const own = csvHeadings(table);
+      return table.first(table.count).map((index) => {
+        const row = table.row(index);
+        const figures = headings.map((heading) => row.figures[own.indexOf(heading)] ?? '');
+        return `${lineOf({ ...row, figures })},${textCell(part)}`;
+      });
+    },
+    1,
+  );
+  return asCsv([
+    [parts[0].table.nameHeading, ...headings, REMARK_HEADING, PART_HEADING].join(),
+    ...lines.flat(),
+  ]);
 }

@@ -6,9 +6,15 @@ import { instrumentFailureStatement } from '../../presentation/instrument-files'
 import { NO_SECOND_CIRCLE } from '../../presentation/ring/set-out-facts';
 import { ringTable } from '../../presentation/tables/ring-table';
 import { partTitle } from '../../presentation/titles';
+import {
+  isTradeFile,
+  NO_TRADE_TABLE,
+  tradeFilesOf,
+  tradeTables,
+} from '../../presentation/trades/trade-tables';
 import type { Settings } from '../../project/settings';
 import { pointLinesInSteps } from '../delimited/point-lines';
-import { objectsCsv, pointsCsv, tableCsv } from '../delimited/write-csv';
+import { objectsCsv, partsCsv, pointsCsv, tableCsv } from '../delimited/write-csv';
 import { writeDxf } from '../dxf/write-dxf';
 import { writeGsiInSteps } from '../gsi/write-gsi';
 import { writeReport } from '../report/report';
@@ -26,6 +32,7 @@ const KINDS = {
   csv: ['residuals', 'csv', 'text/csv'],
   rings: ['rings', 'csv', 'text/csv'],
   objects: ['objects', 'csv', 'text/csv'],
+  settlement: ['settlement', 'csv', 'text/csv'],
   gsi: ['set-out', 'gsi', 'text/plain'],
   sdr: ['set-out', 'sdr', 'text/plain'],
   dxf: ['drawing', 'dxf', 'application/dxf'],
@@ -41,6 +48,7 @@ export type Exported =
 function* contentOf(kind: ExportKind, subject: Subject, settings: Settings): Steps<string | InstrumentFile> {
   const { project } = subject;
   const format = createFormat(project, settings);
+  if (isTradeFile(kind)) return yield* partsCsv(tradeTables(kind, subject, format));
   switch (kind) {
     case 'txt':
       return `${yield* pointLinesInSteps(pointsToSetOut(subject, 'table'), format, settings)}\n`;
@@ -63,14 +71,18 @@ function* contentOf(kind: ExportKind, subject: Subject, settings: Settings): Ste
   }
 }
 
-function obstacleTo(kind: ExportKind, subject: Subject): Statement | null {
+function obstacleTo(kind: ExportKind, subject: Subject, settings: Settings): Statement | null {
+  if (isTradeFile(kind))
+    return tradeFilesOf(subject, createFormat(subject.project, settings)).includes(kind)
+      ? null
+      : NO_TRADE_TABLE;
   const isPointList = kind === 'txt' || kind === 'gsi' || kind === 'sdr';
   if (!isPointList) return kind === 'dxf' ? excessToSetOut(subject) : null;
   return excessToSetOut(subject) ?? (lacksPointsToSetOut(subject) ? NO_SECOND_CIRCLE : null);
 }
 
 export function* writeExportInSteps(kind: ExportKind, subject: Subject, settings: Settings): Steps<Exported> {
-  const problem = obstacleTo(kind, subject);
+  const problem = obstacleTo(kind, subject, settings);
   if (problem) return { ok: false, problem };
   const written = yield* contentOf(kind, subject, settings);
   if (typeof written !== 'string' && !written.ok)

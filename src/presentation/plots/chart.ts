@@ -19,6 +19,8 @@ export interface Series {
   readonly ink: Ink;
   readonly name?: string;
   readonly joined?: boolean;
+  /** A line to draw in place of the one through the marks. */
+  readonly path?: readonly Spot[];
   readonly dashed?: boolean;
   readonly labelled?: boolean;
 }
@@ -44,6 +46,10 @@ function extentOf(values: readonly number[]): [number, number] {
   return [low - margin, high + margin];
 }
 
+/** The ticks of an axis that runs once round. */
+export const quarterTurns = (angleScale: number): number[] =>
+  [0, 90, 180, 270, 360].map((degrees) => degrees * angleScale);
+
 const tickText = (value: number): string => String(Number(value.toPrecision(12)));
 
 /** A name goes above its mark, or below one in a dip, where the line would cross it. */
@@ -57,7 +63,7 @@ function besideLine(mark: Mark, marks: readonly Mark[], bottom: number): Spot {
 
 export function chart({ title, description, xName, yName, series, xTicks, zero, tolerance }: Chart): Plot {
   const bottom = TOP + (zero === 'both' ? RIGHT - LEFT : zero === 'x' ? 220 : 150);
-  const all = series.flatMap(({ marks }) => marks);
+  const all = series.flatMap(({ marks, path = [] }) => [...marks, ...path]);
   let xDomain = xTicks
     ? [xTicks[0], xTicks[xTicks.length - 1]]
     : extentOf([...all.map(({ x }) => x), ...(zero === 'y' ? [] : [0])]);
@@ -89,6 +95,7 @@ export function chart({ title, description, xName, yName, series, xTicks, zero, 
   const placed = series.map((each) => ({
     ...each,
     marks: each.marks.map((mark) => ({ ...mark, x: x(mark.x), y: y(mark.y) })),
+    path: each.path?.map((spot) => ({ x: x(spot.x), y: y(spot.y) })),
   }));
   const labelled = placed.flatMap((each) => (each.labelled ? each.marks : []));
   const named = series.filter(({ name }) => name);
@@ -106,8 +113,8 @@ export function chart({ title, description, xName, yName, series, xTicks, zero, 
       : []),
     { d: [...across.map(upright), ...up.map(level)].join(''), ink: 'hairline', width: 0.6 },
     { d: (zero === 'y' ? '' : upright(0)) + (zero === 'x' ? '' : level(0)), ink: 'secondary', width: 1 },
-    ...placed.flatMap(({ marks, ink, joined, dashed }) => [
-      { d: joined ? line(marks) : '', ink, width: 1.2, dashed },
+    ...placed.flatMap(({ marks, path, ink, joined, dashed }) => [
+      { d: line(path ?? (joined ? marks : [])), ink, width: 1.2, dashed },
       ...markStrokes(marks, ink),
     ]),
     ...named.map(({ ink, dashed }, i) => ({ d: `M${legendX(i)} 10h20`, ink, width: 2, dashed })),

@@ -2,10 +2,10 @@ import type { FittedRing } from '../../analysis/evaluation';
 import { isOnWall } from '../../analysis/ring-form';
 import type { Fit } from '../../fitting/fit';
 import { dot, subtract } from '../../math/vector';
-import { KINDS } from '../../project/kinds';
+import { hasSection } from '../../project/kinds';
 import { grouped, type Format } from '../format';
 import { referenceOf } from '../ring/point-remarks';
-import { chart } from './chart';
+import { chart, quarterTurns } from './chart';
 import { beyond, DIAL_MIDDLE as MIDDLE, DIAL_RADIUS as RADIUS, dialOf, polar } from './dial';
 import {
   line,
@@ -135,18 +135,12 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
     const marks = drawn(outOfPlane).map((i) =>
       markAt(i, { x: angles[i] * format.angleScale, y: outOfPlane[i] * format.residualScale }, 'outOfPlane'),
     );
-    const isSettlement =
-      KINDS[kind].sections.includes('settlement') && fit.plane === 'free' && !!result.settlement;
     return chart({
-      title: isSettlement
-        ? 'Settlement about the rigid tilt'
-        : fit.plane === 'level'
-          ? 'Heights about their mean'
-          : 'Out of plane',
+      title: fit.plane === 'level' ? 'Heights about their mean' : 'Out of plane',
       description: `Unrolled round the ring, ${view}. Positive is ${dial.isSteep ? 'along the normal' : fit.normal.z > 0 ? 'up' : 'down'}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
       xName: `Clockwise from ${origin}, ${format.angleUnit}`,
       yName: format.residualUnit,
-      xTicks: [0, 90, 180, 270, 360].map((degrees) => degrees * format.angleScale),
+      xTicks: quarterTurns(format.angleScale),
       zero: 'y',
       tolerance: tolerance ? tolerance * format.residualScale : null,
       series: [{ marks, ink: 'tint', joined: marks.length <= JOINED_UP_TO, labelled: true }],
@@ -171,6 +165,9 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
   }
 
   if (fit.shape !== 'circle') return [alongTheAxis(), roundness()];
-  // Heights on a wall only show where the surveyor aimed.
-  return isOnWall(fit) && design.planeTolerance === null ? [roundness()] : [roundness(), unrolled()];
+  // Heights on a wall only show where the surveyor aimed, and settlement has a plot of its own.
+  const hasOwnPlot = hasSection(kind, 'settlement') && result.settlement !== null;
+  return (isOnWall(fit) || hasOwnPlot) && design.planeTolerance === null
+    ? [roundness()]
+    : [roundness(), unrolled()];
 }

@@ -1,5 +1,4 @@
 import type { FittedRing } from '../../analysis/evaluation';
-import type { Settlement } from '../../analysis/settlement';
 import { add, bearingOf } from '../../math/vector';
 import { present, type Fact, type FactSection } from '../facts';
 import type { Format } from '../format';
@@ -46,31 +45,5 @@ export function formFacts(result: FittedRing, format: Format): FactSection {
       levels && { label: 'Crown level', value: format.length(levels.crown) },
       levels && { label: 'Invert level', value: format.length(levels.invert) },
     ]),
-  };
-}
-
-export function settlementFacts(
-  { amplitude, lowBearingDeg, stations }: Settlement,
-  format: Format,
-): FactSection {
-  const worst = (key: 'u' | 's') =>
-    stations.reduce((most, station) =>
-      Math.abs(station[key] ?? 0) > Math.abs(most[key] ?? 0) ? station : most,
-    );
-  const isLevel = Number(format.residual(amplitude)) === 0;
-  return {
-    title: 'Settlement',
-    facts: [
-      {
-        label: 'Rigid tilt, amplitude',
-        value: format.small(amplitude),
-        note: isLevel ? undefined : `Lowest on bearing ${format.bearing(lowBearingDeg)}`,
-      },
-      ...(['u', 's'] as const).map((key) => ({
-        label: `Largest ${key.toUpperCase()}`,
-        value: format.signedSmall(worst(key)[key] ?? 0),
-        note: `At ${worst(key).point.label}`,
-      })),
-    ],
   };
 }

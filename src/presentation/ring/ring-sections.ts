@@ -5,7 +5,7 @@ import type { Format } from '../format';
 import { leanFacts, positionFactsOf } from '../object/object-facts';
 import { circleFacts, coverageFacts, outlineFacts, planeFacts } from './circle-facts';
 import { designFacts } from './design-facts';
-import { formFacts, settlementFacts } from './form-facts';
+import { formFacts } from './form-facts';
 import { surfaceFacts } from './surface-facts';
 
 /** `whole` is the object, where this ring is all of it. */
@@ -40,10 +40,6 @@ const SECTIONS: Record<SectionName, { readonly tab: 'fit' | 'form'; readonly des
     ],
   },
   form: { tab: 'form', describe: (result, format) => [formFacts(result, format)] },
-  settlement: {
-    tab: 'form',
-    describe: ({ settlement }, format) => [settlement && settlementFacts(settlement, format)],
-  },
 };
 
 /** The sections that the ring's kind asks for, in its order, on one tab of the screen or all of them. */
@@ -54,6 +50,7 @@ export const ringSections = (
   tab?: 'fit' | 'form',
 ): FactSection[] =>
   KINDS[result.object.kind].sections
+    .filter((name): name is SectionName => name in SECTIONS)
     .map((name) => SECTIONS[name])
     .filter((section) => section.tab === (tab ?? section.tab))
     .flatMap(({ describe }) => present(describe(result, format, whole)))

@@ -1,18 +1,14 @@
 import type { FittedRing, RingResult } from '../../analysis/evaluation';
-import type { Settlement } from '../../analysis/settlement';
 import { allIndexes, includedIndexes } from '../../math/cloud';
 import { memoize } from '../../math/memoize';
 import type { Vec } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
 import type { SurveyPoint } from '../../project/project';
 import { present } from '../facts';
-import type { Format } from '../format';
+import { inResidualUnit, type Format } from '../format';
 import { outOfPlaneName, referenceOf, remarkOn } from '../ring/point-remarks';
-import { bearingColumn, coordinateColumns, tableOf, type Column, type Table } from './table';
+import { coordinateColumns, tableOf, type Column, type Table } from './table';
 import { worstFirst } from './worst-first';
-
-const inResidualUnit = ({ residualUnit }: Format): string =>
-  `in ${residualUnit === 'in' ? 'inches' : residualUnit}`;
 
 /** Radial first. It counts from the design circle where there is one, as the plots and the tolerance do. */
 export function residualColumns(result: RingResult, format: Format): Column<number>[] {
@@ -102,18 +98,4 @@ export const divisionTable = ({ setOut, object }: FittedRing, format: Format): T
     items: setOut.points,
     columns: coordinateColumns((point: Vec) => point, format, true),
     describe: ({ label }, key) => ({ key, name: label }),
-  });
-
-export const settlementTable = (result: FittedRing, format: Format): Table =>
-  tableOf<Settlement['stations'][number]>({
-    title: `Settlement ${inResidualUnit(format)}, clockwise`,
-    note: 'U is the height above the rigid tilt. S is U less the mean of its two neighbours.',
-    nameHeading: 'ID',
-    items: (KINDS[result.object.kind].sections.includes('settlement') && result.settlement?.stations) || [],
-    columns: [
-      bearingColumn(({ bearingDeg }) => bearingDeg, format, true),
-      { name: 'U', unit: format.residualUnit, isMain: true, value: ({ u }) => u, print: format.residual },
-      { name: 'S', unit: format.residualUnit, isMain: true, value: ({ s }) => s, print: format.residual },
-    ],
-    describe: ({ point }) => ({ key: point.id, name: point.label }),
   });

@@ -42,7 +42,7 @@ export function gravityOf(result: RingResult): number {
   const { design, fit, object, points } = result;
   const share = (value: number, tolerance: number | null): number =>
     Math.abs(value) / (tolerance ?? Infinity);
-  if (design.isOutside)
+  if (result.isOutside)
     return (
       3 +
       Math.max(

@@ -71,6 +71,7 @@ export function tableOf<Item>({ items, describe, ...table }: Description<Item>):
 }
 
 export const REMARK_HEADING = 'Remark';
+export const PART_HEADING = 'Of';
 
 export const headingOf = ({ name, unit }: Heading): string => (unit ? `${name} ${unit}` : name);
 
@@ -99,4 +100,17 @@ export const bearingColumn = <Item>(
   isMain,
   value,
   print: format.bearing,
+});
+
+/** A signed figure in millimetres or inches. */
+export const smallColumn = <Item>(
+  name: string,
+  value: Column<Item>['value'],
+  format: Format,
+): Column<Item> => ({
+  name,
+  unit: format.residualUnit,
+  isMain: true,
+  value,
+  print: format.residual,
 });

@@ -36,6 +36,7 @@ interface Listed {
   readonly site: string;
   readonly updatedAt: string;
   readonly pointCount: number;
+  readonly levelCount?: number;
   readonly ringCount: number;
   readonly objectCount: number;
   readonly kind: Kind | null;
@@ -53,5 +54,10 @@ function resultOf({ ringCount, objectCount, kind, computed, radius }: Listed, fo
 export const projectDetail = (listed: Listed, format: Format): string =>
   present([
     present([listed.job, listed.site]).join(' · '),
-    [countOf(listed.pointCount, 'point'), resultOf(listed, format), formatDate(listed.updatedAt)].join(' · '),
+    [
+      ...(listed.levelCount && listed.pointCount === 0
+        ? [countOf(listed.levelCount, 'tank level')]
+        : [countOf(listed.pointCount, 'point'), resultOf(listed, format)]),
+      formatDate(listed.updatedAt),
+    ].join(' · '),
   ]).join('\n');

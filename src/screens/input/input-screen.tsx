@@ -16,6 +16,7 @@ import { Group, Heading } from '../../ui/group';
 import { Stacked } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { TableHead, TableRow } from '../../ui/table';
+import { LevelsEntry } from '../levels/levels-entry';
 import { Statements } from '../results/statement-view';
 import { useCoordinateLayout } from '../shared/coordinate-layout';
 import { PageList } from '../shared/page-list';
@@ -80,6 +81,7 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
             <UnitField value={project.unit} onChange={(unit) => void changeUnit(project, unit)} />
           </Disclosure>
         </Group>
+        <LevelsEntry project={project} />
         {points.length > 0 && (
           <Heading>{POINTS.tally(points.length, countIncluded(points), matches?.length ?? null)}</Heading>
         )}

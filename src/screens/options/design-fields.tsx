@@ -16,6 +16,8 @@ import { Row } from '../../ui/row';
 import type { SubjectProps } from '../shared/project-gate';
 import { DesignFiles, offers } from './design-files';
 import { forAllRow, saveNow, valuesOf } from './for-all';
+import { SmallField } from './small-field';
+import { tradeFields } from './trade-fields';
 
 const changeRing = ({ id }: Ring, change: Partial<Ring>): void =>
   updateProject((project) => editRings(project, id, () => change), 'soon');
@@ -71,13 +73,11 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
     isOffered: boolean,
   ): ReactElement | false =>
     (isOffered || design[key] !== null) && (
-      <NumberField
-        optional
-        {...field}
+      <SmallField
         {...DESIGN[key]}
-        unit={format.residualUnit}
-        value={design[key] && Number((design[key] * format.residualScale).toPrecision(12))}
-        onChange={(value) => change({ [key]: value && value / format.residualScale })}
+        format={format}
+        value={design[key]}
+        onChange={(value) => change({ [key]: value })}
       />
     );
   const hasLean = isWhole && offers(subject, 'leanTolerance') && subject.objects.some(({ lean }) => lean);
@@ -120,6 +120,7 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
             onChange={(leanTolerance) => change({ leanTolerance })}
           />
         )}
+        {tradeFields(subject, format, change)}
         {forAllRow(subject, (current) => changeDesign(current, null, design))}
         {ring && (offers(subject, 'center') || ring.ring.designCenter) && (
           <CenterFields result={ring} format={format} />

@@ -22,6 +22,7 @@ import { ObjectDetails, SiteDetails } from './members';
 import { RingFit, RingForm } from './ring-tabs';
 import { SetOutSection } from './set-out-section';
 import { TableView } from './table-view';
+import { TradeFigures } from './trade-figures';
 
 type Tab = (typeof RESULTS.tabs.options)[number]['value'];
 
@@ -69,6 +70,7 @@ export function ResultsScreen({ subject }: SubjectProps): ReactElement {
             ) : (
               <SiteDetails {...shown} />
             )}
+            {!ring && <TradeFigures subject={subject} onOpenPoint={setPointId} />}
             <TableView table={looseTable(loose, format)} testID="loose-row" onOpen={setPointId} />
             <OptionsGroup subject={subject} />
           </>

@@ -5,7 +5,7 @@ import { putBack } from '../../analysis/put-back';
 import { withoutAnswer } from '../../presentation/facts';
 import { ringPlots } from '../../presentation/plots/ring-plots';
 import { ringSections } from '../../presentation/ring/ring-sections';
-import { residualTables, settlementTable } from '../../presentation/tables/point-tables';
+import { residualTables } from '../../presentation/tables/point-tables';
 import { RESULTS, TABLES } from '../../presentation/words/results';
 import { setIncluded } from '../../project/edit-points';
 import type { Project } from '../../project/project';
@@ -17,6 +17,7 @@ import { PlotView } from '../plots/plot-view';
 import { FactGroups } from './fact-group';
 import type { ResultProps } from './headline-view';
 import { TableView } from './table-view';
+import { TradeFigures } from './trade-figures';
 
 interface Props<Result> extends ResultProps {
   readonly result: Result;
@@ -39,6 +40,7 @@ export function RingFit({ subject, headline, result, onOpenPoint }: Props<RingRe
   return (
     <>
       <FactGroups sections={sections.slice(0, above)} />
+      <TradeFigures subject={subject} tab="fit" onOpenPoint={onOpenPoint} />
       {(['used', 'setAside', 'excluded'] as const).map((name) => (
         <TableView
           key={name}
@@ -73,7 +75,7 @@ export function RingForm({ subject, result, onOpenPoint }: Props<FittedRing>): R
         <PlotView key={plot.title} plot={plot} onPick={onOpenPoint} />
       ))}
       <FactGroups sections={ringSections(result, null, format, 'form')} />
-      <TableView table={settlementTable(result, format)} />
+      <TradeFigures subject={subject} tab="form" onOpenPoint={onOpenPoint} />
     </>
   );
 }

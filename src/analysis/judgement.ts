@@ -1,0 +1,13 @@
+import { markOf, type ToleranceMark } from './design-comparison';
+
+/** Undefined without a limit. */
+export type Judgement = ToleranceMark | 'tooClose';
+
+/** An excess that noise alone could give is too close to call. */
+export function judge(value: number, limit: number | null, doubt: number): Judgement {
+  const mark = markOf(value, limit);
+  return mark === 'outside' && Math.abs(value) <= (limit ?? 0) + doubt ? 'tooClose' : mark;
+}
+
+export const worstOf = (marks: readonly Judgement[]): Judgement =>
+  (['outside', 'tooClose', 'within'] as const).find((mark) => marks.includes(mark));

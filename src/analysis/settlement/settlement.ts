@@ -1,0 +1,60 @@
+import { tQuantile } from '../../math/student';
+import type { ShellValues } from '../../project/levels';
+import { judge, worstOf, type Judgement } from '../judgement';
+import type { Profile, Station } from './profile';
+
+/** The factor in Marr's limit. */
+const MARR = 11;
+/** The chance that noise alone fails a tank, over all of its stations. */
+const FALSE_ALARMS = 0.05;
+
+export interface JudgedStation extends Station {
+  readonly allowableS: number | null;
+  readonly mark: Judgement;
+}
+
+export interface Settlement extends Profile {
+  readonly stations: readonly JudgedStation[];
+  readonly shell: ShellValues;
+  readonly largestU: JudgedStation;
+  readonly largestS: JudgedStation;
+  /** Its S is the largest share of its allowable S. At uneven spacing that need not be the largest S. */
+  readonly gravest: JudgedStation;
+  /** Only on a curve. 1 is Marr's limit. */
+  readonly curvatureRatio: number | null;
+  readonly curvatureMark: Judgement;
+  /** One standard deviation of a level, as it was taken for the marks. */
+  readonly accuracy: number;
+  readonly mark: Judgement;
+}
+
+/** The allowable second derivative of U along the edge. */
+export const allowableBend = ({ shellHeight, yieldStrength, modulus }: ShellValues): number | null =>
+  shellHeight && yieldStrength && modulus && (MARR * yieldStrength) / (modulus * shellHeight);
+
+export function judgeSettlement(profile: Profile, shell: ShellValues, leastNoise: number): Settlement {
+  const { bend } = profile;
+  const limit = allowableBend(shell);
+  const accuracy = Math.max(leastNoise, profile.scatter);
+  const doubt = accuracy * tQuantile(FALSE_ALARMS / 2 / profile.stations.length, Infinity);
+  const stations = profile.stations.map((station): JudgedStation => {
+    const { s, arcs, noise } = station;
+    const allowableS = s === null ? null : limit && (limit * arcs[0] * arcs[1]) / 2;
+    return { ...station, allowableS, mark: judge(s ?? 0, allowableS, doubt * noise) };
+  });
+  const largest = (size: (station: JudgedStation) => number): JudgedStation =>
+    stations.reduce((most, each) => (size(each) > size(most) ? each : most));
+  const curvatureMark = bend ? judge(bend.size, limit, doubt * bend.noise) : undefined;
+  return {
+    ...profile,
+    stations,
+    shell,
+    largestU: largest(({ u }) => Math.abs(u)),
+    largestS: largest(({ s }) => (s === null ? -1 : Math.abs(s))),
+    gravest: largest(({ s, allowableS }) => (s === null ? -1 : Math.abs(s) / (allowableS ?? 1))),
+    curvatureRatio: bend && limit && bend.size / limit,
+    curvatureMark,
+    accuracy,
+    mark: worstOf([curvatureMark, ...stations.map(({ mark }) => mark)]),
+  };
+}

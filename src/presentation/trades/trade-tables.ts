@@ -1,0 +1,47 @@
+import { narrowed, type Subject } from '../../analysis/subject';
+import { hasSection, type TradeSection } from '../../project/kinds';
+import { present, type Statement } from '../facts';
+import type { Format } from '../format';
+import type { Table } from '../tables/table';
+import { partTitle } from '../titles';
+import { levelListResult } from './level-list';
+import { tradeFigure } from './trade-figures';
+
+/** The figures that have a table, which is also a CSV file. */
+export const TRADE_FILES = {
+  settlement: { label: 'Settlement as CSV', detail: 'Elevation, U and S at each station' },
+} satisfies Partial<Record<TradeSection, object>>;
+
+type TradeFile = keyof typeof TRADE_FILES;
+
+export interface PartTable {
+  /** Which object or ring it is of. */
+  readonly part: string;
+  readonly table: Table;
+}
+
+/** The subject's own table or, where it has none, those of its objects or rings. */
+export function tradeTables(name: TradeFile, subject: Subject, format: Format): PartTable[] {
+  const { levelList, ring, object, objects } = subject;
+  const figure = levelList ? levelListResult(levelList, format).figure : tradeFigure(name, subject, format);
+  if (figure?.table) return [{ part: partTitle(subject), table: figure.table }];
+  if (figure || ring) return [];
+  const parts = objects
+    .filter((each) => hasSection(each.object.kind, name))
+    .flatMap((each) => (object ? each.object.rings.map(({ id }) => id) : each.object.id));
+  return present(parts.map((id) => narrowed(subject, id))).flatMap((part) => tradeTables(name, part, format));
+}
+
+export const NO_TRADE_TABLE: Statement = {
+  tone: 'caution',
+  title: 'There is no such table',
+  detail: 'It belongs to another kind, or a value is missing. The results say which.',
+};
+
+export const isTradeFile = (name: string): name is TradeFile => name in TRADE_FILES;
+
+/** The files that this subject has a table for. */
+export const tradeFilesOf = (subject: Subject, format: Format): TradeFile[] =>
+  Object.keys(TRADE_FILES)
+    .filter(isTradeFile)
+    .filter((name) => tradeTables(name, subject, format).length > 0);

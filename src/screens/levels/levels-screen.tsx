@@ -1,0 +1,88 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Eraser from 'lucide-react-native/icons/eraser';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState, type ReactElement } from 'react';
+import { subjectOfList } from '../../analysis/settlement/of-list';
+import { sentenceOf, withoutAnswer } from '../../presentation/facts';
+import { levelListResult } from '../../presentation/trades/level-list';
+import { TRADE_FILES } from '../../presentation/trades/trade-tables';
+import { EXPORT, FILES } from '../../presentation/words/export';
+import { LEVELS } from '../../presentation/words/levels';
+import { POINTS } from '../../presentation/words/points';
+import { RESULTS } from '../../presentation/words/results';
+import type { Project } from '../../project/project';
+import { copyResults, saveExport } from '../../state/export-actions';
+import { useFormat } from '../../state/hooks';
+import { clearLevels, levelListOf } from '../../state/level-actions';
+import { Button, ButtonRow } from '../../ui/button';
+import { Segments } from '../../ui/choice';
+import { Group, Note } from '../../ui/group';
+import { Page } from '../../ui/page';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { JobDetails } from '../export/job-details';
+import { Answer } from '../results/answer';
+import { Statements } from '../results/statement-view';
+import { TradeFigureView } from '../results/trade-figures';
+import { goBack } from '../shared/routes';
+import { LevelFields } from './level-fields';
+
+/** Settlement from a list of stations and elevations. */
+export function LevelsScreen({ project }: { readonly project: Project }): ReactElement {
+  const [showsResult, setShowsResult] = useState(false);
+  const list = levelListOf(project);
+  const subject = subjectOfList(project, list);
+  const format = useFormat(subject.project);
+  const { headline, figure } = levelListResult(list, format);
+  const statements = <Statements statements={headline.following} subject={subject} />;
+  const footer = showsResult ? (
+    figure && (
+      <ButtonRow>
+        <Button icon={Copy} label={RESULTS.copy} onPress={() => void copyResults(subject)} />
+        <Button
+          kind="filled"
+          icon={FileText}
+          label={EXPORT.pdf}
+          onPress={() => void saveExport('html', subject)}
+        />
+      </ButtonRow>
+    )
+  ) : (
+    <>
+      {!figure && <Note>{sentenceOf(headline.following[0])}</Note>}
+      <Button kind="filled" label={POINTS.compute} disabled={!figure} onPress={() => setShowsResult(true)} />
+    </>
+  );
+  return (
+    <Screen
+      title={LEVELS.title}
+      subtitle={project.name}
+      onBack={goBack}
+      tabs={<Segments {...LEVELS.tabs} value={showsResult} onChange={setShowsResult} />}
+      footer={footer}
+    >
+      {showsResult ? (
+        <Page key="result">
+          {headline.answer ? <Answer {...headline.answer}>{statements}</Answer> : statements}
+          {figure && (
+            <TradeFigureView figure={{ ...figure, section: withoutAnswer(figure.section, headline) }} />
+          )}
+          {figure && (
+            <Group title={EXPORT.office}>
+              <JobDetails project={project} />
+              <Row opens {...TRADE_FILES.settlement} onPress={() => void saveExport('settlement', subject)} />
+              <Row opens {...FILES.results} onPress={() => void saveExport('results', subject)} />
+            </Group>
+          )}
+        </Page>
+      ) : (
+        <Page key="fields">
+          <LevelFields list={list} format={format} />
+          {project.levelList && (
+            <Button kind="plain" icon={Eraser} label={POINTS.clear} onPress={clearLevels} />
+          )}
+        </Page>
+      )}
+    </Screen>
+  );
+}
