@@ -43,8 +43,8 @@ export interface FittedRing extends RingInput {
   /** The heights round it, or why they give no settlement. */
   readonly edge: Profile | ProfileFailure;
   readonly settlement: Settlement | null;
-  /** Of its kind's trade figures, against the user's limits. */
-  readonly marks: Partial<Record<TradeSection, Judgement>>;
+  /** Of its kind's trade figures, against the user's limits. Unchecked is a limit without its figure. */
+  readonly marks: Partial<Record<TradeSection, Judgement | 'unchecked'>>;
   /** Some tolerance is passed, of the design or of a trade figure. */
   readonly isOutside: boolean;
 }

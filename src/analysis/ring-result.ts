@@ -34,7 +34,7 @@ const tradeMarks = memoize((result: FittedRing): FittedRing['marks'] => {
   return {
     settlement:
       hasSection(kind, 'settlement') && allowableBend(design) && result.isLowest
-        ? result.settlement?.mark
+        ? (result.settlement?.mark ?? 'unchecked')
         : undefined,
   };
 });

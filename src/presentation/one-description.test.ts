@@ -108,7 +108,7 @@ it('names inches in a title so that it can be read', () => {
     'ft',
   );
   const text = contentOf('results', project);
-  expect(text).toMatch(/Residuals in inches[^]*Settlement in inches/);
+  expect(text).toMatch(/Settlement in inches[^]*Residuals in inches/);
   expect(text).not.toMatch(/\bin in\b/);
 });
 

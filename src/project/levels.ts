@@ -45,5 +45,9 @@ export const createLevelList = (unit: LengthUnit): LevelList => ({
 
 /** Why a text gives no levels. */
 export type LevelsProblem =
-  | { readonly code: 'notALevel' | 'tooManyValues'; readonly line: number; readonly text: string }
+  | {
+      readonly code: 'notALevel' | 'notAStation' | 'tooManyValues';
+      readonly line: number;
+      readonly text: string;
+    }
   | { readonly code: 'unevenStations' | 'staffReadings' | 'tooLong' };

@@ -19,13 +19,16 @@ function withLevels(project: Project, change: Partial<LevelList>): Project {
   };
 }
 
-/** A heading's unit becomes the tank's too, until a length has been typed in another. */
+/** A heading in feet or inches puts the tank in feet, and a metric one in metres, until a length has been typed. */
 function withText(project: Project, text: string): Project {
   const before = levelListOf(project);
   const { statedUnit, unit } = readLevels(text, null, null);
   const isNews = statedUnit !== null && statedUnit !== readLevels(before.text, null, null).statedUnit;
   const hasLengths = (before.diameter ?? before.shellHeight ?? before.accuracy) !== null;
-  return withLevels(project, { text, unit: isNews && !hasLengths ? unit : before.unit });
+  return withLevels(project, {
+    text,
+    unit: isNews && !hasLengths ? (unit === 'mm' ? 'm' : unit) : before.unit,
+  });
 }
 
 export const changeLevels = (change: Partial<LevelList>): void =>

@@ -37,3 +37,12 @@ export function bearingsOf(labels: readonly string[], fullTurn: number | null): 
     ? places.map((place) => (360 * Math.round(place)) / count)
     : null;
 }
+
+/** The place of a name such as "BM" among numbered stations, or -1. */
+export function strangerAmong(labels: readonly string[]): number {
+  const prefixes = labels.map((label) => NUMBERED.exec(label.toLowerCase())?.[1]);
+  const counts = new Map<string | undefined, number>();
+  for (const prefix of prefixes) counts.set(prefix, 1 + (counts.get(prefix) ?? 0));
+  const usual = prefixes.find((prefix) => 2 * (counts.get(prefix) ?? 0) > labels.length);
+  return usual === undefined ? -1 : prefixes.findIndex((prefix) => prefix !== usual);
+}

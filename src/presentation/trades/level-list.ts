@@ -11,6 +11,10 @@ const PROBLEMS: Record<LevelsProblem['code'], readonly [string, string]> = {
     'is not a station and its elevation',
     'Correct it. For a station that was not levelled, write a dash as its elevation.',
   ],
+  notAStation: [
+    'is not numbered like the other stations',
+    'Rename it. If it is a title or a bench mark, put # before it.',
+  ],
   tooManyValues: [
     'has more than two values',
     'Keep only the station and its elevation. Points with coordinates are fitted as a tank instead.',

@@ -23,6 +23,9 @@ const NO_SETTLEMENT: Record<ProfileFailure, string> = {
   notAnEdge: 'The shots must follow the bottom edge or one seam. Crop a scan to it',
 };
 
+const whyNone = ({ edge }: FittedRing): string =>
+  NO_SETTLEMENT[typeof edge === 'string' ? edge : 'notAnEdge'];
+
 function stationsFact({ basis, stations, levels, usualCount, largestS }: Settlement, format: Format): Fact {
   const shots = countOf(levels.length, 'shot');
   const withoutS = stations.filter(({ s }) => s === null).length;
@@ -153,11 +156,10 @@ export const settlementFigure = (
 });
 
 export function settlementOfRing(result: FittedRing, format: Format): TradeFigure {
-  const { settlement, edge, object, ring, isLowest } = result;
+  const { settlement, object, ring, isLowest } = result;
   const title =
     object.rings.length > 1 && ring.name ? `Settlement of ${ringName(object, ring)}` : 'Settlement';
-  if (!settlement)
-    return leftOut(title, 'Largest S', NO_SETTLEMENT[typeof edge === 'string' ? edge : 'notAnEdge']);
+  if (!settlement) return leftOut(title, 'Largest S', whyNone(result));
   const whereToGive = isLowest ? ' under Design' : null;
   return settlementFigure(settlement, { title, origin: 'north', angle: 'Bearing', whereToGive }, format);
 }
@@ -192,4 +194,11 @@ export function settlementFindings(settlement: Settlement, format: Format): Stat
       detail: `${excess} Noise of ${format.small(accuracy)} in a height could give that excess. Level the stations again, or give the accuracy if it is better than that.`,
     },
   ]);
+}
+
+export function settlementFindingsOf(result: FittedRing, format: Format): Statement[] {
+  if (!result.marks.settlement) return [];
+  return result.settlement
+    ? settlementFindings(result.settlement, format)
+    : [{ tone: 'caution', title: 'The settlement is not checked', detail: `${whyNone(result)}.` }];
 }

@@ -5,7 +5,7 @@ import { commonKind } from '../../project/parts';
 import type { Statement } from '../facts';
 import type { Format } from '../format';
 import type { TradeFigure } from './figure';
-import { settlementFindings, settlementOfRing } from './settlement';
+import { settlementFindingsOf, settlementOfRing } from './settlement';
 
 interface Description {
   /** Where it stands on a screen with tabs. */
@@ -37,6 +37,4 @@ export const tradeFigures = (subject: Subject, format: Format, tab?: Description
 
 /** What the figures of one object's rings fail or leave unsure. */
 export const tradeFindings = (rings: readonly FittedRing[], format: Format): Statement[] =>
-  rings.flatMap((result) =>
-    result.marks.settlement && result.settlement ? settlementFindings(result.settlement, format) : [],
-  );
+  rings.flatMap((result) => settlementFindingsOf(result, format));

@@ -1,0 +1,58 @@
+import { evenly, linesOf, settled, shotsRound } from '../test/trades';
+import { expect, test } from './fixtures';
+
+/** With PICTURES set, saves the whole of a long screen. */
+async function picture({ page }, name) {
+  if (!process.env.PICTURES) return;
+  const size = page.viewportSize();
+  await page.setViewportSize({ ...size, height: 2600 });
+  await page.screenshot({ path: `test-results/trades/${name}.png`, animations: 'disabled' });
+  await page.setViewportSize(size);
+}
+
+async function fill(app, values) {
+  for (const [label, value] of Object.entries(values))
+    await app.page.getByRole('textbox', { name: label }).fill(String(value));
+}
+
+async function asKind(app, text, kind, design) {
+  await app.compute(text);
+  await app.adjust('kind');
+  await app.choose(kind);
+  await app.adjust('design');
+  await fill(app, design);
+  await picture(app, `${kind}-design`);
+  await app.tap('Close');
+}
+
+const STEEL = { 'Shell height': 12, 'Yield strength': 235, "Young's modulus": 200000 };
+
+test('a list of levels gives its settlement, a CSV file, and is kept', async ({ app, page }) => {
+  await app.newProject();
+  await picture(app, 'empty');
+  await app.text('Tank levels').tap();
+  const levels = evenly(16).map(
+    (_, k) => `${k + 1} ${Math.round(10_000 + 1000 * settled((k * Math.PI) / 8)) - (k === 5 ? 40 : 0)}`,
+  );
+  await expect(app.field('Stations and elevations')).toBeVisible();
+  await app.paste(['Station Elevation (mm)', ...levels].join('\n'));
+  await expect(app.text(/Give the tank's diameter/)).toBeVisible();
+  await fill(app, { Diameter: 30, ...STEEL });
+  await picture(app, 'levels');
+  await app.tap('Compute');
+  await expect(app.byId('answer')).toContainText('At station 6');
+  await expect(app.text('Settlement is over the allowable')).toBeVisible();
+  await expect(app.fact('Allowable S')).toContainText('18.7 mm');
+  await picture(app, 'levels-result');
+  const { content } = await app.download(() => app.text('Settlement as CSV').tap());
+  expect(content).toMatch(/\n6,112.50,.*Over the allowable S/);
+  await page.goto('/');
+  await expect(app.text(/16 tank levels/)).toBeVisible();
+});
+
+test("a scan of a tank's edge gives its settlement on a curve", async ({ app }) => {
+  await asKind(app, linesOf(shotsRound(evenly(300), { height: settled, sigma: 0.002 })), 'Tank', STEEL);
+  await app.choose('Plots and form');
+  await expect(app.fact('Curvature ratio')).toContainText('Within tolerance');
+  await picture(app, 'scan');
+});
