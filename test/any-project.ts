@@ -29,7 +29,6 @@ const ring = {
   side: orNull(record(position)),
   plane: oneOf([null, 'free', 'level', 'vertical']),
   flipped: flag,
-  plane: fc.constantFrom(null, 'free', 'level', 'vertical'),
   setOut: record({
     offset: number,
     radius: length,

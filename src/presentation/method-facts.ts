@@ -18,8 +18,10 @@ const PLANE_NAMES = {
   vertical: 'Held vertical',
 };
 
-export const METHOD_BASIS =
-  'Each point is tested against a fit without it, at 1% false alarms a ring. Suspect points stay in the fit unless they are shown as excluded or set aside. Intervals are 95% and allow for an unseen oval, taper or lean. Tolerances are those entered for this job.';
+export const methodBasis = ({ levelList }: Subject): string =>
+  levelList
+    ? "The shell's values are those entered for this job."
+    : 'Each point is tested against a fit without it, at 1% false alarms a ring. Suspect points stay in the fit unless they are shown as excluded or set aside. Intervals are 95% and allow for an unseen oval, taper or lean. Tolerances are those entered for this job.';
 
 export function methodFacts({ objects, rings, levelList }: Subject, format: Format): FactSection {
   if (levelList) return levelListMethod(format);

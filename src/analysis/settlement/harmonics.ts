@@ -72,3 +72,6 @@ export const valueAt = (curve: Harmonics, bearingDeg: number, weight: Weighting)
 /** The standard deviation of that value, where a level's is 1. */
 export const noiseAt = (curve: Harmonics, bearingDeg: number, weight: Weighting): number =>
   Math.sqrt(quadraticForm(curve.cofactors, termsAt(curve, bearingDeg, weight)));
+
+export const aboveTilt = (curve: Harmonics, { height, bearingDeg }: Level): number =>
+  height - valueAt(curve, bearingDeg, RIGID_TILT);

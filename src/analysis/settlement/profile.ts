@@ -2,15 +2,8 @@ import { medianOf } from '../../fitting/spots';
 import { bearingOf, DEGREE } from '../../math/vector';
 import type { Level } from '../../project/levels';
 import { METRES_PER_UNIT } from '../../project/units';
-import {
-  fitHarmonics,
-  noiseAt,
-  RIGID_TILT,
-  valueAt,
-  WHOLE_CURVE,
-  type Harmonics,
-  type Weighting,
-} from './harmonics';
+import { missedBy, sharpestBend, stationsOn, type Bend } from './curve';
+import { aboveTilt, fitHarmonics, type Harmonics } from './harmonics';
 import {
   fromWidestGap,
   gapsBefore,
@@ -18,6 +11,7 @@ import {
   spotsOf,
   tradeStationCount,
   type Spot,
+  type Station,
 } from './stations';
 
 export const LEAST_STATIONS = 5;
@@ -29,18 +23,6 @@ const DENSE_BELOW = 0.41;
 const NEIGHBOUR_WITHIN = 1.6;
 /** Heights at one place that scatter by more were not taken on an edge. */
 const EDGE_SCATTER_METRES = 0.025;
-const SAMPLES_A_WAVE = 24;
-
-export interface Station extends Level {
-  /** Height above the rigid tilt. */
-  readonly u: number;
-  /** U less the straight line between its neighbours; null where one of them was not measured. */
-  readonly s: number | null;
-  /** The arcs to those neighbours. */
-  readonly arcs: readonly [number, number];
-  /** The standard deviation of S, where a level's is 1. */
-  readonly noise: number;
-}
 
 /** The shape of a tank's bottom edge, before it is held to any limit. */
 export interface Profile {
@@ -55,8 +37,9 @@ export interface Profile {
   /** Clockwise from north, or from the start of an open arc. */
   readonly stations: readonly Station[];
   readonly usualCount: number;
-  /** The largest second derivative of U along the edge. */
-  readonly bend: { readonly size: number; readonly bearingDeg: number; readonly noise: number } | null;
+  /** These two only on a curve. */
+  readonly bend: Bend | null;
+  readonly missed: Level | null;
   /** One standard deviation of a level, as far as repeated or dense shots show it. */
   readonly scatter: number;
 }
@@ -75,9 +58,6 @@ function variance(values: readonly number[]): number {
   const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
   return values.reduce((sum, value) => sum + (value - mean) ** 2, 0) / values.length;
 }
-
-const aboveTilt = (curve: Harmonics, { height, bearingDeg }: Level): number =>
-  height - valueAt(curve, bearingDeg, RIGID_TILT);
 
 function scatterWithin(spots: readonly Spot[], tilt: Harmonics): number {
   const repeated = spots.filter(({ levels }) => levels.length > 1);
@@ -110,33 +90,6 @@ function stationsAt(spots: readonly Spot[], tilt: Harmonics, radius: number, usu
     };
   });
   return stations.every(({ s }) => s !== null) ? stations : fromWidestGap(stations);
-}
-
-function stationsOn(curve: Harmonics, radius: number, count: number): Station[] {
-  const step = (2 * Math.PI) / count;
-  const lessNeighbours: Weighting = (order) => (order < 2 ? 0 : 1 - Math.cos(order * step));
-  return Array.from({ length: count }, (_, k) => {
-    const bearingDeg = (360 * k) / count;
-    const level = { label: String(k + 1), bearingDeg, height: valueAt(curve, bearingDeg, WHOLE_CURVE) };
-    return {
-      ...level,
-      u: aboveTilt(curve, level),
-      s: valueAt(curve, bearingDeg, lessNeighbours),
-      arcs: [radius * step, radius * step],
-      noise: noiseAt(curve, bearingDeg, lessNeighbours),
-    };
-  });
-}
-
-function sharpestBend(curve: Harmonics, radius: number, highest: number): Profile['bend'] {
-  const curvature: Weighting = (order) => (order < 2 ? 0 : (order / radius) ** 2);
-  const step = 360 / (SAMPLES_A_WAVE * highest);
-  const sizes = Array.from({ length: SAMPLES_A_WAVE * highest }, (_, k) =>
-    Math.abs(valueAt(curve, k * step, curvature)),
-  );
-  const size = Math.max(...sizes);
-  const bearingDeg = step * sizes.indexOf(size);
-  return { size, bearingDeg, noise: noiseAt(curve, bearingDeg, curvature) };
 }
 
 export function profileOf(
@@ -183,6 +136,7 @@ export function profileOf(
     stations,
     usualCount,
     bend: smooth && sharpestBend(smooth, radius, highest),
+    missed: smooth && missedBy(smooth, spots, metre),
     scatter,
   };
 }

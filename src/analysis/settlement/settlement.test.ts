@@ -24,8 +24,9 @@ const trueS = (bearingDeg, stepDeg) =>
 const settledU = (degrees) => settled(degrees * DEGREE) - 0.02 * Math.cos(degrees * DEGREE - 1);
 
 it.each([8, 12, 16, 24, 40, 200])('gives the same S when each of %d stations is shot twice', (count) => {
-  const once = shotsRound(evenly(count), { height: settled, sigma: 0.001, seed: count });
-  const again = once.map(({ x, y, z }, k) => ({ x: x + (k % 2 ? 0.002 : -0.002), y, z }));
+  const edge = { height: settled, sigma: 0.001, seed: count };
+  const once = shotsRound(evenly(count), edge);
+  const again = shotsRound(evenly(count), { ...edge, bulge: (_, k) => (k % 2 ? 0.002 : -0.002) });
   const [single, double] = [once, [...once, ...again]].map((points) => sByLabel(settlementOf(points)));
   expect(double).toEqual(
     Object.fromEntries(Object.entries(single).map(([label, s]) => [label, expect.closeTo(s, 5)])),
@@ -143,4 +144,17 @@ it('holds only the lowest course to the allowable S', () => {
     Object.fromEntries(ringResults(project).map(({ ring, marks }) => [ring.name, marks.settlement])),
   ).toEqual({ 1: undefined, 2: 'within' });
   expect(contentOf('results', project).match(/Settlement of course 2/g)).toHaveLength(1);
+});
+
+it.each([40, 400])('names a dip that the curve through %d shots smooths away', (count) => {
+  const told = (depth) =>
+    headline(
+      tankOf(
+        shotsRound(evenly(count), {
+          height: (bearing) => (Math.abs(bearing - Math.PI) < 0.03 ? -depth : 0),
+          sigma: 0.002,
+        }),
+      ),
+    ).carried.filter(({ title }) => title.includes('short dip'));
+  expect([told(0), told(0.05)]).toMatchObject([[], [{ detail: expect.stringContaining('below the curve') }]]);
 });

@@ -1,7 +1,8 @@
 import { tQuantile } from '../../math/student';
 import type { ShellValues } from '../../project/levels';
 import { judge, worstOf, type Judgement } from '../judgement';
-import type { Profile, Station } from './profile';
+import type { Profile } from './profile';
+import type { Station } from './stations';
 
 /** The factor in Marr's limit. */
 const MARR = 11;

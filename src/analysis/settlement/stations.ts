@@ -13,6 +13,17 @@ export interface Spot extends Level {
   readonly levels: readonly Level[];
 }
 
+export interface Station extends Level {
+  /** Height above the rigid tilt. */
+  readonly u: number;
+  /** U less the straight line between its neighbours; null where one of them was not measured. */
+  readonly s: number | null;
+  /** The arcs to those neighbours. */
+  readonly arcs: readonly [number, number];
+  /** The standard deviation of S, where a level's is 1. */
+  readonly noise: number;
+}
+
 /** An even number, about one for each 10 ft of diameter, which keeps them within 32 ft of each other. */
 export const tradeStationCount = (diameterInMetres: number): number =>
   Math.min(

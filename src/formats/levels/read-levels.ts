@@ -95,7 +95,7 @@ export function readLevels(
     NAMES_GONS.test(heading[0]) ? 400 : NAMES_ANGLES.test(heading[0]) ? 360 : null,
   );
   const stranger = rows[strangerAmong(labels)];
-  let problem = ofALine;
+  let problem: LevelsProblem | null = ofALine;
   if (stranger) problem ??= { code: 'notAStation', line: stranger.line, text: stranger.text };
   if (!bearings) problem ??= { code: 'unevenStations' };
   if (NAMES_READINGS.test(heading[1] ?? heading[0])) problem ??= { code: 'staffReadings' };

@@ -3,7 +3,7 @@ import { mapInSteps, type Steps } from '../../math/steps';
 import { APP_VERSION } from '../../presentation/app';
 import { present, type Fact, type FactSection } from '../../presentation/facts';
 import { createFormat } from '../../presentation/format';
-import { METHOD_BASIS, methodFacts } from '../../presentation/method-facts';
+import { methodBasis, methodFacts } from '../../presentation/method-facts';
 import { outlineOf } from '../../presentation/outline';
 import { jobFacts, REPORT } from '../../presentation/words/export';
 import type { Project } from '../../project/project';
@@ -41,11 +41,11 @@ function opening(project: Project): Run[] {
   ];
 }
 
-function closing(leftOut: FactSection, method: FactSection): Run[] {
+function closing(leftOut: FactSection, method: FactSection, basis: string): Run[] {
   const { html, height } = stacked([
     headingBox(method.title),
     runOn(method.facts, '.'),
-    textBox(`${METHOD_BASIS} Circle Fit ${APP_VERSION}.`, 'note'),
+    textBox(`${basis} Circle Fit ${APP_VERSION}.`, 'note'),
     {
       html: `<div class="signature note"><p>${REPORT.signed}</p><p>${REPORT.date}</p></div>`,
       height: SIGNING_ROOM + TYPES.note.line,
@@ -71,7 +71,9 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
       const runs = [
         ...(chapter === chapters[0] ? opening(project) : []),
         ...chapterRuns(chapter),
-        ...(chapter === chapters[chapters.length - 1] ? closing(leftOut, methodFacts(subject, format)) : []),
+        ...(chapter === chapters[chapters.length - 1]
+          ? closing(leftOut, methodFacts(subject, format), methodBasis(subject))
+          : []),
       ];
       const head = present([
         project.name,

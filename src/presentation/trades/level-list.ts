@@ -4,7 +4,8 @@ import type { LevelList, LevelsProblem } from '../../project/levels';
 import type { FactSection, Headline, Statement } from '../facts';
 import type { Format } from '../format';
 import type { TradeFigure } from './figure';
-import { settlementFigure, settlementFindings } from './settlement';
+import { settlementFigure } from './settlement';
+import { settlementFindings } from './settlement-findings';
 
 const PROBLEMS: Record<LevelsProblem['code'], readonly [string, string]> = {
   notALevel: [
@@ -78,7 +79,7 @@ function failureStatement(failure: ListFailure, { diameter }: LevelList, format:
 const WITHIN: Statement = {
   tone: 'good',
   title: 'Settlement is within the allowable',
-  detail: 'At every station that has an S.',
+  detail: 'At every station.',
 };
 
 /** All that is told of a list of levels. Without a figure, the headline says what to give. */

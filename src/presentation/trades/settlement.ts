@@ -1,8 +1,8 @@
 import type { FittedRing } from '../../analysis/evaluation';
 import { LEAST_STATIONS, type ProfileFailure } from '../../analysis/settlement/profile';
 import type { JudgedStation, Settlement } from '../../analysis/settlement/settlement';
-import { present, sentences, type Fact, type Statement } from '../facts';
-import { countOf, fixed, grouped, inResidualUnit, namesOf, type Format } from '../format';
+import { present, type Fact } from '../facts';
+import { countOf, fixed, grouped, inResidualUnit, type Format } from '../format';
 import { bearingColumn, smallColumn, tableOf, type Column, type Table } from '../tables/table';
 import { ringName } from '../titles';
 import { leftOut, marked, rowStatus, type TradeFigure } from './figure';
@@ -23,7 +23,7 @@ const NO_SETTLEMENT: Record<ProfileFailure, string> = {
   notAnEdge: 'The shots must follow the bottom edge or one seam. Crop a scan to it',
 };
 
-const whyNone = ({ edge }: FittedRing): string =>
+export const whyNone = ({ edge }: FittedRing): string =>
   NO_SETTLEMENT[typeof edge === 'string' ? edge : 'notAnEdge'];
 
 function stationsFact({ basis, stations, levels, usualCount, largestS }: Settlement, format: Format): Fact {
@@ -162,43 +162,4 @@ export function settlementOfRing(result: FittedRing, format: Format): TradeFigur
   if (!settlement) return leftOut(title, 'Largest S', whyNone(result));
   const whereToGive = isLowest ? ' under Design' : null;
   return settlementFigure(settlement, { title, origin: 'north', angle: 'Bearing', whereToGive }, format);
-}
-
-/** Yield strength over modulus, for every metal that a tank is made of. */
-const LIKELY_STRAIN = { least: 0.0003, most: 0.007 };
-
-/** What stands beside the verdict. */
-export function settlementFindings(settlement: Settlement, format: Format): Statement[] {
-  const { mark, stations, gravest, curvatureMark, curvatureRatio, accuracy, shell } = settlement;
-  const over = stations.filter((station) => station.mark === mark).map(({ label }) => label);
-  const excess = sentences(
-    gravest.mark !== 'within' &&
-      `S is ${format.signedSmall(gravest.s ?? 0)} at station ${gravest.label}, where ${format.small(gravest.allowableS ?? 0)} is allowable.`,
-    over.length > 1 && `It is over at ${namesOf(over)}.`,
-    curvatureMark === mark &&
-      `The curvature ratio is ${fixed(curvatureRatio ?? 0, 2)}, where 1 is the limit.`,
-  );
-  const strain = (shell.yieldStrength ?? 0) / (shell.modulus ?? 1);
-  return present<Statement>([
-    mark &&
-      (strain < LIKELY_STRAIN.least || strain > LIKELY_STRAIN.most) && {
-        tone: 'caution',
-        title: 'Check the yield strength and the modulus',
-        detail:
-          'They must be in one unit, or the allowable S is wrong. For steel the modulus is 500 to 1,000 times the yield strength.',
-      },
-    mark === 'outside' && { tone: 'danger', title: 'Settlement is over the allowable', detail: excess },
-    mark === 'tooClose' && {
-      tone: 'caution',
-      title: 'The settlement is too close to call',
-      detail: `${excess} Noise of ${format.small(accuracy)} in a height could give that excess. Level the stations again, or give the accuracy if it is better than that.`,
-    },
-  ]);
-}
-
-export function settlementFindingsOf(result: FittedRing, format: Format): Statement[] {
-  if (!result.marks.settlement) return [];
-  return result.settlement
-    ? settlementFindings(result.settlement, format)
-    : [{ tone: 'caution', title: 'The settlement is not checked', detail: `${whyNone(result)}.` }];
 }

@@ -5,7 +5,8 @@ import { commonKind } from '../../project/parts';
 import type { Statement } from '../facts';
 import type { Format } from '../format';
 import type { TradeFigure } from './figure';
-import { settlementFindingsOf, settlementOfRing } from './settlement';
+import { settlementOfRing } from './settlement';
+import { settlementFindingsOf } from './settlement-findings';
 
 interface Description {
   /** Where it stands on a screen with tabs. */
