@@ -45,6 +45,8 @@ import { findChromium } from './chromium';
   await app.tap('Back');
   await shoot('points', () => app.tap('Back'));
   await shoot('structure', () => app.example('chimney'));
+  await shoot('site', () => app.example('tank farm'));
+  await shoot('piles', () => app.example('pile group'));
   await browser.close();
   server.close();
 })();
