@@ -4,7 +4,9 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { name } = require('../package.json');
 
-const { npm_config_cache: cache, npm_config_global_prefix: prefix, npm_execpath: npm } = process.env;
+const cache = process.env.npm_config_cache;
+const prefix = process.env.npm_config_global_prefix;
+const npm = process.env.npm_execpath;
 const here = fs.realpathSync('.');
 
 // With --global, npm leaves out the packages that the build needs: https://github.com/npm/cli/issues/8440

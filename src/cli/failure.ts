@@ -1,5 +1,3 @@
-export { sentenceOf } from '../presentation/facts';
-
 /** Ends the run with a reason: status 1 where there is no result, 2 for a wrong call. */
 export class Failure extends Error {
   constructor(

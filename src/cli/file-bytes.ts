@@ -2,8 +2,9 @@ import { closeSync, createReadStream, openSync, readSync, statSync } from 'node:
 import { MAX_FILE_BYTES } from '../formats/reading/reading';
 import { openScan } from '../formats/scan/open-scan';
 import { sampleScan } from '../formats/scan/sample-scan';
+import { sentenceOf } from '../presentation/facts';
 import { refusalStatement, SAMPLE_QUESTION, sampleStatement } from '../presentation/reading';
-import { Failure, sentenceOf, warn } from './failure';
+import { Failure, warn } from './failure';
 
 async function orUnreadable(file: string, read: () => Promise<Uint8Array>): Promise<Uint8Array> {
   try {

@@ -12,12 +12,13 @@ import type {
   ScheduleRead,
 } from '../formats/reading/reading';
 import { oneLine } from '../formats/writing/cells';
+import { sentenceOf } from '../presentation/facts';
 import { choiceLabel, questionStatement } from '../presentation/read-questions';
 import { issueReason, leftOutStatement, noteStatement, refusalStatement } from '../presentation/reading';
 import { scaleStation } from '../project/convert';
 import type { AxisStation, Project } from '../project/project';
 import { conversionFactor } from '../project/units';
-import { Failure, sentenceOf, warn } from './failure';
+import { Failure, warn } from './failure';
 import { bytesOf, bytesOrSampleOf } from './file-bytes';
 import type { ReadingOptions } from './reading-options';
 

@@ -114,7 +114,7 @@ export interface Placement extends Residuals {
   readonly sin: Float64Array;
 }
 
-export const emptyPlacement = (count: number): Placement => ({
+const emptyPlacement = (count: number): Placement => ({
   radial: new Float64Array(count),
   outOfPlane: new Float64Array(count),
   cos: new Float64Array(count),

@@ -1,11 +1,10 @@
 import type { Circle } from '../math/circle';
 import type { Vec } from '../math/vector';
 
-export const SHAPES = ['circle', 'cylinder', 'cone', 'sphere'] as const;
 export const METHODS = ['auto', 'taubin', 'geometric'] as const;
 export const PLANES = ['auto', 'free', 'level', 'vertical'] as const;
 
-export type Shape = (typeof SHAPES)[number];
+export type Shape = 'circle' | 'cylinder' | 'cone' | 'sphere';
 export type FitMethod = (typeof METHODS)[number];
 export type PlaneKind = Exclude<(typeof PLANES)[number], 'auto'>;
 

@@ -8,7 +8,7 @@ import { ordinaryNoise, type Departure, type Fitted } from './model';
 import { isSteep } from './shape-checks';
 
 /** One choice of departures at one level of noise, and what it makes of the unknowns. */
-export interface Explanation {
+interface Explanation {
   readonly has: readonly Departure[];
   readonly noise: number;
   readonly logWeight: number;

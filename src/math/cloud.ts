@@ -43,15 +43,6 @@ export function pick(from: Cloud, indexes: readonly number[]): Cloud {
   return cloud;
 }
 
-export function joined(first: Cloud, second: Cloud): Cloud {
-  const cloud = emptyCloud(first.count + second.count);
-  for (const axis of ['x', 'y', 'z'] as const) {
-    cloud[axis].set(first[axis]);
-    cloud[axis].set(second[axis], first.count);
-  }
-  return cloud;
-}
-
 export const centred = ({ x, y, z, count }: Cloud, origin: Vec): Cloud => ({
   x: x.map((value) => value - origin.x),
   y: y.map((value) => value - origin.y),

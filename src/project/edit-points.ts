@@ -49,7 +49,7 @@ export function nextPointId({ survey, objects, grouping }: Project, points = sur
 /** The ID after the last point's (`R2-09` gives `R2-10`), or the first after it that no point or unread line has. */
 export function nextLabel(points: readonly SurveyPoint[], issues: readonly LineIssue[] = []): string {
   const taken = new Set([...points.map(({ label }) => label), ...issues.map(({ parts }) => parts?.label)]);
-  const [, stem, digits] = /^(.*?)(\d{1,9})$/.exec(points.at(-1)?.label ?? '') ?? [
+  const [, stem, digits] = /^(.*?)(\d{1,9})$/.exec(points[points.length - 1]?.label ?? '') ?? [
     '',
     '',
     `${points.length}`,

@@ -31,7 +31,7 @@ export interface Part {
 }
 
 /** Without a height it is compared in plan. */
-export type DesignCenter = Omit<Vec, 'z'> & { readonly z: number | null };
+type DesignCenter = Omit<Vec, 'z'> & { readonly z: number | null };
 
 /** The shots of one section, or all the shots on a wall. */
 export interface Ring extends Part {

@@ -8,7 +8,7 @@ import { Text } from './text';
 import { RADIUS, SPACE, useColors } from './theme';
 import { Touchable } from './touchable';
 
-export interface Option<Value> {
+interface Option<Value> {
   readonly value: Value;
   readonly label: string;
   readonly detail?: string;

@@ -1,10 +1,11 @@
+import type { ScheduledPile } from '../../project/project';
 import { atOnce, mapInSteps, type Steps } from '../../math/steps';
 import { conversionFactor, type LengthUnit } from '../../project/units';
 import { FileUnit, unitNamed, type StatedUnit } from './file-unit';
 import { parseField } from './parse-number';
 import { readBytesInSteps } from './read-points';
 import { refuse } from './reading';
-import type { PointsRead, ReadOptions, Refusal, ScheduledPile, ScheduleRead, TablePreview } from './reading';
+import type { PointsRead, ReadOptions, Refusal, ScheduleRead, TablePreview } from './reading';
 import { scheduleColumns, type ScheduleColumns } from './schedule-columns';
 
 type Sizes = Pick<ScheduledPile, 'cutOff' | 'diameter'>;

@@ -1,5 +1,5 @@
 import type { AxisOrder } from '../../project/axis-order';
-import type { AxisStation, LineIssue, SurveyPoint } from '../../project/project';
+import type { AxisStation, LineIssue, ScheduledPile, SurveyPoint } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
 import type { StatedUnit } from './file-unit';
 import type { ReadFailure } from './read-failure';
@@ -166,14 +166,6 @@ export interface AxisRead extends FileRead, Pick<PointsRead, 'notes'> {
 export type AxisReading = AxisRead | Refusal;
 
 /** x east, y north; every length is in the unit of the coordinates. */
-export interface ScheduledPile {
-  readonly name: string;
-  readonly x: number;
-  readonly y: number;
-  readonly cutOff: number | null;
-  readonly diameter: number | null;
-}
-
 export interface ScheduleRead extends FileRead {
   readonly piles: readonly ScheduledPile[];
 }

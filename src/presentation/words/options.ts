@@ -7,7 +7,7 @@ import { capitalised, countOf, grouped, type Format } from '../format';
 export const OPTIONS = {
   title: 'Options',
   forAllRings: 'These apply to every ring of the object.',
-  useForAll: (count: number): string => `Use these for all ${grouped(count)} objects`,
+  applyToAll: (count: number): string => `Use these for all ${grouped(count)} objects`,
   usedForAll: 'Given to every object',
   goesToAll: (count: number): string => `What you change here goes to all ${grouped(count)} objects.`,
   fit: 'Method and plane',
@@ -106,7 +106,7 @@ export const TARGET = {
     title: `Is the offset really ${value} ${format.unit}?`,
     detail: 'That is far more than a prism or a pole. It is not in use until you answer.',
   }),
-  use: (value: number, unit: string): string => `Use ${value} ${unit}`,
+  take: (value: number, unit: string): string => `Use ${value} ${unit}`,
 };
 
 export const DESIGN = {

@@ -24,7 +24,7 @@ export function forAllRow(
   return object ? (
     <Row
       tone="tint"
-      label={OPTIONS.useForAll(length)}
+      label={OPTIONS.applyToAll(length)}
       onPress={() => void rearrange(OPTIONS.usedForAll, edit)}
     />
   ) : (

@@ -28,7 +28,7 @@ export function TargetFields({ subject }: SubjectProps): ReactElement {
   const [doubted, setDoubted] = useState<{ key: Offset; value: number } | null>(null);
   const change = (values: Partial<FitOptions>): void =>
     updateResult((current) => changeFitOptions(current, scope, values), 'soon');
-  const use = (key: Offset, value: number): void => {
+  const take = (key: Offset, value: number): void => {
     setDoubted(null);
     change({ [key]: (key === 'radialOffset' ? chosenSide : 1) * value || 0 });
   };
@@ -38,7 +38,7 @@ export function TargetFields({ subject }: SubjectProps): ReactElement {
     onBlur: saveNow,
     onChange(typed: number | null): void {
       const isLikely = Math.abs(typed ?? 0) * METRES_PER_UNIT[project.unit] <= LIKELY_UP_TO[key];
-      use(key, isLikely ? (typed ?? 0) : 0);
+      take(key, isLikely ? (typed ?? 0) : 0);
       if (typed !== null && !isLikely) setDoubted({ key, value: typed });
     },
   });
@@ -79,13 +79,13 @@ export function TargetFields({ subject }: SubjectProps): ReactElement {
             {format.residualScale !== 1 && (
               <Button
                 kind="filled"
-                label={TARGET.use(doubted.value, format.residualUnit)}
-                onPress={() => use(doubted.key, doubted.value / format.residualScale)}
+                label={TARGET.take(doubted.value, format.residualUnit)}
+                onPress={() => take(doubted.key, doubted.value / format.residualScale)}
               />
             )}
             <Button
-              label={TARGET.use(doubted.value, format.unit)}
-              onPress={() => use(doubted.key, doubted.value)}
+              label={TARGET.take(doubted.value, format.unit)}
+              onPress={() => take(doubted.key, doubted.value)}
             />
           </ButtonRow>
         </Banner>
