@@ -117,6 +117,7 @@ test.describe(() => {
 
 test('check 12: delete', async ({ app }) => {
   await app.newProject();
+  await app.paste(LEVEL_RING);
   await app.tap('Back');
   const { y, height } = await app.byId('project-row').boundingBox();
   await app.touch([
