@@ -1,4 +1,4 @@
-import { evenly, linesOf, settled, shotsRound } from '../test/trades';
+import { evenly, flangePairText, linesOf, settled, shotsRound } from '../test/trades';
 import { expect, test } from './fixtures';
 
 /** With PICTURES set, saves the whole of a long screen. */
@@ -55,4 +55,18 @@ test("a scan of a tank's edge gives its settlement on a curve", async ({ app }) 
   await app.choose('Plots and form');
   await expect(app.fact('Curvature ratio')).toContainText('Within tolerance');
   await picture(app, 'scan');
+});
+
+test('a pair of flanges gives its alignment, and each its holes', async ({ app }) => {
+  const design = { 'Offset, at most': 1.5, 'Number of holes': 12, 'True position, at most': 3 };
+  await asKind(app, flangePairText({ 4: [0, 0.004], 7: [0.0005, 0] }), 'Flange', design);
+  await expect(app.text('The pair is outside your tolerance')).toBeVisible();
+  await expect(app.fact('Widest gap at')).toContainText("12 o'clock");
+  await picture(app, 'pair');
+  await app
+    .byId(/^(ring|object)-row$/)
+    .first()
+    .tap();
+  await expect(app.byId('figure-row').first()).toContainText(/A5.*Outside tolerance/);
+  await picture(app, 'holes');
 });

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { METHODS, PLANES } from '../src/fitting/fit';
 import { KIND_NAMES } from '../src/project/kinds';
-import { MAX_PARTS, MIN_PARTS, NAME_SOURCES, ringsOf } from '../src/project/objects';
+import { MAX_PARTS, MIN_HOLES, MIN_PARTS, NAME_SOURCES, ringsOf } from '../src/project/objects';
 import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES } from '../src/project/project';
 import { LENGTH_UNITS } from '../src/project/units';
 import { ELEVATION_UNITS } from '../src/project/levels';
@@ -66,6 +66,10 @@ const object = {
     leanTolerance: length,
     axisTolerance: length,
     positionTolerance: length,
+    holeCount: orNull(fc.integer({ min: MIN_HOLES, max: MAX_PARTS })),
+    truePositionTolerance: length,
+    offsetTolerance: length,
+    parallelismTolerance: length,
     axis: orNull(few(record({ chainage: number, ...position }), 2)),
     axisStatesOrder: flag,
   }),

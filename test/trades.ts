@@ -1,6 +1,8 @@
 // Simulated jobs for the trade figures.
+import { planeBasis } from '../src/fitting/basis';
+import { pointOnCircle } from '../src/math/circle';
 import { gaussian, seededRandom } from '../src/math/random';
-import { DEGREE } from '../src/math/vector';
+import { DEGREE, UP } from '../src/math/vector';
 
 export const STEEL = { shellHeight: 12, yieldStrength: 235, modulus: 200_000 };
 
@@ -32,3 +34,35 @@ export const linesOf = (points, prefix = 'S') =>
 /** A tilt of 20 mm, with a fold and a three-lobed wave. */
 export const settled = (bearing) =>
   0.02 * Math.cos(bearing - 1) + 0.008 * Math.cos(2 * bearing) + 0.004 * Math.sin(3 * bearing);
+
+/** Hole centres on a circle of 0.4 m. `moved` holds [radial, tangential] by the hole's place. */
+export function boltHoles(
+  count,
+  { center = { x: 100, y: 200, z: 10 }, normal = UP, startDeg = 11, moved = {}, sigma = 2e-5, seed = 1 } = {},
+) {
+  const random = seededRandom(seed);
+  return evenly(count).map((angle, k) => {
+    const [radial, tangential] = moved[k] ?? [0, 0];
+    const circle = { ...planeBasis(normal), center, radius: 0.4 + radial };
+    const { x, y, z } = pointOnCircle(circle, startDeg + angle + tangential / 0.4 / DEGREE);
+    return {
+      x: x + sigma * gaussian(random),
+      y: y + sigma * gaussian(random),
+      z: z + sigma * gaussian(random),
+    };
+  });
+}
+
+/** Two faces 0.5 m apart on a line to the north. The second is 2 mm to the east, and its top leans away by 1 in 400. */
+export const flangePairText = (moved = {}) =>
+  [
+    linesOf(boltHoles(12, { normal: { x: 0, y: 1, z: 0 }, moved }), 'A'),
+    linesOf(
+      boltHoles(12, {
+        center: { x: 100.002, y: 200.5, z: 10 },
+        normal: { x: 0, y: Math.cos(0.0025), z: -Math.sin(0.0025) },
+        seed: 2,
+      }),
+      'B',
+    ),
+  ].join('\n');

@@ -3,6 +3,7 @@ import { pointsByRing } from '../project/edit-points';
 import type { Project } from '../project/project';
 import { METRES_PER_UNIT } from '../project/units';
 import type { Evaluation, ObjectResult } from './evaluation';
+import { pairAmong } from './flange-pair';
 import { objectResult } from './object-result';
 import { plainFitOf } from './plain-fit';
 import { matchSchedule } from './schedule';
@@ -18,6 +19,7 @@ export function* evaluateInSteps(project: Project): Steps<Evaluation> {
   const evaluation = {
     project,
     plainFit: project.result?.isPlainFit ? yield* plainFitOf(project, objects[0]) : null,
+    pair: pairAmong(objects.flatMap(({ counted }) => counted)),
     loose: pointsByRing(survey.points).get(null) ?? [],
     ...(schedule ? matchSchedule(objects, schedule.piles, 1 / METRES_PER_UNIT[unit]) : { objects, schedule }),
   };

@@ -3,7 +3,9 @@ import type { Vec } from '../math/vector';
 import type { TradeSection } from '../project/kinds';
 import type { Ring, SurveyObject } from '../project/objects';
 import type { Project, SurveyPoint } from '../project/project';
+import type { BoltPattern } from './bolt-holes';
 import type { DesignComparison } from './design-comparison';
+import type { FlangePair } from './flange-pair';
 import type { Lean } from './lean';
 import type { PlainFit } from './plain-fit';
 import type { RingForm } from './ring-form';
@@ -43,6 +45,7 @@ export interface FittedRing extends RingInput {
   /** The heights round it, or why they give no settlement. */
   readonly edge: Profile | ProfileFailure;
   readonly settlement: Settlement | null;
+  readonly boltPattern: BoltPattern | null;
   /** Of its kind's trade figures, against the user's limits. Unchecked is a limit without its figure. */
   readonly marks: Partial<Record<TradeSection, Judgement | 'unchecked'>>;
   /** Some tolerance is passed, of the design or of a trade figure. */
@@ -77,6 +80,8 @@ export interface ObjectResult {
   readonly verdict: Verdict | FitFailure;
   readonly outline: Outline | null;
   readonly lean: Lean | null;
+  /** Where its rings are two faces. */
+  readonly pair: FlangePair | null;
   readonly placement: Placement | null;
   /** It has no place in the schedule, where a row has its name. */
   readonly hasNamesake: boolean;
@@ -91,6 +96,8 @@ export interface Evaluation {
   /** The points on no ring. */
   readonly loose: readonly SurveyPoint[];
   readonly schedule: ScheduleMatch | null;
+  /** Where the project has just two faces, in one object or in two. */
+  readonly pair: FlangePair | null;
   readonly plainFit: PlainFit | null;
 }
 

@@ -7,6 +7,7 @@ import type { Project } from '../project/project';
 import { METRES_PER_UNIT } from '../project/units';
 import { fittedOnly, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
 import { fitObject, type FittedShots } from './fit-object';
+import { marksOfPair, pairAmong } from './flange-pair';
 import { leanOfStack, leanOfWall } from './lean';
 import { ringResult } from './ring-result';
 import { soundAmong } from './sound-rings';
@@ -73,6 +74,7 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
   const outside = fittedOnly(counted).filter(({ isOutside }) => isOutside);
   const hasLean = isStack && (kind.sections.includes('lean') || object.design.leanTolerance !== null);
   const lean = !hasLean ? null : main && sound.length > 0 ? leanOfWall(sound[0]) : leanOfStack(sound);
+  const pair = pairAmong(counted);
   return {
     object,
     rings,
@@ -88,9 +90,10 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
       sound.length === 0 ? fittedOnly(counted) : kind.placedAt === 'top' ? sound.slice(-1) : sound,
     ),
     lean,
+    pair,
     placement: null,
     hasNamesake: false,
-    isOutside: outside.length > 0 || lean?.mark === 'outside',
+    isOutside: outside.length > 0 || [lean?.mark, ...marksOfPair(pair)].includes('outside'),
     betterShape: fits.betterShape,
   };
 }

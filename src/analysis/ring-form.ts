@@ -3,6 +3,7 @@ import { angleOnCircle, pointOnCircle } from '../math/circle';
 import { regress } from '../math/linear-solve';
 import { DEGREE, subtract, type Vec } from '../math/vector';
 import type { SurveyPoint } from '../project/project';
+import { minimumZoneOf } from './minimum-zone';
 
 // The two-lobe term has five unknowns, and a partial arc cannot tell it from a shift of the centre.
 const OVALITY_POINTS = 8;
@@ -24,6 +25,8 @@ export interface RingForm {
   readonly roundness: number;
   /** With the shots near the object that were set aside; null where there are none. */
   readonly roundnessWithSetAside: number | null;
+  /** Worked out when first read. */
+  readonly minimumZone: number | null;
   readonly flatness: number;
   /** The largest out-of-plane residual, either side. */
   readonly largestOutOfPlane: number;
@@ -61,10 +64,14 @@ export function formOf(fit: Fit, points: readonly SurveyPoint[]): RingForm {
   const { extent, largestOutward, largestInward } = fit;
   const aside = fit.setAside.filter(({ isFar }) => !isFar).map(({ index }) => fit.residuals.radial[index]);
   const rise = fit.radius * Math.hypot(fit.normal.x, fit.normal.y);
+  let zone: { width: number | null } | undefined;
   return {
     roundness: largestOutward - largestInward,
     roundnessWithSetAside:
       aside.length > 0 ? Math.max(largestOutward, ...aside) - Math.min(largestInward, ...aside) : null,
+    get minimumZone() {
+      return (zone ??= { width: minimumZoneOf(fit, points) }).width;
+    },
     flatness: extent.to - extent.from,
     largestOutOfPlane: Math.max(extent.to, -extent.from),
     ovality: fit.shape === 'sphere' ? null : ovalityOf(fit, points),

@@ -5,6 +5,7 @@ import { hasSection, KINDS } from '../project/kinds';
 import { NO_SHELL_VALUES } from '../project/levels';
 import type { Ring, Shell, SurveyObject } from '../project/objects';
 import type { SurveyPoint } from '../project/project';
+import { boltPatternOf } from './bolt-holes';
 import { compareWithDesign } from './design-comparison';
 import type { FittedRing, RingResult } from './evaluation';
 import type { FittedShots } from './fit-object';
@@ -28,10 +29,17 @@ const settlements = memoize(({ edge, object, isLowest, metre }: FittedRing) =>
         object.fitOptions.accuracy ?? SHOT_NOISE_METRES * metre,
       ),
 );
+const boltPatterns = memoize((result: FittedRing) => {
+  const { holeCount } = result.object.design;
+  return holeCount !== null && result.fit.shape === 'circle' ? boltPatternOf(result, holeCount) : null;
+});
 // A figure without a limit is not worked out for its mark.
 const tradeMarks = memoize((result: FittedRing): FittedRing['marks'] => {
   const { kind, design } = result.object;
+  const hasHoles = hasSection(kind, 'holes') && (design.holeCount ?? design.truePositionTolerance) !== null;
+  const pattern = hasHoles ? result.boltPattern : null;
   return {
+    holes: !hasHoles ? undefined : pattern && !pattern.isUnlike ? pattern.worst.mark : 'unchecked',
     settlement:
       hasSection(kind, 'settlement') && allowableBend(design) && result.isLowest
         ? (result.settlement?.mark ?? 'unchecked')
@@ -88,6 +96,9 @@ export function ringResult(
     },
     get settlement() {
       return KINDS[object.kind].canSettle ? settlements(result) : null;
+    },
+    get boltPattern() {
+      return boltPatterns(result);
     },
     get marks() {
       return tradeMarks(result);

@@ -41,6 +41,7 @@ export function narrowed(evaluation: Evaluation, scope: Scope): Subject | null {
     loose: isAll ? loose.filter((point) => !listed.has(point)) : [],
     schedule: isAll ? schedule : schedule && { ...schedule, notSurveyed: [] },
     ring: part ?? object?.main ?? null,
+    pair: part ? null : (object ?? evaluation).pair,
     isWhole: !part,
     rings: part ? [part] : objects.flatMap(({ main, rings }) => main ?? rings),
     shells: part ? [] : objects.flatMap(({ main, shell }) => (shell && shell !== main ? shell : [])),

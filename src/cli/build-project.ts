@@ -23,7 +23,7 @@ import { putBack } from '../analysis/put-back';
 import { Failure } from './failure';
 import type { Options } from './options';
 import { readAxisFile, readScheduleFile } from './read-input';
-import { tradeDesign } from './trade-options';
+import { impliedKind, tradeDesign } from './trade-options';
 
 /** Without the options that were not given, so that they leave a stored or default value alone. */
 export const given = <Values extends object>(values: Values): Partial<Values> =>
@@ -87,7 +87,7 @@ function withChosenPoints(project: Project, { only, code, exclude, keep }: Optio
 
 /** All that can change a fit. The project comes back as it is where none of it is given. */
 function withFitOptions(read: Project, options: Options): Project {
-  const { method, plane, accuracy, normalOffset, kind, rings } = options;
+  const { method, plane, accuracy, normalOffset, kind = impliedKind(options), rings } = options;
   const fitOptions = given({
     method,
     plane,
@@ -122,7 +122,7 @@ async function withDesign(project: Project, options: Options): Promise<Project> 
     axisTolerance,
     positionTolerance,
     axis,
-    ...tradeDesign(options),
+    ...tradeDesign(options, project),
   });
   const centred = designCenter
     ? editRings(project, null, () => ({ designCenter: fromColumns(designCenter, project.axisOrder) }))

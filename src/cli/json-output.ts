@@ -14,7 +14,7 @@ import { axisDirection, tiltOf } from '../fitting/tilt';
 import { capitalised } from '../presentation/format';
 import { objectName, shortName } from '../presentation/titles';
 import { includedOf } from '../project/edit-points';
-import { settlementJson } from './trade-json';
+import { holesJson, pairJson, settlementJson } from './trade-json';
 
 const picked = <Item extends object, Key extends keyof Item>(item: Item, ...keys: Key[]): Pick<Item, Key> =>
   Object.fromEntries(keys.map((key) => [key, item[key]])) as Pick<Item, Key>;
@@ -78,6 +78,7 @@ function ringJson(result: FittedRing, factor: number): object {
     axis: fit.isOnEdge ? axisDirection(fit.normal) : null,
     form,
     settlement: settlement && settlementJson(settlement),
+    holes: result.boltPattern ? holesJson(result.boltPattern) : undefined,
     design: design.axis ?? undefined,
     deviations: deviations(result),
     residuals: residuals(result, factor),
@@ -187,6 +188,7 @@ export function fitJson(subject: Subject, thresholdFactor: number): object {
     objects: objects.filter(({ outline }) => outline).map((each) => objectJson(each, subject, places)),
     setAside: labels(aside.size > 0 ? project.survey.points.filter((point) => aside.has(point)) : []),
     lean: project.objects.length === 1 && object?.lean ? leanJson(object.lean, subject) : undefined,
+    pair: subject.pair ? pairJson(subject.pair) : undefined,
     betterShape: object?.betterShape ?? undefined,
     ...(shell && { [shell.fit.shape]: surfaceJson(shell, thresholdFactor) }),
     ...(schedule && {

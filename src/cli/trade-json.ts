@@ -1,3 +1,5 @@
+import type { BoltPattern } from '../analysis/bolt-holes';
+import type { FlangePair } from '../analysis/flange-pair';
 import type { Judgement } from '../analysis/judgement';
 import type { Settlement } from '../analysis/settlement/settlement';
 
@@ -28,3 +30,23 @@ export function settlementJson(settlement: Settlement): object {
     })),
   };
 }
+
+export const holesJson = ({ holes }: BoltPattern): object[] =>
+  holes.map(({ point, radial, tangential, truePosition, mark }) => ({
+    label: point.label,
+    radial,
+    tangential,
+    truePosition,
+    within: mark ? mark === 'within' : null,
+  }));
+
+export const pairJson = ({ offset, gap, angleDeg, parallelism }: FlangePair): object => ({
+  offset: offset.value,
+  gap,
+  angleDeg,
+  parallelism: parallelism.value,
+  offset95: offset.doubt,
+  parallelism95: parallelism.doubt,
+  offsetMark: markJson(offset.mark),
+  parallelismMark: markJson(parallelism.mark),
+});

@@ -1,6 +1,6 @@
 import { commandLine } from '../../test/command-line';
 import { describeWithReferenceData, referencePath } from '../../test/reference-data';
-import { evenly, linesOf, settled, shotsRound } from '../../test/trades';
+import { boltHoles, evenly, flangePairText, linesOf, settled, shotsRound } from '../../test/trades';
 
 const { run, json, refusal } = commandLine();
 const LEVELS = '1,10.012\n2,10.008\n3,9.997\n4,9.990\n5,9.994\n6,10.001\n7,10.003\n8,10.010';
@@ -49,5 +49,36 @@ it('gives a plain circle its settlement in the JSON', () => {
     amplitude: expect.closeTo(0.02, 5),
     allowableS: expect.closeTo(0.01869, 5),
     curvatureRatio: null,
+  });
+});
+
+describeWithReferenceData('the published minimum zones', () => {
+  it.each([
+    [24, '0.03823094'],
+    [39, '0.00853746'],
+    [100, '0.95741995'],
+  ])('agree for %d points', (count, zone) =>
+    expect(
+      json(['fit', referencePath(`rings/roundness-${count}.csv`)]).rings[0].form.minimumZone.toFixed(8),
+    ).toBe(zone),
+  );
+});
+
+it('fails a hole that is 4 mm along its circle', () => {
+  const args = ['fit', '-', '--holes', '12', '--position-tolerance', '0.003'];
+  const text = linesOf(boltHoles(12, { moved: { 4: [0, 0.004] } }));
+  expect(json(args, text).rings[0].holes.filter(({ within }) => !within)).toMatchObject([{ label: 'S5' }]);
+  expect(run(args, text).stdout).toContain('A hole is outside your tolerance. S5');
+});
+
+it('gives the alignment of two flanges', () => {
+  expect(
+    json(['fit', '-', '--kind', 'flange', '--offset-tolerance', '0.0015'], flangePairText()).pair,
+  ).toMatchObject({
+    offset: expect.closeTo(0.002, 4),
+    gap: expect.closeTo(0.5, 4),
+    parallelism: expect.closeTo(0.002, 4),
+    offsetMark: 'outside',
+    parallelismMark: null,
   });
 });

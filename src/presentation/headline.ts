@@ -1,4 +1,5 @@
 import { fittedOnly, type FittedRing, type ObjectResult } from '../analysis/evaluation';
+import { marksOfPair } from '../analysis/flange-pair';
 import type { Subject } from '../analysis/subject';
 import { KINDS, type Figure } from '../project/kinds';
 import { present, type Fact, type Headline, type Statement } from './facts';
@@ -96,7 +97,10 @@ function ownHeadline(subject: Subject, format: Format): Headline {
       ? ringHeadline(ring, subject.isWhole ? object : null, format)
       : plain(null, [fitFailureStatement(ring)]);
   if (!object)
-    return plain(siteFacts(subject, format)[0], inOrder(siteVerdict(subject, format), siteFindings(subject)));
+    return plain(
+      siteFacts(subject, format)[0],
+      inOrder(siteVerdict(subject, format), siteFindings(subject, format)),
+    );
   const facts = objectFacts(object, format);
   return plain(
     showing(facts, KINDS[object.object.kind].answer.ofRings) ?? facts[0],
@@ -113,10 +117,11 @@ export function designOutcome(subject: Subject, format: Format): Statement[] {
   const { object, objects, rings, isWhole } = subject;
   const findings = object
     ? findingsOf(fittedOnly(rings), isWhole ? object : null, format)
-    : siteFindings(subject);
+    : siteFindings(subject, format);
   const marks = [
     ...fittedOnly(rings).flatMap(({ design }) => [design.radialMark, design.planeMark, design.axisMark]),
     ...fittedOnly(rings).flatMap((result) => Object.values(result.marks)),
+    ...marksOfPair(subject.pair),
     ...(isWhole ? objects : []).flatMap(({ lean, placement }) => [lean?.mark, placement?.mark]),
   ];
   const isAllChecked = rings.every(({ ok }) => ok) && scheduleStatements(subject, format).length === 0;

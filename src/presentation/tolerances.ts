@@ -1,8 +1,10 @@
 import { fittedOnly, type FittedRing, type ObjectResult } from '../analysis/evaluation';
+import { marksOfPair } from '../analysis/flange-pair';
 import type { Lean } from '../analysis/lean';
 import { KINDS } from '../project/kinds';
 import { present, sentences, type Fact, type Remedy, type Statement } from './facts';
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from './format';
+import { pairFindings } from './trades/flange-pair';
 import { tradeFindings } from './trades/trade-figures';
 
 const ringsNamed = (results: readonly FittedRing[]): string =>
@@ -28,6 +30,8 @@ export function outsideRemark(rings: readonly FittedRing[], whole?: ObjectResult
     whole?.lean?.mark === 'outside' && `in ${KINDS[whole.object.kind].words.lean.toLowerCase()}`,
     ...limitsPassed(rings).map(({ words }) => words),
     rings.some(({ marks }) => marks.settlement === 'outside') && 'in settlement',
+    rings.some(({ marks }) => marks.holes === 'outside') && 'in its holes',
+    marksOfPair(whole?.pair ?? null).includes('outside') && 'in alignment',
   ]);
   return passed.length > 0 && `Outside tolerance, ${passed.join(' and ')}`;
 }
@@ -100,6 +104,7 @@ export function findingsOf(
     unsureAxis(rings, format),
     outsideStatement(detail, aside.length > 0 ? [exclude] : []),
     ...tradeFindings(rings, format),
+    ...pairFindings(whole?.pair ?? null, format),
     closeLean(whole?.lean, leanWord),
   ]);
 }

@@ -33,6 +33,9 @@ const TOLERANCES = [
   'planeTolerance',
   'axisTolerance',
   'positionTolerance',
+  'truePositionTolerance',
+  'offsetTolerance',
+  'parallelismTolerance',
 ] satisfies (keyof Design)[];
 
 export const convertOffsets = (point: SurveyPoint, convert: Convert): SurveyPoint =>

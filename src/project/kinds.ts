@@ -4,14 +4,15 @@ import type { FitContext } from '../fitting/fit';
 export type Figure = 'radius' | 'diameter' | 'lean' | 'axis' | 'position' | 'count' | 'settlement';
 
 export type DesignField =
-  'center' | 'planeTolerance' | 'leanTolerance' | 'axis' | 'positionTolerance' | 'shell';
+  'center' | 'planeTolerance' | 'leanTolerance' | 'axis' | 'positionTolerance' | 'shell' | 'holes';
 
 /** What a trade delivers beside the fit, each with its facts, plots and table. */
-export const TRADE_SECTIONS = ['settlement'] as const;
+export const TRADE_SECTIONS = ['settlement', 'pair', 'holes'] as const;
 export type TradeSection = (typeof TRADE_SECTIONS)[number];
 
 /** A block of facts about one ring, on its screen and in the report. */
-export type SectionName = 'circle' | 'position' | 'design' | 'lean' | 'plane' | 'coverage' | 'form';
+export type SectionName =
+  'circle' | 'position' | 'design' | 'lean' | 'plane' | 'coverage' | 'form' | 'machinedForm';
 
 const PLAIN_WORDS = {
   ring: 'ring',
@@ -98,8 +99,8 @@ const ROWS = {
     canSettle: false,
     placedAt: 'middle',
     answer: { ofRing: 'diameter', ofRings: 'diameter' },
-    designFields: ['center', 'planeTolerance'],
-    sections: ['circle', 'design', 'plane', 'coverage', 'form'],
+    designFields: ['center', 'planeTolerance', 'holes'],
+    sections: ['circle', 'design', 'plane', 'coverage', 'machinedForm', 'holes', 'pair'],
     words: {
       ...PLAIN_WORDS,
       noun: 'flange',

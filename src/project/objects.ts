@@ -6,6 +6,7 @@ import { NO_SHELL_VALUES, type ShellValues } from './levels';
 
 export const MIN_PARTS = 2;
 export const MAX_PARTS = 3600;
+export const MIN_HOLES = 3;
 
 export interface SetOutOptions {
   readonly offset: number;
@@ -64,6 +65,12 @@ export interface Design extends ShellValues {
   readonly axisTolerance: number | null;
   /** How far the object's centre may be from its place in the schedule. */
   readonly positionTolerance: number | null;
+  /** The shots are the centres of this many evenly spaced holes. */
+  readonly holeCount: number | null;
+  readonly truePositionTolerance: number | null;
+  /** Of a pair of faces. */
+  readonly offsetTolerance: number | null;
+  readonly parallelismTolerance: number | null;
   readonly axis: readonly AxisStation[] | null;
   /** The axis file said which column is north, so the axis stays put when the points' columns are renamed. */
   readonly axisStatesOrder: boolean;
@@ -111,6 +118,10 @@ export const NO_DESIGN: Design = {
   leanTolerance: null,
   axisTolerance: null,
   positionTolerance: null,
+  holeCount: null,
+  truePositionTolerance: null,
+  offsetTolerance: null,
+  parallelismTolerance: null,
   axis: null,
   axisStatesOrder: false,
   ...NO_SHELL_VALUES,

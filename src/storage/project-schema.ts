@@ -4,6 +4,7 @@ import { pointsByRing } from '../project/edit-points';
 import { KIND_NAMES } from '../project/kinds';
 import {
   MAX_PARTS,
+  MIN_HOLES,
   MIN_PARTS,
   NAME_SOURCES,
   ringsAndShell,
@@ -68,6 +69,10 @@ const Design = v.object({
   leanTolerance: Length,
   axisTolerance: Length,
   positionTolerance: Length,
+  holeCount: orNull(v.pipe(Whole, v.minValue(MIN_HOLES), v.maxValue(MAX_PARTS))),
+  truePositionTolerance: Length,
+  offsetTolerance: Length,
+  parallelismTolerance: Length,
   axis: v.nullable(Place),
   axisStatesOrder: v.boolean(),
 });

@@ -43,5 +43,6 @@ export const subjectOfList = (project: Project, levelList: LevelList): Subject =
   shells: [],
   loose: [],
   schedule: null,
+  pair: null,
   plainFit: null,
 });

@@ -33,6 +33,7 @@ const KINDS = {
   rings: ['rings', 'csv', 'text/csv'],
   objects: ['objects', 'csv', 'text/csv'],
   settlement: ['settlement', 'csv', 'text/csv'],
+  holes: ['holes', 'csv', 'text/csv'],
   gsi: ['set-out', 'gsi', 'text/plain'],
   sdr: ['set-out', 'sdr', 'text/plain'],
   dxf: ['drawing', 'dxf', 'application/dxf'],

@@ -27,6 +27,8 @@ export interface Dial {
   readonly view: string;
   /** Degrees clockwise from the top. */
   readonly angleOf: (point: Vec) => number;
+  /** A vector's parts across the dial and up it. */
+  readonly seen: (vector: Vec) => { readonly right: number; readonly up: number };
   /** The centre, and the named arrow at the top. */
   readonly cross: Stroke;
   readonly caption: Caption;
@@ -52,6 +54,7 @@ export function dialOf({ fit, design }: FittedRing, format: Format, { againstNor
       const reach = subtract(point, center);
       return (Math.atan2(dot(reach, right), dot(reach, top)) / DEGREE + 360) % 360;
     },
+    seen: (vector) => ({ right: dot(vector, right), up: dot(vector, top) }),
     cross: { d: `M${x - 6} ${y}h12m-6 -6v12M${x} 30v-13m-4 5l4 -5l4 5`, ink: 'secondary', width: 1 },
     caption: {
       x,
@@ -69,8 +72,8 @@ export const polar = (angleDeg: number, reach: number): Spot => ({
 });
 
 /** Where a mark's name goes: outside both the mark and the circle. */
-export function beyond({ x, y }: Spot): Spot {
+export function beyond({ x, y }: Spot, radius = DIAL_RADIUS): Spot {
   const [right, up] = [x - DIAL_MIDDLE.x, DIAL_MIDDLE.y - y];
-  const spot = polar(Math.atan2(right, up) / DEGREE, Math.max(Math.hypot(right, up), DIAL_RADIUS) + 19);
+  const spot = polar(Math.atan2(right, up) / DEGREE, Math.max(Math.hypot(right, up), radius) + 19);
   return { x: spot.x, y: spot.y + 4 };
 }

@@ -4,9 +4,10 @@ import { present, type Fact, type FactSection } from '../facts';
 import type { Format } from '../format';
 import { dialOf } from '../plots/dial';
 
-export function formFacts(result: FittedRing, format: Format): FactSection {
+export function formFacts(result: FittedRing, format: Format, { withMinimumZone = false } = {}): FactSection {
   const { roundness, roundnessWithSetAside, flatness, ovality, levels } = result.form;
   const { fit } = result;
+  const minimumZone = withMinimumZone ? result.form.minimumZone : null;
   const dial = dialOf(result, format);
   const direction =
     ovality &&
@@ -17,6 +18,11 @@ export function formFacts(result: FittedRing, format: Format): FactSection {
     title: 'Form',
     facts: present<Fact>([
       { label: 'Roundness', value: format.small(roundness), note: 'Highest less lowest radial residual' },
+      minimumZone !== null && {
+        label: 'Roundness, minimum zone',
+        value: format.small(minimumZone),
+        note: 'The narrowest ring of two concentric circles that holds the points',
+      },
       roundnessWithSetAside !== null && {
         label: 'With the shots set aside',
         value: format.small(roundnessWithSetAside),

@@ -40,6 +40,10 @@ const SECTIONS: Record<SectionName, { readonly tab: 'fit' | 'form'; readonly des
     ],
   },
   form: { tab: 'form', describe: (result, format) => [formFacts(result, format)] },
+  machinedForm: {
+    tab: 'form',
+    describe: (result, format) => [formFacts(result, format, { withMinimumZone: true })],
+  },
 };
 
 /** The sections that the ring's kind asks for, in its order, on one tab of the screen or all of them. */

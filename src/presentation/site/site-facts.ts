@@ -1,10 +1,12 @@
-import type { Evaluation, ObjectResult } from '../../analysis/evaluation';
+import { fittedOnly, type Evaluation, type ObjectResult } from '../../analysis/evaluation';
+import { marksOfPair } from '../../analysis/flange-pair';
 import type { Placement } from '../../analysis/schedule';
 import { present, type Fact, type Remedy, type Statement } from '../facts';
 import { capitalised, countOf, grouped, isOrAre, namesOf, type Format } from '../format';
 import { doubtAbout, verdictOnMembers } from '../object/object-verdict';
 import { objectName, objectTitle, siteNoun } from '../titles';
 import { outsideStatement } from '../tolerances';
+import { pairFindings } from '../trades/flange-pair';
 
 /** Three shots to a pile are usual. The verdict counts those as untested, and not as faults to look into. */
 export const needsChecking = ({ verdict }: ObjectResult): boolean =>
@@ -53,12 +55,29 @@ export function siteFacts({ project, objects, schedule }: Evaluation, format: Fo
 export const placementLabel = ({ pile, distance, mark }: Placement, format: Format): string =>
   `${pile.name}: ${format.small(distance)}${mark === 'outside' ? ', outside tolerance' : ''}`;
 
-export function siteFindings({ project, objects }: Evaluation): Statement[] {
+export function siteFindings({ project, objects, pair }: Evaluation, format: Format): Statement[] {
   const outside = objects.filter(({ isOutside }) => isOutside);
-  if (outside.length === 0) return [];
-  const named = `${capitalised(siteNoun(project))}${outside.length > 1 ? 's' : ''} ${namesOf(outside.map(objectName))}`;
-  return present([
-    outsideStatement(`${named}. That is ${grouped(outside.length)} of ${grouped(objects.length)}.`),
+  const unsure = objects.filter(
+    (each) =>
+      !each.isOutside &&
+      [
+        ...fittedOnly(each.counted).flatMap(({ marks }) => Object.values(marks)),
+        ...marksOfPair(each.pair),
+      ].some((mark) => mark === 'tooClose' || mark === 'unchecked'),
+  );
+  const named = (some: readonly ObjectResult[]): string =>
+    `${capitalised(siteNoun(project))}${some.length > 1 ? 's' : ''} ${namesOf(some.map(objectName))}`;
+  return present<Statement>([
+    outside.length > 0 &&
+      outsideStatement(
+        `${named(outside)}. That is ${grouped(outside.length)} of ${grouped(objects.length)}.`,
+      ),
+    ...pairFindings(pair, format),
+    unsure.length > 0 && {
+      tone: 'caution',
+      title: 'Not every limit could be checked',
+      detail: `${named(unsure)}. Open each to see why.`,
+    },
   ]);
 }
 

@@ -1,15 +1,16 @@
 import type { FittedRing } from '../../analysis/evaluation';
 import type { Subject } from '../../analysis/subject';
 import { hasSection, TRADE_SECTIONS, type TradeSection } from '../../project/kinds';
-import { commonKind } from '../../project/parts';
 import type { Statement } from '../facts';
 import type { Format } from '../format';
+import { holeFindings, holesFigure } from './bolt-holes';
 import type { TradeFigure } from './figure';
+import { pairFigure } from './flange-pair';
 import { settlementOfRing } from './settlement';
 import { settlementFindingsOf } from './settlement-findings';
 
 interface Description {
-  /** Where it stands on a screen with tabs. */
+  /** On a screen without tabs, `fit` comes under the answer and `form` last. */
   readonly tab: 'fit' | 'form';
   /** Null where the subject is not what it is about. */
   readonly describe: (subject: Subject, format: Format) => TradeFigure | null;
@@ -23,12 +24,19 @@ const FIGURES: Record<TradeSection, Description> = {
       return edge?.ok ? settlementOfRing(edge, format) : null;
     },
   },
+  pair: { tab: 'fit', describe: pairFigure },
+  holes: {
+    tab: 'fit',
+    describe: ({ ring }, format) =>
+      ring?.ok && ring.fit.shape === 'circle' ? holesFigure(ring, format) : null,
+  },
 };
 
-/** Null unless the subject's kind has this section. */
+/** Null unless a kind in the subject has this section. */
 export function tradeFigure(name: TradeSection, subject: Subject, format: Format): TradeFigure | null {
-  const kind = commonKind(subject.objects.map(({ object }) => object));
-  return kind && hasSection(kind, name) ? FIGURES[name].describe(subject, format) : null;
+  return subject.objects.some(({ object }) => hasSection(object.kind, name))
+    ? FIGURES[name].describe(subject, format)
+    : null;
 }
 
 export const tradeFigures = (subject: Subject, format: Format, tab?: Description['tab']): TradeFigure[] =>
@@ -37,5 +45,7 @@ export const tradeFigures = (subject: Subject, format: Format, tab?: Description
   );
 
 /** What the figures of one object's rings fail or leave unsure. */
-export const tradeFindings = (rings: readonly FittedRing[], format: Format): Statement[] =>
-  rings.flatMap((result) => settlementFindingsOf(result, format));
+export const tradeFindings = (rings: readonly FittedRing[], format: Format): Statement[] => [
+  ...rings.flatMap((result) => settlementFindingsOf(result, format)),
+  ...holeFindings(rings, format),
+];

@@ -10,6 +10,7 @@ import { tradeFigure } from './trade-figures';
 /** The figures that have a table, which is also a CSV file. */
 export const TRADE_FILES = {
   settlement: { label: 'Settlement as CSV', detail: 'Elevation, U and S at each station' },
+  holes: { label: 'Bolt holes as CSV', detail: 'Radial and tangential error, and true position' },
 } satisfies Partial<Record<TradeSection, object>>;
 
 type TradeFile = keyof typeof TRADE_FILES;
@@ -23,7 +24,10 @@ export interface PartTable {
 /** The subject's own table or, where it has none, those of its objects or rings. */
 export function tradeTables(name: TradeFile, subject: Subject, format: Format): PartTable[] {
   const { levelList, ring, object, objects } = subject;
-  const figure = levelList ? levelListResult(levelList, format).figure : tradeFigure(name, subject, format);
+  const figure =
+    levelList && name === 'settlement'
+      ? levelListResult(levelList, format).figure
+      : tradeFigure(name, subject, format);
   if (figure?.table) return [{ part: partTitle(subject), table: figure.table }];
   if (figure || ring) return [];
   const parts = objects

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import type { Subject } from '../../analysis/subject';
+import { present } from '../../presentation/facts';
 import type { Format } from '../../presentation/format';
-import type { Design } from '../../project/objects';
+import { DESIGN } from '../../presentation/words/options';
+import { TRADE_FIELDS } from '../../presentation/words/trades';
+import { MAX_PARTS, MIN_HOLES, type Design } from '../../project/objects';
+import { NumberField, wholeBetween } from '../../ui/number-field';
 import { offers } from './design-files';
-import { valuesOf } from './for-all';
+import { saveNow, valuesOf } from './for-all';
 import { shellFields } from './shell-fields';
+import { SmallField } from './small-field';
 
 /** The design values of a trade's own figures, as rows of a group. */
 export function tradeFields(
@@ -13,7 +18,37 @@ export function tradeFields(
   change: (values: Partial<Design>) => void,
 ): ReactElement[] {
   const { design } = valuesOf(subject);
-  return offers(subject, 'shell') || (design.shellHeight ?? design.yieldStrength ?? design.modulus)
-    ? shellFields(design, format.unit, change)
-    : [];
+  const tolerance = (
+    key: `${'truePosition' | 'offset' | 'parallelism'}Tolerance`,
+    isOffered: boolean,
+  ): ReactElement | false =>
+    (isOffered || design[key] !== null) && (
+      <SmallField
+        key={key}
+        {...TRADE_FIELDS[key]}
+        format={format}
+        value={design[key]}
+        onChange={(value) => change({ [key]: value })}
+      />
+    );
+  const hasShell = offers(subject, 'shell') || (design.shellHeight ?? design.yieldStrength ?? design.modulus);
+  const hasHoles = offers(subject, 'holes') || design.holeCount !== null;
+  return present([
+    ...(hasShell ? shellFields(design, format.unit, change) : []),
+    tolerance('offsetTolerance', subject.pair !== null),
+    tolerance('parallelismTolerance', subject.pair !== null),
+    hasHoles && (
+      <NumberField
+        key="holeCount"
+        optional
+        {...TRADE_FIELDS.holeCount}
+        rule={wholeBetween(MIN_HOLES, MAX_PARTS)}
+        placeholder={DESIGN.none}
+        value={design.holeCount}
+        onChange={(holeCount) => change({ holeCount })}
+        onBlur={saveNow}
+      />
+    ),
+    tolerance('truePositionTolerance', hasHoles),
+  ]);
 }

@@ -63,6 +63,7 @@ export function ResultsScreen({ subject }: SubjectProps): ReactElement {
         {tab === 'fit' ? (
           <>
             <HeadlineView {...shown} />
+            {!ring && <TradeFigures subject={subject} tab="fit" onOpenPoint={setPointId} />}
             {ring ? (
               <RingFit {...shown} result={ring} />
             ) : object ? (
@@ -70,7 +71,7 @@ export function ResultsScreen({ subject }: SubjectProps): ReactElement {
             ) : (
               <SiteDetails {...shown} />
             )}
-            {!ring && <TradeFigures subject={subject} onOpenPoint={setPointId} />}
+            {!ring && <TradeFigures subject={subject} tab="form" onOpenPoint={setPointId} />}
             <TableView table={looseTable(loose, format)} testID="loose-row" onOpen={setPointId} />
             <OptionsGroup subject={subject} />
           </>

@@ -28,12 +28,12 @@ export function TradeFigureView({
   );
 }
 
-/** Those of the subject's kind: on one tab, or all where the screen has no tabs. */
+/** Those of the subject's kind that belong on one tab. */
 export function TradeFigures({
   subject,
   tab,
   onOpenPoint,
-}: SubjectProps & Picking & { readonly tab?: 'fit' | 'form' }): ReactElement[] {
+}: SubjectProps & Picking & { readonly tab: 'fit' | 'form' }): ReactElement[] {
   const format = useFormat(subject.project);
   const figures = useMemo(() => tradeFigures(subject, format, tab), [subject, format, tab]);
   return figures.map((figure) => (
