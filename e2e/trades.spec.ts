@@ -1,4 +1,4 @@
-import { evenly, flangePairText, linesOf, settled, shotsRound } from '../test/trades';
+import { evenly, flangePairText, linesOf, settled, shotsRound, squatTunnelText } from '../test/trades';
 import { expect, test } from './fixtures';
 
 /** With PICTURES set, saves the whole of a long screen. */
@@ -69,4 +69,13 @@ test('a pair of flanges gives its alignment, and each its holes', async ({ app }
     .tap();
   await expect(app.byId('figure-row').first()).toContainText(/A5.*Outside tolerance/);
   await picture(app, 'holes');
+});
+
+test('a tunnel lists its most oval ring first, and opens it', async ({ app }) => {
+  await asKind(app, squatTunnelText(12), 'Tunnel', { 'Design radius': 3, 'Radial, ±': 9 });
+  await expect(app.fact('Largest ovality')).toContainText('48.0 mm');
+  await picture(app, 'tunnel');
+  await app.byId('figure-row').first().tap();
+  await app.choose('Plots and form');
+  await expect(app.fact('Horizontal diameter')).toContainText('6.024 m');
 });

@@ -66,3 +66,21 @@ export const flangePairText = (moved = {}) =>
       'B',
     ),
   ].join('\n');
+
+/** Six rings of R 3 m on a line to the north. Ring n is 2n mm wider and lower in radius than a circle. */
+export const squatTunnelText = (shots) =>
+  [1, 2, 3, 4, 5, 6]
+    .map((ring) =>
+      linesOf(
+        evenly(shots).map((angle) => {
+          const reach = 3 - 0.002 * ring * Math.cos(2 * angle * DEGREE);
+          return {
+            x: 500 + reach * Math.sin(angle * DEGREE),
+            y: 700 + 1.5 * ring,
+            z: 10 + reach * Math.cos(angle * DEGREE),
+          };
+        }),
+        `${ring}.`,
+      ),
+    )
+    .join('\n');

@@ -31,6 +31,8 @@ export interface RingForm {
   /** The largest out-of-plane residual, either side. */
   readonly largestOutOfPlane: number;
   readonly ovality: Ovality | null;
+  /** Of that oval, on a ring on edge. */
+  readonly diameters: { readonly horizontal: number; readonly vertical: number } | null;
   readonly levels: { readonly crown: number; readonly invert: number } | null;
 }
 
@@ -60,10 +62,18 @@ function ovalityOf(fit: Fit, points: readonly SurveyPoint[]): Ovality | null {
   };
 }
 
+/** On a ring on edge, angles start at the crown. */
+function diametersOf({ largestDiameter, smallestDiameter, angleDeg }: Ovality): RingForm['diameters'] {
+  const mean = (largestDiameter + smallestDiameter) / 2;
+  const taller = (largestDiameter - mean) * Math.cos(2 * angleDeg * DEGREE);
+  return { horizontal: mean - taller, vertical: mean + taller };
+}
+
 export function formOf(fit: Fit, points: readonly SurveyPoint[]): RingForm {
   const { extent, largestOutward, largestInward } = fit;
   const aside = fit.setAside.filter(({ isFar }) => !isFar).map(({ index }) => fit.residuals.radial[index]);
   const rise = fit.radius * Math.hypot(fit.normal.x, fit.normal.y);
+  const ovality = fit.shape === 'sphere' ? null : ovalityOf(fit, points);
   let zone: { width: number | null } | undefined;
   return {
     roundness: largestOutward - largestInward,
@@ -74,7 +84,8 @@ export function formOf(fit: Fit, points: readonly SurveyPoint[]): RingForm {
     },
     flatness: extent.to - extent.from,
     largestOutOfPlane: Math.max(extent.to, -extent.from),
-    ovality: fit.shape === 'sphere' ? null : ovalityOf(fit, points),
+    ovality,
+    diameters: ovality && fit.isOnEdge ? diametersOf(ovality) : null,
     levels:
       fit.isOnEdge && fit.shape === 'circle'
         ? { crown: fit.center.z + rise, invert: fit.center.z - rise }

@@ -170,7 +170,8 @@ export function* outlineOf(subject: Subject, format: Format, limits: OutlineLimi
       ({ section }) => !told.has(`${part.object?.object.id} ${section.title}`),
     );
     if (!part.ring) for (const { section } of figures) told.add(`${part.object?.object.id} ${section.title}`);
-    for (const { table } of figures) if (table) tables.push(yield* printed(table, Infinity));
+    for (const { table, isOfRings } of figures)
+      if (table && !isOfRings) tables.push(yield* printed(table, Infinity));
     for (const table of ofPoints) if (table.count > 0) tables.push(yield* printed(table, limits.rows));
     shown.add(part.ring);
     chapters.push({

@@ -7,7 +7,7 @@ export type DesignField =
   'center' | 'planeTolerance' | 'leanTolerance' | 'axis' | 'positionTolerance' | 'shell' | 'holes';
 
 /** What a trade delivers beside the fit, each with its facts, plots and table. */
-export const TRADE_SECTIONS = ['settlement', 'pair', 'holes'] as const;
+export const TRADE_SECTIONS = ['settlement', 'pair', 'holes', 'lining'] as const;
 export type TradeSection = (typeof TRADE_SECTIONS)[number];
 
 /** A block of facts about one ring, on its screen and in the report. */
@@ -90,7 +90,7 @@ const ROWS = {
     placedAt: 'middle',
     answer: { ofRing: 'radius', ofRings: 'axis' },
     designFields: ['center', 'axis'],
-    sections: ['design', 'circle', 'plane', 'coverage', 'form'],
+    sections: ['design', 'circle', 'plane', 'coverage', 'form', 'lining'],
     words: { ...PLAIN_WORDS, noun: 'tunnel', circle: 'Lining', examples: 'Rings along a design axis' },
   },
   flange: {

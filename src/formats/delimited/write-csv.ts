@@ -24,16 +24,26 @@ export function* pointsCsv(subject: Subject, format: Format): Steps<string> {
 }
 
 const bare = (figure: string): string => figure.replace(/^\+|°$| gon$/g, '');
-const lineOf = ({ name, figures, remark = '' }: Omit<TableRow, 'key'>): string =>
-  [textCell(name), ...figures.map(bare), textCell(remark)].join();
+const withRemark = (cells: readonly string[], remark: string, place: number): string[] => [
+  ...cells.slice(0, place),
+  remark,
+  ...cells.slice(place),
+];
+const lineOf = ({ name, figures, remark = '' }: Omit<TableRow, 'key'>, remarkAt = figures.length): string =>
+  [textCell(name), ...withRemark(figures.map(bare), textCell(remark), remarkAt)].join();
 
 const csvHeadings = ({ columns }: Table): string[] =>
   columns.map((column) => headingOf({ ...column, unit: column.csvUnit ?? column.unit }));
 
 export function* tableCsv(table: Table, moreRows: readonly Omit<TableRow, 'key'>[] = []): Steps<string> {
-  const headings = csvHeadings(table);
-  const lines = yield* mapInSteps(table.first(table.count), (index) => lineOf(table.row(index)));
-  return asCsv([[table.nameHeading, ...headings, REMARK_HEADING].join(), ...lines, ...moreRows.map(lineOf)]);
+  const remarkAt = table.columns.filter(({ followsRemark }) => !followsRemark).length;
+  const headings = withRemark(csvHeadings(table), REMARK_HEADING, remarkAt);
+  const lines = yield* mapInSteps(table.first(table.count), (index) => lineOf(table.row(index), remarkAt));
+  return asCsv([
+    [table.nameHeading, ...headings].join(),
+    ...lines,
+    ...moreRows.map((row) => lineOf(row, remarkAt)),
+  ]);
 }
 
 export function objectsCsv(subject: Subject, format: Format): Steps<string> {

@@ -1,19 +1,22 @@
 import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
+import type { Judgement } from '../../analysis/judgement';
 import { subtract } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
+import { sentences } from '../facts';
 import type { Format } from '../format';
 import { chart, type Series } from './chart';
 import type { Mark, Plot } from './plot';
 
-const markOf = ({ ring, fit, design }: FittedRing, x: number, y: number): Mark => ({
+/** `mark` is that of the figure that is plotted. */
+export const ringMark = ({ ring, fit }: FittedRing, x: number, y: number, mark?: Judgement): Mark => ({
   x,
   y,
   key: ring.id,
   label: ring.name,
-  flag: fit.suspects.length > 0 ? 'suspect' : design.isOutside ? 'outside' : undefined,
+  flag: fit.suspects.length > 0 ? 'suspect' : mark === 'outside' ? 'outside' : undefined,
 });
 
-const pairOf = (names: readonly string[], marks: readonly Mark[][]): Series[] => [
+export const pairOf = (names: readonly string[], marks: readonly Mark[][]): Series[] => [
   { name: names[0], marks: marks[0], ink: 'tint', joined: true },
   { name: names[1], marks: marks[1], ink: 'setOut', joined: true, dashed: true },
 ];
@@ -36,7 +39,7 @@ function leanPlots({ lean, sound, object }: ObjectResult, format: Format): Plot[
           ink: 'tint',
           joined: true,
           labelled: true,
-          marks: shifts.map(({ result, shift }) => markOf(result, shift.x * small, shift.y * small)),
+          marks: shifts.map(({ result, shift }) => ringMark(result, shift.x * small, shift.y * small)),
         },
       ],
     }),
@@ -49,14 +52,14 @@ function leanPlots({ lean, sound, object }: ObjectResult, format: Format): Plot[
       series: pairOf(
         [east, north],
         (['x', 'y'] as const).map((axis) =>
-          shifts.map(({ result, shift }) => markOf(result, shift[axis] * small, shift.z)),
+          shifts.map(({ result, shift }) => ringMark(result, shift[axis] * small, shift.z)),
         ),
       ),
     }),
   ];
 }
 
-function deviationPlots({ sound }: ObjectResult, format: Format): Plot[] {
+function deviationPlots({ sound, object }: ObjectResult, format: Format): Plot[] {
   const placed = sound
     .flatMap((result) => {
       const { axis } = result.design;
@@ -64,13 +67,21 @@ function deviationPlots({ sound }: ObjectResult, format: Format): Plot[] {
     })
     .sort((a, b) => a.chainage - b.chainage);
   if (placed.length === 0) return [];
+  const tolerance = object.design.axisTolerance;
   const marks = (['horizontal', 'vertical'] as const).map((key) =>
-    placed.map((ring) => markOf(ring.result, ring.chainage, ring[key] * format.residualScale)),
+    placed.map((ring) =>
+      ringMark(ring.result, ring.chainage, ring[key] * format.residualScale, ring.result.design.axisMark),
+    ),
   );
   return [
     chart({
       title: 'Deviations against chainage',
-      description: 'Ring centres from the design axis. Right and up are positive, looking up the chainage.',
+      description: sentences(
+        'Ring centres from the design axis. Right and up are positive, looking up the chainage.',
+        tolerance !== null &&
+          'The band is your tolerance, which limits the two together. Square: outside it.',
+      ),
+      tolerance: tolerance && tolerance * format.residualScale,
       xName: `Chainage, ${format.unit}`,
       yName: format.residualUnit,
       zero: 'y',

@@ -10,6 +10,7 @@ import { fitFailureStatement } from '../ring/fit-failures';
 import { verdictTitle } from '../ring/verdict';
 import { shortName } from '../titles';
 import { outsideRemark } from '../tolerances';
+import { tradeColumns } from '../trades/trade-figures';
 import { bearingColumn, coordinateColumns, tableOf, type Column, type Table, type TableRow } from './table';
 
 interface Listed {
@@ -64,7 +65,7 @@ function columnsFor(objects: readonly ObjectResult[], format: Format): Column<Li
   const hasAxisTolerance = hasAxis && objects.some(({ object }) => object.design.axisTolerance !== null);
   const small = format.residualUnit;
   const ofFit =
-    (value: (result: FittedRing) => number | null) =>
+    (value: Column<FittedRing>['value']) =>
     ({ result }: Listed) =>
       result.ok ? value(result) : null;
   const onAxis = (
@@ -123,6 +124,12 @@ function columnsFor(objects: readonly ObjectResult[], format: Format): Column<Li
     hasAxis && onAxis(`Hz ${small}`, format.residual, ({ horizontal }) => horizontal),
     hasAxis && onAxis(`Vt ${small}`, format.residual, ({ vertical }) => vertical),
     hasAxisTolerance && onAxis(`Off ${small}`, format.smallNumber, distanceFromAxis),
+    ...tradeColumns(objects, format).map((column) => ({
+      ...column,
+      isMain: false,
+      followsRemark: true,
+      value: ofFit(column.value),
+    })),
   ]);
 }
 

@@ -22,6 +22,8 @@ interface Heading {
   readonly isMain: boolean;
   /** Worth sorting by, even where it is not shown. */
   readonly isSortable?: boolean;
+  /** In a CSV, so that the usual columns keep their places for every kind. Such columns come last. */
+  readonly followsRemark?: boolean;
 }
 
 export interface Column<Item> extends Heading {

@@ -8,6 +8,8 @@ export interface TradeFigure {
   readonly section: FactSection;
   readonly plots: () => readonly Plot[];
   readonly table: Table | null;
+  /** Its marks and rows are rings. The table is then for a narrow screen: files have its columns in the ring table. */
+  readonly isOfRings?: boolean;
 }
 
 /** In place of a figure: why it is left out, and what to give. */

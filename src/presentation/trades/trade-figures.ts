@@ -1,11 +1,13 @@
-import type { FittedRing } from '../../analysis/evaluation';
+import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
 import type { Subject } from '../../analysis/subject';
 import { hasSection, TRADE_SECTIONS, type TradeSection } from '../../project/kinds';
 import type { Statement } from '../facts';
 import type { Format } from '../format';
+import type { Column } from '../tables/table';
 import { holeFindings, holesFigure } from './bolt-holes';
 import type { TradeFigure } from './figure';
 import { pairFigure } from './flange-pair';
+import { diametersFigure, liningColumns, liningFigure } from './lining';
 import { settlementOfRing } from './settlement';
 import { settlementFindingsOf } from './settlement-findings';
 
@@ -14,6 +16,8 @@ interface Description {
   readonly tab: 'fit' | 'form';
   /** Null where the subject is not what it is about. */
   readonly describe: (subject: Subject, format: Format) => TradeFigure | null;
+  /** What it adds to the ring table of these objects. */
+  readonly ringColumns?: (objects: readonly ObjectResult[], format: Format) => Column<FittedRing>[];
 }
 
 const FIGURES: Record<TradeSection, Description> = {
@@ -23,6 +27,12 @@ const FIGURES: Record<TradeSection, Description> = {
       const edge = ring ?? object?.sound.find(({ isLowest }) => isLowest);
       return edge?.ok ? settlementOfRing(edge, format) : null;
     },
+  },
+  lining: {
+    tab: 'form',
+    describe: ({ ring, object }, format) =>
+      ring ? (ring.ok ? diametersFigure(ring, format) : null) : object && liningFigure(object, format),
+    ringColumns: (_, format) => liningColumns(format),
   },
   pair: { tab: 'fit', describe: pairFigure },
   holes: {
@@ -49,3 +59,9 @@ export const tradeFindings = (rings: readonly FittedRing[], format: Format): Sta
   ...rings.flatMap((result) => settlementFindingsOf(result, format)),
   ...holeFindings(rings, format),
 ];
+
+export const tradeColumns = (objects: readonly ObjectResult[], format: Format): Column<FittedRing>[] =>
+  TRADE_SECTIONS.flatMap((name) => {
+    const having = objects.filter(({ object }) => hasSection(object.kind, name));
+    return (having.length > 0 && FIGURES[name].ringColumns?.(having, format)) || [];
+  });

@@ -4,39 +4,45 @@ import { tradeFigures } from '../../presentation/trades/trade-figures';
 import { useFormat } from '../../state/hooks';
 import { PlotView } from '../plots/plot-view';
 import type { SubjectProps } from '../shared/project-gate';
+import { openPage } from '../shared/routes';
 import { FactGroups } from './fact-group';
 import { TableView } from './table-view';
 
-interface Picking {
-  readonly onOpenPoint?: (pointId: number) => void;
+interface ViewProps {
+  readonly figure: TradeFigure;
+  /** Takes the id of a ring or of a point, as the figure has them. */
+  readonly onOpen?: (id: number) => void;
 }
 
-export function TradeFigureView({
-  figure,
-  onOpenPoint,
-}: Picking & { readonly figure: TradeFigure }): ReactElement {
-  const { section, plots, table } = figure;
+export function TradeFigureView({ figure, onOpen }: ViewProps): ReactElement {
+  const { section, plots, table, isOfRings } = figure;
   const drawn = useMemo(() => plots(), [plots]);
   return (
     <>
       <FactGroups sections={[section]} />
       {drawn.map((plot) => (
-        <PlotView key={plot.title} plot={plot} onPick={onOpenPoint} />
+        <PlotView key={plot.title} plot={plot} onPick={onOpen} />
       ))}
-      {table && <TableView table={table} testID="figure-row" />}
+      {table && <TableView table={table} testID="figure-row" onOpen={isOfRings ? onOpen : undefined} />}
     </>
   );
 }
 
+interface Props extends SubjectProps {
+  readonly tab: 'fit' | 'form';
+  readonly onOpenPoint: (pointId: number) => void;
+}
+
 /** Those of the subject's kind that belong on one tab. */
-export function TradeFigures({
-  subject,
-  tab,
-  onOpenPoint,
-}: SubjectProps & Picking & { readonly tab: 'fit' | 'form' }): ReactElement[] {
+export function TradeFigures({ subject, tab, onOpenPoint }: Props): ReactElement[] {
   const format = useFormat(subject.project);
   const figures = useMemo(() => tradeFigures(subject, format, tab), [subject, format, tab]);
+  const openRing = (id: number): void => openPage(subject.project.id, 'results', id);
   return figures.map((figure) => (
-    <TradeFigureView key={figure.section.title} figure={figure} onOpenPoint={onOpenPoint} />
+    <TradeFigureView
+      key={figure.section.title}
+      figure={figure}
+      onOpen={figure.isOfRings ? openRing : onOpenPoint}
+    />
   ));
 }

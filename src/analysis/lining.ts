@@ -1,0 +1,43 @@
+import { distance } from '../math/vector';
+import type { FittedRing } from './evaluation';
+
+export interface LiningSection {
+  readonly result: FittedRing;
+  /** Its chainage or, without one for every ring, its distance along the centres from the first. */
+  readonly run: number;
+  readonly horizontal: number;
+  readonly vertical: number;
+  /** The largest less the smallest diameter, in any direction. */
+  readonly ovality: number;
+  readonly percent: number;
+}
+
+export interface Lining {
+  readonly hasChainage: boolean;
+  /** The rings that were shot well enough for an oval, in order along the line. */
+  readonly sections: readonly LiningSection[];
+}
+
+export function sizesOf({
+  form: { ovality, diameters },
+}: FittedRing): Omit<LiningSection, 'result' | 'run'> | null {
+  return (
+    ovality &&
+    diameters && {
+      ...diameters,
+      ovality: ovality.largestDiameter - ovality.smallestDiameter,
+      percent: ovality.percent,
+    }
+  );
+}
+
+export function liningOf(rings: readonly FittedRing[]): Lining {
+  const hasChainage = rings.every(({ design }) => design.axis);
+  let walked = 0;
+  const sections = rings.flatMap((result, k) => {
+    walked += distance(result.fit.center, rings[Math.max(0, k - 1)].fit.center);
+    const sizes = sizesOf(result);
+    return sizes ? { ...sizes, result, run: hasChainage ? (result.design.axis?.chainage ?? 0) : walked } : [];
+  });
+  return { hasChainage, sections: sections.sort((a, b) => a.run - b.run) };
+}
