@@ -1,11 +1,19 @@
-import { evenly, flangePairText, linesOf, settled, shotsRound, squatTunnelText } from '../test/trades';
+import {
+  BOWED_TOWER,
+  evenly,
+  flangePairText,
+  linesOf,
+  settled,
+  shotsRound,
+  squatTunnelText,
+} from '../test/trades';
 import { expect, test } from './fixtures';
 
 /** With PICTURES set, saves the whole of a long screen. */
 async function picture({ page }, name) {
   if (!process.env.PICTURES) return;
   const size = page.viewportSize();
-  await page.setViewportSize({ ...size, height: 2600 });
+  await page.setViewportSize({ ...size, height: 3300 });
   await page.screenshot({ path: `test-results/trades/${name}.png`, animations: 'disabled' });
   await page.setViewportSize(size);
 }
@@ -78,4 +86,16 @@ test('a tunnel lists its most oval ring first, and opens it', async ({ app }) =>
   await app.byId('figure-row').first().tap();
   await app.choose('Plots and form');
   await expect(app.fact('Horizontal diameter')).toContainText('6.024 m');
+});
+
+test('a tower takes a design radius for each section, and shows its bow', async ({ app }) => {
+  await asKind(app, BOWED_TOWER, 'Tower', { 'Lean, at most': 2 });
+  await app.adjust('design');
+  await app.text('A design radius for each section').tap();
+  await fill(app, { 'Section 3': 2.79 });
+  await picture(app, 'radii');
+  await app.tap('Close');
+  await expect(app.fact('Worst radius deviation')).toContainText('+10.0 mm');
+  await expect(app.text(/The top is within your tolerance/)).toBeVisible();
+  await picture(app, 'tower');
 });

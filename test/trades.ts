@@ -84,3 +84,20 @@ export const squatTunnelText = (shots) =>
       ),
     )
     .join('\n');
+
+/** Rings 1, 2 and so on, `rise` apart, each with its own options for `shotsRound`. */
+export const stackText = (rings, rise, count = 12) =>
+  rings
+    .map((ring, k) =>
+      linesOf(
+        shotsRound(evenly(count), { height: () => k * rise, seed: k, sigma: 1e-5, ...ring }),
+        `${k + 1}.`,
+      ),
+    )
+    .join('\n');
+
+/** It loses 0.1 m of radius every 10 m. Its top is 30 mm to the east, and its second section 45 mm. */
+export const BOWED_TOWER = stackText(
+  [0, 0.045, 0.035, 0.03].map((east, k) => ({ east, radius: 3 - 0.1 * k })),
+  10,
+);

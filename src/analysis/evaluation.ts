@@ -4,6 +4,7 @@ import type { TradeSection } from '../project/kinds';
 import type { Ring, SurveyObject } from '../project/objects';
 import type { Project, SurveyPoint } from '../project/project';
 import type { BoltPattern } from './bolt-holes';
+import type { CentreLine } from './centre-line';
 import type { DesignComparison } from './design-comparison';
 import type { FlangePair } from './flange-pair';
 import type { Lean } from './lean';
@@ -80,6 +81,7 @@ export interface ObjectResult {
   readonly verdict: Verdict | FitFailure;
   readonly outline: Outline | null;
   readonly lean: Lean | null;
+  readonly centreLine: CentreLine | null;
   /** Where its rings are two faces. */
   readonly pair: FlangePair | null;
   readonly placement: Placement | null;

@@ -1,10 +1,11 @@
 import type { Outline } from '../fitting/fit';
 import type { Steps } from '../math/steps';
 import { along, subtract } from '../math/vector';
-import { KINDS } from '../project/kinds';
+import { hasSection, KINDS } from '../project/kinds';
 import type { SurveyObject } from '../project/objects';
 import type { Project } from '../project/project';
 import { METRES_PER_UNIT } from '../project/units';
+import { centreLineOf } from './centre-line';
 import { fittedOnly, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
 import { fitObject, type FittedShots } from './fit-object';
 import { marksOfPair, pairAmong } from './flange-pair';
@@ -90,6 +91,7 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
       sound.length === 0 ? fittedOnly(counted) : kind.placedAt === 'top' ? sound.slice(-1) : sound,
     ),
     lean,
+    centreLine: lean?.between && hasSection(object.kind, 'centreLine') ? centreLineOf(sound) : null,
     pair,
     placement: null,
     hasNamesake: false,

@@ -30,3 +30,8 @@ export const idList = (text: string, earlier: string[] = []): string[] => [
 ];
 export const oneOf = (flags: string, description: string, choices: readonly string[]): Option =>
   new Option(flags, description).choices(choices);
+export const byName = (text: string): [string, number][] =>
+  idList(text).map((entry) => {
+    const [, name, value] = orRefuse(/^(.+)=(.+)$/.exec(entry), 'NAME=NUMBER,NAME=NUMBER');
+    return [name.trim(), positive(value)];
+  });

@@ -23,7 +23,7 @@ import { putBack } from '../analysis/put-back';
 import { Failure } from './failure';
 import type { Options } from './options';
 import { readAxisFile, readScheduleFile } from './read-input';
-import { impliedKind, tradeDesign } from './trade-options';
+import { impliedKind, tradeDesign, withOwnValues } from './trade-options';
 
 /** Without the options that were not given, so that they leave a stored or default value alone. */
 export const given = <Values extends object>(values: Values): Partial<Values> =>
@@ -127,7 +127,7 @@ async function withDesign(project: Project, options: Options): Promise<Project> 
   const centred = designCenter
     ? editRings(project, null, () => ({ designCenter: fromColumns(designCenter, project.axisOrder) }))
     : project;
-  const designed = changeDesign(centred, null, design);
+  const designed = withOwnValues(changeDesign(centred, null, design), options);
   if (options.schedule === undefined) return designed;
   const piles = await readScheduleFile(options.schedule, project, options);
   return withSchedule(designed, { piles, statesOrder: true });

@@ -1,6 +1,14 @@
 import { commandLine } from '../../test/command-line';
 import { describeWithReferenceData, referencePath } from '../../test/reference-data';
-import { boltHoles, evenly, flangePairText, linesOf, settled, shotsRound } from '../../test/trades';
+import {
+  boltHoles,
+  BOWED_TOWER,
+  evenly,
+  flangePairText,
+  linesOf,
+  settled,
+  shotsRound,
+} from '../../test/trades';
 
 const { run, json, refusal } = commandLine();
 const LEVELS = '1,10.012\n2,10.008\n3,9.997\n4,9.990\n5,9.994\n6,10.001\n7,10.003\n8,10.010';
@@ -81,4 +89,15 @@ it('gives the alignment of two flanges', () => {
     offsetMark: 'outside',
     parallelismMark: null,
   });
+});
+
+it('takes a design radius for each section', () => {
+  const { rings } = json(['fit', '-', '--design-radii', '1=2.99,4=2.72'], BOWED_TOWER);
+  expect(rings.map(({ deviations }) => deviations.radius)).toEqual([
+    expect.closeTo(0.01, 4),
+    null,
+    null,
+    expect.closeTo(-0.02, 4),
+  ]);
+  expect(refusal(['fit', '-', '--design-radii', '9=3'], BOWED_TOWER)).toEqual([2, 'unknownRing']);
 });

@@ -4,6 +4,7 @@ import type { Lean } from '../analysis/lean';
 import { KINDS } from '../project/kinds';
 import { present, sentences, type Fact, type Remedy, type Statement } from './facts';
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from './format';
+import { bowFindings } from './trades/centre-line';
 import { pairFindings } from './trades/flange-pair';
 import { tradeFindings } from './trades/trade-figures';
 
@@ -105,6 +106,7 @@ export function findingsOf(
     outsideStatement(detail, aside.length > 0 ? [exclude] : []),
     ...tradeFindings(rings, format),
     ...pairFindings(whole?.pair ?? null, format),
+    ...(whole ? bowFindings(whole) : []),
     closeLean(whole?.lean, leanWord),
   ]);
 }

@@ -4,10 +4,17 @@ import type { FitContext } from '../fitting/fit';
 export type Figure = 'radius' | 'diameter' | 'lean' | 'axis' | 'position' | 'count' | 'settlement';
 
 export type DesignField =
-  'center' | 'planeTolerance' | 'leanTolerance' | 'axis' | 'positionTolerance' | 'shell' | 'holes';
+  | 'center'
+  | 'planeTolerance'
+  | 'leanTolerance'
+  | 'axis'
+  | 'positionTolerance'
+  | 'shell'
+  | 'holes'
+  | 'ownRadii';
 
 /** What a trade delivers beside the fit, each with its facts, plots and table. */
-export const TRADE_SECTIONS = ['settlement', 'pair', 'holes', 'lining'] as const;
+export const TRADE_SECTIONS = ['settlement', 'pair', 'holes', 'lining', 'centreLine'] as const;
 export type TradeSection = (typeof TRADE_SECTIONS)[number];
 
 /** A block of facts about one ring, on its screen and in the report. */
@@ -73,8 +80,8 @@ const ROWS = {
     canSettle: false,
     placedAt: 'middle',
     answer: { ofRing: 'lean', ofRings: 'lean' },
-    designFields: ['center', 'leanTolerance'],
-    sections: ['lean', 'circle', 'position', 'design', 'coverage', 'form'],
+    designFields: ['center', 'leanTolerance', 'ownRadii'],
+    sections: ['lean', 'circle', 'position', 'design', 'coverage', 'form', 'centreLine'],
     words: {
       ...PLAIN_WORDS,
       noun: 'tower',

@@ -21,12 +21,16 @@ export const pairOf = (names: readonly string[], marks: readonly Mark[][]): Seri
   { name: names[1], marks: marks[1], ink: 'setOut', joined: true, dashed: true },
 ];
 
-function leanPlots({ lean, sound, object }: ObjectResult, format: Format): Plot[] {
+export const planNames = ({ axisOrder }: Format): string[] =>
+  axisOrder === 'xy' ? ['X', 'Y'] : ['East', 'North'];
+
+function leanPlots({ lean, sound, object, centreLine }: ObjectResult, format: Format): Plot[] {
   const base = lean?.between?.base;
-  if (!base) return [];
+  // A line of centres has fuller plots of its own.
+  if (!base || centreLine) return [];
   const small = format.residualScale;
   const shifts = sound.map((result) => ({ result, shift: subtract(result.fit.center, base.fit.center) }));
-  const [east, north] = format.axisOrder === 'xy' ? ['X', 'Y'] : ['East', 'North'];
+  const [east, north] = planNames(format);
   return [
     chart({
       title: 'Centres in plan',

@@ -5,6 +5,7 @@ import type { Statement } from '../facts';
 import type { Format } from '../format';
 import type { Column } from '../tables/table';
 import { holeFindings, holesFigure } from './bolt-holes';
+import { centreLineFigure, sectionColumns } from './centre-line';
 import type { TradeFigure } from './figure';
 import { pairFigure } from './flange-pair';
 import { diametersFigure, liningColumns, liningFigure } from './lining';
@@ -33,6 +34,11 @@ const FIGURES: Record<TradeSection, Description> = {
     describe: ({ ring, object }, format) =>
       ring ? (ring.ok ? diametersFigure(ring, format) : null) : object && liningFigure(object, format),
     ringColumns: (_, format) => liningColumns(format),
+  },
+  centreLine: {
+    tab: 'form',
+    describe: ({ ring, object }, format) => (ring ? null : object && centreLineFigure(object, format)),
+    ringColumns: sectionColumns,
   },
   pair: { tab: 'fit', describe: pairFigure },
   holes: {

@@ -1,3 +1,8 @@
+import { KINDS } from '../../project/kinds';
+import type { Ring, SurveyObject } from '../../project/objects';
+import { capitalised, grouped } from '../format';
+import { ringName } from '../titles';
+
 export const TRADE_FIELDS = {
   holeCount: {
     label: 'Number of holes',
@@ -12,4 +17,19 @@ export const TRADE_FIELDS = {
     help: "One face's centre from the other's axis. Often 1.5 mm",
   },
   parallelismTolerance: { label: 'Parallelism, at most', help: 'Widest less narrowest gap. Often 0.8 mm' },
+};
+
+export const EACH_RING = {
+  folded(
+    name: string,
+    { kind, rings }: SurveyObject,
+    valueOf: (ring: Ring) => number | null,
+  ): { label: string; summary?: string } {
+    const given = rings.filter(valueOf).length;
+    return {
+      label: `A ${name} for each ${KINDS[kind].words.ring}`,
+      summary: given > 0 ? `Given for ${grouped(given)} of ${grouped(rings.length)}` : undefined,
+    };
+  },
+  label: (object: SurveyObject, ring: Ring): string => capitalised(ringName(object, ring)),
 };

@@ -5,9 +5,9 @@ import type { Format } from '../../presentation/format';
 import { designOutcome } from '../../presentation/headline';
 import { DESIGN } from '../../presentation/words/options';
 import { fromColumns, toColumns } from '../../project/axis-order';
-import { changeDesign, editRings } from '../../project/edit-objects';
+import { changeDesign } from '../../project/edit-objects';
 import { KINDS } from '../../project/kinds';
-import type { Design, Ring } from '../../project/objects';
+import type { Design } from '../../project/objects';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
 import { Group } from '../../ui/group';
@@ -16,11 +16,9 @@ import { Row } from '../../ui/row';
 import type { SubjectProps } from '../shared/project-gate';
 import { DesignFiles, offers } from './design-files';
 import { forAllRow, saveNow, valuesOf } from './for-all';
+import { changeRing, ownRadii } from './ring-fields';
 import { SmallField } from './small-field';
 import { tradeFields } from './trade-fields';
-
-const changeRing = ({ id }: Ring, change: Partial<Ring>): void =>
-  updateProject((project) => editRings(project, id, () => change), 'soon');
 
 function CenterFields({
   result,
@@ -105,6 +103,7 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
             onChange={(designRadius) => changeRing(ring.ring, { designRadius })}
           />
         )}
+        {ownRadii(subject, format)}
         {tolerance('radialTolerance', true)}
         {tolerance(
           'planeTolerance',
