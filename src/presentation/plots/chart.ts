@@ -35,6 +35,8 @@ interface Chart {
   /** Which axis is a deviation, and so includes zero; with `both`, the two share one scale. */
   readonly zero: 'x' | 'y' | 'both';
   readonly tolerance?: number | null;
+  /** Places that the axes must reach, though nothing is drawn there. */
+  readonly reaches?: readonly Spot[];
 }
 
 const [LEFT, RIGHT, TOP] = [52, PLOT_WIDTH - 20, 34];
@@ -61,9 +63,19 @@ function besideLine(mark: Mark, marks: readonly Mark[], bottom: number): Spot {
   return { x: mark.x, y: isDip && below < bottom + 4 ? below : mark.y - gap };
 }
 
-export function chart({ title, description, xName, yName, series, xTicks, zero, tolerance }: Chart): Plot {
+export function chart({
+  title,
+  description,
+  xName,
+  yName,
+  series,
+  xTicks,
+  zero,
+  tolerance,
+  reaches = [],
+}: Chart): Plot {
   const bottom = TOP + (zero === 'both' ? RIGHT - LEFT : zero === 'x' ? 220 : 150);
-  const all = series.flatMap(({ marks, path = [] }) => [...marks, ...path]);
+  const all = series.flatMap(({ marks, path = [] }) => [...marks, ...path]).concat(reaches);
   let xDomain = xTicks
     ? [xTicks[0], xTicks[xTicks.length - 1]]
     : extentOf([...all.map(({ x }) => x), ...(zero === 'y' ? [] : [0])]);

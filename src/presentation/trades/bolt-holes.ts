@@ -12,12 +12,13 @@ import { leftOut, rowStatus, type TradeFigure } from './figure';
 const TITLE = 'Bolt holes';
 
 function holeFacts(
-  { object, design }: FittedRing,
+  { object, design, points }: FittedRing,
   { circle, worst, missing }: BoltPattern,
   format: Format,
 ): Fact[] {
   const { holeCount, truePositionTolerance: limit } = object.design;
   const count = holeCount ?? 0;
+  const excluded = points.filter(({ included }) => !included);
   const source = (isGiven: boolean): string => (isGiven ? 'design' : 'fitted');
   return [
     {
@@ -29,7 +30,14 @@ function holeFacts(
       ]).join(', '),
       tolerance: worst.mark,
     },
-    { label: 'Holes shot', value: `${grouped(count - missing.length)} of ${grouped(count)}` },
+    {
+      label: 'Holes checked',
+      value: `${grouped(count - missing.length)} of ${grouped(count)}`,
+      note:
+        missing.length > 0 && excluded.length > 0
+          ? `Excluded, and so not checked: ${labelsOf(excluded)}`
+          : undefined,
+    },
     {
       label: 'Pattern diameter',
       value: format.length(2 * circle.radius),

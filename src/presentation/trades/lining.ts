@@ -40,6 +40,9 @@ function liningPlots({ sections, hasChainage }: Lining, { object }: ObjectResult
     sections.map((section) =>
       ringMark(section.result, section.run, small * value(section), section.result.design.radialMark),
     );
+  const squares =
+    sections.some(({ result }) => result.design.radialMark === 'outside') &&
+    'Square: a shot is outside your radial tolerance.';
   return [
     chart({
       ...axes,
@@ -47,6 +50,7 @@ function liningPlots({ sections, hasChainage }: Lining, { object }: ObjectResult
       description: sentences(
         `Less ${isDesigned ? 'the design diameter' : `the mean diameter, ${format.length(mean)}`}.`,
         tolerance !== null && 'The band is twice your radial tolerance.',
+        squares,
       ),
       tolerance: tolerance && 2 * tolerance * small,
       series: pairOf(
@@ -59,7 +63,7 @@ function liningPlots({ sections, hasChainage }: Lining, { object }: ObjectResult
     chart({
       ...axes,
       title: 'Ovality along the line',
-      description: "Each ring's largest less its smallest diameter.",
+      description: sentences("Each ring's largest less its smallest diameter.", squares),
       series: [{ ink: 'tint', joined: true, marks: marks(({ ovality }) => ovality) }],
     }),
   ];
