@@ -8,7 +8,6 @@ import type {
   Question,
   ReadOptions,
   Refusal,
-  ScheduledPile,
   ScheduleRead,
 } from '../formats/reading/reading';
 import { oneLine } from '../formats/writing/cells';
@@ -16,7 +15,7 @@ import { sentenceOf } from '../presentation/facts';
 import { choiceLabel, questionStatement } from '../presentation/read-questions';
 import { issueReason, leftOutStatement, noteStatement, refusalStatement } from '../presentation/reading';
 import { scaleStation } from '../project/convert';
-import type { AxisStation, Project } from '../project/project';
+import type { AxisStation, Project, ScheduledPile } from '../project/project';
 import { conversionFactor } from '../project/units';
 import { Failure, warn } from './failure';
 import { bytesOf, bytesOrSampleOf } from './file-bytes';
