@@ -55,5 +55,5 @@ export const LIMITS = {
   /** Two rings closer than this are a pair of flanges or a pile, not a tower or a tunnel. */
   longMetres: 5,
   /** A scan's floor and roof, domes too, slope by under `flatDeg`. A patch of it is this thin for its width. */
-  scan: { leastPoints: 1000, leastShare: 0.03, flatDeg: 45, wallDeg: 80, thickness: 0.08 },
+  scan: { leastPoints: 1000, leastShare: 0.08, flatDeg: 45, wallDeg: 80, thickness: 0.08 },
 } as const;

@@ -56,9 +56,11 @@ export function ImportPreview({ project, initial, onClose }: Props): ReactElemen
     table?.columns.findIndex((role) => role === 'N' || role === (axisOrder === 'northFirst' ? 'X' : 'Y')) ??
     -1;
 
-  async function reread(next: ReadOptions): Promise<void> {
+  /** A choice takes effect with its reading, so that Cancel leaves both as they were. */
+  async function reread(next: ReadOptions, takeChoice?: () => void): Promise<void> {
     const again = await readSource(source, next);
     if (!again) return;
+    takeChoice?.();
     // Columns that give no point stay on show, to be put right.
     const shown =
       !again.ok && table && next.columns ? { ...again, table: { ...table, columns: next.columns } } : again;
@@ -75,17 +77,19 @@ export function ImportPreview({ project, initial, onClose }: Props): ReactElemen
 
   // Offsets in a unit of their own are converted to the coordinates' while reading.
   function chooseUnit(chosen: LengthUnit): void {
-    setChosenUnit(chosen);
-    if (table && !read?.unit) void reread({ ...options, assumedUnit: chosen });
+    if (table && !read?.unit) void reread({ ...options, assumedUnit: chosen }, () => setChosenUnit(chosen));
+    else setChosenUnit(chosen);
   }
 
   /** Another sheet or encoding is another table, to which earlier choices of columns and unit do not apply. */
   function takeAnswer(answer: Answer): void {
     if (!ANSWER_NAMES[answer.question.code]) return void reread({ ...options, ...answer.choice.options });
     const all = [...answers.filter((each) => each.question.code !== answer.question.code), answer];
-    setAnswers(all);
-    setChosenUnit(null);
-    void reread(all.reduce((chosen, { choice }) => ({ ...chosen, ...choice.options }), initial.options));
+    const next = all.reduce((chosen, { choice }) => ({ ...chosen, ...choice.options }), initial.options);
+    void reread(next, () => {
+      setAnswers(all);
+      setChosenUnit(null);
+    });
   }
 
   function confirm(): void {

@@ -73,3 +73,14 @@ it('gives the shell where the sample of a simulated scan keeps the lines of the 
   expect(members.length).toBeLessThan(3000);
   expect(fitPoints(members.map((i) => points[i])).fit.radius).toBeCloseTo(12, 3);
 });
+
+it('does not take many simulated piles beside a scanned wall for its floor', () => {
+  const piles = Array.from({ length: 400 }, (_, k) =>
+    scanned(3 + (k % 4), (cos, sin) => [
+      20 + 3 * (k % 20) + 0.3 * cos,
+      3 * Math.floor(k / 20) + 0.3 * sin,
+      0,
+    ]),
+  );
+  expect(atOnce(withoutFloorAndRoof)(findable([...wall(3000, 8, 12), ...piles.flat()]))).toBeNull();
+});

@@ -2,7 +2,7 @@ import { covarianceOf } from '../../../fitting/plane';
 import { allIndexes, cloudOf, pick, sampleIndexes, type Cloud } from '../../../math/cloud';
 import { jacobiEigen } from '../../../math/jacobi';
 import type { Steps } from '../../../math/steps';
-import { DEGREE, dot, sideways, subtract, UP, type Vec } from '../../../math/vector';
+import { DEGREE, distance, dot, sideways, subtract, UP, type Vec } from '../../../math/vector';
 import type { Findable } from '../found';
 import { LIMITS } from '../limits';
 import { pointTree } from '../points/point-tree';
@@ -14,11 +14,14 @@ const POINTS_A_STEP = 2000;
 interface Patch {
   /** Null for an edge or a corner. */
   readonly surface: 'wall' | 'flat' | 'slope' | null;
+  /** The point that it was taken round comes first. */
   readonly members: readonly number[];
+  /** That point has neighbours on all sides, as a shot on a pile has not. */
+  readonly isEven: boolean;
   readonly holds: (point: Vec) => boolean;
 }
 
-function patchOf(cloud: Cloud, members: readonly number[]): Patch {
+function patchOf(own: Vec, cloud: Cloud, members: readonly number[]): Patch {
   const { flatDeg, wallDeg, thickness } = LIMITS.scan;
   const { centroid, covariance } = covarianceOf(pick(cloud, members));
   const [long, wide, thick] = jacobiEigen(covariance);
@@ -30,7 +33,8 @@ function patchOf(cloud: Cloud, members: readonly number[]): Patch {
   const slopeDeg = Math.acos(Math.min(1, rise)) / DEGREE;
   const bySlope = slopeDeg < flatDeg ? 'flat' : slopeDeg > wallDeg ? 'wall' : 'slope';
   const holds = (point: Vec): boolean => dot(subtract(point, centroid), normal) ** 2 <= allowed;
-  return { surface: thick.value <= allowed ? bySlope : null, members, holds };
+  const isEven = 4 * distance(own, centroid) ** 2 < long.value + wide.value;
+  return { surface: thick.value <= allowed ? bySlope : null, members, isEven, holds };
 }
 
 const isNamed = ({ label, code, ringColumn }: Findable): boolean =>
@@ -44,10 +48,11 @@ export function* withoutFloorAndRoof(points: readonly Findable[]): Steps<number[
   if (points.length < LIMITS.scan.leastPoints || points.some(isNamed)) return null;
   const cloud = cloudOf(points);
   const tree = pointTree(cloud, allIndexes(cloud.count));
-  const patchAt = (i: number): Patch => patchOf(cloud, tree.nearest(points[i], PATCH_POINTS, 'space'));
+  const patchAt = (i: number): Patch =>
+    patchOf(points[i], cloud, tree.nearest(points[i], PATCH_POINTS, 'space'));
   const sampled = sampleIndexes(cloud.count, SAMPLED_PATCHES).map(patchAt);
   const [walls, flats, slopes] = ['wall', 'flat', 'slope'].map(
-    (wanted) => sampled.filter(({ surface }) => surface === wanted).length / sampled.length,
+    (wanted) => sampled.filter(({ surface, isEven }) => isEven && surface === wanted).length / sampled.length,
   );
   // A tunnel, a sphere or a hopper has every slope, and its level parts are its own.
   if (walls + flats < 0.5 || Math.min(walls, flats) < Math.max(LIMITS.scan.leastShare, 3 * slopes))
