@@ -40,7 +40,7 @@ test('chooses a sheet, changes it, and shows every column whole', async ({ app, 
   await app.tap('Shell');
   await expect(app.text('TANK WALL BOTTOM COURSE')).toBeVisible();
   await picture(page, 'columns');
-  const columns = await page.getByRole('button', { name: /^Column \d/ }).all();
+  const columns = await page.getByTestId(/^column-\d/).all();
   expect(columns).toHaveLength(6);
   for (const column of columns) {
     expect(await column.evaluate((row) => row.getBoundingClientRect().left + row.scrollWidth)).toBeLessThan(
@@ -62,7 +62,7 @@ test('asks for the encoding of a header, showing the text in each', async ({ app
   await expect(app.button('Import 1 point')).toBeDisabled();
   await picture(page, 'encoding');
   await app.tap('Cyrillic: Точка Север Восток Высота');
-  await expect(app.button('Column 2: North')).toBeVisible();
+  await expect(app.byId('column-2')).toHaveText(/^North/);
   await app.tap('Import 1 point');
 
   await load(app, 'ID,X,Y,Z\n2,650001,5240001,5');

@@ -46,7 +46,7 @@ test('asks whether to add or replace, and undoes Clear and Delete', async ({ app
 
 test('previews a north-first file and gives points back in that order', async ({ app }) => {
   await app.pickFile('Load TXT', file('Tank 4.csv', NORTH_FIRST));
-  await expect(app.button('Column 2: North')).toBeVisible();
+  await expect(app.byId('column-2')).toHaveText(/^North/);
   await app.tap('Import 4 points');
   await expect(app.field('Project name')).toHaveValue('Tank 4');
   await app.tap('Compute');
@@ -59,7 +59,7 @@ test('previews a north-first file and gives points back in that order', async ({
 test('changes a role by a tap, and converts a file in another unit', async ({ app }) => {
   await app.paste(SEMICOLONS);
   await app.pickFile('Load TXT', file('more.csv', 'Q,1000,2000,3000,WALL'));
-  await app.tap('Column 2: X');
+  await app.byId('column-2').tap();
   await app.tap('North');
   await app.choose('mm');
   await app.tap('Import 1 point');
@@ -71,7 +71,8 @@ test('changes a role by a tap, and converts a file in another unit', async ({ ap
 test('refuses a file over 5 MB, and offers to thin a long one', async ({ app }) => {
   await app.pickFile('Load TXT', file('big.txt', '1 2 3\n'.repeat(900_000)));
   await expect(app.text(/5 MB/).first()).toBeVisible();
-  await app.tap('OK');
+  await expect(app.button('Read an even sample')).toBeVisible();
+  await app.tap('Cancel');
   await app.pickFile('Load TXT', file('scan.txt', asText(simulateRing(seededRandom(1), { count: 30_000 }))));
   await expect(app.text(/20,000/).first()).toBeVisible();
   await app.tap('Thin evenly');

@@ -80,8 +80,9 @@ test('a doubtful tilt is told where the points are set out, and one tap holds it
   await expect(app.fact('Uncertainty')).toContainText(/± \d{3}\.\d mm/);
   await app.tap('Hold vertical');
   await expect(app.button('Hold vertical')).toHaveCount(0);
-  for (const [axis, truth] of Object.entries({ X: 1001.324, Y: 2000.704, Z: 50 }))
-    expect(Math.abs((await figureIn(app.fact(`Second centre ${axis}`))) - truth)).toBeLessThan(0.01);
+  // Least squares in a vertical plane, worked out apart from the app. It is 12 mm from the true place.
+  for (const [axis, value] of Object.entries({ X: 1001.319, Y: 2000.715, Z: 50 }))
+    expect(await figureIn(app.fact(`Second centre ${axis}`))).toBe(value);
 });
 
 test('a long thin pipe opens as a cylinder', async ({ app }) => {

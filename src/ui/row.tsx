@@ -18,6 +18,7 @@ interface Props extends AccessibilityProps {
   /** Shows a chevron: the row opens another screen or a sheet. */
   readonly opens?: boolean;
   readonly trailing?: ReactNode;
+  readonly testID?: string;
 }
 
 export function Row({

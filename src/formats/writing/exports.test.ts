@@ -2,7 +2,7 @@ import { ringLines } from '../../../test/arrangements';
 import { RING_WITH_BAD_C } from '../../../test/jobs';
 import { describeWithEzdxf, drawingOf } from '../../../test/read-dxf';
 import { contentOf, csvRows, firstRing, ringResults } from '../../../test/results';
-import { asText, GRID, NOW, projectFromText, simulateCylinder, simulateRing } from '../../../test/simulate';
+import { asText, GRID, NOW, projectFromText, simulateRing } from '../../../test/simulate';
 import { compute, refit } from '../../analysis/compute';
 import { seededRandom } from '../../math/random';
 import { normalize, NORTH } from '../../math/vector';
@@ -113,10 +113,11 @@ it('says in the CSV that a point is both suspect and outside tolerance', () => {
 });
 
 it('lists each shot once where a surface takes those on no ring', () => {
-  const pipe = projectFromText(
-    asText(simulateCylinder(seededRandom(1), { count: 30, length: 6, normal: NORTH })),
-    { shape: 'cylinder' },
+  const random = seededRandom(1);
+  const rings = [0, 3, 6].flatMap((up) =>
+    simulateRing(random, { count: 10, center: { ...GRID, z: GRID.z + up } }),
   );
+  const pipe = projectFromText(asText(rings), { shape: 'cylinder' });
   const project = refit(changePoints(pipe, [0], { ring: null }), NOW);
   expect(csvRows('csv', project).map(({ Status }) => Status)).toEqual(Array(30).fill('used'));
 });

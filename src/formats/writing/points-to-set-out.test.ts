@@ -77,7 +77,8 @@ it('refuses 300 rings of 3,600 parts, and writes one of them', () => {
 
 it.each([{ offset: 1e308 }, { offset: -1e308 }, { radius: 1e308 }])('writes no nonsense for %j', (change) => {
   const project = changeSetOut(projectFromText(LEVEL_RING), null, change);
-  const outcomes = EXPORT_KINDS.map((kind) => ({ kind, ...exportOf(kind, project) }));
+  const offered = EXPORT_KINDS.filter((kind) => exportOf(kind, projectFromText(LEVEL_RING)).ok);
+  const outcomes = offered.map((kind) => ({ kind, ...exportOf(kind, project) }));
   expect(outcomes.filter(({ ok }) => !ok).map(({ kind }) => kind)).toEqual(['txt', 'gsi', 'sdr']);
   expect(
     outcomes.filter(({ file }) => /e\+\d{3}|NaN|Infinity|n\/a/.test(file?.content)).map(({ kind }) => kind),

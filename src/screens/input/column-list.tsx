@@ -47,7 +47,7 @@ export function ColumnList({ table: { columns, header, firstRows }, onChange }: 
           label={ROLE_NAMES[role]}
           value={header?.[at] || IMPORT.column(at)}
           detail={IMPORT.firstValues(firstRows.map((cells) => cells[at]))}
-          aria-label={`${IMPORT.column(at)}: ${ROLE_NAMES[role]}`}
+          testID={`column-${at + 1}`}
           onPress={() => void chooseRole(at)}
         />
       ))}
