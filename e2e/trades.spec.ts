@@ -6,14 +6,17 @@ import {
   settled,
   shotsRound,
   squatTunnelText,
+  stackText,
+  sweptTankText,
 } from '../test/trades';
 import { expect, test } from './fixtures';
 
 /** With PICTURES set, saves the whole of a long screen. */
-async function picture({ page }, name) {
+async function picture({ page }, name, height = 3300) {
   if (!process.env.PICTURES) return;
   const size = page.viewportSize();
-  await page.setViewportSize({ ...size, height: 3300 });
+  await page.setViewportSize({ ...size, height });
+  await page.waitForTimeout(1000);
   await page.screenshot({ path: `test-results/trades/${name}.png`, animations: 'disabled' });
   await page.setViewportSize(size);
 }
@@ -98,4 +101,46 @@ test('a tower takes a design radius for each section, and shows its bow', async 
   await expect(app.fact('Worst radius deviation')).toContainText('+10.0 mm');
   await expect(app.text(/The top is within your tolerance/)).toBeVisible();
   await picture(app, 'tower');
+});
+
+test("a swept tank's shell is unrolled, cut into courses and coloured in 3D", async ({ app, page }) => {
+  await asKind(app, sweptTankText(2500, { arcDeg: 300 }), 'Tank', {
+    'Wall out of plumb': 2,
+    'Radial, ±': 39,
+  });
+  await app.adjust('design');
+  await app.text(/^Their heights/).tap();
+  for (const place of [1, 2, 3]) {
+    await app.text('Add a course').tap();
+    await fill(app, { [`Top of course ${place}`]: 50 + 2.5 * place, [`Course ${place}, ±`]: 20 });
+  }
+  await picture(app, 'courses');
+  await app.tap('Close');
+  await expect(app.text('The wall is too far out of plumb')).toBeVisible();
+  await picture(app, 'swept');
+  await page.getByRole('img', { name: /^The shell, unrolled/ }).tap();
+  await expect(app.text(/^Point S\d+/)).toBeVisible();
+  await app.tap('Close');
+  await app.choose('Plots and form');
+  await expect(app.fact('Courses outside their tolerance')).toContainText('2 of 4');
+  await picture(app, 'swept-form');
+  await app.tap('Open 3D');
+  await expect(page.getByRole('img', { name: /^Blue is inward/ })).toBeVisible();
+  await expect(page.locator('canvas')).toBeVisible();
+  await picture(app, 'swept-3d', 800);
+});
+
+test('a tank shot in rings takes a tolerance for each course', async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const rings = [0, 1, 2, 3].map((k) => ({
+    sigma: 0.001,
+    bulge: (bearing) => 0.005 * (k + 1) * Math.cos(3 * bearing + k / 3),
+  }));
+  await asKind(app, stackText(rings, 2.5, 16), 'Tank', { 'Radial, ±': 39 });
+  await app.adjust('design');
+  await app.text('A radial tolerance for each course').tap();
+  await fill(app, { 'Course 2, ±': 8 });
+  await app.tap('Close');
+  await expect(app.text(/^Course 2. Allowed/)).toBeVisible();
+  await picture(app, 'ringed');
 });

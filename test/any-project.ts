@@ -41,6 +41,8 @@ const ring = {
     firstNumber: whole,
   }),
   designRadius: length,
+  radialTolerance: length,
+  courses: orNull(few(record({ top: number, tolerance: length }))),
   designCenter: orNull(record({ ...position, z: orNull(number) })),
 };
 
@@ -64,6 +66,7 @@ const object = {
     radialTolerance: length,
     planeTolerance: length,
     leanTolerance: length,
+    plumbTolerance: length,
     axisTolerance: length,
     positionTolerance: length,
     holeCount: orNull(fc.integer({ min: MIN_HOLES, max: MAX_PARTS })),

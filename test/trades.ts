@@ -101,3 +101,19 @@ export const BOWED_TOWER = stackText(
   [0, 0.045, 0.035, 0.03].map((east, k) => ({ east, radius: 3 - 0.1 * k })),
   10,
 );
+
+/**
+ * A shell 10 m high from 50 m up, shot anywhere. It leans 2 mm/m to the east and widens by 1 mm/m in radius. Round
+ * bearing 200° and height 55 m it has a dent.
+ */
+export function sweptTankText(count, { arcDeg = 360, dent = 0.03, sigma = 0.001 } = {}) {
+  const random = seededRandom(9);
+  const rises = Array.from({ length: count }, () => 10 * random());
+  const bulge = (bearing, k) =>
+    0.001 * rises[k] - dent * Math.exp(-(((bearing / DEGREE - 200) / 12) ** 2) - (rises[k] - 5) ** 2);
+  const shots = shotsRound(
+    rises.map(() => arcDeg * random()),
+    { height: (_, k) => rises[k], bulge, sigma },
+  );
+  return linesOf(shots.map((shot, k) => ({ ...shot, x: shot.x + 0.002 * rises[k] })));
+}

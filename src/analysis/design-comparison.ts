@@ -1,10 +1,11 @@
 import type { Fit, Suspect } from '../fitting/fit';
 import { memoize } from '../math/memoize';
 import { along, length, sideways, subtract, type Vec } from '../math/vector';
-import type { Design, Ring } from '../project/objects';
+import type { Course, Design, Ring } from '../project/objects';
 import type { AxisStation, SurveyPoint } from '../project/project';
 import { deviationFromAxis, distanceFromAxis, type AxisDeviation } from './design-axis/deviation';
 import { baseOf } from './set-out';
+import { courseAt } from './tank-wall/course-bounds';
 
 export type ToleranceMark = 'within' | 'outside' | undefined;
 
@@ -25,6 +26,10 @@ export interface DesignComparison {
   readonly pointsOutside: ReadonlyMap<number, Suspect['reason']>;
   readonly largestRadial: number;
   readonly largestOutOfPlane: number;
+  /** The one for all of its points. Null too where it differs by course. */
+  readonly radialTolerance: number | null;
+  /** The radial tolerances that some point is outside. */
+  readonly radialPassed: readonly number[];
   readonly radialMark: ToleranceMark;
   readonly planeMark: ToleranceMark;
   readonly axisMark: ToleranceMark;
@@ -78,6 +83,7 @@ export function compareWithDesign(
   points: readonly SurveyPoint[],
   ring: Ring,
   design: Design,
+  courses: readonly Course[] | null,
 ): DesignComparison {
   const { designCenter } = ring;
   const { base } = baseOf(fit, ring, points);
@@ -99,16 +105,27 @@ export function compareWithDesign(
   const axis = line && placesOn(line)(fit);
   const largestRadial = largestAmong(radial, judged);
   const largestOutOfPlane = planeTolerance === null ? 0 : Math.abs(largestAmong(outOfPlane, judged));
-  const radialMark = markOf(largestRadial, design.radialTolerance);
+  const common = ring.radialTolerance ?? design.radialTolerance;
+  const byCourse = courses?.some(({ tolerance }) => tolerance !== null) ? courses : null;
+  const toleranceAt = (i: number): number | null =>
+    byCourse?.[courseAt(byCourse, points[i].z)].tolerance ?? common;
+  const radialMark = !byCourse
+    ? markOf(largestRadial, common)
+    : (['outside', 'within'] as const).find((mark) =>
+        judged.some((i) => markOf(radial[i], toleranceAt(i)) === mark),
+      );
+  const radialPassed = new Set<number>();
   const planeMark = markOf(largestOutOfPlane, planeTolerance);
   const axisMark = line ? markOf(axis ? distanceFromAxis(axis) : Infinity, design.axisTolerance) : undefined;
   const hasPointsOutside = radialMark === 'outside' || planeMark === 'outside';
   const pointsOutside = new Map<number, Suspect['reason']>();
   for (const i of hasPointsOutside ? judged : []) {
     const isOffPlane = markOf(outOfPlane[i], planeTolerance) === 'outside';
-    if (markOf(radial[i], design.radialTolerance) === 'outside')
+    const tolerance = toleranceAt(i);
+    if (tolerance !== null && markOf(radial[i], tolerance) === 'outside') {
       pointsOutside.set(i, isOffPlane ? 'both' : 'radial');
-    else if (isOffPlane) pointsOutside.set(i, 'outOfPlane');
+      radialPassed.add(tolerance);
+    } else if (isOffPlane) pointsOutside.set(i, 'outOfPlane');
   }
   return {
     designRadius,
@@ -122,6 +139,8 @@ export function compareWithDesign(
     pointsOutside,
     largestRadial,
     largestOutOfPlane,
+    radialTolerance: byCourse ? null : common,
+    radialPassed: [...radialPassed],
     radialMark,
     planeMark,
     axisMark,

@@ -15,6 +15,8 @@ import type { SetOut } from './set-out';
 import type { Judgement } from './judgement';
 import type { Profile, ProfileFailure } from './settlement/profile';
 import type { Settlement } from './settlement/settlement';
+import type { Plumbness } from './tank-wall/plumbness';
+import type { Wall } from './tank-wall/wall';
 
 interface RingInput {
   readonly ring: Ring;
@@ -81,6 +83,11 @@ export interface ObjectResult {
   readonly verdict: Verdict | FitFailure;
   readonly outline: Outline | null;
   readonly lean: Lean | null;
+  /** A tank's shell, where it was shot at more than one height. */
+  readonly wall: Wall | null;
+  /** Worked out when first read. */
+  readonly plumbness: Plumbness | null;
+  readonly plumbMark: Judgement | 'unchecked';
   readonly centreLine: CentreLine | null;
   /** Where its rings are two faces. */
   readonly pair: FlangePair | null;

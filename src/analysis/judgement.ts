@@ -11,3 +11,6 @@ export function judge(value: number, limit: number | null, doubt: number): Judge
 
 export const worstOf = (marks: readonly Judgement[]): Judgement =>
   (['outside', 'tooClose', 'within'] as const).find((mark) => marks.includes(mark));
+
+/** The chance that noise alone fails a tank, over all of its stations. */
+export const FALSE_ALARMS = 0.05;

@@ -1,4 +1,5 @@
 import type { Outline } from '../fitting/fit';
+import { memoize } from '../math/memoize';
 import type { Steps } from '../math/steps';
 import { along, subtract } from '../math/vector';
 import { hasSection, KINDS } from '../project/kinds';
@@ -12,6 +13,8 @@ import { marksOfPair, pairAmong } from './flange-pair';
 import { leanOfStack, leanOfWall } from './lean';
 import { ringResult } from './ring-result';
 import { soundAmong } from './sound-rings';
+import { plumbnessOf } from './tank-wall/plumbness';
+import { wallOf, type Wall } from './tank-wall/wall';
 
 const VERDICTS_WORST_FIRST = ['notOneCircle', 'wallOrRing', 'checkPoints', 'wideScatter'] as const;
 
@@ -75,6 +78,10 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
   const outside = fittedOnly(counted).filter(({ isOutside }) => isOutside);
   const hasLean = isStack && (kind.sections.includes('lean') || object.design.leanTolerance !== null);
   const lean = !hasLean ? null : main && sound.length > 0 ? leanOfWall(sound[0]) : leanOfStack(sound);
+  const wall = wallOf(sound);
+  const plumbness = memoize((shot: Wall) => plumbnessOf(shot, lean?.rate));
+  const hasPlumbLimit = hasSection(object.kind, 'plumbness') && object.design.plumbTolerance !== null;
+  const plumbMark = hasPlumbLimit ? ((wall && plumbness(wall)?.mark) ?? 'unchecked') : undefined;
   const pair = pairAmong(counted);
   return {
     object,
@@ -91,11 +98,16 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
       sound.length === 0 ? fittedOnly(counted) : kind.placedAt === 'top' ? sound.slice(-1) : sound,
     ),
     lean,
+    wall,
+    get plumbness() {
+      return wall && plumbness(wall);
+    },
+    plumbMark,
     centreLine: lean?.between && hasSection(object.kind, 'centreLine') ? centreLineOf(sound) : null,
     pair,
     placement: null,
     hasNamesake: false,
-    isOutside: outside.length > 0 || [lean?.mark, ...marksOfPair(pair)].includes('outside'),
+    isOutside: outside.length > 0 || [lean?.mark, plumbMark, ...marksOfPair(pair)].includes('outside'),
     betterShape: fits.betterShape,
   };
 }

@@ -13,6 +13,7 @@ import { formOf } from './ring-form';
 import { setOutOn } from './set-out';
 import { profileOfRing, SHOT_NOISE_METRES } from './settlement/of-ring';
 import { allowableBend, judgeSettlement } from './settlement/settlement';
+import { courseBounds } from './tank-wall/course-bounds';
 
 const onceAFit = <Value>(derive: (fit: Fit, points: readonly SurveyPoint[]) => Value) =>
   memoize((fit: Fit) => memoize((points: readonly SurveyPoint[]) => derive(fit, points)));
@@ -70,6 +71,9 @@ export function ringResult(
   const last = lastResults.get(fit);
   const isDesignedAlike =
     last?.object.design === object.design &&
+    last.object.kind === object.kind &&
+    last.ring.radialTolerance === ring.radialTolerance &&
+    last.ring.courses === ring.courses &&
     last.ring.designRadius === ring.designRadius &&
     last.ring.designCenter === ring.designCenter;
   const result: FittedRing = {
@@ -80,7 +84,9 @@ export function ringResult(
     fit,
     side: outcome.fit.normal,
     doubts: doubtsOf(fit),
-    design: isDesignedAlike ? last.design : compareWithDesign(fit, points, ring, object.design),
+    design: isDesignedAlike
+      ? last.design
+      : compareWithDesign(fit, points, ring, object.design, courseBounds(object.kind, ring, fit)),
     isLowest,
     metre,
     get setOut() {

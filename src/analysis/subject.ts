@@ -2,7 +2,8 @@ import { isWithin, type Scope } from '../project/edit-objects';
 import type { LevelList } from '../project/levels';
 import type { Project } from '../project/project';
 import { evaluate } from './evaluate';
-import type { Evaluation, ObjectResult, RingResult } from './evaluation';
+import { fittedOnly, type Evaluation, type ObjectResult, type RingResult } from './evaluation';
+import { wallOf, type Wall } from './tank-wall/wall';
 
 /** What a screen or a file is about: the part of an evaluation that a scope covers. */
 export interface Subject extends Evaluation {
@@ -17,6 +18,8 @@ export interface Subject extends Evaluation {
   readonly rings: readonly RingResult[];
   /** Surfaces that are reported and drawn beside those rings. */
   readonly shells: readonly RingResult[];
+  /** Set where it is about one tank's shell. */
+  readonly wall: Wall | null;
   /** Set where it is about a list of levels. It then has no objects. */
   readonly levelList?: LevelList;
 }
@@ -42,6 +45,7 @@ export function narrowed(evaluation: Evaluation, scope: Scope): Subject | null {
     schedule: isAll ? schedule : schedule && { ...schedule, notSurveyed: [] },
     ring: part ?? object?.main ?? null,
     pair: part ? null : (object ?? evaluation).pair,
+    wall: part ? wallOf(fittedOnly([part])) : (object?.wall ?? null),
     isWhole: !part,
     rings: part ? [part] : objects.flatMap(({ main, rings }) => main ?? rings),
     shells: part ? [] : objects.flatMap(({ main, shell }) => (shell && shell !== main ? shell : [])),

@@ -17,6 +17,7 @@ import { codeOf, fitJson } from './json-output';
 import type { Options } from './options';
 import { readProjectInput } from './project-input';
 import { readPointFile } from './read-input';
+import { warnOfUnusedLimits } from './trade-options';
 
 /** Gives text as it is to be written, or an object for JSON. */
 type Command = (project: Project, options: Options) => Promise<string | object>;
@@ -57,6 +58,7 @@ export const fitCommand: Command = async (read, options) => {
   const settings = settingsOf(options);
   const format = createFormat(subject.project, settings);
   refuseWithoutResult(subject);
+  warnOfUnusedLimits(subject.project, options);
   if (options.json) {
     const excess = excessToSetOut(subject);
     if (excess) throw new Failure('cannotExport', sentenceOf(excess));

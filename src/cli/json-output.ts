@@ -14,7 +14,7 @@ import { axisDirection, tiltOf } from '../fitting/tilt';
 import { capitalised } from '../presentation/format';
 import { objectName, shortName } from '../presentation/titles';
 import { includedOf } from '../project/edit-points';
-import { holesJson, pairJson, settlementJson } from './trade-json';
+import { holesJson, objectFiguresJson, pairJson, settlementJson } from './trade-json';
 
 const picked = <Item extends object, Key extends keyof Item>(item: Item, ...keys: Key[]): Pick<Item, Key> =>
   Object.fromEntries(keys.map((key) => [key, item[key]])) as Pick<Item, Key>;
@@ -151,6 +151,7 @@ function objectJson(whole: ObjectResult, subject: Subject, places: ReadonlyMap<R
     center: outline?.center,
     radius: outline?.radius,
     lean: lean && leanJson(lean, subject),
+    ...objectFiguresJson(whole),
     scheduled: placement
       ? {
           name: placement.pile.name,

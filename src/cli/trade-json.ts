@@ -1,7 +1,9 @@
 import type { BoltPattern } from '../analysis/bolt-holes';
+import type { ObjectResult } from '../analysis/evaluation';
 import type { FlangePair } from '../analysis/flange-pair';
 import type { Judgement } from '../analysis/judgement';
 import type { Settlement } from '../analysis/settlement/settlement';
+import { coursesOf } from '../analysis/tank-wall/courses';
 
 const markJson = (mark: Judgement): string | null => mark ?? null;
 
@@ -49,4 +51,12 @@ export const pairJson = ({ offset, gap, angleDeg, parallelism }: FlangePair): ob
   parallelism95: parallelism.doubt,
   offsetMark: markJson(offset.mark),
   parallelismMark: markJson(parallelism.mark),
+});
+
+/** What a tank's shell or a tower adds to its object. */
+export const objectFiguresJson = ({ wall, plumbness, centreLine }: ObjectResult): object => ({
+  plumbness: plumbness?.stations.map((station) => ({ ...station, mark: markJson(station.mark) })),
+  stations: wall?.stations.map(({ label, bearingDeg }) => ({ label, bearingDeg })),
+  courses: wall ? coursesOf(wall).map((course) => ({ ...course, mark: markJson(course.mark) })) : undefined,
+  taper: centreLine?.taper ?? undefined,
 });

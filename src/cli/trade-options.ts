@@ -1,16 +1,28 @@
 import type { Command } from 'commander';
 import { editRings } from '../project/edit-objects';
-import { hasSection, KIND_NAMES, type Kind } from '../project/kinds';
-import { MAX_PARTS, MIN_HOLES, ringsOf, type Design } from '../project/objects';
+import { hasSection, KIND_NAMES, type Kind, type TradeSection } from '../project/kinds';
+import { MAX_COURSES, MAX_PARTS, MIN_HOLES, ringsOf, type Course, type Design } from '../project/objects';
 import type { Project } from '../project/project';
-import { byName, positive, whole } from './arguments';
-import { Failure } from './failure';
+import { byName, idList, number, orRefuse, positive, whole } from './arguments';
+import { Failure, warn } from './failure';
 
 export type TradeOptions = Record<
-  'height' | 'yield' | 'modulus' | 'holes' | `${'position' | 'offset' | 'parallelism'}Tolerance`,
+  'height' | 'yield' | 'modulus' | 'holes' | `${'position' | 'offset' | 'parallelism' | 'plumb'}Tolerance`,
   number
 > &
-  Record<'designRadii', [string, number][]>;
+  Record<'designRadii' | 'radialTolerances', [string, number][]> & { courses: Course[] };
+
+function courseList(text: string): Course[] {
+  const entries = idList(text).map((entry) => entry.split('='));
+  const isValid =
+    entries.length > 0 && entries.length <= MAX_COURSES && entries.every(({ length }) => length <= 2);
+  return orRefuse(isValid ? entries : null, `up to ${MAX_COURSES} of TOP or TOP=TOLERANCE`).map(
+    ([top, tolerance]) => ({
+      top: number(top),
+      tolerance: tolerance === undefined ? null : positive(tolerance),
+    }),
+  );
+}
 
 export const shellOptions = (command: Command): Command =>
   command
@@ -20,6 +32,13 @@ export const shellOptions = (command: Command): Command =>
 
 export const tradeOptions = (command: Command): Command =>
   shellOptions(command.optionsGroup('Trade figures:'))
+    .option('--plumb-tolerance <rate>', "of a tank's wall at any station, in mm/m", positive)
+    .option(
+      '--courses <list>',
+      'of a tank shot anywhere: the height of each top seam, as TOP,TOP or TOP=TOLERANCE',
+      courseList,
+    )
+    .option('--radial-tolerances <list>', 'a tolerance for each ring, as NAME=D,NAME=D', byName)
     .option('--design-radii <list>', 'a design radius for each ring, as NAME=R,NAME=R', byName)
     .option(
       '--holes <n>',
@@ -38,6 +57,7 @@ export const tradeDesign = (options: Partial<TradeOptions>, { objects }: Project
   shellHeight: options.height,
   yieldStrength: options.yield,
   modulus: options.modulus,
+  plumbTolerance: options.plumbTolerance,
   holeCount: options.holes,
   truePositionTolerance:
     options.holes || objects.some(({ design }) => design.holeCount) ? options.positionTolerance : undefined,
@@ -50,11 +70,38 @@ export const impliedKind = ({ holes }: Partial<TradeOptions>): Kind | undefined 
   KIND_NAMES.find((kind) => holes !== undefined && hasSection(kind, 'holes'));
 
 /** Gives rings the values that name them. */
-export function withOwnValues(project: Project, { designRadii = [] }: Partial<TradeOptions>): Project {
-  const changes = designRadii.map(([name, designRadius]) => ({ name, change: { designRadius } }));
-  return changes.reduce((edited, { name, change }) => {
-    const ring = ringsOf(project.objects).find((each) => each.name === name);
-    if (!ring) throw new Failure('unknownRing', `No ring is named ${name}.`, 2);
-    return editRings(edited, ring.id, () => change);
-  }, project);
+export function withOwnValues(
+  project: Project,
+  { designRadii = [], radialTolerances = [], courses }: Partial<TradeOptions>,
+): Project {
+  const changes = [
+    ...designRadii.map(([name, designRadius]) => ({ name, change: { designRadius } })),
+    ...radialTolerances.map(([name, radialTolerance]) => ({ name, change: { radialTolerance } })),
+  ];
+  return changes.reduce(
+    (edited, { name, change }) => {
+      const ring = ringsOf(project.objects).find((each) => each.name === name);
+      if (!ring) throw new Failure('unknownRing', `No ring is named ${name}.`, 2);
+      return editRings(edited, ring.id, () => change);
+    },
+    courses ? editRings(project, null, () => ({ courses })) : project,
+  );
+}
+
+const LIMITS_OF: readonly (readonly [keyof TradeOptions, string, TradeSection])[] = [
+  ['height', '--height', 'settlement'],
+  ['plumbTolerance', '--plumb-tolerance', 'plumbness'],
+  ['courses', '--courses', 'courses'],
+  ['holes', '--holes', 'holes'],
+  ['offsetTolerance', '--offset-tolerance', 'pair'],
+  ['parallelismTolerance', '--parallelism-tolerance', 'pair'],
+];
+
+/** A limit that nothing is held to must not pass for one that was met. */
+export function warnOfUnusedLimits({ objects }: Project, options: Partial<TradeOptions>): void {
+  for (const [key, flag, section] of LIMITS_OF)
+    if (options[key] !== undefined && !objects.some(({ kind }) => hasSection(kind, section)))
+      warn(
+        `The verdict takes no account of ${flag}. Give --kind ${KIND_NAMES.find((kind) => hasSection(kind, section))}.`,
+      );
 }

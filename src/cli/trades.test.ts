@@ -8,6 +8,7 @@ import {
   linesOf,
   settled,
   shotsRound,
+  sweptTankText,
 } from '../../test/trades';
 
 const { run, json, refusal } = commandLine();
@@ -100,4 +101,14 @@ it('takes a design radius for each section', () => {
     expect.closeTo(-0.02, 4),
   ]);
   expect(refusal(['fit', '-', '--design-radii', '9=3'], BOWED_TOWER)).toEqual([2, 'unknownRing']);
+});
+
+it("gives a tank's courses and plumbness, and warns where the kind has none", () => {
+  const args = ['fit', '-', '--courses', '53=0.025,57=0.02', '--plumb-tolerance', '5'];
+  const [tank] = json([...args, '--kind', 'tank'], sweptTankText(2000)).objects;
+  expect(tank.courses.map(({ mark }) => mark)).toEqual(['within', 'outside', null]);
+  expect(tank.plumbness.map(({ mark }) => mark)).toEqual(Array(10).fill('within'));
+  expect(run([...args, '--kind', 'circle'], sweptTankText(200)).stderr).toContain(
+    '--courses. Give --kind tank.',
+  );
 });

@@ -122,7 +122,11 @@ export function designOutcome(subject: Subject, format: Format): Statement[] {
     ...fittedOnly(rings).flatMap(({ design }) => [design.radialMark, design.planeMark, design.axisMark]),
     ...fittedOnly(rings).flatMap((result) => Object.values(result.marks)),
     ...marksOfPair(subject.pair),
-    ...(isWhole ? objects : []).flatMap(({ lean, placement }) => [lean?.mark, placement?.mark]),
+    ...(isWhole ? objects : []).flatMap(({ lean, placement, plumbMark }) => [
+      lean?.mark,
+      plumbMark,
+      placement?.mark,
+    ]),
   ];
   const isAllChecked = rings.every(({ ok }) => ok) && scheduleStatements(subject, format).length === 0;
   return findings.length === 0 && isAllChecked && marks.includes('within')

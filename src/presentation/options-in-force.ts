@@ -37,6 +37,7 @@ export function optionsInForce(
     designs.some(({ radius, axis, axisStatesOrder, ...tolerances }) =>
       Object.values(tolerances).some(Boolean),
     ) && 'Tolerances',
+    rings.some((ring) => ring.radialTolerance ?? ring.courses) && 'Courses',
     designs.some(({ axis }) => axis) && 'Design axis',
     schedule && 'Schedule',
   ]).join('\n');

@@ -6,6 +6,7 @@ import { present, sentences, type Fact, type Remedy, type Statement } from './fa
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from './format';
 import { bowFindings } from './trades/centre-line';
 import { pairFindings } from './trades/flange-pair';
+import { plumbnessFindings } from './trades/plumbness';
 import { tradeFindings } from './trades/trade-figures';
 
 const ringsNamed = (results: readonly FittedRing[]): string =>
@@ -33,15 +34,22 @@ export function outsideRemark(rings: readonly FittedRing[], whole?: ObjectResult
     rings.some(({ marks }) => marks.settlement === 'outside') && 'in settlement',
     rings.some(({ marks }) => marks.holes === 'outside') && 'in its holes',
     marksOfPair(whole?.pair ?? null).includes('outside') && 'in alignment',
+    whole?.plumbMark === 'outside' && 'in plumbness',
   ]);
   return passed.length > 0 && `Outside tolerance, ${passed.join(' and ')}`;
 }
 
 function allowed(results: readonly FittedRing[], format: Format): string | false {
-  const limits = limitsPassed(results).map(
-    ({ tolerance, sign, words }) =>
-      `${sign}${format.small(results[0].object.design[tolerance] ?? 0)} ${words}`,
-  );
+  const limits = limitsPassed(results).map(({ tolerance, sign, words }) => {
+    const sizes =
+      tolerance === 'radialTolerance'
+        ? results.flatMap(({ design }) => design.radialPassed)
+        : [results[0].object.design[tolerance] ?? 0];
+    return `${[...new Set(sizes)]
+      .sort((a, b) => a - b)
+      .map((size) => sign + format.small(size))
+      .join(' or ')} ${words}`;
+  });
   return limits.length > 0 && `Allowed: ${limits.join(', ')}.`;
 }
 
@@ -106,16 +114,17 @@ export function findingsOf(
     outsideStatement(detail, aside.length > 0 ? [exclude] : []),
     ...tradeFindings(rings, format),
     ...pairFindings(whole?.pair ?? null, format),
-    ...(whole ? bowFindings(whole) : []),
+    ...(whole ? [...plumbnessFindings(whole), ...bowFindings(whole)] : []),
     closeLean(whole?.lean, leanWord),
   ]);
 }
 
 /** It names what was checked, and passes nothing while a ring could not be. */
 export function toleranceFact({ object, counted }: ObjectResult): Fact | null {
-  const { radialTolerance, planeTolerance, axisTolerance, axis } = object.design;
+  const { planeTolerance, axisTolerance, axis } = object.design;
   const checked = present([
-    radialTolerance !== null && 'radial',
+    (object.design.radialTolerance !== null || fittedOnly(counted).some(({ design }) => design.radialMark)) &&
+      'radial',
     planeTolerance !== null && 'out of plane',
     axisTolerance !== null && axis !== null && 'from the axis',
   ]);

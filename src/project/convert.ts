@@ -38,6 +38,20 @@ const TOLERANCES = [
   'parallelismTolerance',
 ] satisfies (keyof Design)[];
 
+const ownLimits = (
+  { radialTolerance, courses }: Pick<Ring, 'radialTolerance' | 'courses'>,
+  ofTolerance: Convert,
+  ofHeight: Convert,
+): Partial<Ring> => ({
+  radialTolerance: radialTolerance && ofTolerance(radialTolerance),
+  courses:
+    courses &&
+    courses.map(({ top, tolerance }) => ({
+      top: ofHeight(top),
+      tolerance: tolerance && ofTolerance(tolerance),
+    })),
+});
+
 export const convertOffsets = (point: SurveyPoint, convert: Convert): SurveyPoint =>
   converted(point, OFFSETS, convert);
 
@@ -122,7 +136,8 @@ export function convertUnit(project: Project, unit: LengthUnit): Project {
     {
       point: (point) => convertPoint(point, convert),
       issue: (issue) => issueAfterConversion(issue, project.unit, unit),
-      ring: ({ setOut, designRadius, designCenter }) => ({
+      ring: ({ setOut, designRadius, designCenter, ...own }) => ({
+        ...ownLimits(own, times(factor), convert),
         setOut: converted(setOut, ['offset', 'radius'], convert),
         designRadius: designRadius && convert(designRadius),
         designCenter: designCenter && converted(designCenter, POSITION, convert),
@@ -146,6 +161,7 @@ export const renameUnit = (project: Project, unit: LengthUnit): Project =>
   mapProject(
     { ...project, unit, result: null },
     {
+      ring: (ring) => ownLimits(ring, times(conversionFactor(project.unit, unit)), times(1)),
       object: ({ design }) => ({
         design: converted(design, TOLERANCES, times(conversionFactor(project.unit, unit))),
       }),

@@ -14,7 +14,17 @@ export type DesignField =
   | 'ownRadii';
 
 /** What a trade delivers beside the fit, each with its facts, plots and table. */
-export const TRADE_SECTIONS = ['settlement', 'pair', 'holes', 'lining', 'centreLine'] as const;
+export const TRADE_SECTIONS = [
+  'unrolled',
+  'plumbness',
+  'courses',
+  'stations',
+  'settlement',
+  'pair',
+  'holes',
+  'lining',
+  'centreLine',
+] as const;
 export type TradeSection = (typeof TRADE_SECTIONS)[number];
 
 /** A block of facts about one ring, on its screen and in the report. */
@@ -65,7 +75,19 @@ const ROWS = {
     placedAt: 'middle',
     answer: { ofRing: 'radius', ofRings: 'radius' },
     designFields: ['center', 'planeTolerance', 'leanTolerance', 'shell'],
-    sections: ['circle', 'position', 'design', 'lean', 'coverage', 'form', 'settlement'],
+    sections: [
+      'circle',
+      'position',
+      'design',
+      'lean',
+      'coverage',
+      'form',
+      'unrolled',
+      'plumbness',
+      'courses',
+      'stations',
+      'settlement',
+    ],
     words: {
       ...PLAIN_WORDS,
       noun: 'tank',

@@ -7,6 +7,7 @@ import { NO_SHELL_VALUES, type ShellValues } from './levels';
 export const MIN_PARTS = 2;
 export const MAX_PARTS = 3600;
 export const MIN_HOLES = 3;
+export const MAX_COURSES = 20;
 
 export interface SetOutOptions {
   readonly offset: number;
@@ -34,6 +35,13 @@ export interface Part {
 /** Without a height it is compared in plan. */
 type DesignCenter = Omit<Vec, 'z'> & { readonly z: number | null };
 
+/** A band of a wall that was shot anywhere. */
+export interface Course {
+  /** The height of its upper seam, as the points give heights. */
+  readonly top: number;
+  readonly tolerance: number | null;
+}
+
 /** The shots of one section, or all the shots on a wall. */
 export interface Ring extends Part {
   /** The side that the normal keeps through refits; null leaves it to the default rule. */
@@ -46,6 +54,9 @@ export interface Ring extends Part {
   /** Null takes the object's design radius. */
   readonly designRadius: number | null;
   readonly designCenter: DesignCenter | null;
+  /** Null takes the object's. */
+  readonly radialTolerance: number | null;
+  readonly courses: readonly Course[] | null;
 }
 
 /** One surface through the shots of all of an object's rings. */
@@ -61,6 +72,8 @@ export interface Design extends ShellValues {
   readonly planeTolerance: number | null;
   /** In millimetres a metre. */
   readonly leanTolerance: number | null;
+  /** Of a tank's wall at any station, also in millimetres a metre. */
+  readonly plumbTolerance: number | null;
   /** How far a ring's centre may be from the design axis. */
   readonly axisTolerance: number | null;
   /** How far the object's centre may be from its place in the schedule. */
@@ -116,6 +129,7 @@ export const NO_DESIGN: Design = {
   radialTolerance: null,
   planeTolerance: null,
   leanTolerance: null,
+  plumbTolerance: null,
   axisTolerance: null,
   positionTolerance: null,
   holeCount: null,
@@ -137,6 +151,8 @@ export const createRing = (id: number, name: string): Ring => ({
   setOut: DEFAULT_SET_OUT,
   designRadius: null,
   designCenter: null,
+  radialTolerance: null,
+  courses: null,
 });
 
 export const createObject = (id: number, name: string, rings: readonly Ring[]): SurveyObject => ({

@@ -11,6 +11,8 @@ export function withoutOptionsInForce(project: Project): Project {
     plane: null,
     designRadius: null,
     designCenter: null,
+    radialTolerance: null,
+    courses: null,
   }));
   return changeSetOut(undesigned, null, { offset, radius });
 }

@@ -3,6 +3,7 @@ import { METHODS, PLANES } from '../fitting/fit';
 import { pointsByRing } from '../project/edit-points';
 import { KIND_NAMES } from '../project/kinds';
 import {
+  MAX_COURSES,
   MAX_PARTS,
   MIN_HOLES,
   MIN_PARTS,
@@ -67,6 +68,7 @@ const Design = v.object({
   radialTolerance: Length,
   planeTolerance: Length,
   leanTolerance: Length,
+  plumbTolerance: Length,
   axisTolerance: Length,
   positionTolerance: Length,
   holeCount: orNull(v.pipe(Whole, v.minValue(MIN_HOLES), v.maxValue(MAX_PARTS))),
@@ -86,6 +88,8 @@ const Ring = v.object({
   flipped: Flag,
   setOut: Place,
   designRadius: Length,
+  radialTolerance: Length,
+  courses: orNull(v.pipe(v.array(v.object({ top: Finite, tolerance: Length })), v.maxLength(MAX_COURSES))),
   designCenter: orNull(v.object({ x: Finite, y: Finite, z: v.nullable(Finite) })),
 });
 

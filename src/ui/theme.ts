@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { SCALE_ON_DARK, SCALE_ON_LIGHT } from '../presentation/plots/scale-inks';
 
 const light = {
   isDark: false,
@@ -20,6 +21,7 @@ const light = {
   danger: '#B8141C',
   dangerWash: '#FDE6E5',
   setOut: '#7A2BB8',
+  ...SCALE_ON_LIGHT,
 };
 
 export type Colors = typeof light;
@@ -44,6 +46,7 @@ const dark: Colors = {
   danger: '#FF8A82',
   dangerWash: '#401815',
   setOut: '#D7A1FF',
+  ...SCALE_ON_DARK,
 };
 
 export const PALETTES = { light, dark };

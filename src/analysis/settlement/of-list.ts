@@ -43,6 +43,7 @@ export const subjectOfList = (project: Project, levelList: LevelList): Subject =
   shells: [],
   loose: [],
   schedule: null,
+  wall: null,
   pair: null,
   plainFit: null,
 });

@@ -1,13 +1,11 @@
 import { tQuantile } from '../../math/student';
 import type { ShellValues } from '../../project/levels';
-import { judge, worstOf, type Judgement } from '../judgement';
+import { FALSE_ALARMS, judge, worstOf, type Judgement } from '../judgement';
 import type { Profile } from './profile';
 import type { Station } from './stations';
 
 /** The factor in Marr's limit. */
 const MARR = 11;
-/** The chance that noise alone fails a tank, over all of its stations. */
-const FALSE_ALARMS = 0.05;
 
 export interface JudgedStation extends Station {
   readonly allowableS: number | null;

@@ -1,3 +1,5 @@
+import { SCALE_ON_LIGHT } from '../../presentation/plots/scale-inks';
+
 export const escaped = (text: string): string =>
   text
     .replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`)
@@ -12,4 +14,5 @@ export const INKS = {
   danger: '#B8141C',
   goodWash: '#E1F4E6',
   setOut: '#7A2BB8',
+  ...SCALE_ON_LIGHT,
 };

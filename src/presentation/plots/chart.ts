@@ -37,6 +37,8 @@ interface Chart {
   readonly tolerance?: number | null;
   /** Places that the axes must reach, though nothing is drawn there. */
   readonly reaches?: readonly Spot[];
+  /** Draws over the grid. It is given the way from the units of the axes to the plot. */
+  readonly paint?: (place: (spot: Spot) => Spot) => Pick<Plot, 'strokes' | 'marks'>;
 }
 
 const [LEFT, RIGHT, TOP] = [52, PLOT_WIDTH - 20, 34];
@@ -73,6 +75,7 @@ export function chart({
   zero,
   tolerance,
   reaches = [],
+  paint,
 }: Chart): Plot {
   const bottom = TOP + (zero === 'both' ? RIGHT - LEFT : zero === 'x' ? 220 : 150);
   const all = series.flatMap(({ marks, path = [] }) => [...marks, ...path]).concat(reaches);
@@ -109,6 +112,7 @@ export function chart({
     marks: each.marks.map((mark) => ({ ...mark, x: x(mark.x), y: y(mark.y) })),
     path: each.path?.map((spot) => ({ x: x(spot.x), y: y(spot.y) })),
   }));
+  const painted = paint?.((spot) => ({ x: x(spot.x), y: y(spot.y) })) ?? { strokes: [], marks: [] };
   const labelled = placed.flatMap((each) => (each.labelled ? each.marks : []));
   const named = series.filter(({ name }) => name);
   const legendX = (i: number): number => RIGHT - 92 * (named.length - i);
@@ -125,6 +129,7 @@ export function chart({
       : []),
     { d: [...across.map(upright), ...up.map(level)].join(''), ink: 'hairline', width: 0.6 },
     { d: (zero === 'y' ? '' : upright(0)) + (zero === 'x' ? '' : level(0)), ink: 'secondary', width: 1 },
+    ...painted.strokes,
     ...placed.flatMap(({ marks, path, ink, joined, dashed }) => [
       { d: line(path ?? (joined ? marks : [])), ink, width: 1.2, dashed },
       ...markStrokes(marks, ink),
@@ -144,6 +149,6 @@ export function chart({
       ...named.map(({ name = '', ink }, i) => caption(name, legendX(i) + 25, 14, 'start', ink)),
       ...markCaptions(labelled, (mark) => besideLine(mark, labelled, bottom)),
     ],
-    marks: placed.flatMap(({ marks }) => marks),
+    marks: [painted, ...placed].flatMap(({ marks }) => marks),
   };
 }

@@ -1,9 +1,11 @@
 import { sampleIndexes } from '../../math/cloud';
+import type { ScaleInk } from './scale-inks';
 
 /** A drawing as plain data, in a box `PLOT_WIDTH` wide. The screen and the report each draw it. */
 export const PLOT_WIDTH = 360;
 
-export type Ink = 'text' | 'secondary' | 'hairline' | 'tint' | 'caution' | 'danger' | 'goodWash' | 'setOut';
+export type Ink =
+  'text' | 'secondary' | 'hairline' | 'tint' | 'caution' | 'danger' | 'goodWash' | 'setOut' | ScaleInk;
 
 export interface Stroke {
   readonly d: string;
@@ -34,6 +36,8 @@ export interface Mark extends Spot {
   readonly flag?: 'suspect' | 'outside';
   /** Of a mark that is drawn to scale. A tap anywhere inside picks it. */
   readonly radius?: number;
+  /** Of a patch. Only a tap inside picks it, so that a blank stays blank. */
+  readonly box?: { readonly width: number; readonly height: number };
 }
 
 export interface Plot {
@@ -97,7 +101,11 @@ export function markCaptions(marks: readonly Mark[], place: (mark: Mark) => Spot
 }
 
 export function nearestMark({ marks }: Plot, spot: Spot, within: number): Mark | null {
-  const gap = (mark: Mark): number => Math.hypot(mark.x - spot.x, mark.y - spot.y) - (mark.radius ?? 0);
+  function gap({ x, y, radius = 0, box }: Mark): number {
+    const [across, up] = [Math.abs(x - spot.x), Math.abs(y - spot.y)];
+    if (!box) return Math.hypot(across, up) - radius;
+    return 2 * across <= box.width && 2 * up <= box.height ? 0 : Infinity;
+  }
   return marks.reduce<Mark | null>(
     (nearest, mark) => (gap(mark) <= (nearest ? gap(nearest) : within) ? mark : nearest),
     null,

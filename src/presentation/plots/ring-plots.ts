@@ -39,12 +39,8 @@ function toScale(
 export function ringPlots(result: FittedRing, format: Format): Plot[] {
   const { fit, points } = result;
   const { design, kind } = result.object;
-  const { judged, pointsOutside } = result.design;
-  const { values: radial, largest: largestRadial } = toScale(
-    result.design.radial,
-    fit,
-    design.radialTolerance,
-  );
+  const { judged, pointsOutside, radialTolerance } = result.design;
+  const { values: radial, largest: largestRadial } = toScale(result.design.radial, fit, radialTolerance);
   const { values: outOfPlane } = toScale(fit.residuals.outOfPlane, fit, design.planeTolerance);
   const dial = dialOf(result, format);
   const angles = Float64Array.from(points, dial.angleOf);
@@ -69,7 +65,7 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
       : '') + (marks.some(({ flag }) => flag === 'outside') ? ' Square: outside tolerance.' : '');
 
   function roundness(): Plot {
-    const tolerance = design.radialTolerance;
+    const tolerance = radialTolerance;
     const largest = Math.max(largestRadial, fit.resolution, fit.radius * 1e-6);
     const factor = roundDown((SWING / RADIUS) * (fit.radius / largest));
     const perUnit = (factor * RADIUS) / fit.radius;
@@ -159,7 +155,7 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
       xName: `From the ${fit.shape === 'sphere' ? 'centre' : 'axis start'}, ${format.unit}`,
       yName: format.residualUnit,
       zero: 'y',
-      tolerance: design.radialTolerance && design.radialTolerance * format.residualScale,
+      tolerance: radialTolerance && radialTolerance * format.residualScale,
       series: [{ marks, ink: 'tint', labelled: true }],
     });
   }

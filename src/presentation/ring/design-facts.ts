@@ -45,7 +45,9 @@ export function designFacts(result: FittedRing, format: Format): FactSection {
       (hasCircle || radialMark) && {
         label: 'Worst radial deviation',
         value: format.signedSmall(largestRadial),
-        note: allowed(design.radialTolerance),
+        note:
+          allowed(result.design.radialTolerance) ??
+          (radialMark && 'Each course is held to its own tolerance'),
         tolerance: radialMark,
       },
       planeMark && {

@@ -111,8 +111,12 @@ function sticksOf(rings: readonly FittedRing[]): { ends: Vec[]; factor: number }
   return { ends, factor };
 }
 
-/** Null where nothing was fitted. */
-export function buildScene(subject: Subject, withSticks: boolean): Scene | null {
+/** Null where nothing was fitted. `inks` colours measured points. */
+export function buildScene(
+  subject: Subject,
+  withSticks: boolean,
+  inks?: ReadonlyMap<Vec, Ink>,
+): Scene | null {
   const rings = fittedOnly(subject.rings);
   const { circles, centers, axes, designAxes, shells } = wireframeOf(subject, SHELL_SECTIONS);
   if (circles.length === 0) return null;
@@ -144,6 +148,8 @@ export function buildScene(subject: Subject, withSticks: boolean): Scene | null 
   const aside = new Set([...setAsideIn(rings), ...subject.loose]);
   const isLeftOut = (point: (typeof measured)[number]): boolean => !point.included || aside.has(point);
   const excluded = measured.filter(isLeftOut);
+  const shown = measured.filter((point) => !isLeftOut(point));
+  const inkOf = (point: Vec): Ink => inks?.get(point) ?? 'text';
   const suspects = suspectsIn(rings);
   const division = setOut?.points ?? [];
   const secondCenter: Target[] =
@@ -174,11 +180,13 @@ export function buildScene(subject: Subject, withSticks: boolean): Scene | null 
     layer('dots', 'group', dotSize(measured.length) - 2, excluded),
     layer('dots', 'caution', 2 * dotSize(measured.length) + 2, suspects),
     layer('dots', 'group', 2 * dotSize(measured.length) - 3, suspects),
-    layer(
-      'dots',
-      'text',
-      dotSize(measured.length),
-      measured.filter((point) => !isLeftOut(point)),
+    ...[...new Set(shown.map(inkOf))].map((ink) =>
+      layer(
+        'dots',
+        ink,
+        dotSize(measured.length) + (inks ? 2 : 0),
+        shown.filter((point) => inkOf(point) === ink),
+      ),
     ),
   ];
   const some = (all: readonly Target[]): Target[] =>

@@ -63,6 +63,7 @@ export function siteFindings({ project, objects, pair }: Evaluation, format: For
       [
         ...fittedOnly(each.counted).flatMap(({ marks }) => Object.values(marks)),
         ...marksOfPair(each.pair),
+        each.plumbMark,
       ].some((mark) => mark === 'tooClose' || mark === 'unchecked'),
   );
   const named = (some: readonly ObjectResult[]): string =>

@@ -47,7 +47,7 @@ export function gravityOf(result: RingResult): number {
     return (
       3 +
       Math.max(
-        share(design.largestRadial, object.design.radialTolerance),
+        share(design.largestRadial, design.radialTolerance),
         share(design.largestOutOfPlane, object.design.planeTolerance),
         share(design.axis ? distanceFromAxis(design.axis) : fit.radius, object.design.axisTolerance),
       )

@@ -6,11 +6,14 @@ import type { Format } from '../format';
 import type { Column } from '../tables/table';
 import { holeFindings, holesFigure } from './bolt-holes';
 import { centreLineFigure, sectionColumns } from './centre-line';
+import { coursesFigure, stationsFigure } from './courses';
 import type { TradeFigure } from './figure';
 import { pairFigure } from './flange-pair';
 import { diametersFigure, liningColumns, liningFigure } from './lining';
+import { plumbnessFigure } from './plumbness';
 import { settlementOfRing } from './settlement';
 import { settlementFindingsOf } from './settlement-findings';
+import { unrolledFigure } from './unrolled-shell';
 
 interface Description {
   /** On a screen without tabs, `fit` comes under the answer and `form` last. */
@@ -22,6 +25,14 @@ interface Description {
 }
 
 const FIGURES: Record<TradeSection, Description> = {
+  unrolled: { tab: 'fit', describe: ({ wall }, format) => wall && unrolledFigure(wall, format) },
+  plumbness: {
+    tab: 'form',
+    describe: ({ object, isWhole }, format) =>
+      isWhole && object?.wall ? plumbnessFigure(object, format) : null,
+  },
+  courses: { tab: 'form', describe: ({ wall }, format) => wall && coursesFigure(wall, format) },
+  stations: { tab: 'form', describe: ({ wall }, format) => wall && stationsFigure(wall, format) },
   settlement: {
     tab: 'form',
     describe({ ring, object }, format) {

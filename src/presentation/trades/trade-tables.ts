@@ -10,6 +10,9 @@ import { tradeFigure } from './trade-figures';
 /** The figures that have a table, which is also a CSV file. */
 export const TRADE_FILES = {
   settlement: { label: 'Settlement as CSV', detail: 'Elevation, U and S at each station' },
+  plumbness: { label: 'Plumbness as CSV', detail: 'The top of the wall from its foot, at each station' },
+  courses: { label: 'Courses as CSV', detail: 'The roundness of each course' },
+  stations: { label: 'Stations as CSV', detail: 'The radial deviation of each course at each station' },
   holes: { label: 'Bolt holes as CSV', detail: 'Radial and tangential error, and true position' },
 } satisfies Partial<Record<TradeSection, object>>;
 

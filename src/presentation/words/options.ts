@@ -177,6 +177,7 @@ export function adjusterValues(
         axis && 'Axis',
         hasOwnDesign && 'Circle',
         radius !== null && `R ${format.number(radius)}`,
+        rings.some(({ ring }) => ring.radialTolerance ?? ring.courses) && 'Courses',
       ]);
       return given[0] ?? (Object.values(tolerances).some(Boolean) ? 'Tolerance' : '');
     }),

@@ -1,6 +1,6 @@
 import { KINDS } from '../../project/kinds';
 import type { Ring, SurveyObject } from '../../project/objects';
-import { capitalised, grouped } from '../format';
+import { capitalised, countOf, grouped, type Format } from '../format';
 import { ringName } from '../titles';
 
 export const TRADE_FIELDS = {
@@ -32,4 +32,20 @@ export const EACH_RING = {
     };
   },
   label: (object: SurveyObject, ring: Ring): string => capitalised(ringName(object, ring)),
+};
+
+export const PLUMB = 'Wall out of plumb';
+
+export const COURSES = {
+  label: 'Courses',
+  summary: (count: number): string =>
+    count > 0 ? countOf(count, 'course') : 'Their heights, and a tolerance for each',
+  top: (place: number, { unit, axisNames }: Format): { label: string; unit: string; help?: string } => ({
+    label: `Top of course ${place + 1}`,
+    unit,
+    help: place === 0 ? `The ${axisNames[2]} of its upper seam, as the points have it` : undefined,
+  }),
+  tolerance: (place: number): string => `Course ${place + 1}, ±`,
+  add: 'Add a course',
+  remove: 'Remove the last course',
 };

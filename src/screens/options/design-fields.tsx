@@ -14,6 +14,7 @@ import { Group } from '../../ui/group';
 import { NumberField, positive } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import type { SubjectProps } from '../shared/project-gate';
+import { courseFields } from './course-fields';
 import { DesignFiles, offers } from './design-files';
 import { forAllRow, saveNow, valuesOf } from './for-all';
 import { changeRing, ownRadii } from './ring-fields';
@@ -105,6 +106,7 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
         )}
         {ownRadii(subject, format)}
         {tolerance('radialTolerance', true)}
+        {courseFields(subject, format)}
         {tolerance(
           'planeTolerance',
           offers(subject, 'planeTolerance') && (!ring?.ok || ring.fit.shape === 'circle'),

@@ -3,9 +3,9 @@ import type { Subject } from '../../analysis/subject';
 import { present } from '../../presentation/facts';
 import type { Format } from '../../presentation/format';
 import { DESIGN } from '../../presentation/words/options';
-import { TRADE_FIELDS } from '../../presentation/words/trades';
+import { PLUMB, TRADE_FIELDS } from '../../presentation/words/trades';
 import { MAX_PARTS, MIN_HOLES, type Design } from '../../project/objects';
-import { NumberField, wholeBetween } from '../../ui/number-field';
+import { NumberField, positive, wholeBetween } from '../../ui/number-field';
 import { offers } from './design-files';
 import { saveNow, valuesOf } from './for-all';
 import { shellFields } from './shell-fields';
@@ -34,6 +34,18 @@ export function tradeFields(
   const hasShell = offers(subject, 'shell') || (design.shellHeight ?? design.yieldStrength ?? design.modulus);
   const hasHoles = offers(subject, 'holes') || design.holeCount !== null;
   return present([
+    (subject.objects.some(({ wall }) => wall) || design.plumbTolerance !== null) && (
+      <NumberField
+        key="plumbTolerance"
+        optional
+        {...DESIGN.lean(PLUMB, design.plumbTolerance)}
+        rule={positive}
+        placeholder={DESIGN.none}
+        value={design.plumbTolerance}
+        onChange={(plumbTolerance) => change({ plumbTolerance })}
+        onBlur={saveNow}
+      />
+    ),
     ...(hasShell ? shellFields(design, format.unit, change) : []),
     tolerance('offsetTolerance', subject.pair !== null),
     tolerance('parallelismTolerance', subject.pair !== null),

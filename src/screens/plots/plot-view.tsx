@@ -9,6 +9,39 @@ import { SPACE, useColors } from '../../ui/theme';
 const TAP_REACH = 24;
 const FONT = Platform.select({ web: 'system-ui, sans-serif' });
 
+/** Fills its parent. */
+export function PlotDrawing({ plot }: { readonly plot: Plot }): ReactElement {
+  const colors = useColors();
+  return (
+    <Svg width="100%" height="100%" viewBox={`0 0 ${PLOT_WIDTH} ${plot.height}`}>
+      {plot.strokes.map(({ d, ink, width: thickness, dashed, band }, i) => (
+        <Path
+          key={i}
+          d={d}
+          fill="none"
+          stroke={colors[ink]}
+          strokeWidth={thickness}
+          strokeLinecap={band ? 'butt' : 'round'}
+          strokeDasharray={dashed ? '4 4' : undefined}
+        />
+      ))}
+      {plot.captions.map(({ x, y, text, ink, anchor }, i) => (
+        <Text
+          key={i}
+          x={x}
+          y={y}
+          fill={colors[ink]}
+          fontSize={CAPTION_SIZE}
+          fontFamily={FONT}
+          textAnchor={anchor}
+        >
+          {text}
+        </Text>
+      ))}
+    </Svg>
+  );
+}
+
 export function PlotView({
   plot,
   onPick,
@@ -16,7 +49,6 @@ export function PlotView({
   readonly plot: Plot;
   readonly onPick?: (key: number) => void;
 }): ReactElement {
-  const colors = useColors();
   const [width, setWidth] = useState(PLOT_WIDTH);
   const zoom = width / PLOT_WIDTH;
   const tap = Gesture.Tap()
@@ -37,32 +69,7 @@ export function PlotView({
           style={[styles.frame, { aspectRatio: PLOT_WIDTH / plot.height }]}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          <Svg width="100%" height="100%" viewBox={`0 0 ${PLOT_WIDTH} ${plot.height}`}>
-            {plot.strokes.map(({ d, ink, width: thickness, dashed, band }, i) => (
-              <Path
-                key={i}
-                d={d}
-                fill="none"
-                stroke={colors[ink]}
-                strokeWidth={thickness}
-                strokeLinecap={band ? 'butt' : 'round'}
-                strokeDasharray={dashed ? '4 4' : undefined}
-              />
-            ))}
-            {plot.captions.map(({ x, y, text, ink, anchor }, i) => (
-              <Text
-                key={i}
-                x={x}
-                y={y}
-                fill={colors[ink]}
-                fontSize={CAPTION_SIZE}
-                fontFamily={FONT}
-                textAnchor={anchor}
-              >
-                {text}
-              </Text>
-            ))}
-          </Svg>
+          <PlotDrawing plot={plot} />
         </View>
       </GestureDetector>
     </Group>

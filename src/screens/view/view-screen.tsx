@@ -7,12 +7,14 @@ import { useSharedValue } from 'react-native-reanimated';
 import { buildScene, type Scene } from '../../presentation/scene/scene';
 import { AXIS_NAMES } from '../../presentation/format';
 import { sceneFacts } from '../../presentation/scene/scene-facts';
+import { wallColours } from '../../presentation/trades/wall-colours';
 import { VIEW } from '../../presentation/words/results';
 import { useFormat } from '../../state/hooks';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { PinnedText, Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
+import { PlotDrawing } from '../plots/plot-view';
 import { PointDetails } from '../plots/point-details';
 import { DeadEnd } from '../shared/dead-end';
 import type { SubjectProps } from '../shared/project-gate';
@@ -44,7 +46,8 @@ export function ViewScreen({ subject }: SubjectProps): ReactElement {
   const [showSticks, setShowSticks] = useState(false);
   const [selected, setSelected] = useState(-1);
   const [cover, setCover] = useState(NO_COVER);
-  const scene = useMemo(() => buildScene(subject, showSticks), [subject, showSticks]);
+  const colours = useMemo(() => wallColours(subject, format), [subject, format]);
+  const scene = useMemo(() => buildScene(subject, showSticks, colours?.inks), [subject, showSticks, colours]);
   const camera = useSharedValue(scene?.views.home ?? { yaw: 0, pitch: 0, zoom: 1, panX: 0, panY: 0 });
   if (!scene) return <DeadEnd {...VIEW.empty} wayOut={{ label: VIEW.back, onPress: goBack }} />;
   const target = scene.targets[selected];
@@ -102,6 +105,16 @@ export function ViewScreen({ subject }: SubjectProps): ReactElement {
       />
       <PinnedText>
         {!target && <Legend stickFactor={scene.stickFactor} />}
+        {!target && colours && (
+          <View
+            accessible
+            role="img"
+            aria-label={colours.key.description}
+            style={[styles.key, { height: colours.key.height }]}
+          >
+            <PlotDrawing plot={colours.key} />
+          </View>
+        )}
         {target && (
           <PointPanel
             title={target.label}
@@ -126,5 +139,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
   },
   fact: { flexGrow: 1 },
+  key: { position: 'absolute', top: 52, left: 0, right: 0, pointerEvents: 'none' },
   legend: { position: 'absolute', top: SPACE.s, left: SPACE.l, right: SPACE.l, pointerEvents: 'none' },
 });

@@ -1,0 +1,73 @@
+import { tQuantile } from '../../math/student';
+import { DEGREE, type Vec } from '../../math/vector';
+import type { FittedRing } from '../evaluation';
+import { FALSE_ALARMS, judge, worstOf, type Judgement } from '../judgement';
+import { SHOT_NOISE_METRES } from '../settlement/of-ring';
+import { isUprightWall } from './course-bounds';
+import { readerAt, shotsOf, type Wall, type WallShot, type WallStation } from './wall';
+
+/** Of a wall shot anywhere, this share of the height is its foot, and as much its top. */
+const END_SHARE = 0.2;
+
+export interface PlumbStation extends WallStation {
+  /** How far the top of the wall stands outside its foot. */
+  readonly out: number;
+  readonly height: number;
+  readonly perMille: number;
+  readonly mark: Judgement;
+}
+
+export interface Plumbness {
+  /** Those where both the foot and the top were shot. */
+  readonly stations: readonly PlumbStation[];
+  readonly worst: PlumbStation;
+  readonly missing: number;
+  readonly mark: Judgement;
+}
+
+/** `side` is -1 for the foot and 1 for the top. */
+function endOf(result: FittedRing, side: number): WallShot[] {
+  const shots = shotsOf(result).filter(({ isSetAside }) => !isSetAside);
+  if (!isUprightWall(result.fit)) return shots;
+  const heights = shots.map(({ point }) => side * point.z);
+  const edge = (1 - END_SHARE) * Math.max(...heights) + END_SHARE * Math.min(...heights);
+  return shots.filter((_, i) => heights[i] >= edge);
+}
+
+/** `lean` is the shift of the axis for each unit of height. Reading between shots is truer with it taken out. */
+export function plumbnessOf(
+  { rings, stations: all, spacingDeg }: Wall,
+  lean: Omit<Vec, 'z'> = { x: 0, y: 0 },
+): Plumbness | null {
+  const [{ fit, object, metre }] = rings;
+  const { radialOffset, accuracy } = object.fitOptions;
+  const tolerance = object.design.plumbTolerance;
+  const ends = [endOf(rings[0], -1), endOf(rings[rings.length - 1], 1)];
+  const doubt =
+    Math.SQRT2 * (accuracy ?? SHOT_NOISE_METRES * metre) * tQuantile(FALSE_ALARMS / 2 / all.length, Infinity);
+  function fromAxis({ point }: WallShot): number {
+    const rise = point.z - fit.center.z;
+    return (
+      Math.hypot(point.x - fit.center.x - lean.x * rise, point.y - fit.center.y - lean.y * rise) +
+      (point.radialOffset ?? radialOffset)
+    );
+  }
+  const stations = all.flatMap(({ label, bearingDeg }): PlumbStation[] => {
+    const [foot, top] = ends.map((shots) => readerAt(shots, bearingDeg, spacingDeg));
+    if (!foot || !top) return [];
+    const gain = (value: (shot: WallShot) => number): number => top(value) - foot(value);
+    const height = gain(({ point }) => point.z);
+    const out =
+      gain(fromAxis) +
+      height * (lean.x * Math.sin(bearingDeg * DEGREE) + lean.y * Math.cos(bearingDeg * DEGREE));
+    const mark = judge(out, tolerance && (tolerance * height) / 1000, doubt);
+    return height > 0 ? [{ label, bearingDeg, out, height, perMille: (1000 * out) / height, mark }] : [];
+  });
+  if (stations.length === 0) return null;
+  return {
+    stations,
+    worst: stations.reduce((most, each) => (Math.abs(each.perMille) > Math.abs(most.perMille) ? each : most)),
+    missing: all.length - stations.length,
+    mark: worstOf(stations.map(({ mark }) => mark)),
+  };
+}

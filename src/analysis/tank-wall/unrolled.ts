@@ -1,0 +1,74 @@
+import { medianOf } from '../../fitting/spots';
+import { memoize } from '../../math/memoize';
+import { clockwiseDeg } from '../settlement/stations';
+import { isUprightWall } from './course-bounds';
+import { shotsOf, type Wall, type WallShot } from './wall';
+
+const ROWS = { least: 4, most: 24 };
+const COLUMNS_A_ROW = 3;
+const SHOTS_A_TILE = 2;
+const MOST_COLUMNS = COLUMNS_A_ROW * ROWS.most;
+/** Shots of a ring that are closer than this are at one place. */
+const SAME_PLACE_DEG = 1;
+
+/** A patch of the wall that holds a shot. Its bearings may run a little past 0 or 360. */
+export interface Tile {
+  readonly fromDeg: number;
+  readonly toDeg: number;
+  readonly low: number;
+  readonly high: number;
+  /** The one in it that is furthest off, so that no dent is averaged away. */
+  readonly shot: WallShot;
+}
+
+function rowOf(
+  shots: readonly WallShot[],
+  low: number,
+  high: number,
+  columns: number,
+  startDeg: number,
+): Tile[] {
+  const width = 360 / columns;
+  const worst = new Map<number, WallShot>();
+  for (const shot of shots) {
+    const column = Math.floor(clockwiseDeg(startDeg, shot.bearingDeg) / width);
+    if (Math.abs(shot.deviation) >= Math.abs(worst.get(column)?.deviation ?? 0)) worst.set(column, shot);
+  }
+  return [...worst].map(([column, shot]) => {
+    const fromDeg = clockwiseDeg(0, startDeg + (column + 0.5) * width) - width / 2;
+    return { fromDeg, toDeg: fromDeg + width, low, high, shot };
+  });
+}
+
+/** One row a ring, with a tile centred on each of its stations. */
+function byRings({ rings, spacingDeg }: Wall): Tile[] {
+  const heights = rings.map(({ fit }) => fit.center.z);
+  const steps = heights.slice(1).map((height, k) => height - heights[k]);
+  const usual = medianOf(Float64Array.from(steps));
+  return rings.flatMap((result, k) => {
+    const shots = [...shotsOf(result)].sort((a, b) => a.bearingDeg - b.bearingDeg);
+    const gaps = shots.slice(1).map(({ bearingDeg }, i) => bearingDeg - shots[i].bearingDeg);
+    const wide = gaps.filter((gap) => gap > SAME_PLACE_DEG);
+    const width = 4 * wide.length < gaps.length ? 0 : Math.min(spacingDeg, medianOf(Float64Array.from(wide)));
+    const columns = Math.min(MOST_COLUMNS, Math.round(360 / width));
+    const [below, above] = [k - 1, k].map((step) => Math.min(usual, steps[step] ?? usual) / 2);
+    return rowOf(shots, heights[k] - below, heights[k] + above, columns, shots[0].bearingDeg - 180 / columns);
+  });
+}
+
+function byGrid(shots: readonly WallShot[]): Tile[] {
+  const wanted = Math.round(Math.sqrt(shots.length / SHOTS_A_TILE / COLUMNS_A_ROW));
+  const count = Math.min(ROWS.most, Math.max(ROWS.least, wanted));
+  const heights = shots.map(({ point }) => point.z);
+  const low = Math.min(...heights);
+  const step = (Math.max(...heights) - low) / count || 1;
+  const rows = Array.from({ length: count }, (): WallShot[] => []);
+  for (const shot of shots) rows[Math.min(count - 1, Math.floor((shot.point.z - low) / step))].push(shot);
+  return rows.flatMap((row, k) => rowOf(row, low + k * step, low + (k + 1) * step, COLUMNS_A_ROW * count, 0));
+}
+
+export const tilesOf = memoize((wall: Wall): Tile[] =>
+  wall.rings.some(({ fit }) => isUprightWall(fit))
+    ? byGrid(wall.rings.flatMap((result) => shotsOf(result)))
+    : byRings(wall),
+);

@@ -1,0 +1,86 @@
+import { memoize } from '../../math/memoize';
+import { bearingOf, subtract } from '../../math/vector';
+import { hasSection } from '../../project/kinds';
+import type { SurveyPoint } from '../../project/project';
+import type { FittedRing } from '../evaluation';
+import { clockwiseDeg, tradeStationCount } from '../settlement/stations';
+import { isUprightWall } from './course-bounds';
+
+// As shares of the usual spacing of the stations.
+const AVERAGED_WITHIN = 0.1;
+const WIDEST_BRIDGED = 1.05;
+
+export interface WallShot {
+  readonly point: SurveyPoint;
+  readonly bearingDeg: number;
+  /** From the design circle, as the tolerance takes it. */
+  readonly deviation: number;
+  readonly isSetAside: boolean;
+  readonly isOutside: boolean;
+}
+
+export interface WallStation {
+  readonly label: string;
+  readonly bearingDeg: number;
+}
+
+/** A tank's shell, shot anywhere or in rings. */
+export interface Wall {
+  /** From the lowest up. */
+  readonly rings: readonly FittedRing[];
+  /** Those of the bottom edge where it was shot at stations, and otherwise the usual ones from north. */
+  readonly stations: readonly WallStation[];
+  readonly spacingDeg: number;
+}
+
+export const shotsOf = memoize(({ fit, points, design, doubts }: FittedRing): WallShot[] =>
+  design.judged.map((i) => ({
+    point: points[i],
+    bearingDeg: bearingOf(subtract(points[i], fit.center)),
+    deviation: design.radial[i],
+    isSetAside: doubts.get(i)?.isSetAside ?? false,
+    isOutside: (design.pointsOutside.get(i) ?? 'outOfPlane') !== 'outOfPlane',
+  })),
+);
+
+/** Null for one level ring, for rings on edge, and for a kind without these figures. */
+export function wallOf(rings: readonly FittedRing[]): Wall | null {
+  const isWall =
+    rings.length === 1
+      ? isUprightWall(rings[0].fit)
+      : rings.length > 1 && rings.every(({ fit }) => !fit.isOnEdge);
+  if (!isWall || !hasSection(rings[0].object.kind, 'unrolled')) return null;
+  const [{ fit, metre, edge }] = rings;
+  const count = tradeStationCount((2 * fit.radius) / metre);
+  const usual = Array.from({ length: count }, (_, k) => ({
+    label: String(k + 1),
+    bearingDeg: (360 * k) / count,
+  }));
+  return {
+    rings,
+    spacingDeg: 360 / count,
+    stations: typeof edge !== 'string' && edge.basis === 'stations' ? edge.stations : usual,
+  };
+}
+
+/**
+ * Reads any value of the shots at a bearing: as the mean of those there, or else between the nearest on each side.
+ * Null in a gap.
+ */
+export function readerAt<Shot extends Pick<WallShot, 'bearingDeg'>>(
+  shots: readonly Shot[],
+  bearingDeg: number,
+  spacingDeg: number,
+): ((value: (shot: Shot) => number) => number) | null {
+  const near: Shot[] = [];
+  let [before, after, behind, ahead] = [shots[0], shots[0], 360, 360];
+  for (const shot of shots) {
+    const turn = clockwiseDeg(bearingDeg, shot.bearingDeg);
+    if (Math.min(turn, 360 - turn) <= AVERAGED_WITHIN * spacingDeg) near.push(shot);
+    if (turn < ahead) [after, ahead] = [shot, turn];
+    if (360 - turn < behind) [before, behind] = [shot, 360 - turn];
+  }
+  if (near.length > 0) return (value) => near.reduce((sum, shot) => sum + value(shot), 0) / near.length;
+  if (behind + ahead > WIDEST_BRIDGED * spacingDeg) return null;
+  return (value) => (ahead * value(before) + behind * value(after)) / (behind + ahead);
+}

@@ -1,0 +1,86 @@
+import type { ObjectResult } from '../../analysis/evaluation';
+import type { PlumbStation } from '../../analysis/tank-wall/plumbness';
+import { present, type Fact, type Statement } from '../facts';
+import { countOf, fixed, grouped, inResidualUnit, namesOf, type Format } from '../format';
+import { bearingColumn, smallColumn, tableOf } from '../tables/table';
+import { leftOut, marked, rowStatus, type TradeFigure } from './figure';
+
+const TITLE = 'Plumbness';
+const WORST = 'Most out of plumb';
+const NEEDS = 'Shoot both the foot and the top of the wall at each station';
+
+export function plumbnessFigure({ plumbness, lean, object }: ObjectResult, format: Format): TradeFigure {
+  if (!plumbness) return leftOut(TITLE, WORST, NEEDS);
+  const { stations, worst, missing } = plumbness;
+  const tolerance = object.design.plumbTolerance;
+  const facts = present<Fact>([
+    marked(
+      {
+        label: WORST,
+        value: `${fixed(Math.abs(worst.perMille), 2)} mm/m`,
+        note: present([
+          `At station ${worst.label}: ${format.small(Math.abs(worst.out))} ${worst.out < 0 ? 'inward' : 'outward'} over ${format.length(worst.height)}`,
+          tolerance !== null && `Your tolerance: ${tolerance} mm/m`,
+        ]).join('. '),
+      },
+      plumbness.mark,
+    ),
+    lean && {
+      label: "The whole tank's lean",
+      value: `${fixed(lean.perMille, 2)} mm/m`,
+      note:
+        lean.bearing95Deg === null
+          ? 'It may be scatter'
+          : `Towards bearing ${format.bearing(lean.bearingDeg)}`,
+    },
+    missing > 0 && {
+      label: 'Stations not measured',
+      value: `${grouped(missing)} of ${grouped(missing + stations.length)}`,
+      note: NEEDS,
+    },
+  ]);
+  return {
+    section: { title: TITLE, facts },
+    plots: () => [],
+    table: tableOf<PlumbStation>({
+      title: 'Plumbness at each station',
+      note: `Out is how far the top of the wall stands outside its foot, ${inResidualUnit(format)}.`,
+      nameHeading: 'Station',
+      items: stations,
+      columns: [
+        bearingColumn(({ bearingDeg }) => bearingDeg, format, true),
+        smallColumn('Out', ({ out }) => out, format),
+        {
+          name: 'Height',
+          unit: format.unit,
+          isMain: false,
+          value: ({ height }) => height,
+          print: format.number,
+        },
+        { name: 'mm/m', isMain: true, value: ({ perMille }) => perMille, print: (value) => fixed(value, 2) },
+      ],
+      describe: ({ label, mark }, key) => ({ key, name: label, ...rowStatus(mark, 'Outside tolerance') }),
+    }),
+  };
+}
+
+export function plumbnessFindings(whole: ObjectResult): Statement[] {
+  const { plumbMark, object } = whole;
+  if (!plumbMark) return [];
+  const { plumbness } = whole;
+  const over = plumbness?.stations.filter(({ mark }) => mark === plumbMark).map(({ label }) => label) ?? [];
+  const detail = `It is over ${object.design.plumbTolerance} mm/m at station${over.length > 1 ? 's' : ''} ${namesOf(over)}.`;
+  return present<Statement>([
+    plumbMark === 'outside' && { tone: 'danger', title: 'The wall is too far out of plumb', detail },
+    plumbMark === 'tooClose' && {
+      tone: 'caution',
+      title: 'The plumbness is too close to call',
+      detail: `${detail} Noise could give that excess. Shoot there again.`,
+    },
+    plumbness?.missing !== 0 && {
+      tone: 'caution',
+      title: `Plumbness is not checked${plumbness ? ` at ${countOf(plumbness.missing, 'station')}` : ''}`,
+      detail: `${NEEDS}.`,
+    },
+  ]);
+}
