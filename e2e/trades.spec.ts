@@ -105,7 +105,7 @@ test('a tower takes a design radius for each section, and shows its bow', async 
 
 test("a swept tank's shell is unrolled, cut into courses and coloured in 3D", async ({ app, page }) => {
   await asKind(app, sweptTankText(2500, { arcDeg: 300 }), 'Tank', {
-    'Wall out of plumb': 2,
+    'Wall out of plumb': 1,
     'Radial, ±': 39,
   });
   await app.adjust('design');

@@ -1,3 +1,4 @@
+import { medianOf } from '../../fitting/spots';
 import { tQuantile } from '../../math/student';
 import { DEGREE, type Vec } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
@@ -8,6 +9,10 @@ import { readerAt, shotsOf, type Wall, type WallShot, type WallStation } from '.
 
 /** Of a wall shot anywhere, this share of the height is its foot, and as much its top. */
 const END_SHARE = 0.2;
+/** So many shots at either end do not set the wall's height. */
+const STRAY_SHARE = 0.01;
+/** Between two normal values, in standard deviations. */
+const MEDIAN_STEP = 0.954;
 
 export interface PlumbStation extends WallStation {
   /** How far the top of the wall stands outside its foot. */
@@ -25,13 +30,23 @@ export interface Plumbness {
   readonly mark: Judgement;
 }
 
-/** `side` is -1 for the foot and 1 for the top. */
+/** `side` is -1 for the foot and 1 for the top. A sweep ends on the roof and the plinth, so its suspects are left out. */
 function endOf(result: FittedRing, side: number): WallShot[] {
-  const shots = shotsOf(result).filter(({ isSetAside }) => !isSetAside);
-  if (!isUprightWall(result.fit)) return shots;
-  const heights = shots.map(({ point }) => side * point.z);
-  const edge = (1 - END_SHARE) * Math.max(...heights) + END_SHARE * Math.min(...heights);
-  return shots.filter((_, i) => heights[i] >= edge);
+  if (!isUprightWall(result.fit)) return shotsOf(result).filter(({ isSetAside }) => !isSetAside);
+  const shots = shotsOf(result).filter(({ isDoubted }) => !isDoubted);
+  const heights = Float64Array.from(shots, ({ point }) => side * point.z).sort();
+  const stray = Math.floor(STRAY_SHARE * heights.length);
+  const edge = (1 - END_SHARE) * heights[heights.length - 1 - stray] + END_SHARE * heights[stray];
+  return shots.filter(({ point }) => side * point.z >= edge);
+}
+
+/** One standard deviation of a shot about the wall beside it, from the steps between neighbours. */
+function roughnessOf(shots: readonly WallShot[]): number {
+  const around = [...shots].sort((a, b) => a.bearingDeg - b.bearingDeg);
+  const steps = Float64Array.from(around.slice(1), ({ deviation }, k) =>
+    Math.abs(deviation - around[k].deviation),
+  );
+  return (medianOf(steps) ?? 0) / MEDIAN_STEP;
 }
 
 /** `lean` is the shift of the axis for each unit of height. Reading between shots is truer with it taken out. */
@@ -43,8 +58,9 @@ export function plumbnessOf(
   const { radialOffset, accuracy } = object.fitOptions;
   const tolerance = object.design.plumbTolerance;
   const ends = [endOf(rings[0], -1), endOf(rings[rings.length - 1], 1)];
-  const doubt =
-    Math.SQRT2 * (accuracy ?? SHOT_NOISE_METRES * metre) * tQuantile(FALSE_ALARMS / 2 / all.length, Infinity);
+  const swept = isUprightWall(fit) ? ends : [];
+  const noise = Math.max(accuracy ?? SHOT_NOISE_METRES * metre, ...swept.map(roughnessOf));
+  const doubt = Math.SQRT2 * noise * tQuantile(FALSE_ALARMS / 2 / all.length, Infinity);
   function fromAxis({ point }: WallShot): number {
     const rise = point.z - fit.center.z;
     return (

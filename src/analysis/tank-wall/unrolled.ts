@@ -19,7 +19,14 @@ export interface Tile {
   readonly high: number;
   /** The one in it that is furthest off, so that no dent is averaged away. */
   readonly shot: WallShot;
+  readonly holdsSetAside: boolean;
 }
+
+/** A stair must not hide the wall behind it, unless it is counted as a failure. */
+const rankOf = ({ isOutside, isSetAside }: WallShot): number => 2 * Number(isOutside) - Number(isSetAside);
+
+const outranks = (shot: WallShot, other: WallShot): boolean =>
+  (rankOf(shot) - rankOf(other) || Math.abs(shot.deviation) - Math.abs(other.deviation)) >= 0;
 
 function rowOf(
   shots: readonly WallShot[],
@@ -30,13 +37,15 @@ function rowOf(
 ): Tile[] {
   const width = 360 / columns;
   const worst = new Map<number, WallShot>();
+  const withSetAside = new Set<number>();
   for (const shot of shots) {
     const column = Math.floor(clockwiseDeg(startDeg, shot.bearingDeg) / width);
-    if (Math.abs(shot.deviation) >= Math.abs(worst.get(column)?.deviation ?? 0)) worst.set(column, shot);
+    if (outranks(shot, worst.get(column) ?? shot)) worst.set(column, shot);
+    if (shot.isSetAside) withSetAside.add(column);
   }
   return [...worst].map(([column, shot]) => {
     const fromDeg = clockwiseDeg(0, startDeg + (column + 0.5) * width) - width / 2;
-    return { fromDeg, toDeg: fromDeg + width, low, high, shot };
+    return { fromDeg, toDeg: fromDeg + width, low, high, shot, holdsSetAside: withSetAside.has(column) };
   });
 }
 

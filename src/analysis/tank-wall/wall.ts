@@ -15,6 +15,8 @@ export interface WallShot {
   readonly bearingDeg: number;
   /** From the design circle, as the tolerance takes it. */
   readonly deviation: number;
+  /** A suspect, or set aside. */
+  readonly isDoubted: boolean;
   readonly isSetAside: boolean;
   readonly isOutside: boolean;
 }
@@ -38,6 +40,7 @@ export const shotsOf = memoize(({ fit, points, design, doubts }: FittedRing): Wa
     point: points[i],
     bearingDeg: bearingOf(subtract(points[i], fit.center)),
     deviation: design.radial[i],
+    isDoubted: doubts.has(i),
     isSetAside: doubts.get(i)?.isSetAside ?? false,
     isOutside: (design.pointsOutside.get(i) ?? 'outOfPlane') !== 'outOfPlane',
   })),

@@ -20,7 +20,8 @@ function painted(
 ): Pick<Plot, 'strokes' | 'marks'> {
   const bands = new Map<string, Stroke>();
   let slashes = '';
-  const marks = tiles.flatMap(({ fromDeg, toDeg, low, high, shot }) => {
+  let dots = '';
+  const marks = tiles.flatMap(({ fromDeg, toDeg, low, high, shot, holdsSetAside }) => {
     const middle = (low + high) / 2;
     const ink = inkOf(shot.deviation);
     const width = Number((at(0, low).y - at(0, high).y + OVERLAP).toFixed(1));
@@ -33,6 +34,7 @@ function painted(
       const [x, y] = [(start.x + end.x) / 2, start.y];
       const half = Math.min(width, end.x - start.x) / 2;
       const arm = Math.min(SLASH, 0.7 * half);
+      if (holdsSetAside) dots += `${line([{ x, y }])}h0.01`;
       if (shot.isOutside)
         slashes += line([
           { x: x - arm, y: y + arm },
@@ -46,7 +48,9 @@ function painted(
   // The darkest tiles would hide a plain slash.
   const marked: Stroke[] = [
     { d: slashes, ink: 'even', width: 2.4 },
+    { d: dots, ink: 'even', width: 3.6 },
     { d: slashes, ink: 'text', width: 1 },
+    { d: dots, ink: 'text', width: 2.2 },
   ];
   return { strokes: [...bands.values(), ...marked], marks };
 }
@@ -59,6 +63,8 @@ function unrolledPlot(wall: Wall, format: Format): Plot {
     title: TITLE,
     description: sentences(
       `Each patch shows its shot that is furthest from ${references}${wall.rings.length > 1 ? ' of its course' : ''}. Blank is not shot.`,
+      tiles.some(({ holdsSetAside }) => holdsSetAside) &&
+        'Dot: a shot set aside, which may be a stair or a dent.',
       tiles.some(({ shot }) => shot.isOutside) && 'Slash: outside your tolerance.',
     ),
     xName: `Clockwise from north, ${format.angleUnit}`,

@@ -7,7 +7,7 @@ import { SCALE_INKS, type ScaleInk } from '../plots/scale-inks';
 
 const STEPS = (SCALE_INKS.length - 1) / 2;
 /** The scale is set by this share of the used shots, so that one dent does not turn all else grey. */
-const SET_BY = 0.98;
+const SET_BY = 0.95;
 /** A smaller step would paint noise. It rounds down to 1 mm, or 0.05 in. */
 const LEAST_STEP_METRES = 0.0013;
 const SWATCH = { width: 36, height: 10 };
