@@ -14,6 +14,7 @@ import { readProjectFileInSteps, writeProjectFileInSteps } from '../src/storage/
 import { RING_WITH_BAD_C } from './jobs';
 import { asText, NOW, projectFromText, simulateCylinder } from './simulate';
 import { SIMULATED_FILES, simulatedPoints } from './simulated-files';
+import { evenly, linesOf, settled, shotsRound, sweptTankText } from './trades';
 
 let passed = 0;
 function check(name, actual, expected) {
@@ -69,6 +70,14 @@ check(
   atOnce(readProjectFileInSteps)(atOnce(writeProjectFileInSteps)(projects)).value.map(({ result }) => result),
   projects.map(({ result }) => result),
 );
+const edge = linesOf(shotsRound(evenly(200), { height: settled }));
+check('settlement', wholeOf(projectFromText(edge)).ring.settlement.r2.toFixed(3), (400 / 480).toFixed(3));
+const lobed = linesOf(shotsRound(evenly(12), { bulge: (bearing) => 0.001 * Math.cos(3 * bearing) }));
+check('minimum zone', wholeOf(projectFromText(lobed)).ring.form.minimumZone.toFixed(4), '0.0020');
+const swept = wholeOf(projectFromText(sweptTankText(500), { kind: 'tank' }));
+check('plumbness', swept.object.plumbness.worst.perMille.toFixed(0), '3');
+check('unrolled shell', /unrolled/.test(writeExport('html', swept, DEFAULT_SETTINGS).file.content), true);
+
 for (const kind of EXPORT_KINDS) {
   check(
     kind,

@@ -1,7 +1,7 @@
 import { Command, Option } from 'commander';
 import { MAX_SET_OUT_LENGTH } from '../analysis/set-out';
 import { METHODS, PLANES, type FitOptions } from '../fitting/fit';
-import { EXPORT_KINDS, type ExportKind } from '../formats/writing/exports';
+import { ALL_EXPORT_KINDS, type ExportKind } from '../formats/writing/exports';
 import { APP_VERSION } from '../presentation/app';
 import { grouped } from '../presentation/format';
 import { KIND_NAMES, type Kind } from '../project/kinds';
@@ -99,7 +99,7 @@ const fitOptions = (command: Command): Command =>
     .option('--axis-tolerance <d>', "of a centre from the design axis, in the file's unit", positive)
     .option('--lean-tolerance <rate>', 'in mm/m', positive)
     .optionsGroup('Output:')
-    .addOption(oneOf('--export <kind>', 'what the app would save', EXPORT_KINDS).conflicts('json'))
+    .addOption(oneOf('--export <kind>', 'what the app would save', ALL_EXPORT_KINDS).conflicts('json'))
     .option('--decimals <n>', 'default: 3', whole(0, MAX_DECIMALS))
     .option('--threshold <factor>', 'highlight above this times the RMSE (default: 3)', positive)
     .addOption(oneOf('--separator <name>', 'in TXT (default: comma)', ['comma', 'space']))

@@ -1,5 +1,4 @@
 import { createContext, useContext } from 'react';
-import { SCALE_ON_DARK, SCALE_ON_LIGHT } from '../presentation/plots/scale-inks';
 
 const light = {
   isDark: false,
@@ -21,7 +20,13 @@ const light = {
   danger: '#B8141C',
   dangerWash: '#FDE6E5',
   setOut: '#7A2BB8',
-  ...SCALE_ON_LIGHT,
+  in3: '#08519C',
+  in2: '#4292C6',
+  in1: '#A6CEE8',
+  even: '#D4D4DA',
+  out1: '#FDC98A',
+  out2: '#EE8A2B',
+  out3: '#A84400',
 };
 
 export type Colors = typeof light;
@@ -46,7 +51,13 @@ const dark: Colors = {
   danger: '#FF8A82',
   dangerWash: '#401815',
   setOut: '#D7A1FF',
-  ...SCALE_ON_DARK,
+  in3: '#BFE3FF',
+  in2: '#5AA9E6',
+  in1: '#2C6391',
+  even: '#55555C',
+  out1: '#8A5A24',
+  out2: '#DE8A2E',
+  out3: '#FFD39A',
 };
 
 export const PALETTES = { light, dark };

@@ -35,7 +35,7 @@ export const tradeStationCount = (diameterInMetres: number): number =>
 export const clockwiseDeg = (from: number, to: number): number => (((to - from) % 360) + 360) % 360;
 
 /** From -180 up to 180. */
-export const turnDeg = (from: number, to: number): number => clockwiseDeg(from - 180, to) - 180;
+const turnDeg = (from: number, to: number): number => clockwiseDeg(from - 180, to) - 180;
 
 /** The gap before each of some levels that run clockwise. */
 export const gapsBefore = (around: readonly Level[]): number[] =>

@@ -1,7 +1,8 @@
-import { memoize } from '../../math/memoize';
+import type { Fit } from '../../fitting/fit';
 import { bearingOf, subtract } from '../../math/vector';
 import { hasSection } from '../../project/kinds';
 import type { SurveyPoint } from '../../project/project';
+import type { DesignComparison } from '../design-comparison';
 import type { FittedRing } from '../evaluation';
 import { clockwiseDeg, tradeStationCount } from '../settlement/stations';
 import { isUprightWall } from './course-bounds';
@@ -35,16 +36,29 @@ export interface Wall {
   readonly spacingDeg: number;
 }
 
-export const shotsOf = memoize(({ fit, points, design, doubts }: FittedRing): WallShot[] =>
-  design.judged.map((i) => ({
-    point: points[i],
-    bearingDeg: bearingOf(subtract(points[i], fit.center)),
-    deviation: design.radial[i],
-    isDoubted: doubts.has(i),
-    isSetAside: doubts.get(i)?.isSetAside ?? false,
-    isOutside: (design.pointsOutside.get(i) ?? 'outOfPlane') !== 'outOfPlane',
-  })),
-);
+// Typing a tolerance makes a new result at every key, and seldom a new fit.
+const knownBearings = new WeakMap<Fit, readonly number[]>();
+const knownShots = new WeakMap<DesignComparison, WallShot[]>();
+
+export function shotsOf({ fit, points, design, doubts }: FittedRing): WallShot[] {
+  const bearings = knownBearings.get(fit) ?? points.map((point) => bearingOf(subtract(point, fit.center)));
+  const shots =
+    knownShots.get(design) ??
+    design.judged.map((i): WallShot => {
+      const doubt = doubts.get(i);
+      return {
+        point: points[i],
+        bearingDeg: bearings[i],
+        deviation: design.radial[i],
+        isDoubted: doubt !== undefined,
+        isSetAside: doubt?.isSetAside ?? false,
+        isOutside: (design.pointsOutside.get(i) ?? 'outOfPlane') !== 'outOfPlane',
+      };
+    });
+  knownBearings.set(fit, bearings);
+  knownShots.set(design, shots);
+  return shots;
+}
 
 /** Null for one level ring, for rings on edge, and for a kind without these figures. */
 export function wallOf(rings: readonly FittedRing[]): Wall | null {

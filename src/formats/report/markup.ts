@@ -1,5 +1,3 @@
-import { SCALE_ON_LIGHT } from '../../presentation/plots/scale-inks';
-
 export const escaped = (text: string): string =>
   text
     .replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`)
@@ -14,5 +12,11 @@ export const INKS = {
   danger: '#B8141C',
   goodWash: '#E1F4E6',
   setOut: '#7A2BB8',
-  ...SCALE_ON_LIGHT,
+  in3: '#08519C',
+  in2: '#4292C6',
+  in1: '#A6CEE8',
+  even: '#D4D4DA',
+  out1: '#FDC98A',
+  out2: '#EE8A2B',
+  out3: '#A84400',
 };

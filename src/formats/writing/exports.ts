@@ -44,7 +44,9 @@ const KINDS = {
 } as const;
 
 export type ExportKind = keyof typeof KINDS;
-export const EXPORT_KINDS = Object.keys(KINDS) as ExportKind[];
+export const ALL_EXPORT_KINDS = Object.keys(KINDS) as ExportKind[];
+/** Those that every kind of object has. */
+export const EXPORT_KINDS = ALL_EXPORT_KINDS.filter((kind) => !isTradeFile(kind));
 
 export type Exported =
   { readonly ok: true; readonly file: ExportFile } | { readonly ok: false; readonly problem: Statement };

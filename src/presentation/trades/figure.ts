@@ -19,7 +19,7 @@ export const leftOut = (title: string, label: string, note: string): TradeFigure
   table: null,
 });
 
-export const TOO_CLOSE = 'Too close to call';
+const TOO_CLOSE = 'Too close to call';
 
 /** A fact with its mark. One that is too close to call neither passes nor fails. */
 export const marked = (fact: Fact, mark: Judgement): Fact =>
