@@ -33,6 +33,9 @@ const KINDS = {
   rings: ['rings', 'csv', 'text/csv'],
   objects: ['objects', 'csv', 'text/csv'],
   settlement: ['settlement', 'csv', 'text/csv'],
+  plumbness: ['plumbness', 'csv', 'text/csv'],
+  courses: ['courses', 'csv', 'text/csv'],
+  stations: ['stations', 'csv', 'text/csv'],
   holes: ['holes', 'csv', 'text/csv'],
   gsi: ['set-out', 'gsi', 'text/plain'],
   sdr: ['set-out', 'sdr', 'text/plain'],
@@ -41,7 +44,9 @@ const KINDS = {
 } as const;
 
 export type ExportKind = keyof typeof KINDS;
-export const EXPORT_KINDS = Object.keys(KINDS) as ExportKind[];
+export const ALL_EXPORT_KINDS = Object.keys(KINDS) as ExportKind[];
+/** Those that every kind of object has. */
+export const EXPORT_KINDS = ALL_EXPORT_KINDS.filter((kind) => !isTradeFile(kind));
 
 export type Exported =
   { readonly ok: true; readonly file: ExportFile } | { readonly ok: false; readonly problem: Statement };

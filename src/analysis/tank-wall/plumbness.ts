@@ -1,0 +1,89 @@
+import { medianOf } from '../../fitting/spots';
+import { tQuantile } from '../../math/student';
+import { DEGREE, type Vec } from '../../math/vector';
+import type { FittedRing } from '../evaluation';
+import { FALSE_ALARMS, judge, worstOf, type Judgement } from '../judgement';
+import { SHOT_NOISE_METRES } from '../settlement/of-ring';
+import { isUprightWall } from './course-bounds';
+import { readerAt, shotsOf, type Wall, type WallShot, type WallStation } from './wall';
+
+/** Of a wall shot anywhere, this share of the height is its foot, and as much its top. */
+const END_SHARE = 0.2;
+/** So many shots at either end do not set the wall's height. */
+const STRAY_SHARE = 0.01;
+/** Between two normal values, in standard deviations. */
+const MEDIAN_STEP = 0.954;
+
+export interface PlumbStation extends WallStation {
+  /** How far the top of the wall stands outside its foot. */
+  readonly out: number;
+  readonly height: number;
+  readonly perMille: number;
+  readonly mark: Judgement;
+}
+
+export interface Plumbness {
+  /** Those where both the foot and the top were shot. */
+  readonly stations: readonly PlumbStation[];
+  readonly worst: PlumbStation;
+  readonly missing: number;
+  readonly mark: Judgement;
+}
+
+/** `side` is -1 for the foot and 1 for the top. A sweep ends on the roof and the plinth, so its suspects are left out. */
+function endOf(result: FittedRing, side: number): WallShot[] {
+  if (!isUprightWall(result.fit)) return shotsOf(result).filter(({ isSetAside }) => !isSetAside);
+  const shots = shotsOf(result).filter(({ isDoubted }) => !isDoubted);
+  const heights = Float64Array.from(shots, ({ point }) => side * point.z).sort();
+  const stray = Math.floor(STRAY_SHARE * heights.length);
+  const edge = (1 - END_SHARE) * heights[heights.length - 1 - stray] + END_SHARE * heights[stray];
+  return shots.filter(({ point }) => side * point.z >= edge);
+}
+
+/** One standard deviation of a shot about the wall beside it, from the steps between neighbours. */
+function roughnessOf(shots: readonly WallShot[]): number {
+  const around = [...shots].sort((a, b) => a.bearingDeg - b.bearingDeg);
+  const steps = Float64Array.from(around.slice(1), ({ deviation }, k) =>
+    Math.abs(deviation - around[k].deviation),
+  );
+  return (medianOf(steps) ?? 0) / MEDIAN_STEP;
+}
+
+/** `lean` is the shift of the axis for each unit of height. Reading between shots is truer with it taken out. */
+export function plumbnessOf(
+  { rings, stations: all, spacingDeg }: Wall,
+  lean: Omit<Vec, 'z'> = { x: 0, y: 0 },
+): Plumbness | null {
+  const [{ fit, object, metre }] = rings;
+  const { radialOffset, accuracy } = object.fitOptions;
+  const tolerance = object.design.plumbTolerance;
+  const ends = [endOf(rings[0], -1), endOf(rings[rings.length - 1], 1)];
+  const swept = isUprightWall(fit) ? ends : [];
+  const noise = Math.max(accuracy ?? SHOT_NOISE_METRES * metre, ...swept.map(roughnessOf));
+  const doubt = Math.SQRT2 * noise * tQuantile(FALSE_ALARMS / 2 / all.length, Infinity);
+  function fromAxis({ point }: WallShot): number {
+    const rise = point.z - fit.center.z;
+    return (
+      Math.hypot(point.x - fit.center.x - lean.x * rise, point.y - fit.center.y - lean.y * rise) +
+      (point.radialOffset ?? radialOffset)
+    );
+  }
+  const stations = all.flatMap(({ label, bearingDeg }): PlumbStation[] => {
+    const [foot, top] = ends.map((shots) => readerAt(shots, bearingDeg, spacingDeg));
+    if (!foot || !top) return [];
+    const gain = (value: (shot: WallShot) => number): number => top(value) - foot(value);
+    const height = gain(({ point }) => point.z);
+    const out =
+      gain(fromAxis) +
+      height * (lean.x * Math.sin(bearingDeg * DEGREE) + lean.y * Math.cos(bearingDeg * DEGREE));
+    const mark = judge(out, tolerance && (tolerance * height) / 1000, doubt);
+    return height > 0 ? [{ label, bearingDeg, out, height, perMille: (1000 * out) / height, mark }] : [];
+  });
+  if (stations.length === 0) return null;
+  return {
+    stations,
+    worst: stations.reduce((most, each) => (Math.abs(each.perMille) > Math.abs(most.perMille) ? each : most)),
+    missing: all.length - stations.length,
+    mark: worstOf(stations.map(({ mark }) => mark)),
+  };
+}
