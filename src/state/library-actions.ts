@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { safeFileName } from '../formats/writing/file-name';
 import { mapInSteps, type Steps } from '../math/steps';
 import { BACKUP_TOO_LARGE, backupName, FILE_WORK, notBackedUp } from '../presentation/storage';
@@ -6,7 +7,7 @@ import { createProject, UNNAMED_PROJECT, type Project } from '../project/project
 import type { Settings } from '../project/settings';
 import { exceedsBytes } from '../storage/byte-limit';
 import { MAX_PROJECT_FILE_BYTES, writeProjectFileInSteps } from '../storage/project-file';
-import { isStorable, projectJson } from '../storage/project-json';
+import { isStorable } from '../storage/project-json';
 import type { ProjectSummary } from '../storage/summary';
 import { shareFile } from './export-actions';
 import { ask, showToast, tell } from './feedback';
@@ -31,7 +32,7 @@ export async function deleteProject(summary: ProjectSummary): Promise<void> {
 function isBlank(project: Project): boolean {
   const { id, createdAt, updatedAt, unit, axisOrder } = project;
   const blank = { ...createProject(id, UNNAMED_PROJECT, createdAt), updatedAt, unit, axisOrder };
-  return projectJson(project) === projectJson(blank);
+  return dequal(project, blank);
 }
 
 /** Those in which nothing was entered. One that was cleared stays for as long as Undo can fill it again. */

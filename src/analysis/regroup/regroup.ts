@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { allIndexes } from '../../math/cloud';
 import type { Steps } from '../../math/steps';
 import { pointsOf, withoutEmptyRings } from '../../project/edit-grouping';
@@ -33,20 +34,16 @@ function* find({ survey: { points }, grouping: { rule }, objects, unit }: Projec
   );
 }
 
-const differs = (part: object, fresh: object, ...ignored: string[]): boolean => {
-  const [a, b] = [part, fresh].map((each) => new Map<string, unknown>(Object.entries(each)));
-  return [...b].some(([key, value]) =>
-    ignored.includes(key)
-      ? false
-      : value && typeof value === 'object'
-        ? differs(a.get(key) as object, value)
-        : a.get(key) !== value,
-  );
-};
 const isRingTouched = (ring: Ring): boolean =>
-  ring.namedBy === 'user' || differs(ring, createRing(ring.id, ring.name), 'namedBy', 'side');
+  ring.namedBy === 'user' ||
+  !dequal(ring, { ...createRing(ring.id, ring.name), namedBy: ring.namedBy, side: ring.side });
 const isObjectTouched = (object: SurveyObject): boolean =>
-  object.namedBy === 'user' || differs(object, createObject(object.id, object.name, []), 'namedBy', 'kind');
+  object.namedBy === 'user' ||
+  !dequal(object, {
+    ...createObject(object.id, object.name, []),
+    namedBy: object.namedBy,
+    kind: object.kind,
+  });
 
 const membersOf = ({ survey }: Project, { members }: FoundRing): SurveyPoint[] =>
   members.map((i) => survey.points[i]);

@@ -115,11 +115,13 @@ it('says in the CSV that a point is both suspect and outside tolerance', () => {
 it('lists each shot once where a surface takes those on no ring', () => {
   const random = seededRandom(1);
   const rings = [0, 3, 6].flatMap((up) =>
-    simulateRing(random, { count: 10, center: { ...GRID, z: GRID.z + up } }),
+    simulateRing(random, { count: 10, sigma: 0, center: { ...GRID, z: GRID.z + up } }),
   );
   const pipe = projectFromText(asText(rings), { shape: 'cylinder' });
   const project = refit(changePoints(pipe, [0], { ring: null }), NOW);
-  expect(csvRows('csv', project).map(({ Status }) => Status)).toEqual(Array(30).fill('used'));
+  const ofSurface = csvRows('csv', project, { scope: project.objects[0].shell.id });
+  expect(ofSurface.map(({ Status }) => Status)).toEqual(Array(30).fill('used'));
+  expect(csvRows('csv', project)).toHaveLength(30);
 });
 
 it('reports the worst rings of a long tunnel, and every excluded shot by name', () => {
