@@ -24,6 +24,7 @@ export class TableSource {
   /** The line of a header near the top, above which stands a title; 0 without one. */
   headerLine = 0;
   private lastHeader: { line: string; header: Header } | null = null;
+  private withoutDigits = { from: 0, to: 0 };
 
   private constructor(text: string, options: ReadOptions, sample: Sample) {
     this.text = text;
@@ -77,9 +78,11 @@ export class TableSource {
 
   otherHeadingAt(line: string, cursor: LineCursor): OtherHeading | null {
     // Most lines of words have no numbers under them, which is far quicker to see than what the words mean.
-    const headsNumbers = firstLines(this.ahead(cursor), LINES_TO_ROW).some(
-      (below) => !isComment(below) && /\d\D+\d/.test(below),
-    );
+    const headsNumbers =
+      this.hasDigitAhead(cursor) &&
+      firstLines(this.ahead(cursor), LINES_TO_ROW).some(
+        (below) => !isComment(below) && /\d\D+\d/.test(below),
+      );
     return headsNumbers
       ? otherHeading(line, () => filledWidth(this.rowsBelow(cursor)[0]?.fields ?? []))
       : null;
@@ -101,6 +104,16 @@ export class TableSource {
       .filter((below) => !isComment(below))
       .map((below) => this.split(unwrapLine(below)))
       .filter((row) => row.values.filter(Number.isFinite).length >= 2);
+  }
+
+  /** Remembered, so that a long text of words is searched once and not again for each line. */
+  private hasDigitAhead({ position }: LineCursor): boolean {
+    if (position < this.withoutDigits.from || position >= this.withoutDigits.to) {
+      const digit = /\d/g;
+      digit.lastIndex = position;
+      this.withoutDigits = { from: position, to: digit.exec(this.text)?.index ?? Infinity };
+    }
+    return this.withoutDigits.to < position + LONGEST_LINE;
   }
 
   private ahead({ position }: LineCursor): string {

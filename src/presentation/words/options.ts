@@ -1,6 +1,7 @@
 import type { Subject } from '../../analysis/subject';
 import { KIND_NAMES, KINDS } from '../../project/kinds';
 import type { SurveyObject } from '../../project/objects';
+import type { AxisStation } from '../../project/project';
 import { present } from '../facts';
 import { capitalised, countOf, grouped, type Format } from '../format';
 
@@ -135,9 +136,9 @@ export const DESIGN = {
   centerHelp: 'It counts once the first two are given. Without a height it is compared in plan.',
   within: 'Within your tolerance',
   loadAxis: 'Load a design axis',
-  axisDetail: (count: number | undefined, format: Format): string =>
-    count
-      ? `${countOf(count, 'station')} loaded`
+  axisDetail: (axis: readonly AxisStation[] | null, format: Format): string =>
+    axis
+      ? `${countOf(axis.length, 'station')}, from ${format.number(axis[0].chainage)} to ${format.length(axis[axis.length - 1].chainage)}`
       : `A file of chainage, ${format.axisNames.join(', ')}, unless its header says otherwise`,
   removeAxis: 'Remove the design axis',
   removedAxis: 'Design axis removed',
