@@ -1,5 +1,5 @@
 import { seededRandom } from '../../src/math/random';
-import { along, DEGREE, NORTH, normalize, UP } from '../../src/math/vector';
+import { along, DEGREE, NORTH, normalize, UP, type Vec } from '../../src/math/vector';
 import type { Day } from './days';
 import type { Known } from './find';
 import { at, named, ofOneObject, ring, shotAt, sideBySide, STATIONS, times } from './shapes';
@@ -33,6 +33,42 @@ const oval = (random: Random, count: number, stretch: number) =>
   ring(random, { count }).map((point) => ({ ...point, x: 500000 + stretch * (point.x - 500000) }));
 const grid = (k: number, pitch: number) => at(pitch * (k % 6), pitch * Math.floor(k / 6), 0);
 
+/** Piles at two levels, with so many shots at each. */
+const inTwoLevels = (
+  random: Random,
+  feet: Vec[],
+  counts: number[],
+  { radius = 0.6, rise = 0.6, rake = 0.03 } = {},
+) =>
+  feet.flatMap((foot, k) =>
+    ofOneObject(
+      counts.map((count, level) =>
+        ring(random, {
+          count,
+          radius,
+          heights: 0.04,
+          center: along(foot, { x: rake, y: 0, z: 1 }, rise * level),
+        }),
+      ),
+      String(k),
+    ),
+  );
+
+/** A hopper of 30°, swept with a clamped telescope from 20 m south of it. */
+const hopperSweeps = (random: Random) =>
+  times(4, (sweep) =>
+    times(14, (k) => {
+      const angle = (k - 6.5) * 10 * DEGREE;
+      let [x, y, z] = [0, 0, 0];
+      for (let round = 0; round < 8; round++) {
+        const radius = 0.5 + z * Math.tan(30 * DEGREE);
+        [x, y] = [radius * Math.sin(angle), -radius * Math.cos(angle)];
+        z = (0.1 + 0.04 * sweep) * Math.hypot(x, y + 20);
+      }
+      return shotAt(random, [0], { radius: 0, center: at(x, y, z) })[0];
+    }),
+  ).flat();
+
 /** Each of these must stay one ring. */
 const WHOLES: Day[] = [
   layout('A wall shot at random heights', (random) => {
@@ -53,6 +89,7 @@ const WHOLES: Day[] = [
       oval(random, 32, 1.004).map((point, i) => ({ ...point, label: `${groupOf(i)}.${i}` })),
     ),
   ),
+  layout('A hopper swept from one side', hopperSweeps),
   layout('An oval of 5%', (random) => oval(random, 12 + Math.floor(200 * random()), 1.05)),
   layout('A ring with 30% of blunders', (random) =>
     ring(random, { count: 12 + Math.floor(100 * random()) }).map((point, i) =>
@@ -193,6 +230,11 @@ const STACKS: Day[] = [
       ),
     ),
   ),
+  layout('A wide tank shot up four plumb lines', (random) =>
+    ofOneObject(
+      times(4, (k) => shotAt(random, clock(4), { radius: 23, heights: 0.2, center: at(0, 0, 1.8 * k) })),
+    ),
+  ),
   ...namedOrNot('A hopper shot in rings', (random) =>
     ofOneObject(times(4, (k) => ring(random, { count: 8, radius: 0.5 + k, center: at(0, 0, 1.2 * k) }))),
   ),
@@ -244,6 +286,80 @@ const GROUPS: Day[] = [
           heights: 0.5,
           center: grid(k, 4.5),
         }),
+      ),
+    ),
+  ),
+  ...[
+    [3, 3],
+    [3, 6],
+  ].map((counts) =>
+    layout(`Stout piles at two levels, of ${counts.join(' and ')} shots`, (random) =>
+      inTwoLevels(
+        random,
+        times(12, (k) => grid(k, 4)),
+        counts,
+      ),
+    ),
+  ),
+  layout('Thin raked piles at two levels, named by pile', (random) =>
+    inTwoLevels(
+      random,
+      times(12, (k) => grid(k, 4)),
+      [6, 3],
+      { radius: 0.15, rise: 2 },
+    ).map((point, i) => ({ ...point, label: `P${point.object}-${i}` })),
+  ),
+  layout('Piles whose levels lie farther apart than the piles do', (random) =>
+    inTwoLevels(
+      random,
+      times(24, (k) => grid(k, 1.3)),
+      [4, 4],
+      { radius: 0.22, rise: 2, rake: 0 },
+    ),
+  ),
+  layout('One cap of four piles at two levels', (random) =>
+    inTwoLevels(
+      random,
+      [0, 1, 6, 7].map((k) => grid(k, 3.6)),
+      [5, 5],
+      { radius: 0.2, rise: 1.5 },
+    ),
+  ),
+  layout('Shots named by their cap of four piles', (random) =>
+    sideBySide(
+      times(3, (cap) => shotAt(random, clock(4), { radius: 2, center: grid(cap, 15) }))
+        .flat()
+        .map((center) => ring(random, { count: 4, radius: 0.15, center })),
+    ).map((point, i) => ({ ...point, label: `C${i >> 4}-${i % 16}` })),
+  ),
+  layout('A few piles, each of its own size', (random) =>
+    sideBySide(
+      [0.2, 0.3, 0.45, 0.75].map((radius, k) =>
+        ring(random, { count: 3 + (k % 3), radius, center: grid(k, 4) }),
+      ),
+    ),
+  ),
+  layout('Thin piles shot at any height', (random) =>
+    sideBySide(
+      times(12, (k) => ring(random, { count: 4 + (k % 3), radius: 0.15, heights: 0.6, center: grid(k, 3) })),
+    ),
+  ),
+  layout('Caissons of three to six shots', (random) =>
+    sideBySide(times(8, (k) => ring(random, { count: 3 + (k % 4), radius: 2.5, center: grid(k, 20) }))),
+  ),
+  layout('A wall of piles whose shots all carry the name of their pile', (random) =>
+    sideBySide(
+      times(8, (k) => ring(random, { count: 3 + (k % 4), radius: 0.3, center: at(0.66 * k, 0, 0) })),
+    ).map((point) => ({ ...point, label: `P27-02/${point.object}` })),
+  ),
+  layout('Silos on a grid, shot at the same bearings', (random) =>
+    sideBySide(
+      times(8, (k) =>
+        shotAt(
+          random,
+          times(8, (i) => 45 * i),
+          { radius: 7, center: at(17.5 * (k >> 1), 17.5 * (k % 2), 0) },
+        ),
       ),
     ),
   ),

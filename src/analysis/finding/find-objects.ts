@@ -4,7 +4,7 @@ import { UP } from '../../math/vector';
 import { asTold } from './chosen-rule';
 import type { Rings } from './circles/trace';
 import type { Findable, Found, FoundObject, FoundRing, Search } from './found';
-import { objectsNamed, objectsOf } from './grouping';
+import { objectsNamed, objectsUnnamed } from './grouping';
 import { giveNames } from './names/give-names';
 import { namingsOf, type Naming, type Namings } from './names/namings';
 import { arrange, isStanding } from './objects/arrange';
@@ -14,7 +14,6 @@ import { siteOf, type Site } from './points/site';
 import { withoutFloorAndRoof } from './search/floor-and-roof';
 import { bestStack, principalAxes } from './search/gaps';
 import { glanceAt } from './search/glance';
-import { searchAmong } from './search/search';
 
 const allInOneRing = (count: number): Found => ({
   objects: [{ name: null, kind: 'circle', rings: [{ name: null, members: allIndexes(count) }] }],
@@ -37,7 +36,7 @@ function* group(
     const stack = yield* bestStack(site, all, rule === 'height' ? [UP] : principalAxes(site, all));
     if (stack.length > 0) return { objects: [stack], naming: null };
   } else if (rule !== 'auto') return { objects: [], naming: null };
-  const objects = yield* objectsOf(site, yield* searchAmong(site, all, []));
+  const objects = yield* objectsUnnamed(site);
   const followsRule = (rings: Rings): boolean =>
     rings.length > 1 && isStanding(draftOf(site, rings)) === (rule === 'height');
   return { objects: rule === 'auto' || objects.some(followsRule) ? objects : [], naming: null };
@@ -96,7 +95,7 @@ function* findAmong(points: readonly Findable[], search: Search): Steps<Found> {
 
 /** Finds the objects among a day's points, and the rings of each. */
 export function* findObjects(points: readonly Findable[], search: Search): Steps<Found> {
-  const rest = glanceAt(points, search)?.off.length === 0 ? null : yield* withoutFloorAndRoof(points);
+  const rest = glanceAt(points, search)?.off.length === 0 ? null : yield* withoutFloorAndRoof(points, search);
   if (!rest) return yield* findAmong(points, search);
   const onWalls = rest.map((i) => points[i]);
   const { objects, basis } = yield* findAmong(onWalls, search);

@@ -1,23 +1,30 @@
+import { medianOf } from '../../fitting/spots';
 import { allIndexes } from '../../math/cloud';
 import { BATCH, type Steps } from '../../math/steps';
-import { UP } from '../../math/vector';
+import { distance, UP } from '../../math/vector';
 import { areClear } from './circles/separation';
-import { isThin, sizeOf, traceMost, type Rings, type Trace } from './circles/trace';
+import { isBunched, isThin, sizeOf, traceMost, type Rings, type Trace } from './circles/trace';
 import { LIMITS } from './limits';
 import type { Naming } from './names/namings';
 import { withoutAccidents } from './objects/accidents';
 import { believed } from './objects/belief';
 import { chainsOf, type Chain } from './objects/chains';
 import { withoutFittings } from './objects/fittings';
+import { areMostOf, pileLevelsOf, withPileLevels } from './objects/levels';
 import { ringsOf } from './objects/merge';
-import { groupedBy } from './points/lists';
-import type { Site } from './points/site';
+import { familiesOf, radiusOf } from './objects/piles';
+import { groupedBy, sampleOf, sortedBy } from './points/lists';
+import { pointTree } from './points/point-tree';
+import { pointAt, type Site } from './points/site';
 import { stackAlong } from './search/gaps';
 import { searchAmong } from './search/search';
 
 type Groups = ReadonlyMap<string, number[]>;
 
 const GROUPS_A_STEP = 20;
+const SAMPLE = 40;
+/** Six at each of two levels. */
+const FEW_SHOTS = 12;
 
 function* objectsIn(site: Site, chains: readonly Chain[]): Steps<Rings[]> {
   const objects: Rings[] = [];
@@ -28,21 +35,73 @@ function* objectsIn(site: Site, chains: readonly Chain[]): Steps<Rings[]> {
   return yield* withoutAccidents(site, yield* believed(site, objects));
 }
 
-export function* objectsOf(site: Site, traces: readonly Trace[]): Steps<Rings[]> {
+function* objectsOf(site: Site, traces: readonly Trace[]): Steps<Rings[]> {
   return yield* objectsIn(site, yield* chainsOf(site, withoutFittings(site, traces)));
+}
+
+function* objectsOn(site: Site): Steps<Rings[]> {
+  const traces = yield* searchAmong(site, allIndexes(site.count), []);
+  return yield* withPileLevels(site, yield* objectsOf(site, traces));
+}
+
+/** The usual distance from a shot to the second nearest, which on a pile is between its radius and its diameter. */
+function spacingOf(site: Site): number {
+  const all = allIndexes(site.count);
+  const tree = pointTree(site, all);
+  const spacings = all.slice(0, SAMPLE).map((i) => {
+    const at = pointAt(site, i);
+    return distance(at, pointAt(site, tree.nearest(at, 3, 'space')[2]));
+  });
+  return medianOf(new Float64Array(spacings));
+}
+
+/**
+ * The objects that geometry alone gives. Circles of three or four shots are known by their size, as piles. Where
+ * that leaves shots over, the size is taken from the shots, for the sake of caissons and of a unit that was not set.
+ */
+export function* objectsUnnamed(site: Site): Steps<Rings[]> {
+  const objects = yield* objectsOn(site);
+  const held = sizeOf(objects.flat());
+  if (site.count - held < 3 || held > FEW_SHOTS * objects.length) return objects;
+  const metre = spacingOf(site) / LIMITS.pileShotsApartMetres;
+  if (metre <= site.metre) return objects;
+  const bySize = sortedBy(yield* objectsOn({ ...site, metre }), radiusOf);
+  const families = familiesOf(bySize);
+  // Stations lie as far apart as such shots do, so a circle must be one of several alike.
+  const scaled = bySize.filter(([{ isProven }], i) => isProven || families[i].level > 2);
+  const left = site.count - sizeOf(scaled.flat());
+  const isBetter = 2 * left < site.count - held && left < (1 - LIMITS.explained.unnamed) * site.count;
+  return isBetter && scaled.length > objects.length ? scaled : objects;
+}
+
+/** A name may cover several objects: a second one among the shots left over, or the piles of a cap. */
+function isOneObject(trace: Trace, group: readonly number[]): boolean {
+  const { members, outline } = trace;
+  const isCap = isBunched(trace) && isThin(outline) && outline.scatter > LIMITS.roundScatter * outline.radius;
+  return group.length - members.length < LIMITS.provingSpots && !isCap;
 }
 
 /** The named groups that are each one ring or shell; null as soon as they cannot hold enough of the points. */
 function* namedTraces(site: Site, named: Groups, isObeyed: boolean): Steps<Trace[] | null> {
   const groups = [...named];
   let spare = groups.reduce((sum, entry) => sum + entry[1].length, 0) - LIMITS.explained.named * site.count;
+  const sample = isObeyed
+    ? []
+    : sampleOf(
+        groups.filter(([, { length }]) => length >= 3),
+        SAMPLE,
+      );
+  const haveLevels = areMostOf(
+    sample.filter(([, group]) => pileLevelsOf(site, group)),
+    sample,
+  );
   const traces: Trace[] = [];
   for (let k = 0; k < groups.length && (isObeyed || spare >= 0); k++) {
     const [name, group] = groups[k];
-    const trace = traceMost(site, group);
-    // So many other shots may be a second object under the same name.
-    if (trace && (isObeyed || group.length - trace.members.length < LIMITS.provingSpots))
-      traces.push({ ...trace, name });
+    const levels = haveLevels ? pileLevelsOf(site, group) : null;
+    const trace = levels ? null : traceMost(site, group);
+    if (levels) traces.push(...levels);
+    else if (trace && (isObeyed || isOneObject(trace, group))) traces.push({ ...trace, name });
     else spare -= group.length;
     if (k % GROUPS_A_STEP === 0 || group.length > 100) yield;
   }
@@ -85,5 +144,5 @@ export function* objectsNamed(site: Site, naming: Naming): Steps<Rings[] | null>
   if (isObeyed) return objects;
   const split: Rings[] = [];
   for (const each of objects) split.push(yield* withLevels(site, each, groups));
-  return split;
+  return yield* withPileLevels(site, split);
 }

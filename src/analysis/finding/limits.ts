@@ -50,6 +50,10 @@ export const LIMITS = {
   plumbDeg: 5,
   /** Smaller circles are repeats or bolt holes, and larger ones may be three stations. */
   pileRadiusMetres: { least: 0.04, most: 1.6 },
+  /** Shots round a thin pile fall wherever its side is clean, within this height. */
+  oneLevelMetres: 0.75,
+  /** Shots round a middling pile lie this far apart. */
+  pileShotsApartMetres: 0.6,
   /** A doubtful pile must stand this near another. */
   pileSpacing: 30,
   /** Two rings closer than this are a pair of flanges or a pile, not a tower or a tunnel. */

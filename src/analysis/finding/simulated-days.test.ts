@@ -15,6 +15,14 @@ it.each(LAYOUTS.filter(({ name }) => /random heights|0.5 m deep/.test(name)))(
   (day) => expect(faultsIn(day, 300)).toEqual([]),
 );
 
+it.each(LAYOUTS.filter(({ name }) => /^Stout piles|^Piles of three shots$/.test(name)))(
+  'needs no unit for millimetres: $name',
+  ({ shoot }) => {
+    const points = scaled(shoot(1), 1000);
+    expect(faultOf(points, find(points, { decimalStep: 1 }))).toBeNull();
+  },
+);
+
 describe.each(SIMULATED_DAYS)('$name', (day) => {
   it('is grouped rightly', () => expect(faultsIn(day, 4)).toEqual([]));
 

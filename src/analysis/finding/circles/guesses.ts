@@ -4,7 +4,7 @@ import { UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
 import { ascendingOrder } from '../points/lists';
 import type { View } from '../points/point-tree';
-import { distancesFrom, type Hoop } from './outline';
+import { distancesFrom, nearTo, type Hoop } from './outline';
 
 type Triple = readonly [number, number, number];
 
@@ -13,6 +13,7 @@ const FLATTEST = 1.5;
 /** Of the thickest ring: a rough hoop gains nothing by passing closer. */
 const CLOSEST = 0.05;
 const DRAWS = 40;
+const NEIGHBOURS_PAIRED = 6;
 const ABREAST = { paired: 5, scored: 16 };
 
 /** It runs for every draw, so the vectors are written out. */
@@ -118,6 +119,30 @@ export function hoopFrom(cloud: Cloud, nearestFirst: readonly number[], view: Vi
   return bestHoop(cloud, triples, nearestFirst, view);
 }
 
+function triplesWith(seed: number, others: readonly number[]): Triple[] {
+  const triples: Triple[] = [];
+  for (let j = 1; j < others.length; j++) {
+    for (let k = 0; k < j; k++) triples.push([seed, others[j], others[k]]);
+  }
+  return triples;
+}
+
+/** Of the rings through the first point and two of its nearest, the one whose shots follow each other most closely. */
+export function densestHoop(cloud: Cloud, nearestFirst: readonly number[]): Hoop | null {
+  let best: Hoop | null = null;
+  let most = 0;
+  for (const triple of triplesWith(nearestFirst[0], nearestFirst.slice(1, 1 + NEIGHBOURS_PAIRED))) {
+    const hoop = hoopThrough(cloud, triple, 'space');
+    if (!hoop) continue;
+    const count = nearTo(cloud, nearestFirst, hoop, CLOSEST * LIMITS.thickest * hoop.radius).length;
+    const density = (count - 3) / hoop.radius;
+    if (count <= LIMITS.provingSpots || density <= most) continue;
+    best = hoop;
+    most = density;
+  }
+  return best;
+}
+
 /** The best ring through a point and those most nearly abreast of it, looking along `axis`. */
 export function hoopAcross(cloud: Cloud, seed: number, near: readonly number[], axis: Vec): Hoop | null {
   const { x, y, z } = cloud;
@@ -132,9 +157,5 @@ export function hoopAcross(cloud: Cloud, seed: number, near: readonly number[], 
   const abreast = ascendingOrder(slopes)
     .slice(0, ABREAST.scored)
     .map((k) => near[k]);
-  const triples: Triple[] = [];
-  for (let j = 1; j < Math.min(ABREAST.paired, abreast.length); j++) {
-    for (let k = 0; k < j; k++) triples.push([seed, abreast[j], abreast[k]]);
-  }
-  return bestHoop(cloud, triples, abreast, 'space');
+  return bestHoop(cloud, triplesWith(seed, abreast.slice(0, ABREAST.paired)), abreast, 'space');
 }

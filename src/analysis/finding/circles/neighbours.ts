@@ -98,11 +98,12 @@ export function stepOf(a: Trace, b: Trace): Step | null {
   const fewest = Math.min(a.outline.spots, b.outline.spots);
   const areProven = (a.isProven && b.isProven) || (areNamed(a, b) && fewest > 3);
   const weaker = a.isProven ? b.outline : a.outline;
-  // Three strays at any heights make a circle somewhere, but no section.
+  // Three strays at any heights make a circle somewhere, but no section of the same size.
   if (
     a.isProven !== b.isProven &&
     !areNamed(a, b) &&
     weaker.spots === 3 &&
+    Math.abs(a.outline.radius - b.outline.radius) > LIMITS.sameSize * weaker.radius &&
     depthOf(weaker) > weaker.radius / 2
   )
     return null;

@@ -11,6 +11,9 @@ export const evidenceOf = ({ spots, radius, scatter }: Outline): number =>
 
 export const isTight = (outline: Outline): boolean => evidenceOf(outline) >= LIMITS.proof - 1;
 
+export const isStout = ({ metre }: Site, outline: Outline): boolean =>
+  depthOf(outline) <= Math.max(2 * outline.radius, LIMITS.oneLevelMetres * metre);
+
 /** Any two plumb lines of shots lie on some slender cylinder. */
 export function looksBuilt({ metre }: Site, outline: Outline): boolean {
   const { radius, scatter, filledDeg, arcDeg } = outline;
@@ -23,18 +26,21 @@ export function looksBuilt({ metre }: Site, outline: Outline): boolean {
 export const proves = (site: Site, outline: Outline, evidence: number): boolean =>
   outline.spots >= LIMITS.provingSpots && evidence >= LIMITS.proof && looksBuilt(site, outline);
 
+/** Some circle passes roughly through any three bunches of shots, so one that is little filled must be very round. */
+export function isTooRough({ arcDeg, filledDeg, scatter, radius }: Outline): boolean {
+  const isFilled =
+    filledDeg >= Math.max(LIMITS.leastLoneArcDeg, Math.min(FILLED.plentyDeg, FILLED.ofAny * arcDeg));
+  return scatter > (isFilled ? 2 * LIMITS.roundScatter : LIMITS.roundScatter / 8) * radius;
+}
+
 /** Whether a circle that was searched for shows enough of itself to be an object with no neighbour. */
 export function canStandAlone(site: Site, outline: Outline): boolean {
-  const { spots, arcDeg, filledDeg, scatter, radius } = outline;
-  // Some circle passes roughly through any three bunches of stray shots.
-  const isBunched =
-    filledDeg < Math.max(LIMITS.leastLoneArcDeg, Math.min(FILLED.plentyDeg, FILLED.ofAny * arcDeg));
-  const mostScatter = isBunched ? LIMITS.roundScatter / 8 : 2 * LIMITS.roundScatter;
+  const { spots, arcDeg, filledDeg } = outline;
   return (
     spots >= LIMITS.provingSpots &&
     arcDeg >= LIMITS.leastLoneArcDeg &&
     filledDeg >= FILLED.leastDeg &&
-    scatter <= mostScatter * radius &&
+    !isTooRough(outline) &&
     looksBuilt(site, outline)
   );
 }

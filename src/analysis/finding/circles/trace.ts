@@ -30,6 +30,13 @@ const CLEARLY_BETTER = 3;
 export const sizeOf = (traces: readonly Trace[]): number =>
   traces.reduce((sum, { members }) => sum + members.length, 0);
 
+export const spotsOf = (traces: readonly Trace[]): number =>
+  traces.reduce((sum, { outline }) => sum + outline.spots, 0);
+
+/** Many shots that make few spots: repeats, plumb lines, or smaller objects that stand in a circle. */
+export const isBunched = ({ members, plan, outline }: Trace): boolean =>
+  members.length > 1.5 * (plan ?? outline).spots;
+
 const ifRound = (outline: Outline | null, most: number = LIMITS.roundScatter): Outline | null =>
   outline && outline.scatter <= most * outline.radius ? outline : null;
 
@@ -60,10 +67,15 @@ function better(plan: Outline | null, space: Outline | null): Outline | null {
 const ifSpread = (outline: Outline | null, count: number): Outline | null =>
   outline && outline.spots >= Math.min(4, count / 2) ? outline : null;
 
+/** Seen from the side, the two levels of a thin pile are two bunches on a large, rough circle. */
+const isSideView = (space: Outline, plan: Outline): boolean =>
+  space.radius > CLEARLY_BETTER * plan.radius && space.arcDeg > 180 && space.scatter > plan.scatter;
+
 function traceWith(site: Site, members: readonly number[], plan: Outline | null, most: number): Trace | null {
   // A short arc is shallow however it is tilted.
   const isLevel = plan && depthOf(plan) <= LEVEL * plan.radius * Math.min(1, (plan.arcDeg / 150) ** 2);
-  const space = isLevel ? null : ifSpread(ringInSpace(site, members, most), members.length);
+  const tilted = isLevel ? null : ifSpread(ringInSpace(site, members, most), members.length);
+  const space = plan && tilted && isSideView(tilted, plan) ? null : tilted;
   const outline = better(plan, space);
   return (
     outline && {

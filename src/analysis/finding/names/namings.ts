@@ -14,15 +14,22 @@ export type Namings = readonly (() => Steps<Naming | null>)[];
 
 interface Reading {
   readonly basis: Naming['basis'];
-  readonly nameOf: (point: Findable) => string | null | undefined;
+  readonly nameOf: (point: Findable, row: number, points: readonly Findable[]) => string | null | undefined;
   /** The name is the leading digits of a number, which may be a mere running number. */
   readonly isDigits?: boolean;
 }
 
 const SAMPLE = 200;
 
+/** An ID that is given to three shots running names what they are on. One that comes round again names a spot. */
+function sharedId({ label }: Findable, row: number, points: readonly Findable[]): string | null {
+  const isSame = (step: number): boolean => points[row + step]?.label === label;
+  return (isSame(-1) ? isSame(-2) || isSame(1) : isSame(1) && isSame(2)) ? label : null;
+}
+
 const READINGS: readonly Reading[] = [
   { basis: 'column', nameOf: ({ ringColumn }) => ringColumn },
+  { basis: 'id', nameOf: sharedId },
   { basis: 'id', nameOf: ({ label }) => /^(.+)[-._/: ][^-._/: ]+$/.exec(label)?.[1] },
   { basis: 'id', nameOf: ({ label }) => /^(.*\D)\d+$/.exec(label)?.[1] ?? /^(.*\d)[a-z]$/i.exec(label)?.[1] },
   ...[/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/].map((pattern): Reading => ({
@@ -53,9 +60,9 @@ function* namingBy(
   { basis, nameOf, isDigits }: Reading,
   isChosen: boolean,
 ): Steps<Naming | null> {
-  const sample = basis === 'id' ? sampleOf(points, SAMPLE) : points;
+  const sample = basis === 'id' && nameOf !== sharedId ? sampleOf(points, SAMPLE) : points;
   if (!sample.some(nameOf)) return null;
-  const names = yield* mapInSteps(points, (point) => nameOf(point) || null);
+  const names = yield* mapInSteps(points, (point, row) => nameOf(point, row, points) || null);
   if (basis !== 'column' && names.every((name) => name === names[0])) return null;
   return isDigits && !isChosen && runsOn(points, names) ? null : { basis, names };
 }

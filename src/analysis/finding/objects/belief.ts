@@ -38,7 +38,7 @@ export function* believed(site: Site, objects: readonly Rings[]): Steps<Rings[]>
     if (isCalledControl(name) || (piles && isPileSized(site, rings[0]))) return false;
     if (name !== null) return hasItsLike || (isTight(outline) && !isOutsize);
     return isAnyProven
-      ? hasItsLike && evidenceOf(outline) > LIMITS.proof + 1
+      ? (hasItsLike && evidenceOf(outline) > LIMITS.proof + 1) || (isCommon && isTight(outline))
       : holdMost && (isTight(outline) || isCommon);
   });
 }

@@ -6,7 +6,7 @@ import { separationOf } from '../circles/separation';
 import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { disjointSets, groupedBy, sortedBy } from '../points/lists';
-import { pointTree } from '../points/point-tree';
+import { pointTree, type View } from '../points/point-tree';
 import type { Site } from '../points/site';
 import { isPileSized } from './piles';
 
@@ -33,13 +33,18 @@ interface Link {
 const NEIGHBOURS = 6;
 const TRACES_A_STEP = 50;
 
-function* linksAmong(traces: readonly Trace[], some: readonly number[], neighbours: number): Steps<Link[]> {
+function* linksAmong(
+  traces: readonly Trace[],
+  some: readonly number[],
+  neighbours: number,
+  view: View,
+): Steps<Link[]> {
   const centers = traces.map(({ outline }) => outline.center);
   const tree = pointTree(cloudOf(centers), some);
   const links: Link[] = [];
   const nearest: number[][] = [];
   const linkUp = (from: number): void => {
-    nearest[from] = tree.nearest(centers[from], neighbours + 1, 'space');
+    nearest[from] = tree.nearest(centers[from], neighbours + 1, view);
     nearest[from].forEach((to) => {
       if (nearest[to]?.includes(from)) return;
       const step = stepOf(traces[from], traces[to]) ?? overlapOf(traces[from], traces[to]);
@@ -89,10 +94,13 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
   };
 
   const all = allIndexes(traces.length);
-  yield* mapInSteps(yield* linksAmong(traces, all, NEIGHBOURS), take, TRACES_A_STEP);
+  yield* mapInSteps(yield* linksAmong(traces, all, NEIGHBOURS, 'space'), take, TRACES_A_STEP);
   // Across a long gap, or among piles, the next ring is not one of the nearest.
   const ends = all.filter((i) => linksOf[i].length < 2 && !isPileSized(site, traces[i]));
-  yield* mapInSteps(yield* linksAmong(traces, ends, 2 * NEIGHBOURS), take, TRACES_A_STEP);
+  yield* mapInSteps(yield* linksAmong(traces, ends, 2 * NEIGHBOURS, 'space'), take, TRACES_A_STEP);
+  // A pile's other level may be farther off than the piles round it.
+  const lone = all.filter((i) => linksOf[i].length === 0 && isPileSized(site, traces[i]));
+  yield* mapInSteps(yield* linksAmong(traces, lone, 1, 'plan'), take, TRACES_A_STEP);
 
   const jointsOf = groupedBy(joints, ({ at }) => rootOf(at));
   return Array.from(groupedBy(all, rootOf).values(), (group) => {

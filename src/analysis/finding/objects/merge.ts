@@ -1,19 +1,16 @@
-import { medianOf } from '../../../fitting/spots';
-import { regress } from '../../../math/linear-solve';
 import type { Steps } from '../../../math/steps';
-import { distance, dot, subtract } from '../../../math/vector';
 import { areNamed, PARALLEL } from '../circles/neighbours';
 import { traceAll, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { disjointSets, groupedBy, sampleOf, sortedBy } from '../points/lists';
-import { pointAt, type Site } from '../points/site';
+import { disjointSets, groupedBy, sortedBy } from '../points/lists';
+import type { Site } from '../points/site';
 import { bestStack, principalAxes } from '../search/gaps';
 import type { Chain, Joint } from './chains';
+import { areSlicesOfSurface } from './surfaces';
 
 const DIRECTIONS_TRIED = 3;
 /** Rings of a string follow each other within this slope of their normals. */
 const MOST_SLANT = 0.2;
-const SPHERE = { sample: 100, scatters: 3 };
 
 const bySize = (parts: readonly Trace[]): Trace[] => sortedBy(parts, ({ members }) => -members.length);
 
@@ -46,38 +43,13 @@ function areSweeps(joints: readonly Joint[]): boolean {
   return askew.length > 1 && 4 * askew.length > joints.length;
 }
 
-/** Every slice of a sphere is a circle. */
-function lieOnASphere(site: Site, traces: readonly Trace[]): boolean {
-  const outlines = sortedBy(
-    traces.map(({ outline }) => outline),
-    ({ radius }) => radius,
-  );
-  const { center, radius } = outlines[outlines.length - 1];
-  if (radius < (1 + LIMITS.alike) * outlines[0].radius) return false;
-  const sample = sampleOf(
-    traces.flatMap(({ members }) => members),
-    SPHERE.sample,
-  ).map((i) => subtract(pointAt(site, i), center));
-  const fit = regress(
-    sample.map(({ x, y, z }) => [2 * x, 2 * y, 2 * z, 1]),
-    sample.map((point) => dot(point, point)),
-  );
-  if (!fit) return false;
-  const [x, y, z, rest] = fit.coefficients;
-  const misses = sample.map((point) =>
-    Math.abs(distance(point, { x, y, z }) - Math.sqrt(rest + x * x + y * y + z * z)),
-  );
-  const scatter = medianOf(new Float64Array(outlines.map((outline) => outline.scatter)));
-  return medianOf(new Float64Array(misses)) <= SPHERE.scatters * scatter;
-}
-
 const isClosed = ({ first, second, separation }: Joint): boolean =>
   separation === 0 && !areNamed(first, second);
 
 /** The rings of a chain. Traces that do not stand apart are one, unless each has a name. */
 export function* ringsOf(site: Site, { traces, joints }: Chain): Steps<Rings> {
-  const mayBeSurface = traces.length > 2 && traces.every(({ name }) => name === null);
-  if (mayBeSurface && (areSweeps(joints) || lieOnASphere(site, traces))) return [asOne(site, traces)];
+  const mayBeSurface = traces.every(({ name }) => name === null);
+  if (mayBeSurface && (areSweeps(joints) || areSlicesOfSurface(site, traces))) return [asOne(site, traces)];
   const closed = joints.filter(isClosed);
   if (closed.length === 0) return traces;
   const places = new Map(traces.map((trace, i) => [trace, i]));

@@ -29,6 +29,9 @@ const footOf = (rings: Rings): Outline => rings[0].plan ?? rings[0].outline;
 export const radiusOf = (rings: Rings): number => footOf(rings).radius;
 const isLevel = (rings: Rings): boolean => depthOf(footOf(rings)) < LEVEL * radiusOf(rings);
 
+/** Strays seldom lie level, and on every side of their circle. */
+const isShotAllRound = (foot: Outline): boolean => isThin(foot) && foot.arcDeg > 180;
+
 const weightOf = ({ outline }: Trace): number =>
   Math.min(WEIGHT.round, Math.max(0, evidenceOf(outline))) + (isThin(outline) ? WEIGHT.level : WEIGHT.any);
 
@@ -72,7 +75,8 @@ function commonestRadius(
   if (small.length < 2) return null;
   const [commonest] = ascendingOrder(families.map(({ weight }) => -weight));
   const areAllThereIs =
-    families[commonest].count === small.length &&
+    (families[commonest].count === small.length ||
+      (small.length > 2 && small.map(footOf).every(isShotAllRound))) &&
     strayCount(site, small) < LIMITS.provingSpots &&
     small.every(isLevel);
   return areAllThereIs || isNoAccident(families[commonest], strays, small.length)
@@ -105,8 +109,10 @@ export function pilesAmong(site: Site, objects: readonly Rings[]): Set<Rings> | 
   const radius = commonestRadius(site, small, families, strays);
   if (radius === null) return null;
   const isSize = (rings: Rings, play: number): boolean => Math.abs(radiusOf(rings) - radius) < play * radius;
-  const isNearPiles = nearnessTo(small.filter((rings) => isSize(rings, LIMITS.sameSize)).map(footOf));
   const isCluttered = strays > Math.max(objects.length, LIMITS.provingSpots);
+  const isNearPiles = nearnessTo(
+    small.filter((rings) => !isCluttered || isSize(rings, LIMITS.sameSize)).map(footOf),
+  );
   const isPile = (rings: Rings, i: number): boolean => {
     if (rings[0].name !== null) return true;
     const foot = footOf(rings);
@@ -118,7 +124,11 @@ export function pilesAmong(site: Site, objects: readonly Rings[]): Set<Rings> | 
       return isChecked
         ? hasFamily || isSize(rings, LIMITS.sameSize)
         : isSize(rings, LIMITS.sameSize) && isNearPiles(foot);
-    return hasFamily || isSize(rings, LIMITS.alike) || ((isTight(foot) || count > 1) && isNearPiles(foot));
+    return (
+      hasFamily ||
+      isSize(rings, LIMITS.alike) ||
+      ((isTight(foot) || isShotAllRound(foot) || count > 1) && isNearPiles(foot))
+    );
   };
   return new Set(small.filter(isPile));
 }

@@ -2,18 +2,16 @@ import { covarianceOf } from '../../../fitting/plane';
 import { pick } from '../../../math/cloud';
 import type { Steps } from '../../../math/steps';
 import { distance, UP } from '../../../math/vector';
-import { stepOf } from '../circles/neighbours';
 import { depthOf, distancesFrom, nearTo, outlineOf, type Outline } from '../circles/outline';
-import { evidenceOf, looksBuilt } from '../circles/proof';
-import { separationOf } from '../circles/separation';
-import { isThin, traceInPlan, traceMost, type Trace } from '../circles/trace';
+import { evidenceOf, isStout, looksBuilt } from '../circles/proof';
+import { isBunched, isThin, traceInPlan, traceMost, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
+import { levelsOf } from '../objects/levels';
 import { isPileSized, nearnessTo } from '../objects/piles';
 import { sortedBy } from '../points/lists';
 import type { View } from '../points/point-tree';
 import { pointAt, type Site } from '../points/site';
 import type { Finder } from './finders';
-import { cutsAlong } from './gaps';
 import type { Pool } from './pool';
 
 /** Most piles are settled by the few nearest points, which are quicker to find. */
@@ -48,26 +46,12 @@ function firstCluster(
         );
       if (rings && isClearBy(count > 3 ? 1 : 2)) return rings;
       // Three shots with others close by may be part of a larger group.
-      if (rings && count === 3 && isClearBy(1)) triple = rings;
+      if (rings && count === 3 && depthOf(rings[0].outline) <= 2 * rings[0].outline.radius && isClearBy(1))
+        triple = rings;
     }
     if (near.length < most || triple.length > 0) break;
   }
   return triple;
-}
-
-function levelsOf(site: Site, cluster: readonly number[]): Trace[] | null {
-  if (cluster.length < 6) return null;
-  for (const groups of cutsAlong(site, cluster, UP)) {
-    const gap = site.z[groups[1][0]] - site.z[groups[0][groups[0].length - 1]];
-    if (gap < LIMITS.pileRadiusMetres.least * site.metre || groups.some(({ length }) => length < 3)) continue;
-    const levels = groups.flatMap((group) => traceInPlan(site, group) ?? []);
-    const standsOnLast = (level: Trace, k: number): boolean => {
-      const step = stepOf(levels[k], level);
-      return step?.first.view === 'plan' && separationOf(site, levels[k], level, step) >= LIMITS.gapProof - 2;
-    };
-    if (levels.length === groups.length && levels.slice(1).every(standsOnLast)) return levels;
-  }
-  return null;
 }
 
 /** The middle of a pile's head is often shot too. */
@@ -86,14 +70,12 @@ function isLikely(site: Site, trace: Trace): boolean {
   const { plan } = trace;
   if (!plan || !looksBuilt(site, plan) || plan.radius < LIMITS.pileRadiusMetres.least * site.metre)
     return false;
-  const isStout = depthOf(plan) <= 2 * plan.radius;
-  const isPile = isStout && isPileSized(site, trace);
+  const isPile = isStout(site, plan) && isPileSized(site, trace);
   if (plan.arcDeg < LIMITS.leastLoneArcDeg) return isPile && trace.isProven && isThin(plan);
-  // Shots up plumb lines, or on two smaller piles, are many but make few spots.
   const isRough = !isThin(plan) || plan.scatter > LIMITS.sameRing * plan.radius;
-  if (isRough && trace.members.length > 1.5 * plan.spots) return false;
+  if (isRough && isBunched(trace)) return false;
   if (isPile) return true;
-  if (!trace.isProven) return isStout && evidenceOf(plan) >= LIMITS.proof;
+  if (!trace.isProven) return isStout(site, plan) && evidenceOf(plan) >= LIMITS.proof;
   return evidenceOf(plan) >= 2 * LIMITS.proof && plan.scatter <= LIMITS.roundScatter * plan.radius;
 }
 

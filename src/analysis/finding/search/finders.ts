@@ -1,6 +1,6 @@
 import type { Steps } from '../../../math/steps';
-import { normalize, subtract, UP } from '../../../math/vector';
-import { hoopAcross, hoopFrom } from '../circles/guesses';
+import { distance, normalize, subtract, UP } from '../../../math/vector';
+import { densestHoop, hoopAcross, hoopFrom } from '../circles/guesses';
 import { separationOf } from '../circles/separation';
 import { traceSettled, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
@@ -13,6 +13,16 @@ import { settleIn, type Pool } from './pool';
 export type Finder = (pool: Pool, seed: number) => Steps<Trace[]>;
 
 const NEAREST = { forAxes: 96, forDraws: 48, forSections: 24 };
+
+/** Like tanks on a grid, shot at the same bearings, also make perfect circles between them, but sparser ones. */
+export function* byNeighbours(pool: Pool, seed: number): Steps<Trace[]> {
+  const { site } = pool;
+  const at = pointAt(site, seed);
+  const level = pool
+    .nearest(at, NEAREST.forAxes, 'space')
+    .filter((i) => Math.abs(site.z[i] - at.z) <= LIMITS.sameRing * distance(pointAt(site, i), at));
+  return yield* growBest(pool, [densestHoop(site, level)], level);
+}
 
 /** Rings that lie closer together than their shots do are seen only along their axis. */
 export function* acrossAxes(pool: Pool, seed: number): Steps<Trace[]> {

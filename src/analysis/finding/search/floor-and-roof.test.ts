@@ -1,5 +1,6 @@
 import { fitPoints } from '../../../../test/accuracy/shots';
-import { find, findable, sizes } from '../../../../test/finding/find';
+import { find, findable, SEARCH, sizes } from '../../../../test/finding/find';
+import { ring, times } from '../../../../test/finding/shapes';
 import { seededRandom } from '../../../math/random';
 import { atOnce } from '../../../math/steps';
 import { withoutFloorAndRoof } from './floor-and-roof';
@@ -60,8 +61,27 @@ it.each([
     ],
   ],
 ])('takes nothing from a simulated scan of %s', (_, place) => {
-  expect(atOnce(withoutFloorAndRoof)(findable(scanned(4000, place)))).toBeNull();
+  expect(atOnce(withoutFloorAndRoof)(findable(scanned(4000, place)), SEARCH)).toBeNull();
 });
+
+it.each([
+  [200, 3, 0.3],
+  [100, 6, 0.3],
+  [20, 16, 5],
+  [6, 60, 5],
+  [2, 300, 5],
+])(
+  'does not take %i level rings of %i shots beside a scanned wall for its floor',
+  (objects, count, radius) => {
+    const centerOf = (k) => ({
+      x: 5030 + 6 * radius * (k % 10),
+      y: 8000 + 6 * radius * Math.floor(k / 10),
+      z: 40,
+    });
+    const others = times(objects, (k) => ring(random, { count, radius, center: centerOf(k) }));
+    expect(find([...wall(1500, 8, 12), ...others.flat()]).objects.length).toBe(objects + 1);
+  },
+);
 
 it('gives the shell where the sample of a simulated scan keeps the lines of the scanner', () => {
   const points = Array.from({ length: 6000 }, (_, i) => {
@@ -82,5 +102,5 @@ it('does not take many simulated piles beside a scanned wall for its floor', () 
       0,
     ]),
   );
-  expect(atOnce(withoutFloorAndRoof)(findable([...wall(3000, 8, 12), ...piles.flat()]))).toBeNull();
+  expect(atOnce(withoutFloorAndRoof)(findable([...wall(3000, 8, 12), ...piles.flat()]), SEARCH)).toBeNull();
 });

@@ -2,13 +2,18 @@ import { covarianceOf } from '../../../fitting/plane';
 import { allIndexes, cloudOf, pick, sampleIndexes, type Cloud } from '../../../math/cloud';
 import { jacobiEigen } from '../../../math/jacobi';
 import type { Steps } from '../../../math/steps';
-import { DEGREE, distance, dot, sideways, subtract, UP, type Vec } from '../../../math/vector';
-import type { Findable } from '../found';
+import { DEGREE, dot, sideways, subtract, UP, type Vec } from '../../../math/vector';
+import { isThin, traceInPlan } from '../circles/trace';
+import type { Findable, Search } from '../found';
 import { LIMITS } from '../limits';
-import { pointTree } from '../points/point-tree';
+import { sampleOf } from '../points/lists';
+import { pointAt } from '../points/site';
+import { clusterAt } from './clusters';
+import { poolOf, type Pool } from './pool';
 
 const PATCH_POINTS = 12;
 const SAMPLED_PATCHES = 200;
+const RING = { patchesTried: 30, nearest: [8, 96] };
 const POINTS_A_STEP = 2000;
 
 interface Patch {
@@ -16,12 +21,10 @@ interface Patch {
   readonly surface: 'wall' | 'flat' | 'slope' | null;
   /** The point that it was taken round comes first. */
   readonly members: readonly number[];
-  /** That point has neighbours on all sides, as a shot on a pile has not. */
-  readonly isEven: boolean;
   readonly holds: (point: Vec) => boolean;
 }
 
-function patchOf(own: Vec, cloud: Cloud, members: readonly number[]): Patch {
+function patchOf(cloud: Cloud, members: readonly number[]): Patch {
   const { flatDeg, wallDeg, thickness } = LIMITS.scan;
   const { centroid, covariance } = covarianceOf(pick(cloud, members));
   const [long, wide, thick] = jacobiEigen(covariance);
@@ -33,8 +36,15 @@ function patchOf(own: Vec, cloud: Cloud, members: readonly number[]): Patch {
   const slopeDeg = Math.acos(Math.min(1, rise)) / DEGREE;
   const bySlope = slopeDeg < flatDeg ? 'flat' : slopeDeg > wallDeg ? 'wall' : 'slope';
   const holds = (point: Vec): boolean => dot(subtract(point, centroid), normal) ** 2 <= allowed;
-  const isEven = 4 * distance(own, centroid) ** 2 < long.value + wide.value;
-  return { surface: thick.value <= allowed ? bySlope : null, members, isEven, holds };
+  return { surface: thick.value <= allowed ? bySlope : null, members, holds };
+}
+
+function* isOnRing(pool: Pool, shot: number): Steps<boolean> {
+  const makeOne = (count: number): boolean => {
+    const trace = traceInPlan(pool.site, pool.nearest(pointAt(pool.site, shot), count, 'space'));
+    return trace !== null && trace.isProven && isThin(trace.outline);
+  };
+  return RING.nearest.some(makeOne) || (yield* clusterAt(pool, shot)).length > 0;
 }
 
 const isNamed = ({ label, code, ringColumn }: Findable): boolean =>
@@ -44,19 +54,27 @@ const isNamed = ({ label, code, ringColumn }: Findable): boolean =>
  * In a scan of something that stands, floor, roof and ground can outnumber the wall, and no fit can then tell
  * which is meant. Gives the other points, or null if this is no such scan.
  */
-export function* withoutFloorAndRoof(points: readonly Findable[]): Steps<number[] | null> {
+export function* withoutFloorAndRoof(points: readonly Findable[], search: Search): Steps<number[] | null> {
   if (points.length < LIMITS.scan.leastPoints || points.some(isNamed)) return null;
   const cloud = cloudOf(points);
-  const tree = pointTree(cloud, allIndexes(cloud.count));
-  const patchAt = (i: number): Patch =>
-    patchOf(points[i], cloud, tree.nearest(points[i], PATCH_POINTS, 'space'));
+  const all = allIndexes(cloud.count);
+  const pool = poolOf({ ...cloud, ...search, rows: all }, all, new Uint8Array(cloud.count));
+  const patchAt = (i: number): Patch => patchOf(cloud, pool.nearest(points[i], PATCH_POINTS, 'space'));
   const sampled = sampleIndexes(cloud.count, SAMPLED_PATCHES).map(patchAt);
   const [walls, flats, slopes] = ['wall', 'flat', 'slope'].map(
-    (wanted) => sampled.filter(({ surface, isEven }) => isEven && surface === wanted).length / sampled.length,
+    (wanted) => sampled.filter(({ surface }) => surface === wanted).length / sampled.length,
   );
   // A tunnel, a sphere or a hopper has every slope, and its level parts are its own.
   if (walls + flats < 0.5 || Math.min(walls, flats) < Math.max(LIMITS.scan.leastShare, 3 * slopes))
     return null;
+  // Piles and level rings are flat too.
+  const tried = sampleOf(
+    sampled.filter(({ surface }) => surface === 'flat'),
+    RING.patchesTried,
+  );
+  let floors = 0;
+  for (const { members } of tried) if (!(yield* isOnRing(pool, members[0]))) floors++;
+  if (2 * floors < tried.length) return null;
   const flatOf = new Map<number, Patch>();
   const edges: Patch[] = [];
   for (let i = 0; i < cloud.count; i++) {
@@ -72,5 +90,5 @@ export function* withoutFloorAndRoof(points: readonly Findable[]): Steps<number[
       others.some((i) => flatOf.get(i)?.holds(points[own])) ? own : [],
     ),
   );
-  return allIndexes(cloud.count).filter((i) => !flatOf.has(i) && !beside.has(i));
+  return all.filter((i) => !flatOf.has(i) && !beside.has(i));
 }

@@ -6,6 +6,7 @@ import type { Steps } from '../../../math/steps';
 import { dot, type Vec } from '../../../math/vector';
 import { stepOf } from '../circles/neighbours';
 import { depthOf } from '../circles/outline';
+import { isTooRough } from '../circles/proof';
 import { areClear, separationOf } from '../circles/separation';
 import { sizeOf, traceMost, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
@@ -145,7 +146,8 @@ export function* bestStack(
     if (stack) stacks.push(stack);
     yield;
   }
-  const redundancy = (stack: Trace[]): number => sizeOf(stack) - 2 * stack.length;
+  const redundancy = (stack: Trace[]): number =>
+    sizeOf(stack.filter(({ outline }) => !isTooRough(outline))) - 2 * stack.length;
   return (
     stacks.sort(
       (a, b) => redundancy(b) - redundancy(a) || spreadInFile(site, a) - spreadInFile(site, b),

@@ -1,14 +1,14 @@
 import type { Steps } from '../../../math/steps';
 import { UP } from '../../../math/vector';
 import { nearTo } from '../circles/outline';
-import { isThin, sizeOf, type Trace } from '../circles/trace';
+import { isBunched, isThin, sizeOf, spotsOf, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { isShell } from '../objects/fittings';
 import { isPileSized, pileRadiusOf } from '../objects/piles';
 import { sampleOf } from '../points/lists';
 import type { Site } from '../points/site';
 import { clusterAt, spoiltPile } from './clusters';
-import { acrossAxes, byDraws, sectionOf, type Finder } from './finders';
+import { acrossAxes, byDraws, byNeighbours, sectionOf, type Finder } from './finders';
 import { bestStack, principalAxes } from './gaps';
 import { poolOf, setTaken, surroundingsOf, type Pool } from './pool';
 
@@ -76,6 +76,7 @@ function* sweep(hunt: Hunt, find: Finder, patience: number, seeds = hunt.pool.in
 /** From near to wide, since a curved tunnel is a circle too when seen from afar. */
 function* sweepForRings(hunt: Hunt, patience: number): Steps<void> {
   const brief = Math.min(patience, PATIENCE.usual);
+  yield* sweep(hunt, byNeighbours, PATIENCE.short);
   yield* sweep(hunt, acrossAxes, PATIENCE.usual);
   yield* sweep(hunt, byDraws(null), patience);
   for (let share = 1; hunt.free * share > THINNING.downTo; share /= THINNING.factor) {
@@ -140,6 +141,9 @@ export function* searchAmong(
   const byGaps = (): Steps<Trace[]> => bestStack(site, indexes, [UP, ...principalAxes(site, indexes)]);
   if (indexes.length <= FEW_POINTS) {
     const stack = yield* byGaps();
+    // The piles of a cap, shot at two levels, make a stack too.
+    const parts = stack.some(isBunched) ? yield* peel(site, indexes, known) : [];
+    if (spotsOf(parts) > 2 * spotsOf(stack)) return parts;
     return [...stack, ...(yield* peel(site, indexes, [...known, ...stack]))];
   }
   const traces = yield* peel(site, indexes, known);

@@ -1,0 +1,69 @@
+import { mapInSteps, type Steps } from '../../../math/steps';
+import { UP } from '../../../math/vector';
+import { stepOf } from '../circles/neighbours';
+import { depthOf } from '../circles/outline';
+import { separationOf } from '../circles/separation';
+import { isThin, traceInPlan, type Rings, type Trace } from '../circles/trace';
+import { LIMITS } from '../limits';
+import type { Site } from '../points/site';
+import { cutsAlong } from '../search/gaps';
+import { isPileSized } from './piles';
+
+type AreApart = (site: Site, lower: Trace, upper: Trace) => boolean;
+
+/** Levels lie this many times as far apart as either is deep. */
+const DEPTHS_APART = 3;
+const MOST_SHOTS = 40;
+const PILES_A_STEP = 50;
+
+const areProvenApart: AreApart = (site, lower, upper) =>
+  separationOf(site, lower, upper) >= LIMITS.gapProof - 2;
+
+const lookApart: AreApart = (_, { plan: lower }, { plan: upper }) =>
+  !!lower &&
+  !!upper &&
+  upper.center.z - lower.center.z > DEPTHS_APART * Math.max(depthOf(lower), depthOf(upper));
+
+/** The rings, one over the other, that a few shots make; null where they make no more than one. */
+export function levelsOf(site: Site, shots: readonly number[], areApart = areProvenApart): Trace[] | null {
+  if (shots.length < 6) return null;
+  for (const groups of cutsAlong(site, shots, UP)) {
+    const [lowest, next] = groups;
+    const top = site.z[lowest[lowest.length - 1]];
+    const leastGap = Math.max(top - site.z[lowest[0]], LIMITS.pileRadiusMetres.least * site.metre);
+    if (site.z[next[0]] - top < leastGap || groups.some(({ length }) => length < 3)) continue;
+    const levels = groups.flatMap((group) => traceInPlan(site, group) ?? []);
+    const standsOnLast = (level: Trace, k: number): boolean =>
+      stepOf(levels[k], level)?.first.view === 'plan' && areApart(site, levels[k], level);
+    if (levels.length === groups.length && levels.slice(1).every(standsOnLast)) return levels;
+  }
+  return null;
+}
+
+/** The same for shots that are known to be of one object, where that is a pile. */
+export function pileLevelsOf(site: Site, shots: readonly number[]): Trace[] | null {
+  const levels = shots.length <= MOST_SHOTS ? levelsOf(site, shots, lookApart) : null;
+  return levels?.every((level) => isPileSized(site, level)) ? levels : null;
+}
+
+/** A few shots cannot prove two levels. But piles are shot alike, so they prove each other's. */
+export const areMostOf = (some: readonly unknown[], all: readonly unknown[]): boolean =>
+  some.length > 1 && 2 * some.length > all.length;
+
+/** Left as one ring, a pile of two levels would lose its rake, and with it its place at the cut-off. */
+export function* withPileLevels(site: Site, objects: readonly Rings[]): Steps<Rings[]> {
+  const split = yield* mapInSteps(
+    objects,
+    (rings): Rings => {
+      const [first] = rings;
+      const isDeep = rings.length === 1 && isPileSized(site, first) && !isThin(first.plan ?? first.outline);
+      return (isDeep && pileLevelsOf(site, first.members)) || rings;
+    },
+    PILES_A_STEP,
+  );
+  const deep = split.filter(
+    ([first, second]) => isPileSized(site, first) && (second || !isThin(first.outline)),
+  );
+  const inLevels = deep.filter(({ length }) => length > 1);
+  return areMostOf(inLevels, deep) ? split : [...objects];
+}
