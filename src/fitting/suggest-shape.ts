@@ -13,6 +13,12 @@ const SURFACES = ['cylinder', 'cone', 'sphere'] as const;
 const isInDoubt = ({ warnings, shape }: Fit): boolean =>
   warnings.some((warning) => POOR_SHAPE.includes(warning) || (warning === 'weakAxis' && shape !== 'circle'));
 
+/** Its axis is weak, but its radius is plain, and that is better than no answer. */
+const isHalfSeenPipe = ({ shape, verdict, intervals, rmse, radius }: Fit): boolean =>
+  shape === 'cylinder' &&
+  verdict === 'weakAxis' &&
+  Math.max(intervals?.radius ?? Infinity, rmse) < LIMITS.shapeless.across * radius;
+
 /** The root mean square distance of the sound shots. */
 function misfitOf({ shape, plane, used, suspects, residuals, resolution }: Fit): number {
   const marked = new Set(suspects.map(({ index }) => index));
@@ -47,7 +53,7 @@ export function* suggestShape(
   for (const shape of SURFACES) {
     if (shape === context.shape || toBeat <= noise) continue;
     const tried = yield* fitShots(sample, { ...options, heldRadius: null }, { ...context, shape });
-    if (!tried.ok || isInDoubt(tried.fit)) continue;
+    if (!tried.ok || (isInDoubt(tried.fit) && (outcome.ok || !isHalfSeenPipe(tried.fit)))) continue;
     // A cone bends to any few points.
     if (shape === 'cone' && tried.fit.warnings.includes('untested')) continue;
     const misfit = misfitOf(tried.fit);
