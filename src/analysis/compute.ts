@@ -62,12 +62,15 @@ export function* refitInSteps(edited: Project, now: string): Steps<Project> {
   };
 }
 
+const STRAIGHT_DEG = 5;
+
+const looksStraight = ({ verdict, main }: ObjectResult): boolean =>
+  verdict === 'collinear' || (!!main?.ok && main.fit.arcDeg < STRAIGHT_DEG);
+
 /** Shots along a thin pipe look like a line and make no circle at all, so the cylinder is fitted unasked. */
 function* withPipesAsCylinders(project: Project): Steps<Project> {
   return (yield* evaluateInSteps(project)).objects
-    .filter(
-      ({ verdict, shell, betterShape }) => verdict === 'collinear' && !shell && betterShape === 'cylinder',
-    )
+    .filter((result) => looksStraight(result) && !result.shell && result.betterShape === 'cylinder')
     .reduce((shaped, { object }) => chooseShape(shaped, object.id, 'cylinder'), project);
 }
 

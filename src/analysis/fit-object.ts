@@ -1,4 +1,4 @@
-import type { FitContext, FitOptions, FitOutcome, PlaneKind, Section, Shape } from '../fitting/fit';
+import type { Fit, FitContext, FitOptions, FitOutcome, PlaneKind, Section, Shape } from '../fitting/fit';
 import { fitShots } from '../fitting/fit-shots';
 import { fitStack } from '../fitting/fit-stack';
 import { suggestShape } from '../fitting/suggest-shape';
@@ -28,13 +28,19 @@ interface KnownFit extends Section {
   readonly shots: readonly SurveyPoint[];
   readonly options: FitOptions;
   betterShape?: Shape | null;
-  stack?: { readonly sections: readonly KnownFit[]; readonly outcomes: readonly FitOutcome[] };
+  stack?: {
+    readonly sections: readonly KnownFit[];
+    readonly outcomes: readonly FitOutcome[];
+    betterShape?: Shape | null;
+  };
 }
 
 // Keyed by the first point, so that shots which are untouched are never fitted again.
 const knownFits = new WeakMap<SurveyPoint, readonly KnownFit[]>();
 /** A ring, its shell, and either under other options, can start with the same point. */
 const KEPT_A_POINT = 4;
+const POOR_RINGS: readonly Fit['verdict'][] = ['notOneCircle', 'wideScatter'];
+const SHARE_OF_POOR_RINGS = 0.2;
 
 export const areSame = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
   a === b || (a.length === b.length && a.every((item, i) => item === b[i]));
@@ -89,6 +95,15 @@ function* betterShapeFor(known: KnownFit): Steps<Shape | null> {
   return known.betterShape;
 }
 
+/** Sweeps across a hopper or a lying tank pass for rings, but many of them for poor ones. */
+function* betterShapeForRings([{ stack, options, context }]: readonly KnownFit[]): Steps<Shape | null> {
+  if (!stack || stack.betterShape !== undefined) return stack?.betterShape ?? null;
+  const poor = stack.outcomes.filter((each) => each.ok && POOR_RINGS.includes(each.fit.verdict));
+  if (poor.length < SHARE_OF_POOR_RINGS * stack.outcomes.length) return null;
+  const shots = stack.sections.flatMap((section) => section.shots);
+  return (stack.betterShape = yield* suggestShape(shots, poor[0], options, context));
+}
+
 function lineOfRings(outcomes: readonly FitOutcome[]): Vec | null {
   const centroids = outcomes.flatMap((outcome) => (outcome.ok ? outcome.fit.centroid : []));
   return centroids.length > 1 ? normalize(subtract(centroids[centroids.length - 1], centroids[0])) : null;
@@ -129,6 +144,6 @@ export function* fitObject(project: Project, object: SurveyObject): Steps<Object
   return {
     rings: sections.map(({ shots }, i) => ({ points: shots, outcome: outcomes[i] })),
     shell: whole && { points: whole.shots, outcome: whole.alone },
-    betterShape: judged && (yield* betterShapeFor(judged)),
+    betterShape: yield* judged ? betterShapeFor(judged) : betterShapeForRings(sections),
   };
 }
