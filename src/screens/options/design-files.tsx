@@ -47,7 +47,7 @@ export function DesignFiles({ subject }: SubjectProps): ReactElement | null {
           icon={FileText}
           tone="tint"
           label={DESIGN.loadAxis}
-          detail={DESIGN.axisDetail(axis, format)}
+          detail={DESIGN.axisDetail(axis ?? null, format)}
           onPress={() => void loadDesignAxis(project, scope)}
         />
       )}
