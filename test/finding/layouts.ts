@@ -67,7 +67,7 @@ const hopperSweeps = (random: Random) =>
       }
       return shotAt(random, [0], { radius: 0, center: at(x, y, z) })[0];
     }),
-  ).flat();
+  );
 
 /** Each of these must stay one ring. */
 const WHOLES: Day[] = [
@@ -89,7 +89,8 @@ const WHOLES: Day[] = [
       oval(random, 32, 1.004).map((point, i) => ({ ...point, label: `${groupOf(i)}.${i}` })),
     ),
   ),
-  layout('A hopper swept from one side', hopperSweeps),
+  layout('A hopper swept from one side', (random) => hopperSweeps(random).flat()),
+  layout('A hopper swept from one side, named by sweep', (random) => named(hopperSweeps(random))),
   layout('An oval of 5%', (random) => oval(random, 12 + Math.floor(200 * random()), 1.05)),
   layout('A ring with 30% of blunders', (random) =>
     ring(random, { count: 12 + Math.floor(100 * random()) }).map((point, i) =>
@@ -316,6 +317,16 @@ const GROUPS: Day[] = [
       [4, 4],
       { radius: 0.22, rise: 2, rake: 0 },
     ),
+  ),
+  layout('A row of piles at two levels, shot at the same bearings', (random) =>
+    times(3, (k) =>
+      ofOneObject(
+        [0, 2].map((z) =>
+          shotAt(random, clock(5), { radius: 0.3, sigma: 0.0005, center: at(1.8 * k, 0, z) }),
+        ),
+        String(k),
+      ),
+    ).flat(),
   ),
   layout('One cap of four piles at two levels', (random) =>
     inTwoLevels(

@@ -13,6 +13,7 @@ import { withoutFittings } from './objects/fittings';
 import { areMostOf, pileLevelsOf, withPileLevels } from './objects/levels';
 import { ringsOf } from './objects/merge';
 import { familiesOf, radiusOf } from './objects/piles';
+import { areSweepsOfHopper } from './objects/surfaces';
 import { groupedBy, sampleOf, sortedBy } from './points/lists';
 import { pointTree } from './points/point-tree';
 import { pointAt, type Site } from './points/site';
@@ -118,9 +119,9 @@ function* withLevels(site: Site, rings: Rings, groups: Groups): Steps<Rings> {
 }
 
 /** Names may be those of set-ups or sweeps. They are those of rings where half of the neighbours stand apart. */
-function isBorneOut({ joints }: Chain): boolean {
+function isBorneOut(site: Site, { traces, joints }: Chain): boolean {
   const apart = joints.map(({ separation }) => separation).filter((separation) => separation > 0);
-  return 2 * apart.length >= joints.length && areClear(apart);
+  return 2 * apart.length >= joints.length && areClear(apart) && !areSweepsOfHopper(site, traces);
 }
 
 /** The objects that a naming gives, and geometry among the rest. Null where the geometry belies the names. */
@@ -130,7 +131,7 @@ export function* objectsNamed(site: Site, naming: Naming): Steps<Rings[] | null>
   const traces = yield* namedTraces(site, groups, isObeyed);
   if (!traces) return null;
   const chains = yield* chainsOf(site, traces);
-  let objects = yield* objectsIn(site, isObeyed ? chains : chains.filter(isBorneOut));
+  let objects = yield* objectsIn(site, isObeyed ? chains : chains.filter((chain) => isBorneOut(site, chain)));
   const rings = objects.flat();
   if (!isObeyed && (rings.length < 2 || sizeOf(rings) < LIMITS.explained.named * site.count)) return null;
 

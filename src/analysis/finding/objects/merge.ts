@@ -6,7 +6,7 @@ import { disjointSets, groupedBy, sortedBy } from '../points/lists';
 import type { Site } from '../points/site';
 import { bestStack, principalAxes } from '../search/gaps';
 import type { Chain, Joint } from './chains';
-import { areSlicesOfSurface } from './surfaces';
+import { areSweepsOfHopper, lieOnASphere } from './surfaces';
 
 const DIRECTIONS_TRIED = 3;
 /** Rings of a string follow each other within this slope of their normals. */
@@ -49,7 +49,8 @@ const isClosed = ({ first, second, separation }: Joint): boolean =>
 /** The rings of a chain. Traces that do not stand apart are one, unless each has a name. */
 export function* ringsOf(site: Site, { traces, joints }: Chain): Steps<Rings> {
   const mayBeSurface = traces.every(({ name }) => name === null);
-  if (mayBeSurface && (areSweeps(joints) || areSlicesOfSurface(site, traces))) return [asOne(site, traces)];
+  if (mayBeSurface && (areSweeps(joints) || lieOnASphere(site, traces) || areSweepsOfHopper(site, traces)))
+    return [asOne(site, traces)];
   const closed = joints.filter(isClosed);
   if (closed.length === 0) return traces;
   const places = new Map(traces.map((trace, i) => [trace, i]));

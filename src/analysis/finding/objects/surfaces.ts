@@ -42,23 +42,43 @@ function plumbConeOf(shots: readonly Vec[]): { x: number; y: number; slope: numb
   return { x: axis[0], y: axis[1], slope: Math.abs(slope), miss };
 }
 
-/** Every slice of a sphere is a circle, and a sweep across a hopper is nearly one, but off its axis. */
-export function areSlicesOfSurface(site: Site, traces: readonly Trace[]): boolean {
+interface Slices {
+  /** From the centre of the first slice. */
+  readonly shots: readonly Vec[];
+  /** How far each lies above the mean height of its slice. */
+  readonly rises: readonly number[];
+  readonly mostMiss: number;
+}
+
+/** Null where the widest is not `widening` wider than the narrowest, as on any plain wall. */
+function slicesOf(site: Site, traces: readonly Trace[], widening: number): Slices | null {
   const radii = new Float64Array(traces.map(({ outline }) => outline.radius)).sort();
-  const widening = radii[radii.length - 1] / radii[0] - 1;
-  if (widening < LIMITS.sameSize) return false;
+  if (radii[radii.length - 1] < (1 + widening) * radii[0]) return null;
   const sample = sampleOf(
     traces.flatMap(({ members, outline }) => members.map((i) => ({ i, level: outline.centroid.z }))),
     SAMPLE,
   );
+  return {
+    shots: sample.map(({ i }) => subtract(pointAt(site, i), traces[0].outline.center)),
+    rises: sample.map(({ i, level }) => site.z[i] - level),
+    mostMiss: SCATTERS * medianSize(traces.map(({ outline }) => outline.scatter)),
+  };
+}
+
+/** Every slice of a sphere is a circle. */
+export function lieOnASphere(site: Site, traces: readonly Trace[]): boolean {
+  const slices = traces.length > 2 ? slicesOf(site, traces, LIMITS.alike) : null;
+  return slices !== null && missOfSphere(slices.shots) <= slices.mostMiss;
+}
+
+/** A sweep across a hopper is nearly a circle, but one that lies off the axis. */
+export function areSweepsOfHopper(site: Site, traces: readonly Trace[]): boolean {
+  const slices = slicesOf(site, traces, LIMITS.sameSize);
+  const cone = slices && plumbConeOf(slices.shots);
+  if (!cone || cone.slope < LEAST_SLOPE || cone.miss > slices.mostMiss) return false;
   const origin = traces[0].outline.center;
-  const shots = sample.map(({ i }) => subtract(pointAt(site, i), origin));
-  const most = SCATTERS * medianSize(traces.map(({ outline }) => outline.scatter));
-  if (traces.length > 2 && widening >= LIMITS.alike && missOfSphere(shots) <= most) return true;
-  const cone = plumbConeOf(shots);
-  if (!cone || cone.slope < LEAST_SLOPE || cone.miss > most) return false;
   const noise = Math.max(cone.miss, site.decimalStep);
-  const areLevel = cone.slope * medianSize(sample.map(({ i, level }) => site.z[i] - level)) <= 2 * noise;
+  const areLevel = cone.slope * medianSize(slices.rises) <= 2 * noise;
   const isOffAxis = ({ outline: { center } }: Trace): boolean =>
     Math.hypot(center.x - origin.x - cone.x, center.y - origin.y - cone.y) >
     LIMITS.worseTogether.unnamed * noise;

@@ -131,6 +131,16 @@ function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]):
   return hunt.found.slice(known.length);
 }
 
+/** Piles at two levels make a stack too: a cap of them makes two rough rings, and a row a string of rectangles. */
+function makeUp(site: Site, parts: readonly Trace[], stack: readonly Trace[]): boolean {
+  if (spotsOf(parts) > 2 * spotsOf(stack)) return true;
+  const piles = parts.filter((part) => isPileSized(site, part));
+  const gain = sizeOf(piles) - sizeOf(stack);
+  return (
+    stack.every(({ plan }) => !plan) && (gain > 0 || (gain === 0 && piles.every(({ isProven }) => isProven)))
+  );
+}
+
 /** The rings and shells that geometry alone shows among some points, beside those that are `known`. */
 export function* searchAmong(
   site: Site,
@@ -141,9 +151,9 @@ export function* searchAmong(
   const byGaps = (): Steps<Trace[]> => bestStack(site, indexes, [UP, ...principalAxes(site, indexes)]);
   if (indexes.length <= FEW_POINTS) {
     const stack = yield* byGaps();
-    // The piles of a cap, shot at two levels, make a stack too.
-    const parts = stack.some(isBunched) ? yield* peel(site, indexes, known) : [];
-    if (spotsOf(parts) > 2 * spotsOf(stack)) return parts;
+    const isWeak = stack.some((ring) => !ring.isProven || isBunched(ring));
+    const parts = isWeak ? yield* peel(site, indexes, known) : [];
+    if (isWeak && makeUp(site, parts, stack)) return parts;
     return [...stack, ...(yield* peel(site, indexes, [...known, ...stack]))];
   }
   const traces = yield* peel(site, indexes, known);
