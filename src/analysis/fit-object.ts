@@ -144,6 +144,8 @@ export function* fitObject(project: Project, object: SurveyObject): Steps<Object
   return {
     rings: sections.map(({ shots }, i) => ({ points: shots, outcome: outcomes[i] })),
     shell: whole && { points: whole.shots, outcome: whole.alone },
-    betterShape: yield* judged ? betterShapeFor(judged) : betterShapeForRings(sections),
+    // A pile's shape is known, and to try others on a thousand of them doubles the wait.
+    betterShape:
+      object.kind === 'pile' ? null : yield* judged ? betterShapeFor(judged) : betterShapeForRings(sections),
   };
 }

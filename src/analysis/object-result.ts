@@ -1,6 +1,6 @@
 import type { Outline } from '../fitting/fit';
 import { memoize } from '../math/memoize';
-import type { Steps } from '../math/steps';
+import { mapInSteps, type Steps } from '../math/steps';
 import { along, subtract } from '../math/vector';
 import { hasSection, KINDS } from '../project/kinds';
 import type { SurveyObject } from '../project/objects';
@@ -16,6 +16,7 @@ import { soundAmong } from './sound-rings';
 import { plumbnessOf } from './tank-wall/plumbness';
 import { wallOf, type Wall } from './tank-wall/wall';
 
+const RINGS_A_STEP = 50;
 const VERDICTS_WORST_FIRST = ['notOneCircle', 'wallOrRing', 'checkPoints', 'wideScatter'] as const;
 
 const verdictOf = (result: RingResult): ObjectResult['verdict'] =>
@@ -59,8 +60,10 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
   const kind = KINDS[object.kind];
   const metre = 1 / METRES_PER_UNIT[project.unit];
   const lowest = lowestAmong(fits.rings);
-  const rings = object.rings.map((ring, i) =>
-    ringResult(object, ring, fits.rings[i], { metre, isLowest: i === lowest }),
+  const rings = yield* mapInSteps(
+    object.rings,
+    (ring, i) => ringResult(object, ring, fits.rings[i], { metre, isLowest: i === lowest }),
+    RINGS_A_STEP,
   );
   const shell =
     object.shell && fits.shell && ringResult(object, object.shell, fits.shell, { metre, isLowest: false });

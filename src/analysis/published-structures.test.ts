@@ -1,4 +1,5 @@
 import { nistCircles, nistSet, publishedRows, tunnelRings } from '../../test/accuracy/published';
+import { shuffled } from '../../test/finding/find';
 import { describeWithReferenceData, referenceText } from '../../test/reference-data';
 import { firstObject, ringResults, ringSizes } from '../../test/results';
 import { asText, projectFromText } from '../../test/simulate';
@@ -12,6 +13,15 @@ describeWithReferenceData('published structures', () => {
     expect(Math.abs(firstObject(project).lean.shift - 0.127)).toBeLessThan(0.002);
     expect(Math.abs(firstObject(project).lean.bearingDeg - 92.5)).toBeLessThan(1);
     expect(ringResults(project).map(({ fit }) => fit.normal)).toEqual(Array(5).fill(UP));
+  });
+
+  it.each(['two', 'three'])('fits the tanks of %s.txt alike in any order of the rows', (name) => {
+    const rows = referenceText(`tanks/${name}.txt`).trim().split('\n');
+    const fitsOf = (lines) =>
+      ringResults(projectFromText(lines.join('\n')))
+        .map(({ fit }) => `${fit.radius.toFixed(6)} ${fit.verdict} ${fit.setAside.length}`)
+        .sort();
+    for (let seed = 1; seed <= 5; seed++) expect(fitsOf(shuffled(rows, seed))).toEqual(fitsOf(rows));
   });
 
   it('gives the published centres, chainages and deviations of 108 tunnel rings within 1.5 mm', () => {

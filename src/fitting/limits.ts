@@ -79,6 +79,8 @@ export const LIMITS = {
 export const EFFORT = {
   /** Points that a search starts from. */
   sample: 120,
+  /** Sorting more points would take longer than fitting them. */
+  sortedUpTo: 5000,
   /** Three-point circles tried; up to 12 points, all are. */
   triples: 100,
   allTriplesUpTo: 12,

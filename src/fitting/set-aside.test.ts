@@ -46,6 +46,11 @@ it('sets aside a height that is far off a flat ring, and does not take the ring 
 it.each([
   ['inside it', 24, { count: 5, radius: 3 }],
   ['beside it', 24, { count: 8, arcDeg: 150, center: add(GRID, { x: 20, y: 0, z: 1 }) }],
+  [
+    'under it, of which little was seen',
+    20,
+    { count: 8, radius: 3.5, arcDeg: 100, center: along(GRID, UP, -1) },
+  ],
   ['on another wall', 300, { count: 60, heights: 4, center: add(GRID, { x: 20, y: 0, z: 0 }) }],
   ['just outside it', 3000, { count: 12, radius: 5.1 }],
 ])('never hides a second ring %s', (_, count, second) => {

@@ -1,6 +1,6 @@
-import { allIndexes, distinctPositions, indexesWhere, pick, type Cloud } from '../math/cloud';
+import { allIndexes, indexesWhere, pick, type Cloud } from '../math/cloud';
 import type { Steps } from '../math/steps';
-import { DEGREE } from '../math/vector';
+import { DEGREE, length, sideways, subtract } from '../math/vector';
 import { arcCovered } from './arc';
 import { choosePlane, type Choice } from './choose-plane';
 import type { FitFailure, Suspect } from './fit';
@@ -14,7 +14,7 @@ import { RING, WALL } from './shapes/circle';
 import { CONE } from './shapes/cone';
 import { CYLINDER } from './shapes/cylinder';
 import { SPHERE } from './shapes/sphere';
-import { spotIndexes } from './spots';
+import { positionsOf, spotIndexes } from './spots';
 import { leastTestableOn, screen, screenFrom, screenRepeats, search } from './suspects';
 
 /** What becomes of a suspect. The first two are set aside; the others stay in the fit. */
@@ -68,7 +68,7 @@ function* allowingForSlope(cloud: Cloud, screening: Screening): Steps<Screening>
 /** Those of the strays that make a fair part of a circle of their own, about as true as the object's. */
 function* secondRingAmong(strays: Cloud, object: Fitted): Steps<number[]> {
   const { setting } = object;
-  const positions = pick(strays, distinctPositions(strays).firsts);
+  const positions = positionsOf(strays, 0).cloud;
   const cloud = pick(positions, spotIndexes(positions));
   const mostScatter = LIMITS.clearly * Math.max(object.scatter, ordinaryNoise(setting));
   for (const model of new Set([RING, WALL, object.model])) {
@@ -83,7 +83,11 @@ function* secondRingAmong(strays: Cloud, object: Fitted): Steps<number[]> {
     // Shots up a ladder are many spots, but one place on a circle.
     const places = onIt(cloud).map((i) => Math.round(Math.atan2(sin[i], cos[i]) / SAME_PLACE));
     if (new Set(places).size < LIMITS.leastTestable) continue;
-    if (arcCovered({ cos, sin }, onIt(cloud)) >= LIMITS.secondRingDeg) return onIt(strays);
+    // A short arc is no luck either where it rivals the object and shares its axis.
+    const isSibling =
+      places.length > LIMITS.mostSuspects * object.count &&
+      length(sideways(subtract(fit.center, object.center), object.normal)) < LIMITS.farOff * object.radius;
+    if (isSibling || arcCovered({ cos, sin }, onIt(cloud)) >= LIMITS.secondRingDeg) return onIt(strays);
   }
   return [];
 }
@@ -109,8 +113,7 @@ function* standingsOf(suspects: Cloud, object: Fitted, spotCount: number): Steps
 /** Decides what the included shots lie on, and names those that do not. */
 export function* sortShots(all: Cloud, included: number[], setting: Setting): Steps<Sorted | FitFailure> {
   const points = pick(all, included);
-  const { firsts, placeOf } = distinctPositions(points);
-  const cloud = pick(points, firsts);
+  const { cloud, firsts, placeOf } = positionsOf(points);
   yield;
   const choice = yield* (setting.shape === 'circle' ? ringBySpots : surfaceBySpots)(cloud, setting);
   if (typeof choice === 'string') return choice;

@@ -1,5 +1,5 @@
-import { allIndexes, type Cloud } from '../math/cloud';
-import { LIMITS } from './limits';
+import { allIndexes, cloudOf, distinctPositions, pick, type Cloud } from '../math/cloud';
+import { EFFORT, LIMITS } from './limits';
 
 export const medianOf = (values: Float64Array): number => values.slice().sort()[values.length >> 1];
 
@@ -49,4 +49,20 @@ export function spotIndexes(cloud: Cloud, largestSize = Infinity): number[] {
   const spots = spotsAtSize(cloud, most);
   if (spots.length === cloud.count) return spots;
   return spotsAtSize(cloud, Math.min(most, Math.sqrt(medianOf(squaresFromMiddle(cloud)))));
+}
+
+/** Each position once. Those that a search will sample are sorted, so that the order of the rows decides nothing. */
+export function positionsOf(
+  points: Cloud,
+  sortedAbove: number = EFFORT.sample,
+): { cloud: Cloud; firsts: number[]; placeOf: Int32Array } {
+  const { firsts, placeOf } = distinctPositions(points);
+  if (firsts.length <= sortedAbove || firsts.length > EFFORT.sortedUpTo)
+    return { cloud: pick(points, firsts), firsts, placeOf };
+  const { x, y, z } = points;
+  firsts.sort((a, b) => x[a] - x[b] || y[a] - y[b] || z[a] - z[b]);
+  const movedTo = new Int32Array(firsts.length);
+  firsts.forEach((i, place) => (movedTo[placeOf[i]] = place));
+  const cloud = cloudOf(firsts.map((i) => ({ x: x[i], y: y[i], z: z[i] })));
+  return { cloud, firsts, placeOf: placeOf.map((place) => movedTo[place]) };
 }
