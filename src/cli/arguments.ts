@@ -16,10 +16,10 @@ export const whole =
       Number.isInteger(number(text)) && number(text) >= least && number(text) <= most ? number(text) : null,
       `a whole number from ${least} to ${most}`,
     );
-export const triple = (text: string): number[] =>
+export const position = (text: string): number[] =>
   orRefuse(
-    text.split(',').length === 3 ? text.split(',').map(number) : null,
-    'three numbers split by commas',
+    [2, 3].includes(text.split(',').length) ? text.split(',').map(number) : null,
+    'two or three numbers split by commas',
   );
 export const idList = (text: string, earlier: string[] = []): string[] => [
   ...earlier,

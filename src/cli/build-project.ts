@@ -125,7 +125,12 @@ async function withDesign(project: Project, options: Options): Promise<Project> 
     ...tradeDesign(options, project),
   });
   const centred = designCenter
-    ? editRings(project, null, () => ({ designCenter: fromColumns(designCenter, project.axisOrder) }))
+    ? editRings(project, null, () => ({
+        designCenter: {
+          ...fromColumns([designCenter[0], designCenter[1], 0], project.axisOrder),
+          z: designCenter[2] ?? null,
+        },
+      }))
     : project;
   const designed = withOwnValues(changeDesign(centred, null, design), options);
   if (options.schedule === undefined) return designed;

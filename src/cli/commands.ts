@@ -8,9 +8,11 @@ import { present, sentenceOf } from '../presentation/facts';
 import { createFormat, type Format } from '../presentation/format';
 import { headlineOf, plainFitStatement } from '../presentation/headline';
 import { fitFailureStatement } from '../presentation/ring/fit-failures';
+import { nameClash } from '../presentation/ring/set-out-facts';
 import { SCHEDULE_SWAPPED, scheduleStatements } from '../presentation/site/site-facts';
 import { partTitle, shortName } from '../presentation/titles';
 import type { LineIssue, Project } from '../project/project';
+import { isLikelyOffset } from '../project/target-offset';
 import { computeProject, projectOf, settingsOf } from './build-project';
 import { Failure, warn } from './failure';
 import { codeOf, fitJson } from './json-output';
@@ -53,12 +55,30 @@ function warnOfDoubts(subject: Subject, format: Format): void {
   }
 }
 
+/** The app asks about these. Here they are taken as given. */
+function warnOfUnlikelyOffsets({ unit }: Project, { targetOffset = 0, normalOffset = 0 }: Options): void {
+  for (const [key, flag, value] of [
+    ['radialOffset', '--target-offset', targetOffset],
+    ['normalOffset', '--normal-offset', normalOffset],
+  ] as const)
+    if (!isLikelyOffset(key, value, unit))
+      warn(
+        `${flag} is taken as ${value} ${unit}, far more than a prism or a pole. Give it in the file's unit.`,
+      );
+}
+
+function warnOfNameClash({ ring, project }: Subject): void {
+  const clash = ring?.ok && nameClash(ring, project.survey.points);
+  if (clash) warn(`${sentenceOf(clash)} Give another --prefix.`);
+}
+
 export const fitCommand: Command = async (read, options) => {
   const subject = subjectNamed(await computeProject(read, options), options.ring);
   const settings = settingsOf(options);
   const format = createFormat(subject.project, settings);
   refuseWithoutResult(subject);
   warnOfUnusedLimits(subject.project, options);
+  warnOfUnlikelyOffsets(subject.project, options);
   if (options.json) {
     const excess = excessToSetOut(subject);
     if (excess) throw new Failure('cannotExport', sentenceOf(excess));
@@ -70,6 +90,7 @@ export const fitCommand: Command = async (read, options) => {
     return fitJson(subject, settings.thresholdFactor);
   }
   if (options.export) warnOfDoubts(subject, format);
+  if (['txt', 'gsi', 'sdr'].includes(options.export ?? '')) warnOfNameClash(subject);
   const written = writeExport(options.export ?? 'results', subject, settings);
   if (!written.ok) throw new Failure('cannotExport', sentenceOf(written.problem));
   return written.file.content;

@@ -144,3 +144,25 @@ describeWithReferenceData('the command line on published data', () => {
     );
   });
 });
+
+it('compares a design centre without a height in plan', () => {
+  const { stdout } = run(['fit', '-', '--design-center', '10.02,20'], LEVEL_RING);
+  expect(stdout).toContain('Centre deviation X: -20.0 mm');
+  expect(stdout).not.toContain('Centre deviation Z');
+  expect(run(['fit', '-', '--design-center', '10,20,0'], LEVEL_RING).stdout).toContain(
+    'Centre deviation Z: +5000.0 mm',
+  );
+});
+
+it.each(['--target-offset', '--normal-offset'])('warns of a %s that looks like millimetres', (flag) => {
+  const warning = (...args) => run(['fit', '-', flag, ...args], LEVEL_RING).stderr;
+  expect(warning('38')).toContain(`${flag} is taken as 38 m,`);
+  expect([warning('0.038'), warning('38', '--unit', 'mm')]).toEqual(['', '']);
+});
+
+it('warns where points to set out are named like measured ones', () => {
+  const warning = (...args) =>
+    run(['fit', '-', '--export', 'gsi', ...args], LEVEL_RING.replace('C,', 'P3,')).stderr;
+  expect(warning()).toContain('P3 would stand twice in the instrument. Give another --prefix.');
+  expect(warning('--prefix', 'S')).toBe('');
+});

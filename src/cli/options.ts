@@ -9,7 +9,7 @@ import type { LevelList } from '../project/levels';
 import { MAX_PARTS, MIN_PARTS } from '../project/objects';
 import { GROUPING_RULES, type Grouping, type JobDetails } from '../project/project';
 import { MAX_DECIMALS, type Settings } from '../project/settings';
-import { idList, number, oneOf, orRefuse, positive, triple, whole } from './arguments';
+import { idList, number, oneOf, orRefuse, position, positive, whole } from './arguments';
 import { designFileOptions, readingOptions, type ReadingOptions } from './reading-options';
 import { tradeOptions, type TradeOptions } from './trade-options';
 
@@ -28,7 +28,7 @@ export type Options = Partial<
       string
     > &
     Record<'exclude' | 'keep' | 'code', string[]> & {
-      designCenter: [number, number, number];
+      designCenter: [number, number, number?];
       diameter: number;
       elevationUnit: LevelList['elevationUnit'];
       kind: Kind | 'auto';
@@ -92,8 +92,12 @@ const fitOptions = (command: Command): Command =>
       positive,
     )
     .option('--design-axis <file>', 'chainage and coordinates of the design centre line')
-    .option('--design-radius <r>', 'for every ring', positive)
-    .option('--design-center <a,b,z>', "of a single ring, in the file's column order", triple)
+    .option('--design-radius <r>', 'for every ring', bounded(positive))
+    .option(
+      '--design-center <a,b,z>',
+      "of a single ring, in the file's column order; without z it is compared in plan",
+      position,
+    )
     .option('--radial-tolerance <d>', "in the file's unit", positive)
     .option('--plane-tolerance <d>', "in the file's unit", positive)
     .option('--axis-tolerance <d>', "of a centre from the design axis, in the file's unit", positive)

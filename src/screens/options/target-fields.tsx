@@ -3,7 +3,7 @@ import type { FitOptions } from '../../fitting/fit';
 import { TARGET } from '../../presentation/words/options';
 import { changeFitOptions } from '../../project/edit-objects';
 import { changePoints, idsOf } from '../../project/edit-points';
-import { METRES_PER_UNIT } from '../../project/units';
+import { isLikelyOffset, type TargetOffset } from '../../project/target-offset';
 import { useFormat } from '../../state/hooks';
 import { syncText } from '../../state/point-text';
 import { rearrange, updateResult } from '../../state/result-actions';
@@ -15,29 +15,25 @@ import { NumberField } from '../../ui/number-field';
 import type { SubjectProps } from '../shared/project-gate';
 import { forAllRow, saveNow, valuesOf } from './for-all';
 
-/** In metres: beyond a prism's arm, and beyond a pole. More is most likely typed in the wrong unit. */
-const LIKELY_UP_TO = { radialOffset: 0.5, normalOffset: 5 };
-type Offset = keyof typeof LIKELY_UP_TO;
-
 export function TargetFields({ subject }: SubjectProps): ReactElement {
   const { project, scope } = subject;
   const format = useFormat(project);
   const { radialOffset, normalOffset } = valuesOf(subject).fitOptions;
   // An offset of zero has no sign to remember the side by.
   const [chosenSide, setChosenSide] = useState(Math.sign(radialOffset) || 1);
-  const [doubted, setDoubted] = useState<{ key: Offset; value: number } | null>(null);
+  const [doubted, setDoubted] = useState<{ key: TargetOffset; value: number } | null>(null);
   const change = (values: Partial<FitOptions>): void =>
     updateResult((current) => changeFitOptions(current, scope, values), 'soon');
-  const take = (key: Offset, value: number): void => {
+  const take = (key: TargetOffset, value: number): void => {
     setDoubted(null);
     change({ [key]: (key === 'radialOffset' ? chosenSide : 1) * value || 0 });
   };
-  const field = (key: Offset, value: number) => ({
+  const field = (key: TargetOffset, value: number) => ({
     unit: format.unit,
     value: doubted?.key === key ? doubted.value : value,
     onBlur: saveNow,
     onChange(typed: number | null): void {
-      const isLikely = Math.abs(typed ?? 0) * METRES_PER_UNIT[project.unit] <= LIKELY_UP_TO[key];
+      const isLikely = isLikelyOffset(key, typed ?? 0, project.unit);
       take(key, isLikely ? (typed ?? 0) : 0);
       if (typed !== null && !isLikely) setDoubted({ key, value: typed });
     },
