@@ -18,7 +18,7 @@ import { needsChecking, siteFacts } from './site/site-facts';
 import { arranged } from './tables/arrange';
 import { notSurveyedTable, objectTable } from './tables/object-table';
 import { divisionTable, residualTables } from './tables/point-tables';
-import { gravityOf, ringTable } from './tables/ring-table';
+import { GRAVITY_OUTSIDE, gravityOf, ringTable } from './tables/ring-table';
 import { headingOf, type Table, type TableRow } from './tables/table';
 import { groupingSentence, subjectTitle } from './titles';
 import { levelListResult } from './trades/level-list';
@@ -121,14 +121,27 @@ function gravest<Item>(
     .map(({ item }) => item);
 }
 
-/** The ids of what gets a chapter after the subject's own. A pile's row says all there is, unless its fit is in doubt. */
+/** On the scale of a ring's. An object can fail in its place or its lean while every ring of it passes. */
+function gravityOfObject(result: ObjectResult): number {
+  const {
+    object: { design },
+    counted,
+    placement,
+    lean,
+    isOutside,
+  } = result;
+  if (!isOutside && !needsChecking(result)) return 0;
+  const share = Math.max(
+    (placement?.distance ?? 0) / (design.positionTolerance ?? Infinity),
+    (lean?.perMille ?? 0) / (design.leanTolerance ?? Infinity),
+  );
+  return Math.max(isOutside ? GRAVITY_OUTSIDE + share : 0, ...counted.map(gravityOf));
+}
+
+/** The ids of what gets a chapter after the subject's own. */
 function partsOf(subject: Subject, most: number): { ids: number[]; isAbridged: boolean } {
   if (!subject.isWhole) return { ids: [], isAbridged: false };
-  const objects = gravest(
-    subject.objects,
-    (each) => (needsChecking(each) || each.outside.length > 0 ? Math.max(...each.counted.map(gravityOf)) : 0),
-    most,
-  );
+  const objects = gravest(subject.objects, gravityOfObject, most);
   const rings = objects.flatMap((each) => (each.main ? [] : each.rings));
   const detailed = gravest(rings, gravityOf, most);
   const ids = objects.flatMap(({ object, shell, main }) => [

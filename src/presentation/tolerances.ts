@@ -39,17 +39,56 @@ export function outsideRemark(rings: readonly FittedRing[], whole?: ObjectResult
   return passed.length > 0 && `Outside tolerance, ${passed.join(' and ')}`;
 }
 
-function allowed(results: readonly FittedRing[], format: Format): string | false {
-  const limits = limitsPassed(results).map(({ tolerance, sign, words }) => {
-    const sizes =
-      tolerance === 'radialTolerance'
-        ? results.flatMap(({ design }) => design.radialPassed)
-        : [results[0].object.design[tolerance] ?? 0];
-    return `${[...new Set(sizes)]
-      .sort((a, b) => a - b)
-      .map((size) => sign + format.small(size))
-      .join(' or ')} ${words}`;
-  });
+const limitOf = (
+  sizes: readonly number[],
+  written: (size: number) => string,
+  words: string,
+): string | false =>
+  sizes.length > 0 &&
+  `${[...new Set(sizes)]
+    .sort((a, b) => a - b)
+    .map(written)
+    .join(' or ')} ${words}`;
+
+/** The size of each tolerance that these rings and objects pass. */
+export function allowed(
+  results: readonly FittedRing[],
+  objects: readonly ObjectResult[],
+  format: Format,
+): string | false {
+  const ofObjects = (
+    key: `${'position' | 'lean' | 'plumb'}Tolerance`,
+    isOutside: (each: ObjectResult) => boolean,
+  ): number[] => objects.filter(isOutside).map(({ object }) => object.design[key] ?? 0);
+  const rate = (size: number): string => `${size} mm/m`;
+  const limits = present([
+    limitOf(
+      ofObjects('positionTolerance', ({ placement }) => placement?.mark === 'outside'),
+      (size) => format.small(size),
+      'in position',
+    ),
+    limitOf(
+      ofObjects('leanTolerance', ({ lean }) => lean?.mark === 'outside'),
+      rate,
+      `in ${KINDS[objects[0]?.object.kind ?? 'circle'].words.lean.toLowerCase()}`,
+    ),
+    limitOf(
+      ofObjects('plumbTolerance', ({ plumbMark }) => plumbMark === 'outside'),
+      rate,
+      'in plumbness',
+    ),
+    ...LIMITS.map(({ mark, tolerance, sign, words }) =>
+      limitOf(
+        results
+          .filter(({ design }) => design[mark] === 'outside')
+          .flatMap(({ design, object }) =>
+            tolerance === 'radialTolerance' ? design.radialPassed : (object.design[tolerance] ?? 0),
+          ),
+        (size) => sign + format.small(size),
+        words,
+      ),
+    ),
+  ]);
   return limits.length > 0 && `Allowed: ${limits.join(', ')}.`;
 }
 
@@ -100,7 +139,7 @@ export function findingsOf(
     whole?.lean?.mark === 'outside' &&
       `The measured ${leanWord} is over ${whole.object.design.leanTolerance} mm/m.`,
     outside.length > 0 && (rings.length === 1 ? pointsTooFar(rings[0]) : `${ringsNamed(outside)}.`),
-    allowed(outside, format),
+    allowed(outside, [], format),
     aside.length > 0 &&
       `That counts ${countOf(aside.length, 'shot')} set aside near the wall, which may be a dent. Exclude what is a stair or a fitting.`,
   );

@@ -6,6 +6,7 @@ import { refit } from '../../analysis/compute';
 import { wholeOf } from '../../analysis/subject';
 import { arranged } from '../../presentation/tables/arrange';
 import { objectTable } from '../../presentation/tables/object-table';
+import { changeDesign } from '../../project/edit-objects';
 
 const place = (x, y, z) => [GRID.x + x, GRID.y + y, GRID.z + z].map((value) => expect.closeTo(value, 2));
 
@@ -63,13 +64,23 @@ it('reports the piles with a plan, what fails and what is missing', () => {
   const html = contentOf('html', pileGroup());
   const expected = [
     'Furthest from its place</p><p class="answer">100.0 mm',
-    'Pile P2. That is 1 of 3.',
+    'Pile P2. That is 1 of 3. Allowed: 75.0 mm in position.',
     '1 pile is not in the schedule',
     '>Plan</h3>',
     'Scheduled, and not surveyed',
     'From P2, at cut-off',
   ];
   expect(expected.filter((words) => !html.includes(words))).toEqual([]);
+});
+
+it('shows in full those of many piles that are out of position, the furthest first', () => {
+  const places = Array.from({ length: 15 }, (_, k) => ({ x: 3 * k, y: 0 }));
+  const rows = places.map(({ x }, k) => [`B${k}`, x, k === 0 ? 0 : 0.08 + 0.005 * k]);
+  const html = contentOf(
+    'html',
+    changeDesign(scheduled(pilesAt(places), rows), null, { positionTolerance: 0.075 }),
+  );
+  expect([...new Set(html.match(/(?<=From )B\d+/g))].join()).toBe('B14,B13,B12,B11,B10,B9,B8,B7,B6,B5,B4,B3');
 });
 
 it('exports one pile alone, under its name', () => {

@@ -1,11 +1,11 @@
 import { fittedOnly, type Evaluation, type ObjectResult } from '../../analysis/evaluation';
 import { marksOfPair } from '../../analysis/flange-pair';
 import type { Placement } from '../../analysis/schedule';
-import { present, type Fact, type Remedy, type Statement } from '../facts';
+import { present, sentences, type Fact, type Remedy, type Statement } from '../facts';
 import { capitalised, countOf, grouped, isOrAre, namesOf, type Format } from '../format';
 import { doubtAbout, verdictOnMembers } from '../object/object-verdict';
 import { objectName, objectTitle, siteNoun } from '../titles';
-import { outsideStatement } from '../tolerances';
+import { allowed, outsideStatement } from '../tolerances';
 import { pairFindings } from '../trades/flange-pair';
 
 /** Three shots to a pile are usual. The verdict counts those as untested, and not as faults to look into. */
@@ -71,7 +71,14 @@ export function siteFindings({ project, objects, pair }: Evaluation, format: For
   return present<Statement>([
     outside.length > 0 &&
       outsideStatement(
-        `${named(outside)}. That is ${grouped(outside.length)} of ${grouped(objects.length)}.`,
+        sentences(
+          `${named(outside)}. That is ${grouped(outside.length)} of ${grouped(objects.length)}.`,
+          allowed(
+            outside.flatMap((each) => each.outside),
+            outside,
+            format,
+          ),
+        ),
       ),
     ...pairFindings(pair, format),
     unsure.length > 0 && {

@@ -37,6 +37,8 @@ function statusOf({ result, whole }: Listed): Pick<TableRow, 'remark' | 'mark'> 
   };
 }
 
+export const GRAVITY_OUTSIDE = 3;
+
 /** Above 0 where a ring needs a look: most for the furthest past a tolerance, then doubts, then left-out shots. */
 export function gravityOf(result: RingResult): number {
   if (!result.ok) return result.points.some(({ included }) => included) ? 2 : 0;
@@ -45,7 +47,7 @@ export function gravityOf(result: RingResult): number {
     Math.abs(value) / (tolerance ?? Infinity);
   if (result.isOutside)
     return (
-      3 +
+      GRAVITY_OUTSIDE +
       Math.max(
         share(design.largestRadial, design.radialTolerance),
         share(design.largestOutOfPlane, object.design.planeTolerance),
