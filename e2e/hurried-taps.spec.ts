@@ -89,6 +89,18 @@ test('1,500 in a number field is asked about', async ({ app }) => {
   await expect(app.byId('point-row')).toContainText(/1500\.000.*2\.000.*3\.250/);
 });
 
+test('points cannot be copied or saved past an offset that is still asked about', async ({ app }) => {
+  await app.compute(LEVEL_RING);
+  await app.choose('Set out');
+  await typeInto(app, 'Offset', '1,500');
+  await expect(app.text('Correct Offset first')).toBeVisible();
+  await expect(app.button('Copy points')).toBeDisabled();
+  await expect(app.button('Save TXT')).toBeDisabled();
+  await app.tap('1.5 m');
+  await app.tap('Copy points');
+  await expect.poll(app.clipboard).toMatch(/^P1,13.000,20.000,6.500/);
+});
+
 test('the sign key leaves the caret in the field', async ({ app, page }) => {
   await app.newProject();
   await app.tap('Add row');

@@ -80,6 +80,9 @@ test('a pair of flanges gives its alignment, and each its holes', async ({ app }
     .tap();
   await expect(app.byId('figure-row').first()).toContainText(/A5.*Outside tolerance/);
   await picture(app, 'holes');
+  await app.choose('Set out');
+  await app.tap(/^Use the design's number of holes/);
+  await expect(app.byId('division-point')).toHaveCount(12);
 });
 
 test('a tunnel lists its most oval ring first, and opens it', async ({ app }) => {

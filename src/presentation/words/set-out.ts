@@ -15,6 +15,7 @@ export const SET_OUT = {
       : `A diameter of ${format.length(2 * radius)}`,
   useDesignRadius: 'Use the design radius',
   partsHelp: 'The number of points or bolt holes',
+  useHoleCount: "Use the design's number of holes",
   startAngle: 'Start angle',
   more: 'Start, straddle, sense and names',
   startFrom: 'Start from',
@@ -32,6 +33,10 @@ export const SET_OUT = {
   straddle: { label: 'Straddle', detail: 'Half a pitch on, so that no hole is on the start line' },
   prefix: 'Name prefix',
   firstNumber: 'First number',
+  unsettled: (labels: readonly string[]): { title: string; detail: string } => ({
+    title: `Correct ${labels.join(' and ')} first`,
+    detail: 'These points do not follow what is typed above.',
+  }),
   copy: 'Copy points',
   copied: (count: number, radius: string): string => `${countOf(count, 'point')} on a radius of ${radius}`,
   save: 'Save TXT',

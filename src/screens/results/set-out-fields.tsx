@@ -36,6 +36,7 @@ export function SetOutFields({
   const { id, setOut: options } = result.ring;
   const { circle, startPoint, endPoint, hasNorth } = result.setOut;
   const { designRadius } = result.design;
+  const { holeCount } = result.object.design;
   const { words } = KINDS[result.object.kind];
   const [choosingStart, setChoosingStart] = useState(false);
   const { startFrom } = options;
@@ -91,6 +92,14 @@ export function SetOutFields({
           onChange={(parts) => type({ parts })}
           onBlur={saveNow}
         />
+        {holeCount !== null && holeCount !== options.parts && (
+          <Row
+            tone="tint"
+            label={SET_OUT.useHoleCount}
+            value={String(holeCount)}
+            onPress={() => choose({ parts: holeCount })}
+          />
+        )}
         <NumberField
           signed
           label={SET_OUT.startAngle}

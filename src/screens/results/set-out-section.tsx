@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import type { FittedRing } from '../../analysis/evaluation';
 import { pointLines } from '../../formats/delimited/point-lines';
 import { present } from '../../presentation/facts';
@@ -13,6 +13,7 @@ import { copyText } from '../../state/feedback';
 import { useFormat, useSettings } from '../../state/hooks';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
+import { UnsettledFields } from '../../ui/number-field';
 import { PlotView } from '../plots/plot-view';
 import type { SubjectProps } from '../shared/project-gate';
 import { FactGroups } from './fact-group';
@@ -27,6 +28,13 @@ export function SetOutSection({
   const format = useFormat(subject.project);
   const settings = useSettings();
   const { points, circle } = result.setOut;
+  // A field's error is off the screen by the time that the buttons are on it.
+  const [unsettled, setUnsettled] = useState<readonly string[]>([]);
+  const noteUnsettled = useCallback((label: string) => {
+    setUnsettled((labels) => [...labels, label]);
+    return () => setUnsettled((labels) => labels.filter((each) => each !== label));
+  }, []);
+  const isHeld = unsettled.length > 0;
   const copy = (): void =>
     void copyText(
       pointLines(points, format, settings),
@@ -34,7 +42,9 @@ export function SetOutSection({
     );
   return (
     <>
-      <SetOutFields result={result} format={format} />
+      <UnsettledFields value={noteUnsettled}>
+        <SetOutFields result={result} format={format} />
+      </UnsettledFields>
       {points.length === 0 ? (
         <Banner {...NO_SECOND_CIRCLE} />
       ) : (
@@ -45,9 +55,15 @@ export function SetOutSection({
             statements={present([nameClash(result, subject.project.survey.points)])}
             subject={subject}
           />
+          {isHeld && <Banner tone="caution" {...SET_OUT.unsettled(unsettled)} />}
           <ButtonRow>
-            <Button icon={Copy} label={SET_OUT.copy} onPress={copy} />
-            <Button icon={Download} label={SET_OUT.save} onPress={() => void saveExport('txt', subject)} />
+            <Button disabled={isHeld} icon={Copy} label={SET_OUT.copy} onPress={copy} />
+            <Button
+              disabled={isHeld}
+              icon={Download}
+              label={SET_OUT.save}
+              onPress={() => void saveExport('txt', subject)}
+            />
           </ButtonRow>
           <TableView table={divisionTable(result, format)} testID="division-point" />
         </>
