@@ -87,3 +87,8 @@ it('takes a schedule from one layer of a drawing in another unit', () => {
     notSurveyed: [],
   });
 });
+
+it('does not list the title that gives the unit as a bad line', () => {
+  const { unit, issues } = json(['fit', '-'], 'All dimensions in mm\nA 3 x 0\nB 0 3 0\nC -3 0 0\nD 0 -3 0');
+  expect([unit, issues.map(({ line }) => line)]).toEqual(['mm', [2]]);
+});

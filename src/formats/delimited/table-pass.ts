@@ -138,12 +138,15 @@ export class TablePass {
 
     const point = atTop && !headings.first && source.isTitle(text, row) ? 'title' : this.rows.read(text, row);
     const isTitle = inTitle && (typeof point === 'string' || row.run < 3 || DATE.test(row.fields.join(' ')));
+    const { plan, height } = headings.titleUnits;
     if (isTitle || (atTop && typeof point === 'string')) headings.takeTitle(text);
     if (isTitle) return null;
     if (typeof point !== 'string') return this.addPoint({ ...point, line, text });
     if (row.run >= 2 && headings.takeHeader(text)) return null;
     this.census.addOther(text, row);
-    collector.skip(line, text, point);
+    // A title that gave the unit was read, and must not be offered for removal.
+    const gaveUnit = headings.titleUnits.plan !== plan || headings.titleUnits.height !== height;
+    if (!gaveUnit || row.run >= 2) collector.skip(line, text, point);
     return null;
   }
 
