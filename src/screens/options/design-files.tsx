@@ -55,6 +55,7 @@ export function DesignFiles({ subject }: SubjectProps): ReactElement | null {
         <Row
           tone="danger"
           label={DESIGN.removeAxis}
+          testID="remove-axis"
           onPress={() =>
             updateWithUndo(DESIGN.removedAxis, (current) => changeDesign(current, scope, { axis: null }))
           }
