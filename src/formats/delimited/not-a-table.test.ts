@@ -131,3 +131,9 @@ describe('latitude and longitude without a header', () => {
     ['a pin at the origin', ring(0, 0, 0.001, 8, () => '0')],
   ])('are not seen in %s', (_, text) => expect(read(text).points).toHaveLength(8));
 });
+
+it('gives up on a text that has no point in its first 100,000 lines', () => {
+  const after = (lines) => readText(`${'"a,b\n'.repeat(lines)}P1,1.5,2.5,3.5`);
+  expect(after(150_000)).toMatchObject({ ok: false, failure: 'notATable' });
+  expect(readText(`${'note\n'.repeat(50_000)}P1,1.5,2.5,3.5`).points).toHaveLength(1);
+});

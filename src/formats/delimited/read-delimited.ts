@@ -115,6 +115,7 @@ function objectionTo({ passedOver, collector, census, headings }: TablePass): Re
 export function* readDelimited(text: string, options: ReadOptions, total?: number): Steps<Reading> {
   const source = yield* TableSource.of(text, options);
   const pass = yield* settledPass(source, total);
+  if (pass.isHopeless) return refuse('notATable');
   const objection = options.columns ? null : objectionTo(pass);
   if (objection) return refuse(objection, { table: previewOf(source, pass) });
   const order = options.columns ? null : orderAboveHeader(pass);

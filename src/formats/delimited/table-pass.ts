@@ -16,6 +16,7 @@ import { isComment, LONGEST_LINE } from './sample';
 import type { TableSource } from './table-source';
 import { WIDE } from './wide-rows';
 
+const MOST_LINES_BEFORE_A_POINT = 100_000;
 const PREVIEW_ROWS = 8;
 /** In characters. */
 const LONGEST_STEP = 10_000;
@@ -70,9 +71,13 @@ export class TablePass {
     return this.hasPlainRows && !this.headings.hasAny;
   }
 
+  get isHopeless(): boolean {
+    return this.collector.found === 0 && this.collector.skipped > MOST_LINES_BEFORE_A_POINT;
+  }
+
   *read(): Steps<this> {
     const { cursor, collector } = this;
-    while (cursor.position < cursor.text.length) {
+    while (cursor.position < cursor.text.length && !this.isHopeless) {
       this.readStep();
       yield;
     }
