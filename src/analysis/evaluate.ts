@@ -1,7 +1,7 @@
 import { atOnce, type Steps } from '../math/steps';
 import { pointsByRing } from '../project/edit-points';
 import type { Project } from '../project/project';
-import { METRES_PER_UNIT } from '../project/units';
+import { conversionFactor } from '../project/units';
 import type { Evaluation, ObjectResult } from './evaluation';
 import { pairAmong } from './flange-pair';
 import { objectResult } from './object-result';
@@ -21,7 +21,9 @@ export function* evaluateInSteps(project: Project): Steps<Evaluation> {
     plainFit: project.result?.isPlainFit ? yield* plainFitOf(project, objects[0]) : null,
     pair: pairAmong(objects.flatMap(({ counted }) => counted)),
     loose: pointsByRing(survey.points).get(null) ?? [],
-    ...(schedule ? matchSchedule(objects, schedule.piles, 1 / METRES_PER_UNIT[unit]) : { objects, schedule }),
+    ...(schedule
+      ? matchSchedule(objects, schedule.piles, conversionFactor('m', unit))
+      : { objects, schedule }),
   };
   known.set(project, evaluation);
   return evaluation;

@@ -9,7 +9,7 @@ import { pointsOf } from '../project/edit-grouping';
 import { KINDS } from '../project/kinds';
 import type { SurveyObject } from '../project/objects';
 import type { Project, SurveyPoint } from '../project/project';
-import { METRES_PER_UNIT } from '../project/units';
+import { conversionFactor } from '../project/units';
 import { decimalStepOf } from './decimal-step';
 
 export interface FittedShots {
@@ -60,7 +60,7 @@ function* fitOnce(
   { unit }: Project,
 ): Steps<KnownFit> {
   const { shape, side, liesOn, axisHint } = asked;
-  const metre = 1 / METRES_PER_UNIT[unit];
+  const metre = conversionFactor('m', unit);
   const earlier = knownFits.get(shots[0]) ?? [];
   const known = earlier.find(
     (each) =>

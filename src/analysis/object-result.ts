@@ -5,7 +5,7 @@ import { along, subtract } from '../math/vector';
 import { hasSection, KINDS } from '../project/kinds';
 import type { SurveyObject } from '../project/objects';
 import type { Project } from '../project/project';
-import { METRES_PER_UNIT } from '../project/units';
+import { conversionFactor } from '../project/units';
 import { centreLineOf } from './centre-line';
 import { fittedOnly, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
 import { fitObject, type FittedShots } from './fit-object';
@@ -58,7 +58,7 @@ function lowestAmong(rings: readonly FittedShots[]): number | undefined {
 export function* objectResult(project: Project, object: SurveyObject): Steps<ObjectResult> {
   const fits = yield* fitObject(project, object);
   const kind = KINDS[object.kind];
-  const metre = 1 / METRES_PER_UNIT[project.unit];
+  const metre = conversionFactor('m', project.unit);
   const lowest = lowestAmong(fits.rings);
   const rings = yield* mapInSteps(
     object.rings,

@@ -1,9 +1,11 @@
+import { allIndexes } from '../math/cloud';
 import { memoize } from '../math/memoize';
 import { along, length, type Vec } from '../math/vector';
 import { swapPlan } from '../project/convert';
 import type { ScheduledPile } from '../project/project';
 import { markOf, type ToleranceMark } from './design-comparison';
 import type { ObjectResult } from './evaluation';
+import { groupedBy } from './finding/points/lists';
 
 /** As built less design, in plan. */
 export interface Placement {
@@ -39,13 +41,11 @@ const FARTHEST_CUT_OFF_METRES = 20;
 const keyOf = (name: string): string => name.toLowerCase().replace(/\s+/g, '');
 
 const indexOf = memoize((piles: readonly ScheduledPile[]) => {
-  const byName = new Map<string, number[]>();
-  piles.forEach(({ name }, row) => byName.get(keyOf(name))?.push(row) ?? byName.set(keyOf(name), [row]));
   const cutOffs = piles.flatMap(({ cutOff }) => cutOff ?? []).sort((a, b) => a - b);
   return {
-    byName,
+    byName: groupedBy(allIndexes(piles.length), (row) => keyOf(piles[row].name)),
     cutOffRange: [...cutOffs.slice(0, 1), ...cutOffs.slice(-1)],
-    westFirst: piles.map((_, row) => row).sort((a, b) => piles[a].x - piles[b].x),
+    westFirst: allIndexes(piles.length).sort((a, b) => piles[a].x - piles[b].x),
   };
 });
 

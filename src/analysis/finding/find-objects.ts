@@ -13,7 +13,7 @@ import { sortedBy } from './points/lists';
 import { siteOf, type Site } from './points/site';
 import { withoutFloorAndRoof } from './search/floor-and-roof';
 import { bestStack, principalAxes } from './search/gaps';
-import { glanceAt } from './search/glance';
+import { glanceAt, type Glance } from './search/glance';
 
 const allInOneRing = (count: number): Found => ({
   objects: [{ name: null, kind: 'circle', rings: [{ name: null, members: allIndexes(count) }] }],
@@ -62,17 +62,20 @@ function asOneObject(objects: readonly FoundObject[]): FoundObject {
 const ringCount = (drafts: readonly Draft[]): number =>
   drafts.reduce((sum, { rings }) => sum + rings.length, 0);
 
-function* isPlainlyOneRing(points: readonly Findable[], search: Search): Steps<boolean> {
-  const glance = glanceAt(points, search);
+function* isPlainlyOneRing(glance: Glance | null, search: Search): Steps<boolean> {
   if (!glance || glance.off.length < 3) return glance !== null;
   const { objects } = yield* findAmong([...glance.on, ...glance.off], search);
   return objects.length === 1 && objects[0].rings.length === 1;
 }
 
-function* findAmong(points: readonly Findable[], search: Search): Steps<Found> {
+function* findAmong(
+  points: readonly Findable[],
+  search: Search,
+  glance: Glance | null = glanceAt(points, search),
+): Steps<Found> {
   const { rule } = search;
   const isTold = rule !== 'auto' || points.some(({ ringColumn }) => ringColumn);
-  if (!isTold && (yield* isPlainlyOneRing(points, search))) return allInOneRing(points.length);
+  if (!isTold && (yield* isPlainlyOneRing(glance, search))) return allInOneRing(points.length);
   const site = siteOf(points, includedIndexes(points), search);
   if (site.count === 0) return allInOneRing(points.length);
   yield;
@@ -95,8 +98,9 @@ function* findAmong(points: readonly Findable[], search: Search): Steps<Found> {
 
 /** Finds the objects among a day's points, and the rings of each. */
 export function* findObjects(points: readonly Findable[], search: Search): Steps<Found> {
-  const rest = glanceAt(points, search)?.off.length === 0 ? null : yield* withoutFloorAndRoof(points, search);
-  if (!rest) return yield* findAmong(points, search);
+  const glance = glanceAt(points, search);
+  const rest = glance?.off.length === 0 ? null : yield* withoutFloorAndRoof(points, search);
+  if (!rest) return yield* findAmong(points, search, glance);
   const onWalls = rest.map((i) => points[i]);
   const { objects, basis } = yield* findAmong(onWalls, search);
   const inAll = (ring: FoundRing): FoundRing => ({ ...ring, members: ring.members.map((i) => rest[i]) });

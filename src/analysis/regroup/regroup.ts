@@ -6,7 +6,7 @@ import { idsOf } from '../../project/edit-points';
 import { createObject, createRing, ringsOf, type Ring, type SurveyObject } from '../../project/objects';
 import { commonSetOut, idSeries } from '../../project/parts';
 import type { Former, Project, SurveyPoint } from '../../project/project';
-import { METRES_PER_UNIT } from '../../project/units';
+import { conversionFactor } from '../../project/units';
 import { decimalStepOf } from '../decimal-step';
 import { findObjects } from '../finding/find-objects';
 import type { Found, FoundRing } from '../finding/found';
@@ -28,7 +28,7 @@ function* find({ survey: { points }, grouping: { rule }, objects, unit }: Projec
     {
       rule,
       isOneObject: objects.length === 1 && objects[0].shell !== null,
-      metre: 1 / METRES_PER_UNIT[unit],
+      metre: conversionFactor('m', unit),
       decimalStep: decimalStepOf(points, unit),
     },
   );

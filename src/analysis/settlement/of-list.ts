@@ -1,7 +1,7 @@
 import { memoize } from '../../math/memoize';
 import type { LevelList } from '../../project/levels';
 import type { Project } from '../../project/project';
-import { METRES_PER_UNIT } from '../../project/units';
+import { conversionFactor } from '../../project/units';
 import type { Subject } from '../subject';
 import { LEAST_STATIONS, profileOf, type ProfileFailure } from './profile';
 import { judgeSettlement, type Settlement } from './settlement';
@@ -17,7 +17,7 @@ export type ListFailure = ProfileFailure | 'noDiameter' | 'unlikelyDiameter' | '
 
 export const settlementOfList = memoize((list: LevelList): Settlement | ListFailure => {
   const { levels, diameter, accuracy } = list;
-  const metre = 1 / METRES_PER_UNIT[list.unit];
+  const metre = conversionFactor('m', list.unit);
   if (levels.length < LEAST_STATIONS) return 'tooFewStations';
   if (diameter === null) return 'noDiameter';
   if (diameter < DIAMETER_METRES.least * metre || diameter > DIAMETER_METRES.most * metre)

@@ -7,14 +7,16 @@ import { sampleOf } from '../points/lists';
 
 const SAMPLE = 48;
 
+export interface Glance {
+  readonly on: readonly Findable[];
+  readonly off: readonly Findable[];
+}
+
 /**
  * Where nearly all of many points lie closely on one ring: a sample of that ring, and the included points
  * that are off it. Any other ring is among these. A crowd near it that makes no ring is its own bad shots.
  */
-export function glanceAt(
-  points: readonly Findable[],
-  search: Search,
-): { on: Findable[]; off: Findable[] } | null {
+export function glanceAt(points: readonly Findable[], search: Search): Glance | null {
   if (points.length < 2 * SAMPLE) return null;
   const sample = sampleOf(points, SAMPLE).filter(({ included }) => included);
   const cloud = cloudOf(sample);
