@@ -3,6 +3,7 @@ import { METHODS, PLANES } from '../src/fitting/fit';
 import { KIND_NAMES } from '../src/project/kinds';
 import { MAX_PARTS, MIN_HOLES, MIN_PARTS, NAME_SOURCES, ringsOf } from '../src/project/objects';
 import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES } from '../src/project/project';
+import { PLACINGS } from '../src/project/staking';
 import { LENGTH_UNITS } from '../src/project/units';
 import { ELEVATION_UNITS } from '../src/project/levels';
 
@@ -114,6 +115,33 @@ const survey = record({
   issues: few(issue),
 });
 
+const typedPosition = { x: orNull(number), y: orNull(number), z: orNull(number) };
+const setupPoint = orNull(record({ ...typedPosition, label: orNull(text) }));
+const namedPoints = few(record({ ...position, label: text }));
+
+const staking = record({
+  designCircles: few(
+    record({
+      id: fc.integer({ min: -50, max: -1 }),
+      name: text,
+      flipped: flag,
+      setOut: ring.setOut,
+      placing: oneOf(PLACINGS),
+      radius: length,
+      center: record(typedPosition),
+      bearingDeg: orNull(number),
+      gradePercent: number,
+      chainage: orNull(number),
+      axisOf: orNull(whole),
+    }),
+  ),
+  station: setupPoint,
+  backsight: setupPoint,
+  stakes: few(
+    record({ of: whole, center: record(position), radius: number, ticks: namedPoints, checks: namedPoints }),
+  ),
+});
+
 const formers = (fields) => few(record({ part: record(fields), pointIds: few(whole) }));
 
 /** Gives out the ids, and has some objects share their options, as piles do. */
@@ -184,6 +212,7 @@ export const anyProject = record({
       accuracy: length,
     }),
   ),
+  staking,
   result: orNull(record({ computedAt: time, inputHash: text, radius: length, isPlainFit: flag })),
   sharesOptions: flag,
 }).map(tiedTogether);

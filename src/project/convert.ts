@@ -1,5 +1,4 @@
 import { memoize } from '../math/memoize';
-import type { Vec } from '../math/vector';
 import type { Design, Ring, SurveyObject } from './objects';
 import type { AxisOrder } from './axis-order';
 import type {
@@ -11,6 +10,7 @@ import type {
   Survey,
   SurveyPoint,
 } from './project';
+import type { Staking, TypedPosition } from './staking';
 import { conversionFactor, converter, type LengthUnit } from './units';
 
 type Axis = readonly AxisStation[];
@@ -70,7 +70,7 @@ const times =
 export const scaleStation = (station: AxisStation, factor: number): AxisStation =>
   converted(station, [...POSITION, 'chainage'], times(factor));
 
-export const swapPlan = <Point extends Omit<Vec, 'z'>>(point: Point): Point => ({
+export const swapPlan = <Point extends Omit<TypedPosition, 'z'>>(point: Point): Point => ({
   ...point,
   x: point.y,
   y: point.x,
@@ -86,6 +86,29 @@ export const issueAfterConversion = (issue: LineIssue, from: LengthUnit, to: Len
   const { unit = from, ...rest } = issue;
   return unit === to ? rest : { ...rest, unit };
 };
+
+function mapStaking(
+  { designCircles, station, backsight, stakes }: Staking,
+  move: <Point extends TypedPosition>(point: Point) => Point,
+  convert: Convert,
+): Staking {
+  return {
+    designCircles: designCircles.map((circle) => ({
+      ...converted(circle, ['radius', 'chainage'], convert),
+      center: move(circle.center),
+      setOut: converted(circle.setOut, ['offset', 'radius'], convert),
+    })),
+    station: station && move(station),
+    backsight: backsight && move(backsight),
+    stakes: stakes.map(({ of, center, radius, ticks, checks }) => ({
+      of,
+      center: move(center),
+      radius: convert(radius),
+      ticks: ticks.map(move),
+      checks: checks.map(move),
+    })),
+  };
+}
 
 interface Mapping {
   readonly issue?: (issue: LineIssue) => LineIssue;
@@ -129,10 +152,11 @@ export function convertUnit(project: Project, unit: LengthUnit): Project {
   if (unit === project.unit) return project;
   const factor = conversionFactor(project.unit, unit);
   const convert = converter(project.unit, unit);
+  const staking = mapStaking(project.staking, (point) => converted(point, POSITION, convert), convert);
   // Objects that share an axis go on sharing it, so that it is stored once.
   const scaled = memoize((axis: Axis) => axis.map((station) => scaleStation(station, factor)));
   return mapProject(
-    { ...project, unit },
+    { ...project, unit, staking },
     {
       point: (point) => convertPoint(point, convert),
       issue: (issue) => issueAfterConversion(issue, project.unit, unit),
@@ -174,7 +198,7 @@ const swapped = memoize((axis: Axis) => axis.map(swapPlan));
 export function renameColumns(project: Project, axisOrder: AxisOrder): Project {
   if ((axisOrder === 'northFirst') === (project.axisOrder === 'northFirst')) return { ...project, axisOrder };
   return mapProject(
-    { ...project, axisOrder },
+    { ...project, axisOrder, staking: mapStaking(project.staking, swapPlan, times(1)) },
     {
       point: swapPlan,
       issue: withPlanSwapped,

@@ -4,6 +4,7 @@ import type { AxisOrder } from './axis-order';
 import { createObject, createRing, type Ring, type SurveyObject } from './objects';
 import type { LengthUnit } from './units';
 import type { LevelList } from './levels';
+import { NO_STAKING, type Staking } from './staking';
 
 export const MAX_POINTS = 10_000;
 export const MAX_NAME_LENGTH = 60;
@@ -137,6 +138,7 @@ export interface Project {
   readonly objects: readonly SurveyObject[];
   readonly schedule: Schedule | null;
   readonly levelList: LevelList | null;
+  readonly staking: Staking;
   readonly result: ResultStamp | null;
 }
 
@@ -167,6 +169,7 @@ export const createProject = (id: string, name: string, now: string): Project =>
   objects: [createObject(FIRST_RING + 1, '1', [createRing(FIRST_RING, '1')])],
   schedule: null,
   levelList: null,
+  staking: NO_STAKING,
   result: null,
 });
 

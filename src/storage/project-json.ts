@@ -2,8 +2,9 @@ import * as v from 'valibot';
 import { memoize } from '../math/memoize';
 import type { Design, Ring, SurveyObject } from '../project/objects';
 import type { Former, Project, Schedule, Survey } from '../project/project';
+import type { Staking } from '../project/staking';
 import { holdsTogether, PIECES } from './project-schema';
-import { storedPiles, storedPoints, storedStations } from './stored-points';
+import { storedNamedPoints, storedPiles, storedPoints, storedStations } from './stored-points';
 
 interface Written {
   readonly json: string;
@@ -26,7 +27,7 @@ const storedRing = ({ setOut, ...own }: Ring): object => withoutDefaults(own);
 const WRITERS = {
   head: writerOf(
     PIECES.head,
-    ({ survey, earlierSurveys, grouping, objects, schedule, ...own }: Project) => own,
+    ({ survey, earlierSurveys, grouping, objects, schedule, staking, ...own }: Project) => own,
   ),
   survey: writerOf(PIECES.survey, ({ points, ...own }: Survey) => own),
   grouping: writerOf(PIECES.grouping, ({ formerRings, formerObjects, ...own }: Project['grouping']) => own),
@@ -43,6 +44,14 @@ const WRITERS = {
   schedule: writerOf(PIECES.schedule, (schedule: Schedule) => ({
     ...schedule,
     piles: storedPiles(schedule.piles),
+  })),
+  staking: writerOf(PIECES.staking, (staking: Staking) => ({
+    ...staking,
+    stakes: staking.stakes.map((stakes) => ({
+      ...stakes,
+      ticks: storedNamedPoints(stakes.ticks),
+      checks: storedNamedPoints(stakes.checks),
+    })),
   })),
 };
 
@@ -100,6 +109,7 @@ const written = memoize((project: Project): Written => {
     `"objects":[${objects.map(objectJson)}]`,
     `"grouping":${extended(take(WRITERS.grouping(grouping)), formers)}`,
     `"schedule":${schedule && take(WRITERS.schedule(schedule))}`,
+    `"staking":${take(WRITERS.staking(project.staking))}`,
     `"shared":{"setOuts":${setOuts.json()},"fitOptions":${fitOptions.json()},"designs":${designs.json()},"axes":${axes.json()}}`,
     `"surveys":[${[survey, ...earlierSurveys].map(surveyJson)}]`,
   ];

@@ -13,8 +13,9 @@ import {
   type SurveyObject,
 } from '../project/objects';
 import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES, type Project } from '../project/project';
+import { NO_STAKING, PLACINGS } from '../project/staking';
 import { LENGTH_UNITS } from '../project/units';
-import { hasUniqueIds, Piles, Points, Stations } from './stored-points';
+import { hasUniqueIds, NamedPoints, Piles, Points, Stations } from './stored-points';
 import { ELEVATION_UNITS, MAX_LEVELS_TEXT } from '../project/levels';
 
 const Finite = v.pipe(v.number(), v.finite());
@@ -143,6 +144,38 @@ const Grouping = v.object({
 
 const Schedule = v.object({ piles: Piles, statesOrder: v.boolean() });
 
+const TYPED_POSITION = { x: v.nullable(Finite), y: v.nullable(Finite), z: v.nullable(Finite) };
+const SetupPoint = v.nullable(v.object({ ...TYPED_POSITION, label: v.nullable(v.string()) }));
+
+const DesignCircle = v.object({
+  id: Whole,
+  name: v.string(),
+  flipped: v.boolean(),
+  setOut: SetOut,
+  placing: v.picklist(PLACINGS),
+  radius: Length,
+  center: v.object(TYPED_POSITION),
+  bearingDeg: v.nullable(Finite),
+  gradePercent: Finite,
+  chainage: v.nullable(Finite),
+  axisOf: v.nullable(Whole),
+});
+
+const Stakes = v.object({
+  of: Whole,
+  center: v.object({ x: Finite, y: Finite, z: Finite }),
+  radius: Finite,
+  ticks: NamedPoints,
+  checks: NamedPoints,
+});
+
+const Staking = v.object({
+  designCircles: v.array(DesignCircle),
+  station: SetupPoint,
+  backsight: SetupPoint,
+  stakes: v.array(Stakes),
+});
+
 const Stored = v.object({
   id: v.string(),
   name: v.string(),
@@ -162,6 +195,7 @@ const Stored = v.object({
   }),
   schedule: orNull(Schedule),
   levelList: orNull(LevelList),
+  staking: v.optional(Staking),
   result: v.nullable(
     v.object({ computedAt: v.string(), inputHash: v.string(), radius: v.nullable(Finite), isPlainFit: Flag }),
   ),
@@ -169,7 +203,7 @@ const Stored = v.object({
 
 /** The pieces that are written one by one, each without the pieces inside it. */
 export const PIECES = {
-  head: v.omit(Stored, ['surveys', 'grouping', 'objects', 'shared', 'schedule']),
+  head: v.omit(Stored, ['surveys', 'grouping', 'objects', 'shared', 'schedule', 'staking']),
   survey: v.omit(Survey, ['points']),
   grouping: v.omit(Grouping, ['formerRings', 'formerObjects']),
   object: v.omit(StoredObject, ['fitOptions', 'design', 'rings', 'shell']),
@@ -181,6 +215,7 @@ export const PIECES = {
   axis: Stations,
   pointIds: PointIds,
   schedule: Schedule,
+  staking: Staking,
 };
 
 /** Every id names one part, every object has a ring, and every point's ring exists. */
@@ -223,6 +258,7 @@ function projectOf({
   });
   const project = {
     ...rest,
+    staking: rest.staking ?? NO_STAKING,
     survey: surveys[0],
     earlierSurveys: surveys.slice(1),
     objects: objects.map(objectOf),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { memoize } from '../math/memoize';
 import { MAX_POINTS, type AxisStation, type ScheduledPile, type SurveyPoint } from '../project/project';
+import type { NamedPoint } from '../project/staking';
 
 type PointTuple = [
   id: number,
@@ -88,6 +89,20 @@ export const Piles = listOf(isPileTuple, ([name, x, y, cutOff, diameter]): Sched
   diameter,
 }));
 
+type NamedTuple = [label: string, x: number, y: number, z: number];
+
+const isNamedTuple = (p: unknown): p is NamedTuple =>
+  Array.isArray(p) && p.length === 4 && typeof p[0] === 'string' && [p[1], p[2], p[3]].every(isFinite);
+
+export const NamedPoints = listOf(isNamedTuple, (p): NamedPoint => ({
+  label: p[0],
+  x: p[1],
+  y: p[2],
+  z: p[3],
+}));
+
+export const storedNamedPoints = (points: readonly NamedPoint[]): NamedTuple[] =>
+  points.map(({ label, x, y, z }) => [label, x, y, z]);
 export const storedStations = (axis: readonly AxisStation[]): number[][] =>
   axis.map(({ chainage, x, y, z }) => [chainage, x, y, z]);
 export const storedPiles = (piles: readonly ScheduledPile[]): PileTuple[] =>

@@ -16,6 +16,7 @@ export const Summary = v.object({
   unit: v.picklist(LENGTH_UNITS),
   pointCount: v.number(),
   levelCount: v.optional(v.number()),
+  designCircleCount: v.optional(v.number()),
   ringCount: v.number(),
   objectCount: v.number(),
   kind: v.nullable(v.picklist(KIND_NAMES)),
@@ -26,7 +27,7 @@ export const Summary = v.object({
 export type ProjectSummary = Readonly<v.InferOutput<typeof Summary>>;
 
 export function summarise(project: Project): ProjectSummary {
-  const { id, name, details, updatedAt, unit, survey, objects, result } = project;
+  const { id, name, details, updatedAt, unit, survey, objects, staking, result } = project;
   const computed = hasCurrentResult(project);
   const radius = result && computed ? result.radius : null;
   return {
@@ -38,6 +39,7 @@ export function summarise(project: Project): ProjectSummary {
     unit,
     pointCount: survey.points.length,
     ...(project.levelList && { levelCount: project.levelList.levels.length }),
+    ...(staking.designCircles.length > 0 && { designCircleCount: staking.designCircles.length }),
     ringCount: ringsOf(objects).length,
     objectCount: objects.length,
     kind: commonKind(objects),

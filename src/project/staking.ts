@@ -1,0 +1,49 @@
+import type { Vec } from '../math/vector';
+import type { Ring } from './objects';
+
+export interface NamedPoint extends Vec {
+  readonly label: string;
+}
+
+/** Coordinates as far as they have been typed. */
+export type TypedPosition = Readonly<Record<keyof Vec, number | null>>;
+
+/** Where the instrument stands, or what it is sighted on. */
+export interface SetupPoint extends TypedPosition {
+  /** The ID of the project's point that it was copied from; null where it was typed. */
+  readonly label: string | null;
+}
+
+export const PLACINGS = ['level', 'facing', 'onAxis'] as const;
+
+/** A circle to set out that was never shot. Its id is negative, so that no ring can ever have it. */
+export interface DesignCircle extends Pick<Ring, 'id' | 'name' | 'flipped' | 'setOut'> {
+  readonly placing: (typeof PLACINGS)[number];
+  readonly radius: number | null;
+  readonly center: TypedPosition;
+  readonly bearingDeg: number | null;
+  readonly gradePercent: number;
+  readonly chainage: number | null;
+  /** The object whose design axis it stands on, where the project has several axes. */
+  readonly axisOf: number | null;
+}
+
+/** What was done on site at one circle. It is kept apart from the rings, which come and go with the points. */
+export interface Stakes {
+  /** The id of the ring, shell or design circle, and where that lay when the list was begun. */
+  readonly of: number;
+  readonly center: Vec;
+  readonly radius: number;
+  /** Where each point lay when it was ticked. A tick is of a place, and so cannot follow a point that moves. */
+  readonly ticks: readonly NamedPoint[];
+  readonly checks: readonly NamedPoint[];
+}
+
+export interface Staking {
+  readonly designCircles: readonly DesignCircle[];
+  readonly station: SetupPoint | null;
+  readonly backsight: SetupPoint | null;
+  readonly stakes: readonly Stakes[];
+}
+
+export const NO_STAKING: Staking = { designCircles: [], station: null, backsight: null, stakes: [] };
