@@ -15,7 +15,7 @@ interface DesignPile {
 const PILES_A_STATION = 25;
 
 /** Single piles and caps of two to four, three diameters apart, on a grid of columns. */
-function design(
+export function design(
   random: Random,
   count: number,
   radius: number,
@@ -44,7 +44,12 @@ function design(
 }
 
 /** Most piles are close to their place at cut-off level, and a few up to 100 mm off. A rake's toe goes outwards. */
-function asBuilt(random: Random, { cutOff, outwards }: DesignPile, radius: number, rake: number): Shell {
+export function asBuilt(
+  random: Random,
+  { cutOff, outwards }: DesignPile,
+  radius: number,
+  rake: number,
+): Shell {
   const miss = random.chance(0.15) ? random.between(0.05, 0.1) : random.between(0, 0.05);
   const axis = unit(moved(UP, outwards, -rake));
   return shellAbout(moved(cutOff, pointing(random.angle()), miss), axis, radius + random.normal(0.002), {
@@ -52,7 +57,7 @@ function asBuilt(random: Random, { cutOff, outwards }: DesignPile, radius: numbe
   });
 }
 
-function marksAt(random: Random, pile: Shell, level: number): Vec[] {
+export function marksAt(random: Random, pile: Shell, level: number): Vec[] {
   const count = random.whole(3, 6);
   const angles = random.chance(0.7)
     ? allRound(random, count)

@@ -15,7 +15,7 @@ function flatRing(random: Random, normal: Vec, radius: number, angles: number[])
 const tilted = (random: Random): Vec => pointing(random.angle(), (90 - random.between(1, 60)) * DEGREE);
 
 /** A nearly level bore, its crown down and its sides out by `squat` of the radius. */
-function bore(random: Random, radius: number, squat: number): Shell {
+export function bore(random: Random, radius: number, squat: number): Shell {
   const axis = pointing(random.angle(), random.between(-0.03, 0.03));
   return shellAbout(gridPlace(random), axis, radius, {
     waves: [{ lobes: 2, amplitude: squat * radius, crest: 0 }],

@@ -2,11 +2,19 @@ import type { Random } from './random';
 import { UP, centroid, dot, frameAbout, minus, moved, pointing, unit, type Frame, type Vec } from './vec';
 
 /** Out-of-roundness: two lobes are an oval. `twist` turns the lobes along the axis, in radians a metre. */
-interface Wave {
+export interface Wave {
   lobes: number;
   amplitude: number;
   crest: number;
   twist?: number;
+}
+
+/** A smooth hollow. `reach` is the standard deviation of its bell, in metres over the wall. */
+interface Dent {
+  angle: number;
+  along: number;
+  depth: number;
+  reach: number;
 }
 
 /** A wall about a straight axis: a tank, a pipe, a tunnel or a hopper. */
@@ -16,14 +24,15 @@ export interface Shell extends Frame {
   /** The radius gained in a metre along the axis. */
   flare: number;
   waves: Wave[];
+  dents: Dent[];
   /** The standard deviation of the surface about its form. */
   roughness: number;
 }
 
-export type Form = Partial<Pick<Shell, 'flare' | 'waves' | 'roughness'>>;
+export type Form = Partial<Pick<Shell, 'flare' | 'waves' | 'dents' | 'roughness'>>;
 
 export function shellAbout(origin: Vec, axis: Vec, radius: number, form: Form = {}): Shell {
-  return { ...frameAbout(origin, axis), radius, flare: 0, waves: [], roughness: 0.0004, ...form };
+  return { ...frameAbout(origin, axis), radius, flare: 0, waves: [], dents: [], roughness: 0.0004, ...form };
 }
 
 export function gridPlace(random: Random): Vec {
@@ -49,11 +58,20 @@ export function plateLobes(random: Random, ovalAmplitude: number): Wave[] {
 
 const meanRadius = (shell: Shell, along: number): number => shell.radius + shell.flare * along;
 
-const outOfRound = (shell: Shell, angle: number, along: number): number =>
-  shell.waves.reduce(
+export const waveHeight = (waves: Wave[], angle: number, along = 0): number =>
+  waves.reduce(
     (sum, { lobes, amplitude, crest, twist = 0 }) =>
       sum + amplitude * Math.cos(lobes * (angle - crest - twist * along)),
     0,
+  );
+
+const outOfRound = ({ waves, dents, radius }: Shell, angle: number, along: number): number =>
+  dents.reduce(
+    (sum, dent) => {
+      const away = Math.hypot(2 * radius * Math.sin((angle - dent.angle) / 2), along - dent.along);
+      return sum - dent.depth * Math.exp(-0.5 * (away / dent.reach) ** 2);
+    },
+    waveHeight(waves, angle, along),
   );
 
 export function pointAbout(frame: Frame, angle: number, along: number, radius: number): Vec {

@@ -41,7 +41,7 @@ const STAIR_PITCH = Math.tan(40 * DEGREE);
 const STANDARD_RADII = [4.5, 5.2, 7.6, 9.5, 11.7];
 
 /** Rows of tanks in one or two standard sizes, with lanes between them. */
-function layOut(random: Random, count: number): { tanks: Tank[]; rowHeading: number; pitch: number } {
+export function layOut(random: Random, count: number): { tanks: Tank[]; rowHeading: number; pitch: number } {
   const corner = gridPlace(random);
   const rowHeading = random.angle();
   const sizes = times(2, () => random.pick(STANDARD_RADII));
