@@ -156,8 +156,7 @@ function tiedTogether({ sharesOptions, ...project }) {
   const objects = project.objects.map((each, i) =>
     numbered(sharesOptions && i === 2 ? { ...each, fitOptions: { ...fitOptions }, design } : each),
   );
-  const rings = ringsOf(objects);
-  const placed = (each) => ({
+  const placed = (each, rings) => ({
     ...each,
     points: each.points.map((point, id) => ({
       ...point,
@@ -171,8 +170,11 @@ function tiedTogether({ sharesOptions, ...project }) {
   return {
     ...project,
     objects,
-    survey: placed(project.survey),
-    earlierSurveys: project.earlierSurveys.map(placed),
+    survey: placed(project.survey, ringsOf(objects)),
+    earlierSurveys: project.earlierSurveys.map((each) => {
+      const own = each.objects.map(numbered);
+      return placed({ ...each, objects: own }, ringsOf(own));
+    }),
     grouping: { ...project.grouping, formerRings, formerObjects },
   };
 }
@@ -187,7 +189,16 @@ export const anyProject = record({
   unit,
   axisOrder: oneOf(['xy', 'eastFirst', 'northFirst']),
   survey,
-  earlierSurveys: few(survey),
+  earlierSurveys: few(
+    record({
+      name: text,
+      date: text,
+      points: survey.map(({ points }) => points),
+      objects: few(record(object), 1),
+      hasOwnTargets: flag,
+      matches: few(record({ id: whole, earlierId: orNull(whole) })),
+    }),
+  ),
   grouping: record({
     rule: oneOf(GROUPING_RULES),
     basis: orNull(oneOf(SPLIT_BASES)),

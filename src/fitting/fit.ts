@@ -83,6 +83,8 @@ export interface SetAside extends Suspect {
 
 /** Half-widths at 95%. */
 export interface Intervals {
+  /** The degrees of freedom of the scatter; infinite where the accuracy was given. */
+  readonly dof: number;
   readonly radius: number;
   readonly center: Vec;
   readonly centerAlong: (direction: Vec) => number;

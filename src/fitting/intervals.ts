@@ -135,6 +135,7 @@ export function intervalsOf(answer: Answer): AllIntervals | null {
   };
   const opening = { slopes: [0, 0, 0, 0, 0, 1], off: Math.atan(fit.taper) - Math.atan(figure.taper) };
   return {
+    dof: fit.setting.accuracy === null ? fit.spotCount - fit.unknowns.length : Infinity,
     radius: fit.unknowns === model.unknowns ? widthOf(placeReading(answer, scale(UP, 0), 0, 1)) : 0,
     center: { x: centerAlong(EAST), y: centerAlong(NORTH), z: centerAlong(UP) },
     centerAlong,

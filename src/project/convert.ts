@@ -120,12 +120,8 @@ interface Mapping {
 
 /** Reaches everything in the project that holds a length or a position. */
 function mapProject(project: Project, mapping: Mapping): Project {
-  const { grouping, schedule } = project;
-  const survey = (each: Survey): Survey => ({
-    ...each,
-    points: mapping.point ? each.points.map(mapping.point) : each.points,
-    issues: mapping.issue ? each.issues.map(mapping.issue) : each.issues,
-  });
+  const { survey, grouping, schedule } = project;
+  const points = (all: Survey['points']): Survey['points'] => (mapping.point ? all.map(mapping.point) : all);
   const ring = <Mapped extends Ring>(each: Mapped): Mapped => ({ ...each, ...mapping.ring?.(each) });
   const object = (each: SurveyObject): SurveyObject => ({
     ...each,
@@ -135,8 +131,16 @@ function mapProject(project: Project, mapping: Mapping): Project {
   });
   return {
     ...project,
-    survey: survey(project.survey),
-    earlierSurveys: project.earlierSurveys.map(survey),
+    survey: {
+      ...survey,
+      points: points(survey.points),
+      issues: mapping.issue ? survey.issues.map(mapping.issue) : survey.issues,
+    },
+    earlierSurveys: project.earlierSurveys.map((each) => ({
+      ...each,
+      points: points(each.points),
+      objects: each.objects.map(object),
+    })),
     objects: project.objects.map(object),
     grouping: {
       ...grouping,

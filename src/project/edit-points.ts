@@ -95,6 +95,7 @@ export function withoutPoints(project: Project): Project {
   const ring = { ...createRing(FIRST_RING, '1'), setOut: { ...setOut, startFrom } };
   return {
     ...changeSurvey(project, { text: '', points: [], issues: [] }),
+    earlierSurveys: project.earlierSurveys.map((earlier) => ({ ...earlier, matches: [] })),
     grouping: AUTOMATIC,
     objects: [likeObjects(project.objects, FIRST_RING + 1, '1', [ring])],
     result: null,

@@ -2,10 +2,15 @@ import type { Kind } from './kinds';
 import { createObject, DEFAULT_SET_OUT, ringsAndShell, type Ring, type SurveyObject } from './objects';
 import type { Project } from './project';
 
-/** Gives ids that no object, ring or shell has, or may come back with. */
-export function idSeries({ objects, grouping }: Project): () => number {
+/** Gives ids that no object, ring or shell has, may come back with, or was matched by. */
+export function idSeries({ objects, grouping, earlierSurveys }: Project): () => number {
   const all = [...objects, ...grouping.formerObjects.map(({ part }) => part)];
-  const parts = [...all, ...all.flatMap(ringsAndShell), ...grouping.formerRings.map(({ part }) => part)];
+  const parts = [
+    ...all,
+    ...all.flatMap(ringsAndShell),
+    ...grouping.formerRings.map(({ part }) => part),
+    ...earlierSurveys.flatMap(({ matches }) => matches),
+  ];
   let last = parts.reduce((most, { id }) => Math.max(most, id), 0);
   return () => ++last;
 }

@@ -69,6 +69,17 @@ export interface Survey {
   readonly issues: readonly LineIssue[];
 }
 
+/** A survey of the same objects on another date. Its parts take their ids from a series of its own. */
+export interface EarlierSurvey extends Pick<Survey, 'date' | 'points'> {
+  /** Of the file or project that it came from. */
+  readonly name: string;
+  readonly objects: readonly SurveyObject[];
+  /** It came from a project, with target offsets and an accuracy. A file takes those of the present survey. */
+  readonly hasOwnTargets: boolean;
+  /** The user's word on which of its objects or rings a present one is, or that it is none. */
+  readonly matches: readonly { readonly id: number; readonly earlierId: number | null }[];
+}
+
 export const SPLIT_BASES = ['column', 'id', 'code', 'height', 'axis'] as const;
 export const GROUPING_RULES = ['auto', 'one', ...SPLIT_BASES] as const;
 export type SplitBasis = (typeof SPLIT_BASES)[number];
@@ -132,7 +143,7 @@ export interface Project {
   readonly unit: LengthUnit;
   readonly axisOrder: AxisOrder;
   readonly survey: Survey;
-  readonly earlierSurveys: readonly Survey[];
+  readonly earlierSurveys: readonly EarlierSurvey[];
   readonly grouping: Grouping;
   /** Never empty. */
   readonly objects: readonly SurveyObject[];

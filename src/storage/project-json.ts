@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { memoize } from '../math/memoize';
 import type { Design, Ring, SurveyObject } from '../project/objects';
-import type { Former, Project, Schedule, Survey } from '../project/project';
+import type { EarlierSurvey, Former, Project, Schedule, Survey } from '../project/project';
 import type { Staking } from '../project/staking';
 import { holdsTogether, PIECES } from './project-schema';
 import { storedNamedPoints, storedPiles, storedPoints, storedStations } from './stored-points';
@@ -30,6 +30,7 @@ const WRITERS = {
     ({ survey, earlierSurveys, grouping, objects, schedule, staking, ...own }: Project) => own,
   ),
   survey: writerOf(PIECES.survey, ({ points, ...own }: Survey) => own),
+  earlierSurvey: writerOf(PIECES.earlierSurvey, ({ points, objects, ...own }: EarlierSurvey) => own),
   grouping: writerOf(PIECES.grouping, ({ formerRings, formerObjects, ...own }: Project['grouping']) => own),
   object: writerOf(PIECES.object, ({ fitOptions, design, rings, shell, ...own }: SurveyObject) =>
     withoutDefaults(own),
@@ -98,20 +99,28 @@ const written = memoize((project: Project): Written => {
     );
   const formersJson = <Part>(formers: readonly Former<Part>[], jsonOf: (part: Part) => string): string =>
     `[${formers.map(({ part, pointIds }) => `{"part":${jsonOf(part)},"pointIds":${take(WRITERS.pointIds(pointIds))}}`)}]`;
-  const surveyJson = (survey: Survey): string =>
-    extended(take(WRITERS.survey(survey)), `"points":${take(storedPoints(survey.points))}`);
+  const pointsJson = ({ points }: Pick<Survey, 'points'>): string => `"points":${take(storedPoints(points))}`;
+  const earlierJson = (earlier: EarlierSurvey): string =>
+    extended(
+      take(WRITERS.earlierSurvey(earlier)),
+      `${pointsJson(earlier)},"objects":[${earlier.objects.map(objectJson)}]`,
+    );
 
   const { survey, earlierSurveys, objects, grouping, schedule } = project;
   const formers =
     `"formerRings":${formersJson(grouping.formerRings, ringJson)},` +
     `"formerObjects":${formersJson(grouping.formerObjects, objectJson)}`;
+  const surveys = [
+    extended(take(WRITERS.survey(survey)), pointsJson(survey)),
+    ...earlierSurveys.map(earlierJson),
+  ];
   const fields = [
     `"objects":[${objects.map(objectJson)}]`,
     `"grouping":${extended(take(WRITERS.grouping(grouping)), formers)}`,
     `"schedule":${schedule && take(WRITERS.schedule(schedule))}`,
     `"staking":${take(WRITERS.staking(project.staking))}`,
     `"shared":{"setOuts":${setOuts.json()},"fitOptions":${fitOptions.json()},"designs":${designs.json()},"axes":${axes.json()}}`,
-    `"surveys":[${[survey, ...earlierSurveys].map(surveyJson)}]`,
+    `"surveys":[${surveys}]`,
   ];
   const json = extended(take(WRITERS.head(project)), fields.join());
   return { json, isValid };

@@ -133,6 +133,15 @@ const Survey = v.object({
   issues: v.array(Issue),
 });
 
+const EarlierSurvey = v.object({
+  name: v.string(),
+  date: v.string(),
+  points: Points,
+  objects: v.array(StoredObject),
+  hasOwnTargets: v.boolean(),
+  matches: v.array(v.object({ id: Whole, earlierId: v.nullable(Whole) })),
+});
+
 const PointIds = v.array(Whole);
 
 const Grouping = v.object({
@@ -184,7 +193,7 @@ const Stored = v.object({
   details: v.object({ job: v.string(), site: v.string(), surveyor: v.string(), notes: v.string() }),
   unit: v.picklist(LENGTH_UNITS),
   axisOrder: v.picklist(['xy', 'eastFirst', 'northFirst']),
-  surveys: v.pipe(v.array(Survey), v.nonEmpty()),
+  surveys: v.tupleWithRest([Survey], EarlierSurvey),
   grouping: Grouping,
   objects: v.pipe(v.array(StoredObject), v.nonEmpty()),
   shared: v.object({
@@ -205,6 +214,7 @@ const Stored = v.object({
 export const PIECES = {
   head: v.omit(Stored, ['surveys', 'grouping', 'objects', 'shared', 'schedule', 'staking']),
   survey: v.omit(Survey, ['points']),
+  earlierSurvey: v.omit(EarlierSurvey, ['points', 'objects']),
   grouping: v.omit(Grouping, ['formerRings', 'formerObjects']),
   object: v.omit(StoredObject, ['fitOptions', 'design', 'rings', 'shell']),
   ring: v.omit(Ring, ['setOut']),
@@ -219,18 +229,24 @@ export const PIECES = {
 };
 
 /** Every id names one part, every object has a ring, and every point's ring exists. */
-export function holdsTogether({ objects, survey }: Project): boolean {
+function isConsistent({
+  objects,
+  points,
+}: Pick<Project['earlierSurveys'][number], 'objects' | 'points'>): boolean {
   const rings = new Set<number | null>([null, ...ringsOf(objects).map(({ id }) => id)]);
   return (
     hasUniqueIds([...objects, ...objects.flatMap(ringsAndShell)]) &&
     objects.every((object) => object.rings.length > 0) &&
-    [...pointsByRing(survey.points).keys()].every((ring) => rings.has(ring))
+    [...pointsByRing(points).keys()].every((ring) => rings.has(ring))
   );
 }
 
+export const holdsTogether = ({ objects, survey: { points }, earlierSurveys }: Project): boolean =>
+  [{ objects, points }, ...earlierSurveys].every(isConsistent);
+
 /** Null where a place lies beyond its list. */
 function projectOf({
-  surveys,
+  surveys: [survey, ...earlier],
   shared,
   objects,
   grouping,
@@ -259,8 +275,8 @@ function projectOf({
   const project = {
     ...rest,
     staking: rest.staking ?? NO_STAKING,
-    survey: surveys[0],
-    earlierSurveys: surveys.slice(1),
+    survey,
+    earlierSurveys: earlier.map((each) => ({ ...each, objects: each.objects.map(objectOf) })),
     objects: objects.map(objectOf),
     grouping: {
       ...grouping,

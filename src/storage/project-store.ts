@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Project } from '../project/project';
-import { exceedsBytes } from './byte-limit';
+import { exceedsBytes, MAX_RECORD_BYTES } from './byte-limit';
 import type { KeyValueStore } from './key-value';
 import { readProject } from './migrations';
 import { isStorable, projectJson } from './project-json';
@@ -10,8 +10,6 @@ import { FORMAT_VERSION, parseVersioned, type Parsed, type Unreadable } from './
 const INDEX_KEY = 'projects:index';
 const SUMMARIES_KEY = 'projects:summaries';
 const PREFIX = 'project:';
-/** Android writes a value over 2 MB and then cannot read it back. */
-const MAX_RECORD_BYTES = 1_950_000;
 
 const ProjectRecord = v.pipe(
   v.object({ version: v.number(), project: v.unknown() }),
