@@ -37,9 +37,9 @@ export interface DesignComparison {
 }
 
 /** A ring further than this many radii from the design axis is not on it. */
-const AXIS_REACH = 3;
+export const AXIS_REACH = 3;
 /** As a share of the radius. */
-const NOTABLE_AXIS_DOUBT = 0.001;
+export const NOTABLE_AXIS_DOUBT = 0.001;
 
 export const markOf = (value: number, tolerance: number | null): ToleranceMark =>
   tolerance === null ? undefined : Math.abs(value) <= tolerance * (1 + 1e-9) ? 'within' : 'outside';

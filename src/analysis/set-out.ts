@@ -4,24 +4,30 @@ import { angleOnCircle, pointOnCircle, type Circle } from '../math/circle';
 import { add, along, NORTH, type Vec } from '../math/vector';
 import type { Ring, SetOutOptions, Shell } from '../project/objects';
 import type { SurveyPoint } from '../project/project';
+import type { NamedPoint } from '../project/staking';
 
-export interface DivisionPoint extends Vec {
-  readonly label: string;
-}
+export type DivisionPoint = NamedPoint;
 
 export interface SetOut {
-  /** Where the offset counts from: the fitted circle, or the cross-section at one end of a cylinder or cone. */
+  /** Where the offset counts from: the fitted or design circle, or the cross-section at one end of a cylinder or cone. */
   readonly base: Circle;
   readonly endPoint: SurveyPoint | null;
   readonly circle: Circle;
   /** Empty where the offset leaves a cone or sphere, or passes what a coordinate can hold. */
   readonly points: readonly DivisionPoint[];
+  /** The angle of the first point on the circle, and from each point to the next. */
+  readonly firstDeg: number;
+  readonly stepDeg: number;
   /** The straight distance between neighbours, as a tape check. */
   readonly chord: number;
   /** The measured point that the angles start from. */
   readonly startPoint: SurveyPoint | null;
   /** North says nothing on a ring that faces it, so on any steep ring the default start stands. */
   readonly hasNorth: boolean;
+  /** Its angles start from the crown. */
+  readonly isOnEdge: boolean;
+  /** It is drawn from the side, looking against the normal, and not from above. */
+  readonly isSteep: boolean;
   /** The half-width at 95% of the least certain point. */
   readonly position95: number | null;
 }
@@ -61,36 +67,59 @@ export function baseOf(
   return { base: sectionAt(fit, start), endPoint: points[end], start };
 }
 
-function divide(circle: Circle, fromDeg: number, options: SetOutOptions): DivisionPoint[] {
-  const pitch = 360 / options.parts;
-  const sense = options.clockwise ? -1 : 1;
-  const first = fromDeg + sense * ((options.startAngleDeg % 360) + (options.straddle ? pitch / 2 : 0));
-  return Array.from({ length: options.parts }, (_, k) => ({
-    label: `${options.prefix}${options.firstNumber + k}`,
-    ...pointOnCircle(circle, first + sense * k * pitch),
-  }));
-}
+type Division = Omit<SetOut, 'base' | 'endPoint' | 'position95'>;
 
-/** The second circle and its division. The start angle and the half pitch run in the chosen sense. */
-export function setOutOn(fit: Fit, ring: Ring | Shell, measured: readonly SurveyPoint[]): SetOut {
-  const { offset, radius, parts, startFrom } = ring.setOut;
-  const { base, endPoint, start } = baseOf(fit, ring, measured);
-  const circle = sectionAt(fit, start + offset, radius ?? undefined);
-  const hasNorth = Math.abs(fit.normal.z) > 0.5;
-  const startPoint =
-    (typeof startFrom === 'object' && measured.find(({ id }) => id === startFrom.pointId)) || null;
+/** The start angle and the half pitch run in the chosen sense. */
+export function divide(
+  circle: Circle,
+  isOnEdge: boolean,
+  options: SetOutOptions,
+  startPoint: SurveyPoint | null,
+): Division {
+  const { center, normal, radius } = circle;
+  const { offset, parts, startFrom, prefix, firstNumber } = options;
+  const hasNorth = Math.abs(normal.z) > 0.5;
   // The direction in the plane that points north in plan.
-  const north = add(fit.center, { ...NORTH, z: -fit.normal.y / fit.normal.z });
+  const north = add(center, { ...NORTH, z: -normal.y / normal.z });
   const towards = startFrom === 'north' && hasNorth ? north : startPoint;
-  const exists = circle.radius > 0 && Math.max(Math.abs(offset), circle.radius) <= MAX_SET_OUT_LENGTH;
+  const sense = options.clockwise ? -1 : 1;
+  const stepDeg = (sense * 360) / parts;
+  const firstDeg =
+    (towards ? angleOnCircle(circle, towards) : 0) +
+    sense * (options.startAngleDeg % 360) +
+    (options.straddle ? stepDeg / 2 : 0);
+  const exists = radius > 0 && Math.max(Math.abs(offset), radius) <= MAX_SET_OUT_LENGTH;
   return {
-    base,
-    endPoint,
     circle,
-    points: exists ? divide(circle, towards ? angleOnCircle(fit, towards) : 0, ring.setOut) : [],
-    chord: 2 * circle.radius * Math.sin(Math.PI / parts),
+    points: Array.from({ length: exists ? parts : 0 }, (_, k) => {
+      const { x, y, z } = pointOnCircle(circle, firstDeg + k * stepDeg);
+      return { label: `${prefix}${firstNumber + k}`, x, y, z };
+    }),
+    firstDeg,
+    stepDeg,
+    chord: 2 * radius * Math.sin(Math.PI / parts),
     startPoint,
     hasNorth,
+    isOnEdge,
+    isSteep: isOnEdge || !hasNorth,
+  };
+}
+
+export function nearestIndex({ circle, firstDeg, stepDeg, points }: SetOut, place: Vec): number {
+  const steps = Math.round((angleOnCircle(circle, place) - firstDeg) / stepDeg);
+  return ((steps % points.length) + points.length) % points.length;
+}
+
+/** The second circle of a fit, and its division. */
+export function setOutOn(fit: Fit, ring: Ring | Shell, measured: readonly SurveyPoint[]): SetOut {
+  const { offset, radius, startFrom } = ring.setOut;
+  const { base, endPoint, start } = baseOf(fit, ring, measured);
+  const startPoint =
+    (typeof startFrom === 'object' && measured.find(({ id }) => id === startFrom.pointId)) || null;
+  return {
+    ...divide(sectionAt(fit, start + offset, radius ?? undefined), fit.isOnEdge, ring.setOut, startPoint),
+    base,
+    endPoint,
     position95: fit.intervals?.ofSecondCircle(start + offset, radius) ?? null,
   };
 }

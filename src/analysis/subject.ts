@@ -1,8 +1,10 @@
 import { isWithin, type Scope } from '../project/edit-objects';
+import { designCircleOf, isDesignCircle } from '../project/edit-staking';
 import type { LevelList } from '../project/levels';
 import type { Project } from '../project/project';
 import { evaluate } from './evaluate';
 import { fittedOnly, type Evaluation, type ObjectResult, type RingResult } from './evaluation';
+import { placeCircle, type PlacedCircle } from './staking/design-circle';
 import { wallOf, type Wall } from './tank-wall/wall';
 
 /** What a screen or a file is about: the part of an evaluation that a scope covers. */
@@ -22,7 +24,24 @@ export interface Subject extends Evaluation {
   readonly wall: Wall | null;
   /** Set where it is about a list of levels. It then has no objects. */
   readonly levelList?: LevelList;
+  /** Likewise, where it is about a design circle. */
+  readonly designCircle?: PlacedCircle;
 }
+
+export const NO_OBJECTS: Omit<Subject, 'project'> = {
+  scope: null,
+  isWhole: true,
+  object: null,
+  ring: null,
+  objects: [],
+  rings: [],
+  shells: [],
+  loose: [],
+  schedule: null,
+  wall: null,
+  pair: null,
+  plainFit: null,
+};
 
 /** A project of one object is that object, and an object of one ring is that ring. Null where the scope is gone. */
 export function narrowed(evaluation: Evaluation, scope: Scope): Subject | null {
@@ -52,7 +71,10 @@ export function narrowed(evaluation: Evaluation, scope: Scope): Subject | null {
   };
 }
 
-export const subjectOf = (project: Project, scope: Scope): Subject | null =>
-  narrowed(evaluate(project), scope);
+export function subjectOf(project: Project, scope: Scope): Subject | null {
+  if (!isDesignCircle(scope)) return narrowed(evaluate(project), scope);
+  const designCircle = placeCircle(project, designCircleOf(project, scope));
+  return typeof designCircle === 'string' ? null : { ...NO_OBJECTS, project, scope, designCircle };
+}
 
 export const wholeOf = (project: Project): Subject => subjectOf(project, null) as Subject;

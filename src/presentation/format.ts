@@ -26,7 +26,19 @@ export function fixed(value: number, decimals: number): string {
   return value < 0 && value > -1 && Number(text) === 0 ? text.slice(1) : text;
 }
 
-const withSign = (text: string): string => (Number(text) > 0 ? `+${text}` : text);
+/** Rounded once, to whole steps, so that a carry reaches the minutes, the degrees and the full turn. */
+const stepsOf = (degrees: number, aTurn: number): number =>
+  ((Math.round((degrees / 360) * aTurn) % aTurn) + aTurn) % aTurn;
+
+const inGon = (degrees: number): string => `${fixed(stepsOf(degrees, 400e4) / 1e4, 4)} gon`;
+
+function inDms(degrees: number): string {
+  const seconds = stepsOf(degrees, 360 * 3600);
+  const padded = (value: number): string => String(Math.floor(value) % 60).padStart(2, '0');
+  return `${Math.floor(seconds / 3600)}°${padded(seconds / 60)}′${padded(seconds)}″`;
+}
+
+export const withSign = (text: string): string => (Number(text) > 0 ? `+${text}` : text);
 
 export const grouped = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
@@ -83,6 +95,8 @@ export interface Format {
   readonly angle: (degrees: number) => string;
   /** As `angle`, but a full turn reads as 0. */
   readonly bearing: (degrees: number) => string;
+  /** As an instrument shows it: `123°04′05″` or `136.7423 gon`. A full turn reads as 0. */
+  readonly direction: (degrees: number) => string;
   /** `57.74%` */
   readonly percent: (value: number) => string;
 }
@@ -124,6 +138,7 @@ export function createFormat(
       typeof halfWidth === 'number' ? `± ${unsigned(halfWidth)} ${residualUnit} (95%)` : undefined,
     angle: (degrees) => angleNumber(degrees) + angleSuffix,
     bearing: (degrees) => fixed(Number(angleNumber(degrees)) % fullTurn, ANGLE_DECIMALS) + angleSuffix,
+    direction: settings.angleUnit === 'gon' ? inGon : inDms,
     percent: (value) => `${fixed(value, 2)}%`,
   };
 }

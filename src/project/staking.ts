@@ -47,3 +47,12 @@ export interface Staking {
 }
 
 export const NO_STAKING: Staking = { designCircles: [], station: null, backsight: null, stakes: [] };
+
+// In one project. Together they add about 0.3 MB to its record.
+export const MAX_DESIGN_CIRCLES = 100;
+export const MAX_STAKES = { ticks: 3600, checks: 1000 };
+
+export const NO_POSITION: TypedPosition = { x: null, y: null, z: null };
+
+export const countStakes = ({ stakes }: Staking, list: keyof typeof MAX_STAKES): number =>
+  stakes.reduce((sum, each) => sum + each[list].length, 0);

@@ -72,7 +72,11 @@ function neighboursOf(
 }
 
 /** Stations at short, even steps are samples of a curve. Others are corners, unless their chainages run round an arc. */
-function bowsOf(axis: readonly AxisStation[], index: number, within: number): { plan: Bow; profile: Bow } {
+export function bowsOf(
+  axis: readonly AxisStation[],
+  index: number,
+  within: number,
+): { plan: Bow; profile: Bow } {
   const rounding = roundingOf(axis) < COARSEST_ROUNDING * within ? roundingOf(axis) : 0;
   const fineness = Math.max(FINENESS * within, rounding / 2);
   const [from, to] = [axis[index], axis[index + 1]];

@@ -2,7 +2,7 @@ import { memoize } from '../../math/memoize';
 import type { LevelList } from '../../project/levels';
 import type { Project } from '../../project/project';
 import { conversionFactor } from '../../project/units';
-import type { Subject } from '../subject';
+import { NO_OBJECTS, type Subject } from '../subject';
 import { LEAST_STATIONS, profileOf, type ProfileFailure } from './profile';
 import { judgeSettlement, type Settlement } from './settlement';
 
@@ -32,18 +32,7 @@ export const settlementOfList = memoize((list: LevelList): Settlement | ListFail
 
 /** The list alone, for its text and its report. No point is fitted for it. */
 export const subjectOfList = (project: Project, levelList: LevelList): Subject => ({
+  ...NO_OBJECTS,
   project: { ...project, unit: levelList.unit, result: null },
   levelList,
-  scope: null,
-  isWhole: true,
-  object: null,
-  ring: null,
-  objects: [],
-  rings: [],
-  shells: [],
-  loose: [],
-  schedule: null,
-  wall: null,
-  pair: null,
-  plainFit: null,
 });

@@ -1,5 +1,12 @@
-import { fittedOnly, type FittedRing } from '../../analysis/evaluation';
+import type { FittedRing } from '../../analysis/evaluation';
 import type { DivisionPoint } from '../../analysis/set-out';
+import {
+  countToSetOut,
+  layoutOf,
+  layoutsOf,
+  MAX_SET_OUT_POINTS,
+  ringsToSetOut,
+} from '../../analysis/staking/stakeout';
 import type { Subject } from '../../analysis/subject';
 import type { Statement } from '../../presentation/facts';
 import { tooManyToSetOut } from '../../presentation/instrument-files';
@@ -7,21 +14,14 @@ import { shortName } from '../../presentation/titles';
 import { takeName } from '../../project/parts';
 import { FIELD_WIDTH } from './instrument-file';
 
-/** More than any instrument holds, and about what a phone can write. */
-const MAX_SET_OUT_POINTS = 100_000;
-
-/** Among several rings, one that is not one circle gives no points. */
-const ringsToSetOut = ({ ring, rings }: Subject): FittedRing[] =>
-  fittedOnly(rings).filter(({ fit }) => ring !== null || fit.verdict !== 'notOneCircle');
-
 export function excessToSetOut(subject: Subject): Statement | null {
-  const count = ringsToSetOut(subject).reduce((sum, { ring }) => sum + ring.setOut.parts, 0);
+  const count = countToSetOut(subject);
   return count > MAX_SET_OUT_POINTS ? tooManyToSetOut(count, MAX_SET_OUT_POINTS) : null;
 }
 
 export function lacksPointsToSetOut(subject: Subject): boolean {
-  const rings = ringsToSetOut(subject);
-  return rings.length === 0 || rings.some(({ setOut }) => setOut.points.length === 0);
+  const layouts = layoutsOf(subject);
+  return layouts.length === 0 || layouts.some(({ setOut }) => setOut.points.length === 0);
 }
 
 /** A spreadsheet would take a leading sign for a formula. */
@@ -36,8 +36,9 @@ function forInstruments(name: string, { ring: { setOut } }: FittedRing): string 
 
 /** Among several rings, each ID starts with its ring's name or, where an instrument cannot hold that, R and a free number. */
 export function pointsToSetOut(subject: Subject, reader: 'table' | 'instrument'): readonly DivisionPoint[] {
+  const only = layoutOf(subject);
+  if (only) return only.setOut.points;
   const rings = ringsToSetOut(subject);
-  if (subject.ring) return rings.flatMap(({ setOut }) => setOut.points);
   const names = rings.map((result) => shortName(result, subject));
   const [taken, unclaimed] = [new Set(names), new Set(names)];
   return rings.flatMap((result, i) => {

@@ -1,5 +1,6 @@
 import { planeBasis } from '../../fitting/basis';
 import type { FittedRing } from '../../analysis/evaluation';
+import type { Circle } from '../../math/circle';
 import {
   along,
   bearingOf,
@@ -34,12 +35,20 @@ export interface Dial {
   readonly caption: Caption;
 }
 
-export function dialOf({ fit, design }: FittedRing, format: Format, { againstNormal = false } = {}): Dial {
-  const { center, normal } = fit;
-  const isSteep = fit.isOnEdge || Math.abs(normal.z) < 0.5;
+export function dialOf({ fit, design }: FittedRing, format: Format): Dial {
+  const { normal, isOnEdge } = fit;
   // Deviations from a design axis look up the chainage, so the plots beside them do too.
-  const looksAlong =
-    !againstNormal && !!design.axis && Math.cos((bearingOf(normal) - design.axis.bearingDeg) * DEGREE) > 0;
+  const looksAlong = !!design.axis && Math.cos((bearingOf(normal) - design.axis.bearingDeg) * DEGREE) > 0;
+  return dialOn(fit, isOnEdge || Math.abs(normal.z) < 0.5, format, looksAlong);
+}
+
+/** A steep circle is seen against its normal, unless the view `looksAlong` it. */
+export function dialOn(
+  { center, normal }: Circle,
+  isSteep: boolean,
+  format: Format,
+  looksAlong = false,
+): Dial {
   const facing = (isSteep ? looksAlong : normal.z < 0) ? scale(normal, -1) : normal;
   const top = isSteep ? planeBasis(facing, true).u : normalize(along(NORTH, UP, -facing.y / facing.z));
   const right = cross(top, facing);

@@ -1,14 +1,17 @@
-import type { FittedRing } from '../../analysis/evaluation';
+import type { Layout } from '../../analysis/staking/stakeout';
 import { tiltOf } from '../../fitting/tilt';
 import { bearingOf, DEGREE, scale, type Vec } from '../../math/vector';
-import { KINDS } from '../../project/kinds';
+import { KINDS, type KindRow } from '../../project/kinds';
 import type { SurveyPoint } from '../../project/project';
 import { present, sentences, type Fact, type FactSection, type Statement } from '../facts';
 import { labelsOf, type Format } from '../format';
 import { positionFacts } from './circle-facts';
 
-export function secondCircleFacts({ setOut, object }: FittedRing, format: Format): FactSection {
-  const { circle, chord, position95, points } = setOut;
+export const wordsOf = (layout: Layout): KindRow['words'] =>
+  KINDS['fit' in layout ? layout.object.kind : 'circle'].words;
+
+export function secondCircleFacts(layout: Layout, format: Format): FactSection {
+  const { circle, chord, position95, points } = layout.setOut;
   const facts = present<Fact>([
     ...positionFacts('Second centre', circle.center, format),
     { label: 'Set-out radius', value: format.length(circle.radius) },
@@ -19,7 +22,7 @@ export function secondCircleFacts({ setOut, object }: FittedRing, format: Format
       note: 'Of the least certain point, from the fit alone',
     },
   ]);
-  return { title: KINDS[object.kind].words.secondCircle, facts: points.length > 0 ? facts : [] };
+  return { title: wordsOf(layout).secondCircle, facts: points.length > 0 ? facts : [] };
 }
 
 function offsetDirection(normal: Vec, format: Format): string {
@@ -32,36 +35,48 @@ function offsetDirection(normal: Vec, format: Format): string {
   return `A positive offset goes towards bearing ${format.bearing(bearingOf(normal))}${slope}.`;
 }
 
+/** Whether a positive offset goes towards rising chainage; null without a design axis. */
+export function facesUpChainage(layout: Layout): boolean | null {
+  const { axis } = 'fit' in layout ? layout.design : layout;
+  return axis && Math.cos((bearingOf(layout.setOut.circle.normal) - axis.bearingDeg) * DEGREE) > 0;
+}
+
 /** With a design axis loaded, an offset could be taken to follow it. */
-function asBuiltNote({ fit, design: { axis } }: FittedRing): string | null {
-  if (!axis) return null;
-  const facesUp = Math.cos((bearingOf(fit.normal) - axis.bearingDeg) * DEGREE) > 0;
+function axisNote(layout: Layout): string | null {
+  const facesUp = facesUpChainage(layout);
+  if (facesUp === null) return null;
   return sentences(
-    fit.isOnEdge && `That is ${facesUp ? 'up' : 'down'} the chainage.`,
-    'It follows this ring as built, not the design axis.',
+    layout.setOut.isOnEdge && `That is ${facesUp ? 'up' : 'down'} the chainage.`,
+    'fit' in layout
+      ? 'It follows this ring as built, not the design axis.'
+      : 'It runs straight on, where the axis may curve.',
   );
 }
 
-export const offsetNote = (result: FittedRing, format: Format): string =>
+export const offsetNote = (layout: Layout, format: Format): string =>
   sentences(
-    result.setOut.endPoint && `From the end at point ${result.setOut.endPoint.label}.`,
-    result.fit.shape === 'sphere' && 'From the centre.',
-    offsetDirection(result.fit.normal, format),
-    asBuiltNote(result),
+    layout.setOut.endPoint && `From the end at point ${layout.setOut.endPoint.label}.`,
+    'fit' in layout && layout.fit.shape === 'sphere' && 'From the centre.',
+    offsetDirection(layout.setOut.circle.normal, format),
+    axisNote(layout),
   );
 
-export const standardStart = ({ fit }: FittedRing, { axisOrder }: Format): string =>
-  fit.isOnEdge ? 'the crown' : axisOrder === 'xy' ? '+X' : 'east';
+export const standardStart = ({ setOut }: Layout, { axisOrder }: Format): string =>
+  setOut.isOnEdge ? 'the crown' : axisOrder === 'xy' ? '+X' : 'east';
 
-export function startNote(result: FittedRing, format: Format): string {
-  const { normal, isOnEdge } = result.fit;
-  const { startPoint, hasNorth } = result.setOut;
-  const { startFrom, clockwise } = result.ring.setOut;
+export function startNote(layout: Layout, format: Format): string {
+  const {
+    circle: { normal },
+    isOnEdge,
+    startPoint,
+    hasNorth,
+  } = layout.setOut;
+  const { startFrom, clockwise } = layout.ring.setOut;
   const start = startPoint
     ? `point ${startPoint.label}`
     : startFrom === 'north' && hasNorth
       ? 'north'
-      : standardStart(result, format);
+      : standardStart(layout, format);
   const view = isOnEdge
     ? `looking towards bearing ${format.bearing(bearingOf(scale(normal, -1)))}, against a positive offset`
     : `seen from ${normal.z > 0 ? 'above' : 'below'}`;
@@ -82,7 +97,7 @@ export const NO_SECOND_CIRCLE: Statement = {
 const OTHER_PREFIXES = ['S', 'SO', 'Q', 'SET'];
 
 /** An instrument would overwrite the measured points, or refuse the new ones. */
-export function nameClash({ setOut, ring }: FittedRing, measured: readonly SurveyPoint[]): Statement | null {
+export function nameClash({ setOut, ring }: Layout, measured: readonly SurveyPoint[]): Statement | null {
   const namedLike = (prefix: string): SurveyPoint[] => {
     const names = new Set(setOut.points.map((_, k) => `${prefix}${ring.setOut.firstNumber + k}`));
     return measured.filter(({ label }) => names.has(label));
