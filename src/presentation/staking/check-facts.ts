@@ -1,0 +1,101 @@
+import { distanceFromCircle, FAR_METRES, type Check } from '../../analysis/staking/check';
+import type { Layout, Stakeout } from '../../analysis/staking/stakeout';
+import { bearingOf, scale, subtract, type Vec } from '../../math/vector';
+import { toColumns } from '../../project/axis-order';
+import { conversionFactor } from '../../project/units';
+import { present, sentences } from '../facts';
+import { inResidualUnit, type Format } from '../format';
+import { coordinateColumns, smallColumn, tableOf, type Table } from '../tables/table';
+
+/** The words for a positive and for a negative amount. */
+type Ways = readonly [string, string];
+
+const COMPASS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
+/** Up along a normal at least this steep is plain up. */
+const LEVEL_ABOVE = 0.9999;
+
+const compassPoint = (direction: Vec): string => COMPASS[Math.round(bearingOf(direction) / 45) % 8];
+
+/** Along the normal and against it, in words that hold wherever the reader stands. */
+function axialWays(layout: Layout): Ways {
+  const { circle, isSteep } = layout.setOut;
+  if (!isSteep) return circle.normal.z > 0 ? ['up', 'down'] : ['down', 'up'];
+  return [compassPoint(circle.normal), compassPoint(scale(circle.normal, -1))];
+}
+
+const viewOf = (layout: Layout): string =>
+  layout.setOut.isSteep ? `looking ${axialWays(layout)[1]}` : 'seen from above';
+
+export const isFar = ({ project, layout }: Stakeout, shot: Vec): boolean =>
+  distanceFromCircle(layout.setOut.circle, shot) > FAR_METRES * conversionFactor('m', project.unit);
+
+/** Which way to move a mark, and how far. */
+export interface Move {
+  /** Such as `12 mm in`. Empty where the mark is on its point. */
+  readonly steps: readonly string[];
+  readonly sentence: string;
+  /** What the words mean, and the same move along the grid. */
+  readonly note: string;
+}
+
+export function moveOf({ project, layout }: Stakeout, check: Check, format: Format): Move {
+  const { shot, nearest, radial, along, around } = check;
+  const { circle, isSteep } = layout.setOut;
+  const metre = conversionFactor('m', project.unit);
+  function step(amount: number, [forward, back]: Ways): string | false {
+    const size = Math.abs(amount);
+    const small = Number(format.smallNumber(size));
+    const length = size < metre ? `${small} ${format.residualUnit}` : format.length(size);
+    // Otherwise inches would read "0.5 in in".
+    return small > 0 && `${length.replace(/ in$/, '″')} ${amount > 0 ? forward : back}`;
+  }
+  const axial = axialWays(layout);
+  const turn = step(-around, ['clockwise', 'anticlockwise']);
+  const steps = present([step(-radial, ['out', 'in']), step(-along, axial), turn]);
+  if (steps.length === 0) return { steps, sentence: `On ${nearest.label}`, note: '' };
+  const { x, y, z } = subtract(nearest, shot);
+  const onGrid = { x: step(x, ['east', 'west']), y: step(y, ['north', 'south']), z: step(z, ['up', 'down']) };
+  const gridSteps = present(toColumns(onGrid, format.axisOrder));
+  return {
+    steps,
+    sentence: `Move ${steps.join(', ')}${turn && isSteep ? ` (${viewOf(layout)})` : ''} to ${nearest.label}`,
+    note: sentences(
+      `In is towards the centre, and clockwise is ${viewOf(layout)}.`,
+      Math.abs(circle.normal.z) < LEVEL_ABOVE && `The move ${axial[along > 0 ? 1 : 0]} is square to the circle.`,
+      gridSteps.length > 0 && `On the grid, that makes ${gridSteps.join(', ')}.`,
+    ),
+  };
+}
+
+export const FAR_SHOT = {
+  tone: 'caution',
+  title: 'This shot is far from the circle',
+  detail: 'Check that it is the right shot, in the right unit and column order.',
+} as const;
+
+/** Figures say where a mark is. Words say which way to move it, and start with "Move". */
+export function asStakedTable(stakeout: Stakeout, format: Format): Table {
+  const { layout, checks } = stakeout;
+  const { circle, isSteep } = layout.setOut;
+  const sign = isSteep || circle.normal.z > 0 ? 1 : -1;
+  const axial = isSteep ? `further ${axialWays(layout)[0]}` : 'higher';
+  return tableOf({
+    title: `As staked, ${inResidualUnit(format)}`,
+    note: `The figures say where each mark lies from its nearest point. Positive is outside the circle, ${axial}, and clockwise ${viewOf(layout)}.`,
+    nameHeading: 'Shot',
+    items: checks,
+    columns: [
+      ...coordinateColumns<Check>(({ shot }) => shot, format, false),
+      smallColumn<Check>('Radial', ({ radial }) => radial, format),
+      smallColumn<Check>(isSteep ? 'Along' : 'Height', ({ along }) => sign * along, format),
+      smallColumn<Check>('Round', ({ around }) => around, format),
+      { ...smallColumn<Check>('Off', ({ distance }) => distance, format), print: format.smallNumber },
+    ],
+    describe(check, key) {
+      const { sentence } = moveOf(stakeout, check, format);
+      return isFar(stakeout, check.shot)
+        ? { key, name: check.shot.label, remark: `Far from the circle. ${sentence}`, mark: 'caution' }
+        : { key, name: check.shot.label, remark: sentence };
+    },
+  });
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Text } from '../../ui/text';
+import { COLUMN, type Tone } from '../../ui/theme';
+
+const MARGINS = 56;
+const BOLD_DIGIT_EMS = 0.66;
+
+interface Props {
+  readonly size: number;
+  /** Lines that are read together take the size at which the longest of them fits the screen. */
+  readonly among: readonly string[];
+  readonly tone?: Tone;
+  readonly children: string;
+}
+
+/** One line to read at arm's length. */
+export function LargeText({ size, among, tone, children }: Props): ReactElement {
+  const room = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - MARGINS;
+  const longest = Math.max(...among.map(({ length }) => length));
+  const fontSize = Math.min(size, room / (longest * BOLD_DIGIT_EMS));
+  return (
+    <Text allowFontScaling={false} variant="answer" tone={tone} style={{ fontSize }}>
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,174 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check-big';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Fact } from '../../presentation/facts';
+import { unbroken } from '../../presentation/format';
+import { stakeOutPlot } from '../../presentation/plots/set-out-plot';
+import { moveOf } from '../../presentation/staking/check-facts';
+import { pointFigures, progressOf } from '../../presentation/staking/stake-facts';
+import { STAKE } from '../../presentation/words/staking';
+import { deleteStakes, tick } from '../../state/staking-actions';
+import { Button } from '../../ui/button';
+import { Group, Hairline } from '../../ui/group';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACE, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { PlotView } from '../plots/plot-view';
+import { FactGroups } from '../results/fact-group';
+import { Chooser } from '../shared/chooser';
+import { LargeText } from './large-text';
+import type { StakeProps } from './leftovers';
+
+const NAME_SIZE = 40;
+const FIGURE_SIZE = 52;
+
+interface Props extends StakeProps {
+  readonly index: number;
+  readonly onGoTo: (index: number) => void;
+}
+
+function Figure({ fact, among }: { readonly fact: Fact; readonly among?: readonly Fact[] }): ReactElement {
+  return (
+    <View accessible testID={`fact-${fact.label}`} style={!among && styles.grows}>
+      <Text variant="label" tone="secondary">
+        {fact.label}
+      </Text>
+      {among ? (
+        <LargeText size={FIGURE_SIZE} among={among.map(({ value }) => value)}>
+          {fact.value}
+        </LargeText>
+      ) : (
+        <Text variant="title">{fact.value}</Text>
+      )}
+    </View>
+  );
+}
+
+/** One point at a time. */
+export function PointTab({ stakeout, format, index, onGoTo }: Props): ReactElement {
+  const { layout, ticks, checks } = stakeout;
+  const { points } = layout.setOut;
+  const { label } = points[index];
+  const [isChoosing, setChoosing] = useState(false);
+  const { large, beside, rest } = pointFigures(stakeout, index, format);
+  const check = checks.filter(({ nearest }) => nearest === points[index]).pop();
+  const tally = STAKE.tally(progressOf(stakeout), 0);
+  return (
+    <>
+      <Group padded>
+        <Touchable
+          testID="point-name"
+          aria-label={STAKE.goTo(label, tally)}
+          aria-live="polite"
+          style={styles.head}
+          onPress={() => setChoosing(true)}
+        >
+          <LargeText size={NAME_SIZE} among={[`${label}  `]} tone="setOut">
+            {label}
+          </LargeText>
+          <Icon shape={ChevronDown} tone="setOut" size={24} />
+          <Text variant="label" tone={ticks.size === points.length ? 'good' : 'secondary'} style={styles.tally}>
+            {tally}
+          </Text>
+        </Touchable>
+        {large.map((fact) => (
+          <Figure key={fact.label} fact={fact} among={large} />
+        ))}
+        {beside.length > 0 && (
+          <View style={styles.beside}>
+            {beside.map((fact) => (
+              <Figure key={fact.label} fact={fact} />
+            ))}
+          </View>
+        )}
+        {check && <Hairline />}
+        {check && (
+          <Figure
+            fact={{
+              label: STAKE.lastCheck(check.shot.label),
+              value: unbroken(moveOf(stakeout, check, format).sentence),
+            }}
+          />
+        )}
+      </Group>
+      <PlotView plot={{ ...stakeOutPlot(stakeout, index, format), title: '' }} onPick={onGoTo} />
+      <FactGroups sections={[{ title: STAKE.coordinates, facts: rest }]} />
+      {ticks.size > 0 && (
+        <Button
+          kind="plain"
+          label={STAKE.clearTicks}
+          onPress={() => deleteStakes(STAKE.clearedTicks, [...ticks.values()].flat())}
+        />
+      )}
+      {isChoosing && (
+        <Chooser
+          title={STAKE.choosePoint}
+          choices={points.map((point, key) => ({
+            key,
+            label: point.label,
+            value: ticks.has(key) ? STAKE.staked : undefined,
+          }))}
+          onChoose={onGoTo}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Previous, the tick and Next, each in the same place for every point. */
+export function PointBar({ stakeout, index, onGoTo }: Omit<Props, 'format'>): ReactElement {
+  const colors = useColors();
+  const { length } = stakeout.layout.setOut.points;
+  const isTicked = stakeout.ticks.has(index);
+  const step = (label: string, by: 1 | -1): ReactElement => (
+    <Touchable
+      repeats
+      style={[styles.key, { backgroundColor: by > 0 ? colors.tint : colors.tintWash }]}
+      onPress={() => onGoTo((index + by + length) % length)}
+    >
+      <Text variant="strong" tone={by > 0 ? 'onTint' : 'tint'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+  return (
+    <View style={styles.bar}>
+      {step(STAKE.previous, -1)}
+      <Touchable
+        role="checkbox"
+        aria-checked={isTicked}
+        style={[styles.key, { backgroundColor: isTicked ? colors.good : colors.tintWash }]}
+        onPress={() => tick(stakeout, index)}
+      >
+        <Icon shape={isTicked ? SquareCheck : Square} tone={isTicked ? 'onTint' : 'tint'} />
+        <Text variant="strong" tone={isTicked ? 'onTint' : 'tint'}>
+          {STAKE.staked}
+        </Text>
+      </Touchable>
+      {step(STAKE.next, 1)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs, marginVertical: -SPACE.xs },
+  tally: { flexGrow: 1, textAlign: 'right' },
+  beside: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  grows: { flexGrow: 1 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  key: {
+    flexGrow: 1,
+    minWidth: 76,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS,
+  },
+});

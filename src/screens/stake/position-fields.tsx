@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { MAX_SET_OUT_LENGTH } from '../../analysis/set-out';
+import type { Format } from '../../presentation/format';
+import { SET_OUT } from '../../presentation/words/set-out';
+import { NORTH_QUESTION } from '../../presentation/words/staking';
+import { toColumns } from '../../project/axis-order';
+import type { TypedPosition } from '../../project/staking';
+import { nameNorth } from '../../state/staking-actions';
+import { Banner } from '../../ui/banner';
+import { Button, ButtonRow } from '../../ui/button';
+import { NumberField, type NumberRule } from '../../ui/number-field';
+import { saveNow } from '../options/for-all';
+
+export const atMost =
+  (most: number): NumberRule =>
+  (value) =>
+    Math.abs(value) <= most ? null : SET_OUT.tooLarge(most);
+
+/** Room for a national grid in millimetres. */
+export const isCoordinate = atMost(100 * MAX_SET_OUT_LENGTH);
+
+/** Rows for a group, in the project's column order. */
+export const positionFields = (
+  name: string,
+  position: TypedPosition,
+  format: Format,
+  onChange: (position: TypedPosition) => void,
+  heightHint?: string,
+): ReactElement[] =>
+  toColumns({ x: 'x', y: 'y', z: 'z' } as const, format.axisOrder).map((key, column) => (
+    <NumberField
+      key={key}
+      optional
+      signed
+      wide
+      label={`${name} ${format.axisNames[column]}`}
+      unit={format.unit}
+      rule={isCoordinate}
+      placeholder={key === 'z' ? heightHint : undefined}
+      value={position[key]}
+      onChange={(value) => onChange({ ...position, [key]: value })}
+      onBlur={saveNow}
+    />
+  ));
+
+/** Stands in for whatever would be mirrored if X were north. */
+export const NorthQuestion = (): ReactElement => (
+  <Banner {...NORTH_QUESTION}>
+    <ButtonRow>
+      {NORTH_QUESTION.answers.map(({ order, label }) => (
+        <Button key={order} label={label} onPress={() => void nameNorth(order)} />
+      ))}
+    </ButtonRow>
+  </Banner>
+);
