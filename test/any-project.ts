@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { METHODS, PLANES } from '../src/fitting/fit';
 import { KIND_NAMES } from '../src/project/kinds';
 import { MAX_PARTS, MIN_HOLES, MIN_PARTS, NAME_SOURCES, ringsOf } from '../src/project/objects';
-import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES } from '../src/project/project';
+import { GROUPING_RULES, ISSUE_REASONS, JOB_DETAIL_NAMES, SPLIT_BASES } from '../src/project/project';
 import { PLACINGS } from '../src/project/staking';
 import { LENGTH_UNITS } from '../src/project/units';
 import { ELEVATION_UNITS } from '../src/project/levels';
@@ -185,7 +185,8 @@ export const anyProject = record({
   name: text,
   createdAt: time,
   updatedAt: time,
-  details: record({ job: text, site: text, surveyor: text, notes: text }),
+  details: record(Object.fromEntries(JOB_DETAIL_NAMES.map((name) => [name, text]))),
+  reportSections: record({ setOut: fc.boolean(), residuals: fc.boolean() }),
   unit,
   axisOrder: oneOf(['xy', 'eastFirst', 'northFirst']),
   survey,

@@ -116,12 +116,19 @@ export interface Schedule {
   readonly statesOrder: boolean;
 }
 
-export interface JobDetails {
-  readonly job: string;
-  readonly site: string;
-  readonly surveyor: string;
-  readonly notes: string;
-}
+export const NO_JOB_DETAILS = {
+  job: '',
+  client: '',
+  site: '',
+  instrument: '',
+  coordinateSystem: '',
+  datum: '',
+  surveyor: '',
+  checker: '',
+  notes: '',
+};
+export type JobDetails = Readonly<typeof NO_JOB_DETAILS>;
+export const JOB_DETAIL_NAMES = Object.keys(NO_JOB_DETAILS) as (keyof JobDetails)[];
 
 /** What the last Compute found. Everything else about a result is derived by `evaluate`. */
 interface ResultStamp {
@@ -140,6 +147,8 @@ export interface Project {
   readonly createdAt: string;
   readonly updatedAt: string;
   readonly details: JobDetails;
+  /** The report's sections that the user has ticked or unticked, by name. The kind decides the others. */
+  readonly reportSections: Readonly<Partial<Record<string, boolean>>>;
   readonly unit: LengthUnit;
   readonly axisOrder: AxisOrder;
   readonly survey: Survey;
@@ -171,7 +180,8 @@ export const createProject = (id: string, name: string, now: string): Project =>
   name,
   createdAt: now,
   updatedAt: now,
-  details: { job: '', site: '', surveyor: '', notes: '' },
+  details: NO_JOB_DETAILS,
+  reportSections: {},
   unit: 'm',
   axisOrder: 'xy',
   survey: { date: '', text: '', points: [], issues: [] },

@@ -7,6 +7,9 @@ export interface Settings {
   readonly residualUnit: 'auto' | 'mm' | 'in';
   readonly angleUnit: 'deg' | 'gon';
   readonly paper: 'a4' | 'letter';
+  /** These two head every report. The logo is a data URI that passes `isLogo`. */
+  readonly company: string;
+  readonly logo: string | null;
   readonly theme: 'system' | 'light' | 'dark';
   /** The column letters last confirmed in an import preview, to offer again. */
   readonly lastColumns: string | null;
@@ -22,6 +25,8 @@ export const DEFAULT_SETTINGS: Settings = {
   residualUnit: 'auto',
   angleUnit: 'deg',
   paper: 'a4',
+  company: '',
+  logo: null,
   theme: 'system',
   lastColumns: null,
 };

@@ -12,7 +12,13 @@ import {
   ringsOf,
   type SurveyObject,
 } from '../project/objects';
-import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES, type Project } from '../project/project';
+import {
+  GROUPING_RULES,
+  ISSUE_REASONS,
+  JOB_DETAIL_NAMES,
+  SPLIT_BASES,
+  type Project,
+} from '../project/project';
 import { NO_STAKING, PLACINGS } from '../project/staking';
 import { LENGTH_UNITS } from '../project/units';
 import { hasUniqueIds, NamedPoints, Piles, Points, Stations } from './stored-points';
@@ -190,7 +196,8 @@ const Stored = v.object({
   name: v.string(),
   createdAt: Time,
   updatedAt: Time,
-  details: v.object({ job: v.string(), site: v.string(), surveyor: v.string(), notes: v.string() }),
+  details: v.object(v.entriesFromList(JOB_DETAIL_NAMES, v.optional(v.string(), ''))),
+  reportSections: v.optional(v.record(v.string(), v.boolean()), {}),
   unit: v.picklist(LENGTH_UNITS),
   axisOrder: v.picklist(['xy', 'eastFirst', 'northFirst']),
   surveys: v.tupleWithRest([Survey], EarlierSurvey),

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isLogo } from '../project/logo';
 import { DEFAULT_SETTINGS, MAX_DECIMALS, type Settings } from '../project/settings';
 import type { KeyValueStore } from './key-value';
 import { FORMAT_VERSION, parseVersioned, type Parsed } from './versioned';
@@ -13,6 +14,8 @@ export const StoredSettings: v.GenericSchema<unknown, Settings> = v.object({
   residualUnit: v.picklist(['auto', 'mm', 'in']),
   angleUnit: v.picklist(['deg', 'gon']),
   paper: v.picklist(['a4', 'letter']),
+  company: v.optional(v.string(), ''),
+  logo: v.fallback(v.nullable(v.pipe(v.string(), v.check(isLogo))), null),
   theme: v.picklist(['system', 'light', 'dark']),
   lastColumns: v.nullable(v.string()),
 });
