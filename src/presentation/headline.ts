@@ -11,6 +11,7 @@ import { fitFailureStatement } from './ring/fit-failures';
 import { ringSections } from './ring/ring-sections';
 import { allowanceOf, cautionsOf, statementOf, verdictOf } from './ring/verdict';
 import { scheduleStatements, siteFacts, siteFindings, siteVerdict } from './site/site-facts';
+import { designHeadline } from './staking/design-facts';
 import { ringName } from './titles';
 import { findingsOf } from './tolerances';
 
@@ -135,6 +136,7 @@ export function designOutcome(subject: Subject, format: Format): Statement[] {
 }
 
 export function headlineOf(subject: Subject, format: Format): Headline {
+  if (subject.designCircle) return designHeadline(subject.designCircle, format);
   const own = ownHeadline(subject, format);
   const earlier = present([plainFitStatement(subject, format)]);
   const asked = subject.isWhole ? scheduleStatements(subject, format) : [];

@@ -3,6 +3,7 @@ import type { FitOptions } from '../fitting/fit';
 import { present, type FactSection } from './facts';
 import type { Format } from './format';
 import { targetOffsetSummary } from './option-summaries';
+import { designMethod } from './staking/design-facts';
 import { levelListMethod } from './trades/level-list';
 
 const METHOD_NAMES = {
@@ -18,12 +19,18 @@ const PLANE_NAMES = {
   vertical: 'Held vertical',
 };
 
-export const methodBasis = ({ levelList }: Subject): string =>
-  levelList
-    ? "The shell's values are those entered for this job."
-    : 'Each point is tested against a fit without it, at 1% false alarms a ring. Suspect points stay in the fit unless they are shown as excluded or set aside. Intervals are 95% and allow for an unseen oval, taper or lean. Tolerances are those entered for this job.';
+export const methodBasis = ({ levelList, designCircle }: Subject): string =>
+  designCircle
+    ? 'The design values are those entered for this job.'
+    : levelList
+      ? "The shell's values are those entered for this job."
+      : 'Each point is tested against a fit without it, at 1% false alarms a ring. Suspect points stay in the fit unless they are shown as excluded or set aside. Intervals are 95% and allow for an unseen oval, taper or lean. Tolerances are those entered for this job.';
 
-export function methodFacts({ objects, rings, levelList }: Subject, format: Format): FactSection {
+export function methodFacts(
+  { objects, rings, levelList, designCircle }: Subject,
+  format: Format,
+): FactSection {
+  if (designCircle) return designMethod(designCircle, format);
   if (levelList) return levelListMethod(format);
   const ofEach = (describe: (options: FitOptions) => string): string =>
     [...new Set(objects.map(({ object }) => describe(object.fitOptions)))].join('; or, by object, ');

@@ -7,6 +7,7 @@ import { commonKind } from '../project/parts';
 import type { Project, SplitBasis } from '../project/project';
 import { present } from './facts';
 import { capitalised, countOf } from './format';
+import { designCircleTitle } from './words/staking';
 
 /** Until it has a trade, it is just an object. */
 export const nounOf = (kind: Kind | null): string =>
@@ -61,7 +62,8 @@ export function ringTitle(result: RingResult, evaluation: Evaluation): string {
 
 /** What tells the subject from the rest of its project; empty where it is the whole project. */
 export function partTitle(subject: Subject): string {
-  const { project, object, ring, isWhole } = subject;
+  const { project, object, ring, isWhole, designCircle } = subject;
+  if (designCircle) return designCircleTitle(designCircle.ring);
   const ofObject = object && project.objects.length > 1 && objectTitle(object);
   if (isWhole || !ring) return ofObject || '';
   return present([ring === object?.shell && ofObject, ringTitle(ring, subject)]).join(', ');

@@ -1,9 +1,12 @@
-import { changeSetOut, flip } from './edit-objects';
+import { changeSetOut, flip, type Scope } from './edit-objects';
 import { DEFAULT_SET_OUT, type SetOutOptions, type SurveyObject } from './objects';
 import type { Project } from './project';
 import { NO_POSITION, type DesignCircle, type NamedPoint, type Staking } from './staking';
 
-export const isDesignCircle = (id: number | null): id is number => id !== null && id < 0;
+/** Branded, so that an id which fails the test is not taken for null. */
+type DesignId = number & { readonly isDesign: true };
+
+export const isDesignCircle = (id: Scope): id is DesignId => id !== null && id < 0;
 
 export const changeStaking = (project: Project, change: Partial<Staking>): Project => ({
   ...project,
@@ -54,7 +57,7 @@ export const withoutDesignCircle = (project: Project, id: number): Project =>
   });
 
 /** Of a ring, a shell or a design circle. */
-export const changeLayout = (project: Project, id: number, change: Partial<SetOutOptions>): Project =>
+export const changeLayout = (project: Project, id: Scope, change: Partial<SetOutOptions>): Project =>
   isDesignCircle(id)
     ? changeDesignCircle(project, id, { setOut: { ...designCircleOf(project, id).setOut, ...change } })
     : changeSetOut(project, id, change);

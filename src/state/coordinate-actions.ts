@@ -7,24 +7,24 @@ import { ask } from './feedback';
 import { syncText } from './point-text';
 import { updateProject } from './project-actions';
 
-export async function changeUnit(
-  { survey: { points }, unit: from }: Project,
-  unit: LengthUnit,
-): Promise<void> {
+const hasCoordinates = ({ survey, staking: { designCircles, station, backsight } }: Project): boolean =>
+  survey.points.length > 0 ||
+  (station ?? backsight) !== null ||
+  designCircles.some(({ center, radius }) => (center.x ?? center.y ?? radius) !== null);
+
+export async function changeUnit(shown: Project, unit: LengthUnit): Promise<void> {
+  const from = shown.unit;
   if (unit === from) return;
-  const how = points.length === 0 ? 'convert' : await ask(unitQuestion(from, unit));
+  const how = hasCoordinates(shown) ? await ask(unitQuestion(from, unit)) : 'convert';
   if (how)
     updateProject((project) =>
       syncText(how === 'convert' ? convertUnit(project, unit) : renameUnit(project, unit)),
     );
 }
 
-export async function changeAxisOrder(
-  { survey: { points }, axisOrder: from }: Project,
-  axisOrder: AxisOrder,
-): Promise<void> {
-  const swaps = (from === 'northFirst') !== (axisOrder === 'northFirst');
-  const how = swaps && points.length > 0 ? await ask(orderQuestion(axisOrder)) : 'convert';
+export async function changeAxisOrder(shown: Project, axisOrder: AxisOrder): Promise<void> {
+  const swaps = (shown.axisOrder === 'northFirst') !== (axisOrder === 'northFirst');
+  const how = swaps && hasCoordinates(shown) ? await ask(orderQuestion(axisOrder)) : 'convert';
   if (how)
     updateProject((project) =>
       syncText(how === 'convert' ? { ...project, axisOrder } : renameColumns(project, axisOrder)),

@@ -16,18 +16,16 @@ export async function askHowToRead(question: Question): Promise<Choice | null> {
 }
 
 /**
- * Picks a file and reads it under the progress `label`, asking until no question is left.
- * Null if the user cancels, or the file is refused, which it tells.
+ * Reads under the progress `label`, asking until no question is left.
+ * Null if the user cancels, or the input is refused, which it tells.
  */
-export async function pickAndRead<Read extends FileRead>(
+export async function readAsking<Read extends FileRead>(
   label: string,
-  read: (bytes: Uint8Array, options: ReadOptions) => Steps<Read | Refusal>,
+  read: (options: ReadOptions) => Steps<Read | Refusal>,
   assumptions: ReadOptions,
 ): Promise<Read | null> {
-  const file = await pickBytes();
-  if (!file) return null;
   for (let options = assumptions; ;) {
-    const reading = await withProgress(label, read(file.bytes, options));
+    const reading = await withProgress(label, read(options));
     if (!reading) return null;
     if (!reading.ok) {
       tell(refusalStatement(reading));
@@ -39,4 +37,13 @@ export async function pickAndRead<Read extends FileRead>(
     if (!choice) return null;
     options = { ...options, ...choice.options };
   }
+}
+
+export async function pickAndRead<Read extends FileRead>(
+  label: string,
+  read: (bytes: Uint8Array, options: ReadOptions) => Steps<Read | Refusal>,
+  assumptions: ReadOptions,
+): Promise<Read | null> {
+  const file = await pickBytes();
+  return file && readAsking(label, (options) => read(file.bytes, options), assumptions);
 }

@@ -6,14 +6,9 @@ import type { Shape } from '../fitting/fit';
 import type { Remedy } from '../presentation/facts';
 import { WORK } from '../presentation/words/work';
 import { swapPlan } from '../project/convert';
-import {
-  changeFitOptions,
-  changeSetOut,
-  chooseShape,
-  editObjects,
-  type Scope,
-} from '../project/edit-objects';
+import { changeFitOptions, chooseShape, editObjects, type Scope } from '../project/edit-objects';
 import { setIncluded } from '../project/edit-points';
+import { changeLayout } from '../project/edit-staking';
 import type { Project } from '../project/project';
 import { now, updateProject } from './project-actions';
 import { rearrange, updateResult, workOnProject } from './result-actions';
@@ -46,7 +41,7 @@ export function applyRemedy(remedy: Remedy): void {
     case 'options':
       return updateResult((project) => changeFitOptions(project, remedy.scope, remedy.change));
     case 'prefix':
-      return updateProject((project) => changeSetOut(project, remedy.scope, { prefix: remedy.prefix }));
+      return updateProject((project) => changeLayout(project, remedy.scope, { prefix: remedy.prefix }));
     case 'match':
       return updateProject((project) =>
         editObjects(project, remedy.scope, () => ({ scheduleRow: remedy.row })),

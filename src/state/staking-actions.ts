@@ -82,17 +82,22 @@ async function isAccepted(reading: PointsRead, { layout }: Stakeout): Promise<bo
 }
 
 /** An instrument's file holds its stations too. Null for Cancel. */
-async function wantedAmong(shots: readonly NamedPoint[], stakeout: Stakeout): Promise<readonly NamedPoint[] | null> {
+async function wantedAmong(
+  shots: readonly NamedPoint[],
+  stakeout: Stakeout,
+): Promise<readonly NamedPoint[] | null> {
   const far = shots.filter((shot) => isFar(stakeout, shot));
   if (far.length === 0 || far.length === shots.length) return shots;
   const choice = await ask(CHECK.someFar(far.length, labelsOf(far)));
-  return choice && (choice === 'all' ? shots : shots.filter((shot) => !isFar(stakeout, shot)));
+  if (choice === null) return null;
+  return choice === 'all' ? shots : shots.filter((shot) => !isFar(stakeout, shot));
 }
 
 /** Resolves with whether any shot was added. */
 export async function addChecks(shown: Stakeout, source: Source | null): Promise<boolean> {
   const { project } = shown;
-  const reading = source && (await readAsking<PointsRead>(CHECK.reading, source.read, assumptionsOf(project)));
+  const reading =
+    source && (await readAsking<PointsRead>(CHECK.reading, source.read, assumptionsOf(project)));
   if (!reading || !(await isAccepted(reading, shown))) return false;
   const shots = await wantedAmong(checkShotsOf(reading, project), shown);
   const stakeout = latest(shown);

@@ -1,5 +1,5 @@
 import Diff from 'lucide-react-native/icons/diff';
-import { createContext, useContext, useEffect, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { NUMBER_WORDS } from '../presentation/words/controls';
 import { Button, ButtonRow, IconButton } from './button';
@@ -7,6 +7,7 @@ import { Text } from './text';
 import { TextField } from './text-field';
 import { SPACE } from './theme';
 import { judgeTyped, withOtherSign, type NumberRule } from './typed-number';
+import { UnsettledFields } from './unsettled';
 
 export type { NumberRule };
 
@@ -22,9 +23,6 @@ const KEYBOARD = Platform.OS === 'android' ? 'numeric' : 'decimal-pad';
 // In a browser, a tap on that key would take the focus from the field and close the pad.
 const KEEP_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() };
 const ERROR_DELAY_MS = 700;
-
-/** Is told the label of each field below it whose text is not in use, and returns what to call when that ends. */
-export const UnsettledFields = createContext<((label: string) => () => void) | null>(null);
 
 interface CommonProps {
   readonly label: string;
@@ -93,10 +91,9 @@ export function NumberField(props: Props): ReactElement {
   }, [problem, draft.text]);
 
   const reportUnsettled = useContext(UnsettledFields);
-  const isUnsettled = problem !== null;
   useEffect(
-    () => (isUnsettled ? reportUnsettled?.(label) : undefined),
-    [isUnsettled, label, reportUnsettled],
+    () => (problem === null ? undefined : reportUnsettled?.({ label, text: draft.text, problem })),
+    [problem, draft.text, label, reportUnsettled],
   );
 
   function change(text: string, isCertain = false): void {

@@ -10,10 +10,13 @@ import { Scrim } from './scrim';
 import { PinnedText, Text } from './text';
 import { COLUMN, SPACE, useColors } from './theme';
 import { UndoBar, UndoOnOffer } from './undo-bar';
+import { UnsettledFields, useUnsettled } from './unsettled';
 
 interface Props {
   readonly title: string;
   readonly onClose: () => void;
+  /** In place of `onClose`, once the user has agreed to lose a number that was not settled. */
+  readonly onDiscard?: () => void;
   /** Takes the full height and leaves the scrolling to a list inside. */
   readonly holdsList?: boolean;
   readonly footer?: ReactNode;
@@ -21,15 +24,19 @@ interface Props {
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, holdsList, footer, children }: Props): ReactElement {
+export function Sheet({ title, onClose, onDiscard, holdsList, footer, children }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const undo = useContext(UndoOnOffer);
   const [undoBeforeOpening] = useState(undo);
+  const unsettled = useUnsettled();
+  const close = (): void => unsettled.leave(onClose, onDiscard);
   useEffect(() => Keyboard.dismiss(), []);
+  const content = <UnsettledFields value={unsettled.note}>{children}</UnsettledFields>;
   return (
-    <Layer onClose={onClose}>
-      <Scrim onPress={onClose} />
+    <Layer onClose={close}>
+      {unsettled.question}
+      <Scrim onPress={close} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -53,13 +60,13 @@ export function Sheet({ title, onClose, holdsList, footer, children }: Props): R
                 {title}
               </Text>
             </PinnedText>
-            <IconButton icon={X} label={CONTROLS.close} tone="secondary" onPress={onClose} />
+            <IconButton icon={X} label={CONTROLS.close} tone="secondary" onPress={close} />
           </View>
           {holdsList ? (
-            <View style={styles.tall}>{children}</View>
+            <View style={styles.tall}>{content}</View>
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+              {content}
             </ScrollView>
           )}
           {undo && undo !== undoBeforeOpening && <UndoBar {...undo} />}

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useState, type ReactElement } from 'react';
+import { createContext, useCallback, useContext, useState, type ReactElement } from 'react';
 import { NUMBER_WORDS } from '../presentation/words/controls';
 import { Dialog } from './dialog';
 
@@ -26,10 +26,18 @@ interface Unsettled {
 export function useUnsettled(): Unsettled {
   const [fields, setFields] = useState<readonly UnsettledField[]>([]);
   const [waiting, setWaiting] = useState<{ readonly go: () => void } | null>(null);
-  const note = useCallback<Note>((field) => {
-    setFields((all) => [...all, field]);
-    return () => setFields((all) => all.filter((each) => each !== field));
-  }, []);
+  const noteAbove = useContext(UnsettledFields);
+  const note = useCallback<Note>(
+    (field) => {
+      const endAbove = noteAbove?.(field);
+      setFields((all) => [...all, field]);
+      return () => {
+        endAbove?.();
+        setFields((all) => all.filter((each) => each !== field));
+      };
+    },
+    [noteAbove],
+  );
   const typed = fields.find(({ text }) => text.trim() !== '');
   function answer(key: string | null): void {
     setWaiting(null);

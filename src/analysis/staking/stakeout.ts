@@ -71,6 +71,14 @@ const stakeouts = memoize((project: Project) =>
 
 export const stakeoutOf = (project: Project, layout: Layout): Stakeout => stakeouts(project)(layout);
 
+/** The subject's circles that have ticks or check shots. */
+export function stakedIn({ project, designCircle, rings, shells }: Subject): Stakeout[] {
+  const layouts: Layout[] = designCircle ? [designCircle] : fittedOnly([...rings, ...shells]);
+  return layouts
+    .filter(({ ring }) => stakesOf(project, ring.id).length > 0)
+    .map((layout) => stakeoutOf(project, layout));
+}
+
 /** Adds ticks or check shots to a layout's own. */
 export function withStakes(
   project: Project,
@@ -85,7 +93,7 @@ export function withStakes(
   });
 }
 
-export function noStakes(layout: Layout): Stakes {
+function noStakes(layout: Layout): Stakes {
   const { center, radius } = 'fit' in layout ? layout.fit : layout.setOut.base;
   return { of: layout.ring.id, center, radius, ticks: [], checks: [] };
 }

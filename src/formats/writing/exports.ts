@@ -1,9 +1,11 @@
+import { stakeoutOf } from '../../analysis/staking/stakeout';
 import type { Subject } from '../../analysis/subject';
 import { atOnce, type Steps } from '../../math/steps';
 import { present, type Statement } from '../../presentation/facts';
 import { createFormat } from '../../presentation/format';
 import { instrumentFailureStatement } from '../../presentation/instrument-files';
 import { NO_SECOND_CIRCLE } from '../../presentation/ring/set-out-facts';
+import { stakeoutTable } from '../../presentation/staking/stake-facts';
 import { ringTable } from '../../presentation/tables/ring-table';
 import { partTitle } from '../../presentation/titles';
 import {
@@ -37,6 +39,8 @@ const KINDS = {
   courses: ['courses', 'csv', 'text/csv'],
   stations: ['stations', 'csv', 'text/csv'],
   holes: ['holes', 'csv', 'text/csv'],
+  polar: ['polar values', 'csv', 'text/csv'],
+  checks: ['as staked', 'csv', 'text/csv'],
   gsi: ['set-out', 'gsi', 'text/plain'],
   sdr: ['set-out', 'sdr', 'text/plain'],
   dxf: ['drawing', 'dxf', 'application/dxf'],
@@ -61,7 +65,9 @@ function* contentOf(kind: ExportKind, subject: Subject, settings: Settings): Ste
     case 'results':
       return `${yield* resultsText(subject, settings)}\n`;
     case 'csv':
-      return yield* pointsCsv(subject, format);
+      return yield* subject.designCircle
+        ? tableCsv(stakeoutTable(stakeoutOf(project, subject.designCircle), format))
+        : pointsCsv(subject, format);
     case 'rings':
       return yield* tableCsv(ringTable(subject, format));
     case 'objects':
@@ -93,7 +99,8 @@ export function* writeExportInSteps(kind: ExportKind, subject: Subject, settings
   const written = yield* contentOf(kind, subject, settings);
   if (typeof written !== 'string' && !written.ok)
     return { ok: false, problem: instrumentFailureStatement(written.failure) };
-  const [suffix, extension, mimeType] = KINDS[kind];
+  const [usual, extension, mimeType] = KINDS[kind];
+  const suffix = kind === 'csv' && subject.designCircle ? 'set-out' : usual;
   const part = partTitle(subject).replace(/^./, (letter) => letter.toLowerCase());
   const name = safeFileName(present([subject.project.name.slice(0, 40), part, suffix]).join(' '), extension);
   return {

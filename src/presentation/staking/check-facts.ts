@@ -61,7 +61,8 @@ export function moveOf({ project, layout }: Stakeout, check: Check, format: Form
     sentence: `Move ${steps.join(', ')}${turn && isSteep ? ` (${viewOf(layout)})` : ''} to ${nearest.label}`,
     note: sentences(
       `In is towards the centre, and clockwise is ${viewOf(layout)}.`,
-      Math.abs(circle.normal.z) < LEVEL_ABOVE && `The move ${axial[along > 0 ? 1 : 0]} is square to the circle.`,
+      Math.abs(circle.normal.z) < LEVEL_ABOVE &&
+        `The move ${axial[along > 0 ? 1 : 0]} is square to the circle.`,
       gridSteps.length > 0 && `On the grid, that makes ${gridSteps.join(', ')}.`,
     ),
   };

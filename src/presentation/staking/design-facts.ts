@@ -1,7 +1,7 @@
 import { axisOfCircle, type DesignProblem, type PlacedCircle } from '../../analysis/staking/design-circle';
 import type { Project } from '../../project/project';
 import type { DesignCircle } from '../../project/staking';
-import { present, type Fact, type FactSection, type Statement } from '../facts';
+import { present, type Fact, type FactSection, type Headline, type Statement } from '../facts';
 import type { Format } from '../format';
 import { positionFacts } from '../ring/circle-facts';
 
@@ -31,7 +31,7 @@ export function designProblemStatement(problem: DesignProblem, range = ''): Stat
   };
 }
 
-export const axisDoubt = ({ axis, isAxisUnsure }: PlacedCircle, format: Format): Statement | null =>
+const axisDoubt = ({ axis, isAxisUnsure }: PlacedCircle, format: Format): Statement | null =>
   axis && isAxisUnsure
     ? {
         tone: 'caution',
@@ -40,7 +40,10 @@ export const axisDoubt = ({ axis, isAxisUnsure }: PlacedCircle, format: Format):
       }
     : null;
 
-export function designCircleFacts({ setOut: { base }, facing, axis }: PlacedCircle, format: Format): FactSection {
+export function designCircleFacts(
+  { setOut: { base }, facing, axis }: PlacedCircle,
+  format: Format,
+): FactSection {
   return {
     title: 'Design',
     facts: present<Fact>([
@@ -57,3 +60,21 @@ export function designCircleFacts({ setOut: { base }, facing, axis }: PlacedCirc
     ]),
   };
 }
+
+export function designHeadline(circle: PlacedCircle, format: Format): Headline {
+  const doubts = present([axisDoubt(circle, format)]);
+  const answer = {
+    label: 'Design radius',
+    value: format.length(circle.setOut.base.radius),
+    figure: 'radius',
+  } as const;
+  return { leading: [], answer, isDoubtful: false, following: doubts, carried: doubts };
+}
+
+export const designMethod = ({ axis }: PlacedCircle, format: Format): FactSection => ({
+  title: 'Method',
+  facts: [
+    { label: 'Circle', value: `${axis ? 'Square to the design axis' : 'As designed'}; nothing was fitted` },
+    { label: 'Units', value: `${format.unit}; ${format.axisNames.join(', ')}` },
+  ],
+});

@@ -72,7 +72,12 @@ export const POLAR_NOTE =
   "The angle is clockwise from the backsight, and the distance is horizontal. The height difference counts from the station's own height.";
 
 export function polarColumns(setup: Setup, format: Format): Column<Vec>[] {
-  const column = (name: string, key: keyof Polar, print: Column<Vec>['print'], csvUnit: string): Column<Vec> => ({
+  const column = (
+    name: string,
+    key: keyof Polar,
+    print: Column<Vec>['print'],
+    csvUnit: string,
+  ): Column<Vec> => ({
     name,
     csvUnit,
     print,

@@ -38,12 +38,17 @@ export function pointFigures(
   format: Format,
 ): Record<'large' | 'beside' | 'rest', Fact[]> {
   const point = layout.setOut.points[index];
-  const coordinates = format.coordinates(point).map((value, axis) => ({ label: format.axisNames[axis], value }));
+  const coordinates = format
+    .coordinates(point)
+    .map((value, axis) => ({ label: format.axisNames[axis], value }));
   if (!setup) return { large: coordinates, beside: [], rest: [] };
   const { angleDeg, bearingDeg, distance: reach, dz } = polarOf(setup, point);
   return {
     large: [
-      { label: 'Angle from the backsight', value: angleDeg === null ? ON_STATION : format.direction(angleDeg) },
+      {
+        label: 'Angle from the backsight',
+        value: angleDeg === null ? ON_STATION : format.direction(angleDeg),
+      },
       { label: 'Horizontal distance', value: format.length(reach) },
     ],
     beside: present([
@@ -83,7 +88,10 @@ export interface Leftover extends Statement {
 export function movedTicks({ layout, leftBehind }: Stakeout, format: Format): Leftover | null {
   if (leftBehind.length === 0) return null;
   const byName = new Map(layout.setOut.points.map((point) => [point.label, point]));
-  const most = leftBehind.reduce((far, tick) => Math.max(far, distance(tick, byName.get(tick.label) ?? tick)), 0);
+  const most = leftBehind.reduce(
+    (far, tick) => Math.max(far, distance(tick, byName.get(tick.label) ?? tick)),
+    0,
+  );
   const isOne = leftBehind.length === 1;
   const howFar = most > 0 ? `, ${isOne ? '' : 'up to '}${format.small(most)} away` : '';
   return {

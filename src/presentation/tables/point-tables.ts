@@ -1,12 +1,13 @@
-import type { FittedRing, RingResult } from '../../analysis/evaluation';
+import type { RingResult } from '../../analysis/evaluation';
+import type { Layout } from '../../analysis/staking/stakeout';
 import { allIndexes, includedIndexes } from '../../math/cloud';
 import { memoize } from '../../math/memoize';
 import type { Vec } from '../../math/vector';
-import { KINDS } from '../../project/kinds';
 import type { SurveyPoint } from '../../project/project';
 import { present } from '../facts';
 import { inResidualUnit, type Format } from '../format';
 import { outOfPlaneName, referenceOf, remarkOn } from '../ring/point-remarks';
+import { wordsOf } from '../ring/set-out-facts';
 import { coordinateColumns, tableOf, type Column, type Table } from './table';
 import { worstFirst } from './worst-first';
 
@@ -91,11 +92,11 @@ export const looseTable = (loose: readonly SurveyPoint[], format: Format): Table
     }),
   });
 
-export const divisionTable = ({ setOut, object }: FittedRing, format: Format): Table =>
+export const divisionTable = (layout: Layout, format: Format): Table =>
   tableOf({
-    title: KINDS[object.kind].words.divisionPoints,
+    title: wordsOf(layout).divisionPoints,
     nameHeading: 'ID',
-    items: setOut.points,
+    items: layout.setOut.points,
     columns: coordinateColumns((point: Vec) => point, format, true),
     describe: ({ label }, key) => ({ key, name: label }),
   });

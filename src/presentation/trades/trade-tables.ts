@@ -2,19 +2,22 @@ import { narrowed, type Subject } from '../../analysis/subject';
 import { hasSection, type TradeSection } from '../../project/kinds';
 import { present, type Statement } from '../facts';
 import type { Format } from '../format';
+import { isStakeFile, STAKE_FILES, stakeTables } from '../staking/stake-files';
 import type { Table } from '../tables/table';
 import { partTitle } from '../titles';
 import { levelListResult } from './level-list';
 import { tradeFigure } from './trade-figures';
 
 /** The figures that have a table, which is also a CSV file. */
-export const TRADE_FILES = {
+const FIGURE_FILES = {
   settlement: { label: 'Settlement as CSV', detail: 'Elevation, U and S at each station' },
   plumbness: { label: 'Plumbness as CSV', detail: 'The top of the wall from its foot, at each station' },
   courses: { label: 'Courses as CSV', detail: 'The roundness of each course' },
   stations: { label: 'Stations as CSV', detail: 'The radial deviation of each course at each station' },
   holes: { label: 'Bolt holes as CSV', detail: 'Radial and tangential error, and true position' },
 } satisfies Partial<Record<TradeSection, object>>;
+
+export const TRADE_FILES = { ...FIGURE_FILES, ...STAKE_FILES };
 
 type TradeFile = keyof typeof TRADE_FILES;
 
@@ -26,6 +29,7 @@ export interface PartTable {
 
 /** The subject's own table or, where it has none, those of its objects or rings. */
 export function tradeTables(name: TradeFile, subject: Subject, format: Format): PartTable[] {
+  if (isStakeFile(name)) return stakeTables(name, subject, format);
   const { levelList, ring, object, objects } = subject;
   const figure =
     levelList && name === 'settlement'

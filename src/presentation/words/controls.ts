@@ -12,5 +12,10 @@ export const NUMBER_WORDS = {
   notWhole: (least: number, most: number): string => `Enter a whole number from ${least} to ${most}.`,
   whichOf: (meanings: readonly number[]): string => `Do you mean ${meanings.join(' or ')}?`,
   stillUsing: (value: string): string => `Still using ${value}.`,
+  discard: ({ label, text, problem }: Record<'label' | 'text' | 'problem', string>) => ({
+    title: 'Discard what you typed?',
+    detail: `“${text}” under ${label} is not in use yet. ${problem} Cancel takes you back to it.`,
+    choices: [{ key: 'discard', label: 'Discard', destructive: true }],
+  }),
   changeSign: (label: string): string => `Change the sign of ${label}`,
 };

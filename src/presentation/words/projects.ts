@@ -37,6 +37,7 @@ interface Listed {
   readonly updatedAt: string;
   readonly pointCount: number;
   readonly levelCount?: number;
+  readonly designCircleCount?: number;
   readonly ringCount: number;
   readonly objectCount: number;
   readonly kind: Kind | null;
@@ -51,13 +52,19 @@ function resultOf({ ringCount, objectCount, kind, computed, radius }: Listed, fo
   return computed ? 'fit needs checking' : 'not computed';
 }
 
+function contentsOf(listed: Listed, format: Format): string[] {
+  const { pointCount, levelCount, designCircleCount } = listed;
+  const others = present([
+    levelCount && countOf(levelCount, 'tank level'),
+    designCircleCount && countOf(designCircleCount, 'design circle'),
+  ]);
+  return pointCount === 0 && others.length > 0
+    ? others
+    : [countOf(pointCount, 'point'), resultOf(listed, format)];
+}
+
 export const projectDetail = (listed: Listed, format: Format): string =>
   present([
     present([listed.job, listed.site]).join(' · '),
-    [
-      ...(listed.levelCount && listed.pointCount === 0
-        ? [countOf(listed.levelCount, 'tank level')]
-        : [countOf(listed.pointCount, 'point'), resultOf(listed, format)]),
-      formatDate(listed.updatedAt),
-    ].join(' · '),
+    [...contentsOf(listed, format), formatDate(listed.updatedAt)].join(' · '),
   ]).join('\n');

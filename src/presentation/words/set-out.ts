@@ -3,7 +3,7 @@ import { countOf, grouped, type Format } from '../format';
 export const SET_OUT = {
   title: 'Set out',
   offset: 'Offset',
-  tooLong: (most: number): string => `Enter a length of at most ${grouped(most)}.`,
+  tooLarge: (most: number): string => `Enter a number of at most ${grouped(most)}.`,
   flip: 'Flip',
   flipDetail: (hasEnds: boolean): string =>
     hasEnds

@@ -1,5 +1,5 @@
-import type { DesignCircle } from '../../project/staking';
-import { MAX_DESIGN_CIRCLES, MAX_STAKES } from '../../project/staking';
+import type { LineIssue } from '../../project/project';
+import { MAX_DESIGN_CIRCLES, MAX_STAKES, type DesignCircle } from '../../project/staking';
 import { present, type Statement } from '../facts';
 import { countOf, grouped, type Format } from '../format';
 
@@ -53,6 +53,7 @@ export const DESIGN_CIRCLE = {
   chainage: 'Chainage',
   axis: 'Design axis',
   name: 'Name',
+  optional: 'Optional',
   next: 'Set out',
   delete: 'Delete this circle',
   deleted: (hasStakes: boolean): string =>
@@ -92,24 +93,19 @@ export const STAKE = {
   onNoObject: 'On no object',
   setAside: 'Set aside',
   optional: 'Optional',
-  angles: {
-    label: 'Angles in',
-    options: [
-      { value: 'deg', label: 'Deg, min, sec' },
-      { value: 'gon', label: 'Gon' },
-    ],
-  },
-  polar: 'Polar values',
+  angles: 'Angles in',
+  polar: (format: Format): string => `Polar values, lengths in ${format.unit}`,
   clearSetup: 'Clear station and backsight',
   clearedSetup: 'Cleared the station and the backsight',
   start: 'Stake out',
-  giveStation: 'Give a station, for angles and distances',
   choosePoint: 'Go to a point',
-  goTo: (label: string): string => `${label}, go to another point`,
+  goTo: (label: string, tally: string): string => `${label} ${tally}, go to another point`,
   coordinates: 'Coordinates',
   previous: 'Previous',
   next: 'Next',
   staked: 'Staked',
+  clearTicks: 'Clear the ticks',
+  clearedTicks: 'Cleared the ticks',
   forget: 'Forget them',
   forgot: 'Forgot what was staked there',
   lastCheck: (label: string): string => `Check shot ${label}`,
@@ -132,6 +128,7 @@ export const CHECK = {
   deleted: (count: number): string => `Deleted ${countOf(count, 'check shot')}`,
   added: (count: number): string => `Added ${countOf(count, 'check shot')}`,
   noShot: 'No shot could be read',
+  atLine: ({ line, text }: LineIssue, reason: string): string => `Line ${line} reads “${text}”. ${reason}`,
   unread: (count: number): string => `${countOf(count, 'line')} could not be read`,
   goOn: (count: number): string => `Check ${countOf(count, 'shot')}`,
   noHeights: {
@@ -142,17 +139,14 @@ export const CHECK = {
     title: 'Target offsets are not applied to check shots',
     detail: 'Each shot is taken as the mark itself.',
   },
-  someFar: (far: number, names: string): Message => ({
+  someFar: (far: number, names: string) => ({
     title: `${countOf(far, 'shot')} ${far === 1 ? 'is' : 'are'} far from the circle`,
-    detail: `${names} may be stations, or shots on something else.`,
+    detail: `${names} may be ${far === 1 ? 'a station, or a shot' : 'stations, or shots'} on something else.`,
+    choices: [
+      { key: 'near', label: `Leave ${far === 1 ? 'it' : 'them'} out` },
+      { key: 'all', label: 'Check all' },
+    ],
   }),
-  leaveOut: 'Leave out the far shots',
-  keepAll: 'Check all',
-  discard: {
-    title: 'Discard what you typed?',
-    detail: 'It has not been checked.',
-    choices: [{ key: 'discard', label: 'Discard', destructive: true }],
-  },
 };
 
 export const tooManyStakes = (list: keyof typeof MAX_STAKES): Message => ({
@@ -162,5 +156,6 @@ export const tooManyStakes = (list: keyof typeof MAX_STAKES): Message => ({
 
 export const PROJECT_FULL: Message = {
   title: 'This project is full',
-  detail: 'Nothing was added, since it would pass 2 MB. Delete what you no longer need, or start another project.',
+  detail:
+    'Nothing was added, since it would pass 2 MB. Delete what you no longer need, or start another project.',
 };

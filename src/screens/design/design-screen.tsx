@@ -5,7 +5,11 @@ import { stakesOf } from '../../analysis/staking/owners';
 import { subjectOf } from '../../analysis/subject';
 import { sentenceOf } from '../../presentation/facts';
 import { headlineOf } from '../../presentation/headline';
-import { chainageRange, designCircleFacts, designProblemStatement } from '../../presentation/staking/design-facts';
+import {
+  chainageRange,
+  designCircleFacts,
+  designProblemStatement,
+} from '../../presentation/staking/design-facts';
 import { EXPORT } from '../../presentation/words/export';
 import { DESIGN_CIRCLE, designCircleTitle, STAKE } from '../../presentation/words/staking';
 import { designCircleOf, isDesignCircle, withoutDesignCircle } from '../../project/edit-staking';
@@ -66,7 +70,12 @@ export function DesignScreen({ project }: { readonly project: Project }): ReactE
       />
     ),
     export: subject && (
-      <Button kind="filled" icon={FileText} label={EXPORT.pdf} onPress={() => void saveExport('html', subject)} />
+      <Button
+        kind="filled"
+        icon={FileText}
+        label={EXPORT.pdf}
+        onPress={() => void saveExport('html', subject)}
+      />
     ),
   };
   return (

@@ -3,8 +3,12 @@ import { UNIT_SYMBOLS } from '../../presentation/format';
 import { ORDER_CHOICES } from '../../presentation/input';
 import { POINTS } from '../../presentation/words/points';
 import type { AxisOrder } from '../../project/axis-order';
+import type { Project } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
+import { changeAxisOrder, changeUnit } from '../../state/coordinate-actions';
+import { useFormat } from '../../state/hooks';
 import { SegmentsRow } from '../../ui/choice';
+import { Disclosure } from '../../ui/disclosure';
 
 const UNITS = (Object.keys(UNIT_SYMBOLS) as LengthUnit[]).map((value) => ({
   value,
@@ -24,3 +28,13 @@ export const UnitField = (props: Props<LengthUnit>): ReactElement => (
 export const OrderField = (props: Props<AxisOrder>): ReactElement => (
   <SegmentsRow label={POINTS.order} options={ORDER_CHOICES} {...props} />
 );
+
+export function UnitAndOrder({ project }: { readonly project: Project }): ReactElement {
+  const format = useFormat(project);
+  return (
+    <Disclosure label={POINTS.unitAndOrder} summary={POINTS.unitAndOrderSummary(format, project.unit)}>
+      <OrderField value={project.axisOrder} onChange={(order) => void changeAxisOrder(project, order)} />
+      <UnitField value={project.unit} onChange={(unit) => void changeUnit(project, unit)} />
+    </Disclosure>
+  );
+}

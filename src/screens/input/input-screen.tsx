@@ -4,25 +4,25 @@ import { present } from '../../presentation/facts';
 import { plainFitStatement } from '../../presentation/headline';
 import { POINTS } from '../../presentation/words/points';
 import { TABLES } from '../../presentation/words/results';
+import { DESIGN_CIRCLE } from '../../presentation/words/staking';
 import { hasCurrentResult } from '../../project/staleness';
-import { changeAxisOrder, changeUnit } from '../../state/coordinate-actions';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
 import { countIncluded, setIncluded } from '../../project/edit-points';
 import type { Project, SurveyPoint } from '../../project/project';
 import { Checkbox } from '../../ui/checkbox';
-import { Disclosure } from '../../ui/disclosure';
 import { Group, Heading } from '../../ui/group';
 import { Stacked } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { TableHead, TableRow } from '../../ui/table';
+import { DesignCircles } from '../design/design-entry';
 import { LevelsEntry } from '../levels/levels-entry';
 import { Statements } from '../results/statement-view';
 import { useCoordinateLayout } from '../shared/coordinate-layout';
 import { PageList } from '../shared/page-list';
 import { goBack } from '../shared/routes';
 import { ComputeBar } from './compute-bar';
-import { OrderField, UnitField } from './coordinate-fields';
+import { UnitAndOrder } from './coordinate-fields';
 import { FindBar } from './find-bar';
 import { IssueList } from './issue-list';
 import { MatchActions } from './match-actions';
@@ -73,14 +73,9 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
         {issues.length > 0 && <IssueList issues={issues} onCorrect={(issue) => setEditing({ issue })} />}
         <OptionsInForce project={project} />
         <Group>
-          <Disclosure label={POINTS.unitAndOrder} summary={POINTS.unitAndOrderSummary(format, project.unit)}>
-            <OrderField
-              value={project.axisOrder}
-              onChange={(order) => void changeAxisOrder(project, order)}
-            />
-            <UnitField value={project.unit} onChange={(unit) => void changeUnit(project, unit)} />
-          </Disclosure>
+          <UnitAndOrder project={project} />
         </Group>
+        <DesignCircles project={project} offer={points.length === 0 && DESIGN_CIRCLE.entry} />
         <LevelsEntry project={project} />
         {points.length > 0 && (
           <Heading>{POINTS.tally(points.length, countIncluded(points), matches?.length ?? null)}</Heading>

@@ -102,6 +102,7 @@ export function PointEditor({ project, point, issue, onClose }: Props): ReactEle
     <Sheet
       title={point ? POINT.title(point.label) : issue ? POINTS.line(issue.line) : EDITOR.newPoint}
       onClose={() => void leave()}
+      onDiscard={onClose}
       footer={footer}
     >
       {issue && (

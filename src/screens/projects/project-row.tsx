@@ -4,14 +4,17 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { projectDetail, PROJECTS } from '../../presentation/words/projects';
+import { DESIGN_CIRCLE } from '../../presentation/words/staking';
 import { ask } from '../../state/feedback';
 import { useFormat, useStored } from '../../state/hooks';
 import { deleteProject, duplicateProject, shareProjects } from '../../state/library-actions';
-import type { State } from '../../state/store';
+import { loadProject } from '../../state/project-actions';
+import { store, type State } from '../../state/store';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { SPACE, useColors } from '../../ui/theme';
+import { openNewDesignCircle } from '../design/design-entry';
 import { openProject } from '../shared/routes';
 
 export type Summary = NonNullable<State['summaries']>[number];
@@ -19,6 +22,7 @@ export type Summary = NonNullable<State['summaries']>[number];
 const MENU = [
   { key: 'rename', label: PROJECTS.rename },
   { key: 'duplicate', label: PROJECTS.duplicate },
+  { key: 'design', label: DESIGN_CIRCLE.another },
   { key: 'share', label: PROJECTS.share },
   { key: 'delete', label: PROJECTS.delete, destructive: true },
 ] as const;
@@ -30,10 +34,16 @@ interface Props {
   readonly onRename: (summary: Summary) => void;
 }
 
+async function addDesignCircle(id: string): Promise<void> {
+  await loadProject(id);
+  if (store.project?.id === id) openNewDesignCircle(store.project);
+}
+
 async function showMenu({ summary, onRename }: Props): Promise<void> {
   const choice = await ask({ title: summary.name, choices: MENU });
   if (choice === 'rename') onRename(summary);
   if (choice === 'duplicate') await duplicateProject(summary.id);
+  if (choice === 'design') await addDesignCircle(summary.id);
   if (choice === 'share') await shareProjects([summary.id], summary.name);
   if (choice === 'delete') await deleteProject(summary);
 }

@@ -13,6 +13,7 @@ import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Segments } from '../../ui/choice';
 import { Page } from '../../ui/page';
 import { Screen } from '../../ui/screen';
+import { DesignRings } from '../design/design-entry';
 import { OptionsGroup } from '../options/options-group';
 import { PointSheet } from '../plots/point-sheet';
 import type { SubjectProps } from '../shared/project-gate';
@@ -73,6 +74,7 @@ export function ResultsScreen({ subject }: SubjectProps): ReactElement {
             )}
             {!ring && <TradeFigures subject={subject} tab="form" onOpenPoint={setPointId} />}
             <TableView table={looseTable(loose, format)} testID="loose-row" onOpen={setPointId} />
+            <DesignRings subject={subject} />
             <OptionsGroup subject={subject} />
           </>
         ) : (

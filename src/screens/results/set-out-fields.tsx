@@ -1,49 +1,49 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactElement } from 'react';
-import type { FittedRing } from '../../analysis/evaluation';
 import { MAX_SET_OUT_LENGTH } from '../../analysis/set-out';
+import type { Layout } from '../../analysis/staking/stakeout';
 import { capitalised, type Format } from '../../presentation/format';
 import { setOutSummary } from '../../presentation/option-summaries';
-import { offsetNote, standardStart, startNote } from '../../presentation/ring/set-out-facts';
+import { offsetNote, standardStart, startNote, wordsOf } from '../../presentation/ring/set-out-facts';
 import { SET_OUT } from '../../presentation/words/set-out';
-import { changeSetOut, flip } from '../../project/edit-objects';
-import { KINDS } from '../../project/kinds';
+import { changeLayout, flipLayout } from '../../project/edit-staking';
 import { MAX_PARTS, MIN_PARTS, type SetOutOptions } from '../../project/objects';
 import { updateProject } from '../../state/project-actions';
 import { CheckboxRow } from '../../ui/checkbox';
 import { SegmentsRow } from '../../ui/choice';
 import { Disclosure } from '../../ui/disclosure';
 import { Group } from '../../ui/group';
-import { NumberField, positive, wholeBetween, type NumberRule } from '../../ui/number-field';
+import { NumberField, positive, wholeBetween } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import { TextField } from '../../ui/text-field';
 import { saveNow } from '../options/for-all';
 import { Chooser } from '../shared/chooser';
+import { atMost } from '../stake/position-fields';
 
 const MAX_PREFIX_LENGTH = 12;
 const MAX_FIRST_NUMBER = 99_999_999;
 
-const inRange: NumberRule = (value) =>
-  Math.abs(value) <= MAX_SET_OUT_LENGTH ? null : SET_OUT.tooLong(MAX_SET_OUT_LENGTH);
+const inRange = atMost(MAX_SET_OUT_LENGTH);
 
 export function SetOutFields({
   result,
   format,
 }: {
-  readonly result: FittedRing;
+  readonly result: Layout;
   readonly format: Format;
 }): ReactElement {
   const { id, setOut: options } = result.ring;
   const { circle, startPoint, endPoint, hasNorth } = result.setOut;
-  const { designRadius } = result.design;
-  const { holeCount } = result.object.design;
-  const { words } = KINDS[result.object.kind];
+  const fitted = 'fit' in result ? result : null;
+  const designRadius = fitted?.design.designRadius;
+  const holeCount = fitted?.object.design.holeCount ?? null;
+  const words = wordsOf(result);
   const [choosingStart, setChoosingStart] = useState(false);
   const { startFrom } = options;
   const type = (change: Partial<SetOutOptions>): void =>
-    updateProject((project) => changeSetOut(project, id, change), 'soon');
+    updateProject((project) => changeLayout(project, id, change), 'soon');
   const choose = (change: Partial<SetOutOptions>): void =>
-    updateProject((project) => changeSetOut(project, id, change));
+    updateProject((project) => changeLayout(project, id, change));
 
   return (
     <>
@@ -63,7 +63,7 @@ export function SetOutFields({
           tone="tint"
           label={SET_OUT.flip}
           detail={SET_OUT.flipDetail(endPoint !== null)}
-          onPress={() => updateProject((project) => flip(project, id))}
+          onPress={() => updateProject((project) => flipLayout(project, id))}
         />
         <NumberField
           optional
@@ -115,7 +115,7 @@ export function SetOutFields({
             options={[
               { value: 'default', label: capitalised(standardStart(result, format)) },
               ...(hasNorth ? [{ value: 'north', label: SET_OUT.north } as const] : []),
-              { value: 'point', label: SET_OUT.aPoint },
+              ...(fitted ? [{ value: 'point', label: SET_OUT.aPoint } as const] : []),
             ]}
             value={typeof startFrom === 'object' ? 'point' : startFrom}
             onChange={(start) => (start === 'point' ? setChoosingStart(true) : choose({ startFrom: start }))}
@@ -156,10 +156,10 @@ export function SetOutFields({
           />
         </Disclosure>
       </Group>
-      {choosingStart && (
+      {choosingStart && fitted && (
         <Chooser
           title={SET_OUT.chooseStart}
-          choices={result.points.map(({ id: key, label, code }) => ({
+          choices={fitted.points.map(({ id: key, label, code }) => ({
             key,
             label,
             value: code ?? undefined,

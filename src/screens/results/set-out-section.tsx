@@ -1,40 +1,42 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
-import { useCallback, useState, type ReactElement } from 'react';
-import type { FittedRing } from '../../analysis/evaluation';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactElement } from 'react';
+import { stakeoutOf, type Layout } from '../../analysis/staking/stakeout';
 import { pointLines } from '../../formats/delimited/point-lines';
 import { present } from '../../presentation/facts';
 import { setOutPlot } from '../../presentation/plots/set-out-plot';
 import { nameClash, NO_SECOND_CIRCLE, secondCircleFacts } from '../../presentation/ring/set-out-facts';
+import { progressOf } from '../../presentation/staking/stake-facts';
 import { divisionTable } from '../../presentation/tables/point-tables';
 import { SET_OUT } from '../../presentation/words/set-out';
+import { STAKE } from '../../presentation/words/staking';
 import { saveExport } from '../../state/export-actions';
 import { copyText } from '../../state/feedback';
 import { useFormat, useSettings } from '../../state/hooks';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
-import { UnsettledFields } from '../../ui/number-field';
+import { Group } from '../../ui/group';
+import { Row } from '../../ui/row';
+import { UnsettledFields, useUnsettled } from '../../ui/unsettled';
 import { PlotView } from '../plots/plot-view';
 import type { SubjectProps } from '../shared/project-gate';
+import { openPage } from '../shared/routes';
+import { Leftovers } from '../stake/leftovers';
 import { FactGroups } from './fact-group';
 import { SetOutFields } from './set-out-fields';
 import { Statements } from './statement-view';
 import { TableView } from './table-view';
 
-export function SetOutSection({
-  subject,
-  result,
-}: SubjectProps & { readonly result: FittedRing }): ReactElement {
+export function SetOutSection({ subject, result }: SubjectProps & { readonly result: Layout }): ReactElement {
   const format = useFormat(subject.project);
   const settings = useSettings();
   const { points, circle } = result.setOut;
   // A field's error is off the screen by the time that the buttons are on it.
-  const [unsettled, setUnsettled] = useState<readonly string[]>([]);
-  const noteUnsettled = useCallback((label: string) => {
-    setUnsettled((labels) => [...labels, label]);
-    return () => setUnsettled((labels) => labels.filter((each) => each !== label));
-  }, []);
-  const isHeld = unsettled.length > 0;
+  const unsettled = useUnsettled();
+  const isHeld = unsettled.labels.length > 0;
+  const stakeout = stakeoutOf(subject.project, result);
+  const { ticks, checks } = stakeout;
   const copy = (): void =>
     void copyText(
       pointLines(points, format, settings),
@@ -42,7 +44,7 @@ export function SetOutSection({
     );
   return (
     <>
-      <UnsettledFields value={noteUnsettled}>
+      <UnsettledFields value={unsettled.note}>
         <SetOutFields result={result} format={format} />
       </UnsettledFields>
       {points.length === 0 ? (
@@ -55,7 +57,7 @@ export function SetOutSection({
             statements={present([nameClash(result, subject.project.survey.points)])}
             subject={subject}
           />
-          {isHeld && <Banner tone="caution" {...SET_OUT.unsettled(unsettled)} />}
+          {isHeld && <Banner tone="caution" {...SET_OUT.unsettled(unsettled.labels)} />}
           <ButtonRow>
             <Button disabled={isHeld} icon={Copy} label={SET_OUT.copy} onPress={copy} />
             <Button
@@ -65,6 +67,24 @@ export function SetOutSection({
               onPress={() => void saveExport('txt', subject)}
             />
           </ButtonRow>
+          <Leftovers stakeout={stakeout} format={format} />
+          {'fit' in result && (
+            <Group>
+              <Row
+                opens
+                icon={LocateFixed}
+                tone="tint"
+                disabled={isHeld}
+                label={STAKE.entry}
+                detail={
+                  ticks.size + checks.length > 0
+                    ? STAKE.tally(progressOf(stakeout), checks.length)
+                    : STAKE.entryDetail
+                }
+                onPress={() => openPage(subject.project.id, 'stake', result.ring.id)}
+              />
+            </Group>
+          )}
           <TableView table={divisionTable(result, format)} testID="division-point" />
         </>
       )}

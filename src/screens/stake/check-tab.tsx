@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Check } from '../../analysis/staking/check';
 import { unbroken } from '../../presentation/format';
 import { asStakedTable, FAR_SHOT, isFar, moveOf } from '../../presentation/staking/check-facts';
+import type { Table } from '../../presentation/tables/table';
 import { TRADE_FILES } from '../../presentation/trades/trade-tables';
 import { CHECK } from '../../presentation/words/staking';
 import type { NamedPoint } from '../../project/staking';
@@ -32,6 +33,11 @@ const remove = (checks: readonly Check[]): void =>
     checks.map(({ shot }) => shot),
   );
 
+const newestFirst = (table: Table): Table => ({
+  ...table,
+  first: (limit) => table.first(limit).map((place) => table.count - 1 - place),
+});
+
 function MoveCard({ stakeout, format, check }: StakeProps & { readonly check: Check }): ReactElement {
   const { shot, nearest } = check;
   const { steps, sentence, note } = moveOf(stakeout, check, format);
@@ -42,7 +48,12 @@ function MoveCard({ stakeout, format, check }: StakeProps & { readonly check: Ch
     <Group padded>
       <View style={styles.head}>
         <Text variant="strong">{isOn ? CHECK.shot(shot.label) : CHECK.move(shot.label)}</Text>
-        <IconButton icon={Trash} tone="secondary" label={CHECK.delete(shot.label)} onPress={() => remove([check])} />
+        <IconButton
+          icon={Trash}
+          tone="secondary"
+          label={CHECK.delete(shot.label)}
+          onPress={() => remove([check])}
+        />
       </View>
       <View accessible role="group" aria-label={sentence} aria-live="polite" testID="move">
         {steps.map((step) => (
@@ -93,7 +104,11 @@ export function CheckTab({ subject, text, shown, onType, onShow, onAdd, ...props
           style={styles.area}
         />
         <ButtonRow>
-          <Button icon={ClipboardPaste} label={CHECK.paste} onPress={() => void clipboardSource().then(onAdd)} />
+          <Button
+            icon={ClipboardPaste}
+            label={CHECK.paste}
+            onPress={() => void clipboardSource().then(onAdd)}
+          />
           <Button icon={FileText} label={CHECK.load} onPress={() => void fileSource().then(onAdd)} />
         </ButtonRow>
       </Group>
@@ -105,7 +120,11 @@ export function CheckTab({ subject, text, shown, onType, onShow, onAdd, ...props
       />
       {check && (
         <ButtonRow>
-          <Button icon={Download} label={TRADE_FILES.checks.label} onPress={() => void saveExport('checks', subject)} />
+          <Button
+            icon={Download}
+            label={TRADE_FILES.checks.label}
+            onPress={() => void saveExport('checks', subject)}
+          />
           <Button kind="danger" label={CHECK.deleteAll} onPress={() => remove(checks)} />
         </ButtonRow>
       )}

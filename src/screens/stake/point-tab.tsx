@@ -70,7 +70,11 @@ export function PointTab({ stakeout, format, index, onGoTo }: Props): ReactEleme
             {label}
           </LargeText>
           <Icon shape={ChevronDown} tone="setOut" size={24} />
-          <Text variant="label" tone={ticks.size === points.length ? 'good' : 'secondary'} style={styles.tally}>
+          <Text
+            variant="label"
+            tone={ticks.size === points.length ? 'good' : 'secondary'}
+            style={styles.tally}
+          >
             {tally}
           </Text>
         </Touchable>
@@ -155,7 +159,13 @@ export function PointBar({ stakeout, index, onGoTo }: Omit<Props, 'format'>): Re
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs, marginVertical: -SPACE.xs },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    marginVertical: -SPACE.xs,
+  },
   tally: { flexGrow: 1, textAlign: 'right' },
   beside: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   grows: { flexGrow: 1 },

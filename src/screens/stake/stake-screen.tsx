@@ -115,7 +115,9 @@ function OnSite({ subject, stakeout }: SubjectProps & { readonly stakeout: Stake
       footer={!needsNorth && footers[tab]}
     >
       <Page key={tab} ref={page}>
-        <UnsettledFields value={unsettled.note}>{needsNorth ? <NorthQuestion /> : pages[tab]}</UnsettledFields>
+        <UnsettledFields value={unsettled.note}>
+          {needsNorth ? <NorthQuestion /> : pages[tab]}
+        </UnsettledFields>
       </Page>
       {unsettled.question}
     </Screen>

@@ -68,7 +68,9 @@ export function StationTab({ subject, stakeout, format, isHeld, onOpen }: Props)
     set(role, { label, x, y, z }, 'now');
   }
   const clear = (): void =>
-    updateWithUndo(STAKE.clearedSetup, (current) => changeStaking(current, { station: null, backsight: null }));
+    updateWithUndo(STAKE.clearedSetup, (current) =>
+      changeStaking(current, { station: null, backsight: null }),
+    );
   return (
     <>
       {ROLES.map((role) => (
