@@ -196,8 +196,17 @@ const Stored = v.object({
   name: v.string(),
   createdAt: Time,
   updatedAt: Time,
-  details: v.object(v.entriesFromList(JOB_DETAIL_NAMES, v.optional(v.string(), ''))),
-  reportSections: v.optional(v.record(v.string(), v.boolean()), {}),
+  details: v.object({
+    ...v.entriesFromList(JOB_DETAIL_NAMES, v.optional(v.string(), '')),
+    ...v.entriesFromList(['job', 'site', 'surveyor', 'notes'], v.string()),
+  }),
+  reportSections: v.optional(
+    v.pipe(
+      v.custom<Record<string, boolean>>((ticks) => !Array.isArray(ticks)),
+      v.record(v.string(), v.boolean()),
+    ),
+    {},
+  ),
   unit: v.picklist(LENGTH_UNITS),
   axisOrder: v.picklist(['xy', 'eastFirst', 'northFirst']),
   surveys: v.tupleWithRest([Survey], EarlierSurvey),
