@@ -1,6 +1,5 @@
 // Simulated jobs for the trade figures.
-import { planeBasis } from '../src/fitting/basis';
-import { pointOnCircle } from '../src/math/circle';
+import { planeBasis, pointOnCircle } from '../src/math/circle';
 import { gaussian, seededRandom } from '../src/math/random';
 import { DEGREE, UP } from '../src/math/vector';
 

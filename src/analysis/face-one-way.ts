@@ -1,6 +1,6 @@
 import { KEEPS_SIDE } from '../fitting/basis';
-import { covarianceOf } from '../fitting/plane';
 import { cloudOf } from '../math/cloud';
+import { covarianceOf } from '../math/covariance';
 import { jacobiEigen } from '../math/jacobi';
 import { dot, scale, subtract, type Vec } from '../math/vector';
 import { includedOf, pointsByRing } from '../project/edit-points';

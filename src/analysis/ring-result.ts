@@ -1,5 +1,4 @@
 import type { Fit } from '../fitting/fit';
-import { flipFit } from '../fitting/read-fit';
 import { memoize } from '../math/memoize';
 import { hasSection, KINDS } from '../project/kinds';
 import { NO_SHELL_VALUES } from '../project/levels';
@@ -9,6 +8,7 @@ import { boltPatternOf } from './bolt-holes';
 import { compareWithDesign } from './design-comparison';
 import type { FittedRing, RingResult } from './evaluation';
 import type { FittedShots } from './fit-object';
+import { flipFit } from './read-fit';
 import { formOf } from './ring-form';
 import { setOutOn } from './set-out';
 import { profileOfRing, SHOT_NOISE_METRES } from './settlement/of-ring';

@@ -1,10 +1,10 @@
 import type { Fit } from '../fitting/fit';
-import { radiusAt } from '../fitting/read-fit';
 import { angleOnCircle, pointOnCircle, type Circle } from '../math/circle';
 import { add, along, NORTH, type Vec } from '../math/vector';
 import type { Ring, SetOutOptions, Shell } from '../project/objects';
 import type { SurveyPoint } from '../project/project';
 import type { NamedPoint } from '../project/staking';
+import { radiusAt } from './read-fit';
 
 export type DivisionPoint = NamedPoint;
 

@@ -1,8 +1,8 @@
 import { GRID, simulateRing } from '../../test/accuracy/shots';
 import { firstObject, firstRing, fitsOf, formatOf } from '../../test/results';
 import { asText, NOW, projectFromText, withAdded } from '../../test/simulate';
-import { tiltOf } from '../fitting/tilt';
 import { seededRandom } from '../math/random';
+import { tiltOf } from '../math/tilt';
 import { add, NORTH } from '../math/vector';
 import { objectFacts } from '../presentation/object/object-facts';
 import { objectVerdict } from '../presentation/object/object-verdict';

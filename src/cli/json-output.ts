@@ -7,10 +7,10 @@ import {
   type RingResult,
 } from '../analysis/evaluation';
 import type { Lean } from '../analysis/lean';
+import { isAboveThreshold } from '../analysis/read-fit';
 import type { Subject } from '../analysis/subject';
 import type { Verdict } from '../fitting/fit';
-import { isAboveThreshold } from '../fitting/read-fit';
-import { axisDirection, tiltOf } from '../fitting/tilt';
+import { axisDirection, tiltOf } from '../math/tilt';
 import { capitalised } from '../presentation/format';
 import { objectName, shortName } from '../presentation/titles';
 import { includedOf } from '../project/edit-points';

@@ -1,3 +1,4 @@
+import { covarianceOf } from '../math/covariance';
 import { jacobiEigen } from '../math/jacobi';
 import { levenbergMarquardtInSteps } from '../math/levenberg-marquardt';
 import { invert, subMatrix, type NormalEquations } from '../math/linear-solve';
@@ -7,7 +8,6 @@ import { orient } from './basis';
 import { fitCircle, placementScratch, type CircleFit, type CircleModel, type Placement } from './fit-circle';
 import { LIMITS } from './limits';
 import { ALL_UNKNOWNS, fullStep, RADIUS, type Figure, type Fitted } from './model';
-import { covarianceOf } from './plane';
 
 /** What to fit. Any fit is also the task of fitting its points again. */
 export type Task = Pick<Fitted, 'model' | 'cloud' | 'setting'>;

@@ -1,16 +1,5 @@
-import {
-  cross,
-  DEGREE,
-  dot,
-  EAST,
-  length,
-  normalize,
-  NORTH,
-  scale,
-  sideways,
-  UP,
-  type Vec,
-} from '../math/vector';
+import { planeBasis, type Frame } from '../math/circle';
+import { DEGREE, dot, scale, UP, type Vec } from '../math/vector';
 
 /** Below this |nz| the sign of nz is survey noise. */
 const UPRIGHT_BELOW = 0.16;
@@ -19,19 +8,6 @@ const UPRIGHT_SIDE: Vec = { x: Math.sin(7 * DEGREE), y: Math.cos(7 * DEGREE), z:
 
 /** A ring faces its stored side while their cosine is above this. */
 export const KEEPS_SIDE = 0.8;
-
-export interface Frame {
-  readonly normal: Vec;
-  readonly u: Vec;
-  readonly v: Vec;
-}
-
-/** Angles start from +X projected on the plane, or from the crown of an upright ring. */
-export function planeBasis(normal: Vec, upright = false): Frame {
-  const start = sideways(upright ? UP : EAST, normal);
-  const u = normalize(length(start) < 1e-9 ? sideways(NORTH, normal) : start);
-  return { normal, u, v: cross(normal, u) };
-}
 
 /** Chooses the normal's sign: a stored side while the ring still faces it, else up, else the upright rule. */
 export function orient(normal: Vec, side: Vec | null): Frame & { readonly upright: boolean } {

@@ -1,5 +1,5 @@
-import { orient, type Frame } from './basis';
-import type { Circle } from '../math/circle';
+import { orient } from './basis';
+import type { Circle, Frame } from '../math/circle';
 import type { Cloud } from '../math/cloud';
 import { linearise, refine, taubin, type FlatPoints, type Spread } from './flat-circle';
 import { invert, type Matrix } from '../math/linear-solve';

@@ -1,8 +1,8 @@
 import studentQuantile from '@stdlib/stats-base-dists-t-quantile';
 import { EigenvalueDecomposition, Matrix } from 'ml-matrix';
 import { anyDirection, asShots, fitPoints, GRID, noise, simulateRing } from '../../test/accuracy/shots';
-import { planeBasis } from './basis';
-import { axisDirection } from './tilt';
+import { planeBasis } from '../math/circle';
+import { axisDirection } from '../math/tilt';
 import { jacobiEigen } from '../math/jacobi';
 import { levenbergMarquardt } from '../math/levenberg-marquardt';
 import { seededRandom } from '../math/random';

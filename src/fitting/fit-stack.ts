@@ -1,4 +1,5 @@
 import { cloudOf, type Cloud } from '../math/cloud';
+import { medianOf } from '../math/order';
 import { mapInSteps, type Steps } from '../math/steps';
 import { cross, DEGREE, distance, length, scale, sideways, subtract, UP, type Vec } from '../math/vector';
 import { circleFor } from './adjust';
@@ -11,7 +12,6 @@ import type { Fitted, Setting } from './model';
 import { fitPlane } from './plane';
 import { WALL } from './shapes/circle';
 import { solve } from './solve';
-import { medianOf } from './spots';
 import { screen } from './suspects';
 import { chanceOf } from './weigh';
 

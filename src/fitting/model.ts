@@ -1,10 +1,10 @@
-import type { Circle } from '../math/circle';
+import { planeBasis, type Circle } from '../math/circle';
 import { allIndexes, type Cloud } from '../math/cloud';
+import { distancesFrom } from '../math/hoop';
 import type { Matrix } from '../math/linear-solve';
 import type { Vec } from '../math/vector';
-import { planeBasis } from './basis';
 import type { FitContext, FitOptions, PlaneKind, Shape } from './fit';
-import { placementScratch, type CircleFit, type Placement } from './fit-circle';
+import type { CircleFit, Placement } from './fit-circle';
 import { LIMITS } from './limits';
 
 /** Any of the shapes, as one cross-section and what its radius gains for each unit along the normal. */
@@ -47,10 +47,10 @@ export interface Model {
 /** Its shots are meant to lie in its plane as well. */
 export const isRing = ({ shape, plane }: Model): boolean => shape === 'circle' && plane !== 'level';
 
-export function distancesFrom(model: Model, cloud: Cloud, figure: Figure): number[] {
-  const { radial, outOfPlane } = model.place(cloud, figure, placementScratch(cloud.count));
-  const ofPlane = isRing(model) ? 1 : 0;
-  return allIndexes(cloud.count).map((i) => Math.hypot(radial[i], ofPlane * outOfPlane[i]));
+export function distancesOf(cloud: Cloud, model: Model, figure: Figure): Float64Array {
+  if (!isRing(model)) return model.place(cloud, figure).radial.map(Math.abs);
+  const { center, normal, radius } = figure;
+  return distancesFrom(cloud, allIndexes(cloud.count), { center, normal, radius, view: 'space' });
 }
 
 export interface Setting extends FitOptions, FitContext {

@@ -5,19 +5,19 @@ import { tQuantile } from '../math/student';
 import { adjust, type Task } from './adjust';
 import type { FitFailure } from './fit';
 import { EFFORT, LIMITS } from './limits';
-import { distancesFrom, ordinaryNoise, type Figure, type Fitted } from './model';
+import { distancesOf, ordinaryNoise, type Figure, type Fitted } from './model';
 import { isShapeless } from './shape-checks';
 import { areParallel } from './shapes/cylinder';
 import { nearIndexes } from './spots';
 
-const smallest = (values: readonly number[], count: number): number[] =>
+const smallest = (values: ArrayLike<number>, count: number): number[] =>
   allIndexes(values.length)
     .sort((a, b) => values[a] - values[b])
     .slice(0, count);
 
 /** The `kept` points that are nearest to a figure, and the sum of their squared distances. */
 function coreAround({ model, cloud }: Task, figure: Figure, kept: number) {
-  const distances = distancesFrom(model, cloud, figure);
+  const distances = distancesOf(cloud, model, figure);
   const members = smallest(distances, kept);
   return { figure, members, sum: members.reduce((sum, i) => sum + distances[i] * distances[i], 0) };
 }

@@ -1,6 +1,6 @@
+import type { Frame } from '../math/circle';
 import { tQuantile } from '../math/student';
 import { DEGREE } from '../math/vector';
-import type { Frame } from './basis';
 import { planeSigma } from './fit-circle';
 import { LIMITS } from './limits';
 import { isRing, ordinaryNoise, type Fitted } from './model';

@@ -7,7 +7,7 @@ import type { FitFailure, Suspect } from './fit';
 import { placeAround } from './fit-circle';
 import type { Screening } from './judge';
 import { LIMITS } from './limits';
-import { distancesFrom, isRing, ordinaryNoise, type Fitted, type Setting } from './model';
+import { distancesOf, isRing, ordinaryNoise, type Fitted, type Setting } from './model';
 import { chooseSurface } from './robust-start';
 import { isTight } from './shape-checks';
 import { RING, WALL } from './shapes/circle';
@@ -78,7 +78,8 @@ function* secondRingAmong(strays: Cloud, object: Fitted): Steps<number[]> {
     const fit = cloud.count >= least && (yield* screenFrom({ model, cloud, setting }, coreSize))?.fit;
     if (!fit || fit.scatter > mostScatter || !isTight(fit)) continue;
     const reach = Math.max(mostScatter, LIMITS.clearly * fit.scatter);
-    const onIt = (of: Cloud) => distancesFrom(model, of, fit).flatMap((away, i) => (away < reach ? i : []));
+    const onIt = (of: Cloud) =>
+      [...distancesOf(of, model, fit)].flatMap((away, i) => (away < reach ? i : []));
     const { cos, sin } = placeAround(cloud, fit);
     // Shots up a ladder are many spots, but one place on a circle.
     const places = onIt(cloud).map((i) => Math.round(Math.atan2(sin[i], cos[i]) / SAME_PLACE));

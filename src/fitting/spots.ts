@@ -1,7 +1,6 @@
-import { allIndexes, cloudOf, distinctPositions, pick, type Cloud } from '../math/cloud';
+import { allIndexes, distinctPositions, inOrder, type Cloud, type Positions } from '../math/cloud';
+import { medianOf, orderByPosition } from '../math/order';
 import { EFFORT, LIMITS } from './limits';
-
-export const medianOf = (values: Float64Array): number => values.slice().sort()[values.length >> 1];
 
 function squaresFromMiddle({ x, y, z }: Cloud): Float64Array {
   const [midX, midY, midZ] = [x, y, z].map(medianOf);
@@ -52,17 +51,12 @@ export function spotIndexes(cloud: Cloud, largestSize = Infinity): number[] {
 }
 
 /** Each position once. Those that a search will sample are sorted, so that the order of the rows decides nothing. */
-export function positionsOf(
-  points: Cloud,
-  sortedAbove: number = EFFORT.sample,
-): { cloud: Cloud; firsts: number[]; placeOf: Int32Array } {
-  const { firsts, placeOf } = distinctPositions(points);
-  if (firsts.length <= sortedAbove || firsts.length > EFFORT.sortedUpTo)
-    return { cloud: pick(points, firsts), firsts, placeOf };
-  const { x, y, z } = points;
-  firsts.sort((a, b) => x[a] - x[b] || y[a] - y[b] || z[a] - z[b]);
-  const movedTo = new Int32Array(firsts.length);
-  firsts.forEach((i, place) => (movedTo[placeOf[i]] = place));
-  const cloud = cloudOf(firsts.map((i) => ({ x: x[i], y: y[i], z: z[i] })));
-  return { cloud, firsts, placeOf: placeOf.map((place) => movedTo[place]) };
+export function positionsOf(points: Cloud, sortedAbove: number = EFFORT.sample): Positions {
+  const distinct = distinctPositions(points);
+  const { cloud, firsts, placeOf } = distinct;
+  if (cloud.count <= sortedAbove || cloud.count > EFFORT.sortedUpTo) return distinct;
+  const sorted = orderByPosition(cloud).map((place) => firsts[place]);
+  const movedTo = new Int32Array(cloud.count);
+  sorted.forEach((i, place) => (movedTo[placeOf[i]] = place));
+  return { cloud: inOrder(points, sorted), firsts: sorted, placeOf: placeOf.map((place) => movedTo[place]) };
 }

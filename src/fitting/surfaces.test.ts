@@ -1,8 +1,8 @@
 import { fitPoints, GRID, namedBy, noise, simulateCylinder, simulateRing } from '../../test/accuracy/shots';
 import { WAYS } from '../../test/simulator/ways';
+import { flipFit, radiusAt } from '../analysis/read-fit';
 import { seededRandom } from '../math/random';
 import { add, along, dot, length, normalize, sideways, subtract, UP } from '../math/vector';
-import { flipFit, radiusAt } from './read-fit';
 
 const fit = (points, options = {}, axisHint = null) =>
   fitPoints(points, options, { shape: 'cylinder', axisHint });

@@ -1,12 +1,37 @@
-import { add, along, DEGREE, dot, scale, subtract, type Vec } from './vector';
+import {
+  add,
+  along,
+  cross,
+  DEGREE,
+  dot,
+  EAST,
+  length,
+  normalize,
+  NORTH,
+  scale,
+  sideways,
+  subtract,
+  UP,
+  type Vec,
+} from './vector';
 
-/** A circle in space. Angles start at `u` and run towards `v` = normal × u. */
-export interface Circle {
-  readonly center: Vec;
-  readonly radius: number;
+/** Angles start at `u` and run towards `v` = normal × u. */
+export interface Frame {
   readonly normal: Vec;
   readonly u: Vec;
   readonly v: Vec;
+}
+
+/** Angles start from +X projected on the plane, or from the crown of an upright ring. */
+export function planeBasis(normal: Vec, upright = false): Frame {
+  const start = sideways(upright ? UP : EAST, normal);
+  const u = normalize(length(start) < 1e-9 ? sideways(NORTH, normal) : start);
+  return { normal, u, v: cross(normal, u) };
+}
+
+export interface Circle extends Frame {
+  readonly center: Vec;
+  readonly radius: number;
 }
 
 export function pointOnCircle({ center, radius, u, v }: Circle, angleDeg: number): Vec {

@@ -29,8 +29,10 @@ export function cloudOf(points: readonly Vec[]): Cloud {
 }
 
 /** `indexes` ascend, so a list as long as the cloud is the cloud. */
-export function pick(from: Cloud, indexes: readonly number[]): Cloud {
-  if (indexes.length === from.count) return from;
+export const pick = (from: Cloud, indexes: readonly number[]): Cloud =>
+  indexes.length === from.count ? from : inOrder(from, indexes);
+
+export function inOrder(from: Cloud, indexes: readonly number[]): Cloud {
   const cloud = emptyCloud(indexes.length);
   const { x, y, z, count } = cloud;
   const { x: fromX, y: fromY, z: fromZ } = from;
@@ -87,8 +89,15 @@ const hashScratch = scratch((count) => {
   return { slots: new Int32Array(count), key, bits: new Int32Array(key.buffer) };
 });
 
-/** The first index of each different position, and for every point the place of its position in that list. */
-export function distinctPositions({ x, y, z, count }: Cloud): { firsts: number[]; placeOf: Int32Array } {
+/** Each different position, the index of its first point, and for every point the place of its position. */
+export interface Positions {
+  readonly cloud: Cloud;
+  readonly firsts: number[];
+  readonly placeOf: Int32Array;
+}
+
+export function distinctPositions(points: Cloud): Positions {
+  const { x, y, z, count } = points;
   const firsts = Array<number>(count);
   let distinct = 0;
   const placeOf = new Int32Array(count);
@@ -110,7 +119,7 @@ export function distinctPositions({ x, y, z, count }: Cloud): { firsts: number[]
     firsts[distinct++] = i;
   }
   firsts.length = distinct;
-  return { firsts, placeOf };
+  return { cloud: pick(points, firsts), firsts, placeOf };
 }
 
 const FINEST_DECIMAL = 9;

@@ -1,6 +1,6 @@
-import { tiltOf } from '../../src/fitting/tilt';
 import { pointOnCircle } from '../../src/math/circle';
 import { seededRandom } from '../../src/math/random';
+import { tiltOf } from '../../src/math/tilt';
 import { add, along, DEGREE, distance, dot, length, normalize, subtract } from '../../src/math/vector';
 import { tunnelRings } from './published';
 import {

@@ -1,7 +1,6 @@
-import { planeBasis } from '../../src/fitting/basis';
 import { fitShots } from '../../src/fitting/fit-shots';
 import { fitStack } from '../../src/fitting/fit-stack';
-import { pointOnCircle } from '../../src/math/circle';
+import { planeBasis, pointOnCircle } from '../../src/math/circle';
 import { cloudOf, decimalResolution } from '../../src/math/cloud';
 import { gaussian } from '../../src/math/random';
 import { atOnce } from '../../src/math/steps';

@@ -1,5 +1,4 @@
-import { planeBasis } from '../../src/fitting/basis';
-import { pointOnCircle } from '../../src/math/circle';
+import { planeBasis, pointOnCircle } from '../../src/math/circle';
 import { gaussian } from '../../src/math/random';
 import { add, along, UP, type Vec } from '../../src/math/vector';
 import type { Known } from './find';

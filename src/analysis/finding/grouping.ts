@@ -1,5 +1,5 @@
-import { medianOf } from '../../fitting/spots';
 import { allIndexes } from '../../math/cloud';
+import { medianOf } from '../../math/order';
 import { BATCH, type Steps } from '../../math/steps';
 import { distance, UP } from '../../math/vector';
 import { areClear } from './circles/separation';

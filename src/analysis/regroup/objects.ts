@@ -1,5 +1,5 @@
-import { covarianceOf } from '../../fitting/plane';
 import { cloudOf } from '../../math/cloud';
+import { covarianceOf } from '../../math/covariance';
 import { memoize } from '../../math/memoize';
 import { distance } from '../../math/vector';
 import { ringsOf, type Ring, type SurveyObject } from '../../project/objects';

@@ -1,4 +1,4 @@
-import { medianOf } from '../../fitting/spots';
+import { medianOf } from '../../math/order';
 import type { Level } from '../../project/levels';
 import { aboveTilt, noiseAt, valueAt, WHOLE_CURVE, type Harmonics, type Weighting } from './harmonics';
 import type { Station } from './stations';

@@ -1,5 +1,5 @@
 import type { Fit } from '../../fitting/fit';
-import { tiltOf } from '../../fitting/tilt';
+import { tiltOf } from '../../math/tilt';
 import { bearingOf, subtract } from '../../math/vector';
 import type { Level } from '../../project/levels';
 import type { SurveyPoint } from '../../project/project';

@@ -1,4 +1,4 @@
-import { medianOf } from '../../fitting/spots';
+import { medianOf } from '../../math/order';
 import { bearingOf, DEGREE } from '../../math/vector';
 import type { Level } from '../../project/levels';
 import { METRES_PER_UNIT } from '../../project/units';

@@ -1,4 +1,4 @@
-import { planeBasis } from '../../fitting/basis';
+import { planeBasis } from '../../math/circle';
 import { memoize } from '../../math/memoize';
 import { along, DEGREE, normalize, scale, UP, type Vec } from '../../math/vector';
 import { axisHolders } from '../../project/edit-staking';

@@ -1,4 +1,4 @@
-import { medianOf } from '../../fitting/spots';
+import { medianOf } from '../../math/order';
 import { tQuantile } from '../../math/student';
 import { DEGREE, type Vec } from '../../math/vector';
 import type { FittedRing } from '../evaluation';

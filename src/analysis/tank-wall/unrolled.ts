@@ -1,5 +1,5 @@
-import { medianOf } from '../../fitting/spots';
 import { memoize } from '../../math/memoize';
+import { medianOf } from '../../math/order';
 import { clockwiseDeg } from '../settlement/stations';
 import { isUprightWall } from './course-bounds';
 import { shotsOf, type Wall, type WallShot } from './wall';

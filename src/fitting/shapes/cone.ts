@@ -1,9 +1,9 @@
 import { centred, type Cloud } from '../../math/cloud';
+import { covarianceOf } from '../../math/covariance';
 import { innerProduct, invert, multiply, productSums, quadraticForm } from '../../math/linear-solve';
 import { add, dot, scale, sideways, type Vec } from '../../math/vector';
 import { placeAround, type Placement } from '../fit-circle';
 import { ALL_UNKNOWNS, figureOf, type Figure, type Model } from '../model';
-import { covarianceOf } from '../plane';
 import { CYLINDER, likelyDirections } from './cylinder';
 
 /** A cylinder's placement, turned by the half angle: square to the surface, and along its slope. */

@@ -1,12 +1,12 @@
+import { planeBasis, type Frame } from '../../math/circle';
 import { pick, sampleIndexes, type Cloud } from '../../math/cloud';
+import { covarianceOf } from '../../math/covariance';
 import { jacobiEigen, type Symmetric3 } from '../../math/jacobi';
 import { along, DEGREE, dot, normalize, subtract, UP, type Vec } from '../../math/vector';
-import { planeBasis, type Frame } from '../basis';
 import { fitCircleIn, placeAround, taubinCostIn } from '../fit-circle';
 import { OUT_OF_ROUND, sumsRoundAxis } from '../form-sums';
 import { EFFORT } from '../limits';
 import { figureOf, LEAN_U, LEAN_V, RADIUS, SHIFT_U, SHIFT_V, TAPER, type Figure, type Model } from '../model';
-import { covarianceOf } from '../plane';
 import { threePointCircleAlong } from '../three-points';
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));

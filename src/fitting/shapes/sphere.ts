@@ -1,9 +1,9 @@
 import { centred, type Cloud } from '../../math/cloud';
+import { covarianceOf } from '../../math/covariance';
 import { invert, productSums, type Matrix } from '../../math/linear-solve';
 import { add, UP } from '../../math/vector';
 import { placeAround, type Placement } from '../fit-circle';
 import { figureOf, RADIUS, SHIFT_U, SHIFT_V, TAPER, type Figure, type Model } from '../model';
-import { covarianceOf } from '../plane';
 
 /** On a sphere, |p|² is linear in p. */
 function starts(cloud: Cloud): Figure[] {

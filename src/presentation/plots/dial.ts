@@ -1,6 +1,5 @@
-import { planeBasis } from '../../fitting/basis';
 import type { FittedRing } from '../../analysis/evaluation';
-import type { Circle } from '../../math/circle';
+import { planeBasis, type Circle } from '../../math/circle';
 import {
   along,
   bearingOf,

@@ -1,7 +1,7 @@
 import type { FittedRing } from '../../analysis/evaluation';
 import { isOnWall } from '../../analysis/ring-form';
 import type { Fit, Outline } from '../../fitting/fit';
-import { axisDirection, tiltOf } from '../../fitting/tilt';
+import { axisDirection, tiltOf } from '../../math/tilt';
 import { dot, type Vec } from '../../math/vector';
 import { toColumns } from '../../project/axis-order';
 import { KINDS } from '../../project/kinds';

@@ -1,7 +1,7 @@
 import type { Doubt, FittedRing } from '../../analysis/evaluation';
+import { isAboveThreshold } from '../../analysis/read-fit';
 import { isOnWall } from '../../analysis/ring-form';
 import type { Fit } from '../../fitting/fit';
-import { isAboveThreshold } from '../../fitting/read-fit';
 import { present } from '../facts';
 import type { Format } from '../format';
 

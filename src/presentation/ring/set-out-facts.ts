@@ -1,5 +1,5 @@
 import type { Layout } from '../../analysis/staking/stakeout';
-import { tiltOf } from '../../fitting/tilt';
+import { tiltOf } from '../../math/tilt';
 import { bearingOf, DEGREE, scale, type Vec } from '../../math/vector';
 import { KINDS, type KindRow } from '../../project/kinds';
 import type { SurveyPoint } from '../../project/project';

@@ -1,6 +1,6 @@
 import type { FittedRing } from '../../analysis/evaluation';
-import { radiusAt } from '../../fitting/read-fit';
-import { tiltOf } from '../../fitting/tilt';
+import { radiusAt } from '../../analysis/read-fit';
+import { tiltOf } from '../../math/tilt';
 import { DEGREE } from '../../math/vector';
 import { present, type Fact, type FactSection } from '../facts';
 import { capitalised, type Format } from '../format';

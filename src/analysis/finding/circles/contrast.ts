@@ -1,6 +1,7 @@
+import { distancesFrom, type Hoop } from '../../../math/hoop';
 import { LIMITS } from '../limits';
 import type { Site } from '../points/site';
-import { distancesFrom, outlineOf, type Hoop, type Outline } from './outline';
+import { outlineOf, type Outline } from './outline';
 
 /** The shots that stand out as lying on a hoop. */
 interface Contrast {

@@ -1,10 +1,11 @@
 import type { Cloud } from '../../../math/cloud';
+import { distancesFrom, type Hoop } from '../../../math/hoop';
+import { ascendingOrder } from '../../../math/order';
 import { seededRandom } from '../../../math/random';
 import { UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
-import { ascendingOrder } from '../points/lists';
 import type { View } from '../points/point-tree';
-import { distancesFrom, nearTo, type Hoop } from './outline';
+import { nearTo } from './outline';
 
 type Triple = readonly [number, number, number];
 

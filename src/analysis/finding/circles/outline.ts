@@ -1,19 +1,12 @@
-import { planeBasis } from '../../../fitting/basis';
 import { fitCircle, fitCircleIn, radialSigma } from '../../../fitting/fit-circle';
-import { covarianceOf } from '../../../fitting/plane';
+import { planeBasis } from '../../../math/circle';
 import { pick, type Cloud } from '../../../math/cloud';
+import { covarianceOf } from '../../../math/covariance';
+import { distancesFrom, type Hoop } from '../../../math/hoop';
 import { DEGREE, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
 import { sampleOf } from '../points/lists';
 import type { View } from '../points/point-tree';
-
-/** In plan it stands for a plumb wall of any height; in space, for a ring in its own plane. */
-export interface Hoop {
-  readonly view: View;
-  readonly center: Vec;
-  readonly normal: Vec;
-  readonly radius: number;
-}
 
 /** The circle that some shots make, and how they lie on it. */
 export interface Outline extends Hoop {
@@ -92,31 +85,6 @@ export function outlineOf(site: Cloud, indexes: readonly number[], view: View): 
   );
   if (!(arcDeg >= LIMITS.leastArcDeg && spots >= 3)) return null;
   return { view, center, normal, radius, centroid, scatter, from, to, arcDeg, filledDeg, spots };
-}
-
-export function distancesFrom(
-  { x, y, z }: Cloud,
-  indexes: readonly number[],
-  hoop: Hoop,
-  distances = new Float64Array(indexes.length),
-): Float64Array {
-  const { x: cx, y: cy, z: cz } = hoop.center;
-  const { x: nx, y: ny, z: nz } = hoop.normal;
-  const { radius } = hoop;
-  const { sqrt } = Math;
-  const rise = hoop.view === 'plan' ? 0 : 1;
-  const count = indexes.length;
-  for (let k = 0; k < count; k++) {
-    const i = indexes[k];
-    const dx = x[i] - cx;
-    const dy = y[i] - cy;
-    const dz = z[i] - cz;
-    const along = dx * nx + dy * ny + dz * nz;
-    const across = dx * dx + dy * dy + dz * dz - along * along;
-    const radial = (across > 0 ? sqrt(across) : 0) - radius;
-    distances[k] = sqrt(radial * radial + rise * along * along);
-  }
-  return distances;
 }
 
 export function nearTo(cloud: Cloud, indexes: readonly number[], hoop: Hoop, reach: number): number[] {

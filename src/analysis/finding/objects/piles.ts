@@ -1,8 +1,9 @@
+import { ascendingOrder } from '../../../math/order';
 import { depthOf, type Outline } from '../circles/outline';
 import { evidenceOf, isTight } from '../circles/proof';
 import { isThin, sizeOf, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { ascendingOrder, sortedBy } from '../points/lists';
+import { sortedBy } from '../points/lists';
 import { treeOf, type PointTree } from '../points/point-tree';
 import type { Site } from '../points/site';
 

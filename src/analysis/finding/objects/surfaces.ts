@@ -1,5 +1,5 @@
-import { medianOf } from '../../../fitting/spots';
 import { regress } from '../../../math/linear-solve';
+import { medianOf } from '../../../math/order';
 import { distance, dot, subtract, type Vec } from '../../../math/vector';
 import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';

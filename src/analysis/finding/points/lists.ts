@@ -1,27 +1,8 @@
 import { allIndexes, sampleIndexes } from '../../../math/cloud';
+import { ascendingOrder } from '../../../math/order';
 
 export const sampleOf = <Item>(items: readonly Item[], most: number): readonly Item[] =>
   items.length <= most ? items : sampleIndexes(items.length, most).map((i) => items[i]);
-
-/** Indexes by ascending value. Each rides in the low digits of its key, since Hermes is slow to call a comparator. */
-export function ascendingOrder(values: ArrayLike<number>): number[] {
-  const count = values.length;
-  let least = Infinity;
-  let most = -Infinity;
-  for (let i = 0; i < count; i++) {
-    if (values[i] < least) least = values[i];
-    if (values[i] > most) most = values[i];
-  }
-  const { floor } = Math;
-  const steps = floor(2 ** 52 / count);
-  const range = most - least;
-  const keys = new Float64Array(count);
-  for (let i = 0; i < count; i++) keys[i] = floor(((values[i] - least) / range || 0) * steps) * count + i;
-  keys.sort();
-  const order = Array<number>(count);
-  for (let i = 0; i < count; i++) order[i] = keys[i] % count;
-  return order;
-}
 
 export const sortedBy = <Item>(items: readonly Item[], valueOf: (item: Item) => number): Item[] =>
   ascendingOrder(items.map(valueOf)).map((i) => items[i]);

@@ -1,8 +1,8 @@
-import { emptyCloud, type Cloud } from '../../../math/cloud';
+import { cloudOf, emptyCloud, pick, type Cloud } from '../../../math/cloud';
+import { orderByPosition } from '../../../math/order';
 import { seededRandom } from '../../../math/random';
 import type { Vec } from '../../../math/vector';
 import type { Findable, Search } from '../found';
-import { ascendingOrder } from './lists';
 
 /**
  * The included points, shuffled in a way that depends on their positions alone. So the order of the file
@@ -16,11 +16,7 @@ export interface Site extends Cloud, Pick<Search, 'metre' | 'decimalStep'> {
 export const pointAt = ({ x, y, z }: Cloud, i: number): Vec => ({ x: x[i], y: y[i], z: z[i] });
 
 export function siteOf(points: readonly Findable[], included: readonly number[], search: Search): Site {
-  const places = included.map((row) => {
-    const { x, y, z } = points[row];
-    return x + Math.SQRT2 * y + Math.E * z;
-  });
-  const rows = ascendingOrder(places);
+  const rows = orderByPosition(pick(cloudOf(points), included));
   const random = seededRandom(1);
   const { x, y, z, count } = emptyCloud(rows.length);
   for (let i = 0; i < count; i++) {

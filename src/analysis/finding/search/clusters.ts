@@ -1,8 +1,9 @@
-import { covarianceOf } from '../../../fitting/plane';
 import { pick } from '../../../math/cloud';
+import { covarianceOf } from '../../../math/covariance';
+import { distancesFrom } from '../../../math/hoop';
 import type { Steps } from '../../../math/steps';
 import { distance, UP } from '../../../math/vector';
-import { depthOf, distancesFrom, nearTo, outlineOf, type Outline } from '../circles/outline';
+import { depthOf, nearTo, outlineOf, type Outline } from '../circles/outline';
 import { evidenceOf, isStout, looksBuilt } from '../circles/proof';
 import { isBunched, isThin, traceInPlan, traceMost, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';

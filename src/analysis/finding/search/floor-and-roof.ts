@@ -1,5 +1,5 @@
-import { covarianceOf } from '../../../fitting/plane';
 import { allIndexes, cloudOf, pick, sampleIndexes, type Cloud } from '../../../math/cloud';
+import { covarianceOf } from '../../../math/covariance';
 import { jacobiEigen } from '../../../math/jacobi';
 import type { Steps } from '../../../math/steps';
 import { DEGREE, dot, sideways, subtract, UP, type Vec } from '../../../math/vector';

@@ -1,7 +1,8 @@
-import { covarianceOf } from '../../../fitting/plane';
 import { nearIndexes } from '../../../fitting/spots';
 import { pick, type Cloud } from '../../../math/cloud';
+import { covarianceOf } from '../../../math/covariance';
 import { jacobiEigen } from '../../../math/jacobi';
+import { ascendingOrder } from '../../../math/order';
 import type { Steps } from '../../../math/steps';
 import { dot, type Vec } from '../../../math/vector';
 import { stepOf } from '../circles/neighbours';
@@ -10,7 +11,7 @@ import { isTooRough } from '../circles/proof';
 import { areClear, separationOf } from '../circles/separation';
 import { sizeOf, traceMost, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { ascendingOrder, sortedBy } from '../points/lists';
+import { sortedBy } from '../points/lists';
 import { pointAt, type Site } from '../points/site';
 
 const BREAKS_TRIED = 4;

@@ -1,7 +1,8 @@
+import type { Hoop } from '../../../math/hoop';
 import type { Steps } from '../../../math/steps';
 import { UP } from '../../../math/vector';
 import { contrastOf, type Settled } from '../circles/contrast';
-import type { Hoop, Outline } from '../circles/outline';
+import type { Outline } from '../circles/outline';
 import { canStandAlone } from '../circles/proof';
 import { isThin, traceSettled, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';

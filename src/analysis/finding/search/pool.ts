@@ -1,5 +1,6 @@
+import type { Hoop } from '../../../math/hoop';
 import { settle, type Settled } from '../circles/contrast';
-import { nearTo, outlineOf, type Hoop, type Outline } from '../circles/outline';
+import { nearTo, outlineOf, type Outline } from '../circles/outline';
 import { sameRingReach } from '../circles/separation';
 import { LIMITS } from '../limits';
 import { pointTree, type PointTree } from '../points/point-tree';

@@ -1,9 +1,10 @@
+import type { Hoop } from '../../../math/hoop';
 import type { Steps } from '../../../math/steps';
 import { along, DEGREE, dot, normalize, subtract, type Vec } from '../../../math/vector';
 import type { Settled } from '../circles/contrast';
 import { hoopAcross } from '../circles/guesses';
 import { PARALLEL } from '../circles/neighbours';
-import { depthOf, nearTo, outlineOf, type Hoop, type Outline } from '../circles/outline';
+import { depthOf, nearTo, outlineOf, type Outline } from '../circles/outline';
 import { canStandAlone } from '../circles/proof';
 import { separationOf } from '../circles/separation';
 import { traceSettled, type Trace } from '../circles/trace';

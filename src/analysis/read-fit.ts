@@ -1,5 +1,5 @@
+import type { Fit, Suspect } from '../fitting/fit';
 import { scale } from '../math/vector';
-import type { Fit, Suspect } from './fit';
 
 const flipped = <Shot extends Suspect>(shot: Shot): Shot => ({ ...shot, outOfPlane: -shot.outOfPlane });
 

@@ -1,4 +1,4 @@
-import { bearingOf, DEGREE, scale, type Vec } from '../math/vector';
+import { bearingOf, DEGREE, scale, type Vec } from './vector';
 
 export interface Tilt {
   readonly xzDeg: number;
