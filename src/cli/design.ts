@@ -1,0 +1,133 @@
+import { Option, type Command } from 'commander';
+import { placeCircle, type DesignProblem } from '../analysis/staking/design-circle';
+import { subjectOf, type Subject } from '../analysis/subject';
+import { writeExport } from '../formats/writing/exports';
+import { sentenceOf } from '../presentation/facts';
+import { createFormat } from '../presentation/format';
+import { NO_SECOND_CIRCLE } from '../presentation/ring/set-out-facts';
+import { chainageRange, designHeadline, designProblemStatement } from '../presentation/staking/design-facts';
+import { designCircleTitle } from '../presentation/words/staking';
+import { changeDesign } from '../project/edit-objects';
+import { changeDesignCircle, designCircleOf } from '../project/edit-staking';
+import type { Project } from '../project/project';
+import type { DesignCircle } from '../project/staking';
+import { LENGTH_UNITS } from '../project/units';
+import { number, oneOf, orRefuse, position, positive } from './arguments';
+import { emptyProject, given, givenSetOut, settingsOf, withJobDetails } from './build-project';
+import { run } from './commands';
+import { Failure, warn } from './failure';
+import { bounded, pointFileOptions, reportOptions, secondCircleOptions, type Options } from './options';
+import { readAxisFile } from './read-input';
+import { axisFileOptions } from './reading-options';
+import { setOutJson, stakingOptions, typedPosition, warnOfStaking, withChecks, withSetup } from './staking';
+
+const EXPORTS = ['results', 'txt', 'csv', 'polar', 'checks', 'gsi', 'sdr', 'dxf', 'html'];
+
+const MISSING_OPTIONS: Partial<Record<DesignProblem, string>> = {
+  noCenter: '--center A,B,Z, or --design-axis and --chainage',
+  noRadius: '--radius',
+  noBearing: '--bearing with --grade',
+  noAxis: '--design-axis',
+  whichAxis: '--design-axis',
+  noChainage: '--chainage',
+};
+
+/** A project file's own circle, unless the options place a new one. */
+function chosenIn({ staking: { designCircles } }: Project, { circle: name, center, chainage }: Options): number {
+  const isNew = name === undefined && ((center ?? chainage) !== undefined || designCircles.length === 0);
+  if (isNew) return Math.min(0, ...designCircles.map(({ id }) => id)) - 1;
+  const named = designCircles.filter((circle) => designCircleTitle(circle) === (name ?? designCircleTitle(circle)));
+  if (named.length === 1) return named[0].id;
+  const held = designCircles.map((circle) => `"${designCircleTitle(circle)}"`).join(', ') || 'none';
+  throw new Failure('unknownCircle', `Give --circle NAME, for one design circle. The project holds ${held}.`, 2);
+}
+
+async function withCircle(read: Project, id: number, options: Options): Promise<Project> {
+  const { center, radius, bearing, grade, chainage, designAxis, startFrom, flip } = options;
+  if (startFrom !== undefined && startFrom !== 'north')
+    throw new Failure('unknownId', 'A design circle has no points to start from. Give --start-from north.', 2);
+  const before = designCircleOf(read, id);
+  const placings: [unknown, DesignCircle['placing']][] = [
+    [chainage ?? designAxis, 'onAxis'],
+    [bearing ?? grade, 'facing'],
+    [center, 'level'],
+  ];
+  const project =
+    designAxis === undefined
+      ? read
+      : changeDesign(read, null, { axis: await readAxisFile(designAxis, read, options) });
+  return changeDesignCircle(project, id, {
+    ...given({
+      placing: placings.find(([value]) => value !== undefined)?.[1],
+      center: center && typedPosition(center, project),
+      radius,
+      bearingDeg: bearing,
+      gradePercent: grade,
+      chainage,
+    }),
+    flipped: before.flipped !== !!flip,
+    setOut: { ...before.setOut, ...givenSetOut(options), ...given({ startFrom }) },
+  });
+}
+
+async function designCommand(read: Project, options: Options): Promise<string | object> {
+  const id = chosenIn(read, options);
+  const project = withSetup(withJobDetails(await withCircle(read, id, options), options), options);
+  const settings = settingsOf(options);
+  const format = createFormat(project, settings);
+  const circle = designCircleOf(project, id);
+  const placed = placeCircle(project, circle);
+  if (typeof placed === 'string') {
+    if (MISSING_OPTIONS[placed]) throw new Failure(placed, `Give ${MISSING_OPTIONS[placed]}.`, 2);
+    throw new Failure(placed, sentenceOf(designProblemStatement(placed, chainageRange(project, circle, format))));
+  }
+  if (placed.setOut.points.length === 0) throw new Failure('cannotExport', sentenceOf(NO_SECOND_CIRCLE));
+  const subject = await withChecks(subjectOf(project, id) as Subject, options);
+  if (options.json ?? options.export) {
+    for (const statement of designHeadline(placed, format).carried) warn(sentenceOf(statement));
+    warnOfStaking(subject, format);
+  }
+  if (options.json)
+    return { unit: project.unit, axis: placed.axis ?? undefined, ...setOutJson(subject.project, placed) };
+  const written = writeExport(options.export ?? 'results', subject, settings);
+  if (!written.ok) throw new Failure('cannotExport', sentenceOf(written.problem));
+  return written.file.content;
+}
+
+async function newProject(file: string, { unit, northFirst }: Options): Promise<Project> {
+  if (file !== '') throw new Failure('notAProject', `${file} is not a project file.`);
+  return { ...emptyProject('Design'), ...given({ unit }), axisOrder: northFirst ? 'northFirst' : 'xy' };
+}
+
+const fullPosition = (text: string): number[] =>
+  orRefuse(text.split(',').length === 3 ? position(text) : null, 'three numbers split by commas');
+
+export function withDesignCommand(program: Command): Command {
+  const onAxis = ['chainage', 'designAxis'];
+  const placing = <Value>(flags: string, description: string, parse: (text: string) => Value): Option =>
+    new Option(flags, description).argParser(parse).conflicts(onAxis);
+  const command = program
+    .command('design')
+    .description('the points to set out on a circle with no shots')
+    .argument('[project-file]', 'for its design circle, its design axis or its station', '')
+    .option('--project <name>', 'which project, where the file holds several')
+    .option('--circle <name>', 'which design circle, where the project holds several')
+    .optionsGroup('Circle:')
+    .addOption(placing('--center <a,b,z>', 'its centre', fullPosition))
+    .option('--radius <r>', 'its radius', bounded(positive))
+    .addOption(placing('--bearing <degrees>', 'it stands upright and faces this way (default: it is level)', number))
+    .addOption(placing('--grade <percent>', 'of its axis, rising along the bearing (default: 0)', bounded(number)))
+    .option('--design-axis <file>', 'chainage and coordinates of a centre line')
+    .option('--chainage <c>', 'it stands square to that line here', number)
+    .addOption(oneOf('--unit <unit>', 'of all lengths (default: m)', LENGTH_UNITS))
+    .option('--north-first', 'the first coordinate is north');
+  axisFileOptions(stakingOptions(secondCircleOptions(command)).optionsGroup('Reading the design axis:'))
+    .optionsGroup('Output:')
+    .option('--json', 'write JSON, at full precision')
+    .addOption(oneOf('--export <kind>', 'what the app would save', EXPORTS).conflicts('json'))
+    .option('--out <file>', 'write to a file instead of standard output');
+  reportOptions(pointFileOptions(command)).action((file: string, options: Options) =>
+    run(designCommand, file, options, newProject),
+  );
+  return program;
+}

@@ -1,0 +1,135 @@
+import { Option, type Command } from 'commander';
+import { distanceFromCircle } from '../analysis/staking/check';
+import { polarOf, setupOf } from '../analysis/staking/polar';
+import { layoutsOf, stakedIn, stakeoutOf, withStakes, type Layout } from '../analysis/staking/stakeout';
+import { subjectOf, type Subject } from '../analysis/subject';
+import { checkShotsOf, lacksHeights } from '../formats/reading/check-shots';
+import { excessToSetOut, lacksPointsToSetOut } from '../formats/writing/points-to-set-out';
+import { present, sentenceOf } from '../presentation/facts';
+import { grouped, labelsOf, type Format } from '../presentation/format';
+import { NO_SECOND_CIRCLE } from '../presentation/ring/set-out-facts';
+import { isFar } from '../presentation/staking/check-facts';
+import { setupFailureStatement, X_AS_EAST } from '../presentation/staking/setup-facts';
+import { stakeoutStatements } from '../presentation/staking/stake-facts';
+import { CHECK } from '../presentation/words/staking';
+import { fromColumns } from '../project/axis-order';
+import { changeStaking } from '../project/edit-staking';
+import type { Project } from '../project/project';
+import { MAX_STAKES, type NamedPoint, type TypedPosition } from '../project/staking';
+import { position } from './arguments';
+import { Failure, warn } from './failure';
+import type { Options } from './options';
+import { readCheckFile } from './read-input';
+
+export type GivenPosition = readonly [number, number, number?];
+
+export type StakingOptions = Record<'station' | 'backsight', GivenPosition> & {
+  check: string;
+  eastFirst: boolean;
+};
+
+export const stakingOptions = (command: Command): Command =>
+  command
+    .optionsGroup('On site:')
+    .option('--station <a,b,z>', 'polar values from here; without z, no height differences', position)
+    .option('--backsight <a,b>', 'the angles are turned clockwise from this point', position)
+    .option('--check <file>', 'shots on the marks, each compared with its nearest point')
+    .option('--check-sheet <name>', "of the check shots' workbook")
+    .option('--check-layer <name>', "of the check shots' drawing")
+    .addOption(
+      new Option('--east-first', 'confirm that the first coordinate is east, where nothing says so').conflicts(
+        'northFirst',
+      ),
+    );
+
+export const typedPosition = ([first, second, z]: GivenPosition, { axisOrder }: Project): TypedPosition => ({
+  ...fromColumns([first, second, 0], axisOrder),
+  z: z ?? null,
+});
+
+export function withSetup(read: Project, options: Options): Project {
+  let project: Project = options.eastFirst && read.axisOrder === 'xy' ? { ...read, axisOrder: 'eastFirst' } : read;
+  for (const role of ['station', 'backsight'] as const) {
+    const place = options[role];
+    if (place) project = changeStaking(project, { [role]: { ...typedPosition(place, project), label: null } });
+  }
+  const setup = setupOf(project);
+  if (setup?.ok || !(options.station ?? options.backsight ?? options.export === 'polar')) return project;
+  if (!setup || setup.problem === 'missing')
+    throw new Failure('noSetup', 'Give both --station and --backsight.', 2);
+  const code = setup.problem === 'onBacksight' ? 'stationOnBacksight' : 'setupChanged';
+  throw new Failure(code, sentenceOf(setupFailureStatement(setup)), 2);
+}
+
+/** Each shot goes to the circle that it lies nearest. */
+export async function withChecks(subject: Subject, options: Options): Promise<Subject> {
+  if (options.check === undefined) {
+    if (options.export === 'checks' && stakedIn(subject).every(({ checks }) => checks.length === 0))
+      throw new Failure('noChecks', 'Give --check FILE.', 2);
+    return subject;
+  }
+  const obstacle = excessToSetOut(subject) ?? (lacksPointsToSetOut(subject) && NO_SECOND_CIRCLE);
+  if (obstacle) throw new Failure('cannotCheck', sentenceOf(obstacle));
+  const layouts = layoutsOf(subject);
+  const reading = await readCheckFile(options.check, subject.project, options);
+  const shots = checkShotsOf(reading, subject.project);
+  if (shots.length === 0) throw new Failure('noChecks', 'No check shot could be read.');
+  if (shots.length > MAX_STAKES.checks)
+    throw new Failure('tooManyChecks', `A file may hold ${grouped(MAX_STAKES.checks)} check shots. Split it.`);
+  if (layouts.some(({ setOut }) => lacksHeights(reading, setOut.points)))
+    throw new Failure('noHeights', sentenceOf(CHECK.noHeights));
+  if (reading.notes.includes('targetOffsets')) warn(sentenceOf(CHECK.targetOffsets));
+
+  const shares = new Map<Layout, NamedPoint[]>();
+  for (const shot of shots) {
+    const gaps = layouts.map(({ setOut }) => distanceFromCircle(setOut.circle, shot));
+    const nearest = layouts[gaps.indexOf(Math.min(...gaps))];
+    shares.set(nearest, [...(shares.get(nearest) ?? []), shot]);
+  }
+  let { project } = subject;
+  for (const [layout, own] of shares) project = withStakes(project, layout, 'checks', own);
+  return subjectOf(project, subject.scope) ?? subject;
+}
+
+/** JSON and files of bare figures cannot carry a doubt. */
+export function warnOfStaking(subject: Subject, format: Format): void {
+  const { project } = subject;
+  const stakeouts = setupOf(project)
+    ? layoutsOf(subject).map((layout) => stakeoutOf(project, layout))
+    : stakedIn(subject);
+  const statements = stakeouts.flatMap((stakeout) => stakeoutStatements(stakeout, format));
+  const far = stakeouts.flatMap((stakeout) =>
+    stakeout.checks.map(({ shot }) => shot).filter((shot) => isFar(stakeout, shot)),
+  );
+  const told = present([...statements, far.length > 0 && CHECK.someFar(far.length, labelsOf(far))]);
+  for (const statement of new Map(told.map((each) => [each.title, each])).values())
+    warn(sentenceOf(statement) + (statement === X_AS_EAST ? ' Give --east-first or --north-first.' : ''));
+}
+
+export function setOutJson(project: Project, layout: Layout): object {
+  const { circle, chord, position95, points } = layout.setOut;
+  const { setup, ticks, checks } = stakeoutOf(project, layout);
+  return {
+    secondCircle: {
+      center: circle.center,
+      radius: circle.radius,
+      chord,
+      position95,
+      divisionPoints:
+        setup || ticks.size > 0
+          ? points.map((point, index) => ({
+              ...point,
+              polar: setup ? polarOf(setup, point) : undefined,
+              staked: ticks.has(index) || undefined,
+            }))
+          : points,
+    },
+    ...(project.staking.stakes.some((stakes) => stakes.checks.length > 0) && {
+      checks: checks.map(({ shot, nearest, ...offsets }) => ({
+        label: shot.label,
+        nearest: nearest.label,
+        ...offsets,
+      })),
+    }),
+  };
+}
