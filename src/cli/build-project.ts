@@ -15,7 +15,7 @@ import {
 } from '../project/edit-objects';
 import { changePoints, changeSurvey, idsOf, setIncluded } from '../project/edit-points';
 import { withCodes, withParts } from '../project/find-points';
-import { ringsOf } from '../project/objects';
+import { ringsOf, type SetOutOptions } from '../project/objects';
 import { createProject, type Project } from '../project/project';
 import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
 import { hasCurrentResult } from '../project/staleness';
@@ -138,27 +138,27 @@ async function withDesign(project: Project, options: Options): Promise<Project> 
   return withSchedule(designed, { piles, statesOrder: true });
 }
 
-function withSetOut(project: Project, options: Options): Project {
-  const {
+export function givenSetOut(options: Options): Partial<SetOutOptions> {
+  const { offset, radius2, parts, start, clockwise, straddle, prefix, firstNumber } = options;
+  return given({
     offset,
-    radius2: radius,
+    radius: radius2,
     parts,
-    start: startAngleDeg,
+    startAngleDeg: start,
     clockwise,
     straddle,
     prefix,
     firstNumber,
-  } = options;
+  });
+}
+
+function withSetOut(project: Project, options: Options): Project {
   const startFrom =
     options.startFrom === undefined || options.startFrom === 'north'
       ? options.startFrom
       : { pointId: idsLabelled(project, [options.startFrom])[0] };
   const flipped = options.flip ? editRings(project, null, (ring) => ({ flipped: !ring.flipped })) : project;
-  return changeSetOut(
-    flipped,
-    null,
-    given({ offset, radius, parts, startAngleDeg, startFrom, clockwise, straddle, prefix, firstNumber }),
-  );
+  return changeSetOut(flipped, null, { ...givenSetOut(options), ...given({ startFrom }) });
 }
 
 export const withJobDetails = (project: Project, { job, site, surveyor, date, notes }: Options): Project => ({

@@ -10,6 +10,7 @@ import { headlineOf, plainFitStatement } from '../presentation/headline';
 import { fitFailureStatement } from '../presentation/ring/fit-failures';
 import { nameClash } from '../presentation/ring/set-out-facts';
 import { SCHEDULE_SWAPPED, scheduleStatements } from '../presentation/site/site-facts';
+import { isStakeFile } from '../presentation/staking/stake-files';
 import { partTitle, shortName } from '../presentation/titles';
 import type { LineIssue, Project } from '../project/project';
 import { isLikelyOffset } from '../project/target-offset';
@@ -19,6 +20,7 @@ import { codeOf, fitJson } from './json-output';
 import type { Options } from './options';
 import { readProjectInput } from './project-input';
 import { readPointFile } from './read-input';
+import { warnOfStaking, withChecks, withSetup } from './staking';
 import { warnOfUnusedLimits } from './trade-options';
 
 /** Gives text as it is to be written, or an object for JSON. */
@@ -73,14 +75,16 @@ function warnOfNameClash({ ring, project }: Subject): void {
 }
 
 export const fitCommand: Command = async (read, options) => {
-  const subject = subjectNamed(await computeProject(read, options), options.ring);
+  const fitted = subjectNamed(await computeProject(withSetup(read, options), options), options.ring);
+  refuseWithoutResult(fitted);
+  const subject = await withChecks(fitted, options);
   const settings = settingsOf(options);
   const format = createFormat(subject.project, settings);
-  refuseWithoutResult(subject);
   warnOfUnusedLimits(subject.project, options);
   warnOfUnlikelyOffsets(subject.project, options);
+  const excess = excessToSetOut(subject);
+  if (!excess && (options.json ?? isStakeFile(options.export ?? ''))) warnOfStaking(subject, format);
   if (options.json) {
-    const excess = excessToSetOut(subject);
     if (excess) throw new Failure('cannotExport', sentenceOf(excess));
     for (const statement of present([
       plainFitStatement(subject, format),

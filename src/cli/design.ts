@@ -8,7 +8,7 @@ import { NO_SECOND_CIRCLE } from '../presentation/ring/set-out-facts';
 import { chainageRange, designHeadline, designProblemStatement } from '../presentation/staking/design-facts';
 import { designCircleTitle } from '../presentation/words/staking';
 import { changeDesign } from '../project/edit-objects';
-import { changeDesignCircle, designCircleOf } from '../project/edit-staking';
+import { changeDesignCircle, designCircleOf, nextDesignId } from '../project/edit-staking';
 import type { Project } from '../project/project';
 import type { DesignCircle } from '../project/staking';
 import { LENGTH_UNITS } from '../project/units';
@@ -16,10 +16,24 @@ import { number, oneOf, orRefuse, position, positive } from './arguments';
 import { emptyProject, given, givenSetOut, settingsOf, withJobDetails } from './build-project';
 import { run } from './commands';
 import { Failure, warn } from './failure';
-import { bounded, pointFileOptions, reportOptions, secondCircleOptions, type Options } from './options';
+import type { Options } from './options';
 import { readAxisFile } from './read-input';
-import { axisFileOptions } from './reading-options';
-import { setOutJson, stakingOptions, typedPosition, warnOfStaking, withChecks, withSetup } from './staking';
+import { answerOptions, axisFileOptions } from './reading-options';
+import { bounded, pointFileOptions, reportOptions, secondCircleOptions } from './shared-options';
+import {
+  setOutJson,
+  stakingOptions,
+  typedPosition,
+  warnOfStaking,
+  withChecks,
+  withSetup,
+  type GivenPosition,
+} from './staking';
+
+export type DesignOptions = Record<'bearing' | 'grade' | 'chainage', number> & {
+  center: GivenPosition;
+  circle: string;
+};
 
 const EXPORTS = ['results', 'txt', 'csv', 'polar', 'checks', 'gsi', 'sdr', 'dxf', 'html'];
 
@@ -33,19 +47,30 @@ const MISSING_OPTIONS: Partial<Record<DesignProblem, string>> = {
 };
 
 /** A project file's own circle, unless the options place a new one. */
-function chosenIn({ staking: { designCircles } }: Project, { circle: name, center, chainage }: Options): number {
+function chosenIn(project: Project, { circle: name, center, chainage }: Options): number {
+  const { designCircles } = project.staking;
   const isNew = name === undefined && ((center ?? chainage) !== undefined || designCircles.length === 0);
-  if (isNew) return Math.min(0, ...designCircles.map(({ id }) => id)) - 1;
-  const named = designCircles.filter((circle) => designCircleTitle(circle) === (name ?? designCircleTitle(circle)));
+  if (isNew) return nextDesignId(project);
+  const named = designCircles.filter(
+    (circle) => designCircleTitle(circle) === (name ?? designCircleTitle(circle)),
+  );
   if (named.length === 1) return named[0].id;
   const held = designCircles.map((circle) => `"${designCircleTitle(circle)}"`).join(', ') || 'none';
-  throw new Failure('unknownCircle', `Give --circle NAME, for one design circle. The project holds ${held}.`, 2);
+  throw new Failure(
+    'unknownCircle',
+    `Give --circle NAME, for one design circle. The project holds ${held}.`,
+    2,
+  );
 }
 
 async function withCircle(read: Project, id: number, options: Options): Promise<Project> {
   const { center, radius, bearing, grade, chainage, designAxis, startFrom, flip } = options;
   if (startFrom !== undefined && startFrom !== 'north')
-    throw new Failure('unknownId', 'A design circle has no points to start from. Give --start-from north.', 2);
+    throw new Failure(
+      'unknownId',
+      'A design circle has no points to start from. Give --start-from north.',
+      2,
+    );
   const before = designCircleOf(read, id);
   const placings: [unknown, DesignCircle['placing']][] = [
     [chainage ?? designAxis, 'onAxis'],
@@ -79,7 +104,10 @@ async function designCommand(read: Project, options: Options): Promise<string | 
   const placed = placeCircle(project, circle);
   if (typeof placed === 'string') {
     if (MISSING_OPTIONS[placed]) throw new Failure(placed, `Give ${MISSING_OPTIONS[placed]}.`, 2);
-    throw new Failure(placed, sentenceOf(designProblemStatement(placed, chainageRange(project, circle, format))));
+    throw new Failure(
+      placed,
+      sentenceOf(designProblemStatement(placed, chainageRange(project, circle, format))),
+    );
   }
   if (placed.setOut.points.length === 0) throw new Failure('cannotExport', sentenceOf(NO_SECOND_CIRCLE));
   const subject = await withChecks(subjectOf(project, id) as Subject, options);
@@ -115,13 +143,18 @@ export function withDesignCommand(program: Command): Command {
     .optionsGroup('Circle:')
     .addOption(placing('--center <a,b,z>', 'its centre', fullPosition))
     .option('--radius <r>', 'its radius', bounded(positive))
-    .addOption(placing('--bearing <degrees>', 'it stands upright and faces this way (default: it is level)', number))
-    .addOption(placing('--grade <percent>', 'of its axis, rising along the bearing (default: 0)', bounded(number)))
+    .addOption(
+      placing('--bearing <degrees>', 'it stands upright and faces this way (default: it is level)', number),
+    )
+    .addOption(
+      placing('--grade <percent>', 'of its axis, rising along the bearing (default: 0)', bounded(number)),
+    )
     .option('--design-axis <file>', 'chainage and coordinates of a centre line')
     .option('--chainage <c>', 'it stands square to that line here', number)
     .addOption(oneOf('--unit <unit>', 'of all lengths (default: m)', LENGTH_UNITS))
     .option('--north-first', 'the first coordinate is north');
-  axisFileOptions(stakingOptions(secondCircleOptions(command)).optionsGroup('Reading the design axis:'))
+  stakingOptions(secondCircleOptions(command));
+  answerOptions(axisFileOptions(command.optionsGroup('Reading:')))
     .optionsGroup('Output:')
     .option('--json', 'write JSON, at full precision')
     .addOption(oneOf('--export <kind>', 'what the app would save', EXPORTS).conflicts('json'))

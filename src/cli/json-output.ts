@@ -14,18 +14,14 @@ import { axisDirection, tiltOf } from '../math/tilt';
 import { capitalised } from '../presentation/format';
 import { objectName, shortName } from '../presentation/titles';
 import { includedOf } from '../project/edit-points';
+import type { Project } from '../project/project';
+import { setOutJson } from './staking';
 import { holesJson, objectFiguresJson, pairJson, settlementJson } from './trade-json';
 
 const picked = <Item extends object, Key extends keyof Item>(item: Item, ...keys: Key[]): Pick<Item, Key> =>
   Object.fromEntries(keys.map((key) => [key, item[key]])) as Pick<Item, Key>;
 
 const labels = (points: readonly { label: string }[]): string[] => points.map(({ label }) => label);
-
-const secondCircle = ({ setOut }: FittedRing): object => ({
-  ...picked(setOut.circle, 'center', 'radius'),
-  ...picked(setOut, 'chord', 'position95'),
-  divisionPoints: setOut.points,
-});
 
 const deviations = ({ design }: FittedRing): object => ({
   radius: design.radiusDeviation,
@@ -49,7 +45,7 @@ const residuals = ({ fit, points, doubts }: FittedRing, factor: number): object[
     };
   });
 
-function ringJson(result: FittedRing, factor: number): object {
+function ringJson(project: Project, result: FittedRing, factor: number): object {
   const { fit, form, settlement, design } = result;
   const tilt = tiltOf(fit.normal);
   return {
@@ -82,7 +78,7 @@ function ringJson(result: FittedRing, factor: number): object {
     design: design.axis ?? undefined,
     deviations: deviations(result),
     residuals: residuals(result, factor),
-    secondCircle: secondCircle(result),
+    ...setOutJson(project, result),
   };
 }
 
@@ -105,7 +101,7 @@ export function codeOf(result: RingResult): string {
       : result.failure;
 }
 
-function surfaceJson(result: FittedRing, factor: number): object {
+function surfaceJson(project: Project, result: FittedRing, factor: number): object {
   const { fit, setOut } = result;
   const along = {
     axis: fit.normal,
@@ -131,7 +127,7 @@ function surfaceJson(result: FittedRing, factor: number): object {
     suspects: labels(suspectsIn([result])),
     deviations: deviations(result),
     residuals: residuals(result, factor),
-    secondCircle: secondCircle(result),
+    ...setOutJson(project, result),
   };
 }
 
@@ -179,7 +175,7 @@ export function fitJson(subject: Subject, thresholdFactor: number): object {
     splitBy: project.grouping.basis,
     rings: rings.map((result) => ({
       name: shortName(result, subject),
-      ...ringJson(result, thresholdFactor),
+      ...ringJson(project, result, thresholdFactor),
     })),
     failedRings: results.flatMap((result) =>
       result.ok || includedOf(result.points).length === 0
@@ -191,7 +187,7 @@ export function fitJson(subject: Subject, thresholdFactor: number): object {
     lean: project.objects.length === 1 && object?.lean ? leanJson(object.lean, subject) : undefined,
     pair: subject.pair ? pairJson(subject.pair) : undefined,
     betterShape: object?.betterShape ?? undefined,
-    ...(shell && { [shell.fit.shape]: surfaceJson(shell, thresholdFactor) }),
+    ...(shell && { [shell.fit.shape]: surfaceJson(project, shell, thresholdFactor) }),
     ...(schedule && {
       notSurveyed: schedule.notSurveyed.map(({ name }) => name),
       unsettled: objects.flatMap((each) => {

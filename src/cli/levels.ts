@@ -16,7 +16,8 @@ import { emptyProject, given, settingsOf, withJobDetails } from './build-project
 import { run } from './commands';
 import { Failure, warn } from './failure';
 import { bytesOf } from './file-bytes';
-import { reportOptions, type Options } from './options';
+import type { Options } from './options';
+import { reportOptions } from './shared-options';
 import { settlementJson } from './trade-json';
 import { shellOptions } from './trade-options';
 

@@ -1,22 +1,24 @@
 import { Command, Option } from 'commander';
-import { MAX_SET_OUT_LENGTH } from '../analysis/set-out';
 import { METHODS, PLANES, type FitOptions } from '../fitting/fit';
 import { ALL_EXPORT_KINDS, type ExportKind } from '../formats/writing/exports';
 import { APP_VERSION } from '../presentation/app';
-import { grouped } from '../presentation/format';
 import { KIND_NAMES, type Kind } from '../project/kinds';
 import type { LevelList } from '../project/levels';
-import { MAX_PARTS, MIN_PARTS } from '../project/objects';
 import { GROUPING_RULES, type Grouping, type JobDetails } from '../project/project';
-import { MAX_DECIMALS, type Settings } from '../project/settings';
-import { idList, number, oneOf, orRefuse, position, positive, whole } from './arguments';
+import type { Settings } from '../project/settings';
+import { idList, number, oneOf, position, positive } from './arguments';
+import { withDesignCommand, type DesignOptions } from './design';
 import { designFileOptions, readingOptions, type ReadingOptions } from './reading-options';
+import { bounded, pointFileOptions, reportOptions, secondCircleOptions } from './shared-options';
+import { stakingOptions, type StakingOptions } from './staking';
 import { tradeOptions, type TradeOptions } from './trade-options';
 
 export type Options = Partial<
   ReadingOptions &
     JobDetails &
     TradeOptions &
+    StakingOptions &
+    DesignOptions &
     Pick<FitOptions, 'method' | 'plane'> &
     Pick<Settings, 'decimals' | 'residualUnit' | 'angleUnit' | 'paper'> &
     Record<'flip' | 'clockwise' | 'straddle' | 'cylinder' | 'cone' | 'sphere' | 'ids', boolean> &
@@ -37,14 +39,6 @@ export type Options = Partial<
       separator: Settings['exportSeparator'];
     }
 >;
-
-const bounded =
-  (parse: (text: string) => number) =>
-  (text: string): number =>
-    orRefuse(
-      Math.abs(parse(text)) <= MAX_SET_OUT_LENGTH ? parse(text) : null,
-      `a length of at most ${grouped(MAX_SET_OUT_LENGTH)}`,
-    );
 
 const surface = (shape: string, others: string[]): Option =>
   new Option(`--${shape}`, `also fit one ${shape} to all points`).conflicts(others);
@@ -67,18 +61,10 @@ const fitOptions = (command: Command): Command =>
       'added to the radius: positive where the target stood inside the wall',
       number,
     )
-    .option('--normal-offset <d>', 'target to surface along the normal', number)
-    .optionsGroup('Second circle:')
-    .option('--offset <d>', 'along the normal (default: 0)', bounded(number))
-    .option('--radius2 <r>', 'default: the fitted radius', bounded(positive))
-    .option('--parts <n>', 'default: 8', whole(MIN_PARTS, MAX_PARTS))
-    .option('--start <degrees>', 'the start angle (default: 0)', number)
-    .option('--flip', 'reverse the normal')
-    .option('--start-from <north|id>', 'count the start angle from north or from a measured point')
-    .option('--clockwise', 'number the points the other way')
-    .option('--straddle', 'start half a pitch on')
-    .option('--prefix <text>', 'default: P')
-    .option('--first-number <n>', 'default: 1', whole(0, 99_999_999))
+    .option('--normal-offset <d>', 'target to surface along the normal', number);
+
+const objectOptions = (command: Command): Command =>
+  command
     .optionsGroup('Objects and design:')
     .addOption(oneOf('--rings <rule>', 'how points are grouped (default: auto)', GROUPING_RULES))
     .option('--ring <name>', 'write only this ring')
@@ -104,21 +90,19 @@ const fitOptions = (command: Command): Command =>
     .option('--lean-tolerance <rate>', 'in mm/m', positive)
     .optionsGroup('Output:')
     .addOption(oneOf('--export <kind>', 'what the app would save', ALL_EXPORT_KINDS).conflicts('json'))
-    .option('--decimals <n>', 'default: 3', whole(0, MAX_DECIMALS))
-    .option('--threshold <factor>', 'highlight above this times the RMSE (default: 3)', positive)
-    .addOption(oneOf('--separator <name>', 'in TXT (default: comma)', ['comma', 'space']))
-    .option('--no-ids', 'leave the IDs out of TXT');
+    .option('--threshold <factor>', 'highlight above this times the RMSE (default: 3)', positive);
 
-export const reportOptions = (command: Command): Command =>
-  command
-    .addOption(oneOf('--residual-unit <unit>', 'default: mm, or in with feet', ['mm', 'in']))
-    .addOption(oneOf('--angle-unit <unit>', 'in text and reports (default: deg)', ['deg', 'gon']))
-    .addOption(oneOf('--paper <size>', 'default: a4', ['a4', 'letter']))
-    .option('--job <text>', 'for the report')
-    .option('--site <text>', 'for the report')
-    .option('--surveyor <text>', 'for the report')
-    .option('--date <text>', 'for the report')
-    .option('--notes <text>', 'for the report');
+const FIT_OPTIONS = [
+  readingOptions,
+  designFileOptions,
+  fitOptions,
+  secondCircleOptions,
+  stakingOptions,
+  objectOptions,
+  pointFileOptions,
+  reportOptions,
+  tradeOptions,
+];
 
 type Action = (file: string, options: Options) => Promise<void>;
 
@@ -128,7 +112,8 @@ export function createProgram(fit: Action, points: Action): Command {
     .version(APP_VERSION)
     .exitOverride();
   const fitting = program.command('fit').description('the fit, as readable text');
-  tradeOptions(reportOptions(fitOptions(designFileOptions(readingOptions(fitting))))).action(fit);
+  for (const addTo of FIT_OPTIONS) addTo(fitting);
+  fitting.action(fit);
   readingOptions(program.command('points').description('the points as they were read')).action(points);
-  return program;
+  return withDesignCommand(program);
 }

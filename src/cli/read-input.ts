@@ -22,9 +22,9 @@ import { bytesOf, bytesOrSampleOf } from './file-bytes';
 import type { ReadingOptions } from './reading-options';
 
 const MOST_ISSUES = 1000;
-const FILE_NAMES = { axis: 'Design axis: ', schedule: 'Schedule: ' };
+const FILE_NAMES = { axis: 'Design axis: ', schedule: 'Schedule: ', check: 'Check shots: ' };
 
-type Purpose = ReadOptions['purpose'];
+type Purpose = keyof typeof FILE_NAMES | undefined;
 type Coordinates = Pick<Project, 'unit' | 'axisOrder'>;
 
 /** The option that gives an answer, if there is one. */
@@ -101,6 +101,7 @@ async function readDesignFile<Read extends FileRead>(
   read: (bytes: Uint8Array, options: ReadOptions) => Read | Refusal,
   first: ReadOptions,
   { encoding, decimalMark, ignoreDrawingUnit }: ReadingOptions,
+  purpose: Purpose = first.purpose,
 ): Promise<Read> {
   const bytes = await bytesOf(file);
   let options: ReadOptions = { ...first, ignoreDrawingUnit };
@@ -109,7 +110,7 @@ async function readDesignFile<Read extends FileRead>(
     const asked = reading.ok ? reading.question?.choices[0].options : undefined;
     if (asked?.encoding && encoding && !options.encoding) options = { ...options, encoding };
     else if (asked?.decimalMark && decimalMark && !options.decimalMark) options = { ...options, decimalMark };
-    else return accepted(reading, first.purpose);
+    else return accepted(reading, purpose);
   }
 }
 
@@ -150,4 +151,19 @@ export async function readScheduleFile(
     layer,
   };
   return pilesInUnit(await readDesignFile<ScheduleRead>(file, readSchedule, options, given), unit);
+}
+
+export function readCheckFile(
+  file: string,
+  { unit, axisOrder }: Coordinates,
+  given: ReadingOptions,
+): Promise<PointsRead> {
+  const { checkSheet: sheet, checkLayer: layer } = given;
+  return readDesignFile<PointsRead>(
+    file,
+    readBytes,
+    { assumedUnit: unit, assumedOrder: axisOrder, sheet, layer },
+    given,
+    'check',
+  );
 }

@@ -22,6 +22,8 @@ export interface ReadingOptions {
   axisLayer?: string;
   scheduleSheet?: string;
   scheduleLayer?: string;
+  checkSheet?: string;
+  checkLayer?: string;
 }
 
 function knownEncoding(name: string): string | null {
@@ -32,46 +34,54 @@ function knownEncoding(name: string): string | null {
   }
 }
 
-export const readingOptions = (command: Command): Command =>
+/** Answers that any file may need. */
+export const answerOptions = (command: Command): Command =>
   command
-    .argument('<file>', 'a point file, or - for standard input')
-    .option('--json', 'write JSON, at full precision')
-    .option('--out <file>', 'write to a file instead of standard output')
-    .optionsGroup('Reading:')
-    .option(
-      '--columns <letters>',
-      'one a column: P ID, X Y Z, N E, D description, R ring, O target offset, A normal offset, - skip',
-      (text) =>
-        orRefuse(parseColumnLetters(text), 'column letters that name two plan coordinates, such as PNEZD'),
-    )
     .addOption(oneOf('--decimal-mark <mark>', 'where the file can be read two ways', ['.', ',']))
-    .addOption(
-      oneOf(
-        '--unit <unit>',
-        "the file's unit (default: as the file says, else m)",
-        Object.keys(METRES_PER_UNIT),
-      ),
-    )
-    .option('--north-first', 'take the first coordinate as north where the file does not say')
-    .option(
-      '--thin',
-      'past 10,000 points, thin evenly instead of keeping the first; past 5 MB, read an even sample of a scan',
-    )
     .option(
       '--encoding <name>',
       'of text that is not UTF-8, such as windows-1251, gbk or shift_jis',
       (name) => orRefuse(knownEncoding(name), 'an encoding such as windows-1251, gbk or shift_jis'),
     )
-    .option('--sheet <name>', 'of a workbook')
-    .option('--layer <name>', 'of a drawing (default: all)')
     .option('--ignore-drawing-unit', "take a drawing's numbers as they stand, whatever unit it is set to");
 
-export const designFileOptions = (command: Command): Command =>
+export const readingOptions = (command: Command): Command =>
+  answerOptions(
+    command
+      .argument('<file>', 'a point file, or - for standard input')
+      .option('--json', 'write JSON, at full precision')
+      .option('--out <file>', 'write to a file instead of standard output')
+      .optionsGroup('Reading:')
+      .option(
+        '--columns <letters>',
+        'one a column: P ID, X Y Z, N E, D description, R ring, O target offset, A normal offset, - skip',
+        (text) =>
+          orRefuse(parseColumnLetters(text), 'column letters that name two plan coordinates, such as PNEZD'),
+      )
+      .addOption(
+        oneOf(
+          '--unit <unit>',
+          "the file's unit (default: as the file says, else m)",
+          Object.keys(METRES_PER_UNIT),
+        ),
+      )
+      .option('--north-first', 'take the first coordinate as north where the file does not say')
+      .option(
+        '--thin',
+        'past 10,000 points, thin evenly instead of keeping the first; past 5 MB, read an even sample of a scan',
+      )
+      .option('--sheet <name>', 'of a workbook')
+      .option('--layer <name>', 'of a drawing (default: all)'),
+  );
+
+export const axisFileOptions = (command: Command): Command =>
   command
-    .optionsGroup('Reading the design axis and the schedule:')
     .option('--alignment <name>', 'of a LandXML design axis')
     .option('--profile <name>', 'of that alignment')
     .option('--axis-sheet <name>', "of the design axis's workbook")
-    .option('--axis-layer <name>', "of the design axis's drawing")
+    .option('--axis-layer <name>', "of the design axis's drawing");
+
+export const designFileOptions = (command: Command): Command =>
+  axisFileOptions(command.optionsGroup('Reading the design axis and the schedule:'))
     .option('--schedule-sheet <name>', "of the schedule's workbook")
     .option('--schedule-layer <name>', "of the schedule's drawing");

@@ -37,9 +37,10 @@ export const stakingOptions = (command: Command): Command =>
     .option('--check-sheet <name>', "of the check shots' workbook")
     .option('--check-layer <name>', "of the check shots' drawing")
     .addOption(
-      new Option('--east-first', 'confirm that the first coordinate is east, where nothing says so').conflicts(
-        'northFirst',
-      ),
+      new Option(
+        '--east-first',
+        'confirm that the first coordinate is east, where nothing says so',
+      ).conflicts('northFirst'),
     );
 
 export const typedPosition = ([first, second, z]: GivenPosition, { axisOrder }: Project): TypedPosition => ({
@@ -48,10 +49,12 @@ export const typedPosition = ([first, second, z]: GivenPosition, { axisOrder }: 
 });
 
 export function withSetup(read: Project, options: Options): Project {
-  let project: Project = options.eastFirst && read.axisOrder === 'xy' ? { ...read, axisOrder: 'eastFirst' } : read;
+  let project: Project =
+    options.eastFirst && read.axisOrder === 'xy' ? { ...read, axisOrder: 'eastFirst' } : read;
   for (const role of ['station', 'backsight'] as const) {
     const place = options[role];
-    if (place) project = changeStaking(project, { [role]: { ...typedPosition(place, project), label: null } });
+    if (place)
+      project = changeStaking(project, { [role]: { ...typedPosition(place, project), label: null } });
   }
   const setup = setupOf(project);
   if (setup?.ok || !(options.station ?? options.backsight ?? options.export === 'polar')) return project;
@@ -75,7 +78,10 @@ export async function withChecks(subject: Subject, options: Options): Promise<Su
   const shots = checkShotsOf(reading, subject.project);
   if (shots.length === 0) throw new Failure('noChecks', 'No check shot could be read.');
   if (shots.length > MAX_STAKES.checks)
-    throw new Failure('tooManyChecks', `A file may hold ${grouped(MAX_STAKES.checks)} check shots. Split it.`);
+    throw new Failure(
+      'tooManyChecks',
+      `A file may hold ${grouped(MAX_STAKES.checks)} check shots. Split it.`,
+    );
   if (layouts.some(({ setOut }) => lacksHeights(reading, setOut.points)))
     throw new Failure('noHeights', sentenceOf(CHECK.noHeights));
   if (reading.notes.includes('targetOffsets')) warn(sentenceOf(CHECK.targetOffsets));

@@ -2,6 +2,7 @@ import type { LineIssue } from '../../project/project';
 import { MAX_DESIGN_CIRCLES, MAX_STAKES, type DesignCircle } from '../../project/staking';
 import { present, type Statement } from '../facts';
 import { countOf, grouped, type Format } from '../format';
+import type { Asked } from './controls';
 
 type Message = Pick<Statement, 'title' | 'detail'>;
 
@@ -139,7 +140,7 @@ export const CHECK = {
     title: 'Target offsets are not applied to check shots',
     detail: 'Each shot is taken as the mark itself.',
   },
-  someFar: (far: number, names: string) => ({
+  someFar: (far: number, names: string): Asked => ({
     title: `${countOf(far, 'shot')} ${far === 1 ? 'is' : 'are'} far from the circle`,
     detail: `${names} may be ${far === 1 ? 'a station, or a shot' : 'stations, or shots'} on something else.`,
     choices: [
