@@ -2,6 +2,7 @@ import { atOnce, type Steps } from '../math/steps';
 import { pointsByRing } from '../project/edit-points';
 import type { Project } from '../project/project';
 import { conversionFactor } from '../project/units';
+import { compareWith, type Comparison } from './change/comparison';
 import type { Evaluation, ObjectResult } from './evaluation';
 import { pairAmong } from './flange-pair';
 import { objectResult } from './object-result';
@@ -16,14 +17,19 @@ export function* evaluateInSteps(project: Project): Steps<Evaluation> {
   const { survey, schedule, unit } = project;
   const objects: ObjectResult[] = [];
   for (const object of project.objects) objects.push(yield* objectResult(project, object));
+  const placed = schedule
+    ? matchSchedule(objects, schedule.piles, conversionFactor('m', unit))
+    : { objects, schedule };
+  const comparisons: Comparison[] = [];
+  for (const each of project.earlierSurveys)
+    comparisons.push(yield* compareWith(each, project, placed.objects));
   const evaluation = {
     project,
     plainFit: project.result?.isPlainFit ? yield* plainFitOf(project, objects[0]) : null,
     pair: pairAmong(objects.flatMap(({ counted }) => counted)),
     loose: pointsByRing(survey.points).get(null) ?? [],
-    ...(schedule
-      ? matchSchedule(objects, schedule.piles, conversionFactor('m', unit))
-      : { objects, schedule }),
+    comparisons,
+    ...placed,
   };
   known.set(project, evaluation);
   return evaluation;

@@ -5,6 +5,7 @@ import type { Ring, SurveyObject } from '../project/objects';
 import type { Project, SurveyPoint } from '../project/project';
 import type { BoltPattern } from './bolt-holes';
 import type { CentreLine } from './centre-line';
+import type { Comparison } from './change/comparison';
 import type { DesignComparison } from './design-comparison';
 import type { FlangePair } from './flange-pair';
 import type { Lean } from './lean';
@@ -108,6 +109,8 @@ export interface Evaluation {
   /** Where the project has just two faces, in one object or in two. */
   readonly pair: FlangePair | null;
   readonly plainFit: PlainFit | null;
+  /** One for each earlier survey, in the project's order. */
+  readonly comparisons: readonly Comparison[];
 }
 
 export const fittedOnly = (rings: readonly RingResult[]): FittedRing[] => rings.filter((result) => result.ok);

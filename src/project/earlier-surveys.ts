@@ -53,6 +53,11 @@ export const editEarlierSurvey = (
   ),
 });
 
+export const withEarlierSurvey = (project: Project, survey: EarlierSurvey): Project => ({
+  ...project,
+  earlierSurveys: [...project.earlierSurveys, survey],
+});
+
 export const withoutEarlierSurvey = (project: Project, place: number): Project => ({
   ...project,
   earlierSurveys: project.earlierSurveys.filter((_, i) => i !== place),

@@ -1,0 +1,186 @@
+import { sampleIndexes } from '../../math/cloud';
+import { distance, length, sideways, subtract, type Vec } from '../../math/vector';
+import { swapPlan } from '../../project/convert';
+import type { Part } from '../../project/objects';
+import type { EarlierSurvey } from '../../project/project';
+import { conversionFactor, LENGTH_UNITS, type LengthUnit } from '../../project/units';
+import type { ObjectResult } from '../evaluation';
+import { treeOf } from '../finding/points/point-tree';
+import { frameOf } from './ring-estimates';
+import { ringsNear, spanOf } from './same-place';
+
+/** How the earlier survey's coordinates stand to the present ones. */
+export type Grid = 'same' | 'other' | 'otherHeights' | 'swapped' | { readonly likelyUnit: LengthUnit };
+
+export type MatchBasis = 'user' | 'name' | 'position' | 'size';
+
+export interface Matching {
+  readonly grid: Grid;
+  readonly pairs: ReadonlyMap<
+    ObjectResult,
+    { readonly earlier: ObjectResult | null; readonly by: MatchBasis }
+  >;
+}
+
+/** In metres. Nothing that is still standing moves this far; and shots of one object are not so far apart in height. */
+const FARTHEST = { across: 1, along: 5 };
+/** Ratios of radii: of one object at other heights, and of one that only its size can tell from the rest. */
+const ALIKE = { loosely: 1.5, closely: 1.02 };
+const NEARBY = 4;
+const RINGS_TRIED = 5;
+
+interface Pair {
+  readonly now: ObjectResult;
+  readonly earlier: ObjectResult;
+}
+
+export const givenName = ({ name, namedBy }: Part): string | null =>
+  namedBy === 'app' ? null : name.toLowerCase().replace(/\s+/g, '');
+
+const outlineOf = ({ outline, sound }: ObjectResult) => outline ?? sound[0].fit;
+const radiusOf = (result: ObjectResult): number => outlineOf(result).radius;
+const ratioOf = ({ now, earlier }: Pair): number =>
+  Math.exp(Math.abs(Math.log(radiusOf(now) / radiusOf(earlier))));
+
+/** Across the axis, where the two come closest; and along it, by how much the gap between them passes their own lengths. */
+function measured(pair: Pair) {
+  const [few, many] = [pair.now, pair.earlier].sort((a, b) => a.sound.length - b.sound.length);
+  const [{ fit }, { fit: nearest }] = sampleIndexes(few.sound.length, RINGS_TRIED)
+    .concat(0, few.sound.length - 1)
+    .map((k) => [few.sound[k], ringsNear(many, few.sound[k].fit.center, 1)[0]])
+    .reduce((best, each) =>
+      distance(each[0].fit.center, each[1].fit.center) < distance(best[0].fit.center, best[1].fit.center)
+        ? each
+        : best,
+    );
+  const axis = frameOf(fit).normal;
+  const [a, b] = [few, many].map(({ sound }) => spanOf(sound, fit.center, axis));
+  const gap = Math.max(a.from - b.to, b.from - a.to);
+  return {
+    ...pair,
+    across: length(sideways(subtract(nearest.center, fit.center), axis)),
+    along: gap > Math.max(a.to - a.from, b.to - b.from) ? gap : 0,
+    cost: distance(nearest.center, fit.center) + Math.abs(radiusOf(few) - radiusOf(many)),
+  };
+}
+
+function likelyUnit(
+  now: readonly ObjectResult[],
+  earlier: readonly ObjectResult[],
+  unit: LengthUnit,
+): LengthUnit | undefined {
+  const ratio = Math.max(...now.map(radiusOf)) / Math.max(...earlier.map(radiusOf));
+  return Math.abs(Math.log(ratio)) > Math.log(ALIKE.loosely)
+    ? LENGTH_UNITS.find((each) => Math.abs(ratio / conversionFactor(each, unit) - 1) < 0.05)
+    : undefined;
+}
+
+/** Those that are of a size with one of the other date's, and with no second. */
+function pairsBySize(now: readonly ObjectResult[], earlier: readonly ObjectResult[]): Pair[] {
+  const isNow = new Set(now);
+  const all = [...now, ...earlier].sort((a, b) => radiusOf(a) - radiusOf(b));
+  const areClose = (k: number): boolean =>
+    !!all[k] && !!all[k + 1] && ratioOf({ now: all[k], earlier: all[k + 1] }) < ALIKE.closely;
+  return all.flatMap((first, k) => {
+    const second = all[k + 1];
+    if (!areClose(k) || areClose(k - 1) || areClose(k + 1) || isNow.has(first) === isNow.has(second))
+      return [];
+    return isNow.has(first) ? { now: first, earlier: second } : { now: second, earlier: first };
+  });
+}
+
+/** By the user's word, then by name, then by position; on different grids, by size in place of position. */
+export function matchObjects(
+  allNow: readonly ObjectResult[],
+  allEarlier: readonly ObjectResult[],
+  chosen: EarlierSurvey['matches'],
+  unit: LengthUnit,
+): Matching {
+  const metre = conversionFactor('m', unit);
+  const [now, earlier] = [allNow, allEarlier].map((all) => all.filter(({ sound }) => sound.length > 0));
+  const tree = treeOf(earlier.map((each) => outlineOf(each).center));
+  const nearest = (center: Vec, count: number): ObjectResult[] =>
+    tree.nearest(center, count, 'plan').map((k) => earlier[k]);
+  const reachOf = (result: ObjectResult): number => Math.min(FARTHEST.across * metre, radiusOf(result));
+  const isAlike = (pair: Pair): boolean => ratioOf(pair) < ALIKE.loosely;
+
+  const placed = now
+    .flatMap((each) =>
+      nearest(outlineOf(each).center, NEARBY).map((other) => ({ now: each, earlier: other })),
+    )
+    .filter(isAlike)
+    .map(measured)
+    .filter((pair) => pair.across <= reachOf(pair.now))
+    .sort((a, b) => a.cost - b.cost);
+  const byName = new Map(earlier.map((each) => [givenName(each.object), each]));
+  const namesakes = now.flatMap((each) => {
+    const other = givenName(each.object) === null ? undefined : byName.get(givenName(each.object));
+    return other ? { now: each, earlier: other } : [];
+  });
+  const isLone = now.length === 1 && earlier.length === 1;
+  const named = (isLone ? [{ now: now[0], earlier: earlier[0] }] : namesakes).filter(isAlike).map(measured);
+
+  const standing = new Set(placed.flatMap((pair) => [pair.now, pair.earlier]));
+  const near = named.filter(({ across }) => across <= FARTHEST.across * metre);
+  // A few objects of a dense site stand on another's place by luck.
+  const isEnough = (count: number): boolean => count > 0 && 4 * count >= Math.min(now.length, earlier.length);
+  function gridOf(): Grid {
+    if (2 * near.length > named.length || isEnough(standing.size / 2))
+      return [...placed, ...near].some(({ along }) => along <= FARTHEST.along * metre)
+        ? 'same'
+        : 'otherHeights';
+    const mirrored = now.filter((each) => {
+      const { x, y } = swapPlan(outlineOf(each).center);
+      return nearest({ x, y, z: 0 }, 1)
+        .map(outlineOf)
+        .some(({ center }) => Math.hypot(center.x - x, center.y - y) <= reachOf(each));
+    });
+    const other = likelyUnit(now, earlier, unit);
+    return isEnough(mirrored.length) ? 'swapped' : other ? { likelyUnit: other } : 'other';
+  }
+  const grid = gridOf();
+
+  const pairs = new Map<ObjectResult, { earlier: ObjectResult | null; by: MatchBasis }>();
+  const taken = new Set<ObjectResult | null>();
+  function take(
+    offers: readonly { now: ObjectResult; earlier: ObjectResult | null }[],
+    by: MatchBasis,
+  ): void {
+    for (const offer of offers) {
+      if (pairs.has(offer.now) || (by !== 'user' && taken.has(offer.earlier))) continue;
+      pairs.set(offer.now, { earlier: offer.earlier, by });
+      taken.add(offer.earlier);
+    }
+  }
+  for (const { id, earlierId } of chosen) {
+    const other = earlier.find(({ object }) => object.id === earlierId) ?? null;
+    take(
+      now.filter(({ object }) => object.id === id).map((each) => ({ now: each, earlier: other })),
+      'user',
+    );
+  }
+  const byWhat = namesakes.length > 0 ? 'name' : 'position';
+  if (grid === 'same' || grid === 'otherHeights') {
+    // A name may have gone to another object since, which then stands on this one's place.
+    take(
+      named.filter(
+        (pair) => pair.across <= reachOf(pair.now) || !(standing.has(pair.now) || standing.has(pair.earlier)),
+      ),
+      byWhat,
+    );
+    take(placed, 'position');
+  } else {
+    take(
+      named.filter((pair) => isLone || ratioOf(pair) < ALIKE.closely),
+      namesakes.length > 0 ? 'name' : 'size',
+    );
+    take(
+      pairsBySize(
+        now.filter((each) => !pairs.has(each)),
+        earlier.filter((each) => !taken.has(each)),
+      ),
+      'size',
+    );
+  }
+  return { grid, pairs };
+}

@@ -1,0 +1,38 @@
+import { memoize } from '../../math/memoize';
+import { KINDS } from '../../project/kinds';
+import type { FittedRing, ObjectResult } from '../evaluation';
+import { givenName } from './match-objects';
+import { hasDepth } from './ring-estimates';
+import { neighboursOf, reachAlong, ringsNear } from './same-place';
+
+const ringsByName = memoize(
+  (rings: readonly FittedRing[]) => new Map(rings.map((result) => [givenName(result.ring), result])),
+);
+
+/** The ring of the earlier object from which this one's section is taken; null where that survey does not reach it. */
+export function matchRing(
+  ring: FittedRing,
+  now: ObjectResult,
+  earlier: ObjectResult,
+  isSameGrid: boolean,
+): FittedRing | null {
+  if (ring === now.shell)
+    return earlier.shell?.ok && earlier.shell.fit.verdict !== 'notOneCircle' ? earlier.shell : null;
+  const { center } = ring.fit;
+  const name = givenName(ring.ring);
+  const named = name === null ? undefined : ringsByName(earlier.sound).get(name);
+  const { isStrung } = KINDS[now.object.kind];
+  if (!isSameGrid) {
+    const isInOrder = now.sound.length === earlier.sound.length && (!isStrung || now.sound.length === 1);
+    return named ?? (isInOrder ? earlier.sound[now.sound.indexOf(ring)] : null);
+  }
+  const [nearest] = ringsNear(earlier, center, 1);
+  if (!nearest) return null;
+  const isMutual = ringsNear(now, nearest.fit.center, 1)[0] === ring;
+  const [next] = neighboursOf(earlier, nearest, center);
+  if (!next) return named ?? (isMutual || hasDepth(nearest.fit) ? nearest : null);
+  // Along a wall a name gives way to the place, since a section must be compared with the same section.
+  const share = reachAlong(nearest, center) / reachAlong(nearest, next.fit.center);
+  const isReached = share >= -0.5 && (isMutual || !isStrung);
+  return isReached || nearest === named ? nearest : null;
+}

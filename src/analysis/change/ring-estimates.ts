@@ -1,0 +1,190 @@
+import { planeBasis, type Frame } from '../../fitting/basis';
+import type { Fit } from '../../fitting/fit';
+import { LIMITS } from '../../fitting/limits';
+import { sampleIndexes } from '../../math/cloud';
+import { innerProduct, quadraticForm, regress } from '../../math/linear-solve';
+import { memoize } from '../../math/memoize';
+import { t95 } from '../../math/student';
+import { add, cross, DEGREE, dot, length, scale, sideways, subtract, UP, type Vec } from '../../math/vector';
+import type { FittedRing } from '../evaluation';
+import {
+  doubtIn,
+  estimateOf,
+  numberEstimate,
+  PLAN,
+  sigmasFrom,
+  sumOf,
+  type Estimate,
+  type Plane,
+} from './estimate';
+
+export interface Section {
+  readonly center: Estimate;
+  readonly radius: Estimate;
+}
+
+export interface RingEstimates extends Section {
+  /** What the centre and the radius gain for each unit along the axis. */
+  readonly slope: Section;
+  /** The cosine's and the sine's amplitude of twice the angle in `frameOf`, as x and y. Null on too short an arc. */
+  readonly oval: Estimate | null;
+  /** One standard deviation of a shot, beyond the oval, taper and lean. */
+  readonly scatter: number;
+}
+
+/** A ring of five shots or fewer says too little of its own scatter, and borrows this many degrees of freedom. */
+const FEW = { dof: 3, borrowed: 5 };
+
+/** A ring that lies nearly level is compared in plan, since its tilt may only be where the shots fell. */
+export const frameOf = memoize(({ shape, normal, isOnEdge }: Fit): Frame => {
+  const isInPlan = shape === 'sphere' || Math.abs(normal.z) > Math.cos(LIMITS.sameAxisDeg * DEGREE);
+  return planeBasis(isInPlan ? UP : normal, isOnEdge);
+});
+
+/** It was shot along its axis, and so shows the axis's own direction. */
+export const hasDepth = ({ shape, lean }: Fit): boolean =>
+  lean !== null || shape === 'cylinder' || shape === 'cone';
+
+const hasFewShots = ({ intervals }: Fit): boolean => (intervals?.dof ?? 0) < FEW.dof;
+const squaresOf = ({ rmse, used }: Fit): number => rmse ** 2 * used.length;
+
+/** The variance of a shot over a survey's rings of few shots, such as piles; null where they are too few to show it. */
+export function pooledVariance(rings: readonly FittedRing[]): number | null {
+  const fits = rings.map(({ fit }) => fit).filter((fit) => fit.verdict === 'good' && hasFewShots(fit));
+  const dof = fits.reduce((sum, { intervals }) => sum + (intervals?.dof ?? 0), 0);
+  return dof < FEW.borrowed ? null : fits.reduce((sum, fit) => sum + squaresOf(fit), 0) / dof;
+}
+
+const MOST_SHOTS = 600;
+
+/** The radial residuals, as a shift, a change of radius, and where the shots show them an oval and a taper. */
+function formOf({ fit, points, form }: FittedRing) {
+  const { u, v, normal } = frameOf(fit);
+  const used = sampleIndexes(fit.used.length, MOST_SHOTS).map((k) => fit.used[k]);
+  const isOval = form.ovality !== null;
+  const rows = used.map((i) => {
+    const reach = subtract(points[i], fit.center);
+    const [x, y, rise] = [dot(reach, u), dot(reach, v), dot(reach, normal)];
+    const [cos, sin] = [x / Math.hypot(x, y) || 0, y / Math.hypot(x, y) || 0];
+    return [cos, sin, 1].concat(
+      isOval ? [cos * cos - sin * sin, 2 * cos * sin] : [],
+      hasDepth(fit) ? [rise * cos, rise * sin, rise] : [],
+    );
+  });
+  const values = used.map((i) => fit.residuals.radial[i]);
+  const solved = regress(rows, values);
+  const dof = Math.min(used.length, LIMITS.showsForm) - rows[0].length;
+  if (!solved) return null;
+  const squares = rows.reduce(
+    (sum, row, k) => sum + (values[k] - innerProduct(row, solved.coefficients)) ** 2,
+    0,
+  );
+  // Neighbouring shots share the wall's dents, so no more than `showsForm` of them count.
+  const variance = Math.max(squares / Math.max(1, dof), fit.resolution ** 2 / 12);
+  return {
+    ...solved,
+    isOval,
+    dof,
+    variance,
+    scatter: Math.sqrt(squares / Math.max(1, used.length - rows[0].length)),
+  };
+}
+
+/** Along the line of sight and across it, where the errors of a partial arc are largest and smallest. */
+function sightPlane(fit: Fit): Plane {
+  const frame = frameOf(fit);
+  const toShots = sideways(subtract(fit.centroid, fit.center), frame.normal);
+  const u = length(toShots) > fit.resolution ? scale(toShots, 1 / length(toShots)) : frame.u;
+  return { u, v: cross(frame.normal, u) };
+}
+
+type Form = ReturnType<typeof formOf>;
+
+function sectionOf({ fit, object, metre }: FittedRing, form: Form, pooled: number | null): Section {
+  const { intervals, center, radius } = fit;
+  const { u, v } = frameOf(fit);
+  const own = intervals?.dof ?? 0;
+  const noise = object.fitOptions.accuracy ?? LIMITS.ordinaryNoise * metre;
+  // Three shots show no oval either.
+  const assumed = intervals
+    ? pooled
+    : (pooled ?? noise ** 2) + LIMITS.oval.chance * (LIMITS.oval.size * radius) ** 2;
+  const borrows = assumed !== null && hasFewShots(fit);
+  const dof = borrows ? own + FEW.borrowed : own;
+  function varianceOf(halfWidth: number | undefined, mix: readonly number[]): number {
+    const stated = halfWidth ? (halfWidth / t95(own)) ** 2 : 0;
+    const cofactor = form
+      ? quadraticForm(
+          form.cofactors,
+          form.coefficients.map((_, k) => mix[k] ?? 0),
+        )
+      : 1;
+    if (!borrows) return Math.max(stated, (cofactor * fit.resolution ** 2) / 12);
+    const ofForm = Math.max(0, stated - (own && (cofactor * squaresOf(fit)) / own));
+    return ofForm + (cofactor * (squaresOf(fit) + FEW.borrowed * assumed)) / dof;
+  }
+  const sigmas = sigmasFrom(sightPlane(fit), (way) =>
+    varianceOf(intervals?.centerAlong(way), [dot(way, u), dot(way, v)]),
+  );
+  return {
+    center: estimateOf(center, sigmas, dof),
+    radius: numberEstimate(radius, Math.sqrt(varianceOf(intervals?.radius, [0, 0, 1])), dof),
+  };
+}
+
+/** Where the shots do not show it, the wall may lean and taper as walls do. */
+function slopeOf(fit: Fit, form: Form): Section {
+  const frame = frameOf(fit);
+  const { lean, intervals, normal } = fit;
+  const dof = intervals?.dof ?? Infinity;
+  const tilt = ((intervals?.tiltDeg ?? 0) * DEGREE) / t95(dof);
+  if (!hasDepth(fit) || !form || form.dof < 1) {
+    const doubt = Math.hypot(LIMITS.lean.size, frame.normal === UP ? 0 : tilt);
+    return {
+      center: sumOf([1, estimateOf(frame.normal, [])], [1, doubtIn(frame, doubt)]),
+      radius: numberEstimate(0, LIMITS.taper.size),
+    };
+  }
+  const last = form.coefficients.length - 1;
+  const facing = dot(normal, frame.normal);
+  return {
+    center: lean
+      ? estimateOf(
+          add(UP, lean.rate),
+          sigmasFrom(sightPlane(fit), (way) => (lean.rateAlong95(way) / t95(dof)) ** 2),
+          dof,
+        )
+      : estimateOf(scale(normal, 1 / facing), [scale(frame.u, tilt), scale(frame.v, tilt)], dof),
+    radius: numberEstimate(
+      fit.taper / facing + form.coefficients[last],
+      Math.sqrt(form.variance * form.cofactors[last][last]),
+      form.dof,
+    ),
+  };
+}
+
+function ovalOf(form: Form): Estimate | null {
+  if (!form?.isOval || form.dof < 1) return null;
+  const { coefficients, cofactors, variance, dof } = form;
+  const varianceAlong = ({ x, y }: Vec): number =>
+    variance * (x * x * cofactors[3][3] + 2 * x * y * cofactors[3][4] + y * y * cofactors[4][4]);
+  return estimateOf({ x: coefficients[3], y: coefficients[4], z: 0 }, sigmasFrom(PLAN, varianceAlong), dof);
+}
+
+const known = new WeakMap<Fit, { readonly pooled: number | null; readonly estimates: RingEstimates }>();
+
+export function estimatesOf(result: FittedRing, pooledInSurvey: number | null): RingEstimates {
+  const { fit } = result;
+  const pooled = hasFewShots(fit) ? pooledInSurvey : null;
+  const last = known.get(fit);
+  if (last?.pooled === pooled) return last.estimates;
+  const form = formOf(result);
+  const estimates = {
+    ...sectionOf(result, form, pooled),
+    slope: slopeOf(fit, form),
+    oval: ovalOf(form),
+    scatter: form?.scatter ?? fit.rmse,
+  };
+  known.set(fit, { pooled, estimates });
+  return estimates;
+}

@@ -1,0 +1,42 @@
+import { LIMITS } from '../../fitting/limits';
+import type { ObjectChange } from './comparison';
+import { ONE_IN_20, type Change } from './estimate';
+import type { RingChange } from './ring-change';
+
+/**
+ * `moved` is the centre's shift across the axis, and `changed` any other figure. With `alongAxis` only the heights
+ * or a face differ, which is movement only if both dates followed the same edge.
+ */
+export type ChangeVerdict = 'moved' | 'changed' | 'alongAxis' | 'none';
+
+export type Compared = Pick<ObjectChange, 'rings' | 'lean'>;
+
+/** A ring has several figures beside its centre, so each must be rarer to count. */
+const BESIDE_CENTRE = 2 * LIMITS.luck;
+
+export const hasMoved = ({ shift }: RingChange, among = 1): boolean =>
+  shift?.isRarerThan(ONE_IN_20 / among) ?? false;
+
+export const isBeyondLuck = (change: Change | null | undefined, among = 1): boolean =>
+  change?.isRarerThan(BESIDE_CENTRE / among) ?? false;
+
+/** Among many rings some pass their limit by luck, so the limit is set for all of them together. */
+export function verdictOf({ rings, lean }: Compared, among = rings.length): ChangeVerdict {
+  const shows = (figures: (ring: RingChange) => (Change | null | undefined)[]): boolean =>
+    rings.some((ring) => figures(ring).some((change) => isBeyondLuck(change, among)));
+  if (rings.some((ring) => hasMoved(ring, among))) return 'moved';
+  if (
+    isBeyondLuck(lean, among) ||
+    shows(({ radius, oval, ovality, seenSide }) => [radius, oval ?? ovality, seenSide])
+  )
+    return 'changed';
+  return shows(({ settlement, face }) => [
+    settlement?.mean,
+    settlement?.tilt,
+    settlement?.uneven,
+    face?.rise,
+    face?.tilt,
+  ])
+    ? 'alongAxis'
+    : 'none';
+}
