@@ -41,6 +41,7 @@ export const NO_OBJECTS: Omit<Subject, 'project'> = {
   wall: null,
   pair: null,
   plainFit: null,
+  comparisons: [],
 };
 
 /** A project of one object is that object, and an object of one ring is that ring. Null where the scope is gone. */

@@ -42,17 +42,24 @@ export const estimateOf = (value: Vec, sigmas: readonly Vec[], dof = Infinity): 
 });
 
 /** A number is held as a vector along x. */
+export const ofNumber = (sigma: number): Vec[] => [scale(EAST, sigma)];
+
 export const numberEstimate = (value: number, sigma: number, dof = Infinity): Estimate =>
-  estimateOf(scale(EAST, value), [scale(EAST, sigma)], dof);
+  estimateOf(scale(EAST, value), ofNumber(sigma), dof);
 
-/** No correction, but as much doubt in every direction of the plane. */
-export const doubtIn = ({ u, v }: Plane, sigma: number, dof = Infinity): Estimate =>
-  estimateOf(ZERO, [scale(u, sigma), scale(v, sigma)], dof);
+export const everyWayIn = ({ u, v }: Plane, sigma: number): Vec[] => [scale(u, sigma), scale(v, sigma)];
 
-/** Cholesky's factors of the covariance that has these variances along u, along v and between them. */
-export function sigmasFrom({ u, v }: Plane, varianceAlong: (direction: Vec) => number): Vec[] {
-  const [first, second] = [varianceAlong(u) + LEAST_VARIANCE, varianceAlong(v) + LEAST_VARIANCE];
-  const shared = varianceAlong(scale(add(u, v), Math.SQRT1_2)) - (first + second) / 2;
+export const withDoubt = ({ value, errors }: Estimate, sigmas: readonly Vec[], dof = Infinity): Estimate => ({
+  value,
+  errors: new Map(errors).set({ sigmas, dof }, 1),
+});
+
+export const threeWaysIn = ({ u, v }: Plane): Vec[] => [u, v, scale(add(u, v), Math.SQRT1_2)];
+
+/** Cholesky's factors of the covariance that has these variances along `threeWaysIn` the plane. */
+export function sigmasFrom({ u, v }: Plane, variances: readonly number[]): Vec[] {
+  const [first, second, between] = variances.map((variance) => variance + LEAST_VARIANCE);
+  const shared = between - (first + second) / 2;
   // A mixture's intervals make only nearly an ellipse.
   const correlation = Math.max(-0.95, Math.min(0.95, shared / Math.sqrt(first * second)));
   return [

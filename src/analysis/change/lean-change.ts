@@ -3,11 +3,12 @@ import type { ObjectResult } from '../evaluation';
 import {
   changeInPlane,
   changeOfNumber,
-  doubtIn,
+  differenceOf,
+  everyWayIn,
   lengthOf,
   mappedBy,
-  numberEstimate,
-  sumOf,
+  ofNumber,
+  withDoubt,
   type Change,
   type Estimate,
 } from './estimate';
@@ -39,9 +40,7 @@ export function leanChange(now: Surveyed, earlier: Surveyed, isSameGrid: boolean
       const place = along(start.fit.center, frame.normal, reach + reachAlong(start, origin, frame.normal));
       return sectionAt(surveyed, ringsNear(surveyed.result, place, 1)[0], place, frame).center;
     });
-    return mappedBy(sumOf([1, high], [-1, low]), (rise) =>
-      scale(sideways(rise, frame.normal), 1 / (to - from)),
-    );
+    return mappedBy(differenceOf(high, low), (rise) => scale(sideways(rise, frame.normal), 1 / (to - from)));
   }
   const [slope, was] = [
     slopeOf(now, sharesMost ? common : own),
@@ -50,8 +49,8 @@ export function leanChange(now: Surveyed, earlier: Surveyed, isSameGrid: boolean
   const doubt =
     (2 * doubtOfBands({ ...now, ring: base }, { ...earlier, ring: earlierBase }, frame)) /
     (own.to - own.from);
-  if (isSameGrid) return changeInPlane(sumOf([1, slope], [-1, was], [1, doubtIn(frame, doubt)]), frame);
+  if (isSameGrid) return changeInPlane(withDoubt(differenceOf(slope, was), everyWayIn(frame, doubt)), frame);
   return frame.normal !== UP
     ? null
-    : changeOfNumber(sumOf([1, lengthOf(slope)], [-1, lengthOf(was)], [1, numberEstimate(0, doubt)]));
+    : changeOfNumber(withDoubt(differenceOf(lengthOf(slope), lengthOf(was)), ofNumber(doubt)));
 }

@@ -6,13 +6,14 @@ import type { EarlierSurvey } from '../../project/project';
 import { conversionFactor, LENGTH_UNITS, type LengthUnit } from '../../project/units';
 import type { ObjectResult } from '../evaluation';
 import { treeOf } from '../finding/points/point-tree';
+import { matchLayouts } from './match-layouts';
 import { frameOf } from './ring-estimates';
 import { ringsNear, spanOf } from './same-place';
 
 /** How the earlier survey's coordinates stand to the present ones. */
 export type Grid = 'same' | 'other' | 'otherHeights' | 'swapped' | { readonly likelyUnit: LengthUnit };
 
-export type MatchBasis = 'user' | 'name' | 'position' | 'size';
+export type MatchBasis = 'user' | 'name' | 'position';
 
 export interface Matching {
   readonly grid: Grid;
@@ -24,7 +25,7 @@ export interface Matching {
 
 /** In metres. Nothing that is still standing moves this far; and shots of one object are not so far apart in height. */
 const FARTHEST = { across: 1, along: 5 };
-/** Ratios of radii: of one object at other heights, and of one that only its size can tell from the rest. */
+/** Ratios of radii: of one object at other heights, and of one whose place is no help. */
 const ALIKE = { loosely: 1.5, closely: 1.02 };
 const NEARBY = 4;
 const RINGS_TRIED = 5;
@@ -75,21 +76,7 @@ function likelyUnit(
     : undefined;
 }
 
-/** Those that are of a size with one of the other date's, and with no second. */
-function pairsBySize(now: readonly ObjectResult[], earlier: readonly ObjectResult[]): Pair[] {
-  const isNow = new Set(now);
-  const all = [...now, ...earlier].sort((a, b) => radiusOf(a) - radiusOf(b));
-  const areClose = (k: number): boolean =>
-    !!all[k] && !!all[k + 1] && ratioOf({ now: all[k], earlier: all[k + 1] }) < ALIKE.closely;
-  return all.flatMap((first, k) => {
-    const second = all[k + 1];
-    if (!areClose(k) || areClose(k - 1) || areClose(k + 1) || isNow.has(first) === isNow.has(second))
-      return [];
-    return isNow.has(first) ? { now: first, earlier: second } : { now: second, earlier: first };
-  });
-}
-
-/** By the user's word, then by name, then by position; on different grids, by size in place of position. */
+/** By the user's word, then by name, then by position; on different grids, by how they stand to each other. */
 export function matchObjects(
   allNow: readonly ObjectResult[],
   allEarlier: readonly ObjectResult[],
@@ -172,14 +159,12 @@ export function matchObjects(
   } else {
     take(
       named.filter((pair) => isLone || ratioOf(pair) < ALIKE.closely),
-      namesakes.length > 0 ? 'name' : 'size',
+      byWhat,
     );
+    const places = matchLayouts(now.map(outlineOf), earlier.map(outlineOf), ALIKE.closely);
     take(
-      pairsBySize(
-        now.filter((each) => !pairs.has(each)),
-        earlier.filter((each) => !taken.has(each)),
-      ),
-      'size',
+      places.flatMap((place, k) => (place < 0 ? [] : { now: now[k], earlier: earlier[place] })),
+      'position',
     );
   }
   return { grid, pairs };

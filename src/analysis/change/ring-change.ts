@@ -9,13 +9,15 @@ import {
   changeInPlane,
   changeOfNumber,
   differenceOf,
-  doubtIn,
   estimateOf,
+  everyWayIn,
   lengthOf,
   mappedBy,
   numberEstimate,
+  ofNumber,
   PLAN,
   sumOf,
+  withDoubt,
   type Change,
   type Estimate,
 } from './estimate';
@@ -98,11 +100,7 @@ function faceChange(now: Fit, earlier: Fit, frame: Frame): RingChange['face'] {
     const [rise, tilt] = [intervals.centerAlong(normal) / t95(dof), (intervals.tiltDeg * DEGREE) / t95(dof)];
     return {
       place: numberEstimate(dot(subtract(center, now.center), frame.normal), rise, dof),
-      facing: estimateOf(
-        scale(normal, Math.sign(dot(normal, frame.normal))),
-        [scale(frame.u, tilt), scale(frame.v, tilt)],
-        dof,
-      ),
+      facing: estimateOf(scale(normal, Math.sign(dot(normal, frame.normal))), everyWayIn(frame, tilt), dof),
     };
   });
   return (
@@ -128,14 +126,21 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
   const frame = frameOf(fit);
   const [own, other] = [estimates(now), estimates(earlier)];
   const radiusChange = (wider: Estimate, doubt: number): Change | null =>
-    object.fitOptions.heldRadius === null
-      ? changeOfNumber(sumOf([1, wider], [1, numberEstimate(0, doubt)]))
-      : null;
+    object.fitOptions.heldRadius === null ? changeOfNumber(withDoubt(wider, ofNumber(doubt))) : null;
+  const ofBands = doubtOfBands(now, earlier, frame);
+  // The largest diameter less the smallest is four amplitudes.
   const ovality =
-    own.oval && other.oval && changeOfNumber(sumOf([4, lengthOf(own.oval)], [-4, lengthOf(other.oval)]));
+    own.oval &&
+    other.oval &&
+    changeOfNumber(
+      withDoubt(sumOf([4, lengthOf(own.oval)], [-4, lengthOf(other.oval)]), ofNumber(4 * ofBands)),
+    );
   const rings = { now: now.ring, earlier: was, ovality };
   if (!isSameGrid) {
-    const radius = radiusChange(differenceOf(own.radius, other.radius), doubtOfTaper(now));
+    const radius = radiusChange(
+      differenceOf(own.radius, other.radius),
+      Math.hypot(ofBands, doubtOfTaper(now)),
+    );
     return {
       ...rings,
       radius,
@@ -153,9 +158,9 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
   const place = showsRun(now) && !showsRun(earlier) ? was.fit.center : fit.center;
   const here = sectionAt(now, now.ring, place, frame);
   const there = sectionAt(earlier, was, place, frame, kinksAt(now.result, now.ring));
-  const ofBands = doubtOfBands(now, earlier, frame);
+
   const shift = changeInPlane(
-    sumOf([1, here.center], [-1, there.center], [1, doubtIn(frame, ofBands)]),
+    withDoubt(differenceOf(here.center, there.center), everyWayIn(frame, ofBands)),
     frame,
   );
   const wider = differenceOf(here.radius, there.radius);
@@ -172,10 +177,9 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
       own.oval &&
       other.oval &&
       changeInPlane(
-        sumOf(
-          [1, own.oval],
-          [-1, turnedInto(frame, frameOf(was.fit), other.oval)],
-          [1, doubtIn(PLAN, ofBands)],
+        withDoubt(
+          differenceOf(own.oval, turnedInto(frame, frameOf(was.fit), other.oval)),
+          everyWayIn(PLAN, ofBands),
         ),
         PLAN,
       ),
@@ -187,7 +191,7 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
     ),
     settlement:
       isSameEdge && now.ring.isLowest && settlement && was.settlement
-        ? settlementChange(settlement, was.settlement, fit.radius)
+        ? settlementChange(settlement, was.settlement, fit.radius, own.scatter)
         : null,
     face: isSameEdge && isFace ? faceChange(fit, was.fit, frame) : null,
   };

@@ -8,12 +8,14 @@ import { t95 } from '../../math/student';
 import { add, cross, DEGREE, dot, length, scale, sideways, subtract, UP, type Vec } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
 import {
-  doubtIn,
   estimateOf,
+  everyWayIn,
   numberEstimate,
+  ofNumber,
   PLAN,
   sigmasFrom,
-  sumOf,
+  threeWaysIn,
+  withDoubt,
   type Estimate,
   type Plane,
 } from './estimate';
@@ -34,6 +36,9 @@ export interface RingEstimates extends Section {
 
 /** A ring of five shots or fewer says too little of its own scatter, and borrows this many degrees of freedom. */
 const FEW = { dof: 3, borrowed: 5 };
+
+/** Both dates miss the same oval. From opposite sides its two errors add, where independent ones would partly cancel. */
+const SHARED_FORM = 2;
 
 /** A ring that lies nearly level is compared in plan, since its tilt may only be where the shots fell. */
 export const frameOf = memoize(({ shape, normal, isOnEdge }: Fit): Frame => {
@@ -111,24 +116,47 @@ function sectionOf({ fit, object, metre }: FittedRing, form: Form, pooled: numbe
     : (pooled ?? noise ** 2) + LIMITS.oval.chance * (LIMITS.oval.size * radius) ** 2;
   const borrows = assumed !== null && hasFewShots(fit);
   const dof = borrows ? own + FEW.borrowed : own;
-  function varianceOf(halfWidth: number | undefined, mix: readonly number[]): number {
-    const stated = halfWidth ? (halfWidth / t95(own)) ** 2 : 0;
+  /** An interval, split into what the noise gives and what an unseen oval, taper or lean adds. */
+  function variancesOf(mix: readonly number[], halfWidth = 0): { ofNoise: number; ofForm: number } {
     const cofactor = form
       ? quadraticForm(
           form.cofactors,
           form.coefficients.map((_, k) => mix[k] ?? 0),
         )
       : 1;
-    if (!borrows) return Math.max(stated, (cofactor * fit.resolution ** 2) / 12);
-    const ofForm = Math.max(0, stated - (own && (cofactor * squaresOf(fit)) / own));
-    return ofForm + (cofactor * (squaresOf(fit) + FEW.borrowed * assumed)) / dof;
+    const ofOwn = own && Math.min((halfWidth / t95(own)) ** 2, (cofactor * squaresOf(fit)) / own || Infinity);
+    const left = own && Math.max(0, halfWidth ** 2 - ofOwn * t95(own) ** 2);
+    return {
+      ofNoise: borrows
+        ? (cofactor * (squaresOf(fit) + FEW.borrowed * assumed)) / dof
+        : Math.max(ofOwn, (cofactor * fit.resolution ** 2) / 12),
+      ofForm: (SHARED_FORM * left) / t95(Infinity) ** 2,
+    };
   }
-  const sigmas = sigmasFrom(sightPlane(fit), (way) =>
-    varianceOf(intervals?.centerAlong(way), [dot(way, u), dot(way, v)]),
+  const sight = sightPlane(fit);
+  const ofCenter = threeWaysIn(sight).map((way) =>
+    variancesOf([dot(way, u), dot(way, v)], intervals?.centerAlong(way)),
   );
+  const ofRadius = variancesOf([0, 0, 1], intervals?.radius);
   return {
-    center: estimateOf(center, sigmas, dof),
-    radius: numberEstimate(radius, Math.sqrt(varianceOf(intervals?.radius, [0, 0, 1])), dof),
+    center: withDoubt(
+      estimateOf(
+        center,
+        sigmasFrom(
+          sight,
+          ofCenter.map(({ ofNoise }) => ofNoise),
+        ),
+        dof,
+      ),
+      sigmasFrom(
+        sight,
+        ofCenter.map(({ ofForm }) => ofForm),
+      ),
+    ),
+    radius: withDoubt(
+      numberEstimate(radius, Math.sqrt(ofRadius.ofNoise), dof),
+      ofNumber(Math.sqrt(ofRadius.ofForm)),
+    ),
   };
 }
 
@@ -141,20 +169,24 @@ function slopeOf(fit: Fit, form: Form): Section {
   if (!hasDepth(fit) || !form || form.dof < 1) {
     const doubt = Math.hypot(LIMITS.lean.size, frame.normal === UP ? 0 : tilt);
     return {
-      center: sumOf([1, estimateOf(frame.normal, [])], [1, doubtIn(frame, doubt)]),
+      center: estimateOf(frame.normal, everyWayIn(frame, doubt)),
       radius: numberEstimate(0, LIMITS.taper.size),
     };
   }
   const last = form.coefficients.length - 1;
+  const sight = sightPlane(fit);
   const facing = dot(normal, frame.normal);
   return {
     center: lean
       ? estimateOf(
           add(UP, lean.rate),
-          sigmasFrom(sightPlane(fit), (way) => (lean.rateAlong95(way) / t95(dof)) ** 2),
+          sigmasFrom(
+            sight,
+            threeWaysIn(sight).map((way) => (lean.rateAlong95(way) / t95(dof)) ** 2),
+          ),
           dof,
         )
-      : estimateOf(scale(normal, 1 / facing), [scale(frame.u, tilt), scale(frame.v, tilt)], dof),
+      : estimateOf(scale(normal, 1 / facing), everyWayIn(frame, tilt), dof),
     radius: numberEstimate(
       fit.taper / facing + form.coefficients[last],
       Math.sqrt(form.variance * form.cofactors[last][last]),
@@ -168,7 +200,11 @@ function ovalOf(form: Form): Estimate | null {
   const { coefficients, cofactors, variance, dof } = form;
   const varianceAlong = ({ x, y }: Vec): number =>
     variance * (x * x * cofactors[3][3] + 2 * x * y * cofactors[3][4] + y * y * cofactors[4][4]);
-  return estimateOf({ x: coefficients[3], y: coefficients[4], z: 0 }, sigmasFrom(PLAN, varianceAlong), dof);
+  return estimateOf(
+    { x: coefficients[3], y: coefficients[4], z: 0 },
+    sigmasFrom(PLAN, threeWaysIn(PLAN).map(varianceAlong)),
+    dof,
+  );
 }
 
 const known = new WeakMap<Fit, { readonly pooled: number | null; readonly estimates: RingEstimates }>();

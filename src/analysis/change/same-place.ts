@@ -5,7 +5,7 @@ import { dot, length, scale, subtract, type Vec } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
 import type { FittedRing, ObjectResult } from '../evaluation';
 import { treeOf } from '../finding/points/point-tree';
-import { doubtIn, numberEstimate, sumOf } from './estimate';
+import { everyWayIn, ofNumber, sumOf, withDoubt } from './estimate';
 import { estimatesOf, frameOf, type Section } from './ring-estimates';
 
 /** One object on one date. */
@@ -102,15 +102,15 @@ export function sectionAt(
     (name) => Math.abs(reach * (1 - share)) * rootMeanSquare(kinks.map((kink) => kink[name])),
   );
   return {
-    center: sumOf(
-      [1 - share, own.center],
-      [share, other.center],
-      [1, doubtIn(frame, ofCenter, DOF_OF_KINKS)],
+    center: withDoubt(
+      sumOf([1 - share, own.center], [share, other.center]),
+      everyWayIn(frame, ofCenter),
+      DOF_OF_KINKS,
     ),
-    radius: sumOf(
-      [1 - share, own.radius],
-      [share, other.radius],
-      [1, numberEstimate(0, ofRadius, DOF_OF_KINKS)],
+    radius: withDoubt(
+      sumOf([1 - share, own.radius], [share, other.radius]),
+      ofNumber(ofRadius),
+      DOF_OF_KINKS,
     ),
     unseen: Math.hypot(ofCenter, ofRadius),
   };

@@ -1,3 +1,4 @@
+import { medianOf } from '../../fitting/spots';
 import { quadraticForm } from '../../math/linear-solve';
 import type { Level } from '../../project/levels';
 import { aboveTilt, fitHarmonics, RIGID_TILT, valueAt } from '../settlement/harmonics';
@@ -11,6 +12,7 @@ import {
   numberEstimate,
   PLAN,
   sigmasFrom,
+  threeWaysIn,
   type Change,
 } from './estimate';
 
@@ -26,6 +28,8 @@ export interface SettlementChange {
 }
 
 const WIDEST_GAP_DEG = 90;
+/** Of a height from the mean of its neighbours, where each has a standard deviation of 1. */
+const MEDIAN_JUMP = 0.83;
 
 function heightAt({ stations, curve }: Settlement, bearingDeg: number): number | null {
   const [before, after] = [1, -1].map((way) =>
@@ -39,10 +43,21 @@ function heightAt({ stations, curve }: Settlement, bearingDeg: number): number |
   return valueAt(curve, bearingDeg, RIGID_TILT) + before.u + ((after.u - before.u) * before.gap) / (gap || 1);
 }
 
+/**
+ * A sag must not hide in the scatter that it makes. So unevenness is put down to noise only as far as the edge was
+ * uneven before, or as it jumps from station to station and the radii scatter too: heights by GNSS, twice as much.
+ */
+function noiseBesideSag(uneven: readonly number[], { stations }: Settlement, radialScatter: number): number {
+  const before = Math.hypot(...stations.map(({ u }) => u)) * Math.sqrt(2 / (stations.length - 3));
+  const jumps = uneven.slice(2).map((next, k) => Math.abs(uneven[k + 1] - (uneven[k] + next) / 2));
+  return Math.max(before, Math.min(2 * radialScatter, medianOf(Float64Array.from(jumps)) / MEDIAN_JUMP));
+}
+
 export function settlementChange(
   now: Settlement,
   earlier: Settlement,
   radius: number,
+  radialScatter: number,
 ): SettlementChange | null {
   const stations = now.stations.flatMap(({ label, bearingDeg, height }) => {
     const was = heightAt(earlier, bearingDeg);
@@ -57,21 +72,30 @@ export function settlementChange(
   const station = stations.reduce((most, each) =>
     Math.abs(aboveTilt(plane, each)) > Math.abs(aboveTilt(plane, most)) ? each : most,
   );
-  // A sag must not hide in the scatter that it makes, so an edge that was even before is held to that.
-  const roughness =
-    Math.hypot(...earlier.stations.map(({ u }) => u)) * Math.sqrt(2 / (earlier.stations.length - 3));
-  const ofOne = Math.max(noise, Math.min(scatter, roughness));
-  const tiltSigmas = sigmasFrom(
-    PLAN,
+  const ofOne = Math.max(
+    noise,
+    Math.min(
+      scatter,
+      noiseBesideSag(
+        stations.map((each) => aboveTilt(plane, each)),
+        earlier,
+        radialScatter,
+      ),
+    ),
+  );
+  const uneven = changeOfNumber(
+    numberEstimate(aboveTilt(plane, station), ofOne, ofOne > noise ? stations.length : Infinity),
+  );
+  const ofTilt = threeWaysIn(PLAN).map(
     ({ x, y }) => (scatter / radius) ** 2 * quadraticForm(plane.cofactors, [0, y, x]),
   );
   return {
     stations,
     mean: changeOfNumber(numberEstimate(mean, scatter / Math.sqrt(stations.length), dof)),
-    tilt: changeInPlane(estimateOf({ x: -east / radius, y: -north / radius, z: 0 }, tiltSigmas, dof), PLAN),
-    uneven: {
-      ...changeOfNumber(numberEstimate(aboveTilt(plane, station), ofOne, ofOne > noise ? dof : Infinity)),
-      station,
-    },
+    tilt: changeInPlane(
+      estimateOf({ x: -east / radius, y: -north / radius, z: 0 }, sigmasFrom(PLAN, ofTilt), dof),
+      PLAN,
+    ),
+    uneven: { ...uneven, station, isRarerThan: (chance) => uneven.isRarerThan(chance / stations.length) },
   };
 }
