@@ -1,4 +1,4 @@
-import type { Frame } from '../../fitting/basis';
+import type { Frame } from '../../math/circle';
 import type { Fit } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
 import { t95 } from '../../math/student';

@@ -1,4 +1,4 @@
-import { planeBasis, type Frame } from '../../fitting/basis';
+import { planeBasis, type Frame } from '../../math/circle';
 import type { Fit } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
 import { sampleIndexes } from '../../math/cloud';

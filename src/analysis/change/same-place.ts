@@ -1,4 +1,4 @@
-import type { Frame } from '../../fitting/basis';
+import type { Frame } from '../../math/circle';
 import { LIMITS } from '../../fitting/limits';
 import { memoize } from '../../math/memoize';
 import { dot, length, scale, subtract, type Vec } from '../../math/vector';

@@ -1,4 +1,4 @@
-import { medianOf } from '../../fitting/spots';
+import { medianOf } from '../../math/order';
 import { quadraticForm } from '../../math/linear-solve';
 import type { Level } from '../../project/levels';
 import { aboveTilt, fitHarmonics, RIGID_TILT, valueAt } from '../settlement/harmonics';
