@@ -35,6 +35,7 @@ export interface Way {
   prototype?: { asksPercent: number; median95mm: number };
 }
 
-export function way(about: Omit<Way, 'shoot'>, survey: (random: Random) => Job): Way {
-  return { ...about, shoot: (seed) => survey(new Random(about.name, seed)) };
+/** `draws` names the stream of random numbers, which decides the jobs. */
+export function way(about: Omit<Way, 'shoot'>, survey: (random: Random) => Job, draws = about.name): Way {
+  return { ...about, shoot: (seed) => survey(new Random(draws, seed)) };
 }

@@ -4,7 +4,7 @@ import { measureByGnss } from './instrument';
 import { way, type Job, type Way } from './job';
 import type { Random } from './random';
 import { gridPlace, leaning, plumbWall, roughPoint, shellAbout, type Shell } from './shell';
-import { DEGREE } from './vec';
+import { DEGREE, TURN } from './vec';
 
 type HeightAt = (angle: number) => number;
 
@@ -27,6 +27,20 @@ function ovalSeam(random: Random, count: number, arc: number): Job {
   const oval = { lobes: 2, amplitude: radius * random.between(0.0005, 0.003), crest: random.angle() };
   const wall = plumbWall(random, radius, { waves: [oval] });
   return shootWall(random, wall, spread(random, count, random.angle(), arc), () => 2 + random.normal(0.003));
+}
+
+/** The length in plan of a stair of ordinary pitch. */
+const stairRun = (random: Random, height: number): number =>
+  height / Math.tan(random.between(30, 40) * DEGREE);
+
+function climbStair(random: Random, tank: Shell, height: number, arc: number): Job {
+  const angles = spread(random, usualCount(random), random.angle(), arc);
+  return shootWall(
+    random,
+    tank,
+    angles,
+    (angle) => 1.2 + (height * (angle - angles[0])) / arc + random.normal(0.05),
+  );
 }
 
 export const ROUND_WALL_WAYS: Way[] = [
@@ -83,6 +97,18 @@ export const ROUND_WALL_WAYS: Way[] = [
       clean: true,
       prototype: { asksPercent: 0, median95mm: 2.3 },
     },
+    // A slim tank, so that the stair gets about once round.
+    (random) => {
+      const height = random.between(12, 20);
+      const arc = random.between(0.9, 1.05) * TURN;
+      const axis = leaning(random, random.between(0.002, 0.01));
+      const tank = shellAbout(gridPlace(random), axis, stairRun(random, height) / arc);
+      return climbStair(random, tank, height, random.sign() * arc);
+    },
+    'stair once round',
+  ),
+  way(
+    { name: 'Up a spiral stair that goes part of the way round', clean: true },
     (random) => {
       const tank = shellAbout(
         gridPlace(random),
@@ -90,16 +116,9 @@ export const ROUND_WALL_WAYS: Way[] = [
         random.between(4, 10),
       );
       const height = random.between(12, 20);
-      // The stair's pitch decides how far round it gets.
-      const arc = (random.sign() * height) / Math.tan(random.between(30, 40) * DEGREE) / tank.radius;
-      const angles = spread(random, usualCount(random), random.angle(), arc);
-      return shootWall(
-        random,
-        tank,
-        angles,
-        (angle) => 1.2 + (height * (angle - angles[0])) / arc + random.normal(0.05),
-      );
+      return climbStair(random, tank, height, (random.sign() * stairRun(random, height)) / tank.radius);
     },
+    'Up the spiral stair of a leaning tank',
   ),
 ];
 
