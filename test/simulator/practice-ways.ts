@@ -1,9 +1,18 @@
 import { book, cylinderOf, ringOf, ringOnWall } from './booking';
-import { CROWN, aimAt, allRound, setupInside, spread, tripodOff, tripodsRound } from './fieldwork';
+import { CROWN, aimAt, allRound, setupInside, spread, times, tripodOff, tripodsRound } from './fieldwork';
 import { LASER_TRACKER, measure } from './instrument';
 import { way, type Way } from './job';
-import { alongAtLevel, gridPlace, leaning, plumbWall, pointAbout, roughPoint, shellAbout } from './shell';
-import { ARC_SECOND, DEGREE, pointing } from './vec';
+import {
+  alongAtLevel,
+  gridPlace,
+  leaning,
+  plumbWall,
+  pointAbout,
+  roughPoint,
+  shellAbout,
+  wallPoint,
+} from './shell';
+import { ARC_SECOND, DEGREE, TURN, UP, moved, pointing } from './vec';
 
 /** Sound work, in the awkward patterns that sites and good habits give. */
 export const PRACTICE_WAYS: Way[] = [
@@ -71,5 +80,61 @@ export const PRACTICE_WAYS: Way[] = [
     const at = pointAbout(flange, random.angle(), random.between(2, 5), random.between(0.5, 2));
     const angles = allRound(random, random.whole(8, 36));
     return book(aimAt(random, [{ at, precision: LASER_TRACKER }], flange, angles), ringOf(flange), 6);
+  }),
+  // A verticality survey. The file runs up one line and down the next, so no course's shots are together.
+  way({ name: 'Up and down the stations of a tank, a shot on each course', clean: true }, (random) => {
+    const tank = shellAbout(
+      gridPlace(random),
+      leaning(random, random.between(0, 0.008)),
+      random.between(4, 15),
+    );
+    const lines = random.pick([4, 4, 6, 8]);
+    const courseHeight = random.pick([1.5, 2, 2.4]);
+    const upwards = times(random.whole(4, 7), (course) => (course + 0.75) * courseHeight);
+    const start = random.angle();
+    const readings = times(lines, (line) => {
+      const facing = start + (TURN * line) / lines;
+      const setup = tripodOff(tank.origin, facing, tank.radius + random.between(12, 25));
+      const heights = line % 2 === 0 ? upwards : [...upwards].reverse();
+      const angles = heights.map(() => facing + random.normal(0.01 / tank.radius));
+      return aimAt(random, [setup], tank, angles, (_, index) => heights[index] + random.normal(0.03));
+    });
+    return book(readings.flat(), cylinderOf(tank));
+  }),
+  // The bedding hides the rest, so the shots lie in three long lines and nearly in one plane.
+  way({ name: 'Pipe in a trench, crown and shoulders at each joint', clean: true }, (random) => {
+    const heading = random.angle();
+    const pipe = shellAbout(
+      gridPlace(random),
+      pointing(heading, random.between(-0.03, 0.03)),
+      random.between(0.3, 1),
+    );
+    const pipeLength = random.pick([2.5, 3, 6]);
+    const shoulder = random.between(40, 70) * DEGREE;
+    const bank = moved(pipe.origin, UP, pipe.radius + random.between(1, 2));
+    const setup = tripodOff(bank, heading + Math.PI + random.normal(0.2), random.between(4, 10));
+    const readings = times(random.whole(4, 8), (joint) => {
+      const angles = [-1, 0, 1].map((side) => CROWN + side * shoulder + random.normal(4 * DEGREE));
+      return aimAt(random, [setup], pipe, angles, () => joint * pipeLength + random.normal(0.03));
+    });
+    return book(readings.flat(), cylinderOf(pipe));
+  }),
+  // Logged by the clock, so the shots crowd where the crane gathers speed and pile up where it stands.
+  way({ name: 'Prism tracked on a slewing crane, from rest to rest', clean: true }, (random) => {
+    const ground = gridPlace(random);
+    const hub = moved(ground, UP, random.between(4, 20));
+    const axis = leaning(random, random.between(0, 0.01));
+    const path = shellAbout(hub, axis, random.between(3, 12));
+    const setup = tripodOff(ground, random.angle(), random.between(30, 60));
+    const start = random.angle();
+    const slew = random.sign() * random.between(90, 270) * DEGREE;
+    const moving = random.whole(20, 60);
+    const shares = [
+      ...times(random.whole(5, 40), () => 0),
+      ...times(moving, (tick) => (1 - Math.cos((Math.PI * tick) / moving)) / 2),
+      ...times(random.whole(5, 40), () => 1),
+    ];
+    const readings = shares.map((share) => measure(random, setup, wallPoint(path, start + share * slew, 0)));
+    return book(readings, ringOf(path));
   }),
 ];
