@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 import { METHODS, PLANES } from '../src/fitting/fit';
 import { KIND_NAMES } from '../src/project/kinds';
 import { MAX_PARTS, MIN_HOLES, MIN_PARTS, NAME_SOURCES, ringsOf } from '../src/project/objects';
-import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES } from '../src/project/project';
+import { GROUPING_RULES, ISSUE_REASONS, JOB_DETAIL_NAMES, SPLIT_BASES } from '../src/project/project';
+import { PLACINGS } from '../src/project/staking';
 import { LENGTH_UNITS } from '../src/project/units';
 import { ELEVATION_UNITS } from '../src/project/levels';
 
@@ -114,6 +115,33 @@ const survey = record({
   issues: few(issue),
 });
 
+const typedPosition = { x: orNull(number), y: orNull(number), z: orNull(number) };
+const setupPoint = orNull(record({ ...typedPosition, label: orNull(text) }));
+const namedPoints = few(record({ ...position, label: text }));
+
+const staking = record({
+  designCircles: few(
+    record({
+      id: fc.integer({ min: -50, max: -1 }),
+      name: text,
+      flipped: flag,
+      setOut: ring.setOut,
+      placing: oneOf(PLACINGS),
+      radius: length,
+      center: record(typedPosition),
+      bearingDeg: orNull(number),
+      gradePercent: number,
+      chainage: orNull(number),
+      axisOf: orNull(whole),
+    }),
+  ),
+  station: setupPoint,
+  backsight: setupPoint,
+  stakes: few(
+    record({ of: whole, center: record(position), radius: number, ticks: namedPoints, checks: namedPoints }),
+  ),
+});
+
 const formers = (fields) => few(record({ part: record(fields), pointIds: few(whole) }));
 
 /** Gives out the ids, and has some objects share their options, as piles do. */
@@ -128,8 +156,7 @@ function tiedTogether({ sharesOptions, ...project }) {
   const objects = project.objects.map((each, i) =>
     numbered(sharesOptions && i === 2 ? { ...each, fitOptions: { ...fitOptions }, design } : each),
   );
-  const rings = ringsOf(objects);
-  const placed = (each) => ({
+  const placed = (each, rings) => ({
     ...each,
     points: each.points.map((point, id) => ({
       ...point,
@@ -143,8 +170,11 @@ function tiedTogether({ sharesOptions, ...project }) {
   return {
     ...project,
     objects,
-    survey: placed(project.survey),
-    earlierSurveys: project.earlierSurveys.map(placed),
+    survey: placed(project.survey, ringsOf(objects)),
+    earlierSurveys: project.earlierSurveys.map((each) => {
+      const own = each.objects.map(numbered);
+      return placed({ ...each, objects: own }, ringsOf(own));
+    }),
     grouping: { ...project.grouping, formerRings, formerObjects },
   };
 }
@@ -155,11 +185,21 @@ export const anyProject = record({
   name: text,
   createdAt: time,
   updatedAt: time,
-  details: record({ job: text, site: text, surveyor: text, notes: text }),
+  details: record(Object.fromEntries(JOB_DETAIL_NAMES.map((name) => [name, text]))),
+  reportSections: record({ setOut: fc.boolean(), residuals: fc.boolean() }),
   unit,
   axisOrder: oneOf(['xy', 'eastFirst', 'northFirst']),
   survey,
-  earlierSurveys: few(survey),
+  earlierSurveys: few(
+    record({
+      name: text,
+      date: text,
+      points: survey.map(({ points }) => points),
+      objects: few(record(object), 1),
+      hasOwnTargets: flag,
+      matches: few(record({ id: whole, earlierId: orNull(whole) })),
+    }),
+  ),
   grouping: record({
     rule: oneOf(GROUPING_RULES),
     basis: orNull(oneOf(SPLIT_BASES)),
@@ -184,6 +224,7 @@ export const anyProject = record({
       accuracy: length,
     }),
   ),
+  staking,
   result: orNull(record({ computedAt: time, inputHash: text, radius: length, isPlainFit: flag })),
   sharesOptions: flag,
 }).map(tiedTogether);

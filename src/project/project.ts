@@ -4,6 +4,7 @@ import type { AxisOrder } from './axis-order';
 import { createObject, createRing, type Ring, type SurveyObject } from './objects';
 import type { LengthUnit } from './units';
 import type { LevelList } from './levels';
+import { NO_STAKING, type Staking } from './staking';
 
 export const MAX_POINTS = 10_000;
 export const MAX_NAME_LENGTH = 60;
@@ -68,6 +69,17 @@ export interface Survey {
   readonly issues: readonly LineIssue[];
 }
 
+/** A survey of the same objects on another date. Its parts take their ids from a series of its own. */
+export interface EarlierSurvey extends Pick<Survey, 'date' | 'points'> {
+  /** Of the file or project that it came from. */
+  readonly name: string;
+  readonly objects: readonly SurveyObject[];
+  /** It came from a project, with target offsets and an accuracy. A file takes those of the present survey. */
+  readonly hasOwnTargets: boolean;
+  /** The user's word on which of its objects or rings a present one is, or that it is none. */
+  readonly matches: readonly { readonly id: number; readonly earlierId: number | null }[];
+}
+
 export const SPLIT_BASES = ['column', 'id', 'code', 'height', 'axis'] as const;
 export const GROUPING_RULES = ['auto', 'one', ...SPLIT_BASES] as const;
 export type SplitBasis = (typeof SPLIT_BASES)[number];
@@ -104,12 +116,19 @@ export interface Schedule {
   readonly statesOrder: boolean;
 }
 
-export interface JobDetails {
-  readonly job: string;
-  readonly site: string;
-  readonly surveyor: string;
-  readonly notes: string;
-}
+export const NO_JOB_DETAILS = {
+  job: '',
+  client: '',
+  site: '',
+  instrument: '',
+  coordinateSystem: '',
+  datum: '',
+  surveyor: '',
+  checker: '',
+  notes: '',
+};
+export type JobDetails = Readonly<typeof NO_JOB_DETAILS>;
+export const JOB_DETAIL_NAMES = Object.keys(NO_JOB_DETAILS) as (keyof JobDetails)[];
 
 /** What the last Compute found. Everything else about a result is derived by `evaluate`. */
 interface ResultStamp {
@@ -128,15 +147,18 @@ export interface Project {
   readonly createdAt: string;
   readonly updatedAt: string;
   readonly details: JobDetails;
+  /** The report's sections that the user has ticked or unticked, by name. The kind decides the others. */
+  readonly reportSections: Readonly<Partial<Record<string, boolean>>>;
   readonly unit: LengthUnit;
   readonly axisOrder: AxisOrder;
   readonly survey: Survey;
-  readonly earlierSurveys: readonly Survey[];
+  readonly earlierSurveys: readonly EarlierSurvey[];
   readonly grouping: Grouping;
   /** Never empty. */
   readonly objects: readonly SurveyObject[];
   readonly schedule: Schedule | null;
   readonly levelList: LevelList | null;
+  readonly staking: Staking;
   readonly result: ResultStamp | null;
 }
 
@@ -158,7 +180,8 @@ export const createProject = (id: string, name: string, now: string): Project =>
   name,
   createdAt: now,
   updatedAt: now,
-  details: { job: '', site: '', surveyor: '', notes: '' },
+  details: NO_JOB_DETAILS,
+  reportSections: {},
   unit: 'm',
   axisOrder: 'xy',
   survey: { date: '', text: '', points: [], issues: [] },
@@ -167,6 +190,7 @@ export const createProject = (id: string, name: string, now: string): Project =>
   objects: [createObject(FIRST_RING + 1, '1', [createRing(FIRST_RING, '1')])],
   schedule: null,
   levelList: null,
+  staking: NO_STAKING,
   result: null,
 });
 

@@ -12,9 +12,16 @@ import {
   ringsOf,
   type SurveyObject,
 } from '../project/objects';
-import { GROUPING_RULES, ISSUE_REASONS, SPLIT_BASES, type Project } from '../project/project';
+import {
+  GROUPING_RULES,
+  ISSUE_REASONS,
+  JOB_DETAIL_NAMES,
+  SPLIT_BASES,
+  type Project,
+} from '../project/project';
+import { NO_STAKING, PLACINGS } from '../project/staking';
 import { LENGTH_UNITS } from '../project/units';
-import { hasUniqueIds, Piles, Points, Stations } from './stored-points';
+import { hasUniqueIds, NamedPoints, Piles, Points, Stations } from './stored-points';
 import { ELEVATION_UNITS, MAX_LEVELS_TEXT } from '../project/levels';
 
 const Finite = v.pipe(v.number(), v.finite());
@@ -132,6 +139,15 @@ const Survey = v.object({
   issues: v.array(Issue),
 });
 
+const EarlierSurvey = v.object({
+  name: v.string(),
+  date: v.string(),
+  points: Points,
+  objects: v.array(StoredObject),
+  hasOwnTargets: v.boolean(),
+  matches: v.array(v.object({ id: Whole, earlierId: v.nullable(Whole) })),
+});
+
 const PointIds = v.array(Whole);
 
 const Grouping = v.object({
@@ -143,15 +159,57 @@ const Grouping = v.object({
 
 const Schedule = v.object({ piles: Piles, statesOrder: v.boolean() });
 
+const TYPED_POSITION = { x: v.nullable(Finite), y: v.nullable(Finite), z: v.nullable(Finite) };
+const SetupPoint = v.nullable(v.object({ ...TYPED_POSITION, label: v.nullable(v.string()) }));
+
+const DesignCircle = v.object({
+  id: Whole,
+  name: v.string(),
+  flipped: v.boolean(),
+  setOut: SetOut,
+  placing: v.picklist(PLACINGS),
+  radius: Length,
+  center: v.object(TYPED_POSITION),
+  bearingDeg: v.nullable(Finite),
+  gradePercent: Finite,
+  chainage: v.nullable(Finite),
+  axisOf: v.nullable(Whole),
+});
+
+const Stakes = v.object({
+  of: Whole,
+  center: v.object({ x: Finite, y: Finite, z: Finite }),
+  radius: Finite,
+  ticks: NamedPoints,
+  checks: NamedPoints,
+});
+
+const Staking = v.object({
+  designCircles: v.array(DesignCircle),
+  station: SetupPoint,
+  backsight: SetupPoint,
+  stakes: v.array(Stakes),
+});
+
 const Stored = v.object({
   id: v.string(),
   name: v.string(),
   createdAt: Time,
   updatedAt: Time,
-  details: v.object({ job: v.string(), site: v.string(), surveyor: v.string(), notes: v.string() }),
+  details: v.object({
+    ...v.entriesFromList(JOB_DETAIL_NAMES, v.optional(v.string(), '')),
+    ...v.entriesFromList(['job', 'site', 'surveyor', 'notes'], v.string()),
+  }),
+  reportSections: v.optional(
+    v.pipe(
+      v.custom<Record<string, boolean>>((ticks) => !Array.isArray(ticks)),
+      v.record(v.string(), v.boolean()),
+    ),
+    {},
+  ),
   unit: v.picklist(LENGTH_UNITS),
   axisOrder: v.picklist(['xy', 'eastFirst', 'northFirst']),
-  surveys: v.pipe(v.array(Survey), v.nonEmpty()),
+  surveys: v.tupleWithRest([Survey], EarlierSurvey),
   grouping: Grouping,
   objects: v.pipe(v.array(StoredObject), v.nonEmpty()),
   shared: v.object({
@@ -162,6 +220,7 @@ const Stored = v.object({
   }),
   schedule: orNull(Schedule),
   levelList: orNull(LevelList),
+  staking: v.optional(Staking),
   result: v.nullable(
     v.object({ computedAt: v.string(), inputHash: v.string(), radius: v.nullable(Finite), isPlainFit: Flag }),
   ),
@@ -169,8 +228,9 @@ const Stored = v.object({
 
 /** The pieces that are written one by one, each without the pieces inside it. */
 export const PIECES = {
-  head: v.omit(Stored, ['surveys', 'grouping', 'objects', 'shared', 'schedule']),
+  head: v.omit(Stored, ['surveys', 'grouping', 'objects', 'shared', 'schedule', 'staking']),
   survey: v.omit(Survey, ['points']),
+  earlierSurvey: v.omit(EarlierSurvey, ['points', 'objects']),
   grouping: v.omit(Grouping, ['formerRings', 'formerObjects']),
   object: v.omit(StoredObject, ['fitOptions', 'design', 'rings', 'shell']),
   ring: v.omit(Ring, ['setOut']),
@@ -181,21 +241,28 @@ export const PIECES = {
   axis: Stations,
   pointIds: PointIds,
   schedule: Schedule,
+  staking: Staking,
 };
 
 /** Every id names one part, every object has a ring, and every point's ring exists. */
-export function holdsTogether({ objects, survey }: Project): boolean {
+function isConsistent({
+  objects,
+  points,
+}: Pick<Project['earlierSurveys'][number], 'objects' | 'points'>): boolean {
   const rings = new Set<number | null>([null, ...ringsOf(objects).map(({ id }) => id)]);
   return (
     hasUniqueIds([...objects, ...objects.flatMap(ringsAndShell)]) &&
     objects.every((object) => object.rings.length > 0) &&
-    [...pointsByRing(survey.points).keys()].every((ring) => rings.has(ring))
+    [...pointsByRing(points).keys()].every((ring) => rings.has(ring))
   );
 }
 
+export const holdsTogether = ({ objects, survey: { points }, earlierSurveys }: Project): boolean =>
+  [{ objects, points }, ...earlierSurveys].every(isConsistent);
+
 /** Null where a place lies beyond its list. */
 function projectOf({
-  surveys,
+  surveys: [survey, ...earlier],
   shared,
   objects,
   grouping,
@@ -223,8 +290,9 @@ function projectOf({
   });
   const project = {
     ...rest,
-    survey: surveys[0],
-    earlierSurveys: surveys.slice(1),
+    staking: rest.staking ?? NO_STAKING,
+    survey,
+    earlierSurveys: earlier.map((each) => ({ ...each, objects: each.objects.map(objectOf) })),
     objects: objects.map(objectOf),
     grouping: {
       ...grouping,
