@@ -31,7 +31,7 @@ export interface Change {
 }
 
 /** The later date's grid, where it is another. `turn` is added to every heading, anticlockwise. */
-export interface OtherGrid {
+interface OtherGrid {
   turn: number;
   fromEarlier: (point: Vec) => Vec;
 }
