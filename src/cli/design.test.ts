@@ -19,10 +19,16 @@ it.each([1, 6, 11, 12, 16, 23, 26, 29].map((i) => [CASES[i].name, CASES[i]]))(
   (_, { given: { order, ...given }, center, station, backsight, shot, point, ...known }) => {
     const flags = Object.entries({ ...given, center, station, backsight, parts: 5, check: '-' });
     const { secondCircle, checks } = json(
-      ['design', ...flags.flatMap(([name, value]) => [`--${name}`, `${value}`]), order === 'northFirst' ? '--north-first' : '--east-first'],
+      [
+        'design',
+        ...flags.flatMap(([name, value]) => [`--${name}`, `${value}`]),
+        order === 'northFirst' ? '--north-first' : '--east-first',
+      ],
       `K1,${shot}\n`,
     );
-    const { bearingDeg, angleDeg, distance, dz } = secondCircle.divisionPoints.find(({ label }) => label === point).polar;
+    const { bearingDeg, angleDeg, distance, dz } = secondCircle.divisionPoints.find(
+      ({ label }) => label === point,
+    ).polar;
     const [{ radial, along, around, ...check }] = checks;
     expect([bearingDeg, angleDeg, distance, dz]).toEqual(near(known.bearingAngleDistanceDz));
     expect([radial, along, around, check.distance]).toEqual(near(known.radialAlongAroundDistance));
@@ -31,11 +37,13 @@ it.each([1, 6, 11, 12, 16, 23, 26, 29].map((i) => [CASES[i].name, CASES[i]]))(
 );
 
 it("takes the second circle's options", () => {
-  const options = '--offset -1.5 --radius2 9 --parts 4 --start-from north --clockwise --prefix B --export txt';
-  expect(run([...CIRCLE, ...options.split(' ')]).stdout.split('\n').slice(0, 2)).toEqual([
-    'B1,100.000,209.000,3.500',
-    'B2,109.000,200.000,3.500',
-  ]);
+  const options =
+    '--offset -1.5 --radius2 9 --parts 4 --start-from north --clockwise --prefix B --export txt';
+  expect(
+    run([...CIRCLE, ...options.split(' ')])
+      .stdout.split('\n')
+      .slice(0, 2),
+  ).toEqual(['B1,100.000,209.000,3.500', 'B2,109.000,200.000,3.500']);
 });
 
 it('says that X is taken as east, until that is confirmed', () => {
@@ -61,12 +69,18 @@ it('places a ring at a chainage, and refuses one off the axis', () => {
   const { axis } = simulateTunnel(seededRandom(1), 1, 101);
   const call = ['design', '--design-axis', fileOf('axis.csv', axisText(axis)), '--radius', '3', '--chainage'];
   const { x, y, z } = json([...call, '40']).secondCircle.divisionPoints[0];
-  expect([x, y, z - 3]).toEqual([axis[80].x, axis[80].y, axis[80].z].map((value) => expect.closeTo(value, 3)));
+  expect([x, y, z - 3]).toEqual(
+    [axis[80].x, axis[80].y, axis[80].z].map((value) => expect.closeTo(value, 3)),
+  );
   expect(refusal([...call, '50.01'])).toEqual([1, 'offAxis']);
 });
 
 it("gives a project file's design circle, with its station, ticks and check shots", () => {
-  const project = checked(ticked(withSetup(designed(), at(100, 170, 4), at(50, 170)), DESIGN, 2), DESIGN, at(110, 200, 5));
+  const project = checked(
+    ticked(withSetup(designed(), at(100, 170, 4), at(50, 170)), DESIGN, 2),
+    DESIGN,
+    at(110, 200, 5),
+  );
   const file = fileOf('job.json', atOnce(writeProjectFileInSteps)([project], null));
   const { secondCircle, checks } = json(['design', file]);
   expect(secondCircle.divisionPoints[2]).toMatchObject({ staked: true, polar: { distance: 40 } });

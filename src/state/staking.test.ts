@@ -20,13 +20,20 @@ const SHIFTED = designed({ center: at(100, 200, 5.003), setOut: { parts: 2 } });
 it.each([
   ['bare numbers', '200 110 5.003\n'],
   ['semicolons and decimal commas', 'K1;200,0;110,0;5,0030\r\n'],
-  ['a header in the other order, under a title', 'Marks\n\npoint\teasting\tnorthing\televation\nK1\t110.000\t200.000\t5.003\n'],
+  [
+    'a header in the other order, under a title',
+    'Marks\n\npoint\teasting\tnorthing\televation\nK1\t110.000\t200.000\t5.003\n',
+  ],
   ['GSI', contentOf('gsi', SHIFTED, { scope: DESIGN })],
   ['SDR in feet', contentOf('sdr', convertUnit(SHIFTED, 'ft'), { scope: DESIGN })],
 ])('reads a check shot as %s', async (_, text) => {
   const app = await appWith(designed({}, { axisOrder: 'northFirst' }));
   expect(await app.check(text)).toBe(true);
-  expect(app.checks()[0]).toMatchObject({ nearest: { label: 'P1' }, along: expect.closeTo(0.003, 4), distance: expect.closeTo(0.003, 4) });
+  expect(app.checks()[0]).toMatchObject({
+    nearest: { label: 'P1' },
+    along: expect.closeTo(0.003, 4),
+    distance: expect.closeTo(0.003, 4),
+  });
 });
 
 it('numbers shots without an ID on from the last', async () => {

@@ -26,6 +26,8 @@ const ERROR_DELAY_MS = 700;
 
 interface CommonProps {
   readonly label: string;
+  /** In place of the label, where a heading above says the rest. */
+  readonly shortLabel?: string;
   readonly value: number | null;
   readonly unit?: string;
   readonly rule?: NumberRule;
@@ -112,7 +114,8 @@ export function NumberField(props: Props): ReactElement {
   const isAsking = meanings.length > 0;
   return (
     <TextField
-      label={label}
+      label={props.shortLabel ?? label}
+      aria-label={label}
       layout="inline"
       wide={wide}
       value={draft.text}

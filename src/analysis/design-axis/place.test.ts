@@ -17,7 +17,9 @@ function worstErrors(simulate, listing) {
     const line = simulate(seededRandom(seed));
     const axis = line.stations(listing);
     for (let near = 1.3; near < line.length - 1; near += 3.7) {
-      const [before, { point, chainage }, after] = [-0.05, 0, 0.05].map((step) => line.beside(near + step, 0, 0));
+      const [before, { point, chainage }, after] = [-0.05, 0, 0.05].map((step) =>
+        line.beside(near + step, 0, 0),
+      );
       const { center, bearingDeg, gradePercent, doubt } = placeOnAxis(axis, chainage, WITHIN);
       const ahead = subtract(after.point, before.point);
       worst.center = Math.max(worst.center, distance(center, point) - doubt);
@@ -29,16 +31,19 @@ function worstErrors(simulate, listing) {
   return worst;
 }
 
+const [arcs, spirals] = [false, true].map((hasSpirals) => (random) => simulateCurve(random, hasSpirals));
+
+// These are the figures in docs/setting-out.md.
 it.each([
-  ['arcs', (random) => simulateCurve(random, false), { every: 10, atJoints: true }, 0.002],
-  ['spirals', (random) => simulateCurve(random, true), { every: 10, atJoints: true }, 0.002],
-  ['arcs without their tangent points', (random) => simulateCurve(random, false), { every: 10 }, 0.005],
-  ['straight legs', simulatePipeline, { atJoints: true }, 0.002],
-])('follows %s between their stations', (_, simulate, listing, most) => {
+  ['arcs every 2 m', arcs, { every: 2 }, 0.001, 0.06],
+  ['spirals every 2 m', spirals, { every: 2 }, 0.001, 0.06],
+  ['arcs every 10 m', arcs, { every: 10 }, 0.005, 0.3],
+  ['spirals every 10 m', spirals, { every: 10 }, 0.005, 0.3],
+  ['the corners of straight legs', simulatePipeline, { atJoints: true }, 0.001, 0.01],
+])('follows the line between stations on %s', (_, simulate, listing, mostOff, mostTurned) => {
   const { center, bearing, grade } = worstErrors(simulate, listing);
-  console.log(_, center, bearing, grade);
-  expect(center).toBeLessThan(most);
-  expect(bearing).toBeLessThan(0.2);
+  expect(center).toBeLessThan(mostOff);
+  expect(bearing).toBeLessThan(mostTurned);
   expect(grade).toBeLessThan(0.1);
 });
 

@@ -29,7 +29,11 @@ describe.each(CASES.map((each) => [each.name, each]))('the textbook formulas: %s
     ['a fitted ring', fitted, null],
   ])('agree for %s', (_, make, scope) => {
     const divided = changeLayout(make(), scope, { parts: 5 });
-    const project = checked(withSetup(divided, place(known.station), place(known.backsight)), scope, place(known.shot));
+    const project = checked(
+      withSetup(divided, place(known.station), place(known.backsight)),
+      scope,
+      place(known.shot),
+    );
     const { setup, checks } = onSite(project, scope);
     const [{ nearest, radial, along, around, distance: off }] = checks;
     const { bearingDeg, angleDeg, distance, dz } = polarOf(setup, nearest);
@@ -37,9 +41,12 @@ describe.each(CASES.map((each) => [each.name, each]))('the textbook formulas: %s
     expect([bearingDeg, angleDeg, distance, dz]).toEqual(near(known.bearingAngleDistanceDz));
     expect([radial, along, around, off]).toEqual(near(known.radialAlongAroundDistance));
 
-    const rowIn = (angleUnit) => csvRows('polar', project, { scope, angleUnit }).find(({ ID }) => ID === known.point);
+    const rowIn = (angleUnit) =>
+      csvRows('polar', project, { scope, angleUnit }).find(({ ID }) => ID === known.point);
     const row = { ...rowIn('deg'), ...rowIn('gon') };
-    expect(['Bearing DMS', 'Angle DMS', 'Bearing gon', 'Angle gon'].map((name) => row[name])).toEqual(known.printed);
+    expect(['Bearing DMS', 'Angle DMS', 'Bearing gon', 'Angle gon'].map((name) => row[name])).toEqual(
+      known.printed,
+    );
   });
 });
 
@@ -51,11 +58,15 @@ it('reaches the point by turning the angle clockwise from the backsight', () => 
       const [east, north] = [backsight.x - station.x, backsight.y - station.y];
       fc.pre(Math.hypot(east, north) > 0.1 && (point.x !== station.x || point.y !== station.y));
       const { angleDeg, distance, dz } = polarOf(setupOf(withSetup(designed(), station, backsight)), point);
-      const [cos, sin] = [Math.cos, Math.sin].map((of) => (of(angleDeg * DEGREE) * distance) / Math.hypot(east, north));
-      expect(angleDeg >= 0 && angleDeg < 360).toBe(true);
-      expect([station.x + east * cos + north * sin, station.y + north * cos - east * sin, station.z + dz]).toEqual(
-        near([point.x, point.y, point.z]),
+      const [cos, sin] = [Math.cos, Math.sin].map(
+        (of) => (of(angleDeg * DEGREE) * distance) / Math.hypot(east, north),
       );
+      expect(angleDeg >= 0 && angleDeg < 360).toBe(true);
+      expect([
+        station.x + east * cos + north * sin,
+        station.y + north * cos - east * sin,
+        station.z + dz,
+      ]).toEqual(near([point.x, point.y, point.z]));
     }),
     { seed: 1, numRuns: 300 },
   );
@@ -73,13 +84,25 @@ it.each([
 it('gives a point on the station no direction, and no height difference without a height', () => {
   const project = withSetup(designed(), at(110, 200), at(0, 0));
   const { setup, layout } = onSite(project);
-  expect(polarOf(setup, layout.setOut.points[0])).toEqual({ bearingDeg: null, angleDeg: null, distance: 0, dz: null });
-  expect(csvRows('polar', project, { scope: DESIGN })[0]).toMatchObject({ 'Angle DMS': '', Remark: 'On the station' });
+  expect(polarOf(setup, layout.setOut.points[0])).toEqual({
+    bearingDeg: null,
+    angleDeg: null,
+    distance: 0,
+    dz: null,
+  });
+  expect(csvRows('polar', project, { scope: DESIGN })[0]).toMatchObject({
+    'Angle DMS': '',
+    Remark: 'On the station',
+  });
 });
 
 it('refuses a picked station whose point has since been corrected', () => {
   const surveyed = projectFromText('A 1 0 0\nB 0 1 0\nC -1 0 0\nD 0 -1 0');
   const project = withSetup(surveyed, { ...at(1, 0, 0), label: 'A' }, at(9, 9));
   expect(setupOf(project).ok).toBe(true);
-  expect(setupOf(changePoints(project, [0], { x: 1.002 }))).toEqual({ ok: false, problem: 'changed', of: 'station' });
+  expect(setupOf(changePoints(project, [0], { x: 1.002 }))).toEqual({
+    ok: false,
+    problem: 'changed',
+    of: 'station',
+  });
 });

@@ -16,7 +16,13 @@ import { polarOf } from './polar';
 
 const ringText = (name, east, up = 0) =>
   asText(
-    simulateRing(seededRandom(east + up + 1), { count: 12, radius: 5, sigma: 0.002, normal: UP, center: add(GRID, at(east, 0, up)) }),
+    simulateRing(seededRandom(east + up + 1), {
+      count: 12,
+      radius: 5,
+      sigma: 0.002,
+      normal: UP,
+      center: add(GRID, at(east, 0, up)),
+    }),
     (i) => `${name}-${i + 1}`,
   );
 const tally = (project, scope) => {
@@ -59,7 +65,8 @@ describe('a tick', () => {
 
 describe('ticks and check shots', () => {
   const site = projectFromText([ringText('A', 0), ringText('B', 30), ringText('C', 60)].join('\n'));
-  const stake = (project, id) => checked(ticked(project, id, 3), id, onSite(project, id).layout.setOut.points[3]);
+  const stake = (project, id) =>
+    checked(ticked(project, id, 3), id, onSite(project, id).layout.setOut.points[3]);
   const staked = stake(site, idNear(site, 30));
 
   it('never enter the fit', () => {
@@ -97,11 +104,17 @@ describe('ticks and check shots', () => {
 
 describe('a design circle', () => {
   const circle = designed({ setOut: { offset: 0.5, radius: 9 } });
-  const project = checked(ticked(withSetup(circle, at(80, 170, 4), at(20, 150)), DESIGN, 2), DESIGN, at(109.01, 200, 5.5));
+  const project = checked(
+    ticked(withSetup(circle, at(80, 170, 4), at(20, 150)), DESIGN, 2),
+    DESIGN,
+    at(109.01, 200, 5.5),
+  );
 
   it('keeps its size and all that was staked in another unit, and comes back as it was typed', () => {
     const [before, after] = [project, convertUnit(project, 'usft')].map((each) => onSite(each));
-    const [metres, feet] = [before, after].map(({ setup, layout }) => polarOf(setup, layout.setOut.points[1]));
+    const [metres, feet] = [before, after].map(({ setup, layout }) =>
+      polarOf(setup, layout.setOut.points[1]),
+    );
     expect(feet.angleDeg).toBeCloseTo(metres.angleDeg, 5);
     expect([feet.distance, feet.dz, after.checks[0].radial].map((length) => (length * 1200) / 3937)).toEqual(
       [metres.distance, 1.5, 0.01].map((length) => expect.closeTo(length, 5)),
@@ -140,7 +153,10 @@ it('checks a shot against the nearest point of any division', () => {
   fc.assert(
     fc.property(circles, shots, (circle, shot) => {
       const { layout, checks } = onSite(checked(designed(circle), DESIGN, shot));
-      expect(checks[0].distance).toBeCloseTo(Math.min(...layout.setOut.points.map((point) => distance(point, shot))), 9);
+      expect(checks[0].distance).toBeCloseTo(
+        Math.min(...layout.setOut.points.map((point) => distance(point, shot))),
+        9,
+      );
     }),
     { seed: 2, numRuns: 300 },
   );

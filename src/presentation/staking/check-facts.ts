@@ -4,7 +4,7 @@ import { bearingOf, scale, subtract, type Vec } from '../../math/vector';
 import { toColumns } from '../../project/axis-order';
 import { conversionFactor } from '../../project/units';
 import { present, sentences } from '../facts';
-import { inResidualUnit, type Format } from '../format';
+import { capitalised, inResidualUnit, type Format } from '../format';
 import { coordinateColumns, smallColumn, tableOf, type Table } from '../tables/table';
 
 /** The words for a positive and for a negative amount. */
@@ -46,12 +46,13 @@ export function moveOf({ project, layout }: Stakeout, check: Check, format: Form
     const size = Math.abs(amount);
     const small = Number(format.smallNumber(size));
     const length = size < metre ? `${small} ${format.residualUnit}` : format.length(size);
-    // Otherwise inches would read "0.5 in in".
-    return small > 0 && `${length.replace(/ in$/, '″')} ${amount > 0 ? forward : back}`;
+    return small > 0 && `${length} ${amount > 0 ? forward : back}`;
   }
+  // Inches would otherwise read "0.5 in in".
+  const radially: Ways = format.residualUnit === 'in' ? ['outward', 'inward'] : ['out', 'in'];
   const axial = axialWays(layout);
   const turn = step(-around, ['clockwise', 'anticlockwise']);
-  const steps = present([step(-radial, ['out', 'in']), step(-along, axial), turn]);
+  const steps = present([step(-radial, radially), step(-along, axial), turn]);
   if (steps.length === 0) return { steps, sentence: `On ${nearest.label}`, note: '' };
   const { x, y, z } = subtract(nearest, shot);
   const onGrid = { x: step(x, ['east', 'west']), y: step(y, ['north', 'south']), z: step(z, ['up', 'down']) };
@@ -60,7 +61,7 @@ export function moveOf({ project, layout }: Stakeout, check: Check, format: Form
     steps,
     sentence: `Move ${steps.join(', ')}${turn && isSteep ? ` (${viewOf(layout)})` : ''} to ${nearest.label}`,
     note: sentences(
-      `In is towards the centre, and clockwise is ${viewOf(layout)}.`,
+      `${capitalised(radially[1])} is towards the centre, and clockwise is ${viewOf(layout)}.`,
       Math.abs(circle.normal.z) < LEVEL_ABOVE &&
         `The move ${axial[along > 0 ? 1 : 0]} is square to the circle.`,
       gridSteps.length > 0 && `On the grid, that makes ${gridSteps.join(', ')}.`,

@@ -8,7 +8,7 @@ import { positionFacts } from '../ring/circle-facts';
 const MISSING = {
   noCenter: ['Give the centre', 'Type its three coordinates.'],
   noRadius: ['Give the radius', 'It is half the diameter.'],
-  noBearing: ['Give the bearing', "It is that of the circle's axis."],
+  noBearing: ['Give the bearing', "It is that of the circle's axis, from north."],
   noAxis: ['Load a design axis', 'It gives the centre and the direction at any chainage.'],
   whichAxis: ['Choose the design axis', 'The ring stands on one of those in this project.'],
   noChainage: ['Give the chainage', 'It may lie ahead of what was surveyed.'],

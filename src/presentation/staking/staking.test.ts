@@ -14,7 +14,8 @@ it.each([
   [359.99999, '0°00′00″', '0.0000 gon'],
   [-90, '270°00′00″', '300.0000 gon'],
 ])('prints the direction %d as %s or %s', (degrees, ...printed) => {
-  const printIn = (angleUnit) => createFormat(designed(), { ...DEFAULT_SETTINGS, angleUnit }).direction(degrees);
+  const printIn = (angleUnit) =>
+    createFormat(designed(), { ...DEFAULT_SETTINGS, angleUnit }).direction(degrees);
   expect(['deg', 'gon'].map(printIn)).toEqual(printed);
 });
 
@@ -29,10 +30,18 @@ function moveFor(project, shot) {
 it.each([
   [{}, at(89.988, 199.992, 4.997), 'Move 12 mm in, 3 mm up, 8 mm clockwise to P5'],
   [{ flipped: true }, at(89.988, 199.992, 4.997), 'Move 12 mm in, 3 mm up, 8 mm clockwise to P5'],
-  [{ setOut: { clockwise: true } }, at(89.988, 199.992, 4.997), 'Move 12 mm in, 3 mm up, 8 mm clockwise to P5'],
+  [
+    { setOut: { clockwise: true } },
+    at(89.988, 199.992, 4.997),
+    'Move 12 mm in, 3 mm up, 8 mm clockwise to P5',
+  ],
   [{}, at(90.0015, 200.008, 7), 'Move 1.5 mm out, 2.000 m down, 8 mm anticlockwise to P5'],
   [{}, at(110, 200, 5.00002), 'On P1'],
-  [FACING_EAST, at(100.003, 199.992, 15.012), 'Move 12 mm in, 3 mm west, 8 mm clockwise (looking west) to P1'],
+  [
+    FACING_EAST,
+    at(100.003, 199.992, 15.012),
+    'Move 12 mm in, 3 mm west, 8 mm clockwise (looking west) to P1',
+  ],
   [
     { ...FACING_EAST, flipped: true },
     at(100.003, 199.992, 15.012),
@@ -44,9 +53,12 @@ it.each([
 });
 
 it('gives the move along the grid too, and in inches where the project is in feet', () => {
-  const { sentence, note } = moveFor(designed({}, { unit: 'ft', axisOrder: 'northFirst' }), at(89.95, 199.975, 5));
-  expect(sentence).toBe('Move 0.6″ in, 0.3″ clockwise to P5');
-  expect(note).toContain('0.3″ north, 0.6″ east.');
+  const { sentence, note } = moveFor(
+    designed({}, { unit: 'ft', axisOrder: 'northFirst' }),
+    at(89.95, 199.975, 5),
+  );
+  expect(sentence).toBe('Move 0.6 in inward, 0.3 in clockwise to P5');
+  expect(note).toContain('0.3 in north, 0.6 in east.');
 });
 
 it('gives where the mark lies in figures, and the way back in words', () => {

@@ -63,7 +63,7 @@ export const DESIGN_CIRCLE = {
 } as const;
 
 export const NORTH_QUESTION = {
-  tone: 'info',
+  tone: 'caution',
   title: 'Which column is north?',
   detail:
     'Bearings and clockwise depend on it. If X is north, the names of the points to set out fall in other places, so export them again.',

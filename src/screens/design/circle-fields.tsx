@@ -121,9 +121,12 @@ export function CircleFields(props: Props): ReactElement {
       </Group>
       {placing === 'onAxis' && <AxisFields {...props} />}
       {placing === 'facing' && <FacingFields {...props} />}
+      {placing !== 'onAxis' && (
+        <Group title={DESIGN_CIRCLE.centre}>
+          {positionFields(DESIGN_CIRCLE.centre, center, format, (typed) => change(circle, { center: typed }))}
+        </Group>
+      )}
       <Group>
-        {placing !== 'onAxis' &&
-          positionFields(DESIGN_CIRCLE.centre, center, format, (typed) => change(circle, { center: typed }))}
         <NumberField
           optional
           wide

@@ -31,9 +31,10 @@ interface Props extends StakeProps {
 }
 
 function Figure({ fact, among }: { readonly fact: Fact; readonly among?: readonly Fact[] }): ReactElement {
+  const isAxis = fact.label.length === 1;
   return (
-    <View accessible testID={`fact-${fact.label}`} style={!among && styles.grows}>
-      <Text variant="label" tone="secondary">
+    <View accessible testID={`fact-${fact.label}`} style={isAxis ? styles.axis : !among && styles.grows}>
+      <Text variant={isAxis ? 'title' : 'label'} tone="secondary">
         {fact.label}
       </Text>
       {among ? (
@@ -131,7 +132,10 @@ export function PointBar({ stakeout, index, onGoTo }: Omit<Props, 'format'>): Re
   const step = (label: string, by: 1 | -1): ReactElement => (
     <Touchable
       repeats
-      style={[styles.key, { backgroundColor: by > 0 ? colors.tint : colors.tintWash }]}
+      style={[
+        styles.key,
+        by > 0 ? { backgroundColor: colors.tint, flexGrow: 3 } : { backgroundColor: colors.tintWash },
+      ]}
       onPress={() => onGoTo((index + by + length) % length)}
     >
       <Text variant="strong" tone={by > 0 ? 'onTint' : 'tint'}>
@@ -168,6 +172,7 @@ const styles = StyleSheet.create({
   },
   tally: { flexGrow: 1, textAlign: 'right' },
   beside: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  axis: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   grows: { flexGrow: 1 },
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   key: {

@@ -19,7 +19,7 @@ export const atMost =
 /** Room for a national grid in millimetres. */
 export const isCoordinate = atMost(100 * MAX_SET_OUT_LENGTH);
 
-/** Rows for a group, in the project's column order. */
+/** Rows for a group that is headed by `name`, in the project's column order. */
 export const positionFields = (
   name: string,
   position: TypedPosition,
@@ -34,6 +34,7 @@ export const positionFields = (
       signed
       wide
       label={`${name} ${format.axisNames[column]}`}
+      shortLabel={format.axisNames[column]}
       unit={format.unit}
       rule={isCoordinate}
       placeholder={key === 'z' ? heightHint : undefined}

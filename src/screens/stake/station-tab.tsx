@@ -74,7 +74,7 @@ export function StationTab({ subject, stakeout, format, isHeld, onOpen }: Props)
   return (
     <>
       {ROLES.map((role) => (
-        <Group key={role}>
+        <Group key={role} title={STAKE[role]}>
           <Row
             opens
             tone="tint"
