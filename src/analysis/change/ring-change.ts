@@ -50,6 +50,8 @@ export interface SurveyedRing extends Surveyed {
 
 /** Shots further along the axis than both of these were taken at another height, and not on an edge that sank. */
 const SAME_EDGE = { metres: 0.15, share: 0.03 };
+/** The share of a wall's scatter that is common to a whole band of it, as the upper and lower halves of real tanks show. */
+const ROUND_A_BAND = 0.4;
 const EVERY_15_DEG = Array.from({ length: 24 }, (_, k) => 15 * k * DEGREE);
 
 const estimates = ({ ring, pooledVariance }: SurveyedRing) => estimatesOf(ring, pooledVariance);
@@ -61,7 +63,9 @@ export function doubtOfBands(now: SurveyedRing, earlier: SurveyedRing, { normal 
   const [a, b] = [now, earlier].map(({ ring }) => spanOf([ring], now.ring.fit.center, normal));
   const shared =
     (Math.min(a.to, b.to) - Math.max(a.from, b.from)) / (Math.max(a.to, b.to) - Math.min(a.from, b.from));
-  return (1 - Math.max(0, shared)) * Math.hypot(...deep.map((each) => estimates(each).scatter));
+  return (
+    ROUND_A_BAND * (1 - Math.max(0, shared)) * Math.hypot(...deep.map((each) => estimates(each).scatter))
+  );
 }
 
 /** An oval's two amplitudes, as they read in another frame. */

@@ -62,10 +62,12 @@ export function pooledVariance(rings: readonly FittedRing[]): number | null {
 
 const MOST_SHOTS = 600;
 
-/** The radial residuals, as a shift, a change of radius, and where the shots show them an oval and a taper. */
-function formOf({ fit, points, form }: FittedRing) {
+/** The sound shots' residuals, as a shift, a change of radius, and where the shots show them an oval and a taper. */
+function formOf({ fit, points, form, doubts }: FittedRing) {
   const { u, v, normal } = frameOf(fit);
-  const used = sampleIndexes(fit.used.length, MOST_SHOTS).map((k) => fit.used[k]);
+  const used = sampleIndexes(fit.used.length, MOST_SHOTS)
+    .map((k) => fit.used[k])
+    .filter((i) => !doubts.has(i));
   const isOval = form.ovality !== null;
   const rows = used.map((i) => {
     const reach = subtract(points[i], fit.center);

@@ -65,37 +65,32 @@ export function settlementChange(
   });
   const plane = stations.length >= LEAST_STATIONS && fitHarmonics(stations, 1);
   if (!plane) return null;
-  const noise = Math.hypot(now.accuracy, earlier.accuracy);
-  const [scatter, dof] = plane.scatter > noise ? [plane.scatter, stations.length - 3] : [noise, Infinity];
   const [, north, east] = plane.coefficients;
   const mean = stations.reduce((sum, { height }) => sum + height, 0) / stations.length;
-  const station = stations.reduce((most, each) =>
-    Math.abs(aboveTilt(plane, each)) > Math.abs(aboveTilt(plane, most)) ? each : most,
+  const above = stations.map((each) => aboveTilt(plane, each));
+  const worst = above.reduce((most, each, k) => (Math.abs(each) > Math.abs(above[most]) ? k : most), 0);
+  const noise = Math.max(
+    Math.hypot(now.accuracy, earlier.accuracy),
+    Math.min(plane.scatter, noiseBesideSag(above, earlier, radialScatter)),
   );
-  const ofOne = Math.max(
-    noise,
-    Math.min(
-      scatter,
-      noiseBesideSag(
-        stations.map((each) => aboveTilt(plane, each)),
-        earlier,
-        radialScatter,
-      ),
-    ),
-  );
-  const uneven = changeOfNumber(
-    numberEstimate(aboveTilt(plane, station), ofOne, ofOne > noise ? stations.length : Infinity),
-  );
+  // Stations between the same two earlier ones share the errors of those.
+  const dof = Math.min(stations.length, earlier.stations.length);
+  const shared = noise * Math.sqrt(stations.length / dof);
   const ofTilt = threeWaysIn(PLAN).map(
-    ({ x, y }) => (scatter / radius) ** 2 * quadraticForm(plane.cofactors, [0, y, x]),
+    ({ x, y }) => (shared / radius) ** 2 * quadraticForm(plane.cofactors, [0, y, x]),
   );
+  const uneven = changeOfNumber(numberEstimate(above[worst], noise, dof));
   return {
     stations,
-    mean: changeOfNumber(numberEstimate(mean, scatter / Math.sqrt(stations.length), dof)),
+    mean: changeOfNumber(numberEstimate(mean, shared / Math.sqrt(stations.length), dof)),
     tilt: changeInPlane(
       estimateOf({ x: -east / radius, y: -north / radius, z: 0 }, sigmasFrom(PLAN, ofTilt), dof),
       PLAN,
     ),
-    uneven: { ...uneven, station, isRarerThan: (chance) => uneven.isRarerThan(chance / stations.length) },
+    uneven: {
+      ...uneven,
+      station: stations[worst],
+      isRarerThan: (chance) => uneven.isRarerThan(chance / stations.length),
+    },
   };
 }
