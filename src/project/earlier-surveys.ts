@@ -1,4 +1,5 @@
 import { convertUnit } from './convert';
+import { setIncluded } from './edit-points';
 import { createRing, NO_DESIGN, type Ring } from './objects';
 import { AUTOMATIC, type EarlierSurvey, type Project } from './project';
 
@@ -53,9 +54,10 @@ export const editEarlierSurvey = (
   ),
 });
 
+/** The first of a project's earlier surveys is the one that its figures are against. */
 export const withEarlierSurvey = (project: Project, survey: EarlierSurvey): Project => ({
   ...project,
-  earlierSurveys: [...project.earlierSurveys, survey],
+  earlierSurveys: [survey, ...project.earlierSurveys],
 });
 
 export const withoutEarlierSurvey = (project: Project, place: number): Project => ({
@@ -63,16 +65,19 @@ export const withoutEarlierSurvey = (project: Project, place: number): Project =
   earlierSurveys: project.earlierSurveys.filter((_, i) => i !== place),
 });
 
+export const comparedWith = (project: Project, place: number): Project =>
+  withEarlierSurvey(withoutEarlierSurvey(project, place), project.earlierSurveys[place]);
+
 /** Says which earlier object or ring a present one is. Null is none of them, and `auto` leaves it to the app. */
-export const chooseMatch = (
-  project: Project,
-  place: number,
-  id: number,
-  earlierId: number | null | 'auto',
-): Project =>
-  editEarlierSurvey(project, place, ({ matches }) => ({
+export const chooseMatch = (project: Project, id: number, earlierId: number | null | 'auto'): Project =>
+  editEarlierSurvey(project, 0, ({ matches }) => ({
     matches: [
       ...matches.filter((match) => match.id !== id),
       ...(earlierId === 'auto' ? [] : [{ id, earlierId }]),
     ],
+  }));
+
+export const excludeEarlier = (project: Project, pointIds: readonly number[]): Project =>
+  editEarlierSurvey(project, 0, (survey) => ({
+    points: setIncluded(projectOn(project, survey), pointIds, false).survey.points,
   }));

@@ -7,7 +7,8 @@ import type { RingChange } from './ring-change';
  * `moved` is the centre's shift across the axis, and `changed` any other figure. With `alongAxis` only the heights
  * or a face differ, which is movement only if both dates followed the same edge.
  */
-export type ChangeVerdict = 'moved' | 'changed' | 'alongAxis' | 'none';
+export const VERDICTS_GRAVEST_FIRST = ['moved', 'changed', 'alongAxis', 'none'] as const;
+export type ChangeVerdict = (typeof VERDICTS_GRAVEST_FIRST)[number];
 
 export type Compared = Pick<ObjectChange, 'rings' | 'lean'>;
 

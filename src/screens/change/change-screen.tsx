@@ -1,0 +1,78 @@
+import History from 'lucide-react-native/icons/history';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, type ReactElement } from 'react';
+import type { Comparison } from '../../analysis/change/comparison';
+import { changeOf } from '../../analysis/change/subject-change';
+import { changeFigures } from '../../presentation/change/change-figures';
+import { changeHeadline } from '../../presentation/change/change-headline';
+import { present } from '../../presentation/facts';
+import { partTitle } from '../../presentation/titles';
+import { CHANGE } from '../../presentation/words/change';
+import { EXPORT } from '../../presentation/words/export';
+import { useFormat } from '../../state/hooks';
+import { IconButton } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Page } from '../../ui/page';
+import { Screen } from '../../ui/screen';
+import { Answer } from '../results/answer';
+import { Statements } from '../results/statement-view';
+import { TradeFigureView } from '../results/trade-figures';
+import type { SubjectProps } from '../shared/project-gate';
+import { goBack, openPage } from '../shared/routes';
+import { AddSurvey } from './add-survey';
+import { MatchRow } from './match-row';
+import { SurveyList } from './survey-list';
+
+function Compared({ subject, comparison }: SubjectProps & { readonly comparison: Comparison }): ReactElement {
+  const { project } = subject;
+  const format = useFormat(project);
+  const change = useMemo(() => changeOf(subject, comparison), [subject, comparison]);
+  const figures = useMemo(() => changeFigures(subject, change, format), [subject, change, format]);
+  const { leading, answer, following } = changeHeadline(subject, change, format);
+  const verdict = <Statements statements={following} subject={subject} />;
+  return (
+    <>
+      <Statements statements={leading} subject={subject} />
+      {answer ? <Answer {...answer}>{verdict}</Answer> : verdict}
+      {figures.map((figure, place) => (
+        <TradeFigureView key={place} figure={figure} onOpen={(id) => openPage(project.id, 'movement', id)} />
+      ))}
+      <MatchRow subject={subject} change={change} />
+      <SurveyList project={project} />
+    </>
+  );
+}
+
+/** The subject against the project's first earlier survey. */
+export function ChangeScreen({ subject }: SubjectProps): ReactElement {
+  const {
+    project,
+    scope,
+    comparisons: [comparison],
+  } = subject;
+  return (
+    <Screen
+      title={CHANGE.title}
+      subtitle={present([partTitle(subject), project.name]).join(' · ')}
+      onBack={goBack}
+      actions={
+        comparison && (
+          <IconButton
+            icon={Share}
+            label={EXPORT.title}
+            onPress={() => openPage(project.id, 'export', scope)}
+          />
+        )
+      }
+    >
+      <Page key={project.earlierSurveys.length}>
+        {comparison ? (
+          <Compared subject={subject} comparison={comparison} />
+        ) : (
+          <EmptyState icon={History} {...CHANGE.empty} />
+        )}
+        <AddSurvey project={project} title={comparison && CHANGE.addAnother} />
+      </Page>
+    </Screen>
+  );
+}

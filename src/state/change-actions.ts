@@ -1,0 +1,58 @@
+import { surveyOfFile, surveyOfProject } from '../analysis/change/add-survey';
+import { prepare } from '../analysis/compute';
+import type { Steps } from '../math/steps';
+import { refusalStatement } from '../presentation/reading';
+import { CHANGE } from '../presentation/words/change';
+import { MAX_EARLIER_SURVEYS, withEarlierSurvey } from '../project/earlier-surveys';
+import { MAX_NAME_LENGTH, type EarlierSurvey, type Project } from '../project/project';
+import type { LengthUnit } from '../project/units';
+import { exceedsBytes, MAX_RECORD_BYTES } from '../storage/byte-limit';
+import { projectJson } from '../storage/project-json';
+import { tell } from './feedback';
+import { readSource, type Draft, type Source } from './import-actions';
+import { withProgress } from './long-work';
+import { readProject } from './persistence';
+import { assumptionsOf } from './point-text';
+import { updateWithUndo } from './project-actions';
+import { workOnProject } from './result-actions';
+import { store } from './store';
+
+/** The rest is kept for what the user does next, such as converting to feet, which lengthens every number. */
+const SHARE_OF_RECORD = 0.8;
+
+async function addSurvey(make: (project: Project) => Steps<EarlierSurvey | null>): Promise<void> {
+  const { project } = store;
+  if (!project) return;
+  if (project.earlierSurveys.length >= MAX_EARLIER_SURVEYS) return tell(CHANGE.refusals.tooMany);
+  const survey = await withProgress(CHANGE.adding, make(project));
+  if (survey === null) return tell(CHANGE.refusals.noCircle);
+  if (!survey || store.project?.id !== project.id || store.project.unit !== project.unit) return;
+  if (exceedsBytes(projectJson(withEarlierSurvey(store.project, survey)), SHARE_OF_RECORD * MAX_RECORD_BYTES))
+    return tell(CHANGE.refusals.tooLarge);
+  const compared = await workOnProject(CHANGE.adding, (latest) => prepare(withEarlierSurvey(latest, survey)));
+  if (compared) updateWithUndo(CHANGE.added(survey.points.length), () => compared);
+}
+
+/** Always gives a draft to look over, since an old file's unit and column order need not be the project's. */
+export async function draftEarlierSurvey(source: Source | null): Promise<Draft | null> {
+  if (!source || !store.project) return null;
+  const options = { ...assumptionsOf(store.project), thin: true };
+  const reading = await readSource(source, options);
+  if (reading && (reading.ok || reading.table)) return { source, options, reading };
+  if (reading) tell(refusalStatement(reading));
+  return null;
+}
+
+export async function addEarlierFile(
+  { source, reading }: Draft,
+  { unit }: { readonly unit: LengthUnit },
+): Promise<void> {
+  const name = source.name?.slice(0, MAX_NAME_LENGTH) ?? CHANGE.pasted;
+  if (reading.ok) await addSurvey((project) => surveyOfFile({ name, unit, points: reading.points }, project));
+}
+
+export async function addEarlierProject(id: string): Promise<void> {
+  const source = await readProject(id);
+  if (source) await addSurvey((project) => surveyOfProject(source, project));
+  else tell(CHANGE.refusals.unreadable);
+}
