@@ -12,7 +12,7 @@ const MAY_IMPORT = {
   storage: ['math', 'fitting/fit', 'project'],
   platform: [],
   state: [...PURE, 'storage', 'platform'],
-  ui: ['formats/reading/parse-number', 'presentation/words/controls'],
+  ui: ['formats/reading/parse-number', 'presentation/words/controls', 'presentation/light-inks'],
   screens: [...PURE, 'state', 'ui'],
   app: ['screens'],
   cli: [...PURE, 'storage/project-file'],

@@ -16,7 +16,7 @@ it.each(KIND_NAMES)(
   'prints settlement for a tank alone, and a bolt circle for a flange alone: %s',
   (kind) => {
     for (const file of ['results', 'html']) {
-      const text = contentOf(file, asKind(ring, kind));
+      const text = contentOf(file, { ...asKind(ring, kind), reportSections: { setOut: true } });
       expect([
         /settlement/i.test(text),
         /Bolt circle[^]*Holes to set out/.test(text),

@@ -4,6 +4,7 @@ import type { Lean } from '../analysis/lean';
 import { KINDS } from '../project/kinds';
 import { present, sentences, type Fact, type Remedy, type Statement } from './facts';
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from './format';
+import { gravestFirst, gravityOf } from './gravity';
 import { bowFindings } from './trades/centre-line';
 import { pairFindings } from './trades/flange-pair';
 import { plumbnessFindings } from './trades/plumbness';
@@ -113,11 +114,18 @@ const closeLean = (lean: Lean | null | undefined, word: string): Statement | nul
       }
     : null;
 
-function pointsTooFar({ points, design: { pointsOutside, judged, axisMark } }: FittedRing): string {
+function pointsTooFar({
+  points,
+  fit,
+  design: { pointsOutside, judged, radial, axisMark },
+}: FittedRing): string {
   const { size } = pointsOutside;
+  const furthest = gravestFirst([...pointsOutside], ([i, reason]) =>
+    Math.abs((reason === 'outOfPlane' ? fit.residuals.outOfPlane : radial)[i]),
+  );
   return sentences(
     size > 0 &&
-      `${grouped(size)} of ${countOf(judged.length, 'point')} ${isOrAre(size)} too far off: ${labelsOf([...pointsOutside.keys()].map((i) => points[i]))}.`,
+      `${grouped(size)} of ${countOf(judged.length, 'point')} ${isOrAre(size)} too far off: ${labelsOf(furthest.map(([i]) => points[i]))}.`,
     axisMark === 'outside' && 'The centre is too far from the design axis.',
   );
 }
@@ -128,7 +136,10 @@ export function findingsOf(
   whole: ObjectResult | null,
   format: Format,
 ): Statement[] {
-  const outside = rings.filter(({ design }) => design.isOutside);
+  const outside = gravestFirst(
+    rings.filter(({ design }) => design.isOutside),
+    gravityOf,
+  );
   const leanWord = KINDS[whole?.object.kind ?? 'circle'].words.lean.toLowerCase();
   const aside = outside.flatMap(({ fit, design, points }) =>
     fit.setAside.filter(({ index }) => design.pointsOutside.has(index)).map(({ index }) => points[index].id),

@@ -1,32 +1,15 @@
 import { createContext, useContext } from 'react';
+import { LIGHT_INKS } from '../presentation/light-inks';
 
 const light = {
+  ...LIGHT_INKS,
   isDark: false,
   ground: '#F2F2F7',
   group: '#FFFFFF',
   field: '#ECECF2',
-  hairline: '#D1D1D8',
   outline: '#80808A',
   scrim: 'rgba(0, 0, 0, 0.45)',
-  text: '#111114',
-  secondary: '#54545C',
-  tint: '#0055CC',
   onTint: '#FFFFFF',
-  tintWash: '#DFEAFB',
-  good: '#136B2E',
-  goodWash: '#E1F4E6',
-  caution: '#854A00',
-  cautionWash: '#FFF0D1',
-  danger: '#B8141C',
-  dangerWash: '#FDE6E5',
-  setOut: '#7A2BB8',
-  in3: '#08519C',
-  in2: '#4292C6',
-  in1: '#A6CEE8',
-  even: '#D4D4DA',
-  out1: '#FDC98A',
-  out2: '#EE8A2B',
-  out3: '#A84400',
 };
 
 export type Colors = typeof light;

@@ -25,7 +25,8 @@ function statementBox({ tone, title, detail }: Statement, width: number): Box {
   };
 }
 
-function answerRow({ title, answer, statements }: Chapter): Box {
+function answerRow({ title, headline: { answer, leading, following } }: Chapter): Box {
+  const statements = [...leading, ...following];
   const wanted = Math.ceil(widthOf(answer?.value ?? '', TYPES.answer));
   const width = Math.min(Math.max(wanted, ANSWER_WIDTH.least), ANSWER_WIDTH.most);
   const figure = stacked([
@@ -106,6 +107,10 @@ function tableRuns(tables: readonly PrintedTable[]): Run[] {
 }
 
 export const chapterRuns = (chapter: Chapter): Run[] => [
-  ...[answerRow(chapter), ...factRows(chapter.sections), ...plotRows(chapter.plots())].map(whole),
-  ...tableRuns(chapter.tables),
+  ...[
+    answerRow(chapter),
+    ...factRows(chapter.blocks.flatMap(({ facts }) => facts)),
+    ...plotRows(chapter.blocks.flatMap(({ plots }) => plots())),
+  ].map(whole),
+  ...tableRuns(chapter.blocks.flatMap(({ tables }) => tables)),
 ];

@@ -5,6 +5,7 @@ import { present, type Fact, type FactSection } from '../../presentation/facts';
 import { createFormat } from '../../presentation/format';
 import { methodBasis, methodFacts } from '../../presentation/method-facts';
 import { outlineOf } from '../../presentation/outline';
+import { chosenSections } from '../../presentation/report/sections';
 import { jobFacts, REPORT } from '../../presentation/words/export';
 import type { Project } from '../../project/project';
 import type { Settings } from '../../project/settings';
@@ -15,7 +16,7 @@ import { heightOf, PAGE_WIDTH, TYPES } from './measure';
 import { paginate, stacked, whole, type Box, type Run } from './pages';
 import { PAGE_HEIGHTS, reportStyles, SIGNING_ROOM } from './styles';
 
-const LIMITS = { rows: 120, chapters: 12 };
+const MOST_IN_FULL = 12;
 
 const runOn = (facts: readonly Fact[], end: string): Box => ({
   html: `<p>${facts.map(({ label, value }) => `<b>${escaped(label)}:</b> ${escaped(value)}${end}`).join(' ')}</p>`,
@@ -64,7 +65,10 @@ function closing(leftOut: FactSection, method: FactSection, basis: string): Run[
 export function* writeReport(subject: Subject, settings: Settings): Steps<string> {
   const { project } = subject;
   const format = createFormat(project, settings);
-  const { chapters, leftOut } = yield* outlineOf(subject, format, LIMITS);
+  const { chapters, leftOut } = yield* outlineOf(subject, format, {
+    chapters: MOST_IN_FULL,
+    sections: chosenSections(subject),
+  });
   const byChapter = yield* mapInSteps(
     chapters,
     (chapter) => {

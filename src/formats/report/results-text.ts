@@ -7,7 +7,7 @@ import { outlineOf, type PrintedTable } from '../../presentation/outline';
 import type { Settings } from '../../project/settings';
 import { oneLine, textCell } from '../writing/cells';
 
-const LIMITS = { rows: Infinity, chapters: 24 };
+const LIMITS = { chapters: 24 };
 
 const sectionLines = ({ title, facts }: FactSection): string[] => [
   '',
@@ -39,9 +39,10 @@ export function* resultsText(subject: Subject, settings: Settings): Steps<string
   const format = createFormat(project, settings);
   const { chapters, leftOut } = yield* outlineOf(subject, format, LIMITS);
   const blocks = [[`Project: ${project.name}`]];
-  for (const { title, statements, sections, tables } of chapters) {
-    blocks.push(['', `[${title}]`, ...statements.map(sentenceOf), ...sections.flatMap(sectionLines)]);
-    for (const table of tables) blocks.push(yield* tableLines(table));
+  for (const { title, headline, blocks: told } of chapters) {
+    blocks.push(['', `[${title}]`, ...[...headline.leading, ...headline.following].map(sentenceOf)]);
+    blocks.push(told.flatMap(({ facts }) => facts).flatMap(sectionLines));
+    for (const table of told.flatMap(({ tables }) => tables)) blocks.push(yield* tableLines(table));
   }
   if (leftOut.facts.length > 0) blocks.push(sectionLines(leftOut));
   return (yield* mapInSteps([...blocks, sectionLines(methodFacts(subject, format))].flat(), oneLine)).join(

@@ -1,6 +1,6 @@
+import { LIGHT_INKS as INKS } from '../../presentation/light-inks';
 import { GAP } from './boxes';
 import { FACT, STATEMENT } from './chapter';
-import { INKS } from './markup';
 import { GUTTER, PAGE_WIDTH, TYPES, type Type } from './measure';
 import { CELL_PADDING } from './table';
 

@@ -1,5 +1,6 @@
+import { LIGHT_INKS as INKS } from '../../presentation/light-inks';
 import { CAPTION_SIZE, PLOT_WIDTH, type Plot } from '../../presentation/plots/plot';
-import { escaped, INKS } from './markup';
+import { escaped } from './markup';
 
 export function plotToSvg({ title, height, strokes, captions }: Plot, printedHeight: number): string {
   const paths = strokes.map(

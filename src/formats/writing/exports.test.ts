@@ -69,7 +69,7 @@ it.each(['txt', 'csv', 'gsi', 'sdr'])('reads its own %s back', (kind) => {
 it('shows excluded points as excluded, and summarises 10,000', () => {
   const html = contentOf('html', refit(setIncluded(ring({ count: 10_000, sigma: 0.002 }), [4], false), NOW));
   expect(html).toMatch(/class="excluded"><td class="words">S5</);
-  expect(html).toContain('The first 30 of 9,999');
+  expect(html).toContain('The first 15 of 9,999');
   expect(html.match(/<tr/g).length).toBeLessThan(60);
 });
 
@@ -129,9 +129,13 @@ it('reports the worst rings of a long tunnel, and every excluded shot by name', 
     ringLines(`${k + 1}.`, { y: 1.5 * k }, { radius: 3 + 0.002 * k, sigma: 0, normal: NORTH, seed: k }),
   );
   const tunnel = projectFromText(rings.join('\n'), { design: { radius: 3, radialTolerance: 0.011 } });
-  const html = contentOf('html', refit(setIncluded(tunnel, [0, 9, 319], false), NOW));
+  const html = contentOf('html', {
+    ...refit(setIncluded(tunnel, [0, 9, 319], false), NOW),
+    reportSections: { rings: true },
+  });
+  expect(html).toContain('Rings 40, 39, 38, 37, 36 and 29 more');
   expect([...html.matchAll(/<h2[^>]*>Ring (\d+)/g)].map(([, name]) => Number(name))).toEqual(
-    Array.from({ length: 12 }, (_, k) => 40 - k),
+    Array.from({ length: 12 }, (_, k) => 29 + k),
   );
   expect(/<b>Excluded:<\/b> ([^<]*)/.exec(html)[1]).toBe('1.1, 2.2, 40.8.');
 });

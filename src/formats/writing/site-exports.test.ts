@@ -61,7 +61,7 @@ it('gives no pile the name of a row that it does not match', () => {
 });
 
 it('reports the piles with a plan, what fails and what is missing', () => {
-  const html = contentOf('html', pileGroup());
+  const html = contentOf('html', { ...pileGroup(), reportSections: { objects: true } });
   const expected = [
     'Furthest from its place</p><p class="answer">100.0 mm',
     'Pile P2. That is 1 of 3. Allowed: 75.0 mm in position.',
@@ -73,14 +73,14 @@ it('reports the piles with a plan, what fails and what is missing', () => {
   expect(expected.filter((words) => !html.includes(words))).toEqual([]);
 });
 
-it('shows in full those of many piles that are out of position, the furthest first', () => {
+it('shows in full those of many piles that are furthest out of position', () => {
   const places = Array.from({ length: 15 }, (_, k) => ({ x: 3 * k, y: 0 }));
   const rows = places.map(({ x }, k) => [`B${k}`, x, k === 0 ? 0 : 0.08 + 0.005 * k]);
-  const html = contentOf(
-    'html',
-    changeDesign(scheduled(pilesAt(places), rows), null, { positionTolerance: 0.075 }),
-  );
-  expect([...new Set(html.match(/(?<=From )B\d+/g))].join()).toBe('B14,B13,B12,B11,B10,B9,B8,B7,B6,B5,B4,B3');
+  const html = contentOf('html', {
+    ...changeDesign(scheduled(pilesAt(places), rows), null, { positionTolerance: 0.075 }),
+    reportSections: { objects: true },
+  });
+  expect([...new Set(html.match(/(?<=From )B\d+/g))].join()).toBe('B3,B4,B5,B6,B7,B8,B9,B10,B11,B12,B13,B14');
 });
 
 it('exports one pile alone, under its name', () => {

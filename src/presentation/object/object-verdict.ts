@@ -12,6 +12,7 @@ import { KINDS } from '../../project/kinds';
 import type { SurveyPoint } from '../../project/project';
 import { sentences, type Remedy, type Statement } from '../facts';
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from '../format';
+import { gravestFirst, gravityOf } from '../gravity';
 import { excludeRemedy, verdictTitle, wallOrRingRemedies, withSetAside } from '../ring/verdict';
 
 export const FOREIGN = 'Unlike the other rings, so not counted';
@@ -123,7 +124,10 @@ export function objectVerdict(
     count: counted.length,
     rings: counted,
     loose,
-    doubtful: doubtful.map((each) => ({ ...each.ring, doubt: () => doubtAbout(each, result, format) })),
+    doubtful: gravestFirst(doubtful, gravityOf).map((each) => ({
+      ...each.ring,
+      doubt: () => doubtAbout(each, result, format),
+    })),
     consequence: touchesLean
       ? `The lean depends on ${doubtful.length === 1 ? `this ${noun}` : `one of these ${noun}s`}.`
       : undefined,

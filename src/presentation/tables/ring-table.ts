@@ -5,6 +5,7 @@ import { countIncluded } from '../../project/edit-points';
 import { KINDS } from '../../project/kinds';
 import { present } from '../facts';
 import { capitalised, countOf, type Format } from '../format';
+import { gravityOf } from '../gravity';
 import { excludedNote, FOREIGN } from '../object/object-verdict';
 import { fitFailureStatement } from '../ring/fit-failures';
 import { verdictTitle } from '../ring/verdict';
@@ -37,31 +38,7 @@ function statusOf({ result, whole }: Listed): Pick<TableRow, 'remark' | 'mark'> 
   };
 }
 
-export const GRAVITY_OUTSIDE = 3;
-
-/** Above 0 where a ring needs a look: most for the furthest past a tolerance, then doubts, then left-out shots. */
-export function gravityOf(result: RingResult): number {
-  if (!result.ok) return result.points.some(({ included }) => included) ? 2 : 0;
-  const { design, fit, object, points } = result;
-  const share = (value: number, tolerance: number | null): number =>
-    Math.abs(value) / (tolerance ?? Infinity);
-  if (result.isOutside)
-    return (
-      GRAVITY_OUTSIDE +
-      Math.max(
-        share(design.largestRadial, design.radialTolerance),
-        share(design.largestOutOfPlane, object.design.planeTolerance),
-        share(design.axis ? distanceFromAxis(design.axis) : fit.radius, object.design.axisTolerance),
-      )
-    );
-  return fit.verdict !== 'good'
-    ? 2 + Math.min(0.9, fit.rmse / fit.radius)
-    : fit.used.length < points.length
-      ? 1
-      : 0;
-}
-
-function columnsFor(objects: readonly ObjectResult[], format: Format): Column<Listed>[] {
+function columnsFor(objects: readonly ObjectResult[], format: Format, withTrades: boolean): Column<Listed>[] {
   const hasLean = objects.some(({ lean }) => lean?.between);
   const hasAxis = objects.some(({ object }) => object.design.axis);
   const hasAxisTolerance = hasAxis && objects.some(({ object }) => object.design.axisTolerance !== null);
@@ -126,7 +103,7 @@ function columnsFor(objects: readonly ObjectResult[], format: Format): Column<Li
     hasAxis && onAxis(`Hz ${small}`, format.residual, ({ horizontal }) => horizontal),
     hasAxis && onAxis(`Vt ${small}`, format.residual, ({ vertical }) => vertical),
     hasAxisTolerance && onAxis(`Off ${small}`, format.smallNumber, distanceFromAxis),
-    ...tradeColumns(objects, format).map((column) => ({
+    ...tradeColumns(withTrades ? objects : [], format).map((column) => ({
       ...column,
       isMain: false,
       followsRemark: true,
@@ -136,7 +113,11 @@ function columnsFor(objects: readonly ObjectResult[], format: Format): Column<Li
 }
 
 /** In the order of the rings or, where only the first rows will be seen, with those that need a look first. */
-export function ringTable(evaluation: Evaluation, format: Format, { gravestFirst = false } = {}): Table {
+export function ringTable(
+  evaluation: Evaluation,
+  format: Format,
+  { gravestFirst = false, withTrades = true } = {},
+): Table {
   const { objects } = evaluation;
   const items = objects.flatMap((whole) =>
     whole.rings.map((result) => ({ result, whole, gravity: gravestFirst ? gravityOf(result) : 0 })),
@@ -145,7 +126,7 @@ export function ringTable(evaluation: Evaluation, format: Format, { gravestFirst
     title: `${capitalised(objects.length > 1 ? 'ring' : KINDS[objects[0].object.kind].words.ring)}s`,
     nameHeading: 'Ring',
     items: items.sort((a, b) => b.gravity - a.gravity),
-    columns: columnsFor(objects, format),
+    columns: columnsFor(objects, format, withTrades),
     describe: (listed) => ({
       key: listed.result.ring.id,
       name: shortName(listed.result, evaluation),

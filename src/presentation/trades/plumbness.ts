@@ -2,6 +2,7 @@ import type { ObjectResult } from '../../analysis/evaluation';
 import type { PlumbStation } from '../../analysis/tank-wall/plumbness';
 import { present, type Fact, type Statement } from '../facts';
 import { countOf, fixed, grouped, inResidualUnit, namesOf, type Format } from '../format';
+import { gravestFirst } from '../gravity';
 import { bearingColumn, smallColumn, tableOf } from '../tables/table';
 import { leftOut, marked, rowStatus, type TradeFigure } from './figure';
 
@@ -68,7 +69,9 @@ export function plumbnessFindings(whole: ObjectResult): Statement[] {
   const { plumbMark, object } = whole;
   if (!plumbMark) return [];
   const { plumbness } = whole;
-  const over = plumbness?.stations.filter(({ mark }) => mark === plumbMark).map(({ label }) => label) ?? [];
+  const over = gravestFirst(plumbness?.stations ?? [], ({ perMille }) => Math.abs(perMille))
+    .filter(({ mark }) => mark === plumbMark)
+    .map(({ label }) => label);
   const detail = `It is over ${object.design.plumbTolerance} mm/m at station${over.length > 1 ? 's' : ''} ${namesOf(over)}.`;
   return present<Statement>([
     plumbMark === 'outside' && { tone: 'danger', title: 'The wall is too far out of plumb', detail },

@@ -2,6 +2,7 @@ import type { FittedRing } from '../../analysis/evaluation';
 import type { Settlement } from '../../analysis/settlement/settlement';
 import { present, sentences, type Statement } from '../facts';
 import { fixed, namesOf, type Format } from '../format';
+import { gravestFirst } from '../gravity';
 import { whyNone } from './settlement';
 
 /** Yield strength over modulus, for every metal that a tank is made of. */
@@ -10,7 +11,9 @@ const LIKELY_STRAIN = { least: 0.0003, most: 0.007 };
 /** What stands beside the verdict. */
 export function settlementFindings(settlement: Settlement, format: Format): Statement[] {
   const { mark, stations, gravest, curvatureMark, curvatureRatio, accuracy, shell, missed } = settlement;
-  const over = stations.filter((station) => station.mark === mark).map(({ label }) => label);
+  const over = gravestFirst(stations, ({ s, allowableS }) => Math.abs(s ?? 0) / (allowableS ?? 1))
+    .filter((station) => station.mark === mark)
+    .map(({ label }) => label);
   const excess = sentences(
     gravest.mark !== 'within' &&
       `S is ${format.signedSmall(gravest.s ?? 0)} at station ${gravest.label}, where ${format.small(gravest.allowableS ?? 0)} is allowable.`,

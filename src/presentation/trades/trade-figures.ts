@@ -9,6 +9,7 @@ import { centreLineFigure, sectionColumns } from './centre-line';
 import { coursesFigure, stationsFigure } from './courses';
 import type { TradeFigure } from './figure';
 import { pairFigure } from './flange-pair';
+import { levelListResult } from './level-list';
 import { diametersFigure, liningColumns, liningFigure } from './lining';
 import { plumbnessFigure } from './plumbness';
 import { settlementOfRing } from './settlement';
@@ -61,6 +62,7 @@ const FIGURES: Record<TradeSection, Description> = {
 
 /** Null unless a kind in the subject has this section. */
 export function tradeFigure(name: TradeSection, subject: Subject, format: Format): TradeFigure | null {
+  if (subject.levelList && name === 'settlement') return levelListResult(subject.levelList, format).figure;
   return subject.objects.some(({ object }) => hasSection(object.kind, name))
     ? FIGURES[name].describe(subject, format)
     : null;

@@ -1,0 +1,22 @@
+/** Colours for a white ground: the light theme's, and the report's. */
+export const LIGHT_INKS = {
+  hairline: '#D1D1D8',
+  text: '#111114',
+  secondary: '#54545C',
+  tint: '#0055CC',
+  tintWash: '#DFEAFB',
+  good: '#136B2E',
+  goodWash: '#E1F4E6',
+  caution: '#854A00',
+  cautionWash: '#FFF0D1',
+  danger: '#B8141C',
+  dangerWash: '#FDE6E5',
+  setOut: '#7A2BB8',
+  in3: '#08519C',
+  in2: '#4292C6',
+  in1: '#A6CEE8',
+  even: '#D4D4DA',
+  out1: '#FDC98A',
+  out2: '#EE8A2B',
+  out3: '#A84400',
+};

@@ -1,0 +1,103 @@
+import type { Subject } from '../../analysis/subject';
+import { hasSection, TRADE_SECTIONS, type TradeSection } from '../../project/kinds';
+import { present, type FactSection } from '../facts';
+import type { Format } from '../format';
+import type { Plot } from '../plots/plot';
+import type { Table } from '../tables/table';
+import { tradeFigure } from '../trades/trade-figures';
+import { fitContents, memberContents, residualContents } from './contents';
+import { objectsInFull, ringsInFull } from './parts';
+import { isSetOutUsed, ringsToSetOut, setOutContents } from './set-out-contents';
+
+export interface Contents {
+  readonly facts?: readonly FactSection[];
+  readonly plots?: () => readonly Plot[];
+  readonly tables?: readonly Table[];
+}
+
+export interface ReportSection {
+  readonly title: string;
+  /** Under its title, where it is ticked. */
+  readonly detail?: string;
+  /** Whether the report has it, until the user says otherwise. The copied text has every section. */
+  readonly isUsual: (subject: Subject) => boolean;
+  /**
+   * What it tells of the subject, or of an object or ring that has a chapter; null for nothing.
+   * Without it, the parts that the section names are told in full.
+   */
+  readonly describe?: (part: Subject, format: Format) => Contents | null;
+  /** The ids of the objects or rings that it is about, each of which then gets a chapter. */
+  readonly partsOf?: (subject: Subject, most: number) => readonly number[];
+  /** The report cuts a longer table to a quarter of this. */
+  readonly mostRows?: number;
+}
+
+const always = (): boolean => true;
+const never = (): boolean => false;
+const ofKindWith =
+  (...names: readonly TradeSection[]) =>
+  ({ objects }: Subject): boolean =>
+    objects.some(({ object }) => names.some((name) => hasSection(object.kind, name)));
+
+const trade = (name: TradeSection, title: string): ReportSection => ({
+  title,
+  isUsual: always,
+  describe(part, format) {
+    const figure = tradeFigure(name, part, format);
+    return figure && { facts: [figure.section], plots: figure.plots, tables: present([figure.table]) };
+  },
+});
+
+// In the order of the report. A name is stored with projects and taken by --sections, so it must last.
+const ROWS = {
+  fit: { title: 'The fit', detail: 'Centre, size and form', isUsual: always, describe: fitContents },
+  pair: trade('pair', 'Alignment of the pair'),
+  holes: trade('holes', 'Bolt holes'),
+  unrolled: trade('unrolled', 'The shell, unrolled'),
+  settlement: trade('settlement', 'Settlement'),
+  plumbness: trade('plumbness', 'Plumbness'),
+  courses: trade('courses', 'Roundness by course'),
+  stations: trade('stations', 'Roundness by station'),
+  centreLine: trade('centreLine', 'Line of centres and taper'),
+  table: {
+    title: 'Table of results',
+    detail: 'One row a ring or object',
+    isUsual: always,
+    describe: memberContents,
+  },
+  lining: trade('lining', 'Diameters and ovality'),
+  residuals: { title: 'Residuals', isUsual: always, describe: residualContents, mostRows: 60 },
+  everyShot: {
+    title: 'Every shot',
+    detail: 'Long tables and lists whole, not only the worst',
+    isUsual: never,
+  },
+  setOut: {
+    title: 'Setting out',
+    isUsual: isSetOutUsed,
+    describe: setOutContents,
+    partsOf: ringsToSetOut,
+    mostRows: 400,
+  },
+  objects: {
+    title: 'Each object in full',
+    detail: 'Of many, only the worst',
+    isUsual: ofKindWith(...TRADE_SECTIONS),
+    partsOf: objectsInFull,
+  },
+  rings: {
+    title: 'Each ring in full',
+    detail: 'Of many, only the worst',
+    isUsual: ofKindWith('holes'),
+    partsOf: ringsInFull,
+  },
+} satisfies Record<string, ReportSection>;
+
+export type ReportSectionName = keyof typeof ROWS;
+export const REPORT_SECTIONS: Readonly<Record<ReportSectionName, ReportSection>> = ROWS;
+export const REPORT_SECTION_NAMES = Object.keys(ROWS) as ReportSectionName[];
+
+export const chosenSections = (subject: Subject): ReportSectionName[] =>
+  REPORT_SECTION_NAMES.filter(
+    (name) => subject.project.reportSections[name] ?? REPORT_SECTIONS[name].isUsual(subject),
+  );
