@@ -20,6 +20,7 @@ import { createProject, type Project } from '../project/project';
 import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
 import { hasCurrentResult } from '../project/staleness';
 import { putBack } from '../analysis/put-back';
+import { withEarlierSurveys } from './earlier';
 import { Failure } from './failure';
 import type { Options } from './options';
 import { readAxisFile, readScheduleFile } from './read-input';
@@ -173,5 +174,6 @@ export async function computeProject(read: Project, options: Options): Promise<P
   const keepsRings = asked !== read && hasCurrentResult(read) && asked.result !== null;
   const computed = (keepsRings ? refit : compute)(asked, now);
   const fitted = options.keep ? refit(putBack(computed, idsLabelled(read, options.keep)), now) : computed;
-  return withJobDetails(withSetOut(await withDesign(fitted, options), options), options);
+  const designed = withJobDetails(withSetOut(await withDesign(fitted, options), options), options);
+  return designed.result ? withEarlierSurveys(designed, options) : designed;
 }

@@ -4,6 +4,7 @@ import { narrowed, wholeOf, type Subject } from '../analysis/subject';
 import { pointsToText } from '../formats/delimited/point-table';
 import { writeExport } from '../formats/writing/exports';
 import { excessToSetOut } from '../formats/writing/points-to-set-out';
+import { isChangeFile } from '../presentation/change/change-files';
 import { present, sentenceOf } from '../presentation/facts';
 import { createFormat, type Format } from '../presentation/format';
 import { headlineOf, plainFitStatement } from '../presentation/headline';
@@ -15,6 +16,7 @@ import { partTitle, shortName } from '../presentation/titles';
 import type { LineIssue, Project } from '../project/project';
 import { isLikelyOffset } from '../project/target-offset';
 import { computeProject, projectOf, settingsOf } from './build-project';
+import { warnOfComparison } from './earlier';
 import { Failure, warn } from './failure';
 import { codeOf, fitJson } from './json-output';
 import type { Options } from './options';
@@ -84,6 +86,7 @@ export const fitCommand: Command = async (read, options) => {
   warnOfUnlikelyOffsets(subject.project, options);
   const excess = excessToSetOut(subject);
   if (!excess && (options.json ?? isStakeFile(options.export ?? ''))) warnOfStaking(subject, format);
+  if (options.json ?? isChangeFile(options.export ?? '')) warnOfComparison(subject, format);
   if (options.json) {
     if (excess) throw new Failure('cannotExport', sentenceOf(excess));
     for (const statement of present([

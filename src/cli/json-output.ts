@@ -15,6 +15,7 @@ import { capitalised } from '../presentation/format';
 import { objectName, shortName } from '../presentation/titles';
 import { includedOf } from '../project/edit-points';
 import type { Project } from '../project/project';
+import { changeJson } from './earlier';
 import { setOutJson } from './staking';
 import { holesJson, objectFiguresJson, pairJson, settlementJson } from './trade-json';
 
@@ -169,6 +170,7 @@ export function fitJson(subject: Subject, thresholdFactor: number): object {
       ? setAsideIn([shell])
       : [...setAsideIn(subject.rings), ...includedOf(subject.loose)],
   );
+  const change = changeJson(subject);
   const piles = project.schedule?.piles ?? [];
   return {
     unit: project.unit,
@@ -176,18 +178,24 @@ export function fitJson(subject: Subject, thresholdFactor: number): object {
     rings: rings.map((result) => ({
       name: shortName(result, subject),
       ...ringJson(project, result, thresholdFactor),
+      change: change.of(result),
     })),
     failedRings: results.flatMap((result) =>
       result.ok || includedOf(result.points).length === 0
         ? []
         : { name: shortName(result, subject), code: result.failure },
     ),
-    objects: objects.filter(({ outline }) => outline).map((each) => objectJson(each, subject, places)),
+    objects: objects
+      .filter(({ outline }) => outline)
+      .map((each) => ({ ...objectJson(each, subject, places), change: change.of(each) })),
     setAside: labels(aside.size > 0 ? project.survey.points.filter((point) => aside.has(point)) : []),
     lean: project.objects.length === 1 && object?.lean ? leanJson(object.lean, subject) : undefined,
     pair: subject.pair ? pairJson(subject.pair) : undefined,
     betterShape: object?.betterShape ?? undefined,
-    ...(shell && { [shell.fit.shape]: surfaceJson(project, shell, thresholdFactor) }),
+    ...(shell && {
+      [shell.fit.shape]: { ...surfaceJson(project, shell, thresholdFactor), change: change.of(shell) },
+    }),
+    earlier: change.earlier,
     ...(schedule && {
       notSurveyed: schedule.notSurveyed.map(({ name }) => name),
       unsettled: objects.flatMap((each) => {

@@ -8,6 +8,7 @@ import { GROUPING_RULES, type Grouping, type JobDetails } from '../project/proje
 import type { Settings } from '../project/settings';
 import { idList, number, oneOf, position, positive } from './arguments';
 import { withDesignCommand, type DesignOptions } from './design';
+import { earlierOptions, type EarlierOptions } from './earlier';
 import { designFileOptions, readingOptions, type ReadingOptions } from './reading-options';
 import { bounded, pointFileOptions, reportOptions, secondCircleOptions } from './shared-options';
 import { stakingOptions, type StakingOptions } from './staking';
@@ -18,6 +19,7 @@ export type Options = Partial<
     JobDetails &
     TradeOptions &
     StakingOptions &
+    EarlierOptions &
     DesignOptions &
     Pick<FitOptions, 'method' | 'plane'> &
     Pick<Settings, 'decimals' | 'residualUnit' | 'angleUnit' | 'paper'> &
@@ -98,6 +100,7 @@ const FIT_OPTIONS = [
   fitOptions,
   secondCircleOptions,
   stakingOptions,
+  earlierOptions,
   objectOptions,
   pointFileOptions,
   reportOptions,

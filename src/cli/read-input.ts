@@ -22,15 +22,27 @@ import { bytesOf, bytesOrSampleOf } from './file-bytes';
 import type { ReadingOptions } from './reading-options';
 
 const MOST_ISSUES = 1000;
-const FILE_NAMES = { axis: 'Design axis: ', schedule: 'Schedule: ', check: 'Check shots: ' };
+const FILE_NAMES = {
+  axis: 'Design axis: ',
+  schedule: 'Schedule: ',
+  check: 'Check shots: ',
+  earlier: 'Earlier survey: ',
+};
 
 type Purpose = keyof typeof FILE_NAMES | undefined;
+export type EarlierReading = Record<'earlierSheet' | 'earlierLayer', string> & {
+  earlierUnit: Project['unit'];
+  earlierColumns: ReadOptions['columns'];
+};
 type Coordinates = Pick<Project, 'unit' | 'axisOrder'>;
 
 /** The option that gives an answer, if there is one. */
 function flagFor(answer: ReadOptions, purpose: Purpose): string | null {
   const [[name, value]] = Object.entries(answer);
-  if (answer.columns) return purpose ? null : `--columns ${answer.columns.join('')}`;
+  if (answer.columns)
+    return purpose && purpose !== 'earlier'
+      ? null
+      : `--${purpose ? 'earlier-' : ''}columns ${answer.columns.join('')}`;
   if (answer.decimalMark) return `--decimal-mark ${answer.decimalMark}`;
   if (answer.ignoreDrawingUnit) return '--ignore-drawing-unit';
   if (typeof value !== 'string') return null;
@@ -96,14 +108,13 @@ export async function readPointFile(file: string, given: ReadingOptions): Promis
 }
 
 /** The encoding and the decimal mark are those of the points, so they count for another file only where it asks. */
-async function readDesignFile<Read extends FileRead>(
-  file: string,
+function readOtherFile<Read extends FileRead>(
+  bytes: Uint8Array,
   read: (bytes: Uint8Array, options: ReadOptions) => Read | Refusal,
   first: ReadOptions,
   { encoding, decimalMark, ignoreDrawingUnit }: ReadingOptions,
   purpose: Purpose = first.purpose,
-): Promise<Read> {
-  const bytes = await bytesOf(file);
+): Read {
   let options: ReadOptions = { ...first, ignoreDrawingUnit };
   for (;;) {
     const reading = read(bytes, options);
@@ -129,7 +140,7 @@ export async function readAxisFile(
     alignment,
     profile,
   };
-  const reading = await readDesignFile<AxisRead>(file, readDesignAxis, options, given);
+  const reading = readOtherFile<AxisRead>(await bytesOf(file), readDesignAxis, options, given);
   for (const note of reading.notes) warn(FILE_NAMES.axis + sentenceOf(noteStatement(note)));
   return reading.stations.map((station) =>
     scaleStation(station, conversionFactor(reading.unit ?? unit, unit)),
@@ -150,20 +161,43 @@ export async function readScheduleFile(
     sheet,
     layer,
   };
-  return pilesInUnit(await readDesignFile<ScheduleRead>(file, readSchedule, options, given), unit);
+  return pilesInUnit(readOtherFile<ScheduleRead>(await bytesOf(file), readSchedule, options, given), unit);
 }
 
-export function readCheckFile(
+export async function readCheckFile(
   file: string,
   { unit, axisOrder }: Coordinates,
   given: ReadingOptions,
 ): Promise<PointsRead> {
   const { checkSheet: sheet, checkLayer: layer } = given;
-  return readDesignFile<PointsRead>(
-    file,
+  return readOtherFile<PointsRead>(
+    await bytesOf(file),
     readBytes,
     { assumedUnit: unit, assumedOrder: axisOrder, sheet, layer },
     given,
     'check',
   );
+}
+
+/** A file without a header takes the columns that were given for the points. */
+export async function readEarlierFile(
+  file: string,
+  { unit, axisOrder }: Coordinates,
+  given: ReadingOptions & Partial<EarlierReading>,
+): Promise<PointsRead> {
+  const { earlierSheet: sheet, earlierLayer: layer, earlierUnit, earlierColumns, thin } = given;
+  const options: ReadOptions = {
+    assumedUnit: earlierUnit ?? unit,
+    assumedOrder: axisOrder,
+    sheet,
+    layer,
+    thin: true,
+  };
+  const bytes = await bytesOrSampleOf(file, thin);
+  const sharesColumns = given.columns && readBytes(bytes, options).table?.header === null;
+  const columns = earlierColumns ?? (sharesColumns ? given.columns : undefined);
+  const reading = readOtherFile<PointsRead>(bytes, readBytes, { ...options, columns }, given, 'earlier');
+  if (reading.leftOut > 0)
+    warn(FILE_NAMES.earlier + sentenceOf(leftOutStatement(reading.points.length, reading.leftOut, true)));
+  return reading;
 }

@@ -45,6 +45,9 @@ export const answerOptions = (command: Command): Command =>
     )
     .option('--ignore-drawing-unit', "take a drawing's numbers as they stand, whatever unit it is set to");
 
+export const columnLetters = (text: string): ColumnRole[] =>
+  orRefuse(parseColumnLetters(text), 'column letters that name two plan coordinates, such as PNEZD');
+
 export const readingOptions = (command: Command): Command =>
   answerOptions(
     command
@@ -55,8 +58,7 @@ export const readingOptions = (command: Command): Command =>
       .option(
         '--columns <letters>',
         'one a column: P ID, X Y Z, N E, D description, R ring, O target offset, A normal offset, - skip',
-        (text) =>
-          orRefuse(parseColumnLetters(text), 'column letters that name two plan coordinates, such as PNEZD'),
+        columnLetters,
       )
       .addOption(
         oneOf(

@@ -21,7 +21,7 @@ export interface FactSection {
 
 /** Something that the user can do about a statement, in one tap. */
 export type Remedy = { readonly label: string; readonly weight?: 'filled' | 'plain' } & (
-  | { readonly act: 'exclude' | 'putBack'; readonly pointIds: readonly number[] }
+  | { readonly act: 'exclude' | 'putBack' | 'excludeEarlier'; readonly pointIds: readonly number[] }
   | { readonly act: 'options'; readonly scope: Scope; readonly change: Partial<FitOptions> }
   | { readonly act: 'shape'; readonly scope: Scope; readonly shape: Shape }
   | { readonly act: 'open'; readonly scope: Scope }

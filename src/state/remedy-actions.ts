@@ -4,8 +4,10 @@ import { putBack } from '../analysis/put-back';
 import { subjectOf } from '../analysis/subject';
 import type { Shape } from '../fitting/fit';
 import type { Remedy } from '../presentation/facts';
+import { CHANGE } from '../presentation/words/change';
 import { WORK } from '../presentation/words/work';
 import { swapPlan } from '../project/convert';
+import { excludeEarlier } from '../project/earlier-surveys';
 import { changeFitOptions, chooseShape, editObjects, type Scope } from '../project/edit-objects';
 import { setIncluded } from '../project/edit-points';
 import { changeLayout } from '../project/edit-staking';
@@ -34,6 +36,8 @@ export function applyRemedy(remedy: Remedy): void {
   switch (remedy.act) {
     case 'exclude':
       return updateResult((project) => setIncluded(project, remedy.pointIds, false));
+    case 'excludeEarlier':
+      return void rearrange(CHANGE.excluded, (project) => excludeEarlier(project, remedy.pointIds));
     case 'putBack':
       return void rearrange(WORK.putBack(remedy.pointIds.length), (project) =>
         putBack(project, remedy.pointIds),

@@ -29,6 +29,7 @@ import { settlementChange, type SettlementChange } from './settlement-change';
 export interface RingChange {
   readonly now: FittedRing;
   readonly earlier: FittedRing;
+  readonly axis: Vec;
   /** Of the centre, across the axis. */
   readonly shift: Change | null;
   /** How much further along the axis the shots lie. The two are compared at one place. */
@@ -139,7 +140,7 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
     changeOfNumber(
       withDoubt(sumOf([4, lengthOf(own.oval)], [-4, lengthOf(other.oval)]), ofNumber(4 * ofBands)),
     );
-  const rings = { now: now.ring, earlier: was, ovality };
+  const rings = { now: now.ring, earlier: was, axis: frame.normal, ovality };
   if (!isSameGrid) {
     const radius = radiusChange(
       differenceOf(own.radius, other.radius),

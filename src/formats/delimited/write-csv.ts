@@ -33,7 +33,11 @@ const lineOf = ({ name, figures, remark = '' }: Omit<TableRow, 'key'>, remarkAt 
   [textCell(name), ...withRemark(figures.map(bare), textCell(remark), remarkAt)].join();
 
 const csvHeadings = ({ columns }: Table): string[] =>
-  columns.map((column) => textCell(headingOf({ ...column, unit: column.csvUnit ?? column.unit })));
+  columns.map((column) =>
+    textCell(
+      headingOf({ ...column, name: column.csvName ?? column.name, unit: column.csvUnit ?? column.unit }),
+    ),
+  );
 
 export function* tableCsv(table: Table, moreRows: readonly Omit<TableRow, 'key'>[] = []): Steps<string> {
   const remarkAt = table.columns.filter(({ followsRemark }) => !followsRemark).length;

@@ -119,7 +119,11 @@ function mainFigure(subject: Subject, change: SubjectChange, format: Format): Tr
   };
 }
 
-function stationsFigure({ object }: Subject, { rings }: SubjectChange, format: Format): TradeFigure | null {
+export function stationsFigure(
+  { object }: Subject,
+  { rings }: SubjectChange,
+  format: Format,
+): TradeFigure | null {
   const stations = object && rings.find(({ settlement }) => settlement)?.settlement?.stations;
   // A plain circle's heights are often only where the surveyor aimed, and its facts tell enough.
   if (!stations || !hasSection(object.object.kind, 'settlement')) return null;

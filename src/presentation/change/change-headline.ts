@@ -18,7 +18,7 @@ import { shiftParts } from './change-facts';
 const ONLY_FORM =
   'So only radius, ovality and the size of a lean are compared, and a movement cannot be seen.';
 const OTHER_GRIDS = 'The surveys are on different grids';
-const ADD_AGAIN = 'Remove the earlier survey below, and add it again with';
+const ADD_AGAIN = 'Load the earlier survey again, with';
 
 function gridStatement(grid: Grid): Statement | null {
   if (grid === 'same') return null;

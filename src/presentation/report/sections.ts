@@ -1,10 +1,12 @@
 import type { Subject } from '../../analysis/subject';
 import { hasSection, TRADE_SECTIONS, type TradeSection } from '../../project/kinds';
+import { changeContents } from '../change/change-files';
 import { present, type FactSection } from '../facts';
 import type { Format } from '../format';
 import type { Plot } from '../plots/plot';
 import type { Table } from '../tables/table';
 import { tradeFigure } from '../trades/trade-figures';
+import { CHANGE } from '../words/change';
 import { fitContents, memberContents, residualContents } from './contents';
 import { objectsInFull, ringsInFull } from './parts';
 import { isSetOutUsed, ringsToSetOut, setOutContents } from './set-out-contents';
@@ -51,6 +53,12 @@ const trade = (name: TradeSection, title: string): ReportSection => ({
 // In the order of the report. A name is stored with projects and taken by --sections, so it must last.
 const ROWS = {
   fit: { title: 'The fit', detail: 'Centre, size and form', isUsual: always, describe: fitContents },
+  movement: {
+    title: CHANGE.title,
+    detail: 'Since the earlier survey',
+    isUsual: always,
+    describe: changeContents,
+  },
   pair: trade('pair', 'Alignment of the pair'),
   holes: trade('holes', 'Bolt holes'),
   unrolled: trade('unrolled', 'The shell, unrolled'),

@@ -18,6 +18,8 @@ interface Heading {
   readonly unit?: string;
   /** A figure that carries its own unit has none in a CSV, so the heading takes this there. */
   readonly csvUnit?: string;
+  /** Where its name leans on the column before it. */
+  readonly csvName?: string;
   /** Shown where there is only room for a few. */
   readonly isMain: boolean;
   /** Worth sorting by, even where it is not shown. */

@@ -1,5 +1,6 @@
 import { narrowed, type Subject } from '../../analysis/subject';
 import { hasSection, type TradeSection } from '../../project/kinds';
+import { CHANGE_FILES, changeTables, isChangeFile } from '../change/change-files';
 import { present, type Statement } from '../facts';
 import type { Format } from '../format';
 import { isStakeFile, STAKE_FILES, stakeTables } from '../staking/stake-files';
@@ -17,7 +18,7 @@ const FIGURE_FILES = {
   holes: { label: 'Bolt holes as CSV', detail: 'Radial and tangential error, and true position' },
 } satisfies Partial<Record<TradeSection, object>>;
 
-export const TRADE_FILES = { ...FIGURE_FILES, ...STAKE_FILES };
+export const TRADE_FILES = { ...FIGURE_FILES, ...STAKE_FILES, ...CHANGE_FILES };
 
 type TradeFile = keyof typeof TRADE_FILES;
 
@@ -29,6 +30,7 @@ export interface PartTable {
 
 /** The subject's own table or, where it has none, those of its objects or rings. */
 export function tradeTables(name: TradeFile, subject: Subject, format: Format): PartTable[] {
+  if (isChangeFile(name)) return changeTables(name, subject, format);
   if (isStakeFile(name)) return stakeTables(name, subject, format);
   const { levelList, ring, object, objects } = subject;
   const figure =

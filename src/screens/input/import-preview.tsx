@@ -31,10 +31,12 @@ const isPlan = (role: ColumnRole): boolean => 'XYNE'.includes(role);
 interface Props {
   readonly project: Project;
   readonly initial: Draft;
+  /** For points that do not join the project's own. Their unread lines are then listed here. */
+  readonly onConfirm?: typeof finishImport;
   readonly onClose: () => void;
 }
 
-export function ImportPreview({ project, initial, onClose }: Props): ReactElement {
+export function ImportPreview({ project, initial, onConfirm, onClose }: Props): ReactElement {
   const [draft, setDraft] = useState(initial);
   const [answers, setAnswers] = useState<readonly Answer[]>([]);
   const [chosenUnit, setChosenUnit] = useState<LengthUnit | null>(null);
@@ -48,7 +50,7 @@ export function ImportPreview({ project, initial, onClose }: Props): ReactElemen
   const format = useFormat({ unit, axisOrder });
   const last = parseColumnLetters(lastColumns ?? '');
   const total = read ? read.points.length + read.leftOut : 0;
-  const unread = total > 0 ? countIssues(read?.issues ?? []) : 0;
+  const unread = total > 0 && !onConfirm ? countIssues(read?.issues ?? []) : 0;
   const isEmpty = read && !question && total === 0;
   // Where the file does not name north, the order of the project or the user's own choice does.
   const isOrderAssumed = total > 0 && axisOrder !== 'xy' && (!read?.axisOrder || !!options.columns);
@@ -95,7 +97,7 @@ export function ImportPreview({ project, initial, onClose }: Props): ReactElemen
   function confirm(): void {
     if (table) changeSettings({ lastColumns: table.columns.join('') });
     onClose();
-    void finishImport(draft, { unit, axisOrder });
+    void (onConfirm ?? finishImport)(draft, { unit, axisOrder });
   }
 
   return (
@@ -125,7 +127,7 @@ export function ImportPreview({ project, initial, onClose }: Props): ReactElemen
         </Banner>
       )}
       <ImportAnswers answers={answers} onChange={takeAnswer} />
-      {isEmpty && read.issues.length > 0 && <IssueList issues={read.issues} />}
+      {read && (isEmpty || onConfirm) && read.issues.length > 0 && <IssueList issues={read.issues} />}
       {source.note && <Banner {...source.note} />}
       {read?.notes.map((note) => (
         <Banner key={note} {...noteStatement(note)} />

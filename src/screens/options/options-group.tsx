@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { FitOptions } from '../../fitting/fit';
 import { fitSummary } from '../../presentation/option-summaries';
 import { ringTitle } from '../../presentation/titles';
+import { CHANGE } from '../../presentation/words/change';
 import { GROUPING } from '../../presentation/words/grouping';
 import { OPTIONS } from '../../presentation/words/options';
 import { changeFitOptions } from '../../project/edit-objects';
@@ -66,6 +67,9 @@ export function OptionsGroup({ subject }: SubjectProps): ReactElement {
         ))}
       {object && (isWhole || ring === object.shell) && (
         <Row opens {...OPTIONS.surface} onPress={() => void chooseSurface()} />
+      )}
+      {project.result && subject.comparisons.length === 0 && (
+        <Row opens label={CHANGE.opener} onPress={() => openPage(project.id, 'movement', scope)} />
       )}
     </Group>
   );

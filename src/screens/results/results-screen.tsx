@@ -14,6 +14,7 @@ import { Segments } from '../../ui/choice';
 import { Page } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { DesignRings } from '../design/design-entry';
+import { ChangeRow } from '../change/change-row';
 import { OptionsGroup } from '../options/options-group';
 import { PointSheet } from '../plots/point-sheet';
 import type { SubjectProps } from '../shared/project-gate';
@@ -64,6 +65,7 @@ export function ResultsScreen({ subject }: SubjectProps): ReactElement {
         {tab === 'fit' ? (
           <>
             <HeadlineView {...shown} />
+            <ChangeRow subject={subject} />
             {!ring && <TradeFigures subject={subject} tab="fit" onOpenPoint={setPointId} />}
             {ring ? (
               <RingFit {...shown} result={ring} />

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { Scope } from '../../project/edit-objects';
 
-type ProjectPage = 'results' | 'rings' | 'view' | 'export' | 'levels' | 'design' | 'stake';
+type ProjectPage = 'results' | 'rings' | 'view' | 'export' | 'movement' | 'levels' | 'design' | 'stake';
 
 export const openProject = (id: string): void => router.push(`/project/${encodeURIComponent(id)}`);
 
