@@ -6,7 +6,7 @@ export const surveyName = ({ date, name }: EarlierSurvey): string => date.trim()
 
 export const CHANGE = {
   title: 'Movement',
-  since: (survey: EarlierSurvey) => `Since ${surveyName(survey)}`,
+  since: (survey: EarlierSurvey): string => `Since ${surveyName(survey)}`,
   opener: 'Compare with an earlier survey',
   empty: {
     title: 'Has it moved?',
@@ -16,7 +16,7 @@ export const CHANGE = {
   sources: { file: 'Load a file', paste: 'Paste', project: 'Choose a project' },
   pasted: 'Pasted survey',
   adding: 'Comparing the surveys',
-  added: (points: number) => `Added an earlier survey of ${countOf(points, 'point')}.`,
+  added: (points: number): string => `Added an earlier survey of ${countOf(points, 'point')}.`,
   removed: 'Removed the earlier survey.',
   excluded: 'Excluded from the earlier survey.',
   surveys: 'Surveys',
