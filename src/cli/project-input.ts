@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { closeSync, openSync, readFileSync, readSync, statSync } from 'node:fs';
 import { decodeText } from '../formats/reading/decode';
 import { atOnce } from '../math/steps';
 import { sentenceOf } from '../presentation/facts';
@@ -9,38 +9,38 @@ import type { Options } from './options';
 
 const HEAD_BYTES = 256;
 
-/** The file's text if it is a project file. The reader of points tells why any other cannot be read. */
-async function projectFileText(file: string): Promise<string | null> {
-  const handle = await open(file).catch(() => null);
+/** The reader of points tells why any other file cannot be read. */
+function isProjectFile(file: string): boolean {
+  const head = Buffer.alloc(HEAD_BYTES, ' ');
   try {
-    const stats = await handle?.stat();
-    if (!handle || !stats?.isFile()) return null;
-    const { buffer } = await handle.read(Buffer.alloc(HEAD_BYTES, ' '), 0, HEAD_BYTES, 0);
-    if (!/^\s*\{[^]*"circlefit-projects"/.test(decodeText(buffer))) return null;
-    const { MAX_PROJECT_FILE_BYTES } = await import('../storage/project-file');
-    if (stats.size > MAX_PROJECT_FILE_BYTES)
-      throw new Failure('tooLarge', sentenceOf(PROJECT_FILE_PROBLEMS.tooLarge));
-    return decodeText(await handle.readFile());
-  } finally {
-    await handle?.close();
+    if (!statSync(file).isFile()) return false;
+    const handle = openSync(file, 'r');
+    readSync(handle, head, 0, HEAD_BYTES, 0);
+    closeSync(handle);
+  } catch {
+    return false;
   }
+  return /^\s*\{[^]*"circlefit-projects"/.test(decodeText(head));
 }
 
 /** Null where the file is no project file. */
 export async function readProjectInput(file: string, options: Options): Promise<Project | null> {
   const { project: name, unit, northFirst, columns } = options;
-  const text = file === '-' ? null : await projectFileText(file);
-  if (text === null && name === undefined) return null;
-  if (text === null) throw new Failure('unknownProject', '--project needs the path of a project file.', 2);
+  if (file === '-' || !isProjectFile(file)) {
+    if (name === undefined) return null;
+    throw new Failure('unknownProject', '--project needs the path of a project file.', 2);
+  }
+  // Loaded only now, since building its schemas would slow the start on every file of points.
+  const { MAX_PROJECT_FILE_BYTES, readProjectFileInSteps } = await import('../storage/project-file');
+  if (statSync(file).size > MAX_PROJECT_FILE_BYTES)
+    throw new Failure('tooLarge', sentenceOf(PROJECT_FILE_PROBLEMS.tooLarge));
   if (unit ?? northFirst ?? columns)
     throw new Failure(
       'storedOption',
       'A project file has its own unit and columns. Leave out --unit, --north-first and --columns.',
       2,
     );
-  // Loaded only now, since building its schemas would slow the start on every file of points.
-  const { readProjectFileInSteps } = await import('../storage/project-file');
-  const read = atOnce(readProjectFileInSteps)(text);
+  const read = atOnce(readProjectFileInSteps)(decodeText(readFileSync(file)));
   if (!read.ok) throw new Failure(read.problem, sentenceOf(PROJECT_FILE_PROBLEMS[read.problem]));
   const chosen = read.value.filter((project) => project.name === (name ?? project.name));
   if (chosen.length === 1 && (name !== undefined || read.damaged === 0)) return chosen[0];

@@ -7,7 +7,7 @@ import { wireframeOf } from '../../presentation/scene/wireframe';
 import { placementLabel } from '../../presentation/site/site-facts';
 import { includedOf } from '../../project/edit-points';
 import { pointsToSetOut } from '../writing/points-to-set-out';
-import { drawing, type Layer } from './drawing';
+import type { Layer } from './drawing';
 
 const TEXT_HEIGHT_IN_RADII = 0.03;
 /** A site is looked at from further off. */
@@ -78,6 +78,9 @@ export function writeDxf(subject: Subject, format: Format): Steps<string> {
     ...scheduleLayers(subject, format),
   ];
   const share = subject.object ? TEXT_HEIGHT_IN_RADII : SITE_TEXT_HEIGHT_IN_RADII;
+  // Loaded at first use, since the library would slow every start.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { drawing } = require('./drawing') as typeof import('./drawing');
   return drawing(
     layers,
     project.unit,
