@@ -123,6 +123,7 @@ export function* readDelimited(text: string, options: ReadOptions, total?: numbe
     const reading = yield* readDelimited(text, { ...options, assumedOrder: order }, total);
     return reading.ok ? { ...reading, axisOrder: order } : reading;
   }
+  if (pass.collector.mustThin) return yield* readDelimited(text, options, pass.collector.found);
   retractTotalRow(pass.collector);
   const read = pass.collector.finish();
   const question = questionOf(source, pass);

@@ -6,9 +6,8 @@ import { FileUnit, type StatedUnit } from '../reading/file-unit';
 import { askWhich, choosePart, withoutPoints } from '../reading/parts';
 import { refuse, type Question, type Reading, type ReadOptions } from '../reading/reading';
 import { readRecords } from '../reading/records';
-import { readEntities } from './read-entities';
 import { labelMarks } from './read-labels';
-import { readMarks, type Caption, type Mark } from './read-marks';
+import { isLine, readMarks, type Caption, type Mark } from './read-marks';
 
 /** By the value of `$INSUNITS`. */
 const UNITS: Partial<Record<number, StatedUnit>> = {
@@ -22,7 +21,7 @@ const UNITS: Partial<Record<number, StatedUnit>> = {
 };
 
 const isCircle = ({ entity }: Mark): boolean => entity.type === 'CIRCLE';
-const isOnLine = ({ entity }: Mark): boolean => entity.type.endsWith('LINE');
+const isOnLine = ({ entity }: Mark): boolean => isLine(entity);
 
 /** Templates come set to inches or millimetres, and many who draw in metres never change that. */
 function askAboutUnit(
@@ -40,12 +39,16 @@ function askAboutUnit(
 
 /** For each mark, the first that stands in the same place. */
 function* firstAtEachPlace(marks: readonly Mark[]): Steps<Mark[]> {
-  const places = new Map<number, Mark[]>();
+  const places = new Map<number | string, Mark>();
   return yield* mapInSteps(marks, (mark) => {
-    const key = mark.x + Math.SQRT2 * mark.y + Math.PI * mark.z;
-    const near = places.get(key);
-    const first = near?.find(({ x, y, z }) => x === mark.x && y === mark.y && z === mark.z);
-    if (!first && Number.isFinite(key) && !near?.push(mark)) places.set(key, [mark]);
+    const { x, y, z } = mark;
+    let key: number | string = x + Math.SQRT2 * y + Math.PI * z;
+    if (!Number.isFinite(key)) return mark;
+    let first = places.get(key);
+    // Text is the slower key, so it is kept for the rare places whose sums are the same.
+    if (first && (first.x !== x || first.y !== y || first.z !== z))
+      first = places.get((key = `${x} ${y} ${z}`));
+    if (!first) places.set(key, mark);
     return first ?? mark;
   });
 }
@@ -60,7 +63,8 @@ function* pointsOf(
   marks.forEach((mark, at) => (firsts[at].label ||= mark.label));
   marks.forEach((mark, at) => (firsts[at].diameter ??= mark.diameter));
   const isNamed = (mark: Mark): boolean => isWanted(mark) || !isOnLine(mark);
-  yield* labelMarks([...new Set(firsts.filter((_, at) => isNamed(marks[at])))], captions);
+  if (captions.length > 0)
+    yield* labelMarks([...new Set(firsts.filter((_, at) => isNamed(marks[at])))], captions);
 
   const points = new Map<Mark, Mark>();
   yield* mapInSteps(marks, (mark, at) => {
@@ -89,7 +93,7 @@ function* axisOf(
   if (vertices.some(({ bulge }) => bulge !== 0)) {
     if (places.some((place) => place.z !== z)) return refuse('axisNotOneLine');
     // Seen from above, the arcs of a mirrored polyline turn the other way.
-    const side = Math.sign(vertices[0].entity.more?.[230] ?? 1);
+    const { side } = vertices[0].entity;
     const plan = places
       .slice(1)
       .map((end, at) => arcBetween(places[at], end, 4 * side * Math.atan(vertices[at].bulge)));
@@ -109,12 +113,12 @@ function* axisOf(
 }
 
 /** DXF as text. A schedule takes the circles, an axis the line, and points all else; each falls back on what there is. */
-export function* readDxf(text: string, options: ReadOptions, total?: number): Steps<Reading> {
+export function* readDxf(text: string, options: ReadOptions): Steps<Reading> {
   const { purpose, layer } = options;
-  const drawing = yield* readEntities(text);
+  const drawing = yield* readMarks(text, purpose === 'axis');
   if (!drawing) return refuse('damaged');
   const unit = options.ignoreDrawingUnit ? undefined : UNITS[drawing.unitCode];
-  const { marks, captions } = yield* readMarks(drawing.entities, purpose === 'axis');
+  const { marks, captions } = drawing;
   if (marks.length === 0) return refuse('noPoints');
 
   const offered = purpose === 'axis' && marks.some(isOnLine) ? marks.filter(isOnLine) : marks;
@@ -141,7 +145,7 @@ export function* readDxf(text: string, options: ReadOptions, total?: number): St
   );
   const isFlat = points.every(({ z }) => z === 0);
   let factor = 1;
-  const result = yield* readRecords(options, total, (pass) => {
+  const result = yield* readRecords(options, (pass) => {
     factor = unit ? pass.fileUnit.adopt(unit) : 1;
     pass.axisOrder = 'eastFirst';
     return mapInSteps(points, ({ x, y, z, label, line, entity }) =>

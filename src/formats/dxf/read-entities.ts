@@ -1,6 +1,6 @@
 import type { Steps } from '../../math/steps';
 
-const PAIRS_A_STEP = 5000;
+const CHARACTERS_A_STEP = 65_536;
 
 /** The values of one entity by group code: the last of each, except for the vertices of a light polyline. */
 export interface Entity {
@@ -21,12 +21,6 @@ export interface Entity {
   more: Partial<Record<number, number>> | null;
   /** The attributes of an insert, or the vertices of a polyline. */
   parts: Entity[] | null;
-}
-
-export interface Drawing {
-  readonly entities: Entity[];
-  /** The value of `$INSUNITS`. */
-  unitCode: number;
 }
 
 const RARER_CODES = new Set([11, 21, 31, 67, 72, 73, 210, 220, 230]);
@@ -66,43 +60,65 @@ function take(entity: Entity, code: number, value: string, line: number): void {
   else if (RARER_CODES.has(code)) (entity.more ??= {})[code] = numberOf(value);
 }
 
-/** The ENTITIES section of a DXF text. Null if its pairs of lines are out of step, or it does not end. */
-export function* readEntities(text: string): Steps<Drawing | null> {
-  const lines = text.split(text.includes('\n') ? '\n' : '\r');
-  const drawing: Drawing = { entities: [], unitCode: 0 };
-  const { entities } = drawing;
+/**
+ * Visits each entity of a DXF text's ENTITIES section, with its parts, and gives the value of `$INSUNITS`.
+ * Null if the pairs of lines are out of step, or the section does not end.
+ */
+export function* readEntities(text: string, visit: (entity: Entity) => void): Steps<number | null> {
+  const lineEnd = text.includes('\n') ? '\n' : '\r';
+  let unitCode = 0;
+  /** Not visited yet, since its parts may follow. */
+  let owner: Entity | null = null;
   let entity: Entity | null = null;
   let isInside = false;
-  let at = Math.max(
-    0,
-    lines.findIndex((line) => line.trim() !== ''),
-  );
+  /** What the pair before has announced. */
+  let awaited: 'unit' | 'section' | null = null;
 
-  function readPairs(): 'more' | 'done' | 'damaged' {
-    for (const stop = at + 2 * PAIRS_A_STEP; at < stop; at += 2) {
+  /** `above` is the number of lines before these. */
+  function readPairs(lines: readonly string[], above: number): 'more' | 'done' | 'damaged' {
+    for (let at = 0; at + 1 < lines.length; at += 2) {
       const code = +lines[at];
-      if (at + 1 >= lines.length || !(code >= 0)) return 'damaged';
+      if (!(code >= 0)) return 'damaged';
       const value = lines[at + 1];
+      if (awaited) {
+        if (awaited === 'unit') unitCode = +value;
+        else isInside ||= value.trim() === 'ENTITIES';
+        awaited = null;
+      }
       // What follows 101 is an embedded object, which uses the same codes again.
       if (code === 101) entity = null;
       if (code !== 0) {
-        if (entity && code !== 100) take(entity, code, value, at + 1);
-        else if (code === 9 && value.startsWith('$INSUNITS')) drawing.unitCode = +lines[at + 3];
+        if (entity && code !== 100) take(entity, code, value, above + at + 1);
+        else if (code === 9 && value.startsWith('$INSUNITS')) awaited = 'unit';
         continue;
       }
       const type = value.trim();
+      if (owner && type !== 'ATTRIB' && type !== 'VERTEX' && type !== 'SEQEND') {
+        visit(owner);
+        owner = null;
+      }
       if (type === (isInside ? 'ENDSEC' : 'EOF')) return 'done';
-      entity = isInside && type !== 'SEQEND' ? newEntity(type, at + 2) : null;
-      const owner = type === 'ATTRIB' || type === 'VERTEX' ? entities[entities.length - 1] : null;
-      if (entity) (owner ? (owner.parts ??= []) : entities).push(entity);
-      isInside ||= type === 'SECTION' && lines[at + 3]?.trim() === 'ENTITIES';
+      entity = isInside && type !== 'SEQEND' ? newEntity(type, above + at + 2) : null;
+      if (!owner) owner = entity;
+      else if (entity) (owner.parts ??= []).push(entity);
+      if (type === 'SECTION') awaited = 'section';
     }
     return 'more';
   }
 
-  for (;;) {
+  // A stretch at a time, since a drawing's short lines take many times the memory of its text.
+  let start = text.lastIndexOf(lineEnd, text.search(/\S/)) + 1;
+  let above = text.slice(0, start).split(lineEnd).length - 1;
+  for (let unpaired: string[] = []; start <= text.length;) {
     yield;
-    const state = readPairs();
-    if (state !== 'more') return state === 'done' ? drawing : null;
+    const found = text.indexOf(lineEnd, start + CHARACTERS_A_STEP);
+    const end = found < 0 ? text.length : found;
+    const lines = unpaired.concat(text.slice(start, end).split(lineEnd));
+    const state = readPairs(lines, above);
+    if (state !== 'more') return state === 'done' ? unitCode : null;
+    unpaired = lines.slice(lines.length - (lines.length % 2));
+    above += lines.length - unpaired.length;
+    start = end + 1;
   }
+  return null;
 }

@@ -1,14 +1,20 @@
-import { mapInSteps, type Steps } from '../../math/steps';
+import type { Steps } from '../../math/steps';
 import { along, normalize, scale, type Vec } from '../../math/vector';
 import { columnNamed, LOOSE_RANK } from '../delimited/header-names';
 import { parseField } from '../reading/parse-number';
 import type { ColumnRole } from '../reading/reading';
 import { objectAxes } from './object-system';
-import type { Entity } from './read-entities';
+import { readEntities, type Entity } from './read-entities';
+
+/** What is kept of an entity. Each line has its own, and others in a row share one. */
+interface Source extends Pick<Entity, 'type' | 'layer'> {
+  /** -1 where it is drawn from below. */
+  readonly side: number;
+}
 
 /** A place in the drawing that may stand for a point, in world coordinates. */
 export interface Mark extends Vec {
-  readonly entity: Entity;
+  readonly entity: Source;
   readonly line: number;
   label: string;
   /** Of a circle. */
@@ -16,6 +22,8 @@ export interface Mark extends Vec {
   /** Of a polyline's vertex: the tangent of a quarter of the turn to the next. */
   readonly bulge: number;
 }
+
+export const isLine = ({ type }: Pick<Entity, 'type'>): boolean => type.endsWith('LINE');
 
 export interface Caption extends Vec {
   readonly text: string;
@@ -52,16 +60,17 @@ function plainText({ type, text }: Entity): string {
   return bare.replace(ESCAPE, unescape).trim();
 }
 
-/** Sorts the entities of model space into marks and the texts that may name them. */
+/** Sorts the entities of model space into marks and the texts that may name them. Null if the text is damaged. */
 export function* readMarks(
-  entities: readonly Entity[],
+  text: string,
   forAxis: boolean,
-): Steps<{ marks: Mark[]; captions: Caption[] }> {
+): Steps<{ marks: Mark[]; captions: Caption[]; unitCode: number } | null> {
   const marks: Mark[] = [];
   const captions: Caption[] = [];
+  let source: Source = { type: '', layer: '', side: 1 };
   const mark = (entity: Entity, { x, y, z }: Vec, label = '', part = entity): void => {
     const diameter = entity.type === 'CIRCLE' && entity.size > 0 ? 2 * entity.size : null;
-    marks.push({ x, y, z, entity, line: part.line, label, diameter, bulge: part.bulge });
+    marks.push({ x, y, z, entity: source, line: part.line, label, diameter, bulge: part.bulge });
   };
 
   // Tags are named as columns are: POINT, PT_NO, ELEV2.
@@ -77,15 +86,17 @@ export function* readMarks(
     return found ? plainText(found) : '';
   }
 
-  yield* mapInSteps(entities, (entity) => {
-    const { type, more } = entity;
+  const unitCode = yield* readEntities(text, (entity) => {
+    const { type, layer, more } = entity;
     if (more?.[67] === 1) return;
+    if (type !== source.type || layer !== source.layer || isLine(source))
+      source = { type, layer, side: Math.sign(more?.[230] ?? 1) };
     if (type === 'POINT') mark(entity, entity);
     else if (type === 'TEXT' || type === 'MTEXT') {
       const isAligned = type === 'TEXT' && more?.[11] !== undefined && (more[72] || more[73]);
       const anchor = isAligned ? { x: more[11] ?? NaN, y: more[21] ?? NaN, z: more[31] ?? 0 } : entity;
       const { x, y, z } = type === 'TEXT' ? toWorld(anchor, entity) : anchor;
-      captions.push({ x, y, z, text: plainText(entity), layer: entity.layer, height: entity.size });
+      captions.push({ x, y, z, text: plainText(entity), layer: source.layer, height: entity.size });
     } else if (type === 'CIRCLE') mark(entity, toWorld(entity, entity));
     else if (type === 'INSERT') {
       const { x, y, z } = toWorld(entity, entity);
@@ -111,5 +122,5 @@ export function* readMarks(
       }
     }
   });
-  return { marks, captions };
+  return unitCode === null ? null : { marks, captions, unitCode };
 }

@@ -112,8 +112,8 @@ class GsiReader {
 }
 
 /** Leica GSI-8 and GSI-16. */
-export function* readGsi(text: string, options: ReadOptions, total?: number): Steps<Reading> {
-  const result = yield* readRecords(options, total, (pass) => {
+export function* readGsi(text: string, options: ReadOptions): Steps<Reading> {
+  const result = yield* readRecords(options, (pass) => {
     const reader = new GsiReader(pass);
     pass.axisOrder = 'eastFirst';
     return eachLine(text, (line, number, isOpenEnded) => {

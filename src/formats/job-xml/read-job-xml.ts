@@ -69,13 +69,13 @@ function* pointsIn(text: string): Steps<JobPoint[] | null> {
 const valueOf = (field: string): number | null => (field === '' ? null : parseField(field));
 
 /** Trimble JobXML: the reduced points, or else those of the field book. It is in metres, whatever the job displays. */
-export function* readJobXml(text: string, options: ReadOptions, total?: number): Steps<Reading> {
+export function* readJobXml(text: string, options: ReadOptions): Steps<Reading> {
   const all = yield* pointsIn(text);
   if (!all) return refuse('brokenXml');
   const hasReductions = all.some(({ isReduced }) => isReduced);
   const points = all.filter(({ isReduced, isDeleted }) => isReduced === hasReductions && !isDeleted);
   if (points.length === 0) return refuse('noPoints');
-  const result = yield* readRecords(options, total, (pass) => {
+  const result = yield* readRecords(options, (pass) => {
     pass.fileUnit.adopt('m');
     return mapInSteps(points, ({ line, name, code, north, east, height }) =>
       pass.add(line, `${name} ${north} ${east} ${height}`, {

@@ -33,7 +33,7 @@ function addPoints(
 }
 
 /** The `CgPoint` elements of a LandXML file, each "north east height"; for a design axis, an alignment. */
-export function* readLandXml(text: string, options: ReadOptions, total?: number): Steps<Reading> {
+export function* readLandXml(text: string, options: ReadOptions): Steps<Reading> {
   const wanted = ['CgPoint', ...UNIT_SYSTEMS, ...(options.purpose === 'axis' ? ['Alignment'] : [])];
   const elements = yield* readElements(text, wanted);
   if (!elements) return refuse('brokenXml');
@@ -49,5 +49,5 @@ export function* readLandXml(text: string, options: ReadOptions, total?: number)
   const unit = linearUnit === 'foot' ? 'ft' : linearUnit === undefined ? undefined : unitNamed(linearUnit);
   if (unit === null) return refuse('landXmlUnit');
   if (alignments.length > 0) return yield* readAlignment(alignments, points, unit, options);
-  return (yield* readRecords(options, total, (pass) => addPoints(points, unit, pass))).finish('landXml');
+  return (yield* readRecords(options, (pass) => addPoints(points, unit, pass))).finish('landXml');
 }

@@ -1,5 +1,7 @@
 import { mapInSteps, type Steps } from '../../math/steps';
 import type { IssueReason } from '../../project/project';
+import { FileUnit } from '../reading/file-unit';
+import type { ReadOptions } from '../reading/reading';
 import type { PointRecord, RecordPass } from '../reading/records';
 import type { Position } from './setup';
 
@@ -24,10 +26,10 @@ export class FieldBook {
   private indexed = 0;
   /** The last entry, while the next record may still be the other half of the same shot. */
   private unpaired: Entry | null = null;
-  private readonly pass: RecordPass;
+  readonly fileUnit: FileUnit;
 
-  constructor(pass: RecordPass) {
-    this.pass = pass;
+  constructor({ assumedUnit }: ReadOptions) {
+    this.fileUnit = new FileUnit(assumedUnit);
   }
 
   /** Whether the last record was a shot to this point. */
@@ -67,9 +69,8 @@ export class FieldBook {
     if (latest) latest.isDropped = true;
   }
 
-  /** Hands the points and issues to the pass, in the order of the file. */
-  close(): Steps<unknown> {
-    const { pass } = this;
+  /** The points and issues, in the order of the file. */
+  handTo(pass: RecordPass): Steps<unknown> {
     return mapInSteps(this.entries, (entry) => {
       const { line, text, kind, outcome } = entry;
       if (entry.isDropped) return;
@@ -93,7 +94,7 @@ export class FieldBook {
   }
 
   private hasTwin({ label, outcome }: Entry, counts: (other: Entry) => boolean): boolean {
-    const reach = SAME_PLACE_IN_METRES * this.pass.fileUnit.factor('m');
+    const reach = SAME_PLACE_IN_METRES * this.fileUnit.factor('m');
     const isNear = (other: Entry['outcome']): boolean =>
       typeof outcome === 'object' &&
       typeof other === 'object' &&

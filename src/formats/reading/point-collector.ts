@@ -43,6 +43,7 @@ export class PointCollector {
   private readonly maxPoints: number;
   private readonly maxIssues: number;
   private readonly stride: number;
+  private readonly mayThin: boolean;
   private nextKept = 0;
   private unlabelled = 0;
   private readonly numbered: number[] = [];
@@ -50,10 +51,19 @@ export class PointCollector {
   private firstUnlistedLine = 0;
 
   /** With `total`, the number of good points in the text, those kept are spread through it. */
-  constructor({ maxPoints = MAX_POINTS, maxIssues = LISTED_ISSUES }: ReadOptions, total?: number) {
+  constructor(
+    { maxPoints = MAX_POINTS, maxIssues = LISTED_ISSUES, thin = false }: ReadOptions,
+    total?: number,
+  ) {
     this.maxPoints = maxPoints;
     this.maxIssues = maxIssues;
     this.stride = total === undefined ? 1 : total / maxPoints;
+    this.mayThin = thin && total === undefined;
+  }
+
+  /** An even sample was asked for, and takes a second pass that is given `found` as its total. */
+  get mustThin(): boolean {
+    return this.mayThin && this.found > this.points.length;
   }
 
   /** Returns the point, for its code and offsets to be filled in, or null if it is left out. */

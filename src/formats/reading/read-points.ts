@@ -14,8 +14,7 @@ import { askAboutEncoding } from './encoding-question';
 import { MAX_FILE_BYTES, refuse, type Reading, type ReadOptions } from './reading';
 import { recogniseBytes, recogniseText } from './recognise';
 
-/** With `total`, the number of good points in the file, a reader spreads those that it keeps through it. */
-type Reader<Input> = (input: Input, options: ReadOptions, total?: number) => Steps<Reading>;
+type Reader<Input> = (input: Input, options: ReadOptions) => Steps<Reading>;
 
 // Loaded at first use, since the ZIP library builds its tables as it loads.
 const readXlsx: Reader<Uint8Array> = (...given) =>
@@ -44,9 +43,7 @@ function withoutEndMarks(text: string): string {
 
 function* readWith<Input>(read: Reader<Input>, input: Input, options: ReadOptions): Steps<Reading> {
   if (options.columns && !areUsableColumns(options.columns)) return refuse('badColumns');
-  const reading = yield* read(input, options);
-  const mustThin = options.thin && reading.ok && reading.leftOut > 0;
-  return mustThin ? yield* read(input, options, reading.points.length + reading.leftOut) : reading;
+  return yield* read(input, options);
 }
 
 /** Reads points from text in any supported format. It never throws: what is not a point is an issue or a refusal. */

@@ -36,9 +36,9 @@ export class RecordPass {
   /** A scheduled pile needs no height. */
   private readonly needsHeights: boolean;
 
-  constructor(options: ReadOptions, total: number | undefined, level: boolean) {
+  constructor(options: ReadOptions, fileUnit: FileUnit, level: boolean, total?: number) {
     this.collector = new PointCollector(options, total);
-    this.fileUnit = new FileUnit(options.assumedUnit);
+    this.fileUnit = fileUnit;
     this.level = level;
     this.needsHeights = !level && options.purpose !== 'schedule';
   }
@@ -83,16 +83,20 @@ export class RecordPass {
   }
 }
 
-/** Points that all lack a height are a level ring; among points that have one, each is an issue. */
+/**
+ * Points that all lack a height are a level ring; among points that have one, each is an issue.
+ * `read` may be called again, and `fileUnit` is for records that are in the file's unit already.
+ */
 export function* readRecords(
   options: ReadOptions,
-  total: number | undefined,
   read: (pass: RecordPass) => Steps<unknown>,
+  fileUnit?: FileUnit,
 ): Steps<RecordPass> {
-  const strict = new RecordPass(options, total, false);
-  yield* read(strict);
-  if (strict.collector.found > 0 || strict.heightless === 0) return strict;
-  const level = new RecordPass(options, total, true);
-  yield* read(level);
-  return level;
+  function* passWith(level: boolean, total?: number): Steps<RecordPass> {
+    const pass = new RecordPass(options, fileUnit ?? new FileUnit(options.assumedUnit), level, total);
+    yield* read(pass);
+    return pass.collector.mustThin ? yield* passWith(level, pass.collector.found) : pass;
+  }
+  const strict = yield* passWith(false);
+  return strict.collector.found > 0 || strict.heightless === 0 ? strict : yield* passWith(true);
 }

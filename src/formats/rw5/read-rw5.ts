@@ -7,7 +7,7 @@ import type { StatedUnit } from '../reading/file-unit';
 import { eachLine } from '../reading/lines';
 import { decimalsAtEnd } from '../reading/parse-number';
 import type { Reading, ReadOptions } from '../reading/reading';
-import { readRecords, type PointRecord, type RecordPass } from '../reading/records';
+import { readRecords, type PointRecord } from '../reading/records';
 import { Rw5Record } from './rw5-record';
 
 const UNITS: readonly StatedUnit[] = ['ft', 'm', 'usft'];
@@ -22,16 +22,14 @@ const PASSED_OVER =
 const NOT_REDUCED = /^(GPS|F[DR]|RF|OB|DL|GO)$/;
 
 class Rw5Reader {
-  readonly book: FieldBook;
-  private readonly pass: RecordPass;
+  private readonly book: FieldBook;
   private readonly setup = new Setup();
   private readonly lastOfType = new Map<string, string>();
   private lengthScale = 1;
   private angleUnit: AngleUnit | undefined = 'dms';
 
-  constructor(pass: RecordPass) {
-    this.pass = pass;
-    this.book = new FieldBook(pass);
+  constructor(book: FieldBook) {
+    this.book = book;
   }
 
   readLine(line: string, number: number, isOpenEnded: boolean): void {
@@ -92,7 +90,7 @@ class Rw5Reader {
 
   private takeMode(record: Rw5Record): void {
     const { setup } = this;
-    const { fileUnit } = this.pass;
+    const { fileUnit } = this.book;
     const unit = record.number('UN');
     if (unit !== null) this.lengthScale = UNITS[unit] ? fileUnit.adopt(UNITS[unit]) : NaN;
     this.angleUnit = ANGLE_UNITS[record.number('AU') ?? 0];
@@ -128,11 +126,10 @@ class Rw5Reader {
 }
 
 /** Carlson and TDS RW5. */
-export function* readRw5(text: string, options: ReadOptions, total?: number): Steps<Reading> {
-  const result = yield* readRecords(options, total, function* (pass) {
-    const reader = new Rw5Reader(pass);
-    yield* eachLine(text, (line, number, isOpenEnded) => reader.readLine(line.trim(), number, isOpenEnded));
-    yield* reader.book.close();
-  });
+export function* readRw5(text: string, options: ReadOptions): Steps<Reading> {
+  const book = new FieldBook(options);
+  const reader = new Rw5Reader(book);
+  yield* eachLine(text, (line, number, isOpenEnded) => reader.readLine(line.trim(), number, isOpenEnded));
+  const result = yield* readRecords(options, (pass) => book.handTo(pass), book.fileUnit);
   return result.refusalOfObservations('rw5Observations') ?? result.finish('rw5');
 }

@@ -9,20 +9,18 @@ import { lasRecords } from './las';
 import { plyHeader } from './ply';
 import { readScanRecords } from './scan-records';
 
-export function* readLas(bytes: Uint8Array, options: ReadOptions, total?: number): Steps<Reading> {
+export function* readLas(bytes: Uint8Array, options: ReadOptions): Steps<Reading> {
   const records = lasRecords(bytes);
-  return typeof records === 'string'
-    ? refuse(records)
-    : yield* readScanRecords(bytes, records, options, total);
+  return typeof records === 'string' ? refuse(records) : yield* readScanRecords(bytes, records, options);
 }
 
-export function* readPly(bytes: Uint8Array, options: ReadOptions, total?: number): Steps<Reading> {
+export function* readPly(bytes: Uint8Array, options: ReadOptions): Steps<Reading> {
   const header = plyHeader(bytes);
   if (typeof header === 'string') return refuse(header);
-  if (header.records) return yield* readScanRecords(bytes, header.records, options, total);
+  if (header.records) return yield* readScanRecords(bytes, header.records, options);
 
   let missing = 0;
-  const result = yield* readRecords(options, total, (pass) => {
+  const result = yield* readRecords(options, (pass) => {
     let last: string | null = null;
     missing = header.count;
     pass.axisOrder = 'eastFirst';

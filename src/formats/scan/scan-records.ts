@@ -29,13 +29,12 @@ export function* readScanRecords(
   bytes: Uint8Array,
   records: ScanRecords,
   options: ReadOptions,
-  total?: number,
 ): Steps<Reading> {
   const { start, count, length, pointAt, units } = records;
   if (!fitsIn(records, bytes.length)) return refuse('damaged');
   if (count === 0) return refuse('noPoints');
   const view = viewOf(bytes);
-  const result = yield* readRecords(options, total, function* (pass) {
+  const result = yield* readRecords(options, function* (pass) {
     const plan = units?.plan ? pass.fileUnit.adopt(units.plan) : 1;
     const height = units?.plan && units.height ? pass.fileUnit.adopt(units.height) : plan;
     pass.axisOrder = 'eastFirst';

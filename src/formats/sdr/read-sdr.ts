@@ -1,11 +1,12 @@
 import type { Steps } from '../../math/steps';
+import type { AxisOrder } from '../../project/axis-order';
 import { toRadians, type AngleUnit } from '../observations/angles';
 import { FieldBook } from '../observations/field-book';
 import { curvatureFor, Setup } from '../observations/setup';
 import type { StatedUnit } from '../reading/file-unit';
 import { eachLine } from '../reading/lines';
 import { refuse, type Reading, type ReadOptions } from '../reading/reading';
-import { readRecords, type RecordPass } from '../reading/records';
+import { readRecords } from '../reading/records';
 import { SDR2X, SDR33, SdrRecord, type SdrWidths } from './sdr-record';
 
 const UNITS: Partial<Record<string, StatedUnit>> = { 1: 'm', 2: 'foot', 3: 'usft' };
@@ -16,8 +17,9 @@ const SWITCHES_AT = 20;
 const ON = '2';
 
 class SdrReader {
-  readonly book: FieldBook;
-  private readonly pass: RecordPass;
+  /** As the first header gives it. */
+  axisOrder: AxisOrder = 'northFirst';
+  private readonly book: FieldBook;
   private readonly setup = new Setup();
   private widths: SdrWidths | null = null;
   private northFirst = true;
@@ -27,14 +29,13 @@ class SdrReader {
   private backsight: string | null = null;
   private correctsForWeather = false;
 
-  constructor(pass: RecordPass) {
-    this.pass = pass;
-    this.book = new FieldBook(pass);
+  constructor(book: FieldBook) {
+    this.book = book;
   }
 
   /** Not asked before the first length, as a note after the header may still say which foot is meant. */
   private get scale(): number {
-    return this.unit ? this.pass.fileUnit.adopt(this.unit) : 1;
+    return this.unit ? this.book.fileUnit.adopt(this.unit) : 1;
   }
 
   readLine(line: string, number: number, isOpenEnded: boolean): void {
@@ -53,7 +54,7 @@ class SdrReader {
   private takeHeader(line: string): void {
     const [, angles, distances, order, turn] = /(\d)(\d)\d\d(\d)(\d)$/.exec(line.trimEnd().slice(-6)) ?? [];
     this.northFirst = order !== '2' && order !== '3';
-    if (!this.widths) this.pass.axisOrder = this.northFirst ? 'northFirst' : 'eastFirst';
+    if (!this.widths) this.axisOrder = this.northFirst ? 'northFirst' : 'eastFirst';
     this.widths = line.includes('SDR2') ? SDR2X : SDR33;
     this.unit = UNITS[distances];
     this.angleScale = toRadians(1, ANGLE_UNITS[angles]);
@@ -79,7 +80,7 @@ class SdrReader {
       this.backsight = record.id(1);
     } else if (type === '10') {
       const [, , weather, curvature, refraction, seaLevel] = line.slice(SWITCHES_AT, SWITCHES_AT + 6);
-      const unitsPerMetre = this.pass.fileUnit.factor('m') / this.pass.fileUnit.factor(this.unit ?? 'm');
+      const unitsPerMetre = this.book.fileUnit.factor('m') / this.book.fileUnit.factor(this.unit ?? 'm');
       setup.curvature =
         curvature === ON ? curvatureFor(unitsPerMetre, refraction === ON ? 0.2 : undefined) : 0;
       setup.markUnapplied('sea level', seaLevel === ON);
@@ -125,14 +126,14 @@ class SdrReader {
 }
 
 /** Sokkia SDR33 and SDR2x. */
-export function* readSdr(text: string, options: ReadOptions, total?: number): Steps<Reading> {
-  const result = yield* readRecords(options, total, function* (pass) {
-    const reader = new SdrReader(pass);
-    yield* eachLine(text, (line, number, isOpenEnded) =>
-      reader.readLine(line.charCodeAt(0) === 2 ? line.slice(1) : line, number, isOpenEnded),
-    );
-    yield* reader.book.close();
-  });
+export function* readSdr(text: string, options: ReadOptions): Steps<Reading> {
+  const book = new FieldBook(options);
+  const reader = new SdrReader(book);
+  yield* eachLine(text, (line, number, isOpenEnded) =>
+    reader.readLine(line.charCodeAt(0) === 2 ? line.slice(1) : line, number, isOpenEnded),
+  );
+  const result = yield* readRecords(options, (pass) => book.handTo(pass), book.fileUnit);
+  result.axisOrder = reader.axisOrder;
   const { found, skipped } = result.collector;
   if (found + skipped === 0) return refuse('sdrObservations');
   return result.refusalOfObservations('sdrObservations') ?? result.finish('sdr');

@@ -19,8 +19,8 @@ function readLine(pass: RecordPass, line: string, number: number, isOpenEnded: b
 }
 
 /** Japan's SIMA: `A01,number,name,north,east,height,`. Its other records hold parcels, routes and observations. */
-export function* readSima(text: string, options: ReadOptions, total?: number): Steps<Reading> {
-  const result = yield* readRecords(options, total, (pass) => {
+export function* readSima(text: string, options: ReadOptions): Steps<Reading> {
+  const result = yield* readRecords(options, (pass) => {
     pass.fileUnit.adopt('m');
     return eachLine(text, (line, number, isOpenEnded) => readLine(pass, line, number, isOpenEnded));
   });

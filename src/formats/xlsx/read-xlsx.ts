@@ -41,7 +41,7 @@ function* open(bytes: Uint8Array): Steps<Workbook | ReadFailure> {
 }
 
 /** An Excel workbook: the chosen sheet is read as any other table. A hidden sheet is read only when named. */
-export function* readXlsx(bytes: Uint8Array, options: ReadOptions, total?: number): Steps<Reading> {
+export function* readXlsx(bytes: Uint8Array, options: ReadOptions): Steps<Reading> {
   const workbook = opened.get(bytes) ?? (yield* open(bytes));
   opened.set(bytes, workbook);
   if (typeof workbook === 'string') return refuse(workbook);
@@ -55,6 +55,6 @@ export function* readXlsx(bytes: Uint8Array, options: ReadOptions, total?: numbe
     choice.part.xml,
     (at) => (strings[at] ??= stringOf(workbook.strings[at] ?? '')),
   );
-  const reading = typeof text === 'string' ? yield* readDelimited(text, options, total) : text;
+  const reading = typeof text === 'string' ? yield* readDelimited(text, options) : text;
   return reading.ok ? { ...reading, format: 'xlsx', plain: false } : reading;
 }
