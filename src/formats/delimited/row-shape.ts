@@ -12,16 +12,26 @@ interface ReadRow {
   readonly freeFrom: number;
 }
 
-/** How a row is written, which the next ones most likely share. */
-export interface RowShape extends ReadRow, Pick<Dialect, 'tabsAlign'> {
-  /** Sticky. It matches a run of whole lines that the line rules would split and judge as they did that row. */
-  readonly lines: RegExp;
+interface Model extends ReadRow, Pick<Dialect, 'tabsAlign'> {
   readonly hasDecimalComma: boolean;
   /** Spaces may stand around the separators. */
   readonly isPadded: boolean;
 }
 
-type Model = Omit<RowShape, 'lines'>;
+const PARTS = ['label', 'x', 'y', 'z', 'code', 'ring', 'radialOffset', 'normalOffset'] as const;
+type Part = (typeof PARTS)[number];
+
+/** How a row is written. Like lines are those that the line rules would split and judge as they did that row. */
+export interface RowShape extends Pick<Model, 'hasDecimalComma' | 'isPadded' | 'lineEnd'> {
+  /**
+   * Splits a text into `width` cells a line: an empty one, the parts, and one more. The first line that is
+   * not alike has no parts, and all the rest of the text in that last cell.
+   */
+  readonly splitter: RegExp;
+  readonly width: number;
+  /** Among a line's cells. A part that the rows lack is at the empty one. */
+  readonly places: Readonly<Record<Part, number>>;
+}
 
 /** Past these, compiling patterns costs more time and memory than they save. */
 const MOST_SHAPES = 32;
@@ -35,11 +45,11 @@ const FOURTH = 3;
 const NOT_A_NUMBER = '(?:[A-Za-z\\xc0-\\u167f\\u3040-\\ud7af]|\\d+[-_A-DF-Za-df-z])';
 const PADDING = /(^|[,;|\t]) | ($|[,;|\t])/;
 
-/** Without thousands marks, and too short to be infinite. */
+/** Without thousands marks, and too short to be infinite. On Hermes `\d` and `(…)?` take twice the time. */
 function numberPattern({ text, row, hasDecimalComma, isPadded }: Model): string {
-  const fraction = `${hasDecimalComma ? ',' : '\\.'}\\d+`;
+  const fraction = `${hasDecimalComma ? ',' : '\\.'}[0-9]+`;
   // On a line without a point, `1, 2,5, 3` has a decimal comma.
-  const digits = isPadded && row.separator === ',' ? `\\d{1,20}${fraction}` : `\\d{1,20}(?:${fraction})?`;
+  const digits = `[0-9]{1,20}${isPadded && row.separator === ',' ? fraction : `(?:${fraction}|)`}`;
   return `[-+]?${digits}${/\de/i.test(text) ? '(?:[eE][-+]?(?:0\\d\\d|\\d\\d?))?' : ''}`;
 }
 
@@ -68,11 +78,19 @@ function fieldPattern(model: Model, at: number): string {
   return `${pad}${first}${inWord}*${moreWords}${pad}`;
 }
 
-function linesPattern(model: Model): string {
+/** In the order of their columns. Only a code or a ring that is empty here may be filled in a like line. */
+const partsOf = ({ row: { fields }, layout }: ReadRow): Part[] =>
+  PARTS.filter((part) => fields[layout[part]] || (/code|ring/.test(part) && layout[part] in fields)).sort(
+    (a, b) => layout[a] - layout[b],
+  );
+
+function linePattern(model: Model, parts: readonly Part[]): string {
   const { separator, fields, quoted } = model.row;
+  const columns = parts.map((part) => model.layout[part]);
   const cells = fields.map((_, at) => {
     const quote = quoted.includes(at) ? '"' : '';
-    return quote + fieldPattern(model, at) + quote;
+    const field = fieldPattern(model, at);
+    return quote + (columns.includes(at) ? `(${field})` : field) + quote;
   });
   const blank = model.tabsAlign ? '[ \\t]' : ' ';
   const line =
@@ -80,13 +98,13 @@ function linesPattern(model: Model): string {
       ? `(?!${SDR_RECORD.source})${blank}*${cells.join(`${blank}+`)}${blank}*`
       : cells.join(`[${separator}]`);
   const lineEnd = model.lineEnd === '\r' ? '\r(?=[^\n])' : model.lineEnd;
-  return `(?:${line}${lineEnd})+`;
+  return line + lineEnd;
 }
 
 /** Gives the shapes of one text's rows. */
 export class RowShapes {
   private readonly dialect: Dialect;
-  private readonly compiled = new Map<string, RegExp>();
+  private readonly compiled = new Map<string, RowShape>();
 
   constructor(dialect: Dialect) {
     this.dialect = dialect;
@@ -108,9 +126,18 @@ export class RowShapes {
     const isPadded = separator !== ' ' && PADDING.test(text);
     const tabsAlign = separator === ' ' && this.dialect.tabsAlign;
     const model = { ...read, hasDecimalComma, tabsAlign, isPadded };
-    const source = linesPattern(model);
-    const lines = this.compiled.get(source) ?? new RegExp(source, 'ym');
-    this.compiled.set(source, lines);
-    return { ...model, lines };
+    const parts = partsOf(read);
+    const line = linePattern(model, parts);
+    const key = `${parts} ${line}`;
+    const shape = this.compiled.get(key) ?? {
+      hasDecimalComma,
+      isPadded,
+      lineEnd: read.lineEnd,
+      splitter: new RegExp(`${line}|([^]+)`, 'm'),
+      width: parts.length + 2,
+      places: Object.fromEntries(PARTS.map((part) => [part, parts.indexOf(part) + 1])) as RowShape['places'],
+    };
+    this.compiled.set(key, shape);
+    return shape;
   }
 }

@@ -39,7 +39,7 @@ export class PointCollector {
   private readonly issueCounts: Partial<Record<IssueReason, number>> = {};
   /** Null while each ID has come after the one before, as running numbers do: none can then be a repeat. */
   private labels: Set<string> | null = null;
-  private lastLabel = '';
+  private lastKey = '';
   private readonly maxPoints: number;
   private readonly maxIssues: number;
   private readonly stride: number;
@@ -87,7 +87,11 @@ export class PointCollector {
 
     if (label !== '') {
       if (label.length > LONGEST_TEXT) label = clip(label);
-      if (this.isRepeat(labelKey(label, ringColumn))) this.report(line, text, 'duplicateId');
+      const key = ringColumn === null ? label : labelKey(label, ringColumn);
+      const { lastKey } = this;
+      const longerBy = key.length - lastKey.length;
+      if (this.labels === null && (longerBy === 0 ? key > lastKey : longerBy > 0)) this.lastKey = key;
+      else if (this.isRepeat(key)) this.report(line, text, 'duplicateId');
     } else this.numbered.push(id);
     return (points[id] = {
       id,
@@ -155,16 +159,9 @@ export class PointCollector {
     }
   }
 
-  private isRepeat(label: string): boolean {
-    if (this.labels === null) {
-      const { lastLabel } = this;
-      if (label.length === lastLabel.length ? label > lastLabel : label.length > lastLabel.length) {
-        this.lastLabel = label;
-        return false;
-      }
-      this.labels = new Set(this.pointsWithIds().map((point) => labelKey(point.label, point.ringColumn)));
-    }
-    return this.labels.size === this.labels.add(label).size;
+  private isRepeat(key: string): boolean {
+    this.labels ??= new Set(this.pointsWithIds().map((point) => labelKey(point.label, point.ringColumn)));
+    return this.labels.size === this.labels.add(key).size;
   }
 
   private report(line: number, text: LineText, reason: IssueReason): void {
