@@ -54,7 +54,7 @@ export class RowCensus {
     if (tag) tag.points++;
   }
 
-  /** Rows that the fast path took as like the last. */
+  /** Rows that were taken as like the last. */
   addLikeRows(count: number): void {
     if (this.last) this.last.rows += count;
   }

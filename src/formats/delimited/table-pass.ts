@@ -20,6 +20,8 @@ const MOST_LINES_BEFORE_A_POINT = 100_000;
 const PREVIEW_ROWS = 8;
 /** In characters. */
 const LONGEST_STEP = 10_000;
+/** How far ahead to look once rows have proved alike. */
+const STRETCHES_IN_A_RUN = 8;
 
 /** A letter and no digit: a header, or at any rate no point. */
 const WORDS_ALONE = /^[\s"',;|]*[a-z][^\d\uff10-\uff19]*$/i;
@@ -92,9 +94,13 @@ export class TablePass {
   private readStep(): void {
     const { cursor, collector } = this;
     const end = cursor.position + LONGEST_STEP;
+    let isRun = this.shape !== null;
     for (let left = BATCH; left > 0 && cursor.position < end; left--) {
       const before = cursor.number;
-      const isRun = this.shape && readLikeRows(cursor, collector, this.shape);
+      isRun =
+        this.shape !== null &&
+        !'\r\n'.includes(cursor.text[cursor.position]) &&
+        readLikeRows(cursor, collector, this.shape, isRun ? STRETCHES_IN_A_RUN : 1);
       this.census.addLikeRows(cursor.number - before);
       if (isRun) continue;
       const line = cursor.next();
@@ -103,7 +109,7 @@ export class TablePass {
     }
   }
 
-  /** Returns the row's shape if the rows after it may take the fast path. */
+  /** Returns the row's shape if it stands for the rows like it. */
   private readLine(raw: string): RowShape | null {
     const { source, cursor, collector, headings } = this;
     const line = cursor.number;
