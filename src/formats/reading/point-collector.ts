@@ -39,10 +39,11 @@ export class PointCollector {
   private readonly issueCounts: Partial<Record<IssueReason, number>> = {};
   /** Null while each ID has come after the one before, as running numbers do: none can then be a repeat. */
   private labels: Set<string> | null = null;
-  private lastLabel = '';
+  private lastKey = '';
   private readonly maxPoints: number;
   private readonly maxIssues: number;
   private readonly stride: number;
+  private readonly mayThin: boolean;
   private nextKept = 0;
   private unlabelled = 0;
   private readonly numbered: number[] = [];
@@ -50,10 +51,19 @@ export class PointCollector {
   private firstUnlistedLine = 0;
 
   /** With `total`, the number of good points in the text, those kept are spread through it. */
-  constructor({ maxPoints = MAX_POINTS, maxIssues = LISTED_ISSUES }: ReadOptions, total?: number) {
+  constructor(
+    { maxPoints = MAX_POINTS, maxIssues = LISTED_ISSUES, thin = false }: ReadOptions,
+    total?: number,
+  ) {
     this.maxPoints = maxPoints;
     this.maxIssues = maxIssues;
     this.stride = total === undefined ? 1 : total / maxPoints;
+    this.mayThin = thin && total === undefined;
+  }
+
+  /** An even sample was asked for, and takes a second pass that is given `found` as its total. */
+  get mustThin(): boolean {
+    return this.mayThin && this.found > this.points.length;
   }
 
   /** Returns the point, for its code and offsets to be filled in, or null if it is left out. */
@@ -77,7 +87,11 @@ export class PointCollector {
 
     if (label !== '') {
       if (label.length > LONGEST_TEXT) label = clip(label);
-      if (this.isRepeat(labelKey(label, ringColumn))) this.report(line, text, 'duplicateId');
+      const key = ringColumn === null ? label : labelKey(label, ringColumn);
+      const { lastKey } = this;
+      const longerBy = key.length - lastKey.length;
+      if (this.labels === null && (longerBy === 0 ? key > lastKey : longerBy > 0)) this.lastKey = key;
+      else if (this.isRepeat(key)) this.report(line, text, 'duplicateId');
     } else this.numbered.push(id);
     return (points[id] = {
       id,
@@ -145,16 +159,9 @@ export class PointCollector {
     }
   }
 
-  private isRepeat(label: string): boolean {
-    if (this.labels === null) {
-      const { lastLabel } = this;
-      if (label.length === lastLabel.length ? label > lastLabel : label.length > lastLabel.length) {
-        this.lastLabel = label;
-        return false;
-      }
-      this.labels = new Set(this.pointsWithIds().map((point) => labelKey(point.label, point.ringColumn)));
-    }
-    return this.labels.size === this.labels.add(label).size;
+  private isRepeat(key: string): boolean {
+    this.labels ??= new Set(this.pointsWithIds().map((point) => labelKey(point.label, point.ringColumn)));
+    return this.labels.size === this.labels.add(key).size;
   }
 
   private report(line: number, text: LineText, reason: IssueReason): void {
