@@ -25,7 +25,12 @@ test('a crew stakes out a fitted ring, checks a mark, and loses no tick', async 
   await app.choose('Station');
   await app.tap('X is north');
   await app.tap(/^Pick the station/);
-  await expect(page.getByRole('dialog').getByRole('button', { name: /^(STN|T)\d/ }).first()).toContainText('STN1');
+  await expect(
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^(STN|T)\d/ })
+      .first(),
+  ).toContainText('STN1');
   await app.tap(/^STN1/);
   await app.tap(/^Pick the backsight/);
   await app.tap(/^STN2/);
@@ -64,7 +69,12 @@ test('a crew stakes out a fitted ring, checks a mark, and loses no tick', async 
 test('a design circle gives its files, and comes back from its project file', async ({ app, page }) => {
   await app.newProject();
   await app.tap(/^Design circle/);
-  for (const [label, text] of Object.entries({ 'Centre X': '100', 'Centre Y': '200', 'Centre Z': '5', Radius: '10' }))
+  for (const [label, text] of Object.entries({
+    'Centre X': '100',
+    'Centre Y': '200',
+    'Centre Z': '5',
+    Radius: '10',
+  }))
     await app.field(label).fill(text);
   await goOnSite(app);
   await tickBox(app).tap();
@@ -79,7 +89,11 @@ test('a design circle gives its files, and comes back from its project file', as
   await page.evaluate(() => localStorage.clear());
   await page.goto('/');
   await app.pickFile('Open a project file', textFile(saved, 'job.circlefit.json'));
-  await app.text(/1 design circle/).or(app.byId('design-circle')).first().waitFor();
+  await app
+    .text(/1 design circle/)
+    .or(app.byId('design-circle'))
+    .first()
+    .waitFor();
   await page.goto('/');
   await app.text(/1 design circle/).tap();
   await app.byId('design-circle').tap();

@@ -35,6 +35,7 @@ it('stakes out a design circle from a station, checks a mark, and keeps both thr
   expect(screen.getByLabelText('Move 12 mm in, 3 mm up, 8 mm clockwise to P5')).toBeOnTheScreen();
 
   await flushSaves();
+  screen.unmount();
   await launch();
   await press(/^Untitled project/);
   await press(/^Design circle/);

@@ -137,7 +137,7 @@ export function withDesignCommand(program: Command): Command {
   const command = program
     .command('design')
     .description('the points to set out on a circle with no shots')
-    .argument('[project-file]', 'for its design circle, its design axis or its station', '')
+    .argument('[project-file]', 'for its design circle, its design axis or its station')
     .option('--project <name>', 'which project, where the file holds several')
     .option('--circle <name>', 'which design circle, where the project holds several')
     .optionsGroup('Circle:')
@@ -159,8 +159,8 @@ export function withDesignCommand(program: Command): Command {
     .option('--json', 'write JSON, at full precision')
     .addOption(oneOf('--export <kind>', 'what the app would save', EXPORTS).conflicts('json'))
     .option('--out <file>', 'write to a file instead of standard output');
-  reportOptions(pointFileOptions(command)).action((file: string, options: Options) =>
-    run(designCommand, file, options, newProject),
+  reportOptions(pointFileOptions(command)).action((file: string | undefined, options: Options) =>
+    run(designCommand, file ?? '', options, newProject),
   );
   return program;
 }

@@ -1,7 +1,9 @@
 import { fittedOnly, setAsideIn } from '../../analysis/evaluation';
+import { stakedIn } from '../../analysis/staking/stakeout';
 import type { Subject } from '../../analysis/subject';
 import type { Steps } from '../../math/steps';
 import { along } from '../../math/vector';
+import { present } from '../../presentation/facts';
 import type { Format } from '../../presentation/format';
 import { wireframeOf } from '../../presentation/scene/wireframe';
 import { placementLabel } from '../../presentation/site/site-facts';
@@ -43,15 +45,24 @@ function scheduleLayers({ objects, schedule }: Subject, format: Format): Layer[]
   ];
 }
 
+function stakingLayers(subject: Subject): Layer[] {
+  const design = subject.designCircle?.setOut.base;
+  const shots = stakedIn(subject).flatMap(({ checks }) => checks.map(({ shot }) => shot));
+  return present<Layer>([
+    design && { name: 'DESIGN_CIRCLE', colour: 4, circles: [design], points: [design.center] },
+    shots.length > 0 && { name: 'CHECK_SHOTS', colour: 3, points: shots, labels: shots },
+  ]);
+}
+
 export function writeDxf(subject: Subject, format: Format): Steps<string> {
-  const { project, ring, rings, shells, loose } = subject;
+  const { project, ring, rings, shells, loose, designCircle } = subject;
   const { circles, centers, axes, designAxes } = wireframeOf(subject, 2);
   const aside = [...setAsideIn(rings), ...includedOf(loose)];
   const isAside = new Set(aside);
   const measured = [...rings.flatMap(({ points }) => points), ...loose];
   const used = measured.filter((point) => point.included && !isAside.has(point));
   const excluded = measured.filter(({ included }) => !included);
-  const seconds = fittedOnly([...rings, ...shells]).flatMap(({ setOut }) =>
+  const seconds = [...fittedOnly([...rings, ...shells]), ...present([designCircle])].flatMap(({ setOut }) =>
     setOut.points.length > 0 ? setOut.circle : [],
   );
   const division = [
@@ -76,15 +87,17 @@ export function writeDxf(subject: Subject, format: Format): Steps<string> {
     },
     { name: 'DESIGN_AXIS', colour: 4, paths: designAxes },
     ...scheduleLayers(subject, format),
+    ...stakingLayers(subject),
   ];
-  const share = subject.object ? TEXT_HEIGHT_IN_RADII : SITE_TEXT_HEIGHT_IN_RADII;
+  const firsts = designCircle ? [designCircle.setOut.base] : circles;
+  const share = (subject.object ?? designCircle) ? TEXT_HEIGHT_IN_RADII : SITE_TEXT_HEIGHT_IN_RADII;
   // Loaded at first use, since the library would slow every start.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const { drawing } = require('./drawing') as typeof import('./drawing');
   return drawing(
     layers,
     project.unit,
-    circles.length > 0 ? share * Math.min(...circles.map(({ radius }) => radius)) : 1,
-    [...circles, ...seconds],
+    firsts.length > 0 ? share * Math.min(...firsts.map(({ radius }) => radius)) : 1,
+    [...firsts, ...seconds],
   );
 }
