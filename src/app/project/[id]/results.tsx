@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { ResultsScreen } from '../../../screens/results/results-screen';
 import { ProjectGate } from '../../../screens/shared/project-gate';
+import { useSceneAhead } from '../../../screens/view/scene-canvas';
 
 export default function Route(): ReactElement {
+  useSceneAhead();
   return <ProjectGate ofResult={ResultsScreen} />;
 }
