@@ -57,7 +57,7 @@ async function earlierSurvey(
   project: Project,
   options: Options,
 ): Promise<EarlierSurvey | null> {
-  const source = await readProjectInput(file, { project: options.earlierProject });
+  const source = await readProjectInput(file, { project: options.earlierProject }, '--earlier-project');
   if (source) return atOnce(surveyOfProject)(source, project);
   const { points, unit } = await readEarlierFile(file, project, options);
   return atOnce(surveyOfFile)(

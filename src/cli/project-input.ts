@@ -24,11 +24,15 @@ function isProjectFile(file: string): boolean {
 }
 
 /** Null where the file is no project file. */
-export async function readProjectInput(file: string, options: Options): Promise<Project | null> {
+export async function readProjectInput(
+  file: string,
+  options: Options,
+  flag = '--project',
+): Promise<Project | null> {
   const { project: name, unit, northFirst, columns } = options;
   if (file === '-' || !isProjectFile(file)) {
     if (name === undefined) return null;
-    throw new Failure('unknownProject', '--project needs the path of a project file.', 2);
+    throw new Failure('unknownProject', `${flag} needs the path of a project file.`, 2);
   }
   // Loaded only now, since building its schemas would slow the start on every file of points.
   const { MAX_PROJECT_FILE_BYTES, readProjectFileInSteps } = await import('../storage/project-file');
@@ -45,7 +49,7 @@ export async function readProjectInput(file: string, options: Options): Promise<
   const chosen = read.value.filter((project) => project.name === (name ?? project.name));
   if (chosen.length === 1 && (name !== undefined || read.damaged === 0)) return chosen[0];
   const held = `It holds ${read.value.map((project) => `"${project.name}"`).join(', ') || 'no project'}${read.damaged > 0 ? `, and ${read.damaged} damaged` : ''}.`;
-  if (name === undefined) throw new Failure('severalProjects', `Give --project NAME. ${held}`, 2);
+  if (name === undefined) throw new Failure('severalProjects', `Give ${flag} NAME. ${held}`, 2);
   throw new Failure(
     'unknownProject',
     `${chosen.length > 1 ? 'More than one' : 'No'} project in the file is named ${name}. ${held}`,

@@ -12,10 +12,9 @@ function partsOf(text: string): number[] | null {
   return second > 12 ? [third, first, second] : null;
 }
 
-/** A typed date in years, such as 2026.2. Null for other words, and for `03/04/2026`, which countries read two ways. */
-export function yearsOf(text: string): number | null {
+/** Midnight UTC of a typed date. Null for other words, and for `03/04/2026`, which countries read two ways. */
+export function timeOf(text: string): number | null {
   const [year = 0, month = 0, day = 0] = partsOf(text) ?? [];
-  const date = new Date(Date.UTC(year, month - 1, day));
-  if (year < 1000 || date.getUTCMonth() !== month - 1) return null;
-  return year + (date.getTime() - Date.UTC(year, 0)) / (Date.UTC(year + 1, 0) - Date.UTC(year, 0));
+  const time = Date.UTC(year, month - 1, day);
+  return year >= 1000 && new Date(time).getUTCMonth() === month - 1 ? time : null;
 }

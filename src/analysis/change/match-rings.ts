@@ -33,6 +33,6 @@ export function matchRing(
   if (!next) return named ?? (isMutual || hasDepth(nearest.fit) ? nearest : null);
   // Along a wall a name gives way to the place, since a section must be compared with the same section.
   const share = reachAlong(nearest, center) / reachAlong(nearest, next.fit.center);
-  const isReached = share >= -0.5 && (isMutual || !isStrung);
+  const isReached = isStrung ? share >= -0.5 && isMutual : share >= -1;
   return isReached || nearest === named ? nearest : null;
 }

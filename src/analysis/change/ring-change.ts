@@ -5,6 +5,7 @@ import { t95 } from '../../math/student';
 import { along, DEGREE, dot, length, scale, sideways, subtract, type Vec } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
 import type { FittedRing } from '../evaluation';
+import { isOnWall } from '../ring-form';
 import {
   changeInPlane,
   changeOfNumber,
@@ -41,8 +42,8 @@ export interface RingChange {
   /** Outwards, of the wall that both dates saw from one side, where it moved most. */
   readonly seenSide: Change | null;
   readonly settlement: SettlementChange | null;
-  /** Of a flat face: along its axis, and the slope by which it turned. */
-  readonly face: { readonly rise: Change; readonly tilt: Change } | null;
+  /** Of a flat ring or a sphere: along its axis, and the slope by which it turned. */
+  readonly face: { readonly rise: Change; readonly tilt: Change | null } | null;
 }
 
 export interface SurveyedRing extends Surveyed {
@@ -100,9 +101,12 @@ function seenSideOf(fits: readonly Fit[], shift: Vec, wider: number, unseen: num
 
 function faceChange(now: Fit, earlier: Fit, frame: Frame): RingChange['face'] {
   const [first, second] = [now, earlier].map(({ center, normal, intervals }) => {
-    if (!intervals?.tiltDeg) return null;
+    if (!intervals) return null;
     const { dof } = intervals;
-    const [rise, tilt] = [intervals.centerAlong(normal) / t95(dof), (intervals.tiltDeg * DEGREE) / t95(dof)];
+    const [rise, tilt] = [
+      intervals.centerAlong(normal) / t95(dof),
+      ((intervals.tiltDeg ?? 0) * DEGREE) / t95(dof),
+    ];
     return {
       place: numberEstimate(dot(subtract(center, now.center), frame.normal), rise, dof),
       facing: estimateOf(scale(normal, Math.sign(dot(normal, frame.normal))), everyWayIn(frame, tilt), dof),
@@ -112,7 +116,10 @@ function faceChange(now: Fit, earlier: Fit, frame: Frame): RingChange['face'] {
     first &&
     second && {
       rise: changeOfNumber(differenceOf(first.place, second.place)),
-      tilt: changeInPlane(differenceOf(first.facing, second.facing), frame),
+      tilt:
+        now.intervals?.tiltDeg && earlier.intervals?.tiltDeg
+          ? changeInPlane(differenceOf(first.facing, second.facing), frame)
+          : null,
     }
   );
 }
@@ -172,7 +179,16 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
   const further = reachAlong(was, fit.center, frame.normal);
   const isSameEdge = Math.abs(further) <= Math.max(SAME_EDGE.metres * metre, SAME_EDGE.share * fit.radius);
   const { liesOn, isStrung } = KINDS[object.kind];
-  const isFace = liesOn === 'ring' && !isStrung && fit.shape === 'circle';
+  const settled =
+    isSameEdge &&
+    now.ring.isLowest &&
+    settlement &&
+    was.settlement &&
+    settlementChange(settlement, was.settlement, fit.radius, own.scatter);
+  const mayBeFace = liesOn
+    ? liesOn === 'ring' && !isStrung
+    : !fit.isOnEdge && !isOnWall(fit) && !isLine(now.result);
+  const isFace = fit.shape === 'sphere' || (fit.shape === 'circle' && mayBeFace && isSameEdge && !settled);
   return {
     ...rings,
     shift,
@@ -194,10 +210,7 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
       wider.value.x,
       Math.hypot(here.unseen, there.unseen, ofBands),
     ),
-    settlement:
-      isSameEdge && now.ring.isLowest && settlement && was.settlement
-        ? settlementChange(settlement, was.settlement, fit.radius, own.scatter)
-        : null,
-    face: isSameEdge && isFace ? faceChange(fit, was.fit, frame) : null,
+    settlement: settled || null,
+    face: isFace ? faceChange(fit, was.fit, frame) : null,
   };
 }

@@ -2,7 +2,7 @@ import { add, distance, length, scale } from '../../math/vector';
 import type { Subject } from '../subject';
 import type { Comparison, ObjectChange } from './comparison';
 import type { RingChange } from './ring-change';
-import { hasMoved, VERDICTS_GRAVEST_FIRST, verdictOf, type ChangeVerdict } from './verdict';
+import { VERDICTS_GRAVEST_FIRST, verdictOf, type ChangeVerdict } from './verdict';
 
 /** The part of a comparison that a subject covers. */
 export interface SubjectChange extends Comparison {
@@ -14,14 +14,16 @@ export interface SubjectChange extends Comparison {
   readonly commonShift: number | null;
 }
 
-/** The ring that has surely moved furthest, or else the one with the largest shift. */
-export function tellingRing(rings: readonly RingChange[], among = rings.length): RingChange | null {
-  const moved = rings.filter((ring) => hasMoved(ring, among));
-  const sizeOf = ({ shift, radius }: RingChange): number => Math.abs((shift ?? radius)?.size ?? 0);
-  return (moved.length > 0 ? moved : rings).reduce<RingChange | null>(
-    (most, ring) => (most && sizeOf(most) >= sizeOf(ring) ? most : ring),
-    null,
-  );
+/** Of the rings with the gravest verdict, the one with the largest shift. */
+export function tellingRing(rings: readonly RingChange[], among: number): RingChange | null {
+  if (rings.length < 2) return rings[0] ?? null;
+  const ranked = rings.map((ring) => ({
+    ring,
+    rank: VERDICTS_GRAVEST_FIRST.indexOf(verdictOf({ rings: [ring], lean: null }, among)),
+    size: Math.abs((ring.shift ?? ring.radius)?.size ?? 0),
+  }));
+  return ranked.reduce((best, each) => ((each.rank - best.rank || best.size - each.size) < 0 ? each : best))
+    .ring;
 }
 
 function commonShiftOf(objects: readonly ObjectChange[]): number | null {
@@ -39,11 +41,11 @@ export function changeOf(
   const objects = comparison.objects
     .filter(({ now }) => within.has(now))
     .map((each) => {
-      if (isWhole) return each;
+      if (!ring) return each;
       return {
         ...each,
         rings: each.rings.filter(({ now }) => now === ring),
-        lean: ring === each.now.shell ? each.lean : null,
+        lean: isWhole || ring === each.now.shell ? each.lean : null,
       };
     });
   const rings = objects.flatMap((each) => each.rings);
@@ -55,7 +57,12 @@ export function changeOf(
     objects,
     rings,
     verdict,
-    telling: rings.find(({ now }) => now === ring) ?? tellingRing(rings),
+    telling:
+      rings.find(({ now }) => now === ring) ??
+      tellingRing(
+        objects.flatMap((each, k) => (verdicts[k] === verdict ? each.rings : [])),
+        rings.length,
+      ),
     commonShift: verdict === 'moved' ? commonShiftOf(objects) : null,
   };
 }

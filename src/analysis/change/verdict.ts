@@ -21,23 +21,31 @@ export const hasMoved = ({ shift }: RingChange, among = 1): boolean =>
 export const isBeyondLuck = (change: Change | null | undefined, among = 1): boolean =>
   change?.isRarerThan(BESIDE_CENTRE / among) ?? false;
 
+const OTHER_FIGURES = {
+  radius: ({ rings }) => rings.map(({ radius }) => radius),
+  lean: ({ lean }) => [lean],
+  ovality: ({ rings }) => rings.map(({ oval, ovality }) => oval ?? ovality),
+  seenSide: ({ rings }) => rings.map(({ seenSide }) => seenSide),
+  alongAxis: ({ rings }) =>
+    rings.flatMap(({ settlement, face }) => [
+      settlement?.mean,
+      settlement?.tilt,
+      settlement?.uneven,
+      face?.rise,
+      face?.tilt,
+    ]),
+} satisfies Record<string, (compared: Compared) => (Change | null | undefined)[]>;
+
+type OtherFigure = keyof typeof OTHER_FIGURES;
+
+export const otherChanges = (compared: Compared, among: number): OtherFigure[] =>
+  (Object.keys(OTHER_FIGURES) as OtherFigure[]).filter((name) =>
+    OTHER_FIGURES[name](compared).some((change) => isBeyondLuck(change, among)),
+  );
+
 /** Among many rings some pass their limit by luck, so the limit is set for all of them together. */
-export function verdictOf({ rings, lean }: Compared, among = rings.length): ChangeVerdict {
-  const shows = (figures: (ring: RingChange) => (Change | null | undefined)[]): boolean =>
-    rings.some((ring) => figures(ring).some((change) => isBeyondLuck(change, among)));
-  if (rings.some((ring) => hasMoved(ring, among))) return 'moved';
-  if (
-    isBeyondLuck(lean, among) ||
-    shows(({ radius, oval, ovality, seenSide }) => [radius, oval ?? ovality, seenSide])
-  )
-    return 'changed';
-  return shows(({ settlement, face }) => [
-    settlement?.mean,
-    settlement?.tilt,
-    settlement?.uneven,
-    face?.rise,
-    face?.tilt,
-  ])
-    ? 'alongAxis'
-    : 'none';
+export function verdictOf(compared: Compared, among = compared.rings.length): ChangeVerdict {
+  if (compared.rings.some((ring) => hasMoved(ring, among))) return 'moved';
+  const [first] = otherChanges(compared, among);
+  return !first ? 'none' : first === 'alongAxis' ? first : 'changed';
 }

@@ -2,7 +2,7 @@ import { ONE_IN_20, type Change } from '../../analysis/change/estimate';
 import type { RingChange } from '../../analysis/change/ring-change';
 import { isBeyondLuck } from '../../analysis/change/verdict';
 import { bearingOf, dot, EAST, NORTH, UP, type Vec } from '../../math/vector';
-import { KINDS } from '../../project/kinds';
+import { hasSection, KINDS } from '../../project/kinds';
 import { present, type Fact } from '../facts';
 import { fixed, type Format } from '../format';
 import { dialOf } from '../plots/dial';
@@ -27,26 +27,35 @@ export function shiftParts({ now, shift }: RingChange, format: Format): ShiftPar
 
 export const perMille = (slope: number): string => fixed(1000 * slope, 2);
 
-function sureness(change: Change): string | false {
-  if (isBeyondLuck(change)) return 'Changed';
-  return change.isRarerThan(ONE_IN_20) && 'Only just past its interval, as 1 figure in 20 is by luck';
-}
+/** With `isSure`, it is beyond luck. */
+export type ChangeFact = Fact & { readonly isSure?: boolean };
 
 const noteOf = (...parts: readonly (string | false | null | undefined)[]): string =>
   present(parts).join('. ');
+
+function factOf(
+  label: string,
+  value: string,
+  change: Change,
+  ...notes: Parameters<typeof noteOf>
+): ChangeFact {
+  const isSure = isBeyondLuck(change);
+  return {
+    label,
+    value,
+    isSure,
+    note: noteOf(...notes, isSure ? 'Changed' : change.isRarerThan(ONE_IN_20) && 'May still be noise'),
+  };
+}
 
 const lengthFact = (
   label: string,
   change: Change | null | undefined,
   format: Format,
   remark?: string | false,
-): Fact | null =>
+): ChangeFact | null =>
   change
-    ? {
-        label,
-        value: format.signedSmall(change.size),
-        note: noteOf(format.interval(change.size95), sureness(change), remark),
-      }
+    ? factOf(label, format.signedSmall(change.size), change, format.interval(change.size95), remark)
     : null;
 
 function slopeFact(
@@ -54,69 +63,66 @@ function slopeFact(
   change: Change | null | undefined,
   direction: string | false,
   format: Format,
-): Fact | null {
+): ChangeFact | null {
   if (!change) return null;
   const towards =
     direction && change.size > change.size95 && `${direction} ${format.bearing(bearingOf(change.vector))}`;
-  return {
+  return factOf(
     label,
-    value: `${perMille(change.size)} mm/m`,
-    note: noteOf(`± ${perMille(change.size95)} mm/m (95%)`, towards, sureness(change)),
-  };
+    `${perMille(change.size)} mm/m`,
+    change,
+    `± ${perMille(change.size95)} mm/m (95%)`,
+    towards,
+  );
 }
 
-export function leanFact(lean: Change | null, { now, shift }: RingChange, format: Format): Fact | null {
+export function leanFact(lean: Change | null, { now, shift }: RingChange, format: Format): ChangeFact | null {
   const { isSteep } = dialOf(now, format);
-  const label = isSteep ? 'Turn of the axis' : KINDS[now.object.kind].words.lean;
-  return slopeFact(shift ? label : `${label}, its size`, lean, !!shift && !isSteep && 'Towards', format);
+  const label = isSteep ? 'Direction of the axis' : KINDS[now.object.kind].words.lean;
+  return slopeFact(
+    shift ? label : `Size of the ${label.toLowerCase()}`,
+    lean,
+    !!shift && !isSteep && 'Towards',
+    format,
+  );
 }
 
-export function settlementFacts({ settlement }: RingChange, format: Format): Fact[] {
+/** A plain circle's heights may only be where the surveyor aimed, so they are not called settlement. */
+export function settlementFacts({ now, settlement }: RingChange, format: Format): ChangeFact[] {
   if (!settlement) return [];
   const { mean, tilt, uneven } = settlement;
+  const isEdge = hasSection(now.object.kind, 'settlement');
+  const [ofMean, ofTilt, ofUneven] = isEdge
+    ? ['Mean settlement', 'Tilt of the edge', 'Uneven settlement']
+    : ['Height', 'Tilt', 'Unevenness'];
   return present([
-    lengthFact('Settlement, mean', mean, format, 'Down is negative'),
-    slopeFact('Settlement, tilt', tilt, 'Down towards', format),
-    lengthFact(
-      'Settlement, most uneven',
-      uneven,
-      format,
-      `At bearing ${format.bearing(uneven.station.bearingDeg)}`,
-    ),
-  ]);
+    lengthFact(ofMean, mean, format, isEdge && 'Down is negative'),
+    slopeFact(ofTilt, tilt, 'Down towards', format),
+    lengthFact(ofUneven, uneven, format, `Most at bearing ${format.bearing(uneven.station.bearingDeg)}`),
+  ]).filter(({ isSure }, place) => isEdge || isSure || place === 0);
 }
 
-export function ringChangeFacts(change: RingChange, lean: Change | null, format: Format): Fact[] {
-  const { now, radius, ovality, oval, seenSide, settlement, face, further } = change;
+export function ringChangeFacts(change: RingChange, lean: Change | null, format: Format): ChangeFact[] {
+  const { now, axis, radius, ovality, oval, seenSide, face } = change;
   const { isSteep, view } = dialOf(now, format);
-  const isElsewhere =
-    !settlement && !face && Math.abs(further) > 10 * Math.max(now.fit.rmse, now.fit.resolution);
-  return present<Fact>([
+  const ofOvality = lengthFact(
+    'Ovality',
+    ovality,
+    format,
+    isBeyondLuck(oval) && !isBeyondLuck(ovality) && 'Its long axis has turned',
+  );
+  return present<ChangeFact>([
     ...shiftParts(change, format).map(({ name, size, size95 }, k) => ({
       label: `Centre, ${isSteep || format.axisOrder !== 'xy' ? name.toLowerCase() : name}`,
       value: format.signedSmall(size),
       note: noteOf(format.interval(size95), isSteep && k === 0 && `Seen ${view}`),
     })),
-    isBeyondLuck(seenSide) && lengthFact('The side that both saw', seenSide, format, 'Outwards is positive'),
     lengthFact('Radius', radius, format),
     leanFact(lean, change, format),
-    lengthFact(
-      'Ovality',
-      ovality,
-      format,
-      isBeyondLuck(oval) && !isBeyondLuck(ovality) && 'The oval has turned or changed',
-    ),
+    ofOvality && { ...ofOvality, isSure: isBeyondLuck(oval ?? ovality) },
+    isBeyondLuck(seenSide) && lengthFact('The side that both saw', seenSide, format, 'Outwards is positive'),
     ...settlementFacts(change, format),
-    lengthFact('Face, along its axis', face?.rise, format),
-    slopeFact('Face, turned by', face?.tilt, false, format),
-    isElsewhere && {
-      label:
-        now.fit.shape === 'sphere' ? 'Centre, height' : isSteep ? 'Shot further along by' : 'Shot higher by',
-      value: format.length(further),
-      note:
-        now.fit.shape === 'sphere'
-          ? undefined
-          : `The two are compared at the same ${isSteep ? 'place' : 'height'}`,
-    },
+    lengthFact(axis === UP ? 'Height' : 'Along the axis', face?.rise, format),
+    slopeFact('Tilt', face?.tilt, false, format),
   ]);
 }

@@ -1,101 +1,16 @@
-import type { Grid } from '../../analysis/change/match-objects';
 import type { RingChange } from '../../analysis/change/ring-change';
 import type { SubjectChange } from '../../analysis/change/subject-change';
-import { hasMoved, isBeyondLuck, verdictOf } from '../../analysis/change/verdict';
-import { suspectsIn } from '../../analysis/evaluation';
+import { hasMoved, otherChanges, verdictOf } from '../../analysis/change/verdict';
 import type { Subject } from '../../analysis/subject';
-import { bearingOf } from '../../math/vector';
-import { idsOf } from '../../project/edit-points';
+import { bearingOf, UP } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
-import { yearsOf } from '../../project/survey-date';
 import { present, sentences, type Fact, type Headline, type Statement } from '../facts';
-import { countOf, grouped, labelsOf, namesOf, UNIT_SYMBOLS, type Format } from '../format';
+import { countOf, grouped, namesOf, type Format } from '../format';
 import { dialOf } from '../plots/dial';
 import { objectName, ringTitle, shortName, siteNoun } from '../titles';
 import { surveyName } from '../words/change';
-import { shiftParts } from './change-facts';
-
-const ONLY_FORM =
-  'So only radius, ovality and the size of a lean are compared, and a movement cannot be seen.';
-const OTHER_GRIDS = 'The surveys are on different grids';
-const ADD_AGAIN = 'Load the earlier survey again, with';
-
-function gridStatement(grid: Grid): Statement | null {
-  if (grid === 'same') return null;
-  if (typeof grid === 'object')
-    return {
-      tone: 'danger',
-      title: `The earlier survey seems to be in ${UNIT_SYMBOLS[grid.likelyUnit]}`,
-      detail: `Its sizes differ by just that factor. ${ADD_AGAIN} that unit.`,
-    };
-  const cause = {
-    other: 'Nothing stands where it stood.',
-    otherHeights: 'They agree in plan, but their heights are far apart.',
-    swapped: 'They would agree with east and north swapped.',
-  }[grid];
-  return {
-    tone: 'caution',
-    title: OTHER_GRIDS,
-    detail: sentences(cause, ONLY_FORM, grid === 'swapped' && `${ADD_AGAIN} the other column order.`),
-  };
-}
-
-function doubtsOf(
-  { project }: Subject,
-  { rings, survey, commonShift }: SubjectChange,
-  format: Format,
-): Statement[] {
-  const suspects = suspectsIn(
-    [...new Set(rings.map(({ earlier }) => earlier))].filter(({ fit }) => fit.verdict === 'checkPoints'),
-  );
-  const isAsked = rings.some(({ now, earlier }) => now.fit.alternative ?? earlier.fit.alternative);
-  const [then, today] = [yearsOf(survey.date), yearsOf(project.survey.date)];
-  const sharesOffset =
-    !survey.hasOwnTargets &&
-    rings.some(({ now }) => now.object.fitOptions.radialOffset || now.object.fitOptions.normalOffset);
-  return present<Statement>([
-    isAsked && {
-      tone: 'caution',
-      title: 'Shots on a plumb wall, or a tilted ring?',
-      detail:
-        'One of the surveys cannot tell, and the difference would read as movement. Choose the kind on the result.',
-    },
-    rings.some(({ now }) => now.fit.verdict === 'checkPoints') && {
-      tone: 'caution',
-      title: 'This survey has suspect points',
-      detail: 'They can hide a movement. Check them on the result.',
-    },
-    suspects.length > 0 && {
-      tone: 'caution',
-      title: 'The earlier survey has suspect points',
-      detail: `${labelsOf(suspects)} can hide a movement.`,
-      remedies: [
-        {
-          act: 'excludeEarlier',
-          label: `Exclude ${countOf(suspects.length, 'point')}`,
-          pointIds: idsOf(suspects),
-        },
-      ],
-    },
-    commonShift && {
-      tone: 'caution',
-      title: 'Check the control',
-      detail: `Everything has gone about ${format.small(commonShift)} the same way, as it would if the two surveys were set up differently.`,
-    },
-    then &&
-      today &&
-      then > today && {
-        tone: 'caution',
-        title: 'The earlier survey has the later date',
-        detail: 'Every change is this survey less that one. Check the dates.',
-      },
-    sharesOffset && {
-      tone: 'info',
-      title: 'Both surveys take your target offset',
-      detail: 'If the earlier one used another target, make it a project of its own and add that.',
-    },
-  ]);
-}
+import { doubtsOf, gridStatement } from './change-doubts';
+import { ringChangeFacts, shiftParts } from './change-facts';
 
 function wayOf(ring: RingChange, format: Format): string {
   if (!ring.shift) return '';
@@ -105,15 +20,15 @@ function wayOf(ring: RingChange, format: Format): string {
   return `${format.small(Math.abs(up))} ${up < 0 ? 'down' : 'up'} and ${format.small(Math.abs(right))} ${right < 0 ? 'left' : 'right'}`;
 }
 
-function otherChanges({ objects, rings }: SubjectChange): string | false {
-  const shows = (figure: (ring: RingChange) => Parameters<typeof isBeyondLuck>[0]): boolean =>
-    rings.some((ring) => isBeyondLuck(figure(ring), rings.length));
-  const names = present([
-    shows(({ radius }) => radius) && 'radius',
-    objects.some(({ lean }) => isBeyondLuck(lean, rings.length)) && 'lean',
-    shows(({ oval, ovality }) => oval ?? ovality) && 'ovality',
-  ]);
-  return names.length > 0 && `The ${names.join(' and the ')} ${names.length > 1 ? 'have' : 'has'} changed.`;
+/** Said where the shots lie too far along the axis for that to be scatter, and it was not taken as movement. */
+function shotElsewhere({ now, axis, further, settlement, face }: RingChange, format: Format): string | false {
+  const where = axis !== UP ? 'further along the axis' : further > 0 ? 'higher' : 'lower';
+  const isElsewhere =
+    !settlement && !face && Math.abs(further) > 10 * Math.max(now.fit.rmse, now.fit.resolution);
+  return (
+    isElsewhere &&
+    `These shots lie ${format.length(Math.abs(further))} ${where} than the earlier ones, which is allowed for.`
+  );
 }
 
 /** The objects of a site, or the rings of an object, that earn the verdict. */
@@ -131,84 +46,109 @@ function affected(
   return { names, of: countOf(count, object ? KINDS[object.object.kind].words.ring : siteNoun(project)) };
 }
 
-function verdictStatement(subject: Subject, change: SubjectChange, format: Format): Statement {
-  const { verdict, telling, rings, grid } = change;
-  if (!telling)
-    return {
-      tone: 'caution',
-      title: 'Nothing to compare',
-      detail: `Nothing in the earlier survey matches by name or by position. ${subject.object ? 'Choose its match below' : 'Open a row below to choose its match'}.`,
-    };
-  if (verdict === 'none') {
-    const unseen = Math.max(
-      ...shiftParts(telling, format).map(({ size95 }) => size95),
-      telling.shift?.size95 ?? 0,
-    );
-    return grid === 'same'
-      ? {
-          tone: 'good',
-          title: 'No change that these surveys can show',
-          detail: `A shift of about ${format.small(unseen)} or less can go unseen.`,
-        }
-      : { tone: 'info', title: 'No change in size or shape that these surveys can show', detail: '' };
-  }
-  const { names, of } = affected(subject, change);
-  const which = !subject.ring && names.length > 0 && `${grouped(names.length)} of ${of}: ${namesOf(names)}.`;
-  if (verdict === 'moved')
-    return {
-      tone: 'caution',
-      title: 'Moved',
-      detail: sentences(
-        which,
-        `${subject.ring ? 'The centre' : ringTitle(telling.now, subject)} has moved ${wayOf(telling, format)}, if both surveys stand on the same control.`,
-        !rings.some((ring) => hasMoved(ring, 10 * rings.length)) &&
-          'That is only just beyond the noise, as 1 comparison in 20 is by luck.',
-        otherChanges(change),
-      ),
-    };
-  if (verdict === 'changed')
-    return {
-      tone: 'caution',
-      title: 'Changed',
-      detail: sentences(
-        which,
-        otherChanges(change) ||
-          'The side that both surveys saw has moved. Shots on the far side would tell a shift from a new shape.',
-        grid === 'same' && otherChanges(change) && 'No shift of the centre shows.',
-      ),
-    };
-  return rings.some(({ face }) => face)
-    ? {
-        tone: 'caution',
-        title: 'The face has shifted along its axis or turned',
-        detail: sentences(
-          which,
-          'That holds if both surveys shot the same face. No shift across the axis shows.',
-        ),
-      }
-    : {
-        tone: 'caution',
-        title: 'The heights have changed',
-        detail: sentences(
-          which,
-          'That is settlement, if both surveys follow the same edge or marks. No shift in plan shows.',
-        ),
-      };
-}
-
-function answerOf(subject: Subject, { telling, survey }: SubjectChange, format: Format): Fact | null {
-  const figure = telling?.shift ?? telling?.radius;
-  if (!telling || !figure) return null;
-  const [own, largest] = telling.shift
-    ? ['Shift', 'Largest shift']
-    : ['Change in radius', 'Largest change in radius'];
+function unchanged(
+  { ring }: Subject,
+  { grid }: SubjectChange,
+  telling: RingChange,
+  format: Format,
+): Statement {
+  if (grid !== 'same')
+    return { tone: 'info', title: 'No change in size or shape that these surveys can show', detail: '' };
+  const unseen = Math.max(
+    ...shiftParts(telling, format).map(({ size95 }) => size95),
+    telling.shift?.size95 ?? 0,
+  );
   return {
-    label: `${subject.ring ? own : largest} since ${surveyName(survey)}`,
-    value: (telling.shift ? format.small : format.signedSmall)(figure.size),
-    note: present([format.interval(figure.size95), !subject.ring && ringTitle(telling.now, subject)]).join(
-      '. ',
+    tone: 'good',
+    title: 'No change that these surveys can show',
+    detail: sentences(
+      `A shift of about ${format.small(unseen)} or less can go unseen.`,
+      ring && shotElsewhere(telling, format),
     ),
   };
+}
+
+function verdictStatement(subject: Subject, change: SubjectChange, format: Format): Statement {
+  const { verdict, telling, objects, rings, grid } = change;
+  const caution = (title: string, ...detail: Parameters<typeof sentences>): Statement => ({
+    tone: 'caution',
+    title,
+    detail: sentences(...detail),
+  });
+  if (!telling)
+    return caution(
+      'Nothing to compare',
+      'Nothing in the earlier survey matches by name or by position. In the app you can choose a match.',
+    );
+  if (verdict === 'none') return unchanged(subject, change, telling, format);
+  const { names, of } = affected(subject, change);
+  const which = !subject.ring && names.length > 0 && `${grouped(names.length)} of ${of}: ${namesOf(names)}.`;
+  const others = [...new Set(objects.flatMap((each) => otherChanges(each, rings.length)))]
+    .filter((name) => name !== 'seenSide')
+    .map((name) => (name !== 'alongAxis' ? name : telling.axis === UP ? 'heights' : 'place along the axis'))
+    .join(', ');
+  if (verdict === 'moved')
+    return caution(
+      'Moved',
+      which,
+      `${subject.ring ? 'The centre' : ringTitle(telling.now, subject)} has moved ${wayOf(telling, format)}, if both surveys stand on the same control.`,
+      !rings.some((ring) => hasMoved(ring, 10 * rings.length)) &&
+        'That is only just past the interval: noise alone does it 1 time in 20.',
+      others && `Also changed: ${others}.`,
+    );
+  if (verdict === 'changed')
+    return others
+      ? caution(
+          'Changed',
+          which,
+          `What has changed: ${others}.`,
+          grid === 'same' && 'No shift of the centre shows.',
+        )
+      : caution(
+          'Changed',
+          which,
+          'The side that both surveys saw has moved. Shots on the far side would tell a shift from a new shape.',
+        );
+  return telling.axis === UP
+    ? caution(
+        'The heights have changed',
+        which,
+        'It has sunk, risen or tilted, if both surveys follow the same edge or marks. No shift in plan shows.',
+      )
+    : caution(
+        'The face has shifted along its axis or turned',
+        which,
+        'That holds if both surveys shot the same face. No shift across the axis shows.',
+      );
+}
+
+/** The shift, unless another figure has changed and it has not. */
+function answerOf(
+  subject: Subject,
+  { telling, survey, verdict, objects }: SubjectChange,
+  format: Format,
+): Fact | null {
+  if (!telling) return null;
+  const { shift, now } = telling;
+  const facts = ringChangeFacts(
+    telling,
+    objects.find((each) => each.now.object === now.object)?.lean ?? null,
+    format,
+  );
+  const ofShift = shift && {
+    label: subject.ring ? 'Shift' : 'Largest shift',
+    value: format.small(shift.size),
+    note: format.interval(shift.size95),
+  };
+  const other = facts.find(({ isSure }) => isSure && verdict !== 'moved' && verdict !== 'none');
+  const fact = other ?? ofShift ?? facts[0];
+  return fact
+    ? {
+        label: `${fact.label}${fact === ofShift ? '' : ', change'} since ${surveyName(survey)}`,
+        value: fact.value,
+        note: present([fact.note, !subject.ring && ringTitle(now, subject)]).join('. '),
+      }
+    : null;
 }
 
 export function changeHeadline(subject: Subject, change: SubjectChange, format: Format): Headline {

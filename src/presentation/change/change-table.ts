@@ -4,6 +4,7 @@ import type { RingChange } from '../../analysis/change/ring-change';
 import { tellingRing, type SubjectChange } from '../../analysis/change/subject-change';
 import { hasMoved, verdictOf, type Compared } from '../../analysis/change/verdict';
 import type { Subject } from '../../analysis/subject';
+import { UP } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
 import { capitalised, inResidualUnit, type Format } from '../format';
 import { tableOf, type Column, type Table, type TableRow } from '../tables/table';
@@ -21,11 +22,9 @@ function statusOf(row: ChangeRow, among: number): Pick<TableRow, 'remark' | 'mar
   if (!row.telling) return { remark: 'Not in the earlier survey', mark: 'excluded' };
   const verdict = verdictOf(row, among);
   if (verdict === 'none')
-    return row.rings.some((ring) => hasMoved(ring))
-      ? { remark: 'Past its interval, as 1 in 20 is by luck' }
-      : {};
+    return row.rings.some((ring) => hasMoved(ring)) ? { remark: 'May still be noise' } : {};
   return {
-    remark: verdict === 'alongAxis' && !row.telling.face ? 'Heights changed' : REMARKS[verdict],
+    remark: verdict === 'alongAxis' && row.telling.axis === UP ? 'Heights changed' : REMARKS[verdict],
     mark: 'caution',
   };
 }

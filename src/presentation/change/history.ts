@@ -1,7 +1,8 @@
+import { scaleUtc } from 'd3-scale';
 import type { RingChange } from '../../analysis/change/ring-change';
 import type { SubjectChange } from '../../analysis/change/subject-change';
 import type { Subject } from '../../analysis/subject';
-import { yearsOf } from '../../project/survey-date';
+import { timeOf } from '../../project/survey-date';
 import { present } from '../facts';
 import type { Format } from '../format';
 import { chart, type Series } from '../plots/chart';
@@ -19,6 +20,29 @@ const NO_PLOT = {
   note: 'Give every survey its date, this one too, as year-month-day.',
 };
 
+const DAY_MS = 86_400_000;
+
+function timeAxis(times: readonly number[]): {
+  xName: string;
+  xTicks: number[];
+  xTickText: (time: number) => string;
+} {
+  const first = Math.min(...times);
+  const scale = scaleUtc([first, Math.max(first + 4 * DAY_MS, ...times)], [0, 1]).nice(4);
+  const ticks = scale.ticks(4);
+  const [from, to] = scale.domain().map((date) => date.getUTCFullYear());
+  const isYearly = ticks.every((date) => date.getUTCMonth() === 0 && date.getUTCDate() === 1);
+  const print = scale.tickFormat(
+    4,
+    isYearly ? '%Y' : ticks.every((date) => date.getUTCDate() === 1) ? '%b ’%y' : '%-d %b',
+  );
+  return {
+    xName: from === to ? String(from) : 'Date',
+    xTicks: ticks.map(Number),
+    xTickText: (time) => print(new Date(time)),
+  };
+}
+
 /** One ring through three dates or more: the subject's own, or the one that tells most. */
 export function historyFigure(
   subject: Subject,
@@ -33,30 +57,30 @@ export function historyFigure(
         ? {
             key,
             name: surveyName(survey),
-            years: yearsOf(survey.date),
+            time: timeOf(survey.date),
             rings: [ring],
             lean: object.lean,
             telling: ring,
           }
         : [];
     })
-    .sort((a, b) => (a.years ?? 0) - (b.years ?? 0));
+    .sort((a, b) => (a.time ?? 0) - (b.time ?? 0));
   if (!telling || rows.length < 2) return null;
-  const today = yearsOf(subject.project.survey.date);
-  const isDated = today !== null && rows.every(({ years }) => years !== null);
+  const today = timeOf(subject.project.survey.date);
+  const isDated = today !== null && rows.every(({ time }) => time !== null);
   const of = subject.ring ? '' : `: ${ringTitle(telling.now, subject)}`;
 
   /** From the first date that has the figure. */
   function marksOf(since: (ring: RingChange) => number | undefined): Mark[] {
-    const known = rows.flatMap(({ years, telling: ring }) =>
-      since(ring) === undefined ? [] : { years, size: since(ring) ?? 0 },
+    const known = rows.flatMap(({ time, telling: ring }) =>
+      since(ring) === undefined ? [] : { time, size: since(ring) ?? 0 },
     );
     return known
-      .concat(known.length > 0 ? { years: today, size: 0 } : [])
-      .map(({ years, size }, key) => ({
+      .concat(known.length > 0 ? { time: today, size: 0 } : [])
+      .map(({ time, size }, key) => ({
         key,
         label: '',
-        x: years ?? 0,
+        x: time ?? 0,
         y: (known[0].size - size) * format.residualScale,
       }))
       .sort((a, b) => a.x - b.x);
@@ -64,7 +88,11 @@ export function historyFigure(
   function plotOf(title: string, series: readonly Series[]): Plot | null {
     const drawn = series.filter(({ marks }) => marks.length > 0);
     const description = 'Each survey less the first. The table has the intervals.';
-    const axes = { xName: 'Year', yName: format.residualUnit, zero: 'y' } as const;
+    const axes = {
+      ...timeAxis(drawn.flatMap(({ marks }) => marks.map(({ x }) => x))),
+      yName: format.residualUnit,
+      zero: 'y',
+    } as const;
     return drawn.length > 0
       ? { ...chart({ title: title + of, description, ...axes, series: drawn }), marks: [] }
       : null;

@@ -21,7 +21,7 @@ const titleOf = ({ object, ring }: FittedRing): string => capitalised(ringName(o
 
 /** Null for a site, whose objects each have their own; and for a ring whose object has no match. */
 export function matchChoice(
-  { object, ring, isWhole }: Subject,
+  { project, object, ring, isWhole }: Subject,
   change: SubjectChange,
   format: Format,
 ): MatchChoice | null {
@@ -34,6 +34,7 @@ export function matchChoice(
   } = change;
   const part = isWhole ? null : ring;
   if (!object || (part && (!earlier || !part.ok || part === object.shell))) return null;
+  if (!part && by !== 'user' && earlier && project.objects.length + earlierObjects.length === 2) return null;
   const own: Outline | null = part?.ok ? part.fit : object.outline;
   const id = part ? part.ring.id : object.object.id;
   const candidates = () =>

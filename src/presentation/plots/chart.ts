@@ -32,6 +32,7 @@ interface Chart {
   readonly yName: string;
   readonly series: readonly Series[];
   readonly xTicks?: readonly number[];
+  readonly xTickText?: (value: number) => string;
   /** Which axis is a deviation, and so includes zero; with `both`, the two share one scale. */
   readonly zero: 'x' | 'y' | 'both';
   readonly tolerance?: number | null;
@@ -72,6 +73,7 @@ export function chart({
   yName,
   series,
   xTicks,
+  xTickText = tickText,
   zero,
   tolerance,
   reaches = [],
@@ -144,7 +146,7 @@ export function chart({
     captions: [
       caption(yName, 4, 14, 'start'),
       caption(xName, (LEFT + RIGHT) / 2, bottom + 32, 'middle'),
-      ...across.map((value) => caption(tickText(value), x(value), bottom + 15, 'middle')),
+      ...across.map((value) => caption(xTickText(value), x(value), bottom + 15, 'middle')),
       ...up.map((value) => caption(tickText(value), LEFT - 8, y(value) + 4, 'end')),
       ...named.map(({ name = '', ink }, i) => caption(name, legendX(i) + 25, 14, 'start', ink)),
       ...markCaptions(labelled, (mark) => besideLine(mark, labelled, bottom)),

@@ -4,7 +4,7 @@ import { CHANGE } from '../../presentation/words/change';
 import { comparedWith, editEarlierSurvey, withoutEarlierSurvey } from '../../project/earlier-surveys';
 import { changeSurvey } from '../../project/edit-points';
 import type { Project } from '../../project/project';
-import { yearsOf } from '../../project/survey-date';
+import { timeOf } from '../../project/survey-date';
 import { rearrange, updateResult } from '../../state/result-actions';
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
@@ -44,7 +44,7 @@ function SurveySheet({ project, place, onClose }: SheetProps): ReactElement | nu
           {...CHANGE.date}
           maxLength={120}
           value={survey.date}
-          help={survey.date.trim() && yearsOf(survey.date) === null ? CHANGE.unclearDate : undefined}
+          help={survey.date.trim() && timeOf(survey.date) === null ? CHANGE.unclearDate : undefined}
           onChange={(date) => updateResult((current) => withDate(current, place, date), 'soon')}
           onBlur={saveNow}
         />

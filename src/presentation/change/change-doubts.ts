@@ -1,0 +1,90 @@
+import type { Grid } from '../../analysis/change/match-objects';
+import type { SubjectChange } from '../../analysis/change/subject-change';
+import { suspectsIn } from '../../analysis/evaluation';
+import type { Subject } from '../../analysis/subject';
+import { idsOf } from '../../project/edit-points';
+import { timeOf } from '../../project/survey-date';
+import { present, sentences, type Statement } from '../facts';
+import { countOf, labelsOf, UNIT_SYMBOLS, type Format } from '../format';
+
+const ONLY_FORM =
+  'So only radius, ovality and the size of a lean are compared, and a movement cannot be seen.';
+const OTHER_GRIDS = 'The surveys are on different grids';
+const ADD_AGAIN = 'Load the earlier survey again, with';
+
+export function gridStatement(grid: Grid): Statement | null {
+  if (grid === 'same') return null;
+  if (typeof grid === 'object')
+    return {
+      tone: 'danger',
+      title: `The earlier survey seems to be in ${UNIT_SYMBOLS[grid.likelyUnit]}`,
+      detail: `Its sizes differ by just that factor. ${ADD_AGAIN} that unit.`,
+    };
+  const cause = {
+    other: 'Nothing stands where it stood.',
+    otherHeights: 'They agree in plan, but their heights are far apart.',
+    swapped: 'They would agree with east and north swapped.',
+  }[grid];
+  return {
+    tone: 'caution',
+    title: OTHER_GRIDS,
+    detail: sentences(cause, ONLY_FORM, grid === 'swapped' && `${ADD_AGAIN} the other column order.`),
+  };
+}
+
+export function doubtsOf(
+  { project }: Subject,
+  { rings, survey, commonShift }: SubjectChange,
+  format: Format,
+): Statement[] {
+  const suspects = suspectsIn(
+    [...new Set(rings.map(({ earlier }) => earlier))].filter(({ fit }) => fit.verdict === 'checkPoints'),
+  );
+  const isAsked = rings.some(({ now, earlier }) => now.fit.alternative ?? earlier.fit.alternative);
+  const [then, today] = [timeOf(survey.date), timeOf(project.survey.date)];
+  const sharesOffset =
+    !survey.hasOwnTargets &&
+    rings.some(({ now }) => now.object.fitOptions.radialOffset || now.object.fitOptions.normalOffset);
+  return present<Statement>([
+    isAsked && {
+      tone: 'caution',
+      title: 'Shots on a plumb wall, or a tilted ring?',
+      detail:
+        'One of the surveys cannot tell, and the difference would read as movement. Choose the kind on the result.',
+    },
+    rings.some(({ now }) => now.fit.verdict === 'checkPoints') && {
+      tone: 'caution',
+      title: 'This survey has suspect points',
+      detail: 'They can hide a movement. Check them on the result.',
+    },
+    suspects.length > 0 && {
+      tone: 'caution',
+      title: 'The earlier survey has suspect points',
+      detail: `${labelsOf(suspects)} can hide a movement.`,
+      remedies: [
+        {
+          act: 'excludeEarlier',
+          label: `Exclude ${countOf(suspects.length, 'point')}`,
+          pointIds: idsOf(suspects),
+        },
+      ],
+    },
+    commonShift && {
+      tone: 'caution',
+      title: 'Check the control',
+      detail: `Everything has gone about ${format.small(commonShift)} the same way, as it would if the two surveys were set up differently.`,
+    },
+    then &&
+      today &&
+      then > today && {
+        tone: 'caution',
+        title: 'The earlier survey has the later date',
+        detail: 'Every change is this survey less that one. Check the dates.',
+      },
+    sharesOffset && {
+      tone: 'info',
+      title: 'Both surveys take your target offset',
+      detail: 'If the earlier one used another target, make it a project of its own and add that.',
+    },
+  ]);
+}
