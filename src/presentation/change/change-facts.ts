@@ -37,7 +37,7 @@ function factOf(
   label: string,
   value: string,
   change: Change,
-  ...notes: Parameters<typeof noteOf>
+  ...notes: (string | false | undefined)[]
 ): ChangeFact {
   const isSure = isBeyondLuck(change);
   return {

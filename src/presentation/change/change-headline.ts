@@ -70,7 +70,7 @@ function unchanged(
 
 function verdictStatement(subject: Subject, change: SubjectChange, format: Format): Statement {
   const { verdict, telling, objects, rings, grid } = change;
-  const caution = (title: string, ...detail: Parameters<typeof sentences>): Statement => ({
+  const caution = (title: string, ...detail: (string | false | undefined)[]): Statement => ({
     tone: 'caution',
     title,
     detail: sentences(...detail),
