@@ -1,13 +1,44 @@
-import { expect, test } from './fixtures';
+import { workbookFile } from '../test/binary-files';
+import { expect, test, textFile } from './fixtures';
 
 test.use({ serviceWorkers: 'allow' });
 
-test('after one visit, an example computes and opens in 3D offline', async ({ app, page, context }) => {
+async function visitAndGoOffline(page) {
   await page.goto('/');
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await context.setOffline(true);
+  await page.context().setOffline(true);
   await page.reload();
+}
+
+test('after one visit, an example computes and opens in 3D offline', async ({ app, page }) => {
+  await visitAndGoOffline(page);
   await app.example('tank');
+  await app.tap('Open 3D');
+  await expect(page.locator('canvas')).toBeVisible();
+});
+
+test('what loads late works offline: a workbook, a drawing and Skia', async ({ app, page }) => {
+  const hasAskedForSkia = () =>
+    performance.getEntriesByType('resource').some(({ name }) => name.endsWith('.wasm'));
+  await visitAndGoOffline(page);
+  const rows = [
+    ['ID', 'X', 'Y', 'Z'],
+    ['A', 13, 20, 5],
+    ['B', 10, 23, 5],
+    ['C', 7, 20, 5],
+    ['D', 10, 17, 5],
+  ];
+  await app.newProject();
+  await app.pickFile('Load TXT', textFile(workbookFile({ Ring: rows }), 'ring.xlsx'));
+  await app.tap('Import 4 points');
+  expect(await page.evaluate(hasAskedForSkia)).toBe(false);
+  await app.tap('Compute');
+  await expect(app.byId('answer')).toContainText('3.000');
+  await page.waitForFunction(hasAskedForSkia);
+  await app.tap('Export');
+  const { content } = await app.download(() => app.tap(/^DXF drawing/));
+  expect(content).toContain('CIRCLE');
+  await app.tap('Back');
   await app.tap('Open 3D');
   await expect(page.locator('canvas')).toBeVisible();
 });
