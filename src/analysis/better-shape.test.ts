@@ -1,4 +1,4 @@
-import { at, ring, shotAt, times } from '../../test/finding/shapes';
+import { at, hopperSweeps, ring, shotAt, times } from '../../test/finding/shapes';
 import { asText, projectFromText } from '../../test/simulate';
 import { seededRandom } from '../math/random';
 import { NORTH } from '../math/vector';
@@ -33,4 +33,12 @@ it.each([
   );
   const { rings, betterShape } = objectOf(sweeps.flat());
   expect([rings.length, betterShape]).toEqual([6, shape]);
+});
+
+it.each([2, 3, 5])('offers a cone for a simulated hopper in %i sweeps', (sweeps) => {
+  const offers = times(20, (seed) => {
+    const shots = hopperSweeps(seededRandom(seed), { sweeps, count: 8 + (seed % 7), slopeDeg: 20 + seed });
+    return objectOf(shots.flat()).betterShape;
+  });
+  expect(new Set(offers)).toEqual(new Set(['cone']));
 });

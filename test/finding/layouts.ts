@@ -2,7 +2,7 @@ import { seededRandom } from '../../src/math/random';
 import { along, DEGREE, NORTH, normalize, UP, type Vec } from '../../src/math/vector';
 import type { Day } from './days';
 import type { Known } from './find';
-import { at, named, ofOneObject, ring, shotAt, sideBySide, STATIONS, times } from './shapes';
+import { at, hopperSweeps, named, ofOneObject, ring, shotAt, sideBySide, STATIONS, times } from './shapes';
 
 type Random = () => number;
 
@@ -52,21 +52,6 @@ const inTwoLevels = (
       ),
       String(k),
     ),
-  );
-
-/** A hopper of 30°, swept with a clamped telescope from 20 m south of it. */
-const hopperSweeps = (random: Random) =>
-  times(4, (sweep) =>
-    times(14, (k) => {
-      const angle = (k - 6.5) * 10 * DEGREE;
-      let [x, y, z] = [0, 0, 0];
-      for (let round = 0; round < 8; round++) {
-        const radius = 0.5 + z * Math.tan(30 * DEGREE);
-        [x, y] = [radius * Math.sin(angle), -radius * Math.cos(angle)];
-        z = (0.1 + 0.04 * sweep) * Math.hypot(x, y + 20);
-      }
-      return shotAt(random, [0], { radius: 0, center: at(x, y, z) })[0];
-    }),
   );
 
 /** Each of these must stay one ring. */
@@ -371,6 +356,37 @@ const GROUPS: Day[] = [
           times(8, (i) => 45 * i),
           { radius: 7, center: at(17.5 * (k >> 1), 17.5 * (k % 2), 0) },
         ),
+      ),
+    ),
+  ),
+  ...[1, 2].map((levels) =>
+    layout(`Close silos at ${levels} levels, shot at the same bearings`, (random) => {
+      const radius = 1.2 + 7 * random();
+      const pitch = radius * (2.05 + 0.5 * random());
+      const [inRow, rows] = [2, 1].map((least) => least + Math.floor(3 * random()));
+      const count = [8, 12, 16, 24][Math.floor(4 * random())];
+      const start = random() < 0.7 ? 0 : 90 * random();
+      const bearings = times(count, (i) => start + (360 * i) / count);
+      return times(inRow * rows, (k) =>
+        ofOneObject(
+          times(levels, (level) =>
+            shotAt(random, bearings, {
+              radius,
+              center: at(pitch * (k % inRow), pitch * Math.floor(k / inRow), 10 * level),
+            }),
+          ),
+          String(k),
+        ),
+      ).flat();
+    }),
+  ),
+  ...[1, 12].flatMap((count) =>
+    namedOrNot(`${count} thin piles raked 1 in 4, with levels over a diameter apart`, (random) =>
+      inTwoLevels(
+        random,
+        times(count, (k) => grid(k, 4)),
+        [3, 5],
+        { radius: 0.15, rise: 1.5 + random(), rake: 0.25 },
       ),
     ),
   ),

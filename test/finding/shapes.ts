@@ -1,6 +1,6 @@
 import { planeBasis, pointOnCircle } from '../../src/math/circle';
 import { gaussian } from '../../src/math/random';
-import { add, along, UP, type Vec } from '../../src/math/vector';
+import { add, along, DEGREE, UP, type Vec } from '../../src/math/vector';
 import type { Known } from './find';
 
 export const at = (x: number, y: number, z: number): Vec => ({ x: 500000 + x, y: 6000000 + y, z: 100 + z });
@@ -38,6 +38,21 @@ export function ring(
     circle,
   );
 }
+
+/** A hopper, swept with a clamped telescope from 20 m south of it. */
+export const hopperSweeps = (random: () => number, { sweeps = 4, count = 14, slopeDeg = 30 } = {}): Vec[][] =>
+  times(sweeps, (sweep) =>
+    times(count, (k) => {
+      const angle = (k / (count - 1) - 0.5) * 130 * DEGREE;
+      let [x, y, z] = [0, 0, 0];
+      for (let round = 0; round < 8; round++) {
+        const radius = 0.5 + z * Math.tan(slopeDeg * DEGREE);
+        [x, y] = [radius * Math.sin(angle), -radius * Math.cos(angle)];
+        z = (0.1 + 0.04 * sweep) * Math.hypot(x, y + 20);
+      }
+      return shotAt(random, [0], { radius: 0, center: at(x, y, z) })[0];
+    }),
+  );
 
 export const named = (groups: Vec[][]): Known[] =>
   groups.flatMap((points, group) => points.map((point, i) => ({ ...point, label: `${group + 1}.${i + 1}` })));

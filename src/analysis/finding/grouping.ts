@@ -6,7 +6,7 @@ import { areClear } from './circles/separation';
 import { isBunched, isThin, sizeOf, traceMost, type Rings, type Trace } from './circles/trace';
 import { LIMITS } from './limits';
 import type { Naming } from './names/namings';
-import { withoutAccidents } from './objects/accidents';
+import { withoutAccidents, withoutBorrowers } from './objects/accidents';
 import { believed } from './objects/belief';
 import { chainsOf, type Chain } from './objects/chains';
 import { withoutFittings } from './objects/fittings';
@@ -37,11 +37,12 @@ function* objectsIn(site: Site, chains: readonly Chain[]): Steps<Rings[]> {
 }
 
 function* objectsOf(site: Site, traces: readonly Trace[]): Steps<Rings[]> {
-  return yield* objectsIn(site, yield* chainsOf(site, withoutFittings(site, traces)));
+  return yield* objectsIn(site, yield* chainsOf(site, withoutFittings(site, withoutBorrowers(site, traces))));
 }
 
 function* objectsOn(site: Site): Steps<Rings[]> {
   const traces = yield* searchAmong(site, allIndexes(site.count), []);
+  if (traces.length > 2 && areSweepsOfHopper(site, traces)) return [];
   return yield* withPileLevels(site, yield* objectsOf(site, traces));
 }
 
@@ -62,7 +63,8 @@ function spacingOf(site: Site): number {
  */
 export function* objectsUnnamed(site: Site): Steps<Rings[]> {
   const objects = yield* objectsOn(site);
-  const held = sizeOf(objects.flat());
+  // Piles that stand in a circle pass for bunches of shots on one ring.
+  const held = sizeOf(objects.flat().filter((ring) => !(isBunched(ring) && isThin(ring.outline))));
   if (site.count - held < 3 || held > FEW_SHOTS * objects.length) return objects;
   const metre = spacingOf(site) / LIMITS.pileShotsApartMetres;
   if (metre <= site.metre) return objects;

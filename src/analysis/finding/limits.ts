@@ -48,6 +48,8 @@ export const LIMITS = {
   mostTurnDeg: 30,
   /** A tower stands this near plumb. */
   plumbDeg: 5,
+  /** Piles stand this far apart, but for those of a wall. Nearer circles at two heights are one raked pile. */
+  pilesApart: { radii: 4, metres: 0.75 },
   /** Smaller circles are repeats or bolt holes, and larger ones may be three stations. */
   pileRadiusMetres: { least: 0.04, most: 1.6 },
   /** Shots round a thin pile fall wherever its side is clean, within this height. */

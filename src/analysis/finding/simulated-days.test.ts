@@ -10,16 +10,17 @@ it.each(SINGLE_OBJECTS)('keeps one object: $name', (day) => expect(faultsIn(day,
 
 it.each(LAYOUTS)('is not misled: $name', (day) => expect(faultsIn(day, 8)).toEqual([]));
 
-it.each(LAYOUTS.filter(({ name }) => /random heights|0.5 m deep/.test(name)))(
+it.each(LAYOUTS.filter(({ name }) => /random heights|0.5 m deep|^Close silos at 1|^1 thin/.test(name)))(
   'holds over many jobs: $name',
   (day) => expect(faultsIn(day, 300)).toEqual([]),
 );
 
-it.each(LAYOUTS.filter(({ name }) => /^Stout piles|^Piles of three shots$/.test(name)))(
+it.each(LAYOUTS.filter(({ name }) => /^Stout piles|^Piles (of three shots|in a circle)$/.test(name)))(
   'needs no unit for millimetres: $name',
   ({ shoot }) => {
-    const points = scaled(shoot(1), 1000);
-    expect(faultOf(points, find(points, { decimalStep: 1 }))).toBeNull();
+    // Two piles are too few to show their size.
+    for (const points of times(20, (seed) => scaled(shoot(seed), 1000)).filter(({ length }) => length > 6))
+      expect(faultOf(points, find(points, { decimalStep: 1 }))).toBeNull();
   },
 );
 

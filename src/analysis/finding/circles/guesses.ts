@@ -1,5 +1,5 @@
-import type { Cloud } from '../../../math/cloud';
-import { distancesFrom, type Hoop } from '../../../math/hoop';
+import { pick, type Cloud } from '../../../math/cloud';
+import type { Hoop } from '../../../math/hoop';
 import { ascendingOrder } from '../../../math/order';
 import { seededRandom } from '../../../math/random';
 import { UP, type Vec } from '../../../math/vector';
@@ -54,25 +54,32 @@ function hoopThrough({ x, y, z }: Cloud, triple: Triple, view: View): Hoop | nul
 }
 
 /** Points count more the closer they lie. A bunch counts once, or any circle through a plumb line of shots would win. */
-function scoreOf(
-  { x, y, z }: Cloud,
-  sample: readonly number[],
-  { radius, view }: Hoop,
-  distances: Float64Array,
-): number {
-  const thickest = LIMITS.thickest * radius;
+function scoreOf({ x, y, z, count }: Cloud, { center, normal, radius, view }: Hoop): number {
+  const { x: cx, y: cy, z: cz } = center;
   const rise = view === 'plan' ? 0 : 1;
-  let score = 0;
-  for (let k = 0, last = -1, count = sample.length; k < count; k++) {
-    if (!(distances[k] < thickest)) continue;
-    const i = sample[k];
-    const step =
-      last < 0 ? Infinity : (x[i] - x[last]) ** 2 + (y[i] - y[last]) ** 2 + rise * (z[i] - z[last]) ** 2;
-    if (step < thickest * thickest) continue;
-    last = i;
-    score -= Math.log(CLOSEST + ((1 - CLOSEST) * distances[k]) / thickest);
+  const { x: nx, y: ny, z: nz } = normal;
+  const { log, sqrt } = Math;
+  const thickest = LIMITS.thickest * radius;
+  const least = (radius - thickest) * (radius - thickest);
+  const most = (radius + thickest) * (radius + thickest);
+  let odds = 1;
+  for (let i = 0, lastX = Infinity, lastY = 0, lastZ = 0; i < count; i++) {
+    const dx = x[i] - cx;
+    const dy = y[i] - cy;
+    const dz = rise * (z[i] - cz);
+    const square = dx * dx + dy * dy + dz * dz;
+    if (square > most || square < least) continue;
+    const along = dx * nx + dy * ny + dz * nz;
+    const radial = sqrt(square - along * along) - radius;
+    const off = sqrt(radial * radial + along * along) / thickest;
+    const step = (dx - lastX) * (dx - lastX) + (dy - lastY) * (dy - lastY) + (dz - lastZ) * (dz - lastZ);
+    if (!(off < 1) || step < thickest * thickest) continue;
+    lastX = dx;
+    lastY = dy;
+    lastZ = dz;
+    odds *= CLOSEST + (1 - CLOSEST) * off;
   }
-  return score;
+  return -log(odds);
 }
 
 /** The hoop through one of the triples that most of the sample lies closest to. */
@@ -83,12 +90,12 @@ function bestHoop(
   view: View,
 ): Hoop | null {
   let best: Hoop | null = null;
-  const distances = new Float64Array(sample.length);
+  const shots = pick(cloud, sample);
   let bestScore = 0;
   for (let t = 0; t < triples.length; t++) {
     const hoop = hoopThrough(cloud, triples[t], view);
     if (!hoop) continue;
-    const score = scoreOf(cloud, sample, hoop, distancesFrom(cloud, sample, hoop, distances));
+    const score = scoreOf(shots, hoop);
     if (score <= bestScore) continue;
     best = hoop;
     bestScore = score;

@@ -11,6 +11,7 @@ import {
   type Vec,
 } from '../../../math/vector';
 import { LIMITS } from '../limits';
+import type { Site } from '../points/site';
 import { depthOf, type Outline } from './outline';
 import { isThin, type Trace } from './trace';
 
@@ -51,8 +52,22 @@ function stepBetween(first: Outline, second: Outline): Step {
   return { first, second, axis, along, across: acrossOf(between, along), facing: side * cosine };
 }
 
+function areOnePile({ metre }: Site, { first: { radius }, second, along, across }: Step): boolean {
+  const { radii, metres } = LIMITS.pilesApart;
+  return (
+    across < Math.max(radii * radius, metres * metre) &&
+    Math.abs(along) < LIMITS.longMetres * metre &&
+    Math.abs(second.radius - radius) < LIMITS.alike * radius
+  );
+}
+
 /** Weak rings are taken for neighbours only where they are alike, and in space only where they are parallel. */
-export function inLine(first: Outline | null, second: Outline | null, areProven: boolean): Step | null {
+export function inLine(
+  site: Site,
+  first: Outline | null,
+  second: Outline | null,
+  areProven: boolean,
+): Step | null {
   if (!first || !second) return null;
   const small = Math.min(first.radius, second.radius);
   const large = Math.max(first.radius, second.radius);
@@ -68,7 +83,8 @@ export function inLine(first: Outline | null, second: Outline | null, areProven:
       ? step
       : null;
   if (first.view === 'plan') {
-    const isAbove = step.across <= Math.min(play + LIMITS.mostRake * run, small + large);
+    const isAbove =
+      step.across <= play + LIMITS.mostRake * run && (step.across <= small + large || areOnePile(site, step));
     return isAbove && (areProven || large - small <= 2 * play + MOST_TAPER * run) ? step : null;
   }
   const bend = areProven ? run / (SHARPEST_CURVE * small) : 0;
@@ -94,7 +110,7 @@ function onAxisOfEither(a: Trace, b: Trace): Step | null {
 }
 
 /** The step from one ring to another of the same object; null where they belong to different ones. */
-export function stepOf(a: Trace, b: Trace): Step | null {
+export function stepOf(site: Site, a: Trace, b: Trace): Step | null {
   const fewest = Math.min(a.outline.spots, b.outline.spots);
   const areProven = (a.isProven && b.isProven) || (areNamed(a, b) && fewest > 3);
   const weaker = a.isProven ? b.outline : a.outline;
@@ -107,8 +123,8 @@ export function stepOf(a: Trace, b: Trace): Step | null {
     depthOf(weaker) > weaker.radius / 2
   )
     return null;
-  const inPlan = (): Step | null => inLine(a.plan, b.plan, areProven);
-  const inSpace = (): Step | null => inLine(a.space, b.space, areProven);
+  const inPlan = (): Step | null => inLine(site, a.plan, b.plan, areProven);
+  const inSpace = (): Step | null => inLine(site, a.space, b.space, areProven);
   return a.outline.view === 'space' && b.outline.view === 'space'
     ? (inSpace() ?? inPlan() ?? onAxisOfEither(a, b))
     : (inPlan() ?? inSpace() ?? onAxisOfEither(a, b));

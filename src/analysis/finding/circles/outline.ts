@@ -1,9 +1,11 @@
-import { fitCircle, fitCircleIn, radialSigma } from '../../../fitting/fit-circle';
+import { taubin } from '../../../fitting/flat-circle';
+import { fitPlane } from '../../../fitting/plane';
 import { planeBasis } from '../../../math/circle';
-import { pick, type Cloud } from '../../../math/cloud';
-import { covarianceOf } from '../../../math/covariance';
+import { emptyCloud, type Cloud } from '../../../math/cloud';
+
 import { distancesFrom, type Hoop } from '../../../math/hoop';
-import { DEGREE, UP, type Vec } from '../../../math/vector';
+
+import { along, DEGREE, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
 import { sampleOf } from '../points/lists';
 import type { View } from '../points/point-tree';
@@ -55,35 +57,55 @@ function coverage(
   return { arcDeg, filledDeg, spots };
 }
 
-/** Null where the shots show too little of a circle. */
+/** Where the shots are laid flat. */
+const SHEET = emptyCloud(MOST_FITTED);
+
+/** Null where the shots show too little of a circle. It runs for every guess, so it works out no statistics. */
 export function outlineOf(site: Cloud, indexes: readonly number[], view: View): Outline | null {
-  if (indexes.length < 3) return null;
-  const cloud = pick(site, sampleOf(indexes, MOST_FITTED));
-  const fit =
-    view === 'plan'
-      ? fitCircleIn(cloud, covarianceOf(cloud).centroid, LEVEL, { plane: 'level' })
-      : fitCircle(cloud, { plane: 'free' });
-  if (!fit) return null;
-  const { x, y, z, count } = cloud;
-  const { center, normal, radius, centroid, u, v } = fit;
-  const angles = new Float64Array(count);
+  const sample = sampleOf(indexes, MOST_FITTED);
+  const count = sample.length;
+  if (count < 3) return null;
+  const { x, y, z } = SHEET;
+  for (let k = 0; k < count; k++) {
+    const i = sample[k];
+    x[k] = site.x[i];
+    y[k] = site.y[i];
+    z[k] = site.z[i];
+  }
+  const { centroid, normal } = fitPlane({ x, y, z, count }, view === 'plan' ? 'level' : 'free');
+  const { u, v } = view === 'plan' ? LEVEL : planeBasis(normal);
   let from = 0;
   let to = 0;
-  for (let i = 0; i < count; i++) {
-    const dx = x[i] - center.x;
-    const dy = y[i] - center.y;
-    const dz = z[i] - center.z;
-    const along = dx * normal.x + dy * normal.y + dz * normal.z;
-    if (along < from) from = along;
-    if (along > to) to = along;
-    angles[i] = Math.atan2(dx * v.x + dy * v.y + dz * v.z, dx * u.x + dy * u.y + dz * u.z) / DEGREE;
+  for (let k = 0; k < count; k++) {
+    const dx = x[k] - centroid.x;
+    const dy = y[k] - centroid.y;
+    const dz = z[k] - centroid.z;
+    const height = dx * normal.x + dy * normal.y + dz * normal.z;
+    if (height < from) from = height;
+    if (height > to) to = height;
+    x[k] = dx * u.x + dy * u.y + dz * u.z;
+    y[k] = dx * v.x + dy * v.y + dz * v.z;
   }
-  const scatter = radialSigma(fit);
+  const circle = taubin({ u: x, v: y, count })?.circle;
+  if (!circle) return null;
+  const { radius } = circle;
+  const { atan2, sqrt } = Math;
+  const angles = new Float64Array(count);
+  let squares = 0;
+  for (let k = 0; k < count; k++) {
+    const du = x[k] - circle.u;
+    const dv = y[k] - circle.v;
+    const miss = sqrt(du * du + dv * dv) - radius;
+    squares += miss * miss;
+    angles[k] = atan2(dv, du) / DEGREE;
+  }
+  const scatter = count > 3 ? sqrt(squares / (count - 3)) : 0;
   const { arcDeg, filledDeg, spots } = coverage(
     angles.sort(),
     Math.min(scatter / radius, LIMITS.onWall) / DEGREE,
   );
   if (!(arcDeg >= LIMITS.leastArcDeg && spots >= 3)) return null;
+  const center = along(along(centroid, u, circle.u), v, circle.v);
   return { view, center, normal, radius, centroid, scatter, from, to, arcDeg, filledDeg, spots };
 }
 

@@ -33,14 +33,12 @@ export function isTooRough({ arcDeg, filledDeg, scatter, radius }: Outline): boo
   return scatter > (isFilled ? 2 * LIMITS.roundScatter : LIMITS.roundScatter / 8) * radius;
 }
 
+export const showsItsCurve = ({ arcDeg, filledDeg }: Outline): boolean =>
+  arcDeg >= LIMITS.leastLoneArcDeg && filledDeg >= FILLED.leastDeg;
+
 /** Whether a circle that was searched for shows enough of itself to be an object with no neighbour. */
-export function canStandAlone(site: Site, outline: Outline): boolean {
-  const { spots, arcDeg, filledDeg } = outline;
-  return (
-    spots >= LIMITS.provingSpots &&
-    arcDeg >= LIMITS.leastLoneArcDeg &&
-    filledDeg >= FILLED.leastDeg &&
-    !isTooRough(outline) &&
-    looksBuilt(site, outline)
-  );
-}
+export const canStandAlone = (site: Site, outline: Outline): boolean =>
+  outline.spots >= LIMITS.provingSpots &&
+  showsItsCurve(outline) &&
+  !isTooRough(outline) &&
+  looksBuilt(site, outline);

@@ -82,11 +82,11 @@ function separationAlong(site: Site, a: Trace, b: Trace, step: Step | null): num
 }
 
 /** The evidence that two neighbours are two rings; 0 for sectors of one ring, or slices of an evenly shot wall. */
-export function separationOf(site: Site, a: Trace, b: Trace, step = stepOf(a, b)): number {
+export function separationOf(site: Site, a: Trace, b: Trace, step = stepOf(site, a, b)): number {
   const evidence = separationAlong(site, a, b, step);
   if (evidence >= LIMITS.gapProof || step?.first.view !== 'plan' || !areNamed(a, b)) return evidence;
   // A few shots on a tilted ring also look round from above, where they overlap the next ring's.
-  return Math.max(evidence, separationAlong(site, a, b, inLine(a.space, b.space, false)));
+  return Math.max(evidence, separationAlong(site, a, b, inLine(site, a.space, b.space, false)));
 }
 
 /** Whether gaps so clear would seldom be left by chance, all taken together. Each shot in them counts against that. */

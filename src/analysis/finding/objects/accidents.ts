@@ -2,7 +2,7 @@ import { indexesWhere } from '../../../math/cloud';
 import { mapInSteps, type Steps } from '../../../math/steps';
 import { distance, type Vec } from '../../../math/vector';
 import type { Outline } from '../circles/outline';
-import { sizeOf, type Rings } from '../circles/trace';
+import { isThin, sizeOf, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { sampleOf } from '../points/lists';
 import { treeOf } from '../points/point-tree';
@@ -13,6 +13,40 @@ import { isPileSized, radiusOf } from './piles';
 
 const SAMPLE = { ofRing: 12, ofStrays: 100 };
 const RINGS_ABOUT = 8;
+/** A shot of a wall lies within this many times its scatter. */
+const SCATTERS = 5;
+/** In radii of a silo, from its centre. */
+const BORROWERS_REACH = 3.5;
+
+/** It is no part of the wall's own ring, nor a pile whose middle the wall runs through. */
+function standsBeside(wall: Outline, { center, radius }: Outline): boolean {
+  const apart = Math.hypot(center.x - wall.center.x, center.y - wall.center.y);
+  return apart > LIMITS.alike * wall.radius && Math.abs(apart - wall.radius) > LIMITS.thickest * radius;
+}
+
+/** Silos that are shot at the same bearings also make perfect circles between them, of a few shots from each. */
+export function withoutBorrowers(site: Site, traces: readonly Trace[]): readonly Trace[] {
+  const centers = treeOf(traces.map(({ outline }) => outline.center));
+  const wallsAbout = new Map<Trace, Outline[]>();
+  for (const { plan, isProven } of traces) {
+    if (!plan || !isProven || !isThin(plan)) continue;
+    for (const k of centers.within(plan.center, BORROWERS_REACH * plan.radius, 'space')) {
+      const other = traces[k];
+      if (other.name === null && standsBeside(plan, other.outline))
+        wallsAbout.set(other, [...(wallsAbout.get(other) ?? []), plan]);
+    }
+  }
+  return traces.filter((trace) => {
+    const walls = wallsAbout.get(trace);
+    if (!walls) return true;
+    const isOn = (wall: Outline, i: number): boolean =>
+      offWall(wall, pointAt(site, i)).distance <=
+      Math.min(SCATTERS * (wall.scatter + site.decimalStep), LIMITS.thickest * trace.outline.radius);
+    const sample = sampleOf(trace.members, SAMPLE.ofRing);
+    const borrowed = sample.filter((i) => walls.some((wall) => isOn(wall, i))).length;
+    return sample.length - borrowed >= 3;
+  });
+}
 
 /** Leaves out the circles that are made of the shots of something else. */
 export function* withoutAccidents(site: Site, objects: readonly Rings[]): Steps<Rings[]> {

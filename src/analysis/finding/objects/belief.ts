@@ -1,5 +1,5 @@
 import type { Steps } from '../../../math/steps';
-import { evidenceOf, isTight } from '../circles/proof';
+import { evidenceOf, isTight, showsItsCurve } from '../circles/proof';
 import { sizeOf, type Rings } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { sortedBy } from '../points/lists';
@@ -33,7 +33,7 @@ export function* believed(site: Site, objects: readonly Rings[]): Steps<Rings[]>
     const isCommon = families[i].weight >= 2 * LIMITS.familyProof;
     const isOutsize = outline.radius >= LIMITS.radiusRatio * radiusOf(bySize[Math.max(0, i - 1)]);
     if (piles?.has(rings) && !isCalledControl(name)) return true;
-    if (outline.arcDeg < LIMITS.leastLoneArcDeg) return name !== null && (isProven || isCommon);
+    if (!showsItsCurve(outline)) return name !== null && (isProven || isCommon);
     if (isProven) return true;
     if (isCalledControl(name) || (piles && isPileSized(site, rings[0]))) return false;
     if (name !== null) return hasItsLike || (isTight(outline) && !isOutsize);

@@ -33,21 +33,23 @@ interface Link {
 const NEIGHBOURS = 6;
 const TRACES_A_STEP = 50;
 
-function* linksAmong(
+/** From each of `some` to those that are in line with it among its nearest `others`, the shortest first. */
+function* linksFrom(
+  site: Site,
   traces: readonly Trace[],
   some: readonly number[],
-  neighbours: number,
-  view: View,
+  { others = some, neighbours, view }: { others?: readonly number[]; neighbours: number; view: View },
 ): Steps<Link[]> {
+  if (some.length === 0) return [];
   const centers = traces.map(({ outline }) => outline.center);
-  const tree = pointTree(cloudOf(centers), some);
+  const tree = pointTree(cloudOf(centers), others);
   const links: Link[] = [];
   const nearest: number[][] = [];
   const linkUp = (from: number): void => {
     nearest[from] = tree.nearest(centers[from], neighbours + 1, view);
     nearest[from].forEach((to) => {
       if (nearest[to]?.includes(from)) return;
-      const step = stepOf(traces[from], traces[to]) ?? overlapOf(traces[from], traces[to]);
+      const step = stepOf(site, traces[from], traces[to]) ?? overlapOf(traces[from], traces[to]);
       if (step) links.push({ from, to, step, length: distance(centers[from], centers[to]) });
     });
   };
@@ -94,13 +96,18 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
   };
 
   const all = allIndexes(traces.length);
-  yield* mapInSteps(yield* linksAmong(traces, all, NEIGHBOURS, 'space'), take, TRACES_A_STEP);
+  const isSmall = traces.map((trace) => isPileSized(site, trace));
+  // A pile's other level may be farther off than the piles round it, but not in plan.
+  const small = all.filter((i) => isSmall[i]);
+  const overhead = yield* linksFrom(site, traces, small, { neighbours: 1, view: 'plan' });
+  const levels = new Set(overhead.flatMap(({ from, to }) => [from, to]));
+  const rings = all.filter((i) => !isSmall[i] || levels.has(i));
+  const near = yield* linksFrom(site, traces, rings, { others: all, neighbours: NEIGHBOURS, view: 'space' });
+  yield* mapInSteps([...near, ...overhead], take, TRACES_A_STEP);
   // Across a long gap, or among piles, the next ring is not one of the nearest.
-  const ends = all.filter((i) => linksOf[i].length < 2 && !isPileSized(site, traces[i]));
-  yield* mapInSteps(yield* linksAmong(traces, ends, 2 * NEIGHBOURS, 'space'), take, TRACES_A_STEP);
-  // A pile's other level may be farther off than the piles round it.
-  const lone = all.filter((i) => linksOf[i].length === 0 && isPileSized(site, traces[i]));
-  yield* mapInSteps(yield* linksAmong(traces, lone, 1, 'plan'), take, TRACES_A_STEP);
+  const ends = all.filter((i) => linksOf[i].length < 2 && !isSmall[i]);
+  const far = yield* linksFrom(site, traces, ends, { neighbours: 2 * NEIGHBOURS, view: 'space' });
+  yield* mapInSteps(far, take, TRACES_A_STEP);
 
   const jointsOf = groupedBy(joints, ({ at }) => rootOf(at));
   return Array.from(groupedBy(all, rootOf).values(), (group) => {

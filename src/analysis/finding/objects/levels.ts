@@ -34,7 +34,7 @@ export function levelsOf(site: Site, shots: readonly number[], areApart = arePro
     if (site.z[next[0]] - top < leastGap || groups.some(({ length }) => length < 3)) continue;
     const levels = groups.flatMap((group) => traceInPlan(site, group) ?? []);
     const standsOnLast = (level: Trace, k: number): boolean =>
-      stepOf(levels[k], level)?.first.view === 'plan' && areApart(site, levels[k], level);
+      stepOf(site, levels[k], level)?.first.view === 'plan' && areApart(site, levels[k], level);
     if (levels.length === groups.length && levels.slice(1).every(standsOnLast)) return levels;
   }
   return null;

@@ -61,12 +61,12 @@ function runAmong(site: Site, traces: readonly Trace[]): Run | null {
   const isBlunders = (trace: Trace, k: number): boolean =>
     trace.outline.spots === 3 &&
     [traces[k - 1], traces[k + 1]].some(
-      (ring) => ring?.isProven && stepOf(ring, trace) && separationOf(site, ring, trace) === 0,
+      (ring) => ring?.isProven && stepOf(site, ring, trace) && separationOf(site, ring, trace) === 0,
     );
   for (const trace of traces.filter((each, k) => !isBlunders(each, k))) {
     const isTaken = runs.some((run) => {
       const last = run.traces[run.traces.length - 1];
-      const step = stepOf(last, trace);
+      const step = stepOf(site, last, trace);
       if (!step) return false;
       run.separations.push(separationOf(site, last, trace, step));
       run.traces.push(trace);
@@ -125,6 +125,10 @@ export function* stackAlong(site: Site, indexes: readonly number[], direction: V
   return null;
 }
 
+/** Of two ways to group the same shots, the one with the fewer and rounder rings has more of this. */
+export const redundancyOf = (traces: readonly Trace[]): number =>
+  sizeOf(traces.filter(({ outline }) => !isTooRough(outline))) - 2 * traces.length;
+
 /** How far the shots of each ring lie apart in the file, in all. */
 const spreadInFile = ({ rows }: Site, traces: readonly Trace[]): number =>
   traces.reduce((sum, { members }) => {
@@ -147,11 +151,10 @@ export function* bestStack(
     if (stack) stacks.push(stack);
     yield;
   }
-  const redundancy = (stack: Trace[]): number =>
-    sizeOf(stack.filter(({ outline }) => !isTooRough(outline))) - 2 * stack.length;
+
   return (
     stacks.sort(
-      (a, b) => redundancy(b) - redundancy(a) || spreadInFile(site, a) - spreadInFile(site, b),
+      (a, b) => redundancyOf(b) - redundancyOf(a) || spreadInFile(site, a) - spreadInFile(site, b),
     )[0] ?? []
   );
 }

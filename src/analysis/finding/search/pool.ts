@@ -16,8 +16,6 @@ export interface Pool extends PointTree {
 
 /** A wall is fitted again while that takes in this many times the shots. */
 const GROWTH = 1.04;
-/** With the shots that wander off it, a ring has up to this many times its own. More may be a second ring. */
-const WITH_WANDERERS = 1.7;
 
 export function poolOf(site: Site, some: readonly number[], taken: Pool['taken']): Pool {
   const indexes = some.filter((i) => taken[i] === 0);
@@ -47,7 +45,7 @@ function widened(site: Site, among: readonly number[], part: Settled): Settled {
   return outline ? { ...part, members, outline } : part;
 }
 
-/** Settles a rough hoop among the free points, and adds those too close to it, or too few, to be another ring. */
+/** Settles a rough hoop among the free points, and adds those too close to it to be another ring. */
 export function settleIn(pool: Pool, rough: Hoop): Settled | null {
   const { site } = pool;
   let among = surroundingsOf(pool, rough);
@@ -59,10 +57,6 @@ export function settleIn(pool: Pool, rough: Hoop): Settled | null {
   if (!settled) return null;
   const { outline, evidence, thickness } = settled;
   const reach = Math.max(1.5 * thickness, sameRingReach(site, outline.radius));
-  if (outline.view === 'plan')
-    return widened(site, among, { ...settled, members: nearTo(site, among, outline, reach) });
-  const wide = nearTo(site, among, outline, Math.max(reach, LIMITS.thickest * outline.radius));
-  const members =
-    wide.length < WITH_WANDERERS * settled.members.length ? wide : nearTo(site, wide, outline, reach);
-  return { members, outline, evidence, thickness };
+  const whole = { members: nearTo(site, among, outline, reach), outline, evidence, thickness };
+  return outline.view === 'plan' ? widened(site, among, whole) : whole;
 }

@@ -9,7 +9,7 @@ import { sampleOf } from '../points/lists';
 import type { Site } from '../points/site';
 import { clusterAt, spoiltPile } from './clusters';
 import { acrossAxes, byDraws, byNeighbours, sectionOf, type Finder } from './finders';
-import { bestStack, principalAxes } from './gaps';
+import { bestStack, principalAxes, redundancyOf } from './gaps';
 import { poolOf, setTaken, surroundingsOf, type Pool } from './pool';
 
 /** What has been found so far, and what is left. */
@@ -99,7 +99,12 @@ function* sweepForSections(hunt: Hunt): Steps<void> {
 }
 
 /** Tries points in turn for an object through them, small objects first: a ring of piles is a circle too. */
-function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]): Steps<Trace[]> {
+function* peel(
+  site: Site,
+  indexes: readonly number[],
+  known: readonly Trace[],
+  pilesFirst = true,
+): Steps<Trace[]> {
   let hunt = huntAmong(site, indexes, [...known]);
   const pileRadius = (): number | null =>
     pileRadiusOf(
@@ -109,7 +114,7 @@ function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]):
   yield;
   yield* sweep(hunt, clusterAt, PATIENCE.long);
   // Clusters that prove not to be piles may be parts of something larger.
-  const hasPiles = pileRadius() !== null;
+  const hasPiles = pilesFirst && pileRadius() !== null;
   const kept = hunt.found.filter(
     (trace, k) => k < known.length || trace.isProven || (hasPiles && isPileSized(site, trace)),
   );
@@ -128,17 +133,17 @@ function* peel(site: Site, indexes: readonly number[], known: readonly Trace[]):
   yield* sweep(hunt, clusterAt, PATIENCE.clusters);
   const radius = pileRadius();
   if (radius !== null) yield* sweep(hunt, spoiltPile(radius, hunt.found), PATIENCE.clusters);
-  return hunt.found.slice(known.length);
+  const found = hunt.found.slice(known.length);
+  // Where silos all but touch, the shots beside each gap pass for a pile, and the others then make nothing.
+  const instead = hasPiles && 4 * hunt.free > indexes.length ? yield* peel(site, indexes, known, false) : [];
+  return sizeOf(instead) > sizeOf(found) + hunt.free / 2 ? instead : found;
 }
 
-/** Piles at two levels make a stack too: a cap of them makes two rough rings, and a row a string of rectangles. */
-function makeUp(site: Site, parts: readonly Trace[], stack: readonly Trace[]): boolean {
+/** Piles or silos at two levels make a stack too: a cap makes two rough rings, and a row a string of rectangles. */
+function makeUp(parts: readonly Trace[], stack: readonly Trace[]): boolean {
   if (spotsOf(parts) > 2 * spotsOf(stack)) return true;
-  const piles = parts.filter((part) => isPileSized(site, part));
-  const gain = sizeOf(piles) - sizeOf(stack);
-  return (
-    stack.every(({ plan }) => !plan) && (gain > 0 || (gain === 0 && piles.every(({ isProven }) => isProven)))
-  );
+  const standing = parts.filter(({ plan }) => plan);
+  return stack.every(({ plan }) => !plan) && redundancyOf(standing) > redundancyOf(stack);
 }
 
 /** The rings and shells that geometry alone shows among some points, beside those that are `known`. */
@@ -153,7 +158,7 @@ export function* searchAmong(
     const stack = yield* byGaps();
     const isWeak = stack.some((ring) => !ring.isProven || isBunched(ring));
     const parts = isWeak ? yield* peel(site, indexes, known) : [];
-    if (isWeak && makeUp(site, parts, stack)) return parts;
+    if (isWeak && makeUp(parts, stack)) return parts;
     return [...stack, ...(yield* peel(site, indexes, [...known, ...stack]))];
   }
   const traces = yield* peel(site, indexes, known);
