@@ -7,6 +7,7 @@ import { hasCurrentResult, inputHash } from '../project/staleness';
 import { evaluateInSteps } from './evaluate';
 import type { ObjectResult, RingResult } from './evaluation';
 import { faceOneWay } from './face-one-way';
+import { areSame } from './fit-object';
 import { regroup } from './regroup/regroup';
 import { endsOf } from './set-out';
 import { wholeOf } from './subject';
@@ -33,11 +34,13 @@ function withSide<Sided extends Ring>(ring: Sided, result: RingResult | null): S
 
 /** Stores what the first sound fit chose freely, so that a refit cannot move the points to set out. */
 function anchored({ object, rings, shell }: ObjectResult): SurveyObject {
+  const sided = object.rings.map((ring, i) => withSide(ring, rings[i]));
+  if (!object.shell && areSame(sided, object.rings)) return object;
   const fit = soundFit(shell);
   const [first, last] = shell && fit ? endsOf(fit).map((end) => shell.points[end].id) : [];
   return {
     ...object,
-    rings: object.rings.map((ring, i) => withSide(ring, rings[i])),
+    rings: sided,
     shell: object.shell && {
       ...withSide(object.shell, shell),
       ends: object.shell.ends ?? (fit && [first, last]),

@@ -1,4 +1,5 @@
 import type { Fit, Suspect } from '../fitting/fit';
+import { indexesWhere } from '../math/cloud';
 import { memoize } from '../math/memoize';
 import { along, length, sideways, subtract, type Vec } from '../math/vector';
 import type { Course, Design, Ring } from '../project/objects';
@@ -63,6 +64,12 @@ function radialDeviations(
   });
 }
 
+function merged(first: readonly number[], second: readonly number[], count: number): number[] {
+  const isIn = new Uint8Array(count);
+  for (const indexes of [first, second]) for (let k = 0; k < indexes.length; k++) isIn[indexes[k]] = 1;
+  return indexesWhere(isIn, 1);
+}
+
 function largestAmong(values: Float64Array, indexes: readonly number[]): number {
   let [least, most] = [0, 0];
   for (let k = 0; k < indexes.length; k++) {
@@ -99,7 +106,7 @@ export function compareWithDesign(
   );
   const { outOfPlane } = fit.residuals;
   const near = fit.setAside.filter(({ isFar }) => !isFar).map(({ index }) => index);
-  const judged = near.length > 0 ? [...fit.used, ...near].sort((a, b) => a - b) : fit.used;
+  const judged = near.length > 0 ? merged(fit.used, near, points.length) : fit.used;
   // A surface has no plane to leave, and no one centre on the axis.
   const [planeTolerance, line] = fit.shape === 'circle' ? [design.planeTolerance, design.axis] : [null, null];
   const axis = line && placesOn(line)(fit);

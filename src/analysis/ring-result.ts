@@ -59,6 +59,35 @@ const doubtsOf = memoize(
 );
 const lastResults = new WeakMap<Fit, FittedRing>();
 
+type Lazy = 'setOut' | 'form' | 'edge' | 'settlement' | 'boltPattern' | 'marks' | 'isOutside';
+
+/** Every result inherits these, since a thousand results with getters of their own are slow to make. */
+const WHEN_READ: Pick<FittedRing, Lazy> & ThisType<FittedRing> = {
+  get setOut() {
+    return setOuts(this);
+  },
+  get form() {
+    return forms(this.fit)(this.points);
+  },
+  get edge() {
+    const edge = edges.get(this.fit) ?? profileOfRing(this.fit, this.points, this.metre);
+    edges.set(this.fit, edge);
+    return edge;
+  },
+  get settlement() {
+    return KINDS[this.object.kind].canSettle ? settlements(this) : null;
+  },
+  get boltPattern() {
+    return boltPatterns(this);
+  },
+  get marks() {
+    return tradeMarks(this);
+  },
+  get isOutside() {
+    return this.design.isOutside || Object.values(this.marks).includes('outside');
+  },
+};
+
 export function ringResult(
   object: SurveyObject,
   ring: Ring | Shell,
@@ -76,7 +105,7 @@ export function ringResult(
     last.ring.courses === ring.courses &&
     last.ring.designRadius === ring.designRadius &&
     last.ring.designCenter === ring.designCenter;
-  const result: FittedRing = {
+  const own: Omit<FittedRing, Lazy> = {
     ok: true,
     ring,
     object,
@@ -89,30 +118,8 @@ export function ringResult(
       : compareWithDesign(fit, points, ring, object.design, courseBounds(object.kind, ring, fit)),
     isLowest,
     metre,
-    get setOut() {
-      return setOuts(result);
-    },
-    get form() {
-      return forms(fit)(points);
-    },
-    get edge() {
-      const edge = edges.get(fit) ?? profileOfRing(fit, points, metre);
-      edges.set(fit, edge);
-      return edge;
-    },
-    get settlement() {
-      return KINDS[object.kind].canSettle ? settlements(result) : null;
-    },
-    get boltPattern() {
-      return boltPatterns(result);
-    },
-    get marks() {
-      return tradeMarks(result);
-    },
-    get isOutside() {
-      return result.design.isOutside || Object.values(result.marks).includes('outside');
-    },
   };
+  const result: FittedRing = Object.setPrototypeOf(own, WHEN_READ);
   lastResults.set(fit, result);
   return result;
 }

@@ -5,7 +5,8 @@ import { swapPlan } from '../project/convert';
 import type { ScheduledPile } from '../project/project';
 import { markOf, type ToleranceMark } from './design-comparison';
 import type { ObjectResult } from './evaluation';
-import { groupedBy } from './finding/points/lists';
+import { groupedBy, sampleOf } from './finding/points/lists';
+import { treeOf } from './finding/points/point-tree';
 
 /** As built less design, in plan. */
 export interface Placement {
@@ -34,6 +35,7 @@ export interface ScheduleMatch {
 const REACH = { metres: 1, radii: 4 };
 /** A second row is a rival while it is less than this many times as far. */
 const RIVAL = 2;
+const TRIED_SWAPPED = 100;
 
 /** Deeper than the basements that piles are cut off in. */
 const FARTHEST_CUT_OFF_METRES = 20;
@@ -45,25 +47,13 @@ const indexOf = memoize((piles: readonly ScheduledPile[]) => {
   return {
     byName: groupedBy(allIndexes(piles.length), (row) => keyOf(piles[row].name)),
     cutOffRange: [...cutOffs.slice(0, 1), ...cutOffs.slice(-1)],
-    westFirst: allIndexes(piles.length).sort((a, b) => piles[a].x - piles[b].x),
+    places: treeOf(piles.map(({ x, y }) => ({ x, y, z: 0 }))),
+    claims: new WeakMap<Built, Claim>(),
   };
 });
 
-function rowsNear(piles: readonly ScheduledPile[], { x, y }: Vec, reach: number): number[] {
-  const { westFirst } = indexOf(piles);
-  let first = 0;
-  for (let end = westFirst.length; first < end;) {
-    const middle = (first + end) >> 1;
-    if (piles[westFirst[middle]].x < x - reach) first = middle + 1;
-    else end = middle;
-  }
-  const rows: number[] = [];
-  for (let k = first; k < westFirst.length && piles[westFirst[k]].x <= x + reach; k++) {
-    const pile = piles[westFirst[k]];
-    if ((pile.x - x) ** 2 + (pile.y - y) ** 2 <= reach * reach) rows.push(westFirst[k]);
-  }
-  return rows;
-}
+const rowsNear = (piles: readonly ScheduledPile[], center: Vec, reach: number): number[] =>
+  indexOf(piles).places.within(center, reach, 'plan');
 
 type Built = ObjectResult & { readonly outline: NonNullable<ObjectResult['outline']> };
 
@@ -145,12 +135,15 @@ export function matchSchedule(
   metre: number,
 ): { objects: readonly ObjectResult[]; schedule: ScheduleMatch } {
   const all = objects.filter(isBuilt);
+  const sample = sampleOf(all, TRIED_SWAPPED);
   const standingOnARow = (place: (center: Vec) => Vec): number =>
-    all.filter(({ outline }) => rowsNear(piles, place(outline.center), outline.radius).length > 0).length;
-  if (standingOnARow(swapPlan) > Math.max(2 * standingOnARow((center) => center), all.length / 3))
+    sample.filter(({ outline }) => rowsNear(piles, place(outline.center), outline.radius).length > 0).length;
+  if (standingOnARow(swapPlan) > Math.max(2 * standingOnARow((center) => center), sample.length / 3))
     return { objects, schedule: { isSwapped: true, questions: new Map(), notSurveyed: [] } };
 
-  const claims = all.map((built) => claimOf(built, piles, metre));
+  const known = indexOf(piles).claims;
+  const claims = all.map((built) => known.get(built) ?? claimOf(built, piles, metre));
+  for (const claim of claims) known.set(claim.built, claim);
   const taken = new Set<number>();
   const placed = new Map<ObjectResult, ObjectResult>();
   const questions = new Map<number, readonly number[]>();

@@ -1,4 +1,5 @@
 import type { FitOptions, Shape } from '../fitting/fit';
+import { memoize } from '../math/memoize';
 import type { Kind } from './kinds';
 import {
   createRing,
@@ -46,8 +47,11 @@ export const changeFitOptions = (project: Project, scope: Scope, change: Partial
     return { fitOptions, rings: isChosenAnew ? rings.map((ring) => ({ ...ring, plane: null })) : rings };
   });
 
-export const changeDesign = (project: Project, scope: Scope, change: Partial<Design>): Project =>
-  editObjects(project, scope, ({ design }) => ({ design: { ...design, ...change } }));
+/** Objects that share their design values go on sharing them, so that a thousand piles are described and stored once. */
+export function changeDesign(project: Project, scope: Scope, change: Partial<Design>): Project {
+  const changed = memoize((design: Design) => ({ ...design, ...change }));
+  return editObjects(project, scope, ({ design }) => ({ design: changed(design) }));
+}
 
 export const chooseKind = (project: Project, scope: Scope, kind: Kind): Project =>
   editObjects(project, scope, () => ({ kind, isKindChosen: true }));

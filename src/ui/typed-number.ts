@@ -21,8 +21,9 @@ interface Judgement {
 function asThousands(typed: string): number | null {
   const text = typed.normalize('NFKC').trim();
   const mark = twoWayMark(text);
+  if (!mark) return null;
   const decimalMark = (1.5).toLocaleString().includes(',') ? ',' : '.';
-  return mark && mark !== decimalMark ? parseTypedNumber(text.replace(mark, '')) : null;
+  return mark !== decimalMark ? parseTypedNumber(text.replace(mark, '')) : null;
 }
 
 export function judgeTyped(

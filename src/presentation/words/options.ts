@@ -157,28 +157,32 @@ export function adjusterValues(
   { project, objects, rings }: Subject,
   format: Format,
 ): Record<'kind' | 'target' | 'design', string> {
-  const ofAll = (describe: (object: SurveyObject) => string): string => {
-    const values = new Set(objects.map(({ object }) => describe(object)));
+  const ofAll = <Key extends keyof SurveyObject>(
+    key: Key,
+    describe: (value: SurveyObject[Key]) => string,
+  ): string => {
+    const values = new Set(Array.from(new Set(objects.map(({ object }) => object[key])), describe));
     return values.size > 1 ? 'Varies' : [...values][0] || DESIGN.none;
   };
   const hasOwnOffsets = rings.some(({ points }) =>
     points.some((point) => point.radialOffset || point.normalOffset),
   );
   const hasOwnDesign = rings.some(({ ring }) => ring.designRadius !== null || ring.designCenter);
+  const hasCourses = rings.some(({ ring }) => ring.radialTolerance ?? ring.courses);
   return {
-    kind: ofAll(({ kind }) => capitalised(KINDS[kind].words.noun)),
+    kind: ofAll('kind', (kind) => capitalised(KINDS[kind].words.noun)),
     target: hasOwnOffsets
       ? 'By point'
-      : ofAll(({ fitOptions }) =>
+      : ofAll('fitOptions', (fitOptions) =>
           present([fitOptions.radialOffset, fitOptions.normalOffset]).map(format.signedSmall).join(', '),
         ),
-    design: ofAll(({ design: { radius, axis, axisStatesOrder: _, ...tolerances } }) => {
+    design: ofAll('design', ({ radius, axis, axisStatesOrder: _, ...tolerances }) => {
       const given = present([
         project.schedule && 'Schedule',
         axis && 'Axis',
         hasOwnDesign && 'Circle',
         radius !== null && `R ${format.number(radius)}`,
-        rings.some(({ ring }) => ring.radialTolerance ?? ring.courses) && 'Courses',
+        hasCourses && 'Courses',
       ]);
       return given[0] ?? (Object.values(tolerances).some(Boolean) ? 'Tolerance' : '');
     }),
