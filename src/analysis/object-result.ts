@@ -17,7 +17,13 @@ import { plumbnessOf } from './tank-wall/plumbness';
 import { wallOf, type Wall } from './tank-wall/wall';
 
 const RINGS_A_STEP = 50;
-const VERDICTS_WORST_FIRST = ['notOneCircle', 'wallOrRing', 'checkPoints', 'wideScatter'] as const;
+const VERDICTS_WORST_FIRST = [
+  'notOneCircle',
+  'wallOrRing',
+  'checkPoints',
+  'setUpsDisagree',
+  'wideScatter',
+] as const;
 
 const verdictOf = (result: RingResult): ObjectResult['verdict'] =>
   result.ok ? result.fit.verdict : result.failure;

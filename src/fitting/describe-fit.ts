@@ -1,5 +1,5 @@
 import { pick, type Cloud } from '../math/cloud';
-import type { Steps } from '../math/steps';
+import { BATCH, type Steps } from '../math/steps';
 import { cross, length, subtract } from '../math/vector';
 import { circleFor } from './adjust';
 import { answerOf, type Answer } from './answer';
@@ -75,7 +75,7 @@ export function* describeFit(solution: Solution, answer = answerTo(solution)): S
   const unheld = solution.sound === solution.unheld ? sound : answerOf(solution.unheld);
   const isOneShape = !isNotOneShape(solution);
   const lean = isOneShape ? wallLeanOf(solution.sound) : null;
-  if (answer.weighing) yield;
+  if (cloud.count > BATCH) yield;
   const placement = residualsFrom(answer, cloud);
   const arcDeg = arcCovered(placement, used);
   const { inward, outward, extent, rmse } = summaryOf(placement, used);

@@ -1,7 +1,7 @@
 import { orient } from './basis';
 import type { Circle, Frame } from '../math/circle';
 import type { Cloud } from '../math/cloud';
-import { linearise, refine, taubin, type FlatPoints, type Spread } from './flat-circle';
+import { linearise, refine, taubin, type Cubes, type FlatPoints, type Spread } from './flat-circle';
 import { invert, type Matrix } from '../math/linear-solve';
 import { fitPlane } from './plane';
 import type { FitMethod, PlaneKind, Residuals } from './fit';
@@ -28,6 +28,7 @@ export interface CircleFit extends Circle {
   /** The normal matrix of [cos θ, sin θ, 1, …], and its inverse, which an all but straight arc lacks. */
   readonly normalMatrix: Matrix;
   readonly cofactors: Matrix | null;
+  readonly cubes?: Cubes;
 }
 
 const flatScratch = scratch((count) => ({ u: new Float64Array(count), v: new Float64Array(count) }));
@@ -38,8 +39,9 @@ export function fitCircle(cloud: Cloud, model: CircleModel): CircleFit | null {
   return fitCircleIn(cloud, centroid, orient(normal, model.side ?? null), model);
 }
 
-/** Fills in each point's place in the plane, and returns the sum of the squared distances from it. */
-function flatten({ x, y, z, count }: Cloud, origin: Vec, frame: Frame, { u, v }: FlatPoints): number {
+/** Each point's place in the plane, and the sum of the squared distances from it. */
+function flatten({ x, y, z, count }: Cloud, origin: Vec, frame: Frame): FlatPoints & { squares: number } {
+  const { u, v } = flatScratch(count);
   const { x: cx, y: cy, z: cz } = origin;
   const { x: ux, y: uy, z: uz } = frame.u;
   const { x: vx, y: vy, z: vz } = frame.v;
@@ -54,16 +56,12 @@ function flatten({ x, y, z, count }: Cloud, origin: Vec, frame: Frame, { u, v }:
     v[i] = dx * vx + dy * vy + dz * vz;
     squares += height * height;
   }
-  return squares;
+  return { u, v, count, squares };
 }
 
 /** How far from round the points look along the frame's normal, as a mean squared distance. */
-export function taubinCostIn(cloud: Cloud, centroid: Vec, frame: Frame): number {
-  const { u, v } = flatScratch(cloud.count);
-  const flat = { u, v, count: cloud.count };
-  flatten(cloud, centroid, frame, flat);
-  return taubin(flat)?.meanSquare ?? Infinity;
-}
+export const taubinCostIn = (cloud: Cloud, centroid: Vec, frame: Frame): number =>
+  taubin(flatten(cloud, centroid, frame))?.meanSquare ?? Infinity;
 
 export function fitCircleIn(
   cloud: Cloud,
@@ -72,17 +70,13 @@ export function fitCircleIn(
   model: CircleModel,
 ): CircleFit | null {
   const { plane, method = 'taubin', heldRadius = null } = model;
-  const { count } = cloud;
-  const { u, v } = flatScratch(count);
-  const flat = { u, v, count };
-  const planeSquares = flatten(cloud, centroid, frame, flat);
+  const flat = flatten(cloud, centroid, frame);
   const start = taubin(flat);
   if (!start) return null;
-  const refined =
-    method !== 'geometric' && heldRadius === null ? undefined : refine(flat, start.circle, heldRadius);
-  if (refined === null) return null;
-  const circle = refined?.state ?? start.circle;
-  const { matrix, cost } = refined && heldRadius === null ? refined.equations : linearise(flat, circle);
+  const circle =
+    method === 'geometric' || heldRadius !== null ? refine(flat, start.circle, heldRadius) : start.circle;
+  if (!circle) return null;
+  const { matrix, cost, cubes } = linearise(flat, circle);
   return {
     upright: frame.upright ?? false,
     normal: frame.normal,
@@ -92,13 +86,14 @@ export function fitCircleIn(
     radius: circle.radius,
     taper: 0,
     plane,
-    count,
+    count: cloud.count,
     centroid,
     spread: start.spread,
     radialSquares: cost,
-    planeSquares,
+    planeSquares: flat.squares,
     normalMatrix: matrix,
     cofactors: invert(matrix),
+    cubes,
   };
 }
 

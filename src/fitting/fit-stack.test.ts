@@ -1,4 +1,5 @@
 import { fitRings, GRID, OPTIONS, sectionsOf, simulateRing } from '../../test/accuracy/shots';
+import { isFarOff, miss } from '../../test/accuracy/ways';
 import { clampedSweep, tripodOff } from '../../test/simulator/fieldwork';
 import { Random } from '../../test/simulator/random';
 import { plumbWall } from '../../test/simulator/shell';
@@ -68,3 +69,21 @@ it.each([null, 'wall'])(
     expect(offPlumb(top.plain)).toBeGreaterThan(0.04);
   },
 );
+
+it.each([
+  [0.7, 0.2, [3, 3.7]],
+  [0.4, 0.5, [4, 5, 6]],
+  [-0.6, 7, [5, 5.8, 6.6]],
+])('gives the true rings of a simulated hopper that flares by %d', (flare, foot, heights) => {
+  let covered = 0;
+  for (let seed = 1; seed <= 50; seed++) {
+    const { wall, rings } = sweeps(seed, foot, heights, flare);
+    const misses = fitRings(rings).flatMap(({ fit: { center, radius, intervals } }) => [
+      miss(radius - foot - flare * (center.z - wall.origin.z), intervals.radius),
+      ...[...'xy'].map((axis) => miss(center[axis] - wall.origin[axis], intervals.center[axis])),
+    ]);
+    expect(misses.filter((each) => isFarOff(each) || each.error > 0.02)).toEqual([]);
+    covered += misses.every(({ error, interval }) => error <= interval);
+  }
+  expect(covered).toBeGreaterThanOrEqual(43);
+});

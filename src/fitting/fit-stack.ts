@@ -6,7 +6,7 @@ import { circleFor } from './adjust';
 import { answerOf, type Answer } from './answer';
 import { describeFit } from './describe-fit';
 import type { Fit, FitOptions, FitOutcome, Outline, Section } from './fit';
-import { fitCircle, placeAround, type CircleFit } from './fit-circle';
+import { fitCircle, placeAround, planeSigma, type CircleFit } from './fit-circle';
 import { LIMITS } from './limits';
 import type { Fitted, Setting } from './model';
 import { fitPlane } from './plane';
@@ -22,6 +22,10 @@ type Slope = { readonly taper: number; readonly lean: Vec; readonly odds: number
 
 const offPlumb = ({ x, y }: Vec): number => Math.hypot(x, y);
 const taperBetween = (a: Outline, b: Outline): number => (b.radius - a.radius) / (b.center.z - a.center.z);
+/** One wall could join the two: they are not side by side, and it would be no roof or floor. */
+const mayRunOn = (a: Outline, b: Outline): boolean =>
+  Math.abs(b.center.z - a.center.z) > LIMITS.shapeless.across * a.radius &&
+  Math.abs(taperBetween(a, b)) < Math.tan(LIMITS.steepDeg * DEGREE);
 
 const mayBeOnWall = ({ alone, context: { shape, liesOn } }: Section): boolean =>
   alone.ok && shape === 'circle' && liesOn !== 'ring' && !alone.fit.isOnEdge;
@@ -40,10 +44,13 @@ function plumbLineOf(members: readonly Member[]): Member[] {
   const { x, y } = cloudOf(members.map(({ fit }) => fit.center));
   const middle = { x: medianOf(x), y: medianOf(y), z: 0 };
   const away = ({ fit }: Member): number => offPlumb(subtract(fit.center, middle));
-  const { center, radius } = members.reduce((best, each) => (away(each) < away(best) ? each : best)).fit;
+  const { fit: main } = members.reduce((best, each) => (away(each) < away(best) ? each : best));
   const isInLine = ({ fit }: Member): boolean => {
-    const apart = subtract(fit.center, center);
-    return offPlumb(apart) <= LIMITS.sameAxisDeg * DEGREE * Math.abs(apart.z) + LIMITS.offWall.share * radius;
+    const apart = subtract(fit.center, main.center);
+    const byLean = LIMITS.sameAxisDeg * DEGREE * Math.abs(apart.z) + LIMITS.offWall.share * main.radius;
+    // A sweep that climbs a hopper makes a circle off its axis.
+    const climb = mayRunOn(fit, main) ? planeSigma(fit) + planeSigma(main) : 0;
+    return offPlumb(apart) <= byLean + (LIMITS.clearly * climb * Math.abs(taperBetween(fit, main)) || 0);
   };
   return members.filter(isInLine).sort((a, b) => a.fit.center.z - b.fit.center.z);
 }
@@ -57,15 +64,15 @@ function keepsTilt({ alone, cloud }: Member, rise: Vec): boolean {
   return isTilted && (isSquare || rise.z < LIMITS.shapeless.across * radius);
 }
 
-function slopeAt(fits: readonly Outline[], k: number): Slope {
+function slopeAt(fits: readonly Outline[], k: number, isProven = false): Slope {
   const [below, above] = [fits[k - 1] ?? fits[k], fits[k + 1] ?? fits[k]];
   const rise = subtract(above.center, below.center);
   const taper = taperBetween(below, above);
   const from = Math.max(0, Math.min(k - 1, fits.length - 3));
   const [a, b, c] = fits.slice(from, from + 3);
-  const isShared = c && Math.abs(taperBetween(a, b) - taperBetween(b, c)) < LIMITS.sameTaper;
+  const isShared = c && Math.abs(taperBetween(a, b) - taperBetween(b, c)) < LIMITS.sameTaper + LIMITS.shapeless.across * Math.abs(taper);
   const { strong, slight } = LIMITS.odds;
-  const odds = isShared ? strong : Math.abs(taper) < 2 * LIMITS.taper.size ? slight : 1 / slight;
+  const odds = isProven || isShared ? strong : Math.abs(taper) < 2 * LIMITS.taper.size ? slight : 1 / slight;
   return { taper, lean: scale(sideways(rise, UP), 1 / rise.z), odds };
 }
 
@@ -79,12 +86,12 @@ function slid(cloud: Cloud, fit: CircleFit, { taper, lean, odds }: Slope): Cloud
 }
 
 /** Sliding changes the circles that the slopes come from, so it is repeated. */
-function* slopesOf(stack: readonly Member[]): Steps<Slope[]> {
+function* slidFits(stack: readonly Member[]): Steps<Outline[]> {
   let fits = stack.map(({ fit }) => fit);
   const refit = ({ cloud }: Member, k: number) =>
     fitCircle(slid(cloud, fits[k], slopeAt(fits, k)), WALL) ?? fits[k];
   for (let round = 0; round < 3; round++) fits = yield* mapInSteps(stack, refit, 1);
-  return fits.map((_, k) => slopeAt(fits, k));
+  return fits;
 }
 
 /** Weighs a wall that runs on to the neighbouring sections against one that steps. The loser widens the interval. */
@@ -94,7 +101,7 @@ function answerOnSlope(asShot: Fitted, slope: Slope): Answer {
   const fit = circleFor({ ...asShot, cloud: slid(asShot.cloud, asShot, slope) }, { ...setting, spotCount });
   if (!fit) return stepped;
   const sloped = answerOf(fit);
-  const chance = chanceOf(fit, asShot, slope.odds);
+  const chance = chanceOf(fit, asShot, slope.odds, slope.taper);
   const moved = Math.max(distance(sloped.figure.center, center), Math.abs(sloped.figure.radius - radius));
   if (setting.method !== 'auto' || chance < 0.5 || moved <= fit.resolution)
     return { ...stepped, rival: { ...sloped, chance } };
@@ -127,8 +134,15 @@ export function* fitStack(sections: readonly Section[], options: FitOptions): St
   const stack = members.length > half ? plumbLineOf(members) : [];
   if (stack.length <= half) return outcomes;
 
-  const rise = subtract(stack[stack.length - 1].fit.center, stack[0].fit.center);
-  const slopes = rise.z > stack[stack.length >> 1].fit.radius ? yield* slopesOf(stack) : null;
+  const [{ fit: lowest }, { fit: top }] = [stack[0], stack[stack.length - 1]];
+  const isTower = top.center.z - lowest.center.z > stack[stack.length >> 1].fit.radius;
+  const isHopper = mayRunOn(lowest, top) && Math.abs(taperBetween(lowest, top)) > 2 * LIMITS.taper.size;
+  const fits = isTower || isHopper ? yield* slidFits(stack) : null;
+  const asShot = subtract(top.center, lowest.center);
+  const rise = fits ? subtract(fits[stack.length - 1].center, fits[0].center) : asShot;
+  // Sliding would give a stepped wall a false lean, and not take one away.
+  const standsUp = offPlumb(asShot) > 2 * Math.max(offPlumb(rise), LIMITS.lean.size * rise.z);
+  const slopes = fits && fits.map((_, k) => slopeAt(fits, k, standsUp));
   for (const [k, { place, alone, fit }] of stack.entries()) {
     const { context } = sections[place];
     const steepness = slopes ? Math.hypot(slopes[k].taper, length(slopes[k].lean)) : 0;
@@ -136,7 +150,7 @@ export function* fitStack(sections: readonly Section[], options: FitOptions): St
     const slope = slopes && steepness * Math.sqrt(fit.planeSquares) > noticed ? slopes[k] : null;
     if (keepsTilt(stack[k], rise) || (!slope && (context.liesOn || options.plane === 'level'))) continue;
     // A tower all but proves its wall. A low stack that is shot all round may be flanges, whose own planes count.
-    const mayBeFlange = !slopes && alone.arcDeg >= LIMITS.arcDeg.partial;
+    const mayBeFlange = !isTower && alone.arcDeg >= LIMITS.arcDeg.partial;
     const wallOdds = mayBeFlange ? 1 / LIMITS.stillPossible : LIMITS.odds.strong;
     outcomes[place] = yield* fitOnWall(sections[place], { ...options, ...context, wallOdds }, slope);
   }

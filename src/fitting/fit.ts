@@ -48,6 +48,7 @@ export type Verdict =
   | 'notOneCircle'
   | 'wallOrRing'
   | 'checkPoints'
+  | 'setUpsDisagree'
   | 'wideScatter'
   | 'heldRadiusDisagrees'
   | 'noRedundancy'
@@ -66,7 +67,7 @@ export type FitFailure =
   | 'noSurface'
   | 'severalSurfaces';
 
-export type Allowance = 'oval' | 'taper' | 'lean';
+export type Allowance = 'oval' | 'taper' | 'lean' | 'setUps';
 
 export interface Suspect {
   readonly index: number;

@@ -20,6 +20,9 @@ export interface Spread {
   readonly minor: number;
 }
 
+/** The sums of cos³ θ and cos² θ · sin θ, which help to tell how evenly a circle was shot. */
+export type Cubes = { readonly ccc: number; readonly ccs: number };
+
 const MAX_NEWTON_STEPS = 99;
 
 /**
@@ -84,11 +87,11 @@ export function linearise(
   { u, v, count }: FlatPoints,
   circle: FlatCircle,
   radiusHeld = false,
-): NormalEquations {
+): NormalEquations & { cubes?: Cubes } {
   const { u: centerU, v: centerV, radius } = circle;
   const { sqrt } = Math;
   // prettier-ignore
-  let cc = 0, cs = 0, c = 0, s = 0, cr = 0, sr = 0, r = 0, cost = 0;
+  let cc = 0, cs = 0, c = 0, s = 0, cr = 0, sr = 0, r = 0, cost = 0, ccc = 0, ccs = 0;
   for (let i = 0; i < count; i++) {
     const du = u[i] - centerU;
     const dv = v[i] - centerV;
@@ -97,6 +100,8 @@ export function linearise(
     const sin = dv / reach;
     const residual = reach - radius;
     cc += cos * cos;
+    ccc += cos * cos * cos;
+    ccs += cos * cos * sin;
     cs += cos * sin;
     c += cos;
     s += sin;
@@ -109,15 +114,11 @@ export function linearise(
   // prettier-ignore
   return radiusHeld
     ? { matrix: [[cc, cs], [cs, ss]], gradient: [-cr, -sr], cost }
-    : { matrix: [[cc, cs, c], [cs, ss, s], [c, s, count]], gradient: [-cr, -sr, -r], cost };
+    : { matrix: [[cc, cs, c], [cs, ss, s], [c, s, count]], gradient: [-cr, -sr, -r], cost, cubes: { ccc, ccs } };
 }
 
 /** The circle with the least sum of squared distances, from a start nearby. Null if the search does not settle. */
-export function refine(
-  points: FlatPoints,
-  start: FlatCircle,
-  heldRadius: number | null,
-): { state: FlatCircle; equations: NormalEquations } | null {
+export function refine(points: FlatPoints, start: FlatCircle, heldRadius: number | null): FlatCircle | null {
   // With another radius, the centre of an arc moves along its line of symmetry.
   const stretch = (heldRadius ?? start.radius) / start.radius;
   const solution = levenbergMarquardt<FlatCircle>(
@@ -126,5 +127,5 @@ export function refine(
     ({ u, v, radius }, [du, dv, dRadius = 0]) => ({ u: u + du, v: v + dv, radius: radius + dRadius }),
     start.radius,
   );
-  return solution && solution.state.radius > 0 ? solution : null;
+  return solution && solution.state.radius > 0 ? solution.state : null;
 }

@@ -26,7 +26,7 @@ export const [SHIFT_U, SHIFT_V, RADIUS, LEAN_U, LEAN_V, TAPER] = ALL_UNKNOWNS;
 export const fullStep = (unknowns: readonly number[], step: readonly number[]): number[] =>
   ALL_UNKNOWNS.map((unknown) => step[unknowns.indexOf(unknown)] ?? 0);
 
-export type Departure = 'taper' | 'lean' | 'oval' | 'lobes';
+export type Departure = 'taper' | 'lean' | 'oval' | 'lobes' | 'setUps';
 
 /** All that a shape brings. The robust start, suspects, weighing, intervals and verdict are written once. */
 export interface Model {
@@ -41,7 +41,7 @@ export interface Model {
   readonly move: (figure: Figure, step: readonly number[], centroid: Vec) => Figure;
   /** Sums of products of the derivatives, of the columns in which a real object departs, and last the distances. */
   readonly formSums: (placement: Placement, count: number) => Matrix;
-  readonly departures: Readonly<Record<Departure, readonly number[]>>;
+  readonly columns: Readonly<Record<Departure, readonly number[]> & { distance: number }>;
 }
 
 /** Its shots are meant to lie in its plane as well. */

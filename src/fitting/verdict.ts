@@ -1,6 +1,6 @@
 import { tQuantile } from '../math/student';
 import { DEGREE, length } from '../math/vector';
-import type { Answer } from './answer';
+import { answerOf, formOf, type Answer } from './answer';
 import type { Fit, FitWarning, Verdict } from './fit';
 import { intervalsOf, type AllIntervals } from './intervals';
 import { LIMITS } from './limits';
@@ -11,15 +11,16 @@ import { leastTestableOn } from './suspects';
 
 type Findings = Pick<Fit, 'arcDeg' | 'alternative' | 'withoutSuspects'> & { intervals: AllIntervals | null };
 
-const OF_SHOTS = ['notOneCircle', 'wallOrRing', 'checkPoints', 'wideScatter', 'heldRadiusDisagrees'] as const;
-const ON_CIRCLE: (Verdict & FitWarning)[] = [...OF_SHOTS, 'noRedundancy', 'shortArc'];
-const ON_SURFACE: (Verdict & FitWarning)[] = [...OF_SHOTS, 'weakAxis', 'shortArc', 'untested'];
+const OF_SHOTS = ['notOneCircle', 'wallOrRing', 'checkPoints', 'setUpsDisagree', 'wideScatter'] as const;
+const ON_CIRCLE = [...OF_SHOTS, 'heldRadiusDisagrees', 'noRedundancy', 'shortArc'] as const;
+const ON_SURFACE = [...OF_SHOTS, 'heldRadiusDisagrees', 'weakAxis', 'shortArc', 'untested'] as const;
 
 export const isNotOneShape = ({ whole, sound, unheld }: Solution): boolean =>
   whole.spotCount - sound.spotCount > LIMITS.mostSuspects * whole.spotCount || isShapeless(unheld);
 
 /** What a taper or a lean explains is not scatter. */
-function scatterLeft({ fit, weighing }: Answer): number {
+function scatterLeft({ fit }: Answer): number {
+  const weighing = formOf(fit);
   const slopes = weighing?.likeliest.has.some((name) => name === 'taper' || name === 'lean');
   return weighing && slopes ? Math.min(fit.scatter, weighing.likeliest.noise) : fit.scatter;
 }
@@ -59,7 +60,9 @@ export function verdictOf(solution: Solution, unheld: Answer, found: Findings): 
     notOneCircle,
     wallOrRing: found.alternative !== null,
     checkPoints: found.withoutSuspects !== null && (found.withoutSuspects.movesAnswer || !mayBeForm),
-    wideScatter: !notOneCircle && hasWideScatter(unheld.fit, scatterLeft(unheld)),
+    setUpsDisagree: !notOneCircle && answerOf(solution.whole).shows.includes('setUps'),
+    wideScatter:
+      !notOneCircle && hasWideScatter(unheld.fit) && hasWideScatter(unheld.fit, scatterLeft(unheld)),
     noRedundancy: !hasRedundancy,
     shortArc,
     partialArc: hasRedundancy && !shortArc && found.arcDeg < LIMITS.arcDeg.partial,

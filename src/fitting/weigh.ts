@@ -1,11 +1,12 @@
-import { eliminate, innerProduct, invert, subMatrix, type Matrix } from '../math/linear-solve';
+import type { Matrix } from '../math/linear-solve';
 import { memoize } from '../math/memoize';
+import { cellOf, eliminate, solvedFor, type Triangle } from '../math/triangle';
 import { dot } from '../math/vector';
-import { placementScratch } from './fit-circle';
 import { wavesOf } from './form-sums';
 import { EFFORT, LIMITS } from './limits';
 import { ordinaryNoise, type Departure, type Fitted } from './model';
 import { isSteep } from './shape-checks';
+import { sumsBySide } from './two-sides';
 
 /** One choice of departures at one level of noise, and what it makes of the unknowns. */
 interface Explanation {
@@ -14,8 +15,8 @@ interface Explanation {
   readonly logWeight: number;
   /** The sum of squares that it leaves, with the price of its own size. */
   readonly left: number;
-  /** A lower triangle: minus the unknowns' cofactors, and under them their shifts. */
-  readonly solved: Matrix;
+  /** Minus the unknowns' cofactors, and in a last row their shifts. */
+  readonly solved: Triangle;
 }
 
 export interface Weighing {
@@ -30,69 +31,73 @@ export interface Weighing {
 }
 
 type Explain = (noise: number) => Explanation[];
+/** A departure that these shots could show. */
+type Open = { readonly name: Departure; readonly columns: readonly number[] };
 
 /** The standard deviation of rounding, in last places. */
 const ROUNDING = Math.sqrt(1 / 12);
-const DEPARTURES = ['lobes', 'oval', 'lean', 'taper'] as const;
+const DEPARTURES = ['lobes', 'setUps', 'oval', 'lean', 'taper'] as const;
 
 /** A departure that moves all the shots together by less than this can be left out. */
 export const unnoticed = ({ resolution, scatter, setting }: Fitted): number =>
   LIMITS.negligible * Math.max(ROUNDING * resolution, Math.min(scatter, ordinaryNoise(setting)));
 
 const unitOf = (name: Departure, column: number, { radius }: Fitted): number =>
-  name === 'lobes' ? radius / wavesOf(column) ** 2 : name === 'oval' ? radius : 1;
+  name === 'lobes' ? radius / wavesOf(column) ** 2 : name === 'taper' || name === 'lean' ? 1 : radius;
 
 /** The chances of a departure's sizes, 0 among them. A lobed shape is oval too. */
 function priorOf(name: Departure, isLobed: boolean, fit: Fitted): { chance: number; size: number }[] {
-  const { oval, lobes, squashed } = LIMITS;
+  const { oval, lobes, squashed, setUpBlunder } = LIMITS;
   const lobed = oval.chance * lobes.chance;
   const ofOval = isLobed ? 1 : (oval.chance - lobed) / (1 - lobed);
   const chance = name === 'lobes' ? lobed : name === 'oval' ? ofOval : LIMITS[name].chance;
-  const loaded = name !== 'oval' ? 0 : chance * (isSteep(fit) ? squashed.chanceOnEdge : squashed.chance);
+  const loaded = { chance: isSteep(fit) ? squashed.chanceOnEdge : squashed.chance, size: squashed.size };
+  const gross = name === 'oval' ? loaded : name === 'setUps' ? setUpBlunder : { chance: 0, size: 0 };
   return [
     { chance: 1 - chance, size: 0 },
-    { chance: chance - loaded, size: LIMITS[name].size },
-    { chance: loaded, size: squashed.size },
+    { chance: chance * (1 - gross.chance), size: LIMITS[name].size },
+    { chance: chance * gross.chance, size: gross.size },
   ].filter((prior) => prior.chance > 0);
 }
 
-/** Every choice of departures with Bayes' weight, at any level of noise. Choices share the work that they can. */
-function explainer(fit: Fitted, sums: Matrix, unknowns: readonly number[], dof: number): Explain | null {
-  const matters = (name: Departure, i: number): boolean =>
-    name === 'oval' || LIMITS[name].size * unitOf(name, i, fit) * Math.sqrt(sums[i][i]) > unnoticed(fit);
-  const columns = DEPARTURES.map((name) =>
-    fit.model.departures[name].filter((i) => !unknowns.includes(i) && matters(name, i)),
-  );
-  const order = unknowns.concat(sums.length - 1, columns.flat().reverse());
-  const fixed = unknowns.length;
-  const swept = invert(subMatrix(sums, order), fixed);
-  const start = swept?.map((_, i) => swept.slice(0, i + 1).map((row) => (i < fixed ? -row[i] : row[i])));
-  if (!start) return null;
-  return (noise) => {
-    const found: Explanation[] = [];
-    const branch = (stage: number, solved: Matrix, last: number, has: Departure[], prior: number): void => {
-      const name = DEPARTURES[stage];
-      if (!name) {
-        const left = Math.abs(solved[last][last]);
-        const logWeight = Math.log(prior) - dof * Math.log(noise) - left / (2 * noise * noise);
-        return void found.push({ has, noise, solved, left, logWeight });
-      }
-      if (columns[stage].length === 0) return branch(stage + 1, solved, last, has, prior);
-      priorOf(name, has.includes('lobes'), fit).forEach(({ chance, size }) => {
-        let rows = solved;
-        let weight = prior * chance;
-        for (let k = 0; size > 0 && k < columns[stage].length; k++) {
-          const ratio = noise / (size * unitOf(name, columns[stage][k], fit));
-          const pivot = Math.max(0, rows[last - k][last - k]) + ratio * ratio;
-          weight *= ratio / Math.sqrt(pivot);
-          rows = eliminate(rows, last - k, pivot);
-        }
-        branch(stage + 1, rows, last - columns[stage].length, size > 0 ? has.concat(name) : has, weight);
-      });
-    };
-    branch(0, start, order.length - 1, [], 1);
-    return found;
+/** The choices of departures, as a tree: each fork takes one at one size, which gives its columns their deviations. */
+interface Fork {
+  readonly chance: number;
+  readonly deviations: readonly number[];
+  readonly has: readonly Departure[];
+  readonly next: readonly Fork[];
+}
+
+function forksOf(fit: Fitted, open: readonly Open[], before: readonly Departure[] = []): Fork[] {
+  if (open.length === 0) return [];
+  const { name, columns } = open[0];
+  return priorOf(name, before.includes('lobes'), fit).map(({ chance, size }) => {
+    const has = size > 0 ? before.concat(name) : before;
+    const deviations = columns.map((column) => size * unitOf(name, column, fit));
+    return { chance, deviations, has, next: forksOf(fit, open.slice(1), has) };
+  });
+}
+
+/** Every choice with Bayes' weight, at one level of noise. Choices share the work up to where they fork. */
+function explain(root: Fork, start: Triangle, size: number, dof: number, noise: number): Explanation[] {
+  const found: Explanation[] = [];
+  const ofNoise = dof * Math.log(noise);
+  const follow = ({ chance, deviations, has, next }: Fork, solved: Triangle, last: number, prior: number) => {
+    for (let k = 0; k < deviations.length; k++, last--) {
+      if (deviations[k] === 0) continue;
+      const ratio = noise / deviations[k];
+      const pivot = Math.max(0, cellOf(solved, last)) + ratio * ratio;
+      prior *= ratio / Math.sqrt(pivot);
+      solved = eliminate(solved, last, pivot);
+    }
+    for (let k = 0; k < next.length; k++) follow(next[k], solved, last, prior * chance);
+    if (next.length > 0) return;
+    const left = Math.abs(cellOf(solved, last));
+    const logWeight = Math.log(prior * chance) - ofNoise - left / (2 * noise * noise);
+    found.push({ has, noise, solved, left, logWeight });
   };
+  follow(root, start, size - 1, 1);
+  return found;
 }
 
 const heaviest = (among: readonly Explanation[]): Explanation =>
@@ -120,46 +125,74 @@ function atEveryNoise(explain: Explain, fit: Fitted, dof: number, least: number)
   return all.filter(({ logWeight }) => logWeight > floor);
 }
 
-const sumsOf = memoize((fit: Fitted) =>
-  fit.model.formSums(fit.model.place(fit.cloud, fit, placementScratch(fit.count)), fit.count),
-);
+const sumsOf = memoize(sumsBySide);
+
+function openIn(fit: Fitted, sums: Matrix, unknowns: readonly number[]): Open[] {
+  const least = unnoticed(fit);
+  const matters = (name: Departure, i: number): boolean =>
+    name === 'oval' || LIMITS[name].size * unitOf(name, i, fit) * Math.sqrt(sums[i][i]) > least;
+  return DEPARTURES.map((name) => ({
+    name,
+    columns: fit.model.columns[name].filter((i) => i < sums.length && !unknowns.includes(i) && matters(name, i)),
+  })).filter(({ columns }) => columns.length > 0);
+}
+
+function leastNoise({ setting, resolution, scatter, count }: Fitted, spotCount: number): number {
+  // Sums of squares cannot show a noise that is far below the residuals themselves.
+  const finest = Math.max(setting.accuracy ?? 0, ROUNDING * resolution, 1e-3 * scatter);
+  // Shots of one spot share its error, which acts as a larger noise on each.
+  return finest * Math.sqrt(count / spotCount);
+}
+
+/** Even a departure that explained the residuals down to the least noise would gain no more than these odds. */
+export function mayProveForm(fit: Fitted): boolean {
+  const closer = Math.sqrt(fit.radialSquares) / leastNoise(fit, fit.spotCount);
+  return closer ** (fit.spotCount - fit.unknowns.length - 1) > 1 / LIMITS.stillPossible;
+}
 
 /** Null without redundancy, and where the shots do not fix the unknowns. */
 export function weigh(fit: Fitted, unknowns = fit.unknowns, spotCount = fit.spotCount): Weighing | null {
   const dof = spotCount - unknowns.length;
-  const explain = dof > 0 && explainer(fit, sumsOf(fit), unknowns, dof);
-  // Sums of squares cannot show a noise that is far below the residuals themselves.
-  const finest = Math.max(fit.setting.accuracy ?? 0, ROUNDING * fit.resolution, 1e-3 * fit.scatter);
-  // Shots of one spot share its error, which acts as a larger noise on each.
-  const least = finest * Math.sqrt(fit.count / spotCount);
-  const explanations = explain ? atEveryNoise(explain, fit, dof, least) : [];
+  if (dof <= 0) return null;
+  const sums = sumsOf(fit);
+  const open = openIn(fit, sums, unknowns);
+  const order = [fit.model.columns.distance].concat(open.flatMap(({ columns }) => columns).reverse());
+  const plain = solvedFor(unknowns, sums, order);
+  if (!plain) return null;
+  const root = { chance: 1, deviations: [], has: [], next: forksOf(fit, open) };
+  const size = unknowns.length + order.length;
+  const at: Explain = (noise) => explain(root, plain.solved, size, dof, noise);
+  const explanations = atEveryNoise(at, fit, dof, leastNoise(fit, spotCount));
   if (explanations.length === 0) return null;
   const likeliest = heaviest(explanations);
   const weights = explanations.map(({ logWeight }) => Math.exp(logWeight - likeliest.logWeight));
   const total = weights.reduce((sum, weight) => sum + weight);
-  const isSure = (holds: (each: Explanation) => boolean): boolean =>
-    innerProduct(weights, explanations.map(holds).map(Number)) > LIMITS.beyondDoubt * total;
+  const isSure = (holds: (each: Explanation) => boolean): boolean => {
+    let doubtLeft = (1 - LIMITS.beyondDoubt) * total;
+    return explanations.every((each, k) => holds(each) || (doubtLeft -= weights[k]) > 0);
+  };
   const sure = DEPARTURES.filter((name) => isSure(({ has }) => has.includes(name)));
-  // A wall that shows lobes has finer form too, which neighbouring spots share: more of them add nothing.
-  if (sure.includes('lobes') && spotCount > LIMITS.showsForm) return weigh(fit, unknowns, LIMITS.showsForm);
-  // It can be beyond doubt that there is more, and open what it is.
+  // Lobes, or an oval that leaves more than noise, come with finer dents. Neighbours share those, so more add nothing.
+  const isDented = sure.includes('lobes') || (sure.includes('oval') && likeliest.noise > ordinaryNoise(fit.setting));
+  if (isDented && spotCount > LIMITS.showsForm) return weigh(fit, unknowns, LIMITS.showsForm);
+  // It can be beyond doubt that there is more form, and open which. A set-up is never blamed on so little.
   const hasMore = ({ has }: Explanation): boolean => has.length > sure.length;
-  const surest = isSure(hasMore) ? likeliest : heaviest(explanations.filter((each) => !hasMore(each)));
+  const blames = ({ has }: Explanation): boolean => has.includes('setUps') && !sure.includes('setUps');
+  const goesTooFar = isSure(hasMore) ? blames : hasMore;
+  const surest = heaviest(explanations.filter((each) => !goesTooFar(each)));
   const logTotal = likeliest.logWeight + Math.log(total);
-  let logEvidence = logTotal;
-  for (let rows: Matrix = subMatrix(sumsOf(fit), unknowns), k = rows.length - 1; k >= 0; k--) {
-    logEvidence -= Math.log(rows[k][k]) / 2;
-    rows = eliminate(rows, k, rows[k][k]);
-  }
-  return { logTotal, logEvidence, explanations, surest, likeliest };
+  return { logTotal, logEvidence: logTotal - plain.logDeterminant / 2, explanations, surest, likeliest };
 }
 
 export const weighingOf = memoize((fit: Fitted) => weigh(fit));
 
-/** The chance of the first of two fits to the same shots, from the odds on it before they were seen. */
-export function chanceOf(first: Fitted, second: Fitted, odds: number): number {
-  const lead = (weighingOf(first)?.logEvidence ?? NaN) - (weighingOf(second)?.logEvidence ?? NaN);
-  // Two planes see different parts of the noise, which by itself gives either a lead of this variance.
-  const byLuck = first.spotCount * (1 - dot(first.normal, second.normal) ** 2);
+/** The chance of the first of two fits to the same shots, from the odds on it beforehand and its wall's taper. */
+export function chanceOf(first: Fitted, second: Fitted, odds: number, taper = 0): number {
+  const cos = 1 / Math.hypot(1, taper);
+  // In plan, the distances from a sloping wall look larger than they are.
+  const own = (weighingOf(first)?.logEvidence ?? NaN) - (first.spotCount - first.unknowns.length) * Math.log(cos);
+  const lead = own - (weighingOf(second)?.logEvidence ?? NaN);
+  // The two see different parts of the noise, which by itself gives either a lead of this variance.
+  const byLuck = first.spotCount * (1 - (cos * dot(first.normal, second.normal)) ** 2);
   return 1 / (1 + Math.exp(-lead / Math.sqrt(1 + (Math.PI / 8) * byLuck) || 0) / odds);
 }

@@ -2,36 +2,22 @@ import type { Cloud } from './cloud';
 import type { Symmetric3 } from './jacobi';
 import type { Vec } from './vector';
 
-/** Two passes: at grid coordinates, a one-pass covariance loses centimetres. */
+/** Summed about the first point: about the origin, grid coordinates would lose centimetres. */
+// prettier-ignore
 export function covarianceOf({ x, y, z, count }: Cloud): { centroid: Vec; covariance: Symmetric3 } {
-  const x0 = x[0];
-  const y0 = y[0];
-  const z0 = z[0];
-  // prettier-ignore
-  let cx = 0, cy = 0, cz = 0;
+  const x0 = x[0], y0 = y[0], z0 = z[0];
+  let mx = 0, my = 0, mz = 0, xx = 0, xy = 0, xz = 0, yy = 0, yz = 0, zz = 0;
   for (let i = 0; i < count; i++) {
-    cx += x[i] - x0;
-    cy += y[i] - y0;
-    cz += z[i] - z0;
+    const dx = x[i] - x0, dy = y[i] - y0, dz = z[i] - z0;
+    mx += dx; my += dy; mz += dz;
+    xx += dx * dx; xy += dx * dy; xz += dx * dz; yy += dy * dy; yz += dy * dz; zz += dz * dz;
   }
-  cx = x0 + cx / count;
-  cy = y0 + cy / count;
-  cz = z0 + cz / count;
-  // prettier-ignore
-  let xx = 0, xy = 0, xz = 0, yy = 0, yz = 0, zz = 0;
-  for (let i = 0; i < count; i++) {
-    const dx = x[i] - cx;
-    const dy = y[i] - cy;
-    const dz = z[i] - cz;
-    xx += dx * dx;
-    xy += dx * dy;
-    xz += dx * dz;
-    yy += dy * dy;
-    yz += dy * dz;
-    zz += dz * dz;
-  }
+  mx /= count; my /= count; mz /= count;
   return {
-    centroid: { x: cx, y: cy, z: cz },
-    covariance: [xx / count, xy / count, xz / count, yy / count, yz / count, zz / count],
+    centroid: { x: x0 + mx, y: y0 + my, z: z0 + mz },
+    covariance: [
+      xx / count - mx * mx, xy / count - mx * my, xz / count - mx * mz,
+      yy / count - my * my, yz / count - my * mz, zz / count - mz * mz,
+    ],
   };
 }

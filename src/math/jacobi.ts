@@ -1,4 +1,4 @@
-import type { Vec } from './vector';
+import { EAST, NORTH, UP, type Vec } from './vector';
 
 /** The upper triangle of a symmetric 3 × 3 matrix: xx, xy, xz, yy, yz, zz. */
 export type Symmetric3 = readonly [number, number, number, number, number, number];
@@ -10,38 +10,26 @@ export interface EigenPair {
 
 const MAX_SWEEPS = 32;
 
-/** Eigenvalues and unit eigenvectors by cyclic Jacobi rotations, largest first. */
-export function jacobiEigen([xx, xy, xz, yy, yz, zz]: Symmetric3): EigenPair[] {
-  const diagonal = [xx, yy, zz];
-  // off[r] couples the two axes other than r.
-  const off = [yz, xz, xy];
-  const vectors = [1, 0, 0, 0, 1, 0, 0, 0, 1];
-  for (let step = 0; step < 3 * MAX_SWEEPS && (off[0] !== 0 || off[1] !== 0 || off[2] !== 0); step++) {
-    const r = step % 3;
-    const p = (r + 1) % 3;
-    const q = (r + 2) % 3;
-    const coupling = off[r];
-    off[r] = 0;
-    if (Math.abs(coupling) <= 1e-18 * Math.sqrt(Math.abs(diagonal[p] * diagonal[q]))) continue;
-    const theta = (diagonal[q] - diagonal[p]) / (2 * coupling);
-    const tan = (theta < 0 ? -1 : 1) / (Math.abs(theta) + Math.sqrt(theta * theta + 1));
-    const cos = 1 / Math.sqrt(tan * tan + 1);
-    const sin = tan * cos;
-    diagonal[p] -= tan * coupling;
-    diagonal[q] += tan * coupling;
-    const rp = off[q];
-    off[q] = cos * rp - sin * off[p];
-    off[p] = sin * rp + cos * off[p];
-    for (let k = 0; k < 3; k++) {
-      const first = vectors[3 * p + k];
-      vectors[3 * p + k] = cos * first - sin * vectors[3 * q + k];
-      vectors[3 * q + k] = sin * first + cos * vectors[3 * q + k];
+/**
+ * Eigenvalues and unit eigenvectors by cyclic Jacobi rotations, largest first. Each step turns the axes p and q
+ * until nothing couples them, and then the three axes change names, so that the numbers need no arrays.
+ */
+// prettier-ignore
+export function jacobiEigen([rr, rp, rq, pp, pq, qq]: Symmetric3): EigenPair[] {
+  let r = EAST, p = NORTH, q = UP;
+  for (let step = 0; step < 3 * MAX_SWEEPS && (pq !== 0 || rq !== 0 || rp !== 0); step++) {
+    let tan = 0;
+    if (Math.abs(pq) > 1e-18 * Math.sqrt(Math.abs(pp * qq))) {
+      const theta = (qq - pp) / (2 * pq);
+      tan = 1 / (theta + (theta < 0 ? -1 : 1) * Math.sqrt(theta * theta + 1));
     }
+    const cos = 1 / Math.sqrt(tan * tan + 1), sin = tan * cos;
+    const still = r, stillValue = rr, stillToP = cos * rp - sin * rq, stillToQ = sin * rp + cos * rq;
+    r = { x: cos * p.x - sin * q.x, y: cos * p.y - sin * q.y, z: cos * p.z - sin * q.z };
+    p = { x: sin * p.x + cos * q.x, y: sin * p.y + cos * q.y, z: sin * p.z + cos * q.z };
+    q = still;
+    rr = pp - tan * pq; pp = qq + tan * pq; qq = stillValue;
+    rp = 0; rq = stillToP; pq = stillToQ;
   }
-  return diagonal
-    .map((value, i) => ({
-      value,
-      vector: { x: vectors[3 * i], y: vectors[3 * i + 1], z: vectors[3 * i + 2] },
-    }))
-    .sort((a, b) => b.value - a.value);
+  return [{ value: rr, vector: r }, { value: pp, vector: p }, { value: qq, vector: q }].sort((a, b) => b.value - a.value);
 }

@@ -47,19 +47,10 @@ export const multiply = (matrix: Matrix, vector: readonly number[]): number[] =>
   matrix.map((row) => innerProduct(row, vector));
 
 /** vᵀ M v: the variance factor of the combination `vector` of parameters with cofactors `matrix`. */
-export const quadraticForm = (matrix: Matrix, vector: readonly number[]): number =>
-  innerProduct(multiply(matrix, vector), vector);
-
-/** One step of elimination in a symmetric matrix's lower triangle. Gives the rows above the pivot's. */
-export function eliminate(rows: Matrix, last: number, pivot: number): Matrix {
-  const taken = rows[last];
-  const rest: number[][] = [];
-  for (let i = 0; i < last; i++) {
-    const row = (rest[i] = rows[i].slice());
-    const factor = taken[i] / pivot;
-    for (let j = 0; j <= i; j++) row[j] -= factor * taken[j];
-  }
-  return rest;
+export function quadraticForm(matrix: Matrix, vector: readonly number[]): number {
+  let sum = 0;
+  for (let i = 0; i < matrix.length; i++) sum += innerProduct(matrix[i], vector) * vector[i];
+  return sum;
 }
 
 export interface NormalEquations {

@@ -6,3 +6,9 @@ export function memoize<Key extends object, Value>(derive: (key: Key) => Value):
     return known.get(key) as Value;
   };
 }
+
+/** Works a value out when it is first asked for. */
+export function lazy<Value>(derive: () => Value): () => Value {
+  let known: { value: Value } | undefined;
+  return () => (known ??= { value: derive() }).value;
+}

@@ -12,12 +12,15 @@ const [LINEAR, CUBIC] = [1.5976, 0.070566];
 function heldWithin(bells: readonly Bell[], width: number): { share: number; growth: number } {
   let share = 0;
   let growth = 0;
-  for (let k = 0; k < 2 * bells.length; k++) {
-    const { weight, mean, sigma } = bells[k >> 1];
-    const z = (k & 1 ? width + mean : width - mean) / sigma;
-    const below = z < 6 ? 1 / (1 + Math.exp(-z * (LINEAR + CUBIC * z * z))) : 1;
-    share += weight * (below - 0.5);
-    if (z * z < 36) growth += (weight * below * (1 - below) * (LINEAR + 3 * CUBIC * z * z)) / sigma;
+  const { exp } = Math;
+  for (let k = 0, count = bells.length; k < count; k++) {
+    const { weight, mean, sigma } = bells[k];
+    for (let side = -1; side <= 1; side += 2) {
+      const z = (width + side * mean) / sigma;
+      const below = z < 6 ? 1 / (1 + exp(-z * (LINEAR + CUBIC * z * z))) : 1;
+      share += weight * (below - 0.5);
+      if (z * z < 36) growth += (weight * below * (1 - below) * (LINEAR + 3 * CUBIC * z * z)) / sigma;
+    }
   }
   return { share, growth };
 }

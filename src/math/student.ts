@@ -46,9 +46,11 @@ function computeQuantile(tail: number, dof: number): number {
 
 /** The value that Student's t exceeds with probability `tail`. Infinite `dof` gives the normal quantile. */
 export function tQuantile(tail: number, dof: number): number {
-  const byTail = known.get(dof) ?? new Map<number, number>();
-  const quantile = byTail.get(tail) ?? computeQuantile(tail, dof);
-  known.set(dof, byTail.set(tail, quantile));
+  let quantile = known.get(dof)?.get(tail);
+  if (quantile === undefined) {
+    quantile = computeQuantile(tail, dof);
+    known.set(dof, (known.get(dof) ?? new Map<number, number>()).set(tail, quantile));
+  }
   return quantile;
 }
 

@@ -17,7 +17,11 @@ export const dot = (a: Vec, b: Vec): number => a.x * b.x + a.y * b.y + a.z * b.z
 export const length = (a: Vec): number => Math.sqrt(dot(a, a));
 export const distance = (a: Vec, b: Vec): number => length(subtract(a, b));
 export const normalize = (a: Vec): Vec => scale(a, 1 / length(a));
-export const along = (from: Vec, direction: Vec, amount: number): Vec => add(from, scale(direction, amount));
+export const along = (from: Vec, direction: Vec, amount: number): Vec => ({
+  x: from.x + direction.x * amount,
+  y: from.y + direction.y * amount,
+  z: from.z + direction.z * amount,
+});
 
 /** The part of `a` at right angles to a unit axis. */
 export const sideways = (a: Vec, axis: Vec): Vec => along(a, axis, -dot(a, axis));

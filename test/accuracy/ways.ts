@@ -98,9 +98,3 @@ export const missedTargets = (way, measured) => [
   ...Object.entries(boundsOf(way)).flatMap(([name, most]) => (measured[name] > most ? name : [])),
   ...(measured.covered < 85 ? ['covered'] : []),
 ];
-
-/** Targets that no fit can meet on these simulated jobs; docs/method.md says why. */
-export const OUT_OF_REACH = {
-  'Up the spiral stair of a leaning tank': ['median95mm'],
-  'Two set-ups that disagree by a few millimetres': ['covered'],
-};

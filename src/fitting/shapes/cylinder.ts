@@ -61,5 +61,5 @@ export const CYLINDER: Model = {
   place: placeAround,
   move,
   formSums: sumsRoundAxis,
-  departures: { taper: [TAPER], lean: [LEAN_U, LEAN_V], ...OUT_OF_ROUND },
+  columns: { taper: [TAPER], lean: [LEAN_U, LEAN_V], ...OUT_OF_ROUND, distance: 16, setUps: [17, 18, 19, 20] },
 };

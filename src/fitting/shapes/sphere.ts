@@ -50,5 +50,5 @@ export const SPHERE: Model = {
   place,
   move: ({ center, radius }, [x, y, wider, , , z]) => figureOf(add(center, { x, y, z }), UP, radius + wider),
   formSums,
-  departures: { taper: [], lean: [], oval: [3, 4, 6, 7, 8], lobes: [] },
+  columns: { taper: [], lean: [], oval: [3, 4, 6, 7, 8], lobes: [], distance: 9, setUps: [] },
 };

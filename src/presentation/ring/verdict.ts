@@ -14,6 +14,7 @@ export const verdictTitle = (verdict: Verdict, shape: Shape): string =>
     notOneCircle: `Not one ${shape}`,
     wallOrRing: 'Shots on a plumb wall, or a tilted ring?',
     checkPoints: 'Check these points',
+    setUpsDisagree: 'Two sides disagree',
     wideScatter: 'Wide scatter',
     heldRadiusDisagrees: 'The points disagree with the held radius',
     noRedundancy: 'No redundancy',
@@ -101,6 +102,12 @@ export function statementOf(code: Verdict | FitWarning, result: FittedRing, form
         remedies: wallOrRingRemedies(object.id),
       });
     }
+    case 'setUpsDisagree':
+      return say(
+        'caution',
+        code,
+        'The shots on one side are shifted against the rest, as when one station or its backsight is out. A large dent can look the same. Check the stations before you use the centre or the roundness.',
+      );
     case 'wideScatter':
       return say(
         'caution',
@@ -212,7 +219,7 @@ export const cautionsOf = ({ verdict, warnings, withoutSuspects }: Fit): FitWarn
         ),
     );
 
-const ALLOWANCES = { oval: 'an oval', taper: 'a taper', lean: 'a lean' };
+const ALLOWANCES = { oval: 'an oval', taper: 'a taper', lean: 'a lean', setUps: 'a shift between two sides' };
 
 export function allowanceOf({ fit }: FittedRing, format: Format): Statement | null {
   const [last, ...others] = fit.allowedFor.map((allowance) => ALLOWANCES[allowance]).reverse();
