@@ -70,7 +70,10 @@ function slopeAt(fits: readonly Outline[], k: number, isProven = false): Slope {
   const taper = taperBetween(below, above);
   const from = Math.max(0, Math.min(k - 1, fits.length - 3));
   const [a, b, c] = fits.slice(from, from + 3);
-  const isShared = c && Math.abs(taperBetween(a, b) - taperBetween(b, c)) < LIMITS.sameTaper + LIMITS.shapeless.across * Math.abs(taper);
+  const isShared =
+    c &&
+    Math.abs(taperBetween(a, b) - taperBetween(b, c)) <
+      LIMITS.sameTaper + LIMITS.shapeless.across * Math.abs(taper);
   const { strong, slight } = LIMITS.odds;
   const odds = isProven || isShared ? strong : Math.abs(taper) < 2 * LIMITS.taper.size ? slight : 1 / slight;
   return { taper, lean: scale(sideways(rise, UP), 1 / rise.z), odds };

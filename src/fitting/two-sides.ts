@@ -16,7 +16,9 @@ function roundFromGap({ cos, sin }: Placement, count: number): { order: number[]
   const angles = cos.subarray(0, count).map((c, i) => Math.atan2(sin[i], c) / DEGREE);
   const turn = (from: number, to: number): number => (angles[to] - angles[from] + 360) % 360;
   const sorted = ascendingOrder(angles);
-  const gaps = sorted.map((i, k) => angles[i] - (k > 0 ? angles[sorted[k - 1]] : angles[sorted[count - 1]] - 360));
+  const gaps = sorted.map(
+    (i, k) => angles[i] - (k > 0 ? angles[sorted[k - 1]] : angles[sorted[count - 1]] - 360),
+  );
   const first = gaps.reduce((widest, gap, k) => (gap > gaps[widest] ? k : widest), 0);
   const order = sorted.slice(first).concat(sorted.slice(0, first));
   return { order, degrees: order.map((i) => turn(order[0], i)) };
@@ -58,7 +60,9 @@ export function sumsBySide(fit: Fitted): Matrix {
   const first = model.formSums(placement, seam).slice(0, 2);
   const second = first.map((row, i) => row.map((sum, j) => sums[i][j] - sum));
   // A longer side was shot from set-ups that agree, so it is the other that is out.
-  const sides = (degrees[seam - 1] < HALF_TURN ? first : []).concat(arcDeg - degrees[seam] < HALF_TURN ? second : []);
+  const sides = (degrees[seam - 1] < HALF_TURN ? first : []).concat(
+    arcDeg - degrees[seam] < HALF_TURN ? second : [],
+  );
   const rows = sides.map((row, k) => row.concat(sides.map((_, j) => (j >> 1 === k >> 1 ? row[j % 2] : 0))));
   return sums.map((row, j) => row.concat(sides.map((side) => side[j]))).concat(rows);
 }

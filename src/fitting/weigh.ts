@@ -133,7 +133,9 @@ function openIn(fit: Fitted, sums: Matrix, unknowns: readonly number[]): Open[] 
     name === 'oval' || LIMITS[name].size * unitOf(name, i, fit) * Math.sqrt(sums[i][i]) > least;
   return DEPARTURES.map((name) => ({
     name,
-    columns: fit.model.columns[name].filter((i) => i < sums.length && !unknowns.includes(i) && matters(name, i)),
+    columns: fit.model.columns[name].filter(
+      (i) => i < sums.length && !unknowns.includes(i) && matters(name, i),
+    ),
   })).filter(({ columns }) => columns.length > 0);
 }
 
@@ -173,7 +175,8 @@ export function weigh(fit: Fitted, unknowns = fit.unknowns, spotCount = fit.spot
   };
   const sure = DEPARTURES.filter((name) => isSure(({ has }) => has.includes(name)));
   // Lobes, or an oval that leaves more than noise, come with finer dents. Neighbours share those, so more add nothing.
-  const isDented = sure.includes('lobes') || (sure.includes('oval') && likeliest.noise > ordinaryNoise(fit.setting));
+  const isDented =
+    sure.includes('lobes') || (sure.includes('oval') && likeliest.noise > ordinaryNoise(fit.setting));
   if (isDented && spotCount > LIMITS.showsForm) return weigh(fit, unknowns, LIMITS.showsForm);
   // It can be beyond doubt that there is more form, and open which. A set-up is never blamed on so little.
   const hasMore = ({ has }: Explanation): boolean => has.length > sure.length;
@@ -190,7 +193,8 @@ export const weighingOf = memoize((fit: Fitted) => weigh(fit));
 export function chanceOf(first: Fitted, second: Fitted, odds: number, taper = 0): number {
   const cos = 1 / Math.hypot(1, taper);
   // In plan, the distances from a sloping wall look larger than they are.
-  const own = (weighingOf(first)?.logEvidence ?? NaN) - (first.spotCount - first.unknowns.length) * Math.log(cos);
+  const own =
+    (weighingOf(first)?.logEvidence ?? NaN) - (first.spotCount - first.unknowns.length) * Math.log(cos);
   const lead = own - (weighingOf(second)?.logEvidence ?? NaN);
   // The two see different parts of the noise, which by itself gives either a lead of this variance.
   const byLuck = first.spotCount * (1 - (cos * dot(first.normal, second.normal)) ** 2);

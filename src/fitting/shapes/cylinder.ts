@@ -61,5 +61,11 @@ export const CYLINDER: Model = {
   place: placeAround,
   move,
   formSums: sumsRoundAxis,
-  columns: { taper: [TAPER], lean: [LEAN_U, LEAN_V], ...OUT_OF_ROUND, distance: 16, setUps: [17, 18, 19, 20] },
+  columns: {
+    taper: [TAPER],
+    lean: [LEAN_U, LEAN_V],
+    ...OUT_OF_ROUND,
+    distance: 16,
+    setUps: [17, 18, 19, 20],
+  },
 };
