@@ -1,4 +1,4 @@
-import { setAsideIn, suspectsIn, type RingResult } from '../analysis/evaluation';
+import { setAsideIn, suspectsIn, type ObjectResult, type RingResult } from '../analysis/evaluation';
 import { narrowed, type Subject } from '../analysis/subject';
 import { mapInSteps, type Steps } from '../math/steps';
 import type { SurveyPoint } from '../project/project';
@@ -127,37 +127,50 @@ function shotsByName(
   };
 }
 
+export function* chapterOf(
+  part: Subject,
+  format: Format,
+  names: readonly ReportSectionName[],
+  rowsIn: (name: ReportSectionName) => number,
+): Steps<Chapter> {
+  const blocks: Block[] = [];
+  for (const name of names) {
+    const contents = REPORT_SECTIONS[name].describe?.(part, format);
+    if (!contents) continue;
+    const tables: PrintedTable[] = [];
+    for (const table of contents.tables ?? [])
+      if (table.count > 0) tables.push(yield* printed(table, rowsIn(name)));
+    const facts = contents.facts?.filter((section) => section.facts.length > 0) ?? [];
+    blocks.push({ name, facts, plots: contents.plots ?? (() => []), tables });
+    yield;
+  }
+  return part.levelList
+    ? { title: LEVELS.title, headline: levelListResult(part.levelList, format).headline, blocks }
+    : { title: subjectTitle(part), headline: headlineOf(part, format), blocks };
+}
+
 export function* outlineOf(subject: Subject, format: Format, extent: Extent): Steps<Outline> {
   const isUncut = extent.sections?.includes('everyShot') ?? true;
   const rowsIn = (name: ReportSectionName): number =>
     (!isUncut && REPORT_SECTIONS[name].mostRows) || Infinity;
   const chapters: Chapter[] = [];
-  const told = new Set<string>();
+  const withChapter = new Set<ObjectResult | null>();
   const withResiduals = new Set<RingResult | null>();
   for (const { id, names } of planOf(subject, extent)) {
     const part = id === null ? subject : narrowed({ ...subject, plainFit: null }, id);
     if (!part) continue;
-    const blocks: Block[] = [];
-    for (const name of names) {
-      const contents = REPORT_SECTIONS[name].describe?.(part, format);
-      // An object tells the figures of its lowest ring, which then need not repeat them.
-      const key = `${name} ${part.object?.object.id} ${contents?.facts?.[0]?.title}`;
-      if (!contents || told.has(key)) continue;
-      if (!part.ring && name === 'settlement') told.add(key);
-      if (name === 'residuals') withResiduals.add(part.ring);
-      const tables: PrintedTable[] = [];
-      for (const table of contents.tables ?? [])
-        if (table.count > 0) tables.push(yield* printed(table, rowsIn(name)));
-      const facts = contents.facts?.filter((section) => section.facts.length > 0) ?? [];
-      blocks.push({ name, facts, plots: contents.plots ?? (() => []), tables });
-    }
-    const title = part.levelList ? LEVELS.title : subjectTitle(part);
-    chapters.push({
-      title,
-      headline: part.levelList ? levelListResult(part.levelList, format).headline : headlineOf(part, format),
-      blocks,
-    });
-    yield;
+    // An object tells the settlement of its lowest ring, which then need not repeat it.
+    const isTold = part.ring?.ok && part.ring.isLowest && withChapter.has(part.object);
+    chapters.push(
+      yield* chapterOf(
+        part,
+        format,
+        names.filter((name) => !isTold || name !== 'settlement'),
+        rowsIn,
+      ),
+    );
+    withChapter.add(part.isWhole ? part.object : null);
+    if (names.includes('residuals') && part.ring?.ok) withResiduals.add(part.ring);
   }
   const tabled = (result: RingResult): number => (withResiduals.has(result) ? rowsIn('residuals') / 4 : 0);
   return { chapters, leftOut: shotsByName(subject, tabled, isUncut ? Infinity : MOST_NAMES) };

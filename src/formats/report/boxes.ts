@@ -1,21 +1,30 @@
 import { escaped } from './markup';
-import { heightOf, linesOf, PAGE_WIDTH, TYPES } from './measure';
+import { heightOf, linesOf, PAGE_WIDTH, TYPES, type TypeName } from './measure';
 import type { Box, Run } from './pages';
 
 /** Under each part of a page. */
 export const GAP = 8;
+export const SECTION = { above: 6, under: 2, below: 6 };
 
-export const textBox = (
-  text: string | undefined,
-  type: keyof typeof TYPES,
-  width = PAGE_WIDTH,
-  tag = 'p',
-): Box => ({
+export const NOTHING: Box = { html: '', height: 0 };
+
+/** `more` is the height that the class adds. */
+export const inside = (className: string, { html, height }: Box, more: number): Box => ({
+  html: `<div class="${className}">${html}</div>`,
+  height: height + more,
+});
+
+export const textBox = (text: string | undefined, type: TypeName, width = PAGE_WIDTH, tag = 'p'): Box => ({
   html: text ? `<${tag} class="${type}">${escaped(text)}</${tag}>` : '',
   height: heightOf(text, TYPES[type], width),
 });
 
 export const headingBox = (title: string, width = PAGE_WIDTH): Box => textBox(title, 'heading', width, 'h3');
+
+export function sectionHeading(title: string): Box {
+  const { html, height } = textBox(title, 'section', PAGE_WIDTH, 'h2');
+  return { html, height: height + SECTION.above + SECTION.under + SECTION.below + 1 };
+}
 
 /** In equal widths, unless the first is given its own. */
 export const sideBySide = (boxes: readonly Box[], firstWidth?: number): Box => ({
@@ -33,9 +42,14 @@ export function paragraph(label: string, text: string): Run {
   return { items, frame: (inner) => `<p class="paragraph">${inner}</p>`, frameHeight: GAP };
 }
 
-/** Puts a title over the run on each of its pages. */
-export const titled = (title: Box, { items, frame, frameHeight }: Run): Run => ({
-  items,
-  frame: (inner, isContinued) => title.html + frame(inner, isContinued),
-  frameHeight: frameHeight + title.height,
-});
+/** Puts a heading over the first of the runs, where no page can end between the two. */
+export const headed = (heading: Box, runs: readonly Run[]): Run[] =>
+  runs.map((run, at) =>
+    at > 0
+      ? run
+      : {
+          ...run,
+          frame: (inner, isContinued) => (isContinued ? '' : heading.html) + run.frame(inner, isContinued),
+          frameHeight: run.frameHeight + heading.height,
+        },
+  );

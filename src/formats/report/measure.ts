@@ -8,11 +8,15 @@ export interface Type {
 export const TYPES = {
   name: { size: 21, line: 26, isBold: true },
   answer: { size: 29, line: 36, isBold: true },
-  heading: { size: 12, line: 17, isBold: true },
+  firm: { size: 16, line: 20, isBold: true },
+  section: { size: 13, line: 17, isBold: true },
+  heading: { size: 11.5, line: 17, isBold: true },
   strong: { size: 11, line: 14, isBold: true },
   body: { size: 11, line: 14 },
   note: { size: 10, line: 13 },
+  label: { size: 9.5, line: 13 },
 } satisfies Record<string, Type>;
+export type TypeName = keyof typeof TYPES;
 
 export const PAGE_WIDTH = 695;
 export const GUTTER = 18;
@@ -26,7 +30,8 @@ export const total = (lengths: readonly number[]): number => lengths.reduce((sum
 function emsOf(character: string): number {
   if (" .,:;'!/ijlftI".includes(character)) return 0.3;
   if ('()-r°'.includes(character)) return 0.4;
-  if ('mwMW%@'.includes(character)) return 0.92;
+  if ('mwMW%æœМЫФжшщюфы'.includes(character)) return 0.92;
+  if ('@ÆŒЖШЩЮЉЊ'.includes(character)) return 1.03;
   if ((character >= 'a' && character <= 'z') || character <= '?' || '±−×'.includes(character)) return 0.57;
   return character < '\u0900' ? 0.75 : 1.03;
 }
@@ -58,3 +63,12 @@ export function linesOf(text: string, type: Type, width: number): string[] {
 
 export const heightOf = (text: string | undefined, type: Type, width: number): number =>
   linesOf(text ?? '', type, width).length * type.line;
+
+/** The text as it is where it takes no more lines than this, and else as much as does, with an ellipsis. */
+export function shortened(text: string, type: Type, width: number, most: number): string {
+  const lines = linesOf(text, type, width);
+  if (lines.length <= most) return text;
+  const last = [...lines[most - 1].trimEnd()];
+  while (last.length > 0 && widthOf(`${last.join('')}…`, type) > width) last.pop();
+  return `${lines.slice(0, most - 1).join('')}${last.join('')}…`;
+}

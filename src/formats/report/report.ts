@@ -4,98 +4,136 @@ import { APP_VERSION } from '../../presentation/app';
 import { present, type Fact, type FactSection } from '../../presentation/facts';
 import { createFormat } from '../../presentation/format';
 import { methodBasis, methodFacts } from '../../presentation/method-facts';
-import { outlineOf } from '../../presentation/outline';
-import { chosenSections } from '../../presentation/report/sections';
-import { jobFacts, REPORT } from '../../presentation/words/export';
-import type { Project } from '../../project/project';
+import { chapterOf, outlineOf, printed, type Chapter } from '../../presentation/outline';
+import { limitsTable } from '../../presentation/report/limits';
+import { chosenSections, MOST_IN_FULL, REPORT_SECTION_NAMES } from '../../presentation/report/sections';
+import { summaryOf, type Summary } from '../../presentation/report/summary';
+import { JOB_LABELS, REPORT } from '../../presentation/words/export';
 import type { Settings } from '../../project/settings';
-import { GAP, headingBox, paragraph, textBox, titled } from './boxes';
+import { headed, paragraph, sectionHeading, textBox } from './boxes';
 import { chapterRuns } from './chapter';
+import { statementBox } from './figures';
+import { firstPage, type FirstPage } from './first-page';
 import { escaped } from './markup';
 import { heightOf, PAGE_WIDTH, TYPES } from './measure';
-import { paginate, stacked, whole, type Box, type Run } from './pages';
-import { PAGE_HEIGHTS, reportStyles, SIGNING_ROOM } from './styles';
+import { paginate, stacked, whole, type Run } from './pages';
+import { PAGE_HEIGHTS, reportStyles, RUNNING_HEIGHT, SHEET_WIDTH } from './styles';
+import { tableRun } from './table';
 
-const MOST_IN_FULL = 12;
+const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
-const runOn = (facts: readonly Fact[], end: string): Box => ({
-  html: `<p>${facts.map(({ label, value }) => `<b>${escaped(label)}:</b> ${escaped(value)}${end}`).join(' ')}</p>`,
-  height: heightOf(
-    facts.map(({ label, value }) => `${label}: ${value}${end}`).join(' '),
-    TYPES.strong,
-    PAGE_WIDTH,
-  ),
-});
+const paragraphs = ({ title, facts }: FactSection): Run[] =>
+  headed(
+    sectionHeading(title),
+    facts.filter(({ value }) => value).map(({ label, value }) => paragraph(label, value)),
+  );
 
-function opening(project: Project): Run[] {
-  const facts = jobFacts(project);
-  const { html, height } = stacked([
-    textBox(project.name, 'name', PAGE_WIDTH, 'h1'),
-    runOn(
-      facts.filter(({ isLong }) => !isLong),
-      '\u2003',
-    ),
-  ]);
+/** What the first page had to shorten. */
+function* inFull(summary: Summary, company: string, { cut }: FirstPage): Steps<Run[]> {
+  const details: Fact[] = [
+    { label: REPORT.company, value: company.trim() },
+    { label: REPORT.project, value: summary.name },
+    { label: REPORT.surveyed, value: summary.scope },
+    ...summary.details,
+    ...summary.signers,
+  ];
+  const notes = { label: JOB_LABELS.notes, value: cut.has('notes') ? summary.notes : '' };
+  const statements = cut.has('findings') ? summary.statements : [];
   return [
-    whole({ html: `<header>${html}</header>`, height: height + GAP }),
-    ...facts.filter(({ isLong }) => isLong).map(({ label, value }) => paragraph(label, value.trim())),
+    ...headed(
+      sectionHeading(REPORT.findings),
+      statements.map((each) => whole(statementBox(each, PAGE_WIDTH))),
+    ),
+    ...(cut.has('limits') ? [tableRun(yield* printed(limitsTable(summary.checks)), PAGE_WIDTH)] : []),
+    ...paragraphs({ title: REPORT.details, facts: [...(cut.has('details') ? details : []), notes] }),
   ];
 }
 
-function closing(leftOut: FactSection, method: FactSection, basis: string): Run[] {
-  const { html, height } = stacked([
-    headingBox(method.title),
-    runOn(method.facts, '.'),
-    textBox(`${basis} Circle Fit ${APP_VERSION}.`, 'note'),
-    {
-      html: `<div class="signature note"><p>${REPORT.signed}</p><p>${REPORT.date}</p></div>`,
-      height: SIGNING_ROOM + TYPES.note.line,
-    },
-  ]);
-  return [
-    ...leftOut.facts.map(({ label, value }, at) => {
-      const names = paragraph(label, `${value}.`);
-      return at === 0 ? titled(headingBox(leftOut.title), names) : names;
-    }),
-    whole({ html: `<footer>${html}</footer>`, height }),
-  ];
+/** Without the drawing of the first page, and the groups of facts that it gave whole. */
+function notYetTold(chapter: Chapter, { plot, answer }: Summary, page: FirstPage): Chapter {
+  const isTold = (fact: Fact): boolean =>
+    [answer, ...page.facts].some((told) => told?.label === fact.label && told.value === fact.value);
+  return {
+    ...chapter,
+    blocks: chapter.blocks.map((block) => ({
+      ...block,
+      facts: block.facts.every(({ facts }) => facts.every(isTold)) ? [] : block.facts,
+      plots: () => block.plots().filter(({ title }) => title !== plot?.title),
+    })),
+  };
+}
+
+function methodRun({ title, facts }: FactSection, basis: string): Run {
+  const runOn = {
+    html: `<p>${facts.map(({ label, value }) => `<b>${escaped(label)}:</b> ${escaped(value)}.`).join(' ')}</p>`,
+    height: heightOf(
+      facts.map(({ label, value }) => `${label}: ${value}.`).join(' '),
+      TYPES.strong,
+      PAGE_WIDTH,
+    ),
+  };
+  return whole(
+    stacked([sectionHeading(title), runOn, textBox(`${basis} Circle Fit ${APP_VERSION}.`, 'note')]),
+  );
 }
 
 /** One self-contained document: it loads nothing and runs nothing. */
 export function* writeReport(subject: Subject, settings: Settings): Steps<string> {
   const { project } = subject;
   const format = createFormat(project, settings);
-  const { chapters, leftOut } = yield* outlineOf(subject, format, {
-    chapters: MOST_IN_FULL,
-    sections: chosenSections(subject),
-  });
-  const byChapter = yield* mapInSteps(
-    chapters,
+  const height = PAGE_HEIGHTS[settings.paper] - RUNNING_HEIGHT;
+  const summary = summaryOf(
+    subject,
+    yield* chapterOf(subject, format, REPORT_SECTION_NAMES, () => 0),
+    format,
+  );
+  yield;
+  const first = firstPage(summary, settings, height);
+  const {
+    chapters: [own, ...parts],
+    leftOut,
+  } = yield* outlineOf(subject, format, { chapters: MOST_IN_FULL, sections: chosenSections(subject) });
+
+  const flows = [
+    {
+      title: '',
+      runs: [
+        ...(yield* inFull(summary, settings.company, first)),
+        ...chapterRuns(notYetTold(own, summary, first), true),
+      ],
+    },
+  ];
+  yield* mapInSteps(
+    parts,
     (chapter) => {
-      const runs = [
-        ...(chapter === chapters[0] ? opening(project) : []),
-        ...chapterRuns(chapter),
-        ...(chapter === chapters[chapters.length - 1]
-          ? closing(leftOut, methodFacts(subject, format), methodBasis(subject))
-          : []),
-      ];
-      const head = present([
-        project.name,
-        project.details.job.trim(),
-        chapters.length > 1 && chapter.title,
-      ]).join(' · ');
-      return paginate(runs, PAGE_HEIGHTS[settings.paper]).map((contents) => ({ head, contents }));
+      // A part that is told in full has pages of its own. Shorter ones follow one another.
+      const title = chapter.blocks.some(({ name }) => name === 'fit') ? chapter.title : '';
+      if (title || flows[flows.length - 1].title) flows.push({ title, runs: [] });
+      flows[flows.length - 1].runs.push(...chapterRuns(chapter, false));
     },
     1,
   );
-  const pages = byChapter
-    .flat()
-    .map(
-      ({ head, contents }, at, all) =>
-        `<article><div class="running note"><p>${escaped(at === 0 ? REPORT.title : head)}</p><p>${REPORT.page(at + 1, all.length)}</p></div>${contents}</article>`,
-    );
+  flows[0].runs.push(...paragraphs(leftOut), methodRun(methodFacts(subject, format), methodBasis(subject)));
+
+  const running = (place: 'head' | 'foot', ...texts: readonly string[]): string =>
+    `<div class="running ${place} note">${texts.map((text) => `<p>${escaped(text)}</p>`).join('')}</div>`;
+  const later = flows.flatMap(({ title, runs }) =>
+    paginate(runs, height - RUNNING_HEIGHT).map(
+      (contents) =>
+        `${running('head', present([summary.title, title]).join(' · '), settings.company)}<div>${contents}</div>`,
+    ),
+  );
+  const job = present([project.name, project.details.job.trim()]).join(' · ');
+  const pages = [first.html, ...later].map(
+    (contents, at, all) =>
+      `<article>${contents}${running('foot', job, REPORT.page(at + 1, all.length))}</article>`,
+  );
   return `<!doctype html>
-<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=${PAGE_WIDTH}"><title>${escaped(project.name)}</title><style>${reportStyles(settings.paper)}</style></head>
+<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=${PAGE_WIDTH}"><meta http-equiv="Content-Security-Policy" content="${POLICY}"><title>${escaped(project.name)}</title><style>${reportStyles(settings.paper)}</style></head>
 <body>${pages.join('\n')}</body></html>
 `;
 }
+
+/** The same pages, for a phone to show with their margins. */
+export const asPreview = (html: string): string =>
+  html.replace(`"width=${PAGE_WIDTH}"`, `"width=${SHEET_WIDTH}"`);

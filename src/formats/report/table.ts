@@ -92,7 +92,7 @@ export function tableRun(table: PrintedTable, width: number): Run {
       ),
     ),
     frame: (rows, isContinued) =>
-      `${isContinued ? continued.html : title.html + note.html}<table style="font-size: ${(100 * scale).toFixed(1)}%"><colgroup>${sizes}</colgroup><thead>${head.html}</thead><tbody>${rows}</tbody></table>`,
+      `${isContinued ? continued.html : title.html + note.html}<table style="width: ${width}px; font-size: ${(100 * scale).toFixed(1)}%"><colgroup>${sizes}</colgroup><thead>${head.html}</thead><tbody>${rows}</tbody></table>`,
     frameHeight: continued.height + note.height + head.height + GAP,
   };
 }

@@ -32,6 +32,9 @@ export interface ReportSection {
   readonly mostRows?: number;
 }
 
+/** With more rings or objects than this, a report tells only the gravest in full. */
+export const MOST_IN_FULL = 12;
+
 const always = (): boolean => true;
 const never = (): boolean => false;
 const ofKindWith =

@@ -6,6 +6,7 @@ import { fixed, type Format } from '../format';
 import { dialOf } from '../plots/dial';
 import { ringTitle } from '../titles';
 import { leftOut, marked, type TradeFigure } from './figure';
+import { pairPlot } from './flange-pair-plot';
 
 const TITLE = 'Alignment of the pair';
 const FIGURES = ['offset', 'parallelism'] as const;
@@ -61,7 +62,7 @@ export function pairFigure(subject: Subject, format: Format): TradeFigure | null
   if (pair)
     return {
       section: { title: TITLE, facts: pairFacts(pair, subject, format) },
-      plots: () => [],
+      plots: () => [pairPlot(pair, format)],
       table: null,
     };
   return isWhole && rings.length > 2 && objects.every((each) => !each.pair)

@@ -1,37 +1,41 @@
-import type { Project } from '../../project/project';
-import { present } from '../facts';
-import { formatDate } from '../format';
+import type { JobDetails } from '../../project/project';
 
 export const JOB_LABELS = {
   job: 'Job',
+  client: 'Client',
   site: 'Site',
-  surveyor: 'Surveyor',
   date: 'Survey date',
+  instrument: 'Instrument',
+  coordinateSystem: 'Coordinate system',
+  datum: 'Height datum',
+  surveyor: 'Surveyor',
+  checker: 'Checker',
   notes: 'Notes',
-};
+} satisfies Record<keyof JobDetails | 'date', string>;
 
+/** On the report's pages. */
 export const REPORT = {
-  title: 'Circle fit report',
-  signed: 'Signed',
+  company: 'Company',
+  project: 'Project',
+  surveyed: 'Surveyed',
+  details: 'Job details',
+  notStated: 'Not stated',
+  result: 'Result',
+  noAnswer: 'No result',
+  inDoubt: 'This answer is in doubt. See the findings.',
+  worstAt: 'Worst at',
+  noLimits:
+    'No limits were given. This report states what was measured, and claims neither a pass nor a fail.',
+  findings: 'Findings',
+  overleaf: (parts: readonly string[]): string =>
+    `The ${parts.join(', ').replace(/, (?=\w+$)/, ' and ')} are given in full from page 2.`,
+  surveyedBy: 'Surveyed by',
+  checkedBy: 'Checked by',
+  signature: 'Signature',
   date: 'Date',
   page: (page: number, count: number): string => `Page ${page} of ${count}`,
   continued: (title: string): string => `${title}, continued`,
 };
-
-export const jobFacts = ({
-  details,
-  survey,
-  result,
-  updatedAt,
-}: Project): { label: string; value: string; isLong?: boolean }[] =>
-  [
-    { label: JOB_LABELS.job, value: details.job },
-    { label: JOB_LABELS.site, value: details.site },
-    { label: JOB_LABELS.surveyor, value: details.surveyor },
-    { label: JOB_LABELS.date, value: survey.date },
-    { label: 'Computed', value: formatDate(result?.computedAt ?? updatedAt) },
-    { label: JOB_LABELS.notes, value: details.notes, isLong: true },
-  ].filter(({ value }) => value.trim());
 
 export const EXPORT = {
   title: 'Export',
@@ -39,8 +43,7 @@ export const EXPORT = {
   covers: 'The files cover',
   everything: 'The whole project',
   details: 'Job details and paper',
-  detailsSummary: ({ job, site, surveyor }: Project['details']): string =>
-    present([job, site, surveyor]).join(' · ') || 'Job, site, surveyor, date and notes',
+  detailsSummary: ({ job }: JobDetails): string => job,
   paper: 'Paper',
   setOut: 'Points to set out',
   ofSeveral: "Each ID starts with its ring's name. A ring that is not one circle gives no points.",

@@ -1,0 +1,71 @@
+import { TOLERANCE_WORDS, type Comparison, type Fact, type Statement } from '../../presentation/facts';
+import { PLOT_WIDTH, type Plot } from '../../presentation/plots/plot';
+import { headingBox, inside, NOTHING, textBox } from './boxes';
+import { escaped } from './markup';
+import { heightOf, shortened, TYPES, widthOf } from './measure';
+import { stacked, unbroken, type Box } from './pages';
+import { plotToSvg } from './svg';
+import { tableRun } from './table';
+
+export const STATEMENT = { across: 8, down: 3, bar: 3, below: 3 };
+export const FACT = { gap: 8, down: 1, rule: 1 };
+const COMPARISON_WIDTH = 440;
+const LINES_OVER_A_PLOT = 5;
+
+const comparisonBox = ({ unit, headings, rows }: Comparison, width: number): Box =>
+  unbroken(
+    tableRun(
+      {
+        title: '',
+        nameHeading: unit,
+        headings: rows.map(({ name }) => name),
+        rows: headings.map((name, key) => ({ key, name, figures: rows.map(({ cells }) => cells[key]) })),
+      },
+      width,
+    ),
+  );
+
+/** Cut to two lines or fewer, it also loses its two answers side by side. */
+export function statementBox(
+  { tone, title, detail, comparison }: Statement,
+  width: number,
+  lines = Infinity,
+): Box & { readonly isCut: boolean } {
+  const lead = title.replace(/([^.?])$/, '$1.');
+  const room = width - 2 * STATEMENT.across - STATEMENT.bar;
+  const text = shortened(`${lead} ${detail}`, TYPES.strong, room, lines);
+  const words = {
+    html: `<p><b>${escaped(text.slice(0, lead.length))}</b>${escaped(text.slice(lead.length))}</p>`,
+    height: heightOf(text, TYPES.strong, room),
+  };
+  const table =
+    comparison && lines > 2 ? comparisonBox(comparison, Math.min(room, COMPARISON_WIDTH)) : NOTHING;
+  return {
+    ...inside(`statement ${tone}`, stacked([words, table]), 2 * STATEMENT.down + STATEMENT.below),
+    isCut: text !== `${lead} ${detail}` || (!!comparison && table === NOTHING),
+  };
+}
+
+export function factBox({ label, value, note, tolerance }: Fact, width: number): Box {
+  const isOneLine = widthOf(label, TYPES.body) + FACT.gap + widthOf(value, TYPES.strong) <= width;
+  const figure = isOneLine
+    ? TYPES.body.line
+    : heightOf(label, TYPES.body, width) + heightOf(value, TYPES.strong, width);
+  const notes = stacked(
+    [note, tolerance && TOLERANCE_WORDS[tolerance]].map((each) => textBox(each, 'note', width)),
+  );
+  return {
+    html: `<div class="fact ${tolerance ?? ''}"><span>${escaped(label)}</span><b>${escaped(value)}</b>${notes.html}</div>`,
+    height: figure + notes.height + 2 * FACT.down + FACT.rule,
+  };
+}
+
+/** With its title and description, no taller than `tallest`. */
+export function plotBox(plot: Plot, width: number, tallest: number): Box {
+  const words = stacked([
+    headingBox(plot.title, width),
+    textBox(shortened(plot.description, TYPES.note, width, LINES_OVER_A_PLOT), 'note', width),
+  ]);
+  const height = Math.min(tallest - words.height, Math.ceil((width * plot.height) / PLOT_WIDTH));
+  return stacked([words, { html: plotToSvg(plot, height), height }]);
+}

@@ -1,0 +1,164 @@
+import type { FittedRing } from '../../analysis/evaluation';
+import { settlementOfList } from '../../analysis/settlement/of-list';
+import type { Subject } from '../../analysis/subject';
+import { tQuantile } from '../../math/student';
+import { KINDS } from '../../project/kinds';
+import { commonKind } from '../../project/parts';
+import { present, type Fact, type Statement } from '../facts';
+import { capitalised, countOf, formatDate, grouped, type Format } from '../format';
+import type { Chapter } from '../outline';
+import type { Plot } from '../plots/plot';
+import { nounOf, objectTitle, partTitle } from '../titles';
+import { JOB_LABELS, REPORT } from '../words/export';
+import { limitChecks, verdictOnLimits, type LimitCheck } from './limits';
+import { tellingPlot } from './telling-plot';
+
+/** All that the first page of a report tells. */
+export interface Summary {
+  readonly title: string;
+  readonly name: string;
+  /** What was surveyed, in a line. */
+  readonly scope: string;
+  readonly details: readonly Fact[];
+  readonly notes: string;
+  readonly answer: Fact | null;
+  /** Where the answer has no interval of its own, that of what it is made from. */
+  readonly precision: string;
+  readonly isDoubtful: boolean;
+  /** The most telling first. */
+  readonly facts: readonly Fact[];
+  readonly plot: Plot | null;
+  readonly verdict: Statement;
+  readonly checks: readonly LimitCheck[];
+  readonly statements: readonly Statement[];
+  readonly signers: readonly Fact[];
+}
+
+const FACTS_OF_THE_FIT = 6;
+const OBJECTS_LISTED = 8;
+
+const kindOf = ({ objects }: Subject) =>
+  objects.length > 0 ? commonKind(objects.map(({ object }) => object)) : null;
+
+function titleOf(subject: Subject): string {
+  const { levelList, ring, object } = subject;
+  const kind = kindOf(subject);
+  if (levelList) return 'Tank settlement report';
+  if (kind && kind !== 'circle') return `${capitalised(KINDS[kind].words.noun)} survey report`;
+  return object
+    ? `${capitalised(!ring ? 'circle' : ring.ok ? ring.fit.shape : ring.shape)} fit report`
+    : 'Survey report';
+}
+
+function scopeOf(subject: Subject): string {
+  const { levelList, object, objects, rings } = subject;
+  if (levelList) return `${countOf(levelList.levels.length, 'level')} round the bottom edge`;
+  const kind = kindOf(subject);
+  const used = rings.reduce((sum, each) => sum + (each.ok ? each.fit.used.length : 0), 0);
+  const shot = rings.reduce((sum, { points }) => sum + points.length, subject.loose.length);
+  return present([
+    object ? partTitle(subject) : countOf(objects.length, nounOf(kind)),
+    rings.length > objects.length && countOf(rings.length, KINDS[kind ?? 'circle'].words.ring),
+    used < shot ? `${grouped(used)} of ${countOf(shot, 'shot')} used` : countOf(shot, 'shot'),
+  ]).join(' · ');
+}
+
+function detailsOf({ project, levelList }: Subject, format: Format): Fact[] {
+  const { details, survey, result, updatedAt } = project;
+  const given = (key: keyof typeof details): Fact => ({ label: JOB_LABELS[key], value: details[key].trim() });
+  // Coordinates without their system could be taken for any, so the lack is told.
+  const stated = (fact: Fact): Fact => ({ ...fact, value: fact.value || REPORT.notStated });
+  return [
+    given('job'),
+    given('client'),
+    given('site'),
+    { label: JOB_LABELS.date, value: survey.date.trim() },
+    given('instrument'),
+    levelList ? given('coordinateSystem') : stated(given('coordinateSystem')),
+    stated(given('datum')),
+    { label: 'Tank diameter', value: levelList?.diameter ? format.length(levelList.diameter) : '' },
+    { label: 'Computed', value: formatDate(result?.computedAt ?? updatedAt) },
+  ].filter(({ value }) => value);
+}
+
+function precisionOf({ levelList, ring, objects }: Subject, answer: Fact | null, format: Format): string {
+  const settlement = levelList && settlementOfList(levelList);
+  if (typeof settlement === 'object') {
+    const { accuracy, largestS } = settlement;
+    return `${format.interval(tQuantile(0.025, Infinity) * accuracy * largestS.noise)}, for levels good to ${format.small(accuracy)}`;
+  }
+  const isOfCentres = answer?.figure === 'axis' || answer?.figure === 'position';
+  if (!answer || answer.figure === 'lean' || (ring && !isOfCentres)) return '';
+  const [what, factor] = isOfCentres
+    ? ['Centre', 1]
+    : answer.figure === 'diameter'
+      ? ['Diameter', 2]
+      : ['Radius', 1];
+  const widthOf = ({ fit: { intervals, u, v } }: FittedRing): number | never[] =>
+    !intervals
+      ? []
+      : isOfCentres
+        ? Math.max(intervals.centerAlong(u), intervals.centerAlong(v))
+        : factor * intervals.radius;
+  const rings = ring?.ok ? [ring] : objects.flatMap(({ sound }) => sound);
+  const widths = rings.flatMap(widthOf);
+  if (widths.length === 0) return 'Too few shots for an interval';
+  const interval = format.interval(Math.max(...widths));
+  const without = rings.length - widths.length;
+  return rings.length === 1
+    ? `${what} ${interval}`
+    : `Each ${what.toLowerCase()} ${interval} or better${without > 0 ? `, but for ${grouped(without)} with too few shots to tell` : ''}`;
+}
+
+function keyFacts({ object, objects, schedule }: Subject, { blocks }: Chapter, format: Format): Fact[] {
+  const ofFit = blocks.flatMap(({ name, facts }) =>
+    name === 'fit' ? facts.flatMap((section) => section.facts) : [],
+  );
+  const trades = blocks
+    .filter(({ name, tables }) => name !== 'setOut' && tables.length > 0)
+    .flatMap(({ facts }) => facts);
+  if (ofFit.length === 0) return trades.flatMap(({ facts }) => facts);
+  const listed = object || schedule || objects.length > OBJECTS_LISTED ? [] : objects;
+  return [
+    ...ofFit.filter(({ figure }, place) => figure || place < FACTS_OF_THE_FIT),
+    ...trades.map(({ facts }) => facts[0]),
+    ...listed.map((each) => ({
+      label: `${objectTitle(each)}, ${each.main ? '' : 'mean '}radius`,
+      value: each.outline && each.sound.length > 0 ? format.length(each.outline.radius) : 'Not known',
+      note:
+        each.main?.ok && each.sound.length > 0 ? format.interval(each.main.fit.intervals?.radius) : undefined,
+    })),
+  ];
+}
+
+/** `own` is the subject's chapter with every section, so that no tick can empty the first page. */
+export function summaryOf(subject: Subject, own: Chapter, format: Format): Summary {
+  const { name, details } = subject.project;
+  const { headline } = own;
+  const checks = limitChecks(subject, format);
+  // A pair is surveyed for its alignment, and not for its size.
+  const [offset, ...ofPair] =
+    (subject.pair && own.blocks.find((block) => block.name === 'pair')?.facts[0].facts) ?? [];
+  const answer = offset ?? headline.answer;
+  return {
+    title: titleOf(subject),
+    name,
+    scope: scopeOf(subject),
+    details: detailsOf(subject, format),
+    notes: details.notes.trim(),
+    answer,
+    precision: offset ? '' : precisionOf(subject, answer, format),
+    isDoubtful: headline.isDoubtful,
+    facts: [...ofPair, ...keyFacts(subject, own, format)].filter(
+      ({ figure, value }) => figure !== answer?.figure || value !== answer?.value,
+    ),
+    plot: tellingPlot(subject, own, format),
+    verdict: verdictOnLimits(checks, headline),
+    checks,
+    statements: [...headline.leading, ...headline.following],
+    signers: [
+      { label: REPORT.surveyedBy, value: details.surveyor.trim() },
+      { label: REPORT.checkedBy, value: details.checker.trim() },
+    ],
+  };
+}

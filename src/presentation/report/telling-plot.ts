@@ -1,0 +1,60 @@
+import type { ObjectResult } from '../../analysis/evaluation';
+import type { Subject } from '../../analysis/subject';
+import { sampleIndexes } from '../../math/cloud';
+import { KINDS } from '../../project/kinds';
+import type { Format } from '../format';
+import type { Chapter } from '../outline';
+import { chart } from '../plots/chart';
+import { planNames, ringMark } from '../plots/object-plots';
+import type { Plot } from '../plots/plot';
+import { chosenSections, type ReportSectionName } from './sections';
+
+const MOST_TELLING_FIRST: readonly ReportSectionName[] = ['pair', 'holes', 'unrolled', 'centreLine', 'fit'];
+const MOST_SHOTS = 500;
+
+function radiiPlot({ sound, object }: ObjectResult, format: Format): Plot {
+  const mean = sound.reduce((sum, { fit }) => sum + fit.radius, 0) / sound.length;
+  const noun = KINDS[object.kind].words.ring;
+  const marks = sound.map((each, k) =>
+    ringMark(each, k + 1, (each.fit.radius - mean) * format.residualScale),
+  );
+  return chart({
+    title: `Radius of each ${noun}`,
+    description: `Less the mean radius, ${format.length(mean)}.`,
+    xName: `The ${noun}s in their order`,
+    yName: format.residualUnit,
+    zero: 'y',
+    series: [{ marks, ink: 'tint', joined: true, labelled: true }],
+  });
+}
+
+/** Where nothing fits, the shots themselves show why. */
+function shotsPlot({ rings }: Subject, format: Format): Plot | null {
+  const shots = rings.flatMap(({ points }) => points).filter(({ included }) => included);
+  if (shots.length === 0) return null;
+  const [first] = shots;
+  const [xName, yName] = planNames(format).map((name) => `${name}, ${format.unit}`);
+  const marks = sampleIndexes(shots.length, MOST_SHOTS)
+    .map((i) => shots[i])
+    .map(({ id, label, x, y }) => ({ key: id, label, x: x - first.x, y: y - first.y }));
+  return chart({
+    title: 'The shots in plan',
+    description: 'From the first of them, seen from above.',
+    xName,
+    yName,
+    zero: 'both',
+    series: [{ marks, ink: 'text', labelled: true }],
+  });
+}
+
+/** The one drawing of the first page. It comes from a section that the user left out only where no other has one. */
+export function tellingPlot(subject: Subject, { blocks }: Chapter, format: Format): Plot | null {
+  const chosen = chosenSections(subject);
+  const names = [...MOST_TELLING_FIRST, ...blocks.map(({ name }) => name)];
+  for (const wanted of new Set([...names.filter((name) => chosen.includes(name)), ...names])) {
+    const plot = blocks.find(({ name }) => name === wanted)?.plots()[0];
+    if (plot) return plot;
+  }
+  const { object, ring } = subject;
+  return !ring && object && object.sound.length > 1 ? radiiPlot(object, format) : shotsPlot(subject, format);
+}
