@@ -16,6 +16,7 @@ beforeEach(async () => {
   await compute(LEVEL_RING);
   await press('Export');
   await press('PDF report');
+  await press('Share PDF');
 });
 
 if (Platform.OS === 'ios') {

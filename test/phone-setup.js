@@ -21,6 +21,11 @@ jest.mock('expo-sharing', () => ({
   clearSharedPayloads: jest.fn(),
 }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { PNG: 'png' },
+}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 // FlashList's own jestSetup.js swaps in an export that does not exist; it only needs a size.

@@ -16,9 +16,9 @@ export const files: FilePort = {
     return null;
   },
   async makePdf({ content }) {
-    document.getElementById('report')?.remove();
+    document.getElementById('printed')?.remove();
     const frame = Object.assign(document.createElement('iframe'), {
-      id: 'report',
+      id: 'printed',
       title: 'Report',
       srcdoc: content,
       inert: true,

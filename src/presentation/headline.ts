@@ -4,6 +4,7 @@ import type { Subject } from '../analysis/subject';
 import { KINDS, type Figure } from '../project/kinds';
 import { present, type Fact, type Headline, type Statement } from './facts';
 import { countOf, type Format } from './format';
+import { gravestFirst, gravityOfObject } from './gravity';
 import { isUnsettled, objectFacts } from './object/object-facts';
 import { objectVerdict } from './object/object-verdict';
 import { compared, radiusFact } from './ring/circle-facts';
@@ -14,6 +15,7 @@ import { scheduleStatements, siteFacts, siteFindings, siteVerdict } from './site
 import { designHeadline } from './staking/design-facts';
 import { ringName } from './titles';
 import { findingsOf } from './tolerances';
+import { levelListResult } from './trades/level-list';
 
 const showing = (facts: readonly Fact[], figure: Figure): Fact | undefined =>
   facts.find((fact) => fact.figure === figure);
@@ -97,11 +99,10 @@ function ownHeadline(subject: Subject, format: Format): Headline {
     return ring.ok
       ? ringHeadline(ring, subject.isWhole ? object : null, format)
       : plain(null, [fitFailureStatement(ring)]);
-  if (!object)
-    return plain(
-      siteFacts(subject, format)[0],
-      inOrder(siteVerdict(subject, format), siteFindings(subject, format)),
-    );
+  if (!object) {
+    const site = { ...subject, objects: gravestFirst(subject.objects, gravityOfObject) };
+    return plain(siteFacts(site, format)[0], inOrder(siteVerdict(site, format), siteFindings(site, format)));
+  }
   const facts = objectFacts(object, format);
   return plain(
     showing(facts, KINDS[object.object.kind].answer.ofRings) ?? facts[0],
@@ -137,6 +138,7 @@ export function designOutcome(subject: Subject, format: Format): Statement[] {
 
 export function headlineOf(subject: Subject, format: Format): Headline {
   if (subject.designCircle) return designHeadline(subject.designCircle, format);
+  if (subject.levelList) return levelListResult(subject.levelList, format).headline;
   const own = ownHeadline(subject, format);
   const earlier = present([plainFitStatement(subject, format)]);
   const asked = subject.isWhole ? scheduleStatements(subject, format) : [];

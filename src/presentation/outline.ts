@@ -1,19 +1,14 @@
 import { setAsideIn, suspectsIn, type ObjectResult, type RingResult } from '../analysis/evaluation';
-import { narrowed, type Subject } from '../analysis/subject';
+import type { Subject } from '../analysis/subject';
 import { mapInSteps, type Steps } from '../math/steps';
 import type { SurveyPoint } from '../project/project';
 import { present, sentences, type Fact, type FactSection, type Headline } from './facts';
 import { grouped, type Format } from './format';
 import { headlineOf } from './headline';
-import {
-  REPORT_SECTION_NAMES,
-  REPORT_SECTIONS,
-  type Contents,
-  type ReportSectionName,
-} from './report/sections';
+import { partOf, planOf, type Extent } from './report/plan';
+import { REPORT_SECTIONS, type Contents, type ReportSectionName } from './report/sections';
 import { headingOf, type Table, type TableRow } from './tables/table';
 import { subjectTitle } from './titles';
-import { levelListResult } from './trades/level-list';
 import { LEVELS } from './words/levels';
 
 export interface PrintedTable extends Pick<Table, 'title' | 'note' | 'nameHeading'> {
@@ -41,13 +36,6 @@ export interface Outline {
   readonly leftOut: FactSection;
 }
 
-export interface Extent {
-  /** With more rings or objects than this, only the gravest are told in full, up to this many. */
-  readonly chapters: number;
-  /** Without it, every chapter has every section. */
-  readonly sections?: readonly ReportSectionName[];
-}
-
 const MOST_NAMES = 150;
 
 export function* printed(table: Table, limit = Infinity): Steps<PrintedTable> {
@@ -57,39 +45,6 @@ export function* printed(table: Table, limit = Infinity): Steps<PrintedTable> {
     rows.length < count &&
     `The first ${grouped(rows.length)} of ${grouped(count)}; the CSV file holds them all.`;
   return { title, note: sentences(note, cut), nameHeading, headings: columns.map(headingOf), rows };
-}
-
-interface Planned {
-  readonly id: number | null;
-  readonly names: readonly ReportSectionName[];
-}
-
-/** What gets a chapter, each object before its shell and its rings, and with which sections. */
-function planOf(subject: Subject, { chapters: most, sections }: Extent): Planned[] {
-  const chosen = sections ?? REPORT_SECTION_NAMES;
-  const rows = chosen.map((name) => {
-    const { describe, partsOf } = REPORT_SECTIONS[name];
-    const ids = partsOf && (sections || !describe) ? new Set(partsOf(subject, most)) : null;
-    return { name, ids, opensInFull: !describe };
-  });
-  const planned = (id: number | null, alias: RingResult | null, isInFull: boolean): Planned => {
-    const naming = rows.filter(
-      ({ ids }) => (id !== null && ids?.has(id)) || (alias && ids?.has(alias.ring.id)),
-    );
-    const hasAll = isInFull || naming.some(({ opensInFull }) => opensInFull);
-    return {
-      id,
-      names: rows.filter((row) => (row.ids ? naming.includes(row) : hasAll)).map(({ name }) => name),
-    };
-  };
-  const parts = (subject.isWhole ? subject.objects : []).flatMap(({ object, shell, main, rings }) =>
-    present([
-      !subject.object && planned(object.id, main, false),
-      shell && shell !== main && planned(shell.ring.id, null, !!subject.object),
-      ...(main ? [] : rings).map(({ ring }) => planned(ring.id, null, false)),
-    ]),
-  );
-  return [planned(null, subject.ring, true), ...parts.filter(({ names }) => names.length > 0)];
 }
 
 /** `tabled` is the most shots of one kind that the tables of a ring show. */
@@ -144,9 +99,11 @@ export function* chapterOf(
     blocks.push({ name, facts, plots: contents.plots ?? (() => []), tables });
     yield;
   }
-  return part.levelList
-    ? { title: LEVELS.title, headline: levelListResult(part.levelList, format).headline, blocks }
-    : { title: subjectTitle(part), headline: headlineOf(part, format), blocks };
+  return {
+    title: part.levelList ? LEVELS.title : subjectTitle(part),
+    headline: headlineOf(part, format),
+    blocks,
+  };
 }
 
 export function* outlineOf(subject: Subject, format: Format, extent: Extent): Steps<Outline> {
@@ -157,7 +114,7 @@ export function* outlineOf(subject: Subject, format: Format, extent: Extent): St
   const withChapter = new Set<ObjectResult | null>();
   const withResiduals = new Set<RingResult | null>();
   for (const { id, names } of planOf(subject, extent)) {
-    const part = id === null ? subject : narrowed({ ...subject, plainFit: null }, id);
+    const part = partOf(subject, id);
     if (!part) continue;
     // An object tells the settlement of its lowest ring, which then need not repeat it.
     const isTold = part.ring?.ok && part.ring.isLowest && withChapter.has(part.object);

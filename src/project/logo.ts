@@ -1,5 +1,7 @@
 /** Small beside the 2 MB that Android reads back from one key, and the 5 MB that a browser stores in all. */
 export const MAX_LOGO_BYTES = 200_000;
+/** Of a picture that the app makes a logo from. */
+export const MAX_PICTURE_BYTES = 30_000_000;
 
 const HEAD = /^data:image\/(png;base64,iVBORw0KGg|jpeg;base64,\/9j\/)/;
 

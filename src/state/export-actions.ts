@@ -6,8 +6,12 @@ import { files } from '../platform/files';
 import type { ExportFile } from '../formats/writing/export-file';
 import { writeExportInSteps, type ExportKind } from '../formats/writing/exports';
 import { resultsText } from '../formats/report/results-text';
+import { writeReport } from '../formats/report/report';
+import { REPORT_SECTIONS, type ReportSectionName } from '../presentation/report/sections';
+import { REPORT_SCREEN } from '../presentation/words/export';
 import { ask, copyText, reportingFailure, showToast, tell } from './feedback';
 import { whileWaiting, withProgress } from './long-work';
+import { updateProject } from './project-actions';
 import { store } from './store';
 
 async function handOver(file: OutgoingFile): Promise<void> {
@@ -34,6 +38,18 @@ export async function saveExport(kind: ExportKind, subject: Subject): Promise<vo
   const written = await withProgress(WORK.writing, writeExportInSteps(kind, subject, store.settings));
   if (written?.ok) await shareFile(written.file);
   else if (written) tell(written.problem);
+}
+
+export const writePreview = (subject: Subject): Promise<string | undefined> =>
+  withProgress(REPORT_SCREEN.writing, writeReport(subject, store.settings));
+
+/** A tick that is put back is forgotten, so that the section goes on following the job. */
+export function tickSection(subject: Subject, name: ReportSectionName, isTicked: boolean): void {
+  const isUsual = isTicked === REPORT_SECTIONS[name].isUsual(subject);
+  updateProject((project) => {
+    const { [name]: before, ...others } = project.reportSections;
+    return { ...project, reportSections: isUsual ? others : { ...others, [name]: isTicked } };
+  });
 }
 
 export async function copyResults(subject: Subject): Promise<void> {

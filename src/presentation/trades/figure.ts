@@ -8,8 +8,10 @@ export interface TradeFigure {
   readonly section: FactSection;
   readonly plots: () => readonly Plot[];
   readonly table: Table | null;
-  /** Its marks and rows are rings. The table is then for a narrow screen: files have its columns in the ring table. */
+  /** Its marks and rows are rings. The CSV file of the rings then has the table's columns. */
   readonly isOfRings?: boolean;
+  /** It has no figure, and only says what to give. */
+  readonly isLeftOut?: boolean;
 }
 
 /** In place of a figure: why it is left out, and what to give. */
@@ -17,6 +19,7 @@ export const leftOut = (title: string, label: string, note: string): TradeFigure
   section: { title, facts: [{ label, value: 'Not known', note }] },
   plots: () => [],
   table: null,
+  isLeftOut: true,
 });
 
 const TOO_CLOSE = 'Too close to call';

@@ -1,4 +1,7 @@
+import { MAX_LOGO_BYTES, MAX_PICTURE_BYTES } from '../../project/logo';
 import type { JobDetails } from '../../project/project';
+
+export const MAX_DETAIL_LENGTH = 120;
 
 export const JOB_LABELS = {
   job: 'Job',
@@ -37,14 +40,46 @@ export const REPORT = {
   continued: (title: string): string => `${title}, continued`,
 };
 
+export const REPORT_SCREEN = {
+  title: 'Report',
+  tabs: {
+    label: 'Part of the report',
+    options: [
+      { value: 'preview', label: 'Preview' },
+      { value: 'details', label: 'Details' },
+      { value: 'sections', label: 'Sections' },
+    ],
+  },
+  writing: 'Writing the report',
+  share: 'Share PDF',
+  print: 'Print or save as PDF',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Show the whole page',
+  thisJob: 'This job',
+  afterPageOne: 'After page one',
+  sectionsNote: 'Page one always has the answer, your limits and every doubt.',
+} as const;
+
+const LARGEST_PICTURE = `${MAX_PICTURE_BYTES / 1e6} MB`;
+
+export const LETTERHEAD = {
+  title: 'On every report',
+  company: 'Company',
+  chooseLogo: 'Choose a logo',
+  changeLogo: 'Change the logo',
+  removeLogo: 'Remove the logo',
+  paper: 'Paper',
+  limit: `The logo is a picture of up to ${LARGEST_PICTURE}. A copy of at most ${MAX_LOGO_BYTES / 1e3} KB is kept.`,
+  reading: 'Reading the picture',
+  tooLarge: { title: 'That picture is too large', detail: `Choose one of up to ${LARGEST_PICTURE}.` },
+  unreadable: { title: 'That file cannot be read as a picture', detail: 'Choose a PNG or a JPEG.' },
+};
+
 export const EXPORT = {
   title: 'Export',
   pdf: 'PDF report',
   covers: 'The files cover',
   everything: 'The whole project',
-  details: 'Job details and paper',
-  detailsSummary: ({ job }: JobDetails): string => job,
-  paper: 'Paper',
   setOut: 'Points to set out',
   ofSeveral: "Each ID starts with its ring's name. A ring that is not one circle gives no points.",
   office: 'For the office',

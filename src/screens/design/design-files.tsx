@@ -8,7 +8,6 @@ import { useFormat } from '../../state/hooks';
 import { shareProjects } from '../../state/library-actions';
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
-import { JobDetails } from '../export/job-details';
 import type { SubjectProps } from '../shared/project-gate';
 
 export function DesignFiles({ subject }: SubjectProps): ReactElement {
@@ -19,9 +18,6 @@ export function DesignFiles({ subject }: SubjectProps): ReactElement {
   );
   return (
     <>
-      <Group>
-        <JobDetails project={project} />
-      </Group>
       <Group title={EXPORT.setOut}>
         {file('txt', FILES.txt)}
         {file('csv', DESIGN_CIRCLE.csv)}

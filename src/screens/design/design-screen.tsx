@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import { useMemo, useState, type ReactElement } from 'react';
 import { placeCircle } from '../../analysis/staking/design-circle';
 import { stakesOf } from '../../analysis/staking/owners';
@@ -10,11 +9,9 @@ import {
   designCircleFacts,
   designProblemStatement,
 } from '../../presentation/staking/design-facts';
-import { EXPORT } from '../../presentation/words/export';
 import { DESIGN_CIRCLE, designCircleTitle, STAKE } from '../../presentation/words/staking';
 import { designCircleOf, isDesignCircle, withoutDesignCircle } from '../../project/edit-staking';
 import type { Project } from '../../project/project';
-import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { updateWithUndo } from '../../state/project-actions';
 import { Banner } from '../../ui/banner';
@@ -24,6 +21,7 @@ import { Note } from '../../ui/group';
 import { Page } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { UnsettledFields, useUnsettled } from '../../ui/unsettled';
+import { ReportButton } from '../export/report-button';
 import { FactGroups } from '../results/fact-group';
 import { SetOutSection } from '../results/set-out-section';
 import { Statements } from '../results/statement-view';
@@ -69,14 +67,7 @@ export function DesignScreen({ project }: { readonly project: Project }): ReactE
         onPress={() => openPage(project.id, 'stake', id)}
       />
     ),
-    export: subject && (
-      <Button
-        kind="filled"
-        icon={FileText}
-        label={EXPORT.pdf}
-        onPress={() => void saveExport('html', subject)}
-      />
-    ),
+    export: subject && <ReportButton subject={subject} />,
   };
   return (
     <Screen

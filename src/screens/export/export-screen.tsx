@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { wholeOf } from '../../analysis/subject';
 import { headlineOf } from '../../presentation/headline';
@@ -8,7 +7,6 @@ import { EXPORT, FILES } from '../../presentation/words/export';
 import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { shareProjects } from '../../state/library-actions';
-import { Button } from '../../ui/button';
 import { SegmentsRow } from '../../ui/choice';
 import { Group } from '../../ui/group';
 import { Page } from '../../ui/page';
@@ -17,7 +15,7 @@ import { Screen } from '../../ui/screen';
 import { CarriedVerdict } from '../results/headline-view';
 import type { SubjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
-import { JobDetails } from './job-details';
+import { ReportButton } from './report-button';
 
 export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
   const { project } = opened;
@@ -38,22 +36,14 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
       title={EXPORT.title}
       subtitle={project.name}
       onBack={goBack}
-      footer={
-        <Button
-          kind="filled"
-          icon={FileText}
-          label={EXPORT.pdf}
-          onPress={() => void saveExport('html', subject)}
-        />
-      }
+      footer={<ReportButton subject={subject} />}
     >
       <Page>
-        <Group>
-          {part !== '' && (
+        {part !== '' && (
+          <Group>
             <SegmentsRow label={EXPORT.covers} options={covers} value={isOfAll} onChange={setOfAll} />
-          )}
-          <JobDetails project={project} />
-        </Group>
+          </Group>
+        )}
         <CarriedVerdict subject={subject} headline={headline} />
         <Group title={EXPORT.setOut} note={subject.ring ? undefined : EXPORT.ofSeveral}>
           {file('txt')}

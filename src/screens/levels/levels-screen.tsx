@@ -1,6 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Eraser from 'lucide-react-native/icons/eraser';
-import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { subjectOfList } from '../../analysis/settlement/of-list';
 import { sentenceOf, withoutAnswer } from '../../presentation/facts';
@@ -20,7 +19,7 @@ import { Group, Note } from '../../ui/group';
 import { Page } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { JobDetails } from '../export/job-details';
+import { ReportButton } from '../export/report-button';
 import { Answer } from '../results/answer';
 import { Statements } from '../results/statement-view';
 import { TradeFigureView } from '../results/trade-figures';
@@ -39,12 +38,7 @@ export function LevelsScreen({ project }: { readonly project: Project }): ReactE
     figure && (
       <ButtonRow>
         <Button icon={Copy} label={RESULTS.copy} onPress={() => void copyResults(subject)} />
-        <Button
-          kind="filled"
-          icon={FileText}
-          label={EXPORT.pdf}
-          onPress={() => void saveExport('html', subject)}
-        />
+        <ReportButton subject={subject} />
       </ButtonRow>
     )
   ) : (
@@ -69,7 +63,6 @@ export function LevelsScreen({ project }: { readonly project: Project }): ReactE
           )}
           {figure && (
             <Group title={EXPORT.office}>
-              <JobDetails project={project} />
               <Row opens {...TRADE_FILES.settlement} onPress={() => void saveExport('settlement', subject)} />
               <Row opens {...FILES.results} onPress={() => void saveExport('results', subject)} />
             </Group>

@@ -13,6 +13,7 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { goBack } from '../shared/routes';
 import { SettingChoice } from '../shared/setting-choice';
+import { Letterhead } from './letterhead';
 
 function Settings(): ReactElement {
   const settings = useSettings();
@@ -45,6 +46,7 @@ function Settings(): ReactElement {
             onChange={(exportIds) => changeSettings({ exportIds })}
           />
         </Group>
+        <Letterhead />
         <Group title={WORDS.display}>
           <SettingChoice label={WORDS.theme} name="theme" />
         </Group>

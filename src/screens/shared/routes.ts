@@ -1,7 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { Scope } from '../../project/edit-objects';
 
-type ProjectPage = 'results' | 'rings' | 'view' | 'export' | 'movement' | 'levels' | 'design' | 'stake';
+type ProjectPage =
+  | 'results'
+  | 'rings'
+  | 'view'
+  | 'export'
+  | 'movement'
+  | 'report'
+  | 'levels'
+  | 'levels-report'
+  | 'design'
+  | 'stake';
 
 export const openProject = (id: string): void => router.push(`/project/${encodeURIComponent(id)}`);
 

@@ -1,0 +1,84 @@
+import Share from 'lucide-react-native/icons/share';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { subjectOfList } from '../../analysis/settlement/of-list';
+import { offeredSections } from '../../presentation/report/plan';
+import { chosenSections, REPORT_SECTIONS } from '../../presentation/report/sections';
+import { REPORT_SCREEN as WORDS } from '../../presentation/words/export';
+import type { Project } from '../../project/project';
+import { saveExport, tickSection, writePreview } from '../../state/export-actions';
+import { useFormat } from '../../state/hooks';
+import { levelListOf } from '../../state/level-actions';
+import { Button } from '../../ui/button';
+import { CheckboxRow } from '../../ui/checkbox';
+import { Segments } from '../../ui/choice';
+import { Group } from '../../ui/group';
+import { Page } from '../../ui/page';
+import { Screen } from '../../ui/screen';
+import { Letterhead } from '../settings/letterhead';
+import type { SubjectProps } from '../shared/project-gate';
+import { goBack } from '../shared/routes';
+import { JobDetails } from './job-details';
+import { ReportPages } from './report-pages';
+
+function Preview({ subject }: SubjectProps): ReactElement | null {
+  const [html, setHtml] = useState<string>();
+  useEffect(() => {
+    let isWanted = true;
+    void writePreview(subject).then((written) => isWanted && setHtml(written));
+    return () => void (isWanted = false);
+  }, [subject]);
+  return html ? <ReportPages html={html} /> : null;
+}
+
+function Sections({ subject }: SubjectProps): ReactElement {
+  const chosen = chosenSections(subject);
+  return (
+    <Page>
+      <Group title={WORDS.afterPageOne} note={WORDS.sectionsNote}>
+        {offeredSections(subject, useFormat(subject.project)).map((name) => (
+          <CheckboxRow
+            key={name}
+            label={REPORT_SECTIONS[name].title}
+            detail={REPORT_SECTIONS[name].detail}
+            checked={chosen.includes(name)}
+            onChange={(isTicked) => tickSection(subject, name, isTicked)}
+          />
+        ))}
+      </Group>
+    </Page>
+  );
+}
+
+export function ReportScreen({ subject }: SubjectProps): ReactElement {
+  const [tab, setTab] = useState<(typeof WORDS.tabs.options)[number]['value']>('preview');
+  return (
+    <Screen
+      title={WORDS.title}
+      subtitle={subject.project.name}
+      onBack={goBack}
+      tabs={<Segments {...WORDS.tabs} value={tab} onChange={setTab} />}
+      footer={
+        <Button
+          kind="filled"
+          icon={Share}
+          label={Platform.OS === 'web' ? WORDS.print : WORDS.share}
+          onPress={() => void saveExport('html', subject)}
+        />
+      }
+    >
+      {tab === 'preview' && <Preview subject={subject} />}
+      {tab === 'details' && (
+        <Page>
+          <JobDetails project={subject.project} />
+          <Letterhead />
+        </Page>
+      )}
+      {tab === 'sections' && <Sections subject={subject} />}
+    </Screen>
+  );
+}
+
+export function LevelsReportScreen({ project }: { readonly project: Project }): ReactElement {
+  return <ReportScreen subject={useMemo(() => subjectOfList(project, levelListOf(project)), [project])} />;
+}
