@@ -148,19 +148,24 @@ test('the 3D view turns, zooms and resets', async ({ app, page }) => {
 });
 
 for (const paper of ['A4', 'Letter']) {
-  test(`the report of a 12-point ring fits two pages of ${paper}`, async ({ app, page, context }) => {
+  test(`the report of a 12-point ring fits its first page and two more of ${paper}`, async ({
+    app,
+    page,
+    context,
+  }) => {
     await app.example('tank');
     await app.tap('Export');
-    await app.text('Job details and paper').tap();
+    await app.tap('PDF report');
+    await app.choose('Details');
     await app.field('Site').fill('<b>Łódź</b>');
     await app.choose(paper);
-    await app.tap('PDF report');
+    await app.choose('Preview');
     const sheet = await context.newPage();
     await sheet.setContent(await page.locator('#report').getAttribute('srcdoc'));
-    await expect(sheet.locator('header')).toContainText('<b>Łódź</b>');
+    await expect(sheet.locator('.summary')).toContainText('<b>Łódź</b>');
     expect(
       (await sheet.pdf({ preferCSSPageSize: true })).toString('latin1').match(/\/Type \/Page\b/g),
-    ).toHaveLength(2);
+    ).toHaveLength(3);
   });
 }
 

@@ -5,7 +5,8 @@ test('a project is renamed from its menu, and found by its job and site', async 
   await app.example('flange');
   await app.compute(LEVEL_RING);
   await app.tap('Export');
-  await app.text('Job details and paper').tap();
+  await app.tap('PDF report');
+  await app.choose('Details');
   await app.field('Job').fill('J-2041');
   await app.field('Site').fill('North Quay');
   await page.goto('/');

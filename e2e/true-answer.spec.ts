@@ -49,6 +49,7 @@ test('a wall that could be a tilted ring is asked about, on every way out, until
   await app.tap('Export');
   await app.tap('PDF report');
   await expect(page.locator('#report')).toHaveAttribute('srcdoc', /plumb wall, or a tilted ring\?/);
+  await app.tap('Back');
   await app.tap('Plumb wall');
   await expect(question).toHaveCount(0);
   await app.tap('Back');

@@ -43,6 +43,7 @@ import { findChromium } from './chromium';
     input: await report.pdf({ preferCSSPageSize: true }),
   });
   await app.tap('Back');
+  await app.tap('Back');
   await shoot('points', () => app.tap('Back'));
   await shoot('structure', () => app.example('chimney'));
   await shoot('site', () => app.example('tank farm'));

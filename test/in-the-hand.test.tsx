@@ -90,8 +90,10 @@ it('keeps every field in a part that makes way for the keyboard', async () => {
   await press('Set out', 'radio');
   look();
   await press('Export');
-  await press(/^Job details/);
+  await press('PDF report');
+  await press('Details', 'radio');
   look();
+  await pressBack();
   await pressBack();
   await pressBack();
   await press('Add row');
@@ -110,6 +112,7 @@ it('shows progress until the system has made the PDF, then shares it', async () 
   await compute(LEVEL_RING);
   await press('Export');
   await press('PDF report');
+  await press('Share PDF');
   expect(screen.getByText('Making the PDF…')).toBeOnTheScreen();
   finish({ uri: made.uri });
   await settle();

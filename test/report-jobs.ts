@@ -1,20 +1,32 @@
 // Simulated jobs of every sort that a report is written for. Each gives its subject.
 import { compute, refit } from '../src/analysis/compute';
 import { subjectOfList } from '../src/analysis/settlement/of-list';
-import { wholeOf } from '../src/analysis/subject';
+import { subjectOf, wholeOf } from '../src/analysis/subject';
 import { writeExport } from '../src/formats/writing/exports';
 import { seededRandom } from '../src/math/random';
 import { DEGREE } from '../src/math/vector';
 import { EXAMPLES } from '../src/presentation/examples';
+import { asEarlierSurvey, withEarlierSurvey } from '../src/project/earlier-surveys';
 import { editRings } from '../src/project/edit-objects';
 import { setIncluded } from '../src/project/edit-points';
 import { createLevelList } from '../src/project/levels';
 import { createProject, JOB_DETAIL_NAMES } from '../src/project/project';
 import { DEFAULT_SETTINGS } from '../src/project/settings';
-import { STRAIGHT_LINE } from './jobs';
+import { LEVEL_RING, STRAIGHT_LINE } from './jobs';
 import { pileGroup } from './piles';
 import { asText, NOW, projectFromText, simulateTunnel } from './simulate';
-import { BOWED_TOWER, evenly, flangePairText, linesOf, settled, shotsRound, stackText, STEEL, sweptTankText } from './trades';
+import { at, checked, DESIGN, designed, ticked, withSetup } from './staking/jobs';
+import {
+  BOWED_TOWER,
+  evenly,
+  flangePairText,
+  linesOf,
+  settled,
+  shotsRound,
+  stackText,
+  STEEL,
+  sweptTankText,
+} from './trades';
 
 /** One blue pixel. */
 export const LOGO =
@@ -42,7 +54,10 @@ function surface(shape, radiusAt) {
 function wordy() {
   const text = sweptTankText(1500, { arcDeg: 250 }).replace(/^S/gm, 'WWW_SHELL_COURSE_タンク側板_');
   const design = { ...STEEL, plumbTolerance: 1, leanTolerance: 2, planeTolerance: 0.01 };
-  const project = withCourses(projectFromText(text, { kind: 'tank', design }), evenly(20).map((_, k) => 0.002 + k / 1000));
+  const project = withCourses(
+    projectFromText(text, { kind: 'tank', design }),
+    evenly(20).map((_, k) => 0.002 + k / 1000),
+  );
   const everyThird = project.survey.points.map(({ id }) => id).filter((id) => id % 3 === 0);
   const texts = ['WM '.repeat(40), '東京'.repeat(60), 'ЩЖ'.repeat(60)];
   const details = Object.fromEntries(JOB_DETAIL_NAMES.map((name, k) => [name, texts[k % 3]]));
@@ -51,6 +66,22 @@ function wordy() {
     name: 'W'.repeat(60),
     details: { ...details, notes: 'Wet.\n'.repeat(90) },
   };
+}
+
+const staked = (project, scope, shot) =>
+  checked(ticked(withSetup(project, at(40, 60, 6), at(0, 300)), scope, 0, 1), scope, shot);
+
+function twoDates() {
+  const [earlier, now] = [0, 1].map((moved) =>
+    projectFromText(
+      stackText(
+        [0, 1, 2, 3].map((k) => ({ east: moved * 0.008 * k, radius: 3, sigma: 0.001, seed: k + 9 * moved })),
+        10,
+      ),
+      { design: { leanTolerance: 2 } },
+    ),
+  );
+  return withEarlierSurvey(now, { ...asEarlierSurvey(earlier, now, true), date: '2026-03-02' });
 }
 
 const PROJECTS = {
@@ -80,21 +111,31 @@ const PROJECTS = {
   'A flange pair': () =>
     projectFromText(flangePairText({ 4: [0, 0.004] }), {
       kind: 'flange',
-      design: { holeCount: 12, truePositionTolerance: 0.003, offsetTolerance: 0.003, parallelismTolerance: 0.0008 },
+      design: {
+        holeCount: 12,
+        truePositionTolerance: 0.003,
+        offsetTolerance: 0.003,
+        parallelismTolerance: 0.0008,
+      },
     }),
   'A pipe': () => projectFromText(simulateTunnel(seededRandom(1), 5, 2).text, { kind: 'pipe' }),
   'Piles, not all surveyed': pileGroup,
   'A wall or a ring': () =>
-    projectFromText(linesOf(shotsRound([0, 40, 85, 130], { radius: 5, height: (bearing) => 0.6 * Math.sin(bearing) }))),
+    projectFromText(
+      linesOf(shotsRound([0, 40, 85, 130], { radius: 5, height: (bearing) => 0.6 * Math.sin(bearing) })),
+    ),
   'A cylinder': () => surface('cylinder', () => 2),
   'A cone': () => surface('cone', (rise) => 3 + rise / 4),
   'A sphere': () => surface('sphere', (rise) => Math.sqrt(25 - rise ** 2)),
   'A failed fit': () => projectFromText(STRAIGHT_LINE, { design: { radialTolerance: 0.01 } }),
+  'A staked ring': () => staked(projectFromText(LEVEL_RING), null, at(13.004, 20.002, 5)),
+  'Two dates': twoDates,
   'Long words': wordy,
 };
 
 export const REPORT_JOBS = {
   ...Object.fromEntries(Object.entries(PROJECTS).map(([name, make]) => [name, () => wholeOf(make())])),
+  'A design circle': () => subjectOf(staked(designed(), DESIGN, at(89.988, 199.992, 4.997)), DESIGN),
   'A list of levels': () =>
     subjectOfList(createProject('id', 'Test', NOW), {
       ...createLevelList('m'),

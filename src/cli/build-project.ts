@@ -16,7 +16,7 @@ import {
 import { changePoints, changeSurvey, idsOf, setIncluded } from '../project/edit-points';
 import { withCodes, withParts } from '../project/find-points';
 import { ringsOf, type SetOutOptions } from '../project/objects';
-import { createProject, type Project } from '../project/project';
+import { createProject, JOB_DETAIL_NAMES, type Project } from '../project/project';
 import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
 import { hasCurrentResult } from '../project/staleness';
 import { putBack } from '../analysis/put-back';
@@ -35,6 +35,8 @@ export const settingsOf = ({
   residualUnit,
   angleUnit,
   paper,
+  company,
+  logo,
   threshold,
   separator,
   ids,
@@ -45,6 +47,8 @@ export const settingsOf = ({
     residualUnit,
     angleUnit,
     paper,
+    company,
+    logo,
     thresholdFactor: threshold,
     exportSeparator: separator,
     exportIds: ids,
@@ -162,9 +166,13 @@ function withSetOut(project: Project, options: Options): Project {
   return changeSetOut(flipped, null, { ...givenSetOut(options), ...given({ startFrom }) });
 }
 
-export const withJobDetails = (project: Project, { job, site, surveyor, date, notes }: Options): Project => ({
-  ...changeSurvey(project, given({ date })),
-  details: { ...project.details, ...given({ job, site, surveyor, notes }) },
+export const withJobDetails = (project: Project, options: Options): Project => ({
+  ...changeSurvey(project, given({ date: options.date })),
+  details: {
+    ...project.details,
+    ...given(Object.fromEntries(JOB_DETAIL_NAMES.map((name) => [name, options[name]]))),
+  },
+  reportSections: { ...project.reportSections, ...options.sections, ...options.withoutSections },
 });
 
 export async function computeProject(read: Project, options: Options): Promise<Project> {

@@ -19,7 +19,8 @@ import { Failure, warn } from './failure';
 import type { Options } from './options';
 import { readAxisFile } from './read-input';
 import { answerOptions, axisFileOptions } from './reading-options';
-import { bounded, pointFileOptions, reportOptions, secondCircleOptions } from './shared-options';
+import { reportOptions } from './report-options';
+import { bounded, pointFileOptions, secondCircleOptions } from './shared-options';
 import {
   setOutJson,
   stakingOptions,

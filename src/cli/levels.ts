@@ -17,7 +17,7 @@ import { run } from './commands';
 import { Failure, warn } from './failure';
 import { bytesOf } from './file-bytes';
 import type { Options } from './options';
-import { reportOptions } from './shared-options';
+import { reportOptions } from './report-options';
 import { settlementJson } from './trade-json';
 import { shellOptions } from './trade-options';
 
@@ -78,9 +78,13 @@ export function withLevelsCommand(program: Command): Command {
     .optionsGroup('Output:')
     .option('--json', 'write JSON, at full precision')
     .addOption(
-      oneOf('--export <kind>', 'what the app would save', ['results', 'settlement', 'csv', 'html']).conflicts(
-        'json',
-      ),
+      oneOf('--export <kind>', 'what the app would save', [
+        'results',
+        'settlement',
+        'limits',
+        'csv',
+        'html',
+      ]).conflicts('json'),
     )
     .option('--out <file>', 'write to a file instead of standard output')
     .option('--decimals <n>', 'default: 3', whole(0, MAX_DECIMALS));

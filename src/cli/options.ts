@@ -4,25 +4,26 @@ import { ALL_EXPORT_KINDS, type ExportKind } from '../formats/writing/exports';
 import { APP_VERSION } from '../presentation/app';
 import { KIND_NAMES, type Kind } from '../project/kinds';
 import type { LevelList } from '../project/levels';
-import { GROUPING_RULES, type Grouping, type JobDetails } from '../project/project';
+import { GROUPING_RULES, type Grouping } from '../project/project';
 import type { Settings } from '../project/settings';
 import { idList, number, oneOf, position, positive } from './arguments';
 import { withDesignCommand, type DesignOptions } from './design';
 import { earlierOptions, type EarlierOptions } from './earlier';
 import { designFileOptions, readingOptions, type ReadingOptions } from './reading-options';
-import { bounded, pointFileOptions, reportOptions, secondCircleOptions } from './shared-options';
+import { reportOptions, type ReportOptions } from './report-options';
+import { bounded, pointFileOptions, secondCircleOptions } from './shared-options';
 import { stakingOptions, type StakingOptions } from './staking';
 import { tradeOptions, type TradeOptions } from './trade-options';
 
 export type Options = Partial<
   ReadingOptions &
-    JobDetails &
+    ReportOptions &
     TradeOptions &
     StakingOptions &
     EarlierOptions &
     DesignOptions &
     Pick<FitOptions, 'method' | 'plane'> &
-    Pick<Settings, 'decimals' | 'residualUnit' | 'angleUnit' | 'paper'> &
+    Pick<Settings, 'decimals'> &
     Record<'flip' | 'clockwise' | 'straddle' | 'cylinder' | 'cone' | 'sphere' | 'ids', boolean> &
     Record<'offset' | 'radius2' | 'parts' | 'start' | 'firstNumber', number> &
     Record<'radius' | 'accuracy' | 'targetOffset' | 'normalOffset' | 'threshold', number> &

@@ -32,14 +32,3 @@ export const pointFileOptions = (command: Command): Command =>
     .option('--decimals <n>', 'default: 3', whole(0, MAX_DECIMALS))
     .addOption(oneOf('--separator <name>', 'in TXT (default: comma)', ['comma', 'space']))
     .option('--no-ids', 'leave the IDs out of TXT');
-
-export const reportOptions = (command: Command): Command =>
-  command
-    .addOption(oneOf('--residual-unit <unit>', 'default: mm, or in with feet', ['mm', 'in']))
-    .addOption(oneOf('--angle-unit <unit>', 'in text and reports (default: deg)', ['deg', 'gon']))
-    .addOption(oneOf('--paper <size>', 'default: a4', ['a4', 'letter']))
-    .option('--job <text>', 'for the report')
-    .option('--site <text>', 'for the report')
-    .option('--surveyor <text>', 'for the report')
-    .option('--date <text>', 'for the report')
-    .option('--notes <text>', 'for the report');

@@ -96,7 +96,8 @@ export function* chapterOf(
     for (const table of contents.tables ?? [])
       if (table.count > 0) tables.push(yield* printed(table, rowsIn(name)));
     const facts = contents.facts?.filter((section) => section.facts.length > 0) ?? [];
-    blocks.push({ name, facts, plots: contents.plots ?? (() => []), tables });
+    const { statements = [], plots = () => [], isLeftOut = false } = contents;
+    blocks.push({ name, statements, facts, plots, tables, isLeftOut });
     yield;
   }
   return {
@@ -107,7 +108,7 @@ export function* chapterOf(
 }
 
 export function* outlineOf(subject: Subject, format: Format, extent: Extent): Steps<Outline> {
-  const isUncut = extent.sections?.includes('everyShot') ?? true;
+  const isUncut = extent.sections?.includes('longTables') ?? true;
   const rowsIn = (name: ReportSectionName): number =>
     (!isUncut && REPORT_SECTIONS[name].mostRows) || Infinity;
   const chapters: Chapter[] = [];

@@ -1,7 +1,18 @@
 import type { FactSection } from '../../presentation/facts';
 import type { Block, Chapter, PrintedTable } from '../../presentation/outline';
 import { REPORT_SECTIONS } from '../../presentation/report/sections';
-import { GAP, headed, headingBox, inside, NOTHING, sectionHeading, sideBySide, textBox } from './boxes';
+import { REPORT } from '../../presentation/words/export';
+import {
+  GAP,
+  headed,
+  headingBox,
+  inside,
+  NOTHING,
+  paragraph,
+  sectionHeading,
+  sideBySide,
+  textBox,
+} from './boxes';
 import { factBox, plotBox, statementBox } from './figures';
 import { GUTTER, PAGE_WIDTH, shareOfWidth, shortened, TYPES, widthOf } from './measure';
 import { stacked, unbroken, whole, type Box, type Run } from './pages';
@@ -90,7 +101,8 @@ function folded(table: PrintedTable): Run {
 }
 
 function blockRuns(block: Block): Run[] {
-  const { title } = REPORT_SECTIONS[block.name];
+  // A section of tables alone goes by the name of the first.
+  const { title } = (block.facts.length === 0 && block.tables[0]) || REPORT_SECTIONS[block.name];
   const untitled = <Part extends { readonly title: string }>(part: Part): Part =>
     part.title === title ? { ...part, title: '' } : part;
   const [facts, tables] = [block.facts.map(untitled), block.tables.map(untitled)];
@@ -98,6 +110,7 @@ function blockRuns(block: Block): Run[] {
   const odd = plots.length % 2 === 1 ? plots.shift() : undefined;
   const narrow = !odd && facts.length === 1 ? halfWide(tables[0]) : undefined;
   const rows = [
+    ...block.statements.map((each) => statementBox(each, PAGE_WIDTH)),
     ...factRows(facts, odd ?? narrow),
     ...plots.flatMap((plot, at) => (at % 2 === 0 ? sideBySide([plot, plots[at + 1]]) : [])),
   ];
@@ -112,6 +125,13 @@ export function chapterRuns({ title, headline, blocks }: Chapter, isOwn: boolean
         sideBySide([textBox(shortened(title, TYPES.name, PAGE_WIDTH, 2), 'name', PAGE_WIDTH, 'h2')]),
         answerRow(headline),
       ]);
-  const runs = blocks.flatMap(blockRuns);
+  const missing = blocks.flatMap(({ isLeftOut, facts }) => (isLeftOut ? facts : []));
+  const runs = [
+    ...blocks.filter(({ isLeftOut }) => !isLeftOut).flatMap(blockRuns),
+    ...headed(
+      sectionHeading(REPORT.notDetermined),
+      missing.map((each) => paragraph(each.title, `${each.facts[0].note}.`)),
+    ),
+  ];
   return runs.length > 0 || isOwn ? headed(opening, runs) : [whole(opening)];
 }

@@ -1,4 +1,5 @@
 import { TOLERANCE_WORDS, type Comparison, type Fact, type Statement } from '../../presentation/facts';
+import { unbroken as keptTogether } from '../../presentation/format';
 import { PLOT_WIDTH, type Plot } from '../../presentation/plots/plot';
 import { headingBox, inside, NOTHING, textBox } from './boxes';
 import { escaped } from './markup';
@@ -52,7 +53,9 @@ export function factBox({ label, value, note, tolerance }: Fact, width: number):
     ? TYPES.body.line
     : heightOf(label, TYPES.body, width) + heightOf(value, TYPES.strong, width);
   const notes = stacked(
-    [note, tolerance && TOLERANCE_WORDS[tolerance]].map((each) => textBox(each, 'note', width)),
+    [note && keptTogether(note), tolerance && TOLERANCE_WORDS[tolerance]].map((each) =>
+      textBox(each, 'note', width),
+    ),
   );
   return {
     html: `<div class="fact ${tolerance ?? ''}"><span>${escaped(label)}</span><b>${escaped(value)}</b>${notes.html}</div>`,

@@ -1,5 +1,5 @@
 import type { Fact } from '../../presentation/facts';
-import { gravestOfEach, limitsTable, type LimitCheck } from '../../presentation/report/limits';
+import { gravestOfEach, type LimitCheck } from '../../presentation/report/limits';
 import type { Summary } from '../../presentation/report/summary';
 import { JOB_LABELS, REPORT } from '../../presentation/words/export';
 import { isLogo } from '../../project/logo';
@@ -128,9 +128,9 @@ function layOut(summary: Summary, { company, logo }: Settings, room: Room): Firs
   }
 
   function limits(): Box[] {
+    if (!summary.checks) return [];
     const checks = room.hasEveryLimit ? summary.checks : gravestOfEach(summary.checks);
     if (checks.length < summary.checks.length) cut.add('limits');
-    const { title, nameHeading, columns } = limitsTable(checks);
     const row = (
       tag: string,
       cells: readonly (readonly [string, TypeName])[],
@@ -153,7 +153,7 @@ function layOut(summary: Summary, { company, logo }: Settings, room: Room): Firs
     const { html, height } = stacked([
       row(
         'th',
-        [nameHeading, REPORT.worstAt, ...columns.map(({ name }) => name)].map((name) => [name, 'label']),
+        REPORT.limitHeadings.map((name) => [name, 'label']),
       ),
       ...checks.map((check) =>
         row(
@@ -171,7 +171,7 @@ function layOut(summary: Summary, { company, logo }: Settings, room: Room): Firs
     ]);
     const sizes = LIMIT_WIDTHS.map((width) => `<col style="width: ${width}px">`).join('');
     return [
-      sectionHeading(title),
+      sectionHeading(REPORT.limits),
       checks.length > 0
         ? { html: `<table class="limits">${sizes}${html}</table>`, height: height + GAP }
         : sideBySide([textBox(REPORT.noLimits, 'body')]),

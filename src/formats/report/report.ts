@@ -44,12 +44,12 @@ function* inFull(summary: Summary, company: string, { cut }: FirstPage): Steps<R
       sectionHeading(REPORT.findings),
       statements.map((each) => whole(statementBox(each, PAGE_WIDTH))),
     ),
-    ...(cut.has('limits') ? [tableRun(yield* printed(limitsTable(summary.checks)), PAGE_WIDTH)] : []),
+    ...(cut.has('limits') ? [tableRun(yield* printed(limitsTable(summary.checks ?? [])), PAGE_WIDTH)] : []),
     ...paragraphs({ title: REPORT.details, facts: [...(cut.has('details') ? details : []), notes] }),
   ];
 }
 
-/** Without the drawing of the first page, and the groups of facts that it gave whole. */
+/** Without the statements and the drawing of the first page, and the groups of facts that it gave whole. */
 function notYetTold(chapter: Chapter, { plot, answer }: Summary, page: FirstPage): Chapter {
   const isTold = (fact: Fact): boolean =>
     [answer, ...page.facts].some((told) => told?.label === fact.label && told.value === fact.value);
@@ -57,6 +57,7 @@ function notYetTold(chapter: Chapter, { plot, answer }: Summary, page: FirstPage
     ...chapter,
     blocks: chapter.blocks.map((block) => ({
       ...block,
+      statements: [],
       facts: block.facts.every(({ facts }) => facts.every(isTold)) ? [] : block.facts,
       plots: () => block.plots().filter(({ title }) => title !== plot?.title),
     })),

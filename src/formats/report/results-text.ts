@@ -40,7 +40,13 @@ export function* resultsText(subject: Subject, settings: Settings): Steps<string
   const { chapters, leftOut } = yield* outlineOf(subject, format, LIMITS);
   const blocks = [[`Project: ${project.name}`]];
   for (const { title, headline, blocks: told } of chapters) {
-    blocks.push(['', `[${title}]`, ...[...headline.leading, ...headline.following].map(sentenceOf)]);
+    blocks.push([
+      '',
+      `[${title}]`,
+      ...[...headline.leading, ...headline.following, ...told.flatMap(({ statements }) => statements)].map(
+        sentenceOf,
+      ),
+    ]);
     blocks.push(told.flatMap(({ facts }) => facts).flatMap(sectionLines));
     for (const table of told.flatMap(({ tables }) => tables)) blocks.push(yield* tableLines(table));
   }

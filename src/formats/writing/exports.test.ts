@@ -137,5 +137,5 @@ it('reports the worst rings of a long tunnel, and every excluded shot by name', 
   expect([...html.matchAll(/<h2[^>]*>Ring (\d+)/g)].map(([, name]) => Number(name))).toEqual(
     Array.from({ length: 12 }, (_, k) => 29 + k),
   );
-  expect(/<b>Excluded:<\/b> ([^<]*)/.exec(html)[1]).toBe('1.1, 2.2, 40.8.');
+  expect(/<b>Excluded:<\/b> ([^<]*)/.exec(html)[1]).toBe('1.1, 2.2, 40.8');
 });

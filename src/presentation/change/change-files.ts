@@ -1,6 +1,6 @@
 import { changeOf } from '../../analysis/change/subject-change';
 import { narrowed, type Subject } from '../../analysis/subject';
-import { present, sentenceOf, type Fact } from '../facts';
+import { present } from '../facts';
 import type { Format } from '../format';
 import type { Contents } from '../report/sections';
 import { partTitle } from '../titles';
@@ -43,20 +43,12 @@ export function changeContents(subject: Subject, format: Format): Contents | nul
   const [comparison] = subject.comparisons;
   if (!comparison) return null;
   const change = changeOf(subject, comparison);
-  const {
-    leading,
-    answer,
-    following: [verdict, ...doubts],
-  } = changeHeadline(subject, change, format);
+  const { leading, answer, following } = changeHeadline(subject, change, format);
   const [main, ...more] = changeFigures(subject, change, format);
-  const finding: Fact = {
-    label: 'Finding',
-    value: verdict.title,
-    note: [...leading.map(sentenceOf), verdict.detail, ...doubts.map(sentenceOf)].join(' ').trim(),
-  };
   return {
+    statements: [...leading, ...following],
     facts: [
-      { ...main.section, facts: present([finding, answer, ...main.section.facts]) },
+      { ...main.section, facts: present([answer, ...main.section.facts]) },
       ...more.map(({ section }) => section),
     ],
     plots: () => [main, ...more].flatMap(({ plots }) => plots()),

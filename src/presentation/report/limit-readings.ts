@@ -114,8 +114,10 @@ function ofRadius(where: Where, result: RingResult, sound: FittedRing | null, fo
       .concat(unshot);
   if (!sound) return [...radial(where, common, null), ...unshot];
   const { judged, largestRadial: value, radialMark: mark, radial: deviations } = sound.design;
-  const worst = sound.points[judged.find((i) => deviations[i] === value) ?? judged[0]];
-  return [...radial(where, common, { value, mark, at: `shot ${worst.label}, ${from}` }), ...unshot];
+  const worst = judged.find((i) => deviations[i] === value) ?? judged[0];
+  const doubt = sound.doubts.get(worst);
+  const at = `shot ${sound.points[worst].label}${doubt ? ` (${doubt.isSetAside ? 'set aside' : 'suspect'})` : ''}, ${from}`;
+  return [...radial(where, common, { value, mark, at }), ...unshot];
 }
 
 function ofRing(where: Where, result: RingResult, format: Format): Reading[] {

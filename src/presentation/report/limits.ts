@@ -3,6 +3,7 @@ import type { Subject } from '../../analysis/subject';
 import { present, type Headline, type Statement } from '../facts';
 import { capitalised, countOf, grouped, type Format } from '../format';
 import { tableOf, type Table, type TableRow } from '../tables/table';
+import { REPORT } from '../words/export';
 import { limitReadings, type Outcome, type Reading } from './limit-readings';
 
 /** One of the user's limits, with the worst of the figures that it applies to. */
@@ -59,12 +60,15 @@ export const gravestOfEach = (checks: readonly LimitCheck[]): LimitCheck[] =>
     alike.reduce((worst, each) => (rankOf(each) > rankOf(worst) ? each : worst)),
   );
 
-export const limitsTable = (checks: readonly LimitCheck[]): Table => {
+const numberAndUnit = (text: string): string[] => /([+-]?\d\S*) ?(.*)/.exec(text)?.slice(1) ?? [text, ''];
+
+/** Each row has a unit of its own, which stands in a column, so that a spreadsheet reads the figures as numbers. */
+export function limitsTable(checks: readonly LimitCheck[]): Table {
   const table = tableOf<LimitCheck>({
-    title: 'Against the limits',
+    title: REPORT.limits,
     nameHeading: 'Check',
     items: checks,
-    columns: ['Measured', 'Limit', 'Result'].map((name) => ({
+    columns: ['Measured', 'Limit', 'Unit', 'Result'].map((name) => ({
       name,
       isMain: true,
       value: () => null,
@@ -72,12 +76,12 @@ export const limitsTable = (checks: readonly LimitCheck[]): Table => {
     })),
     describe: ({ name, note, outcome }, key) => ({ key, name, remark: note, mark: OUTCOMES[outcome].mark }),
   });
-  // Each row has a unit of its own, so its figures are words.
-  return {
-    ...table,
-    row: (i) => ({ ...table.about(i), figures: [checks[i].measured, checks[i].limit, checks[i].result] }),
-  };
-};
+  function row(index: number): TableRow {
+    const { measured, limit, result } = checks[index];
+    return { ...table.about(index), figures: [numberAndUnit(measured)[0], ...numberAndUnit(limit), result] };
+  }
+  return { ...table, row };
+}
 
 /** A pass needs every limit checked and met, on a fit that is not in question. */
 export function verdictOnLimits(

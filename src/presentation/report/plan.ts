@@ -50,7 +50,13 @@ export function planOf(subject: Subject, { chapters: most, sections }: Extent): 
   );
   const designs = subject.designCircle
     ? []
-    : subject.project.staking.designCircles.map(({ id }) => planned(id, null, false));
+    : subject.project.staking.designCircles.map(({ id }) =>
+        planned(
+          id,
+          null,
+          rows.some(({ ids }) => ids?.has(id)),
+        ),
+      );
   return [
     planned(subject.designCircle?.ring.id ?? null, subject.ring, true),
     ...[...parts, ...designs].filter(({ names }) => names.length > 0),

@@ -1,7 +1,7 @@
 import type { Subject } from '../../analysis/subject';
 import { hasSection, TRADE_SECTIONS, type TradeSection } from '../../project/kinds';
 import { changeContents } from '../change/change-files';
-import { present, type FactSection } from '../facts';
+import { present, type FactSection, type Statement } from '../facts';
 import type { Format } from '../format';
 import type { Plot } from '../plots/plot';
 import type { Table } from '../tables/table';
@@ -9,12 +9,16 @@ import { tradeFigure } from '../trades/trade-figures';
 import { CHANGE } from '../words/change';
 import { fitContents, memberContents, residualContents } from './contents';
 import { objectsInFull, ringsInFull } from './parts';
-import { isSetOutUsed, ringsToSetOut, setOutContents } from './set-out-contents';
+import { circlesToSetOut, isSetOutUsed, setOutContents } from './set-out-contents';
 
 export interface Contents {
+  /** Those of the subject itself stand on the first page. */
+  readonly statements?: readonly Statement[];
   readonly facts?: readonly FactSection[];
   readonly plots?: () => readonly Plot[];
   readonly tables?: readonly Table[];
+  /** Its one fact only says what to give. */
+  readonly isLeftOut?: boolean;
 }
 
 export interface ReportSection {
@@ -49,7 +53,14 @@ const trade = (name: TradeSection, title: string): ReportSection => ({
   isUsual: always,
   describe(part, format) {
     const figure = tradeFigure(name, part, format);
-    return figure && { facts: [figure.section], plots: figure.plots, tables: present([figure.table]) };
+    return (
+      figure && {
+        isLeftOut: figure.isLeftOut,
+        facts: [figure.section],
+        plots: figure.plots,
+        tables: present([figure.table]),
+      }
+    );
   },
 });
 
@@ -78,16 +89,16 @@ const ROWS = {
   },
   lining: trade('lining', 'Diameters and ovality'),
   residuals: { title: 'Residuals', isUsual: always, describe: residualContents, mostRows: 60 },
-  everyShot: {
-    title: 'Every shot',
-    detail: 'Long tables and lists whole, not only the worst',
+  longTables: {
+    title: 'Long tables in full',
+    detail: 'Every shot, and not only the worst',
     isUsual: never,
   },
   setOut: {
     title: 'Setting out',
     isUsual: isSetOutUsed,
     describe: setOutContents,
-    partsOf: ringsToSetOut,
+    partsOf: circlesToSetOut,
     mostRows: 400,
   },
   objects: {

@@ -4,13 +4,14 @@ import type { Subject } from '../../analysis/subject';
 import { tQuantile } from '../../math/student';
 import { KINDS } from '../../project/kinds';
 import { commonKind } from '../../project/parts';
-import { present, type Fact, type Statement } from '../facts';
+import { present, type Fact, type FactSection, type Statement } from '../facts';
 import { capitalised, countOf, formatDate, grouped, type Format } from '../format';
-import type { Chapter } from '../outline';
+import type { Block, Chapter } from '../outline';
 import type { Plot } from '../plots/plot';
 import { nounOf, objectTitle, partTitle } from '../titles';
 import { JOB_LABELS, REPORT } from '../words/export';
 import { limitChecks, verdictOnLimits, type LimitCheck } from './limits';
+import { chosenSections } from './sections';
 import { tellingPlot } from './telling-plot';
 
 /** All that the first page of a report tells. */
@@ -29,13 +30,15 @@ export interface Summary {
   readonly facts: readonly Fact[];
   readonly plot: Plot | null;
   readonly verdict: Statement;
-  readonly checks: readonly LimitCheck[];
+  /** Null for a design, which has no limits. */
+  readonly checks: readonly LimitCheck[] | null;
   readonly statements: readonly Statement[];
   readonly signers: readonly Fact[];
 }
 
 const FACTS_OF_THE_FIT = 6;
 const OBJECTS_LISTED = 8;
+const AS_DESIGNED: Statement = { tone: 'info', title: 'A design', detail: 'No pass or fail is claimed' };
 
 const kindOf = ({ objects }: Subject) =>
   objects.length > 0 ? commonKind(objects.map(({ object }) => object)) : null;
@@ -44,6 +47,7 @@ function titleOf(subject: Subject): string {
   const { levelList, ring, object } = subject;
   const kind = kindOf(subject);
   if (levelList) return 'Tank settlement report';
+  if (subject.designCircle) return 'Setting-out report';
   if (kind && kind !== 'circle') return `${capitalised(KINDS[kind].words.noun)} survey report`;
   return object
     ? `${capitalised(!ring ? 'circle' : ring.ok ? ring.fit.shape : ring.shape)} fit report`
@@ -53,6 +57,8 @@ function titleOf(subject: Subject): string {
 function scopeOf(subject: Subject): string {
   const { levelList, object, objects, rings } = subject;
   if (levelList) return `${countOf(levelList.levels.length, 'level')} round the bottom edge`;
+  if (subject.designCircle)
+    return `${partTitle(subject)} · ${countOf(subject.designCircle.setOut.points.length, 'point')} to set out`;
   const kind = kindOf(subject);
   const used = rings.reduce((sum, each) => sum + (each.ok ? each.fit.used.length : 0), 0);
   const shot = rings.reduce((sum, { points }) => sum + points.length, subject.loose.length);
@@ -88,7 +94,7 @@ function precisionOf({ levelList, ring, objects }: Subject, answer: Fact | null,
     return `${format.interval(tQuantile(0.025, Infinity) * accuracy * largestS.noise)}, for levels good to ${format.small(accuracy)}`;
   }
   const isOfCentres = answer?.figure === 'axis' || answer?.figure === 'position';
-  if (!answer || answer.figure === 'lean' || (ring && !isOfCentres)) return '';
+  if (!answer || objects.length === 0 || answer.figure === 'lean' || (ring && !isOfCentres)) return '';
   const [what, factor] = isOfCentres
     ? ['Centre', 1]
     : answer.figure === 'diameter'
@@ -110,16 +116,23 @@ function precisionOf({ levelList, ring, objects }: Subject, answer: Fact | null,
     : `Each ${what.toLowerCase()} ${interval} or better${without > 0 ? `, but for ${grouped(without)} with too few shots to tell` : ''}`;
 }
 
-function keyFacts({ object, objects, schedule }: Subject, { blocks }: Chapter, format: Format): Fact[] {
-  const ofFit = blocks.flatMap(({ name, facts }) =>
-    name === 'fit' ? facts.flatMap((section) => section.facts) : [],
+function keyFacts(
+  { object, objects, schedule, designCircle }: Subject,
+  blocks: readonly Block[],
+  format: Format,
+): Fact[] {
+  const sectionsOf = (wanted: Block['name']): readonly FactSection[] =>
+    blocks.find(({ name }) => name === wanted)?.facts ?? [];
+  const ofFit = sectionsOf('fit').flatMap(({ facts }) => facts);
+  const [movement] = sectionsOf('movement');
+  const trades = blocks.flatMap(({ name, facts, tables }) =>
+    name !== 'setOut' && name !== 'movement' && tables.length > 0 ? facts : [],
   );
-  const trades = blocks
-    .filter(({ name, tables }) => name !== 'setOut' && tables.length > 0)
-    .flatMap(({ facts }) => facts);
+  if (designCircle) return [...ofFit, ...(sectionsOf('setOut')[1]?.facts ?? [])];
   if (ofFit.length === 0) return trades.flatMap(({ facts }) => facts);
   const listed = object || schedule || objects.length > OBJECTS_LISTED ? [] : objects;
   return [
+    ...(movement?.facts.slice(0, 1) ?? []),
     ...ofFit.filter(({ figure }, place) => figure || place < FACTS_OF_THE_FIT),
     ...trades.map(({ facts }) => facts[0]),
     ...listed.map((each) => ({
@@ -135,6 +148,8 @@ function keyFacts({ object, objects, schedule }: Subject, { blocks }: Chapter, f
 export function summaryOf(subject: Subject, own: Chapter, format: Format): Summary {
   const { name, details } = subject.project;
   const { headline } = own;
+  const chosen = chosenSections(subject);
+  const blocks = own.blocks.filter((block) => block.name === 'fit' || chosen.includes(block.name));
   const checks = limitChecks(subject, format);
   // A pair is surveyed for its alignment, and not for its size.
   const [offset, ...ofPair] =
@@ -149,13 +164,17 @@ export function summaryOf(subject: Subject, own: Chapter, format: Format): Summa
     answer,
     precision: offset ? '' : precisionOf(subject, answer, format),
     isDoubtful: headline.isDoubtful,
-    facts: [...ofPair, ...keyFacts(subject, own, format)].filter(
+    facts: [...ofPair, ...keyFacts(subject, blocks, format)].filter(
       ({ figure, value }) => figure !== answer?.figure || value !== answer?.value,
     ),
     plot: tellingPlot(subject, own, format),
-    verdict: verdictOnLimits(checks, headline),
-    checks,
-    statements: [...headline.leading, ...headline.following],
+    verdict: subject.designCircle ? AS_DESIGNED : verdictOnLimits(checks, headline),
+    checks: subject.designCircle ? null : checks,
+    statements: [
+      ...headline.leading,
+      ...headline.following,
+      ...blocks.flatMap(({ statements }) => statements),
+    ],
     signers: [
       { label: REPORT.surveyedBy, value: details.surveyor.trim() },
       { label: REPORT.checkedBy, value: details.checker.trim() },

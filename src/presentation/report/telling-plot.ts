@@ -9,7 +9,14 @@ import { planNames, ringMark } from '../plots/object-plots';
 import type { Plot } from '../plots/plot';
 import { chosenSections, type ReportSectionName } from './sections';
 
-const MOST_TELLING_FIRST: readonly ReportSectionName[] = ['pair', 'holes', 'unrolled', 'centreLine', 'fit'];
+const MOST_TELLING_FIRST: readonly ReportSectionName[] = [
+  'movement',
+  'pair',
+  'holes',
+  'unrolled',
+  'centreLine',
+  'fit',
+];
 const MOST_SHOTS = 500;
 
 function radiiPlot({ sound, object }: ObjectResult, format: Format): Plot {

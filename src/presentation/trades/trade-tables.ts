@@ -3,10 +3,10 @@ import { hasSection, type TradeSection } from '../../project/kinds';
 import { CHANGE_FILES, changeTables, isChangeFile } from '../change/change-files';
 import { present, type Statement } from '../facts';
 import type { Format } from '../format';
+import { isReportFile, REPORT_FILES, reportTables } from '../report/report-files';
 import { isStakeFile, STAKE_FILES, stakeTables } from '../staking/stake-files';
 import type { Table } from '../tables/table';
 import { partTitle } from '../titles';
-import { levelListResult } from './level-list';
 import { tradeFigure } from './trade-figures';
 
 /** The figures that have a table, which is also a CSV file. */
@@ -18,7 +18,7 @@ const FIGURE_FILES = {
   holes: { label: 'Bolt holes as CSV', detail: 'Radial and tangential error, and true position' },
 } satisfies Partial<Record<TradeSection, object>>;
 
-export const TRADE_FILES = { ...FIGURE_FILES, ...STAKE_FILES, ...CHANGE_FILES };
+export const TRADE_FILES = { ...FIGURE_FILES, ...STAKE_FILES, ...CHANGE_FILES, ...REPORT_FILES };
 
 type TradeFile = keyof typeof TRADE_FILES;
 
@@ -32,11 +32,9 @@ export interface PartTable {
 export function tradeTables(name: TradeFile, subject: Subject, format: Format): PartTable[] {
   if (isChangeFile(name)) return changeTables(name, subject, format);
   if (isStakeFile(name)) return stakeTables(name, subject, format);
-  const { levelList, ring, object, objects } = subject;
-  const figure =
-    levelList && name === 'settlement'
-      ? levelListResult(levelList, format).figure
-      : tradeFigure(name, subject, format);
+  if (isReportFile(name)) return reportTables(name, subject, format);
+  const { ring, object, objects } = subject;
+  const figure = tradeFigure(name, subject, format);
   if (figure?.table) return [{ part: partTitle(subject), table: figure.table }];
   if (figure || ring) return [];
   const parts = objects

@@ -26,7 +26,9 @@ export const REPORT = {
   result: 'Result',
   noAnswer: 'No result',
   inDoubt: 'This answer is in doubt. See the findings.',
-  worstAt: 'Worst at',
+  limits: 'Against the limits',
+  limitHeadings: ['Check', 'Worst at', 'Measured', 'Limit', 'Result'],
+  notDetermined: 'Not determined',
   noLimits:
     'No limits were given. This report states what was measured, and claims neither a pass nor a fail.',
   findings: 'Findings',

@@ -17,6 +17,8 @@ import type { SubjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
 import { ReportButton } from './report-button';
 
+const WORDS = { ...FILES, ...TRADE_FILES };
+
 export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
   const { project } = opened;
   const [isOfAll, setOfAll] = useState(false);
@@ -24,8 +26,9 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
   const format = useFormat(project);
   const headline = headlineOf(subject, format);
   const part = partTitle(opened);
-  const file = (kind: keyof typeof FILES): ReactElement => (
-    <Row opens {...FILES[kind]} onPress={() => void saveExport(kind, subject)} />
+  const tables = tradeFilesOf(subject, format);
+  const file = (kind: keyof typeof WORDS): ReactElement => (
+    <Row key={kind} opens {...WORDS[kind]} onPress={() => void saveExport(kind, subject)} />
   );
   const covers = [
     { value: false, label: part },
@@ -47,6 +50,7 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
         <CarriedVerdict subject={subject} headline={headline} />
         <Group title={EXPORT.setOut} note={subject.ring ? undefined : EXPORT.ofSeveral}>
           {file('txt')}
+          {tables.includes('division') && file('division')}
           {file('gsi')}
           {file('sdr')}
         </Group>
@@ -55,9 +59,7 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
           {file('dxf')}
           {file('csv')}
           {subject.rings.length > subject.objects.length && file('rings')}
-          {tradeFilesOf(subject, format).map((kind) => (
-            <Row key={kind} opens {...TRADE_FILES[kind]} onPress={() => void saveExport(kind, subject)} />
-          ))}
+          {tables.filter((kind) => kind !== 'division').map(file)}
           {file('results')}
           <Row opens {...EXPORT.projectFile} onPress={() => void shareProjects([project.id], project.name)} />
         </Group>
