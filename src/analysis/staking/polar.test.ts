@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
-import { csvRows } from '../../../test/results';
+import { describeWithReferenceData, referenceText } from '../../../test/reference-data';
+import { csvRows, formatOf } from '../../../test/results';
 import { asText, projectFromText } from '../../../test/simulate';
 import CASES from '../../../test/staking/cases.json';
 import { at, checked, DESIGN, designed, onSite, withSetup } from '../../../test/staking/jobs';
+import { readText } from '../../formats/reading/read-points';
 import { DEGREE, dot } from '../../math/vector';
 import { fromColumns } from '../../project/axis-order';
 import { flip } from '../../project/edit-objects';
@@ -104,5 +106,19 @@ it('refuses a picked station whose point has since been corrected', () => {
     ok: false,
     problem: 'changed',
     of: 'station',
+  });
+});
+
+describeWithReferenceData('a real field book', () => {
+  it("gives back the angles that were turned, from the controller's own coordinates", () => {
+    const { points } = readText(referenceText('formats/survce_coordinates.csv'));
+    const named = (name) => points.find(({ label }) => label === name);
+    const project = withSetup(designed(), named('1'), named('G1'));
+    const turned = [...referenceText('formats/survce.rw5').matchAll(/^SS,OP1,FP(\d+),AR(\d+)\.(\d\d)(\d\d)/gm)];
+    expect(turned).toHaveLength(3);
+    for (const [, name, degrees, minutes, seconds] of turned)
+      expect(formatOf(project).direction(polarOf(setupOf(project), named(name)).angleDeg)).toBe(
+        `${degrees}°${minutes}′${seconds}″`,
+      );
   });
 });
