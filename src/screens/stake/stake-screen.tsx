@@ -19,6 +19,7 @@ import { Segments } from '../../ui/choice';
 import { Page, type PageHandle } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { UnsettledFields, useUnsettled } from '../../ui/unsettled';
+import { useBackPress } from '../../ui/use-back-press';
 import { Statements } from '../results/statement-view';
 import { DeadEnd } from '../shared/dead-end';
 import type { SubjectProps } from '../shared/project-gate';
@@ -64,6 +65,8 @@ function OnSite({ subject, stakeout }: SubjectProps & { readonly stakeout: Stake
   async function leave(): Promise<void> {
     if (text.trim() === '' || (await ask(EDITOR.discard))) goBack();
   }
+  const back = (): void => unsettled.leave(() => void leave());
+  useBackPress(back);
 
   const footers = {
     station: setup && <Button kind="filled" label={STAKE.start} onPress={() => open('stake')} />,
@@ -110,7 +113,7 @@ function OnSite({ subject, stakeout }: SubjectProps & { readonly stakeout: Stake
     <Screen
       title={STAKE.title}
       subtitle={present([partTitle(subject), project.name]).join(' · ')}
-      onBack={() => unsettled.leave(() => void leave())}
+      onBack={back}
       tabs={<Segments {...STAKE.tabs} value={tab} onChange={open} />}
       footer={!needsNorth && footers[tab]}
     >
