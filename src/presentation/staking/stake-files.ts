@@ -23,7 +23,7 @@ type StakeFile = keyof typeof STAKE_FILES;
 
 export const isStakeFile = (name: string): name is StakeFile => name in STAKE_FILES;
 
-const layoutTitle = (layout: Layout, subject: Subject): string =>
+export const layoutTitle = (layout: Layout, subject: Subject): string =>
   'fit' in layout ? ringTitle(layout, subject) : partTitle(subject);
 
 /** None without a station, or without check shots. */
