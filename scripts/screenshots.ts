@@ -48,6 +48,34 @@ import { findChromium } from './chromium';
   await shoot('structure', () => app.example('chimney'));
   await shoot('site', () => app.example('tank farm'));
   await shoot('piles', () => app.example('pile group'));
+  const fill = async (values) => {
+    for (const [label, value] of Object.entries(values)) await app.field(label).fill(`${value}`);
+  };
+  await shoot('stake-out', async () => {
+    await app.newProject();
+    await app.field('Project name').fill('Simulated ring beam');
+    await app.tap(/^Design circle/);
+    await fill({ 'Centre X': 1045, 'Centre Y': 2056, 'Centre Z': 41.25, Radius: 12.5 });
+    await app.tap('Set out');
+    await app.tap('Stake out and check');
+    await app.choose('Station');
+    await app.tap('Y is north');
+    await fill({
+      'Station E': 1013,
+      'Station N': 2040,
+      'Station H': 40.9,
+      'Backsight E': 980,
+      'Backsight N': 2071,
+    });
+    await app.tap('Stake out');
+    await page.getByRole('checkbox', { name: 'Staked' }).tap();
+    await app.tap('Next');
+  });
+  await shoot('check', async () => {
+    await app.choose('Check');
+    await fill({ 'Check shots': 'K1 1032.488 2055.992 41.247' });
+    await app.tap('Check');
+  });
   await browser.close();
   server.close();
 })();

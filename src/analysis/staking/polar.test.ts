@@ -114,7 +114,9 @@ describeWithReferenceData('a real field book', () => {
     const { points } = readText(referenceText('formats/survce_coordinates.csv'));
     const named = (name) => points.find(({ label }) => label === name);
     const project = withSetup(designed(), named('1'), named('G1'));
-    const turned = [...referenceText('formats/survce.rw5').matchAll(/^SS,OP1,FP(\d+),AR(\d+)\.(\d\d)(\d\d)/gm)];
+    const turned = [
+      ...referenceText('formats/survce.rw5').matchAll(/^SS,OP1,FP(\d+),AR(\d+)\.(\d\d)(\d\d)/gm),
+    ];
     expect(turned).toHaveLength(3);
     for (const [, name, degrees, minutes, seconds] of turned)
       expect(formatOf(project).direction(polarOf(setupOf(project), named(name)).angleDeg)).toBe(

@@ -7,7 +7,10 @@ import { seededRandom } from '../../math/random';
 import { distance } from '../../math/vector';
 import { readText } from '../reading/read-points';
 
-const portal = designed({ placing: 'facing', bearingDeg: 130, gradePercent: 3, setOut: { offset: 2 } }, { axisOrder: 'northFirst' });
+const portal = designed(
+  { placing: 'facing', bearingDeg: 130, gradePercent: 3, setOut: { offset: 2 } },
+  { axisOrder: 'northFirst' },
+);
 const { points } = onSite(portal).layout.setOut;
 const staked = checked(withSetup(portal, at(80, 170, 4), at(20, 150)), DESIGN, points[1]);
 
@@ -20,7 +23,8 @@ it.each(['txt', 'csv', 'polar', 'gsi', 'sdr'])("reads a design circle's %s file 
 describeWithEzdxf("a design circle's drawing", () => {
   it('passes the audit, with the circle, its points and the check shots', () => {
     const drawn = JSON.stringify(drawingOf(staked, { scope: DESIGN }).entities);
-    for (const layer of ['DESIGN_CIRCLE', 'SETOUT_CIRCLES', 'SETOUT_POINTS', 'CHECK_SHOTS']) expect(drawn).toContain(layer);
+    for (const layer of ['DESIGN_CIRCLE', 'SETOUT_CIRCLES', 'SETOUT_POINTS', 'CHECK_SHOTS'])
+      expect(drawn).toContain(layer);
   });
 });
 

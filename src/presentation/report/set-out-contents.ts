@@ -9,12 +9,16 @@ import { setOutPlot } from '../plots/set-out-plot';
 import { offsetNote, secondCircleFacts, startNote } from '../ring/set-out-facts';
 import { asStakedTable } from '../staking/check-facts';
 import { movedTicks, stakeoutFacts, stakeoutStatements, stakeoutTable } from '../staking/stake-facts';
+import { stakeTables } from '../staking/stake-files';
 import { partTitle } from '../titles';
 import type { Contents } from './sections';
 
+/** Among more rings than this, a station alone does not show that each was set out from it. */
+const MOST_FROM_ONE_STATION = 50;
+
 /** The rings with a value of their setting out changed, a point ticked or a check shot, and the design circles. */
 function idsSetOut(subject: Subject): number[] {
-  const { project, designCircle, ring: only, rings, shells } = subject;
+  const { project, designCircle, rings, shells } = subject;
   if (designCircle) return [designCircle.ring.id];
   const { designCircles, station } = project.staking;
   const ids = [
@@ -24,7 +28,8 @@ function idsSetOut(subject: Subject): number[] {
     ...stakedIn(subject).map(({ layout }) => layout.ring.id),
     ...(partTitle(subject) ? [] : designCircles).flatMap(({ id }) => (subjectOf(project, id) ? id : [])),
   ];
-  return ids.length === 0 && station && only ? [only.ring.id] : ids;
+  const isFromStation = ids.length === 0 && station !== null && rings.length <= MOST_FROM_ONE_STATION;
+  return isFromStation ? rings.map(({ ring }) => ring.id) : ids;
 }
 
 export const isSetOutUsed = (subject: Subject): boolean => idsSetOut(subject).length > 0;
@@ -35,9 +40,18 @@ export function circlesToSetOut(subject: Subject): number[] {
   return used.length > 0 ? used : [...subject.rings, ...subject.shells].map(({ ring }) => ring.id);
 }
 
+/** In the copied text a ring among many may get no chapter, so the whole lists every ring's check shots. */
+function checksOfAll(subject: Subject, format: Format): Contents | null {
+  const tables = stakeTables('checks', subject, format).map(({ part, table }) => ({
+    ...table,
+    title: `${part}: ${table.title}`,
+  }));
+  return tables.length > 0 ? { tables } : null;
+}
+
 export function setOutContents(subject: Subject, format: Format): Contents | null {
   const layout = layoutOf(subject);
-  if (!layout) return null;
+  if (!layout) return checksOfAll(subject, format);
   const stakeout = stakeoutOf(subject.project, layout);
   const points = stakeoutTable(stakeout, format);
   const { offset, startAngleDeg, straddle } = layout.ring.setOut;
