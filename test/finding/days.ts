@@ -43,8 +43,12 @@ function withGaps(points: Known[], seed: number): Known[] {
   return points.filter(({ ring }) => isKept[Math.floor((8 * rings.indexOf(ring)) / rings.length)]);
 }
 
-export const SINGLE_OBJECTS: Day[] = WAYS.map(({ name, shoot }) =>
-  day(name, (seed) => knownJob(name, shoot(seed))),
+/** These are shot in rings, yet know only their cylinder, so they have tests of their own. */
+const IN_UNKNOWN_RINGS = /^Up and down the stations|^Pipe in a trench/;
+export const CYLINDERS_IN_RINGS = WAYS.filter(({ name }) => IN_UNKNOWN_RINGS.test(name));
+
+export const SINGLE_OBJECTS: Day[] = WAYS.filter((way) => !CYLINDERS_IN_RINGS.includes(way)).map(
+  ({ name, shoot }) => day(name, (seed) => knownJob(name, shoot(seed))),
 );
 
 export const SIMULATED_DAYS: Day[] = [

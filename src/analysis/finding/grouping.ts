@@ -3,18 +3,27 @@ import { medianOf } from '../../math/order';
 import { BATCH, type Steps } from '../../math/steps';
 import { distance, UP } from '../../math/vector';
 import { areClear } from './circles/separation';
-import { isBunched, isThin, sizeOf, traceMost, type Rings, type Trace } from './circles/trace';
+import {
+  isBunched,
+  isInTwo,
+  isThin,
+  isTwoRows,
+  sizeOf,
+  traceMost,
+  type Rings,
+  type Trace,
+} from './circles/trace';
 import { LIMITS } from './limits';
 import type { Naming } from './names/namings';
-import { withoutAccidents, withoutBorrowers } from './objects/accidents';
+import { withoutAccidents } from './objects/accidents';
 import { believed } from './objects/belief';
 import { chainsOf, type Chain } from './objects/chains';
 import { withoutFittings } from './objects/fittings';
-import { areMostOf, pileLevelsOf, withPileLevels } from './objects/levels';
+import { pileLevelsOf, withPileLevels } from './objects/levels';
 import { ringsOf } from './objects/merge';
-import { familiesOf, radiusOf } from './objects/piles';
+import { familiesOf, isPileSized, radiusOf } from './objects/piles';
 import { areSweepsOfHopper } from './objects/surfaces';
-import { groupedBy, sampleOf, sortedBy } from './points/lists';
+import { groupedBy, sortedBy } from './points/lists';
 import { pointTree } from './points/point-tree';
 import { pointAt, type Site } from './points/site';
 import { stackAlong } from './search/gaps';
@@ -37,13 +46,14 @@ function* objectsIn(site: Site, chains: readonly Chain[]): Steps<Rings[]> {
 }
 
 function* objectsOf(site: Site, traces: readonly Trace[]): Steps<Rings[]> {
-  return yield* objectsIn(site, yield* chainsOf(site, withoutFittings(site, withoutBorrowers(site, traces))));
+  return yield* objectsIn(site, yield* chainsOf(site, withoutFittings(site, traces)));
 }
 
 function* objectsOn(site: Site): Steps<Rings[]> {
   const traces = yield* searchAmong(site, allIndexes(site.count), []);
   if (traces.length > 2 && areSweepsOfHopper(site, traces)) return [];
-  return yield* withPileLevels(site, yield* objectsOf(site, traces));
+  const objects = yield* objectsOf(site, traces);
+  return objects.flat().every(isTwoRows) ? [] : yield* withPileLevels(site, objects);
 }
 
 /** The usual distance from a shot to the second nearest, which on a pile is between its radius and its diameter. */
@@ -66,6 +76,7 @@ export function* objectsUnnamed(site: Site): Steps<Rings[]> {
   // Piles that stand in a circle pass for bunches of shots on one ring.
   const held = sizeOf(objects.flat().filter((ring) => !(isBunched(ring) && isThin(ring.outline))));
   if (site.count - held < 3 || held > FEW_SHOTS * objects.length) return objects;
+  if (2 * sizeOf(objects.flat().filter((ring) => isPileSized(site, ring))) > site.count) return objects;
   const metre = spacingOf(site) / LIMITS.pileShotsApartMetres;
   if (metre <= site.metre) return objects;
   const bySize = sortedBy(yield* objectsOn({ ...site, metre }), radiusOf);
@@ -88,21 +99,14 @@ function isOneObject(trace: Trace, group: readonly number[]): boolean {
 function* namedTraces(site: Site, named: Groups, isObeyed: boolean): Steps<Trace[] | null> {
   const groups = [...named];
   let spare = groups.reduce((sum, entry) => sum + entry[1].length, 0) - LIMITS.explained.named * site.count;
-  const sample = isObeyed
-    ? []
-    : sampleOf(
-        groups.filter(([, { length }]) => length >= 3),
-        SAMPLE,
-      );
-  const haveLevels = areMostOf(
-    sample.filter(([, group]) => pileLevelsOf(site, group)),
-    sample,
-  );
   const traces: Trace[] = [];
   for (let k = 0; k < groups.length && (isObeyed || spare >= 0); k++) {
     const [name, group] = groups[k];
-    const levels = haveLevels ? pileLevelsOf(site, group) : null;
-    const trace = levels ? null : traceMost(site, group);
+    const trace = traceMost(site, group);
+    // The two levels of a raked pile make no circle from above, and a false one from the side.
+    const isWhole =
+      trace?.members.length === group.length && (trace.outline.view === 'plan' || !isInTwo(trace.outline));
+    const levels = isObeyed || isWhole ? null : pileLevelsOf(site, group);
     if (levels) traces.push(...levels);
     else if (trace && (isObeyed || isOneObject(trace, group))) traces.push({ ...trace, name });
     else spare -= group.length;

@@ -1,5 +1,5 @@
-import { SIMULATED_DAYS, SINGLE_OBJECTS, type Day } from '../../../test/finding/days';
-import { faultOf, find, scaled, shuffled, unnamed } from '../../../test/finding/find';
+import { CYLINDERS_IN_RINGS, SIMULATED_DAYS, SINGLE_OBJECTS, type Day } from '../../../test/finding/days';
+import { faultOf, find, scaled, shuffled, sizes, unnamed } from '../../../test/finding/find';
 import { LAYOUTS } from '../../../test/finding/layouts';
 import { times } from '../../../test/finding/shapes';
 
@@ -7,6 +7,13 @@ const faultsIn = ({ shoot }: Day, seeds: number) =>
   times(seeds, (seed) => ({ seed, fault: faultOf(shoot(seed)) })).filter(({ fault }) => fault !== null);
 
 it.each(SINGLE_OBJECTS)('keeps one object: $name', (day) => expect(faultsIn(day, 6)).toEqual([]));
+
+it.each(CYLINDERS_IN_RINGS)('keeps one object, in equal rings or in one: $name', ({ shoot }) => {
+  for (const { shots } of times(60, shoot)) {
+    const [rings, ...others] = sizes(find(shots));
+    expect([new Set(rings).size, others]).toEqual([1, []]);
+  }
+});
 
 it.each(LAYOUTS)('is not misled: $name', (day) => expect(faultsIn(day, 8)).toEqual([]));
 

@@ -16,7 +16,8 @@ function onlyOnce(parts: readonly Part[]): <Named extends Part>(part: Named) => 
   const owners = new Map<string, Part>();
   for (const part of [...parts.filter(({ namedBy }) => namedBy === 'user'), ...parts])
     if (!owners.has(part.name)) owners.set(part.name, part);
-  return (part) => (owners.get(part.name) === part ? part : { ...part, name: '', namedBy: 'app' });
+  return (part) =>
+    !part.name || owners.get(part.name) === part ? part : { ...part, name: '', namedBy: 'app' };
 }
 
 /** A number only tells a part from others. */

@@ -140,7 +140,7 @@ export function densestHoop(cloud: Cloud, nearestFirst: readonly number[]): Hoop
   let best: Hoop | null = null;
   let most = 0;
   for (const triple of triplesWith(nearestFirst[0], nearestFirst.slice(1, 1 + NEIGHBOURS_PAIRED))) {
-    const hoop = hoopThrough(cloud, triple, 'space');
+    const hoop = hoopThrough(cloud, triple, 'plan');
     if (!hoop) continue;
     const count = nearTo(cloud, nearestFirst, hoop, CLOSEST * LIMITS.thickest * hoop.radius).length;
     const density = (count - 3) / hoop.radius;

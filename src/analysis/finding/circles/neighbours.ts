@@ -13,7 +13,7 @@ import {
 import { LIMITS } from '../limits';
 import type { Site } from '../points/site';
 import { depthOf, type Outline } from './outline';
-import { isThin, type Trace } from './trace';
+import type { Trace } from './trace';
 
 /** How one outline stands to another, along and across the axis that they share. */
 export interface Step {
@@ -96,38 +96,21 @@ export function inLine(
   return isAhead && isFacing ? step : null;
 }
 
-/** A short or wandering arc shows its plane poorly. With names, it is enough that one ring points at the other. */
-function onAxisOfEither(a: Trace, b: Trace): Step | null {
-  if (!areNamed(a, b) || !a.space || !b.space) return null;
-  const { radius } = a.space;
-  const between = subtract(b.space.center, a.space.center);
-  const pointsAtOther = (ring: Outline): boolean =>
-    isThin(ring) && acrossOf(between, dot(between, ring.normal)) < LIMITS.onWall * length(between);
-  const areAlike = Math.abs(b.space.radius - radius) < LIMITS.sameSize * radius;
-  return areAlike && (pointsAtOther(a.space) || pointsAtOther(b.space))
-    ? stepBetween(a.space, b.space)
-    : null;
-}
-
 /** The step from one ring to another of the same object; null where they belong to different ones. */
 export function stepOf(site: Site, a: Trace, b: Trace): Step | null {
   const fewest = Math.min(a.outline.spots, b.outline.spots);
   const areProven = (a.isProven && b.isProven) || (areNamed(a, b) && fewest > 3);
+
   const weaker = a.isProven ? b.outline : a.outline;
   // Three strays at any heights make a circle somewhere, but no section of the same size.
-  if (
-    a.isProven !== b.isProven &&
-    !areNamed(a, b) &&
-    weaker.spots === 3 &&
-    Math.abs(a.outline.radius - b.outline.radius) > LIMITS.sameSize * weaker.radius &&
-    depthOf(weaker) > weaker.radius / 2
-  )
-    return null;
+  const areStrays = a.isProven !== b.isProven && weaker.spots === 3 && depthOf(weaker) > weaker.radius / 2;
+  const isAlike = Math.abs(a.outline.radius - b.outline.radius) <= LIMITS.sameSize * weaker.radius;
+  if (areStrays && !isAlike && !areNamed(a, b)) return null;
   const inPlan = (): Step | null => inLine(site, a.plan, b.plan, areProven);
   const inSpace = (): Step | null => inLine(site, a.space, b.space, areProven);
   return a.outline.view === 'space' && b.outline.view === 'space'
-    ? (inSpace() ?? inPlan() ?? onAxisOfEither(a, b))
-    : (inPlan() ?? inSpace() ?? onAxisOfEither(a, b));
+    ? (inSpace() ?? inPlan())
+    : (inPlan() ?? inSpace());
 }
 
 /** Rings that are out of line, yet reach into each other, cannot be two objects. */

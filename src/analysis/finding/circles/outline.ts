@@ -21,6 +21,8 @@ export interface Outline extends Hoop {
   readonly arcDeg: number;
   /** That arc without the holes between bunches of shots. */
   readonly filledDeg: number;
+  /** The widest of those holes. */
+  readonly holeDeg: number;
   /** How many different places round the circle were shot. */
   readonly spots: number;
 }
@@ -36,25 +38,28 @@ export const depthOf = ({ from, to }: Outline): number => to - from;
 function coverage(
   ascending: Float64Array,
   scatterDeg: number,
-): Pick<Outline, 'arcDeg' | 'filledDeg' | 'spots'> {
+): Pick<Outline, 'arcDeg' | 'filledDeg' | 'holeDeg' | 'spots'> {
   const count = ascending.length;
   const beforeFirst = ascending[count - 1] - 360;
   let widestGap = 0;
+  let holeDeg = 0;
   for (let i = 0, last = beforeFirst; i < count; last = ascending[i++]) {
-    if (ascending[i] - last > widestGap) widestGap = ascending[i] - last;
+    const gap = ascending[i] - last;
+    if (gap > holeDeg) holeDeg = gap < widestGap ? gap : widestGap;
+    if (gap > widestGap) widestGap = gap;
   }
   const arcDeg = 360 - widestGap;
   const spotDeg = Math.max(LIMITS.spotDeg, (REPEAT.meanSteps * arcDeg) / count, REPEAT.scatters * scatterDeg);
-  const holeDeg = Math.min(widestGap, Math.max(HOLE.deg, (HOLE.meanSteps * arcDeg) / (count - 1)));
-  let filledDeg = -holeDeg;
+  const bridged = Math.min(widestGap, Math.max(HOLE.deg, (HOLE.meanSteps * arcDeg) / (count - 1)));
+  let filledDeg = -bridged;
   let spots = 0;
   for (let i = 0, last = beforeFirst, lastSpot = last; i < count; last = ascending[i++]) {
-    filledDeg += ascending[i] - last < holeDeg ? ascending[i] - last : holeDeg;
+    filledDeg += ascending[i] - last < bridged ? ascending[i] - last : bridged;
     if (ascending[i] - lastSpot < spotDeg) continue;
     lastSpot = ascending[i];
     spots++;
   }
-  return { arcDeg, filledDeg, spots };
+  return { arcDeg, filledDeg, holeDeg, spots };
 }
 
 /** Where the shots are laid flat. */
@@ -100,13 +105,13 @@ export function outlineOf(site: Cloud, indexes: readonly number[], view: View): 
     angles[k] = atan2(dv, du) / DEGREE;
   }
   const scatter = count > 3 ? sqrt(squares / (count - 3)) : 0;
-  const { arcDeg, filledDeg, spots } = coverage(
+  const { arcDeg, filledDeg, holeDeg, spots } = coverage(
     angles.sort(),
     Math.min(scatter / radius, LIMITS.onWall) / DEGREE,
   );
   if (!(arcDeg >= LIMITS.leastArcDeg && spots >= 3)) return null;
   const center = along(along(centroid, u, circle.u), v, circle.v);
-  return { view, center, normal, radius, centroid, scatter, from, to, arcDeg, filledDeg, spots };
+  return { view, center, normal, radius, centroid, scatter, from, to, arcDeg, filledDeg, holeDeg, spots };
 }
 
 export function nearTo(cloud: Cloud, indexes: readonly number[], hoop: Hoop, reach: number): number[] {

@@ -1,8 +1,8 @@
 import { dot, subtract, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
 import type { Site } from '../points/site';
-import { acrossOf, areNamed, inLine, PARALLEL, stepOf, type Step } from './neighbours';
-import { outlineOf } from './outline';
+import { acrossOf, areNamed, inLine, stepOf, type Step } from './neighbours';
+import { depthOf, outlineOf } from './outline';
 import type { Trace } from './trace';
 
 /** Sectors lie `stagger` times as far apart round the shell as along it. */
@@ -38,7 +38,7 @@ function stretchAlong({ x, y, z }: Site, { members }: Trace, axis: Vec): { from:
 }
 
 /** The evidence that shots spread evenly along a wall would not leave the gap between two rings. */
-function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis, facing }: Step): number {
+function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis }: Step): number {
   const near = stretchAlong(site, a, axis);
   const far = stretchAlong(site, b, axis);
   const gap = Math.max(far.from - near.to, near.from - far.to);
@@ -55,23 +55,24 @@ function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis, faci
   // Each shot between the outermost two must miss the gap and, if it is named, fall on its own side of it.
   const each = Math.max(1e-3, 1 - gap / span) / (areNamed(a, b) ? 2 : 1);
   const count = Math.min(a.members.length, 2 * first.spots) + Math.min(b.members.length, 2 * second.spots);
-  const unknowns = axis === UP || (areNamed(a, b) && facing > PARALLEL) ? 2 : 4;
+  const unknowns = axis === UP ? 2 : 4;
   return Math.max(0, -Math.log(count) - (count - unknowns) * Math.log(each));
 }
 
-function differAcross(site: Site, a: Trace, b: Trace, { first, second, across, facing }: Step): boolean {
+function differAcross(site: Site, a: Trace, b: Trace, { first, second, across }: Step): boolean {
   const least = sameRingReach(site, first.radius);
-  if (Math.min(first.spots, second.spots) < 4 || across + Math.abs(first.radius - second.radius) <= least)
-    return false;
-  const areProven = a.isProven && b.isProven;
-  const areWide = Math.min(first.arcDeg, second.arcDeg) >= LIMITS.leastLoneArcDeg;
-  if (!areWide || !(areNamed(a, b) || (areProven && facing > PARALLEL))) return false;
+  const areKnown = areNamed(a, b) ? Math.min(first.spots, second.spots) > 3 : a.isProven && b.isProven;
+  // A few of a ring's many bad shots may line up in plan, but they do not lie flat.
+  const [few, many] = first.spots < second.spots ? [first, second] : [second, first];
+  const areBadShots = !areNamed(a, b) && 4 * few.spots < many.spots && depthOf(few) > least;
+  if (!areKnown || areBadShots || across + Math.abs(first.radius - second.radius) <= least) return false;
+
   const together = outlineOf(
     site,
     [...a.members, ...b.members],
     first.view === 'plan' ? second.view : 'space',
   );
-  const worse = LIMITS.worseTogether[areNamed(a, b) && areProven ? 'named' : 'unnamed'];
+  const worse = LIMITS.worseTogether[areNamed(a, b) ? 'named' : 'unnamed'];
   return !together || together.scatter > Math.max(least / 3, worse * Math.max(first.scatter, second.scatter));
 }
 

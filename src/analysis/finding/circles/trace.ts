@@ -22,6 +22,7 @@ export interface Trace {
 export type Rings = readonly Trace[];
 
 const SAMPLE = 32;
+const TWO_ROWS = { mostShots: 10, apartDeg: 95 };
 /** Shots within this share of the radius of one level look the same in both views. */
 const LEVEL = 0.2;
 /** A plane has more freedom than the plumb line, and must leave this many times less scatter. */
@@ -36,6 +37,12 @@ export const spotsOf = (traces: readonly Trace[]): number =>
 /** Many shots that make few spots: repeats, plumb lines, or smaller objects that stand in a circle. */
 export const isBunched = ({ members, plan, outline }: Trace): boolean =>
   members.length > 1.5 * (plan ?? outline).spots;
+
+export const isInTwo = ({ holeDeg }: Outline): boolean => holeDeg > TWO_ROWS.apartDeg;
+
+/** Two rows of shots across a lying pipe make a rough circle from above. */
+export const isTwoRows = ({ members: { length }, outline }: Trace): boolean =>
+  length >= LIMITS.provingSpots && length <= TWO_ROWS.mostShots && isInTwo(outline);
 
 const ifRound = (outline: Outline | null, most: number = LIMITS.roundScatter): Outline | null =>
   outline && outline.scatter <= most * outline.radius ? outline : null;
@@ -54,28 +61,15 @@ function ringInSpace(site: Site, members: readonly number[], most?: number): Out
 function better(plan: Outline | null, space: Outline | null): Outline | null {
   if (!plan || !space) return plan ?? space;
   // One station sees less than half of a wall.
-  const isTiltedRing =
-    space.arcDeg > 180 &&
-    space.spots >= LIMITS.provingSpots &&
-    CLEARLY_BETTER * depthOf(space) < depthOf(plan);
-  const isRounder =
-    CLEARLY_BETTER ** (space.spots < LIMITS.provingSpots ? 2 : 1) * space.scatter < plan.scatter;
-  return space.spots > 3 && isThin(space) && (isTiltedRing || isRounder) ? space : plan;
+  const isTiltedRing = space.arcDeg > 180 && CLEARLY_BETTER * depthOf(space) < depthOf(plan);
+  const isRounder = CLEARLY_BETTER * space.scatter < plan.scatter;
+  return space.spots >= LIMITS.provingSpots && isThin(space) && (isTiltedRing || isRounder) ? space : plan;
 }
-
-/** With a far station among them, the shots of a ring are one spot on a huge circle. */
-const ifSpread = (outline: Outline | null, count: number): Outline | null =>
-  outline && outline.spots >= Math.min(4, count / 2) ? outline : null;
-
-/** Seen from the side, the two levels of a thin pile are two bunches on a large, rough circle. */
-const isSideView = (space: Outline, plan: Outline): boolean =>
-  space.radius > CLEARLY_BETTER * plan.radius && space.arcDeg > 180 && space.scatter > plan.scatter;
 
 function traceWith(site: Site, members: readonly number[], plan: Outline | null, most: number): Trace | null {
   // A short arc is shallow however it is tilted.
   const isLevel = plan && depthOf(plan) <= LEVEL * plan.radius * Math.min(1, (plan.arcDeg / 150) ** 2);
-  const tilted = isLevel ? null : ifSpread(ringInSpace(site, members, most), members.length);
-  const space = plan && tilted && isSideView(tilted, plan) ? null : tilted;
+  const space = isLevel ? null : ringInSpace(site, members, most);
   const outline = better(plan, space);
   return (
     outline && {
@@ -90,7 +84,7 @@ function traceWith(site: Site, members: readonly number[], plan: Outline | null,
 }
 
 const ringInPlan = (site: Site, members: readonly number[], most: number): Outline | null =>
-  ifSpread(ifRound(outlineOf(site, members, 'plan'), most), members.length);
+  ifRound(outlineOf(site, members, 'plan'), most);
 
 /** All of the shots as one ring, if they scatter by no more than `most` of its radius. */
 export const traceAll = (
@@ -107,8 +101,7 @@ export function traceInPlan(site: Site, members: readonly number[]): Trace | nul
 
 export function traceSettled(site: Site, { members, outline }: Settled, isProven: boolean): Trace {
   const isOnEdge = Math.abs(outline.normal.z) < 0.5 && outline.spots >= LIMITS.provingSpots;
-  const plan =
-    outline.view === 'plan' ? outline : isOnEdge ? null : ifRound(outlineOf(site, members, 'plan'));
+  const plan = outline.view === 'plan' ? outline : isOnEdge ? null : ringInPlan(site, members, LIMITS.onWall);
   const space = outline.view === 'space' ? outline : ringInSpace(site, members);
   return { members, plan, space, outline: better(plan, space) ?? outline, isProven, name: null };
 }
@@ -126,6 +119,6 @@ export function traceMost(site: Site, group: readonly number[]): Trace | null {
     if (settled && settled.evidence > (best?.evidence ?? LIMITS.proof - 1)) best = settled;
   }
   if (!best || 2 * best.members.length <= group.length) return whole;
-  if (whole && evidenceOf(whole.outline) > best.evidence) return whole;
+
   return traceSettled(site, best, proves(site, best.outline, best.evidence - Math.log(group.length)));
 }

@@ -32,9 +32,9 @@ const READINGS: readonly Reading[] = [
   { basis: 'id', nameOf: sharedId },
   { basis: 'id', nameOf: ({ label }) => /^(.+)[-._/: ][^-._/: ]+$/.exec(label)?.[1] },
   { basis: 'id', nameOf: ({ label }) => /^(.*\D)\d+$/.exec(label)?.[1] ?? /^(.*\d)[a-z]$/i.exec(label)?.[1] },
-  ...[/^(.*\d)\d{3}$/, /^(.*\d)\d{2}$/, /^(.*\d)\d$/].map((pattern): Reading => ({
+  ...[/\d{4}$/, /\d{3}$/, /\d{2}$/].map((ending, k): Reading => ({
     basis: 'id',
-    nameOf: ({ label }) => pattern.exec(label)?.[1],
+    nameOf: ({ label }) => (ending.test(label) ? label.slice(0, k - 3) : null),
     isDigits: true,
   })),
   { basis: 'code', nameOf: ({ code }) => code },
@@ -44,14 +44,16 @@ const READINGS: readonly Reading[] = [
 function runsOn(points: readonly Findable[], names: Naming['names']): boolean {
   const ends = new Set<string>();
   const starts = new Set<string>();
+  const all = new Set<string>();
   names.forEach((name, i) => {
     const { label } = points[i];
     const last = label[label.length - 1];
-    if (name === null || (last !== '9' && last !== '0')) return;
+    if (name === null) return;
+    if (name !== names[i - 1]) all.add(name);
+    if (last !== '9' && last !== '0') return;
     if (label === name.padEnd(label.length, last)) (last === '9' ? ends : starts).add(name);
   });
-  const all = new Set(names);
-  all.delete(null);
+
   return 2 * Math.min(ends.size, starts.size) >= all.size - 1;
 }
 

@@ -25,15 +25,14 @@ function standsBeside(wall: Outline, { center, radius }: Outline): boolean {
 }
 
 /** Silos that are shot at the same bearings also make perfect circles between them, of a few shots from each. */
-export function withoutBorrowers(site: Site, traces: readonly Trace[]): readonly Trace[] {
+export function withoutBorrowers(site: Site, traces: readonly Trace[]): Trace[] {
   const centers = treeOf(traces.map(({ outline }) => outline.center));
   const wallsAbout = new Map<Trace, Outline[]>();
   for (const { plan, isProven } of traces) {
     if (!plan || !isProven || !isThin(plan)) continue;
     for (const k of centers.within(plan.center, BORROWERS_REACH * plan.radius, 'space')) {
       const other = traces[k];
-      if (other.name === null && standsBeside(plan, other.outline))
-        wallsAbout.set(other, [...(wallsAbout.get(other) ?? []), plan]);
+      if (standsBeside(plan, other.outline)) wallsAbout.set(other, [...(wallsAbout.get(other) ?? []), plan]);
     }
   }
   return traces.filter((trace) => {

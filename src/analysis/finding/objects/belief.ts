@@ -1,5 +1,5 @@
 import type { Steps } from '../../../math/steps';
-import { evidenceOf, isTight, showsItsCurve } from '../circles/proof';
+import { isTight, showsItsCurve } from '../circles/proof';
 import { sizeOf, type Rings } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { sortedBy } from '../points/lists';
@@ -15,7 +15,6 @@ const isFirm = (site: Site, rings: Rings): boolean =>
   rings.length > 1 &&
   (rings.length > 2 ||
     rings.some(({ isProven, name }) => isProven || name !== null) ||
-    rings.every(({ outline }) => evidenceOf(outline) > LIMITS.proof / 2) ||
     sizeOf(rings) >= site.count / 4);
 
 /** Leaves out the circles that a few stations or stray shots make: those that nothing else is like. */
@@ -37,8 +36,6 @@ export function* believed(site: Site, objects: readonly Rings[]): Steps<Rings[]>
     if (isProven) return true;
     if (isCalledControl(name) || (piles && isPileSized(site, rings[0]))) return false;
     if (name !== null) return hasItsLike || (isTight(outline) && !isOutsize);
-    return isAnyProven
-      ? (hasItsLike && evidenceOf(outline) > LIMITS.proof + 1) || (isCommon && isTight(outline))
-      : holdMost && (isTight(outline) || isCommon);
+    return isAnyProven ? isCommon && isTight(outline) : holdMost && (isTight(outline) || isCommon);
   });
 }

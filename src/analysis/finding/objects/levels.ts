@@ -46,11 +46,10 @@ export function pileLevelsOf(site: Site, shots: readonly number[]): Trace[] | nu
   return levels?.every((level) => isPileSized(site, level)) ? levels : null;
 }
 
-/** A few shots cannot prove two levels. But piles are shot alike, so they prove each other's. */
-export const areMostOf = (some: readonly unknown[], all: readonly unknown[]): boolean =>
-  some.length > 1 && 2 * some.length > all.length;
-
-/** Left as one ring, a pile of two levels would lose its rake, and with it its place at the cut-off. */
+/**
+ * Left as one ring, a pile of two levels would lose its rake, and with it its place at the cut-off. A few shots
+ * cannot prove two levels. But piles are shot alike, so they prove each other's.
+ */
 export function* withPileLevels(site: Site, objects: readonly Rings[]): Steps<Rings[]> {
   const split = yield* mapInSteps(
     objects,
@@ -65,5 +64,5 @@ export function* withPileLevels(site: Site, objects: readonly Rings[]): Steps<Ri
     ([first, second]) => isPileSized(site, first) && (second || !isThin(first.outline)),
   );
   const inLevels = deep.filter(({ length }) => length > 1);
-  return areMostOf(inLevels, deep) ? split : [...objects];
+  return inLevels.length > Math.max(1, deep.length / 2) ? split : [...objects];
 }

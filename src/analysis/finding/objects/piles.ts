@@ -1,10 +1,11 @@
 import { ascendingOrder } from '../../../math/order';
+import { distance } from '../../../math/vector';
 import { depthOf, type Outline } from '../circles/outline';
 import { evidenceOf, isTight } from '../circles/proof';
 import { isThin, sizeOf, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { sortedBy } from '../points/lists';
-import { treeOf, type PointTree } from '../points/point-tree';
+
 import type { Site } from '../points/site';
 
 /** The objects of about one radius. */
@@ -91,16 +92,10 @@ export function pileRadiusOf(site: Site, objects: readonly Rings[]): number | nu
   return commonestRadius(site, small, familiesOf(small), strayCount(site, objects));
 }
 
-/** A test of whether a circle stands near another of these. */
-export function nearnessTo(circles: readonly Outline[]): (circle: Outline) => boolean {
-  let tree: PointTree | undefined;
-  return (circle) => {
-    tree ??= treeOf(circles.map(({ center }) => center));
-    return tree
-      .within(circle.center, LIMITS.pileSpacing * circle.radius, 'space')
-      .some((i) => circles[i] !== circle);
-  };
-}
+export const standsNear = (circle: Outline, piles: readonly Outline[]): boolean =>
+  piles.some(
+    (pile) => pile !== circle && distance(pile.center, circle.center) < LIMITS.pileSpacing * circle.radius,
+  );
 
 /** The small circles that are piles; null where the site has none. The more strays, the more alike they must be. */
 export function pilesAmong(site: Site, objects: readonly Rings[]): Set<Rings> | null {
@@ -111,25 +106,18 @@ export function pilesAmong(site: Site, objects: readonly Rings[]): Set<Rings> | 
   if (radius === null) return null;
   const isSize = (rings: Rings, play: number): boolean => Math.abs(radiusOf(rings) - radius) < play * radius;
   const isCluttered = strays > Math.max(objects.length, LIMITS.provingSpots);
-  const isNearPiles = nearnessTo(
-    small.filter((rings) => !isCluttered || isSize(rings, LIMITS.sameSize)).map(footOf),
-  );
+
+  const feet = small.map(footOf);
   const isPile = (rings: Rings, i: number): boolean => {
     if (rings[0].name !== null) return true;
     const foot = footOf(rings);
-    const { count, level } = families[i];
+    const { count } = families[i];
     const hasFamily = isNoAccident(families[i], strays, Math.min(small.length, 2 * count));
     const isChecked = foot.spots > 3 || rings.length > 1;
-    if (!isChecked && !isLevel(rings) && !(hasFamily && level < 0.9 * (count - 1))) return false;
-    if (isCluttered)
-      return isChecked
-        ? hasFamily || isSize(rings, LIMITS.sameSize)
-        : isSize(rings, LIMITS.sameSize) && isNearPiles(foot);
-    return (
-      hasFamily ||
-      isSize(rings, LIMITS.alike) ||
-      ((isTight(foot) || isShotAllRound(foot) || count > 1) && isNearPiles(foot))
-    );
+    if (!isChecked && !isLevel(rings) && !hasFamily) return false;
+    if (isCluttered) return isSize(rings, LIMITS.sameSize) || (isChecked && hasFamily);
+    const isLikely = isTight(foot) || isShotAllRound(foot) || count > 1;
+    return hasFamily || isSize(rings, LIMITS.alike) || (isLikely && standsNear(foot, feet));
   };
   return new Set(small.filter(isPile));
 }

@@ -5,10 +5,10 @@ import type { Steps } from '../../../math/steps';
 import { distance, UP } from '../../../math/vector';
 import { depthOf, nearTo, outlineOf, type Outline } from '../circles/outline';
 import { evidenceOf, isStout, looksBuilt } from '../circles/proof';
-import { isBunched, isThin, traceInPlan, traceMost, type Trace } from '../circles/trace';
+import { isBunched, isThin, isTwoRows, traceAll, traceInPlan, traceMost, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { levelsOf } from '../objects/levels';
-import { isPileSized, nearnessTo } from '../objects/piles';
+import { isPileSized, standsNear } from '../objects/piles';
 import { sortedBy } from '../points/lists';
 import type { View } from '../points/point-tree';
 import { pointAt, type Site } from '../points/site';
@@ -67,6 +67,9 @@ function traceRoundMiddle(site: Site, cluster: readonly number[]): Trace | null 
     : null;
 }
 
+const isVeryRound = (outline: Outline): boolean =>
+  evidenceOf(outline) >= 2 * LIMITS.proof && outline.scatter <= LIMITS.roundScatter * outline.radius;
+
 function isLikely(site: Site, trace: Trace): boolean {
   const { plan } = trace;
   if (!plan || !looksBuilt(site, plan) || plan.radius < LIMITS.pileRadiusMetres.least * site.metre)
@@ -77,7 +80,7 @@ function isLikely(site: Site, trace: Trace): boolean {
   if (isRough && isBunched(trace)) return false;
   if (isPile) return true;
   if (!trace.isProven) return isStout(site, plan) && evidenceOf(plan) >= LIMITS.proof;
-  return evidenceOf(plan) >= 2 * LIMITS.proof && plan.scatter <= LIMITS.roundScatter * plan.radius;
+  return isVeryRound(plan);
 }
 
 /** A pile, or anything else of a few shots that stands alone in plan, as its rings. */
@@ -91,12 +94,18 @@ export function* clusterAt(pool: Pool, seed: number): Steps<Trace[]> {
   });
 }
 
+/** A pipe end or a flange of a few shots, which stands alone in space. */
+export function* faceAt(pool: Pool, seed: number): Steps<Trace[]> {
+  return firstCluster(pool, seed, 'space', (cluster) => {
+    const ring = cluster.length > LIMITS.provingSpots ? traceAll(pool.site, cluster) : null;
+    return ring && isThin(ring.outline) && isVeryRound(ring.outline) && !isTwoRows(ring) ? [ring] : null;
+  });
+}
+
 /** A cluster the size of the other piles is a pile with a bad shot, which the fit must be left to judge. */
-export function spoiltPile(radius: number, piles: readonly Trace[]): Finder {
-  const isNearPiles = nearnessTo(
-    piles.flatMap(({ plan }) =>
-      plan && Math.abs(plan.radius - radius) < LIMITS.sameSize * radius ? plan : [],
-    ),
+export function spoiltPile(radius: number, found: readonly Trace[]): Finder {
+  const piles = found.flatMap(({ plan }) =>
+    plan && Math.abs(plan.radius - radius) < LIMITS.sameSize * radius ? plan : [],
   );
   return function* (pool, seed) {
     const { site } = pool;
@@ -104,7 +113,7 @@ export function spoiltPile(radius: number, piles: readonly Trace[]): Finder {
       plan !== null &&
       Math.abs(plan.radius - radius) < play * radius &&
       depthOf(plan) <= radius &&
-      isNearPiles(plan);
+      standsNear(plan, piles);
     return firstCluster(pool, seed, 'space', (members) => {
       if (distance(pointAt(site, seed), pointAt(site, members[members.length - 1])) > 3 * radius) return null;
       const most = traceMost(site, members);

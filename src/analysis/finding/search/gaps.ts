@@ -58,12 +58,7 @@ interface Run {
 /** The largest set of traces that follow one another in line. Null where many do not. */
 function runAmong(site: Site, traces: readonly Trace[]): Run | null {
   const runs: Run[] = [];
-  const isBlunders = (trace: Trace, k: number): boolean =>
-    trace.outline.spots === 3 &&
-    [traces[k - 1], traces[k + 1]].some(
-      (ring) => ring?.isProven && stepOf(site, ring, trace) && separationOf(site, ring, trace) === 0,
-    );
-  for (const trace of traces.filter((each, k) => !isBlunders(each, k))) {
+  for (const trace of traces) {
     const isTaken = runs.some((run) => {
       const last = run.traces[run.traces.length - 1];
       const step = stepOf(site, last, trace);
@@ -80,13 +75,20 @@ function runAmong(site: Site, traces: readonly Trace[]): Run | null {
 function* stackOf(site: Site, groups: readonly number[][], count: number): Steps<Trace[] | null> {
   const places = new Map<Trace, number>();
   let spare = (1 - LIMITS.explained.unnamed) * count;
-  for (let k = 0; k < groups.length; k++) {
+  const smallestFirst = ascendingOrder(groups.map(({ length }) => length));
+  for (const k of smallestFirst) {
+    // A whole wall need not be fitted to learn that it has no ring beside it.
+    if (places.size === 0 && k === smallestFirst[groups.length - 1]) return null;
     const trace = traceMost(site, groups[k]);
     const left = groups[k].length - (trace?.members.length ?? 0);
     if ((spare -= left) < 0 || (!trace && left >= 2 * LIMITS.provingSpots)) return null;
     if (trace && places.set(trace, k).size % GROUPS_A_STEP === 0) yield;
   }
-  const { traces = [], separations = [] } = runAmong(site, [...places.keys()]) ?? {};
+  const { traces = [], separations = [] } =
+    runAmong(
+      site,
+      sortedBy([...places.keys()], (trace) => places.get(trace) ?? 0),
+    ) ?? {};
   if (traces.length < 2 || sizeOf(traces) < LIMITS.explained.unnamed * count) return null;
   const spanned = groups.slice(places.get(traces[0]), (places.get(traces[traces.length - 1]) ?? 0) + 1);
   const strays = spanned.reduce((sum, { length }) => sum + length, -sizeOf(traces));

@@ -48,12 +48,8 @@ function widened(site: Site, among: readonly number[], part: Settled): Settled {
 /** Settles a rough hoop among the free points, and adds those too close to it to be another ring. */
 export function settleIn(pool: Pool, rough: Hoop): Settled | null {
   const { site } = pool;
-  let among = surroundingsOf(pool, rough);
-  let settled = settle(site, among, rough);
-  if (settled && Math.abs(settled.outline.radius - rough.radius) > LIMITS.thickest * rough.radius) {
-    among = surroundingsOf(pool, settled.outline);
-    settled = settle(site, among, settled.outline);
-  }
+  const among = surroundingsOf(pool, rough);
+  const settled = settle(site, among, rough);
   if (!settled) return null;
   const { outline, evidence, thickness } = settled;
   const reach = Math.max(1.5 * thickness, sameRingReach(site, outline.radius));

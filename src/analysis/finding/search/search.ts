@@ -1,14 +1,15 @@
 import type { Steps } from '../../../math/steps';
 import { UP } from '../../../math/vector';
 import { nearTo } from '../circles/outline';
-import { isBunched, isThin, sizeOf, spotsOf, type Trace } from '../circles/trace';
+import { isBunched, sizeOf, spotsOf, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
+import { withoutBorrowers } from '../objects/accidents';
 import { isShell } from '../objects/fittings';
 import { isPileSized, pileRadiusOf } from '../objects/piles';
 import { sampleOf } from '../points/lists';
 import type { Site } from '../points/site';
-import { clusterAt, spoiltPile } from './clusters';
-import { acrossAxes, byDraws, byNeighbours, sectionOf, type Finder } from './finders';
+import { clusterAt, faceAt, spoiltPile } from './clusters';
+import { acrossAxes, byDraws, byNeighbours, type Finder } from './finders';
 import { bestStack, principalAxes, redundancyOf } from './gaps';
 import { poolOf, setTaken, surroundingsOf, type Pool } from './pool';
 
@@ -27,9 +28,6 @@ const FEW_POINTS = 300;
 const PATIENCE = { short: 6, usual: 12, long: 48, clusters: 300 };
 /** Dense shots show no curve among their nearest, so each wider look keeps one in so many, down to a few. */
 const THINNING = { factor: 6, downTo: 48 };
-
-/** In radii: how far out a tower's next section may lie. */
-const SECTION_REACH = 1.7;
 
 function huntAmong(site: Site, indexes: readonly number[], found: Trace[]): Hunt {
   const taken = new Uint8Array(site.count);
@@ -55,8 +53,8 @@ function take(hunt: Hunt, trace: Trace): void {
   hunt.found.push(trace);
 }
 
-function* sweep(hunt: Hunt, find: Finder, patience: number, seeds = hunt.pool.indexes): Steps<void> {
-  const { site, taken } = hunt.pool;
+function* sweep(hunt: Hunt, find: Finder, patience: number): Steps<void> {
+  const { site, taken, indexes: seeds } = hunt.pool;
   const seedsAStep = find === clusterAt ? 20 : 2;
   for (
     let seen = 0, tried = 0, misses = 0;
@@ -84,18 +82,6 @@ function* sweepForRings(hunt: Hunt, patience: number): Steps<void> {
     const kept = indexes.length * Math.max(share / THINNING.factor, THINNING.downTo / hunt.free);
     yield* sweep(hunt, byDraws(poolOf(site, indexes.slice(0, kept), taken)), brief);
   }
-}
-
-/** What is left in or round a tower may be another of its sections. */
-function* sweepForSections(hunt: Hunt): Steps<void> {
-  const { pool, found } = hunt;
-  const isSection = (trace: Trace): boolean =>
-    trace.isProven && trace.plan !== null && isThin(trace.plan) && !isPileSized(pool.site, trace);
-  const sections = sampleOf(found.filter(isSection), PATIENCE.long);
-  const beside = sections.flatMap(({ outline }) =>
-    pool.within(outline.center, SECTION_REACH * outline.radius, 'plan'),
-  );
-  yield* sweep(hunt, sectionOf(sections), PATIENCE.long, [...new Set(beside)]);
 }
 
 /** Tries points in turn for an object through them, small objects first: a ring of piles is a circle too. */
@@ -129,14 +115,16 @@ function* peel(
   // In a survey of the ground, the objects have few of the points.
   if (hunt.free > Math.max(site.count / 2, PATIENCE.long))
     yield* sweep(hunt, byDraws(null), 2 * PATIENCE.long);
-  yield* sweepForSections(hunt);
+
+  yield* sweep(hunt, faceAt, PATIENCE.usual);
   yield* sweep(hunt, clusterAt, PATIENCE.clusters);
   const radius = pileRadius();
   if (radius !== null) yield* sweep(hunt, spoiltPile(radius, hunt.found), PATIENCE.clusters);
-  const found = hunt.found.slice(known.length);
-  // Where silos all but touch, the shots beside each gap pass for a pile, and the others then make nothing.
-  const instead = hasPiles && 4 * hunt.free > indexes.length ? yield* peel(site, indexes, known, false) : [];
-  return sizeOf(instead) > sizeOf(found) + hunt.free / 2 ? instead : found;
+  const found = withoutBorrowers(site, hunt.found.slice(known.length));
+  const left = hunt.free + sizeOf(hunt.found) - sizeOf(known) - sizeOf(found);
+  // Where silos all but touch, the shots beside each gap pass for a pile, and the others then make little.
+  const instead = hasPiles && 4 * left > indexes.length ? yield* peel(site, indexes, known, false) : [];
+  return sizeOf(instead) > sizeOf(found) + left / 2 ? instead : found;
 }
 
 /** Piles or silos at two levels make a stack too: a cap makes two rough rings, and a row a string of rectangles. */

@@ -1,9 +1,9 @@
 import type { Hoop } from '../../../math/hoop';
 import type { Steps } from '../../../math/steps';
-import { along, DEGREE, dot, normalize, subtract, type Vec } from '../../../math/vector';
+import { along, DEGREE, dot, subtract, type Vec } from '../../../math/vector';
 import type { Settled } from '../circles/contrast';
 import { hoopAcross } from '../circles/guesses';
-import { PARALLEL } from '../circles/neighbours';
+
 import { depthOf, nearTo, outlineOf, type Outline } from '../circles/outline';
 import { canStandAlone } from '../circles/proof';
 import { separationOf } from '../circles/separation';
@@ -13,7 +13,7 @@ import { pointAt } from '../points/site';
 import { setTaken, settleIn, surroundingsOf, type Pool } from './pool';
 
 /** The evidence that the next ring of a string needs, and what chance would give it on an evenly shot wall. */
-const NEXT = { least: 3, turned: 17, byChance: 6 };
+const NEXT = { least: 3, byChance: 6 };
 const AS_EXPECTED = Math.cos(3 * DEGREE);
 /** A ring with this share of the last one's shots is taken without trying for a better. */
 const AS_MANY = 0.8;
@@ -49,19 +49,9 @@ function ringAt(pool: Pool, last: Trace, run: number): Settled | null {
 /** The ring through a point that follows on from the last one. */
 function ringAfter(pool: Pool, last: Hoop, seed: number): Settled | null {
   const { site } = pool;
-  const across = (near: readonly number[], axis: Vec): Settled | null => {
-    const rough = hoopAcross(site, seed, near, axis);
-    return rough && settleIn(pool, rough);
-  };
-  const run = runTo(last, pointAt(site, seed));
-  const ring = across(surroundingsOf(pool, ahead(last, run)), last.normal);
-  if (!ring || Math.abs(run) < last.radius / 2) return ring;
-  // Halves of two rings can make a slanting one. Its centre still shows how the line has curved.
-  const chord = normalize(subtract(ring.outline.center, last.center));
-  const turned = along(last.normal, chord, -2 * dot(chord, last.normal));
-  if (Math.abs(dot(turned, ring.outline.normal)) > AS_EXPECTED) return ring;
-  const second = across(surroundingsOf(pool, ring.outline), turned);
-  return second && second.evidence > ring.evidence ? second : ring;
+  const near = surroundingsOf(pool, ahead(last, runTo(last, pointAt(site, seed))));
+  const rough = hoopAcross(site, seed, near, last.normal);
+  return rough && settleIn(pool, rough);
 }
 
 function nextRing(pool: Pool, last: Trace, before: Trace | null): { trace: Trace; evidence: number } | null {
@@ -77,7 +67,7 @@ function nextRing(pool: Pool, last: Trace, before: Trace | null): { trace: Trace
   for (const seed of onWall.slice(0, SEEDS_FOR_NEXT)) {
     const ring = ringAt(pool, last, runTo(hoop, pointAt(site, seed))) ?? ringAfter(pool, hoop, seed);
     if (!ring || ring.evidence <= (best?.evidence ?? NEXT.least)) continue;
-    if (Math.abs(dot(ring.outline.normal, normal)) < PARALLEL && ring.evidence < NEXT.turned) continue;
+
     const trace = traceSettled(site, ring, true);
     if (separationOf(site, last, trace) < LIMITS.gapProof) continue;
     best = { trace, evidence: ring.evidence };
