@@ -1,8 +1,8 @@
 import { dequal } from 'dequal';
-import type { FitOptions } from '../../fitting/fit';
 import { memoize } from '../../math/memoize';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { projectOn } from '../../project/earlier-surveys';
+import { KINDS } from '../../project/kinds';
 import type { SurveyObject } from '../../project/objects';
 import type { EarlierSurvey, Project } from '../../project/project';
 import { fittedOnly, type FittedRing, type ObjectResult } from '../evaluation';
@@ -11,9 +11,10 @@ import type { Change } from './estimate';
 import { leanChange } from './lean-change';
 import { matchObjects, type Grid, type MatchBasis } from './match-objects';
 import { matchRing } from './match-rings';
+import { createMemory, fitsOf } from './memory';
 import { ringChange, type RingChange } from './ring-change';
 import { pooledVariance } from './ring-estimates';
-import type { Surveyed } from './same-place';
+import { isLine, type Surveyed } from './same-place';
 
 export interface ObjectChange {
   readonly now: ObjectResult;
@@ -35,23 +36,14 @@ export interface Comparison {
 
 const RINGS_A_STEP = 20;
 
-// The same options must stay the same value, or the shots would be fitted again.
-const withTargetsOf = memoize((earlier: FitOptions) =>
-  memoize(({ method, plane, heldRadius }: FitOptions): FitOptions => ({
-    ...earlier,
-    method,
-    plane,
-    heldRadius,
-  })),
-);
-
 /** Both dates are fitted in the same way, or the difference between the ways would read as movement. */
 function fittedLike(
   now: SurveyObject,
   earlier: SurveyObject,
   { hasOwnTargets }: EarlierSurvey,
 ): SurveyObject {
-  const options = hasOwnTargets ? withTargetsOf(earlier.fitOptions)(now.fitOptions) : now.fitOptions;
+  const { method, plane, heldRadius } = now.fitOptions;
+  const options = hasOwnTargets ? { ...earlier.fitOptions, method, plane, heldRadius } : now.fitOptions;
   const fitOptions = dequal(options, earlier.fitOptions) ? earlier.fitOptions : options;
   const isAlike =
     fitOptions === earlier.fitOptions &&
@@ -67,17 +59,21 @@ function fittedLike(
       };
 }
 
-const earlierResults = new WeakMap<
-  SurveyObject,
-  { readonly points: EarlierSurvey['points']; readonly result: ObjectResult }
->();
+const likeObjects = createMemory<SurveyObject>();
+const earlierResults = memoize(() => new WeakMap<object, readonly ObjectResult[]>());
 
-function* resultOn(then: Project, object: SurveyObject): Steps<ObjectResult> {
-  const { points } = then.survey;
-  const known = earlierResults.get(object);
-  const result = known?.points === points ? known.result : yield* objectResult(then, object);
-  earlierResults.set(object, { points, result });
-  return result;
+/** Of all the survey's objects, or of one. */
+function* resultsOn(
+  then: Project,
+  objects: readonly SurveyObject[] | SurveyObject,
+): Steps<readonly ObjectResult[]> {
+  const known = earlierResults(then.survey.points);
+  const ready = known.get(objects);
+  if (ready) return ready;
+  const results: ObjectResult[] = [];
+  for (const object of [objects].flat()) results.push(yield* objectResult(then, object));
+  known.set(objects, results);
+  return results;
 }
 
 /** The rings that have a figure to compare, and the shell. */
@@ -88,18 +84,39 @@ export const comparableRings = ({ sound, shell }: ObjectResult): FittedRing[] =>
   ]),
 ];
 
+const knownRings = createMemory<RingChange>();
+const knownLeans = createMemory<Change | null>();
+
+const inputsOf = (now: Surveyed, earlier: Surveyed, isSameGrid: boolean, isAlone = false): unknown[] => [
+  now.result.object.kind,
+  now.pooledVariance,
+  earlier.pooledVariance,
+  isSameGrid,
+  ...(isAlone ? [] : fitsOf(now.result)),
+];
+
 function* ringChanges(
   now: Surveyed,
   earlier: Surveyed,
   { matches }: EarlierSurvey,
   isSameGrid: boolean,
 ): Steps<RingChange[]> {
+  // A tunnel's rings are each compared alone, so that an edit of one leaves the others' figures standing.
+  const inputs = inputsOf(
+    now,
+    earlier,
+    isSameGrid,
+    KINDS[now.result.object.kind].isStrung && isLine(earlier.result),
+  );
   const changeOf = (ring: FittedRing): RingChange[] => {
     const chosen = matches.find(({ id }) => id === ring.ring.id);
     const other = chosen
       ? earlier.result.sound.find((each) => each.ring.id === chosen.earlierId)
       : matchRing(ring, now.result, earlier.result, isSameGrid);
-    return other ? [ringChange({ ...now, ring }, { ...earlier, ring: other }, isSameGrid)] : [];
+    if (!other) return [];
+    const compare = (): RingChange => ringChange({ ...now, ring }, { ...earlier, ring: other }, isSameGrid);
+    const change = knownRings(ring.fit, other, inputs, compare);
+    return [change.now === ring ? change : { ...change, now: ring }];
   };
   return (yield* mapInSteps(comparableRings(now.result), changeOf, RINGS_A_STEP)).flat();
 }
@@ -110,8 +127,7 @@ export function* compareWith(
   present: readonly ObjectResult[],
 ): Steps<Comparison> {
   const then = projectOn(project, survey);
-  const earlierObjects: ObjectResult[] = [];
-  for (const object of survey.objects) earlierObjects.push(yield* resultOn(then, object));
+  const earlierObjects = yield* resultsOn(then, survey.objects);
   const { grid, pairs } = matchObjects(present, earlierObjects, survey.matches, project.unit);
   const [pooledNow, pooledThen] = [present, earlierObjects].map((all) =>
     pooledVariance(all.flatMap(({ sound }) => sound)),
@@ -125,17 +141,21 @@ export function* compareWith(
       continue;
     }
     const now = { result, pooledVariance: pooledNow };
-    const earlier = {
-      result: yield* resultOn(then, fittedLike(result.object, matched.object, survey)),
-      pooledVariance: pooledThen,
-    };
+    const { kind, fitOptions, shell } = result.object;
+    const like = likeObjects(fitOptions, matched.object, [kind, shell?.shape], () =>
+      fittedLike(result.object, matched.object, survey),
+    );
+    const [refitted] = like === matched.object ? [matched] : yield* resultsOn(then, like);
+    const earlier = { result: refitted, pooledVariance: pooledThen };
     const rings = yield* ringChanges(now, earlier, survey, grid === 'same');
     objects.push({
       now: result,
       earlier: earlier.result,
       by,
       rings,
-      lean: leanChange(now, earlier, grid === 'same'),
+      lean: knownLeans(result.sound[0].fit, earlier.result, inputsOf(now, earlier, grid === 'same'), () =>
+        leanChange(now, earlier, grid === 'same'),
+      ),
     });
   }
   return { survey, grid, objects, earlierObjects };

@@ -94,10 +94,13 @@ export function lengthOf(estimate: Estimate): Estimate {
   return mappedBy(estimate, (vector) => scale(EAST, dot(vector, toward)));
 }
 
-const covariances = ({ errors }: Estimate, a: Vec, b: Vec): number[] =>
-  [...errors].map(([{ sigmas }, weight]) =>
-    sigmas.reduce((sum, sigma) => sum + weight * weight * dot(sigma, a) * dot(sigma, b), 0),
+function covariances({ errors }: Estimate, a: Vec, b: Vec): number[] {
+  const parts: number[] = [];
+  errors.forEach((weight, { sigmas }) =>
+    parts.push(sigmas.reduce((sum, sigma) => sum + weight * weight * dot(sigma, a) * dot(sigma, b), 0)),
   );
+  return parts;
+}
 
 const total = (parts: readonly number[]): number => parts.reduce((sum, part) => sum + part, 0);
 
@@ -105,23 +108,27 @@ const total = (parts: readonly number[]): number => parts.reduce((sum, part) => 
 const dofOf = ({ errors }: Estimate, shares: readonly number[]): number =>
   1 / total([...errors.keys()].map(({ dof }, k) => shares[k] ** 2 / dof));
 
-function halfWidthAlong(estimate: Estimate, direction: Vec, chance: number): number {
+/** The half-width in one direction that luck passes with a given chance. */
+function widthsAlong(estimate: Estimate, direction: Vec): (chance: number) => number {
   const parts = covariances(estimate, direction, direction);
   const variance = total(parts) + LEAST_VARIANCE;
   const dof = dofOf(
     estimate,
     parts.map((part) => part / variance),
   );
-  return tQuantile(chance / 2, dof > 200 ? Infinity : Math.round(dof)) * Math.sqrt(variance);
+  return (chance) => tQuantile(chance / 2, dof > 200 ? Infinity : Math.round(dof)) * Math.sqrt(variance);
 }
 
-export const changeOfNumber = (change: Estimate): Change => ({
-  vector: change.value,
-  size: change.value.x,
-  size95: halfWidthAlong(change, EAST, ONE_IN_20),
-  along95: (direction) => halfWidthAlong(change, direction, ONE_IN_20),
-  isRarerThan: (chance) => Math.abs(change.value.x) > halfWidthAlong(change, EAST, chance),
-});
+export function changeOfNumber(change: Estimate): Change {
+  const widthAt = widthsAlong(change, EAST);
+  return {
+    vector: change.value,
+    size: change.value.x,
+    size95: widthAt(ONE_IN_20),
+    along95: () => widthAt(ONE_IN_20),
+    isRarerThan: (chance) => Math.abs(change.value.x) > widthAt(chance),
+  };
+}
 
 /** The part of a vector in a plane. Its square over its covariance is tested against F with 2 degrees of freedom. */
 export function changeInPlane(change: Estimate, { u, v }: Plane): Change {
@@ -144,7 +151,7 @@ export function changeInPlane(change: Estimate, { u, v }: Plane): Change {
     vector: along(scale(u, x), v, y),
     size,
     size95: Math.sqrt(limitAt(ONE_IN_20) * variance),
-    along95: (direction) => halfWidthAlong(change, direction, ONE_IN_20),
+    along95: (direction) => widthsAlong(change, direction)(ONE_IN_20),
     isRarerThan: (chance) => square > limitAt(chance),
   };
 }

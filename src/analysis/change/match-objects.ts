@@ -1,4 +1,5 @@
 import { sampleIndexes } from '../../math/cloud';
+import { memoize } from '../../math/memoize';
 import { distance, length, sideways, subtract, type Vec } from '../../math/vector';
 import { swapPlan } from '../../project/convert';
 import type { Part } from '../../project/objects';
@@ -7,6 +8,7 @@ import { conversionFactor, LENGTH_UNITS, type LengthUnit } from '../../project/u
 import type { ObjectResult } from '../evaluation';
 import { treeOf } from '../finding/points/point-tree';
 import { matchLayouts } from './match-layouts';
+import { createMemory, fitsOf } from './memory';
 import { frameOf } from './ring-estimates';
 import { ringsNear, spanOf } from './same-place';
 
@@ -76,6 +78,13 @@ function likelyUnit(
     : undefined;
 }
 
+const withCircles = memoize((all: readonly ObjectResult[]) => all.filter(({ sound }) => sound.length > 0));
+const treeOfObjects = memoize((all: readonly ObjectResult[]) =>
+  treeOf(all.map((each) => outlineOf(each).center)),
+);
+const onItsPlace = createMemory<ReturnType<typeof measured>[]>();
+const namesakeGaps = createMemory<ReturnType<typeof measured>>();
+
 /** By the user's word, then by name, then by position; on different grids, by how they stand to each other. */
 export function matchObjects(
   allNow: readonly ObjectResult[],
@@ -84,20 +93,26 @@ export function matchObjects(
   unit: LengthUnit,
 ): Matching {
   const metre = conversionFactor('m', unit);
-  const [now, earlier] = [allNow, allEarlier].map((all) => all.filter(({ sound }) => sound.length > 0));
-  const tree = treeOf(earlier.map((each) => outlineOf(each).center));
+  const [now, earlier] = [allNow, allEarlier].map(withCircles);
+  const tree = treeOfObjects(earlier);
   const nearest = (center: Vec, count: number): ObjectResult[] =>
     tree.nearest(center, count, 'plan').map((k) => earlier[k]);
   const reachOf = (result: ObjectResult): number => Math.min(FARTHEST.across * metre, radiusOf(result));
   const isAlike = (pair: Pair): boolean => ratioOf(pair) < ALIKE.loosely;
 
+  const standingOn = (each: ObjectResult) =>
+    nearest(outlineOf(each).center, NEARBY)
+      .map((other) => ({ now: each, earlier: other }))
+      .filter(isAlike)
+      .map(measured)
+      .filter(({ across }) => across <= reachOf(each));
   const placed = now
     .flatMap((each) =>
-      nearest(outlineOf(each).center, NEARBY).map((other) => ({ now: each, earlier: other })),
+      onItsPlace(each.sound[0].fit, earlier, fitsOf(each), () => standingOn(each)).map((pair) => ({
+        ...pair,
+        now: each,
+      })),
     )
-    .filter(isAlike)
-    .map(measured)
-    .filter((pair) => pair.across <= reachOf(pair.now))
     .sort((a, b) => a.cost - b.cost);
   const byName = new Map(earlier.map((each) => [givenName(each.object), each]));
   const namesakes = now.flatMap((each) => {
@@ -105,7 +120,12 @@ export function matchObjects(
     return other ? { now: each, earlier: other } : [];
   });
   const isLone = now.length === 1 && earlier.length === 1;
-  const named = (isLone ? [{ now: now[0], earlier: earlier[0] }] : namesakes).filter(isAlike).map(measured);
+  const named = (isLone ? [{ now: now[0], earlier: earlier[0] }] : namesakes)
+    .filter(isAlike)
+    .map((pair) => ({
+      ...namesakeGaps(pair.now.sound[0].fit, pair.earlier, fitsOf(pair.now), () => measured(pair)),
+      ...pair,
+    }));
 
   const standing = new Set(placed.flatMap((pair) => [pair.now, pair.earlier]));
   const near = named.filter(({ across }) => across <= FARTHEST.across * metre);

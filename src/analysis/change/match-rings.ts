@@ -2,12 +2,15 @@ import { memoize } from '../../math/memoize';
 import { KINDS } from '../../project/kinds';
 import type { FittedRing, ObjectResult } from '../evaluation';
 import { givenName } from './match-objects';
+import { createMemory } from './memory';
 import { hasDepth } from './ring-estimates';
 import { neighboursOf, reachAlong, ringsNear } from './same-place';
 
 const ringsByName = memoize(
   (rings: readonly FittedRing[]) => new Map(rings.map((result) => [givenName(result.ring), result])),
 );
+
+const nearestRings = createMemory<FittedRing[]>();
 
 /** The ring of the earlier object from which this one's section is taken; null where that survey does not reach it. */
 export function matchRing(
@@ -26,13 +29,16 @@ export function matchRing(
     const isInOrder = now.sound.length === earlier.sound.length && (!isStrung || now.sound.length === 1);
     return named ?? (isInOrder ? earlier.sound[now.sound.indexOf(ring)] : null);
   }
-  const [nearest] = ringsNear(earlier, center, 1);
+  const [nearest] = nearestRings(ring.fit, earlier, [], () => ringsNear(earlier, center, 1));
   if (!nearest) return null;
-  const isMutual = ringsNear(now, nearest.fit.center, 1)[0] === ring;
   const [next] = neighboursOf(earlier, nearest, center);
-  if (!next) return named ?? (isMutual || hasDepth(nearest.fit) ? nearest : null);
+  if (!next)
+    return (
+      named ?? (hasDepth(nearest.fit) || ringsNear(now, nearest.fit.center, 1)[0] === ring ? nearest : null)
+    );
   // Along a wall a name gives way to the place, since a section must be compared with the same section.
-  const share = reachAlong(nearest, center) / reachAlong(nearest, next.fit.center);
-  const isReached = isStrung ? share >= -0.5 && isMutual : share >= -1;
-  return isReached || nearest === named ? nearest : null;
+  const reach = reachAlong(nearest, center);
+  const share = reach / reachAlong(nearest, next.fit.center);
+  const isReached = isStrung ? share >= -0.5 && Math.abs(reach) <= ring.fit.radius : share >= -1;
+  return isReached || (nearest === named && Math.abs(share) <= 1) ? nearest : null;
 }

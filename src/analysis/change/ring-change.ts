@@ -151,7 +151,7 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
   if (!isSameGrid) {
     const radius = radiusChange(
       differenceOf(own.radius, other.radius),
-      Math.hypot(ofBands, doubtOfTaper(now)),
+      Math.hypot(ofBands, doubtOfTaper(earlier)),
     );
     return {
       ...rings,
@@ -169,7 +169,8 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
   const showsRun = ({ result, ring }: SurveyedRing): boolean => isLine(result) || hasDepth(ring.fit);
   const place = showsRun(now) && !showsRun(earlier) ? was.fit.center : fit.center;
   const here = sectionAt(now, now.ring, place, frame);
-  const there = sectionAt(earlier, was, place, frame, kinksAt(now.result, now.ring));
+  const { liesOn, isStrung } = KINDS[object.kind];
+  const there = sectionAt(earlier, was, place, frame, isStrung ? [] : kinksAt(now.result, now.ring));
 
   const shift = changeInPlane(
     withDoubt(differenceOf(here.center, there.center), everyWayIn(frame, ofBands)),
@@ -178,7 +179,7 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
   const wider = differenceOf(here.radius, there.radius);
   const further = reachAlong(was, fit.center, frame.normal);
   const isSameEdge = Math.abs(further) <= Math.max(SAME_EDGE.metres * metre, SAME_EDGE.share * fit.radius);
-  const { liesOn, isStrung } = KINDS[object.kind];
+
   const settled =
     isSameEdge &&
     now.ring.isLowest &&

@@ -36,6 +36,7 @@ export interface RingEstimates extends Section {
 
 /** A ring of five shots or fewer says too little of its own scatter, and borrows this many degrees of freedom. */
 const FEW = { dof: 3, borrowed: 5 };
+const POOLED_STEP = 1.2;
 
 /** Both dates miss the same oval. From opposite sides its two errors add, where independent ones would partly cancel. */
 const SHARED_FORM = 2;
@@ -57,7 +58,11 @@ const squaresOf = ({ rmse, used }: Fit): number => rmse ** 2 * used.length;
 export function pooledVariance(rings: readonly FittedRing[]): number | null {
   const fits = rings.map(({ fit }) => fit).filter((fit) => fit.verdict === 'good' && hasFewShots(fit));
   const dof = fits.reduce((sum, { intervals }) => sum + (intervals?.dof ?? 0), 0);
-  return dof < FEW.borrowed ? null : fits.reduce((sum, fit) => sum + squaresOf(fit), 0) / dof;
+  if (dof < FEW.borrowed) return null;
+  // In steps, so that an edit of one pile leaves the figures of the others as they were.
+  const square = rings[0].metre ** 2;
+  const variance = fits.reduce((sum, fit) => sum + squaresOf(fit), 0) / dof / square;
+  return square * POOLED_STEP ** Math.ceil(Math.log(variance) / Math.log(POOLED_STEP));
 }
 
 const MOST_SHOTS = 600;

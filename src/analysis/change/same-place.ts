@@ -1,7 +1,7 @@
 import type { Frame } from '../../math/circle';
 import { LIMITS } from '../../fitting/limits';
 import { memoize } from '../../math/memoize';
-import { dot, length, scale, subtract, type Vec } from '../../math/vector';
+import { distance, dot, length, scale, subtract, type Vec } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
 import type { FittedRing, ObjectResult } from '../evaluation';
 import { treeOf } from '../finding/points/point-tree';
@@ -26,11 +26,13 @@ const DOF_OF_KINKS = 4;
 const treeOfRings = memoize((rings: readonly FittedRing[]) => treeOf(rings.map(({ fit }) => fit.center)));
 
 export const ringsNear = ({ sound }: ObjectResult, place: Vec, count: number): FittedRing[] =>
-  sound.length === 1
-    ? [...sound]
-    : treeOfRings(sound)
+  sound.length > NEARBY
+    ? treeOfRings(sound)
         .nearest(place, count, 'space')
-        .map((k) => sound[k]);
+        .map((k) => sound[k])
+    : [...sound]
+        .sort((a, b) => distance(a.fit.center, place) - distance(b.fit.center, place))
+        .slice(0, count);
 
 /** Its rings are sections of one wall, which runs on between them. */
 export const isLine = ({ object, lean, sound }: ObjectResult): boolean =>
@@ -39,15 +41,19 @@ export const isLine = ({ object, lean, sound }: ObjectResult): boolean =>
 export const reachAlong = ({ fit }: FittedRing, place: Vec, axis: Vec = frameOf(fit).normal): number =>
   dot(subtract(place, fit.center), axis);
 
+const aheadAndBehind = memoize((result: ObjectResult) =>
+  memoize((ring: FittedRing) => {
+    const near = ringsNear(result, ring.fit.center, NEARBY);
+    const apart = LIMITS.harmlessWander * ring.fit.radius;
+    return [1, -1].flatMap((way) => near.find(({ fit }) => way * reachAlong(ring, fit.center) > apart) ?? []);
+  }),
+);
+
 /** The next ring on the side of `place`, then that on the other side; either may be missing. */
-export function neighboursOf(result: ObjectResult, ring: FittedRing, place: Vec): FittedRing[] {
+export function neighboursOf(result: ObjectResult, ring: FittedRing, place: Vec): readonly FittedRing[] {
   if (!isLine(result) || ring === result.shell) return [];
-  const near = ringsNear(result, ring.fit.center, NEARBY);
-  const side = reachAlong(ring, place) < 0 ? -1 : 1;
-  const apart = LIMITS.harmlessWander * ring.fit.radius;
-  return [side, -side].flatMap(
-    (way) => near.find(({ fit }) => way * reachAlong(ring, fit.center) > apart) ?? [],
-  );
+  const both = aheadAndBehind(result)(ring);
+  return reachAlong(ring, place) < 0 ? [...both].reverse() : both;
 }
 
 /** How much the slopes of the centre line and of the radius change at a ring. None at an end. */

@@ -11,7 +11,7 @@ import { planNames } from '../plots/object-plots';
 export interface ShiftPart {
   readonly name: string;
   readonly size: number;
-  readonly size95: number;
+  readonly size95: () => number;
 }
 
 /** East and north, or on a ring that stands on edge, right and up. */
@@ -21,7 +21,7 @@ export function shiftParts({ now, shift }: RingChange, format: Format): ShiftPar
   const names = isSteep ? ['Right', 'Up'] : planNames(format);
   return (['right', 'up'] as const).map((side, k) => {
     const way: Vec = { x: seen(EAST)[side], y: seen(NORTH)[side], z: seen(UP)[side] };
-    return { name: names[k], size: dot(shift.vector, way), size95: shift.along95(way) };
+    return { name: names[k], size: dot(shift.vector, way), size95: () => shift.along95(way) };
   });
 }
 
@@ -115,7 +115,7 @@ export function ringChangeFacts(change: RingChange, lean: Change | null, format:
     ...shiftParts(change, format).map(({ name, size, size95 }, k) => ({
       label: `Centre, ${isSteep || format.axisOrder !== 'xy' ? name.toLowerCase() : name}`,
       value: format.signedSmall(size),
-      note: noteOf(format.interval(size95), isSteep && k === 0 && `Seen ${view}`),
+      note: noteOf(format.interval(size95()), isSteep && k === 0 && `Seen ${view}`),
     })),
     lengthFact('Radius', radius, format),
     leanFact(lean, change, format),

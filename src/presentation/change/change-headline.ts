@@ -55,7 +55,7 @@ function unchanged(
   if (grid !== 'same')
     return { tone: 'info', title: 'No change in size or shape that these surveys can show', detail: '' };
   const unseen = Math.max(
-    ...shiftParts(telling, format).map(({ size95 }) => size95),
+    ...shiftParts(telling, format).map(({ size95 }) => size95()),
     telling.shift?.size95 ?? 0,
   );
   return {
