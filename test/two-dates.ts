@@ -82,3 +82,17 @@ export function measureRevisits(scenario, jobs, firstSeed) {
     covered: Object.fromEntries(['shift', 'radius', 'ovality', 'lean'].map((name) => [name, covered(name)])),
   };
 }
+
+export const halvesOf = {
+  'odd and even shots': (_, __, index) => index % 2 === 0,
+  'upper and lower half': (point, center) => point.z > center.z,
+  'east and west side': (point, center) => point.x > center.x,
+};
+
+/** `unmatched` where the halves were not compared. */
+export const verdictsOfHalves = (objects, way) =>
+  objects.map(({ points, center }) => {
+    const [now, earlier] = [true, false].map((side) => points.filter((point, i) => halvesOf[way](point, center, i) === side));
+    const [first] = compared(now, earlier).objects;
+    return first.rings[0]?.shift ? verdictOf(first) : 'unmatched';
+  });
