@@ -92,7 +92,9 @@ export const halvesOf = {
 /** `unmatched` where the halves were not compared. */
 export const verdictsOfHalves = (objects, way) =>
   objects.map(({ points, center }) => {
-    const [now, earlier] = [true, false].map((side) => points.filter((point, i) => halvesOf[way](point, center, i) === side));
+    const [now, earlier] = [true, false].map((side) =>
+      points.filter((point, i) => halvesOf[way](point, center, i) === side),
+    );
     const [first] = compared(now, earlier).objects;
     return first.rings[0]?.shift ? verdictOf(first) : 'unmatched';
   });

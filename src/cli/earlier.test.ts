@@ -36,7 +36,11 @@ it('reads a file without a header by the columns of the points', () => {
 
 it('gives no shift on another grid, and says why', () => {
   const { stdout, stderr } = run([...against(asText(ring(500))), '--json'], NOW);
-  expect(JSON.parse(stdout).rings[0].change).toMatchObject({ shift: null, significant: false, radius: expect.closeTo(0, 2.8) });
+  expect(JSON.parse(stdout).rings[0].change).toMatchObject({
+    shift: null,
+    significant: false,
+    radius: expect.closeTo(0, 2.8),
+  });
   expect(stderr).toContain('different grids');
 });
 
@@ -44,11 +48,17 @@ it('writes the change into the text, the CSV files and the report, with its name
   const dates = ['--date', '2027-01-06', '--earlier-date', '2026-01-06', '--earlier-date', '2025-01-06'];
   const three = [...against(asText(ring(0.01))), '--earlier', fileOf('=1+<b>.txt', asText(ring()))];
   expect(run([...three, ...dates], NOW).stdout).toMatch(/Since 2026-01-06[^]*Moved/);
-  expect(run([...three, ...dates, '--export', 'html'], NOW).stdout).toMatch(/Both outlines[^]*Centre against time/);
+  expect(run([...three, ...dates, '--export', 'html'], NOW).stdout).toMatch(
+    /Both outlines[^]*Centre against time/,
+  );
   expect(run([...three, '--export', 'html'], NOW).stdout).not.toContain('+<b>');
-  const rows = (kind) => Papa.parse(run([...three, '--export', kind], NOW).stdout, { header: true, skipEmptyLines: true }).data;
+  const rows = (kind) =>
+    Papa.parse(run([...three, '--export', kind], NOW).stdout, { header: true, skipEmptyLines: true }).data;
   expect(Number(rows('movement')[0]['Shift mm'])).toBeCloseTo(10, -0.3);
-  expect(rows('dates').map((row) => [row.Since, row.Remark])).toEqual([['earlier.txt', 'Moved'], ["'=1+<b>.txt", 'Moved']]);
+  expect(rows('dates').map((row) => [row.Since, row.Remark])).toEqual([
+    ['earlier.txt', 'Moved'],
+    ["'=1+<b>.txt", 'Moved'],
+  ]);
 });
 
 it('refuses an earlier file that is missing or makes no circle', () => {

@@ -46,7 +46,8 @@ describe('one ring', () => {
 
   it('puts the limit where the F test of the textbooks does', () => {
     // Residuals of ±2 mm on 12 even shots: s² = 48/9 mm², each centre has s²/6, and F(2, 18) at 95% is 3.5546.
-    const zigzag = () => Array.from({ length: 12 }, (_, k) => turned([{ x: 5 + 0.002 * (-1) ** k, y: 0, z: 0 }], 30 * k)[0]);
+    const zigzag = () =>
+      Array.from({ length: 12 }, (_, k) => turned([{ x: 5 + 0.002 * (-1) ** k, y: 0, z: 0 }], 30 * k)[0]);
     const limit = Math.sqrt((2 * 3.5546 * 2 * 48) / 9 / 6) / 1000;
     expect(between(moved(zigzag(), limit), zigzag()).telling.shift.size95).toBeCloseTo(limit, 6);
     expect(between(moved(zigzag(), 0.99 * limit), zigzag()).verdict).toBe('none');
@@ -76,7 +77,11 @@ describe('one ring', () => {
   });
 
   it('sees that the one side which was shot has moved, though the centre is in doubt', () => {
-    const side = () => turned(shaped(() => [10, 0], 48).map((point) => add(point, scale(GRID, -1))), -50).slice(0, 14);
+    const side = () =>
+      turned(
+        shaped(() => [10, 0], 48).map((point) => add(point, scale(GRID, -1))),
+        -50,
+      ).slice(0, 14);
     const { verdict, telling } = between(moved(side(), 0.015), side());
     expect(verdict).toBe('changed');
     expectMm(telling.seenSide.size, 15);
@@ -85,7 +90,11 @@ describe('one ring', () => {
   it("gives a tank's settlement as its mean, its tilt and a sag", () => {
     const sag = (angle) => (Math.abs(angle - Math.PI / 2) < 0.01 ? -0.04 : 0);
     const now = shaped((angle) => [20, -0.03 - 0.02 * Math.cos(angle) + sag(angle)], 16);
-    const { verdict, telling } = between(now, shaped(() => [20, 0], 16), ofKind('tank'));
+    const { verdict, telling } = between(
+      now,
+      shaped(() => [20, 0], 16),
+      ofKind('tank'),
+    );
     const { mean, tilt, uneven, stations } = telling.settlement;
     expect(verdict).toBe('alongAxis');
     expectMm(mean.size, -30 - 40 / 16, 0.5);
@@ -105,7 +114,9 @@ describe('one ring', () => {
 
   it('compares cylinders across their axis', () => {
     const pipe = () => simulateCylinder(random, { count: 80, normal: NORTH });
-    const { rings } = between(moved(pipe(), 0, 0.7, -0.01), pipe(), (project) => chooseShape(project, null, 'cylinder'));
+    const { rings } = between(moved(pipe(), 0, 0.7, -0.01), pipe(), (project) =>
+      chooseShape(project, null, 'cylinder'),
+    );
     const { shift } = rings.find(({ now }) => now.fit.shape === 'cylinder');
     expectMm(shift.vector.z, -10);
     expectMm(shift.vector.y, 0);
@@ -145,7 +156,11 @@ describe('a tower', () => {
 });
 
 describe('a tunnel', () => {
-  const tunnel = () => simulateTunnel(random, 30, 2).points.map((point, i) => ({ ...point, label: `${(i >> 3) + 1}.${(i & 7) + 1}` }));
+  const tunnel = () =>
+    simulateTunnel(random, 30, 2).points.map((point, i) => ({
+      ...point,
+      label: `${(i >> 3) + 1}.${(i & 7) + 1}`,
+    }));
 
   it('names the one ring that dropped, and leaves out those built since', () => {
     const now = tunnel().flatMap((point, i) => moved([point], 0, 0, i >> 3 === 9 ? -0.03 : 0));
@@ -156,7 +171,8 @@ describe('a tunnel', () => {
 
   it('gives the same after an edit as from scratch', () => {
     const project = withEarlier(surveyed(tunnel()), tunnel());
-    const figures = (each) => changeIn(each).rings.map(({ shift, radius }) => [shift.size, shift.size95, radius.size]);
+    const figures = (each) =>
+      changeIn(each).rings.map(({ shift, radius }) => [shift.size, shift.size95, radius.size]);
     const before = figures(project);
     const edited = refit(setIncluded(project, [20], false), project.updatedAt);
     expect(figures(edited)).not.toEqual(before);
@@ -169,18 +185,31 @@ describe('a site', () => {
   const farm = (names = 'ABC', labels = names) =>
     [...names].flatMap((name, k) => {
       const [x, y, radius] = PLACES[name];
-      return ring({ radius, center: add(GRID, { x, y, z: 0 }) }).map((point) => ({ ...point, ringColumn: labels[k] ?? null }));
+      return ring({ radius, center: add(GRID, { x, y, z: 0 }) }).map((point) => ({
+        ...point,
+        ringColumn: labels[k] ?? null,
+      }));
     });
-  const matches = ({ objects }) => objects.map(({ now, earlier, by }) => `${now.object.name} ${earlier?.object.name} ${by}`);
+  const matches = ({ objects }) =>
+    objects.map(({ now, earlier, by }) => `${now.object.name} ${earlier?.object.name} ${by}`);
 
   it('is matched by name, and else by position', () => {
     expect(matches(between(farm(), farm('CA')))).toEqual(['A A name', 'B undefined null', 'C C name']);
-    expect(matches(between(farm(), farm('ABC', 'XYZ')))).toEqual(['A X position', 'B Y position', 'C Z position']);
+    expect(matches(between(farm(), farm('ABC', 'XYZ')))).toEqual([
+      'A X position',
+      'B Y position',
+      'C Z position',
+    ]);
   });
 
   it('goes by position where two names have changed places', () => {
     const change = between(farm(), farm('ABC', 'BAC'));
-    expect([change.verdict, ...matches(change)]).toEqual(['none', 'A B position', 'B A position', 'C C name']);
+    expect([change.verdict, ...matches(change)]).toEqual([
+      'none',
+      'A B position',
+      'B A position',
+      'C C name',
+    ]);
   });
 
   it("takes the user's word, and gives it up again", () => {
@@ -199,7 +228,9 @@ describe('a site', () => {
   it('finds one moved pile among 200 of three to six shots', () => {
     const { shots, objects } = pileField(3, 200);
     const own = new Set(objects[77].rings.flat());
-    const again = shots.flatMap((shot) => moved([shot], 0.002 * random() + (own.has(shot.label) ? 0.05 : 0) - 0.001));
+    const again = shots.flatMap((shot) =>
+      moved([shot], 0.002 * random() + (own.has(shot.label) ? 0.05 : 0) - 0.001),
+    );
     const { rings } = between(again, shots);
     const found = rings.filter((each) => hasMoved(each, rings.length));
     expect(found.length).toBeGreaterThan(0);
@@ -226,13 +257,18 @@ describe('grids and units', () => {
 
   it('converts a survey in feet, and names feet that nobody stated', () => {
     const inFeet = ring().map((point) => scale(point, 1 / 0.3048));
-    expectMm(changeIn(withEarlier(surveyed(moved(ring(), 0.01)), inFeet, { unit: 'ft' })).telling.shift.vector.x, 10);
+    expectMm(
+      changeIn(withEarlier(surveyed(moved(ring(), 0.01)), inFeet, { unit: 'ft' })).telling.shift.vector.x,
+      10,
+    );
     expect(compared(ring(), inFeet)).toMatchObject({ grid: { likelyUnit: 'ft' }, objects: [{ rings: [] }] });
   });
 
   it('keeps its figures when the project is converted', () => {
     const project = withEarlier(surveyed(moved(ring(), 0.01)), ring());
-    const [inMetres, inFeet] = [project, convertUnit(project, 'ft')].map((each) => changeIn(each).telling.shift);
+    const [inMetres, inFeet] = [project, convertUnit(project, 'ft')].map(
+      (each) => changeIn(each).telling.shift,
+    );
     expect(0.3048 * inFeet.size).toBeCloseTo(inMetres.size, 6);
     expect(0.3048 * inFeet.size95).toBeCloseTo(inMetres.size95, 6);
   });

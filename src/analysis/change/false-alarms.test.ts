@@ -39,6 +39,8 @@ describeWithReferenceData('real shots, halved into two dates', () => {
 
   it('leave at most 7% of the tunnel rings moved', () => {
     const verdicts = verdictsOfHalves(tunnelRings(), 'odd and even shots');
-    expect(verdicts.filter((verdict) => verdict === 'moved').length).toBeLessThanOrEqual(0.07 * verdicts.length);
+    expect(verdicts.filter((verdict) => verdict === 'moved').length).toBeLessThanOrEqual(
+      0.07 * verdicts.length,
+    );
   });
 });

@@ -120,12 +120,10 @@ export function matchObjects(
     return other ? { now: each, earlier: other } : [];
   });
   const isLone = now.length === 1 && earlier.length === 1;
-  const named = (isLone ? [{ now: now[0], earlier: earlier[0] }] : namesakes)
-    .filter(isAlike)
-    .map((pair) => ({
-      ...namesakeGaps(pair.now.sound[0].fit, pair.earlier, fitsOf(pair.now), () => measured(pair)),
-      ...pair,
-    }));
+  const named = (isLone ? [{ now: now[0], earlier: earlier[0] }] : namesakes).filter(isAlike).map((pair) => ({
+    ...namesakeGaps(pair.now.sound[0].fit, pair.earlier, fitsOf(pair.now), () => measured(pair)),
+    ...pair,
+  }));
 
   const standing = new Set(placed.flatMap((pair) => [pair.now, pair.earlier]));
   const near = named.filter(({ across }) => across <= FARTHEST.across * metre);
