@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { wholeOf } from '../../analysis/subject';
 import { headlineOf } from '../../presentation/headline';
@@ -8,7 +7,6 @@ import { EXPORT, FILES } from '../../presentation/words/export';
 import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { shareProjects } from '../../state/library-actions';
-import { Button } from '../../ui/button';
 import { SegmentsRow } from '../../ui/choice';
 import { Group } from '../../ui/group';
 import { Page } from '../../ui/page';
@@ -17,7 +15,9 @@ import { Screen } from '../../ui/screen';
 import { CarriedVerdict } from '../results/headline-view';
 import type { SubjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
-import { JobDetails } from './job-details';
+import { ReportButton } from './report-button';
+
+const WORDS = { ...FILES, ...TRADE_FILES };
 
 export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
   const { project } = opened;
@@ -26,8 +26,9 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
   const format = useFormat(project);
   const headline = headlineOf(subject, format);
   const part = partTitle(opened);
-  const file = (kind: keyof typeof FILES): ReactElement => (
-    <Row opens {...FILES[kind]} onPress={() => void saveExport(kind, subject)} />
+  const tables = tradeFilesOf(subject, format);
+  const file = (kind: keyof typeof WORDS): ReactElement => (
+    <Row key={kind} opens {...WORDS[kind]} onPress={() => void saveExport(kind, subject)} />
   );
   const covers = [
     { value: false, label: part },
@@ -38,25 +39,18 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
       title={EXPORT.title}
       subtitle={project.name}
       onBack={goBack}
-      footer={
-        <Button
-          kind="filled"
-          icon={FileText}
-          label={EXPORT.pdf}
-          onPress={() => void saveExport('html', subject)}
-        />
-      }
+      footer={<ReportButton subject={subject} />}
     >
       <Page>
-        <Group>
-          {part !== '' && (
+        {part !== '' && (
+          <Group>
             <SegmentsRow label={EXPORT.covers} options={covers} value={isOfAll} onChange={setOfAll} />
-          )}
-          <JobDetails project={project} />
-        </Group>
+          </Group>
+        )}
         <CarriedVerdict subject={subject} headline={headline} />
         <Group title={EXPORT.setOut} note={subject.ring ? undefined : EXPORT.ofSeveral}>
           {file('txt')}
+          {tables.includes('division') && file('division')}
           {file('gsi')}
           {file('sdr')}
         </Group>
@@ -65,9 +59,7 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
           {file('dxf')}
           {file('csv')}
           {subject.rings.length > subject.objects.length && file('rings')}
-          {tradeFilesOf(subject, format).map((kind) => (
-            <Row key={kind} opens {...TRADE_FILES[kind]} onPress={() => void saveExport(kind, subject)} />
-          ))}
+          {tables.filter((kind) => kind !== 'division').map(file)}
           {file('results')}
           <Row opens {...EXPORT.projectFile} onPress={() => void shareProjects([project.id], project.name)} />
         </Group>
