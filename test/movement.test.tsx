@@ -1,6 +1,7 @@
+import { setStringAsync } from 'expo-clipboard';
 import { screen } from 'expo-router/testing-library';
 import { shotsText } from './jobs';
-import { compute, launchEmpty, paste, press } from './phone-app';
+import { compute, launchEmpty, press } from './phone-app';
 import { REVISITS } from './simulator/revisits';
 
 it('compares a result with a pasted earlier survey', async () => {
@@ -8,7 +9,8 @@ it('compares a result with a pasted earlier survey', async () => {
   await launchEmpty();
   await compute(shotsText(later));
   await press('Compare with an earlier survey');
-  await paste(shotsText(earlier));
+  await setStringAsync(shotsText(earlier));
+  await press('Paste');
   await press(/^Import/);
   expect(screen.getByText('Moved')).toBeTruthy();
   expect(screen.getByText('Both outlines')).toBeTruthy();

@@ -15,6 +15,7 @@ const MODULES = [
   'coordinate-actions',
   'design-axis-actions',
   'remedy-actions',
+  'change-actions',
 ];
 
 export const pause = (milliseconds = 5) => new Promise((resolve) => setTimeout(resolve, milliseconds));

@@ -39,7 +39,7 @@ it('keeps several dates through a restart and a backup', async () => {
   const next = await restarted(app);
   expect(next.project()).toEqual(app.project());
 
-  await next.backUpEverything();
+  await next.backUpAll();
   const other = await openApp();
   other.choose(next.shared.content);
   await other.openProjectFile();

@@ -1,12 +1,15 @@
+import type { Shape } from '../../fitting/fit';
 import type { Steps } from '../../math/steps';
 import { convertPoint } from '../../project/convert';
 import { asEarlierSurvey } from '../../project/earlier-surveys';
 import { withRule } from '../../project/edit-grouping';
+import { chooseShape } from '../../project/edit-objects';
 import { changeSurvey, withoutPoints } from '../../project/edit-points';
 import { ringsOf } from '../../project/objects';
 import type { EarlierSurvey, Project, SurveyPoint } from '../../project/project';
 import { converter, type LengthUnit } from '../../project/units';
-import { computeInSteps } from '../compute';
+import { computeInSteps, refitInSteps } from '../compute';
+import { evaluateInSteps } from '../evaluate';
 
 export interface EarlierFile {
   readonly name: string;
@@ -14,12 +17,23 @@ export interface EarlierFile {
   readonly unit: LengthUnit;
 }
 
-const computedAlone = (project: Project): Steps<Project> =>
-  computeInSteps({ ...project, earlierSurveys: [], schedule: null }, project.updatedAt);
+/** Fits the surfaces that the present survey has, since a pipe or a hopper makes no circle to match by. */
+function* computedLike({ objects }: Project, source: Project): Steps<Project> {
+  const shapes = new Set<Shape | null | undefined>(objects.map(({ shell }) => shell?.shape));
+  const alone = { ...source, earlierSurveys: [], schedule: null };
+  const only = objects.length === 1 && source.objects.length === 1 && objects[0].shell?.shape;
+  const computed = yield* computeInSteps(only ? chooseShape(alone, null, only) : alone, source.updatedAt);
+  const shaped = (yield* evaluateInSteps(computed)).objects.reduce(
+    (project, { object, betterShape }) =>
+      betterShape && shapes.has(betterShape) ? chooseShape(project, object.id, betterShape) : project,
+    computed,
+  );
+  return shaped === computed ? computed : yield* refitInSteps(shaped, source.updatedAt);
+}
 
 /** Null where its points give no circle. */
 export function* surveyOfProject(source: Project, project: Project): Steps<EarlierSurvey | null> {
-  const computed = yield* computedAlone(source);
+  const computed = yield* computedLike(project, source);
   return computed.result && asEarlierSurvey(computed, project, true);
 }
 
@@ -37,8 +51,8 @@ export function* surveyOfFile(
     },
   );
   const { rule } = project.grouping;
-  const split = yield* computedAlone(withRule(read, rule));
+  const split = yield* computedLike(project, withRule(read, rule));
   const isUnsplit = rule !== 'auto' && rule !== 'one' && ringsOf(split.objects).length === 1;
-  const computed = isUnsplit ? yield* computedAlone(read) : split;
+  const computed = isUnsplit ? yield* computedLike(project, read) : split;
   return computed.result && asEarlierSurvey(computed, project, false);
 }

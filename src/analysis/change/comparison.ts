@@ -5,7 +5,7 @@ import { projectOn } from '../../project/earlier-surveys';
 import { KINDS } from '../../project/kinds';
 import type { SurveyObject } from '../../project/objects';
 import type { EarlierSurvey, Project } from '../../project/project';
-import { fittedOnly, type FittedRing, type ObjectResult } from '../evaluation';
+import type { FittedRing, ObjectResult } from '../evaluation';
 import { objectResult } from '../object-result';
 import type { Change } from './estimate';
 import { leanChange } from './lean-change';
@@ -71,17 +71,25 @@ function* resultsOn(
   const ready = known.get(objects);
   if (ready) return ready;
   const results: ObjectResult[] = [];
-  for (const object of [objects].flat()) results.push(yield* objectResult(then, object));
+  for (const object of [objects].flat()) results.push(asCompared(yield* objectResult(then, object)));
   known.set(objects, results);
   return results;
 }
 
+const soundShellOf = ({ shell }: ObjectResult): FittedRing[] =>
+  shell?.ok && shell.fit.verdict !== 'notOneCircle' ? [shell] : [];
+
+/** The rings of a cone or a sphere are only the surveyor's sweeps, so its surface stands for it. */
+const asCompared = memoize((result: ObjectResult): ObjectResult => {
+  const [shell] = soundShellOf(result);
+  const standsAlone =
+    shell && shell !== result.main && (shell.fit.shape !== 'cylinder' || result.sound.length === 0);
+  return standsAlone ? { ...result, main: shell, sound: [shell], outline: shell.fit, lean: null } : result;
+});
+
 /** The rings that have a figure to compare, and the shell. */
-export const comparableRings = ({ sound, shell }: ObjectResult): FittedRing[] => [
-  ...new Set([
-    ...sound,
-    ...fittedOnly(shell ? [shell] : []).filter(({ fit }) => fit.verdict !== 'notOneCircle'),
-  ]),
+export const comparableRings = (result: ObjectResult): FittedRing[] => [
+  ...new Set([...asCompared(result).sound, ...soundShellOf(result)]),
 ];
 
 const knownRings = createMemory<RingChange>();
@@ -128,16 +136,17 @@ export function* compareWith(
 ): Steps<Comparison> {
   const then = projectOn(project, survey);
   const earlierObjects = yield* resultsOn(then, survey.objects);
-  const { grid, pairs } = matchObjects(present, earlierObjects, survey.matches, project.unit);
+  const { grid, pairs } = matchObjects(present.map(asCompared), earlierObjects, survey.matches, project.unit);
   const [pooledNow, pooledThen] = [present, earlierObjects].map((all) =>
     pooledVariance(all.flatMap(({ sound }) => sound)),
   );
 
   const objects: ObjectChange[] = [];
-  for (const result of present) {
+  for (const whole of present) {
+    const result = asCompared(whole);
     const { earlier: matched = null, by = null } = pairs.get(result) ?? {};
     if (!matched) {
-      objects.push({ now: result, earlier: null, by, rings: [], lean: null });
+      objects.push({ now: whole, earlier: null, by, rings: [], lean: null });
       continue;
     }
     const now = { result, pooledVariance: pooledNow };
@@ -149,7 +158,7 @@ export function* compareWith(
     const earlier = { result: refitted, pooledVariance: pooledThen };
     const rings = yield* ringChanges(now, earlier, survey, grid === 'same');
     objects.push({
-      now: result,
+      now: whole,
       earlier: earlier.result,
       by,
       rings,
