@@ -43,7 +43,7 @@ it('keeps several dates through a restart and a backup', async () => {
   const other = await openApp();
   other.choose(next.shared.content);
   await other.openProjectFile();
-  await other.loadProject(app.project().id, true);
+  await other.loadProject(other.store.summaries.find(({ pointCount }) => pointCount === 16).id, true);
   expect(other.project().earlierSurveys).toEqual(app.project().earlierSurveys);
 });
 
