@@ -36,7 +36,7 @@ function offsetDirection(normal: Vec, format: Format): string {
 }
 
 /** Whether a positive offset goes towards rising chainage; null without a design axis. */
-function facesUpChainage(layout: Layout): boolean | null {
+export function facesUpChainage(layout: Layout): boolean | null {
   const { axis } = 'fit' in layout ? layout.design : layout;
   return axis && Math.cos((bearingOf(layout.setOut.circle.normal) - axis.bearingDeg) * DEGREE) > 0;
 }

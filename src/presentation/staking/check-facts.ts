@@ -5,6 +5,7 @@ import { toColumns } from '../../project/axis-order';
 import { conversionFactor } from '../../project/units';
 import { present, sentences } from '../facts';
 import { capitalised, inResidualUnit, type Format } from '../format';
+import { facesUpChainage } from '../ring/set-out-facts';
 import { coordinateColumns, smallColumn, tableOf, type Table } from '../tables/table';
 
 /** The words for a positive and for a negative amount. */
@@ -14,17 +15,20 @@ const COMPASS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-we
 /** Up along a normal at least this steep is plain up. */
 const LEVEL_ABOVE = 0.9999;
 
-const compassPoint = (direction: Vec): string => COMPASS[Math.round(bearingOf(direction) / 45) % 8];
-
-/** Along the normal and against it, in words that hold wherever the reader stands. */
-function axialWays(layout: Layout): Ways {
-  const { circle, isSteep } = layout.setOut;
-  if (!isSteep) return circle.normal.z > 0 ? ['up', 'down'] : ['down', 'up'];
-  return [compassPoint(circle.normal), compassPoint(scale(circle.normal, -1))];
+/** Along the normal and against it. A steep circle is seen against its normal. */
+function axialWays({ setOut: { circle, isSteep } }: Layout): Ways {
+  if (isSteep) return ['back', 'forward'];
+  return circle.normal.z > 0 ? ['up', 'down'] : ['down', 'up'];
 }
 
-const viewOf = (layout: Layout): string =>
-  layout.setOut.isSteep ? `looking ${axialWays(layout)[1]}` : 'seen from above';
+function viewOf(layout: Layout): string {
+  const { circle, isSteep } = layout.setOut;
+  if (!isSteep) return 'seen from above';
+  const facesUp = facesUpChainage(layout);
+  return facesUp === null
+    ? `looking ${COMPASS[Math.round(bearingOf(scale(circle.normal, -1)) / 45) % 8]} along the axis`
+    : `looking ${facesUp ? 'down' : 'up'} the chainage`;
+}
 
 export const isFar = ({ project, layout }: Stakeout, shot: Vec): boolean =>
   distanceFromCircle(layout.setOut.circle, shot) > FAR_METRES * conversionFactor('m', project.unit);
@@ -33,6 +37,8 @@ export const isFar = ({ project, layout }: Stakeout, shot: Vec): boolean =>
 export interface Move {
   /** Such as `12 mm in`. Empty where the mark is on its point. */
   readonly steps: readonly string[];
+  /** Which way to face, where the steps depend on it. */
+  readonly stance: string | null;
   readonly sentence: string;
   /** What the words mean, and the same move along the grid. */
   readonly note: string;
@@ -51,19 +57,19 @@ export function moveOf({ project, layout }: Stakeout, check: Check, format: Form
   // Inches would otherwise read "0.5 in in".
   const radially: Ways = format.residualUnit === 'in' ? ['outward', 'inward'] : ['out', 'in'];
   const axial = axialWays(layout);
-  const turn = step(-around, ['clockwise', 'anticlockwise']);
-  const steps = present([step(-radial, radially), step(-along, axial), turn]);
-  if (steps.length === 0) return { steps, sentence: `On ${nearest.label}`, note: '' };
+  const steps = present([step(-radial, radially), step(-along, axial), step(-around, ['clockwise', 'anticlockwise'])]);
+  const stance = isSteep ? capitalised(viewOf(layout)) : null;
+  if (steps.length === 0) return { steps, stance: null, sentence: `On ${nearest.label}`, note: '' };
   const { x, y, z } = subtract(nearest, shot);
   const onGrid = { x: step(x, ['east', 'west']), y: step(y, ['north', 'south']), z: step(z, ['up', 'down']) };
   const gridSteps = present(toColumns(onGrid, format.axisOrder));
   return {
     steps,
-    sentence: `Move ${steps.join(', ')}${turn && isSteep ? ` (${viewOf(layout)})` : ''} to ${nearest.label}`,
+    stance,
+    sentence: `${stance ? `${stance}, move` : 'Move'} ${steps.join(', ')} to ${nearest.label}`,
     note: sentences(
-      `${capitalised(radially[1])} is towards the centre, and clockwise is ${viewOf(layout)}.`,
-      Math.abs(circle.normal.z) < LEVEL_ABOVE &&
-        `The move ${axial[along > 0 ? 1 : 0]} is square to the circle.`,
+      `${capitalised(radially[1])} is towards the centre, and ${isSteep ? 'forward is away from you' : 'clockwise is seen from above'}.`,
+      !isSteep && Math.abs(circle.normal.z) < LEVEL_ABOVE && 'Up is square to the tilted circle.',
       gridSteps.length > 0 && `On the grid, that makes ${gridSteps.join(', ')}.`,
     ),
   };
@@ -75,12 +81,12 @@ export const FAR_SHOT = {
   detail: 'Check that it is the right shot, in the right unit and column order.',
 } as const;
 
-/** Figures say where a mark is. Words say which way to move it, and start with "Move". */
+/** Figures say where a mark is. Words say which way to move it. */
 export function asStakedTable(stakeout: Stakeout, format: Format): Table {
   const { layout, checks } = stakeout;
   const { circle, isSteep } = layout.setOut;
   const sign = isSteep || circle.normal.z > 0 ? 1 : -1;
-  const axial = isSteep ? `further ${axialWays(layout)[0]}` : 'higher';
+  const axial = isSteep ? 'on the side of a positive offset' : 'higher';
   return tableOf({
     title: `As staked, ${inResidualUnit(format)}`,
     note: `The figures say where each mark lies from its nearest point. Positive is outside the circle, ${axial}, and clockwise ${viewOf(layout)}.`,

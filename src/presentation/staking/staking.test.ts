@@ -1,5 +1,6 @@
 import { csvRows, formatOf } from '../../../test/results';
 import { at, checked, DESIGN, designed, onSite, ticked, withSetup } from '../../../test/staking/jobs';
+import { changeDesign } from '../../project/edit-objects';
 import { changeLayout } from '../../project/edit-staking';
 import { DEFAULT_SETTINGS } from '../../project/settings';
 import { createFormat } from '../format';
@@ -40,16 +41,25 @@ it.each([
   [
     FACING_EAST,
     at(100.003, 199.992, 15.012),
-    'Move 12 mm in, 3 mm west, 8 mm clockwise (looking west) to P1',
+    'Looking west along the axis, move 12 mm in, 3 mm forward, 8 mm clockwise to P1',
   ],
   [
     { ...FACING_EAST, flipped: true },
     at(100.003, 199.992, 15.012),
-    'Move 12 mm in, 3 mm west, 8 mm anticlockwise (looking east) to P1',
+    'Looking east along the axis, move 12 mm in, 3 mm back, 8 mm anticlockwise to P1',
   ],
-  [FACING_EAST, at(100, 200, -5.004), 'Move 4 mm in to P5'],
+  [FACING_EAST, at(100, 200, -5.004), 'Looking west along the axis, move 4 mm in to P5'],
 ])('on the circle %j, words the shot %j as "%s"', (circle, shot, sentence) => {
   expect(moveFor(designed(circle), shot).sentence).toBe(sentence);
+});
+
+it.each([
+  [false, 'Looking down the chainage, move 3 mm forward, 8 mm clockwise to P1'],
+  [true, 'Looking up the chainage, move 3 mm back, 8 mm anticlockwise to P1'],
+])('names the view in a tunnel by its chainage, with Flip %s', (flipped, sentence) => {
+  const axis = [0, 200].map((chainage) => ({ chainage, ...at(chainage, 200, 5) }));
+  const project = changeDesign(designed({ placing: 'onAxis', chainage: 100, flipped }), null, { axis });
+  expect(moveFor(project, at(100.003, 199.992, 15)).sentence).toBe(sentence);
 });
 
 it('gives the move along the grid too, and in inches where the project is in feet', () => {

@@ -107,7 +107,7 @@ export const STAKE = {
   staked: 'Staked',
   clearTicks: 'Clear the ticks',
   clearedTicks: 'Cleared the ticks',
-  forget: 'Forget them',
+  forget: 'Forget what was staked',
   forgot: 'Forgot what was staked there',
   lastCheck: (label: string): string => `Check shot ${label}`,
 } as const;

@@ -40,7 +40,7 @@ const newestFirst = (table: Table): Table => ({
 
 function MoveCard({ stakeout, format, check }: StakeProps & { readonly check: Check }): ReactElement {
   const { shot, nearest } = check;
-  const { steps, sentence, note } = moveOf(stakeout, check, format);
+  const { steps, stance, sentence, note } = moveOf(stakeout, check, format);
   const isOn = steps.length === 0;
   const last = isOn ? sentence : CHECK.to(nearest.label);
   const lines = [...steps, last];
@@ -56,6 +56,7 @@ function MoveCard({ stakeout, format, check }: StakeProps & { readonly check: Ch
         />
       </View>
       <View accessible role="group" aria-label={sentence} aria-live="polite" testID="move">
+        {!!stance && <Text variant="title" tone="tint">{stance}</Text>}
         {steps.map((step) => (
           <LargeText key={step} size={MOVE_SIZE} among={lines}>
             {step}
