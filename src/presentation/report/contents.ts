@@ -10,7 +10,6 @@ import { sitePlan } from '../plots/site-plan';
 import { outlineFacts } from '../ring/circle-facts';
 import { ringSections } from '../ring/ring-sections';
 import { siteFacts } from '../site/site-facts';
-import { designCircleFacts } from '../staking/design-facts';
 import { arranged } from '../tables/arrange';
 import { notSurveyedTable, objectTable } from '../tables/object-table';
 import { residualTables } from '../tables/point-tables';
@@ -19,8 +18,7 @@ import { groupingSentence, subjectTitle } from '../titles';
 import type { Contents } from './sections';
 
 export function fitContents(subject: Subject, format: Format): Contents | null {
-  const { object, objects, ring, isWhole, designCircle } = subject;
-  if (designCircle) return { facts: [designCircleFacts(designCircle, format)] };
+  const { object, objects, ring, isWhole } = subject;
   if (ring?.ok)
     return {
       facts: [

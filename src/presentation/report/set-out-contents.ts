@@ -8,6 +8,7 @@ import type { Format } from '../format';
 import { setOutPlot } from '../plots/set-out-plot';
 import { offsetNote, secondCircleFacts, startNote } from '../ring/set-out-facts';
 import { asStakedTable } from '../staking/check-facts';
+import { designCircleFacts } from '../staking/design-facts';
 import { movedTicks, stakeoutFacts, stakeoutStatements, stakeoutTable } from '../staking/stake-facts';
 import { stakeTables } from '../staking/stake-files';
 import { partTitle } from '../titles';
@@ -64,7 +65,11 @@ export function setOutContents(subject: Subject, format: Format): Contents | nul
   );
   return {
     statements: present([...stakeoutStatements(stakeout, format), movedTicks(stakeout, format)]),
-    facts: [secondCircleFacts(layout, format), stakeoutFacts(stakeout, format)],
+    facts: present([
+      subject.designCircle && designCircleFacts(subject.designCircle, format),
+      secondCircleFacts(layout, format),
+      stakeoutFacts(stakeout, format),
+    ]),
     plots: () => (points.count > 0 ? [setOutPlot(layout, format)] : []),
     tables: [{ ...points, note }, asStakedTable(stakeout, format)],
   };

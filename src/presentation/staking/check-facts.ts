@@ -57,7 +57,11 @@ export function moveOf({ project, layout }: Stakeout, check: Check, format: Form
   // Inches would otherwise read "0.5 in in".
   const radially: Ways = format.residualUnit === 'in' ? ['outward', 'inward'] : ['out', 'in'];
   const axial = axialWays(layout);
-  const steps = present([step(-radial, radially), step(-along, axial), step(-around, ['clockwise', 'anticlockwise'])]);
+  const steps = present([
+    step(-radial, radially),
+    step(-along, axial),
+    step(-around, ['clockwise', 'anticlockwise']),
+  ]);
   const stance = isSteep ? capitalised(viewOf(layout)) : null;
   if (steps.length === 0) return { steps, stance: null, sentence: `On ${nearest.label}`, note: '' };
   const { x, y, z } = subtract(nearest, shot);

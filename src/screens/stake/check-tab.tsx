@@ -56,7 +56,11 @@ function MoveCard({ stakeout, format, check }: StakeProps & { readonly check: Ch
         />
       </View>
       <View accessible role="group" aria-label={sentence} aria-live="polite" testID="move">
-        {!!stance && <Text variant="title" tone="tint">{stance}</Text>}
+        {!!stance && (
+          <Text variant="title" tone="tint">
+            {stance}
+          </Text>
+        )}
         {steps.map((step) => (
           <LargeText key={step} size={MOVE_SIZE} among={lines}>
             {step}
