@@ -117,3 +117,17 @@ test('a tunnel gives a ring ahead of its survey, and none off its axis', async (
   await goOnSite(app);
   await expect(app.fact('Z')).toContainText((axis[160].z + 2.9).toFixed(3));
 });
+
+test('a project of control points gets a design circle from the home screen', async ({ app }) => {
+  await app.newProject();
+  await app.paste('STN1 170.000 110.000 4.000\nSTN2 170.000 50.000 4.200');
+  await expect(app.byId('point-row')).toHaveCount(2);
+  await app.tap('Back');
+  await app.tap(/^More for/);
+  await app.tap('Add a design circle');
+  await app.field('Radius').fill('10');
+  await app.tap('Delete this circle');
+  await app.text(/2 points/).tap();
+  await app.tap('Undo');
+  await expect(app.byId('design-circle')).toContainText('R 10.000 m');
+});
