@@ -1,4 +1,4 @@
-import type { FactSection } from '../../presentation/facts';
+import { present, type FactSection } from '../../presentation/facts';
 import type { Block, Chapter, PrintedTable } from '../../presentation/outline';
 import { REPORT_SECTIONS } from '../../presentation/report/sections';
 import { REPORT } from '../../presentation/words/export';
@@ -16,7 +16,7 @@ import {
 import { factBox, plotBox, statementBox } from './figures';
 import { GUTTER, PAGE_WIDTH, shareOfWidth, shortened, TYPES, widthOf } from './measure';
 import { stacked, unbroken, whole, type Box, type Run } from './pages';
-import { fitsIn, tableRun } from './table';
+import { fitsIn, roomyWidth, tableRun } from './table';
 
 const ANSWER_WIDTH = { least: 190, most: 340 };
 const MOST_COLUMNS = 3;
@@ -53,9 +53,10 @@ function inColumns(boxes: readonly Box[], count: number): Box[] {
 const factsBox = ({ title, facts }: FactSection, width: number): Box =>
   inside('facts', stacked([headingBox(title, width), ...facts.map((fact) => factBox(fact, width))]), GAP);
 
-/** `beside` is half a page wide, and joins the facts in two columns. */
-function factRows(sections: readonly FactSection[], beside?: Box): Box[] {
-  if (beside) return [sideBySide(inColumns([...sections.map((each) => factsBox(each, HALF)), beside], 2))];
+/** Those `beside` are half a page wide, and join the facts in two columns. */
+function factRows(sections: readonly FactSection[], beside: readonly Box[]): Box[] {
+  if (beside.length > 0)
+    return [sideBySide(inColumns([...sections.map((each) => factsBox(each, HALF)), ...beside], 2))];
   if (sections.length === 0) return [];
   const count = Math.min(sections.length, MOST_COLUMNS);
   if (count > 1)
@@ -95,26 +96,33 @@ function folded(table: PrintedTable): Run {
   const [left, right] = [rows.slice(0, middle), rows.slice(middle)].map((half) =>
     halfWide({ ...table, title: '', note: '', rows: half }),
   );
-  return left && right && rows.length >= FOLD_FROM_ROWS
+  return left && right && rows.length >= FOLD_FROM_ROWS && rows.every(({ remark }) => !remark)
     ? whole(stacked([headingBox(title), textBox(note, 'note'), sideBySide([left, right])]))
-    : tableRun(table, PAGE_WIDTH);
+    : tableRun(table, Math.min(PAGE_WIDTH, Math.max(HALF, roomyWidth(table))));
 }
 
 function blockRuns(block: Block): Run[] {
+  const drawn = block.plots();
   // A section of tables alone goes by the name of the first.
-  const { title } = (block.facts.length === 0 && block.tables[0]) || REPORT_SECTIONS[block.name];
+  const { title } =
+    (block.facts.length + drawn.length === 0 && block.tables[0]) || REPORT_SECTIONS[block.name];
   const untitled = <Part extends { readonly title: string }>(part: Part): Part =>
     part.title === title ? { ...part, title: '' } : part;
   const [facts, tables] = [block.facts.map(untitled), block.tables.map(untitled)];
-  const plots = block.plots().map((plot) => plotBox(plot, HALF, TALLEST_PLOT));
+  const plots = drawn.map((plot) => plotBox(plot, HALF, TALLEST_PLOT, untitled(plot).title));
   const odd = plots.length % 2 === 1 ? plots.shift() : undefined;
-  const narrow = !odd && facts.length === 1 ? halfWide(tables[0]) : undefined;
+  const narrow = facts.length === 1 || (odd && facts.length === 0) ? halfWide(tables[0]) : undefined;
   const rows = [
-    ...block.statements.map((each) => statementBox(each, PAGE_WIDTH)),
-    ...factRows(facts, odd ?? narrow),
+    ...factRows(facts, present([narrow, odd])),
     ...plots.flatMap((plot, at) => (at % 2 === 0 ? sideBySide([plot, plots[at + 1]]) : [])),
   ];
-  return headed(sectionHeading(title), [...rows.map(whole), ...tables.slice(narrow ? 1 : 0).map(folded)]);
+  // A few facts stay with their plots.
+  const opening = [
+    ...block.statements.map((each) => statementBox(each, PAGE_WIDTH)),
+    ...rows.splice(0, facts.length === 1 && !odd && !narrow ? 2 : 1),
+  ];
+  const boxes = opening.length > 0 ? [stacked(opening), ...rows] : [];
+  return headed(sectionHeading(title), [...boxes.map(whole), ...tables.slice(narrow ? 1 : 0).map(folded)]);
 }
 
 /** The subject's own chapter has its title and answer on the first page. */

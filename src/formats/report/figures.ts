@@ -10,6 +10,7 @@ import { tableRun } from './table';
 
 export const STATEMENT = { across: 8, down: 3, bar: 3, below: 3 };
 export const FACT = { gap: 8, down: 1, rule: 1 };
+export const OVER_A_PLOT = 4;
 const COMPARISON_WIDTH = 440;
 const LINES_OVER_A_PLOT = 5;
 
@@ -64,11 +65,14 @@ export function factBox({ label, value, note, tolerance }: Fact, width: number):
 }
 
 /** With its title and description, no taller than `tallest`. */
-export function plotBox(plot: Plot, width: number, tallest: number): Box {
+export function plotBox(plot: Plot, width: number, tallest: number, title = plot.title): Box {
   const words = stacked([
-    headingBox(plot.title, width),
+    headingBox(title, width),
     textBox(shortened(plot.description, TYPES.note, width, LINES_OVER_A_PLOT), 'note', width),
   ]);
-  const height = Math.min(tallest - words.height, Math.ceil((width * plot.height) / PLOT_WIDTH));
-  return stacked([words, { html: plotToSvg(plot, height), height }]);
+  const height = Math.min(
+    tallest - words.height - OVER_A_PLOT,
+    Math.ceil((width * plot.height) / PLOT_WIDTH),
+  );
+  return stacked([words, { html: plotToSvg(plot, height), height: height + OVER_A_PLOT }]);
 }

@@ -7,10 +7,10 @@ import { methodBasis, methodFacts } from '../../presentation/method-facts';
 import { chapterOf, outlineOf, printed, type Chapter } from '../../presentation/outline';
 import { limitsTable } from '../../presentation/report/limits';
 import { chosenSections, MOST_IN_FULL, REPORT_SECTION_NAMES } from '../../presentation/report/sections';
-import { summaryOf, type Summary } from '../../presentation/report/summary';
+import { isSameFact, summaryOf, type Summary } from '../../presentation/report/summary';
 import { JOB_LABELS, REPORT } from '../../presentation/words/export';
 import type { Settings } from '../../project/settings';
-import { headed, paragraph, sectionHeading, textBox } from './boxes';
+import { headed, paragraph, sectionHeading, sideBySide, textBox } from './boxes';
 import { chapterRuns } from './chapter';
 import { statementBox } from './figures';
 import { firstPage, type FirstPage } from './first-page';
@@ -49,19 +49,16 @@ function* inFull(summary: Summary, company: string, { cut }: FirstPage): Steps<R
   ];
 }
 
-/** Without the statements and the drawing of the first page, and the groups of facts that it gave whole. */
+/** Without the statements and the drawing of the first page, and the facts that would only repeat it. */
 function notYetTold(chapter: Chapter, { plot, answer }: Summary, page: FirstPage): Chapter {
-  const isTold = (fact: Fact): boolean =>
-    [answer, ...page.facts].some((told) => told?.label === fact.label && told.value === fact.value);
-  return {
-    ...chapter,
-    blocks: chapter.blocks.map((block) => ({
-      ...block,
-      statements: [],
-      facts: block.facts.every(({ facts }) => facts.every(isTold)) ? [] : block.facts,
-      plots: () => block.plots().filter(({ title }) => title !== plot?.title),
-    })),
-  };
+  const isNew = (fact: Fact): boolean => ![answer, ...page.facts].some((told) => isSameFact(fact, told));
+  const blocks = chapter.blocks.map((block) => {
+    const plots = block.plots().filter(({ title }) => title !== plot?.title);
+    const isRepeat =
+      (plots.length === 0 || block.name === 'fit') && !block.facts.some(({ facts }) => facts.some(isNew));
+    return { ...block, statements: [], facts: isRepeat ? [] : block.facts, plots: () => plots };
+  });
+  return { ...chapter, blocks };
 }
 
 function methodRun({ title, facts }: FactSection, basis: string): Run {
@@ -74,7 +71,11 @@ function methodRun({ title, facts }: FactSection, basis: string): Run {
     ),
   };
   return whole(
-    stacked([sectionHeading(title), runOn, textBox(`${basis} Circle Fit ${APP_VERSION}.`, 'note')]),
+    stacked([
+      sectionHeading(title),
+      runOn,
+      sideBySide([textBox(`${basis} Circle Fit ${APP_VERSION}.`, 'note')]),
+    ]),
   );
 }
 
@@ -100,7 +101,9 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
       title: '',
       runs: [
         ...(yield* inFull(summary, settings.company, first)),
+        methodRun(methodFacts(subject, format), methodBasis(subject)),
         ...chapterRuns(notYetTold(own, summary, first), true),
+        ...paragraphs(leftOut),
       ],
     },
   ];
@@ -114,7 +117,6 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
     },
     1,
   );
-  flows[0].runs.push(...paragraphs(leftOut), methodRun(methodFacts(subject, format), methodBasis(subject)));
 
   const running = (place: 'head' | 'foot', ...texts: readonly string[]): string =>
     `<div class="running ${place} note">${texts.map((text) => `<p>${escaped(text)}</p>`).join('')}</div>`;

@@ -1,6 +1,6 @@
 import { LIGHT_INKS as INKS } from '../../presentation/light-inks';
 import { GAP, SECTION } from './boxes';
-import { FACT, STATEMENT } from './figures';
+import { FACT, OVER_A_PLOT, STATEMENT } from './figures';
 import { LIMIT_ROW, LOGO, SIGNING_ROOM, STAMP } from './first-page';
 import { GUTTER, PAGE_WIDTH, TYPES, type Type } from './measure';
 import { CELL_PADDING } from './table';
@@ -43,7 +43,7 @@ ${Object.entries({ good: 'good', info: 'tint', caution: 'caution', danger: 'dang
 .excluded { color: ${INKS.secondary}; font-style: italic }
 .fact { display: flex; flex-wrap: wrap; column-gap: ${FACT.gap}px; padding: ${FACT.down}px 0; border-bottom: ${FACT.rule}px solid ${INKS.hairline} } .fact b, .fact p { flex-grow: 1; text-align: right } .fact p { width: 100% }
 .within > :last-child { color: ${INKS.good} } .outside > :last-child { color: ${INKS.danger}; font-weight: bold }
-svg { display: block; width: 100% }
+svg { display: block; width: 100%; margin-top: ${OVER_A_PLOT}px }
 table { width: 100%; table-layout: fixed; border-spacing: 0 } th { border-bottom: 1px solid ${INKS.text}; vertical-align: bottom } td { border-bottom: 1px solid ${INKS.hairline}; white-space: nowrap }
 th, td { padding: ${CELL_PADDING.down}px ${CELL_PADDING.across}px; text-align: right } .words { text-align: left; white-space: normal }
 .limits tr > * { padding: ${LIMIT_ROW.down}px ${LIMIT_ROW.across}px; white-space: normal; border-color: ${INKS.hairline} } .limits tr > :nth-child(-n + 2) { padding-left: 0; text-align: left } .limits tr > :last-child { text-align: center }

@@ -10,6 +10,7 @@ export const CELL_PADDING = { across: 4, down: 1 };
 const RULE = 1;
 /** Names and remarks wrap when they are wider than this and room is short. */
 const WORDS_WIDTH = 110;
+const WIDEST_GAP = 56;
 
 interface Column {
   readonly heading: string;
@@ -50,6 +51,10 @@ function fitColumns(columns: readonly Column[], width: number): { widths: number
   const granted = (room - total(least)) / (total(wanted) - total(least));
   return { widths: least.map((each, at) => each + granted * (wanted[at] - each)), scale: 1 };
 }
+
+/** Any wider, and the eye would lose the row between two figures. */
+export const roomyWidth = (table: PrintedTable): number =>
+  total(columnsOf(table).map(({ heading, cells }) => widest([heading, ...cells], TYPES.strong) + WIDEST_GAP));
 
 export const fitsIn = (table: PrintedTable, width: number): boolean =>
   fitColumns(columnsOf(table), width).scale === 1;

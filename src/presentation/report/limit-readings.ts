@@ -182,7 +182,11 @@ function ofObject(where: Where, result: ObjectResult, pair: FlangePair | null, f
       where,
       KINDS[kind].words.lean,
       written(design.leanTolerance, asTyped),
-      lean && { value: lean.perMille, mark: lean.isTooClose ? 'tooClose' : lean.mark },
+      lean && {
+        value: lean.perMille,
+        mark: lean.isTooClose ? 'tooClose' : lean.mark,
+        at: `over a height of ${format.length(lean.height)}`,
+      },
       rate,
     ),
     ...(plumbness?.stations ?? []).flatMap(({ perMille, mark, label }) =>

@@ -54,9 +54,10 @@ function titleOf(subject: Subject): string {
     : 'Survey report';
 }
 
-function scopeOf(subject: Subject): string {
+function scopeOf(subject: Subject, format: Format): string {
   const { levelList, object, objects, rings } = subject;
-  if (levelList) return `${countOf(levelList.levels.length, 'level')} round the bottom edge`;
+  if (levelList)
+    return `${countOf(levelList.levels.length, 'level')} round a tank${levelList.diameter ? ` ${format.length(levelList.diameter)} across` : ''}`;
   if (subject.designCircle)
     return `${partTitle(subject)} · ${countOf(subject.designCircle.setOut.points.length, 'point')} to set out`;
   const kind = kindOf(subject);
@@ -69,7 +70,7 @@ function scopeOf(subject: Subject): string {
   ]).join(' · ');
 }
 
-function detailsOf({ project, levelList }: Subject, format: Format): Fact[] {
+function detailsOf({ project, levelList }: Subject): Fact[] {
   const { details, survey, result, updatedAt } = project;
   const given = (key: keyof typeof details): Fact => ({ label: JOB_LABELS[key], value: details[key].trim() });
   // Coordinates without their system could be taken for any, so the lack is told.
@@ -82,7 +83,6 @@ function detailsOf({ project, levelList }: Subject, format: Format): Fact[] {
     given('instrument'),
     levelList ? given('coordinateSystem') : stated(given('coordinateSystem')),
     stated(given('datum')),
-    { label: 'Tank diameter', value: levelList?.diameter ? format.length(levelList.diameter) : '' },
     { label: 'Computed', value: formatDate(result?.computedAt ?? updatedAt) },
   ].filter(({ value }) => value);
 }
@@ -116,25 +116,30 @@ function precisionOf({ levelList, ring, objects }: Subject, answer: Fact | null,
     : `Each ${what.toLowerCase()} ${interval} or better${without > 0 ? `, but for ${grouped(without)} with too few shots to tell` : ''}`;
 }
 
+const sectionsOf = (blocks: readonly Block[], wanted: Block['name']): readonly FactSection[] =>
+  blocks.find(({ name }) => name === wanted)?.facts ?? [];
+
+/** An answer may go by a longer label than the fact that it is. */
+export const isSameFact = ({ label, value, figure }: Fact, other: Fact | null): boolean =>
+  value === other?.value && (label === other.label || (figure === 'radius' && other.figure === figure));
+
 function keyFacts(
-  { object, objects, schedule, designCircle }: Subject,
+  { ring, object, objects, schedule, designCircle }: Subject,
   blocks: readonly Block[],
   format: Format,
 ): Fact[] {
-  const sectionsOf = (wanted: Block['name']): readonly FactSection[] =>
-    blocks.find(({ name }) => name === wanted)?.facts ?? [];
-  const ofFit = sectionsOf('fit').flatMap(({ facts }) => facts);
-  const [movement] = sectionsOf('movement');
+  const ofFit = sectionsOf(blocks, 'fit').flatMap(({ facts }) => facts);
   const trades = blocks.flatMap(({ name, facts, tables }) =>
     name !== 'setOut' && name !== 'movement' && tables.length > 0 ? facts : [],
   );
-  if (designCircle) return [...ofFit, ...(sectionsOf('setOut')[1]?.facts ?? [])];
+  if (designCircle) return [...ofFit, ...(sectionsOf(blocks, 'setOut')[1]?.facts ?? [])];
   if (ofFit.length === 0) return trades.flatMap(({ facts }) => facts);
   const listed = object || schedule || objects.length > OBJECTS_LISTED ? [] : objects;
+  const main = ofFit.filter(({ figure }, place) => figure || place < FACTS_OF_THE_FIT);
   return [
-    ...(movement?.facts.slice(0, 1) ?? []),
-    ...ofFit.filter(({ figure }, place) => figure || place < FACTS_OF_THE_FIT),
+    ...main,
     ...trades.map(({ facts }) => facts[0]),
+    ...(ring ? [] : ofFit.filter((fact) => !main.includes(fact))),
     ...listed.map((each) => ({
       label: `${objectTitle(each)}, ${each.main ? '' : 'mean '}radius`,
       value: each.outline && each.sound.length > 0 ? format.length(each.outline.radius) : 'Not known',
@@ -146,27 +151,30 @@ function keyFacts(
 
 /** `own` is the subject's chapter with every section, so that no tick can empty the first page. */
 export function summaryOf(subject: Subject, own: Chapter, format: Format): Summary {
-  const { name, details } = subject.project;
+  const { details } = subject.project;
   const { headline } = own;
   const chosen = chosenSections(subject);
   const blocks = own.blocks.filter((block) => block.name === 'fit' || chosen.includes(block.name));
   const checks = limitChecks(subject, format);
-  // A pair is surveyed for its alignment, and not for its size.
-  const [offset, ...ofPair] =
-    (subject.pair && own.blocks.find((block) => block.name === 'pair')?.facts[0].facts) ?? [];
-  const answer = offset ?? headline.answer;
+  // A second survey is made for the movement, and a pair is surveyed for its alignment.
+  const [movement, pair] = (['movement', 'pair'] as const).map(
+    (name) => sectionsOf(blocks, name)[0]?.facts ?? [],
+  );
+  const [sought, ...alike] = [...movement.slice(0, 1), ...pair];
+  const answer = sought ?? headline.answer;
   return {
     title: titleOf(subject),
-    name,
-    scope: scopeOf(subject),
-    details: detailsOf(subject, format),
+    name: subject.project.name,
+    scope: scopeOf(subject, format),
+    details: detailsOf(subject),
     notes: details.notes.trim(),
     answer,
-    precision: offset ? '' : precisionOf(subject, answer, format),
+    precision: sought ? '' : precisionOf(subject, answer, format),
     isDoubtful: headline.isDoubtful,
-    facts: [...ofPair, ...keyFacts(subject, blocks, format)].filter(
-      ({ figure, value }) => figure !== answer?.figure || value !== answer?.value,
-    ),
+    // The table of limits gives each result, so a fact needs no mark here.
+    facts: [...alike, ...keyFacts(subject, blocks, format)]
+      .filter((fact) => !isSameFact(fact, answer))
+      .map(({ tolerance, ...fact }) => fact),
     plot: tellingPlot(subject, own, format),
     verdict: subject.designCircle ? AS_DESIGNED : verdictOnLimits(checks, headline),
     checks: subject.designCircle ? null : checks,

@@ -27,7 +27,7 @@ export const REPORT = {
   noAnswer: 'No result',
   inDoubt: 'This answer is in doubt. See the findings.',
   limits: 'Against the limits',
-  limitHeadings: ['Check', 'Worst at', 'Measured', 'Limit', 'Result'],
+  limitHeadings: ['Check', 'Where', 'Measured', 'Limit', 'Result'],
   notDetermined: 'Not determined',
   noLimits:
     'No limits were given. This report states what was measured, and claims neither a pass nor a fail.',
