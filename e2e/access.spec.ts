@@ -101,7 +101,11 @@ for (const { name, fontSize = 16, insets = {}, ...setup } of SETUPS) {
       for (const sheet of ['kind', 'target', 'design']) await visit(sheet, () => app.adjust(sheet), 'Close');
       await visit('plots', () => app.choose('Plots and form'));
       await visit('set out', () => app.choose('Set out'));
-      await visit('export', () => app.tap('Export'), 'Back');
+      await visit('export', () => app.tap('Export'));
+      await visit('report', () => app.tap('PDF report'));
+      await visit('report details', () => app.choose('Details'));
+      await visit('report sections', () => app.choose('Sections'), 'Back');
+      await app.tap('Back');
       await app.tap('Open 3D');
       await visit('3D', () => app.tap('Next point'));
       await visit('structure', () => app.example('tunnel'));

@@ -1,97 +1,95 @@
-import { execFileSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
-import { expect, test } from '@playwright/test';
-import { compute } from '../src/analysis/compute';
-import { seededRandom } from '../src/math/random';
-import { EXAMPLES } from '../src/presentation/examples';
-import { setIncluded } from '../src/project/edit-points';
-import { createProject } from '../src/project/project';
-import { contentOf } from '../test/results';
-import { asText, NOW, projectFromText, simulateRing, simulateTunnel, uncomputedFrom } from '../test/simulate';
+import { LOGO, REPORT_JOBS, reportOf } from '../test/report-jobs';
+import { expect, test, textFile } from './fixtures';
+import { printed } from './printing';
 
-function wordy() {
-  const points = simulateRing(seededRandom(1), { count: 1500, sigma: 0.002 });
-  const project = uncomputedFrom(asText(points, (i) => `WWW_SHELL_COURSE_タンク側板_${i}`));
-  const details = {
-    job: 'WM '.repeat(40),
-    site: '東京'.repeat(60),
-    surveyor: 'Иванов',
-    notes: 'Wet.\n'.repeat(90),
-  };
-  const everyThird = project.survey.points.map(({ id }) => id).filter((id) => id % 3 === 0);
-  return compute({ ...setIncluded(project, everyThird, false), name: 'W'.repeat(60), details }, NOW);
-}
-
-const JOBS = {
-  ...Object.fromEntries(
-    EXAMPLES.map(({ name, fill }) => [name, () => compute(fill(createProject('id', name, NOW)), NOW)]),
-  ),
-  'A long tunnel': () =>
-    projectFromText(simulateTunnel(seededRandom(1), 200, 2).text, { name: 'North drive' }),
-  'Long words': wordy,
-};
-
-/** Each page's text without its spaces, and how far across the paper each of its words starts. */
-const pagesOf = (pdf) =>
-  execFileSync('pdftotext', ['-bbox', pdf, '-'], { encoding: 'utf8', maxBuffer: Infinity })
-    .split('<page ')
-    .slice(1)
-    .map((page) => {
-      const words = [...page.matchAll(/xMin="([\d.]+)".*>(.*)<\/word>/g)].map(([, x, word]) => ({
-        x: +x,
-        word,
-      }));
-      return {
-        words,
-        text: words
-          .map(({ word }) => word)
-          .join('')
-          .normalize('NFKC'),
-      };
-    });
-
-for (const [job, makeProject] of Object.entries(JOBS)) {
+for (const [job, makeSubject] of Object.entries(REPORT_JOBS)) {
   for (const paper of ['a4', 'letter']) {
     test(`${job} prints on ${paper} in WebKit as in Chromium`, async ({ page }) => {
-      const project = makeProject();
-      const [source, ofChromium, ofWebKit] = ['report.html', 'chromium.pdf', 'webkit.pdf'].map((name) =>
-        test.info().outputPath(name),
-      );
-      const html = contentOf('html', project, { paper });
-      writeFileSync(source, html);
-      await page.setContent(html);
-      await page.pdf({ path: ofChromium, preferCSSPageSize: true });
-      execFileSync(
-        'xvfb-run',
-        ['-a', '/usr/bin/python3', 'scripts/print-in-webkit.py', source, ofWebKit, paper],
-        { stdio: 'pipe' },
-      );
-
-      const planned = await page.locator('article').evaluateAll((articles) =>
-        articles.map((article) => ({
-          headings: [...article.querySelectorAll('table')].flatMap(({ tHead }) =>
-            tHead.innerText.match(/\w+/g),
-          ),
-          columns: [...article.querySelectorAll('.row h3')].map((title) => ({
-            word: title.innerText.split(' ')[0],
-            across: (title.offsetLeft - article.offsetLeft) / article.offsetWidth,
-          })),
-        })),
-      );
-      const margin = { a4: 36, letter: 45 }[paper];
-      for (const pages of [ofChromium, ofWebKit].map(pagesOf)) {
-        expect(pages.length).toBe(planned.length);
-        pages.forEach(({ text, words }, at) => {
-          for (const wanted of [project.name, `Page ${at + 1} of ${pages.length}`, ...planned[at].headings])
-            expect(text).toContain(wanted.replaceAll(' ', ''));
-          for (const { word, across } of planned[at].columns) {
-            const places = words
-              .filter((each) => each.word.normalize('NFKC') === word)
-              .map(({ x }) => (x - margin) / 522);
-            expect(places).toContainEqual(expect.closeTo(across, 1.5));
-          }
-        });
-      }
+      const subject = makeSubject();
+      const html = reportOf(subject, { paper, logo: LOGO, company: subject.project.details.job });
+      await printed(page, html, { name: subject.project.name, paper });
     });
   }
 }
+
+async function openReport(app, example, tab) {
+  await app.example(example);
+  await app.tap('Export');
+  await app.tap('PDF report');
+  await app.choose(tab);
+}
+
+const previewOf = (page) => page.frameLocator('#report');
+
+/** Noise, which no format can compress. */
+async function noisyPicture(page, width, height, mimeType) {
+  const uri = await page.evaluate(
+    ([width, height, type]) => {
+      const canvas = Object.assign(document.createElement('canvas'), { width, height });
+      const bytes = new Uint8ClampedArray(4 * width * height).map(() => 256 * Math.random());
+      canvas.getContext('2d').putImageData(new ImageData(bytes, width), 0, 0);
+      return canvas.toDataURL(type);
+    },
+    [width, height, mimeType],
+  );
+  return { name: 'logo', mimeType, buffer: Buffer.from(uri.split(',')[1], 'base64') };
+}
+
+test('ticked sections show in the preview, and are kept with their project alone', async ({ app, page }) => {
+  await openReport(app, 'tank', 'Sections');
+  const tick = (name) => page.getByRole('checkbox', { name });
+  await tick('Setting out').tap();
+  await tick('Residuals').tap();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('residuals');
+  await page.reload();
+  await expect(previewOf(page).getByText('Points to set out')).toBeAttached();
+  await expect(previewOf(page).getByText(/^Residuals/)).toHaveCount(0);
+  await expect(page.locator('#report')).toHaveAttribute('sandbox', '');
+  await openReport(app, 'chimney', 'Sections');
+  await expect(tick('Setting out')).not.toBeChecked();
+});
+
+for (const [width, height, type] of [
+  [4032, 3024, 'image/jpeg'],
+  [600, 170, 'image/png'],
+]) {
+  test(`a logo of ${width} × ${height} is made to fit, and heads the next job's report`, async ({
+    app,
+    page,
+  }) => {
+    await openReport(app, 'tank', 'Details');
+    await app.field('Company').fill('<i>Example</i>');
+    await app.pickFile('Choose a logo', await noisyPicture(page, width, height, type));
+    const stored = () => page.evaluate(() => localStorage.getItem('settings').length);
+    await expect.poll(stored).toBeGreaterThan(10_000);
+    expect(await stored()).toBeLessThan(270_000);
+    await openReport(app, 'chimney', 'Preview');
+    await expect(previewOf(page).locator('header')).toContainText('<i>Example</i>');
+    const shown = await previewOf(page).locator('header img').boundingBox();
+    expect(shown.width / shown.height).toBeCloseTo(width / height, 1);
+  });
+}
+
+test('of a drawing only its pixels are kept, and a file that is refused loses nothing', async ({
+  app,
+  page,
+}) => {
+  await openReport(app, 'tank', 'Details');
+  const svg =
+    '<svg xmlns="http://www.w3.org/2000/svg" width="80" height="40"><script>console.error(1)</script><rect width="80" height="40"/></svg>';
+  await app.pickFile('Choose a logo', { ...textFile(svg, 'logo.svg'), mimeType: 'image/svg+xml' });
+  for (const [content, message] of [
+    ['1,2,3', 'That file cannot be read as a picture'],
+    ['x'.repeat(30_000_001), 'That picture is too large'],
+  ]) {
+    await app.pickFile('Change the logo', { ...textFile(content, 'logo.png'), mimeType: 'image/png' });
+    await expect(app.text(message)).toBeVisible();
+    await app.tap('OK');
+  }
+  await app.choose('Preview');
+  await expect(previewOf(page).locator('img')).toHaveAttribute('src', /^data:image\/png;/);
+  await app.choose('Details');
+  await app.tap('Remove the logo');
+  await app.choose('Preview');
+  await expect(previewOf(page).locator('header:not(:has(img))')).toBeVisible();
+});

@@ -4,23 +4,26 @@ import { subjectOfList } from '../src/analysis/settlement/of-list';
 import { subjectOf, wholeOf } from '../src/analysis/subject';
 import { writeExport } from '../src/formats/writing/exports';
 import { seededRandom } from '../src/math/random';
+import { atOnce } from '../src/math/steps';
 import { DEGREE } from '../src/math/vector';
 import { EXAMPLES } from '../src/presentation/examples';
+import { summaryOf } from '../src/presentation/report/summary';
 import { asEarlierSurvey, withEarlierSurvey } from '../src/project/earlier-surveys';
 import { editRings } from '../src/project/edit-objects';
 import { setIncluded } from '../src/project/edit-points';
 import { createLevelList } from '../src/project/levels';
 import { createProject, JOB_DETAIL_NAMES } from '../src/project/project';
 import { DEFAULT_SETTINGS } from '../src/project/settings';
-import { LEVEL_RING, STRAIGHT_LINE } from './jobs';
+import { LEVEL_RING, shotsText, STRAIGHT_LINE } from './jobs';
 import { pileGroup } from './piles';
+import { formatOf } from './results';
 import { asText, NOW, projectFromText, simulateTunnel } from './simulate';
+import { WAYS } from './simulator/ways';
 import { at, checked, DESIGN, designed, ticked, withSetup } from './staking/jobs';
 import {
   BOWED_TOWER,
   evenly,
   flangePairText,
-  linesOf,
   settled,
   shotsRound,
   stackText,
@@ -34,6 +37,8 @@ export const LOGO =
 
 export const reportOf = (subject, settings = {}) =>
   writeExport('html', subject, { ...DEFAULT_SETTINGS, ...settings }).file.content;
+
+export const summaryFor = (subject) => atOnce(summaryOf)(subject, formatOf(subject.project));
 
 const withCourses = (project, tolerances) =>
   editRings(project, null, () => ({
@@ -84,6 +89,13 @@ function twoDates() {
   return withEarlierSurvey(now, { ...asEarlierSurvey(earlier, now, true), date: '2026-03-02' });
 }
 
+function wallOrRing() {
+  const way = WAYS.find(({ name }) => name.startsWith('Clamped sweep over a plumb wall'));
+  return Array.from({ length: 100 }, (_, seed) => projectFromText(shotsText(way.shoot(seed).shots))).find(
+    (project) => wholeOf(project).object.verdict === 'wallOrRing',
+  );
+}
+
 const PROJECTS = {
   ...Object.fromEntries(
     EXAMPLES.map(({ name, fill }) => [name, () => compute(fill(createProject('id', name, NOW)), NOW)]),
@@ -120,10 +132,7 @@ const PROJECTS = {
     }),
   'A pipe': () => projectFromText(simulateTunnel(seededRandom(1), 5, 2).text, { kind: 'pipe' }),
   'Piles, not all surveyed': pileGroup,
-  'A wall or a ring': () =>
-    projectFromText(
-      linesOf(shotsRound([0, 40, 85, 130], { radius: 5, height: (bearing) => 0.6 * Math.sin(bearing) })),
-    ),
+  'A wall or a ring': wallOrRing,
   'A cylinder': () => surface('cylinder', () => 2),
   'A cone': () => surface('cone', (rise) => 3 + rise / 4),
   'A sphere': () => surface('sphere', (rise) => Math.sqrt(25 - rise ** 2)),

@@ -14,7 +14,7 @@ import { allowanceOf, cautionsOf, statementOf, verdictOf } from './ring/verdict'
 import { scheduleStatements, siteFacts, siteFindings, siteVerdict } from './site/site-facts';
 import { designHeadline } from './staking/design-facts';
 import { ringName } from './titles';
-import { findingsOf } from './tolerances';
+import { closeLeans, findingsOf } from './tolerances';
 import { levelListResult } from './trades/level-list';
 
 const showing = (facts: readonly Fact[], figure: Figure): Fact | undefined =>
@@ -101,7 +101,10 @@ function ownHeadline(subject: Subject, format: Format): Headline {
       : plain(null, [fitFailureStatement(ring)]);
   if (!object) {
     const site = { ...subject, objects: gravestFirst(subject.objects, gravityOfObject) };
-    return plain(siteFacts(site, format)[0], inOrder(siteVerdict(site, format), siteFindings(site, format)));
+    return plain(
+      siteFacts(site, format)[0],
+      inOrder(siteVerdict(site, format), [...siteFindings(site, format), ...closeLeans(site.objects)]),
+    );
   }
   const facts = objectFacts(object, format);
   return plain(

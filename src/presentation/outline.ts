@@ -38,9 +38,13 @@ export interface Outline {
 
 const MOST_NAMES = 150;
 
+/** Where one table of a section is too long, each is cut to a quarter of what is allowed. */
+const rowsShown = (counts: readonly number[], most: number): number =>
+  Math.max(...counts) > most ? most / 4 : most;
+
 export function* printed(table: Table, limit = Infinity): Steps<PrintedTable> {
   const { title, note, nameHeading, columns, count } = table;
-  const rows = yield* mapInSteps(table.first(count > limit ? limit / 4 : count), table.row);
+  const rows = yield* mapInSteps(table.first(Math.min(count, limit)), table.row);
   const cut =
     rows.length < count &&
     `The first ${grouped(rows.length)} of ${grouped(count)}; the CSV file holds them all.`;
@@ -92,9 +96,9 @@ export function* chapterOf(
   for (const name of names) {
     const contents = REPORT_SECTIONS[name].describe?.(part, format);
     if (!contents) continue;
+    const limit = rowsShown(contents.tables?.map(({ count }) => count) ?? [], rowsIn(name));
     const tables: PrintedTable[] = [];
-    for (const table of contents.tables ?? [])
-      if (table.count > 0) tables.push(yield* printed(table, rowsIn(name)));
+    for (const table of contents.tables ?? []) if (table.count > 0) tables.push(yield* printed(table, limit));
     const facts = contents.facts?.filter((section) => section.facts.length > 0) ?? [];
     const { statements = [], plots = () => [], isLeftOut = false } = contents;
     blocks.push({ name, statements, facts, plots, tables, isLeftOut });
@@ -130,6 +134,7 @@ export function* outlineOf(subject: Subject, format: Format, extent: Extent): St
     withChapter.add(part.isWhole ? part.object : null);
     if (names.includes('residuals') && part.ring?.ok) withResiduals.add(part.ring);
   }
-  const tabled = (result: RingResult): number => (withResiduals.has(result) ? rowsIn('residuals') / 4 : 0);
+  const tabled = (result: RingResult): number =>
+    withResiduals.has(result) ? rowsShown([result.points.length], rowsIn('residuals')) : 0;
   return { chapters, leftOut: shotsByName(subject, tabled, isUncut ? Infinity : MOST_NAMES) };
 }

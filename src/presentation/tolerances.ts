@@ -5,6 +5,7 @@ import { KINDS } from '../project/kinds';
 import { present, sentences, type Fact, type Remedy, type Statement } from './facts';
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from './format';
 import { gravestFirst, gravityOf } from './gravity';
+import { objectTitle } from './titles';
 import { bowFindings } from './trades/centre-line';
 import { pairFindings } from './trades/flange-pair';
 import { plumbnessFindings } from './trades/plumbness';
@@ -113,6 +114,14 @@ const closeLean = (lean: Lean | null | undefined, word: string): Statement | nul
           'Your limit lies within its 95% interval, so another survey could fall on the other side. Shoot more points, further round.',
       }
     : null;
+
+/** Of a site. Without it, a lean that is just over would read as a plain failure. */
+export function closeLeans(objects: readonly ObjectResult[]): Statement[] {
+  const close = objects.filter(({ lean }) => lean?.isTooClose);
+  const told =
+    close.length > 0 && closeLean(close[0].lean, KINDS[close[0].object.kind].words.lean.toLowerCase());
+  return told ? [{ ...told, detail: `${namesOf(close.map(objectTitle))}. ${told.detail}` }] : [];
+}
 
 function pointsTooFar({
   points,

@@ -8,7 +8,7 @@ import { stacked, unbroken, type Box } from './pages';
 import { plotToSvg } from './svg';
 import { tableRun } from './table';
 
-export const STATEMENT = { across: 8, down: 3, bar: 3, below: 3 };
+export const STATEMENT = { across: 8, down: 3, dense: 1, bar: 3, below: 3 };
 export const FACT = { gap: 8, down: 1, rule: 1 };
 export const OVER_A_PLOT = 4;
 const COMPARISON_WIDTH = 440;
@@ -29,22 +29,28 @@ const comparisonBox = ({ unit, headings, rows }: Comparison, width: number): Box
 
 /** Cut to two lines or fewer, it also loses its two answers side by side. */
 export function statementBox(
-  { tone, title, detail, comparison }: Statement,
+  { tone, title, brief = title, detail, comparison }: Statement,
   width: number,
   lines = Infinity,
+  isDense = false,
 ): Box & { readonly isCut: boolean } {
-  const lead = title.replace(/([^.?])$/, '$1.');
-  const room = width - 2 * STATEMENT.across - STATEMENT.bar;
-  const text = shortened(`${lead} ${detail}`, TYPES.strong, room, lines);
+  const type = isDense ? TYPES.note : TYPES.body;
+  const inner = width - 2 * STATEMENT.across - STATEMENT.bar;
+  // Only the title is bold, and so wider.
+  const room = inner - Math.min(inner / 10, widthOf(brief, { ...type, isBold: true }) - widthOf(brief, type));
+  const isLong = heightOf(`${title}. ${detail}`, type, room) > lines * type.line;
+  const lead = (isLong ? brief : title).replace(/([^.?])$/, '$1.');
+  const text = shortened(`${lead} ${detail}`, type, room, lines);
   const words = {
     html: `<p><b>${escaped(text.slice(0, lead.length))}</b>${escaped(text.slice(lead.length))}</p>`,
-    height: heightOf(text, TYPES.strong, room),
+    height: heightOf(text, type, room),
   };
   const table =
-    comparison && lines > 2 ? comparisonBox(comparison, Math.min(room, COMPARISON_WIDTH)) : NOTHING;
+    comparison && lines > 2 ? comparisonBox(comparison, Math.min(inner, COMPARISON_WIDTH)) : NOTHING;
+  const around = 2 * (isDense ? STATEMENT.dense : STATEMENT.down) + STATEMENT.below;
   return {
-    ...inside(`statement ${tone}`, stacked([words, table]), 2 * STATEMENT.down + STATEMENT.below),
-    isCut: text !== `${lead} ${detail}` || (!!comparison && table === NOTHING),
+    ...inside(`statement ${tone}${isDense ? ' note' : ''}`, stacked([words, table]), around),
+    isCut: isLong || (!!comparison && table === NOTHING),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Fact } from '../../presentation/facts';
+import type { Fact, Statement } from '../../presentation/facts';
 import { gravestOfEach, type LimitCheck } from '../../presentation/report/limits';
 import type { Summary } from '../../presentation/report/summary';
 import { JOB_LABELS, REPORT } from '../../presentation/words/export';
@@ -12,9 +12,10 @@ import { stacked, type Box } from './pages';
 
 export const LOGO = { width: 190, height: 52 };
 export const STAMP = { width: 200, across: 12, down: 7 };
-export const SIGNING_ROOM = 30;
+export const SIGNING_ROOM = 38;
 export const LIMIT_ROW = { down: 3, across: 6 };
-const LIMIT_WIDTHS = [160, 250, 85, 80, 120];
+const LIMIT_WIDTHS = [160, 260, 85, 75, 115];
+const DATE_WIDTH = 90;
 const TITLE_WIDTH = 210;
 const ANSWER_WIDTH = 300;
 const DETAILS_IN_A_ROW = 4;
@@ -26,17 +27,22 @@ interface Room {
   readonly statement: number;
   /** The height of the answer with its facts, and of the drawing beside them. */
   readonly figure: number;
-  readonly hasEveryLimit: boolean;
+  /** With more limits than this, only the gravest of each figure is shown. */
+  readonly limits: number;
+  readonly isDense: boolean;
 }
 
-// The first that fits is taken. The doubts and the limits give way last, and then only their wording.
+const AMPLE = { details: 3, notes: 6, statement: 8, limits: Infinity, isDense: false };
+const TIGHT = { ...AMPLE, notes: 0, isDense: true };
+
+// The first that fits is taken. Nothing is shortened before the type is small and the notes are gone.
 const ROOMS: readonly Room[] = [
-  ...[370, 330, 290].map((figure) => ({ details: 3, notes: 6, statement: 8, figure, hasEveryLimit: true })),
-  ...[330, 290, 250].map((figure) => ({ details: 2, notes: 0, statement: 8, figure, hasEveryLimit: true })),
-  { details: 2, notes: 0, statement: 4, figure: 250, hasEveryLimit: false },
-  { details: 1, notes: 0, statement: 3, figure: 210, hasEveryLimit: false },
-  { details: 1, notes: 0, statement: 2, figure: 190, hasEveryLimit: false },
-  ...[190, 0].map((figure) => ({ details: 1, notes: 0, statement: 1, figure, hasEveryLimit: false })),
+  ...[370, 330].map((figure) => ({ ...AMPLE, figure })),
+  ...[330, 290].map((figure) => ({ ...AMPLE, figure, isDense: true })),
+  ...[330, 290, 270, 250, 230].map((figure) => ({ ...TIGHT, figure })),
+  ...[290, 250, 210].map((figure) => ({ ...TIGHT, figure, details: 2, statement: 4, limits: 6 })),
+  ...[3, 2, 1].map((statement) => ({ ...TIGHT, figure: 200, details: 1, statement, limits: 0 })),
+  { ...TIGHT, figure: 0, details: 1, statement: 1, limits: 0 },
 ];
 
 export type Shortened = 'details' | 'notes' | 'limits' | 'findings';
@@ -44,11 +50,16 @@ export type Shortened = 'details' | 'notes' | 'limits' | 'findings';
 export interface FirstPage extends Box {
   /** What the next page must give in full. */
   readonly cut: ReadonlySet<Shortened>;
+  /** Those that it shortened. */
+  readonly texts: ReadonlySet<string | undefined>;
+  readonly statements: readonly Statement[];
+  /** Those that it had room for. */
   readonly facts: readonly Fact[];
 }
 
 function layOut(summary: Summary, { company, logo }: Settings, room: Room): FirstPage {
   const cut = new Set<Shortened>();
+  const texts = new Set<string | undefined>();
   function clipped(
     part: Shortened | null,
     text: string | undefined,
@@ -58,7 +69,10 @@ function layOut(summary: Summary, { company, logo }: Settings, room: Room): Firs
     tag?: string,
   ): Box {
     const short = shortened(text ?? '', TYPES[type], width, lines);
-    if (part && short !== text) cut.add(part);
+    if (part && short !== text) {
+      cut.add(part);
+      texts.add(text);
+    }
     return textBox(short, type, width, tag);
   }
   const detail = (text: string, type: TypeName, width: number, tag?: string): Box =>
@@ -129,7 +143,7 @@ function layOut(summary: Summary, { company, logo }: Settings, room: Room): Firs
 
   function limits(): Box[] {
     if (!summary.checks) return [];
-    const checks = room.hasEveryLimit ? summary.checks : gravestOfEach(summary.checks);
+    const checks = summary.checks.length <= room.limits ? summary.checks : gravestOfEach(summary.checks);
     if (checks.length < summary.checks.length) cut.add('limits');
     const row = (
       tag: string,
@@ -178,9 +192,13 @@ function layOut(summary: Summary, { company, logo }: Settings, room: Room): Firs
     ];
   }
 
+  const statements: Statement[] = [];
   function findings(): Box[] {
-    const boxes = summary.statements.map((each) => statementBox(each, PAGE_WIDTH, room.statement));
-    if (boxes.some(({ isCut }) => isCut)) cut.add('findings');
+    const boxes = summary.statements.map((each) =>
+      statementBox(each, PAGE_WIDTH, room.statement, room.isDense),
+    );
+    statements.push(...summary.statements.filter((_, at) => boxes[at].isCut));
+    if (statements.length > 0) cut.add('findings');
     return boxes.length > 0 ? [sectionHeading(REPORT.findings), ...boxes] : [];
   }
 
@@ -193,15 +211,19 @@ function layOut(summary: Summary, { company, logo }: Settings, room: Room): Firs
   }
 
   function signatures(): Box {
-    const width = shareOfWidth(2);
-    const lines = {
-      html: `<div class="signature note"><p>${REPORT.signature}</p><p>${REPORT.date}</p></div>`,
-      height: SIGNING_ROOM + TYPES.note.line,
-    };
-    const names = summary.signers.map(({ label, value }) =>
-      stacked([textBox(label, 'label', width), detail(value || '\u00A0', 'strong', width)]),
+    const width = shareOfWidth(2) - DATE_WIDTH - GUTTER;
+    const underLine = (...lines: readonly Box[]): Box => inside('signature', stacked(lines), SIGNING_ROOM);
+    return sideBySide(
+      summary.signers.map(({ label, value }) =>
+        sideBySide(
+          [
+            underLine(textBox(label, 'label'), detail(value, 'strong', width)),
+            underLine(textBox(REPORT.date, 'label')),
+          ],
+          width,
+        ),
+      ),
     );
-    return stacked([sideBySide(names), sideBySide([lines, lines])]);
   }
 
   const body = stacked([
@@ -214,9 +236,14 @@ function layOut(summary: Summary, { company, logo }: Settings, room: Room): Firs
     ...findings(),
     ...notes(),
   ]);
-  const signing = inside('signing', signatures(), GAP);
   const overleaf = textBox(cut.size > 0 ? REPORT.overleaf([...cut]) : '', 'note');
-  return { ...stacked([inside('summary', stacked([body, overleaf]), 0), signing]), cut, facts };
+  return {
+    ...stacked([inside('summary', stacked([body, overleaf]), 0), signatures()]),
+    cut,
+    texts,
+    statements,
+    facts,
+  };
 }
 
 /** It stands alone, and is never more than one page. */

@@ -4,9 +4,9 @@ import { APP_VERSION } from '../../presentation/app';
 import { present, type Fact, type FactSection } from '../../presentation/facts';
 import { createFormat } from '../../presentation/format';
 import { methodBasis, methodFacts } from '../../presentation/method-facts';
-import { chapterOf, outlineOf, printed, type Chapter } from '../../presentation/outline';
+import { outlineOf, printed, type Chapter } from '../../presentation/outline';
 import { limitsTable } from '../../presentation/report/limits';
-import { chosenSections, MOST_IN_FULL, REPORT_SECTION_NAMES } from '../../presentation/report/sections';
+import { chosenSections, MOST_IN_FULL } from '../../presentation/report/sections';
 import { isSameFact, summaryOf, type Summary } from '../../presentation/report/summary';
 import { JOB_LABELS, REPORT } from '../../presentation/words/export';
 import type { Settings } from '../../project/settings';
@@ -29,7 +29,7 @@ const paragraphs = ({ title, facts }: FactSection): Run[] =>
   );
 
 /** What the first page had to shorten. */
-function* inFull(summary: Summary, company: string, { cut }: FirstPage): Steps<Run[]> {
+function* inFull(summary: Summary, company: string, { cut, texts, statements }: FirstPage): Steps<Run[]> {
   const details: Fact[] = [
     { label: REPORT.company, value: company.trim() },
     { label: REPORT.project, value: summary.name },
@@ -37,15 +37,20 @@ function* inFull(summary: Summary, company: string, { cut }: FirstPage): Steps<R
     ...summary.details,
     ...summary.signers,
   ];
+  const limits = yield* printed(limitsTable(summary.checks ?? []));
   const notes = { label: JOB_LABELS.notes, value: cut.has('notes') ? summary.notes : '' };
-  const statements = cut.has('findings') ? summary.statements : [];
   return [
     ...headed(
       sectionHeading(REPORT.findings),
       statements.map((each) => whole(statementBox(each, PAGE_WIDTH))),
     ),
-    ...(cut.has('limits') ? [tableRun(yield* printed(limitsTable(summary.checks ?? [])), PAGE_WIDTH)] : []),
-    ...paragraphs({ title: REPORT.details, facts: [...(cut.has('details') ? details : []), notes] }),
+    ...(cut.has('limits')
+      ? headed(sectionHeading(REPORT.limits), [tableRun({ ...limits, title: '' }, PAGE_WIDTH)])
+      : []),
+    ...paragraphs({
+      title: REPORT.details,
+      facts: [...details.filter(({ value }) => texts.has(value)), notes],
+    }),
   ];
 }
 
@@ -84,11 +89,7 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
   const { project } = subject;
   const format = createFormat(project, settings);
   const height = PAGE_HEIGHTS[settings.paper] - RUNNING_HEIGHT;
-  const summary = summaryOf(
-    subject,
-    yield* chapterOf(subject, format, REPORT_SECTION_NAMES, () => 0),
-    format,
-  );
+  const summary = yield* summaryOf(subject, format);
   yield;
   const first = firstPage(summary, settings, height);
   const {

@@ -36,7 +36,7 @@ header { align-items: center; padding-bottom: ${GAP}px; margin-bottom: ${2 * GAP
 .kind { text-align: right; font-weight: bold; letter-spacing: 0.08em; text-transform: uppercase; color: ${INKS.tint} }
 .section { padding: ${SECTION.above}px 0 ${SECTION.under}px; margin-bottom: ${SECTION.below}px; border-bottom: 1px solid; color: ${INKS.tint} }
 .stamp { padding: ${STAMP.down}px ${STAMP.across}px; border: 1px solid; border-radius: 3px } .stamp .note { color: inherit } .doubt { color: ${INKS.caution} }
-.statement { padding: ${STATEMENT.down}px ${STATEMENT.across}px; margin-bottom: ${STATEMENT.below}px; border-left: ${STATEMENT.bar}px solid }
+.statement { padding: ${STATEMENT.down}px ${STATEMENT.across}px; margin-bottom: ${STATEMENT.below}px; border-left: ${STATEMENT.bar}px solid } .statement.note { padding-block: ${STATEMENT.dense}px; color: inherit }
 ${Object.entries({ good: 'good', info: 'tint', caution: 'caution', danger: 'danger' } as const)
   .map(toneRule)
   .join(' ')}
@@ -48,5 +48,5 @@ table { width: 100%; table-layout: fixed; border-spacing: 0 } th { border-bottom
 th, td { padding: ${CELL_PADDING.down}px ${CELL_PADDING.across}px; text-align: right } .words { text-align: left; white-space: normal }
 .limits tr > * { padding: ${LIMIT_ROW.down}px ${LIMIT_ROW.across}px; white-space: normal; border-color: ${INKS.hairline} } .limits tr > :nth-child(-n + 2) { padding-left: 0; text-align: left } .limits tr > :last-child { text-align: center }
 .limits td:last-child { background: ${INKS.cautionWash}; color: ${INKS.caution} } .limits .is-within td:last-child { background: ${INKS.goodWash}; color: ${INKS.good} } .limits .is-outside td:last-child { background: ${INKS.dangerWash}; color: ${INKS.danger} }
-.signing { padding-top: ${GAP}px } .signature { margin-top: ${SIGNING_ROOM - 1}px } .signature p { border-top: 1px solid ${INKS.secondary} } .signature > :first-child { flex: 2 }
+.signature { margin-top: ${SIGNING_ROOM - 3}px; padding-top: 2px; border-top: 1px solid ${INKS.text} }
 `;

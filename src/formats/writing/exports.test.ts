@@ -125,17 +125,17 @@ it('lists each shot once where a surface takes those on no ring', () => {
 });
 
 it('reports the worst rings of a long tunnel, and every excluded shot by name', () => {
-  const rings = Array.from({ length: 40 }, (_, k) =>
-    ringLines(`${k + 1}.`, { y: 1.5 * k }, { radius: 3 + 0.002 * k, sigma: 0, normal: NORTH, seed: k }),
+  const rings = Array.from({ length: 130 }, (_, k) =>
+    ringLines(`${k + 1}.`, { y: 1.5 * k }, { radius: 3 + 0.0005 * k, sigma: 0, normal: NORTH, seed: k }),
   );
-  const tunnel = projectFromText(rings.join('\n'), { design: { radius: 3, radialTolerance: 0.011 } });
+  const tunnel = projectFromText(rings.join('\n'), { design: { radius: 3, radialTolerance: 0.0027 } });
   const html = contentOf('html', {
     ...refit(setIncluded(tunnel, [0, 9, 319], false), NOW),
     reportSections: { rings: true },
   });
-  expect(html).toContain('Rings 40, 39, 38, 37, 36 and 29 more');
+  expect(html).toContain('Rings 130, 129, 128, 127, 126 and 119 more');
   expect([...html.matchAll(/<h2[^>]*>Ring (\d+)/g)].map(([, name]) => Number(name))).toEqual(
-    Array.from({ length: 12 }, (_, k) => 29 + k),
+    Array.from({ length: 120 }, (_, k) => 11 + k),
   );
   expect(/<b>Excluded:<\/b> ([^<]*)/.exec(html)[1]).toBe('1.1, 2.2, 40.8');
 });

@@ -73,14 +73,15 @@ it('reports the piles with a plan, what fails and what is missing', () => {
   expect(expected.filter((words) => !html.includes(words))).toEqual([]);
 });
 
-it('shows in full those of many piles that are furthest out of position', () => {
-  const places = Array.from({ length: 15 }, (_, k) => ({ x: 3 * k, y: 0 }));
+it('tells in full those of many piles that are furthest out of position, and names the worst first', () => {
+  const places = Array.from({ length: 27 }, (_, k) => ({ x: 3 * k, y: 0 }));
   const rows = places.map(({ x }, k) => [`B${k}`, x, k === 0 ? 0 : 0.08 + 0.005 * k]);
-  const html = contentOf('html', {
-    ...changeDesign(scheduled(pilesAt(places), rows), null, { positionTolerance: 0.075 }),
-    reportSections: { objects: true },
-  });
-  expect([...new Set(html.match(/(?<=From )B\d+/g))].join()).toBe('B3,B4,B5,B6,B7,B8,B9,B10,B11,B12,B13,B14');
+  const text = contentOf(
+    'results',
+    changeDesign(scheduled(pilesAt(places), rows), null, { positionTolerance: 0.075 }),
+  );
+  expect([...new Set(text.match(/(?<=From )B\d+/g))]).toEqual(rows.slice(3).map(([name]) => name));
+  expect(text).toContain('Piles B26, B25, B24, B23, B22 and 21 more');
 });
 
 it('exports one pile alone, under its name', () => {

@@ -2,7 +2,7 @@ import type { Subject } from '../../analysis/subject';
 import { KINDS } from '../../project/kinds';
 import { sentences } from '../facts';
 import type { Format } from '../format';
-import { gravityOf } from '../gravity';
+import { gravestFirst, gravityOf } from '../gravity';
 import { objectFacts } from '../object/object-facts';
 import { objectPlots } from '../plots/object-plots';
 import { ringPlots } from '../plots/ring-plots';
@@ -53,5 +53,16 @@ export function memberContents(subject: Subject, format: Format): Contents | nul
   return { tables: [{ ...table, note }, ...(object ? [] : [notSurveyedTable(subject, format)])] };
 }
 
-export const residualContents = ({ ring }: Subject, format: Format): Contents | null =>
-  ring?.ok ? { tables: Object.values(residualTables(ring, format)) } : null;
+export function residualContents({ ring }: Subject, format: Format): Contents | null {
+  if (!ring?.ok) return null;
+  const { used, setAside, excluded } = residualTables(ring, format);
+  // The furthest are mostly stations. Those that fail a tolerance matter more.
+  const first = (limit: number): number[] =>
+    limit === 0
+      ? []
+      : gravestFirst(setAside.first(setAside.count), (i) => Number(ring.design.pointsOutside.has(i))).slice(
+          0,
+          limit,
+        );
+  return { tables: [used, { ...setAside, first }, excluded] };
+}

@@ -39,7 +39,9 @@ export interface ReportSection {
 }
 
 /** With more rings or objects than this, a report tells only the gravest in full. */
-export const MOST_IN_FULL = 12;
+export const MOST_IN_FULL = 120;
+
+const OF_MANY = `Of more than ${MOST_IN_FULL}, only those that need a look`;
 
 const always = (): boolean => true;
 const never = (): boolean => false;
@@ -88,7 +90,12 @@ const ROWS = {
     describe: memberContents,
   },
   lining: trade('lining', 'Diameters and ovality'),
-  residuals: { title: 'Residuals', isUsual: always, describe: residualContents, mostRows: 60 },
+  residuals: {
+    title: 'Residuals',
+    isUsual: ({ object }) => object !== null,
+    describe: residualContents,
+    mostRows: 60,
+  },
   longTables: {
     title: 'Long tables in full',
     detail: 'Every shot, and not only the worst',
@@ -103,13 +110,13 @@ const ROWS = {
   },
   objects: {
     title: 'Each object in full',
-    detail: 'Of many, only the worst',
+    detail: OF_MANY,
     isUsual: ofKindWith(...TRADE_SECTIONS),
     partsOf: objectsInFull,
   },
   rings: {
     title: 'Each ring in full',
-    detail: 'Of many, only the worst',
+    detail: OF_MANY,
     isUsual: ofKindWith('holes'),
     partsOf: ringsInFull,
   },

@@ -1,17 +1,19 @@
 import type { FittedRing } from '../../analysis/evaluation';
 import { settlementOfList } from '../../analysis/settlement/of-list';
 import type { Subject } from '../../analysis/subject';
+import type { Steps } from '../../math/steps';
 import { tQuantile } from '../../math/student';
 import { KINDS } from '../../project/kinds';
 import { commonKind } from '../../project/parts';
 import { present, type Fact, type FactSection, type Statement } from '../facts';
 import { capitalised, countOf, formatDate, grouped, type Format } from '../format';
-import type { Block, Chapter } from '../outline';
+import { isUnsettled } from '../object/object-facts';
+import { chapterOf, type Block } from '../outline';
 import type { Plot } from '../plots/plot';
 import { nounOf, objectTitle, partTitle } from '../titles';
 import { JOB_LABELS, REPORT } from '../words/export';
 import { limitChecks, verdictOnLimits, type LimitCheck } from './limits';
-import { chosenSections } from './sections';
+import { chosenSections, REPORT_SECTION_NAMES } from './sections';
 import { tellingPlot } from './telling-plot';
 
 /** All that the first page of a report tells. */
@@ -61,12 +63,14 @@ function scopeOf(subject: Subject, format: Format): string {
   if (subject.designCircle)
     return `${partTitle(subject)} · ${countOf(subject.designCircle.setOut.points.length, 'point')} to set out`;
   const kind = kindOf(subject);
+  const unsurveyed = subject.schedule?.notSurveyed.length ?? 0;
   const used = rings.reduce((sum, each) => sum + (each.ok ? each.fit.used.length : 0), 0);
   const shot = rings.reduce((sum, { points }) => sum + points.length, subject.loose.length);
   return present([
     object ? partTitle(subject) : countOf(objects.length, nounOf(kind)),
     rings.length > objects.length && countOf(rings.length, KINDS[kind ?? 'circle'].words.ring),
     used < shot ? `${grouped(used)} of ${countOf(shot, 'shot')} used` : countOf(shot, 'shot'),
+    unsurveyed > 0 && `${grouped(unsurveyed)} scheduled and not surveyed`,
   ]).join(' · ');
 }
 
@@ -141,7 +145,7 @@ function keyFacts(
     ...trades.map(({ facts }) => facts[0]),
     ...(ring ? [] : ofFit.filter((fact) => !main.includes(fact))),
     ...listed.map((each) => ({
-      label: `${objectTitle(each)}, ${each.main ? '' : 'mean '}radius`,
+      label: `${objectTitle(each)}, ${each.main ? '' : 'mean '}radius${isUnsettled(each) ? ', in doubt' : ''}`,
       value: each.outline && each.sound.length > 0 ? format.length(each.outline.radius) : 'Not known',
       note:
         each.main?.ok && each.sound.length > 0 ? format.interval(each.main.fit.intervals?.radius) : undefined,
@@ -149,8 +153,9 @@ function keyFacts(
   ];
 }
 
-/** `own` is the subject's chapter with every section, so that no tick can empty the first page. */
-export function summaryOf(subject: Subject, own: Chapter, format: Format): Summary {
+export function* summaryOf(subject: Subject, format: Format): Steps<Summary> {
+  // With every section, so that no tick can empty the first page.
+  const own = yield* chapterOf(subject, format, REPORT_SECTION_NAMES, () => 0);
   const { details } = subject.project;
   const { headline } = own;
   const chosen = chosenSections(subject);
@@ -176,7 +181,12 @@ export function summaryOf(subject: Subject, own: Chapter, format: Format): Summa
       .filter((fact) => !isSameFact(fact, answer))
       .map(({ tolerance, ...fact }) => fact),
     plot: tellingPlot(subject, own, format),
-    verdict: subject.designCircle ? AS_DESIGNED : verdictOnLimits(checks, headline),
+    verdict: subject.designCircle
+      ? AS_DESIGNED
+      : verdictOnLimits(checks, {
+          ...headline,
+          isDoubtful: headline.isDoubtful || (subject.isWhole && subject.objects.some(isUnsettled)),
+        }),
     checks: subject.designCircle ? null : checks,
     statements: [
       ...headline.leading,

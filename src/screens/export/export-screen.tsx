@@ -26,7 +26,6 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
   const format = useFormat(project);
   const headline = headlineOf(subject, format);
   const part = partTitle(opened);
-  const tables = tradeFilesOf(subject, format);
   const file = (kind: keyof typeof WORDS): ReactElement => (
     <Row key={kind} opens {...WORDS[kind]} onPress={() => void saveExport(kind, subject)} />
   );
@@ -50,7 +49,7 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
         <CarriedVerdict subject={subject} headline={headline} />
         <Group title={EXPORT.setOut} note={subject.ring ? undefined : EXPORT.ofSeveral}>
           {file('txt')}
-          {tables.includes('division') && file('division')}
+
           {file('gsi')}
           {file('sdr')}
         </Group>
@@ -59,7 +58,7 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
           {file('dxf')}
           {file('csv')}
           {subject.rings.length > subject.objects.length && file('rings')}
-          {tables.filter((kind) => kind !== 'division').map(file)}
+          {tradeFilesOf(subject, format).map(file)}
           {file('results')}
           <Row opens {...EXPORT.projectFile} onPress={() => void shareProjects([project.id], project.name)} />
         </Group>

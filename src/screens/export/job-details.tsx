@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { JOB_LABELS, MAX_DETAIL_LENGTH, REPORT_SCREEN } from '../../presentation/words/export';
 import { changeSurvey } from '../../project/edit-points';
-import type { Project } from '../../project/project';
+import { MAX_NAME_LENGTH, UNNAMED_PROJECT, type Project } from '../../project/project';
 import { updateProject } from '../../state/project-actions';
 import { Group } from '../../ui/group';
 import { TextField } from '../../ui/text-field';
@@ -18,6 +18,16 @@ const withDetail = (project: Project, key: Detail, text: string): Project =>
 
 export const JobDetails = ({ project }: { readonly project: Project }): ReactElement => (
   <Group title={REPORT_SCREEN.thisJob}>
+    <TextField
+      label={REPORT_SCREEN.name}
+      maxLength={MAX_NAME_LENGTH}
+      placeholder={UNNAMED_PROJECT}
+      value={project.name === UNNAMED_PROJECT ? '' : project.name}
+      onChange={(text) =>
+        updateProject((current) => ({ ...current, name: text.trim() ? text : UNNAMED_PROJECT }), 'soon')
+      }
+      onBlur={saveNow}
+    />
     {(Object.keys(JOB_LABELS) as Detail[]).map((key) => (
       <TextField
         key={key}

@@ -1,0 +1,101 @@
+import * as fc from 'fast-check';
+import { LEVEL_RING, RING_WITH_BAD_C } from '../../../test/jobs';
+import { pileGroup } from '../../../test/piles';
+import { REPORT_JOBS, summaryFor } from '../../../test/report-jobs';
+import { csvRows } from '../../../test/results';
+import { projectFromText } from '../../../test/simulate';
+import { STEEL, stackText, sweptTankText } from '../../../test/trades';
+import { wholeOf } from '../../analysis/subject';
+import { changeDesign } from '../../project/edit-objects';
+
+function told(subject) {
+  const { verdict, checks } = summaryFor(subject);
+  return [
+    verdict.title,
+    ...checks.map(({ name, measured, limit, result }) => `${name}|${measured}|${limit}|${result}`),
+  ];
+}
+const toldOf = (text, design, kind) => told(wholeOf(projectFromText(text, { design, kind })));
+
+it.each([
+  [{}, ['No limits given']],
+  [{ radius: 2.99 }, ['No limits given']],
+  [{ radius: 2.99, radialTolerance: 0.015 }, ['Pass', 'Radial deviation|+10.0 mm|± 15.0 mm|Pass']],
+  [{ radius: 3.02, radialTolerance: 0.015 }, ['Fail', 'Radial deviation|-20.0 mm|± 15.0 mm|Fail']],
+  [{ leanTolerance: 5 }, ['Not decided', 'Lean||5 mm/m|Not checked']],
+  [{ axisTolerance: 0.05 }, ['Not decided', 'Centre from the design axis||50.0 mm|Not checked']],
+  [{ positionTolerance: 0.05 }, ['Not decided', 'Position||50.0 mm|Not checked']],
+])('tells a ring of radius 3 against %j', (design, expected) => {
+  expect(toldOf(LEVEL_RING, design)).toEqual(expected);
+});
+
+it('claims no pass while a suspect shot moves the answer', () => {
+  expect(toldOf(RING_WITH_BAD_C, { radialTolerance: 1 })).toEqual([
+    'Not decided',
+    expect.stringMatching(/Pass$/),
+  ]);
+});
+
+it.each([1.95, 2.05])('neither passes nor fails a lean of 2 mm/m against %d', (leanTolerance) => {
+  const tower = stackText(
+    [0, 1, 2].map((k) => ({ east: 0.01 * k, radius: 1, bulge: (_, i) => (i % 2 ? 0.002 : -0.002) })),
+    5,
+  );
+  expect(toldOf(tower, { leanTolerance })).toEqual([
+    'Not decided',
+    `Lean|2.00 mm/m|${leanTolerance} mm/m|Too close to call`,
+  ]);
+});
+
+it('does not pass a tank for the part that was seen', () => {
+  expect(toldOf(sweptTankText(600, { arcDeg: 220 }), { ...STEEL, plumbTolerance: 10 }, 'tank')).toEqual([
+    'Not decided',
+    expect.stringMatching(/^Wall out of plumb\|[23]\.\d\d mm\/m\|10 mm\/m\|Not all checked/),
+    'Settlement S||After Marr|Not checked',
+  ]);
+});
+
+it('does not pass a group with a pile that is not in the schedule', () => {
+  expect(told(wholeOf(changeDesign(pileGroup(), null, { positionTolerance: 0.2 })))).toEqual([
+    'Not decided',
+    'Position|100.0 mm|200.0 mm|Not all checked',
+  ]);
+});
+
+it('heads a pair with its offset, and gives each of its limits as numbers in a CSV', () => {
+  const subject = REPORT_JOBS['A flange pair']();
+  expect(summaryFor(subject).answer).toMatchObject({ label: 'Offset', value: '2.0 mm' });
+  expect(summaryFor(subject).facts.map(({ label }) => label)).toContain('Parallelism');
+  expect(csvRows('limits', subject.project)).toMatchObject([
+    { Check: "The pair's offset", Measured: '2.0', Limit: '3.0', Unit: 'mm', Result: 'Pass' },
+    { Check: "The pair's parallelism", Measured: '2.0', Limit: '0.8', Result: 'Fail' },
+    { Limit: '3.0', Result: 'Fail', Remark: 'Face A, hole A5. 1 of 2 faces over' },
+  ]);
+});
+
+it.each([
+  'Simulated tunnel',
+  'Simulated pile group',
+  'A tank in rings',
+  'A swept tank',
+  'A flange pair',
+  'A cone',
+])('fails %s just when the screen does, and passes it only with every limit met', (job) => {
+  const { project } = REPORT_JOBS[job]();
+  const limit = (...sizes) => fc.constantFrom(null, null, ...sizes);
+  const lengths = ['radial', 'plane', 'axis', 'position', 'truePosition', 'offset', 'parallelism'];
+  const designs = fc.record({
+    ...Object.fromEntries(lengths.map((name) => [`${name}Tolerance`, limit(0.001, 0.03, 20)])),
+    plumbTolerance: limit(0.5, 20),
+    shellHeight: limit(5, 200),
+  });
+  fc.assert(
+    fc.property(designs, (design) => {
+      const subject = wholeOf(changeDesign(project, null, design));
+      const [verdict, ...rows] = told(subject);
+      expect(verdict === 'Fail').toBe(subject.objects.some(({ isOutside }) => isOutside));
+      expect(verdict.startsWith('Pass')).toBe(rows.length > 0 && rows.every((row) => row.endsWith('|Pass')));
+    }),
+    { seed: 1, numRuns: 25 },
+  );
+});
