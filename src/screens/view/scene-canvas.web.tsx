@@ -1,20 +1,17 @@
-import { WithSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { VIEW } from '../../presentation/words/results';
+import { loadWebSkia, type WebSkia } from './load-web-skia';
 import type { SceneCanvasProps } from './skia-scene';
 
-const OWN_COPY = { locateFile: (file: string): string => `/${file}` };
-const loadScene = (): Promise<typeof import('./skia-scene')> => import('./skia-scene');
-
-/** Skia is 8 MB, so it loads only when the 3D view opens, and from our own origin. */
 export function SceneCanvas(props: SceneCanvasProps): ReactElement {
-  return (
-    <WithSkiaWeb
-      opts={OWN_COPY}
-      getComponent={loadScene}
-      componentProps={props}
-      fallback={<ActivityIndicator aria-label={VIEW.loading} style={StyleSheet.absoluteFill} />}
-    />
+  // Not Suspense, which holds its fallback for 300 ms however soon Skia is ready.
+  const [skia, setSkia] = useState<WebSkia | Error | null>(null);
+  useEffect(() => void loadWebSkia().then(setSkia, setSkia), []);
+  if (skia instanceof Error) throw skia;
+  return skia ? (
+    <skia.SkiaScene {...props} />
+  ) : (
+    <ActivityIndicator aria-label={VIEW.loading} style={StyleSheet.absoluteFill} />
   );
 }
