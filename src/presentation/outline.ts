@@ -37,10 +37,11 @@ export interface Outline {
 }
 
 const MOST_NAMES = 150;
+const ROWS_OF_A_CUT_TABLE = 10;
 
-/** Where one table of a section is too long, each is cut to a quarter of what is allowed. */
+/** Where one table of a section is too long, each is cut. */
 const rowsShown = (counts: readonly number[], most: number): number =>
-  Math.max(...counts) > most ? most / 4 : most;
+  Math.max(...counts) > most ? ROWS_OF_A_CUT_TABLE : most;
 
 export function* printed(table: Table, limit = Infinity): Steps<PrintedTable> {
   const { title, note, nameHeading, columns, count } = table;

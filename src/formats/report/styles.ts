@@ -29,7 +29,7 @@ article { display: flex; flex-direction: column; min-height: ${PAGE_HEIGHTS[pape
 article:first-child { height: ${PAGE_HEIGHTS[paper]}px } .summary { flex: 1; overflow: hidden }
 @media screen { html { background: ${INKS.hairline} } body { width: ${SHEET_WIDTH}px } article { box-sizing: content-box; margin: ${ON_SCREEN.between}px; padding: ${ON_SCREEN.margin}px; background: #FFF } }
 .facts, .result, table, .paragraph, .row { margin-bottom: ${GAP}px } .paragraph { white-space: pre-wrap }
-header, .row, .running, .signature { display: flex; gap: ${GUTTER}px } header div, .row > *, .signature > * { flex: 1; min-width: 0 }
+header, .row, .running { display: flex; gap: ${GUTTER}px } header div, .row > * { flex: 1; min-width: 0 }
 .running { flex: none; height: ${RUNNING_HEIGHT}px; white-space: nowrap } .running p { overflow: hidden; text-overflow: ellipsis } .running > :first-child { flex: 1 } .running > :last-child { max-width: 50% }
 .foot { margin-top: auto; padding-top: 5px; border-top: 1px solid ${INKS.hairline} }
 header { align-items: center; padding-bottom: ${GAP}px; margin-bottom: ${2 * GAP - 2}px; border-bottom: 2px solid ${INKS.text} } header img { flex: none; max-width: ${LOGO.width}px; max-height: ${LOGO.height}px }

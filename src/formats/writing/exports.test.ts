@@ -69,7 +69,7 @@ it.each(['txt', 'csv', 'gsi', 'sdr'])('reads its own %s back', (kind) => {
 it('shows excluded points as excluded, and summarises 10,000', () => {
   const html = contentOf('html', refit(setIncluded(ring({ count: 10_000, sigma: 0.002 }), [4], false), NOW));
   expect(html).toMatch(/class="excluded"><td class="words">S5</);
-  expect(html).toContain('The first 15 of 9,999');
+  expect(html).toContain('The first 10 of 9,999');
   expect(html.match(/<tr/g).length).toBeLessThan(60);
 });
 

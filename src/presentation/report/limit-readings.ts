@@ -92,23 +92,25 @@ function ofRadius(where: Where, result: RingResult, sound: FittedRing | null, fo
   const common = ring.radialTolerance ?? object.design.radialTolerance;
   const radial = (there: Where, limit: number | null, figure: Measured): Reading[] =>
     reading(there, 'Radial deviation', written(limit, band), figure, format.signedSmall);
-  const from = sound && `from ${referenceOf(sound)}`;
-  const ownLimits = hasSection(object.kind, 'courses')
-    ? present(ring.courses?.map(({ tolerance }) => tolerance) ?? [])
+  const from = sound ? `from ${referenceOf(sound)}` : '';
+  const given = hasSection(object.kind, 'courses')
+    ? [...(ring.courses ?? [])].sort((a, b) => a.top - b.top)
     : [];
-  const wall = sound && ownLimits.length > 0 && wallOf([sound]);
+  const wall = sound && given.some(({ tolerance }) => tolerance) && wallOf([sound]);
   const courses = wall ? coursesOf(wall) : [];
-  const ofCourse = { ...where, noun: 'course' };
-  const unshot = ownLimits
-    .filter((limit) => courses.every(({ tolerance }) => tolerance !== limit))
-    .flatMap((limit) => radial(ofCourse, limit, null));
+  const ofCourse = (name: string): Where => ({ noun: 'course', place: [...where.place, `course ${name}`] });
+  const unshot = given.flatMap(({ tolerance }, k) =>
+    courses.some(({ name }) => name === String(k + 1))
+      ? []
+      : radial(ofCourse(String(k + 1)), tolerance, null),
+  );
   if (courses.length > 0)
     return courses
       .flatMap(({ name, inward, outward, tolerance, mark }) =>
-        radial(ofCourse, tolerance, {
+        radial(ofCourse(name), tolerance, {
           value: outward >= -inward ? outward : inward,
           mark,
-          at: `course ${name}, ${from}`,
+          at: from,
         }),
       )
       .concat(unshot);

@@ -6,7 +6,7 @@ import { csvRows } from '../../../test/results';
 import { projectFromText } from '../../../test/simulate';
 import { STEEL, stackText, sweptTankText } from '../../../test/trades';
 import { wholeOf } from '../../analysis/subject';
-import { changeDesign } from '../../project/edit-objects';
+import { changeDesign, editRings } from '../../project/edit-objects';
 
 function told(subject) {
   const { verdict, checks } = summaryFor(subject);
@@ -98,4 +98,12 @@ it.each([
     }),
     { seed: 1, numRuns: 25 },
   );
+});
+
+it('does not pass a course that was not shot', () => {
+  const courses = [45, 55, 60].map((top) => ({ top, tolerance: 0.05 }));
+  const project = editRings(projectFromText(sweptTankText(300), { kind: 'tank' }), null, () => ({ courses }));
+  expect(summaryFor(wholeOf(project)).checks).toMatchObject([
+    { result: 'Not all checked', note: expect.stringContaining('1 of 3 courses not checked') },
+  ]);
 });

@@ -45,7 +45,7 @@ function checkOf(readings: readonly Reading[]): LimitCheck {
     outcome,
     measured: worst?.measured?.text ?? '',
     result: outcome === 'unchecked' && worst ? 'Not all checked' : OUTCOMES[outcome].result,
-    note: present([capitalised(worst?.place.join(', ') ?? ''), ...counts]).join('. '),
+    note: present([capitalised((worst ?? ranked[0]).place.join(', ')), ...counts]).join('. '),
   };
 }
 

@@ -34,7 +34,7 @@ export interface ReportSection {
   readonly describe?: (part: Subject, format: Format) => Contents | null;
   /** The ids of the objects or rings that it is about, each of which then gets a chapter. */
   readonly partsOf?: (subject: Subject, most: number) => readonly number[];
-  /** The report cuts a longer table to a quarter of this. */
+  /** Of a longer table, the report gives only the first rows. */
   readonly mostRows?: number;
 }
 
@@ -106,7 +106,7 @@ const ROWS = {
     isUsual: isSetOutUsed,
     describe: setOutContents,
     partsOf: circlesToSetOut,
-    mostRows: 400,
+    mostRows: 720,
   },
   objects: {
     title: 'Each object in full',

@@ -56,7 +56,6 @@ export const REPORT_SCREEN = {
   print: 'Print or save as PDF',
   zoomIn: 'Zoom in',
   zoomOut: 'Show the whole page',
-  name: 'Project name',
   thisJob: 'This job',
   afterPageOne: 'After page one',
   sectionsNote: 'Page one always has the answer, your limits and every doubt.',

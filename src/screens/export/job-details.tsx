@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { JOB_LABELS, MAX_DETAIL_LENGTH, REPORT_SCREEN } from '../../presentation/words/export';
 import { changeSurvey } from '../../project/edit-points';
-import { MAX_NAME_LENGTH, UNNAMED_PROJECT, type Project } from '../../project/project';
+import type { Project } from '../../project/project';
 import { updateProject } from '../../state/project-actions';
 import { Group } from '../../ui/group';
 import { TextField } from '../../ui/text-field';
+import { NameField } from '../input/point-source';
 import { saveNow } from '../options/for-all';
 
 type Detail = keyof typeof JOB_LABELS;
@@ -18,16 +19,7 @@ const withDetail = (project: Project, key: Detail, text: string): Project =>
 
 export const JobDetails = ({ project }: { readonly project: Project }): ReactElement => (
   <Group title={REPORT_SCREEN.thisJob}>
-    <TextField
-      label={REPORT_SCREEN.name}
-      maxLength={MAX_NAME_LENGTH}
-      placeholder={UNNAMED_PROJECT}
-      value={project.name === UNNAMED_PROJECT ? '' : project.name}
-      onChange={(text) =>
-        updateProject((current) => ({ ...current, name: text.trim() ? text : UNNAMED_PROJECT }), 'soon')
-      }
-      onBlur={saveNow}
-    />
+    <NameField name={project.name} layout="stacked" />
     {(Object.keys(JOB_LABELS) as Detail[]).map((key) => (
       <TextField
         key={key}

@@ -32,11 +32,17 @@ import { ImportPreview } from './import-preview';
 
 const onBlur = (): void => void flushSaves();
 
-function NameField({ name }: { readonly name: string }): ReactElement {
+export function NameField({
+  name,
+  layout = 'bare',
+}: {
+  readonly name: string;
+  readonly layout?: 'bare' | 'stacked';
+}): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
   return (
     <TextField
-      layout="bare"
+      layout={layout}
       label={POINTS.name}
       placeholder={POINTS.name}
       maxLength={MAX_NAME_LENGTH}
