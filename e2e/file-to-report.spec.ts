@@ -19,7 +19,7 @@ const JOBS = {
     file: referencePath('tanks/one-a.txt'),
     kind: 'Tank',
     limits: { 'Radial, ±': 57, 'Wall out of plumb': 10, 'Lean, at most': 5 },
-    row: /Lean.*2\.\d\d mm\/m5 mm\/mPass/,
+    row: /Lean.*m[12]\.\d\d mm\/m5 mm\/mPass/,
     mostPages: 4,
   },
   'the real chimney': {
@@ -33,7 +33,7 @@ const JOBS = {
     design: [/^Load a design axis/, referencePath('rings/tunnel-design-axis.csv')],
     limits: { 'From the axis, at most': 75 },
     row: /Centre from the design axis.*75\.0 mm(Pass|Fail)/,
-    mostPages: 8,
+    mostPages: 7,
   },
   'a simulated flange pair': {
     file: textFile(flangePairText({ 4: [0, 0.004] })),

@@ -1,5 +1,4 @@
 import { fittedOnly, type FittedRing, type ObjectResult } from '../analysis/evaluation';
-import { marksOfPair } from '../analysis/flange-pair';
 import type { Subject } from '../analysis/subject';
 import { KINDS, type Figure } from '../project/kinds';
 import { present, type Fact, type Headline, type Statement } from './facts';
@@ -7,6 +6,7 @@ import { countOf, type Format } from './format';
 import { gravestFirst, gravityOfObject } from './gravity';
 import { isUnsettled, objectFacts } from './object/object-facts';
 import { objectVerdict } from './object/object-verdict';
+import { limitReadings } from './report/limit-readings';
 import { compared, radiusFact } from './ring/circle-facts';
 import { fitFailureStatement } from './ring/fit-failures';
 import { ringSections } from './ring/ring-sections';
@@ -119,22 +119,13 @@ function ownHeadline(subject: Subject, format: Format): Headline {
 
 /** What the design values make of the result, for the sheet that covers it while they are typed. */
 export function designOutcome(subject: Subject, format: Format): Statement[] {
-  const { object, objects, rings, isWhole } = subject;
+  const { object, rings, isWhole } = subject;
   const findings = object
     ? findingsOf(fittedOnly(rings), isWhole ? object : null, format)
     : siteFindings(subject, format);
-  const marks = [
-    ...fittedOnly(rings).flatMap(({ design }) => [design.radialMark, design.planeMark, design.axisMark]),
-    ...fittedOnly(rings).flatMap((result) => Object.values(result.marks)),
-    ...marksOfPair(subject.pair),
-    ...(isWhole ? objects : []).flatMap(({ lean, placement, plumbMark }) => [
-      lean?.mark,
-      plumbMark,
-      placement?.mark,
-    ]),
-  ];
+  const outcomes = new Set(limitReadings(subject, format).map(({ outcome }) => outcome));
   const isAllChecked = rings.every(({ ok }) => ok) && scheduleStatements(subject, format).length === 0;
-  return findings.length === 0 && isAllChecked && marks.includes('within')
+  return findings.length === 0 && isAllChecked && outcomes.size === 1 && outcomes.has('within')
     ? [{ tone: 'good', title: 'Within your tolerance', detail: '' }]
     : findings;
 }

@@ -90,7 +90,7 @@ function halfWide(table: PrintedTable | undefined): Box | undefined {
 }
 
 /** A narrow table goes on in a second column. */
-function folded(table: PrintedTable): Run {
+function folded(table: PrintedTable, section: string): Run {
   const { title, note, rows } = table;
   const middle = Math.ceil(rows.length / 2);
   const [left, right] = [rows.slice(0, middle), rows.slice(middle)].map((half) =>
@@ -98,7 +98,7 @@ function folded(table: PrintedTable): Run {
   );
   return left && right && rows.length >= FOLD_FROM_ROWS && rows.every(({ remark }) => !remark)
     ? whole(stacked([headingBox(title), textBox(note, 'note'), sideBySide([left, right])]))
-    : tableRun(table, Math.min(PAGE_WIDTH, Math.max(HALF, roomyWidth(table))));
+    : tableRun(table, Math.min(PAGE_WIDTH, Math.max(HALF, roomyWidth(table))), title || section);
 }
 
 function blockRuns(block: Block): Run[] {
@@ -122,7 +122,10 @@ function blockRuns(block: Block): Run[] {
     ...rows.splice(0, facts.length === 1 && !odd && !narrow ? 2 : 1),
   ];
   const boxes = opening.length > 0 ? [stacked(opening), ...rows] : [];
-  return headed(sectionHeading(title), [...boxes.map(whole), ...tables.slice(narrow ? 1 : 0).map(folded)]);
+  return headed(sectionHeading(title), [
+    ...boxes.map(whole),
+    ...tables.slice(narrow ? 1 : 0).map((table) => folded(table, title)),
+  ]);
 }
 
 /** The subject's own chapter has its title and answer on the first page. */

@@ -163,3 +163,8 @@ describeWithReferenceData('a real tank', () => {
     ).toBeLessThanOrEqual(4);
   });
 });
+
+it('names a long table on each of its pages', () => {
+  const titles = reportOf(REPORT_JOBS['A long tunnel']()).match(/[^>]*, continued/g);
+  expect(new Set(titles)).toEqual(new Set(['Rings, continued', 'Diameters, most oval first, continued']));
+});

@@ -20,6 +20,7 @@ import { paginate, stacked, whole, type Run } from './pages';
 import { PAGE_HEIGHTS, reportStyles, RUNNING_HEIGHT, SHEET_WIDTH } from './styles';
 import { tableRun } from './table';
 
+const FEW_LINES = 3;
 const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
 const paragraphs = ({ title, facts }: FactSection): Run[] =>
@@ -45,7 +46,7 @@ function* inFull(summary: Summary, company: string, { cut, texts, statements }: 
       statements.map((each) => whole(statementBox(each, PAGE_WIDTH))),
     ),
     ...(cut.has('limits')
-      ? headed(sectionHeading(REPORT.limits), [tableRun({ ...limits, title: '' }, PAGE_WIDTH)])
+      ? headed(sectionHeading(REPORT.limits), [tableRun({ ...limits, title: '' }, PAGE_WIDTH, REPORT.limits)])
       : []),
     ...paragraphs({
       title: REPORT.details,
@@ -97,14 +98,18 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
     leftOut,
   } = yield* outlineOf(subject, format, { chapters: MOST_IN_FULL, sections: chosenSections(subject) });
 
+  const names = paragraphs(leftOut);
+  // At the end, a line or two could be alone on a page.
+  const few = names.flatMap(({ items }) => items).length <= FEW_LINES ? names.splice(0) : [];
   const flows = [
     {
       title: '',
       runs: [
         ...(yield* inFull(summary, settings.company, first)),
         methodRun(methodFacts(subject, format), methodBasis(subject)),
+        ...few,
         ...chapterRuns(notYetTold(own, summary, first), true),
-        ...paragraphs(leftOut),
+        ...names,
       ],
     },
   ];

@@ -59,7 +59,8 @@ export const roomyWidth = (table: PrintedTable): number =>
 export const fitsIn = (table: PrintedTable, width: number): boolean =>
   fitColumns(columnsOf(table), width).scale === 1;
 
-export function tableRun(table: PrintedTable, width: number): Run {
+/** `name` heads it on later pages. */
+export function tableRun(table: PrintedTable, width: number, name = table.title): Run {
   const columns = columnsOf(table);
   const { widths, scale } = fitColumns(columns, width);
 
@@ -85,7 +86,7 @@ export function tableRun(table: PrintedTable, width: number): Run {
     .map((each) => `<col style="width: ${(each + 2 * CELL_PADDING.across).toFixed(1)}px">`)
     .join('');
   const note = textBox(table.note, 'note', width);
-  const [title, continued] = [table.title, REPORT.continued(table.title)].map((each) =>
+  const [title, continued] = [table.title, name && REPORT.continued(name)].map((each) =>
     headingBox(each, width),
   );
   return {

@@ -2,11 +2,12 @@ import * as fc from 'fast-check';
 import { LEVEL_RING, RING_WITH_BAD_C } from '../../../test/jobs';
 import { pileGroup } from '../../../test/piles';
 import { REPORT_JOBS, summaryFor } from '../../../test/report-jobs';
-import { csvRows } from '../../../test/results';
+import { csvRows, formatOf } from '../../../test/results';
 import { projectFromText } from '../../../test/simulate';
 import { STEEL, stackText, sweptTankText } from '../../../test/trades';
 import { wholeOf } from '../../analysis/subject';
 import { changeDesign, editRings } from '../../project/edit-objects';
+import { designOutcome } from '../headline';
 
 function told(subject) {
   const { verdict, checks } = summaryFor(subject);
@@ -106,4 +107,12 @@ it('does not pass a course that was not shot', () => {
   expect(summaryFor(wholeOf(project)).checks).toMatchObject([
     { result: 'Not all checked', note: expect.stringContaining('1 of 3 courses not checked') },
   ]);
+});
+
+it.each([
+  [null, ['Within your tolerance']],
+  [0.05, []],
+])('with an axis limit of %p and no axis, the Design sheet says %j', (axisTolerance, titles) => {
+  const project = projectFromText(LEVEL_RING, { design: { radialTolerance: 0.01, axisTolerance } });
+  expect(designOutcome(wholeOf(project), formatOf(project)).map(({ title }) => title)).toEqual(titles);
 });
