@@ -10,6 +10,7 @@ export const CELL_PADDING = { across: 4, down: 1 };
 const RULE = 1;
 /** Names and remarks wrap when they are wider than this and room is short. */
 const WORDS_WIDTH = 110;
+const WIDEST_GAP = 56;
 
 interface Column {
   readonly heading: string;
@@ -51,10 +52,15 @@ function fitColumns(columns: readonly Column[], width: number): { widths: number
   return { widths: least.map((each, at) => each + granted * (wanted[at] - each)), scale: 1 };
 }
 
+/** Any wider, and the eye would lose the row between two figures. */
+export const roomyWidth = (table: PrintedTable): number =>
+  total(columnsOf(table).map(({ heading, cells }) => widest([heading, ...cells], TYPES.strong) + WIDEST_GAP));
+
 export const fitsIn = (table: PrintedTable, width: number): boolean =>
   fitColumns(columnsOf(table), width).scale === 1;
 
-export function tableRun(table: PrintedTable, width: number): Run {
+/** `name` heads it on later pages. */
+export function tableRun(table: PrintedTable, width: number, name = table.title): Run {
   const columns = columnsOf(table);
   const { widths, scale } = fitColumns(columns, width);
 
@@ -80,7 +86,7 @@ export function tableRun(table: PrintedTable, width: number): Run {
     .map((each) => `<col style="width: ${(each + 2 * CELL_PADDING.across).toFixed(1)}px">`)
     .join('');
   const note = textBox(table.note, 'note', width);
-  const [title, continued] = [table.title, REPORT.continued(table.title)].map((each) =>
+  const [title, continued] = [table.title, name && REPORT.continued(name)].map((each) =>
     headingBox(each, width),
   );
   return {
