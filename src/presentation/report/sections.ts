@@ -34,12 +34,14 @@ export interface ReportSection {
   readonly describe?: (part: Subject, format: Format) => Contents | null;
   /** The ids of the objects or rings that it is about, each of which then gets a chapter. */
   readonly partsOf?: (subject: Subject, most: number) => readonly number[];
-  /** The report cuts a longer table to a quarter of this. */
+  /** Of a longer table, the report gives only the first rows. */
   readonly mostRows?: number;
 }
 
 /** With more rings or objects than this, a report tells only the gravest in full. */
-export const MOST_IN_FULL = 12;
+export const MOST_IN_FULL = 120;
+
+const OF_MANY = `Of more than ${MOST_IN_FULL}, only those that need a look`;
 
 const always = (): boolean => true;
 const never = (): boolean => false;
@@ -88,7 +90,12 @@ const ROWS = {
     describe: memberContents,
   },
   lining: trade('lining', 'Diameters and ovality'),
-  residuals: { title: 'Residuals', isUsual: always, describe: residualContents, mostRows: 60 },
+  residuals: {
+    title: 'Residuals',
+    isUsual: ({ object }) => object !== null,
+    describe: residualContents,
+    mostRows: 60,
+  },
   longTables: {
     title: 'Long tables in full',
     detail: 'Every shot, and not only the worst',
@@ -99,17 +106,17 @@ const ROWS = {
     isUsual: isSetOutUsed,
     describe: setOutContents,
     partsOf: circlesToSetOut,
-    mostRows: 400,
+    mostRows: 720,
   },
   objects: {
     title: 'Each object in full',
-    detail: 'Of many, only the worst',
+    detail: OF_MANY,
     isUsual: ofKindWith(...TRADE_SECTIONS),
     partsOf: objectsInFull,
   },
   rings: {
     title: 'Each ring in full',
-    detail: 'Of many, only the worst',
+    detail: OF_MANY,
     isUsual: ofKindWith('holes'),
     partsOf: ringsInFull,
   },

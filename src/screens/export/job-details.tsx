@@ -5,6 +5,7 @@ import type { Project } from '../../project/project';
 import { updateProject } from '../../state/project-actions';
 import { Group } from '../../ui/group';
 import { TextField } from '../../ui/text-field';
+import { NameField } from '../input/point-source';
 import { saveNow } from '../options/for-all';
 
 type Detail = keyof typeof JOB_LABELS;
@@ -18,6 +19,7 @@ const withDetail = (project: Project, key: Detail, text: string): Project =>
 
 export const JobDetails = ({ project }: { readonly project: Project }): ReactElement => (
   <Group title={REPORT_SCREEN.thisJob}>
+    <NameField name={project.name} layout="stacked" />
     {(Object.keys(JOB_LABELS) as Detail[]).map((key) => (
       <TextField
         key={key}
