@@ -8,7 +8,7 @@ import type { Project } from '../project/project';
 import { conversionFactor } from '../project/units';
 import { centreLineOf } from './centre-line';
 import { fittedOnly, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
-import { fitObject, type FittedShots } from './fit-object';
+import { areSame, fitObject, type FittedShots } from './fit-object';
 import { marksOfPair, pairAmong } from './flange-pair';
 import { leanOfStack, leanOfWall } from './lean';
 import { ringResult } from './ring-result';
@@ -60,9 +60,14 @@ function lowestAmong(rings: readonly FittedShots[]): number | undefined {
   return soundAmong(circles, true)[0]?.place;
 }
 
+const lastResults = new WeakMap<SurveyObject, { outcomes: readonly unknown[]; result: ObjectResult }>();
+
 /** All that the object's own shots give. Its place in a schedule depends on the other objects too. */
 export function* objectResult(project: Project, object: SurveyObject): Steps<ObjectResult> {
   const fits = yield* fitObject(project, object);
+  const outcomes = [fits.shell, ...fits.rings].map((shots) => shots?.outcome);
+  const last = lastResults.get(object);
+  if (last && areSame(last.outcomes, outcomes)) return last.result;
   const kind = KINDS[object.kind];
   const metre = conversionFactor('m', project.unit);
   const lowest = lowestAmong(fits.rings);
@@ -92,7 +97,7 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
   const hasPlumbLimit = hasSection(object.kind, 'plumbness') && object.design.plumbTolerance !== null;
   const plumbMark = hasPlumbLimit ? ((wall && plumbness(wall)?.mark) ?? 'unchecked') : undefined;
   const pair = pairAmong(counted);
-  return {
+  const result: ObjectResult = {
     object,
     rings,
     shell,
@@ -108,9 +113,7 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
     ),
     lean,
     wall,
-    get plumbness() {
-      return wall && plumbness(wall);
-    },
+    plumbness: null,
     plumbMark,
     centreLine: lean?.between && hasSection(object.kind, 'centreLine') ? centreLineOf(sound) : null,
     pair,
@@ -119,4 +122,8 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
     isOutside: outside.length > 0 || [lean?.mark, plumbMark, ...marksOfPair(pair)].includes('outside'),
     betterShape: fits.betterShape,
   };
+  // Only where there is a wall, since an object with a getter is slow to make and to copy.
+  if (wall) Object.defineProperty(result, 'plumbness', { get: () => plumbness(wall) });
+  lastResults.set(object, { outcomes, result });
+  return result;
 }

@@ -459,6 +459,19 @@ const GROUPS: Day[] = [
       ),
     ),
   ]),
+  layout('A row of pipe ends in one wall', (random) =>
+    sideBySide(
+      times(5, (k) =>
+        ring(random, {
+          count: 7 + (k % 3),
+          radius: 0.2 + 0.2 * random(),
+          sigma: 0.001,
+          normal: NORTH,
+          center: at(2 * k, 0, 0),
+        }),
+      ),
+    ),
+  ),
   ...namedOrNot('Three pipe ends that face different ways', (random) =>
     sideBySide(
       [NORTH, normalize({ x: 1, y: 0, z: 1 }), UP].map((normal, k) =>

@@ -1,4 +1,4 @@
-import { allIndexes } from '../../math/cloud';
+import { allIndexes, indexesWhere } from '../../math/cloud';
 import { medianOf } from '../../math/order';
 import { BATCH, type Steps } from '../../math/steps';
 import { distance, UP } from '../../math/vector';
@@ -27,6 +27,7 @@ import { groupedBy, sortedBy } from './points/lists';
 import { pointTree } from './points/point-tree';
 import { pointAt, type Site } from './points/site';
 import { stackAlong } from './search/gaps';
+import { takenBy } from './search/pool';
 import { searchAmong } from './search/search';
 
 type Groups = ReadonlyMap<string, number[]>;
@@ -142,7 +143,7 @@ export function* objectsNamed(site: Site, naming: Naming): Steps<Rings[] | null>
   if (!isObeyed && (rings.length < 2 || sizeOf(rings) < LIMITS.explained.named * site.count)) return null;
 
   const used = new Set(rings.map(({ name }) => name));
-  const rest = allIndexes(site.count).filter((i) => {
+  const rest = indexesWhere(takenBy(site, rings), 0).filter((i) => {
     const name = naming.names[site.rows[i]];
     return name === null || !(isObeyed || used.has(name));
   });

@@ -107,6 +107,14 @@ describeWithReferenceData('real files', () => {
     expect(times(4, (seed) => faultOf(shoot(seed + 3)))).toEqual([null, null, null, null]),
   );
 
+  it.each([5, 14, 5032, 5058])(
+    'takes no stair for a pile or a section, and loses no weak section: mix %d',
+    (seed) =>
+      expect(
+        faultOf(ALTERED_REAL_DAYS.find(({ name }) => name.startsWith('The chimney')).shoot(seed)),
+      ).toBeNull(),
+  );
+
   it('splits no single real ring', () => {
     for (const points of [realChimney(), realTunnel(), realPrismTunnel()]) {
       for (const each of new Set(points.map(({ ring }) => ring))) {

@@ -7,7 +7,7 @@ import { LIMITS } from '../limits';
 import { sampleOf } from '../points/lists';
 import { treeOf } from '../points/point-tree';
 import { pointAt, type Site } from '../points/site';
-import { setTaken } from '../search/pool';
+import { takenBy } from '../search/pool';
 import { offWall } from './near-shots';
 import { isPileSized, radiusOf } from './piles';
 
@@ -94,9 +94,7 @@ export function* withoutAccidents(site: Site, objects: readonly Rings[]): Steps<
     );
   }
 
-  const taken = new Uint8Array(site.count);
-  for (const { members } of objects.flat()) setTaken({ taken }, members, true);
-  const strays = indexesWhere(taken, 0);
+  const strays = indexesWhere(takenBy(site, objects.flat()), 0);
   yield;
   const accidents = new Set(
     yield* mapInSteps(suspects, (rings) => (liesInOthers(rings) || leavesItsWall(rings)) && rings, 4),

@@ -100,8 +100,9 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
   // A pile's other level may be farther off than the piles round it, but not in plan.
   const small = all.filter((i) => isSmall[i]);
   const overhead = yield* linksFrom(site, traces, small, { neighbours: 1, view: 'plan' });
-  const levels = new Set(overhead.flatMap(({ from, to }) => [from, to]));
-  const rings = all.filter((i) => !isSmall[i] || levels.has(i));
+  // Among piles alone, one that has no other level need look no farther.
+  const rings =
+    small.length < all.length ? all : [...new Set(overhead.flatMap(({ from, to }) => [from, to]))];
   const near = yield* linksFrom(site, traces, rings, { others: all, neighbours: NEIGHBOURS, view: 'space' });
   yield* mapInSteps([...near, ...overhead], take, TRACES_A_STEP);
   // Across a long gap, or among piles, the next ring is not one of the nearest.

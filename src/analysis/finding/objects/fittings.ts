@@ -9,17 +9,23 @@ import { isPileSized } from './piles';
 export const isShell = (site: Site, trace: Trace): boolean =>
   trace.isProven && trace.outline.view === 'plan' && !isThin(trace.outline) && !isPileSized(site, trace);
 
+const shareHeights = (a: Outline, b: Outline): boolean =>
+  a.center.z + a.from < b.center.z + b.to && b.center.z + b.from < a.center.z + a.to;
+
 function isFittingOf(site: Site, shell: Trace, { outline, members, name }: Trace): boolean {
   const wall = shell.outline;
-  const { center, radius } = outline;
-  if (name !== null || 2 * members.length >= shell.members.length) return false;
+  const { center, radius, view } = outline;
+  if (name !== null || members.length >= shell.members.length) return false;
   const apart = Math.hypot(center.x - wall.center.x, center.y - wall.center.y);
-  if (apart > radius + wall.radius * (1 + (outline.view === 'plan' ? LIMITS.sameRing : LIMITS.nearWall)))
-    return false;
+  const isClear = apart > radius + wall.radius * (1 + (view === 'plan' ? LIMITS.sameRing : LIMITS.nearWall));
+  if (isClear) return false;
+  // No wall passes through another.
+  const crosses = view === 'plan' && apart > Math.abs(radius - wall.radius) && shareHeights(wall, outline);
+  if (crosses && 2 * outline.spots < wall.spots) return true;
   const near = members.filter(
     (i) => offWall(wall, pointAt(site, i)).distance <= LIMITS.nearWall * wall.radius,
   );
-  return 2 * near.length > members.length;
+  return 2 * near.length > members.length && 2 * members.length < shell.members.length;
 }
 
 /** A stair, a girder or a manway makes a circle too, but belongs with the shell that it is on. */

@@ -107,7 +107,7 @@ export function pilesAmong(site: Site, objects: readonly Rings[]): Set<Rings> | 
   const isSize = (rings: Rings, play: number): boolean => Math.abs(radiusOf(rings) - radius) < play * radius;
   const isCluttered = strays > Math.max(objects.length, LIMITS.provingSpots);
 
-  const feet = small.map(footOf);
+  const feet = small.filter((rings) => !isCluttered || isSize(rings, LIMITS.sameSize)).map(footOf);
   const isPile = (rings: Rings, i: number): boolean => {
     if (rings[0].name !== null) return true;
     const foot = footOf(rings);
@@ -115,7 +115,10 @@ export function pilesAmong(site: Site, objects: readonly Rings[]): Set<Rings> | 
     const hasFamily = isNoAccident(families[i], strays, Math.min(small.length, 2 * count));
     const isChecked = foot.spots > 3 || rings.length > 1;
     if (!isChecked && !isLevel(rings) && !hasFamily) return false;
-    if (isCluttered) return isSize(rings, LIMITS.sameSize) || (isChecked && hasFamily);
+    if (isCluttered)
+      return isChecked
+        ? hasFamily || isSize(rings, LIMITS.sameSize)
+        : isSize(rings, LIMITS.sameSize) && standsNear(foot, feet);
     const isLikely = isTight(foot) || isShotAllRound(foot) || count > 1;
     return hasFamily || isSize(rings, LIMITS.alike) || (isLikely && standsNear(foot, feet));
   };

@@ -1,13 +1,13 @@
 import type { Steps } from '../../../math/steps';
-import { distance, normalize, subtract } from '../../../math/vector';
+import { distance, normalize, subtract, UP } from '../../../math/vector';
 import { densestHoop, hoopAcross, hoopFrom } from '../circles/guesses';
-
-import type { Trace } from '../circles/trace';
+import { separationOf } from '../circles/separation';
+import { traceSettled, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { pointAt } from '../points/site';
 import { principalAxes } from './gaps';
 import { growBest } from './grow';
-import type { Pool } from './pool';
+import { settleIn, type Pool } from './pool';
 
 /** Looks for the rings of an object through or near one free point. */
 export type Finder = (pool: Pool, seed: number) => Steps<Trace[]>;
@@ -45,4 +45,15 @@ export const byDraws = (thinned: Pool | null): Finder =>
     const near = (thinned ?? pool).nearest(pointAt(site, seed), NEAREST.forDraws, 'space');
     if (near.length < LIMITS.provingSpots) return [];
     return yield* growBest(pool, [hoopFrom(site, near, 'plan'), hoopFrom(site, near, 'space')], near);
+  };
+
+/** A level ring needs less evidence where it stands over or under a known one. */
+export const sectionOf = (sections: readonly Trace[]): Finder =>
+  function* (pool, seed) {
+    const { site } = pool;
+    const rough = hoopAcross(site, seed, pool.nearest(pointAt(site, seed), NEAREST.forSections, 'space'), UP);
+    const ring = rough && settleIn(pool, rough);
+    if (!ring || ring.evidence < LIMITS.proof) return [];
+    const trace = traceSettled(site, ring, false);
+    return sections.some((section) => separationOf(site, section, trace) >= LIMITS.gapProof) ? [trace] : [];
   };

@@ -2,6 +2,7 @@ import type { Hoop } from '../../../math/hoop';
 import { settle, type Settled } from '../circles/contrast';
 import { nearTo, outlineOf, type Outline } from '../circles/outline';
 import { sameRingReach } from '../circles/separation';
+import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { pointTree, type PointTree } from '../points/point-tree';
 import type { Site } from '../points/site';
@@ -24,6 +25,12 @@ export function poolOf(site: Site, some: readonly number[], taken: Pool['taken']
 
 export function setTaken({ taken }: Pick<Pool, 'taken'>, members: readonly number[], isTaken: boolean): void {
   for (let k = 0; k < members.length; k++) taken[members[k]] = isTaken ? 1 : 0;
+}
+
+export function takenBy({ count }: Site, traces: readonly Trace[]): Pool['taken'] {
+  const taken = new Uint8Array(count);
+  for (const { members } of traces) setTaken({ taken }, members, true);
+  return taken;
 }
 
 export const surroundingsOf = (pool: Pool, { center, radius, view }: Hoop): number[] =>

@@ -1,17 +1,18 @@
 import type { Steps } from '../../../math/steps';
 import { UP } from '../../../math/vector';
 import { nearTo } from '../circles/outline';
-import { isBunched, sizeOf, spotsOf, type Trace } from '../circles/trace';
+import { isBunched, isThin, sizeOf, spotsOf, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { withoutBorrowers } from '../objects/accidents';
 import { isShell } from '../objects/fittings';
 import { isPileSized, pileRadiusOf } from '../objects/piles';
+
 import { sampleOf } from '../points/lists';
 import type { Site } from '../points/site';
 import { clusterAt, faceAt, spoiltPile } from './clusters';
-import { acrossAxes, byDraws, byNeighbours, type Finder } from './finders';
+import { acrossAxes, byDraws, byNeighbours, sectionOf, type Finder } from './finders';
 import { bestStack, principalAxes, redundancyOf } from './gaps';
-import { poolOf, setTaken, surroundingsOf, type Pool } from './pool';
+import { poolOf, setTaken, surroundingsOf, takenBy, type Pool } from './pool';
 
 /** What has been found so far, and what is left. */
 interface Hunt {
@@ -29,10 +30,11 @@ const PATIENCE = { short: 6, usual: 12, long: 48, clusters: 300 };
 /** Dense shots show no curve among their nearest, so each wider look keeps one in so many, down to a few. */
 const THINNING = { factor: 6, downTo: 48 };
 
+/** In radii: how far out a tower's next section may lie. */
+const SECTION_REACH = 1.7;
+
 function huntAmong(site: Site, indexes: readonly number[], found: Trace[]): Hunt {
-  const taken = new Uint8Array(site.count);
-  for (const { members } of found) setTaken({ taken }, members, true);
-  const pool = poolOf(site, indexes, taken);
+  const pool = poolOf(site, indexes, takenBy(site, found));
   return { pool, free: pool.indexes.length, turn: 0, found };
 }
 
@@ -53,8 +55,8 @@ function take(hunt: Hunt, trace: Trace): void {
   hunt.found.push(trace);
 }
 
-function* sweep(hunt: Hunt, find: Finder, patience: number): Steps<void> {
-  const { site, taken, indexes: seeds } = hunt.pool;
+function* sweep(hunt: Hunt, find: Finder, patience: number, seeds = hunt.pool.indexes): Steps<void> {
+  const { site, taken } = hunt.pool;
   const seedsAStep = find === clusterAt ? 20 : 2;
   for (
     let seen = 0, tried = 0, misses = 0;
@@ -82,6 +84,18 @@ function* sweepForRings(hunt: Hunt, patience: number): Steps<void> {
     const kept = indexes.length * Math.max(share / THINNING.factor, THINNING.downTo / hunt.free);
     yield* sweep(hunt, byDraws(poolOf(site, indexes.slice(0, kept), taken)), brief);
   }
+}
+
+/** What is left in or round a tower may be another of its sections. */
+function* sweepForSections(hunt: Hunt): Steps<void> {
+  const { pool, found } = hunt;
+  const isSection = (trace: Trace): boolean =>
+    trace.isProven && trace.plan !== null && isThin(trace.plan) && !isPileSized(pool.site, trace);
+  const sections = sampleOf(found.filter(isSection), PATIENCE.long);
+  const beside = sections.flatMap(({ outline }) =>
+    pool.within(outline.center, SECTION_REACH * outline.radius, 'plan'),
+  );
+  yield* sweep(hunt, sectionOf(sections), PATIENCE.long, [...new Set(beside)]);
 }
 
 /** Tries points in turn for an object through them, small objects first: a ring of piles is a circle too. */
@@ -116,6 +130,7 @@ function* peel(
   if (hunt.free > Math.max(site.count / 2, PATIENCE.long))
     yield* sweep(hunt, byDraws(null), 2 * PATIENCE.long);
 
+  yield* sweepForSections(hunt);
   yield* sweep(hunt, faceAt, PATIENCE.usual);
   yield* sweep(hunt, clusterAt, PATIENCE.clusters);
   const radius = pileRadius();

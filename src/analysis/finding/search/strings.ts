@@ -4,6 +4,7 @@ import { along, DEGREE, dot, subtract, type Vec } from '../../../math/vector';
 import type { Settled } from '../circles/contrast';
 import { hoopAcross } from '../circles/guesses';
 
+import { PARALLEL } from '../circles/neighbours';
 import { depthOf, nearTo, outlineOf, type Outline } from '../circles/outline';
 import { canStandAlone } from '../circles/proof';
 import { separationOf } from '../circles/separation';
@@ -13,7 +14,7 @@ import { pointAt } from '../points/site';
 import { setTaken, settleIn, surroundingsOf, type Pool } from './pool';
 
 /** The evidence that the next ring of a string needs, and what chance would give it on an evenly shot wall. */
-const NEXT = { least: 3, byChance: 6 };
+const NEXT = { least: 3, turned: 17, byChance: 6 };
 const AS_EXPECTED = Math.cos(3 * DEGREE);
 /** A ring with this share of the last one's shots is taken without trying for a better. */
 const AS_MANY = 0.8;
@@ -68,6 +69,8 @@ function nextRing(pool: Pool, last: Trace, before: Trace | null): { trace: Trace
     const ring = ringAt(pool, last, runTo(hoop, pointAt(site, seed))) ?? ringAfter(pool, hoop, seed);
     if (!ring || ring.evidence <= (best?.evidence ?? NEXT.least)) continue;
 
+    // Halves of two rings can make a slanting one.
+    if (Math.abs(dot(ring.outline.normal, normal)) < PARALLEL && ring.evidence < NEXT.turned) continue;
     const trace = traceSettled(site, ring, true);
     if (separationOf(site, last, trace) < LIMITS.gapProof) continue;
     best = { trace, evidence: ring.evidence };
