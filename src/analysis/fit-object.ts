@@ -1,7 +1,6 @@
 import type { Fit, FitContext, FitOptions, FitOutcome, PlaneKind, Section, Shape } from '../fitting/fit';
 import { fitShots } from '../fitting/fit-shots';
 import { fitStack } from '../fitting/fit-stack';
-import { suggestShape } from '../fitting/suggest-shape';
 import { memoize } from '../math/memoize';
 import type { Steps } from '../math/steps';
 import { normalize, subtract, type Vec } from '../math/vector';
@@ -11,6 +10,7 @@ import type { SurveyObject } from '../project/objects';
 import type { Project, SurveyPoint } from '../project/project';
 import { conversionFactor } from '../project/units';
 import { decimalStepOf } from './decimal-step';
+import { suggestShape } from './suggest-shape';
 
 export interface FittedShots {
   readonly points: readonly SurveyPoint[];

@@ -1,7 +1,7 @@
 import { covarianceOf } from '../math/covariance';
 import { jacobiEigen } from '../math/jacobi';
 import { levenbergMarquardtInSteps } from '../math/levenberg-marquardt';
-import { invert, subMatrix, type NormalEquations } from '../math/linear-solve';
+import { invert, onlyFor, subMatrix, type NormalEquations } from '../math/linear-solve';
 import type { Steps } from '../math/steps';
 import { dot, length } from '../math/vector';
 import { orient } from './basis';
@@ -72,10 +72,7 @@ export function* adjust(task: Task, start: Figure | null, asked?: Asked): Steps<
     model.move(figure, fullStep(free, step), centroid);
   const solution = yield* levenbergMarquardtInSteps(
     move(asked?.heldRadius ? { ...start, radius: asked.heldRadius } : start, []),
-    (figure) => {
-      const { matrix, gradient, cost } = sumsAt(figure);
-      return { matrix: subMatrix(matrix, free), gradient: free.map((i) => gradient[i]), cost };
-    },
+    (figure) => onlyFor(free, sumsAt(figure)),
     move,
     // At grid coordinates, no step can be finer than their own rounding.
     Math.sqrt(variance) + (asked ? 1e-3 * length(centroid) : 0),

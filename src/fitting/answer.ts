@@ -2,14 +2,12 @@ import { tQuantile } from '../math/student';
 import { cellOf, rowOf } from '../math/triangle';
 import type { Allowance } from './fit';
 import { LIMITS } from './limits';
-import { figureOf, fullStep, type Departure, type Figure, type Fitted } from './model';
+import { figureOf, fullStep, type Figure, type Fitted } from './model';
 import { mayProveForm, unnoticed, weighingOf, type Weighing } from './weigh';
 
 export interface Answer {
   readonly fit: Fitted;
   readonly figure: Figure;
-  /** What the shots put beyond doubt, and as much of it as has moved the figure. */
-  readonly shows: readonly Departure[];
   readonly allowedFor: readonly Allowance[];
   /** Another way of seeing the same shots, which they do not rule out. */
   readonly rival?: Answer & { readonly chance: number };
@@ -33,18 +31,20 @@ export function formOf(fit: Fitted): Weighing | null {
   return isInPlane && isEvenAllRound(fit) ? null : weighingOf(fit);
 }
 
+/** The explanation with just what the shots put beyond doubt. */
+export const surestOf = (fit: Fitted) => (mayProveForm(fit) ? formOf(fit)?.surest : undefined);
+
 /** The plain fit, unless the method is `auto` and what is beyond doubt moves it by more than luck could. */
 export function answerOf(fit: Fitted): Answer {
   const { model, unknowns } = fit;
-  const weighing = mayProveForm(fit) ? formOf(fit) : null;
-  const shows = weighing?.surest.has ?? [];
-  const plain = { fit, figure: fit, shows, allowedFor: [] };
-  if (!weighing || shows.length === 0 || fit.setting.method !== 'auto') return plain;
-  const { noise, solved } = weighing.surest;
+  const plain = { fit, figure: fit, allowedFor: [] };
+  const surest = fit.setting.method === 'auto' && surestOf(fit);
+  if (!surest || surest.has.length === 0) return plain;
+  const { has, noise, solved } = surest;
   const shift = rowOf(solved, unknowns.length);
   const allowed = tQuantile(LIMITS.luck, fit.spotCount - unknowns.length) * noise;
   if (unknowns.every((_, i) => Math.abs(shift[i]) <= allowed * Math.sqrt(-cellOf(solved, i)))) return plain;
   const { center, normal, radius, taper } = model.move(fit, fullStep(unknowns, shift), fit.centroid);
   const figure = figureOf(center, normal, radius, taper, fit.upright);
-  return { fit, figure, shows, allowedFor: ALLOWANCES.filter((name) => shows.includes(name)) };
+  return { fit, figure, allowedFor: ALLOWANCES.filter((name) => has.includes(name)) };
 }

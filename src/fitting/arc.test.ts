@@ -14,7 +14,7 @@ it('is a full turn less the widest gap between the sorted angles', () => {
       const [cos, sin] = [Math.cos, Math.sin].map((part) =>
         Float64Array.from(degrees, (angle) => part(angle * DEGREE)),
       );
-      expect(arcCovered({ cos, sin }, [...degrees.keys()])).toBeCloseTo(360 - widest, 9);
+      expect(arcCovered({ cos, sin }, [...degrees.keys()]).arcDeg).toBeCloseTo(360 - widest, 9);
     }),
     { seed: 1, numRuns: 500 },
   );

@@ -13,8 +13,8 @@ function angleAt(place: number): number {
   return place <= 2 ? half : 360 - half;
 }
 
-/** A full turn less the widest gap between the chosen points. Sorting into bins keeps it linear. */
-export function arcCovered({ cos, sin }: Pick<Placement, 'cos' | 'sin'>, indexes: readonly number[]): number {
+/** A full turn less the widest gap between the chosen points, and where it starts. Bins keep the sorting linear. */
+export function arcCovered({ cos, sin }: Pick<Placement, 'cos' | 'sin'>, indexes: readonly number[]) {
   // Narrower than the mean gap, so that the widest lies between bins.
   const bins = Math.min(MOST_BINS, 2 * indexes.length);
   const { first, last } = binEdges(MOST_BINS + 1);
@@ -32,11 +32,12 @@ export function arcCovered({ cos, sin }: Pick<Placement, 'cos' | 'sin'>, indexes
     if (place > highest) highest = place;
   }
   let previous = angleAt(highest) - 360;
-  let widestGap = 0;
+  let arc = { arcDeg: 360, fromDeg: 0 };
   for (let bin = 0; bin <= bins; bin++) {
     if (first[bin] === Infinity) continue;
-    widestGap = Math.max(widestGap, angleAt(first[bin]) - previous);
+    const fromDeg = angleAt(first[bin]);
+    if (360 + previous - fromDeg < arc.arcDeg) arc = { arcDeg: 360 + previous - fromDeg, fromDeg };
     previous = angleAt(last[bin]);
   }
-  return 360 - widestGap;
+  return arc;
 }

@@ -77,7 +77,7 @@ export function* describeFit(solution: Solution, answer = answerTo(solution)): S
   const lean = isOneShape ? wallLeanOf(solution.sound) : null;
   if (cloud.count > BATCH) yield;
   const placement = residualsFrom(answer, cloud);
-  const arcDeg = arcCovered(placement, used);
+  const { arcDeg } = arcCovered(placement, used);
   const { inward, outward, extent, rmse } = summaryOf(placement, used);
   const suspects = isOneShape ? measured(solution.suspects, cloud, sound) : [];
   const withoutSuspects = suspects.length > 0 ? outlineOfSound(answer, sound) : null;

@@ -33,12 +33,6 @@ export interface CircleFit extends Circle {
 
 const flatScratch = scratch((count) => ({ u: new Float64Array(count), v: new Float64Array(count) }));
 
-/** The plane by least squares, then the circle in it. Null for a line, or a refinement that does not settle. */
-export function fitCircle(cloud: Cloud, model: CircleModel): CircleFit | null {
-  const { centroid, normal } = fitPlane(cloud, model.plane);
-  return fitCircleIn(cloud, centroid, orient(normal, model.side ?? null), model);
-}
-
 /** Each point's place in the plane, and the sum of the squared distances from it. */
 function flatten({ x, y, z, count }: Cloud, origin: Vec, frame: Frame): FlatPoints & { squares: number } {
   const { u, v } = flatScratch(count);
@@ -63,22 +57,20 @@ function flatten({ x, y, z, count }: Cloud, origin: Vec, frame: Frame): FlatPoin
 export const taubinCostIn = (cloud: Cloud, centroid: Vec, frame: Frame): number =>
   taubin(flatten(cloud, centroid, frame))?.meanSquare ?? Infinity;
 
-export function fitCircleIn(
-  cloud: Cloud,
-  centroid: Vec,
-  frame: Frame & { upright?: boolean },
-  model: CircleModel,
-): CircleFit | null {
-  const { plane, method = 'taubin', heldRadius = null } = model;
+/** The plane, unless an axis gives it; then the circle. Null for a line, or a refinement that does not settle. */
+export function fitCircle(cloud: Cloud, model: CircleModel, axis?: Vec): CircleFit | null {
+  const { plane, method = 'taubin', heldRadius = null, side = null } = model;
+  const { centroid, normal } = fitPlane(cloud, plane);
+  const frame = orient(axis ?? normal, side);
   const flat = flatten(cloud, centroid, frame);
   const start = taubin(flat);
   if (!start) return null;
   const circle =
     method === 'geometric' || heldRadius !== null ? refine(flat, start.circle, heldRadius) : start.circle;
   if (!circle) return null;
-  const { matrix, cost, cubes } = linearise(flat, circle);
+  const { matrix, cost, ccc, ccs } = linearise(flat, circle);
   return {
-    upright: frame.upright ?? false,
+    upright: frame.upright,
     normal: frame.normal,
     u: frame.u,
     v: frame.v,
@@ -93,7 +85,7 @@ export function fitCircleIn(
     planeSquares: flat.squares,
     normalMatrix: matrix,
     cofactors: invert(matrix),
-    cubes,
+    cubes: { ccc, ccs },
   };
 }
 

@@ -1,5 +1,5 @@
 import { levenbergMarquardt } from '../math/levenberg-marquardt';
-import type { NormalEquations } from '../math/linear-solve';
+import { onlyFor, type NormalEquations } from '../math/linear-solve';
 
 /** Points in a plane, with their centroid at the origin. */
 export interface FlatPoints {
@@ -82,12 +82,8 @@ export function taubin({
   };
 }
 
-/** The radial residuals linearised in the centre's two coordinates and, unless it is held, the radius. */
-export function linearise(
-  { u, v, count }: FlatPoints,
-  circle: FlatCircle,
-  radiusHeld = false,
-): NormalEquations & { cubes?: Cubes } {
+/** The radial residuals linearised in the centre's two coordinates and the radius. */
+export function linearise({ u, v, count }: FlatPoints, circle: FlatCircle): NormalEquations & Cubes {
   const { u: centerU, v: centerV, radius } = circle;
   const { sqrt } = Math;
   // prettier-ignore
@@ -110,11 +106,9 @@ export function linearise(
     r += residual;
     cost += residual * residual;
   }
-  const ss = count - cc;
   // prettier-ignore
-  return radiusHeld
-    ? { matrix: [[cc, cs], [cs, ss]], gradient: [-cr, -sr], cost }
-    : { matrix: [[cc, cs, c], [cs, ss, s], [c, s, count]], gradient: [-cr, -sr, -r], cost, cubes: { ccc, ccs } };
+  const matrix = [[cc, cs, c], [cs, count - cc, s], [c, s, count]];
+  return { matrix, gradient: [-cr, -sr, -r], cost, ccc, ccs };
 }
 
 /** The circle with the least sum of squared distances, from a start nearby. Null if the search does not settle. */
@@ -123,7 +117,7 @@ export function refine(points: FlatPoints, start: FlatCircle, heldRadius: number
   const stretch = (heldRadius ?? start.radius) / start.radius;
   const solution = levenbergMarquardt<FlatCircle>(
     { u: start.u * stretch, v: start.v * stretch, radius: heldRadius ?? start.radius },
-    (circle) => linearise(points, circle, heldRadius !== null),
+    (circle) => onlyFor(heldRadius === null ? [0, 1, 2] : [0, 1], linearise(points, circle)),
     ({ u, v, radius }, [du, dv, dRadius = 0]) => ({ u: u + du, v: v + dv, radius: radius + dRadius }),
     start.radius,
   );

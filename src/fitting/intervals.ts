@@ -1,7 +1,7 @@
 import { innerProduct, invert, quadraticForm, subMatrix } from '../math/linear-solve';
 import { lazy } from '../math/memoize';
 import { halfWidthOf, type Bell } from '../math/mixture';
-import { t95, tQuantile } from '../math/student';
+import { NO_SCATTER, studentWidth, t95, tQuantile, type Scatter } from '../math/student';
 import { productsWith, rowOf } from '../math/triangle';
 import { along, DEGREE, dot, EAST, NORTH, scale, sideways, subtract, UP, type Vec } from '../math/vector';
 import { formOf, type Answer } from './answer';
@@ -12,24 +12,12 @@ import { weigh, type Weighing } from './weigh';
 
 /** A figure of the result: its derivatives by the six unknowns of a plain fit, and how far that fit is from it. */
 type Reading = (fit: Fitted) => { readonly slopes: number[]; readonly off: number };
-type Scatter = { readonly variance: number; readonly dof: number };
 /** The worst tilt is in the weakest direction, where a ring's `tiltDeg` is down its slope. */
 export type AllIntervals = Intervals & { readonly worstTiltDeg: number };
 
-const NO_SCATTER = { variance: 0, dof: 1 };
 /** Which of cos θ, sin θ and 1 a plane can follow. One held vertical turns only about its u, the plumb line. */
 const PLANE_UNKNOWNS = { free: [0, 1, 2], vertical: [1, 2], level: [2] };
 const EVERY_30_DEG = Array.from({ length: 12 }, (_, k) => 30 * k * DEGREE);
-
-/** For the sum of two independent parts, with Welch and Satterthwaite's degrees of freedom. */
-function studentWidth(first: Scatter, second: Scatter = NO_SCATTER): number {
-  const variance = first.variance + second.variance;
-  if (!(variance > 0)) return 0;
-  const share = first.variance / variance;
-  const dof = 1 / ((share * share) / first.dof + ((1 - share) * (1 - share)) / second.dof);
-  // Rounded with a lean upwards, since the approximation runs wide at one or two degrees of freedom.
-  return t95(Math.round(dof + 0.25)) * Math.sqrt(variance);
-}
 
 /** s²·Q for any mix of unknowns. A spot shot twice counts once, and an accuracy that the scatter belies narrows nothing. */
 function scatterOf(fit: Fitted, slopes: number[], squares = fit.radialSquares, unknowns = fit.unknowns) {

@@ -65,8 +65,15 @@ export function judge(cloud: Cloud, core: Uint8Array, fit: Fitted): Screening {
   const perDof = 1 / (dof - 1);
   const radialVariance = (accuracy ?? fit.scatter) ** 2;
   const planeVariance = (accuracy ?? planeSigma(fit)) ** 2;
+  // In a scan, most points are so close that they would pass with any leverage, and by how much matters no more.
+  const safe = count > LIMITS.sameSpot.mostShots ? (tInside * (1 - 2 * (cc + ss + ones))) / 2 : 0;
+  const safeAcross = ofAxis ? 0 : safe * radialVariance;
+  const safeHeight = hasPlane ? safe * planeVariance : Infinity;
 
   for (let i = 0; i < count; i++) {
+    const across = radial[i];
+    const height = outOfPlane[i];
+    if (across * across < safeAcross && height * height <= safeHeight) continue;
     const c = cos[i];
     const s = sin[i];
     let leverage = c * (cc * c + 2 * (cs * s + c1)) + s * (ss * s + 2 * s1) + ones;
@@ -76,12 +83,10 @@ export function judge(cloud: Cloud, core: Uint8Array, fit: Fitted): Screening {
     const t = inside ? tInside : tOutside;
     if (factor < 1e-9 || t === Infinity) continue;
     const leavesOut = inside && accuracy === null;
-    const across = radial[i];
     const radialSquare = (across * across) / factor;
     const radialLimit = t * (leavesOut ? (radialSquares - radialSquare) * perDof : radialVariance);
     radialExcess[i] = radialSquare / (radialLimit > radialFloor ? radialLimit : radialFloor);
     if (!hasPlane) continue;
-    const height = outOfPlane[i];
     const planeSquare = (height * height) / factor;
     let planeLimit = t * (leavesOut ? (planeSquares - planeSquare) * perDof : planeVariance);
     if (planeLimit < radialLimit) planeLimit = radialLimit;

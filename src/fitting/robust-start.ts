@@ -1,4 +1,5 @@
 import { allIndexes, pick, sampleIndexes } from '../math/cloud';
+import { ascendingOrder } from '../math/order';
 import { seededRandom } from '../math/random';
 import type { Steps } from '../math/steps';
 import { tQuantile } from '../math/student';
@@ -10,10 +11,7 @@ import { isShapeless } from './shape-checks';
 import { areParallel } from './shapes/cylinder';
 import { nearIndexes } from './spots';
 
-const smallest = (values: ArrayLike<number>, count: number): number[] =>
-  allIndexes(values.length)
-    .sort((a, b) => values[a] - values[b])
-    .slice(0, count);
+const smallest = (values: ArrayLike<number>, count: number) => ascendingOrder(values).slice(0, count);
 
 /** The `kept` points that are nearest to a figure, and the sum of their squared distances. */
 function coreAround({ model, cloud }: Task, figure: Figure, kept: number) {
@@ -49,13 +47,9 @@ function* guessSurfaces({ model, cloud, setting }: Task, kept: number): Steps<Fi
   const size = model.unknowns.length + 2;
   for (let draw = 0; draw < EFFORT.handfuls && size < near.count; draw++) {
     const handful = { model, cloud: pick(near, smallest(allIndexes(near.count).map(random), size)), setting };
-    const starts = bestCores(handful, model.starts(handful.cloud, size), size, EFFORT.followed / 2);
-    guesses.push(
-      ...(yield* minimaFrom(
-        handful,
-        starts.map(({ figure }) => figure),
-      )),
-    );
+    const cores = bestCores(handful, model.starts(handful.cloud, size), size, EFFORT.followed / 2);
+    const starts = cores.map(({ figure }) => figure);
+    guesses.push(...(yield* minimaFrom(handful, starts)));
   }
   return guesses.concat(minima);
 }

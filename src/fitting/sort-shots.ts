@@ -88,7 +88,8 @@ function* secondRingAmong(strays: Cloud, object: Fitted): Steps<number[]> {
     const isSibling =
       places.length > LIMITS.mostSuspects * object.count &&
       length(sideways(subtract(fit.center, object.center), object.normal)) < LIMITS.farOff * object.radius;
-    if (isSibling || arcCovered({ cos, sin }, onIt(cloud)) >= LIMITS.secondRingDeg) return onIt(strays);
+    if (isSibling || arcCovered({ cos, sin }, onIt(cloud)).arcDeg >= LIMITS.secondRingDeg)
+      return onIt(strays);
   }
   return [];
 }

@@ -1,27 +1,29 @@
 import { allIndexes, distinctPositions, inOrder, type Cloud, type Positions } from '../math/cloud';
+import { distancesFrom } from '../math/hoop';
 import { medianOf, orderByPosition } from '../math/order';
+import { UP } from '../math/vector';
 import { EFFORT, LIMITS } from './limits';
 
-function squaresFromMiddle({ x, y, z }: Cloud): Float64Array {
-  const [midX, midY, midZ] = [x, y, z].map(medianOf);
-  return x.map((_, i) => (x[i] - midX) ** 2 + (y[i] - midY) ** 2 + (z[i] - midZ) ** 2);
+function distancesFromMiddle(cloud: Cloud): Float64Array {
+  const center = { x: medianOf(cloud.x), y: medianOf(cloud.y), z: medianOf(cloud.z) };
+  return distancesFrom(cloud, allIndexes(cloud.count), { center, normal: UP, radius: 0, view: 'space' });
 }
 
 /** The points that are not far from the rest, as a station or a backsight is. It asks nothing of their shape. */
 export function nearIndexes(cloud: Cloud): number[] {
-  const squares = squaresFromMiddle(cloud);
-  const limit = LIMITS.farFromRest ** 2 * medianOf(squares);
-  return allIndexes(cloud.count).filter((i) => squares[i] <= limit);
+  const distances = distancesFromMiddle(cloud);
+  const limit = LIMITS.farFromRest * medianOf(distances);
+  return allIndexes(cloud.count).filter((i) => distances[i] <= limit);
 }
 
-function reachFromFirst({ x, y, z, count }: Cloud): number {
-  let most = 0;
-  for (let i = 1; i < count; i++)
-    most = Math.max(most, (x[i] - x[0]) ** 2 + (y[i] - y[0]) ** 2 + (z[i] - z[0]) ** 2);
-  return Math.sqrt(most);
-}
-
-function spotsAtSize({ x, y, z, count }: Cloud, size: number): number[] {
+/**
+ * The first shot of each spot. A second face or a closing shot shares the roughness of its spot, so it
+ * checks the instrument and says nothing new about the shape. `largestSize` is for long, thin objects.
+ */
+export function spotIndexes(cloud: Cloud, largestSize = Infinity): number[] {
+  const { x, y, z, count } = cloud;
+  if (count > LIMITS.sameSpot.mostShots) return allIndexes(count);
+  const size = Math.min(largestSize, medianOf(distancesFromMiddle(cloud)));
   const limit = ((LIMITS.sameSpot.ofSizeOverCount * size) / count) ** 2;
   const spots: number[] = [];
   for (let i = 0; i < count; i++) {
@@ -35,19 +37,6 @@ function spotsAtSize({ x, y, z, count }: Cloud, size: number): number[] {
     if (!isRepeat) spots.push(i);
   }
   return spots;
-}
-
-/**
- * The first shot of each spot. A second face or a closing shot shares the roughness of its spot, so it
- * checks the instrument and says nothing new about the shape. `largestSize` is for long, thin objects.
- */
-export function spotIndexes(cloud: Cloud, largestSize = Infinity): number[] {
-  if (cloud.count > LIMITS.sameSpot.mostShots) return allIndexes(cloud.count);
-  const most = Math.min(largestSize, reachFromFirst(cloud));
-  // Most sets have no repeats even at the largest size, which spares the medians.
-  const spots = spotsAtSize(cloud, most);
-  if (spots.length === cloud.count) return spots;
-  return spotsAtSize(cloud, Math.min(most, Math.sqrt(medianOf(squaresFromMiddle(cloud)))));
 }
 
 /** Each position once. Those that a search will sample are sorted, so that the order of the rows decides nothing. */

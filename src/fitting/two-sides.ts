@@ -11,25 +11,12 @@ import { isSteep } from './shape-checks';
 /** From outside, one set-up sees less than this of a wall. */
 const HALF_TURN = 180;
 
-/** The shots in turn, from the widest gap round to it again, and how many degrees each lies from the first. */
-function roundFromGap({ cos, sin }: Placement, count: number): { order: number[]; degrees: number[] } {
-  const angles = cos.subarray(0, count).map((c, i) => Math.atan2(sin[i], c) / DEGREE);
-  const turn = (from: number, to: number): number => (angles[to] - angles[from] + 360) % 360;
-  const sorted = ascendingOrder(angles);
-  const gaps = sorted.map(
-    (i, k) => angles[i] - (k > 0 ? angles[sorted[k - 1]] : angles[sorted[count - 1]] - 360),
-  );
-  const first = gaps.reduce((widest, gap, k) => (gap > gaps[widest] ? k : widest), 0);
-  const order = sorted.slice(first).concat(sorted.slice(0, first));
-  return { order, degrees: order.map((i) => turn(order[0], i)) };
-}
-
 /** How many shots come before the likeliest seam: a wide one, where a centre for each side leaves little over. */
 // prettier-ignore
-function seamAmong({ cos, sin, radial }: Placement, degrees: readonly number[], fit: Fitted): number {
+function seamAmong({ cos, sin, radial }: Placement, degrees: Float64Array, fit: Fitted): number {
   const { count, radialSquares, normalMatrix: [[CC, CS, C1], [, SS, S1]] } = fit;
   const dof = Math.min(fit.spotCount, LIMITS.showsForm) - fit.unknowns.length;
-  let cc = 0, cs = 0, ss = 0, c1 = 0, s1 = 0, cr = 0, sr = 0, tried = 0, seam = 0, heaviest = 0;
+  let cc = 0, cs = 0, ss = 0, c1 = 0, s1 = 0, cr = 0, sr = 0, tried = degrees[0], seam = 0, heaviest = 0;
   for (let k = 1; k <= count - LIMITS.leastTestable; k++) {
     const c = cos[k - 1], s = sin[k - 1], r = radial[k - 1];
     cc += c * c; cs += c * s; ss += s * s; c1 += c; s1 += s; cr += c * r; sr += s * r;
@@ -53,16 +40,18 @@ export function sumsBySide(fit: Fitted): Matrix {
   const sums = model.formSums(placement, count);
   if (model.shape === 'sphere' || isSteep(fit) || spotCount < 2 * LIMITS.leastTestable) return sums;
   // Two set-ups see more than one does, and leave a gap of over two even spacings.
-  const arcDeg = arcCovered(placement, allIndexes(count));
+  const { arcDeg, fromDeg } = arcCovered(placement, allIndexes(count));
   if (arcDeg < HALF_TURN || arcDeg > 360 * (1 - 2 / Math.min(spotCount, LIMITS.showsForm))) return sums;
-  const { order, degrees } = roundFromGap(placement, count);
-  const seam = seamAmong(model.place(inOrder(cloud, order), fit, placement), degrees, fit);
-  const first = model.formSums(placement, seam).slice(0, 2);
+  const { cos, sin } = placement;
+  const midGap = fromDeg - (360 - arcDeg) / 2;
+  const degrees = cloud.x.map((_, i) => (Math.atan2(sin[i], cos[i]) / DEGREE - midGap + 720) % 360);
+  const inTurn = model.place(inOrder(cloud, ascendingOrder(degrees)), fit, placement);
+  const seam = seamAmong(inTurn, degrees.sort(), fit);
+  const first = model.formSums(inTurn, seam).slice(0, 2);
   const second = first.map((row, i) => row.map((sum, j) => sums[i][j] - sum));
   // A longer side was shot from set-ups that agree, so it is the other that is out.
-  const sides = (degrees[seam - 1] < HALF_TURN ? first : []).concat(
-    arcDeg - degrees[seam] < HALF_TURN ? second : [],
-  );
+  const spans = [degrees[seam - 1] - degrees[0], degrees[count - 1] - degrees[seam]];
+  const sides = [first, second].filter((_, k) => spans[k] < HALF_TURN).flat();
   const rows = sides.map((row, k) => row.concat(sides.map((_, j) => (j >> 1 === k >> 1 ? row[j % 2] : 0))));
   return sums.map((row, j) => row.concat(sides.map((side) => side[j]))).concat(rows);
 }

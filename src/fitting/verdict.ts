@@ -1,6 +1,6 @@
 import { tQuantile } from '../math/student';
 import { DEGREE, length } from '../math/vector';
-import { answerOf, formOf, type Answer } from './answer';
+import { formOf, surestOf, type Answer } from './answer';
 import type { Fit, FitWarning, Verdict } from './fit';
 import { intervalsOf, type AllIntervals } from './intervals';
 import { LIMITS } from './limits';
@@ -60,7 +60,7 @@ export function verdictOf(solution: Solution, unheld: Answer, found: Findings): 
     notOneCircle,
     wallOrRing: found.alternative !== null,
     checkPoints: found.withoutSuspects !== null && (found.withoutSuspects.movesAnswer || !mayBeForm),
-    setUpsDisagree: !notOneCircle && answerOf(solution.whole).shows.includes('setUps'),
+    setUpsDisagree: !notOneCircle && surestOf(solution.whole)?.has.includes('setUps') === true,
     wideScatter:
       !notOneCircle && hasWideScatter(unheld.fit) && hasWideScatter(unheld.fit, scatterLeft(unheld)),
     noRedundancy: !hasRedundancy,

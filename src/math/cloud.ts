@@ -61,8 +61,10 @@ export function includedIndexes(shots: readonly { readonly included: boolean }[]
 }
 
 export function indexesWhere(flags: Uint8Array, value: number): number[] {
-  const indexes: number[] = [];
-  for (let i = 0, k = 0, count = flags.length; i < count; i++) if (flags[i] === value) indexes[k++] = i;
+  const indexes = Array<number>(flags.length);
+  let count = 0;
+  for (let i = 0, total = flags.length; i < total; i++) if (flags[i] === value) indexes[count++] = i;
+  indexes.length = count;
   return indexes;
 }
 

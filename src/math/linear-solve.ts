@@ -60,6 +60,16 @@ export interface NormalEquations {
   readonly cost: number;
 }
 
+/** The equations with every other unknown held. */
+export const onlyFor = (
+  free: readonly number[],
+  { matrix, gradient, cost }: NormalEquations,
+): NormalEquations => ({
+  matrix: subMatrix(matrix, free),
+  gradient: free.map((i) => gradient[i]),
+  cost,
+});
+
 /** Ordinary least squares on rows of regressors; null when they do not fix the coefficients. */
 export function regress(
   rows: Matrix,

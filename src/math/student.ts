@@ -55,3 +55,16 @@ export function tQuantile(tail: number, dof: number): number {
 }
 
 export const t95 = (dof: number): number => tQuantile(0.025, dof);
+
+export type Scatter = { readonly variance: number; readonly dof: number };
+export const NO_SCATTER = { variance: 0, dof: 1 };
+
+/** The half-width at 95% of the sum of two independent parts, with Welch and Satterthwaite's degrees of freedom. */
+export function studentWidth(first: Scatter, second: Scatter = NO_SCATTER): number {
+  const variance = first.variance + second.variance;
+  if (!(variance > 0)) return 0;
+  const share = first.variance / variance;
+  const dof = 1 / ((share * share) / first.dof + ((1 - share) * (1 - share)) / second.dof);
+  // Rounded with a lean upwards, since the approximation runs wide at one or two degrees of freedom.
+  return t95(Math.round(dof + 0.25)) * Math.sqrt(variance);
+}

@@ -3,7 +3,7 @@ import { pick, sampleIndexes, type Cloud } from '../../math/cloud';
 import { covarianceOf } from '../../math/covariance';
 import { jacobiEigen, type Symmetric3 } from '../../math/jacobi';
 import { along, DEGREE, dot, normalize, subtract, UP, type Vec } from '../../math/vector';
-import { fitCircleIn, placeAround, taubinCostIn } from '../fit-circle';
+import { fitCircle, placeAround, taubinCostIn } from '../fit-circle';
 import { OUT_OF_ROUND, sumsRoundAxis } from '../form-sums';
 import { EFFORT } from '../limits';
 import { figureOf, LEAN_U, LEAN_V, RADIUS, SHIFT_U, SHIFT_V, TAPER, type Figure, type Model } from '../model';
@@ -34,9 +34,9 @@ export function likelyDirections(covariance: Symmetric3, costAlong: (frame: Fram
 function starts(cloud: Cloud, kept: number): Figure[] {
   const sighted = pick(cloud, sampleIndexes(cloud.count, EFFORT.pointsSighted));
   const middle = covarianceOf(sighted).centroid;
-  const { centroid, covariance } = covarianceOf(cloud);
+  const { covariance } = covarianceOf(cloud);
   const axes = likelyDirections(covariance, (frame) => taubinCostIn(sighted, middle, frame));
-  const sections = axes.flatMap((axis) => fitCircleIn(cloud, centroid, planeBasis(axis), CYLINDER) ?? []);
+  const sections = axes.flatMap((axis) => fitCircle(cloud, CYLINDER, axis) ?? []);
   const usualAxes = kept < cloud.count ? [UP, ...axes.slice(0, 3)] : [];
   return [...sections, ...usualAxes.flatMap((axis) => threePointCircleAlong(cloud, axis, kept))];
 }

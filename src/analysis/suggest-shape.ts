@@ -1,9 +1,18 @@
 import { sampleIndexes } from '../math/cloud';
 import type { Steps } from '../math/steps';
-import type { Fit, FitContext, FitFailure, FitOptions, FitOutcome, FitWarning, Shape, Shot } from './fit';
-import { fitShots } from './fit-shots';
-import { EFFORT, LIMITS } from './limits';
-import { ordinaryNoise } from './model';
+import type {
+  Fit,
+  FitContext,
+  FitFailure,
+  FitOptions,
+  FitOutcome,
+  FitWarning,
+  Shape,
+  Shot,
+} from '../fitting/fit';
+import { fitShots } from '../fitting/fit-shots';
+import { EFFORT, LIMITS } from '../fitting/limits';
+import { ordinaryNoise } from '../fitting/model';
 
 const NO_SUCH_SHAPE: readonly FitFailure[] = ['collinear', 'noSurface', 'severalSurfaces'];
 const POOR_SHAPE: readonly FitWarning[] = ['notOneCircle', 'wideScatter', 'shortArc'];
