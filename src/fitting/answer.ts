@@ -15,20 +15,12 @@ export interface Answer {
 
 const ALLOWANCES = ['oval', 'taper', 'lean', 'setUps'] as const;
 
-/** An oval reaches the radius through the mean of the waves 2θ, and the centre through those of θ and 3θ. */
-function isEvenAllRound({ normalMatrix, cubes, count }: Fitted): boolean {
-  if (!cubes) return false;
-  const [[cc, cs, c1], [, , s1]] = normalMatrix;
-  const thrice = Math.hypot(4 * cubes.ccc - 3 * c1, 4 * cubes.ccs - s1);
-  const most = Math.max(Math.hypot(c1, s1), Math.hypot(2 * cc - count, 2 * cs), thrice);
-  return most < LIMITS.negligible * Math.sqrt(count);
-}
-
 /** Null without redundancy, and where no form could change the plain fit or its interval. */
 export function formOf(fit: Fitted): Weighing | null {
   // In its own plane, a ring's heights follow no direction, so a taper or a lean only adds to its scatter.
   const isInPlane = fit.plane === 'free' || LIMITS.taper.size * Math.sqrt(fit.planeSquares) <= unnoticed(fit);
-  return isInPlane && isEvenAllRound(fit) ? null : weighingOf(fit);
+  const isEvenAllRound = (fit.unevenness ?? Infinity) < LIMITS.negligible * Math.sqrt(fit.count);
+  return isInPlane && isEvenAllRound ? null : weighingOf(fit);
 }
 
 /** The explanation with just what the shots put beyond doubt. */

@@ -1,7 +1,7 @@
 import { orient } from './basis';
 import type { Circle, Frame } from '../math/circle';
 import type { Cloud } from '../math/cloud';
-import { linearise, refine, taubin, type Cubes, type FlatPoints, type Spread } from './flat-circle';
+import { linearise, refine, taubin, type FlatPoints, type Spread } from './flat-circle';
 import { invert, type Matrix } from '../math/linear-solve';
 import { fitPlane } from './plane';
 import type { FitMethod, PlaneKind, Residuals } from './fit';
@@ -28,7 +28,8 @@ export interface CircleFit extends Circle {
   /** The normal matrix of [cos θ, sin θ, 1, …], and its inverse, which an all but straight arc lacks. */
   readonly normalMatrix: Matrix;
   readonly cofactors: Matrix | null;
-  readonly cubes?: Cubes;
+  /** The largest sum of the waves θ, 2θ and 3θ over a circle's shots. An oval moves the circle through those. */
+  readonly unevenness?: number;
 }
 
 const flatScratch = scratch((count) => ({ u: new Float64Array(count), v: new Float64Array(count) }));
@@ -68,7 +69,7 @@ export function fitCircle(cloud: Cloud, model: CircleModel, axis?: Vec): CircleF
   const circle =
     method === 'geometric' || heldRadius !== null ? refine(flat, start.circle, heldRadius) : start.circle;
   if (!circle) return null;
-  const { matrix, cost, ccc, ccs } = linearise(flat, circle);
+  const { matrix, cost, unevenness } = linearise(flat, circle);
   return {
     upright: frame.upright,
     normal: frame.normal,
@@ -85,7 +86,7 @@ export function fitCircle(cloud: Cloud, model: CircleModel, axis?: Vec): CircleF
     planeSquares: flat.squares,
     normalMatrix: matrix,
     cofactors: invert(matrix),
-    cubes: { ccc, ccs },
+    unevenness,
   };
 }
 

@@ -1,5 +1,5 @@
 import { levenbergMarquardt } from '../math/levenberg-marquardt';
-import { onlyFor, type NormalEquations } from '../math/linear-solve';
+import { onlyFor } from '../math/linear-solve';
 
 /** Points in a plane, with their centroid at the origin. */
 export interface FlatPoints {
@@ -19,9 +19,6 @@ export interface Spread {
   readonly major: number;
   readonly minor: number;
 }
-
-/** The sums of cos³ θ and cos² θ · sin θ, which help to tell how evenly a circle was shot. */
-export type Cubes = { readonly ccc: number; readonly ccs: number };
 
 const MAX_NEWTON_STEPS = 99;
 
@@ -82,10 +79,10 @@ export function taubin({
   };
 }
 
-/** The radial residuals linearised in the centre's two coordinates and the radius. */
-export function linearise({ u, v, count }: FlatPoints, circle: FlatCircle): NormalEquations & Cubes {
+/** The radial residuals linearised in the centre's two coordinates and the radius, and how unevenly they lie. */
+export function linearise({ u, v, count }: FlatPoints, circle: FlatCircle) {
   const { u: centerU, v: centerV, radius } = circle;
-  const { sqrt } = Math;
+  const { hypot, max, sqrt } = Math;
   // prettier-ignore
   let cc = 0, cs = 0, c = 0, s = 0, cr = 0, sr = 0, r = 0, cost = 0, ccc = 0, ccs = 0;
   for (let i = 0; i < count; i++) {
@@ -108,7 +105,8 @@ export function linearise({ u, v, count }: FlatPoints, circle: FlatCircle): Norm
   }
   // prettier-ignore
   const matrix = [[cc, cs, c], [cs, count - cc, s], [c, s, count]];
-  return { matrix, gradient: [-cr, -sr, -r], cost, ccc, ccs };
+  const unevenness = max(hypot(c, s), hypot(2 * cc - count, 2 * cs), hypot(4 * ccc - 3 * c, 4 * ccs - s));
+  return { matrix, gradient: [-cr, -sr, -r], cost, unevenness };
 }
 
 /** The circle with the least sum of squared distances, from a start nearby. Null if the search does not settle. */

@@ -11,7 +11,8 @@ const COLUMNS = [
   ...[2, 3, 4, 5, 6].flatMap((waves) => [false, true].map((isSine) => ({ power: 0, waves, isSine }))),
 ];
 
-export const OUT_OF_ROUND = { oval: [6, 7], lobes: [8, 9, 10, 11, 12, 13, 14, 15] };
+const LOBES = [8, 9, 10, 11, 12, 13, 14, 15];
+export const LATER_COLUMNS = { oval: [6, 7], lobes: LOBES, distance: 16, setUps: [17, 18, 19, 20] };
 export const wavesOf = (column: number): number => COLUMNS[column].waves;
 
 /** Sums of cos kθ and sin kθ, times 1, g and g², and times r and r·g. Written out, as it runs for every point. */

@@ -1,4 +1,4 @@
-import { cloudOf, includedIndexes, pick, type Cloud } from '../math/cloud';
+import { cloudOf, includedIndexes, pick, without, type Cloud } from '../math/cloud';
 import { BATCH, type Steps } from '../math/steps';
 import { adjust } from './adjust';
 import type { FitFailure, Shot } from './fit';
@@ -38,9 +38,7 @@ function* fitWithout(left: Failed[], all: Cloud, included: number[], sorted: Sor
   const { method, side } = setting;
   // A cone has every radius somewhere.
   const heldRadius = model.shape === 'cone' ? null : setting.heldRadius;
-  const isLeft = new Uint8Array(all.count);
-  left.forEach(({ index }) => (isLeft[index] = 1));
-  const indexes = left.length > 0 ? included.filter((index) => !isLeft[index]) : included;
+  const indexes = without(included, left);
   if (all.count > BATCH) yield;
   const task = { model, cloud: pick(all, indexes), setting };
   const spotCount = left.reduce((count, { isSpot }) => count - +isSpot, sorted.spots.length);
@@ -70,6 +68,7 @@ function* solveCloud(shots: readonly Shot[], cloud: Cloud, setting: Setting): So
   const all = yield* fitWithout(setAside, cloud, included, sorted, setting);
   const core = suspects.length === 0 ? all : yield* fitWithout(failed, cloud, included, sorted, setting);
   if (!all || !core) return shape === 'circle' ? 'collinear' : 'noSurface';
+  const whole = all.asked ?? all.free;
   const { free: unheld, asked: sound } = core;
   const { major, minor } = unheld.spread;
   // A few shots of a line can pass as the core of a circle; one far stray cannot make a line of a ring.
@@ -78,16 +77,7 @@ function* solveCloud(shots: readonly Shot[], cloud: Cloud, setting: Setting): So
   const reach = shape === 'circle' || shape === 'sphere' ? Math.sqrt(major + minor) : 0;
   if (heldRadius !== null && reach > (1 + LIMITS.shapeless.along) * heldRadius) return 'heldRadiusTooSmall';
   if (!sound) return 'notConverged';
-  return {
-    sorted,
-    cloud,
-    used: all.indexes,
-    suspects,
-    setAside,
-    whole: all.asked ?? all.free,
-    sound,
-    unheld,
-  };
+  return { sorted, cloud, used: all.indexes, suspects, setAside, whole, sound, unheld };
 }
 
 /** Decides what the shots lie on and which of them do, and makes the plain fits. */

@@ -1,46 +1,48 @@
-import type { Cloud } from '../math/cloud';
+import { allIndexes, type Cloud } from '../math/cloud';
+import { byCount } from '../math/memoize';
 import { seededRandom } from '../math/random';
 import { along, normalize, type Vec } from '../math/vector';
 import { EFFORT } from './limits';
 import { figureOf, type Figure } from './model';
 
-function eachTriple(count: number, visit: (first: number, second: number, third: number) => void): void {
-  if (count > EFFORT.allTriplesUpTo) {
-    const random = seededRandom(count);
-    const any = (): number => Math.floor(random() * count);
-    for (let triple = 0; triple < EFFORT.triples; triple++) visit(any(), any(), any());
-    return;
-  }
-  for (let i = 0; i < count; i++) {
-    for (let j = i + 1; j < count; j++) for (let k = j + 1; k < count; k++) visit(i, j, k);
-  }
-}
+/** The indexes of the triples to try, three by three. */
+const triplesAmong = byCount((count) => {
+  const random = seededRandom(count);
+  if (count > EFFORT.allTriplesUpTo)
+    return allIndexes(3 * EFFORT.triples).map(() => Math.floor(random() * count));
+  const after = (index: number): number[] => allIndexes(count).slice(index + 1);
+  return after(-1).flatMap((i) => after(i).flatMap((j) => after(j).flatMap((k) => [i, j, k])));
+});
 
 /**
  * The circle through three of the points that has the least sum of its `kept` smallest squared distances;
  * none where every triple is a line. It runs for every triple of every ring, so the vectors are written out.
  */
+// prettier-ignore
 export function threePointCircle({ x, y, z, count }: Cloud, kept: number): Figure[] {
   const { sqrt } = Math;
+  const triples = triplesAmong(count);
   const squares = new Float64Array(count);
-  const best: { center: Vec; normal: Vec; radius: number }[] = [];
-  let least = Infinity;
-  // prettier-ignore
-  eachTriple(count, (first, second, third) => {
-    const ax = x[second] - x[first], ay = y[second] - y[first], az = z[second] - z[first];
-    const bx = x[third] - x[first], by = y[third] - y[first], bz = z[third] - z[first];
+  let best, least = Infinity;
+  for (let k = 0; k < triples.length; k += 3) {
+    const first = triples[k], second = triples[k + 1], third = triples[k + 2];
+    const x0 = x[first], y0 = y[first], z0 = z[first];
+    const ax = x[second] - x0, ay = y[second] - y0, az = z[second] - z0;
+    const bx = x[third] - x0, by = y[third] - y0, bz = z[third] - z0;
     const nx = ay * bz - az * by, ny = az * bx - ax * bz, nz = ax * by - ay * bx;
     const aa = ax * ax + ay * ay + az * az, bb = bx * bx + by * by + bz * bz, nn = nx * nx + ny * ny + nz * nz;
-    if (!(nn > 1e-20 * aa * bb)) return;
+    if (!(nn > 1e-20 * aa * bb)) continue;
     // The centre lies at (aa·b − bb·a) × n / 2nn from the first point.
     const mx = aa * bx - bb * ax, my = aa * by - bb * ay, mz = aa * bz - bb * az;
     const tx = (my * nz - mz * ny) / (2 * nn), ty = (mz * nx - mx * nz) / (2 * nn), tz = (mx * ny - my * nx) / (2 * nn);
-    const cx = x[first] + tx, cy = y[first] + ty, cz = z[first] + tz;
+    const cx = x0 + tx, cy = y0 + ty, cz = z0 + tz;
     const radius = sqrt(tx * tx + ty * ty + tz * tz);
     // With squares capped at any bar, those left out add at most a bar each. That ends most triples early.
-    const bar = (3 * least) / kept;
-    let room = least + (count - kept) * bar;
-    for (let i = 0; i < count; i++) {
+    const bar = (6 * least) / kept;
+    let room = count > kept ? least + (count - kept) * bar : least;
+    // It starts after the triple's last point, where the circle is least tied down.
+    for (let left = count, i = third; left > 0 && room > 0; left--) {
+      if (++i === count) i = 0;
       const dx = x[i] - cx, dy = y[i] - cy, dz = z[i] - cz;
       const height = dx * nx + dy * ny + dz * nz;
       const heightSquare = (height * height) / nn;
@@ -48,16 +50,16 @@ export function threePointCircle({ x, y, z, count }: Cloud, kept: number): Figur
       const radial = (reachSquare > 0 ? sqrt(reachSquare) : 0) - radius;
       const square = (squares[i] = radial * radial + heightSquare);
       room -= square < bar ? square : bar;
-      if (room <= 0) return;
     }
+    if (room <= 0) continue;
     squares.sort();
     let sum = 0;
     for (let i = 0; i < kept; i++) sum += squares[i];
-    if (!(sum < least)) return;
+    if (!(sum < least)) continue;
     least = sum;
-    best[0] = { center: { x: cx, y: cy, z: cz }, normal: { x: nx, y: ny, z: nz }, radius };
-  });
-  return best.map(({ center, normal, radius }) => figureOf(center, normalize(normal), radius));
+    best = { center: { x: cx, y: cy, z: cz }, normal: { x: nx, y: ny, z: nz }, radius };
+  }
+  return best ? [figureOf(best.center, normalize(best.normal), best.radius)] : [];
 }
 
 /** The same for the points as seen along an axis. */

@@ -1,5 +1,6 @@
 import { allIndexes, inOrder } from '../math/cloud';
 import { invert, type Matrix } from '../math/linear-solve';
+import { memoize } from '../math/memoize';
 import { ascendingOrder } from '../math/order';
 import { DEGREE } from '../math/vector';
 import { arcCovered } from './arc';
@@ -34,7 +35,7 @@ function seamAmong({ cos, sin, radial }: Placement, degrees: Float64Array, fit: 
 }
 
 /** The model's sums. Where two set-ups may have shot a side each, two columns follow for the shift of each side. */
-export function sumsBySide(fit: Fitted): Matrix {
+export const sumsBySide = memoize((fit: Fitted): Matrix => {
   const { model, cloud, count, spotCount } = fit;
   const placement = model.place(cloud, fit, placementScratch(count));
   const sums = model.formSums(placement, count);
@@ -54,4 +55,4 @@ export function sumsBySide(fit: Fitted): Matrix {
   const sides = [first, second].filter((_, k) => spans[k] < HALF_TURN).flat();
   const rows = sides.map((row, k) => row.concat(sides.map((_, j) => (j >> 1 === k >> 1 ? row[j % 2] : 0))));
   return sums.map((row, j) => row.concat(sides.map((side) => side[j]))).concat(rows);
-}
+});

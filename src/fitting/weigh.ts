@@ -125,8 +125,6 @@ function atEveryNoise(explain: Explain, fit: Fitted, dof: number, least: number)
   return all.filter(({ logWeight }) => logWeight > floor);
 }
 
-const sumsOf = memoize(sumsBySide);
-
 function openIn(fit: Fitted, sums: Matrix, unknowns: readonly number[]): Open[] {
   const least = unnoticed(fit);
   const matters = (name: Departure, i: number): boolean =>
@@ -156,7 +154,7 @@ export function mayProveForm(fit: Fitted): boolean {
 export function weigh(fit: Fitted, unknowns = fit.unknowns, spotCount = fit.spotCount): Weighing | null {
   const dof = spotCount - unknowns.length;
   if (dof <= 0) return null;
-  const sums = sumsOf(fit);
+  const sums = sumsBySide(fit);
   const open = openIn(fit, sums, unknowns);
   const order = [fit.model.columns.distance].concat(open.flatMap(({ columns }) => columns).reverse());
   const plain = solvedFor(unknowns, sums, order);

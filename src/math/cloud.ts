@@ -68,6 +68,17 @@ export function indexesWhere(flags: Uint8Array, value: number): number[] {
   return indexes;
 }
 
+/** Both lists ascend. */
+export function without(indexes: number[], left: readonly { readonly index: number }[]): number[] {
+  if (left.length === 0) return indexes;
+  const rest = Array<number>(indexes.length - left.length);
+  for (let i = 0, k = 0, next = left[0]?.index, count = indexes.length; i < count; i++) {
+    if (indexes[i] === next) next = left[++k]?.index;
+    else rest[i - k] = indexes[i];
+  }
+  return rest;
+}
+
 export function allIndexes(count: number): number[] {
   const indexes = Array<number>(count);
   for (let i = 0; i < count; i++) indexes[i] = i;

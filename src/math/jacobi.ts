@@ -15,15 +15,17 @@ const MAX_SWEEPS = 32;
  * until nothing couples them, and then the three axes change names, so that the numbers need no arrays.
  */
 // prettier-ignore
-export function jacobiEigen([rr, rp, rq, pp, pq, qq]: Symmetric3): EigenPair[] {
+export function jacobiEigen(matrix: Symmetric3): EigenPair[] {
+  const { sqrt } = Math;
+  let { 0: rr, 1: rp, 2: rq, 3: pp, 4: pq, 5: qq } = matrix;
   let r = EAST, p = NORTH, q = UP;
   for (let step = 0; step < 3 * MAX_SWEEPS && (pq !== 0 || rq !== 0 || rp !== 0); step++) {
     let tan = 0;
-    if (Math.abs(pq) > 1e-18 * Math.sqrt(Math.abs(pp * qq))) {
+    if (pq * pq > 1e-36 * (pp * qq < 0 ? -pp * qq : pp * qq)) {
       const theta = (qq - pp) / (2 * pq);
-      tan = 1 / (theta + (theta < 0 ? -1 : 1) * Math.sqrt(theta * theta + 1));
+      tan = 1 / (theta + (theta < 0 ? -1 : 1) * sqrt(theta * theta + 1));
     }
-    const cos = 1 / Math.sqrt(tan * tan + 1), sin = tan * cos;
+    const cos = 1 / sqrt(tan * tan + 1), sin = tan * cos;
     const still = r, stillValue = rr, stillToP = cos * rp - sin * rq, stillToQ = sin * rp + cos * rq;
     r = { x: cos * p.x - sin * q.x, y: cos * p.y - sin * q.y, z: cos * p.z - sin * q.z };
     p = { x: sin * p.x + cos * q.x, y: sin * p.y + cos * q.y, z: sin * p.z + cos * q.z };

@@ -12,3 +12,9 @@ export function lazy<Value>(derive: () => Value): () => Value {
   let known: { value: Value } | undefined;
   return () => (known ??= { value: derive() }).value;
 }
+
+/** Remembers one result for each small whole number. */
+export function byCount<Value>(derive: (count: number) => Value): (count: number) => Value {
+  const known: Value[] = [];
+  return (count) => (known[count] ??= derive(count));
+}

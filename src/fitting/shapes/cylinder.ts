@@ -4,7 +4,7 @@ import { covarianceOf } from '../../math/covariance';
 import { jacobiEigen, type Symmetric3 } from '../../math/jacobi';
 import { along, DEGREE, dot, normalize, subtract, UP, type Vec } from '../../math/vector';
 import { fitCircle, placeAround, taubinCostIn } from '../fit-circle';
-import { OUT_OF_ROUND, sumsRoundAxis } from '../form-sums';
+import { LATER_COLUMNS, sumsRoundAxis } from '../form-sums';
 import { EFFORT } from '../limits';
 import { figureOf, LEAN_U, LEAN_V, RADIUS, SHIFT_U, SHIFT_V, TAPER, type Figure, type Model } from '../model';
 import { threePointCircleAlong } from '../three-points';
@@ -61,11 +61,5 @@ export const CYLINDER: Model = {
   place: placeAround,
   move,
   formSums: sumsRoundAxis,
-  columns: {
-    taper: [TAPER],
-    lean: [LEAN_U, LEAN_V],
-    ...OUT_OF_ROUND,
-    distance: 16,
-    setUps: [17, 18, 19, 20],
-  },
+  columns: { taper: [TAPER], lean: [LEAN_U, LEAN_V], ...LATER_COLUMNS },
 };
