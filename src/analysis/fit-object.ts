@@ -30,6 +30,7 @@ interface KnownFit extends Section {
   betterShape?: Shape | null;
   stack?: {
     readonly sections: readonly KnownFit[];
+    readonly isOpen: boolean;
     readonly outcomes: readonly FitOutcome[];
     betterShape?: Shape | null;
   };
@@ -80,12 +81,22 @@ function* fitOnce(
   return fresh;
 }
 
-function* stackOnce(sections: readonly KnownFit[], options: FitOptions): Steps<readonly FitOutcome[]> {
+/** Sweeps up a hopper can pass for a raked shaft, so a kind that was only guessed does not rule out a wall. */
+function* stackOnce(
+  sections: readonly KnownFit[],
+  { fitOptions, kind, isKindChosen }: SurveyObject,
+): Steps<readonly FitOutcome[]> {
   const [first] = sections;
   if (sections.length === 1) return [first.alone];
-  if (first.stack && areSame(first.stack.sections, sections)) return first.stack.outcomes;
-  const outcomes = yield* fitStack(sections, options);
-  first.stack = { sections, outcomes };
+  const isOpen = KINDS[kind].liesOn === 'ring' && !isKindChosen;
+  if (first.stack?.isOpen === isOpen && areSame(first.stack.sections, sections)) return first.stack.outcomes;
+  const opened = ({ shots, alone, context }: Section): Section => ({
+    shots,
+    alone,
+    context: { ...context, liesOn: null },
+  });
+  const outcomes = yield* fitStack(isOpen ? sections.map(opened) : sections, fitOptions);
+  first.stack = { sections, isOpen, outcomes };
   return outcomes;
 }
 
@@ -124,7 +135,7 @@ export function* fitObject(project: Project, object: SurveyObject): Steps<Object
       ),
     );
   }
-  const stacked = yield* stackOnce(sections, fitOptions);
+  const stacked = yield* stackOnce(sections, object);
   const outcomes = object.rings.map(({ plane }, i) => (plane ? sections[i].alone : stacked[i]));
 
   // The only object's surface also takes the shots between its rings, unless the user has taken them off.

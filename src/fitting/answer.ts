@@ -24,7 +24,8 @@ export function formOf(fit: Fitted): Weighing | null {
 }
 
 /** The explanation with just what the shots put beyond doubt. */
-export const surestOf = (fit: Fitted) => (mayProveForm(fit) ? formOf(fit)?.surest : undefined);
+export const surestOf = (fit: Fitted): Weighing['surest'] | undefined =>
+  mayProveForm(fit) ? formOf(fit)?.surest : undefined;
 
 /** The plain fit, unless the method is `auto` and what is beyond doubt moves it by more than luck could. */
 export function answerOf(fit: Fitted): Answer {

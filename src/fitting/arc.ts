@@ -2,6 +2,8 @@ import type { Placement } from './fit-circle';
 import { scratch } from '../math/scratch';
 import { DEGREE } from '../math/vector';
 
+type Arc = { readonly arcDeg: number; readonly fromDeg: number };
+
 /** None is then wider than a degree. */
 const MOST_BINS = 460;
 const binEdges = scratch((count) => ({ first: new Float64Array(count), last: new Float64Array(count) }));
@@ -14,7 +16,7 @@ function angleAt(place: number): number {
 }
 
 /** A full turn less the widest gap between the chosen points, and where it starts. Bins keep the sorting linear. */
-export function arcCovered({ cos, sin }: Pick<Placement, 'cos' | 'sin'>, indexes: readonly number[]) {
+export function arcCovered({ cos, sin }: Pick<Placement, 'cos' | 'sin'>, indexes: readonly number[]): Arc {
   // Narrower than the mean gap, so that the widest lies between bins.
   const bins = Math.min(MOST_BINS, 2 * indexes.length);
   const { first, last } = binEdges(MOST_BINS + 1);

@@ -64,7 +64,7 @@ function keepsTilt({ alone, cloud }: Member, rise: Vec): boolean {
   return isTilted && (isSquare || rise.z < LIMITS.shapeless.across * radius);
 }
 
-function slopeAt(fits: readonly Outline[], k: number, isProven = false): Slope {
+function slopeAt(fits: readonly Outline[], k: number): Slope {
   const [below, above] = [fits[k - 1] ?? fits[k], fits[k + 1] ?? fits[k]];
   const rise = subtract(above.center, below.center);
   const taper = taperBetween(below, above);
@@ -75,7 +75,7 @@ function slopeAt(fits: readonly Outline[], k: number, isProven = false): Slope {
     Math.abs(taperBetween(a, b) - taperBetween(b, c)) <
       LIMITS.sameTaper + LIMITS.shapeless.across * Math.abs(taper);
   const { strong, slight } = LIMITS.odds;
-  const odds = isProven || isShared ? strong : Math.abs(taper) < 2 * LIMITS.taper.size ? slight : 1 / slight;
+  const odds = isShared ? strong : Math.abs(taper) < 2 * LIMITS.taper.size ? slight : 1 / slight;
   return { taper, lean: scale(sideways(rise, UP), 1 / rise.z), odds };
 }
 
@@ -143,9 +143,11 @@ export function* fitStack(sections: readonly Section[], options: FitOptions): St
   const fits = isTower || isHopper ? yield* slidFits(stack) : null;
   const asShot = subtract(top.center, lowest.center);
   const rise = fits ? subtract(fits[stack.length - 1].center, fits[0].center) : asShot;
-  // Sliding would give a stepped wall a false lean, and not take one away.
-  const standsUp = offPlumb(asShot) > 2 * Math.max(offPlumb(rise), LIMITS.lean.size * rise.z);
-  const slopes = fits && fits.map((_, k) => slopeAt(fits, k, standsUp));
+  // Sliding stands a hopper up, and tips a stepped wall over.
+  const leansMore = (a: Vec, b: Vec) => offPlumb(a) > 2 * Math.max(offPlumb(b), LIMITS.lean.size * rise.z);
+  const { strong, slight } = LIMITS.odds;
+  const shown = leansMore(asShot, rise) ? { odds: strong } : leansMore(rise, asShot) && { odds: 1 / slight };
+  const slopes = fits && fits.map((_, k) => ({ ...slopeAt(fits, k), ...shown }));
   for (const [k, { place, alone, fit }] of stack.entries()) {
     const { context } = sections[place];
     const steepness = slopes ? Math.hypot(slopes[k].taper, length(slopes[k].lean)) : 0;
@@ -154,7 +156,7 @@ export function* fitStack(sections: readonly Section[], options: FitOptions): St
     if (keepsTilt(stack[k], rise) || (!slope && (context.liesOn || options.plane === 'level'))) continue;
     // A tower all but proves its wall. A low stack that is shot all round may be flanges, whose own planes count.
     const mayBeFlange = !isTower && alone.arcDeg >= LIMITS.arcDeg.partial;
-    const wallOdds = mayBeFlange ? 1 / LIMITS.stillPossible : LIMITS.odds.strong;
+    const wallOdds = mayBeFlange ? 1 / LIMITS.stillPossible : strong;
     outcomes[place] = yield* fitOnWall(sections[place], { ...options, ...context, wallOdds }, slope);
   }
   return outcomes;

@@ -1,5 +1,5 @@
 import { levenbergMarquardt } from '../math/levenberg-marquardt';
-import { onlyFor } from '../math/linear-solve';
+import { onlyFor, type NormalEquations } from '../math/linear-solve';
 
 /** Points in a plane, with their centroid at the origin. */
 export interface FlatPoints {
@@ -19,6 +19,8 @@ export interface Spread {
   readonly major: number;
   readonly minor: number;
 }
+
+type CircleEquations = NormalEquations & { readonly unevenness: number };
 
 const MAX_NEWTON_STEPS = 99;
 
@@ -80,7 +82,7 @@ export function taubin({
 }
 
 /** The radial residuals linearised in the centre's two coordinates and the radius, and how unevenly they lie. */
-export function linearise({ u, v, count }: FlatPoints, circle: FlatCircle) {
+export function linearise({ u, v, count }: FlatPoints, circle: FlatCircle): CircleEquations {
   const { u: centerU, v: centerV, radius } = circle;
   const { hypot, max, sqrt } = Math;
   // prettier-ignore
