@@ -10,6 +10,8 @@ export interface Bow {
   readonly chord: number;
   readonly startCurvature: number;
   readonly endCurvature: number;
+  /** The share of the way at which one element gives way to the next. The curvature then jumps there instead. */
+  readonly joint?: number;
   /** How far off the line may be, where the knots do not show its shape. */
   readonly doubt: number;
   /** The spacing proves it a straight leg between corners. */
@@ -20,6 +22,9 @@ interface Bend {
   readonly run: number;
   readonly curvature: number;
 }
+
+/** So many times the fineness, a jump in curvature is no spiral. */
+const PLAIN_JUMP = 3;
 
 const gapOf = (a: Knot, b: Knot): number => Math.hypot(b.x - a.x, b.y - a.y);
 
@@ -33,13 +38,29 @@ const bendThrough = (a: Knot, b: Knot, c: Knot): Bend => ({
 const curvatureAt = (run: number, a: Bend, b: Bend): number =>
   a.curvature + ((b.curvature - a.curvature) * (run - a.run)) / (b.run - a.run);
 
+/**
+ * A tangent point between two knots: the straight or arc on either side runs on to it, and the whole turn says
+ * where it lies. The misfit is the curvature that this leaves unexplained.
+ */
+function jointBetween(knots: readonly Knot[], bends: readonly Bend[], first: number) {
+  if (!bends[first - 2] || !bends[first + 1]) return null;
+  const [start, atFrom, atTo, end] = bends.slice(first - 2, first + 2).map(({ curvature }) => curvature);
+  const [before, chord, after] = [-1, 0, 1].map((k) => gapOf(knots[first + k], knots[first + k + 1]));
+  const turnAtFrom = (atFrom * (before + chord) - start * before) / (2 * chord);
+  const turnAtTo = (atTo * (after + chord) - end * after) / (2 * chord);
+  const joint = (end - turnAtFrom - turnAtTo) / (end - start);
+  const misfit = turnAtFrom - (start + (end - start) * (1 - joint) ** 2) / 2;
+  return joint > 0 && joint < 1 ? { startCurvature: start, endCurvature: end, joint, misfit } : null;
+}
+
 /** What the spacing of the knots says of a curve that is this much longer than its chord. */
 export type Evidence = (arcLessChord: number) => 'curve' | 'chord' | 'unknown';
 
 /**
  * The line from `knots[first]` to the next knot, given up to three more on either side. A run of five knots
  * that holds the two and lies on one straight, arc or spiral gives it, the steadiest first, so that a tangent
- * point or a corner nearby bends nothing. Without such a run the answer has a doubt.
+ * point or a corner nearby bends nothing. Without such a run, or a tangent point that explains the bend, the answer
+ * has a doubt.
  */
 export function bowBetween(
   knots: readonly Knot[],
@@ -72,6 +93,12 @@ export function bowBetween(
         : [];
     })
     .sort((a, b) => a.unrest - b.unrest);
+  const joined = jointBetween(knots, bends, first);
+  if (joined) {
+    const jump = joined.endCurvature - joined.startCurvature;
+    const isPlain = sagittaOf(jump) > PLAIN_JUMP * fineness && sagittaOf(joined.misfit) <= fineness / 2;
+    if (isPlain && evidenceOn(0) === 'curve') return { ...straight, ...joined };
+  }
   if (steadiest) return { ...straight, ...steadiest };
 
   const startCurvature = (bends[first - 1] ?? bends[first])?.curvature ?? 0;
@@ -85,10 +112,17 @@ export function bowBetween(
 
 /** How far left of the chord the line is at a share of the way along, and its slope against the chord. */
 export function offChord(
-  { chord, startCurvature: start, endCurvature: end }: Bow,
+  { chord, startCurvature: start, endCurvature: end, joint }: Bow,
   share: number,
 ): { left: number; slope: number } {
   const t = Math.min(1, Math.max(0, share));
+  if (joint !== undefined) {
+    const [jump, past, whole] = [end - start, Math.max(0, t - joint), (1 - joint) ** 2];
+    return {
+      left: (chord * chord * (start * t * (t - 1) + jump * (past * past - whole * t))) / 2,
+      slope: chord * (start * (t - 0.5) + jump * (past - whole / 2)),
+    };
+  }
   return {
     left: (-chord * chord * t * (1 - t) * (start * (2 - t) + end * (1 + t))) / 6,
     slope: (-chord * (start * (2 - 6 * t + 3 * t * t) + end * (1 - 3 * t * t))) / 6,

@@ -37,8 +37,8 @@ const [arcs, spirals] = [false, true].map((hasSpirals) => (random) => simulateCu
 it.each([
   ['arcs every 2 m', arcs, { every: 2 }, 0.001, 0.06],
   ['spirals every 2 m', spirals, { every: 2 }, 0.001, 0.06],
-  ['arcs every 10 m', arcs, { every: 10 }, 0.005, 0.3],
-  ['spirals every 10 m', spirals, { every: 10 }, 0.005, 0.3],
+  ['arcs every 10 m', arcs, { every: 10 }, 0.001, 0.06],
+  ['spirals every 10 m', spirals, { every: 10 }, 0.003, 0.1],
   ['the corners of straight legs', simulatePipeline, { atJoints: true }, 0.001, 0.01],
 ])('follows the line between stations on %s', (_, simulate, listing, mostOff, mostTurned) => {
   const { center, bearing, grade } = worstErrors(simulate, listing);
