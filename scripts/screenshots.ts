@@ -37,6 +37,18 @@ import { findChromium } from './chromium';
   await app.tap('Back');
   await app.tap('Export');
   await app.tap('PDF report');
+  await app.choose('Details');
+  const details = {
+    Company: 'Example Surveys',
+    Job: 'J-2041',
+    Client: 'Example Terminals',
+    Site: 'Simulated',
+    Instrument: 'Total station',
+    'Coordinate system': 'Site grid',
+    'Height datum': 'Site datum',
+  };
+  for (const [label, text] of Object.entries(details)) await app.field(label).fill(text);
+  await app.choose('Preview');
   const report = await browser.newPage();
   await report.setContent(await page.locator('#report').getAttribute('srcdoc'));
   execFileSync('pdftoppm', ['-r', '90', '-png', '-singlefile', '-', 'docs/images/report'], {

@@ -116,7 +116,7 @@ export interface Schedule {
   readonly statesOrder: boolean;
 }
 
-export const NO_JOB_DETAILS = {
+const NO_JOB_DETAILS = {
   job: '',
   client: '',
   site: '',

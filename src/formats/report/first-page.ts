@@ -45,7 +45,7 @@ const ROOMS: readonly Room[] = [
   { ...TIGHT, figure: 0, details: 1, statement: 1, limits: 0 },
 ];
 
-export type Shortened = 'details' | 'notes' | 'limits' | 'findings';
+type Shortened = 'details' | 'notes' | 'limits' | 'findings';
 
 export interface FirstPage extends Box {
   /** What the next page must give in full. */

@@ -136,7 +136,9 @@ function keyFacts(
   const trades = blocks.flatMap(({ name, facts, tables }) =>
     name !== 'setOut' && name !== 'movement' && tables.length > 0 ? facts : [],
   );
-  if (designCircle) return [...ofFit, ...(sectionsOf(blocks, 'setOut')[1]?.facts ?? [])];
+  // The second circle of a design is mostly the first again.
+  if (designCircle)
+    return sectionsOf(blocks, 'setOut').flatMap(({ facts }, place) => (place === 1 ? [] : facts));
   if (ofFit.length === 0) return trades.flatMap(({ facts }) => facts);
   const listed = object || schedule || objects.length > OBJECTS_LISTED ? [] : objects;
   const main = ofFit.filter(({ figure }, place) => figure || place < FACTS_OF_THE_FIT);
@@ -159,7 +161,9 @@ export function* summaryOf(subject: Subject, format: Format): Steps<Summary> {
   const { details } = subject.project;
   const { headline } = own;
   const chosen = chosenSections(subject);
-  const blocks = own.blocks.filter((block) => block.name === 'fit' || chosen.includes(block.name));
+  const blocks = own.blocks.filter(
+    (block) => block.name === 'fit' || subject.designCircle || chosen.includes(block.name),
+  );
   const checks = limitChecks(subject, format);
   // A second survey is made for the movement, and a pair is surveyed for its alignment.
   const [movement, pair] = (['movement', 'pair'] as const).map(
