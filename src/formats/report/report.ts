@@ -4,13 +4,13 @@ import { APP_VERSION } from '../../presentation/app';
 import { present, type Fact, type FactSection } from '../../presentation/facts';
 import { createFormat } from '../../presentation/format';
 import { methodBasis, methodFacts } from '../../presentation/method-facts';
-import { chapterOf, outlineOf, printed, type Chapter } from '../../presentation/outline';
+import { outlineOf, printed, type Chapter } from '../../presentation/outline';
 import { limitsTable } from '../../presentation/report/limits';
-import { chosenSections, MOST_IN_FULL, REPORT_SECTION_NAMES } from '../../presentation/report/sections';
-import { summaryOf, type Summary } from '../../presentation/report/summary';
+import { chosenSections, MOST_IN_FULL } from '../../presentation/report/sections';
+import { isSameFact, summaryOf, type Summary } from '../../presentation/report/summary';
 import { JOB_LABELS, REPORT } from '../../presentation/words/export';
 import type { Settings } from '../../project/settings';
-import { headed, paragraph, sectionHeading, textBox } from './boxes';
+import { headed, paragraph, sectionHeading, sideBySide, textBox } from './boxes';
 import { chapterRuns } from './chapter';
 import { statementBox } from './figures';
 import { firstPage, type FirstPage } from './first-page';
@@ -20,6 +20,7 @@ import { paginate, stacked, whole, type Run } from './pages';
 import { PAGE_HEIGHTS, reportStyles, RUNNING_HEIGHT, SHEET_WIDTH } from './styles';
 import { tableRun } from './table';
 
+const FEW_LINES = 3;
 const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
 const paragraphs = ({ title, facts }: FactSection): Run[] =>
@@ -29,7 +30,7 @@ const paragraphs = ({ title, facts }: FactSection): Run[] =>
   );
 
 /** What the first page had to shorten. */
-function* inFull(summary: Summary, company: string, { cut }: FirstPage): Steps<Run[]> {
+function* inFull(summary: Summary, company: string, { cut, texts, statements }: FirstPage): Steps<Run[]> {
   const details: Fact[] = [
     { label: REPORT.company, value: company.trim() },
     { label: REPORT.project, value: summary.name },
@@ -37,31 +38,33 @@ function* inFull(summary: Summary, company: string, { cut }: FirstPage): Steps<R
     ...summary.details,
     ...summary.signers,
   ];
+  const limits = yield* printed(limitsTable(summary.checks ?? []));
   const notes = { label: JOB_LABELS.notes, value: cut.has('notes') ? summary.notes : '' };
-  const statements = cut.has('findings') ? summary.statements : [];
   return [
     ...headed(
       sectionHeading(REPORT.findings),
       statements.map((each) => whole(statementBox(each, PAGE_WIDTH))),
     ),
-    ...(cut.has('limits') ? [tableRun(yield* printed(limitsTable(summary.checks ?? [])), PAGE_WIDTH)] : []),
-    ...paragraphs({ title: REPORT.details, facts: [...(cut.has('details') ? details : []), notes] }),
+    ...(cut.has('limits')
+      ? headed(sectionHeading(REPORT.limits), [tableRun({ ...limits, title: '' }, PAGE_WIDTH, REPORT.limits)])
+      : []),
+    ...paragraphs({
+      title: REPORT.details,
+      facts: [...details.filter(({ value }) => texts.has(value)), notes],
+    }),
   ];
 }
 
-/** Without the statements and the drawing of the first page, and the groups of facts that it gave whole. */
+/** Without the statements and the drawing of the first page, and the facts that would only repeat it. */
 function notYetTold(chapter: Chapter, { plot, answer }: Summary, page: FirstPage): Chapter {
-  const isTold = (fact: Fact): boolean =>
-    [answer, ...page.facts].some((told) => told?.label === fact.label && told.value === fact.value);
-  return {
-    ...chapter,
-    blocks: chapter.blocks.map((block) => ({
-      ...block,
-      statements: [],
-      facts: block.facts.every(({ facts }) => facts.every(isTold)) ? [] : block.facts,
-      plots: () => block.plots().filter(({ title }) => title !== plot?.title),
-    })),
-  };
+  const isNew = (fact: Fact): boolean => ![answer, ...page.facts].some((told) => isSameFact(fact, told));
+  const blocks = chapter.blocks.map((block) => {
+    const plots = block.plots().filter(({ title }) => title !== plot?.title);
+    const isRepeat =
+      (plots.length === 0 || block.name === 'fit') && !block.facts.some(({ facts }) => facts.some(isNew));
+    return { ...block, statements: [], facts: isRepeat ? [] : block.facts, plots: () => plots };
+  });
+  return { ...chapter, blocks };
 }
 
 function methodRun({ title, facts }: FactSection, basis: string): Run {
@@ -74,7 +77,11 @@ function methodRun({ title, facts }: FactSection, basis: string): Run {
     ),
   };
   return whole(
-    stacked([sectionHeading(title), runOn, textBox(`${basis} Circle Fit ${APP_VERSION}.`, 'note')]),
+    stacked([
+      sectionHeading(title),
+      runOn,
+      sideBySide([textBox(`${basis} Circle Fit ${APP_VERSION}.`, 'note')]),
+    ]),
   );
 }
 
@@ -83,11 +90,7 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
   const { project } = subject;
   const format = createFormat(project, settings);
   const height = PAGE_HEIGHTS[settings.paper] - RUNNING_HEIGHT;
-  const summary = summaryOf(
-    subject,
-    yield* chapterOf(subject, format, REPORT_SECTION_NAMES, () => 0),
-    format,
-  );
+  const summary = yield* summaryOf(subject, format);
   yield;
   const first = firstPage(summary, settings, height);
   const {
@@ -95,12 +98,18 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
     leftOut,
   } = yield* outlineOf(subject, format, { chapters: MOST_IN_FULL, sections: chosenSections(subject) });
 
+  const names = paragraphs(leftOut);
+  // At the end, a line or two could be alone on a page.
+  const few = names.flatMap(({ items }) => items).length <= FEW_LINES ? names.splice(0) : [];
   const flows = [
     {
       title: '',
       runs: [
         ...(yield* inFull(summary, settings.company, first)),
+        methodRun(methodFacts(subject, format), methodBasis(subject)),
+        ...few,
         ...chapterRuns(notYetTold(own, summary, first), true),
+        ...names,
       ],
     },
   ];
@@ -114,7 +123,6 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
     },
     1,
   );
-  flows[0].runs.push(...paragraphs(leftOut), methodRun(methodFacts(subject, format), methodBasis(subject)));
 
   const running = (place: 'head' | 'foot', ...texts: readonly string[]): string =>
     `<div class="running ${place} note">${texts.map((text) => `<p>${escaped(text)}</p>`).join('')}</div>`;
