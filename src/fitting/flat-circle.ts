@@ -1,5 +1,5 @@
 import { levenbergMarquardt } from '../math/levenberg-marquardt';
-import type { NormalEquations } from '../math/linear-solve';
+import { onlyFor, type NormalEquations } from '../math/linear-solve';
 
 /** Points in a plane, with their centroid at the origin. */
 export interface FlatPoints {
@@ -20,8 +20,7 @@ export interface Spread {
   readonly minor: number;
 }
 
-/** The sums of cos³ θ and cos² θ · sin θ, which help to tell how evenly a circle was shot. */
-export type Cubes = { readonly ccc: number; readonly ccs: number };
+type CircleEquations = NormalEquations & { readonly unevenness: number };
 
 const MAX_NEWTON_STEPS = 99;
 
@@ -82,14 +81,10 @@ export function taubin({
   };
 }
 
-/** The radial residuals linearised in the centre's two coordinates and, unless it is held, the radius. */
-export function linearise(
-  { u, v, count }: FlatPoints,
-  circle: FlatCircle,
-  radiusHeld = false,
-): NormalEquations & { cubes?: Cubes } {
+/** The radial residuals linearised in the centre's two coordinates and the radius, and how unevenly they lie. */
+export function linearise({ u, v, count }: FlatPoints, circle: FlatCircle): CircleEquations {
   const { u: centerU, v: centerV, radius } = circle;
-  const { sqrt } = Math;
+  const { hypot, max, sqrt } = Math;
   // prettier-ignore
   let cc = 0, cs = 0, c = 0, s = 0, cr = 0, sr = 0, r = 0, cost = 0, ccc = 0, ccs = 0;
   for (let i = 0; i < count; i++) {
@@ -110,11 +105,10 @@ export function linearise(
     r += residual;
     cost += residual * residual;
   }
-  const ss = count - cc;
   // prettier-ignore
-  return radiusHeld
-    ? { matrix: [[cc, cs], [cs, ss]], gradient: [-cr, -sr], cost }
-    : { matrix: [[cc, cs, c], [cs, ss, s], [c, s, count]], gradient: [-cr, -sr, -r], cost, cubes: { ccc, ccs } };
+  const matrix = [[cc, cs, c], [cs, count - cc, s], [c, s, count]];
+  const unevenness = max(hypot(c, s), hypot(2 * cc - count, 2 * cs), hypot(4 * ccc - 3 * c, 4 * ccs - s));
+  return { matrix, gradient: [-cr, -sr, -r], cost, unevenness };
 }
 
 /** The circle with the least sum of squared distances, from a start nearby. Null if the search does not settle. */
@@ -123,7 +117,7 @@ export function refine(points: FlatPoints, start: FlatCircle, heldRadius: number
   const stretch = (heldRadius ?? start.radius) / start.radius;
   const solution = levenbergMarquardt<FlatCircle>(
     { u: start.u * stretch, v: start.v * stretch, radius: heldRadius ?? start.radius },
-    (circle) => linearise(points, circle, heldRadius !== null),
+    (circle) => onlyFor(heldRadius === null ? [0, 1, 2] : [0, 1], linearise(points, circle)),
     ({ u, v, radius }, [du, dv, dRadius = 0]) => ({ u: u + du, v: v + dv, radius: radius + dRadius }),
     start.radius,
   );
