@@ -87,3 +87,18 @@ it.each([
   }
   expect(covered).toBeGreaterThanOrEqual(43);
 });
+
+it.each([1, 8])('leaves the two edges of a ledge alone, under a ring %d m higher', (height) => {
+  for (let seed = 1; seed <= 60; seed++) {
+    const random = seededRandom(seed);
+    const radii = [3.4, 3, 2.8];
+    const rings = radii.map((radius, k) =>
+      simulateRing(random, { radius, center: along(GRID, UP, k < 2 ? 0 : height) }),
+    );
+    fitRings(rings).forEach(({ fit }, k) => {
+      expect(Math.abs(fit.radius - radii[k])).toBeLessThan(0.003);
+      expect(Math.hypot(fit.center.x - GRID.x, fit.center.y - GRID.y)).toBeLessThan(0.004);
+      expect(fit.intervals.center.x).toBeLessThan(0.005);
+    });
+  }
+});

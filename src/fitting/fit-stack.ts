@@ -21,11 +21,12 @@ type Member = { readonly place: number; readonly alone: Fit; readonly cloud: Clo
 type Slope = { readonly taper: number; readonly lean: Vec; readonly odds: number };
 
 const offPlumb = ({ x, y }: Vec): number => Math.hypot(x, y);
-const taperBetween = (a: Outline, b: Outline): number => (b.radius - a.radius) / (b.center.z - a.center.z);
-/** One wall could join the two: they are not side by side, and it would be no roof or floor. */
-const mayRunOn = (a: Outline, b: Outline): boolean =>
-  Math.abs(b.center.z - a.center.z) > LIMITS.shapeless.across * a.radius &&
-  Math.abs(taperBetween(a, b)) < Math.tan(LIMITS.steepDeg * DEGREE);
+
+/** That of the wall from one section to another. A ledge or a roof is no wall, and has none. */
+function taperBetween(a: Outline, b: Outline): number {
+  const taper = (b.radius - a.radius) / (b.center.z - a.center.z);
+  return Math.abs(taper) < Math.tan(LIMITS.steepDeg * DEGREE) ? taper : 0;
+}
 
 const mayBeOnWall = ({ alone, context: { shape, liesOn } }: Section): boolean =>
   alone.ok && shape === 'circle' && liesOn !== 'ring' && !alone.fit.isOnEdge;
@@ -49,8 +50,8 @@ function plumbLineOf(members: readonly Member[]): Member[] {
     const apart = subtract(fit.center, main.center);
     const byLean = LIMITS.sameAxisDeg * DEGREE * Math.abs(apart.z) + LIMITS.offWall.share * main.radius;
     // A sweep that climbs a hopper makes a circle off its axis.
-    const climb = mayRunOn(fit, main) ? planeSigma(fit) + planeSigma(main) : 0;
-    return offPlumb(apart) <= byLean + (LIMITS.clearly * climb * Math.abs(taperBetween(fit, main)) || 0);
+    const byTaper = (planeSigma(fit) + planeSigma(main)) * Math.abs(taperBetween(fit, main));
+    return offPlumb(apart) <= byLean + LIMITS.clearly * byTaper;
   };
   return members.filter(isInLine).sort((a, b) => a.fit.center.z - b.fit.center.z);
 }
@@ -67,13 +68,12 @@ function keepsTilt({ alone, cloud }: Member, rise: Vec): boolean {
 function slopeAt(fits: readonly Outline[], k: number): Slope {
   const [below, above] = [fits[k - 1] ?? fits[k], fits[k + 1] ?? fits[k]];
   const rise = subtract(above.center, below.center);
+  if (rise.z < LIMITS.flat * below.radius) return { taper: 0, lean: scale(UP, 0), odds: 1 };
   const taper = taperBetween(below, above);
   const from = Math.max(0, Math.min(k - 1, fits.length - 3));
   const [a, b, c] = fits.slice(from, from + 3);
-  const isShared =
-    c &&
-    Math.abs(taperBetween(a, b) - taperBetween(b, c)) <
-      LIMITS.sameTaper + LIMITS.shapeless.across * Math.abs(taper);
+  const alike = LIMITS.sameTaper + LIMITS.shapeless.across * Math.abs(taper);
+  const isShared = c && Math.abs(taperBetween(a, b) - taperBetween(b, c)) < alike;
   const { strong, slight } = LIMITS.odds;
   const odds = isShared ? strong : Math.abs(taper) < 2 * LIMITS.taper.size ? slight : 1 / slight;
   return { taper, lean: scale(sideways(rise, UP), 1 / rise.z), odds };
@@ -138,10 +138,11 @@ export function* fitStack(sections: readonly Section[], options: FitOptions): St
   if (stack.length <= half) return outcomes;
 
   const [{ fit: lowest }, { fit: top }] = [stack[0], stack[stack.length - 1]];
-  const isTower = top.center.z - lowest.center.z > stack[stack.length >> 1].fit.radius;
-  const isHopper = mayRunOn(lowest, top) && Math.abs(taperBetween(lowest, top)) > 2 * LIMITS.taper.size;
-  const fits = isTower || isHopper ? yield* slidFits(stack) : null;
   const asShot = subtract(top.center, lowest.center);
+  const isTower = asShot.z > stack[stack.length >> 1].fit.radius;
+  const widens = Math.abs(taperBetween(lowest, top)) > 2 * LIMITS.taper.size;
+  const isHopper = widens && asShot.z > LIMITS.shapeless.across * top.radius;
+  const fits = isTower || isHopper ? yield* slidFits(stack) : null;
   const rise = fits ? subtract(fits[stack.length - 1].center, fits[0].center) : asShot;
   // Sliding stands a hopper up, and tips a stepped wall over.
   const leansMore = (a: Vec, b: Vec) => offPlumb(a) > 2 * Math.max(offPlumb(b), LIMITS.lean.size * rise.z);

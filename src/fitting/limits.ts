@@ -73,10 +73,8 @@ export const LIMITS = {
   squashed: { chance: 0.03, chanceOnEdge: 0.25, size: 0.015 },
   /** Of the ovals, those with k = 3 to 6 lobes of this share over k², as welded plate has. */
   lobes: { chance: 0.25, size: 0.008 },
-  /** How often two set-ups disagree, and by what share. 25″ of orientation at five radii away is this much. */
-  setUps: { chance: 0.12, size: 0.0006 },
-  /** Of those, the stations that are out by centimetres, as the last of an unclosed traverse can be. */
-  setUpBlunder: { chance: 1 / 3, size: 0.008 },
+  /** Two set-ups that disagree: by 25″ at five radii away, or grossly, as the end of an open traverse can. */
+  setUps: { chance: 0.12, size: 0.0006, gross: { chance: 1 / 3, size: 0.008 } },
 } as const;
 
 /** How hard the searches work. More would cost time and decide nothing differently. */

@@ -47,12 +47,12 @@ const unitOf = (name: Departure, column: number, { radius }: Fitted): number =>
 
 /** The chances of a departure's sizes, 0 among them. A lobed shape is oval too. */
 function priorOf(name: Departure, isLobed: boolean, fit: Fitted): { chance: number; size: number }[] {
-  const { oval, lobes, squashed, setUpBlunder } = LIMITS;
+  const { oval, lobes, squashed, setUps } = LIMITS;
   const lobed = oval.chance * lobes.chance;
   const ofOval = isLobed ? 1 : (oval.chance - lobed) / (1 - lobed);
   const chance = name === 'lobes' ? lobed : name === 'oval' ? ofOval : LIMITS[name].chance;
   const loaded = { chance: isSteep(fit) ? squashed.chanceOnEdge : squashed.chance, size: squashed.size };
-  const gross = name === 'oval' ? loaded : name === 'setUps' ? setUpBlunder : { chance: 0, size: 0 };
+  const gross = name === 'oval' ? loaded : name === 'setUps' ? setUps.gross : { chance: 0, size: 0 };
   return [
     { chance: 1 - chance, size: 0 },
     { chance: chance * (1 - gross.chance), size: LIMITS[name].size },
