@@ -13,7 +13,7 @@ import {
 import { LIMITS } from '../limits';
 import type { Site } from '../points/site';
 import { depthOf, type Outline } from './outline';
-import type { Trace } from './trace';
+import { isThin, type Trace } from './trace';
 
 /** How one outline stands to another, along and across the axis that they share. */
 export interface Step {
@@ -30,6 +30,9 @@ export interface Step {
 const MOST_TAPER = 0.05;
 /** The radius of a tunnel's sharpest curve, in ring radii. */
 const SHARPEST_CURVE = 10;
+
+/** Strays lie this many times as far from one level as a section's shots do. */
+const STRAYS_DEEPER = 5;
 
 /** The cosine between the normals of rings that face the same way. */
 export const PARALLEL = 0.99;
@@ -101,9 +104,10 @@ export function stepOf(site: Site, a: Trace, b: Trace): Step | null {
   const fewest = Math.min(a.outline.spots, b.outline.spots);
   const areProven = (a.isProven && b.isProven) || (areNamed(a, b) && fewest > 3);
 
-  const weaker = a.isProven ? b.outline : a.outline;
-  // Three strays at any heights make a circle somewhere, but no section of the same size.
-  const areStrays = a.isProven !== b.isProven && weaker.spots === 3 && depthOf(weaker) > weaker.radius / 2;
+  const [weaker, stronger] = a.isProven ? [b.outline, a.outline] : [a.outline, b.outline];
+  // A few strays at any heights make a circle somewhere, but no section of the same size.
+  const isDeeper = !isThin(weaker) && depthOf(weaker) > STRAYS_DEEPER * depthOf(stronger);
+  const areStrays = a.isProven !== b.isProven && weaker.spots < LIMITS.provingSpots && isDeeper;
   const isAlike = Math.abs(a.outline.radius - b.outline.radius) <= LIMITS.sameSize * weaker.radius;
   if (areStrays && !isAlike && !areNamed(a, b)) return null;
   const inPlan = (): Step | null => inLine(site, a.plan, b.plan, areProven);
