@@ -61,9 +61,22 @@ export function includedIndexes(shots: readonly { readonly included: boolean }[]
 }
 
 export function indexesWhere(flags: Uint8Array, value: number): number[] {
-  const indexes: number[] = [];
-  for (let i = 0, k = 0, count = flags.length; i < count; i++) if (flags[i] === value) indexes[k++] = i;
+  const indexes = Array<number>(flags.length);
+  let count = 0;
+  for (let i = 0, total = flags.length; i < total; i++) if (flags[i] === value) indexes[count++] = i;
+  indexes.length = count;
   return indexes;
+}
+
+/** Both lists ascend. */
+export function without(indexes: number[], left: readonly { readonly index: number }[]): number[] {
+  if (left.length === 0) return indexes;
+  const rest = Array<number>(indexes.length - left.length);
+  for (let i = 0, k = 0, next = left[0]?.index, count = indexes.length; i < count; i++) {
+    if (indexes[i] === next) next = left[++k]?.index;
+    else rest[i - k] = indexes[i];
+  }
+  return rest;
 }
 
 export function allIndexes(count: number): number[] {
