@@ -12,8 +12,11 @@ export function drawPoints(canvas: SkCanvas, mode: PointMode, screen: Float32Arr
   if (!runtime.scenePointPool || runtime.scenePointPool.size > MOST_POOLED)
     runtime.scenePointPool = new Map();
   const count = screen.length / 2;
-  const points = runtime.scenePointPool.get(count) ?? Array.from({ length: count }, () => ({ x: 0, y: 0 }));
-  runtime.scenePointPool.set(count, points);
+  // By the size of the whole layer, since the number that is drawn of it changes with every frame.
+  const points = runtime.scenePointPool.get(screen.buffer.byteLength) ?? [];
+  runtime.scenePointPool.set(screen.buffer.byteLength, points);
+  while (points.length < count) points.push({ x: 0, y: 0 });
+  points.length = count;
   const { round } = Math;
   for (let i = 0; i < count; i++) {
     points[i].x = round(screen[2 * i] * STEPS_A_PIXEL);

@@ -10,6 +10,7 @@ import {
 import { project, type Camera, type Viewport } from '../../presentation/scene/camera';
 import { placeLabels } from '../../presentation/scene/label-layout';
 import type { Batch, Scene } from '../../presentation/scene/scene';
+import { thinOut } from '../../presentation/scene/thin-out';
 import type { Colors } from '../../ui/theme';
 import { drawPoints } from './draw-points';
 import { drawSystemText } from './draw-system-text';
@@ -64,7 +65,8 @@ export function drawScene(canvas: SkCanvas, camera: Camera, stage: Stage): void 
     paint.setColor(Skia.Color(colors[ink]));
     paint.setStrokeWidth(width);
     paint.setStrokeCap(shape === 'dots' ? StrokeCap.Round : StrokeCap.Square);
-    drawPoints(canvas, shape === 'segments' ? PointMode.Lines : PointMode.Points, screen, paint);
+    const areSegments = shape === 'segments';
+    drawPoints(canvas, areSegments ? PointMode.Lines : PointMode.Points, thinOut(screen, areSegments), paint);
   }
   if (selection) {
     project(selection.positions, selection.screen, camera, viewport);
