@@ -20,7 +20,7 @@ export function* byNeighbours(pool: Pool, seed: number): Steps<Trace[]> {
   const at = pointAt(site, seed);
   const level = pool
     .nearest(at, NEAREST.forAxes, 'space')
-    .filter((i) => Math.abs(site.z[i] - at.z) <= LIMITS.sameRing * distance(pointAt(site, i), at));
+    .filter((i) => Math.abs(site.z[i] - at.z) <= LIMITS.nearWall * distance(pointAt(site, i), at));
   return yield* growBest(pool, [densestHoop(site, level)], level);
 }
 

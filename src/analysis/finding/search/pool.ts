@@ -2,6 +2,7 @@ import type { Hoop } from '../../../math/hoop';
 import { settle, type Settled } from '../circles/contrast';
 import { nearTo, outlineOf, type Outline } from '../circles/outline';
 import { sameRingReach } from '../circles/separation';
+import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { pointTree, type PointTree } from '../points/point-tree';
 import type { Site } from '../points/site';
@@ -26,6 +27,12 @@ export function setTaken({ taken }: Pick<Pool, 'taken'>, members: readonly numbe
   for (let k = 0; k < members.length; k++) taken[members[k]] = isTaken ? 1 : 0;
 }
 
+export function takenBy({ count }: Site, traces: readonly Trace[]): Pool['taken'] {
+  const taken = new Uint8Array(count);
+  for (const { members } of traces) setTaken({ taken }, members, true);
+  return taken;
+}
+
 export const surroundingsOf = (pool: Pool, { center, radius, view }: Hoop): number[] =>
   pool.within(center, (1 + LIMITS.surroundings) * radius, view);
 
@@ -48,12 +55,8 @@ function widened(site: Site, among: readonly number[], part: Settled): Settled {
 /** Settles a rough hoop among the free points, and adds those too close to it to be another ring. */
 export function settleIn(pool: Pool, rough: Hoop): Settled | null {
   const { site } = pool;
-  let among = surroundingsOf(pool, rough);
-  let settled = settle(site, among, rough);
-  if (settled && Math.abs(settled.outline.radius - rough.radius) > LIMITS.thickest * rough.radius) {
-    among = surroundingsOf(pool, settled.outline);
-    settled = settle(site, among, settled.outline);
-  }
+  const among = surroundingsOf(pool, rough);
+  const settled = settle(site, among, rough);
   if (!settled) return null;
   const { outline, evidence, thickness } = settled;
   const reach = Math.max(1.5 * thickness, sameRingReach(site, outline.radius));
