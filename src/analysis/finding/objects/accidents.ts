@@ -7,7 +7,7 @@ import { LIMITS } from '../limits';
 import { sampleOf } from '../points/lists';
 import { treeOf } from '../points/point-tree';
 import { pointAt, type Site } from '../points/site';
-import { setTaken } from '../search/pool';
+import { takenBy } from '../search/pool';
 import { offWall } from './near-shots';
 import { isPileSized, radiusOf } from './piles';
 
@@ -25,15 +25,14 @@ function standsBeside(wall: Outline, { center, radius }: Outline): boolean {
 }
 
 /** Silos that are shot at the same bearings also make perfect circles between them, of a few shots from each. */
-export function withoutBorrowers(site: Site, traces: readonly Trace[]): readonly Trace[] {
+export function withoutBorrowers(site: Site, traces: readonly Trace[]): Trace[] {
   const centers = treeOf(traces.map(({ outline }) => outline.center));
   const wallsAbout = new Map<Trace, Outline[]>();
   for (const { plan, isProven } of traces) {
     if (!plan || !isProven || !isThin(plan)) continue;
     for (const k of centers.within(plan.center, BORROWERS_REACH * plan.radius, 'space')) {
       const other = traces[k];
-      if (other.name === null && standsBeside(plan, other.outline))
-        wallsAbout.set(other, [...(wallsAbout.get(other) ?? []), plan]);
+      if (standsBeside(plan, other.outline)) wallsAbout.set(other, [...(wallsAbout.get(other) ?? []), plan]);
     }
   }
   return traces.filter((trace) => {
@@ -95,9 +94,7 @@ export function* withoutAccidents(site: Site, objects: readonly Rings[]): Steps<
     );
   }
 
-  const taken = new Uint8Array(site.count);
-  for (const { members } of objects.flat()) setTaken({ taken }, members, true);
-  const strays = indexesWhere(taken, 0);
+  const strays = indexesWhere(takenBy(site, objects.flat()), 0);
   yield;
   const accidents = new Set(
     yield* mapInSteps(suspects, (rings) => (liesInOthers(rings) || leavesItsWall(rings)) && rings, 4),

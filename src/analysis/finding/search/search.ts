@@ -3,14 +3,16 @@ import { UP } from '../../../math/vector';
 import { nearTo } from '../circles/outline';
 import { isBunched, isThin, sizeOf, spotsOf, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
+import { withoutBorrowers } from '../objects/accidents';
 import { isShell } from '../objects/fittings';
 import { isPileSized, pileRadiusOf } from '../objects/piles';
+
 import { sampleOf } from '../points/lists';
 import type { Site } from '../points/site';
-import { clusterAt, spoiltPile } from './clusters';
+import { clusterAt, faceAt, spoiltPile } from './clusters';
 import { acrossAxes, byDraws, byNeighbours, sectionOf, type Finder } from './finders';
 import { bestStack, principalAxes, redundancyOf } from './gaps';
-import { poolOf, setTaken, surroundingsOf, type Pool } from './pool';
+import { poolOf, setTaken, surroundingsOf, takenBy, type Pool } from './pool';
 
 /** What has been found so far, and what is left. */
 interface Hunt {
@@ -32,9 +34,7 @@ const THINNING = { factor: 6, downTo: 48 };
 const SECTION_REACH = 1.7;
 
 function huntAmong(site: Site, indexes: readonly number[], found: Trace[]): Hunt {
-  const taken = new Uint8Array(site.count);
-  for (const { members } of found) setTaken({ taken }, members, true);
-  const pool = poolOf(site, indexes, taken);
+  const pool = poolOf(site, indexes, takenBy(site, found));
   return { pool, free: pool.indexes.length, turn: 0, found };
 }
 
@@ -129,14 +129,17 @@ function* peel(
   // In a survey of the ground, the objects have few of the points.
   if (hunt.free > Math.max(site.count / 2, PATIENCE.long))
     yield* sweep(hunt, byDraws(null), 2 * PATIENCE.long);
+
   yield* sweepForSections(hunt);
+  yield* sweep(hunt, faceAt, PATIENCE.usual);
   yield* sweep(hunt, clusterAt, PATIENCE.clusters);
   const radius = pileRadius();
   if (radius !== null) yield* sweep(hunt, spoiltPile(radius, hunt.found), PATIENCE.clusters);
-  const found = hunt.found.slice(known.length);
-  // Where silos all but touch, the shots beside each gap pass for a pile, and the others then make nothing.
-  const instead = hasPiles && 4 * hunt.free > indexes.length ? yield* peel(site, indexes, known, false) : [];
-  return sizeOf(instead) > sizeOf(found) + hunt.free / 2 ? instead : found;
+  const found = withoutBorrowers(site, hunt.found.slice(known.length));
+  const left = hunt.free + sizeOf(hunt.found) - sizeOf(known) - sizeOf(found);
+  // Where silos all but touch, the shots beside each gap pass for a pile, and the others then make little.
+  const instead = hasPiles && 4 * left > indexes.length ? yield* peel(site, indexes, known, false) : [];
+  return sizeOf(instead) > sizeOf(found) + left / 2 ? instead : found;
 }
 
 /** Piles or silos at two levels make a stack too: a cap makes two rough rings, and a row a string of rectangles. */
