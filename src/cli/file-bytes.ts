@@ -1,4 +1,4 @@
-import { closeSync, createReadStream, openSync, readSync, statSync } from 'node:fs';
+import { closeSync, createReadStream, openSync, readFileSync, readSync, statSync } from 'node:fs';
 import { MAX_FILE_BYTES } from '../formats/reading/reading';
 import { openScan } from '../formats/scan/open-scan';
 import { sampleScan } from '../formats/scan/sample-scan';
@@ -17,11 +17,14 @@ async function orUnreadable(file: string, read: () => Promise<Uint8Array>): Prom
 
 /** Stops one byte past the limit, which is enough for the reader to refuse the file. */
 export const bytesOf = (file: string): Promise<Uint8Array> =>
-  orUnreadable(file, async () =>
-    Buffer.concat(
+  orUnreadable(file, async () => {
+    // A stream takes longer to set up than a small fit does, so only what has no known end gets one.
+    const stats = file === '-' ? null : statSync(file);
+    if (stats?.isFile() && stats.size <= MAX_FILE_BYTES) return readFileSync(file);
+    return Buffer.concat(
       await createReadStream(file, { end: MAX_FILE_BYTES, ...(file === '-' && { fd: 0 }) }).toArray(),
-    ),
-  );
+    );
+  });
 
 /** As `bytesOf`, but a scan past the limit gives an even sample if that is allowed. A pipe cannot be sampled. */
 export const bytesOrSampleOf = (file: string, maySample = false): Promise<Uint8Array> =>
