@@ -57,7 +57,7 @@ export interface FirstPage extends Box {
   readonly facts: readonly Fact[];
 }
 
-function layOut(summary: Summary, { company, logo }: Settings, room: Room): FirstPage {
+function layOut(summary: Summary, { company, logo }: Settings, room: Room, pageHeight: number): FirstPage {
   const cut = new Set<Shortened>();
   const texts = new Set<string | undefined>();
   function clipped(
@@ -237,18 +237,14 @@ function layOut(summary: Summary, { company, logo }: Settings, room: Room): Firs
     ...notes(),
   ]);
   const overleaf = textBox(cut.size > 0 ? REPORT.overleaf([...cut]) : '', 'note');
-  return {
-    ...stacked([inside('summary', stacked([body, overleaf]), 0), signatures()]),
-    cut,
-    texts,
-    statements,
-    facts,
-  };
+  const [told, signing] = [stacked([body, overleaf]), signatures()];
+  const html = `<div class="summary" style="height: ${pageHeight - signing.height}px">${told.html}</div>${signing.html}`;
+  return { html, height: told.height + signing.height, cut, texts, statements, facts };
 }
 
 /** It stands alone, and is never more than one page. */
 export function firstPage(summary: Summary, settings: Settings, height: number): FirstPage {
   const room =
-    ROOMS.find((each) => layOut(summary, settings, each).height <= height) ?? ROOMS[ROOMS.length - 1];
-  return layOut(summary, settings, room);
+    ROOMS.find((each) => layOut(summary, settings, each, height).height <= height) ?? ROOMS[ROOMS.length - 1];
+  return layOut(summary, settings, room, height);
 }

@@ -130,7 +130,7 @@ it('keeps all that was typed as text, also where it is given in full overleaf', 
     pages
       .slice(1)
       .join('')
-      .match(/END<\/p>(?!<p>Page|<\/div><div>)/g).length,
+      .match(/END<\/p>(?!<p>Page|<\/div><div class="contents)/g).length,
   ).toBe(JOB_DETAIL_NAMES.length + 2);
 });
 

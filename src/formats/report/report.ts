@@ -129,7 +129,7 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
   const later = flows.flatMap(({ title, runs }) =>
     paginate(runs, height - RUNNING_HEIGHT).map(
       (contents) =>
-        `${running('head', present([summary.title, title]).join(' · '), settings.company)}<div>${contents}</div>`,
+        `${running('head', present([summary.title, title]).join(' · '), settings.company)}<div class="contents">${contents}</div>`,
     ),
   );
   const job = present([project.name, project.details.job.trim()]).join(' · ');

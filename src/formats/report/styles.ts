@@ -6,7 +6,7 @@ import { GUTTER, PAGE_WIDTH, TYPES, type Type } from './measure';
 import { CELL_PADDING } from './table';
 
 /** The room inside the margins, less 3% for printers with wider ones. */
-export const PAGE_HEIGHTS = { a4: 994, letter: 929 };
+export const PAGE_HEIGHTS = { a4: 990, letter: 925 };
 /** Of the line at the head of a page, and of that at its foot. */
 export const RUNNING_HEIGHT = 20;
 const ON_SCREEN = { margin: 44, between: 16 };
@@ -18,20 +18,21 @@ const typeRule = ([name, { size, line, isBold }]: [string, Type]): string =>
 const toneRule = ([tone, ink]: [string, 'good' | 'tint' | 'caution' | 'danger']): string =>
   `.${tone} { background: ${INKS[`${ink}Wash`]}; border-color: ${INKS[ink]} } .stamp.${tone} .firm { color: ${INKS[ink]} }`;
 
-// WebKit scales a body of fixed width to the paper's, so lines break there as they do in Chromium.
+// WebKit breaks a flex column wrongly at the end of a page, so the pages are plain blocks.
+// It scales a body of fixed width to the paper's, so lines break there as they do in Chromium.
 export const reportStyles = (paper: 'a4' | 'letter'): string => `
 @page { size: ${paper}; margin: 14mm 13mm 12mm }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 body { margin: 0 auto; width: ${PAGE_WIDTH}px; font: ${TYPES.body.size}px/${TYPES.body.line}px Helvetica, Arial, sans-serif; color: ${INKS.text}; font-variant-numeric: tabular-nums; text-rendering: geometricPrecision; overflow-wrap: anywhere; -webkit-text-size-adjust: none }
 ${Object.entries(TYPES).map(typeRule).join(' ')}
 .note, .label { color: ${INKS.secondary} }
-article { display: flex; flex-direction: column; min-height: ${PAGE_HEIGHTS[paper]}px } article + article { break-before: page }
-article:first-child { height: ${PAGE_HEIGHTS[paper]}px } .summary { flex: 1; overflow: hidden }
-@media screen { html { background: ${INKS.hairline} } body { width: ${SHEET_WIDTH}px } article { box-sizing: content-box; margin: ${ON_SCREEN.between}px; padding: ${ON_SCREEN.margin}px; background: #FFF } }
+article + article { break-before: page } .summary { overflow: hidden }
+.contents { display: flow-root; min-height: ${PAGE_HEIGHTS[paper] - 2 * RUNNING_HEIGHT}px }
+@media screen { html { background: ${INKS.hairline} } body { width: ${SHEET_WIDTH}px } article { margin: ${ON_SCREEN.between}px; padding: ${ON_SCREEN.margin}px; background: #FFF } }
 .facts, .result, table, .paragraph, .row { margin-bottom: ${GAP}px } .paragraph { white-space: pre-wrap }
 header, .row, .running { display: flex; gap: ${GUTTER}px } header div, .row > * { flex: 1; min-width: 0 }
-.running { flex: none; height: ${RUNNING_HEIGHT}px; white-space: nowrap } .running p { overflow: hidden; text-overflow: ellipsis } .running > :first-child { flex: 1 } .running > :last-child { max-width: 50% }
-.foot { margin-top: auto; padding-top: 5px; border-top: 1px solid ${INKS.hairline} }
+.running { height: ${RUNNING_HEIGHT}px; white-space: nowrap } .running p { overflow: hidden; text-overflow: ellipsis } .running > :first-child { flex: 1 } .running > :last-child { max-width: 50% }
+.foot { padding-top: 5px; border-top: 1px solid ${INKS.hairline} }
 header { align-items: center; padding-bottom: ${GAP}px; margin-bottom: ${2 * GAP - 2}px; border-bottom: 2px solid ${INKS.text} } header img { flex: none; max-width: ${LOGO.width}px; max-height: ${LOGO.height}px }
 .kind { text-align: right; font-weight: bold; letter-spacing: 0.08em; text-transform: uppercase; color: ${INKS.tint} }
 .section { padding: ${SECTION.above}px 0 ${SECTION.under}px; margin-bottom: ${SECTION.below}px; border-bottom: 1px solid; color: ${INKS.tint} }
