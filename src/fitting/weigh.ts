@@ -47,12 +47,12 @@ const unitOf = (name: Departure, column: number, { radius }: Fitted): number =>
 
 /** The chances of a departure's sizes, 0 among them. A lobed shape is oval too. */
 function priorOf(name: Departure, isLobed: boolean, fit: Fitted): { chance: number; size: number }[] {
-  const { oval, lobes, squashed, setUpBlunder } = LIMITS;
+  const { oval, lobes, squashed, setUps } = LIMITS;
   const lobed = oval.chance * lobes.chance;
   const ofOval = isLobed ? 1 : (oval.chance - lobed) / (1 - lobed);
   const chance = name === 'lobes' ? lobed : name === 'oval' ? ofOval : LIMITS[name].chance;
   const loaded = { chance: isSteep(fit) ? squashed.chanceOnEdge : squashed.chance, size: squashed.size };
-  const gross = name === 'oval' ? loaded : name === 'setUps' ? setUpBlunder : { chance: 0, size: 0 };
+  const gross = name === 'oval' ? loaded : name === 'setUps' ? setUps.gross : { chance: 0, size: 0 };
   return [
     { chance: 1 - chance, size: 0 },
     { chance: chance * (1 - gross.chance), size: LIMITS[name].size },
@@ -125,8 +125,6 @@ function atEveryNoise(explain: Explain, fit: Fitted, dof: number, least: number)
   return all.filter(({ logWeight }) => logWeight > floor);
 }
 
-const sumsOf = memoize(sumsBySide);
-
 function openIn(fit: Fitted, sums: Matrix, unknowns: readonly number[]): Open[] {
   const least = unnoticed(fit);
   const matters = (name: Departure, i: number): boolean =>
@@ -156,7 +154,7 @@ export function mayProveForm(fit: Fitted): boolean {
 export function weigh(fit: Fitted, unknowns = fit.unknowns, spotCount = fit.spotCount): Weighing | null {
   const dof = spotCount - unknowns.length;
   if (dof <= 0) return null;
-  const sums = sumsOf(fit);
+  const sums = sumsBySide(fit);
   const open = openIn(fit, sums, unknowns);
   const order = [fit.model.columns.distance].concat(open.flatMap(({ columns }) => columns).reverse());
   const plain = solvedFor(unknowns, sums, order);
