@@ -136,11 +136,11 @@ function triplesWith(seed: number, others: readonly number[]): Triple[] {
 }
 
 /** Of the rings through the first point and two of its nearest, the one whose shots follow each other most closely. */
-export function densestHoop(cloud: Cloud, nearestFirst: readonly number[]): Hoop | null {
+export function densestHoop(cloud: Cloud, nearestFirst: readonly number[], view: View): Hoop | null {
   let best: Hoop | null = null;
   let most = 0;
   for (const triple of triplesWith(nearestFirst[0], nearestFirst.slice(1, 1 + NEIGHBOURS_PAIRED))) {
-    const hoop = hoopThrough(cloud, triple, 'plan');
+    const hoop = hoopThrough(cloud, triple, view);
     if (!hoop) continue;
     const count = nearTo(cloud, nearestFirst, hoop, CLOSEST * LIMITS.thickest * hoop.radius).length;
     const density = (count - 3) / hoop.radius;

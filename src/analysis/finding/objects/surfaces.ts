@@ -1,6 +1,8 @@
+import { SPHERE } from '../../../fitting/shapes/sphere';
+import { cloudOf } from '../../../math/cloud';
 import { regress } from '../../../math/linear-solve';
 import { medianOf } from '../../../math/order';
-import { distance, dot, subtract, type Vec } from '../../../math/vector';
+import { distance, subtract, type Vec } from '../../../math/vector';
 import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { sampleOf } from '../points/lists';
@@ -15,14 +17,8 @@ const LEAST_SLOPE = 0.1;
 const medianSize = (values: readonly number[]): number => medianOf(new Float64Array(values.map(Math.abs)));
 
 function missOfSphere(shots: readonly Vec[]): number {
-  const fit = regress(
-    shots.map(({ x, y, z }) => [2 * x, 2 * y, 2 * z, 1]),
-    shots.map((shot) => dot(shot, shot)),
-  );
-  if (!fit) return Infinity;
-  const [x, y, z, rest] = fit.coefficients;
-  const radius = Math.sqrt(rest + x * x + y * y + z * z);
-  return medianSize(shots.map((shot) => distance(shot, { x, y, z }) - radius));
+  const [sphere] = SPHERE.starts(cloudOf(shots));
+  return sphere ? medianSize(shots.map((shot) => distance(shot, sphere.center) - sphere.radius)) : Infinity;
 }
 
 function plumbConeOf(shots: readonly Vec[]): { x: number; y: number; slope: number; miss: number } | null {

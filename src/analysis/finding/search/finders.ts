@@ -18,10 +18,12 @@ const NEAREST = { forAxes: 96, forDraws: 48, forSections: 24 };
 export function* byNeighbours(pool: Pool, seed: number): Steps<Trace[]> {
   const { site } = pool;
   const at = pointAt(site, seed);
-  const level = pool
-    .nearest(at, NEAREST.forAxes, 'space')
-    .filter((i) => Math.abs(site.z[i] - at.z) <= LIMITS.nearWall * distance(pointAt(site, i), at));
-  return yield* growBest(pool, [densestHoop(site, level)], level);
+  const near = pool.nearest(at, NEAREST.forAxes, 'space');
+  const level = near.filter(
+    (i) => Math.abs(site.z[i] - at.z) <= LIMITS.thickest * distance(pointAt(site, i), at),
+  );
+  const view = 4 * level.length > 3 * near.length ? 'plan' : 'space';
+  return yield* growBest(pool, [densestHoop(site, level, view)], level);
 }
 
 /** Rings that lie closer together than their shots do are seen only along their axis. */
