@@ -17,7 +17,7 @@ const LEAST_SLOPE = 0.1;
 const medianSize = (values: readonly number[]): number => medianOf(new Float64Array(values.map(Math.abs)));
 
 function missOfSphere(shots: readonly Vec[]): number {
-  const [sphere] = SPHERE.starts(cloudOf(shots));
+  const [sphere] = SPHERE.starts(cloudOf(shots), shots.length);
   return sphere ? medianSize(shots.map((shot) => distance(shot, sphere.center) - sphere.radius)) : Infinity;
 }
 
