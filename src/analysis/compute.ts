@@ -58,9 +58,10 @@ export function* refitInSteps(edited: Project, now: string): Steps<Project> {
     radius: soundFit(ring)?.radius ?? null,
     isPlainFit: false,
   };
+  const fixed = objects.map(anchored);
   return {
     ...project,
-    objects: objects.map(anchored),
+    objects: areSame(fixed, project.objects) ? project.objects : fixed,
     result: [...rings, ...shells].some(({ ok }) => ok) ? stamp : null,
   };
 }

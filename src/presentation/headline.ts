@@ -123,11 +123,12 @@ export function designOutcome(subject: Subject, format: Format): Statement[] {
   const findings = object
     ? findingsOf(fittedOnly(rings), isWhole ? object : null, format)
     : siteFindings(subject, format);
+  if (findings.length > 0) return findings;
   const outcomes = new Set(limitReadings(subject, format).map(({ outcome }) => outcome));
   const isAllChecked = rings.every(({ ok }) => ok) && scheduleStatements(subject, format).length === 0;
-  return findings.length === 0 && isAllChecked && outcomes.size === 1 && outcomes.has('within')
+  return isAllChecked && outcomes.size === 1 && outcomes.has('within')
     ? [{ tone: 'good', title: 'Within your tolerance', detail: '' }]
-    : findings;
+    : [];
 }
 
 export function headlineOf(subject: Subject, format: Format): Headline {

@@ -28,7 +28,7 @@ export const commonKind = (objects: readonly SurveyObject[]): Kind | null =>
 
 /** The values on which all agree, and the defaults for the rest. */
 function agreed<Values extends object>(all: readonly Values[], defaults: Values): Values {
-  if (all.length === 1) return all[0];
+  if (all.length > 0 && all.every((values) => values === all[0])) return all[0];
   const values = { ...all[0] };
   for (const key in values) if (all.some((other) => other[key] !== values[key])) values[key] = defaults[key];
   return values;

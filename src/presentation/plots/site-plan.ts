@@ -20,9 +20,12 @@ const MARGIN = 26;
 const SIDE = PLOT_WIDTH - 2 * MARGIN;
 const LEAST_HEIGHT = 90;
 const LONGEST_ARROW = 45;
+/** Among more piles, the heads of the arrows would hide them. */
+const MOST_HEADS = 500;
 
-function arrow(from: Spot, dx: number, dy: number): string {
+function arrow(from: Spot, dx: number, dy: number, hasHead: boolean): string {
   const tip = { x: from.x + dx, y: from.y + dy };
+  if (!hasHead) return line([from, tip]);
   const barb = Math.min(0.5, 4 / (Math.hypot(dx, dy) || 1));
   const back = (turn: number): Spot => ({
     x: tip.x - barb * (dx + turn * dy),
@@ -52,7 +55,14 @@ export function sitePlan({ objects }: Evaluation, format: Format): Plot[] {
   const furthest = Math.max(0, ...objects.map(({ placement }) => placement?.distance ?? 0));
   const factor = furthest > 0 ? roundDown(LONGEST_ARROW / (furthest * perUnit)) : 0;
   const arrows = built.map(({ result: { placement } }, i) =>
-    placement ? arrow(marks[i], placement.dx * factor * perUnit, -placement.dy * factor * perUnit) : '',
+    placement
+      ? arrow(
+          marks[i],
+          placement.dx * factor * perUnit,
+          -placement.dy * factor * perUnit,
+          built.length <= MOST_HEADS,
+        )
+      : '',
   );
   const bar = roundDown(SIDE / 3 / perUnit);
   const foot = 2 * MARGIN + 14 + depth;
