@@ -2,17 +2,7 @@ import { present, type FactSection } from '../../presentation/facts';
 import type { Block, Chapter, PrintedTable } from '../../presentation/outline';
 import { REPORT_SECTIONS } from '../../presentation/report/sections';
 import { REPORT } from '../../presentation/words/export';
-import {
-  GAP,
-  headed,
-  headingBox,
-  inside,
-  NOTHING,
-  paragraph,
-  sectionHeading,
-  sideBySide,
-  textBox,
-} from './boxes';
+import { GAP, headed, headingBox, inside, paragraph, sectionHeading, sideBySide, textBox } from './boxes';
 import { factBox, plotBox, statementBox } from './figures';
 import { GUTTER, PAGE_WIDTH, shareOfWidth, shortened, TYPES, widthOf } from './measure';
 import { stacked, unbroken, whole, type Box, type Run } from './pages';
@@ -101,7 +91,8 @@ function folded(table: PrintedTable, section: string): Run {
     : tableRun(table, Math.min(PAGE_WIDTH, Math.max(HALF, roomyWidth(table))), title || section);
 }
 
-function blockRuns(block: Block): Run[] {
+export function blockRuns(block: Block): Run[] {
+  if (block.isLeftOut) return [];
   const drawn = block.plots();
   // A section of tables alone goes by the name of the first.
   const { title } =
@@ -128,21 +119,19 @@ function blockRuns(block: Block): Run[] {
   ]);
 }
 
-/** The subject's own chapter has its title and answer on the first page. */
-export function chapterRuns({ title, headline, blocks }: Chapter, isOwn: boolean): Run[] {
-  const opening = isOwn
-    ? NOTHING
-    : stacked([
-        sideBySide([textBox(shortened(title, TYPES.name, PAGE_WIDTH, 2), 'name', PAGE_WIDTH, 'h2')]),
-        answerRow(headline),
-      ]);
-  const missing = blocks.flatMap(({ isLeftOut, facts }) => (isLeftOut ? facts : []));
-  const runs = [
-    ...blocks.filter(({ isLeftOut }) => !isLeftOut).flatMap(blockRuns),
-    ...headed(
-      sectionHeading(REPORT.notDetermined),
-      missing.map((each) => paragraph(each.title, `${each.facts[0].note}.`)),
-    ),
-  ];
-  return runs.length > 0 || isOwn ? headed(opening, runs) : [whole(opening)];
+/** Of an object or ring after the subject, whose own title and answer are on the first page. */
+export function chapterRuns({ title, headline, blocks }: Chapter): Run[] {
+  const name = textBox(shortened(title, TYPES.name, PAGE_WIDTH, 2), 'name', PAGE_WIDTH, 'h2');
+  const opening = stacked([sideBySide([name]), answerRow(headline)]);
+  const runs = blocks.flatMap(blockRuns);
+  return runs.length > 0 ? headed(opening, runs) : [whole(opening)];
 }
+
+/** The figures that lack a value, each with what to give. */
+export const missingRuns = ({ blocks }: Chapter): Run[] =>
+  headed(
+    sectionHeading(REPORT.notDetermined),
+    blocks
+      .flatMap(({ isLeftOut, facts }) => (isLeftOut ? facts : []))
+      .map(({ title, facts }) => paragraph(title, `${facts[0].note}.`)),
+  );

@@ -4,14 +4,14 @@ import { APP_VERSION } from '../../presentation/app';
 import { present, type Fact, type FactSection } from '../../presentation/facts';
 import { createFormat } from '../../presentation/format';
 import { methodBasis, methodFacts } from '../../presentation/method-facts';
-import { outlineOf, printed, type Chapter } from '../../presentation/outline';
+import { outlineOf, printed, type Block, type Chapter } from '../../presentation/outline';
 import { limitsTable } from '../../presentation/report/limits';
 import { chosenSections, MOST_IN_FULL } from '../../presentation/report/sections';
 import { isSameFact, summaryOf, type Summary } from '../../presentation/report/summary';
 import { JOB_LABELS, REPORT } from '../../presentation/words/export';
 import type { Settings } from '../../project/settings';
 import { headed, paragraph, sectionHeading, sideBySide, textBox } from './boxes';
-import { chapterRuns } from './chapter';
+import { blockRuns, chapterRuns, missingRuns } from './chapter';
 import { statementBox } from './figures';
 import { firstPage, type FirstPage } from './first-page';
 import { escaped } from './markup';
@@ -20,7 +20,6 @@ import { paginate, stacked, whole, type Run } from './pages';
 import { PAGE_HEIGHTS, reportStyles, RUNNING_HEIGHT, SHEET_WIDTH } from './styles';
 import { tableRun } from './table';
 
-const FEW_LINES = 3;
 const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
 const paragraphs = ({ title, facts }: FactSection): Run[] =>
@@ -56,15 +55,15 @@ function* inFull(summary: Summary, company: string, { cut, texts, statements }: 
 }
 
 /** Without the statements and the drawing of the first page, and the facts that would only repeat it. */
-function notYetTold(chapter: Chapter, { plot, answer }: Summary, page: FirstPage): Chapter {
+function notYetTold(chapter: Chapter, { plot, answer }: Summary, page: FirstPage): Block[] {
   const isNew = (fact: Fact): boolean => ![answer, ...page.facts].some((told) => isSameFact(fact, told));
-  const blocks = chapter.blocks.map((block) => {
+  return chapter.blocks.map((block) => {
     const plots = block.plots().filter(({ title }) => title !== plot?.title);
     const isRepeat =
-      (plots.length === 0 || block.name === 'fit') && !block.facts.some(({ facts }) => facts.some(isNew));
+      ((plots.length === 0 && block.tables.length > 0) || block.name === 'fit') &&
+      !block.facts.some(({ facts }) => facts.some(isNew));
     return { ...block, statements: [], facts: isRepeat ? [] : block.facts, plots: () => plots };
   });
-  return { ...chapter, blocks };
 }
 
 function methodRun({ title, facts }: FactSection, basis: string): Run {
@@ -98,28 +97,27 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
     leftOut,
   } = yield* outlineOf(subject, format, { chapters: MOST_IN_FULL, sections: chosenSections(subject) });
 
-  const names = paragraphs(leftOut);
-  // At the end, a line or two could be alone on a page.
-  const few = names.flatMap(({ items }) => items).length <= FEW_LINES ? names.splice(0) : [];
-  const flows = [
-    {
-      title: '',
-      runs: [
-        ...(yield* inFull(summary, settings.company, first)),
-        methodRun(methodFacts(subject, format), methodBasis(subject)),
-        ...few,
-        ...chapterRuns(notYetTold(own, summary, first), true),
-        ...names,
-      ],
-    },
+  const pagesOf = (runs: readonly Run[]): string[] => paginate(runs, height - RUNNING_HEIGHT);
+  const opening = [
+    ...(yield* inFull(summary, settings.company, first)),
+    methodRun(methodFacts(subject, format), methodBasis(subject)),
   ];
+  const figures = (yield* mapInSteps(notYetTold(own, summary, first), blockRuns, 1)).flat();
+  const remarks = [...missingRuns(own), ...paragraphs(leftOut)];
+  yield;
+  // The remarks come last, unless they would then take a page of their own.
+  const [late, early] = [
+    [...opening, ...figures, ...remarks],
+    [...opening, ...remarks, ...figures],
+  ];
+  const flows = [{ title: '', runs: pagesOf(early).length < pagesOf(late).length ? early : late }];
   yield* mapInSteps(
     parts,
     (chapter) => {
       // A part that is told in full has pages of its own. Shorter ones follow one another.
       const title = chapter.blocks.some(({ name }) => name === 'fit') ? chapter.title : '';
       if (title || flows[flows.length - 1].title) flows.push({ title, runs: [] });
-      flows[flows.length - 1].runs.push(...chapterRuns(chapter, false));
+      flows[flows.length - 1].runs.push(...chapterRuns(chapter), ...missingRuns(chapter));
     },
     1,
   );
@@ -127,7 +125,7 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
   const running = (place: 'head' | 'foot', ...texts: readonly string[]): string =>
     `<div class="running ${place} note">${texts.map((text) => `<p>${escaped(text)}</p>`).join('')}</div>`;
   const later = flows.flatMap(({ title, runs }) =>
-    paginate(runs, height - RUNNING_HEIGHT).map(
+    pagesOf(runs).map(
       (contents) =>
         `${running('head', present([summary.title, title]).join(' · '), settings.company)}<div class="contents">${contents}</div>`,
     ),

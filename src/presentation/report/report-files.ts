@@ -1,4 +1,4 @@
-import { countToSetOut, layoutsOf, MAX_SET_OUT_POINTS } from '../../analysis/staking/stakeout';
+import { countToSetOut, layoutOf, layoutsOf, MAX_SET_OUT_POINTS } from '../../analysis/staking/stakeout';
 import type { Subject } from '../../analysis/subject';
 import type { Format } from '../format';
 import { layoutTitle } from '../staking/stake-files';
@@ -19,10 +19,17 @@ type ReportFile = keyof typeof REPORT_FILES;
 export const isReportFile = (name: string): name is ReportFile => name in REPORT_FILES;
 
 export function reportTables(name: ReportFile, subject: Subject, format: Format): PartTable[] {
-  if (name === 'division')
-    return (countToSetOut(subject) <= MAX_SET_OUT_POINTS ? layoutsOf(subject) : [])
-      .map((layout) => ({ part: layoutTitle(layout, subject), table: divisionTable(layout, format) }))
-      .filter(({ table }) => table.count > 0);
+  if (name === 'division') {
+    const hasPoints =
+      countToSetOut(subject) <= MAX_SET_OUT_POINTS && layoutOf(subject)?.setOut.points.length !== 0;
+    // To offer the file, no ring of a long tunnel need be divided.
+    return (hasPoints ? layoutsOf(subject) : []).map((layout) => ({
+      part: layoutTitle(layout, subject),
+      get table() {
+        return divisionTable(layout, format);
+      },
+    }));
+  }
   const table =
     name === 'limits' ? limitsTable(limitChecks(subject, format)) : notSurveyedTable(subject, format);
   return table.count > 0 ? [{ part: '', table }] : [];

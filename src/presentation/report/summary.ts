@@ -141,7 +141,8 @@ function keyFacts(
     return sectionsOf(blocks, 'setOut').flatMap(({ facts }, place) => (place === 1 ? [] : facts));
   if (ofFit.length === 0) return trades.flatMap(({ facts }) => facts);
   const listed = object || schedule || objects.length > OBJECTS_LISTED ? [] : objects;
-  const main = ofFit.filter(({ figure }, place) => figure || place < FACTS_OF_THE_FIT);
+  const count = Math.max(FACTS_OF_THE_FIT, ring ? sectionsOf(blocks, 'fit')[0].facts.length : 0);
+  const main = ofFit.filter(({ figure }, place) => figure || place < count);
   return [
     ...main,
     ...trades.map(({ facts }) => facts[0]),
