@@ -10,11 +10,11 @@ const CELLS_A_STEP = 2000;
 const SHORT_NUMBER = 15;
 
 /**
- * The start of a row with its number, or a cell with its column, its other attributes and its value. A sheet is
+ * The start of a row with its number, or a cell with its column, its attributes but the style, and its value. A sheet is
  * too regular to need the XML parser, which would take several times as long.
  */
 const ROW_OR_CELL =
-  /<(?:\w{1,8}:)?(?:c(?: r="([A-Z]+)\d+")?( [^<>]*|\/)?>(?:<v>([^<]*)<\/v><\/c>)?|(row)\b([^<>]*))/g;
+  /<(?:|\w{1,8}:)(?:c(?: r="([A-Z]+)[0-9]+"|)(?: s="[0-9]+"|)(| [^<>]*|\/)>(?:<v>([^<]*)<\/v><\/c>|)|(row)\b([^<>]*))/g;
 const CELL_END = /<\/(?:\w{1,8}:)?c>/g;
 const VALUE = /<(?:\w{1,8}:)?v(?: [^<>]*)?>([^<]*)/;
 const TEXT_RUN = /<(?:\w{1,8}:)?t(?: [^<>]*)?>([^<]*)/g;
@@ -52,7 +52,7 @@ export function* sheetText(xml: string, sharedString: (index: number) => string)
   let [position, row, column, tabs, cells, characters] = [0, 0, -1, 0, 0, 0];
 
   function fieldOf(attributes: string, stored: string | undefined): string {
-    const type = attributes.includes(' t=') ? attribute('t', attributes) : 'n';
+    const type = attributes !== '' && attributes.includes(' t=') ? attribute('t', attributes) : 'n';
     if (stored === undefined) {
       if (attributes.endsWith('/')) return '';
       CELL_END.lastIndex = position;
@@ -82,11 +82,11 @@ export function* sheetText(xml: string, sharedString: (index: number) => string)
         column = -1;
         tabs = 0;
       } else {
-        const letters = found[1] ?? attribute('r', found[2] ?? '')?.replace(/\d+$/, '');
+        const letters = found[1] ?? attribute('r', found[2])?.replace(/\d+$/, '');
         const next = letters ? columnOf(letters) : column + 1;
         gap = next > column ? next - tabs : NaN;
         column = next;
-        field = fieldOf(found[2] ?? '', found[3]);
+        field = fieldOf(found[2], found[3]);
         if (field === '') continue;
         tabs = column;
       }
