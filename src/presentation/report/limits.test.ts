@@ -7,6 +7,7 @@ import { projectFromText } from '../../../test/simulate';
 import { STEEL, stackText, sweptTankText } from '../../../test/trades';
 import { wholeOf } from '../../analysis/subject';
 import { changeDesign, editRings } from '../../project/edit-objects';
+import { setIncluded } from '../../project/edit-points';
 import { designOutcome } from '../headline';
 
 function told(subject) {
@@ -34,6 +35,15 @@ it('claims no pass while a suspect shot moves the answer', () => {
   expect(toldOf(RING_WITH_BAD_C, { radialTolerance: 1 })).toEqual([
     'Not decided',
     expect.stringMatching(/Pass$/),
+  ]);
+});
+
+it('names the excluded shot beside the pass that hangs on it', () => {
+  const project = projectFromText(RING_WITH_BAD_C, { design: { radialTolerance: 0.01 } });
+  const { verdict, statements } = summaryFor(wholeOf(setIncluded(project, [2], false)));
+  expect([verdict.title, statements.at(-1).detail]).toEqual([
+    'Pass',
+    'Neither fitted nor held to a limit: C.',
   ]);
 });
 

@@ -6,7 +6,7 @@ import { tQuantile } from '../../math/student';
 import { KINDS } from '../../project/kinds';
 import { commonKind } from '../../project/parts';
 import { present, type Fact, type FactSection, type Statement } from '../facts';
-import { capitalised, countOf, formatDate, grouped, type Format } from '../format';
+import { capitalised, countOf, formatDate, grouped, labelsOf, type Format } from '../format';
 import { isUnsettled } from '../object/object-facts';
 import { chapterOf, type Block } from '../outline';
 import type { Plot } from '../plots/plot';
@@ -156,6 +156,15 @@ function keyFacts(
   ];
 }
 
+/** A pass may hang on what the surveyor left out. */
+function exclusions({ rings, loose }: Subject): Statement[] {
+  const shots = [...rings.flatMap(({ points }) => points), ...loose].filter(({ included }) => !included);
+  const title = `${countOf(shots.length, 'shot')} excluded by the surveyor`;
+  return shots.length > 0
+    ? [{ tone: 'info', title, detail: `Neither fitted nor held to a limit: ${labelsOf(shots)}.` }]
+    : [];
+}
+
 export function* summaryOf(subject: Subject, format: Format): Steps<Summary> {
   // With every section, so that no tick can empty the first page.
   const own = yield* chapterOf(subject, format, REPORT_SECTION_NAMES, () => 0);
@@ -196,6 +205,7 @@ export function* summaryOf(subject: Subject, format: Format): Steps<Summary> {
     statements: [
       ...headline.leading,
       ...headline.following,
+      ...exclusions(subject),
       ...blocks.flatMap(({ statements }) => statements),
     ],
     signers: [
