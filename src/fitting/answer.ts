@@ -9,11 +9,12 @@ export interface Answer {
   readonly fit: Fitted;
   readonly figure: Figure;
   readonly allowedFor: readonly Allowance[];
+  readonly radiusIfShifted?: number;
   /** Another way of seeing the same shots, which they do not rule out. */
   readonly rival?: Answer & { readonly chance: number };
 }
 
-const ALLOWANCES = ['oval', 'taper', 'lean', 'setUps'] as const;
+const ALLOWANCES = ['oval', 'taper', 'lean'] as const;
 
 /** Null without redundancy, and where no form could change the plain fit or its interval. */
 export function formOf(fit: Fitted): Weighing | null {
@@ -38,6 +39,7 @@ export function answerOf(fit: Fitted): Answer {
   const allowed = tQuantile(LIMITS.luck, fit.spotCount - unknowns.length) * noise;
   if (unknowns.every((_, i) => Math.abs(shift[i]) <= allowed * Math.sqrt(-cellOf(solved, i)))) return plain;
   const { center, normal, radius, taper } = model.move(fit, fullStep(unknowns, shift), fit.centroid);
+  if (has.includes('setUps')) return { ...plain, radiusIfShifted: radius };
   const figure = figureOf(center, normal, radius, taper, fit.upright);
   return { fit, figure, allowedFor: ALLOWANCES.filter((name) => has.includes(name)) };
 }

@@ -86,12 +86,12 @@ export function* describeFit(solution: Solution, answer = answerTo(solution)): S
   const findings = { intervals, arcDeg, withoutSuspects, alternative };
   const [verdict, warnings] = verdictOf(solution, unheld, findings);
   const { center, radius, normal, u, v, taper } = answer.figure;
-  const { allowedFor } = answer;
+  const { allowedFor, radiusIfShifted = null } = answer;
   const { plane, centroid, model } = whole;
   // prettier-ignore
   return {
     center, radius, normal, u, v, taper, plane, centroid, extent, used, rmse, arcDeg,
-    intervals, suspects, withoutSuspects, allowedFor, alternative, lean, verdict, warnings,
+    intervals, suspects, withoutSuspects, allowedFor, radiusIfShifted, alternative, lean, verdict, warnings,
     shape: model.shape,
     levelledFor: sorted.levelledFor ?? null,
     isOnEdge: whole.upright,

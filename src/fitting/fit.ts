@@ -67,7 +67,7 @@ export type FitFailure =
   | 'noSurface'
   | 'severalSurfaces';
 
-export type Allowance = 'oval' | 'taper' | 'lean' | 'setUps';
+export type Allowance = 'oval' | 'taper' | 'lean';
 
 export interface Suspect {
   readonly index: number;
@@ -149,6 +149,8 @@ export interface Fit extends Circle {
   /** What is beyond doubt and has moved the answer, and the plain fit that it has moved from. */
   readonly allowedFor: readonly Allowance[];
   readonly plain: Outline | null;
+  /** If one side's set-up was out. A dent looks the same, so this only widens the answer's interval. */
+  readonly radiusIfShifted: number | null;
   /** The other answer, while the points cannot tell a plumb wall from a tilted ring. */
   readonly alternative: (Outline & { readonly plane: 'free' | 'level' }) | null;
   readonly lean: WallLean | null;

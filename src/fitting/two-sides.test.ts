@@ -32,19 +32,19 @@ it.each([0.01, 0.03, 0.12])('is seldom confidently wrong when a set-up is out by
   expect(wrong.length).toBeLessThanOrEqual(4);
 });
 
-it('says that the sides disagree and keeps the radius, in any order of the rows', () => {
+it('says that the sides disagree and what the radius then is, in any order of the rows', () => {
   const points = twoSetUps(seededRandom(3), 0.04, 15);
   const { fit } = fitPoints(points);
   expect(fit).toMatchObject({
     verdict: 'setUpsDisagree',
-    allowedFor: ['setUps'],
-    radius: expect.closeTo(8, 2),
+    allowedFor: [],
+    radiusIfShifted: expect.closeTo(8, 2),
   });
   const mixed = fitPoints(points.map((_, k) => points[(7 * k) % 30])).fit;
   expect(mixed.radius).toBeCloseTo(fit.radius, 7);
   expect(mixed.intervals.center.x).toBeCloseTo(fit.intervals.center.x, 6);
   expect(fitPoints(points, { method: 'taubin' }).fit).toMatchObject({
-    ...fit.plain,
+    radius: fit.radius,
     verdict: 'setUpsDisagree',
   });
 });
@@ -64,14 +64,20 @@ describeWithReferenceData('real tanks whose last stations are out', () => {
   const shotsOf = (x) => tanks().find(({ center }) => center.x === x).points;
 
   // These radii are from SciPy's least squares with a centre for each station, which the order of the rows gives.
-  it.each(['circle', 'cylinder'])('gives a true radius as a %s, with and without the suspects', (shape) => {
-    const points = shotsOf(119.19);
-    const { fit } = fitPoints(points, {}, { shape });
-    expect(fit.warnings).toContain('setUpsDisagree');
-    const rest = points.filter((_, i) => !fit.suspects.some(({ index }) => index === i));
-    for (const { radius, intervals } of [fit, fitPoints(rest, {}, { shape }).fit])
-      expect(Math.abs(radius - 5.217)).toBeLessThan(Math.min(0.015, intervals.radius));
-  });
+  it.each(['circle', 'cylinder'])(
+    'tells the radius by stations as a %s, with and without the suspects',
+    (shape) => {
+      const points = shotsOf(119.19);
+      const { fit } = fitPoints(points, {}, { shape });
+      expect(fit.warnings).toContain('setUpsDisagree');
+      const rest = points.filter((_, i) => !fit.suspects.some(({ index }) => index === i));
+      for (const { radius, radiusIfShifted, intervals } of [fit, fitPoints(rest, {}, { shape }).fit]) {
+        const told = radiusIfShifted ?? radius;
+        expect(Math.abs(told - 5.217)).toBeLessThan(Math.min(0.015, intervals.radius));
+        expect(Math.abs(told - radius)).toBeLessThan(intervals.radius);
+      }
+    },
+  );
 
   it('is not confidently wrong where the shift passes for an oval', () => {
     const { radius, intervals } = fitPoints(shotsOf(139.196)).fit;

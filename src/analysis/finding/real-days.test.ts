@@ -52,9 +52,6 @@ const placesIn = (points: Known[]) =>
     rings.map(({ members }) => members.map((i) => `${points[i].x} ${points[i].z}`).sort()),
   );
 
-/** One station of this tank is 0.13 m out. By SciPy, with a centre for each station: that of the two that agree. */
-const WITH_STATION_MENDED = { x: 119.247, y: 46.046, radius: 5.217 };
-
 describeWithReferenceData('real files', () => {
   describe.each(TANK_FILES)('%s', (file) => {
     it('gives exactly its tanks, within 20 mm in radius and 35 mm in plan', () => {
@@ -63,8 +60,7 @@ describeWithReferenceData('real files', () => {
       expect(faultOf(points, found)).toBeNull();
       if (found.objects.length === 1) expect(sizes(found)).toEqual([[points.length]]);
       const fits = found.objects.map(({ rings }) => fitOf(rings[0].members.map((i) => points[i])));
-      for (const tank of computedTanks(file)) {
-        const { x, y, radius } = tank.x === 119.19 ? WITH_STATION_MENDED : tank;
+      for (const { x, y, radius } of computedTanks(file)) {
         const fit = fits.find(({ center }) => Math.hypot(center.x - x, center.y - y) < 0.035);
         expect(Math.abs(fit?.radius - radius)).toBeLessThan(0.02);
       }

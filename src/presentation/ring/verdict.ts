@@ -106,7 +106,12 @@ export function statementOf(code: Verdict | FitWarning, result: FittedRing, form
       return say(
         'caution',
         code,
-        'The shots on one side are shifted against the rest, as when one station or its backsight is out. A large dent can look the same. Check the stations before you use the centre or the roundness.',
+        sentences(
+          'The shots on one side are shifted against the rest: a station or its backsight is out, or the wall has a large dent.',
+          fit.radiusIfShifted !== null &&
+            `If it is a station, the radius is ${format.length(fit.radiusIfShifted)}.`,
+          'Check the stations before you use these figures.',
+        ),
       );
     case 'wideScatter':
       return say(
