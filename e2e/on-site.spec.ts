@@ -68,6 +68,7 @@ test('a crew stakes out a fitted ring, checks a mark, and loses no tick', async 
 
 test('a design circle gives its files, and comes back from its project file', async ({ app, page }) => {
   await app.newProject();
+  await app.tap(/^No points to fit/);
   await app.tap(/^Design circle/);
   for (const [label, text] of Object.entries({
     'Centre X': '100',

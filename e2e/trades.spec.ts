@@ -41,7 +41,8 @@ const STEEL = { 'Shell height': 12, 'Yield strength': 235, "Young's modulus": 20
 test('a list of levels gives its settlement, a CSV file, and is kept', async ({ app, page }) => {
   await app.newProject();
   await picture(app, 'empty');
-  await app.text('Tank levels').tap();
+  await app.tap(/^No points to fit/);
+  await app.tap(/^Tank levels/);
   const levels = evenly(16).map(
     (_, k) => `${k + 1} ${Math.round(10_000 + 1000 * settled((k * Math.PI) / 8)) - (k === 5 ? 40 : 0)}`,
   );

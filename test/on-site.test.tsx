@@ -16,7 +16,8 @@ beforeEach(launchEmpty);
 
 it('stakes out a design circle from a station, checks a mark, and keeps both through a restart', async () => {
   await press('New project');
-  await press(/^Design circle/);
+  await press('No points to fit?');
+  await press('Design circle');
   await fill({ 'Centre X': 200, 'Centre Y': 100, 'Centre Z': 5, Radius: 10 });
   await press('Set out');
   await press('Stake out and check');

@@ -44,7 +44,7 @@ function tunnelRing(index: number): SimulatedRing {
 export const EXAMPLES: readonly Example[] = [
   {
     name: 'Simulated tank',
-    description: 'A bottom edge of 12 shots, one of them bad',
+    description: 'One ring of 12 shots, one of them bad',
     fill: (empty: Project): Project => {
       const form: SimulatedRing['form'] = (angle, shot) => [
         0.002 * Math.cos(2 * angle - 1) + (shot === 7 ? 0.085 : 0),
@@ -68,7 +68,7 @@ export const EXAMPLES: readonly Example[] = [
   },
   {
     name: 'Simulated chimney',
-    description: 'Five sections of a tapering, leaning stack',
+    description: 'Five sections of a leaning stack',
     fill: (empty: Project): Project => {
       const sections = [1.5, 12, 24, 36, 48].map((height, level) => ({
         center: {
@@ -88,7 +88,7 @@ export const EXAMPLES: readonly Example[] = [
   },
   {
     name: 'Simulated tunnel',
-    description: '24 lining rings against a curved design axis',
+    description: '24 rings against a design axis',
     fill: (empty: Project): Project => {
       const axis = Array.from({ length: 51 }, (_, k) => ({
         chainage: TUNNEL_START + k,
@@ -107,7 +107,7 @@ export const EXAMPLES: readonly Example[] = [
   },
   {
     name: 'Simulated flange',
-    description: 'A tilted face in millimetres, with 24 bolt holes to set out',
+    description: 'A tilted face, with 24 holes to set out',
     fill: (empty: Project): Project => {
       const ring = {
         center: { x: 2400, y: 1150, z: 860 },
@@ -130,6 +130,6 @@ export const EXAMPLES: readonly Example[] = [
       };
     },
   },
-  { name: 'Simulated tank farm', description: 'Four tanks and their stations in one file', fill: tankFarm },
-  { name: 'Simulated pile group', description: '16 unnamed piles against their schedule', fill: pileGroup },
+  { name: 'Simulated tank farm', description: 'Four tanks and their stations', fill: tankFarm },
+  { name: 'Simulated pile group', description: '16 piles against their schedule', fill: pileGroup },
 ];

@@ -38,7 +38,7 @@ export const thinChoices = (kept: number): { key: 'thin' | 'first'; label: strin
 ];
 
 export const tooFewToCompute = (included: number): string =>
-  `At least 3 points are needed. ${countOf(included, 'point')} included.`;
+  `At least 3 points are needed.${included > 0 ? ` ${countOf(included, 'point')} included.` : ''}`;
 
 export const ANSWER_FIRST = 'The text can be read in two ways. Check the columns first.';
 

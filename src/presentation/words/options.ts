@@ -18,7 +18,7 @@ export const OPTIONS = {
       {
         value: 'auto',
         label: 'Auto',
-        detail: 'Taubin, unless an oval, taper or lean is beyond doubt and moves the answer.',
+        detail: 'Taubin, corrected for an oval, taper or lean that the shots prove.',
       },
       { value: 'taubin', label: 'Taubin', detail: 'Always the plain algebraic circle.' },
       {
@@ -47,7 +47,7 @@ export const OPTIONS = {
     placeholder: 'From scatter',
     help: 'One standard deviation of a shot. It lets as few as five points be tested.',
   },
-  surface: { label: 'Fit a cylinder, cone or sphere', detail: 'One surface through all the points' },
+  surface: { label: 'Fit a cylinder, cone or sphere' },
   surfaceQuestion: (hasOne: boolean) =>
     ({
       title: 'Which surface do the points lie on?',

@@ -8,7 +8,7 @@ export const POINTS = {
   name: 'Project name',
   text: 'Coordinates',
   textHint: ({ axisNames }: Format): string =>
-    `One point a line:\nID ${axisNames.join(' ')}  or  ${axisNames.join(' ')}`,
+    `One point on each line:\nID  ${axisNames.join('  ')}\nor just  ${axisNames.join('  ')}`,
   tooManyForText: (count: number): string =>
     `${countOf(count, 'point')}, too many to show as text. Edit them in the table below.`,
   paste: 'Paste',
@@ -21,6 +21,7 @@ export const POINTS = {
   unitAndOrder: 'Unit and column order',
   unitAndOrderSummary: ({ axisNames }: Format, unit: LengthUnit): string =>
     `${axisNames.join(', ')} in ${UNIT_NAMES[unit]}`,
+  otherWork: { label: 'No points to fit?', summary: 'Design circle or tank levels' },
   unit: 'Unit',
   unitDetail: (unit: LengthUnit): string => `In ${UNIT_NAMES[unit]}.`,
   order: 'Column order',

@@ -21,6 +21,7 @@ export const TABLES = {
   use: 'Use',
   include: (label: string): string => `Include ${label}`,
   inUnit: (name: string, unit: string | undefined): string => (unit ? `${name} in ${unit}` : name),
+  allIn: (unit: string): string => `In ${unit}`,
   hints: {
     used: 'Untick a point to refit without it.',
     setAside: 'Tick one to put it back.',

@@ -76,7 +76,7 @@ export const NORTH_QUESTION = {
 export const STAKE = {
   title: 'On site',
   entry: 'Stake out and check',
-  entryDetail: 'Angles from a station, one point at a time, and check shots',
+  entryDetail: 'With angles from a station',
   tally: (progress: string, checks: number): string =>
     present([`${progress} staked`, checks && countOf(checks, 'check shot')]).join(' · '),
   tabs: {

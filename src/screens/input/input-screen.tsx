@@ -4,7 +4,6 @@ import { present } from '../../presentation/facts';
 import { plainFitStatement } from '../../presentation/headline';
 import { POINTS } from '../../presentation/words/points';
 import { TABLES } from '../../presentation/words/results';
-import { DESIGN_CIRCLE } from '../../presentation/words/staking';
 import { hasCurrentResult } from '../../project/staleness';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
@@ -15,8 +14,6 @@ import { Group, Heading } from '../../ui/group';
 import { Stacked } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { TableHead, TableRow } from '../../ui/table';
-import { DesignCircles } from '../design/design-entry';
-import { LevelsEntry } from '../levels/levels-entry';
 import { Statements } from '../results/statement-view';
 import { useCoordinateLayout } from '../shared/coordinate-layout';
 import { PageList } from '../shared/page-list';
@@ -27,6 +24,7 @@ import { FindBar } from './find-bar';
 import { IssueList } from './issue-list';
 import { MatchActions } from './match-actions';
 import { OptionsInForce } from './options-in-force';
+import { OtherWork } from './other-work';
 import { PointEditor, type Edited } from './point-editor';
 import { PointSource } from './point-source';
 import { useSearch } from './use-search';
@@ -75,8 +73,7 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
         <Group>
           <UnitAndOrder project={project} />
         </Group>
-        <DesignCircles project={project} offer={points.length === 0 && DESIGN_CIRCLE.entry} />
-        <LevelsEntry project={project} />
+        <OtherWork project={project} />
         {points.length > 0 && (
           <Heading>{POINTS.tally(points.length, countIncluded(points), matches?.length ?? null)}</Heading>
         )}

@@ -155,7 +155,8 @@ const styles = StyleSheet.create({
   area: {
     height: 140,
     fontSize: Platform.select({ web: 16 * OWN_FONT_SCALE, default: 14 }),
-    ...Platform.select({ web: { whiteSpace: 'pre' } }),
+    // Set close, a line of national grid coordinates fits a 320 px screen.
+    ...Platform.select({ web: { whiteSpace: 'pre', letterSpacing: -0.7 } }),
   },
   buttons: { gap: SPACE.xs, marginBottom: -SPACE.m },
 });

@@ -1,11 +1,15 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Subject } from '../../analysis/subject';
 import type { Headline, Remedy } from '../../presentation/facts';
 import { RESULTS } from '../../presentation/words/results';
 import { setIncluded } from '../../project/edit-points';
 import { updateResult } from '../../state/result-actions';
-import { Banner } from '../../ui/banner';
+import { BANNER_TONES } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
 import { Adjusters } from '../options/adjusters';
 import { Answer } from './answer';
 import { Statements } from './statement-view';
@@ -59,9 +63,19 @@ export function HeadlineView({
 export function CarriedVerdict({ subject, headline }: ResultProps): ReactElement[] {
   return headline.carried.map((statement) =>
     statement.tone === 'good' ? (
-      <Banner key={statement.title} tone="good" title={statement.brief ?? statement.title} />
+      <View key={statement.title} style={styles.good}>
+        <Icon shape={BANNER_TONES.good.shape} tone="good" size={20} />
+        <Text variant="label" tone="good" style={styles.words}>
+          {statement.brief ?? statement.title}
+        </Text>
+      </View>
     ) : (
       <Statements key={statement.title} statements={[statement]} subject={subject} />
     ),
   );
 }
+
+const styles = StyleSheet.create({
+  good: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.l, marginBottom: -SPACE.m },
+  words: { flex: 1 },
+});

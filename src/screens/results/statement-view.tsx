@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Comparison, Remedy, Statement } from '../../presentation/facts';
 import { unbroken } from '../../presentation/format';
+import { TABLES } from '../../presentation/words/results';
 import type { Shape } from '../../fitting/fit';
 import type { Subject } from '../../analysis/subject';
 import { applyRemedy, fitShape } from '../../state/remedy-actions';
@@ -34,7 +35,7 @@ function ComparisonView({ unit, headings, rows }: Comparison): ReactElement {
   const layout = useTableLayout(7, [longest, longest], 1);
   return (
     <View testID="comparison" style={{ backgroundColor: useColors().group, borderRadius: RADIUS }}>
-      <TableHead layout={layout} name={unit} cells={headings} />
+      <TableHead layout={layout} name={TABLES.allIn(unit)} cells={headings} />
       {rows.map((row) => (
         <TableRow key={row.name} dense layout={layout} {...row} />
       ))}
