@@ -92,6 +92,7 @@ for (const { name, fontSize = 16, insets = {}, ...setup } of SETUPS) {
         if (leave) await app.tap(leave);
       }
       await visit('projects', () => page.goto('/'));
+      await visit('simulated jobs', () => app.tap('Try a simulated job'));
       await expect(app.text(/^Simulated tank$/)).toHaveCSS('font-size', `${(17 * fontSize) / 16}px`);
       await visit('settings', () => app.tap('Settings'), 'Back');
       await visit('points', () => app.text(/^Simulated tank$/).tap());

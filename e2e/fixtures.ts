@@ -40,6 +40,7 @@ export function drive(page) {
     },
     async example(name) {
       await page.goto('/');
+      await app.tap('Try a simulated job');
       await page.getByText(`Simulated ${name}`, { exact: true }).last().tap();
       await app.tap('Compute');
     },

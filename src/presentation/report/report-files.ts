@@ -11,7 +11,7 @@ import { limitChecks, limitsTable } from './limits';
 export const REPORT_FILES = {
   limits: { label: 'Limits as CSV', detail: 'Each of your limits, with what was measured and the result' },
   unsurveyed: { label: 'Not surveyed as CSV', detail: 'The scheduled places that have no shots' },
-  division: { label: 'Points to set out as CSV', detail: 'Their coordinates, for a spreadsheet' },
+  division: { label: 'CSV', detail: 'For a spreadsheet' },
 };
 
 type ReportFile = keyof typeof REPORT_FILES;

@@ -19,7 +19,7 @@ export function secondCircleFacts(layout: Layout, format: Format): FactSection {
     position95 !== null && {
       label: 'Uncertainty',
       value: format.interval(position95) ?? '',
-      note: 'Of the least certain point, from the fit alone',
+      note: 'How far off the fit alone may put a point',
     },
   ]);
   return { title: wordsOf(layout).secondCircle, facts: points.length > 0 ? facts : [] };

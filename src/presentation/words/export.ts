@@ -58,19 +58,20 @@ export const REPORT_SCREEN = {
   zoomOut: 'Show the whole page',
   thisJob: 'This job',
   afterPageOne: 'After page one',
-  sectionsNote: 'Page one always has the answer, your limits and every doubt.',
+  sectionsNote: 'Page one always has the answer, your limits and every warning.',
 } as const;
 
 const LARGEST_PICTURE = `${MAX_PICTURE_BYTES / 1e6} MB`;
 
 export const LETTERHEAD = {
   title: 'On every report',
+  folded: 'Company, logo and paper',
   company: 'Company',
   chooseLogo: 'Choose a logo',
   changeLogo: 'Change the logo',
   removeLogo: 'Remove the logo',
   paper: 'Paper',
-  limit: `The logo is a picture of up to ${LARGEST_PICTURE}. A copy of at most ${MAX_LOGO_BYTES / 1e3} KB is kept.`,
+  limit: `Up to ${LARGEST_PICTURE}; kept as ${MAX_LOGO_BYTES / 1e3} KB at most`,
   reading: 'Reading the picture',
   tooLarge: { title: 'That picture is too large', detail: `Choose one of up to ${LARGEST_PICTURE}.` },
   unreadable: { title: 'That file cannot be read as a picture', detail: 'Choose a PNG or a JPEG.' },

@@ -14,7 +14,7 @@ export const PROJECTS = {
   backUp: 'Back up',
   backUpAll: 'Back up all projects',
   openFile: 'Open a project file',
-  filesNote: 'Projects stay on this device. A backup is a project file, and opens here or on another phone.',
+  filesNote: 'Projects stay on this device. A project file is your backup, and opens on another phone.',
   moreFor: (name: string): string => `More for ${name}`,
   rename: 'Rename',
   name: 'Project name',

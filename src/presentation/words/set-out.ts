@@ -1,14 +1,13 @@
 import { countOf, grouped, type Format } from '../format';
 
 export const SET_OUT = {
-  title: 'Set out',
   offset: 'Offset',
   tooLarge: (most: number): string => `Enter a number of at most ${grouped(most)}.`,
   flip: 'Flip',
   flipDetail: (hasEnds: boolean): string =>
     hasEnds
-      ? 'Count from the other end, which reverses the sense of numbering'
-      : 'Reverse the normal, the offset and the sense of numbering',
+      ? 'Count from the other end, which reverses the numbering'
+      : 'Reverse the normal, the offset and the numbering',
   radiusHelp: (radius: number | null, format: Format): string =>
     radius === null
       ? 'For bolt holes, half the diameter of their circle'
@@ -17,14 +16,14 @@ export const SET_OUT = {
   partsHelp: 'The number of points or bolt holes',
   useHoleCount: "Use the design's number of holes",
   startAngle: 'Start angle',
-  more: 'Start, straddle, sense and names',
+  more: 'Start line and numbering',
   startFrom: 'Start from',
   north: 'North',
   aPoint: 'A point',
   startPoint: 'Start point',
   chooseStart: 'Start from a measured point',
   sense: {
-    label: 'Sense',
+    label: 'Numbering',
     options: [
       { value: false, label: 'Anticlockwise' },
       { value: true, label: 'Clockwise' },

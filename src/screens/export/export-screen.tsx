@@ -26,6 +26,7 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
   const format = useFormat(project);
   const headline = headlineOf(subject, format);
   const part = partTitle(opened);
+  const tables = tradeFilesOf(subject, format);
   const file = (kind: keyof typeof WORDS): ReactElement => (
     <Row key={kind} opens {...WORDS[kind]} onPress={() => void saveExport(kind, subject)} />
   );
@@ -49,16 +50,16 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
         <CarriedVerdict subject={subject} headline={headline} />
         <Group title={EXPORT.setOut} note={subject.ring ? undefined : EXPORT.ofSeveral}>
           {file('txt')}
-
           {file('gsi')}
           {file('sdr')}
+          {tables.includes('division') && file('division')}
         </Group>
         <Group title={EXPORT.office}>
           {!subject.object && file('objects')}
           {file('dxf')}
           {file('csv')}
           {subject.rings.length > subject.objects.length && file('rings')}
-          {tradeFilesOf(subject, format).map(file)}
+          {tables.filter((name) => name !== 'division').map(file)}
           {file('results')}
           <Row opens {...EXPORT.projectFile} onPress={() => void shareProjects([project.id], project.name)} />
         </Group>

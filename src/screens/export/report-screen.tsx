@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { subjectOfList } from '../../analysis/settlement/of-list';
 import { offeredSections } from '../../presentation/report/plan';
 import { chosenSections, REPORT_SECTIONS } from '../../presentation/report/sections';
-import { REPORT_SCREEN as WORDS } from '../../presentation/words/export';
+import { LETTERHEAD, REPORT_SCREEN as WORDS } from '../../presentation/words/export';
 import type { Project } from '../../project/project';
 import { saveExport, tickSection, writePreview } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
@@ -71,7 +71,9 @@ export function ReportScreen({ subject }: SubjectProps): ReactElement {
       {tab === 'details' && (
         <Page>
           <JobDetails project={subject.project} />
-          <Letterhead />
+          <Group title={LETTERHEAD.title}>
+            <Letterhead />
+          </Group>
         </Page>
       )}
       {tab === 'sections' && <Sections subject={subject} />}

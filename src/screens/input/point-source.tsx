@@ -156,7 +156,7 @@ const styles = StyleSheet.create({
     height: 140,
     fontSize: Platform.select({ web: 16 * OWN_FONT_SCALE, default: 14 }),
     // Set close, a line of national grid coordinates fits a 320 px screen.
-    ...Platform.select({ web: { whiteSpace: 'pre', letterSpacing: -0.7 } }),
+    ...Platform.select({ web: { whiteSpace: 'pre', letterSpacing: -0.5 } }),
   },
   buttons: { gap: SPACE.xs, marginBottom: -SPACE.m },
 });

@@ -16,8 +16,10 @@ import { PROJECTS } from '../../presentation/words/projects';
 import { SETTINGS_WORDS } from '../../presentation/words/settings';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
+import { Disclosure } from '../../ui/disclosure';
 import { EmptyState } from '../../ui/empty-state';
 import { Group } from '../../ui/group';
+import { Icon } from '../../ui/icon';
 import { Stacked } from '../../ui/page';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
@@ -65,18 +67,23 @@ function Projects({
   const footer = (
     <Stacked>
       <Group note={PROJECTS.filesNote}>
-        <Row icon={FolderOpen} tone="tint" label={PROJECTS.openFile} onPress={() => void openProjectFile()} />
-      </Group>
-      <Group title={PROJECTS.examples}>
-        {EXAMPLES.map((example) => (
-          <Row
-            opens
-            key={example.name}
-            label={example.name}
-            detail={example.description}
-            onPress={() => openProject(startExample(example))}
-          />
-        ))}
+        <Disclosure label={PROJECTS.examples}>
+          {EXAMPLES.map((example) => (
+            <Row
+              opens
+              key={example.name}
+              label={example.name}
+              detail={example.description}
+              onPress={() => openProject(startExample(example))}
+            />
+          ))}
+        </Disclosure>
+        <Row
+          tone="tint"
+          label={PROJECTS.openFile}
+          trailing={<Icon shape={FolderOpen} size={20} />}
+          onPress={() => void openProjectFile()}
+        />
       </Group>
     </Stacked>
   );

@@ -47,7 +47,7 @@ export function SetOutFields({
 
   return (
     <>
-      <Group title={SET_OUT.title}>
+      <Group>
         <NumberField
           signed
           label={SET_OUT.offset}

@@ -4,17 +4,17 @@ import { LETTERHEAD, MAX_DETAIL_LENGTH } from '../../presentation/words/export';
 import { useSettings } from '../../state/hooks';
 import { chooseLogo } from '../../state/logo-actions';
 import { changeSettings } from '../../state/persistence';
-import { Group } from '../../ui/group';
+import { Separated } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { TextField } from '../../ui/text-field';
 import { PALETTES, SPACE } from '../../ui/theme';
 import { SettingChoice } from '../shared/setting-choice';
 
-/** What every report of this device has in common. */
+/** What every report of this device has in common, as rows of a group. */
 export function Letterhead(): ReactElement {
   const { company, logo } = useSettings();
   return (
-    <Group title={LETTERHEAD.title} note={LETTERHEAD.limit}>
+    <Separated>
       <TextField
         label={LETTERHEAD.company}
         maxLength={MAX_DETAIL_LENGTH}
@@ -24,6 +24,7 @@ export function Letterhead(): ReactElement {
       <Row
         tone="tint"
         label={logo ? LETTERHEAD.changeLogo : LETTERHEAD.chooseLogo}
+        detail={LETTERHEAD.limit}
         trailing={
           logo && (
             <Image
@@ -41,7 +42,7 @@ export function Letterhead(): ReactElement {
         <Row tone="danger" label={LETTERHEAD.removeLogo} onPress={() => changeSettings({ logo: null })} />
       )}
       <SettingChoice label={LETTERHEAD.paper} name="paper" />
-    </Group>
+    </Separated>
   );
 }
 

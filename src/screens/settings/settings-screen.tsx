@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { APP_VERSION } from '../../presentation/app';
+import { LETTERHEAD } from '../../presentation/words/export';
 import { SETTINGS_WORDS as WORDS } from '../../presentation/words/settings';
 import { useSettings } from '../../state/hooks';
 import { changeSettings } from '../../state/persistence';
 import { MAX_DECIMALS } from '../../project/settings';
 import { CheckboxRow } from '../../ui/checkbox';
+import { Disclosure } from '../../ui/disclosure';
 import { Group } from '../../ui/group';
 import { NumberField, positive, wholeBetween } from '../../ui/number-field';
 import { Page } from '../../ui/page';
@@ -46,11 +48,15 @@ function Settings(): ReactElement {
             onChange={(exportIds) => changeSettings({ exportIds })}
           />
         </Group>
-        <Letterhead />
-        <Group title={WORDS.display}>
+        <Group>
+          <Disclosure label={LETTERHEAD.folded}>
+            <Letterhead />
+          </Disclosure>
+        </Group>
+        <Group>
           <SettingChoice label={WORDS.theme} name="theme" />
         </Group>
-        <Group title={WORDS.about} note={WORDS.privacy}>
+        <Group note={WORDS.privacy}>
           <Row label={WORDS.version} value={APP_VERSION} />
         </Group>
       </Page>
