@@ -27,7 +27,7 @@ export type Remedy = { readonly label: string; readonly weight?: 'filled' | 'pla
   | { readonly act: 'open'; readonly scope: Scope }
   | { readonly act: 'prefix'; readonly scope: Scope; readonly prefix: string }
   | { readonly act: 'match'; readonly scope: Scope; readonly row: number | 'none' }
-  | { readonly act: 'group' | 'swapSchedule' | 'keepPlainFit' | 'leavePlainFit' }
+  | { readonly act: 'group' | 'swapSchedule' | 'swapEarlier' | 'keepPlainFit' | 'leavePlainFit' }
 );
 
 /** Two answers side by side. */

@@ -1,4 +1,4 @@
-import { convertUnit } from './convert';
+import { convertUnit, renameColumns } from './convert';
 import { setIncluded } from './edit-points';
 import { createRing, NO_DESIGN, type Ring } from './objects';
 import { AUTOMATIC, type EarlierSurvey, type Project } from './project';
@@ -76,6 +76,15 @@ export const chooseMatch = (project: Project, id: number, earlierId: number | nu
       ...(earlierId === 'auto' ? [] : [{ id, earlierId }]),
     ],
   }));
+
+export const swapEarlier = (project: Project): Project =>
+  editEarlierSurvey(project, 0, (earlier) => {
+    const { survey, objects } = renameColumns(
+      { ...projectOn(project, earlier), axisOrder: 'xy' },
+      'northFirst',
+    );
+    return { points: survey.points, objects };
+  });
 
 export const excludeEarlier = (project: Project, pointIds: readonly number[]): Project =>
   editEarlierSurvey(project, 0, (survey) => ({

@@ -7,7 +7,7 @@ import type { Remedy } from '../presentation/facts';
 import { CHANGE } from '../presentation/words/change';
 import { WORK } from '../presentation/words/work';
 import { swapPlan } from '../project/convert';
-import { excludeEarlier } from '../project/earlier-surveys';
+import { excludeEarlier, swapEarlier } from '../project/earlier-surveys';
 import { changeFitOptions, chooseShape, editObjects, type Scope } from '../project/edit-objects';
 import { setIncluded } from '../project/edit-points';
 import { changeLayout } from '../project/edit-staking';
@@ -38,6 +38,8 @@ export function applyRemedy(remedy: Remedy): void {
       return updateResult((project) => setIncluded(project, remedy.pointIds, false));
     case 'excludeEarlier':
       return void rearrange(CHANGE.excluded, (project) => excludeEarlier(project, remedy.pointIds));
+    case 'swapEarlier':
+      return void rearrange(CHANGE.swapped, swapEarlier);
     case 'putBack':
       return void rearrange(WORK.putBack(remedy.pointIds.length), (project) =>
         putBack(project, remedy.pointIds),

@@ -82,6 +82,16 @@ function tunnelRingTwice(random: Random, before: Shell, after: Shell, further: n
 
 const tunnelLining = (random: Random): Shell => bore(random, random.between(2, 5), random.between(0, 0.002));
 
+/** No roughness and little rounding, so that the noise is exactly the stated one. */
+function twelveShots(random: Random, shiftInNoises: number, angles: () => number[]): Fieldwork {
+  const before = roundRing(random);
+  const after = shifted(before, pointing(random.angle()), shiftInNoises * COORDINATE_NOISE);
+  const fieldwork = twice(before, after, (ring) => [
+    angles().map((angle) => scattered(random, wallPoint(ring, angle, 0), COORDINATE_NOISE, COORDINATE_NOISE)),
+  ]);
+  return { ...fieldwork, decimals: 4 };
+}
+
 export const RING_REVISITS: Scenario[] = [
   scenario({ name: 'Round ring, all round, at new spots', ...UNCHANGED }, (random) => {
     const ring = roundRing(random);
@@ -133,17 +143,17 @@ export const RING_REVISITS: Scenario[] = [
     });
     return { ...fieldwork, decimals: 6 };
   }),
-  // No roughness and little rounding, so that the noise is exactly the stated one.
-  scenario({ name: 'Ring of twelve shots, shifted by five times the noise', ...CHANGED }, (random) => {
-    const before = roundRing(random);
-    const after = shifted(before, pointing(random.angle()), 5 * COORDINATE_NOISE);
-    const fieldwork = twice(before, after, (ring) => [
-      allRound(random, 12).map((angle) =>
-        scattered(random, wallPoint(ring, angle, 0), COORDINATE_NOISE, COORDINATE_NOISE),
-      ),
-    ]);
-    return { ...fieldwork, decimals: 4 };
-  }),
+  scenario({ name: 'Ring of twelve shots, shifted by five times the noise', ...CHANGED }, (random) =>
+    twelveShots(random, 5, () => allRound(random, 12)),
+  ),
+  ...[0, 5].map((noises) =>
+    scenario(
+      noises
+        ? { name: 'Twelve shots at random bearings, shifted as far', ...CHANGED }
+        : { name: 'Round ring, twelve shots at random bearings', ...UNCHANGED },
+      (random) => twelveShots(random, noises, () => Array.from({ length: 12 }, () => random.angle())),
+    ),
+  ),
   scenario({ name: 'Ring that only grew', ...CHANGED }, (random) => {
     const ring = roundRing(random);
     const grown = { ...ring, radius: ring.radius + random.between(0.005, 0.015) };

@@ -1,11 +1,13 @@
+import { formatOf } from '../../../test/results';
 import { GRID, simulateCylinder, simulateRing, simulateTunnel } from '../../../test/simulate';
 import { pileField } from '../../../test/simulator/sites';
 import { compared, surveyed, withEarlier } from '../../../test/two-dates';
 import { seededRandom } from '../../math/random';
 import { atOnce } from '../../math/steps';
 import { add, DEGREE, EAST, NORTH, scale } from '../../math/vector';
+import { changeHeadline } from '../../presentation/change/change-headline';
 import { convertUnit, swapPlan } from '../../project/convert';
-import { chooseMatch, excludeEarlier, withEarlierSurvey } from '../../project/earlier-surveys';
+import { chooseMatch, excludeEarlier, swapEarlier, withEarlierSurvey } from '../../project/earlier-surveys';
 import { changeFitOptions, chooseKind, chooseShape } from '../../project/edit-objects';
 import { setIncluded } from '../../project/edit-points';
 import { refit } from '../compute';
@@ -21,6 +23,10 @@ const moved = (points, x, y = 0, z = 0) => points.map((point) => ({ ...point, ..
 const ring = (options = {}) => simulateRing(random, { sigma: 0.001, ...options });
 const changeIn = (project) => changeOf(wholeOf(project), wholeOf(project).comparisons[0]);
 const between = (now, earlier, edit) => changeIn(withEarlier(surveyed(now, edit), earlier));
+function told(now, earlier) {
+  const project = withEarlier(surveyed(now), earlier);
+  return changeHeadline(wholeOf(project), changeIn(project), formatOf(project)).following;
+}
 const ofKind = (kind) => (project) => chooseKind(project, null, kind);
 const expectMm = (value, mm, within = 1.5) => expect(Math.abs(1000 * value - mm)).toBeLessThanOrEqual(within);
 const turned = (points, degrees) => {
@@ -46,12 +52,15 @@ describe('one ring', () => {
 
   it('puts the limit where the F test of the textbooks does', () => {
     // Residuals of ±2 mm on 12 even shots: s² = 48/9 mm², each centre has s²/6, and F(2, 18) at 95% is 3.5546.
-    const zigzag = () =>
-      Array.from({ length: 12 }, (_, k) => turned([{ x: 5 + 0.002 * (-1) ** k, y: 0, z: 0 }], 30 * k)[0]);
+    const zigzag = (from = 0) =>
+      Array.from(
+        { length: 12 },
+        (_, k) => turned([{ x: 5 + 0.002 * (-1) ** k, y: 0, z: 0 }], from + 30 * k)[0],
+      );
     const limit = Math.sqrt((2 * 3.5546 * 2 * 48) / 9 / 6) / 1000;
-    expect(between(moved(zigzag(), limit), zigzag()).telling.shift.size95).toBeCloseTo(limit, 6);
-    expect(between(moved(zigzag(), 0.99 * limit), zigzag()).verdict).toBe('none');
-    expect(between(moved(zigzag(), 0, 1.01 * limit), zigzag()).verdict).toBe('moved');
+    expect(between(moved(zigzag(), limit), zigzag(15)).telling.shift.size95).toBeCloseTo(limit, 6);
+    expect(between(moved(zigzag(), 0.99 * limit), zigzag(15)).verdict).toBe('none');
+    expect(between(moved(zigzag(), 0, 1.01 * limit), zigzag(15)).verdict).toBe('moved');
   });
 
   it.each([3, 4, 12])('finds nothing between %i exact shots and themselves', (count) => {
@@ -139,6 +148,84 @@ describe('one ring', () => {
   });
 });
 
+describe('a dented wall that is shot at the same marks', () => {
+  const again = (points) =>
+    points.flatMap((point) => moved([point], ...[0, 0, 0].map(() => 0.003 * (random() - 0.5))));
+  const shell = () =>
+    shaped((angle) => [8 + 0.02 * Math.cos(3 * angle) + 0.02 * random(), 10 * random()], 200);
+
+  it('shows a shift that is smaller than its dents', () => {
+    const marks = ring({ sigma: 0.01 });
+    const { verdict, telling } = between(again(moved(marks, 0.005)), again(marks));
+    expect(verdict).toBe('moved');
+    expectMm(telling.shift.vector.x, 5);
+  });
+
+  it('takes a new oval for no shift, though the floor hides a quarter', () => {
+    const dents = Array.from({ length: 24 }, () => 0.03 * random());
+    const lining = (oval) =>
+      shaped((angle) => [3 + dents[Math.round(angle / DEGREE / 15)] + oval * Math.cos(2 * angle), 0]).slice(
+        0,
+        18,
+      );
+    const { verdict, telling } = between(lining(0.006), lining(0));
+    expect(verdict).toBe('changed');
+    expectMm(telling.oval.size, 6, 0.5);
+  });
+
+  it('shows that a shell has sunk, or leans about its middle', () => {
+    const marks = shell();
+    const sunk = between(again(moved(marks, 0, 0, -0.04)), marks);
+    expect(sunk.verdict).toBe('alongAxis');
+    expectMm(sunk.telling.face.rise.size, -40);
+    const leaning = between(
+      again(marks.flatMap((mark) => moved([mark], 0, 0.001 * (mark.z - GRID.z - 5)))),
+      marks,
+    );
+    expect(leaning.verdict).toBe('changed');
+    expectMm(leaning.objects[0].lean.vector.y, 1, 0.2);
+  });
+});
+
+describe('"no change"', () => {
+  const piles = (shift) =>
+    [0, 1, 2, 3, 4, 5].flatMap((k) => moved(ring({ radius: 0.3 }), 3 * k + (k === 5 ? shift : 0)));
+
+  it('is no good news over an edge that lies far lower, or a pile that is off its place', () => {
+    expect(told(piles(0), piles(0))[0].tone).toBe('good');
+    expect(told(piles(0.4), piles(0))[0]).toMatchObject({
+      tone: 'info',
+      detail: expect.stringMatching(/Not compared.*: 6\.$/),
+    });
+    expect(told(moved(ring(), 0, 0, -0.2), ring())[0]).toMatchObject({
+      tone: 'info',
+      detail: expect.stringMatching(/0\.(199|20[01]).m lower.*has sunk/),
+    });
+  });
+
+  it('owns to the higher limit that many rings have', () => {
+    // As in the F test above, with F(2, 18) = 6.3202 at 0.05 / 6: 4.74 mm, where one ring alone has 3.56 mm.
+    const field = (from) =>
+      Array.from(
+        { length: 72 },
+        (_, k) =>
+          moved(
+            turned([{ x: 0.5 + 0.002 * (-1) ** k, y: 0, z: 0 }], from + 30 * k),
+            4 * Math.floor(k / 12),
+          )[0],
+      );
+    expect(told(moved(field(0), 0.004), field(15))[0].detail).toMatch(
+      /about 4\.7.mm or less.*past its own interval/,
+    );
+  });
+
+  it('is doubted where the same file was given twice', () => {
+    const shots = ring();
+    expect(told(shots, [...shots].reverse())[1].title).toMatch(/very same shots/);
+    expect(told(shots, ring())).toHaveLength(1);
+  });
+});
+
 describe('a tower', () => {
   const tower = (heights, lean) =>
     heights.flatMap((z) => ring({ radius: 3 - 0.02 * z, center: add(GRID, { x: lean * z, y: 0, z }) }));
@@ -154,6 +241,14 @@ describe('a tower', () => {
     expect(verdict).toBe('moved');
     expectMm(objects[0].lean.vector.x, 1, 0.08);
     expectMm(rings[2].shift.vector.x, 27, 2);
+  });
+
+  it.each([2, 20])('is not moved by a height datum that is %i m off', (lift) => {
+    const sections = () => tower([0, 10, 20, 30], 0.004);
+    expect(between(sections(), moved(sections(), 0, 0, lift))).toMatchObject({
+      grid: 'otherHeights',
+      verdict: 'none',
+    });
   });
 
   it('is carried to the height of a single earlier section', () => {
@@ -233,6 +328,13 @@ describe('a site', () => {
     expectMm(between(moved(farm(), 0.03, 0.04), farm()).commonShift, 50);
   });
 
+  it('notices that everything has turned about a station, and not one tank alone', () => {
+    const local = () => moved(farm(), -GRID.x - 14, -GRID.y - 15);
+    expect(between(turned(local(), 0.05), local()).commonShift).toBeGreaterThan(0.015);
+    const one = farm().flatMap((point) => moved([point], point.ringColumn === 'C' ? 0.03 : 0));
+    expect(between(one, farm())).toMatchObject({ verdict: 'moved', commonShift: null });
+  });
+
   it('finds one moved pile among 200 of three to six shots', () => {
     const { shots, objects } = pileField(3, 200);
     const own = new Set(objects[77].rings.flat());
@@ -261,6 +363,15 @@ describe('grids and units', () => {
     const change = between(ring({ radius: 5.02 }), regrid(ring()));
     expect([change.grid, change.verdict, change.telling.shift]).toEqual([grid, 'changed', null]);
     expectMm(change.telling.radius.size, 20);
+  });
+
+  it('swaps east and north in the earlier survey alone', () => {
+    const project = withEarlier(surveyed(moved(ring(), 0.01)), ring().map(swapPlan));
+    expectMm(changeIn(swapEarlier(project)).telling.shift.vector.x, 10);
+  });
+
+  it('asks whether a ring of quite another size is the same one', () => {
+    expect(told(ring({ radius: 7 }), moved(ring(), 40))[1].title).toBe('Is it the same wall?');
   });
 
   it('converts a survey in feet, and names feet that nobody stated', () => {

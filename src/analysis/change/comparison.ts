@@ -162,9 +162,11 @@ export function* compareWith(
       earlier: earlier.result,
       by,
       rings,
-      lean: knownLeans(result.sound[0].fit, earlier.result, inputsOf(now, earlier, grid === 'same'), () =>
-        leanChange(now, earlier, grid === 'same'),
-      ),
+      lean:
+        rings.find((each) => each.now === result.main)?.lean ??
+        knownLeans(result.sound[0].fit, earlier.result, inputsOf(now, earlier, grid === 'same'), () =>
+          leanChange(now, earlier, grid === 'same'),
+        ),
     });
   }
   return { survey, grid, objects, earlierObjects };

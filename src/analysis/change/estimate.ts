@@ -21,6 +21,8 @@ export interface Change {
   /** Half-widths at 95%. */
   readonly size95: number;
   readonly along95: (direction: Vec) => number;
+  /** The largest change, in any direction, that would not count as rarer than this. */
+  readonly unseenAt: (chance: number) => number;
   /** Whether luck alone would give so large a change less often than this. */
   readonly isRarerThan: (chance: number) => boolean;
 }
@@ -102,7 +104,7 @@ function covariances({ errors }: Estimate, a: Vec, b: Vec): number[] {
   return parts;
 }
 
-const total = (parts: readonly number[]): number => parts.reduce((sum, part) => sum + part, 0);
+export const total = (parts: readonly number[]): number => parts.reduce((sum, part) => sum + part, 0);
 
 /** Welch and Satterthwaite's. Like surveys get the sum of theirs; a rough one with few shots keeps its own. */
 const dofOf = ({ errors }: Estimate, shares: readonly number[]): number =>
@@ -126,6 +128,7 @@ export function changeOfNumber(change: Estimate): Change {
     size: change.value.x,
     size95: widthAt(ONE_IN_20),
     along95: () => widthAt(ONE_IN_20),
+    unseenAt: widthAt,
     isRarerThan: (chance) => Math.abs(change.value.x) > widthAt(chance),
   };
 }
@@ -152,6 +155,7 @@ export function changeInPlane(change: Estimate, { u, v }: Plane): Change {
     size,
     size95: Math.sqrt(limitAt(ONE_IN_20) * variance),
     along95: (direction) => widthsAlong(change, direction)(ONE_IN_20),
+    unseenAt: (chance) => Math.sqrt(limitAt(chance) * ((uu + vv) / 2 + Math.hypot((uu - vv) / 2, uv))),
     isRarerThan: (chance) => square > limitAt(chance),
   };
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../fitting/limits';
 import { sampleIndexes } from '../../math/cloud';
 import { memoize } from '../../math/memoize';
 import { distance, length, sideways, subtract, type Vec } from '../../math/vector';
@@ -67,6 +68,21 @@ function measured(pair: Pair) {
   };
 }
 
+/** A tapering wall whose sections have all kept their radii at other heights stands on another datum. */
+function isLifted({ now, earlier }: Pair, metre: number): boolean {
+  if (!now.lean?.between || now.sound.length !== earlier.sound.length) return false;
+  const [own, other] = [now, earlier].map(({ sound }) =>
+    sound.map(({ fit }) => fit).sort((a, b) => a.center.z - b.center.z),
+  );
+  const [base, top] = [own[0], own[own.length - 1]];
+  const taper = (top.radius - base.radius) / (top.center.z - base.center.z);
+  return own.every(({ center, radius }, k) => {
+    const lift = Math.abs(center.z - other[k].center.z);
+    const change = Math.abs(radius - other[k].radius) + LIMITS.ordinaryNoise * metre;
+    return lift > FARTHEST.across * metre && 3 * change < Math.abs(taper) * lift;
+  });
+}
+
 function likelyUnit(
   now: readonly ObjectResult[],
   earlier: readonly ObjectResult[],
@@ -131,7 +147,9 @@ export function matchObjects(
   const isEnough = (count: number): boolean => count > 0 && 4 * count >= Math.min(now.length, earlier.length);
   function gridOf(): Grid {
     if (2 * near.length > named.length || isEnough(standing.size / 2))
-      return [...placed, ...near].some(({ along }) => along <= FARTHEST.along * metre)
+      return [...placed, ...near].some(
+        (pair) => pair.along <= FARTHEST.along * metre && !isLifted(pair, metre),
+      )
         ? 'same'
         : 'otherHeights';
     const mirrored = now.filter((each) => {
@@ -179,7 +197,10 @@ export function matchObjects(
       named.filter((pair) => isLone || ratioOf(pair) < ALIKE.closely),
       byWhat,
     );
-    const places = matchLayouts(now.map(outlineOf), earlier.map(outlineOf), ALIKE.closely);
+    const outlines = earlier
+      .map(outlineOf)
+      .map(({ center, radius }) => ({ center: grid === 'swapped' ? swapPlan(center) : center, radius }));
+    const places = matchLayouts(now.map(outlineOf), outlines, ALIKE.closely);
     take(
       places.flatMap((place, k) => (place < 0 ? [] : { now: now[k], earlier: earlier[place] })),
       'position',

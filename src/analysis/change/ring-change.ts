@@ -2,7 +2,7 @@ import type { Frame } from '../../math/circle';
 import type { Fit } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
 import { t95 } from '../../math/student';
-import { along, DEGREE, dot, length, scale, sideways, subtract, type Vec } from '../../math/vector';
+import { along, DEGREE, dot, length, scale, sideways, subtract, UP, type Vec } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
 import type { FittedRing } from '../evaluation';
 import { isOnWall } from '../ring-form';
@@ -16,6 +16,7 @@ import {
   mappedBy,
   numberEstimate,
   ofNumber,
+  ONE_IN_20,
   PLAN,
   sumOf,
   withDoubt,
@@ -24,6 +25,7 @@ import {
 } from './estimate';
 import { estimatesOf, frameOf, hasDepth } from './ring-estimates';
 import { isLine, kinksAt, neighboursOf, reachAlong, sectionAt, spanOf, type Surveyed } from './same-place';
+import { atSameMarks, isNewOval, withSameForm, type WallChange } from './same-wall';
 import { settlementChange, type SettlementChange } from './settlement-change';
 
 /** Now less earlier. A figure is null where the shots do not give it, or where it depends on a grid that differs. */
@@ -39,10 +41,12 @@ export interface RingChange {
   /** Of the largest diameter less the smallest; and of the oval with its direction. */
   readonly ovality: Change | null;
   readonly oval: Change | null;
+  /** Of a wall that was shot at the same marks, at many heights. */
+  readonly lean: Change | null;
   /** Outwards, of the wall that both dates saw from one side, where it moved most. */
   readonly seenSide: Change | null;
   readonly settlement: SettlementChange | null;
-  /** Of a flat ring or a sphere: along its axis, and the slope by which it turned. */
+  /** Of a flat ring, a sphere or marks on a wall: along its axis, and the slope by which it turned. */
   readonly face: { readonly rise: Change; readonly tilt: Change | null } | null;
 }
 
@@ -132,53 +136,75 @@ function doubtOfTaper(surveyed: SurveyedRing): number {
   return (next ? next.fit.radius - fit.radius : taper * (fit.extent.to - fit.extent.from)) / 2;
 }
 
+/** The largest diameter less the smallest is four amplitudes. */
+const ovalityChange = (now: Estimate, earlier: Estimate, doubt = 0): Change =>
+  changeOfNumber(withDoubt(sumOf([4, lengthOf(now)], [-4, lengthOf(earlier)]), ofNumber(4 * doubt)));
+
+/** Between shots on different spots: the two fits, carried to one place along the axis. */
+function atSamePlace(now: SurveyedRing, earlier: SurveyedRing, isSameEdge: boolean): WallChange {
+  const [{ fit, object }, was] = [now.ring, earlier.ring];
+  const frame = frameOf(fit);
+  const [own, other] = [estimates(now), estimates(earlier)];
+  const ofBands = doubtOfBands(now, earlier, frame);
+  // The date that shows how the wall runs is carried to the other's shots.
+  const showsRun = ({ result, ring }: SurveyedRing): boolean => isLine(result) || hasDepth(ring.fit);
+  const place = showsRun(now) && !showsRun(earlier) ? was.fit.center : fit.center;
+  const here = sectionAt(now, now.ring, place, frame);
+  const there = sectionAt(
+    earlier,
+    was,
+    place,
+    frame,
+    KINDS[object.kind].isStrung ? [] : kinksAt(now.result, now.ring),
+  );
+  const oval =
+    own.oval && other.oval
+      ? withDoubt(
+          differenceOf(own.oval, turnedInto(frame, frameOf(was.fit), other.oval)),
+          everyWayIn(PLAN, ofBands),
+        )
+      : undefined;
+  const apart = {
+    center: withDoubt(differenceOf(here.center, there.center), everyWayIn(frame, ofBands)),
+    radius: withDoubt(differenceOf(here.radius, there.radius), ofNumber(ofBands)),
+    oval,
+    unseen: Math.hypot(here.unseen, there.unseen, ofBands),
+  };
+  const mayShareForm = isSameEdge && (own.hidesForm || other.hidesForm) && !(oval && isNewOval(oval));
+  const shared = mayShareForm && withSameForm(now.ring, was, frame);
+  if (!shared) return apart;
+  // It takes the place of the two fits' own difference. What carries them to one place stays.
+  const [center, radius] = (['center', 'radius'] as const).map((name) =>
+    sumOf([1, apart[name]], [-1, own[name]], [1, other[name]], [1, shared[name]]),
+  );
+  const widthOf = (shift: Estimate): number => changeInPlane(shift, frame).unseenAt(ONE_IN_20);
+  return widthOf(center) < widthOf(apart.center) ? { ...apart, center, radius } : apart;
+}
+
 export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid: boolean): RingChange {
   const { fit, object, metre, settlement } = now.ring;
   const was = earlier.ring;
   const frame = frameOf(fit);
   const [own, other] = [estimates(now), estimates(earlier)];
-  const radiusChange = (wider: Estimate, doubt: number): Change | null =>
-    object.fitOptions.heldRadius === null ? changeOfNumber(withDoubt(wider, ofNumber(doubt))) : null;
+  const radiusChange = (wider: Estimate): Change | null =>
+    object.fitOptions.heldRadius === null ? changeOfNumber(wider) : null;
   const ofBands = doubtOfBands(now, earlier, frame);
-  // The largest diameter less the smallest is four amplitudes.
-  const ovality =
-    own.oval &&
-    other.oval &&
-    changeOfNumber(
-      withDoubt(sumOf([4, lengthOf(own.oval)], [-4, lengthOf(other.oval)]), ofNumber(4 * ofBands)),
-    );
+  const ovality = own.oval && other.oval && ovalityChange(own.oval, other.oval, ofBands);
   const rings = { now: now.ring, earlier: was, axis: frame.normal, ovality };
   if (!isSameGrid) {
-    const radius = radiusChange(
-      differenceOf(own.radius, other.radius),
-      Math.hypot(ofBands, doubtOfTaper(earlier)),
-    );
-    return {
-      ...rings,
-      radius,
-      shift: null,
-      further: 0,
-      oval: null,
-      seenSide: null,
-      settlement: null,
-      face: null,
-    };
+    const doubt = ofNumber(Math.hypot(ofBands, doubtOfTaper(earlier)));
+    const radius = radiusChange(withDoubt(differenceOf(own.radius, other.radius), doubt));
+    const unknown = { shift: null, oval: null, lean: null, seenSide: null, settlement: null, face: null };
+    return { ...rings, ...unknown, radius, further: 0 };
   }
 
-  // The date that shows how the wall runs is carried to the other's shots.
-  const showsRun = ({ result, ring }: SurveyedRing): boolean => isLine(result) || hasDepth(ring.fit);
-  const place = showsRun(now) && !showsRun(earlier) ? was.fit.center : fit.center;
-  const here = sectionAt(now, now.ring, place, frame);
-  const { liesOn, isStrung } = KINDS[object.kind];
-  const there = sectionAt(earlier, was, place, frame, isStrung ? [] : kinksAt(now.result, now.ring));
-
-  const shift = changeInPlane(
-    withDoubt(differenceOf(here.center, there.center), everyWayIn(frame, ofBands)),
-    frame,
-  );
-  const wider = differenceOf(here.radius, there.radius);
   const further = reachAlong(was, fit.center, frame.normal);
   const isSameEdge = Math.abs(further) <= Math.max(SAME_EDGE.metres * metre, SAME_EDGE.share * fit.radius);
+  const marks = atSameMarks(now.ring, was, frame);
+  const { center, radius, oval, lean, rise, unseen = 0 } = marks ?? atSamePlace(now, earlier, isSameEdge);
+  const shift = changeInPlane(center, frame);
+  // At the same marks, both dates err alike in the oval that they share.
+  const shared = marks && own.oval && estimateOf(own.oval.value, []);
 
   const settled =
     isSameEdge &&
@@ -186,32 +212,22 @@ export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid:
     settlement &&
     was.settlement &&
     settlementChange(settlement, was.settlement, fit.radius, own.scatter);
+  const { liesOn, isStrung } = KINDS[object.kind];
   const mayBeFace = liesOn
     ? liesOn === 'ring' && !isStrung
     : !fit.isOnEdge && !isOnWall(fit) && !isLine(now.result);
   const isFace = fit.shape === 'sphere' || (fit.shape === 'circle' && mayBeFace && isSameEdge && !settled);
+  const ofMarks = rise && frame.normal === UP && !settled ? { rise: changeOfNumber(rise), tilt: null } : null;
   return {
     ...rings,
     shift,
     further,
-    radius: radiusChange(wider, ofBands),
-    oval:
-      own.oval &&
-      other.oval &&
-      changeInPlane(
-        withDoubt(
-          differenceOf(own.oval, turnedInto(frame, frameOf(was.fit), other.oval)),
-          everyWayIn(PLAN, ofBands),
-        ),
-        PLAN,
-      ),
-    seenSide: seenSideOf(
-      [fit, was.fit],
-      shift.vector,
-      wider.value.x,
-      Math.hypot(here.unseen, there.unseen, ofBands),
-    ),
+    radius: radiusChange(radius),
+    ovality: shared && oval ? ovalityChange(shared, differenceOf(shared, oval)) : ovality,
+    oval: ovality && oval ? changeInPlane(oval, PLAN) : null,
+    lean: lean ? changeInPlane(lean, frame) : null,
+    seenSide: seenSideOf([fit, was.fit], shift.vector, radius.value.x, unseen),
     settlement: settled || null,
-    face: isFace ? faceChange(fit, was.fit, frame) : null,
+    face: isFace ? faceChange(fit, was.fit, frame) : ofMarks,
   };
 }

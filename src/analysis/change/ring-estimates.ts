@@ -32,6 +32,8 @@ export interface RingEstimates extends Section {
   readonly oval: Estimate | null;
   /** One standard deviation of a shot, beyond the oval, taper and lean. */
   readonly scatter: number;
+  /** The shots lie so unevenly that an unseen form widens the centre's interval. */
+  readonly hidesForm: boolean;
 }
 
 /** A ring of five shots or fewer says too little of its own scatter, and borrows this many degrees of freedom. */
@@ -65,7 +67,7 @@ export function pooledVariance(rings: readonly FittedRing[]): number | null {
   return square * POOLED_STEP ** Math.ceil(Math.log(variance) / Math.log(POOLED_STEP));
 }
 
-const MOST_SHOTS = 600;
+export const MOST_SHOTS = 600;
 
 /** The sound shots' residuals, as a shift, a change of radius, and where the shots show them an oval and a taper. */
 function formOf({ fit, points, form, doubts }: FittedRing) {
@@ -112,7 +114,11 @@ function sightPlane(fit: Fit): Plane {
 
 type Form = ReturnType<typeof formOf>;
 
-function sectionOf({ fit, object, metre }: FittedRing, form: Form, pooled: number | null): Section {
+function sectionOf(
+  { fit, object, metre }: FittedRing,
+  form: Form,
+  pooled: number | null,
+): Section & Pick<RingEstimates, 'hidesForm'> {
   const { intervals, center, radius } = fit;
   const { u, v } = frameOf(fit);
   const own = intervals?.dof ?? 0;
@@ -146,6 +152,7 @@ function sectionOf({ fit, object, metre }: FittedRing, form: Form, pooled: numbe
   );
   const ofRadius = variancesOf([0, 0, 1], intervals?.radius);
   return {
+    hidesForm: ofCenter.some(({ ofNoise, ofForm }) => 10 * ofForm > ofNoise),
     center: withDoubt(
       estimateOf(
         center,

@@ -1,8 +1,9 @@
-import { add, distance, length, scale } from '../../math/vector';
+import { add, along, cross, distance, dot, length, scale, subtract, UP, type Vec } from '../../math/vector';
 import type { Subject } from '../subject';
 import type { Comparison, ObjectChange } from './comparison';
+import { total } from './estimate';
 import type { RingChange } from './ring-change';
-import { VERDICTS_GRAVEST_FIRST, verdictOf, type ChangeVerdict } from './verdict';
+import { hasMoved, VERDICTS_GRAVEST_FIRST, verdictOf, type ChangeVerdict } from './verdict';
 
 /** The part of a comparison that a subject covers. */
 export interface SubjectChange extends Comparison {
@@ -10,7 +11,7 @@ export interface SubjectChange extends Comparison {
   /** Null where nothing could be compared. */
   readonly verdict: ChangeVerdict | null;
   readonly telling: RingChange | null;
-  /** How far three or more objects have all gone one way, as they would if the control differed. */
+  /** How far three or more objects have gone as one body, as they would if the control differed. */
   readonly commonShift: number | null;
 }
 
@@ -26,11 +27,21 @@ export function tellingRing(rings: readonly RingChange[], among: number): RingCh
     .ring;
 }
 
+/** A wrong station shifts a whole site, and a wrong backsight turns it. */
 function commonShiftOf(objects: readonly ObjectChange[]): number | null {
-  const shifts = objects.flatMap(({ rings }) => rings[0]?.shift?.vector ?? []);
-  if (shifts.length < 3) return null;
-  const mean = scale(shifts.reduce(add), 1 / shifts.length);
-  return shifts.every((shift) => 2 * distance(shift, mean) < length(mean)) ? length(mean) : null;
+  const moves = objects.flatMap(({ rings: [ring] }) =>
+    ring?.shift ? { at: ring.now.fit.center, by: ring.shift.vector, ring } : [],
+  );
+  if (moves.filter(({ ring }) => hasMoved(ring)).length < 3) return null;
+  const meanOf = (vectors: Vec[]): Vec => scale(vectors.reduce(add), 1 / moves.length);
+  const [middle, shift] = [meanOf(moves.map(({ at }) => at)), meanOf(moves.map(({ by }) => by))];
+  const swings = moves.map(({ at }) => cross(UP, subtract(at, middle)));
+  const turn =
+    total(moves.map(({ by }, k) => dot(by, swings[k]))) / total(swings.map((swing) => dot(swing, swing))) ||
+    0;
+  const gone = total(moves.map(({ by }) => length(by)));
+  const unexplained = total(moves.map(({ by }, k) => distance(by, along(shift, swings[k], turn))));
+  return 3 * unexplained < gone ? gone / moves.length : null;
 }
 
 export function changeOf(

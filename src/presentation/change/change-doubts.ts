@@ -1,11 +1,17 @@
 import type { Grid } from '../../analysis/change/match-objects';
+import type { RingChange } from '../../analysis/change/ring-change';
 import type { SubjectChange } from '../../analysis/change/subject-change';
+import { isBeyondLuck } from '../../analysis/change/verdict';
 import { suspectsIn } from '../../analysis/evaluation';
 import type { Subject } from '../../analysis/subject';
+import { distance } from '../../math/vector';
 import { idsOf } from '../../project/edit-points';
 import { timeOf } from '../../project/survey-date';
 import { present, sentences, type Statement } from '../facts';
 import { countOf, labelsOf, UNIT_SYMBOLS, type Format } from '../format';
+
+/** As a share of the radius. */
+const MOST_GROWTH = 0.01;
 
 const ONLY_FORM =
   'So only radius, ovality and the size of a lean are compared, and a movement cannot be seen.';
@@ -21,14 +27,15 @@ export function gridStatement(grid: Grid): Statement | null {
       detail: `Its sizes differ by just that factor. ${ADD_AGAIN} that unit.`,
     };
   const cause = {
-    other: 'Nothing stands where it stood.',
+    other: 'Nothing stands where it stood, unless these are other objects.',
     otherHeights: 'They agree in plan, but their heights are far apart.',
     swapped: 'They would agree with east and north swapped.',
   }[grid];
   return {
     tone: 'caution',
     title: OTHER_GRIDS,
-    detail: sentences(cause, ONLY_FORM, grid === 'swapped' && `${ADD_AGAIN} the other column order.`),
+    detail: sentences(cause, ONLY_FORM, grid === 'swapped' && 'Check the column order of both.'),
+    remedies: grid === 'swapped' ? [{ act: 'swapEarlier', label: 'Swap them in the earlier survey' }] : [],
   };
 }
 
@@ -45,7 +52,23 @@ export function doubtsOf(
   const sharesOffset =
     !survey.hasOwnTargets &&
     rings.some(({ now }) => now.object.fitOptions.radialOffset || now.object.fitOptions.normalOffset);
+  const isCopy = ({ now, earlier }: RingChange): boolean =>
+    now.fit.rmse > now.fit.resolution && distance(now.fit.centroid, earlier.fit.centroid) < 1e-7 * now.metre;
   return present<Statement>([
+    rings.length > 0 &&
+      rings.every(isCopy) && {
+        tone: 'caution',
+        title: 'Both surveys hold the very same shots',
+        detail: 'Check that you added the right file or project.',
+      },
+    rings.some(
+      ({ now, radius }) => isBeyondLuck(radius) && Math.abs(radius?.size ?? 0) > MOST_GROWTH * now.fit.radius,
+    ) && {
+      tone: 'caution',
+      title: 'Is it the same wall?',
+      detail:
+        'The radius differs by more than a wall grows or shrinks. Check the file, the match, the target offset and the height datum.',
+    },
     isAsked && {
       tone: 'caution',
       title: 'Shots on a plumb wall, or a tilted ring?',
@@ -72,7 +95,7 @@ export function doubtsOf(
     commonShift && {
       tone: 'caution',
       title: 'Check the control',
-      detail: `Everything has gone about ${format.small(commonShift)} the same way, as it would if the two surveys were set up differently.`,
+      detail: `Everything has shifted or turned together, by about ${format.small(commonShift)}, as it would if a station or a backsight were wrong.`,
     },
     then &&
       today &&

@@ -68,7 +68,7 @@ function shiftsPlot(subject: Subject, change: SubjectChange, format: Format): Pl
   const marks = [0, 1].map((k) =>
     rows.map((row) => mark(row, placeOf(row), part(row, k))).sort((a, b) => a.x - b.x),
   );
-  const xName = `${hasChainage ? 'Chainage' : `From ${rows[0].name}`}, ${format.unit}`;
+  const xName = `${hasChainage ? 'Chainage' : `Distance from ${ringTitle(rows[0].telling.now, subject)}`}, ${format.unit}`;
   return chart({ ...common, xName, yName: unit, zero: 'y', series: pairOf(names, marks) });
 }
 

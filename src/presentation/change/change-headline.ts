@@ -1,3 +1,4 @@
+import { ONE_IN_20 } from '../../analysis/change/estimate';
 import type { RingChange } from '../../analysis/change/ring-change';
 import type { SubjectChange } from '../../analysis/change/subject-change';
 import { hasMoved, otherChanges, verdictOf } from '../../analysis/change/verdict';
@@ -11,6 +12,7 @@ import { objectName, ringTitle, shortName, siteNoun } from '../titles';
 import { surveyName } from '../words/change';
 import { doubtsOf, gridStatement } from './change-doubts';
 import { ringChangeFacts, shiftParts } from './change-facts';
+import { memberRows } from './change-table';
 
 function wayOf(ring: RingChange, format: Format): string {
   if (!ring.shift) return '';
@@ -21,14 +23,12 @@ function wayOf(ring: RingChange, format: Format): string {
 }
 
 /** Said where the shots lie too far along the axis for that to be scatter, and it was not taken as movement. */
-function shotElsewhere({ now, axis, further, settlement, face }: RingChange, format: Format): string | false {
-  const where = axis !== UP ? 'further along the axis' : further > 0 ? 'higher' : 'lower';
-  const isElsewhere =
-    !settlement && !face && Math.abs(further) > 10 * Math.max(now.fit.rmse, now.fit.resolution);
-  return (
-    isElsewhere &&
-    `These shots lie ${format.length(Math.abs(further))} ${where} than the earlier ones, which is allowed for.`
-  );
+function shotElsewhere({ now, axis, further }: RingChange, format: Format): string | false {
+  if (Math.abs(further) <= 10 * Math.max(now.fit.rmse, now.fit.resolution)) return false;
+  const lie = `These shots lie ${format.length(Math.abs(further))}`;
+  if (axis !== UP) return `${lie} further along the axis than the earlier ones, which is allowed for.`;
+  const [where, gone] = further > 0 ? ['higher', 'risen'] : ['lower', 'sunk'];
+  return `${lie} ${where} than the earlier ones. If both surveys follow the same edge or marks, it has ${gone} that far.`;
 }
 
 /** The objects of a site, or the rings of an object, that earn the verdict. */
@@ -46,24 +46,33 @@ function affected(
   return { names, of: countOf(count, object ? KINDS[object.object.kind].words.ring : siteNoun(project)) };
 }
 
-function unchanged(
-  { ring }: Subject,
-  { grid }: SubjectChange,
-  telling: RingChange,
-  format: Format,
-): Statement {
+/** It is only good news where everything could be compared. */
+function unchanged(subject: Subject, change: SubjectChange, telling: RingChange, format: Format): Statement {
+  const { grid, rings } = change;
+  const left = memberRows(subject, change).flatMap((row) => (row.telling ? [] : row.name));
+  const notCompared = left.length > 0 && `Not compared, for want of a match: ${namesOf(left)}.`;
   if (grid !== 'same')
-    return { tone: 'info', title: 'No change in size or shape that these surveys can show', detail: '' };
-  const unseen = Math.max(
-    ...shiftParts(telling, format).map(({ size95 }) => size95()),
-    telling.shift?.size95 ?? 0,
-  );
+    return {
+      tone: 'info',
+      title: 'No change in size or shape that these surveys can show',
+      detail: sentences(notCompared),
+    };
+  const limits = rings.map(({ shift }) => shift?.unseenAt(ONE_IN_20 / rings.length) ?? 0);
+  const [least, most] = [Math.min(...limits), Math.max(...limits)].map(format.small);
+  const lacksHeights = rings.every(({ settlement, face }) => !settlement && !face);
+  const elsewhere = lacksHeights && (telling.axis === UP || !!subject.ring) && shotElsewhere(telling, format);
   return {
-    tone: 'good',
+    tone: notCompared || (elsewhere && telling.axis === UP) ? 'info' : 'good',
     title: 'No change that these surveys can show',
     detail: sentences(
-      `A shift of about ${format.small(unseen)} or less can go unseen.`,
-      ring && shotElsewhere(telling, format),
+      least === most
+        ? `A shift of about ${most} or less can go unseen.`
+        : `A shift of about ${least} can go unseen, and ${most} where the shots are weakest.`,
+      hasMoved(telling) &&
+        'The largest is past its own interval, but among so many, noise alone can do that.',
+      elsewhere ||
+        (lacksHeights && telling.axis === UP && 'Shots on a wall do not show whether it has sunk.'),
+      notCompared,
     ),
   };
 }

@@ -103,17 +103,18 @@ export function memberRows(subject: Subject, { objects, rings }: SubjectChange):
   });
 }
 
-/** Those with a finding come first. */
+/** Those with a finding come first, and then those that may still be noise. */
 export function membersTable(subject: Subject, change: SubjectChange, format: Format): Table {
   const { object, project } = subject;
   const among = change.rings.length;
   const rows = memberRows(subject, change);
-  const found = new Set(rows.filter((row) => verdictOf(row, among) !== 'none'));
+  const found = rows.filter((row) => verdictOf(row, among) !== 'none');
+  const doubtful = rows.filter(({ rings }) => rings.some((ring) => hasMoved(ring)));
   const noun = object ? KINDS[object.object.kind].words.ring : siteNoun(project);
   return changeTable(
     `Change of each ${noun}`,
     capitalised(noun),
-    [...new Set([...found, ...rows])],
+    [...new Set([...found, ...doubtful, ...rows])],
     among,
     format,
   );

@@ -19,6 +19,7 @@ export const CHANGE = {
   added: (points: number): string => `Added an earlier survey of ${countOf(points, 'point')}.`,
   removed: 'Removed the earlier survey.',
   excluded: 'Excluded from the earlier survey.',
+  swapped: 'Swapped east and north in the earlier survey.',
   surveys: 'Surveys',
   surveysNote: 'With three dates or more, you also get a plot against time.',
   addAnother: 'Add another survey',
