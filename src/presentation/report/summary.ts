@@ -6,7 +6,7 @@ import { tQuantile } from '../../math/student';
 import { KINDS } from '../../project/kinds';
 import { commonKind } from '../../project/parts';
 import { present, type Fact, type FactSection, type Statement } from '../facts';
-import { capitalised, countOf, formatDate, grouped, type Format } from '../format';
+import { capitalised, countOf, formatDate, grouped, labelsOf, type Format } from '../format';
 import { isUnsettled } from '../object/object-facts';
 import { chapterOf, type Block } from '../outline';
 import type { Plot } from '../plots/plot';
@@ -141,7 +141,8 @@ function keyFacts(
     return sectionsOf(blocks, 'setOut').flatMap(({ facts }, place) => (place === 1 ? [] : facts));
   if (ofFit.length === 0) return trades.flatMap(({ facts }) => facts);
   const listed = object || schedule || objects.length > OBJECTS_LISTED ? [] : objects;
-  const main = ofFit.filter(({ figure }, place) => figure || place < FACTS_OF_THE_FIT);
+  const count = Math.max(FACTS_OF_THE_FIT, ring ? sectionsOf(blocks, 'fit')[0].facts.length : 0);
+  const main = ofFit.filter(({ figure }, place) => figure || place < count);
   return [
     ...main,
     ...trades.map(({ facts }) => facts[0]),
@@ -153,6 +154,15 @@ function keyFacts(
         each.main?.ok && each.sound.length > 0 ? format.interval(each.main.fit.intervals?.radius) : undefined,
     })),
   ];
+}
+
+/** A pass may hang on what the surveyor left out. */
+function exclusions({ rings, loose }: Subject): Statement[] {
+  const shots = [...rings.flatMap(({ points }) => points), ...loose].filter(({ included }) => !included);
+  const title = `${countOf(shots.length, 'shot')} excluded by the surveyor`;
+  return shots.length > 0
+    ? [{ tone: 'info', title, detail: `Neither fitted nor held to a limit: ${labelsOf(shots)}.` }]
+    : [];
 }
 
 export function* summaryOf(subject: Subject, format: Format): Steps<Summary> {
@@ -195,6 +205,7 @@ export function* summaryOf(subject: Subject, format: Format): Steps<Summary> {
     statements: [
       ...headline.leading,
       ...headline.following,
+      ...exclusions(subject),
       ...blocks.flatMap(({ statements }) => statements),
     ],
     signers: [
