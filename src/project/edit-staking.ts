@@ -13,6 +13,12 @@ export const changeStaking = (project: Project, change: Partial<Staking>): Proje
   staking: { ...project.staking, ...change },
 });
 
+/** Coordinates that stay when the points are replaced. */
+export const holdsPlacesBesidePoints = ({ staking, earlierSurveys }: Project): boolean =>
+  earlierSurveys.length + staking.stakes.length > 0 ||
+  (staking.station ?? staking.backsight) !== null ||
+  staking.designCircles.some(({ center, radius }) => (center.x ?? center.y ?? radius) !== null);
+
 /** One object for each different design axis. */
 export const axisHolders = ({ objects }: Project): SurveyObject[] => [
   ...new Map(objects.filter(({ design }) => design.axis).map((each) => [each.design.axis, each])).values(),

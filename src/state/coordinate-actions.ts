@@ -1,16 +1,15 @@
 import { orderQuestion, unitQuestion } from '../presentation/input';
 import type { AxisOrder } from '../project/axis-order';
 import { convertUnit, renameColumns, renameUnit } from '../project/convert';
+import { holdsPlacesBesidePoints } from '../project/edit-staking';
 import type { Project } from '../project/project';
 import type { LengthUnit } from '../project/units';
 import { ask } from './feedback';
 import { syncText } from './point-text';
 import { updateProject } from './project-actions';
 
-const hasCoordinates = ({ survey, staking: { designCircles, station, backsight } }: Project): boolean =>
-  survey.points.length > 0 ||
-  (station ?? backsight) !== null ||
-  designCircles.some(({ center, radius }) => (center.x ?? center.y ?? radius) !== null);
+const hasCoordinates = (project: Project): boolean =>
+  project.survey.points.length > 0 || holdsPlacesBesidePoints(project);
 
 export async function changeUnit(shown: Project, unit: LengthUnit): Promise<void> {
   const from = shown.unit;

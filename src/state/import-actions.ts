@@ -2,6 +2,7 @@ import { convertedNote, EMPTY_CLIPBOARD, thinChoices } from '../presentation/inp
 import type { Statement } from '../presentation/facts';
 import { leftOutStatement, readFailureStatement, refusalStatement } from '../presentation/reading';
 import { IMPORT } from '../presentation/words/import';
+import { NORTH_SO_FAR } from '../presentation/words/staking';
 import type { PickedFile } from '../platform/file-port';
 import { readClipboard } from '../platform/device';
 import { files } from '../platform/files';
@@ -9,6 +10,8 @@ import { decodeText } from '../formats/reading/decode';
 import { readBytesInSteps, readTextInSteps } from '../formats/reading/read-points';
 import { MAX_FILE_BYTES, type Reading, type ReadOptions } from '../formats/reading/reading';
 import type { Steps } from '../math/steps';
+import { renameColumns } from '../project/convert';
+import { holdsPlacesBesidePoints } from '../project/edit-staking';
 import { MAX_NAME_LENGTH, MAX_POINTS, UNNAMED_PROJECT } from '../project/project';
 import { ask, reportingFailure, showToast, tell } from './feedback';
 import { withProgress } from './long-work';
@@ -102,6 +105,13 @@ export async function finishImport(
         ? 'add'
         : 'replace';
   if (!mode) return;
+  const mayMirror =
+    mode !== 'add' &&
+    axisOrder === 'northFirst' &&
+    project.axisOrder === 'xy' &&
+    holdsPlacesBesidePoints(project);
+  const orderSoFar = mayMirror ? await ask(NORTH_SO_FAR) : project.axisOrder;
+  if (!orderSoFar) return;
 
   const maxPoints = MAX_POINTS - (mode === 'add' ? held : 0);
   const leftOut = first.points.length + first.leftOut - maxPoints;
@@ -124,7 +134,10 @@ export async function finishImport(
       ? source.name.replace(/(.)\.\w+$/, '$1').slice(0, MAX_NAME_LENGTH)
       : store.project.name;
   const incoming: Import = { reading, text, unit, axisOrder, mode };
-  const edit = (current: typeof project): typeof project => ({ ...mergeImport(current, incoming), name });
+  const edit = (current: typeof project): typeof project => ({
+    ...mergeImport(orderSoFar === project.axisOrder ? current : renameColumns(current, orderSoFar), incoming),
+    name,
+  });
   const converted = mode === 'add' && unit !== project.unit ? convertedNote(unit, project.unit) : '';
   const message = IMPORT.done(reading.points.length, mode === 'add') + converted;
   if (held > 0 || keepsText) updateWithUndo(message, edit);

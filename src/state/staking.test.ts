@@ -54,6 +54,18 @@ it.each([
   expect(app.checks()).toHaveLength(count);
 });
 
+it.each([
+  ['northFirst', at(200, 100, 5), 1],
+  ['eastFirst', at(100, 200, 5), 1],
+  [null, at(100, 200, 5), 0],
+])('asks what X was before control comes north first, and takes %s', async (answer, center, count) => {
+  const app = await appWith(designed({}, { axisOrder: 'xy' }));
+  const draft = await app.beginImport(app.textSource('ID,N,E,H\nSTN,70,210,4\n'));
+  await app.answer(answer, app.finishImport(draft, { unit: 'm', axisOrder: 'northFirst' }));
+  expect(onSite(app.project()).layout.setOut.circle.center).toEqual(center);
+  expect(app.project().survey.points).toMatchObject([at(210, 70, 4)].slice(0, count));
+});
+
 const shots = (count) => Array.from({ length: count }, (_, i) => `K${i} 110.001 200.002 5.003\n`).join('');
 
 function nearlyFull() {

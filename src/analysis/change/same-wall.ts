@@ -96,7 +96,7 @@ const isSeenWell = ({ fit, object }: FittedRing): boolean =>
   fit.shape === 'circle' &&
   fit.arcDeg >= LEAST.arcDeg &&
   (fit.intervals?.dof ?? 0) >= LEAST.dof &&
-  !fit.allowedFor.includes('setUps') &&
+  !fit.warnings.includes('setUpsDisagree') &&
   object.fitOptions.heldRadius === null;
 
 /** Mark by mark. Null unless the shots fall on the same spots, and the same dents show at them on both dates. */

@@ -73,6 +73,13 @@ export const NORTH_QUESTION = {
   ],
 } as const;
 
+export const NORTH_SO_FAR = {
+  title: 'Which was north until now?',
+  detail:
+    'These points have north first. Your setting out or earlier survey has plain X and Y, and must lie on the same grid.',
+  choices: NORTH_QUESTION.answers.map(({ order: key, label }) => ({ key, label })),
+};
+
 export const STAKE = {
   title: 'On site',
   entry: 'Stake out and check',
