@@ -81,9 +81,8 @@ export function chart({
 }: Chart): Plot {
   const bottom = TOP + (zero === 'both' ? RIGHT - LEFT : zero === 'x' ? 220 : 150);
   const all = series.flatMap(({ marks, path = [] }) => [...marks, ...path]).concat(reaches);
-  let xDomain = xTicks
-    ? [xTicks[0], xTicks[xTicks.length - 1]]
-    : extentOf([...all.map(({ x }) => x), ...(zero === 'y' ? [] : [0])]);
+  const xs = all.map(({ x }) => x).concat(xTicks ?? []);
+  let xDomain = xTicks ? [Math.min(...xs), Math.max(...xs)] : extentOf([...xs, ...(zero === 'y' ? [] : [0])]);
   let yDomain = extentOf([
     ...all.map(({ y }) => y),
     ...(zero === 'x' ? [] : [0]),
