@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { compute, refit } from '../analysis/compute';
+import { putBack } from '../analysis/put-back';
 import type { PointsRead } from '../formats/reading/reading';
-import { fromColumns } from '../project/axis-order';
 import { withRule } from '../project/edit-grouping';
 import {
   changeDesign,
@@ -11,6 +11,7 @@ import {
   chooseShape,
   editObjects,
   editRings,
+  flip,
   withSchedule,
 } from '../project/edit-objects';
 import { changePoints, changeSurvey, idsOf, setIncluded } from '../project/edit-points';
@@ -19,41 +20,25 @@ import { ringsOf, type SetOutOptions } from '../project/objects';
 import { createProject, JOB_DETAIL_NAMES, type Project } from '../project/project';
 import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
 import { hasCurrentResult } from '../project/staleness';
-import { putBack } from '../analysis/put-back';
 import { withEarlierSurveys } from './earlier';
 import { Failure } from './failure';
 import type { Options } from './options';
 import { readAxisFile, readScheduleFile } from './read-input';
+import { typedPosition } from './staking';
 import { impliedKind, tradeDesign, withOwnValues } from './trade-options';
 
 /** Without the options that were not given, so that they leave a stored or default value alone. */
 export const given = <Values extends object>(values: Values): Partial<Values> =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined)) as Partial<Values>;
 
-export const settingsOf = ({
-  decimals,
-  residualUnit,
-  angleUnit,
-  paper,
-  company,
-  logo,
-  threshold,
-  separator,
-  ids,
-}: Options): Settings => ({
-  ...DEFAULT_SETTINGS,
-  ...given({
-    decimals,
-    residualUnit,
-    angleUnit,
-    paper,
-    company,
-    logo,
-    thresholdFactor: threshold,
-    exportSeparator: separator,
-    exportIds: ids,
-  }),
-});
+export function settingsOf(options: Options): Settings {
+  const { decimals, residualUnit, angleUnit, paper, company, logo, threshold, separator, ids } = options;
+  return {
+    ...DEFAULT_SETTINGS,
+    ...given({ decimals, residualUnit, angleUnit, paper, company, logo }),
+    ...given({ thresholdFactor: threshold, exportSeparator: separator, exportIds: ids }),
+  };
+}
 
 const idsLabelled = ({ survey }: Project, labels: readonly string[] = []): number[] =>
   labels.flatMap((label) => {
@@ -130,12 +115,7 @@ async function withDesign(project: Project, options: Options): Promise<Project> 
     ...tradeDesign(options, project),
   });
   const centred = designCenter
-    ? editRings(project, null, () => ({
-        designCenter: {
-          ...fromColumns([designCenter[0], designCenter[1], 0], project.axisOrder),
-          z: designCenter[2] ?? null,
-        },
-      }))
+    ? editRings(project, null, () => ({ designCenter: typedPosition(designCenter, project) }))
     : project;
   const designed = withOwnValues(changeDesign(centred, null, design), options);
   if (options.schedule === undefined) return designed;
@@ -162,7 +142,7 @@ function withSetOut(project: Project, options: Options): Project {
     options.startFrom === undefined || options.startFrom === 'north'
       ? options.startFrom
       : { pointId: idsLabelled(project, [options.startFrom])[0] };
-  const flipped = options.flip ? editRings(project, null, (ring) => ({ flipped: !ring.flipped })) : project;
+  const flipped = options.flip ? flip(project, null) : project;
   return changeSetOut(flipped, null, { ...givenSetOut(options), ...given({ startFrom }) });
 }
 

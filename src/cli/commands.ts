@@ -1,8 +1,6 @@
-import { writeFileSync } from 'node:fs';
 import { setAsideIn } from '../analysis/evaluation';
 import { narrowed, wholeOf, type Subject } from '../analysis/subject';
 import { pointsToText } from '../formats/delimited/point-table';
-import { writeExport } from '../formats/writing/exports';
 import { excessToSetOut } from '../formats/writing/points-to-set-out';
 import { isChangeFile } from '../presentation/change/change-files';
 import { present, sentenceOf } from '../presentation/facts';
@@ -13,20 +11,17 @@ import { nameClash } from '../presentation/ring/set-out-facts';
 import { SCHEDULE_SWAPPED, scheduleStatements } from '../presentation/site/site-facts';
 import { isStakeFile } from '../presentation/staking/stake-files';
 import { partTitle, shortName } from '../presentation/titles';
-import type { LineIssue, Project } from '../project/project';
+import type { Project } from '../project/project';
 import { isLikelyOffset } from '../project/target-offset';
-import { computeProject, projectOf, settingsOf } from './build-project';
+import { computeProject, settingsOf } from './build-project';
 import { warnOfComparison } from './earlier';
 import { Failure, warn } from './failure';
-import { codeOf, fitJson } from './json-output';
+import { fitJson } from './json-output';
 import type { Options } from './options';
-import { readProjectInput } from './project-input';
-import { readPointFile } from './read-input';
+import { codeOf } from './ring-json';
+import { exported, type Command } from './run';
 import { warnOfStaking, withChecks, withSetup } from './staking';
 import { warnOfUnusedLimits } from './trade-options';
-
-/** Gives text as it is to be written, or an object for JSON. */
-type Command = (project: Project, options: Options) => Promise<string | object>;
 
 function subjectNamed(project: Project, ringName: string | undefined): Subject {
   const whole = wholeOf(project);
@@ -41,8 +36,8 @@ function subjectNamed(project: Project, ringName: string | undefined): Subject {
 function refuseWithoutResult({ rings, shells, schedule }: Subject): void {
   const failed =
     shells.find(({ ok }) => !ok) ?? (shells.length > 0 || rings.some(({ ok }) => ok) ? null : rings[0]);
-  if (failed && !failed.ok) throw new Failure(codeOf(failed), sentenceOf(fitFailureStatement(failed)));
-  if (schedule?.isSwapped) throw new Failure('scheduleSwapped', sentenceOf(SCHEDULE_SWAPPED));
+  if (failed && !failed.ok) throw new Failure(codeOf(failed), fitFailureStatement(failed));
+  if (schedule?.isSwapped) throw new Failure('scheduleSwapped', SCHEDULE_SWAPPED);
 }
 
 /** A file of bare points cannot carry a doubt, so it is told here. */
@@ -88,19 +83,13 @@ export const fitCommand: Command = async (read, options) => {
   if (!excess && (options.json ?? isStakeFile(options.export ?? ''))) warnOfStaking(subject, format);
   if (options.json ?? isChangeFile(options.export ?? '')) warnOfComparison(subject, format);
   if (options.json) {
-    if (excess) throw new Failure('cannotExport', sentenceOf(excess));
-    for (const statement of present([
-      plainFitStatement(subject, format),
-      ...scheduleStatements(subject, format),
-    ]))
-      warn(sentenceOf(statement));
+    if (excess) throw new Failure('cannotExport', excess);
+    present([plainFitStatement(subject, format), ...scheduleStatements(subject, format)]).forEach(warn);
     return fitJson(subject, settings.thresholdFactor);
   }
   if (options.export) warnOfDoubts(subject, format);
   if (['txt', 'gsi', 'sdr'].includes(options.export ?? '')) warnOfNameClash(subject);
-  const written = writeExport(options.export ?? 'results', subject, settings);
-  if (!written.ok) throw new Failure('cannotExport', sentenceOf(written.problem));
-  return written.file.content;
+  return exported(options.export, subject, settings);
 };
 
 export const pointsCommand: Command = async ({ survey: { points }, axisOrder }, { json }) => {
@@ -110,35 +99,4 @@ export const pointsCommand: Command = async ({ survey: { points }, axisOrder }, 
     : `${pointsToText(points, axisOrder)}\n`;
 };
 
-function write(content: string, file: string | undefined): void {
-  if (file === undefined) return void process.stdout.write(content);
-  try {
-    writeFileSync(file, content);
-  } catch (error) {
-    throw new Failure('unwritable', `Cannot write ${file} (${(error as NodeJS.ErrnoException).code}).`);
-  }
-}
-
-const readPoints = async (file: string, options: Options): Promise<Project> =>
-  projectOf(file, await readPointFile(file, options), options);
-
-export async function run(
-  command: Command,
-  file: string,
-  options: Options,
-  read = readPoints,
-): Promise<void> {
-  let issues: readonly LineIssue[] = [];
-  const asJson = (value: object): string => `${JSON.stringify({ ...value, issues })}\n`;
-  try {
-    const project = (await readProjectInput(file, options)) ?? (await read(file, options));
-    issues = project.survey.issues.map(({ line, text, reason }) => ({ line, text, reason }));
-    const output = await command(project, options);
-    write(typeof output === 'string' ? output : asJson(output), options.out);
-  } catch (error) {
-    if (!(error instanceof Failure)) throw error;
-    warn(error.message);
-    if (options.json) write(asJson({ error: { code: error.code, message: error.message } }), undefined);
-    process.exitCode = error.status;
-  }
-}
+export { run } from './run';

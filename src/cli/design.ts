@@ -1,8 +1,7 @@
 import { Option, type Command } from 'commander';
 import { placeCircle, type DesignProblem } from '../analysis/staking/design-circle';
 import { subjectOf, type Subject } from '../analysis/subject';
-import { writeExport } from '../formats/writing/exports';
-import { sentenceOf } from '../presentation/facts';
+import type { ExportKind } from '../formats/writing/exports';
 import { createFormat } from '../presentation/format';
 import { NO_SECOND_CIRCLE } from '../presentation/ring/set-out-facts';
 import { chainageRange, designHeadline, designProblemStatement } from '../presentation/staking/design-facts';
@@ -14,13 +13,13 @@ import type { DesignCircle } from '../project/staking';
 import { LENGTH_UNITS } from '../project/units';
 import { number, oneOf, orRefuse, position, positive } from './arguments';
 import { emptyProject, given, givenSetOut, settingsOf, withJobDetails } from './build-project';
-import { run } from './commands';
 import { Failure, warn } from './failure';
 import type { Options } from './options';
 import { readAxisFile } from './read-input';
 import { answerOptions, axisFileOptions } from './reading-options';
 import { reportOptions } from './report-options';
-import { bounded, pointFileOptions, secondCircleOptions } from './shared-options';
+import { exported, run } from './run';
+import { bounded, outputOptions, pointFileOptions, secondCircleOptions } from './shared-options';
 import {
   setOutJson,
   stakingOptions,
@@ -36,7 +35,7 @@ export type DesignOptions = Record<'bearing' | 'grade' | 'chainage', number> & {
   circle: string;
 };
 
-const EXPORTS = ['results', 'txt', 'csv', 'polar', 'checks', 'gsi', 'sdr', 'dxf', 'html'];
+const EXPORTS: ExportKind[] = ['results', 'txt', 'csv', 'polar', 'checks', 'gsi', 'sdr', 'dxf', 'html'];
 
 const MISSING_OPTIONS: Partial<Record<DesignProblem, string>> = {
   noCenter: '--center A,B,Z, or --design-axis and --chainage',
@@ -105,22 +104,17 @@ async function designCommand(read: Project, options: Options): Promise<string | 
   const placed = placeCircle(project, circle);
   if (typeof placed === 'string') {
     if (MISSING_OPTIONS[placed]) throw new Failure(placed, `Give ${MISSING_OPTIONS[placed]}.`, 2);
-    throw new Failure(
-      placed,
-      sentenceOf(designProblemStatement(placed, chainageRange(project, circle, format))),
-    );
+    throw new Failure(placed, designProblemStatement(placed, chainageRange(project, circle, format)));
   }
-  if (placed.setOut.points.length === 0) throw new Failure('cannotExport', sentenceOf(NO_SECOND_CIRCLE));
+  if (placed.setOut.points.length === 0) throw new Failure('cannotExport', NO_SECOND_CIRCLE);
   const subject = await withChecks(subjectOf(project, id) as Subject, options);
   if (options.json ?? options.export) {
-    for (const statement of designHeadline(placed, format).carried) warn(sentenceOf(statement));
+    designHeadline(placed, format).carried.forEach(warn);
     warnOfStaking(subject, format);
   }
   if (options.json)
     return { unit: project.unit, axis: placed.axis ?? undefined, ...setOutJson(subject.project, placed) };
-  const written = writeExport(options.export ?? 'results', subject, settings);
-  if (!written.ok) throw new Failure('cannotExport', sentenceOf(written.problem));
-  return written.file.content;
+  return exported(options.export, subject, settings);
 }
 
 async function newProject(file: string, { unit, northFirst }: Options): Promise<Project> {
@@ -155,11 +149,8 @@ export function withDesignCommand(program: Command): Command {
     .addOption(oneOf('--unit <unit>', 'of all lengths (default: m)', LENGTH_UNITS))
     .option('--north-first', 'the first coordinate is north');
   stakingOptions(secondCircleOptions(command));
-  answerOptions(axisFileOptions(command.optionsGroup('Reading:')))
-    .optionsGroup('Output:')
-    .option('--json', 'write JSON, at full precision')
-    .addOption(oneOf('--export <kind>', 'what the app would save', EXPORTS).conflicts('json'))
-    .option('--out <file>', 'write to a file instead of standard output');
+  answerOptions(axisFileOptions(command.optionsGroup('Reading:')));
+  outputOptions(command, EXPORTS);
   reportOptions(pointFileOptions(command)).action((file: string | undefined, options: Options) =>
     run(designCommand, file ?? '', options, newProject),
   );

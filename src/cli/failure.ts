@@ -1,12 +1,18 @@
+import { sentenceOf, type Statement } from '../presentation/facts';
+
+type Reason = string | Pick<Statement, 'title' | 'detail'>;
+
+const textOf = (reason: Reason): string => (typeof reason === 'string' ? reason : sentenceOf(reason));
+
 /** Ends the run with a reason: status 1 where there is no result, 2 for a wrong call. */
 export class Failure extends Error {
   constructor(
     readonly code: string,
-    message: string,
+    reason: Reason,
     readonly status: 1 | 2 = 1,
   ) {
-    super(message);
+    super(textOf(reason));
   }
 }
 
-export const warn = (message: string): void => void process.stderr.write(`${message}\n`);
+export const warn = (reason: Reason): void => void process.stderr.write(`${textOf(reason)}\n`);

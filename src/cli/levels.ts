@@ -3,21 +3,20 @@ import { settlementOfList, subjectOfList } from '../analysis/settlement/of-list'
 import { readLevels } from '../formats/levels/read-levels';
 import { decodeText } from '../formats/reading/decode';
 import { oneLine } from '../formats/writing/cells';
-import { writeExport } from '../formats/writing/exports';
 import { sentenceOf } from '../presentation/facts';
 import { createFormat } from '../presentation/format';
 import { levelListResult, levelsProblemStatement } from '../presentation/trades/level-list';
 import { createLevelList, ELEVATION_UNITS, MAX_LEVELS_TEXT, type LevelsProblem } from '../project/levels';
 import type { Project } from '../project/project';
-import { MAX_DECIMALS } from '../project/settings';
 import { LENGTH_UNITS } from '../project/units';
-import { oneOf, positive, whole } from './arguments';
+import { oneOf, positive } from './arguments';
 import { emptyProject, given, settingsOf, withJobDetails } from './build-project';
-import { run } from './commands';
 import { Failure, warn } from './failure';
 import { bytesOf } from './file-bytes';
 import type { Options } from './options';
 import { reportOptions } from './report-options';
+import { exported, run } from './run';
+import { decimalsOption, outputOptions } from './shared-options';
 import { settlementJson } from './trade-json';
 import { shellOptions } from './trade-options';
 
@@ -47,13 +46,7 @@ async function settlementCommand(project: Project, options: Options): Promise<st
   if (options.json ?? options.export)
     for (const statement of carried) if (statement.tone !== 'good') warn(oneLine(sentenceOf(statement)));
   if (options.json) return { unit: list.unit, settlement: settlementJson(settlement) };
-  const written = writeExport(
-    options.export === 'csv' ? 'settlement' : (options.export ?? 'results'),
-    subject,
-    settings,
-  );
-  if (!written.ok) throw new Failure('cannotExport', sentenceOf(written.problem));
-  return written.file.content;
+  return exported(options.export === 'csv' ? 'settlement' : options.export, subject, settings);
 }
 
 export function withLevelsCommand(program: Command): Command {
@@ -74,20 +67,8 @@ export function withLevelsCommand(program: Command): Command {
     .addOption(
       oneOf('--elevation-unit <unit>', 'where it differs and the heading does not say', ELEVATION_UNITS),
     )
-    .option('--project <name>', 'which project, where a project file holds several')
-    .optionsGroup('Output:')
-    .option('--json', 'write JSON, at full precision')
-    .addOption(
-      oneOf('--export <kind>', 'what the app would save', [
-        'results',
-        'settlement',
-        'limits',
-        'csv',
-        'html',
-      ]).conflicts('json'),
-    )
-    .option('--out <file>', 'write to a file instead of standard output')
-    .option('--decimals <n>', 'default: 3', whole(0, MAX_DECIMALS));
+    .option('--project <name>', 'which project, where a project file holds several');
+  decimalsOption(outputOptions(command, ['results', 'settlement', 'limits', 'csv', 'html']));
   reportOptions(command).action((file: string, options: Options) =>
     run(settlementCommand, file, options, readLevelsFile),
   );

@@ -12,7 +12,7 @@ import { earlierOptions, type EarlierOptions } from './earlier';
 import { designFileOptions, readingOptions, type ReadingOptions } from './reading-options';
 import { reportOptions, type ReportOptions } from './report-options';
 import { bounded, pointFileOptions, secondCircleOptions } from './shared-options';
-import { stakingOptions, type StakingOptions } from './staking';
+import { stakingOptions, type GivenPosition, type StakingOptions } from './staking';
 import { tradeOptions, type TradeOptions } from './trade-options';
 
 export type Options = Partial<
@@ -33,7 +33,7 @@ export type Options = Partial<
       string
     > &
     Record<'exclude' | 'keep' | 'code', string[]> & {
-      designCenter: [number, number, number?];
+      designCenter: GivenPosition;
       diameter: number;
       elevationUnit: LevelList['elevationUnit'];
       kind: Kind | 'auto';

@@ -1,7 +1,6 @@
 import { closeSync, openSync, readFileSync, readSync, statSync } from 'node:fs';
 import { decodeText } from '../formats/reading/decode';
 import { atOnce } from '../math/steps';
-import { sentenceOf } from '../presentation/facts';
 import { PROJECT_FILE_PROBLEMS } from '../presentation/storage';
 import type { Project } from '../project/project';
 import { Failure } from './failure';
@@ -37,7 +36,7 @@ export async function readProjectInput(
   // Loaded only now, since building its schemas would slow the start on every file of points.
   const { MAX_PROJECT_FILE_BYTES, readProjectFileInSteps } = await import('../storage/project-file');
   if (statSync(file).size > MAX_PROJECT_FILE_BYTES)
-    throw new Failure('tooLarge', sentenceOf(PROJECT_FILE_PROBLEMS.tooLarge));
+    throw new Failure('tooLarge', PROJECT_FILE_PROBLEMS.tooLarge);
   if (unit ?? northFirst ?? columns)
     throw new Failure(
       'storedOption',
@@ -45,7 +44,7 @@ export async function readProjectInput(
       2,
     );
   const read = atOnce(readProjectFileInSteps)(decodeText(readFileSync(file)));
-  if (!read.ok) throw new Failure(read.problem, sentenceOf(PROJECT_FILE_PROBLEMS[read.problem]));
+  if (!read.ok) throw new Failure(read.problem, PROJECT_FILE_PROBLEMS[read.problem]);
   const chosen = read.value.filter((project) => project.name === (name ?? project.name));
   if (chosen.length === 1 && (name !== undefined || read.damaged === 0)) return chosen[0];
   const held = `It holds ${read.value.map((project) => `"${project.name}"`).join(', ') || 'no project'}${read.damaged > 0 ? `, and ${read.damaged} damaged` : ''}.`;

@@ -1,10 +1,13 @@
 import type { Command } from 'commander';
 import { parseColumnLetters } from '../formats/reading/column-letters';
 import type { ColumnRole, DecimalMark } from '../formats/reading/reading';
-import { METRES_PER_UNIT, type LengthUnit } from '../project/units';
+import { LENGTH_UNITS, type LengthUnit } from '../project/units';
 import { oneOf, orRefuse } from './arguments';
 
-export interface ReadingOptions {
+/** A file that is read beside the points. */
+export type OtherFile = 'axis' | 'schedule' | 'check' | 'earlier';
+
+export interface ReadingOptions extends Partial<Record<`${OtherFile}${'Sheet' | 'Layer'}`, string>> {
   json?: boolean;
   out?: string;
   columns?: ColumnRole[];
@@ -18,12 +21,8 @@ export interface ReadingOptions {
   layer?: string;
   alignment?: string;
   profile?: string;
-  axisSheet?: string;
-  axisLayer?: string;
-  scheduleSheet?: string;
-  scheduleLayer?: string;
-  checkSheet?: string;
-  checkLayer?: string;
+  earlierUnit?: LengthUnit;
+  earlierColumns?: ColumnRole[];
 }
 
 function knownEncoding(name: string): string | null {
@@ -60,13 +59,7 @@ export const readingOptions = (command: Command): Command =>
         'one a column: P ID, X Y Z, N E, D description, R ring, O target offset, A normal offset, - skip',
         columnLetters,
       )
-      .addOption(
-        oneOf(
-          '--unit <unit>',
-          "the file's unit (default: as the file says, else m)",
-          Object.keys(METRES_PER_UNIT),
-        ),
-      )
+      .addOption(oneOf('--unit <unit>', "the file's unit (default: as the file says, else m)", LENGTH_UNITS))
       .option('--north-first', 'take the first coordinate as north where the file does not say')
       .option(
         '--thin',

@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import { MAX_SET_OUT_LENGTH } from '../analysis/set-out';
+import type { ExportKind } from '../formats/writing/exports';
 import { grouped } from '../presentation/format';
 import { MAX_PARTS, MIN_PARTS } from '../project/objects';
 import { MAX_DECIMALS } from '../project/settings';
@@ -27,8 +28,17 @@ export const secondCircleOptions = (command: Command): Command =>
     .option('--prefix <text>', 'default: P')
     .option('--first-number <n>', 'default: 1', whole(0, 99_999_999));
 
-export const pointFileOptions = (command: Command): Command =>
+export const outputOptions = (command: Command, kinds: readonly ExportKind[]): Command =>
   command
-    .option('--decimals <n>', 'default: 3', whole(0, MAX_DECIMALS))
+    .optionsGroup('Output:')
+    .option('--json', 'write JSON, at full precision')
+    .addOption(oneOf('--export <kind>', 'what the app would save', kinds).conflicts('json'))
+    .option('--out <file>', 'write to a file instead of standard output');
+
+export const decimalsOption = (command: Command): Command =>
+  command.option('--decimals <n>', 'default: 3', whole(0, MAX_DECIMALS));
+
+export const pointFileOptions = (command: Command): Command =>
+  decimalsOption(command)
     .addOption(oneOf('--separator <name>', 'in TXT (default: comma)', ['comma', 'space']))
     .option('--no-ids', 'leave the IDs out of TXT');

@@ -1,10 +1,12 @@
 import { Option, type Command } from 'commander';
+import { groupedBy } from '../analysis/finding/points/lists';
 import { distanceFromCircle } from '../analysis/staking/check';
 import { polarOf, setupOf } from '../analysis/staking/polar';
 import { layoutsOf, stakedIn, stakeoutOf, withStakes, type Layout } from '../analysis/staking/stakeout';
 import { subjectOf, type Subject } from '../analysis/subject';
 import { checkShotsOf, lacksHeights } from '../formats/reading/check-shots';
 import { excessToSetOut, lacksPointsToSetOut } from '../formats/writing/points-to-set-out';
+import { minBy } from '../math/lists';
 import { present, sentenceOf } from '../presentation/facts';
 import { grouped, labelsOf, type Format } from '../presentation/format';
 import { NO_SECOND_CIRCLE } from '../presentation/ring/set-out-facts';
@@ -15,7 +17,7 @@ import { CHECK } from '../presentation/words/staking';
 import { fromColumns } from '../project/axis-order';
 import { changeStaking } from '../project/edit-staking';
 import type { Project } from '../project/project';
-import { MAX_STAKES, type NamedPoint, type TypedPosition } from '../project/staking';
+import { MAX_STAKES, type TypedPosition } from '../project/staking';
 import { position } from './arguments';
 import { Failure, warn } from './failure';
 import type { Options } from './options';
@@ -61,7 +63,7 @@ export function withSetup(read: Project, options: Options): Project {
   if (!setup || setup.problem === 'missing')
     throw new Failure('noSetup', 'Give both --station and --backsight.', 2);
   const code = setup.problem === 'onBacksight' ? 'stationOnBacksight' : 'setupChanged';
-  throw new Failure(code, sentenceOf(setupFailureStatement(setup)), 2);
+  throw new Failure(code, setupFailureStatement(setup), 2);
 }
 
 /** Each shot goes to the circle that it lies nearest. */
@@ -72,7 +74,7 @@ export async function withChecks(subject: Subject, options: Options): Promise<Su
     return subject;
   }
   const obstacle = excessToSetOut(subject) ?? (lacksPointsToSetOut(subject) && NO_SECOND_CIRCLE);
-  if (obstacle) throw new Failure('cannotCheck', sentenceOf(obstacle));
+  if (obstacle) throw new Failure('cannotCheck', obstacle);
   const layouts = layoutsOf(subject);
   const reading = await readCheckFile(options.check, subject.project, options);
   const shots = checkShotsOf(reading, subject.project);
@@ -83,15 +85,12 @@ export async function withChecks(subject: Subject, options: Options): Promise<Su
       `A file may hold ${grouped(MAX_STAKES.checks)} check shots. Split it.`,
     );
   if (layouts.some(({ setOut }) => lacksHeights(reading, setOut.points)))
-    throw new Failure('noHeights', sentenceOf(CHECK.noHeights));
-  if (reading.notes.includes('targetOffsets')) warn(sentenceOf(CHECK.targetOffsets));
+    throw new Failure('noHeights', CHECK.noHeights);
+  if (reading.notes.includes('targetOffsets')) warn(CHECK.targetOffsets);
 
-  const shares = new Map<Layout, NamedPoint[]>();
-  for (const shot of shots) {
-    const gaps = layouts.map(({ setOut }) => distanceFromCircle(setOut.circle, shot));
-    const nearest = layouts[gaps.indexOf(Math.min(...gaps))];
-    shares.set(nearest, [...(shares.get(nearest) ?? []), shot]);
-  }
+  const shares = groupedBy(shots, (shot) =>
+    minBy(layouts, ({ setOut }) => distanceFromCircle(setOut.circle, shot)),
+  );
   let { project } = subject;
   for (const [layout, own] of shares) project = withStakes(project, layout, 'checks', own);
   return subjectOf(project, subject.scope) ?? subject;

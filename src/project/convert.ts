@@ -67,8 +67,8 @@ const times =
   (value) =>
     factor === 1 ? value : Number((value * factor).toPrecision(15));
 
-export const scaleStation = (station: AxisStation, factor: number): AxisStation =>
-  converted(station, [...POSITION, 'chainage'], times(factor));
+export const convertAxis = (axis: Axis, from: LengthUnit, to: LengthUnit): AxisStation[] =>
+  axis.map((station) => converted(station, [...POSITION, 'chainage'], times(conversionFactor(from, to))));
 
 export const swapPlan = <Point extends Omit<TypedPosition, 'z'>>(point: Point): Point => ({
   ...point,
@@ -158,7 +158,7 @@ export function convertUnit(project: Project, unit: LengthUnit): Project {
   const convert = converter(project.unit, unit);
   const staking = mapStaking(project.staking, (point) => converted(point, POSITION, convert), convert);
   // Objects that share an axis go on sharing it, so that it is stored once.
-  const scaled = memoize((axis: Axis) => axis.map((station) => scaleStation(station, factor)));
+  const scaled = memoize((axis: Axis) => convertAxis(axis, project.unit, unit));
   return mapProject(
     { ...project, unit, staking },
     {

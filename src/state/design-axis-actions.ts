@@ -5,10 +5,9 @@ import { readDesignAxisInSteps } from '../formats/reading/read-design-axis';
 import type { AxisRead } from '../formats/reading/reading';
 import { AXIS_ORDER_QUESTION } from '../presentation/input';
 import { axisLoaded, WORK } from '../presentation/words/work';
-import { scaleStation, swapPlan } from '../project/convert';
+import { convertAxis, swapPlan } from '../project/convert';
 import { changeDesign, type Scope } from '../project/edit-objects';
 import type { AxisStation, Project } from '../project/project';
-import { conversionFactor } from '../project/units';
 import { ask } from './feedback';
 import { assumptionsOf } from './point-text';
 import { updateWithUndo } from './project-actions';
@@ -22,8 +21,8 @@ export async function loadDesignAxis(project: Project, scope: Scope): Promise<vo
     assumptionsOf(project),
   );
   if (!reading) return;
-  const factor = conversionFactor(reading.unit ?? project.unit, project.unit);
-  const axis = reading.stations.map((station) => scaleStation(station, factor));
+  const axis = convertAxis(reading.stations, reading.unit ?? project.unit, project.unit);
+
   const axisStatesOrder = reading.axisOrder !== null;
   const meetsRings = (compared: Project): boolean =>
     fittedOnly(subjectOf(compared, scope)?.rings ?? []).some(({ design }) => design.axis);
