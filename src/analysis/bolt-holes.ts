@@ -1,4 +1,6 @@
 import { angleOnCircle, pointOnCircle, type Circle } from '../math/circle';
+import { allIndexes } from '../math/cloud';
+import { maxBy, meanBy } from '../math/lists';
 import { DEGREE, sideways, subtract, type Vec } from '../math/vector';
 import type { SurveyPoint } from '../project/project';
 import { markOf, type ToleranceMark } from './design-comparison';
@@ -42,13 +44,12 @@ export function boltPatternOf({ fit, points, design, object }: FittedRing, count
   const pitch = 360 / count;
   const angleOf = (i: number): number => angleOnCircle(circle, points[i]);
   const used = fit.used.map(angleOf);
-  const mean = (value: (angle: number) => number): number =>
-    used.reduce((sum, angle) => sum + value(angle), 0) / used.length;
   // With each angle multiplied by the count, all the holes point one way.
-  const phase = (wave: (radians: number) => number): number => mean((angle) => wave(count * angle * DEGREE));
+  const phase = (wave: (radians: number) => number): number =>
+    meanBy(used, (angle) => wave(count * angle * DEGREE));
   const guess = Math.atan2(phase(Math.sin), phase(Math.cos)) / DEGREE / count;
   const placeOf = (angle: number): number => Math.round((angle - guess) / pitch);
-  const start = mean((angle) => angle - pitch * placeOf(angle));
+  const start = meanBy(used, (angle) => angle - pitch * placeOf(angle));
 
   // The fit sets aside the very hole that is most out of place. A shot nearer to a hole than half a pitch counts.
   const reach = Math.min(0.25, Math.PI / count) * circle.radius;
@@ -75,14 +76,14 @@ export function boltPatternOf({ fit, points, design, object }: FittedRing, count
         mark: markOf(truePosition, object.design.truePositionTolerance),
       };
     });
-  const missing = Array.from({ length: count }, (_, place) => place).filter((place) => !taken.has(place));
+  const missing = allIndexes(count).filter((place) => !taken.has(place));
   const far = holes.filter(
     ({ tangential }) => Math.abs(tangential) > FAR_FROM_A_HOLE * pitch * DEGREE * circle.radius,
   );
   return {
     circle,
     holes,
-    worst: holes.reduce((most, hole) => (hole.truePosition > most.truePosition ? hole : most)),
+    worst: maxBy(holes, ({ truePosition }) => truePosition),
     missing: missing.map((place) => pointOnCircle(circle, start + pitch * place)),
     isUnlike: 3 * far.length > holes.length,
   };

@@ -1,4 +1,4 @@
-import { EAST, scale, subtract, type Vec } from '../math/vector';
+import { EAST, planLength, scale, subtract, type Vec } from '../math/vector';
 import type { FittedRing } from './evaluation';
 import { judge, type Judgement } from './judgement';
 
@@ -46,7 +46,7 @@ export function centreLineOf(rings: readonly FittedRing[]): CentreLine {
   const tolerance = base.object.design.leanTolerance;
   const sections = rings.map((result, k): TowerSection => {
     const shift = subtract(result.fit.center, base.fit.center);
-    const inPlan = Math.hypot(shift.x, shift.y);
+    const inPlan = planLength(shift);
     const toward = inPlan > 0 ? scale({ ...shift, z: 0 }, 1 / inPlan) : EAST;
     const doubt = Math.hypot(...[base, result].map(({ fit }) => fit.intervals?.centerAlong(toward) ?? 0));
     const allowed = tolerance && (tolerance * shift.z) / 1000;

@@ -1,6 +1,7 @@
-import { cloudOf, decimalResolution, sampleIndexes } from '../math/cloud';
+import { cloudOf, decimalResolution } from '../math/cloud';
 import type { Vec } from '../math/vector';
 import { CONVERSION_SLACK, METRES_PER_UNIT, type LengthUnit } from '../project/units';
+import { sampleOf } from './finding/points/lists';
 
 const POINTS_SAMPLED = 24;
 /** In metres, coarsest first: the last places of numbers in any unit that they may have been converted from. */
@@ -10,7 +11,7 @@ const STEPS = [METRES_PER_UNIT.m, METRES_PER_UNIT.ft, METRES_PER_UNIT.usft]
 
 /** The last decimal place of the numbers as they came, so that converting the unit changes no verdict. */
 export function decimalStepOf(points: readonly Vec[], unit: LengthUnit): number {
-  const sample = sampleIndexes(points.length, POINTS_SAMPLED).map((i) => points[i]);
+  const sample = sampleOf(points, POINTS_SAMPLED);
   const metres = METRES_PER_UNIT[unit];
   const written = decimalResolution(cloudOf(sample));
   const slack = (2 * CONVERSION_SLACK) / metres;

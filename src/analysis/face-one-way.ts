@@ -2,7 +2,7 @@ import { KEEPS_SIDE } from '../fitting/basis';
 import { cloudOf } from '../math/cloud';
 import { covarianceOf } from '../math/covariance';
 import { jacobiEigen } from '../math/jacobi';
-import { dot, scale, subtract, type Vec } from '../math/vector';
+import { dot, pointing, subtract, type Vec } from '../math/vector';
 import { includedOf, pointsByRing } from '../project/edit-points';
 import { KINDS } from '../project/kinds';
 import type { Ring, SurveyObject } from '../project/objects';
@@ -52,14 +52,12 @@ function facingOneWay(rings: readonly Ring[], planes: readonly (RingPlane | null
     const plane = planes[i];
     return side && plane?.isSound && Math.abs(dot(side, plane.normal)) <= KEEPS_SIDE ? null : side;
   });
-  const toward = (normal: Vec, direction: Vec): Vec =>
-    dot(normal, direction) < 0 ? scale(normal, -1) : normal;
   const keptWay = keptSides.find((side) => side && Math.abs(dot(side, first.normal)) > GOES_ON);
-  let forward = keptWay ?? toward(first.normal, subtract(second.centroid, first.centroid));
+  let forward = keptWay ?? pointing(first.normal, subtract(second.centroid, first.centroid));
   return rings.map((ring, i) => {
     const plane = planes[i];
     if (!plane) return ring;
-    const side = keptSides[i] ?? (plane.isSound ? toward(plane.normal, forward) : forward);
+    const side = keptSides[i] ?? (plane.isSound ? pointing(plane.normal, forward) : forward);
     if (Math.abs(dot(side, forward)) > GOES_ON) forward = side;
     return side === ring.side ? ring : { ...ring, side };
   });
@@ -72,11 +70,11 @@ function faced(object: SurveyObject, points: readonly SurveyPoint[]): SurveyObje
   const steepness = planes.flatMap((plane) => (plane ? Math.abs(plane.normal.z) < STEEP : []));
   const areSteep = 2 * steepness.filter(Boolean).length > steepness.length;
   const rings = isStrung || areSteep ? facingOneWay(object.rings, planes) : object.rings;
-  return rings.every((ring, i) => ring === object.rings[i]) ? object : { ...object, rings };
+  return areSame(rings, object.rings) ? object : { ...object, rings };
 }
 
 /** Points the normals of rings that follow one another the same way along their line. */
 export function faceOneWay(project: Project): Project {
   const objects = project.objects.map((object) => faced(object, project.survey.points));
-  return objects.every((object, i) => object === project.objects[i]) ? project : { ...project, objects };
+  return areSame(objects, project.objects) ? project : { ...project, objects };
 }

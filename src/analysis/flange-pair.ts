@@ -1,4 +1,4 @@
-import { cross, DEGREE, dot, length, scale, sideways, subtract, type Vec } from '../math/vector';
+import { cross, DEGREE, dot, length, pointing, scale, sideways, subtract, type Vec } from '../math/vector';
 import { hasSection } from '../project/kinds';
 import { fittedOnly, type FittedRing, type RingResult } from './evaluation';
 import { judge, type Judgement } from './judgement';
@@ -38,8 +38,8 @@ export function pairAmong(rings: readonly RingResult[]): FlangePair | null {
   const [first, second] = faces;
   const [a, b] = [first.fit, second.fit];
   const reach = subtract(b.center, a.center);
-  const axis = scale(a.normal, dot(reach, a.normal) < 0 ? -1 : 1);
-  const facing = scale(b.normal, dot(axis, b.normal) < 0 ? -1 : 1);
+  const axis = pointing(a.normal, reach);
+  const facing = pointing(b.normal, axis);
   const angle = Math.atan2(length(cross(axis, facing)), dot(axis, facing));
   const [gap, towardsOffset] = [dot(reach, axis), sideways(reach, axis)];
   const offset = length(towardsOffset);

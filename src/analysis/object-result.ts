@@ -1,4 +1,5 @@
 import type { Outline } from '../fitting/fit';
+import { sumBy } from '../math/lists';
 import { memoize } from '../math/memoize';
 import { mapInSteps, type Steps } from '../math/steps';
 import { along, subtract } from '../math/vector';
@@ -39,7 +40,7 @@ function mainOf(rings: readonly RingResult[], shell: RingResult | null): RingRes
 /** Rings weigh by their shots, which puts it at the mean height of those. */
 function meanOutline(rings: readonly FittedRing[]): Outline | null {
   if (rings.length === 0) return null;
-  const total = rings.reduce((sum, { fit }) => sum + fit.used.length, 0);
+  const total = sumBy(rings, ({ fit }) => fit.used.length);
   const first = rings[0].fit;
   return rings.reduce<Outline>(
     ({ center, radius }, { fit }) => ({

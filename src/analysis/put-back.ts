@@ -1,3 +1,4 @@
+import { minBy } from '../math/lists';
 import { dot, length, sideways, subtract, type Vec } from '../math/vector';
 import { changePoints } from '../project/edit-points';
 import type { Project } from '../project/project';
@@ -21,9 +22,7 @@ export function putBack(project: Project, ids: readonly number[]): Project {
     .filter(({ id }) => rings.length > 0 && ids.includes(id))
     .reduce(
       (edited, point) => {
-        const nearest = rings.reduce((best, each) =>
-          distanceTo(each, point) < distanceTo(best, point) ? each : best,
-        );
+        const nearest = minBy(rings, (each) => distanceTo(each, point));
         return changePoints(edited, [point.id], { ring: nearest.ring.id, pinned: true });
       },
       changePoints(project, ids, { kept: true }),

@@ -1,5 +1,3 @@
-import { sampleIndexes } from '../math/cloud';
-import type { Steps } from '../math/steps';
 import type {
   Fit,
   FitContext,
@@ -13,6 +11,9 @@ import type {
 import { fitShots } from '../fitting/fit-shots';
 import { EFFORT, LIMITS } from '../fitting/limits';
 import { ordinaryNoise } from '../fitting/model';
+import { meanBy } from '../math/lists';
+import type { Steps } from '../math/steps';
+import { sampleOf } from './finding/points/lists';
 
 const NO_SUCH_SHAPE: readonly FitFailure[] = ['collinear', 'noSurface', 'severalSurfaces'];
 const POOR_SHAPE: readonly FitWarning[] = ['notOneCircle', 'wideScatter', 'shortArc'];
@@ -34,8 +35,8 @@ function misfitOf({ shape, plane, used, suspects, residuals, resolution }: Fit):
   const { radial, outOfPlane } = residuals;
   const isRing = shape === 'circle' && plane !== 'level';
   const sound = used.filter((i) => !marked.has(i));
-  const squares = sound.reduce((sum, i) => sum + radial[i] ** 2 + (isRing ? outOfPlane[i] ** 2 : 0), 0);
-  return Math.max(resolution, Math.sqrt(squares / sound.length));
+  const square = meanBy(sound, (i) => radial[i] ** 2 + (isRing ? outOfPlane[i] ** 2 : 0));
+  return Math.max(resolution, Math.sqrt(square));
 }
 
 function mayBeWrongShape(outcome: FitOutcome): boolean {
@@ -55,7 +56,7 @@ export function* suggestShape(
 ): Steps<Shape | null> {
   if (!mayBeWrongShape(outcome)) return null;
   const included = shots.filter((shot) => shot.included);
-  const sample = sampleIndexes(included.length, EFFORT.sample).map((i) => included[i]);
+  const sample = sampleOf(included, EFFORT.sample);
   const noise = ordinaryNoise({ ...options, ...context });
   let best: Shape | null = null;
   let toBeat = outcome.ok ? misfitOf(outcome.fit) : Infinity;

@@ -7,6 +7,7 @@ import { subjectOf, type Subject } from '../analysis/subject';
 import { checkShotsOf, lacksHeights } from '../formats/reading/check-shots';
 import { excessToSetOut, lacksPointsToSetOut } from '../formats/writing/points-to-set-out';
 import { minBy } from '../math/lists';
+import type { PlanPoint } from '../math/vector';
 import { present, sentenceOf } from '../presentation/facts';
 import { grouped, labelsOf, type Format } from '../presentation/format';
 import { NO_SECOND_CIRCLE } from '../presentation/ring/set-out-facts';
@@ -45,7 +46,10 @@ export const stakingOptions = (command: Command): Command =>
       ).conflicts('northFirst'),
     );
 
-export const typedPosition = ([first, second, z]: GivenPosition, { axisOrder }: Project): TypedPosition => ({
+export const typedPosition = (
+  [first, second, z]: GivenPosition,
+  { axisOrder }: Project,
+): PlanPoint & TypedPosition => ({
   ...fromColumns([first, second, 0], axisOrder),
   z: z ?? null,
 });

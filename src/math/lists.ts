@@ -1,5 +1,13 @@
 type ValueOf<Item> = (item: Item) => number;
 
+export const total = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0);
+
+export const sumBy = <Item>(items: readonly Item[], valueOf: ValueOf<Item>): number =>
+  items.reduce((sum, item) => sum + valueOf(item), 0);
+
+export const meanBy = <Item>(items: readonly Item[], valueOf: ValueOf<Item>): number =>
+  sumBy(items, valueOf) / items.length;
+
 /** The first of those with the largest value. */
 export function maxBy<Item>(items: readonly Item[], valueOf: ValueOf<Item>): Item {
   let best = items[0];

@@ -1,6 +1,7 @@
 import type { Cloud } from './cloud';
 
-export const medianOf = (values: Float64Array): number => values.slice().sort()[values.length >> 1];
+export const medianOf = (values: Float64Array | readonly number[]): number =>
+  (values instanceof Float64Array ? values.slice() : new Float64Array(values)).sort()[values.length >> 1];
 
 /** Indexes by ascending value. Each rides in the low digits of its key, since Hermes is slow to call a comparator. */
 export function ascendingOrder(values: ArrayLike<number>): number[] {

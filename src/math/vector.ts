@@ -32,5 +32,19 @@ export const cross = (a: Vec, b: Vec): Vec => ({
   z: a.x * b.y - a.y * b.x,
 });
 
+/** The axis or its reverse, whichever goes with `way`. */
+export const pointing = (axis: Vec, way: Vec): Vec => (dot(axis, way) < 0 ? scale(axis, -1) : axis);
+
+export type PlanPoint = Omit<Vec, 'z'>;
+
+export const planLength = ({ x, y }: PlanPoint): number => Math.hypot(x, y);
+export const planDistance = (a: PlanPoint, b: PlanPoint): number => Math.hypot(b.x - a.x, b.y - a.y);
+
 /** Degrees clockwise from north, from 0 up to 360. */
-export const bearingOf = (a: Vec): number => (Math.atan2(a.x, a.y) / DEGREE + 360) % 360;
+export const bearingOf = (a: PlanPoint): number => (Math.atan2(a.x, a.y) / DEGREE + 360) % 360;
+
+/** From 0 up to 360. */
+export const clockwiseDeg = (from: number, to: number): number => (((to - from) % 360) + 360) % 360;
+
+/** From -180 up to 180. */
+export const turnDeg = (from: number, to: number): number => clockwiseDeg(from - 180, to) - 180;

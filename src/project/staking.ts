@@ -1,3 +1,4 @@
+import { sumBy } from '../math/lists';
 import type { Vec } from '../math/vector';
 import type { Ring } from './objects';
 
@@ -55,4 +56,4 @@ export const MAX_STAKES = { ticks: 3600, checks: 1000 };
 export const NO_POSITION: TypedPosition = { x: null, y: null, z: null };
 
 export const countStakes = ({ stakes }: Staking, list: keyof typeof MAX_STAKES): number =>
-  stakes.reduce((sum, each) => sum + each[list].length, 0);
+  sumBy(stakes, (each) => each[list].length);

@@ -1,8 +1,8 @@
+import { planDistance, type PlanPoint } from '../../math/vector';
+
 /** A station of a line in plan or in profile, `run` along it. */
-export interface Knot {
+export interface Knot extends PlanPoint {
   readonly run: number;
-  readonly x: number;
-  readonly y: number;
 }
 
 /** How a line curves between two knots. Curvature is positive to the left, and changes evenly, as on a clothoid. */
@@ -26,13 +26,11 @@ interface Bend {
 /** So many times the fineness, a jump in curvature is no spiral. */
 const PLAIN_JUMP = 3;
 
-const gapOf = (a: Knot, b: Knot): number => Math.hypot(b.x - a.x, b.y - a.y);
-
 const bendThrough = (a: Knot, b: Knot, c: Knot): Bend => ({
   run: (a.run + b.run + c.run) / 3,
   curvature:
     (2 * ((b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x))) /
-      (gapOf(a, b) * gapOf(b, c) * gapOf(a, c)) || 0,
+      (planDistance(a, b) * planDistance(b, c) * planDistance(a, c)) || 0,
 });
 
 const curvatureAt = (run: number, a: Bend, b: Bend): number =>
@@ -45,7 +43,7 @@ const curvatureAt = (run: number, a: Bend, b: Bend): number =>
 function jointBetween(knots: readonly Knot[], bends: readonly Bend[], first: number) {
   if (!bends[first - 2] || !bends[first + 1]) return null;
   const [start, atFrom, atTo, end] = bends.slice(first - 2, first + 2).map(({ curvature }) => curvature);
-  const [before, chord, after] = [-1, 0, 1].map((k) => gapOf(knots[first + k], knots[first + k + 1]));
+  const [before, chord, after] = [-1, 0, 1].map((k) => planDistance(knots[first + k], knots[first + k + 1]));
   const turnAtFrom = (atFrom * (before + chord) - start * before) / (2 * chord);
   const turnAtTo = (atTo * (after + chord) - end * after) / (2 * chord);
   const joint = (end - turnAtFrom - turnAtTo) / (end - start);
@@ -69,7 +67,7 @@ export function bowBetween(
   evidenceFor: Evidence,
 ): Bow {
   const [from, to] = [knots[first], knots[first + 1]];
-  const chord = gapOf(from, to);
+  const chord = planDistance(from, to);
   const sagittaOf = (curvature: number): number => (Math.abs(curvature) * chord * chord) / 8;
   const evidenceOn = (curvature: number): ReturnType<Evidence> =>
     evidenceFor((chord ** 3 * curvature ** 2) / 24);

@@ -1,8 +1,18 @@
-import { bowBetween, offChord, type Bow, type Evidence } from './bow';
 import { cloudOf, decimalResolution } from '../../math/cloud';
-import { along, bearingOf, DEGREE, distance, dot, subtract, type Vec } from '../../math/vector';
 import { memoize } from '../../math/memoize';
+import {
+  along,
+  bearingOf,
+  DEGREE,
+  distance,
+  dot,
+  planDistance,
+  planLength,
+  subtract,
+  type Vec,
+} from '../../math/vector';
 import type { AxisStation } from '../../project/project';
+import { bowBetween, offChord, type Bow, type Evidence } from './bow';
 
 /** Looking towards rising chainage, right and up are positive. */
 export interface AxisDeviation {
@@ -91,7 +101,7 @@ export function bowsOf(
     isEven &&
     step <= within * LONGEST_SAMPLING_STEP[axis.length < MANY_STATIONS ? 'ofFewStations' : 'ofMany'];
   const bySpacing = isSampled ? 'curve' : 'unknown';
-  const surplus = step - Math.hypot(to.x - from.x, to.y - from.y);
+  const surplus = step - planDistance(from, to);
   const byChainage: Evidence = (arcLessChord) => {
     if (arcLessChord < 4 * fineness) return bySpacing;
     if (Math.abs(surplus) < fineness + arcLessChord / 5) return isSampled ? 'unknown' : 'chord';
@@ -123,7 +133,7 @@ export function deviationFromAxis(
   const [from, to] = [axis[nearest.index], axis[nearest.index + 1]];
   const step = subtract(to, from);
   const share = shareAlong(from, to, point);
-  const run = Math.hypot(step.x, step.y);
+  const run = planLength(step);
   const overhang =
     nearest.index === 0 && share < 0 ? -share : nearest.index === axis.length - 2 ? share - 1 : 0;
   if (overhang * run > within / 100) return null;

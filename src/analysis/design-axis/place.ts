@@ -1,4 +1,4 @@
-import { add, along, bearingOf, DEGREE, length, subtract, type Vec } from '../../math/vector';
+import { add, along, bearingOf, DEGREE, length, planLength, subtract, type Vec } from '../../math/vector';
 import type { AxisStation } from '../../project/project';
 import { offChord } from './bow';
 import { bowsOf, type AxisDeviation } from './deviation';
@@ -25,7 +25,7 @@ export function placeOnAxis(
   function runsOn(index: number): boolean {
     const step = subtract(axis[index + 1], axis[index]);
     const rise = axis[index + 1].chainage - axis[index].chainage;
-    const run = Math.hypot(step.x, step.y);
+    const run = planLength(step);
     return run > 0 && run < (1 + JUMP) * rise && length(step) > (1 - JUMP) * rise;
   }
   const index = axis.findIndex((_, at) => spans(at) && runsOn(at));
@@ -33,7 +33,7 @@ export function placeOnAxis(
 
   const [from, to] = [axis[index], axis[index + 1]];
   const step = subtract(to, from);
-  const run = Math.hypot(step.x, step.y);
+  const run = planLength(step);
   const { plan, profile } = bowsOf(axis, index, within);
   const ofArc = (chainage - from.chainage) / (to.chainage - from.chainage);
   const turn = (run * (plan.startCurvature + plan.endCurvature)) / 2;

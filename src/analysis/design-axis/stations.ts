@@ -1,7 +1,8 @@
+import { total } from '../../math/lists';
 import { mapInSteps, type Steps } from '../../math/steps';
-import type { Vec } from '../../math/vector';
+import { planDistance, type Vec } from '../../math/vector';
 import type { AxisStation } from '../../project/project';
-import { pathOf, planGap, type PlanElement, type PlanPoint } from './plan-elements';
+import { pathOf, type PlanElement, type PlanPoint } from './plan-elements';
 import type { ProfilePiece } from './profile';
 
 const MOST_STATIONS = 10_000;
@@ -69,7 +70,7 @@ export function* stationsAlong(
         Math.ceil(((to - from) * Math.sqrt(curvature / (8 * SAGITTA * metre))) / growth),
       ),
     ),
-  ).find((counts) => counts.reduce((sum, count) => sum + count, 1) <= MOST_STATIONS);
+  ).find((counts) => total(counts) < MOST_STATIONS);
   if (!steps) return null;
   const places = stretches.flatMap((stretch, at) =>
     Array.from({ length: steps[at] + (at === stretches.length - 1 ? 1 : 0) }, (_, step) => ({
@@ -88,9 +89,9 @@ export function* stationsAlong(
 export function measuredStations(points: readonly Vec[]): AxisStation[] {
   let chainage = 0;
   return points
-    .filter((point, at) => at === 0 || planGap(points[at - 1], point) > 0)
+    .filter((point, at) => at === 0 || planDistance(points[at - 1], point) > 0)
     .map(({ x, y, z }, at, kept) => ({
-      chainage: (chainage += planGap(kept[at - 1] ?? kept[0], kept[at])),
+      chainage: (chainage += planDistance(kept[at - 1] ?? kept[0], kept[at])),
       x,
       y,
       z,

@@ -1,3 +1,4 @@
+import { meanBy, sumBy, total } from '../../math/lists';
 import { medianOf } from '../../math/order';
 import { bearingOf, DEGREE } from '../../math/vector';
 import type { Level } from '../../project/levels';
@@ -55,17 +56,17 @@ interface Tank {
 }
 
 function variance(values: readonly number[]): number {
-  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
-  return values.reduce((sum, value) => sum + (value - mean) ** 2, 0) / values.length;
+  const mean = total(values) / values.length;
+  return meanBy(values, (value) => (value - mean) ** 2);
 }
 
 function scatterWithin(spots: readonly Spot[], tilt: Harmonics): number {
   const repeated = spots.filter(({ levels }) => levels.length > 1);
-  const squares = repeated.reduce(
-    (sum, { levels }) => sum + levels.length * variance(levels.map((level) => aboveTilt(tilt, level))),
-    0,
+  const squares = sumBy(
+    repeated,
+    ({ levels }) => levels.length * variance(levels.map((level) => aboveTilt(tilt, level))),
   );
-  return Math.sqrt(squares / (repeated.reduce((sum, { levels }) => sum + levels.length - 1, 0) || 1));
+  return Math.sqrt(squares / (sumBy(repeated, ({ levels }) => levels.length - 1) || 1));
 }
 
 function stationsAt(spots: readonly Spot[], tilt: Harmonics, radius: number, usualDeg: number): Station[] {
@@ -104,7 +105,7 @@ export function profileOf(
 
   const gaps = gapsBefore(spots);
   const widestGap = Math.max(...gaps);
-  const medianGap = medianOf(Float64Array.from(gaps));
+  const medianGap = medianOf(gaps);
   const meanGap = (360 - widestGap) / (spots.length - 1);
   // The median finds a scan in several patches, whose gaps would hide it from the mean.
   const isDense = !isList && Math.min(meanGap, 2 * medianGap) < DENSE_BELOW * usualDeg;
@@ -131,7 +132,7 @@ export function profileOf(
     levels,
     curve,
     amplitude: Math.hypot(east, north),
-    lowBearingDeg: bearingOf({ x: -east, y: -north, z: 0 }),
+    lowBearingDeg: bearingOf({ x: -east, y: -north }),
     r2: Math.sqrt(whole) > 1e-9 * metre ? Math.max(0, 1 - unexplained / whole) : 1,
     stations,
     usualCount,

@@ -1,3 +1,4 @@
+import { maxBy } from '../../math/lists';
 import { tQuantile } from '../../math/student';
 import type { ShellValues } from '../../project/levels';
 import { FALSE_ALARMS, judge, worstOf, type Judgement } from '../judgement';
@@ -41,16 +42,14 @@ export function judgeSettlement(profile: Profile, shell: ShellValues, leastNoise
     const allowableS = s === null ? null : limit && (limit * arcs[0] * arcs[1]) / 2;
     return { ...station, allowableS, mark: judge(s ?? 0, allowableS, doubt * noise) };
   });
-  const largest = (size: (station: JudgedStation) => number): JudgedStation =>
-    stations.reduce((most, each) => (size(each) > size(most) ? each : most));
   const curvatureMark = bend ? judge(bend.size, limit, doubt * bend.noise) : undefined;
   return {
     ...profile,
     stations,
     shell,
-    largestU: largest(({ u }) => Math.abs(u)),
-    largestS: largest(({ s }) => (s === null ? -1 : Math.abs(s))),
-    gravest: largest(({ s, allowableS }) => (s === null ? -1 : Math.abs(s) / (allowableS ?? 1))),
+    largestU: maxBy(stations, ({ u }) => Math.abs(u)),
+    largestS: maxBy(stations, ({ s }) => (s === null ? -1 : Math.abs(s))),
+    gravest: maxBy(stations, ({ s, allowableS }) => (s === null ? -1 : Math.abs(s) / (allowableS ?? 1))),
     curvatureRatio: bend && limit && bend.size / limit,
     curvatureMark,
     accuracy,

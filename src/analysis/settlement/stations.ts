@@ -1,3 +1,5 @@
+import { meanBy, minBy } from '../../math/lists';
+import { clockwiseDeg, turnDeg } from '../../math/vector';
 import type { Level } from '../../project/levels';
 import { METRES_PER_UNIT } from '../../project/units';
 
@@ -32,18 +34,13 @@ export const tradeStationCount = (diameterInMetres: number): number =>
     Math.max(STATIONS.least, 2 * Math.ceil((0.99 * diameterInMetres) / DIAMETER_A_STATION / 2)),
   );
 
-export const clockwiseDeg = (from: number, to: number): number => (((to - from) % 360) + 360) % 360;
-
-/** From -180 up to 180. */
-const turnDeg = (from: number, to: number): number => clockwiseDeg(from - 180, to) - 180;
-
 /** The gap before each of some levels that run clockwise. */
 export const gapsBefore = (around: readonly Level[]): number[] =>
   around.map(({ bearingDeg }, k) => clockwiseDeg(around[(k || around.length) - 1].bearingDeg, bearingDeg));
 
 export function fromWidestGap<Item extends Level>(around: readonly Item[]): Item[] {
   const gaps = gapsBefore(around);
-  const first = gaps.reduce((widest, gap, k) => (gap > gaps[widest] ? k : widest), 0);
+  const first = gaps.indexOf(Math.max(...gaps));
   return [...around.slice(first), ...around.slice(0, first)];
 }
 
@@ -51,12 +48,12 @@ const byBearing = (a: Level, b: Level): number => a.bearingDeg - b.bearingDeg;
 
 function meanOf(levels: readonly Level[], label: string): Spot {
   const start = levels[0].bearingDeg;
-  const turn = levels.reduce((sum, { bearingDeg }) => sum + turnDeg(start, bearingDeg), 0);
+  const turn = meanBy(levels, ({ bearingDeg }) => turnDeg(start, bearingDeg));
   return {
     label,
     levels,
-    bearingDeg: clockwiseDeg(0, start + turn / levels.length),
-    height: levels.reduce((sum, { height }) => sum + height, 0) / levels.length,
+    bearingDeg: clockwiseDeg(0, start + turn),
+    height: meanBy(levels, ({ height }) => height),
   };
 }
 
@@ -75,11 +72,7 @@ export function spotsOf(levels: readonly Level[], spacingDeg: number): Spot[] {
       open.push(level);
     else groups.push([level]);
   }
-  return groups
-    .map((group) =>
-      meanOf(group, group.reduce((first, each) => (each.order < first.order ? each : first)).label),
-    )
-    .sort(byBearing);
+  return groups.map((group) => meanOf(group, minBy(group, ({ order }) => order).label)).sort(byBearing);
 }
 
 /** Those of the trade's stations that have a shot near them, each where its shots lie. */
@@ -98,3 +91,5 @@ export function measuredStations(levels: readonly Level[], count: number): Spot[
     return taken.length > 0 ? meanOf(taken, String(k + 1)) : [];
   });
 }
+
+export { clockwiseDeg } from '../../math/vector';

@@ -1,6 +1,7 @@
+import { maxBy } from '../../math/lists';
 import { medianOf } from '../../math/order';
 import { tQuantile } from '../../math/student';
-import { DEGREE, type Vec } from '../../math/vector';
+import { DEGREE, type PlanPoint } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
 import { FALSE_ALARMS, judge, worstOf, type Judgement } from '../judgement';
 import { SHOT_NOISE_METRES } from '../settlement/of-ring';
@@ -43,16 +44,14 @@ function endOf(result: FittedRing, side: number): WallShot[] {
 /** One standard deviation of a shot about the wall beside it, from the steps between neighbours. */
 function roughnessOf(shots: readonly WallShot[]): number {
   const around = [...shots].sort((a, b) => a.bearingDeg - b.bearingDeg);
-  const steps = Float64Array.from(around.slice(1), ({ deviation }, k) =>
-    Math.abs(deviation - around[k].deviation),
-  );
+  const steps = around.slice(1).map(({ deviation }, k) => Math.abs(deviation - around[k].deviation));
   return (medianOf(steps) ?? 0) / MEDIAN_STEP;
 }
 
 /** `lean` is the shift of the axis for each unit of height. Reading between shots is truer with it taken out. */
 export function plumbnessOf(
   { rings, stations: all, spacingDeg }: Wall,
-  lean: Omit<Vec, 'z'> = { x: 0, y: 0 },
+  lean: PlanPoint = { x: 0, y: 0 },
 ): Plumbness | null {
   const [{ fit, object, metre }] = rings;
   const { radialOffset, accuracy } = object.fitOptions;
@@ -82,7 +81,7 @@ export function plumbnessOf(
   if (stations.length === 0) return null;
   return {
     stations,
-    worst: stations.reduce((most, each) => (Math.abs(each.perMille) > Math.abs(most.perMille) ? each : most)),
+    worst: maxBy(stations, ({ perMille }) => Math.abs(perMille)),
     missing: all.length - stations.length,
     mark: worstOf(stations.map(({ mark }) => mark)),
   };

@@ -1,6 +1,6 @@
 import { memoize } from '../../math/memoize';
 import { medianOf } from '../../math/order';
-import { clockwiseDeg } from '../settlement/stations';
+import { clockwiseDeg } from '../../math/vector';
 import { isUprightWall } from './course-bounds';
 import { shotsOf, type Wall, type WallShot } from './wall';
 
@@ -53,12 +53,12 @@ function rowOf(
 function byRings({ rings, spacingDeg }: Wall): Tile[] {
   const heights = rings.map(({ fit }) => fit.center.z);
   const steps = heights.slice(1).map((height, k) => height - heights[k]);
-  const usual = medianOf(Float64Array.from(steps));
+  const usual = medianOf(steps);
   return rings.flatMap((result, k) => {
     const shots = [...shotsOf(result)].sort((a, b) => a.bearingDeg - b.bearingDeg);
     const gaps = shots.slice(1).map(({ bearingDeg }, i) => bearingDeg - shots[i].bearingDeg);
     const wide = gaps.filter((gap) => gap > SAME_PLACE_DEG);
-    const width = 4 * wide.length < gaps.length ? 0 : Math.min(spacingDeg, medianOf(Float64Array.from(wide)));
+    const width = 4 * wide.length < gaps.length ? 0 : Math.min(spacingDeg, medianOf(wide));
     const columns = Math.min(MOST_COLUMNS, Math.round(360 / width));
     const [below, above] = [k - 1, k].map((step) => Math.min(usual, steps[step] ?? usual) / 2);
     return rowOf(shots, heights[k] - below, heights[k] + above, columns, shots[0].bearingDeg - 180 / columns);
@@ -77,7 +77,5 @@ function byGrid(shots: readonly WallShot[]): Tile[] {
 }
 
 export const tilesOf = memoize((wall: Wall): Tile[] =>
-  wall.rings.some(({ fit }) => isUprightWall(fit))
-    ? byGrid(wall.rings.flatMap((result) => shotsOf(result)))
-    : byRings(wall),
+  wall.rings.some(({ fit }) => isUprightWall(fit)) ? byGrid(wall.rings.flatMap(shotsOf)) : byRings(wall),
 );

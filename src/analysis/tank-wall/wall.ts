@@ -1,10 +1,11 @@
 import type { Fit } from '../../fitting/fit';
-import { bearingOf, subtract } from '../../math/vector';
+import { meanBy } from '../../math/lists';
+import { bearingOf, clockwiseDeg, subtract } from '../../math/vector';
 import { hasSection } from '../../project/kinds';
 import type { SurveyPoint } from '../../project/project';
 import type { DesignComparison } from '../design-comparison';
 import type { FittedRing } from '../evaluation';
-import { clockwiseDeg, tradeStationCount } from '../settlement/stations';
+import { tradeStationCount } from '../settlement/stations';
 import { isUprightWall } from './course-bounds';
 
 // As shares of the usual spacing of the stations.
@@ -97,7 +98,7 @@ export function readerAt<Shot extends Pick<WallShot, 'bearingDeg'>>(
     if (turn < ahead) [after, ahead] = [shot, turn];
     if (360 - turn < behind) [before, behind] = [shot, 360 - turn];
   }
-  if (near.length > 0) return (value) => near.reduce((sum, shot) => sum + value(shot), 0) / near.length;
+  if (near.length > 0) return (value) => meanBy(near, value);
   if (behind + ahead > WIDEST_BRIDGED * spacingDeg) return null;
   return (value) => (ahead * value(before) + behind * value(after)) / (behind + ahead);
 }

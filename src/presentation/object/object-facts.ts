@@ -1,5 +1,6 @@
 import { distanceFromAxis } from '../../analysis/design-axis/deviation';
 import { fittedOnly, type ObjectResult } from '../../analysis/evaluation';
+import { maxBy } from '../../math/lists';
 import { toColumns } from '../../project/axis-order';
 import { KINDS } from '../../project/kinds';
 import { present, type Fact, type FactSection } from '../facts';
@@ -113,10 +114,8 @@ function deviationFacts({ sound, object }: ObjectResult, format: Format): Fact[]
           },
         ]
       : [];
-  const worstBy = (size: (each: (typeof placed)[number]) => number) =>
-    placed.reduce((most, each) => (size(each) > size(most) ? each : most));
   const worst = (key: 'horizontal' | 'vertical', [negative, positive]: readonly string[]): Fact => {
-    const ring = worstBy((each) => Math.abs(each[key]));
+    const ring = maxBy(placed, (each) => Math.abs(each[key]));
     return {
       figure: 'axis',
       label: `Worst ${key} deviation`,
@@ -125,7 +124,7 @@ function deviationFacts({ sound, object }: ObjectResult, format: Format): Fact[]
     };
   };
   const chainages = placed.map(({ chainage }) => chainage);
-  const furthest = worstBy(distanceFromAxis);
+  const furthest = maxBy(placed, distanceFromAxis);
   return present<Fact>([
     object.design.axisTolerance !== null && {
       figure: 'axis',

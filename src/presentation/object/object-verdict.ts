@@ -6,6 +6,7 @@ import {
   type RingResult,
 } from '../../analysis/evaluation';
 import type { FitWarning } from '../../fitting/fit';
+import { sumBy } from '../../math/lists';
 import type { Scope } from '../../project/edit-objects';
 import { countIncluded } from '../../project/edit-points';
 import { KINDS } from '../../project/kinds';
@@ -19,7 +20,7 @@ export const FOREIGN = 'Unlike the other rings, so not counted';
 const EXPLAINED = 3;
 
 export function excludedNote(rings: readonly RingResult[]): string {
-  const count = rings.reduce((sum, { points }) => sum + points.length - countIncluded(points), 0);
+  const count = sumBy(rings, ({ points }) => points.length - countIncluded(points));
   return count > 0 ? `${countOf(count, 'point')} excluded` : '';
 }
 

@@ -60,7 +60,7 @@ export function dialOn(
       : 'seen from above',
     angleOf(point) {
       const reach = subtract(point, center);
-      return (Math.atan2(dot(reach, right), dot(reach, top)) / DEGREE + 360) % 360;
+      return bearingOf({ x: dot(reach, right), y: dot(reach, top) });
     },
     seen: (vector) => ({ right: dot(vector, right), up: dot(vector, top) }),
     cross: { d: `M${x - 6} ${y}h12m-6 -6v12M${x} 30v-13m-4 5l4 -5l4 5`, ink: 'secondary', width: 1 },

@@ -1,4 +1,4 @@
-import { sampleIndexes } from '../../math/cloud';
+import { sampleOf } from '../../analysis/finding/points/lists';
 import type { ScaleInk } from './scale-inks';
 
 /** A drawing as plain data, in a box `PLOT_WIDTH` wide. The screen and the report each draw it. */
@@ -128,8 +128,7 @@ export function thinned(
     if (extremes[slot] < 0 || values[index] < values[extremes[slot]]) extremes[slot] = index;
     if (extremes[slot + 1] < 0 || values[index] > values[extremes[slot + 1]]) extremes[slot + 1] = index;
   }
-  const sample = sampleIndexes(indexes.length, MOST_DRAWN).map((k) => indexes[k]);
-  return [...new Set([...sample, ...extremes])].filter((index) => index >= 0);
+  return [...new Set([...sampleOf(indexes, MOST_DRAWN), ...extremes])].filter((index) => index >= 0);
 }
 
 /** The largest of 1, 2 or 5 times a power of ten that is not above `value`. */

@@ -1,5 +1,6 @@
 import { groupedBy } from '../../analysis/finding/points/lists';
 import type { Subject } from '../../analysis/subject';
+import { maxBy } from '../../math/lists';
 import { present, type Headline, type Statement } from '../facts';
 import { capitalised, countOf, grouped, type Format } from '../format';
 import { tableOf, type Table, type TableRow } from '../tables/table';
@@ -56,9 +57,7 @@ export const limitChecks = (subject: Subject, format: Format): LimitCheck[] =>
 
 /** Where one figure has many limits, as by course or by object, the one that it does worst against. */
 export const gravestOfEach = (checks: readonly LimitCheck[]): LimitCheck[] =>
-  [...groupedBy(checks, ({ name }) => name).values()].map((alike) =>
-    alike.reduce((worst, each) => (rankOf(each) > rankOf(worst) ? each : worst)),
-  );
+  [...groupedBy(checks, ({ name }) => name).values()].map((alike) => maxBy(alike, rankOf));
 
 const numberAndUnit = (text: string): string[] => /([+-]?\d\S*) ?(.*)/.exec(text)?.slice(1) ?? [text, ''];
 

@@ -1,8 +1,9 @@
-import type { FittedRing } from '../../analysis/evaluation';
+import { fittedOnly, type FittedRing } from '../../analysis/evaluation';
 import { settlementOfList } from '../../analysis/settlement/of-list';
 import type { Subject } from '../../analysis/subject';
+import { sumBy } from '../../math/lists';
 import type { Steps } from '../../math/steps';
-import { tQuantile } from '../../math/student';
+import { t95 } from '../../math/student';
 import { KINDS } from '../../project/kinds';
 import { commonKind } from '../../project/parts';
 import { present, type Fact, type FactSection, type Statement } from '../facts';
@@ -64,8 +65,8 @@ function scopeOf(subject: Subject, format: Format): string {
     return `${partTitle(subject)} · ${countOf(subject.designCircle.setOut.points.length, 'point')} to set out`;
   const kind = kindOf(subject);
   const unsurveyed = subject.schedule?.notSurveyed.length ?? 0;
-  const used = rings.reduce((sum, each) => sum + (each.ok ? each.fit.used.length : 0), 0);
-  const shot = rings.reduce((sum, { points }) => sum + points.length, subject.loose.length);
+  const used = sumBy(fittedOnly(rings), ({ fit }) => fit.used.length);
+  const shot = sumBy(rings, ({ points }) => points.length) + subject.loose.length;
   return present([
     object ? partTitle(subject) : countOf(objects.length, nounOf(kind)),
     rings.length > objects.length && countOf(rings.length, KINDS[kind ?? 'circle'].words.ring),
@@ -95,7 +96,7 @@ function precisionOf({ levelList, ring, objects }: Subject, answer: Fact | null,
   const settlement = levelList && settlementOfList(levelList);
   if (typeof settlement === 'object') {
     const { accuracy, largestS } = settlement;
-    return `${format.interval(tQuantile(0.025, Infinity) * accuracy * largestS.noise)}, for levels good to ${format.small(accuracy)}`;
+    return `${format.interval(t95(Infinity) * accuracy * largestS.noise)}, for levels good to ${format.small(accuracy)}`;
   }
   const isOfCentres = answer?.figure === 'axis' || answer?.figure === 'position';
   if (!answer || objects.length === 0 || answer.figure === 'lean' || (ring && !isOfCentres)) return '';

@@ -1,6 +1,6 @@
 import type { ObjectResult } from '../../analysis/evaluation';
+import { sampleOf } from '../../analysis/finding/points/lists';
 import type { Subject } from '../../analysis/subject';
-import { sampleIndexes } from '../../math/cloud';
 import { KINDS } from '../../project/kinds';
 import type { Format } from '../format';
 import type { Chapter } from '../outline';
@@ -41,9 +41,12 @@ function shotsPlot({ rings }: Subject, format: Format): Plot | null {
   if (shots.length === 0) return null;
   const [first] = shots;
   const [xName, yName] = planNames(format).map((name) => `${name}, ${format.unit}`);
-  const marks = sampleIndexes(shots.length, MOST_SHOTS)
-    .map((i) => shots[i])
-    .map(({ id, label, x, y }) => ({ key: id, label, x: x - first.x, y: y - first.y }));
+  const marks = sampleOf(shots, MOST_SHOTS).map(({ id, label, x, y }) => ({
+    key: id,
+    label,
+    x: x - first.x,
+    y: y - first.y,
+  }));
   return chart({
     title: 'The shots in plan',
     description: 'From the first of them, seen from above.',

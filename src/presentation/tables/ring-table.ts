@@ -1,6 +1,6 @@
 import { distanceFromAxis, type AxisDeviation } from '../../analysis/design-axis/deviation';
 import type { Evaluation, FittedRing, ObjectResult, RingResult } from '../../analysis/evaluation';
-import { bearingOf, subtract, type Vec } from '../../math/vector';
+import { bearingOf, planLength, subtract, type Vec } from '../../math/vector';
 import { countIncluded } from '../../project/edit-points';
 import { KINDS } from '../../project/kinds';
 import { present } from '../facts';
@@ -96,7 +96,7 @@ function columnsFor(objects: readonly ObjectResult[], format: Format, withTrades
       name: `Shift ${small}`,
       isMain: !hasAxis,
       print: format.smallNumber,
-      value: ofShift(({ x, y }) => Math.hypot(x, y)),
+      value: ofShift(planLength),
     },
     hasLean && bearingColumn(ofShift(bearingOf), format, !hasAxis),
     hasAxis && onAxis('Chainage', format.number, ({ chainage }) => chainage),

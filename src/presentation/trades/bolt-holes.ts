@@ -1,6 +1,6 @@
 import type { BoltPattern, Hole } from '../../analysis/bolt-holes';
 import type { FittedRing } from '../../analysis/evaluation';
-import { add } from '../../math/vector';
+import { add, turnDeg } from '../../math/vector';
 import { present, sentences, type Fact, type Statement } from '../facts';
 import { grouped, inResidualUnit, labelsOf, type Format } from '../format';
 import { dialOf } from '../plots/dial';
@@ -77,8 +77,8 @@ export function holesFigure(result: FittedRing, format: Format): TradeFigure {
     );
   const { fit } = result;
   const dial = dialOf(result, format);
-  const quarterTurn = dial.angleOf(add(fit.center, fit.v)) - dial.angleOf(add(fit.center, fit.u));
-  const sense = (quarterTurn + 360) % 360 < 180 ? 'clockwise' : 'anticlockwise';
+  const [first, quarterOn] = [fit.u, fit.v].map((way) => dial.angleOf(add(fit.center, way)));
+  const sense = turnDeg(first, quarterOn) > 0 ? 'clockwise' : 'anticlockwise';
   return {
     section: { title: TITLE, facts: holeFacts(result, pattern, format) },
     plots: () => [holePlot(pattern, result.object.design.truePositionTolerance, dial)],

@@ -1,4 +1,5 @@
 import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
+import { maxBy } from '../../math/lists';
 import { present, type Fact, type Statement } from '../facts';
 import { capitalised, fixed, namesOf, type Format } from '../format';
 import { tableOf, type Column } from '../tables/table';
@@ -43,7 +44,7 @@ export function centreLineFigure(whole: ObjectResult, format: Format): TradeFigu
   const [base, top] = [sound[0].fit, sound[sound.length - 1].fit];
   const offDesign = ({ design }: FittedRing): number =>
     design.radiusDeviation === null ? -1 : Math.abs(design.radiusDeviation);
-  const worst = sound.reduce((most, each) => (offDesign(each) > offDesign(most) ? each : most));
+  const worst = maxBy(sound, offDesign);
   const facts = present<Fact>([
     taper && {
       label: 'Taper of the diameter',

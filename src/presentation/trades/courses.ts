@@ -1,6 +1,7 @@
 import { coursesOf, type CourseResult } from '../../analysis/tank-wall/courses';
 import type { Wall } from '../../analysis/tank-wall/wall';
 import { allIndexes } from '../../math/cloud';
+import { maxBy } from '../../math/lists';
 import { present, type Fact } from '../facts';
 import { grouped, inResidualUnit, namesOf, type Format } from '../format';
 import { referenceOf } from '../ring/point-remarks';
@@ -24,7 +25,7 @@ const rangeOf = ({ inward, outward }: CourseResult): number => outward - inward;
 export function coursesFigure(wall: Wall, format: Format): TradeFigure {
   const courses = coursesOf(wall);
   if (courses.length === 0) return leftOut(TITLE, WORST, 'Give the heights of the courses under Design');
-  const worst = courses.reduce((most, each) => (rangeOf(each) > rangeOf(most) ? each : most));
+  const worst = maxBy(courses, rangeOf);
   const judged = courses.filter(({ mark }) => mark);
   const outside = judged.filter(({ mark }) => mark === 'outside').map(({ name }) => name);
   const facts = present<Fact>([

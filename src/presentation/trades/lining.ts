@@ -1,5 +1,6 @@
 import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
 import { liningOf, sizesOf, type Lining, type LiningSection } from '../../analysis/lining';
+import { meanBy, minBy } from '../../math/lists';
 import { present, sentences, type Fact } from '../facts';
 import { grouped, type Format } from '../format';
 import { chart } from '../plots/chart';
@@ -32,7 +33,7 @@ function liningPlots({ sections, hasChainage }: Lining, { object }: ObjectResult
     yName: format.residualUnit,
     zero: 'y',
   } as const;
-  const mean = sections.reduce((sum, { result }) => sum + 2 * result.fit.radius, 0) / sections.length;
+  const mean = meanBy(sections, ({ result }) => 2 * result.fit.radius);
   const isDesigned = sections.every(({ result }) => result.design.designRadius !== null);
   const nominal = ({ design }: FittedRing): number => (isDesigned ? 2 * (design.designRadius ?? 0) : mean);
   const tolerance = isDesigned ? object.design.radialTolerance : null;
@@ -77,7 +78,7 @@ export function liningFigure(whole: ObjectResult, format: Format): TradeFigure {
     `At ${ringName(object, ring)}${fit.suspects.length > 0 ? ', with its suspect points' : ''}`;
   const ranked = [...sections].sort((a, b) => b.ovality - a.ovality);
   const smallest = (key: 'horizontal' | 'vertical'): Fact => {
-    const section = sections.reduce((least, each) => (each[key] < least[key] ? each : least));
+    const section = minBy(sections, (each) => each[key]);
     return { label: `Least ${key} diameter`, value: format.length(section[key]), note: at(section) };
   };
   const without = whole.sound.length - sections.length;

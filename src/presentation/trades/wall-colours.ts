@@ -20,7 +20,7 @@ export interface WallScale {
 }
 
 export function wallScale({ rings }: Wall, format: Format): WallScale {
-  const used = rings.flatMap((result) => shotsOf(result)).filter(({ isSetAside }) => !isSetAside);
+  const used = rings.flatMap(shotsOf).filter(({ isSetAside }) => !isSetAside);
   const sizes = Float64Array.from(used, ({ deviation }) => Math.abs(deviation)).sort();
   const usual = sizes[Math.floor(SET_BY * (sizes.length - 1))];
   const step = roundDown(
@@ -71,7 +71,8 @@ export function wallColours(
   return {
     inks: new Map(
       wall.rings
-        .flatMap((result) => shotsOf(result))
+        .flatMap(shotsOf)
+
         .map(({ point, deviation }) => [point, inkOf(deviation)]),
     ),
     key: {
