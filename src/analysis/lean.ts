@@ -1,3 +1,4 @@
+import { lazy } from '../math/memoize';
 import { bearingOf, DEGREE, EAST, scale, subtract, type Vec } from '../math/vector';
 import { markOf, type ToleranceMark } from './design-comparison';
 import type { FittedRing } from './evaluation';
@@ -12,7 +13,7 @@ export interface Lean {
   readonly height: number;
   readonly bearingDeg: number;
   readonly perMille: number;
-  /** Half-widths at 95%; the bearing has none while the shift is within its own. */
+  /** Half-widths at 95%; the bearing has none while the shift is within its own. Worked out when read. */
   readonly shift95: number | null;
   readonly bearing95Deg: number | null;
   readonly mark: ToleranceMark;
@@ -24,27 +25,33 @@ export interface Lean {
 const LEAST_RISE = 0.01;
 
 function leanOver(
+  between: Lean['between'],
   rate: Vec,
   height: number,
   shiftAlong95: (direction: Vec) => number | null,
   tolerance: number | null,
-): Omit<Lean, 'between'> {
+): Lean {
   const slope = Math.hypot(rate.x, rate.y);
   const [shift, perMille] = [slope * height, 1000 * slope];
   const toward = slope > 0 ? scale(rate, 1 / slope) : EAST;
-  const shift95 = shiftAlong95(toward);
-  const across = shiftAlong95({ x: -toward.y, y: toward.x, z: 0 });
-  const hasBearing = across !== null && shift95 !== null && shift > Math.max(shift95, across);
+  const doubt = lazy(() => shiftAlong95(toward));
   return {
+    between,
     rate,
     shift,
     height,
     bearingDeg: bearingOf(rate),
     perMille,
-    shift95,
-    bearing95Deg: hasBearing ? Math.asin(across / shift) / DEGREE : null,
+    get shift95() {
+      return doubt();
+    },
+    get bearing95Deg() {
+      const across = shiftAlong95({ x: -toward.y, y: toward.x, z: 0 });
+      const hasBearing = across !== null && shift > Math.max(doubt() ?? Infinity, across);
+      return hasBearing ? Math.asin(across / shift) / DEGREE : null;
+    },
     mark: markOf(perMille, tolerance),
-    isTooClose: tolerance !== null && Math.abs(perMille - tolerance) < (1000 * (shift95 ?? 0)) / height,
+    isTooClose: tolerance !== null && Math.abs(perMille - tolerance) < (1000 * (doubt() ?? 0)) / height,
   };
 }
 
@@ -57,23 +64,20 @@ export function leanOfStack(rings: readonly FittedRing[]): Lean | null {
   const [below, above] = [base.fit.intervals, top.fit.intervals];
   const halfWidth = (direction: Vec): number | null =>
     below && above && Math.hypot(below.centerAlong(direction), above.centerAlong(direction));
-  return {
-    between: { base, top },
-    ...leanOver({ x: x / height, y: y / height, z: 0 }, height, halfWidth, base.object.design.leanTolerance),
-  };
+  const rate = { x: x / height, y: y / height, z: 0 };
+  return leanOver({ base, top }, rate, height, halfWidth, base.object.design.leanTolerance);
 }
 
 export function leanOfWall({ fit: { lean, extent }, object }: FittedRing): Lean | null {
   const height = extent.to - extent.from;
   return (
-    lean && {
-      between: null,
-      ...leanOver(
-        lean.rate,
-        height,
-        (direction) => height * lean.rateAlong95(direction),
-        object.design.leanTolerance,
-      ),
-    }
+    lean &&
+    leanOver(
+      null,
+      lean.rate,
+      height,
+      (direction) => height * lean.rateAlong95(direction),
+      object.design.leanTolerance,
+    )
   );
 }

@@ -33,16 +33,17 @@ interface Link {
 const NEIGHBOURS = 6;
 const TRACES_A_STEP = 50;
 
-/** From each of `some` to those that are in line with it among its nearest `others`, the shortest first. */
-function* linksFrom(
+/** Between those of `some` that are in line with one of their nearest, the shortest first. */
+function* linksAmong(
   site: Site,
   traces: readonly Trace[],
   some: readonly number[],
-  { others = some, neighbours, view }: { others?: readonly number[]; neighbours: number; view: View },
+  neighbours: number,
+  view: View,
 ): Steps<Link[]> {
   if (some.length === 0) return [];
   const centers = traces.map(({ outline }) => outline.center);
-  const tree = pointTree(cloudOf(centers), others);
+  const tree = pointTree(cloudOf(centers), some);
   const links: Link[] = [];
   const nearest: number[][] = [];
   const linkUp = (from: number): void => {
@@ -99,15 +100,15 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
   const isSmall = traces.map((trace) => isPileSized(site, trace));
   // A pile's other level may be farther off than the piles round it, but not in plan.
   const small = all.filter((i) => isSmall[i]);
-  const overhead = yield* linksFrom(site, traces, small, { neighbours: 1, view: 'plan' });
+  const overhead = yield* linksAmong(site, traces, small, 1, 'plan');
   // Among piles alone, one that has no other level need look no farther.
   const rings =
     small.length < all.length ? all : [...new Set(overhead.flatMap(({ from, to }) => [from, to]))];
-  const near = yield* linksFrom(site, traces, rings, { others: all, neighbours: NEIGHBOURS, view: 'space' });
+  const near = yield* linksAmong(site, traces, rings, NEIGHBOURS, 'space');
   yield* mapInSteps([...near, ...overhead], take, TRACES_A_STEP);
   // Across a long gap, or among piles, the next ring is not one of the nearest.
   const ends = all.filter((i) => linksOf[i].length < 2 && !isSmall[i]);
-  const far = yield* linksFrom(site, traces, ends, { neighbours: 2 * NEIGHBOURS, view: 'space' });
+  const far = yield* linksAmong(site, traces, ends, 2 * NEIGHBOURS, 'space');
   yield* mapInSteps(far, take, TRACES_A_STEP);
 
   const jointsOf = groupedBy(joints, ({ at }) => rootOf(at));

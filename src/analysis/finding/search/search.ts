@@ -21,6 +21,8 @@ interface Hunt {
   /** Runs on from sweep to sweep, so that each starts from other points. */
   turn: number;
   readonly found: Trace[];
+  /** How many points were free when the draws last gave up after long. */
+  drawnOutAt?: number;
 }
 
 /** Up to so many points, rings may be too sparse to stand out, and gaps are tried first. */
@@ -78,7 +80,8 @@ function* sweepForRings(hunt: Hunt, patience: number): Steps<void> {
   const brief = Math.min(patience, PATIENCE.usual);
   yield* sweep(hunt, byNeighbours, PATIENCE.short);
   yield* sweep(hunt, acrossAxes, PATIENCE.usual);
-  yield* sweep(hunt, byDraws(null), patience);
+  if (hunt.free !== hunt.drawnOutAt) yield* sweep(hunt, byDraws(null), patience);
+  if (patience === PATIENCE.long) hunt.drawnOutAt = hunt.free;
   for (let share = 1; hunt.free * share > THINNING.downTo; share /= THINNING.factor) {
     const { site, indexes, taken } = hunt.pool;
     const kept = indexes.length * Math.max(share / THINNING.factor, THINNING.downTo / hunt.free);
