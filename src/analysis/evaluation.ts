@@ -31,19 +31,19 @@ export interface Doubt extends SetAside {
   readonly isSetAside: boolean;
 }
 
-/** Its fields from `setOut` on are worked out when first read. */
+/** Its fields from `doubts` on are worked out when first read. They are inherited, so a spread copy lacks them. */
 export interface FittedRing extends RingInput {
   readonly ok: true;
   readonly fit: Fit;
   /** The normal before any Flip. */
   readonly side: Vec;
-  /** The suspects and the shots set aside, by index. */
-  readonly doubts: ReadonlyMap<number, Doubt>;
   readonly design: DesignComparison;
   /** No ring of its object lies lower, so on a tank it is the bottom edge. */
   readonly isLowest: boolean;
   /** One metre, in the project's unit. */
   readonly metre: number;
+  /** The suspects and the shots set aside, by index. */
+  readonly doubts: ReadonlyMap<number, Doubt>;
   readonly setOut: SetOut;
   readonly form: RingForm;
   /** The heights round it, or why they give no settlement. */

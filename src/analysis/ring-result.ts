@@ -59,10 +59,13 @@ const doubtsOf = memoize(
 );
 const lastResults = new WeakMap<Fit, FittedRing>();
 
-type Lazy = 'setOut' | 'form' | 'edge' | 'settlement' | 'boltPattern' | 'marks' | 'isOutside';
+type Lazy = 'doubts' | 'setOut' | 'form' | 'edge' | 'settlement' | 'boltPattern' | 'marks' | 'isOutside';
 
 /** Every result inherits these, since a thousand results with getters of their own are slow to make. */
 const WHEN_READ: Pick<FittedRing, Lazy> & ThisType<FittedRing> = {
+  get doubts() {
+    return doubtsOf(this.fit);
+  },
   get setOut() {
     return setOuts(this);
   },
@@ -112,7 +115,7 @@ export function ringResult(
     points,
     fit,
     side: outcome.fit.normal,
-    doubts: doubtsOf(fit),
+
     design: isDesignedAlike
       ? last.design
       : compareWithDesign(fit, points, ring, object.design, courseBounds(object.kind, ring, fit)),

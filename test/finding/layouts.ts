@@ -360,7 +360,7 @@ const GROUPS: Day[] = [
     ),
   ),
   ...[1, 2].map((levels) =>
-    layout(`Close silos at ${levels} levels, shot at the same bearings`, (random) => {
+    layout(`Close silos at ${levels} level${levels > 1 ? 's' : ''}, shot at the same bearings`, (random) => {
       const radius = 1.2 + 7 * random();
       const pitch = radius * (2.05 + 0.5 * random());
       const [inRow, rows] = [2, 1].map((least) => least + Math.floor(3 * random()));
@@ -381,13 +381,15 @@ const GROUPS: Day[] = [
     }),
   ),
   ...[1, 12].flatMap((count) =>
-    namedOrNot(`${count} thin piles raked 1 in 4, with levels over a diameter apart`, (random) =>
-      inTwoLevels(
-        random,
-        times(count, (k) => grid(k, 4)),
-        [3, 5],
-        { radius: 0.15, rise: 1.5 + random(), rake: 0.25 },
-      ),
+    namedOrNot(
+      `${count} thin pile${count > 1 ? 's' : ''} raked 1 in 4, with levels over a diameter apart`,
+      (random) =>
+        inTwoLevels(
+          random,
+          times(count, (k) => grid(k, 4)),
+          [3, 5],
+          { radius: 0.15, rise: 1.5 + random(), rake: 0.25 },
+        ),
     ),
   ),
   ...namedOrNot('Piles whose middles were shot too', (random) => [
