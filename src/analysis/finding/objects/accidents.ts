@@ -1,3 +1,4 @@
+import { indexesWhere } from '../../../math/cloud';
 import { mapInSteps, type Steps } from '../../../math/steps';
 import { distance, type Vec } from '../../../math/vector';
 import type { Outline } from '../circles/outline';
@@ -6,11 +7,11 @@ import { LIMITS } from '../limits';
 import { sampleOf } from '../points/lists';
 import { treeOf } from '../points/point-tree';
 import { pointAt, type Site } from '../points/site';
-
+import { takenBy } from '../search/pool';
 import { offWall } from './near-shots';
 import { isPileSized, radiusOf } from './piles';
 
-const SAMPLE = 12;
+const SAMPLE = { ofRing: 12, ofStrays: 100 };
 const RINGS_ABOUT = 8;
 /** A shot of a wall lies within this many times its scatter. */
 const SCATTERS = 5;
@@ -40,7 +41,7 @@ export function withoutBorrowers(site: Site, traces: readonly Trace[]): Trace[] 
     const isOn = (wall: Outline, i: number): boolean =>
       offWall(wall, pointAt(site, i)).distance <=
       Math.min(SCATTERS * (wall.scatter + site.decimalStep), LIMITS.thickest * trace.outline.radius);
-    const sample = sampleOf(trace.members, SAMPLE);
+    const sample = sampleOf(trace.members, SAMPLE.ofRing);
     const borrowed = sample.filter((i) => walls.some((wall) => isOn(wall, i))).length;
     return sample.length - borrowed >= 3;
   });
@@ -66,7 +67,7 @@ export function* withoutAccidents(site: Site, objects: readonly Rings[]): Steps<
     const size = sizeOf(rings);
     const sample = sampleOf(
       rings.flatMap(({ members }) => members),
-      SAMPLE,
+      SAMPLE.ofRing,
     ).map((i) => pointAt(site, i));
     const shared = sample.filter((point) =>
       ringsAbout(point).some(({ outline, ...other }) =>
@@ -79,7 +80,24 @@ export function* withoutAccidents(site: Site, objects: readonly Rings[]): Steps<
     return 2 * shared.length > sample.length;
   }
 
+  /** A few sweeps across a lying tank pass for rings, but leave most shots on its wall unexplained. */
+  function leavesItsWall(rings: Rings): boolean {
+    if (rings[0].outline.view === 'plan' || 2 * strays.length < sizeOf(rings)) return false;
+    const walls = sampleOf(rings, RINGS_ABOUT);
+    const sample = sampleOf(strays, SAMPLE.ofStrays).map((i) => pointAt(site, i));
+    const onWall = sample.filter((point) =>
+      walls.some(({ outline }) => offWall(outline, point).radial <= LIMITS.nearWall * outline.radius),
+    );
+    return (
+      onWall.length >= LIMITS.provingSpots &&
+      (2 * onWall.length * strays.length) / sample.length >= sizeOf(rings)
+    );
+  }
+
+  const strays = indexesWhere(takenBy(site, objects.flat()), 0);
   yield;
-  const accidents = new Set(yield* mapInSteps(suspects, (rings) => liesInOthers(rings) && rings, 4));
+  const accidents = new Set(
+    yield* mapInSteps(suspects, (rings) => (liesInOthers(rings) || leavesItsWall(rings)) && rings, 4),
+  );
   return objects.filter((rings) => !accidents.has(rings));
 }
