@@ -272,6 +272,14 @@ describe('a tunnel', () => {
     expect(rings.filter((each) => hasMoved(each, 20)).map((each) => each.now.ring.name)).toEqual(['10']);
   });
 
+  it('does not pass over a ring that is no circle any more', () => {
+    const now = tunnel().flatMap((point, i) => moved([point], 0, 0, i >> 3 === 9 ? -0.8 * (i % 2) : 0));
+    expect(told(now, tunnel())[0]).toMatchObject({
+      tone: 'info',
+      detail: expect.stringMatching(/a sound fit: Ring 10/),
+    });
+  });
+
   it('gives the same after an edit as from scratch', () => {
     const project = withEarlier(surveyed(tunnel()), tunnel());
     const figures = (each) =>

@@ -1,3 +1,4 @@
+import { total } from '../../math/lists';
 import { tQuantile } from '../../math/student';
 import { add, along, dot, EAST, length, NORTH, scale, type Vec } from '../../math/vector';
 
@@ -103,8 +104,6 @@ function covariances({ errors }: Estimate, a: Vec, b: Vec): number[] {
   );
   return parts;
 }
-
-export const total = (parts: readonly number[]): number => parts.reduce((sum, part) => sum + part, 0);
 
 /** Welch and Satterthwaite's. Like surveys get the sum of theirs; a rough one with few shots keeps its own. */
 const dofOf = ({ errors }: Estimate, shares: readonly number[]): number =>

@@ -3,12 +3,13 @@ import { LIMITS } from '../../fitting/limits';
 import type { Frame } from '../../math/circle';
 import { sampleIndexes } from '../../math/cloud';
 import { innerProduct, multiply, regress } from '../../math/linear-solve';
+import { total } from '../../math/lists';
 import { tQuantile } from '../../math/student';
 import { along, distance, dot, EAST, NORTH, scale, subtract, type Vec } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
 import { treeOf } from '../finding/points/point-tree';
 import { isOnWall } from '../ring-form';
-import { changeInPlane, PLAN, total, type Estimate } from './estimate';
+import { changeInPlane, PLAN, type Estimate } from './estimate';
 import { hasDepth, MOST_SHOTS, type Section } from './ring-estimates';
 
 /** Now less earlier. */

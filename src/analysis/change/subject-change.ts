@@ -1,7 +1,7 @@
+import { total } from '../../math/lists';
 import { add, along, cross, distance, dot, length, scale, subtract, UP, type Vec } from '../../math/vector';
 import type { Subject } from '../subject';
 import type { Comparison, ObjectChange } from './comparison';
-import { total } from './estimate';
 import type { RingChange } from './ring-change';
 import { hasMoved, VERDICTS_GRAVEST_FIRST, verdictOf, type ChangeVerdict } from './verdict';
 

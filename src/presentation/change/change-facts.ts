@@ -25,6 +25,10 @@ export function shiftParts({ now, shift }: RingChange, format: Format): ShiftPar
   });
 }
 
+/** Of an edge, a level face or the marks on a wall. */
+export const heightChange = ({ settlement, face, axis }: RingChange): Change | undefined =>
+  settlement?.mean ?? (axis === UP ? face?.rise : undefined);
+
 export const perMille = (slope: number): string => fixed(1000 * slope, 2);
 
 /** With `isSure`, it is beyond luck. */

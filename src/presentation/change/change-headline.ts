@@ -2,6 +2,7 @@ import { ONE_IN_20 } from '../../analysis/change/estimate';
 import type { RingChange } from '../../analysis/change/ring-change';
 import type { SubjectChange } from '../../analysis/change/subject-change';
 import { hasMoved, otherChanges, verdictOf } from '../../analysis/change/verdict';
+import type { RingResult } from '../../analysis/evaluation';
 import type { Subject } from '../../analysis/subject';
 import { bearingOf, UP } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
@@ -50,12 +51,22 @@ function affected(
 function unchanged(subject: Subject, change: SubjectChange, telling: RingChange, format: Format): Statement {
   const { grid, rings } = change;
   const left = memberRows(subject, change).flatMap((row) => (row.telling ? [] : row.name));
-  const notCompared = left.length > 0 && `Not compared, for want of a match: ${namesOf(left)}.`;
+  // A ring may be no circle any more just because it has moved.
+  const sound = new Set<RingResult>(subject.objects.flatMap((each) => each.sound));
+  const broken = subject.ring
+    ? []
+    : subject.objects.flatMap(({ counted }) => counted.filter((ring) => !sound.has(ring)));
+  const notCompared = sentences(
+    left.length > 0 && `Not compared, for want of a match: ${namesOf(left)}.`,
+    broken.length > 0 &&
+      telling.now.fit.shape === 'circle' &&
+      `Not compared, for want of a sound fit: ${namesOf(broken.map((ring) => ringTitle(ring, subject)))}.`,
+  );
   if (grid !== 'same')
     return {
       tone: 'info',
       title: 'No change in size or shape that these surveys can show',
-      detail: sentences(notCompared),
+      detail: notCompared,
     };
   const limits = rings.map(({ shift }) => shift?.unseenAt(ONE_IN_20 / rings.length) ?? 0);
   const [least, most] = [Math.min(...limits), Math.max(...limits)].map(format.small);

@@ -9,7 +9,7 @@ import { KINDS } from '../../project/kinds';
 import { capitalised, inResidualUnit, type Format } from '../format';
 import { tableOf, type Column, type Table, type TableRow } from '../tables/table';
 import { objectName, ringTitle, shortName, siteNoun } from '../titles';
-import { perMille, shiftParts } from './change-facts';
+import { heightChange, perMille, shiftParts } from './change-facts';
 
 /** An object, a ring or a date. */
 export interface ChangeRow extends Compared, Pick<TableRow, 'key' | 'name'> {
@@ -63,10 +63,7 @@ function columnsOf(rows: readonly ChangeRow[], format: Format): Column<ChangeRow
     ...withInterval('Radius', ({ telling }) => telling?.radius, { isMain: true }),
     ...withInterval('Ovality', ({ telling }) => telling?.ovality),
     ...withInterval('Lean', ({ lean }) => lean, { unit: 'mm/m', print: perMille }),
-    ...withInterval(
-      'Settlement',
-      ({ rings }) => rings.find(({ settlement }) => settlement)?.settlement?.mean,
-    ),
+    ...withInterval('Settlement', ({ rings }) => rings.map(heightChange).find(Boolean)),
   ];
 }
 

@@ -11,7 +11,7 @@ import type { Mark, Plot } from '../plots/plot';
 import { ringTitle } from '../titles';
 import type { TradeFigure } from '../trades/figure';
 import { surveyName } from '../words/change';
-import { shiftParts } from './change-facts';
+import { heightChange, shiftParts } from './change-facts';
 import { changeTable } from './change-table';
 
 const NO_PLOT = {
@@ -114,7 +114,7 @@ export function historyFigure(
         'Size and height against time',
         pairOf(
           ['Radius', 'Settlement'],
-          [marksOf(({ radius }) => radius?.size), marksOf(({ settlement }) => settlement?.mean.size)],
+          [marksOf(({ radius }) => radius?.size), marksOf((ring) => heightChange(ring)?.size)],
         ),
       ),
     ]);
