@@ -10,3 +10,12 @@ export const toColumns = <Value>(
 
 export const fromColumns = ([first, second, z]: readonly [number, number, number], order: AxisOrder): Vec =>
   order === 'northFirst' ? { x: second, y: first, z } : { x: first, y: second, z };
+
+export const swapPlan = <Point extends Record<'x' | 'y', number | null>>(point: Point): Point => ({
+  ...point,
+  x: point.y,
+  y: point.x,
+});
+
+export const swapsPlan = (from: AxisOrder, to: AxisOrder): boolean =>
+  (from === 'northFirst') !== (to === 'northFirst');

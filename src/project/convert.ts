@@ -1,29 +1,10 @@
 import { memoize } from '../math/memoize';
-import type { Design, Ring, SurveyObject } from './objects';
-import type { AxisOrder } from './axis-order';
-import type {
-  AxisStation,
-  LineIssue,
-  Project,
-  Schedule,
-  ScheduledPile,
-  Survey,
-  SurveyPoint,
-} from './project';
-import type { Staking, TypedPosition } from './staking';
+import { converted, mapProject, mapStaking, type Convert } from './map-project';
+import type { Design, Ring } from './objects';
+import type { AxisStation, LineIssue, Project, ScheduledPile, SurveyPoint } from './project';
 import { conversionFactor, converter, type LengthUnit } from './units';
 
 type Axis = readonly AxisStation[];
-type Convert = (length: number) => number;
-
-function converted<Item extends object>(item: Item, keys: readonly (keyof Item)[], convert: Convert): Item {
-  const result = { ...item };
-  for (const key of keys) {
-    const value = item[key];
-    if (typeof value === 'number') result[key] = convert(value) as Item[keyof Item];
-  }
-  return result;
-}
 
 const POSITION = ['x', 'y', 'z'] as const;
 const OFFSETS = ['radialOffset', 'normalOffset'] as const;
@@ -70,86 +51,11 @@ const times =
 export const convertAxis = (axis: Axis, from: LengthUnit, to: LengthUnit): AxisStation[] =>
   axis.map((station) => converted(station, [...POSITION, 'chainage'], times(conversionFactor(from, to))));
 
-export const swapPlan = <Point extends Omit<TypedPosition, 'z'>>(point: Point): Point => ({
-  ...point,
-  x: point.y,
-  y: point.x,
-});
-
-function withPlanSwapped(issue: LineIssue): LineIssue {
-  const { parts } = issue;
-  return parts ? { ...issue, parts: { ...parts, x: parts.y, y: parts.x } } : issue;
-}
-
 /** An unread line is corrected from its own text, so it keeps its numbers and says what unit they are in. */
 export const issueAfterConversion = (issue: LineIssue, from: LengthUnit, to: LengthUnit): LineIssue => {
   const { unit = from, ...rest } = issue;
   return unit === to ? rest : { ...rest, unit };
 };
-
-function mapStaking(
-  { designCircles, station, backsight, stakes }: Staking,
-  move: <Point extends TypedPosition>(point: Point) => Point,
-  convert: Convert,
-): Staking {
-  return {
-    designCircles: designCircles.map((circle) => ({
-      ...converted(circle, ['radius', 'chainage'], convert),
-      center: move(circle.center),
-      setOut: converted(circle.setOut, ['offset', 'radius'], convert),
-    })),
-    station: station && move(station),
-    backsight: backsight && move(backsight),
-    stakes: stakes.map(({ of, center, radius, ticks, checks }) => ({
-      of,
-      center: move(center),
-      radius: convert(radius),
-      ticks: ticks.map(move),
-      checks: checks.map(move),
-    })),
-  };
-}
-
-interface Mapping {
-  readonly issue?: (issue: LineIssue) => LineIssue;
-  readonly point?: (point: SurveyPoint) => SurveyPoint;
-  readonly ring?: (ring: Ring) => Partial<Ring>;
-  readonly object: (object: SurveyObject) => Partial<SurveyObject>;
-  readonly piles?: (schedule: Schedule) => readonly ScheduledPile[];
-}
-
-/** Reaches everything in the project that holds a length or a position. */
-function mapProject(project: Project, mapping: Mapping): Project {
-  const { survey, grouping, schedule } = project;
-  const points = (all: Survey['points']): Survey['points'] => (mapping.point ? all.map(mapping.point) : all);
-  const ring = <Mapped extends Ring>(each: Mapped): Mapped => ({ ...each, ...mapping.ring?.(each) });
-  const object = (each: SurveyObject): SurveyObject => ({
-    ...each,
-    ...mapping.object(each),
-    rings: each.rings.map(ring),
-    shell: each.shell && ring(each.shell),
-  });
-  return {
-    ...project,
-    survey: {
-      ...survey,
-      points: points(survey.points),
-      issues: mapping.issue ? survey.issues.map(mapping.issue) : survey.issues,
-    },
-    earlierSurveys: project.earlierSurveys.map((each) => ({
-      ...each,
-      points: points(each.points),
-      objects: each.objects.map(object),
-    })),
-    objects: project.objects.map(object),
-    grouping: {
-      ...grouping,
-      formerRings: grouping.formerRings.map((former) => ({ ...former, part: ring(former.part) })),
-      formerObjects: grouping.formerObjects.map((former) => ({ ...former, part: object(former.part) })),
-    },
-    schedule: schedule && { ...schedule, piles: mapping.piles?.(schedule) ?? schedule.piles },
-  };
-}
 
 /** The same objects in another unit: every length in the project is converted. */
 export function convertUnit(project: Project, unit: LengthUnit): Project {
@@ -196,23 +102,6 @@ export const renameUnit = (project: Project, unit: LengthUnit): Project =>
     },
   );
 
-const swapped = memoize((axis: Axis) => axis.map(swapPlan));
+export { swapPlan } from './axis-order';
 
-/** The columns stay as they stand and take on another meaning, which mirrors the points if north and east trade places. */
-export function renameColumns(project: Project, axisOrder: AxisOrder): Project {
-  if ((axisOrder === 'northFirst') === (project.axisOrder === 'northFirst')) return { ...project, axisOrder };
-  return mapProject(
-    { ...project, axisOrder, staking: mapStaking(project.staking, swapPlan, times(1)) },
-    {
-      point: swapPlan,
-      issue: withPlanSwapped,
-      ring: ({ side, designCenter }) => ({
-        side: side && swapPlan(side),
-        designCenter: designCenter && swapPlan(designCenter),
-      }),
-      object: ({ design }) =>
-        design.axisStatesOrder ? {} : { design: { ...design, axis: design.axis && swapped(design.axis) } },
-      piles: ({ piles, statesOrder }) => (statesOrder ? piles : piles.map(swapPlan)),
-    },
-  );
-}
+export { renameColumns } from './rename-columns';

@@ -1,7 +1,8 @@
-import { convertUnit, renameColumns } from './convert';
+import { convertUnit } from './convert';
 import { setIncluded } from './edit-points';
 import { createRing, NO_DESIGN, type Ring } from './objects';
 import { AUTOMATIC, type EarlierSurvey, type Project } from './project';
+import { renameColumns } from './rename-columns';
 
 export const MAX_EARLIER_SURVEYS = 24;
 

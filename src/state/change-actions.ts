@@ -1,7 +1,6 @@
 import { surveyOfFile, surveyOfProject } from '../analysis/change/add-survey';
 import { prepare } from '../analysis/compute';
 import type { Steps } from '../math/steps';
-import { refusalStatement } from '../presentation/reading';
 import { CHANGE } from '../presentation/words/change';
 import { MAX_EARLIER_SURVEYS, withEarlierSurvey } from '../project/earlier-surveys';
 import { MAX_NAME_LENGTH, type EarlierSurvey, type Project } from '../project/project';
@@ -9,12 +8,13 @@ import type { LengthUnit } from '../project/units';
 import { exceedsBytes, MAX_RECORD_BYTES } from '../storage/byte-limit';
 import { projectJson } from '../storage/project-json';
 import { tell } from './feedback';
-import { readSource, type Draft, type Source } from './import-actions';
+import { draftFrom, type Draft } from './import-actions';
 import { withProgress } from './long-work';
 import { readProject } from './persistence';
 import { assumptionsOf } from './point-text';
 import { updateWithUndo } from './project-actions';
 import { workOnProject } from './result-actions';
+import type { Source } from './sources';
 import { store } from './store';
 
 /** The rest is kept for what the user does next, such as converting to feet, which lengthens every number. */
@@ -35,12 +35,7 @@ async function addSurvey(make: (project: Project) => Steps<EarlierSurvey | null>
 
 /** Always gives a draft to look over, since an old file's unit and column order need not be the project's. */
 export async function draftEarlierSurvey(source: Source | null): Promise<Draft | null> {
-  if (!source || !store.project) return null;
-  const options = { ...assumptionsOf(store.project), thin: true };
-  const reading = await readSource(source, options);
-  if (reading && (reading.ok || reading.table)) return { source, options, reading };
-  if (reading) tell(refusalStatement(reading));
-  return null;
+  return source && store.project && draftFrom(source, { ...assumptionsOf(store.project), thin: true });
 }
 
 export async function addEarlierFile(

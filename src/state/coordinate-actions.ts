@@ -1,8 +1,9 @@
 import { orderQuestion, unitQuestion } from '../presentation/input';
-import type { AxisOrder } from '../project/axis-order';
-import { convertUnit, renameColumns, renameUnit } from '../project/convert';
+import { swapsPlan, type AxisOrder } from '../project/axis-order';
+import { convertUnit, renameUnit } from '../project/convert';
 import { holdsPlacesBesidePoints } from '../project/edit-staking';
 import type { Project } from '../project/project';
+import { renameColumns } from '../project/rename-columns';
 import type { LengthUnit } from '../project/units';
 import { ask } from './feedback';
 import { syncText } from './point-text';
@@ -22,7 +23,7 @@ export async function changeUnit(shown: Project, unit: LengthUnit): Promise<void
 }
 
 export async function changeAxisOrder(shown: Project, axisOrder: AxisOrder): Promise<void> {
-  const swaps = (shown.axisOrder === 'northFirst') !== (axisOrder === 'northFirst');
+  const swaps = swapsPlan(shown.axisOrder, axisOrder);
   const how = swaps && hasCoordinates(shown) ? await ask(orderQuestion(axisOrder)) : 'convert';
   if (how)
     updateProject((project) =>

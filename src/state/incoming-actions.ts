@@ -5,10 +5,11 @@ import { FILE_WORK } from '../presentation/storage';
 import { INCOMING } from '../presentation/words/incoming';
 import { isProjectFile } from '../storage/project-file';
 import { showToast } from './feedback';
-import { beginImport, sourceOfFile, type Draft, type Source } from './import-actions';
+import { beginImport, type Draft } from './import-actions';
 import { whileWaiting } from './long-work';
 import { loadProject, startProject } from './project-actions';
 import { restoreFrom } from './restore-actions';
+import { sourceOfFile, type Source } from './sources';
 import { store } from './store';
 
 export const isIncomingLink = (url: string): boolean => incomingKind(url) !== null;

@@ -5,8 +5,8 @@ import { LEVELS } from '../presentation/words/levels';
 import { createLevelList, MAX_LEVELS_TEXT, type LevelList } from '../project/levels';
 import type { Project } from '../project/project';
 import { tell } from './feedback';
-import { clipboardSource, pickBytes } from './import-actions';
 import { updateProject, updateWithUndo } from './project-actions';
+import { clipboardSource, pickBytes } from './sources';
 import { store } from './store';
 
 export const levelListOf = ({ levelList, unit }: Project): LevelList => levelList ?? createLevelList(unit);

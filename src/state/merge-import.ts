@@ -7,7 +7,8 @@ import { lastingIssues, uncorrected } from '../project/line-issues';
 import { matchPoints } from '../project/match-points';
 import type { LineIssue, Project, SurveyPoint } from '../project/project';
 import { converter, type LengthUnit } from '../project/units';
-import { appended, earlierPoints, issuesApart, leftovers, repeatedIds, syncText } from './point-text';
+import { appended } from './point-edits';
+import { earlierPoints, issuesApart, leftovers, repeatedIds, syncText } from './point-text';
 
 export interface Import {
   readonly reading: PointsRead;

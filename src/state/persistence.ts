@@ -1,12 +1,13 @@
-import { notDeleted, savedAsCopy, SETTINGS_RESET, skippedProjects } from '../presentation/storage';
+import { dequal } from 'dequal';
 import { deviceStore, newId } from '../platform/device';
 import { watchLifecycle } from '../platform/lifecycle';
+import { notDeleted, savedAsCopy, SETTINGS_RESET, skippedProjects } from '../presentation/storage';
+import { copyOf, type Project } from '../project/project';
+import type { Settings } from '../project/settings';
 import { createProjectStore, isIndexKey } from '../storage/project-store';
 import { createSaveQueue } from '../storage/save-queue';
 import { loadSettings, saveSettings } from '../storage/settings-record';
 import { summarise, type ProjectSummary } from '../storage/summary';
-import { copyOf, type Project } from '../project/project';
-import type { Settings } from '../project/settings';
 import { tell } from './feedback';
 import { finishSlicedEdit } from './sliced-edit';
 import { put, store } from './store';
@@ -146,7 +147,7 @@ async function refreshSettings(): Promise<void> {
   const stored = await loadSettings(deviceStore);
   if (!stored.ok) return notice(SETTINGS_RESET);
   const settings = { ...stored.value, ...unsavedSettings };
-  if (JSON.stringify(settings) !== JSON.stringify(store.settings)) put('settings', settings);
+  if (!dequal(settings, store.settings)) put('settings', settings);
 }
 
 async function catchUpWithOtherTabs(): Promise<void> {

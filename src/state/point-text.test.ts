@@ -1,12 +1,14 @@
 import { NOW } from '../../test/simulate';
-import { seededRandom } from '../math/random';
 import { readText } from '../formats/reading/read-points';
-import { convertUnit, renameColumns } from '../project/convert';
+import { seededRandom } from '../math/random';
+import { convertUnit } from '../project/convert';
 import { changeDesign } from '../project/edit-objects';
 import { nextPointId, setIncluded } from '../project/edit-points';
 import { createProject } from '../project/project';
+import { renameColumns } from '../project/rename-columns';
 import { mergeImport } from './merge-import';
-import { readingOfText, syncText, withoutPoint, withPoint, withPointChange, withText } from './point-text';
+import { withoutPoint, withPoint, withPointChange } from './point-edits';
+import { readingOfText, syncText, withText } from './point-text';
 
 const typed = (text) => withText(createProject('p', 'P', NOW), text);
 const rows = (points) => points.map(({ label, x, y, z, code }) => [label, x, y, z, code]);

@@ -1,19 +1,20 @@
 import { issuesWithParts } from '../formats/delimited/line-parts';
+import { pointsToText } from '../formats/delimited/point-table';
 import { clip, labelKey, LISTED_ISSUES } from '../formats/reading/point-collector';
 import { readText } from '../formats/reading/read-points';
 import type { Reading, ReadOptions } from '../formats/reading/reading';
+import { memoize } from '../math/memoize';
+import { swapsPlan } from '../project/axis-order';
 import { convertOffsets, convertUnit } from '../project/convert';
 import { changeSurvey, idsOf } from '../project/edit-points';
 import { isSameLine, lastingIssues, uncorrected } from '../project/line-issues';
 import { matchPoints } from '../project/match-points';
-import { memoize } from '../math/memoize';
 import type { LineIssue, Project, SurveyPoint } from '../project/project';
 import { converter, type LengthUnit } from '../project/units';
-import { pointsToText, pointToLine } from '../formats/delimited/point-table';
 
 const MAX_TEXT_LINES = 300;
 export const MAX_TEXT_LENGTH = 60_000;
-const LINE_END = /\r\n|\r|\n/;
+export const LINE_END = /\r\n|\r|\n/;
 const NOT_READ = '# not read: ';
 const HEADERS = { xy: 'ID,X,Y,Z,Code', eastFirst: 'ID,E,N,H,Code', northFirst: 'ID,N,E,H,Code' };
 
@@ -95,7 +96,7 @@ export function withText(before: Project, text: string): Project {
   return changeSurvey({ ...project, axisOrder }, { text, points, issues });
 }
 
-const isSame = (a: SurveyPoint, b: SurveyPoint): boolean =>
+export const readsAs = (a: SurveyPoint, b: SurveyPoint): boolean =>
   a.label === b.label &&
   a.x === b.x &&
   a.y === b.y &&
@@ -109,12 +110,11 @@ const isSame = (a: SurveyPoint, b: SurveyPoint): boolean =>
 function ifTextAgrees(project: Project, text: string, apart: readonly LineIssue[]): Project | null {
   const reading = fitsTextArea(text) ? readText(text, assumptionsOf(project)) : null;
   if (!reading?.ok || reading.question || (reading.unit ?? project.unit) !== project.unit) return null;
-  if (reading.axisOrder && (reading.axisOrder === 'northFirst') !== (project.axisOrder === 'northFirst'))
-    return null;
+  if (reading.axisOrder && swapsPlan(project.axisOrder, reading.axisOrder)) return null;
   const { points } = project.survey;
   if (
     reading.points.length !== points.length ||
-    !reading.points.every((point, i) => isSame(point, points[i]))
+    !reading.points.every((point, i) => readsAs(point, points[i]))
   )
     return null;
   return changeSurvey(project, {
@@ -177,50 +177,3 @@ export function syncText(
     withoutText(project)
   );
 }
-
-export function withLine(
-  { survey: { text } }: Project,
-  line: number,
-  content: readonly string[],
-): string | null {
-  const lines = text?.split(LINE_END);
-  return lines ? [...lines.slice(0, line - 1), ...content, ...lines.slice(line)].join('\n') : null;
-}
-
-export const appended = (text: string | null, more: string): string | null =>
-  text === null ? null : text.trim() === '' ? more : `${text.replace(/[\r\n]+$/, '')}\n${more}`;
-
-/** Puts it in at a line of the text, or with 0 at the end. */
-export function withNewPoint(project: Project, point: SurveyPoint, line = 0): Project {
-  const { text, points } = project.survey;
-  const content = pointToLine(point, project.axisOrder);
-  const displaced = text?.split(LINE_END)[line - 1];
-  const place = line > 0 ? points.filter(({ sourceLine }) => sourceLine < line).length : points.length;
-  return syncText(
-    changeSurvey(project, { points: [...points.slice(0, place), point, ...points.slice(place)] }),
-    displaced === undefined ? appended(text, content) : withLine(project, line, [content, displaced]),
-  );
-}
-
-/** An edit in the table: a changed point, or a new one if its id is not in the project. */
-export function withPoint(project: Project, point: SurveyPoint): Project {
-  const before = project.survey.points.find(({ id }) => id === point.id);
-  if (!before) return withNewPoint(project, point);
-  const line = pointToLine(point, project.axisOrder);
-  const points = project.survey.points.map((each) => (each === before ? point : each));
-  return syncText(
-    changeSurvey(project, { points }),
-    isSame(before, point) ? project.survey.text : withLine(project, before.sourceLine, [line]),
-  );
-}
-
-export function withPointChange(project: Project, pointId: number, change: Partial<SurveyPoint>): Project {
-  const point = project.survey.points.find(({ id }) => id === pointId);
-  return point ? withPoint(project, { ...point, ...change }) : project;
-}
-
-export const withoutPoint = (project: Project, point: SurveyPoint): Project =>
-  syncText(
-    changeSurvey(project, { points: project.survey.points.filter(({ id }) => id !== point.id) }),
-    withLine(project, point.sourceLine, []),
-  );

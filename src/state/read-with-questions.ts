@@ -3,8 +3,8 @@ import type { Steps } from '../math/steps';
 import { choiceLabel, questionStatement } from '../presentation/read-questions';
 import { refusalStatement } from '../presentation/reading';
 import { ask, tell } from './feedback';
-import { pickBytes } from './import-actions';
 import { withProgress } from './long-work';
+import { pickBytes } from './sources';
 
 /** Puts a reader's question in a dialog. Null for Cancel. */
 export async function askHowToRead(question: Question): Promise<Choice | null> {

@@ -6,7 +6,7 @@ import type { Shape } from '../fitting/fit';
 import type { Remedy } from '../presentation/facts';
 import { CHANGE } from '../presentation/words/change';
 import { WORK } from '../presentation/words/work';
-import { swapPlan } from '../project/convert';
+import { swapPlan } from '../project/axis-order';
 import { excludeEarlier, swapEarlier } from '../project/earlier-surveys';
 import { changeFitOptions, chooseShape, editObjects, type Scope } from '../project/edit-objects';
 import { setIncluded } from '../project/edit-points';

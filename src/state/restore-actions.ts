@@ -1,7 +1,6 @@
 import { decodeText } from '../formats/reading/decode';
 import { newId } from '../platform/device';
 import type { PickedFile } from '../platform/file-port';
-import { files } from '../platform/files';
 import {
   addFromFile,
   BACKUP_SETTINGS,
@@ -20,6 +19,7 @@ import { ask, reportingFailure, showToast, tell } from './feedback';
 import { whileWaiting, withProgress } from './long-work';
 import { changeSettings, flushSaves, readProject, saveProject } from './persistence';
 import { copyWithFreeName, isNameTaken } from './project-names';
+import { pickFile } from './sources';
 import { store } from './store';
 
 const CHOSEN_SETTINGS = (Object.keys(DEFAULT_SETTINGS) as (keyof Settings)[]).filter(
@@ -97,6 +97,6 @@ export async function restoreFrom(file: PickedFile, { asksFirst } = { asksFirst:
 }
 
 export async function openProjectFile(): Promise<void> {
-  const file = await reportingFailure(IMPORT.choosing, files.pick);
+  const file = await pickFile();
   if (file) await restoreFrom(file);
 }

@@ -10,20 +10,20 @@ import { isFar } from '../presentation/staking/check-facts';
 import { CHECK, PROJECT_FULL, tooManyStakes } from '../presentation/words/staking';
 import { WORK } from '../presentation/words/work';
 import type { AxisOrder } from '../project/axis-order';
-import { renameColumns } from '../project/convert';
 import { withoutStakes } from '../project/edit-staking';
 import { countIssues, lastingIssues } from '../project/line-issues';
 import type { Project } from '../project/project';
+import { renameColumns } from '../project/rename-columns';
 import { countStakes, MAX_STAKES, type NamedPoint } from '../project/staking';
 import { hasCurrentResult } from '../project/staleness';
 import { exceedsBytes, MAX_RECORD_BYTES } from '../storage/byte-limit';
 import { projectJson } from '../storage/project-json';
 import { ask, tell } from './feedback';
-import type { Source } from './import-actions';
 import { assumptionsOf, syncText } from './point-text';
 import { now, updateProject, updateWithUndo } from './project-actions';
 import { readAsking } from './read-with-questions';
 import { workOnProject } from './result-actions';
+import type { Source } from './sources';
 import { store } from './store';
 
 /** For what a record holds besides its project. */

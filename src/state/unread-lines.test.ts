@@ -2,13 +2,14 @@ import { readProjectFile, writeProjectFile } from '../../test/project-files';
 import { NOW } from '../../test/simulate';
 import { fileV1, projectV1 } from '../../test/version-1';
 import { readText } from '../formats/reading/read-points';
-import { convertUnit, renameColumns, renameUnit } from '../project/convert';
+import { convertUnit, renameUnit } from '../project/convert';
 import { nextLabel, nextPointId } from '../project/edit-points';
 import { countIssues } from '../project/line-issues';
 import { createProject, FRESH_POINT } from '../project/project';
+import { renameColumns } from '../project/rename-columns';
 import { mergeImport } from './merge-import';
-import { syncText, withoutPoint, withPointChange, withText } from './point-text';
-import { withAddedPoint, withoutLine } from './unread-lines';
+import { withAddedPoint, withoutLine, withoutPoint, withPointChange } from './point-edits';
+import { syncText, withText } from './point-text';
 
 const EMPTY = createProject('p', 'P', NOW);
 const BAD = 'C,7.5,2O.5,5.5';

@@ -1,6 +1,6 @@
 import type { Project } from '../project/project';
 import { fromVersion1 } from './from-version-1';
-import { parseProject } from './project-schema';
+import { parseProject } from './parse-project';
 
 /** Each takes a stored project to the next format version, starting from version 1. */
 const MIGRATIONS: readonly ((json: unknown) => unknown)[] = [fromVersion1];

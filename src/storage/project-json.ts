@@ -3,7 +3,8 @@ import { memoize } from '../math/memoize';
 import type { Design, Ring, SurveyObject } from '../project/objects';
 import type { EarlierSurvey, Former, Project, Schedule, Survey } from '../project/project';
 import type { Staking } from '../project/staking';
-import { holdsTogether, PIECES } from './project-schema';
+import { holdsTogether } from './parse-project';
+import { PIECES } from './project-schema';
 import { storedNamedPoints, storedPiles, storedPoints, storedStations } from './stored-points';
 
 interface Written {

@@ -1,32 +1,17 @@
 import * as v from 'valibot';
 import { METHODS, PLANES } from '../fitting/fit';
-import { pointsByRing } from '../project/edit-points';
 import { KIND_NAMES } from '../project/kinds';
-import {
-  MAX_COURSES,
-  MAX_PARTS,
-  MIN_HOLES,
-  MIN_PARTS,
-  NAME_SOURCES,
-  ringsAndShell,
-  ringsOf,
-  type SurveyObject,
-} from '../project/objects';
-import {
-  GROUPING_RULES,
-  ISSUE_REASONS,
-  JOB_DETAIL_NAMES,
-  SPLIT_BASES,
-  type Project,
-} from '../project/project';
-import { NO_STAKING, PLACINGS } from '../project/staking';
-import { LENGTH_UNITS } from '../project/units';
-import { hasUniqueIds, NamedPoints, Piles, Points, Stations } from './stored-points';
 import { ELEVATION_UNITS, MAX_LEVELS_TEXT } from '../project/levels';
+import { MAX_COURSES, MAX_PARTS, MIN_HOLES, MIN_PARTS, NAME_SOURCES } from '../project/objects';
+import { GROUPING_RULES, ISSUE_REASONS, JOB_DETAIL_NAMES, SPLIT_BASES } from '../project/project';
+import { PLACINGS } from '../project/staking';
+import { LENGTH_UNITS } from '../project/units';
+import { NamedPoints, Piles, Points, Stations } from './stored-points';
 
 const Finite = v.pipe(v.number(), v.finite());
 const Whole = v.pipe(v.number(), v.integer());
 const Length = v.optional(v.nullable(v.pipe(Finite, v.gtValue(0))), null);
+const Position = v.object({ x: Finite, y: Finite, z: Finite });
 const Flag = v.optional(v.boolean(), false);
 const Time = v.pipe(v.string(), v.isoTimestamp());
 /** A place in one of the project's shared lists. */
@@ -88,9 +73,9 @@ const Design = v.object({
 
 const PART = { id: Whole, name: v.string(), namedBy: v.picklist(NAME_SOURCES) };
 
-const Ring = v.object({
+export const StoredRing = v.object({
   ...PART,
-  side: orNull(v.object({ x: Finite, y: Finite, z: Finite })),
+  side: orNull(Position),
   plane: orNull(v.picklist(['free', 'level', 'vertical'])),
   flipped: Flag,
   setOut: Place,
@@ -101,18 +86,18 @@ const Ring = v.object({
 });
 
 const Shell = v.object({
-  ...Ring.entries,
+  ...StoredRing.entries,
   shape: v.picklist(['cylinder', 'cone', 'sphere']),
   ends: orNull(v.tuple([Whole, Whole])),
 });
 
-const StoredObject = v.object({
+export const StoredObject = v.object({
   ...PART,
   kind: v.picklist(KIND_NAMES),
   isKindChosen: Flag,
   fitOptions: Place,
   design: Place,
-  rings: v.array(Ring),
+  rings: v.array(StoredRing),
   shell: orNull(Shell),
   scheduleRow: orNull(v.union([Whole, v.literal('none')])),
 });
@@ -153,7 +138,7 @@ const PointIds = v.array(Whole);
 const Grouping = v.object({
   rule: v.picklist(GROUPING_RULES),
   basis: v.nullable(v.picklist(SPLIT_BASES)),
-  formerRings: v.array(v.object({ part: Ring, pointIds: PointIds })),
+  formerRings: v.array(v.object({ part: StoredRing, pointIds: PointIds })),
   formerObjects: v.array(v.object({ part: StoredObject, pointIds: PointIds })),
 });
 
@@ -178,7 +163,7 @@ const DesignCircle = v.object({
 
 const Stakes = v.object({
   of: Whole,
-  center: v.object({ x: Finite, y: Finite, z: Finite }),
+  center: Position,
   radius: Finite,
   ticks: NamedPoints,
   checks: NamedPoints,
@@ -191,7 +176,7 @@ const Staking = v.object({
   stakes: v.array(Stakes),
 });
 
-const Stored = v.object({
+export const Stored = v.object({
   id: v.string(),
   name: v.string(),
   createdAt: Time,
@@ -233,7 +218,7 @@ export const PIECES = {
   earlierSurvey: v.omit(EarlierSurvey, ['points', 'objects']),
   grouping: v.omit(Grouping, ['formerRings', 'formerObjects']),
   object: v.omit(StoredObject, ['fitOptions', 'design', 'rings', 'shell']),
-  ring: v.omit(Ring, ['setOut']),
+  ring: v.omit(StoredRing, ['setOut']),
   shell: v.omit(Shell, ['setOut']),
   setOut: SetOut,
   fitOptions: FitOptions,
@@ -244,67 +229,4 @@ export const PIECES = {
   staking: Staking,
 };
 
-/** Every id names one part, every object has a ring, and every point's ring exists. */
-function isConsistent({
-  objects,
-  points,
-}: Pick<Project['earlierSurveys'][number], 'objects' | 'points'>): boolean {
-  const rings = new Set<number | null>([null, ...ringsOf(objects).map(({ id }) => id)]);
-  return (
-    hasUniqueIds([...objects, ...objects.flatMap(ringsAndShell)]) &&
-    objects.every((object) => object.rings.length > 0) &&
-    [...pointsByRing(points).keys()].every((ring) => rings.has(ring))
-  );
-}
-
-export const holdsTogether = ({ objects, survey: { points }, earlierSurveys }: Project): boolean =>
-  [{ objects, points }, ...earlierSurveys].every(isConsistent);
-
-/** Null where a place lies beyond its list. */
-function projectOf({
-  surveys: [survey, ...earlier],
-  shared,
-  objects,
-  grouping,
-  ...rest
-}: v.InferOutput<typeof Stored>): Project | null {
-  let isWhole = true;
-  const at = <Value>(list: readonly Value[], place: number): Value => {
-    isWhole &&= place in list;
-    return list[place];
-  };
-  const designs = shared.designs.map((design) => ({
-    ...design,
-    axis: design.axis === null ? null : at(shared.axes, design.axis),
-  }));
-  const ringOf = <Read extends v.InferOutput<typeof Ring>>(ring: Read) => ({
-    ...ring,
-    setOut: at(shared.setOuts, ring.setOut),
-  });
-  const objectOf = (object: v.InferOutput<typeof StoredObject>): SurveyObject => ({
-    ...object,
-    fitOptions: at(shared.fitOptions, object.fitOptions),
-    design: at(designs, object.design),
-    rings: object.rings.map(ringOf),
-    shell: object.shell && ringOf(object.shell),
-  });
-  const project = {
-    ...rest,
-    staking: rest.staking ?? NO_STAKING,
-    survey,
-    earlierSurveys: earlier.map((each) => ({ ...each, objects: each.objects.map(objectOf) })),
-    objects: objects.map(objectOf),
-    grouping: {
-      ...grouping,
-      formerRings: grouping.formerRings.map((former) => ({ ...former, part: ringOf(former.part) })),
-      formerObjects: grouping.formerObjects.map((former) => ({ ...former, part: objectOf(former.part) })),
-    },
-  };
-  return isWhole && holdsTogether(project) ? project : null;
-}
-
-/** A project of the present format version, or null if it is damaged. A field that it lacks takes its default. */
-export function parseProject(json: unknown): Project | null {
-  const parsed = v.safeParse(Stored, json, { abortEarly: true });
-  return parsed.success ? projectOf(parsed.output) : null;
-}
+export { holdsTogether } from './parse-project';

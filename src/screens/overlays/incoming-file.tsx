@@ -1,8 +1,9 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useStored } from '../../state/hooks';
-import type { Draft, Source } from '../../state/import-actions';
+import type { Draft } from '../../state/import-actions';
 import { previewIn, receiveFiles } from '../../state/incoming-actions';
+import type { Source } from '../../state/sources';
 import { ImportPreview } from '../input/import-preview';
 import { goHome, openProject } from '../shared/routes';
 import { ProjectChooser } from './project-chooser';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { POINT } from '../../presentation/words/results';
 import { useFormat } from '../../state/hooks';
-import { withPointChange } from '../../state/point-text';
+import { withPointChange } from '../../state/point-edits';
 import { updateResult } from '../../state/result-actions';
 import { Disclosure } from '../../ui/disclosure';
 import { Group } from '../../ui/group';

@@ -3,7 +3,8 @@ import { sentences } from '../../presentation/facts';
 import type { Table } from '../../presentation/tables/table';
 import { TABLES } from '../../presentation/words/results';
 import { Checkbox } from '../../ui/checkbox';
-import { TableHead, TableRow, useTableLayout } from '../../ui/table';
+import { TableHead, TableRow } from '../../ui/table';
+import { useTableLayout } from '../../ui/table-layout';
 import { LongTable } from '../shared/long-table';
 
 interface Props {

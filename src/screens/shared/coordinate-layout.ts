@@ -1,7 +1,7 @@
 import { sampleIndexes } from '../../math/cloud';
 import type { Vec } from '../../math/vector';
 import type { Format } from '../../presentation/format';
-import { useTableLayout, type TableLayout } from '../../ui/table';
+import { useTableLayout, type TableLayout } from '../../ui/table-layout';
 
 const ROWS_MEASURED = 24;
 
