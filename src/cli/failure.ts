@@ -1,6 +1,6 @@
-import { sentenceOf, type Statement } from '../presentation/facts';
+import { sentenceOf, type Message } from '../presentation/facts';
 
-type Reason = string | Pick<Statement, 'title' | 'detail'>;
+type Reason = string | Message;
 
 const textOf = (reason: Reason): string => (typeof reason === 'string' ? reason : sentenceOf(reason));
 

@@ -37,10 +37,13 @@ export interface Comparison {
   readonly rows: readonly { readonly name: string; readonly cells: readonly string[] }[];
 }
 
-export interface Statement {
-  readonly tone: 'good' | 'info' | 'caution' | 'danger';
+export interface Message {
   readonly title: string;
   readonly detail: string;
+}
+
+export interface Statement extends Message {
+  readonly tone: 'good' | 'info' | 'caution' | 'danger';
   /** In place of the title, where the detail is left out. */
   readonly brief?: string;
   readonly comparison?: Comparison;
@@ -57,6 +60,13 @@ export interface Headline {
   /** Those of the statements that go wherever the figures go: the verdict, and what fails or is unsettled. */
   readonly carried: readonly Statement[];
 }
+
+/** Nothing comes before its answer, and every statement is carried. */
+export const plainHeadline = (
+  answer: Fact | null,
+  statements: readonly Statement[],
+  isDoubtful = false,
+): Headline => ({ leading: [], answer, isDoubtful, following: statements, carried: statements });
 
 /** A screen shows the answer once, and large. */
 export const withoutAnswer = (section: FactSection, { answer }: Headline): FactSection => ({
@@ -75,7 +85,7 @@ export const present = <Item>(items: readonly (Item | false | null | undefined |
 export const sentences = (...parts: readonly (string | false | null | undefined)[]): string =>
   present(parts).join(' ');
 
-export const sentenceOf = ({ title, detail }: Pick<Statement, 'title' | 'detail'>): string =>
+export const sentenceOf = ({ title, detail }: Message): string =>
   `${title}${/[.?]$/.test(title) ? '' : '.'} ${detail}`;
 
 export const TOLERANCE_WORDS = { within: 'Within tolerance', outside: 'Outside tolerance' };

@@ -2,6 +2,7 @@ import type { Vec } from '../math/vector';
 import { toColumns, type AxisOrder } from '../project/axis-order';
 import type { Project } from '../project/project';
 import type { Settings } from '../project/settings';
+import { MONTHS } from '../project/survey-date';
 import { METRES_PER_UNIT, type LengthUnit } from '../project/units';
 
 export const UNIT_SYMBOLS: Record<LengthUnit, string> = { m: 'm', mm: 'mm', ft: 'ft', usft: 'US ft' };
@@ -43,6 +44,12 @@ export const withSign = (text: string): string => (Number(text) > 0 ? `+${text}`
 export const grouped = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+export const uncapitalised = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);
+
+/** `a, b and c` */
+export const listInWords = (parts: readonly string[]): string =>
+  parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts[parts.length - 1]}` : parts.join();
 
 export const countOf = (count: number, noun: string): string =>
   `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
@@ -145,8 +152,6 @@ export function createFormat(
 
 export const inResidualUnit = ({ residualUnit }: Format): string =>
   `in ${residualUnit === 'in' ? 'inches' : residualUnit}`;
-
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** `6 Jan 2027`, which no country reads two ways. */
 export function formatDate(iso: string): string {

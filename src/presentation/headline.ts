@@ -1,7 +1,7 @@
 import { fittedOnly, type FittedRing, type ObjectResult } from '../analysis/evaluation';
 import type { Subject } from '../analysis/subject';
 import { KINDS, type Figure } from '../project/kinds';
-import { present, type Fact, type Headline, type Statement } from './facts';
+import { plainHeadline, present, type Fact, type Headline, type Statement } from './facts';
 import { countOf, type Format } from './format';
 import { gravestFirst, gravityOfObject } from './gravity';
 import { isUnsettled, objectFacts } from './object/object-facts';
@@ -10,7 +10,8 @@ import { limitReadings } from './report/limit-readings';
 import { compared, radiusFact } from './ring/circle-facts';
 import { fitFailureStatement } from './ring/fit-failures';
 import { ringSections } from './ring/ring-sections';
-import { allowanceOf, cautionsOf, statementOf, verdictOf } from './ring/verdict';
+import { statementOf, verdictOf } from './ring/statements';
+import { allowanceOf, cautionsOf } from './ring/verdict';
 import { scheduleStatements, siteFacts, siteFindings, siteVerdict } from './site/site-facts';
 import { designHeadline } from './staking/design-facts';
 import { ringName } from './titles';
@@ -88,26 +89,19 @@ function ringHeadline(result: FittedRing, whole: ObjectResult | null, format: Fo
 
 function ownHeadline(subject: Subject, format: Format): Headline {
   const { ring, object } = subject;
-  const plain = (answer: Fact | null, statements: Statement[], isDoubtful = false): Headline => ({
-    leading: [],
-    answer,
-    isDoubtful,
-    following: statements,
-    carried: statements,
-  });
   if (ring)
     return ring.ok
       ? ringHeadline(ring, subject.isWhole ? object : null, format)
-      : plain(null, [fitFailureStatement(ring)]);
+      : plainHeadline(null, [fitFailureStatement(ring)]);
   if (!object) {
     const site = { ...subject, objects: gravestFirst(subject.objects, gravityOfObject) };
-    return plain(
+    return plainHeadline(
       siteFacts(site, format)[0],
       inOrder(siteVerdict(site, format), [...siteFindings(site, format), ...closeLeans(site.objects)]),
     );
   }
   const facts = objectFacts(object, format);
-  return plain(
+  return plainHeadline(
     showing(facts, KINDS[object.object.kind].answer.ofRings) ?? facts[0],
     inOrder(
       objectVerdict(object, subject.loose, format),

@@ -1,6 +1,7 @@
 import type { AxisOrder } from '../project/axis-order';
 import type { LengthUnit } from '../project/units';
 import { countOf, grouped } from './format';
+import type { Asked } from './words/controls';
 
 export const UNIT_NAMES: Record<LengthUnit, string> = {
   m: 'metres',
@@ -42,11 +43,7 @@ export const tooFewToCompute = (included: number): string =>
 
 export const ANSWER_FIRST = 'The text can be read in two ways. Check the columns first.';
 
-interface ChangeQuestion {
-  title: string;
-  detail: string;
-  choices: readonly { key: 'relabel' | 'convert'; label: string }[];
-}
+type ChangeQuestion = Asked<'relabel' | 'convert'>;
 
 export const unitQuestion = (from: LengthUnit, to: LengthUnit): ChangeQuestion => ({
   title: `Change to ${UNIT_NAMES[to]}`,

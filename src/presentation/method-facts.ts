@@ -2,7 +2,7 @@ import type { Subject } from '../analysis/subject';
 import type { FitOptions } from '../fitting/fit';
 import { present, type FactSection } from './facts';
 import type { Format } from './format';
-import { targetOffsetSummary } from './option-summaries';
+import { hasOwnOffsets, targetOffsetSummary } from './option-summaries';
 import { designMethod } from './staking/design-facts';
 import { levelListMethod } from './trades/level-list';
 
@@ -34,9 +34,7 @@ export function methodFacts(
   if (levelList) return levelListMethod(format);
   const ofEach = (describe: (options: FitOptions) => string): string =>
     [...new Set(objects.map(({ object }) => describe(object.fitOptions)))].join('; or, by object, ');
-  const hasOwnOffsets = rings.some(({ points }) =>
-    points.some((point) => point.radialOffset || point.normalOffset),
-  );
+  const byPoint = hasOwnOffsets(rings) && 'By point';
   return {
     title: 'Method',
     facts: present([
@@ -56,9 +54,7 @@ export function methodFacts(
       {
         label: 'Target offset',
         value: ofEach(
-          (options) =>
-            present([targetOffsetSummary(options, format), hasOwnOffsets && 'By point']).join(' · ') ||
-            'None',
+          (options) => present([targetOffsetSummary(options, format), byPoint]).join(' · ') || 'None',
         ),
       },
       {

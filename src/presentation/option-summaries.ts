@@ -1,3 +1,4 @@
+import type { RingResult } from '../analysis/evaluation';
 import type { FitOptions } from '../fitting/fit';
 import { DEFAULT_SET_OUT, type SetOutOptions } from '../project/objects';
 import type { SurveyPoint } from '../project/project';
@@ -30,3 +31,6 @@ export const targetOffsetSummary = ({ radialOffset, normalOffset }: FitOptions, 
       `${format.small(Math.abs(radialOffset))} ${radialOffset > 0 ? 'inside' : 'outside'} the wall`,
     normalOffset !== 0 && `${format.signedSmall(normalOffset)} along the normal`,
   ]);
+
+export const hasOwnOffsets = (rings: readonly RingResult[]): boolean =>
+  rings.some(({ points }) => points.some((point) => point.radialOffset || point.normalOffset));

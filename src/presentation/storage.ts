@@ -1,5 +1,6 @@
-import { present, sentences, type Statement } from './facts';
+import { present, sentences, type Message, type Statement } from './facts';
 import { countOf } from './format';
+import type { Asked } from './words/controls';
 
 type Unreadable = 'corrupt' | 'newer';
 
@@ -27,17 +28,17 @@ export const SETTINGS_RESET: Statement = {
   detail: 'The defaults are in use. Check them before you export.',
 };
 
-export const savedAsCopy = (name: string): Pick<Statement, 'title' | 'detail'> => ({
+export const savedAsCopy = (name: string): Message => ({
   title: 'This project was changed in another tab',
   detail: `Both versions are kept. This screen now shows the other tab's; your changes here are in the project "${name}".`,
 });
 
-export const notDeleted = (name: string): Pick<Statement, 'title' | 'detail'> => ({
+export const notDeleted = (name: string): Message => ({
   title: `"${name}" was not deleted`,
   detail: 'It was changed in another tab. Look at it, and delete it again if you no longer need it.',
 });
 
-export const notBackedUp = (names: readonly string[]): Pick<Statement, 'title' | 'detail'> => ({
+export const notBackedUp = (names: readonly string[]): Message => ({
   title: `${countOf(names.length, 'project')} ${names.length === 1 ? 'is' : 'are'} not backed up`,
   detail: `Damaged, deleted in another tab, or with a number out of range: ${quoted(names)}. Keep your earlier project files.`,
 });
@@ -62,7 +63,7 @@ export const PROJECT_FILE_PROBLEMS = {
   },
 };
 
-export const sharingUnavailable = (path: string): Pick<Statement, 'title' | 'detail'> => ({
+export const sharingUnavailable = (path: string): Message => ({
   title: 'This device cannot share files',
   detail: `The file is at ${path}`,
 });
@@ -95,9 +96,7 @@ export const BACKUP_SETTINGS = {
   ],
 } as const;
 
-export const addFromFile = (
-  count: number,
-): Pick<Statement, 'title' | 'detail'> & { choices: { key: 'add'; label: string }[] } => ({
+export const addFromFile = (count: number): Asked<'add'> => ({
   title: `Restore ${countOf(count, 'project')}?`,
   detail: 'The projects on this device stay as they are.',
   choices: [{ key: 'add', label: 'Restore' }],
@@ -112,13 +111,7 @@ interface Restored {
 }
 
 /** The detail is empty where all went well. */
-export const restoreReport = ({
-  saved,
-  unsaved,
-  alreadyHere,
-  damaged,
-  tookSettings,
-}: Restored): Pick<Statement, 'title' | 'detail'> => ({
+export const restoreReport = ({ saved, unsaved, alreadyHere, damaged, tookSettings }: Restored): Message => ({
   title: present([
     `${countOf(saved, 'project')} added`,
     alreadyHere > 0 && `${alreadyHere} already here`,

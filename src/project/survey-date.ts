@@ -1,8 +1,8 @@
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+export const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 function partsOf(text: string): number[] | null {
   const numbers = (text.match(/\d+/g) ?? []).map(Number);
-  const month = 1 + MONTHS.findIndex((name) => text.toLowerCase().includes(name));
+  const month = 1 + MONTHS.findIndex((name) => text.toLowerCase().includes(name.toLowerCase()));
   const [first, second, third] = numbers;
   if (month > 0)
     return numbers.length === 2 ? [Math.max(first, second), month, Math.min(first, second)] : null;

@@ -1,14 +1,15 @@
 import { writeClipboard } from '../platform/device';
+import type { Asked } from '../presentation/words/controls';
 import { copied, NOT_COPIED, workFailed } from '../presentation/words/shell';
-import { put, store, type Question } from './store';
+import { put, store } from './store';
 
 export const showToast = (message: string): void => put('toast', { message });
 
 /** Resolves with the key of the choice, or null for Cancel. */
-export function ask<Key extends string>(question: Question<Key>): Promise<Key | null> {
+export function ask<const Key>(question: Asked<Key>): Promise<Key | null> {
   store.question?.answer(null);
   return new Promise((resolve) => {
-    const answer = (key: string | null): void => {
+    const answer = (key: unknown): void => {
       put('question', null);
       resolve(question.choices?.find((choice) => choice.key === key)?.key ?? null);
     };
@@ -16,7 +17,7 @@ export function ask<Key extends string>(question: Question<Key>): Promise<Key | 
   });
 }
 
-export const tell = ({ title, detail }: Question): void => void ask({ title, detail });
+export const tell = ({ title, detail }: Asked): void => void ask({ title, detail });
 
 export async function copyText(text: string, what: string): Promise<void> {
   if (await writeClipboard(text).catch(() => false)) showToast(copied(what));

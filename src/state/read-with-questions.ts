@@ -7,13 +7,11 @@ import { withProgress } from './long-work';
 import { pickBytes } from './sources';
 
 /** Puts a reader's question in a dialog. Null for Cancel. */
-export async function askHowToRead(question: Question): Promise<Choice | null> {
-  const chosen = await ask({
+export const askHowToRead = (question: Question): Promise<Choice | null> =>
+  ask({
     ...questionStatement(question),
-    choices: question.choices.map((choice, at) => ({ key: String(at), label: choiceLabel(choice) })),
+    choices: question.choices.map((key) => ({ key, label: choiceLabel(key) })),
   });
-  return chosen === null ? null : question.choices[Number(chosen)];
-}
 
 /**
  * Reads under the progress `label`, asking until no question is left.

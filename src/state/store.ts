@@ -1,9 +1,10 @@
 import { proxy, ref } from 'valtio';
 import type { Statement } from '../presentation/facts';
-import type { SaveFailure } from '../storage/save-queue';
-import type { ProjectSummary } from '../storage/summary';
+import type { Asked } from '../presentation/words/controls';
 import type { Project } from '../project/project';
 import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
+import type { SaveFailure } from '../storage/save-queue';
+import type { ProjectSummary } from '../storage/summary';
 
 export interface Toast {
   readonly message: string;
@@ -12,12 +13,6 @@ export interface Toast {
 export interface Undo {
   readonly message: string;
   readonly run: () => void;
-}
-
-export interface Question<Key extends string = string> {
-  readonly title: string;
-  readonly detail?: string;
-  readonly choices?: readonly { readonly key: Key; readonly label: string; readonly destructive?: boolean }[];
 }
 
 export interface Progress {
@@ -39,7 +34,7 @@ export interface State {
   toast: Toast | null;
   /** Takes back the open project's last edit. */
   undo: Undo | null;
-  question: (Question & { readonly answer: (key: string | null) => void }) | null;
+  question: (Asked<unknown> & { readonly answer: (key: unknown) => void }) | null;
   progress: Progress | null;
 }
 

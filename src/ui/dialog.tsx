@@ -1,23 +1,19 @@
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { CONTROLS } from '../presentation/words/controls';
+import { CONTROLS, type Asked } from '../presentation/words/controls';
 import { Button } from './button';
 import { Layer } from './layer';
 import { Scrim } from './scrim';
 import { Text } from './text';
 import { SPACE, useColors } from './theme';
 
-interface Props<Key> {
-  readonly title: string;
-  readonly detail?: string;
-  /** With none, the dialog only tells something and its one button reads OK. */
-  readonly choices: readonly { readonly key: Key; readonly label: string; readonly destructive?: boolean }[];
+interface Props<Key> extends Asked<Key> {
   /** Null for Cancel. */
   readonly onAnswer: (key: Key | null) => void;
 }
 
 /** A question, open for as long as it is mounted. */
-export function Dialog<Key>({ title, detail, choices, onAnswer }: Props<Key>): ReactElement {
+export function Dialog<Key>({ title, detail, choices = [], onAnswer }: Props<Key>): ReactElement {
   const colors = useColors();
   const cancel = (): void => onAnswer(null);
   useEffect(() => Keyboard.dismiss(), []);

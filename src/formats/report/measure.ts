@@ -24,8 +24,6 @@ export const GUTTER = 18;
 /** Of each of this many parts side by side. */
 export const shareOfWidth = (count: number): number => (PAGE_WIDTH - GUTTER * (count - 1)) / count;
 
-export const total = (lengths: readonly number[]): number => lengths.reduce((sum, each) => sum + each, 0);
-
 /** A little more than in Helvetica, Arial or Roboto, so that a page is never fuller than it was reckoned. */
 function emsOf(character: string): number {
   if (" .,:;'!/ijlftI".includes(character)) return 0.3;

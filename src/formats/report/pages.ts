@@ -1,6 +1,7 @@
+import { total } from '../../math/lists';
+
 // WebKit, which prints on iOS, has no page numbers, running heads or repeated table headings.
 // So the report is cut into pages here, by reckoned heights, and prints the same everywhere.
-import { total } from './measure';
 
 export interface Box {
   readonly html: string;

@@ -1,9 +1,10 @@
+import { total } from '../../math/lists';
 import type { PrintedTable } from '../../presentation/outline';
 import { REMARK_HEADING } from '../../presentation/tables/table';
 import { REPORT } from '../../presentation/words/export';
 import { GAP, headingBox, textBox } from './boxes';
 import { escaped } from './markup';
-import { heightOf, total, TYPES, widthOf, type Type } from './measure';
+import { heightOf, TYPES, widthOf, type Type } from './measure';
 import type { Box, Run } from './pages';
 
 export const CELL_PADDING = { across: 4, down: 1 };

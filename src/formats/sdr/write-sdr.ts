@@ -1,8 +1,9 @@
+import type { SetOut } from '../../analysis/set-out';
+import type { Steps } from '../../math/steps';
 import { fixed } from '../../presentation/format';
 import type { InstrumentFailure } from '../../presentation/instrument-files';
-import type { Steps } from '../../math/steps';
-import type { SetOut } from '../../analysis/set-out';
 import type { Project } from '../../project/project';
+import { MONTHS } from '../../project/survey-date';
 import type { LengthUnit } from '../../project/units';
 import { FIELD_WIDTH, instrumentFile, type InstrumentFile } from '../writing/instrument-file';
 
@@ -15,11 +16,10 @@ const UNITS: Record<LengthUnit, { flag: string; divisor: number; decimals: numbe
 };
 
 const NO_CODE = ' '.repeat(FIELD_WIDTH);
-const MONTHS = 'JanFebMarAprMayJunJulAugSepOctNovDec';
 
 /** An ISO time as `06-Jan-27 07:30`. */
 function headerTime(iso: string): string {
-  const month = MONTHS.slice(3 * Number(iso.slice(5, 7)) - 3).slice(0, 3);
+  const month = MONTHS[Number(iso.slice(5, 7)) - 1];
   return `${iso.slice(8, 10)}-${month}-${iso.slice(2, 4)} ${iso.slice(11, 16)}`.padEnd(FIELD_WIDTH);
 }
 

@@ -1,11 +1,12 @@
 import { scaleLinear } from 'd3-scale';
+import type { Format } from '../format';
 import {
+  caption,
   CAPTION_SIZE,
   line,
   markCaptions,
   markStrokes,
   PLOT_WIDTH,
-  type Caption,
   type Ink,
   type Mark,
   type Plot,
@@ -55,6 +56,20 @@ function extentOf(values: readonly number[]): [number, number] {
 export const quarterTurns = (angleScale: number): number[] =>
   [0, 90, 180, 270, 360].map((degrees) => degrees * angleScale);
 
+/** An x axis that runs once round. */
+export const onceRound = (origin: string, format: Format): Pick<Chart, 'xName' | 'xTicks'> => ({
+  xName: `Clockwise from ${origin}, ${format.angleUnit}`,
+  xTicks: quarterTurns(format.angleScale),
+});
+
+export const planNames = ({ axisOrder }: Format): string[] =>
+  axisOrder === 'xy' ? ['X', 'Y'] : ['East', 'North'];
+
+export function planAxes(unit: string, format: Format): Pick<Chart, 'xName' | 'yName' | 'zero'> {
+  const [xName, yName] = planNames(format).map((name) => `${name}, ${unit}`);
+  return { xName, yName, zero: 'both' };
+}
+
 const tickText = (value: number): string => String(Number(value.toPrecision(12)));
 
 /** A name goes above its mark, or below one in a dip, where the line would cross it. */
@@ -66,19 +81,8 @@ function besideLine(mark: Mark, marks: readonly Mark[], bottom: number): Spot {
   return { x: mark.x, y: isDip && below < bottom + 4 ? below : mark.y - gap };
 }
 
-export function chart({
-  title,
-  description,
-  xName,
-  yName,
-  series,
-  xTicks,
-  xTickText = tickText,
-  zero,
-  tolerance,
-  reaches = [],
-  paint,
-}: Chart): Plot {
+export function chart({ title, description, series, ...axes }: Chart): Plot {
+  const { xName, yName, xTicks, xTickText = tickText, zero, tolerance, reaches = [], paint } = axes;
   const bottom = TOP + (zero === 'both' ? RIGHT - LEFT : zero === 'x' ? 220 : 150);
   const all = series.flatMap(({ marks, path = [] }) => [...marks, ...path]).concat(reaches);
   const xs = all.map(({ x }) => x).concat(xTicks ?? []);
@@ -108,22 +112,16 @@ export function chart({
       { x: LEFT, y: y(value) },
       { x: RIGHT, y: y(value) },
     ]);
+  const place = <Placed extends Spot>(spot: Placed): Placed => ({ ...spot, x: x(spot.x), y: y(spot.y) });
   const placed = series.map((each) => ({
     ...each,
-    marks: each.marks.map((mark) => ({ ...mark, x: x(mark.x), y: y(mark.y) })),
-    path: each.path?.map((spot) => ({ x: x(spot.x), y: y(spot.y) })),
+    marks: each.marks.map(place),
+    path: each.path?.map(place),
   }));
-  const painted = paint?.((spot) => ({ x: x(spot.x), y: y(spot.y) })) ?? { strokes: [], marks: [] };
+  const painted = paint?.(place) ?? { strokes: [], marks: [] };
   const labelled = placed.flatMap((each) => (each.labelled ? each.marks : []));
   const named = series.filter(({ name }) => name);
   const legendX = (i: number): number => RIGHT - 92 * (named.length - i);
-  const caption = (
-    text: string,
-    left: number,
-    top: number,
-    anchor: Caption['anchor'],
-    ink: Ink = 'secondary',
-  ): Caption => ({ text, x: left, y: top, anchor, ink });
   const strokes: Stroke[] = [
     ...(tolerance
       ? [{ d: level(0), ink: 'goodWash' as const, width: y(-tolerance) - y(tolerance), band: true }]
@@ -141,11 +139,11 @@ export function chart({
     title,
     description,
     height: bottom + 38,
-    strokes: strokes.filter(({ d }) => d),
+    strokes,
     captions: [
       caption(yName, 4, 14, 'start'),
-      caption(xName, (LEFT + RIGHT) / 2, bottom + 32, 'middle'),
-      ...across.map((value) => caption(xTickText(value), x(value), bottom + 15, 'middle')),
+      caption(xName, (LEFT + RIGHT) / 2, bottom + 32),
+      ...across.map((value) => caption(xTickText(value), x(value), bottom + 15)),
       ...up.map((value) => caption(tickText(value), LEFT - 8, y(value) + 4, 'end')),
       ...named.map(({ name = '', ink }, i) => caption(name, legendX(i) + 25, 14, 'start', ink)),
       ...markCaptions(labelled, (mark) => besideLine(mark, labelled, bottom)),

@@ -6,15 +6,15 @@ import {
   cross,
   DEGREE,
   dot,
-  NORTH,
   normalize,
+  NORTH,
   scale,
   subtract,
   UP,
   type Vec,
 } from '../../math/vector';
 import type { Format } from '../format';
-import { PLOT_WIDTH, type Caption, type Spot, type Stroke } from './plot';
+import { caption, PLOT_WIDTH, type Caption, type Spot, type Stroke } from './plot';
 
 export const DIAL_RADIUS = 112;
 export const DIAL_MIDDLE: Spot = { x: PLOT_WIDTH / 2, y: 186 };
@@ -64,13 +64,7 @@ export function dialOn(
     },
     seen: (vector) => ({ right: dot(vector, right), up: dot(vector, top) }),
     cross: { d: `M${x - 6} ${y}h12m-6 -6v12M${x} 30v-13m-4 5l4 -5l4 5`, ink: 'secondary', width: 1 },
-    caption: {
-      x,
-      y: 12,
-      text: isSteep ? 'Crown' : format.axisOrder === 'xy' ? '+Y' : 'N',
-      ink: 'text',
-      anchor: 'middle',
-    },
+    caption: caption(isSteep ? 'Crown' : format.axisOrder === 'xy' ? '+Y' : 'N', x, 12, 'middle', 'text'),
   };
 }
 

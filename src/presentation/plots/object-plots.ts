@@ -1,10 +1,10 @@
 import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
 import type { Judgement } from '../../analysis/judgement';
 import { subtract } from '../../math/vector';
-import { KINDS } from '../../project/kinds';
 import { sentences } from '../facts';
 import type { Format } from '../format';
-import { chart, type Series } from './chart';
+import { ringName } from '../titles';
+import { chart, planAxes, planNames, type Series } from './chart';
 import type { Mark, Plot } from './plot';
 
 /** `mark` is that of the figure that is plotted. */
@@ -21,23 +21,17 @@ export const pairOf = (names: readonly string[], marks: readonly Mark[][]): Seri
   { name: names[1], marks: marks[1], ink: 'setOut', joined: true, dashed: true },
 ];
 
-export const planNames = ({ axisOrder }: Format): string[] =>
-  axisOrder === 'xy' ? ['X', 'Y'] : ['East', 'North'];
-
 function leanPlots({ lean, sound, object, centreLine }: ObjectResult, format: Format): Plot[] {
   const base = lean?.between?.base;
   // A line of centres has fuller plots of its own.
   if (!base || centreLine) return [];
   const small = format.residualScale;
   const shifts = sound.map((result) => ({ result, shift: subtract(result.fit.center, base.fit.center) }));
-  const [east, north] = planNames(format);
   return [
     chart({
       title: 'Centres in plan',
-      description: `Each centre from that of ${KINDS[object.kind].words.ring} ${base.ring.name}, seen from above.`,
-      xName: `${east}, ${format.residualUnit}`,
-      yName: `${north}, ${format.residualUnit}`,
-      zero: 'both',
+      description: `Each centre from that of ${ringName(object, base.ring)}, seen from above.`,
+      ...planAxes(format.residualUnit, format),
       series: [
         {
           ink: 'tint',
@@ -54,7 +48,7 @@ function leanPlots({ lean, sound, object, centreLine }: ObjectResult, format: Fo
       yName: `Height, ${format.unit}`,
       zero: 'x',
       series: pairOf(
-        [east, north],
+        planNames(format),
         (['x', 'y'] as const).map((axis) =>
           shifts.map(({ result, shift }) => ringMark(result, shift[axis] * small, shift.z)),
         ),
@@ -98,3 +92,5 @@ export const objectPlots = (result: ObjectResult, format: Format): Plot[] => [
   ...leanPlots(result, format),
   ...deviationPlots(result, format),
 ];
+
+export { planNames } from './chart';

@@ -1,4 +1,5 @@
 import { sampleOf } from '../../analysis/finding/points/lists';
+import { grouped } from '../format';
 import type { ScaleInk } from './scale-inks';
 
 /** A drawing as plain data, in a box `PLOT_WIDTH` wide. The screen and the report each draw it. */
@@ -8,6 +9,7 @@ export type Ink =
   'text' | 'secondary' | 'hairline' | 'tint' | 'caution' | 'danger' | 'goodWash' | 'setOut' | ScaleInk;
 
 export interface Stroke {
+  /** An SVG path. It is empty where there is nothing to draw. */
   readonly d: string;
   readonly ink: Ink;
   readonly width: number;
@@ -60,12 +62,26 @@ export const line = (spots: readonly Spot[]): string =>
 export const ring = ({ x, y }: Spot, radius: number): string =>
   `M${at({ x: x - radius, y })}A${radius} ${radius} 0 1 0 ${at({ x: x + radius, y })}A${radius} ${radius} 0 1 0 ${at({ x: x - radius, y })}`;
 
+/** A stroke with round ends draws this as a dot. */
+export const dotAt = (spot: Spot): string => `M${at(spot)}h0.01`;
+
+export const caption = (
+  text: string,
+  x: number,
+  y: number,
+  anchor: Caption['anchor'] = 'middle',
+  ink: Ink = 'secondary',
+): Caption => ({ text, x, y, anchor, ink });
+
+export const exaggerated = (factor: number): string =>
+  `Exaggerated × ${factor < 1 ? factor : grouped(factor)}`;
+
 /** Dots, with a triangle round a suspect and a square round a mark outside tolerance, so that colour is never the only sign. */
 export function markStrokes(marks: readonly Mark[], ink: Ink = 'text'): Stroke[] {
   const shaped = (flag: Mark['flag'], shape: string): string =>
     marks.map((mark) => (mark.flag === flag ? `M${at(mark)}${shape}` : '')).join('');
   return [
-    { d: marks.map((mark) => `M${at(mark)}h0.01`).join(''), ink, width: marks.length > 100 ? 2.5 : 5 },
+    { d: marks.map(dotAt).join(''), ink, width: marks.length > 100 ? 2.5 : 5 },
     { d: shaped('suspect', 'm0 -8l7 12h-14z'), ink: 'caution', width: 1.6 },
     { d: shaped('outside', 'm-5.5 -5.5h11v11h-11z'), ink: 'danger', width: 1.6 },
   ];
@@ -89,13 +105,8 @@ export function markCaptions(marks: readonly Mark[], place: (mark: Mark) => Spot
       )
     )
       continue;
-    captions.push({
-      x,
-      y: spot.y,
-      text,
-      anchor: 'middle',
-      ink: mark.flag === 'suspect' ? 'caution' : mark.flag ? 'danger' : 'secondary',
-    });
+    const ink = mark.flag === 'suspect' ? 'caution' : mark.flag ? 'danger' : 'secondary';
+    captions.push(caption(text, x, spot.y, 'middle', ink));
   }
   return captions;
 }

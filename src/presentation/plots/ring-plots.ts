@@ -3,11 +3,13 @@ import { isOnWall } from '../../analysis/ring-form';
 import type { Fit } from '../../fitting/fit';
 import { dot, subtract } from '../../math/vector';
 import { hasSection } from '../../project/kinds';
-import { grouped, type Format } from '../format';
+import type { Format } from '../format';
 import { referenceOf } from '../ring/point-remarks';
-import { chart, quarterTurns } from './chart';
+import { chart, onceRound } from './chart';
 import { beyond, DIAL_MIDDLE as MIDDLE, DIAL_RADIUS as RADIUS, dialOf, polar } from './dial';
 import {
+  caption,
+  exaggerated,
   line,
   markCaptions,
   markStrokes,
@@ -103,23 +105,11 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
       title: 'Roundness',
       description: `Deviations from ${referenceOf(result)}, ${view}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
       height: 360,
-      strokes: strokes.filter(({ d }) => d),
+      strokes,
       captions: [
         dial.caption,
-        {
-          x: MIDDLE.x,
-          y: MIDDLE.y + 24,
-          text: `Exaggerated × ${factor < 1 ? factor : grouped(factor)}`,
-          ink: 'text',
-          anchor: 'middle',
-        },
-        {
-          x: MIDDLE.x,
-          y: MIDDLE.y + 39,
-          text: `Dashed: ± ${format.small(step)}`,
-          ink: 'secondary',
-          anchor: 'middle',
-        },
+        caption(exaggerated(factor), MIDDLE.x, MIDDLE.y + 24, 'middle', 'text'),
+        caption(`Dashed: ± ${format.small(step)}`, MIDDLE.x, MIDDLE.y + 39),
         ...markCaptions(marks, beyond),
       ],
       marks,
@@ -134,9 +124,8 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
     return chart({
       title: fit.plane === 'level' ? 'Heights about their mean' : 'Out of plane',
       description: `Unrolled round the ring, ${view}. Positive is ${dial.isSteep ? 'along the normal' : fit.normal.z > 0 ? 'up' : 'down'}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
-      xName: `Clockwise from ${origin}, ${format.angleUnit}`,
+      ...onceRound(origin, format),
       yName: format.residualUnit,
-      xTicks: quarterTurns(format.angleScale),
       zero: 'y',
       tolerance: tolerance ? tolerance * format.residualScale : null,
       series: [{ marks, ink: 'tint', joined: marks.length <= JOINED_UP_TO, labelled: true }],

@@ -4,8 +4,8 @@ import type { Subject } from '../../analysis/subject';
 import { KINDS } from '../../project/kinds';
 import type { Format } from '../format';
 import type { Chapter } from '../outline';
-import { chart } from '../plots/chart';
-import { planNames, ringMark } from '../plots/object-plots';
+import { chart, planAxes } from '../plots/chart';
+import { ringMark } from '../plots/object-plots';
 import type { Plot } from '../plots/plot';
 import { chosenSections, type ReportSectionName } from './sections';
 
@@ -40,7 +40,6 @@ function shotsPlot({ rings }: Subject, format: Format): Plot | null {
   const shots = rings.flatMap(({ points }) => points).filter(({ included }) => included);
   if (shots.length === 0) return null;
   const [first] = shots;
-  const [xName, yName] = planNames(format).map((name) => `${name}, ${format.unit}`);
   const marks = sampleOf(shots, MOST_SHOTS).map(({ id, label, x, y }) => ({
     key: id,
     label,
@@ -50,9 +49,7 @@ function shotsPlot({ rings }: Subject, format: Format): Plot | null {
   return chart({
     title: 'The shots in plan',
     description: 'From the first of them, seen from above.',
-    xName,
-    yName,
-    zero: 'both',
+    ...planAxes(format.unit, format),
     series: [{ marks, ink: 'text', labelled: true }],
   });
 }

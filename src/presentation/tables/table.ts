@@ -118,3 +118,18 @@ export const smallColumn = <Item>(
   value,
   print: format.residual,
 });
+
+/** The same for a figure that has no sign. */
+export const sizeColumn: typeof smallColumn = (name, value, format) => ({
+  ...smallColumn(name, value, format),
+  print: format.smallNumber,
+});
+
+/** A level in the project's unit, for files and the report. */
+export const heightColumn: typeof smallColumn = (name, value, { unit, number }) => ({
+  name,
+  unit,
+  isMain: false,
+  value,
+  print: number,
+});

@@ -2,9 +2,10 @@ import type { BoltPattern } from '../../analysis/bolt-holes';
 import { allIndexes } from '../../math/cloud';
 import { along, subtract, type Vec } from '../../math/vector';
 import { sentences } from '../facts';
-import { grouped } from '../format';
 import { beyond, DIAL_MIDDLE, DIAL_RADIUS, type Dial } from '../plots/dial';
 import {
+  caption,
+  exaggerated,
   line,
   markCaptions,
   markStrokes,
@@ -85,16 +86,10 @@ export function holePlot(
       missing.length > 0 && 'Cross: not shot.',
     ),
     height: 360,
-    strokes: strokes.filter(({ d }) => d),
+    strokes,
     captions: [
       dial.caption,
-      {
-        x: DIAL_MIDDLE.x,
-        y: DIAL_MIDDLE.y + 24,
-        text: `Exaggerated × ${factor < 1 ? factor : grouped(factor)}`,
-        ink: 'text',
-        anchor: 'middle',
-      },
+      caption(exaggerated(factor), DIAL_MIDDLE.x, DIAL_MIDDLE.y + 24, 'middle', 'text'),
       ...markCaptions(marks, (mark) => beyond(mark, DIAL_RADIUS + zone / 2 - 6)),
     ],
     marks,

@@ -4,7 +4,7 @@ import { add, turnDeg } from '../../math/vector';
 import { present, sentences, type Fact, type Statement } from '../facts';
 import { grouped, inResidualUnit, labelsOf, type Format } from '../format';
 import { dialOf } from '../plots/dial';
-import { smallColumn, tableOf, type Table } from '../tables/table';
+import { sizeColumn, smallColumn, tableOf, type Table } from '../tables/table';
 import { ringName } from '../titles';
 import { holePlot } from './bolt-hole-plot';
 import { leftOut, rowStatus, type TradeFigure } from './figure';
@@ -55,16 +55,9 @@ const holeTable = ({ holes }: BoltPattern, view: string, format: Format): Table 
     columns: [
       smallColumn('Radial', ({ radial }) => radial, format),
       smallColumn('Tangential', ({ tangential }) => tangential, format),
-      {
-        ...smallColumn('True position', ({ truePosition }: Hole) => truePosition, format),
-        print: format.smallNumber,
-      },
+      sizeColumn('True position', ({ truePosition }) => truePosition, format),
     ],
-    describe: ({ point, mark }) => ({
-      key: point.id,
-      name: point.label,
-      ...rowStatus(mark, 'Outside tolerance'),
-    }),
+    describe: ({ point, mark }) => ({ key: point.id, name: point.label, ...rowStatus(mark) }),
   });
 
 export function holesFigure(result: FittedRing, format: Format): TradeFigure {

@@ -2,8 +2,8 @@ import type { CentreLine, TowerSection } from '../../analysis/centre-line';
 import { allIndexes } from '../../math/cloud';
 import { present, sentences } from '../facts';
 import type { Format } from '../format';
-import { chart, type Series } from '../plots/chart';
-import { planNames, ringMark } from '../plots/object-plots';
+import { chart, planAxes, planNames, type Series } from '../plots/chart';
+import { ringMark } from '../plots/object-plots';
 import type { Plot, Spot } from '../plots/plot';
 import { ringName } from '../titles';
 
@@ -57,9 +57,7 @@ export function centreLinePlots({ sections }: CentreLine, format: Format): Plot[
         !!allowed && 'The circle is your tolerance at the top.',
         squares,
       ),
-      xName: `${east}, ${format.residualUnit}`,
-      yName: `${north}, ${format.residualUnit}`,
-      zero: 'both',
+      ...planAxes(format.residualUnit, format),
       series: series(circle, ({ shift }) => [shift.x * small, shift.y * small]),
     }),
     elevation('x', east),

@@ -5,7 +5,7 @@ import { maxBy } from '../../math/lists';
 import { present, type Fact } from '../facts';
 import { grouped, inResidualUnit, namesOf, type Format } from '../format';
 import { referenceOf } from '../ring/point-remarks';
-import { bearingColumn, smallColumn, tableOf, type Column } from '../tables/table';
+import { bearingColumn, heightColumn, sizeColumn, smallColumn, tableOf, type Column } from '../tables/table';
 import { leftOut, rowStatus, type TradeFigure } from './figure';
 
 const TITLE = 'Roundness by course';
@@ -45,13 +45,6 @@ export function coursesFigure(wall: Wall, format: Format): TradeFigure {
       tolerance: outside.length > 0 ? 'outside' : 'within',
     },
   ]);
-  const height = (name: string, key: 'from' | 'to'): Column<CourseResult> => ({
-    name,
-    unit: format.unit,
-    isMain: false,
-    print: format.number,
-    value: (course) => course[key],
-  });
   return {
     section: { title: TITLE, facts },
     plots: () => [],
@@ -62,16 +55,13 @@ export function coursesFigure(wall: Wall, format: Format): TradeFigure {
       items: courses,
       columns: present<Column<CourseResult>>([
         { name: 'Shots', isMain: false, print: String, value: ({ count }) => count },
-        height('From', 'from'),
-        height('To', 'to'),
+        heightColumn('From', ({ from }) => from, format),
+        heightColumn('To', ({ to }) => to, format),
         smallColumn('Lowest', ({ inward }) => inward, format),
         smallColumn('Highest', ({ outward }) => outward, format),
-        judged.length > 0 && {
-          ...smallColumn('Allowed', ({ tolerance }: CourseResult) => tolerance, format),
-          print: format.smallNumber,
-        },
+        judged.length > 0 && sizeColumn('Allowed', ({ tolerance }) => tolerance, format),
       ]),
-      describe: ({ name, mark }, key) => ({ key, name, ...rowStatus(mark, 'Outside tolerance') }),
+      describe: ({ name, mark }, key) => ({ key, name, ...rowStatus(mark) }),
     }),
   };
 }

@@ -1,5 +1,5 @@
 import type { Judgement } from '../../analysis/judgement';
-import type { Fact, FactSection } from '../facts';
+import { TOLERANCE_WORDS, type Fact, type FactSection } from '../facts';
 import type { Plot } from '../plots/plot';
 import type { Table, TableRow } from '../tables/table';
 
@@ -30,7 +30,10 @@ export const marked = (fact: Fact, mark: Judgement): Fact =>
     ? { ...fact, note: fact.note ? `${fact.note}. ${TOO_CLOSE}` : TOO_CLOSE }
     : { ...fact, tolerance: mark };
 
-export const rowStatus = (mark: Judgement, outside: string): Pick<TableRow, 'remark' | 'mark'> =>
+export const rowStatus = (
+  mark: Judgement,
+  outside = TOLERANCE_WORDS.outside,
+): Pick<TableRow, 'remark' | 'mark'> =>
   mark === 'outside'
     ? { remark: outside, mark: 'danger' }
     : mark === 'tooClose'

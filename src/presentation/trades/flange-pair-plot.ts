@@ -5,6 +5,7 @@ import { present, sentences } from '../facts';
 import type { Format } from '../format';
 import { DIAL_MIDDLE, DIAL_RADIUS, dialOf, polar } from '../plots/dial';
 import {
+  caption,
   line,
   markStrokes,
   ring,
@@ -53,13 +54,8 @@ export function pairPlot(
       { ...centre, key: 0, label: '', flag: offset.mark === 'outside' ? 'outside' : undefined },
     ]),
   ];
-  const caption = (text: string, { x, y }: Spot, ink: Ink): Caption => ({
-    text,
-    x,
-    y: y + 4,
-    ink,
-    anchor: 'middle',
-  });
+  const centredOn = (text: string, { x, y }: Spot, ink: Ink): Caption =>
+    caption(text, x, y + 4, 'middle', ink);
   return {
     title: 'The second face from the first',
     description: sentences(
@@ -68,16 +64,16 @@ export function pairPlot(
       hasWidest && 'The thick arc is the widest gap.',
     ),
     height: 345,
-    strokes: strokes.filter(({ d }) => d),
+    strokes,
     captions: present([
       dial.caption,
-      ...[3, 6, 9, 12].map((hour) => caption(String(hour), polar(30 * hour, RIM + 14), 'secondary')),
-      caption(
+      ...[3, 6, 9, 12].map((hour) => centredOn(String(hour), polar(30 * hour, RIM + 14), 'secondary')),
+      centredOn(
         format.small(offset.value),
         { x: centre.x, y: centre.y + (centre.y > DIAL_MIDDLE.y ? 16 : -16) },
         'text',
       ),
-      hasWidest && caption(format.signedSmall(parallelism.value), polar(widest, RIM - 28), 'setOut'),
+      hasWidest && centredOn(format.signedSmall(parallelism.value), polar(widest, RIM - 28), 'setOut'),
     ]),
     marks: [],
   };

@@ -1,8 +1,8 @@
 import type { FlangePair } from '../../analysis/flange-pair';
 import type { Subject } from '../../analysis/subject';
-import { add, length, scale, type Vec } from '../../math/vector';
+import { add, normalize, type Vec } from '../../math/vector';
 import { present, type Fact, type Statement } from '../facts';
-import { fixed, type Format } from '../format';
+import { fixed, uncapitalised, type Format } from '../format';
 import { dialOf } from '../plots/dial';
 import { ringTitle } from '../titles';
 import { leftOut, marked, type TradeFigure } from './figure';
@@ -19,9 +19,7 @@ function clockOf(angleDeg: number): string {
 }
 
 function pairFacts(pair: FlangePair, subject: Subject, format: Format): Fact[] {
-  const [first, second] = [pair.first, pair.second].map((face) =>
-    ringTitle(face, subject).replace(/^./, (letter) => letter.toLowerCase()),
-  );
+  const [first, second] = [pair.first, pair.second].map((face) => uncapitalised(ringTitle(face, subject)));
   const dial = dialOf(pair.first, format);
   const sized = (label: string, { value, doubt, limit, mark }: FlangePair['offset'], meaning: string): Fact =>
     marked(
@@ -40,7 +38,7 @@ function pairFacts(pair: FlangePair, subject: Subject, format: Format): Fact[] {
     value > (doubt ?? 0) && Number(format.smallNumber(value)) > 0
       ? {
           label,
-          value: clockOf(dial.angleOf(add(pair.first.fit.center, scale(direction, 1 / length(direction))))),
+          value: clockOf(dial.angleOf(add(pair.first.fit.center, normalize(direction)))),
           note: `With 12 at ${dial.origin}, ${dial.view}`,
         }
       : { label, value: 'None', note: 'The difference may be scatter' };

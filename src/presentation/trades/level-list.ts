@@ -1,7 +1,7 @@
 import { settlementOfList, type ListFailure } from '../../analysis/settlement/of-list';
 import { LEAST_STATIONS } from '../../analysis/settlement/profile';
 import type { LevelList, LevelsProblem } from '../../project/levels';
-import type { FactSection, Headline, Statement } from '../facts';
+import { plainHeadline, type FactSection, type Headline, type Statement } from '../facts';
 import type { Format } from '../format';
 import type { TradeFigure } from './figure';
 import { settlementFigure } from './settlement';
@@ -90,13 +90,7 @@ export function levelListResult(
   const settlement = settlementOfList(list);
   const told = (figure: TradeFigure | null, statements: Statement[]) => ({
     figure,
-    headline: {
-      leading: [],
-      answer: figure?.section.facts[0] ?? null,
-      isDoubtful: false,
-      following: statements,
-      carried: statements,
-    },
+    headline: plainHeadline(figure?.section.facts[0] ?? null, statements),
   });
   if (typeof settlement === 'string') return told(null, [failureStatement(settlement, list, format)]);
   const first = settlement.stations.find(({ bearingDeg }) => bearingDeg === 0);

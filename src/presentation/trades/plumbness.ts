@@ -3,7 +3,7 @@ import type { PlumbStation } from '../../analysis/tank-wall/plumbness';
 import { present, type Fact, type Statement } from '../facts';
 import { countOf, fixed, grouped, inResidualUnit, namesOf, type Format } from '../format';
 import { gravestFirst } from '../gravity';
-import { bearingColumn, smallColumn, tableOf } from '../tables/table';
+import { bearingColumn, heightColumn, smallColumn, tableOf } from '../tables/table';
 import { leftOut, marked, rowStatus, type TradeFigure } from './figure';
 
 const TITLE = 'Plumbness';
@@ -51,16 +51,10 @@ export function plumbnessFigure({ plumbness, lean, object }: ObjectResult, forma
       columns: [
         bearingColumn(({ bearingDeg }) => bearingDeg, format, true),
         smallColumn('Out', ({ out }) => out, format),
-        {
-          name: 'Height',
-          unit: format.unit,
-          isMain: false,
-          value: ({ height }) => height,
-          print: format.number,
-        },
+        heightColumn('Height', ({ height }) => height, format),
         { name: 'mm/m', isMain: true, value: ({ perMille }) => perMille, print: (value) => fixed(value, 2) },
       ],
-      describe: ({ label, mark }, key) => ({ key, name: label, ...rowStatus(mark, 'Outside tolerance') }),
+      describe: ({ label, mark }, key) => ({ key, name: label, ...rowStatus(mark) }),
     }),
   };
 }

@@ -4,7 +4,7 @@ import { allIndexes } from '../../math/cloud';
 import type { Level } from '../../project/levels';
 import { present, sentences } from '../facts';
 import type { Format } from '../format';
-import { chart, quarterTurns, type Series } from '../plots/chart';
+import { chart, onceRound, type Series } from '../plots/chart';
 import { thinned, type Mark, type Plot, type Spot } from '../plots/plot';
 
 const CURVE_STEPS = 240;
@@ -47,9 +47,8 @@ export function cosinePlot(
       shots.length > 0 && 'Grey dots are the shots.',
       marks.some(({ flag }) => flag) && 'Square: over the allowable S.',
     ),
-    xName: `Clockwise from ${origin}, ${format.angleUnit}`,
+    ...onceRound(origin, format),
     yName: format.residualUnit,
-    xTicks: quarterTurns(format.angleScale),
     zero: 'y',
     series: present<Series>([
       { ink: 'hairline', marks: shots.map((i) => markOf(levels[i], i)) },

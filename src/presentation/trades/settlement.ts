@@ -2,8 +2,16 @@ import type { FittedRing } from '../../analysis/evaluation';
 import { LEAST_STATIONS, type ProfileFailure } from '../../analysis/settlement/profile';
 import type { JudgedStation, Settlement } from '../../analysis/settlement/settlement';
 import { present, type Fact } from '../facts';
-import { countOf, fixed, grouped, inResidualUnit, type Format } from '../format';
-import { bearingColumn, smallColumn, tableOf, type Column, type Table } from '../tables/table';
+import { countOf, fixed, grouped, inResidualUnit, listInWords, type Format } from '../format';
+import {
+  bearingColumn,
+  heightColumn,
+  sizeColumn,
+  smallColumn,
+  tableOf,
+  type Column,
+  type Table,
+} from '../tables/table';
 import { ringName } from '../titles';
 import { leftOut, marked, rowStatus, type TradeFigure } from './figure';
 import { cosinePlot } from './settlement-plot';
@@ -72,7 +80,7 @@ function allowableFact(
     note:
       whereToGive === null
         ? 'It is given for the lowest course only'
-        : `Give the ${missing.join(', ').replace(/, (?=[^,]*$)/, ' and ')}${whereToGive}`,
+        : `Give the ${listInWords(missing)}${whereToGive}`,
   };
 }
 
@@ -123,18 +131,11 @@ const settlementTable = ({ stations, mark }: Settlement, words: SettlementWords,
     items: stations,
     columns: present<Column<JudgedStation>>([
       { ...bearingColumn(({ bearingDeg }: JudgedStation) => bearingDeg, format, true), name: words.angle },
-      {
-        name: 'Elevation',
-        unit: format.unit,
-        isMain: false,
-        value: ({ height }) => height,
-        print: format.number,
-      },
+      heightColumn('Elevation', ({ height }) => height, format),
       smallColumn('U', ({ u }) => u, format),
       smallColumn('S', ({ s }) => s, format),
       mark && {
-        ...smallColumn('Allowable', ({ allowableS }: JudgedStation) => allowableS, format),
-        print: format.smallNumber,
+        ...sizeColumn<JudgedStation>('Allowable', ({ allowableS }) => allowableS, format),
         isMain: false,
       },
     ]),

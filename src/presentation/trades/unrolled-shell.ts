@@ -2,8 +2,8 @@ import { tilesOf, type Tile } from '../../analysis/tank-wall/unrolled';
 import type { Wall } from '../../analysis/tank-wall/wall';
 import { sentences } from '../facts';
 import type { Format } from '../format';
-import { chart, quarterTurns } from '../plots/chart';
-import { line, type Mark, type Plot, type Spot, type Stroke } from '../plots/plot';
+import { chart, onceRound } from '../plots/chart';
+import { dotAt, line, type Mark, type Plot, type Spot, type Stroke } from '../plots/plot';
 import { referenceOf } from '../ring/point-remarks';
 import type { TradeFigure } from './figure';
 import { KEY_HEIGHT, wallScale, type WallScale } from './wall-colours';
@@ -34,7 +34,7 @@ function painted(
       const [x, y] = [(start.x + end.x) / 2, start.y];
       const half = Math.min(width, end.x - start.x) / 2;
       const arm = Math.min(SLASH, 0.7 * half);
-      if (holdsSetAside) dots += `${line([{ x, y }])}h0.01`;
+      if (holdsSetAside) dots += dotAt({ x, y });
       if (shot.isOutside)
         slashes += line([
           { x: x - arm, y: y + arm },
@@ -58,7 +58,7 @@ function painted(
 function unrolledPlot(wall: Wall, format: Format): Plot {
   const tiles = tilesOf(wall);
   const scale = wallScale(wall, format);
-  const references = [...new Set(wall.rings.map((result) => referenceOf(result)))].join(' or ');
+  const references = [...new Set(wall.rings.map(referenceOf))].join(' or ');
   const plot = chart({
     title: TITLE,
     description: sentences(
@@ -67,9 +67,8 @@ function unrolledPlot(wall: Wall, format: Format): Plot {
         'Dot: a shot set aside, which may be a stair or a dent.',
       tiles.some(({ shot }) => shot.isOutside) && 'Slash: outside your tolerance.',
     ),
-    xName: `Clockwise from north, ${format.angleUnit}`,
+    ...onceRound('north', format),
     yName: `Height, ${format.unit}`,
-    xTicks: quarterTurns(format.angleScale),
     zero: 'x',
     series: [],
     reaches: [Math.min(...tiles.map(({ low }) => low)), Math.max(...tiles.map(({ high }) => high))].map(

@@ -2,7 +2,7 @@ import type { Subject } from '../../analysis/subject';
 import { shotsOf, type Wall } from '../../analysis/tank-wall/wall';
 import type { SurveyPoint } from '../../project/project';
 import type { Format } from '../format';
-import { PLOT_WIDTH, roundDown, type Caption, type Plot } from '../plots/plot';
+import { caption, PLOT_WIDTH, roundDown, type Plot } from '../plots/plot';
 import { SCALE_INKS, type ScaleInk } from '../plots/scale-inks';
 
 const STEPS = (SCALE_INKS.length - 1) / 2;
@@ -30,13 +30,6 @@ export function wallScale({ rings }: Wall, format: Format): WallScale {
   const bounds = SCALE_INKS.slice(1).map((_, k) =>
     Number(((k < STEPS ? k - STEPS : k - STEPS + 1) * step).toPrecision(3)),
   );
-  const caption = (text: string, x: number, y: number, anchor: Caption['anchor']): Caption => ({
-    text,
-    x,
-    y,
-    anchor,
-    ink: 'secondary',
-  });
   return {
     inkOf: (deviation) =>
       SCALE_INKS[
@@ -54,7 +47,7 @@ export function wallScale({ rings }: Wall, format: Format): WallScale {
         caption('Outward', PLOT_WIDTH - left + 4, top + 12, 'start'),
         caption(format.residualUnit, PLOT_WIDTH - left - 12, top + 26, 'start'),
         ...bounds.map((bound, k) =>
-          caption(`${bound > 0 ? '+' : ''}${bound}`, left + (k + 1) * SWATCH.width, top + 26, 'middle'),
+          caption(`${bound > 0 ? '+' : ''}${bound}`, left + (k + 1) * SWATCH.width, top + 26),
         ),
       ],
     }),

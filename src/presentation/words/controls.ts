@@ -6,10 +6,11 @@ export const CONTROLS = {
   undo: 'Undo',
 };
 
-export interface Asked {
+/** What a dialog shows. With no choices it only tells something, and its one button reads OK. */
+export interface Asked<Key = string> {
   readonly title: string;
-  readonly detail: string;
-  readonly choices: readonly { key: string; label: string; destructive?: boolean }[];
+  readonly detail?: string;
+  readonly choices?: readonly { readonly key: Key; readonly label: string; readonly destructive?: boolean }[];
 }
 
 export const NUMBER_WORDS = {

@@ -1,3 +1,5 @@
+import type { Message } from '../facts';
+
 export const CRASH = {
   title: 'This screen stopped working',
   detail: (message: string): string =>
@@ -16,7 +18,7 @@ export const NOT_COPIED = {
   detail: 'Allow the clipboard for this app, or use Save TXT.',
 };
 
-export const workFailed = (work: string, reason: string): { title: string; detail: string } => ({
+export const workFailed = (work: string, reason: string): Message => ({
   title: `${work} failed`,
   detail: `Try again. The system said: ${reason}`,
 });

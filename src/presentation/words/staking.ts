@@ -1,10 +1,8 @@
 import type { LineIssue } from '../../project/project';
 import { MAX_DESIGN_CIRCLES, MAX_STAKES, type DesignCircle } from '../../project/staking';
-import { present, type Statement } from '../facts';
+import { present, type Message } from '../facts';
 import { countOf, grouped, type Format } from '../format';
 import type { Asked } from './controls';
-
-type Message = Pick<Statement, 'title' | 'detail'>;
 
 export const designCircleTitle = ({ id, name }: DesignCircle): string =>
   name.trim() || (id === -1 ? 'Design circle' : `Design circle ${-id}`);
@@ -147,7 +145,7 @@ export const CHECK = {
     title: 'Target offsets are not applied to check shots',
     detail: 'Each shot is taken as the mark itself.',
   },
-  someFar: (far: number, names: string): Asked => ({
+  someFar: (far: number, names: string): Asked & Message => ({
     title: `${countOf(far, 'shot')} ${far === 1 ? 'is' : 'are'} far from the circle`,
     detail: `${names} may be ${far === 1 ? 'a station, or a shot' : 'stations, or shots'} on something else.`,
     choices: [

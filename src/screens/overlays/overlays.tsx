@@ -20,7 +20,7 @@ export function Overlays(): ReactElement {
   useAnnouncement(useStored('undo'));
   return (
     <>
-      {question && <Dialog {...question} choices={question.choices ?? []} onAnswer={question.answer} />}
+      {question && <Dialog {...question} onAnswer={question.answer} />}
       {toast && !question && <ToastBar toast={toast} />}
       {progress && <ProgressCard {...progress} />}
     </>

@@ -12,9 +12,10 @@ const FONT = Platform.select({ web: 'system-ui, sans-serif' });
 /** Fills its parent. */
 export function PlotDrawing({ plot }: { readonly plot: Plot }): ReactElement {
   const colors = useColors();
+  const drawn = plot.strokes.filter(({ d }) => d);
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${PLOT_WIDTH} ${plot.height}`}>
-      {plot.strokes.map(({ d, ink, width: thickness, dashed, band }, i) => (
+      {drawn.map(({ d, ink, width: thickness, dashed, band }, i) => (
         <Path
           key={i}
           d={d}

@@ -16,8 +16,9 @@ import { Segments } from '../../ui/choice';
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { TextField } from '../../ui/text-field';
-import { wantsSchedule, LoadSchedule } from '../options/design-files';
+import { LoadSchedule, wantsSchedule } from '../options/design-files';
 import { PlotView } from '../plots/plot-view';
+import type { Choice } from '../shared/chooser';
 import { openPage } from '../shared/routes';
 import { FactGroups } from './fact-group';
 import type { ResultProps } from './headline-view';
@@ -56,19 +57,17 @@ interface ArrangeProps {
 }
 
 function Arrange({ table, value, onChange }: ArrangeProps): ReactElement {
-  const orders: { sortBy: Arrangement['sortBy']; label: string }[] = [
-    { sortBy: 'gravity', label: SITE.orders.gravity },
-    { sortBy: 'name', label: SITE.orders.name },
-    ...table.columns.flatMap(({ name, isMain, isSortable }, sortBy) =>
-      isMain || isSortable ? { sortBy, label: SITE.largestFirst(name) } : [],
+  const orders: Choice<Arrangement['sortBy']>[] = [
+    { key: 'gravity', label: SITE.orders.gravity },
+    { key: 'name', label: SITE.orders.name },
+    ...table.columns.flatMap(({ name, isMain, isSortable }, key) =>
+      isMain || isSortable ? { key, label: SITE.largestFirst(name) } : [],
     ),
   ];
+
   async function chooseOrder(): Promise<void> {
-    const key = await ask({
-      title: SITE.sort,
-      choices: orders.map(({ label }, i) => ({ key: String(i), label })),
-    });
-    if (key !== null) onChange({ ...value, sortBy: orders[Number(key)].sortBy });
+    const sortBy = await ask({ title: SITE.sort, choices: orders });
+    if (sortBy !== null) onChange({ ...value, sortBy });
   }
   return (
     <>
@@ -87,7 +86,7 @@ function Arrange({ table, value, onChange }: ArrangeProps): ReactElement {
       <Row
         opens
         label={SITE.sort}
-        value={orders.find(({ sortBy }) => sortBy === value.sortBy)?.label}
+        value={orders.find(({ key }) => key === value.sortBy)?.label}
         onPress={() => void chooseOrder()}
       />
     </>
