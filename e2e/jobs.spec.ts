@@ -88,6 +88,16 @@ test('wall shots are fitted level, with one tap back to the free plane', async (
   await expect(app.text('Not one circle')).toBeVisible();
 });
 
+test('a surface that is chosen at the foot of the result shows its answer', async ({ app }) => {
+  await app.compute(
+    asText(simulateCylinder(seededRandom(2), { count: 40, sigma: 0.0002, normal: { x: 1, y: 0, z: 0 } })),
+  );
+  await app.tap('Fit a cylinder, cone or sphere');
+  await app.tap('Cylinder');
+  await expect(app.byId('answer')).toContainText('1.000 m');
+  await expect(app.byId('answer')).toBeInViewport();
+});
+
 test('a pipe shot anywhere is offered a cylinder, and set out along its axis', async ({ app }) => {
   await app.compute(
     asText(simulateCylinder(seededRandom(2), { count: 40, sigma: 0.0002, normal: { x: 0.6, y: 0.8, z: 0 } })),

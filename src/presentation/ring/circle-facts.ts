@@ -30,7 +30,7 @@ export const directionFact = (label: string, direction: Vec, format: Format): Fa
 
 export const radiusFact = ({ fit, object }: FittedRing, format: Format): Fact => ({
   figure: 'radius',
-  label: fit.shape === 'cone' ? 'Radius amid the points' : 'Radius',
+  label: fit.shape === 'cone' ? 'Radius at the middle' : 'Radius',
   value: format.length(fit.radius),
   note:
     object.fitOptions.heldRadius === fit.radius

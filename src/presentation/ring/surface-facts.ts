@@ -48,7 +48,7 @@ export function surfaceFacts(result: FittedRing, format: Format): FactSection {
       intervals && {
         label: 'Axis position',
         value: format.interval(Math.max(intervals.centerAlong(fit.u), intervals.centerAlong(fit.v))) ?? '',
-        note: 'Across the axis, amid the points',
+        note: 'Across the axis, at the middle of the shots',
       },
       { ...directionFact('Axis', normal, format), note: angleInterval(intervals?.tiltDeg) },
       ...(slopeDeg > 45 ? axisFacts(normal, format) : [fromPlumb]),

@@ -61,7 +61,8 @@ export function ResultsScreen({ subject }: SubjectProps): ReactElement {
       tabs={fitted && <Segments {...RESULTS.tabs} value={tab} onChange={setTab} />}
       footer={headline.answer && footer}
     >
-      <Page key={tab}>
+      {/* A surface is chosen at the foot of the page, and its answer stands at the top. */}
+      <Page key={`${tab} ${object?.object.shell?.shape}`}>
         {tab === 'fit' ? (
           <>
             <HeadlineView {...shown} />
