@@ -71,7 +71,7 @@ export const LETTERHEAD = {
   changeLogo: 'Change the logo',
   removeLogo: 'Remove the logo',
   paper: 'Paper',
-  limit: `Up to ${LARGEST_PICTURE}; kept as ${MAX_LOGO_BYTES / 1e3} KB at most`,
+  limit: `The logo is a picture of up to ${LARGEST_PICTURE}. A copy of at most ${MAX_LOGO_BYTES / 1e3} KB is kept.`,
   reading: 'Reading the picture',
   tooLarge: { title: 'That picture is too large', detail: `Choose one of up to ${LARGEST_PICTURE}.` },
   unreadable: { title: 'That file cannot be read as a picture', detail: 'Choose a PNG or a JPEG.' },

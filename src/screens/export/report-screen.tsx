@@ -71,7 +71,7 @@ export function ReportScreen({ subject }: SubjectProps): ReactElement {
       {tab === 'details' && (
         <Page>
           <JobDetails project={subject.project} />
-          <Group title={LETTERHEAD.title}>
+          <Group title={LETTERHEAD.title} note={LETTERHEAD.limit}>
             <Letterhead />
           </Group>
         </Page>

@@ -24,7 +24,6 @@ export function Letterhead(): ReactElement {
       <Row
         tone="tint"
         label={logo ? LETTERHEAD.changeLogo : LETTERHEAD.chooseLogo}
-        detail={LETTERHEAD.limit}
         trailing={
           logo && (
             <Image
