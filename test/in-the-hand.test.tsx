@@ -123,3 +123,10 @@ it('shows progress until the system has made the PDF, then shares it', async () 
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
 });
+
+it('has no text outside a Text, which a phone reports as an error', async () => {
+  await compute(LEVEL_RING);
+  const holdsText = ({ type, children }) =>
+    type !== 'Text' && children.some((child) => typeof child === 'string');
+  expect(screen.UNSAFE_root.findAll(holdsText).map(({ type }) => type)).toEqual([]);
+});

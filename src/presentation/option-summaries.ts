@@ -1,8 +1,12 @@
 import type { RingResult } from '../analysis/evaluation';
+import type { Subject } from '../analysis/subject';
 import type { FitOptions } from '../fitting/fit';
-import { DEFAULT_SET_OUT, type SetOutOptions } from '../project/objects';
+import { KINDS } from '../project/kinds';
+import { DEFAULT_SET_OUT, type SetOutOptions, type SurveyObject } from '../project/objects';
 import type { SurveyPoint } from '../project/project';
+import { present } from './facts';
 import { capitalised, type Format } from './format';
+import { DESIGN } from './words/options';
 
 const listed = (parts: readonly (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 
@@ -34,3 +38,37 @@ export const targetOffsetSummary = ({ radialOffset, normalOffset }: FitOptions, 
 
 export const hasOwnOffsets = (rings: readonly RingResult[]): boolean =>
   rings.some(({ points }) => points.some((point) => point.radialOffset || point.normalOffset));
+
+/** What the three buttons under the answer show, so that nothing changes it unseen. */
+export function adjusterValues(
+  { project, objects, rings }: Subject,
+  format: Format,
+): Record<'kind' | 'target' | 'design', string> {
+  const ofAll = <Key extends keyof SurveyObject>(
+    key: Key,
+    describe: (value: SurveyObject[Key]) => string,
+  ): string => {
+    const values = new Set(Array.from(new Set(objects.map(({ object }) => object[key])), describe));
+    return values.size > 1 ? 'Varies' : [...values][0] || DESIGN.none;
+  };
+  const hasOwnDesign = rings.some(({ ring }) => ring.designRadius !== null || ring.designCenter);
+  const hasCourses = rings.some(({ ring }) => ring.radialTolerance ?? ring.courses);
+  return {
+    kind: ofAll('kind', (kind) => capitalised(KINDS[kind].words.noun)),
+    target: hasOwnOffsets(rings)
+      ? 'By point'
+      : ofAll('fitOptions', (fitOptions) =>
+          present([fitOptions.radialOffset, fitOptions.normalOffset]).map(format.signedSmall).join(', '),
+        ),
+    design: ofAll('design', ({ radius, axis, axisStatesOrder: _, ...tolerances }) => {
+      const given = present([
+        project.schedule && 'Schedule',
+        axis && 'Axis',
+        hasOwnDesign && 'Circle',
+        radius !== null && `R ${format.number(radius)}`,
+        hasCourses && 'Courses',
+      ]);
+      return given[0] ?? (Object.values(tolerances).some(Boolean) ? 'Tolerance' : '');
+    }),
+  };
+}

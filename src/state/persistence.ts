@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import { deviceStore, newId } from '../platform/device';
 import { watchLifecycle } from '../platform/lifecycle';
 import { notDeleted, savedAsCopy, SETTINGS_RESET, skippedProjects } from '../presentation/storage';
+import { NAME_REMARKS } from '../presentation/words/projects';
 import { copyOf, type Project } from '../project/project';
 import type { Settings } from '../project/settings';
 import { createProjectStore, isIndexKey } from '../storage/project-store';
@@ -53,7 +54,7 @@ function follow(stored: Project | null): void {
 
 async function keepAsCopy(project: Project): Promise<void> {
   finishSlicedEdit();
-  const copy = copyOf(unsaved.get(project.id) ?? project, newId(), 'this tab');
+  const copy = copyOf(unsaved.get(project.id) ?? project, newId(), NAME_REMARKS.thisTab);
   unsaved.delete(project.id);
   queue.drop(project.id);
   saveProject(copy, 'now');

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { OWN_FONT_SCALE, useFontScale } from './font-scale';
 import { Text } from './text';
@@ -22,22 +22,19 @@ interface Props extends Omit<TextInputProps, 'value' | 'onChange' | 'onChangeTex
   readonly below?: ReactNode;
 }
 
-export function TextField(props: Props): ReactElement {
-  const {
-    label,
-    value,
-    onChange,
-    onBlur,
-    layout = 'stacked',
-    wide,
-    help,
-    error,
-    leading,
-    trailing,
-    below,
-    style,
-    ...input
-  } = props;
+/** Is told when any field is left, so that what was typed is saved at once. */
+export const FieldLeft = createContext<() => void>(() => undefined);
+
+export function TextField({
+  label,
+  value,
+  onChange,
+  onBlur,
+  layout = 'stacked',
+  ...rest
+}: Props): ReactElement {
+  const { wide, help, error, leading, trailing, below, style, ...input } = rest;
+  const onLeft = useContext(FieldLeft);
   const colors = useColors();
   const fontScale = useFontScale();
   const inputRef = useRef<TextInput>(null);
@@ -87,6 +84,7 @@ export function TextField(props: Props): ReactElement {
                 setFocused(false);
                 setShown({ text: value, forValue: value });
                 onBlur?.();
+                onLeft();
               }}
               style={[
                 styles.input,
@@ -118,6 +116,15 @@ export function TextField(props: Props): ReactElement {
     </View>
   );
 }
+
+export const SearchField = (props: Pick<Props, 'label' | 'value' | 'onChange'>): ReactElement => (
+  <TextField layout="bare" placeholder={props.label} autoCapitalize="none" {...props} />
+);
+
+/** For lines of coordinates or levels. */
+export const TextArea = (props: Props): ReactElement => (
+  <TextField multiline layout="bare" autoCapitalize="none" spellCheck={false} {...props} />
+);
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },

@@ -1,8 +1,6 @@
-import type { Subject } from '../../analysis/subject';
 import { KIND_NAMES, KINDS } from '../../project/kinds';
-import type { SurveyObject } from '../../project/objects';
 import type { AxisStation } from '../../project/project';
-import { present } from '../facts';
+import type { Message } from '../facts';
 import { capitalised, countOf, grouped, type Format } from '../format';
 
 export const OPTIONS = {
@@ -97,13 +95,13 @@ export const TARGET = {
     placeholder: 'None',
     help: 'Target to surface. On a level ring, a target 0.1 above the surface is -0.1.',
   },
-  own: (count: number, total: number): { title: string; detail: string } => ({
+  own: (count: number, total: number): Message => ({
     title: `${grouped(count)} of ${countOf(total, 'point')} ${count === 1 ? 'has an offset of its' : 'have offsets of their'} own`,
     detail: `Those are in force. The values below apply ${count === total ? 'to no point' : 'only to the other points'}.`,
   }),
   dropOwn: 'Use the values below for all',
   droppedOwn: "The points' own offsets are cleared",
-  unlikely: (value: number, format: Format): { title: string; detail: string } => ({
+  unlikely: (value: number, format: Format): Message => ({
     title: `Is the offset really ${value} ${format.unit}?`,
     detail: 'That is far more than a prism or a pole. It is not in use until you answer.',
   }),
@@ -134,7 +132,6 @@ export const DESIGN = {
   }),
   center: (axis: string): string => `Design centre ${axis}`,
   centerHelp: 'It counts once the first two are given. Without a height it is compared in plan.',
-  within: 'Within your tolerance',
   loadAxis: 'Load a design axis',
   axisDetail: (axis: readonly AxisStation[] | null, format: Format): string =>
     axis
@@ -151,40 +148,3 @@ export const DESIGN = {
   removedSchedule: 'Schedule removed',
   forgetMatch: 'Match it to the schedule again',
 };
-
-/** What the three buttons under the answer show, so that nothing changes it unseen. */
-export function adjusterValues(
-  { project, objects, rings }: Subject,
-  format: Format,
-): Record<'kind' | 'target' | 'design', string> {
-  const ofAll = <Key extends keyof SurveyObject>(
-    key: Key,
-    describe: (value: SurveyObject[Key]) => string,
-  ): string => {
-    const values = new Set(Array.from(new Set(objects.map(({ object }) => object[key])), describe));
-    return values.size > 1 ? 'Varies' : [...values][0] || DESIGN.none;
-  };
-  const hasOwnOffsets = rings.some(({ points }) =>
-    points.some((point) => point.radialOffset || point.normalOffset),
-  );
-  const hasOwnDesign = rings.some(({ ring }) => ring.designRadius !== null || ring.designCenter);
-  const hasCourses = rings.some(({ ring }) => ring.radialTolerance ?? ring.courses);
-  return {
-    kind: ofAll('kind', (kind) => capitalised(KINDS[kind].words.noun)),
-    target: hasOwnOffsets
-      ? 'By point'
-      : ofAll('fitOptions', (fitOptions) =>
-          present([fitOptions.radialOffset, fitOptions.normalOffset]).map(format.signedSmall).join(', '),
-        ),
-    design: ofAll('design', ({ radius, axis, axisStatesOrder: _, ...tolerances }) => {
-      const given = present([
-        project.schedule && 'Schedule',
-        axis && 'Axis',
-        hasOwnDesign && 'Circle',
-        radius !== null && `R ${format.number(radius)}`,
-        hasCourses && 'Courses',
-      ]);
-      return given[0] ?? (Object.values(tolerances).some(Boolean) ? 'Tolerance' : '');
-    }),
-  };
-}

@@ -29,7 +29,7 @@ export const PROJECTS = {
 };
 
 /** In brackets after a name that another project has. */
-export const NAME_REMARKS = { copy: 'copy', fromFile: 'from file' };
+export const NAME_REMARKS = { copy: 'copy', fromFile: 'from file', thisTab: 'this tab' };
 
 interface Listed {
   readonly job: string;

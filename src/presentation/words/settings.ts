@@ -1,3 +1,5 @@
+import type { Settings } from '../../project/settings';
+
 export const SETTINGS_WORDS = {
   title: 'Settings',
   results: 'Results',
@@ -15,3 +17,11 @@ export const SETTINGS_WORDS = {
     'The app works offline, shows no ads and collects nothing. Your projects leave this device only when you copy or share them.',
   version: 'Version',
 };
+
+export const SETTING_CHOICES = {
+  residualUnit: { auto: 'As the project', mm: 'mm', in: 'Inches' },
+  angleUnit: { deg: 'Degrees', gon: 'Gon' },
+  exportSeparator: { comma: 'Comma', space: 'Space' },
+  paper: { a4: 'A4', letter: 'Letter' },
+  theme: { system: 'System', light: 'Light', dark: 'Dark' },
+} satisfies { [Key in keyof Settings]?: Record<Settings[Key] & string, string> };

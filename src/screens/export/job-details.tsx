@@ -5,8 +5,7 @@ import type { Project } from '../../project/project';
 import { updateProject } from '../../state/project-actions';
 import { Group } from '../../ui/group';
 import { TextField } from '../../ui/text-field';
-import { NameField } from '../input/point-source';
-import { saveNow } from '../options/for-all';
+import { ProjectName } from '../input/project-name';
 
 type Detail = keyof typeof JOB_LABELS;
 
@@ -19,7 +18,7 @@ const withDetail = (project: Project, key: Detail, text: string): Project =>
 
 export const JobDetails = ({ project }: { readonly project: Project }): ReactElement => (
   <Group title={REPORT_SCREEN.thisJob}>
-    <NameField name={project.name} layout="stacked" />
+    <ProjectName name={project.name} layout="stacked" />
     {(Object.keys(JOB_LABELS) as Detail[]).map((key) => (
       <TextField
         key={key}
@@ -28,7 +27,6 @@ export const JobDetails = ({ project }: { readonly project: Project }): ReactEle
         maxLength={key === 'notes' ? MAX_NOTES_LENGTH : MAX_DETAIL_LENGTH}
         value={key === 'date' ? project.survey.date : project.details[key]}
         onChange={(text) => updateProject((current) => withDetail(current, key, text), 'soon')}
-        onBlur={saveNow}
       />
     ))}
   </Group>

@@ -7,7 +7,7 @@ import { Button, ButtonRow } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox';
 import { List } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
-import { TextField } from '../../ui/text-field';
+import { SearchField } from '../../ui/text-field';
 import { SPACE } from '../../ui/theme';
 import type { Search } from './use-search';
 
@@ -55,11 +55,8 @@ export function FindBar({ points, search }: Props): ReactElement {
   return (
     <View style={styles.bar}>
       <View style={styles.field}>
-        <TextField
-          layout="bare"
+        <SearchField
           label={POINTS.find}
-          placeholder={POINTS.find}
-          autoCapitalize="none"
           value={typeof query === 'string' ? query : query.join(', ')}
           onChange={setQuery}
         />

@@ -1,12 +1,14 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Eraser from 'lucide-react-native/icons/eraser';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { questionStatement } from '../../presentation/read-questions';
 import { refusalStatement } from '../../presentation/reading';
 import { POINTS } from '../../presentation/words/points';
+import { withoutPoints } from '../../project/edit-points';
+import { MAX_POINTS, type Project } from '../../project/project';
 import { useFormat } from '../../state/hooks';
 import {
   beginImport,
@@ -16,48 +18,17 @@ import {
   type Draft,
   type Source,
 } from '../../state/import-actions';
-import { flushSaves } from '../../state/persistence';
 import { assumptionsOf, fitsTextArea, readingOfText, withText } from '../../state/point-text';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
-import { withoutPoints } from '../../project/edit-points';
-import { MAX_NAME_LENGTH, MAX_POINTS, UNNAMED_PROJECT, type Project } from '../../project/project';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { OWN_FONT_SCALE } from '../../ui/font-scale';
 import { Group } from '../../ui/group';
 import { Text } from '../../ui/text';
+import { TextArea } from '../../ui/text-field';
 import { SPACE } from '../../ui/theme';
-import { TextField } from '../../ui/text-field';
 import { ImportPreview } from './import-preview';
-
-const onBlur = (): void => void flushSaves();
-
-export function NameField({
-  name,
-  layout = 'bare',
-}: {
-  readonly name: string;
-  readonly layout?: 'bare' | 'stacked';
-}): ReactElement {
-  const [typed, setTyped] = useState<string | null>(null);
-  return (
-    <TextField
-      layout={layout}
-      label={POINTS.name}
-      placeholder={POINTS.name}
-      maxLength={MAX_NAME_LENGTH}
-      value={typed ?? (name === UNNAMED_PROJECT ? '' : name)}
-      onChange={(text) => {
-        setTyped(text);
-        updateProject((project) => ({ ...project, name: text.trim() || UNNAMED_PROJECT }), 'soon');
-      }}
-      onBlur={() => {
-        setTyped(null);
-        onBlur();
-      }}
-    />
-  );
-}
+import { ProjectName } from './project-name';
 
 /** The name, and every way that points come in. */
 export function PointSource({
@@ -90,22 +61,17 @@ export function PointSource({
   return (
     <>
       <Group padded>
-        <NameField name={project.name} />
+        <ProjectName name={project.name} />
         {text === null ? (
           <Text variant="small" tone="secondary">
             {POINTS.tooManyForText(points.length)}
           </Text>
         ) : (
-          <TextField
-            multiline
-            layout="bare"
+          <TextArea
             label={POINTS.text}
             placeholder={POINTS.textHint(format)}
-            autoCapitalize="none"
-            spellCheck={false}
             value={text}
             onChange={type}
-            onBlur={onBlur}
             style={styles.area}
           />
         )}

@@ -2,8 +2,7 @@ import { useMemo, useState } from 'react';
 import { findPoints, withCodes } from '../../project/find-points';
 import { areReplaced } from '../../project/match-points';
 import type { SurveyPoint } from '../../project/project';
-
-const FIND_FROM = 9;
+import { FIND_FROM } from '../shared/chooser';
 
 /** What was typed, or the codes that were ticked. */
 type Query = string | readonly string[];

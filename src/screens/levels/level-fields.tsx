@@ -17,9 +17,8 @@ import { SegmentsRow } from '../../ui/choice';
 import { Group } from '../../ui/group';
 import { NumberField, positive } from '../../ui/number-field';
 import { Row } from '../../ui/row';
-import { TextField } from '../../ui/text-field';
+import { TextArea } from '../../ui/text-field';
 import { UnitField } from '../input/coordinate-fields';
-import { saveNow } from '../options/for-all';
 import { shellFields } from '../options/shell-fields';
 import { SmallField } from '../options/small-field';
 
@@ -40,16 +39,11 @@ export function LevelFields({
   return (
     <>
       <Group padded>
-        <TextField
-          multiline
-          layout="bare"
+        <TextArea
           label={LEVELS.text}
           placeholder={LEVELS.textHint}
-          autoCapitalize="none"
-          spellCheck={false}
           value={text}
           onChange={(typed) => setLevelsText(typed, { isTyped: true })}
-          onBlur={saveNow}
           style={styles.area}
         />
         <ButtonRow>
@@ -95,7 +89,6 @@ export function LevelFields({
           unit={format.unit}
           value={list.diameter}
           onChange={(diameter) => changeLevels({ diameter })}
-          onBlur={saveNow}
         />
         {shellFields(list, format.unit, changeLevels)}
       </Group>

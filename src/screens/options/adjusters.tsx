@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { adjusterValues, DESIGN, KIND, TARGET } from '../../presentation/words/options';
+import { adjusterValues } from '../../presentation/option-summaries';
+import { DESIGN, KIND, TARGET } from '../../presentation/words/options';
 import { chooseKind } from '../../project/edit-objects';
 import { commonKind } from '../../project/parts';
 import { useFormat } from '../../state/hooks';

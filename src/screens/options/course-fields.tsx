@@ -8,7 +8,6 @@ import { MAX_COURSES, type Course } from '../../project/objects';
 import { Disclosure } from '../../ui/disclosure';
 import { NumberField } from '../../ui/number-field';
 import { Row } from '../../ui/row';
-import { saveNow } from './for-all';
 import { changeRing } from './ring-fields';
 import { SmallField } from './small-field';
 
@@ -31,7 +30,6 @@ function coursesByHeight(result: FittedRing, format: Format): ReactElement {
           {...COURSES.top(k, format)}
           value={top}
           onChange={(value: number) => change(k, { top: value })}
-          onBlur={saveNow}
         />,
         <SmallField
           key={`tolerance ${k}`}

@@ -11,14 +11,14 @@ import type { Design } from '../../project/objects';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
 import { Group } from '../../ui/group';
-import { NumberField, positive } from '../../ui/number-field';
+import { NumberField } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import type { SubjectProps } from '../shared/project-gate';
 import { courseFields } from './course-fields';
 import { DesignFiles, offers } from './design-files';
-import { forAllRow, saveNow, valuesOf } from './for-all';
+import { forAllRow, valuesOf } from './for-all';
 import { changeRing, ownRadii } from './ring-fields';
-import { SmallField } from './small-field';
+import { DesignValue, SmallField } from './small-field';
 import { tradeFields } from './trade-fields';
 
 function CenterFields({
@@ -54,7 +54,6 @@ function CenterFields({
       help={axis === names.length - 1 ? DESIGN.centerHelp : undefined}
       value={values[axis]}
       onChange={(value) => change(axis, value)}
-      onBlur={saveNow}
     />
   ));
 }
@@ -64,7 +63,6 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
   const { project, scope, ring, isWhole } = subject;
   const format = useFormat(project);
   const { design, kind } = valuesOf(subject);
-  const field = { rule: positive, placeholder: DESIGN.none, onBlur: saveNow } as const;
   const change = (values: Partial<Design>): void =>
     updateProject((current) => changeDesign(current, scope, values), 'soon');
   const tolerance = (
@@ -85,9 +83,7 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
       <DesignFiles subject={subject} />
       <Group>
         {tolerance('positionTolerance', project.schedule !== null)}
-        <NumberField
-          optional
-          {...field}
+        <DesignValue
           label={DESIGN.radius}
           unit={format.unit}
           help={DESIGN.radiusHelp(design.radius, format)}
@@ -95,9 +91,7 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
           onChange={(radius) => change({ radius })}
         />
         {ring && (!isWhole || ring.ring.designRadius !== null) && (
-          <NumberField
-            optional
-            {...field}
+          <DesignValue
             label={DESIGN.ownRadius}
             unit={format.unit}
             value={ring.ring.designRadius}
@@ -113,9 +107,7 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
         )}
         {tolerance('axisTolerance', design.axis !== null)}
         {(hasLean || design.leanTolerance !== null) && (
-          <NumberField
-            optional
-            {...field}
+          <DesignValue
             {...DESIGN.lean(KINDS[kind].words.lean, design.leanTolerance)}
             value={design.leanTolerance}
             onChange={(leanTolerance) => change({ leanTolerance })}

@@ -8,25 +8,25 @@ import { OPTIONS } from '../../presentation/words/options';
 import { changeFitOptions } from '../../project/edit-objects';
 import { ask } from '../../state/feedback';
 import { useFormat } from '../../state/hooks';
+import type { SaveWhen } from '../../state/persistence';
 import { updateResult } from '../../state/result-actions';
 import { SegmentsRow } from '../../ui/choice';
 import { Disclosure } from '../../ui/disclosure';
 import { Group } from '../../ui/group';
-import { NumberField, positive } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import { showShape } from '../results/statement-view';
 import type { SubjectProps } from '../shared/project-gate';
 import { openPage } from '../shared/routes';
-import { forAllRow, saveNow, valuesOf } from './for-all';
+import { forAllRow, valuesOf } from './for-all';
+import { DesignValue } from './small-field';
 
 export function OptionsGroup({ subject }: SubjectProps): ReactElement {
   const { project, scope, object, ring, shells, isWhole } = subject;
   const format = useFormat(project);
   const options = valuesOf(subject).fitOptions;
   const { method, plane, heldRadius, accuracy } = options;
-  const change = (values: Partial<FitOptions>, save: 'now' | 'soon' = 'now'): void =>
+  const change = (values: Partial<FitOptions>, save: SaveWhen = 'now'): void =>
     updateResult((current) => changeFitOptions(current, scope, values), save);
-  const length = { rule: positive, unit: format.unit, onBlur: saveNow } as const;
   async function chooseSurface(): Promise<void> {
     const shape = await ask(OPTIONS.surfaceQuestion(!!object?.shell));
     if (shape) await showShape(subject, shape);
@@ -36,20 +36,15 @@ export function OptionsGroup({ subject }: SubjectProps): ReactElement {
       <Disclosure label={OPTIONS.fit} summary={fitSummary(options, format)}>
         <SegmentsRow {...OPTIONS.method} value={method} onChange={(chosen) => change({ method: chosen })} />
         <SegmentsRow {...OPTIONS.plane} value={plane} onChange={(chosen) => change({ plane: chosen })} />
-        <NumberField
-          optional
-          {...length}
-          {...OPTIONS.heldRadius}
-          value={heldRadius}
-          onChange={(value) => change({ heldRadius: value }, 'soon')}
-        />
-        <NumberField
-          optional
-          {...length}
-          {...OPTIONS.accuracy}
-          value={accuracy}
-          onChange={(value) => change({ accuracy: value }, 'soon')}
-        />
+        {(['heldRadius', 'accuracy'] as const).map((key) => (
+          <DesignValue
+            key={key}
+            {...OPTIONS[key]}
+            unit={format.unit}
+            value={options[key]}
+            onChange={(value) => change({ [key]: value }, 'soon')}
+          />
+        ))}
         {forAllRow(subject, (current) =>
           changeFitOptions(current, null, { method, plane, heldRadius, accuracy }),
         )}

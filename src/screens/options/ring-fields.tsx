@@ -7,9 +7,8 @@ import { editRings } from '../../project/edit-objects';
 import type { Ring } from '../../project/objects';
 import { updateProject } from '../../state/project-actions';
 import { Disclosure } from '../../ui/disclosure';
-import { NumberField, positive } from '../../ui/number-field';
 import { offers } from './design-files';
-import { saveNow } from './for-all';
+import { DesignValue } from './small-field';
 
 export const changeRing = ({ id }: Ring, change: Partial<Ring>): void =>
   updateProject((project) => editRings(project, id, () => change), 'soon');
@@ -21,16 +20,13 @@ export function ownRadii(subject: Subject, format: Format): ReactElement | null 
   return (
     <Disclosure {...EACH_RING.folded('design radius', object, ({ designRadius }) => designRadius)}>
       {object.rings.map((ring) => (
-        <NumberField
+        <DesignValue
           key={ring.id}
-          optional
           label={EACH_RING.label(object, ring)}
-          rule={positive}
           unit={format.unit}
           placeholder={object.design.radius === null ? DESIGN.none : format.number(object.design.radius)}
           value={ring.designRadius}
           onChange={(designRadius) => changeRing(ring, { designRadius })}
-          onBlur={saveNow}
         />
       ))}
     </Disclosure>

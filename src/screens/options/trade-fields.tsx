@@ -5,11 +5,11 @@ import type { Format } from '../../presentation/format';
 import { DESIGN } from '../../presentation/words/options';
 import { PLUMB, TRADE_FIELDS } from '../../presentation/words/trades';
 import { MAX_PARTS, MIN_HOLES, type Design } from '../../project/objects';
-import { NumberField, positive, wholeBetween } from '../../ui/number-field';
+import { wholeBetween } from '../../ui/number-field';
 import { offers } from './design-files';
-import { saveNow, valuesOf } from './for-all';
+import { valuesOf } from './for-all';
 import { shellFields } from './shell-fields';
-import { SmallField } from './small-field';
+import { DesignValue, SmallField } from './small-field';
 
 /** The design values of a trade's own figures, as rows of a group. */
 export function tradeFields(
@@ -35,30 +35,23 @@ export function tradeFields(
   const hasHoles = offers(subject, 'holes') || design.holeCount !== null;
   return present([
     (subject.objects.some(({ wall }) => wall) || design.plumbTolerance !== null) && (
-      <NumberField
+      <DesignValue
         key="plumbTolerance"
-        optional
         {...DESIGN.lean(PLUMB, design.plumbTolerance)}
-        rule={positive}
-        placeholder={DESIGN.none}
         value={design.plumbTolerance}
         onChange={(plumbTolerance) => change({ plumbTolerance })}
-        onBlur={saveNow}
       />
     ),
     ...(hasShell ? shellFields(design, format.unit, change) : []),
     tolerance('offsetTolerance', subject.pair !== null),
     tolerance('parallelismTolerance', subject.pair !== null),
     hasHoles && (
-      <NumberField
+      <DesignValue
         key="holeCount"
-        optional
         {...TRADE_FIELDS.holeCount}
         rule={wholeBetween(MIN_HOLES, MAX_PARTS)}
-        placeholder={DESIGN.none}
         value={design.holeCount}
         onChange={(holeCount) => change({ holeCount })}
-        onBlur={saveNow}
       />
     ),
     tolerance('truePositionTolerance', hasHoles),

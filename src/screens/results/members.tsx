@@ -15,7 +15,7 @@ import { useFormat } from '../../state/hooks';
 import { Segments } from '../../ui/choice';
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
-import { TextField } from '../../ui/text-field';
+import { SearchField } from '../../ui/text-field';
 import { LoadSchedule, wantsSchedule } from '../options/design-files';
 import { PlotView } from '../plots/plot-view';
 import type { Choice } from '../shared/chooser';
@@ -73,10 +73,8 @@ function Arrange({ table, value, onChange }: ArrangeProps): ReactElement {
     <>
       {table.count >= FILTER_FROM && (
         <Group padded>
-          <TextField
-            layout="bare"
+          <SearchField
             label={SITE.find}
-            placeholder={SITE.find}
             value={value.query}
             onChange={(query) => onChange({ ...value, query })}
           />

@@ -9,7 +9,8 @@ import { Button, ButtonRow } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox';
 import { List } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
-import { TextField } from '../../ui/text-field';
+import { SearchField } from '../../ui/text-field';
+import { FIND_FROM } from '../shared/chooser';
 import { MovePoints } from './move-points';
 
 interface Props {
@@ -20,8 +21,6 @@ interface Props {
   readonly header?: ReactNode;
   readonly onClose: () => void;
 }
-
-const FIND_FROM = 9;
 
 export function RingEditor({ project, ringId, title, header, onClose }: Props): ReactElement {
   const format = useFormat(project);
@@ -61,14 +60,7 @@ export function RingEditor({ project, ringId, title, header, onClose }: Props): 
           <>
             {header}
             {points.length >= FIND_FROM && (
-              <TextField
-                layout="bare"
-                label={POINTS.find}
-                placeholder={POINTS.find}
-                autoCapitalize="none"
-                value={query}
-                onChange={setQuery}
-              />
+              <SearchField label={POINTS.find} value={query} onChange={setQuery} />
             )}
           </>
         }

@@ -6,8 +6,9 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSettings } from '../../state/hooks';
-import { startApp } from '../../state/persistence';
+import { flushSaves, startApp } from '../../state/persistence';
 import { LayerHost } from '../../ui/layer';
+import { FieldLeft } from '../../ui/text-field';
 import { PALETTES, ThemeContext } from '../../ui/theme';
 import { IncomingFile } from '../overlays/incoming-file';
 import { Overlays } from '../overlays/overlays';
@@ -28,18 +29,20 @@ export function RootLayout(): ReactElement {
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardProvider>
           <StatusBar style={colors.isDark ? 'light' : 'dark'} />
-          <LayerHost above={<Overlays />}>
-            <UnderSaveFailure>
-              <Stack
-                screenLayout={routeFrame}
-                screenOptions={{ ...SCREENS, contentStyle: { backgroundColor: colors.ground } }}
-              >
-                <Stack.Screen name="index" />
-                <Stack.Screen name="settings" options={{ presentation: 'modal' }} />
-              </Stack>
-            </UnderSaveFailure>
-            <IncomingFile />{' '}
-          </LayerHost>
+          <FieldLeft value={flushSaves}>
+            <LayerHost above={<Overlays />}>
+              <UnderSaveFailure>
+                <Stack
+                  screenLayout={routeFrame}
+                  screenOptions={{ ...SCREENS, contentStyle: { backgroundColor: colors.ground } }}
+                >
+                  <Stack.Screen name="index" />
+                  <Stack.Screen name="settings" options={{ presentation: 'modal' }} />
+                </Stack>
+              </UnderSaveFailure>
+              <IncomingFile />
+            </LayerHost>
+          </FieldLeft>
         </KeyboardProvider>
       </GestureHandlerRootView>
     </ThemeContext>

@@ -3,7 +3,7 @@ import { GROUPING } from '../../presentation/words/grouping';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
-import { TextField } from '../../ui/text-field';
+import { SearchField } from '../../ui/text-field';
 
 export interface Choice<Key> {
   readonly key: Key;
@@ -18,7 +18,8 @@ interface Props<Key> {
   readonly onClose: () => void;
 }
 
-const FIND_FROM = 9;
+/** A shorter list needs no search. */
+export const FIND_FROM = 9;
 
 /** One of any number of points, rings or objects. */
 export function Chooser<Key>({ title, choices, onChoose, onClose }: Props<Key>): ReactElement {
@@ -33,13 +34,7 @@ export function Chooser<Key>({ title, choices, onChoose, onClose }: Props<Key>):
       <List
         header={
           choices.length >= FIND_FROM && (
-            <TextField
-              layout="bare"
-              label={GROUPING.find}
-              placeholder={GROUPING.find}
-              value={query}
-              onChange={setQuery}
-            />
+            <SearchField label={GROUPING.find} value={query} onChange={setQuery} />
           )
         }
         items={choices.filter(({ label }) => label.toLowerCase().includes(wanted))}
