@@ -3,8 +3,8 @@ import { allIndexes } from '../math/cloud';
 import { maxBy, meanBy } from '../math/lists';
 import { DEGREE, sideways, subtract, type Vec } from '../math/vector';
 import type { SurveyPoint } from '../project/project';
-import { markOf, type ToleranceMark } from './design-comparison';
 import type { FittedRing } from './evaluation';
+import { markOf, type ToleranceMark } from './judgement';
 
 /** The shots are not of this pattern where over a third are this share of a pitch from any hole. */
 const FAR_FROM_A_HOLE = 0.1;

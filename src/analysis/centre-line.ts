@@ -1,6 +1,7 @@
 import { EAST, planLength, scale, subtract, type Vec } from '../math/vector';
 import type { FittedRing } from './evaluation';
 import { judge, type Judgement } from './judgement';
+import { LEAST_RISE } from './lean';
 
 export interface TowerSection {
   readonly result: FittedRing;
@@ -18,9 +19,6 @@ interface Taper {
   readonly perMille: number;
   readonly perMille95: number | null;
 }
-
-/** Sections closer in height than this share of their radius show no taper. */
-const LEAST_RISE = 0.01;
 
 function taperBetween({ fit: below }: FittedRing, { fit: above }: FittedRing): Taper | null {
   const rise = above.center.z - below.center.z;

@@ -5,10 +5,9 @@ import { along, length, sideways, subtract, type Vec } from '../math/vector';
 import type { Course, Design, Ring } from '../project/objects';
 import type { AxisStation, SurveyPoint } from '../project/project';
 import { deviationFromAxis, distanceFromAxis, type AxisDeviation } from './design-axis/deviation';
+import { markOf, type ToleranceMark } from './judgement';
 import { baseOf } from './set-out';
 import { courseAt } from './tank-wall/course-bounds';
-
-export type ToleranceMark = 'within' | 'outside' | undefined;
 
 export interface DesignComparison {
   readonly designRadius: number | null;
@@ -41,9 +40,6 @@ export interface DesignComparison {
 export const AXIS_REACH = 3;
 /** As a share of the radius. */
 export const NOTABLE_AXIS_DOUBT = 0.001;
-
-export const markOf = (value: number, tolerance: number | null): ToleranceMark =>
-  tolerance === null ? undefined : Math.abs(value) <= tolerance * (1 + 1e-9) ? 'within' : 'outside';
 
 function radialDeviations(
   fit: Fit,
@@ -154,3 +150,7 @@ export function compareWithDesign(
     isOutside: hasPointsOutside || axisMark === 'outside',
   };
 }
+
+export { markOf } from './judgement';
+
+export type { ToleranceMark } from './judgement';

@@ -1,4 +1,5 @@
 import type { Fit, FitFailure, Outline, SetAside, Shape, Verdict } from '../fitting/fit';
+import { sumBy } from '../math/lists';
 import type { Vec } from '../math/vector';
 import type { TradeSection } from '../project/kinds';
 import type { Ring, SurveyObject } from '../project/objects';
@@ -8,12 +9,12 @@ import type { CentreLine } from './centre-line';
 import type { Comparison } from './change/comparison';
 import type { DesignComparison } from './design-comparison';
 import type { FlangePair } from './flange-pair';
+import type { Judgement } from './judgement';
 import type { Lean } from './lean';
 import type { PlainFit } from './plain-fit';
 import type { RingForm } from './ring-form';
 import type { Placement, ScheduleMatch } from './schedule';
 import type { SetOut } from './set-out';
-import type { Judgement } from './judgement';
 import type { Profile, ProfileFailure } from './settlement/profile';
 import type { Settlement } from './settlement/settlement';
 import type { Plumbness } from './tank-wall/plumbness';
@@ -83,6 +84,8 @@ export interface ObjectResult {
   /** The worst of its rings'. */
   readonly verdict: Verdict | FitFailure;
   readonly outline: Outline | null;
+  /** Of the sound rings, which count alike. In the outline they weigh by their shots. */
+  readonly meanRadius: number | null;
   readonly lean: Lean | null;
   /** A tank's shell, where it was shot at more than one height. */
   readonly wall: Wall | null;
@@ -120,3 +123,6 @@ export const setAsideIn = (rings: readonly RingResult[]): SurveyPoint[] =>
 
 export const suspectsIn = (rings: readonly RingResult[]): SurveyPoint[] =>
   fittedOnly(rings).flatMap(({ fit, points }) => fit.suspects.map(({ index }) => points[index]));
+
+export const usedIn = (rings: readonly RingResult[]): number =>
+  sumBy(fittedOnly(rings), ({ fit }) => fit.used.length);

@@ -1,7 +1,9 @@
-import { markOf, type ToleranceMark } from './design-comparison';
-
 /** Undefined without a limit. */
+export type ToleranceMark = 'within' | 'outside' | undefined;
 export type Judgement = ToleranceMark | 'tooClose';
+
+export const markOf = (value: number, tolerance: number | null): ToleranceMark =>
+  tolerance === null ? undefined : Math.abs(value) <= tolerance * (1 + 1e-9) ? 'within' : 'outside';
 
 /** An excess that noise alone could give is too close to call. */
 export function judge(value: number, limit: number | null, doubt: number): Judgement {

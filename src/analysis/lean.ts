@@ -1,7 +1,7 @@
 import { lazy } from '../math/memoize';
 import { bearingOf, DEGREE, EAST, scale, subtract, type Vec } from '../math/vector';
-import { markOf, type ToleranceMark } from './design-comparison';
 import type { FittedRing } from './evaluation';
+import { markOf, type ToleranceMark } from './judgement';
 
 export interface Lean {
   /** The rings that it is taken between; null for a wall that was shot at many heights. */
@@ -22,7 +22,7 @@ export interface Lean {
 }
 
 /** Rings closer in height than this share of their radius stand side by side, not one on another. */
-const LEAST_RISE = 0.01;
+export const LEAST_RISE = 0.01;
 
 function leanOver(
   between: Lean['between'],

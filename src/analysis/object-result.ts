@@ -1,5 +1,5 @@
 import type { Outline } from '../fitting/fit';
-import { sumBy } from '../math/lists';
+import { meanBy } from '../math/lists';
 import { memoize } from '../math/memoize';
 import { mapInSteps, type Steps } from '../math/steps';
 import { along, subtract } from '../math/vector';
@@ -8,7 +8,7 @@ import type { SurveyObject } from '../project/objects';
 import type { Project } from '../project/project';
 import { conversionFactor } from '../project/units';
 import { centreLineOf } from './centre-line';
-import { fittedOnly, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
+import { fittedOnly, usedIn, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
 import { areSame, fitObject, type FittedShots } from './fit-object';
 import { marksOfPair, pairAmong } from './flange-pair';
 import { leanOfStack, leanOfWall } from './lean';
@@ -40,7 +40,7 @@ function mainOf(rings: readonly RingResult[], shell: RingResult | null): RingRes
 /** Rings weigh by their shots, which puts it at the mean height of those. */
 function meanOutline(rings: readonly FittedRing[]): Outline | null {
   if (rings.length === 0) return null;
-  const total = sumBy(rings, ({ fit }) => fit.used.length);
+  const total = usedIn(rings);
   const first = rings[0].fit;
   return rings.reduce<Outline>(
     ({ center, radius }, { fit }) => ({
@@ -112,6 +112,7 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
     outline: meanOutline(
       sound.length === 0 ? fittedOnly(counted) : kind.placedAt === 'top' ? sound.slice(-1) : sound,
     ),
+    meanRadius: sound.length > 0 ? meanBy(sound, ({ fit }) => fit.radius) : null,
     lean,
     wall,
     plumbness: null,

@@ -1,6 +1,7 @@
 import type { Fit } from '../fitting/fit';
 import { angleOnCircle, pointOnCircle } from '../math/circle';
 import { regress } from '../math/linear-solve';
+import { lazy } from '../math/memoize';
 import { DEGREE, subtract, type Vec } from '../math/vector';
 import type { SurveyPoint } from '../project/project';
 import { minimumZoneOf } from './minimum-zone';
@@ -74,13 +75,13 @@ export function formOf(fit: Fit, points: readonly SurveyPoint[]): RingForm {
   const aside = fit.setAside.filter(({ isFar }) => !isFar).map(({ index }) => fit.residuals.radial[index]);
   const rise = fit.radius * Math.hypot(fit.normal.x, fit.normal.y);
   const ovality = fit.shape === 'sphere' ? null : ovalityOf(fit, points);
-  let zone: { width: number | null } | undefined;
+  const zone = lazy(() => minimumZoneOf(fit, points));
   return {
     roundness: largestOutward - largestInward,
     roundnessWithSetAside:
       aside.length > 0 ? Math.max(largestOutward, ...aside) - Math.min(largestInward, ...aside) : null,
     get minimumZone() {
-      return (zone ??= { width: minimumZoneOf(fit, points) }).width;
+      return zone();
     },
     flatness: extent.to - extent.from,
     largestOutOfPlane: Math.max(extent.to, -extent.from),

@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import type { Subject } from '../analysis/subject';
 import { writeExport, type ExportKind } from '../formats/writing/exports';
-import type { LineIssue, Project } from '../project/project';
+import type { LineIssue } from '../project/line-issues';
+import type { Project } from '../project/project';
 import type { Settings } from '../project/settings';
 import { projectOf } from './build-project';
 import { Failure, warn } from './failure';

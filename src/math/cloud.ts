@@ -85,7 +85,7 @@ export function allIndexes(count: number): number[] {
   return indexes;
 }
 
-const GOLDEN_SECTION = (Math.sqrt(5) - 1) / 2;
+export const GOLDEN_SECTION = (Math.sqrt(5) - 1) / 2;
 
 /** At most `most` ascending indexes, one from each stretch, placed so as not to follow a rhythm in the file. */
 export function sampleIndexes(count: number, most: number): number[] {

@@ -1,5 +1,6 @@
 import type { ColumnRole, PointsRead, ReadFailure, ReadNote, Refusal } from '../formats/reading/reading';
-import { MAX_POINTS, type IssueReason, type LineIssue } from '../project/project';
+import type { IssueReason, LineIssue } from '../project/line-issues';
+import { MAX_POINTS } from '../project/project';
 import type { Statement } from './facts';
 import { countOf, grouped } from './format';
 import { READ_FAILURES } from './read-failures';

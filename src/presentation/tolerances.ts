@@ -1,10 +1,10 @@
 import { fittedOnly, type FittedRing, type ObjectResult } from '../analysis/evaluation';
-import { marksOfPair } from '../analysis/flange-pair';
 import type { Lean } from '../analysis/lean';
 import { KINDS } from '../project/kinds';
 import { present, sentences, type Fact, type Remedy, type Statement } from './facts';
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from './format';
 import { gravestFirst, gravityOf } from './gravity';
+import { allowed } from './limits-passed';
 import { objectTitle } from './titles';
 import { bowFindings } from './trades/centre-line';
 import { pairFindings } from './trades/flange-pair';
@@ -17,82 +17,6 @@ const ringsNamed = (results: readonly FittedRing[]): string =>
 /** A good fit says that the shots agree, not that the object is as designed; so this stands beside the verdict. */
 export const outsideStatement = (detail: string, remedies: readonly Remedy[] = []): Statement | null =>
   detail ? { tone: 'danger', title: 'Outside your tolerance', detail, remedies } : null;
-
-const LIMITS = [
-  { mark: 'radialMark', tolerance: 'radialTolerance', sign: '± ', words: 'radially' },
-  { mark: 'planeMark', tolerance: 'planeTolerance', sign: '± ', words: 'out of plane' },
-  { mark: 'axisMark', tolerance: 'axisTolerance', sign: '', words: 'from the axis' },
-] as const;
-
-const limitsPassed = (results: readonly FittedRing[]) =>
-  LIMITS.filter(({ mark }) => results.some(({ design }) => design[mark] === 'outside'));
-
-/** A table's remark, which names each tolerance that is passed. */
-export function outsideRemark(rings: readonly FittedRing[], whole?: ObjectResult): string | false {
-  const passed = present([
-    whole?.placement?.mark === 'outside' && 'in position',
-    whole?.lean?.mark === 'outside' && `in ${KINDS[whole.object.kind].words.lean.toLowerCase()}`,
-    ...limitsPassed(rings).map(({ words }) => words),
-    rings.some(({ marks }) => marks.settlement === 'outside') && 'in settlement',
-    rings.some(({ marks }) => marks.holes === 'outside') && 'in its holes',
-    marksOfPair(whole?.pair ?? null).includes('outside') && 'in alignment',
-    whole?.plumbMark === 'outside' && 'in plumbness',
-  ]);
-  return passed.length > 0 && `Outside tolerance, ${passed.join(' and ')}`;
-}
-
-const limitOf = (
-  sizes: readonly number[],
-  written: (size: number) => string,
-  words: string,
-): string | false =>
-  sizes.length > 0 &&
-  `${[...new Set(sizes)]
-    .sort((a, b) => a - b)
-    .map(written)
-    .join(' or ')} ${words}`;
-
-/** The size of each tolerance that these rings and objects pass. */
-export function allowed(
-  results: readonly FittedRing[],
-  objects: readonly ObjectResult[],
-  format: Format,
-): string | false {
-  const ofObjects = (
-    key: `${'position' | 'lean' | 'plumb'}Tolerance`,
-    isOutside: (each: ObjectResult) => boolean,
-  ): number[] => objects.filter(isOutside).map(({ object }) => object.design[key] ?? 0);
-  const rate = (size: number): string => `${size} mm/m`;
-  const limits = present([
-    limitOf(
-      ofObjects('positionTolerance', ({ placement }) => placement?.mark === 'outside'),
-      (size) => format.small(size),
-      'in position',
-    ),
-    limitOf(
-      ofObjects('leanTolerance', ({ lean }) => lean?.mark === 'outside'),
-      rate,
-      `in ${KINDS[objects[0]?.object.kind ?? 'circle'].words.lean.toLowerCase()}`,
-    ),
-    limitOf(
-      ofObjects('plumbTolerance', ({ plumbMark }) => plumbMark === 'outside'),
-      rate,
-      'in plumbness',
-    ),
-    ...LIMITS.map(({ mark, tolerance, sign, words }) =>
-      limitOf(
-        results
-          .filter(({ design }) => design[mark] === 'outside')
-          .flatMap(({ design, object }) =>
-            tolerance === 'radialTolerance' ? design.radialPassed : (object.design[tolerance] ?? 0),
-          ),
-        (size) => sign + format.small(size),
-        words,
-      ),
-    ),
-  ]);
-  return limits.length > 0 && `Allowed: ${limits.join(', ')}.`;
-}
 
 function unsureAxis(results: readonly FittedRing[], format: Format): Statement | null {
   const unsure = results.filter(({ design }) => design.isAxisUnsure);
@@ -198,3 +122,7 @@ export function toleranceFact({ object, counted }: ObjectResult): Fact | null {
     tolerance: outside.length > 0 ? 'outside' : unfitted > 0 ? undefined : 'within',
   };
 }
+
+export { allowed } from './limits-passed';
+
+export { outsideRemark } from './limits-passed';

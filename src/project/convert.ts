@@ -1,7 +1,8 @@
 import { memoize } from '../math/memoize';
+import type { LineIssue } from './line-issues';
 import { converted, mapProject, mapStaking, type Convert } from './map-project';
 import type { Design, Ring } from './objects';
-import type { AxisStation, LineIssue, Project, ScheduledPile, SurveyPoint } from './project';
+import type { AxisStation, Project, ScheduledPile, SurveyPoint } from './project';
 import { conversionFactor, converter, type LengthUnit } from './units';
 
 type Axis = readonly AxisStation[];

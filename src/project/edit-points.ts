@@ -1,14 +1,8 @@
 import { memoize } from '../math/memoize';
+import type { LineIssue } from './line-issues';
 import { createRing, ringsAndShell } from './objects';
 import { likeObjects } from './parts';
-import {
-  AUTOMATIC,
-  FIRST_RING,
-  type LineIssue,
-  type Project,
-  type Survey,
-  type SurveyPoint,
-} from './project';
+import { AUTOMATIC, FIRST_RING, type Project, type Survey, type SurveyPoint } from './project';
 
 const isNamedAlike = (point: SurveyPoint, before: SurveyPoint | undefined): boolean =>
   point.label === before?.label && point.code === before.code && point.ringColumn === before.ringColumn;

@@ -1,5 +1,40 @@
-import type { LineIssue, SurveyPoint } from './project';
+import type { Vec } from '../math/vector';
+import type { SurveyPoint } from './project';
+import type { LengthUnit } from './units';
 
+/** `moreIssues` ends a list that was cut short; its text is the number of issues not listed. */
+export const ISSUE_REASONS = [
+  'tooFewValues',
+  'tooManyValues',
+  'tooLong',
+  'notNumber',
+  'missingValue',
+  'noCoordinates',
+  'noSetup',
+  'unknownSetting',
+  'cutShort',
+  'title',
+  'totalRow',
+  'unknownUnit',
+  'duplicateId',
+  'moreIssues',
+] as const;
+export type IssueReason = (typeof ISSUE_REASONS)[number];
+
+export type LineParts = Partial<
+  Record<'label' | 'code' | 'ringColumn', string> &
+    Record<keyof Vec | 'radialOffset' | 'normalOffset', number>
+>;
+
+export interface LineIssue {
+  readonly line: number;
+  readonly text: string;
+  readonly reason: IssueReason;
+  /** As much of a line that gave no point as does read, for its correction to start from. */
+  readonly parts?: LineParts;
+  /** The unit of its numbers, where the project has since been converted. */
+  readonly unit?: LengthUnit;
+}
 /** The true number of issues, those cut from a long list included. */
 export const countIssues = (issues: readonly LineIssue[]): number =>
   issues.reduce((count, { reason, text }) => count + (reason === 'moreIssues' ? Number(text) : 1), 0);

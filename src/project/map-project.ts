@@ -1,5 +1,6 @@
+import type { LineIssue } from './line-issues';
 import type { Ring, SurveyObject } from './objects';
-import type { LineIssue, Project, Schedule, ScheduledPile, Survey, SurveyPoint } from './project';
+import type { Project, Schedule, ScheduledPile, Survey, SurveyPoint } from './project';
 import type { Staking, TypedPosition } from './staking';
 
 export type Convert = (length: number) => number;

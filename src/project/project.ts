@@ -1,10 +1,11 @@
 import type { Shot } from '../fitting/fit';
 import type { Vec } from '../math/vector';
 import type { AxisOrder } from './axis-order';
-import { createObject, createRing, type Ring, type SurveyObject } from './objects';
-import type { LengthUnit } from './units';
 import type { LevelList } from './levels';
+import type { LineIssue } from './line-issues';
+import { createObject, createRing, type Ring, type SurveyObject } from './objects';
 import { NO_STAKING, type Staking } from './staking';
+import type { LengthUnit } from './units';
 
 export const MAX_POINTS = 10_000;
 export const MAX_NAME_LENGTH = 60;
@@ -24,40 +25,6 @@ export interface SurveyPoint extends Shot {
   /** The user has chosen its ring, so Compute leaves it there. */
   readonly pinned: boolean;
   readonly sourceLine: number;
-}
-
-/** `moreIssues` ends a list that was cut short; its text is the number of issues not listed. */
-export const ISSUE_REASONS = [
-  'tooFewValues',
-  'tooManyValues',
-  'tooLong',
-  'notNumber',
-  'missingValue',
-  'noCoordinates',
-  'noSetup',
-  'unknownSetting',
-  'cutShort',
-  'title',
-  'totalRow',
-  'unknownUnit',
-  'duplicateId',
-  'moreIssues',
-] as const;
-export type IssueReason = (typeof ISSUE_REASONS)[number];
-
-export type LineParts = Partial<
-  Record<'label' | 'code' | 'ringColumn', string> &
-    Record<keyof Vec | 'radialOffset' | 'normalOffset', number>
->;
-
-export interface LineIssue {
-  readonly line: number;
-  readonly text: string;
-  readonly reason: IssueReason;
-  /** As much of a line that gave no point as does read, for its correction to start from. */
-  readonly parts?: LineParts;
-  /** The unit of its numbers, where the project has since been converted. */
-  readonly unit?: LengthUnit;
 }
 
 /** The points of one date. */
@@ -201,3 +168,9 @@ export function copyOf(project: Project, id: string, remark: string): Project {
   const suffix = ` (${remark})`;
   return { ...project, id, name: project.name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix };
 }
+
+export type { IssueReason } from './line-issues';
+
+export type { LineIssue } from './line-issues';
+
+export type { LineParts } from './line-issues';

@@ -1,7 +1,8 @@
 import { memoize } from '../math/memoize';
 import { swapPlan, swapsPlan, type AxisOrder } from './axis-order';
+import type { LineIssue } from './line-issues';
 import { mapProject, mapStaking } from './map-project';
-import type { AxisStation, LineIssue, Project } from './project';
+import type { AxisStation, Project } from './project';
 
 function withPlanSwapped(issue: LineIssue): LineIssue {
   const { parts } = issue;

@@ -1,7 +1,7 @@
 import { pointToLine } from '../formats/delimited/point-table';
 import { changeSurvey } from '../project/edit-points';
-import { isCorrectedBy, isSameLine } from '../project/line-issues';
-import type { LineIssue, Project, SurveyPoint } from '../project/project';
+import { isCorrectedBy, isSameLine, type LineIssue } from '../project/line-issues';
+import type { Project, SurveyPoint } from '../project/project';
 import { commentLineOf, issuesApart, LINE_END, readsAs, syncText, withText } from './point-text';
 
 function withLine({ survey: { text } }: Project, line: number, content: readonly string[]): string | null {

@@ -7,9 +7,9 @@ import { memoize } from '../math/memoize';
 import { swapsPlan } from '../project/axis-order';
 import { convertOffsets, convertUnit } from '../project/convert';
 import { changeSurvey, idsOf } from '../project/edit-points';
-import { isSameLine, lastingIssues, uncorrected } from '../project/line-issues';
+import { isSameLine, lastingIssues, uncorrected, type LineIssue } from '../project/line-issues';
 import { matchPoints } from '../project/match-points';
-import type { LineIssue, Project, SurveyPoint } from '../project/project';
+import type { Project, SurveyPoint } from '../project/project';
 import { converter, type LengthUnit } from '../project/units';
 
 const MAX_TEXT_LINES = 300;

@@ -1,7 +1,7 @@
 import { memoize } from '../../math/memoize';
 import type { Course } from '../../project/objects';
-import type { ToleranceMark } from '../design-comparison';
 import type { FittedRing } from '../evaluation';
+import type { ToleranceMark } from '../judgement';
 import { courseAt, courseBounds } from './course-bounds';
 import { readerAt, shotsOf, type Wall, type WallShot } from './wall';
 

@@ -143,7 +143,7 @@ function deviationFacts({ sound, object }: ObjectResult, format: Format): Fact[]
 
 /** Of an object of several rings. */
 export function objectFacts(result: ObjectResult, format: Format): Fact[] {
-  const { sound, counted, object } = result;
+  const { sound, counted, object, meanRadius } = result;
   const { answer, words } = KINDS[object.kind];
   const [figure, factor] =
     answer.ofRings === 'diameter' ? (['diameter', 2] as const) : (['radius', 1] as const);
@@ -153,10 +153,10 @@ export function objectFacts(result: ObjectResult, format: Format): Fact[] {
     ...positionFactsOf(result, format).facts,
     ...leanFacts(result, format).facts,
     ...deviationFacts(result, format),
-    sizes.length > 0 && {
+    meanRadius !== null && {
       figure,
       label: `Mean ${figure}`,
-      value: format.length(sizes.reduce((sum, size) => sum + size, 0) / sizes.length),
+      value: format.length(factor * meanRadius),
       note: `From ${format.number(Math.min(...sizes))} to ${format.length(Math.max(...sizes))}${hasSuspects ? ', with the suspect points' : ''}`,
     },
     toleranceFact(result),

@@ -1,18 +1,16 @@
-import { fittedOnly, type FittedRing } from '../../analysis/evaluation';
+import type { FittedRing } from '../../analysis/evaluation';
 import { settlementOfList } from '../../analysis/settlement/of-list';
 import type { Subject } from '../../analysis/subject';
-import { sumBy } from '../../math/lists';
 import type { Steps } from '../../math/steps';
 import { t95 } from '../../math/student';
-import { KINDS } from '../../project/kinds';
-import { commonKind } from '../../project/parts';
-import { present, type Fact, type FactSection, type Statement } from '../facts';
-import { capitalised, countOf, formatDate, grouped, labelsOf, type Format } from '../format';
+import type { Fact, FactSection, Statement } from '../facts';
+import { countOf, grouped, labelsOf, type Format } from '../format';
 import { isUnsettled } from '../object/object-facts';
 import { chapterOf, type Block } from '../outline';
 import type { Plot } from '../plots/plot';
-import { nounOf, objectTitle, partTitle } from '../titles';
-import { JOB_LABELS, REPORT } from '../words/export';
+import { objectTitle } from '../titles';
+import { REPORT } from '../words/export';
+import { detailsOf, scopeOf, titleOf } from './heading';
 import { limitChecks, verdictOnLimits, type LimitCheck } from './limits';
 import { chosenSections, REPORT_SECTION_NAMES } from './sections';
 import { tellingPlot } from './telling-plot';
@@ -42,55 +40,6 @@ export interface Summary {
 const FACTS_OF_THE_FIT = 6;
 const OBJECTS_LISTED = 8;
 const AS_DESIGNED: Statement = { tone: 'info', title: 'A design', detail: 'No pass or fail is claimed' };
-
-const kindOf = ({ objects }: Subject) =>
-  objects.length > 0 ? commonKind(objects.map(({ object }) => object)) : null;
-
-function titleOf(subject: Subject): string {
-  const { levelList, ring, object } = subject;
-  const kind = kindOf(subject);
-  if (levelList) return 'Tank settlement report';
-  if (subject.designCircle) return 'Setting-out report';
-  if (kind && kind !== 'circle') return `${capitalised(KINDS[kind].words.noun)} survey report`;
-  return object
-    ? `${capitalised(!ring ? 'circle' : ring.ok ? ring.fit.shape : ring.shape)} fit report`
-    : 'Survey report';
-}
-
-function scopeOf(subject: Subject, format: Format): string {
-  const { levelList, object, objects, rings } = subject;
-  if (levelList)
-    return `${countOf(levelList.levels.length, 'level')} round a tank${levelList.diameter ? ` ${format.length(levelList.diameter)} across` : ''}`;
-  if (subject.designCircle)
-    return `${partTitle(subject)} · ${countOf(subject.designCircle.setOut.points.length, 'point')} to set out`;
-  const kind = kindOf(subject);
-  const unsurveyed = subject.schedule?.notSurveyed.length ?? 0;
-  const used = sumBy(fittedOnly(rings), ({ fit }) => fit.used.length);
-  const shot = sumBy(rings, ({ points }) => points.length) + subject.loose.length;
-  return present([
-    object ? partTitle(subject) : countOf(objects.length, nounOf(kind)),
-    rings.length > objects.length && countOf(rings.length, KINDS[kind ?? 'circle'].words.ring),
-    used < shot ? `${grouped(used)} of ${countOf(shot, 'shot')} used` : countOf(shot, 'shot'),
-    unsurveyed > 0 && `${grouped(unsurveyed)} scheduled and not surveyed`,
-  ]).join(' · ');
-}
-
-function detailsOf({ project, levelList }: Subject): Fact[] {
-  const { details, survey, result, updatedAt } = project;
-  const given = (key: keyof typeof details): Fact => ({ label: JOB_LABELS[key], value: details[key].trim() });
-  // Coordinates without their system could be taken for any, so the lack is told.
-  const stated = (fact: Fact): Fact => ({ ...fact, value: fact.value || REPORT.notStated });
-  return [
-    given('job'),
-    given('client'),
-    given('site'),
-    { label: JOB_LABELS.date, value: survey.date.trim() },
-    given('instrument'),
-    levelList ? given('coordinateSystem') : stated(given('coordinateSystem')),
-    stated(given('datum')),
-    { label: 'Computed', value: formatDate(result?.computedAt ?? updatedAt) },
-  ].filter(({ value }) => value);
-}
 
 function precisionOf({ levelList, ring, objects }: Subject, answer: Fact | null, format: Format): string {
   const settlement = levelList && settlementOfList(levelList);
@@ -150,7 +99,7 @@ function keyFacts(
     ...(ring ? [] : ofFit.filter((fact) => !main.includes(fact))),
     ...listed.map((each) => ({
       label: `${objectTitle(each)}, ${each.main ? '' : 'mean '}radius${isUnsettled(each) ? ', in doubt' : ''}`,
-      value: each.outline && each.sound.length > 0 ? format.length(each.outline.radius) : 'Not known',
+      value: each.meanRadius === null ? 'Not known' : format.length(each.meanRadius),
       note:
         each.main?.ok && each.sound.length > 0 ? format.interval(each.main.fit.intervals?.radius) : undefined,
     })),

@@ -19,8 +19,7 @@ const MOST_TELLING_FIRST: readonly ReportSectionName[] = [
 ];
 const MOST_SHOTS = 500;
 
-function radiiPlot({ sound, object }: ObjectResult, format: Format): Plot {
-  const mean = sound.reduce((sum, { fit }) => sum + fit.radius, 0) / sound.length;
+function radiiPlot({ sound, object }: ObjectResult, mean: number, format: Format): Plot {
   const noun = KINDS[object.kind].words.ring;
   const marks = sound.map((each, k) =>
     ringMark(each, k + 1, (each.fit.radius - mean) * format.residualScale),
@@ -63,5 +62,7 @@ export function tellingPlot(subject: Subject, { blocks }: Chapter, format: Forma
     if (plot) return plot;
   }
   const { object, ring } = subject;
-  return !ring && object && object.sound.length > 1 ? radiiPlot(object, format) : shotsPlot(subject, format);
+  return !ring && object?.meanRadius && object.sound.length > 1
+    ? radiiPlot(object, object.meanRadius, format)
+    : shotsPlot(subject, format);
 }

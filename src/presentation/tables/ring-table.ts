@@ -6,11 +6,11 @@ import { KINDS } from '../../project/kinds';
 import { present } from '../facts';
 import { capitalised, countOf, type Format } from '../format';
 import { gravityOf } from '../gravity';
+import { outsideRemark } from '../limits-passed';
 import { excludedNote, FOREIGN } from '../object/object-verdict';
 import { fitFailureStatement } from '../ring/fit-failures';
 import { verdictTitle } from '../ring/verdict';
 import { shortName } from '../titles';
-import { outsideRemark } from '../tolerances';
 import { tradeColumns } from '../trades/trade-figures';
 import { bearingColumn, coordinateColumns, tableOf, type Column, type Table, type TableRow } from './table';
 

@@ -1,4 +1,4 @@
-import type { LineIssue } from '../../project/project';
+import type { LineIssue } from '../../project/line-issues';
 import { MAX_DESIGN_CIRCLES, MAX_STAKES, type DesignCircle } from '../../project/staking';
 import { present, type Message } from '../facts';
 import { countOf, grouped, type Format } from '../format';

@@ -1,6 +1,5 @@
 import type { AxisRead } from '../../formats/reading/reading';
-import { countIssues } from '../../project/line-issues';
-import type { LineIssue } from '../../project/project';
+import { countIssues, type LineIssue } from '../../project/line-issues';
 import type { LengthUnit } from '../../project/units';
 import { countOf } from '../format';
 import { convertedNote } from '../input';

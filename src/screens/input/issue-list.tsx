@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { issueReason } from '../../presentation/reading';
 import { POINTS } from '../../presentation/words/points';
-import { countIssues, isUnread } from '../../project/line-issues';
-import type { LineIssue } from '../../project/project';
+import { countIssues, isUnread, type LineIssue } from '../../project/line-issues';
 import { Row } from '../../ui/row';
 import { LongTable } from '../shared/long-table';
 
