@@ -8,6 +8,7 @@ import { capitalised, fixed, grouped, type Format } from '../format';
 import { northNote } from '../ring/circle-facts';
 import { ringName } from '../titles';
 import { toleranceFact } from '../tolerances';
+import { marked } from '../trades/figure';
 
 /** Some ring's figures would change without its suspect points, or with an answer to its question. */
 export const isUnsettled = ({ sound }: ObjectResult): boolean =>
@@ -48,15 +49,17 @@ export function leanFacts(result: ObjectResult, format: Format): FactSection {
         northNote(format),
       ]).join('. '),
     },
-    {
-      label: `${title} rate`,
-      value: `${fixed(perMille, 2)} mm/m`,
-      note: present([
-        shift95 !== null && `± ${fixed((1000 * shift95) / height, 2)} (95%)`,
-        tolerance !== null && `your tolerance: ${tolerance} mm/m`,
-      ]).join(', '),
-      tolerance: lean.mark,
-    },
+    marked(
+      {
+        label: `${title} rate`,
+        value: `${fixed(perMille, 2)} mm/m`,
+        note: present([
+          shift95 !== null && `± ${fixed((1000 * shift95) / height, 2)} (95%)`,
+          tolerance !== null && `your tolerance: ${tolerance} mm/m`,
+        ]).join(', '),
+      },
+      lean.isTooClose ? 'tooClose' : lean.mark,
+    ),
     !isPlumb && { label: `${title} ratio`, value: `1:${grouped(Math.round(height / shift))}` },
     {
       label: 'Over a height of',
