@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 import { METHODS, PLANES } from '../src/fitting/fit';
 import { KIND_NAMES } from '../src/project/kinds';
+import { ELEVATION_UNITS } from '../src/project/levels';
+import { ISSUE_REASONS } from '../src/project/line-issues';
 import { MAX_PARTS, MIN_HOLES, MIN_PARTS, NAME_SOURCES, ringsOf } from '../src/project/objects';
-import { GROUPING_RULES, ISSUE_REASONS, JOB_DETAIL_NAMES, SPLIT_BASES } from '../src/project/project';
+import { GROUPING_RULES, JOB_DETAIL_NAMES, SPLIT_BASES } from '../src/project/project';
 import { PLACINGS } from '../src/project/staking';
 import { LENGTH_UNITS } from '../src/project/units';
-import { ELEVATION_UNITS } from '../src/project/levels';
 
 const record = (fields, requiredKeys) => fc.record(fields, { noNullPrototype: true, requiredKeys });
 const few = (item, minLength = 0) => fc.array(item, { minLength, maxLength: 3 });

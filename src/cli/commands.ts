@@ -98,5 +98,3 @@ export const pointsCommand: Command = async ({ survey: { points }, axisOrder }, 
     ? { points: points.map(({ label, x, y, z, code }) => ({ label, x, y, z, code })) }
     : `${pointsToText(points, axisOrder)}\n`;
 };
-
-export { run } from './run';

@@ -1,7 +1,8 @@
 import { CommanderError } from 'commander';
-import { fitCommand, pointsCommand, run } from './commands';
+import { fitCommand, pointsCommand } from './commands';
 import { withLevelsCommand } from './levels';
 import { createProgram } from './options';
+import { run } from './run';
 
 const WRONG_CALL = 2;
 

@@ -103,6 +103,6 @@ export const renameUnit = (project: Project, unit: LengthUnit): Project =>
     },
   );
 
-export { swapPlan } from './axis-order';
-
 export { renameColumns } from './rename-columns';
+
+export { swapPlan } from './axis-order';

@@ -35,6 +35,7 @@ export interface LineIssue {
   /** The unit of its numbers, where the project has since been converted. */
   readonly unit?: LengthUnit;
 }
+
 /** The true number of issues, those cut from a long list included. */
 export const countIssues = (issues: readonly LineIssue[]): number =>
   issues.reduce((count, { reason, text }) => count + (reason === 'moreIssues' ? Number(text) : 1), 0);

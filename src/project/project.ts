@@ -168,9 +168,3 @@ export function copyOf(project: Project, id: string, remark: string): Project {
   const suffix = ` (${remark})`;
   return { ...project, id, name: project.name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix };
 }
-
-export type { IssueReason } from './line-issues';
-
-export type { LineIssue } from './line-issues';
-
-export type { LineParts } from './line-issues';

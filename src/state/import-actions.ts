@@ -96,11 +96,3 @@ export async function beginImport(source: Source | null): Promise<Draft | null> 
   await finishImport(draft, project);
   return null;
 }
-
-export { clipboardSource } from './sources';
-
-export { fileSource } from './sources';
-
-export type { Source } from './sources';
-
-export { textSource } from './sources';

@@ -115,5 +115,3 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, paddingLeft: SPACE.xs, flexShrink: 0, textAlign: 'right' },
   control: { width: TOUCH, textAlign: 'center' },
 });
-
-export { useTableLayout } from './table-layout';

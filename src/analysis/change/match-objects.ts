@@ -2,7 +2,7 @@ import { LIMITS } from '../../fitting/limits';
 import { sampleIndexes } from '../../math/cloud';
 import { memoize } from '../../math/memoize';
 import { distance, length, sideways, subtract, type Vec } from '../../math/vector';
-import { swapPlan } from '../../project/convert';
+import { swapPlan } from '../../project/axis-order';
 import type { Part } from '../../project/objects';
 import type { EarlierSurvey } from '../../project/project';
 import { conversionFactor, LENGTH_UNITS, type LengthUnit } from '../../project/units';

@@ -1,10 +1,10 @@
-import { medianOf } from '../../math/order';
 import { quadraticForm } from '../../math/linear-solve';
+import { medianOf } from '../../math/order';
+import { clockwiseDeg } from '../../math/vector';
 import type { Level } from '../../project/levels';
 import { aboveTilt, fitHarmonics, RIGID_TILT, valueAt } from '../settlement/harmonics';
 import { LEAST_STATIONS } from '../settlement/profile';
 import type { Settlement } from '../settlement/settlement';
-import { clockwiseDeg } from '../settlement/stations';
 import {
   changeInPlane,
   changeOfNumber,

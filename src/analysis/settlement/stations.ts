@@ -91,5 +91,3 @@ export function measuredStations(levels: readonly Level[], count: number): Spot[
     return taken.length > 0 ? meanOf(taken, String(k + 1)) : [];
   });
 }
-
-export { clockwiseDeg } from '../../math/vector';

@@ -4,11 +4,12 @@ import { asText, GRID, NOW, projectFromText, simulateRing, withAdded } from '../
 import { at, checked, DESIGN, designed, onSite, ticked, withSetup } from '../../../test/staking/jobs';
 import { seededRandom } from '../../math/random';
 import { add, distance, UP } from '../../math/vector';
-import { convertUnit, renameColumns } from '../../project/convert';
+import { convertUnit } from '../../project/convert';
 import { deleteObject, withRule } from '../../project/edit-grouping';
 import { changeSetOut, flip } from '../../project/edit-objects';
 import { setIncluded, withoutPoints } from '../../project/edit-points';
 import { withoutDesignCircle } from '../../project/edit-staking';
+import { renameColumns } from '../../project/rename-columns';
 import { NO_STAKING } from '../../project/staking';
 import { compute, refit } from '../compute';
 import { stakesOf } from './owners';

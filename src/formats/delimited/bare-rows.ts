@@ -1,4 +1,4 @@
-import type { IssueReason } from '../../project/project';
+import type { IssueReason } from '../../project/line-issues';
 import type { ColumnRole } from '../reading/reading';
 import { areDistinct, countsUp, hasDecimals, looksLikeIds, numbersIn } from './column-kinds';
 import type { Doubt } from './doubt';

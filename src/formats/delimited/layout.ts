@@ -1,5 +1,5 @@
 import type { AxisOrder } from '../../project/axis-order';
-import type { IssueReason } from '../../project/project';
+import type { IssueReason } from '../../project/line-issues';
 import type { ColumnRole } from '../reading/reading';
 import { filledWidth, isNumberAt, type Row } from './row';
 

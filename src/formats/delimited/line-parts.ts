@@ -1,6 +1,5 @@
 import type { AxisOrder } from '../../project/axis-order';
-import { isUnread } from '../../project/line-issues';
-import type { LineIssue, LineParts } from '../../project/project';
+import { isUnread, type LineIssue, type LineParts } from '../../project/line-issues';
 import { parseField } from '../reading/parse-number';
 import type { ColumnRole, PointsRead } from '../reading/reading';
 import { splitFields, type Separator } from './fields';

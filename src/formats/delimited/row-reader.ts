@@ -1,5 +1,5 @@
 import type { AxisOrder } from '../../project/axis-order';
-import type { IssueReason } from '../../project/project';
+import type { IssueReason } from '../../project/line-issues';
 import type { ColumnRole } from '../reading/reading';
 import { faultOf, ID_XYZ, XYZ } from './bare-rows';
 import type { Header } from './header';

@@ -1,5 +1,5 @@
 import { mapInSteps, type Steps } from '../../math/steps';
-import type { IssueReason } from '../../project/project';
+import type { IssueReason } from '../../project/line-issues';
 import { FileUnit } from '../reading/file-unit';
 import type { ReadOptions } from '../reading/reading';
 import type { PointRecord, RecordPass } from '../reading/records';

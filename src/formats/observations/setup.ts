@@ -1,4 +1,4 @@
-import type { IssueReason } from '../../project/project';
+import type { IssueReason } from '../../project/line-issues';
 import type { PointRecord } from '../reading/records';
 
 export type Position = Pick<PointRecord, 'east' | 'north' | 'height'>;

@@ -1,10 +1,5 @@
-import {
-  FIRST_RING,
-  MAX_POINTS,
-  type IssueReason,
-  type LineIssue,
-  type SurveyPoint,
-} from '../../project/project';
+import type { IssueReason, LineIssue } from '../../project/line-issues';
+import { FIRST_RING, MAX_POINTS, type SurveyPoint } from '../../project/project';
 import type { PointsRead, ReadOptions } from './reading';
 
 export const LISTED_ISSUES = 200;

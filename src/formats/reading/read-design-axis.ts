@@ -1,12 +1,19 @@
 import { measuredStations } from '../../analysis/design-axis/stations';
 import { atOnce, mapInSteps, type Steps } from '../../math/steps';
 import { dot, subtract } from '../../math/vector';
-import type { AxisStation, LineIssue, SurveyPoint } from '../../project/project';
+import type { LineIssue } from '../../project/line-issues';
+import type { AxisStation, SurveyPoint } from '../../project/project';
 import { byChainage, mismatch, parseChainage, strayAmong } from './chainages';
 import { parseField } from './parse-number';
 import { readBytesInSteps } from './read-points';
-import { refuse } from './reading';
-import type { AxisReading, ColumnRole, PointsRead, ReadOptions, TablePreview } from './reading';
+import {
+  refuse,
+  type AxisReading,
+  type ColumnRole,
+  type PointsRead,
+  type ReadOptions,
+  type TablePreview,
+} from './reading';
 
 /** Names such as 1, 2, 3 are chainages only if they keep step as closely as real ones do. */
 const LOOSEST_NAMES = 0.02;

@@ -1,5 +1,6 @@
 import type { AxisOrder } from '../../project/axis-order';
-import type { AxisStation, LineIssue, ScheduledPile, SurveyPoint } from '../../project/project';
+import type { LineIssue } from '../../project/line-issues';
+import type { AxisStation, ScheduledPile, SurveyPoint } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
 import type { StatedUnit } from './file-unit';
 import type { ReadFailure } from './read-failure';

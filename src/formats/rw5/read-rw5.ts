@@ -1,5 +1,5 @@
 import type { Steps } from '../../math/steps';
-import type { IssueReason } from '../../project/project';
+import type { IssueReason } from '../../project/line-issues';
 import type { AngleUnit } from '../observations/angles';
 import { FieldBook } from '../observations/field-book';
 import { curvatureFor, Setup, type Position } from '../observations/setup';

@@ -5,8 +5,8 @@ import { bearingOf, dot, EAST, NORTH, UP, type Vec } from '../../math/vector';
 import { hasSection, KINDS } from '../../project/kinds';
 import { present, type Fact } from '../facts';
 import { fixed, type Format } from '../format';
+import { planNames } from '../plots/chart';
 import { dialOf } from '../plots/dial';
-import { planNames } from '../plots/object-plots';
 
 export interface ShiftPart {
   readonly name: string;

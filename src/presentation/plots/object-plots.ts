@@ -92,5 +92,3 @@ export const objectPlots = (result: ObjectResult, format: Format): Plot[] => [
   ...leanPlots(result, format),
   ...deviationPlots(result, format),
 ];
-
-export { planNames } from './chart';

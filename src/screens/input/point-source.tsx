@@ -10,16 +10,10 @@ import { POINTS } from '../../presentation/words/points';
 import { withoutPoints } from '../../project/edit-points';
 import { MAX_POINTS, type Project } from '../../project/project';
 import { useFormat } from '../../state/hooks';
-import {
-  beginImport,
-  clipboardSource,
-  fileSource,
-  textSource,
-  type Draft,
-  type Source,
-} from '../../state/import-actions';
+import { beginImport, type Draft } from '../../state/import-actions';
 import { assumptionsOf, fitsTextArea, readingOfText, withText } from '../../state/point-text';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
+import { clipboardSource, fileSource, textSource, type Source } from '../../state/sources';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { OWN_FONT_SCALE } from '../../ui/font-scale';

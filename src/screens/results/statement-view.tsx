@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Subject } from '../../analysis/subject';
+import type { Shape } from '../../fitting/fit';
 import type { Comparison, Remedy, Statement } from '../../presentation/facts';
 import { unbroken } from '../../presentation/format';
 import { TABLES } from '../../presentation/words/results';
-import type { Shape } from '../../fitting/fit';
-import type { Subject } from '../../analysis/subject';
 import { applyRemedy, fitShape } from '../../state/remedy-actions';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
-import { TableHead, TableRow, useTableLayout } from '../../ui/table';
+import { TableHead, TableRow } from '../../ui/table';
+import { useTableLayout } from '../../ui/table-layout';
 import { RADIUS, useColors } from '../../ui/theme';
 import { goBack, openPage } from '../shared/routes';
 

@@ -12,7 +12,7 @@ import { TRADE_FILES } from '../../presentation/trades/trade-tables';
 import { CHECK } from '../../presentation/words/staking';
 import type { NamedPoint } from '../../project/staking';
 import { saveExport } from '../../state/export-actions';
-import { clipboardSource, fileSource, type Source } from '../../state/import-actions';
+import { clipboardSource, fileSource, type Source } from '../../state/sources';
 import { deleteStakes } from '../../state/staking-actions';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow, IconButton } from '../../ui/button';

@@ -12,7 +12,7 @@ import { CHECK, STAKE } from '../../presentation/words/staking';
 import type { NamedPoint } from '../../project/staking';
 import { ask } from '../../state/feedback';
 import { useFormat } from '../../state/hooks';
-import { textSource, type Source } from '../../state/import-actions';
+import { textSource, type Source } from '../../state/sources';
 import { addChecks } from '../../state/staking-actions';
 import { Button } from '../../ui/button';
 import { Segments } from '../../ui/choice';
