@@ -35,9 +35,9 @@ export function changeJson(subject: Subject): {
   of: (part: RingResult | ObjectResult) => object | undefined;
   earlier?: object;
 } {
-  const [comparison] = subject.comparisons;
-  if (!comparison) return { of: () => undefined };
-  const { survey, grid, verdict, objects, rings } = changeOf(subject, comparison);
+  const change = changeOf(subject);
+  if (!change) return { of: () => undefined };
+  const { survey, grid, verdict, objects, rings } = change;
   const parts = new Map<RingResult | ObjectResult, object>(
     rings.map((ring) => [ring.now, ringChangeJson(ring)]),
   );

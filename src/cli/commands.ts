@@ -2,14 +2,13 @@ import { setAsideIn } from '../analysis/evaluation';
 import { narrowed, wholeOf, type Subject } from '../analysis/subject';
 import { pointsToText } from '../formats/delimited/point-table';
 import { excessToSetOut } from '../formats/writing/points-to-set-out';
-import { isChangeFile } from '../presentation/change/change-files';
 import { present, sentenceOf } from '../presentation/facts';
 import { createFormat, type Format } from '../presentation/format';
 import { headlineOf, plainFitStatement } from '../presentation/headline';
 import { fitFailureStatement } from '../presentation/ring/fit-failures';
 import { nameClash } from '../presentation/ring/set-out-facts';
 import { SCHEDULE_SWAPPED, scheduleStatements } from '../presentation/site/site-facts';
-import { isStakeFile } from '../presentation/staking/stake-files';
+import { isTableFile, TABLE_FILES } from '../presentation/table-files';
 import { partTitle, shortName } from '../presentation/titles';
 import type { Project } from '../project/project';
 import { isLikelyOffset } from '../project/target-offset';
@@ -79,9 +78,10 @@ export const fitCommand: Command = async (read, options) => {
   const format = createFormat(subject.project, settings);
   warnOfUnusedLimits(subject.project, options);
   warnOfUnlikelyOffsets(subject.project, options);
+  const topic = options.export && isTableFile(options.export) && TABLE_FILES[options.export].topic;
   const excess = excessToSetOut(subject);
-  if (!excess && (options.json ?? isStakeFile(options.export ?? ''))) warnOfStaking(subject, format);
-  if (options.json ?? isChangeFile(options.export ?? '')) warnOfComparison(subject, format);
+  if (!excess && (options.json ?? topic === 'staking')) warnOfStaking(subject, format);
+  if (options.json ?? topic === 'movement') warnOfComparison(subject, format);
   if (options.json) {
     if (excess) throw new Failure('cannotExport', excess);
     present([plainFitStatement(subject, format), ...scheduleStatements(subject, format)]).forEach(warn);

@@ -80,9 +80,8 @@ export async function withEarlierSurveys(project: Project, options: Options): Pr
 
 /** JSON and a CSV cannot carry a doubt. */
 export function warnOfComparison(subject: Subject, format: Format): void {
-  const [comparison] = subject.comparisons;
-  if (!comparison) return;
-  const change = changeOf(subject, comparison);
+  const change = changeOf(subject);
+  if (!change) return;
   const { leading, following } = changeHeadline(subject, change, format);
   [...leading, ...following.slice(change.verdict ? 1 : 0)].forEach(warn);
 }

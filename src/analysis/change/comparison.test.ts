@@ -22,7 +22,7 @@ beforeEach(() => void (random = seededRandom(7)));
 
 const moved = (points, x, y = 0, z = 0) => points.map((point) => ({ ...point, ...add(point, { x, y, z }) }));
 const ring = (options = {}) => simulateRing(random, { sigma: 0.001, ...options });
-const changeIn = (project) => changeOf(wholeOf(project), wholeOf(project).comparisons[0]);
+const changeIn = (project) => changeOf(wholeOf(project));
 const between = (now, earlier, edit) => changeIn(withEarlier(surveyed(now, edit), earlier));
 function told(now, earlier) {
   const project = withEarlier(surveyed(now), earlier);

@@ -1,9 +1,9 @@
-import { total } from '../../math/lists';
+import { sumBy, total } from '../../math/lists';
 import { add, along, cross, distance, dot, length, scale, subtract, UP, type Vec } from '../../math/vector';
 import type { Subject } from '../subject';
 import type { Comparison, ObjectChange } from './comparison';
 import type { RingChange } from './ring-change';
-import { hasMoved, VERDICTS_GRAVEST_FIRST, verdictOf, type ChangeVerdict } from './verdict';
+import { hasMoved, verdictOf, VERDICTS_GRAVEST_FIRST, type ChangeVerdict } from './verdict';
 
 /** The part of a comparison that a subject covers. */
 export interface SubjectChange extends Comparison {
@@ -39,15 +39,15 @@ function commonShiftOf(objects: readonly ObjectChange[]): number | null {
   const turn =
     total(moves.map(({ by }, k) => dot(by, swings[k]))) / total(swings.map((swing) => dot(swing, swing))) ||
     0;
-  const gone = total(moves.map(({ by }) => length(by)));
+  const gone = sumBy(moves, ({ by }) => length(by));
   const unexplained = total(moves.map(({ by }, k) => distance(by, along(shift, swings[k], turn))));
   return 3 * unexplained < gone ? gone / moves.length : null;
 }
 
-export function changeOf(
-  { objects: results, ring, isWhole }: Subject,
-  comparison: Comparison,
-): SubjectChange {
+/** Against the first earlier survey; null without one. */
+export function changeOf({ objects: results, ring, isWhole, comparisons }: Subject): SubjectChange | null {
+  const [comparison] = comparisons;
+  if (!comparison) return null;
   const within = new Set(results);
   const objects = comparison.objects
     .filter(({ now }) => within.has(now))

@@ -7,10 +7,10 @@ import {
   headingOf,
   PART_HEADING,
   REMARK_HEADING,
+  type PartTable,
   type Table,
   type TableRow,
 } from '../../presentation/tables/table';
-import type { PartTable } from '../../presentation/trades/trade-tables';
 import { textCell } from '../writing/cells';
 
 // The mark at the start makes Excel read the file as UTF-8.

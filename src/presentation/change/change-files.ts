@@ -1,48 +1,39 @@
-import { changeOf } from '../../analysis/change/subject-change';
+import { changeOf, type SubjectChange } from '../../analysis/change/subject-change';
 import { narrowed, type Subject } from '../../analysis/subject';
 import { present } from '../facts';
 import type { Format } from '../format';
 import type { Contents } from '../report/sections';
+import type { PartTable, Table } from '../tables/table';
 import { partTitle } from '../titles';
-import type { PartTable } from '../trades/trade-tables';
 import { changeFigures, stationsFigure } from './change-figures';
 import { changeHeadline } from './change-headline';
 import { membersTable } from './change-table';
 import { historyFigure } from './history';
 
-export const CHANGE_FILES = {
-  movement: { label: 'Movement as CSV', detail: 'Each change since the earlier survey, with its interval' },
-  sinking: { label: 'Settlement since then as CSV', detail: 'The change in height at each station' },
-  dates: { label: 'Dates as CSV', detail: 'The change since each earlier survey' },
-};
+const tablesBy =
+  (describe: (subject: Subject, change: SubjectChange, format: Format) => Table | null | undefined) =>
+  (subject: Subject, format: Format): PartTable[] => {
+    const change = changeOf(subject);
+    const table = change && describe(subject, change, format);
+    return table ? [{ part: partTitle(subject), table }] : [];
+  };
 
-type ChangeFile = keyof typeof CHANGE_FILES;
+export const movementTables = tablesBy(membersTable);
+export const dateTables = tablesBy((...about) => historyFigure(...about)?.table);
+const stationTables = tablesBy((...about) => stationsFigure(...about)?.table);
 
-export const isChangeFile = (name: string): name is ChangeFile => name in CHANGE_FILES;
-
-export function changeTables(name: ChangeFile, subject: Subject, format: Format): PartTable[] {
-  const [comparison] = subject.comparisons;
-  if (!comparison) return [];
-  const settled = changeOf(subject, comparison).rings.filter(({ settlement }) => settlement);
-  const parts =
-    name === 'sinking' && !subject.object
-      ? present(settled.map(({ now }) => narrowed(subject, now.object.id)))
-      : [subject];
-  return parts.flatMap((part) => {
-    const change = changeOf(part, comparison);
-    const table =
-      name === 'movement'
-        ? membersTable(part, change, format)
-        : (name === 'dates' ? historyFigure : stationsFigure)(part, change, format)?.table;
-    return table ? { part: partTitle(part), table } : [];
-  });
+export function sinkingTables(subject: Subject, format: Format): PartTable[] {
+  if (subject.object) return stationTables(subject, format);
+  const settled = changeOf(subject)?.rings.filter(({ settlement }) => settlement) ?? [];
+  return present(settled.map(({ now }) => narrowed(subject, now.object.id))).flatMap((part) =>
+    stationTables(part, format),
+  );
 }
 
 /** For the report and the copied text. */
 export function changeContents(subject: Subject, format: Format): Contents | null {
-  const [comparison] = subject.comparisons;
-  if (!comparison) return null;
-  const change = changeOf(subject, comparison);
+  const change = changeOf(subject);
+  if (!change) return null;
   const { leading, answer, following } = changeHeadline(subject, change, format);
   const [main, ...more] = changeFigures(subject, change, format);
   return {

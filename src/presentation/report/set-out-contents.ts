@@ -10,7 +10,7 @@ import { offsetNote, secondCircleFacts, startNote } from '../ring/set-out-facts'
 import { asStakedTable } from '../staking/check-facts';
 import { designCircleFacts } from '../staking/design-facts';
 import { movedTicks, stakeoutFacts, stakeoutStatements, stakeoutTable } from '../staking/stake-facts';
-import { stakeTables } from '../staking/stake-files';
+import { asStakedTables } from '../staking/stake-files';
 import { partTitle } from '../titles';
 import type { Contents } from './sections';
 
@@ -43,7 +43,7 @@ export function circlesToSetOut(subject: Subject): number[] {
 
 /** In the copied text a ring among many may get no chapter, so the whole lists every ring's check shots. */
 function checksOfAll(subject: Subject, format: Format): Contents | null {
-  const tables = stakeTables('checks', subject, format).map(({ part, table }) => ({
+  const tables = asStakedTables(subject, format).map(({ part, table }) => ({
     ...table,
     title: `${part}: ${table.title}`,
   }));

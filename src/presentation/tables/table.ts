@@ -133,3 +133,9 @@ export const heightColumn: typeof smallColumn = (name, value, { unit, number }) 
   value,
   print: number,
 });
+
+export interface PartTable {
+  /** Which object or ring it is of. */
+  readonly part: string;
+  readonly table: Table;
+}

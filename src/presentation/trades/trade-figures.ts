@@ -1,9 +1,10 @@
 import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
-import type { Subject } from '../../analysis/subject';
+import { narrowed, type Subject } from '../../analysis/subject';
 import { hasSection, TRADE_SECTIONS, type TradeSection } from '../../project/kinds';
-import type { Statement } from '../facts';
+import { present, type Statement } from '../facts';
 import type { Format } from '../format';
-import type { Column } from '../tables/table';
+import type { Column, PartTable } from '../tables/table';
+import { partTitle } from '../titles';
 import { holeFindings, holesFigure } from './bolt-holes';
 import { centreLineFigure, sectionColumns } from './centre-line';
 import { coursesFigure, stationsFigure } from './courses';
@@ -84,3 +85,15 @@ export const tradeColumns = (objects: readonly ObjectResult[], format: Format): 
     const having = objects.filter(({ object }) => hasSection(object.kind, name));
     return (having.length > 0 && FIGURES[name].ringColumns?.(having, format)) || [];
   });
+
+/** The subject's own table or, where it has none, those of its objects or rings. */
+export function tradeTables(name: TradeSection, subject: Subject, format: Format): PartTable[] {
+  const { ring, object, objects } = subject;
+  const figure = tradeFigure(name, subject, format);
+  if (figure?.table) return [{ part: partTitle(subject), table: figure.table }];
+  if (figure || ring) return [];
+  const parts = objects
+    .filter((each) => hasSection(each.object.kind, name))
+    .flatMap((each) => (object ? each.object.rings.map(({ id }) => id) : each.object.id));
+  return present(parts.map((id) => narrowed(subject, id))).flatMap((part) => tradeTables(name, part, format));
+}

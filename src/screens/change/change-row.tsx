@@ -11,14 +11,11 @@ import { openPage } from '../shared/routes';
 
 /** Under a result, once the project has an earlier survey: whether it has moved. */
 export function ChangeRow({ subject }: SubjectProps): ReactElement | null {
-  const {
-    project,
-    scope,
-    comparisons: [comparison],
-  } = subject;
+  const { project, scope } = subject;
   const format = useFormat(project);
-  if (!comparison) return null;
-  const [{ title, tone }] = changeHeadline(subject, changeOf(subject, comparison), format).carried;
+  const change = changeOf(subject);
+  if (!change) return null;
+  const [{ title, tone }] = changeHeadline(subject, change, format).carried;
   return (
     <Group>
       <Row
@@ -27,7 +24,7 @@ export function ChangeRow({ subject }: SubjectProps): ReactElement | null {
         icon={BANNER_TONES[tone].shape}
         tone={BANNER_TONES[tone].ink}
         label={title}
-        detail={CHANGE.since(comparison.survey)}
+        detail={CHANGE.since(change.survey)}
         onPress={() => openPage(project.id, 'movement', scope)}
       />
     </Group>

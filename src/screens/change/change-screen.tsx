@@ -1,19 +1,16 @@
 import History from 'lucide-react-native/icons/history';
-import Share from 'lucide-react-native/icons/share';
 import { useMemo, type ReactElement } from 'react';
-import type { Comparison } from '../../analysis/change/comparison';
-import { changeOf } from '../../analysis/change/subject-change';
+import { changeOf, type SubjectChange } from '../../analysis/change/subject-change';
 import { changeFigures } from '../../presentation/change/change-figures';
 import { changeHeadline } from '../../presentation/change/change-headline';
 import { present } from '../../presentation/facts';
 import { partTitle } from '../../presentation/titles';
 import { CHANGE } from '../../presentation/words/change';
-import { EXPORT } from '../../presentation/words/export';
 import { useFormat } from '../../state/hooks';
-import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Page } from '../../ui/page';
 import { Screen } from '../../ui/screen';
+import { ExportButton } from '../export/export-controls';
 import { Answer } from '../results/answer';
 import { Statements } from '../results/statement-view';
 import { TradeFigureView } from '../results/trade-figures';
@@ -23,10 +20,9 @@ import { AddSurvey } from './add-survey';
 import { MatchRow } from './match-row';
 import { SurveyList } from './survey-list';
 
-function Compared({ subject, comparison }: SubjectProps & { readonly comparison: Comparison }): ReactElement {
+function Compared({ subject, change }: SubjectProps & { readonly change: SubjectChange }): ReactElement {
   const { project } = subject;
   const format = useFormat(project);
-  const change = useMemo(() => changeOf(subject, comparison), [subject, comparison]);
   const figures = useMemo(() => changeFigures(subject, change, format), [subject, change, format]);
   const { leading, answer, following } = changeHeadline(subject, change, format);
   const verdict = <Statements statements={following} subject={subject} />;
@@ -45,33 +41,22 @@ function Compared({ subject, comparison }: SubjectProps & { readonly comparison:
 
 /** The subject against the project's first earlier survey. */
 export function ChangeScreen({ subject }: SubjectProps): ReactElement {
-  const {
-    project,
-    scope,
-    comparisons: [comparison],
-  } = subject;
+  const { project } = subject;
+  const change = useMemo(() => changeOf(subject), [subject]);
   return (
     <Screen
       title={CHANGE.title}
       subtitle={present([partTitle(subject), project.name]).join(' · ')}
       onBack={goBack}
-      actions={
-        comparison && (
-          <IconButton
-            icon={Share}
-            label={EXPORT.title}
-            onPress={() => openPage(project.id, 'export', scope)}
-          />
-        )
-      }
+      actions={change && <ExportButton subject={subject} />}
     >
       <Page key={project.earlierSurveys.length}>
-        {comparison ? (
-          <Compared subject={subject} comparison={comparison} />
+        {change ? (
+          <Compared subject={subject} change={change} />
         ) : (
           <EmptyState icon={History} {...CHANGE.empty} />
         )}
-        <AddSurvey project={project} title={comparison && CHANGE.addAnother} />
+        <AddSurvey project={project} title={change ? CHANGE.addAnother : undefined} />
       </Page>
     </Screen>
   );

@@ -21,13 +21,13 @@ import { Note } from '../../ui/group';
 import { Page } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { UnsettledFields, useUnsettled } from '../../ui/unsettled';
-import { ReportButton } from '../export/report-button';
+import { ReportButton } from '../export/export-controls';
 import { FactGroups } from '../results/fact-group';
 import { SetOutSection } from '../results/set-out-section';
 import { Statements } from '../results/statement-view';
 import { goBack, openPage, useProjectRoute } from '../shared/routes';
 import { CircleFields } from './circle-fields';
-import { DesignFiles } from './design-files';
+import { DesignExports } from './design-exports';
 
 type Tab = (typeof DESIGN_CIRCLE.tabs.options)[number]['value'];
 
@@ -90,7 +90,7 @@ export function DesignScreen({ project }: { readonly project: Project }): ReactE
           {tab === 'setOut' && subject?.designCircle && (
             <SetOutSection subject={subject} result={subject.designCircle} />
           )}
-          {tab === 'export' && subject && <DesignFiles subject={subject} />}
+          {tab === 'export' && subject && <DesignExports subject={subject} />}
         </UnsettledFields>
       </Page>
       {unsettled.question}

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { wholeOf } from '../../analysis/subject';
 import { headlineOf } from '../../presentation/headline';
+import { tableFilesOf } from '../../presentation/table-files';
 import { partTitle } from '../../presentation/titles';
-import { TRADE_FILES, tradeFilesOf } from '../../presentation/trades/trade-tables';
-import { EXPORT, FILES } from '../../presentation/words/export';
-import { saveExport } from '../../state/export-actions';
+import { EXPORT } from '../../presentation/words/export';
 import { useFormat } from '../../state/hooks';
 import { shareProjects } from '../../state/library-actions';
 import { SegmentsRow } from '../../ui/choice';
@@ -15,9 +14,7 @@ import { Screen } from '../../ui/screen';
 import { CarriedVerdict } from '../results/headline-view';
 import type { SubjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
-import { ReportButton } from './report-button';
-
-const WORDS = { ...FILES, ...TRADE_FILES };
+import { fileRows, ReportButton } from './export-controls';
 
 export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
   const { project } = opened;
@@ -26,10 +23,8 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
   const format = useFormat(project);
   const headline = headlineOf(subject, format);
   const part = partTitle(opened);
-  const tables = tradeFilesOf(subject, format);
-  const file = (kind: keyof typeof WORDS): ReactElement => (
-    <Row key={kind} opens {...WORDS[kind]} onPress={() => void saveExport(kind, subject)} />
-  );
+  const tables = tableFilesOf(subject, format);
+  const hasRingTable = subject.rings.length > subject.objects.length;
   const covers = [
     { value: false, label: part },
     { value: true, label: EXPORT.everything },
@@ -49,18 +44,11 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
         )}
         <CarriedVerdict subject={subject} headline={headline} />
         <Group title={EXPORT.setOut} note={subject.ring ? undefined : EXPORT.ofSeveral}>
-          {file('txt')}
-          {file('gsi')}
-          {file('sdr')}
-          {tables.includes('division') && file('division')}
+          {fileRows(subject, 'txt', 'gsi', 'sdr', tables.includes('division') && 'division')}
         </Group>
         <Group title={EXPORT.office}>
-          {!subject.object && file('objects')}
-          {file('dxf')}
-          {file('csv')}
-          {subject.rings.length > subject.objects.length && file('rings')}
-          {tables.filter((name) => name !== 'division').map(file)}
-          {file('results')}
+          {fileRows(subject, !subject.object && 'objects', 'dxf', 'csv', hasRingTable && 'rings')}
+          {fileRows(subject, ...tables.filter((name) => name !== 'division'), 'results')}
           <Row opens {...EXPORT.projectFile} onPress={() => void shareProjects([project.id], project.name)} />
         </Group>
       </Page>

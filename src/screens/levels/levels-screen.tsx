@@ -4,22 +4,20 @@ import { useState, type ReactElement } from 'react';
 import { subjectOfList } from '../../analysis/settlement/of-list';
 import { sentenceOf, withoutAnswer } from '../../presentation/facts';
 import { levelListResult } from '../../presentation/trades/level-list';
-import { TRADE_FILES } from '../../presentation/trades/trade-tables';
-import { EXPORT, FILES } from '../../presentation/words/export';
+import { EXPORT } from '../../presentation/words/export';
 import { LEVELS } from '../../presentation/words/levels';
 import { POINTS } from '../../presentation/words/points';
 import { RESULTS } from '../../presentation/words/results';
 import type { Project } from '../../project/project';
-import { copyResults, saveExport } from '../../state/export-actions';
+import { copyResults } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { clearLevels, levelListOf } from '../../state/level-actions';
 import { Button, ButtonRow } from '../../ui/button';
 import { Segments } from '../../ui/choice';
 import { Group, Note } from '../../ui/group';
 import { Page } from '../../ui/page';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { ReportButton } from '../export/report-button';
+import { fileRows, ReportButton } from '../export/export-controls';
 import { Answer } from '../results/answer';
 import { Statements } from '../results/statement-view';
 import { TradeFigureView } from '../results/trade-figures';
@@ -61,12 +59,7 @@ export function LevelsScreen({ project }: { readonly project: Project }): ReactE
           {figure && (
             <TradeFigureView figure={{ ...figure, section: withoutAnswer(figure.section, headline) }} />
           )}
-          {figure && (
-            <Group title={EXPORT.office}>
-              <Row opens {...TRADE_FILES.settlement} onPress={() => void saveExport('settlement', subject)} />
-              <Row opens {...FILES.results} onPress={() => void saveExport('results', subject)} />
-            </Group>
-          )}
+          {figure && <Group title={EXPORT.office}>{fileRows(subject, 'settlement', 'results')}</Group>}
         </Page>
       ) : (
         <Page key="fields">

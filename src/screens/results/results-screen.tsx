@@ -1,20 +1,19 @@
 import Box from 'lucide-react-native/icons/box';
 import Copy from 'lucide-react-native/icons/copy';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { headlineOf } from '../../presentation/headline';
 import { looseTable } from '../../presentation/tables/point-tables';
 import { subjectTitle } from '../../presentation/titles';
-import { EXPORT } from '../../presentation/words/export';
 import { RESULTS } from '../../presentation/words/results';
 import { copyResults } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
-import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { Button, ButtonRow } from '../../ui/button';
 import { Segments } from '../../ui/choice';
 import { Page } from '../../ui/page';
 import { Screen } from '../../ui/screen';
-import { DesignRings } from '../design/design-entry';
 import { ChangeRow } from '../change/change-row';
+import { DesignRings } from '../design/design-entry';
+import { ExportButton } from '../export/export-controls';
 import { OptionsGroup } from '../options/options-group';
 import { PointSheet } from '../plots/point-sheet';
 import type { SubjectProps } from '../shared/project-gate';
@@ -49,15 +48,7 @@ export function ResultsScreen({ subject }: SubjectProps): ReactElement {
       title={subjectTitle(subject)}
       subtitle={project.name}
       onBack={goBack}
-      actions={
-        headline.answer && (
-          <IconButton
-            icon={Share}
-            label={EXPORT.title}
-            onPress={() => openPage(project.id, 'export', scope)}
-          />
-        )
-      }
+      actions={headline.answer && <ExportButton subject={subject} />}
       tabs={fitted && <Segments {...RESULTS.tabs} value={tab} onChange={setTab} />}
       footer={headline.answer && footer}
     >

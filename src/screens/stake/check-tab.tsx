@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Check } from '../../analysis/staking/check';
 import { unbroken } from '../../presentation/format';
 import { asStakedTable, FAR_SHOT, isFar, moveOf } from '../../presentation/staking/check-facts';
+import { TABLE_FILES } from '../../presentation/table-files';
 import type { Table } from '../../presentation/tables/table';
-import { TRADE_FILES } from '../../presentation/trades/trade-tables';
 import { CHECK } from '../../presentation/words/staking';
 import type { NamedPoint } from '../../project/staking';
 import { saveExport } from '../../state/export-actions';
@@ -18,7 +18,7 @@ import { Banner } from '../../ui/banner';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
+import { TextArea } from '../../ui/text-field';
 import { SPACE } from '../../ui/theme';
 import { TableView } from '../results/table-view';
 import type { SubjectProps } from '../shared/project-gate';
@@ -97,13 +97,9 @@ export function CheckTab({ subject, text, shown, onType, onShow, onAdd, ...props
     <>
       {check && <MoveCard {...props} check={check} />}
       <Group padded note={check ? undefined : CHECK.note}>
-        <TextField
-          multiline
-          layout="bare"
+        <TextArea
           label={CHECK.field}
           placeholder={CHECK.example(format)}
-          autoCapitalize="none"
-          spellCheck={false}
           value={text}
           onChange={onType}
           style={styles.area}
@@ -127,7 +123,7 @@ export function CheckTab({ subject, text, shown, onType, onShow, onAdd, ...props
         <ButtonRow>
           <Button
             icon={Download}
-            label={TRADE_FILES.checks.label}
+            label={TABLE_FILES.checks.label}
             onPress={() => void saveExport('checks', subject)}
           />
           <Button kind="danger" label={CHECK.deleteAll} onPress={() => remove(checks)} />

@@ -5,12 +5,13 @@ import type { Subject } from '../../analysis/subject';
 import type { Vec } from '../../math/vector';
 import { backsightFacts, setupStatements } from '../../presentation/staking/setup-facts';
 import { stakeoutTable } from '../../presentation/staking/stake-facts';
-import { TRADE_FILES } from '../../presentation/trades/trade-tables';
+import { TABLE_FILES } from '../../presentation/table-files';
 import { STAKE } from '../../presentation/words/staking';
 import { changeStaking } from '../../project/edit-staking';
 import type { SurveyPoint } from '../../project/project';
 import { NO_POSITION, type SetupPoint } from '../../project/staking';
 import { saveExport } from '../../state/export-actions';
+import type { SaveWhen } from '../../state/persistence';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
 import { Button } from '../../ui/button';
 import { Group } from '../../ui/group';
@@ -60,7 +61,7 @@ interface Props extends StakeProps, SubjectProps {
 export function StationTab({ subject, stakeout, format, isHeld, onOpen }: Props): ReactElement {
   const { project, layout, setup } = stakeout;
   const [picking, setPicking] = useState<Role | null>(null);
-  const set = (role: Role, point: SetupPoint, when: 'now' | 'soon'): void =>
+  const set = (role: Role, point: SetupPoint, when: SaveWhen): void =>
     updateProject((current) => changeStaking(current, { [role]: point }), when);
   function pick(role: Role, key: number | 'centre'): void {
     const { label, x, y, z } =
@@ -103,7 +104,7 @@ export function StationTab({ subject, stakeout, format, isHeld, onOpen }: Props)
           />
           <Button
             icon={Download}
-            label={TRADE_FILES.polar.label}
+            label={TABLE_FILES.polar.label}
             onPress={() => void saveExport('polar', subject)}
           />
         </>

@@ -1,5 +1,0 @@
-export interface ExportFile {
-  readonly name: string;
-  readonly mimeType: string;
-  readonly content: string;
-}
