@@ -38,9 +38,9 @@ export const bytesOrSampleOf = (file: string, maySample = false): Promise<Uint8A
     };
     try {
       const scan = await openScan({ size, readPart });
-      if (!scan.ok) throw new Failure(scan.failure, sentenceOf(refusalStatement(scan)));
+      if (!scan.ok) throw new Failure(scan.failure, refusalStatement(scan));
       if (!maySample) throw new Failure('tooLarge', `${sentenceOf(SAMPLE_QUESTION)} Give --thin for that.`);
-      warn(sentenceOf(sampleStatement(scan.points)));
+      warn(sampleStatement(scan.points));
       return (await sampleScan(scan)) ?? new Uint8Array();
     } finally {
       closeSync(handle);

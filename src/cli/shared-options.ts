@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import { MAX_SET_OUT_LENGTH } from '../analysis/set-out';
 import type { ExportKind } from '../formats/writing/exports';
 import { grouped } from '../presentation/format';
-import { MAX_PARTS, MIN_PARTS } from '../project/objects';
+import { MAX_FIRST_NUMBER, MAX_PARTS, MIN_PARTS } from '../project/objects';
 import { MAX_DECIMALS } from '../project/settings';
 import { number, oneOf, orRefuse, positive, whole } from './arguments';
 
@@ -26,7 +26,7 @@ export const secondCircleOptions = (command: Command): Command =>
     .option('--clockwise', 'number the points the other way')
     .option('--straddle', 'start half a pitch on')
     .option('--prefix <text>', 'default: P')
-    .option('--first-number <n>', 'default: 1', whole(0, 99_999_999));
+    .option('--first-number <n>', 'default: 1', whole(0, MAX_FIRST_NUMBER));
 
 export const outputOptions = (command: Command, kinds: readonly ExportKind[]): Command =>
   command

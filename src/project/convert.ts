@@ -37,8 +37,8 @@ const ownLimits = (
 export const convertOffsets = (point: SurveyPoint, convert: Convert): SurveyPoint =>
   converted(point, OFFSETS, convert);
 
-export const convertPoint = (point: SurveyPoint, convert: Convert): SurveyPoint =>
-  converted(point, POINT_LENGTHS, convert);
+export const pointInUnit = (point: SurveyPoint, from: LengthUnit, to: LengthUnit): SurveyPoint =>
+  from === to ? point : converted(point, POINT_LENGTHS, converter(from, to));
 
 const convertPile = (pile: ScheduledPile, convert: Convert): ScheduledPile =>
   converted(pile, ['x', 'y', 'cutOff', 'diameter'], convert);
@@ -69,7 +69,7 @@ export function convertUnit(project: Project, unit: LengthUnit): Project {
   return mapProject(
     { ...project, unit, staking },
     {
-      point: (point) => convertPoint(point, convert),
+      point: (point) => converted(point, POINT_LENGTHS, convert),
       issue: (issue) => issueAfterConversion(issue, project.unit, unit),
       ring: ({ setOut, designRadius, designCenter, ...own }) => ({
         ...ownLimits(own, times(factor), convert),

@@ -6,6 +6,7 @@ import { NO_SHELL_VALUES, type ShellValues } from './levels';
 
 export const MIN_PARTS = 2;
 export const MAX_PARTS = 3600;
+export const MAX_FIRST_NUMBER = 99_999_999;
 export const MIN_HOLES = 3;
 export const MAX_COURSES = 20;
 

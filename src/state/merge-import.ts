@@ -1,7 +1,7 @@
 import { issuesWithParts } from '../formats/delimited/line-parts';
 import type { PointsRead } from '../formats/reading/reading';
 import type { AxisOrder } from '../project/axis-order';
-import { convertOffsets, convertPoint, convertUnit, issueAfterConversion } from '../project/convert';
+import { convertOffsets, convertUnit, issueAfterConversion, pointInUnit } from '../project/convert';
 import { changeSurvey, nextPointId, withoutPoints } from '../project/edit-points';
 import { lastingIssues, uncorrected, type LineIssue } from '../project/line-issues';
 import { matchPoints } from '../project/match-points';
@@ -22,7 +22,6 @@ export interface Import {
 
 /** In the project's unit, with ids and running numbers that go on from the project's. */
 function pointsToAdd(project: Project, { reading, unit }: Import): SurveyPoint[] {
-  const convert = converter(unit, project.unit);
   const firstId = nextPointId(project);
   const numbered = new Set(reading.numbered);
   let lastNumber = [...project.survey.points, ...reading.points.filter((_, i) => !numbered.has(i))].reduce(
@@ -30,7 +29,7 @@ function pointsToAdd(project: Project, { reading, unit }: Import): SurveyPoint[]
     0,
   );
   return reading.points.map((point, i) => ({
-    ...(unit === project.unit ? point : convertPoint(point, convert)),
+    ...pointInUnit(point, unit, project.unit),
     id: firstId + i,
     ring: null,
     label: numbered.has(i) ? String(++lastNumber) : point.label,

@@ -37,7 +37,6 @@ interface CommonProps {
   readonly placeholder?: string;
   /** Room for a grid coordinate. */
   readonly wide?: boolean;
-  readonly onBlur?: () => void;
   /** For a form that must not be submitted while a field is wrong. */
   readonly onValidity?: (valid: boolean) => void;
 }
@@ -64,18 +63,7 @@ const draftOf = (value: number | null) => ({
  * stands: typing 4000 where 3600 is the most must not leave 400 behind.
  */
 export function NumberField(props: Props): ReactElement {
-  const {
-    label,
-    value,
-    unit,
-    rule,
-    signed = !rule?.(-1),
-    help,
-    placeholder,
-    wide,
-    onBlur,
-    onValidity,
-  } = props;
+  const { label, value, unit, rule, signed = !rule?.(-1), help, placeholder, wide, onValidity } = props;
   const [draft, setDraft] = useState(draftOf(value));
   const [lastValue, setLastValue] = useState(value);
   if (lastValue !== value) {
@@ -129,10 +117,7 @@ export function NumberField(props: Props): ReactElement {
       selectTextOnFocus={draft.text !== '-'}
       onChange={change}
       onFocus={() => setDraft({ ...draft, beforeEdit: draft.value })}
-      onBlur={() => {
-        setSettledText(draft.text);
-        onBlur?.();
-      }}
+      onBlur={() => setSettledText(draft.text)}
       leading={
         signed && (
           <View {...KEEP_FOCUS}>

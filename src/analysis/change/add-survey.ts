@@ -1,13 +1,13 @@
 import type { Shape } from '../../fitting/fit';
 import type { Steps } from '../../math/steps';
-import { convertPoint } from '../../project/convert';
+import { pointInUnit } from '../../project/convert';
 import { asEarlierSurvey } from '../../project/earlier-surveys';
 import { withRule } from '../../project/edit-grouping';
 import { chooseShape } from '../../project/edit-objects';
 import { changeSurvey, withoutPoints } from '../../project/edit-points';
 import { ringsOf } from '../../project/objects';
 import type { EarlierSurvey, Project, SurveyPoint } from '../../project/project';
-import { converter, type LengthUnit } from '../../project/units';
+import type { LengthUnit } from '../../project/units';
 import { computeInSteps, refitInSteps } from '../compute';
 import { evaluateInSteps } from '../evaluate';
 
@@ -42,14 +42,8 @@ export function* surveyOfFile(
   { name, points, unit }: EarlierFile,
   project: Project,
 ): Steps<EarlierSurvey | null> {
-  const convert = converter(unit, project.unit);
-  const read = changeSurvey(
-    { ...withoutPoints(project), name },
-    {
-      date: '',
-      points: unit === project.unit ? points : points.map((point) => convertPoint(point, convert)),
-    },
-  );
+  const converted = points.map((point) => pointInUnit(point, unit, project.unit));
+  const read = changeSurvey({ ...withoutPoints(project), name }, { date: '', points: converted });
   const { rule } = project.grouping;
   const split = yield* computedLike(project, withRule(read, rule));
   const isUnsplit = rule !== 'auto' && rule !== 'one' && ringsOf(split.objects).length === 1;

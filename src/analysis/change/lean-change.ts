@@ -12,7 +12,7 @@ import {
   type Change,
   type Estimate,
 } from './estimate';
-import { doubtOfBands } from './ring-change';
+import { doubtOfBands } from './other-spots';
 import { frameOf, hasDepth } from './ring-estimates';
 import { reachAlong, ringsNear, sectionAt, spanOf, type Surveyed } from './same-place';
 

@@ -1,13 +1,11 @@
 import type { Outline } from '../../fitting/fit';
-import { subtract, type Vec } from '../../math/vector';
+import { planDistance, planLength, subtract } from '../../math/vector';
 
 /** A larger site is a field of piles, whose rows fit each other in many ways. */
 const MOST_OBJECTS = 40;
 const ANCHORS = 4;
 /** As a share of its radius. */
 const ON_ITS_PLACE = 0.05;
-
-const inPlan = ({ x, y }: Vec): number => Math.hypot(x, y);
 
 const pairsOf = (all: readonly Outline[]): Outline[][] =>
   all.flatMap((first) => all.flatMap((second) => (first === second ? [] : [[first, second]])));
@@ -25,16 +23,17 @@ export function matchLayouts(now: readonly Outline[], earlier: readonly Outline[
     earlierPairs.flatMap(([c, d]) => {
       const [from, to] = [subtract(b.center, a.center), subtract(d.center, c.center)];
       const fits =
-        isOfASize(a, c) && isOfASize(b, d) && Math.abs(inPlan(from) - inPlan(to)) < ON_ITS_PLACE * b.radius;
+        isOfASize(a, c) &&
+        isOfASize(b, d) &&
+        Math.abs(planLength(from) - planLength(to)) < ON_ITS_PLACE * b.radius;
       if (!fits) return [];
       const turn = Math.atan2(to.y, to.x) - Math.atan2(from.y, from.x);
       const [cos, sin] = [Math.cos(turn), Math.sin(turn)];
       const places = now.map((each) => {
         const { x, y } = subtract(each.center, a.center);
-        const place = { x: c.center.x + cos * x - sin * y, y: c.center.y + sin * x + cos * y, z: 0 };
+        const place = { x: c.center.x + cos * x - sin * y, y: c.center.y + sin * x + cos * y };
         return earlier.findIndex(
-          (other) =>
-            isOfASize(each, other) && inPlan(subtract(other.center, place)) < ON_ITS_PLACE * each.radius,
+          (other) => isOfASize(each, other) && planDistance(other.center, place) < ON_ITS_PLACE * each.radius,
         );
       });
       return { places, count: places.filter((place) => place >= 0).length };

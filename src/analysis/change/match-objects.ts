@@ -1,17 +1,25 @@
-import { LIMITS } from '../../fitting/limits';
-import { sampleIndexes } from '../../math/cloud';
 import { memoize } from '../../math/memoize';
-import { distance, length, sideways, subtract, type Vec } from '../../math/vector';
+import { planDistance, type Vec } from '../../math/vector';
 import { swapPlan } from '../../project/axis-order';
 import type { Part } from '../../project/objects';
 import type { EarlierSurvey } from '../../project/project';
-import { conversionFactor, LENGTH_UNITS, type LengthUnit } from '../../project/units';
+import { conversionFactor, type LengthUnit } from '../../project/units';
 import type { ObjectResult } from '../evaluation';
 import { treeOf } from '../finding/points/point-tree';
 import { matchLayouts } from './match-layouts';
 import { createMemory, fitsOf } from './memory';
-import { frameOf } from './ring-estimates';
-import { ringsNear, spanOf } from './same-place';
+import {
+  ALIKE,
+  FARTHEST,
+  isLifted,
+  likelyUnit,
+  measured,
+  outlineOf,
+  radiusOf,
+  ratioOf,
+  type MeasuredPair,
+  type Pair,
+} from './object-pair';
 
 /** How the earlier survey's coordinates stand to the present ones. */
 export type Grid = 'same' | 'other' | 'otherHeights' | 'swapped' | { readonly likelyUnit: LengthUnit };
@@ -26,80 +34,17 @@ export interface Matching {
   >;
 }
 
-/** In metres. Nothing that is still standing moves this far; and shots of one object are not so far apart in height. */
-const FARTHEST = { across: 1, along: 5 };
-/** Ratios of radii: of one object at other heights, and of one whose place is no help. */
-const ALIKE = { loosely: 1.5, closely: 1.02 };
 const NEARBY = 4;
-const RINGS_TRIED = 5;
-
-interface Pair {
-  readonly now: ObjectResult;
-  readonly earlier: ObjectResult;
-}
 
 export const givenName = ({ name, namedBy }: Part): string | null =>
   namedBy === 'app' ? null : name.toLowerCase().replace(/\s+/g, '');
-
-const outlineOf = ({ outline, sound }: ObjectResult) => outline ?? sound[0].fit;
-const radiusOf = (result: ObjectResult): number => outlineOf(result).radius;
-const ratioOf = ({ now, earlier }: Pair): number =>
-  Math.exp(Math.abs(Math.log(radiusOf(now) / radiusOf(earlier))));
-
-/** Across the axis, where the two come closest; and along it, by how much the gap between them passes their own lengths. */
-function measured(pair: Pair) {
-  const [few, many] = [pair.now, pair.earlier].sort((a, b) => a.sound.length - b.sound.length);
-  const [{ fit }, { fit: nearest }] = sampleIndexes(few.sound.length, RINGS_TRIED)
-    .concat(0, few.sound.length - 1)
-    .map((k) => [few.sound[k], ringsNear(many, few.sound[k].fit.center, 1)[0]])
-    .reduce((best, each) =>
-      distance(each[0].fit.center, each[1].fit.center) < distance(best[0].fit.center, best[1].fit.center)
-        ? each
-        : best,
-    );
-  const axis = frameOf(fit).normal;
-  const [a, b] = [few, many].map(({ sound }) => spanOf(sound, fit.center, axis));
-  const gap = Math.max(a.from - b.to, b.from - a.to);
-  return {
-    ...pair,
-    across: length(sideways(subtract(nearest.center, fit.center), axis)),
-    along: gap > Math.max(a.to - a.from, b.to - b.from) ? gap : 0,
-    cost: distance(nearest.center, fit.center) + Math.abs(radiusOf(few) - radiusOf(many)),
-  };
-}
-
-/** A tapering wall whose sections have all kept their radii at other heights stands on another datum. */
-function isLifted({ now, earlier }: Pair, metre: number): boolean {
-  if (!now.lean?.between || now.sound.length !== earlier.sound.length) return false;
-  const [own, other] = [now, earlier].map(({ sound }) =>
-    sound.map(({ fit }) => fit).sort((a, b) => a.center.z - b.center.z),
-  );
-  const [base, top] = [own[0], own[own.length - 1]];
-  const taper = (top.radius - base.radius) / (top.center.z - base.center.z);
-  return own.every(({ center, radius }, k) => {
-    const lift = Math.abs(center.z - other[k].center.z);
-    const change = Math.abs(radius - other[k].radius) + LIMITS.ordinaryNoise * metre;
-    return lift > FARTHEST.across * metre && 3 * change < Math.abs(taper) * lift;
-  });
-}
-
-function likelyUnit(
-  now: readonly ObjectResult[],
-  earlier: readonly ObjectResult[],
-  unit: LengthUnit,
-): LengthUnit | undefined {
-  const ratio = Math.max(...now.map(radiusOf)) / Math.max(...earlier.map(radiusOf));
-  return Math.abs(Math.log(ratio)) > Math.log(ALIKE.loosely)
-    ? LENGTH_UNITS.find((each) => Math.abs(ratio / conversionFactor(each, unit) - 1) < 0.05)
-    : undefined;
-}
 
 const withCircles = memoize((all: readonly ObjectResult[]) => all.filter(({ sound }) => sound.length > 0));
 const treeOfObjects = memoize((all: readonly ObjectResult[]) =>
   treeOf(all.map((each) => outlineOf(each).center)),
 );
-const onItsPlace = createMemory<ReturnType<typeof measured>[]>();
-const namesakeGaps = createMemory<ReturnType<typeof measured>>();
+const onItsPlace = createMemory<MeasuredPair[]>();
+const namesakeGaps = createMemory<MeasuredPair>();
 
 /** By the user's word, then by name, then by position; on different grids, by how they stand to each other. */
 export function matchObjects(
@@ -153,10 +98,8 @@ export function matchObjects(
         ? 'same'
         : 'otherHeights';
     const mirrored = now.filter((each) => {
-      const { x, y } = swapPlan(outlineOf(each).center);
-      return nearest({ x, y, z: 0 }, 1)
-        .map(outlineOf)
-        .some(({ center }) => Math.hypot(center.x - x, center.y - y) <= reachOf(each));
+      const place = swapPlan(outlineOf(each).center);
+      return nearest(place, 1).some((other) => planDistance(outlineOf(other).center, place) <= reachOf(each));
     });
     const other = likelyUnit(now, earlier, unit);
     return isEnough(mirrored.length) ? 'swapped' : other ? { likelyUnit: other } : 'other';

@@ -1,6 +1,7 @@
-import type { Frame } from '../../math/circle';
 import type { Fit } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
+import type { Frame } from '../../math/circle';
+import { maxBy } from '../../math/lists';
 import { t95 } from '../../math/student';
 import { along, DEGREE, dot, length, scale, sideways, subtract, UP, type Vec } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
@@ -13,19 +14,18 @@ import {
   estimateOf,
   everyWayIn,
   lengthOf,
-  mappedBy,
   numberEstimate,
   ofNumber,
-  ONE_IN_20,
   PLAN,
   sumOf,
   withDoubt,
   type Change,
   type Estimate,
 } from './estimate';
-import { estimatesOf, frameOf, hasDepth } from './ring-estimates';
-import { isLine, kinksAt, neighboursOf, reachAlong, sectionAt, spanOf, type Surveyed } from './same-place';
-import { atSameMarks, isNewOval, withSameForm, type WallChange } from './same-wall';
+import { atSamePlace, doubtOfBands, estimates, type SurveyedRing } from './other-spots';
+import { frameOf } from './ring-estimates';
+import { isLine, neighboursOf, reachAlong } from './same-place';
+import { atSameMarks } from './same-wall';
 import { settlementChange, type SettlementChange } from './settlement-change';
 
 /** Now less earlier. A figure is null where the shots do not give it, or where it depends on a grid that differs. */
@@ -50,36 +50,9 @@ export interface RingChange {
   readonly face: { readonly rise: Change; readonly tilt: Change | null } | null;
 }
 
-export interface SurveyedRing extends Surveyed {
-  readonly ring: FittedRing;
-}
-
 /** Shots further along the axis than both of these were taken at another height, and not on an edge that sank. */
 const SAME_EDGE = { metres: 0.15, share: 0.03 };
-/** The share of a wall's scatter that is common to a whole band of it, as the upper and lower halves of real tanks show. */
-const ROUND_A_BAND = 0.4;
 const EVERY_15_DEG = Array.from({ length: 24 }, (_, k) => 15 * k * DEGREE);
-
-const estimates = ({ ring, pooledVariance }: SurveyedRing) => estimatesOf(ring, pooledVariance);
-
-/** A wall's dents differ from one band of heights to the next, as far as the two dates' bands differ. */
-export function doubtOfBands(now: SurveyedRing, earlier: SurveyedRing, { normal }: Frame): number {
-  const deep = [now, earlier].filter(({ ring }) => hasDepth(ring.fit));
-  if (deep.length === 0) return 0;
-  const [a, b] = [now, earlier].map(({ ring }) => spanOf([ring], now.ring.fit.center, normal));
-  const shared =
-    (Math.min(a.to, b.to) - Math.max(a.from, b.from)) / (Math.max(a.to, b.to) - Math.min(a.from, b.from));
-  return (
-    ROUND_A_BAND * (1 - Math.max(0, shared)) * Math.hypot(...deep.map((each) => estimates(each).scatter))
-  );
-}
-
-/** An oval's two amplitudes, as they read in another frame. */
-function turnedInto(to: Frame, from: Frame, oval: Estimate): Estimate {
-  const twice = 2 * Math.atan2(dot(from.u, to.v), dot(from.u, to.u));
-  const [cos, sin, hand] = [Math.cos(twice), Math.sin(twice), Math.sign(dot(from.normal, to.normal))];
-  return mappedBy(oval, ({ x, y }) => ({ x: cos * x - sin * hand * y, y: sin * x + cos * hand * y, z: 0 }));
-}
 
 const scatterOf = ({ rmse, used, intervals, resolution }: Fit): Estimate =>
   numberEstimate(0, Math.max(resolution, rmse * Math.sqrt(used.length / (used.length - 3))), intervals?.dof);
@@ -97,7 +70,7 @@ function seenSideOf(fits: readonly Fit[], shift: Vec, wider: number, unseen: num
     .filter((way) => fits.every((fit) => sees(fit, way)))
     .map((way) => dot(shift, way) + wider);
   if (gaps.length === 0) return null;
-  const widest = gaps.reduce((most, gap) => (Math.abs(gap) > Math.abs(most) ? gap : most));
+  const widest = maxBy(gaps, Math.abs);
   return changeOfNumber(
     sumOf([1, numberEstimate(widest, unseen)], ...fits.map((fit) => [1, scatterOf(fit)] as const)),
   );
@@ -139,47 +112,6 @@ function doubtOfTaper(surveyed: SurveyedRing): number {
 /** The largest diameter less the smallest is four amplitudes. */
 const ovalityChange = (now: Estimate, earlier: Estimate, doubt = 0): Change =>
   changeOfNumber(withDoubt(sumOf([4, lengthOf(now)], [-4, lengthOf(earlier)]), ofNumber(4 * doubt)));
-
-/** Between shots on different spots: the two fits, carried to one place along the axis. */
-function atSamePlace(now: SurveyedRing, earlier: SurveyedRing, isSameEdge: boolean): WallChange {
-  const [{ fit, object }, was] = [now.ring, earlier.ring];
-  const frame = frameOf(fit);
-  const [own, other] = [estimates(now), estimates(earlier)];
-  const ofBands = doubtOfBands(now, earlier, frame);
-  // The date that shows how the wall runs is carried to the other's shots.
-  const showsRun = ({ result, ring }: SurveyedRing): boolean => isLine(result) || hasDepth(ring.fit);
-  const place = showsRun(now) && !showsRun(earlier) ? was.fit.center : fit.center;
-  const here = sectionAt(now, now.ring, place, frame);
-  const there = sectionAt(
-    earlier,
-    was,
-    place,
-    frame,
-    KINDS[object.kind].isStrung ? [] : kinksAt(now.result, now.ring),
-  );
-  const oval =
-    own.oval && other.oval
-      ? withDoubt(
-          differenceOf(own.oval, turnedInto(frame, frameOf(was.fit), other.oval)),
-          everyWayIn(PLAN, ofBands),
-        )
-      : undefined;
-  const apart = {
-    center: withDoubt(differenceOf(here.center, there.center), everyWayIn(frame, ofBands)),
-    radius: withDoubt(differenceOf(here.radius, there.radius), ofNumber(ofBands)),
-    oval,
-    unseen: Math.hypot(here.unseen, there.unseen, ofBands),
-  };
-  const mayShareForm = isSameEdge && (own.hidesForm || other.hidesForm) && !(oval && isNewOval(oval));
-  const shared = mayShareForm && withSameForm(now.ring, was, frame);
-  if (!shared) return apart;
-  // It takes the place of the two fits' own difference. What carries them to one place stays.
-  const [center, radius] = (['center', 'radius'] as const).map((name) =>
-    sumOf([1, apart[name]], [-1, own[name]], [1, other[name]], [1, shared[name]]),
-  );
-  const widthOf = (shift: Estimate): number => changeInPlane(shift, frame).unseenAt(ONE_IN_20);
-  return widthOf(center) < widthOf(apart.center) ? { ...apart, center, radius } : apart;
-}
 
 export function ringChange(now: SurveyedRing, earlier: SurveyedRing, isSameGrid: boolean): RingChange {
   const { fit, object, metre, settlement } = now.ring;

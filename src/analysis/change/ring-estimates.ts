@@ -1,12 +1,13 @@
-import { planeBasis, type Frame } from '../../math/circle';
 import type { Fit } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
-import { sampleIndexes } from '../../math/cloud';
+import { planeBasis, type Frame } from '../../math/circle';
 import { innerProduct, quadraticForm, regress } from '../../math/linear-solve';
+import { sumBy } from '../../math/lists';
 import { memoize } from '../../math/memoize';
 import { t95 } from '../../math/student';
 import { add, cross, DEGREE, dot, length, scale, sideways, subtract, UP, type Vec } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
+import { sampleOf } from '../finding/points/lists';
 import {
   estimateOf,
   everyWayIn,
@@ -59,11 +60,11 @@ const squaresOf = ({ rmse, used }: Fit): number => rmse ** 2 * used.length;
 /** The variance of a shot over a survey's rings of few shots, such as piles; null where they are too few to show it. */
 export function pooledVariance(rings: readonly FittedRing[]): number | null {
   const fits = rings.map(({ fit }) => fit).filter((fit) => fit.verdict === 'good' && hasFewShots(fit));
-  const dof = fits.reduce((sum, { intervals }) => sum + (intervals?.dof ?? 0), 0);
+  const dof = sumBy(fits, ({ intervals }) => intervals?.dof ?? 0);
   if (dof < FEW.borrowed) return null;
   // In steps, so that an edit of one pile leaves the figures of the others as they were.
   const square = rings[0].metre ** 2;
-  const variance = fits.reduce((sum, fit) => sum + squaresOf(fit), 0) / dof / square;
+  const variance = sumBy(fits, squaresOf) / dof / square;
   return square * POOLED_STEP ** Math.ceil(Math.log(variance) / Math.log(POOLED_STEP));
 }
 
@@ -72,9 +73,7 @@ export const MOST_SHOTS = 600;
 /** The sound shots' residuals, as a shift, a change of radius, and where the shots show them an oval and a taper. */
 function formOf({ fit, points, form, doubts }: FittedRing) {
   const { u, v, normal } = frameOf(fit);
-  const used = sampleIndexes(fit.used.length, MOST_SHOTS)
-    .map((k) => fit.used[k])
-    .filter((i) => !doubts.has(i));
+  const used = sampleOf(fit.used, MOST_SHOTS).filter((i) => !doubts.has(i));
   const isOval = form.ovality !== null;
   const rows = used.map((i) => {
     const reach = subtract(points[i], fit.center);
@@ -150,23 +149,15 @@ function sectionOf(
   const ofCenter = threeWaysIn(sight).map((way) =>
     variancesOf([dot(way, u), dot(way, v)], intervals?.centerAlong(way)),
   );
+  const sigmasOf = (part: 'ofNoise' | 'ofForm'): Vec[] =>
+    sigmasFrom(
+      sight,
+      ofCenter.map((each) => each[part]),
+    );
   const ofRadius = variancesOf([0, 0, 1], intervals?.radius);
   return {
     hidesForm: ofCenter.some(({ ofNoise, ofForm }) => 10 * ofForm > ofNoise),
-    center: withDoubt(
-      estimateOf(
-        center,
-        sigmasFrom(
-          sight,
-          ofCenter.map(({ ofNoise }) => ofNoise),
-        ),
-        dof,
-      ),
-      sigmasFrom(
-        sight,
-        ofCenter.map(({ ofForm }) => ofForm),
-      ),
-    ),
+    center: withDoubt(estimateOf(center, sigmasOf('ofNoise'), dof), sigmasOf('ofForm')),
     radius: withDoubt(
       numberEstimate(radius, Math.sqrt(ofRadius.ofNoise), dof),
       ofNumber(Math.sqrt(ofRadius.ofForm)),

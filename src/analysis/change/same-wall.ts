@@ -1,12 +1,12 @@
 // Both dates saw one wall. With their shots taken together, what its form does to each fit cancels.
 import { LIMITS } from '../../fitting/limits';
 import type { Frame } from '../../math/circle';
-import { sampleIndexes } from '../../math/cloud';
 import { innerProduct, multiply, regress } from '../../math/linear-solve';
 import { total } from '../../math/lists';
 import { tQuantile } from '../../math/student';
 import { along, distance, dot, EAST, NORTH, scale, subtract, type Vec } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
+import { sampleOf } from '../finding/points/lists';
 import { treeOf } from '../finding/points/point-tree';
 import { isOnWall } from '../ring-form';
 import { changeInPlane, PLAN, type Estimate } from './estimate';
@@ -44,9 +44,9 @@ export const isNewOval = (oval: Estimate): boolean => changeInPlane(oval, PLAN).
 
 function spotsOf({ fit, points }: FittedRing, { u, v, normal }: Frame, origin: Vec, most: number): Spot[] {
   const lift = dot(subtract(fit.center, origin), normal);
-  return sampleIndexes(fit.used.length, most).map((k) => {
-    const reach = subtract(points[fit.used[k]], fit.center);
-    const residual = fit.residuals.radial[fit.used[k]];
+  return sampleOf(fit.used, most).map((i) => {
+    const reach = subtract(points[i], fit.center);
+    const residual = fit.residuals.radial[i];
     return { x: dot(reach, u), y: dot(reach, v), z: dot(reach, normal) + lift, residual };
   });
 }

@@ -1,4 +1,5 @@
 import { quadraticForm } from '../../math/linear-solve';
+import { maxBy, meanBy, minBy } from '../../math/lists';
 import { medianOf } from '../../math/order';
 import { clockwiseDeg } from '../../math/vector';
 import type { Level } from '../../project/levels';
@@ -33,9 +34,10 @@ const MEDIAN_JUMP = 0.83;
 
 function heightAt({ stations, curve }: Settlement, bearingDeg: number): number | null {
   const [before, after] = [1, -1].map((way) =>
-    stations
-      .map(({ u, bearingDeg: own }) => ({ u, gap: clockwiseDeg(way * own, way * bearingDeg) }))
-      .reduce((nearest, each) => (each.gap < nearest.gap ? each : nearest)),
+    minBy(
+      stations.map(({ u, bearingDeg: own }) => ({ u, gap: clockwiseDeg(way * own, way * bearingDeg) })),
+      ({ gap }) => gap,
+    ),
   );
   const gap = before.gap + after.gap;
   // An end station of an open arc is shot a hair to either side of where it was.
@@ -50,7 +52,7 @@ function heightAt({ stations, curve }: Settlement, bearingDeg: number): number |
 function noiseBesideSag(uneven: readonly number[], { stations }: Settlement, radialScatter: number): number {
   const before = Math.hypot(...stations.map(({ u }) => u)) * Math.sqrt(2 / (stations.length - 3));
   const jumps = uneven.slice(2).map((next, k) => Math.abs(uneven[k + 1] - (uneven[k] + next) / 2));
-  return Math.max(before, Math.min(2 * radialScatter, medianOf(Float64Array.from(jumps)) / MEDIAN_JUMP));
+  return Math.max(before, Math.min(2 * radialScatter, medianOf(jumps) / MEDIAN_JUMP));
 }
 
 export function settlementChange(
@@ -66,9 +68,9 @@ export function settlementChange(
   const plane = stations.length >= LEAST_STATIONS && fitHarmonics(stations, 1);
   if (!plane) return null;
   const [, north, east] = plane.coefficients;
-  const mean = stations.reduce((sum, { height }) => sum + height, 0) / stations.length;
+  const mean = meanBy(stations, ({ height }) => height);
   const above = stations.map((each) => aboveTilt(plane, each));
-  const worst = above.reduce((most, each, k) => (Math.abs(each) > Math.abs(above[most]) ? k : most), 0);
+  const worst = above.indexOf(maxBy(above, Math.abs));
   const noise = Math.max(
     Math.hypot(now.accuracy, earlier.accuracy),
     Math.min(plane.scatter, noiseBesideSag(above, earlier, radialScatter)),

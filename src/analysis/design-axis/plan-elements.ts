@@ -1,7 +1,4 @@
-export interface PlanPoint {
-  readonly x: number;
-  readonly y: number;
-}
+import { planDistance, planLength, type PlanPoint } from '../../math/vector';
 
 /** A straight, arc or clothoid. Curvature is positive to the left, and changes evenly from start to end. */
 export interface PlanElement {
@@ -12,11 +9,9 @@ export interface PlanElement {
   readonly endCurvature: number;
 }
 
-export const planGap = (a: PlanPoint, b: PlanPoint): number => Math.hypot(b.x - a.x, b.y - a.y);
-
 /** The arc that turns left through an angle between two points; with no turn, the straight. */
 export function arcBetween(start: PlanPoint, end: PlanPoint, turn: number): PlanElement {
-  const chord = planGap(start, end);
+  const chord = planDistance(start, end);
   const length = turn === 0 ? chord : (chord * turn) / (2 * Math.sin(turn / 2));
   const curvature = length === 0 ? 0 : turn / length;
   return { start, end, length, startCurvature: curvature, endCurvature: curvature };
@@ -54,9 +49,7 @@ function localPoint({ length, startCurvature, endCurvature }: PlanElement, run: 
 
 /** By how much the element's length and curvatures fail to take it from its start to its end. */
 export const misclosureOf = (element: PlanElement): number =>
-  Math.abs(
-    planGap({ x: 0, y: 0 }, localPoint(element, element.length)) - planGap(element.start, element.end),
-  );
+  Math.abs(planLength(localPoint(element, element.length)) - planDistance(element.start, element.end));
 
 /** Gives the point at a distance along the element, laid so that it meets both of its ends. */
 export function pathOf(element: PlanElement): (run: number) => PlanPoint {

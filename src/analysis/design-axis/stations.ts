@@ -1,8 +1,8 @@
 import { total } from '../../math/lists';
 import { mapInSteps, type Steps } from '../../math/steps';
-import { planDistance, type Vec } from '../../math/vector';
+import { planDistance, type PlanPoint, type Vec } from '../../math/vector';
 import type { AxisStation } from '../../project/project';
-import { pathOf, type PlanElement, type PlanPoint } from './plan-elements';
+import { pathOf, type PlanElement } from './plan-elements';
 import type { ProfilePiece } from './profile';
 
 const MOST_STATIONS = 10_000;

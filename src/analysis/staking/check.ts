@@ -1,5 +1,5 @@
 import { angleOnCircle, type Circle } from '../../math/circle';
-import { DEGREE, distance, dot, length, sideways, subtract, type Vec } from '../../math/vector';
+import { DEGREE, distance, dot, length, sideways, subtract, turnDeg, type Vec } from '../../math/vector';
 import type { NamedPoint } from '../../project/staking';
 import { nearestIndex, type DivisionPoint, type SetOut } from '../set-out';
 
@@ -33,12 +33,12 @@ export function distanceFromCircle(circle: Circle, shot: Vec): number {
 export function checkAgainst(setOut: SetOut, shot: NamedPoint): Check {
   const { circle, isSteep } = setOut;
   const nearest = setOut.points[nearestIndex(setOut, shot)];
-  const turnDeg = ((angleOnCircle(circle, shot) - angleOnCircle(circle, nearest) + 540) % 360) - 180;
+  const turn = turnDeg(angleOnCircle(circle, nearest), angleOnCircle(circle, shot));
   return {
     shot,
     nearest,
     ...offsetsFrom(circle, shot),
-    around: (isSteep || circle.normal.z > 0 ? -1 : 1) * turnDeg * DEGREE * circle.radius,
+    around: (isSteep || circle.normal.z > 0 ? -1 : 1) * turn * DEGREE * circle.radius,
     distance: distance(shot, nearest),
   };
 }

@@ -1,10 +1,10 @@
 import { memoize } from '../../math/memoize';
-import { bearingOf, type Vec } from '../../math/vector';
+import { bearingOf, clockwiseDeg, planLength, type PlanPoint, type Vec } from '../../math/vector';
 import type { Project } from '../../project/project';
 import type { SetupPoint } from '../../project/staking';
 import { conversionFactor } from '../../project/units';
 
-type KnownPoint = SetupPoint & Omit<Vec, 'z'>;
+type KnownPoint = SetupPoint & PlanPoint;
 
 /** An instrument that stands on a known point and is sighted on another. */
 export interface Setup {
@@ -42,9 +42,9 @@ const ON_STATION_METRES = 0.0005;
 const isKnown = (point: SetupPoint | null): point is KnownPoint =>
   point !== null && point.x !== null && point.y !== null;
 
-function sight(from: Omit<Vec, 'z'>, to: Omit<Vec, 'z'>): Pick<Setup, 'bearingDeg' | 'distance'> {
-  const step = { x: to.x - from.x, y: to.y - from.y, z: 0 };
-  return { bearingDeg: bearingOf(step), distance: Math.hypot(step.x, step.y) };
+function sight(from: PlanPoint, to: PlanPoint): Pick<Setup, 'bearingDeg' | 'distance'> {
+  const step = { x: to.x - from.x, y: to.y - from.y };
+  return { bearingDeg: bearingOf(step), distance: planLength(step) };
 }
 
 function hasChanged({ label, x, y, z }: KnownPoint, { survey }: Project, metre: number): boolean {
@@ -74,5 +74,5 @@ export function polarOf(setup: Setup, point: Vec): Polar {
   const dz = setup.station.z === null ? null : point.z - setup.station.z;
   return distance < ON_STATION_METRES * setup.metre
     ? { bearingDeg: null, angleDeg: null, distance, dz }
-    : { bearingDeg, angleDeg: (bearingDeg - setup.bearingDeg + 360) % 360, distance, dz };
+    : { bearingDeg, angleDeg: clockwiseDeg(setup.bearingDeg, bearingDeg), distance, dz };
 }

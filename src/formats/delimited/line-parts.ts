@@ -1,3 +1,4 @@
+import { maxBy } from '../../math/lists';
 import type { AxisOrder } from '../../project/axis-order';
 import { isUnread, type LineIssue, type LineParts } from '../../project/line-issues';
 import { parseField } from '../reading/parse-number';
@@ -45,7 +46,7 @@ function partsOf({ text, reason }: LineIssue, columns: readonly (Part | undefine
       return Number.isNaN(value) ? [] : [[part, value]];
     });
   });
-  return Object.fromEntries(readings.reduce((best, each) => (each.length > best.length ? each : best)));
+  return Object.fromEntries(maxBy(readings, ({ length }) => length));
 }
 
 /** A reading's issues, each unread line with as much of it as does read. */

@@ -1,3 +1,4 @@
+import { maxBy, sumBy } from '../../math/lists';
 import type { Layout } from './layout';
 import { filledWidth, isNumberAt, type Row } from './row';
 
@@ -81,8 +82,8 @@ export class RowCensus {
 
   private sharesLayout(): boolean {
     const kinds = [...this.kinds.values()];
-    const rowsOf = (some: readonly Kind[]): number => some.reduce((sum, { rows }) => sum + rows, 0);
-    const main = kinds.reduce((most, kind) => (kind.rows > most.rows ? kind : most), kinds[0]);
+    const rowsOf = (some: readonly Kind[]): number => sumBy(some, ({ rows }) => rows);
+    const main = maxBy(kinds, ({ rows }) => rows);
     const isAlike = (kind: Kind, at: number): boolean =>
       // Plain lines may be typed under a table of any kind.
       (kind.isOrdinary && (main.isOrdinary || at > kinds.indexOf(main))) ||

@@ -1,3 +1,4 @@
+import { sumBy } from '../../math/lists';
 import type { PointCollector } from '../reading/point-collector';
 
 const TOTAL =
@@ -12,8 +13,7 @@ export function retractTotalRow(collector: PointCollector): void {
   const others = collector.points.slice(0, -1);
   const isTotalOver = (divisor: number): boolean =>
     (['x', 'y'] as const).every(
-      (axis) =>
-        Math.abs(others.reduce((sum, point) => sum + point[axis], 0) / divisor - last[axis]) <= ROUNDING,
+      (axis) => Math.abs(sumBy(others, (point) => point[axis]) / divisor - last[axis]) <= ROUNDING,
     );
   if (others.length > 1 && (isTotalOver(1) || isTotalOver(others.length)))
     collector.retract(last.label, 'totalRow');

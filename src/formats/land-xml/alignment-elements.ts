@@ -1,11 +1,6 @@
-import {
-  arcBetween,
-  misclosureOf,
-  planGap,
-  type PlanElement,
-  type PlanPoint,
-} from '../../analysis/design-axis/plan-elements';
+import { arcBetween, misclosureOf, type PlanElement } from '../../analysis/design-axis/plan-elements';
 import type { GradePoint } from '../../analysis/design-axis/profile';
+import { planDistance, type PlanPoint } from '../../math/vector';
 import { parseField } from '../reading/parse-number';
 import { attributeOf, childrenOf, type XmlElement } from '../xml/read-elements';
 
@@ -69,7 +64,7 @@ export class AlignmentElements {
     const centre = this.pointOf(curve, 'Center');
     if (Number.isNaN(centre.x))
       return this.lengthOf(curve, 'length') / Math.abs(this.lengthOf(curve, 'radius'));
-    if (Math.abs(planGap(centre, start) - planGap(centre, end)) > this.tolerance) return NaN;
+    if (Math.abs(planDistance(centre, start) - planDistance(centre, end)) > this.tolerance) return NaN;
     const [from, to] = [start, end].map(({ x, y }) => Math.atan2(y - centre.y, x - centre.x));
     return (side * (to - from) + FULL_TURN) % FULL_TURN;
   }

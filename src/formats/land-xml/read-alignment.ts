@@ -1,7 +1,8 @@
-import { planGap, type PlanElement } from '../../analysis/design-axis/plan-elements';
+import type { PlanElement } from '../../analysis/design-axis/plan-elements';
 import { profileThrough, type ProfilePiece } from '../../analysis/design-axis/profile';
 import { stationsAlong } from '../../analysis/design-axis/stations';
 import type { Steps } from '../../math/steps';
+import { planDistance } from '../../math/vector';
 import { FileUnit, type StatedUnit } from '../reading/file-unit';
 import { choosePart, withoutPoints } from '../reading/parts';
 import { clip } from '../reading/point-collector';
@@ -36,7 +37,7 @@ function planOf(
   for (const element of childrenOf(alignment, 'CoordGeom').flatMap(geometryIn)) {
     if (!isKnownInPlan(element)) return refuseAt('alignmentElement', element);
     const made = reader.planElement(element);
-    if (!made || planGap(plan[plan.length - 1]?.end ?? made.start, made.start) > tolerance) {
+    if (!made || planDistance(plan[plan.length - 1]?.end ?? made.start, made.start) > tolerance) {
       return refuseAt('alignmentBroken', element);
     }
     // Some programs count an element's own chainage from the start of the line.

@@ -1,3 +1,4 @@
+import { sumBy } from '../../math/lists';
 import { seededRandom } from '../../math/random';
 import { MAX_POINTS } from '../../project/project';
 import type { ScanRecords } from './scan-records';
@@ -28,7 +29,7 @@ export interface Scan extends Pick<ScanRecords, 'start' | 'headerFor'> {
 }
 
 function joined(pieces: readonly Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
+  const whole = new Uint8Array(sumBy(pieces, ({ length }) => length));
   let filled = 0;
   for (const piece of pieces) {
     whole.set(piece, filled);

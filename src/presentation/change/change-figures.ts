@@ -6,7 +6,7 @@ import { hasSection } from '../../project/kinds';
 import type { Level } from '../../project/levels';
 import { present, type Fact } from '../facts';
 import { inResidualUnit, namesOf, type Format } from '../format';
-import { chart, quarterTurns } from '../plots/chart';
+import { chart, onceRound } from '../plots/chart';
 import { pairOf } from '../plots/object-plots';
 import type { Mark, Plot } from '../plots/plot';
 import { bearingColumn, smallColumn, tableOf } from '../tables/table';
@@ -140,9 +140,8 @@ export function stationsFigure(
     chart({
       title,
       description: 'The height now, less the earlier one at the same bearing.',
-      xName: `Clockwise from north, ${format.angleUnit}`,
+      ...onceRound('north', format),
       yName: format.residualUnit,
-      xTicks: quarterTurns(format.angleScale),
       zero: 'y',
       series: [{ ink: 'tint', joined: true, labelled: true, marks }],
     });

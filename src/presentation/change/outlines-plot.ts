@@ -1,10 +1,21 @@
 import type { RingChange } from '../../analysis/change/ring-change';
 import type { FittedRing } from '../../analysis/evaluation';
-import { DEGREE, subtract } from '../../math/vector';
+import { medianOf } from '../../math/order';
+import { bearingOf, clockwiseDeg, DEGREE, subtract } from '../../math/vector';
 import { sentences } from '../facts';
-import { grouped, type Format } from '../format';
+import type { Format } from '../format';
 import { DIAL_MIDDLE as MIDDLE, DIAL_RADIUS as RADIUS, dialOf, polar, type Dial } from '../plots/dial';
-import { line, ring, roundDown, type Caption, type Ink, type Plot, type Stroke } from '../plots/plot';
+import {
+  caption,
+  dotAt,
+  exaggerated,
+  line,
+  ring,
+  roundDown,
+  type Ink,
+  type Plot,
+  type Stroke,
+} from '../plots/plot';
 
 const SWING = 36;
 const SECTOR_DEG = 5;
@@ -20,7 +31,7 @@ function reachesOf({ fit, points, doubts }: FittedRing, { seen }: Dial): Reach[]
   for (const i of fit.used) {
     if (doubts.has(i)) continue;
     const { right, up } = seen(subtract(points[i], fit.center));
-    const angleDeg = (Math.atan2(right, up) / DEGREE + 360) % 360;
+    const angleDeg = bearingOf({ x: right, y: up });
     const sector = sectors[Math.floor(angleDeg / SECTOR_DEG)];
     sector.count++;
     sector.angles += angleDeg;
@@ -33,10 +44,10 @@ function reachesOf({ fit, points, doubts }: FittedRing, { seen }: Dial): Reach[]
 
 /** Runs round from each reach to the next, and stays open where nothing was shot. */
 function pathThrough(reaches: readonly Reach[], perUnit: number): string {
-  const gaps = reaches.map(
-    ({ angleDeg }, k) => (reaches[(k + 1) % reaches.length].angleDeg - angleDeg + 360) % 360,
+  const gaps = reaches.map(({ angleDeg }, k) =>
+    clockwiseDeg(angleDeg, reaches[(k + 1) % reaches.length].angleDeg),
   );
-  const widest = Math.max(45, 2 * [...gaps].sort((a, b) => a - b)[gaps.length >> 1]);
+  const widest = Math.max(45, 2 * medianOf(gaps));
   const at = (angleDeg: number, radial: number): string => line([polar(angleDeg, RADIUS + radial * perUnit)]);
   return reaches.reduce(
     (path, { angleDeg, radial }, k) => {
@@ -88,20 +99,11 @@ export function outlinesPlot(
   const outline = (reaches: readonly Reach[], ink: Ink, legendY: number, dashed: boolean): Stroke[] => [
     { d: `${pathThrough(reaches, perUnit)}M8 ${legendY}h20`, ink, width: 1.6, dashed },
     {
-      d: reaches
-        .map(({ angleDeg, radial }) => `${line([polar(angleDeg, RADIUS + radial * perUnit)])}h0.01`)
-        .join(''),
+      d: reaches.map(({ angleDeg, radial }) => dotAt(polar(angleDeg, RADIUS + radial * perUnit))).join(''),
       ink,
       width: reaches.length > 30 ? 2 : 4.5,
     },
   ];
-  const caption = (text: string, x: number, y: number, ink: Ink): Caption => ({
-    text,
-    x,
-    y,
-    ink,
-    anchor: 'start',
-  });
   return {
     title,
     description: sentences(
@@ -117,18 +119,15 @@ export function outlinesPlot(
       ...outline(before, 'setOut', 30, true),
       ...outline(after, 'tint', 12, false),
       { d: line([MIDDLE, tip]), ink: 'tint', width: 1.6 },
-      { d: `${line([tip])}h0.01`, ink: 'tint', width: 6 },
+      { d: dotAt(tip), ink: 'tint', width: 6 },
       { d: `M8 346v6h${(bar * perUnit).toFixed(1)}v-6`, ink: 'secondary', width: 1 },
     ],
     captions: [
       dial.caption,
-      caption('Now', 33, 16, 'tint'),
-      caption('Earlier', 33, 34, 'setOut'),
-      caption(format.small(bar), 8, 340, 'secondary'),
-      {
-        ...caption(`Exaggerated × ${factor < 1 ? factor : grouped(factor)}`, 352, 352, 'secondary'),
-        anchor: 'end',
-      },
+      caption('Now', 33, 16, 'start', 'tint'),
+      caption('Earlier', 33, 34, 'start', 'setOut'),
+      caption(format.small(bar), 8, 340, 'start'),
+      caption(exaggerated(factor), 352, 352, 'end'),
     ],
     marks: [],
   };

@@ -52,14 +52,10 @@ function extentOf(values: readonly number[]): [number, number] {
   return [low - margin, high + margin];
 }
 
-/** The ticks of an axis that runs once round. */
-export const quarterTurns = (angleScale: number): number[] =>
-  [0, 90, 180, 270, 360].map((degrees) => degrees * angleScale);
-
 /** An x axis that runs once round. */
 export const onceRound = (origin: string, format: Format): Pick<Chart, 'xName' | 'xTicks'> => ({
   xName: `Clockwise from ${origin}, ${format.angleUnit}`,
-  xTicks: quarterTurns(format.angleScale),
+  xTicks: [0, 90, 180, 270, 360].map((degrees) => degrees * format.angleScale),
 });
 
 export const planNames = ({ axisOrder }: Format): string[] =>

@@ -3,7 +3,7 @@ import { subtract } from '../../math/vector';
 import { sentences } from '../facts';
 import { capitalised, type Format } from '../format';
 import { beyond, DIAL_MIDDLE, DIAL_RADIUS, dialOn, polar, type Dial } from './dial';
-import { line, markCaptions, markStrokes, ring, type Mark, type Plot, type Stroke } from './plot';
+import { dotAt, line, markCaptions, markStrokes, ring, type Mark, type Plot, type Stroke } from './plot';
 
 const MOST_DRAWN = 180;
 const MOST_NAMED = 24;
@@ -36,7 +36,7 @@ function sketch(layout: Layout, dial: Dial, ringed: number, description: string)
     title: 'Sketch',
     description: `${capitalised(dial.view)}. ${description}`,
     height: 335,
-    strokes: strokes.filter(({ d }) => d),
+    strokes,
     captions: [dial.caption, ...markCaptions([chosen, ...spread(MOST_NAMED)], beyond)],
     marks,
   };
@@ -82,7 +82,7 @@ export function stakeOutPlot(stakeout: Stakeout, index: number, format: Format):
     ...(sight?.strokes ?? []),
     ...plot.strokes,
     { d: done.join(''), ink: 'text', width: 2.2 },
-    { d: `${line([chosen])}h0.01`, ink: 'setOut', width: 18 },
+    { d: dotAt(chosen), ink: 'setOut', width: 18 },
   ];
-  return { ...plot, height: 345, strokes: strokes.filter(({ d }) => d) };
+  return { ...plot, height: 345, strokes };
 }

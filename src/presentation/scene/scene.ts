@@ -1,13 +1,13 @@
 import { fittedOnly, setAsideIn, suspectsIn, type FittedRing } from '../../analysis/evaluation';
+import { sampleOf } from '../../analysis/finding/points/lists';
 import { isOnWall } from '../../analysis/ring-form';
 import { sectionAt } from '../../analysis/set-out';
 import type { Subject } from '../../analysis/subject';
-import type { Fit } from '../../fitting/fit';
 import { pointOnCircle, type Circle } from '../../math/circle';
-import { sampleIndexes } from '../../math/cloud';
-import { along, distance, length, scale, sideways, subtract, type Vec } from '../../math/vector';
-import { roundDown, type Ink } from '../plots/plot';
+import { along, distance, type Vec } from '../../math/vector';
+import type { Ink } from '../plots/plot';
 import { facing, lookingAlong, type Camera } from './camera';
+import { sticksOf } from './sticks';
 import { wireframeOf } from './wireframe';
 
 /** Positions about the scene's middle, in scene radii: Skia's float32 would lose grid coordinates. */
@@ -81,34 +81,6 @@ function boundsOf(circles: readonly Pick<Circle, 'center' | 'radius'>[]): { midd
       ...circles.map(({ center, radius }) => Math.hypot(distance(center, middle), radius) * 1.03),
     ),
   };
-}
-
-/** On a wall or a surface, the place along the axis is no error. */
-const offPlane = (fit: Fit): number => (fit.shape === 'circle' && !isOnWall(fit) ? 1 : 0);
-
-function sticksOf(rings: readonly FittedRing[]): { ends: Vec[]; factor: number } {
-  const largest = Math.max(
-    ...rings.map(
-      ({ fit }) =>
-        Math.max(fit.largestOutward, -fit.largestInward, 2 * offPlane(fit) * fit.planeRmse, fit.resolution) /
-        fit.radius,
-    ),
-  );
-  const factor = Math.max(1, roundDown(0.3 / largest));
-  const ends = rings.flatMap(({ fit, points }) =>
-    fit.used.flatMap((i) => {
-      const point = points[i];
-      const reach = subtract(point, fit.center);
-      const outward = fit.shape === 'sphere' ? reach : sideways(reach, fit.normal);
-      const tip = along(
-        along(point, scale(outward, 1 / (length(outward) || 1)), factor * fit.residuals.radial[i]),
-        fit.normal,
-        factor * offPlane(fit) * fit.residuals.outOfPlane[i],
-      );
-      return [point, tip];
-    }),
-  );
-  return { ends, factor };
 }
 
 /** Null where nothing was fitted. `inks` colours measured points. */
@@ -189,8 +161,7 @@ export function buildScene(
       ),
     ),
   ];
-  const some = (all: readonly Target[]): Target[] =>
-    sampleIndexes(all.length, LABEL_CANDIDATES / 3).map((i) => all[i]);
+  const some = (all: readonly Target[]): readonly Target[] => sampleOf(all, LABEL_CANDIDATES / 3);
   const labelled = single
     ? [...some(suspects), ...division.slice(0, 1), ...some(measured), ...some(division)]
     : [...some(suspects), ...some(centers)];

@@ -6,7 +6,7 @@ import { conversionFactor } from '../../project/units';
 import { present, sentences } from '../facts';
 import { capitalised, inResidualUnit, type Format } from '../format';
 import { facesUpChainage } from '../ring/set-out-facts';
-import { coordinateColumns, smallColumn, tableOf, type Table } from '../tables/table';
+import { coordinateColumns, sizeColumn, smallColumn, tableOf, type Table } from '../tables/table';
 
 /** The words for a positive and for a negative amount. */
 type Ways = readonly [string, string];
@@ -101,7 +101,7 @@ export function asStakedTable(stakeout: Stakeout, format: Format): Table {
       smallColumn<Check>('Radial', ({ radial }) => radial, format),
       smallColumn<Check>(isSteep ? 'Along' : 'Height', ({ along }) => sign * along, format),
       smallColumn<Check>('Round', ({ around }) => around, format),
-      { ...smallColumn<Check>('Off', ({ distance }) => distance, format), print: format.smallNumber },
+      sizeColumn<Check>('Off', ({ distance }) => distance, format),
     ],
     describe(check, key) {
       const { sentence } = moveOf(stakeout, check, format);

@@ -1,7 +1,7 @@
 import { axisOfCircle, type DesignProblem, type PlacedCircle } from '../../analysis/staking/design-circle';
 import type { Project } from '../../project/project';
 import type { DesignCircle } from '../../project/staking';
-import { present, type Fact, type FactSection, type Headline, type Statement } from '../facts';
+import { plainHeadline, present, type Fact, type FactSection, type Headline, type Statement } from '../facts';
 import type { Format } from '../format';
 import { positionFacts } from '../ring/circle-facts';
 
@@ -61,15 +61,11 @@ export function designCircleFacts(
   };
 }
 
-export function designHeadline(circle: PlacedCircle, format: Format): Headline {
-  const doubts = present([axisDoubt(circle, format)]);
-  const answer = {
-    label: 'Design radius',
-    value: format.length(circle.setOut.base.radius),
-    figure: 'radius',
-  } as const;
-  return { leading: [], answer, isDoubtful: false, following: doubts, carried: doubts };
-}
+export const designHeadline = (circle: PlacedCircle, format: Format): Headline =>
+  plainHeadline(
+    { label: 'Design radius', value: format.length(circle.setOut.base.radius), figure: 'radius' },
+    present([axisDoubt(circle, format)]),
+  );
 
 export const designMethod = ({ axis }: PlacedCircle, format: Format): FactSection => ({
   title: 'Method',

@@ -79,12 +79,10 @@ export const VIEW = {
   title: '3D view',
   views: { top: 'Top', side: 'Side', face: 'Face-on' },
   empty: { title: 'There is no circle to show', detail: 'Too few points are left in the fit.' },
-  back: 'Back',
   labels: (shown: boolean): string => (shown ? 'Hide IDs' : 'Show IDs'),
   sticks: (shown: boolean): string => (shown ? 'Hide residual sticks' : 'Show residual sticks'),
   next: 'Next point',
   previous: 'Previous point',
-  close: 'Close',
   loading: 'Loading the 3D view',
   spoken: '3D view of the points and circles. Drag to turn, pinch to zoom, double tap to reset.',
   legend: [

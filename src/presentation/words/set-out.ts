@@ -1,3 +1,4 @@
+import type { Message } from '../facts';
 import { countOf, grouped, type Format } from '../format';
 
 export const SET_OUT = {
@@ -32,7 +33,7 @@ export const SET_OUT = {
   straddle: { label: 'Straddle', detail: 'Half a pitch on, so that no hole is on the start line' },
   prefix: 'Name prefix',
   firstNumber: 'First number',
-  unsettled: (labels: readonly string[]): { title: string; detail: string } => ({
+  unsettled: (labels: readonly string[]): Message => ({
     title: `Correct ${labels.join(' and ')} first`,
     detail: 'These points do not follow what is typed above.',
   }),

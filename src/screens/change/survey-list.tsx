@@ -10,7 +10,6 @@ import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
-import { saveNow } from '../options/for-all';
 
 /** Among the earlier surveys, or `present`. */
 type Place = number | 'present';
@@ -46,7 +45,6 @@ function SurveySheet({ project, place, onClose }: SheetProps): ReactElement | nu
           value={survey.date}
           help={survey.date.trim() && timeOf(survey.date) === null ? CHANGE.unclearDate : undefined}
           onChange={(date) => updateResult((current) => withDate(current, place, date), 'soon')}
-          onBlur={saveNow}
         />
       </Group>
       {place !== 'present' && (

@@ -1,6 +1,4 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { MAX_SET_OUT_LENGTH } from '../../analysis/set-out';
 import { axisOfCircle } from '../../analysis/staking/design-circle';
 import { capitalised, type Format } from '../../presentation/format';
 import { chainageRange } from '../../presentation/staking/design-facts';
@@ -10,19 +8,18 @@ import { DESIGN_CIRCLE } from '../../presentation/words/staking';
 import { axisHolders, changeDesignCircle } from '../../project/edit-staking';
 import type { Project } from '../../project/project';
 import type { DesignCircle } from '../../project/staking';
-import { loadDesignAxis } from '../../state/design-axis-actions';
+import type { SaveWhen } from '../../state/persistence';
 import { updateProject } from '../../state/project-actions';
 import { ChoiceList, SegmentsRow } from '../../ui/choice';
 import { Group } from '../../ui/group';
-import { NumberField, positive } from '../../ui/number-field';
-import { Row } from '../../ui/row';
+import { NumberField } from '../../ui/number-field';
 import { TextField } from '../../ui/text-field';
 import { UnitAndOrder } from '../input/coordinate-fields';
-import { saveNow } from '../options/for-all';
-import { atMost, isCoordinate, NorthQuestion, positionFields } from '../stake/position-fields';
+import { LoadAxis } from '../options/design-files';
+import { NorthQuestion } from '../stake/north-question';
+import { inRange, isCoordinate, isRadius, positionFields } from '../stake/position-fields';
 
 const MAX_NAME_LENGTH = 40;
-const inRange = atMost(MAX_SET_OUT_LENGTH);
 
 interface Props {
   readonly project: Project;
@@ -30,7 +27,7 @@ interface Props {
   readonly format: Format;
 }
 
-const change = ({ id }: DesignCircle, values: Partial<DesignCircle>, when: 'now' | 'soon' = 'soon'): void =>
+const change = ({ id }: DesignCircle, values: Partial<DesignCircle>, when: SaveWhen = 'soon'): void =>
   updateProject((project) => changeDesignCircle(project, id, values), when);
 
 function AxisFields({ project, circle, format }: Props): ReactElement {
@@ -44,13 +41,7 @@ function AxisFields({ project, circle, format }: Props): ReactElement {
   return (
     <Group>
       {(holders.length === 0 || project.objects.length === 1) && (
-        <Row
-          icon={FileText}
-          tone="tint"
-          label={DESIGN.loadAxis}
-          detail={DESIGN.axisDetail(axis, format)}
-          onPress={() => void loadDesignAxis(project, null)}
-        />
+        <LoadAxis project={project} scope={null} axis={axis} />
       )}
       {holders.length > (axis ? 1 : 0) && (
         <ChoiceList
@@ -70,7 +61,6 @@ function AxisFields({ project, circle, format }: Props): ReactElement {
         rule={isCoordinate}
         value={circle.chainage}
         onChange={(chainage) => change(circle, { chainage })}
-        onBlur={saveNow}
       />
     </Group>
   );
@@ -90,7 +80,6 @@ function FacingFields({ project, circle, format }: Props): ReactElement {
         rule={(value) => (value >= 0 && value <= aTurn ? null : DESIGN_CIRCLE.notABearing(aTurn))}
         value={bearingDeg && Number((bearingDeg * format.angleScale).toPrecision(15))}
         onChange={(angle) => change(circle, { bearingDeg: angle && angle / format.angleScale })}
-        onBlur={saveNow}
       />
       <NumberField
         signed
@@ -100,7 +89,6 @@ function FacingFields({ project, circle, format }: Props): ReactElement {
         rule={inRange}
         value={gradePercent}
         onChange={(grade) => change(circle, { gradePercent: grade })}
-        onBlur={saveNow}
       />
     </Group>
   );
@@ -133,10 +121,9 @@ export function CircleFields(props: Props): ReactElement {
           label={DESIGN_CIRCLE.radius}
           unit={format.unit}
           help={DESIGN_CIRCLE.diameter(radius, format)}
-          rule={(value) => positive(value) ?? inRange(value)}
+          rule={isRadius}
           value={radius}
           onChange={(typed) => change(circle, { radius: typed })}
-          onBlur={saveNow}
         />
         <TextField
           wide
@@ -146,7 +133,6 @@ export function CircleFields(props: Props): ReactElement {
           maxLength={MAX_NAME_LENGTH}
           value={name}
           onChange={(typed) => change(circle, { name: typed })}
-          onBlur={saveNow}
         />
       </Group>
     </>

@@ -3,12 +3,11 @@ import { issueReason } from '../../presentation/reading';
 import { EDITOR, POINTS } from '../../presentation/words/points';
 import { POINT } from '../../presentation/words/results';
 import { fromColumns, toColumns } from '../../project/axis-order';
-import { convertPoint } from '../../project/convert';
+import { pointInUnit } from '../../project/convert';
 import { nextLabel, nextPointId } from '../../project/edit-points';
 import type { LineIssue } from '../../project/line-issues';
 import { ringsOf } from '../../project/objects';
 import { FRESH_POINT, type Project, type SurveyPoint } from '../../project/project';
-import { converter } from '../../project/units';
 import { ask } from '../../state/feedback';
 import { useFormat } from '../../state/hooks';
 import { withAddedPoint, withoutLine, withoutPoint, withPoint } from '../../state/point-edits';
@@ -62,7 +61,7 @@ export function PointEditor({ project, point, issue, onClose }: Props): ReactEle
     updateProject((current) => {
       if (point) return withPoint(current, { ...point, ...typed });
       const fresh = { ...FRESH_POINT, ...issue?.parts, ...typed, id: nextPointId(current), sourceLine: 0 };
-      return withAddedPoint(current, convertPoint(fresh, converter(unit, current.unit)), issue);
+      return withAddedPoint(current, pointInUnit(fresh, unit, current.unit), issue);
     });
     onClose();
   }

@@ -4,6 +4,7 @@ import type { Subject } from '../../analysis/subject';
 import { DESIGN } from '../../presentation/words/options';
 import { changeDesign, editObjects, withSchedule } from '../../project/edit-objects';
 import { KINDS, type DesignField } from '../../project/kinds';
+import type { Design } from '../../project/objects';
 import type { Project } from '../../project/project';
 import { loadDesignAxis } from '../../state/design-axis-actions';
 import { useFormat } from '../../state/hooks';
@@ -18,6 +19,22 @@ export const offers = ({ objects }: Subject, field: DesignField): boolean =>
 
 export const wantsSchedule = (subject: Subject): boolean =>
   !subject.project.schedule && offers(subject, 'positionTolerance');
+
+export function LoadAxis({
+  project,
+  scope,
+  axis,
+}: Pick<Subject, 'project' | 'scope'> & Pick<Design, 'axis'>): ReactElement {
+  return (
+    <Row
+      icon={FileText}
+      tone="tint"
+      label={DESIGN.loadAxis}
+      detail={DESIGN.axisDetail(axis, useFormat(project))}
+      onPress={() => void loadDesignAxis(project, scope)}
+    />
+  );
+}
 
 export function LoadSchedule({ project }: { readonly project: Project }): ReactElement {
   const detail = DESIGN.scheduleDetail(project.schedule?.piles.length, useFormat(project));
@@ -35,22 +52,13 @@ export function LoadSchedule({ project }: { readonly project: Project }): ReactE
 /** The design axis and the schedule. Any site may have a schedule, whatever its objects are. */
 export function DesignFiles({ subject }: SubjectProps): ReactElement | null {
   const { project, scope, objects, object } = subject;
-  const format = useFormat(project);
   const axis = objects.find((each) => each.object.design.axis)?.object.design.axis;
   const hasAxisRow = !!axis || (offers(subject, 'axis') && object !== null);
   const hasScheduleRow = !!project.schedule || offers(subject, 'positionTolerance') || !object;
   if (!hasAxisRow && !hasScheduleRow) return null;
   return (
     <Group>
-      {hasAxisRow && (
-        <Row
-          icon={FileText}
-          tone="tint"
-          label={DESIGN.loadAxis}
-          detail={DESIGN.axisDetail(axis ?? null, format)}
-          onPress={() => void loadDesignAxis(project, scope)}
-        />
-      )}
+      {hasAxisRow && <LoadAxis project={project} scope={scope} axis={axis ?? null} />}
       {axis && (
         <Row
           tone="danger"

@@ -4,11 +4,8 @@ import { OPTIONS } from '../../presentation/words/options';
 import type { SurveyObject } from '../../project/objects';
 import { likeObjects } from '../../project/parts';
 import type { Project } from '../../project/project';
-import { flushSaves } from '../../state/persistence';
 import { rearrange } from '../../state/result-actions';
 import { Row } from '../../ui/row';
-
-export const saveNow = (): void => void flushSaves();
 
 /** What the fields show: the object's values or, on a site, those that all of its objects share. */
 export const valuesOf = ({ object, project }: Subject): SurveyObject =>

@@ -13,7 +13,7 @@ import { SegmentsRow } from '../../ui/choice';
 import { Group } from '../../ui/group';
 import { NumberField } from '../../ui/number-field';
 import type { SubjectProps } from '../shared/project-gate';
-import { forAllRow, saveNow, valuesOf } from './for-all';
+import { forAllRow, valuesOf } from './for-all';
 
 export function TargetFields({ subject }: SubjectProps): ReactElement {
   const { project, scope } = subject;
@@ -31,7 +31,6 @@ export function TargetFields({ subject }: SubjectProps): ReactElement {
   const field = (key: TargetOffset, value: number) => ({
     unit: format.unit,
     value: doubted?.key === key ? doubted.value : value,
-    onBlur: saveNow,
     onChange(typed: number | null): void {
       const isLikely = isLikelyOffset(key, typed ?? 0, project.unit);
       take(key, isLikely ? (typed ?? 0) : 0);

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { PROJECTS } from '../../presentation/words/projects';
 import { EmptyState } from '../../ui/empty-state';
-import { TextField } from '../../ui/text-field';
+import { SearchField } from '../../ui/text-field';
 import type { Summary } from './project-row';
 
 const SEARCH_FROM = 2;
@@ -17,13 +17,7 @@ export function useProjectSearch(all: readonly Summary[]): { shown: readonly Sum
   );
   const search = (
     <>
-      <TextField
-        layout="bare"
-        label={PROJECTS.search}
-        placeholder={PROJECTS.search}
-        value={query}
-        onChange={setQuery}
-      />
+      <SearchField label={PROJECTS.search} value={query} onChange={setQuery} />
       {shown.length === 0 && <EmptyState icon={SearchX} {...PROJECTS.noMatch} />}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Group } from '../../ui/group';
+import { LargeText } from '../../ui/large-text';
 import { Text } from '../../ui/text';
 import { TYPE } from '../../ui/theme';
 
@@ -14,28 +15,23 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-const MARGINS = 56;
-const BOLD_DIGIT_EMS = 0.66;
-
 /** The one figure that a screen is opened for. */
 export function Answer({ label, value, note, doubtful, children }: Props): ReactElement {
-  const { width } = useWindowDimensions();
-  const fontSize = Math.min(TYPE.answer.fontSize, (width - MARGINS) / (value.length * BOLD_DIGIT_EMS));
   return (
     <Group padded>
       <View accessible testID="answer">
         <Text variant="label" tone="secondary">
           {label}
         </Text>
-        <Text
+        <LargeText
           selectable
-          allowFontScaling={false}
-          variant="answer"
+          size={TYPE.answer.fontSize}
+          among={[value]}
           tone={doubtful ? 'secondary' : 'text'}
-          style={[styles.value, { fontSize }]}
+          style={styles.value}
         >
           {value}
-        </Text>
+        </LargeText>
         {!!note && (
           <Text variant="small" tone="secondary">
             {note}

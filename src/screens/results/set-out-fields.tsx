@@ -1,29 +1,24 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactElement } from 'react';
-import { MAX_SET_OUT_LENGTH } from '../../analysis/set-out';
 import type { Layout } from '../../analysis/staking/stakeout';
 import { capitalised, type Format } from '../../presentation/format';
 import { setOutSummary } from '../../presentation/option-summaries';
 import { offsetNote, standardStart, startNote, wordsOf } from '../../presentation/ring/set-out-facts';
 import { SET_OUT } from '../../presentation/words/set-out';
 import { changeLayout, flipLayout } from '../../project/edit-staking';
-import { MAX_PARTS, MIN_PARTS, type SetOutOptions } from '../../project/objects';
+import { MAX_FIRST_NUMBER, MAX_PARTS, MIN_PARTS, type SetOutOptions } from '../../project/objects';
 import { updateProject } from '../../state/project-actions';
 import { CheckboxRow } from '../../ui/checkbox';
 import { SegmentsRow } from '../../ui/choice';
 import { Disclosure } from '../../ui/disclosure';
 import { Group } from '../../ui/group';
-import { NumberField, positive, wholeBetween } from '../../ui/number-field';
+import { NumberField, wholeBetween } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import { TextField } from '../../ui/text-field';
-import { saveNow } from '../options/for-all';
 import { Chooser } from '../shared/chooser';
-import { atMost } from '../stake/position-fields';
+import { inRange, isRadius } from '../stake/position-fields';
 
 const MAX_PREFIX_LENGTH = 12;
-const MAX_FIRST_NUMBER = 99_999_999;
-
-const inRange = atMost(MAX_SET_OUT_LENGTH);
 
 export function SetOutFields({
   result,
@@ -56,7 +51,6 @@ export function SetOutFields({
           help={offsetNote(result, format)}
           value={options.offset}
           onChange={(offset) => type({ offset })}
-          onBlur={saveNow}
         />
         <Row
           icon={ArrowUpDown}
@@ -71,10 +65,9 @@ export function SetOutFields({
           help={SET_OUT.radiusHelp(options.radius, format)}
           unit={format.unit}
           placeholder={format.number(circle.radius)}
-          rule={(value) => positive(value) ?? inRange(value)}
+          rule={isRadius}
           value={options.radius}
           onChange={(radius) => type({ radius })}
-          onBlur={saveNow}
         />
         {!!designRadius && options.radius === null && (
           <Row
@@ -90,7 +83,6 @@ export function SetOutFields({
           rule={wholeBetween(MIN_PARTS, MAX_PARTS)}
           value={options.parts}
           onChange={(parts) => type({ parts })}
-          onBlur={saveNow}
         />
         {holeCount !== null && holeCount !== options.parts && (
           <Row
@@ -107,7 +99,6 @@ export function SetOutFields({
           help={startNote(result, format)}
           value={Number((options.startAngleDeg * format.angleScale).toPrecision(15))}
           onChange={(angle) => type({ startAngleDeg: angle / format.angleScale })}
-          onBlur={saveNow}
         />
         <Disclosure label={SET_OUT.more} summary={setOutSummary(options, startPoint)}>
           <SegmentsRow<'default' | 'north' | 'point'>
@@ -145,14 +136,12 @@ export function SetOutFields({
             maxLength={MAX_PREFIX_LENGTH}
             value={options.prefix}
             onChange={(prefix) => type({ prefix })}
-            onBlur={saveNow}
           />
           <NumberField
             label={SET_OUT.firstNumber}
             rule={wholeBetween(0, MAX_FIRST_NUMBER)}
             value={options.firstNumber}
             onChange={(firstNumber) => type({ firstNumber })}
-            onBlur={saveNow}
           />
         </Disclosure>
       </Group>

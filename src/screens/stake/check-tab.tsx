@@ -17,12 +17,12 @@ import { deleteStakes } from '../../state/staking-actions';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Group } from '../../ui/group';
+import { LargeText } from '../../ui/large-text';
 import { Text } from '../../ui/text';
 import { TextArea } from '../../ui/text-field';
 import { SPACE } from '../../ui/theme';
 import { TableView } from '../results/table-view';
 import type { SubjectProps } from '../shared/project-gate';
-import { LargeText } from './large-text';
 import type { StakeProps } from './leftovers';
 
 const MOVE_SIZE = 34;

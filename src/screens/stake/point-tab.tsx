@@ -1,6 +1,4 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Fact } from '../../presentation/facts';
@@ -9,23 +7,23 @@ import { stakeOutPlot } from '../../presentation/plots/set-out-plot';
 import { moveOf } from '../../presentation/staking/check-facts';
 import { pointFigures, progressOf } from '../../presentation/staking/stake-facts';
 import { STAKE } from '../../presentation/words/staking';
-import { deleteStakes, tick } from '../../state/staking-actions';
+import { deleteStakes } from '../../state/staking-actions';
 import { Button } from '../../ui/button';
 import { Group, Hairline } from '../../ui/group';
 import { Icon } from '../../ui/icon';
+import { LargeText } from '../../ui/large-text';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACE, useColors } from '../../ui/theme';
+import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PlotView } from '../plots/plot-view';
 import { FactGroups } from '../results/fact-group';
 import { Chooser } from '../shared/chooser';
-import { LargeText } from './large-text';
 import type { StakeProps } from './leftovers';
 
 const NAME_SIZE = 40;
 const FIGURE_SIZE = 52;
 
-interface Props extends StakeProps {
+export interface PointProps extends StakeProps {
   readonly index: number;
   readonly onGoTo: (index: number) => void;
 }
@@ -49,7 +47,7 @@ function Figure({ fact, among }: { readonly fact: Fact; readonly among?: readonl
 }
 
 /** One point at a time. */
-export function PointTab({ stakeout, format, index, onGoTo }: Props): ReactElement {
+export function PointTab({ stakeout, format, index, onGoTo }: PointProps): ReactElement {
   const { layout, ticks, checks } = stakeout;
   const { points } = layout.setOut;
   const { label } = points[index];
@@ -124,44 +122,6 @@ export function PointTab({ stakeout, format, index, onGoTo }: Props): ReactEleme
   );
 }
 
-/** Previous, the tick and Next, each in the same place for every point. */
-export function PointBar({ stakeout, index, onGoTo }: Omit<Props, 'format'>): ReactElement {
-  const colors = useColors();
-  const { length } = stakeout.layout.setOut.points;
-  const isTicked = stakeout.ticks.has(index);
-  const step = (label: string, by: 1 | -1): ReactElement => (
-    <Touchable
-      repeats
-      style={[
-        styles.key,
-        by > 0 ? { backgroundColor: colors.tint, flexGrow: 3 } : { backgroundColor: colors.tintWash },
-      ]}
-      onPress={() => onGoTo((index + by + length) % length)}
-    >
-      <Text variant="strong" tone={by > 0 ? 'onTint' : 'tint'}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-  return (
-    <View style={styles.bar}>
-      {step(STAKE.previous, -1)}
-      <Touchable
-        role="checkbox"
-        aria-checked={isTicked}
-        style={[styles.key, { backgroundColor: isTicked ? colors.good : colors.tintWash }]}
-        onPress={() => tick(stakeout, index)}
-      >
-        <Icon shape={isTicked ? SquareCheck : Square} tone={isTicked ? 'onTint' : 'tint'} />
-        <Text variant="strong" tone={isTicked ? 'onTint' : 'tint'}>
-          {STAKE.staked}
-        </Text>
-      </Touchable>
-      {step(STAKE.next, 1)}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   head: {
     flexDirection: 'row',
@@ -174,16 +134,4 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   axis: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   grows: { flexGrow: 1 },
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  key: {
-    flexGrow: 1,
-    minWidth: 76,
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: SPACE.xs,
-    borderRadius: RADIUS,
-  },
 });

@@ -2,19 +2,17 @@ import type { ReactElement } from 'react';
 import { MAX_SET_OUT_LENGTH } from '../../analysis/set-out';
 import type { Format } from '../../presentation/format';
 import { SET_OUT } from '../../presentation/words/set-out';
-import { NORTH_QUESTION } from '../../presentation/words/staking';
 import { toColumns } from '../../project/axis-order';
 import type { TypedPosition } from '../../project/staking';
-import { nameNorth } from '../../state/staking-actions';
-import { Banner } from '../../ui/banner';
-import { Button, ButtonRow } from '../../ui/button';
-import { NumberField, type NumberRule } from '../../ui/number-field';
-import { saveNow } from '../options/for-all';
+import { NumberField, positive, type NumberRule } from '../../ui/number-field';
 
-export const atMost =
+const atMost =
   (most: number): NumberRule =>
   (value) =>
     Math.abs(value) <= most ? null : SET_OUT.tooLarge(most);
+
+export const inRange = atMost(MAX_SET_OUT_LENGTH);
+export const isRadius: NumberRule = (value) => positive(value) ?? inRange(value);
 
 /** Room for a national grid in millimetres. */
 export const isCoordinate = atMost(100 * MAX_SET_OUT_LENGTH);
@@ -40,17 +38,5 @@ export const positionFields = (
       placeholder={key === 'z' ? heightHint : undefined}
       value={position[key]}
       onChange={(value) => onChange({ ...position, [key]: value })}
-      onBlur={saveNow}
     />
   ));
-
-/** Stands in for whatever would be mirrored if X were north. */
-export const NorthQuestion = (): ReactElement => (
-  <Banner {...NORTH_QUESTION}>
-    <ButtonRow>
-      {NORTH_QUESTION.answers.map(({ order, label }) => (
-        <Button key={order} label={label} onPress={() => void nameNorth(order)} />
-      ))}
-    </ButtonRow>
-  </Banner>
-);

@@ -26,8 +26,9 @@ import type { SubjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
 import { CheckTab } from './check-tab';
 import { Leftovers } from './leftovers';
-import { PointBar, PointTab } from './point-tab';
-import { NorthQuestion } from './position-fields';
+import { NorthQuestion } from './north-question';
+import { PointBar } from './point-bar';
+import { PointTab } from './point-tab';
 import { StationTab } from './station-tab';
 
 type Tab = (typeof STAKE.tabs.options)[number]['value'];

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CONTROLS } from '../../presentation/words/controls';
 import { VIEW } from '../../presentation/words/results';
 import { IconButton } from '../../ui/button';
 import { Text } from '../../ui/text';
@@ -47,7 +48,7 @@ export function PointPanel({ title, onPrevious, onClose, onCover, children }: Pr
           {title}
         </Text>
         <IconButton repeats icon={ChevronLeft} label={VIEW.previous} onPress={onPrevious} />
-        <IconButton icon={X} label={VIEW.close} tone="secondary" onPress={onClose} />
+        <IconButton icon={X} label={CONTROLS.close} tone="secondary" onPress={onClose} />
       </View>
       <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
     </View>

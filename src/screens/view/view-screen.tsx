@@ -4,10 +4,12 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { buildScene, type Scene } from '../../presentation/scene/scene';
 import { AXIS_NAMES } from '../../presentation/format';
+import { lookingAlong } from '../../presentation/scene/camera';
+import { buildScene, type Scene } from '../../presentation/scene/scene';
 import { sceneFacts } from '../../presentation/scene/scene-facts';
 import { wallColours } from '../../presentation/trades/wall-colours';
+import { CONTROLS } from '../../presentation/words/controls';
 import { VIEW } from '../../presentation/words/results';
 import { useFormat } from '../../state/hooks';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
@@ -48,8 +50,8 @@ export function ViewScreen({ subject }: SubjectProps): ReactElement {
   const [cover, setCover] = useState(NO_COVER);
   const colours = useMemo(() => wallColours(subject, format), [subject, format]);
   const scene = useMemo(() => buildScene(subject, showSticks, colours?.inks), [subject, showSticks, colours]);
-  const camera = useSharedValue(scene?.views.home ?? { yaw: 0, pitch: 0, zoom: 1, panX: 0, panY: 0 });
-  if (!scene) return <DeadEnd {...VIEW.empty} wayOut={{ label: VIEW.back, onPress: goBack }} />;
+  const camera = useSharedValue(scene?.views.home ?? lookingAlong(0, 0));
+  if (!scene) return <DeadEnd {...VIEW.empty} wayOut={{ label: CONTROLS.back, onPress: goBack }} />;
   const target = scene.targets[selected];
   const step = (by: number): void =>
     setSelected((Math.max(selected, by > 0 ? -1 : 0) + by + scene.targets.length) % scene.targets.length);
