@@ -232,3 +232,14 @@ describe('a choice by the user', () => {
     expect(sizes(find(wall, { rule: 'height' }))[0].length).toBeGreaterThan(1);
   });
 });
+
+it('keeps a tilted ring whole, wherever round it the shots fall', () => {
+  const [cos, sin] = [Math.cos(0.35), Math.sin(0.35)];
+  for (let job = 0; job < 300; job++) {
+    const angles = times(12 + (job % 13), () => 2 * Math.PI * random());
+    const points = angles.map((angle) =>
+      at(5 * cos * Math.cos(angle), 5 * Math.sin(angle) + 0.004 * random(), 5 * sin * Math.cos(angle)),
+    );
+    expect(sizes(find(points))).toEqual([[points.length]]);
+  }
+});

@@ -25,6 +25,17 @@ function areSectors({ first, second, axis }: Step): boolean {
   );
 }
 
+/** The high and the low side of one tilted ring, with a gap in height where no shot happened to fall. */
+function areSidesOfOneRing(site: Site, a: Trace, b: Trace, { first, second }: Step): boolean {
+  const together =
+    first.arcDeg + second.arcDeg < 360 && outlineOf(site, [...a.members, ...b.members], 'space');
+  if (!together || depthOf(together) > sameRingReach(site, together.radius)) return false;
+  return (
+    together.scatter <=
+    LIMITS.worseTogether.unnamed * Math.max(first.scatter, second.scatter, site.decimalStep)
+  );
+}
+
 function stretchAlong({ x, y, z }: Site, { members }: Trace, axis: Vec): { from: number; to: number } {
   let from = Infinity;
   let to = -Infinity;
@@ -77,7 +88,7 @@ function differAcross(site: Site, a: Trace, b: Trace, { first, second, across }:
 }
 
 function separationAlong(site: Site, a: Trace, b: Trace, step: Step | null): number {
-  if (!step || areSectors(step)) return 0;
+  if (!step || areSectors(step) || areSidesOfOneRing(site, a, b, step)) return 0;
   const evidence = gapEvidence(site, a, b, step);
   return evidence < LIMITS.gapProof && differAcross(site, a, b, step) ? LIMITS.gapProof : evidence;
 }
