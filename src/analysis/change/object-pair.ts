@@ -1,3 +1,4 @@
+import type { Outline } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
 import { sampleIndexes } from '../../math/cloud';
 import { minBy } from '../../math/lists';
