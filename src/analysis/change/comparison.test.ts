@@ -6,7 +6,8 @@ import { seededRandom } from '../../math/random';
 import { atOnce } from '../../math/steps';
 import { add, DEGREE, EAST, NORTH, scale } from '../../math/vector';
 import { changeHeadline } from '../../presentation/change/change-headline';
-import { convertUnit, swapPlan } from '../../project/convert';
+import { swapPlan } from '../../project/axis-order';
+import { convertUnit } from '../../project/convert';
 import { chooseMatch, excludeEarlier, swapEarlier, withEarlierSurvey } from '../../project/earlier-surveys';
 import { changeFitOptions, chooseKind, chooseShape } from '../../project/edit-objects';
 import { setIncluded } from '../../project/edit-points';
@@ -21,7 +22,7 @@ beforeEach(() => void (random = seededRandom(7)));
 
 const moved = (points, x, y = 0, z = 0) => points.map((point) => ({ ...point, ...add(point, { x, y, z }) }));
 const ring = (options = {}) => simulateRing(random, { sigma: 0.001, ...options });
-const changeIn = (project) => changeOf(wholeOf(project), wholeOf(project).comparisons[0]);
+const changeIn = (project) => changeOf(wholeOf(project));
 const between = (now, earlier, edit) => changeIn(withEarlier(surveyed(now, edit), earlier));
 function told(now, earlier) {
   const project = withEarlier(surveyed(now), earlier);

@@ -1,6 +1,6 @@
+import { maxBy } from '../../math/lists';
 import type { AxisOrder } from '../../project/axis-order';
-import { isUnread } from '../../project/line-issues';
-import type { LineIssue, LineParts } from '../../project/project';
+import { isUnread, type LineIssue, type LineParts } from '../../project/line-issues';
 import { parseField } from '../reading/parse-number';
 import type { ColumnRole, PointsRead } from '../reading/reading';
 import { splitFields, type Separator } from './fields';
@@ -46,7 +46,7 @@ function partsOf({ text, reason }: LineIssue, columns: readonly (Part | undefine
       return Number.isNaN(value) ? [] : [[part, value]];
     });
   });
-  return Object.fromEntries(readings.reduce((best, each) => (each.length > best.length ? each : best)));
+  return Object.fromEntries(maxBy(readings, ({ length }) => length));
 }
 
 /** A reading's issues, each unread line with as much of it as does read. */
