@@ -1,4 +1,5 @@
 import type { Fit } from '../fitting/fit';
+import { areSame } from '../math/lists';
 import { atOnce, type Steps } from '../math/steps';
 import { chooseShape } from '../project/edit-objects';
 import type { Ring, SurveyObject } from '../project/objects';
@@ -7,7 +8,6 @@ import { hasCurrentResult, inputHash } from '../project/staleness';
 import { evaluateInSteps } from './evaluate';
 import type { ObjectResult, RingResult } from './evaluation';
 import { faceOneWay } from './face-one-way';
-import { areSame } from './fit-object';
 import { regroup } from './regroup/regroup';
 import { endsOf } from './set-out';
 import { wholeOf } from './subject';

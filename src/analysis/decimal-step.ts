@@ -1,7 +1,7 @@
 import { cloudOf, decimalResolution } from '../math/cloud';
+import { sampleOf } from '../math/lists';
 import type { Vec } from '../math/vector';
 import { CONVERSION_SLACK, METRES_PER_UNIT, type LengthUnit } from '../project/units';
-import { sampleOf } from './finding/points/lists';
 
 const POINTS_SAMPLED = 24;
 /** In metres, coarsest first: the last places of numbers in any unit that they may have been converted from. */

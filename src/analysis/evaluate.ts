@@ -1,10 +1,10 @@
+import { areSame } from '../math/lists';
 import { atOnce, type Steps } from '../math/steps';
 import { pointsByRing } from '../project/edit-points';
 import type { Project } from '../project/project';
 import { conversionFactor } from '../project/units';
 import { compareWith, type Comparison } from './change/comparison';
 import type { Evaluation, ObjectResult } from './evaluation';
-import { areSame } from './fit-object';
 import { pairAmong } from './flange-pair';
 import { objectResult } from './object-result';
 import { plainFitOf } from './plain-fit';

@@ -2,12 +2,12 @@ import { KEEPS_SIDE } from '../fitting/basis';
 import { cloudOf } from '../math/cloud';
 import { covarianceOf } from '../math/covariance';
 import { jacobiEigen } from '../math/jacobi';
+import { areSame } from '../math/lists';
 import { dot, pointing, subtract, type Vec } from '../math/vector';
 import { includedOf, pointsByRing } from '../project/edit-points';
 import { KINDS } from '../project/kinds';
 import type { Ring, SurveyObject } from '../project/objects';
 import type { Project, SurveyPoint } from '../project/project';
-import { areSame } from './fit-object';
 
 const STEEP = 0.7;
 /** Thicker than this share of their width, the points hold a blunder that may have turned their plane. */

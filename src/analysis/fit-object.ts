@@ -1,6 +1,7 @@
 import type { Fit, FitContext, FitOptions, FitOutcome, PlaneKind, Section, Shape } from '../fitting/fit';
 import { fitShots } from '../fitting/fit-shots';
 import { fitStack } from '../fitting/fit-stack';
+import { areSame } from '../math/lists';
 import { memoize } from '../math/memoize';
 import type { Steps } from '../math/steps';
 import { normalize, subtract, type Vec } from '../math/vector';
@@ -42,9 +43,6 @@ const knownFits = new WeakMap<SurveyPoint, readonly KnownFit[]>();
 const KEPT_A_POINT = 4;
 const POOR_RINGS: readonly Fit['verdict'][] = ['notOneCircle', 'wideScatter'];
 const SHARE_OF_POOR_RINGS = 0.2;
-
-export const areSame = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
-  a === b || (a.length === b.length && a.every((item, i) => item === b[i]));
 
 const inPlane = memoize((options: FitOptions): Record<PlaneKind, FitOptions> => ({
   free: { ...options, plane: 'free' },

@@ -1,5 +1,5 @@
 import type { Outline } from '../fitting/fit';
-import { meanBy } from '../math/lists';
+import { areSame, meanBy } from '../math/lists';
 import { memoize } from '../math/memoize';
 import { mapInSteps, type Steps } from '../math/steps';
 import { along, subtract } from '../math/vector';
@@ -9,7 +9,7 @@ import type { Project } from '../project/project';
 import { conversionFactor } from '../project/units';
 import { centreLineOf } from './centre-line';
 import { fittedOnly, usedIn, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
-import { areSame, fitObject, type FittedShots } from './fit-object';
+import { fitObject, type FittedShots } from './fit-object';
 import { marksOfPair, pairAmong } from './flange-pair';
 import { leanOfStack, leanOfWall } from './lean';
 import { ringResult } from './ring-result';

@@ -1,12 +1,13 @@
 import { allIndexes } from '../math/cloud';
+import { groupedBy, sampleOf } from '../math/lists';
 import { memoize } from '../math/memoize';
-import { along, length, type Vec } from '../math/vector';
+import { treeOf } from '../math/point-tree';
+import { along, length, planDistance, type Vec } from '../math/vector';
 import { swapPlan } from '../project/convert';
+import { nameKey } from '../project/parts';
 import type { ScheduledPile } from '../project/project';
 import { markOf, type ToleranceMark } from './design-comparison';
 import type { ObjectResult } from './evaluation';
-import { groupedBy, sampleOf } from './finding/points/lists';
-import { treeOf } from './finding/points/point-tree';
 
 /** As built less design, in plan. */
 export interface Placement {
@@ -40,12 +41,10 @@ const TRIED_SWAPPED = 100;
 /** Deeper than the basements that piles are cut off in. */
 const FARTHEST_CUT_OFF_METRES = 20;
 
-const keyOf = (name: string): string => name.toLowerCase().replace(/\s+/g, '');
-
 const indexOf = memoize((piles: readonly ScheduledPile[]) => {
   const cutOffs = piles.flatMap(({ cutOff }) => cutOff ?? []).sort((a, b) => a - b);
   return {
-    byName: groupedBy(allIndexes(piles.length), (row) => keyOf(piles[row].name)),
+    byName: groupedBy(allIndexes(piles.length), (row) => nameKey(piles[row].name)),
     cutOffRange: [...cutOffs.slice(0, 1), ...cutOffs.slice(-1)],
     places: treeOf(piles.map(({ x, y }) => ({ x, y, z: 0 }))),
     claims: new WeakMap<Built, Claim>(),
@@ -107,10 +106,7 @@ function claimOf(built: Built, piles: readonly ScheduledPile[], metre: number): 
   /** The nearest of these rows with its rivals, and how far it is. */
   function closest(rows: readonly number[]): { rows: number[]; gap: number } {
     const gaps = rows
-      .map((row) => {
-        const { x, y } = centerAt(built, piles[row].cutOff, metre);
-        return { row, gap: Math.hypot(x - piles[row].x, y - piles[row].y) };
-      })
+      .map((row) => ({ row, gap: planDistance(centerAt(built, piles[row].cutOff, metre), piles[row]) }))
       .sort((a, b) => a.gap - b.gap);
     const least = gaps[0]?.gap ?? Infinity;
     return { rows: gaps.filter(({ gap }) => gap <= RIVAL * least).map(({ row }) => row), gap: least };
@@ -121,7 +117,7 @@ function claimOf(built: Built, piles: readonly ScheduledPile[], metre: number): 
   const drift = rake ? length(rake) * Math.min(rise, FARTHEST_CUT_OFF_METRES * metre) : 0;
   const near = closest(rowsNear(piles, center, RIVAL * reach + drift));
   const byPosition = near.gap <= reach ? near.rows : [];
-  const named = closest((namedBy !== 'app' && byName.get(keyOf(name))) || []);
+  const named = closest((namedBy !== 'app' && byName.get(nameKey(name))) || []);
   if (named.rows.length === 0) return { built, rows: byPosition, strength: 0 };
   // A pile that stands on another's place, far from its own, may have been given the wrong name.
   const isElsewhere = named.gap > Math.min(reach, RIVAL * near.gap);
@@ -167,7 +163,7 @@ export function matchSchedule(
       (result) =>
         placed.get(result) ?? {
           ...result,
-          hasNamesake: indexOf(piles).byName.has(keyOf(result.object.name)),
+          hasNamesake: indexOf(piles).byName.has(nameKey(result.object.name)),
         },
     ),
     schedule: {

@@ -11,9 +11,8 @@ import type {
 import { fitShots } from '../fitting/fit-shots';
 import { EFFORT, LIMITS } from '../fitting/limits';
 import { ordinaryNoise } from '../fitting/model';
-import { meanBy } from '../math/lists';
+import { meanBy, sampleOf } from '../math/lists';
 import type { Steps } from '../math/steps';
-import { sampleOf } from './finding/points/lists';
 
 const NO_SUCH_SHAPE: readonly FitFailure[] = ['collinear', 'noSurface', 'severalSurfaces'];
 const POOR_SHAPE: readonly FitWarning[] = ['notOneCircle', 'wideScatter', 'shortArc'];

@@ -1,12 +1,11 @@
 import { Option, type Command } from 'commander';
-import { groupedBy } from '../analysis/finding/points/lists';
 import { distanceFromCircle } from '../analysis/staking/check';
 import { polarOf, setupOf } from '../analysis/staking/polar';
 import { layoutsOf, stakedIn, stakeoutOf, withStakes, type Layout } from '../analysis/staking/stakeout';
 import { subjectOf, type Subject } from '../analysis/subject';
 import { checkShotsOf, lacksHeights } from '../formats/reading/check-shots';
 import { excessToSetOut, lacksPointsToSetOut } from '../formats/writing/points-to-set-out';
-import { minBy } from '../math/lists';
+import { groupedBy, minBy } from '../math/lists';
 import type { PlanPoint } from '../math/vector';
 import { present, sentenceOf } from '../presentation/facts';
 import { grouped, labelsOf, type Format } from '../presentation/format';

@@ -1,4 +1,5 @@
 import { indexesWhere, pick, sampleIndexes, type Cloud } from '../math/cloud';
+import { minBy } from '../math/lists';
 import { BATCH, type Steps } from '../math/steps';
 import { adjust, type Task } from './adjust';
 import { excessOf, judge, judgeAll, type Screening } from './judge';
@@ -92,7 +93,7 @@ function showsBadShot({ x, y, z }: Cloud, spots: readonly number[], screening: S
   const [worst, next] = excesses.slice().sort().reverse();
   return excesses.some((own, i) => {
     const gap = (k: number): number => (x[i] - x[k]) ** 2 + (y[i] - y[k]) ** 2 + (z[i] - z[k]) ** 2;
-    const ofSpot = excesses[spots.reduce((nearest, spot) => (gap(spot) < gap(nearest) ? spot : nearest))];
+    const ofSpot = excesses[minBy(spots, gap)];
     return failsApart(worst, next) || failsApart(own, ofSpot) || failsApart(ofSpot, own);
   });
 }

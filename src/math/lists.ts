@@ -1,3 +1,6 @@
+import { sampleIndexes } from './cloud';
+import { ascendingOrder } from './order';
+
 type ValueOf<Item> = (item: Item) => number;
 
 export const total = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0);
@@ -24,3 +27,28 @@ export function maxBy<Item>(items: readonly Item[], valueOf: ValueOf<Item>): Ite
 
 export const minBy = <Item>(items: readonly Item[], valueOf: ValueOf<Item>): Item =>
   maxBy(items, (item) => -valueOf(item));
+
+export const sampleOf = <Item>(items: readonly Item[], most: number): readonly Item[] =>
+  items.length <= most ? items : sampleIndexes(items.length, most).map((i) => items[i]);
+
+export const sortedBy = <Item>(items: readonly Item[], valueOf: (item: Item) => number): Item[] =>
+  ascendingOrder(items.map(valueOf)).map((i) => items[i]);
+
+/** The items under each key, in the order given. Those with a null key are left out. */
+export function groupedBy<Item, Key>(
+  items: readonly Item[],
+  keyOf: (item: Item, index: number) => Key | null,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (let i = 0; i < items.length; i++) {
+    const key = keyOf(items[i], i);
+    if (key === null) continue;
+    const group = groups.get(key);
+    if (group) group.push(items[i]);
+    else groups.set(key, [items[i]]);
+  }
+  return groups;
+}
+
+export const areSame = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
+  a === b || (a.length === b.length && a.every((item, i) => item === b[i]));

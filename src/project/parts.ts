@@ -1,5 +1,12 @@
 import type { Kind } from './kinds';
-import { createObject, DEFAULT_SET_OUT, ringsAndShell, type Ring, type SurveyObject } from './objects';
+import {
+  createObject,
+  DEFAULT_SET_OUT,
+  ringsAndShell,
+  type Part,
+  type Ring,
+  type SurveyObject,
+} from './objects';
 import type { Project } from './project';
 
 /** Gives ids that no object, ring or shell has, may come back with, or was matched by. */
@@ -68,3 +75,10 @@ export function likeObjects(
     ),
   };
 }
+
+/** Names that differ only in letter case and spaces are the same. */
+export const nameKey = (name: string): string => name.toLowerCase().replace(/\s+/g, '');
+
+/** Null where the app only numbered it. */
+export const givenName = ({ name, namedBy }: Part): string | null =>
+  namedBy === 'app' ? null : nameKey(name);

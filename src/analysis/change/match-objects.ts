@@ -1,11 +1,11 @@
 import { memoize } from '../../math/memoize';
+import { treeOf } from '../../math/point-tree';
 import { planDistance, type Vec } from '../../math/vector';
 import { swapPlan } from '../../project/axis-order';
-import type { Part } from '../../project/objects';
+import { givenName } from '../../project/parts';
 import type { EarlierSurvey } from '../../project/project';
 import { conversionFactor, type LengthUnit } from '../../project/units';
 import type { ObjectResult } from '../evaluation';
-import { treeOf } from '../finding/points/point-tree';
 import { matchLayouts } from './match-layouts';
 import { createMemory, fitsOf } from './memory';
 import {
@@ -35,9 +35,6 @@ export interface Matching {
 }
 
 const NEARBY = 4;
-
-export const givenName = ({ name, namedBy }: Part): string | null =>
-  namedBy === 'app' ? null : name.toLowerCase().replace(/\s+/g, '');
 
 const withCircles = memoize((all: readonly ObjectResult[]) => all.filter(({ sound }) => sound.length > 0));
 const treeOfObjects = memoize((all: readonly ObjectResult[]) =>

@@ -1,7 +1,7 @@
 import { memoize } from '../../math/memoize';
 import { KINDS } from '../../project/kinds';
+import { givenName } from '../../project/parts';
 import type { FittedRing, ObjectResult } from '../evaluation';
-import { givenName } from './match-objects';
 import { createMemory } from './memory';
 import { hasDepth } from './ring-estimates';
 import { neighboursOf, reachAlong, ringsNear } from './same-place';

@@ -1,6 +1,6 @@
+import { areSame } from '../../math/lists';
 import { memoize } from '../../math/memoize';
 import type { ObjectResult } from '../evaluation';
-import { areSame } from '../fit-object';
 
 type Remember<Value> = (
   now: object,

@@ -2,12 +2,11 @@ import type { Fit } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
 import { planeBasis, type Frame } from '../../math/circle';
 import { innerProduct, quadraticForm, regress } from '../../math/linear-solve';
-import { sumBy } from '../../math/lists';
+import { sampleOf, sumBy } from '../../math/lists';
 import { memoize } from '../../math/memoize';
 import { t95 } from '../../math/student';
 import { add, cross, DEGREE, dot, length, scale, sideways, subtract, UP, type Vec } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
-import { sampleOf } from '../finding/points/lists';
 import {
   estimateOf,
   everyWayIn,

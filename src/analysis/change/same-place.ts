@@ -1,10 +1,10 @@
-import type { Frame } from '../../math/circle';
 import { LIMITS } from '../../fitting/limits';
+import type { Frame } from '../../math/circle';
 import { memoize } from '../../math/memoize';
+import { treeOf } from '../../math/point-tree';
 import { distance, dot, length, scale, subtract, type Vec } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
 import type { FittedRing, ObjectResult } from '../evaluation';
-import { treeOf } from '../finding/points/point-tree';
 import { everyWayIn, ofNumber, sumOf, withDoubt } from './estimate';
 import { estimatesOf, frameOf, type Section } from './ring-estimates';
 

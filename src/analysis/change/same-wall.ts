@@ -2,12 +2,11 @@
 import { LIMITS } from '../../fitting/limits';
 import type { Frame } from '../../math/circle';
 import { innerProduct, multiply, regress } from '../../math/linear-solve';
-import { total } from '../../math/lists';
+import { sampleOf, total } from '../../math/lists';
+import { treeOf } from '../../math/point-tree';
 import { tQuantile } from '../../math/student';
 import { along, distance, dot, EAST, NORTH, scale, subtract, type Vec } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
-import { sampleOf } from '../finding/points/lists';
-import { treeOf } from '../finding/points/point-tree';
 import { isOnWall } from '../ring-form';
 import { changeInPlane, PLAN, type Estimate } from './estimate';
 import { hasDepth, MOST_SHOTS, type Section } from './ring-estimates';

@@ -1,11 +1,11 @@
 import { allIndexes, cloudOf } from '../../math/cloud';
+import { groupedBy } from '../../math/lists';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
 import { traceMost } from './circles/trace';
 import type { Findable, Search } from './found';
 import type { Namings } from './names/namings';
 import type { Draft, DraftRing } from './objects/drafts';
-import { groupedBy } from './points/lists';
 import type { Site } from './points/site';
 import { cutsAlong, principalAxes } from './search/gaps';
 

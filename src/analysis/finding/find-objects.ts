@@ -1,4 +1,5 @@
 import { allIndexes, includedIndexes } from '../../math/cloud';
+import { maxBy, sortedBy, sumBy } from '../../math/lists';
 import type { Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
 import { asTold } from './chosen-rule';
@@ -9,7 +10,6 @@ import { giveNames } from './names/give-names';
 import { namingsOf, type Naming, type Namings } from './names/namings';
 import { arrange, isStanding } from './objects/arrange';
 import { addNearShots, draftOf, type Draft } from './objects/drafts';
-import { sortedBy } from './points/lists';
 import { siteOf, type Site } from './points/site';
 import { withoutFloorAndRoof } from './search/floor-and-roof';
 import { bestStack, principalAxes } from './search/gaps';
@@ -43,13 +43,13 @@ function* group(
 }
 
 function basisOf(drafts: readonly Draft[], naming: Naming | null): Found['basis'] {
-  const [longest] = sortedBy(drafts, ({ rings }) => -rings.length);
+  const longest = maxBy(drafts, ({ rings }) => rings.length);
   if (naming && longest.rings.some((ring) => ring.name !== null)) return naming.basis;
   return longest.rings.length > 1 && isStanding(longest) ? 'height' : 'axis';
 }
 
 function asOneObject(objects: readonly FoundObject[]): FoundObject {
-  const [{ kind }] = sortedBy(objects, ({ rings }) => -rings.length);
+  const { kind } = maxBy(objects, ({ rings }) => rings.length);
   const rings = objects.flatMap((object) => object.rings);
   const haveNames = rings.every((ring) => ring.name !== null);
   return {
@@ -59,8 +59,7 @@ function asOneObject(objects: readonly FoundObject[]): FoundObject {
   };
 }
 
-const ringCount = (drafts: readonly Draft[]): number =>
-  drafts.reduce((sum, { rings }) => sum + rings.length, 0);
+const ringCount = (drafts: readonly Draft[]): number => sumBy(drafts, ({ rings }) => rings.length);
 
 function* isPlainlyOneRing(glance: Glance | null, search: Search): Steps<boolean> {
   if (!glance || glance.off.length < 3) return glance !== null;

@@ -1,5 +1,7 @@
 import { allIndexes, indexesWhere } from '../../math/cloud';
+import { groupedBy, sortedBy, sumBy } from '../../math/lists';
 import { medianOf } from '../../math/order';
+import { pointTree } from '../../math/point-tree';
 import { BATCH, type Steps } from '../../math/steps';
 import { distance, UP } from '../../math/vector';
 import { areClear } from './circles/separation';
@@ -23,8 +25,6 @@ import { pileLevelsOf, withPileLevels } from './objects/levels';
 import { ringsOf } from './objects/merge';
 import { familiesOf, isPileSized, radiusOf } from './objects/piles';
 import { areSweepsOfHopper } from './objects/surfaces';
-import { groupedBy, sortedBy } from './points/lists';
-import { pointTree } from './points/point-tree';
 import { pointAt, type Site } from './points/site';
 import { stackAlong } from './search/gaps';
 import { takenBy } from './search/pool';
@@ -65,7 +65,7 @@ function spacingOf(site: Site): number {
     const at = pointAt(site, i);
     return distance(at, pointAt(site, tree.nearest(at, 3, 'space')[2]));
   });
-  return medianOf(new Float64Array(spacings));
+  return medianOf(spacings);
 }
 
 /**
@@ -99,7 +99,7 @@ function isOneObject(trace: Trace, group: readonly number[]): boolean {
 /** The named groups that are each one ring or shell; null as soon as they cannot hold enough of the points. */
 function* namedTraces(site: Site, named: Groups, isObeyed: boolean): Steps<Trace[] | null> {
   const groups = [...named];
-  let spare = groups.reduce((sum, entry) => sum + entry[1].length, 0) - LIMITS.explained.named * site.count;
+  let spare = sumBy(groups, (entry) => entry[1].length) - LIMITS.explained.named * site.count;
   const traces: Trace[] = [];
   for (let k = 0; k < groups.length && (isObeyed || spare >= 0); k++) {
     const [name, group] = groups[k];

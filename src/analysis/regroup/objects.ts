@@ -1,5 +1,6 @@
 import { cloudOf } from '../../math/cloud';
 import { covarianceOf } from '../../math/covariance';
+import { minBy } from '../../math/lists';
 import { memoize } from '../../math/memoize';
 import { distance } from '../../math/vector';
 import { ringsOf, type Ring, type SurveyObject } from '../../project/objects';
@@ -21,9 +22,7 @@ const middleOf = memoize(({ points }: Group) => covarianceOf(cloudOf(points)).ce
 
 function nearest(group: Group, others: readonly Group[]): Group {
   const gap = (other: Group): number => distance(middleOf(group), middleOf(other));
-  return others.includes(group)
-    ? group
-    : others.reduce((best, other) => (gap(other) < gap(best) ? other : best));
+  return others.includes(group) ? group : minBy(others, gap);
 }
 
 /** Rings made by hand keep their order among themselves, which the search cannot know. */

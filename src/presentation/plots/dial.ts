@@ -34,6 +34,8 @@ export interface Dial {
   readonly caption: Caption;
 }
 
+export const northName = ({ axisOrder }: Format): string => (axisOrder === 'xy' ? '+Y' : 'N');
+
 export function dialOf({ fit, design }: FittedRing, format: Format): Dial {
   const { normal, isOnEdge } = fit;
   // Deviations from a design axis look up the chainage, so the plots beside them do too.
@@ -64,7 +66,7 @@ export function dialOn(
     },
     seen: (vector) => ({ right: dot(vector, right), up: dot(vector, top) }),
     cross: { d: `M${x - 6} ${y}h12m-6 -6v12M${x} 30v-13m-4 5l4 -5l4 5`, ink: 'secondary', width: 1 },
-    caption: caption(isSteep ? 'Crown' : format.axisOrder === 'xy' ? '+Y' : 'N', x, 12, 'middle', 'text'),
+    caption: caption(isSteep ? 'Crown' : northName(format), x, 12, 'middle', 'text'),
   };
 }
 

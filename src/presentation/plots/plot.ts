@@ -1,4 +1,4 @@
-import { sampleOf } from '../../analysis/finding/points/lists';
+import { sampleOf } from '../../math/lists';
 import { grouped } from '../format';
 import type { ScaleInk } from './scale-inks';
 

@@ -3,7 +3,9 @@ import { sentences } from '../facts';
 import { grouped, type Format } from '../format';
 import { needsChecking } from '../site/site-facts';
 import { objectName } from '../titles';
+import { northName } from './dial';
 import {
+  caption,
   line,
   markCaptions,
   markStrokes,
@@ -91,16 +93,10 @@ export function sitePlan({ objects }: Evaluation, format: Format): Plot[] {
         marks.some(({ flag }) => flag === 'outside') && 'Square: outside tolerance.',
       ),
       height: foot + 8,
-      strokes: strokes.filter(({ d }) => d),
+      strokes,
       captions: [
-        { x: 14, y: 13, text: format.axisOrder === 'xy' ? '+Y' : 'N', ink: 'text', anchor: 'middle' },
-        {
-          x: 20 + bar * perUnit,
-          y: foot + 1,
-          text: `${bar} ${format.unit}`,
-          ink: 'secondary',
-          anchor: 'start',
-        },
+        caption(northName(format), 14, 13, 'middle', 'text'),
+        caption(`${bar} ${format.unit}`, 20 + bar * perUnit, foot + 1, 'start'),
         ...markCaptions(marks, (mark) => {
           const radius = mark.radius ?? 0;
           return { x: mark.x, y: mark.y - (radius > 22 ? 10 : Math.max(radius + 4, 11)) };

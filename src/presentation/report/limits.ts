@@ -1,6 +1,5 @@
-import { groupedBy } from '../../analysis/finding/points/lists';
 import type { Subject } from '../../analysis/subject';
-import { maxBy } from '../../math/lists';
+import { groupedBy, maxBy } from '../../math/lists';
 import { present, type Headline, type Statement } from '../facts';
 import { capitalised, countOf, grouped, type Format } from '../format';
 import { tableOf, type Table, type TableRow } from '../tables/table';

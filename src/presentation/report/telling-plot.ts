@@ -1,6 +1,6 @@
 import type { ObjectResult } from '../../analysis/evaluation';
-import { sampleOf } from '../../analysis/finding/points/lists';
 import type { Subject } from '../../analysis/subject';
+import { sampleOf } from '../../math/lists';
 import { KINDS } from '../../project/kinds';
 import type { Format } from '../format';
 import type { Chapter } from '../outline';

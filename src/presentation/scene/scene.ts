@@ -1,9 +1,9 @@
 import { fittedOnly, setAsideIn, suspectsIn, type FittedRing } from '../../analysis/evaluation';
-import { sampleOf } from '../../analysis/finding/points/lists';
 import { isOnWall } from '../../analysis/ring-form';
 import { sectionAt } from '../../analysis/set-out';
 import type { Subject } from '../../analysis/subject';
 import { pointOnCircle, type Circle } from '../../math/circle';
+import { sampleOf } from '../../math/lists';
 import { along, distance, type Vec } from '../../math/vector';
 import type { Ink } from '../plots/plot';
 import { facing, lookingAlong, type Camera } from './camera';

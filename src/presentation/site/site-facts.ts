@@ -1,8 +1,10 @@
 import { fittedOnly, type Evaluation, type ObjectResult } from '../../analysis/evaluation';
 import { marksOfPair } from '../../analysis/flange-pair';
 import type { Placement } from '../../analysis/schedule';
+import { maxBy } from '../../math/lists';
+import { planDistance } from '../../math/vector';
 import { present, sentences, type Fact, type Remedy, type Statement } from '../facts';
-import { capitalised, countOf, grouped, isOrAre, namesOf, type Format } from '../format';
+import { capitalised, countOf, grouped, isOrAre, namesOf, uncapitalised, type Format } from '../format';
 import { doubtAbout, verdictOnMembers } from '../object/object-verdict';
 import { objectName, objectTitle, siteNoun } from '../titles';
 import { allowed, outsideStatement } from '../tolerances';
@@ -30,7 +32,7 @@ export const siteVerdict = ({ project, objects, loose }: Evaluation, format: For
 export function siteFacts({ project, objects, schedule }: Evaluation, format: Format): Fact[] {
   const noun = siteNoun(project);
   const placed = objects.flatMap(({ placement }) => placement ?? []);
-  const furthest = placed.reduce((most, each) => (each.distance > most.distance ? each : most), placed[0]);
+  const furthest = maxBy(placed, ({ distance }) => distance);
   return present<Fact>([
     furthest && {
       figure: 'position',
@@ -111,13 +113,13 @@ export function scheduleStatements({ project, objects, schedule }: Evaluation, f
   );
   const offDatum = objects.filter(({ placement }) => placement?.isOffDatum);
   const rows = (asked && schedule.questions.get(asked.object.id)?.slice(0, ROWS_OFFERED)) ?? [];
-  const center = asked?.outline?.center;
+  const center = asked?.outline?.center ?? { x: 0, y: 0 };
   const described = (row: number): string =>
-    `${piles[row].name}, ${format.length(Math.hypot(piles[row].x - (center?.x ?? 0), piles[row].y - (center?.y ?? 0)))} away`;
+    `${piles[row].name}, ${format.length(planDistance(piles[row], center))} away`;
   return present<Statement>([
     asked && {
       tone: 'caution',
-      title: `Which row of the schedule is ${objectTitle(asked).replace(/^./, (letter) => letter.toLowerCase())}?`,
+      title: `Which row of the schedule is ${uncapitalised(objectTitle(asked))}?`,
       detail: `It may be ${rows.map(described).join(', or ')}${rows.length === 1 ? ', but so may another' : ''}. It is not compared until you choose.${waiting.length > 0 ? ` Also unsettled: ${namesOf(waiting.map(objectName))}.` : ''}`,
       remedies: [
         ...rows.map((row): Remedy => ({ act: 'match', scope: asked.object.id, row, label: described(row) })),

@@ -1,4 +1,12 @@
-import { fittedOnly, setAsideIn, type Evaluation, type ObjectResult } from '../../analysis/evaluation';
+import {
+  fittedOnly,
+  setAsideIn,
+  usedIn,
+  type Evaluation,
+  type ObjectResult,
+} from '../../analysis/evaluation';
+import { sumBy } from '../../math/lists';
+import type { PlanPoint } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
 import { commonKind } from '../../project/parts';
 import { present } from '../facts';
@@ -9,14 +17,10 @@ import { objectName, siteNoun } from '../titles';
 import { outsideRemark } from '../tolerances';
 import { bearingColumn, coordinateColumns, tableOf, type Column, type Table, type TableRow } from './table';
 
-const usedIn = ({ counted }: ObjectResult): number =>
-  fittedOnly(counted).reduce((sum, { fit }) => sum + fit.used.length, 0);
-
 const rmseOf = (result: ObjectResult): number | null =>
   result.outline &&
   Math.sqrt(
-    fittedOnly(result.counted).reduce((sum, { fit }) => sum + fit.used.length * fit.rmse ** 2, 0) /
-      usedIn(result),
+    sumBy(fittedOnly(result.counted), ({ fit }) => fit.used.length * fit.rmse ** 2) / usedIn(result.counted),
   );
 
 function columnsFor({ project, objects, schedule }: Evaluation, format: Format): Column<ObjectResult>[] {
@@ -57,7 +61,7 @@ function columnsFor({ project, objects, schedule }: Evaluation, format: Format):
     },
     hasLean && bearingColumn(({ lean }) => lean?.bearingDeg, format, false),
     ...coordinateColumns(({ outline }: ObjectResult) => outline?.center, format, false),
-    { name: 'Points', isMain: false, print: String, value: usedIn },
+    { name: 'Points', isMain: false, print: String, value: ({ counted }) => usedIn(counted) },
     { name: `RMSE ${small}`, isMain: !schedule, print: format.smallNumber, value: rmseOf },
   ]);
 }
@@ -110,10 +114,7 @@ export const notSurveyedTable = ({ schedule }: Evaluation, format: Format): Tabl
     title: 'Scheduled, and not surveyed',
     nameHeading: 'ID',
     items: schedule?.notSurveyed ?? [],
-    columns: coordinateColumns(({ x, y }: { x: number; y: number }) => ({ x, y, z: 0 }), format, true).slice(
-      0,
-      2,
-    ),
+    columns: coordinateColumns(({ x, y }: PlanPoint) => ({ x, y, z: 0 }), format, true).slice(0, 2),
     describe: ({ name }, key) => ({ key, name }),
   });
 

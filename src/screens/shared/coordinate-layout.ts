@@ -1,4 +1,4 @@
-import { sampleOf } from '../../analysis/finding/points/lists';
+import { sampleOf } from '../../math/lists';
 import type { Format } from '../../presentation/format';
 import type { NamedPoint } from '../../project/staking';
 import { useTableLayout, type TableLayout } from '../../ui/table-layout';

@@ -1,10 +1,10 @@
 import { pick, type Cloud } from '../../../math/cloud';
 import type { Hoop } from '../../../math/hoop';
 import { ascendingOrder } from '../../../math/order';
+import type { View } from '../../../math/point-tree';
 import { seededRandom } from '../../../math/random';
 import { UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
-import type { View } from '../points/point-tree';
 import { nearTo } from './outline';
 
 type Triple = readonly [number, number, number];

@@ -2,13 +2,11 @@ import { taubin } from '../../../fitting/flat-circle';
 import { fitPlane } from '../../../fitting/plane';
 import { planeBasis } from '../../../math/circle';
 import { emptyCloud, type Cloud } from '../../../math/cloud';
-
 import { distancesFrom, type Hoop } from '../../../math/hoop';
-
+import { sampleOf } from '../../../math/lists';
+import type { View } from '../../../math/point-tree';
 import { along, DEGREE, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
-import { sampleOf } from '../points/lists';
-import type { View } from '../points/point-tree';
 
 /** The circle that some shots make, and how they lie on it. */
 export interface Outline extends Hoop {

@@ -1,3 +1,4 @@
+import { total } from '../../../math/lists';
 import { dot, subtract, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
 import type { Site } from '../points/site';
@@ -103,5 +104,4 @@ export function separationOf(site: Site, a: Trace, b: Trace, step = stepOf(site,
 
 /** Whether gaps so clear would seldom be left by chance, all taken together. Each shot in them counts against that. */
 export const areClear = (separations: readonly number[], strays = 0): boolean =>
-  separations.reduce((sum, each) => sum + each, -2 * strays) >=
-  LIMITS.gapProof * Math.sqrt(separations.length);
+  total(separations) - 2 * strays >= LIMITS.gapProof * Math.sqrt(separations.length);

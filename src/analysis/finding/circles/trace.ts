@@ -1,5 +1,5 @@
+import { sampleOf, sumBy } from '../../../math/lists';
 import { LIMITS } from '../limits';
-import { sampleOf } from '../points/lists';
 import type { Site } from '../points/site';
 import { settle, type Settled } from './contrast';
 import { hoopAmong } from './guesses';
@@ -28,11 +28,9 @@ const LEVEL = 0.2;
 /** A plane has more freedom than the plumb line, and must leave this many times less scatter. */
 const CLEARLY_BETTER = 3;
 
-export const sizeOf = (traces: readonly Trace[]): number =>
-  traces.reduce((sum, { members }) => sum + members.length, 0);
+export const sizeOf = (traces: readonly Trace[]): number => sumBy(traces, ({ members }) => members.length);
 
-export const spotsOf = (traces: readonly Trace[]): number =>
-  traces.reduce((sum, { outline }) => sum + outline.spots, 0);
+export const spotsOf = (traces: readonly Trace[]): number => sumBy(traces, ({ outline }) => outline.spots);
 
 /** Many shots that make few spots: repeats, plumb lines, or smaller objects that stand in a circle. */
 export const isBunched = ({ members, plan, outline }: Trace): boolean =>

@@ -1,6 +1,6 @@
+import { sampleOf } from '../../../math/lists';
 import { mapInSteps, type Steps } from '../../../math/steps';
 import type { Findable, Search } from '../found';
-import { sampleOf } from '../points/lists';
 
 /** One way to read group names out of the file. */
 export interface Naming {

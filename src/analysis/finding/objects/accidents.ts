@@ -1,11 +1,11 @@
 import { indexesWhere } from '../../../math/cloud';
+import { sampleOf } from '../../../math/lists';
+import { treeOf } from '../../../math/point-tree';
 import { mapInSteps, type Steps } from '../../../math/steps';
-import { distance, type Vec } from '../../../math/vector';
+import { distance, planDistance, type Vec } from '../../../math/vector';
 import type { Outline } from '../circles/outline';
 import { isThin, sizeOf, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { sampleOf } from '../points/lists';
-import { treeOf } from '../points/point-tree';
 import { pointAt, type Site } from '../points/site';
 import { takenBy } from '../search/pool';
 import { offWall } from './near-shots';
@@ -20,7 +20,7 @@ const BORROWERS_REACH = 3.5;
 
 /** It is no part of the wall's own ring, nor a pile whose middle the wall runs through. */
 function standsBeside(wall: Outline, { center, radius }: Outline): boolean {
-  const apart = Math.hypot(center.x - wall.center.x, center.y - wall.center.y);
+  const apart = planDistance(center, wall.center);
   return apart > LIMITS.alike * wall.radius && Math.abs(apart - wall.radius) > LIMITS.thickest * radius;
 }
 

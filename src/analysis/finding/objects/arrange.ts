@@ -1,9 +1,9 @@
-import { DEGREE, distance, type Vec } from '../../../math/vector';
+import { sortedBy } from '../../../math/lists';
+import { DEGREE, distance, planDistance, type Vec } from '../../../math/vector';
 import { depthOf } from '../circles/outline';
 import type { Trace } from '../circles/trace';
 import type { Findable, FoundObject } from '../found';
 import { LIMITS } from '../limits';
-import { sortedBy } from '../points/lists';
 import type { Site } from '../points/site';
 import type { Draft, DraftRing } from './drafts';
 import { isPileSized } from './piles';
@@ -20,7 +20,7 @@ function riseOf(traces: readonly Trace[]): { height: number; shift: number } | n
   );
   if (2 * plans.length <= traces.length) return null;
   const [foot, top] = [plans[0].center, plans[plans.length - 1].center];
-  const [height, shift] = [top.z - foot.z, Math.hypot(top.x - foot.x, top.y - foot.y)];
+  const [height, shift] = [top.z - foot.z, planDistance(foot, top)];
   return shift <= LIMITS.mostRake * height + LIMITS.alike * plans[0].radius ? { height, shift } : null;
 }
 

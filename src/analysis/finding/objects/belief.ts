@@ -1,8 +1,8 @@
+import { sortedBy } from '../../../math/lists';
 import type { Steps } from '../../../math/steps';
 import { isTight, showsItsCurve } from '../circles/proof';
 import { sizeOf, type Rings } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { sortedBy } from '../points/lists';
 import type { Site } from '../points/site';
 import { familiesOf, isPileSized, pilesAmong, radiusOf } from './piles';
 

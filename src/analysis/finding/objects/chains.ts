@@ -1,12 +1,13 @@
 import { allIndexes, cloudOf } from '../../../math/cloud';
+import { disjointSets } from '../../../math/disjoint-sets';
+import { groupedBy, sortedBy } from '../../../math/lists';
+import { pointTree, type View } from '../../../math/point-tree';
 import { mapInSteps, type Steps } from '../../../math/steps';
 import { distance, dot, subtract, type Vec } from '../../../math/vector';
 import { overlapOf, stepOf, type Step } from '../circles/neighbours';
 import { separationOf } from '../circles/separation';
 import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { disjointSets, groupedBy, sortedBy } from '../points/lists';
-import { pointTree, type View } from '../points/point-tree';
 import type { Site } from '../points/site';
 import { isPileSized } from './piles';
 

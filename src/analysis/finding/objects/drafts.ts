@@ -1,4 +1,6 @@
 import { allIndexes } from '../../../math/cloud';
+import { groupedBy, sortedBy } from '../../../math/lists';
+import { treeOf } from '../../../math/point-tree';
 import type { Steps } from '../../../math/steps';
 import { distance } from '../../../math/vector';
 import type { Outline } from '../circles/outline';
@@ -6,8 +8,6 @@ import type { Rings, Trace } from '../circles/trace';
 import type { Findable } from '../found';
 import { LIMITS } from '../limits';
 import type { Naming } from '../names/namings';
-import { groupedBy, sortedBy } from '../points/lists';
-import { treeOf } from '../points/point-tree';
 import type { Site } from '../points/site';
 import { isCalledControl } from './belief';
 import { nearestWalls, offWall } from './near-shots';

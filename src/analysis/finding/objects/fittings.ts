@@ -1,7 +1,8 @@
+import { sortedBy } from '../../../math/lists';
+import { planDistance } from '../../../math/vector';
 import type { Outline } from '../circles/outline';
 import { isThin, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { sortedBy } from '../points/lists';
 import { pointAt, type Site } from '../points/site';
 import { offWall } from './near-shots';
 import { isPileSized } from './piles';
@@ -16,7 +17,7 @@ function isFittingOf(site: Site, shell: Trace, { outline, members, name }: Trace
   const wall = shell.outline;
   const { center, radius, view } = outline;
   if (name !== null || members.length >= shell.members.length) return false;
-  const apart = Math.hypot(center.x - wall.center.x, center.y - wall.center.y);
+  const apart = planDistance(center, wall.center);
   const isClear = apart > radius + wall.radius * (1 + (view === 'plan' ? LIMITS.sameRing : LIMITS.nearWall));
   if (isClear) return false;
   // No wall passes through another.

@@ -1,8 +1,9 @@
+import { disjointSets } from '../../../math/disjoint-sets';
+import { groupedBy, sortedBy } from '../../../math/lists';
 import type { Steps } from '../../../math/steps';
 import { areNamed, PARALLEL } from '../circles/neighbours';
 import { traceAll, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { disjointSets, groupedBy, sortedBy } from '../points/lists';
 import type { Site } from '../points/site';
 import { bestStack, principalAxes } from '../search/gaps';
 import type { Chain, Joint } from './chains';

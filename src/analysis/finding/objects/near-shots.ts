@@ -1,8 +1,8 @@
+import { treeOf } from '../../../math/point-tree';
 import { mapInSteps, type Steps } from '../../../math/steps';
 import { dot, subtract, type Vec } from '../../../math/vector';
 import type { Outline } from '../circles/outline';
 import { LIMITS } from '../limits';
-import { treeOf } from '../points/point-tree';
 
 /** How far a point is from a wall: across it, and from the stretch of it that was shot. */
 export function offWall(

@@ -1,11 +1,10 @@
+import { sortedBy } from '../../../math/lists';
 import { ascendingOrder } from '../../../math/order';
 import { distance } from '../../../math/vector';
 import { depthOf, type Outline } from '../circles/outline';
 import { evidenceOf, isTight } from '../circles/proof';
 import { isThin, sizeOf, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { sortedBy } from '../points/lists';
-
 import type { Site } from '../points/site';
 
 /** The objects of about one radius. */

@@ -1,11 +1,11 @@
 import { SPHERE } from '../../../fitting/shapes/sphere';
 import { cloudOf } from '../../../math/cloud';
 import { regress } from '../../../math/linear-solve';
+import { sampleOf } from '../../../math/lists';
 import { medianOf } from '../../../math/order';
 import { distance, subtract, type Vec } from '../../../math/vector';
 import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { sampleOf } from '../points/lists';
 import { pointAt, type Site } from '../points/site';
 
 const SAMPLE = 100;
@@ -14,7 +14,7 @@ const SCATTERS = 3;
 /** A wall that slopes by less is a tower's, whose lean is taken from its sections. */
 const LEAST_SLOPE = 0.1;
 
-const medianSize = (values: readonly number[]): number => medianOf(new Float64Array(values.map(Math.abs)));
+const medianSize = (values: readonly number[]): number => medianOf(values.map(Math.abs));
 
 function missOfSphere(shots: readonly Vec[]): number {
   const [sphere] = SPHERE.starts(cloudOf(shots), shots.length);

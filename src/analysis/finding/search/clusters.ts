@@ -1,6 +1,8 @@
 import { pick } from '../../../math/cloud';
 import { covarianceOf } from '../../../math/covariance';
 import { distancesFrom } from '../../../math/hoop';
+import { sortedBy } from '../../../math/lists';
+import type { View } from '../../../math/point-tree';
 import type { Steps } from '../../../math/steps';
 import { distance, UP } from '../../../math/vector';
 import { depthOf, nearTo, outlineOf, type Outline } from '../circles/outline';
@@ -9,8 +11,6 @@ import { isBunched, isThin, isTwoRows, traceAll, traceInPlan, traceMost, type Tr
 import { LIMITS } from '../limits';
 import { levelsOf } from '../objects/levels';
 import { isPileSized, standsNear } from '../objects/piles';
-import { sortedBy } from '../points/lists';
-import type { View } from '../points/point-tree';
 import { pointAt, type Site } from '../points/site';
 import type { Finder } from './finders';
 import type { Pool } from './pool';

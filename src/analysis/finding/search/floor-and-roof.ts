@@ -1,12 +1,12 @@
 import { allIndexes, cloudOf, pick, sampleIndexes, type Cloud } from '../../../math/cloud';
 import { covarianceOf } from '../../../math/covariance';
 import { jacobiEigen } from '../../../math/jacobi';
+import { sampleOf } from '../../../math/lists';
 import type { Steps } from '../../../math/steps';
 import { DEGREE, dot, sideways, subtract, UP, type Vec } from '../../../math/vector';
 import { isThin, traceInPlan } from '../circles/trace';
 import type { Findable, Search } from '../found';
 import { LIMITS } from '../limits';
-import { sampleOf } from '../points/lists';
 import { pointAt } from '../points/site';
 import { clusterAt } from './clusters';
 import { poolOf, type Pool } from './pool';

@@ -2,6 +2,7 @@ import { nearIndexes } from '../../../fitting/spots';
 import { pick, type Cloud } from '../../../math/cloud';
 import { covarianceOf } from '../../../math/covariance';
 import { jacobiEigen } from '../../../math/jacobi';
+import { sortedBy } from '../../../math/lists';
 import { ascendingOrder } from '../../../math/order';
 import type { Steps } from '../../../math/steps';
 import { dot, type Vec } from '../../../math/vector';
@@ -11,7 +12,6 @@ import { isTooRough } from '../circles/proof';
 import { areClear, separationOf } from '../circles/separation';
 import { sizeOf, traceMost, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { sortedBy } from '../points/lists';
 import { pointAt, type Site } from '../points/site';
 
 const BREAKS_TRIED = 4;

@@ -1,9 +1,9 @@
 import { threePointCircle } from '../../../fitting/three-points';
 import { allIndexes, cloudOf } from '../../../math/cloud';
+import { sampleOf } from '../../../math/lists';
 import { nearTo, outlineOf } from '../circles/outline';
 import type { Findable, Search } from '../found';
 import { LIMITS } from '../limits';
-import { sampleOf } from '../points/lists';
 
 const SAMPLE = 48;
 

@@ -1,10 +1,10 @@
 import type { Hoop } from '../../../math/hoop';
+import { pointTree, type PointTree } from '../../../math/point-tree';
 import { settle, type Settled } from '../circles/contrast';
 import { nearTo } from '../circles/outline';
 import { sameRingReach } from '../circles/separation';
 import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { pointTree, type PointTree } from '../points/point-tree';
 import type { Site } from '../points/site';
 
 /** The points that no ring has taken yet. */

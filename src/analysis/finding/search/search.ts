@@ -1,3 +1,4 @@
+import { sampleOf } from '../../../math/lists';
 import type { Steps } from '../../../math/steps';
 import { UP } from '../../../math/vector';
 import { nearTo } from '../circles/outline';
@@ -6,8 +7,6 @@ import { LIMITS } from '../limits';
 import { withoutBorrowers } from '../objects/accidents';
 import { isShell } from '../objects/fittings';
 import { isPileSized, pileRadiusOf } from '../objects/piles';
-
-import { sampleOf } from '../points/lists';
 import type { Site } from '../points/site';
 import { clusterAt, faceAt, spoiltPile } from './clusters';
 import { acrossAxes, byDraws, byNeighbours, sectionOf, type Finder } from './finders';

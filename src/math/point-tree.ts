@@ -1,5 +1,5 @@
-import { allIndexes, cloudOf, type Cloud } from '../../../math/cloud';
-import type { Vec } from '../../../math/vector';
+import { allIndexes, cloudOf, type Cloud } from './cloud';
+import type { Vec } from './vector';
 
 /** In plan, heights are ignored. */
 export type View = 'plan' | 'space';
