@@ -150,7 +150,3 @@ export function compareWithDesign(
     isOutside: hasPointsOutside || axisMark === 'outside',
   };
 }
-
-export { markOf } from './judgement';
-
-export type { ToleranceMark } from './judgement';

@@ -5,8 +5,10 @@ import { firstObject, headline } from '../../test/results';
 import { projectFromText } from '../../test/simulate';
 import { pileField } from '../../test/simulator/sites';
 import { along, distance } from '../math/vector';
-import { convertUnit, renameColumns, swapPlan } from '../project/convert';
+import { swapPlan } from '../project/axis-order';
+import { convertUnit } from '../project/convert';
 import { editObjects, withSchedule } from '../project/edit-objects';
+import { renameColumns } from '../project/rename-columns';
 import { evaluate } from './evaluate';
 
 const ROW = [

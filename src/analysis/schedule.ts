@@ -3,11 +3,11 @@ import { groupedBy, sampleOf } from '../math/lists';
 import { memoize } from '../math/memoize';
 import { treeOf } from '../math/point-tree';
 import { along, length, planDistance, type Vec } from '../math/vector';
-import { swapPlan } from '../project/convert';
+import { swapPlan } from '../project/axis-order';
 import { nameKey } from '../project/parts';
 import type { ScheduledPile } from '../project/project';
-import { markOf, type ToleranceMark } from './design-comparison';
 import type { ObjectResult } from './evaluation';
+import { markOf, type ToleranceMark } from './judgement';
 
 /** As built less design, in plan. */
 export interface Placement {

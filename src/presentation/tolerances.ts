@@ -122,7 +122,3 @@ export function toleranceFact({ object, counted }: ObjectResult): Fact | null {
     tolerance: outside.length > 0 ? 'outside' : unfitted > 0 ? undefined : 'within',
   };
 }
-
-export { allowed } from './limits-passed';
-
-export { outsideRemark } from './limits-passed';

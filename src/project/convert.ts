@@ -102,7 +102,3 @@ export const renameUnit = (project: Project, unit: LengthUnit): Project =>
       }),
     },
   );
-
-export { renameColumns } from './rename-columns';
-
-export { swapPlan } from './axis-order';

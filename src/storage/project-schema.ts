@@ -229,5 +229,3 @@ export const PIECES = {
   schedule: Schedule,
   staking: Staking,
 };
-
-export { holdsTogether } from './parse-project';

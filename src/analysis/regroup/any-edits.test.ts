@@ -18,8 +18,8 @@ import { changeSurvey, idsOf, nextPointId, setIncluded } from '../../project/edi
 import { KIND_NAMES } from '../../project/kinds';
 import { ringsOf } from '../../project/objects';
 import { GROUPING_RULES } from '../../project/project';
+import { holdsTogether } from '../../storage/parse-project';
 import { readProjectFileInSteps, writeProjectFileInSteps } from '../../storage/project-file';
-import { holdsTogether } from '../../storage/project-schema';
 
 const STARTS = [
   ringLines('', {}, { count: 12 }),

@@ -5,9 +5,10 @@ import { maxBy } from '../../math/lists';
 import { planDistance } from '../../math/vector';
 import { present, sentences, type Fact, type Remedy, type Statement } from '../facts';
 import { capitalised, countOf, grouped, isOrAre, namesOf, uncapitalised, type Format } from '../format';
+import { allowed } from '../limits-passed';
 import { doubtAbout, verdictOnMembers } from '../object/object-verdict';
 import { objectName, objectTitle, siteNoun } from '../titles';
-import { allowed, outsideStatement } from '../tolerances';
+import { outsideStatement } from '../tolerances';
 import { pairFindings } from '../trades/flange-pair';
 
 /** Three shots to a pile are usual. The verdict counts those as untested, and not as faults to look into. */

@@ -11,10 +11,10 @@ import { KINDS } from '../../project/kinds';
 import { commonKind } from '../../project/parts';
 import { present } from '../facts';
 import { capitalised, countOf, fixed, type Format } from '../format';
+import { outsideRemark } from '../limits-passed';
 import { doubtAbout, excludedNote } from '../object/object-verdict';
 import { needsChecking } from '../site/site-facts';
 import { objectName, siteNoun } from '../titles';
-import { outsideRemark } from '../tolerances';
 import { bearingColumn, coordinateColumns, tableOf, type Column, type Table, type TableRow } from './table';
 
 const rmseOf = (result: ObjectResult): number | null =>
