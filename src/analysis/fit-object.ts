@@ -6,6 +6,7 @@ import { memoize } from '../math/memoize';
 import type { Steps } from '../math/steps';
 import { normalize, subtract, type Vec } from '../math/vector';
 import { pointsOf } from '../project/edit-grouping';
+import { pointsByRing } from '../project/edit-points';
 import { KINDS } from '../project/kinds';
 import type { SurveyObject } from '../project/objects';
 import type { Project, SurveyPoint } from '../project/project';
@@ -18,7 +19,7 @@ export interface FittedShots {
   readonly outcome: FitOutcome;
 }
 
-interface ObjectFits {
+export interface ObjectFits {
   readonly rings: readonly FittedShots[];
   readonly shell: FittedShots | null;
   /** A shape that explains the object's shots far better than the one in use. */
@@ -118,7 +119,13 @@ function lineOfRings(outcomes: readonly FitOutcome[]): Vec | null {
   return centroids.length > 1 ? normalize(subtract(centroids[centroids.length - 1], centroids[0])) : null;
 }
 
-export function* fitObject(project: Project, object: SurveyObject): Steps<ObjectFits> {
+/** The only object's surface also takes the shots between its rings, unless the user has taken them off. */
+const shotsOnShell = (project: Project, object: SurveyObject): readonly SurveyPoint[] =>
+  project.objects.length > 1 || object.rings.length === 1
+    ? pointsOf(project, object)
+    : project.survey.points.filter(({ ring, pinned }) => ring !== null || !pinned);
+
+function* fitEachPart(project: Project, object: SurveyObject): Steps<ObjectFits> {
   const { fitOptions, shell } = object;
   const { liesOn } = KINDS[object.kind];
   const sections: KnownFit[] = [];
@@ -136,15 +143,10 @@ export function* fitObject(project: Project, object: SurveyObject): Steps<Object
   const stacked = yield* stackOnce(sections, object);
   const outcomes = object.rings.map(({ plane }, i) => (plane ? sections[i].alone : stacked[i]));
 
-  // The only object's surface also takes the shots between its rings, unless the user has taken them off.
-  const onShell = (): readonly SurveyPoint[] =>
-    project.objects.length > 1 || object.rings.length === 1
-      ? pointsOf(project, object)
-      : project.survey.points.filter(({ ring, pinned }) => ring !== null || !pinned);
   const whole =
     shell &&
     (yield* fitOnce(
-      onShell(),
+      shotsOnShell(project, object),
       fitOptions,
       { shape: shell.shape, side: shell.side, liesOn: null, axisHint: lineOfRings(outcomes) },
       project,
@@ -157,4 +159,24 @@ export function* fitObject(project: Project, object: SurveyObject): Steps<Object
     betterShape:
       object.kind === 'pile' ? null : yield* judged ? betterShapeFor(judged) : betterShapeForRings(sections),
   };
+}
+
+// Keyed by the rings, which an object keeps when its design values change.
+const lastFits = new WeakMap<SurveyObject['rings'], { given: readonly unknown[]; fits: ObjectFits }>();
+
+export function* fitObject(project: Project, object: SurveyObject): Steps<ObjectFits> {
+  const { rings, shell, fitOptions, kind, isKindChosen } = object;
+  const given = [shell, fitOptions, kind, isKindChosen, project.unit];
+  const shots = pointsByRing(project.survey.points);
+  const last = lastFits.get(rings);
+  if (
+    last &&
+    areSame(last.given, given) &&
+    last.fits.rings.every(({ points }, i) => areSame(points, shots.get(rings[i].id) ?? [])) &&
+    (!last.fits.shell || areSame(last.fits.shell.points, shotsOnShell(project, object)))
+  )
+    return last.fits;
+  const fits = yield* fitEachPart(project, object);
+  lastFits.set(rings, { given, fits });
+  return fits;
 }

@@ -9,7 +9,7 @@ import type { Project } from '../project/project';
 import { conversionFactor } from '../project/units';
 import { centreLineOf } from './centre-line';
 import { fittedOnly, usedIn, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
-import { fitObject, type FittedShots } from './fit-object';
+import { fitObject, type FittedShots, type ObjectFits } from './fit-object';
 import { marksOfPair, pairAmong } from './flange-pair';
 import { leanOfStack, leanOfWall } from './lean';
 import { ringResult } from './ring-result';
@@ -52,23 +52,25 @@ function meanOutline(rings: readonly FittedRing[]): Outline | null {
 }
 
 /** The place of the lowest sound ring. */
-function lowestAmong(rings: readonly FittedShots[]): number | undefined {
+const lowestAmong = memoize((rings: readonly FittedShots[]): number | undefined => {
   const circles = rings.flatMap(({ outcome }, place) =>
     outcome.ok && outcome.fit.verdict !== 'notOneCircle' && !outcome.fit.isOnEdge
       ? { fit: outcome.fit, place }
       : [],
   );
   return soundAmong(circles, true)[0]?.place;
-}
+});
 
-const lastResults = new WeakMap<SurveyObject, { outcomes: readonly unknown[]; result: ObjectResult }>();
+const lastResults = new WeakMap<SurveyObject, { fits: ObjectFits; result: ObjectResult }>();
+
+const outcomesOf = ({ shell, rings }: ObjectFits): unknown[] =>
+  [shell, ...rings].map((shots) => shots?.outcome);
 
 /** All that the object's own shots give. Its place in a schedule depends on the other objects too. */
 export function* objectResult(project: Project, object: SurveyObject): Steps<ObjectResult> {
   const fits = yield* fitObject(project, object);
-  const outcomes = [fits.shell, ...fits.rings].map((shots) => shots?.outcome);
   const last = lastResults.get(object);
-  if (last && areSame(last.outcomes, outcomes)) return last.result;
+  if (last && (last.fits === fits || areSame(outcomesOf(last.fits), outcomesOf(fits)))) return last.result;
   const kind = KINDS[object.kind];
   const metre = conversionFactor('m', project.unit);
   const lowest = lowestAmong(fits.rings);
@@ -126,6 +128,6 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
   };
   // Only where there is a wall, since an object with a getter is slow to make and to copy.
   if (wall) Object.defineProperty(result, 'plumbness', { get: () => plumbness(wall) });
-  lastResults.set(object, { outcomes, result });
+  lastResults.set(object, { fits, result });
   return result;
 }

@@ -84,7 +84,8 @@ const WHEN_READ: Pick<FittedRing, Lazy> & ThisType<FittedRing> = {
     return boltPatterns(this);
   },
   get marks() {
-    return tradeMarks(this);
+    const { kind } = this.object;
+    return hasSection(kind, 'holes') || hasSection(kind, 'settlement') ? tradeMarks(this) : {};
   },
   get isOutside() {
     return this.design.isOutside || Object.values(this.marks).includes('outside');

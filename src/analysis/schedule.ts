@@ -1,6 +1,6 @@
 import { allIndexes } from '../math/cloud';
 import { groupedBy, sampleOf } from '../math/lists';
-import { memoize } from '../math/memoize';
+import { keepLatest, memoize } from '../math/memoize';
 import { treeOf } from '../math/point-tree';
 import { along, length, planDistance, type Vec } from '../math/vector';
 import { swapPlan } from '../project/axis-order';
@@ -47,7 +47,6 @@ const indexOf = memoize((piles: readonly ScheduledPile[]) => {
     byName: groupedBy(allIndexes(piles.length), (row) => nameKey(piles[row].name)),
     cutOffRange: [...cutOffs.slice(0, 1), ...cutOffs.slice(-1)],
     places: treeOf(piles.map(({ x, y }) => ({ x, y, z: 0 }))),
-    claims: new WeakMap<Built, Claim>(),
   };
 });
 
@@ -92,7 +91,6 @@ function placedAgainst(built: Built, pile: ScheduledPile, metre: number): Built 
 
 /** The rows that an object may be, and how plainly it says so: by position, by name, or by the user's word. */
 interface Claim {
-  readonly built: Built;
   readonly rows: readonly number[];
   readonly strength: 0 | 1 | 2;
 }
@@ -100,7 +98,7 @@ interface Claim {
 function claimOf(built: Built, piles: readonly ScheduledPile[], metre: number): Claim {
   const { scheduleRow, name, namedBy } = built.object;
   if (scheduleRow !== null)
-    return { built, rows: scheduleRow === 'none' || !piles[scheduleRow] ? [] : [scheduleRow], strength: 2 };
+    return { rows: scheduleRow === 'none' || !piles[scheduleRow] ? [] : [scheduleRow], strength: 2 };
   const { byName, cutOffRange } = indexOf(piles);
   const { center, radius } = built.outline;
   /** The nearest of these rows with its rivals, and how far it is. */
@@ -118,11 +116,25 @@ function claimOf(built: Built, piles: readonly ScheduledPile[], metre: number): 
   const near = closest(rowsNear(piles, center, RIVAL * reach + drift));
   const byPosition = near.gap <= reach ? near.rows : [];
   const named = closest((namedBy !== 'app' && byName.get(nameKey(name))) || []);
-  if (named.rows.length === 0) return { built, rows: byPosition, strength: 0 };
+  if (named.rows.length === 0) return { rows: byPosition, strength: 0 };
   // A pile that stands on another's place, far from its own, may have been given the wrong name.
   const isElsewhere = named.gap > Math.min(reach, RIVAL * near.gap);
-  return { built, rows: [...new Set([...named.rows, ...(isElsewhere ? byPosition : [])])], strength: 1 };
+  return { rows: [...new Set([...named.rows, ...(isElsewhere ? byPosition : [])])], strength: 1 };
 }
+
+const lastClaims = keepLatest<Claim>();
+const lastPlaced = keepLatest<Built>();
+
+/** A tolerance changes no claim, so the schedule is not searched again for each key that is typed. */
+function claimOnce(built: Built, piles: readonly ScheduledPile[], metre: number): Claim {
+  const { scheduleRow, name, namedBy, kind } = built.object;
+  const fits = built.sound.map(({ fit }) => fit);
+  const inputs = [piles, metre, scheduleRow, name, namedBy, kind, built.lean === null, ...fits];
+  return lastClaims(fits[0], inputs, () => claimOf(built, piles, metre));
+}
+
+const placedOnce: typeof placedAgainst = (built, pile, metre) =>
+  lastPlaced(built.sound[0].fit, [built, pile, metre], () => placedAgainst(built, pile, metre));
 
 /** Matches by name and else by position, and gives the objects again with their placements. */
 export function matchSchedule(
@@ -137,23 +149,21 @@ export function matchSchedule(
   if (standingOnARow(swapPlan) > Math.max(2 * standingOnARow((center) => center), sample.length / 3))
     return { objects, schedule: { isSwapped: true, questions: new Map(), notSurveyed: [] } };
 
-  const known = indexOf(piles).claims;
-  const claims = all.map((built) => known.get(built) ?? claimOf(built, piles, metre));
-  for (const claim of claims) known.set(claim.built, claim);
+  const claims = all.map((built) => ({ built, claim: claimOnce(built, piles, metre) }));
   const taken = new Set<number>();
   const placed = new Map<ObjectResult, ObjectResult>();
   const questions = new Map<number, readonly number[]>();
   for (const strength of [2, 1, 0]) {
     const round = claims
-      .filter((claim) => claim.strength === strength)
-      .map(({ built, rows }) => ({ built, rows: rows.filter((row) => !taken.has(row)) }));
+      .filter(({ claim }) => claim.strength === strength)
+      .map(({ built, claim }) => ({ built, rows: claim.rows.filter((row) => !taken.has(row)) }));
     const claimants = new Map<number, number>();
     for (const { rows } of round)
       if (rows.length === 1) claimants.set(rows[0], (claimants.get(rows[0]) ?? 0) + 1);
     for (const { built, rows } of round) {
       if (rows.length === 1 && (strength === 2 || claimants.get(rows[0]) === 1)) {
         taken.add(rows[0]);
-        placed.set(built, placedAgainst(built, piles[rows[0]], metre));
+        placed.set(built, placedOnce(built, piles[rows[0]], metre));
       } else if (rows.length > 0) questions.set(built.object.id, rows);
     }
   }

@@ -1,6 +1,8 @@
-import { isWithin, type Scope } from '../project/edit-objects';
+import { memoize } from '../math/memoize';
+import type { Scope } from '../project/edit-objects';
 import { designCircleOf, isDesignCircle } from '../project/edit-staking';
 import type { LevelList } from '../project/levels';
+import { ringsAndShell } from '../project/objects';
 import type { Project } from '../project/project';
 import { evaluate } from './evaluate';
 import { fittedOnly, type Evaluation, type ObjectResult, type RingResult } from './evaluation';
@@ -44,9 +46,20 @@ export const NO_OBJECTS: Omit<Subject, 'project'> = {
   comparisons: [],
 };
 
+/** Each object under its own id and under those of its parts. */
+const ownersAmong = memoize((objects: readonly ObjectResult[]) => {
+  const owners = new Map<number, readonly ObjectResult[]>();
+  for (const result of objects) {
+    const owner = [result];
+    owners.set(result.object.id, owner);
+    for (const { id } of ringsAndShell(result.object)) owners.set(id, owner);
+  }
+  return owners;
+});
+
 /** A project of one object is that object, and an object of one ring is that ring. Null where the scope is gone. */
 export function narrowed(evaluation: Evaluation, scope: Scope): Subject | null {
-  const objects = evaluation.objects.filter(({ object }) => isWithin(object, scope));
+  const objects = scope === null ? evaluation.objects : (ownersAmong(evaluation.objects).get(scope) ?? []);
   if (objects.length === 0) return null;
   const object = objects.length === 1 ? objects[0] : null;
   const part =
@@ -72,10 +85,19 @@ export function narrowed(evaluation: Evaluation, scope: Scope): Subject | null {
   };
 }
 
-export function subjectOf(project: Project, scope: Scope): Subject | null {
+function subjectAnew(project: Project, scope: Scope): Subject | null {
   if (!isDesignCircle(scope)) return narrowed(evaluate(project), scope);
   const designCircle = placeCircle(project, designCircleOf(project, scope));
   return typeof designCircle === 'string' ? null : { ...NO_OBJECTS, project, scope, designCircle };
+}
+
+const subjectsIn = memoize(() => new Map<Scope, Subject | null>());
+
+/** The screens of one scope get the same subject, and so share what is worked out from it. */
+export function subjectOf(project: Project, scope: Scope): Subject | null {
+  const subject = subjectsIn(project).get(scope) ?? subjectAnew(project, scope);
+  subjectsIn(project).set(scope, subject);
+  return subject;
 }
 
 export const wholeOf = (project: Project): Subject => subjectOf(project, null) as Subject;

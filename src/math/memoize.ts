@@ -1,9 +1,25 @@
+import { areSame } from './lists';
+
 /** Remembers one result for each immutable object, for as long as the object lives. */
 export function memoize<Key extends object, Value>(derive: (key: Key) => Value): (key: Key) => Value {
   const known = new WeakMap<Key, Value>();
   return (key) => {
     if (!known.has(key)) known.set(key, derive(key));
     return known.get(key) as Value;
+  };
+}
+
+type Latest<Value> = (key: object, inputs: readonly unknown[], derive: () => Value) => Value;
+
+/** Keeps one value for each key while its inputs stay the same. They must hold all that `derive` reads. */
+export function keepLatest<Value>(): Latest<Value> {
+  const known = new WeakMap<object, { inputs: readonly unknown[]; value: Value }>();
+  return (key, inputs, derive) => {
+    const last = known.get(key);
+    if (last && areSame(last.inputs, inputs)) return last.value;
+    const value = derive();
+    known.set(key, { inputs, value });
+    return value;
   };
 }
 

@@ -1,5 +1,6 @@
 import { fittedOnly, type FittedRing, type ObjectResult } from '../analysis/evaluation';
 import type { Subject } from '../analysis/subject';
+import { keepLatest } from '../math/memoize';
 import { KINDS, type Figure } from '../project/kinds';
 import { plainHeadline, present, type Fact, type Headline, type Statement } from './facts';
 import { countOf, type Format } from './format';
@@ -125,7 +126,7 @@ export function designOutcome(subject: Subject, format: Format): Statement[] {
     : [];
 }
 
-export function headlineOf(subject: Subject, format: Format): Headline {
+function headlineAnew(subject: Subject, format: Format): Headline {
   if (subject.designCircle) return designHeadline(subject.designCircle, format);
   if (subject.levelList) return levelListResult(subject.levelList, format).headline;
   const own = ownHeadline(subject, format);
@@ -139,3 +140,9 @@ export function headlineOf(subject: Subject, format: Format): Headline {
     carried: [...earlier, ...asked, ...own.carried],
   };
 }
+
+const lastHeadlines = keepLatest<Headline>();
+
+/** Each screen that follows a result carries its verdict, which is worked out once. */
+export const headlineOf = (subject: Subject, format: Format): Headline =>
+  lastHeadlines(subject, [format], () => headlineAnew(subject, format));

@@ -3,6 +3,7 @@ import type { TradeSection } from '../project/kinds';
 import { dateTables, movementTables, sinkingTables } from './change/change-files';
 import type { Statement } from './facts';
 import type { Format } from './format';
+import { hasLimits } from './report/limit-readings';
 import { limitChecks, limitsTable } from './report/limits';
 import { asStakedTables, divisionTables, polarTables } from './staking/stake-files';
 import { notSurveyedTable } from './tables/object-table';
@@ -18,6 +19,8 @@ interface TableFile {
   readonly topic?: 'staking' | 'movement';
   /** None where the subject has no such file. */
   readonly tablesOf: (subject: Subject, format: Format) => PartTable[];
+  /** Where there is a quicker way to tell that it has any. */
+  readonly isOffered?: (subject: Subject, format: Format) => boolean;
 }
 
 const trade = (name: TradeSection, label: string, detail: string): TableFile => ({
@@ -72,6 +75,7 @@ const ROWS = {
     label: 'Limits as CSV',
     detail: 'Each of your limits, with what was measured and the result',
     tablesOf: (subject, format) => unlessEmpty(limitsTable(limitChecks(subject, format))),
+    isOffered: hasLimits,
   },
   unsurveyed: {
     label: 'Not surveyed as CSV',
@@ -91,7 +95,10 @@ export const TABLE_FILE_NAMES = Object.keys(ROWS) as TableFileName[];
 export const isTableFile = (name: string): name is TableFileName => name in ROWS;
 
 export const tableFilesOf = (subject: Subject, format: Format): TableFileName[] =>
-  TABLE_FILE_NAMES.filter((name) => TABLE_FILES[name].tablesOf(subject, format).length > 0);
+  TABLE_FILE_NAMES.filter((name) => {
+    const { isOffered, tablesOf } = TABLE_FILES[name];
+    return isOffered?.(subject, format) ?? tablesOf(subject, format).length > 0;
+  });
 
 export const NO_SUCH_TABLE: Statement = {
   tone: 'caution',

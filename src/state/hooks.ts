@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { subscribe } from 'valtio';
+import { keepLatest } from '../math/memoize';
 import { createFormat, type Format } from '../presentation/format';
 import type { Project } from '../project/project';
 import type { Settings } from '../project/settings';
@@ -13,9 +14,12 @@ export const useStored = <Key extends keyof State>(key: Key): State[Key] =>
 
 export const useSettings = (): Settings => useStored('settings');
 
+const lastFormat = keepLatest<Format>();
+
+/** Every screen gets the same one, so that they share what is described in it. */
 export function useFormat({ unit, axisOrder }: Pick<Project, 'unit' | 'axisOrder'>): Format {
   const settings = useSettings();
-  return useMemo(() => createFormat({ unit, axisOrder }, settings), [unit, axisOrder, settings]);
+  return lastFormat(settings, [unit, axisOrder], () => createFormat({ unit, axisOrder }, settings));
 }
 
 export type OpenedProject = { status: 'loading' | 'missing' } | { status: 'ready'; project: Project };

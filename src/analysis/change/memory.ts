@@ -1,5 +1,4 @@
-import { areSame } from '../../math/lists';
-import { memoize } from '../../math/memoize';
+import { keepLatest, memoize } from '../../math/memoize';
 import type { ObjectResult } from '../evaluation';
 
 type Remember<Value> = (
@@ -11,14 +10,8 @@ type Remember<Value> = (
 
 /** Keeps a value for a pair while its inputs stay the same, so that an edit compares only what it has changed. */
 export function createMemory<Value>(): Remember<Value> {
-  const knownWith = memoize(() => new WeakMap<object, { inputs: readonly unknown[]; value: Value }>());
-  return (now, earlier, inputs, derive) => {
-    const known = knownWith(earlier).get(now);
-    if (known && areSame(known.inputs, inputs)) return known.value;
-    const value = derive();
-    knownWith(earlier).set(now, { inputs, value });
-    return value;
-  };
+  const knownWith = memoize(() => keepLatest<Value>());
+  return (now, earlier, inputs, derive) => knownWith(earlier)(now, inputs, derive);
 }
 
 export const fitsOf = ({ sound }: ObjectResult): unknown[] => sound.map(({ fit }) => fit);

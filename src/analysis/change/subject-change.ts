@@ -1,4 +1,5 @@
 import { sumBy, total } from '../../math/lists';
+import { memoize } from '../../math/memoize';
 import { add, along, cross, distance, dot, length, scale, subtract, UP, type Vec } from '../../math/vector';
 import type { Subject } from '../subject';
 import type { Comparison, ObjectChange } from './comparison';
@@ -45,7 +46,8 @@ function commonShiftOf(objects: readonly ObjectChange[]): number | null {
 }
 
 /** Against the first earlier survey; null without one. */
-export function changeOf({ objects: results, ring, isWhole, comparisons }: Subject): SubjectChange | null {
+export const changeOf = memoize((subject: Subject): SubjectChange | null => {
+  const { objects: results, ring, isWhole, comparisons } = subject;
   const [comparison] = comparisons;
   if (!comparison) return null;
   const within = new Set(results);
@@ -76,4 +78,4 @@ export function changeOf({ objects: results, ring, isWhole, comparisons }: Subje
       ),
     commonShift: verdict === 'moved' ? commonShiftOf(objects) : null,
   };
-}
+});

@@ -1,4 +1,5 @@
 import { maxBy } from '../../math/lists';
+import { keepLatest, memoize } from '../../math/memoize';
 import { medianOf } from '../../math/order';
 import { tQuantile } from '../../math/student';
 import { DEGREE, type PlanPoint } from '../../math/vector';
@@ -35,18 +36,20 @@ export interface Plumbness {
 function endOf(result: FittedRing, side: number): WallShot[] {
   if (!isUprightWall(result.fit)) return shotsOf(result).filter(({ isSetAside }) => !isSetAside);
   const shots = shotsOf(result).filter(({ isDoubted }) => !isDoubted);
-  const heights = Float64Array.from(shots, ({ point }) => side * point.z).sort();
+  const heights = new Float64Array(shots.map(({ point }) => side * point.z)).sort();
   const stray = Math.floor(STRAY_SHARE * heights.length);
   const edge = (1 - END_SHARE) * heights[heights.length - 1 - stray] + END_SHARE * heights[stray];
   return shots.filter(({ point }) => side * point.z >= edge);
 }
 
 /** One standard deviation of a shot about the wall beside it, from the steps between neighbours. */
-function roughnessOf(shots: readonly WallShot[]): number {
+const roughnessOf = memoize((shots: readonly WallShot[]): number => {
   const around = [...shots].sort((a, b) => a.bearingDeg - b.bearingDeg);
   const steps = around.slice(1).map(({ deviation }, k) => Math.abs(deviation - around[k].deviation));
   return (medianOf(steps) ?? 0) / MEDIAN_STEP;
-}
+});
+
+const lastEnds = keepLatest<WallShot[][]>();
 
 /** `lean` is the shift of the axis for each unit of height. Reading between shots is truer with it taken out. */
 export function plumbnessOf(
@@ -56,7 +59,11 @@ export function plumbnessOf(
   const [{ fit, object, metre }] = rings;
   const { radialOffset, accuracy } = object.fitOptions;
   const tolerance = object.design.plumbTolerance;
-  const ends = [endOf(rings[0], -1), endOf(rings[rings.length - 1], 1)];
+  const [lowest, highest] = [rings[0], rings[rings.length - 1]];
+  const ends = lastEnds(fit, [shotsOf(lowest), shotsOf(highest)], () => [
+    endOf(lowest, -1),
+    endOf(highest, 1),
+  ]);
   const swept = isUprightWall(fit) ? ends : [];
   const noise = Math.max(accuracy ?? SHOT_NOISE_METRES * metre, ...swept.map(roughnessOf));
   const doubt = Math.SQRT2 * noise * tQuantile(FALSE_ALARMS / 2 / all.length, Infinity);

@@ -4,6 +4,7 @@ import type { SubjectChange } from '../../analysis/change/subject-change';
 import { hasMoved, otherChanges, verdictOf } from '../../analysis/change/verdict';
 import type { RingResult } from '../../analysis/evaluation';
 import type { Subject } from '../../analysis/subject';
+import { keepLatest } from '../../math/memoize';
 import { bearingOf, UP } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
 import { present, sentences, type Fact, type Headline, type Statement } from '../facts';
@@ -171,7 +172,7 @@ function answerOf(
     : null;
 }
 
-export function changeHeadline(subject: Subject, change: SubjectChange, format: Format): Headline {
+function headlineAnew(subject: Subject, change: SubjectChange, format: Format): Headline {
   const leading = present([gridStatement(change.grid)]);
   const verdict = verdictStatement(subject, change, format);
   return {
@@ -182,3 +183,8 @@ export function changeHeadline(subject: Subject, change: SubjectChange, format: 
     carried: [...leading, verdict],
   };
 }
+
+const lastHeadlines = keepLatest<Headline>();
+
+export const changeHeadline = (subject: Subject, change: SubjectChange, format: Format): Headline =>
+  lastHeadlines(subject, [change, format], () => headlineAnew(subject, change, format));

@@ -40,7 +40,10 @@ interface Chart {
   /** Places that the axes must reach, though nothing is drawn there. */
   readonly reaches?: readonly Spot[];
   /** Draws over the grid. It is given the way from the units of the axes to the plot. */
-  readonly paint?: (place: (spot: Spot) => Spot) => Pick<Plot, 'strokes' | 'marks'>;
+  readonly paint?: (
+    x: (value: number) => number,
+    y: (value: number) => number,
+  ) => Pick<Plot, 'strokes' | 'marks'>;
 }
 
 const [LEFT, RIGHT, TOP] = [52, PLOT_WIDTH - 20, 34];
@@ -114,7 +117,7 @@ export function chart({ title, description, series, ...axes }: Chart): Plot {
     marks: each.marks.map(place),
     path: each.path?.map(place),
   }));
-  const painted = paint?.(place) ?? { strokes: [], marks: [] };
+  const painted = paint?.(x, y) ?? { strokes: [], marks: [] };
   const labelled = placed.flatMap((each) => (each.labelled ? each.marks : []));
   const named = series.filter(({ name }) => name);
   const legendX = (i: number): number => RIGHT - 92 * (named.length - i);

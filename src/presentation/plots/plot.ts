@@ -1,4 +1,5 @@
 import { sampleOf } from '../../math/lists';
+import { byCount } from '../../math/memoize';
 import { grouped } from '../format';
 import type { ScaleInk } from './scale-inks';
 
@@ -54,7 +55,13 @@ export interface Plot {
 export const CAPTION_SIZE = 11;
 const MOST_LABELS = 30;
 
-const at = ({ x, y }: Spot): string => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+// Printing a fraction is slow, and a plot has only a few thousand places.
+const tenths = byCount((count) => String(count / 10));
+const pair = (x: number, y: number): string => `${tenths(Math.round(x * 10))} ${tenths(Math.round(y * 10))}`;
+const at = ({ x, y }: Spot): string => pair(x, y);
+
+export const segment = (x: number, y: number, toX: number, toY: number): string =>
+  `M${pair(x, y)}L${pair(toX, toY)}`;
 
 export const line = (spots: readonly Spot[]): string =>
   spots.map((spot, i) => (i === 0 ? 'M' : 'L') + at(spot)).join('');

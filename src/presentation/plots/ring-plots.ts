@@ -45,11 +45,12 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
   const { values: radial, largest: largestRadial } = toScale(result.design.radial, fit, radialTolerance);
   const { values: outOfPlane } = toScale(fit.residuals.outOfPlane, fit, design.planeTolerance);
   const dial = dialOf(result, format);
-  const angles = Float64Array.from(points, dial.angleOf);
+  const angles = points.map(dial.angleOf);
   const drawn = (values: ArrayLike<number>): number[] =>
     [...thinned(judged, (i) => angles[i] / 360, values)].sort((a, b) => angles[a] - angles[b]);
-  const markAt = (i: number, spot: Spot, plotted: 'radial' | 'outOfPlane'): Mark => ({
-    ...spot,
+  const markAt = (i: number, { x, y }: Spot, plotted: 'radial' | 'outOfPlane'): Mark => ({
+    x,
+    y,
     key: points[i].id,
     label: points[i].label,
     flag: result.doubts.has(i)

@@ -1,5 +1,5 @@
 import type { Evaluation } from '../../analysis/evaluation';
-import { sentences } from '../facts';
+import { present, sentences } from '../facts';
 import { grouped, type Format } from '../format';
 import { needsChecking } from '../site/site-facts';
 import { objectName } from '../titles';
@@ -12,6 +12,7 @@ import {
   PLOT_WIDTH,
   ring,
   roundDown,
+  segment,
   type Mark,
   type Plot,
   type Spot,
@@ -27,18 +28,23 @@ const MOST_HEADS = 500;
 
 function arrow(from: Spot, dx: number, dy: number, hasHead: boolean): string {
   const tip = { x: from.x + dx, y: from.y + dy };
-  if (!hasHead) return line([from, tip]);
+  const shaft = segment(from.x, from.y, tip.x, tip.y);
+  if (!hasHead) return shaft;
   const barb = Math.min(0.5, 4 / (Math.hypot(dx, dy) || 1));
   const back = (turn: number): Spot => ({
     x: tip.x - barb * (dx + turn * dy),
     y: tip.y - barb * (dy - turn * dx),
   });
-  return line([from, tip]) + line([back(0.5), tip, back(-0.5)]);
+  return shaft + line([back(0.5), tip, back(-0.5)]);
 }
 
 /** The objects to scale, with an exaggerated arrow from each one's scheduled place. */
 export function sitePlan({ objects }: Evaluation, format: Format): Plot[] {
-  const built = objects.flatMap((result) => (result.outline ? [{ result, ...result.outline }] : []));
+  const built = present(
+    objects.map(
+      (result) => result.outline && { result, center: result.outline.center, radius: result.outline.radius },
+    ),
+  );
   if (built.length === 0) return [];
   const reachOf = (axis: 'x' | 'y', way: 1 | -1): number =>
     way * Math.max(...built.map(({ center, radius }) => way * center[axis] + radius));
@@ -75,7 +81,7 @@ export function sitePlan({ objects }: Evaluation, format: Format): Plot[] {
       width: 1,
     },
     {
-      d: marks.map(({ radius = 0, ...spot }) => (radius > 2 ? ring(spot, radius) : '')).join(''),
+      d: marks.map(({ x, y, radius = 0 }) => (radius > 2 ? ring({ x, y }, radius) : '')).join(''),
       ink: 'tint',
       width: 1.5,
     },

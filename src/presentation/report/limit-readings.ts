@@ -7,7 +7,9 @@ import { allowableBend, type Settlement } from '../../analysis/settlement/settle
 import type { Subject } from '../../analysis/subject';
 import { coursesOf } from '../../analysis/tank-wall/courses';
 import { wallOf } from '../../analysis/tank-wall/wall';
+import { memoize } from '../../math/memoize';
 import { hasSection, KINDS } from '../../project/kinds';
+import { ringsAndShell, type Design } from '../../project/objects';
 import { present } from '../facts';
 import { fixed, type Format } from '../format';
 import { referenceOf } from '../ring/point-remarks';
@@ -32,29 +34,18 @@ type Measured =
 type Print = (value: number) => string;
 
 /** Nothing without a limit. A limit without a figure, or without a mark, is unchecked. */
-const reading = (
-  where: Where,
+function reading(
+  { noun, place }: Where,
   name: string,
   limit: string | null,
   figure: Measured,
   print: Print,
-): Reading[] =>
-  limit === null
-    ? []
-    : [
-        {
-          ...where,
-          name,
-          limit,
-          outcome: 'unchecked',
-          ...(figure &&
-            figure.mark && {
-              outcome: figure.mark,
-              place: present([...where.place, figure.at]),
-              measured: { size: Math.abs(figure.value), text: print(figure.value) },
-            }),
-        },
-      ];
+): Reading[] {
+  if (limit === null) return [];
+  if (!figure || !figure.mark) return [{ noun, place, name, limit, outcome: 'unchecked' }];
+  const measured = { size: Math.abs(figure.value), text: print(figure.value) };
+  return [{ noun, place: present([...place, figure.at]), name, limit, outcome: figure.mark, measured }];
+}
 
 const written = (limit: number | null | false, print: Print): string | null => (limit ? print(limit) : null);
 const rate: Print = (value) => `${fixed(Math.abs(value), 2)} mm/m`;
@@ -208,30 +199,51 @@ function ofObject(where: Where, result: ObjectResult, pair: FlangePair | null, f
   ];
 }
 
+function readingsOf(whole: ObjectResult, subject: Subject, format: Format): Reading[] {
+  const { isWhole } = subject;
+  const { object, counted, shell, main } = whole;
+  const where = { noun: nounOf(object.kind), place: subject.object ? [] : [objectTitle(whole)] };
+  const rings = isWhole ? counted : subject.rings;
+  const whereIs = ({ ring }: RingResult): Where =>
+    rings.length > 1
+      ? { noun: KINDS[object.kind].words.ring, place: [...where.place, ringName(object, ring)] }
+      : where;
+  const isBeside = isWhole && shell?.ok && shell !== main && shell.fit.verdict !== 'notOneCircle';
+  return [
+    ...(isWhole ? ofObject(where, whole, whole.pair ?? subject.pair, format) : []),
+    ...rings.flatMap((result) => ofRing(whereIs(result), result, format)),
+    ...(isBeside ? ofRadius(where, shell, shell, format) : []).map((each) => ({
+      ...each,
+      name: `${each.name} of the ${object.shell?.shape}`,
+    })),
+  ];
+}
+
+const isBlank = memoize(({ radius, axis, axisStatesOrder, ...limits }: Design) =>
+  Object.values(limits).every((limit) => limit === null),
+);
+
+/** It spares a site without limits the search of every ring. */
+const givesNoLimit = (objects: readonly ObjectResult[]): boolean =>
+  objects.every(
+    ({ object }) =>
+      isBlank(object.design) && !ringsAndShell(object).some((ring) => ring.radialTolerance || ring.courses),
+  );
+
 /** Every figure of the subject that the user gave a limit for. */
 export function limitReadings(subject: Subject, format: Format): Reading[] {
-  const { levelList, objects, isWhole } = subject;
+  const { levelList, objects } = subject;
   if (levelList) {
     const settlement = settlementOfList(levelList);
     const known = typeof settlement === 'string' ? null : settlement;
     return allowableBend(levelList) ? ofSettlement({ noun: 'tank', place: [] }, known, format) : [];
   }
-  return objects.flatMap((whole) => {
-    const { object, counted, shell, main } = whole;
-    const where = { noun: nounOf(object.kind), place: subject.object ? [] : [objectTitle(whole)] };
-    const rings = isWhole ? counted : subject.rings;
-    const whereIs = ({ ring }: RingResult): Where =>
-      rings.length > 1
-        ? { noun: KINDS[object.kind].words.ring, place: [...where.place, ringName(object, ring)] }
-        : where;
-    const isBeside = isWhole && shell?.ok && shell !== main && shell.fit.verdict !== 'notOneCircle';
-    return [
-      ...(isWhole ? ofObject(where, whole, whole.pair ?? subject.pair, format) : []),
-      ...rings.flatMap((result) => ofRing(whereIs(result), result, format)),
-      ...(isBeside ? ofRadius(where, shell, shell, format) : []).map((each) => ({
-        ...each,
-        name: `${each.name} of the ${object.shell?.shape}`,
-      })),
-    ];
-  });
+  return givesNoLimit(objects) ? [] : objects.flatMap((whole) => readingsOf(whole, subject, format));
 }
+
+/** Whether `limitReadings` has any. It stops at the first. */
+export const hasLimits = (subject: Subject, format: Format): boolean =>
+  subject.levelList
+    ? limitReadings(subject, format).length > 0
+    : !givesNoLimit(subject.objects) &&
+      subject.objects.some((whole) => readingsOf(whole, subject, format).length > 0);

@@ -1,5 +1,6 @@
 import type { RingResult } from '../../analysis/evaluation';
 import { narrowed, subjectOf, type Subject } from '../../analysis/subject';
+import { lazy } from '../../math/memoize';
 import { isDesignCircle } from '../../project/edit-staking';
 import { present } from '../facts';
 import type { Format } from '../format';
@@ -31,15 +32,14 @@ export function planOf(subject: Subject, { chapters: most, sections }: Extent): 
     const ids = partsOf && (sections || !describe) ? new Set(partsOf(subject, most)) : null;
     return { name, ids, opensInFull: !describe };
   });
+  const withParts = rows.filter(({ ids }) => ids);
   const planned = (id: number | null, alias: RingResult | null, isInFull: boolean): Planned => {
-    const naming = rows.filter(
+    const naming = withParts.filter(
       ({ ids }) => (id !== null && ids?.has(id)) || (alias && ids?.has(alias.ring.id)),
     );
     const hasAll = isInFull || naming.some(({ opensInFull }) => opensInFull);
-    return {
-      id,
-      names: rows.filter((row) => (row.ids ? naming.includes(row) : hasAll)).map(({ name }) => name),
-    };
+    const told = hasAll ? rows.filter((row) => !row.ids || naming.includes(row)) : naming;
+    return { id, names: told.map(({ name }) => name) };
   };
   const parts = (subject.isWhole ? subject.objects : []).flatMap(({ object, shell, main, rings }) =>
     present([
@@ -72,11 +72,18 @@ export function partOf(subject: Subject, id: number | null): Subject | null {
 /** The sections that would tell something, beside those that are chosen. */
 export function offeredSections(subject: Subject, format: Format): ReportSectionName[] {
   const chosen = chosenSections(subject);
+  const sections = REPORT_SECTION_NAMES.filter(
+    (name) => REPORT_SECTIONS[name].describe ?? chosen.includes(name),
+  );
+  const chapters = planOf(subject, { chapters: MOST_IN_FULL, sections }).map(({ id, names }) => ({
+    names,
+    part: lazy(() => partOf(subject, id)),
+  }));
   return REPORT_SECTION_NAMES.filter((name) => {
     const { describe, partsOf } = REPORT_SECTIONS[name];
     if (!describe) return partsOf ? partsOf(subject, MOST_IN_FULL).length > 0 : !subject.levelList;
-    return planOf(subject, { chapters: MOST_IN_FULL, sections: [...chosen, name] }).some(({ id, names }) => {
-      const part = names.includes(name) && partOf(subject, id);
+    return chapters.some((chapter) => {
+      const part = chapter.names.includes(name) && chapter.part();
       return part && describe(part, format);
     });
   });

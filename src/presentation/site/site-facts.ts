@@ -32,7 +32,7 @@ export const siteVerdict = ({ project, objects, loose }: Evaluation, format: For
 
 export function siteFacts({ project, objects, schedule }: Evaluation, format: Format): Fact[] {
   const noun = siteNoun(project);
-  const placed = objects.flatMap(({ placement }) => placement ?? []);
+  const placed = present(objects.map(({ placement }) => placement));
   const furthest = maxBy(placed, ({ distance }) => distance);
   return present<Fact>([
     furthest && {

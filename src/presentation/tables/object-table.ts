@@ -15,7 +15,8 @@ import { outsideRemark } from '../limits-passed';
 import { doubtAbout, excludedNote } from '../object/object-verdict';
 import { needsChecking } from '../site/site-facts';
 import { objectName, siteNoun } from '../titles';
-import { bearingColumn, coordinateColumns, tableOf, type Column, type Table, type TableRow } from './table';
+import type { ArrangeableTable, Glance } from './arrange';
+import { bearingColumn, coordinateColumns, tableOf, type Column, type Table } from './table';
 
 const rmseOf = (result: ObjectResult): number | null =>
   result.outline &&
@@ -66,7 +67,14 @@ function columnsFor({ project, objects, schedule }: Evaluation, format: Format):
   ]);
 }
 
-function describe(result: ObjectResult, { schedule }: Evaluation, format: Format): Omit<TableRow, 'figures'> {
+function glanceAt(result: ObjectResult, { schedule }: Evaluation): Glance {
+  const { object, placement } = result;
+  const isUnmatched = schedule && !schedule.isSwapped && !placement && object.scheduleRow === null;
+  const isDoubted = needsChecking(result) || placement?.isOffDatum || isUnmatched;
+  return { name: objectName(result), mark: result.isOutside ? 'danger' : isDoubted ? 'caution' : undefined };
+}
+
+function remarkOn(result: ObjectResult, { schedule }: Evaluation, format: Format): string {
   const { object, placement, doubtful, rings } = result;
   const unmatched =
     schedule &&
@@ -75,7 +83,7 @@ function describe(result: ObjectResult, { schedule }: Evaluation, format: Format
     (schedule.questions.has(object.id) ? 'Its row in the schedule is not certain' : 'Not in the schedule');
   const aside = setAsideIn(result.counted).length;
   const doubt = doubtful.length > 0 && doubtAbout(doubtful[0], result, format);
-  const remark = present([
+  return present([
     outsideRemark(result.outside, result) || (placement?.mark && 'Within tolerance'),
     // A doubt about points starts with their IDs, which keep their case.
     doubt && (result.verdict === 'checkPoints' ? doubt : capitalised(doubt)),
@@ -85,19 +93,11 @@ function describe(result: ObjectResult, { schedule }: Evaluation, format: Format
     aside > 0 && `${countOf(aside, 'shot')} set aside`,
     excludedNote(rings),
   ]).join('. ');
-  const isDoubted =
-    needsChecking(result) || placement?.isOffDatum || (unmatched && object.scheduleRow === null);
-  return {
-    key: object.id,
-    name: objectName(result),
-    remark,
-    mark: result.isOutside ? 'danger' : isDoubted ? 'caution' : undefined,
-  };
 }
 
-export function objectTable(evaluation: Evaluation, format: Format): Table {
+export function objectTable(evaluation: Evaluation, format: Format): ArrangeableTable {
   const noun = capitalised(siteNoun(evaluation.project));
-  return tableOf({
+  const table = tableOf({
     title: `${noun}s`,
     note: evaluation.schedule
       ? 'As built less scheduled. With two levels and a cut-off, the centre is carried along the rake to it.'
@@ -105,8 +105,13 @@ export function objectTable(evaluation: Evaluation, format: Format): Table {
     nameHeading: noun,
     items: evaluation.objects,
     columns: columnsFor(evaluation, format),
-    describe: (result) => describe(result, evaluation, format),
+    describe: (result) => ({
+      key: result.object.id,
+      remark: remarkOn(result, evaluation, format),
+      ...glanceAt(result, evaluation),
+    }),
   });
+  return { ...table, glance: (index) => glanceAt(evaluation.objects[index], evaluation) };
 }
 
 export const notSurveyedTable = ({ schedule }: Evaluation, format: Format): Table =>

@@ -1,5 +1,6 @@
 import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
 import { narrowed, type Subject } from '../../analysis/subject';
+import { memoize } from '../../math/memoize';
 import { hasSection, TRADE_SECTIONS, type TradeSection } from '../../project/kinds';
 import { present, type Statement } from '../facts';
 import type { Format } from '../format';
@@ -61,12 +62,17 @@ const FIGURES: Record<TradeSection, Description> = {
   },
 };
 
+const kindsAmong = memoize((objects: readonly ObjectResult[]) => [
+  ...new Set(objects.map(({ object }) => object.kind)),
+]);
+
+const someHave = (objects: readonly ObjectResult[], name: TradeSection): boolean =>
+  kindsAmong(objects).some((kind) => hasSection(kind, name));
+
 /** Null unless a kind in the subject has this section. */
 export function tradeFigure(name: TradeSection, subject: Subject, format: Format): TradeFigure | null {
   if (subject.levelList && name === 'settlement') return levelListResult(subject.levelList, format).figure;
-  return subject.objects.some(({ object }) => hasSection(object.kind, name))
-    ? FIGURES[name].describe(subject, format)
-    : null;
+  return someHave(subject.objects, name) ? FIGURES[name].describe(subject, format) : null;
 }
 
 export const tradeFigures = (subject: Subject, format: Format, tab?: Description['tab']): TradeFigure[] =>
@@ -91,7 +97,7 @@ export function tradeTables(name: TradeSection, subject: Subject, format: Format
   const { ring, object, objects } = subject;
   const figure = tradeFigure(name, subject, format);
   if (figure?.table) return [{ part: partTitle(subject), table: figure.table }];
-  if (figure || ring) return [];
+  if (figure || ring || !someHave(objects, name)) return [];
   const parts = objects
     .filter((each) => hasSection(each.object.kind, name))
     .flatMap((each) => (object ? each.object.rings.map(({ id }) => id) : each.object.id));

@@ -1,9 +1,10 @@
 import { tilesOf, type Tile } from '../../analysis/tank-wall/unrolled';
-import type { Wall } from '../../analysis/tank-wall/wall';
+import { shotsOf, type Wall } from '../../analysis/tank-wall/wall';
+import { keepLatest } from '../../math/memoize';
 import { sentences } from '../facts';
 import type { Format } from '../format';
 import { chart, onceRound } from '../plots/chart';
-import { dotAt, line, type Mark, type Plot, type Spot, type Stroke } from '../plots/plot';
+import { dotAt, segment, type Mark, type Plot, type Stroke } from '../plots/plot';
 import { referenceOf } from '../ring/point-remarks';
 import type { TradeFigure } from './figure';
 import { KEY_HEIGHT, wallScale, type WallScale } from './wall-colours';
@@ -16,35 +17,38 @@ const SLASH = 3;
 function painted(
   tiles: readonly Tile[],
   { inkOf }: WallScale,
-  at: (bearingDeg: number, height: number) => Spot,
+  across: (bearingDeg: number) => number,
+  up: (height: number) => number,
 ): Pick<Plot, 'strokes' | 'marks'> {
   const bands = new Map<string, Stroke>();
   let slashes = '';
   let dots = '';
-  const marks = tiles.flatMap(({ fromDeg, toDeg, low, high, shot, holdsSetAside }) => {
-    const middle = (low + high) / 2;
+  const marks: Mark[] = [];
+  for (const { fromDeg, toDeg, low, high, shot, holdsSetAside } of tiles) {
+    const y = up((low + high) / 2);
     const ink = inkOf(shot.deviation);
-    const width = Number((at(0, low).y - at(0, high).y + OVERLAP).toFixed(1));
+    const width = Math.round(10 * (up(low) - up(high) + OVERLAP)) / 10;
+    const band = ink + width;
     // A tile across north shows at both ends.
-    return [-360, 0, 360].flatMap((turn): Mark[] => {
-      if (fromDeg + turn >= 360 - 1e-6 || toDeg + turn <= 1e-6) return [];
-      const [start, end] = [at(Math.max(0, fromDeg + turn), middle), at(Math.min(360, toDeg + turn), middle)];
-      const d = (bands.get(ink + width)?.d ?? '') + line([start, { ...end, x: end.x + OVERLAP }]);
-      bands.set(ink + width, { d, ink, width, band: true });
-      const [x, y] = [(start.x + end.x) / 2, start.y];
-      const half = Math.min(width, end.x - start.x) / 2;
-      const arm = Math.min(SLASH, 0.7 * half);
+    for (let turn = -360; turn <= 360; turn += 360) {
+      if (fromDeg + turn >= 360 - 1e-6 || toDeg + turn <= 1e-6) continue;
+      const start = across(Math.max(0, fromDeg + turn));
+      const end = across(Math.min(360, toDeg + turn));
+      const d = (bands.get(band)?.d ?? '') + segment(start, y, end + OVERLAP, y);
+      bands.set(band, { d, ink, width, band: true });
+      const x = (start + end) / 2;
+      const arm = Math.min(SLASH, 0.35 * Math.min(width, end - start));
       if (holdsSetAside) dots += dotAt({ x, y });
-      if (shot.isOutside)
-        slashes += line([
-          { x: x - arm, y: y + arm },
-          { x: x + arm, y: y - arm },
-        ]);
-      return [
-        { x, y, key: shot.point.id, label: shot.point.label, box: { width: end.x - start.x, height: width } },
-      ];
-    });
-  });
+      if (shot.isOutside) slashes += segment(x - arm, y + arm, x + arm, y - arm);
+      marks.push({
+        x,
+        y,
+        key: shot.point.id,
+        label: shot.point.label,
+        box: { width: end - start, height: width },
+      });
+    }
+  }
   // The darkest tiles would hide a plain slash.
   const marked: Stroke[] = [
     { d: slashes, ink: 'even', width: 2.4 },
@@ -74,8 +78,7 @@ function unrolledPlot(wall: Wall, format: Format): Plot {
     reaches: [Math.min(...tiles.map(({ low }) => low)), Math.max(...tiles.map(({ high }) => high))].map(
       (y) => ({ x: 0, y }),
     ),
-    paint: (place) =>
-      painted(tiles, scale, (bearingDeg, y) => place({ x: bearingDeg * format.angleScale, y })),
+    paint: (x, y) => painted(tiles, scale, (bearingDeg) => x(bearingDeg * format.angleScale), y),
   });
   const key = scale.key(plot.height + 4);
   return {
@@ -86,8 +89,12 @@ function unrolledPlot(wall: Wall, format: Format): Plot {
   };
 }
 
+const lastPlots = keepLatest<Plot>();
+
 export const unrolledFigure = (wall: Wall, format: Format): TradeFigure => ({
   section: { title: TITLE, facts: [] },
-  plots: () => [unrolledPlot(wall, format)],
+  plots: () => [
+    lastPlots(wall.rings[0].fit, [format, ...wall.rings.map(shotsOf)], () => unrolledPlot(wall, format)),
+  ],
   table: null,
 });

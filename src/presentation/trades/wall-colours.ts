@@ -21,7 +21,7 @@ export interface WallScale {
 
 export function wallScale({ rings }: Wall, format: Format): WallScale {
   const used = rings.flatMap(shotsOf).filter(({ isSetAside }) => !isSetAside);
-  const sizes = Float64Array.from(used, ({ deviation }) => Math.abs(deviation)).sort();
+  const sizes = new Float64Array(used.map(({ deviation }) => Math.abs(deviation))).sort();
   const usual = sizes[Math.floor(SET_BY * (sizes.length - 1))];
   const step = roundDown(
     Math.max(usual / (STEPS - 1), LEAST_STEP_METRES * rings[0].metre) * format.residualScale,

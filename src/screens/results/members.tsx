@@ -5,7 +5,7 @@ import { objectFacts } from '../../presentation/object/object-facts';
 import { objectPlots } from '../../presentation/plots/object-plots';
 import { sitePlan } from '../../presentation/plots/site-plan';
 import { siteFacts } from '../../presentation/site/site-facts';
-import { arranged, type Arrangement } from '../../presentation/tables/arrange';
+import { arranged, type ArrangeableTable, type Arrangement } from '../../presentation/tables/arrange';
 import { notSurveyedTable, objectTable } from '../../presentation/tables/object-table';
 import { ringTable } from '../../presentation/tables/ring-table';
 import type { Table } from '../../presentation/tables/table';
@@ -95,7 +95,7 @@ function ObjectList({
   table,
   onOpen,
 }: {
-  readonly table: Table;
+  readonly table: ArrangeableTable;
   readonly onOpen: (id: number) => void;
 }): ReactElement {
   const [arrangement, setArrangement] = useState<Arrangement>({ sortBy: 'gravity', show: 'all', query: '' });

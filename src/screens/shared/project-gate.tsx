@@ -27,14 +27,16 @@ function Result({
   ofResult: Screen,
   project,
   scope,
-}: ResultScreen & { readonly project: Project; readonly scope: Scope }): ReactElement {
-  const subject = useMemo(() => subjectOf(project, scope), [project, scope]);
+}: ResultScreen & { readonly project: Project; readonly scope: Scope }): ReactElement | null {
+  const subject = subjectOf(project, scope);
+  // To come back to a screen draws nothing, unless the project has changed.
+  const screen = useMemo(() => subject && <Screen subject={subject} />, [Screen, subject]);
   const toPoints = { label: GATE.toPoints, onPress: () => returnToPoints(project.id) };
   if (!subject) return <DeadEnd {...GATE.gone} wayOut={toPoints} />;
   // Where nothing fits there is no figure to mislead, and the screen says why.
   if (!hasCurrentResult(project) && subject.rings.some(({ ok }) => ok))
     return <DeadEnd {...GATE.changed} wayOut={toPoints} />;
-  return <Screen subject={subject} />;
+  return screen;
 }
 
 function Content({
