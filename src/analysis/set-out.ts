@@ -6,15 +6,13 @@ import type { SurveyPoint } from '../project/project';
 import type { NamedPoint } from '../project/staking';
 import { radiusAt } from './read-fit';
 
-export type DivisionPoint = NamedPoint;
-
 export interface SetOut {
   /** Where the offset counts from: the fitted or design circle, or the cross-section at one end of a cylinder or cone. */
   readonly base: Circle;
   readonly endPoint: SurveyPoint | null;
   readonly circle: Circle;
   /** Empty where the offset leaves a cone or sphere, or passes what a coordinate can hold. */
-  readonly points: readonly DivisionPoint[];
+  readonly points: readonly NamedPoint[];
   /** The angle of the first point on the circle, and from each point to the next. */
   readonly firstDeg: number;
   readonly stepDeg: number;

@@ -100,6 +100,8 @@ export interface Format {
   readonly interval: (halfWidth: number | null | undefined) => string | undefined;
   /** `30.00°` or `33.33 gon` */
   readonly angle: (degrees: number) => string;
+  /** `± 0.25° (95%)`, or nothing. */
+  readonly angleInterval: Format['interval'];
   /** As `angle`, but a full turn reads as 0. */
   readonly bearing: (degrees: number) => string;
   /** As an instrument shows it: `123°04′05″` or `136.7423 gon`. A full turn reads as 0. */
@@ -144,6 +146,8 @@ export function createFormat(
     interval: (halfWidth) =>
       typeof halfWidth === 'number' ? `± ${unsigned(halfWidth)} ${residualUnit} (95%)` : undefined,
     angle: (degrees) => angleNumber(degrees) + angleSuffix,
+    angleInterval: (degrees) =>
+      typeof degrees === 'number' ? `± ${angleNumber(degrees)}${angleSuffix} (95%)` : undefined,
     bearing: (degrees) => fixed(Number(angleNumber(degrees)) % fullTurn, ANGLE_DECIMALS) + angleSuffix,
     direction: settings.angleUnit === 'gon' ? inGon : inDms,
     percent: (value) => `${fixed(value, 2)}%`,

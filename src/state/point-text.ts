@@ -4,6 +4,7 @@ import { clip, labelKey, LISTED_ISSUES } from '../formats/reading/point-collecto
 import { readText } from '../formats/reading/read-points';
 import type { Reading, ReadOptions } from '../formats/reading/reading';
 import { memoize } from '../math/memoize';
+import { AXIS_NAMES } from '../presentation/format';
 import { swapsPlan } from '../project/axis-order';
 import { convertOffsets, convertUnit } from '../project/convert';
 import { changeSurvey, idsOf } from '../project/edit-points';
@@ -16,7 +17,6 @@ const MAX_TEXT_LINES = 300;
 export const MAX_TEXT_LENGTH = 60_000;
 export const LINE_END = /\r\n|\r|\n/;
 const NOT_READ = '# not read: ';
-const HEADERS = { xy: 'ID,X,Y,Z,Code', eastFirst: 'ID,E,N,H,Code', northFirst: 'ID,N,E,H,Code' };
 
 export const fitsTextArea = (text: string): boolean =>
   text.length <= MAX_TEXT_LENGTH && text.split(LINE_END).length <= MAX_TEXT_LINES;
@@ -173,7 +173,7 @@ export function syncText(
   const unread = lastingIssues(project.survey.issues);
   return (
     ifTextAgrees(project, written, unread) ??
-    ifTextAgrees(project, `${HEADERS[project.axisOrder]}\n${written}`, unread) ??
+    ifTextAgrees(project, `ID,${AXIS_NAMES[project.axisOrder].join()},Code\n${written}`, unread) ??
     withoutText(project)
   );
 }

@@ -1,12 +1,12 @@
 import { angleOnCircle, type Circle } from '../../math/circle';
 import { DEGREE, distance, dot, length, sideways, subtract, turnDeg, type Vec } from '../../math/vector';
 import type { NamedPoint } from '../../project/staking';
-import { nearestIndex, type DivisionPoint, type SetOut } from '../set-out';
+import { nearestIndex, type SetOut } from '../set-out';
 
 /** Where a mark lies from the nearest point of the division. It is to be moved the other way. */
 export interface Check {
   readonly shot: NamedPoint;
-  readonly nearest: DivisionPoint;
+  readonly nearest: NamedPoint;
   /** Positive outside the circle. */
   readonly radial: number;
   /** Along the normal, as an offset counts. */

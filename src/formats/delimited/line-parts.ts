@@ -3,11 +3,10 @@ import type { AxisOrder } from '../../project/axis-order';
 import { isUnread, type LineIssue, type LineParts } from '../../project/line-issues';
 import { parseField } from '../reading/parse-number';
 import type { ColumnRole, PointsRead } from '../reading/reading';
-import { splitFields, type Separator } from './fields';
+import { splitFields } from './fields';
+import { SEPARATORS } from './row';
 
 type Part = keyof LineParts;
-
-const SEPARATORS: readonly Separator[] = ['\t', ';', '|', ', ', ',', ' '];
 
 const isWord = (part: Part): boolean => part === 'label' || part === 'code' || part === 'ringColumn';
 

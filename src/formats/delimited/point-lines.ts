@@ -1,12 +1,12 @@
-import type { Format } from '../../presentation/format';
 import { atOnce, mapInSteps, type Steps } from '../../math/steps';
-import type { DivisionPoint } from '../../analysis/set-out';
+import type { Format } from '../../presentation/format';
 import type { Settings } from '../../project/settings';
+import type { NamedPoint } from '../../project/staking';
 import { textCell } from '../writing/cells';
 
 /** `P1,13.000,20.000,3.500`, a line a point, in the project's column order. */
 export function* pointLinesInSteps(
-  points: readonly DivisionPoint[],
+  points: readonly NamedPoint[],
   format: Format,
   { exportIds, exportSeparator }: Pick<Settings, 'exportIds' | 'exportSeparator'>,
 ): Steps<string> {

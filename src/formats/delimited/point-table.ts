@@ -1,3 +1,4 @@
+import { AXIS_NAMES } from '../../presentation/format';
 import { toColumns, type AxisOrder } from '../../project/axis-order';
 import type { SurveyPoint } from '../../project/project';
 
@@ -36,11 +37,12 @@ export function pointsToText(points: readonly TablePoint[], axisOrder: AxisOrder
   const extras = EXTRA_COLUMNS.filter(([, key]) => points.some((point) => point[key] !== null));
   if (extras.length === 0) return points.map((point) => pointToLine(point, axisOrder)).join('\n');
 
-  const axes = { xy: 'X,Y,Z', eastFirst: 'E,N,H', northFirst: 'N,E,H' }[axisOrder];
   const rows = points.map((point) =>
     [point.label, ...toColumns(point, axisOrder), point.code, ...extras.map(([, key]) => point[key])]
       .map(cell)
       .join(','),
   );
-  return [['ID', axes, 'Code', ...extras.map(([name]) => name)].join(','), ...rows].join('\n');
+  return [['ID', ...AXIS_NAMES[axisOrder], 'Code', ...extras.map(([name]) => name)].join(','), ...rows].join(
+    '\n',
+  );
 }

@@ -1,17 +1,19 @@
+import { allIndexes } from '../../math/cloud';
 import type { Steps } from '../../math/steps';
-import type { AxisOrder } from '../../project/axis-order';
+import { planDistance } from '../../math/vector';
+import { swapPlan, type AxisOrder } from '../../project/axis-order';
 import { looksLikeDegrees } from '../reading/looks-like-degrees';
 import { FEWEST_IN_SCAN, PointCollector } from '../reading/point-collector';
-import type {
-  ColumnRole,
-  Question,
-  ReadFailure,
-  Reading,
-  ReadNote,
-  ReadOptions,
-  TablePreview,
+import {
+  refuse,
+  type ColumnRole,
+  type Question,
+  type ReadFailure,
+  type Reading,
+  type ReadNote,
+  type ReadOptions,
+  type TablePreview,
 } from '../reading/reading';
-import { refuse } from '../reading/reading';
 import { askAbout } from './doubt';
 import { axisOrderOf } from './layout';
 import { filledWidth } from './row';
@@ -86,7 +88,7 @@ function previewOf(source: TableSource, { firstRows, headings }: TablePass): Tab
     PREVIEW_COLUMNS,
     rows.reduce((most, fields) => Math.max(most, filledWidth(fields)), header?.length ?? 0),
   );
-  const indexes = Array.from({ length: Math.max(needed, widest) }, (_, at) => at);
+  const indexes = allIndexes(Math.max(needed, widest));
   return {
     columns: indexes.map((at) => roles[at] ?? '-'),
     header: header && indexes.map((at) => header[at] ?? ''),
@@ -100,9 +102,8 @@ function orderAboveHeader({ headings, collector: { points } }: TablePass): AxisO
   const lateHeader = headings.late;
   const [above, below] = [points[0], points[lateHeader?.pointsAbove ?? -1]];
   if (!lateHeader || !below) return null;
-  const gap = Math.hypot(above.x - below.x, above.y - below.y);
-  const gapSwapped = Math.hypot(above.y - below.x, above.x - below.y);
-  return gapSwapped * 10 < gap ? axisOrderOf(lateHeader.header.columns) : null;
+  const isSwapped = 10 * planDistance(swapPlan(above), below) < planDistance(above, below);
+  return isSwapped ? axisOrderOf(lateHeader.header.columns) : null;
 }
 
 /** Why the text gives no points until the user has chosen its columns. */

@@ -66,7 +66,7 @@ const mustStand = ({ fields, values }: Row): boolean =>
   fields.length >= 3 &&
   fields.some((field, index) => field === '' || (!Number.isNaN(values[index]) && /\s/.test(field)));
 
-const SEPARATORS: readonly Separator[] = ['\t', ';', '|', ', ', ',', ' '];
+export const SEPARATORS: readonly Separator[] = ['\t', ';', '|', ', ', ',', ' '];
 
 /** Splits a line at the one separator that leaves three numbers side by side, or comes nearest to it. */
 export function splitRow(line: string, dialect: Dialect): Row {

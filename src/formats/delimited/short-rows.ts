@@ -1,11 +1,11 @@
-import type { Vec } from '../../math/vector';
+import type { PlanPoint, Vec } from '../../math/vector';
 import type { SurveyPoint } from '../../project/project';
 
 /** Three numbers among rows that have more: a point without its ID, or an ID without its height. */
 interface ShortRow {
   readonly asPoint: Vec;
   /** The second and third numbers, taken as the plan coordinates. */
-  readonly asPlan: Omit<Vec, 'z'>;
+  readonly asPlan: PlanPoint;
   readonly startsLikeId: boolean;
   readonly underHeader: boolean;
   /** An empty field or some text stands where the height would. */
@@ -23,7 +23,7 @@ export function judgeBy(full: readonly SurveyPoint[], fullRowsPrevail: boolean):
   const hasNumericIds = full.some(({ label }) => /^[\d.]+$/.test(label));
   const size = Math.hypot(x1 - x0, y1 - y0, z1 - z0);
   const beyond = (value: number, low: number, high: number): number => Math.max(low - value, value - high, 0);
-  const planGap = ({ x, y }: Omit<Vec, 'z'>): number => Math.hypot(beyond(x, x0, x1), beyond(y, y0, y1));
+  const planGap = ({ x, y }: PlanPoint): number => Math.hypot(beyond(x, x0, x1), beyond(y, y0, y1));
 
   return ({ asPoint, asPlan, startsLikeId, underHeader, hasFourthField }) => {
     const pointGap = Math.hypot(planGap(asPoint), beyond(asPoint.z, z0, z1));

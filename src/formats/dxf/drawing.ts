@@ -2,6 +2,7 @@ import { Dxfier, DxfWriter, PolylineFlags, Units } from '@tarikjabiri/dxf';
 import type { Circle } from '../../math/circle';
 import { BATCH, type Steps } from '../../math/steps';
 import { dot, type Vec } from '../../math/vector';
+import type { NamedPoint } from '../../project/staking';
 import type { LengthUnit } from '../../project/units';
 import { oneLine } from '../writing/cells';
 import { objectAxes } from './object-system';
@@ -13,7 +14,7 @@ export interface Layer {
   readonly colour: number;
   readonly circles?: readonly Circle[];
   readonly points?: readonly Vec[];
-  readonly labels?: readonly (Vec & { readonly label: string })[];
+  readonly labels?: readonly NamedPoint[];
   readonly paths?: readonly (readonly Vec[])[];
 }
 

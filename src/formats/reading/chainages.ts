@@ -1,3 +1,5 @@
+import { medianOf } from '../../math/order';
+import { planDistance } from '../../math/vector';
 import type { AxisStation } from '../../project/project';
 import { parseField } from './parse-number';
 
@@ -14,7 +16,7 @@ const isPlausible = (pace: number): boolean => pace >= PLAUSIBLE_PACE[0] && pace
 
 function paceOf(from: AxisStation, to: AxisStation): number {
   const rise = Math.abs(to.chainage - from.chainage);
-  const plan = Math.hypot(to.x - from.x, to.y - from.y) / rise;
+  const plan = planDistance(from, to) / rise;
   return plan >= PLAUSIBLE_PACE[0] ? plan : Math.hypot(plan, (to.z - from.z) / rise);
 }
 
@@ -23,9 +25,8 @@ export function mismatch(stations: readonly AxisStation[]): number {
   const paces = stations
     .slice(1)
     .map((to, at) => paceOf(stations[at], to))
-    .filter((pace) => !Number.isNaN(pace))
-    .sort((a, b) => a - b);
-  const pace = paces[paces.length >> 1];
+    .filter((pace) => !Number.isNaN(pace));
+  const pace = medianOf(paces);
   return isPlausible(pace) ? Math.abs(pace - 1) : Infinity;
 }
 
@@ -33,7 +34,7 @@ const keepStep = (from: AxisStation | undefined, to: AxisStation | undefined): b
   !from ||
   !to ||
   isPlausible(paceOf(from, to)) ||
-  Math.abs(Math.hypot(to.x - from.x, to.y - from.y) - Math.abs(to.chainage - from.chainage)) < ROUNDING;
+  Math.abs(planDistance(from, to) - Math.abs(to.chainage - from.chainage)) < ROUNDING;
 
 export const byChainage = <Station extends AxisStation>(stations: readonly Station[]): Station[] =>
   [...stations].sort((a, b) => a.chainage - b.chainage);

@@ -1,3 +1,4 @@
+import { GOLDEN_SECTION } from '../../math/cloud';
 import type { IssueReason, LineIssue } from '../../project/line-issues';
 import { FIRST_RING, MAX_POINTS, type SurveyPoint } from '../../project/project';
 import type { PointsRead, ReadOptions } from './reading';
@@ -6,7 +7,6 @@ export const LISTED_ISSUES = 200;
 /** In fewer rows, `0 0 0` was more likely meant than scanned. */
 export const FEWEST_IN_SCAN = 20;
 const LONGEST_TEXT = 120;
-const GOLDEN_FRACTION = 0.6180339887498949;
 
 export const clip = (text: string): string =>
   text.length > LONGEST_TEXT ? `${text.slice(0, LONGEST_TEXT - 1)}…` : text;
@@ -170,6 +170,6 @@ export class PointCollector {
   private pickFromStretch(stretch: number): number {
     const start = Math.floor(stretch * this.stride);
     const length = Math.floor((stretch + 1) * this.stride) - start;
-    return start + Math.floor(((stretch * GOLDEN_FRACTION) % 1) * length);
+    return start + Math.floor(((stretch * GOLDEN_SECTION) % 1) * length);
   }
 }

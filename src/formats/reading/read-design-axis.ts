@@ -1,6 +1,6 @@
 import { measuredStations } from '../../analysis/design-axis/stations';
 import { atOnce, mapInSteps, type Steps } from '../../math/steps';
-import { dot, subtract } from '../../math/vector';
+import { dot, planDistance, subtract } from '../../math/vector';
 import type { LineIssue } from '../../project/line-issues';
 import type { AxisStation, SurveyPoint } from '../../project/project';
 import { byChainage, mismatch, parseChainage, strayAmong } from './chainages';
@@ -89,8 +89,7 @@ function* withChainages(
   const distinct = all.filter((station, at) => station.chainage !== all[at - 1]?.chainage);
   if (distinct.length < 2) return refuse('axisTooShort');
   const repeat = all.find(
-    ({ chainage, x, y }, at) =>
-      chainage === all[at - 1]?.chainage && Math.hypot(x - all[at - 1].x, y - all[at - 1].y) > 0.01,
+    (station, at) => station.chainage === all[at - 1]?.chainage && planDistance(station, all[at - 1]) > 0.01,
   );
   if (repeat) return refuse('axisOrder', { at: { line: repeat.line, text: repeat.text } });
   if (mismatch(distinct) === Infinity) return refuse('axisOrder');

@@ -1,6 +1,6 @@
-import type { InstrumentFailure } from '../../presentation/instrument-files';
 import { mapInSteps, type Steps } from '../../math/steps';
-import type { DivisionPoint } from '../../analysis/set-out';
+import type { InstrumentFailure } from '../../presentation/instrument-files';
+import type { NamedPoint } from '../../project/staking';
 
 export type InstrumentFile =
   | { readonly ok: true; readonly content: string }
@@ -12,8 +12,8 @@ export const FIELD_WIDTH = 16;
 /** A record for each point under the header, or the failure of the first point that has none. */
 export function* instrumentFile(
   header: readonly string[],
-  points: readonly DivisionPoint[],
-  recordOf: (point: DivisionPoint, index: number) => string | InstrumentFailure,
+  points: readonly NamedPoint[],
+  recordOf: (point: NamedPoint, index: number) => string | InstrumentFailure,
 ): Steps<InstrumentFile> {
   const records = yield* mapInSteps(points, recordOf);
   const failure = records.find((record) => typeof record !== 'string');

@@ -1,5 +1,4 @@
 import type { FittedRing } from '../../analysis/evaluation';
-import type { DivisionPoint } from '../../analysis/set-out';
 import {
   countToSetOut,
   layoutOf,
@@ -12,6 +11,7 @@ import type { Statement } from '../../presentation/facts';
 import { tooManyToSetOut } from '../../presentation/instrument-files';
 import { shortName } from '../../presentation/titles';
 import { takeName } from '../../project/parts';
+import type { NamedPoint } from '../../project/staking';
 import { FIELD_WIDTH } from './instrument-file';
 
 export function excessToSetOut(subject: Subject): Statement | null {
@@ -35,7 +35,7 @@ function forInstruments(name: string, { ring: { setOut } }: FittedRing): string 
 }
 
 /** Among several rings, each ID starts with its ring's name or, where an instrument cannot hold that, R and a free number. */
-export function pointsToSetOut(subject: Subject, reader: 'table' | 'instrument'): readonly DivisionPoint[] {
+export function pointsToSetOut(subject: Subject, reader: 'table' | 'instrument'): readonly NamedPoint[] {
   const only = layoutOf(subject);
   if (only) return only.setOut.points;
   const rings = ringsToSetOut(subject);

@@ -43,9 +43,7 @@ export function leanFacts(result: ObjectResult, format: Format): FactSection {
       label: 'Towards bearing',
       value: isPlumb ? 'None' : format.bearing(bearingDeg),
       note: present([
-        bearing95Deg === null
-          ? `Not certain: the ${title.toLowerCase()} may be scatter`
-          : `± ${format.angle(bearing95Deg)} (95%)`,
+        format.angleInterval(bearing95Deg) ?? `Not certain: the ${title.toLowerCase()} may be scatter`,
         northNote(format),
       ]).join('. '),
     },

@@ -5,7 +5,7 @@ import { axisDirection, tiltOf } from '../../math/tilt';
 import { dot, type Vec } from '../../math/vector';
 import { toColumns } from '../../project/axis-order';
 import { KINDS } from '../../project/kinds';
-import type { Comparison, Fact, FactSection } from '../facts';
+import { present, type Comparison, type Fact, type FactSection } from '../facts';
 import { fixed, grouped, type Format } from '../format';
 
 const NORMAL_DECIMALS = 6;
@@ -118,7 +118,6 @@ export function axisFacts(axis: Vec, format: Format): Fact[] {
 export function planeFacts(fit: Fit, format: Format): FactSection {
   const { isOnEdge, intervals } = fit;
   const tilt = tiltOf(fit.normal);
-  const interval = intervals && intervals.tiltDeg !== null && `± ${format.angle(intervals.tiltDeg)} (95%)`;
   const falls =
     !isOnEdge &&
     tilt.downhillBearingDeg !== null &&
@@ -131,7 +130,7 @@ export function planeFacts(fit: Fit, format: Format): FactSection {
       {
         label: 'Steepest tilt',
         value: format.angle(tilt.slopeDeg),
-        note: [held, interval, falls].filter(Boolean).join(', '),
+        note: present([held, format.angleInterval(intervals?.tiltDeg), falls]).join(', '),
       },
       ...tiltFacts(fit, format),
       directionFact('Normal', fit.normal, format),

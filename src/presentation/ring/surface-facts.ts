@@ -17,14 +17,12 @@ import {
 export function surfaceFacts(result: FittedRing, format: Format): FactSection {
   const { fit, setOut } = result;
   const { intervals, extent, normal } = fit;
-  const angleInterval = (degrees: number | null | undefined): string | undefined =>
-    typeof degrees === 'number' ? `± ${format.angle(degrees)} (95%)` : undefined;
   const { slopeDeg, downhillBearingDeg } = tiltOf(normal);
   const ofCone: Fact[] = [
     {
       label: 'Half angle',
       value: format.angle(Math.atan(Math.abs(fit.taper)) / DEGREE),
-      note: angleInterval(intervals?.halfAngleDeg),
+      note: format.angleInterval(intervals?.halfAngleDeg),
     },
     { label: 'Radius at the start', value: format.length(setOut.base.radius) },
     { label: 'Radius at the far end', value: format.length(radiusAt(fit, extent.to)) },
@@ -50,7 +48,7 @@ export function surfaceFacts(result: FittedRing, format: Format): FactSection {
         value: format.interval(Math.max(intervals.centerAlong(fit.u), intervals.centerAlong(fit.v))) ?? '',
         note: 'Across the axis, at the middle of the shots',
       },
-      { ...directionFact('Axis', normal, format), note: angleInterval(intervals?.tiltDeg) },
+      { ...directionFact('Axis', normal, format), note: format.angleInterval(intervals?.tiltDeg) },
       ...(slopeDeg > 45 ? axisFacts(normal, format) : [fromPlumb]),
       { label: 'Length shot', value: format.length(extent.to - extent.from) },
     ]),

@@ -3,6 +3,7 @@ import { sectionAt } from '../../analysis/set-out';
 import type { Subject } from '../../analysis/subject';
 import type { Circle } from '../../math/circle';
 import type { Vec } from '../../math/vector';
+import type { NamedPoint } from '../../project/staking';
 import { ringTitle } from '../titles';
 
 /** What was fitted, as lines in space, for the 3D view and the drawing alike. */
@@ -10,7 +11,7 @@ export interface Wireframe {
   readonly circles: readonly Circle[];
   /** Those of the circles that outline a surface. */
   readonly shells: readonly Circle[];
-  readonly centers: readonly (Vec & { readonly label: string })[];
+  readonly centers: readonly NamedPoint[];
   readonly axes: readonly (readonly Vec[])[];
   readonly designAxes: readonly (readonly Vec[])[];
 }

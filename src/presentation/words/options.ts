@@ -108,23 +108,16 @@ export const TARGET = {
   take: (value: number, unit: string): string => `Use ${value} ${unit}`,
 };
 
+/** Under a radius, since a diameter is easily typed in its place. */
+export const asDiameter = (radius: number | null, format: Format): string | undefined =>
+  radius === null ? undefined : `A diameter of ${format.length(2 * radius)}`;
+
 export const DESIGN = {
   title: 'Design',
   none: 'None',
   radius: 'Design radius',
-  radiusHelp: (radius: number | null, format: Format): string =>
-    radius === null ? 'Half the nominal diameter' : `A diameter of ${format.length(2 * radius)}`,
+  radiusHelp: 'Half the nominal diameter',
   ownRadius: 'For this ring only',
-  radialTolerance: { label: 'Radial, ±' },
-  planeTolerance: { label: 'Out of plane, ±', help: 'For a flatness tolerance, give half of it' },
-  axisTolerance: {
-    label: 'From the axis, at most',
-    help: 'Horizontal and vertical together, as one distance',
-  },
-  positionTolerance: {
-    label: 'From its place, at most',
-    help: 'The centre from its place in the schedule, in plan',
-  },
   lean: (word: string, tolerance: number | null): { label: string; unit: string; help: string } => ({
     label: `${word}, at most`,
     unit: 'mm/m',

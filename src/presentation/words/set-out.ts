@@ -1,5 +1,5 @@
 import type { Message } from '../facts';
-import { countOf, grouped, type Format } from '../format';
+import { countOf, grouped } from '../format';
 
 export const SET_OUT = {
   offset: 'Offset',
@@ -9,10 +9,7 @@ export const SET_OUT = {
     hasEnds
       ? 'Count from the other end, which reverses the numbering'
       : 'Reverse the normal, the offset and the numbering',
-  radiusHelp: (radius: number | null, format: Format): string =>
-    radius === null
-      ? 'For bolt holes, half the diameter of their circle'
-      : `A diameter of ${format.length(2 * radius)}`,
+  radiusHelp: 'For bolt holes, half the diameter of their circle',
   useDesignRadius: 'Use the design radius',
   partsHelp: 'The number of points or bolt holes',
   useHoleCount: "Use the design's number of holes",

@@ -39,8 +39,6 @@ export const DESIGN_CIRCLE = {
   },
   centre: 'Centre',
   radius: 'Radius',
-  diameter: (radius: number | null, format: Format): string | undefined =>
-    radius === null ? undefined : `A diameter of ${format.length(2 * radius)}`,
   bearing: 'Bearing',
   bearingHelp: (bearingDeg: number | null, format: Format): string =>
     bearingDeg === null || format.angleScale !== 1

@@ -3,10 +3,22 @@ import type { Ring, SurveyObject } from '../../project/objects';
 import { capitalised, countOf, grouped, type Format } from '../format';
 import { ringName } from '../titles';
 
-export const TRADE_FIELDS = {
-  holeCount: {
-    label: 'Number of holes',
-    help: 'Where the shots are hole centres. Count those that were not shot too',
+export const HOLE_COUNT = {
+  label: 'Number of holes',
+  help: 'Where the shots are hole centres. Count those that were not shot too',
+};
+
+/** Those that are typed in millimetres or inches. */
+export const TOLERANCE_FIELDS = {
+  radialTolerance: { label: 'Radial, ±' },
+  planeTolerance: { label: 'Out of plane, ±', help: 'For a flatness tolerance, give half of it' },
+  axisTolerance: {
+    label: 'From the axis, at most',
+    help: 'Horizontal and vertical together, as one distance',
+  },
+  positionTolerance: {
+    label: 'From its place, at most',
+    help: 'The centre from its place in the schedule, in plan',
   },
   truePositionTolerance: {
     label: 'True position, at most',

@@ -3,7 +3,7 @@ import { axisOfCircle } from '../../analysis/staking/design-circle';
 import { capitalised, type Format } from '../../presentation/format';
 import { chainageRange } from '../../presentation/staking/design-facts';
 import { nounOf } from '../../presentation/titles';
-import { DESIGN } from '../../presentation/words/options';
+import { asDiameter, DESIGN } from '../../presentation/words/options';
 import { DESIGN_CIRCLE } from '../../presentation/words/staking';
 import { axisHolders, changeDesignCircle } from '../../project/edit-staking';
 import type { Project } from '../../project/project';
@@ -120,7 +120,7 @@ export function CircleFields(props: Props): ReactElement {
           wide
           label={DESIGN_CIRCLE.radius}
           unit={format.unit}
-          help={DESIGN_CIRCLE.diameter(radius, format)}
+          help={asDiameter(radius, format)}
           rule={isRadius}
           value={radius}
           onChange={(typed) => change(circle, { radius: typed })}

@@ -3,7 +3,7 @@ import type { RingResult } from '../../analysis/evaluation';
 import { isOnWall } from '../../analysis/ring-form';
 import type { Format } from '../../presentation/format';
 import { designOutcome } from '../../presentation/headline';
-import { DESIGN } from '../../presentation/words/options';
+import { asDiameter, DESIGN } from '../../presentation/words/options';
 import { fromColumns, toColumns } from '../../project/axis-order';
 import { changeDesign } from '../../project/edit-objects';
 import { KINDS } from '../../project/kinds';
@@ -18,8 +18,8 @@ import { courseFields } from './course-fields';
 import { DesignFiles, offers } from './design-files';
 import { forAllRow, valuesOf } from './for-all';
 import { changeRing, ownRadii } from './ring-fields';
-import { DesignValue, SmallField } from './small-field';
-import { tradeFields } from './trade-fields';
+import { DesignValue } from './small-field';
+import { toleranceFields, tradeFields } from './trade-fields';
 
 function CenterFields({
   result,
@@ -65,18 +65,7 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
   const { design, kind } = valuesOf(subject);
   const change = (values: Partial<Design>): void =>
     updateProject((current) => changeDesign(current, scope, values), 'soon');
-  const tolerance = (
-    key: `${'radial' | 'plane' | 'axis' | 'position'}Tolerance`,
-    isOffered: boolean,
-  ): ReactElement | false =>
-    (isOffered || design[key] !== null) && (
-      <SmallField
-        {...DESIGN[key]}
-        format={format}
-        value={design[key]}
-        onChange={(value) => change({ [key]: value })}
-      />
-    );
+  const tolerance = toleranceFields(design, format, change);
   const hasLean = isWhole && offers(subject, 'leanTolerance') && subject.objects.some(({ lean }) => lean);
   return (
     <>
@@ -86,7 +75,7 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
         <DesignValue
           label={DESIGN.radius}
           unit={format.unit}
-          help={DESIGN.radiusHelp(design.radius, format)}
+          help={asDiameter(design.radius, format) ?? DESIGN.radiusHelp}
           value={design.radius}
           onChange={(radius) => change({ radius })}
         />

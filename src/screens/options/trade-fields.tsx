@@ -3,13 +3,26 @@ import type { Subject } from '../../analysis/subject';
 import { present } from '../../presentation/facts';
 import type { Format } from '../../presentation/format';
 import { DESIGN } from '../../presentation/words/options';
-import { PLUMB, TRADE_FIELDS } from '../../presentation/words/trades';
+import { HOLE_COUNT, PLUMB, TOLERANCE_FIELDS } from '../../presentation/words/trades';
 import { MAX_PARTS, MIN_HOLES, type Design } from '../../project/objects';
 import { wholeBetween } from '../../ui/number-field';
 import { offers } from './design-files';
 import { valuesOf } from './for-all';
 import { shellFields } from './shell-fields';
 import { DesignValue, SmallField } from './small-field';
+
+export const toleranceFields =
+  (design: Design, format: Format, change: (values: Partial<Design>) => void) =>
+  (key: keyof typeof TOLERANCE_FIELDS, isOffered: boolean): ReactElement | false =>
+    (isOffered || design[key] !== null) && (
+      <SmallField
+        key={key}
+        {...TOLERANCE_FIELDS[key]}
+        format={format}
+        value={design[key]}
+        onChange={(value) => change({ [key]: value })}
+      />
+    );
 
 /** The design values of a trade's own figures, as rows of a group. */
 export function tradeFields(
@@ -18,19 +31,7 @@ export function tradeFields(
   change: (values: Partial<Design>) => void,
 ): ReactElement[] {
   const { design } = valuesOf(subject);
-  const tolerance = (
-    key: `${'truePosition' | 'offset' | 'parallelism'}Tolerance`,
-    isOffered: boolean,
-  ): ReactElement | false =>
-    (isOffered || design[key] !== null) && (
-      <SmallField
-        key={key}
-        {...TRADE_FIELDS[key]}
-        format={format}
-        value={design[key]}
-        onChange={(value) => change({ [key]: value })}
-      />
-    );
+  const tolerance = toleranceFields(design, format, change);
   const hasShell = offers(subject, 'shell') || (design.shellHeight ?? design.yieldStrength ?? design.modulus);
   const hasHoles = offers(subject, 'holes') || design.holeCount !== null;
   return present([
@@ -48,7 +49,7 @@ export function tradeFields(
     hasHoles && (
       <DesignValue
         key="holeCount"
-        {...TRADE_FIELDS.holeCount}
+        {...HOLE_COUNT}
         rule={wholeBetween(MIN_HOLES, MAX_PARTS)}
         value={design.holeCount}
         onChange={(holeCount) => change({ holeCount })}

@@ -4,6 +4,7 @@ import type { Layout } from '../../analysis/staking/stakeout';
 import { capitalised, type Format } from '../../presentation/format';
 import { setOutSummary } from '../../presentation/option-summaries';
 import { offsetNote, standardStart, startNote, wordsOf } from '../../presentation/ring/set-out-facts';
+import { asDiameter } from '../../presentation/words/options';
 import { SET_OUT } from '../../presentation/words/set-out';
 import { changeLayout, flipLayout } from '../../project/edit-staking';
 import { MAX_FIRST_NUMBER, MAX_PARTS, MIN_PARTS, type SetOutOptions } from '../../project/objects';
@@ -62,7 +63,7 @@ export function SetOutFields({
         <NumberField
           optional
           label={words.secondRadius}
-          help={SET_OUT.radiusHelp(options.radius, format)}
+          help={asDiameter(options.radius, format) ?? SET_OUT.radiusHelp}
           unit={format.unit}
           placeholder={format.number(circle.radius)}
           rule={isRadius}
