@@ -11,18 +11,21 @@ import { valuesOf } from './for-all';
 import { shellFields } from './shell-fields';
 import { DesignValue, SmallField } from './small-field';
 
-export const toleranceFields =
-  (design: Design, format: Format, change: (values: Partial<Design>) => void) =>
-  (key: keyof typeof TOLERANCE_FIELDS, isOffered: boolean): ReactElement | false =>
-    (isOffered || design[key] !== null) && (
+export function toleranceFields(design: Design, format: Format, change: (values: Partial<Design>) => void) {
+  return function tolerance(key: keyof typeof TOLERANCE_FIELDS, isOffered: boolean): ReactElement | null {
+    if (!isOffered && design[key] === null) return null;
+    const onChange = (value: number | null): void => change({ [key]: value });
+    return (
       <SmallField
         key={key}
         {...TOLERANCE_FIELDS[key]}
         format={format}
         value={design[key]}
-        onChange={(value) => change({ [key]: value })}
+        onChange={onChange}
       />
     );
+  };
+}
 
 /** The design values of a trade's own figures, as rows of a group. */
 export function tradeFields(
