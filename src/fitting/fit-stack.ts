@@ -1,5 +1,4 @@
 import { cloudOf, type Cloud } from '../math/cloud';
-import { minBy } from '../math/lists';
 import { medianOf } from '../math/order';
 import { mapInSteps, type Steps } from '../math/steps';
 import { cross, DEGREE, distance, length, scale, sideways, subtract, UP, type Vec } from '../math/vector';
@@ -46,7 +45,7 @@ function plumbLineOf(members: readonly Member[]): Member[] {
   const { x, y } = cloudOf(members.map(({ fit }) => fit.center));
   const middle = { x: medianOf(x), y: medianOf(y), z: 0 };
   const away = ({ fit }: Member): number => offPlumb(subtract(fit.center, middle));
-  const { fit: main } = minBy(members, away);
+  const { fit: main } = members.reduce((best, each) => (away(each) < away(best) ? each : best));
   const isInLine = ({ fit }: Member): boolean => {
     const apart = subtract(fit.center, main.center);
     const byLean = LIMITS.sameAxisDeg * DEGREE * Math.abs(apart.z) + LIMITS.offWall.share * main.radius;

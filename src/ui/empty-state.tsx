@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './icon';
 import { Text } from './text';
@@ -8,10 +8,9 @@ interface Props {
   readonly icon: IconShape;
   readonly title: string;
   readonly detail?: string;
-  readonly children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, detail, children }: Props): ReactElement {
+export function EmptyState({ icon, title, detail }: Props): ReactElement {
   return (
     <View style={styles.frame}>
       <Icon shape={icon} tone="secondary" size={44} />
@@ -23,7 +22,6 @@ export function EmptyState({ icon, title, detail, children }: Props): ReactEleme
           {detail}
         </Text>
       )}
-      {children}
     </View>
   );
 }
