@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { shotsText } from '../../test/jobs';
 import { NOW, projectFromText } from '../../test/simulate';
 import { pileField } from '../../test/simulator/sites';
