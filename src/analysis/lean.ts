@@ -1,4 +1,3 @@
-import { lazy } from '../math/memoize';
 import { bearingOf, DEGREE, EAST, scale, subtract, type Vec } from '../math/vector';
 import type { FittedRing } from './evaluation';
 import { markOf, type ToleranceMark } from './judgement';
@@ -24,35 +23,41 @@ export interface Lean {
 /** Rings closer in height than this share of their radius stand side by side, not one on another. */
 export const LEAST_RISE = 0.01;
 
-function leanOver(
-  between: Lean['between'],
-  rate: Vec,
-  height: number,
-  shiftAlong95: (direction: Vec) => number | null,
-  tolerance: number | null,
-): Lean {
-  const slope = Math.hypot(rate.x, rate.y);
-  const [shift, perMille] = [slope * height, 1000 * slope];
-  const toward = slope > 0 ? scale(rate, 1 / slope) : EAST;
-  const doubt = lazy(() => shiftAlong95(toward));
-  return {
-    between,
-    rate,
-    shift,
-    height,
-    bearingDeg: bearingOf(rate),
-    perMille,
-    get shift95() {
-      return doubt();
-    },
-    get bearing95Deg() {
-      const across = shiftAlong95({ x: -toward.y, y: toward.x, z: 0 });
-      const hasBearing = across !== null && shift > Math.max(doubt() ?? Infinity, across);
-      return hasBearing ? Math.asin(across / shift) / DEGREE : null;
-    },
-    mark: markOf(perMille, tolerance),
-    isTooClose: tolerance !== null && Math.abs(perMille - tolerance) < (1000 * (doubt() ?? 0)) / height,
-  };
+/** A class, since two thousand objects with getters of their own are slow to make. */
+class LeanOver implements Lean {
+  readonly shift: number;
+  readonly bearingDeg: number;
+  readonly perMille: number;
+  readonly mark: ToleranceMark;
+  readonly isTooClose: boolean;
+  private readonly toward: Vec;
+
+  constructor(
+    readonly between: Lean['between'],
+    readonly rate: Vec,
+    readonly height: number,
+    private readonly shiftAlong95: (direction: Vec) => number | null,
+    tolerance: number | null,
+  ) {
+    const slope = Math.hypot(rate.x, rate.y);
+    this.toward = slope > 0 ? scale(rate, 1 / slope) : EAST;
+    this.shift = slope * height;
+    this.bearingDeg = bearingOf(rate);
+    this.perMille = 1000 * slope;
+    this.mark = markOf(this.perMille, tolerance);
+    this.isTooClose =
+      tolerance !== null && Math.abs(this.perMille - tolerance) < (1000 * (this.shift95 ?? 0)) / height;
+  }
+
+  get shift95(): number | null {
+    return this.shiftAlong95(this.toward);
+  }
+
+  get bearing95Deg(): number | null {
+    const across = this.shiftAlong95({ x: -this.toward.y, y: this.toward.x, z: 0 });
+    const hasBearing = across !== null && this.shift > Math.max(this.shift95 ?? Infinity, across);
+    return hasBearing ? Math.asin(across / this.shift) / DEGREE : null;
+  }
 }
 
 /** The rings run from the lowest up. */
@@ -65,14 +70,14 @@ export function leanOfStack(rings: readonly FittedRing[]): Lean | null {
   const halfWidth = (direction: Vec): number | null =>
     below && above && Math.hypot(below.centerAlong(direction), above.centerAlong(direction));
   const rate = { x: x / height, y: y / height, z: 0 };
-  return leanOver({ base, top }, rate, height, halfWidth, base.object.design.leanTolerance);
+  return new LeanOver({ base, top }, rate, height, halfWidth, base.object.design.leanTolerance);
 }
 
 export function leanOfWall({ fit: { lean, extent }, object }: FittedRing): Lean | null {
   const height = extent.to - extent.from;
   return (
     lean &&
-    leanOver(
+    new LeanOver(
       null,
       lean.rate,
       height,

@@ -24,7 +24,8 @@ export function sizesOf({
   return (
     ovality &&
     diameters && {
-      ...diameters,
+      horizontal: diameters.horizontal,
+      vertical: diameters.vertical,
       ovality: ovality.largestDiameter - ovality.smallestDiameter,
       percent: ovality.percent,
     }
@@ -37,7 +38,10 @@ export function liningOf(rings: readonly FittedRing[]): Lining {
   const sections = rings.flatMap((result, k) => {
     walked += distance(result.fit.center, rings[Math.max(0, k - 1)].fit.center);
     const sizes = sizesOf(result);
-    return sizes ? { ...sizes, result, run: hasChainage ? (result.design.axis?.chainage ?? 0) : walked } : [];
+    if (!sizes) return [];
+    const { horizontal, vertical, ovality, percent } = sizes;
+    const run = hasChainage ? (result.design.axis?.chainage ?? 0) : walked;
+    return { result, run, horizontal, vertical, ovality, percent };
   });
   return { hasChainage, sections: sections.sort((a, b) => a.run - b.run) };
 }

@@ -1,5 +1,6 @@
 import { distanceFromAxis } from '../analysis/design-axis/deviation';
 import type { ObjectResult, RingResult } from '../analysis/evaluation';
+import { memoize } from '../math/memoize';
 
 const GRAVITY_OUTSIDE = 3;
 
@@ -42,3 +43,7 @@ export const gravestFirst = <Item>(items: readonly Item[], gravity: (item: Item)
     .map((item) => ({ item, weight: gravity(item) }))
     .sort((a, b) => b.weight - a.weight)
     .map(({ item }) => item);
+
+export const objectsGravestFirst = memoize((objects: readonly ObjectResult[]): readonly ObjectResult[] =>
+  gravestFirst(objects, gravityOfObject),
+);

@@ -4,7 +4,7 @@ import { keepLatest } from '../math/memoize';
 import { KINDS, type Figure } from '../project/kinds';
 import { plainHeadline, present, type Fact, type Headline, type Statement } from './facts';
 import { countOf, type Format } from './format';
-import { gravestFirst, gravityOfObject } from './gravity';
+import { objectsGravestFirst } from './gravity';
 import { isUnsettled, objectFacts } from './object/object-facts';
 import { objectVerdict } from './object/object-verdict';
 import { limitReadings } from './report/limit-readings';
@@ -95,7 +95,7 @@ function ownHeadline(subject: Subject, format: Format): Headline {
       ? ringHeadline(ring, subject.isWhole ? object : null, format)
       : plainHeadline(null, [fitFailureStatement(ring)]);
   if (!object) {
-    const site = { ...subject, objects: gravestFirst(subject.objects, gravityOfObject) };
+    const site = { ...subject, objects: objectsGravestFirst(subject.objects) };
     return plainHeadline(
       siteFacts(site, format)[0],
       inOrder(siteVerdict(site, format), [...siteFindings(site, format), ...closeLeans(site.objects)]),

@@ -87,7 +87,8 @@ export const changeTable = (
 export function memberRows(subject: Subject, { objects, rings }: SubjectChange): ChangeRow[] {
   if (!subject.object || subject.ring)
     return objects.map((each) => ({
-      ...each,
+      rings: each.rings,
+      lean: each.lean,
       key: each.now.object.id,
       name: subject.ring ? shortName(subject.ring, subject) : objectName(each.now),
       telling: tellingRing(each.rings, rings.length),
