@@ -5,7 +5,6 @@ import {
   bearingOf,
   DEGREE,
   distance,
-  dot,
   planDistance,
   planLength,
   subtract,
@@ -27,7 +26,6 @@ export interface AxisDeviation {
 export const distanceFromAxis = ({ horizontal, vertical }: AxisDeviation): number =>
   Math.hypot(horizontal, vertical);
 
-const RUN_LENGTH = 48;
 const NEIGHBOURS = 3;
 // As shares of the reach of the search. For a ring of 3 m radius they are 0.5 mm, 0.18 m, 30 m and 120 m.
 const FINENESS = 6e-5;
@@ -35,27 +33,47 @@ const COARSEST_ROUNDING = 0.02;
 const LONGEST_SAMPLING_STEP = { ofFewStations: 10 / 3, ofMany: 40 / 3 };
 const MANY_STATIONS = 10;
 
-/** Runs of segments, each inside a sphere, so that a search passes over nearly all of them. */
-const runsOf = memoize((axis: readonly AxisStation[]) =>
-  Array.from({ length: Math.ceil((axis.length - 1) / RUN_LENGTH) }, (_, run) => {
-    const first = run * RUN_LENGTH;
-    const stations = axis.slice(first, first + RUN_LENGTH + 1);
-    const middle = stations[stations.length >> 1];
-    return {
-      first,
-      count: stations.length - 1,
-      middle,
-      reach: Math.max(...stations.map((station) => distance(station, middle))),
-    };
-  }),
-);
+/** The length of the way to each station, in space. */
+const waysOf = memoize((axis: readonly AxisStation[]) => {
+  let way = 0;
+  return axis.map((station, i) => (way += i > 0 ? distance(station, axis[i - 1]) : 0));
+});
 
 const roundingOf = memoize((axis: readonly AxisStation[]) => decimalResolution(cloudOf(axis)));
 
 /** Where the point falls on a segment in plan: 0 at its start, 1 at its end. */
 function shareAlong(from: Vec, to: Vec, point: Vec): number {
-  const step = { ...subtract(to, from), z: 0 };
-  return dot(subtract(point, from), step) / dot(step, step);
+  const east = to.x - from.x;
+  const north = to.y - from.y;
+  return ((point.x - from.x) * east + (point.y - from.y) * north) / (east * east + north * north);
+}
+
+/** The first of the segments that are nearest in space, or -1. It halves the axis, and passes over what is too far. */
+function nearestSegment(axis: readonly AxisStation[], point: Vec, within: number): number {
+  const ways = waysOf(axis);
+  let nearest = -1;
+  let least = within;
+  function search(first: number, last: number, toFirst: number, toLast: number): void {
+    // No line of this length between the two stations can come nearer.
+    if ((toFirst + toLast - (ways[last] - ways[first])) / 2 > least + FINENESS * within) return;
+    if (last - first > 1) {
+      const middle = (first + last) >> 1;
+      const toMiddle = distance(point, axis[middle]);
+      if (toFirst <= toLast) search(first, middle, toFirst, toMiddle);
+      search(middle, last, toMiddle, toLast);
+      if (toFirst > toLast) search(first, middle, toFirst, toMiddle);
+      return;
+    }
+    const share = Math.min(1, Math.max(0, shareAlong(axis[first], axis[last], point)));
+    const gap = distance(point, along(axis[first], subtract(axis[last], axis[first]), share));
+    if (gap < least || (gap === least && first < nearest)) {
+      nearest = first;
+      least = gap;
+    }
+  }
+  const end = axis.length - 1;
+  if (end > 0) search(0, end, distance(point, axis[0]), distance(point, axis[end]));
+  return nearest;
 }
 
 /** On a grade, the segment nearest in space may be a neighbour of the one that the point stands beside in plan. */
@@ -119,26 +137,17 @@ export function deviationFromAxis(
   point: Vec,
   within: number,
 ): AxisDeviation | null {
-  let nearest = { index: -1, gap: within };
-  for (const { first, count, middle, reach } of runsOf(axis)) {
-    if (distance(point, middle) - reach > nearest.gap) continue;
-    for (let index = first; index < first + count; index++) {
-      const share = Math.min(1, Math.max(0, shareAlong(axis[index], axis[index + 1], point)));
-      const gap = distance(point, along(axis[index], subtract(axis[index + 1], axis[index]), share));
-      if (gap < nearest.gap) nearest = { index, gap };
-    }
-  }
-  if (nearest.index < 0) return null;
-  nearest.index = segmentInPlan(axis, nearest.index, point);
-  const [from, to] = [axis[nearest.index], axis[nearest.index + 1]];
+  const nearest = nearestSegment(axis, point, within);
+  if (nearest < 0) return null;
+  const index = segmentInPlan(axis, nearest, point);
+  const [from, to] = [axis[index], axis[index + 1]];
   const step = subtract(to, from);
   const share = shareAlong(from, to, point);
   const run = planLength(step);
-  const overhang =
-    nearest.index === 0 && share < 0 ? -share : nearest.index === axis.length - 2 ? share - 1 : 0;
+  const overhang = index === 0 && share < 0 ? -share : index === axis.length - 2 ? share - 1 : 0;
   if (overhang * run > within / 100) return null;
   const offset = subtract(point, along(from, step, share));
-  const { plan, profile } = bowsOf(axis, nearest.index, within);
+  const { plan, profile } = bowsOf(axis, index, within);
   const { left, slope } = offChord(plan, share);
   const across = (offset.x * step.y - offset.y * step.x) / run + left;
   const onward = (-across * slope) / (1 + slope * slope) / run;
