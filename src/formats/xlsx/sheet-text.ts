@@ -5,7 +5,7 @@ import { refuse, type Refusal } from '../reading/reading';
 /** The gaps before and between cells count too. */
 const MOST_CELLS = 5_000_000;
 const MOST_CHARACTERS = 32_000_000;
-const CELLS_A_STEP = 2000;
+const CHARACTERS_A_STEP = 40_000;
 /** Up to this length, a stored number is the one that was typed. */
 const SHORT_NUMBER = 15;
 
@@ -14,8 +14,10 @@ const SHORT_NUMBER = 15;
  * too regular to need the XML parser, which would take several times as long.
  */
 const ROW_OR_CELL =
-  /<(?:|\w{1,8}:)(?:c(?: r="([A-Z]+)[0-9]+"|)(?: s="[0-9]+"|)(| [^<>]*|\/)>(?:<v>([^<]*)<\/v><\/c>|)|(row)\b([^<>]*))/g;
-const CELL_END = /<\/(?:\w{1,8}:)?c>/g;
+  /<(?:|\w{1,8}:)(?:c(?: r="([A-Z]+)[0-9]+"|)(?: s="[0-9]+"|)(| [^<>]*|\/)>(?:<v>([^<]*)<\/v><\/c>|)|row\b([^<>]*))/g;
+/** What each of those adds when a text is split at them: the four groups, and all that follows up to the next. */
+const PARTS = 5;
+const CELL_END = /<\/(?:\w{1,8}:)?c>/;
 const VALUE = /<(?:\w{1,8}:)?v(?: [^<>]*)?>([^<]*)/;
 const TEXT_RUN = /<(?:\w{1,8}:)?t(?: [^<>]*)?>([^<]*)/g;
 
@@ -48,15 +50,14 @@ function columnOf(letters: string): number {
 
 /** A sheet as lines of cells between tabs, as stored and not as displayed. Each line has the number of its row. */
 export function* sheetText(xml: string, sharedString: (index: number) => string): Steps<string | Refusal> {
-  const pieces: string[] = [];
-  let [position, row, column, tabs, cells, characters] = [0, 0, -1, 0, 0, 0];
+  let text = '';
+  let [row, column, tabs, cells, characters] = [0, -1, 0, 0, 0];
 
-  function fieldOf(attributes: string, stored: string | undefined): string {
+  function fieldOf(attributes: string, stored: string | undefined, following: string): string {
     const type = attributes !== '' && attributes.includes(' t=') ? attribute('t', attributes) : 'n';
     if (stored === undefined) {
       if (attributes.endsWith('/')) return '';
-      CELL_END.lastIndex = position;
-      const content = xml.slice(position, (position = CELL_END.exec(xml)?.index ?? xml.length));
+      const [content] = following.split(CELL_END, 1);
       if (type === 'inlineStr') return stringOf(content);
       stored = VALUE.exec(content)?.[1] ?? '';
     }
@@ -67,42 +68,43 @@ export function* sheetText(xml: string, sharedString: (index: number) => string)
     return stored.length > SHORT_NUMBER ? `${+stored}` : stored;
   }
 
-  function readCells(): 'more' | 'done' | 'damaged' | 'workbookTooLarge' {
-    for (let left = CELLS_A_STEP; left > 0; left--) {
-      ROW_OR_CELL.lastIndex = position;
-      const found = ROW_OR_CELL.exec(xml);
-      if (!found) return 'done';
-      position = ROW_OR_CELL.lastIndex;
+  function readCells(parts: readonly string[]): 'damaged' | 'workbookTooLarge' | null {
+    for (let at = 1; at < parts.length; at += PARTS) {
+      const ofRow: string | undefined = parts[at + 3];
       let field = '';
       let gap: number;
-      if (found[4]) {
-        const number = +(attribute('r', found[5]) ?? row + 1);
+      if (ofRow !== undefined) {
+        const number = +(attribute('r', ofRow) ?? row + 1);
         gap = number > row ? number - Math.max(row, 1) : NaN;
         row = number;
         column = -1;
         tabs = 0;
       } else {
-        const letters = found[1] ?? attribute('r', found[2])?.replace(/\d+$/, '');
+        const attributes = parts[at + 1];
+        const letters = parts[at] ?? attribute('r', attributes)?.replace(/\d+$/, '');
         const next = letters ? columnOf(letters) : column + 1;
         gap = next > column ? next - tabs : NaN;
         column = next;
-        field = fieldOf(found[2], found[3]);
+        field = fieldOf(attributes, parts[at + 2], parts[at + 4]);
         if (field === '') continue;
         tabs = column;
       }
       if (!(gap >= 0)) return 'damaged';
       if ((cells += gap) > MOST_CELLS || (characters += field.length) > MOST_CHARACTERS)
         return 'workbookTooLarge';
-      const mark = found[4] ? '\n' : '\t';
-      pieces.push((gap === 1 ? mark : gap === 0 ? '' : mark.repeat(gap)) + field);
+      const mark = ofRow === undefined ? '\t' : '\n';
+      text += (gap === 1 ? mark : gap === 0 ? '' : mark.repeat(gap)) + field;
     }
-    return 'more';
+    return null;
   }
 
   if (!/worksheet>\s*$/.test(xml.slice(-100))) return refuse('damaged');
-  for (;;) {
-    const state = readCells();
-    if (state !== 'more') return state === 'done' ? `${pieces.join('')}\n` : refuse(state);
+  for (let start = 0, end = 0; start < xml.length; start = end) {
+    ROW_OR_CELL.lastIndex = start + CHARACTERS_A_STEP;
+    end = ROW_OR_CELL.exec(xml)?.index ?? xml.length;
+    const failure = readCells(xml.slice(start, end).split(ROW_OR_CELL));
+    if (failure) return refuse(failure);
     yield;
   }
+  return `${text}\n`;
 }
