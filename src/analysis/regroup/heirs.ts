@@ -1,4 +1,3 @@
-import { countIncluded, includedOf } from '../../project/edit-points';
 import type { Part as NamedPart } from '../../project/objects';
 import { MAX_POINTS, type Former, type SurveyPoint } from '../../project/project';
 
@@ -21,8 +20,8 @@ export const unpinned = (points: readonly SurveyPoint[]): SurveyPoint[] =>
 
 /** Neither points placed by hand nor excluded shots that are swept into a group may outvote those that make it. */
 export function withASay(points: readonly SurveyPoint[]): SurveyPoint[] {
-  const free = unpinned(points);
-  return countIncluded(free) > 0 ? includedOf(free) : free;
+  const makers = points.filter(({ pinned, included }) => included && !pinned);
+  return makers.length > 0 ? makers : unpinned(points);
 }
 
 /** For each group, the earlier part that it mostly is, and most of. Points that lay on no ring have no say. */
@@ -31,15 +30,28 @@ export function heirsOf<Part>(
   earlier: readonly Former<Part>[],
 ): (Part | undefined)[] {
   const groupOf = new Map<number, number>();
-  groups.forEach((points, group) => points.forEach(({ id }) => groupOf.set(id, group)));
-  const sizes = groups.map((points) => points.filter(({ ring }) => ring !== null).length);
+  const sizes = groups.map((points, group) => {
+    let size = 0;
+    for (const { id, ring } of points) {
+      groupOf.set(id, group);
+      if (ring !== null) size++;
+    }
+    return size;
+  });
   const heirs = groups.map((): { part?: Part; share: number } => ({ share: 0.5 }));
   for (const { part, pointIds } of earlier) {
-    const placed = pointIds.map((id) => groupOf.get(id)).filter((group) => group !== undefined);
-    const { value: group, count } = commonest(placed);
-    if (group === undefined) continue;
-    const share = count / Math.max(placed.length, sizes[group]);
-    if (share > heirs[group].share) heirs[group] = { part, share };
+    const counts = new Map<number, number>();
+    let placed = 0;
+    for (const id of pointIds) {
+      const group = groupOf.get(id);
+      if (group === undefined) continue;
+      counts.set(group, (counts.get(group) ?? 0) + 1);
+      placed++;
+    }
+    counts.forEach((count, group) => {
+      const share = count / Math.max(placed, sizes[group]);
+      if (share > heirs[group].share) heirs[group] = { part, share };
+    });
   }
   return heirs.map(({ part }) => part);
 }

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { allIndexes } from '../../math/cloud';
 import type { Steps } from '../../math/steps';
 import { pointsOf, withoutEmptyRings } from '../../project/edit-grouping';
-import { idsOf } from '../../project/edit-points';
+import { idsOf, pointsByRing } from '../../project/edit-points';
 import { createObject, createRing, ringsOf, type Ring, type SurveyObject } from '../../project/objects';
 import { commonSetOut, idSeries } from '../../project/parts';
 import type { Former, Project, SurveyPoint } from '../../project/project';
@@ -22,7 +22,7 @@ function* find({ survey: { points }, grouping: { rule }, objects, unit }: Projec
     };
   const isTakenOff = ({ pinned, ring }: SurveyPoint): boolean => pinned && ring === null;
   return yield* findObjects(
-    points.some(isTakenOff)
+    pointsByRing(points).get(null)?.some(isTakenOff)
       ? points.map((point) => (isTakenOff(point) ? { ...point, included: false } : point))
       : points,
     {
@@ -45,13 +45,29 @@ const isObjectTouched = (object: SurveyObject): boolean =>
     kind: object.kind,
   });
 
-const membersOf = ({ survey }: Project, { members }: FoundRing): SurveyPoint[] =>
-  members.map((i) => survey.points[i]);
+/** Written out, since a spread takes Hermes six times as long, and nearly every point of a site is copied. */
+const onRing = (point: SurveyPoint, ring: number | null): Required<SurveyPoint> => ({
+  id: point.id,
+  label: point.label,
+  x: point.x,
+  y: point.y,
+  z: point.z,
+  code: point.code,
+  ringColumn: point.ringColumn,
+  ring,
+  included: point.included,
+  kept: point.kept,
+  pinned: point.pinned,
+  radialOffset: point.radialOffset,
+  normalOffset: point.normalOffset,
+  sourceLine: point.sourceLine,
+});
 
 /** The ring that each found group goes on as. Where the user has placed all its earlier points, new ones join those. */
 function ringsFor(
   project: Project,
   groups: readonly FoundRing[],
+  members: readonly SurveyPoint[][],
   basis: Found['basis'],
   earlier: readonly Former<Ring>[],
   nextId: () => number,
@@ -59,12 +75,13 @@ function ringsFor(
   const present = new Map<number | null | undefined, Ring>(
     ringsOf(project.objects).map((ring) => [ring.id, ring]),
   );
-  const members = groups.map((group) => membersOf(project, group));
   const heirs = heirsOf(members.map(withASay), earlier);
   return groups.map(({ name }, i) => {
-    const placed = members[i].filter(({ ring }) => ring !== null);
-    const byHand = commonest(placed.filter(({ pinned }) => pinned).map(({ ring }) => ring));
-    const isChosen = placed.every(({ pinned, ring }) => pinned || ring === byHand.value);
+    const placed = members[i].filter(({ pinned, ring }) => pinned && ring !== null);
+    const byHand = commonest(placed.map(({ ring }) => ring));
+    const isChosen =
+      placed.length > 0 &&
+      members[i].every(({ pinned, ring }) => pinned || ring === null || ring === byHand.value);
     const heir =
       heirs[i] ??
       (isChosen ? present.get(byHand.value) : undefined) ??
@@ -95,7 +112,7 @@ const isStillOneRing = ({ objects, survey }: Project, found: Found): boolean =>
   found.objects[0].rings[0].members.length === survey.points.length &&
   found.objects[0].rings[0].name === null &&
   (objects[0].isKindChosen || objects[0].kind === found.objects[0].kind) &&
-  survey.points.every(({ ring }) => ring !== null);
+  !pointsByRing(survey.points).has(null);
 
 /** Finds the objects and their rings anew. Ids, names, options and points placed by hand stay with what they belong to. */
 export function* regroup(project: Project): Steps<Project> {
@@ -119,19 +136,22 @@ export function* regroup(project: Project): Steps<Project> {
     ...grouping.formerObjects,
   ];
   const groups = found.objects.flatMap(({ rings }) => rings);
-  const rings = ringsFor(project, groups, found.basis, earlierRings, nextId);
+  const members = groups.map((group) => group.members.map((i) => survey.points[i]));
+  const rings = ringsFor(project, groups, members, found.basis, earlierRings, nextId);
   yield;
-  const ringOf = new Map(
-    groups.map((group, i) => [group, { ring: rings[i], points: membersOf(project, group) }]),
-  );
-  const grouped = found.objects.map((object) => ({
-    ...object,
-    groups: object.rings.flatMap((group) => ringOf.get(group) ?? []),
+  const ringed = rings.map((ring, i) => ({ ring, points: members[i] }));
+  let taken = 0;
+  const grouped = found.objects.map(({ name, kind, rings: { length } }) => ({
+    name,
+    kind,
+    groups: ringed.slice(taken, (taken += length)),
   }));
-  const ringIds = survey.points.map((): number | null => null);
-  groups.forEach(({ members }, group) => members.forEach((i) => (ringIds[i] = rings[group].id)));
+  const ringIds = Array<number | null>(survey.points.length).fill(null);
+  groups.forEach((group, k) => {
+    for (const i of group.members) ringIds[i] = rings[k].id;
+  });
   const points = survey.points.map((point, i) =>
-    point.pinned || point.ring === ringIds[i] ? point : { ...point, ring: ringIds[i] },
+    point.pinned || point.ring === ringIds[i] ? point : onRing(point, ringIds[i]),
   );
   yield;
   const regrouped = withoutEmptyRings({
