@@ -54,7 +54,8 @@ function runningSums({ radial, outOfPlane, cos, sin }: Placement, count: number)
 /** All 16 columns need only one pass, since a product of two waves is a sum of two others. */
 export function sumsRoundAxis(placement: Placement, count: number): Matrix {
   const { cosines, sines, residuals, cost } = runningSums(placement, count);
-  const matrix = COLUMNS.map((): number[] => []);
+  const ofResiduals = COLUMNS.map(({ power, waves, isSine }) => residuals[+isSine][power][waves]);
+  const matrix = ofResiduals.map((last) => Array<number>(COLUMNS.length + 1).fill(last));
   for (let i = 0; i < COLUMNS.length; i++) {
     for (let j = 0; j <= i; j++) {
       const more = COLUMNS[COLUMNS[i].waves < COLUMNS[j].waves ? j : i];
@@ -66,7 +67,5 @@ export function sumsRoundAxis(placement: Placement, count: number): Matrix {
         ofSum * sums[more.waves + fewer.waves] + ofDifference * sums[more.waves - fewer.waves];
     }
   }
-  const ofResiduals = COLUMNS.map(({ power, waves, isSine }) => residuals[+isSine][power][waves]);
-  matrix.forEach((row, i) => row.push(ofResiduals[i]));
   return matrix.concat([ofResiduals.concat(cost)]);
 }

@@ -40,16 +40,16 @@ function* fitWithout(left: Failed[], all: Cloud, included: number[], sorted: Sor
   const heldRadius = model.shape === 'cone' ? null : setting.heldRadius;
   const indexes = without(included, left);
   if (all.count > BATCH) yield;
-  const task = { model, cloud: pick(all, indexes), setting };
   const spotCount = left.reduce((count, { isSpot }) => count - +isSpot, sorted.spots.length);
   const isCircle = model.shape === 'circle';
   const isPlainCore = isCircle && !side && left.length === failed.length && spotCount === indexes.length;
   const isAtHand = isPlainCore && screening?.fit.model === model && screening.fit.count === spotCount;
+  const refines = heldRadius !== null || (isCircle && method === 'geometric');
+  const task = isAtHand && !refines ? screening.fit : { model, cloud: pick(all, indexes), setting };
   let free = isAtHand ? screening.fit : yield* adjust(task, start, { side, spotCount });
   // A far shot that was put back can keep the search from settling; the suspects must still be named.
   if (!free && left.length < failed.length) free = yield* adjust(task, start);
-  const refines = free && (heldRadius !== null || (isCircle && method === 'geometric'));
-  const asked = refines ? yield* adjust(task, free, { method, heldRadius, side, spotCount }) : free;
+  const asked = free && refines ? yield* adjust(task, free, { method, heldRadius, side, spotCount }) : free;
   return free && { indexes, free, asked };
 }
 

@@ -1,4 +1,5 @@
 import { allIndexes, indexesWhere, pick, type Cloud } from '../math/cloud';
+import { indexesUpTo } from '../math/order';
 import type { Steps } from '../math/steps';
 import { DEGREE, length, sideways, subtract } from '../math/vector';
 import { arcCovered } from './arc';
@@ -75,11 +76,11 @@ function* secondRingAmong(strays: Cloud, object: Fitted): Steps<number[]> {
     const least = leastTestableOn(model);
     // It need not be most of them: there may be stations, or a third ring.
     const coreSize = (count: number): number => Math.max(least, Math.floor(LIMITS.mostSuspects * count));
-    const fit = cloud.count >= least && (yield* screenFrom({ model, cloud, setting }, coreSize))?.fit;
+    if (cloud.count < least) continue;
+    const fit = (yield* screenFrom({ model, cloud, setting }, coreSize, 2 * mostScatter))?.fit;
     if (!fit || fit.scatter > mostScatter || !isTight(fit)) continue;
     const reach = Math.max(mostScatter, LIMITS.clearly * fit.scatter);
-    const onIt = (of: Cloud) =>
-      [...distancesOf(of, model, fit)].flatMap((away, i) => (away < reach ? i : []));
+    const onIt = (of: Cloud) => indexesUpTo(distancesOf(of, model, fit), reach);
     const { cos, sin } = placeAround(cloud, fit);
     // Shots up a ladder are many spots, but one place on a circle.
     const places = onIt(cloud).map((i) => Math.round(Math.atan2(sin[i], cos[i]) / SAME_PLACE));

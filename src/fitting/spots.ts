@@ -1,6 +1,6 @@
 import { allIndexes, distinctPositions, inOrder, type Cloud, type Positions } from '../math/cloud';
 import { distancesFrom } from '../math/hoop';
-import { medianOf, orderByPosition } from '../math/order';
+import { indexesUpTo, medianOf, orderByPosition } from '../math/order';
 import { UP } from '../math/vector';
 import { EFFORT, LIMITS } from './limits';
 
@@ -12,8 +12,7 @@ function distancesFromMiddle(cloud: Cloud): Float64Array {
 /** The points that are not far from the rest, as a station or a backsight is. It asks nothing of their shape. */
 export function nearIndexes(cloud: Cloud): number[] {
   const distances = distancesFromMiddle(cloud);
-  const limit = LIMITS.farFromRest * medianOf(distances);
-  return allIndexes(cloud.count).filter((i) => distances[i] <= limit);
+  return indexesUpTo(distances, LIMITS.farFromRest * medianOf(distances));
 }
 
 /**

@@ -49,13 +49,14 @@ export function* search({ model, cloud, setting }: Task, core: Uint8Array, start
 }
 
 /** The search from a robust core of this size. A large cloud starts from what passes against a sample's fit. */
-export function* screenFrom(task: Task, coreSize: (count: number) => number): Search {
+export function* screenFrom(task: Task, coreSize: (count: number) => number, hopeless = Infinity): Search {
   const { cloud } = task;
   if (cloud.count > EFFORT.sample) {
     const sample = pick(cloud, sampleIndexes(cloud.count, EFFORT.sample));
     const found = yield* screenFrom({ ...task, cloud: sample }, coreSize);
     yield;
-    return found && (yield* search(task, judgeAll(cloud, found.fit).core, found.fit));
+    if (!found || found.fit.scatter > hopeless) return null;
+    return yield* search(task, judgeAll(cloud, found.fit).core, found.fit);
   }
   const start = yield* robustStart(task, coreSize(cloud.count));
   const core = new Uint8Array(cloud.count);

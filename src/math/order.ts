@@ -3,6 +3,15 @@ import type { Cloud } from './cloud';
 export const medianOf = (values: Float64Array | readonly number[]): number =>
   (values instanceof Float64Array ? values.slice() : new Float64Array(values)).sort()[values.length >> 1];
 
+/** Those of the values that are at most `limit`. */
+export function indexesUpTo(values: Float64Array, limit: number): number[] {
+  const indexes = Array<number>(values.length);
+  let count = 0;
+  for (let i = 0, total = indexes.length; i < total; i++) if (values[i] <= limit) indexes[count++] = i;
+  indexes.length = count;
+  return indexes;
+}
+
 /** Indexes by ascending value. Each rides in the low digits of its key, since Hermes is slow to call a comparator. */
 export function ascendingOrder(values: ArrayLike<number>): number[] {
   const count = values.length;
