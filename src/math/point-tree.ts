@@ -1,4 +1,5 @@
 import { allIndexes, cloudOf, type Cloud } from './cloud';
+import { scratch } from './scratch';
 import type { Vec } from './vector';
 
 /** In plan, heights are ignored. */
@@ -13,6 +14,8 @@ export interface PointTree {
 const LEAF = 8;
 const HEIGHT = 2;
 const UNDIVIDED = 3;
+
+const gathered = scratch((count) => ({ found: new Int32Array(count), squares: new Float64Array(count) }));
 
 /** Hoare's selection: puts the index of the median at `middle`, with none larger before it. */
 function partition(ids: Int32Array, values: Float64Array, from: number, to: number, middle: number): void {
@@ -54,6 +57,17 @@ function widestAxis(ids: Int32Array, columns: readonly Float64Array[], from: num
   return widest;
 }
 
+/** How many of the first `count` ascending values are at most `value`. */
+function rankAmong(ascending: Float64Array, count: number, value: number): number {
+  let low = 0;
+  for (let high = count; low < high;) {
+    const middle = (low + high) >> 1;
+    if (ascending[middle] > value) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** A k-d tree of some points. It passes over those that are flagged in `hidden` at the time of asking. */
 export function pointTree(
   cloud: Cloud,
@@ -64,6 +78,7 @@ export function pointTree(
   const ids = new Int32Array(indexes);
   const axes = new Uint8Array(ids.length).fill(UNDIVIDED);
   const cuts = new Float64Array(ids.length);
+  const last = ids.length - 1;
 
   /** Done when a search first comes this way, which spreads the work over many steps. */
   function divide(from: number, to: number, middle: number): number {
@@ -77,46 +92,46 @@ export function pointTree(
   function gather({ x: atX, y: atY, z: atZ }: Vec, reach: number, most: number, view: View): number[] {
     const { x, y, z } = cloud;
     const rise = view === 'plan' ? 0 : 1;
-    const isRanked = most !== Infinity;
-    const found: number[] = [];
-    const squares: number[] = [];
-    const waiting = [0, ids.length - 1, 0];
+    const { found, squares } = gathered(last + 1);
     let limit = reach * reach;
     let count = 0;
-    for (let top = 3; top > 0;) {
-      const least = waiting[--top];
-      let to = waiting[--top];
-      let from = waiting[--top];
-      if (least >= limit) continue;
-      while (to - from >= LEAF) {
+
+    function take(id: number, square: number): void {
+      const end = count < most ? count++ : count - 1;
+      const place = most === Infinity ? end : rankAmong(squares, end, square);
+      if (place < end) {
+        squares.copyWithin(place + 1, place, end);
+        found.copyWithin(place + 1, place, end);
+      }
+      squares[place] = square;
+      found[place] = id;
+      if (count === most) limit = squares[end];
+    }
+
+    function visit(from: number, to: number): void {
+      if (to - from >= LEAF) {
         const middle = (from + to) >> 1;
         const axis = axes[middle] === UNDIVIDED ? divide(from, to, middle) : axes[middle];
         const beyond = axis === HEIGHT ? rise * (atZ - cuts[middle]) : (axis ? atY : atX) - cuts[middle];
-        waiting[top++] = beyond > 0 ? from : middle + 1;
-        waiting[top++] = beyond > 0 ? middle : to;
-        waiting[top++] = beyond * beyond;
-        if (beyond > 0) from = middle + 1;
-        else to = middle;
+        visit(beyond > 0 ? middle + 1 : from, beyond > 0 ? to : middle);
+        if (beyond * beyond < limit) visit(beyond > 0 ? from : middle + 1, beyond > 0 ? middle : to);
+        return;
       }
-      for (; from <= to; from++) {
-        const id = ids[from];
+      for (let at = from; at <= to; at++) {
+        const id = ids[at];
         if (hidden[id] === 1) continue;
         const dx = x[id] - atX;
         const dy = y[id] - atY;
         const dz = rise * (z[id] - atZ);
         const square = dx * dx + dy * dy + dz * dz;
-        if (!(square < limit)) continue;
-        let place = count < most ? count++ : count - 1;
-        for (; isRanked && place > 0 && squares[place - 1] > square; place--) {
-          squares[place] = squares[place - 1];
-          found[place] = found[place - 1];
-        }
-        squares[place] = square;
-        found[place] = id;
-        if (count === most) limit = squares[count - 1];
+        if (square < limit) take(id, square);
       }
     }
-    return found;
+
+    visit(0, last);
+    const list = Array<number>(count);
+    for (let k = 0; k < count; k++) list[k] = found[k];
+    return list;
   }
 
   return {

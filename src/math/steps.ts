@@ -23,12 +23,12 @@ export function* mapInSteps<Item, Result>(
   convert: (item: Item, index: number) => Result,
   batch = BATCH,
 ): Steps<Result[]> {
-  const results: Result[] = [];
-  const fillTo = (end: number): void => {
-    for (let i = results.length; i < end; i++) results.push(convert(items[i], i));
+  const results = Array<Result>(items.length);
+  const fill = (from: number, to: number): void => {
+    for (let i = from; i < to; i++) results[i] = convert(items[i], i);
   };
-  while (results.length < items.length) {
-    fillTo(Math.min(items.length, results.length + batch));
+  for (let done = 0; done < items.length; done += batch) {
+    fill(done, Math.min(items.length, done + batch));
     yield;
   }
   return results;

@@ -15,13 +15,19 @@ export const subtract = (a: Vec, b: Vec): Vec => ({ x: a.x - b.x, y: a.y - b.y, 
 export const scale = (a: Vec, factor: number): Vec => ({ x: a.x * factor, y: a.y * factor, z: a.z * factor });
 export const dot = (a: Vec, b: Vec): number => a.x * b.x + a.y * b.y + a.z * b.z;
 export const length = (a: Vec): number => Math.sqrt(dot(a, a));
-export const distance = (a: Vec, b: Vec): number => length(subtract(a, b));
 export const normalize = (a: Vec): Vec => scale(a, 1 / length(a));
 export const along = (from: Vec, direction: Vec, amount: number): Vec => ({
   x: from.x + direction.x * amount,
   y: from.y + direction.y * amount,
   z: from.z + direction.z * amount,
 });
+
+export function distance(a: Vec, b: Vec): number {
+  const dx = a.x - b.x;
+  const dy = a.y - b.y;
+  const dz = a.z - b.z;
+  return Math.sqrt(dx * dx + dy * dy + dz * dz);
+}
 
 /** The part of `a` at right angles to a unit axis. */
 export const sideways = (a: Vec, axis: Vec): Vec => along(a, axis, -dot(a, axis));

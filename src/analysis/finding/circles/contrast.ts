@@ -25,18 +25,24 @@ const MOST_REFITS = 5;
 const logWays = (a: number, b: number): number =>
   b === 0 ? 0 : (a + b + 0.5) * Math.log(a + b) - (a + 0.5) * Math.log(a) - (b + 0.5) * Math.log(b) - 0.92;
 
+function ascendingBelow(values: Float64Array, limit: number): Float64Array {
+  const below = values.slice();
+  let count = 0;
+  for (let k = 0, total = values.length; k < total; k++) if (values[k] < limit) below[count++] = values[k];
+  return below.subarray(0, count).sort();
+}
+
 /**
  * Takes the thickness at which the points near a hoop are least likely to be there by chance, given how many
  * others lie farther out. So no tolerance is fixed beforehand (after Moisan and Stival's a contrario test).
  */
 export function contrastOf(site: Site, among: readonly number[], hoop: Hoop): Contrast | null {
   const distances = distancesFrom(site, among, hoop);
-  const sorted = new Float64Array(distances).sort();
   const reach = LIMITS.surroundings * hoop.radius;
+  const sorted = ascendingBelow(distances, reach);
+  const near = sorted.length;
   const thickest = LIMITS.thickest * hoop.radius;
   const finest = Math.min(Math.max(site.decimalStep / 2, FINEST * hoop.radius), thickest / 8);
-  let near = among.length;
-  while (near > 0 && !(sorted[near - 1] < reach)) near--;
   let evidence = 0;
   let thickness = 0;
   for (let count = 4, tried = finest; count <= near && sorted[count - 1] <= thickest; count++) {

@@ -27,14 +27,32 @@ function sharedId({ label }: Findable, row: number, points: readonly Findable[])
   return (isSame(-1) ? isSame(-2) || isSame(1) : isSame(1) && isSame(2)) ? label : null;
 }
 
+const isDigit = (code: number): boolean => code >= 48 && code <= 57;
+
+/** An ID without the digits that it ends in. It runs for every point, where a pattern is slow on Hermes. */
+export function stemOf(label: string): string {
+  let end = label.length;
+  while (end > 0 && isDigit(label.charCodeAt(end - 1))) end--;
+  return label.slice(0, end);
+}
+
+const BEFORE_LAST_MARK = /^(.+)[-._/: ][^-._/: ]+$/;
+const BEFORE_LAST_LETTER = /^(.*\d)[a-z]$/i;
+
+function beforeCounter({ label }: Findable): string | undefined {
+  const stem = stemOf(label);
+  return stem.length < label.length ? stem : BEFORE_LAST_LETTER.exec(label)?.[1];
+}
+
 const READINGS: readonly Reading[] = [
   { basis: 'column', nameOf: ({ ringColumn }) => ringColumn },
   { basis: 'id', nameOf: sharedId },
-  { basis: 'id', nameOf: ({ label }) => /^(.+)[-._/: ][^-._/: ]+$/.exec(label)?.[1] },
-  { basis: 'id', nameOf: ({ label }) => /^(.*\D)\d+$/.exec(label)?.[1] ?? /^(.*\d)[a-z]$/i.exec(label)?.[1] },
-  ...[/\d{4}$/, /\d{3}$/, /\d{2}$/].map((ending, k): Reading => ({
+  { basis: 'id', nameOf: ({ label }) => stemOf(label) && BEFORE_LAST_MARK.exec(label)?.[1] },
+  { basis: 'id', nameOf: beforeCounter },
+  ...[4, 3, 2].map((digits): Reading => ({
     basis: 'id',
-    nameOf: ({ label }) => (ending.test(label) ? label.slice(0, k - 3) : null),
+    nameOf: ({ label }) =>
+      label.length - stemOf(label).length >= digits ? label.slice(0, 1 - digits) : null,
     isDigits: true,
   })),
   { basis: 'code', nameOf: ({ code }) => code },
