@@ -90,11 +90,14 @@ export const GOLDEN_SECTION = (Math.sqrt(5) - 1) / 2;
 /** At most `most` ascending indexes, one from each stretch, placed so as not to follow a rhythm in the file. */
 export function sampleIndexes(count: number, most: number): number[] {
   if (count <= most) return allIndexes(count);
-  return Array.from({ length: most }, (_, i) => {
-    const start = Math.floor((i * count) / most);
-    const end = Math.floor(((i + 1) * count) / most);
-    return start + Math.floor(((i * GOLDEN_SECTION) % 1) * (end - start));
-  });
+  const { floor } = Math;
+  const indexes = Array<number>(most);
+  for (let i = 0, start = 0; i < most; i++) {
+    const end = floor(((i + 1) * count) / most);
+    indexes[i] = start + floor(((i * GOLDEN_SECTION) % 1) * (end - start));
+    start = end;
+  }
+  return indexes;
 }
 
 const hashScratch = scratch((count) => {

@@ -1,4 +1,5 @@
 import { distancesFrom, type Hoop } from '../../../math/hoop';
+import { indexesUpTo } from '../../../math/order';
 import { LIMITS } from '../limits';
 import type { Site } from '../points/site';
 import { outlineOf, type Outline } from './outline';
@@ -62,7 +63,7 @@ export function contrastOf(site: Site, among: readonly number[], hoop: Hoop): Co
     }
   }
   if (evidence === 0) return null;
-  return { members: among.filter((_, k) => distances[k] <= thickness), evidence, thickness };
+  return { members: indexesUpTo(distances, thickness, among), evidence, thickness };
 }
 
 /** Fits a rough hoop to the shots that stand out on it, until they no longer change. */

@@ -14,6 +14,7 @@ const FLATTEST = 1.5;
 /** Of the thickest ring: a rough hoop gains nothing by passing closer. */
 const CLOSEST = 0.05;
 const DRAWS = 40;
+const SHARES_DRAWN_FROM = Array.from({ length: DRAWS }, (_, draw) => (draw / DRAWS) ** 2);
 const NEIGHBOURS_PAIRED = 6;
 const ABREAST = { paired: 5, scored: 16 };
 
@@ -54,7 +55,7 @@ function hoopThrough({ x, y, z }: Cloud, triple: Triple, view: View): Hoop | nul
 }
 
 /** Points count more the closer they lie. A bunch counts once, or any circle through a plumb line of shots would win. */
-function scoreOf({ x, y, z, count }: Cloud, { center, normal, radius, view }: Hoop): number {
+function scoreOf({ x, y, z, count }: Cloud, { center, normal, radius, view }: Hoop, toBeat: number): number {
   const { x: cx, y: cy, z: cz } = center;
   const rise = view === 'plan' ? 0 : 1;
   const { x: nx, y: ny, z: nz } = normal;
@@ -63,10 +64,12 @@ function scoreOf({ x, y, z, count }: Cloud, { center, normal, radius, view }: Ho
   const least = (radius - thickest) * (radius - thickest);
   const most = (radius + thickest) * (radius + thickest);
   let odds = 1;
-  for (let i = 0, lastX = Infinity, lastY = 0, lastZ = 0; i < count; i++) {
+  // Beyond this point, too few are left to make up the score.
+  let hopeless = count + toBeat / log(CLOSEST) + 1;
+  for (let i = 0, lastX = Infinity, lastY = 0, lastZ = 0; i < count && i < hopeless; i++) {
     const dx = x[i] - cx;
     const dy = y[i] - cy;
-    const dz = rise * (z[i] - cz);
+    const dz = rise && z[i] - cz;
     const square = dx * dx + dy * dy + dz * dz;
     if (square > most || square < least) continue;
     const along = dx * nx + dy * ny + dz * nz;
@@ -77,6 +80,7 @@ function scoreOf({ x, y, z, count }: Cloud, { center, normal, radius, view }: Ho
     lastX = dx;
     lastY = dy;
     lastZ = dz;
+    hopeless++;
     odds *= CLOSEST + (1 - CLOSEST) * off;
   }
   return -log(odds);
@@ -95,7 +99,7 @@ function bestHoop(
   for (let t = 0; t < triples.length; t++) {
     const hoop = hoopThrough(cloud, triples[t], view);
     if (!hoop) continue;
-    const score = scoreOf(shots, hoop);
+    const score = scoreOf(shots, hoop, bestScore);
     if (score <= bestScore) continue;
     best = hoop;
     bestScore = score;
@@ -119,10 +123,10 @@ export function hoopAmong(cloud: Cloud, sample: readonly number[], view: View): 
 export function hoopFrom(cloud: Cloud, nearestFirst: readonly number[], view: View): Hoop | null {
   const random = seededRandom(nearestFirst[0]);
   const others = nearestFirst.length - 1;
-  const triples = Array.from({ length: DRAWS }, (_, draw): Triple => {
-    const reach = Math.min(others, 4 + others * (draw / DRAWS) ** 2);
-    const near = (): number => nearestFirst[1 + Math.floor(random() * reach)];
-    return [nearestFirst[0], near(), near()];
+  const within = (reach: number): number => nearestFirst[1 + Math.floor(random() * reach)];
+  const triples = SHARES_DRAWN_FROM.map((share): Triple => {
+    const reach = Math.min(others, 4 + others * share);
+    return [nearestFirst[0], within(reach), within(reach)];
   });
   return bestHoop(cloud, triples, nearestFirst, view);
 }

@@ -4,6 +4,7 @@ import { planeBasis } from '../../../math/circle';
 import { emptyCloud, type Cloud } from '../../../math/cloud';
 import { distancesFrom, type Hoop } from '../../../math/hoop';
 import { sampleOf } from '../../../math/lists';
+import { indexesUpTo } from '../../../math/order';
 import type { View } from '../../../math/point-tree';
 import { along, DEGREE, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
@@ -112,7 +113,5 @@ export function outlineOf(site: Cloud, indexes: readonly number[], view: View): 
   return { view, center, normal, radius, centroid, scatter, from, to, arcDeg, filledDeg, holeDeg, spots };
 }
 
-export function nearTo(cloud: Cloud, indexes: readonly number[], hoop: Hoop, reach: number): number[] {
-  const distances = distancesFrom(cloud, indexes, hoop);
-  return indexes.filter((_, k) => distances[k] <= reach);
-}
+export const nearTo = (cloud: Cloud, indexes: readonly number[], hoop: Hoop, reach: number): number[] =>
+  indexesUpTo(distancesFrom(cloud, indexes, hoop), reach, indexes);

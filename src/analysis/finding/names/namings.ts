@@ -27,32 +27,36 @@ function sharedId({ label }: Findable, row: number, points: readonly Findable[])
   return (isSame(-1) ? isSame(-2) || isSame(1) : isSame(1) && isSame(2)) ? label : null;
 }
 
-const isDigit = (code: number): boolean => code >= 48 && code <= 57;
-
-/** An ID without the digits that it ends in. It runs for every point, where a pattern is slow on Hermes. */
-export function stemOf(label: string): string {
-  let end = label.length;
-  while (end > 0 && isDigit(label.charCodeAt(end - 1))) end--;
-  return label.slice(0, end);
+/** It runs for every point, where a pattern is slow on Hermes. */
+export function digitsAtEnd(label: string): number {
+  const ZERO = 48;
+  let at = label.length - 1;
+  for (; at >= 0; at--) {
+    const digit = label.charCodeAt(at) - ZERO;
+    if (digit < 0 || digit > 9) break;
+  }
+  return label.length - 1 - at;
 }
 
 const BEFORE_LAST_MARK = /^(.+)[-._/: ][^-._/: ]+$/;
 const BEFORE_LAST_LETTER = /^(.*\d)[a-z]$/i;
 
+const beforeMark = ({ label }: Findable): string | undefined =>
+  digitsAtEnd(label) < label.length ? BEFORE_LAST_MARK.exec(label)?.[1] : undefined;
+
 function beforeCounter({ label }: Findable): string | undefined {
-  const stem = stemOf(label);
-  return stem.length < label.length ? stem : BEFORE_LAST_LETTER.exec(label)?.[1];
+  const digits = digitsAtEnd(label);
+  return digits > 0 ? label.slice(0, -digits) : BEFORE_LAST_LETTER.exec(label)?.[1];
 }
 
 const READINGS: readonly Reading[] = [
   { basis: 'column', nameOf: ({ ringColumn }) => ringColumn },
   { basis: 'id', nameOf: sharedId },
-  { basis: 'id', nameOf: ({ label }) => stemOf(label) && BEFORE_LAST_MARK.exec(label)?.[1] },
+  { basis: 'id', nameOf: beforeMark },
   { basis: 'id', nameOf: beforeCounter },
   ...[4, 3, 2].map((digits): Reading => ({
     basis: 'id',
-    nameOf: ({ label }) =>
-      label.length - stemOf(label).length >= digits ? label.slice(0, 1 - digits) : null,
+    nameOf: ({ label }) => (digitsAtEnd(label) >= digits ? label.slice(0, 1 - digits) : null),
     isDigits: true,
   })),
   { basis: 'code', nameOf: ({ code }) => code },

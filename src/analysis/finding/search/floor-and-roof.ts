@@ -7,7 +7,7 @@ import { DEGREE, dot, sideways, subtract, UP, type Vec } from '../../../math/vec
 import { isThin, traceInPlan } from '../circles/trace';
 import type { Findable, Search } from '../found';
 import { LIMITS } from '../limits';
-import { stemOf } from '../names/namings';
+import { digitsAtEnd } from '../names/namings';
 import { pointAt } from '../points/site';
 import { clusterAt } from './clusters';
 import { poolOf, type Pool } from './pool';
@@ -49,7 +49,7 @@ function* isOnRing(pool: Pool, shot: number): Steps<boolean> {
 }
 
 const isNamed = ({ label, code, ringColumn }: Findable): boolean =>
-  !!code || !!ringColumn || !'P'.startsWith(stemOf(label));
+  !!code || !!ringColumn || label.length - digitsAtEnd(label) > (label[0] === 'P' ? 1 : 0);
 
 /**
  * In a scan of something that stands, floor, roof and ground can outnumber the wall, and no fit can then tell

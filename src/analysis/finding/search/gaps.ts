@@ -30,16 +30,18 @@ export function* cutsAlong(
   const gaps = order.slice(1).map((k, at) => places[k] - places[order[at]]);
   const widest = new Float64Array(gaps).sort().reverse();
   const breaks: { gap: number; ratio: number }[] = [];
-  for (let k = 0; k < Math.min(gaps.length, indexes.length / 2); k++) {
+  for (let k = 0, most = Math.min(gaps.length, indexes.length / 2); k < most; k++) {
     const ratio = widest[k] / (widest[k + 1] || widest[k] * 1e-6);
     if (ratio > LEAST_GAP_RATIO) breaks.push({ gap: widest[k], ratio });
   }
+  const inTurn = order.map((k) => indexes[k]);
   for (const { gap } of breaks.sort((a, b) => b.ratio - a.ratio).slice(0, BREAKS_TRIED)) {
     const groups: number[][] = [];
-    order.forEach((k, at) => {
-      if (at === 0 || gaps[at - 1] >= gap) groups.push([]);
-      groups[groups.length - 1].push(indexes[k]);
-    });
+    for (let from = 0, to = 1; to <= inTurn.length; to++) {
+      if (gaps[to - 1] < gap) continue;
+      groups.push(inTurn.slice(from, to));
+      from = to;
+    }
     yield groups;
   }
 }
