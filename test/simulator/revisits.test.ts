@@ -50,6 +50,7 @@ function whatChanged({ before, centerAt, radius, lean, ovality }: Change): strin
 
 const CHANGES: Record<string, string[]> = {
   'Ring of twelve shots, shifted by five times the noise': ['foot'],
+  'Twelve shots at random bearings, shifted as far': ['foot'],
   'Ring that only grew': ['radius'],
   'Ring that only became oval': ['ovality'],
   'Tunnel ring that squatted and dropped': ['foot', 'ovality'],

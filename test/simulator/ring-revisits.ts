@@ -85,7 +85,8 @@ const tunnelLining = (random: Random): Shell => bore(random, random.between(2, 5
 /** No roughness and little rounding, so that the noise is exactly the stated one. */
 function twelveShots(random: Random, shiftInNoises: number, angles: () => number[]): Fieldwork {
   const before = roundRing(random);
-  const after = shifted(before, pointing(random.angle()), shiftInNoises * COORDINATE_NOISE);
+  const towards = pointing(random.angle());
+  const after = shiftInNoises ? shifted(before, towards, shiftInNoises * COORDINATE_NOISE) : before;
   const fieldwork = twice(before, after, (ring) => [
     angles().map((angle) => scattered(random, wallPoint(ring, angle, 0), COORDINATE_NOISE, COORDINATE_NOISE)),
   ]);
