@@ -81,11 +81,20 @@ const placesOn = memoize((axis: readonly AxisStation[]) =>
   memoize(({ center, radius }: Fit) => deviationFromAxis(axis, center, AXIS_REACH * radius)),
 );
 
+/** The design values that a comparison reads. */
+export const COMPARED_VALUES = [
+  'radius',
+  'radialTolerance',
+  'planeTolerance',
+  'axis',
+  'axisTolerance',
+] as const;
+
 export function compareWithDesign(
   fit: Fit,
   points: readonly SurveyPoint[],
   ring: Ring,
-  design: Design,
+  design: Pick<Design, (typeof COMPARED_VALUES)[number]>,
   courses: readonly Course[] | null,
 ): DesignComparison {
   const { designCenter } = ring;

@@ -5,7 +5,7 @@ import { NO_SHELL_VALUES } from '../project/levels';
 import type { Ring, Shell, SurveyObject } from '../project/objects';
 import type { SurveyPoint } from '../project/project';
 import { boltPatternOf } from './bolt-holes';
-import { compareWithDesign } from './design-comparison';
+import { COMPARED_VALUES, compareWithDesign } from './design-comparison';
 import type { FittedRing, RingResult } from './evaluation';
 import type { FittedShots } from './fit-object';
 import { flipFit } from './read-fit';
@@ -103,8 +103,8 @@ export function ringResult(
   const fit = ring.flipped ? flipped(outcome.fit) : outcome.fit;
   const last = lastResults.get(fit);
   const isDesignedAlike =
-    last?.object.design === object.design &&
-    last.object.kind === object.kind &&
+    last?.object.kind === object.kind &&
+    COMPARED_VALUES.every((key) => last.object.design[key] === object.design[key]) &&
     last.ring.radialTolerance === ring.radialTolerance &&
     last.ring.courses === ring.courses &&
     last.ring.designRadius === ring.designRadius &&

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Text } from 'react-native-svg';
@@ -10,7 +10,7 @@ const TAP_REACH = 24;
 const FONT = Platform.select({ web: 'system-ui, sans-serif' });
 
 /** Fills its parent. */
-export function PlotDrawing({ plot }: { readonly plot: Plot }): ReactElement {
+export const PlotDrawing = memo(function PlotDrawing({ plot }: { readonly plot: Plot }): ReactElement {
   const colors = useColors();
   const drawn = plot.strokes.filter(({ d }) => d);
   return (
@@ -41,7 +41,7 @@ export function PlotDrawing({ plot }: { readonly plot: Plot }): ReactElement {
       ))}
     </Svg>
   );
-}
+});
 
 export function PlotView({
   plot,
