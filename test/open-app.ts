@@ -32,6 +32,10 @@ export async function openApp(values = new Map()) {
     project: () => app.store.project,
     type: (text) => app.updateProject((project) => app.withText(project, text)),
     choose: (text) => (app.picked = pickedFile('file.txt', text)),
+    async relaunch() {
+      await app.flushSaves();
+      return openApp(values);
+    },
     async answer(key, work) {
       while (!app.store.question) await pause();
       app.store.question.answer(key);

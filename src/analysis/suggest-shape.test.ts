@@ -1,3 +1,4 @@
+import { tanks } from '../../test/accuracy/published';
 import {
   anyDirection,
   asShots,
@@ -5,22 +6,21 @@ import {
   fitPoints,
   GRID,
   noise,
-  OPTIONS,
   simulateRing,
 } from '../../test/accuracy/shots';
-import { tanks } from '../../test/accuracy/published';
 import { describeWithReferenceData } from '../../test/reference-data';
 import { WAYS } from '../../test/simulator/ways';
 import { seededRandom } from '../math/random';
 import { atOnce } from '../math/steps';
 import { add, along } from '../math/vector';
+import { DEFAULT_FIT_OPTIONS } from '../project/objects';
 import { suggestShape } from './suggest-shape';
 
 const suggested = (points, shape = 'circle') =>
   atOnce(suggestShape)(
     asShots(points),
     fitPoints(points, {}, { shape }),
-    OPTIONS,
+    DEFAULT_FIT_OPTIONS,
     contextOf(points, { shape }),
   );
 const SEEDS = [1, 2, 3];

@@ -1,4 +1,4 @@
-import { fitRings, GRID, OPTIONS, sectionsOf, simulateRing } from '../../test/accuracy/shots';
+import { fitRings, GRID, sectionsOf, simulateRing } from '../../test/accuracy/shots';
 import { isFarOff, miss } from '../../test/accuracy/ways';
 import { clampedSweep, tripodOff } from '../../test/simulator/fieldwork';
 import { Random } from '../../test/simulator/random';
@@ -6,6 +6,7 @@ import { plumbWall } from '../../test/simulator/shell';
 import { seededRandom } from '../math/random';
 import { atOnce } from '../math/steps';
 import { add, along, DEGREE, UP } from '../math/vector';
+import { DEFAULT_FIT_OPTIONS } from '../project/objects';
 import { fitStack } from './fit-stack';
 
 const tilted = (degrees) => ({ x: Math.sin(degrees * DEGREE), y: 0, z: Math.cos(degrees * DEGREE) });
@@ -36,7 +37,7 @@ it.each([
         simulateRing(random, { radius: 2, sigma: 0.001, normal, center: along(GRID, axis, place) }),
       ),
     );
-    atOnce(fitStack)(sections, OPTIONS).forEach((outcome, k) => {
+    atOnce(fitStack)(sections, DEFAULT_FIT_OPTIONS).forEach((outcome, k) => {
       expect(outcome.fit.plane).toBe('free');
       if (sections[k].alone.fit.plane === 'free' && !sections[k].alone.fit.alternative)
         expect(outcome).toBe(sections[k].alone);

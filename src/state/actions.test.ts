@@ -30,10 +30,7 @@ async function withProject(text) {
   return app;
 }
 
-async function relaunched(app, id = app.project().id) {
-  await app.flushSaves();
-  return (await openApp(app.values)).readProject(id);
-}
+const relaunched = async (app, id = app.project().id) => (await app.relaunch()).readProject(id);
 
 describe('a project opens again', () => {
   it('after the points of a ring that is gone are pasted back', async () => {

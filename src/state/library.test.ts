@@ -25,11 +25,6 @@ async function backupOf(names, settings = {}) {
   return app.shared.content;
 }
 
-async function relaunched(app) {
-  await app.flushSaves();
-  return openApp(app.values);
-}
-
 describe('restoring 12 projects where there is no room for all', () => {
   const NAMES = [...'ABCDEFGHIJKL'].map((letter) => `Tank ${letter}`);
   let app;
@@ -44,7 +39,7 @@ describe('restoring 12 projects where there is no room for all', () => {
 
   it('counts those that are stored, and names the others', async () => {
     const { title, detail } = app.store.question;
-    const stored = namesIn(await relaunched(app));
+    const stored = namesIn(await app.relaunch());
     expect(title).toBe('8 projects added, 4 not saved');
     expect(stored).toHaveLength(8);
     expect(NAMES.filter((name) => !detail.includes(`"${name}"`))).toEqual(stored);
@@ -56,7 +51,7 @@ describe('restoring 12 projects where there is no room for all', () => {
   });
 
   it('adds just the others once there is room', async () => {
-    const later = await relaunched(app);
+    const later = await app.relaunch();
     later.picked = app.picked;
     await later.openProjectFile();
     expect(later.store.toast.message).toBe('4 projects added, 8 already here');
@@ -82,7 +77,7 @@ describe('the settings in a backup', () => {
     app.choose(backup);
     await app.openProjectFile();
     expect(app.store.toast.message).toBe('1 project added, settings restored');
-    expect((await relaunched(app)).store.settings).toMatchObject(CHOSEN);
+    expect((await app.relaunch()).store.settings).toMatchObject(CHOSEN);
   });
 
   it.each([
@@ -127,7 +122,7 @@ it('gives each duplicate a name of its own, and says it', async () => {
 it('renames a project that is not the open one', async () => {
   const app = await withProjects('Tank', 'Tower');
   await app.renameProject(idOf(app, 'Tank'), 'Silo');
-  expect(namesIn(await relaunched(app))).toEqual(['Silo', 'Tower']);
+  expect(namesIn(await app.relaunch())).toEqual(['Silo', 'Tower']);
 });
 
 it.each([
@@ -149,5 +144,5 @@ it.each([
   app.startProject();
   enter(app);
   await app.discardBlankProjects();
-  expect(namesIn(await relaunched(app))).toHaveLength(count);
+  expect(namesIn(await app.relaunch())).toHaveLength(count);
 });

@@ -15,11 +15,6 @@ beforeEach(async () => {
   await app.flushSaves();
 });
 
-async function relaunched() {
-  await app.flushSaves();
-  return (await openApp(app.values)).readProject(id);
-}
-
 /** A phone's storage answers later, and taps come in between. */
 function slowDownReads() {
   const { getItem } = app.device;
@@ -39,7 +34,7 @@ describe('a number that a record cannot hold leaves the last record as it is', (
     await app.flushSaves();
     const before = app.project();
     await overflow();
-    expect(await relaunched()).toEqual(before);
+    expect(await (await app.relaunch()).readProject(id)).toEqual(before);
     expect(app.store.saveFailure).toBe('outOfRange');
     app.updateProject(() => before);
     await app.flushSaves();

@@ -23,14 +23,9 @@ async function comeBack() {
   await pause();
 }
 
-async function relaunched() {
-  await app.flushSaves();
-  return openApp(app.values);
-}
-
 describe('Delete keeps a project that another tab has changed unseen', () => {
   async function expectKept() {
-    expect((await (await relaunched()).readProject(id))?.survey.text).toBe(FIVE);
+    expect((await (await app.relaunch()).readProject(id))?.survey.text).toBe(FIVE);
     expect(app.store.summaries).toMatchObject([{ id, pointCount: 5 }]);
   }
 
@@ -40,7 +35,7 @@ describe('Delete keeps a project that another tab has changed unseen', () => {
     await expectKept();
     expect(app.store.question.title).toBe('"Untitled project" was not deleted');
     await app.answer('delete', app.deleteProject(app.store.summaries[0]));
-    expect((await relaunched()).store.summaries).toEqual([]);
+    expect((await app.relaunch()).store.summaries).toEqual([]);
   });
 
   it('while the question was on the screen', async () => {
@@ -65,7 +60,7 @@ it("shows the other tab's version on coming back, and builds on it", async () =>
   await comeBack();
   expect(app.project().survey.text).toBe(FIVE);
   app.updateProject((project) => ({ ...project, name: 'Tank' }));
-  expect((await relaunched()).store.summaries).toMatchObject([{ name: 'Tank', pointCount: 5 }]);
+  expect((await app.relaunch()).store.summaries).toMatchObject([{ name: 'Tank', pointCount: 5 }]);
 });
 
 it('withdraws a question about points that the other tab has since changed', async () => {
@@ -84,7 +79,7 @@ it('brings back a project that is edited after the other tab has deleted it', as
   await other.flushSaves();
   await comeBack();
   app.type(FIVE);
-  expect((await relaunched()).store.summaries).toMatchObject([{ id, pointCount: 5 }]);
+  expect((await app.relaunch()).store.summaries).toMatchObject([{ id, pointCount: 5 }]);
 });
 
 it("keeps the other tab's settings", async () => {
@@ -93,7 +88,7 @@ it("keeps the other tab's settings", async () => {
   app.changeSettings({ angleUnit: 'gon' });
   app.changeSettings({ paper: 'letter' });
   const all = { decimals: 5, angleUnit: 'gon', paper: 'letter' };
-  expect((await relaunched()).store.settings).toMatchObject(all);
+  expect((await app.relaunch()).store.settings).toMatchObject(all);
   await comeBack();
   expect(app.store.settings).toMatchObject(all);
 });

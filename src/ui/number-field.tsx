@@ -9,8 +9,6 @@ import { SPACE } from './theme';
 import { judgeTyped, withOtherSign, type NumberRule } from './typed-number';
 import { UnsettledFields } from './unsettled';
 
-export type { NumberRule };
-
 export const positive: NumberRule = (value) => (value > 0 ? null : NUMBER_WORDS.notPositive);
 
 export const wholeBetween =

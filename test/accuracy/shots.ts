@@ -5,6 +5,7 @@ import { cloudOf, decimalResolution } from '../../src/math/cloud';
 import { gaussian } from '../../src/math/random';
 import { atOnce } from '../../src/math/steps';
 import { add, along, normalize, scale, UP } from '../../src/math/vector';
+import { DEFAULT_FIT_OPTIONS } from '../../src/project/objects';
 
 export const GRID = { x: 500000, y: 6000000, z: 100 };
 
@@ -70,15 +71,6 @@ export const asShots = (points) =>
     normalOffset,
   }));
 
-export const OPTIONS = {
-  method: 'auto',
-  plane: 'auto',
-  heldRadius: null,
-  accuracy: null,
-  radialOffset: 0,
-  normalOffset: 0,
-};
-
 export const contextOf = (points, context = {}) => ({
   shape: 'circle',
   side: null,
@@ -90,7 +82,7 @@ export const contextOf = (points, context = {}) => ({
 });
 
 export const fitPoints = (points, options = {}, context = {}) =>
-  atOnce(fitShots)(asShots(points), { ...OPTIONS, ...options }, contextOf(points, context));
+  atOnce(fitShots)(asShots(points), { ...DEFAULT_FIT_OPTIONS, ...options }, contextOf(points, context));
 
 export const sectionsOf = (rings, options = {}, context = {}) =>
   rings.map((points) => ({
@@ -100,7 +92,7 @@ export const sectionsOf = (rings, options = {}, context = {}) =>
   }));
 
 export const fitRings = (rings, options = {}, context = {}) =>
-  atOnce(fitStack)(sectionsOf(rings, options, context), { ...OPTIONS, ...options });
+  atOnce(fitStack)(sectionsOf(rings, options, context), { ...DEFAULT_FIT_OPTIONS, ...options });
 
 /** The indexes of the shots that a fit marks or sets aside, in order. */
 export const namedBy = ({ fit }) =>

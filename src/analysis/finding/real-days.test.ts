@@ -22,15 +22,7 @@ import { times } from '../../../test/finding/shapes';
 import { describeWithReferenceData, referencePath, referenceText } from '../../../test/reference-data';
 import { fitShots } from '../../fitting/fit-shots';
 import { atOnce } from '../../math/steps';
-
-const OPTIONS = {
-  method: 'auto',
-  plane: 'auto',
-  heldRadius: null,
-  accuracy: null,
-  radialOffset: 0,
-  normalOffset: 0,
-} as const;
+import { DEFAULT_FIT_OPTIONS } from '../../project/objects';
 
 const fitOf = (points: Known[]) =>
   atOnce(fitShots)(
@@ -43,7 +35,7 @@ const fitOf = (points: Known[]) =>
       radialOffset: null,
       normalOffset: null,
     })),
-    OPTIONS,
+    DEFAULT_FIT_OPTIONS,
     { ...SEARCH, shape: 'circle', side: null, liesOn: null, axisHint: null },
   ).fit;
 

@@ -4,7 +4,8 @@ import type { Format } from '../../presentation/format';
 import { SET_OUT } from '../../presentation/words/set-out';
 import { toColumns } from '../../project/axis-order';
 import type { TypedPosition } from '../../project/staking';
-import { NumberField, positive, type NumberRule } from '../../ui/number-field';
+import { NumberField, positive } from '../../ui/number-field';
+import type { NumberRule } from '../../ui/typed-number';
 
 const atMost =
   (most: number): NumberRule =>
