@@ -90,11 +90,14 @@ export const GOLDEN_SECTION = (Math.sqrt(5) - 1) / 2;
 /** At most `most` ascending indexes, one from each stretch, placed so as not to follow a rhythm in the file. */
 export function sampleIndexes(count: number, most: number): number[] {
   if (count <= most) return allIndexes(count);
-  return Array.from({ length: most }, (_, i) => {
-    const start = Math.floor((i * count) / most);
-    const end = Math.floor(((i + 1) * count) / most);
-    return start + Math.floor(((i * GOLDEN_SECTION) % 1) * (end - start));
-  });
+  const { floor } = Math;
+  const indexes = Array<number>(most);
+  for (let i = 0, start = 0; i < most; i++) {
+    const end = floor(((i + 1) * count) / most);
+    indexes[i] = start + floor(((i * GOLDEN_SECTION) % 1) * (end - start));
+    start = end;
+  }
+  return indexes;
 }
 
 const hashScratch = scratch((count) => {
@@ -140,13 +143,16 @@ const RESOLUTION_SAMPLE = 24;
 
 /** The finest decimal place that the coordinates use, and never less than float64 can tell apart. */
 export function decimalResolution(cloud: Cloud): number {
+  const { x, y, z, count } = pick(cloud, sampleIndexes(cloud.count, RESOLUTION_SAMPLE));
+  const { abs, max, round } = Math;
   let decimals = 0;
+  let power = 1;
   let largest = 0;
-  for (const index of sampleIndexes(cloud.count, RESOLUTION_SAMPLE)) {
-    for (const value of [cloud.x[index], cloud.y[index], cloud.z[index]]) {
-      largest = Math.max(largest, Math.abs(value));
-      while (decimals < FINEST_DECIMAL && Math.round(value * 10 ** decimals) / 10 ** decimals !== value)
-        decimals++;
+  for (const values of [x, y, z]) {
+    for (let i = 0; i < count; i++) {
+      const value = values[i];
+      largest = max(largest, abs(value));
+      for (; decimals < FINEST_DECIMAL && round(value * power) / power !== value; decimals++) power *= 10;
     }
   }
   return Math.max(10 ** -decimals, largest * 1e-14);
