@@ -1,5 +1,5 @@
 import { maxBy } from '../../math/lists';
-import { keepLatest, memoize } from '../../math/memoize';
+import { keepLatest } from '../../math/memoize';
 import { medianOf } from '../../math/order';
 import { tQuantile } from '../../math/student';
 import { DEGREE, type PlanPoint } from '../../math/vector';
@@ -43,27 +43,21 @@ function endOf(result: FittedRing, side: number): WallShot[] {
 }
 
 /** One standard deviation of a shot about the wall beside it, from the steps between neighbours. */
-const roughnessOf = memoize((shots: readonly WallShot[]): number => {
+function roughnessOf(shots: readonly WallShot[]): number {
   const around = [...shots].sort((a, b) => a.bearingDeg - b.bearingDeg);
   const steps = around.slice(1).map(({ deviation }, k) => Math.abs(deviation - around[k].deviation));
   return (medianOf(steps) ?? 0) / MEDIAN_STEP;
-});
+}
 
-const lastEnds = keepLatest<WallShot[][]>();
+interface Measured {
+  readonly stations: readonly Omit<PlumbStation, 'mark'>[];
+  readonly doubt: number;
+}
 
-/** `lean` is the shift of the axis for each unit of height. Reading between shots is truer with it taken out. */
-export function plumbnessOf(
-  { rings, stations: all, spacingDeg }: Wall,
-  lean: PlanPoint = { x: 0, y: 0 },
-): Plumbness | null {
+function measure({ rings, stations: all, spacingDeg }: Wall, lean: PlanPoint): Measured {
   const [{ fit, object, metre }] = rings;
   const { radialOffset, accuracy } = object.fitOptions;
-  const tolerance = object.design.plumbTolerance;
-  const [lowest, highest] = [rings[0], rings[rings.length - 1]];
-  const ends = lastEnds(fit, [shotsOf(lowest), shotsOf(highest)], () => [
-    endOf(lowest, -1),
-    endOf(highest, 1),
-  ]);
+  const ends = [endOf(rings[0], -1), endOf(rings[rings.length - 1], 1)];
   const swept = isUprightWall(fit) ? ends : [];
   const noise = Math.max(accuracy ?? SHOT_NOISE_METRES * metre, ...swept.map(roughnessOf));
   const doubt = Math.SQRT2 * noise * tQuantile(FALSE_ALARMS / 2 / all.length, Infinity);
@@ -74,7 +68,7 @@ export function plumbnessOf(
       (point.radialOffset ?? radialOffset)
     );
   }
-  const stations = all.flatMap(({ label, bearingDeg }): PlumbStation[] => {
+  const stations = all.flatMap(({ label, bearingDeg }) => {
     const [foot, top] = ends.map((shots) => readerAt(shots, bearingDeg, spacingDeg));
     if (!foot || !top) return [];
     const gain = (value: (shot: WallShot) => number): number => top(value) - foot(value);
@@ -82,14 +76,28 @@ export function plumbnessOf(
     const out =
       gain(fromAxis) +
       height * (lean.x * Math.sin(bearingDeg * DEGREE) + lean.y * Math.cos(bearingDeg * DEGREE));
-    const mark = judge(out, tolerance && (tolerance * height) / 1000, doubt);
-    return height > 0 ? [{ label, bearingDeg, out, height, perMille: (1000 * out) / height, mark }] : [];
+    return height > 0 ? [{ label, bearingDeg, out, height, perMille: (1000 * out) / height }] : [];
   });
+  return { stations, doubt };
+}
+
+const lastMeasured = keepLatest<Measured>();
+
+/** `lean` is the shift of the axis for each unit of height. Reading between shots is truer with it taken out. */
+export function plumbnessOf(wall: Wall, lean: PlanPoint = { x: 0, y: 0 }): Plumbness | null {
+  const [foot, top] = [wall.rings[0], wall.rings[wall.rings.length - 1]];
+  const tolerance = foot.object.design.plumbTolerance;
+  const inputs = [top.fit, foot.design.radial, top.design.radial, lean.x, lean.y];
+  const measured = lastMeasured(foot.fit, inputs, () => measure(wall, lean));
+  const stations = measured.stations.map((station) => ({
+    ...station,
+    mark: judge(station.out, tolerance && (tolerance * station.height) / 1000, measured.doubt),
+  }));
   if (stations.length === 0) return null;
   return {
     stations,
     worst: maxBy(stations, ({ perMille }) => Math.abs(perMille)),
-    missing: all.length - stations.length,
+    missing: wall.stations.length - stations.length,
     mark: worstOf(stations.map(({ mark }) => mark)),
   };
 }

@@ -2,7 +2,7 @@ import { memoize } from '../../math/memoize';
 import { medianOf } from '../../math/order';
 import { clockwiseDeg } from '../../math/vector';
 import { isUprightWall } from './course-bounds';
-import { shotsOf, type Wall, type WallShot } from './wall';
+import { shotsOf, shotsOfWall, type Wall, type WallShot } from './wall';
 
 const ROWS = { least: 4, most: 24 };
 const COLUMNS_A_ROW = 3;
@@ -77,5 +77,5 @@ function byGrid(shots: readonly WallShot[]): Tile[] {
 }
 
 export const tilesOf = memoize((wall: Wall): Tile[] =>
-  wall.rings.some(({ fit }) => isUprightWall(fit)) ? byGrid(wall.rings.flatMap(shotsOf)) : byRings(wall),
+  wall.rings.some(({ fit }) => isUprightWall(fit)) ? byGrid(shotsOfWall(wall)) : byRings(wall),
 );

@@ -61,6 +61,9 @@ export function shotsOf({ fit, points, design, doubts }: FittedRing): WallShot[]
   return shots;
 }
 
+/** By `concat`, since `flatMap` is slow on 10,000 shots. */
+export const shotsOfWall = ({ rings }: Wall): WallShot[] => Array<WallShot>().concat(...rings.map(shotsOf));
+
 /** Null for one level ring, for rings on edge, and for a kind without these figures. */
 export function wallOf(rings: readonly FittedRing[]): Wall | null {
   const isWall =

@@ -1,5 +1,6 @@
 import type { RingChange } from '../../analysis/change/ring-change';
 import type { FittedRing } from '../../analysis/evaluation';
+import { keepLatest } from '../../math/memoize';
 import { medianOf } from '../../math/order';
 import { bearingOf, clockwiseDeg, DEGREE, subtract } from '../../math/vector';
 import { sentences } from '../facts';
@@ -68,6 +69,8 @@ function pathThrough(reaches: readonly Reach[], perUnit: number): string {
   );
 }
 
+const lastReaches = keepLatest<Reach[][]>();
+
 /** Both dates' walls about the earlier circle. */
 export function outlinesPlot(
   { now, earlier, shift, radius }: RingChange,
@@ -76,8 +79,11 @@ export function outlinesPlot(
 ): Plot {
   const dial = dialOf(now, format);
   const moved = shift ? dial.seen(shift.vector) : { right: 0, up: 0 };
-  const before = reachesOf(earlier, dial);
-  const after = reachesOf(now, dial).map(({ angleDeg, radial }) => ({
+  const [before, present] = lastReaches(now.fit, [earlier.fit, now.design.axis], () => [
+    reachesOf(earlier, dial),
+    reachesOf(now, dial),
+  ]);
+  const after = present.map(({ angleDeg, radial }) => ({
     angleDeg,
     radial:
       radial +

@@ -1,5 +1,6 @@
 import type { Subject } from '../../analysis/subject';
-import { shotsOf, type Wall } from '../../analysis/tank-wall/wall';
+import { shotsOfWall, type Wall } from '../../analysis/tank-wall/wall';
+import { keepLatest } from '../../math/memoize';
 import type { SurveyPoint } from '../../project/project';
 import type { Format } from '../format';
 import { caption, PLOT_WIDTH, roundDown, type Plot } from '../plots/plot';
@@ -19,10 +20,18 @@ export interface WallScale {
   readonly key: (top: number) => Pick<Plot, 'strokes' | 'captions'>;
 }
 
-export function wallScale({ rings }: Wall, format: Format): WallScale {
-  const used = rings.flatMap(shotsOf).filter(({ isSetAside }) => !isSetAside);
+const lastUsual = keepLatest<number>();
+
+function usualDeviation(wall: Wall): number {
+  const used = shotsOfWall(wall).filter(({ isSetAside }) => !isSetAside);
   const sizes = new Float64Array(used.map(({ deviation }) => Math.abs(deviation))).sort();
-  const usual = sizes[Math.floor(SET_BY * (sizes.length - 1))];
+  return sizes[Math.floor(SET_BY * (sizes.length - 1))];
+}
+
+export function wallScale(wall: Wall, format: Format): WallScale {
+  const { rings } = wall;
+  const deviations = rings.map(({ design }) => design.radial);
+  const usual = lastUsual(rings[0].fit, deviations, () => usualDeviation(wall));
   const step = roundDown(
     Math.max(usual / (STEPS - 1), LEAST_STEP_METRES * rings[0].metre) * format.residualScale,
   );
@@ -62,12 +71,7 @@ export function wallColours(
   if (!wall) return null;
   const { inkOf, key } = wallScale(wall, format);
   return {
-    inks: new Map(
-      wall.rings
-        .flatMap(shotsOf)
-
-        .map(({ point, deviation }) => [point, inkOf(deviation)]),
-    ),
+    inks: new Map(shotsOfWall(wall).map(({ point, deviation }) => [point, inkOf(deviation)])),
     key: {
       title: 'Colours',
       description: 'Blue is inward and orange is outward.',
