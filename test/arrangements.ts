@@ -7,9 +7,6 @@ import { rename } from '../src/project/edit-objects';
 import { ringsOf } from '../src/project/objects';
 import { asText, GRID, NOW, simulateRing } from './simulate';
 
-export const shotsText = (shots) =>
-  shots.map(({ label, x, y, z, code }) => [label, x, y, z, ...(code ? [code] : [])].join()).join('\n');
-
 export const scheduleOf = (field) => ({
   statesOrder: true,
   piles: field.schedule.map(({ name, x, y, z }) => ({ name, x, y, cutOff: z, diameter: null })),

@@ -59,6 +59,7 @@ S2 72.810 236.150 11.380
 S3 66.430 171.920 11.710
 S4 118.070 158.660 11.240`;
 
-export const shotsText = (shots) => shots.map(({ label, x, y, z }) => [label, x, y, z].join()).join('\n');
+export const shotsText = (shots) =>
+  shots.map(({ label, x, y, z, code }) => [label, x, y, z, ...(code ? [code] : [])].join()).join('\n');
 export const scheduleText = (piles) =>
   ['Pile,East,North,Cut-off', ...piles.map(({ name, x, y, z }) => [name, x, y, z].join())].join('\n');

@@ -1,5 +1,6 @@
 import { GRID } from '../../test/accuracy/shots';
-import { objectWith, recompute, scheduleOf, shotsText } from '../../test/arrangements';
+import { objectWith, recompute, scheduleOf } from '../../test/arrangements';
+import { shotsText } from '../../test/jobs';
 import { pileGroup, pilesAt, scheduled } from '../../test/piles';
 import { firstObject, headline } from '../../test/results';
 import { projectFromText } from '../../test/simulate';

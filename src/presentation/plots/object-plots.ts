@@ -1,61 +1,20 @@
-import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
-import type { Judgement } from '../../analysis/judgement';
-import { subtract } from '../../math/vector';
+import { centreLineOf } from '../../analysis/centre-line';
+import type { ObjectResult } from '../../analysis/evaluation';
 import { sentences } from '../facts';
 import type { Format } from '../format';
-import { ringName } from '../titles';
-import { chart, planAxes, planNames, type Series } from './chart';
+import { centreLinePlots } from './centre-line-plots';
+import { chart, type Series } from './chart';
 import type { Mark, Plot } from './plot';
-
-/** `mark` is that of the figure that is plotted. */
-export const ringMark = ({ ring, fit }: FittedRing, x: number, y: number, mark?: Judgement): Mark => ({
-  x,
-  y,
-  key: ring.id,
-  label: ring.name,
-  flag: fit.suspects.length > 0 ? 'suspect' : mark === 'outside' ? 'outside' : undefined,
-});
+import { ringMark } from './ring-mark';
 
 export const pairOf = (names: readonly string[], marks: readonly Mark[][]): Series[] => [
   { name: names[0], marks: marks[0], ink: 'tint', joined: true },
   { name: names[1], marks: marks[1], ink: 'setOut', joined: true, dashed: true },
 ];
 
-function leanPlots({ lean, sound, object, centreLine }: ObjectResult, format: Format): Plot[] {
-  const base = lean?.between?.base;
-  // A line of centres has fuller plots of its own.
-  if (!base || centreLine) return [];
-  const small = format.residualScale;
-  const shifts = sound.map((result) => ({ result, shift: subtract(result.fit.center, base.fit.center) }));
-  return [
-    chart({
-      title: 'Centres in plan',
-      description: `Each centre from that of ${ringName(object, base.ring)}, seen from above.`,
-      ...planAxes(format.residualUnit, format),
-      series: [
-        {
-          ink: 'tint',
-          joined: true,
-          labelled: true,
-          marks: shifts.map(({ result, shift }) => ringMark(result, shift.x * small, shift.y * small)),
-        },
-      ],
-    }),
-    chart({
-      title: 'Centre shifts against height',
-      description: 'The upright line is the plumb line through the lowest centre.',
-      xName: `Shift, ${format.residualUnit}`,
-      yName: `Height, ${format.unit}`,
-      zero: 'x',
-      series: pairOf(
-        planNames(format),
-        (['x', 'y'] as const).map((axis) =>
-          shifts.map(({ result, shift }) => ringMark(result, shift[axis] * small, shift.z)),
-        ),
-      ),
-    }),
-  ];
-}
+/** A kind with a line of centres shows these beside its taper instead. */
+const leanPlots = ({ lean, sound, centreLine }: ObjectResult, format: Format): Plot[] =>
+  lean?.between && !centreLine ? centreLinePlots(centreLineOf(sound), format) : [];
 
 function deviationPlots({ sound, object }: ObjectResult, format: Format): Plot[] {
   const placed = sound

@@ -5,7 +5,7 @@ import { KINDS } from '../../project/kinds';
 import type { Format } from '../format';
 import type { Chapter } from '../outline';
 import { chart, planAxes } from '../plots/chart';
-import { ringMark } from '../plots/object-plots';
+import { ringMark } from '../plots/ring-mark';
 import type { Plot } from '../plots/plot';
 import { chosenSections, type ReportSectionName } from './sections';
 

@@ -3,7 +3,7 @@ import { contentOf, csvRows, firstObject, formatOf, headline } from '../../../te
 import { projectFromText } from '../../../test/simulate';
 import { BOWED_TOWER } from '../../../test/trades';
 import { editRings } from '../../project/edit-objects';
-import { centreLinePlots } from './centre-line-plots';
+import { centreLinePlots } from '../plots/centre-line-plots';
 
 const towerOf = (leanTolerance, kind = 'tower') =>
   projectFromText(BOWED_TOWER, { kind, design: { leanTolerance } });

@@ -4,7 +4,7 @@ import { present, type Fact, type Statement } from '../facts';
 import { capitalised, fixed, namesOf, type Format } from '../format';
 import { tableOf, type Column } from '../tables/table';
 import { ringName } from '../titles';
-import { centreLinePlots } from './centre-line-plots';
+import { centreLinePlots } from '../plots/centre-line-plots';
 import type { TradeFigure } from './figure';
 
 export function sectionColumns(objects: readonly ObjectResult[], format: Format): Column<FittedRing>[] {

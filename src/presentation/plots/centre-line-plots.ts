@@ -2,9 +2,9 @@ import type { CentreLine, TowerSection } from '../../analysis/centre-line';
 import { allIndexes } from '../../math/cloud';
 import { present, sentences } from '../facts';
 import type { Format } from '../format';
-import { chart, planAxes, planNames, type Series } from '../plots/chart';
-import { ringMark } from '../plots/object-plots';
-import type { Plot, Spot } from '../plots/plot';
+import { chart, planAxes, planNames, type Series } from './chart';
+import { ringMark } from './ring-mark';
+import type { Plot, Spot } from './plot';
 import { ringName } from '../titles';
 
 const CIRCLE_STEPS = 72;

@@ -1,0 +1,12 @@
+import type { FittedRing } from '../../analysis/evaluation';
+import type { Judgement } from '../../analysis/judgement';
+import type { Mark } from './plot';
+
+/** `mark` is that of the figure that is plotted. */
+export const ringMark = ({ ring, fit }: FittedRing, x: number, y: number, mark?: Judgement): Mark => ({
+  x,
+  y,
+  key: ring.id,
+  label: ring.name,
+  flag: fit.suspects.length > 0 ? 'suspect' : mark === 'outside' ? 'outside' : undefined,
+});
