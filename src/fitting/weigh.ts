@@ -88,7 +88,7 @@ function explain(root: Fork, start: Triangle, size: number, dof: number, noise: 
       const ratio = noise / deviations[k];
       const pivot = Math.max(0, cellOf(solved, last)) + ratio * ratio;
       prior *= ratio / Math.sqrt(pivot);
-      solved = eliminate(solved, last, pivot);
+      solved = eliminate(solved, last, pivot, k > 0);
     }
     for (let k = 0; k < next.length; k++) follow(next[k], solved, last, prior * chance);
     if (next.length > 0) return;

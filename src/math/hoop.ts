@@ -19,7 +19,7 @@ export function distancesFrom(
   const { x: nx, y: ny, z: nz } = hoop.normal;
   const { radius } = hoop;
   const { sqrt } = Math;
-  const rise = hoop.view === 'plan' ? 0 : 1;
+  const isInPlan = hoop.view === 'plan';
   const count = indexes.length;
   for (let k = 0; k < count; k++) {
     const i = indexes[k];
@@ -29,7 +29,7 @@ export function distancesFrom(
     const along = dx * nx + dy * ny + dz * nz;
     const across = dx * dx + dy * dy + dz * dz - along * along;
     const radial = (across > 0 ? sqrt(across) : 0) - radius;
-    distances[k] = sqrt(radial * radial + rise * along * along);
+    distances[k] = isInPlan ? (radial < 0 ? -radial : radial) : sqrt(radial * radial + along * along);
   }
   return distances;
 }

@@ -10,10 +10,13 @@ export const cellOf = (triangle: Triangle, row: number, column = row): number =>
 export const rowOf = (triangle: Triangle, row: number): number[] =>
   Array.from({ length: row }, (_, column) => cellOf(triangle, row, column));
 
-/** One step of Gaussian elimination. Gives the rows above `last`, whose diagonal is taken to be `pivot`. */
-export function eliminate(triangle: Triangle, last: number, pivot: number): Triangle {
+/**
+ * One step of Gaussian elimination. Gives the rows above `last`, whose diagonal is taken to be `pivot`. They overwrite
+ * those of a triangle that `isSpare`.
+ */
+export function eliminate(triangle: Triangle, last: number, pivot: number, isSpare = false): Triangle {
   const start = (last * (last + 1)) / 2;
-  const rest = new Float64Array(start);
+  const rest = isSpare ? triangle : new Float64Array(start);
   for (let i = start, k = 0; k < start; i++) {
     const factor = triangle[i] / pivot;
     for (let j = start; j <= i; j++, k++) rest[k] = triangle[k] - factor * triangle[j];
@@ -47,7 +50,7 @@ export function solvedFor(
     const unknown = order[last - border];
     if (!(pivot > 1e-15 * sums[unknown][unknown])) return null;
     logDeterminant += Math.log(pivot);
-    solved = eliminate(solved, last, pivot);
+    solved = eliminate(solved, last, pivot, last > order.length);
   }
   return { solved, logDeterminant };
 }

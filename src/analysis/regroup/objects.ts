@@ -66,7 +66,8 @@ export function objectsFor(
     const isByHand = (id: number): boolean =>
       claims[i].size > (heirs[i] ? 1 : 0) || (claimCounts.get(id) ?? 0) > 1;
     if (heir && isByHand(heir.id)) return heir;
-    const donors = [...new Set(members[i].flatMap(({ ring }) => owners.get(ring) ?? []))];
+    const changes = heir ? [] : members[i].filter(({ ring }, k, all) => k === 0 || ring !== all[k - 1].ring);
+    const donors = [...new Set(changes.flatMap(({ ring }) => owners.get(ring) ?? []))];
     const base = heir ?? likeObjects(donors.length > 0 ? donors : project.objects, nextId(), '', []);
     const keepsName = !!heir && (wasSite || heir.namedBy === 'file' || heir.id !== project.objects[0].id);
     return namedAfter(base.isKindChosen ? base : { ...base, kind }, name, keepsName);
