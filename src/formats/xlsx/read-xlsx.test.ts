@@ -60,3 +60,13 @@ it('gives no points until one of several sheets is chosen', () => {
     'A 4 5 6',
   ]);
 });
+
+it('loses no cell where a long sheet is cut into steps', () => {
+  const expected = Array.from({ length: 2000 }, (_, i) => [`P${i}`, 1000 + i / 8, 2000 + i / 4, i / 2]);
+  const rows = expected.map(
+    ([label, ...values]) =>
+      `<row><c t="inlineStr"><is><t>${label}</t></is></c>${values.map((value) => `<c><f>A1</f><v>${value}</v></c>`).join('')}</row>`,
+  );
+  const { points } = readBytes(workbookFile({ Points: rows.join('') }));
+  expect(points.map(({ label, x, y, z }) => [label, x, y, z])).toEqual(expected);
+});
