@@ -1,6 +1,7 @@
 import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
 import { liningOf, sizesOf, type Lining, type LiningSection } from '../../analysis/lining';
 import { meanBy, minBy } from '../../math/lists';
+import { keepLatest } from '../../math/memoize';
 import { present, sentences, type Fact } from '../facts';
 import { grouped, type Format } from '../format';
 import { chart } from '../plots/chart';
@@ -71,7 +72,7 @@ function liningPlots({ sections, hasChainage }: Lining, { object }: ObjectResult
   ];
 }
 
-export function liningFigure(whole: ObjectResult, format: Format): TradeFigure {
+function figureAnew(whole: ObjectResult, format: Format): TradeFigure {
   const lining = liningOf(whole.sound);
   const { sections } = lining;
   if (sections.length === 0) return leftOut(TITLE, 'Largest ovality', NEEDS);
@@ -109,6 +110,12 @@ export function liningFigure(whole: ObjectResult, format: Format): TradeFigure {
     }),
   };
 }
+
+const lastFigures = keepLatest<TradeFigure>();
+
+/** A tick or a design circle changes no ring, so a long tunnel is not plotted again for it. */
+export const liningFigure = (whole: ObjectResult, format: Format): TradeFigure =>
+  lastFigures(whole, [format], () => figureAnew(whole, format));
 
 /** Of one ring on its own screen. */
 export function diametersFigure(result: FittedRing, format: Format): TradeFigure | null {

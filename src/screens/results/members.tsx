@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { ObjectResult } from '../../analysis/evaluation';
 import { withoutAnswer } from '../../presentation/facts';
 import { objectFacts } from '../../presentation/object/object-facts';
@@ -33,6 +33,7 @@ export function ObjectDetails({
 }: ResultProps & { readonly result: ObjectResult }): ReactElement {
   const { project } = subject;
   const format = useFormat(project);
+  const plots = useMemo(() => objectPlots(result, format), [result, format]);
   const open = (id: number): void => openPage(project.id, 'results', id);
   return (
     <>
@@ -43,7 +44,7 @@ export function ObjectDetails({
         testID="ring-row"
         onOpen={open}
       />
-      {objectPlots(result, format).map((plot) => (
+      {plots.map((plot) => (
         <PlotView key={plot.title} plot={plot} onPick={open} />
       ))}
     </>
