@@ -50,7 +50,7 @@ export const CHANGE = {
     tooLarge: {
       title: 'There is no room for this survey',
       detail:
-        'A project must stay under 2 MB, which is about 25,000 points over all its dates. Nothing was added or lost. Remove an earlier survey, or add one with fewer points.',
+        'A project must stay under 2 MB, which is about 25,000 points over all its dates, or fewer with many piles. Nothing was added or lost. Remove an earlier survey, or add one with fewer points.',
     },
   },
 };
