@@ -156,11 +156,11 @@ test.describe(() => {
   test('a crash in a screen leads to a message and a way home', async ({ app, page }) => {
     await app.compute(LEVEL_RING);
     await page.evaluate(() => {
-      const { from } = Float64Array;
-      Float64Array.from = () => {
+      const { sin } = Math;
+      Math.sin = () => {
         throw new Error('Simulated crash');
       };
-      window.mend = () => (Float64Array.from = from);
+      window.mend = () => (Math.sin = sin);
     });
     await app.choose('Plots and form');
     await expect(app.text('This screen stopped working')).toBeVisible();
