@@ -10,7 +10,7 @@ import { objectResult } from '../object-result';
 import type { Change } from './estimate';
 import { leanChange } from './lean-change';
 import { matchObjects, type Grid, type MatchBasis } from './match-objects';
-import { matchRing } from './match-rings';
+import { matchRing, soundShellOf } from './match-rings';
 import { createMemory, fitsOf } from './memory';
 import { ringChange, type RingChange } from './ring-change';
 import { pooledVariance } from './ring-estimates';
@@ -75,9 +75,6 @@ function* resultsOn(
   known.set(objects, results);
   return results;
 }
-
-const soundShellOf = ({ shell }: ObjectResult): FittedRing[] =>
-  shell?.ok && shell.fit.verdict !== 'notOneCircle' ? [shell] : [];
 
 /** The rings of a cone or a sphere are only the surveyor's sweeps, so its surface stands for it. */
 const asCompared = memoize((result: ObjectResult): ObjectResult => {

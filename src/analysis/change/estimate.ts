@@ -1,4 +1,4 @@
-import { total } from '../../math/lists';
+import { sumBy, total } from '../../math/lists';
 import { tQuantile } from '../../math/student';
 import { add, along, dot, EAST, length, NORTH, scale, type Vec } from '../../math/vector';
 
@@ -100,7 +100,7 @@ export function lengthOf(estimate: Estimate): Estimate {
 function covariances({ errors }: Estimate, a: Vec, b: Vec): number[] {
   const parts: number[] = [];
   errors.forEach((weight, { sigmas }) =>
-    parts.push(sigmas.reduce((sum, sigma) => sum + weight * weight * dot(sigma, a) * dot(sigma, b), 0)),
+    parts.push(sumBy(sigmas, (sigma) => weight * weight * dot(sigma, a) * dot(sigma, b))),
   );
   return parts;
 }

@@ -12,6 +12,9 @@ const ringsByName = memoize(
 
 const nearestRings = createMemory<FittedRing[]>();
 
+export const soundShellOf = ({ shell }: ObjectResult): FittedRing[] =>
+  shell?.ok && shell.fit.verdict !== 'notOneCircle' ? [shell] : [];
+
 /** The ring of the earlier object from which this one's section is taken; null where that survey does not reach it. */
 export function matchRing(
   ring: FittedRing,
@@ -19,8 +22,7 @@ export function matchRing(
   earlier: ObjectResult,
   isSameGrid: boolean,
 ): FittedRing | null {
-  if (ring === now.shell)
-    return earlier.shell?.ok && earlier.shell.fit.verdict !== 'notOneCircle' ? earlier.shell : null;
+  if (ring === now.shell) return soundShellOf(earlier)[0] ?? null;
   const { center } = ring.fit;
   const name = givenName(ring.ring);
   const named = name === null ? undefined : ringsByName(earlier.sound).get(name);

@@ -1,3 +1,4 @@
+import { sumBy } from '../../math/lists';
 import { memoize } from '../../math/memoize';
 import { distance } from '../../math/vector';
 import { changeStaking, withoutStakes } from '../../project/edit-staking';
@@ -47,7 +48,7 @@ export const layoutOf = ({ designCircle, ring }: Subject): Layout | null =>
   designCircle ?? (ring?.ok ? ring : null);
 
 export const countToSetOut = (subject: Subject): number =>
-  layoutsOf(subject).reduce((sum, { ring }) => sum + ring.setOut.parts, 0);
+  sumBy(layoutsOf(subject), ({ ring }) => ring.setOut.parts);
 
 const stakeouts = memoize((project: Project) =>
   memoize((layout: Layout): Stakeout => {
