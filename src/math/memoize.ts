@@ -1,11 +1,13 @@
 import { areSame } from './lists';
+import type { Steps } from './steps';
 
 /** Remembers one result for each immutable object, for as long as the object lives. */
 export function memoize<Key extends object, Value>(derive: (key: Key) => Value): (key: Key) => Value {
   const known = new WeakMap<Key, Value>();
   return (key) => {
-    if (!known.has(key)) known.set(key, derive(key));
-    return known.get(key) as Value;
+    let value = known.get(key);
+    if (value === undefined && !known.has(key)) known.set(key, (value = derive(key)));
+    return value as Value;
   };
 }
 
@@ -20,6 +22,15 @@ export function keepLatest<Value>(): Latest<Value> {
     const value = derive();
     known.set(key, { inputs, value });
     return value;
+  };
+}
+
+/** The same, for a value that takes long work. Work that is cancelled leaves nothing. */
+export function keepLatestInSteps<Value>(): Latest<Steps<Value>> {
+  const slotFor = keepLatest<{ done?: { value: Value } }>();
+  return function* (key, inputs, derive) {
+    const slot = slotFor(key, inputs, () => ({}));
+    return (slot.done ??= { value: yield* derive() }).value;
   };
 }
 
