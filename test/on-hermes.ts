@@ -1,11 +1,11 @@
 // Known answers on the engine that phones run: npm run test:hermes
-import '../src/platform/text-decoder';
 import { compute } from '../src/analysis/compute';
 import { wholeOf } from '../src/analysis/subject';
 import { readBytes, readText } from '../src/formats/reading/read-points';
 import { EXPORT_KINDS, writeExport } from '../src/formats/writing/exports';
 import { seededRandom } from '../src/math/random';
 import { atOnce } from '../src/math/steps';
+import '../src/platform/text-decoder';
 import { EXAMPLES } from '../src/presentation/examples';
 import { ringsOf } from '../src/project/objects';
 import { createProject } from '../src/project/project';
@@ -75,7 +75,7 @@ check('settlement', wholeOf(projectFromText(edge)).ring.settlement.r2.toFixed(3)
 const lobed = linesOf(shotsRound(evenly(12), { bulge: (bearing) => 0.001 * Math.cos(3 * bearing) }));
 check('minimum zone', wholeOf(projectFromText(lobed)).ring.form.minimumZone.toFixed(4), '0.0020');
 const swept = wholeOf(projectFromText(sweptTankText(500), { kind: 'tank' }));
-check('plumbness', swept.object.plumbness.worst.perMille.toFixed(0), '3');
+check('plumbness', swept.wall.plumbness.worst.perMille.toFixed(0), '3');
 check('unrolled shell', /unrolled/.test(writeExport('html', swept, DEFAULT_SETTINGS).file.content), true);
 
 for (const kind of EXPORT_KINDS) {

@@ -1,7 +1,6 @@
 // Simulated jobs of every sort that a report is written for. Each gives its subject.
 import { compute, refit } from '../src/analysis/compute';
-import { subjectOfList } from '../src/analysis/settlement/of-list';
-import { subjectOf, wholeOf } from '../src/analysis/subject';
+import { subjectOf, subjectOfList, wholeOf } from '../src/analysis/subject';
 import { writeExport } from '../src/formats/writing/exports';
 import { seededRandom } from '../src/math/random';
 import { atOnce } from '../src/math/steps';

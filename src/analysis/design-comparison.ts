@@ -1,5 +1,6 @@
 import type { Fit, Suspect } from '../fitting/fit';
 import { indexesWhere } from '../math/cloud';
+import { groupedBy } from '../math/lists';
 import { memoize } from '../math/memoize';
 import { along, length, sideways, subtract, type Vec } from '../math/vector';
 import type { Course, Design, Ring } from '../project/objects';
@@ -28,12 +29,13 @@ export interface DesignComparison {
   readonly largestOutOfPlane: number;
   /** The one for all of its points. Null too where it differs by course. */
   readonly radialTolerance: number | null;
-  /** The radial tolerances that some point is outside. */
-  readonly radialPassed: readonly number[];
+  /** The index of the shot with the largest radial deviation. */
+  readonly furthest: number;
+  /** The same for each course, where the tolerance differs by course. A course with no shot has none. */
+  readonly furthestByCourse: readonly (number | undefined)[] | null;
   readonly radialMark: ToleranceMark;
   readonly planeMark: ToleranceMark;
   readonly axisMark: ToleranceMark;
-  readonly isOutside: boolean;
 }
 
 /** A ring further than this many radii from the design axis is not on it. */
@@ -66,14 +68,15 @@ function merged(first: readonly number[], second: readonly number[], count: numb
   return indexesWhere(isIn, 1);
 }
 
-function largestAmong(values: Float64Array, indexes: readonly number[]): number {
-  let [least, most] = [0, 0];
-  for (let k = 0; k < indexes.length; k++) {
-    const value = values[indexes[k]];
-    if (value < least) least = value;
-    else if (value > most) most = value;
+function furthestAmong(values: Float64Array, indexes: readonly number[]): number {
+  let least = indexes[0];
+  let most = least;
+  for (let k = 1; k < indexes.length; k++) {
+    const i = indexes[k];
+    if (values[i] < values[least]) least = i;
+    else if (values[i] > values[most]) most = i;
   }
-  return most >= -least ? most : least;
+  return values[most] >= -values[least] ? most : least;
 }
 
 // Kept apart from the comparison, so that typing a tolerance does not search the axis again for every ring.
@@ -115,29 +118,28 @@ export function compareWithDesign(
   // A surface has no plane to leave, and no one centre on the axis.
   const [planeTolerance, line] = fit.shape === 'circle' ? [design.planeTolerance, design.axis] : [null, null];
   const axis = line && placesOn(line)(fit);
-  const largestRadial = largestAmong(radial, judged);
-  const largestOutOfPlane = planeTolerance === null ? 0 : Math.abs(largestAmong(outOfPlane, judged));
+  const furthest = furthestAmong(radial, judged);
+  const largestOutOfPlane =
+    planeTolerance === null ? 0 : Math.abs(outOfPlane[furthestAmong(outOfPlane, judged)]);
   const common = ring.radialTolerance ?? design.radialTolerance;
   const byCourse = courses?.some(({ tolerance }) => tolerance !== null) ? courses : null;
   const toleranceAt = (i: number): number | null =>
     byCourse?.[courseAt(byCourse, points[i].z)].tolerance ?? common;
-  const radialMark = !byCourse
-    ? markOf(largestRadial, common)
+  const inCourses = byCourse && groupedBy(judged, (i) => courseAt(byCourse, points[i].z));
+  const furthestByCourse = inCourses && byCourse.map((_, k) => furthestAmong(radial, inCourses.get(k) ?? []));
+  const radialMark = !furthestByCourse
+    ? markOf(radial[furthest], common)
     : (['outside', 'within'] as const).find((mark) =>
-        judged.some((i) => markOf(radial[i], toleranceAt(i)) === mark),
+        furthestByCourse.some((i) => i !== undefined && markOf(radial[i], toleranceAt(i)) === mark),
       );
-  const radialPassed = new Set<number>();
   const planeMark = markOf(largestOutOfPlane, planeTolerance);
   const axisMark = line ? markOf(axis ? distanceFromAxis(axis) : Infinity, design.axisTolerance) : undefined;
   const hasPointsOutside = radialMark === 'outside' || planeMark === 'outside';
   const pointsOutside = new Map<number, Suspect['reason']>();
   for (const i of hasPointsOutside ? judged : []) {
     const isOffPlane = markOf(outOfPlane[i], planeTolerance) === 'outside';
-    const tolerance = toleranceAt(i);
-    if (tolerance !== null && markOf(radial[i], tolerance) === 'outside') {
-      pointsOutside.set(i, isOffPlane ? 'both' : 'radial');
-      radialPassed.add(tolerance);
-    } else if (isOffPlane) pointsOutside.set(i, 'outOfPlane');
+    if (markOf(radial[i], toleranceAt(i)) === 'outside') pointsOutside.set(i, isOffPlane ? 'both' : 'radial');
+    else if (isOffPlane) pointsOutside.set(i, 'outOfPlane');
   }
   return {
     designRadius,
@@ -149,13 +151,13 @@ export function compareWithDesign(
     radial,
     judged,
     pointsOutside,
-    largestRadial,
+    largestRadial: radial[furthest],
     largestOutOfPlane,
     radialTolerance: byCourse ? null : common,
-    radialPassed: [...radialPassed],
+    furthest,
+    furthestByCourse,
     radialMark,
     planeMark,
     axisMark,
-    isOutside: hasPointsOutside || axisMark === 'outside',
   };
 }

@@ -1,7 +1,6 @@
 import type { Fit, FitFailure, Outline, SetAside, Shape, Verdict } from '../fitting/fit';
 import { sumBy } from '../math/lists';
 import type { Vec } from '../math/vector';
-import type { TradeSection } from '../project/kinds';
 import type { Ring, SurveyObject } from '../project/objects';
 import type { Project, SurveyPoint } from '../project/project';
 import type { BoltPattern } from './bolt-holes';
@@ -9,15 +8,15 @@ import type { CentreLine } from './centre-line';
 import type { Comparison } from './change/comparison';
 import type { DesignComparison } from './design-comparison';
 import type { FlangePair } from './flange-pair';
-import type { Judgement } from './judgement';
 import type { Lean } from './lean';
+import type { Reading } from './limit-readings';
+import type { Lining } from './lining';
 import type { PlainFit } from './plain-fit';
 import type { RingForm } from './ring-form';
 import type { Placement, ScheduleMatch } from './schedule';
 import type { SetOut } from './set-out';
 import type { Profile, ProfileFailure } from './settlement/profile';
 import type { Settlement } from './settlement/settlement';
-import type { Plumbness } from './tank-wall/plumbness';
 import type { Wall } from './tank-wall/wall';
 
 interface RingInput {
@@ -51,10 +50,6 @@ export interface FittedRing extends RingInput {
   readonly edge: Profile | ProfileFailure;
   readonly settlement: Settlement | null;
   readonly boltPattern: BoltPattern | null;
-  /** Of its kind's trade figures, against the user's limits. Unchecked is a limit without its figure. */
-  readonly marks: Partial<Record<TradeSection, Judgement | 'unchecked'>>;
-  /** Some tolerance is passed, of the design or of a trade figure. */
-  readonly isOutside: boolean;
 }
 
 export interface FailedRing extends RingInput {
@@ -80,7 +75,6 @@ export interface ObjectResult {
   /** Circles unlike every other ring, such as a group of stations. */
   readonly foreign: ReadonlySet<RingResult>;
   readonly doubtful: readonly RingResult[];
-  readonly outside: readonly FittedRing[];
   /** The worst of its rings'. */
   readonly verdict: Verdict | FitFailure;
   readonly outline: Outline | null;
@@ -89,16 +83,16 @@ export interface ObjectResult {
   readonly lean: Lean | null;
   /** A tank's shell, where it was shot at more than one height. */
   readonly wall: Wall | null;
-  /** Worked out when first read. */
-  readonly plumbness: Plumbness | null;
-  readonly plumbMark: Judgement | 'unchecked';
+  readonly lining: Lining | null;
   readonly centreLine: CentreLine | null;
   /** Where its rings are two faces. */
   readonly pair: FlangePair | null;
   readonly placement: Placement | null;
   /** It has no place in the schedule, where a row has its name. */
   readonly hasNamesake: boolean;
-  /** Some tolerance is passed. */
+  /** Its figures, and those of its rings and shell, against the user's limits. */
+  readonly readings: readonly Reading[];
+  /** One of those is. */
   readonly isOutside: boolean;
   readonly betterShape: Shape | null;
 }

@@ -78,6 +78,3 @@ export function pairAmong(rings: readonly RingResult[]): FlangePair | null {
     isHeld,
   };
 }
-
-export const marksOfPair = (pair: FlangePair | null): Judgement[] =>
-  pair ? [pair.offset.mark, pair.parallelism.mark] : [];

@@ -1,6 +1,6 @@
 import { bearingOf, DEGREE, EAST, scale, subtract, type Vec } from '../math/vector';
 import type { FittedRing } from './evaluation';
-import { markOf, type ToleranceMark } from './judgement';
+import { judge, type Judgement } from './judgement';
 
 export interface Lean {
   /** The rings that it is taken between; null for a wall that was shot at many heights. */
@@ -14,10 +14,9 @@ export interface Lean {
   readonly perMille: number;
   /** Half-widths at 95%; the bearing has none while the shift is within its own. Worked out when read. */
   readonly shift95: number | null;
+  readonly perMille95: number | null;
   readonly bearing95Deg: number | null;
-  readonly mark: ToleranceMark;
-  /** The user's limit lies within its interval. */
-  readonly isTooClose: boolean;
+  readonly mark: Judgement;
 }
 
 /** Rings closer in height than this share of their radius stand side by side, not one on another. */
@@ -28,8 +27,7 @@ class LeanOver implements Lean {
   readonly shift: number;
   readonly bearingDeg: number;
   readonly perMille: number;
-  readonly mark: ToleranceMark;
-  readonly isTooClose: boolean;
+  readonly mark: Judgement;
   private readonly toward: Vec;
 
   constructor(
@@ -44,13 +42,16 @@ class LeanOver implements Lean {
     this.shift = slope * height;
     this.bearingDeg = bearingOf(rate);
     this.perMille = 1000 * slope;
-    this.mark = markOf(this.perMille, tolerance);
-    this.isTooClose =
-      tolerance !== null && Math.abs(this.perMille - tolerance) < (1000 * (this.shift95 ?? 0)) / height;
+    this.mark = tolerance === null ? undefined : judge(this.perMille, tolerance, this.perMille95 ?? 0);
   }
 
   get shift95(): number | null {
     return this.shiftAlong95(this.toward);
+  }
+
+  get perMille95(): number | null {
+    const { shift95, height } = this;
+    return shift95 && (1000 * shift95) / height;
   }
 
   get bearing95Deg(): number | null {

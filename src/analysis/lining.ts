@@ -1,3 +1,4 @@
+import { lazy } from '../math/memoize';
 import { distance } from '../math/vector';
 import type { FittedRing } from './evaluation';
 
@@ -14,7 +15,7 @@ export interface LiningSection {
 
 export interface Lining {
   readonly hasChainage: boolean;
-  /** The rings that were shot well enough for an oval, in order along the line. */
+  /** The rings that were shot well enough for an oval, in order along the line. Worked out when first read. */
   readonly sections: readonly LiningSection[];
 }
 
@@ -32,8 +33,7 @@ export function sizesOf({
   );
 }
 
-export function liningOf(rings: readonly FittedRing[]): Lining {
-  const hasChainage = rings.every(({ design }) => design.axis);
+function sectionsOf(rings: readonly FittedRing[], hasChainage: boolean): LiningSection[] {
   let walked = 0;
   const sections = rings.flatMap((result, k) => {
     walked += distance(result.fit.center, rings[Math.max(0, k - 1)].fit.center);
@@ -43,5 +43,16 @@ export function liningOf(rings: readonly FittedRing[]): Lining {
     const run = hasChainage ? (result.design.axis?.chainage ?? 0) : walked;
     return { result, run, horizontal, vertical, ovality, percent };
   });
-  return { hasChainage, sections: sections.sort((a, b) => a.run - b.run) };
+  return sections.sort((a, b) => a.run - b.run);
+}
+
+export function liningOf(rings: readonly FittedRing[]): Lining {
+  const hasChainage = rings.every(({ design }) => design.axis);
+  const sections = lazy(() => sectionsOf(rings, hasChainage));
+  return {
+    hasChainage,
+    get sections() {
+      return sections();
+    },
+  };
 }

@@ -10,12 +10,13 @@ import { conversionFactor } from '../project/units';
 import { centreLineOf } from './centre-line';
 import { fittedOnly, usedIn, type FittedRing, type ObjectResult, type RingResult } from './evaluation';
 import { fitObject, type FittedShots, type ObjectFits } from './fit-object';
-import { marksOfPair, pairAmong } from './flange-pair';
+import { pairAmong } from './flange-pair';
 import { leanOfStack, leanOfWall } from './lean';
+import { isOutside, objectReadings } from './limit-readings';
+import { liningOf } from './lining';
 import { ringResult } from './ring-result';
 import { soundAmong } from './sound-rings';
-import { plumbnessOf } from './tank-wall/plumbness';
-import { wallOf, type Wall } from './tank-wall/wall';
+import { wallOf } from './tank-wall/wall';
 
 const RINGS_A_STEP = 50;
 const VERDICTS_WORST_FIRST = [
@@ -92,14 +93,11 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
 
   const doubtful = counted.filter((result) => verdictOf(result) !== 'good' || foreign.has(result));
   const verdicts = doubtful.map((result) => (foreign.has(result) ? 'checkPoints' : verdictOf(result)));
-  const outside = fittedOnly(counted).filter(({ isOutside }) => isOutside);
   const hasLean = isStack && (kind.sections.includes('lean') || object.design.leanTolerance !== null);
   const lean = !hasLean ? null : main && sound.length > 0 ? leanOfWall(sound[0]) : leanOfStack(sound);
-  const wall = wallOf(sound);
-  const plumbness = memoize((shot: Wall) => plumbnessOf(shot, lean?.rate));
-  const hasPlumbLimit = hasSection(object.kind, 'plumbness') && object.design.plumbTolerance !== null;
-  const plumbMark = hasPlumbLimit ? ((wall && plumbness(wall)?.mark) ?? 'unchecked') : undefined;
+  const wall = wallOf(sound, lean?.rate);
   const pair = pairAmong(counted);
+  const readings = objectReadings({ object, counted, shell, main, lean, wall, pair });
   const result: ObjectResult = {
     object,
     rings,
@@ -109,7 +107,6 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
     sound,
     foreign,
     doubtful,
-    outside,
     verdict: VERDICTS_WORST_FIRST.find((verdict) => verdicts.includes(verdict)) ?? verdicts[0] ?? 'good',
     outline: meanOutline(
       sound.length === 0 ? fittedOnly(counted) : kind.placedAt === 'top' ? sound.slice(-1) : sound,
@@ -117,17 +114,15 @@ export function* objectResult(project: Project, object: SurveyObject): Steps<Obj
     meanRadius: sound.length > 0 ? meanBy(sound, ({ fit }) => fit.radius) : null,
     lean,
     wall,
-    plumbness: null,
-    plumbMark,
+    lining: hasSection(object.kind, 'lining') ? liningOf(sound) : null,
     centreLine: lean?.between && hasSection(object.kind, 'centreLine') ? centreLineOf(sound) : null,
     pair,
     placement: null,
     hasNamesake: false,
-    isOutside: outside.length > 0 || [lean?.mark, plumbMark, ...marksOfPair(pair)].includes('outside'),
+    readings,
+    isOutside: readings.some(isOutside),
     betterShape: fits.betterShape,
   };
-  // Only where there is a wall, since an object with a getter is slow to make and to copy.
-  if (wall) Object.defineProperty(result, 'plumbness', { get: () => plumbness(wall) });
   lastResults.set(object, { fits, result });
   return result;
 }

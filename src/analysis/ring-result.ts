@@ -1,6 +1,6 @@
 import type { Fit } from '../fitting/fit';
 import { memoize } from '../math/memoize';
-import { hasSection, KINDS } from '../project/kinds';
+import { KINDS } from '../project/kinds';
 import { NO_SHELL_VALUES } from '../project/levels';
 import type { Ring, Shell, SurveyObject } from '../project/objects';
 import type { SurveyPoint } from '../project/project';
@@ -12,7 +12,7 @@ import { flipFit } from './read-fit';
 import { formOf } from './ring-form';
 import { setOutOn } from './set-out';
 import { profileOfRing, SHOT_NOISE_METRES } from './settlement/of-ring';
-import { allowableBend, judgeSettlement } from './settlement/settlement';
+import { judgeSettlement } from './settlement/settlement';
 import { courseBounds } from './tank-wall/course-bounds';
 
 const onceAFit = <Value>(derive: (fit: Fit, points: readonly SurveyPoint[]) => Value) =>
@@ -34,19 +34,6 @@ const boltPatterns = memoize((result: FittedRing) => {
   const { holeCount } = result.object.design;
   return holeCount !== null && result.fit.shape === 'circle' ? boltPatternOf(result, holeCount) : null;
 });
-// A figure without a limit is not worked out for its mark.
-const tradeMarks = memoize((result: FittedRing): FittedRing['marks'] => {
-  const { kind, design } = result.object;
-  const hasHoles = hasSection(kind, 'holes') && (design.holeCount ?? design.truePositionTolerance) !== null;
-  const pattern = hasHoles ? result.boltPattern : null;
-  return {
-    holes: !hasHoles ? undefined : pattern && !pattern.isUnlike ? pattern.worst.mark : 'unchecked',
-    settlement:
-      hasSection(kind, 'settlement') && allowableBend(design) && result.isLowest
-        ? (result.settlement?.mark ?? 'unchecked')
-        : undefined,
-  };
-});
 const setOuts = memoize(({ fit, ring, points }: FittedRing) => setOutOn(fit, ring, points));
 const doubtsOf = memoize(
   ({ suspects, setAside }: Fit) =>
@@ -59,7 +46,7 @@ const doubtsOf = memoize(
 );
 const lastResults = new WeakMap<Fit, FittedRing>();
 
-type Lazy = 'doubts' | 'setOut' | 'form' | 'edge' | 'settlement' | 'boltPattern' | 'marks' | 'isOutside';
+type Lazy = 'doubts' | 'setOut' | 'form' | 'edge' | 'settlement' | 'boltPattern';
 
 /** Every result inherits these, since a thousand results with getters of their own are slow to make. */
 const WHEN_READ: Pick<FittedRing, Lazy> & ThisType<FittedRing> = {
@@ -82,13 +69,6 @@ const WHEN_READ: Pick<FittedRing, Lazy> & ThisType<FittedRing> = {
   },
   get boltPattern() {
     return boltPatterns(this);
-  },
-  get marks() {
-    const { kind } = this.object;
-    return hasSection(kind, 'holes') || hasSection(kind, 'settlement') ? tradeMarks(this) : {};
-  },
-  get isOutside() {
-    return this.design.isOutside || Object.values(this.marks).includes('outside');
   },
 };
 

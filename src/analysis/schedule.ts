@@ -8,6 +8,7 @@ import { nameKey } from '../project/parts';
 import type { ScheduledPile } from '../project/project';
 import type { ObjectResult } from './evaluation';
 import { markOf, type ToleranceMark } from './judgement';
+import { withPosition } from './limit-readings';
 
 /** As built less design, in plan. */
 export interface Placement {
@@ -81,10 +82,12 @@ function placedAgainst(built: Built, pile: ScheduledPile, metre: number): Built 
   const mark = isOffDatum ? undefined : markOf(distance, object.design.positionTolerance);
   const carry95 =
     isAtCutOff && lean?.shift95 ? (lean.shift95 * Math.abs(center.z - outline.center.z)) / lean.height : null;
+  const placement = { pile, dx, dy, distance, isAtCutOff, carry95, isOffDatum, mark };
   return {
     ...built,
     outline: { ...outline, center },
-    placement: { pile, dx, dy, distance, isAtCutOff, carry95, isOffDatum, mark },
+    placement,
+    readings: withPosition(built.readings, placement),
     isOutside: built.isOutside || mark === 'outside',
   };
 }

@@ -4,13 +4,16 @@ import { designCircleOf, isDesignCircle } from '../project/edit-staking';
 import type { LevelList } from '../project/levels';
 import { ringsAndShell } from '../project/objects';
 import type { Project } from '../project/project';
+import { changeOf, type SubjectChange } from './change/subject-change';
 import { evaluate } from './evaluate';
 import { fittedOnly, type Evaluation, type ObjectResult, type RingResult } from './evaluation';
+import { subjectReadings, type Reading } from './limit-readings';
 import { placeCircle, type PlacedCircle } from './staking/design-circle';
+import { layoutOf, layoutsOf, stakedIn, stakeoutOf, type Stakeout } from './staking/stakeout';
 import { wallOf, type Wall } from './tank-wall/wall';
 
 /** What a screen or a file is about: the part of an evaluation that a scope covers. */
-export interface Subject extends Evaluation {
+export interface Subject extends Evaluation, WhenRead {
   readonly scope: Scope;
   /** Set where it is about one object, or a part of one. */
   readonly object: ObjectResult | null;
@@ -30,7 +33,45 @@ export interface Subject extends Evaluation {
   readonly designCircle?: PlacedCircle;
 }
 
-export const NO_OBJECTS: Omit<Subject, 'project'> = {
+const [readings, changes, staked] = [memoize(subjectReadings), memoize(changeOf), memoize(stakedIn)];
+
+/** What is worked out when first read. A class, so that the compiler refuses a spread copy, which would lack these. */
+class WhenRead {
+  private get subject(): Subject {
+    return this as WhenRead as Subject;
+  }
+
+  /** Every figure that the user gave a limit for. */
+  get readings(): readonly Reading[] {
+    return readings(this.subject);
+  }
+
+  /** Against the first earlier survey. */
+  get change(): SubjectChange | null {
+    return changes(this.subject);
+  }
+
+  /** Set where it has just one layout. */
+  get stakeout(): Stakeout | null {
+    return layoutOf(this.subject) && this.stakeouts[0];
+  }
+
+  /** Of each layout that gives points to set out. */
+  get stakeouts(): readonly Stakeout[] {
+    return layoutsOf(this.subject).map((layout) => stakeoutOf(this.subject.project, layout));
+  }
+
+  /** Of each layout that has ticks or check shots. */
+  get staked(): readonly Stakeout[] {
+    return staked(this.subject);
+  }
+}
+
+type Own = Omit<Subject, keyof WhenRead>;
+
+const asSubject = (own: Own): Subject => Object.setPrototypeOf(own, WhenRead.prototype);
+
+const NO_OBJECTS: Omit<Own, 'project'> = {
   scope: null,
   isWhole: true,
   object: null,
@@ -69,7 +110,7 @@ export function narrowed(evaluation: Evaluation, scope: Scope): Subject | null {
   const { schedule, loose } = evaluation;
   // A surface that stands for the only object lists the shots that it takes from no ring.
   const listed = new Set(loose.length > 0 ? object?.main?.points : []);
-  return {
+  return asSubject({
     ...evaluation,
     scope,
     objects,
@@ -82,13 +123,13 @@ export function narrowed(evaluation: Evaluation, scope: Scope): Subject | null {
     isWhole: !part,
     rings: part ? [part] : objects.flatMap(({ main, rings }) => main ?? rings),
     shells: part ? [] : objects.flatMap(({ main, shell }) => (shell && shell !== main ? shell : [])),
-  };
+  });
 }
 
 function subjectAnew(project: Project, scope: Scope): Subject | null {
   if (!isDesignCircle(scope)) return narrowed(evaluate(project), scope);
   const designCircle = placeCircle(project, designCircleOf(project, scope));
-  return typeof designCircle === 'string' ? null : { ...NO_OBJECTS, project, scope, designCircle };
+  return typeof designCircle === 'string' ? null : asSubject({ ...NO_OBJECTS, project, scope, designCircle });
 }
 
 const subjectsIn = memoize(() => new Map<Scope, Subject | null>());
@@ -101,3 +142,7 @@ export function subjectOf(project: Project, scope: Scope): Subject | null {
 }
 
 export const wholeOf = (project: Project): Subject => subjectOf(project, null) as Subject;
+
+/** The list alone, for its text and its report. No point is fitted for it. */
+export const subjectOfList = (project: Project, levelList: LevelList): Subject =>
+  asSubject({ ...NO_OBJECTS, project: { ...project, unit: levelList.unit, result: null }, levelList });

@@ -1,6 +1,5 @@
 import type { Change } from '../analysis/change/estimate';
 import type { RingChange } from '../analysis/change/ring-change';
-import { changeOf } from '../analysis/change/subject-change';
 import { hasMoved, verdictOf } from '../analysis/change/verdict';
 import type { ObjectResult, RingResult } from '../analysis/evaluation';
 import type { Subject } from '../analysis/subject';
@@ -35,7 +34,7 @@ export function changeJson(subject: Subject): {
   of: (part: RingResult | ObjectResult) => object | undefined;
   earlier?: object;
 } {
-  const change = changeOf(subject);
+  const { change } = subject;
   if (!change) return { of: () => undefined };
   const { survey, grid, verdict, objects, rings } = change;
   const parts = new Map<RingResult | ObjectResult, object>(

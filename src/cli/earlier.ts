@@ -1,7 +1,6 @@
-import path from 'node:path';
 import type { Command } from 'commander';
+import path from 'node:path';
 import { surveyOfFile, surveyOfProject } from '../analysis/change/add-survey';
-import { changeOf } from '../analysis/change/subject-change';
 import type { Subject } from '../analysis/subject';
 import { atOnce } from '../math/steps';
 import { changeHeadline } from '../presentation/change/change-headline';
@@ -80,7 +79,7 @@ export async function withEarlierSurveys(project: Project, options: Options): Pr
 
 /** JSON and a CSV cannot carry a doubt. */
 export function warnOfComparison(subject: Subject, format: Format): void {
-  const change = changeOf(subject);
+  const { change } = subject;
   if (!change) return;
   const { leading, following } = changeHeadline(subject, change, format);
   [...leading, ...following.slice(change.verdict ? 1 : 0)].forEach(warn);

@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
-import { settlementOfList, subjectOfList } from '../analysis/settlement/of-list';
+import { settlementOfList } from '../analysis/settlement/of-list';
+import { subjectOfList } from '../analysis/subject';
 import { readLevels } from '../formats/levels/read-levels';
 import { decodeText } from '../formats/reading/decode';
 import { oneLine } from '../formats/writing/cells';

@@ -1,7 +1,7 @@
 import { Option, type Command } from 'commander';
 import { distanceFromCircle } from '../analysis/staking/check';
 import { polarOf, setupOf } from '../analysis/staking/polar';
-import { layoutsOf, stakedIn, stakeoutOf, withStakes, type Layout } from '../analysis/staking/stakeout';
+import { layoutsOf, stakeoutOf, withStakes, type Layout } from '../analysis/staking/stakeout';
 import { subjectOf, type Subject } from '../analysis/subject';
 import { checkShotsOf, lacksHeights } from '../formats/reading/check-shots';
 import { excessToSetOut, lacksPointsToSetOut } from '../formats/writing/points-to-set-out';
@@ -72,7 +72,7 @@ export function withSetup(read: Project, options: Options): Project {
 /** Each shot goes to the circle that it lies nearest. */
 export async function withChecks(subject: Subject, options: Options): Promise<Subject> {
   if (options.check === undefined) {
-    if (options.export === 'checks' && stakedIn(subject).every(({ checks }) => checks.length === 0))
+    if (options.export === 'checks' && subject.staked.every(({ checks }) => checks.length === 0))
       throw new Failure('noChecks', 'Give --check FILE.', 2);
     return subject;
   }
@@ -102,9 +102,7 @@ export async function withChecks(subject: Subject, options: Options): Promise<Su
 /** JSON and files of bare figures cannot carry a doubt. */
 export function warnOfStaking(subject: Subject, format: Format): void {
   const { project } = subject;
-  const stakeouts = setupOf(project)
-    ? layoutsOf(subject).map((layout) => stakeoutOf(project, layout))
-    : stakedIn(subject);
+  const stakeouts = setupOf(project) ? subject.stakeouts : subject.staked;
   const statements = stakeouts.flatMap((stakeout) => stakeoutStatements(stakeout, format));
   const far = stakeouts.flatMap((stakeout) =>
     stakeout.checks.map(({ shot }) => shot).filter((shot) => isFar(stakeout, shot)),

@@ -3,7 +3,6 @@ import type { ObjectResult } from '../analysis/evaluation';
 import type { FlangePair } from '../analysis/flange-pair';
 import type { Judgement } from '../analysis/judgement';
 import type { Settlement } from '../analysis/settlement/settlement';
-import { coursesOf } from '../analysis/tank-wall/courses';
 
 const markJson = (mark: Judgement): string | null => mark ?? null;
 
@@ -54,9 +53,9 @@ export const pairJson = ({ offset, gap, angleDeg, parallelism }: FlangePair): ob
 });
 
 /** What a tank's shell or a tower adds to its object. */
-export const objectFiguresJson = ({ wall, plumbness, centreLine }: ObjectResult): object => ({
-  plumbness: plumbness?.stations.map((station) => ({ ...station, mark: markJson(station.mark) })),
+export const objectFiguresJson = ({ wall, centreLine }: ObjectResult): object => ({
+  plumbness: wall?.plumbness?.stations.map((station) => ({ ...station, mark: markJson(station.mark) })),
   stations: wall?.stations.map(({ label, bearingDeg }) => ({ label, bearingDeg })),
-  courses: wall ? coursesOf(wall).map((course) => ({ ...course, mark: markJson(course.mark) })) : undefined,
+  courses: wall?.courses.map((course) => ({ ...course, mark: markJson(course.mark) })),
   taper: centreLine?.taper ?? undefined,
 });

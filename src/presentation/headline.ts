@@ -7,7 +7,6 @@ import { countOf, type Format } from './format';
 import { objectsGravestFirst } from './gravity';
 import { isUnsettled, objectFacts } from './object/object-facts';
 import { objectVerdict } from './object/object-verdict';
-import { limitReadings } from './report/limit-readings';
 import { compared, radiusFact } from './ring/circle-facts';
 import { fitFailureStatement } from './ring/fit-failures';
 import { ringSections } from './ring/ring-sections';
@@ -16,7 +15,7 @@ import { allowanceOf, cautionsOf } from './ring/verdict';
 import { scheduleStatements, siteFacts, siteFindings, siteVerdict } from './site/site-facts';
 import { designHeadline } from './staking/design-facts';
 import { ringName } from './titles';
-import { closeLeans, findingsOf } from './tolerances';
+import { findingsOf } from './tolerances';
 import { levelListResult } from './trades/level-list';
 
 const showing = (facts: readonly Fact[], figure: Figure): Fact | undefined =>
@@ -98,7 +97,7 @@ function ownHeadline(subject: Subject, format: Format): Headline {
     const site = { ...subject, objects: objectsGravestFirst(subject.objects) };
     return plainHeadline(
       siteFacts(site, format)[0],
-      inOrder(siteVerdict(site, format), [...siteFindings(site, format), ...closeLeans(site.objects)]),
+      inOrder(siteVerdict(site, format), siteFindings(site, format)),
     );
   }
   const facts = objectFacts(object, format);
@@ -119,9 +118,9 @@ export function designOutcome(subject: Subject, format: Format): Statement[] {
     ? findingsOf(fittedOnly(rings), isWhole ? object : null, format)
     : siteFindings(subject, format);
   if (findings.length > 0) return findings;
-  const outcomes = new Set(limitReadings(subject, format).map(({ outcome }) => outcome));
+  const { readings } = subject;
   const isAllChecked = rings.every(({ ok }) => ok) && scheduleStatements(subject, format).length === 0;
-  return isAllChecked && outcomes.size === 1 && outcomes.has('within')
+  return isAllChecked && readings.length > 0 && readings.every(({ mark }) => mark === 'within')
     ? [{ tone: 'good', title: 'Within your tolerance', detail: '' }]
     : [];
 }

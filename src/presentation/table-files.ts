@@ -3,7 +3,6 @@ import type { TradeSection } from '../project/kinds';
 import { dateTables, movementTables, sinkingTables } from './change/change-files';
 import type { Statement } from './facts';
 import type { Format } from './format';
-import { hasLimits } from './report/limit-readings';
 import { limitChecks, limitsTable } from './report/limits';
 import { asStakedTables, divisionTables, polarTables } from './staking/stake-files';
 import { notSurveyedTable } from './tables/object-table';
@@ -75,7 +74,7 @@ const ROWS = {
     label: 'Limits as CSV',
     detail: 'Each of your limits, with what was measured and the result',
     tablesOf: (subject, format) => unlessEmpty(limitsTable(limitChecks(subject, format))),
-    isOffered: hasLimits,
+    isOffered: ({ readings }) => readings.length > 0,
   },
   unsurveyed: {
     label: 'Not surveyed as CSV',

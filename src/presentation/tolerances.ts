@@ -1,15 +1,17 @@
-import { fittedOnly, type FittedRing, type ObjectResult } from '../analysis/evaluation';
-import type { Lean } from '../analysis/lean';
+import type { Evaluation, FittedRing, ObjectResult } from '../analysis/evaluation';
+import { isOfPair, isOutside, ringReadings, type Reading } from '../analysis/limit-readings';
+import { groupedBy } from '../math/lists';
 import { KINDS } from '../project/kinds';
 import { present, sentences, type Fact, type Remedy, type Statement } from './facts';
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from './format';
 import { gravestFirst, gravityOf } from './gravity';
-import { allowed } from './limits-passed';
-import { objectTitle } from './titles';
+import { allowed, limitText, limitWords } from './limit-words';
+import { objectName, siteNoun } from './titles';
+import { holeFindings } from './trades/bolt-holes';
 import { bowFindings } from './trades/centre-line';
 import { pairFindings } from './trades/flange-pair';
 import { plumbnessFindings } from './trades/plumbness';
-import { tradeFindings } from './trades/trade-figures';
+import { settlementFindingsOf } from './trades/settlement-findings';
 
 const ringsNamed = (results: readonly FittedRing[]): string =>
   `${capitalised(KINDS[results[0].object.kind].words.ring)}${results.length === 1 ? '' : 's'} ${namesOf(results.map(({ ring }) => ring.name))}`;
@@ -29,23 +31,45 @@ function unsureAxis(results: readonly FittedRing[], format: Format): Statement |
   };
 }
 
-const closeLean = (lean: Lean | null | undefined, word: string): Statement | null =>
-  lean?.isTooClose
-    ? {
-        tone: 'caution',
-        title: `The ${word} is too close to call`,
-        detail:
-          'Your limit lies within its 95% interval, so another survey could fall on the other side. Shoot more points, further round.',
-      }
-    : null;
+const isOpen = ({ mark }: Reading): boolean => mark === 'tooClose' || mark === 'unchecked';
 
-/** Of a site. Without it, a lean that is just over would read as a plain failure. */
-export function closeLeans(objects: readonly ObjectResult[]): Statement[] {
-  const close = objects.filter(({ lean }) => lean?.isTooClose);
-  const told =
-    close.length > 0 && closeLean(close[0].lean, KINDS[close[0].object.kind].words.lean.toLowerCase());
-  return told ? [{ ...told, detail: `${namesOf(close.map(objectTitle))}. ${told.detail}` }] : [];
+function openStatement(reading: Reading, names?: string): Statement {
+  const isClose = reading.mark === 'tooClose';
+  return {
+    tone: 'caution',
+    title: `The ${limitWords(reading).noun} is ${isClose ? 'too close to call' : 'not checked'}`,
+    detail: sentences(
+      names,
+      isClose
+        ? 'Your limit lies within its 95% interval, so another survey could fall on the other side. Shoot more points, further round.'
+        : `The shots do not give it${names ? ', or not everywhere' : ''}.`,
+    ),
+  };
 }
+
+/** Of a site: each limit that some objects neither pass nor fail. A pair of two objects has findings of its own. */
+export function openLimits({ project, objects, pair }: Evaluation): Statement[] {
+  const open = objects.flatMap((whole) =>
+    whole.readings
+      .filter((each) => isOpen(each) && !(pair && isOfPair(each)))
+      .map((reading) => ({ reading, whole })),
+  );
+  const alike = groupedBy(open, ({ reading }) => {
+    const { noun } = limitWords(reading);
+    return noun ? noun + reading.mark : null;
+  });
+  return [...alike.values()].map((group) => {
+    const names = [...new Set(group.map(({ whole }) => whole))].map(objectName);
+    const noun = capitalised(siteNoun(project)) + (names.length > 1 ? 's' : '');
+    return openStatement(group[0].reading, `${noun} ${namesOf(names)}.`);
+  });
+}
+
+/** The limits that a ring's shots or its centre are held to. */
+const isOfDesign = ({ name }: Reading): boolean => name === 'radial' || name === 'plane' || name === 'axis';
+
+const ringsOutside = (readings: readonly Reading[]): Set<Reading['ring']> =>
+  new Set(readings.filter(isOutside).map(({ ring }) => ring));
 
 function pointsTooFar({
   points,
@@ -69,21 +93,23 @@ export function findingsOf(
   whole: ObjectResult | null,
   format: Format,
 ): Statement[] {
+  const readings = whole?.readings ?? rings.flatMap(ringReadings);
+  const ofDesign = readings.filter(isOfDesign);
+  const failing = ringsOutside(ofDesign);
   const outside = gravestFirst(
-    rings.filter(({ design }) => design.isOutside),
+    rings.filter((result) => failing.has(result)),
     gravityOf,
   );
-  const leanWord = KINDS[whole?.object.kind ?? 'circle'].words.lean.toLowerCase();
+  const [position, lean] = ['position', 'lean'].map((wanted) => readings.find(({ name }) => name === wanted));
   const aside = outside.flatMap(({ fit, design, points }) =>
     fit.setAside.filter(({ index }) => design.pointsOutside.has(index)).map(({ index }) => points[index].id),
   );
   const detail = sentences(
-    whole?.placement?.mark === 'outside' &&
-      `The centre is over ${format.small(whole.object.design.positionTolerance ?? 0)} from its place.`,
-    whole?.lean?.mark === 'outside' &&
-      `The measured ${leanWord} is over ${whole.object.design.leanTolerance} mm/m.`,
+    position?.mark === 'outside' && `The centre is over ${limitText([position], format)} from its place.`,
+    lean?.mark === 'outside' && `The measured ${limitWords(lean).noun} is over ${limitText([lean], format)}.`,
     outside.length > 0 && (rings.length === 1 ? pointsTooFar(rings[0]) : `${ringsNamed(outside)}.`),
-    allowed(outside, [], format),
+    failing.size > outside.length && `Some shots are too far off the ${whole?.object.shell?.shape}.`,
+    allowed(ofDesign, format),
     aside.length > 0 &&
       `That counts ${countOf(aside.length, 'shot')} set aside near the wall, which may be a dent. Exclude what is a stair or a fitting.`,
   );
@@ -95,30 +121,28 @@ export function findingsOf(
   return present([
     unsureAxis(rings, format),
     outsideStatement(detail, aside.length > 0 ? [exclude] : []),
-    ...tradeFindings(rings, format),
+    ...settlementFindingsOf(readings, format),
+    ...holeFindings(rings, format),
     ...pairFindings(whole?.pair ?? null, format),
     ...(whole ? [...plumbnessFindings(whole), ...bowFindings(whole)] : []),
-    closeLean(whole?.lean, leanWord),
+    lean && isOpen(lean) && openStatement(lean),
   ]);
 }
 
 /** It names what was checked, and passes nothing while a ring could not be. */
-export function toleranceFact({ object, counted }: ObjectResult): Fact | null {
-  const { planeTolerance, axisTolerance, axis } = object.design;
-  const checked = present([
-    (object.design.radialTolerance !== null || fittedOnly(counted).some(({ design }) => design.radialMark)) &&
-      'radial',
-    planeTolerance !== null && 'out of plane',
-    axisTolerance !== null && axis !== null && 'from the axis',
-  ]);
-  if (checked.length === 0) return null;
-  const outside = fittedOnly(counted).filter(({ design }) => design.isOutside);
-  const unfitted = counted.length - fittedOnly(counted).length;
+export function toleranceFact({ object, counted, readings }: ObjectResult): Fact | null {
+  const made = readings.filter((each) => isOfDesign(each) && each.mark !== 'unchecked');
+  if (made.length === 0) return null;
+  const checked = [...groupedBy(made, ({ name }) => name).values()].map(([first]) => limitWords(first).way);
+  const failing = ringsOutside(made);
+  const outside = counted.filter((result) => failing.has(result));
+  const judged = new Set(made.map((each) => each.ring));
+  const unchecked = counted.filter((result) => !judged.has(result)).length;
   const { ring } = KINDS[object.kind].words;
   return {
     label: `${capitalised(ring)}s outside tolerance`,
     value: grouped(outside.length),
-    note: `Checked: ${checked.join(', ')}${unfitted > 0 ? `. ${countOf(unfitted, ring)} not fitted` : ''}`,
-    tolerance: outside.length > 0 ? 'outside' : unfitted > 0 ? undefined : 'within',
+    note: `Checked: ${checked.join(', ')}${unchecked > 0 ? `. ${countOf(unchecked, ring)} not checked` : ''}`,
+    tolerance: outside.length > 0 ? 'outside' : unchecked > 0 ? undefined : 'within',
   };
 }

@@ -1,5 +1,5 @@
 import { refitInSteps } from '../analysis/compute';
-import { layoutOf, stakeoutOf, toggleTick, withStakes, type Stakeout } from '../analysis/staking/stakeout';
+import { toggleTick, withStakes, type Stakeout } from '../analysis/staking/stakeout';
 import { subjectOf } from '../analysis/subject';
 import { checkShotsOf, lacksHeights } from '../formats/reading/check-shots';
 import type { PointsRead } from '../formats/reading/reading';
@@ -30,11 +30,8 @@ import { store } from './store';
 const RECORD_MARGIN = 1000;
 
 /** The same circle in the project as it is now. Null if it is gone, or another project is open. */
-function latest({ project: { id }, layout }: Stakeout): Stakeout | null {
-  const subject = store.project?.id === id ? subjectOf(store.project, layout.ring.id) : null;
-  const current = subject && layoutOf(subject);
-  return current && stakeoutOf(subject.project, current);
-}
+const latest = ({ project: { id }, layout }: Stakeout): Stakeout | null =>
+  (store.project?.id === id && subjectOf(store.project, layout.ring.id)?.stakeout) || null;
 
 /** Says so where it has not. */
 function hasRoom(project: Project, list: keyof typeof MAX_STAKES): boolean {

@@ -1,4 +1,4 @@
-import { layoutOf, stakeoutOf, toggleTick, withStakes } from '../../src/analysis/staking/stakeout';
+import { toggleTick, withStakes } from '../../src/analysis/staking/stakeout';
 import { subjectOf } from '../../src/analysis/subject';
 import { changeDesignCircle, changeLayout, changeStaking } from '../../src/project/edit-staking';
 import { createProject } from '../../src/project/project';
@@ -18,7 +18,7 @@ export function designed({ setOut = {}, ...circle } = {}, fields = {}) {
 export const withSetup = (project, station, backsight) =>
   changeStaking(project, { station: { label: null, ...station }, backsight: { label: null, ...backsight } });
 
-export const onSite = (project, scope = DESIGN) => stakeoutOf(project, layoutOf(subjectOf(project, scope)));
+export const onSite = (project, scope = DESIGN) => subjectOf(project, scope).stakeout;
 
 export const ticked = (project, scope, ...indexes) =>
   indexes.reduce((each, index) => toggleTick(onSite(each, scope), index), project);

@@ -14,7 +14,6 @@ import { setIncluded } from '../../project/edit-points';
 import { refit } from '../compute';
 import { wholeOf } from '../subject';
 import { surveyOfProject } from './add-survey';
-import { changeOf } from './subject-change';
 import { hasMoved, verdictOf } from './verdict';
 
 let random;
@@ -22,7 +21,7 @@ beforeEach(() => void (random = seededRandom(7)));
 
 const moved = (points, x, y = 0, z = 0) => points.map((point) => ({ ...point, ...add(point, { x, y, z }) }));
 const ring = (options = {}) => simulateRing(random, { sigma: 0.001, ...options });
-const changeIn = (project) => changeOf(wholeOf(project));
+const changeIn = (project) => wholeOf(project).change;
 const between = (now, earlier, edit) => changeIn(withEarlier(surveyed(now, edit), earlier));
 function told(now, earlier) {
   const project = withEarlier(surveyed(now), earlier);

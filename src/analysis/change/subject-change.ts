@@ -1,5 +1,4 @@
 import { sumBy, total } from '../../math/lists';
-import { memoize } from '../../math/memoize';
 import { add, along, cross, distance, dot, length, scale, subtract, UP, type Vec } from '../../math/vector';
 import type { Subject } from '../subject';
 import type { Comparison, ObjectChange } from './comparison';
@@ -45,9 +44,7 @@ function commonShiftOf(objects: readonly ObjectChange[]): number | null {
   return 3 * unexplained < gone ? gone / moves.length : null;
 }
 
-/** Against the first earlier survey; null without one. */
-export const changeOf = memoize((subject: Subject): SubjectChange | null => {
-  const { objects: results, ring, isWhole, comparisons } = subject;
+export function changeOf({ objects: results, ring, isWhole, comparisons }: Subject): SubjectChange | null {
   const [comparison] = comparisons;
   if (!comparison) return null;
   const within = new Set(results);
@@ -78,4 +75,4 @@ export const changeOf = memoize((subject: Subject): SubjectChange | null => {
       ),
     commonShift: verdict === 'moved' ? commonShiftOf(objects) : null,
   };
-});
+}

@@ -23,6 +23,7 @@ import {
 import { idsOf, setIncluded } from '../../project/edit-points';
 import { findPoints } from '../../project/find-points';
 import { compute, refit } from '../compute';
+import { isOutside } from '../limit-readings';
 
 const tunnelRing = (name, k, options = {}) =>
   ringLines(`${name}.`, { y: 1.5 * k }, { radius: 3, normal: NORTH, seed: k + 10, ...options });
@@ -67,7 +68,11 @@ it.each([
     flipped: false,
     setOut: { parts: 8 },
   });
-  expect(firstObject(grown).outside.map(({ ring }) => ring.name)).toEqual(['0']);
+  expect(
+    firstObject(grown)
+      .readings.filter(isOutside)
+      .map(({ ring }) => ring.ring.name),
+  ).toEqual(['0']);
 });
 
 it('sets an added ring out as all the others are, and facing their way', () => {

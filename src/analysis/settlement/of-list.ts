@@ -1,8 +1,6 @@
 import { memoize } from '../../math/memoize';
 import type { LevelList } from '../../project/levels';
-import type { Project } from '../../project/project';
 import { conversionFactor } from '../../project/units';
-import { NO_OBJECTS, type Subject } from '../subject';
 import { LEAST_STATIONS, profileOf, type ProfileFailure } from './profile';
 import { judgeSettlement, type Settlement } from './settlement';
 
@@ -28,11 +26,4 @@ export const settlementOfList = memoize((list: LevelList): Settlement | ListFail
   return typeof profile === 'string'
     ? profile
     : judgeSettlement(profile, list, accuracy ?? LEVEL_NOISE_METRES * metre);
-});
-
-/** The list alone, for its text and its report. No point is fitted for it. */
-export const subjectOfList = (project: Project, levelList: LevelList): Subject => ({
-  ...NO_OBJECTS,
-  project: { ...project, unit: levelList.unit, result: null },
-  levelList,
 });

@@ -12,6 +12,7 @@ import { evenly, linesOf, settled, shotsRound, STEEL } from '../../../test/trade
 import { seededRandom } from '../../math/random';
 import { DEGREE } from '../../math/vector';
 import { convertUnit } from '../../project/convert';
+import { ringReadings } from '../limit-readings';
 
 const tankOf = (points, design = STEEL) => projectFromText(linesOf(points), { kind: 'tank', design });
 const settlementOf = (points) => firstRing(tankOf(points)).settlement;
@@ -141,7 +142,7 @@ it('holds only the lowest course to the allowable S', () => {
     design: STEEL,
   });
   expect(
-    Object.fromEntries(ringResults(project).map(({ ring, marks }) => [ring.name, marks.settlement])),
+    Object.fromEntries(ringResults(project).map((each) => [each.ring.name, ringReadings(each)[0]?.mark])),
   ).toEqual({ 1: undefined, 2: 'within' });
   expect(contentOf('results', project).match(/Settlement of course 2/g)).toHaveLength(1);
 });

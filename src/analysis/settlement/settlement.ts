@@ -1,7 +1,7 @@
 import { maxBy } from '../../math/lists';
-import { tQuantile } from '../../math/student';
+import { t95 } from '../../math/student';
 import type { ShellValues } from '../../project/levels';
-import { FALSE_ALARMS, judge, worstOf, type Judgement } from '../judgement';
+import { judgeUnlessFlat, worstOf, type Judgement } from '../judgement';
 import type { Profile } from './profile';
 import type { Station } from './stations';
 
@@ -9,6 +9,8 @@ import type { Station } from './stations';
 const MARR = 11;
 
 export interface JudgedStation extends Station {
+  /** The half-width of S at 95%. */
+  readonly s95: number;
   readonly allowableS: number | null;
   readonly mark: Judgement;
 }
@@ -22,6 +24,7 @@ export interface Settlement extends Profile {
   readonly gravest: JudgedStation;
   /** Only on a curve. 1 is Marr's limit. */
   readonly curvatureRatio: number | null;
+  readonly curvatureRatio95: number | null;
   readonly curvatureMark: Judgement;
   /** One standard deviation of a level, as it was taken for the marks. */
   readonly accuracy: number;
@@ -36,13 +39,15 @@ export function judgeSettlement(profile: Profile, shell: ShellValues, leastNoise
   const { bend } = profile;
   const limit = allowableBend(shell);
   const accuracy = Math.max(leastNoise, profile.scatter);
-  const doubt = accuracy * tQuantile(FALSE_ALARMS / 2 / profile.stations.length, Infinity);
+  const doubt = accuracy * t95(Infinity);
+  const count = profile.stations.length;
   const stations = profile.stations.map((station): JudgedStation => {
     const { s, arcs, noise } = station;
     const allowableS = s === null ? null : limit && (limit * arcs[0] * arcs[1]) / 2;
-    return { ...station, allowableS, mark: judge(s ?? 0, allowableS, doubt * noise) };
+    const s95 = doubt * noise;
+    return { ...station, s95, allowableS, mark: judgeUnlessFlat(s ?? 0, allowableS, s95, count) };
   });
-  const curvatureMark = bend ? judge(bend.size, limit, doubt * bend.noise) : undefined;
+  const curvatureMark = bend ? judgeUnlessFlat(bend.size, limit, doubt * bend.noise, count) : undefined;
   return {
     ...profile,
     stations,
@@ -51,6 +56,7 @@ export function judgeSettlement(profile: Profile, shell: ShellValues, leastNoise
     largestS: maxBy(stations, ({ s }) => (s === null ? -1 : Math.abs(s))),
     gravest: maxBy(stations, ({ s, allowableS }) => (s === null ? -1 : Math.abs(s) / (allowableS ?? 1))),
     curvatureRatio: bend && limit && bend.size / limit,
+    curvatureRatio95: bend && limit && (doubt * bend.noise) / limit,
     curvatureMark,
     accuracy,
     mark: worstOf([curvatureMark, ...stations.map(({ mark }) => mark)]),

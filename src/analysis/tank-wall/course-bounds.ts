@@ -10,11 +10,15 @@ export const isUprightWall = (fit: Fit): boolean =>
   fit.verdict !== 'notOneCircle' &&
   (isOnWall(fit) || (fit.shape === 'cylinder' && Math.abs(fit.normal.z) > UPRIGHT_ABOVE));
 
-/** The user's courses from the lowest up, and a last one without a top. Null where none apply. */
-export function courseBounds(kind: Kind, { courses }: Ring, fit: Fit): Course[] | null {
-  if (!courses || !hasSection(kind, 'courses') || !isUprightWall(fit)) return null;
-  return [...courses, { top: Infinity, tolerance: null }].sort((a, b) => a.top - b.top);
-}
+/** The user's courses from the lowest up, and a last one without a top. */
+export const givenCourses = (kind: Kind, { courses }: Ring): Course[] | null =>
+  courses && hasSection(kind, 'courses')
+    ? [...courses, { top: Infinity, tolerance: null }].sort((a, b) => a.top - b.top)
+    : null;
+
+/** Null where none apply. */
+export const courseBounds = (kind: Kind, ring: Ring, fit: Fit): Course[] | null =>
+  ring.courses && isUprightWall(fit) ? givenCourses(kind, ring) : null;
 
 /** A shot on a seam belongs to the course below it. */
 export const courseAt = (bounds: readonly Course[], height: number): number =>

@@ -1,9 +1,9 @@
-import { memoize } from '../../math/memoize';
 import type { Course } from '../../project/objects';
 import type { FittedRing } from '../evaluation';
 import type { ToleranceMark } from '../judgement';
 import { courseAt, courseBounds } from './course-bounds';
-import { readerAt, shotsOf, type Wall, type WallShot } from './wall';
+import type { Wall } from './wall';
+import { readerAt, shotsOf, type WallShot } from './wall-shots';
 
 export interface CourseResult {
   readonly name: string;
@@ -44,7 +44,7 @@ function courseResult(
 }
 
 /** Each ring is a course. A wall shot anywhere has those of the user's courses that hold a shot, or else none. */
-export const coursesOf = memoize((wall: Wall): CourseResult[] => {
+export function coursesOf(wall: Wall): CourseResult[] {
   if (wall.rings.length > 1)
     return wall.rings.map((result) =>
       courseResult(result.ring.name, shotsOf(result), result.design.radialTolerance, wall),
@@ -58,7 +58,7 @@ export const coursesOf = memoize((wall: Wall): CourseResult[] => {
   return groups.flatMap((shots, k) =>
     shots.length > 0 ? courseResult(String(k + 1), shots, bounds[k].tolerance ?? common, wall) : [],
   );
-});
+}
 
 const USUAL_COURSE_METRES = 1.5;
 

@@ -1,13 +1,14 @@
 import { maxBy } from '../../math/lists';
 import { keepLatest } from '../../math/memoize';
 import { medianOf } from '../../math/order';
-import { tQuantile } from '../../math/student';
+import { t95 } from '../../math/student';
 import { DEGREE, type PlanPoint } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
-import { FALSE_ALARMS, judge, worstOf, type Judgement } from '../judgement';
+import { judge, worstOf, type Judgement } from '../judgement';
 import { SHOT_NOISE_METRES } from '../settlement/of-ring';
 import { isUprightWall } from './course-bounds';
-import { readerAt, shotsOf, type Wall, type WallShot, type WallStation } from './wall';
+import type { Wall, WallStation } from './wall';
+import { readerAt, shotsOf, type WallShot } from './wall-shots';
 
 /** Of a wall shot anywhere, this share of the height is its foot, and as much its top. */
 const END_SHARE = 0.2;
@@ -21,6 +22,8 @@ export interface PlumbStation extends WallStation {
   readonly out: number;
   readonly height: number;
   readonly perMille: number;
+  /** The half-width of that at 95%. */
+  readonly perMille95: number;
   readonly mark: Judgement;
 }
 
@@ -49,10 +52,7 @@ function roughnessOf(shots: readonly WallShot[]): number {
   return (medianOf(steps) ?? 0) / MEDIAN_STEP;
 }
 
-interface Measured {
-  readonly stations: readonly Omit<PlumbStation, 'mark'>[];
-  readonly doubt: number;
-}
+type Measured = readonly Omit<PlumbStation, 'mark'>[];
 
 function measure({ rings, stations: all, spacingDeg }: Wall, lean: PlanPoint): Measured {
   const [{ fit, object, metre }] = rings;
@@ -60,7 +60,7 @@ function measure({ rings, stations: all, spacingDeg }: Wall, lean: PlanPoint): M
   const ends = [endOf(rings[0], -1), endOf(rings[rings.length - 1], 1)];
   const swept = isUprightWall(fit) ? ends : [];
   const noise = Math.max(accuracy ?? SHOT_NOISE_METRES * metre, ...swept.map(roughnessOf));
-  const doubt = Math.SQRT2 * noise * tQuantile(FALSE_ALARMS / 2 / all.length, Infinity);
+  const doubt = Math.SQRT2 * noise * t95(Infinity);
   function fromAxis({ point }: WallShot): number {
     const rise = point.z - fit.center.z;
     return (
@@ -68,7 +68,7 @@ function measure({ rings, stations: all, spacingDeg }: Wall, lean: PlanPoint): M
       (point.radialOffset ?? radialOffset)
     );
   }
-  const stations = all.flatMap(({ label, bearingDeg }) => {
+  return all.flatMap(({ label, bearingDeg }) => {
     const [foot, top] = ends.map((shots) => readerAt(shots, bearingDeg, spacingDeg));
     if (!foot || !top) return [];
     const gain = (value: (shot: WallShot) => number): number => top(value) - foot(value);
@@ -76,9 +76,9 @@ function measure({ rings, stations: all, spacingDeg }: Wall, lean: PlanPoint): M
     const out =
       gain(fromAxis) +
       height * (lean.x * Math.sin(bearingDeg * DEGREE) + lean.y * Math.cos(bearingDeg * DEGREE));
-    return height > 0 ? [{ label, bearingDeg, out, height, perMille: (1000 * out) / height }] : [];
+    const [perMille, perMille95] = [(1000 * out) / height, (1000 * doubt) / height];
+    return height > 0 ? [{ label, bearingDeg, out, height, perMille, perMille95 }] : [];
   });
-  return { stations, doubt };
 }
 
 const lastMeasured = keepLatest<Measured>();
@@ -89,9 +89,9 @@ export function plumbnessOf(wall: Wall, lean: PlanPoint = { x: 0, y: 0 }): Plumb
   const tolerance = foot.object.design.plumbTolerance;
   const inputs = [top.fit, foot.design.radial, top.design.radial, lean.x, lean.y];
   const measured = lastMeasured(foot.fit, inputs, () => measure(wall, lean));
-  const stations = measured.stations.map((station) => ({
+  const stations = measured.map((station) => ({
     ...station,
-    mark: judge(station.out, tolerance && (tolerance * station.height) / 1000, measured.doubt),
+    mark: judge(station.perMille, tolerance, station.perMille95, wall.stations.length),
   }));
   if (stations.length === 0) return null;
   return {

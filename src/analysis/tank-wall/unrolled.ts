@@ -1,8 +1,8 @@
-import { memoize } from '../../math/memoize';
 import { medianOf } from '../../math/order';
 import { clockwiseDeg } from '../../math/vector';
 import { isUprightWall } from './course-bounds';
-import { shotsOf, shotsOfWall, type Wall, type WallShot } from './wall';
+import type { Wall } from './wall';
+import { shotsOf, shotsOfWall, type WallShot } from './wall-shots';
 
 const ROWS = { least: 4, most: 24 };
 const COLUMNS_A_ROW = 3;
@@ -76,6 +76,5 @@ function byGrid(shots: readonly WallShot[]): Tile[] {
   return rows.flatMap((row, k) => rowOf(row, low + k * step, low + (k + 1) * step, COLUMNS_A_ROW * count, 0));
 }
 
-export const tilesOf = memoize((wall: Wall): Tile[] =>
-  wall.rings.some(({ fit }) => isUprightWall(fit)) ? byGrid(shotsOfWall(wall)) : byRings(wall),
-);
+export const tilesOf = (wall: Wall): Tile[] =>
+  wall.rings.some(({ fit }) => isUprightWall(fit)) ? byGrid(shotsOfWall(wall)) : byRings(wall);

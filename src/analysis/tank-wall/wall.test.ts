@@ -1,5 +1,5 @@
 import { describeWithReferenceData, referenceText } from '../../../test/reference-data';
-import { contentOf, csvRows, firstObject, firstRing, formatOf, headline } from '../../../test/results';
+import { contentOf, csvRows, firstObject, formatOf, headline } from '../../../test/results';
 import { projectFromText } from '../../../test/simulate';
 import { stackText, sweptTankText } from '../../../test/trades';
 import { DEGREE } from '../../math/vector';
@@ -11,8 +11,6 @@ import { convertUnit } from '../../project/convert';
 import { editRings } from '../../project/edit-objects';
 import { evaluate } from '../evaluate';
 import { wholeOf } from '../subject';
-import { coursesOf } from './courses';
-import { tilesOf } from './unrolled';
 
 const tankOf = (text, design, more = {}) => projectFromText(text, { kind: 'tank', design, ...more });
 const told = (project) =>
@@ -36,17 +34,17 @@ describe('plumbness', () => {
     ['a sweep', sweptTankText(1500), 10, 0.25],
     ['a scan', sweptTankText(10_000), 10, 0.1],
   ])('is lean and flare together, from %s', (_, text, count, slack) => {
-    const { stations } = firstObject(tankOf(text)).plumbness;
+    const { stations } = firstObject(tankOf(text)).wall.plumbness;
     expect(stations).toHaveLength(count);
     expect(
       Math.max(...stations.map((station) => Math.abs(station.perMille - trueRate(station)))),
     ).toBeLessThan(slack);
   });
 
-  it('fails beside the verdict where the lean alone would pass', () => {
+  it('fails beside the verdict where the lean alone would not', () => {
     const project = tankOf(IN_RINGS, { leanTolerance: 2.1, plumbTolerance: 2.1 });
     expect(told(project)).toContain('The wall is too far out of plumb. It is over 2.1 mm/m at station 1.4.');
-    expect(firstObject(project)).toMatchObject({ isOutside: true, lean: { mark: 'within' } });
+    expect(firstObject(project)).toMatchObject({ isOutside: true, lean: { mark: 'tooClose' } });
   });
 
   it('gives nothing where the wall was not seen, and says so', () => {
@@ -85,21 +83,17 @@ describe('courses', () => {
     ];
     const project = editRings(tank, null, () => ({ courses }));
     expect(contentOf('results', tank)).toContain('Give the heights of the courses');
-    expect([firstRing(tank).isOutside, firstRing(project).isOutside]).toEqual([false, true]);
+    expect([firstObject(tank).isOutside, firstObject(project).isOutside]).toEqual([false, true]);
     expect(told(project)).toContain('Allowed: ± 20.0 mm radially.');
     for (const each of [project, convertUnit(project, 'ft')])
-      expect(coursesOf(firstObject(each).wall).map(({ mark }) => mark)).toEqual([
-        'within',
-        'outside',
-        'within',
-      ]);
+      expect(firstObject(each).wall.courses.map(({ mark }) => mark)).toEqual(['within', 'outside', 'within']);
   });
 });
 
 describe('the unrolled shell', () => {
   const project = tankOf(sweptTankText(3000, { arcDeg: 270 }));
   const subject = wholeOf(project);
-  const deepest = tilesOf(subject.wall).reduce((most, tile) =>
+  const deepest = subject.wall.tiles.reduce((most, tile) =>
     tile.shot.deviation < most.shot.deviation ? tile : most,
   );
 
@@ -112,11 +106,11 @@ describe('the unrolled shell', () => {
       nearestMark(plot, { x: mark.x + 1, y: mark.y - 1 }, 24),
       nearestMark(plot, { x: edge + 10, y: mark.y }, 24),
     ]).toEqual([mark, null]);
-    expect(tilesOf(subject.wall).filter(({ fromDeg }) => fromDeg > 271 && fromDeg < 350)).toEqual([]);
+    expect(subject.wall.tiles.filter(({ fromDeg }) => fromDeg > 271 && fromDeg < 350)).toEqual([]);
   });
 
   it('gives each station of a ring one patch', () =>
-    expect(tilesOf(firstObject(tankOf(IN_RINGS)).wall)).toHaveLength(36));
+    expect(firstObject(tankOf(IN_RINGS)).wall.tiles).toHaveLength(36));
 
   it('lends its colours to the 3D view, for a tank alone', () => {
     const { inks } = wallColours(subject, formatOf(project));
@@ -133,8 +127,8 @@ describeWithReferenceData('real tanks', () => {
     '%s has a plumbness that a standing tank can have, and no settlement from its wall',
     (name) => {
       const project = tankOf(referenceText(`tanks/${name}.txt`));
-      for (const { plumbness, sound } of evaluate(project).objects) {
-        expect(Math.abs(plumbness.worst.perMille)).toBeLessThan(20);
+      for (const { wall, sound } of evaluate(project).objects) {
+        expect(Math.abs(wall.plumbness.worst.perMille)).toBeLessThan(20);
         expect(sound[0].settlement).toBeNull();
       }
       expect(contentOf('html', project)).not.toMatch(/NaN|undefined|Infinity/);

@@ -1,5 +1,4 @@
 import { fittedOnly, setAsideIn } from '../../analysis/evaluation';
-import { stakedIn } from '../../analysis/staking/stakeout';
 import type { Subject } from '../../analysis/subject';
 import type { Steps } from '../../math/steps';
 import { along } from '../../math/vector';
@@ -47,7 +46,7 @@ function scheduleLayers({ objects, schedule }: Subject, format: Format): Layer[]
 
 function stakingLayers(subject: Subject): Layer[] {
   const design = subject.designCircle?.setOut.base;
-  const shots = stakedIn(subject).flatMap(({ checks }) => checks.map(({ shot }) => shot));
+  const shots = subject.staked.flatMap(({ checks }) => checks.map(({ shot }) => shot));
   return present<Layer>([
     design && { name: 'DESIGN_CIRCLE', colour: 4, circles: [design], points: [design.center] },
     shots.length > 0 && { name: 'CHECK_SHOTS', colour: 3, points: shots, labels: shots },

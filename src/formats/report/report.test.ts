@@ -24,7 +24,8 @@ import { escaped } from './markup';
 import { PAGE_HEIGHTS, RUNNING_HEIGHT } from './styles';
 
 const pagesOf = (html) => html.split('<article>').slice(1);
-const changed = (subject, change) => ({ ...subject, project: { ...subject.project, ...change } });
+const changed = (subject, change) =>
+  Object.setPrototypeOf({ ...subject, project: { ...subject.project, ...change } }, subject);
 const withTicks = (subject, reportSections) => changed(subject, { reportSections });
 const everywhere = (text) => ({
   name: text,

@@ -1,4 +1,3 @@
-import { stakeoutOf } from '../../analysis/staking/stakeout';
 import type { Subject } from '../../analysis/subject';
 import { atOnce, type Steps } from '../../math/steps';
 import { present, type Statement } from '../../presentation/facts';
@@ -58,8 +57,8 @@ function* contentOf(kind: UsualKind, subject: Subject, settings: Settings): Step
     case 'results':
       return `${yield* resultsText(subject, settings)}\n`;
     case 'csv':
-      return yield* subject.designCircle
-        ? tableCsv(stakeoutTable(stakeoutOf(project, subject.designCircle), format))
+      return yield* subject.designCircle && subject.stakeout
+        ? tableCsv(stakeoutTable(subject.stakeout, format))
         : pointsCsv(subject, format);
     case 'rings':
       return yield* tableCsv(ringTable(subject, format));

@@ -1,4 +1,4 @@
-import { changeOf, type SubjectChange } from '../../analysis/change/subject-change';
+import type { SubjectChange } from '../../analysis/change/subject-change';
 import { narrowed, type Subject } from '../../analysis/subject';
 import { present } from '../facts';
 import type { Format } from '../format';
@@ -13,7 +13,7 @@ import { historyFigure } from './history';
 const tablesBy =
   (describe: (subject: Subject, change: SubjectChange, format: Format) => Table | null | undefined) =>
   (subject: Subject, format: Format): PartTable[] => {
-    const change = changeOf(subject);
+    const { change } = subject;
     const table = change && describe(subject, change, format);
     return table ? [{ part: partTitle(subject), table }] : [];
   };
@@ -24,7 +24,7 @@ const stationTables = tablesBy((...about) => stationsFigure(...about)?.table);
 
 export function sinkingTables(subject: Subject, format: Format): PartTable[] {
   if (subject.object) return stationTables(subject, format);
-  const settled = changeOf(subject)?.rings.filter(({ settlement }) => settlement) ?? [];
+  const settled = subject.change?.rings.filter(({ settlement }) => settlement) ?? [];
   return present(settled.map(({ now }) => narrowed(subject, now.object.id))).flatMap((part) =>
     stationTables(part, format),
   );
@@ -32,7 +32,7 @@ export function sinkingTables(subject: Subject, format: Format): PartTable[] {
 
 /** For the report and the copied text. */
 export function changeContents(subject: Subject, format: Format): Contents | null {
-  const change = changeOf(subject);
+  const { change } = subject;
   if (!change) return null;
   const { leading, answer, following } = changeHeadline(subject, change, format);
   const [main, ...more] = changeFigures(subject, change, format);

@@ -34,7 +34,7 @@ export function leanFacts(result: ObjectResult, format: Format): FactSection {
         : [],
     };
   }
-  const { shift, shift95, height, perMille, bearingDeg, bearing95Deg, between } = lean;
+  const { shift, shift95, height, perMille, perMille95, bearingDeg, bearing95Deg, between } = lean;
   const tolerance = object.design.leanTolerance;
   const isPlumb = Number(format.residual(shift)) === 0;
   const facts = present<Fact>([
@@ -52,11 +52,11 @@ export function leanFacts(result: ObjectResult, format: Format): FactSection {
         label: `${title} rate`,
         value: `${fixed(perMille, 2)} mm/m`,
         note: present([
-          shift95 !== null && `± ${fixed((1000 * shift95) / height, 2)} (95%)`,
+          perMille95 !== null && `± ${fixed(perMille95, 2)} (95%)`,
           tolerance !== null && `your tolerance: ${tolerance} mm/m`,
         ]).join(', '),
       },
-      lean.isTooClose ? 'tooClose' : lean.mark,
+      lean.mark,
     ),
     !isPlumb && { label: `${title} ratio`, value: `1:${grouped(Math.round(height / shift))}` },
     {

@@ -1,16 +1,24 @@
+import { isOfPair, type Reading } from '../../analysis/limit-readings';
 import type { Subject } from '../../analysis/subject';
 import { groupedBy, maxBy } from '../../math/lists';
+import { KINDS } from '../../project/kinds';
 import { present, type Headline, type Statement } from '../facts';
 import { capitalised, countOf, grouped, type Format } from '../format';
+import { shareOf } from '../gravity';
+import { limitText, limitWords, numbersOf } from '../limit-words';
+import { referenceOf } from '../ring/point-remarks';
 import { tableOf, type Table, type TableRow } from '../tables/table';
+import { nounOf, objectTitle, ringName } from '../titles';
 import { REPORT } from '../words/export';
-import { limitReadings, type Outcome, type Reading } from './limit-readings';
+
+type Outcome = Reading['mark'];
 
 /** One of the user's limits, with the worst of the figures that it applies to. */
 export interface LimitCheck {
   readonly name: string;
   readonly measured: string;
   readonly limit: string;
+  readonly numbers: ReturnType<typeof numbersOf>;
   readonly outcome: Outcome;
   readonly result: string;
   readonly note: string;
@@ -23,42 +31,78 @@ const OUTCOMES = {
   within: { rank: 0, result: 'Pass', counted: 'within', mark: undefined },
 } satisfies Record<Outcome, { rank: number; result: string; counted: string; mark: TableRow['mark'] }>;
 
-const rankOf = ({ outcome }: Pick<Reading, 'outcome'>): number => OUTCOMES[outcome].rank;
+/** A surface that stands beside an object's rings has a row of its own. */
+const isBeside = ({ object, ring }: Reading, { rings }: Subject): boolean =>
+  !!ring && ring.ring === object?.shell && !rings.includes(ring);
 
-function checkOf(readings: readonly Reading[]): LimitCheck {
-  const ranked = [...readings].sort(
-    (a, b) => rankOf(b) - rankOf(a) || (b.measured?.size ?? 0) - (a.measured?.size ?? 0),
-  );
-  const [{ name, limit, noun, outcome }] = ranked;
-  const worst = ranked.find(({ measured }) => measured);
-  const counts = (['outside', 'tooClose', 'unchecked'] as const).map((each) => {
-    const count = readings.filter((other) => other.outcome === each).length;
+const isAmongRings = ({ object, ring }: Reading, { isWhole }: Subject): boolean =>
+  isWhole && !!ring && ring.ring !== object?.shell && ring.object.rings.length > 1;
+
+function placeOf(reading: Reading, subject: Subject, format: Format): string {
+  const { name, object, ring, at, shot } = reading;
+  const whole = subject.objects.find((each) => each.object === object);
+  const doubt = ring?.ok && shot !== undefined && ring.doubts.get(shot);
+  return present([
+    whole && !subject.object && objectTitle(whole),
+    ring && isAmongRings(reading, subject) && ringName(ring.object, ring.ring),
+    at && `${limitWords(reading).part} ${at}`,
+    ring?.ok &&
+      shot !== undefined &&
+      `shot ${ring.points[shot].label}${doubt ? ` (${doubt.isSetAside ? 'set aside' : 'suspect'})` : ''}, from ${referenceOf(ring)}`,
+    name === 'lean' && whole?.lean && `over a height of ${format.length(whole.lean.height)}`,
+  ]).join(', ');
+}
+
+/** What there is one reading for. A face has one for its worst hole only. */
+function nounOfReading(reading: Reading, subject: Subject): string {
+  const { object, at } = reading;
+  const { part } = limitWords(reading);
+  if (at && part && part !== 'hole') return part;
+  if (isOfPair(reading) || !object) return 'pair';
+  return isAmongRings(reading, subject) ? KINDS[object.kind].words.ring : nounOf(object.kind);
+}
+
+function checkOf(readings: readonly Reading[], subject: Subject, format: Format): LimitCheck {
+  const byMark = groupedBy(readings, ({ mark }) => mark);
+  const outcome = maxBy([...byMark.keys()], (mark) => OUTCOMES[mark].rank);
+  const measured = byMark.get(outcome === 'unchecked' ? 'within' : outcome);
+  const worst = maxBy(measured ?? readings, shareOf);
+  const numbers = numbersOf(worst, format);
+  const { value, doubt, unit } = numbers;
+  const counts = (['outside', 'tooClose', 'unchecked'] as const).map((mark) => {
+    const count = readings.length > 1 && byMark.get(mark)?.length;
     return (
-      count > 0 &&
-      readings.length > 1 &&
-      `${grouped(count)} of ${countOf(readings.length, noun)} ${OUTCOMES[each].counted}`
+      count &&
+      `${grouped(count)} of ${countOf(readings.length, nounOfReading(worst, subject))} ${OUTCOMES[mark].counted}`
     );
   });
   return {
-    name,
-    limit,
+    name: limitWords(worst).title + (isBeside(worst, subject) ? ` of the ${worst.object?.shell?.shape}` : ''),
+    measured:
+      worst.value === Infinity
+        ? 'Off the axis'
+        : value && present([value, doubt && `± ${doubt}`, unit]).join(' '),
+    limit: worst.limit === null ? 'After Marr' : limitText([worst], format),
+    numbers,
     outcome,
-    measured: worst?.measured?.text ?? '',
-    result: outcome === 'unchecked' && worst ? 'Not all checked' : OUTCOMES[outcome].result,
-    note: present([capitalised((worst ?? ranked[0]).place.join(', ')), ...counts]).join('. '),
+    result: outcome === 'unchecked' && measured ? 'Not all checked' : OUTCOMES[outcome].result,
+    note: present([capitalised(placeOf(worst, subject, format)), ...counts]).join('. '),
   };
 }
 
-export const limitChecks = (subject: Subject, format: Format): LimitCheck[] =>
-  [...groupedBy(limitReadings(subject, format), ({ name, limit }) => `${name} ${limit}`).values()].map(
-    checkOf,
-  );
+export function limitChecks(subject: Subject, format: Format): LimitCheck[] {
+  const rows = groupedBy(subject.readings, (reading) => {
+    const { title, isDerived } = limitWords(reading);
+    return `${title} ${isBeside(reading, subject) && reading.object?.shell?.shape} ${isDerived || reading.limit}`;
+  });
+  return [...rows.values()].map((readings) => checkOf(readings, subject, format));
+}
 
 /** Where one figure has many limits, as by course or by object, the one that it does worst against. */
 export const gravestOfEach = (checks: readonly LimitCheck[]): LimitCheck[] =>
-  [...groupedBy(checks, ({ name }) => name).values()].map((alike) => maxBy(alike, rankOf));
-
-const numberAndUnit = (text: string): string[] => /([+-]?\d\S*) ?(.*)/.exec(text)?.slice(1) ?? [text, ''];
+  [...groupedBy(checks, ({ name }) => name).values()].map((alike) =>
+    maxBy(alike, ({ outcome }) => OUTCOMES[outcome].rank),
+  );
 
 /** Each row has a unit of its own, which stands in a column, so that a spreadsheet reads the figures as numbers. */
 export function limitsTable(checks: readonly LimitCheck[]): Table {
@@ -66,7 +110,7 @@ export function limitsTable(checks: readonly LimitCheck[]): Table {
     title: REPORT.limits,
     nameHeading: 'Check',
     items: checks,
-    columns: ['Measured', 'Limit', 'Unit', 'Result'].map((name) => ({
+    columns: ['Measured', '± (95%)', 'Limit', 'Unit', 'Result'].map((name) => ({
       name,
       isMain: true,
       value: () => null,
@@ -75,8 +119,9 @@ export function limitsTable(checks: readonly LimitCheck[]): Table {
     describe: ({ name, note, outcome }, key) => ({ key, name, remark: note, mark: OUTCOMES[outcome].mark }),
   });
   function row(index: number): TableRow {
-    const { measured, limit, result } = checks[index];
-    return { ...table.about(index), figures: [numberAndUnit(measured)[0], ...numberAndUnit(limit), result] };
+    const { numbers, measured, limit, result } = checks[index];
+    const figures = [numbers.value || measured, numbers.doubt, numbers.limit || limit, numbers.unit, result];
+    return { ...table.about(index), figures };
   }
   return { ...table, row };
 }

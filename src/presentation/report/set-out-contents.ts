@@ -1,6 +1,5 @@
 import { dequal } from 'dequal';
 import { fittedOnly } from '../../analysis/evaluation';
-import { layoutOf, stakedIn, stakeoutOf } from '../../analysis/staking/stakeout';
 import { subjectOf, type Subject } from '../../analysis/subject';
 import { DEFAULT_SET_OUT } from '../../project/objects';
 import { present, sentences } from '../facts';
@@ -26,7 +25,7 @@ function idsSetOut(subject: Subject): number[] {
     ...fittedOnly([...rings, ...shells]).flatMap(({ ring }) =>
       dequal(ring.setOut, DEFAULT_SET_OUT) ? [] : ring.id,
     ),
-    ...stakedIn(subject).map(({ layout }) => layout.ring.id),
+    ...subject.staked.map(({ layout }) => layout.ring.id),
     ...(partTitle(subject) ? [] : designCircles).flatMap(({ id }) => (subjectOf(project, id) ? id : [])),
   ];
   const isFromStation = ids.length === 0 && station !== null && rings.length <= MOST_FROM_ONE_STATION;
@@ -51,9 +50,9 @@ function checksOfAll(subject: Subject, format: Format): Contents | null {
 }
 
 export function setOutContents(subject: Subject, format: Format): Contents | null {
-  const layout = layoutOf(subject);
-  if (!layout) return checksOfAll(subject, format);
-  const stakeout = stakeoutOf(subject.project, layout);
+  const { stakeout } = subject;
+  if (!stakeout) return checksOfAll(subject, format);
+  const { layout } = stakeout;
   const points = stakeoutTable(stakeout, format);
   const { offset, startAngleDeg, straddle } = layout.ring.setOut;
   const note = sentences(

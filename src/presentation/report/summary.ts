@@ -2,7 +2,6 @@ import type { FittedRing } from '../../analysis/evaluation';
 import { settlementOfList } from '../../analysis/settlement/of-list';
 import type { Subject } from '../../analysis/subject';
 import type { Steps } from '../../math/steps';
-import { t95 } from '../../math/student';
 import type { Fact, FactSection, Statement } from '../facts';
 import { countOf, grouped, labelsOf, type Format } from '../format';
 import { isUnsettled } from '../object/object-facts';
@@ -45,7 +44,7 @@ function precisionOf({ levelList, ring, objects }: Subject, answer: Fact | null,
   const settlement = levelList && settlementOfList(levelList);
   if (typeof settlement === 'object') {
     const { accuracy, largestS } = settlement;
-    return `${format.interval(t95(Infinity) * accuracy * largestS.noise)}, for levels good to ${format.small(accuracy)}`;
+    return `${format.interval(largestS.s95)}, for levels good to ${format.small(accuracy)}`;
   }
   const isOfCentres = answer?.figure === 'axis' || answer?.figure === 'position';
   if (!answer || objects.length === 0 || answer.figure === 'lean' || (ring && !isOfCentres)) return '';

@@ -1,14 +1,13 @@
-import { fittedOnly, type Evaluation, type ObjectResult } from '../../analysis/evaluation';
-import { marksOfPair } from '../../analysis/flange-pair';
+import type { Evaluation, ObjectResult } from '../../analysis/evaluation';
 import type { Placement } from '../../analysis/schedule';
 import { maxBy } from '../../math/lists';
 import { planDistance } from '../../math/vector';
 import { present, sentences, type Fact, type Remedy, type Statement } from '../facts';
 import { capitalised, countOf, grouped, isOrAre, namesOf, uncapitalised, type Format } from '../format';
-import { allowed } from '../limits-passed';
+import { allowed } from '../limit-words';
 import { doubtAbout, verdictOnMembers } from '../object/object-verdict';
 import { objectName, objectTitle, siteNoun } from '../titles';
-import { outsideStatement } from '../tolerances';
+import { openLimits, outsideStatement } from '../tolerances';
 import { pairFindings } from '../trades/flange-pair';
 
 /** Three shots to a pile are usual. The verdict counts those as untested, and not as faults to look into. */
@@ -58,17 +57,9 @@ export function siteFacts({ project, objects, schedule }: Evaluation, format: Fo
 export const placementLabel = ({ pile, distance, mark }: Placement, format: Format): string =>
   `${pile.name}: ${format.small(distance)}${mark === 'outside' ? ', outside tolerance' : ''}`;
 
-export function siteFindings({ project, objects, pair }: Evaluation, format: Format): Statement[] {
+export function siteFindings(site: Evaluation, format: Format): Statement[] {
+  const { project, objects, pair } = site;
   const outside = objects.filter(({ isOutside }) => isOutside);
-  const unsure = objects.filter(
-    (each) =>
-      !each.isOutside &&
-      [
-        ...fittedOnly(each.counted).flatMap(({ marks }) => Object.values(marks)),
-        ...marksOfPair(each.pair),
-        each.plumbMark,
-      ].some((mark) => mark === 'tooClose' || mark === 'unchecked'),
-  );
   const named = (some: readonly ObjectResult[]): string =>
     `${capitalised(siteNoun(project))}${some.length > 1 ? 's' : ''} ${namesOf(some.map(objectName))}`;
   return present<Statement>([
@@ -77,18 +68,13 @@ export function siteFindings({ project, objects, pair }: Evaluation, format: For
         sentences(
           `${named(outside)}. That is ${grouped(outside.length)} of ${grouped(objects.length)}.`,
           allowed(
-            outside.flatMap((each) => each.outside),
-            outside,
+            outside.flatMap((each) => each.readings),
             format,
           ),
         ),
       ),
     ...pairFindings(pair, format),
-    unsure.length > 0 && {
-      tone: 'caution',
-      title: 'Not every limit could be checked',
-      detail: `${named(unsure)}. Open each to see why.`,
-    },
+    ...openLimits(site),
   ]);
 }
 

@@ -4,8 +4,6 @@ import {
   layoutOf,
   layoutsOf,
   MAX_SET_OUT_POINTS,
-  stakedIn,
-  stakeoutOf,
   type Layout,
 } from '../../analysis/staking/stakeout';
 import type { Subject } from '../../analysis/subject';
@@ -19,26 +17,27 @@ import { stakeoutTable } from './stake-facts';
 const layoutTitle = (layout: Layout, subject: Subject): string =>
   'fit' in layout ? ringTitle(layout, subject) : partTitle(subject);
 
-const layoutsThatFit = (subject: Subject): Layout[] =>
-  countToSetOut(subject) <= MAX_SET_OUT_POINTS ? layoutsOf(subject) : [];
+const areFewEnough = (subject: Subject): boolean => countToSetOut(subject) <= MAX_SET_OUT_POINTS;
 
 export const divisionTables = (subject: Subject, format: Format): PartTable[] =>
-  (layoutOf(subject)?.setOut.points.length === 0 ? [] : layoutsThatFit(subject)).map((layout) => ({
-    part: layoutTitle(layout, subject),
-    // To offer the file, no ring of a long tunnel need be divided.
-    get table() {
-      return divisionTable(layout, format);
-    },
-  }));
+  (layoutOf(subject)?.setOut.points.length !== 0 && areFewEnough(subject) ? layoutsOf(subject) : []).map(
+    (layout) => ({
+      part: layoutTitle(layout, subject),
+      // To offer the file, no ring of a long tunnel need be divided.
+      get table() {
+        return divisionTable(layout, format);
+      },
+    }),
+  );
 
 export const polarTables = (subject: Subject, format: Format): PartTable[] =>
-  (setupOf(subject.project)?.ok ? layoutsThatFit(subject) : []).map((layout) => ({
-    part: layoutTitle(layout, subject),
-    table: stakeoutTable(stakeoutOf(subject.project, layout), format),
+  (setupOf(subject.project)?.ok && areFewEnough(subject) ? subject.stakeouts : []).map((stakeout) => ({
+    part: layoutTitle(stakeout.layout, subject),
+    table: stakeoutTable(stakeout, format),
   }));
 
 export const asStakedTables = (subject: Subject, format: Format): PartTable[] =>
-  stakedIn(subject)
+  subject.staked
     .filter(({ checks }) => checks.length > 0)
     .map((stakeout) => ({
       part: layoutTitle(stakeout.layout, subject),

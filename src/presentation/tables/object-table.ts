@@ -11,7 +11,7 @@ import { KINDS } from '../../project/kinds';
 import { commonKind } from '../../project/parts';
 import { present } from '../facts';
 import { capitalised, countOf, fixed, type Format } from '../format';
-import { outsideRemark } from '../limits-passed';
+import { outsideRemark } from '../limit-words';
 import { doubtAbout, excludedNote } from '../object/object-verdict';
 import { needsChecking } from '../site/site-facts';
 import { objectName, siteNoun } from '../titles';
@@ -84,7 +84,7 @@ function remarkOn(result: ObjectResult, { schedule }: Evaluation, format: Format
   const aside = setAsideIn(result.counted).length;
   const doubt = doubtful.length > 0 && doubtAbout(doubtful[0], result, format);
   return present([
-    outsideRemark(result.outside, result) || (placement?.mark && 'Within tolerance'),
+    outsideRemark(result.readings) || (placement?.mark && 'Within tolerance'),
     // A doubt about points starts with their IDs, which keep their case.
     doubt && (result.verdict === 'checkPoints' ? doubt : capitalised(doubt)),
     unmatched,

@@ -1,12 +1,13 @@
 import { distanceFromAxis, type AxisDeviation } from '../../analysis/design-axis/deviation';
 import type { Evaluation, FittedRing, ObjectResult, RingResult } from '../../analysis/evaluation';
+import { ringReadings } from '../../analysis/limit-readings';
 import { bearingOf, planLength, subtract, type Vec } from '../../math/vector';
 import { countIncluded } from '../../project/edit-points';
 import { KINDS } from '../../project/kinds';
 import { present } from '../facts';
 import { capitalised, countOf, type Format } from '../format';
 import { gravityOf } from '../gravity';
-import { outsideRemark } from '../limits-passed';
+import { outsideRemark } from '../limit-words';
 import { excludedNote, FOREIGN } from '../object/object-verdict';
 import { fitFailureStatement } from '../ring/fit-failures';
 import { verdictTitle } from '../ring/verdict';
@@ -27,7 +28,7 @@ function statusOf({ result, whole }: Listed): Pick<TableRow, 'remark' | 'mark'> 
   const doubt = whole.foreign.has(result)
     ? FOREIGN
     : fit.verdict !== 'good' && verdictTitle(fit.verdict, fit.shape);
-  const outside = outsideRemark([result]);
+  const outside = outsideRemark(ringReadings(result));
   const offAxis = design.isAxisUnsure
     ? 'Design axis uncertain here'
     : whole.object.design.axis && !design.axis && 'Off the design axis';

@@ -1,6 +1,7 @@
 import type { BoltPattern, Hole } from '../../analysis/bolt-holes';
 import type { FittedRing } from '../../analysis/evaluation';
 import { add, turnDeg } from '../../math/vector';
+import { hasSection } from '../../project/kinds';
 import { present, sentences, type Fact, type Statement } from '../facts';
 import { grouped, inResidualUnit, labelsOf, type Format } from '../format';
 import { dialOf } from '../plots/dial';
@@ -81,12 +82,14 @@ export function holesFigure(result: FittedRing, format: Format): TradeFigure {
 
 /** Of one object's rings. */
 export function holeFindings(rings: readonly FittedRing[], format: Format): Statement[] {
+  if (rings.length === 0) return [];
+  const { kind, design } = rings[0].object;
+  if (!hasSection(kind, 'holes') || (design.holeCount ?? design.truePositionTolerance) === null) return [];
+  const unlike = rings.filter(({ boltPattern }) => !boltPattern || boltPattern.isUnlike);
   const outside = rings
-    .flatMap((result) => (result.marks.holes === 'outside' && result.boltPattern?.holes) || [])
+    .flatMap(({ boltPattern }) => (boltPattern && !boltPattern.isUnlike ? boltPattern.holes : []))
     .filter(({ mark }) => mark === 'outside')
     .sort((a, b) => b.truePosition - a.truePosition);
-  const unlike = rings.filter(({ marks }) => marks.holes === 'unchecked');
-  const design = rings[0]?.object.design;
   return present<Statement>([
     outside.length > 0 && {
       tone: 'danger',

@@ -2,9 +2,9 @@ import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
 import { maxBy } from '../../math/lists';
 import { present, type Fact, type Statement } from '../facts';
 import { capitalised, fixed, namesOf, type Format } from '../format';
+import { centreLinePlots } from '../plots/centre-line-plots';
 import { tableOf, type Column } from '../tables/table';
 import { ringName } from '../titles';
-import { centreLinePlots } from '../plots/centre-line-plots';
 import type { TradeFigure } from './figure';
 
 export function sectionColumns(objects: readonly ObjectResult[], format: Format): Column<FittedRing>[] {
@@ -78,11 +78,11 @@ export function centreLineFigure(whole: ObjectResult, format: Format): TradeFigu
 /** The lean is taken at the top, so a bowed tower could pass unseen. */
 export function bowFindings({ centreLine, lean, object }: ObjectResult): Statement[] {
   const bowed =
-    lean?.mark === 'within' ? (centreLine?.sections ?? []).filter(({ mark }) => mark === 'outside') : [];
+    lean?.mark === 'outside' ? [] : (centreLine?.sections ?? []).filter(({ mark }) => mark === 'outside');
   return present<Statement>([
     bowed.length > 0 && {
       tone: 'caution',
-      title: 'The top is within your tolerance, but not all below it',
+      title: `The top ${lean?.mark === 'within' ? 'is' : 'may be'} within your tolerance, but not all below it`,
       detail: `${capitalised(namesOf(bowed.map(({ result }) => ringName(object, result.ring))))}: over ${object.design.leanTolerance} mm/m from the base.`,
     },
   ]);

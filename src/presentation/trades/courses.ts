@@ -1,4 +1,4 @@
-import { coursesOf, type CourseResult } from '../../analysis/tank-wall/courses';
+import type { CourseResult } from '../../analysis/tank-wall/courses';
 import type { Wall } from '../../analysis/tank-wall/wall';
 import { allIndexes } from '../../math/cloud';
 import { maxBy } from '../../math/lists';
@@ -23,7 +23,7 @@ function referenceNote({ rings }: Wall): string {
 const rangeOf = ({ inward, outward }: CourseResult): number => outward - inward;
 
 export function coursesFigure(wall: Wall, format: Format): TradeFigure {
-  const courses = coursesOf(wall);
+  const { courses } = wall;
   if (courses.length === 0) return leftOut(TITLE, WORST, 'Give the heights of the courses under Design');
   const worst = maxBy(courses, rangeOf);
   const judged = courses.filter(({ mark }) => mark);
@@ -67,9 +67,8 @@ export function coursesFigure(wall: Wall, format: Format): TradeFigure {
 }
 
 export function stationsFigure(wall: Wall, format: Format): TradeFigure | null {
-  const courses = coursesOf(wall);
+  const { courses, stations } = wall;
   if (courses.length === 0) return null;
-  const { stations } = wall;
   const title = `Radial deviation at each station, ${inResidualUnit(format)}`;
   return {
     section: { title, facts: [] },

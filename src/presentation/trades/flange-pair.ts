@@ -83,7 +83,7 @@ export function pairFindings(pair: FlangePair | null, format: Format): Statement
     close && {
       tone: 'caution',
       title: 'The alignment is too close to call',
-      detail: `${close} That excess is within the 95% interval. Shoot more points round both faces.`,
+      detail: `${close} Your limit lies within the 95% interval. Shoot more points round both faces.`,
     },
     pair.isHeld && {
       tone: 'caution',

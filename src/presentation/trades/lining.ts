@@ -1,13 +1,13 @@
 import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
-import { liningOf, sizesOf, type Lining, type LiningSection } from '../../analysis/lining';
+import { sizesOf, type Lining, type LiningSection } from '../../analysis/lining';
 import { meanBy, minBy } from '../../math/lists';
 import { keepLatest } from '../../math/memoize';
 import { present, sentences, type Fact } from '../facts';
 import { grouped, type Format } from '../format';
 import { chart } from '../plots/chart';
 import { pairOf } from '../plots/object-plots';
-import { ringMark } from '../plots/ring-mark';
 import type { Plot } from '../plots/plot';
+import { ringMark } from '../plots/ring-mark';
 import { tableOf, type Column } from '../tables/table';
 import { ringName } from '../titles';
 import { leftOut, type TradeFigure } from './figure';
@@ -72,8 +72,7 @@ function liningPlots({ sections, hasChainage }: Lining, { object }: ObjectResult
   ];
 }
 
-function figureAnew(whole: ObjectResult, format: Format): TradeFigure {
-  const lining = liningOf(whole.sound);
+function figureAnew(lining: Lining, whole: ObjectResult, format: Format): TradeFigure {
   const { sections } = lining;
   if (sections.length === 0) return leftOut(TITLE, 'Largest ovality', NEEDS);
   const at = ({ result: { object, ring, fit } }: LiningSection): string =>
@@ -114,8 +113,8 @@ function figureAnew(whole: ObjectResult, format: Format): TradeFigure {
 const lastFigures = keepLatest<TradeFigure>();
 
 /** A tick or a design circle changes no ring, so a long tunnel is not plotted again for it. */
-export const liningFigure = (whole: ObjectResult, format: Format): TradeFigure =>
-  lastFigures(whole, [format], () => figureAnew(whole, format));
+export const liningFigure = (lining: Lining, whole: ObjectResult, format: Format): TradeFigure =>
+  lastFigures(lining, [format], () => figureAnew(lining, whole, format));
 
 /** Of one ring on its own screen. */
 export function diametersFigure(result: FittedRing, format: Format): TradeFigure | null {

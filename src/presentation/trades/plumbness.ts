@@ -10,7 +10,8 @@ const TITLE = 'Plumbness';
 const WORST = 'Most out of plumb';
 const NEEDS = 'Shoot both the foot and the top of the wall at each station';
 
-export function plumbnessFigure({ plumbness, lean, object }: ObjectResult, format: Format): TradeFigure {
+export function plumbnessFigure({ wall, lean, object }: ObjectResult, format: Format): TradeFigure {
+  const plumbness = wall?.plumbness;
   if (!plumbness) return leftOut(TITLE, WORST, NEEDS);
   const { stations, worst, missing } = plumbness;
   const tolerance = object.design.plumbTolerance;
@@ -59,20 +60,20 @@ export function plumbnessFigure({ plumbness, lean, object }: ObjectResult, forma
   };
 }
 
-export function plumbnessFindings(whole: ObjectResult): Statement[] {
-  const { plumbMark, object } = whole;
-  if (!plumbMark) return [];
-  const { plumbness } = whole;
+export function plumbnessFindings({ wall, object, readings }: ObjectResult): Statement[] {
+  if (!readings.some(({ name }) => name === 'plumb')) return [];
+  const plumbness = wall?.plumbness;
+  const plumbMark = plumbness?.mark;
   const over = gravestFirst(plumbness?.stations ?? [], ({ perMille }) => Math.abs(perMille))
     .filter(({ mark }) => mark === plumbMark)
     .map(({ label }) => label);
-  const detail = `It is over ${object.design.plumbTolerance} mm/m at station${over.length > 1 ? 's' : ''} ${namesOf(over)}.`;
+  const detail = `It is ${plumbMark === 'outside' ? 'over' : 'close to'} ${object.design.plumbTolerance} mm/m at station${over.length > 1 ? 's' : ''} ${namesOf(over)}.`;
   return present<Statement>([
     plumbMark === 'outside' && { tone: 'danger', title: 'The wall is too far out of plumb', detail },
     plumbMark === 'tooClose' && {
       tone: 'caution',
       title: 'The plumbness is too close to call',
-      detail: `${detail} Noise could give that excess. Shoot there again.`,
+      detail: `${detail} Noise could put it on either side. Shoot there again.`,
     },
     plumbness?.missing !== 0 && {
       tone: 'caution',

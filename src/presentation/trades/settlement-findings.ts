@@ -1,4 +1,4 @@
-import type { FittedRing } from '../../analysis/evaluation';
+import type { Reading } from '../../analysis/limit-readings';
 import type { Settlement } from '../../analysis/settlement/settlement';
 import { present, sentences, type Statement } from '../facts';
 import { fixed, namesOf, type Format } from '../format';
@@ -17,7 +17,7 @@ export function settlementFindings(settlement: Settlement, format: Format): Stat
   const excess = sentences(
     gravest.mark !== 'within' &&
       `S is ${format.signedSmall(gravest.s ?? 0)} at station ${gravest.label}, where ${format.small(gravest.allowableS ?? 0)} is allowable.`,
-    over.length > 1 && `It is over at ${namesOf(over)}.`,
+    over.length > 1 && `It is ${mark === 'outside' ? 'over' : 'close'} at ${namesOf(over)}.`,
     curvatureMark === mark &&
       `The curvature ratio is ${fixed(curvatureRatio ?? 0, 2)}, where 1 is the limit.`,
   );
@@ -34,7 +34,7 @@ export function settlementFindings(settlement: Settlement, format: Format): Stat
     mark === 'tooClose' && {
       tone: 'caution',
       title: 'The settlement is too close to call',
-      detail: `${excess} Noise of ${format.small(accuracy)} in a height could give that excess. Level the stations again, or give the accuracy if it is better than that.`,
+      detail: `${excess} Noise of ${format.small(accuracy)} in a height could put it on either side. Level the stations again, or give the accuracy if it is better than that.`,
     },
     mark &&
       missed && {
@@ -51,9 +51,12 @@ export function settlementFindings(settlement: Settlement, format: Format): Stat
   ]);
 }
 
-export function settlementFindingsOf(result: FittedRing, format: Format): Statement[] {
-  if (!result.marks.settlement) return [];
-  return result.settlement
-    ? settlementFindings(result.settlement, format)
-    : [{ tone: 'caution', title: 'The settlement is not checked', detail: `${whyNone(result)}.` }];
+/** Of one object's readings. */
+export function settlementFindingsOf(readings: readonly Reading[], format: Format): Statement[] {
+  const reading = readings.find(({ name }) => name === 'settlement');
+  if (!reading) return [];
+  const edge = reading.ring?.ok ? reading.ring : null;
+  return edge?.settlement
+    ? settlementFindings(edge.settlement, format)
+    : [{ tone: 'caution', title: 'The settlement is not checked', detail: `${whyNone(edge)}.` }];
 }

@@ -31,8 +31,8 @@ const NO_SETTLEMENT: Record<ProfileFailure, string> = {
   notAnEdge: 'The shots must follow the bottom edge or one seam. Crop a scan to it',
 };
 
-export const whyNone = ({ edge }: FittedRing): string =>
-  NO_SETTLEMENT[typeof edge === 'string' ? edge : 'notAnEdge'];
+export const whyNone = (result: FittedRing | null): string =>
+  NO_SETTLEMENT[typeof result?.edge === 'string' ? result.edge : 'notAnEdge'];
 
 function stationsFact({ basis, stations, levels, usualCount, largestS }: Settlement, format: Format): Fact {
   const shots = countOf(levels.length, 'shot');

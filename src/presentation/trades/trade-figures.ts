@@ -2,11 +2,11 @@ import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
 import { narrowed, type Subject } from '../../analysis/subject';
 import { memoize } from '../../math/memoize';
 import { hasSection, TRADE_SECTIONS, type TradeSection } from '../../project/kinds';
-import { present, type Statement } from '../facts';
+import { present } from '../facts';
 import type { Format } from '../format';
 import type { Column, PartTable } from '../tables/table';
 import { partTitle } from '../titles';
-import { holeFindings, holesFigure } from './bolt-holes';
+import { holesFigure } from './bolt-holes';
 import { centreLineFigure, sectionColumns } from './centre-line';
 import { coursesFigure, stationsFigure } from './courses';
 import type { TradeFigure } from './figure';
@@ -15,7 +15,6 @@ import { levelListResult } from './level-list';
 import { diametersFigure, liningColumns, liningFigure } from './lining';
 import { plumbnessFigure } from './plumbness';
 import { settlementOfRing } from './settlement';
-import { settlementFindingsOf } from './settlement-findings';
 import { unrolledFigure } from './unrolled-shell';
 
 interface Description {
@@ -46,7 +45,13 @@ const FIGURES: Record<TradeSection, Description> = {
   lining: {
     tab: 'form',
     describe: ({ ring, object }, format) =>
-      ring ? (ring.ok ? diametersFigure(ring, format) : null) : object && liningFigure(object, format),
+      ring
+        ? ring.ok
+          ? diametersFigure(ring, format)
+          : null
+        : object?.lining
+          ? liningFigure(object.lining, object, format)
+          : null,
     ringColumns: (_, format) => liningColumns(format),
   },
   centreLine: {
@@ -79,12 +84,6 @@ export const tradeFigures = (subject: Subject, format: Format, tab?: Description
   TRADE_SECTIONS.filter((name) => FIGURES[name].tab === (tab ?? FIGURES[name].tab)).flatMap(
     (name) => tradeFigure(name, subject, format) ?? [],
   );
-
-/** What the figures of one object's rings fail or leave unsure. */
-export const tradeFindings = (rings: readonly FittedRing[], format: Format): Statement[] => [
-  ...rings.flatMap((result) => settlementFindingsOf(result, format)),
-  ...holeFindings(rings, format),
-];
 
 export const tradeColumns = (objects: readonly ObjectResult[], format: Format): Column<FittedRing>[] =>
   TRADE_SECTIONS.flatMap((name) => {

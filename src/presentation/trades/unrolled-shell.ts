@@ -1,5 +1,6 @@
-import { tilesOf, type Tile } from '../../analysis/tank-wall/unrolled';
-import { shotsOf, type Wall } from '../../analysis/tank-wall/wall';
+import type { Tile } from '../../analysis/tank-wall/unrolled';
+import type { Wall } from '../../analysis/tank-wall/wall';
+import { shotsOf } from '../../analysis/tank-wall/wall-shots';
 import { keepLatest } from '../../math/memoize';
 import { sentences } from '../facts';
 import type { Format } from '../format';
@@ -60,7 +61,7 @@ function painted(
 }
 
 function unrolledPlot(wall: Wall, format: Format): Plot {
-  const tiles = tilesOf(wall);
+  const { tiles } = wall;
   const scale = wallScale(wall, format);
   const references = [...new Set(wall.rings.map(referenceOf))].join(' or ');
   const plot = chart({

@@ -1,5 +1,6 @@
 import type { Subject } from '../../analysis/subject';
-import { shotsOfWall, type Wall } from '../../analysis/tank-wall/wall';
+import type { Wall } from '../../analysis/tank-wall/wall';
+import { shotsOfWall } from '../../analysis/tank-wall/wall-shots';
 import { keepLatest } from '../../math/memoize';
 import type { SurveyPoint } from '../../project/project';
 import type { Format } from '../format';

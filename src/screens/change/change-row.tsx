@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { changeOf } from '../../analysis/change/subject-change';
 import { changeHeadline } from '../../presentation/change/change-headline';
 import { CHANGE } from '../../presentation/words/change';
 import { useFormat } from '../../state/hooks';
@@ -13,7 +12,7 @@ import { openPage } from '../shared/routes';
 export function ChangeRow({ subject }: SubjectProps): ReactElement | null {
   const { project, scope } = subject;
   const format = useFormat(project);
-  const change = changeOf(subject);
+  const { change } = subject;
   if (!change) return null;
   const [{ title, tone }] = changeHeadline(subject, change, format).carried;
   return (

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import { useMemo, type ReactElement } from 'react';
-import { changeOf, type SubjectChange } from '../../analysis/change/subject-change';
+import type { SubjectChange } from '../../analysis/change/subject-change';
 import { changeFigures } from '../../presentation/change/change-figures';
 import { changeHeadline } from '../../presentation/change/change-headline';
 import { present } from '../../presentation/facts';
@@ -41,8 +41,7 @@ function Compared({ subject, change }: SubjectProps & { readonly change: Subject
 
 /** The subject against the project's first earlier survey. */
 export function ChangeScreen({ subject }: SubjectProps): ReactElement {
-  const { project } = subject;
-  const change = useMemo(() => changeOf(subject), [subject]);
+  const { project, change } = subject;
   return (
     <Screen
       title={CHANGE.title}

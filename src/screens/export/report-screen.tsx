@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { subjectOfList } from '../../analysis/settlement/of-list';
+import { subjectOfList } from '../../analysis/subject';
 import { offeredSections } from '../../presentation/report/plan';
 import { chosenSections, REPORT_SECTIONS } from '../../presentation/report/sections';
 import { LETTERHEAD, REPORT_SCREEN as WORDS } from '../../presentation/words/export';

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactElement } from 'react';
-import { subjectOfList } from '../../analysis/settlement/of-list';
+import { subjectOfList } from '../../analysis/subject';
 import { sentenceOf, withoutAnswer } from '../../presentation/facts';
 import { levelListResult } from '../../presentation/trades/level-list';
 import { EXPORT } from '../../presentation/words/export';
