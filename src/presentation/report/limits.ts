@@ -41,14 +41,16 @@ const isAmongRings = ({ object, ring }: Reading, { isWhole }: Subject): boolean 
 function placeOf(reading: Reading, subject: Subject, format: Format): string {
   const { name, object, ring, at, shot } = reading;
   const whole = subject.objects.find((each) => each.object === object);
-  const doubt = ring?.ok && shot !== undefined && ring.doubts.get(shot);
+  const ofShot = !!ring && ring.ok && shot !== undefined;
+  const doubt = ofShot && ring.doubts.get(shot);
   return present([
     whole && !subject.object && objectTitle(whole),
     ring && isAmongRings(reading, subject) && ringName(ring.object, ring.ring),
     at && `${limitWords(reading).part} ${at}`,
-    ring?.ok &&
-      shot !== undefined &&
-      `shot ${ring.points[shot].label}${doubt ? ` (${doubt.isSetAside ? 'set aside' : 'suspect'})` : ''}, from ${referenceOf(ring)}`,
+    ofShot &&
+      !at &&
+      `shot ${ring.points[shot].label}${doubt ? ` (${doubt.isSetAside ? 'set aside' : 'suspect'})` : ''}`,
+    ofShot && `from ${referenceOf(ring)}`,
     name === 'lean' && whole?.lean && `over a height of ${format.length(whole.lean.height)}`,
   ]).join(', ');
 }
