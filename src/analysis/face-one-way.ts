@@ -3,6 +3,7 @@ import { cloudOf } from '../math/cloud';
 import { covarianceOf } from '../math/covariance';
 import { jacobiEigen } from '../math/jacobi';
 import { areSame } from '../math/lists';
+import { keepLatest } from '../math/memoize';
 import { dot, pointing, subtract, type Vec } from '../math/vector';
 import { includedOf, pointsByRing } from '../project/edit-points';
 import { KINDS } from '../project/kinds';
@@ -28,15 +29,10 @@ function planeOf(points: readonly SurveyPoint[]): RingPlane | null {
   return { centroid, normal: least.vector, isSound: least.value <= THICK * THICK * middle.value };
 }
 
-const knownPlanes = new WeakMap<SurveyPoint, { points: readonly SurveyPoint[]; plane: RingPlane | null }>();
+const latestPlane = keepLatest<RingPlane | null>();
 
-function planeOnce(points: readonly SurveyPoint[]): RingPlane | null {
-  const known = knownPlanes.get(points[0]);
-  if (known && areSame(known.points, points)) return known.plane;
-  const plane = planeOf(includedOf(points));
-  if (plane) knownPlanes.set(points[0], { points, plane });
-  return plane;
-}
+const planeOnce = (points: readonly SurveyPoint[] | undefined): RingPlane | null =>
+  points ? latestPlane(points[0], points, () => planeOf(includedOf(points))) : null;
 
 /** Each ring takes the side that goes on from the ring before, and keeps a stored one while it faces it. */
 function facingOneWay(rings: readonly Ring[], planes: readonly (RingPlane | null)[]): readonly Ring[] {
@@ -66,7 +62,7 @@ function facingOneWay(rings: readonly Ring[], planes: readonly (RingPlane | null
 function faced(object: SurveyObject, points: readonly SurveyPoint[]): SurveyObject {
   const { isStrung, liesOn } = KINDS[object.kind];
   if (object.rings.length < 2 || liesOn === 'wall') return object;
-  const planes = object.rings.map(({ id }) => planeOnce(pointsByRing(points).get(id) ?? []));
+  const planes = object.rings.map(({ id }) => planeOnce(pointsByRing(points).get(id)));
   const steepness = planes.flatMap((plane) => (plane ? Math.abs(plane.normal.z) < STEEP : []));
   const areSteep = 2 * steepness.filter(Boolean).length > steepness.length;
   const rings = isStrung || areSteep ? facingOneWay(object.rings, planes) : object.rings;

@@ -1,6 +1,6 @@
 import { indexesWhere, type Cloud } from '../math/cloud';
 import { quadraticForm } from '../math/linear-solve';
-import type { Steps } from '../math/steps';
+import { isWorthAStep, type Steps } from '../math/steps';
 import { t95, tQuantile } from '../math/student';
 import { distance } from '../math/vector';
 import { circleFor, type Task } from './adjust';
@@ -21,16 +21,21 @@ export interface Choice {
   readonly model: Model;
   /** Null where the points could not be tested. */
   readonly screening: Screening | null;
+  /** The fit of those that could not, if one was made. */
+  readonly untested?: Fitted | null;
   readonly start?: Figure;
   readonly levelledFor?: Fit['levelledFor'];
   readonly rival?: { readonly fit: Fitted; readonly chance: number };
 }
 
-/** The fit of what passed the suspect test, or of all where none could be made. Null if it has no shape. */
-function soundFit(task: Task, screening: Screening | null): Fitted | null {
-  const fit = screening?.fit ?? circleFor(task);
-  return screening || (fit && hasShape(fit)) ? fit : null;
+function* tried(task: Task, levelledFor: Fit['levelledFor'] = null): Steps<Choice> {
+  const screening = yield* screen(task);
+  return { model: task.model, screening, untested: screening ? null : circleFor(task), levelledFor };
 }
+
+/** The fit of what passed the suspect test, or of all where none could be made. Null if it has no shape. */
+const soundFit = ({ screening, untested }: Choice): Fitted | null =>
+  screening?.fit ?? (untested && hasShape(untested) ? untested : null);
 
 const slopeOf = ({ normal }: Fitted): number => Math.hypot(normal.x, normal.y);
 const noiseOf = ({ scatter, resolution }: Fitted): number => Math.max(scatter, resolution);
@@ -96,11 +101,12 @@ function weighWall(ring: Fitted, wall: Fitted, onWallOnly: number): { isWall: bo
 /** Settles the plane and the suspect test together, since each depends on the other. Positions are all different. */
 export function* choosePlane(cloud: Cloud, setting: Setting): Steps<Choice> {
   const { plane, liesOn, wallOdds } = setting;
-  const screening = yield* screen({ model: RING, cloud, setting });
-  const asRing: Choice = { model: plane === 'vertical' ? VERTICAL_RING : RING, screening };
-  if (plane === 'auto' ? liesOn === 'ring' : plane !== 'level') return asRing;
+  const asRing = yield* tried({ model: RING, cloud, setting });
+  if (plane === 'vertical') return { ...asRing, model: VERTICAL_RING };
+  if (plane === 'auto' ? liesOn === 'ring' : plane === 'free') return asRing;
 
-  const ring = soundFit({ model: RING, cloud, setting }, screening);
+  const { screening } = asRing;
+  const ring = soundFit(asRing);
   const suspects = screening && screening.fit.count < cloud.count ? indexesWhere(screening.core, 0) : [];
   const offPlane = suspects.filter((i) => screening && screening.radialExcess[i] <= 1);
   const mostSuspects = LIMITS.mostSuspects * cloud.count;
@@ -117,11 +123,10 @@ export function* choosePlane(cloud: Cloud, setting: Setting): Steps<Choice> {
     isLevelRing && Math.abs(cloud.z[i] - ring.center.z) > LIMITS.shapeless.along * ring.radius;
   if ((isLevelRing && suspects.length === 0) || offPlane.some(isFarOff))
     return { model: WALL, screening, levelledFor };
-  yield;
-  const inPlan = { model: WALL, cloud, setting };
-  const asWall: Choice = { model: WALL, screening: yield* screen(inPlan), levelledFor };
+  if (isWorthAStep(cloud)) yield;
+  const asWall = yield* tried({ model: WALL, cloud, setting }, levelledFor);
   if (plane === 'level') return asWall;
-  const wall = soundFit(inPlan, asWall.screening);
+  const wall = soundFit(asWall);
   if (!wall) return wallOdds > 1 && !ring ? asWall : asRing;
   if (!ring) return isSteepLine(wall) ? asRing : asWall;
 
@@ -129,7 +134,7 @@ export function* choosePlane(cloud: Cloud, setting: Setting): Steps<Choice> {
   const ofShared = (fit: Fitted) => (fit.cloud === shared ? fit : circleFor({ ...fit, cloud: shared }));
   const [free, level] = [ring, wall].map(ofShared);
   if (!free || !level) return asRing;
-  yield;
+  if (isWorthAStep(cloud)) yield;
   const { isWall, chance } = weighWall(free, level, (wall.count - ring.count) / cloud.count);
   const rival = isWall ? { fit: free, chance: wallOdds > 1 ? 0 : 1 - chance } : { fit: level, chance };
   return { ...(isWall ? asWall : asRing), rival: rival.chance > LIMITS.stillPossible ? rival : undefined };

@@ -1,5 +1,5 @@
 import { pick, type Cloud } from '../math/cloud';
-import { BATCH, type Steps } from '../math/steps';
+import { isWorthAStep, type Steps } from '../math/steps';
 import { cross, length, subtract } from '../math/vector';
 import { circleFor } from './adjust';
 import { answerOf, type Answer } from './answer';
@@ -70,12 +70,12 @@ function outlineOfSound({ figure }: Answer, sound: Answer): Fit['withoutSuspects
 /** The whole result. A section of a stack brings its own answer. */
 export function* describeFit(solution: Solution, answer = answerTo(solution)): Steps<Fit> {
   const { cloud, used, whole, sorted } = solution;
-  yield;
+  if (isWorthAStep(cloud)) yield;
   const sound = solution.sound === whole ? answer : answerOf(solution.sound);
   const unheld = solution.sound === solution.unheld ? sound : answerOf(solution.unheld);
   const isOneShape = !isNotOneShape(solution);
   const lean = isOneShape ? wallLeanOf(solution.sound) : null;
-  if (cloud.count > BATCH) yield;
+  if (isWorthAStep(cloud)) yield;
   const placement = residualsFrom(answer, cloud);
   const { arcDeg } = arcCovered(placement, used);
   const { inward, outward, extent, rmse } = summaryOf(placement, used);

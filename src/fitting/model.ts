@@ -34,7 +34,7 @@ export interface Model {
   readonly plane: PlaneKind;
   readonly unknowns: readonly number[];
   /** First guesses. Where `kept` is under the count, some need only that many points to be sound. */
-  readonly starts: (cloud: Cloud, kept: number) => Figure[];
+  readonly starts: (cloud: Cloud, kept: number, squaresToBeat?: number) => Figure[];
   /** Each point's distance, as `radial`, and what its derivatives are made of. */
   readonly place: (cloud: Cloud, figure: Figure, into?: Placement) => Placement;
   /** The figure after a step in all six unknowns, cut abreast of the centroid. */

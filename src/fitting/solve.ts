@@ -1,12 +1,12 @@
-import { cloudOf, includedIndexes, pick, without, type Cloud } from '../math/cloud';
-import { BATCH, type Steps } from '../math/steps';
+import { allIndexes, emptyCloud, pick, without, type Cloud } from '../math/cloud';
+import { isWorthAStep, type Steps } from '../math/steps';
 import { adjust } from './adjust';
 import type { FitFailure, Shot } from './fit';
 import { LIMITS } from './limits';
 import type { Fitted, Setting } from './model';
 import { isLine } from './shape-checks';
 import { sortShots, type Failed, type Sorted } from './sort-shots';
-import { hasOffsets, ontoSurface, reachesPastAxis } from './target-offsets';
+import { ontoSurface, reachesPastAxis } from './target-offsets';
 
 export interface Solution {
   readonly sorted: Sorted;
@@ -32,31 +32,49 @@ function inRange({ x, y, z, count }: Cloud): boolean {
   return true;
 }
 
+/** In one pass, since reaching each shot is the slow part. */
+function gather(shots: readonly Shot[]): { cloud: Cloud; included: number[]; hasOwnOffsets: boolean } {
+  const cloud = emptyCloud(shots.length);
+  const { x, y, z, count } = cloud;
+  const included = allIndexes(count);
+  let taken = 0;
+  let hasOwnOffsets = false;
+  for (let i = 0; i < count; i++) {
+    const shot = shots[i];
+    x[i] = shot.x;
+    y[i] = shot.y;
+    z[i] = shot.z;
+    if (shot.included) included[taken++] = i;
+    if (shot.radialOffset || shot.normalOffset) hasOwnOffsets = true;
+  }
+  included.length = taken;
+  return { cloud, included, hasOwnOffsets };
+}
+
 /** The included shots less some of those that failed, fitted freely and as asked. */
 function* fitWithout(left: Failed[], all: Cloud, included: number[], sorted: Sorted, setting: Setting) {
-  const { model, screening, failed, start = null } = sorted;
+  const { model, screening, untested, failed, start = null } = sorted;
   const { method, side } = setting;
   // A cone has every radius somewhere.
   const heldRadius = model.shape === 'cone' ? null : setting.heldRadius;
   const indexes = without(included, left);
-  if (all.count > BATCH) yield;
+  if (isWorthAStep(all)) yield;
   const spotCount = left.reduce((count, { isSpot }) => count - +isSpot, sorted.spots.length);
   const isCircle = model.shape === 'circle';
   const isPlainCore = isCircle && !side && left.length === failed.length && spotCount === indexes.length;
-  const isAtHand = isPlainCore && screening?.fit.model === model && screening.fit.count === spotCount;
+  const known = screening?.fit ?? untested;
+  const isAtHand = isPlainCore && known?.model === model && known.count === spotCount;
   const refines = heldRadius !== null || (isCircle && method === 'geometric');
-  const task = isAtHand && !refines ? screening.fit : { model, cloud: pick(all, indexes), setting };
-  let free = isAtHand ? screening.fit : yield* adjust(task, start, { side, spotCount });
+  const task = isAtHand && !refines ? known : { model, cloud: pick(all, indexes), setting };
+  let free = isAtHand ? known : yield* adjust(task, start, { side, spotCount });
   // A far shot that was put back can keep the search from settling; the suspects must still be named.
   if (!free && left.length < failed.length) free = yield* adjust(task, start);
   const asked = free && refines ? yield* adjust(task, free, { method, heldRadius, side, spotCount }) : free;
   return free && { indexes, free, asked };
 }
 
-function* solveCloud(shots: readonly Shot[], cloud: Cloud, setting: Setting): Solving {
+function* solveCloud(shots: readonly Shot[], cloud: Cloud, included: number[], setting: Setting): Solving {
   const { heldRadius, shape } = setting;
-  const included = includedIndexes(shots);
-  if (included.length < (shape === 'circle' ? 3 : LIMITS.leastOnSurface)) return 'tooFewPoints';
   if (!inRange(cloud) || (heldRadius ?? 0) > MAX_COORDINATE) return 'outOfRange';
   const sorted = yield* sortShots(cloud, included, setting);
   if (typeof sorted === 'string') return sorted;
@@ -82,12 +100,16 @@ function* solveCloud(shots: readonly Shot[], cloud: Cloud, setting: Setting): So
 
 /** Decides what the shots lie on and which of them do, and makes the plain fits. */
 export function* solve(shots: readonly Shot[], setting: Setting): Solving {
-  if (!hasOffsets(shots, setting)) return yield* solveCloud(shots, cloudOf(shots), setting);
-  let solution = yield* solveCloud(shots, cloudOf(shots), { ...setting, heldRadius: null, accuracy: null });
+  const { shape, radialOffset, normalOffset } = setting;
+  const { cloud, included, hasOwnOffsets } = gather(shots);
+  if (included.length < (shape === 'circle' ? 3 : LIMITS.leastOnSurface)) return 'tooFewPoints';
+  if (!hasOwnOffsets && !radialOffset && !normalOffset)
+    return yield* solveCloud(shots, cloud, included, setting);
+  let solution = yield* solveCloud(shots, cloud, included, { ...setting, heldRadius: null, accuracy: null });
   // Offsets that differ from shot to shot bend the first fit, and with it the directions that they are applied in.
   for (let round = 0; round < 2 && typeof solution !== 'string'; round++) {
     if (round === 0 && reachesPastAxis(shots, solution.sound.radius, setting)) return 'offsetTooLarge';
-    solution = yield* solveCloud(shots, ontoSurface(shots, solution.sound), setting);
+    solution = yield* solveCloud(shots, ontoSurface(shots, solution.sound), included, setting);
   }
   return solution;
 }

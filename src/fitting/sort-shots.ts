@@ -1,6 +1,6 @@
 import { allIndexes, indexesWhere, pick, type Cloud } from '../math/cloud';
 import { indexesUpTo } from '../math/order';
-import type { Steps } from '../math/steps';
+import { isWorthAStep, type Steps } from '../math/steps';
 import { DEGREE, length, sideways, subtract } from '../math/vector';
 import { arcCovered } from './arc';
 import { choosePlane, type Choice } from './choose-plane';
@@ -117,7 +117,7 @@ function* standingsOf(suspects: Cloud, object: Fitted, spotCount: number): Steps
 export function* sortShots(all: Cloud, included: number[], setting: Setting): Steps<Sorted | FitFailure> {
   const points = pick(all, included);
   const { cloud, firsts, placeOf } = positionsOf(points);
-  yield;
+  if (isWorthAStep(cloud)) yield;
   const choice = yield* (setting.shape === 'circle' ? ringBySpots : surfaceBySpots)(cloud, setting);
   if (typeof choice === 'string') return choice;
   const { spots, screening: ofSpots } = choice;
@@ -128,7 +128,7 @@ export function* sortShots(all: Cloud, included: number[], setting: Setting): St
 
   const { core, radialExcess, planeExcess } = screening;
   const indexes = indexesWhere(cloud === points ? core : Uint8Array.from(placeOf, (place) => core[place]), 0);
-  yield;
+  if (isWorthAStep(cloud)) yield;
   const standings = yield* standingsOf(pick(points, indexes), screening.fit, spots.length);
   const failed = indexes.map((index, i): Failed => {
     const place = placeOf[index];

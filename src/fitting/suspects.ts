@@ -1,6 +1,6 @@
 import { indexesWhere, pick, sampleIndexes, type Cloud } from '../math/cloud';
 import { minBy } from '../math/lists';
-import { BATCH, type Steps } from '../math/steps';
+import { isWorthAStep, type Steps } from '../math/steps';
 import { adjust, type Task } from './adjust';
 import { excessOf, judge, judgeAll, type Screening } from './judge';
 import { EFFORT, LIMITS } from './limits';
@@ -33,10 +33,10 @@ export function* search({ model, cloud, setting }: Task, core: Uint8Array, start
   const flags = cloud.count === model.unknowns.length + 2 ? [0, 1, 0] : [0, 1];
   for (let figure = start, stage = 0; ;) {
     const members = { model, cloud: core.includes(0) ? pick(cloud, indexesWhere(core, 1)) : cloud, setting };
-    if (cloud.count > BATCH) yield;
+    if (isWorthAStep(cloud)) yield;
     const fit = members.cloud.count > model.unknowns.length ? yield* adjust(members, figure) : null;
     if (!fit) return null;
-    if (cloud.count > BATCH) yield;
+    if (isWorthAStep(cloud)) yield;
     const screening = judge(cloud, core, fit);
     let changes = overturned(screening, flags[stage]);
     while (changes.length === 0) {
@@ -48,20 +48,22 @@ export function* search({ model, cloud, setting }: Task, core: Uint8Array, start
   }
 }
 
+function* searchFromCore(task: Task, size: number, hopeless = Infinity): Search {
+  const start = yield* robustStart(task, size, hopeless);
+  const core = new Uint8Array(task.cloud.count);
+  start?.members.forEach((index) => (core[index] = 1));
+  return start ? yield* search(task, core, start.figure) : null;
+}
+
 /** The search from a robust core of this size. A large cloud starts from what passes against a sample's fit. */
 export function* screenFrom(task: Task, coreSize: (count: number) => number, hopeless = Infinity): Search {
   const { cloud } = task;
-  if (cloud.count > EFFORT.sample) {
-    const sample = pick(cloud, sampleIndexes(cloud.count, EFFORT.sample));
-    const found = yield* screenFrom({ ...task, cloud: sample }, coreSize);
-    yield;
-    if (!found || found.fit.scatter > hopeless) return null;
-    return yield* search(task, judgeAll(cloud, found.fit).core, found.fit);
-  }
-  const start = yield* robustStart(task, coreSize(cloud.count));
-  const core = new Uint8Array(cloud.count);
-  start?.members.forEach((index) => (core[index] = 1));
-  return start ? yield* search(task, core, start.figure) : null;
+  if (cloud.count <= EFFORT.sample) return yield* searchFromCore(task, coreSize(cloud.count));
+  const sample = pick(cloud, sampleIndexes(cloud.count, EFFORT.sample));
+  const found = yield* searchFromCore({ ...task, cloud: sample }, coreSize(sample.count), hopeless);
+  yield;
+  if (!found || found.fit.scatter > hopeless) return null;
+  return yield* search(task, judgeAll(cloud, found.fit).core, found.fit);
 }
 
 /**

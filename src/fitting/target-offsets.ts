@@ -2,13 +2,6 @@ import { cloudOf, type Cloud } from '../math/cloud';
 import type { FitOptions, Shot } from './fit';
 import type { Fitted } from './model';
 
-export function hasOffsets(shots: readonly Shot[], options: FitOptions): boolean {
-  for (let i = 0, count = shots.length; i < count; i++) {
-    if (shots[i].radialOffset || shots[i].normalOffset) return true;
-  }
-  return options.radialOffset !== 0 || options.normalOffset !== 0;
-}
-
 /** Moves each shot from the target to the surface, square to it. Only a circle has an offset along its normal. */
 export function ontoSurface(shots: readonly Shot[], fit: Fitted): Cloud {
   const { model, setting, u, v, normal, taper } = fit;

@@ -16,14 +16,14 @@ const triplesAmong = byCount((count) => {
 
 /**
  * The circle through three of the points that has the least sum of its `kept` smallest squared distances;
- * none where every triple is a line. It runs for every triple of every ring, so the vectors are written out.
+ * none where no sum is under `least`. It runs for every triple of every ring, so the vectors are written out.
  */
 // prettier-ignore
-export function threePointCircle({ x, y, z, count }: Cloud, kept: number): Figure[] {
+export function threePointCircle({ x, y, z, count }: Cloud, kept: number, least = Infinity): Figure[] {
   const { sqrt } = Math;
   const triples = triplesAmong(count);
   const squares = new Float64Array(count);
-  let best, least = Infinity;
+  let best;
   for (let k = 0; k < triples.length; k += 3) {
     const first = triples[k], second = triples[k + 1], third = triples[k + 2];
     const x0 = x[first], y0 = y[first], z0 = z[first];
@@ -63,12 +63,17 @@ export function threePointCircle({ x, y, z, count }: Cloud, kept: number): Figur
 }
 
 /** The same for the points as seen along an axis. */
-export function threePointCircleAlong({ x, y, z, count }: Cloud, axis: Vec, kept: number): Figure[] {
+export function threePointCircleAlong(
+  { x, y, z, count }: Cloud,
+  axis: Vec,
+  kept: number,
+  least?: number,
+): Figure[] {
   const heights = x.map((_, i) => x[i] * axis.x + y[i] * axis.y + z[i] * axis.z);
   const pressed = (values: Float64Array, part: number): Float64Array =>
     part === 0 ? values : values.map((value, i) => value - part * heights[i]);
   const seen = { x: pressed(x, axis.x), y: pressed(y, axis.y), z: pressed(z, axis.z), count };
-  return threePointCircle(seen, kept).map(({ center, radius }) =>
+  return threePointCircle(seen, kept, least).map(({ center, radius }) =>
     figureOf(along(center, axis, heights[0]), axis, radius),
   );
 }

@@ -53,7 +53,7 @@ export const centred = ({ x, y, z, count }: Cloud, origin: Vec): Cloud => ({
 });
 
 export function includedIndexes(shots: readonly { readonly included: boolean }[]): number[] {
-  const indexes = Array<number>(shots.length);
+  const indexes = allIndexes(shots.length);
   let count = 0;
   for (let i = 0, total = shots.length; i < total; i++) if (shots[i].included) indexes[count++] = i;
   indexes.length = count;
@@ -61,7 +61,7 @@ export function includedIndexes(shots: readonly { readonly included: boolean }[]
 }
 
 export function indexesWhere(flags: Uint8Array, value: number): number[] {
-  const indexes = Array<number>(flags.length);
+  const indexes = allIndexes(flags.length);
   let count = 0;
   for (let i = 0, total = flags.length; i < total; i++) if (flags[i] === value) indexes[count++] = i;
   indexes.length = count;
@@ -71,7 +71,7 @@ export function indexesWhere(flags: Uint8Array, value: number): number[] {
 /** Both lists ascend. */
 export function without(indexes: number[], left: readonly { readonly index: number }[]): number[] {
   if (left.length === 0) return indexes;
-  const rest = Array<number>(indexes.length - left.length);
+  const rest = allIndexes(indexes.length - left.length);
   for (let i = 0, k = 0, next = left[0]?.index, count = indexes.length; i < count; i++) {
     if (indexes[i] === next) next = left[++k]?.index;
     else rest[i - k] = indexes[i];
@@ -79,9 +79,15 @@ export function without(indexes: number[], left: readonly { readonly index: numb
   return rest;
 }
 
+/** 0, 1, 2 and so on: the longest list asked for so far under each power of two. */
+const ascendingLists = Array.from({ length: 33 }, (): number[] => []);
+
+/** Hermes copies an array ten times as fast as it fills an empty one, so other lists of indexes start as this too. */
 export function allIndexes(count: number): number[] {
-  const indexes = Array<number>(count);
-  for (let i = 0; i < count; i++) indexes[i] = i;
+  const kept = ascendingLists[Math.clz32(count)];
+  for (let i = kept.length; i < count; i++) kept[i] = i;
+  const indexes = kept.concat();
+  indexes.length = count;
   return indexes;
 }
 
@@ -91,7 +97,7 @@ export const GOLDEN_SECTION = (Math.sqrt(5) - 1) / 2;
 export function sampleIndexes(count: number, most: number): number[] {
   if (count <= most) return allIndexes(count);
   const { floor } = Math;
-  const indexes = Array<number>(most);
+  const indexes = allIndexes(most);
   for (let i = 0, start = 0; i < most; i++) {
     const end = floor(((i + 1) * count) / most);
     indexes[i] = start + floor(((i * GOLDEN_SECTION) % 1) * (end - start));
@@ -114,7 +120,7 @@ export interface Positions {
 
 export function distinctPositions(points: Cloud): Positions {
   const { x, y, z, count } = points;
-  const firsts = Array<number>(count);
+  const firsts = allIndexes(count);
   let distinct = 0;
   const placeOf = new Int32Array(count);
   const mask = (-1 >>> Math.clz32(2 * count + 1)) | 0;

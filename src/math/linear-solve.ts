@@ -6,7 +6,7 @@ export type Matrix = readonly (readonly number[])[];
  */
 export function invert(matrix: Matrix, pivots = matrix.length): number[][] | null {
   const size = matrix.length;
-  const rows = matrix.map((row) => row.slice());
+  const rows = matrix.map((row) => row.concat());
   for (let k = 0; k < pivots; k++) {
     const pivotRow = rows[k];
     const pivot = pivotRow[k];

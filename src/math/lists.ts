@@ -50,5 +50,8 @@ export function groupedBy<Item, Key>(
   return groups;
 }
 
-export const areSame = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
-  a === b || (a.length === b.length && a.every((item, i) => item === b[i]));
+export function areSame<Item>(a: readonly Item[], b: readonly Item[]): boolean {
+  if (a.length !== b.length) return false;
+  for (let i = a === b ? 0 : a.length; i-- > 0;) if (a[i] !== b[i]) return false;
+  return true;
+}

@@ -1,11 +1,11 @@
-import type { Cloud } from './cloud';
+import { allIndexes, type Cloud } from './cloud';
 
 export const medianOf = (values: Float64Array | readonly number[]): number =>
   (values instanceof Float64Array ? values.slice() : new Float64Array(values)).sort()[values.length >> 1];
 
 /** The indexes of the values that are at most `limit`. `among` gives each value's, where that is not its place. */
 export function indexesUpTo(values: Float64Array, limit: number, among?: readonly number[]): number[] {
-  const indexes = Array<number>(values.length);
+  const indexes = allIndexes(values.length);
   let count = 0;
   for (let k = 0, total = indexes.length; k < total; k++)
     if (values[k] <= limit) indexes[count++] = among ? among[k] : k;
@@ -28,7 +28,7 @@ export function ascendingOrder(values: ArrayLike<number>): number[] {
   const keys = new Float64Array(count);
   for (let i = 0; i < count; i++) keys[i] = floor(((values[i] - least) / range || 0) * steps) * count + i;
   keys.sort();
-  const order = Array<number>(count);
+  const order = allIndexes(count);
   // Not `%`, which takes numbers this large bit by bit.
   for (let i = 0; i < count; i++) order[i] = (keys[i] - floor(keys[i] / count) * count) | 0;
   return order;

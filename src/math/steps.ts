@@ -8,6 +8,9 @@ export type Steps<Result> = Generator<void, Result, void>;
 /** How many lines, points or rows make a step. */
 export const BATCH = 500;
 
+/** A pause costs more than a pass over a few points. */
+export const isWorthAStep = ({ count }: { readonly count: number }): boolean => count > BATCH / 10;
+
 export const atOnce =
   <Given extends unknown[], Result>(work: (...given: Given) => Steps<Result>) =>
   (...given: Given): Result => {

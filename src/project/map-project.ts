@@ -50,7 +50,6 @@ interface Mapping {
 }
 
 /** Reaches everything in the project that holds a length or a position. */
-
 export function mapProject(project: Project, mapping: Mapping): Project {
   const { survey, grouping, schedule } = project;
   const points = (all: Survey['points']): Survey['points'] => (mapping.point ? all.map(mapping.point) : all);

@@ -1,3 +1,4 @@
+import { groupedBy } from '../math/lists';
 import { idsOf, nextPointId } from './edit-points';
 import { ringsOf } from './objects';
 import type { Project, SurveyPoint } from './project';
@@ -33,10 +34,9 @@ export function matchPoints(
     const isOtherJob =
       keyOf === byLabel && !sharesLines && earlier.length > 1 && unmatched.size === earlier.length;
     if (unmatched.size === 0 || isOtherJob) break;
-    const byKey = new Map<string, SurveyPoint[]>();
-    for (const point of unmatched) byKey.set(keyOf(point), [...(byKey.get(keyOf(point)) ?? []), point]);
+    const byKey = groupedBy([...unmatched].reverse(), keyOf);
     read.forEach((point, i) => {
-      const partner = (partners[i] ??= byKey.get(keyOf(point))?.shift());
+      const partner = (partners[i] ??= byKey.get(keyOf(point))?.pop());
       if (partner) unmatched.delete(partner);
     });
   }

@@ -8,8 +8,8 @@ import { LONGEST_LINE } from './sample';
 function linesAhead({ text, position }: LineCursor, lineEnd: string, stretches: number): string {
   let end = position;
   for (let left = stretches; left > 0; left--) {
-    const last = text.slice(end, end + LONGEST_LINE).lastIndexOf(lineEnd);
-    if (last >= 0) end += last + lineEnd.length;
+    const last = text.lastIndexOf(lineEnd, end + LONGEST_LINE - lineEnd.length);
+    if (last >= end) end = last + lineEnd.length;
   }
   return text.slice(position, end);
 }

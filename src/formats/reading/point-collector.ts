@@ -1,6 +1,6 @@
 import { GOLDEN_SECTION } from '../../math/cloud';
 import type { IssueReason, LineIssue } from '../../project/line-issues';
-import { FIRST_RING, MAX_POINTS, type SurveyPoint } from '../../project/project';
+import { MAX_POINTS, type FIRST_RING, type SurveyPoint } from '../../project/project';
 import type { PointsRead, ReadOptions } from './reading';
 
 export const LISTED_ISSUES = 200;
@@ -19,6 +19,13 @@ export const labelKey = (label: string, ringColumn: string | null): string =>
 type LineText = string | (() => string);
 
 export type DraftPoint = { -readonly [Key in keyof SurveyPoint]: SurveyPoint[Key] };
+
+/** Hermes makes an object of constants in one step, and any other a field at a time. */
+// prettier-ignore
+const blankPoint = (): DraftPoint => ({
+  id: 0, label: '', x: 0, y: 0, z: 0, code: null, ringColumn: null, ring: 0 satisfies typeof FIRST_RING,
+  included: true, kept: false, pinned: false, radialOffset: null, normalOffset: null, sourceLine: 0,
+});
 
 /** Gathers what any format's reader finds: it numbers and limits the points, and bounds the issues. */
 export class PointCollector {
@@ -88,22 +95,15 @@ export class PointCollector {
       if (this.labels === null && (longerBy === 0 ? key > lastKey : longerBy > 0)) this.lastKey = key;
       else if (this.isRepeat(key)) this.report(line, text, 'duplicateId');
     } else this.numbered.push(id);
-    return (points[id] = {
-      id,
-      label: label || `${this.unlabelled}`,
-      x,
-      y,
-      z,
-      code: null,
-      ringColumn,
-      ring: FIRST_RING,
-      included: true,
-      kept: false,
-      pinned: false,
-      radialOffset: null,
-      normalOffset: null,
-      sourceLine: line,
-    });
+    const point = (points[id] = blankPoint());
+    point.id = id;
+    point.label = label || `${this.unlabelled}`;
+    point.x = x;
+    point.y = y;
+    point.z = z;
+    point.ringColumn = ringColumn;
+    point.sourceLine = line;
+    return point;
   }
 
   skip(line: number, text: string, reason: IssueReason): void {
