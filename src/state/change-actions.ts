@@ -5,8 +5,6 @@ import { CHANGE } from '../presentation/words/change';
 import { MAX_EARLIER_SURVEYS, withEarlierSurvey } from '../project/earlier-surveys';
 import { MAX_NAME_LENGTH, type EarlierSurvey, type Project } from '../project/project';
 import type { LengthUnit } from '../project/units';
-import { exceedsBytes, MAX_RECORD_BYTES } from '../storage/byte-limit';
-import { projectJson } from '../storage/project-json';
 import { tell } from './feedback';
 import { draftFrom, type Draft } from './import-actions';
 import { withProgress } from './long-work';
@@ -14,11 +12,9 @@ import { readProject } from './persistence';
 import { assumptionsOf } from './point-text';
 import { updateWithUndo } from './project-actions';
 import { workOnProject } from './result-actions';
+import { hasRoomFor } from './room';
 import type { Source } from './sources';
 import { store } from './store';
-
-/** The rest is kept for what the user does next, such as converting to feet, which lengthens every number. */
-const SHARE_OF_RECORD = 0.8;
 
 async function addSurvey(make: (project: Project) => Steps<EarlierSurvey | null>): Promise<void> {
   const { project } = store;
@@ -27,8 +23,7 @@ async function addSurvey(make: (project: Project) => Steps<EarlierSurvey | null>
   const survey = await withProgress(CHANGE.adding, make(project));
   if (survey === null) return tell(CHANGE.refusals.noCircle);
   if (!survey || store.project?.id !== project.id || store.project.unit !== project.unit) return;
-  if (exceedsBytes(projectJson(withEarlierSurvey(store.project, survey)), SHARE_OF_RECORD * MAX_RECORD_BYTES))
-    return tell(CHANGE.refusals.tooLarge);
+  if (!hasRoomFor('survey', withEarlierSurvey(store.project, survey))) return tell(CHANGE.refusals.tooLarge);
   const compared = await workOnProject(CHANGE.adding, (latest) => prepare(withEarlierSurvey(latest, survey)));
   if (compared) updateWithUndo(CHANGE.added(survey.points.length), () => compared);
 }

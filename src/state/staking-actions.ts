@@ -16,18 +16,14 @@ import type { Project } from '../project/project';
 import { renameColumns } from '../project/rename-columns';
 import { countStakes, MAX_STAKES, type NamedPoint } from '../project/staking';
 import { hasCurrentResult } from '../project/staleness';
-import { exceedsBytes, MAX_RECORD_BYTES } from '../storage/byte-limit';
-import { projectJson } from '../storage/project-json';
 import { ask, tell } from './feedback';
 import { assumptionsOf, syncText } from './point-text';
 import { now, updateProject, updateWithUndo } from './project-actions';
 import { readAsking } from './read-with-questions';
 import { workOnProject } from './result-actions';
+import { hasRoomFor } from './room';
 import type { Source } from './sources';
 import { store } from './store';
-
-/** For what a record holds besides its project. */
-const RECORD_MARGIN = 1000;
 
 /** The same circle in the project as it is now. Null if it is gone, or another project is open. */
 const latest = ({ project: { id }, layout }: Stakeout): Stakeout | null =>
@@ -38,7 +34,7 @@ function hasRoom(project: Project, list: keyof typeof MAX_STAKES): boolean {
   const refusal =
     countStakes(project.staking, list) > MAX_STAKES[list]
       ? tooManyStakes(list)
-      : exceedsBytes(projectJson(project), MAX_RECORD_BYTES - RECORD_MARGIN) && PROJECT_FULL;
+      : !hasRoomFor('stakes', project) && PROJECT_FULL;
   if (refusal) tell(refusal);
   return !refusal;
 }
