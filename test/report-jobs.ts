@@ -6,6 +6,8 @@ import { seededRandom } from '../src/math/random';
 import { atOnce } from '../src/math/steps';
 import { DEGREE } from '../src/math/vector';
 import { EXAMPLES } from '../src/presentation/examples';
+import { outlineOf } from '../src/presentation/outline';
+import { chosenSections } from '../src/presentation/report/sections';
 import { summaryOf } from '../src/presentation/report/summary';
 import { asEarlierSurvey, withEarlierSurvey } from '../src/project/earlier-surveys';
 import { editRings } from '../src/project/edit-objects';
@@ -37,7 +39,11 @@ export const LOGO =
 export const reportOf = (subject, settings = {}) =>
   writeExport('html', subject, { ...DEFAULT_SETTINGS, ...settings }).file.content;
 
-export const summaryFor = (subject) => atOnce(summaryOf)(subject, formatOf(subject.project));
+export function summaryFor(subject) {
+  const format = formatOf(subject.project);
+  const { chapters } = atOnce(outlineOf)(subject, format, { chapters: 0, sections: chosenSections(subject) });
+  return summaryOf(subject, chapters[0], format);
+}
 
 const withCourses = (project, tolerances) =>
   editRings(project, null, () => ({

@@ -8,6 +8,8 @@ export interface Fact {
   readonly value: string;
   /** A second, quieter line: an interval, a direction, a caveat. */
   readonly note?: string;
+  /** In a report, in place of a note that tells the user what to do. */
+  readonly paperNote?: string;
   /** Against the user's own tolerance. */
   readonly tolerance?: 'within' | 'outside';
   /** Set on a fact that can head a result. */
@@ -40,6 +42,8 @@ export interface Comparison {
 export interface Message {
   readonly title: string;
   readonly detail: string;
+  /** What to do about it. A report leaves it out, since its reader can neither tap nor shoot. */
+  readonly advice?: string;
 }
 
 export interface Statement extends Message {
@@ -85,7 +89,7 @@ export const present = <Item>(items: readonly (Item | false | null | undefined |
 export const sentences = (...parts: readonly (string | false | null | undefined)[]): string =>
   present(parts).join(' ');
 
-export const sentenceOf = ({ title, detail }: Message): string =>
-  `${title}${/[.?]$/.test(title) ? '' : '.'} ${detail}`;
+export const sentenceOf = ({ title, detail, advice }: Message): string =>
+  `${title}${/[.?]$/.test(title) ? '' : '.'} ${sentences(detail, advice)}`;
 
 export const TOLERANCE_WORDS = { within: 'Within tolerance', outside: 'Outside tolerance' };

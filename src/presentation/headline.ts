@@ -31,7 +31,8 @@ function shapeOffer({ object, ring }: Subject): Statement | null {
   return {
     tone: 'info',
     title: `A ${shape} fits these points far better`,
-    detail: `If that is what was shot, use the ${shape}'s figures.`,
+    detail: '',
+    advice: `If that is what was shot, use the ${shape}'s figures.`,
     remedies: [{ act: 'shape', scope: object.object.id, shape, weight: 'filled', label: `Fit a ${shape}` }],
   };
 }
@@ -47,7 +48,8 @@ export function plainFitStatement({ plainFit }: Subject, format: Format): Statem
   return {
     tone: 'caution',
     title: 'This version gives another answer',
-    detail: `It allows for the object's shape and sets stray shots aside. That moves the result${where}, by ${format.small(shift)}. If points are already staked from the plain fit, keep that.`,
+    detail: `It allows for the object's shape and sets stray shots aside. That moves the result${where}, by ${format.small(shift)}.`,
+    advice: 'If points are already staked from the plain fit, keep that.',
     comparison: compared(
       [before.object.fitOptions.method === 'taubin' ? 'Plain Taubin' : 'Plain fit', 'New'],
       [before.fit, now.fit],

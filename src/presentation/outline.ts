@@ -1,5 +1,6 @@
 import { setAsideIn, suspectsIn, type ObjectResult, type RingResult } from '../analysis/evaluation';
 import type { Subject } from '../analysis/subject';
+import { lazy } from '../math/memoize';
 import { mapInSteps, type Steps } from '../math/steps';
 import type { SurveyPoint } from '../project/project';
 import { present, sentences, type Fact, type FactSection, type Headline } from './facts';
@@ -87,7 +88,7 @@ function shotsByName(
   };
 }
 
-export function* chapterOf(
+function* chapterOf(
   part: Subject,
   format: Format,
   names: readonly ReportSectionName[],
@@ -102,7 +103,7 @@ export function* chapterOf(
     for (const table of contents.tables ?? []) if (table.count > 0) tables.push(yield* printed(table, limit));
     const facts = contents.facts?.filter((section) => section.facts.length > 0) ?? [];
     const { statements = [], plots = () => [], isLeftOut = false } = contents;
-    blocks.push({ name, statements, facts, plots, tables, isLeftOut });
+    blocks.push({ name, statements, facts, plots: lazy(plots), tables, isLeftOut });
     yield;
   }
   return {

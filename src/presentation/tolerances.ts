@@ -2,7 +2,7 @@ import type { Evaluation, FittedRing, ObjectResult } from '../analysis/evaluatio
 import { isOfPair, isOutside, ringReadings, type Reading } from '../analysis/limit-readings';
 import { groupedBy } from '../math/lists';
 import { KINDS } from '../project/kinds';
-import { present, sentences, type Fact, type Remedy, type Statement } from './facts';
+import { present, sentences, type Fact, type Statement } from './facts';
 import { capitalised, countOf, grouped, isOrAre, labelsOf, namesOf, type Format } from './format';
 import { gravestFirst, gravityOf } from './gravity';
 import { allowed, limitText, limitWords } from './limit-words';
@@ -17,8 +17,11 @@ const ringsNamed = (results: readonly FittedRing[]): string =>
   `${capitalised(KINDS[results[0].object.kind].words.ring)}${results.length === 1 ? '' : 's'} ${namesOf(results.map(({ ring }) => ring.name))}`;
 
 /** A good fit says that the shots agree, not that the object is as designed; so this stands beside the verdict. */
-export const outsideStatement = (detail: string, remedies: readonly Remedy[] = []): Statement | null =>
-  detail ? { tone: 'danger', title: 'Outside your tolerance', detail, remedies } : null;
+export const outsideStatement = (
+  detail: string,
+  wayOut?: Pick<Statement, 'advice' | 'remedies'>,
+): Statement | null =>
+  detail ? { tone: 'danger', title: 'Outside your tolerance', detail, ...wayOut } : null;
 
 function unsureAxis(results: readonly FittedRing[], format: Format): Statement | null {
   const unsure = results.filter(({ design }) => design.isAxisUnsure);
@@ -27,7 +30,8 @@ function unsureAxis(results: readonly FittedRing[], format: Format): Statement |
   return {
     tone: 'caution',
     title: 'The design axis needs more stations',
-    detail: `${ringsNamed(unsure)}: the deviations may be off by ${format.small(doubt)}, as the stations do not show whether or how the axis curves there. Load it with a station every metre or two.`,
+    detail: `${ringsNamed(unsure)}: the deviations may be off by ${format.small(doubt)}, as the stations do not show whether or how the axis curves there.`,
+    advice: 'Load it with a station every metre or two.',
   };
 }
 
@@ -41,9 +45,14 @@ function openStatement(reading: Reading, names?: string): Statement {
     detail: sentences(
       names,
       isClose
-        ? 'Your limit lies within its 95% interval, so another survey could fall on the other side. Shoot more points, further round.'
+        ? 'Your limit lies within its 95% interval, so another survey could fall on the other side.'
         : `The shots do not give it${names ? ', or not everywhere' : ''}.`,
     ),
+    advice: isClose
+      ? 'Shoot more points, further round.'
+      : names
+        ? 'Open each to see why.'
+        : 'Shoot it at two heights or more.',
   };
 }
 
@@ -111,16 +120,15 @@ export function findingsOf(
     failing.size > outside.length && `Some shots are too far off the ${whole?.object.shell?.shape}.`,
     allowed(ofDesign, format),
     aside.length > 0 &&
-      `That counts ${countOf(aside.length, 'shot')} set aside near the wall, which may be a dent. Exclude what is a stair or a fitting.`,
+      `That counts ${countOf(aside.length, 'shot')} set aside near the wall, which may be a dent or a fitting.`,
   );
   const exclude = {
-    act: 'exclude',
-    pointIds: aside,
-    label: `Exclude the ${grouped(aside.length)} set aside`,
+    advice: 'Exclude what is a stair or a fitting.',
+    remedies: [{ act: 'exclude', pointIds: aside, label: `Exclude the ${grouped(aside.length)} set aside` }],
   } as const;
   return present([
     unsureAxis(rings, format),
-    outsideStatement(detail, aside.length > 0 ? [exclude] : []),
+    outsideStatement(detail, aside.length > 0 ? exclude : undefined),
     ...settlementFindingsOf(readings, format),
     ...holeFindings(rings, format),
     ...pairFindings(whole?.pair ?? null, format),

@@ -19,12 +19,14 @@ interface Props {
   readonly tone: keyof typeof BANNER_TONES;
   readonly title: string;
   readonly detail?: string;
+  readonly advice?: string;
   /** What to do about it, usually a row of buttons. */
   readonly children?: ReactNode;
 }
 
-export function Banner({ tone, title, detail, children }: Props): ReactElement {
+export function Banner({ tone, title, detail, advice, children }: Props): ReactElement {
   const { shape, ink, wash } = BANNER_TONES[tone];
+  const words = [detail, advice].filter(Boolean).join(' ');
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[wash] }]}>
       <View role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.message}>
@@ -33,7 +35,7 @@ export function Banner({ tone, title, detail, children }: Props): ReactElement {
           <Text variant="strong" tone={ink}>
             {title}
           </Text>
-          {!!detail && <Text variant="small">{detail}</Text>}
+          {!!words && <Text variant="small">{words}</Text>}
         </View>
       </View>
       {children}

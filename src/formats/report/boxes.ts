@@ -1,5 +1,5 @@
 import { escaped } from './markup';
-import { heightOf, linesOf, PAGE_WIDTH, TYPES, type TypeName } from './measure';
+import { heightOf, linesOf, PAGE_WIDTH, shortened, TYPES, type TypeName } from './measure';
 import type { Box, Run } from './pages';
 
 /** Under each part of a page. */
@@ -18,6 +18,25 @@ export const textBox = (text: string | undefined, type: TypeName, width = PAGE_W
   html: text ? `<${tag} class="${type}">${escaped(text)}</${tag}>` : '',
   height: heightOf(text, TYPES[type], width),
 });
+
+export interface Clipper {
+  /** A text in so many lines at most. */
+  readonly clipped: (text: string, type: TypeName, width: number, lines: number, tag?: string) => Box;
+  /** The texts that it has shortened. */
+  readonly cut: ReadonlySet<string>;
+}
+
+export function createClipper(mostLines = Infinity): Clipper {
+  const cut = new Set<string>();
+  return {
+    cut,
+    clipped(text, type, width, lines, tag) {
+      const short = shortened(text, TYPES[type], width, Math.min(lines, mostLines));
+      if (short !== text) cut.add(text);
+      return textBox(short, type, width, tag);
+    },
+  };
+}
 
 export const headingBox = (title: string, width = PAGE_WIDTH): Box => textBox(title, 'heading', width, 'h3');
 

@@ -127,11 +127,11 @@ export function chapterRuns({ title, headline, blocks }: Chapter): Run[] {
   return runs.length > 0 ? headed(opening, runs) : [whole(opening)];
 }
 
-/** The figures that lack a value, each with what to give. */
+/** The figures that lack a value, each with the reason. */
 export const missingRuns = ({ blocks }: Chapter): Run[] =>
   headed(
     sectionHeading(REPORT.notDetermined),
     blocks
       .flatMap(({ isLeftOut, facts }) => (isLeftOut ? facts : []))
-      .map(({ title, facts }) => paragraph(title, `${facts[0].note}.`)),
+      .map(({ title, facts }) => paragraph(title, `${facts[0].paperNote}.`)),
   );

@@ -54,13 +54,13 @@ export function statementBox(
   };
 }
 
-export function factBox({ label, value, note, tolerance }: Fact, width: number): Box {
+export function factBox({ label, value, note, paperNote = note, tolerance }: Fact, width: number): Box {
   const isOneLine = widthOf(label, TYPES.body) + FACT.gap + widthOf(value, TYPES.strong) <= width;
   const figure = isOneLine
     ? TYPES.body.line
     : heightOf(label, TYPES.body, width) + heightOf(value, TYPES.strong, width);
   const notes = stacked(
-    [note && keptTogether(note), tolerance && TOLERANCE_WORDS[tolerance]].map((each) =>
+    [paperNote && keptTogether(paperNote), tolerance && TOLERANCE_WORDS[tolerance]].map((each) =>
       textBox(each, 'note', width),
     ),
   );

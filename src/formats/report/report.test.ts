@@ -54,6 +54,12 @@ describe.each(Object.keys(REPORT_JOBS))('%s', (job) => {
     expect(reportOf(subject)).not.toMatch(/NaN|undefined|Infinity|n\/a/);
   });
 
+  it('states its findings, and tells its reader to do nothing', () => {
+    const advice =
+      /(>|\. |> )(Shoot|Exclude|Give|Open|Choose|Load|Crop|Say|Check (the|its|them|that)) [^<.]*|under Design/g;
+    expect(reportOf(subject).match(advice)).toBeNull();
+  });
+
   it('fits page one, whatever is typed', () => {
     const text = fc
       .tuple(fc.constantFrom('W', 'i ', '東', 'a\n', '😀'), fc.nat(300))

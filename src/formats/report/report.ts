@@ -89,13 +89,13 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
   const { project } = subject;
   const format = createFormat(project, settings);
   const height = PAGE_HEIGHTS[settings.paper] - RUNNING_HEIGHT;
-  const summary = yield* summaryOf(subject, format);
-  yield;
-  const first = firstPage(summary, settings, height);
   const {
     chapters: [own, ...parts],
     leftOut,
   } = yield* outlineOf(subject, format, { chapters: MOST_IN_FULL, sections: chosenSections(subject) });
+  const summary = summaryOf(subject, own, format);
+  yield;
+  const first = firstPage(summary, settings, height);
 
   const pagesOf = (runs: readonly Run[]): string[] => paginate(runs, height - RUNNING_HEIGHT);
   const opening = [

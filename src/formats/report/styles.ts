@@ -1,7 +1,8 @@
 import { LIGHT_INKS as INKS } from '../../presentation/light-inks';
 import { GAP, SECTION } from './boxes';
 import { FACT, OVER_A_PLOT, STATEMENT } from './figures';
-import { LIMIT_ROW, LOGO, SIGNING_ROOM, STAMP } from './first-page';
+import { LOGO, SIGNING_ROOM, STAMP } from './job-boxes';
+import { LIMIT_ROW } from './limits-box';
 import { GUTTER, PAGE_WIDTH, TYPES, type Type } from './measure';
 import { CELL_PADDING } from './table';
 

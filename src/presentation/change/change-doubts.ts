@@ -16,7 +16,6 @@ const MOST_GROWTH = 0.01;
 const ONLY_FORM =
   'So only radius, ovality and the size of a lean are compared, and a movement cannot be seen.';
 const OTHER_GRIDS = 'The surveys are on different grids';
-const ADD_AGAIN = 'Load the earlier survey again, with';
 
 export function gridStatement(grid: Grid): Statement | null {
   if (grid === 'same') return null;
@@ -24,7 +23,8 @@ export function gridStatement(grid: Grid): Statement | null {
     return {
       tone: 'danger',
       title: `The earlier survey seems to be in ${UNIT_SYMBOLS[grid.likelyUnit]}`,
-      detail: `Its sizes differ by just that factor. ${ADD_AGAIN} that unit.`,
+      detail: `Its sizes differ by just that factor.`,
+      advice: 'Load the earlier survey again, with that unit.',
     };
   const cause = {
     other: 'Nothing stands where it stood, unless these are other objects.',
@@ -34,7 +34,8 @@ export function gridStatement(grid: Grid): Statement | null {
   return {
     tone: 'caution',
     title: OTHER_GRIDS,
-    detail: sentences(cause, ONLY_FORM, grid === 'swapped' && 'Check the column order of both.'),
+    detail: sentences(cause, ONLY_FORM),
+    advice: grid === 'swapped' ? 'Check the column order of both.' : undefined,
     remedies: grid === 'swapped' ? [{ act: 'swapEarlier', label: 'Swap them in the earlier survey' }] : [],
   };
 }
@@ -59,26 +60,28 @@ export function doubtsOf(
       rings.every(isCopy) && {
         tone: 'caution',
         title: 'Both surveys hold the very same shots',
-        detail: 'Check that you added the right file or project.',
+        detail: '',
+        advice: 'Check that you added the right file or project.',
       },
     rings.some(
       ({ now, radius }) => isBeyondLuck(radius) && Math.abs(radius?.size ?? 0) > MOST_GROWTH * now.fit.radius,
     ) && {
       tone: 'caution',
       title: 'Is it the same wall?',
-      detail:
-        'The radius differs by more than a wall grows or shrinks. Check the file, the match, the target offset and the height datum.',
+      detail: 'The radius differs by more than a wall grows or shrinks.',
+      advice: 'Check the file, the match, the target offset and the height datum.',
     },
     isAsked && {
       tone: 'caution',
       title: 'Shots on a plumb wall, or a tilted ring?',
-      detail:
-        'One of the surveys cannot tell, and the difference would read as movement. Choose the kind on the result.',
+      detail: 'One of the surveys cannot tell, and the difference would read as movement.',
+      advice: 'Choose the kind on the result.',
     },
     rings.some(({ now }) => now.fit.verdict === 'checkPoints') && {
       tone: 'caution',
       title: 'This survey has suspect points',
-      detail: 'They can hide a movement. Check them on the result.',
+      detail: 'They can hide a movement.',
+      advice: 'Check them on the result.',
     },
     suspects.length > 0 && {
       tone: 'caution',
@@ -102,12 +105,14 @@ export function doubtsOf(
       then > today && {
         tone: 'caution',
         title: 'The earlier survey has the later date',
-        detail: 'Every change is this survey less that one. Check the dates.',
+        detail: 'Every change is this survey less that one.',
+        advice: 'Check the dates.',
       },
     sharesOffset && {
       tone: 'info',
       title: 'Both surveys take your target offset',
-      detail: 'If the earlier one used another target, make it a project of its own and add that.',
+      detail: '',
+      advice: 'If the earlier one used another target, make it a project of its own and add that.',
     },
   ]);
 }

@@ -97,10 +97,10 @@ function verdictStatement(subject: Subject, change: SubjectChange, format: Forma
     detail: sentences(...detail),
   });
   if (!telling)
-    return caution(
-      'Nothing to compare',
-      'Nothing in the earlier survey matches by name or by position. In the app you can choose a match.',
-    );
+    return {
+      ...caution('Nothing to compare', 'Nothing in the earlier survey matches by name or by position.'),
+      advice: 'In the app you can choose a match.',
+    };
   if (verdict === 'none') return unchanged(subject, change, telling, format);
   const { names, of } = affected(subject, change);
   const which = !subject.ring && names.length > 0 && `${grouped(names.length)} of ${of}: ${namesOf(names)}.`;

@@ -18,6 +18,7 @@ const NO_PLOT = {
   label: 'Plot against time',
   value: 'Not known',
   note: 'Give every survey its date, this one too, as year-month-day.',
+  paperNote: 'Not every survey has a date',
 };
 
 const DAY_MS = 86_400_000;

@@ -111,7 +111,7 @@ function deviationFacts({ sound, object }: ObjectResult, format: Format): Fact[]
             figure: 'axis',
             label: 'Design axis',
             value: 'No ring is on it',
-            note: 'Check its unit and column order',
+            note: 'Its unit or column order may be wrong',
           },
         ]
       : [];

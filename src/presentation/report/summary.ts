@@ -1,17 +1,18 @@
 import type { FittedRing } from '../../analysis/evaluation';
 import { settlementOfList } from '../../analysis/settlement/of-list';
 import type { Subject } from '../../analysis/subject';
-import type { Steps } from '../../math/steps';
 import type { Fact, FactSection, Statement } from '../facts';
 import { countOf, grouped, labelsOf, type Format } from '../format';
 import { isUnsettled } from '../object/object-facts';
-import { chapterOf, type Block } from '../outline';
+import type { Block, Chapter } from '../outline';
 import type { Plot } from '../plots/plot';
+import { designCircleFacts } from '../staking/design-facts';
+import { stakeoutFacts } from '../staking/stake-facts';
 import { objectTitle } from '../titles';
 import { REPORT } from '../words/export';
+import { fitContents } from './contents';
 import { detailsOf, scopeOf, titleOf } from './heading';
 import { limitChecks, verdictOnLimits, type LimitCheck } from './limits';
-import { chosenSections, REPORT_SECTION_NAMES } from './sections';
 import { tellingPlot } from './telling-plot';
 
 /** All that the first page of a report tells. */
@@ -76,21 +77,19 @@ const sectionsOf = (blocks: readonly Block[], wanted: Block['name']): readonly F
 export const isSameFact = ({ label, value, figure }: Fact, other: Fact | null): boolean =>
   value === other?.value && (label === other.label || (figure === 'radius' && other.figure === figure));
 
-function keyFacts(
-  { ring, object, objects, schedule, designCircle }: Subject,
-  blocks: readonly Block[],
-  format: Format,
-): Fact[] {
-  const ofFit = sectionsOf(blocks, 'fit').flatMap(({ facts }) => facts);
+function keyFacts(subject: Subject, blocks: readonly Block[], format: Format): Fact[] {
+  const { ring, object, objects, schedule, designCircle, stakeout } = subject;
+  // No tick can empty the first page.
+  const fit = (blocks.find(({ name }) => name === 'fit') ?? fitContents(subject, format))?.facts ?? [];
+  const ofFit = fit.flatMap(({ facts }) => facts);
   const trades = blocks.flatMap(({ name, facts, tables }) =>
     name !== 'setOut' && name !== 'movement' && tables.length > 0 ? facts : [],
   );
-  // The second circle of a design is mostly the first again.
-  if (designCircle)
-    return sectionsOf(blocks, 'setOut').flatMap(({ facts }, place) => (place === 1 ? [] : facts));
+  if (designCircle && stakeout)
+    return [...designCircleFacts(designCircle, format).facts, ...stakeoutFacts(stakeout, format).facts];
   if (ofFit.length === 0) return trades.flatMap(({ facts }) => facts);
   const listed = object || schedule || objects.length > OBJECTS_LISTED ? [] : objects;
-  const count = Math.max(FACTS_OF_THE_FIT, ring ? sectionsOf(blocks, 'fit')[0].facts.length : 0);
+  const count = Math.max(FACTS_OF_THE_FIT, ring ? fit[0].facts.length : 0);
   const main = ofFit.filter(({ figure }, place) => figure || place < count);
   return [
     ...main,
@@ -114,15 +113,9 @@ function exclusions({ rings, loose }: Subject): Statement[] {
     : [];
 }
 
-export function* summaryOf(subject: Subject, format: Format): Steps<Summary> {
-  // With every section, so that no tick can empty the first page.
-  const own = yield* chapterOf(subject, format, REPORT_SECTION_NAMES, () => 0);
+/** From the subject's own chapter, which has the sections that are ticked. */
+export function summaryOf(subject: Subject, { headline, blocks }: Chapter, format: Format): Summary {
   const { details } = subject.project;
-  const { headline } = own;
-  const chosen = chosenSections(subject);
-  const blocks = own.blocks.filter(
-    (block) => block.name === 'fit' || subject.designCircle || chosen.includes(block.name),
-  );
   const checks = limitChecks(subject, format);
   // A second survey is made for the movement, and a pair is surveyed for its alignment.
   const [movement, pair] = (['movement', 'pair'] as const).map(
@@ -143,7 +136,7 @@ export function* summaryOf(subject: Subject, format: Format): Steps<Summary> {
     facts: [...alike, ...keyFacts(subject, blocks, format)]
       .filter((fact) => !isSameFact(fact, answer))
       .map(({ tolerance, ...fact }) => fact),
-    plot: tellingPlot(subject, own, format),
+    plot: tellingPlot(subject, blocks, format),
     verdict: subject.designCircle
       ? AS_DESIGNED
       : verdictOnLimits(checks, {

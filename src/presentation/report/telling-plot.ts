@@ -3,11 +3,11 @@ import type { Subject } from '../../analysis/subject';
 import { sampleOf } from '../../math/lists';
 import { KINDS } from '../../project/kinds';
 import type { Format } from '../format';
-import type { Chapter } from '../outline';
+import type { Block } from '../outline';
 import { chart, planAxes } from '../plots/chart';
-import { ringMark } from '../plots/ring-mark';
 import type { Plot } from '../plots/plot';
-import { chosenSections, type ReportSectionName } from './sections';
+import { ringMark } from '../plots/ring-mark';
+import { REPORT_SECTION_NAMES, REPORT_SECTIONS, type ReportSectionName } from './sections';
 
 const MOST_TELLING_FIRST: readonly ReportSectionName[] = [
   'movement',
@@ -54,11 +54,11 @@ function shotsPlot({ rings }: Subject, format: Format): Plot | null {
 }
 
 /** The one drawing of the first page. It comes from a section that the user left out only where no other has one. */
-export function tellingPlot(subject: Subject, { blocks }: Chapter, format: Format): Plot | null {
-  const chosen = chosenSections(subject);
-  const names = [...MOST_TELLING_FIRST, ...blocks.map(({ name }) => name)];
-  for (const wanted of new Set([...names.filter((name) => chosen.includes(name)), ...names])) {
-    const plot = blocks.find(({ name }) => name === wanted)?.plots()[0];
+export function tellingPlot(subject: Subject, blocks: readonly Block[], format: Format): Plot | null {
+  const names = [...new Set([...MOST_TELLING_FIRST, ...REPORT_SECTION_NAMES])];
+  const ticked = new Map(blocks.map((block) => [block.name, block]));
+  for (const name of new Set([...names.filter((each) => ticked.has(each)), ...names])) {
+    const plot = (ticked.get(name) ?? REPORT_SECTIONS[name].describe?.(subject, format))?.plots?.()[0];
     if (plot) return plot;
   }
   const { object, ring } = subject;

@@ -81,8 +81,8 @@ export function siteFindings(site: Evaluation, format: Format): Statement[] {
 export const SCHEDULE_SWAPPED: Statement = {
   tone: 'danger',
   title: 'The schedule has east and north swapped',
-  detail:
-    'The objects stand where it would put them with the two the other way round. If it is the points that are swapped, change their column order instead.',
+  detail: 'The objects stand where it would put them with the two the other way round.',
+  advice: 'If it is the points that are swapped, change their column order instead.',
   remedies: [{ act: 'swapSchedule', weight: 'filled', label: 'Swap E and N of the schedule' }],
 };
 
@@ -107,7 +107,7 @@ export function scheduleStatements({ project, objects, schedule }: Evaluation, f
     asked && {
       tone: 'caution',
       title: `Which row of the schedule is ${uncapitalised(objectTitle(asked))}?`,
-      detail: `It may be ${rows.map(described).join(', or ')}${rows.length === 1 ? ', but so may another' : ''}. It is not compared until you choose.${waiting.length > 0 ? ` Also unsettled: ${namesOf(waiting.map(objectName))}.` : ''}`,
+      detail: `It may be ${rows.map(described).join(', or ')}${rows.length === 1 ? ', but so may another' : ''}. It is not compared until that is settled.${waiting.length > 0 ? ` Also unsettled: ${namesOf(waiting.map(objectName))}.` : ''}`,
       remedies: [
         ...rows.map((row): Remedy => ({ act: 'match', scope: asked.object.id, row, label: described(row) })),
         { act: 'match', scope: asked.object.id, row: 'none', weight: 'plain', label: 'Not in the schedule' },
@@ -121,7 +121,8 @@ export function scheduleStatements({ project, objects, schedule }: Evaluation, f
     unlisted.length > 0 && {
       tone: 'caution',
       title: `${countOf(unlisted.length, siteNoun(project))} ${isOrAre(unlisted.length)} not in the schedule`,
-      detail: `No row has the name of, or lies near: ${namesOf(unlisted.map(objectName))}. Check the schedule's unit and grid.`,
+      detail: `No row has the name of, or lies near: ${namesOf(unlisted.map(objectName))}.`,
+      advice: "Check the schedule's unit and grid.",
     },
   ]);
 }

@@ -36,7 +36,8 @@ const axisDoubt = ({ axis, isAxisUnsure }: PlacedCircle, format: Format): Statem
     ? {
         tone: 'caution',
         title: 'The axis is unsure at this chainage',
-        detail: `Its stations do not show the curve between them, so the centre may be ${format.small(axis.doubt)} off. Load an axis with closer stations.`,
+        detail: `Its stations do not show the curve between them, so the centre may be ${format.small(axis.doubt)} off.`,
+        advice: 'Load an axis with closer stations.',
       }
     : null;
 

@@ -18,19 +18,22 @@ export function setupFailureStatement({ problem, of }: SetupFailure): Statement 
     ? {
         tone: 'danger',
         title: `The ${of} has changed`,
-        detail: 'Its point has other coordinates than when it was picked. Pick it again.',
+        detail: 'Its point has other coordinates than when it was picked.',
+        advice: 'Pick it again.',
       }
     : {
         tone: 'danger',
         title: 'The station is on its backsight',
-        detail: 'That gives no direction to turn from. Choose a backsight further away.',
+        detail: 'That gives no direction to turn from.',
+        advice: 'Choose a backsight further away.',
       };
 }
 
 export const X_AS_EAST: Statement = {
   tone: 'caution',
   title: 'X is taken as east',
-  detail: 'If X is north, the angles, bearings and moves are mirrored. Say which column is north.',
+  detail: 'If X is north, the angles, bearings and moves are mirrored.',
+  advice: 'Say which column is north.',
 };
 
 /** What could make the polar values wrong on the ground. */
@@ -41,8 +44,15 @@ export function setupStatements({ project, layout }: Stakeout, format: Format): 
   const reach = polarOf(setup, center).distance + radius;
   const millimetre = setup.metre / 1000;
   if (reach > LONGEST_SIGHT_METRES * setup.metre) {
-    const detail = `It is ${format.length(reach - radius)} from the centre. Check its unit and column order.`;
-    return [{ tone: 'caution', title: 'The station is far from the circle', detail }];
+    const detail = `It is ${format.length(reach - radius)} from the centre.`;
+    return [
+      {
+        tone: 'caution',
+        title: 'The station is far from the circle',
+        detail,
+        advice: 'Check its unit and column order.',
+      },
+    ];
   }
   const detail = `It is ${format.length(setup.distance)} away, so ${format.small(millimetre)} there moves a point by up to ${format.small((millimetre * reach) / setup.distance)}.`;
   return reach > SHORT_BACKSIGHT * setup.distance

@@ -67,6 +67,7 @@ export function holesFigure(result: FittedRing, format: Format): TradeFigure {
     return leftOut(
       TITLE,
       'Worst true position',
+      pattern ? 'The shots do not fit the number of holes' : 'The number of holes is not given',
       `If the shots are hole centres, ${pattern ? 'correct' : 'give'} the number of holes under Design`,
     );
   const { fit } = result;
@@ -94,16 +95,20 @@ export function holeFindings(rings: readonly FittedRing[], format: Format): Stat
     outside.length > 0 && {
       tone: 'danger',
       title: `${outside.length === 1 ? 'A hole is' : 'Holes are'} outside your tolerance`,
-      detail: `${labelsOf(outside.map(({ point }) => point))}: a true position of ${outside.length > 1 ? 'up to ' : ''}${format.small(outside[0].truePosition)}, where you allow ${format.small(design.truePositionTolerance ?? 0)}.${outside.length > 1 ? ' One bad hole pulls the pattern after it, so exclude the worst to see whether the others pass.' : ''}`,
+      detail: `${labelsOf(outside.map(({ point }) => point))}: a true position of ${outside.length > 1 ? 'up to ' : ''}${format.small(outside[0].truePosition)}, where you allow ${format.small(design.truePositionTolerance ?? 0)}.${outside.length > 1 ? ' One bad hole pulls the pattern after it.' : ''}`,
+      advice: outside.length > 1 ? 'Exclude the worst to see whether the others pass.' : undefined,
     },
     unlike.length > 0 && {
       tone: 'caution',
-      title: design.holeCount ? `The shots do not fit ${design.holeCount} holes` : 'Give the number of holes',
+      title: design.holeCount
+        ? `The shots do not fit ${design.holeCount} holes`
+        : 'The number of holes is not given',
       detail: sentences(
         rings.length > 1 &&
           `That is on ${unlike.map(({ object, ring }) => ringName(object, ring)).join(' and ')}.`,
-        'Their positions are not checked. Count the holes, and shoot the centre of each.',
+        'Their positions are not checked.',
       ),
+      advice: 'Count the holes, and shoot the centre of each.',
     },
   ]);
 }

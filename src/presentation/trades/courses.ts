@@ -24,7 +24,13 @@ const rangeOf = ({ inward, outward }: CourseResult): number => outward - inward;
 
 export function coursesFigure(wall: Wall, format: Format): TradeFigure {
   const { courses } = wall;
-  if (courses.length === 0) return leftOut(TITLE, WORST, 'Give the heights of the courses under Design');
+  if (courses.length === 0)
+    return leftOut(
+      TITLE,
+      WORST,
+      'The heights of the courses are not given',
+      'Give the heights of the courses under Design',
+    );
   const worst = maxBy(courses, rangeOf);
   const judged = courses.filter(({ mark }) => mark);
   const outside = judged.filter(({ mark }) => mark === 'outside').map(({ name }) => name);

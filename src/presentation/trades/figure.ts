@@ -15,8 +15,8 @@ export interface TradeFigure {
 }
 
 /** In place of a figure: why it is left out, and what to give. */
-export const leftOut = (title: string, label: string, note: string): TradeFigure => ({
-  section: { title, facts: [{ label, value: 'Not known', note }] },
+export const leftOut = (title: string, label: string, paperNote: string, note = paperNote): TradeFigure => ({
+  section: { title, facts: [{ label, value: 'Not known', note, paperNote }] },
   plots: () => [],
   table: null,
   isLeftOut: true,

@@ -64,7 +64,12 @@ export function pairFigure(subject: Subject, format: Format): TradeFigure | null
       table: null,
     };
   return isWhole && rings.length > 2 && objects.every((each) => !each.pair)
-    ? leftOut(TITLE, 'Offset', 'Make one object of the two faces that meet, under Objects and rings')
+    ? leftOut(
+        TITLE,
+        'Offset',
+        'No two of the faces are given as a pair',
+        'Make one object of the two faces that meet, under Objects and rings',
+      )
     : null;
 }
 
@@ -83,12 +88,14 @@ export function pairFindings(pair: FlangePair | null, format: Format): Statement
     close && {
       tone: 'caution',
       title: 'The alignment is too close to call',
-      detail: `${close} Your limit lies within the 95% interval. Shoot more points round both faces.`,
+      detail: `${close} Your limit lies within the 95% interval.`,
+      advice: 'Shoot more points round both faces.',
     },
     pair.isHeld && {
       tone: 'caution',
       title: 'The alignment is not checked',
-      detail: 'A face is held level or vertical, so its tilt is not measured. Set the plane to Free.',
+      detail: 'A face is held level or vertical, so its tilt is not measured.',
+      advice: 'Set the plane to Free.',
     },
   ]);
 }

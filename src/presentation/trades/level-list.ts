@@ -60,17 +60,20 @@ function failureStatement(failure: ListFailure, { diameter }: LevelList, format:
     unlikelyDiameter: {
       tone: 'caution',
       title: `No tank is ${format.length(diameter ?? 0)} across`,
-      detail: 'Check the diameter and its unit.',
+      detail: '',
+      advice: 'Check the diameter and its unit.',
     },
     unlikelyElevations: {
       tone: 'caution',
       title: 'The elevations differ by over a tenth of the diameter',
-      detail: 'Check their unit, and look for a mistyped one.',
+      detail: '',
+      advice: 'Check their unit, and look for a mistyped one.',
     },
     notAnEdge: {
       tone: 'caution',
       title: 'Levels of one station disagree',
-      detail: 'Look for a station number that is given twice by mistake.',
+      detail: '',
+      advice: 'Look for a station number that is given twice by mistake.',
     },
   };
   return statements[failure];

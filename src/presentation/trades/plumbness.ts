@@ -8,11 +8,12 @@ import { leftOut, marked, rowStatus, type TradeFigure } from './figure';
 
 const TITLE = 'Plumbness';
 const WORST = 'Most out of plumb';
+const UNSEEN = 'The foot or the top of the wall was not shot';
 const NEEDS = 'Shoot both the foot and the top of the wall at each station';
 
 export function plumbnessFigure({ wall, lean, object }: ObjectResult, format: Format): TradeFigure {
   const plumbness = wall?.plumbness;
-  if (!plumbness) return leftOut(TITLE, WORST, NEEDS);
+  if (!plumbness) return leftOut(TITLE, WORST, UNSEEN, NEEDS);
   const { stations, worst, missing } = plumbness;
   const tolerance = object.design.plumbTolerance;
   const facts = present<Fact>([
@@ -39,6 +40,7 @@ export function plumbnessFigure({ wall, lean, object }: ObjectResult, format: Fo
       label: 'Stations not measured',
       value: `${grouped(missing)} of ${grouped(missing + stations.length)}`,
       note: NEEDS,
+      paperNote: UNSEEN,
     },
   ]);
   return {
@@ -73,12 +75,14 @@ export function plumbnessFindings({ wall, object, readings }: ObjectResult): Sta
     plumbMark === 'tooClose' && {
       tone: 'caution',
       title: 'The plumbness is too close to call',
-      detail: `${detail} Noise could put it on either side. Shoot there again.`,
+      detail: `${detail} Noise could put it on either side.`,
+      advice: 'Shoot there again.',
     },
     plumbness?.missing !== 0 && {
       tone: 'caution',
       title: `Plumbness is not checked${plumbness ? ` at ${countOf(plumbness.missing, 'station')}` : ''}`,
-      detail: `${NEEDS}.`,
+      detail: `${UNSEEN}.`,
+      advice: 'Shoot both at each station.',
     },
   ]);
 }

@@ -34,19 +34,22 @@ export function settlementFindings(settlement: Settlement, format: Format): Stat
     mark === 'tooClose' && {
       tone: 'caution',
       title: 'The settlement is too close to call',
-      detail: `${excess} Noise of ${format.small(accuracy)} in a height could put it on either side. Level the stations again, or give the accuracy if it is better than that.`,
+      detail: `${excess} Noise of ${format.small(accuracy)} in a height could put it on either side.`,
+      advice: 'Level the stations again, or give the accuracy if it is better than that.',
     },
     mark &&
       missed && {
         tone: 'caution',
         title: 'S does not show a short dip or hump',
-        detail: `Near shot ${missed.label} the edge is ${format.small(Math.abs(missed.height))} ${missed.height < 0 ? 'below' : 'above'} the curve that S is taken from. Look at that place.`,
+        detail: `Near shot ${missed.label} the edge is ${format.small(Math.abs(missed.height))} ${missed.height < 0 ? 'below' : 'above'} the curve that S is taken from.`,
+        advice: 'Look at that place.',
       },
     mark &&
       stations.some(({ s }) => s === null) && {
         tone: 'caution',
         title: 'Part of the edge is not checked',
-        detail: 'There is no S in a gap, or beside it. Measure there if you can.',
+        detail: 'There is no S in a gap, or beside it.',
+        advice: 'Measure there if you can.',
       },
   ]);
 }
@@ -56,7 +59,7 @@ export function settlementFindingsOf(readings: readonly Reading[], format: Forma
   const reading = readings.find(({ name }) => name === 'settlement');
   if (!reading) return [];
   const edge = reading.ring?.ok ? reading.ring : null;
-  return edge?.settlement
-    ? settlementFindings(edge.settlement, format)
-    : [{ tone: 'caution', title: 'The settlement is not checked', detail: `${whyNone(edge)}.` }];
+  if (edge?.settlement) return settlementFindings(edge.settlement, format);
+  const [detail, advice] = whyNone(edge).map((words) => `${words}.`);
+  return [{ tone: 'caution', title: 'The settlement is not checked', detail, advice }];
 }

@@ -26,12 +26,15 @@ export interface SettlementWords {
   readonly whereToGive: string | null;
 }
 
-const NO_SETTLEMENT: Record<ProfileFailure, string> = {
-  tooFewStations: `Shoot at least ${LEAST_STATIONS} stations, evenly round the bottom edge`,
-  notAnEdge: 'The shots must follow the bottom edge or one seam. Crop a scan to it',
+const NO_SETTLEMENT: Record<ProfileFailure, readonly [reason: string, advice: string]> = {
+  tooFewStations: [
+    'Too few stations were shot',
+    `Shoot at least ${LEAST_STATIONS}, evenly round the bottom edge`,
+  ],
+  notAnEdge: ['The shots do not follow the bottom edge or one seam', 'Shoot along one, or crop a scan to it'],
 };
 
-export const whyNone = (result: FittedRing | null): string =>
+export const whyNone = (result: FittedRing | null): readonly [reason: string, advice: string] =>
   NO_SETTLEMENT[typeof result?.edge === 'string' ? result.edge : 'notAnEdge'];
 
 function stationsFact({ basis, stations, levels, usualCount, largestS }: Settlement, format: Format): Fact {
@@ -69,6 +72,8 @@ function allowableFact(
       note: `After Marr, for stations ${arcs} apart, a shell of ${format.length(shellHeight ?? 0)}, yield ${yieldStrength} and modulus ${modulus}`,
     };
   }
+  if (whereToGive === null)
+    return { label, value: 'Not known', note: 'It is given for the lowest course only' };
   const missing = present([
     !shellHeight && 'shell height',
     !yieldStrength && 'yield strength',
@@ -77,10 +82,8 @@ function allowableFact(
   return {
     label,
     value: 'Not known',
-    note:
-      whereToGive === null
-        ? 'It is given for the lowest course only'
-        : `Give the ${listInWords(missing)}${whereToGive}`,
+    note: `Give the ${listInWords(missing)}${whereToGive}`,
+    paperNote: `It needs the ${listInWords(missing)}`,
   };
 }
 
@@ -160,7 +163,7 @@ export function settlementOfRing(result: FittedRing, format: Format): TradeFigur
   const { settlement, object, ring, isLowest } = result;
   const title =
     object.rings.length > 1 && ring.name ? `Settlement of ${ringName(object, ring)}` : 'Settlement';
-  if (!settlement) return leftOut(title, 'Largest S', whyNone(result));
+  if (!settlement) return leftOut(title, 'Largest S', whyNone(result)[0], whyNone(result).join('. '));
   const whereToGive = isLowest ? ' under Design' : null;
   return settlementFigure(settlement, { title, origin: 'north', angle: 'Bearing', whereToGive }, format);
 }

@@ -51,8 +51,8 @@ interface Props {
 }
 
 export function Statements({ statements, subject, onRemedy }: Props): ReactElement[] {
-  return statements.map(({ tone, title, detail, comparison, remedies = [] }) => (
-    <Banner key={title} tone={tone} title={title} detail={unbroken(detail)}>
+  return statements.map(({ tone, title, detail, advice, comparison, remedies = [] }) => (
+    <Banner key={title} tone={tone} title={title} detail={unbroken(detail)} advice={advice}>
       {comparison && <ComparisonView {...comparison} />}
       {remedies.length > 0 && (
         <ButtonRow>
