@@ -59,12 +59,21 @@ export const t95 = (dof: number): number => tQuantile(0.025, dof);
 export type Scatter = { readonly variance: number; readonly dof: number };
 export const NO_SCATTER = { variance: 0, dof: 1 };
 
-/** The half-width at 95% of the sum of two independent parts, with Welch and Satterthwaite's degrees of freedom. */
-export function studentWidth(first: Scatter, second: Scatter = NO_SCATTER): number {
+/** Of the sum of two independent parts, with Welch and Satterthwaite's degrees of freedom. */
+export function sumOfScatters(first: Scatter, second: Scatter): Scatter {
   const variance = first.variance + second.variance;
-  if (!(variance > 0)) return 0;
+  if (!(variance > 0)) return NO_SCATTER;
   const share = first.variance / variance;
-  const dof = 1 / ((share * share) / first.dof + ((1 - share) * (1 - share)) / second.dof);
-  // Rounded with a lean upwards, since the approximation runs wide at one or two degrees of freedom.
-  return t95(Math.round(dof + 0.25)) * Math.sqrt(variance);
+  return { variance, dof: 1 / ((share * share) / first.dof + ((1 - share) * (1 - share)) / second.dof) };
 }
+
+/**
+ * The half-width that luck passes with this chance. The degrees of freedom are rounded with a lean upwards, since
+ * those of a sum run wide at one or two.
+ */
+export const halfWidthOf = ({ variance, dof }: Scatter, chance: number): number =>
+  tQuantile(chance / 2, Math.round(dof + 0.25)) * Math.sqrt(variance);
+
+/** The half-width at 95% of the sum of two independent parts. */
+export const studentWidth = (first: Scatter, second: Scatter = NO_SCATTER): number =>
+  halfWidthOf(sumOfScatters(first, second), 0.05);

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { memoize } from '../../math/memoize';
+import { keepLatestInSteps, memoize } from '../../math/memoize';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { projectOn } from '../../project/earlier-surveys';
 import { KINDS } from '../../project/kinds';
@@ -8,12 +8,12 @@ import type { EarlierSurvey, Project } from '../../project/project';
 import type { FittedRing, ObjectResult } from '../evaluation';
 import { objectResult } from '../object-result';
 import type { Change } from './estimate';
+import { pooledVariance } from './few-shots';
 import { leanChange } from './lean-change';
 import { matchObjects, type Grid, type MatchBasis } from './match-objects';
 import { matchRing, soundShellOf } from './match-rings';
 import { createMemory, fitsOf } from './memory';
 import { ringChange, type RingChange } from './ring-change';
-import { pooledVariance } from './ring-estimates';
 import { isLine, type Surveyed } from './same-place';
 
 export interface ObjectChange {
@@ -60,21 +60,18 @@ function fittedLike(
 }
 
 const likeObjects = createMemory<SurveyObject>();
-const earlierResults = memoize(() => new WeakMap<object, readonly ObjectResult[]>());
+const earlierResults = memoize(() => keepLatestInSteps<readonly ObjectResult[]>());
 
 /** Of all the survey's objects, or of one. */
-function* resultsOn(
+const resultsOn = (
   then: Project,
   objects: readonly SurveyObject[] | SurveyObject,
-): Steps<readonly ObjectResult[]> {
-  const known = earlierResults(then.survey.points);
-  const ready = known.get(objects);
-  if (ready) return ready;
-  const results: ObjectResult[] = [];
-  for (const object of [objects].flat()) results.push(asCompared(yield* objectResult(then, object)));
-  known.set(objects, results);
-  return results;
-}
+): Steps<readonly ObjectResult[]> =>
+  earlierResults(then.survey.points)(objects, [], function* () {
+    const results: ObjectResult[] = [];
+    for (const object of [objects].flat()) results.push(asCompared(yield* objectResult(then, object)));
+    return results;
+  });
 
 /** The rings of a cone or a sphere are only the surveyor's sweeps, so its surface stands for it. */
 const asCompared = memoize((result: ObjectResult): ObjectResult => {

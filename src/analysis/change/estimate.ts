@@ -1,5 +1,5 @@
 import { sumBy, total } from '../../math/lists';
-import { tQuantile } from '../../math/student';
+import { halfWidthOf, sumOfScatters, type Scatter } from '../../math/student';
 import { add, along, dot, EAST, length, NORTH, scale, type Vec } from '../../math/vector';
 
 /** Errors that one scatter gives: independent vectors, each one standard deviation long. */
@@ -37,6 +37,8 @@ export const PLAN: Plane = { u: EAST, v: NORTH };
 
 const ZERO = scale(EAST, 0);
 const LEAST_VARIANCE = 1e-24;
+/** As good as infinitely many, which the formula for F cannot take. */
+const MOST_DOF = 1000;
 export const ONE_IN_20 = 0.05;
 
 export const estimateOf = (value: Vec, sigmas: readonly Vec[], dof = Infinity): Estimate => ({
@@ -105,19 +107,19 @@ function covariances({ errors }: Estimate, a: Vec, b: Vec): number[] {
   return parts;
 }
 
-/** Welch and Satterthwaite's. Like surveys get the sum of theirs; a rough one with few shots keeps its own. */
-const dofOf = ({ errors }: Estimate, shares: readonly number[]): number =>
-  1 / total([...errors.keys()].map(({ dof }, k) => shares[k] ** 2 / dof));
+/** Like surveys get the sum of their degrees of freedom; a rough one with few shots keeps its own. */
+function scatterOf({ errors }: Estimate, variances: readonly number[]): Scatter {
+  const { variance, dof } = [...errors.keys()].reduce<Scatter>(
+    (sum, source, k) => sumOfScatters(sum, { variance: variances[k], dof: source.dof }),
+    { variance: LEAST_VARIANCE, dof: Infinity },
+  );
+  return { variance, dof: Math.min(MOST_DOF, dof) };
+}
 
 /** The half-width in one direction that luck passes with a given chance. */
 function widthsAlong(estimate: Estimate, direction: Vec): (chance: number) => number {
-  const parts = covariances(estimate, direction, direction);
-  const variance = total(parts) + LEAST_VARIANCE;
-  const dof = dofOf(
-    estimate,
-    parts.map((part) => part / variance),
-  );
-  return (chance) => tQuantile(chance / 2, dof > 200 ? Infinity : Math.round(dof)) * Math.sqrt(variance);
+  const scatter = scatterOf(estimate, covariances(estimate, direction, direction));
+  return (chance) => halfWidthOf(scatter, chance);
 }
 
 export function changeOfNumber(change: Estimate): Change {
@@ -139,12 +141,9 @@ export function changeInPlane(change: Estimate, { u, v }: Plane): Change {
   const uv = total(covariances(change, u, v));
   const [x, y] = [dot(change.value, u), dot(change.value, v)];
   const square = (x * x * vv - 2 * x * y * uv + y * y * uu) / (uu * vv - uv * uv);
-  const dof = Math.min(
-    1e6,
-    dofOf(
-      change,
-      alongU.map((part, k) => (part / uu + alongV[k] / vv) / 2),
-    ),
+  const { dof } = scatterOf(
+    change,
+    alongU.map((part, k) => part / uu + alongV[k] / vv),
   );
   const limitAt = (chance: number): number => dof * (chance ** (-2 / dof) - 1);
   const size = Math.hypot(x, y);

@@ -13,7 +13,7 @@ import {
   type Estimate,
 } from './estimate';
 import { doubtOfBands } from './other-spots';
-import { frameOf, hasDepth } from './ring-estimates';
+import { frameOf, hasDepth } from './ring-frame';
 import { reachAlong, ringsNear, sectionAt, spanOf, type Surveyed } from './same-place';
 
 const showsLean = ({ lean, sound, main }: ObjectResult): boolean =>

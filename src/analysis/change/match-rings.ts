@@ -3,7 +3,7 @@ import { KINDS } from '../../project/kinds';
 import { givenName } from '../../project/parts';
 import type { FittedRing, ObjectResult } from '../evaluation';
 import { createMemory } from './memory';
-import { hasDepth } from './ring-estimates';
+import { hasDepth } from './ring-frame';
 import { neighboursOf, reachAlong, ringsNear } from './same-place';
 
 const ringsByName = memoize(

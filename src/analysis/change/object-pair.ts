@@ -5,7 +5,7 @@ import { minBy } from '../../math/lists';
 import { distance, length, sideways, subtract } from '../../math/vector';
 import { conversionFactor, LENGTH_UNITS, type LengthUnit } from '../../project/units';
 import type { ObjectResult } from '../evaluation';
-import { frameOf } from './ring-estimates';
+import { frameOf } from './ring-frame';
 import { ringsNear, spanOf } from './same-place';
 
 /** In metres. Nothing that is still standing moves this far; and shots of one object are not so far apart in height. */

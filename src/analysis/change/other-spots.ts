@@ -14,7 +14,8 @@ import {
   withDoubt,
   type Estimate,
 } from './estimate';
-import { estimatesOf, frameOf, hasDepth, type RingEstimates } from './ring-estimates';
+import { estimatesOf, type RingEstimates } from './ring-estimates';
+import { frameOf, hasDepth } from './ring-frame';
 import { isLine, kinksAt, sectionAt, spanOf, type Surveyed } from './same-place';
 import { isNewOval, withSameForm, type WallChange } from './same-wall';
 

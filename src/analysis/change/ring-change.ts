@@ -23,7 +23,7 @@ import {
   type Estimate,
 } from './estimate';
 import { atSamePlace, doubtOfBands, estimates, type SurveyedRing } from './other-spots';
-import { frameOf } from './ring-estimates';
+import { frameOf } from './ring-frame';
 import { isLine, neighboursOf, reachAlong } from './same-place';
 import { atSameMarks } from './same-wall';
 import { settlementChange, type SettlementChange } from './settlement-change';

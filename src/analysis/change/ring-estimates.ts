@@ -1,11 +1,10 @@
 import type { Fit } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
-import { planeBasis, type Frame } from '../../math/circle';
 import { innerProduct, quadraticForm, regress } from '../../math/linear-solve';
-import { sampleOf, sumBy } from '../../math/lists';
-import { memoize } from '../../math/memoize';
+import { sampleOf } from '../../math/lists';
+import { keepLatest } from '../../math/memoize';
 import { t95 } from '../../math/student';
-import { add, cross, DEGREE, dot, length, scale, sideways, subtract, UP, type Vec } from '../../math/vector';
+import { add, DEGREE, dot, scale, subtract, UP, type Vec } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
 import {
   estimateOf,
@@ -17,8 +16,9 @@ import {
   threeWaysIn,
   withDoubt,
   type Estimate,
-  type Plane,
 } from './estimate';
+import { FEW, hasFewShots, squaresOf } from './few-shots';
+import { frameOf, hasDepth, sightPlane } from './ring-frame';
 
 export interface Section {
   readonly center: Estimate;
@@ -36,36 +36,8 @@ export interface RingEstimates extends Section {
   readonly hidesForm: boolean;
 }
 
-/** A ring of five shots or fewer says too little of its own scatter, and borrows this many degrees of freedom. */
-const FEW = { dof: 3, borrowed: 5 };
-const POOLED_STEP = 1.2;
-
 /** Both dates miss the same oval. From opposite sides its two errors add, where independent ones would partly cancel. */
 const SHARED_FORM = 2;
-
-/** A ring that lies nearly level is compared in plan, since its tilt may only be where the shots fell. */
-export const frameOf = memoize(({ shape, normal, isOnEdge }: Fit): Frame => {
-  const isInPlan = shape === 'sphere' || Math.abs(normal.z) > Math.cos(LIMITS.sameAxisDeg * DEGREE);
-  return planeBasis(isInPlan ? UP : normal, isOnEdge);
-});
-
-/** It was shot along its axis, and so shows the axis's own direction. */
-export const hasDepth = ({ shape, lean }: Fit): boolean =>
-  lean !== null || shape === 'cylinder' || shape === 'cone';
-
-const hasFewShots = ({ intervals }: Fit): boolean => (intervals?.dof ?? 0) < FEW.dof;
-const squaresOf = ({ rmse, used }: Fit): number => rmse ** 2 * used.length;
-
-/** The variance of a shot over a survey's rings of few shots, such as piles; null where they are too few to show it. */
-export function pooledVariance(rings: readonly FittedRing[]): number | null {
-  const fits = rings.map(({ fit }) => fit).filter((fit) => fit.verdict === 'good' && hasFewShots(fit));
-  const dof = sumBy(fits, ({ intervals }) => intervals?.dof ?? 0);
-  if (dof < FEW.borrowed) return null;
-  // In steps, so that an edit of one pile leaves the figures of the others as they were.
-  const square = rings[0].metre ** 2;
-  const variance = sumBy(fits, squaresOf) / dof / square;
-  return square * POOLED_STEP ** Math.ceil(Math.log(variance) / Math.log(POOLED_STEP));
-}
 
 export const MOST_SHOTS = 600;
 
@@ -100,14 +72,6 @@ function formOf({ fit, points, form, doubts }: FittedRing) {
     variance,
     scatter: Math.sqrt(squares / Math.max(1, used.length - rows[0].length)),
   };
-}
-
-/** Along the line of sight and across it, where the errors of a partial arc are largest and smallest. */
-function sightPlane(fit: Fit): Plane {
-  const frame = frameOf(fit);
-  const toShots = sideways(subtract(fit.centroid, fit.center), frame.normal);
-  const u = length(toShots) > fit.resolution ? scale(toShots, 1 / length(toShots)) : frame.u;
-  return { u, v: cross(frame.normal, u) };
 }
 
 type Form = ReturnType<typeof formOf>;
@@ -211,20 +175,18 @@ function ovalOf(form: Form): Estimate | null {
   );
 }
 
-const known = new WeakMap<Fit, { readonly pooled: number | null; readonly estimates: RingEstimates }>();
+const lastEstimates = keepLatest<RingEstimates>();
 
 export function estimatesOf(result: FittedRing, pooledInSurvey: number | null): RingEstimates {
   const { fit } = result;
   const pooled = hasFewShots(fit) ? pooledInSurvey : null;
-  const last = known.get(fit);
-  if (last?.pooled === pooled) return last.estimates;
-  const form = formOf(result);
-  const estimates = {
-    ...sectionOf(result, form, pooled),
-    slope: slopeOf(fit, form),
-    oval: ovalOf(form),
-    scatter: form?.scatter ?? fit.rmse,
-  };
-  known.set(fit, { pooled, estimates });
-  return estimates;
+  return lastEstimates(fit, [pooled], () => {
+    const form = formOf(result);
+    return {
+      ...sectionOf(result, form, pooled),
+      slope: slopeOf(fit, form),
+      oval: ovalOf(form),
+      scatter: form?.scatter ?? fit.rmse,
+    };
+  });
 }

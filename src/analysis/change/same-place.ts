@@ -6,7 +6,8 @@ import { distance, dot, length, scale, subtract, type Vec } from '../../math/vec
 import { KINDS } from '../../project/kinds';
 import type { FittedRing, ObjectResult } from '../evaluation';
 import { everyWayIn, ofNumber, sumOf, withDoubt } from './estimate';
-import { estimatesOf, frameOf, type Section } from './ring-estimates';
+import { estimatesOf, type Section } from './ring-estimates';
+import { frameOf } from './ring-frame';
 
 /** One object on one date. */
 export interface Surveyed {

@@ -9,7 +9,8 @@ import { along, distance, dot, EAST, NORTH, scale, subtract, type Vec } from '..
 import type { FittedRing } from '../evaluation';
 import { isOnWall } from '../ring-form';
 import { changeInPlane, PLAN, type Estimate } from './estimate';
-import { hasDepth, MOST_SHOTS, type Section } from './ring-estimates';
+import { MOST_SHOTS, type Section } from './ring-estimates';
+import { hasDepth } from './ring-frame';
 
 /** Now less earlier. */
 export interface WallChange extends Section {
