@@ -32,7 +32,8 @@ function exceeds(fit: Fitted, scatter: number, size: number, most: Record<'acros
 }
 
 /** The scatter is a fair share of the object's size: a cloud, another shape or several rings. */
-export const isShapeless = (fit: Fitted): boolean => exceeds(fit, fit.scatter, sizeOf(fit), LIMITS.shapeless);
+export const isShapeless = (fit: Fitted, timesOver = 1): boolean =>
+  exceeds(fit, fit.scatter, timesOver * sizeOf(fit), LIMITS.shapeless);
 
 /** More than a built ring shows, yet no point stands out: bad shots hiding each other, or two rings close together. */
 export const hasWideScatter = (fit: Fitted, scatter = fit.scatter): boolean =>

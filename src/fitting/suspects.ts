@@ -6,7 +6,7 @@ import { excessOf, judge, judgeAll, type Screening } from './judge';
 import { EFFORT, LIMITS } from './limits';
 import type { Figure, Model } from './model';
 import { robustStart } from './robust-start';
-import { hasShape, isTight } from './shape-checks';
+import { hasShape, isShapeless, isTight } from './shape-checks';
 import { nearIndexes } from './spots';
 
 type Search = Steps<Screening | null>;
@@ -62,7 +62,7 @@ export function* screenFrom(task: Task, coreSize: (count: number) => number, hop
   const sample = pick(cloud, sampleIndexes(cloud.count, EFFORT.sample));
   const found = yield* searchFromCore({ ...task, cloud: sample }, coreSize(sample.count), hopeless);
   yield;
-  if (!found || found.fit.scatter > hopeless) return null;
+  if (!found || found.fit.scatter > hopeless || isShapeless(found.fit, 2)) return null;
   return yield* search(task, judgeAll(cloud, found.fit).core, found.fit);
 }
 

@@ -1,4 +1,5 @@
 import type { Matrix } from '../math/linear-solve';
+import { total } from '../math/lists';
 import { memoize } from '../math/memoize';
 import { cellOf, eliminate, solvedFor, type Triangle } from '../math/triangle';
 import { dot } from '../math/vector';
@@ -103,10 +104,28 @@ function explain(root: Fork, start: Triangle, size: number, dof: number, noise: 
 const heaviest = (among: readonly Explanation[]): Explanation =>
   among.reduce((best, each) => (each.logWeight > best.logWeight ? each : best));
 
+/** The logarithm of their weights' sum, and a test for what is beyond doubt among them. */
+function tally(explanations: readonly Explanation[]) {
+  const most = heaviest(explanations).logWeight;
+  const weights = explanations.map(({ logWeight }) => Math.exp(logWeight - most));
+  const sum = total(weights);
+  const isSure = (holds: (each: Explanation) => boolean): boolean => {
+    let doubtLeft = (1 - LIMITS.beyondDoubt) * sum;
+    return explanations.every((each, k) => holds(each) || (doubtLeft -= weights[k]) > 0);
+  };
+  return { logTotal: most + Math.log(sum), isSure };
+}
+
 /** Tries every level of noise that some explanation allows. It is log-uniform from `least` up, or else stated. */
-function atEveryNoise(explain: Explain, fit: Fitted, dof: number, least: number): Explanation[] {
-  const noiseOf = (squares: number): number => Math.max(least, Math.sqrt(squares / dof));
-  const likeliest = noiseOf(Math.min(fit.radialSquares, heaviest(explain(noiseOf(fit.radialSquares))).left));
+function atEveryNoise(
+  explain: Explain,
+  fit: Fitted,
+  dof: number,
+  least: number,
+  squares: number,
+): Explanation[] {
+  const noiseOf = (left: number): number => Math.max(least, Math.sqrt(left / dof));
+  const likeliest = noiseOf(squares);
   if (fit.setting.accuracy !== null && likeliest === least) return explain(least);
   // Two standard deviations of the noise's logarithm, at which a sum is within 2% of the integral.
   const pitch = Math.sqrt(2 / (dof + 2));
@@ -162,26 +181,27 @@ export function weigh(fit: Fitted, unknowns = fit.unknowns, spotCount = fit.spot
   const root = { chance: 1, deviations: [], has: [], next: forksOf(fit, open) };
   const size = unknowns.length + order.length;
   const at: Explain = (noise) => explain(root, plain.solved, size, dof, noise);
-  const explanations = atEveryNoise(at, fit, dof, leastNoise(fit, spotCount));
+  const least = leastNoise(fit, spotCount);
+  const atMostNoise = at(Math.max(least, Math.sqrt(fit.radialSquares / dof)));
+  // Lobes come with finer dents. Neighbours share those, so more spots add nothing.
+  const hasMany = spotCount > LIMITS.showsForm;
+  if (hasMany && tally(atMostNoise).isSure(({ has }) => has.includes('lobes')))
+    return weigh(fit, unknowns, LIMITS.showsForm);
+  const squares = Math.min(fit.radialSquares, heaviest(atMostNoise).left);
+  const explanations = atEveryNoise(at, fit, dof, least, squares);
   if (explanations.length === 0) return null;
   const likeliest = heaviest(explanations);
-  const weights = explanations.map(({ logWeight }) => Math.exp(logWeight - likeliest.logWeight));
-  const total = weights.reduce((sum, weight) => sum + weight);
-  const isSure = (holds: (each: Explanation) => boolean): boolean => {
-    let doubtLeft = (1 - LIMITS.beyondDoubt) * total;
-    return explanations.every((each, k) => holds(each) || (doubtLeft -= weights[k]) > 0);
-  };
+  const { logTotal, isSure } = tally(explanations);
   const sure = DEPARTURES.filter((name) => isSure(({ has }) => has.includes(name)));
-  // Lobes, or an oval that leaves more than noise, come with finer dents. Neighbours share those, so more add nothing.
+  // So do lobes that show only at a finer noise, and an oval that leaves more than noise.
   const isDented =
     sure.includes('lobes') || (sure.includes('oval') && likeliest.noise > ordinaryNoise(fit.setting));
-  if (isDented && spotCount > LIMITS.showsForm) return weigh(fit, unknowns, LIMITS.showsForm);
+  if (isDented && hasMany) return weigh(fit, unknowns, LIMITS.showsForm);
   // It can be beyond doubt that there is more form, and open which. A set-up is never blamed on so little.
   const hasMore = ({ has }: Explanation): boolean => has.length > sure.length;
   const blames = ({ has }: Explanation): boolean => has.includes('setUps') && !sure.includes('setUps');
   const goesTooFar = isSure(hasMore) ? blames : hasMore;
   const surest = heaviest(explanations.filter((each) => !goesTooFar(each)));
-  const logTotal = likeliest.logWeight + Math.log(total);
   return { logTotal, logEvidence: logTotal - plain.logDeterminant / 2, explanations, surest, likeliest };
 }
 
