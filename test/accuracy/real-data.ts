@@ -1,7 +1,8 @@
+import { medianOf } from '../../src/math/order';
 import { bearingOf, cross, distance, dot, length, sideways, subtract } from '../../src/math/vector';
 import { tanks } from './published';
 import { fitPoints } from './shots';
-import { isFarOff, median, miss } from './ways';
+import { isFarOff, miss } from './ways';
 
 /** The worst difference from NIST's reference fit, as a share of the set's size; or why the set was refused. */
 export function offNist({ shape, points, center, normal, radius, taper }) {
@@ -32,7 +33,7 @@ export function arcFigures() {
     count: arcs.length,
     covered: arcs.filter(({ error, interval }) => error <= interval).length,
     wrong: arcs.filter((arc) => arc.isGood && isFarOff(arc)).length,
-    median95mm: 1000 * median(arcs.map(({ interval }) => interval)),
+    median95mm: 1000 * medianOf(arcs.map(({ interval }) => interval)),
   };
 }
 

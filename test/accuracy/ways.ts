@@ -1,9 +1,8 @@
+import { medianOf } from '../../src/math/order';
 import { cross, DEGREE, dot, length, sideways, subtract } from '../../src/math/vector';
 import { fitPoints, fitRings, namedBy } from './shots';
 
 const ALARMS = ['checkPoints', 'wideScatter', 'notOneCircle'];
-
-export const median = (values) => [...values].sort((a, b) => a - b)[values.length >> 1];
 
 /** One figure of a result: how far off it is, and its own 95% interval. */
 export const miss = (error, interval) => ({ error: Math.abs(error), interval });
@@ -83,7 +82,7 @@ export function measureWay(way, jobs, firstSeed) {
     ),
     asks: percent(({ asks }) => asks),
     alarms: percent(({ isAlarmed }) => isAlarmed),
-    median95mm: 1000 * median(results.map(({ misses }) => misses[0]?.interval ?? Infinity)),
+    median95mm: 1000 * medianOf(results.map(({ misses }) => misses[0]?.interval ?? Infinity)),
   };
 }
 
