@@ -11,7 +11,7 @@ import { ALL_UNKNOWNS, fullStep, RADIUS, type Figure, type Fitted } from './mode
 
 /** What to fit. Any fit is also the task of fitting its points again. */
 export type Task = Pick<Fitted, 'model' | 'cloud' | 'setting'>;
-type Asked = Omit<CircleModel, 'plane'> & { readonly spotCount?: number };
+type Asked = Pick<CircleModel, 'method' | 'heldRadius'> & { readonly spotCount?: number };
 
 /** Enough to tell one minimum from another, and a bad shot from a good one. */
 const ROUGHLY = { tolerance: 1e-6, iterations: 20, mustSettle: false };
@@ -54,8 +54,8 @@ function completed(fit: CircleFit, { model, cloud, setting }: Task, asked?: Aske
 
 /** A circle has a method of its own, which needs no start: the plane, then Taubin's fit. */
 export function circleFor(task: Task, asked?: Asked): Fitted | null {
-  const { method, heldRadius, side } = asked ?? {};
-  const fit = fitCircle(task.cloud, { plane: task.model.plane, method, heldRadius, side });
+  const { method, heldRadius } = asked ?? {};
+  const fit = fitCircle(task.cloud, { plane: task.model.plane, method, heldRadius, side: task.setting.side });
   return fit && completed(fit, task, asked);
 }
 
@@ -80,7 +80,7 @@ export function* adjust(task: Task, start: Figure | null, asked?: Asked): Steps<
   );
   if (!solution || !(solution.state.radius > 0)) return null;
   const { center, radius, normal: axis } = solution.state;
-  const { normal, u, v, upright } = orient(axis, asked?.side ?? null);
+  const { normal, u, v, isOnEdge } = orient(axis, task.setting.side);
   const taper = Math.sign(dot(normal, axis)) * solution.state.taper || 0;
   const { matrix, cost } = sumsAt({ center, radius, normal, u, v, taper });
   const inverse = invert(subMatrix(matrix, model.unknowns));
@@ -89,7 +89,7 @@ export function* adjust(task: Task, start: Figure | null, asked?: Asked): Steps<
   const minor = Math.max(0, jacobiEigen(covariance)[2].value);
   // prettier-ignore
   return completed({
-    upright, normal, u, v, center, radius, taper, plane: 'free', count, centroid,
+    isOnEdge, normal, u, v, center, radius, taper, plane: 'free', count, centroid,
     spread: { major: variance - minor, minor }, radialSquares: cost, planeSquares: 0, normalMatrix: matrix, cofactors,
   }, task, asked);
 }

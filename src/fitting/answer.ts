@@ -40,6 +40,6 @@ export function answerOf(fit: Fitted): Answer {
   if (unknowns.every((_, i) => Math.abs(shift[i]) <= allowed * Math.sqrt(-cellOf(solved, i)))) return plain;
   const { center, normal, radius, taper } = model.move(fit, fullStep(unknowns, shift), fit.centroid);
   if (has.includes('setUps')) return { ...plain, radiusIfShifted: radius };
-  const figure = figureOf(center, normal, radius, taper, fit.upright);
+  const figure = figureOf(center, normal, radius, taper, fit.isOnEdge);
   return { fit, figure, allowedFor: ALLOWANCES.filter((name) => has.includes(name)) };
 }

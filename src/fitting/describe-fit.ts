@@ -94,7 +94,7 @@ export function* describeFit(solution: Solution, answer = answerTo(solution)): S
     intervals, suspects, withoutSuspects, allowedFor, radiusIfShifted, alternative, lean, verdict, warnings,
     shape: model.shape,
     levelledFor: sorted.levelledFor ?? null,
-    isOnEdge: whole.upright,
+    isOnEdge: whole.isOnEdge,
     planeRmse: Math.sqrt(whole.planeSquares / whole.count),
     residuals: { radial: placement.radial, outOfPlane: placement.outOfPlane },
     largestInward: inward,

@@ -18,7 +18,7 @@ export interface CircleModel {
 /** A circle, or a surface's cross-section, fitted to every point given, with what the statistics need. */
 export interface CircleFit extends Circle {
   readonly plane: PlaneKind;
-  readonly upright: boolean;
+  readonly isOnEdge: boolean;
   readonly taper: number;
   readonly count: number;
   readonly centroid: Vec;
@@ -71,7 +71,7 @@ export function fitCircle(cloud: Cloud, model: CircleModel, axis?: Vec): CircleF
   if (!circle) return null;
   const { matrix, cost, unevenness } = linearise(flat, circle);
   return {
-    upright: frame.upright,
+    isOnEdge: frame.isOnEdge,
     normal: frame.normal,
     u: frame.u,
     v: frame.v,

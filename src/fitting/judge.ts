@@ -1,6 +1,7 @@
 import type { Cloud } from '../math/cloud';
 import type { Matrix } from '../math/linear-solve';
 import { tQuantile } from '../math/student';
+import { isNearlyHorizontal } from './basis';
 import { placementScratch, planeSigma, type Placement } from './fit-circle';
 import { EFFORT, LIMITS } from './limits';
 import { isRing, type Fitted } from './model';
@@ -55,7 +56,10 @@ export function judge(cloud: Cloud, core: Uint8Array, fit: Fitted): Screening {
   const hasPlane = isRing(model);
   // Rounding alone can put two shots up to two last places apart.
   const radialFloor = (2 * fit.resolution) ** 2;
-  const planeFloor = Math.max(radialFloor, fit.upright ? (LIMITS.harmlessWander * fit.radius) ** 2 : 0);
+  const planeFloor = Math.max(
+    radialFloor,
+    isNearlyHorizontal(fit.normal) ? (LIMITS.harmlessWander * fit.radius) ** 2 : 0,
+  );
   // Each point has two residuals, each with two tails.
   const quantileSquare = (chances: number, dof: number): number =>
     dof < 1 ? Infinity : tQuantile(LIMITS.falseAlarms / (4 * chances), accuracy ? Infinity : dof) ** 2;

@@ -54,22 +54,22 @@ function gather(shots: readonly Shot[]): { cloud: Cloud; included: number[]; has
 /** The included shots less some of those that failed, fitted freely and as asked. */
 function* fitWithout(left: Failed[], all: Cloud, included: number[], sorted: Sorted, setting: Setting) {
   const { model, screening, untested, failed, start = null } = sorted;
-  const { method, side } = setting;
+  const { method } = setting;
   // A cone has every radius somewhere.
   const heldRadius = model.shape === 'cone' ? null : setting.heldRadius;
   const indexes = without(included, left);
   if (isWorthAStep(all)) yield;
   const spotCount = left.reduce((count, { isSpot }) => count - +isSpot, sorted.spots.length);
   const isCircle = model.shape === 'circle';
-  const isPlainCore = isCircle && !side && left.length === failed.length && spotCount === indexes.length;
+  const isPlainCore = isCircle && left.length === failed.length && spotCount === indexes.length;
   const known = screening?.fit ?? untested;
   const isAtHand = isPlainCore && known?.model === model && known.count === spotCount;
   const refines = heldRadius !== null || (isCircle && method === 'geometric');
   const task = isAtHand && !refines ? known : { model, cloud: pick(all, indexes), setting };
-  let free = isAtHand ? known : yield* adjust(task, start, { side, spotCount });
+  let free = isAtHand ? known : yield* adjust(task, start, { spotCount });
   // A far shot that was put back can keep the search from settling; the suspects must still be named.
   if (!free && left.length < failed.length) free = yield* adjust(task, start);
-  const asked = free && refines ? yield* adjust(task, free, { method, heldRadius, side, spotCount }) : free;
+  const asked = free && refines ? yield* adjust(task, free, { method, heldRadius, spotCount }) : free;
   return free && { indexes, free, asked };
 }
 

@@ -22,9 +22,9 @@ export interface Frame {
   readonly v: Vec;
 }
 
-/** Angles start from +X projected on the plane, or from the crown of an upright ring. */
-export function planeBasis(normal: Vec, upright = false): Frame {
-  const start = sideways(upright ? UP : EAST, normal);
+/** Angles start from +X projected on the plane, or from the crown of a ring on edge. */
+export function planeBasis(normal: Vec, isOnEdge = false): Frame {
+  const start = sideways(isOnEdge ? UP : EAST, normal);
   const u = normalize(length(start) < 1e-9 ? sideways(NORTH, normal) : start);
   return { normal, u, v: cross(normal, u) };
 }
