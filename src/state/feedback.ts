@@ -1,9 +1,24 @@
 import { writeClipboard } from '../platform/device';
+import type { Statement } from '../presentation/facts';
 import type { Asked } from '../presentation/words/controls';
 import { copied, NOT_COPIED, workFailed } from '../presentation/words/shell';
 import { put, store } from './store';
 
 export const showToast = (message: string): void => put('toast', { message });
+
+const noticed = new Set<string>();
+
+/** It stands above the list of projects, and does not come back once it is dismissed. */
+export function showNotice(notice: Statement): void {
+  if (noticed.has(notice.detail)) return;
+  noticed.add(notice.detail);
+  put('notices', [...store.notices, notice]);
+}
+
+export function dismissNotice(notice: Statement): void {
+  const others = store.notices.filter((other) => other !== notice);
+  put('notices', others);
+}
 
 /** Resolves with the key of the choice, or null for Cancel. */
 export function ask<const Key>(question: Asked<Key>): Promise<Key | null> {

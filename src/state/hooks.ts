@@ -22,15 +22,17 @@ export function useFormat({ unit, axisOrder }: Pick<Project, 'unit' | 'axisOrder
   return lastFormat(settings, [unit, axisOrder], () => createFormat({ unit, axisOrder }, settings));
 }
 
-export type OpenedProject = { status: 'loading' | 'missing' } | { status: 'ready'; project: Project };
-
 /** Only the screen in sight may ask for its project, as one project is open at a time. */
-export function useOpenProject(id: string, inSight: boolean, needsResult: boolean): OpenedProject {
+export function useOpenProject(
+  id: string,
+  inSight: boolean,
+  needsResult: boolean,
+): Project | 'loading' | 'missing' {
   const project = useStored('project');
   const missingId = useStored('missingId');
   const isOpen = project?.id === id;
   useEffect(() => {
     if (inSight && !isOpen) void loadProject(id, needsResult);
   }, [id, inSight, isOpen, needsResult]);
-  return isOpen ? { status: 'ready', project } : { status: missingId === id ? 'missing' : 'loading' };
+  return isOpen ? project : missingId === id ? 'missing' : 'loading';
 }

@@ -9,7 +9,7 @@ import { createProjectStore, isIndexKey } from '../storage/project-store';
 import { createSaveQueue } from '../storage/save-queue';
 import { loadSettings, saveSettings } from '../storage/settings-record';
 import { summarise, type ProjectSummary } from '../storage/summary';
-import { tell } from './feedback';
+import { showNotice, tell } from './feedback';
 import { finishSlicedEdit } from './sliced-edit';
 import { put, store } from './store';
 import { withdrawUndo } from './undo';
@@ -26,7 +26,6 @@ const queue = createSaveQueue((failure) => {
   if (failure || store.unsavedIds.length > 0) put('unsavedIds', failure ? [...unsaved.keys()] : []);
 });
 let unsavedSettings: Partial<Settings> = {};
-const noticed = new Set<string>();
 
 export const flushSaves = queue.flush;
 
@@ -97,19 +96,13 @@ export function removeProject(shown: ProjectSummary): void {
   );
 }
 
-function notice(statement: (typeof store.notices)[number]): void {
-  if (noticed.has(statement.detail)) return;
-  noticed.add(statement.detail);
-  put('notices', [...store.notices, statement]);
-}
-
 export const readProject = (id: string): Promise<Project | null> =>
   queue.inTurn(async () => {
     finishSlicedEdit();
     const stored = unsaved.has(id) ? null : await records.load(id);
     // Asked again, as it may have been edited while storage was answering.
     if (unsaved.has(id)) return unsaved.get(id) ?? null;
-    if (stored && !stored.ok) notice(skippedProjects(stored.problem, 1));
+    if (stored && !stored.ok) showNotice(skippedProjects(stored.problem, 1));
     const project = stored?.ok ? stored.value : null;
     // Reading it makes another tab's version the one to build on, so the screens must follow.
     if (project && store.project?.id === id && store.project.updatedAt !== project.updatedAt) follow(project);
@@ -126,7 +119,7 @@ async function refreshList(): Promise<void> {
     showSummaries(summaries);
     for (const problem of ['corrupt', 'newer'] as const) {
       const count = unreadable.filter((each) => each === problem).length;
-      if (count > 0) notice(skippedProjects(problem, count));
+      if (count > 0) showNotice(skippedProjects(problem, count));
     }
   });
 }
@@ -146,7 +139,7 @@ export function changeSettings(change: Partial<Settings>): void {
 
 async function refreshSettings(): Promise<void> {
   const stored = await loadSettings(deviceStore);
-  if (!stored.ok) return notice(SETTINGS_RESET);
+  if (!stored.ok) return showNotice(SETTINGS_RESET);
   const settings = { ...stored.value, ...unsavedSettings };
   if (!dequal(settings, store.settings)) put('settings', settings);
 }

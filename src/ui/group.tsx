@@ -1,5 +1,6 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Outdated } from './held';
 import { Text } from './text';
 import { RADIUS, SPACE, useColors } from './theme';
 
@@ -33,8 +34,14 @@ interface Props {
 
 export function Group({ title, note, padded, children }: Props): ReactElement {
   const colors = useColors();
+  const isOutdated = useContext(Outdated);
   return (
-    <View style={styles.section}>
+    // Were it flattened until it fades, each edit would move its rows to another native parent.
+    <View
+      collapsable={false}
+      style={[styles.section, isOutdated && styles.outdated]}
+      {...(isOutdated && { 'aria-busy': true, 'aria-hidden': true })}
+    >
       {!!title && <Heading>{title}</Heading>}
       <View style={[styles.card, padded && styles.padded, { backgroundColor: colors.group }]}>
         {padded ? children : <Separated>{children}</Separated>}
@@ -58,6 +65,7 @@ export function Separated({ children }: { readonly children: ReactNode }): React
 
 const styles = StyleSheet.create({
   section: { gap: 6 },
+  outdated: { opacity: 0.2, pointerEvents: 'none' },
   aside: { paddingHorizontal: SPACE.l },
   card: { borderRadius: RADIUS, overflow: 'hidden' },
   padded: { padding: SPACE.l, gap: SPACE.m },

@@ -1,6 +1,7 @@
 import type { FittedRing } from '../../analysis/evaluation';
 import { isOnWall } from '../../analysis/ring-form';
 import type { Fit } from '../../fitting/fit';
+import { sortedBy } from '../../math/lists';
 import { dot, subtract } from '../../math/vector';
 import { hasSection } from '../../project/kinds';
 import type { Format } from '../format';
@@ -43,11 +44,14 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
   const { design, kind } = result.object;
   const { judged, pointsOutside, radialTolerance } = result.design;
   const { values: radial, largest: largestRadial } = toScale(result.design.radial, fit, radialTolerance);
-  const { values: outOfPlane } = toScale(fit.residuals.outOfPlane, fit, design.planeTolerance);
+  const heights = (): Float64Array => toScale(fit.residuals.outOfPlane, fit, design.planeTolerance).values;
   const dial = dialOf(result, format);
   const angles = points.map(dial.angleOf);
   const drawn = (values: ArrayLike<number>): number[] =>
-    [...thinned(judged, (i) => angles[i] / 360, values)].sort((a, b) => angles[a] - angles[b]);
+    sortedBy(
+      thinned(judged, (i) => angles[i] / 360, values),
+      (i) => angles[i],
+    );
   const markAt = (i: number, { x, y }: Spot, plotted: 'radial' | 'outOfPlane'): Mark => ({
     x,
     y,
@@ -119,6 +123,7 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
 
   function unrolled(): Plot {
     const tolerance = design.planeTolerance;
+    const outOfPlane = heights();
     const marks = drawn(outOfPlane).map((i) =>
       markAt(i, { x: angles[i] * format.angleScale, y: outOfPlane[i] * format.residualScale }, 'outOfPlane'),
     );
@@ -136,6 +141,7 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
   function alongTheAxis(): Plot {
     const { from, to } = fit.extent;
     const start = dot(subtract(result.setOut.base.center, fit.center), fit.normal);
+    const outOfPlane = heights();
     const marks = thinned(judged, (i) => (outOfPlane[i] - from) / (to - from), radial).map((i) =>
       markAt(i, { x: outOfPlane[i] - start, y: radial[i] * format.residualScale }, 'radial'),
     );

@@ -1,11 +1,12 @@
 import type { Evaluation } from '../../analysis/evaluation';
 import { present, sentences } from '../facts';
-import { grouped, type Format } from '../format';
+import { uncapitalised, type Format } from '../format';
 import { needsChecking } from '../site/site-facts';
 import { objectName } from '../titles';
 import { northName } from './dial';
 import {
   caption,
+  exaggerated,
   line,
   markCaptions,
   markStrokes,
@@ -39,7 +40,7 @@ function arrow(from: Spot, dx: number, dy: number, hasHead: boolean): string {
 }
 
 /** The objects to scale, with an exaggerated arrow from each one's scheduled place. */
-export function sitePlan({ objects }: Evaluation, format: Format): Plot[] {
+export function sitePlan({ objects }: Pick<Evaluation, 'objects'>, format: Format): Plot[] {
   const built = present(
     objects.map(
       (result) => result.outline && { result, center: result.outline.center, radius: result.outline.radius },
@@ -93,8 +94,7 @@ export function sitePlan({ objects }: Evaluation, format: Format): Plot[] {
       title: 'Plan',
       description: sentences(
         'Seen from above.',
-        factor > 0 &&
-          `Arrows show the way from the scheduled place, exaggerated × ${factor < 1 ? factor : grouped(factor)}.`,
+        factor > 0 && `Arrows show the way from the scheduled place, ${uncapitalised(exaggerated(factor))}.`,
         marks.some(({ flag }) => flag === 'suspect') && 'Triangle: to check.',
         marks.some(({ flag }) => flag === 'outside') && 'Square: outside tolerance.',
       ),

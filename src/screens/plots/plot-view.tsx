@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Text } from 'react-native-svg';
@@ -43,13 +43,12 @@ export const PlotDrawing = memo(function PlotDrawing({ plot }: { readonly plot: 
   );
 });
 
-export function PlotView({
-  plot,
-  onPick,
-}: {
-  readonly plot: Plot;
+interface Pickable {
+  /** Takes the key of the mark that is tapped. */
   readonly onPick?: (key: number) => void;
-}): ReactElement {
+}
+
+export function PlotView({ plot, onPick }: Pickable & { readonly plot: Plot }): ReactElement {
   const [width, setWidth] = useState(PLOT_WIDTH);
   const zoom = width / PLOT_WIDTH;
   const tap = Gesture.Tap()
@@ -75,6 +74,13 @@ export function PlotView({
       </GestureDetector>
     </Group>
   );
+}
+
+/** They are worked out only when they are drawn, and again only for another `draw`. */
+export function Plots({ draw, onPick }: Pickable & { readonly draw: () => readonly Plot[] }): ReactElement[] {
+  return useMemo(() => draw(), [draw]).map((plot) => (
+    <PlotView key={plot.title} plot={plot} onPick={onPick} />
+  ));
 }
 
 const styles = StyleSheet.create({

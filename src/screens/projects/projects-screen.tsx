@@ -3,14 +3,15 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useIsFocused } from 'expo-router';
-import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { startExample } from '../../state/examples';
+import { dismissNotice } from '../../state/feedback';
 import { useStored } from '../../state/hooks';
 import { backUpAll, discardBlankProjects } from '../../state/library-actions';
 import { startProject } from '../../state/project-actions';
 import { openProjectFile } from '../../state/restore-actions';
-import { put } from '../../state/store';
+import type { State } from '../../state/store';
 import { EXAMPLES } from '../../presentation/examples';
 import { PROJECTS } from '../../presentation/words/projects';
 import { SETTINGS_WORDS } from '../../presentation/words/settings';
@@ -19,6 +20,7 @@ import { Button, IconButton } from '../../ui/button';
 import { Disclosure } from '../../ui/disclosure';
 import { EmptyState } from '../../ui/empty-state';
 import { Group } from '../../ui/group';
+import { Held } from '../../ui/held';
 import { Icon } from '../../ui/icon';
 import { Stacked } from '../../ui/page';
 import { Row } from '../../ui/row';
@@ -31,12 +33,7 @@ import { RenameSheet } from './rename-sheet';
 
 const keyOf = ({ id }: Summary): string => id;
 
-function Projects({
-  summaries,
-}: {
-  readonly summaries: readonly Summary[] | null;
-  readonly inSight: boolean;
-}): ReactElement {
+function Projects({ summaries }: Pick<State, 'summaries'>): ReactElement {
   const notices = useStored('notices');
   const { shown, search } = useProjectSearch(summaries ?? []);
   const [renaming, setRenaming] = useState<Summary | null>(null);
@@ -48,16 +45,7 @@ function Projects({
     <Stacked>
       {notices.map((notice) => (
         <Banner key={notice.detail} {...notice}>
-          <Button
-            kind="plain"
-            label={PROJECTS.dismiss}
-            onPress={() =>
-              put(
-                'notices',
-                notices.filter((other) => other !== notice),
-              )
-            }
-          />
+          <Button kind="plain" label={PROJECTS.dismiss} onPress={() => dismissNotice(notice)} />
         </Banner>
       ))}
       {search}
@@ -122,9 +110,6 @@ function Projects({
   );
 }
 
-// The list changes with every edit of a project above it, and catches up when it is back in sight.
-const ProjectsWhileInSight = memo(Projects, (_, after) => !after.inSight);
-
 export function ProjectsScreen(): ReactElement {
   const summaries = useStored('summaries');
   const inSight = useIsFocused();
@@ -132,5 +117,10 @@ export function ProjectsScreen(): ReactElement {
   useEffect(() => {
     if (isShown) void discardBlankProjects();
   }, [isShown]);
-  return <ProjectsWhileInSight summaries={summaries} inSight={inSight} />;
+  // The list changes with every edit of a project above it, and catches up when it is back in sight.
+  return (
+    <Held isHeld={!inSight}>
+      <Projects summaries={summaries} />
+    </Held>
+  );
 }

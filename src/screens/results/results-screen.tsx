@@ -16,20 +16,43 @@ import { DesignRings } from '../design/design-entry';
 import { ExportButton } from '../export/export-controls';
 import { OptionsGroup } from '../options/options-group';
 import { PointSheet } from '../plots/point-sheet';
+import { AfterTheTap } from '../shared/after-the-tap';
 import type { SubjectProps } from '../shared/project-gate';
 import { goBack, openPage } from '../shared/routes';
 import { CarriedVerdict, HeadlineView } from './headline-view';
-import { ObjectDetails, SiteDetails } from './members';
-import { RingFit, RingForm } from './ring-tabs';
+import { ObjectDetails } from './object-details';
+import { RingFit, RingForm, type DetailProps } from './ring-tabs';
 import { SetOutSection } from './set-out-section';
+import { SiteDetails } from './site-details';
 import { TableView } from './table-view';
 import { TradeFigures } from './trade-figures';
 
 type Tab = (typeof RESULTS.tabs.options)[number]['value'];
 
+/** The figures, tables and drawings under the answer. */
+function Details(props: DetailProps): ReactElement {
+  const { subject, onOpenPoint } = props;
+  const { project, ring, object, loose } = subject;
+  return (
+    <>
+      <ChangeRow subject={subject} />
+      {ring ? (
+        <RingFit {...props} result={ring} />
+      ) : (
+        <>
+          <TradeFigures {...props} tab="fit" />
+          {object ? <ObjectDetails {...props} result={object} /> : <SiteDetails {...props} />}
+          <TradeFigures {...props} tab="form" />
+        </>
+      )}
+      <TableView table={looseTable(loose, useFormat(project))} testID="loose-row" onOpen={onOpenPoint} />
+    </>
+  );
+}
+
 /** The result of a site, an object, a ring or a shell. Only the last two have tabs. */
 export function ResultsScreen({ subject }: SubjectProps): ReactElement {
-  const { project, scope, ring, object, loose } = subject;
+  const { project, scope, ring, object } = subject;
   const format = useFormat(project);
   const [chosenTab, setTab] = useState<Tab>('fit');
   const [pointId, setPointId] = useState<number | null>(null);
@@ -57,17 +80,9 @@ export function ResultsScreen({ subject }: SubjectProps): ReactElement {
         {tab === 'fit' ? (
           <>
             <HeadlineView {...shown} />
-            <ChangeRow subject={subject} />
-            {!ring && <TradeFigures subject={subject} tab="fit" onOpenPoint={setPointId} />}
-            {ring ? (
-              <RingFit {...shown} result={ring} />
-            ) : object ? (
-              <ObjectDetails {...shown} result={object} />
-            ) : (
-              <SiteDetails {...shown} />
-            )}
-            {!ring && <TradeFigures subject={subject} tab="form" onOpenPoint={setPointId} />}
-            <TableView table={looseTable(loose, format)} testID="loose-row" onOpen={setPointId} />
+            <AfterTheTap listsPoints subject={subject}>
+              <Details {...shown} />
+            </AfterTheTap>
             <DesignRings subject={subject} />
             <OptionsGroup subject={subject} />
           </>

@@ -1,5 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import type { FittedRing, RingResult } from '../../analysis/evaluation';
 import { putBack } from '../../analysis/put-back';
 import { withoutAnswer } from '../../presentation/facts';
@@ -13,16 +13,18 @@ import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { updateResult } from '../../state/result-actions';
 import { Button } from '../../ui/button';
-import { PlotView } from '../plots/plot-view';
+import { Plots } from '../plots/plot-view';
+import { AfterTheTap } from '../shared/after-the-tap';
 import { FactGroups } from './fact-group';
 import type { ResultProps } from './headline-view';
 import { TableView } from './table-view';
 import { TradeFigures } from './trade-figures';
 
-interface Props<Result> extends ResultProps {
-  readonly result: Result;
+export interface DetailProps extends ResultProps {
   readonly onOpenPoint: (pointId: number) => void;
 }
+
+type Props<Result> = DetailProps & { readonly result: Result };
 
 const TICKS = {
   used: (project: Project, id: number): Project => setIncluded(project, [id], false),
@@ -40,7 +42,9 @@ export function RingFit({ subject, headline, result, onOpenPoint }: Props<RingRe
   return (
     <>
       <FactGroups sections={sections.slice(0, above)} />
-      <TradeFigures subject={subject} tab="fit" onOpenPoint={onOpenPoint} />
+      <AfterTheTap subject={subject}>
+        <TradeFigures subject={subject} tab="fit" onOpenPoint={onOpenPoint} />
+      </AfterTheTap>
       {(['used', 'setAside', 'excluded'] as const).map((name) => (
         <TableView
           key={name}
@@ -68,12 +72,10 @@ export function RingFit({ subject, headline, result, onOpenPoint }: Props<RingRe
 
 export function RingForm({ subject, result, onOpenPoint }: Props<FittedRing>): ReactElement {
   const format = useFormat(subject.project);
-  const plots = useMemo(() => ringPlots(result, format), [result, format]);
+  const plots = useCallback(() => ringPlots(result, format), [result, format]);
   return (
     <>
-      {plots.map((plot) => (
-        <PlotView key={plot.title} plot={plot} onPick={onOpenPoint} />
-      ))}
+      <Plots draw={plots} onPick={onOpenPoint} />
       <FactGroups sections={ringSections(result, null, format, 'form')} />
       <TradeFigures subject={subject} tab="form" onOpenPoint={onOpenPoint} />
     </>

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { TradeFigure } from '../../presentation/trades/figure';
 import { tradeFigures } from '../../presentation/trades/trade-figures';
 import { useFormat } from '../../state/hooks';
-import { PlotView } from '../plots/plot-view';
+import { Plots } from '../plots/plot-view';
 import type { SubjectProps } from '../shared/project-gate';
 import { openPage } from '../shared/routes';
 import { FactGroups } from './fact-group';
@@ -16,13 +16,10 @@ interface ViewProps {
 
 export function TradeFigureView({ figure, onOpen }: ViewProps): ReactElement {
   const { section, plots, table, isOfRings } = figure;
-  const drawn = useMemo(() => plots(), [plots]);
   return (
     <>
       <FactGroups sections={[section]} />
-      {drawn.map((plot) => (
-        <PlotView key={plot.title} plot={plot} onPick={onOpen} />
-      ))}
+      <Plots draw={plots} onPick={onOpen} />
       {table && <TableView table={table} testID="figure-row" onOpen={isOfRings ? onOpen : undefined} />}
     </>
   );

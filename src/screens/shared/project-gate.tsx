@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
-import { memo, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { subjectOf, type Subject } from '../../analysis/subject';
 import { GATE } from '../../presentation/words/results';
 import type { Scope } from '../../project/edit-objects';
 import type { Project } from '../../project/project';
 import { hasCurrentResult } from '../../project/staleness';
-import { useOpenProject, type OpenedProject } from '../../state/hooks';
+import { useOpenProject } from '../../state/hooks';
+import { Held } from '../../ui/held';
 import { DeadEnd } from './dead-end';
 import { returnToPoints, useProjectRoute } from './routes';
 
@@ -39,39 +40,19 @@ function Result({
   return screen;
 }
 
-function Content({
-  opened,
-  scope,
-  ...props
-}: Props & {
-  readonly opened: OpenedProject;
-  readonly scope: Scope;
-  readonly focused: boolean;
-}): ReactElement {
-  if (opened.status === 'loading') return <ActivityIndicator aria-label={GATE.opening} style={styles.fill} />;
-  if (opened.status !== 'ready') return <DeadEnd {...GATE.missing} />;
-  if ('ofPoints' in props) return <props.ofPoints project={opened.project} />;
-  return <Result {...props} project={opened.project} scope={props.isWhole ? null : scope} />;
-}
-
-// Screens lower in the stack stay mounted; they catch up when they come back into sight.
-const ContentWhileFocused = memo(
-  Content,
-  (before, after) => !after.focused && before.opened.status === 'ready',
-);
-
 /** Loads the route's project and hands it to the screen. */
 export function ProjectGate(props: Props): ReactElement {
   const { id, scope } = useProjectRoute();
-  const focused = useIsFocused();
-  return (
-    <ContentWhileFocused
-      {...props}
-      opened={useOpenProject(id, focused, 'ofResult' in props)}
-      scope={scope}
-      focused={focused}
-    />
-  );
+  const inSight = useIsFocused();
+  const project = useOpenProject(id, inSight, 'ofResult' in props);
+  function content(): ReactElement {
+    if (project === 'loading') return <ActivityIndicator aria-label={GATE.opening} style={styles.fill} />;
+    if (project === 'missing') return <DeadEnd {...GATE.missing} />;
+    if ('ofPoints' in props) return <props.ofPoints project={project} />;
+    return <Result {...props} project={project} scope={props.isWhole ? null : scope} />;
+  }
+  // Screens lower in the stack stay mounted; they catch up when they come back into sight.
+  return <Held isHeld={!inSight}>{content()}</Held>;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,13 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import type { ObjectResult } from '../../analysis/evaluation';
+import { useCallback, useState, type ReactElement } from 'react';
 import { withoutAnswer } from '../../presentation/facts';
-import { objectFacts } from '../../presentation/object/object-facts';
-import { objectPlots } from '../../presentation/plots/object-plots';
 import { sitePlan } from '../../presentation/plots/site-plan';
 import { siteFacts } from '../../presentation/site/site-facts';
 import { arranged, type ArrangeableTable, type Arrangement } from '../../presentation/tables/arrange';
 import { notSurveyedTable, objectTable } from '../../presentation/tables/object-table';
-import { ringTable } from '../../presentation/tables/ring-table';
 import type { Table } from '../../presentation/tables/table';
 import { RESULTS, SITE } from '../../presentation/words/results';
 import { ask } from '../../state/feedback';
@@ -17,7 +13,8 @@ import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { SearchField } from '../../ui/text-field';
 import { LoadSchedule, wantsSchedule } from '../options/design-files';
-import { PlotView } from '../plots/plot-view';
+import { Plots } from '../plots/plot-view';
+import { AfterTheTap } from '../shared/after-the-tap';
 import type { Choice } from '../shared/chooser';
 import { openPage } from '../shared/routes';
 import { FactGroups } from './fact-group';
@@ -25,31 +22,6 @@ import type { ResultProps } from './headline-view';
 import { TableView } from './table-view';
 
 const FILTER_FROM = 5;
-
-export function ObjectDetails({
-  subject,
-  headline,
-  result,
-}: ResultProps & { readonly result: ObjectResult }): ReactElement {
-  const { project } = subject;
-  const format = useFormat(project);
-  const plots = useMemo(() => objectPlots(result, format), [result, format]);
-  const open = (id: number): void => openPage(project.id, 'results', id);
-  return (
-    <>
-      <FactGroups sections={[withoutAnswer({ title: '', facts: objectFacts(result, format) }, headline)]} />
-      <TableView
-        table={ringTable(subject, format, { gravestFirst: true })}
-        hint={RESULTS.tapARow}
-        testID="ring-row"
-        onOpen={open}
-      />
-      {plots.map((plot) => (
-        <PlotView key={plot.title} plot={plot} onPick={open} />
-      ))}
-    </>
-  );
-}
 
 interface ArrangeProps {
   readonly table: Table;
@@ -113,9 +85,10 @@ function ObjectList({
 }
 
 export function SiteDetails({ subject, headline }: ResultProps): ReactElement {
-  const { project } = subject;
+  const { project, objects } = subject;
   const format = useFormat(project);
   const open = (id: number): void => openPage(project.id, 'results', id);
+  const plan = useCallback(() => sitePlan({ objects }, format), [objects, format]);
   const table = objectTable(subject, format);
   return (
     <>
@@ -124,9 +97,9 @@ export function SiteDetails({ subject, headline }: ResultProps): ReactElement {
           <LoadSchedule project={project} />
         </Group>
       )}
-      {sitePlan(subject, format).map((plot) => (
-        <PlotView key={plot.title} plot={plot} onPick={open} />
-      ))}
+      <AfterTheTap subject={subject}>
+        <Plots draw={plan} onPick={open} />
+      </AfterTheTap>
       <ObjectList key={table.columns.length} table={table} onOpen={open} />
       <FactGroups sections={[withoutAnswer({ title: '', facts: siteFacts(subject, format) }, headline)]} />
       <TableView table={notSurveyedTable(subject, format)} />

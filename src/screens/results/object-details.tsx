@@ -1,0 +1,39 @@
+import { useCallback, type ReactElement } from 'react';
+import type { ObjectResult } from '../../analysis/evaluation';
+import { withoutAnswer } from '../../presentation/facts';
+import { objectFacts } from '../../presentation/object/object-facts';
+import { objectPlots } from '../../presentation/plots/object-plots';
+import { ringTable } from '../../presentation/tables/ring-table';
+import { RESULTS } from '../../presentation/words/results';
+import { useFormat } from '../../state/hooks';
+import { Plots } from '../plots/plot-view';
+import { AfterTheTap } from '../shared/after-the-tap';
+import { openPage } from '../shared/routes';
+import { FactGroups } from './fact-group';
+import type { ResultProps } from './headline-view';
+import { TableView } from './table-view';
+
+export function ObjectDetails({
+  subject,
+  headline,
+  result,
+}: ResultProps & { readonly result: ObjectResult }): ReactElement {
+  const { project } = subject;
+  const format = useFormat(project);
+  const plots = useCallback(() => objectPlots(result, format), [result, format]);
+  const open = (id: number): void => openPage(project.id, 'results', id);
+  return (
+    <>
+      <FactGroups sections={[withoutAnswer({ title: '', facts: objectFacts(result, format) }, headline)]} />
+      <TableView
+        table={ringTable(subject, format, { gravestFirst: true })}
+        hint={RESULTS.tapARow}
+        testID="ring-row"
+        onOpen={open}
+      />
+      <AfterTheTap subject={subject}>
+        <Plots draw={plots} onPick={open} />
+      </AfterTheTap>
+    </>
+  );
+}
