@@ -1,6 +1,7 @@
 import { writeClipboard } from '../platform/device';
 import type { Statement } from '../presentation/facts';
 import type { Asked } from '../presentation/words/controls';
+import { EDITOR } from '../presentation/words/points';
 import { copied, NOT_COPIED, workFailed } from '../presentation/words/shell';
 import { put, store } from './store';
 
@@ -33,6 +34,11 @@ export function ask<const Key>(question: Asked<Key>): Promise<Key | null> {
 }
 
 export const tell = ({ title, detail }: Asked): void => void ask({ title, detail });
+
+/** Asks first where that would lose typed text. */
+export async function leaveForm(hasTyped: boolean, leave: () => void): Promise<void> {
+  if (!hasTyped || (await ask(EDITOR.discard))) leave();
+}
 
 export async function copyText(text: string, what: string): Promise<void> {
   if (await writeClipboard(text).catch(() => false)) showToast(copied(what));

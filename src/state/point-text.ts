@@ -141,8 +141,12 @@ export function leftovers(text: string, reading: Reading | null): string[] {
 /** The added points whose ID a point before them has. */
 export function repeatedIds(held: readonly SurveyPoint[], added: readonly SurveyPoint[]): LineIssue[] {
   const taken = new Set(held.map(({ label, ringColumn }) => labelKey(label, ringColumn)));
+  function isRepeated({ label, ringColumn }: SurveyPoint): boolean {
+    const countBefore = taken.size;
+    return taken.add(labelKey(label, ringColumn)).size === countBefore;
+  }
   return added
-    .filter(({ label, ringColumn }) => taken.size === taken.add(labelKey(label, ringColumn)).size)
+    .filter(isRepeated)
     .slice(0, LISTED_ISSUES)
     .map(({ sourceLine, label }) => ({ line: sourceLine, text: label, reason: 'duplicateId' }));
 }

@@ -1,4 +1,6 @@
 import { computeInSteps, refitInSteps } from '../analysis/compute';
+import type { FailedRing } from '../analysis/evaluation';
+import { wholeOf } from '../analysis/subject';
 import type { Steps } from '../math/steps';
 import { WORK } from '../presentation/words/work';
 import { withRule } from '../project/edit-grouping';
@@ -72,6 +74,13 @@ export async function computeProject(): Promise<Project | null> {
   return computed;
 }
 
+/** A failure that only other points can mend. With an option at fault, Results is where it can be changed. */
+export function failureOfPoints(computed: Project): FailedRing | null {
+  const { ring } = wholeOf(computed);
+  if (!ring || ring.ok || ring.object.isKindChosen || ring.object.fitOptions.plane !== 'auto') return null;
+  return ring.failure === 'collinear' || ring.failure === 'outOfRange' ? ring : null;
+}
+
 export async function splitBy(rule: Grouping['rule']): Promise<void> {
   const split = await workOnProject(WORK.splitting, (project) =>
     computeInSteps(withRule(project, rule), now()),
@@ -79,9 +88,8 @@ export async function splitBy(rule: Grouping['rule']): Promise<void> {
   if (split) updateWithUndo(WORK.regrouped, () => split);
 }
 
-/** For an edit beside a result that merges, splits, moves or deletes. Resolves with whether it was made. */
-export async function rearrange(message: string, edit: Edit): Promise<boolean> {
+/** For an edit beside a result that merges, splits, moves or deletes. */
+export async function rearrange(message: string, edit: Edit): Promise<void> {
   const rearranged = await workOnProject(WORK.fitting, (project) => refitInSteps(edit(project), now()));
   if (rearranged) updateWithUndo(message, () => rearranged);
-  return rearranged !== null;
 }

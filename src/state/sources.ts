@@ -33,8 +33,9 @@ export const textSource = (text: string): Source => ({
 
 export async function clipboardSource(): Promise<Source | null> {
   const text = await readClipboard().catch(() => '');
-  if (text.trim() === '') showToast(EMPTY_CLIPBOARD);
-  return text.trim() === '' ? null : textSource(text);
+  if (text.trim() !== '') return textSource(text);
+  showToast(EMPTY_CLIPBOARD);
+  return null;
 }
 
 export const pickFile = (): Promise<PickedFile | null | undefined> =>

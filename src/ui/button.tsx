@@ -18,26 +18,27 @@ export interface ButtonProps {
   readonly kind?: keyof typeof KINDS;
   readonly icon?: IconShape;
   readonly disabled?: boolean;
+  /** As wide as its label, where it would otherwise fill its row. */
+  readonly snug?: boolean;
   /** What a screen reader says, where the label alone is not enough. */
   readonly spokenLabel?: string;
 }
 
 export function Button({
   label,
-  onPress,
   kind = 'tinted',
   icon,
-  disabled,
+  snug,
   spokenLabel,
+  ...rest
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { tone, ground } = KINDS[kind];
   return (
     <Touchable
       aria-label={spokenLabel}
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.button, ground && { backgroundColor: colors[ground] }]}
+      {...rest}
+      style={[styles.button, !snug && styles.grows, ground && { backgroundColor: colors[ground] }]}
     >
       {icon && <Icon shape={icon} tone={tone} size={20} />}
       <Text variant="strong" tone={tone} style={styles.label}>
@@ -67,8 +68,8 @@ export function IconButton({ label, icon, tone, ...rest }: IconButtonProps): Rea
 }
 
 const styles = StyleSheet.create({
+  grows: { flexGrow: 1 },
   button: {
-    flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

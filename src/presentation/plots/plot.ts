@@ -97,21 +97,16 @@ export function markStrokes(marks: readonly Mark[], ink: Ink = 'text'): Stroke[]
 /** Names the marks where there is room, flagged ones first; in a crowd, only those. */
 export function markCaptions(marks: readonly Mark[], place: (mark: Mark) => Spot): Caption[] {
   const flagged = marks.filter((mark) => mark.flag).slice(0, MOST_LABELS);
+  const plain = marks.length > MOST_LABELS ? [] : marks.filter(({ flag }) => !flag);
+  const halfWidth = (text: string): number => 0.32 * CAPTION_SIZE * text.length + 1;
   const captions: Caption[] = [];
-  for (const mark of marks.length > MOST_LABELS
-    ? flagged
-    : [...flagged, ...marks.filter(({ flag }) => !flag)]) {
+  for (const mark of [...flagged, ...plain]) {
     const text = mark.label.length > 10 ? `${mark.label.slice(0, 9)}…` : mark.label;
-    const half = (words: string): number => 0.32 * CAPTION_SIZE * words.length + 1;
-    const spot = place(mark);
-    const x = Math.min(PLOT_WIDTH - half(text), Math.max(half(text), spot.x));
-    if (
-      captions.some(
-        (other) =>
-          Math.abs(other.y - spot.y) < CAPTION_SIZE && Math.abs(other.x - x) < half(text) + half(other.text),
-      )
-    )
-      continue;
+    const [spot, half] = [place(mark), halfWidth(text)];
+    const x = Math.min(PLOT_WIDTH - half, Math.max(half, spot.x));
+    const overlaps = (other: Caption): boolean =>
+      Math.abs(other.y - spot.y) < CAPTION_SIZE && Math.abs(other.x - x) < half + halfWidth(other.text);
+    if (captions.some(overlaps)) continue;
     const ink = mark.flag === 'suspect' ? 'caution' : mark.flag ? 'danger' : 'secondary';
     captions.push(caption(text, x, spot.y, 'middle', ink));
   }

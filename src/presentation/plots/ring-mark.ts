@@ -8,5 +8,5 @@ export const ringMark = ({ ring, fit }: FittedRing, x: number, y: number, mark?:
   y,
   key: ring.id,
   label: ring.name,
-  flag: fit.suspects.length > 0 ? 'suspect' : mark === 'outside' ? 'outside' : undefined,
+  flag: mark === 'outside' ? 'outside' : fit.suspects.length > 0 ? 'suspect' : undefined,
 });

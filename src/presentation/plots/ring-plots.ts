@@ -4,6 +4,7 @@ import type { Fit } from '../../fitting/fit';
 import { sortedBy } from '../../math/lists';
 import { dot, subtract } from '../../math/vector';
 import { hasSection } from '../../project/kinds';
+import { sentences } from '../facts';
 import type { Format } from '../format';
 import { referenceOf } from '../ring/point-remarks';
 import { chart, onceRound } from './chart';
@@ -23,8 +24,10 @@ import {
   type Stroke,
 } from './plot';
 
+/** How far from the circle the largest deviation is drawn, at most. */
 const SWING = 36;
 const JOINED_UP_TO = 200;
+/** A shot set aside is drawn at most this many times as far out as the furthest used one. */
 const EDGE = 1.2;
 
 /** The used shots and the tolerance set the scale, so that a stair does not flatten the wall's own form. */
@@ -64,12 +67,13 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
         : undefined,
   });
   const { origin, view } = dial;
-  const flagged = (marks: readonly Mark[]): string =>
-    (marks.some(({ flag }) => flag === 'suspect')
-      ? fit.setAside.length > 0
-        ? ' Triangle: suspect or set aside, at the edge if it is off the scale.'
-        : ' Triangle: suspect.'
-      : '') + (marks.some(({ flag }) => flag === 'outside') ? ' Square: outside tolerance.' : '');
+  const suspectKey = `Triangle: suspect${fit.setAside.length > 0 ? ' or set aside, at the edge if it is off the scale' : ''}.`;
+  const keyTo = (marks: readonly Mark[], tolerance: number | null = null): string =>
+    sentences(
+      !!tolerance && 'The band is your tolerance.',
+      marks.some(({ flag }) => flag === 'suspect') && suspectKey,
+      marks.some(({ flag }) => flag === 'outside') && 'Square: outside tolerance.',
+    );
 
   function roundness(): Plot {
     const tolerance = radialTolerance;
@@ -108,7 +112,7 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
     ];
     return {
       title: 'Roundness',
-      description: `Deviations from ${referenceOf(result)}, ${view}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
+      description: sentences(`Deviations from ${referenceOf(result)}, ${view}.`, keyTo(marks, tolerance)),
       height: 360,
       strokes,
       captions: [
@@ -129,7 +133,10 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
     );
     return chart({
       title: fit.plane === 'level' ? 'Heights about their mean' : 'Out of plane',
-      description: `Unrolled round the ring, ${view}. Positive is ${dial.isSteep ? 'along the normal' : fit.normal.z > 0 ? 'up' : 'down'}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
+      description: sentences(
+        `Unrolled round the ring, ${view}. Positive is ${dial.isSteep ? 'along the normal' : fit.normal.z > 0 ? 'up' : 'down'}.`,
+        keyTo(marks, tolerance),
+      ),
       ...onceRound(origin, format),
       yName: format.residualUnit,
       zero: 'y',
@@ -147,7 +154,7 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
     );
     return chart({
       title: `Residuals along the ${fit.shape}`,
-      description: `From ${referenceOf(result)}. Positive is outside it.${flagged(marks)}`,
+      description: sentences(`From ${referenceOf(result)}. Positive is outside it.`, keyTo(marks)),
       xName: `From the ${fit.shape === 'sphere' ? 'centre' : 'axis start'}, ${format.unit}`,
       yName: format.residualUnit,
       zero: 'y',

@@ -4,7 +4,6 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
 import { countOf } from '../../presentation/format';
 import { CHANGE } from '../../presentation/words/change';
-import type { Project } from '../../project/project';
 import { addEarlierFile, addEarlierProject, draftEarlierSurvey } from '../../state/change-actions';
 import { useStored } from '../../state/hooks';
 import type { Draft } from '../../state/import-actions';
@@ -13,14 +12,9 @@ import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { ImportPreview } from '../input/import-preview';
 import { Chooser } from '../shared/chooser';
+import type { ProjectProps } from '../shared/project-gate';
 
-export function AddSurvey({
-  project,
-  title,
-}: {
-  readonly project: Project;
-  readonly title?: string;
-}): ReactElement {
+export function AddSurvey({ project, title }: ProjectProps & { readonly title?: string }): ReactElement {
   const [draft, setDraft] = useState<Draft | null>(null);
   const [isChoosing, setChoosing] = useState(false);
   const others = (useStored('summaries') ?? []).filter(

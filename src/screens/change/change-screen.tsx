@@ -25,11 +25,12 @@ function Compared({ subject, change }: SubjectProps & { readonly change: Subject
   const format = useFormat(project);
   const figures = useMemo(() => changeFigures(subject, change, format), [subject, change, format]);
   const { leading, answer, following } = changeHeadline(subject, change, format);
-  const verdict = <Statements statements={following} subject={subject} />;
   return (
     <>
       <Statements statements={leading} subject={subject} />
-      {answer ? <Answer {...answer}>{verdict}</Answer> : verdict}
+      <Answer fact={answer}>
+        <Statements statements={following} subject={subject} />
+      </Answer>
       {figures.map((figure, place) => (
         <TradeFigureView key={place} figure={figure} onOpen={(id) => openPage(project.id, 'movement', id)} />
       ))}

@@ -10,6 +10,7 @@ import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
+import type { ProjectProps } from '../shared/project-gate';
 
 /** Among the earlier surveys, or `present`. */
 type Place = number | 'present';
@@ -70,7 +71,7 @@ function SurveySheet({ project, place, onClose }: SheetProps): ReactElement | nu
   );
 }
 
-export function SurveyList({ project }: { readonly project: Project }): ReactElement {
+export function SurveyList({ project }: ProjectProps): ReactElement {
   const [open, setOpen] = useState<Place | null>(null);
   const places: Place[] = ['present', ...project.earlierSurveys.keys()];
   return (

@@ -16,8 +16,9 @@ import { NumberField } from '../../ui/number-field';
 import { TextField } from '../../ui/text-field';
 import { UnitAndOrder } from '../input/coordinate-fields';
 import { LoadAxis } from '../options/design-files';
+import { inRange, isCoordinate, isRadius } from '../shared/number-rules';
+import { positionFields, underHeading } from '../shared/position-fields';
 import { NorthQuestion } from '../stake/north-question';
-import { inRange, isCoordinate, isRadius, positionFields } from '../stake/position-fields';
 
 const MAX_NAME_LENGTH = 40;
 
@@ -111,7 +112,9 @@ export function CircleFields(props: Props): ReactElement {
       {placing === 'facing' && <FacingFields {...props} />}
       {placing !== 'onAxis' && (
         <Group title={DESIGN_CIRCLE.centre}>
-          {positionFields(DESIGN_CIRCLE.centre, center, format, (typed) => change(circle, { center: typed }))}
+          {positionFields(center, format, underHeading(DESIGN_CIRCLE.centre), (typed) =>
+            change(circle, { center: typed }),
+          )}
         </Group>
       )}
       <Group>

@@ -4,10 +4,9 @@ import { EXPORT } from '../../presentation/words/export';
 import { DESIGN_CIRCLE } from '../../presentation/words/staking';
 import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
-import { shareProjects } from '../../state/library-actions';
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
-import { fileRows } from '../export/export-controls';
+import { fileRows, ProjectFileRow } from '../export/export-controls';
 import type { SubjectProps } from '../shared/project-gate';
 
 export function DesignExports({ subject }: SubjectProps): ReactElement {
@@ -22,7 +21,7 @@ export function DesignExports({ subject }: SubjectProps): ReactElement {
       </Group>
       <Group title={EXPORT.office}>
         {fileRows(subject, 'dxf', hasChecks && 'checks', 'results')}
-        <Row opens {...EXPORT.projectFile} onPress={() => void shareProjects([project.id], project.name)} />
+        <ProjectFileRow project={project} />
       </Group>
     </>
   );

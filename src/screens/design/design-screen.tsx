@@ -11,7 +11,6 @@ import {
 } from '../../presentation/staking/design-facts';
 import { DESIGN_CIRCLE, designCircleTitle, STAKE } from '../../presentation/words/staking';
 import { designCircleOf, isDesignCircle, withoutDesignCircle } from '../../project/edit-staking';
-import type { Project } from '../../project/project';
 import { useFormat } from '../../state/hooks';
 import { updateWithUndo } from '../../state/project-actions';
 import { Banner } from '../../ui/banner';
@@ -25,6 +24,7 @@ import { ReportButton } from '../export/export-controls';
 import { FactGroups } from '../results/fact-group';
 import { SetOutSection } from '../results/set-out-section';
 import { Statements } from '../results/statement-view';
+import type { ProjectProps } from '../shared/project-gate';
 import { goBack, openPage, useProjectRoute } from '../shared/routes';
 import { CircleFields } from './circle-fields';
 import { DesignExports } from './design-exports';
@@ -32,7 +32,7 @@ import { DesignExports } from './design-exports';
 type Tab = (typeof DESIGN_CIRCLE.tabs.options)[number]['value'];
 
 /** A circle to set out from its centre and radius, or from a chainage. */
-export function DesignScreen({ project }: { readonly project: Project }): ReactElement {
+export function DesignScreen({ project }: ProjectProps): ReactElement {
   const { scope } = useProjectRoute();
   const id = isDesignCircle(scope) && Number.isInteger(scope) ? scope : -1;
   const format = useFormat(project);

@@ -6,9 +6,10 @@ import { present } from '../../presentation/facts';
 import { TABLE_FILES } from '../../presentation/table-files';
 import { EXPORT, FILES } from '../../presentation/words/export';
 import { saveExport } from '../../state/export-actions';
+import { shareProjects } from '../../state/library-actions';
 import { Button, IconButton } from '../../ui/button';
 import { Row } from '../../ui/row';
-import type { SubjectProps } from '../shared/project-gate';
+import type { ProjectProps, SubjectProps } from '../shared/project-gate';
 import { openPage } from '../shared/routes';
 
 export const ReportButton = ({ subject: { project, levelList, scope } }: SubjectProps): ReactElement => (
@@ -22,6 +23,10 @@ export const ReportButton = ({ subject: { project, levelList, scope } }: Subject
 
 export const ExportButton = ({ subject: { project, scope } }: SubjectProps): ReactElement => (
   <IconButton icon={Share} label={EXPORT.title} onPress={() => openPage(project.id, 'export', scope)} />
+);
+
+export const ProjectFileRow = ({ project: { id, name } }: ProjectProps): ReactElement => (
+  <Row opens {...EXPORT.projectFile} onPress={() => void shareProjects([id], name)} />
 );
 
 const WORDS = { ...FILES, ...TABLE_FILES };

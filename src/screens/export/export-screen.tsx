@@ -5,16 +5,14 @@ import { tableFilesOf } from '../../presentation/table-files';
 import { partTitle } from '../../presentation/titles';
 import { EXPORT } from '../../presentation/words/export';
 import { useFormat } from '../../state/hooks';
-import { shareProjects } from '../../state/library-actions';
 import { SegmentsRow } from '../../ui/choice';
 import { Group } from '../../ui/group';
 import { Page } from '../../ui/page';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { CarriedVerdict } from '../results/headline-view';
 import type { SubjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
-import { fileRows, ReportButton } from './export-controls';
+import { fileRows, ProjectFileRow, ReportButton } from './export-controls';
 
 export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
   const { project } = opened;
@@ -49,7 +47,7 @@ export function ExportScreen({ subject: opened }: SubjectProps): ReactElement {
         <Group title={EXPORT.office}>
           {fileRows(subject, !subject.object && 'objects', 'dxf', 'csv', hasRingTable && 'rings')}
           {fileRows(subject, ...tables.filter((name) => name !== 'division'), 'results')}
-          <Row opens {...EXPORT.projectFile} onPress={() => void shareProjects([project.id], project.name)} />
+          <ProjectFileRow project={project} />
         </Group>
       </Page>
     </Screen>

@@ -6,6 +6,7 @@ import { updateProject } from '../../state/project-actions';
 import { Group } from '../../ui/group';
 import { TextField } from '../../ui/text-field';
 import { ProjectName } from '../input/project-name';
+import type { ProjectProps } from '../shared/project-gate';
 
 type Detail = keyof typeof JOB_LABELS;
 
@@ -16,7 +17,7 @@ const withDetail = (project: Project, key: Detail, text: string): Project =>
     ? changeSurvey(project, { date: text })
     : { ...project, details: { ...project.details, [key]: text } };
 
-export const JobDetails = ({ project }: { readonly project: Project }): ReactElement => (
+export const JobDetails = ({ project }: ProjectProps): ReactElement => (
   <Group title={REPORT_SCREEN.thisJob}>
     <ProjectName name={project.name} layout="stacked" />
     {(Object.keys(JOB_LABELS) as Detail[]).map((key) => (

@@ -5,7 +5,6 @@ import { subjectOfList } from '../../analysis/settlement/of-list';
 import { offeredSections } from '../../presentation/report/plan';
 import { chosenSections, REPORT_SECTIONS } from '../../presentation/report/sections';
 import { LETTERHEAD, REPORT_SCREEN as WORDS } from '../../presentation/words/export';
-import type { Project } from '../../project/project';
 import { saveExport, tickSection, writePreview } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { levelListOf } from '../../state/level-actions';
@@ -16,7 +15,7 @@ import { Group } from '../../ui/group';
 import { Page } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { Letterhead } from '../settings/letterhead';
-import type { SubjectProps } from '../shared/project-gate';
+import type { ProjectProps, SubjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
 import { JobDetails } from './job-details';
 import { ReportPages } from './report-pages';
@@ -81,6 +80,6 @@ export function ReportScreen({ subject }: SubjectProps): ReactElement {
   );
 }
 
-export function LevelsReportScreen({ project }: { readonly project: Project }): ReactElement {
+export function LevelsReportScreen({ project }: ProjectProps): ReactElement {
   return <ReportScreen subject={useMemo(() => subjectOfList(project, levelListOf(project)), [project])} />;
 }

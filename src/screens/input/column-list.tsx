@@ -1,8 +1,12 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { COLUMN_ROLES, type ColumnRole, type TablePreview } from '../../formats/reading/reading';
 import { ROLE_NAMES } from '../../presentation/reading';
 import { IMPORT } from '../../presentation/words/import';
+import type { AxisOrder } from '../../project/axis-order';
+import { northColumn, swappedOrder, withRole } from '../../state/column-roles';
 import { ask } from '../../state/feedback';
+import { Button } from '../../ui/button';
 import { Separated } from '../../ui/group';
 import { Row } from '../../ui/row';
 
@@ -10,21 +14,6 @@ const ROLE_CHOICES = COLUMN_ROLES.filter((key) => key !== 'C').map((key) => ({
   key,
   label: ROLE_NAMES[key],
 }));
-const slotOf = (role: ColumnRole): string => (role === 'X' ? 'E' : role === 'Y' ? 'N' : role);
-
-/** A role belongs to one column, so the column that had it takes the one given up. */
-function assign(columns: readonly ColumnRole[], at: number, role: ColumnRole): ColumnRole[] {
-  const swapped = columns.map((other, i) =>
-    i === at ? role : role !== '-' && slotOf(other) === slotOf(role) ? columns[at] : other,
-  );
-  const renamed: Partial<Record<ColumnRole, ColumnRole>> =
-    role === 'N' || role === 'E'
-      ? { X: 'E', Y: 'N' }
-      : role === 'X' || role === 'Y'
-        ? { E: 'X', N: 'Y' }
-        : {};
-  return swapped.map((each) => renamed[each] ?? each);
-}
 
 interface Props {
   readonly table: TablePreview;
@@ -35,7 +24,7 @@ interface Props {
 export function ColumnList({ table: { columns, header, firstRows }, onChange }: Props): ReactElement {
   async function chooseRole(at: number): Promise<void> {
     const role = await ask({ title: IMPORT.whatIsIn(at), choices: ROLE_CHOICES });
-    if (role) onChange(assign(columns, at, role));
+    if (role) onChange(withRole(columns, at, role));
   }
   return (
     <Separated>
@@ -52,5 +41,30 @@ export function ColumnList({ table: { columns, header, firstRows }, onChange }: 
         />
       ))}
     </Separated>
+  );
+}
+
+interface NorthProps extends Pick<Props, 'table'> {
+  readonly order: AxisOrder;
+  readonly onChange: (order: AxisOrder) => void;
+}
+
+/** Says which column is taken for north, with a way to take the other. */
+export function NorthRow({ table: { columns, header }, order, onChange }: NorthProps): ReactElement {
+  const north = northColumn(columns, order);
+  const swap = (): void => onChange(swappedOrder(columns, order));
+  return (
+    <Row
+      label={IMPORT.northIs(north, header?.[north])}
+      trailing={
+        <Button
+          snug
+          icon={ArrowLeftRight}
+          label={IMPORT.swap}
+          spokenLabel={IMPORT.swapSpoken}
+          onPress={swap}
+        />
+      }
+    />
   );
 }

@@ -3,12 +3,12 @@ import { UNIT_SYMBOLS } from '../../presentation/format';
 import { ORDER_CHOICES } from '../../presentation/input';
 import { POINTS } from '../../presentation/words/points';
 import type { AxisOrder } from '../../project/axis-order';
-import type { Project } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
 import { changeAxisOrder, changeUnit } from '../../state/coordinate-actions';
 import { useFormat } from '../../state/hooks';
 import { SegmentsRow } from '../../ui/choice';
 import { Disclosure } from '../../ui/disclosure';
+import type { ProjectProps } from '../shared/project-gate';
 
 const UNITS = (Object.keys(UNIT_SYMBOLS) as LengthUnit[]).map((value) => ({
   value,
@@ -29,7 +29,7 @@ export const OrderField = (props: Props<AxisOrder>): ReactElement => (
   <SegmentsRow label={POINTS.order} options={ORDER_CHOICES} {...props} />
 );
 
-export function UnitAndOrder({ project }: { readonly project: Project }): ReactElement {
+export function UnitAndOrder({ project }: ProjectProps): ReactElement {
   const format = useFormat(project);
   return (
     <Disclosure label={POINTS.unitAndOrder} summary={POINTS.unitAndOrderSummary(format, project.unit)}>

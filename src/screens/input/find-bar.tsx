@@ -62,9 +62,7 @@ export function FindBar({ points, search }: Props): ReactElement {
         />
       </View>
       {points.some(({ code }) => code !== null) && (
-        <View>
-          <Button label={POINTS.codes} onPress={() => setTicking(true)} />
-        </View>
+        <Button snug label={POINTS.codes} onPress={() => setTicking(true)} />
       )}
       {isTicking && <CodeSheet points={points} search={search} onClose={() => setTicking(false)} />}
     </View>

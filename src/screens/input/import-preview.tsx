@@ -1,7 +1,5 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { parseColumnLetters } from '../../formats/reading/column-letters';
 import type { ColumnRole, ReadOptions } from '../../formats/reading/reading';
 import { ANSWER_NAMES, choiceLabel, questionStatement } from '../../presentation/read-questions';
@@ -11,6 +9,7 @@ import type { AxisOrder } from '../../project/axis-order';
 import { countIssues } from '../../project/line-issues';
 import type { Project } from '../../project/project';
 import type { LengthUnit } from '../../project/units';
+import { inAxisOrder } from '../../state/column-roles';
 import { useFormat, useSettings } from '../../state/hooks';
 import { finishImport, type Draft } from '../../state/import-actions';
 import { changeSettings } from '../../state/persistence';
@@ -20,14 +19,11 @@ import { Button } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
-import { ColumnList } from './column-list';
+import { ColumnList, NorthRow } from './column-list';
 import { OrderField, UnitField } from './coordinate-fields';
 import { FirstPoints } from './first-points';
 import { ImportAnswers, type Answer } from './import-answers';
 import { IssueList } from './issue-list';
-
-const PLAN_ROLES = { xy: ['X', 'Y'], eastFirst: ['E', 'N'], northFirst: ['N', 'E'] } as const;
-const isPlan = (role: ColumnRole): boolean => 'XYNE'.includes(role);
 
 interface Props {
   readonly project: Project;
@@ -55,9 +51,6 @@ export function ImportPreview({ project, initial, onConfirm, onClose }: Props): 
   const isEmpty = read && !question && total === 0;
   // Where the file does not name north, the order of the project or the user's own choice does.
   const isOrderAssumed = total > 0 && axisOrder !== 'xy' && (!read?.axisOrder || !!options.columns);
-  const north =
-    table?.columns.findIndex((role) => role === 'N' || role === (axisOrder === 'northFirst' ? 'X' : 'Y')) ??
-    -1;
 
   /** A choice takes effect with its reading, so that Cancel leaves both as they were. */
   async function reread(next: ReadOptions, takeChoice?: () => void): Promise<void> {
@@ -73,9 +66,11 @@ export function ImportPreview({ project, initial, onConfirm, onClose }: Props): 
   const chooseColumns = (columns: readonly ColumnRole[]): void => void reread({ ...options, columns });
 
   function nameColumns(order: AxisOrder): void {
-    let seen = 0;
-    const columns = table?.columns.map((role) => (isPlan(role) ? PLAN_ROLES[order][seen++ % 2] : role));
-    void reread({ ...options, assumedOrder: order, columns });
+    void reread({
+      ...options,
+      assumedOrder: order,
+      columns: table ? inAxisOrder(table.columns, order) : undefined,
+    });
   }
 
   // Offsets in a unit of their own are converted to the coordinates' while reading.
@@ -138,23 +133,7 @@ export function ImportPreview({ project, initial, onConfirm, onClose }: Props): 
           title={read ? FORMAT_NAMES[read.format] : undefined}
           note={unread > 0 ? IMPORT.issuesLater(unread) : table ? IMPORT.columnHelp : undefined}
         >
-          {table && isOrderAssumed && (
-            <Row
-              label={IMPORT.northIs(north, table.header?.[north])}
-              trailing={
-                <View>
-                  <Button
-                    icon={ArrowLeftRight}
-                    label={IMPORT.swap}
-                    spokenLabel={IMPORT.swapSpoken}
-                    onPress={() =>
-                      nameColumns(north === table.columns.findIndex(isPlan) ? 'eastFirst' : 'northFirst')
-                    }
-                  />
-                </View>
-              }
-            />
-          )}
+          {table && isOrderAssumed && <NorthRow table={table} order={axisOrder} onChange={nameColumns} />}
           {table ? (
             <ColumnList table={table} onChange={chooseColumns} />
           ) : (

@@ -5,10 +5,11 @@ import { plainFitStatement } from '../../presentation/headline';
 import { POINTS } from '../../presentation/words/points';
 import { TABLES } from '../../presentation/words/results';
 import { hasCurrentResult } from '../../project/staleness';
+import { withRingsNamed } from '../../state/grouping-actions';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
 import { countIncluded, setIncluded } from '../../project/edit-points';
-import type { Project, SurveyPoint } from '../../project/project';
+import type { SurveyPoint } from '../../project/project';
 import { Checkbox } from '../../ui/checkbox';
 import { Group, Heading } from '../../ui/group';
 import { Stacked } from '../../ui/page';
@@ -17,6 +18,7 @@ import { TableHead, TableRow } from '../../ui/table';
 import { Statements } from '../results/statement-view';
 import { useCoordinateLayout } from '../shared/coordinate-layout';
 import { PageList } from '../shared/page-list';
+import type { ProjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
 import { ComputeBar } from './compute-bar';
 import { UnitAndOrder } from './coordinate-fields';
@@ -31,7 +33,13 @@ import { useSearch } from './use-search';
 
 const keyOf = ({ id }: SurveyPoint): string => String(id);
 
-export function InputScreen({ project }: { readonly project: Project }): ReactElement {
+/** The editor names the ring of a point that was put there by hand. */
+function openEditor({ pinned }: SurveyPoint, open: () => void): void {
+  if (pinned) void withRingsNamed(open);
+  else open();
+}
+
+export function InputScreen({ project }: ProjectProps): ReactElement {
   const { points, issues } = project.survey;
   const format = useFormat(project);
   const [editing, setEditing] = useState<Edited | null>(null);
@@ -49,7 +57,7 @@ export function InputScreen({ project }: { readonly project: Project }): ReactEl
         note={POINTS.rowNote(point.code, point.included)}
         tone={point.included ? 'text' : 'secondary'}
         legend={POINTS.rowLegend(format)}
-        onPress={() => setEditing({ point })}
+        onPress={() => openEditor(point, () => setEditing({ point }))}
         control={
           <Checkbox
             label={TABLES.include(point.label)}

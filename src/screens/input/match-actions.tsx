@@ -2,19 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { GROUPING } from '../../presentation/words/grouping';
 import { POINTS } from '../../presentation/words/points';
 import { idsOf, keepOnly, setIncluded } from '../../project/edit-points';
-import type { Project, SurveyPoint } from '../../project/project';
+import type { SurveyPoint } from '../../project/project';
+import { withRingsNamed } from '../../state/grouping-actions';
 import { updateWithUndo } from '../../state/project-actions';
 import { Button, ButtonRow } from '../../ui/button';
 import { MovePoints } from '../rings/move-points';
+import type { ProjectProps } from '../shared/project-gate';
 
 /** What can be done to all the points that Find shows. */
 export function MatchActions({
   project,
   matches,
-}: {
-  readonly project: Project;
-  readonly matches: readonly SurveyPoint[];
-}): ReactElement {
+}: ProjectProps & { readonly matches: readonly SurveyPoint[] }): ReactElement {
   const [isMoving, setMoving] = useState(false);
   const include = (included: boolean): void =>
     updateWithUndo(POINTS.toggled(matches.length, included), (current) =>
@@ -30,7 +29,7 @@ export function MatchActions({
       />
       <Button {...POINTS.include} onPress={() => include(true)} />
       <Button {...POINTS.exclude} onPress={() => include(false)} />
-      <Button label={GROUPING.move} onPress={() => setMoving(true)} />
+      <Button label={GROUPING.move} onPress={() => void withRingsNamed(() => setMoving(true))} />
       {isMoving && <MovePoints project={project} points={matches} onClose={() => setMoving(false)} />}
     </ButtonRow>
   );

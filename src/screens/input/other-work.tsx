@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { LEVELS } from '../../presentation/words/levels';
 import { POINTS } from '../../presentation/words/points';
 import { DESIGN_CIRCLE } from '../../presentation/words/staking';
-import type { Project } from '../../project/project';
 import { Disclosure } from '../../ui/disclosure';
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { DesignCircles, openNewDesignCircle } from '../design/design-entry';
+import type { ProjectProps } from '../shared/project-gate';
 import { openPage } from '../shared/routes';
 
 /** Design circles and tank levels need no points. They are offered until there are some, and folded until used. */
-export function OtherWork({ project }: { readonly project: Project }): ReactElement {
+export function OtherWork({ project }: ProjectProps): ReactElement {
   const { id, survey, levelList, staking } = project;
   const isOffered = survey.points.length === 0;
   const levels = (isOffered || levelList) && (

@@ -8,7 +8,8 @@ import { nextLabel, nextPointId } from '../../project/edit-points';
 import type { LineIssue } from '../../project/line-issues';
 import { ringsOf } from '../../project/objects';
 import { FRESH_POINT, type Project, type SurveyPoint } from '../../project/project';
-import { ask } from '../../state/feedback';
+import { leaveForm } from '../../state/feedback';
+import { ringChoices, withRingsNamed } from '../../state/grouping-actions';
 import { useFormat } from '../../state/hooks';
 import { withAddedPoint, withoutLine, withoutPoint, withPoint } from '../../state/point-edits';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
@@ -18,8 +19,7 @@ import { NumberField } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
-import { ringChoices } from '../rings/move-points';
-import { Chooser } from '../shared/chooser';
+import { Chooser, type Choice } from '../shared/chooser';
 
 const MAX_LABEL_LENGTH = 40;
 
@@ -72,16 +72,15 @@ export function PointEditor({ project, point, issue, onClose }: Props): ReactEle
     onClose();
   }
 
-  async function leave(): Promise<void> {
-    if (form === initial || (await ask(EDITOR.discard))) onClose();
-  }
-
-  const places = [{ key: 'any' as const, label: EDITOR.anyRing }, ...ringChoices(project)];
+  const places = (): Choice<number | null | 'any'>[] => [
+    { key: 'any', label: EDITOR.anyRing },
+    ...ringChoices(project),
+  ];
   if (isChoosingRing)
     return (
-      <Chooser<number | null | 'any'>
+      <Chooser
         title={EDITOR.ring}
-        choices={places}
+        choices={places()}
         onChoose={(ring) =>
           setForm({ ...form, place: ring === 'any' ? { ring: null, pinned: false } : { ring, pinned: true } })
         }
@@ -100,7 +99,7 @@ export function PointEditor({ project, point, issue, onClose }: Props): ReactEle
   return (
     <Sheet
       title={point ? POINT.title(point.label) : issue ? POINTS.line(issue.line) : EDITOR.newPoint}
-      onClose={() => void leave()}
+      onClose={() => void leaveForm(form !== initial, onClose)}
       onDiscard={onClose}
       footer={footer}
     >
@@ -143,8 +142,10 @@ export function PointEditor({ project, point, issue, onClose }: Props): ReactEle
           <Row
             opens
             label={EDITOR.ring}
-            value={places.find(({ key }) => key === (form.place.pinned ? form.place.ring : 'any'))?.label}
-            onPress={() => setChoosingRing(true)}
+            value={
+              form.place.pinned ? places().find(({ key }) => key === form.place.ring)?.label : EDITOR.anyRing
+            }
+            onPress={() => void withRingsNamed(() => setChoosingRing(true))}
           />
         )}
       </Group>

@@ -8,7 +8,7 @@ import { questionStatement } from '../../presentation/read-questions';
 import { refusalStatement } from '../../presentation/reading';
 import { POINTS } from '../../presentation/words/points';
 import { withoutPoints } from '../../project/edit-points';
-import { MAX_POINTS, type Project } from '../../project/project';
+import { MAX_POINTS } from '../../project/project';
 import { useFormat } from '../../state/hooks';
 import { beginImport, type Draft } from '../../state/import-actions';
 import { assumptionsOf, fitsTextArea, readingOfText, withText } from '../../state/point-text';
@@ -21,6 +21,7 @@ import { Group } from '../../ui/group';
 import { Text } from '../../ui/text';
 import { TextArea } from '../../ui/text-field';
 import { SPACE } from '../../ui/theme';
+import type { ProjectProps } from '../shared/project-gate';
 import { ImportPreview } from './import-preview';
 import { ProjectName } from './project-name';
 
@@ -28,10 +29,7 @@ import { ProjectName } from './project-name';
 export function PointSource({
   project,
   onAddRow,
-}: {
-  readonly project: Project;
-  readonly onAddRow: () => void;
-}): ReactElement {
+}: ProjectProps & { readonly onAddRow: () => void }): ReactElement {
   const [draft, setDraft] = useState<Draft | null>(null);
   const format = useFormat(project);
   const { text, points, issues } = project.survey;

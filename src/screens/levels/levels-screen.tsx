@@ -8,7 +8,6 @@ import { EXPORT } from '../../presentation/words/export';
 import { LEVELS } from '../../presentation/words/levels';
 import { POINTS } from '../../presentation/words/points';
 import { RESULTS } from '../../presentation/words/results';
-import type { Project } from '../../project/project';
 import { copyResults } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { clearLevels, levelListOf } from '../../state/level-actions';
@@ -21,17 +20,17 @@ import { fileRows, ReportButton } from '../export/export-controls';
 import { Answer } from '../results/answer';
 import { Statements } from '../results/statement-view';
 import { TradeFigureView } from '../results/trade-figures';
+import type { ProjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
 import { LevelFields } from './level-fields';
 
 /** Settlement from a list of stations and elevations. */
-export function LevelsScreen({ project }: { readonly project: Project }): ReactElement {
+export function LevelsScreen({ project }: ProjectProps): ReactElement {
   const [showsResult, setShowsResult] = useState(false);
   const list = levelListOf(project);
   const subject = subjectOfList(project, list);
   const format = useFormat(subject.project);
   const { headline, figure } = levelListResult(list, format);
-  const statements = <Statements statements={headline.following} subject={subject} />;
   const footer = showsResult ? (
     figure && (
       <ButtonRow>
@@ -55,7 +54,9 @@ export function LevelsScreen({ project }: { readonly project: Project }): ReactE
     >
       {showsResult ? (
         <Page key="result">
-          {headline.answer ? <Answer {...headline.answer}>{statements}</Answer> : statements}
+          <Answer fact={headline.answer}>
+            <Statements statements={headline.following} subject={subject} />
+          </Answer>
           {figure && (
             <TradeFigureView figure={{ ...figure, section: withoutAnswer(figure.section, headline) }} />
           )}

@@ -4,15 +4,15 @@ import { isOnWall } from '../../analysis/ring-form';
 import type { Format } from '../../presentation/format';
 import { designOutcome } from '../../presentation/headline';
 import { asDiameter, DESIGN } from '../../presentation/words/options';
-import { fromColumns, toColumns } from '../../project/axis-order';
 import { changeDesign } from '../../project/edit-objects';
 import { KINDS } from '../../project/kinds';
 import type { Design } from '../../project/objects';
+import { NO_POSITION, type TypedPosition } from '../../project/staking';
 import { useFormat } from '../../state/hooks';
 import { updateProject } from '../../state/project-actions';
 import { Group } from '../../ui/group';
-import { NumberField } from '../../ui/number-field';
 import { Row } from '../../ui/row';
+import { positionFields } from '../shared/position-fields';
 import type { SubjectProps } from '../shared/project-gate';
 import { courseFields } from './course-fields';
 import { DesignFiles, offers } from './design-files';
@@ -28,34 +28,18 @@ function CenterFields({
   readonly result: RingResult;
   readonly format: Format;
 }): ReactElement[] {
-  const { designCenter } = result.ring;
-  const [values, setValues] = useState<readonly (number | null)[]>(
-    designCenter
-      ? [...toColumns({ ...designCenter, z: 0 }, format.axisOrder).slice(0, 2), designCenter.z]
-      : [null, null, null],
-  );
-  function change(axis: number, value: number | null): void {
-    const [a, b, z] = values.map((old, i) => (i === axis ? value : old));
-    setValues([a, b, z]);
-    changeRing(result.ring, {
-      designCenter: a !== null && b !== null ? { ...fromColumns([a, b, 0], format.axisOrder), z } : null,
-    });
+  const [typed, setTyped] = useState<TypedPosition>(result.ring.designCenter ?? NO_POSITION);
+  function change({ x, y, z }: TypedPosition): void {
+    setTyped({ x, y, z });
+    changeRing(result.ring, { designCenter: x !== null && y !== null ? { x, y, z } : null });
   }
   // On a wall the height says nothing.
-  const names = format.axisNames.slice(0, result.ok && isOnWall(result.fit) ? 2 : 3);
-  return names.map((name, axis) => (
-    <NumberField
-      key={name}
-      optional
-      signed
-      wide
-      label={DESIGN.center(name)}
-      unit={format.unit}
-      help={axis === names.length - 1 ? DESIGN.centerHelp : undefined}
-      value={values[axis]}
-      onChange={(value) => change(axis, value)}
-    />
-  ));
+  const count = result.ok && isOnWall(result.fit) ? 2 : 3;
+  const wordsFor = (name: string) => ({
+    label: DESIGN.center(name),
+    help: name === format.axisNames[count - 1] ? DESIGN.centerHelp : undefined,
+  });
+  return positionFields(typed, format, wordsFor, change).slice(0, count);
 }
 
 /** The fields that the kind offers, and any other that holds a value, so that none acts unseen. */

@@ -5,14 +5,13 @@ import { DESIGN } from '../../presentation/words/options';
 import { changeDesign, editObjects, withSchedule } from '../../project/edit-objects';
 import { KINDS, type DesignField } from '../../project/kinds';
 import type { Design } from '../../project/objects';
-import type { Project } from '../../project/project';
 import { loadDesignAxis } from '../../state/design-axis-actions';
 import { useFormat } from '../../state/hooks';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
 import { loadSchedule } from '../../state/schedule-actions';
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
-import type { SubjectProps } from '../shared/project-gate';
+import type { ProjectProps, SubjectProps } from '../shared/project-gate';
 
 export const offers = ({ objects }: Subject, field: DesignField): boolean =>
   objects.some(({ object }) => KINDS[object.kind].designFields.includes(field));
@@ -36,7 +35,7 @@ export function LoadAxis({
   );
 }
 
-export function LoadSchedule({ project }: { readonly project: Project }): ReactElement {
+export function LoadSchedule({ project }: ProjectProps): ReactElement {
   const detail = DESIGN.scheduleDetail(project.schedule?.piles.length, useFormat(project));
   return (
     <Row

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { POINT } from '../../presentation/words/results';
+import { ringChoices } from '../../state/grouping-actions';
 import { useFormat } from '../../state/hooks';
 import { withPointChange } from '../../state/point-edits';
 import { updateResult } from '../../state/result-actions';
@@ -9,7 +10,7 @@ import { NumberField } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { valuesOf } from '../options/for-all';
-import { MovePoints, ringChoices } from '../rings/move-points';
+import { MovePoints } from '../rings/move-points';
 import type { SubjectProps } from '../shared/project-gate';
 import { PointDetails } from './point-details';
 

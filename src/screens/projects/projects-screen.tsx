@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { startExample } from '../../state/examples';
 import { dismissNotice } from '../../state/feedback';
 import { useStored } from '../../state/hooks';
@@ -81,14 +80,13 @@ function Projects({ summaries }: Pick<State, 'summaries'>): ReactElement {
       actions={
         <>
           {!!summaries?.length && (
-            <View>
-              <Button
-                kind="plain"
-                label={PROJECTS.backUp}
-                spokenLabel={PROJECTS.backUpAll}
-                onPress={() => void backUpAll()}
-              />
-            </View>
+            <Button
+              snug
+              kind="plain"
+              label={PROJECTS.backUp}
+              spokenLabel={PROJECTS.backUpAll}
+              onPress={() => void backUpAll()}
+            />
           )}
           <IconButton icon={Settings} label={SETTINGS_WORDS.title} onPress={openSettings} />
         </>

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { EDITOR } from '../../presentation/words/points';
 import { PROJECTS } from '../../presentation/words/projects';
 import { MAX_NAME_LENGTH } from '../../project/project';
-import { ask } from '../../state/feedback';
+import { leaveForm } from '../../state/feedback';
 import { renameProject } from '../../state/library-actions';
 import { Button } from '../../ui/button';
 import { Group } from '../../ui/group';
@@ -24,14 +23,10 @@ export function RenameSheet({ id, name, onClose }: Props): ReactElement {
     if (wanted !== '' && wanted !== name) void renameProject(id, wanted);
   }
 
-  async function leave(): Promise<void> {
-    if (wanted === name || (await ask(EDITOR.discard))) onClose();
-  }
-
   return (
     <Sheet
       title={PROJECTS.rename}
-      onClose={() => void leave()}
+      onClose={() => void leaveForm(wanted !== name, onClose)}
       footer={<Button kind="filled" label={PROJECTS.save} disabled={wanted === ''} onPress={save} />}
     >
       <Group>

@@ -30,30 +30,17 @@ export function HeadlineView({
   const canUndo =
     excluded.length > 0 &&
     subject.project.survey.points.some(({ id, included }) => !included && id === excluded[0]);
-  const verdict = (
-    <>
-      <Statements statements={following} subject={subject} onRemedy={onRemedy} />
-      {canUndo && (
-        <Button
-          label={RESULTS.undoExclusion(excluded.length)}
-          onPress={() => {
-            setExcluded([]);
-            updateResult((project) => setIncluded(project, excluded, true));
-          }}
-        />
-      )}
-    </>
-  );
+  function undo(): void {
+    setExcluded([]);
+    updateResult((project) => setIncluded(project, excluded, true));
+  }
   return (
     <>
       <Statements statements={leading} subject={subject} onRemedy={onRemedy} />
-      {answer ? (
-        <Answer {...answer} doubtful={isDoubtful}>
-          {verdict}
-        </Answer>
-      ) : (
-        verdict
-      )}
+      <Answer fact={answer} doubtful={isDoubtful}>
+        <Statements statements={following} subject={subject} onRemedy={onRemedy} />
+        {canUndo && <Button label={RESULTS.undoExclusion(excluded.length)} onPress={undo} />}
+      </Answer>
       <Adjusters subject={subject} />
     </>
   );

@@ -17,7 +17,7 @@ import { NumberField, wholeBetween } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import { TextField } from '../../ui/text-field';
 import { Chooser } from '../shared/chooser';
-import { inRange, isRadius } from '../stake/position-fields';
+import { inRange, isRadius } from '../shared/number-rules';
 
 const MAX_PREFIX_LENGTH = 12;
 

@@ -2,18 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { GROUPING } from '../../presentation/words/grouping';
 import { isNameTaken, rename } from '../../project/edit-objects';
 import type { Part } from '../../project/objects';
-import { MAX_NAME_LENGTH, type Project } from '../../project/project';
+import { MAX_NAME_LENGTH } from '../../project/project';
 import { updateProject } from '../../state/project-actions';
 import { TextField } from '../../ui/text-field';
+import type { ProjectProps } from '../shared/project-gate';
 
 /** While the text is refused, the name from before the edit stands, and not a half-typed one. */
-export function NameField({
-  project,
-  part,
-}: {
-  readonly project: Project;
-  readonly part: Part;
-}): ReactElement {
+export function NameField({ project, part }: ProjectProps & { readonly part: Part }): ReactElement {
   const [before] = useState(part);
   const [text, setText] = useState(part.name);
   const problemWith = (name: string): string | null =>

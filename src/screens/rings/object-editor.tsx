@@ -3,11 +3,9 @@ import type { Evaluation, ObjectResult } from '../../analysis/evaluation';
 import { distance } from '../../math/vector';
 import { objectTitle, ringTitle } from '../../presentation/titles';
 import { GROUPING } from '../../presentation/words/grouping';
-import { deleteObject, mergeObjects, movePoints, pointsOf, splitObject } from '../../project/edit-grouping';
-import { idsOf } from '../../project/edit-points';
-import type { SurveyObject } from '../../project/objects';
+import { deleteObject, splitObject } from '../../project/edit-grouping';
 import type { Project } from '../../project/project';
-import { ask } from '../../state/feedback';
+import { mergeInto } from '../../state/grouping-actions';
 import { rearrange } from '../../state/result-actions';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
@@ -39,17 +37,6 @@ export function ObjectEditor({ evaluation, result, onOpenRing, onClose }: Props)
     onClose();
     void rearrange(message, edit);
   }
-  async function mergeInto(other: SurveyObject): Promise<void> {
-    const how = object.rings.length + other.rings.length === 2 ? await ask(GROUPING.mergeQuestion) : 'apart';
-    const asOneRing = (current: Project): Project =>
-      movePoints(
-        current,
-        idsOf(pointsOf(current, { rings: [...other.rings, ...object.rings] })),
-        other.rings[0].id,
-      );
-    if (how)
-      apply(GROUPING.merged, how === 'one' ? asOneRing : (current) => mergeObjects(current, other, object));
-  }
 
   if (isMerging) {
     const gapTo = (other: ObjectResult): number =>
@@ -60,7 +47,7 @@ export function ObjectEditor({ evaluation, result, onOpenRing, onClose }: Props)
       <Chooser
         title={GROUPING.mergeTitle}
         choices={choices}
-        onChoose={(key) => void mergeInto(others[key].object)}
+        onChoose={(key) => void mergeInto(others[key].object, object, onClose)}
         onClose={() => setMerging(false)}
       />
     );
@@ -99,7 +86,7 @@ export function ObjectEditor({ evaluation, result, onOpenRing, onClose }: Props)
         <Button
           kind="filled"
           label={GROUPING.split}
-          disabled={chosen.length % rings.length === 0}
+          disabled={chosen.length === 0 || chosen.length === rings.length}
           onPress={split}
         />
       }

@@ -11,6 +11,10 @@ import { Held } from '../../ui/held';
 import { DeadEnd } from './dead-end';
 import { returnToPoints, useProjectRoute } from './routes';
 
+export interface ProjectProps {
+  readonly project: Project;
+}
+
 export interface SubjectProps {
   readonly subject: Subject;
 }
@@ -22,7 +26,7 @@ interface ResultScreen {
   readonly isWhole?: boolean;
 }
 
-type Props = { readonly ofPoints: ComponentType<{ project: Project }> } | ResultScreen;
+type Props = { readonly ofPoints: ComponentType<ProjectProps> } | ResultScreen;
 
 function Result({
   ofResult: Screen,

@@ -13,14 +13,15 @@ type ProjectPage =
   | 'design'
   | 'stake';
 
-export const openProject = (id: string): void => router.push(`/project/${encodeURIComponent(id)}`);
+const pathOf = (id: string) => `/project/${encodeURIComponent(id)}` as const;
 
-export function openPage(id: string, page: ProjectPage, scope: Scope = null): void {
-  router.push(`/project/${encodeURIComponent(id)}/${page}${scope === null ? '' : `?of=${scope}`}`);
-}
+export const openProject = (id: string): void => router.push(pathOf(id));
+
+export const openPage = (id: string, page: ProjectPage, scope: Scope = null): void =>
+  router.push(`${pathOf(id)}/${page}${scope === null ? '' : `?of=${scope}`}`);
 
 /** Leaves whatever is open above the project's points. */
-export const returnToPoints = (id: string): void => router.dismissTo(`/project/${encodeURIComponent(id)}`);
+export const returnToPoints = (id: string): void => router.dismissTo(pathOf(id));
 
 export const openSettings = (): void => router.push('/settings');
 

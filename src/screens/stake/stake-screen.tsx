@@ -7,10 +7,9 @@ import { NO_SECOND_CIRCLE } from '../../presentation/ring/set-out-facts';
 import { stakeoutStatements } from '../../presentation/staking/stake-facts';
 import { partTitle } from '../../presentation/titles';
 import { CONTROLS } from '../../presentation/words/controls';
-import { EDITOR } from '../../presentation/words/points';
 import { CHECK, STAKE } from '../../presentation/words/staking';
 import type { NamedPoint } from '../../project/staking';
-import { ask } from '../../state/feedback';
+import { leaveForm } from '../../state/feedback';
 import { useFormat } from '../../state/hooks';
 import { textSource, type Source } from '../../state/sources';
 import { addChecks } from '../../state/staking-actions';
@@ -63,10 +62,7 @@ function OnSite({ subject, stakeout }: SubjectProps & { readonly stakeout: Stake
     if (isTyped) setText('');
     show(null);
   }
-  async function leave(): Promise<void> {
-    if (text.trim() === '' || (await ask(EDITOR.discard))) goBack();
-  }
-  const back = (): void => unsettled.leave(() => void leave());
+  const back = (): void => unsettled.leave(() => void leaveForm(text.trim() !== '', goBack));
   useBackPress(back);
 
   const footers = {

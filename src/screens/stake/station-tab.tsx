@@ -1,14 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
-import { setAsideIn } from '../../analysis/evaluation';
-import type { Subject } from '../../analysis/subject';
-import type { Vec } from '../../math/vector';
 import { backsightFacts, setupStatements } from '../../presentation/staking/setup-facts';
 import { stakeoutTable } from '../../presentation/staking/stake-facts';
+import { chosenStation, stationChoices } from '../../presentation/staking/station-choices';
 import { TABLE_FILES } from '../../presentation/table-files';
 import { STAKE } from '../../presentation/words/staking';
 import { changeStaking } from '../../project/edit-staking';
-import type { SurveyPoint } from '../../project/project';
 import { NO_POSITION, type SetupPoint } from '../../project/staking';
 import { saveExport } from '../../state/export-actions';
 import type { SaveWhen } from '../../state/persistence';
@@ -19,38 +16,14 @@ import { Row } from '../../ui/row';
 import { FactGroups } from '../results/fact-group';
 import { Statements } from '../results/statement-view';
 import { TableView } from '../results/table-view';
-import { Chooser, type Choice } from '../shared/chooser';
+import { Chooser } from '../shared/chooser';
+import { positionFields, underHeading } from '../shared/position-fields';
 import type { SubjectProps } from '../shared/project-gate';
 import { SettingChoice } from '../shared/setting-choice';
 import type { StakeProps } from './leftovers';
-import { positionFields } from './position-fields';
 
 const ROLES = ['station', 'backsight'] as const;
 type Role = (typeof ROLES)[number];
-
-const CENTRE_DECIMALS = 5;
-
-/** Stations and control come first: they lie on no object, or were set aside from it. */
-function choicesIn({ project, rings }: Subject): Choice<number | 'centre'>[] {
-  const { points } = project.survey;
-  const aside = new Set(setAsideIn(rings).filter(({ ring }) => ring !== null));
-  const listed = (some: readonly SurveyPoint[], remark?: string): Choice<number>[] =>
-    some.map(({ id: key, label, code }) => ({ key, label, value: code ?? remark }));
-  return [
-    ...listed(
-      points.filter(({ ring }) => ring === null),
-      STAKE.onNoObject,
-    ),
-    ...listed([...aside], STAKE.setAside),
-    { key: 'centre', label: STAKE.centre },
-    ...listed(points.filter((point) => point.ring !== null && !aside.has(point))),
-  ];
-}
-
-function asTyped({ x, y, z }: Vec): SetupPoint {
-  const short = (value: number): number => Number(value.toFixed(CENTRE_DECIMALS)) + 0;
-  return { label: null, x: short(x), y: short(y), z: short(z) };
-}
 
 interface Props extends StakeProps, SubjectProps {
   /** A coordinate is half typed, so the figures would not follow it. */
@@ -63,11 +36,6 @@ export function StationTab({ subject, stakeout, format, isHeld, onOpen }: Props)
   const [picking, setPicking] = useState<Role | null>(null);
   const set = (role: Role, point: SetupPoint, when: SaveWhen): void =>
     updateProject((current) => changeStaking(current, { [role]: point }), when);
-  function pick(role: Role, key: number | 'centre'): void {
-    const { label, x, y, z } =
-      project.survey.points.find(({ id }) => id === key) ?? asTyped(layout.setOut.circle.center);
-    set(role, { label, x, y, z }, 'now');
-  }
   const clear = (): void =>
     updateWithUndo(STAKE.clearedSetup, (current) =>
       changeStaking(current, { station: null, backsight: null }),
@@ -84,11 +52,10 @@ export function StationTab({ subject, stakeout, format, isHeld, onOpen }: Props)
             onPress={() => setPicking(role)}
           />
           {positionFields(
-            STAKE[role],
             project.staking[role] ?? NO_POSITION,
             format,
+            underHeading(STAKE[role], STAKE.optional),
             (position) => set(role, { ...position, label: null }, 'soon'),
-            STAKE.optional,
           ).slice(0, role === 'station' ? 3 : 2)}
         </Group>
       ))}
@@ -115,8 +82,10 @@ export function StationTab({ subject, stakeout, format, isHeld, onOpen }: Props)
       {picking && (
         <Chooser
           title={STAKE.pick(picking)}
-          choices={choicesIn(subject)}
-          onChoose={(key) => pick(picking, key)}
+          choices={stationChoices(subject)}
+          onChoose={(key) =>
+            set(picking, chosenStation(key, project.survey.points, layout.setOut.circle.center), 'now')
+          }
           onClose={() => setPicking(null)}
         />
       )}
