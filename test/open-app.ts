@@ -15,7 +15,8 @@ const MODULES = [
   'library-actions',
   'restore-actions',
   'coordinate-actions',
-  'design-axis-actions',
+  'design-actions',
+  'grouping-actions',
   'remedy-actions',
   'change-actions',
 ];

@@ -14,6 +14,10 @@ export const useStored = <Key extends keyof State>(key: Key): State[Key] =>
 
 export const useSettings = (): Settings => useStored('settings');
 
+/** The project as it has been typed, while the screens still show the one before; otherwise null. */
+export const useTypedAhead = (): Project | null =>
+  useSyncExternalStore(onChange, () => (store.isTyping ? store.project : null));
+
 const lastFormat = keepLatest<Format>();
 
 /** Every screen gets the same one, so that they share what is described in it. */

@@ -25,6 +25,8 @@ export interface State {
   /** Null until storage has answered. */
   summaries: readonly ProjectSummary[] | null;
   project: Project | null;
+  /** A design value is being typed for many rings, and the screens wait for a pause. */
+  isTyping: boolean;
   missingId: string | null;
   settings: Settings;
   notices: readonly Statement[];
@@ -41,6 +43,7 @@ export interface State {
 export const store = proxy<State>({
   summaries: null,
   project: null,
+  isTyping: false,
   missingId: null,
   settings: ref(DEFAULT_SETTINGS),
   notices: ref([]),

@@ -1,6 +1,5 @@
-import { Children, Fragment, useContext, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Outdated } from './held';
 import { Text } from './text';
 import { RADIUS, SPACE, useColors } from './theme';
 
@@ -34,14 +33,8 @@ interface Props {
 
 export function Group({ title, note, padded, children }: Props): ReactElement {
   const colors = useColors();
-  const isOutdated = useContext(Outdated);
   return (
-    // Were it flattened until it fades, each edit would move its rows to another native parent.
-    <View
-      collapsable={false}
-      style={[styles.section, isOutdated && styles.outdated]}
-      {...(isOutdated && { 'aria-busy': true, 'aria-hidden': true })}
-    >
+    <View style={styles.section}>
       {!!title && <Heading>{title}</Heading>}
       <View style={[styles.card, padded && styles.padded, { backgroundColor: colors.group }]}>
         {padded ? children : <Separated>{children}</Separated>}
@@ -65,7 +58,6 @@ export function Separated({ children }: { readonly children: ReactNode }): React
 
 const styles = StyleSheet.create({
   section: { gap: 6 },
-  outdated: { opacity: 0.2, pointerEvents: 'none' },
   aside: { paddingHorizontal: SPACE.l },
   card: { borderRadius: RADIUS, overflow: 'hidden' },
   padded: { padding: SPACE.l, gap: SPACE.m },

@@ -1,4 +1,4 @@
-import { createContext, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 interface Props {
   readonly isHeld: boolean;
@@ -12,6 +12,3 @@ export const Held = memo(
   },
   (_, after) => after.isHeld,
 );
-
-/** Groups below it show figures from before the last edit, so they fade and take no tap. */
-export const Outdated = createContext(false);

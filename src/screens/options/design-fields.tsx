@@ -8,9 +8,10 @@ import { changeDesign } from '../../project/edit-objects';
 import { KINDS } from '../../project/kinds';
 import type { Design } from '../../project/objects';
 import { NO_POSITION, type TypedPosition } from '../../project/staking';
-import { useFormat } from '../../state/hooks';
-import { updateProject } from '../../state/project-actions';
+import { typeDesign } from '../../state/design-actions';
+import { useFormat, useTypedAhead } from '../../state/hooks';
 import { Group } from '../../ui/group';
+import { Outdated } from '../../ui/outdated';
 import { Row } from '../../ui/row';
 import { positionFields } from '../shared/position-fields';
 import type { SubjectProps } from '../shared/project-gate';
@@ -46,9 +47,9 @@ function CenterFields({
 export function DesignFields({ subject }: SubjectProps): ReactElement {
   const { project, scope, ring, isWhole } = subject;
   const format = useFormat(project);
-  const { design, kind } = valuesOf(subject);
-  const change = (values: Partial<Design>): void =>
-    updateProject((current) => changeDesign(current, scope, values), 'soon');
+  const typedAhead = useTypedAhead();
+  const { design, kind } = valuesOf({ project: typedAhead ?? project, scope });
+  const change = (values: Partial<Design>): void => typeDesign(subject, values);
   const tolerance = toleranceFields(design, format, change);
   const hasLean = isWhole && offers(subject, 'leanTolerance') && subject.objects.some(({ lean }) => lean);
   return (
@@ -86,13 +87,15 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
             onChange={(leanTolerance) => change({ leanTolerance })}
           />
         )}
-        {tradeFields(subject, format, change)}
+        {tradeFields(subject, design, format, change)}
         {forAllRow(subject, (current) => changeDesign(current, null, design))}
         {ring && (offers(subject, 'center') || ring.ring.designCenter) && (
           <CenterFields result={ring} format={format} />
         )}
         {designOutcome(subject, format).map(({ title, detail, tone }) => (
-          <Row key={title} label={title} detail={detail} tone={tone === 'info' ? 'secondary' : tone} />
+          <Outdated key={title} when={typedAhead !== null}>
+            <Row label={title} detail={detail} tone={tone === 'info' ? 'secondary' : tone} />
+          </Outdated>
         ))}
       </Group>
     </>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Subject } from '../../analysis/subject';
 import { OPTIONS } from '../../presentation/words/options';
+import { isWithin } from '../../project/edit-objects';
 import type { SurveyObject } from '../../project/objects';
 import { likeObjects } from '../../project/parts';
 import type { Project } from '../../project/project';
@@ -8,8 +9,13 @@ import { rearrange } from '../../state/result-actions';
 import { Row } from '../../ui/row';
 
 /** What the fields show: the object's values or, on a site, those that all of its objects share. */
-export const valuesOf = ({ object, project }: Subject): SurveyObject =>
-  object?.object ?? likeObjects(project.objects, 0, '', []);
+export const valuesOf = ({ project: { objects }, scope }: Pick<Subject, 'project' | 'scope'>): SurveyObject =>
+  likeObjects(
+    objects.filter((object) => isWithin(object, scope)),
+    0,
+    '',
+    [],
+  );
 
 /** Gives one object's values to all the others. On a site's own screen, every change goes to all. */
 export function forAllRow(

@@ -7,7 +7,6 @@ import { HOLE_COUNT, PLUMB, TOLERANCE_FIELDS } from '../../presentation/words/tr
 import { MAX_PARTS, MIN_HOLES, type Design } from '../../project/objects';
 import { wholeBetween } from '../../ui/number-field';
 import { offers } from './design-files';
-import { valuesOf } from './for-all';
 import { shellFields } from './shell-fields';
 import { DesignValue, SmallField } from './small-field';
 
@@ -30,10 +29,10 @@ export function toleranceFields(design: Design, format: Format, change: (values:
 /** The design values of a trade's own figures, as rows of a group. */
 export function tradeFields(
   subject: Subject,
+  design: Design,
   format: Format,
   change: (values: Partial<Design>) => void,
 ): ReactElement[] {
-  const { design } = valuesOf(subject);
   const tolerance = toleranceFields(design, format, change);
   const hasShell = offers(subject, 'shell') || (design.shellHeight ?? design.yieldStrength ?? design.modulus);
   const hasHoles = offers(subject, 'holes') || design.holeCount !== null;

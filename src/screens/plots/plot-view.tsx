@@ -1,12 +1,14 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Text } from 'react-native-svg';
 import { CAPTION_SIZE, nearestMark, PLOT_WIDTH, type Plot } from '../../presentation/plots/plot';
 import { Group } from '../../ui/group';
+import { Outdated } from '../../ui/outdated';
 import { SPACE, useColors } from '../../ui/theme';
 
 const TAP_REACH = 24;
+const CROWDED_FROM = 300;
 const FONT = Platform.select({ web: 'system-ui, sans-serif' });
 
 /** Fills its parent. */
@@ -76,10 +78,28 @@ export function PlotView({ plot, onPick }: Pickable & { readonly plot: Plot }): 
   );
 }
 
-/** They are worked out only when they are drawn, and again only for another `draw`. */
+function afterNextFrame(work: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
+
+/** Draws again for each new `draw`. Crowded plots let the rest of the screen answer the tap first. */
 export function Plots({ draw, onPick }: Pickable & { readonly draw: () => readonly Plot[] }): ReactElement[] {
-  return useMemo(() => draw(), [draw]).map((plot) => (
-    <PlotView key={plot.title} plot={plot} onPick={onPick} />
+  const [drawn, setDrawn] = useState(() => ({ by: draw, plots: draw() }));
+  const isOutdated = drawn.by !== draw;
+  if (isOutdated && drawn.plots.every(({ marks }) => marks.length < CROWDED_FROM))
+    setDrawn({ by: draw, plots: draw() });
+  useEffect(() => {
+    if (isOutdated) return afterNextFrame(() => setDrawn(() => ({ by: draw, plots: draw() })));
+  }, [isOutdated, draw]);
+  return drawn.plots.map((plot) => (
+    <Outdated key={plot.title} when={isOutdated}>
+      <PlotView plot={plot} onPick={onPick} />
+    </Outdated>
   ));
 }
 

@@ -7,7 +7,6 @@ import { ringTable } from '../../presentation/tables/ring-table';
 import { RESULTS } from '../../presentation/words/results';
 import { useFormat } from '../../state/hooks';
 import { Plots } from '../plots/plot-view';
-import { AfterTheTap } from '../shared/after-the-tap';
 import { openPage } from '../shared/routes';
 import { FactGroups } from './fact-group';
 import type { ResultProps } from './headline-view';
@@ -31,9 +30,7 @@ export function ObjectDetails({
         testID="ring-row"
         onOpen={open}
       />
-      <AfterTheTap subject={subject}>
-        <Plots draw={plots} onPick={open} />
-      </AfterTheTap>
+      <Plots draw={plots} onPick={open} />
     </>
   );
 }

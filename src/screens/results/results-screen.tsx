@@ -16,7 +16,6 @@ import { DesignRings } from '../design/design-entry';
 import { ExportButton } from '../export/export-controls';
 import { OptionsGroup } from '../options/options-group';
 import { PointSheet } from '../plots/point-sheet';
-import { AfterTheTap } from '../shared/after-the-tap';
 import type { SubjectProps } from '../shared/project-gate';
 import { goBack, openPage } from '../shared/routes';
 import { CarriedVerdict, HeadlineView } from './headline-view';
@@ -80,9 +79,7 @@ export function ResultsScreen({ subject }: SubjectProps): ReactElement {
         {tab === 'fit' ? (
           <>
             <HeadlineView {...shown} />
-            <AfterTheTap listsPoints subject={subject}>
-              <Details {...shown} />
-            </AfterTheTap>
+            <Details {...shown} />
             <DesignRings subject={subject} />
             <OptionsGroup subject={subject} />
           </>

@@ -14,7 +14,6 @@ import { useFormat } from '../../state/hooks';
 import { updateResult } from '../../state/result-actions';
 import { Button } from '../../ui/button';
 import { Plots } from '../plots/plot-view';
-import { AfterTheTap } from '../shared/after-the-tap';
 import { FactGroups } from './fact-group';
 import type { ResultProps } from './headline-view';
 import { TableView } from './table-view';
@@ -42,9 +41,7 @@ export function RingFit({ subject, headline, result, onOpenPoint }: Props<RingRe
   return (
     <>
       <FactGroups sections={sections.slice(0, above)} />
-      <AfterTheTap subject={subject}>
-        <TradeFigures subject={subject} tab="fit" onOpenPoint={onOpenPoint} />
-      </AfterTheTap>
+      <TradeFigures subject={subject} tab="fit" onOpenPoint={onOpenPoint} />
       {(['used', 'setAside', 'excluded'] as const).map((name) => (
         <TableView
           key={name}

@@ -14,7 +14,6 @@ import { Row } from '../../ui/row';
 import { SearchField } from '../../ui/text-field';
 import { LoadSchedule, wantsSchedule } from '../options/design-files';
 import { Plots } from '../plots/plot-view';
-import { AfterTheTap } from '../shared/after-the-tap';
 import type { Choice } from '../shared/chooser';
 import { openPage } from '../shared/routes';
 import { FactGroups } from './fact-group';
@@ -97,9 +96,7 @@ export function SiteDetails({ subject, headline }: ResultProps): ReactElement {
           <LoadSchedule project={project} />
         </Group>
       )}
-      <AfterTheTap subject={subject}>
-        <Plots draw={plan} onPick={open} />
-      </AfterTheTap>
+      <Plots draw={plan} onPick={open} />
       <ObjectList key={table.columns.length} table={table} onOpen={open} />
       <FactGroups sections={[withoutAnswer({ title: '', facts: siteFacts(subject, format) }, headline)]} />
       <TableView table={notSurveyedTable(subject, format)} />

@@ -6,8 +6,9 @@ import { GATE } from '../../presentation/words/results';
 import type { Scope } from '../../project/edit-objects';
 import type { Project } from '../../project/project';
 import { hasCurrentResult } from '../../project/staleness';
-import { useOpenProject } from '../../state/hooks';
+import { useOpenProject, useStored } from '../../state/hooks';
 import { Held } from '../../ui/held';
+import { Outdated } from '../../ui/outdated';
 import { DeadEnd } from './dead-end';
 import { returnToPoints, useProjectRoute } from './routes';
 
@@ -19,20 +20,12 @@ export interface SubjectProps {
   readonly subject: Subject;
 }
 
-interface ResultScreen {
-  /** It shows figures, so it must not open on points that have changed since Compute. */
-  readonly ofResult: ComponentType<SubjectProps>;
-  /** Its subject is the whole project, whatever the route names. */
-  readonly isWhole?: boolean;
+interface ResultProps extends ProjectProps {
+  readonly Screen: ComponentType<SubjectProps>;
+  readonly scope: Scope;
 }
 
-type Props = { readonly ofPoints: ComponentType<ProjectProps> } | ResultScreen;
-
-function Result({
-  ofResult: Screen,
-  project,
-  scope,
-}: ResultScreen & { readonly project: Project; readonly scope: Scope }): ReactElement | null {
+function Result({ Screen, project, scope }: ResultProps): ReactElement | null {
   const subject = subjectOf(project, scope);
   // To come back to a screen draws nothing, unless the project has changed.
   const screen = useMemo(() => subject && <Screen subject={subject} />, [Screen, subject]);
@@ -44,19 +37,42 @@ function Result({
   return screen;
 }
 
+const WITHOUT_PROJECT = {
+  loading: <ActivityIndicator aria-label={GATE.opening} style={StyleSheet.absoluteFill} />,
+  missing: <DeadEnd {...GATE.missing} />,
+};
+
+const routeTo = (
+  show: (project: Project, scope: Scope) => ReactElement,
+  needsResult: boolean,
+): ComponentType =>
+  function ProjectGate(): ReactElement {
+    const { id, scope } = useProjectRoute();
+    const inSight = useIsFocused();
+    const isTyping = useStored('isTyping');
+    const project = useOpenProject(id, inSight, needsResult);
+    // Screens lower in the stack stay mounted; they catch up when they come back into sight.
+    return (
+      <Outdated when={inSight && isTyping} style={styles.fill}>
+        <Held isHeld={!inSight || isTyping}>
+          {typeof project === 'string' ? WITHOUT_PROJECT[project] : show(project, scope)}
+        </Held>
+      </Outdated>
+    );
+  };
+
 /** Loads the route's project and hands it to the screen. */
-export function ProjectGate(props: Props): ReactElement {
-  const { id, scope } = useProjectRoute();
-  const inSight = useIsFocused();
-  const project = useOpenProject(id, inSight, 'ofResult' in props);
-  function content(): ReactElement {
-    if (project === 'loading') return <ActivityIndicator aria-label={GATE.opening} style={styles.fill} />;
-    if (project === 'missing') return <DeadEnd {...GATE.missing} />;
-    if ('ofPoints' in props) return <props.ofPoints project={project} />;
-    return <Result {...props} project={project} scope={props.isWhole ? null : scope} />;
-  }
-  // Screens lower in the stack stay mounted; they catch up when they come back into sight.
-  return <Held isHeld={!inSight}>{content()}</Held>;
-}
+export const projectRoute = (Screen: ComponentType<ProjectProps>): ComponentType =>
+  routeTo((project) => <Screen project={project} />, false);
+
+/**
+ * For a screen that shows figures, and so must not open on points that have changed since Compute.
+ * With `isWhole`, its subject is the whole project, whatever the route names.
+ */
+export const resultRoute = (Screen: ComponentType<SubjectProps>, { isWhole = false } = {}): ComponentType =>
+  routeTo(
+    (project, scope) => <Result Screen={Screen} project={project} scope={isWhole ? null : scope} />,
+    true,
+  );
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

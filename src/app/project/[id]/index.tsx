@@ -1,7 +1,4 @@
-import type { ReactElement } from 'react';
 import { InputScreen } from '../../../screens/input/input-screen';
-import { ProjectGate } from '../../../screens/shared/project-gate';
+import { projectRoute } from '../../../screens/shared/project-gate';
 
-export default function Route(): ReactElement {
-  return <ProjectGate ofPoints={InputScreen} />;
-}
+export default projectRoute(InputScreen);

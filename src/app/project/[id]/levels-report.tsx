@@ -1,7 +1,4 @@
-import type { ReactElement } from 'react';
 import { LevelsReportScreen } from '../../../screens/export/report-screen';
-import { ProjectGate } from '../../../screens/shared/project-gate';
+import { projectRoute } from '../../../screens/shared/project-gate';
 
-export default function Route(): ReactElement {
-  return <ProjectGate ofPoints={LevelsReportScreen} />;
-}
+export default projectRoute(LevelsReportScreen);

@@ -1,7 +1,4 @@
-import type { ReactElement } from 'react';
 import { ReportScreen } from '../../../screens/export/report-screen';
-import { ProjectGate } from '../../../screens/shared/project-gate';
+import { resultRoute } from '../../../screens/shared/project-gate';
 
-export default function Route(): ReactElement {
-  return <ProjectGate ofResult={ReportScreen} />;
-}
+export default resultRoute(ReportScreen);

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { ResultsScreen } from '../../../screens/results/results-screen';
-import { ProjectGate } from '../../../screens/shared/project-gate';
+import { resultRoute } from '../../../screens/shared/project-gate';
 import { useSceneAhead } from '../../../screens/view/scene-ahead';
+
+const Results = resultRoute(ResultsScreen);
 
 export default function Route(): ReactElement {
   useSceneAhead();
-  return <ProjectGate ofResult={ResultsScreen} />;
+  return <Results />;
 }

@@ -1,7 +1,4 @@
-import type { ReactElement } from 'react';
 import { StakeScreen } from '../../../screens/stake/stake-screen';
-import { ProjectGate } from '../../../screens/shared/project-gate';
+import { resultRoute } from '../../../screens/shared/project-gate';
 
-export default function Route(): ReactElement {
-  return <ProjectGate ofResult={StakeScreen} />;
-}
+export default resultRoute(StakeScreen);

@@ -1,19 +1,36 @@
 import { prepare } from '../analysis/compute';
 import { fittedOnly } from '../analysis/evaluation';
-import { subjectOf } from '../analysis/subject';
+import { subjectOf, type Subject } from '../analysis/subject';
 import { readDesignAxisInSteps } from '../formats/reading/read-design-axis';
-import type { AxisRead } from '../formats/reading/reading';
+import { pilesInUnit, readScheduleInSteps } from '../formats/reading/read-schedule';
+import type { AxisRead, ScheduleRead } from '../formats/reading/reading';
 import { AXIS_ORDER_QUESTION } from '../presentation/input';
-import { axisLoaded, WORK } from '../presentation/words/work';
+import { axisLoaded, scheduleLoaded, WORK } from '../presentation/words/work';
 import { swapPlan } from '../project/axis-order';
 import { convertAxis } from '../project/convert';
-import { changeDesign, type Scope } from '../project/edit-objects';
+import { changeDesign, withSchedule, type Scope } from '../project/edit-objects';
+import type { Design } from '../project/objects';
 import type { AxisStation, Project } from '../project/project';
 import { ask } from './feedback';
 import { assumptionsOf } from './point-text';
-import { updateWithUndo } from './project-actions';
+import { updateProject, updateWithUndo } from './project-actions';
 import { pickAndRead } from './read-with-questions';
 import { workOnProject } from './result-actions';
+import { put, store } from './store';
+
+/** So many rings take longer to judge than a key takes to type. */
+const MANY_RINGS = 200;
+const TYPING_PAUSE_MS = 250;
+
+let pause: ReturnType<typeof setTimeout> | undefined;
+
+/** Every key is saved. Many rings are judged only once the typing pauses, so that each digit shows at once. */
+export function typeDesign({ scope, rings }: Subject, values: Partial<Design>): void {
+  clearTimeout(pause);
+  put('isTyping', rings.length >= MANY_RINGS);
+  if (store.isTyping) pause = setTimeout(() => put('isTyping', false), TYPING_PAUSE_MS);
+  updateProject((project) => changeDesign(project, scope, values), 'soon');
+}
 
 export async function loadDesignAxis(project: Project, scope: Scope): Promise<void> {
   const reading = await pickAndRead<AxisRead>(
@@ -42,4 +59,18 @@ export async function loadDesignAxis(project: Project, scope: Scope): Promise<vo
   }
   if (compared?.id === project.id)
     updateWithUndo(axisLoaded(axis.length, reading, project.unit), () => compared);
+}
+
+export async function loadSchedule(project: Project): Promise<void> {
+  const reading = await pickAndRead<ScheduleRead>(
+    WORK.readingSchedule,
+    readScheduleInSteps,
+    assumptionsOf(project),
+  );
+  if (!reading || store.project?.id !== project.id) return;
+  const statesOrder = reading.axisOrder !== null;
+  const matched = await workOnProject(WORK.readingSchedule, (latest) =>
+    prepare(withSchedule(latest, { piles: pilesInUnit(reading, latest.unit), statesOrder })),
+  );
+  if (matched) updateWithUndo(scheduleLoaded(reading.piles.length, reading, project.unit), () => matched);
 }
