@@ -1,9 +1,8 @@
 import type { Fit } from '../fitting/fit';
-import { memoize } from '../math/memoize';
+import { keepLatest, memoize } from '../math/memoize';
 import { KINDS } from '../project/kinds';
 import { NO_SHELL_VALUES } from '../project/levels';
 import type { Ring, Shell, SurveyObject } from '../project/objects';
-import type { SurveyPoint } from '../project/project';
 import { boltPatternOf } from './bolt-holes';
 import { COMPARED_VALUES, compareWithDesign } from './design-comparison';
 import type { FittedRing, RingResult } from './evaluation';
@@ -15,12 +14,10 @@ import { profileOfRing, SHOT_NOISE_METRES } from './settlement/of-ring';
 import { judgeSettlement } from './settlement/settlement';
 import { courseBounds } from './tank-wall/course-bounds';
 
-const onceAFit = <Value>(derive: (fit: Fit, points: readonly SurveyPoint[]) => Value) =>
-  memoize((fit: Fit) => memoize((points: readonly SurveyPoint[]) => derive(fit, points)));
-
 const flipped = memoize(flipFit);
-const forms = onceAFit(formOf);
-const edges = new WeakMap<Fit, FittedRing['edge']>();
+const forms = keepLatest<FittedRing['form']>();
+const edges = keepLatest<FittedRing['edge']>();
+const comparisons = keepLatest<FittedRing['design']>();
 const settlements = memoize(({ edge, object, isLowest, metre }: FittedRing) =>
   typeof edge === 'string'
     ? null
@@ -44,7 +41,6 @@ const doubtsOf = memoize(
       ]),
     ),
 );
-const lastResults = new WeakMap<Fit, FittedRing>();
 
 type Lazy = 'doubts' | 'setOut' | 'form' | 'edge' | 'settlement' | 'boltPattern';
 
@@ -57,12 +53,10 @@ const WHEN_READ: Pick<FittedRing, Lazy> & ThisType<FittedRing> = {
     return setOuts(this);
   },
   get form() {
-    return forms(this.fit)(this.points);
+    return forms(this.fit, [], () => formOf(this.fit, this.points));
   },
   get edge() {
-    const edge = edges.get(this.fit) ?? profileOfRing(this.fit, this.points, this.metre);
-    edges.set(this.fit, edge);
-    return edge;
+    return edges(this.fit, [], () => profileOfRing(this.fit, this.points, this.metre));
   },
   get settlement() {
     return KINDS[this.object.kind].canSettle ? settlements(this) : null;
@@ -81,29 +75,12 @@ export function ringResult(
   if (!outcome.ok)
     return { ...outcome, ring, object, points, shape: 'shape' in ring ? ring.shape : 'circle' };
   const fit = ring.flipped ? flipped(outcome.fit) : outcome.fit;
-  const last = lastResults.get(fit);
-  const isDesignedAlike =
-    last?.object.kind === object.kind &&
-    COMPARED_VALUES.every((key) => last.object.design[key] === object.design[key]) &&
-    last.ring.radialTolerance === ring.radialTolerance &&
-    last.ring.courses === ring.courses &&
-    last.ring.designRadius === ring.designRadius &&
-    last.ring.designCenter === ring.designCenter;
-  const own: Omit<FittedRing, Lazy> = {
-    ok: true,
-    ring,
-    object,
-    points,
-    fit,
-    side: outcome.fit.normal,
-
-    design: isDesignedAlike
-      ? last.design
-      : compareWithDesign(fit, points, ring, object.design, courseBounds(object.kind, ring, fit)),
-    isLowest,
-    metre,
-  };
-  const result: FittedRing = Object.setPrototypeOf(own, WHEN_READ);
-  lastResults.set(fit, result);
-  return result;
+  const { kind, design: values } = object;
+  const compared = [kind, ring.radialTolerance, ring.courses, ring.designRadius, ring.designCenter];
+  const design = comparisons(fit, COMPARED_VALUES.map((key): unknown => values[key]).concat(compared), () =>
+    compareWithDesign(fit, points, ring, values, courseBounds(kind, ring, fit)),
+  );
+  const side = outcome.fit.normal;
+  const own: Omit<FittedRing, Lazy> = { ok: true, ring, object, points, fit, side, design, isLowest, metre };
+  return Object.setPrototypeOf(own, WHEN_READ);
 }
