@@ -1,6 +1,10 @@
 import { seededRandom } from '../src/math/random';
+import { GROUPING } from '../src/presentation/words/grouping';
+import { EDITOR } from '../src/presentation/words/points';
+import { scheduleText, shotsText } from '../test/jobs';
 import { simulateTunnel } from '../test/simulate';
-import { expect, test } from './fixtures';
+import { pileField } from '../test/simulator/sites';
+import { expect, test, textFile } from './fixtures';
 
 /** Each look at the clock finds it a slice further on, so that every step is followed by a pause. */
 const slowDown = (page) =>
@@ -49,4 +53,56 @@ test('a cancelled change of unit leaves the import in the unit that it was read 
   await app.byId('progress').getByRole('button', { name: 'Cancel' }).tap();
   await expect(app.byId('progress')).toHaveCount(0);
   await expect(unit('m')).toBeChecked();
+});
+
+test('a tolerance for many piles shows at once, and the figures fade until they are judged', async ({
+  app,
+  page,
+}) => {
+  const { shots, schedule } = pileField(2, 250);
+  await app.compute(shotsText(shots));
+  await app.pickFile(/^Load a schedule/, textFile(scheduleText(schedule)));
+  await expect(app.fact('Matched to the schedule')).toBeVisible();
+  await app.adjust('design');
+  const field = app.field('From its place, at most');
+  const faded = page.locator('[aria-busy=true]');
+  await field.fill('1');
+  await expect(page.getByRole('dialog')).toContainText('Allowed: 1.0 mm');
+  await expect(faded).toHaveCount(0);
+
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await field.pressSequentially('000');
+  await expect(field).toHaveValue('1000');
+  await expect(faded.getByTestId('answer')).toHaveCount(1);
+  await expect(page.getByRole('dialog').locator(faded)).toContainText('Allowed: 1.0 mm');
+  await app.field('Design radius').fill('0.3');
+  await expect(page.getByRole('dialog')).toContainText('0.6000');
+
+  await page.clock.resume();
+  await expect(faded).toHaveCount(0);
+  await expect(app.fact('Out of position')).toHaveText(/position0$/);
+  await expect(field).toHaveValue('1000');
+  await app.tap('Close');
+  await expect(page.getByRole('img', { name: /^Plan/ })).not.toHaveAccessibleName(/outside tolerance/);
+});
+
+test('a point of a stored site opens without a fit, and its rings are named under progress', async ({
+  app,
+  page,
+}) => {
+  await app.example('piles');
+  await expect(app.fact('Matched to the schedule')).toBeVisible();
+  await app.tap('Back');
+  await page.reload();
+  await app.byId('point-row').first().getByRole('button').tap();
+  await slowDown(page);
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (work, delay = window.isSlow ? 300 : 0) => setTimeout(work, delay);
+  });
+  await app.tap(new RegExp(`^${EDITOR.ring}`));
+  await expect(app.byId('progress')).toBeVisible();
+  await page.evaluate(() => (window.isSlow = false));
+  await expect(app.button(GROUPING.noObject)).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { changeDesign, changeSetOut } from '../../project/edit-objects';
 import { fitViewport, pickNearest, project, zoomed } from '../scene/camera';
 import { placeLabels } from '../scene/label-layout';
 import { buildScene } from '../scene/scene';
+import { ringMark } from './ring-mark';
 import { ringPlots } from './ring-plots';
 import { setOutPlot } from './set-out-plot';
 
@@ -92,4 +93,12 @@ it('marks a point outside tolerance only in the plot of that tolerance', () => {
   expect(
     plotsOf(changeDesign(job, null, design)).map(({ marks }) => marks.filter(({ flag }) => flag).length),
   ).toEqual([12, 0]);
+});
+
+it('marks a ring that is outside tolerance as such, whether or not it has a suspect', () => {
+  const ring = { ring: { id: 1, name: 'R1' }, fit: { suspects: [{ index: 0 }] } };
+  expect(['outside', 'within'].map((mark) => ringMark(ring, 0, 0, mark).flag)).toEqual([
+    'outside',
+    'suspect',
+  ]);
 });

@@ -3,8 +3,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Text } from 'react-native-svg';
 import { CAPTION_SIZE, nearestMark, PLOT_WIDTH, type Plot } from '../../presentation/plots/plot';
+import { afterNextFrame, Outdated } from '../../ui/catching-up';
 import { Group } from '../../ui/group';
-import { Outdated } from '../../ui/outdated';
 import { SPACE, useColors } from '../../ui/theme';
 
 const TAP_REACH = 24;
@@ -76,15 +76,6 @@ export function PlotView({ plot, onPick }: Pickable & { readonly plot: Plot }): 
       </GestureDetector>
     </Group>
   );
-}
-
-function afterNextFrame(work: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
-  return () => {
-    cancelAnimationFrame(frame);
-    clearTimeout(timer);
-  };
 }
 
 /** Draws again for each new `draw`. Crowded plots let the rest of the screen answer the tap first. */

@@ -16,10 +16,10 @@ import { PROJECTS } from '../../presentation/words/projects';
 import { SETTINGS_WORDS } from '../../presentation/words/settings';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
+import { Held } from '../../ui/catching-up';
 import { Disclosure } from '../../ui/disclosure';
 import { EmptyState } from '../../ui/empty-state';
 import { Group } from '../../ui/group';
-import { Held } from '../../ui/held';
 import { Icon } from '../../ui/icon';
 import { Stacked } from '../../ui/page';
 import { Row } from '../../ui/row';
@@ -117,7 +117,7 @@ export function ProjectsScreen(): ReactElement {
   }, [isShown]);
   // The list changes with every edit of a project above it, and catches up when it is back in sight.
   return (
-    <Held isHeld={!inSight}>
+    <Held when={!inSight}>
       <Projects summaries={summaries} />
     </Held>
   );

@@ -13,6 +13,7 @@ import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { updateResult } from '../../state/result-actions';
 import { Button } from '../../ui/button';
+import { DrawnLast } from '../../ui/catching-up';
 import { Plots } from '../plots/plot-view';
 import { FactGroups } from './fact-group';
 import type { ResultProps } from './headline-view';
@@ -25,6 +26,7 @@ export interface DetailProps extends ResultProps {
 
 type Props<Result> = DetailProps & { readonly result: Result };
 
+const MANY_SHOTS = 1000;
 const TICKS = {
   used: (project: Project, id: number): Project => setIncluded(project, [id], false),
   setAside: (project: Project, id: number): Project => putBack(project, [id]),
@@ -73,8 +75,10 @@ export function RingForm({ subject, result, onOpenPoint }: Props<FittedRing>): R
   return (
     <>
       <Plots draw={plots} onPick={onOpenPoint} />
-      <FactGroups sections={ringSections(result, null, format, 'form')} />
-      <TradeFigures subject={subject} tab="form" onOpenPoint={onOpenPoint} />
+      <DrawnLast when={result.points.length >= MANY_SHOTS}>
+        <FactGroups sections={ringSections(result, null, format, 'form')} />
+        <TradeFigures subject={subject} tab="form" onOpenPoint={onOpenPoint} />
+      </DrawnLast>
     </>
   );
 }

@@ -7,8 +7,7 @@ import type { Scope } from '../../project/edit-objects';
 import type { Project } from '../../project/project';
 import { hasCurrentResult } from '../../project/staleness';
 import { useOpenProject, useStored } from '../../state/hooks';
-import { Held } from '../../ui/held';
-import { Outdated } from '../../ui/outdated';
+import { Held, Outdated } from '../../ui/catching-up';
 import { DeadEnd } from './dead-end';
 import { returnToPoints, useProjectRoute } from './routes';
 
@@ -54,7 +53,7 @@ const routeTo = (
     // Screens lower in the stack stay mounted; they catch up when they come back into sight.
     return (
       <Outdated when={inSight && isTyping} style={styles.fill}>
-        <Held isHeld={!inSight || isTyping}>
+        <Held when={!inSight || isTyping}>
           {typeof project === 'string' ? WITHOUT_PROJECT[project] : show(project, scope)}
         </Held>
       </Outdated>
