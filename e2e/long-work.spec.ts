@@ -77,7 +77,7 @@ test('a tolerance for many piles shows at once, and the figures fade until they 
   await expect(faded.getByTestId('answer')).toHaveCount(1);
   await expect(page.getByRole('dialog').locator(faded)).toContainText('Allowed: 1.0 mm');
   await app.field('Design radius').fill('0.3');
-  await expect(page.getByRole('dialog')).toContainText('0.6000');
+  await expect(page.getByRole('dialog')).toContainText('A diameter of 0.600 m');
 
   await page.clock.resume();
   await expect(faded).toHaveCount(0);
@@ -91,7 +91,7 @@ test('a point of a stored site opens without a fit, and its rings are named unde
   app,
   page,
 }) => {
-  await app.example('piles');
+  await app.example('pile group');
   await expect(app.fact('Matched to the schedule')).toBeVisible();
   await app.tap('Back');
   await page.reload();
