@@ -1,8 +1,10 @@
 import type { FittedRing } from '../../analysis/evaluation';
 import { isOnWall } from '../../analysis/ring-form';
 import type { Fit } from '../../fitting/fit';
+import { sortedBy } from '../../math/lists';
 import { dot, subtract } from '../../math/vector';
 import { hasSection } from '../../project/kinds';
+import { sentences } from '../facts';
 import type { Format } from '../format';
 import { referenceOf } from '../ring/point-remarks';
 import { chart, onceRound } from './chart';
@@ -22,8 +24,10 @@ import {
   type Stroke,
 } from './plot';
 
+/** How far from the circle the largest deviation is drawn, at most. */
 const SWING = 36;
 const JOINED_UP_TO = 200;
+/** A shot set aside is drawn at most this many times as far out as the furthest used one. */
 const EDGE = 1.2;
 
 /** The used shots and the tolerance set the scale, so that a stair does not flatten the wall's own form. */
@@ -43,11 +47,14 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
   const { design, kind } = result.object;
   const { judged, pointsOutside, radialTolerance } = result.design;
   const { values: radial, largest: largestRadial } = toScale(result.design.radial, fit, radialTolerance);
-  const { values: outOfPlane } = toScale(fit.residuals.outOfPlane, fit, design.planeTolerance);
+  const heights = (): Float64Array => toScale(fit.residuals.outOfPlane, fit, design.planeTolerance).values;
   const dial = dialOf(result, format);
   const angles = points.map(dial.angleOf);
   const drawn = (values: ArrayLike<number>): number[] =>
-    [...thinned(judged, (i) => angles[i] / 360, values)].sort((a, b) => angles[a] - angles[b]);
+    sortedBy(
+      thinned(judged, (i) => angles[i] / 360, values),
+      (i) => angles[i],
+    );
   const markAt = (i: number, { x, y }: Spot, plotted: 'radial' | 'outOfPlane'): Mark => ({
     x,
     y,
@@ -60,12 +67,13 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
         : undefined,
   });
   const { origin, view } = dial;
-  const flagged = (marks: readonly Mark[]): string =>
-    (marks.some(({ flag }) => flag === 'suspect')
-      ? fit.setAside.length > 0
-        ? ' Triangle: suspect or set aside, at the edge if it is off the scale.'
-        : ' Triangle: suspect.'
-      : '') + (marks.some(({ flag }) => flag === 'outside') ? ' Square: outside tolerance.' : '');
+  const suspectKey = `Triangle: suspect${fit.setAside.length > 0 ? ' or set aside, at the edge if it is off the scale' : ''}.`;
+  const keyTo = (marks: readonly Mark[], tolerance: number | null = null): string =>
+    sentences(
+      !!tolerance && 'The band is your tolerance.',
+      marks.some(({ flag }) => flag === 'suspect') && suspectKey,
+      marks.some(({ flag }) => flag === 'outside') && 'Square: outside tolerance.',
+    );
 
   function roundness(): Plot {
     const tolerance = radialTolerance;
@@ -104,7 +112,7 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
     ];
     return {
       title: 'Roundness',
-      description: `Deviations from ${referenceOf(result)}, ${view}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
+      description: sentences(`Deviations from ${referenceOf(result)}, ${view}.`, keyTo(marks, tolerance)),
       height: 360,
       strokes,
       captions: [
@@ -119,12 +127,16 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
 
   function unrolled(): Plot {
     const tolerance = design.planeTolerance;
+    const outOfPlane = heights();
     const marks = drawn(outOfPlane).map((i) =>
       markAt(i, { x: angles[i] * format.angleScale, y: outOfPlane[i] * format.residualScale }, 'outOfPlane'),
     );
     return chart({
       title: fit.plane === 'level' ? 'Heights about their mean' : 'Out of plane',
-      description: `Unrolled round the ring, ${view}. Positive is ${dial.isSteep ? 'along the normal' : fit.normal.z > 0 ? 'up' : 'down'}.${tolerance ? ' The band is your tolerance.' : ''}${flagged(marks)}`,
+      description: sentences(
+        `Unrolled round the ring, ${view}. Positive is ${dial.isSteep ? 'along the normal' : fit.normal.z > 0 ? 'up' : 'down'}.`,
+        keyTo(marks, tolerance),
+      ),
       ...onceRound(origin, format),
       yName: format.residualUnit,
       zero: 'y',
@@ -136,12 +148,13 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
   function alongTheAxis(): Plot {
     const { from, to } = fit.extent;
     const start = dot(subtract(result.setOut.base.center, fit.center), fit.normal);
+    const outOfPlane = heights();
     const marks = thinned(judged, (i) => (outOfPlane[i] - from) / (to - from), radial).map((i) =>
       markAt(i, { x: outOfPlane[i] - start, y: radial[i] * format.residualScale }, 'radial'),
     );
     return chart({
       title: `Residuals along the ${fit.shape}`,
-      description: `From ${referenceOf(result)}. Positive is outside it.${flagged(marks)}`,
+      description: sentences(`From ${referenceOf(result)}. Positive is outside it.`, keyTo(marks)),
       xName: `From the ${fit.shape === 'sphere' ? 'centre' : 'axis start'}, ${format.unit}`,
       yName: format.residualUnit,
       zero: 'y',

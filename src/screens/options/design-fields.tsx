@@ -4,15 +4,16 @@ import { isOnWall } from '../../analysis/ring-form';
 import type { Format } from '../../presentation/format';
 import { designOutcome } from '../../presentation/headline';
 import { asDiameter, DESIGN } from '../../presentation/words/options';
-import { fromColumns, toColumns } from '../../project/axis-order';
 import { changeDesign } from '../../project/edit-objects';
 import { KINDS } from '../../project/kinds';
 import type { Design } from '../../project/objects';
-import { useFormat } from '../../state/hooks';
-import { updateProject } from '../../state/project-actions';
+import { NO_POSITION, type TypedPosition } from '../../project/staking';
+import { typeDesign } from '../../state/design-actions';
+import { useFormat, useTypedAhead } from '../../state/hooks';
+import { Outdated } from '../../ui/catching-up';
 import { Group } from '../../ui/group';
-import { NumberField } from '../../ui/number-field';
 import { Row } from '../../ui/row';
+import { positionFields } from '../shared/position-fields';
 import type { SubjectProps } from '../shared/project-gate';
 import { courseFields } from './course-fields';
 import { DesignFiles, offers } from './design-files';
@@ -28,43 +29,27 @@ function CenterFields({
   readonly result: RingResult;
   readonly format: Format;
 }): ReactElement[] {
-  const { designCenter } = result.ring;
-  const [values, setValues] = useState<readonly (number | null)[]>(
-    designCenter
-      ? [...toColumns({ ...designCenter, z: 0 }, format.axisOrder).slice(0, 2), designCenter.z]
-      : [null, null, null],
-  );
-  function change(axis: number, value: number | null): void {
-    const [a, b, z] = values.map((old, i) => (i === axis ? value : old));
-    setValues([a, b, z]);
-    changeRing(result.ring, {
-      designCenter: a !== null && b !== null ? { ...fromColumns([a, b, 0], format.axisOrder), z } : null,
-    });
+  const [typed, setTyped] = useState<TypedPosition>(result.ring.designCenter ?? NO_POSITION);
+  function change({ x, y, z }: TypedPosition): void {
+    setTyped({ x, y, z });
+    changeRing(result.ring, { designCenter: x !== null && y !== null ? { x, y, z } : null });
   }
   // On a wall the height says nothing.
-  const names = format.axisNames.slice(0, result.ok && isOnWall(result.fit) ? 2 : 3);
-  return names.map((name, axis) => (
-    <NumberField
-      key={name}
-      optional
-      signed
-      wide
-      label={DESIGN.center(name)}
-      unit={format.unit}
-      help={axis === names.length - 1 ? DESIGN.centerHelp : undefined}
-      value={values[axis]}
-      onChange={(value) => change(axis, value)}
-    />
-  ));
+  const count = result.ok && isOnWall(result.fit) ? 2 : 3;
+  const wordsFor = (name: string) => ({
+    label: DESIGN.center(name),
+    help: name === format.axisNames[count - 1] ? DESIGN.centerHelp : undefined,
+  });
+  return positionFields(typed, format, wordsFor, change).slice(0, count);
 }
 
 /** The fields that the kind offers, and any other that holds a value, so that none acts unseen. */
 export function DesignFields({ subject }: SubjectProps): ReactElement {
   const { project, scope, ring, isWhole } = subject;
   const format = useFormat(project);
-  const { design, kind } = valuesOf(subject);
-  const change = (values: Partial<Design>): void =>
-    updateProject((current) => changeDesign(current, scope, values), 'soon');
+  const typedAhead = useTypedAhead();
+  const { design, kind } = valuesOf({ project: typedAhead ?? project, scope });
+  const change = (values: Partial<Design>): void => typeDesign(subject, values);
   const tolerance = toleranceFields(design, format, change);
   const hasLean = isWhole && offers(subject, 'leanTolerance') && subject.objects.some(({ lean }) => lean);
   return (
@@ -102,13 +87,15 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
             onChange={(leanTolerance) => change({ leanTolerance })}
           />
         )}
-        {tradeFields(subject, format, change)}
+        {tradeFields(subject, design, format, change)}
         {forAllRow(subject, (current) => changeDesign(current, null, design))}
         {ring && (offers(subject, 'center') || ring.ring.designCenter) && (
           <CenterFields result={ring} format={format} />
         )}
         {designOutcome(subject, format).map(({ title, detail, tone }) => (
-          <Row key={title} label={title} detail={detail} tone={tone === 'info' ? 'secondary' : tone} />
+          <Outdated key={title} when={typedAhead !== null}>
+            <Row label={title} detail={detail} tone={tone === 'info' ? 'secondary' : tone} />
+          </Outdated>
         ))}
       </Group>
     </>

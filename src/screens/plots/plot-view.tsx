@@ -1,12 +1,14 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Text } from 'react-native-svg';
 import { CAPTION_SIZE, nearestMark, PLOT_WIDTH, type Plot } from '../../presentation/plots/plot';
+import { afterNextFrame, Outdated } from '../../ui/catching-up';
 import { Group } from '../../ui/group';
 import { SPACE, useColors } from '../../ui/theme';
 
 const TAP_REACH = 24;
+const CROWDED_FROM = 300;
 const FONT = Platform.select({ web: 'system-ui, sans-serif' });
 
 /** Fills its parent. */
@@ -43,13 +45,12 @@ export const PlotDrawing = memo(function PlotDrawing({ plot }: { readonly plot: 
   );
 });
 
-export function PlotView({
-  plot,
-  onPick,
-}: {
-  readonly plot: Plot;
+interface Pickable {
+  /** Takes the key of the mark that is tapped. */
   readonly onPick?: (key: number) => void;
-}): ReactElement {
+}
+
+export function PlotView({ plot, onPick }: Pickable & { readonly plot: Plot }): ReactElement {
   const [width, setWidth] = useState(PLOT_WIDTH);
   const zoom = width / PLOT_WIDTH;
   const tap = Gesture.Tap()
@@ -75,6 +76,22 @@ export function PlotView({
       </GestureDetector>
     </Group>
   );
+}
+
+/** Draws again for each new `draw`. Crowded plots let the rest of the screen answer the tap first. */
+export function Plots({ draw, onPick }: Pickable & { readonly draw: () => readonly Plot[] }): ReactElement[] {
+  const [drawn, setDrawn] = useState(() => ({ by: draw, plots: draw() }));
+  const isOutdated = drawn.by !== draw;
+  if (isOutdated && drawn.plots.every(({ marks }) => marks.length < CROWDED_FROM))
+    setDrawn({ by: draw, plots: draw() });
+  useEffect(() => {
+    if (isOutdated) return afterNextFrame(() => setDrawn(() => ({ by: draw, plots: draw() })));
+  }, [isOutdated, draw]);
+  return drawn.plots.map((plot) => (
+    <Outdated key={plot.title} when={isOutdated}>
+      <PlotView plot={plot} onPick={onPick} />
+    </Outdated>
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -1,33 +1,30 @@
 import { useIsFocused } from 'expo-router';
-import { memo, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { subjectOf, type Subject } from '../../analysis/subject';
 import { GATE } from '../../presentation/words/results';
 import type { Scope } from '../../project/edit-objects';
 import type { Project } from '../../project/project';
 import { hasCurrentResult } from '../../project/staleness';
-import { useOpenProject, type OpenedProject } from '../../state/hooks';
+import { useOpenProject, useStored } from '../../state/hooks';
+import { Held, Outdated } from '../../ui/catching-up';
 import { DeadEnd } from './dead-end';
 import { returnToPoints, useProjectRoute } from './routes';
+
+export interface ProjectProps {
+  readonly project: Project;
+}
 
 export interface SubjectProps {
   readonly subject: Subject;
 }
 
-interface ResultScreen {
-  /** It shows figures, so it must not open on points that have changed since Compute. */
-  readonly ofResult: ComponentType<SubjectProps>;
-  /** Its subject is the whole project, whatever the route names. */
-  readonly isWhole?: boolean;
+interface ResultProps extends ProjectProps {
+  readonly Screen: ComponentType<SubjectProps>;
+  readonly scope: Scope;
 }
 
-type Props = { readonly ofPoints: ComponentType<{ project: Project }> } | ResultScreen;
-
-function Result({
-  ofResult: Screen,
-  project,
-  scope,
-}: ResultScreen & { readonly project: Project; readonly scope: Scope }): ReactElement | null {
+function Result({ Screen, project, scope }: ResultProps): ReactElement | null {
   const subject = subjectOf(project, scope);
   // To come back to a screen draws nothing, unless the project has changed.
   const screen = useMemo(() => subject && <Screen subject={subject} />, [Screen, subject]);
@@ -39,39 +36,42 @@ function Result({
   return screen;
 }
 
-function Content({
-  opened,
-  scope,
-  ...props
-}: Props & {
-  readonly opened: OpenedProject;
-  readonly scope: Scope;
-  readonly focused: boolean;
-}): ReactElement {
-  if (opened.status === 'loading') return <ActivityIndicator aria-label={GATE.opening} style={styles.fill} />;
-  if (opened.status !== 'ready') return <DeadEnd {...GATE.missing} />;
-  if ('ofPoints' in props) return <props.ofPoints project={opened.project} />;
-  return <Result {...props} project={opened.project} scope={props.isWhole ? null : scope} />;
-}
+const WITHOUT_PROJECT = {
+  loading: <ActivityIndicator aria-label={GATE.opening} style={StyleSheet.absoluteFill} />,
+  missing: <DeadEnd {...GATE.missing} />,
+};
 
-// Screens lower in the stack stay mounted; they catch up when they come back into sight.
-const ContentWhileFocused = memo(
-  Content,
-  (before, after) => !after.focused && before.opened.status === 'ready',
-);
+const routeTo = (
+  show: (project: Project, scope: Scope) => ReactElement,
+  needsResult: boolean,
+): ComponentType =>
+  function ProjectGate(): ReactElement {
+    const { id, scope } = useProjectRoute();
+    const inSight = useIsFocused();
+    const isTyping = useStored('isTyping');
+    const project = useOpenProject(id, inSight, needsResult);
+    // Screens lower in the stack stay mounted; they catch up when they come back into sight.
+    return (
+      <Outdated when={inSight && isTyping} style={styles.fill}>
+        <Held when={!inSight || isTyping}>
+          {typeof project === 'string' ? WITHOUT_PROJECT[project] : show(project, scope)}
+        </Held>
+      </Outdated>
+    );
+  };
 
 /** Loads the route's project and hands it to the screen. */
-export function ProjectGate(props: Props): ReactElement {
-  const { id, scope } = useProjectRoute();
-  const focused = useIsFocused();
-  return (
-    <ContentWhileFocused
-      {...props}
-      opened={useOpenProject(id, focused, 'ofResult' in props)}
-      scope={scope}
-      focused={focused}
-    />
+export const projectRoute = (Screen: ComponentType<ProjectProps>): ComponentType =>
+  routeTo((project) => <Screen project={project} />, false);
+
+/**
+ * For a screen that shows figures, and so must not open on points that have changed since Compute.
+ * With `isWhole`, its subject is the whole project, whatever the route names.
+ */
+export const resultRoute = (Screen: ComponentType<SubjectProps>, { isWhole = false } = {}): ComponentType =>
+  routeTo(
+    (project, scope) => <Result Screen={Screen} project={project} scope={isWhole ? null : scope} />,
+    true,
   );
-}
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
