@@ -42,7 +42,7 @@ export const reportOf = (subject, settings = {}) =>
 export function summaryFor(subject) {
   const format = formatOf(subject.project);
   const { chapters } = atOnce(outlineOf)(subject, format, { chapters: 0, sections: chosenSections(subject) });
-  return summaryOf(subject, chapters[0], format);
+  return atOnce(summaryOf)(subject, chapters[0], format);
 }
 
 const withCourses = (project, tolerances) =>

@@ -1,7 +1,7 @@
 import type { Fit, Suspect } from '../fitting/fit';
 import { indexesWhere } from '../math/cloud';
 import { groupedBy } from '../math/lists';
-import { memoize } from '../math/memoize';
+import { keepLatest, memoize } from '../math/memoize';
 import { along, length, sideways, subtract, type Vec } from '../math/vector';
 import type { Course, Design, Ring } from '../project/objects';
 import type { AxisStation, SurveyPoint } from '../project/project';
@@ -84,6 +84,9 @@ const placesOn = memoize((axis: readonly AxisStation[]) =>
   memoize(({ center, radius }: Fit) => deviationFromAxis(axis, center, AXIS_REACH * radius)),
 );
 
+// Nor sort the shots into their courses.
+const lastInCourses = keepLatest<Map<number, number[]>>();
+
 /** The design values that a comparison reads. */
 export const COMPARED_VALUES = [
   'radius',
@@ -125,7 +128,13 @@ export function compareWithDesign(
   const byCourse = courses?.some(({ tolerance }) => tolerance !== null) ? courses : null;
   const toleranceAt = (i: number): number | null =>
     byCourse?.[courseAt(byCourse, points[i].z)].tolerance ?? common;
-  const inCourses = byCourse && groupedBy(judged, (i) => courseAt(byCourse, points[i].z));
+  const inCourses =
+    byCourse &&
+    lastInCourses(
+      fit,
+      byCourse.map(({ top }) => top),
+      () => groupedBy(judged, (i) => courseAt(byCourse, points[i].z)),
+    );
   const furthestByCourse = inCourses && byCourse.map((_, k) => furthestAmong(radial, inCourses.get(k) ?? []));
   const radialMark = !furthestByCourse
     ? markOf(radial[furthest], common)

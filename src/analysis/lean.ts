@@ -1,3 +1,5 @@
+import type { Fit } from '../fitting/fit';
+import { keepLatest } from '../math/memoize';
 import { bearingOf, DEGREE, EAST, scale, subtract, type Vec } from '../math/vector';
 import type { FittedRing } from './evaluation';
 import { judge, type Judgement } from './judgement';
@@ -22,6 +24,9 @@ export interface Lean {
 /** Rings closer in height than this share of their radius stand side by side, not one on another. */
 export const LEAST_RISE = 0.01;
 
+// An interval is slow to work out, and typing a tolerance changes none.
+const lastWidths = keepLatest<number | null>();
+
 /** A class, since two thousand objects with getters of their own are slow to make. */
 class LeanOver implements Lean {
   readonly shift: number;
@@ -32,6 +37,7 @@ class LeanOver implements Lean {
 
   constructor(
     readonly between: Lean['between'],
+    private readonly fits: readonly Fit[],
     readonly rate: Vec,
     readonly height: number,
     private readonly shiftAlong95: (direction: Vec) => number | null,
@@ -46,7 +52,7 @@ class LeanOver implements Lean {
   }
 
   get shift95(): number | null {
-    return this.shiftAlong95(this.toward);
+    return lastWidths(this.fits[0], this.fits, () => this.shiftAlong95(this.toward));
   }
 
   get perMille95(): number | null {
@@ -71,15 +77,24 @@ export function leanOfStack(rings: readonly FittedRing[]): Lean | null {
   const halfWidth = (direction: Vec): number | null =>
     below && above && Math.hypot(below.centerAlong(direction), above.centerAlong(direction));
   const rate = { x: x / height, y: y / height, z: 0 };
-  return new LeanOver({ base, top }, rate, height, halfWidth, base.object.design.leanTolerance);
+  return new LeanOver(
+    { base, top },
+    [base.fit, top.fit],
+    rate,
+    height,
+    halfWidth,
+    base.object.design.leanTolerance,
+  );
 }
 
-export function leanOfWall({ fit: { lean, extent }, object }: FittedRing): Lean | null {
+export function leanOfWall({ fit, object }: FittedRing): Lean | null {
+  const { lean, extent } = fit;
   const height = extent.to - extent.from;
   return (
     lean &&
     new LeanOver(
       null,
+      [fit],
       lean.rate,
       height,
       (direction) => height * lean.rateAlong95(direction),

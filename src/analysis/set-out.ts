@@ -1,5 +1,6 @@
 import type { Fit } from '../fitting/fit';
 import { angleOnCircle, pointOnCircle, type Circle } from '../math/circle';
+import { lazy } from '../math/memoize';
 import { add, along, NORTH, type Vec } from '../math/vector';
 import type { Ring, SetOutOptions, Shell } from '../project/objects';
 import type { SurveyPoint } from '../project/project';
@@ -26,8 +27,8 @@ export interface SetOut {
   readonly isOnEdge: boolean;
   /** It is drawn from the side, looking against the normal, and not from above. */
   readonly isSteep: boolean;
-  /** The half-width at 95% of the least certain point. */
-  readonly position95: number | null;
+  /** The half-width at 95% of the least certain point. It takes far longer than all the points. */
+  readonly position95: () => number | null;
 }
 
 /** An offset or radius beyond this is a slip of the finger, in any unit. */
@@ -118,6 +119,6 @@ export function setOutOn(fit: Fit, ring: Ring | Shell, measured: readonly Survey
     ...divide(sectionAt(fit, start + offset, radius ?? undefined), fit.isOnEdge, ring.setOut, startPoint),
     base,
     endPoint,
-    position95: fit.intervals?.ofSecondCircle(start + offset, radius) ?? null,
+    position95: lazy(() => fit.intervals?.ofSecondCircle(start + offset, radius) ?? null),
   };
 }

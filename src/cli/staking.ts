@@ -120,7 +120,7 @@ export function setOutJson(project: Project, layout: Layout): object {
       center: circle.center,
       radius: circle.radius,
       chord,
-      position95,
+      position95: position95(),
       divisionPoints:
         setup || ticks.size > 0
           ? points.map((point, index) => ({

@@ -58,19 +58,19 @@ function openStatement(reading: Reading, names?: string): Statement {
 
 /** Of a site: each limit that some objects neither pass nor fail. A pair of two objects has findings of its own. */
 export function openLimits({ project, objects, pair }: Evaluation): Statement[] {
-  const open = objects.flatMap((whole) =>
-    whole.readings
-      .filter((each) => isOpen(each) && !(pair && isOfPair(each)))
-      .map((reading) => ({ reading, whole })),
+  const groups = new Map<string, { reading: Reading; wholes: Set<ObjectResult> }>();
+  objects.forEach((whole) =>
+    whole.readings.filter(isOpen).forEach((reading) => {
+      const { noun } = limitWords(reading);
+      if (!noun || (pair && isOfPair(reading))) return;
+      const group = groups.get(noun + reading.mark) ?? { reading, wholes: new Set() };
+      groups.set(noun + reading.mark, group);
+      group.wholes.add(whole);
+    }),
   );
-  const alike = groupedBy(open, ({ reading }) => {
-    const { noun } = limitWords(reading);
-    return noun ? noun + reading.mark : null;
-  });
-  return [...alike.values()].map((group) => {
-    const names = [...new Set(group.map(({ whole }) => whole))].map(objectName);
-    const noun = capitalised(siteNoun(project)) + (names.length > 1 ? 's' : '');
-    return openStatement(group[0].reading, `${noun} ${namesOf(names)}.`);
+  return [...groups.values()].map(({ reading, wholes }) => {
+    const noun = capitalised(siteNoun(project)) + (wholes.size > 1 ? 's' : '');
+    return openStatement(reading, `${noun} ${namesOf([...wholes].map(objectName))}.`);
   });
 }
 

@@ -74,7 +74,7 @@ const placed = memoize((project: Project) =>
       facing,
       axis,
       isAxisUnsure: axis !== null && axis.doubt > NOTABLE_AXIS_DOUBT * radius,
-      setOut: { ...divide(circle, isOnEdge, options, null), base, endPoint: null, position95: null },
+      setOut: { ...divide(circle, isOnEdge, options, null), base, endPoint: null, position95: () => null },
     };
   }),
 );

@@ -44,6 +44,7 @@ export function widthOf(text: string, { size, isBold }: Type): number {
 
 /** The text in the pieces that each fill a line. Joined, they give it back. */
 export function linesOf(text: string, type: Type, width: number): string[] {
+  if (!text.includes('\n') && widthOf(text, type) <= width) return text ? [text] : [];
   const lines: string[] = [];
   let used = Infinity;
   for (const word of text.match(/[^ \n]*[ \n]|[^ \n]+/g) ?? []) {

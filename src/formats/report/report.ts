@@ -93,7 +93,7 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
     chapters: [own, ...parts],
     leftOut,
   } = yield* outlineOf(subject, format, { chapters: MOST_IN_FULL, sections: chosenSections(subject) });
-  const summary = summaryOf(subject, own, format);
+  const summary = yield* summaryOf(subject, own, format);
   yield;
   const first = firstPage(summary, settings, height);
 

@@ -65,17 +65,20 @@ export function tableRun(table: PrintedTable, width: number, name = table.title)
   const columns = columnsOf(table);
   const { widths, scale } = fitColumns(columns, width);
 
+  const plain = { ...TYPES.body, size: TYPES.body.size * scale };
+  const types = { td: plain, th: { ...plain, isBold: true } };
+
   function rowBox(tag: 'th' | 'td', texts: readonly string[], mark?: string): Box {
-    const type = { ...TYPES.body, size: TYPES.body.size * scale, isBold: tag === 'th' };
-    const cells = texts.map(
-      (text, at) => `<${tag}${columns[at].isWords ? ' class="words"' : ''}>${escaped(text)}</${tag}>`,
-    );
-    const heights = texts.map((text, at) =>
-      type.isBold || columns[at].isWords ? heightOf(text, type, widths[at]) : type.line,
-    );
+    let cells = '';
+    let height = plain.line;
+    for (let at = 0; at < texts.length; at++) {
+      const { isWords } = columns[at];
+      cells += `<${tag}${isWords ? ' class="words"' : ''}>${escaped(texts[at])}</${tag}>`;
+      if (isWords || tag === 'th') height = Math.max(height, heightOf(texts[at], types[tag], widths[at]));
+    }
     return {
-      html: `<tr${mark ? ` class="${mark}"` : ''}>${cells.join('')}</tr>`,
-      height: Math.max(...heights) + 2 * CELL_PADDING.down + RULE,
+      html: `<tr${mark ? ` class="${mark}"` : ''}>${cells}</tr>`,
+      height: height + 2 * CELL_PADDING.down + RULE,
     };
   }
 

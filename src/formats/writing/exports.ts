@@ -75,10 +75,10 @@ function* contentOf(kind: UsualKind, subject: Subject, settings: Settings): Step
   }
 }
 
-function obstacleTo(kind: UsualKind, subject: Subject): Statement | null {
+function* obstacleTo(kind: UsualKind, subject: Subject): Steps<Statement | null> {
   const isPointList = kind === 'txt' || kind === 'gsi' || kind === 'sdr';
   if (!isPointList) return kind === 'dxf' ? excessToSetOut(subject) : null;
-  return excessToSetOut(subject) ?? (lacksPointsToSetOut(subject) ? NO_SECOND_CIRCLE : null);
+  return excessToSetOut(subject) ?? ((yield* lacksPointsToSetOut(subject)) ? NO_SECOND_CIRCLE : null);
 }
 
 function fileName(subject: Subject, suffix: string, extension: string): string {
@@ -94,7 +94,7 @@ export function* writeExportInSteps(kind: ExportKind, subject: Subject, settings
     const content = yield* partsCsv(tables);
     return { ok: true, file: { name: fileName(subject, suffix, 'csv'), mimeType: 'text/csv', content } };
   }
-  const problem = obstacleTo(kind, subject);
+  const problem = yield* obstacleTo(kind, subject);
   if (problem) return { ok: false, problem };
   const written = yield* contentOf(kind, subject, settings);
   if (typeof written !== 'string' && !written.ok)

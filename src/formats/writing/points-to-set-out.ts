@@ -7,6 +7,7 @@ import {
   ringsToSetOut,
 } from '../../analysis/staking/stakeout';
 import type { Subject } from '../../analysis/subject';
+import { mapInSteps, type Steps } from '../../math/steps';
 import type { Statement } from '../../presentation/facts';
 import { tooManyToSetOut } from '../../presentation/instrument-files';
 import { shortName } from '../../presentation/titles';
@@ -19,9 +20,11 @@ export function excessToSetOut(subject: Subject): Statement | null {
   return count > MAX_SET_OUT_POINTS ? tooManyToSetOut(count, MAX_SET_OUT_POINTS) : null;
 }
 
-export function lacksPointsToSetOut(subject: Subject): boolean {
-  const layouts = layoutsOf(subject);
-  return layouts.length === 0 || layouts.some(({ setOut }) => setOut.points.length === 0);
+const RINGS_A_STEP = 50;
+
+export function* lacksPointsToSetOut(subject: Subject): Steps<boolean> {
+  const counts = yield* mapInSteps(layoutsOf(subject), ({ setOut }) => setOut.points.length, RINGS_A_STEP);
+  return counts.length === 0 || counts.includes(0);
 }
 
 /** A spreadsheet would take a leading sign for a formula. */
@@ -46,6 +49,6 @@ export function pointsToSetOut(subject: Subject, reader: 'table' | 'instrument')
     const isFree = wanted !== null && (wanted === names[i] ? unclaimed.delete(wanted) : !taken.has(wanted));
     const stem = isFree ? wanted : takeName(taken, 'R', subject.rings.indexOf(result) + 1);
     taken.add(stem);
-    return result.setOut.points.map((point) => ({ ...point, label: `${stem}-${point.label}` }));
+    return result.setOut.points.map(({ label, x, y, z }) => ({ label: `${stem}-${label}`, x, y, z }));
   });
 }

@@ -1,8 +1,7 @@
-import type { FittedRing } from '../../analysis/evaluation';
-import { settlementOfList } from '../../analysis/settlement/of-list';
 import type { Subject } from '../../analysis/subject';
+import type { Steps } from '../../math/steps';
 import type { Fact, FactSection, Statement } from '../facts';
-import { countOf, grouped, labelsOf, type Format } from '../format';
+import { countOf, labelsOf, type Format } from '../format';
 import { isUnsettled } from '../object/object-facts';
 import type { Block, Chapter } from '../outline';
 import type { Plot } from '../plots/plot';
@@ -13,6 +12,7 @@ import { REPORT } from '../words/export';
 import { fitContents } from './contents';
 import { detailsOf, scopeOf, titleOf } from './heading';
 import { limitChecks, verdictOnLimits, type LimitCheck } from './limits';
+import { precisionOf } from './precision';
 import { tellingPlot } from './telling-plot';
 
 /** All that the first page of a report tells. */
@@ -24,7 +24,6 @@ export interface Summary {
   readonly details: readonly Fact[];
   readonly notes: string;
   readonly answer: Fact | null;
-  /** Where the answer has no interval of its own, that of what it is made from. */
   readonly precision: string;
   readonly isDoubtful: boolean;
   /** The most telling first. */
@@ -40,35 +39,6 @@ export interface Summary {
 const FACTS_OF_THE_FIT = 6;
 const OBJECTS_LISTED = 8;
 const AS_DESIGNED: Statement = { tone: 'info', title: 'A design', detail: 'No pass or fail is claimed' };
-
-function precisionOf({ levelList, ring, objects }: Subject, answer: Fact | null, format: Format): string {
-  const settlement = levelList && settlementOfList(levelList);
-  if (typeof settlement === 'object') {
-    const { accuracy, largestS } = settlement;
-    return `${format.interval(largestS.s95)}, for levels good to ${format.small(accuracy)}`;
-  }
-  const isOfCentres = answer?.figure === 'axis' || answer?.figure === 'position';
-  if (!answer || objects.length === 0 || answer.figure === 'lean' || (ring && !isOfCentres)) return '';
-  const [what, factor] = isOfCentres
-    ? ['Centre', 1]
-    : answer.figure === 'diameter'
-      ? ['Diameter', 2]
-      : ['Radius', 1];
-  const widthOf = ({ fit: { intervals, u, v } }: FittedRing): number | never[] =>
-    !intervals
-      ? []
-      : isOfCentres
-        ? Math.max(intervals.centerAlong(u), intervals.centerAlong(v))
-        : factor * intervals.radius;
-  const rings = ring?.ok ? [ring] : objects.flatMap(({ sound }) => sound);
-  const widths = rings.flatMap(widthOf);
-  if (widths.length === 0) return 'Too few shots for an interval';
-  const interval = format.interval(Math.max(...widths));
-  const without = rings.length - widths.length;
-  return rings.length === 1
-    ? `${what} ${interval}`
-    : `Each ${what.toLowerCase()} ${interval} or better${without > 0 ? `, but for ${grouped(without)} with too few shots to tell` : ''}`;
-}
 
 const sectionsOf = (blocks: readonly Block[], wanted: Block['name']): readonly FactSection[] =>
   blocks.find(({ name }) => name === wanted)?.facts ?? [];
@@ -114,7 +84,7 @@ function exclusions({ rings, loose }: Subject): Statement[] {
 }
 
 /** From the subject's own chapter, which has the sections that are ticked. */
-export function summaryOf(subject: Subject, { headline, blocks }: Chapter, format: Format): Summary {
+export function* summaryOf(subject: Subject, { headline, blocks }: Chapter, format: Format): Steps<Summary> {
   const { details } = subject.project;
   const checks = limitChecks(subject, format);
   // A second survey is made for the movement, and a pair is surveyed for its alignment.
@@ -130,7 +100,7 @@ export function summaryOf(subject: Subject, { headline, blocks }: Chapter, forma
     details: detailsOf(subject),
     notes: details.notes.trim(),
     answer,
-    precision: sought ? '' : precisionOf(subject, answer, format),
+    precision: sought ? '' : yield* precisionOf(subject, answer, format),
     isDoubtful: headline.isDoubtful,
     // The table of limits gives each result, so a fact needs no mark here.
     facts: [...alike, ...keyFacts(subject, blocks, format)]

@@ -16,9 +16,9 @@ export function secondCircleFacts(layout: Layout, format: Format): FactSection {
     ...positionFacts('Second centre', circle.center, format),
     { label: 'Set-out radius', value: format.length(circle.radius) },
     { label: 'Chord', value: format.length(chord), note: 'Between neighbours, as a tape check' },
-    position95 !== null && {
+    position95() !== null && {
       label: 'Uncertainty',
-      value: format.interval(position95) ?? '',
+      value: format.interval(position95()) ?? '',
       note: 'How far off the fit alone may put a point',
     },
   ]);
