@@ -14,6 +14,10 @@ export const useStored = <Key extends keyof State>(key: Key): State[Key] =>
 
 export const useSettings = (): Settings => useStored('settings');
 
+/** The project as it has been typed, while the screens still show the one before; otherwise null. */
+export const useTypedAhead = (): Project | null =>
+  useSyncExternalStore(onChange, () => (store.isTyping ? store.project : null));
+
 const lastFormat = keepLatest<Format>();
 
 /** Every screen gets the same one, so that they share what is described in it. */
@@ -22,15 +26,17 @@ export function useFormat({ unit, axisOrder }: Pick<Project, 'unit' | 'axisOrder
   return lastFormat(settings, [unit, axisOrder], () => createFormat({ unit, axisOrder }, settings));
 }
 
-export type OpenedProject = { status: 'loading' | 'missing' } | { status: 'ready'; project: Project };
-
 /** Only the screen in sight may ask for its project, as one project is open at a time. */
-export function useOpenProject(id: string, inSight: boolean, needsResult: boolean): OpenedProject {
+export function useOpenProject(
+  id: string,
+  inSight: boolean,
+  needsResult: boolean,
+): Project | 'loading' | 'missing' {
   const project = useStored('project');
   const missingId = useStored('missingId');
   const isOpen = project?.id === id;
   useEffect(() => {
     if (inSight && !isOpen) void loadProject(id, needsResult);
   }, [id, inSight, isOpen, needsResult]);
-  return isOpen ? { status: 'ready', project } : { status: missingId === id ? 'missing' : 'loading' };
+  return isOpen ? project : missingId === id ? 'missing' : 'loading';
 }

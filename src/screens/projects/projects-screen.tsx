@@ -3,19 +3,20 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useIsFocused } from 'expo-router';
-import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { startExample } from '../../state/examples';
+import { dismissNotice } from '../../state/feedback';
 import { useStored } from '../../state/hooks';
 import { backUpAll, discardBlankProjects } from '../../state/library-actions';
 import { startProject } from '../../state/project-actions';
 import { openProjectFile } from '../../state/restore-actions';
-import { put } from '../../state/store';
+import type { State } from '../../state/store';
 import { EXAMPLES } from '../../presentation/examples';
 import { PROJECTS } from '../../presentation/words/projects';
 import { SETTINGS_WORDS } from '../../presentation/words/settings';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
+import { Held } from '../../ui/catching-up';
 import { Disclosure } from '../../ui/disclosure';
 import { EmptyState } from '../../ui/empty-state';
 import { Group } from '../../ui/group';
@@ -31,12 +32,7 @@ import { RenameSheet } from './rename-sheet';
 
 const keyOf = ({ id }: Summary): string => id;
 
-function Projects({
-  summaries,
-}: {
-  readonly summaries: readonly Summary[] | null;
-  readonly inSight: boolean;
-}): ReactElement {
+function Projects({ summaries }: Pick<State, 'summaries'>): ReactElement {
   const notices = useStored('notices');
   const { shown, search } = useProjectSearch(summaries ?? []);
   const [renaming, setRenaming] = useState<Summary | null>(null);
@@ -48,16 +44,7 @@ function Projects({
     <Stacked>
       {notices.map((notice) => (
         <Banner key={notice.detail} {...notice}>
-          <Button
-            kind="plain"
-            label={PROJECTS.dismiss}
-            onPress={() =>
-              put(
-                'notices',
-                notices.filter((other) => other !== notice),
-              )
-            }
-          />
+          <Button kind="plain" label={PROJECTS.dismiss} onPress={() => dismissNotice(notice)} />
         </Banner>
       ))}
       {search}
@@ -93,14 +80,13 @@ function Projects({
       actions={
         <>
           {!!summaries?.length && (
-            <View>
-              <Button
-                kind="plain"
-                label={PROJECTS.backUp}
-                spokenLabel={PROJECTS.backUpAll}
-                onPress={() => void backUpAll()}
-              />
-            </View>
+            <Button
+              snug
+              kind="plain"
+              label={PROJECTS.backUp}
+              spokenLabel={PROJECTS.backUpAll}
+              onPress={() => void backUpAll()}
+            />
           )}
           <IconButton icon={Settings} label={SETTINGS_WORDS.title} onPress={openSettings} />
         </>
@@ -122,9 +108,6 @@ function Projects({
   );
 }
 
-// The list changes with every edit of a project above it, and catches up when it is back in sight.
-const ProjectsWhileInSight = memo(Projects, (_, after) => !after.inSight);
-
 export function ProjectsScreen(): ReactElement {
   const summaries = useStored('summaries');
   const inSight = useIsFocused();
@@ -132,5 +115,10 @@ export function ProjectsScreen(): ReactElement {
   useEffect(() => {
     if (isShown) void discardBlankProjects();
   }, [isShown]);
-  return <ProjectsWhileInSight summaries={summaries} inSight={inSight} />;
+  // The list changes with every edit of a project above it, and catches up when it is back in sight.
+  return (
+    <Held when={!inSight}>
+      <Projects summaries={summaries} />
+    </Held>
+  );
 }

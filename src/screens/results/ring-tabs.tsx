@@ -1,5 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import type { FittedRing, RingResult } from '../../analysis/evaluation';
 import { putBack } from '../../analysis/put-back';
 import { withoutAnswer } from '../../presentation/facts';
@@ -13,17 +13,20 @@ import { saveExport } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { updateResult } from '../../state/result-actions';
 import { Button } from '../../ui/button';
-import { PlotView } from '../plots/plot-view';
+import { DrawnLast } from '../../ui/catching-up';
+import { Plots } from '../plots/plot-view';
 import { FactGroups } from './fact-group';
 import type { ResultProps } from './headline-view';
 import { TableView } from './table-view';
 import { TradeFigures } from './trade-figures';
 
-interface Props<Result> extends ResultProps {
-  readonly result: Result;
+export interface DetailProps extends ResultProps {
   readonly onOpenPoint: (pointId: number) => void;
 }
 
+type Props<Result> = DetailProps & { readonly result: Result };
+
+const MANY_SHOTS = 1000;
 const TICKS = {
   used: (project: Project, id: number): Project => setIncluded(project, [id], false),
   setAside: (project: Project, id: number): Project => putBack(project, [id]),
@@ -68,14 +71,14 @@ export function RingFit({ subject, headline, result, onOpenPoint }: Props<RingRe
 
 export function RingForm({ subject, result, onOpenPoint }: Props<FittedRing>): ReactElement {
   const format = useFormat(subject.project);
-  const plots = useMemo(() => ringPlots(result, format), [result, format]);
+  const plots = useCallback(() => ringPlots(result, format), [result, format]);
   return (
     <>
-      {plots.map((plot) => (
-        <PlotView key={plot.title} plot={plot} onPick={onOpenPoint} />
-      ))}
-      <FactGroups sections={ringSections(result, null, format, 'form')} />
-      <TradeFigures subject={subject} tab="form" onOpenPoint={onOpenPoint} />
+      <Plots draw={plots} onPick={onOpenPoint} />
+      <DrawnLast when={result.points.length >= MANY_SHOTS}>
+        <FactGroups sections={ringSections(result, null, format, 'form')} />
+        <TradeFigures subject={subject} tab="form" onOpenPoint={onOpenPoint} />
+      </DrawnLast>
     </>
   );
 }
