@@ -1,10 +1,10 @@
 import type { Fit } from '../fitting/fit';
 import { pointOnCircle } from '../math/circle';
-import { innerProduct, invert, multiply, productSums } from '../math/linear-solve';
 import { lazy } from '../math/memoize';
-import { DEGREE, dot, subtract, type Vec } from '../math/vector';
+import { DEGREE, subtract, type Vec } from '../math/vector';
 import type { SurveyPoint } from '../project/project';
 import { minimumZoneOf } from './minimum-zone';
+import { wavesOf } from './residual-waves';
 
 // The two-lobe term has five unknowns, and a partial arc cannot tell it from a shift of the centre.
 const OVALITY_POINTS = 8;
@@ -37,32 +37,13 @@ export interface RingForm {
   readonly levels: { readonly crown: number; readonly invert: number } | null;
 }
 
-/** One column each for the mean, a shift of the centre in two directions, and two lobes in two directions. */
-function harmonicsAt({ used, center, u, v }: Fit, points: readonly Vec[]): Float64Array[] {
-  const [cos, sin, cos2, sin2] = [0, 0, 0, 0].map(() => new Float64Array(used.length));
-  for (let k = 0; k < used.length; k++) {
-    const reach = subtract(points[used[k]], center);
-    const x = dot(reach, u);
-    const y = dot(reach, v);
-    const distance = Math.sqrt(x * x + y * y) || 1;
-    cos[k] = x / distance;
-    sin[k] = y / distance;
-    cos2[k] = cos[k] * cos[k] - sin[k] * sin[k];
-    sin2[k] = 2 * cos[k] * sin[k];
-  }
-  return [new Float64Array(used.length).fill(1), cos, sin, cos2, sin2];
-}
-
 function ovalityOf(fit: Fit, points: readonly SurveyPoint[]): Ovality | null {
   const { used } = fit;
   if (used.length < OVALITY_POINTS || fit.arcDeg < OVALITY_ARC_DEG) return null;
-  const harmonics = harmonicsAt(fit, points);
-  const cofactors = invert(productSums(harmonics));
+  const waves = wavesOf(fit, points, { shots: used, frame: fit, withOval: true, withSlope: false });
   // Shots bunched at a few places leave the two-lobe term less certain than a single shot.
-  if (!cofactors || cofactors[3][3] + cofactors[4][4] > 2) return null;
-  const residuals = new Float64Array(used.map((i) => fit.residuals.radial[i]));
-  const shares = harmonics.map((column) => innerProduct(column, residuals));
-  const [mean, , , cosine, sine] = multiply(cofactors, shares);
+  if (!waves || waves.cofactors[3][3] + waves.cofactors[4][4] > 2) return null;
+  const [mean, , , cosine, sine] = waves.coefficients;
   const [radius, amplitude] = [fit.radius + mean, Math.hypot(cosine, sine)];
   const angleDeg = (Math.atan2(sine, cosine) / DEGREE / 2 + 180) % 180;
   return {

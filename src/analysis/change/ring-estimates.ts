@@ -1,11 +1,12 @@
 import type { Fit } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
-import { innerProduct, quadraticForm, regress } from '../../math/linear-solve';
+import { quadraticForm } from '../../math/linear-solve';
 import { sampleOf } from '../../math/lists';
 import { keepLatest } from '../../math/memoize';
 import { t95 } from '../../math/student';
-import { add, DEGREE, dot, scale, subtract, UP, type Vec } from '../../math/vector';
+import { add, DEGREE, dot, scale, UP, type Vec } from '../../math/vector';
 import type { FittedRing } from '../evaluation';
+import { wavesOf, type Waves } from '../residual-waves';
 import {
   estimateOf,
   everyWayIn,
@@ -41,40 +42,26 @@ const SHARED_FORM = 2;
 
 export const MOST_SHOTS = 600;
 
-/** The sound shots' residuals, as a shift, a change of radius, and where the shots show them an oval and a taper. */
-function formOf({ fit, points, form, doubts }: FittedRing) {
-  const { u, v, normal } = frameOf(fit);
-  const used = sampleOf(fit.used, MOST_SHOTS).filter((i) => !doubts.has(i));
-  const isOval = form.ovality !== null;
-  const rows = used.map((i) => {
-    const reach = subtract(points[i], fit.center);
-    const [x, y, rise] = [dot(reach, u), dot(reach, v), dot(reach, normal)];
-    const [cos, sin] = [x / Math.hypot(x, y) || 0, y / Math.hypot(x, y) || 0];
-    return [cos, sin, 1].concat(
-      isOval ? [cos * cos - sin * sin, 2 * cos * sin] : [],
-      hasDepth(fit) ? [rise * cos, rise * sin, rise] : [],
-    );
-  });
-  const values = used.map((i) => fit.residuals.radial[i]);
-  const solved = regress(rows, values);
-  const dof = Math.min(used.length, LIMITS.showsForm) - rows[0].length;
-  if (!solved) return null;
-  const squares = rows.reduce(
-    (sum, row, k) => sum + (values[k] - innerProduct(row, solved.coefficients)) ** 2,
-    0,
-  );
-  // Neighbouring shots share the wall's dents, so no more than `showsForm` of them count.
-  const variance = Math.max(squares / Math.max(1, dof), fit.resolution ** 2 / 12);
-  return {
-    ...solved,
-    isOval,
-    dof,
-    variance,
-    scatter: Math.sqrt(squares / Math.max(1, used.length - rows[0].length)),
-  };
-}
+type Form = (Waves & { isOval: boolean; dof: number; variance: number; scatter: number }) | null;
 
-type Form = ReturnType<typeof formOf>;
+/** The sound shots' residuals, as a shift, a change of radius, and where the shots show them an oval and a taper. */
+function formOf({ fit, points, form, doubts }: FittedRing): Form {
+  const shots = sampleOf(fit.used, MOST_SHOTS).filter((i) => !doubts.has(i));
+  const isOval = form.ovality !== null;
+  const waves = wavesOf(fit, points, {
+    shots,
+    frame: frameOf(fit),
+    withOval: isOval,
+    withSlope: hasDepth(fit),
+  });
+  if (!waves) return null;
+  const { coefficients, squares } = waves;
+  // Neighbouring shots share the wall's dents, so no more than `showsForm` of them count.
+  const dof = Math.min(shots.length, LIMITS.showsForm) - coefficients.length;
+  const variance = Math.max(squares / Math.max(1, dof), fit.resolution ** 2 / 12);
+  const scatter = Math.sqrt(squares / Math.max(1, shots.length - coefficients.length));
+  return { ...waves, isOval, dof, variance, scatter };
+}
 
 function sectionOf(
   { fit, object, metre }: FittedRing,
@@ -110,14 +97,14 @@ function sectionOf(
   }
   const sight = sightPlane(fit);
   const ofCenter = threeWaysIn(sight).map((way) =>
-    variancesOf([dot(way, u), dot(way, v)], intervals?.centerAlong(way)),
+    variancesOf([0, dot(way, u), dot(way, v)], intervals?.centerAlong(way)),
   );
   const sigmasOf = (part: 'ofNoise' | 'ofForm'): Vec[] =>
     sigmasFrom(
       sight,
       ofCenter.map((each) => each[part]),
     );
-  const ofRadius = variancesOf([0, 0, 1], intervals?.radius);
+  const ofRadius = variancesOf([1], intervals?.radius);
   return {
     hidesForm: ofCenter.some(({ ofNoise, ofForm }) => 10 * ofForm > ofNoise),
     center: withDoubt(estimateOf(center, sigmasOf('ofNoise'), dof), sigmasOf('ofForm')),
