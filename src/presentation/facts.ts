@@ -89,6 +89,10 @@ export const present = <Item>(items: readonly (Item | false | null | undefined |
 export const sentences = (...parts: readonly (string | false | null | undefined)[]): string =>
   present(parts).join(' ');
 
+/** Remarks under a figure or beside a row, which end without a full stop. */
+export const noteOf = (...parts: readonly (string | false | null | undefined | 0)[]): string =>
+  present(parts).join('. ');
+
 export const sentenceOf = ({ title, detail, advice }: Message): string =>
   `${title}${/[.?]$/.test(title) ? '' : '.'} ${sentences(detail, advice)}`;
 

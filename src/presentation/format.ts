@@ -39,6 +39,9 @@ function inDms(degrees: number): string {
   return `${Math.floor(seconds / 3600)}°${padded(seconds / 60)}′${padded(seconds)}″`;
 }
 
+/** `2.50 mm/m` */
+export const rateText = (perMille: number): string => `${fixed(perMille, 2)} mm/m`;
+
 export const withSign = (text: string): string => (Number(text) > 0 ? `+${text}` : text);
 
 export const grouped = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -94,6 +97,9 @@ export interface Format {
   readonly smallNumber: (value: number) => string;
   /** `1.2 mm` */
   readonly small: (value: number) => string;
+  /** `0.25 mm`: as `small`, with any further decimals that the user typed. */
+  readonly tolerance: (value: number) => string;
+  readonly decimalsOf: (tolerance: number) => number;
   /** `+1.2 mm` */
   readonly signedSmall: (value: number) => string;
   /** `± 1.2 mm (95%)`, or nothing where there is no interval. */
@@ -125,6 +131,14 @@ export function createFormat(
 
   const number = (value: number): string => fixed(value, settings.decimals);
   const unsigned = (value: number): string => fixed(value * residualScale, residualDecimals);
+  // One that was converted from another unit never comes out even, and keeps the usual decimals.
+  const decimalsOf = (tolerance: number): number =>
+    [0, 1, 2]
+      .map((more) => residualDecimals + more)
+      .find(
+        (decimals) =>
+          Math.abs(Number(fixed(tolerance * residualScale, decimals)) - tolerance * residualScale) < 1e-9,
+      ) ?? residualDecimals;
   const angleNumber = (degrees: number): string => fixed(degrees * angleScale, ANGLE_DECIMALS);
 
   return {
@@ -142,6 +156,8 @@ export function createFormat(
     residual: (value) => withSign(unsigned(value)),
     smallNumber: unsigned,
     small: (value) => `${unsigned(value)} ${residualUnit}`,
+    tolerance: (value) => `${fixed(value * residualScale, decimalsOf(value))} ${residualUnit}`,
+    decimalsOf,
     signedSmall: (value) => `${withSign(unsigned(value))} ${residualUnit}`,
     interval: (halfWidth) =>
       typeof halfWidth === 'number' ? `± ${unsigned(halfWidth)} ${residualUnit} (95%)` : undefined,

@@ -2,7 +2,7 @@ import { isOutside, type LimitName, type Reading } from '../analysis/limit-readi
 import { groupedBy } from '../math/lists';
 import { KINDS } from '../project/kinds';
 import { present } from './facts';
-import { fixed, type Format } from './format';
+import { fixed, withSign, type Format } from './format';
 
 interface LimitWords {
   readonly title: string;
@@ -66,6 +66,8 @@ export function limitWords({ name, object }: Reading): LimitWords {
   return { title, way: `in ${noun}`, noun, unit: 'mm/m' };
 }
 
+const MOST_DECIMALS = 5;
+
 /** A reading's numbers as they are printed, with their unit apart. Each is empty where there is none. */
 export function numbersOf(
   reading: Reading,
@@ -73,11 +75,18 @@ export function numbersOf(
 ): Record<'value' | 'doubt' | 'limit' | 'unit', string> {
   const { value, doubt, limit } = reading;
   const { unit, isSigned } = limitWords(reading);
-  const print = unit === undefined ? format.smallNumber : (size: number) => fixed(size, 2);
+  const scale = unit === undefined ? format.residualScale : 1;
+  const usual = unit === undefined ? format.decimalsOf(limit ?? 0) : 2;
+  let decimals = usual;
+  const print = (size: number | null): string =>
+    size === null || size === Infinity ? '' : fixed(size * scale, decimals);
+  // A figure that fails must not read the same as its limit.
+  while (isOutside(reading) && decimals < MOST_DECIMALS && print(Math.abs(value ?? 0)) === print(limit))
+    decimals++;
   return {
-    value: value === null || value === Infinity ? '' : (isSigned ? format.residual : print)(value),
-    doubt: doubt === null ? '' : print(doubt),
-    limit: limit === null ? '' : (unit === undefined ? print : String)(limit),
+    value: isSigned ? withSign(print(value)) : print(value),
+    doubt: print(doubt),
+    limit: limit === null ? '' : unit === undefined ? fixed(limit * scale, usual) : String(limit),
     unit: unit ?? format.residualUnit,
   };
 }

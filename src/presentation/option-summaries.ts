@@ -2,7 +2,7 @@ import type { RingResult } from '../analysis/evaluation';
 import type { Subject } from '../analysis/subject';
 import type { FitOptions } from '../fitting/fit';
 import { KINDS } from '../project/kinds';
-import { DEFAULT_SET_OUT, type SetOutOptions, type SurveyObject } from '../project/objects';
+import { DEFAULT_SET_OUT, type SetOutOptions, type SurveyObject, type Design } from '../project/objects';
 import type { SurveyPoint } from '../project/project';
 import { present } from './facts';
 import { capitalised, type Format } from './format';
@@ -39,6 +39,9 @@ export const targetOffsetSummary = ({ radialOffset, normalOffset }: FitOptions, 
 export const hasOwnOffsets = (rings: readonly RingResult[]): boolean =>
   rings.some(({ points }) => points.some((point) => point.radialOffset || point.normalOffset));
 
+export const hasTolerances = ({ radius, axis, axisStatesOrder, ...tolerances }: Design): boolean =>
+  Object.values(tolerances).some(Boolean);
+
 /** What the three buttons under the answer show, so that nothing changes it unseen. */
 export function adjusterValues(
   { project, objects, rings }: Subject,
@@ -60,7 +63,8 @@ export function adjusterValues(
       : ofAll('fitOptions', (fitOptions) =>
           present([fitOptions.radialOffset, fitOptions.normalOffset]).map(format.signedSmall).join(', '),
         ),
-    design: ofAll('design', ({ radius, axis, axisStatesOrder: _, ...tolerances }) => {
+    design: ofAll('design', (design) => {
+      const { radius, axis } = design;
       const given = present([
         project.schedule && 'Schedule',
         axis && 'Axis',
@@ -68,7 +72,7 @@ export function adjusterValues(
         radius !== null && `R ${format.number(radius)}`,
         hasCourses && 'Courses',
       ]);
-      return given[0] ?? (Object.values(tolerances).some(Boolean) ? 'Tolerance' : '');
+      return given[0] ?? (hasTolerances(design) ? 'Tolerance' : '');
     }),
   };
 }

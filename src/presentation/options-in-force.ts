@@ -2,6 +2,7 @@ import { ringsAndShell } from '../project/objects';
 import type { Project } from '../project/project';
 import { present } from './facts';
 import type { Format } from './format';
+import { hasTolerances } from './option-summaries';
 
 /** An option with its value, or by its name alone where objects or rings differ. Null where none has it set. */
 function named<Item, Value>(
@@ -34,9 +35,7 @@ export function optionsInForce(
     named('Set-out radius', rings, ({ setOut }) => setOut.radius, format.length),
     named('Design radius', designs, (design) => design.radius, format.length),
     rings.some((ring) => ring.designRadius ?? ring.designCenter) && 'Design circle',
-    designs.some(({ radius, axis, axisStatesOrder, ...tolerances }) =>
-      Object.values(tolerances).some(Boolean),
-    ) && 'Tolerances',
+    [...new Set(designs)].some(hasTolerances) && 'Tolerances',
     rings.some((ring) => ring.radialTolerance ?? ring.courses) && 'Courses',
     designs.some(({ axis }) => axis) && 'Design axis',
     schedule && 'Schedule',

@@ -3,7 +3,7 @@ import type { RingChange } from '../../analysis/change/ring-change';
 import { isBeyondLuck } from '../../analysis/change/verdict';
 import { bearingOf, dot, EAST, NORTH, UP, type Vec } from '../../math/vector';
 import { hasSection, KINDS } from '../../project/kinds';
-import { present, type Fact } from '../facts';
+import { noteOf, present, type Fact } from '../facts';
 import { fixed, type Format } from '../format';
 import { planNames } from '../plots/chart';
 import { dialOf } from '../plots/dial';
@@ -33,9 +33,6 @@ export const perMille = (slope: number): string => fixed(1000 * slope, 2);
 
 /** With `isSure`, it is beyond luck. */
 export type ChangeFact = Fact & { readonly isSure?: boolean };
-
-const noteOf = (...parts: readonly (string | false | null | undefined)[]): string =>
-  present(parts).join('. ');
 
 function factOf(
   label: string,

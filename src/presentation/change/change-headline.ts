@@ -7,7 +7,7 @@ import type { Subject } from '../../analysis/subject';
 import { keepLatest } from '../../math/memoize';
 import { bearingOf, UP } from '../../math/vector';
 import { KINDS } from '../../project/kinds';
-import { present, sentences, type Fact, type Headline, type Statement } from '../facts';
+import { noteOf, present, sentences, type Fact, type Headline, type Statement } from '../facts';
 import { countOf, grouped, namesOf, type Format } from '../format';
 import { dialOf } from '../plots/dial';
 import { objectName, ringTitle, shortName, siteNoun } from '../titles';
@@ -167,7 +167,7 @@ function answerOf(
     ? {
         label: `${fact.label}${fact === ofShift ? '' : ', change'} since ${surveyName(survey)}`,
         value: fact.value,
-        note: present([fact.note, !subject.ring && ringTitle(now, subject)]).join('. '),
+        note: noteOf(fact.note, !subject.ring && ringTitle(now, subject)),
       }
     : null;
 }

@@ -3,8 +3,8 @@ import { fittedOnly, type ObjectResult } from '../../analysis/evaluation';
 import { maxBy } from '../../math/lists';
 import { toColumns } from '../../project/axis-order';
 import { KINDS } from '../../project/kinds';
-import { present, type Fact, type FactSection } from '../facts';
-import { capitalised, fixed, grouped, type Format } from '../format';
+import { noteOf, present, type Fact, type FactSection } from '../facts';
+import { capitalised, fixed, grouped, rateText, type Format } from '../format';
 import { northNote } from '../ring/circle-facts';
 import { ringName } from '../titles';
 import { toleranceFact } from '../tolerances';
@@ -42,15 +42,15 @@ export function leanFacts(result: ObjectResult, format: Format): FactSection {
     {
       label: 'Towards bearing',
       value: isPlumb ? 'None' : format.bearing(bearingDeg),
-      note: present([
+      note: noteOf(
         format.angleInterval(bearing95Deg) ?? `Not certain: the ${title.toLowerCase()} may be scatter`,
         northNote(format),
-      ]).join('. '),
+      ),
     },
     marked(
       {
         label: `${title} rate`,
-        value: `${fixed(perMille, 2)} mm/m`,
+        value: rateText(perMille),
         note: present([
           perMille95 !== null && `± ${fixed(perMille95, 2)} (95%)`,
           tolerance !== null && `your tolerance: ${tolerance} mm/m`,
@@ -84,7 +84,7 @@ export function positionFactsOf({ placement, outline, object }: ObjectResult, fo
         `From ${pile.name}`,
         isAtCutOff && 'at cut-off',
         carry95 !== null && `± ${format.small(carry95)} (95%) from the rake`,
-        tolerance !== null && `your tolerance: ${format.small(tolerance)}`,
+        tolerance !== null && `your tolerance: ${format.tolerance(tolerance)}`,
       ]).join(', '),
       tolerance: mark,
     },

@@ -2,7 +2,7 @@ import { isOfPair, type Reading } from '../../analysis/limit-readings';
 import type { Subject } from '../../analysis/subject';
 import { groupedBy, maxBy } from '../../math/lists';
 import { KINDS } from '../../project/kinds';
-import { present, type Headline, type Statement } from '../facts';
+import { noteOf, present, type Headline, type Statement } from '../facts';
 import { capitalised, countOf, grouped, type Format } from '../format';
 import { shareOf } from '../gravity';
 import { limitText, limitWords, numbersOf } from '../limit-words';
@@ -88,7 +88,7 @@ function checkOf(readings: readonly Reading[], subject: Subject, format: Format)
     numbers,
     outcome,
     result: outcome === 'unchecked' && measured ? 'Not all checked' : OUTCOMES[outcome].result,
-    note: present([capitalised(placeOf(worst, subject, format)), ...counts]).join('. '),
+    note: noteOf(capitalised(placeOf(worst, subject, format)), ...counts),
   };
 }
 

@@ -21,7 +21,7 @@ export function designFacts(result: FittedRing, format: Format): FactSection {
     axisMark,
   } = result.design;
   const allowed = (tolerance: number | null): string | undefined =>
-    tolerance === null ? undefined : `Your tolerance: ± ${format.small(tolerance)}`;
+    tolerance === null ? undefined : `Your tolerance: ± ${format.tolerance(tolerance)}`;
   const isInPlan = isOnWall(result.fit) || result.ring.designCenter?.z === null;
   return {
     title: 'Against design',
@@ -75,7 +75,7 @@ export function designFacts(result: FittedRing, format: Format): FactSection {
         axisMark && {
           label: 'From the axis',
           value: format.small(distanceFromAxis(axis)),
-          note: `Your tolerance: ${format.small(design.axisTolerance ?? 0)}`,
+          note: `Your tolerance: ${format.tolerance(design.axisTolerance ?? 0)}`,
           tolerance: axisMark,
         },
     ]),

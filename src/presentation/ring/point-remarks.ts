@@ -2,7 +2,7 @@ import type { Doubt, FittedRing } from '../../analysis/evaluation';
 import { isAboveThreshold } from '../../analysis/read-fit';
 import { isOnWall } from '../../analysis/ring-form';
 import type { Fit } from '../../fitting/fit';
-import { present } from '../facts';
+import { noteOf, present } from '../facts';
 import type { Format } from '../format';
 
 export interface Remark {
@@ -38,7 +38,7 @@ export function remarkOn(
     `Outside tolerance, ${{ radial: 'radially', outOfPlane: 'out of plane', both: 'radially and out of plane' }[passed]}`;
   if (!caution && !outside) return null;
   return {
-    note: present([caution, outside]).join('. '),
+    note: noteOf(caution, outside),
     mark: outside ? 'danger' : doubt?.isSetAside ? undefined : 'caution',
   };
 }

@@ -1,10 +1,11 @@
 import { stakesOf } from '../../analysis/staking/owners';
 import { polarOf } from '../../analysis/staking/polar';
 import type { Stakeout } from '../../analysis/staking/stakeout';
+import { maxBy } from '../../math/lists';
 import { distance, type Vec } from '../../math/vector';
 import type { Project } from '../../project/project';
 import type { NamedPoint } from '../../project/staking';
-import { present, type Fact, type FactSection, type Statement } from '../facts';
+import { noteOf, present, type Fact, type FactSection, type Statement } from '../facts';
 import { countOf, grouped, labelsOf, withSign, type Format } from '../format';
 import { wordsOf } from '../ring/set-out-facts';
 import { coordinateColumns, tableOf, type Table } from '../tables/table';
@@ -25,7 +26,7 @@ export function stakeoutTable({ layout, setup, ticks }: Stakeout, format: Format
     ],
     describe(point: NamedPoint, key) {
       const isOnStation = setup && polarOf(setup, point).bearingDeg === null;
-      const remark = present([ticks.has(key) && 'Staked', isOnStation && ON_STATION]).join('. ');
+      const remark = noteOf(ticks.has(key) && 'Staked', isOnStation && ON_STATION);
       return { key, name: point.label, remark: remark || undefined };
     },
   });
@@ -64,7 +65,7 @@ export const progressOf = ({ layout, ticks }: Stakeout): string =>
 
 export function stakeoutFacts(stakeout: Stakeout, format: Format): FactSection {
   const { setup, ticks, checks } = stakeout;
-  const [worst] = [...checks].sort((a, b) => b.distance - a.distance);
+  const worst = maxBy(checks, (check) => check.distance);
   return {
     title: 'On site',
     facts: present<Fact>([

@@ -27,7 +27,7 @@ function holeFacts(
       value: format.small(worst.truePosition),
       note: present([
         `At ${worst.point.label}`,
-        limit !== null && `your tolerance: ${format.small(limit)}`,
+        limit !== null && `your tolerance: ${format.tolerance(limit)}`,
       ]).join(', '),
       tolerance: worst.mark,
     },
@@ -95,7 +95,7 @@ export function holeFindings(rings: readonly FittedRing[], format: Format): Stat
     outside.length > 0 && {
       tone: 'danger',
       title: `${outside.length === 1 ? 'A hole is' : 'Holes are'} outside your tolerance`,
-      detail: `${labelsOf(outside.map(({ point }) => point))}: a true position of ${outside.length > 1 ? 'up to ' : ''}${format.small(outside[0].truePosition)}, where you allow ${format.small(design.truePositionTolerance ?? 0)}.${outside.length > 1 ? ' One bad hole pulls the pattern after it.' : ''}`,
+      detail: `${labelsOf(outside.map(({ point }) => point))}: a true position of ${outside.length > 1 ? 'up to ' : ''}${format.small(outside[0].truePosition)}, where you allow ${format.tolerance(design.truePositionTolerance ?? 0)}.${outside.length > 1 ? ' One bad hole pulls the pattern after it.' : ''}`,
       advice: outside.length > 1 ? 'Exclude the worst to see whether the others pass.' : undefined,
     },
     unlike.length > 0 && {

@@ -1,7 +1,7 @@
 import type { FittedRing, ObjectResult } from '../../analysis/evaluation';
 import { maxBy } from '../../math/lists';
-import { present, type Fact, type Statement } from '../facts';
-import { capitalised, fixed, namesOf, type Format } from '../format';
+import { noteOf, present, type Fact, type Statement } from '../facts';
+import { capitalised, fixed, namesOf, rateText, type Format } from '../format';
 import { centreLinePlots } from '../plots/centre-line-plots';
 import { tableOf, type Column } from '../tables/table';
 import { ringName } from '../titles';
@@ -48,11 +48,11 @@ export function centreLineFigure(whole: ObjectResult, format: Format): TradeFigu
   const facts = present<Fact>([
     taper && {
       label: 'Taper of the diameter',
-      value: `${fixed(taper.perMille, 2)} mm/m`,
-      note: present([
+      value: rateText(taper.perMille),
+      note: noteOf(
         taper.perMille95 !== null && `± ${fixed(taper.perMille95, 2)} (95%)`,
         `From ${format.number(2 * base.radius)} at the base to ${format.length(2 * top.radius)} at the top`,
-      ]).join('. '),
+      ),
     },
     worst.design.radiusDeviation !== null && {
       label: 'Worst radius deviation',

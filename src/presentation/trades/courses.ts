@@ -2,7 +2,7 @@ import type { CourseResult } from '../../analysis/tank-wall/courses';
 import type { Wall } from '../../analysis/tank-wall/wall';
 import { allIndexes } from '../../math/cloud';
 import { maxBy } from '../../math/lists';
-import { present, type Fact } from '../facts';
+import { noteOf, present, type Fact } from '../facts';
 import { grouped, inResidualUnit, namesOf, type Format } from '../format';
 import { referenceOf } from '../ring/point-remarks';
 import { bearingColumn, heightColumn, sizeColumn, smallColumn, tableOf, type Column } from '../tables/table';
@@ -43,11 +43,11 @@ export function coursesFigure(wall: Wall, format: Format): TradeFigure {
     judged.length > 0 && {
       label: 'Courses outside their tolerance',
       value: `${grouped(outside.length)} of ${grouped(judged.length)}`,
-      note: present([
+      note: noteOf(
         namesOf(outside),
         judged.length < courses.length &&
           `${grouped(courses.length - judged.length)} more without a tolerance`,
-      ]).join('. '),
+      ),
       tolerance: outside.length > 0 ? 'outside' : 'within',
     },
   ]);

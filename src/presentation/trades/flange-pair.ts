@@ -1,7 +1,7 @@
 import type { FlangePair } from '../../analysis/flange-pair';
 import type { Subject } from '../../analysis/subject';
 import { add, normalize, type Vec } from '../../math/vector';
-import { present, type Fact, type Statement } from '../facts';
+import { noteOf, present, type Fact, type Statement } from '../facts';
 import { fixed, uncapitalised, type Format } from '../format';
 import { dialOf } from '../plots/dial';
 import { ringTitle } from '../titles';
@@ -26,11 +26,11 @@ function pairFacts(pair: FlangePair, subject: Subject, format: Format): Fact[] {
       {
         label,
         value: format.small(value),
-        note: present([
+        note: noteOf(
           format.interval(doubt),
           meaning,
-          limit !== null && `Your tolerance: ${format.small(limit)}`,
-        ]).join('. '),
+          limit !== null && `Your tolerance: ${format.tolerance(limit)}`,
+        ),
       },
       mark,
     );
@@ -79,7 +79,7 @@ export function pairFindings(pair: FlangePair | null, format: Format): Statement
     FIGURES.filter((name) => pair[name].mark === mark)
       .map(
         (name) =>
-          `The ${name} is ${format.small(pair[name].value)}, where you allow ${format.small(pair[name].limit ?? 0)}.`,
+          `The ${name} is ${format.small(pair[name].value)}, where you allow ${format.tolerance(pair[name].limit ?? 0)}.`,
       )
       .join(' ');
   const [outside, close] = [told('outside'), told('tooClose')];

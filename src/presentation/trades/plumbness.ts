@@ -1,7 +1,7 @@
 import type { ObjectResult } from '../../analysis/evaluation';
 import type { PlumbStation } from '../../analysis/tank-wall/plumbness';
-import { present, type Fact, type Statement } from '../facts';
-import { countOf, fixed, grouped, inResidualUnit, namesOf, type Format } from '../format';
+import { noteOf, present, type Fact, type Statement } from '../facts';
+import { countOf, fixed, grouped, inResidualUnit, namesOf, rateText, type Format } from '../format';
 import { gravestFirst } from '../gravity';
 import { bearingColumn, heightColumn, smallColumn, tableOf } from '../tables/table';
 import { leftOut, marked, rowStatus, type TradeFigure } from './figure';
@@ -20,17 +20,17 @@ export function plumbnessFigure({ wall, lean, object }: ObjectResult, format: Fo
     marked(
       {
         label: WORST,
-        value: `${fixed(Math.abs(worst.perMille), 2)} mm/m`,
-        note: present([
+        value: rateText(Math.abs(worst.perMille)),
+        note: noteOf(
           `At station ${worst.label}: ${format.small(Math.abs(worst.out))} ${worst.out < 0 ? 'inward' : 'outward'} over ${format.length(worst.height)}`,
           tolerance !== null && `Your tolerance: ${tolerance} mm/m`,
-        ]).join('. '),
+        ),
       },
       plumbness.mark,
     ),
     lean && {
       label: "The whole tank's lean",
-      value: `${fixed(lean.perMille, 2)} mm/m`,
+      value: rateText(lean.perMille),
       note:
         lean.bearing95Deg === null
           ? 'It may be scatter'

@@ -1,7 +1,7 @@
 import type { FittedRing } from '../../analysis/evaluation';
 import { LEAST_STATIONS, type ProfileFailure } from '../../analysis/settlement/profile';
 import type { JudgedStation, Settlement } from '../../analysis/settlement/settlement';
-import { present, type Fact } from '../facts';
+import { noteOf, present, type Fact } from '../facts';
 import { countOf, fixed, grouped, inResidualUnit, listInWords, type Format } from '../format';
 import {
   bearingColumn,
@@ -49,11 +49,11 @@ function stationsFact({ basis, stations, levels, usualCount, largestS }: Settlem
   return {
     label: 'Stations',
     value: grouped(stations.length),
-    note: present([
+    note: noteOf(
       source[basis],
       withoutS > 0 && `${grouped(withoutS)} beside a gap have no S`,
       stations.length < usualCount && `${usualCount} are usual at this diameter`,
-    ]).join('. '),
+    ),
   };
 }
 
