@@ -26,12 +26,13 @@ interface Bend {
 /** So many times the fineness, a jump in curvature is no spiral. */
 const PLAIN_JUMP = 3;
 
-const bendThrough = (a: Knot, b: Knot, c: Knot): Bend => ({
-  run: (a.run + b.run + c.run) / 3,
-  curvature:
-    (2 * ((b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x))) /
-      (planDistance(a, b) * planDistance(b, c) * planDistance(a, c)) || 0,
-});
+/** The curvature of the circle through three knots. */
+function bendThrough(a: Knot, b: Knot, c: Knot): Bend {
+  // prettier-ignore
+  const inX = b.x - a.x, inY = b.y - a.y, outX = c.x - b.x, outY = c.y - b.y, x = inX + outX, y = inY + outY;
+  const sides = Math.sqrt((inX * inX + inY * inY) * (outX * outX + outY * outY) * (x * x + y * y));
+  return { run: (a.run + b.run + c.run) / 3, curvature: (2 * (inX * outY - inY * outX)) / sides || 0 };
+}
 
 const curvatureAt = (run: number, a: Bend, b: Bend): number =>
   a.curvature + ((b.curvature - a.curvature) * (run - a.run)) / (b.run - a.run);
@@ -40,15 +41,23 @@ const curvatureAt = (run: number, a: Bend, b: Bend): number =>
  * A tangent point between two knots: the straight or arc on either side runs on to it, and the whole turn says
  * where it lies. The misfit is the curvature that this leaves unexplained.
  */
-function jointBetween(knots: readonly Knot[], bends: readonly Bend[], first: number) {
-  if (!bends[first - 2] || !bends[first + 1]) return null;
-  const [start, atFrom, atTo, end] = bends.slice(first - 2, first + 2).map(({ curvature }) => curvature);
-  const [before, chord, after] = [-1, 0, 1].map((k) => planDistance(knots[first + k], knots[first + k + 1]));
-  const turnAtFrom = (atFrom * (before + chord) - start * before) / (2 * chord);
-  const turnAtTo = (atTo * (after + chord) - end * after) / (2 * chord);
+function jointBetween(
+  knots: readonly Knot[],
+  bends: readonly Bend[],
+  first: number,
+  chord: number,
+): (Bow & { misfit: number }) | null {
+  if (first < 2 || !bends[first + 1]) return null;
+  const start = bends[first - 2].curvature;
+  const end = bends[first + 1].curvature;
+  const before = planDistance(knots[first - 1], knots[first]);
+  const after = planDistance(knots[first + 1], knots[first + 2]);
+  const turnAtFrom = (bends[first - 1].curvature * (before + chord) - start * before) / (2 * chord);
+  const turnAtTo = (bends[first].curvature * (after + chord) - end * after) / (2 * chord);
   const joint = (end - turnAtFrom - turnAtTo) / (end - start);
+  if (!(joint > 0 && joint < 1)) return null;
   const misfit = turnAtFrom - (start + (end - start) * (1 - joint) ** 2) / 2;
-  return joint > 0 && joint < 1 ? { startCurvature: start, endCurvature: end, joint, misfit } : null;
+  return { chord, startCurvature: start, endCurvature: end, doubt: 0, joint, misfit };
 }
 
 /** What the spacing of the knots says of a curve that is this much longer than its chord. */
@@ -66,39 +75,41 @@ export function bowBetween(
   fineness: number,
   evidenceFor: Evidence,
 ): Bow {
-  const [from, to] = [knots[first], knots[first + 1]];
+  const from = knots[first];
+  const to = knots[first + 1];
   const chord = planDistance(from, to);
   const sagittaOf = (curvature: number): number => (Math.abs(curvature) * chord * chord) / 8;
   const evidenceOn = (curvature: number): ReturnType<Evidence> =>
-    evidenceFor((chord ** 3 * curvature ** 2) / 24);
-  const straight = { chord, startCurvature: 0, endCurvature: 0, doubt: 0 };
+    evidenceFor((chord * (chord * curvature) ** 2) / 24);
   const bends = knots.slice(2).map((knot, i) => bendThrough(knots[i], knots[i + 1], knot));
 
-  const [steadiest] = bends
-    .slice(2)
-    .flatMap((last, i) => {
-      const [startCurvature, endCurvature, middle] = [from, to, bends[i + 1]].map(({ run }) =>
-        curvatureAt(run, bends[i], last),
-      );
-      const mean = (startCurvature + endCurvature) / 2;
-      const change = sagittaOf(endCurvature - startCurvature);
-      const misfit = sagittaOf(bends[i + 1].curvature - middle);
-      // Corners pass for a spiral by luck far more often than for an arc.
-      const isBorneOut =
-        evidenceOn(mean) === 'curve' || (evidenceOn(mean) === 'unknown' && change <= fineness);
-      return misfit <= fineness && isBorneOut
-        ? { startCurvature, endCurvature, unrest: misfit + change / 4 }
-        : [];
-    })
-    .sort((a, b) => a.unrest - b.unrest);
-  const joined = jointBetween(knots, bends, first);
+  const joined = jointBetween(knots, bends, first, chord);
   if (joined) {
     const jump = joined.endCurvature - joined.startCurvature;
     const isPlain = sagittaOf(jump) > PLAIN_JUMP * fineness && sagittaOf(joined.misfit) <= fineness / 2;
-    if (isPlain && evidenceOn(0) === 'curve') return { ...straight, ...joined };
+    if (isPlain && evidenceOn(0) === 'curve') return joined;
   }
-  if (steadiest) return { ...straight, ...steadiest };
 
+  let steadiest: Bow | null = null;
+  let leastUnrest = Infinity;
+  for (let i = 1; i + 1 < bends.length; i++) {
+    const before = bends[i - 1];
+    const after = bends[i + 1];
+    const startCurvature = curvatureAt(from.run, before, after);
+    const endCurvature = curvatureAt(to.run, before, after);
+    const change = sagittaOf(endCurvature - startCurvature);
+    const misfit = sagittaOf(bends[i].curvature - curvatureAt(bends[i].run, before, after));
+    const unrest = misfit + change / 4;
+    if (!(misfit <= fineness && unrest < leastUnrest)) continue;
+    const evidence = evidenceOn((startCurvature + endCurvature) / 2);
+    // Corners pass for a spiral by luck far more often than for an arc.
+    if (evidence === 'chord' || (evidence === 'unknown' && change > fineness)) continue;
+    steadiest = { chord, startCurvature, endCurvature, doubt: 0 };
+    leastUnrest = unrest;
+  }
+  if (steadiest) return steadiest;
+
+  const straight = { chord, startCurvature: 0, endCurvature: 0, doubt: 0 };
   const startCurvature = (bends[first - 1] ?? bends[first])?.curvature ?? 0;
   const endCurvature = bends[first]?.curvature ?? startCurvature;
   const [least, most] = [startCurvature, endCurvature].map(sagittaOf).sort((a, b) => a - b);

@@ -105,12 +105,13 @@ export function bowsOf(
   index: number,
   within: number,
 ): { plan: Bow; profile: Bow } {
-  const rounding = roundingOf(axis) < COARSEST_ROUNDING * within ? roundingOf(axis) : 0;
-  const fineness = Math.max(FINENESS * within, rounding / 2);
-  const [from, to] = [axis[index], axis[index + 1]];
+  const rounding = roundingOf(axis);
+  const fineness = Math.max(FINENESS * within, rounding < COARSEST_ROUNDING * within ? rounding / 2 : 0);
+  const from = axis[index];
+  const to = axis[index + 1];
   const step = to.chainage - from.chainage;
   const before = neighboursOf(axis, index, -1, step / 5).reverse();
-  const stations = [...before, ...neighboursOf(axis, index + 1, 1, step / 5)];
+  const stations = before.concat(neighboursOf(axis, index + 1, 1, step / 5));
   const first = before.length - 1;
   const steps = stations.slice(1).map(({ chainage }, i) => chainage - stations[i].chainage);
   const countLike = (one: number): number => steps.filter((other) => Math.abs(other - one) < fineness).length;
@@ -140,7 +141,8 @@ export function deviationFromAxis(
   const nearest = nearestSegment(axis, point, within);
   if (nearest < 0) return null;
   const index = segmentInPlan(axis, nearest, point);
-  const [from, to] = [axis[index], axis[index + 1]];
+  const from = axis[index];
+  const to = axis[index + 1];
   const step = subtract(to, from);
   const share = shareAlong(from, to, point);
   const run = planLength(step);
