@@ -1,143 +1,145 @@
 import { allIndexes, cloudOf, type Cloud } from './cloud';
-import { scratch } from './scratch';
 import type { Vec } from './vector';
 
 /** In plan, heights are ignored. */
 export type View = 'plan' | 'space';
 
+/** Gives indexes into the points, and passes over those that are flagged in `hidden`. */
 export interface PointTree {
   /** Nearest first. */
-  readonly nearest: (to: Vec, count: number, view: View) => number[];
-  readonly within: (of: Vec, reach: number, view: View) => number[];
+  readonly nearest: (to: Vec, count: number, view: View, hidden?: Uint8Array) => number[];
+  readonly within: (of: Vec, reach: number, view: View, hidden?: Uint8Array) => number[];
 }
 
-const LEAF = 8;
-const HEIGHT = 2;
-const UNDIVIDED = 3;
-
-const gathered = scratch((count) => ({ found: new Int32Array(count), squares: new Float64Array(count) }));
-
-/** Hoare's selection: puts the index of the median at `middle`, with none larger before it. */
-function partition(ids: Int32Array, values: Float64Array, from: number, to: number, middle: number): void {
-  while (from < to) {
-    const pivot = values[ids[middle]];
-    let i = from;
-    let j = to;
-    while (i <= j) {
-      while (values[ids[i]] < pivot) i++;
-      while (values[ids[j]] > pivot) j--;
-      if (i > j) break;
-      const id = ids[i];
-      ids[i++] = ids[j];
-      ids[j--] = id;
-    }
-    if (j < middle) from = i;
-    if (middle < i) to = j;
-  }
+/** A stretch of the tree's points, without the one at `end`. */
+interface Box {
+  readonly start: number;
+  readonly end: number;
+  /** Left undefined until a search first comes this way, which spreads the work over many steps. */
+  parts: Parts | null | undefined;
 }
 
-/** Judged by a few of the points. */
-function widestAxis(ids: Int32Array, columns: readonly Float64Array[], from: number, to: number): number {
-  const stride = ((to - from) >> 3) + 1;
-  let widest = 0;
-  let widestRange = 0;
-  for (let axis = 0; axis < 3; axis++) {
-    const values = columns[axis];
+interface Parts {
+  readonly column: Float64Array;
+  readonly cut: number;
+  readonly low: Box;
+  readonly high: Box;
+}
+
+/** The nearest so far, the farthest of them first. Hermes slips a link in far sooner than it shifts an array. */
+interface Ranked {
+  readonly id: number;
+  readonly square: number;
+  nearer: Ranked | null;
+}
+
+/** Is given each point within the limit, with its squared distance, and gives the limit from then on. */
+type Take = (id: number, square: number) => number;
+
+const LEAF = 10;
+/** Used again by every search, since growing a list costs more than copying one. */
+const GATHERED: number[] = [];
+
+const boxOf = (start: number, end: number): Box => ({
+  start,
+  end,
+  parts: end - start > LEAF ? undefined : null,
+});
+
+/** Cuts a box in the middle of its longest side, as a few of its points show it. Null if all are in one place. */
+function divide(cloud: Cloud, ids: Int32Array, box: Box, stride = (box.end - box.start) >> 2): Parts | null {
+  const { start, end } = box;
+  let column = cloud.x;
+  let longest = 0;
+  let cut = Infinity;
+  for (const values of [cloud.x, cloud.y, cloud.z]) {
     let least = Infinity;
     let most = -Infinity;
-    for (let at = from; at <= to; at += stride) {
+    for (let at = start; at < end; at += stride) {
       const value = values[ids[at]];
       if (value < least) least = value;
       if (value > most) most = value;
     }
-    if (most - least <= widestRange) continue;
-    widest = axis;
-    widestRange = most - least;
+    if (most - least <= longest) continue;
+    column = values;
+    longest = most - least;
+    cut = least + longest / 2;
   }
-  return widest;
+  let middle = start;
+  for (let last = end - 1; middle <= last;) {
+    const id = ids[middle];
+    if (column[id] <= cut) middle++;
+    else {
+      while (last > middle && column[ids[last]] > cut) last--;
+      ids[middle] = ids[last];
+      ids[last--] = id;
+    }
+  }
+  if (start < middle && middle < end)
+    return { column, cut, low: boxOf(start, middle), high: boxOf(middle, end) };
+  return stride > 1 ? divide(cloud, ids, box, 1) : null;
 }
 
-/** How many of the first `count` ascending values are at most `value`. */
-function rankAmong(ascending: Float64Array, count: number, value: number): number {
-  let low = 0;
-  for (let high = count; low < high;) {
-    const middle = (low + high) >> 1;
-    if (ascending[middle] > value) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
-
-/** A k-d tree of some points. It passes over those that are flagged in `hidden` at the time of asking. */
-export function pointTree(
-  cloud: Cloud,
-  indexes: readonly number[],
-  hidden: Uint8Array = new Uint8Array(cloud.count),
-): PointTree {
-  const columns = [cloud.x, cloud.y, cloud.z];
+/** A k-d tree of some of the points. */
+export function pointTree(cloud: Cloud, indexes: readonly number[]): PointTree {
   const ids = new Int32Array(indexes);
-  const axes = new Uint8Array(ids.length).fill(UNDIVIDED);
-  const cuts = new Float64Array(ids.length);
-  const last = ids.length - 1;
+  const root = boxOf(0, ids.length);
 
-  /** Done when a search first comes this way, which spreads the work over many steps. */
-  function divide(from: number, to: number, middle: number): number {
-    const axis = widestAxis(ids, columns, from, to);
-    partition(ids, columns[axis], from, to, middle);
-    cuts[middle] = columns[axis][ids[middle]];
-    return (axes[middle] = axis);
-  }
-
-  /** With a finite `most`, the reach shrinks to the farthest of the nearest so far. */
-  function gather({ x: atX, y: atY, z: atZ }: Vec, reach: number, most: number, view: View): number[] {
+  function search(at: Vec, limit: number, view: View, hidden: Uint8Array | undefined, take: Take): void {
     const { x, y, z } = cloud;
     const rise = view === 'plan' ? 0 : 1;
-    const { found, squares } = gathered(last + 1);
-    let limit = reach * reach;
-    let count = 0;
-
-    function take(id: number, square: number): void {
-      const end = count < most ? count++ : count - 1;
-      const place = most === Infinity ? end : rankAmong(squares, end, square);
-      if (place < end) {
-        squares.copyWithin(place + 1, place, end);
-        found.copyWithin(place + 1, place, end);
-      }
-      squares[place] = square;
-      found[place] = id;
-      if (count === most) limit = squares[end];
-    }
-
-    function visit(from: number, to: number): void {
-      if (to - from >= LEAF) {
-        const middle = (from + to) >> 1;
-        const axis = axes[middle] === UNDIVIDED ? divide(from, to, middle) : axes[middle];
-        const beyond = axis === HEIGHT ? rise * (atZ - cuts[middle]) : (axis ? atY : atX) - cuts[middle];
-        visit(beyond > 0 ? middle + 1 : from, beyond > 0 ? to : middle);
-        if (beyond * beyond < limit) visit(beyond > 0 ? from : middle + 1, beyond > 0 ? middle : to);
+    function visit(box: Box): void {
+      const parts = box.parts === undefined ? (box.parts = divide(cloud, ids, box)) : box.parts;
+      const { x: atX, y: atY, z: atZ } = at;
+      if (parts) {
+        const { column, cut, low, high } = parts;
+        const beyond = column === x ? atX - cut : column === y ? atY - cut : rise * (atZ - cut);
+        visit(beyond > 0 ? high : low);
+        if (beyond * beyond < limit) visit(beyond > 0 ? low : high);
         return;
       }
-      for (let at = from; at <= to; at++) {
-        const id = ids[at];
-        if (hidden[id] === 1) continue;
+      for (let k = box.start, end = box.end; k < end; k++) {
+        const id = ids[k];
+        if (hidden && hidden[id]) continue;
         const dx = x[id] - atX;
         const dy = y[id] - atY;
-        const dz = rise * (z[id] - atZ);
+        const dz = rise && z[id] - atZ;
         const square = dx * dx + dy * dy + dz * dz;
-        if (square < limit) take(id, square);
+        if (square < limit) limit = take(id, square);
       }
     }
-
-    visit(0, last);
-    const list = Array<number>(count);
-    for (let k = 0; k < count; k++) list[k] = found[k];
-    return list;
+    visit(root);
   }
 
-  return {
-    nearest: (to, count, view) => gather(to, Infinity, count, view),
-    within: (of, reach, view) => gather(of, reach, Infinity, view),
-  };
+  function nearest(to: Vec, most: number, view: View, hidden?: Uint8Array): number[] {
+    // The list starts with one link too many: at first this one, and then the last to be pushed out.
+    let spare: Ranked = { id: -1, square: Infinity, nearer: null };
+    let count = 0;
+    search(to, Infinity, view, hidden, (id, square) => {
+      let farther = spare;
+      let { nearer } = farther;
+      for (; nearer && nearer.square > square; nearer = nearer.nearer) farther = nearer;
+      farther.nearer = { id, square, nearer };
+      if (count < most) count++;
+      else spare = spare.nearer ?? spare;
+      return count === most && spare.nearer ? spare.nearer.square : Infinity;
+    });
+    const found = Array<number>(count);
+    for (let link = spare.nearer; link; link = link.nearer) found[--count] = link.id;
+    return found;
+  }
+
+  function within(of: Vec, reach: number, view: View, hidden?: Uint8Array): number[] {
+    const limit = reach * reach;
+    let count = 0;
+    search(of, limit, view, hidden, (id) => {
+      GATHERED[count++] = id;
+      return limit;
+    });
+    return GATHERED.slice(0, count);
+  }
+
+  return { nearest, within };
 }
 
 export const treeOf = (points: readonly Vec[]): PointTree =>

@@ -1,5 +1,5 @@
 import { findObjects } from '../../src/analysis/finding/find-objects';
-import type { Findable, Found, Search } from '../../src/analysis/finding/found';
+import { allInOneRing, type Findable, type Found, type Search } from '../../src/analysis/finding/found';
 import { seededRandom } from '../../src/math/random';
 import { atOnce } from '../../src/math/steps';
 import type { Vec } from '../../src/math/vector';
@@ -25,7 +25,7 @@ export const findable = (points: readonly Known[]): Findable[] =>
 export const SEARCH: Search = { rule: 'auto', isOneObject: false, metre: 1, decimalStep: 0.001 };
 
 export const find = (points: readonly Known[], search: Partial<Search> = {}): Found =>
-  atOnce(findObjects)(findable(points), { ...SEARCH, ...search });
+  atOnce(findObjects)(findable(points), { ...SEARCH, ...search }) ?? allInOneRing(points.length);
 
 export const sizes = ({ objects }: Found): number[][] =>
   objects.map(({ rings }) => rings.map(({ members }) => members.length));

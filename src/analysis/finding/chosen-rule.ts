@@ -1,4 +1,4 @@
-import { allIndexes, cloudOf } from '../../math/cloud';
+import { allIndexes } from '../../math/cloud';
 import { groupedBy } from '../../math/lists';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
@@ -6,8 +6,8 @@ import { traceMost } from './circles/trace';
 import type { Findable, Search } from './found';
 import type { Namings } from './names/namings';
 import type { Draft, DraftRing } from './objects/drafts';
-import type { Site } from './points/site';
-import { cutsAlong, principalAxes } from './search/gaps';
+import type { Site } from './site';
+import { cutsAlong, principalAxes } from './search/cuts';
 
 type Group = Omit<DraftRing, 'trace'>;
 
@@ -33,7 +33,7 @@ function* firstGrouping(
   const directions =
     rule === 'height' ? [UP] : rule === 'axis' ? principalAxes(site, allIndexes(site.count)) : [];
   for (const direction of directions) {
-    const [cut] = cutsAlong(cloudOf(points), all, direction);
+    const [cut] = cutsAlong(points, all, direction);
     if (cut) return cut.map((rows) => ({ name: null, rows })).filter(isShot);
   }
   return [];

@@ -233,6 +233,20 @@ describe('a choice by the user', () => {
   });
 });
 
+it.each([0, 1, 5])(
+  'keeps apart two tanks and the round bund about them, shot over %d m of height',
+  (heights) => {
+    const tanks = [-7, 7].flatMap((x) =>
+      ring(random, { count: 200, radius: 6, heights: 8, center: at(x, 0, 0) }),
+    );
+    expect(sizes(find([...tanks, ...ring(random, { count: 30, radius: 17, heights })]))).toEqual([
+      [200],
+      [30],
+      [200],
+    ]);
+  },
+);
+
 it('keeps a tilted ring whole, wherever round it the shots fall', () => {
   const [cos, sin] = [Math.cos(0.35), Math.sin(0.35)];
   for (let job = 0; job < 300; job++) {

@@ -1,24 +1,27 @@
-import { allIndexes, includedIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/cloud';
 import { maxBy, sortedBy, sumBy } from '../../math/lists';
 import type { Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
 import { asTold } from './chosen-rule';
 import type { Rings } from './circles/trace';
-import type { Findable, Found, FoundObject, FoundRing, Search } from './found';
+import {
+  allInOneRing,
+  type Findable,
+  type Found,
+  type FoundObject,
+  type FoundRing,
+  type Search,
+} from './found';
 import { objectsNamed, objectsUnnamed } from './grouping';
 import { giveNames } from './names/give-names';
 import { namingsOf, type Naming, type Namings } from './names/namings';
 import { arrange, isStanding } from './objects/arrange';
 import { addNearShots, draftOf, type Draft } from './objects/drafts';
-import { siteOf, type Site } from './points/site';
+import { siteOf, type Site } from './site';
+import { principalAxes } from './search/cuts';
 import { withoutFloorAndRoof } from './search/floor-and-roof';
-import { bestStack, principalAxes } from './search/gaps';
-import { glanceAt, type Glance } from './search/glance';
-
-const allInOneRing = (count: number): Found => ({
-  objects: [{ name: null, kind: 'circle', rings: [{ name: null, members: allIndexes(count) }] }],
-  basis: null,
-});
+import { glanceAt } from './search/glance';
+import { bestStack } from './search/stacks';
 
 /** By the first naming that the geometry bears out, or else by geometry alone. */
 function* group(
@@ -61,22 +64,9 @@ function asOneObject(objects: readonly FoundObject[]): FoundObject {
 
 const ringCount = (drafts: readonly Draft[]): number => sumBy(drafts, ({ rings }) => rings.length);
 
-function* isPlainlyOneRing(glance: Glance | null, search: Search): Steps<boolean> {
-  if (!glance || glance.off.length < 3) return glance !== null;
-  const { objects } = yield* findAmong([...glance.on, ...glance.off], search);
-  return objects.length === 1 && objects[0].rings.length === 1;
-}
-
-function* findAmong(
-  points: readonly Findable[],
-  search: Search,
-  glance: Glance | null = glanceAt(points, search),
-): Steps<Found> {
+function* sortedOut(site: Site, points: readonly Findable[], search: Search): Steps<Found | null> {
   const { rule } = search;
-  const isTold = rule !== 'auto' || points.some(({ ringColumn }) => ringColumn);
-  if (!isTold && (yield* isPlainlyOneRing(glance, search))) return allInOneRing(points.length);
-  const site = siteOf(points, includedIndexes(points), search);
-  if (site.count === 0) return allInOneRing(points.length);
+  if (site.count === 0) return null;
   yield;
   const namings = namingsOf(points, rule);
   const grouping = yield* group(site, namings, rule);
@@ -87,7 +77,7 @@ function* findAmong(
       : null;
   if (ringCount(drafts) > 1) yield* addNearShots(points, drafts, search.metre);
   else if (rule !== 'auto') drafts = [yield* asTold(site, points, namings, rule)];
-  if (ringCount(drafts) < 2) return allInOneRing(points.length);
+  if (ringCount(drafts) < 2) return null;
   yield;
   const arranged = arrange(site, points, drafts);
   const objects = search.isOneObject ? [asOneObject(arranged)] : arranged;
@@ -95,13 +85,26 @@ function* findAmong(
   return { objects, basis: rule === 'auto' ? basisOf(drafts, naming) : rule };
 }
 
-/** Finds the objects among a day's points, and the rings of each. */
-export function* findObjects(points: readonly Findable[], search: Search): Steps<Found> {
-  const glance = glanceAt(points, search);
-  const rest = glance?.off.length === 0 ? null : yield* withoutFloorAndRoof(points, search);
-  if (!rest) return yield* findAmong(points, search, glance);
-  const onWalls = rest.map((i) => points[i]);
-  const { objects, basis } = yield* findAmong(onWalls, search);
-  const inAll = (ring: FoundRing): FoundRing => ({ ...ring, members: ring.members.map((i) => rest[i]) });
+/** Where nearly all points lie on one ring, only a sample of it and the other points need be searched. */
+function* isPlainlyOneRing(points: readonly Findable[], search: Search): Steps<boolean> {
+  const glance = search.rule === 'auto' ? glanceAt(points, search) : null;
+  if (!glance || glance.off.length < 3) return glance !== null;
+  return !(yield* findAmong([...glance.on, ...glance.off], search));
+}
+
+function* findAmong(points: readonly Findable[], search: Search): Steps<Found | null> {
+  if (yield* isPlainlyOneRing(points, search)) return null;
+  return yield* sortedOut(siteOf(points, search), points, search);
+}
+
+/** Finds the objects among a day's points, and the rings of each. Null where it can tell no two rings apart. */
+export function* findObjects(points: readonly Findable[], search: Search): Steps<Found | null> {
+  if (yield* isPlainlyOneRing(points, search)) return null;
+  const site = siteOf(points, search);
+  const rows = yield* withoutFloorAndRoof(site, points);
+  if (!rows) return yield* sortedOut(site, points, search);
+  const onWalls = rows.map((row) => points[row]);
+  const { objects, basis } = (yield* findAmong(onWalls, search)) ?? allInOneRing(rows.length);
+  const inAll = (ring: FoundRing): FoundRing => ({ ...ring, members: ring.members.map((i) => rows[i]) });
   return { basis, objects: objects.map((object) => ({ ...object, rings: object.rings.map(inAll) })) };
 }

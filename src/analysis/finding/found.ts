@@ -1,3 +1,4 @@
+import { allIndexes } from '../../math/cloud';
 import type { SplitBasis, SurveyPoint } from '../../project/project';
 
 export type Findable = Pick<SurveyPoint, 'x' | 'y' | 'z' | 'label' | 'code' | 'ringColumn' | 'included'>;
@@ -33,3 +34,8 @@ export interface Found {
   /** What told the rings of an object apart; null where no object has several. */
   readonly basis: SplitBasis | null;
 }
+
+export const allInOneRing = (count: number): Found => ({
+  objects: [{ name: null, kind: 'circle', rings: [{ name: null, members: allIndexes(count) }] }],
+  basis: null,
+});

@@ -1,9 +1,8 @@
 import { allIndexes, indexesWhere } from '../../math/cloud';
 import { groupedBy, sortedBy, sumBy } from '../../math/lists';
 import { medianOf } from '../../math/order';
-import { pointTree } from '../../math/point-tree';
 import { BATCH, type Steps } from '../../math/steps';
-import { distance, UP } from '../../math/vector';
+import { distance, UP, type Vec } from '../../math/vector';
 import { areClear } from './circles/separation';
 import {
   isBunched,
@@ -25,8 +24,8 @@ import { pileLevelsOf, withPileLevels } from './objects/levels';
 import { ringsOf } from './objects/merge';
 import { familiesOf, isPileSized, radiusOf } from './objects/piles';
 import { areSweepsOfHopper } from './objects/surfaces';
-import { pointAt, type Site } from './points/site';
-import { stackAlong } from './search/gaps';
+import type { Site } from './site';
+import { stackAlong } from './search/stacks';
 import { takenBy } from './search/pool';
 import { searchAmong } from './search/search';
 
@@ -58,14 +57,9 @@ function* objectsOn(site: Site): Steps<Rings[]> {
 }
 
 /** The usual distance from a shot to the second nearest, which on a pile is between its radius and its diameter. */
-function spacingOf(site: Site): number {
-  const all = allIndexes(site.count);
-  const tree = pointTree(site, all);
-  const spacings = all.slice(0, SAMPLE).map((i) => {
-    const at = pointAt(site, i);
-    return distance(at, pointAt(site, tree.nearest(at, 3, 'space')[2]));
-  });
-  return medianOf(spacings);
+function spacingOf({ points, tree }: Site): number {
+  const toSecond = (point: Vec): number => distance(point, points[tree().nearest(point, 3, 'space')[2]]);
+  return medianOf(points.slice(0, SAMPLE).map(toSecond));
 }
 
 /**

@@ -103,6 +103,11 @@ describeWithReferenceData('real files', () => {
       ).toBeNull(),
   );
 
+  it('makes no object of the plumb lines of shots round two tanks', () =>
+    expect(
+      faultOf(ALTERED_REAL_DAYS.find(({ name }) => name.startsWith('Two tanks')).shoot(90049)),
+    ).toBeNull());
+
   it('splits no single real ring', () => {
     for (const points of [realChimney(), realTunnel(), realPrismTunnel()]) {
       for (const each of new Set(points.map(({ ring }) => ring))) {

@@ -1,25 +1,28 @@
+import { maxBy } from '../../math/lists';
 import type { Part as NamedPart } from '../../project/objects';
 import { MAX_POINTS, type Former, type SurveyPoint } from '../../project/project';
 
 /** Point ids that the former rings, or the former objects, may hold between them. */
 const MOST_REMEMBERED = 2 * MAX_POINTS;
 
-export function commonest<Value>(values: readonly Value[]): { value: Value | undefined; count: number } {
-  const counts = new Map<Value, number>();
-  let best: ReturnType<typeof commonest<Value>> = { value: undefined, count: 0 };
-  for (const value of values) {
-    const count = (counts.get(value) ?? 0) + 1;
-    counts.set(value, count);
-    if (count > best.count) best = { value, count };
+/** The ring that the user has put most of these points on by hand, and how many. */
+export function choiceAmong(points: readonly SurveyPoint[]): { ring: number; count: number } | null {
+  const counts = new Map<number, number>();
+  let choice: ReturnType<typeof choiceAmong> = null;
+  for (const { pinned, ring } of points) {
+    if (!pinned || ring === null) continue;
+    const count = (counts.get(ring) ?? 0) + 1;
+    counts.set(ring, count);
+    if (!choice || count > choice.count) choice = { ring, count };
   }
-  return best;
+  return choice;
 }
 
 export const unpinned = (points: readonly SurveyPoint[]): SurveyPoint[] =>
   points.filter(({ pinned }) => !pinned);
 
 /** Neither points placed by hand nor excluded shots that are swept into a group may outvote those that make it. */
-export function withASay(points: readonly SurveyPoint[]): SurveyPoint[] {
+function withASay(points: readonly SurveyPoint[]): SurveyPoint[] {
   const makers = points.filter(({ pinned, included }) => included && !pinned);
   return makers.length > 0 ? makers : unpinned(points);
 }
@@ -32,27 +35,29 @@ export function heirsOf<Part>(
   const groupOf = new Map<number, number>();
   const sizes = groups.map((points, group) => {
     let size = 0;
-    for (const { id, ring } of points) {
+    for (const { id, ring } of withASay(points)) {
       groupOf.set(id, group);
       if (ring !== null) size++;
     }
     return size;
   });
   const heirs = groups.map((): { part?: Part; share: number } => ({ share: 0.5 }));
-  for (const { part, pointIds } of earlier) {
+  const largest = maxBy(groups, ({ length }) => length).length;
+  earlier.forEach(({ part, pointIds }) => {
     const counts = new Map<number, number>();
     let placed = 0;
     for (const id of pointIds) {
       const group = groupOf.get(id);
       if (group === undefined) continue;
       counts.set(group, (counts.get(group) ?? 0) + 1);
-      placed++;
+      // No group can be most of so many.
+      if (++placed >= 2 * largest) return;
     }
     counts.forEach((count, group) => {
       const share = count / Math.max(placed, sizes[group]);
       if (share > heirs[group].share) heirs[group] = { part, share };
     });
-  }
+  });
   return heirs.map(({ part }) => part);
 }
 
@@ -65,9 +70,9 @@ export function worthRemembering<Part extends NamedPart>(
   present: readonly Part[],
   isTouched: (part: Part) => boolean,
 ): Former<Part>[] {
-  if (!earlier.some(({ part }) => isTouched(part))) return [];
   const ids = new Set(present.map(({ id }) => id));
   const gone = earlier.filter(({ part, pointIds }) => !ids.has(part.id) && pointIds.length > 0);
+  if (gone.length === 0 || !earlier.some(({ part }) => isTouched(part))) return [];
   const dearestFirst = new Set([
     ...gone.filter(({ part }) => part.namedBy === 'user'),
     ...gone.filter(({ part }) => isTouched(part)),

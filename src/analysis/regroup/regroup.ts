@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { allIndexes } from '../../math/cloud';
 import type { Steps } from '../../math/steps';
 import { pointsOf, withoutEmptyRings } from '../../project/edit-grouping';
 import { idsOf, pointsByRing } from '../../project/edit-points';
@@ -9,17 +8,13 @@ import type { Former, Project, SurveyPoint } from '../../project/project';
 import { conversionFactor } from '../../project/units';
 import { decimalStepOf } from '../decimal-step';
 import { findObjects } from '../finding/find-objects';
-import type { Found, FoundRing } from '../finding/found';
-import { commonest, heirsOf, unpinned, withASay, worthRemembering } from './heirs';
-import { namedAfter, withNames } from './names';
+import { allInOneRing, type Found, type FoundRing } from '../finding/found';
+import { choiceAmong, heirsOf, unpinned, worthRemembering } from './heirs';
+import { nameAfter, numberTheRest, type Fresh } from './names';
 import { objectsFor } from './objects';
 
-function* find({ survey: { points }, grouping: { rule }, objects, unit }: Project): Steps<Found> {
-  if (rule === 'one' || points.length === 0)
-    return {
-      basis: null,
-      objects: [{ name: null, kind: 'circle', rings: [{ name: null, members: allIndexes(points.length) }] }],
-    };
+function* find({ survey: { points }, grouping: { rule }, objects, unit }: Project): Steps<Found | null> {
+  if (rule === 'one' || points.length === 0) return null;
   const isTakenOff = ({ pinned, ring }: SurveyPoint): boolean => pinned && ring === null;
   return yield* findObjects(
     pointsByRing(points).get(null)?.some(isTakenOff)
@@ -71,55 +66,48 @@ function ringsFor(
   basis: Found['basis'],
   earlier: readonly Former<Ring>[],
   nextId: () => number,
-): Ring[] {
-  const present = new Map<number | null | undefined, Ring>(
-    ringsOf(project.objects).map((ring) => [ring.id, ring]),
-  );
-  const heirs = heirsOf(members.map(withASay), earlier);
+): Fresh<Ring>[] {
+  const present = new Map(ringsOf(project.objects).map((ring) => [ring.id, ring]));
+  const heirs = heirsOf(members, earlier);
   return groups.map(({ name }, i) => {
-    const placed = members[i].filter(({ pinned, ring }) => pinned && ring !== null);
-    const byHand = commonest(placed.map(({ ring }) => ring));
+    const choice = choiceAmong(members[i]);
     const isChosen =
-      placed.length > 0 &&
-      members[i].every(({ pinned, ring }) => pinned || ring === null || ring === byHand.value);
+      choice && members[i].every(({ pinned, ring }) => pinned || ring === null || ring === choice.ring);
     const heir =
       heirs[i] ??
-      (isChosen ? present.get(byHand.value) : undefined) ??
+      (isChosen ? present.get(choice.ring) : undefined) ??
       (groups.length === 1 && present.size === 1 ? earlier[0].part : undefined);
-    if (heir && heir.id === byHand.value && 2 * byHand.count >= members[i].length) return heir;
+    const ring = heir ? { ...heir } : createRing(nextId(), '');
+    const isByHand = ring.id === choice?.ring && 2 * choice.count >= members[i].length;
     // A name from the file goes with the rule that read it, and a lone ring's number means nothing.
     const keepsName =
-      !!heir &&
-      (!present.has(heir.id) ||
-        (heir.namedBy === 'file' ? basis === project.grouping.basis : present.size > 1));
-    return namedAfter(heir ?? createRing(nextId(), ''), name, keepsName);
+      !present.has(ring.id) ||
+      (ring.namedBy === 'file' ? basis === project.grouping.basis : present.size > 1);
+    if (!isByHand) nameAfter(ring, name, keepsName);
+    return ring;
   });
 }
 
 /** A ring that joins an object is set out as its other rings are. */
-function withNewRingsAlike(object: SurveyObject, known: ReadonlySet<number>): SurveyObject {
-  const settled = object.rings.filter(({ id }) => known.has(id));
-  if (settled.length === 0 || settled.length === object.rings.length) return object;
+function setOutAlike(rings: readonly Fresh<Ring>[], known: ReadonlySet<number>): void {
+  const settled = rings.filter(({ id }) => known.has(id));
+  if (settled.length === 0 || settled.length === rings.length) return;
   const common = commonSetOut(settled);
-  return {
-    ...object,
-    rings: object.rings.map((ring) => (known.has(ring.id) ? ring : { ...ring, ...common })),
-  };
+  for (const ring of rings) if (!known.has(ring.id)) Object.assign(ring, common);
 }
 
-const isStillOneRing = ({ objects, survey }: Project, found: Found): boolean =>
+const isOneRing = ({ objects, survey }: Project): boolean =>
   ringsOf(objects).length === 1 &&
-  found.objects[0].rings[0].members.length === survey.points.length &&
-  found.objects[0].rings[0].name === null &&
-  (objects[0].isKindChosen || objects[0].kind === found.objects[0].kind) &&
+  (objects[0].isKindChosen || objects[0].kind === 'circle') &&
   !pointsByRing(survey.points).has(null);
 
 /** Finds the objects and their rings anew. Ids, names, options and points placed by hand stay with what they belong to. */
 export function* regroup(project: Project): Steps<Project> {
-  const found = yield* find(project);
+  const split = yield* find(project);
   const { survey, grouping } = project;
-  if (isStillOneRing(project, found)) return { ...project, grouping: { ...grouping, basis: null } };
+  if (!split && isOneRing(project)) return { ...project, grouping: { ...grouping, basis: null } };
 
+  const found = split ?? allInOneRing(survey.points.length);
   const nextId = idSeries(project);
   const earlierRings = [
     ...ringsOf(project.objects).map((part) => ({
@@ -148,7 +136,8 @@ export function* regroup(project: Project): Steps<Project> {
   }));
   const ringIds = Array<number | null>(survey.points.length).fill(null);
   groups.forEach((group, k) => {
-    for (const i of group.members) ringIds[i] = rings[k].id;
+    const { id } = rings[k];
+    for (const i of group.members) ringIds[i] = id;
   });
   const points = survey.points.map((point, i) =>
     point.pinned || point.ring === ringIds[i] ? point : onRing(point, ringIds[i]),
@@ -160,10 +149,11 @@ export function* regroup(project: Project): Steps<Project> {
     objects: objectsFor(project, grouped, earlierObjects, nextId),
   });
   const known = new Set(earlierRings.map(({ part }) => part.id));
-  const objects = withNames(regrouped.objects.map((object) => withNewRingsAlike(object, known)));
+  const { objects } = regrouped;
+  for (const object of objects) setOutAlike(object.rings, known);
+  numberTheRest(objects);
   return {
     ...regrouped,
-    objects,
     grouping: {
       rule: grouping.rule,
       basis: found.basis,

@@ -1,7 +1,7 @@
 import { distancesFrom, type Hoop } from '../../../math/hoop';
 import { indexesUpTo } from '../../../math/order';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 import { outlineOf, type Outline } from './outline';
 
 /** The shots that stand out as lying on a hoop. */

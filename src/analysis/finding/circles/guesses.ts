@@ -1,105 +1,99 @@
-import { pick, type Cloud } from '../../../math/cloud';
+import { allIndexes } from '../../../math/cloud';
 import type { Hoop } from '../../../math/hoop';
+import { byCount } from '../../../math/memoize';
 import { ascendingOrder } from '../../../math/order';
 import type { View } from '../../../math/point-tree';
 import { seededRandom } from '../../../math/random';
 import { UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
+import type { Site } from '../site';
 import { nearTo } from './outline';
 
+/** Three places in a list of shots. */
 type Triple = readonly [number, number, number];
 
 /** Three shots over 40° lie on a circle whose radius is this many times their span. */
 const FLATTEST = 1.5;
 /** Of the thickest ring: a rough hoop gains nothing by passing closer. */
 const CLOSEST = 0.05;
+/** The most that one shot adds to a score. */
+const BEST_SHOT = -Math.log(CLOSEST);
 const DRAWS = 40;
-const SHARES_DRAWN_FROM = Array.from({ length: DRAWS }, (_, draw) => (draw / DRAWS) ** 2);
+/** Seeds take turns with so many sets of draws, so that no regular layout escapes them all. */
+const SETS_OF_DRAWS = 16;
 const NEIGHBOURS_PAIRED = 6;
 const ABREAST = { paired: 5, scored: 16 };
 
 /** It runs for every draw, so the vectors are written out. */
-function hoopThrough({ x, y, z }: Cloud, triple: Triple, view: View): Hoop | null {
-  const i = triple[0],
-    j = triple[1],
-    k = triple[2];
+// prettier-ignore
+function hoopThrough({ x, y, z }: Vec, a: Vec, b: Vec, view: View): Hoop | null {
   const rise = view === 'plan' ? 0 : 1;
-  const ax = x[j] - x[i],
-    ay = y[j] - y[i],
-    az = rise * (z[j] - z[i]);
-  const bx = x[k] - x[i],
-    by = y[k] - y[i],
-    bz = rise * (z[k] - z[i]);
-  const nx = ay * bz - az * by,
-    ny = az * bx - ax * bz,
-    nz = ax * by - ay * bx;
-  const aa = ax * ax + ay * ay + az * az;
-  const bb = bx * bx + by * by + bz * bz;
-  const nn = nx * nx + ny * ny + nz * nz;
+  const ax = a.x - x, ay = a.y - y, az = rise * (a.z - z);
+  const bx = b.x - x, by = b.y - y, bz = rise * (b.z - z);
+  const nx = ay * bz - az * by, ny = az * bx - ax * bz, nz = ax * by - ay * bx;
+  const aa = ax * ax + ay * ay + az * az, bb = bx * bx + by * by + bz * bz, nn = nx * nx + ny * ny + nz * nz;
   // The centre lies at (aa·b − bb·a) × n / 2nn from the first point.
-  const mx = aa * bx - bb * ax,
-    my = aa * by - bb * ay,
-    mz = aa * bz - bb * az;
-  const tx = (my * nz - mz * ny) / (2 * nn),
-    ty = (mz * nx - mx * nz) / (2 * nn),
-    tz = (mx * ny - my * nx) / (2 * nn);
+  const mx = aa * bx - bb * ax, my = aa * by - bb * ay, mz = aa * bz - bb * az;
+  const tx = (my * nz - mz * ny) / (2 * nn), ty = (mz * nx - mx * nz) / (2 * nn), tz = (mx * ny - my * nx) / (2 * nn);
   const square = tx * tx + ty * ty + tz * tz;
   if (!(square < FLATTEST * FLATTEST * (aa > bb ? aa : bb))) return null;
-  const size = Math.sqrt(nn);
+  const size = rise && Math.sqrt(nn);
   return {
     view,
-    center: { x: x[i] + tx, y: y[i] + ty, z: z[i] + tz },
+    center: { x: x + tx, y: y + ty, z: z + tz },
     normal: rise ? { x: nx / size, y: ny / size, z: nz / size } : UP,
     radius: Math.sqrt(square),
   };
 }
 
 /** Points count more the closer they lie. A bunch counts once, or any circle through a plumb line of shots would win. */
-function scoreOf({ x, y, z, count }: Cloud, { center, normal, radius, view }: Hoop, toBeat: number): number {
-  const { x: cx, y: cy, z: cz } = center;
+function scoreOf(shots: readonly Vec[], { center, normal, radius, view }: Hoop, toBeat: number): number {
+  const { x, y, z } = center;
   const rise = view === 'plan' ? 0 : 1;
-  const { x: nx, y: ny, z: nz } = normal;
-  const { log, sqrt } = Math;
+  const { sqrt } = Math;
   const thickest = LIMITS.thickest * radius;
   const least = (radius - thickest) * (radius - thickest);
   const most = (radius + thickest) * (radius + thickest);
   let odds = 1;
-  // Beyond this point, too few are left to make up the score.
-  let hopeless = count + toBeat / log(CLOSEST) + 1;
+  const count = shots.length;
+  // Beyond this shot, too few are left to make up the score.
+  let hopeless = count - toBeat / BEST_SHOT + 1;
   for (let i = 0, lastX = Infinity, lastY = 0, lastZ = 0; i < count && i < hopeless; i++) {
-    const dx = x[i] - cx;
-    const dy = y[i] - cy;
-    const dz = rise && z[i] - cz;
+    const shot = shots[i];
+    const dx = shot.x - x;
+    const dy = shot.y - y;
+    const dz = rise && shot.z - z;
     const square = dx * dx + dy * dy + dz * dz;
     if (square > most || square < least) continue;
-    const along = dx * nx + dy * ny + dz * nz;
+    const step = (dx - lastX) * (dx - lastX) + (dy - lastY) * (dy - lastY) + (dz - lastZ) * (dz - lastZ);
+    if (step < thickest * thickest) continue;
+    const along = rise && dx * normal.x + dy * normal.y + dz * normal.z;
     const radial = sqrt(square - along * along) - radius;
     const off = sqrt(radial * radial + along * along) / thickest;
-    const step = (dx - lastX) * (dx - lastX) + (dy - lastY) * (dy - lastY) + (dz - lastZ) * (dz - lastZ);
-    if (!(off < 1) || step < thickest * thickest) continue;
+    if (!(off < 1)) continue;
     lastX = dx;
     lastY = dy;
     lastZ = dz;
     hopeless++;
     odds *= CLOSEST + (1 - CLOSEST) * off;
   }
-  return -log(odds);
+  return -Math.log(odds);
 }
 
-/** The hoop through one of the triples that most of the sample lies closest to. */
+const shotsAt = ({ points }: Site, indexes: readonly number[]): Vec[] => indexes.map((i) => points[i]);
+
+/** Of the hoops through these triples of the shots, the one that the `scored` lie closest to. */
 function bestHoop(
-  cloud: Cloud,
+  shots: readonly Vec[],
   triples: readonly Triple[],
-  sample: readonly number[],
   view: View,
+  scored = shots,
 ): Hoop | null {
   let best: Hoop | null = null;
-  const shots = pick(cloud, sample);
   let bestScore = 0;
-  for (let t = 0; t < triples.length; t++) {
-    const hoop = hoopThrough(cloud, triples[t], view);
-    if (!hoop) continue;
-    const score = scoreOf(shots, hoop, bestScore);
+  for (const triple of triples) {
+    const hoop = hoopThrough(shots[triple[0]], shots[triple[1]], shots[triple[2]], view);
+    const score = hoop ? scoreOf(scored, hoop, bestScore) : 0;
     if (score <= bestScore) continue;
     best = hoop;
     bestScore = score;
@@ -107,46 +101,49 @@ function bestHoop(
   return best;
 }
 
+const anyTriples = byCount((count) => {
+  const random = seededRandom(count);
+  const any = (): number => Math.floor(random() * count);
+  return allIndexes(Math.min(DRAWS, 3 * count)).map((): Triple => [any(), any(), any()]);
+});
+
 /** The best of some random hoops through any three of the sample. */
-export function hoopAmong(cloud: Cloud, sample: readonly number[], view: View): Hoop | null {
-  const random = seededRandom(sample.length);
-  const any = (): number => sample[Math.floor(random() * sample.length)];
-  return bestHoop(
-    cloud,
-    Array.from({ length: Math.min(DRAWS, 3 * sample.length) }, () => [any(), any(), any()]),
-    sample,
-    view,
-  );
+export const hoopAmong = (site: Site, sample: readonly number[], view: View): Hoop | null =>
+  bestHoop(shotsAt(site, sample), anyTriples(sample.length), view);
+
+/** The first shot with any two others. Near ones are drawn most, for the sake of small rings. */
+const nearTriples = byCount((set) =>
+  byCount((count) => {
+    const random = seededRandom(set);
+    return allIndexes(DRAWS).map((draw): Triple => {
+      const reach = Math.min(count - 1, 4 + (count - 1) * (draw / DRAWS) ** 2);
+      return [0, 1 + Math.floor(random() * reach), 1 + Math.floor(random() * reach)];
+    });
+  }),
+);
+
+/** The best of some random hoops through the first point: one in plan, and one in space. */
+export function hoopsFrom(site: Site, nearestFirst: readonly number[]): (Hoop | null)[] {
+  const shots = shotsAt(site, nearestFirst);
+  const triples = nearTriples(nearestFirst[0] % SETS_OF_DRAWS)(shots.length);
+  return [bestHoop(shots, triples, 'plan'), bestHoop(shots, triples, 'space')];
 }
 
-/** The best of some random hoops through the first point. Near ones are drawn most, for the sake of small rings. */
-export function hoopFrom(cloud: Cloud, nearestFirst: readonly number[], view: View): Hoop | null {
-  const random = seededRandom(nearestFirst[0]);
-  const others = nearestFirst.length - 1;
-  const within = (reach: number): number => nearestFirst[1 + Math.floor(random() * reach)];
-  const triples = SHARES_DRAWN_FROM.map((share): Triple => {
-    const reach = Math.min(others, 4 + others * share);
-    return [nearestFirst[0], within(reach), within(reach)];
-  });
-  return bestHoop(cloud, triples, nearestFirst, view);
-}
-
-function triplesWith(seed: number, others: readonly number[]): Triple[] {
-  const triples: Triple[] = [];
-  for (let j = 1; j < others.length; j++) {
-    for (let k = 0; k < j; k++) triples.push([seed, others[j], others[k]]);
-  }
-  return triples;
-}
+/** The first shot with every two of the next few. */
+const firstWithPairs = byCount((others) =>
+  allIndexes(others).flatMap((j) => allIndexes(j).map((k): Triple => [0, 1 + j, 1 + k])),
+);
 
 /** Of the rings through the first point and two of its nearest, the one whose shots follow each other most closely. */
-export function densestHoop(cloud: Cloud, nearestFirst: readonly number[], view: View): Hoop | null {
+export function densestHoop(site: Site, nearestFirst: readonly number[], view: View): Hoop | null {
+  if (nearestFirst.length <= LIMITS.provingSpots) return null;
+  const shots = shotsAt(site, nearestFirst.slice(0, 1 + NEIGHBOURS_PAIRED));
   let best: Hoop | null = null;
   let most = 0;
-  for (const triple of triplesWith(nearestFirst[0], nearestFirst.slice(1, 1 + NEIGHBOURS_PAIRED))) {
-    const hoop = hoopThrough(cloud, triple, view);
+  for (const triple of firstWithPairs(shots.length - 1)) {
+    const hoop = hoopThrough(shots[0], shots[triple[1]], shots[triple[2]], view);
     if (!hoop) continue;
-    const count = nearTo(cloud, nearestFirst, hoop, CLOSEST * LIMITS.thickest * hoop.radius).length;
+    const count = nearTo(site, nearestFirst, hoop, CLOSEST * LIMITS.thickest * hoop.radius).length;
     const density = (count - 3) / hoop.radius;
     if (count <= LIMITS.provingSpots || density <= most) continue;
     best = hoop;
@@ -156,18 +153,21 @@ export function densestHoop(cloud: Cloud, nearestFirst: readonly number[], view:
 }
 
 /** The best ring through a point and those most nearly abreast of it, looking along `axis`. */
-export function hoopAcross(cloud: Cloud, seed: number, near: readonly number[], axis: Vec): Hoop | null {
-  const { x, y, z } = cloud;
-  const slopes = near.map((i) => {
-    const dx = x[i] - x[seed];
-    const dy = y[i] - y[seed];
-    const dz = z[i] - z[seed];
+export function hoopAcross({ points }: Site, seed: number, near: readonly number[], axis: Vec): Hoop | null {
+  const { x, y, z } = points[seed];
+  const slopes = new Float64Array(near.length);
+  for (let k = 0, count = near.length; k < count; k++) {
+    const shot = points[near[k]];
+    const dx = shot.x - x;
+    const dy = shot.y - y;
+    const dz = shot.z - z;
     const square = dx * dx + dy * dy + dz * dz;
     const along = dx * axis.x + dy * axis.y + dz * axis.z;
-    return square > 0 ? (along * along) / square : 1;
-  });
+    slopes[k] = square > 0 ? (along * along) / square : 1;
+  }
   const abreast = ascendingOrder(slopes)
     .slice(0, ABREAST.scored)
-    .map((k) => near[k]);
-  return bestHoop(cloud, triplesWith(seed, abreast.slice(0, ABREAST.paired)), abreast, 'space');
+    .map((k) => points[near[k]]);
+  const triples = firstWithPairs(Math.min(ABREAST.paired, abreast.length));
+  return bestHoop([points[seed]].concat(abreast), triples, 'space', abreast);
 }

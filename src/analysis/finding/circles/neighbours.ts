@@ -11,7 +11,7 @@ import {
   type Vec,
 } from '../../../math/vector';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 import { depthOf, type Outline } from './outline';
 import { isThin, type Trace } from './trace';
 
@@ -99,29 +99,39 @@ export function inLine(
   return isAhead && isFacing ? step : null;
 }
 
+/** A few strays at any heights make a circle somewhere, but no section of the same size as a proven one. */
+const areStraysBeside = (proven: Outline, weak: Outline): boolean =>
+  weak.spots < LIMITS.provingSpots &&
+  !isThin(weak) &&
+  depthOf(weak) > STRAYS_DEEPER * depthOf(proven) &&
+  Math.abs(proven.radius - weak.radius) > LIMITS.sameSize * weak.radius;
+
 /** The step from one ring to another of the same object; null where they belong to different ones. */
 export function stepOf(site: Site, a: Trace, b: Trace): Step | null {
-  const fewest = Math.min(a.outline.spots, b.outline.spots);
-  const areProven = (a.isProven && b.isProven) || (areNamed(a, b) && fewest > 3);
-
-  const [weaker, stronger] = a.isProven ? [b.outline, a.outline] : [a.outline, b.outline];
-  // A few strays at any heights make a circle somewhere, but no section of the same size.
-  const isDeeper = !isThin(weaker) && depthOf(weaker) > STRAYS_DEEPER * depthOf(stronger);
-  const areStrays = a.isProven !== b.isProven && weaker.spots < LIMITS.provingSpots && isDeeper;
-  const isAlike = Math.abs(a.outline.radius - b.outline.radius) <= LIMITS.sameSize * weaker.radius;
-  if (areStrays && !isAlike && !areNamed(a, b)) return null;
-  const inPlan = (): Step | null => inLine(site, a.plan, b.plan, areProven);
-  const inSpace = (): Step | null => inLine(site, a.space, b.space, areProven);
+  if (a.isProven !== b.isProven && !areNamed(a, b)) {
+    if (a.isProven ? areStraysBeside(a.outline, b.outline) : areStraysBeside(b.outline, a.outline))
+      return null;
+  }
+  const areProven =
+    (a.isProven && b.isProven) || (areNamed(a, b) && Math.min(a.outline.spots, b.outline.spots) > 3);
   return a.outline.view === 'space' && b.outline.view === 'space'
-    ? (inSpace() ?? inPlan())
-    : (inPlan() ?? inSpace());
+    ? (inLine(site, a.space, b.space, areProven) ?? inLine(site, a.plan, b.plan, areProven))
+    : (inLine(site, a.plan, b.plan, areProven) ?? inLine(site, a.space, b.space, areProven));
 }
 
-/** Rings that are out of line, yet reach into each other, cannot be two objects. */
-export function overlapOf(a: Trace, b: Trace): Step | null {
-  if (!a.isProven || !b.isProven) return null;
-  const small = Math.min(a.outline.radius, b.outline.radius);
-  const large = Math.max(a.outline.radius, b.outline.radius);
-  const overlap = large < LIMITS.radiusRatio * small && distance(a.outline.center, b.outline.center) < large;
-  return overlap ? stepBetween(a.outline, b.outline) : null;
+/** Rings that are out of line, yet reach into each other, cannot be two objects. A tank within a round bund can. */
+export function overlapOf({ outline: a, isProven }: Trace, other: Trace): Step | null {
+  const b = other.outline;
+  const small = Math.min(a.radius, b.radius);
+  const large = Math.max(a.radius, b.radius);
+  if (
+    !isProven ||
+    !other.isProven ||
+    large >= LIMITS.radiusRatio * small ||
+    distance(a.center, b.center) >= large
+  )
+    return null;
+  const step = stepBetween(a, b);
+  const standsWithin = step.axis === UP && step.across > small / 2 && step.across + small < large;
+  return standsWithin ? null : step;
 }

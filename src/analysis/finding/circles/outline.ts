@@ -1,6 +1,6 @@
 import { taubin } from '../../../fitting/flat-circle';
 import { fitPlane } from '../../../fitting/plane';
-import { planeBasis } from '../../../math/circle';
+import { planeBasis, type Frame } from '../../../math/circle';
 import { emptyCloud, type Cloud } from '../../../math/cloud';
 import { distancesFrom, type Hoop } from '../../../math/hoop';
 import { sampleOf } from '../../../math/lists';
@@ -8,6 +8,7 @@ import { indexesUpTo } from '../../../math/order';
 import type { View } from '../../../math/point-tree';
 import { along, DEGREE, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
+import type { Site } from '../site';
 
 /** The circle that some shots make, and how they lie on it. */
 export interface Outline extends Hoop {
@@ -27,6 +28,8 @@ export interface Outline extends Hoop {
 }
 
 const MOST_FITTED = 400;
+/** Of the squared radius: the sum of squares that the two ends of the least arc have about their middle. */
+const LEAST_SPREAD = 1 - Math.cos(LIMITS.leastArcDeg * DEGREE);
 const LEVEL = planeBasis(UP);
 /** A shot so close to another would lie on any circle that the other does. */
 const REPEAT = { meanSteps: 0.15, scatters: 6 };
@@ -61,42 +64,69 @@ function coverage(
   return { arcDeg, filledDeg, holeDeg, spots };
 }
 
+/** Turns shots about their centroid, the origin, so that their plane lies level. Gives the frame that it had. */
+function turnFlat(shots: Cloud): Frame {
+  const { x, y, z, count } = shots;
+  const frame = planeBasis(fitPlane(shots, 'free').normal);
+  const { normal, u, v } = frame;
+  for (let k = 0; k < count; k++) {
+    const dx = x[k];
+    const dy = y[k];
+    const dz = z[k];
+    x[k] = dx * u.x + dy * u.y + dz * u.z;
+    y[k] = dx * v.x + dy * v.y + dz * v.z;
+    z[k] = dx * normal.x + dy * normal.y + dz * normal.z;
+  }
+  return frame;
+}
+
 /** Where the shots are laid flat. */
 const SHEET = emptyCloud(MOST_FITTED);
 
-/** Null where the shots show too little of a circle. It runs for every guess, so it works out no statistics. */
-export function outlineOf(site: Cloud, indexes: readonly number[], view: View): Outline | null {
+/**
+ * Null where the shots show too little of a circle, or scatter by more than `mostScatter` of its radius.
+ * It runs for every guess, so it works out no statistics.
+ */
+export function outlineOf(
+  { points }: Pick<Site, 'points'>,
+  indexes: readonly number[],
+  view: View,
+  mostScatter = Infinity,
+): Outline | null {
   const sample = sampleOf(indexes, MOST_FITTED);
   const count = sample.length;
   if (count < 3) return null;
   const { x, y, z } = SHEET;
-  for (let k = 0; k < count; k++) {
-    const i = sample[k];
-    x[k] = site.x[i];
-    y[k] = site.y[i];
-    z[k] = site.z[i];
+  // prettier-ignore
+  let midX = 0, midY = 0, midZ = 0;
+  for (const i of sample) {
+    const point = points[i];
+    midX += point.x;
+    midY += point.y;
+    midZ += point.z;
   }
-  const { centroid, normal } = fitPlane({ x, y, z, count }, view === 'plan' ? 'level' : 'free');
-  const { u, v } = view === 'plan' ? LEVEL : planeBasis(normal);
-  let from = 0;
-  let to = 0;
+  const centroid = { x: (midX /= count), y: (midY /= count), z: (midZ /= count) };
   for (let k = 0; k < count; k++) {
-    const dx = x[k] - centroid.x;
-    const dy = y[k] - centroid.y;
-    const dz = z[k] - centroid.z;
-    const height = dx * normal.x + dy * normal.y + dz * normal.z;
-    if (height < from) from = height;
-    if (height > to) to = height;
-    x[k] = dx * u.x + dy * u.y + dz * u.z;
-    y[k] = dx * v.x + dy * v.y + dz * v.z;
+    const point = points[sample[k]];
+    x[k] = point.x - midX;
+    y[k] = point.y - midY;
+    z[k] = point.z - midZ;
   }
-  const circle = taubin({ u: x, v: y, count })?.circle;
-  if (!circle) return null;
+  const { normal, u, v } = view === 'plan' ? LEVEL : turnFlat({ x, y, z, count });
+  const flat = taubin({ u: x, v: y, count });
+  if (!flat) return null;
+  const { circle, spread } = flat;
   const { radius } = circle;
+  if (count * (spread.major + spread.minor) < LEAST_SPREAD * radius * radius) return null;
   const { atan2, sqrt } = Math;
   const angles = new Float64Array(count);
   let squares = 0;
+  let from = 0;
+  let to = 0;
   for (let k = 0; k < count; k++) {
+    const height = z[k];
+    if (height < from) from = height;
+    if (height > to) to = height;
     const du = x[k] - circle.u;
     const dv = y[k] - circle.v;
     const miss = sqrt(du * du + dv * dv) - radius;
@@ -104,6 +134,7 @@ export function outlineOf(site: Cloud, indexes: readonly number[], view: View): 
     angles[k] = atan2(dv, du) / DEGREE;
   }
   const scatter = count > 3 ? sqrt(squares / (count - 3)) : 0;
+  if (scatter > mostScatter * radius) return null;
   const { arcDeg, filledDeg, holeDeg, spots } = coverage(
     angles.sort(),
     Math.min(scatter / radius, LIMITS.onWall) / DEGREE,

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 import { depthOf, type Outline } from './outline';
 
 /** How much of a circle, or of its arc, the shots must fill to be more than a few bunches. */

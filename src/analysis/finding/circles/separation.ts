@@ -1,7 +1,7 @@
 import { total } from '../../../math/lists';
 import { dot, subtract, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 import { acrossOf, areNamed, inLine, stepOf, type Step } from './neighbours';
 import { depthOf, outlineOf } from './outline';
 import type { Trace } from './trace';
@@ -37,12 +37,17 @@ function areSidesOfOneRing(site: Site, a: Trace, b: Trace, { first, second }: St
   );
 }
 
-function stretchAlong({ x, y, z }: Site, { members }: Trace, axis: Vec): { from: number; to: number } {
+/** From where to where some shots reach along an axis. */
+export function stretchAlong(
+  { points }: Site,
+  shots: readonly number[],
+  { x, y, z }: Vec,
+): { from: number; to: number } {
   let from = Infinity;
   let to = -Infinity;
-  for (let k = 0; k < members.length; k++) {
-    const i = members[k];
-    const place = x[i] * axis.x + y[i] * axis.y + z[i] * axis.z;
+  for (const i of shots) {
+    const point = points[i];
+    const place = point.x * x + point.y * y + point.z * z;
     if (place < from) from = place;
     if (place > to) to = place;
   }
@@ -51,8 +56,8 @@ function stretchAlong({ x, y, z }: Site, { members }: Trace, axis: Vec): { from:
 
 /** The evidence that shots spread evenly along a wall would not leave the gap between two rings. */
 function gapEvidence(site: Site, a: Trace, b: Trace, { first, second, axis }: Step): number {
-  const near = stretchAlong(site, a, axis);
-  const far = stretchAlong(site, b, axis);
+  const near = stretchAlong(site, a.members, axis);
+  const far = stretchAlong(site, b.members, axis);
   const gap = Math.max(far.from - near.to, near.from - far.to);
   const span = Math.max(near.to, far.to) - Math.min(near.from, far.from);
   if (gap <= sameRingReach(site, first.radius)) return 0;

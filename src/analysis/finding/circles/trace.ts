@@ -1,6 +1,6 @@
 import { sampleOf, sumBy } from '../../../math/lists';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 import { settle, type Settled } from './contrast';
 import { hoopAmong } from './guesses';
 import { depthOf, outlineOf, type Outline } from './outline';
@@ -42,18 +42,16 @@ export const isInTwo = ({ holeDeg }: Outline): boolean => holeDeg > TWO_ROWS.apa
 export const isTwoRows = ({ members: { length }, outline }: Trace): boolean =>
   length >= LIMITS.provingSpots && length <= TWO_ROWS.mostShots && isInTwo(outline);
 
-const ifRound = (outline: Outline | null, most: number = LIMITS.roundScatter): Outline | null =>
-  outline && outline.scatter <= most * outline.radius ? outline : null;
+export const isRound = ({ scatter, radius }: Outline, most: number = LIMITS.roundScatter): boolean =>
+  scatter <= most * radius;
 
 export const isThin = (outline: Outline): boolean => depthOf(outline) <= LEVEL * outline.radius;
 
 /** Seen from the side, any tall group is roughly round, so a deep one must be very round. */
-function ringInSpace(site: Site, members: readonly number[], most?: number): Outline | null {
-  const outline = outlineOf(site, members, 'space');
-  return (
-    outline &&
-    ifRound(outline, depthOf(outline) <= 2 * LEVEL * outline.radius ? most : LIMITS.roundScatter / 2)
-  );
+function ringInSpace(site: Site, members: readonly number[], most: number): Outline | null {
+  const outline = outlineOf(site, members, 'space', most);
+  const isDeep = outline && depthOf(outline) > 2 * LEVEL * outline.radius;
+  return isDeep && !isRound(outline, LIMITS.roundScatter / 2) ? null : outline;
 }
 
 function better(plan: Outline | null, space: Outline | null): Outline | null {
@@ -81,33 +79,31 @@ function traceWith(site: Site, members: readonly number[], plan: Outline | null,
   );
 }
 
-const ringInPlan = (site: Site, members: readonly number[], most: number): Outline | null =>
-  ifRound(outlineOf(site, members, 'plan'), most);
-
 /** All of the shots as one ring, if they scatter by no more than `most` of its radius. */
 export const traceAll = (
   site: Site,
   members: readonly number[],
   most: number = LIMITS.roundScatter,
-): Trace | null => traceWith(site, members, ringInPlan(site, members, most), most);
+): Trace | null => traceWith(site, members, outlineOf(site, members, 'plan', most), most);
 
 /** The same for shots that must look round from above. */
 export function traceInPlan(site: Site, members: readonly number[]): Trace | null {
-  const plan = ringInPlan(site, members, LIMITS.onWall);
+  const plan = outlineOf(site, members, 'plan', LIMITS.onWall);
   return plan && traceWith(site, members, plan, LIMITS.onWall);
 }
 
 export function traceSettled(site: Site, { members, outline }: Settled, isProven: boolean): Trace {
   const isOnEdge = Math.abs(outline.normal.z) < 0.5 && outline.spots >= LIMITS.provingSpots;
-  const plan = outline.view === 'plan' ? outline : isOnEdge ? null : ringInPlan(site, members, LIMITS.onWall);
-  const space = outline.view === 'space' ? outline : ringInSpace(site, members);
+  const plan =
+    outline.view === 'plan' ? outline : isOnEdge ? null : outlineOf(site, members, 'plan', LIMITS.onWall);
+  const space = outline.view === 'space' ? outline : ringInSpace(site, members, LIMITS.roundScatter);
   return { members, plan, space, outline: better(plan, space) ?? outline, isProven, name: null };
 }
 
 /** The ring that most of a group lies on. A station or a bad shot does not keep a group from being one. */
 export function traceMost(site: Site, group: readonly number[]): Trace | null {
   const whole = traceAll(site, group, LIMITS.thickest);
-  const isSound = whole && ifRound(whole.outline) && (whole.isProven || whole.outline.spots === group.length);
+  const isSound = whole && isRound(whole.outline) && (whole.isProven || whole.outline.spots === group.length);
   if (isSound || group.length < LIMITS.provingSpots) return whole;
   const sample = sampleOf(group, SAMPLE);
   let best: Settled | null = null;

@@ -2,7 +2,7 @@ import { groupedBy } from '../../../math/lists';
 import type { Steps } from '../../../math/steps';
 import type { Findable } from '../found';
 import { addNamesakes, type Draft } from '../objects/drafts';
-import type { Naming, Namings } from './namings';
+import { beforeLastMark, type Naming, type Namings } from './namings';
 
 /** Of the points that carry a group's name, at least this share is in it. */
 const ITS_OWN = 0.8;
@@ -57,19 +57,21 @@ function nameObjects(drafts: readonly Draft[], naming: Naming): void {
   drafts.forEach((draft, k) => (draft.name ??= own[k]));
 }
 
+const stemOf = (name: string): string | null =>
+  beforeLastMark(name) ?? /^(.*\d)[a-z]+$/i.exec(name)?.[1] ?? null;
+
 /** An object of one ring is named after it, and P7 after its rings P7-top and P7-toe. */
 function nameAfterRings(drafts: readonly Draft[]): void {
   const stems = groupedBy(drafts, ({ rings }) => {
     if (rings.length === 1) return rings[0].name;
-    const [first, ...others] = rings
-      .map(({ name }) => /^(.+)[-._/: ][^-._/: ]+$|^(.*\d)[a-z]+$/i.exec(name ?? ''))
-      .map((parts) => parts && (parts[1] ?? parts[2]));
-    return others.every((stem) => stem === first) ? first : null;
+    const each = rings.map(({ name }) => name && stemOf(name));
+    return each.every((stem) => stem === each[0]) ? each[0] : null;
   });
   stems.forEach((sharing, stem) => {
     if (sharing.length === 1) sharing[0].name ??= stem;
   });
 }
+
 /** Names what geometry found, and returns the first naming that gave a ring its name. */
 export function* giveNames(
   points: readonly Findable[],

@@ -1,4 +1,5 @@
 import { sampleOf } from '../../../math/lists';
+import { memoize } from '../../../math/memoize';
 import { mapInSteps, type Steps } from '../../../math/steps';
 import type { Findable, Search } from '../found';
 
@@ -15,19 +16,23 @@ export type Namings = readonly (() => Steps<Naming | null>)[];
 interface Reading {
   readonly basis: Naming['basis'];
   readonly nameOf: (point: Findable, row: number, points: readonly Findable[]) => string | null | undefined;
-  /** The name is the leading digits of a number, which may be a mere running number. */
-  readonly isDigits?: boolean;
+  /** How many digits it takes off the end of a number, which may be a mere running number. */
+  readonly digits?: number;
 }
 
 const SAMPLE = 200;
+const MARKS = new Set('-._/: ');
+const BEFORE_LAST_LETTER = /^(.*\d)[a-z]$/i;
 
 /** An ID that is given to three shots running names what they are on. One that comes round again names a spot. */
 function sharedId({ label }: Findable, row: number, points: readonly Findable[]): string | null {
-  const isSame = (step: number): boolean => points[row + step]?.label === label;
-  return (isSame(-1) ? isSame(-2) || isSame(1) : isSame(1) && isSame(2)) ? label : null;
+  let first = row;
+  while (first > 0 && first > row - 2 && points[first - 1].label === label) first--;
+  return points[first + 1]?.label === label && points[first + 2]?.label === label ? label : null;
 }
 
-/** It runs for every point, where a pattern is slow on Hermes. */
+// These two run for every point, where a pattern is slow on Hermes.
+
 export function digitsAtEnd(label: string): number {
   const ZERO = 48;
   let at = label.length - 1;
@@ -38,12 +43,14 @@ export function digitsAtEnd(label: string): number {
   return label.length - 1 - at;
 }
 
-const BEFORE_LAST_MARK = /^(.+)[-._/: ][^-._/: ]+$/;
-const BEFORE_LAST_LETTER = /^(.*\d)[a-z]$/i;
+/** R12 of R12-3. */
+export function beforeLastMark(name: string): string | null {
+  let at = name.length - 1;
+  while (at > 0 && !MARKS.has(name[at])) at--;
+  return at > 0 && at < name.length - 1 ? name.slice(0, at) : null;
+}
 
-const beforeMark = ({ label }: Findable): string | undefined =>
-  digitsAtEnd(label) < label.length ? BEFORE_LAST_MARK.exec(label)?.[1] : undefined;
-
+/** A of A7, and 7 of 7a. */
 function beforeCounter({ label }: Findable): string | undefined {
   const digits = digitsAtEnd(label);
   return digits > 0 ? label.slice(0, -digits) : BEFORE_LAST_LETTER.exec(label)?.[1];
@@ -52,43 +59,37 @@ function beforeCounter({ label }: Findable): string | undefined {
 const READINGS: readonly Reading[] = [
   { basis: 'column', nameOf: ({ ringColumn }) => ringColumn },
   { basis: 'id', nameOf: sharedId },
-  { basis: 'id', nameOf: beforeMark },
+  { basis: 'id', nameOf: ({ label }) => beforeLastMark(label) },
   { basis: 'id', nameOf: beforeCounter },
-  ...[4, 3, 2].map((digits): Reading => ({
+  ...[3, 2, 1].map((digits): Reading => ({
     basis: 'id',
-    nameOf: ({ label }) => (digitsAtEnd(label) >= digits ? label.slice(0, 1 - digits) : null),
-    isDigits: true,
+    nameOf: ({ label }) => (digitsAtEnd(label) > digits ? label.slice(0, -digits) : null),
+    digits,
   })),
   { basis: 'code', nameOf: ({ code }) => code },
 ];
 
-/** Ring numbers start afresh with each ring: 108 is followed by 201. Running numbers pass through 199 and 200. */
-function runsOn(points: readonly Findable[], names: Naming['names']): boolean {
-  const ends = new Set<string>();
-  const starts = new Set<string>();
-  const all = new Set<string>();
-  names.forEach((name, i) => {
-    const { label } = points[i];
-    const last = label[label.length - 1];
-    if (name === null) return;
-    if (name !== names[i - 1]) all.add(name);
-    if (last !== '9' && last !== '0') return;
-    if (label === name.padEnd(label.length, last)) (last === '9' ? ends : starts).add(name);
-  });
+const labelsOf = memoize((points: readonly Findable[]) => {
+  const labels = new Set<string>();
+  for (const { label } of points) labels.add(label);
+  return labels;
+});
 
-  return 2 * Math.min(ends.size, starts.size) >= all.size - 1;
+/** Ring numbers start afresh with each ring: 108 is followed by 201. Running numbers pass through 199 and 200. */
+function runsOn(points: readonly Findable[], { nameOf, digits }: Reading): boolean {
+  if (!digits) return false;
+  const names = [...new Set(sampleOf(points, SAMPLE).map(nameOf))].filter(Boolean);
+  const endingIn = (digit: string): number =>
+    names.filter((name) => labelsOf(points).has(name + digit.repeat(digits))).length;
+  return 2 * Math.min(endingIn('9'), endingIn('0')) >= names.length - 1;
 }
 
-function* namingBy(
-  points: readonly Findable[],
-  { basis, nameOf, isDigits }: Reading,
-  isChosen: boolean,
-): Steps<Naming | null> {
+function* namingBy(points: readonly Findable[], reading: Reading, isChosen: boolean): Steps<Naming | null> {
+  const { basis, nameOf } = reading;
   const sample = basis === 'id' && nameOf !== sharedId ? sampleOf(points, SAMPLE) : points;
-  if (!sample.some(nameOf)) return null;
+  if (!sample.some(nameOf) || (!isChosen && runsOn(points, reading))) return null;
   const names = yield* mapInSteps(points, (point, row) => nameOf(point, row, points) || null);
-  if (basis !== 'column' && names.every((name) => name === names[0])) return null;
-  return isDigits && !isChosen && runsOn(points, names) ? null : { basis, names };
+  return basis !== 'column' && names.every((name) => name === names[0]) ? null : { basis, names };
 }
 
 /** The ways to read names, the plainest first; only those of one basis where the user chose it. */

@@ -6,7 +6,7 @@ import { distance, planDistance, type Vec } from '../../../math/vector';
 import type { Outline } from '../circles/outline';
 import { isThin, sizeOf, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { pointAt, type Site } from '../points/site';
+import type { Site } from '../site';
 import { takenBy } from '../search/pool';
 import { offWall } from './near-shots';
 import { isPileSized, radiusOf } from './piles';
@@ -39,7 +39,7 @@ export function withoutBorrowers(site: Site, traces: readonly Trace[]): Trace[] 
     const walls = wallsAbout.get(trace);
     if (!walls) return true;
     const isOn = (wall: Outline, i: number): boolean =>
-      offWall(wall, pointAt(site, i)).distance <=
+      offWall(wall, site.points[i]).distance <=
       Math.min(SCATTERS * (wall.scatter + site.decimalStep), LIMITS.thickest * trace.outline.radius);
     const sample = sampleOf(trace.members, SAMPLE.ofRing);
     const borrowed = sample.filter((i) => walls.some((wall) => isOn(wall, i))).length;
@@ -49,7 +49,7 @@ export function withoutBorrowers(site: Site, traces: readonly Trace[]): Trace[] 
 
 /** Leaves out the circles that are made of the shots of something else. */
 export function* withoutAccidents(site: Site, objects: readonly Rings[]): Steps<Rings[]> {
-  const suspects = objects.filter(([first]) => first.name === null && !isPileSized(site, first));
+  const suspects = objects.filter((rings) => rings[0].name === null && !isPileSized(site, rings[0]));
   if (suspects.length === 0) return [...objects];
   const all = objects.flatMap((rings) => {
     const size = sizeOf(rings);
@@ -68,13 +68,14 @@ export function* withoutAccidents(site: Site, objects: readonly Rings[]): Steps<
     const sample = sampleOf(
       rings.flatMap(({ members }) => members),
       SAMPLE.ofRing,
-    ).map((i) => pointAt(site, i));
+    ).map((i) => site.points[i]);
     const shared = sample.filter((point) =>
-      ringsAbout(point).some(({ outline, ...other }) =>
-        outline.radius < radiusOf(rings) / 2
-          ? other.rings !== rings &&
-            distance(point, outline.center) < (1 + LIMITS.surroundings) * outline.radius
-          : other.rings !== rings && other.size >= size && isOnWall(point, outline),
+      ringsAbout(point).some(
+        ({ outline, rings: others, size: theirSize }) =>
+          others !== rings &&
+          (outline.radius < radiusOf(rings) / 2
+            ? distance(point, outline.center) < (1 + LIMITS.surroundings) * outline.radius
+            : theirSize >= size && isOnWall(point, outline)),
       ),
     );
     return 2 * shared.length > sample.length;
@@ -84,7 +85,7 @@ export function* withoutAccidents(site: Site, objects: readonly Rings[]): Steps<
   function leavesItsWall(rings: Rings): boolean {
     if (rings[0].outline.view === 'plan' || 2 * strays.length < sizeOf(rings)) return false;
     const walls = sampleOf(rings, RINGS_ABOUT);
-    const sample = sampleOf(strays, SAMPLE.ofStrays).map((i) => pointAt(site, i));
+    const sample = sampleOf(strays, SAMPLE.ofStrays).map((i) => site.points[i]);
     const onWall = sample.filter((point) =>
       walls.some(({ outline }) => offWall(outline, point).radial <= LIMITS.nearWall * outline.radius),
     );

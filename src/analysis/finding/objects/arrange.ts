@@ -1,10 +1,10 @@
-import { sortedBy } from '../../../math/lists';
+import { maxBy, minBy, sortedBy } from '../../../math/lists';
 import { DEGREE, distance, planDistance, type Vec } from '../../../math/vector';
 import { depthOf } from '../circles/outline';
 import type { Trace } from '../circles/trace';
 import type { Findable, FoundObject } from '../found';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 import type { Draft, DraftRing } from './drafts';
 import { isPileSized } from './piles';
 
@@ -14,14 +14,14 @@ const tracesOf = ({ rings }: Draft): Trace[] => rings.flatMap(({ trace }) => tra
 
 /** The line from the lowest centre to the highest, where most rings are round in plan and stand one on another. */
 function riseOf(traces: readonly Trace[]): { height: number; shift: number } | null {
-  const plans = sortedBy(
-    traces.flatMap(({ plan }) => plan ?? []),
-    ({ center }) => center.z,
-  );
+  const plans = traces.flatMap(({ plan }) => plan ?? []);
   if (2 * plans.length <= traces.length) return null;
-  const [foot, top] = [plans[0].center, plans[plans.length - 1].center];
-  const [height, shift] = [top.z - foot.z, planDistance(foot, top)];
-  return shift <= LIMITS.mostRake * height + LIMITS.alike * plans[0].radius ? { height, shift } : null;
+  const foot = minBy(plans, ({ center }) => center.z);
+  // Of rings at one height, the first and the last.
+  const top = maxBy(plans.reverse(), ({ center }) => center.z);
+  const height = top.center.z - foot.center.z;
+  const shift = planDistance(foot.center, top.center);
+  return shift <= LIMITS.mostRake * height + LIMITS.alike * foot.radius ? { height, shift } : null;
 }
 
 export const isStanding = (draft: Draft): boolean => riseOf(tracesOf(draft)) !== null;
@@ -58,16 +58,20 @@ function ringsInOrder(points: readonly Findable[], draft: Draft): DraftRing[] {
 const placeOf = (points: readonly Findable[], { trace, rows }: DraftRing): Vec =>
   (trace?.plan ?? trace?.outline)?.center ?? points[rows[0]];
 
+/** By way of a typed array, since Hermes is slow to call a comparator. */
+function sortInPlace(rows: number[]): void {
+  const sorted = new Int32Array(rows).sort();
+  for (let k = 0, count = rows.length; k < count; k++) rows[k] = sorted[k];
+}
+
 /** Named objects come first, in the order of the file. The others follow from west to east. */
 export function arrange(site: Site, points: readonly Findable[], drafts: readonly Draft[]): FoundObject[] {
   const piles = new Set(drafts.filter((draft) => couldBePile(site, draft)));
   const objects = drafts.map((draft) => {
-    const ascending = draft.rings.map((ring) => ({
-      ...ring,
-      rows: Array.from(new Int32Array(ring.rows).sort()),
-    }));
-    const rings = ringsInOrder(points, { name: draft.name, rings: ascending });
-    const [start, end] = [placeOf(points, rings[0]), placeOf(points, rings[rings.length - 1])];
+    for (const { rows } of draft.rings) sortInPlace(rows);
+    const rings = ringsInOrder(points, draft);
+    const start = placeOf(points, rings[0]);
+    const end = placeOf(points, rings[rings.length - 1]);
     const object: FoundObject = {
       name: draft.name,
       kind: piles.size >= MANY && piles.has(draft) ? 'pile' : kindOf(site, draft),

@@ -3,7 +3,7 @@ import type { Steps } from '../../../math/steps';
 import { isTight, showsItsCurve } from '../circles/proof';
 import { sizeOf, type Rings } from '../circles/trace';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 import { familiesOf, isPileSized, pilesAmong, radiusOf } from './piles';
 
 const CONTROL = /^(st|sta|stn|station|cp|ctrl|control|bs|bm|tbm)[\W_]*$/i;

@@ -8,7 +8,7 @@ import { overlapOf, stepOf, type Step } from '../circles/neighbours';
 import { separationOf } from '../circles/separation';
 import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 import { isPileSized } from './piles';
 
 /** The traces of one object, from one end to the other. */
@@ -24,39 +24,34 @@ export interface Joint {
   readonly separation: number;
 }
 
+/** Two traces, by their indexes, and the distance between their centres. */
 interface Link {
   readonly from: number;
   readonly to: number;
-  readonly step: Step;
   readonly length: number;
 }
 
 const NEIGHBOURS = 6;
-const TRACES_A_STEP = 50;
+const LINKS_A_STEP = 100;
 
-/** Between those of `some` that are in line with one of their nearest, the shortest first. */
+/** From each of `some` to its nearest among them. */
 function* linksAmong(
-  site: Site,
-  traces: readonly Trace[],
+  centers: readonly Vec[],
   some: readonly number[],
   neighbours: number,
   view: View,
 ): Steps<Link[]> {
-  if (some.length === 0) return [];
-  const centers = traces.map(({ outline }) => outline.center);
+  if (some.length < 2) return [];
   const tree = pointTree(cloudOf(centers), some);
   const links: Link[] = [];
-  const nearest: number[][] = [];
+  const nearest = Array<number[] | undefined>(centers.length);
   const linkUp = (from: number): void => {
-    nearest[from] = tree.nearest(centers[from], neighbours + 1, view);
-    nearest[from].forEach((to) => {
-      if (nearest[to]?.includes(from)) return;
-      const step = stepOf(site, traces[from], traces[to]) ?? overlapOf(traces[from], traces[to]);
-      if (step) links.push({ from, to, step, length: distance(centers[from], centers[to]) });
-    });
+    const center = centers[from];
+    for (const to of (nearest[from] = tree.nearest(center, neighbours + 1, view)))
+      if (!nearest[to]?.includes(from)) links.push({ from, to, length: distance(center, centers[to]) });
   };
-  yield* mapInSteps(some, linkUp, TRACES_A_STEP);
-  return sortedBy(links, ({ length }) => length);
+  yield* mapInSteps(some, linkUp, LINKS_A_STEP);
+  return links;
 }
 
 /** The traces that can be reached from one, by the length of the way there. */
@@ -76,16 +71,19 @@ function walkFrom(start: number, linksOf: readonly Link[][]): number[] {
 export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> {
   const { rootOf, join } = disjointSets(traces.length);
   const linksOf = traces.map((): Link[] => []);
-  const centerOf = (i: number): Vec => traces[i].outline.center;
+  const centers = traces.map(({ outline }) => outline.center);
   const goesOnTowards = (at: number, other: number): boolean =>
     linksOf[at].some(
       ({ from, to }) =>
-        dot(subtract(centerOf(from + to - at), centerOf(at)), subtract(centerOf(other), centerOf(at))) > 0,
+        dot(subtract(centers[from + to - at], centers[at]), subtract(centers[other], centers[at])) > 0,
     );
   const joints: (Joint & { at: number })[] = [];
+  const stepAlong = ({ from, to }: Link): Step | null =>
+    stepOf(site, traces[from], traces[to]) ?? overlapOf(traces[from], traces[to]);
   const take = (link: Link): void => {
-    const { from, to, step } = link;
-    if (rootOf(from) === rootOf(to)) return;
+    const { from, to } = link;
+    const step = rootOf(from) !== rootOf(to) && stepAlong(link);
+    if (!step) return;
     // From far enough, a twin tunnel is in line too. But it lies alongside, not beyond the end.
     const isLong =
       step.across > step.first.radius || link.length > 2 * LIMITS.radiusRatio * step.first.radius;
@@ -93,24 +91,31 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
     join(from, to);
     linksOf[from].push(link);
     linksOf[to].push(link);
-    const [first, second] = [traces[from], traces[to]];
+    const first = traces[from];
+    const second = traces[to];
     joints.push({ first, second, step, separation: separationOf(site, first, second, step), at: from });
   };
+
+  const takeShortestFirst = (links: readonly Link[]): Steps<unknown> =>
+    mapInSteps(
+      sortedBy(links, ({ length }) => length),
+      take,
+      LINKS_A_STEP,
+    );
 
   const all = allIndexes(traces.length);
   const isSmall = traces.map((trace) => isPileSized(site, trace));
   // A pile's other level may be farther off than the piles round it, but not in plan.
   const small = all.filter((i) => isSmall[i]);
-  const overhead = yield* linksAmong(site, traces, small, 1, 'plan');
-  // Among piles alone, one that has no other level need look no farther.
-  const rings =
-    small.length < all.length ? all : [...new Set(overhead.flatMap(({ from, to }) => [from, to]))];
-  const near = yield* linksAmong(site, traces, rings, NEIGHBOURS, 'space');
-  yield* mapInSteps([...near, ...overhead], take, TRACES_A_STEP);
+  const overhead = (yield* linksAmong(centers, small, 1, 'plan')).filter(stepAlong);
+  // A level one that has no other level need look no farther.
+  const stacked = new Set(overhead.flatMap(({ from, to }) => [from, to]));
+  const rings = all.filter((i) => !isSmall[i] || stacked.has(i) || small.length < all.length);
+  yield* takeShortestFirst(yield* linksAmong(centers, rings, NEIGHBOURS, 'space'));
+  yield* takeShortestFirst(overhead);
   // Across a long gap, or among piles, the next ring is not one of the nearest.
   const ends = all.filter((i) => linksOf[i].length < 2 && !isSmall[i]);
-  const far = yield* linksAmong(site, traces, ends, 2 * NEIGHBOURS, 'space');
-  yield* mapInSteps(far, take, TRACES_A_STEP);
+  yield* takeShortestFirst(yield* linksAmong(centers, ends, 2 * NEIGHBOURS, 'space'));
 
   const jointsOf = groupedBy(joints, ({ at }) => rootOf(at));
   return Array.from(groupedBy(all, rootOf).values(), (group) => {

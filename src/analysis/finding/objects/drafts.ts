@@ -1,4 +1,4 @@
-import { allIndexes } from '../../../math/cloud';
+import { indexesWhere } from '../../../math/cloud';
 import { groupedBy, sortedBy } from '../../../math/lists';
 import { treeOf } from '../../../math/point-tree';
 import type { Steps } from '../../../math/steps';
@@ -8,7 +8,7 @@ import type { Rings, Trace } from '../circles/trace';
 import type { Findable } from '../found';
 import { LIMITS } from '../limits';
 import type { Naming } from '../names/namings';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 import { isCalledControl } from './belief';
 import { nearestWalls, offWall } from './near-shots';
 
@@ -35,8 +35,8 @@ export const draftOf = ({ rows }: Site, rings: Rings): Draft => ({
 
 function rowsLeft(count: number, drafts: readonly Draft[]): number[] {
   const isPlaced = new Uint8Array(count);
-  drafts.forEach(({ rings }) => rings.forEach(({ rows }) => rows.forEach((row) => (isPlaced[row] = 1))));
-  return allIndexes(count).filter((row) => isPlaced[row] === 0);
+  for (const { rings } of drafts) for (const { rows } of rings) for (const row of rows) isPlaced[row] = 1;
+  return indexesWhere(isPlaced, 0);
 }
 
 const wallsOf = (drafts: readonly Draft[]): { draft: Draft; ring: DraftRing; wall: Outline }[] =>
@@ -51,10 +51,12 @@ const formOf = (name: string | null): string | undefined => name?.replace(/\d+/g
  * lies on the wall of an object whose rings are named like it, or where a ring column says so of more than stations.
  */
 export function addNamesakes(points: readonly Findable[], drafts: Draft[], { basis, names }: Naming): void {
+  const left = groupedBy(rowsLeft(points.length, drafts), (row) => names[row]);
+  if (left.size === 0) return;
   const walls = wallsOf(drafts);
   const centers = treeOf(walls.map(({ wall }) => wall.center));
   const named = new Map(walls.map(({ ring }) => [ring.name, ring]));
-  for (const [name, rows] of groupedBy(rowsLeft(points.length, drafts), (row) => names[row])) {
+  for (const [name, rows] of left) {
     const namesake = named.get(name);
     if (namesake) rows.forEach((row) => namesake.rows.push(row));
     const shots = rows.map((row) => points[row]).filter(({ included }) => included);

@@ -2,11 +2,11 @@ import { mapInSteps, type Steps } from '../../../math/steps';
 import { UP } from '../../../math/vector';
 import { stepOf } from '../circles/neighbours';
 import { depthOf } from '../circles/outline';
-import { separationOf } from '../circles/separation';
+import { separationOf, stretchAlong } from '../circles/separation';
 import { isThin, traceInPlan, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
-import { cutsAlong } from '../search/gaps';
+import type { Site } from '../site';
+import { cutsAlong, type Layer } from '../search/cuts';
 import { isPileSized } from './piles';
 
 type AreApart = (site: Site, lower: Trace, upper: Trace) => boolean;
@@ -27,11 +27,13 @@ const lookApart: AreApart = (_, { plan: lower }, { plan: upper }) =>
 /** The rings, one over the other, that a few shots make; null where they make no more than one. */
 export function levelsOf(site: Site, shots: readonly number[], areApart = areProvenApart): Trace[] | null {
   if (shots.length < 6) return null;
-  for (const groups of cutsAlong(site, shots, UP)) {
-    const [lowest, next] = groups;
-    const top = site.z[lowest[lowest.length - 1]];
-    const leastGap = Math.max(top - site.z[lowest[0]], LIMITS.pileRadiusMetres.least * site.metre);
-    if (site.z[next[0]] - top < leastGap || groups.some(({ length }) => length < 3)) continue;
+  const least = LIMITS.pileRadiusMetres.least * site.metre;
+  const { from, to } = stretchAlong(site, shots, UP);
+  if (to - from < least) return null;
+  const couldBeLevels = (layers: readonly Layer[]): boolean =>
+    layers.every(({ count }) => count >= 3) &&
+    layers[1].from - layers[0].to >= Math.max(layers[0].to - layers[0].from, least);
+  for (const groups of cutsAlong(site.points, shots, UP, couldBeLevels)) {
     const levels = groups.flatMap((group) => traceInPlan(site, group) ?? []);
     const standsOnLast = (level: Trace, k: number): boolean =>
       stepOf(site, levels[k], level)?.first.view === 'plan' && areApart(site, levels[k], level);
@@ -54,14 +56,14 @@ export function* withPileLevels(site: Site, objects: readonly Rings[]): Steps<Ri
   const split = yield* mapInSteps(
     objects,
     (rings): Rings => {
-      const [first] = rings;
+      const first = rings[0];
       const isDeep = rings.length === 1 && isPileSized(site, first) && !isThin(first.plan ?? first.outline);
       return (isDeep && pileLevelsOf(site, first.members)) || rings;
     },
     PILES_A_STEP,
   );
   const deep = split.filter(
-    ([first, second]) => isPileSized(site, first) && (second || !isThin(first.outline)),
+    (rings) => isPileSized(site, rings[0]) && (rings.length > 1 || !isThin(rings[0].outline)),
   );
   const inLevels = deep.filter(({ length }) => length > 1);
   return inLevels.length > Math.max(1, deep.length / 2) ? split : [...objects];

@@ -4,8 +4,9 @@ import type { Steps } from '../../../math/steps';
 import { areNamed, PARALLEL } from '../circles/neighbours';
 import { traceAll, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
-import { bestStack, principalAxes } from '../search/gaps';
+import type { Site } from '../site';
+import { principalAxes } from '../search/cuts';
+import { bestStack } from '../search/stacks';
 import type { Chain, Joint } from './chains';
 import { areSweepsOfHopper, lieOnASphere } from './surfaces';
 

@@ -1,14 +1,14 @@
-import { sortedBy } from '../../../math/lists';
-import { ascendingOrder } from '../../../math/order';
+import { maxBy, sortedBy, sumBy } from '../../../math/lists';
 import { distance } from '../../../math/vector';
 import { depthOf, type Outline } from '../circles/outline';
 import { evidenceOf, isTight } from '../circles/proof';
 import { isThin, sizeOf, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 
 /** The objects of about one radius. */
 interface Family {
+  readonly radius: number;
   readonly count: number;
   /** How many of them were shot at one level. */
   readonly level: number;
@@ -39,23 +39,28 @@ const weightOf = ({ outline }: Trace): number =>
 /** For objects by ascending radius, the family of each, itself included. */
 export function familiesOf(ascending: readonly Rings[]): Family[] {
   const radii = ascending.map(radiusOf);
-  const levels = [0];
-  const weights = [0];
+  // Running totals, so that a family's sums are two look-ups.
+  const levels = new Int32Array(radii.length + 1);
+  const weights = new Float64Array(radii.length + 1);
   ascending.forEach((rings, i) => {
-    levels.push(levels[i] + Number(isLevel(rings)));
-    weights.push(rings.reduce((sum, ring) => sum + weightOf(ring), weights[i]));
+    levels[i + 1] = levels[i] + (isLevel(rings) ? 1 : 0);
+    weights[i + 1] = weights[i] + sumBy(rings, weightOf);
   });
   let from = 0;
   let to = 0;
   return radii.map((radius) => {
     while (to < radii.length && radii[to] <= radius * (1 + LIMITS.sameSize)) to++;
     while (radii[from] * (1 + LIMITS.sameSize) < radius) from++;
-    return { count: to - from, level: levels[to] - levels[from], weight: weights[to] - weights[from] };
+    return {
+      radius,
+      count: to - from,
+      level: levels[to] - levels[from],
+      weight: weights[to] - weights[from],
+    };
   });
 }
 
-const strayCount = (site: Site, objects: readonly Rings[]): number =>
-  objects.reduce((left, rings) => left - sizeOf(rings), site.count);
+const strayCount = (site: Site, objects: readonly Rings[]): number => site.count - sizeOf(objects.flat());
 
 /** The more points lie on nothing, and the more circles are of other sizes, the larger a family that chance makes. */
 const isNoAccident = ({ count, weight }: Family, strays: number, circles: number): boolean =>
@@ -74,15 +79,12 @@ function commonestRadius(
   strays: number,
 ): number | null {
   if (small.length < 2) return null;
-  const [commonest] = ascendingOrder(families.map(({ weight }) => -weight));
+  const commonest = maxBy(families, ({ weight }) => weight);
   const areAllThereIs =
-    (families[commonest].count === small.length ||
-      (small.length > 2 && small.map(footOf).every(isShotAllRound))) &&
+    (commonest.count === small.length || (small.length > 2 && small.map(footOf).every(isShotAllRound))) &&
     strayCount(site, small) < LIMITS.provingSpots &&
     small.every(isLevel);
-  return areAllThereIs || isNoAccident(families[commonest], strays, small.length)
-    ? radiusOf(small[commonest])
-    : null;
+  return areAllThereIs || isNoAccident(commonest, strays, small.length) ? commonest.radius : null;
 }
 
 /** The commonest radius of the piles; null where the small circles are too few or too unlike to be piles. */

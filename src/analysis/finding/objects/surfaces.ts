@@ -6,7 +6,7 @@ import { medianOf } from '../../../math/order';
 import { distance, subtract, type Vec } from '../../../math/vector';
 import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { pointAt, type Site } from '../points/site';
+import type { Site } from '../site';
 
 const SAMPLE = 100;
 /** A surface may miss the shots by this many times what their own circles do. */
@@ -51,11 +51,13 @@ function slicesOf(site: Site, traces: readonly Trace[], widening: number): Slice
   const radii = new Float64Array(traces.map(({ outline }) => outline.radius)).sort();
   if (radii[radii.length - 1] < (1 + widening) * radii[0]) return null;
   const sample = sampleOf(
-    traces.flatMap(({ members, outline }) => members.map((i) => ({ i, level: outline.centroid.z }))),
+    sampleOf(traces, SAMPLE).flatMap(({ members, outline }) =>
+      members.map((i) => ({ i, level: outline.centroid.z })),
+    ),
     SAMPLE,
   );
   return {
-    shots: sample.map(({ i }) => subtract(pointAt(site, i), traces[0].outline.center)),
+    shots: sample.map(({ i }) => subtract(site.points[i], traces[0].outline.center)),
     rises: sample.map(({ i, level }) => site.z[i] - level),
     mostMiss: SCATTERS * medianSize(traces.map(({ outline }) => outline.scatter)),
   };

@@ -1,17 +1,26 @@
 import { pick } from '../../../math/cloud';
 import { covarianceOf } from '../../../math/covariance';
-import { distancesFrom } from '../../../math/hoop';
 import { sortedBy } from '../../../math/lists';
 import type { View } from '../../../math/point-tree';
 import type { Steps } from '../../../math/steps';
-import { distance, UP } from '../../../math/vector';
-import { depthOf, nearTo, outlineOf, type Outline } from '../circles/outline';
+import { distance, planDistance } from '../../../math/vector';
+import { depthOf, outlineOf, type Outline } from '../circles/outline';
 import { evidenceOf, isStout, looksBuilt } from '../circles/proof';
-import { isBunched, isThin, isTwoRows, traceAll, traceInPlan, traceMost, type Trace } from '../circles/trace';
+import {
+  isBunched,
+  isRound,
+  isThin,
+  isTwoRows,
+  traceAll,
+  traceInPlan,
+  traceMost,
+  type Rings,
+  type Trace,
+} from '../circles/trace';
 import { LIMITS } from '../limits';
 import { levelsOf } from '../objects/levels';
 import { isPileSized, standsNear } from '../objects/piles';
-import { pointAt, type Site } from '../points/site';
+import type { Site } from '../site';
 import type { Finder } from './finders';
 import type { Pool } from './pool';
 
@@ -27,28 +36,34 @@ function firstCluster(
   view: View,
   ringsOf: (cluster: number[]) => Trace[] | null,
 ): Trace[] {
-  const { site } = pool;
-  const at = pointAt(site, seed);
-  const smallest = LIMITS.pileRadiusMetres.least * site.metre;
+  const { points, metre } = pool.site;
+  const at = points[seed];
+  const apart = view === 'plan' ? planDistance : distance;
+  let near: number[] = [];
   let count = 3;
   let triple: Trace[] = [];
-  // A large group has many points to be found from.
+  const reachOf = (k: number): number => (k < near.length ? apart(at, points[near[k]]) : Infinity);
+
+  const standClear = (rings: Rings, radii: number): boolean =>
+    rings.every(({ outline: { center, radius } }) => {
+      const least = (1 + radii) * radius;
+      for (let k = count, beyond = apart(at, center) + least; reachOf(k) <= beyond; k++)
+        if (apart(center, points[near[k]]) <= least) return false;
+      return true;
+    });
+
+  // A large group has many points to be found from, so only one seed in three looks that far.
   for (const most of seed % 3 === 0 || pool.indexes.length < NEAREST[1] ? NEAREST : [NEAREST[0]]) {
-    const near = pool.nearest(at, most, view);
-    const reaches = distancesFrom(site, near, { center: at, normal: UP, radius: 0, view });
+    near = pool.nearest(at, most, view);
     for (; count <= near.length && count < most; count++) {
-      if (reaches[count] <= JUMP * reaches[count - 1] || reaches[count - 1] < smallest) continue;
+      const reach = reachOf(count - 1);
+      if (reach < LIMITS.pileRadiusMetres.least * metre || reachOf(count) <= JUMP * reach) continue;
       const rings = ringsOf(near.slice(0, count));
-      const isClearBy = (radii: number): boolean =>
-        !!rings?.every(
-          ({ outline: { center, radius } }) =>
-            nearTo(site, near.slice(count), { center, normal: UP, radius, view }, radii * radius).length ===
-            0,
-        );
-      if (rings && isClearBy(count > 3 ? 1 : 2)) return rings;
+      if (!rings) continue;
+      if (standClear(rings, count > 3 ? 1 : 2)) return rings;
       // Three shots with others close by may be part of a larger group.
-      if (rings && count === 3 && depthOf(rings[0].outline) <= 2 * rings[0].outline.radius && isClearBy(1))
-        triple = rings;
+      const { outline } = rings[0];
+      if (count === 3 && depthOf(outline) <= 2 * outline.radius && standClear(rings, 1)) triple = rings;
     }
     if (near.length < most || triple.length > 0) break;
   }
@@ -59,16 +74,16 @@ function firstCluster(
 function traceRoundMiddle(site: Site, cluster: readonly number[]): Trace | null {
   if (cluster.length < 4 || cluster.length >= NEAREST[0]) return null;
   const { centroid } = covarianceOf(pick(site, cluster));
-  const [middle, ...rim] = sortedBy(cluster, (i) => distance(pointAt(site, i), centroid));
-  if (2 * distance(pointAt(site, middle), centroid) > distance(pointAt(site, rim[0]), centroid)) return null;
+  const [middle, ...rim] = sortedBy(cluster, (i) => distance(site.points[i], centroid));
+  if (2 * distance(site.points[middle], centroid) > distance(site.points[rim[0]], centroid)) return null;
   const trace = traceInPlan(site, rim);
-  return trace && distance(pointAt(site, middle), trace.outline.center) < LIMITS.alike * trace.outline.radius
+  return trace && distance(site.points[middle], trace.outline.center) < LIMITS.alike * trace.outline.radius
     ? trace
     : null;
 }
 
 const isVeryRound = (outline: Outline): boolean =>
-  evidenceOf(outline) >= 2 * LIMITS.proof && outline.scatter <= LIMITS.roundScatter * outline.radius;
+  evidenceOf(outline) >= 2 * LIMITS.proof && isRound(outline);
 
 function isLikely(site: Site, trace: Trace): boolean {
   const { plan } = trace;
@@ -76,7 +91,7 @@ function isLikely(site: Site, trace: Trace): boolean {
     return false;
   const isPile = isStout(site, plan) && isPileSized(site, trace);
   if (plan.arcDeg < LIMITS.leastLoneArcDeg) return isPile && trace.isProven && isThin(plan);
-  const isRough = !isThin(plan) || plan.scatter > LIMITS.sameRing * plan.radius;
+  const isRough = !isThin(plan) || !isRound(plan, LIMITS.sameRing);
   if (isRough && isBunched(trace)) return false;
   if (isPile) return true;
   if (!trace.isProven) return isStout(site, plan) && evidenceOf(plan) >= LIMITS.proof;
@@ -115,7 +130,7 @@ export function spoiltPile(radius: number, found: readonly Trace[]): Finder {
       depthOf(plan) <= radius &&
       standsNear(plan, piles);
     return firstCluster(pool, seed, 'space', (members) => {
-      if (distance(pointAt(site, seed), pointAt(site, members[members.length - 1])) > 3 * radius) return null;
+      if (distance(site.points[seed], site.points[members[members.length - 1]]) > 3 * radius) return null;
       const most = traceMost(site, members);
       if (most && isLike(most.plan, LIMITS.alike)) return [most];
       const plan = members.length > 3 ? outlineOf(site, members, 'plan') : null;

@@ -1,12 +1,16 @@
 import { fitPoints } from '../../../../test/accuracy/shots';
-import { find, findable, SEARCH, sizes } from '../../../../test/finding/find';
+import { find, findable, SEARCH, shuffled, sizes } from '../../../../test/finding/find';
 import { ring, times } from '../../../../test/finding/shapes';
 import { seededRandom } from '../../../math/random';
 import { atOnce } from '../../../math/steps';
+import { siteOf } from '../site';
 import { withoutFloorAndRoof } from './floor-and-roof';
 
 let random;
 beforeEach(() => (random = seededRandom(3)));
+
+const rowsOnWalls = (shots, points = findable(shots)) =>
+  atOnce(withoutFloorAndRoof)(siteOf(points, SEARCH), points);
 
 const scanned = (count, place) =>
   Array.from({ length: count }, () => {
@@ -39,6 +43,13 @@ it.each([
   expect(fit).toMatchObject({ radius: expect.closeTo(20, 3), verdict: 'good' });
 });
 
+it('leaves out the same floor and roof in any order of the rows, where the wall has few of the points', () => {
+  const points = [...wall(1200, 20, 6), ...disc(2400, 20, () => 0), ...disc(2400, 20, () => 6)];
+  const kept = times(8, (seed) => rowsOnWalls(shuffled(points, seed))?.length);
+  expect(kept[0]).toBeLessThan(1250);
+  expect(new Set(kept).size).toBe(1);
+});
+
 it('tells apart two simulated tanks that stand on scanned ground', () => {
   const points = [...wall(1500, 8, 12, -15), ...wall(1500, 6, 12, 15), ...disc(6000, 45, () => 0)];
   const radii = find(points).objects.map(
@@ -61,7 +72,7 @@ it.each([
     ],
   ],
 ])('takes nothing from a simulated scan of %s', (_, place) => {
-  expect(atOnce(withoutFloorAndRoof)(findable(scanned(4000, place)), SEARCH)).toBeNull();
+  expect(rowsOnWalls(scanned(4000, place))).toBeNull();
 });
 
 it.each([
@@ -102,5 +113,5 @@ it('does not take many simulated piles beside a scanned wall for its floor', () 
       0,
     ]),
   );
-  expect(atOnce(withoutFloorAndRoof)(findable([...wall(3000, 8, 12), ...piles.flat()]), SEARCH)).toBeNull();
+  expect(rowsOnWalls([...wall(3000, 8, 12), ...piles.flat()])).toBeNull();
 });

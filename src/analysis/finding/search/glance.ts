@@ -15,6 +15,7 @@ export interface Glance {
 /**
  * Where nearly all of many points lie closely on one ring: a sample of that ring, and the included points
  * that are off it. Any other ring is among these. A crowd near it that makes no ring is its own bad shots.
+ * Null also where the file has a ring column, which is always obeyed.
  */
 export function glanceAt(points: readonly Findable[], search: Search): Glance | null {
   if (points.length < 2 * SAMPLE) return null;
@@ -28,7 +29,7 @@ export function glanceAt(points: readonly Findable[], search: Search): Glance | 
     { ...start, view: 'space' },
     LIMITS.sameRing * start.radius,
   );
-  const ring = outlineOf(cloud, on, 'space');
+  const ring = outlineOf({ points: sample }, on, 'space');
   // Three piles far apart are three spots on one circle.
   if (!ring || 2 * ring.spots <= sample.length) return null;
   const reach = Math.min(LIMITS.sameRing * ring.radius, LIMITS.sameRingMetres * search.metre) / 2;
@@ -40,6 +41,7 @@ export function glanceAt(points: readonly Findable[], search: Search): Glance | 
   const [near, far]: Findable[][] = [[], []];
   for (let i = 0, count = points.length; i < count; i++) {
     const point = points[i];
+    if (point.ringColumn) return null;
     const dx = point.x - cx;
     const dy = point.y - cy;
     const dz = point.z - cz;

@@ -6,7 +6,7 @@ import type { Outline } from '../circles/outline';
 import { canStandAlone } from '../circles/proof';
 import { isThin, traceSettled, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { stackAlong } from './gaps';
+import { stackAlong } from './stacks';
 import { settleIn, surroundingsOf, type Pool } from './pool';
 import { stringFrom } from './strings';
 
@@ -26,7 +26,7 @@ const isInside = (column: Hoop, { outline: { center, radius } }: Trace): boolean
   (1 + LIMITS.surroundings - LIMITS.thickest) * column.radius;
 
 /** The sections of a tower, or the shell, of which a settled hoop is a part; null where it is a ring of its own. */
-function* standingRound(pool: Pool, part: Settled, plan: Outline): Steps<Trace[] | null> {
+function* standingRound(pool: Pool, part: Settled, plan: Outline, trace: Trace): Steps<Trace[] | null> {
   const { site } = pool;
   const stack = yield* stackAlong(site, surroundingsOf(pool, plan), UP);
   if (stack) return stack.filter((section) => isInside(plan, section));
@@ -37,14 +37,16 @@ function* standingRound(pool: Pool, part: Settled, plan: Outline): Steps<Trace[]
   if (wall !== part && (wall.members.length <= part.members.length || wall.evidence <= part.evidence))
     return null;
   yield;
-  return (yield* stackAlong(site, wall.members, UP)) ?? [traceSettled(site, wall, true)];
+  return (
+    (yield* stackAlong(site, wall.members, UP)) ?? [wall === part ? trace : traceSettled(site, wall, true)]
+  );
 }
 
 function* wholeOf(pool: Pool, part: Settled): Steps<Trace[]> {
   const { outline } = part;
   if (outline.view === 'plan' && !isThin(outline) && !canStandAlone(pool.site, outline)) return [];
   const trace = traceSettled(pool.site, part, true);
-  const standing = trace.plan && (yield* standingRound(pool, part, trace.plan));
+  const standing = trace.plan && (yield* standingRound(pool, part, trace.plan, trace));
   if (standing || outline.view === 'plan') return standing ?? [];
   return yield* stringFrom(pool, trace, part.evidence - chanceAmong(pool.indexes.length));
 }
@@ -57,9 +59,11 @@ export function* growBest(
 ): Steps<Trace[]> {
   let best: Hoop | null = null;
   let most = PROMISING;
+  const isBesideShell = (i: number): boolean => pool.besideShells.has(i);
   for (const guess of guesses) {
     const contrast = guess && contrastOf(pool.site, near, guess);
     if (!contrast || contrast.members.length < LIMITS.provingSpots || contrast.evidence <= most) continue;
+    if (2 * contrast.members.filter(isBesideShell).length > contrast.members.length) continue;
     best = guess;
     most = contrast.evidence;
   }

@@ -5,7 +5,7 @@ import { nearTo } from '../circles/outline';
 import { sameRingReach } from '../circles/separation';
 import type { Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 
 /** The points that no ring has taken yet. */
 export interface Pool extends PointTree {
@@ -13,12 +13,31 @@ export interface Pool extends PointTree {
   /** Ascending; some may have been taken since. */
   readonly indexes: readonly number[];
   readonly taken: Uint8Array;
+  /** Those that may be on a stair or a girder. No search starts from them, or follows a circle made mostly of them. */
+  readonly besideShells: Set<number>;
 }
 
-export function poolOf(site: Site, some: readonly number[], taken: Pool['taken']): Pool {
+export function poolOf(
+  site: Site,
+  some: readonly number[],
+  taken: Pool['taken'],
+  besideShells = new Set<number>(),
+): Pool {
   const indexes = some.filter((i) => taken[i] === 0);
-  return { ...pointTree(site, indexes, taken), site, indexes, taken };
+  const tree = indexes.length === site.count ? site.tree() : pointTree(site, indexes);
+  return {
+    site,
+    indexes,
+    taken,
+    besideShells,
+    nearest: (to, count, view) => tree.nearest(to, count, view, taken),
+    within: (of, reach, view) => tree.within(of, reach, view, taken),
+  };
 }
+
+/** A pool of the points that are still free, or of a fair share of them. */
+export const narrowed = ({ site, indexes, taken, besideShells }: Pool, share = 1): Pool =>
+  poolOf(site, indexes.slice(0, indexes.length * share), taken, besideShells);
 
 export function setTaken({ taken }: Pick<Pool, 'taken'>, members: readonly number[], isTaken: boolean): void {
   for (let k = 0; k < members.length; k++) taken[members[k]] = isTaken ? 1 : 0;

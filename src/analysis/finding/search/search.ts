@@ -1,17 +1,18 @@
 import { sampleOf } from '../../../math/lists';
 import type { Steps } from '../../../math/steps';
 import { UP } from '../../../math/vector';
-import { nearTo } from '../circles/outline';
 import { isBunched, isThin, sizeOf, spotsOf, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { withoutBorrowers } from '../objects/accidents';
 import { isShell } from '../objects/fittings';
+import { offWall } from '../objects/near-shots';
 import { isPileSized, pileRadiusOf } from '../objects/piles';
-import type { Site } from '../points/site';
+import type { Site } from '../site';
 import { clusterAt, faceAt, spoiltPile } from './clusters';
+import { principalAxes } from './cuts';
 import { acrossAxes, byDraws, byNeighbours, sectionOf, type Finder } from './finders';
-import { bestStack, principalAxes, redundancyOf } from './gaps';
-import { poolOf, setTaken, surroundingsOf, takenBy, type Pool } from './pool';
+import { narrowed, poolOf, setTaken, surroundingsOf, takenBy, type Pool } from './pool';
+import { bestStack, redundancyOf } from './stacks';
 
 /** What has been found so far, and what is left. */
 interface Hunt {
@@ -39,25 +40,30 @@ function huntAmong(site: Site, indexes: readonly number[], found: Trace[]): Hunt
   return { pool, free: pool.indexes.length, turn: 0, found };
 }
 
+/** Stairs and seams would only be found to be fittings later. Those on a shell are taken, and those near it noted. */
+function passOverFittings(hunt: Hunt, { members, outline }: Trace): void {
+  const { site, taken, besideShells } = hunt.pool;
+  const about = surroundingsOf(hunt.pool, outline);
+  const maySurroundIt = 2 * about.length >= members.length;
+  for (const i of about) {
+    const { radial, beyond, distance } = offWall(outline, site.points[i]);
+    if (beyond === 0 && radial <= LIMITS.thickest * outline.radius) {
+      taken[i] = 1;
+      hunt.free--;
+    } else if (distance <= LIMITS.nearWall * outline.radius && !maySurroundIt) besideShells.add(i);
+  }
+}
+
 function take(hunt: Hunt, trace: Trace): void {
-  const { pool } = hunt;
-  const { members, outline } = trace;
-  setTaken(pool, members, true);
-  // Stairs and seams would only be found to be fittings later.
-  const hasFittings = members.length > THINNING.downTo && isShell(pool.site, trace);
-  const fittings = hasFittings
-    ? nearTo(pool.site, surroundingsOf(pool, outline), outline, LIMITS.thickest * outline.radius)
-    : [];
-  const beside = fittings.filter(
-    (i) => pool.site.z[i] > outline.center.z + outline.from && pool.site.z[i] < outline.center.z + outline.to,
-  );
-  setTaken(pool, beside, true);
-  hunt.free -= members.length + beside.length;
+  const { members } = trace;
+  setTaken(hunt.pool, members, true);
+  hunt.free -= members.length;
   hunt.found.push(trace);
+  if (members.length > THINNING.downTo && isShell(hunt.pool.site, trace)) passOverFittings(hunt, trace);
 }
 
 function* sweep(hunt: Hunt, find: Finder, patience: number, seeds = hunt.pool.indexes): Steps<void> {
-  const { site, taken } = hunt.pool;
+  const { taken, besideShells } = hunt.pool;
   const seedsAStep = find === clusterAt ? 20 : 2;
   for (
     let seen = 0, tried = 0, misses = 0;
@@ -65,11 +71,11 @@ function* sweep(hunt: Hunt, find: Finder, patience: number, seeds = hunt.pool.in
     seen++
   ) {
     const seed = seeds[hunt.turn++ % seeds.length];
-    if (taken[seed] === 1) continue;
+    if (taken[seed] === 1 || besideShells.has(seed)) continue;
     const traces = yield* find(hunt.pool, seed);
     misses = traces.length > 0 ? 0 : misses + 1;
-    traces.forEach((trace) => take(hunt, trace));
-    if (4 * hunt.free < hunt.pool.indexes.length) hunt.pool = poolOf(site, hunt.pool.indexes, taken);
+    for (const trace of traces) take(hunt, trace);
+    if (4 * hunt.free < hunt.pool.indexes.length) hunt.pool = narrowed(hunt.pool);
     if (++tried % seedsAStep === 0) yield;
   }
 }
@@ -82,9 +88,8 @@ function* sweepForRings(hunt: Hunt, patience: number): Steps<void> {
   if (hunt.free !== hunt.drawnOutAt) yield* sweep(hunt, byDraws(null), patience);
   if (patience === PATIENCE.long) hunt.drawnOutAt = hunt.free;
   for (let share = 1; hunt.free * share > THINNING.downTo; share /= THINNING.factor) {
-    const { site, indexes, taken } = hunt.pool;
-    const kept = indexes.length * Math.max(share / THINNING.factor, THINNING.downTo / hunt.free);
-    yield* sweep(hunt, byDraws(poolOf(site, indexes.slice(0, kept), taken)), brief);
+    const kept = Math.max(share / THINNING.factor, THINNING.downTo / hunt.free);
+    yield* sweep(hunt, byDraws(narrowed(hunt.pool, kept)), brief);
   }
 }
 
@@ -116,7 +121,8 @@ function* peel(
   yield;
   yield* sweep(hunt, clusterAt, PATIENCE.long);
   // Clusters that prove not to be piles may be parts of something larger.
-  const hasPiles = pilesFirst && pileRadius() !== null;
+  const firstRadius = pilesFirst ? pileRadius() : null;
+  const hasPiles = firstRadius !== null;
   const kept = hunt.found.filter(
     (trace, k) => k < known.length || trace.isProven || (hasPiles && isPileSized(site, trace)),
   );
@@ -135,7 +141,7 @@ function* peel(
   yield* sweepForSections(hunt);
   yield* sweep(hunt, faceAt, PATIENCE.usual);
   yield* sweep(hunt, clusterAt, PATIENCE.clusters);
-  const radius = pileRadius();
+  const radius = firstRadius ?? pileRadius();
   if (radius !== null) yield* sweep(hunt, spoiltPile(radius, hunt.found), PATIENCE.clusters);
   const found = withoutBorrowers(site, hunt.found.slice(known.length));
   const left = hunt.free + sizeOf(hunt.found) - sizeOf(known) - sizeOf(found);

@@ -10,7 +10,6 @@ import { canStandAlone } from '../circles/proof';
 import { separationOf } from '../circles/separation';
 import { traceSettled, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { pointAt } from '../points/site';
 import { setTaken, settleIn, surroundingsOf, type Pool } from './pool';
 
 /** The evidence that the next ring of a string needs, and what chance would give it on an evenly shot wall. */
@@ -50,7 +49,7 @@ function ringAt(pool: Pool, last: Trace, run: number): Settled | null {
 /** The ring through a point that follows on from the last one. */
 function ringAfter(pool: Pool, last: Hoop, seed: number): Settled | null {
   const { site } = pool;
-  const near = surroundingsOf(pool, ahead(last, runTo(last, pointAt(site, seed))));
+  const near = surroundingsOf(pool, ahead(last, runTo(last, site.points[seed])));
   const rough = hoopAcross(site, seed, near, last.normal);
   return rough && settleIn(pool, rough);
 }
@@ -66,7 +65,7 @@ function nextRing(pool: Pool, last: Trace, before: Trace | null): { trace: Trace
   const enough = AS_MANY * last.members.length;
   let best: { trace: Trace; evidence: number } | null = null;
   for (const seed of onWall.slice(0, SEEDS_FOR_NEXT)) {
-    const ring = ringAt(pool, last, runTo(hoop, pointAt(site, seed))) ?? ringAfter(pool, hoop, seed);
+    const ring = ringAt(pool, last, runTo(hoop, site.points[seed])) ?? ringAfter(pool, hoop, seed);
     if (!ring || ring.evidence <= (best?.evidence ?? NEXT.least)) continue;
 
     // Halves of two rings can make a slanting one.

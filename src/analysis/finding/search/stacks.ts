@@ -1,56 +1,18 @@
-import { nearIndexes } from '../../../fitting/spots';
-import { pick, type Cloud } from '../../../math/cloud';
-import { covarianceOf } from '../../../math/covariance';
-import { jacobiEigen } from '../../../math/jacobi';
 import { sortedBy } from '../../../math/lists';
 import { ascendingOrder } from '../../../math/order';
 import type { Steps } from '../../../math/steps';
-import { dot, type Vec } from '../../../math/vector';
+import type { Vec } from '../../../math/vector';
 import { stepOf } from '../circles/neighbours';
 import { depthOf } from '../circles/outline';
 import { isTooRough } from '../circles/proof';
 import { areClear, separationOf } from '../circles/separation';
 import { sizeOf, traceMost, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
-import { pointAt, type Site } from '../points/site';
+import type { Site } from '../site';
+import { cutsAlong, type Layer } from './cuts';
 
-const BREAKS_TRIED = 4;
 const MOST_RUNS = 4;
 const GROUPS_A_STEP = 20;
-const LEAST_GAP_RATIO = 1.5;
-
-/** Cuts along a direction at every gap above a size. The sizes are the clearest breaks between large gaps and small. */
-export function* cutsAlong(
-  { x, y, z }: Cloud,
-  indexes: readonly number[],
-  direction: Vec,
-): Generator<number[][]> {
-  const places = indexes.map((i) => x[i] * direction.x + y[i] * direction.y + z[i] * direction.z);
-  const order = ascendingOrder(places);
-  const gaps = order.slice(1).map((k, at) => places[k] - places[order[at]]);
-  const widest = new Float64Array(gaps).sort().reverse();
-  const breaks: { gap: number; ratio: number }[] = [];
-  for (let k = 0, most = Math.min(gaps.length, indexes.length / 2); k < most; k++) {
-    const ratio = widest[k] / (widest[k + 1] || widest[k] * 1e-6);
-    if (ratio > LEAST_GAP_RATIO) breaks.push({ gap: widest[k], ratio });
-  }
-  const inTurn = order.map((k) => indexes[k]);
-  for (const { gap } of breaks.sort((a, b) => b.ratio - a.ratio).slice(0, BREAKS_TRIED)) {
-    const groups: number[][] = [];
-    for (let from = 0, to = 1; to <= inTurn.length; to++) {
-      if (gaps[to - 1] < gap) continue;
-      groups.push(inTurn.slice(from, to));
-      from = to;
-    }
-    yield groups;
-  }
-}
-
-/** Without far points, since one station would turn the axes towards itself. */
-export function principalAxes(site: Site, indexes: readonly number[]): Vec[] {
-  const cloud = pick(site, indexes);
-  return jacobiEigen(covarianceOf(pick(cloud, nearIndexes(cloud))).covariance).map(({ vector }) => vector);
-}
 
 interface Run {
   readonly traces: Trace[];
@@ -98,11 +60,8 @@ function* stackOf(site: Site, groups: readonly number[][], count: number): Steps
 }
 
 /** Whether most points are in groups that are not far deeper than the gap to the next, which spares many fits. */
-function areLayers(site: Site, groups: readonly number[][], direction: Vec): boolean {
-  const placeOf = (i: number): number => dot(pointAt(site, i), direction);
-  const layers = groups
-    .filter(({ length }) => length >= 3)
-    .map((group) => ({ count: group.length, from: placeOf(group[0]), to: placeOf(group[group.length - 1]) }));
+function areLayers(all: readonly Layer[]): boolean {
+  const layers = all.filter(({ count }) => count >= 3);
   let balance = 0;
   layers.forEach(({ count, from, to }, k) => {
     const gap = Math.max(from - (layers[k - 1]?.to ?? from), (layers[k + 1]?.from ?? to) - to);
@@ -113,8 +72,7 @@ function areLayers(site: Site, groups: readonly number[][], direction: Vec): boo
 
 /** The rings of one object that gaps along a direction cut most of the points into. */
 export function* stackAlong(site: Site, indexes: readonly number[], direction: Vec): Steps<Trace[] | null> {
-  for (const groups of indexes.length < 6 ? [] : cutsAlong(site, indexes, direction)) {
-    if (!areLayers(site, groups, direction)) continue;
+  for (const groups of indexes.length < 6 ? [] : cutsAlong(site.points, indexes, direction, areLayers)) {
     const bands = yield* stackOf(site, groups, indexes.length);
     if (!bands) continue;
     const stack: Trace[] = [];
