@@ -1,8 +1,10 @@
 import { mapInSteps, type Steps } from '../../math/steps';
 import { unitNamed, type StatedUnit } from '../reading/file-unit';
+import { looksLikeDegrees } from '../reading/looks-like-degrees';
 import { parseField } from '../reading/parse-number';
 import { refuse, type Reading, type ReadOptions } from '../reading/reading';
 import { readRecords, type RecordPass } from '../reading/records';
+import { withEmptied } from '../xml/parse-xml';
 import { attributeOf, readElements, type XmlElement } from '../xml/read-elements';
 import { readAlignment } from './read-alignment';
 
@@ -20,7 +22,7 @@ function addPoints(
     const label = attributeOf(point, 'name') || attributeOf(point, 'oID');
     const numbers = point.text.trim();
     const fields = UP_TO_THREE_FIELDS.exec(numbers);
-    const text = `${label} ${numbers}`;
+    const text = label + ' ' + numbers;
     if (fields?.[0].length !== numbers.length) return pass.collector.skip(point.line, text, 'notNumber');
     pass.add(point.line, text, {
       label,
@@ -35,7 +37,7 @@ function addPoints(
 /** The `CgPoint` elements of a LandXML file, each "north east height"; for a design axis, an alignment. */
 export function* readLandXml(text: string, options: ReadOptions): Steps<Reading> {
   const wanted = ['CgPoint', ...UNIT_SYSTEMS, ...(options.purpose === 'axis' ? ['Alignment'] : [])];
-  const elements = yield* readElements(text, wanted);
+  const elements = yield* readElements(yield* withEmptied('Surfaces', text), wanted);
   if (!elements) return refuse('brokenXml');
   // A point that only refers to another is that point again, listed in a group.
   const points = elements.filter(
@@ -49,5 +51,6 @@ export function* readLandXml(text: string, options: ReadOptions): Steps<Reading>
   const unit = linearUnit === 'foot' ? 'ft' : linearUnit === undefined ? undefined : unitNamed(linearUnit);
   if (unit === null) return refuse('landXmlUnit');
   if (alignments.length > 0) return yield* readAlignment(alignments, points, unit, options);
-  return (yield* readRecords(options, (pass) => addPoints(points, unit, pass))).finish('landXml');
+  const reading = (yield* readRecords(options, (pass) => addPoints(points, unit, pass))).finish('landXml');
+  return looksLikeDegrees(reading.points) ? refuse('geographic') : reading;
 }
