@@ -12,6 +12,7 @@ const bytesOf = (...entities: string[]) => Buffer.from(dxfFile(entities));
 
 it.each([
   ['a point, which no extrusion moves', [`${point('A', 1, 2, 3)}|${MIRRORED}`], '1 1 2 3 [A]'],
+  ['a layer in another alphabet', [point('\\U+0422\\U+041A', 1, 2, 3)], '1 1 2 3 [ТК]'],
   [
     'a mirrored block with attributes',
     [

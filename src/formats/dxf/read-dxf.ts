@@ -1,13 +1,15 @@
 import { arcBetween } from '../../analysis/design-axis/plan-elements';
 import { measuredStations, stationsAlong } from '../../analysis/design-axis/stations';
+import { groupedBy } from '../../math/lists';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { scale } from '../../math/vector';
 import { FileUnit, type StatedUnit } from '../reading/file-unit';
+import { looksLikeDegrees } from '../reading/looks-like-degrees';
 import { askWhich, choosePart, withoutPoints } from '../reading/parts';
 import { refuse, type Question, type Reading, type ReadOptions } from '../reading/reading';
 import { readRecords } from '../reading/records';
-import { labelMarks } from './read-labels';
-import { isLine, readMarks, type Caption, type Mark } from './read-marks';
+import { pointsOf } from './merge-marks';
+import { readMarks, type Mark } from './read-marks';
 
 /** By the value of `$INSUNITS`. */
 const UNITS: Partial<Record<number, StatedUnit>> = {
@@ -21,7 +23,7 @@ const UNITS: Partial<Record<number, StatedUnit>> = {
 };
 
 const isCircle = ({ entity }: Mark): boolean => entity.type === 'CIRCLE';
-const isOnLine = ({ entity }: Mark): boolean => isLine(entity);
+const isOnLine = ({ entity }: Mark): boolean => entity.isLine;
 
 /** Templates come set to inches or millimetres, and many who draw in metres never change that. */
 function askAboutUnit(
@@ -35,47 +37,6 @@ function askAboutUnit(
     options: { ignoreDrawingUnit: at > 0 },
   }));
   return { code: 'drawingUnit', line: 0, text: '', firstIsLikely: true, choices };
-}
-
-/** For each mark, the first that stands in the same place. */
-function* firstAtEachPlace(marks: readonly Mark[]): Steps<Mark[]> {
-  const places = new Map<number | string, Mark>();
-  return yield* mapInSteps(marks, (mark) => {
-    const { x, y, z } = mark;
-    let key: number | string = x + Math.SQRT2 * y + Math.PI * z;
-    if (!Number.isFinite(key)) return mark;
-    let first = places.get(key);
-    // Text is the slower key, so it is kept for the rare places whose sums are the same.
-    if (first && (first.x !== x || first.y !== y || first.z !== z))
-      first = places.get((key = `${x} ${y} ${z}`));
-    if (!first) places.set(key, mark);
-    return first ?? mark;
-  });
-}
-
-/** A point, its symbol and the lines through it are one point. Texts are matched on every layer, chosen or not. */
-function* pointsOf(
-  marks: readonly Mark[],
-  isWanted: (mark: Mark) => boolean,
-  captions: readonly Caption[],
-): Steps<Mark[]> {
-  const firsts = yield* firstAtEachPlace(marks);
-  marks.forEach((mark, at) => (firsts[at].label ||= mark.label));
-  marks.forEach((mark, at) => (firsts[at].diameter ??= mark.diameter));
-  const isNamed = (mark: Mark): boolean => isWanted(mark) || !isOnLine(mark);
-  if (captions.length > 0)
-    yield* labelMarks([...new Set(firsts.filter((_, at) => isNamed(marks[at])))], captions);
-
-  const points = new Map<Mark, Mark>();
-  yield* mapInSteps(marks, (mark, at) => {
-    if (!isWanted(mark)) return;
-    const point = points.get(firsts[at]);
-    mark.label = firsts[at].label;
-    if (!point) points.set(firsts[at], mark);
-    // Of circles about one centre, nothing says which is the pile.
-    else if (point.diameter !== mark.diameter) point.diameter = null;
-  });
-  return [...points.values()];
 }
 
 function* axisOf(
@@ -120,9 +81,10 @@ export function* readDxf(text: string, options: ReadOptions): Steps<Reading> {
   const unit = options.ignoreDrawingUnit ? undefined : UNITS[drawing.unitCode];
   const { marks, captions } = drawing;
   if (marks.length === 0) return refuse('noPoints');
+  if (looksLikeDegrees(marks)) return refuse('geographic');
 
   const offered = purpose === 'axis' && marks.some(isOnLine) ? marks.filter(isOnLine) : marks;
-  const layers = [...new Set(offered.map(({ entity }) => entity.layer))];
+  const layers = [...groupedBy(offered, ({ entity }) => entity.layer).keys()];
   const isOneLayer = typeof layer === 'string' || purpose === 'axis';
   const choice = isOneLayer
     ? choosePart(
@@ -134,7 +96,7 @@ export function* readDxf(text: string, options: ReadOptions): Steps<Reading> {
     : null;
   if (choice && 'instead' in choice) return choice.instead;
   const isChosen = ({ entity }: Mark): boolean => !choice || entity.layer === choice.part.name;
-  const chosen = offered.filter(isChosen);
+  const chosen = choice ? offered.filter(isChosen) : offered;
   if (purpose === 'axis' && chosen.some(isOnLine)) return yield* axisOf(chosen, unit, options);
 
   const takesCircles = purpose === 'schedule' ? chosen.some(isCircle) : chosen.every(isCircle);
@@ -149,7 +111,7 @@ export function* readDxf(text: string, options: ReadOptions): Steps<Reading> {
     factor = unit ? pass.fileUnit.adopt(unit) : 1;
     pass.axisOrder = 'eastFirst';
     return mapInSteps(points, ({ x, y, z, label, line, entity }) =>
-      pass.add(line, `${entity.type} ${label}`, {
+      pass.add(line, entity.type + ' ' + label, {
         label,
         east: x * factor,
         north: y * factor,

@@ -1,6 +1,8 @@
+import { groupedBy } from '../../math/lists';
 import { mapInSteps, type Steps } from '../../math/steps';
+import type { Vec } from '../../math/vector';
 import { parseField } from '../reading/parse-number';
-import type { Caption, Mark } from './read-marks';
+import type { Caption } from './read-marks';
 
 const REACH_IN_TEXT_HEIGHTS = 5;
 const CAPTIONS_SAMPLED = 40;
@@ -8,61 +10,81 @@ const MOST_LAYERS_SEARCHED = 50;
 const CAPTIONS_A_STEP = 100;
 /** Bounds the search in a drawing whose texts are far larger than the gaps between its points. */
 const MOST_TRIED = 1000;
+/** Of a double at grid coordinates. No other point can be nearer than this. */
+const ROUNDING = 1e-8;
+const DECIMAL = /\d[.,]\d/;
+
+export interface Place extends Vec {
+  /** In the list of places. */
+  number: number;
+  label: string;
+  /** Of a circle about it. */
+  diameter: number | null;
+  /** How often the drawing has the text that gave the label, and how far off that stands. 0 for any other label. */
+  uses: number;
+  gap: number;
+}
 
 /** Along a slant that no row of points is likely to follow. It changes no faster than the distance does. */
 const keyOf = (x: number, y: number): number => 0.8192 * x + 0.5734 * y;
 
-/** Marks sorted by their key, so that those near a place stand side by side. */
-class MarkIndex {
-  private readonly sorted: { key: number; mark: Mark }[];
+/** Places by their key, so that near ones stand side by side. */
+class PlaceIndex {
+  private readonly byKey: Map<number, Place[]>;
+  private readonly keys: number[] = [];
 
-  constructor(marks: readonly Mark[]) {
-    const placed = marks.map((mark) => ({ key: keyOf(mark.x, mark.y), mark }));
-    this.sorted = placed.filter(({ key }) => Number.isFinite(key)).sort((a, b) => a.key - b.key);
+  constructor(places: readonly Place[]) {
+    this.byKey = groupedBy(places, ({ x, y }) => keyOf(x, y));
+    const { keys } = this;
+    this.byKey.forEach((_, key) => Number.isFinite(key) && keys.push(key));
+    // Hermes sorts a typed array faster, and reads a plain one faster.
+    new Float64Array(keys).sort().forEach((key, at) => (keys[at] = key));
   }
 
-  /** Visits the marks that may be within reach; each visit returns the reach that is still of interest. False if it gave up. */
-  around(x: number, y: number, reach: number, visit: (mark: Mark) => number): boolean {
-    const { sorted } = this;
+  /** Visits the places that may be within reach; each visit returns the reach that is still of interest. False if it gave up. */
+  around(x: number, y: number, reach: number, visit: (place: Place) => number): boolean {
+    const { keys, byKey } = this;
+    const count = keys.length;
     const key = keyOf(x, y);
     let above = 0;
-    for (let end = sorted.length; above < end;) {
+    for (let end = count; above < end;) {
       const middle = (above + end) >> 1;
-      if (sorted[middle].key < key) above = middle + 1;
+      if (keys[middle] < key) above = middle + 1;
       else end = middle;
     }
-    for (let below = above - 1; above - below < MOST_TRIED;) {
-      const up = above < sorted.length ? sorted[above].key - key : Infinity;
-      const down = below >= 0 ? key - sorted[below].key : Infinity;
-      if (!(Math.min(up, down) <= reach)) return true;
-      reach = visit(sorted[up < down ? above++ : below--].mark);
+    for (let below = above - 1, tried = 0; ;) {
+      const up = above < count ? keys[above] - key : Infinity;
+      const down = below >= 0 ? key - keys[below] : Infinity;
+      if (!(up <= reach || down <= reach)) return true;
+      const places = byKey.get(keys[up < down ? above++ : below--]) ?? [];
+      if ((tried += places.length) >= MOST_TRIED) return false;
+      for (let at = 0; at < places.length; at++) reach = visit(places[at]);
     }
-    return false;
   }
 }
 
 /** Programs set every text of a layer off from its point by the same step, which may reach past the next point. */
 function usualOffset(
   captions: readonly Caption[],
-  index: MarkIndex,
+  index: PlaceIndex,
   reachOf: (caption: Caption) => number,
 ): number[] {
   const stride = Math.ceil(captions.length / CAPTIONS_SAMPLED);
   const sample = captions.filter((_, at) => at % stride === 0);
   if (sample.length < 2) return [0, 0];
   const support = ([east, north]: number[]): number =>
-    sample.filter(({ x, y, height }) => {
+    sample.filter(({ x, y, size }) => {
       let isMet = false;
-      const slack = height / 1000;
-      index.around(x - east, y - north, slack, (mark) =>
-        (isMet = Math.hypot(x - east - mark.x, y - north - mark.y) <= slack) ? -1 : slack,
+      const slack = size / 1000;
+      index.around(x - east, y - north, slack, (place) =>
+        (isMet = Math.hypot(x - east - place.x, y - north - place.y) <= slack) ? -1 : slack,
       );
       return isMet;
     }).length;
   const probe = sample[sample.length >> 1];
   let best = { offset: [0, 0], count: Math.max(2, sample.length / 2) };
-  index.around(probe.x, probe.y, reachOf(probe), (mark) => {
-    const offset = [probe.x - mark.x, probe.y - mark.y];
+  index.around(probe.x, probe.y, reachOf(probe), (place) => {
+    const offset = [probe.x - place.x, probe.y - place.y];
     const reach = best.count === sample.length ? Math.hypot(...best.offset) : reachOf(probe);
     const count = Math.hypot(...offset) <= reach ? support(offset) : 0;
     if (count > best.count || (count === best.count && count === sample.length)) best = { offset, count };
@@ -72,50 +94,55 @@ function usualOffset(
 }
 
 /** Beside a point, its height is often written too. */
-const isHeightOf = ({ z }: Mark, text: string): boolean =>
-  /\d[.,]\d/.test(text) &&
+const isHeightOf = ({ z }: Place, text: string): boolean =>
+  DECIMAL.test(text) &&
   (z === 0 ? /^[-+]?\d+[.,]\d{2,}$/.test(text) : Math.abs(parseField(text) - z) <= 0.051);
 
-/** Gives each mark without an ID the text that stands by it. A text that the drawing repeats is a code, and comes last. */
-export function* labelMarks(marks: readonly Mark[], all: readonly Caption[]): Steps<void> {
-  const captions = all.filter(
-    ({ x, y, z, height, text }) => text !== '' && Number.isFinite(x + y + z + height),
-  );
-  if (captions.length === 0) return;
-  const index = new MarkIndex(marks);
-  const widest = marks.reduce((most, { diameter }) => Math.max(most, diameter ?? 0), 0);
-  const reachOf = ({ height }: Caption, diameter = widest): number =>
-    Math.min(REACH_IN_TEXT_HEIGHTS * height + diameter / 2, Number.MAX_VALUE);
+/** Gives each place without an ID the text that stands by it. A text that the drawing repeats is a code, and comes last. */
+export function* labelPlaces(places: readonly Place[], captions: readonly Caption[]): Steps<void> {
   const layers = new Map<string, Caption[]>();
-  const uses = new Map<string, number>();
+  const usesOf = new Map<string, number>();
   yield* mapInSteps(captions, (caption) => {
-    if (!layers.get(caption.layer)?.push(caption)) layers.set(caption.layer, [caption]);
-    uses.set(caption.text, (uses.get(caption.text) ?? 0) + 1);
+    const { x, y, z, size, text, layer } = caption;
+    if (text === '' || !Number.isFinite(x + y + z + size)) return;
+    if (!layers.get(layer)?.push(caption)) layers.set(layer, [caption]);
+    usesOf.set(text, (usesOf.get(text) ?? 0) + 1);
   });
+  if (layers.size === 0) return;
+  const index = new PlaceIndex(places);
+  yield;
+  const widest = places.reduce((most, { diameter }) => Math.max(most, diameter ?? 0), 0);
+  const reachOf = ({ size }: Caption, diameter = widest): number =>
+    Math.min(REACH_IN_TEXT_HEIGHTS * size + diameter / 2, Number.MAX_VALUE);
 
-  const chosen = new Map<Mark, { gap: number; uses: number }>();
   for (const layer of layers.values()) {
     const [east, north] = layers.size <= MOST_LAYERS_SEARCHED ? usualOffset(layer, index, reachOf) : [0, 0];
+    let next = 0;
     const match = (caption: Caption): void => {
       const x = caption.x - east;
       const y = caption.y - north;
-      const found = { mark: null as Mark | null, gap: reachOf(caption), uses: uses.get(caption.text) ?? 1 };
-      const isSure = index.around(x, y, found.gap, (mark) => {
+      let nearest = null as Place | null;
+      let least = reachOf(caption);
+      const weigh = (place: Place): number => {
         // Heights tell apart the points of an upright ring, where the texts have any.
-        const rise = caption.z && mark.z && mark.z - caption.z;
-        const gap = Math.sqrt((mark.x - x) * (mark.x - x) + (mark.y - y) * (mark.y - y) + rise * rise);
-        if (gap <= found.gap && gap <= reachOf(caption, mark.diameter ?? 0)) {
-          found.mark = mark;
-          found.gap = gap;
+        const rise = caption.z && place.z && place.z - caption.z;
+        const gap = Math.sqrt((place.x - x) * (place.x - x) + (place.y - y) * (place.y - y) + rise * rise);
+        if (gap <= least && gap <= reachOf(caption, place.diameter ?? 0)) {
+          nearest = place;
+          least = gap;
         }
-        return found.gap;
-      });
-      const { mark } = found;
-      if (!mark || !isSure || isHeightOf(mark, caption.text)) return;
-      const rival = chosen.get(mark);
-      if (rival ? (rival.uses - found.uses || rival.gap - found.gap) <= 0 : mark.label !== '') return;
-      mark.label = caption.text;
-      chosen.set(mark, found);
+        return least;
+      };
+      // Texts mostly come in the order of their points, which spares the search.
+      const isOnNext = next < places.length && weigh(places[next]) < ROUNDING;
+      const isSure = isOnNext || index.around(x, y, least, weigh);
+      if (nearest) next = nearest.number + 1;
+      if (!nearest || !isSure || isHeightOf(nearest, caption.text)) return;
+      const uses = usesOf.get(caption.text) ?? 1;
+      if (nearest.label !== '' && (nearest.uses - uses || nearest.gap - least) <= 0) return;
+      nearest.label = caption.text;
+      nearest.uses = uses;
+      nearest.gap = least;
     };
     yield* mapInSteps(layer, match, CAPTIONS_A_STEP);
   }

@@ -8,6 +8,7 @@ import { readEntities, type Entity } from './read-entities';
 
 /** What is kept of an entity. Each line has its own, and others in a row share one. */
 interface Source extends Pick<Entity, 'type' | 'layer'> {
+  readonly isLine: boolean;
   /** -1 where it is drawn from below. */
   readonly side: number;
 }
@@ -23,19 +24,21 @@ export interface Mark extends Vec {
   readonly bulge: number;
 }
 
-export const isLine = ({ type }: Pick<Entity, 'type'>): boolean => type.endsWith('LINE');
-
-export interface Caption extends Vec {
-  readonly text: string;
-  readonly layer: string;
-  readonly height: number;
-}
+/** A text in world coordinates. Its size is its height. */
+export type Caption = Readonly<Pick<Entity, 'x' | 'y' | 'z' | 'text' | 'layer' | 'size'>>;
 
 /** Flags of a polyline in space or a mesh, of a vertex that curve fitting added, and of a mesh's face record. */
 const IN_SPACE = 8 | 16 | 64;
 const FITTED = 1 | 8;
 const FRAME = 16;
 const isFace = ({ flags }: Entity): boolean => (flags & (128 | 64)) === 128;
+
+/** The end of a line, or the anchor of an aligned text. */
+const secondPoint = ({ more }: Entity): Vec => ({
+  x: more?.[11] ?? NaN,
+  y: more?.[21] ?? NaN,
+  z: more?.[31] ?? 0,
+});
 
 function toWorld(place: Vec, { more }: Entity): Vec {
   if (!more || (!more[210] && !more[220] && (more[230] ?? 1) > 0)) return place;
@@ -44,13 +47,14 @@ function toWorld(place: Vec, { more }: Entity): Vec {
   return along(along(scale(normal, place.z), xAxis, place.x), yAxis, place.y);
 }
 
+const SPECIAL = /[\\%^{]/;
 const ESCAPE = /\\U\+([\da-f]{4})|%%(.)|\^ /gi;
 const SYMBOLS: Partial<Record<string, string>> = { c: 'Ø', d: '°', p: '±', '%': '%' };
 const FORMATTING = /\\[ACcFfHQTWp][^;\\]*;|\\[KLO]|\\[klo]|[{}]/g;
 
-function plainText({ type, text }: Entity): string {
-  if (!/[\\%^{]/.test(text)) return text;
-  const bare = type === 'MTEXT' ? text.replace(FORMATTING, '').split('\\P')[0] : text;
+function plainText(text: string, isFormatted = false): string {
+  if (!SPECIAL.test(text)) return text;
+  const bare = isFormatted ? text.replace(FORMATTING, '').split('\\P')[0] : text;
   const unescape = (_: string, unicode?: string, symbol?: string): string =>
     unicode
       ? String.fromCharCode(parseInt(unicode, 16))
@@ -60,6 +64,15 @@ function plainText({ type, text }: Entity): string {
   return bare.replace(ESCAPE, unescape).trim();
 }
 
+function asCaption(entity: Entity): Caption {
+  const { type, more } = entity;
+  entity.text = plainText(entity.text, type === 'MTEXT');
+  if (type === 'MTEXT' || !more) return entity;
+  const isAligned = more[11] !== undefined && (more[72] || more[73]);
+  const { x, y, z } = toWorld(isAligned ? secondPoint(entity) : entity, entity);
+  return { x, y, z, text: entity.text, layer: entity.layer, size: entity.size };
+}
+
 /** Sorts the entities of model space into marks and the texts that may name them. Null if the text is damaged. */
 export function* readMarks(
   text: string,
@@ -67,7 +80,8 @@ export function* readMarks(
 ): Steps<{ marks: Mark[]; captions: Caption[]; unitCode: number } | null> {
   const marks: Mark[] = [];
   const captions: Caption[] = [];
-  let source: Source = { type: '', layer: '', side: 1 };
+  let source: Source = { type: '', layer: '', isLine: false, side: 1 };
+  let writtenLayer = '';
   const mark = (entity: Entity, { x, y, z }: Vec, label = '', part = entity): void => {
     const diameter = entity.type === 'CIRCLE' && entity.size > 0 ? 2 * entity.size : null;
     marks.push({ x, y, z, entity: source, line: part.line, label, diameter, bulge: part.bulge });
@@ -83,21 +97,24 @@ export function* readMarks(
       }
       return roles.get(name) === role;
     });
-    return found ? plainText(found) : '';
+    return found ? plainText(found.text) : '';
   }
 
   const unitCode = yield* readEntities(text, (entity) => {
     const { type, layer, more } = entity;
     if (more?.[67] === 1) return;
-    if (type !== source.type || layer !== source.layer || isLine(source))
-      source = { type, layer, side: Math.sign(more?.[230] ?? 1) };
+    if (type === 'TEXT' || type === 'MTEXT') return void captions.push(asCaption(entity));
+    if (type !== source.type || layer !== writtenLayer || source.isLine) {
+      writtenLayer = layer;
+      source = {
+        type,
+        layer: plainText(layer),
+        isLine: type.endsWith('LINE'),
+        side: Math.sign(more?.[230] ?? 1),
+      };
+    }
     if (type === 'POINT') mark(entity, entity);
-    else if (type === 'TEXT' || type === 'MTEXT') {
-      const isAligned = type === 'TEXT' && more?.[11] !== undefined && (more[72] || more[73]);
-      const anchor = isAligned ? { x: more[11] ?? NaN, y: more[21] ?? NaN, z: more[31] ?? 0 } : entity;
-      const { x, y, z } = type === 'TEXT' ? toWorld(anchor, entity) : anchor;
-      captions.push({ x, y, z, text: plainText(entity), layer: source.layer, height: entity.size });
-    } else if (type === 'CIRCLE') mark(entity, toWorld(entity, entity));
+    else if (type === 'CIRCLE') mark(entity, toWorld(entity, entity));
     else if (type === 'INSERT') {
       const { x, y, z } = toWorld(entity, entity);
       // A flat drawing keeps each height in an attribute.
@@ -108,7 +125,7 @@ export function* readMarks(
       );
     } else if (type === 'LINE' && forAxis) {
       mark(entity, entity);
-      mark(entity, { x: more?.[11] ?? NaN, y: more?.[21] ?? NaN, z: more?.[31] ?? 0 });
+      mark(entity, secondPoint(entity));
     } else if (type === 'POLYLINE' || type === 'LWPOLYLINE') {
       const isFlat = type === 'LWPOLYLINE' || (entity.flags & IN_SPACE) === 0;
       for (const vertex of entity.parts ?? []) {
