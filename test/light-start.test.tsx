@@ -7,6 +7,7 @@ function mockUnwanted() {
 }
 jest.mock('@tarikjabiri/dxf', () => mockUnwanted());
 jest.mock('fflate/browser', () => mockUnwanted());
+jest.mock('pako', () => mockUnwanted());
 jest.mock('@shopify/react-native-skia', () => mockUnwanted());
 
 it('reaches the first result without loading the libraries for DXF, workbooks or 3D', async () => {

@@ -70,3 +70,29 @@ it('loses no cell where a long sheet is cut into steps', () => {
   const { points } = readBytes(workbookFile({ Points: rows.join('') }));
   expect(points.map(({ label, x, y, z }) => [label, x, y, z])).toEqual(expected);
 });
+
+it('reads rows that differ among many that are alike', () => {
+  const rows = Array.from({ length: 3000 }, (_, i) => [
+    `P${i}`,
+    1000 + i / 8,
+    i % 700 === 9 ? null : 2000,
+    5,
+    i % 11 ? null : 'WALL',
+  ]);
+  const { points, issues } = readBytes(workbookFile({ Points: [['ID', 'X', 'Y', 'Z', 'Code'], ...rows] }));
+  expect(points.map(({ label, x, y, z, code }) => [label, x, y, z, code])).toEqual(
+    rows.filter((row) => row[2]),
+  );
+  expect(issues.map(({ line }) => line)).toEqual([11, 711, 1411, 2111, 2811]);
+});
+
+describe('a heading', () => {
+  const rows = `<row><c t="s"><v>0</v></c><c t="s"><v>1</v></c></row><row><c><v>20</v></c><c><v>10</v></c></row>`;
+  const readWith = (...strings) => readBytes(workbookFile({ Sheet: rows }, strings));
+
+  it('may be written as CDATA', () => {
+    expect(summary(readWith('<t><![CDATA[North]]></t>', '<t><![CDATA[East]]></t>'))).toBe('1 10 20 0');
+  });
+
+  it('is never taken as empty where its text is lost', () => expect(readWith().failure).toBe('damaged'));
+});

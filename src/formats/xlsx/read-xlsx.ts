@@ -1,60 +1,98 @@
+import { byCount } from '../../math/memoize';
 import type { Steps } from '../../math/steps';
 import { readDelimited } from '../delimited/read-delimited';
 import { choosePart } from '../reading/parts';
-import { refuse, type ReadFailure, type Reading, type ReadOptions } from '../reading/reading';
-import { attributeOf, readElements } from '../xml/read-elements';
-import { sheetText, stringOf } from './sheet-text';
-import { unpack } from './unpack';
+import { refuse, type Reading, type ReadOptions } from '../reading/reading';
+import { attributeOf, readElements, type XmlElement } from '../xml/read-elements';
+import { Archive, WorkbookFault } from './archive';
+import { stringOf } from './cell-text';
+import { sheetText } from './sheet-text';
 
-const WANTED = /^xl\/(workbook\.xml|_rels\/workbook\.xml\.rels|sharedstrings\.xml|worksheets\/[^/]+\.xml)$/;
 const HAS_VALUE = /<(\w{1,8}:)?(v|is)[ >]/;
+const LONGEST_VALUE_TAG = 13;
+const STRING_START = /<(?:|\w{1,8}:)si\b/;
+
+interface Sheet {
+  readonly name: string;
+  readonly path: string;
+  readonly isHidden: boolean;
+  /** Once it has been read. */
+  text?: string;
+}
 
 interface Workbook {
-  /** Those that hold anything. */
-  readonly sheets: readonly { name: string; xml: string; isHidden: boolean }[];
-  readonly strings: readonly string[];
+  readonly archive: Archive;
+  /** Of several, those that hold anything. */
+  readonly sheets: readonly Sheet[];
+  readonly sharedString: (index: number) => string;
 }
 
 /** A file is read again after each answer and each change of its columns. */
-const opened = new WeakMap<Uint8Array, Workbook | ReadFailure>();
+const opened = new WeakMap<Uint8Array, Workbook>();
 
-function* open(bytes: Uint8Array): Steps<Workbook | ReadFailure> {
-  const parts = yield* unpack(bytes, WANTED);
-  if (typeof parts === 'string') return parts;
-  if (!parts.has('xl/workbook.xml')) return 'archive';
-  const listed = yield* readElements(parts.get('xl/workbook.xml') ?? '', ['sheet']);
-  const links = yield* readElements(parts.get('xl/_rels/workbook.xml.rels') ?? '', ['Relationship']);
-  if (!listed || !links) return 'damaged';
+const pathOf = (link: XmlElement): string =>
+  `xl/${attributeOf(link, 'Target')}`.toLowerCase().replace(/^xl\/\/?xl\//, 'xl/');
 
-  const targets = new Map(
-    links.map((link) => [link.attributes.Id, attributeOf(link, 'Target').toLowerCase()]),
-  );
-  const filled = new Map([...parts].filter(([, xml]) => HAS_VALUE.test(xml)));
-  const sheets = listed.flatMap((sheet) => {
-    const id = Object.entries(sheet.attributes).find(([name]) => name.endsWith(':id'))?.[1];
-    const xml = filled.get(`xl/${targets.get(id)?.replace(/^\/?xl\//, '')}`);
-    return xml
-      ? { name: attributeOf(sheet, 'name'), xml, isHidden: /hidden/i.test(attributeOf(sheet, 'state')) }
-      : [];
-  });
-  return { sheets, strings: (parts.get('xl/sharedstrings.xml') ?? '').split(/<(?:\w{1,8}:)?si\b/).slice(1) };
+function* holdsValues(archive: Archive, path: string): Steps<boolean> {
+  let before = '';
+  for (const piece of archive.piecesOf(path)) {
+    if (HAS_VALUE.test(before + piece)) return true;
+    before = piece.slice(-LONGEST_VALUE_TAG);
+    yield;
+  }
+  return false;
 }
 
-/** An Excel workbook: the chosen sheet is read as any other table. A hidden sheet is read only when named. */
-export function* readXlsx(bytes: Uint8Array, options: ReadOptions): Steps<Reading> {
+function* open(bytes: Uint8Array): Steps<Workbook> {
+  const archive = new Archive();
+  yield* archive.open(bytes);
+  const contents = yield* archive.textOf('xl/workbook.xml');
+  if (contents === '') throw new WorkbookFault('archive');
+  const listed = yield* readElements(contents, ['sheet']);
+  const links = yield* readElements(yield* archive.textOf('xl/_rels/workbook.xml.rels'), ['Relationship']);
+  if (!listed || !links) throw new WorkbookFault('damaged');
+
+  const paths = new Map(links.map((link) => [link.attributes.Id, pathOf(link)]));
+  const sheets: Sheet[] = [];
+  for (const sheet of listed) {
+    const path = paths.get(Object.entries(sheet.attributes).find(([name]) => name.endsWith(':id'))?.[1]);
+    const isHidden = /hidden/i.test(attributeOf(sheet, 'state'));
+    if (path && (listed.length === 1 || (yield* holdsValues(archive, path))))
+      sheets.push({ name: attributeOf(sheet, 'name'), path, isHidden });
+  }
+
+  const toStrings = links.find((link) => attributeOf(link, 'Type').endsWith('/sharedStrings'));
+  const stringsXml = yield* archive.textOf(toStrings ? pathOf(toStrings) : 'xl/sharedstrings.xml');
+  const strings = stringsXml.split(STRING_START).slice(1);
+  const sharedString = byCount((index) => {
+    // Taken as empty, a lost heading could swap north and east.
+    if (!(index in strings)) throw new WorkbookFault('damaged');
+    return stringOf(strings[index]);
+  });
+  return { archive, sheets, sharedString };
+}
+
+function* readSheet(bytes: Uint8Array, options: ReadOptions): Steps<Reading> {
   const workbook = opened.get(bytes) ?? (yield* open(bytes));
   opened.set(bytes, workbook);
-  if (typeof workbook === 'string') return refuse(workbook);
   const sheets = workbook.sheets.filter(({ isHidden }) => !isHidden || options.sheet !== undefined);
   if (sheets.length === 0) return refuse('noPoints');
   const choice = choosePart('xlsx', 'sheet', sheets, options.sheet);
   if ('instead' in choice) return choice.instead;
 
-  const strings: string[] = [];
-  const text = yield* sheetText(
-    choice.part.xml,
-    (at) => (strings[at] ??= stringOf(workbook.strings[at] ?? '')),
-  );
-  const reading = typeof text === 'string' ? yield* readDelimited(text, options) : text;
+  const sheet = choice.part;
+  sheet.text ??= yield* sheetText(workbook.archive.piecesOf(sheet.path), workbook.sharedString);
+  if (sheet.text.trim() === '') return refuse('noPoints');
+  const reading = yield* readDelimited(sheet.text, options);
   return reading.ok ? { ...reading, format: 'xlsx', plain: false } : reading;
+}
+
+/** An Excel workbook: the chosen sheet is read as any other table. A hidden sheet is read only when named. */
+export function* readXlsx(bytes: Uint8Array, options: ReadOptions): Steps<Reading> {
+  try {
+    return yield* readSheet(bytes, options);
+  } catch (error) {
+    if (error instanceof WorkbookFault) return refuse(error.failure);
+    throw error;
+  }
 }
