@@ -27,7 +27,7 @@ export function* pointsOf(
     return place;
   }
 
-  const named: Place[] = [];
+  const named: MarkedPlace[] = [];
   const points: Mark[] = [];
   yield* mapInSteps(marks, (mark) => {
     const place = placeOf(mark);
