@@ -18,6 +18,7 @@ const ANGLE_UNITS = new Map<string, readonly [AngleUnit, number]>([
   ['5', ['mil', 1e4]],
 ]);
 
+/** A word's index, its four characters of information, and its sign. */
 const HEAD = 7;
 const RECORD = /^\*?\d\d[\d.]{4}[+-](?:.{8}|.{16})(?: +\d\d[\d.]{4}[+-]|\s*$)/;
 const NEXT_WORD = /^ +\d\d[\d.]{4}[+-]/;

@@ -38,14 +38,8 @@ class GsiReader {
       : null;
 
     // An instrument height under a name of its own is a new station, though one without coordinates.
-    if (
-      hasStation ||
-      (words.instrumentHeight &&
-        !isMeasured &&
-        !isPoint &&
-        words.id &&
-        textOf(words.id) !== setup.station?.label)
-    ) {
+    const isSetupAlone = words.instrumentHeight && words.id && !isMeasured && !isPoint;
+    if (hasStation || (isSetupAlone && textOf(words.id) !== setup.station?.label)) {
       setup.occupy(station && { ...station, label: textOf(words.id) });
       setup.markUnapplied('code block', false);
     }
@@ -57,6 +51,7 @@ class GsiReader {
     const isShot = isPoint
       ? isMeasured && !hasValue(words.east) && hasValue(words.distance)
       : isMeasured && (!hasStation || !!lengthOf(words.distance, fileUnit));
+    // Cut before its height, a file's only point would pass for a level one.
     const isLoneStump =
       isOpenEnded &&
       collector.found === 0 &&

@@ -1,9 +1,10 @@
 import { mapInSteps, type Steps } from '../../math/steps';
+import type { AxisOrder } from '../../project/axis-order';
 import type { IssueReason } from '../../project/line-issues';
 import { FileUnit } from '../reading/file-unit';
-import type { ReadOptions } from '../reading/reading';
-import type { PointRecord, RecordPass } from '../reading/records';
-import type { Position } from './setup';
+import { refuse, type Reading, type ReadOptions } from '../reading/reading';
+import { readRecords, type PointRecord, type RecordPass } from '../reading/records';
+import { Setup, type Position } from './setup';
 
 /** Two positions under one ID are one point if they are this close. */
 const SAME_PLACE_IN_METRES = 0.02;
@@ -26,10 +27,13 @@ export class FieldBook {
   private indexed = 0;
   /** The last entry, while the next record may still be the other half of the same shot. */
   private unpaired: Entry | null = null;
+  private readonly options: ReadOptions;
   readonly fileUnit: FileUnit;
+  readonly setup = new Setup();
 
-  constructor({ assumedUnit }: ReadOptions) {
-    this.fileUnit = new FileUnit(assumedUnit);
+  constructor(options: ReadOptions) {
+    this.options = options;
+    this.fileUnit = new FileUnit(options.assumedUnit);
   }
 
   /** Whether the last record was a shot to this point. */
@@ -45,6 +49,13 @@ export class FieldBook {
     this.unpaired = isMeasured && !shot ? entry : null;
     // A station usually repeats a point that the file already holds.
     if (!point.isStation || !this.hasTwin(entry, () => true)) this.entries.push(entry);
+  }
+
+  /** A station that is only named stands where the file last put that point. */
+  occupy(line: number, text: string, station: PointRecord): void {
+    const isNamedOnly = station.east === null && station.north === null;
+    this.setup.occupy({ ...station, ...(isNamedOnly && this.positionOf(station.label)) });
+    if (!isNamedOnly) this.store(line, text, { ...station, isStation: true });
   }
 
   shoot(line: number, text: string, label: string, code: string, reduced: Position | IssueReason): void {
@@ -70,7 +81,14 @@ export class FieldBook {
   }
 
   /** The points and issues, in the order of the file. */
-  handTo(pass: RecordPass): Steps<unknown> {
+  *finish(format: 'rw5' | 'sdr', axisOrder: AxisOrder): Steps<Reading> {
+    const pass = yield* readRecords(this.options, (each) => this.handTo(each), this.fileUnit);
+    pass.axisOrder = axisOrder;
+    if (pass.collector.found + pass.collector.skipped === 0) return refuse(`${format}Observations`);
+    return pass.refusalOfObservations(`${format}Observations`) ?? pass.finish(format);
+  }
+
+  private handTo(pass: RecordPass): Steps<unknown> {
     return mapInSteps(this.entries, (entry) => {
       const { line, text, kind, outcome } = entry;
       if (entry.isDropped) return;

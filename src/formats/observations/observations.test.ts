@@ -173,3 +173,12 @@ describe('GSI', () => {
     ['a code block', [STATION, '410002+00000002 42....+0000000T', SHOT], '3: unknownSetting'],
   ])('makes no guess after %s', (_, lines, expected) => expect(outcome(...lines)).toBe(expected));
 });
+
+it.each([
+  ['E-N', 'P1 10.5 20.5 5.5', 'eastFirst'],
+  ['N-E', 'P1 20.5 10.5 5.5', 'northFirst'],
+])('follows an SDR note that the order is %s', (order, expected, axisOrder) => {
+  const fields = ['P1', '10.5', '20.5', '5.5'].map((field) => field.padEnd(16)).join('');
+  const reading = read(`00NMSDR33 / 13NMCoordinate Format: ${order} / 08KI${fields}`);
+  expect([roundedSummary(reading), reading.axisOrder]).toEqual([expected, axisOrder]);
+});

@@ -33,6 +33,12 @@ export class Setup {
     this.orientation = null;
   }
 
+  /** By the azimuth of the backsight and the circle's reading on it. A backsight from another station orients nothing. */
+  orient(from: string | undefined, azimuth: number | null, reading: number | null): void {
+    const isOfStation = from === this.station?.label;
+    this.orientation = isOfStation && azimuth !== null && reading !== null ? azimuth - reading : null;
+  }
+
   /** While a setting that we cannot apply is in force, no shot is computed. */
   markUnapplied(setting: string, isInForce: boolean): void {
     if (isInForce) this.unapplied.add(setting);

@@ -2,12 +2,12 @@ import type { Steps } from '../../math/steps';
 import type { IssueReason } from '../../project/line-issues';
 import type { AngleUnit } from '../observations/angles';
 import { FieldBook } from '../observations/field-book';
-import { curvatureFor, Setup, type Position } from '../observations/setup';
+import { curvatureFor, type Setup, type Position } from '../observations/setup';
 import type { StatedUnit } from '../reading/file-unit';
 import { eachLine } from '../reading/lines';
 import { decimalsAtEnd } from '../reading/parse-number';
 import type { Reading, ReadOptions } from '../reading/reading';
-import { readRecords, type PointRecord } from '../reading/records';
+import type { PointRecord } from '../reading/records';
 import { Rw5Record } from './rw5-record';
 
 const UNITS: readonly StatedUnit[] = ['ft', 'm', 'usft'];
@@ -18,18 +18,23 @@ const RECORD = /^(?:--(?=MO,|GS,|SP,))?([A-Z][A-Z\d]{1,2},.*)/;
 /** Job details, checks on the backsight, setting out and GNSS: none is a point, or moves a later shot. */
 const PASSED_OVER =
   /^(JB|AT|FC|B[DLPR]|R[BDEPSX]|MD|C[FSTV]|D[EGT]|OE|S[DLRTU]|AH|E[EPQS]|G[\dPT]|HA|VA|P[EJ])$/;
+/** Points with grid coordinates. `AP` and `GR` are adjusted ones, which replace their earlier selves. */
+const STORED = /^(SP|GS|GK|AP|GR)$/;
+/** Side shots, traverse legs and shots on a stake. */
+const SHOT = /^(SS|TR|SK)$/;
 /** Points of which the record gives no grid position: GNSS in degrees, and the rounds of a set. */
 const NOT_REDUCED = /^(GPS|F[DR]|RF|OB|DL|GO)$/;
 
 class Rw5Reader {
   private readonly book: FieldBook;
-  private readonly setup = new Setup();
+  private readonly setup: Setup;
   private readonly lastOfType = new Map<string, string>();
   private lengthScale = 1;
   private angleUnit: AngleUnit | undefined = 'dms';
 
   constructor(book: FieldBook) {
     this.book = book;
+    this.setup = book.setup;
   }
 
   readLine(line: string, number: number, isOpenEnded: boolean): void {
@@ -67,15 +72,12 @@ class Rw5Reader {
       setup.instrumentHeight = record.number('HI', this.lengthScale) ?? setup.instrumentHeight;
       setup.targetHeight = record.number('HR', this.lengthScale) ?? setup.targetHeight;
     } else if (type === 'OC') {
-      const station = { ...this.pointOf(record, record.text('OP')), isStation: true };
-      const isNamedOnly = station.east === null && station.north === null;
-      setup.occupy({ ...station, ...(isNamedOnly && book.positionOf(station.label)) });
+      book.occupy(number, line, this.pointOf(record, record.text('OP')));
       setup.markUnapplied('unknown record', false);
-      if (!isNamedOnly) book.store(number, line, station);
-    } else if (/^(SP|GS|GK|AP|GR)$/.test(type)) {
+    } else if (STORED.test(type)) {
       if (type === 'AP' || type === 'GR') book.dropLatest(label);
       book.store(number, line, this.pointOf(record, label));
-    } else if (/^(SS|TR|SK)$/.test(type)) {
+    } else if (SHOT.test(type)) {
       book.shoot(number, line, label, code, this.reduce(record));
       setup.markUnapplied('offset shot', false);
     } else if (NOT_REDUCED.test(type)) book.shoot(number, line, label, code, 'noCoordinates');
@@ -110,9 +112,7 @@ class Rw5Reader {
     );
     const azimuth =
       record.angle('BS', this.angleUnit) ?? (Math.hypot(east, north) > 0 ? Math.atan2(east, north) : null);
-    const reading = record.angle('BC', this.angleUnit);
-    const isOfStation = (record.text('OP') || from?.label) === from?.label;
-    setup.orientation = isOfStation && azimuth !== null && reading !== null ? azimuth - reading : null;
+    setup.orient(record.text('OP') || from?.label, azimuth, record.angle('BC', this.angleUnit));
   }
 
   private reduce(record: Rw5Record): Position | IssueReason {
@@ -130,6 +130,5 @@ export function* readRw5(text: string, options: ReadOptions): Steps<Reading> {
   const book = new FieldBook(options);
   const reader = new Rw5Reader(book);
   yield* eachLine(text, (line, number, isOpenEnded) => reader.readLine(line.trim(), number, isOpenEnded));
-  const result = yield* readRecords(options, (pass) => book.handTo(pass), book.fileUnit);
-  return result.refusalOfObservations('rw5Observations') ?? result.finish('rw5');
+  return yield* book.finish('rw5', 'northFirst');
 }

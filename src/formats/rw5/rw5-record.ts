@@ -11,15 +11,9 @@ export class Rw5Record {
     const noteAt = line.indexOf(',--');
     const [type, ...fields] = (noteAt < 0 ? line : line.slice(0, noteAt)).split(',');
     this.type = type;
-    this.code =
-      noteAt < 0
-        ? ''
-        : line
-            .slice(noteAt + 3)
-            .split(',')
-            .filter(Boolean)
-            .join(',')
-            .trim();
+    const note = noteAt < 0 ? '' : line.slice(noteAt + ',--'.length);
+    // A spreadsheet pads short lines with commas.
+    this.code = note.split(',').filter(Boolean).join(',').trim();
     for (const field of fields) {
       // North and east have one letter, and not always a blank after it.
       const width = /^[NE][^A-Z]/.test(field) ? 1 : 2;

@@ -14,8 +14,10 @@ const HEADER = /^\x02?00[A-Z]{2}SDR[23]/;
 const SDR33_POINT = /^0[28](?:KI|TP|CO|NM)[^,;\t]{16}[\d .-]{32}/;
 const SDR2X_POINT = /^0[28](?:KI|TP|CO|NM)[ \w]{4}(?:(?=[ \d-]{1,8}\.)[ \d.-]{10}){2}/;
 
-/** A header, or a point record whose ID and first ordinate touch or are padded to their columns. */
-/** It captures nothing, as it stands inside a pattern that counts its groups. */
+/**
+ * A header, or a point record whose ID and first ordinate touch or are padded to their columns.
+ * It captures nothing, as it stands inside a pattern that counts its groups.
+ */
 export const SDR_RECORD = new RegExp(`${HEADER.source}|${SDR33_POINT.source}|${SDR2X_POINT.source}`);
 
 export const isSdrRecord = (line: string): boolean => SDR_RECORD.test(line);
