@@ -37,16 +37,8 @@ function scanOfLines(
     const line = decodeText(part.subarray(from, to)).trim();
     return isPoint(line.split(/[\s,;|]+/)) ? [from, to] : null;
   };
-  return {
-    ok: true,
-    file,
-    points: count,
-    start,
-    places: file.size - start,
-    placeLength: 1,
-    recordAt,
-    headerFor,
-  };
+  const places = file.size - start;
+  return { ok: true, file, points: count, start, places, placeLength: 1, recordAt, headerFor };
 }
 
 /** A table whose first lines read as points. What stands above them is kept, but for a count of the points. */
@@ -59,14 +51,14 @@ function scanOfTable(file: SeekableFile, head: Uint8Array): Scan | Refusal {
   if (reading.format !== 'delimited' || !hasPoints || text.includes('\0')) return refuse('tooLarge');
 
   const cursor = new LineCursor(text);
-  let title = '';
+  const title: number[] = [];
   while (cursor.number + 1 < reading.points[0]?.sourceLine) {
-    const line = cursor.next() ?? '';
-    if (/[^-\d.,;\s]/.test(line)) title += `${line}\n`;
+    const from = cursor.position;
+    if (/[^-\d.,;\s]/.test(cursor.next() ?? '')) title.push(...head.subarray(from, cursor.position));
   }
   const start = cursor.position;
   const count = ((file.size - start) * (text.slice(start).split('\n').length - 1)) / (text.length - start);
-  const headerFor = (): Uint8Array => Uint8Array.from(title, (letter) => head[text.indexOf(letter)]);
+  const headerFor = (): Uint8Array => Uint8Array.from(title);
   return scanOfLines(file, { start, count, headerFor }, (fields) => fields.length > 1);
 }
 

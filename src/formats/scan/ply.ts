@@ -1,3 +1,4 @@
+import { sumBy } from '../../math/lists';
 import type { ReadFailure } from '../reading/reading';
 import type { ScanRecords } from './scan-records';
 
@@ -17,7 +18,7 @@ const TYPES: readonly (readonly [names: RegExp, size: number, getter: Getter])[]
   [/^(double|float64)$/, 8, 'getFloat64'],
 ];
 
-export interface PlyHeader extends Pick<ScanRecords, 'start' | 'count' | 'headerFor'> {
+export interface PlyHeader extends Pick<ScanRecords, 'format' | 'start' | 'count' | 'headerFor'> {
   readonly properties: number;
   /** Which of a vertex's properties are x, y and z. */
   readonly columns: readonly number[];
@@ -40,8 +41,7 @@ export function plyHeader(head: Uint8Array): PlyHeader | ReadFailure {
     const [, size = NaN, getter = 'getUint8'] = TYPES.find(([names]) => names.test(type)) ?? [];
     return { name, size, getter };
   });
-  const sizeOfFirst = (many: number): number =>
-    properties.slice(0, many).reduce((sum, { size }) => sum + size, 0);
+  const sizeOfFirst = (many: number): number => sumBy(properties.slice(0, many), ({ size }) => size);
   const columns = ['x', 'y', 'z'].map((axis) => properties.findIndex(({ name }) => name === axis));
   const length = sizeOfFirst(properties.length);
   if (Number.isNaN(count + length) || columns.includes(-1)) return 'pointCloud';
@@ -51,6 +51,7 @@ export function plyHeader(head: Uint8Array): PlyHeader | ReadFailure {
     return (view: DataView, at: number) => view[getter](at + offset, encoding !== 'binary_big_endian');
   });
   const shared = {
+    format: 'ply' as const,
     start: text.length,
     count,
     headerFor: (kept: number) =>
@@ -62,6 +63,6 @@ export function plyHeader(head: Uint8Array): PlyHeader | ReadFailure {
     columns,
     properties: properties.length,
     hasFaces: /^element\s+face\s+[1-9]/m.test(text),
-    records: encoding === 'ascii' ? null : { ...shared, format: 'ply', length, pointAt },
+    records: encoding === 'ascii' ? null : { ...shared, length, pointAt },
   };
 }
