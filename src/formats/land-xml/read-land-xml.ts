@@ -11,6 +11,8 @@ import { readAlignment } from './read-alignment';
 const UP_TO_THREE_FIELDS = /^(\S*)\s*(\S*)\s*(\S*)/;
 const UNIT_SYSTEMS = ['Metric', 'Imperial'];
 
+const labelOf = (point: XmlElement): string => attributeOf(point, 'name') || attributeOf(point, 'oID');
+
 function addPoints(
   points: readonly XmlElement[],
   unit: StatedUnit | undefined,
@@ -19,7 +21,7 @@ function addPoints(
   const scale = unit ? pass.fileUnit.adopt(unit) : 1;
   const valueOf = (field: string): number | null => (field === '' ? null : parseField(field) * scale);
   return mapInSteps(points, (point) => {
-    const label = attributeOf(point, 'name') || attributeOf(point, 'oID');
+    const label = labelOf(point);
     const numbers = point.text.trim();
     const fields = UP_TO_THREE_FIELDS.exec(numbers);
     const text = label + ' ' + numbers;
@@ -34,15 +36,33 @@ function addPoints(
   });
 }
 
-/** The `CgPoint` elements of a LandXML file, each "north east height"; for a design axis, an alignment. */
+/** Some programs give a shot's coordinates only as the target of its observation. Others repeat them there. */
+function pointsAmong(elements: readonly XmlElement[]): XmlElement[] {
+  const isReference = ({ attributes }: XmlElement): boolean => attributes.pntRef !== undefined;
+  const numbersOf = ({ text }: XmlElement): string => text.trim();
+  // A point that only refers to another is that point again, listed in a group.
+  const listed = elements.filter(
+    (each) => each.name === 'CgPoint' && (!isReference(each) || numbersOf(each)),
+  );
+  const targets = elements.filter(
+    (each) => each.name === 'TargetPoint' && !isReference(each) && numbersOf(each),
+  );
+  if (targets.length === 0) return listed;
+  const known = new Set([...listed.map(labelOf), ...listed.map(numbersOf)].filter(Boolean));
+  return [...listed, ...targets.filter((each) => !known.has(labelOf(each)) && !known.has(numbersOf(each)))];
+}
+
+/** The points of a LandXML file, each "north east height"; for a design axis, an alignment. */
 export function* readLandXml(text: string, options: ReadOptions): Steps<Reading> {
-  const wanted = ['CgPoint', ...UNIT_SYSTEMS, ...(options.purpose === 'axis' ? ['Alignment'] : [])];
+  const wanted = [
+    'CgPoint',
+    'TargetPoint',
+    ...UNIT_SYSTEMS,
+    ...(options.purpose === 'axis' ? ['Alignment'] : []),
+  ];
   const elements = yield* readElements(yield* withEmptied('Surfaces', text), wanted);
   if (!elements) return refuse('brokenXml');
-  // A point that only refers to another is that point again, listed in a group.
-  const points = elements.filter(
-    (each) => each.name === 'CgPoint' && (each.attributes.pntRef === undefined || each.text.trim() !== ''),
-  );
+  const points = pointsAmong(elements);
   const alignments = elements.filter(({ name }) => name === 'Alignment');
   if (points.length + alignments.length === 0) return refuse('landXmlNoPoints');
 

@@ -67,3 +67,16 @@ it.each(['LandXML', 'DXF'])('refuses %s in latitude and longitude', (format) => 
   }));
   expect(readText(SIMULATED_FILES[format](points)).failure).toBe('geographic');
 });
+
+it('reads the targets of observations, but for those that are listed as points too', () => {
+  const targets = [
+    'name="A">20.001 10 5',
+    '>20 10 5',
+    'pntRef="A">20.002 10 5',
+    'name="B">21 11 6',
+    'name="C">',
+  ];
+  const shots = targets.map((each) => `<RawObservation><TargetPoint ${each}</TargetPoint></RawObservation>`);
+  const reading = read(`<LandXML><CgPoint name="A">20 10 5</CgPoint>${shots.join('')}</LandXML>`);
+  expect(summary(reading)).toBe('A 10 20 5 / B 11 21 6');
+});
