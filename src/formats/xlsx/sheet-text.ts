@@ -9,13 +9,16 @@ const MOST_CHARACTERS = 32_000_000;
 
 /** A sheet as lines of cells between tabs, as stored and not as displayed. Each line has the number of its row. */
 export function* sheetText(xml: Iterable<string>, sharedString: (index: number) => string): Steps<string> {
-  let text = '';
+  // Text that grows by `+=` takes many times its size in memory, so lines are joined after each piece.
+  const pieces: string[] = [];
+  const lines: string[] = [];
+  let line = '';
   let [row, column, tabs, cells, characters] = [0, -1, 0, 0, 0];
 
   function write(mark: string, times: number, field: string): void {
     if ((cells += times) > MOST_CELLS || (characters += field.length) > MOST_CHARACTERS)
       throw new WorkbookFault('workbookTooLarge');
-    text += (times === 1 ? mark : times === 0 ? '' : mark.repeat(times)) + field;
+    line += (times === 1 ? mark : times === 0 ? '' : mark.repeat(times)) + field;
   }
 
   const handlers: CellHandlers = {
@@ -23,6 +26,8 @@ export function* sheetText(xml: Iterable<string>, sharedString: (index: number) 
       const next = +(number ?? row + 1);
       if (!(next > row)) throw new WorkbookFault('damaged');
       write('\n', next - (row || 1), '');
+      lines.push(line);
+      line = '';
       row = next;
       column = -1;
       tabs = 0;
@@ -45,9 +50,10 @@ export function* sheetText(xml: Iterable<string>, sharedString: (index: number) 
     const start = piece.search(CELL_OR_ROW);
     if (start >= 0) readCells(unread + piece.slice(0, start), handlers);
     unread = start >= 0 ? piece.slice(start) : unread + piece;
+    pieces.push(lines.splice(0).join(''));
     yield;
   }
   if (!unread.trimEnd().endsWith('worksheet>')) throw new WorkbookFault('damaged');
   readCells(unread, handlers);
-  return `${text}\n`;
+  return pieces.concat(lines, line, '\n').join('');
 }
