@@ -1,16 +1,14 @@
 import * as v from 'valibot';
 import { pointsByRing } from '../project/edit-points';
 import { ringsAndShell, ringsOf, type SurveyObject } from '../project/objects';
-import type { Project } from '../project/project';
+import type { EarlierSurvey, Project } from '../project/project';
 import { NO_STAKING } from '../project/staking';
-import { Stored, StoredObject, StoredRing } from './project-schema';
-import { hasUniqueIds } from './stored-points';
+import type { StoredObject, StoredRing } from './schema/objects';
+import { hasUniqueIds } from './schema/points';
+import { Stored } from './schema/project';
 
 /** Every id names one part, every object has a ring, and every point's ring exists. */
-function isConsistent({
-  objects,
-  points,
-}: Pick<Project['earlierSurveys'][number], 'objects' | 'points'>): boolean {
+function isConsistent({ objects, points }: Pick<EarlierSurvey, 'objects' | 'points'>): boolean {
   const rings = new Set<number | null>([null, ...ringsOf(objects).map(({ id }) => id)]);
   return (
     hasUniqueIds([...objects, ...objects.flatMap(ringsAndShell)]) &&

@@ -4,8 +4,8 @@ import type { Design, Ring, SurveyObject } from '../project/objects';
 import type { EarlierSurvey, Former, Project, Schedule, Survey } from '../project/project';
 import type { Staking } from '../project/staking';
 import { holdsTogether } from './parse-project';
-import { PIECES } from './project-schema';
-import { storedNamedPoints, storedPiles, storedPoints, storedStations } from './stored-points';
+import { PIECES } from './schema/project';
+import { storedNamedPoints, storedPiles, storedPoints, storedStations } from './schema/points';
 
 interface Written {
   readonly json: string;

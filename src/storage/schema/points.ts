@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { memoize } from '../math/memoize';
-import { MAX_POINTS, type AxisStation, type ScheduledPile, type SurveyPoint } from '../project/project';
-import type { NamedPoint } from '../project/staking';
+import { memoize } from '../../math/memoize';
+import { MAX_POINTS, type AxisStation, type ScheduledPile, type SurveyPoint } from '../../project/project';
+import type { NamedPoint } from '../../project/staking';
 
 type PointTuple = [
   id: number,
