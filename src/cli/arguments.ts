@@ -1,5 +1,7 @@
 import { InvalidArgumentError, Option } from 'commander';
+import { MAX_SET_OUT_LENGTH } from '../analysis/set-out';
 import { parseTypedNumber } from '../formats/reading/parse-number';
+import { grouped } from '../presentation/format';
 
 export function orRefuse<Value>(value: Value | null, expected: string): Value {
   if (value === null) throw new InvalidArgumentError(`Expected ${expected}.`);
@@ -7,15 +9,19 @@ export function orRefuse<Value>(value: Value | null, expected: string): Value {
 }
 
 export const number = (text: string): number => orRefuse(parseTypedNumber(text), 'a number');
-export const positive = (text: string): number =>
-  orRefuse(number(text) > 0 ? number(text) : null, 'a number greater than 0');
-export const whole =
-  (least: number, most: number) =>
+const suchThat =
+  (holds: (value: number) => boolean, expected: string, parse = number) =>
   (text: string): number =>
-    orRefuse(
-      Number.isInteger(number(text)) && number(text) >= least && number(text) <= most ? number(text) : null,
-      `a whole number from ${least} to ${most}`,
-    );
+    orRefuse(holds(parse(text)) ? parse(text) : null, expected);
+export const positive = suchThat((value) => value > 0, 'a number greater than 0');
+export const whole = (least: number, most: number) =>
+  suchThat((n) => Number.isInteger(n) && n >= least && n <= most, `a whole number from ${least} to ${most}`);
+export const bounded = (parse: (text: string) => number) =>
+  suchThat(
+    (length) => Math.abs(length) <= MAX_SET_OUT_LENGTH,
+    `a length of at most ${grouped(MAX_SET_OUT_LENGTH)}`,
+    parse,
+  );
 export const position = (text: string): number[] =>
   orRefuse(
     [2, 3].includes(text.split(',').length) ? text.split(',').map(number) : null,

@@ -21,7 +21,7 @@ import { createProject, JOB_DETAIL_NAMES, type Project } from '../project/projec
 import { DEFAULT_SETTINGS, type Settings } from '../project/settings';
 import { hasCurrentResult } from '../project/staleness';
 import { withEarlierSurveys } from './earlier';
-import { Failure } from './failure';
+import { WrongCall } from './failure';
 import type { Options } from './options';
 import { readAxisFile, readScheduleFile } from './read-input';
 import { typedPosition } from './staking';
@@ -43,7 +43,7 @@ export function settingsOf(options: Options): Settings {
 const idsLabelled = ({ survey }: Project, labels: readonly string[] = []): number[] =>
   labels.flatMap((label) => {
     const ids = idsOf(survey.points.filter((point) => point.label === label));
-    if (ids.length === 0) throw new Failure('unknownId', `No point has the ID ${label}.`, 2);
+    if (ids.length === 0) throw new WrongCall('unknownId', `No point has the ID ${label}.`);
     return ids;
   });
 
@@ -66,7 +66,7 @@ export function projectOf(
 function withChosenPoints(project: Project, { only, code, exclude, keep }: Options): Project {
   const { points } = project.survey;
   const unknown = code?.find((each) => withCodes(points, [each]).length === 0);
-  if (unknown !== undefined) throw new Failure('unknownCode', `No point has the code ${unknown}.`, 2);
+  if (unknown !== undefined) throw new WrongCall('unknownCode', `No point has the code ${unknown}.`);
   const wanted = new Set(withParts(code ? withCodes(points, code) : points, only ?? ''));
   // The others are excluded, and none is put back: a project file's own exclusions stand.
   const others = wanted.size < points.length ? points.filter((point) => !wanted.has(point)) : null;
@@ -101,7 +101,7 @@ async function withDesign(project: Project, options: Options): Promise<Project> 
   const { radialTolerance, planeTolerance, leanTolerance, axisTolerance, positionTolerance, designCenter } =
     options;
   if (designCenter && ringsOf(project.objects).length > 1)
-    throw new Failure('severalRings', '--design-center is for a file of one ring.', 2);
+    throw new WrongCall('severalRings', '--design-center is for a file of one ring.');
   const axis =
     options.designAxis === undefined ? undefined : await readAxisFile(options.designAxis, project, options);
   const design = given({

@@ -11,24 +11,18 @@ import { changeDesignCircle, designCircleOf, nextDesignId } from '../project/edi
 import type { Project } from '../project/project';
 import type { DesignCircle } from '../project/staking';
 import { LENGTH_UNITS } from '../project/units';
-import { number, oneOf, orRefuse, position, positive } from './arguments';
+import { bounded, number, oneOf, orRefuse, position, positive } from './arguments';
 import { emptyProject, given, givenSetOut, settingsOf, withJobDetails } from './build-project';
-import { Failure, warn } from './failure';
+import { Failure, warn, WrongCall } from './failure';
 import type { Options } from './options';
 import { readAxisFile } from './read-input';
 import { answerOptions, axisFileOptions } from './reading-options';
 import { reportOptions } from './report-options';
+import { setOutJson } from './ring-json';
 import { exported, run } from './run';
-import { bounded, outputOptions, pointFileOptions, secondCircleOptions } from './shared-options';
-import {
-  setOutJson,
-  stakingOptions,
-  typedPosition,
-  warnOfStaking,
-  withChecks,
-  withSetup,
-  type GivenPosition,
-} from './staking';
+import { exportOptions, pointFileOptions, projectOption, secondCircleOptions } from './shared-options';
+import { stakingOptions, typedPosition, withChecks, withSetup, type GivenPosition } from './staking';
+import { warnOfStaking } from './warnings';
 
 export type DesignOptions = Record<'bearing' | 'grade' | 'chainage', number> & {
   center: GivenPosition;
@@ -56,21 +50,16 @@ function chosenIn(project: Project, { circle: name, center, chainage }: Options)
   );
   if (named.length === 1) return named[0].id;
   const held = designCircles.map((circle) => `"${designCircleTitle(circle)}"`).join(', ') || 'none';
-  throw new Failure(
+  throw new WrongCall(
     'unknownCircle',
     `Give --circle NAME, for one design circle. The project holds ${held}.`,
-    2,
   );
 }
 
 async function withCircle(read: Project, id: number, options: Options): Promise<Project> {
   const { center, radius, bearing, grade, chainage, designAxis, startFrom, flip } = options;
   if (startFrom !== undefined && startFrom !== 'north')
-    throw new Failure(
-      'unknownId',
-      'A design circle has no points to start from. Give --start-from north.',
-      2,
-    );
+    throw new WrongCall('unknownId', 'A design circle has no points to start from. Give --start-from north.');
   const before = designCircleOf(read, id);
   const placings: [unknown, DesignCircle['placing']][] = [
     [chainage ?? designAxis, 'onAxis'],
@@ -103,7 +92,7 @@ async function designCommand(read: Project, options: Options): Promise<string | 
   const circle = designCircleOf(project, id);
   const placed = placeCircle(project, circle);
   if (typeof placed === 'string') {
-    if (MISSING_OPTIONS[placed]) throw new Failure(placed, `Give ${MISSING_OPTIONS[placed]}.`, 2);
+    if (MISSING_OPTIONS[placed]) throw new WrongCall(placed, `Give ${MISSING_OPTIONS[placed]}.`);
     throw new Failure(placed, designProblemStatement(placed, chainageRange(project, circle, format)));
   }
   if (placed.setOut.points.length === 0) throw new Failure('cannotExport', NO_SECOND_CIRCLE);
@@ -125,15 +114,12 @@ async function newProject(file: string, { unit, northFirst }: Options): Promise<
 const fullPosition = (text: string): number[] =>
   orRefuse(text.split(',').length === 3 ? position(text) : null, 'three numbers split by commas');
 
-export function withDesignCommand(program: Command): Command {
+export function defineDesign(command: Command): void {
   const onAxis = ['chainage', 'designAxis'];
   const placing = <Value>(flags: string, description: string, parse: (text: string) => Value): Option =>
     new Option(flags, description).argParser(parse).conflicts(onAxis);
-  const command = program
-    .command('design')
-    .description('the points to set out on a circle with no shots')
+  projectOption(command)
     .argument('[project-file]', 'for its design circle, its design axis or its station')
-    .option('--project <name>', 'which project, where the file holds several')
     .option('--circle <name>', 'which design circle, where the project holds several')
     .optionsGroup('Circle:')
     .addOption(placing('--center <a,b,z>', 'its centre', fullPosition))
@@ -150,9 +136,8 @@ export function withDesignCommand(program: Command): Command {
     .option('--north-first', 'the first coordinate is north');
   stakingOptions(secondCircleOptions(command));
   answerOptions(axisFileOptions(command.optionsGroup('Reading:')));
-  outputOptions(command, EXPORTS);
+  exportOptions(command, EXPORTS);
   reportOptions(pointFileOptions(command)).action((file: string | undefined, options: Options) =>
     run(designCommand, file ?? '', options, newProject),
   );
-  return program;
 }

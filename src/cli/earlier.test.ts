@@ -34,6 +34,12 @@ it('reads a file without a header by the columns of the points', () => {
   expect(rings[0].change.shift.y).toBeCloseTo(0.02, 2.8);
 });
 
+it('reads a file with a header by that header', () => {
+  const earlier = `ID,East,North,Z\n${asText(ring().map(({ x, y, z }) => ({ x: y, y: x, z })))}`;
+  const { rings } = json([...against(earlier), '--columns', 'PNEZ'], NOW);
+  expect(rings[0].change.shift.y).toBeCloseTo(0.02, 2.8);
+});
+
 it('gives no shift on another grid, and says why', () => {
   const { stdout, stderr } = run([...against(asText(ring(500))), '--json'], NOW);
   expect(JSON.parse(stdout).rings[0].change).toMatchObject({

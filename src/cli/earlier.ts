@@ -1,15 +1,12 @@
 import type { Command } from 'commander';
 import path from 'node:path';
 import { surveyOfFile, surveyOfProject } from '../analysis/change/add-survey';
-import type { Subject } from '../analysis/subject';
 import { atOnce } from '../math/steps';
-import { changeHeadline } from '../presentation/change/change-headline';
-import type { Format } from '../presentation/format';
 import { MAX_EARLIER_SURVEYS } from '../project/earlier-surveys';
 import type { EarlierSurvey, Project } from '../project/project';
 import { LENGTH_UNITS } from '../project/units';
 import { oneOf } from './arguments';
-import { Failure, warn } from './failure';
+import { Failure, WrongCall } from './failure';
 import type { Options } from './options';
 import { readProjectInput } from './project-input';
 import { readEarlierFile } from './read-input';
@@ -61,9 +58,9 @@ async function earlierSurvey(
 export async function withEarlierSurveys(project: Project, options: Options): Promise<Project> {
   const { earlier: files = [], earlierDate: dates = [] } = options;
   if (dates.length > files.length)
-    throw new Failure('noEarlier', 'Give an --earlier FILE for each --earlier-date.', 2);
+    throw new WrongCall('noEarlier', 'Give an --earlier FILE for each --earlier-date.');
   if (files.length > MAX_EARLIER_SURVEYS)
-    throw new Failure('tooManySurveys', `Give --earlier ${MAX_EARLIER_SURVEYS} times at most.`, 2);
+    throw new WrongCall('tooManySurveys', `Give --earlier ${MAX_EARLIER_SURVEYS} times at most.`);
   const added: EarlierSurvey[] = [];
   for (const [place, file] of files.entries()) {
     const survey = await earlierSurvey(file, project, options);
@@ -75,12 +72,4 @@ export async function withEarlierSurveys(project: Project, options: Options): Pr
     added.push({ ...survey, date: dates[place] ?? survey.date });
   }
   return added.length > 0 ? { ...project, earlierSurveys: [...added, ...project.earlierSurveys] } : project;
-}
-
-/** JSON and a CSV cannot carry a doubt. */
-export function warnOfComparison(subject: Subject, format: Format): void {
-  const { change } = subject;
-  if (!change) return;
-  const { leading, following } = changeHeadline(subject, change, format);
-  [...leading, ...following.slice(change.verdict ? 1 : 0)].forEach(warn);
 }

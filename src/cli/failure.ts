@@ -4,15 +4,23 @@ type Reason = string | Message;
 
 const textOf = (reason: Reason): string => (typeof reason === 'string' ? reason : sentenceOf(reason));
 
-/** Ends the run with a reason: status 1 where there is no result, 2 for a wrong call. */
+export const WRONG_CALL = 2;
+
+/** Ends the run without a result. */
 export class Failure extends Error {
+  readonly status: number = 1;
+
   constructor(
     readonly code: string,
     reason: Reason,
-    readonly status: 1 | 2 = 1,
   ) {
     super(textOf(reason));
   }
+}
+
+/** The options are at fault, and not the file. */
+export class WrongCall extends Failure {
+  override readonly status = WRONG_CALL;
 }
 
 export const warn = (reason: Reason): void => void process.stderr.write(`${textOf(reason)}\n`);

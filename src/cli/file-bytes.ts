@@ -1,12 +1,12 @@
 import { closeSync, createReadStream, openSync, readFileSync, readSync, statSync } from 'node:fs';
 import { MAX_FILE_BYTES } from '../formats/reading/reading';
 import { openScan } from '../formats/scan/open-scan';
-import { sampleScan } from '../formats/scan/sample-scan';
+import { sampleScan, type SeekableFile } from '../formats/scan/sample-scan';
 import { sentenceOf } from '../presentation/facts';
 import { refusalStatement, SAMPLE_QUESTION, sampleStatement } from '../presentation/reading';
 import { Failure, warn } from './failure';
 
-async function orUnreadable(file: string, read: () => Promise<Uint8Array>): Promise<Uint8Array> {
+async function orUnreadable<Read>(file: string, read: () => Promise<Read>): Promise<Read> {
   try {
     return await read();
   } catch (error) {
@@ -26,23 +26,31 @@ export const bytesOf = (file: string): Promise<Uint8Array> =>
     );
   });
 
-/** As `bytesOf`, but a scan past the limit gives an even sample if that is allowed. A pipe cannot be sampled. */
-export const bytesOrSampleOf = (file: string, maySample = false): Promise<Uint8Array> =>
+/** Null for what can be read only once, such as a pipe. */
+export const bySeeking = <Read>(
+  file: string,
+  read: (opened: SeekableFile) => Promise<Read>,
+): Promise<Read | null> =>
   orUnreadable(file, async () => {
-    const size = file === '-' ? 0 : statSync(file).size;
-    if (size <= MAX_FILE_BYTES) return bytesOf(file);
+    const stats = file === '-' ? null : statSync(file);
+    if (!stats?.isFile()) return null;
     const handle = openSync(file, 'r');
     const readPart = async (start: number, length: number): Promise<Uint8Array> => {
       const part = Buffer.allocUnsafe(length);
       return part.subarray(0, readSync(handle, part, 0, length, start));
     };
-    try {
-      const scan = await openScan({ size, readPart });
-      if (!scan.ok) throw new Failure(scan.failure, refusalStatement(scan));
-      if (!maySample) throw new Failure('tooLarge', `${sentenceOf(SAMPLE_QUESTION)} Give --thin for that.`);
-      warn(sampleStatement(scan.points));
-      return (await sampleScan(scan)) ?? new Uint8Array();
-    } finally {
-      closeSync(handle);
-    }
+    return read({ size: stats.size, readPart }).finally(() => closeSync(handle));
   });
+
+/** As `bytesOf`, but a scan past the limit gives an even sample if that is allowed. */
+export async function bytesOrSampleOf(file: string, maySample = false): Promise<Uint8Array> {
+  const sample = await bySeeking(file, async (opened) => {
+    if (opened.size <= MAX_FILE_BYTES) return null;
+    const scan = await openScan(opened);
+    if (!scan.ok) throw new Failure(scan.failure, refusalStatement(scan));
+    if (!maySample) throw new Failure('tooLarge', `${sentenceOf(SAMPLE_QUESTION)} Give --thin for that.`);
+    warn(sampleStatement(scan.points));
+    return sampleScan(scan);
+  });
+  return sample ?? bytesOf(file);
+}

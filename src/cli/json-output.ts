@@ -5,7 +5,7 @@ import { objectName, shortName } from '../presentation/titles';
 import { includedOf } from '../project/edit-points';
 import { changeJson } from './change-json';
 import { codeOf, labels, picked, ringJson, surfaceJson } from './ring-json';
-import { objectFiguresJson, pairJson } from './trade-json';
+import { isWithin, objectFiguresJson, pairJson } from './trade-json';
 
 const leanJson = (lean: Lean, subject: Subject): object => ({
   ...picked(lean, 'shift', 'height', 'bearingDeg', 'perMille', 'shift95', 'bearing95Deg'),
@@ -28,7 +28,7 @@ function objectJson(whole: ObjectResult, subject: Subject, places: ReadonlyMap<R
       ? {
           name: placement.pile.name,
           ...picked(placement, 'dx', 'dy', 'distance'),
-          within: placement.mark ? placement.mark === 'within' : null,
+          within: isWithin(placement.mark),
         }
       : undefined,
   };

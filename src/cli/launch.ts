@@ -13,4 +13,7 @@ const script = new Script(readFileSync(filename, 'latin1'), {
 
 export const keepCompiled = (): void => writeFileSync(compiled, script.createCachedData());
 
-(script.runInThisContext() as (load: NodeJS.Require) => void)(require);
+// commander asks for this module, which is slow to load, only to start other programs. We start none.
+const load = (name: string): unknown => (name === 'node:child_process' ? {} : module.require(name));
+
+(script.runInThisContext() as (require: typeof load) => void)(load);

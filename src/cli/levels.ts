@@ -12,12 +12,12 @@ import type { Project } from '../project/project';
 import { LENGTH_UNITS } from '../project/units';
 import { oneOf, positive } from './arguments';
 import { emptyProject, given, settingsOf, withJobDetails } from './build-project';
-import { Failure, warn } from './failure';
+import { Failure, warn, WrongCall } from './failure';
 import { bytesOf } from './file-bytes';
 import type { Options } from './options';
 import { reportOptions } from './report-options';
 import { exported, run } from './run';
-import { decimalsOption, outputOptions } from './shared-options';
+import { decimalsOption, exportOptions, projectOption } from './shared-options';
 import { settlementJson } from './trade-json';
 import { shellOptions } from './trade-options';
 
@@ -42,7 +42,7 @@ async function settlementCommand(project: Project, options: Options): Promise<st
   const settings = settingsOf(options);
   const settlement = settlementOfList(list);
   const { carried } = levelListResult(list, createFormat(subject.project, settings)).headline;
-  if (settlement === 'noDiameter') throw new Failure(settlement, 'Give --diameter.', 2);
+  if (settlement === 'noDiameter') throw new WrongCall(settlement, 'Give --diameter.');
   if (typeof settlement === 'string') throw new Failure(settlement, sentenceOf(carried[0]));
   if (options.json ?? options.export)
     for (const statement of carried) if (statement.tone !== 'good') warn(oneLine(sentenceOf(statement)));
@@ -50,10 +50,8 @@ async function settlementCommand(project: Project, options: Options): Promise<st
   return exported(options.export === 'csv' ? 'settlement' : options.export, subject, settings);
 }
 
-export function withLevelsCommand(program: Command): Command {
-  const command = program
-    .command('levels')
-    .description("a tank's settlement, from stations and elevations")
+export function defineLevels(command: Command): void {
+  projectOption(command)
     .argument('<file>', 'a station and its elevation on each line, clockwise; or - for standard input')
     .option('--diameter <d>', 'of the tank', positive);
   shellOptions(command)
@@ -67,11 +65,9 @@ export function withLevelsCommand(program: Command): Command {
     )
     .addOption(
       oneOf('--elevation-unit <unit>', 'where it differs and the heading does not say', ELEVATION_UNITS),
-    )
-    .option('--project <name>', 'which project, where a project file holds several');
-  decimalsOption(outputOptions(command, ['results', 'settlement', 'limits', 'csv', 'html']));
+    );
+  decimalsOption(exportOptions(command, ['results', 'settlement', 'limits', 'csv', 'html']));
   reportOptions(command).action((file: string, options: Options) =>
     run(settlementCommand, file, options, readLevelsFile),
   );
-  return program;
 }

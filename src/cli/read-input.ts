@@ -3,6 +3,7 @@ import { readBytes } from '../formats/reading/read-points';
 import { pilesInUnit, readSchedule } from '../formats/reading/read-schedule';
 import type {
   AxisRead,
+  ColumnRole,
   FileRead,
   PointsRead,
   ReadOptions,
@@ -10,7 +11,7 @@ import type {
   ScheduleRead,
 } from '../formats/reading/reading';
 import { sentenceOf } from '../presentation/facts';
-import { leftOutStatement, noteStatement } from '../presentation/reading';
+import { leftOutStatement } from '../presentation/reading';
 import { convertAxis } from '../project/convert';
 import type { AxisStation, Project, ScheduledPile } from '../project/project';
 import { accepted, FILE_NAMES } from './accept-reading';
@@ -35,7 +36,6 @@ export async function readPointFile(file: string, given: ReadingOptions): Promis
     maxIssues: MOST_ISSUES,
   };
   const reading = accepted<PointsRead>(readBytes(await bytesOrSampleOf(file, thin), options));
-  for (const note of reading.notes) warn(noteStatement(note));
   if (reading.leftOut > 0)
     warn(
       sentenceOf(leftOutStatement(reading.points.length, reading.leftOut, thin)) +
@@ -44,23 +44,16 @@ export async function readPointFile(file: string, given: ReadingOptions): Promis
   return reading;
 }
 
-const optionsFor = (which: OtherFile, { unit, axisOrder }: Project, given: ReadingOptions): ReadOptions => ({
-  assumedUnit: unit,
-  assumedOrder: axisOrder,
-  sheet: given[`${which}Sheet`],
-  layer: given[`${which}Layer`],
-  ignoreDrawingUnit: given.ignoreDrawingUnit,
-});
-
 /** The encoding and the decimal mark are those of the points, so they count for another file only where it asks. */
 function readOtherFile<Read extends FileRead>(
   which: OtherFile,
-  project: Project,
+  { unit, axisOrder }: Project,
   given: ReadingOptions,
   read: (options: ReadOptions) => Read | Refusal,
 ): Read {
-  const { encoding, decimalMark } = given;
-  let options = optionsFor(which, project, given);
+  const { encoding, decimalMark, ignoreDrawingUnit } = given;
+  const [sheet, layer] = [given[`${which}Sheet`], given[`${which}Layer`]];
+  let options: ReadOptions = { assumedUnit: unit, assumedOrder: axisOrder, sheet, layer, ignoreDrawingUnit };
   for (;;) {
     const reading = read(options);
     const asked = reading.ok ? reading.question?.choices[0].options : undefined;
@@ -70,58 +63,39 @@ function readOtherFile<Read extends FileRead>(
   }
 }
 
-export async function readAxisFile(
-  file: string,
-  project: Project,
-  given: ReadingOptions,
-): Promise<AxisStation[]> {
+type OtherReader<Read> = (file: string, project: Project, given: ReadingOptions) => Promise<Read>;
+
+export const readAxisFile: OtherReader<AxisStation[]> = async (file, project, given) => {
   const { alignment, profile } = given;
   const bytes = await bytesOf(file);
-  const { stations, unit, notes } = readOtherFile<AxisRead>('axis', project, given, (options) =>
+  const { stations, unit } = readOtherFile<AxisRead>('axis', project, given, (options) =>
     readDesignAxis(bytes, { ...options, alignment, profile }),
   );
-  for (const note of notes) warn(FILE_NAMES.axis + sentenceOf(noteStatement(note)));
   return convertAxis(stations, unit ?? project.unit, project.unit);
-}
+};
 
-/** The piles of a schedule, in the project's unit. */
-export async function readScheduleFile(
-  file: string,
-  project: Project,
-  given: ReadingOptions,
-): Promise<ScheduledPile[]> {
+export const readScheduleFile: OtherReader<ScheduledPile[]> = async (file, project, given) => {
   const bytes = await bytesOf(file);
-  const reading = readOtherFile<ScheduleRead>('schedule', project, given, (options) =>
-    readSchedule(bytes, options),
-  );
-  return pilesInUnit(reading, project.unit);
-}
+  const read = (options: ReadOptions) => readSchedule(bytes, options);
+  return pilesInUnit(readOtherFile<ScheduleRead>('schedule', project, given, read), project.unit);
+};
 
-export async function readCheckFile(
-  file: string,
-  project: Project,
-  given: ReadingOptions,
-): Promise<PointsRead> {
+export const readCheckFile: OtherReader<PointsRead> = async (file, project, given) => {
   const bytes = await bytesOf(file);
   return readOtherFile<PointsRead>('check', project, given, (options) => readBytes(bytes, options));
-}
+};
 
-/** A file without a header takes the columns that were given for the points. */
-export async function readEarlierFile(
-  file: string,
-  project: Project,
-  given: ReadingOptions,
-): Promise<PointsRead> {
-  const own = { assumedUnit: given.earlierUnit ?? project.unit, thin: true };
+/** The columns that were given for the points hold for this file too, unless it turns out to have a header. */
+export const readEarlierFile: OtherReader<PointsRead> = async (file, project, given) => {
+  const { earlierColumns, earlierUnit: assumedUnit = project.unit } = given;
   const bytes = await bytesOrSampleOf(file, given.thin);
-  const sharesColumns =
-    given.columns &&
-    readBytes(bytes, { ...optionsFor('earlier', project, given), ...own }).table?.header === null;
-  const columns = given.earlierColumns ?? (sharesColumns ? given.columns : undefined);
-  const reading = readOtherFile<PointsRead>('earlier', project, given, (options) =>
-    readBytes(bytes, { ...options, ...own, columns }),
-  );
+  const reading = readOtherFile<PointsRead>('earlier', project, given, (options) => {
+    const read = (columns?: ColumnRole[]) =>
+      readBytes(bytes, { ...options, assumedUnit, thin: true, columns });
+    const first = read(earlierColumns ?? given.columns);
+    return given.columns && !earlierColumns && first.table?.header ? read() : first;
+  });
   if (reading.leftOut > 0)
     warn(FILE_NAMES.earlier + sentenceOf(leftOutStatement(reading.points.length, reading.leftOut, true)));
   return reading;
-}
+};

@@ -51,8 +51,6 @@ export const readingOptions = (command: Command): Command =>
   answerOptions(
     command
       .argument('<file>', 'a point file, or - for standard input')
-      .option('--json', 'write JSON, at full precision')
-      .option('--out <file>', 'write to a file instead of standard output')
       .optionsGroup('Reading:')
       .option(
         '--columns <letters>',

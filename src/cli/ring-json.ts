@@ -1,10 +1,12 @@
 import { suspectsIn, type FittedRing, type RingResult } from '../analysis/evaluation';
 import { isAboveThreshold } from '../analysis/read-fit';
+import { polarOf } from '../analysis/staking/polar';
+import { stakeoutOf, type Layout } from '../analysis/staking/stakeout';
 import type { Verdict } from '../fitting/fit';
 import { axisDirection, tiltOf } from '../math/tilt';
+import { DEGREE } from '../math/vector';
 import { capitalised } from '../presentation/format';
 import type { Project } from '../project/project';
-import { setOutJson } from './staking';
 import { holesJson, settlementJson } from './trade-json';
 
 export const picked = <Item extends object, Key extends keyof Item>(
@@ -35,6 +37,34 @@ const residuals = ({ fit, points, doubts }: FittedRing, factor: number): object[
       suspect: doubt !== undefined,
     };
   });
+
+export function setOutJson(project: Project, layout: Layout): object {
+  const { circle, chord, position95, points } = layout.setOut;
+  const { setup, ticks, checks } = stakeoutOf(project, layout);
+  return {
+    secondCircle: {
+      center: circle.center,
+      radius: circle.radius,
+      chord,
+      position95: position95(),
+      divisionPoints:
+        setup || ticks.size > 0
+          ? points.map((point, index) => ({
+              ...point,
+              polar: setup ? polarOf(setup, point) : undefined,
+              staked: ticks.has(index) || undefined,
+            }))
+          : points,
+    },
+    ...(project.staking.stakes.some((stakes) => stakes.checks.length > 0) && {
+      checks: checks.map(({ shot, nearest, ...offsets }) => ({
+        label: shot.label,
+        nearest: nearest.label,
+        ...offsets,
+      })),
+    }),
+  };
+}
 
 export function ringJson(project: Project, result: FittedRing, factor: number): object {
   const { fit, form, settlement, design } = result;
@@ -105,7 +135,7 @@ export function surfaceJson(project: Project, result: FittedRing, factor: number
       ...along,
       axis: result.side,
       point: fit.center,
-      halfAngleDeg: (Math.atan(Math.abs(fit.taper)) * 180) / Math.PI,
+      halfAngleDeg: Math.atan(Math.abs(fit.taper)) / DEGREE,
     },
     sphere: { center: fit.center },
     circle: {},

@@ -1,4 +1,3 @@
-import { writeFileSync } from 'node:fs';
 import type { Subject } from '../analysis/subject';
 import { writeExport, type ExportKind } from '../formats/writing/exports';
 import type { LineIssue } from '../project/line-issues';
@@ -7,11 +6,12 @@ import type { Settings } from '../project/settings';
 import { projectOf } from './build-project';
 import { Failure, warn } from './failure';
 import type { Options } from './options';
+import { write } from './output';
 import { readProjectInput } from './project-input';
 import { readPointFile } from './read-input';
 
 /** Gives text as it is to be written, or an object for JSON. */
-export type Command = (project: Project, options: Options) => Promise<string | object>;
+export type Work = (project: Project, options: Options) => Promise<string | object>;
 
 export function exported(kind: ExportKind | undefined, subject: Subject, settings: Settings): string {
   const written = writeExport(kind ?? 'results', subject, settings);
@@ -19,30 +19,16 @@ export function exported(kind: ExportKind | undefined, subject: Subject, setting
   return written.file.content;
 }
 
-function write(content: string, file: string | undefined): void {
-  if (file === undefined) return void process.stdout.write(content);
-  try {
-    writeFileSync(file, content);
-  } catch (error) {
-    throw new Failure('unwritable', `Cannot write ${file} (${(error as NodeJS.ErrnoException).code}).`);
-  }
-}
-
 const readPoints = async (file: string, options: Options): Promise<Project> =>
   projectOf(file, await readPointFile(file, options), options);
 
-export async function run(
-  command: Command,
-  file: string,
-  options: Options,
-  read = readPoints,
-): Promise<void> {
+export async function run(work: Work, file: string, options: Options, read = readPoints): Promise<void> {
   let issues: readonly LineIssue[] = [];
   const asJson = (value: object): string => `${JSON.stringify({ ...value, issues })}\n`;
   try {
     const project = (await readProjectInput(file, options)) ?? (await read(file, options));
     issues = project.survey.issues.map(({ line, text, reason }) => ({ line, text, reason }));
-    const output = await command(project, options);
+    const output = await work(project, options);
     write(typeof output === 'string' ? output : asJson(output), options.out);
   } catch (error) {
     if (!(error instanceof Failure)) throw error;

@@ -1,18 +1,8 @@
 import type { Command } from 'commander';
-import { MAX_SET_OUT_LENGTH } from '../analysis/set-out';
 import type { ExportKind } from '../formats/writing/exports';
-import { grouped } from '../presentation/format';
 import { MAX_FIRST_NUMBER, MAX_PARTS, MIN_PARTS } from '../project/objects';
 import { MAX_DECIMALS } from '../project/settings';
-import { number, oneOf, orRefuse, positive, whole } from './arguments';
-
-export const bounded =
-  (parse: (text: string) => number) =>
-  (text: string): number =>
-    orRefuse(
-      Math.abs(parse(text)) <= MAX_SET_OUT_LENGTH ? parse(text) : null,
-      `a length of at most ${grouped(MAX_SET_OUT_LENGTH)}`,
-    );
+import { bounded, number, oneOf, positive, whole } from './arguments';
 
 export const secondCircleOptions = (command: Command): Command =>
   command
@@ -28,12 +18,19 @@ export const secondCircleOptions = (command: Command): Command =>
     .option('--prefix <text>', 'default: P')
     .option('--first-number <n>', 'default: 1', whole(0, MAX_FIRST_NUMBER));
 
-export const outputOptions = (command: Command, kinds: readonly ExportKind[]): Command =>
+export const projectOption = (command: Command): Command =>
+  command.option('--project <name>', 'which project, where a project file holds several');
+
+export const outputOptions = (command: Command): Command =>
   command
     .optionsGroup('Output:')
     .option('--json', 'write JSON, at full precision')
-    .addOption(oneOf('--export <kind>', 'what the app would save', kinds).conflicts('json'))
     .option('--out <file>', 'write to a file instead of standard output');
+
+export const exportOptions = (command: Command, kinds: readonly ExportKind[]): Command =>
+  outputOptions(command).addOption(
+    oneOf('--export <kind>', 'what the app would save', kinds).conflicts('json'),
+  );
 
 export const decimalsOption = (command: Command): Command =>
   command.option('--decimals <n>', 'default: 3', whole(0, MAX_DECIMALS));

@@ -1,25 +1,22 @@
 import { Option, type Command } from 'commander';
 import { distanceFromCircle } from '../analysis/staking/check';
-import { polarOf, setupOf } from '../analysis/staking/polar';
-import { layoutsOf, stakeoutOf, withStakes, type Layout } from '../analysis/staking/stakeout';
+import { setupOf } from '../analysis/staking/polar';
+import { layoutsOf, withStakes } from '../analysis/staking/stakeout';
 import { subjectOf, type Subject } from '../analysis/subject';
 import { checkShotsOf, lacksHeights } from '../formats/reading/check-shots';
 import { excessToSetOut, lacksPointsToSetOut } from '../formats/writing/points-to-set-out';
 import { groupedBy, minBy } from '../math/lists';
 import type { PlanPoint } from '../math/vector';
-import { present, sentenceOf } from '../presentation/facts';
-import { grouped, labelsOf, type Format } from '../presentation/format';
+import { grouped } from '../presentation/format';
 import { NO_SECOND_CIRCLE } from '../presentation/ring/set-out-facts';
-import { isFar } from '../presentation/staking/check-facts';
-import { setupFailureStatement, X_AS_EAST } from '../presentation/staking/setup-facts';
-import { stakeoutStatements } from '../presentation/staking/stake-facts';
+import { setupFailureStatement } from '../presentation/staking/setup-facts';
 import { CHECK } from '../presentation/words/staking';
 import { fromColumns } from '../project/axis-order';
 import { changeStaking } from '../project/edit-staking';
 import type { Project } from '../project/project';
 import { MAX_STAKES, type TypedPosition } from '../project/staking';
 import { position } from './arguments';
-import { Failure, warn } from './failure';
+import { Failure, warn, WrongCall } from './failure';
 import type { Options } from './options';
 import { readCheckFile } from './read-input';
 
@@ -64,16 +61,16 @@ export function withSetup(read: Project, options: Options): Project {
   const setup = setupOf(project);
   if (setup?.ok || !(options.station ?? options.backsight ?? options.export === 'polar')) return project;
   if (!setup || setup.problem === 'missing')
-    throw new Failure('noSetup', 'Give both --station and --backsight.', 2);
+    throw new WrongCall('noSetup', 'Give both --station and --backsight.');
   const code = setup.problem === 'onBacksight' ? 'stationOnBacksight' : 'setupChanged';
-  throw new Failure(code, setupFailureStatement(setup), 2);
+  throw new WrongCall(code, setupFailureStatement(setup));
 }
 
 /** Each shot goes to the circle that it lies nearest. */
 export async function withChecks(subject: Subject, options: Options): Promise<Subject> {
   if (options.check === undefined) {
     if (options.export === 'checks' && subject.staked.every(({ checks }) => checks.length === 0))
-      throw new Failure('noChecks', 'Give --check FILE.', 2);
+      throw new WrongCall('noChecks', 'Give --check FILE.');
     return subject;
   }
   const obstacle = excessToSetOut(subject) ?? (lacksPointsToSetOut(subject) && NO_SECOND_CIRCLE);
@@ -97,45 +94,4 @@ export async function withChecks(subject: Subject, options: Options): Promise<Su
   let { project } = subject;
   for (const [layout, own] of shares) project = withStakes(project, layout, 'checks', own);
   return subjectOf(project, subject.scope) ?? subject;
-}
-
-/** JSON and files of bare figures cannot carry a doubt. */
-export function warnOfStaking(subject: Subject, format: Format): void {
-  const { project } = subject;
-  const stakeouts = setupOf(project) ? subject.stakeouts : subject.staked;
-  const statements = stakeouts.flatMap((stakeout) => stakeoutStatements(stakeout, format));
-  const far = stakeouts.flatMap((stakeout) =>
-    stakeout.checks.map(({ shot }) => shot).filter((shot) => isFar(stakeout, shot)),
-  );
-  const told = present([...statements, far.length > 0 && CHECK.someFar(far.length, labelsOf(far))]);
-  for (const statement of new Map(told.map((each) => [each.title, each])).values())
-    warn(sentenceOf(statement) + (statement === X_AS_EAST ? ' Give --east-first or --north-first.' : ''));
-}
-
-export function setOutJson(project: Project, layout: Layout): object {
-  const { circle, chord, position95, points } = layout.setOut;
-  const { setup, ticks, checks } = stakeoutOf(project, layout);
-  return {
-    secondCircle: {
-      center: circle.center,
-      radius: circle.radius,
-      chord,
-      position95: position95(),
-      divisionPoints:
-        setup || ticks.size > 0
-          ? points.map((point, index) => ({
-              ...point,
-              polar: setup ? polarOf(setup, point) : undefined,
-              staked: ticks.has(index) || undefined,
-            }))
-          : points,
-    },
-    ...(project.staking.stakes.some((stakes) => stakes.checks.length > 0) && {
-      checks: checks.map(({ shot, nearest, ...offsets }) => ({
-        label: shot.label,
-        nearest: nearest.label,
-        ...offsets,
-      })),
-    }),
-  };
 }

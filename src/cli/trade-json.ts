@@ -5,6 +5,7 @@ import type { Judgement } from '../analysis/judgement';
 import type { Settlement } from '../analysis/settlement/settlement';
 
 const markJson = (mark: Judgement): string | null => mark ?? null;
+export const isWithin = (mark: Judgement): boolean | null => (mark ? mark === 'within' : null);
 
 export function settlementJson(settlement: Settlement): object {
   const { amplitude, lowBearingDeg, r2, largestU, largestS, curvatureRatio, basis } = settlement;
@@ -38,7 +39,7 @@ export const holesJson = ({ holes }: BoltPattern): object[] =>
     radial,
     tangential,
     truePosition,
-    within: mark ? mark === 'within' : null,
+    within: isWithin(mark),
   }));
 
 export const pairJson = ({ offset, gap, angleDeg, parallelism }: FlangePair): object => ({

@@ -4,7 +4,7 @@ import { hasSection, KIND_NAMES, type Kind, type TradeSection } from '../project
 import { MAX_COURSES, MAX_PARTS, MIN_HOLES, ringsOf, type Course, type Design } from '../project/objects';
 import type { Project } from '../project/project';
 import { byName, idList, number, orRefuse, positive, whole } from './arguments';
-import { Failure, warn } from './failure';
+import { warn, WrongCall } from './failure';
 
 export type TradeOptions = Record<
   'height' | 'yield' | 'modulus' | 'holes' | `${'position' | 'offset' | 'parallelism' | 'plumb'}Tolerance`,
@@ -81,7 +81,7 @@ export function withOwnValues(
   return changes.reduce(
     (edited, { name, change }) => {
       const ring = ringsOf(project.objects).find((each) => each.name === name);
-      if (!ring) throw new Failure('unknownRing', `No ring is named ${name}.`, 2);
+      if (!ring) throw new WrongCall('unknownRing', `No ring is named ${name}.`);
       return editRings(edited, ring.id, () => change);
     },
     courses ? editRings(project, null, () => ({ courses })) : project,

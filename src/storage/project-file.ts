@@ -2,13 +2,13 @@ import * as v from 'valibot';
 import { mapInSteps, type Steps } from '../math/steps';
 import type { Project } from '../project/project';
 import type { Settings } from '../project/settings';
+import { KIND } from './file-kind';
 import { readProject } from './migrations';
 import { projectJson } from './project-json';
 import { StoredSettings } from './settings-record';
 import { FORMAT_VERSION, parseVersioned, type Unreadable } from './versioned';
 
 export const MAX_PROJECT_FILE_BYTES = 200 * 1024 * 1024;
-const KIND = 'circlefit-projects';
 
 const ProjectFile = v.object({
   kind: v.literal(KIND),
@@ -16,15 +16,6 @@ const ProjectFile = v.object({
   settings: v.fallback(v.nullable(StoredSettings), null),
   projects: v.array(v.unknown()),
 });
-
-const HEAD_BYTES = 200;
-
-/** By its first bytes, since a file from another app may come without its name. */
-export async function isProjectFile(
-  readPart: (start: number, length: number) => Promise<Uint8Array>,
-): Promise<boolean> {
-  return String.fromCharCode(...(await readPart(0, HEAD_BYTES))).includes(`"${KIND}"`);
-}
 
 export function* writeProjectFileInSteps(
   projects: readonly Project[],
