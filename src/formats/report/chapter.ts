@@ -120,11 +120,14 @@ export function blockRuns(block: Block): Run[] {
 }
 
 /** Of an object or ring after the subject, whose own title and answer are on the first page. */
-export function chapterRuns({ title, headline, blocks }: Chapter): Run[] {
+export function chapterRuns({ title, headline, blocks }: Chapter, pageHeight: number): Run[] {
   const name = textBox(shortened(title, TYPES.name, PAGE_WIDTH, 2), 'name', PAGE_WIDTH, 'h2');
   const opening = stacked([sideBySide([name]), answerRow(headline)]);
   const runs = blocks.flatMap(blockRuns);
-  return runs.length > 0 ? headed(opening, runs) : [whole(opening)];
+  // Under many findings, the first figures may need a page of their own.
+  const fits =
+    runs.length > 0 && opening.height + runs[0].frameHeight + runs[0].items[0].height <= pageHeight;
+  return fits ? headed(opening, runs) : [whole(opening), ...runs];
 }
 
 /** The figures that lack a value, each with the reason. */

@@ -19,6 +19,7 @@ import { changeSetOut, editRings } from '../../project/edit-objects';
 import { JOB_DETAIL_NAMES } from '../../project/project';
 import { DEFAULT_SETTINGS } from '../../project/settings';
 import { ALL_EXPORT_KINDS, writeExport } from '../writing/exports';
+import { chapterRuns } from './chapter';
 import { firstPage } from './first-page';
 import { escaped } from './markup';
 import { PAGE_HEIGHTS, RUNNING_HEIGHT } from './styles';
@@ -169,6 +170,15 @@ describeWithReferenceData('a real tank', () => {
       ).length,
     ).toBeLessThanOrEqual(4);
   });
+});
+
+it('lets no page run over where an object has many findings', () => {
+  const subject = REPORT_JOBS['Long words']();
+  const [chapter] = atOnce(outlineOf)(subject, formatOf(subject.project), { chapters: 0 }).chapters;
+  const height = PAGE_HEIGHTS.letter - 2 * RUNNING_HEIGHT;
+  const least = chapterRuns(chapter, height).map(({ frameHeight, items }) => frameHeight + items[0].height);
+  expect(Math.max(...least)).toBeLessThanOrEqual(height);
+  expect(least[0] + least[1]).toBeGreaterThan(height);
 });
 
 it('names a long table on each of its pages', () => {

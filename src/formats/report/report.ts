@@ -117,7 +117,10 @@ export function* writeReport(subject: Subject, settings: Settings): Steps<string
       // A part that is told in full has pages of its own. Shorter ones follow one another.
       const title = chapter.blocks.some(({ name }) => name === 'fit') ? chapter.title : '';
       if (title || flows[flows.length - 1].title) flows.push({ title, runs: [] });
-      flows[flows.length - 1].runs.push(...chapterRuns(chapter), ...missingRuns(chapter));
+      flows[flows.length - 1].runs.push(
+        ...chapterRuns(chapter, height - RUNNING_HEIGHT),
+        ...missingRuns(chapter),
+      );
     },
     1,
   );
