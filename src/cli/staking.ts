@@ -6,6 +6,7 @@ import { subjectOf, type Subject } from '../analysis/subject';
 import { checkShotsOf, lacksHeights } from '../formats/reading/check-shots';
 import { excessToSetOut, lacksPointsToSetOut } from '../formats/writing/points-to-set-out';
 import { groupedBy, minBy } from '../math/lists';
+import { atOnce } from '../math/steps';
 import type { PlanPoint } from '../math/vector';
 import { grouped } from '../presentation/format';
 import { NO_SECOND_CIRCLE } from '../presentation/ring/set-out-facts';
@@ -73,7 +74,7 @@ export async function withChecks(subject: Subject, options: Options): Promise<Su
       throw new WrongCall('noChecks', 'Give --check FILE.');
     return subject;
   }
-  const obstacle = excessToSetOut(subject) ?? (lacksPointsToSetOut(subject) && NO_SECOND_CIRCLE);
+  const obstacle = excessToSetOut(subject) ?? (atOnce(lacksPointsToSetOut)(subject) && NO_SECOND_CIRCLE);
   if (obstacle) throw new Failure('cannotCheck', obstacle);
   const layouts = layoutsOf(subject);
   const reading = await readCheckFile(options.check, subject.project, options);
