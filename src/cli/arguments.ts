@@ -9,14 +9,17 @@ export function orRefuse<Value>(value: Value | null, expected: string): Value {
 }
 
 export const number = (text: string): number => orRefuse(parseTypedNumber(text), 'a number');
+
+type NumberParser = typeof number;
+
 const suchThat =
   (holds: (value: number) => boolean, expected: string, parse = number) =>
   (text: string): number =>
     orRefuse(holds(parse(text)) ? parse(text) : null, expected);
 export const positive = suchThat((value) => value > 0, 'a number greater than 0');
-export const whole = (least: number, most: number) =>
+export const whole = (least: number, most: number): NumberParser =>
   suchThat((n) => Number.isInteger(n) && n >= least && n <= most, `a whole number from ${least} to ${most}`);
-export const bounded = (parse: (text: string) => number) =>
+export const bounded = (parse: NumberParser): NumberParser =>
   suchThat(
     (length) => Math.abs(length) <= MAX_SET_OUT_LENGTH,
     `a length of at most ${grouped(MAX_SET_OUT_LENGTH)}`,

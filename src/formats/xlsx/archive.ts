@@ -4,7 +4,6 @@ import type { Steps } from '../../math/steps';
 import type { ReadFailure } from '../reading/reading';
 
 const PACKED_BYTES_A_STEP = 16_384;
-const BYTES_A_PIECE = 131_072;
 const MEGABYTE = 1024 * 1024;
 const DEFLATED = 8;
 
@@ -61,7 +60,7 @@ export class Archive {
     if (!part) return;
     const { compression, originalSize } = part.file;
     const decoder = new TextDecoder();
-    const inflater = compression === DEFLATED ? new Inflate({ raw: true, chunkSize: BYTES_A_PIECE }) : null;
+    const inflater = compression === DEFLATED ? new Inflate({ raw: true }) : null;
     const unpacked: Uint8Array[] = [];
     if (inflater) inflater.onData = (data) => unpacked.push(data);
     let size = 0;

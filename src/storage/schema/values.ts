@@ -8,5 +8,6 @@ export const Flag = v.optional(v.boolean(), false);
 export const Time = v.pipe(v.string(), v.isoTimestamp());
 /** A place in one of the project's shared lists. */
 export const Place = Whole;
-export const orNull = <Schema extends v.GenericSchema>(schema: Schema) =>
-  v.optional(v.nullable(schema), null);
+export const orNull = <Schema extends v.GenericSchema>(
+  schema: Schema,
+): v.OptionalSchema<v.NullableSchema<Schema, undefined>, null> => v.optional(v.nullable(schema), null);
