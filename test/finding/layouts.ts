@@ -474,6 +474,35 @@ const GROUPS: Day[] = [
       ),
     ),
   ),
+  layout('Pipe ends of six shots and three sizes, which face any way', (random) => [
+    ...sideBySide(
+      [0.3, 0.45, 0.65].map((radius, k) => {
+        const normal = normalize({ x: k - 1, y: 1 + random(), z: 0 });
+        return ring(random, { count: 6, radius, sigma: 0.001, normal, center: at(6 * k, 0, random()) });
+      }),
+    ),
+    ...STATIONS,
+  ]),
+  layout('Piles of three shots, under a diameter apart', (random) =>
+    sideBySide(times(12, (k) => ring(random, { count: 3, radius: 0.3, center: grid(k, 1.1) }))),
+  ),
+  layout('A tower with a few strays at any height round its foot', (random) => [
+    ...ofOneObject([8, 16].map((z) => ring(random, { count: 10, radius: 2, center: at(0, 0, z) }))),
+    ...[at(1.4, 2.6, 0.4), at(-2.5, -0.3, 1.4), at(-0.5, -1.3, 0.6)],
+  ]),
+  layout('A lying tank, shot from one side in many short sweeps', (random) =>
+    ofOneObject([
+      times(60, (k) => {
+        const rise = 1.3 * (2 * random() - 1);
+        const y = -1.5 * Math.cos(rise) + 0.004 * random();
+        return at(
+          (8 + y) * Math.tan(1.1 * (Math.floor(k / 6) / 9 - 0.5)) + 0.004 * random(),
+          y,
+          1.5 * Math.sin(rise),
+        );
+      }),
+    ]),
+  ),
   ...namedOrNot('Three pipe ends that face different ways', (random) =>
     sideBySide(
       [NORTH, normalize({ x: 1, y: 0, z: 1 }), UP].map((normal, k) =>

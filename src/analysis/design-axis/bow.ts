@@ -1,8 +1,8 @@
 import { planDistance, type PlanPoint } from '../../math/vector';
 
-/** A station of a line in plan or in profile, `run` along it. */
-export interface Knot extends PlanPoint {
-  readonly run: number;
+/** A station of a line in plan or in profile. */
+interface Knot extends PlanPoint {
+  readonly chainage: number;
 }
 
 /** How a line curves between two knots. Curvature is positive to the left, and changes evenly, as on a clothoid. */
@@ -31,7 +31,8 @@ function bendThrough(a: Knot, b: Knot, c: Knot): Bend {
   // prettier-ignore
   const inX = b.x - a.x, inY = b.y - a.y, outX = c.x - b.x, outY = c.y - b.y, x = inX + outX, y = inY + outY;
   const sides = Math.sqrt((inX * inX + inY * inY) * (outX * outX + outY * outY) * (x * x + y * y));
-  return { run: (a.run + b.run + c.run) / 3, curvature: (2 * (inX * outY - inY * outX)) / sides || 0 };
+  const run = (a.chainage + b.chainage + c.chainage) / 3;
+  return { run, curvature: (2 * (inX * outY - inY * outX)) / sides || 0 };
 }
 
 const curvatureAt = (run: number, a: Bend, b: Bend): number =>
@@ -95,8 +96,8 @@ export function bowBetween(
   for (let i = 1; i + 1 < bends.length; i++) {
     const before = bends[i - 1];
     const after = bends[i + 1];
-    const startCurvature = curvatureAt(from.run, before, after);
-    const endCurvature = curvatureAt(to.run, before, after);
+    const startCurvature = curvatureAt(from.chainage, before, after);
+    const endCurvature = curvatureAt(to.chainage, before, after);
     const change = sagittaOf(endCurvature - startCurvature);
     const misfit = sagittaOf(bends[i].curvature - curvatureAt(bends[i].run, before, after));
     const unrest = misfit + change / 4;

@@ -1,17 +1,8 @@
-import { cloudOf, decimalResolution } from '../../math/cloud';
 import { memoize } from '../../math/memoize';
-import {
-  along,
-  bearingOf,
-  DEGREE,
-  distance,
-  planDistance,
-  planLength,
-  subtract,
-  type Vec,
-} from '../../math/vector';
+import { along, distance, planLength, subtract, type Vec } from '../../math/vector';
 import type { AxisStation } from '../../project/project';
-import { bowBetween, offChord, type Bow, type Evidence } from './bow';
+import { bearingBeside, bowsOf, FINENESS, NEIGHBOURS } from './between-stations';
+import { offChord } from './bow';
 
 /** Looking towards rising chainage, right and up are positive. */
 export interface AxisDeviation {
@@ -26,20 +17,11 @@ export interface AxisDeviation {
 export const distanceFromAxis = ({ horizontal, vertical }: AxisDeviation): number =>
   Math.hypot(horizontal, vertical);
 
-const NEIGHBOURS = 3;
-// As shares of the reach of the search. For a ring of 3 m radius they are 0.5 mm, 0.18 m, 30 m and 120 m.
-const FINENESS = 6e-5;
-const COARSEST_ROUNDING = 0.02;
-const LONGEST_SAMPLING_STEP = { ofFewStations: 10 / 3, ofMany: 40 / 3 };
-const MANY_STATIONS = 10;
-
 /** The length of the way to each station, in space. */
 const waysOf = memoize((axis: readonly AxisStation[]) => {
   let way = 0;
   return axis.map((station, i) => (way += i > 0 ? distance(station, axis[i - 1]) : 0));
 });
-
-const roundingOf = memoize((axis: readonly AxisStation[]) => decimalResolution(cloudOf(axis)));
 
 /** Where the point falls on a segment in plan: 0 at its start, 1 at its end. */
 function shareAlong(from: Vec, to: Vec, point: Vec): number {
@@ -86,52 +68,6 @@ function segmentInPlan(axis: readonly AxisStation[], nearest: number, point: Vec
   return index;
 }
 
-/** Passes over a station close to the last one, such as a tangent point, since rounding would bend the line there. */
-function neighboursOf(
-  axis: readonly AxisStation[],
-  index: number,
-  way: 1 | -1,
-  leastStep: number,
-): AxisStation[] {
-  const found = [axis[index]];
-  for (let at = index + way; axis[at] && found.length <= NEIGHBOURS; at += way)
-    if (Math.abs(axis[at].chainage - found[found.length - 1].chainage) >= leastStep) found.push(axis[at]);
-  return found;
-}
-
-/** Stations at short, even steps are samples of a curve. Others are corners, unless their chainages run round an arc. */
-export function bowsOf(
-  axis: readonly AxisStation[],
-  index: number,
-  within: number,
-): { plan: Bow; profile: Bow } {
-  const rounding = roundingOf(axis);
-  const fineness = Math.max(FINENESS * within, rounding < COARSEST_ROUNDING * within ? rounding / 2 : 0);
-  const from = axis[index];
-  const to = axis[index + 1];
-  const step = to.chainage - from.chainage;
-  const before = neighboursOf(axis, index, -1, step / 5).reverse();
-  const stations = before.concat(neighboursOf(axis, index + 1, 1, step / 5));
-  const first = before.length - 1;
-  const steps = stations.slice(1).map(({ chainage }, i) => chainage - stations[i].chainage);
-  const countLike = (one: number): number => steps.filter((other) => Math.abs(other - one) < fineness).length;
-  const isEven = countLike(step) > 1 || steps.some((other) => countLike(other) > 2);
-  const isSampled =
-    isEven &&
-    step <= within * LONGEST_SAMPLING_STEP[axis.length < MANY_STATIONS ? 'ofFewStations' : 'ofMany'];
-  const bySpacing = isSampled ? 'curve' : 'unknown';
-  const surplus = step - planDistance(from, to);
-  const byChainage: Evidence = (arcLessChord) => {
-    if (arcLessChord < 4 * fineness) return bySpacing;
-    if (Math.abs(surplus) < fineness + arcLessChord / 5) return isSampled ? 'unknown' : 'chord';
-    return Math.abs(surplus - arcLessChord) < 2 * fineness + arcLessChord / 10 ? 'curve' : bySpacing;
-  };
-  const inPlan = stations.map(({ chainage, x, y }) => ({ run: chainage, x, y }));
-  const inProfile = stations.map(({ chainage, z }) => ({ run: chainage, x: chainage, y: z }));
-  const plan = bowBetween(inPlan, first, fineness, byChainage);
-  return { plan, profile: bowBetween(inProfile, first, fineness, () => (plan.isLeg ? 'chord' : bySpacing)) };
-}
-
 /** Null for a point beyond the ends of the axis, or further from it than `within`. */
 export function deviationFromAxis(
   axis: readonly AxisStation[],
@@ -157,7 +93,7 @@ export function deviationFromAxis(
     chainage: from.chainage + (share + onward) * (to.chainage - from.chainage),
     horizontal: across / Math.hypot(1, slope),
     vertical: offset.z - onward * step.z - offChord(profile, share).left,
-    bearingDeg: (bearingOf(step) - Math.atan(slope) / DEGREE + 360) % 360,
+    bearingDeg: bearingBeside(step, slope),
     doubt: Math.max(plan.doubt, profile.doubt),
   };
 }

@@ -1,7 +1,8 @@
-import { add, along, bearingOf, DEGREE, length, planLength, subtract, type Vec } from '../../math/vector';
+import { add, along, length, planLength, subtract, type Vec } from '../../math/vector';
 import type { AxisStation } from '../../project/project';
+import { bearingBeside, bowsOf } from './between-stations';
 import { offChord } from './bow';
-import { bowsOf, type AxisDeviation } from './deviation';
+import type { AxisDeviation } from './deviation';
 
 /** The design axis at one chainage, looking towards rising chainage. */
 export interface AxisPlace extends Pick<AxisDeviation, 'chainage' | 'bearingDeg' | 'doubt'> {
@@ -43,7 +44,7 @@ export function placeOnAxis(
   return {
     chainage,
     center: add(along(from, step, ofChord), { ...bow, z: bow.z + (ofArc - ofChord) * step.z }),
-    bearingDeg: (bearingOf(step) - Math.atan(aside.slope) / DEGREE + 360) % 360,
+    bearingDeg: bearingBeside(step, aside.slope),
     gradePercent: 100 * (step.z / run + above.slope),
     doubt: Math.max(plan.doubt, profile.doubt),
   };

@@ -48,12 +48,7 @@ export function* asTold(
 ): Steps<Draft> {
   const groups = yield* firstGrouping(site, points, namings, rule);
   const indexOf = new Map(site.rows.map((row, i) => [row, i]));
-  const traced = (group: Group): DraftRing => ({
-    ...group,
-    trace: traceMost(
-      site,
-      group.rows.flatMap((row) => indexOf.get(row) ?? []),
-    ),
-  });
+  const shotsOf = ({ rows }: Group): number[] => rows.flatMap((row) => indexOf.get(row) ?? []);
+  const traced = (group: Group): DraftRing => ({ ...group, trace: traceMost(site, shotsOf(group)) });
   return { name: null, rings: yield* mapInSteps(groups, traced, 20) };
 }

@@ -2,6 +2,8 @@ import { allIndexes } from '../../math/cloud';
 import { maxBy, sortedBy, sumBy } from '../../math/lists';
 import type { Steps } from '../../math/steps';
 import { UP } from '../../math/vector';
+import { objectsByGeometry } from './by-geometry';
+import { objectsByNames } from './by-names';
 import { asTold } from './chosen-rule';
 import type { Rings } from './circles/trace';
 import {
@@ -12,16 +14,16 @@ import {
   type FoundRing,
   type Search,
 } from './found';
-import { objectsNamed, objectsUnnamed } from './grouping';
 import { giveNames } from './names/give-names';
 import { namingsOf, type Naming, type Namings } from './names/namings';
 import { arrange, isStanding } from './objects/arrange';
-import { addNearShots, draftOf, type Draft } from './objects/drafts';
-import { siteOf, type Site } from './site';
+import { draftOf, type Draft } from './objects/drafts';
+import { addNearShots } from './objects/near-shots';
 import { principalAxes } from './search/cuts';
 import { withoutFloorAndRoof } from './search/floor-and-roof';
 import { glanceAt } from './search/glance';
 import { bestStack } from './search/stacks';
+import { siteOf, type Site } from './site';
 
 /** By the first naming that the geometry bears out, or else by geometry alone. */
 function* group(
@@ -31,7 +33,7 @@ function* group(
 ): Steps<{ objects: Rings[]; naming: Naming | null }> {
   for (const read of namings) {
     const naming = yield* read();
-    const objects = naming && (yield* objectsNamed(site, naming));
+    const objects = naming && (yield* objectsByNames(site, naming));
     if (objects) return { objects, naming };
   }
   const all = allIndexes(site.count);
@@ -39,7 +41,7 @@ function* group(
     const stack = yield* bestStack(site, all, rule === 'height' ? [UP] : principalAxes(site, all));
     if (stack.length > 0) return { objects: [stack], naming: null };
   } else if (rule !== 'auto') return { objects: [], naming: null };
-  const objects = yield* objectsUnnamed(site);
+  const objects = yield* objectsByGeometry(site);
   const followsRule = (rings: Rings): boolean =>
     rings.length > 1 && isStanding(draftOf(site, rings)) === (rule === 'height');
   return { objects: rule === 'auto' || objects.some(followsRule) ? objects : [], naming: null };

@@ -17,6 +17,9 @@ it.each(CYLINDERS_IN_RINGS)('keeps one object, in equal rings or in one: $name',
 
 it.each(LAYOUTS)('is not misled: $name', (day) => expect(faultsIn(day, 8)).toEqual([]));
 
+it('takes no few sweeps for rings while most shots on their wall are left over', () =>
+  expect(faultOf(LAYOUTS.find(({ name }) => name.endsWith('many short sweeps')).shoot(39))).toBeNull());
+
 it.each(LAYOUTS.filter(({ name }) => /random heights|0.5 m deep|^Close silos at 1|^1 thin/.test(name)))(
   'holds over many jobs: $name',
   (day) => expect(faultsIn(day, 300)).toEqual([]),

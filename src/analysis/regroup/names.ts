@@ -41,8 +41,12 @@ export function numberTheRest(objects: readonly Fresh<SurveyObject>[]): void {
   const ringNames = makeDistinct(rings);
   const taken = isSite ? makeDistinct(objects) : new Set<string>();
   ringNames.forEach((name) => taken.add(name));
+  let last = '0';
   objects.forEach((object, place) => {
-    const name = (object.name ||= isSite ? takeName(taken, '', place + 1) : '1');
+    const name =
+      (object.name ||=
+      last =
+        isSite ? takeName(taken, '', Math.max(place, Number(last)) + 1) : '1');
     const lendsName = object.rings.length === 1 && !ringNames.has(name);
     object.rings.forEach((ring: Fresh<Part>, k) => {
       ring.name ||= lendsName ? name : takeName(taken, isSite ? `${name}.` : '', k + 1);

@@ -1,7 +1,7 @@
 import { cloudOf } from '../../math/cloud';
 import { covarianceOf } from '../../math/covariance';
 import { minBy } from '../../math/lists';
-import { memoize } from '../../math/memoize';
+import { lazy, memoize } from '../../math/memoize';
 import { distance } from '../../math/vector';
 import type { Ring, SurveyObject } from '../../project/objects';
 import { likeObjects } from '../../project/parts';
@@ -63,15 +63,16 @@ export function objectsFor(
   const countClaim = (id: number): unknown => claimCounts.set(id, (claimCounts.get(id) ?? 0) + 1);
   for (const ids of claims) ids.forEach(countClaim);
   const wasSite = project.objects.length > 1;
+  const likeAll = lazy(() => likeObjects(project.objects, 0, '', []));
 
-  /** It is like the objects that its points come from. */
+  /** It is like the objects that its points come from, or else like all of them. */
   function newObject(points: readonly SurveyPoint[]): SurveyObject {
     const donors: SurveyObject[] = [];
     for (const { ring } of points) {
       const donor = owners.get(ring);
       if (donor && donor !== donors[donors.length - 1]) donors.push(donor);
     }
-    return likeObjects(donors.length > 0 ? donors : project.objects, nextId(), '', []);
+    return likeObjects(donors.length > 0 ? donors : [likeAll()], nextId(), '', []);
   }
 
   function objectOf({ name, kind }: Grouped, i: number): Fresh<SurveyObject> {

@@ -1,26 +1,15 @@
-import {
-  add,
-  DEGREE,
-  distance,
-  dot,
-  length,
-  normalize,
-  scale,
-  subtract,
-  UP,
-  type Vec,
-} from '../../../math/vector';
+import { along, DEGREE, distance, dot, normalize, subtract, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
 import type { Site } from '../site';
-import { depthOf, type Outline } from './outline';
-import { isThin, type Trace } from './trace';
+import { acrossOf, depthOf, isThin, type Outline } from './outline';
+import type { Trace } from './trace';
 
 /** How one outline stands to another, along and across the axis that they share. */
 export interface Step {
   readonly first: Outline;
   readonly second: Outline;
   readonly axis: Vec;
-  readonly along: number;
+  readonly run: number;
   readonly across: number;
   /** The cosine of the turn from one to the other. */
   readonly facing: number;
@@ -39,27 +28,31 @@ export const PARALLEL = 0.99;
 
 export const areNamed = (a: Trace, b: Trace): boolean => a.name !== null && b.name !== null;
 
-export const acrossOf = (between: Vec, along: number): number =>
-  Math.sqrt(Math.max(0, dot(between, between) - along * along));
-
 function stepBetween(first: Outline, second: Outline): Step {
   const between = subtract(second.center, first.center);
   if (first.view === 'plan' && second.view === 'plan')
-    return { first, second, axis: UP, along: between.z, across: acrossOf(between, between.z), facing: 1 };
+    return {
+      first,
+      second,
+      axis: UP,
+      run: Math.abs(between.z),
+      across: acrossOf(between, between.z),
+      facing: 1,
+    };
   const cosine = dot(first.normal, second.normal);
-  const isFar = length(between) > SHARPEST_CURVE * first.radius;
+  const isFar = distance(first.center, second.center) > SHARPEST_CURVE * first.radius;
   const side = (isFar ? dot(between, first.normal) * dot(between, second.normal) : cosine) < 0 ? -1 : 1;
   // The chord of a curve lies halfway between the directions at its ends.
-  const axis = normalize(add(first.normal, scale(second.normal, side)));
-  const along = dot(between, axis);
-  return { first, second, axis, along, across: acrossOf(between, along), facing: side * cosine };
+  const axis = normalize(along(first.normal, second.normal, side));
+  const run = dot(between, axis);
+  return { first, second, axis, run: Math.abs(run), across: acrossOf(between, run), facing: side * cosine };
 }
 
-function areOnePile({ metre }: Site, { first: { radius }, second, along, across }: Step): boolean {
+function areOnePile({ metre }: Site, { first: { radius }, second, run, across }: Step): boolean {
   const { radii, metres } = LIMITS.pilesApart;
   return (
     across < Math.max(radii * radius, metres * metre) &&
-    Math.abs(along) < LIMITS.longMetres * metre &&
+    run < LIMITS.longMetres * metre &&
     Math.abs(second.radius - radius) < LIMITS.alike * radius
   );
 }
@@ -75,7 +68,7 @@ export function inLine(
   const small = Math.min(first.radius, second.radius);
   const large = Math.max(first.radius, second.radius);
   const step = stepBetween(first, second);
-  const run = Math.abs(step.along);
+  const { run } = step;
   const play = LIMITS.alike * small;
   // The bowl of a water tower is far wider than its stem.
   if (large >= LIMITS.radiusRatio * small)
@@ -90,7 +83,8 @@ export function inLine(
       step.across <= play + LIMITS.mostRake * run && (step.across <= small + large || areOnePile(site, step));
     return isAbove && (areProven || large - small <= 2 * play + MOST_TAPER * run) ? step : null;
   }
-  const bend = areProven ? run / (SHARPEST_CURVE * small) : 0;
+  // Only rings of one size are taken for a tunnel that has turned out of sight.
+  const bend = areProven && large - small <= play ? run / (SHARPEST_CURVE * small) : 0;
   // An S-curve moves a tunnel sideways without turning it.
   const isAhead = step.across <= play + run * Math.min(1, LIMITS.alike + bend / 20);
   const isFacing = areProven

@@ -6,7 +6,7 @@ import { distancesFrom, type Hoop } from '../../../math/hoop';
 import { sampleOf } from '../../../math/lists';
 import { indexesUpTo } from '../../../math/order';
 import type { View } from '../../../math/point-tree';
-import { along, DEGREE, UP, type Vec } from '../../../math/vector';
+import { along, DEGREE, dot, subtract, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
 import type { Site } from '../site';
 
@@ -34,8 +34,15 @@ const LEVEL = planeBasis(UP);
 /** A shot so close to another would lie on any circle that the other does. */
 const REPEAT = { meanSteps: 0.15, scatters: 6 };
 const HOLE = { meanSteps: 2, deg: 15 };
+/** Shots within this share of the radius of one level look the same in both views. */
+export const THIN = 0.2;
 
 export const depthOf = ({ from, to }: Outline): number => to - from;
+
+export const isRound = ({ scatter, radius }: Outline, most: number = LIMITS.roundScatter): boolean =>
+  scatter <= most * radius;
+
+export const isThin = (outline: Outline): boolean => depthOf(outline) <= THIN * outline.radius;
 
 function coverage(
   ascending: Float64Array,
@@ -146,3 +153,19 @@ export function outlineOf(
 
 export const nearTo = (cloud: Cloud, indexes: readonly number[], hoop: Hoop, reach: number): number[] =>
   indexesUpTo(distancesFrom(cloud, indexes, hoop), reach, indexes);
+
+/** The length of a vector across an axis, given its length along it. */
+export const acrossOf = (vector: Vec, run: number): number =>
+  Math.sqrt(Math.max(0, dot(vector, vector) - run * run));
+
+/** How far a point is from a wall: across it, and from the stretch of it that was shot. */
+export function offWall(
+  { center, normal, radius, from, to }: Outline,
+  point: Vec,
+): { radial: number; beyond: number; distance: number } {
+  const reach = subtract(point, center);
+  const run = dot(reach, normal);
+  const radial = Math.abs(acrossOf(reach, run) - radius);
+  const beyond = Math.max(0, from - run, run - to);
+  return { radial, beyond, distance: Math.hypot(radial, beyond) };
+}

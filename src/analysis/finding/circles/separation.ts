@@ -2,8 +2,8 @@ import { total } from '../../../math/lists';
 import { dot, subtract, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';
 import type { Site } from '../site';
-import { acrossOf, areNamed, inLine, stepOf, type Step } from './neighbours';
-import { depthOf, outlineOf } from './outline';
+import { areNamed, inLine, stepOf, type Step } from './neighbours';
+import { acrossOf, depthOf, outlineOf } from './outline';
 import type { Trace } from './trace';
 
 /** Sectors lie `stagger` times as far apart round the shell as along it. */

@@ -1,9 +1,9 @@
-import { sampleOf, sumBy } from '../../../math/lists';
+import { sampleOf, sortedBy, sumBy } from '../../../math/lists';
 import { LIMITS } from '../limits';
 import type { Site } from '../site';
 import { settle, type Settled } from './contrast';
 import { hoopAmong } from './guesses';
-import { depthOf, outlineOf, type Outline } from './outline';
+import { depthOf, isRound, isThin, outlineOf, THIN, type Outline } from './outline';
 import { evidenceOf, proves } from './proof';
 
 /** The sound shots of one ring or shell. Shots on a wall can lie in a plane by accident, so both views are kept. */
@@ -23,14 +23,14 @@ export type Rings = readonly Trace[];
 
 const SAMPLE = 32;
 const TWO_ROWS = { mostShots: 10, apartDeg: 95 };
-/** Shots within this share of the radius of one level look the same in both views. */
-const LEVEL = 0.2;
 /** A plane has more freedom than the plumb line, and must leave this many times less scatter. */
 const CLEARLY_BETTER = 3;
 
 export const sizeOf = (traces: readonly Trace[]): number => sumBy(traces, ({ members }) => members.length);
 
 export const spotsOf = (traces: readonly Trace[]): number => sumBy(traces, ({ outline }) => outline.spots);
+
+export const largestFirst = (traces: Rings): Trace[] => sortedBy(traces, ({ members }) => -members.length);
 
 /** Many shots that make few spots: repeats, plumb lines, or smaller objects that stand in a circle. */
 export const isBunched = ({ members, plan, outline }: Trace): boolean =>
@@ -42,15 +42,10 @@ export const isInTwo = ({ holeDeg }: Outline): boolean => holeDeg > TWO_ROWS.apa
 export const isTwoRows = ({ members: { length }, outline }: Trace): boolean =>
   length >= LIMITS.provingSpots && length <= TWO_ROWS.mostShots && isInTwo(outline);
 
-export const isRound = ({ scatter, radius }: Outline, most: number = LIMITS.roundScatter): boolean =>
-  scatter <= most * radius;
-
-export const isThin = (outline: Outline): boolean => depthOf(outline) <= LEVEL * outline.radius;
-
 /** Seen from the side, any tall group is roughly round, so a deep one must be very round. */
 function ringInSpace(site: Site, members: readonly number[], most: number): Outline | null {
   const outline = outlineOf(site, members, 'space', most);
-  const isDeep = outline && depthOf(outline) > 2 * LEVEL * outline.radius;
+  const isDeep = outline && depthOf(outline) > 2 * THIN * outline.radius;
   return isDeep && !isRound(outline, LIMITS.roundScatter / 2) ? null : outline;
 }
 
@@ -64,27 +59,16 @@ function better(plan: Outline | null, space: Outline | null): Outline | null {
 
 function traceWith(site: Site, members: readonly number[], plan: Outline | null, most: number): Trace | null {
   // A short arc is shallow however it is tilted.
-  const isLevel = plan && depthOf(plan) <= LEVEL * plan.radius * Math.min(1, (plan.arcDeg / 150) ** 2);
+  const isLevel = plan && depthOf(plan) <= THIN * plan.radius * Math.min(1, (plan.arcDeg / 150) ** 2);
   const space = isLevel ? null : ringInSpace(site, members, most);
   const outline = better(plan, space);
-  return (
-    outline && {
-      members,
-      plan,
-      space,
-      outline,
-      isProven: proves(site, outline, evidenceOf(outline)),
-      name: null,
-    }
-  );
+  if (!outline) return null;
+  return { members, plan, space, outline, isProven: proves(site, outline, evidenceOf(outline)), name: null };
 }
 
 /** All of the shots as one ring, if they scatter by no more than `most` of its radius. */
-export const traceAll = (
-  site: Site,
-  members: readonly number[],
-  most: number = LIMITS.roundScatter,
-): Trace | null => traceWith(site, members, outlineOf(site, members, 'plan', most), most);
+export const traceAll = (site: Site, members: readonly number[], most: number): Trace | null =>
+  traceWith(site, members, outlineOf(site, members, 'plan', most), most);
 
 /** The same for shots that must look round from above. */
 export function traceInPlan(site: Site, members: readonly number[]): Trace | null {

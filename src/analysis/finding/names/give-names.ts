@@ -1,7 +1,8 @@
 import { groupedBy } from '../../../math/lists';
 import type { Steps } from '../../../math/steps';
 import type { Findable } from '../found';
-import { addNamesakes, type Draft } from '../objects/drafts';
+import type { Draft } from '../objects/drafts';
+import { addNamesakes } from './namesakes';
 import { beforeLastMark, type Naming, type Namings } from './namings';
 
 /** Of the points that carry a group's name, at least this share is in it. */

@@ -23,6 +23,9 @@ interface Reading {
 const SAMPLE = 200;
 const MARKS = new Set('-._/: ');
 const BEFORE_LAST_LETTER = /^(.*\d)[a-z]$/i;
+const CONTROL = /^(st|sta|stn|station|cp|ctrl|control|bs|bm|tbm)[\W_]*$/i;
+
+export const isCalledControl = (name: string | null): boolean => name !== null && CONTROL.test(name);
 
 /** An ID that is given to three shots running names what they are on. One that comes round again names a spot. */
 function sharedId({ label }: Findable, row: number, points: readonly Findable[]): string | null {

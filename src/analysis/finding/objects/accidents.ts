@@ -3,12 +3,11 @@ import { sampleOf } from '../../../math/lists';
 import { treeOf } from '../../../math/point-tree';
 import { mapInSteps, type Steps } from '../../../math/steps';
 import { distance, planDistance, type Vec } from '../../../math/vector';
-import type { Outline } from '../circles/outline';
-import { isThin, sizeOf, type Rings, type Trace } from '../circles/trace';
+import { isThin, offWall, type Outline } from '../circles/outline';
+import { sizeOf, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import type { Site } from '../site';
 import { takenBy } from '../search/pool';
-import { offWall } from './near-shots';
 import { isPileSized, radiusOf } from './piles';
 
 const SAMPLE = { ofRing: 12, ofStrays: 100 };
@@ -65,18 +64,14 @@ export function* withoutAccidents(site: Site, objects: readonly Rings[]): Steps<
   /** As the stations along a curved tunnel do, the middles of piles on a grid, or the walls round a gap between silos. */
   function liesInOthers(rings: Rings): boolean {
     const size = sizeOf(rings);
-    const sample = sampleOf(
-      rings.flatMap(({ members }) => members),
-      SAMPLE.ofRing,
-    ).map((i) => site.points[i]);
+    const shots = rings.flatMap(({ members }) => members);
+    const sample = sampleOf(shots, SAMPLE.ofRing).map((i) => site.points[i]);
+    const holds = ({ outline, size: theirs }: (typeof all)[number], point: Vec): boolean =>
+      outline.radius < radiusOf(rings) / 2
+        ? distance(point, outline.center) < (1 + LIMITS.surroundings) * outline.radius
+        : theirs >= size && isOnWall(point, outline);
     const shared = sample.filter((point) =>
-      ringsAbout(point).some(
-        ({ outline, rings: others, size: theirSize }) =>
-          others !== rings &&
-          (outline.radius < radiusOf(rings) / 2
-            ? distance(point, outline.center) < (1 + LIMITS.surroundings) * outline.radius
-            : theirSize >= size && isOnWall(point, outline)),
-      ),
+      ringsAbout(point).some((other) => other.rings !== rings && holds(other, point)),
     );
     return 2 * shared.length > sample.length;
   }

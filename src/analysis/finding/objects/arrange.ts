@@ -17,8 +17,11 @@ function riseOf(traces: readonly Trace[]): { height: number; shift: number } | n
   const plans = traces.flatMap(({ plan }) => plan ?? []);
   if (2 * plans.length <= traces.length) return null;
   const foot = minBy(plans, ({ center }) => center.z);
-  // Of rings at one height, the first and the last.
-  const top = maxBy(plans.reverse(), ({ center }) => center.z);
+  const top =
+    maxBy(
+      plans.filter((plan) => plan !== foot),
+      ({ center }) => center.z,
+    ) ?? foot;
   const height = top.center.z - foot.center.z;
   const shift = planDistance(foot.center, top.center);
   return shift <= LIMITS.mostRake * height + LIMITS.alike * foot.radius ? { height, shift } : null;

@@ -3,12 +3,9 @@ import type { Steps } from '../../../math/steps';
 import { isTight, showsItsCurve } from '../circles/proof';
 import { sizeOf, type Rings } from '../circles/trace';
 import { LIMITS } from '../limits';
+import { isCalledControl } from '../names/namings';
 import type { Site } from '../site';
 import { familiesOf, isPileSized, pilesAmong, radiusOf } from './piles';
-
-const CONTROL = /^(st|sta|stn|station|cp|ctrl|control|bs|bm|tbm)[\W_]*$/i;
-
-export const isCalledControl = (name: string | null): boolean => name !== null && CONTROL.test(name);
 
 /** Among many points, two handfuls can stand one over the other by chance. */
 const isFirm = (site: Site, rings: Rings): boolean =>

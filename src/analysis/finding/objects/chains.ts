@@ -34,6 +34,8 @@ interface Link {
 const NEIGHBOURS = 6;
 const LINKS_A_STEP = 100;
 
+const shortestFirst = (links: readonly Link[]): Link[] => sortedBy(links, ({ length }) => length);
+
 /** From each of `some` to its nearest among them. */
 function* linksAmong(
   centers: readonly Vec[],
@@ -96,26 +98,20 @@ export function* chainsOf(site: Site, traces: readonly Trace[]): Steps<Chain[]> 
     joints.push({ first, second, step, separation: separationOf(site, first, second, step), at: from });
   };
 
-  const takeShortestFirst = (links: readonly Link[]): Steps<unknown> =>
-    mapInSteps(
-      sortedBy(links, ({ length }) => length),
-      take,
-      LINKS_A_STEP,
-    );
-
   const all = allIndexes(traces.length);
   const isSmall = traces.map((trace) => isPileSized(site, trace));
   // A pile's other level may be farther off than the piles round it, but not in plan.
   const small = all.filter((i) => isSmall[i]);
   const overhead = (yield* linksAmong(centers, small, 1, 'plan')).filter(stepAlong);
-  // A level one that has no other level need look no farther.
+  // Among piles alone, one that has no other level need look no farther.
   const stacked = new Set(overhead.flatMap(({ from, to }) => [from, to]));
-  const rings = all.filter((i) => !isSmall[i] || stacked.has(i) || small.length < all.length);
-  yield* takeShortestFirst(yield* linksAmong(centers, rings, NEIGHBOURS, 'space'));
-  yield* takeShortestFirst(overhead);
+  const rings = small.length < all.length ? all : Array.from(stacked);
+  const near = yield* linksAmong(centers, rings, NEIGHBOURS, 'space');
+  yield* mapInSteps([near, overhead].flatMap(shortestFirst), take, LINKS_A_STEP);
   // Across a long gap, or among piles, the next ring is not one of the nearest.
   const ends = all.filter((i) => linksOf[i].length < 2 && !isSmall[i]);
-  yield* takeShortestFirst(yield* linksAmong(centers, ends, 2 * NEIGHBOURS, 'space'));
+  const far = yield* linksAmong(centers, ends, 2 * NEIGHBOURS, 'space');
+  yield* mapInSteps(shortestFirst(far), take, LINKS_A_STEP);
 
   const jointsOf = groupedBy(joints, ({ at }) => rootOf(at));
   return Array.from(groupedBy(all, rootOf).values(), (group) => {

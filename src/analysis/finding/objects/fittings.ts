@@ -1,10 +1,8 @@
-import { sortedBy } from '../../../math/lists';
 import { planDistance } from '../../../math/vector';
-import type { Outline } from '../circles/outline';
-import { isBunched, isThin, type Trace } from '../circles/trace';
+import { isThin, offWall, type Outline } from '../circles/outline';
+import { isBunched, largestFirst, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import type { Site } from '../site';
-import { offWall } from './near-shots';
 import { isPileSized } from './piles';
 
 export const isShell = (site: Site, trace: Trace): boolean =>
@@ -33,11 +31,7 @@ function isFittingOf(site: Site, shell: Trace, trace: Trace): boolean {
 export function withoutFittings(site: Site, traces: readonly Trace[]): Trace[] {
   const shells: Trace[] = [];
   const standsFree = (trace: Trace): boolean => !shells.some((shell) => isFittingOf(site, shell, trace));
-  for (const shell of sortedBy(
-    traces.filter((trace) => isShell(site, trace)),
-    ({ members }) => -members.length,
-  )) {
-    if (standsFree(shell)) shells.push(shell);
-  }
+  const all = traces.filter((trace) => isShell(site, trace));
+  for (const shell of largestFirst(all)) if (standsFree(shell)) shells.push(shell);
   return traces.filter(standsFree);
 }

@@ -1,9 +1,9 @@
 import { mapInSteps, type Steps } from '../../../math/steps';
 import { UP } from '../../../math/vector';
 import { stepOf } from '../circles/neighbours';
-import { depthOf } from '../circles/outline';
+import { depthOf, isThin } from '../circles/outline';
 import { separationOf, stretchAlong } from '../circles/separation';
-import { isThin, traceInPlan, type Rings, type Trace } from '../circles/trace';
+import { traceInPlan, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import type { Site } from '../site';
 import { cutsAlong, type Layer } from '../search/cuts';

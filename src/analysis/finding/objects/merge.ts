@@ -1,8 +1,8 @@
 import { disjointSets } from '../../../math/disjoint-sets';
-import { groupedBy, sortedBy } from '../../../math/lists';
+import { groupedBy } from '../../../math/lists';
 import type { Steps } from '../../../math/steps';
 import { areNamed, PARALLEL } from '../circles/neighbours';
-import { traceAll, type Rings, type Trace } from '../circles/trace';
+import { largestFirst, traceAll, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import type { Site } from '../site';
 import { principalAxes } from '../search/cuts';
@@ -14,20 +14,23 @@ const DIRECTIONS_TRIED = 3;
 /** Rings of a string follow each other within this slope of their normals. */
 const MOST_SLANT = 0.2;
 
-const bySize = (parts: readonly Trace[]): Trace[] => sortedBy(parts, ({ members }) => -members.length);
-
 function asOne(site: Site, parts: readonly Trace[]): Trace {
-  const [largest] = bySize(parts);
+  const [largest] = largestFirst(parts);
   const members = parts.flatMap((part) => part.members);
   const name = parts.find((part) => part.name !== null)?.name ?? null;
-  return { ...(traceAll(site, members) ?? largest), members, name, isProven: largest.isProven };
+  return {
+    ...(traceAll(site, members, LIMITS.roundScatter) ?? largest),
+    members,
+    name,
+    isProven: largest.isProven,
+  };
 }
 
 /** Parts of one ring; or, where a slanting slice was taken from two, the rings that they make between them. */
 function* mended(site: Site, parts: readonly Trace[]): Steps<Rings> {
   const whole = asOne(site, parts);
   if (whole.name !== null) return [whole];
-  const normals = bySize(parts)
+  const normals = largestFirst(parts)
     .slice(0, DIRECTIONS_TRIED)
     .map(({ outline }) => outline.normal);
   const stack = yield* bestStack(site, whole.members, [...normals, ...principalAxes(site, whole.members)]);
@@ -36,11 +39,10 @@ function* mended(site: Site, parts: readonly Trace[]): Steps<Rings> {
 
 /** Sweeps of the telescope over a surface fan out and cross each other. They are no sections of it. */
 function areSweeps(joints: readonly Joint[]): boolean {
-  const askew = joints.filter(({ step: { first, facing, along, across }, separation }) =>
+  const askew = joints.filter(({ step: { first, facing, run, across }, separation }) =>
     separation === 0
       ? facing < PARALLEL
-      : first.view === 'space' &&
-        across > Math.max(MOST_SLANT * Math.abs(along), LIMITS.sameRing * first.radius),
+      : first.view === 'space' && across > Math.max(MOST_SLANT * run, LIMITS.sameRing * first.radius),
   );
   return askew.length > 1 && 4 * askew.length > joints.length;
 }

@@ -1,8 +1,8 @@
 import { maxBy, sortedBy, sumBy } from '../../../math/lists';
 import { distance } from '../../../math/vector';
-import { depthOf, type Outline } from '../circles/outline';
+import { depthOf, isThin, type Outline } from '../circles/outline';
 import { evidenceOf, isTight } from '../circles/proof';
-import { isThin, sizeOf, type Rings, type Trace } from '../circles/trace';
+import { sizeOf, type Rings, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import type { Site } from '../site';
 
@@ -88,7 +88,8 @@ function commonestRadius(
 }
 
 /** The commonest radius of the piles; null where the small circles are too few or too unlike to be piles. */
-export function pileRadiusOf(site: Site, objects: readonly Rings[]): number | null {
+export function pileRadiusOf(site: Site, traces: readonly Trace[]): number | null {
+  const objects = traces.map((trace) => [trace]);
   const small = smallOnes(site, objects);
   return commonestRadius(site, small, familiesOf(small), strayCount(site, objects));
 }

@@ -4,12 +4,10 @@ import { sortedBy } from '../../../math/lists';
 import type { View } from '../../../math/point-tree';
 import type { Steps } from '../../../math/steps';
 import { distance, planDistance } from '../../../math/vector';
-import { depthOf, outlineOf, type Outline } from '../circles/outline';
+import { depthOf, isRound, isThin, outlineOf, type Outline } from '../circles/outline';
 import { evidenceOf, isStout, looksBuilt } from '../circles/proof';
 import {
   isBunched,
-  isRound,
-  isThin,
   isTwoRows,
   traceAll,
   traceInPlan,
@@ -112,7 +110,7 @@ export function* clusterAt(pool: Pool, seed: number): Steps<Trace[]> {
 /** A pipe end or a flange of a few shots, which stands alone in space. */
 export function* faceAt(pool: Pool, seed: number): Steps<Trace[]> {
   return firstCluster(pool, seed, 'space', (cluster) => {
-    const ring = cluster.length > LIMITS.provingSpots ? traceAll(pool.site, cluster) : null;
+    const ring = cluster.length > LIMITS.provingSpots && traceAll(pool.site, cluster, LIMITS.roundScatter);
     return ring && isThin(ring.outline) && isVeryRound(ring.outline) && !isTwoRows(ring) ? [ring] : null;
   });
 }

@@ -13,7 +13,7 @@ export type Finder = (pool: Pool, seed: number) => Steps<Trace[]>;
 
 const NEAREST = { forAxes: 96, forDraws: 48, forSections: 24 };
 
-/** Like tanks on a grid, shot at the same bearings, also make perfect circles between them, but sparser ones. */
+/** Equal silos on a grid, shot at the same bearings, also make perfect circles between them. Those are sparser. */
 export function* byNeighbours(pool: Pool, seed: number): Steps<Trace[]> {
   const { site } = pool;
   const at = site.points[seed];

@@ -1,10 +1,11 @@
 import type { Hoop } from '../../../math/hoop';
 import type { Steps } from '../../../math/steps';
-import { UP } from '../../../math/vector';
+import { planDistance, UP } from '../../../math/vector';
 import { contrastOf, type Settled } from '../circles/contrast';
 import type { Outline } from '../circles/outline';
 import { canStandAlone } from '../circles/proof';
-import { isThin, traceSettled, type Trace } from '../circles/trace';
+import { isThin } from '../circles/outline';
+import { traceSettled, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { stackAlong } from './stacks';
 import { settleIn, surroundingsOf, type Pool } from './pool';
@@ -22,8 +23,7 @@ const isWall = (pool: Pool, wall: Settled | null): wall is Settled =>
 
 /** A section that reaches out of the points gathered may have been cut short, and is left for its own turn. */
 const isInside = (column: Hoop, { outline: { center, radius } }: Trace): boolean =>
-  Math.hypot(center.x - column.center.x, center.y - column.center.y) + radius <
-  (1 + LIMITS.surroundings - LIMITS.thickest) * column.radius;
+  planDistance(center, column.center) + radius < (1 + LIMITS.surroundings - LIMITS.thickest) * column.radius;
 
 /** The sections of a tower, or the shell, of which a settled hoop is a part; null where it is a ring of its own. */
 function* standingRound(pool: Pool, part: Settled, plan: Outline, trace: Trace): Steps<Trace[] | null> {

@@ -1,11 +1,11 @@
 import { sampleOf } from '../../../math/lists';
 import type { Steps } from '../../../math/steps';
 import { UP } from '../../../math/vector';
-import { isBunched, isThin, sizeOf, spotsOf, type Trace } from '../circles/trace';
+import { isThin, offWall } from '../circles/outline';
+import { isBunched, sizeOf, spotsOf, type Trace } from '../circles/trace';
 import { LIMITS } from '../limits';
 import { withoutBorrowers } from '../objects/accidents';
 import { isShell } from '../objects/fittings';
-import { offWall } from '../objects/near-shots';
 import { isPileSized, pileRadiusOf } from '../objects/piles';
 import type { Site } from '../site';
 import { clusterAt, faceAt, spoiltPile } from './clusters';
@@ -44,13 +44,14 @@ function huntAmong(site: Site, indexes: readonly number[], found: Trace[]): Hunt
 function passOverFittings(hunt: Hunt, { members, outline }: Trace): void {
   const { site, taken, besideShells } = hunt.pool;
   const about = surroundingsOf(hunt.pool, outline);
-  const maySurroundIt = 2 * about.length >= members.length;
+  // So many points would be a second wall.
+  const areMany = 2 * about.length >= members.length;
   for (const i of about) {
     const { radial, beyond, distance } = offWall(outline, site.points[i]);
     if (beyond === 0 && radial <= LIMITS.thickest * outline.radius) {
       taken[i] = 1;
       hunt.free--;
-    } else if (distance <= LIMITS.nearWall * outline.radius && !maySurroundIt) besideShells.add(i);
+    } else if (distance <= LIMITS.nearWall * outline.radius && !areMany) besideShells.add(i);
   }
 }
 
@@ -62,6 +63,7 @@ function take(hunt: Hunt, trace: Trace): void {
   if (members.length > THINNING.downTo && isShell(hunt.pool.site, trace)) passOverFittings(hunt, trace);
 }
 
+/** Tries one finder on seed after seed, until so many in a row have given nothing. */
 function* sweep(hunt: Hunt, find: Finder, patience: number, seeds = hunt.pool.indexes): Steps<void> {
   const { taken, besideShells } = hunt.pool;
   const seedsAStep = find === clusterAt ? 20 : 2;
@@ -113,15 +115,10 @@ function* peel(
   pilesFirst = true,
 ): Steps<Trace[]> {
   let hunt = huntAmong(site, indexes, [...known]);
-  const pileRadius = (): number | null =>
-    pileRadiusOf(
-      site,
-      hunt.found.map((trace) => [trace]),
-    );
   yield;
   yield* sweep(hunt, clusterAt, PATIENCE.long);
   // Clusters that prove not to be piles may be parts of something larger.
-  const firstRadius = pilesFirst ? pileRadius() : null;
+  const firstRadius = pilesFirst ? pileRadiusOf(site, hunt.found) : null;
   const hasPiles = firstRadius !== null;
   const kept = hunt.found.filter(
     (trace, k) => k < known.length || trace.isProven || (hasPiles && isPileSized(site, trace)),
@@ -141,7 +138,7 @@ function* peel(
   yield* sweepForSections(hunt);
   yield* sweep(hunt, faceAt, PATIENCE.usual);
   yield* sweep(hunt, clusterAt, PATIENCE.clusters);
-  const radius = firstRadius ?? pileRadius();
+  const radius = firstRadius ?? pileRadiusOf(site, hunt.found);
   if (radius !== null) yield* sweep(hunt, spoiltPile(radius, hunt.found), PATIENCE.clusters);
   const found = withoutBorrowers(site, hunt.found.slice(known.length));
   const left = hunt.free + sizeOf(hunt.found) - sizeOf(known) - sizeOf(found);
@@ -150,8 +147,11 @@ function* peel(
   return sizeOf(instead) > sizeOf(found) + left / 2 ? instead : found;
 }
 
-/** Piles or silos at two levels make a stack too: a cap makes two rough rings, and a row a string of rectangles. */
-function makeUp(parts: readonly Trace[], stack: readonly Trace[]): boolean {
+/**
+ * Whether separate objects explain the points better than one stack does.
+ * Piles or silos at two levels make a stack too: a cap makes two rough rings, and a row a string of rectangles.
+ */
+function areBetterApart(parts: readonly Trace[], stack: readonly Trace[]): boolean {
   if (spotsOf(parts) > 2 * spotsOf(stack)) return true;
   const standing = parts.filter(({ plan }) => plan);
   return stack.every(({ plan }) => !plan) && redundancyOf(standing) > redundancyOf(stack);
@@ -169,7 +169,7 @@ export function* searchAmong(
     const stack = yield* byGaps();
     const isWeak = stack.some((ring) => !ring.isProven || isBunched(ring));
     const parts = isWeak ? yield* peel(site, indexes, known) : [];
-    if (isWeak && makeUp(parts, stack)) return parts;
+    if (isWeak && areBetterApart(parts, stack)) return parts;
     return [...stack, ...(yield* peel(site, indexes, [...known, ...stack]))];
   }
   const traces = yield* peel(site, indexes, known);

@@ -1,4 +1,4 @@
-import { sortedBy } from '../../../math/lists';
+import { maxBy, sumBy } from '../../../math/lists';
 import { ascendingOrder } from '../../../math/order';
 import type { Steps } from '../../../math/steps';
 import type { Vec } from '../../../math/vector';
@@ -20,9 +20,10 @@ interface Run {
 }
 
 /** The largest set of traces that follow one another in line. Null where many do not. */
-function runAmong(site: Site, traces: readonly Trace[]): Run | null {
+function runAmong(site: Site, traces: readonly (Trace | null)[]): Run | null {
   const runs: Run[] = [];
   for (const trace of traces) {
+    if (!trace) continue;
     const isTaken = runs.some((run) => {
       const last = run.traces[run.traces.length - 1];
       const step = stepOf(site, last, trace);
@@ -33,29 +34,26 @@ function runAmong(site: Site, traces: readonly Trace[]): Run | null {
     });
     if (!isTaken && runs.push({ traces: [trace], separations: [] }) > MOST_RUNS) return null;
   }
-  return sortedBy(runs, (run) => -sizeOf(run.traces))[0] ?? null;
+  return maxBy(runs, (run) => sizeOf(run.traces)) ?? null;
 }
 
 function* stackOf(site: Site, groups: readonly number[][], count: number): Steps<Trace[] | null> {
-  const places = new Map<Trace, number>();
+  const ofGroups = groups.map((): Trace | null => null);
   let spare = (1 - LIMITS.explained.unnamed) * count;
+  let found = 0;
   const smallestFirst = ascendingOrder(groups.map(({ length }) => length));
   for (const k of smallestFirst) {
     // A whole wall need not be fitted to learn that it has no ring beside it.
-    if (places.size === 0 && k === smallestFirst[groups.length - 1]) return null;
-    const trace = traceMost(site, groups[k]);
+    if (found === 0 && k === smallestFirst[groups.length - 1]) return null;
+    const trace = (ofGroups[k] = traceMost(site, groups[k]));
     const left = groups[k].length - (trace?.members.length ?? 0);
     if ((spare -= left) < 0 || (!trace && left >= 2 * LIMITS.provingSpots)) return null;
-    if (trace && places.set(trace, k).size % GROUPS_A_STEP === 0) yield;
+    if (trace && ++found % GROUPS_A_STEP === 0) yield;
   }
-  const { traces = [], separations = [] } =
-    runAmong(
-      site,
-      sortedBy([...places.keys()], (trace) => places.get(trace) ?? 0),
-    ) ?? {};
+  const { traces = [], separations = [] } = runAmong(site, ofGroups) ?? {};
   if (traces.length < 2 || sizeOf(traces) < LIMITS.explained.unnamed * count) return null;
-  const spanned = groups.slice(places.get(traces[0]), (places.get(traces[traces.length - 1]) ?? 0) + 1);
-  const strays = spanned.reduce((sum, { length }) => sum + length, -sizeOf(traces));
+  const spanned = groups.slice(ofGroups.indexOf(traces[0]), ofGroups.indexOf(traces[traces.length - 1]) + 1);
+  const strays = sumBy(spanned, ({ length }) => length) - sizeOf(traces);
   return !separations.includes(0) && areClear(separations, strays) ? traces : null;
 }
 
@@ -93,10 +91,10 @@ export const redundancyOf = (traces: readonly Trace[]): number =>
 
 /** How far the shots of each ring lie apart in the file, in all. */
 const spreadInFile = ({ rows }: Site, traces: readonly Trace[]): number =>
-  traces.reduce((sum, { members }) => {
+  sumBy(traces, ({ members }) => {
     const ascending = new Int32Array(members.map((i) => rows[i])).sort();
-    return sum + ascending[members.length - 1] - ascending[0];
-  }, 0);
+    return ascending[members.length - 1] - ascending[0];
+  });
 
 /**
  * Two rings shot at the same clock positions also make a stack of rectangles, each on a circle. So the direction

@@ -3,7 +3,6 @@ import type { Steps } from '../../../math/steps';
 import { along, DEGREE, dot, subtract, type Vec } from '../../../math/vector';
 import type { Settled } from '../circles/contrast';
 import { hoopAcross } from '../circles/guesses';
-
 import { PARALLEL } from '../circles/neighbours';
 import { depthOf, nearTo, outlineOf, type Outline } from '../circles/outline';
 import { canStandAlone } from '../circles/proof';
