@@ -160,29 +160,19 @@ export function matchSchedule(
     const round = claims
       .filter(({ claim }) => claim.strength === strength)
       .map(({ built, claim }) => ({ built, rows: claim.rows.filter((row) => !taken.has(row)) }));
-    const claimants = new Map<number, number>();
-    for (const { rows } of round)
-      if (rows.length === 1) claimants.set(rows[0], (claimants.get(rows[0]) ?? 0) + 1);
+    const claimants = groupedBy(round, ({ rows }) => (rows.length === 1 ? rows[0] : null));
     for (const { built, rows } of round) {
-      if (rows.length === 1 && (strength === 2 || claimants.get(rows[0]) === 1)) {
+      if (rows.length === 1 && (strength === 2 || claimants.get(rows[0])?.length === 1)) {
         taken.add(rows[0]);
         placed.set(built, placedOnce(built, piles[rows[0]], metre));
       } else if (rows.length > 0) questions.set(built.object.id, rows);
     }
   }
   const asked = new Set([...questions.values()].flat());
+  const notSurveyed = piles.filter((_, row) => !taken.has(row) && !asked.has(row));
+  const hasNamesake = ({ object }: ObjectResult): boolean => indexOf(piles).byName.has(nameKey(object.name));
   return {
-    objects: objects.map(
-      (result) =>
-        placed.get(result) ?? {
-          ...result,
-          hasNamesake: indexOf(piles).byName.has(nameKey(result.object.name)),
-        },
-    ),
-    schedule: {
-      isSwapped: false,
-      questions,
-      notSurveyed: piles.filter((_, row) => !taken.has(row) && !asked.has(row)),
-    },
+    objects: objects.map((result) => placed.get(result) ?? { ...result, hasNamesake: hasNamesake(result) }),
+    schedule: { isSwapped: false, questions, notSurveyed },
   };
 }

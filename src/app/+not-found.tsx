@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../screens/root/not-found-screen';
+export { NotFoundScreen as default } from '../screens/root/error-screens';

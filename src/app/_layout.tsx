@@ -1,2 +1,2 @@
-export { CrashScreen as ErrorBoundary } from '../screens/root/crash-screen';
+export { CrashScreen as ErrorBoundary } from '../screens/root/error-screens';
 export { RootLayout as default } from '../screens/root/root-layout';

@@ -12,6 +12,10 @@ interface Props {
   readonly onChange: (checked: boolean) => void;
 }
 
+/** The ticked items, after the box of one of them has changed. */
+export const withTick = <Item,>(ticked: Iterable<Item>, item: Item, checked: boolean): Item[] =>
+  checked ? [...ticked, item] : [...ticked].filter((each) => each !== item);
+
 function Box({ checked }: Pick<Props, 'checked'>): ReactElement {
   const { tint, outline } = useColors();
   return (

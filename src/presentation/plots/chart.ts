@@ -7,6 +7,7 @@ import {
   markCaptions,
   markStrokes,
   PLOT_WIDTH,
+  segment,
   type Ink,
   type Mark,
   type Plot,
@@ -101,16 +102,8 @@ export function chart({ title, description, series, ...axes }: Chart): Plot {
   const x = scaleLinear(xDomain, [LEFT, RIGHT]);
   const y = scaleLinear(yDomain, [bottom, TOP]);
   const [across, up] = [xTicks ?? x.ticks(5), y.ticks(5)];
-  const upright = (value: number): string =>
-    line([
-      { x: x(value), y: TOP },
-      { x: x(value), y: bottom },
-    ]);
-  const level = (value: number): string =>
-    line([
-      { x: LEFT, y: y(value) },
-      { x: RIGHT, y: y(value) },
-    ]);
+  const upright = (value: number): string => segment(x(value), TOP, x(value), bottom);
+  const level = (value: number): string => segment(LEFT, y(value), RIGHT, y(value));
   const place = <Placed extends Spot>(spot: Placed): Placed => ({ ...spot, x: x(spot.x), y: y(spot.y) });
   const placed = series.map((each) => ({
     ...each,

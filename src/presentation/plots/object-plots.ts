@@ -18,10 +18,7 @@ const leanPlots = ({ lean, sound, centreLine }: ObjectResult, format: Format): P
 
 function deviationPlots({ sound, object }: ObjectResult, format: Format): Plot[] {
   const placed = sound
-    .flatMap((result) => {
-      const { axis } = result.design;
-      return axis ? [{ result, ...axis }] : [];
-    })
+    .flatMap((result) => (result.design.axis ? { result, ...result.design.axis } : []))
     .sort((a, b) => a.chainage - b.chainage);
   if (placed.length === 0) return [];
   const tolerance = object.design.axisTolerance;

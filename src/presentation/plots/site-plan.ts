@@ -63,15 +63,9 @@ export function sitePlan({ objects }: Pick<Evaluation, 'objects'>, format: Forma
 
   const furthest = Math.max(0, ...objects.map(({ placement }) => placement?.distance ?? 0));
   const factor = furthest > 0 ? roundDown(LONGEST_ARROW / (furthest * perUnit)) : 0;
+  const [stretch, haveHeads] = [factor * perUnit, built.length <= MOST_HEADS];
   const arrows = built.map(({ result: { placement } }, i) =>
-    placement
-      ? arrow(
-          marks[i],
-          placement.dx * factor * perUnit,
-          -placement.dy * factor * perUnit,
-          built.length <= MOST_HEADS,
-        )
-      : '',
+    placement ? arrow(marks[i], placement.dx * stretch, -placement.dy * stretch, haveHeads) : '',
   );
   const bar = roundDown(SIDE / 3 / perUnit);
   const foot = 2 * MARGIN + 14 + depth;

@@ -2,8 +2,9 @@ import { fittedOnly, setAsideIn, suspectsIn, type FittedRing } from '../../analy
 import { isOnWall } from '../../analysis/ring-form';
 import { sectionAt } from '../../analysis/set-out';
 import type { Subject } from '../../analysis/subject';
+import type { Outline } from '../../fitting/fit';
 import { pointOnCircle, type Circle } from '../../math/circle';
-import { sampleOf } from '../../math/lists';
+import { groupedBy, sampleOf } from '../../math/lists';
 import { along, distance, type Vec } from '../../math/vector';
 import type { Ink } from '../plots/plot';
 import { facing, lookingAlong, type Camera } from './camera';
@@ -60,27 +61,23 @@ function arrow({ center, normal, u, v, radius }: Circle): Vec[] {
 }
 
 /** A far stray drags the fit with it; the view stays on the ring that the other points make. */
-const framedCircle = ({ fit }: FittedRing): Pick<Circle, 'center' | 'radius'> =>
+const framedCircle = ({ fit }: FittedRing): Outline =>
   fit.withoutSuspects && fit.radius > 1.5 * fit.withoutSuspects.radius ? fit.withoutSuspects : fit;
 
 /** A wall reaches above and below its circle. */
-const framedEnds = (result: FittedRing): ReturnType<typeof framedCircle>[] =>
+const framedEnds = (result: FittedRing): Outline[] =>
   isOnWall(result.fit) && framedCircle(result) === result.fit
     ? [result.fit.extent.from, result.fit.extent.to].map((place) => sectionAt(result.fit, place))
     : [framedCircle(result)];
 
-function boundsOf(circles: readonly Pick<Circle, 'center' | 'radius'>[]): { middle: Vec; reach: number } {
-  const half = (axis: keyof Vec): number =>
-    (Math.min(...circles.map(({ center }) => center[axis])) +
-      Math.max(...circles.map(({ center }) => center[axis]))) /
-    2;
-  const middle = { x: half('x'), y: half('y'), z: half('z') };
-  return {
-    middle,
-    reach: Math.max(
-      ...circles.map(({ center, radius }) => Math.hypot(distance(center, middle), radius) * 1.03),
-    ),
-  };
+function boundsOf(circles: readonly Outline[]): { middle: Vec; reach: number } {
+  function halfway(axis: keyof Vec): number {
+    const places = circles.map(({ center }) => center[axis]);
+    return (Math.min(...places) + Math.max(...places)) / 2;
+  }
+  const middle = { x: halfway('x'), y: halfway('y'), z: halfway('z') };
+  const reaches = circles.map(({ center, radius }) => Math.hypot(distance(center, middle), radius));
+  return { middle, reach: 1.03 * Math.max(...reaches) };
 }
 
 /** Null where nothing was fitted. `inks` colours measured points. */
@@ -121,7 +118,7 @@ export function buildScene(
   const isLeftOut = (point: (typeof measured)[number]): boolean => !point.included || aside.has(point);
   const excluded = measured.filter(isLeftOut);
   const shown = measured.filter((point) => !isLeftOut(point));
-  const inkOf = (point: Vec): Ink => inks?.get(point) ?? 'text';
+  const byInk = groupedBy(shown, (point): Ink => inks?.get(point) ?? 'text');
   const suspects = suspectsIn(rings);
   const division = setOut?.points ?? [];
   const secondCenter: Target[] =
@@ -132,34 +129,24 @@ export function buildScene(
   const inSight = (axis: readonly Vec[]): Vec[] =>
     axis.filter((station) => distance(station, middle) < 1.2 * reach);
   const dotSize = (count: number): number => (count > 1000 ? 2.5 : count > 60 || rings.length > 1 ? 4.5 : 8);
+  const dot = dotSize(measured.length);
   const segments = Math.max(16, Math.min(SEGMENTS, Math.floor(SEGMENT_BUDGET / circles.length)));
+  const outlines = circles.flatMap((circle) => outline(circle, segments));
 
   const layers = [
     layer('segments', 'secondary', 1, designAxes.map(inSight).flatMap(joined)),
-    layer(
-      'segments',
-      'tint',
-      circles.length === 1 ? 2.5 : 1.2,
-      circles.flatMap((circle) => outline(circle, segments)),
-    ),
+    layer('segments', 'tint', circles.length === 1 ? 2.5 : 1.2, outlines),
     layer('segments', 'setOut', 1.2, setOut ? outline(setOut.circle) : []),
     layer('segments', 'tint', 2, single?.fit.shape === 'circle' ? arrow(single.fit) : axes.flatMap(joined)),
     layer('segments', 'danger', 1.5, sticks?.ends ?? []),
     layer('squares', 'setOut', dotSize(division.length), division),
     layer('dots', 'setOut', 7, secondCenter),
     layer('dots', 'tint', single ? 7 : 4, centers),
-    layer('dots', 'secondary', dotSize(measured.length) + 1, excluded),
-    layer('dots', 'group', dotSize(measured.length) - 2, excluded),
-    layer('dots', 'caution', 2 * dotSize(measured.length) + 2, suspects),
-    layer('dots', 'group', 2 * dotSize(measured.length) - 3, suspects),
-    ...[...new Set(shown.map(inkOf))].map((ink) =>
-      layer(
-        'dots',
-        ink,
-        dotSize(measured.length) + (inks ? 2 : 0),
-        shown.filter((point) => inkOf(point) === ink),
-      ),
-    ),
+    layer('dots', 'secondary', dot + 1, excluded),
+    layer('dots', 'group', dot - 2, excluded),
+    layer('dots', 'caution', 2 * dot + 2, suspects),
+    layer('dots', 'group', 2 * dot - 3, suspects),
+    ...[...byInk].map(([ink, points]) => layer('dots', ink, dot + (inks ? 2 : 0), points)),
   ];
   const some = (all: readonly Target[]): readonly Target[] => sampleOf(all, LABEL_CANDIDATES / 3);
   const labelled = single

@@ -7,14 +7,12 @@ import { roundDown } from '../plots/plot';
 /** On a wall or a surface, the place along the axis is no error. */
 const offPlane = (fit: Fit): number => (fit.shape === 'circle' && !isOnWall(fit) ? 1 : 0);
 
+const longestStick = (fit: Fit): number =>
+  Math.max(fit.largestOutward, -fit.largestInward, 2 * offPlane(fit) * fit.planeRmse, fit.resolution);
+
+/** Each used shot's residual as a line from it, exaggerated by `factor`. */
 export function sticksOf(rings: readonly FittedRing[]): { ends: Vec[]; factor: number } {
-  const largest = Math.max(
-    ...rings.map(
-      ({ fit }) =>
-        Math.max(fit.largestOutward, -fit.largestInward, 2 * offPlane(fit) * fit.planeRmse, fit.resolution) /
-        fit.radius,
-    ),
-  );
+  const largest = Math.max(...rings.map(({ fit }) => longestStick(fit) / fit.radius));
   const factor = Math.max(1, roundDown(0.3 / largest));
   const ends = rings.flatMap(({ fit, points }) =>
     fit.used.flatMap((i) => {

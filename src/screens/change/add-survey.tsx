@@ -11,15 +11,14 @@ import { clipboardSource, fileSource, type Source } from '../../state/sources';
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { ImportPreview } from '../input/import-preview';
-import { Chooser } from '../shared/chooser';
+import { ChoosingRow } from '../shared/chooser';
 import type { ProjectProps } from '../shared/project-gate';
 
 export function AddSurvey({ project, title }: ProjectProps & { readonly title?: string }): ReactElement {
   const [draft, setDraft] = useState<Draft | null>(null);
-  const [isChoosing, setChoosing] = useState(false);
-  const others = (useStored('summaries') ?? []).filter(
-    ({ id, pointCount }) => id !== project.id && pointCount > 0,
-  );
+  const others = (useStored('summaries') ?? [])
+    .filter(({ id, pointCount }) => id !== project.id && pointCount > 0)
+    .map(({ id, name, pointCount }) => ({ key: id, label: name, value: countOf(pointCount, 'point') }));
   const read = (source: Promise<Source | null>): void => void source.then(draftEarlierSurvey).then(setDraft);
   return (
     <>
@@ -32,11 +31,12 @@ export function AddSurvey({ project, title }: ProjectProps & { readonly title?: 
           onPress={() => read(clipboardSource())}
         />
         {others.length > 0 && (
-          <Row
+          <ChoosingRow
             tone="tint"
             icon={FolderOpen}
             label={CHANGE.sources.project}
-            onPress={() => setChoosing(true)}
+            choices={() => others}
+            onChoose={(id) => void addEarlierProject(id)}
           />
         )}
       </Group>
@@ -46,18 +46,6 @@ export function AddSurvey({ project, title }: ProjectProps & { readonly title?: 
           initial={draft}
           onConfirm={addEarlierFile}
           onClose={() => setDraft(null)}
-        />
-      )}
-      {isChoosing && (
-        <Chooser
-          title={CHANGE.sources.project}
-          choices={others.map(({ id, name, pointCount }) => ({
-            key: id,
-            label: name,
-            value: countOf(pointCount, 'point'),
-          }))}
-          onChoose={(id) => void addEarlierProject(id)}
-          onClose={() => setChoosing(false)}
         />
       )}
     </>

@@ -16,23 +16,15 @@ import type { ProjectProps } from '../shared/project-gate';
 type Place = number | 'present';
 
 interface SheetProps {
-  readonly project: Project;
-  readonly place: Place;
+  readonly survey: { readonly place: Place; readonly name: string; readonly date: string };
   readonly onClose: () => void;
 }
 
 const withDate = (project: Project, place: Place, date: string): Project =>
   place === 'present' ? changeSurvey(project, { date }) : editEarlierSurvey(project, place, () => ({ date }));
 
-const surveyAt = (
-  { survey, earlierSurveys }: Project,
-  place: Place,
-): { name: string; date: string } | undefined =>
-  place === 'present' ? { name: CHANGE.present, date: survey.date } : earlierSurveys[place];
-
-function SurveySheet({ project, place, onClose }: SheetProps): ReactElement | null {
-  const survey = surveyAt(project, place);
-  if (!survey) return null;
+function SurveySheet({ survey, onClose }: SheetProps): ReactElement {
+  const { place } = survey;
   const closing = (act: () => void) => (): void => {
     onClose();
     act();
@@ -73,23 +65,27 @@ function SurveySheet({ project, place, onClose }: SheetProps): ReactElement | nu
 
 export function SurveyList({ project }: ProjectProps): ReactElement {
   const [open, setOpen] = useState<Place | null>(null);
-  const places: Place[] = ['present', ...project.earlierSurveys.keys()];
+  const surveys: SheetProps['survey'][] = [
+    { place: 'present', name: CHANGE.present, date: project.survey.date },
+    ...project.earlierSurveys.map(({ name, date }, place) => ({ place, name, date })),
+  ];
+  const opened = surveys.find(({ place }) => place === open);
   return (
     <>
-      <Group title={CHANGE.surveys} note={places.length < 3 ? CHANGE.surveysNote : undefined}>
-        {places.map((place) => (
+      <Group title={CHANGE.surveys} note={surveys.length < 3 ? CHANGE.surveysNote : undefined}>
+        {surveys.map(({ place, name, date }) => (
           <Row
             opens
             key={place}
             testID="survey-row"
-            label={surveyAt(project, place)?.name ?? ''}
-            value={surveyAt(project, place)?.date.trim() || CHANGE.noDate}
-            detail={place === 0 && places.length > 2 ? CHANGE.compared : undefined}
+            label={name}
+            value={date.trim() || CHANGE.noDate}
+            detail={place === 0 && surveys.length > 2 ? CHANGE.compared : undefined}
             onPress={() => setOpen(place)}
           />
         ))}
       </Group>
-      {open !== null && <SurveySheet project={project} place={open} onClose={() => setOpen(null)} />}
+      {opened && <SurveySheet survey={opened} onClose={() => setOpen(null)} />}
     </>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { POINTS } from '../../presentation/words/points';
 import { countCodes } from '../../project/find-points';
 import type { SurveyPoint } from '../../project/project';
-import { Button, ButtonRow } from '../../ui/button';
-import { CheckboxRow } from '../../ui/checkbox';
+import { Button } from '../../ui/button';
+import { CheckboxRow, withTick } from '../../ui/checkbox';
 import { List } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
 import { SearchField } from '../../ui/text-field';
@@ -25,9 +25,7 @@ function CodeSheet({ points, search, onClose }: Props & { readonly onClose: () =
       ? codes.flatMap(({ code }) => (typed.includes(code.toLowerCase()) ? code : []))
       : query;
   const footer = (
-    <ButtonRow>
-      <Button kind="filled" label={POINTS.showFound((matches ?? points).length)} onPress={onClose} />
-    </ButtonRow>
+    <Button kind="filled" label={POINTS.showFound((matches ?? points).length)} onPress={onClose} />
   );
   return (
     <Sheet holdsList title={POINTS.codesTitle} onClose={onClose} footer={footer}>
@@ -39,9 +37,7 @@ function CodeSheet({ points, search, onClose }: Props & { readonly onClose: () =
             label={code}
             detail={POINTS.withCode(count)}
             checked={ticked.includes(code)}
-            onChange={(checked) =>
-              setQuery(checked ? [...ticked, code] : ticked.filter((each) => each !== code))
-            }
+            onChange={(checked) => setQuery(withTick(ticked, code, checked))}
           />
         )}
       />

@@ -19,8 +19,7 @@ import { NumberField, positive } from '../../ui/number-field';
 import { Row } from '../../ui/row';
 import { TextArea } from '../../ui/text-field';
 import { UnitField } from '../input/coordinate-fields';
-import { shellFields } from '../options/shell-fields';
-import { SmallField } from '../options/small-field';
+import { shellFields, SmallField } from '../options/value-fields';
 
 const UNITS = ELEVATION_UNITS.map((value) => ({ value, label: value }));
 

@@ -15,11 +15,10 @@ import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { positionFields } from '../shared/position-fields';
 import type { SubjectProps } from '../shared/project-gate';
-import { courseFields } from './course-fields';
 import { DesignFiles, offers } from './design-files';
 import { forAllRow, valuesOf } from './for-all';
-import { changeRing, ownRadii } from './ring-fields';
-import { DesignValue } from './small-field';
+import { changeRing, courseFields, ownRadii } from './ring-fields';
+import { DesignValue } from './value-fields';
 import { toleranceFields, tradeFields } from './trade-fields';
 
 function CenterFields({

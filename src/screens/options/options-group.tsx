@@ -18,7 +18,7 @@ import { showShape } from '../results/statement-view';
 import type { SubjectProps } from '../shared/project-gate';
 import { openPage } from '../shared/routes';
 import { forAllRow, valuesOf } from './for-all';
-import { DesignValue } from './small-field';
+import { DesignValue } from './value-fields';
 
 export function OptionsGroup({ subject }: SubjectProps): ReactElement {
   const { project, scope, object, ring, shells, isWhole } = subject;

@@ -7,8 +7,7 @@ import { HOLE_COUNT, PLUMB, TOLERANCE_FIELDS } from '../../presentation/words/tr
 import { MAX_PARTS, MIN_HOLES, type Design } from '../../project/objects';
 import { wholeBetween } from '../../ui/number-field';
 import { offers } from './design-files';
-import { shellFields } from './shell-fields';
-import { DesignValue, SmallField } from './small-field';
+import { DesignValue, shellFields, SmallField } from './value-fields';
 
 export function toleranceFields(design: Design, format: Format, change: (values: Partial<Design>) => void) {
   return function tolerance(key: keyof typeof TOLERANCE_FIELDS, isOffered: boolean): ReactElement | null {

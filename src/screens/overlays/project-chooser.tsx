@@ -1,14 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { INCOMING } from '../../presentation/words/incoming';
-import { projectDetail, PROJECTS } from '../../presentation/words/projects';
-import { useFormat } from '../../state/hooks';
+import { PROJECTS } from '../../presentation/words/projects';
+import { useSettings } from '../../state/hooks';
 import { Button } from '../../ui/button';
 import { Heading } from '../../ui/group';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
-import type { Summary } from '../projects/project-row';
+import { detailOf, type Summary } from '../projects/project-row';
 import { useProjectSearch } from '../projects/project-search';
 
 interface Props {
@@ -19,23 +19,12 @@ interface Props {
   readonly onClose: () => void;
 }
 
-function Choice({
-  summary,
-  onChoose,
-}: Pick<Props, 'onChoose'> & { readonly summary: Summary }): ReactElement {
-  const format = useFormat({ unit: summary.unit, axisOrder: 'xy' });
-  return (
-    <Row
-      opens
-      label={summary.name}
-      detail={projectDetail(summary, format)}
-      onPress={() => onChoose(summary.id)}
-    />
-  );
-}
-
 export function ProjectChooser({ fileName, summaries, onChoose, onClose }: Props): ReactElement {
   const { shown, search } = useProjectSearch(summaries);
+  const settings = useSettings();
+  const renderRow = (each: Summary): ReactElement => (
+    <Row opens label={each.name} detail={detailOf(each, settings)} onPress={() => onChoose(each.id)} />
+  );
   return (
     <Sheet
       holdsList
@@ -46,7 +35,7 @@ export function ProjectChooser({ fileName, summaries, onChoose, onClose }: Props
       <List
         items={shown}
         keyOf={({ id }) => id}
-        renderRow={(summary) => <Choice summary={summary} onChoose={onChoose} />}
+        renderRow={renderRow}
         header={
           <>
             <Heading>{INCOMING.existing}</Heading>

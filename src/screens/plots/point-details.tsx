@@ -1,6 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { putBack } from '../../analysis/put-back';
 import { pointLines } from '../../formats/delimited/point-lines';
 import { describePoint } from '../../presentation/point-facts';
@@ -13,7 +12,7 @@ import { updateResult } from '../../state/result-actions';
 import { Button, ButtonRow } from '../../ui/button';
 import { Group } from '../../ui/group';
 import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/theme';
+import { FactTiles } from '../results/fact-group';
 import type { SubjectProps } from '../shared/project-gate';
 
 /** A point's coordinates and Copy; for a measured point, also its residuals and Exclude. */
@@ -25,18 +24,7 @@ export function PointDetails({ subject, target }: SubjectProps & { readonly targ
   return (
     <>
       <Group padded>
-        <View style={styles.figures}>
-          {figures.map(({ label, value }) => (
-            <View accessible key={label} style={styles.figure}>
-              <Text variant="note" tone="secondary">
-                {label}
-              </Text>
-              <Text selectable variant="label">
-                {value}
-              </Text>
-            </View>
-          ))}
-        </View>
+        <FactTiles facts={figures} />
         {remarks.map(({ note, mark }) => (
           <Text key={note} variant="small" tone={mark ?? 'secondary'}>
             {note}
@@ -68,8 +56,3 @@ export function PointDetails({ subject, target }: SubjectProps & { readonly targ
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m, rowGap: SPACE.s },
-  figure: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
-});

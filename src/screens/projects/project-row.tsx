@@ -3,10 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createFormat } from '../../presentation/format';
 import { projectDetail, PROJECTS } from '../../presentation/words/projects';
 import { DESIGN_CIRCLE } from '../../presentation/words/staking';
 import { ask } from '../../state/feedback';
-import { useFormat, useStored } from '../../state/hooks';
+import { useSettings, useStored } from '../../state/hooks';
 import { deleteProject, duplicateProject, shareProjects } from '../../state/library-actions';
 import { loadProject } from '../../state/project-actions';
 import { store, type State } from '../../state/store';
@@ -18,6 +19,9 @@ import { openNewDesignCircle } from '../design/design-entry';
 import { openProject } from '../shared/routes';
 
 export type Summary = NonNullable<State['summaries']>[number];
+
+export const detailOf = (summary: Summary, settings: State['settings']): string =>
+  projectDetail(summary, createFormat({ unit: summary.unit, axisOrder: 'xy' }, settings));
 
 const MENU = [
   { key: 'rename', label: PROJECTS.rename },
@@ -49,10 +53,10 @@ async function showMenu({ summary, onRename }: Props): Promise<void> {
 }
 
 export function ProjectRow({ summary, onRename }: Props): ReactElement {
-  const { id, name, unit } = summary;
+  const { id, name } = summary;
   const isUnsaved = useStored('unsavedIds').includes(id);
   const colors = useColors();
-  const format = useFormat({ unit, axisOrder: 'xy' });
+  const settings = useSettings();
   const swipeable = useRef<SwipeableMethods>(null);
   // With a mouse, the end of a swipe also counts as a click.
   const swiping = useRef(false);
@@ -75,7 +79,7 @@ export function ProjectRow({ summary, onRename }: Props): ReactElement {
         <View style={styles.words}>
           <Row
             label={name}
-            detail={projectDetail(summary, format)}
+            detail={detailOf(summary, settings)}
             {...(isUnsaved && UNSAVED)}
             onPress={() => !swiping.current && openProject(id)}
           />

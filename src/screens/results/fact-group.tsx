@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { TOLERANCE_WORDS, type Fact, type FactSection } from '../../presentation/facts';
 import { BANNER_TONES } from '../../ui/banner';
 import { Group } from '../../ui/group';
@@ -51,7 +51,25 @@ export function FactGroups({ sections }: { readonly sections: readonly FactSecti
     ));
 }
 
+/** A few figures side by side, each under its label. */
+export const FactTiles = ({ facts, ...view }: Pick<FactSection, 'facts'> & ViewProps): ReactElement => (
+  <View {...view} style={[styles.line, styles.tiles]}>
+    {facts.map(({ label, value }) => (
+      <View accessible key={label} style={styles.tile}>
+        <Text variant="note" tone="secondary">
+          {label}
+        </Text>
+        <Text selectable variant="label">
+          {value}
+        </Text>
+      </View>
+    ))}
+  </View>
+);
+
 const styles = StyleSheet.create({
+  tiles: { rowGap: SPACE.s },
+  tile: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
   row: { paddingHorizontal: SPACE.l, paddingVertical: 10, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m },
   value: { flexGrow: 1, textAlign: 'right' },

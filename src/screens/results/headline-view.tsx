@@ -14,16 +14,20 @@ import { Adjusters } from '../options/adjusters';
 import { Answer } from './answer';
 import { Statements } from './statement-view';
 
-export interface ResultProps {
+interface ResultProps {
   readonly subject: Subject;
   readonly headline: Headline;
 }
 
+export interface DetailProps extends ResultProps {
+  readonly onOpenPoint: (id: number) => void;
+  /** Opens the result of an object or a ring. */
+  readonly onOpenPart: (id: number) => void;
+}
+
 /** The answer, whether to trust it, and the row of what changes it. */
-export function HeadlineView({
-  subject,
-  headline: { leading, answer, isDoubtful, following },
-}: ResultProps): ReactElement {
+export function HeadlineView({ subject, headline }: ResultProps): ReactElement {
+  const { leading, answer, isDoubtful, following } = headline;
   const [excluded, setExcluded] = useState<readonly number[]>([]);
   const onRemedy = (remedy: Remedy): void =>
     setExcluded(remedy.act === 'exclude' ? remedy.pointIds : excluded);

@@ -7,20 +7,19 @@ import { ringTable } from '../../presentation/tables/ring-table';
 import { RESULTS } from '../../presentation/words/results';
 import { useFormat } from '../../state/hooks';
 import { Plots } from '../plots/plot-view';
-import { openPage } from '../shared/routes';
 import { FactGroups } from './fact-group';
-import type { ResultProps } from './headline-view';
+import type { DetailProps } from './headline-view';
 import { TableView } from './table-view';
 
 export function ObjectDetails({
   subject,
   headline,
+  onOpenPart,
   result,
-}: ResultProps & { readonly result: ObjectResult }): ReactElement {
+}: DetailProps & { readonly result: ObjectResult }): ReactElement {
   const { project } = subject;
   const format = useFormat(project);
   const plots = useCallback(() => objectPlots(result, format), [result, format]);
-  const open = (id: number): void => openPage(project.id, 'results', id);
   return (
     <>
       <FactGroups sections={[withoutAnswer({ title: '', facts: objectFacts(result, format) }, headline)]} />
@@ -28,9 +27,9 @@ export function ObjectDetails({
         table={ringTable(subject, format, { gravestFirst: true })}
         hint={RESULTS.tapARow}
         testID="ring-row"
-        onOpen={open}
+        onOpen={onOpenPart}
       />
-      <Plots draw={plots} onPick={open} />
+      <Plots draw={plots} onPick={onOpenPart} />
     </>
   );
 }

@@ -18,9 +18,9 @@ import { OptionsGroup } from '../options/options-group';
 import { PointSheet } from '../plots/point-sheet';
 import type { SubjectProps } from '../shared/project-gate';
 import { goBack, openPage } from '../shared/routes';
-import { CarriedVerdict, HeadlineView } from './headline-view';
+import { CarriedVerdict, HeadlineView, type DetailProps } from './headline-view';
 import { ObjectDetails } from './object-details';
-import { RingFit, RingForm, type DetailProps } from './ring-tabs';
+import { RingFit, RingForm } from './ring-tabs';
 import { SetOutSection } from './set-out-section';
 import { SiteDetails } from './site-details';
 import { TableView } from './table-view';
@@ -58,7 +58,8 @@ export function ResultsScreen({ subject }: SubjectProps): ReactElement {
   const fitted = ring?.ok ? ring : null;
   const tab = fitted ? chosenTab : 'fit';
   const headline = headlineOf(subject, format);
-  const shown = { subject, headline, onOpenPoint: setPointId };
+  const onOpenPart = (id: number): void => openPage(project.id, 'results', id);
+  const shown = { subject, headline, onOpenPart, onOpenPoint: setPointId };
   const footer = (
     <ButtonRow>
       <Button icon={Copy} label={RESULTS.copy} onPress={() => void copyResults(subject)} />

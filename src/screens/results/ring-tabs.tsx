@@ -16,13 +16,9 @@ import { Button } from '../../ui/button';
 import { DrawnLast } from '../../ui/catching-up';
 import { Plots } from '../plots/plot-view';
 import { FactGroups } from './fact-group';
-import type { ResultProps } from './headline-view';
+import type { DetailProps } from './headline-view';
 import { TableView } from './table-view';
 import { TradeFigures } from './trade-figures';
-
-export interface DetailProps extends ResultProps {
-  readonly onOpenPoint: (pointId: number) => void;
-}
 
 type Props<Result> = DetailProps & { readonly result: Result };
 
@@ -34,7 +30,8 @@ const TICKS = {
 };
 
 /** The residuals follow the section that holds the centre, whatever the kind puts before that. */
-export function RingFit({ subject, headline, result, onOpenPoint }: Props<RingResult>): ReactElement {
+export function RingFit(props: Props<RingResult>): ReactElement {
+  const { subject, headline, result, onOpenPoint } = props;
   const format = useFormat(subject.project);
   const all = result.ok ? ringSections(result, subject.isWhole ? subject.object : null, format, 'fit') : [];
   const above = 1 + all.findIndex(({ facts }) => facts.some(({ figure }) => figure === 'radius'));
@@ -43,7 +40,7 @@ export function RingFit({ subject, headline, result, onOpenPoint }: Props<RingRe
   return (
     <>
       <FactGroups sections={sections.slice(0, above)} />
-      <TradeFigures subject={subject} tab="fit" onOpenPoint={onOpenPoint} />
+      <TradeFigures {...props} tab="fit" />
       {(['used', 'setAside', 'excluded'] as const).map((name) => (
         <TableView
           key={name}
@@ -69,7 +66,8 @@ export function RingFit({ subject, headline, result, onOpenPoint }: Props<RingRe
   );
 }
 
-export function RingForm({ subject, result, onOpenPoint }: Props<FittedRing>): ReactElement {
+export function RingForm(props: Props<FittedRing>): ReactElement {
+  const { subject, result, onOpenPoint } = props;
   const format = useFormat(subject.project);
   const plots = useCallback(() => ringPlots(result, format), [result, format]);
   return (
@@ -77,7 +75,7 @@ export function RingForm({ subject, result, onOpenPoint }: Props<FittedRing>): R
       <Plots draw={plots} onPick={onOpenPoint} />
       <DrawnLast when={result.points.length >= MANY_SHOTS}>
         <FactGroups sections={ringSections(result, null, format, 'form')} />
-        <TradeFigures subject={subject} tab="form" onOpenPoint={onOpenPoint} />
+        <TradeFigures {...props} tab="form" />
       </DrawnLast>
     </>
   );

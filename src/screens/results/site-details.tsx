@@ -4,7 +4,6 @@ import { sitePlan } from '../../presentation/plots/site-plan';
 import { siteFacts } from '../../presentation/site/site-facts';
 import { arranged, type ArrangeableTable, type Arrangement } from '../../presentation/tables/arrange';
 import { notSurveyedTable, objectTable } from '../../presentation/tables/object-table';
-import type { Table } from '../../presentation/tables/table';
 import { RESULTS, SITE } from '../../presentation/words/results';
 import { ask } from '../../state/feedback';
 import { useFormat } from '../../state/hooks';
@@ -15,20 +14,22 @@ import { SearchField } from '../../ui/text-field';
 import { LoadSchedule, wantsSchedule } from '../options/design-files';
 import { Plots } from '../plots/plot-view';
 import type { Choice } from '../shared/chooser';
-import { openPage } from '../shared/routes';
 import { FactGroups } from './fact-group';
-import type { ResultProps } from './headline-view';
+import type { DetailProps } from './headline-view';
 import { TableView } from './table-view';
 
 const FILTER_FROM = 5;
 
-interface ArrangeProps {
-  readonly table: Table;
-  readonly value: Arrangement;
-  readonly onChange: (arrangement: Arrangement) => void;
+interface ListProps {
+  readonly table: ArrangeableTable;
+  readonly onOpen: (id: number) => void;
 }
 
-function Arrange({ table, value, onChange }: ArrangeProps): ReactElement {
+function ObjectList({ table, onOpen }: ListProps): ReactElement {
+  const [sortBy, setSortBy] = useState<Arrangement['sortBy']>('gravity');
+  const [show, setShow] = useState<Arrangement['show']>('all');
+  const [query, setQuery] = useState('');
+  const shown = arranged(table, { sortBy, show, query });
   const orders: Choice<Arrangement['sortBy']>[] = [
     { key: 'gravity', label: SITE.orders.gravity },
     { key: 'name', label: SITE.orders.name },
@@ -36,57 +37,31 @@ function Arrange({ table, value, onChange }: ArrangeProps): ReactElement {
       isMain || isSortable ? { key, label: SITE.largestFirst(name) } : [],
     ),
   ];
-
-  async function chooseOrder(): Promise<void> {
-    const sortBy = await ask({ title: SITE.sort, choices: orders });
-    if (sortBy !== null) onChange({ ...value, sortBy });
-  }
-  return (
+  const controls = (
     <>
       {table.count >= FILTER_FROM && (
         <Group padded>
-          <SearchField
-            label={SITE.find}
-            value={value.query}
-            onChange={(query) => onChange({ ...value, query })}
-          />
-          <Segments {...SITE.show} value={value.show} onChange={(show) => onChange({ ...value, show })} />
+          <SearchField label={SITE.find} value={query} onChange={setQuery} />
+          <Segments {...SITE.show} value={show} onChange={setShow} />
         </Group>
       )}
       <Row
         opens
         label={SITE.sort}
-        value={orders.find(({ key }) => key === value.sortBy)?.label}
-        onPress={() => void chooseOrder()}
+        value={orders.find(({ key }) => key === sortBy)?.label}
+        onPress={() =>
+          void ask({ title: SITE.sort, choices: orders }).then((key) => setSortBy(key ?? sortBy))
+        }
       />
     </>
   );
+  const hint = shown.count > 0 ? RESULTS.tapARow : SITE.none;
+  return <TableView table={shown} hint={hint} testID="object-row" above={controls} onOpen={onOpen} />;
 }
 
-function ObjectList({
-  table,
-  onOpen,
-}: {
-  readonly table: ArrangeableTable;
-  readonly onOpen: (id: number) => void;
-}): ReactElement {
-  const [arrangement, setArrangement] = useState<Arrangement>({ sortBy: 'gravity', show: 'all', query: '' });
-  const shown = arranged(table, arrangement);
-  return (
-    <TableView
-      table={shown}
-      hint={shown.count > 0 ? RESULTS.tapARow : SITE.none}
-      testID="object-row"
-      above={<Arrange table={table} value={arrangement} onChange={setArrangement} />}
-      onOpen={onOpen}
-    />
-  );
-}
-
-export function SiteDetails({ subject, headline }: ResultProps): ReactElement {
+export function SiteDetails({ subject, headline, onOpenPart }: DetailProps): ReactElement {
   const { project, objects } = subject;
   const format = useFormat(project);
-  const open = (id: number): void => openPage(project.id, 'results', id);
   const plan = useCallback(() => sitePlan({ objects }, format), [objects, format]);
   const table = objectTable(subject, format);
   return (
@@ -96,8 +71,8 @@ export function SiteDetails({ subject, headline }: ResultProps): ReactElement {
           <LoadSchedule project={project} />
         </Group>
       )}
-      <Plots draw={plan} onPick={open} />
-      <ObjectList key={table.columns.length} table={table} onOpen={open} />
+      <Plots draw={plan} onPick={onOpenPart} />
+      <ObjectList key={table.columns.length} table={table} onOpen={onOpenPart} />
       <FactGroups sections={[withoutAnswer({ title: '', facts: siteFacts(subject, format) }, headline)]} />
       <TableView table={notSurveyedTable(subject, format)} />
     </>

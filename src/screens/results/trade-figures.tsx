@@ -3,9 +3,8 @@ import type { TradeFigure } from '../../presentation/trades/figure';
 import { tradeFigures } from '../../presentation/trades/trade-figures';
 import { useFormat } from '../../state/hooks';
 import { Plots } from '../plots/plot-view';
-import type { SubjectProps } from '../shared/project-gate';
-import { openPage } from '../shared/routes';
 import { FactGroups } from './fact-group';
+import type { DetailProps } from './headline-view';
 import { TableView } from './table-view';
 
 interface ViewProps {
@@ -25,21 +24,19 @@ export function TradeFigureView({ figure, onOpen }: ViewProps): ReactElement {
   );
 }
 
-interface Props extends SubjectProps {
+interface Props extends DetailProps {
   readonly tab: 'fit' | 'form';
-  readonly onOpenPoint: (pointId: number) => void;
 }
 
 /** Those of the subject's kind that belong on one tab. */
-export function TradeFigures({ subject, tab, onOpenPoint }: Props): ReactElement[] {
+export function TradeFigures({ subject, tab, onOpenPoint, onOpenPart }: Props): ReactElement[] {
   const format = useFormat(subject.project);
   const figures = useMemo(() => tradeFigures(subject, format, tab), [subject, format, tab]);
-  const openRing = (id: number): void => openPage(subject.project.id, 'results', id);
   return figures.map((figure) => (
     <TradeFigureView
       key={figure.section.title}
       figure={figure}
-      onOpen={figure.isOfRings ? openRing : onOpenPoint}
+      onOpen={figure.isOfRings ? onOpenPart : onOpenPoint}
     />
   ));
 }

@@ -8,7 +8,7 @@ import type { Project } from '../../project/project';
 import { mergeInto } from '../../state/grouping-actions';
 import { rearrange } from '../../state/result-actions';
 import { Button } from '../../ui/button';
-import { Checkbox } from '../../ui/checkbox';
+import { Checkbox, withTick } from '../../ui/checkbox';
 import { Group } from '../../ui/group';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
@@ -105,9 +105,7 @@ export function ObjectEditor({ evaluation, result, onOpenRing, onClose }: Props)
               <Checkbox
                 label={GROUPING.choose(ringTitle(each, evaluation))}
                 checked={chosen.includes(each.ring.id)}
-                onChange={(checked) =>
-                  setChosen(checked ? [...chosen, each.ring.id] : chosen.filter((id) => id !== each.ring.id))
-                }
+                onChange={(checked) => setChosen(withTick(chosen, each.ring.id, checked))}
               />
             }
           />

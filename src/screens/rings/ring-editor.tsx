@@ -6,7 +6,7 @@ import { findPoints } from '../../project/find-points';
 import type { Project } from '../../project/project';
 import { useFormat } from '../../state/hooks';
 import { Button, ButtonRow } from '../../ui/button';
-import { CheckboxRow } from '../../ui/checkbox';
+import { CheckboxRow, withTick } from '../../ui/checkbox';
 import { List } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
 import { SearchField } from '../../ui/text-field';
@@ -71,11 +71,7 @@ export function RingEditor({ project, ringId, title, header, onClose }: Props): 
             label={point.label}
             detail={format.coordinates(point).join('  ')}
             checked={chosen.has(point.id)}
-            onChange={(checked) =>
-              setChosen(
-                new Set(checked ? [...chosen, point.id] : [...chosen].filter((id) => id !== point.id)),
-              )
-            }
+            onChange={(checked) => setChosen(new Set(withTick(chosen, point.id, checked)))}
           />
         )}
       />

@@ -13,7 +13,6 @@ import { PALETTES, ThemeContext } from '../../ui/theme';
 import { IncomingFile } from '../overlays/incoming-file';
 import { Overlays } from '../overlays/overlays';
 import { UnderSaveFailure } from '../overlays/save-failure-bar';
-import { routeFrame } from './route-frame';
 
 // From iOS 26, a drag to the right anywhere would go back, also one that turns the 3D view. The edge still does.
 const SCREENS = { headerShown: false, fullScreenGestureEnabled: false };
@@ -32,10 +31,7 @@ export function RootLayout(): ReactElement {
           <FieldLeft value={flushSaves}>
             <LayerHost above={<Overlays />}>
               <UnderSaveFailure>
-                <Stack
-                  screenLayout={routeFrame}
-                  screenOptions={{ ...SCREENS, contentStyle: { backgroundColor: colors.ground } }}
-                >
+                <Stack screenOptions={{ ...SCREENS, contentStyle: { backgroundColor: colors.ground } }}>
                   <Stack.Screen name="index" />
                   <Stack.Screen name="settings" options={{ presentation: 'modal' }} />
                 </Stack>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { GROUPING } from '../../presentation/words/grouping';
 import { List } from '../../ui/list';
 import { Row } from '../../ui/row';
@@ -42,5 +42,25 @@ export function Chooser<Key>({ title, choices, onChoose, onClose }: Props<Key>):
         renderRow={({ key, label, value }) => <Row label={label} value={value} onPress={() => choose(key)} />}
       />
     </Sheet>
+  );
+}
+
+interface RowProps<Key> extends ComponentProps<typeof Row>, Pick<Props<Key>, 'onChoose'> {
+  /** Of the sheet, where it is not the row's label. */
+  readonly title?: string;
+  /** Listed only once the row is tapped. */
+  readonly choices: () => readonly Choice<Key>[];
+}
+
+export function ChoosingRow<Key>({ title, choices, onChoose, ...row }: RowProps<Key>): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Row opens {...row} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Chooser title={title ?? row.label} choices={choices()} onChoose={onChoose} onClose={close} />
+      )}
+    </>
   );
 }

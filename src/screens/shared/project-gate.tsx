@@ -8,6 +8,7 @@ import type { Project } from '../../project/project';
 import { hasCurrentResult } from '../../project/staleness';
 import { useOpenProject, useStored } from '../../state/hooks';
 import { Held, Outdated } from '../../ui/catching-up';
+import { UndoOnOffer } from '../../ui/undo-bar';
 import { DeadEnd } from './dead-end';
 import { returnToPoints, useProjectRoute } from './routes';
 
@@ -52,11 +53,13 @@ const routeTo = (
     const project = useOpenProject(id, inSight, needsResult);
     // Screens lower in the stack stay mounted; they catch up when they come back into sight.
     return (
-      <Outdated when={inSight && isTyping} style={styles.fill}>
-        <Held when={!inSight || isTyping}>
-          {typeof project === 'string' ? WITHOUT_PROJECT[project] : show(project, scope)}
-        </Held>
-      </Outdated>
+      <UndoOnOffer value={useStored('undo')}>
+        <Outdated when={inSight && isTyping} style={styles.fill}>
+          <Held when={!inSight || isTyping}>
+            {typeof project === 'string' ? WITHOUT_PROJECT[project] : show(project, scope)}
+          </Held>
+        </Outdated>
+      </UndoOnOffer>
     );
   };
 

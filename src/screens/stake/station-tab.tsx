@@ -1,5 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { backsightFacts, setupStatements } from '../../presentation/staking/setup-facts';
 import { stakeoutTable } from '../../presentation/staking/stake-facts';
 import { chosenStation, stationChoices } from '../../presentation/staking/station-choices';
@@ -12,11 +12,10 @@ import type { SaveWhen } from '../../state/persistence';
 import { updateProject, updateWithUndo } from '../../state/project-actions';
 import { Button } from '../../ui/button';
 import { Group } from '../../ui/group';
-import { Row } from '../../ui/row';
 import { FactGroups } from '../results/fact-group';
 import { Statements } from '../results/statement-view';
 import { TableView } from '../results/table-view';
-import { Chooser } from '../shared/chooser';
+import { ChoosingRow } from '../shared/chooser';
 import { positionFields, underHeading } from '../shared/position-fields';
 import type { SubjectProps } from '../shared/project-gate';
 import { SettingChoice } from '../shared/setting-choice';
@@ -32,8 +31,7 @@ interface Props extends StakeProps, SubjectProps {
 }
 
 export function StationTab({ subject, stakeout, format, isHeld, onOpen }: Props): ReactElement {
-  const { project, layout, setup } = stakeout;
-  const [picking, setPicking] = useState<Role | null>(null);
+  const { project, setup } = stakeout;
   const set = (role: Role, point: SetupPoint, when: SaveWhen): void =>
     updateProject((current) => changeStaking(current, { [role]: point }), when);
   const clear = (): void =>
@@ -44,12 +42,12 @@ export function StationTab({ subject, stakeout, format, isHeld, onOpen }: Props)
     <>
       {ROLES.map((role) => (
         <Group key={role} title={STAKE[role]}>
-          <Row
-            opens
+          <ChoosingRow
             tone="tint"
             label={STAKE.pick(role)}
             value={project.staking[role]?.label ?? undefined}
-            onPress={() => setPicking(role)}
+            choices={() => stationChoices(subject)}
+            onChoose={(key) => set(role, chosenStation(key, stakeout), 'now')}
           />
           {positionFields(
             project.staking[role] ?? NO_POSITION,
@@ -78,16 +76,6 @@ export function StationTab({ subject, stakeout, format, isHeld, onOpen }: Props)
       )}
       {ROLES.some((role) => project.staking[role]) && (
         <Button kind="plain" label={STAKE.clearSetup} onPress={clear} />
-      )}
-      {picking && (
-        <Chooser
-          title={STAKE.pick(picking)}
-          choices={stationChoices(subject)}
-          onChoose={(key) =>
-            set(picking, chosenStation(key, project.survey.points, layout.setOut.circle.center), 'now')
-          }
-          onClose={() => setPicking(null)}
-        />
       )}
     </>
   );

@@ -18,6 +18,7 @@ import { PinnedText, Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { PlotDrawing } from '../plots/plot-view';
 import { PointDetails } from '../plots/point-details';
+import { FactTiles } from '../results/fact-group';
 import { DeadEnd } from '../shared/dead-end';
 import type { SubjectProps } from '../shared/project-gate';
 import { goBack } from '../shared/routes';
@@ -75,18 +76,7 @@ export function ViewScreen({ subject }: SubjectProps): ReactElement {
           />
         </>
       }
-      tabs={
-        <View testID="tilt-bar" style={styles.facts}>
-          {sceneFacts(subject, format).map(({ label, value }) => (
-            <View accessible key={label} style={styles.fact}>
-              <Text variant="note" tone="secondary">
-                {label}
-              </Text>
-              <Text variant="label">{value}</Text>
-            </View>
-          ))}
-        </View>
-      }
+      tabs={<FactTiles testID="tilt-bar" facts={sceneFacts(subject, format)} />}
       footer={
         <ButtonRow>
           {(['top', 'side', 'face'] as const).map((view) => (
@@ -133,14 +123,6 @@ export function ViewScreen({ subject }: SubjectProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACE.l,
-    rowGap: SPACE.xs,
-    paddingHorizontal: SPACE.xs,
-  },
-  fact: { flexGrow: 1 },
   key: { position: 'absolute', top: 52, left: 0, right: 0, pointerEvents: 'none' },
   legend: { position: 'absolute', top: SPACE.s, left: SPACE.l, right: SPACE.l, pointerEvents: 'none' },
 });

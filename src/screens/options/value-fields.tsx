@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Format } from '../../presentation/format';
+import { SHELL_VALUES } from '../../presentation/words/levels';
 import { DESIGN } from '../../presentation/words/options';
+import type { ShellValues } from '../../project/levels';
 import { NumberField, positive } from '../../ui/number-field';
 import type { NumberRule } from '../../ui/typed-number';
 
@@ -31,3 +33,19 @@ export const SmallField = ({
     onChange={(typed) => onChange(typed && typed / format.residualScale)}
   />
 );
+
+/** What the allowable settlement needs, as rows of a group. */
+export const shellFields = (
+  values: ShellValues,
+  unit: string,
+  onChange: (change: Partial<ShellValues>) => void,
+): ReactElement[] =>
+  (Object.keys(SHELL_VALUES) as (keyof ShellValues)[]).map((key) => (
+    <DesignValue
+      key={key}
+      {...SHELL_VALUES[key]}
+      unit={key === 'shellHeight' ? unit : undefined}
+      value={values[key]}
+      onChange={(value) => onChange({ [key]: value })}
+    />
+  ));

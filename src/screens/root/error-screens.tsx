@@ -1,6 +1,6 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CRASH } from '../../presentation/words/shell';
+import { CRASH, NO_SUCH_PAGE } from '../../presentation/words/shell';
 import { DeadEnd } from '../shared/dead-end';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
@@ -16,3 +16,5 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
     />
   );
 }
+
+export const NotFoundScreen = (): ReactElement => <DeadEnd {...NO_SUCH_PAGE} />;
