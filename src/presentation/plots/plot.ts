@@ -136,7 +136,8 @@ export function thinned(
 ): readonly number[] {
   if (indexes.length <= MOST_DRAWN) return indexes;
   const extremes = new Int32Array(2 * SLICES + 2).fill(-1);
-  for (const index of indexes) {
+  for (let k = 0; k < indexes.length; k++) {
+    const index = indexes[k];
     const slot = 2 * Math.floor(Math.min(1, Math.max(0, shareOf(index))) * SLICES);
     if (extremes[slot] < 0 || values[index] < values[extremes[slot]]) extremes[slot] = index;
     if (extremes[slot + 1] < 0 || values[index] > values[extremes[slot + 1]]) extremes[slot + 1] = index;

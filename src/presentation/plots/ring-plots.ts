@@ -30,24 +30,25 @@ const JOINED_UP_TO = 200;
 /** A shot set aside is drawn at most this many times as far out as the furthest used one. */
 const EDGE = 1.2;
 
+interface Scaled {
+  readonly largest: number;
+  /** A shot's deviation, or the largest where it is off the scale. */
+  readonly at: (index: number) => number;
+}
+
 /** The used shots and the tolerance set the scale, so that a stair does not flatten the wall's own form. */
-function toScale(
-  all: Float64Array,
-  { used, setAside }: Fit,
-  tolerance: number | null,
-): { values: Float64Array; largest: number } {
+function toScale(all: Float64Array, { used, setAside }: Fit, tolerance: number | null): Scaled {
   const ofUsed = used.reduce((most, i) => Math.max(most, Math.abs(all[i])), tolerance ?? 0);
-  if (setAside.every(({ isFar }) => isFar)) return { values: all, largest: ofUsed };
-  const largest = EDGE * ofUsed;
-  return { values: all.map((value) => Math.max(-largest, Math.min(largest, value))), largest };
+  const largest = setAside.every(({ isFar }) => isFar) ? ofUsed : EDGE * ofUsed;
+  return { largest, at: (i) => Math.max(-largest, Math.min(largest, all[i])) };
 }
 
 export function ringPlots(result: FittedRing, format: Format): Plot[] {
   const { fit, points } = result;
   const { design, kind } = result.object;
-  const { judged, pointsOutside, radialTolerance } = result.design;
-  const { values: radial, largest: largestRadial } = toScale(result.design.radial, fit, radialTolerance);
-  const heights = (): Float64Array => toScale(fit.residuals.outOfPlane, fit, design.planeTolerance).values;
+  const { judged, pointsOutside, radial, radialTolerance } = result.design;
+  const { outOfPlane } = fit.residuals;
+  const outward = toScale(radial, fit, radialTolerance);
   const dial = dialOf(result, format);
   const angles = points.map(dial.angleOf);
   const drawn = (values: ArrayLike<number>): number[] =>
@@ -77,11 +78,11 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
 
   function roundness(): Plot {
     const tolerance = radialTolerance;
-    const largest = Math.max(largestRadial, fit.resolution, fit.radius * 1e-6);
+    const largest = Math.max(outward.largest, fit.resolution, fit.radius * 1e-6);
     const factor = roundDown((SWING / RADIUS) * (fit.radius / largest));
     const perUnit = (factor * RADIUS) / fit.radius;
     const indexes = drawn(radial);
-    const marks = indexes.map((i) => markAt(i, polar(angles[i], RADIUS + radial[i] * perUnit), 'radial'));
+    const marks = indexes.map((i) => markAt(i, polar(angles[i], RADIUS + outward.at(i) * perUnit), 'radial'));
     // Dashes near a tolerance would be taken for it, so they are drawn on it, unless it is too narrow to give a scale.
     const step =
       tolerance && 4 * tolerance > largest
@@ -127,9 +128,9 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
 
   function unrolled(): Plot {
     const tolerance = design.planeTolerance;
-    const outOfPlane = heights();
+    const upward = toScale(outOfPlane, fit, tolerance);
     const marks = drawn(outOfPlane).map((i) =>
-      markAt(i, { x: angles[i] * format.angleScale, y: outOfPlane[i] * format.residualScale }, 'outOfPlane'),
+      markAt(i, { x: angles[i] * format.angleScale, y: upward.at(i) * format.residualScale }, 'outOfPlane'),
     );
     return chart({
       title: fit.plane === 'level' ? 'Heights about their mean' : 'Out of plane',
@@ -148,9 +149,9 @@ export function ringPlots(result: FittedRing, format: Format): Plot[] {
   function alongTheAxis(): Plot {
     const { from, to } = fit.extent;
     const start = dot(subtract(result.setOut.base.center, fit.center), fit.normal);
-    const outOfPlane = heights();
+    const along = toScale(outOfPlane, fit, null);
     const marks = thinned(judged, (i) => (outOfPlane[i] - from) / (to - from), radial).map((i) =>
-      markAt(i, { x: outOfPlane[i] - start, y: radial[i] * format.residualScale }, 'radial'),
+      markAt(i, { x: along.at(i) - start, y: outward.at(i) * format.residualScale }, 'radial'),
     );
     return chart({
       title: `Residuals along the ${fit.shape}`,

@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { subjectOfList } from '../../analysis/subject';
 import { offeredSections } from '../../presentation/report/plan';
@@ -32,10 +32,14 @@ function Preview({ subject }: SubjectProps): ReactElement | null {
 
 function Sections({ subject }: SubjectProps): ReactElement {
   const chosen = chosenSections(subject);
+  const format = useFormat(subject.project);
+  // A tick shows at once. It seldom changes what is offered, which takes a look at every object.
+  const settled = useDeferredValue(subject);
+  const offered = useMemo(() => offeredSections(settled, format), [settled, format]);
   return (
     <Page>
       <Group title={WORDS.afterPageOne} note={WORDS.sectionsNote}>
-        {offeredSections(subject, useFormat(subject.project)).map((name) => (
+        {offered.map((name) => (
           <CheckboxRow
             key={name}
             label={REPORT_SECTIONS[name].title}

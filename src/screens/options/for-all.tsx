@@ -9,13 +9,10 @@ import { rearrange } from '../../state/result-actions';
 import { Row } from '../../ui/row';
 
 /** What the fields show: the object's values or, on a site, those that all of its objects share. */
-export const valuesOf = ({ project: { objects }, scope }: Pick<Subject, 'project' | 'scope'>): SurveyObject =>
-  likeObjects(
-    objects.filter((object) => isWithin(object, scope)),
-    0,
-    '',
-    [],
-  );
+export function valuesOf({ project: { objects }, scope }: Pick<Subject, 'project' | 'scope'>): SurveyObject {
+  const own = scope !== null && objects.find((object) => isWithin(object, scope));
+  return own || likeObjects(objects, 0, '', []);
+}
 
 /** Gives one object's values to all the others. On a site's own screen, every change goes to all. */
 export function forAllRow(

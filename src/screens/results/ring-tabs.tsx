@@ -66,16 +66,23 @@ export function RingFit(props: Props<RingResult>): ReactElement {
   );
 }
 
+function FormFigures(props: Props<FittedRing>): ReactElement {
+  return (
+    <>
+      <FactGroups sections={ringSections(props.result, null, useFormat(props.subject.project), 'form')} />
+      <TradeFigures {...props} tab="form" />
+    </>
+  );
+}
+
 export function RingForm(props: Props<FittedRing>): ReactElement {
   const { subject, result, onOpenPoint } = props;
   const format = useFormat(subject.project);
-  const plots = useCallback(() => ringPlots(result, format), [result, format]);
   return (
     <>
-      <Plots draw={plots} onPick={onOpenPoint} />
+      <Plots draw={useCallback(() => ringPlots(result, format), [result, format])} onPick={onOpenPoint} />
       <DrawnLast when={result.points.length >= MANY_SHOTS}>
-        <FactGroups sections={ringSections(result, null, format, 'form')} />
-        <TradeFigures {...props} tab="form" />
+        <FormFigures {...props} />
       </DrawnLast>
     </>
   );
