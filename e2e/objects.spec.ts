@@ -143,3 +143,10 @@ test('Add row chooses its ring, and Compute leaves it there', async ({ app }) =>
   await app.tap(/^5 sections, arranged by hand/);
   await expect(app.button(/^Section 2/)).toContainText('11 points');
 });
+
+test('a design centre beyond any grid is refused', async ({ app }) => {
+  await app.compute('A 13 20 5\nB 10 23 5\nC 7 20 5\nD 10 17 5');
+  await app.adjust('design');
+  await app.field('Design centre X').fill('1e300');
+  await expect(app.text(/^Enter a number of at most/)).toBeVisible();
+});
