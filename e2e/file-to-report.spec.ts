@@ -19,13 +19,13 @@ const JOBS = {
     file: referencePath('tanks/one-a.txt'),
     kind: 'Tank',
     limits: { 'Radial, ±': 57, 'Wall out of plumb': 10, 'Lean, at most': 5 },
-    row: /Lean.*m[12]\.\d\d mm\/m5 mm\/mPass/,
+    row: /Lean.*m[12]\.\d\d ± \d\.\d\d mm\/m5 mm\/mPass/,
     mostPages: 4,
   },
   'the real chimney': {
     file: referencePath('rings/chimney.csv'),
     limits: { 'Lean, at most': 2 },
-    row: /Lean.*4\.2\d mm\/m2 mm\/mFail/,
+    row: /Lean.*4\.2\d ± \d\.\d\d mm\/m2 mm\/mFail/,
     mostPages: 2,
   },
   'the real tunnel': {
@@ -39,7 +39,7 @@ const JOBS = {
     file: textFile(flangePairText({ 4: [0, 0.004] })),
     kind: 'Flange',
     limits: { 'Offset, at most': 1.5, 'Number of holes': 12, 'True position, at most': 3 },
-    row: /offset2\.0 mm1\.5 mmFail/,
+    row: /offset2\.0 ± 0\.\d mm1\.5 mmFail/,
     mostPages: 6,
   },
   'a simulated pile group': {
