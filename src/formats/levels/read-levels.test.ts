@@ -11,6 +11,7 @@ it.each([
   'Station\tElevation\tNote|S1\t1.5\tmanway|S2\t2.5|S3\t−3.5|S4\t4',
   'Station 1 1.5|Station 2 2.5|Station 3 -3.5|Station 4 4',
   '# Tank 7||N, 1.5|E, 2.5|S, -3.5|W, 4',
+  '```|1,"1,5"|2,"2,5"|3,"-3,5"|4,4|```',
   'Elevation|1.5|2.5|-3.5|4',
   '0,1.5|90,2.5|180,-3.5|270,4',
 ])('reads %j', (text) => expect(brief(read(text))).toBe('0:1.5 90:2.5 180:-3.5 270:4'));
@@ -26,6 +27,11 @@ it.each([
 it.each([
   ['Station,Elevation (in)|1,6', null, 'ft', 0.5],
   ['Station Level mm|1 500', 'm', 'm', 0.5],
+  ['点号,高程（mm）|1,500', 'm', 'm', 0.5],
+  ['Station,Level (mm)|1,"10,012.5"', 'm', 'm', 10.0125],
+  ['Station\tLevel (mm)|1\t10,012', 'm', 'm', 10.012],
+  ['Nr;Höhe (mm)|1;10.012', 'm', 'm', 10.012],
+  ['Nr;Höhe (m)|1;10,012', 'm', 'm', 10.012],
   ['Tank of 120 ft|1,0.5', null, 'm', 0.5],
 ])('takes the unit of %j', (text, given, unit, height) => {
   expect(read(text, given)).toMatchObject({ unit, levels: [{ height: expect.closeTo(height, 9) }] });

@@ -1,7 +1,9 @@
 import type { Level, LevelsProblem } from '../../project/levels';
 import { conversionFactor, type LengthUnit } from '../../project/units';
+import { splitFields, unwrapLine, type Separator } from '../delimited/fields';
 import { FileUnit, unitNamed, type StatedUnit } from '../reading/file-unit';
-import { parseTypedNumber } from '../reading/parse-number';
+import { parseField, twoWayMark } from '../reading/parse-number';
+import type { DecimalMark } from '../reading/reading';
 import { bearingsOf, strangerAmong } from './station-bearings';
 
 interface LevelsRead {
@@ -16,27 +18,26 @@ interface LevelsRead {
 const LARGEST_ELEVATION = 1e9;
 const NOT_LEVELLED = /^(|[-–—?x]+|n\/?a)$/i;
 const ENDS_IN_DECIMAL_COMMA = /^[^,]*[^,\s]\s+[-+−]?\d+,\d+$/;
+/** As in "Station 3 10.02". */
+const GAP_IN_NAME = /^\s*[^\d\s]+ \d+ +[-+−.\d]/;
+const PASSED_OVER = /^[\s,;"]*(#|```|$)/;
 const STATION_NAME = /^\D{0,4}\d+$/;
 const NAMES_GONS = /\b(gon|grad)/i;
 const NAMES_ANGLES = /^\W*(bearing|azimuth|angle)|\bdeg(rees)?\b|°/i;
 /** A larger reading is a lower edge, so these would turn every dip into a hump. */
 const NAMES_READINGS = /\b(rod|staff|foresight)\b/i;
 
-function fieldsOf(line: string): string[] {
-  const named =
-    /[;\t]/.exec(line)?.[0] ?? (line.includes(',') && !ENDS_IN_DECIMAL_COMMA.test(line.trim()) && ',');
-  // "Station 3 10.02" has a gap inside its name.
-  const fields = named
-    ? line.split(named)
-    : line
-        .trim()
-        .replace(/^([^\d\s]+) (?=\d+ +[-+−.\d])/, '$1\0')
-        .split(/\s+/);
-  return fields.map((field) => field.replace('\0', ' ').replace(/"/g, '').trim());
+function fieldsOf(line: string): readonly string[] {
+  const separator =
+    (/[;\t]/.exec(line)?.[0] as Separator | undefined) ??
+    (line.includes(',') && !ENDS_IN_DECIMAL_COMMA.test(line.trim()) ? ',' : ' ');
+  if (separator !== ' ') return splitFields(line, separator).fields;
+  const { fields } = splitFields(line.replace(/\s/g, ' '), separator);
+  return GAP_IN_NAME.test(line) ? [`${fields[0]} ${fields[1]}`, ...fields.slice(2)] : fields;
 }
 
 function unitIn(heading: string): StatedUnit | null {
-  const word = /[([]\s*(?:in )?([^)\]]+)[)\]]\s*$/.exec(heading) ?? /[\s_]([a-z]+)\.?$/i.exec(heading);
+  const word = /[([（]\s*(?:in )?([^)\]）]+)[)\]）]\s*$/.exec(heading) ?? /[\s_]([a-z]+)\.?$/i.exec(heading);
   return unitNamed(word?.[1] ?? heading);
 }
 
@@ -44,8 +45,8 @@ interface Row {
   readonly line: number;
   readonly text: string;
   readonly label: string | null;
-  /** Null where the station was not levelled. */
-  readonly elevation: number | null;
+  /** As written. Null where the station was not levelled. */
+  readonly elevation: string | null;
 }
 
 function rowsOf(whole: string) {
@@ -54,12 +55,11 @@ function rowsOf(whole: string) {
   let heading: readonly string[] = [''];
   let problem: LevelsProblem | null = null;
   for (const [at, text] of whole.split(/\r\n?|\n/).entries()) {
-    if (/^[\s,;]*(#|$)/.test(text)) continue;
+    if (PASSED_OVER.test(text)) continue;
     const line = at + 1;
-    const fields = fieldsOf(text);
+    const fields = fieldsOf(unwrapLine(text));
     const [label, value] = fields.length === 1 ? [null, fields[0]] : [fields[0], fields[1]];
-    const number = parseTypedNumber(value);
-    const elevation = number !== null && Math.abs(number) < LARGEST_ELEVATION ? number : null;
+    const elevation = Math.abs(parseField(value)) < LARGEST_ELEVATION ? value : null;
     const isAbove =
       rows.length === 0 && !STATION_NAME.test(label ?? '') && !/^[-+−.]?\d|\d[.,]\d/.test(value);
     if (isAbove && elevation === null) {
@@ -67,7 +67,7 @@ function rowsOf(whole: string) {
       // A title such as "Tank 7, diameter 120 ft" says nothing of the elevations.
       if (!/\d/.test(text))
         statedUnit = unitIn(value) ?? (/[,;\t]/.test(text) ? null : unitIn(text.trim())) ?? statedUnit;
-    } else if (fields.slice(2).some((field) => parseTypedNumber(field) !== null))
+    } else if (fields.slice(2).some((field) => !Number.isNaN(parseField(field))))
       problem ??= { code: 'tooManyValues', line, text };
     else if (
       (elevation === null && !NOT_LEVELLED.test(value)) ||
@@ -77,6 +77,13 @@ function rowsOf(whole: string) {
     else rows.push({ line, text, label, elevation });
   }
   return { rows, heading, statedUnit, problem };
+}
+
+/** No level reads to a thousandth of a millimetre, so if all read like `10,012` or `998`, the mark groups thousands. */
+function decimalMarkOfMillimetres(rows: readonly Row[]): DecimalMark | undefined {
+  const marked = rows.flatMap(({ elevation }) => (elevation && /[.,]/.test(elevation) ? elevation : []));
+  const marks = new Set(marked.map(twoWayMark));
+  return marks.size !== 1 || marks.has(undefined) ? undefined : marks.has(',') ? '.' : ',';
 }
 
 /**
@@ -101,13 +108,15 @@ export function readLevels(
   if (NAMES_READINGS.test(heading[1] ?? heading[0])) problem ??= { code: 'staffReadings' };
 
   const file = new FileUnit(unit ?? 'm');
-  const toFileUnit = file.adopt(statedUnit ?? elevationUnit ?? unit ?? 'm');
+  const writtenUnit = statedUnit ?? elevationUnit ?? unit ?? 'm';
+  const decimalMark = writtenUnit === 'mm' ? decimalMarkOfMillimetres(rows) : undefined;
+  const toFileUnit = file.adopt(writtenUnit);
   const from = file.unit ?? 'm';
   const factor = toFileUnit * conversionFactor(from, unit ?? from);
   const levels = rows.flatMap(({ elevation }, k) =>
     elevation === null || !bearings || problem
       ? []
-      : { label: labels[k], bearingDeg: bearings[k], height: elevation * factor },
+      : { label: labels[k], bearingDeg: bearings[k], height: parseField(elevation, decimalMark) * factor },
   );
   return { levels, unit: unit ?? from, statedUnit, problem };
 }
