@@ -54,8 +54,7 @@ export class Archive {
     }
   }
 
-  /** A part's text, in pieces that are a step's work each. None if the archive lacks it. */
-  *piecesOf(name: string): Generator<string, void> {
+  private *piecesOf(name: string): Generator<string, void> {
     const part = this.parts.get(name);
     if (!part) return;
     const { compression, originalSize } = part.file;
@@ -74,6 +73,17 @@ export class Archive {
     }
     const hasEnded = !inflater || (inflater.ended && !inflater.err);
     if (!hasEnded || size !== (originalSize ?? size)) throw new WorkbookFault('damaged');
+  }
+
+  /** A part's text in stretches of a step's work, each cut where `start` matches. Empty if the archive lacks it. */
+  *stretchesOf(name: string, start: RegExp): Generator<string, void> {
+    let unread = '';
+    for (const piece of this.piecesOf(name)) {
+      const cut = piece.search(start);
+      yield cut < 0 ? '' : unread + piece.slice(0, cut);
+      unread = cut < 0 ? unread + piece : piece.slice(cut);
+    }
+    yield unread;
   }
 
   *textOf(name: string): Steps<string> {

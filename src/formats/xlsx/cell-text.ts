@@ -1,5 +1,6 @@
 import { decode } from 'saxen';
 import { escaped } from '../xml/parse-xml';
+import { WorkbookFault } from './archive';
 
 /** Up to this length, a stored number is the one that was typed. */
 export const SHORT_NUMBER = 15;
@@ -32,7 +33,7 @@ export function cellText(
   attributes: string,
   stored: string | undefined,
   following: string,
-  sharedString: (index: number) => string,
+  strings: readonly string[],
 ): string {
   if (attributes.endsWith('/')) return '';
   const type = attributes === '' ? 'n' : attributes === ' t="s"' ? 's' : (TYPE.exec(attributes)?.[1] ?? 'n');
@@ -41,7 +42,9 @@ export function cellText(
     if (type === 'inlineStr') return stringOf(content);
     stored = VALUE.exec(content)?.[1] ?? '';
   }
-  if (type === 's') return stored && sharedString(+stored);
+  // Taken as empty, a lost heading could swap north and east.
+  if (type === 's' && stored && strings[+stored] === undefined) throw new WorkbookFault('damaged');
+  if (type === 's') return stored && strings[+stored];
   if (type === 'b') return stored === '1' ? 'TRUE' : 'FALSE';
   if (type !== 'n') return asField(stored);
   // 1.1 is stored as 1.1000000000000001, which would make a poor ID.

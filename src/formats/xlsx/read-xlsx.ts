@@ -1,4 +1,3 @@
-import { byCount } from '../../math/memoize';
 import type { Steps } from '../../math/steps';
 import { readDelimited } from '../delimited/read-delimited';
 import { choosePart } from '../reading/parts';
@@ -9,7 +8,6 @@ import { stringOf } from './cell-text';
 import { sheetText } from './sheet-text';
 
 const HAS_VALUE = /<(\w{1,8}:)?(v|is)[ >]/;
-const LONGEST_VALUE_TAG = 13;
 const STRING_START = /<(?:|\w{1,8}:)si\b/;
 
 interface Sheet {
@@ -24,7 +22,8 @@ interface Workbook {
   readonly archive: Archive;
   /** Of several, those that hold anything. */
   readonly sheets: readonly Sheet[];
-  readonly sharedString: (index: number) => string;
+  /** Cells of text hold their place in this list. */
+  readonly strings: readonly string[];
 }
 
 /** A file is read again after each answer and each change of its columns. */
@@ -34,10 +33,8 @@ const pathOf = (link: XmlElement): string =>
   `xl/${attributeOf(link, 'Target')}`.toLowerCase().replace(/^xl\/\/?xl\//, 'xl/');
 
 function* holdsValues(archive: Archive, path: string): Steps<boolean> {
-  let before = '';
-  for (const piece of archive.piecesOf(path)) {
-    if (HAS_VALUE.test(before + piece)) return true;
-    before = piece.slice(-LONGEST_VALUE_TAG);
+  for (const stretch of archive.stretchesOf(path, /</)) {
+    if (HAS_VALUE.test(stretch)) return true;
     yield;
   }
   return false;
@@ -62,14 +59,13 @@ function* open(bytes: Uint8Array): Steps<Workbook> {
   }
 
   const toStrings = links.find((link) => attributeOf(link, 'Type').endsWith('/sharedStrings'));
-  const stringsXml = yield* archive.textOf(toStrings ? pathOf(toStrings) : 'xl/sharedstrings.xml');
-  const strings = stringsXml.split(STRING_START).slice(1);
-  const sharedString = byCount((index) => {
-    // Taken as empty, a lost heading could swap north and east.
-    if (!(index in strings)) throw new WorkbookFault('damaged');
-    return stringOf(strings[index]);
-  });
-  return { archive, sheets, sharedString };
+  const stringsPath = toStrings ? pathOf(toStrings) : 'xl/sharedstrings.xml';
+  const strings: string[] = [];
+  for (const stretch of archive.stretchesOf(stringsPath, STRING_START)) {
+    stretch.split(STRING_START).forEach((xml, at) => at > 0 && strings.push(stringOf(xml)));
+    yield;
+  }
+  return { archive, sheets, strings };
 }
 
 function* readSheet(bytes: Uint8Array, options: ReadOptions): Steps<Reading> {
@@ -81,7 +77,7 @@ function* readSheet(bytes: Uint8Array, options: ReadOptions): Steps<Reading> {
   if ('instead' in choice) return choice.instead;
 
   const sheet = choice.part;
-  sheet.text ??= yield* sheetText(workbook.archive.piecesOf(sheet.path), workbook.sharedString);
+  sheet.text ??= yield* sheetText(workbook.archive, sheet.path, workbook.strings);
   if (sheet.text.trim() === '') return refuse('noPoints');
   const reading = yield* readDelimited(sheet.text, options);
   return reading.ok ? { ...reading, format: 'xlsx', plain: false } : reading;

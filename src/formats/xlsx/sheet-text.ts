@@ -1,5 +1,5 @@
 import type { Steps } from '../../math/steps';
-import { WorkbookFault } from './archive';
+import { WorkbookFault, type Archive } from './archive';
 import { cellText, SHORT_NUMBER } from './cell-text';
 import { CELL_OR_ROW, readCells, type CellHandlers } from './sheet-cells';
 
@@ -8,8 +8,8 @@ const MOST_CELLS = 5_000_000;
 const MOST_CHARACTERS = 32_000_000;
 
 /** A sheet as lines of cells between tabs, as stored and not as displayed. Each line has the number of its row. */
-export function* sheetText(xml: Iterable<string>, sharedString: (index: number) => string): Steps<string> {
-  // Text that grows by `+=` takes many times its size in memory, so lines are joined after each piece.
+export function* sheetText(archive: Archive, path: string, strings: readonly string[]): Steps<string> {
+  // Text that grows by `+=` takes many times its size in memory, so lines are joined after each stretch.
   const pieces: string[] = [];
   const lines: string[] = [];
   let line = '';
@@ -37,23 +37,19 @@ export function* sheetText(xml: Iterable<string>, sharedString: (index: number) 
       if (next <= column) throw new WorkbookFault('damaged');
       column = next;
       const isAsTyped = attributes === '' && stored !== undefined && stored.length <= SHORT_NUMBER;
-      const field = isAsTyped ? stored : cellText(attributes, stored, following, sharedString);
+      const field = isAsTyped ? stored : cellText(attributes, stored, following, strings);
       if (field === '') return;
       write('\t', column - tabs, field);
       tabs = column;
     },
   };
 
-  // A piece may end inside a cell, so each is read together with the start of the next.
-  let unread = '';
-  for (const piece of xml) {
-    const start = piece.search(CELL_OR_ROW);
-    if (start >= 0) readCells(unread + piece.slice(0, start), handlers);
-    unread = start >= 0 ? piece.slice(start) : unread + piece;
+  let stretch = '';
+  for (stretch of archive.stretchesOf(path, CELL_OR_ROW)) {
+    readCells(stretch, handlers);
     pieces.push(lines.splice(0).join(''));
     yield;
   }
-  if (!unread.trimEnd().endsWith('worksheet>')) throw new WorkbookFault('damaged');
-  readCells(unread, handlers);
-  return pieces.concat(lines, line, '\n').join('');
+  if (!stretch.trimEnd().endsWith('worksheet>')) throw new WorkbookFault('damaged');
+  return pieces.concat(line, '\n').join('');
 }
