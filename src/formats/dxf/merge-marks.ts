@@ -1,10 +1,18 @@
 import { mapInSteps, type Steps } from '../../math/steps';
-import { labelPlaces, type Place } from './read-labels';
+import { labelPlaces } from './read-labels';
 import type { Caption, Mark } from './read-marks';
 
-interface MarkedPlace extends Place {
-  /** The first of its marks that is wanted. */
-  point: Mark | null;
+/** A place is known by the first mark that stands there. */
+function placeOf(mark: Mark, places: Map<number | string, Mark>): Mark {
+  const { x, y, z } = mark;
+  let key: number | string = x + Math.SQRT2 * y + Math.PI * z;
+  if (!Number.isFinite(key)) return mark;
+  let first = places.get(key);
+  // Text is the slower key, so it is kept for the rare places whose sums are the same.
+  if (first && (first.x !== x || first.y !== y || first.z !== z))
+    first = places.get((key = `${x} ${y} ${z}`));
+  if (!first) places.set(key, mark);
+  return first ?? mark;
 }
 
 /** A point, its symbol and the lines through it are one point. Texts are matched on every layer, chosen or not. */
@@ -13,34 +21,25 @@ export function* pointsOf(
   isWanted: (mark: Mark) => boolean,
   captions: readonly Caption[],
 ): Steps<Mark[]> {
-  const places = new Map<number | string, MarkedPlace>();
-  function placeOf({ x, y, z }: Mark): MarkedPlace {
-    const sum = x + Math.SQRT2 * y + Math.PI * z;
-    let key: number | string = sum;
-    let place = places.get(key);
-    // Text is the slower key, so it is kept for the rare places whose sums are the same.
-    if (place && (place.x !== x || place.y !== y || place.z !== z))
-      place = places.get((key = `${x} ${y} ${z}`));
-    if (place) return place;
-    place = { label: '', diameter: null, uses: 0, gap: 0, point: null, number: -1, x, y, z };
-    if (Number.isFinite(sum)) places.set(key, place);
-    return place;
-  }
-
-  const named: MarkedPlace[] = [];
+  const places = new Map<number | string, Mark>();
+  const named: Mark[] = [];
+  const pointAt = Array<Mark | undefined>(marks.length);
   const points: Mark[] = [];
+  const withOtherCircles: Mark[] = [];
   yield* mapInSteps(marks, (mark) => {
-    const place = placeOf(mark);
+    const place = placeOf(mark, places);
     const isPoint = isWanted(mark);
     place.label ||= mark.label;
     place.diameter ??= mark.diameter;
     if (place.number < 0 && (isPoint || !mark.entity.isLine)) place.number = named.push(place) - 1;
     if (!isPoint) return;
-    if (!place.point) points.push((place.point = mark));
-    // Of circles about one centre, nothing says which is the pile.
-    else if (place.point.diameter !== mark.diameter) place.point.diameter = null;
+    const point = pointAt[(mark.number = place.number)];
+    if (!point) points.push((pointAt[mark.number] = mark));
+    else if (point.diameter !== mark.diameter) withOtherCircles.push(point);
   });
   yield* labelPlaces(named, captions);
-  named.forEach(({ point, label }) => point && (point.label = label));
+  points.forEach((point) => (point.label = named[point.number].label));
+  // Of circles about one centre, nothing says which is the pile.
+  for (const point of withOtherCircles) point.diameter = null;
   return points;
 }

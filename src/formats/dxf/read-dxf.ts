@@ -1,6 +1,5 @@
 import { arcBetween } from '../../analysis/design-axis/plan-elements';
 import { measuredStations, stationsAlong } from '../../analysis/design-axis/stations';
-import { groupedBy } from '../../math/lists';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { scale } from '../../math/vector';
 import { FileUnit, type StatedUnit } from '../reading/file-unit';
@@ -84,7 +83,8 @@ export function* readDxf(text: string, options: ReadOptions): Steps<Reading> {
   if (looksLikeDegrees(marks)) return refuse('geographic');
 
   const offered = purpose === 'axis' && marks.some(isOnLine) ? marks.filter(isOnLine) : marks;
-  const layers = [...groupedBy(offered, ({ entity }) => entity.layer).keys()];
+  const runs = offered.filter(({ entity }, at) => at === 0 || entity !== offered[at - 1].entity);
+  const layers = [...new Set(runs.map(({ entity }) => entity.layer))];
   const isOneLayer = typeof layer === 'string' || purpose === 'axis';
   const choice = isOneLayer
     ? choosePart(

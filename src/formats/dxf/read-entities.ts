@@ -4,8 +4,8 @@ const CHARACTERS_A_STEP = 32_768;
 
 /** The values of one entity by group code: the last of each, except for the vertices of a light polyline. */
 export interface Entity {
-  readonly type: string;
-  readonly line: number;
+  type: string;
+  line: number;
   layer: string;
   text: string;
   /** An attribute's tag. */
@@ -27,21 +27,18 @@ export interface Entity {
 const EMBEDDED_OBJECT = 101;
 const RARER_CODES = new Set([11, 21, 31, 67, 72, 73, 210, 220, 230]);
 
-const newEntity = (type: string, line: number): Entity => ({
-  layer: '0',
-  text: '',
-  name: '',
-  z: 0,
-  size: 0,
-  flags: 0,
-  bulge: 0,
-  more: null,
-  parts: null,
-  x: NaN,
-  y: NaN,
-  type,
-  line,
-});
+function newEntity(type: string, line: number): Entity {
+  // Hermes makes an object of constants in one step, and any other a field at a time.
+  // prettier-ignore
+  const entity: Entity = {
+    type: '', line: 0, layer: '0', text: '', name: '', x: 0, y: 0, z: 0,
+    size: 0, flags: 0, bulge: 0, more: null, parts: null,
+  };
+  entity.type = type;
+  entity.line = line;
+  entity.x = entity.y = NaN;
+  return entity;
+}
 
 /** `Number` alone would take an empty value as 0. */
 const numberOf = (value: string): number => +value || (value.includes('0') ? +value : NaN);

@@ -1,8 +1,7 @@
 import { groupedBy } from '../../math/lists';
 import { mapInSteps, type Steps } from '../../math/steps';
-import type { Vec } from '../../math/vector';
 import { parseField } from '../reading/parse-number';
-import type { Caption } from './read-marks';
+import type { Caption, Mark } from './read-marks';
 
 const REACH_IN_TEXT_HEIGHTS = 5;
 const CAPTIONS_SAMPLED = 40;
@@ -14,26 +13,15 @@ const MOST_TRIED = 1000;
 const ROUNDING = 1e-8;
 const DECIMAL = /\d[.,]\d/;
 
-export interface Place extends Vec {
-  /** In the list of places. */
-  number: number;
-  label: string;
-  /** Of a circle about it. */
-  diameter: number | null;
-  /** How often the drawing has the text that gave the label, and how far off that stands. 0 for any other label. */
-  uses: number;
-  gap: number;
-}
-
 /** Along a slant that no row of points is likely to follow. It changes no faster than the distance does. */
 const keyOf = (x: number, y: number): number => 0.8192 * x + 0.5734 * y;
 
 /** Places by their key, so that near ones stand side by side. */
 class PlaceIndex {
-  private readonly byKey: Map<number, Place[]>;
+  private readonly byKey: Map<number, Mark[]>;
   private readonly keys: number[] = [];
 
-  constructor(places: readonly Place[]) {
+  constructor(places: readonly Mark[]) {
     this.byKey = groupedBy(places, ({ x, y }) => keyOf(x, y));
     const { keys } = this;
     this.byKey.forEach((_, key) => Number.isFinite(key) && keys.push(key));
@@ -42,7 +30,7 @@ class PlaceIndex {
   }
 
   /** Visits the places that may be within reach; each visit returns the reach that is still of interest. False if it gave up. */
-  around(x: number, y: number, reach: number, visit: (place: Place) => number): boolean {
+  around(x: number, y: number, reach: number, visit: (place: Mark) => number): boolean {
     const { keys, byKey } = this;
     const count = keys.length;
     const key = keyOf(x, y);
@@ -94,12 +82,12 @@ function usualOffset(
 }
 
 /** Beside a point, its height is often written too. */
-const isHeightOf = ({ z }: Place, text: string): boolean =>
+const isHeightOf = ({ z }: Mark, text: string): boolean =>
   DECIMAL.test(text) &&
   (z === 0 ? /^[-+]?\d+[.,]\d{2,}$/.test(text) : Math.abs(parseField(text) - z) <= 0.051);
 
 /** Gives each place without an ID the text that stands by it. A text that the drawing repeats is a code, and comes last. */
-export function* labelPlaces(places: readonly Place[], captions: readonly Caption[]): Steps<void> {
+export function* labelPlaces(places: readonly Mark[], captions: readonly Caption[]): Steps<void> {
   const layers = new Map<string, Caption[]>();
   const usesOf = new Map<string, number>();
   yield* mapInSteps(captions, (caption) => {
@@ -115,15 +103,18 @@ export function* labelPlaces(places: readonly Place[], captions: readonly Captio
   const reachOf = ({ size }: Caption, diameter = widest): number =>
     Math.min(REACH_IN_TEXT_HEIGHTS * size + diameter / 2, Number.MAX_VALUE);
 
+  // Of the text that named each place. They stay 0 for a name of its own, which no text can then replace.
+  const [heldUses, heldGaps] = [0, 0].map(() => Array<number>(places.length).fill(0));
+
   for (const layer of layers.values()) {
     const [east, north] = layers.size <= MOST_LAYERS_SEARCHED ? usualOffset(layer, index, reachOf) : [0, 0];
     let next = 0;
     const match = (caption: Caption): void => {
       const x = caption.x - east;
       const y = caption.y - north;
-      let nearest = null as Place | null;
+      let nearest = null as Mark | null;
       let least = reachOf(caption);
-      const weigh = (place: Place): number => {
+      const weigh = (place: Mark): number => {
         // Heights tell apart the points of an upright ring, where the texts have any.
         const rise = caption.z && place.z && place.z - caption.z;
         const gap = Math.sqrt((place.x - x) * (place.x - x) + (place.y - y) * (place.y - y) + rise * rise);
@@ -139,10 +130,11 @@ export function* labelPlaces(places: readonly Place[], captions: readonly Captio
       if (nearest) next = nearest.number + 1;
       if (!nearest || !isSure || isHeightOf(nearest, caption.text)) return;
       const uses = usesOf.get(caption.text) ?? 1;
-      if (nearest.label !== '' && (nearest.uses - uses || nearest.gap - least) <= 0) return;
+      const { number } = nearest;
+      if (nearest.label !== '' && (heldUses[number] - uses || heldGaps[number] - least) <= 0) return;
       nearest.label = caption.text;
-      nearest.uses = uses;
-      nearest.gap = least;
+      heldUses[number] = uses;
+      heldGaps[number] = least;
     };
     yield* mapInSteps(layer, match, CAPTIONS_A_STEP);
   }

@@ -22,6 +22,8 @@ export interface Mark extends Vec {
   diameter: number | null;
   /** Of a polyline's vertex: the tangent of a quarter of the turn to the next. */
   readonly bulge: number;
+  /** Among the places that texts may name, or -1. */
+  number: number;
 }
 
 /** A text in world coordinates. Its size is its height. */
@@ -84,7 +86,7 @@ export function* readMarks(
   let writtenLayer = '';
   const mark = (entity: Entity, { x, y, z }: Vec, label = '', part = entity): void => {
     const diameter = entity.type === 'CIRCLE' && entity.size > 0 ? 2 * entity.size : null;
-    marks.push({ x, y, z, entity: source, line: part.line, label, diameter, bulge: part.bulge });
+    marks.push({ x, y, z, entity: source, line: part.line, label, diameter, bulge: part.bulge, number: -1 });
   };
 
   // Tags are named as columns are: POINT, PT_NO, ELEV2.

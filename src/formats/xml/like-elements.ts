@@ -25,6 +25,8 @@ interface Layout {
 const LAYOUTS_KEPT = 8;
 const LEARNT_A_STRETCH = 3;
 const LONGEST_LEARNT = 4000;
+/** Less is parsed sooner than a layout is learnt. */
+const SHORTEST_STRETCH = 2000;
 
 const UNREAD_ATTRIBUTES = '(?:|(?:\\s+\\w+="[^"<]*")+)';
 const NO_ATTRIBUTES = (): Record<string, string> => ({});
@@ -54,7 +56,7 @@ export class LikeElements {
   read(stretch: string): void {
     const { parser, handlers, endTag } = this;
     let at = 0;
-    for (let tries = 0; tries <= LEARNT_A_STRETCH; tries++) {
+    for (let tries = 0; tries <= LEARNT_A_STRETCH && stretch.length >= SHORTEST_STRETCH; tries++) {
       const found = stretch.indexOf(endTag, at);
       if (found < 0) break;
       const end = found + endTag.length;

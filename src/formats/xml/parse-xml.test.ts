@@ -31,7 +31,7 @@ it('makes the calls that the parser alone would, whatever the layouts', () => {
   const values = fc.array(fc.constantFrom('1', '2.5 3', '', 'a>b', '&amp;', '\n'), { maxLength: 6 });
   fc.assert(
     fc.property(fc.array(fc.tuple(fc.constantFrom(...LAYOUTS), values)), (runs) => {
-      const xml = `<R><G>${runs.map(([write, run]) => run.map(write).join('')).join('')}</G></R>`;
+      const xml = `<R><G>${runs.map(([write, run]) => run.map(write).join('')).join('')}</G>${' '.repeat(2000)}</R>`;
       const [ours, alone] = [recorder(), recorder()];
       expect(atOnce(parseXml)(xml, 'P', () => ours)).toBe(true);
       const parser = new Parser().on('openTag', alone.open).on('closeTag', alone.close);
