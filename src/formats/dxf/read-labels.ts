@@ -1,4 +1,5 @@
 import { groupedBy } from '../../math/lists';
+import { lazy } from '../../math/memoize';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { parseField } from '../reading/parse-number';
 import type { Caption, Mark } from './read-marks';
@@ -88,23 +89,21 @@ const isHeightOf = ({ z }: Mark, text: string): boolean =>
 
 /** Gives each place without an ID the text that stands by it. A text that the drawing repeats is a code, and comes last. */
 export function* labelPlaces(places: readonly Mark[], captions: readonly Caption[]): Steps<void> {
-  const layers = new Map<string, Caption[]>();
-  const usesOf = new Map<string, number>();
-  yield* mapInSteps(captions, (caption) => {
-    const { x, y, z, size, text, layer } = caption;
-    if (text === '' || !Number.isFinite(x + y + z + size)) return;
-    if (!layers.get(layer)?.push(caption)) layers.set(layer, [caption]);
-    usesOf.set(text, (usesOf.get(text) ?? 0) + 1);
-  });
+  const layers = groupedBy(captions, ({ x, y, z, size, text, layer }) =>
+    text !== '' && Number.isFinite(x + y + z + size) ? layer : null,
+  );
   if (layers.size === 0) return;
+  yield;
   const index = new PlaceIndex(places);
   yield;
   const widest = places.reduce((most, { diameter }) => Math.max(most, diameter ?? 0), 0);
   const reachOf = ({ size }: Caption, diameter = widest): number =>
     Math.min(REACH_IN_TEXT_HEIGHTS * size + diameter / 2, Number.MAX_VALUE);
 
-  // Of the text that named each place. They stay 0 for a name of its own, which no text can then replace.
-  const [heldUses, heldGaps] = [0, 0].map(() => Array<number>(places.length).fill(0));
+  const byText = lazy(() => groupedBy(captions, ({ text }) => text));
+  const usesOf = (text: string): number => byText().get(text)?.length ?? 0;
+  /** How far off the text stands that named each place. */
+  const gaps = Array<number | undefined>(places.length);
 
   for (const layer of layers.values()) {
     const [east, north] = layers.size <= MOST_LAYERS_SEARCHED ? usualOffset(layer, index, reachOf) : [0, 0];
@@ -129,12 +128,12 @@ export function* labelPlaces(places: readonly Mark[], captions: readonly Caption
       const isSure = isOnNext || index.around(x, y, least, weigh);
       if (nearest) next = nearest.number + 1;
       if (!nearest || !isSure || isHeightOf(nearest, caption.text)) return;
-      const uses = usesOf.get(caption.text) ?? 1;
-      const { number } = nearest;
-      if (nearest.label !== '' && (heldUses[number] - uses || heldGaps[number] - least) <= 0) return;
+      const { label, number } = nearest;
+      const gap = gaps[number];
+      if (gap === undefined ? label !== '' : (usesOf(label) - usesOf(caption.text) || gap - least) <= 0)
+        return;
       nearest.label = caption.text;
-      heldUses[number] = uses;
-      heldGaps[number] = least;
+      gaps[number] = least;
     };
     yield* mapInSteps(layer, match, CAPTIONS_A_STEP);
   }
