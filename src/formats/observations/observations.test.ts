@@ -182,3 +182,8 @@ it.each([
   const reading = read(`00NMSDR33 / 13NMCoordinate Format: ${order} / 08KI${fields}`);
   expect([roundedSummary(reading), reading.axisOrder]).toEqual([expected, axisOrder]);
 });
+
+it('makes no point of two RW5 lines that have run together', () => {
+  const reading = read('SP,PN1,N 20,E 10,EL5,-- / SP,PN2,N 21,E 1PN3,N 22,E 12,EL5,--');
+  expect(roundedSummary(reading)).toBe('1 10 20 5 / 2: notNumber');
+});

@@ -86,8 +86,8 @@ class Rw5Reader {
   }
 
   private pointOf(record: Rw5Record, label: string): PointRecord {
-    const [east, north, height] = ['E', 'N', 'EL'].map((name) => record.number(name, this.lengthScale));
-    return { label, east, north, height, code: record.code };
+    const length = (name: string): number | null => record.number(name, this.lengthScale);
+    return { label, east: length('E'), north: length('N'), height: length('EL'), code: record.code };
   }
 
   private takeMode(record: Rw5Record): void {

@@ -5,24 +5,30 @@ import { parseField } from '../reading/parse-number';
 export class Rw5Record {
   readonly type: string;
   readonly code: string;
-  private readonly fields = new Map<string, string>();
+  /** With the comma before each, and one after the last. */
+  private readonly fields: string;
 
   constructor(line: string) {
     const noteAt = line.indexOf(',--');
-    const [type, ...fields] = (noteAt < 0 ? line : line.slice(0, noteAt)).split(',');
-    this.type = type;
+    this.type = line.slice(0, line.indexOf(','));
+    this.fields = noteAt < 0 ? line + ',' : line.slice(0, noteAt + 1);
     const note = noteAt < 0 ? '' : line.slice(noteAt + ',--'.length);
     // A spreadsheet pads short lines with commas.
     this.code = note.split(',').filter(Boolean).join(',').trim();
-    for (const field of fields) {
-      // North and east have one letter, and not always a blank after it.
-      const width = /^[NE][^A-Z]/.test(field) ? 1 : 2;
-      this.fields.set(field.slice(0, width), field.slice(width).trim());
-    }
   }
 
+  /** A field comes twice where two lines have run together. A mark between them keeps that from reading as a number. */
   text(name: string): string {
-    return this.fields.get(name) ?? '';
+    const { fields } = this;
+    const opening = ',' + name;
+    let text = '';
+    for (let at = fields.indexOf(opening); at >= 0; at = fields.indexOf(opening, at + 1)) {
+      const start = at + opening.length;
+      // North and east have one letter, and not always a blank after it. `EL` is not east.
+      const isOtherName = name.length === 1 && fields[start] >= 'A' && fields[start] <= 'Z';
+      if (!isOtherName) text += (text && '?') + fields.slice(start, fields.indexOf(',', start)).trim();
+    }
+    return text;
   }
 
   /** Null if the field is absent or empty. */
