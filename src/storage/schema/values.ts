@@ -7,7 +7,7 @@ export const Position = v.object({ x: Finite, y: Finite, z: Finite });
 export const Flag = v.optional(v.boolean(), false);
 export const Time = v.pipe(v.string(), v.isoTimestamp());
 /** A place in one of the project's shared lists. */
-export const Place = Whole;
+export const Place = v.pipe(Whole, v.minValue(0));
 export const orNull = <Schema extends v.GenericSchema>(
   schema: Schema,
 ): v.OptionalSchema<v.NullableSchema<Schema, undefined>, null> => v.optional(v.nullable(schema), null);
