@@ -3,7 +3,7 @@ import { decodeText } from '../formats/reading/decode';
 import { atOnce } from '../math/steps';
 import { PROJECT_FILE_PROBLEMS } from '../presentation/storage';
 import type { Project } from '../project/project';
-import { isProjectFile } from '../storage/file-kind';
+import { isProjectFile } from '../storage/project-file/kind';
 import { Failure, WrongCall } from './failure';
 import { bySeeking } from './file-bytes';
 import type { Options } from './options';

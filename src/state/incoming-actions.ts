@@ -3,7 +3,7 @@ import { watchIncoming } from '../platform/incoming';
 import { incomingKind } from '../platform/incoming-link';
 import { FILE_WORK } from '../presentation/storage';
 import { INCOMING } from '../presentation/words/incoming';
-import { isProjectFile } from '../storage/file-kind';
+import { isProjectFile } from '../storage/project-file/kind';
 import { showToast } from './feedback';
 import { beginImport, type Draft } from './import-actions';
 import { whileWaiting } from './long-work';

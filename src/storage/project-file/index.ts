@@ -1,12 +1,12 @@
 import * as v from 'valibot';
-import { mapInSteps, type Steps } from '../math/steps';
-import type { Project } from '../project/project';
-import type { Settings } from '../project/settings';
-import { KIND } from './file-kind';
-import { readProject } from './migrations';
-import { projectJson } from './project-json';
-import { StoredSettings } from './settings-record';
-import { FORMAT_VERSION, parseVersioned, type Unreadable } from './versioned';
+import { mapInSteps, type Steps } from '../../math/steps';
+import type { Project } from '../../project/project';
+import type { Settings } from '../../project/settings';
+import { KIND } from './kind';
+import { readProject } from '../migrations';
+import { projectJson } from '../project-json';
+import { StoredSettings } from '../settings-record';
+import { FORMAT_VERSION, parseVersioned, type Unreadable } from '../versioned';
 
 export const MAX_PROJECT_FILE_BYTES = 200 * 1024 * 1024;
 
