@@ -21,7 +21,7 @@ function* pointsIn(xml: string, element: 'Point' | 'PointRecord'): Steps<JobPoin
   let depth = 0;
   let isInGrid = false;
   let content = '';
-  const isWhole = yield* parseXml(xml, element, (lines) => ({
+  const isWhole = yield* parseXml(xml, (lines) => ({
     open(name) {
       content = '';
       if (++depth > COORDINATE_DEPTH) checkDepth(depth);

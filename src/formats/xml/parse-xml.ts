@@ -1,11 +1,17 @@
 import { Parser } from 'saxen';
 import type { Steps } from '../../math/steps';
 import { eachLine, LineCursor } from '../reading/lines';
-import { LikeElements, type Handlers } from './like-elements';
 
 const CHARACTERS_A_STEP = 32_768;
 /** Far more than any survey format nests. */
 const DEEPEST = 64;
+
+/** Text and attributes come as written, with their entities. */
+interface Handlers {
+  readonly open: (name: string, attributes: () => Record<string, string>) => void;
+  readonly text: (text: string) => void;
+  readonly close: (name: string) => void;
+}
 
 /** Follows the parser through the text to give line numbers, which it is slow to give itself. */
 class TagLines {
@@ -36,18 +42,14 @@ class TagLines {
 /** What a CDATA section holds, as it would be written outside one. */
 export const escaped = (text: string): string => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 
-/** Runs the parser through the text, in which the element `repeated` may come many times. False if the XML is damaged. */
-export function* parseXml(
-  xml: string,
-  repeated: string,
-  handlersFor: (lines: TagLines) => Handlers,
-): Steps<boolean> {
+/** Runs the parser through the text. False if the XML is damaged. */
+export function* parseXml(xml: string, handlersFor: (lines: TagLines) => Handlers): Steps<boolean> {
   // XML allows blanks around the `=` of an attribute, and the parser does not.
   const text = xml.includes(' =') || xml.includes('= ') ? xml.replace(/\b {0,9}= {0,9}(?=["'])/g, '=') : xml;
   const lines = new TagLines(text);
   const handlers = handlersFor(lines);
   const parser = new Parser();
-  const elements = new LikeElements(parser, handlers, repeated);
+  parser.on('openTag', handlers.open).on('text', handlers.text).on('closeTag', handlers.close);
   parser.on('cdata', (content) => {
     lines.pass(`<![CDATA[${content}`);
     handlers.text(escaped(content));
@@ -64,7 +66,7 @@ export function* parseXml(
       // Cut before a tag, so that the parser never has to start one again.
       end = text.indexOf('<', at + CHARACTERS_A_STEP);
       if (end < 0) end = text.length;
-      elements.read(text.slice(at, end));
+      parser.write(text.slice(at, end));
       yield;
     }
     parser.end();

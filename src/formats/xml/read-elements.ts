@@ -20,12 +20,12 @@ export function attributeOf(element: XmlElement, name: string): string {
 export const childrenOf = (element: XmlElement, name: string): XmlElement[] =>
   element.children.filter((child) => child.name === name);
 
-/** The elements with these names, the most numerous first, each with all that it holds. Null if the XML is damaged. */
+/** The elements with these names, each with all that it holds. Null if the XML is damaged. */
 export function* readElements(xml: string, names: readonly string[]): Steps<XmlElement[] | null> {
   const found: XmlElement[] = [];
   const outer: (XmlElement | null)[] = [];
   let current: XmlElement | null = null;
-  const isWhole = yield* parseXml(xml, names[0], (lines) => ({
+  const isWhole = yield* parseXml(xml, (lines) => ({
     open(tagName, attributes) {
       checkDepth(outer.push(current));
       const name = tagName.slice(tagName.indexOf(':') + 1);

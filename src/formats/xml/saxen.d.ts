@@ -3,17 +3,8 @@ declare module 'saxen' {
   export function decode(text: string): string;
 
   export class Parser {
-    on(
-      event: 'openTag',
-      handle: (
-        name: string,
-        attributes: () => Record<string, string>,
-        decode: unknown,
-        isEmpty: boolean,
-      ) => void,
-    ): this;
-    on(event: 'closeTag', handle: (name: string, decode: unknown, isEmpty: boolean) => void): this;
-    on(event: 'text' | 'cdata' | 'comment' | 'attention', handle: (value: string) => void): this;
+    on(event: 'openTag', handle: (name: string, attributes: () => Record<string, string>) => void): this;
+    on(event: 'closeTag' | 'text' | 'cdata' | 'comment' | 'attention', handle: (value: string) => void): this;
     on(event: 'warn', handle: (fault: Error) => void): this;
     /** Both throw on XML that is not well formed. */
     write(xml: string): this;
