@@ -1,14 +1,17 @@
 import Share from 'lucide-react-native/icons/share';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { subjectOfList } from '../../analysis/subject';
+import { subjectOfList, type Subject } from '../../analysis/subject';
+import { keepLatest } from '../../math/memoize';
+import type { Format } from '../../presentation/format';
 import { offeredSections } from '../../presentation/report/plan';
-import { chosenSections, REPORT_SECTIONS } from '../../presentation/report/sections';
+import { chosenSections, REPORT_SECTIONS, type ReportSectionName } from '../../presentation/report/sections';
 import { LETTERHEAD, REPORT_SCREEN as WORDS } from '../../presentation/words/export';
 import { saveExport, tickSection, writePreview } from '../../state/export-actions';
 import { useFormat } from '../../state/hooks';
 import { levelListOf } from '../../state/level-actions';
 import { Button } from '../../ui/button';
+import { afterNextFrame } from '../../ui/catching-up';
 import { CheckboxRow } from '../../ui/checkbox';
 import { Segments } from '../../ui/choice';
 import { Group } from '../../ui/group';
@@ -20,6 +23,12 @@ import { goBack } from '../shared/routes';
 import { JobDetails } from './job-details';
 import { ReportPages } from './report-pages';
 
+const lastOffered = keepLatest<ReportSectionName[]>();
+
+/** It takes a look at every object, so it is worked out while the preview is being read. */
+const offeredFor = (subject: Subject, format: Format): ReportSectionName[] =>
+  lastOffered(subject, [format], () => offeredSections(subject, format));
+
 function Preview({ subject }: SubjectProps): ReactElement | null {
   const [html, setHtml] = useState<string>();
   useEffect(() => {
@@ -27,15 +36,17 @@ function Preview({ subject }: SubjectProps): ReactElement | null {
     void writePreview(subject).then((written) => isWanted && setHtml(written));
     return () => void (isWanted = false);
   }, [subject]);
+  const format = useFormat(subject.project);
+  useEffect(() => {
+    if (html) return afterNextFrame(() => offeredFor(subject, format));
+  }, [html, subject, format]);
   return html ? <ReportPages html={html} /> : null;
 }
 
 function Sections({ subject }: SubjectProps): ReactElement {
   const chosen = chosenSections(subject);
-  const format = useFormat(subject.project);
-  // A tick shows at once. It seldom changes what is offered, which takes a look at every object.
-  const settled = useDeferredValue(subject);
-  const offered = useMemo(() => offeredSections(settled, format), [settled, format]);
+  // A tick shows at once, and seldom changes what is offered.
+  const offered = offeredFor(useDeferredValue(subject), useFormat(subject.project));
   return (
     <Page>
       <Group title={WORDS.afterPageOne} note={WORDS.sectionsNote}>
