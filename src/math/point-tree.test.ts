@@ -17,9 +17,19 @@ it.each([
       const gaps = points.map((point) => measure(at, point));
       const nearestFirst = allIndexes(count).sort((a, b) => gaps[a] - gaps[b]);
       expect(tree.nearest(at, most, view)).toEqual(nearestFirst.slice(0, most));
+      const hidden = Uint8Array.from(points, (_, i) => i % 2);
+      expect(tree.nearest(at, most, view, hidden)).toEqual(
+        nearestFirst.filter((i) => !hidden[i]).slice(0, most),
+      );
       expect(new Set(tree.within(at, most, view))).toEqual(
         new Set(nearestFirst.filter((i) => gaps[i] < most)),
       );
     }
   }
+});
+
+it('finds the one point apart among many in one place', () => {
+  const points = allIndexes(500).map((i) => ({ x: 7, y: i === 333 ? 2 : 1, z: 0 }));
+  expect(treeOf(points).within(points[333], 0.5, 'space')).toEqual([333]);
+  expect(treeOf(points).within(points[0], 0.5, 'space')).toHaveLength(499);
 });

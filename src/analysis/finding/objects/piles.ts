@@ -66,12 +66,6 @@ const strayCount = (site: Site, objects: readonly Rings[]): number => site.count
 const isNoAccident = ({ count, weight }: Family, strays: number, circles: number): boolean =>
   count > 1 && weight >= LIMITS.familyProof + (5 - (4 * count) / circles) * Math.sqrt(strays);
 
-const smallOnes = (site: Site, objects: readonly Rings[]): Rings[] =>
-  sortedBy(
-    objects.filter((rings) => isPileSized(site, rings[0])),
-    radiusOf,
-  );
-
 function commonestRadius(
   site: Site,
   small: readonly Rings[],
@@ -89,9 +83,9 @@ function commonestRadius(
 
 /** The commonest radius of the piles; null where the small circles are too few or too unlike to be piles. */
 export function pileRadiusOf(site: Site, traces: readonly Trace[]): number | null {
-  const objects = traces.map((trace) => [trace]);
-  const small = smallOnes(site, objects);
-  return commonestRadius(site, small, familiesOf(small), strayCount(site, objects));
+  const each = traces.filter((trace) => isPileSized(site, trace)).map((trace) => [trace]);
+  const small = sortedBy(each, radiusOf);
+  return commonestRadius(site, small, familiesOf(small), site.count - sizeOf(traces));
 }
 
 export const standsNear = (circle: Outline, piles: readonly Outline[]): boolean =>
@@ -99,9 +93,9 @@ export const standsNear = (circle: Outline, piles: readonly Outline[]): boolean 
     (pile) => pile !== circle && distance(pile.center, circle.center) < LIMITS.pileSpacing * circle.radius,
   );
 
-/** The small circles that are piles; null where the site has none. The more strays, the more alike they must be. */
+/** The piles among objects by ascending radius, or null. The more strays, the more alike they must be. */
 export function pilesAmong(site: Site, objects: readonly Rings[]): Set<Rings> | null {
-  const small = smallOnes(site, objects);
+  const small = objects.filter((rings) => isPileSized(site, rings[0]));
   const families = familiesOf(small);
   const strays = strayCount(site, objects);
   const radius = commonestRadius(site, small, families, strays);

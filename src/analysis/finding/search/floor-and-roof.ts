@@ -1,6 +1,7 @@
 import { allIndexes, pick } from '../../../math/cloud';
 import { covarianceOf } from '../../../math/covariance';
 import { jacobiEigen } from '../../../math/jacobi';
+import { sampleOf } from '../../../math/lists';
 import type { Steps } from '../../../math/steps';
 import { DEGREE, dot, sideways, subtract, UP, type Vec } from '../../../math/vector';
 import { isThin } from '../circles/outline';
@@ -76,9 +77,9 @@ const isNamed = ({ label, code, ringColumn }: Findable): boolean =>
  */
 export function* withoutFloorAndRoof(site: Site, inFile: readonly Findable[]): Steps<number[] | null> {
   const { points, count, rows } = site;
-  if (count < LIMITS.scan.leastPoints || inFile.some(isNamed)) return null;
+  if (count < LIMITS.scan.leastPoints || sampleOf(inFile, SAMPLED_PATCHES.first).some(isNamed)) return null;
   const flats = yield* flatsBesideWalls(site);
-  if (!flats) return null;
+  if (!flats || inFile.some(isNamed)) return null;
   // Piles and level rings are flat too.
   const tried = flats.slice(0, RING.patchesTried);
   const pool = poolOf(site, allIndexes(count), new Uint8Array(count));

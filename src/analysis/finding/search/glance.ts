@@ -1,5 +1,6 @@
 import { threePointCircle } from '../../../fitting/three-points';
 import { allIndexes, cloudOf } from '../../../math/cloud';
+import type { Hoop } from '../../../math/hoop';
 import { sampleOf } from '../../../math/lists';
 import { nearTo, outlineOf } from '../circles/outline';
 import type { Findable, Search } from '../found';
@@ -20,15 +21,11 @@ export interface Glance {
 export function glanceAt(points: readonly Findable[], search: Search): Glance | null {
   if (points.length < 2 * SAMPLE) return null;
   const sample = sampleOf(points, SAMPLE).filter(({ included }) => included);
-  const cloud = cloudOf(sample);
-  const [start] = sample.length < SAMPLE / 2 ? [] : threePointCircle(cloud, SAMPLE / 2);
+  if (sample.length < SAMPLE / 2) return null;
+  const [start] = threePointCircle(cloudOf(sampleOf(sample, SAMPLE / 2)), SAMPLE / 4);
   if (!start) return null;
-  const on = nearTo(
-    cloud,
-    allIndexes(cloud.count),
-    { ...start, view: 'space' },
-    LIMITS.sameRing * start.radius,
-  );
+  const hoop: Hoop = { ...start, view: 'space' };
+  const on = nearTo(cloudOf(sample), allIndexes(sample.length), hoop, LIMITS.sameRing * hoop.radius);
   const ring = outlineOf({ points: sample }, on, 'space');
   // Three piles far apart are three spots on one circle.
   if (!ring || 2 * ring.spots <= sample.length) return null;
