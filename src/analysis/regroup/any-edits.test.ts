@@ -134,9 +134,11 @@ it('holds together and keeps corrections through any edits and Compute', () => {
       for (const [edit, computes, ...choices] of steps) {
         const edited = EDITS[edit](project, ...choices);
         expectSound(edited);
+        const asEdited = JSON.stringify(edited);
         project = computes ? recompute(edited) : edited;
         if (!computes) continue;
         expectSound(project);
+        expect(JSON.stringify(edited)).toBe(asEdited);
         expectCorrectionsKept(edited, project);
         expect(layoutOf(recompute(project))).toEqual(layoutOf(project));
       }
