@@ -54,12 +54,17 @@ function* guessSurfaces({ model, cloud, setting }: Task, kept: number): Steps<Fi
   return guesses.concat(minima);
 }
 
-/** The figure with the least sum of its `kept` smallest squares (after Rousseeuw), if anything fits. */
-export function* robustStart(task: Task, kept: number, hopeless: number): Steps<Core | undefined> {
+type Start = Pick<Core, 'figure' | 'members'> | undefined;
+
+/** Three points fix a circle, so its own start has already tried enough of them. */
+export function startOfCircle({ model, cloud }: Task, kept: number, hopeless: number): Start {
+  const figure = model.starts(cloud, kept, kept * hopeless ** 2)[0];
+  return figure && { figure, members: smallest(distancesOf(cloud, model, figure), kept) };
+}
+
+/** The surface with the least sum of its `kept` smallest squares (after Rousseeuw), if anything fits. */
+export function* startOfSurface(task: Task, kept: number): Steps<Start> {
   const { model, cloud, setting } = task;
-  // Three points fix a circle, so its own start has already tried enough of them.
-  if (model.shape === 'circle')
-    return bestCores(task, model.starts(cloud, kept, kept * hopeless ** 2), kept, 1)[0];
   let figures = yield* guessSurfaces(task, kept);
   // The best are fitted again and again to their nearest points, so that many bad shots lose their pull together.
   for (let most: number = EFFORT.handfuls; most > 1; most /= 2) {

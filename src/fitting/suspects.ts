@@ -5,7 +5,7 @@ import { adjust, type Task } from './adjust';
 import { excessOf, judge, judgeAll, type Screening } from './judge';
 import { EFFORT, LIMITS } from './limits';
 import type { Figure, Model } from './model';
-import { robustStart } from './robust-start';
+import { startOfCircle, startOfSurface } from './robust-start';
 import { hasShape, isShapeless, isTight } from './shape-checks';
 import { nearIndexes } from './spots';
 
@@ -49,7 +49,8 @@ export function* search({ model, cloud, setting }: Task, core: Uint8Array, start
 }
 
 function* searchFromCore(task: Task, size: number, hopeless = Infinity): Search {
-  const start = yield* robustStart(task, size, hopeless);
+  const start =
+    task.model.shape === 'circle' ? startOfCircle(task, size, hopeless) : yield* startOfSurface(task, size);
   const core = new Uint8Array(task.cloud.count);
   start?.members.forEach((index) => (core[index] = 1));
   return start ? yield* search(task, core, start.figure) : null;

@@ -1,4 +1,5 @@
 import { allIndexes, type Cloud } from '../math/cloud';
+import { sortedBy } from '../math/lists';
 import { byCount } from '../math/memoize';
 import { seededRandom } from '../math/random';
 import { along, normalize, type Vec } from '../math/vector';
@@ -11,7 +12,9 @@ const triplesAmong = byCount((count) => {
   if (count > EFFORT.allTriplesUpTo)
     return allIndexes(3 * EFFORT.triples).map(() => Math.floor(random() * count));
   const after = (index: number): number[] => allIndexes(count).slice(index + 1);
-  return after(-1).flatMap((i) => after(i).flatMap((j) => after(j).flatMap((k) => [i, j, k])));
+  const all = after(-1).flatMap((i) => after(i).flatMap((j) => after(j).map((k) => [i, j, k])));
+  // Shots mostly come in turn round the ring. Those far apart make the best circles, which end the others early.
+  return sortedBy(all, ([i, j, k]) => -(j - i) * (k - j) * (count + i - k)).flat();
 });
 
 /**

@@ -62,9 +62,9 @@ export function likeObjects(
 ): SurveyObject {
   const fresh = createObject(id, name, rings);
   const kind = commonKind(others);
-  return {
-    ...fresh,
-    ...(kind && { kind, isKindChosen: others.every((other) => other.isKindChosen) }),
+  return Object.assign(fresh, {
+    kind: kind ?? fresh.kind,
+    isKindChosen: !!kind && others.every((other) => other.isKindChosen),
     fitOptions: agreed(
       others.map(({ fitOptions }) => fitOptions),
       fresh.fitOptions,
@@ -73,7 +73,7 @@ export function likeObjects(
       others.map(({ design }) => design),
       fresh.design,
     ),
-  };
+  });
 }
 
 /** Names that differ only in letter case and spaces are the same. */
