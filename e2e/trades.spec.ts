@@ -148,3 +148,10 @@ test('a tank shot in rings takes a tolerance for each course', async ({ app, pag
   await expect(app.text(/^Course 2. Allowed/)).toBeVisible();
   await picture(app, 'ringed');
 });
+
+test('the Design sheet says what to do about a finding', async ({ app, page }) => {
+  await app.example('flange');
+  await app.adjust('design');
+  await fill(app, { 'Number of holes': 7 });
+  await expect(page.getByRole('dialog')).toContainText(/do not fit 7 holes.*Count the holes/);
+});

@@ -24,12 +24,14 @@ const TYPING_PAUSE_MS = 250;
 
 let pause: ReturnType<typeof setTimeout> | undefined;
 
+export const isJudgedAfterPause = ({ rings }: Subject): boolean => rings.length >= MANY_RINGS;
+
 /** Every key is saved. Many rings are judged only once the typing pauses, so that each digit shows at once. */
-export function typeDesign({ scope, rings }: Subject, values: Partial<Design>): void {
+export function typeDesign(subject: Subject, values: Partial<Design>): void {
   clearTimeout(pause);
-  put('isTyping', rings.length >= MANY_RINGS);
+  put('isTyping', isJudgedAfterPause(subject));
   if (store.isTyping) pause = setTimeout(() => put('isTyping', false), TYPING_PAUSE_MS);
-  updateProject((project) => changeDesign(project, scope, values), 'soon');
+  updateProject((project) => changeDesign(project, subject.scope, values), 'soon');
 }
 
 export async function loadDesignAxis(project: Project, scope: Scope): Promise<void> {

@@ -14,9 +14,12 @@ export const useStored = <Key extends keyof State>(key: Key): State[Key] =>
 
 export const useSettings = (): Settings => useStored('settings');
 
-/** The project as it has been typed, while the screens still show the one before; otherwise null. */
-export const useTypedAhead = (): Project | null =>
-  useSyncExternalStore(onChange, () => (store.isTyping ? store.project : null));
+/**
+ * The project as it has been typed, where the one that is shown may lag. It does not go by `isTyping`: a sheet
+ * catches up one render after its screen, and a field that saw its old value meanwhile would rewrite "2." as "2".
+ */
+export const useTypedAhead = (shown: Project, mayLag: boolean): Project =>
+  useSyncExternalStore(onChange, () => (mayLag && store.project?.id === shown.id ? store.project : shown));
 
 const lastFormat = keepLatest<Format>();
 

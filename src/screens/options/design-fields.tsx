@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { RingResult } from '../../analysis/evaluation';
 import { isOnWall } from '../../analysis/ring-form';
+import { sentences } from '../../presentation/facts';
 import type { Format } from '../../presentation/format';
 import { designOutcome } from '../../presentation/headline';
 import { asDiameter, DESIGN } from '../../presentation/words/options';
@@ -8,7 +9,7 @@ import { changeDesign } from '../../project/edit-objects';
 import { KINDS } from '../../project/kinds';
 import type { Design } from '../../project/objects';
 import { NO_POSITION, type TypedPosition } from '../../project/staking';
-import { typeDesign } from '../../state/design-actions';
+import { isJudgedAfterPause, typeDesign } from '../../state/design-actions';
 import { useFormat, useTypedAhead } from '../../state/hooks';
 import { Outdated } from '../../ui/catching-up';
 import { Group } from '../../ui/group';
@@ -46,8 +47,8 @@ function CenterFields({
 export function DesignFields({ subject }: SubjectProps): ReactElement {
   const { project, scope, ring, isWhole } = subject;
   const format = useFormat(project);
-  const typedAhead = useTypedAhead();
-  const { design, kind } = valuesOf({ project: typedAhead ?? project, scope });
+  const typedAhead = useTypedAhead(project, isJudgedAfterPause(subject));
+  const { design, kind } = valuesOf({ project: typedAhead, scope });
   const change = (values: Partial<Design>): void => typeDesign(subject, values);
   const tolerance = toleranceFields(design, format, change);
   const hasLean = isWhole && offers(subject, 'leanTolerance') && subject.objects.some(({ lean }) => lean);
@@ -91,9 +92,13 @@ export function DesignFields({ subject }: SubjectProps): ReactElement {
         {ring && (offers(subject, 'center') || ring.ring.designCenter) && (
           <CenterFields result={ring} format={format} />
         )}
-        {designOutcome(subject, format).map(({ title, detail, tone }) => (
-          <Outdated key={title} when={typedAhead !== null}>
-            <Row label={title} detail={detail} tone={tone === 'info' ? 'secondary' : tone} />
+        {designOutcome(subject, format).map(({ title, detail, advice, tone }) => (
+          <Outdated key={title} when={typedAhead !== project}>
+            <Row
+              label={title}
+              detail={sentences(detail, advice)}
+              tone={tone === 'info' ? 'secondary' : tone}
+            />
           </Outdated>
         ))}
       </Group>
