@@ -66,9 +66,11 @@ test('a tolerance for many piles shows at once, and the figures fade until they 
   await app.adjust('design');
   const field = app.field('From its place, at most');
   const faded = page.locator('[aria-busy=true]');
+  const placeBeforeVerdict = await field.boundingBox();
   await field.fill('1');
   await expect(page.getByRole('dialog')).toContainText('Allowed: 1.0 mm');
   await expect(faded).toHaveCount(0);
+  expect(await field.boundingBox()).toEqual(placeBeforeVerdict);
 
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);

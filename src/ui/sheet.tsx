@@ -19,12 +19,15 @@ interface Props {
   readonly onDiscard?: () => void;
   /** Takes the full height and leaves the scrolling to a list inside. */
   readonly holdsList?: boolean;
+  /** Takes the full height, so that rows which come late do not push the others up under a finger. */
+  readonly isTall?: boolean;
   readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, onDiscard, holdsList, footer, children }: Props): ReactElement {
+export function Sheet(props: Props): ReactElement {
+  const { title, onClose, onDiscard, holdsList, isTall = holdsList, footer, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const undo = useContext(UndoOnOffer);
@@ -50,7 +53,7 @@ export function Sheet({ title, onClose, onDiscard, holdsList, footer, children }
           aria-label={title}
           style={[
             styles.sheet,
-            holdsList && styles.tall,
+            isTall && styles.tall,
             { backgroundColor: colors.ground, borderColor: colors.hairline, paddingBottom: insets.bottom },
           ]}
         >

@@ -4,6 +4,7 @@ import { adjusterValues } from '../../presentation/option-summaries';
 import { DESIGN, KIND, TARGET } from '../../presentation/words/options';
 import { chooseKind } from '../../project/edit-objects';
 import { commonKind } from '../../project/parts';
+import { isJudgedAfterPause } from '../../state/design-actions';
 import { useFormat } from '../../state/hooks';
 import { updateResult } from '../../state/result-actions';
 import { ChoiceList } from '../../ui/choice';
@@ -42,7 +43,11 @@ export function Adjusters({ subject }: SubjectProps): ReactElement {
         </Touchable>
       ))}
       {open && (
-        <Sheet title={TITLES[open]} onClose={() => setOpen(null)}>
+        <Sheet
+          title={TITLES[open]}
+          isTall={open === 'design' && isJudgedAfterPause(subject)}
+          onClose={() => setOpen(null)}
+        >
           {open === 'kind' && (
             <Group>
               <ChoiceList
