@@ -1,4 +1,4 @@
-import { maxBy } from '../../math/lists';
+import { maxBy, sortedBy } from '../../math/lists';
 import { keepLatest } from '../../math/memoize';
 import { medianOf } from '../../math/order';
 import { t95 } from '../../math/student';
@@ -35,19 +35,24 @@ export interface Plumbness {
   readonly mark: Judgement;
 }
 
-/** `side` is -1 for the foot and 1 for the top. A sweep ends on the roof and the plinth, so its suspects are left out. */
-function endOf(result: FittedRing, side: number): WallShot[] {
-  if (!isUprightWall(result.fit)) return shotsOf(result).filter(({ isSetAside }) => !isSetAside);
-  const shots = shotsOf(result).filter(({ isDoubted }) => !isDoubted);
-  const heights = new Float64Array(shots.map(({ point }) => side * point.z)).sort();
+/** A sweep ends on the roof and the plinth, so its suspects are left out. */
+function endsOf(result: FittedRing): { foot: WallShot[]; top: WallShot[] } {
+  const isSwept = isUprightWall(result.fit);
+  const shots = shotsOf(result).filter(({ isDoubted, isSetAside }) => !(isSwept ? isDoubted : isSetAside));
+  if (!isSwept) return { foot: shots, top: shots };
+  const heights = new Float64Array(shots.map(({ point }) => point.z)).sort();
   const stray = Math.floor(STRAY_SHARE * heights.length);
-  const edge = (1 - END_SHARE) * heights[heights.length - 1 - stray] + END_SHARE * heights[stray];
-  return shots.filter(({ point }) => side * point.z >= edge);
+  const [low, high] = [heights[stray], heights[heights.length - 1 - stray]];
+  const band = END_SHARE * (high - low);
+  return {
+    foot: shots.filter(({ point }) => point.z <= low + band),
+    top: shots.filter(({ point }) => point.z >= high - band),
+  };
 }
 
 /** One standard deviation of a shot about the wall beside it, from the steps between neighbours. */
 function roughnessOf(shots: readonly WallShot[]): number {
-  const around = [...shots].sort((a, b) => a.bearingDeg - b.bearingDeg);
+  const around = sortedBy(shots, ({ bearingDeg }) => bearingDeg);
   const steps = around.slice(1).map(({ deviation }, k) => Math.abs(deviation - around[k].deviation));
   return (medianOf(steps) ?? 0) / MEDIAN_STEP;
 }
@@ -57,7 +62,8 @@ type Measured = readonly Omit<PlumbStation, 'mark'>[];
 function measure({ rings, stations: all, spacingDeg }: Wall, lean: PlanPoint): Measured {
   const [{ fit, object, metre }] = rings;
   const { radialOffset, accuracy } = object.fitOptions;
-  const ends = [endOf(rings[0], -1), endOf(rings[rings.length - 1], 1)];
+  const lowest = endsOf(rings[0]);
+  const ends = [lowest.foot, (rings.length > 1 ? endsOf(rings[rings.length - 1]) : lowest).top];
   const swept = isUprightWall(fit) ? ends : [];
   const noise = Math.max(accuracy ?? SHOT_NOISE_METRES * metre, ...swept.map(roughnessOf));
   const doubt = Math.SQRT2 * noise * t95(Infinity);

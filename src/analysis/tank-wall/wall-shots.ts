@@ -1,6 +1,6 @@
 import { meanBy } from '../../math/lists';
 import { keepLatest } from '../../math/memoize';
-import { bearingOf, clockwiseDeg, subtract } from '../../math/vector';
+import { bearingOf, subtract } from '../../math/vector';
 import type { SurveyPoint } from '../../project/project';
 import type { FittedRing } from '../evaluation';
 import type { Wall } from './wall';
@@ -56,8 +56,10 @@ export function readerAt<Shot extends Pick<WallShot, 'bearingDeg'>>(
 ): ((value: (shot: Shot) => number) => number) | null {
   const near: Shot[] = [];
   let [before, after, behind, ahead] = [shots[0], shots[0], 360, 360];
-  for (const shot of shots) {
-    const turn = clockwiseDeg(bearingDeg, shot.bearingDeg);
+  for (let k = 0; k < shots.length; k++) {
+    const shot = shots[k];
+    // Not `clockwiseDeg`, whose remainders are slow for every shot at every station.
+    const turn = shot.bearingDeg - bearingDeg + (shot.bearingDeg < bearingDeg ? 360 : 0);
     if (Math.min(turn, 360 - turn) <= AVERAGED_WITHIN * spacingDeg) near.push(shot);
     if (turn < ahead) [after, ahead] = [shot, turn];
     if (360 - turn < behind) [before, behind] = [shot, 360 - turn];

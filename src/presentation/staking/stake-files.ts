@@ -22,8 +22,10 @@ const areFewEnough = (subject: Subject): boolean => countToSetOut(subject) <= MA
 export const divisionTables = (subject: Subject, format: Format): PartTable[] =>
   (layoutOf(subject)?.setOut.points.length !== 0 && areFewEnough(subject) ? layoutsOf(subject) : []).map(
     (layout) => ({
-      part: layoutTitle(layout, subject),
-      // To offer the file, no ring of a long tunnel need be divided.
+      // To offer the file, no ring of a long tunnel need be named or divided.
+      get part() {
+        return layoutTitle(layout, subject);
+      },
       get table() {
         return divisionTable(layout, format);
       },
