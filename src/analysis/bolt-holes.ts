@@ -1,5 +1,5 @@
 import { angleOnCircle, pointOnCircle, type Circle } from '../math/circle';
-import { allIndexes } from '../math/cloud';
+import { allIndexes } from '../math/indexes';
 import { maxBy, meanBy } from '../math/lists';
 import { DEGREE, sideways, subtract, type Vec } from '../math/vector';
 import type { SurveyPoint } from '../project/project';

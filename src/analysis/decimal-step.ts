@@ -1,4 +1,5 @@
-import { cloudOf, decimalResolution } from '../math/cloud';
+import { cloudOf } from '../math/cloud';
+import { decimalResolution } from '../math/decimal-resolution';
 import { sampleOf } from '../math/lists';
 import type { Vec } from '../math/vector';
 import { CONVERSION_SLACK, METRES_PER_UNIT, type LengthUnit } from '../project/units';

@@ -1,5 +1,5 @@
 import type { Fit, Suspect } from '../fitting/fit';
-import { indexesWhere } from '../math/cloud';
+import { indexesWhere } from '../math/indexes';
 import { groupedBy } from '../math/lists';
 import { keepLatest, memoize } from '../math/memoize';
 import { along, length, sideways, subtract, type Vec } from '../math/vector';

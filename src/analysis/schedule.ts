@@ -1,4 +1,4 @@
-import { allIndexes } from '../math/cloud';
+import { allIndexes } from '../math/indexes';
 import { groupedBy, sampleOf } from '../math/lists';
 import { keepLatest, memoize } from '../math/memoize';
 import { treeOf } from '../math/point-tree';

@@ -1,4 +1,5 @@
-import { indexesWhere, type Cloud } from '../math/cloud';
+import type { Cloud } from '../math/cloud';
+import { indexesWhere } from '../math/indexes';
 import { quadraticForm } from '../math/linear-solve';
 import { isWorthAStep, type Steps } from '../math/steps';
 import { t95, tQuantile } from '../math/student';

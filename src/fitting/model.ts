@@ -1,5 +1,6 @@
 import { planeBasis, type Circle } from '../math/circle';
-import { allIndexes, type Cloud } from '../math/cloud';
+import type { Cloud } from '../math/cloud';
+import { allIndexes } from '../math/indexes';
 import { distancesFrom } from '../math/hoop';
 import type { Matrix } from '../math/linear-solve';
 import type { Vec } from '../math/vector';

@@ -1,4 +1,5 @@
-import { allIndexes, pick, sampleIndexes } from '../math/cloud';
+import { pick } from '../math/cloud';
+import { allIndexes, sampleIndexes } from '../math/indexes';
 import { ascendingOrder } from '../math/order';
 import { seededRandom } from '../math/random';
 import type { Steps } from '../math/steps';

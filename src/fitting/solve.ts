@@ -1,4 +1,5 @@
-import { allIndexes, emptyCloud, pick, without, type Cloud } from '../math/cloud';
+import { emptyCloud, pick, type Cloud } from '../math/cloud';
+import { allIndexes, without } from '../math/indexes';
 import { isWorthAStep, type Steps } from '../math/steps';
 import { adjust } from './adjust';
 import type { FitFailure, Shot } from './fit';

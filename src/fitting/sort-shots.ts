@@ -1,5 +1,5 @@
-import { allIndexes, indexesWhere, pick, type Cloud } from '../math/cloud';
-import { indexesUpTo } from '../math/order';
+import { pick, type Cloud } from '../math/cloud';
+import { allIndexes, indexesWhere, indexesUpTo } from '../math/indexes';
 import { isWorthAStep, type Steps } from '../math/steps';
 import { DEGREE, length, sideways, subtract } from '../math/vector';
 import { arcCovered } from './arc';

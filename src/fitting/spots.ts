@@ -1,6 +1,8 @@
-import { allIndexes, distinctPositions, inOrder, type Cloud, type Positions } from '../math/cloud';
+import { inOrder, type Cloud } from '../math/cloud';
+import { distinctPositions, type Positions } from '../math/distinct-positions';
+import { allIndexes, indexesUpTo } from '../math/indexes';
 import { distancesFrom } from '../math/hoop';
-import { indexesUpTo, medianOf, orderByPosition } from '../math/order';
+import { medianOf, orderByPosition } from '../math/order';
 import { UP } from '../math/vector';
 import { EFFORT, LIMITS } from './limits';
 

@@ -1,4 +1,5 @@
-import { indexesWhere, pick, sampleIndexes, type Cloud } from '../math/cloud';
+import { pick, type Cloud } from '../math/cloud';
+import { indexesWhere, sampleIndexes } from '../math/indexes';
 import { minBy } from '../math/lists';
 import { isWorthAStep, type Steps } from '../math/steps';
 import { adjust, type Task } from './adjust';

@@ -1,4 +1,5 @@
-import { allIndexes, type Cloud } from '../math/cloud';
+import type { Cloud } from '../math/cloud';
+import { allIndexes } from '../math/indexes';
 import { sortedBy } from '../math/lists';
 import { byCount } from '../math/memoize';
 import { seededRandom } from '../math/random';

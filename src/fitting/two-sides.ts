@@ -1,4 +1,5 @@
-import { allIndexes, inOrder } from '../math/cloud';
+import { inOrder } from '../math/cloud';
+import { allIndexes } from '../math/indexes';
 import { invert, type Matrix } from '../math/linear-solve';
 import { memoize } from '../math/memoize';
 import { ascendingOrder } from '../math/order';

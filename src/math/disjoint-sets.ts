@@ -1,4 +1,4 @@
-import { allIndexes } from './cloud';
+import { allIndexes } from './indexes';
 
 export function disjointSets(count: number): {
   rootOf: (i: number) => number;

@@ -1,4 +1,4 @@
-import { sampleIndexes } from './cloud';
+import { sampleIndexes } from './indexes';
 import { ascendingOrder } from './order';
 
 type ValueOf<Item> = (item: Item) => number;

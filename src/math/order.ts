@@ -1,17 +1,8 @@
-import { allIndexes, type Cloud } from './cloud';
+import type { Cloud } from './cloud';
+import { allIndexes } from './indexes';
 
 export const medianOf = (values: Float64Array | readonly number[]): number =>
   (values instanceof Float64Array ? values.slice() : new Float64Array(values)).sort()[values.length >> 1];
-
-/** The indexes of the values that are at most `limit`. `among` gives each value's, where that is not its place. */
-export function indexesUpTo(values: Float64Array, limit: number, among?: readonly number[]): number[] {
-  const indexes = allIndexes(values.length);
-  let count = 0;
-  for (let k = 0, total = indexes.length; k < total; k++)
-    if (values[k] <= limit) indexes[count++] = among ? among[k] : k;
-  indexes.length = count;
-  return indexes;
-}
 
 /** Indexes by ascending value. Each rides in the low digits of its key, since Hermes is slow to call a comparator. */
 export function ascendingOrder(values: ArrayLike<number>): number[] {

@@ -1,4 +1,4 @@
-import { allIndexes } from './cloud';
+import { allIndexes } from './indexes';
 import { treeOf } from './point-tree';
 import { seededRandom } from './random';
 import { distance, planDistance } from './vector';

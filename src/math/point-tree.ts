@@ -1,4 +1,5 @@
-import { allIndexes, cloudOf, type Cloud } from './cloud';
+import { cloudOf, type Cloud } from './cloud';
+import { allIndexes } from './indexes';
 import type { Vec } from './vector';
 
 /** In plan, heights are ignored. */

@@ -1,7 +1,8 @@
 import { fitShots } from '../../src/fitting/fit-shots';
 import { fitStack } from '../../src/fitting/fit-stack';
 import { planeBasis, pointOnCircle } from '../../src/math/circle';
-import { cloudOf, decimalResolution } from '../../src/math/cloud';
+import { cloudOf } from '../../src/math/cloud';
+import { decimalResolution } from '../../src/math/decimal-resolution';
 import { gaussian } from '../../src/math/random';
 import { atOnce } from '../../src/math/steps';
 import { add, along, normalize, scale, UP } from '../../src/math/vector';

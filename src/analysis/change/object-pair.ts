@@ -1,6 +1,6 @@
 import type { Outline } from '../../fitting/fit';
 import { LIMITS } from '../../fitting/limits';
-import { sampleIndexes } from '../../math/cloud';
+import { sampleIndexes } from '../../math/indexes';
 import { minBy } from '../../math/lists';
 import { distance, length, sideways, subtract } from '../../math/vector';
 import { conversionFactor, LENGTH_UNITS, type LengthUnit } from '../../project/units';

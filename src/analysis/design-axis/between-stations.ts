@@ -1,4 +1,5 @@
-import { cloudOf, decimalResolution } from '../../math/cloud';
+import { cloudOf } from '../../math/cloud';
+import { decimalResolution } from '../../math/decimal-resolution';
 import { memoize } from '../../math/memoize';
 import { bearingOf, DEGREE, planDistance, type Vec } from '../../math/vector';
 import type { AxisStation } from '../../project/project';

@@ -1,4 +1,4 @@
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import { sortedBy } from '../../math/lists';
 import { medianOf } from '../../math/order';
 import { BATCH, type Steps } from '../../math/steps';

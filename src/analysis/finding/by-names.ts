@@ -1,4 +1,4 @@
-import { allIndexes, indexesWhere } from '../../math/cloud';
+import { allIndexes, indexesWhere } from '../../math/indexes';
 import { groupedBy, sumBy } from '../../math/lists';
 import type { Steps } from '../../math/steps';
 import { UP } from '../../math/vector';

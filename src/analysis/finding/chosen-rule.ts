@@ -1,4 +1,4 @@
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import { groupedBy } from '../../math/lists';
 import { mapInSteps, type Steps } from '../../math/steps';
 import { UP } from '../../math/vector';

@@ -1,4 +1,4 @@
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import { maxBy, sortedBy, sumBy } from '../../math/lists';
 import type { Steps } from '../../math/steps';
 import { UP } from '../../math/vector';

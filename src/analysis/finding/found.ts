@@ -1,4 +1,4 @@
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import type { SplitBasis, SurveyPoint } from '../../project/project';
 
 export type Findable = Pick<SurveyPoint, 'x' | 'y' | 'z' | 'label' | 'code' | 'ringColumn' | 'included'>;

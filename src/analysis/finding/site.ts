@@ -1,4 +1,5 @@
-import { allIndexes, cloudOf, includedIndexes, inOrder, pick, type Cloud } from '../../math/cloud';
+import { cloudOf, inOrder, pick, type Cloud } from '../../math/cloud';
+import { allIndexes, includedIndexes } from '../../math/indexes';
 import { lazy } from '../../math/memoize';
 import { orderByPosition } from '../../math/order';
 import { pointTree, type PointTree } from '../../math/point-tree';

@@ -1,5 +1,6 @@
 import { planeBasis, type Frame } from '../../math/circle';
-import { pick, sampleIndexes, type Cloud } from '../../math/cloud';
+import { pick, type Cloud } from '../../math/cloud';
+import { sampleIndexes } from '../../math/indexes';
 import { covarianceOf } from '../../math/covariance';
 import { jacobiEigen, type Symmetric3 } from '../../math/jacobi';
 import { along, DEGREE, dot, normalize, subtract, UP, type Vec } from '../../math/vector';

@@ -1,4 +1,4 @@
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import type { Steps } from '../../math/steps';
 import { planDistance } from '../../math/vector';
 import { swapPlan, type AxisOrder } from '../../project/axis-order';

@@ -1,4 +1,4 @@
-import { GOLDEN_SECTION } from '../../math/cloud';
+import { GOLDEN_SECTION } from '../../math/indexes';
 import type { IssueReason, LineIssue } from '../../project/line-issues';
 import { MAX_POINTS, type FIRST_RING, type SurveyPoint } from '../../project/project';
 import type { PointsRead, ReadOptions } from './reading';

@@ -1,5 +1,5 @@
 import type { CentreLine, TowerSection } from '../../analysis/centre-line';
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import { present, sentences } from '../facts';
 import type { Format } from '../format';
 import { chart, planAxes, planNames, type Series } from './chart';

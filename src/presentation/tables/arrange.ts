@@ -1,4 +1,4 @@
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import { lazy } from '../../math/memoize';
 import type { Table, TableRow } from './table';
 

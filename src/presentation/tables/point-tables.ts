@@ -1,6 +1,6 @@
 import type { RingResult } from '../../analysis/evaluation';
 import type { Layout } from '../../analysis/staking/stakeout';
-import { allIndexes, includedIndexes } from '../../math/cloud';
+import { allIndexes, includedIndexes } from '../../math/indexes';
 import { memoize } from '../../math/memoize';
 import type { Vec } from '../../math/vector';
 import type { SurveyPoint } from '../../project/project';

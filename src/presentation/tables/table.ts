@@ -1,4 +1,4 @@
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import type { Vec } from '../../math/vector';
 import { toColumns } from '../../project/axis-order';
 import type { Format } from '../format';

@@ -1,5 +1,5 @@
 import type { BoltPattern } from '../../analysis/bolt-holes';
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import { along, subtract, type Vec } from '../../math/vector';
 import { sentences } from '../facts';
 import { beyond, DIAL_MIDDLE, DIAL_RADIUS, type Dial } from '../plots/dial';

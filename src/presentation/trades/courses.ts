@@ -1,6 +1,6 @@
 import type { CourseResult } from '../../analysis/tank-wall/courses';
 import type { Wall } from '../../analysis/tank-wall/wall';
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import { maxBy } from '../../math/lists';
 import { noteOf, present, type Fact } from '../facts';
 import { grouped, inResidualUnit, namesOf, type Format } from '../format';

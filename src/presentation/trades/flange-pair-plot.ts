@@ -1,5 +1,5 @@
 import type { FlangePair } from '../../analysis/flange-pair';
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import { add, normalize, type Vec } from '../../math/vector';
 import { present, sentences } from '../facts';
 import type { Format } from '../format';

@@ -1,6 +1,6 @@
 import { RIGID_TILT, valueAt, WHOLE_CURVE, type Weighting } from '../../analysis/settlement/harmonics';
 import type { Settlement } from '../../analysis/settlement/settlement';
-import { allIndexes } from '../../math/cloud';
+import { allIndexes } from '../../math/indexes';
 import type { Level } from '../../project/levels';
 import { present, sentences } from '../facts';
 import type { Format } from '../format';

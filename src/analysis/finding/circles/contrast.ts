@@ -1,5 +1,5 @@
 import { distancesFrom, type Hoop } from '../../../math/hoop';
-import { indexesUpTo } from '../../../math/order';
+import { indexesUpTo } from '../../../math/indexes';
 import { LIMITS } from '../limits';
 import type { Site } from '../site';
 import { outlineOf, type Outline } from './outline';

@@ -1,4 +1,4 @@
-import { allIndexes } from '../../../math/cloud';
+import { allIndexes } from '../../../math/indexes';
 import type { Hoop } from '../../../math/hoop';
 import { byCount } from '../../../math/memoize';
 import { ascendingOrder } from '../../../math/order';

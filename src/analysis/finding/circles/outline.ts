@@ -4,7 +4,7 @@ import { planeBasis, type Frame } from '../../../math/circle';
 import { emptyCloud, type Cloud } from '../../../math/cloud';
 import { distancesFrom, type Hoop } from '../../../math/hoop';
 import { sampleOf } from '../../../math/lists';
-import { indexesUpTo } from '../../../math/order';
+import { indexesUpTo } from '../../../math/indexes';
 import type { View } from '../../../math/point-tree';
 import { along, DEGREE, dot, subtract, UP, type Vec } from '../../../math/vector';
 import { LIMITS } from '../limits';

@@ -1,4 +1,4 @@
-import { indexesWhere } from '../../../math/cloud';
+import { indexesWhere } from '../../../math/indexes';
 import { sampleOf } from '../../../math/lists';
 import { treeOf } from '../../../math/point-tree';
 import { mapInSteps, type Steps } from '../../../math/steps';

@@ -1,4 +1,5 @@
-import { allIndexes, cloudOf } from '../../../math/cloud';
+import { cloudOf } from '../../../math/cloud';
+import { allIndexes } from '../../../math/indexes';
 import { disjointSets } from '../../../math/disjoint-sets';
 import { groupedBy, sortedBy } from '../../../math/lists';
 import { pointTree, type View } from '../../../math/point-tree';

@@ -1,4 +1,4 @@
-import { indexesWhere } from '../../../math/cloud';
+import { indexesWhere } from '../../../math/indexes';
 import type { Outline } from '../circles/outline';
 import type { Rings, Trace } from '../circles/trace';
 import type { Site } from '../site';

@@ -1,4 +1,5 @@
-import { allIndexes, pick } from '../../../math/cloud';
+import { pick } from '../../../math/cloud';
+import { allIndexes } from '../../../math/indexes';
 import { covarianceOf } from '../../../math/covariance';
 import { jacobiEigen } from '../../../math/jacobi';
 import { sampleOf } from '../../../math/lists';

@@ -1,5 +1,6 @@
 import { threePointCircle } from '../../../fitting/three-points';
-import { allIndexes, cloudOf } from '../../../math/cloud';
+import { cloudOf } from '../../../math/cloud';
+import { allIndexes } from '../../../math/indexes';
 import type { Hoop } from '../../../math/hoop';
 import { sampleOf } from '../../../math/lists';
 import { nearTo, outlineOf } from '../circles/outline';
