@@ -76,11 +76,14 @@ export const SIMULATED_FILES = {
     ),
 } satisfies Record<string, Writer>;
 
-/** A little under `size` characters in one of those formats. */
-export function fileOfSize(format: keyof typeof SIMULATED_FILES, size: number, seed: number): string {
-  const write = (count: number): string => SIMULATED_FILES[format](simulatedPoints(count, seed));
+/** A little under `size` characters or bytes. */
+export function writtenToSize(writer, size: number, seed: number) {
+  const write = (count: number) => writer(simulatedPoints(count, seed));
   return write(Math.floor((0.95 * size * 1000) / write(1000).length));
 }
+
+export const fileOfSize = (format: keyof typeof SIMULATED_FILES, size: number, seed: number): string =>
+  writtenToSize(SIMULATED_FILES[format], size, seed);
 
 /** Text of about `size` characters that holds no point, or few, and is as hard on a reader as we know how. */
 export const AWKWARD_FILES = {

@@ -13,7 +13,7 @@ const COLUMNS = [
 
 const LOBES = [8, 9, 10, 11, 12, 13, 14, 15];
 export const LATER_COLUMNS = { oval: [6, 7], lobes: LOBES, distance: 16, setUps: [17, 18, 19, 20] };
-export const wavesOf = (column: number): number => COLUMNS[column].waves;
+export const wavesInColumn = (column: number): number => COLUMNS[column].waves;
 
 /** Sums of cos kθ and sin kθ, times 1, g and g², and times r and r·g. Written out, as it runs for every point. */
 // prettier-ignore

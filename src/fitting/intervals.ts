@@ -1,6 +1,6 @@
 import { innerProduct, invert, quadraticForm, subMatrix } from '../math/linear-solve';
 import { lazy } from '../math/memoize';
-import { halfWidthOf, type Bell } from '../math/mixture';
+import { halfWidthHolding, type Bell } from '../math/mixture';
 import { NO_SCATTER, studentWidth, t95, tQuantile, type Scatter } from '../math/student';
 import { productsWith, rowOf } from '../math/triangle';
 import { along, DEGREE, dot, EAST, NORTH, scale, sideways, subtract, UP, type Vec } from '../math/vector';
@@ -42,7 +42,7 @@ function widthOver(bells: readonly Bell[], dof: number, least = 0): number {
   const { intervals, chance } = LIMITS.grossMiss;
   // With few shots the noise alone has long tails, which Student's t has already allowed for.
   const times = Math.max(intervals, tQuantile(chance / 2, dof) / t95(dof));
-  return halfWidthOf(bells, 1 - chance, times * halfWidthOf(bells, 0.95, least)) / times;
+  return halfWidthHolding(bells, 1 - chance, times * halfWidthHolding(bells, 0.95, least)) / times;
 }
 
 /** The point of the axis at `offset`, in a direction, plus `radii` times the radius. */

@@ -1,3 +1,4 @@
+import { circumcircle } from '../math/circumcircle';
 import type { Cloud } from '../math/cloud';
 import { allIndexes } from '../math/indexes';
 import { sortedBy } from '../math/lists';
@@ -31,14 +32,9 @@ export function threePointCircle({ x, y, z, count }: Cloud, kept: number, least 
   for (let k = 0; k < triples.length; k += 3) {
     const first = triples[k], second = triples[k + 1], third = triples[k + 2];
     const x0 = x[first], y0 = y[first], z0 = z[first];
-    const ax = x[second] - x0, ay = y[second] - y0, az = z[second] - z0;
-    const bx = x[third] - x0, by = y[third] - y0, bz = z[third] - z0;
-    const nx = ay * bz - az * by, ny = az * bx - ax * bz, nz = ax * by - ay * bx;
-    const aa = ax * ax + ay * ay + az * az, bb = bx * bx + by * by + bz * bz, nn = nx * nx + ny * ny + nz * nz;
-    if (!(nn > 1e-20 * aa * bb)) continue;
-    // The centre lies at (aa·b − bb·a) × n / 2nn from the first point.
-    const mx = aa * bx - bb * ax, my = aa * by - bb * ay, mz = aa * bz - bb * az;
-    const tx = (my * nz - mz * ny) / (2 * nn), ty = (mz * nx - mx * nz) / (2 * nn), tz = (mx * ny - my * nx) / (2 * nn);
+    const circle = circumcircle(x[second] - x0, y[second] - y0, z[second] - z0, x[third] - x0, y[third] - y0, z[third] - z0);
+    if (!circle) continue;
+    const { tx, ty, tz, nx, ny, nz, nn } = circle;
     const cx = x0 + tx, cy = y0 + ty, cz = z0 + tz;
     const radius = sqrt(tx * tx + ty * ty + tz * tz);
     // With squares capped at any bar, those left out add at most a bar each. That ends most triples early.

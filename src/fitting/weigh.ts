@@ -3,7 +3,7 @@ import { total } from '../math/lists';
 import { memoize } from '../math/memoize';
 import { cellOf, eliminate, solvedFor, type Triangle } from '../math/triangle';
 import { dot } from '../math/vector';
-import { wavesOf } from './form-sums';
+import { wavesInColumn } from './form-sums';
 import { EFFORT, LIMITS } from './limits';
 import { ordinaryNoise, type Departure, type Fitted } from './model';
 import { isSteep } from './shape-checks';
@@ -44,7 +44,7 @@ export const unnoticed = ({ resolution, scatter, setting }: Fitted): number =>
   LIMITS.negligible * Math.max(ROUNDING * resolution, Math.min(scatter, ordinaryNoise(setting)));
 
 const unitOf = (name: Departure, column: number, { radius }: Fitted): number =>
-  name === 'lobes' ? radius / wavesOf(column) ** 2 : name === 'taper' || name === 'lean' ? 1 : radius;
+  name === 'lobes' ? radius / wavesInColumn(column) ** 2 : name === 'taper' || name === 'lean' ? 1 : radius;
 
 /** The chances of a departure's sizes, 0 among them. A lobed shape is oval too. */
 function priorOf(name: Departure, isLobed: boolean, fit: Fitted): { chance: number; size: number }[] {

@@ -26,7 +26,7 @@ function heldWithin(bells: readonly Bell[], width: number): { share: number; gro
 }
 
 /** The least half-width about zero, from `least` up, that holds this share. Newton's method, within a bracket. */
-export function halfWidthOf(bells: readonly Bell[], wanted: number, least: number): number {
+export function halfWidthHolding(bells: readonly Bell[], wanted: number, least: number): number {
   let low = least;
   let high = bells.reduce((most, { mean, sigma }) => Math.max(most, Math.abs(mean) + 3 * sigma), least);
   let width = least;

@@ -59,7 +59,7 @@ function fittedLike(
       };
 }
 
-const likeObjects = createMemory<SurveyObject>();
+const lastFittedLike = createMemory<SurveyObject>();
 const earlierResults = memoize(() => keepLatestInSteps<readonly ObjectResult[]>());
 
 /** Of all the survey's objects, or of one. */
@@ -145,7 +145,7 @@ export function* compareWith(
     }
     const now = { result, pooledVariance: pooledNow };
     const { kind, fitOptions, shell } = result.object;
-    const like = likeObjects(fitOptions, matched.object, [kind, shell?.shape], () =>
+    const like = lastFittedLike(fitOptions, matched.object, [kind, shell?.shape], () =>
       fittedLike(result.object, matched.object, survey),
     );
     const [refitted] = like === matched.object ? [matched] : yield* resultsOn(then, like);

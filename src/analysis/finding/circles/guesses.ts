@@ -1,3 +1,4 @@
+import { circumcircle } from '../../../math/circumcircle';
 import { allIndexes } from '../../../math/indexes';
 import type { Hoop } from '../../../math/hoop';
 import { byCount } from '../../../math/memoize';
@@ -24,19 +25,16 @@ const SETS_OF_DRAWS = 16;
 const NEIGHBOURS_PAIRED = 6;
 const ABREAST = { paired: 5, scored: 16 };
 
-/** It runs for every draw, so the vectors are written out. */
-// prettier-ignore
 function hoopThrough({ x, y, z }: Vec, a: Vec, b: Vec, view: View): Hoop | null {
   const rise = view === 'plan' ? 0 : 1;
-  const ax = a.x - x, ay = a.y - y, az = rise * (a.z - z);
-  const bx = b.x - x, by = b.y - y, bz = rise * (b.z - z);
-  const nx = ay * bz - az * by, ny = az * bx - ax * bz, nz = ax * by - ay * bx;
-  const aa = ax * ax + ay * ay + az * az, bb = bx * bx + by * by + bz * bz, nn = nx * nx + ny * ny + nz * nz;
-  // The centre lies at (aa·b − bb·a) × n / 2nn from the first point.
-  const mx = aa * bx - bb * ax, my = aa * by - bb * ay, mz = aa * bz - bb * az;
-  const tx = (my * nz - mz * ny) / (2 * nn), ty = (mz * nx - mx * nz) / (2 * nn), tz = (mx * ny - my * nx) / (2 * nn);
+  // prettier-ignore
+  const ax = a.x - x, ay = a.y - y, az = rise * (a.z - z), bx = b.x - x, by = b.y - y, bz = rise * (b.z - z);
+  const circle = circumcircle(ax, ay, az, bx, by, bz);
+  if (!circle) return null;
+  const { tx, ty, tz, nx, ny, nz, nn } = circle;
   const square = tx * tx + ty * ty + tz * tz;
-  if (!(square < FLATTEST * FLATTEST * (aa > bb ? aa : bb))) return null;
+  const longer = Math.max(ax * ax + ay * ay + az * az, bx * bx + by * by + bz * bz);
+  if (square >= FLATTEST * FLATTEST * longer) return null;
   const size = rise && Math.sqrt(nn);
   return {
     view,
