@@ -39,6 +39,7 @@ it.each([
   ['an exact line', '0 0/1 1/2 2/3 3/4 4/5 5', {}, 'collinear'],
   ['a rounded line', '0 0/1 0.333/2 0.666/3 1', {}, 'collinear'],
   ['1e300', '1e300 0/0 1/1 0/2 2', {}, 'outOfRange'],
+  ['an offset of 1e300', '3 0/0 3/-3 0/0 -3', { radialOffset: 1e300 }, 'outOfRange'],
   ['a held radius that is too small', '3 0/0 3/-3 0/0 -3', { heldRadius: 1 }, 'heldRadiusTooSmall'],
   ['an offset past the centre', '3 0/0 3/-3 0/0 -3', { radialOffset: -4 }, 'offsetTooLarge'],
 ])('refuses %s', (_, text, options, failure) => {

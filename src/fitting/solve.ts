@@ -23,33 +23,31 @@ export interface Solution {
 }
 
 type Solving = Steps<Solution | FitFailure>;
+type Gathered = { cloud: Cloud; included: number[]; hasOffsets: boolean; isInRange: boolean };
 
 /** Beyond this, float64 no longer holds a coordinate to a thousandth. */
 const MAX_COORDINATE = 1e12;
 
-function inRange({ x, y, z, count }: Cloud): boolean {
-  const most = MAX_COORDINATE * MAX_COORDINATE;
-  for (let i = 0; i < count; i++) if (!(x[i] * x[i] + y[i] * y[i] + z[i] * z[i] < most)) return false;
-  return true;
-}
-
 /** In one pass, since reaching each shot is the slow part. */
-function gather(shots: readonly Shot[]): { cloud: Cloud; included: number[]; hasOwnOffsets: boolean } {
+function gather(shots: readonly Shot[], { radialOffset, normalOffset }: Setting): Gathered {
   const cloud = emptyCloud(shots.length);
   const { x, y, z, count } = cloud;
   const included = allIndexes(count);
   let taken = 0;
-  let hasOwnOffsets = false;
-  for (let i = 0; i < count; i++) {
+  let isInRange = true;
+  let offsetSum = Math.hypot(radialOffset, normalOffset);
+  for (let i = 0, most = MAX_COORDINATE ** 2; i < count; i++) {
     const shot = shots[i];
-    x[i] = shot.x;
-    y[i] = shot.y;
-    z[i] = shot.z;
+    const east = (x[i] = shot.x);
+    const north = (y[i] = shot.y);
+    const up = (z[i] = shot.z);
+    if (!(east * east + north * north + up * up < most)) isInRange = false;
     if (shot.included) included[taken++] = i;
-    if (shot.radialOffset || shot.normalOffset) hasOwnOffsets = true;
+    if (shot.radialOffset || shot.normalOffset)
+      offsetSum += Math.hypot(shot.radialOffset ?? 0, shot.normalOffset ?? 0);
   }
   included.length = taken;
-  return { cloud, included, hasOwnOffsets };
+  return { cloud, included, hasOffsets: offsetSum > 0, isInRange: isInRange && offsetSum < MAX_COORDINATE };
 }
 
 /** The included shots less some of those that failed, fitted freely and as asked. */
@@ -76,7 +74,6 @@ function* fitWithout(left: Failed[], all: Cloud, included: number[], sorted: Sor
 
 function* solveCloud(shots: readonly Shot[], cloud: Cloud, included: number[], setting: Setting): Solving {
   const { heldRadius, shape } = setting;
-  if (!inRange(cloud) || (heldRadius ?? 0) > MAX_COORDINATE) return 'outOfRange';
   const sorted = yield* sortShots(cloud, included, setting);
   if (typeof sorted === 'string') return sorted;
   const { failed } = sorted;
@@ -101,11 +98,10 @@ function* solveCloud(shots: readonly Shot[], cloud: Cloud, included: number[], s
 
 /** Decides what the shots lie on and which of them do, and makes the plain fits. */
 export function* solve(shots: readonly Shot[], setting: Setting): Solving {
-  const { shape, radialOffset, normalOffset } = setting;
-  const { cloud, included, hasOwnOffsets } = gather(shots);
-  if (included.length < (shape === 'circle' ? 3 : LIMITS.leastOnSurface)) return 'tooFewPoints';
-  if (!hasOwnOffsets && !radialOffset && !normalOffset)
-    return yield* solveCloud(shots, cloud, included, setting);
+  const { cloud, included, hasOffsets, isInRange } = gather(shots, setting);
+  if (included.length < (setting.shape === 'circle' ? 3 : LIMITS.leastOnSurface)) return 'tooFewPoints';
+  if (!isInRange || (setting.heldRadius ?? 0) > MAX_COORDINATE) return 'outOfRange';
+  if (!hasOffsets) return yield* solveCloud(shots, cloud, included, setting);
   let solution = yield* solveCloud(shots, cloud, included, { ...setting, heldRadius: null, accuracy: null });
   // Offsets that differ from shot to shot bend the first fit, and with it the directions that they are applied in.
   for (let round = 0; round < 2 && typeof solution !== 'string'; round++) {
