@@ -108,6 +108,14 @@ describe.each(Object.keys(REPORT_JOBS))('%s', (job) => {
     const changes = (name) => reportOf(withTicks(subject, { [name]: !chosen.includes(name) })) !== usual;
     expect(REPORT_SECTION_NAMES.filter((name) => !offered.includes(name) && changes(name))).toEqual([]);
   });
+
+  it('keeps each tick in its place when it is tapped', () => {
+    const [format, chosen] = [formatOf(subject.project), chosenSections(subject)];
+    offeredSections(subject, format).forEach((name, place) => {
+      const tapped = withTicks(subject, { [name]: !chosen.includes(name) });
+      expect(offeredSections(tapped, format)[place]).toBe(name);
+    });
+  });
 });
 
 describe('setting out', () => {

@@ -69,7 +69,10 @@ export function partOf(subject: Subject, id: number | null): Subject | null {
   return isDesignCircle(id) ? subjectOf(subject.project, id) : narrowed({ ...subject, plainFit: null }, id);
 }
 
-/** The sections that would tell something, beside those that are chosen. */
+/**
+ * The sections that would tell something, beside those that are chosen. Those that only a part told in full
+ * can fill come last, so that they appear under the tick that brings them.
+ */
 export function offeredSections(subject: Subject, format: Format): ReportSectionName[] {
   const chosen = chosenSections(subject);
   const sections = REPORT_SECTION_NAMES.filter(
@@ -79,12 +82,17 @@ export function offeredSections(subject: Subject, format: Format): ReportSection
     names,
     part: lazy(() => partOf(subject, id)),
   }));
-  return REPORT_SECTION_NAMES.filter((name) => {
+  function isFilledBy(some: typeof chapters, name: ReportSectionName): boolean {
     const { describe, partsOf } = REPORT_SECTIONS[name];
     if (!describe) return partsOf ? partsOf(subject, MOST_IN_FULL).length > 0 : !subject.levelList;
-    return chapters.some((chapter) => {
+    return some.some((chapter) => {
       const part = chapter.names.includes(name) && chapter.part();
       return part && describe(part, format);
     });
-  });
+  }
+  const lasting = REPORT_SECTION_NAMES.filter((name) =>
+    isFilledBy(REPORT_SECTIONS[name].partsOf ? chapters : chapters.slice(0, 1), name),
+  );
+  const others = REPORT_SECTION_NAMES.filter((name) => !lasting.includes(name));
+  return [...lasting, ...others.filter((name) => isFilledBy(chapters.slice(1), name))];
 }
