@@ -13,7 +13,4 @@ const script = new Script(readFileSync(filename, 'latin1'), {
 
 export const keepCompiled = (): void => writeFileSync(compiled, script.createCachedData());
 
-// commander asks for this module, which is slow to load, only to start other programs. We start none.
-const load = (name: string): unknown => (name === 'node:child_process' ? {} : module.require(name));
-
-(script.runInThisContext() as (require: typeof load) => void)(load);
+(script.runInThisContext() as (load: NodeJS.Require) => void)(require);
