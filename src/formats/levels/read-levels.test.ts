@@ -37,6 +37,11 @@ it.each([
   expect(read(text, given)).toMatchObject({ unit, levels: [{ height: expect.closeTo(height, 9) }] });
 });
 
+it('keeps three decimals of millimetres where the levels differ by whole ones', () => {
+  const heights = read('Station,Level (mm)|1,1.250|2,4.375', 'mm').levels.map(({ height }) => height);
+  expect(heights).toEqual([1.25, 4.375]);
+});
+
 it.each([
   ['1,1.0|2,1.O|3,1.2', 'notALevel', 2],
   ['S1,l.0|S2,1.1', 'notALevel', 1],

@@ -79,11 +79,14 @@ function rowsOf(whole: string) {
   return { rows, heading, statedUnit, problem };
 }
 
-/** No level reads to a thousandth of a millimetre, so if all read like `10,012` or `998`, the mark groups thousands. */
+/** Levels such as `10,012` would all lie within a millimetre of each other, so there the mark groups thousands. */
 function decimalMarkOfMillimetres(rows: readonly Row[]): DecimalMark | undefined {
   const marked = rows.flatMap(({ elevation }) => (elevation && /[.,]/.test(elevation) ? elevation : []));
   const marks = new Set(marked.map(twoWayMark));
-  return marks.size !== 1 || marks.has(undefined) ? undefined : marks.has(',') ? '.' : ',';
+  const asDecimals = marked.map((elevation) => parseField(elevation));
+  if (marks.size !== 1 || marks.has(undefined) || Math.max(...asDecimals) - Math.min(...asDecimals) >= 1)
+    return undefined;
+  return marks.has(',') ? '.' : ',';
 }
 
 /**
