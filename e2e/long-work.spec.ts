@@ -74,6 +74,8 @@ test('a tolerance for many piles shows at once, and the figures fade until they 
 
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
+  // `fill` can type before the field has selected its text on focus, which then leaves the 1 selected.
+  await field.press('End');
   await field.pressSequentially('000');
   await expect(field).toHaveValue('1000');
   await expect(faded.getByTestId('answer')).toHaveCount(1);
