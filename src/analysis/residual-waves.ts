@@ -1,6 +1,6 @@
 import type { Fit } from '../fitting/fit';
 import type { Frame } from '../math/circle';
-import { innerProduct, invert, multiply, productSums, type Matrix } from '../math/linear-solve';
+import { regressOnColumns, type Matrix } from '../math/linear-solve';
 import { dot, subtract, type Vec } from '../math/vector';
 
 /** What a fit's radial residuals hold, by least squares. */
@@ -51,12 +51,6 @@ function columnsOf(
 
 /** Null where the shots do not fix them. */
 export function wavesOf({ center, residuals }: Fit, points: readonly Vec[], asked: Asked): Waves | null {
-  const columns = columnsOf(center, points, asked);
-  const cofactors = invert(productSums(columns));
-  if (!cofactors) return null;
   const values = new Float64Array(asked.shots.map((i) => residuals.radial[i]));
-  const shares = columns.map((column) => innerProduct(column, values));
-  const coefficients = multiply(cofactors, shares);
-  const squares = Math.max(0, innerProduct(values, values) - innerProduct(coefficients, shares));
-  return { coefficients, cofactors, squares };
+  return regressOnColumns(columnsOf(center, points, asked), values);
 }

@@ -70,13 +70,28 @@ export const onlyFor = (
   cost,
 });
 
-/** Ordinary least squares on rows of regressors; null when they do not fix the coefficients. */
-export function regress(
-  rows: Matrix,
-  values: readonly number[],
-): { coefficients: number[]; cofactors: number[][] } | null {
-  const columns = rows[0].map((_, i) => rows.map((row) => row[i]));
-  const right = multiply(columns, values);
+interface Regression {
+  readonly coefficients: number[];
+  readonly cofactors: number[][];
+  /** Of what the regressors leave. */
+  readonly squares: number;
+}
+
+/** Ordinary least squares on columns of regressors; null when they do not fix the coefficients. */
+export function regressOnColumns(
+  columns: readonly ArrayLike<number>[],
+  values: ArrayLike<number>,
+): Regression | null {
   const cofactors = invert(productSums(columns));
-  return cofactors && { coefficients: multiply(cofactors, right), cofactors };
+  if (!cofactors) return null;
+  const shares = columns.map((column) => innerProduct(column, values));
+  const coefficients = multiply(cofactors, shares);
+  const squares = Math.max(0, innerProduct(values, values) - innerProduct(coefficients, shares));
+  return { coefficients, cofactors, squares };
+}
+
+/** The same, on rows. */
+export function regress(rows: Matrix, values: readonly number[]): Regression | null {
+  const columns = rows[0].map((_, i) => rows.map((row) => row[i]));
+  return regressOnColumns(columns, values);
 }

@@ -1,6 +1,6 @@
 import { mapInSteps, type Steps } from '../../math/steps';
 import { unitNamed, type StatedUnit } from '../reading/file-unit';
-import { looksLikeDegrees } from '../reading/looks-like-degrees';
+import { unlessInDegrees } from '../reading/looks-like-degrees';
 import { parseField } from '../reading/parse-number';
 import { refuse, type Reading, type ReadOptions } from '../reading/reading';
 import { readRecords, type RecordPass } from '../reading/records';
@@ -72,5 +72,5 @@ export function* readLandXml(text: string, options: ReadOptions): Steps<Reading>
   if (unit === null) return refuse('landXmlUnit');
   if (alignments.length > 0) return yield* readAlignment(alignments, points, unit, options);
   const reading = (yield* readRecords(options, (pass) => addPoints(points, unit, pass))).finish('landXml');
-  return looksLikeDegrees(reading.points) ? refuse('geographic') : reading;
+  return unlessInDegrees(reading);
 }

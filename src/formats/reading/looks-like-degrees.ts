@@ -1,5 +1,6 @@
 import type { Vec } from '../../math/vector';
 import { decimalsAtEnd } from './parse-number';
+import { refuse, type PointsRead, type Reading } from './reading';
 
 const POINTS_SAMPLED = 100;
 /** As a half-width. In degrees these are 170 m and 3 km; in metres, 1.5 mm is too small to survey and 25 mm is not. */
@@ -35,3 +36,6 @@ export function looksLikeDegrees(all: readonly Vec[]): boolean {
   if (across <= TOO_SMALL) return hasCoarseHeights || upwards === 0 || upwards > 2 * across;
   return hasCoarseHeights && new Set(points.map(({ z }) => z)).size * 2 > points.length;
 }
+
+export const unlessInDegrees = (reading: PointsRead): Reading =>
+  looksLikeDegrees(reading.points) ? refuse('geographic') : reading;

@@ -2,7 +2,7 @@ import { BATCH, type Steps } from '../../math/steps';
 import type { Vec } from '../../math/vector';
 import { decodeText } from '../reading/decode';
 import { eachLine } from '../reading/lines';
-import { looksLikeDegrees } from '../reading/looks-like-degrees';
+import { unlessInDegrees } from '../reading/looks-like-degrees';
 import { decimalsAtEnd, parseField } from '../reading/parse-number';
 import { FEWEST_IN_SCAN, type PointCollector } from '../reading/point-collector';
 import { refuse, type Reading, type ReadOptions } from '../reading/reading';
@@ -27,8 +27,7 @@ function* readScan(
       else pass.add(line, text, { label: '', east: x * plan, north: y * plan, height: z * height, code: '' });
     }, pass.collector);
   });
-  const reading = result.finish(format);
-  return looksLikeDegrees(reading.points) ? refuse('geographic') : reading;
+  return unlessInDegrees(result.finish(format));
 }
 
 function* readBinary(bytes: Uint8Array, records: ScanRecords, options: ReadOptions): Steps<Reading> {
